@@ -1,0 +1,46 @@
+import dayjs, { type Dayjs } from 'dayjs';
+import utc from 'dayjs/plugin/utc';
+
+import { memoizeByValue } from '../memoize';
+import { LIMITS } from '../model/limits';
+import type { IsoDate } from '../model/types';
+
+dayjs.extend(utc);
+
+/** Whole days since 1970-01-01. */
+export type EpochDay = number;
+
+export const MS_PER_DAY = 86_400_000;
+const EPOCH_WEEKDAY = 4;
+
+export function toDayjs(day: EpochDay): Dayjs {
+  return dayjs.utc(day * MS_PER_DAY);
+}
+
+export function fromDayjs(date: Dayjs): EpochDay {
+  return Math.floor(date.valueOf() / MS_PER_DAY);
+}
+
+export const toEpochDay = memoizeByValue((date: IsoDate): EpochDay => fromDayjs(dayjs.utc(date)));
+
+export const toIsoDate = memoizeByValue((day: EpochDay): IsoDate => toDayjs(day).toISOString().slice(0, 10));
+
+export const MIN_DAY = toEpochDay(LIMITS.minDate);
+export const MAX_DAY = toEpochDay(LIMITS.maxDate);
+
+/** Returns 0 for Sunday to 6 for Saturday. */
+export function getWeekday(day: EpochDay): number {
+  return (((day + EPOCH_WEEKDAY) % 7) + 7) % 7;
+}
+
+export function addDays(date: IsoDate, dayCount: number): IsoDate {
+  return toIsoDate(toEpochDay(date) + dayCount);
+}
+
+export function getEarlierDate(first: IsoDate, second: IsoDate): IsoDate {
+  return first < second ? first : second;
+}
+
+export function getLaterDate(first: IsoDate, second: IsoDate): IsoDate {
+  return first > second ? first : second;
+}

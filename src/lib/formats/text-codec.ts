@@ -1,0 +1,28 @@
+import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding.js';
+import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
+
+import { UnreadableFileError } from './unreadable-file-error';
+
+/** The file's text is not in the encoding tried. The user can choose another. */
+export class EncodingError extends UnreadableFileError {
+  constructor(label: string) {
+    super(
+      `Its text encoding is the cause: it could not be read as ${label}. Choose the encoding that it was saved in.`,
+    );
+    this.name = 'EncodingError';
+  }
+}
+
+/** Decodes by the byte order mark, else by `label` (the user's choice, else what the format declares), else as UTF-8. */
+export function decodeText(bytes: Uint8Array, label = 'UTF-8'): string {
+  const encoding = getBOMEncoding(bytes) ?? label;
+  try {
+    return new TextDecoder(encoding, { fatal: true }).decode(bytes);
+  } catch {
+    throw new EncodingError(encoding);
+  }
+}
+
+export function encodeUtf8(text: string): Uint8Array {
+  return utf8fromStringLoose(text);
+}

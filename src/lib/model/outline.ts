@@ -1,0 +1,74 @@
+import { memoizeByReference } from '../memoize';
+import type { Project, Task } from './types';
+
+export const NO_PARENT = -1;
+
+/** Lookup tables over `Project.tasks`. Each array is indexed by task index. */
+export interface Outline {
+  indexById: Map<string, number>;
+  /** `NO_PARENT` for a top-level task. */
+  parentIndexes: number[];
+  /** 1 for a top-level task. */
+  levels: number[];
+  /** The index after the last descendant, so a subtree is `tasks.slice(index, subtreeEndIndexes[index])`. */
+  subtreeEndIndexes: number[];
+}
+
+export const getOutline = memoizeByReference((tasks: readonly Task[]): Outline => {
+  const indexById = new Map<string, number>();
+  const parentIndexes: number[] = [];
+  const levels: number[] = [];
+  const subtreeEndIndexes: number[] = [];
+  for (let index = 0; index < tasks.length; index++) {
+    const { id, parentId } = tasks[index];
+    const parentIndex = parentId === null ? NO_PARENT : (indexById.get(parentId) ?? NO_PARENT);
+    indexById.set(id, index);
+    parentIndexes.push(parentIndex);
+    levels.push(parentIndex === NO_PARENT ? 1 : levels[parentIndex] + 1);
+    subtreeEndIndexes.push(index + 1);
+  }
+  for (let index = tasks.length - 1; index > 0; index--) {
+    const parentIndex = parentIndexes[index];
+    if (parentIndex !== NO_PARENT && subtreeEndIndexes[index] > subtreeEndIndexes[parentIndex]) {
+      subtreeEndIndexes[parentIndex] = subtreeEndIndexes[index];
+    }
+  }
+  return { indexById, parentIndexes, levels, subtreeEndIndexes };
+});
+
+/** Returns the WBS code ("2.1") of each task, by task index. */
+export const getWbsCodes = memoizeByReference((tasks: readonly Task[]): string[] => {
+  const codes: string[] = [];
+  const childCounts: number[] = [];
+  let topLevelCount = 0;
+  for (const parentIndex of getOutline(tasks).parentIndexes) {
+    codes.push(
+      parentIndex === NO_PARENT ? `${++topLevelCount}` : `${codes[parentIndex]}.${++childCounts[parentIndex]}`,
+    );
+    childCounts.push(0);
+  }
+  return codes;
+});
+
+/** Returns the ancestors of the task at `taskIndex`, nearest first. */
+export function getAncestorIndexes({ parentIndexes }: Outline, taskIndex: number): number[] {
+  const ancestorIndexes: number[] = [];
+  for (let index = parentIndexes[taskIndex]; index !== NO_PARENT; index = parentIndexes[index]) {
+    ancestorIndexes.push(index);
+  }
+  return ancestorIndexes;
+}
+
+export function findTaskIndex(project: Project, taskId: string): number | undefined {
+  return getOutline(project.tasks).indexById.get(taskId);
+}
+
+export function getTaskIndex(project: Project, taskId: string): number {
+  const taskIndex = findTaskIndex(project, taskId);
+  if (taskIndex === undefined) throw new RangeError(`taskId ${taskId} is not in project ${project.id}`);
+  return taskIndex;
+}
+
+export function getTask(project: Project, taskId: string): Task {
+  return project.tasks[getTaskIndex(project, taskId)];
+}

@@ -1,0 +1,45 @@
+import { z } from 'zod';
+
+import { findIntegrityViolation } from './project-integrity';
+import { findLimitViolation } from './project-limits';
+import {
+  assignmentSchema,
+  baselineSchema,
+  calendarSchema,
+  currencySchema,
+  dateSchema,
+  dependencySchema,
+  idSchema,
+  nameSchema,
+  resourceSchema,
+  taskSchema,
+  timestampSchema,
+} from './record-schemas';
+import type { Project } from './types';
+
+/** The project's own fields, without its record lists. */
+export const projectFieldsSchema = z.object({
+  id: idSchema,
+  originId: idSchema,
+  name: nameSchema,
+  start: dateSchema,
+  statusDate: dateSchema.nullable(),
+  isStatusDateApplied: z.boolean(),
+  currency: currencySchema,
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
+  calendar: calendarSchema,
+});
+
+export const projectSchema = projectFieldsSchema
+  .extend({
+    tasks: z.array(taskSchema),
+    dependencies: z.array(dependencySchema),
+    resources: z.array(resourceSchema),
+    assignments: z.array(assignmentSchema),
+    baseline: baselineSchema.nullable(),
+  })
+  .check(({ value: project, issues }) => {
+    const message = findLimitViolation(project) ?? findIntegrityViolation(project);
+    if (message !== null) issues.push({ code: 'custom', message, input: project });
+  }) satisfies z.ZodType<Project>;

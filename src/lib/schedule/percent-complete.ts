@@ -1,0 +1,44 @@
+import type { ScheduledTask } from './types';
+
+/** Sums over the leaf descendants of a summary, or over all leaves of the project. */
+interface ProgressTotals {
+  leafCount: number;
+  percentSum: number;
+  durationMinutes: number;
+  durationWeightedPercentSum: number;
+}
+
+function createTotals(): ProgressTotals {
+  return { leafCount: 0, percentSum: 0, durationMinutes: 0, durationWeightedPercentSum: 0 };
+}
+
+function getPercent({ leafCount, percentSum, durationMinutes, durationWeightedPercentSum }: ProgressTotals): number {
+  if (leafCount === 0) return 0;
+  if (percentSum === leafCount * 100) return 100;
+  const mean = durationMinutes > 0 ? durationWeightedPercentSum / durationMinutes : percentSum / leafCount;
+  return Math.min(99, Math.round(mean));
+}
+
+/** Sets `percentComplete` on each summary of `nodes`, and returns the project's. */
+export function rollUpPercentComplete(nodes: ScheduledTask[]): number {
+  const projectTotals = createTotals();
+  const totalsByIndex = nodes.map((node) => (node.isSummary ? createTotals() : null));
+  for (let index = nodes.length - 1; index >= 0; index--) {
+    const node = nodes[index];
+    const ownTotals = totalsByIndex[index];
+    const parentTotals = node.parent === null ? projectTotals : totalsByIndex[node.parent.index]!;
+    if (ownTotals === null) {
+      parentTotals.leafCount += 1;
+      parentTotals.percentSum += node.percentComplete;
+      parentTotals.durationMinutes += node.durationMinutes;
+      parentTotals.durationWeightedPercentSum += node.durationMinutes * node.percentComplete;
+    } else {
+      node.percentComplete = getPercent(ownTotals);
+      parentTotals.leafCount += ownTotals.leafCount;
+      parentTotals.percentSum += ownTotals.percentSum;
+      parentTotals.durationMinutes += ownTotals.durationMinutes;
+      parentTotals.durationWeightedPercentSum += ownTotals.durationWeightedPercentSum;
+    }
+  }
+  return getPercent(projectTotals);
+}

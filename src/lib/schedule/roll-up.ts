@@ -1,0 +1,42 @@
+import type { ScheduledTask } from './types';
+
+/** Sets a summary's early dates from its children. */
+export function rollUpDates(summary: ScheduledTask): void {
+  const { children } = summary;
+  let earliestChild = children[0];
+  let latestChild = children[0];
+  let { startDay, finishDay } = children[0];
+  for (let index = 1; index < children.length; index++) {
+    const child = children[index];
+    if (child.startOffset < earliestChild.startOffset) earliestChild = child;
+    if (child.finishOffset > latestChild.finishOffset) latestChild = child;
+    if (child.startDay < startDay) startDay = child.startDay;
+    if (child.finishDay > finishDay) finishDay = child.finishDay;
+  }
+  summary.startOffset = earliestChild.startOffset;
+  summary.finishOffset = latestChild.finishOffset;
+  summary.durationMinutes = summary.finishOffset - summary.startOffset;
+  summary.startDay = startDay;
+  summary.finishDay = finishDay;
+  summary.driver = { kind: 'child', child: earliestChild };
+  summary.finishDriver = { kind: 'child', child: latestChild };
+}
+
+function getLesserFloat(first: number | null, second: number | null): number | null {
+  return first === null || (second !== null && second < first) ? second : first;
+}
+
+/** Sets a summary's late dates and float from its children. */
+export function rollUpFloat(summary: ScheduledTask): void {
+  summary.lateStartOffset = Infinity;
+  summary.lateFinishOffset = -Infinity;
+  summary.totalFloatMinutes = null;
+  summary.freeFloatMinutes = null;
+  for (const child of summary.children) {
+    summary.lateStartOffset = Math.min(summary.lateStartOffset, child.lateStartOffset);
+    summary.lateFinishOffset = Math.max(summary.lateFinishOffset, child.lateFinishOffset);
+    summary.totalFloatMinutes = getLesserFloat(summary.totalFloatMinutes, child.totalFloatMinutes);
+    summary.freeFloatMinutes = getLesserFloat(summary.freeFloatMinutes, child.freeFloatMinutes);
+  }
+  summary.isCritical = summary.totalFloatMinutes !== null && summary.totalFloatMinutes <= 0;
+}

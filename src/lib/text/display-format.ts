@@ -1,0 +1,124 @@
+import { MS_PER_DAY, toEpochDay, toIsoDate, type EpochDay } from '../calendar/epoch-day';
+import { memoizeByValue } from '../memoize';
+import { getMinorDigits, toMajorUnits } from '../model/money';
+import type { IsoDate } from '../model/types';
+
+type DayFormatter = (day: EpochDay) => string;
+
+/** Formats dates, numbers and money for the screen in one locale. The examples are en-GB. */
+export interface DisplayFormat {
+  /** "Wed 10 Mar", with the year when it is not the current one. */
+  formatDay: DayFormatter;
+  /** "10 Mar", with the year when it is not the current one. */
+  formatShortDay: DayFormatter;
+  /** "Wed 10 March", with the year when it is not the current one. */
+  formatLongDay: DayFormatter;
+  /** "10 Mar 2027" */
+  formatDayWithYear: DayFormatter;
+  /** "Mon 15 – Fri 19 Mar" */
+  formatDayRange(startDay: EpochDay, finishDay: EpochDay): string;
+  /** "15–19 Mar" */
+  formatShortDayRange(startDay: EpochDay, finishDay: EpochDay): string;
+  /** "March 2027" */
+  formatMonthWithYear: DayFormatter;
+  /** "Mar" */
+  formatShortMonth: DayFormatter;
+  /** "Wed" */
+  formatShortWeekday: DayFormatter;
+  /** "W" */
+  formatNarrowWeekday: DayFormatter;
+  /** "Wednesday" */
+  formatLongWeekday: DayFormatter;
+  /** With exactly `fractionDigits` decimals, or by default with up to two. */
+  formatNumber(value: number, fractionDigits?: number): string;
+  /** "£1,850" or "£12.50": decimals only when the amount has them. */
+  formatMoney(minorUnits: number, currency: string): string;
+}
+
+function createDayFormatter(locale: string, options: Intl.DateTimeFormatOptions): DayFormatter {
+  // Constructing and calling an Intl formatter are both slow on Hermes.
+  let formatter: Intl.DateTimeFormat | undefined;
+  return memoizeByValue((day: EpochDay) => {
+    formatter ??= new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' });
+    return formatter.format(day * MS_PER_DAY);
+  });
+}
+
+function createNumberFormats(locale: string): Pick<DisplayFormat, 'formatNumber' | 'formatMoney'> {
+  const formatters = new Map<string, Intl.NumberFormat>();
+
+  function formatValue(value: number, minDigits: number, maxDigits: number, currency?: string): string {
+    const key = `${minDigits} ${maxDigits} ${currency}`;
+    if (!formatters.has(key)) {
+      const digitOptions = { minimumFractionDigits: minDigits, maximumFractionDigits: maxDigits };
+      const options = currency === undefined ? digitOptions : { ...digitOptions, style: 'currency' as const, currency };
+      formatters.set(key, new Intl.NumberFormat(locale, options));
+    }
+    return formatters.get(key)!.format(value);
+  }
+
+  return {
+    formatNumber: (value, fractionDigits) => formatValue(value, fractionDigits ?? 0, fractionDigits ?? 2),
+    formatMoney(minorUnits, currency) {
+      const amount = toMajorUnits(minorUnits, currency);
+      const digits = Number.isInteger(amount) ? 0 : getMinorDigits(currency);
+      return formatValue(amount, digits, digits, currency);
+    },
+  };
+}
+
+export function getDayOfMonth(day: EpochDay): number {
+  return Number(toIsoDate(day).slice(8));
+}
+
+export function createDisplayFormat(locale: string, today: IsoDate): DisplayFormat {
+  const isCurrentYear = (day: EpochDay): boolean => toIsoDate(day).slice(0, 4) === today.slice(0, 4);
+  const isSameMonth = (first: EpochDay, second: EpochDay): boolean =>
+    toIsoDate(first).slice(0, 7) === toIsoDate(second).slice(0, 7);
+
+  function createRelativeFormatter(options: Intl.DateTimeFormatOptions): DayFormatter {
+    const formatWithoutYear = createDayFormatter(locale, options);
+    const formatWithYear = createDayFormatter(locale, { ...options, year: 'numeric' });
+    return (day) => (isCurrentYear(day) ? formatWithoutYear(day) : formatWithYear(day));
+  }
+
+  const formatDay = createRelativeFormatter({ weekday: 'short', day: 'numeric', month: 'short' });
+  const formatShortDay = createRelativeFormatter({ day: 'numeric', month: 'short' });
+  const formatDayAndMonth = createDayFormatter(locale, { day: 'numeric', month: 'short' });
+  const formatShortWeekday = createDayFormatter(locale, { weekday: 'short' });
+
+  // Hermes has no formatRange, so a sample date shows on which side of the month this locale writes the day.
+  const sampleText = formatDayAndMonth(toEpochDay('2000-11-22'));
+  const isDayFirst = sampleText.startsWith('22');
+  const isDayLast = sampleText.endsWith('22');
+
+  return {
+    formatDay,
+    formatShortDay,
+    formatLongDay: createRelativeFormatter({ weekday: 'short', day: 'numeric', month: 'long' }),
+    formatDayWithYear: createDayFormatter(locale, { day: 'numeric', month: 'short', year: 'numeric' }),
+    formatDayRange(startDay, finishDay) {
+      if (startDay === finishDay) return formatDay(startDay);
+      const canOmitMonth = isDayFirst && isSameMonth(startDay, finishDay);
+      const startText = canOmitMonth
+        ? `${formatShortWeekday(startDay)} ${getDayOfMonth(startDay)}`
+        : formatDay(startDay);
+      return `${startText} – ${formatDay(finishDay)}`;
+    },
+    formatShortDayRange(startDay, finishDay) {
+      if (startDay === finishDay) return formatShortDay(startDay);
+      if (isSameMonth(startDay, finishDay)) {
+        if (isDayFirst) return `${getDayOfMonth(startDay)}–${formatShortDay(finishDay)}`;
+        if (isDayLast && isCurrentYear(startDay)) return `${formatShortDay(startDay)}–${getDayOfMonth(finishDay)}`;
+      }
+      const isSameYear = toIsoDate(startDay).slice(0, 4) === toIsoDate(finishDay).slice(0, 4);
+      return `${isSameYear ? formatDayAndMonth(startDay) : formatShortDay(startDay)}–${formatShortDay(finishDay)}`;
+    },
+    formatMonthWithYear: createDayFormatter(locale, { month: 'long', year: 'numeric' }),
+    formatShortMonth: createDayFormatter(locale, { month: 'short' }),
+    formatShortWeekday,
+    formatNarrowWeekday: createDayFormatter(locale, { weekday: 'narrow' }),
+    formatLongWeekday: createDayFormatter(locale, { weekday: 'long' }),
+    ...createNumberFormats(locale),
+  };
+}

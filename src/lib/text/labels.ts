@@ -1,0 +1,19 @@
+import type { ConstraintType, DependencyType } from '../model/types';
+
+export const CONSTRAINT_LABELS: Record<ConstraintType, string> = {
+  ASAP: 'As soon as possible',
+  ALAP: 'As late as possible',
+  SNET: 'Start no earlier than',
+  SNLT: 'Start no later than',
+  FNET: 'Finish no earlier than',
+  FNLT: 'Finish no later than',
+  MSO: 'Must start on',
+  MFO: 'Must finish on',
+};
+
+export const DEPENDENCY_LABELS: Record<DependencyType, string> = {
+  FS: 'Finish to start',
+  SS: 'Start to start',
+  FF: 'Finish to finish',
+  SF: 'Start to finish',
+};
