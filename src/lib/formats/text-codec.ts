@@ -26,3 +26,17 @@ export function decodeText(bytes: Uint8Array, label = 'UTF-8'): string {
 export function encodeUtf8(text: string): Uint8Array {
   return utf8fromStringLoose(text);
 }
+
+const PEEK_BYTE_COUNT = 8192;
+
+/** Returns the beginning of a file in any encoding, for reading the ASCII markers that name its format and encoding. */
+export function peekText(bytes: Uint8Array): string {
+  return new TextDecoder(getBOMEncoding(bytes) ?? 'latin1').decode(bytes.subarray(0, PEEK_BYTE_COUNT));
+}
+
+const CONTROL_CHARACTERS = /[\x00-\x08\x0b\x0c\x0e-\x1f\ufffe\uffff]/g;
+
+/** Removes the characters that XML 1.0 cannot hold. Tabs and line breaks stay. */
+export function removeControlCharacters(text: string): string {
+  return text.replace(CONTROL_CHARACTERS, '');
+}

@@ -8,3 +8,8 @@ export class UnreadableFileError extends Error {
     this.reason = reason;
   }
 }
+
+/** Refuses the file with `violation`, the result of a check such as `findCountViolation`, unless that is null. */
+export function refuseViolation(violation: string | null): void {
+  if (violation !== null) throw new UnreadableFileError(`${violation}.`);
+}

@@ -1,0 +1,58 @@
+import { XMLParser, XMLValidator } from 'fast-xml-parser';
+
+import { LIMITS } from '../../model/limits';
+import { decodeText, peekText } from '../text-codec';
+import { UnreadableFileError } from '../unreadable-file-error';
+import { ATTRIBUTE_PREFIX, getChild, type XmlElement } from './xml-element';
+import { ENTITY_DECODER } from './xml-entities';
+
+const DECLARED_ENCODING = /^\s*<\?xml[^>]*\sencoding\s*=\s*["']([^"']+)["']/;
+
+/** Leaves room for formats that nest their tasks, so that an outline past its limit is refused by that limit's name. */
+export const MAX_XML_DEPTH = 2 * LIMITS.outlineDepth;
+
+const parser = new XMLParser({
+  ignoreAttributes: false,
+  attributeNamePrefix: ATTRIBUTE_PREFIX,
+  ignoreDeclaration: true,
+  ignorePiTags: true,
+  removeNSPrefix: true,
+  parseTagValue: false,
+  trimValues: false,
+  jPath: false,
+  maxNestedTags: MAX_XML_DEPTH,
+  entityDecoder: ENTITY_DECODER,
+  // Drops the indentation between elements; undefined keeps a value as it is.
+  tagValueProcessor: (_name, value, _path, _hasAttributes, isLeaf) => (isLeaf || value.trim() ? undefined : ''),
+});
+
+/** Decodes by the byte order mark, else by the user's `encoding`, else by the XML declaration, else as UTF-8. */
+export function decodeXml(bytes: Uint8Array, encoding?: string): string {
+  return decodeText(bytes, encoding ?? DECLARED_ENCODING.exec(peekText(bytes))?.[1]).trimStart();
+}
+
+export function createDamagedXmlError(): UnreadableFileError {
+  return new UnreadableFileError('Its XML is damaged or incomplete. Ask for the file to be saved and sent again.');
+}
+
+function parseDocument(text: string): XmlElement {
+  try {
+    return parser.parse(text);
+  } catch (error) {
+    if (error instanceof UnreadableFileError) throw error;
+    const isTooDeep = error instanceof Error && error.message === 'Maximum nested tags exceeded';
+    throw isTooDeep
+      ? new UnreadableFileError(`An outline can be up to ${LIMITS.outlineDepth} levels deep.`)
+      : createDamagedXmlError();
+  }
+}
+
+/** Returns the root element of `text`. Throws `UnreadableFileError` unless it is well-formed. */
+export function parseXml(text: string): XmlElement {
+  // The parser alone accepts truncated documents and mismatched tags.
+  if (XMLValidator.validate(text) !== true) throw createDamagedXmlError();
+  const document = parseDocument(text);
+  const root = getChild(document, Object.keys(document)[0]);
+  if (root === undefined) throw createDamagedXmlError();
+  return root;
+}
