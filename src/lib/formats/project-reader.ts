@@ -1,5 +1,6 @@
 import type { Job } from '../jobs/job';
 import type { ProjectDraft } from './draft';
+import type { ColumnMapping } from './table/table-fields';
 
 export type DateOrder = 'dmy' | 'mdy';
 
@@ -8,6 +9,7 @@ export interface ReadOptions {
   /** A WHATWG encoding label. */
   encoding?: string;
   dateOrder?: DateOrder;
+  columnMapping?: ColumnMapping;
 }
 
 /** Throws `UnreadableFileError`, or one of its subclasses when an answer in `options` would let it continue. */

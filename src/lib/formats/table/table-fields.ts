@@ -1,0 +1,57 @@
+/** The task fields that a column can hold, with the label of each, in the order in which the preview offers them. */
+export const TABLE_FIELD_LABELS = {
+  name: 'Name',
+  id: 'ID',
+  wbs: 'WBS',
+  outlineLevel: 'Outline level',
+  parent: 'Parent task',
+  group: 'Phase or group',
+  type: 'Type',
+  milestone: 'Milestone',
+  duration: 'Duration',
+  start: 'Start',
+  finish: 'Finish',
+  predecessors: 'Predecessors',
+  successors: 'Successors',
+  percentComplete: 'Percent complete',
+  status: 'Status',
+  actualStart: 'Actual start',
+  actualFinish: 'Actual finish',
+  constraintType: 'Constraint type',
+  constraintDate: 'Constraint date',
+  deadline: 'Deadline',
+  levelingDelay: 'Leveling delay',
+  resources: 'Resources',
+  cost: 'Cost',
+  actualCost: 'Actual cost',
+  baselineStart: 'Baseline start',
+  baselineFinish: 'Baseline finish',
+  baselineDuration: 'Baseline duration',
+  baselineCost: 'Baseline cost',
+  notes: 'Notes',
+} as const;
+
+export type TableField = keyof typeof TABLE_FIELD_LABELS;
+
+export const TABLE_FIELDS = Object.keys(TABLE_FIELD_LABELS) as TableField[];
+
+/** The user's choices, by `TableColumn.index`; null ignores a column. A column without an entry keeps its detected field. */
+export type ColumnMapping = Record<number, TableField | null>;
+
+export interface TableColumn {
+  /** 0 for column A. */
+  index: number;
+  /** The header's text, or "Column C" when it has none. */
+  header: string;
+  /** The first few values. */
+  samples: string[];
+  /** Null when the column is not imported. No two columns have the same field. */
+  field: TableField | null;
+}
+
+/** How a CSV file or a sheet was read, for the import preview. */
+export interface TableSummary {
+  /** Omitted for CSV. */
+  sheetName?: string;
+  columns: TableColumn[];
+}

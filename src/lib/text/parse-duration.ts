@@ -1,0 +1,84 @@
+import { getWeekdayHours } from '../calendar/working-time';
+import type { DraftLag } from '../formats/draft';
+import { parseTimeUnit, type TimeUnit, type UnitLanguage } from '../formats/terms/time-units';
+import type { Calendar } from '../model/types';
+import { normalizeMinusSigns, parseNumber, type DecimalSeparator } from './parse-number';
+
+/** How one file or form writes durations. */
+export interface DurationStyle {
+  hoursPerDay: number;
+  daysPerWeek: number;
+  decimalSeparator?: DecimalSeparator;
+  language?: UnitLanguage;
+  /** The unit of a bare number; days when omitted. */
+  defaultUnit?: TimeUnit;
+}
+
+/** Working days, 24-hour days or a percentage. */
+export type TimeSpan = DraftLag;
+
+const ELAPSED_DAYS: Record<TimeUnit, number> = {
+  minute: 1 / 1440,
+  hour: 1 / 24,
+  day: 1,
+  week: 7,
+  month: 30,
+  year: 365,
+  percent: 1,
+};
+const MAX_TEXT_LENGTH = 100;
+const SIGN = /^[+-]\s*/;
+const ESTIMATE_MARK = /\s*\?$/;
+const HOURS_AND_MINUTES = /^(\d+)[:h]([0-5]\d)(?::00)?$/;
+const AMOUNT_AND_UNIT = /^([.,]?\d(?:[.,'’\s]?\d)*)([^\d+-]*)/;
+
+export function getDurationStyle(calendar: Calendar): DurationStyle {
+  const weekHours = [0, 1, 2, 3, 4, 5, 6].reduce((sum, weekday) => sum + getWeekdayHours(calendar, weekday), 0);
+  return { hoursPerDay: calendar.hoursPerDay, daysPerWeek: weekHours / calendar.hoursPerDay };
+}
+
+function convertToWorkingDays(amount: number, unit: TimeUnit, { hoursPerDay, daysPerWeek }: DurationStyle): number {
+  if (unit === 'minute') return amount / 60 / hoursPerDay;
+  if (unit === 'hour') return amount / hoursPerDay;
+  if (unit === 'week') return amount * daysPerWeek;
+  if (unit === 'month') return amount * daysPerWeek * 4;
+  return unit === 'year' ? amount * daysPerWeek * 52 : amount;
+}
+
+function parseTerm(amountText: string, unitText: string, style: DurationStyle): TimeSpan | null {
+  // Nobody groups the digits of a duration with a point unless the decimal comma is their convention.
+  const amount = parseNumber(amountText, style.decimalSeparator ?? (amountText.includes('.') ? '.' : undefined));
+  const parsedUnit =
+    unitText === '' ? { unit: style.defaultUnit ?? 'day', isElapsed: false } : parseTimeUnit(unitText, style.language);
+  if (amount === null || parsedUnit === null) return null;
+  const { unit, isElapsed } = parsedUnit;
+  if (unit === 'percent') return { unit, value: amount };
+  if (isElapsed) return { unit: 'elapsed-days', value: amount * ELAPSED_DAYS[unit] };
+  return { unit: 'days', value: convertToWorkingDays(amount, unit, style) };
+}
+
+/** Parses a signed duration or lag: `3`, `2,5 days`, `3w 2d`, `1:30`, `-2ed`, `25%`. Returns null for other text. */
+export function parseTimeSpan(text: string, style: DurationStyle): TimeSpan | null {
+  if (text.length > MAX_TEXT_LENGTH) return null;
+  const signedText = normalizeMinusSigns(text.trim());
+  let remainingText = signedText.replace(SIGN, '').replace(ESTIMATE_MARK, '').replace(HOURS_AND_MINUTES, '$1h $2min');
+  let span: TimeSpan | undefined;
+  do {
+    const match = AMOUNT_AND_UNIT.exec(remainingText);
+    const term = match && parseTerm(match[1], match[2], style);
+    if (!term || (span && (span.unit !== term.unit || match[2] === ''))) return null;
+    span = { unit: term.unit, value: term.value + (span?.value ?? 0) };
+    remainingText = remainingText.slice(match[0].length);
+  } while (remainingText !== '');
+  return signedText.startsWith('-') ? { unit: span.unit, value: 0 - span.value } : span;
+}
+
+/** Parses a typed duration or lag as working days on `calendar`. Returns null for other text. */
+export function parseDurationDays(
+  text: string,
+  calendar: Calendar,
+  decimalSeparator?: DecimalSeparator,
+): number | null {
+  const span = parseTimeSpan(text, { ...getDurationStyle(calendar), decimalSeparator });
+  return span?.unit === 'days' ? span.value : null;
+}
