@@ -1,0 +1,38 @@
+import { getResource, getTaskAssignments } from '../model/assignment-index';
+import { getTask } from '../model/outline';
+import { assignmentSchema } from '../model/record-schemas';
+import type { Assignment, Project } from '../model/types';
+import { EditError, validateRecord } from './edit-error';
+import { upsertRecord, validateTotalCost } from './save-record';
+
+function validateTarget(project: Project, { id, taskId, resourceId }: Assignment): void {
+  if (getTask(project, taskId).type === 'summary') {
+    throw new EditError('A summary takes no assignments', { detail: 'Assign the resource to one of its tasks.' });
+  }
+  const resource = getResource(project, resourceId);
+  const sameResourceAssignments = getTaskAssignments(project, taskId).filter((item) => item.resourceId === resourceId);
+  // Repeated assignments that an import brought stay editable.
+  if (sameResourceAssignments.length > 0 && sameResourceAssignments.every((item) => item.id !== id)) {
+    const message = `${resource.name} is already assigned to this task`;
+    throw new EditError(message, { fieldErrors: { resourceId: message } });
+  }
+}
+
+/** Adds `assignment`, or replaces the one with its ID. */
+export function saveAssignment(project: Project, assignment: Assignment): Project {
+  validateTarget(project, assignment);
+  const assignments = upsertRecord(project.assignments, validateRecord(assignmentSchema, assignment));
+  return assignments === project.assignments ? project : validateTotalCost({ ...project, assignments });
+}
+
+export function deleteAssignment(project: Project, assignmentId: string): Project {
+  const assignments = project.assignments.filter(({ id }) => id !== assignmentId);
+  return assignments.length === project.assignments.length ? project : { ...project, assignments };
+}
+
+/** Sets the actual cost of one assignment, in minor units. Null returns it to "not entered". */
+export function setActualCost(project: Project, assignmentId: string, actualCost: number | null): Project {
+  const assignment = project.assignments.find(({ id }) => id === assignmentId);
+  if (assignment === undefined) throw new RangeError(`assignmentId ${assignmentId} is not in project ${project.id}`);
+  return saveAssignment(project, { ...assignment, actualCost });
+}
