@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+
+import type { IsoDate } from '@/lib/model/types';
+import { useServices } from '@/services/services-context';
+
+import { useAppColorScheme, useColors } from './theme-context';
+
+interface DatePickerProps {
+  title: string;
+  value: IsoDate;
+  onSelect(date: IsoDate): void;
+  /** Called after a selection too. */
+  onClose(): void;
+}
+
+/** The device's date picker, open while mounted. */
+export function DatePicker({ title, value, onSelect, onClose }: DatePickerProps): ReactNode {
+  const { DatePicker: DeviceDatePicker } = useServices();
+  const colors = useColors();
+  const colorScheme = useAppColorScheme();
+  return (
+    <DeviceDatePicker
+      title={title}
+      value={value}
+      colors={colors}
+      colorScheme={colorScheme}
+      onSelect={(date) => {
+        onClose();
+        onSelect(date);
+      }}
+      onDismiss={onClose}
+    />
+  );
+}

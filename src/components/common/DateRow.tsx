@@ -1,0 +1,49 @@
+import { useState, type ReactNode } from 'react';
+
+import { toEpochDay } from '@/lib/calendar/epoch-day';
+import type { IsoDate } from '@/lib/model/types';
+import { useDisplayFormat, useToday } from '@/state/hooks';
+
+import { DatePicker } from './DatePicker';
+import { IconButton } from './IconButton';
+import { ListRow, type ListRowProps } from './ListRow';
+
+interface DateRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'error' | 'isDisabled'> {
+  value: IsoDate | null;
+  onChange(date: IsoDate): void;
+  /** Adds a clear button while a date is set. */
+  onClear?(): void;
+  /** Shown while no date is set. */
+  placeholder?: string;
+  /** The date that the picker opens on while none is set; today by default. */
+  initialDate?: IsoDate;
+}
+
+export function DateRow({ value, onChange, onClear, placeholder = 'None', initialDate, ...rowProps }: DateRowProps): ReactNode {
+  const { formatDay } = useDisplayFormat();
+  const today = useToday();
+  const [isPicking, setIsPicking] = useState(false);
+  const clearLabel = `Clear ${rowProps.title.toLowerCase()}`;
+  return (
+    <>
+      <ListRow
+        {...rowProps}
+        value={value === null ? placeholder : formatDay(toEpochDay(value))}
+        onPress={() => setIsPicking(true)}
+        trailingControl={
+          onClear && value !== null && (
+            <IconButton icon="close-circle-outline" label={clearLabel} color="textSecondary" onPress={onClear} />
+          )
+        }
+      />
+      {isPicking && (
+        <DatePicker
+          title={rowProps.title}
+          value={value ?? initialDate ?? today}
+          onSelect={onChange}
+          onClose={() => setIsPicking(false)}
+        />
+      )}
+    </>
+  );
+}

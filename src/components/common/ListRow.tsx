@@ -1,0 +1,120 @@
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, View, type Role } from 'react-native';
+
+import { sizes, spacing, type ColorName } from '@/theme';
+
+import { AppText } from './AppText';
+import { FieldError } from './FieldError';
+import { Icon, type IconName } from './Icon';
+import { createThemedStyles } from './theme-context';
+
+export interface ListRowProps {
+  title: string;
+  titleColor?: ColorName;
+  subtitle?: string;
+  icon?: IconName;
+  iconColor?: ColorName;
+  /** Muted text at the right. */
+  value?: string;
+  /** Read-only content at the right, such as a badge. */
+  accessory?: ReactNode;
+  /** Controls with their own touch target and screen-reader focus, beside the row's. */
+  leadingControl?: ReactNode;
+  trailingControl?: ReactNode;
+  hasChevron?: boolean;
+  error?: string;
+  onPress?(): void;
+  /** With `isChecked`, makes the row a choice. */
+  role?: Extract<Role, 'button' | 'radio' | 'checkbox'>;
+  isChecked?: boolean;
+  isDisabled?: boolean;
+  /** Replaces the default, which reads the title, subtitle and value. */
+  accessibilityLabel?: string;
+}
+
+/** A full-width row with a hairline below it. */
+export function ListRow(props: ListRowProps): ReactNode {
+  const { title, titleColor, subtitle, icon, iconColor, value, accessory, leadingControl, trailingControl } = props;
+  const { hasChevron, error, onPress, role = 'button', isChecked, isDisabled, accessibilityLabel } = props;
+  const styles = useStyles();
+  const label = accessibilityLabel ?? [title, subtitle, value].filter(Boolean).join(', ');
+  const contentStyle = [styles.content, !!leadingControl && styles.afterControl, isDisabled && styles.disabled];
+
+  const content = (
+    <>
+      {icon && <Icon name={icon} size={21} color={iconColor ?? titleColor ?? 'textSecondary'} />}
+      <View style={styles.texts}>
+        <AppText variant="label" color={titleColor} numberOfLines={3}>
+          {title}
+        </AppText>
+        {!!subtitle && (
+          <AppText variant="caption" color="textSecondary">
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      {value !== undefined && (
+        <AppText color="textSecondary" style={styles.value}>
+          {value}
+        </AppText>
+      )}
+      {accessory}
+      {role === 'radio' && isChecked && <Icon name="checkmark" color="accent" />}
+      {role === 'checkbox' && (
+        <Icon name={isChecked ? 'checkbox' : 'square-outline'} size={24} color={isChecked ? 'accent' : 'textSecondary'} />
+      )}
+      {hasChevron && <Icon name="chevron-forward" size={17} color="textSecondary" />}
+    </>
+  );
+
+  return (
+    <View>
+      <View style={styles.row}>
+        {!!leadingControl && <View style={styles.leadingControl}>{leadingControl}</View>}
+        {onPress ? (
+          <Pressable
+            role={role}
+            aria-label={label}
+            aria-checked={isChecked}
+            disabled={isDisabled}
+            onPress={() => onPress()}
+            style={({ pressed }) => [contentStyle, pressed && styles.pressed]}
+          >
+            {content}
+          </Pressable>
+        ) : (
+          <View accessible style={contentStyle}>
+            {content}
+          </View>
+        )}
+        {!!trailingControl && <View style={styles.trailingControl}>{trailingControl}</View>}
+      </View>
+      <FieldError message={error} style={styles.error} />
+      <View style={styles.separator} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) =>
+  StyleSheet.create({
+    row: { flexDirection: 'row', alignItems: 'center' },
+    content: {
+      flex: 1,
+      minHeight: sizes.row,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.md,
+      paddingHorizontal: spacing.lg,
+      paddingVertical: 10,
+    },
+    afterControl: { paddingLeft: spacing.xs },
+    leadingControl: { paddingLeft: 6 },
+    trailingControl: { flexShrink: 1, maxWidth: '62%', marginLeft: -spacing.md, paddingRight: spacing.md },
+    texts: { flex: 1 },
+    value: { maxWidth: '55%', textAlign: 'right' },
+    error: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+    separator: { height: StyleSheet.hairlineWidth, marginLeft: spacing.lg, backgroundColor: colors.separator },
+    pressed: { backgroundColor: colors.pressed },
+    disabled: { opacity: 0.4 },
+  }),
+);

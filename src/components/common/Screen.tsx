@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { sizes, spacing } from '@/theme';
+
+import { useColors } from './theme-context';
+
+interface ScreenProps {
+  header?: ReactNode;
+  /** Buttons pinned under the content. */
+  footer?: ReactNode;
+  background?: 'surface' | 'canvas';
+  /** Lets charts and grids use the whole width of a tablet. */
+  isFullWidth?: boolean;
+  /** Leaves the bottom inset to the tab bar. */
+  isTab?: boolean;
+  children: ReactNode;
+}
+
+/** The frame of every screen: safe areas, keyboard avoidance and the width limit. */
+export function Screen({ header, footer, background = 'surface', isFullWidth, isTab, children }: ScreenProps): ReactNode {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const insetStyle = {
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: isTab ? 0 : insets.bottom,
+  };
+  return (
+    // Edge-to-edge Android does not resize the window for the keyboard, so both platforms use padding.
+    <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: colors[background] }]}>
+      <View style={[styles.fill, insetStyle]}>
+        {header}
+        <View style={[styles.fill, !isFullWidth && styles.column]}>
+          <View style={styles.fill}>{children}</View>
+          {!!footer && <View style={styles.footer}>{footer}</View>}
+        </View>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** The scrolling body of a form or page. */
+export function ScreenScrollView(props: ScrollViewProps & { ref?: React.Ref<ScrollView> }): ReactNode {
+  return <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrollContent} {...props} />;
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: { width: '100%', maxWidth: sizes.maxContentWidth, alignSelf: 'center' },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.md },
+  scrollContent: { flexGrow: 1, paddingBottom: spacing.xl },
+});

@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, Switch } from 'react-native';
+
+import { lightColors, spacing } from '@/theme';
+
+import { ListRow, type ListRowProps } from './ListRow';
+import { useColors } from './theme-context';
+
+interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon'> {
+  isOn: boolean;
+  onChange(isOn: boolean): void;
+}
+
+export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): ReactNode {
+  const colors = useColors();
+  return (
+    <ListRow
+      {...rowProps}
+      trailingControl={
+        <Switch
+          aria-label={rowProps.title}
+          value={isOn}
+          onValueChange={onChange}
+          trackColor={{ false: colors.baseline, true: colors.accent }}
+          thumbColor={lightColors.surface}
+          style={styles.switch}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  switch: { marginHorizontal: spacing.xs },
+});

@@ -1,0 +1,69 @@
+import { createContext, useCallback, useContext, useState, type ReactNode } from 'react';
+
+import { useServices } from '@/services/services-context';
+
+import { useColors } from '../common/theme-context';
+
+export interface Confirmation {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+}
+
+type Confirm = (confirmation: Confirmation) => Promise<boolean>;
+
+interface PendingConfirmation extends Confirmation {
+  resolve(isConfirmed: boolean): void;
+}
+
+const ConfirmContext = createContext<Confirm | null>(null);
+
+/** Returns a function that asks the user in a dialog, and resolves to whether they confirmed. */
+export function useConfirm(): Confirm {
+  const confirm = useContext(ConfirmContext);
+  if (confirm === null) throw new Error('useConfirm must be called under ConfirmProvider');
+  return confirm;
+}
+
+export function ConfirmProvider({ children }: { children: ReactNode }): ReactNode {
+  const { ConfirmDialog } = useServices();
+  const colors = useColors();
+  // The text stays after the answer, so that the dialog does not go blank while it fades out.
+  const [confirmation, setConfirmation] = useState<PendingConfirmation | null>(null);
+  const [isVisible, setIsVisible] = useState(false);
+
+  const confirm = useCallback<Confirm>(
+    (request) =>
+      new Promise((resolve) => {
+        setConfirmation({ ...request, resolve });
+        setIsVisible(true);
+      }),
+    [],
+  );
+
+  function closeDialog(isConfirmed: boolean): void {
+    setIsVisible(false);
+    confirmation?.resolve(isConfirmed);
+  }
+
+  return (
+    <ConfirmContext value={confirm}>
+      {children}
+      {confirmation !== null && (
+        <ConfirmDialog
+          isVisible={isVisible}
+          title={confirmation.title}
+          message={confirmation.message}
+          confirmLabel={confirmation.confirmLabel}
+          cancelLabel={confirmation.cancelLabel ?? 'Cancel'}
+          isDestructive={confirmation.isDestructive ?? false}
+          colors={colors}
+          onConfirm={() => closeDialog(true)}
+          onCancel={() => closeDialog(false)}
+        />
+      )}
+    </ConfirmContext>
+  );
+}

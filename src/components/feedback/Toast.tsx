@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { motion, radii, sizes, spacing } from '@/theme';
+
+import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
+import { createThemedStyles } from '../common/theme-context';
+
+export interface ToastContent {
+  message: string;
+  detail?: string | null;
+  isError?: boolean;
+  action?: { label: string; onPress(): void };
+}
+
+interface ToastProps {
+  content: ToastContent;
+  dockHeight: number;
+  onDismiss(): void;
+}
+
+export function Toast({ content, dockHeight, onDismiss }: ToastProps): ReactNode {
+  const { message, detail, isError, action } = content;
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const position = Keyboard.isVisible()
+    ? { top: insets.top + sizes.header }
+    : { bottom: insets.bottom + sizes.tabBar + spacing.lg + dockHeight };
+  return (
+    <View style={[styles.layer, position]}>
+      <Animated.View entering={FadeIn.duration(motion.enter)} exiting={FadeOut.duration(motion.exit)} style={styles.toast}>
+        <Pressable role="alert" onPress={onDismiss} style={styles.body}>
+          {isError && <Icon name="alert-circle" size={20} color="onInverse" />}
+          <View style={styles.texts}>
+            <AppText variant="label" color="onInverse" numberOfLines={3}>
+              {message}
+            </AppText>
+            {!!detail && (
+              <AppText variant="caption" color="onInverse" numberOfLines={4}>
+                {detail}
+              </AppText>
+            )}
+          </View>
+        </Pressable>
+        {action && (
+          <Pressable
+            role="button"
+            onPress={() => {
+              onDismiss();
+              action.onPress();
+            }}
+            style={({ pressed }) => [styles.action, pressed && styles.pressed]}
+          >
+            <AppText variant="bodyStrong" color="inverseAccent">
+              {action.label}
+            </AppText>
+          </Pressable>
+        )}
+      </Animated.View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) =>
+  StyleSheet.create({
+    layer: { position: 'absolute', left: spacing.md, right: spacing.md, alignItems: 'center', pointerEvents: 'box-none' },
+    toast: {
+      width: '100%',
+      maxWidth: 480,
+      flexDirection: 'row',
+      borderRadius: radii.md,
+      backgroundColor: colors.inverseSurface,
+      boxShadow: `0 6px 20px ${colors.shadow}`,
+    },
+    body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+    texts: { flex: 1 },
+    action: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingHorizontal: spacing.lg },
+    pressed: { opacity: 0.6 },
+  }),
+);

@@ -1,0 +1,68 @@
+import { useFocusEffect } from 'expo-router';
+import { createContext, useCallback, useContext, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import { useStores } from '@/state/stores-context';
+
+import { Toast, type ToastContent } from './Toast';
+
+const SHORT_TIMEOUT_MS = 3000;
+const LONG_TIMEOUT_MS = 6000;
+
+interface ToastControls {
+  showToast(content: ToastContent): void;
+  setDockHeight(height: number): void;
+}
+
+const ToastContext = createContext<ToastControls | null>(null);
+
+function useToastControls(): ToastControls {
+  const controls = useContext(ToastContext);
+  if (controls === null) throw new Error('Toast hooks must be called under ToastProvider');
+  return controls;
+}
+
+export function useToast(): (content: ToastContent) => void {
+  return useToastControls().showToast;
+}
+
+/** Keeps toasts above a card of `height` that is docked over the tab bar, while its screen is focused. */
+export function useToastClearance(height: number): void {
+  const { setDockHeight } = useToastControls();
+  useFocusEffect(
+    useCallback(() => {
+      setDockHeight(height);
+      return () => setDockHeight(0);
+    }, [height, setDockHeight]),
+  );
+}
+
+export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
+  const { openProject } = useStores();
+  const [content, setContent] = useState<ToastContent | null>(null);
+  const [dockHeight, setDockHeight] = useState(0);
+  const controls = useMemo(() => ({ showToast: setContent, setDockHeight }), []);
+
+  // A toast describes the latest edit, and its Undo must never revert a later one.
+  useEffect(
+    () =>
+      openProject.subscribe((state, previousState) => {
+        if (previousState.project !== null && state.project !== previousState.project) setContent(null);
+      }),
+    [openProject],
+  );
+
+  useEffect(() => {
+    if (content === null) return undefined;
+    AccessibilityInfo.announceForAccessibility([content.message, content.detail].filter(Boolean).join('. '));
+    const timer = setTimeout(() => setContent(null), content.action || content.detail ? LONG_TIMEOUT_MS : SHORT_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [content]);
+
+  return (
+    <ToastContext value={controls}>
+      {children}
+      {content !== null && <Toast content={content} dockHeight={dockHeight} onDismiss={() => setContent(null)} />}
+    </ToastContext>
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+
+import { useOpenProject } from '@/state/hooks';
+import { useProject } from '@/state/project-context';
+
+import { MenuSheet, type MenuItem } from '../common/MenuSheet';
+import { useUndoActions } from '../feedback/use-undo-actions';
+import { openProjectScreen } from './project-routes';
+
+interface ProjectMenuProps {
+  leadingItems: MenuItem[];
+  onClose(): void;
+}
+
+export function ProjectMenu({ leadingItems, onClose }: ProjectMenuProps): ReactNode {
+  const { id, name } = useProject();
+  const undoLabel = useOpenProject((state) => state.undoLabel);
+  const redoLabel = useOpenProject((state) => state.redoLabel);
+  const { undo, redo } = useUndoActions();
+
+  const items: MenuItem[] = [
+    ...leadingItems,
+    { label: 'Baseline and earned value', icon: 'trending-up-outline', onPress: () => openProjectScreen(id, 'baseline') },
+    { label: 'Export', icon: 'share-outline', onPress: () => openProjectScreen(id, 'export') },
+    { label: 'Merge updates', icon: 'git-merge-outline', onPress: () => openProjectScreen(id, 'merge') },
+    { label: 'Project settings', icon: 'options-outline', onPress: () => openProjectScreen(id, 'settings') },
+  ];
+  if (undoLabel !== null) items.push({ label: `Undo ${undoLabel}`, icon: 'arrow-undo-outline', onPress: undo });
+  if (redoLabel !== null) items.push({ label: `Redo ${redoLabel}`, icon: 'arrow-redo-outline', onPress: redo });
+  return <MenuSheet title={name} items={items} onClose={onClose} />;
+}
