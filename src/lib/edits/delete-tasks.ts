@@ -1,0 +1,17 @@
+import type { Project } from '../model/types';
+import { getSubtreeTaskIds } from './selection';
+import { convertEmptySummaries } from './summary-conversion';
+
+/** Deletes the tasks with their descendants, links and assignments. Baseline entries stay, to keep planned value. */
+export function deleteTasks(project: Project, taskIds: readonly string[]): Project {
+  const deletedIds = getSubtreeTaskIds(project, taskIds);
+  if (deletedIds.size === 0) return project;
+  return {
+    ...project,
+    tasks: convertEmptySummaries(project.tasks.filter(({ id }) => !deletedIds.has(id))),
+    dependencies: project.dependencies.filter(
+      ({ predecessorId, successorId }) => !deletedIds.has(predecessorId) && !deletedIds.has(successorId),
+    ),
+    assignments: project.assignments.filter(({ taskId }) => !deletedIds.has(taskId)),
+  };
+}

@@ -1,0 +1,55 @@
+import { LIMITS } from '../model/limits';
+import { getOutline, getTaskIndex } from '../model/outline';
+import type { IdGenerator, Project, Task } from '../model/types';
+import { getSchedule } from '../schedule/calculate-schedule';
+
+const COPY_SUFFIX = ' copy';
+const UNSTARTED_FIELDS = { percentComplete: 0, actualStart: null, actualFinish: null, levelingDelayDays: 0 };
+
+function getCopyName({ name }: Task): string {
+  return name.length + COPY_SUFFIX.length <= LIMITS.nameLength ? name + COPY_SUFFIX : name;
+}
+
+/**
+ * Inserts a copy of a task and its descendants after them, with their assignments and the links among them.
+ * The copy is new work, so it has no progress, actual cost or leveling delay. Its root takes the ID `copyId`.
+ */
+export function duplicateTask(project: Project, taskId: string, copyId: string, createId: IdGenerator): Project {
+  const rootIndex = getTaskIndex(project, taskId);
+  const endIndex = getOutline(project.tasks).subtreeEndIndexes[rootIndex];
+  const subtree = project.tasks.slice(rootIndex, endIndex);
+  const copyIds = new Map(subtree.map(({ id }) => [id, id === taskId ? copyId : createId()]));
+
+  const copiedTasks = subtree.map((task) => ({
+    ...task,
+    ...UNSTARTED_FIELDS,
+    id: copyIds.get(task.id)!,
+    ...(task.id === taskId ? { name: getCopyName(task) } : { parentId: copyIds.get(task.parentId!)! }),
+  }));
+  // Leaving out the links that break imported cycles keeps the copy from repeating those cycles.
+  const ignoredDependencies = new Set(getSchedule(project).cycles.map(({ ignoredLink }) => ignoredLink.dependency));
+  const copiedDependencies = project.dependencies
+    .filter(({ predecessorId, successorId }) => copyIds.has(predecessorId) && copyIds.has(successorId))
+    .filter((dependency) => !ignoredDependencies.has(dependency))
+    .map((dependency) => ({
+      ...dependency,
+      id: createId(),
+      predecessorId: copyIds.get(dependency.predecessorId)!,
+      successorId: copyIds.get(dependency.successorId)!,
+    }));
+  const copiedAssignments = project.assignments
+    .filter((assignment) => copyIds.has(assignment.taskId))
+    .map((assignment) => ({
+      ...assignment,
+      id: createId(),
+      taskId: copyIds.get(assignment.taskId)!,
+      actualCost: null,
+    }));
+
+  return {
+    ...project,
+    tasks: project.tasks.slice(0, endIndex).concat(copiedTasks, project.tasks.slice(endIndex)),
+    dependencies: project.dependencies.concat(copiedDependencies),
+    assignments: project.assignments.concat(copiedAssignments),
+  };
+}

@@ -1,0 +1,35 @@
+import type { Project } from '../model/types';
+import { getSchedule } from '../schedule/calculate-schedule';
+import { buildNetwork } from '../schedule/network';
+import type { Cycle } from '../schedule/types';
+import { EditError } from './edit-error';
+
+const MAX_LISTED_TASK_COUNT = 8;
+
+function describeLoop({ tasks }: Project, { taskIndexes }: Cycle): string {
+  const names = taskIndexes.slice(0, MAX_LISTED_TASK_COUNT).map((index) => tasks[index].name);
+  const omittedCount = taskIndexes.length - names.length;
+  return [...names, ...(omittedCount > 0 ? [`${omittedCount} more`] : []), names[0]].join(' → ');
+}
+
+/** An imported plan can already hold cycles, so this looks only for one that `editedProject` adds. */
+function findNewCycle(project: Project, editedProject: Project): Cycle | undefined {
+  const { cycles } = getSchedule(editedProject);
+  if (cycles.length === 0) return undefined;
+  const knownCycles = getSchedule(project).cycles;
+  if (knownCycles.length === 0) return cycles[0];
+
+  const ignoredDependencies = new Set(knownCycles.map(({ ignoredLink }) => ignoredLink.dependency));
+  if (cycles.length > knownCycles.length) {
+    return cycles.find(({ ignoredLink }) => !ignoredDependencies.has(ignoredLink.dependency));
+  }
+  const dependencies = editedProject.dependencies.filter((dependency) => !ignoredDependencies.has(dependency));
+  return buildNetwork({ ...editedProject, dependencies }).cycles[0];
+}
+
+/** Returns `editedProject`, or throws an `EditError` that lists the tasks of the loop that it adds to `project`. */
+export function refuseNewLoop(project: Project, editedProject: Project): Project {
+  const cycle = findNewCycle(project, editedProject);
+  if (cycle === undefined) return editedProject;
+  throw new EditError('This link would create a loop', { detail: describeLoop(editedProject, cycle) });
+}
