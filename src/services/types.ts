@@ -5,6 +5,26 @@ import type { IdGenerator, IsoDate } from '@/lib/model/types';
 
 export type Unsubscribe = () => void;
 
+export interface StoredFile {
+  name: string;
+  byteCount: number;
+  /** Milliseconds since the epoch. */
+  modifiedAt: number;
+}
+
+/** The app's private directory. No operation is atomic; `storage/document-store.ts` builds safe saves on them. */
+export interface FileStorage {
+  list(): Promise<StoredFile[]>;
+  exists(name: string): Promise<boolean>;
+  /** Resolves to null when the file does not exist. */
+  read(name: string): Promise<Uint8Array | null>;
+  write(name: string, bytes: Uint8Array): Promise<void>;
+  /** Replaces `targetName` if it exists. */
+  rename(sourceName: string, targetName: string): Promise<void>;
+  /** Does nothing when the file does not exist. */
+  remove(name: string): Promise<void>;
+}
+
 export interface PickedFile {
   name: string;
   /** Null when the system does not report it. */
@@ -47,6 +67,8 @@ export interface Clock {
   getToday(): IsoDate;
   /** The current instant in ISO 8601, UTC. */
   getTimestamp(): string;
+  /** Calls `onMidnight` each time the local date changes while the app is running. */
+  subscribeToMidnight(onMidnight: () => void): Unsubscribe;
 }
 
 export interface Haptics {
@@ -109,6 +131,7 @@ export interface ConfirmDialogProps {
 
 /** Everything that the app takes from the device. An entry point creates it once and hands it to `Root`. */
 export interface Services {
+  storage: FileStorage;
   filePicker: FilePicker;
   incomingFiles: IncomingFiles;
   shareSheet: ShareSheet;
@@ -120,6 +143,7 @@ export interface Services {
   appearance: AppearanceService;
   foreground: ForegroundState;
   locale: DeviceLocale;
+  appVersion: string;
   DatePicker: ComponentType<DatePickerProps>;
   ConfirmDialog: ComponentType<ConfirmDialogProps>;
   SheetTextInput: ComponentType<TextInputProps>;

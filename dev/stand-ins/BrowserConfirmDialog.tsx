@@ -1,0 +1,23 @@
+import { StyleSheet, Text } from 'react-native';
+
+import type { ConfirmDialogProps } from '@/services/types';
+
+import { BrowserDialogFrame } from './BrowserDialogFrame';
+
+export function BrowserConfirmDialog(props: ConfirmDialogProps) {
+  const { isVisible, title, message, confirmLabel, cancelLabel, isDestructive, colors, onConfirm, onCancel } = props;
+  if (!isVisible) return null;
+  const buttons = [
+    { label: cancelLabel, color: colors.text, onPress: onCancel },
+    { label: confirmLabel, color: isDestructive ? colors.red : colors.accent, onPress: onConfirm },
+  ];
+  return (
+    <BrowserDialogFrame title={title} colors={colors} buttons={buttons} onDismiss={onCancel}>
+      <Text style={[styles.message, { color: colors.textSecondary }]}>{message}</Text>
+    </BrowserDialogFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  message: { padding: 20, paddingTop: 8, fontSize: 14, lineHeight: 20, textAlign: 'center' },
+});

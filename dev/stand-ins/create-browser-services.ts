@@ -1,0 +1,50 @@
+import { randomUUID } from 'expo-crypto';
+import { TextInput } from 'react-native';
+
+import { appVersion } from '@/services/device/app-version';
+import { clock } from '@/services/device/clock';
+import { getDeviceLocale } from '@/services/device/locale';
+import type { ForegroundState, Services } from '@/services/types';
+
+import { browserFilePicker, browserPdfPrinter, browserShareSheet, browserViewCapture } from './browser-files';
+import { createBrowserStorage } from './browser-storage';
+import { BrowserConfirmDialog } from './BrowserConfirmDialog';
+import { BrowserDatePicker } from './BrowserDatePicker';
+
+const browserForeground: ForegroundState = {
+  subscribe(onChange) {
+    const controller = new AbortController();
+    const options = { signal: controller.signal };
+    document.addEventListener('visibilitychange', () => onChange(!document.hidden), options);
+    // A reload fires this first, which gives pending saves the most time.
+    window.addEventListener('beforeunload', () => onChange(false), options);
+    return () => controller.abort();
+  },
+};
+
+const doNothing = (): void => {};
+
+export function createBrowserServices(): Services {
+  return {
+    storage: createBrowserStorage(),
+    filePicker: browserFilePicker,
+    incomingFiles: { subscribe: () => doNothing },
+    shareSheet: browserShareSheet,
+    pdfPrinter: browserPdfPrinter,
+    viewCapture: browserViewCapture,
+    clock,
+    createId: randomUUID,
+    haptics: { playSelection: doNothing, playSuccess: doNothing, playWarning: doNothing },
+    appearance: {
+      setPreference(preference) {
+        document.documentElement.style.colorScheme = preference === 'system' ? 'light dark' : preference;
+      },
+    },
+    foreground: browserForeground,
+    locale: getDeviceLocale(),
+    appVersion,
+    DatePicker: BrowserDatePicker,
+    ConfirmDialog: BrowserConfirmDialog,
+    SheetTextInput: TextInput,
+  };
+}

@@ -1,0 +1,109 @@
+import { NewerFormatError } from '@/lib/formats/gan/gan-document';
+import { decodeText, encodeUtf8, EncodingError } from '@/lib/formats/text-codec';
+import { UnreadableFileError } from '@/lib/formats/unreadable-file-error';
+
+import { createSerialExecutor } from '../serial-executor';
+import type { FileStorage } from '../types';
+
+const TEMPORARY_SUFFIX = '.tmp';
+const BACKUP_SUFFIX = '.bak';
+const CORRUPT_SUFFIX = '.corrupt';
+/** The files that can hold a document's content, in order of preference. */
+const VERSION_SUFFIXES = ['', TEMPORARY_SUFFIX, BACKUP_SUFFIX];
+
+/** Throws `UnreadableFileError` when `text` is not a valid document. */
+type Parser<Value> = (text: string) => Value;
+
+interface LoadedDocument<Value> {
+  value: Value;
+  /** True when the newest version was damaged or missing, so `value` may lack the latest changes. */
+  wasRecovered: boolean;
+}
+
+/** Text documents that survive a crash or a full disk at any step of a save. */
+export interface DocumentStore {
+  /** Maps each document's name to a signature that changes when it is saved, or to null when it needs recovery. */
+  listSignatures(): Promise<Map<string, string | null>>;
+  /** Resolves to null when there is no such document. Rejects with `UnreadableFileError` when no version is valid. */
+  load<Value>(name: string, parse: Parser<Value>): Promise<LoadedDocument<Value> | null>;
+  /** Returns the preferred version's bytes without validating them. */
+  readRawBytes(name: string): Promise<Uint8Array | null>;
+  save(name: string, text: string): Promise<void>;
+  remove(name: string): Promise<void>;
+}
+
+function parseVersion<Value>(bytes: Uint8Array, parse: Parser<Value>): { value: Value } | UnreadableFileError {
+  try {
+    return { value: parse(decodeText(bytes)) };
+  } catch (error) {
+    if (error instanceof EncodingError) return new UnreadableFileError('It is damaged or incomplete.');
+    if (error instanceof UnreadableFileError && !(error instanceof NewerFormatError)) return error;
+    throw error;
+  }
+}
+
+export function createDocumentStore(storage: FileStorage): DocumentStore {
+  // A load that ran between the steps of a save would mistake it for a crash.
+  const runExclusively = createSerialExecutor();
+
+  async function listSignatures(): Promise<Map<string, string | null>> {
+    const signatures = new Map<string, string | null>();
+    for (const { name, byteCount, modifiedAt } of await storage.list()) {
+      const suffix = [TEMPORARY_SUFFIX, BACKUP_SUFFIX, CORRUPT_SUFFIX].find((ending) => name.endsWith(ending));
+      if (suffix === undefined) {
+        signatures.set(name, `${byteCount}:${modifiedAt}`);
+      } else if (suffix !== CORRUPT_SUFFIX) {
+        const documentName = name.slice(0, -suffix.length);
+        if (!signatures.has(documentName)) signatures.set(documentName, null);
+      }
+    }
+    return signatures;
+  }
+
+  async function load<Value>(name: string, parse: Parser<Value>): Promise<LoadedDocument<Value> | null> {
+    let firstError: UnreadableFileError | null = null;
+    for (const suffix of VERSION_SUFFIXES) {
+      const bytes = await storage.read(name + suffix);
+      if (bytes === null) continue;
+      const result = parseVersion(bytes, parse);
+      if (result instanceof UnreadableFileError) {
+        // An incomplete temporary file is a save that never finished, not a damaged document.
+        if (suffix !== TEMPORARY_SUFFIX) firstError ??= result;
+        continue;
+      }
+      if (firstError !== null) await storage.rename(name, name + CORRUPT_SUFFIX);
+      if (suffix !== '') await storage.rename(name + suffix, name);
+      return { value: result.value, wasRecovered: firstError !== null || suffix === BACKUP_SUFFIX };
+    }
+    if (firstError !== null) throw firstError;
+    await storage.remove(name + TEMPORARY_SUFFIX);
+    return null;
+  }
+
+  async function readRawBytes(name: string): Promise<Uint8Array | null> {
+    for (const suffix of VERSION_SUFFIXES) {
+      const bytes = await storage.read(name + suffix);
+      if (bytes !== null) return bytes;
+    }
+    return null;
+  }
+
+  async function save(name: string, text: string): Promise<void> {
+    await storage.write(name + TEMPORARY_SUFFIX, encodeUtf8(text));
+    if (await storage.exists(name)) await storage.rename(name, name + BACKUP_SUFFIX);
+    await storage.rename(name + TEMPORARY_SUFFIX, name);
+  }
+
+  async function remove(name: string): Promise<void> {
+    // The main file goes last, so an interrupted removal cannot bring an older version back.
+    for (const suffix of [CORRUPT_SUFFIX, BACKUP_SUFFIX, TEMPORARY_SUFFIX, '']) await storage.remove(name + suffix);
+  }
+
+  return {
+    listSignatures: () => runExclusively(listSignatures),
+    load: (name, parse) => runExclusively(() => load(name, parse)),
+    readRawBytes: (name) => runExclusively(() => readRawBytes(name)),
+    save: (name, text) => runExclusively(() => save(name, text)),
+    remove: (name) => runExclusively(() => remove(name)),
+  };
+}

@@ -1,0 +1,40 @@
+import type { Job } from '@/lib/jobs/job';
+
+import { yieldToUi } from './yield-to-ui';
+
+export const CANCELLED = Symbol('cancelled');
+
+const TIME_SLICE_MS = 16;
+
+export interface RunningJob<Result> {
+  /** Rejects with whatever the job throws. */
+  result: Promise<Result | typeof CANCELLED>;
+  cancel(): void;
+}
+
+/** Runs `job` in slices of about one frame. It yields before the first slice too, so a progress screen can paint. */
+export function runCancellableJob<Result>(
+  job: Job<Result>,
+  { onProgress }: { onProgress?: (progress: number) => void } = {},
+): RunningJob<Result> {
+  let isCancelled = false;
+
+  async function runSlices(): Promise<Result | typeof CANCELLED> {
+    for (;;) {
+      await yieldToUi();
+      if (isCancelled) return CANCELLED;
+      const sliceEnd = Date.now() + TIME_SLICE_MS;
+      let step = job.next();
+      while (!step.done && Date.now() < sliceEnd) step = job.next();
+      if (step.done) return step.value;
+      onProgress?.(step.value);
+    }
+  }
+
+  return {
+    result: runSlices(),
+    cancel() {
+      isCancelled = true;
+    },
+  };
+}

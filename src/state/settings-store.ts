@@ -1,0 +1,58 @@
+import { z } from 'zod';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { parseJsonDocument } from '@/lib/formats/json-document';
+import { createDefaultSettings, settingsSchema, type Settings } from '@/lib/model/settings';
+import type { DocumentStore } from '@/services/storage/document-store';
+import type { Services } from '@/services/types';
+
+import { createSaveQueue, type SaveQueue } from './save-queue';
+
+const FILE_NAME = 'settings.json';
+const FORMAT_VERSION = 1;
+const settingsFileSchema = z.object({ settings: settingsSchema });
+
+export interface SettingsState {
+  isLoaded: boolean;
+  settings: Settings;
+  /** Throws when `changes` is invalid; a form validates with `settingsSchema` first. */
+  update(changes: Partial<Settings>): void;
+}
+
+interface SettingsStoreParts {
+  store: StoreApi<SettingsState>;
+  saveQueue: SaveQueue<Settings>;
+  loaded: Promise<void>;
+}
+
+export function createSettingsStore({ locale, appearance }: Services, documents: DocumentStore): SettingsStoreParts {
+  const saveQueue = createSaveQueue<Settings>((name, settings) =>
+    documents.save(name, JSON.stringify({ formatVersion: FORMAT_VERSION, settings })),
+  );
+  let changesBeforeLoad: Partial<Settings> | null = null;
+
+  const store = createStore<SettingsState>((set, get) => ({
+    isLoaded: false,
+    settings: createDefaultSettings(locale),
+    update(changes) {
+      const settings = settingsSchema.parse({ ...get().settings, ...changes });
+      set({ settings });
+      if (changes.appearance !== undefined) appearance.setPreference(changes.appearance);
+      if (get().isLoaded) saveQueue.getState().enqueue(FILE_NAME, settings);
+      else changesBeforeLoad = { ...changesBeforeLoad, ...changes };
+    },
+  }));
+
+  async function loadSettings(): Promise<void> {
+    // Unreadable settings must not keep the user from their plans, so the defaults apply.
+    const document = await documents
+      .load(FILE_NAME, (text) => parseJsonDocument(text, settingsFileSchema).settings)
+      .catch(() => null);
+    const settings = { ...store.getState().settings, ...document?.value, ...changesBeforeLoad };
+    appearance.setPreference(settings.appearance);
+    store.setState({ isLoaded: true, settings });
+    if (changesBeforeLoad !== null) saveQueue.getState().enqueue(FILE_NAME, settings);
+  }
+
+  return { store, saveQueue, loaded: loadSettings() };
+}

@@ -1,0 +1,63 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { Settings } from '@/lib/model/settings';
+import type { Project } from '@/lib/model/types';
+import { createDocumentStore } from '@/services/storage/document-store';
+import type { Services } from '@/services/types';
+
+import { createOpenProjectStore, type OpenProjectState } from './open-project-store';
+import { createProjectIndex } from './project-index';
+import { createProjectListStore, type ProjectListState } from './project-list-store';
+import { createProjectRepository } from './project-repository';
+import { createRecoveryStore, type RecoveryState } from './recovery-store';
+import type { SaveQueue } from './save-queue';
+import { createSettingsStore, type SettingsState } from './settings-store';
+import { createTodayStore, type TodayState } from './today-store';
+
+export interface Stores {
+  settings: StoreApi<SettingsState>;
+  today: StoreApi<TodayState>;
+  projectList: StoreApi<ProjectListState>;
+  openProject: StoreApi<OpenProjectState>;
+  recovery: StoreApi<RecoveryState>;
+  projectSaves: SaveQueue<Project>;
+  settingsSaves: SaveQueue<Settings>;
+  /** Writes every unsaved change now. It never rejects. */
+  flushSaves(): Promise<void>;
+}
+
+/** Creates the app's state, and starts loading the settings and the project list. */
+export function createStores(services: Services): Stores {
+  const documents = createDocumentStore(services.storage);
+  const settings = createSettingsStore(services, documents);
+  const recovery = createRecoveryStore();
+  const repository = createProjectRepository(documents, ({ name }) => recovery.getState().report(name));
+  const index = createProjectIndex(documents);
+  const openProject = createOpenProjectStore({
+    repository,
+    index,
+    clock: services.clock,
+    getDefaultZoom: () => settings.loaded.then(() => settings.store.getState().settings.defaultZoom),
+  });
+  const projectList = createProjectListStore({ services, repository, index, openProject });
+
+  async function flushSaves(): Promise<void> {
+    await Promise.all([repository.saveQueue.getState().flush(), settings.saveQueue.getState().flush(), index.flush()]);
+  }
+
+  services.foreground.subscribe((isForeground) => {
+    if (!isForeground) void flushSaves();
+  });
+  void projectList.getState().refresh();
+
+  return {
+    settings: settings.store,
+    today: createTodayStore(services),
+    projectList,
+    openProject,
+    recovery,
+    projectSaves: repository.saveQueue,
+    settingsSaves: settings.saveQueue,
+    flushSaves,
+  };
+}
