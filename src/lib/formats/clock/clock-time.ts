@@ -1,0 +1,87 @@
+import { toIsoDate, type EpochDay } from '../../calendar/epoch-day';
+import { getWorkingTime, type WorkingOffset } from '../../calendar/working-time';
+import type { Calendar } from '../../model/types';
+import type { ScheduledTask } from '../../schedule/types';
+import type { DraftDate } from '../draft';
+import {
+  countWorkedMinutes,
+  createDayIntervals,
+  getDayIntervals,
+  MINUTES_PER_DAY,
+  toClockCalendar,
+  type ClockCalendar,
+} from './clock-calendar';
+
+/** A wall-clock instant, as minutes since the start of 1970-01-01. */
+export type ClockTime = number;
+
+/** Converts between wall-clock times and the working offsets of one calendar. */
+export interface Clock {
+  clockCalendar: ClockCalendar;
+  toDraftDate(time: ClockTime): DraftDate;
+  toOffset(time: ClockTime): WorkingOffset;
+  /** Returns the time of a start at `offset`, clamped to `day`. In a break, that is when work resumes. */
+  getStartTime(offset: WorkingOffset, day?: EpochDay): ClockTime;
+  /** Returns the time of a finish at `offset`, clamped to `day`. In a break, that is when work stopped. */
+  getFinishTime(offset: WorkingOffset, day?: EpochDay): ClockTime;
+  /** Returns the scheduled times, on the days that the app shows. A milestone's two times are equal. */
+  getTaskTimes(node: ScheduledTask): { start: ClockTime; finish: ClockTime };
+}
+
+export function getClockDay(time: ClockTime): EpochDay {
+  return Math.floor(time / MINUTES_PER_DAY);
+}
+
+/** Returns the zero-padded fields of `time`. */
+export function splitClockTime(time: ClockTime): Record<'year' | 'month' | 'day' | 'hour' | 'minute', string> {
+  const [year, month, day] = toIsoDate(getClockDay(time)).split('-');
+  const minuteOfDay = time - getClockDay(time) * MINUTES_PER_DAY;
+  const padField = (value: number) => String(value).padStart(2, '0');
+  return { year, month, day, hour: padField(Math.floor(minuteOfDay / 60)), minute: padField(minuteOfDay % 60) };
+}
+
+/** A reader passes the file's own `clockCalendar`; a writer takes the default times of day for `calendar`. */
+export function createClock(calendar: Calendar, clockCalendar = toClockCalendar(calendar)): Clock {
+  const workingTime = getWorkingTime(calendar);
+  const ordinaryIntervals = createDayIntervals(calendar.hoursPerDay);
+
+  function getWorkedMinutes(time: ClockTime): number {
+    const day = getClockDay(time);
+    return countWorkedMinutes(getDayIntervals(clockCalendar, day), time - day * MINUTES_PER_DAY);
+  }
+
+  function getTime(offset: WorkingOffset, day: EpochDay, isFinish: boolean): ClockTime {
+    const midnight = day * MINUTES_PER_DAY;
+    const intervals = getDayIntervals(clockCalendar, day);
+    // An actual date can be a non-working day.
+    if (intervals.length === 0) {
+      return midnight + (isFinish ? ordinaryIntervals[ordinaryIntervals.length - 1].end : ordinaryIntervals[0].start);
+    }
+    let remainingMinutes = Math.max(0, offset - workingTime.getDayStartOffset(day));
+    for (const { start, end } of intervals) {
+      const time = start + remainingMinutes;
+      if (time < end || (time === end && isFinish)) return midnight + time;
+      remainingMinutes = time - end;
+    }
+    return midnight + intervals[intervals.length - 1].end;
+  }
+
+  const getStartTime: Clock['getStartTime'] = (offset, day = workingTime.getStartDay(offset)) =>
+    getTime(offset, day, false);
+  const getFinishTime: Clock['getFinishTime'] = (offset, day = workingTime.getFinishDay(offset)) =>
+    getTime(offset, day, true);
+
+  return {
+    clockCalendar,
+    toDraftDate: (time) => ({ date: toIsoDate(getClockDay(time)), workedMinutes: getWorkedMinutes(time) }),
+    toOffset: (time) => workingTime.getDayStartOffset(getClockDay(time)) + getWorkedMinutes(time),
+    getStartTime,
+    getFinishTime,
+    getTaskTimes({ startOffset, finishOffset, startDay, finishDay }) {
+      const start = getStartTime(startOffset, startDay);
+      const finish = getFinishTime(finishOffset, finishDay);
+      const isInstant = startOffset === finishOffset && startDay === finishDay;
+      return isInstant ? { start: Math.min(start, finish), finish: Math.min(start, finish) } : { start, finish };
+    },
+  };
+}
