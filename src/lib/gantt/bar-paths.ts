@@ -1,0 +1,102 @@
+import type { BaselineSpan } from '../analysis/baseline-variance';
+import type { EpochDay } from '../calendar/epoch-day';
+import { clamp } from '../clamp';
+import type { TaskType } from '../model/types';
+import type { RowMetrics } from './row-metrics';
+import { buildPolygonPath, buildRoundedRectPath } from './svg-path';
+import { getWindowWidth, getX, type DaySpan, type TimeWindow } from './time-scale';
+
+/** A shape is cut this far outside the window, so that its cut end and outline do not show. */
+const OVERDRAW = 16;
+
+export interface Extent {
+  left: number;
+  right: number;
+}
+
+/** Returns the x range of a bar, which may lie outside the window. */
+export function getBarExtent(type: TaskType, span: DaySpan, timeWindow: TimeWindow, metrics: RowMetrics): Extent {
+  const left = getX(timeWindow, span.startDay);
+  if (type !== 'milestone') return { left, right: Math.max(getX(timeWindow, span.endDay), left + metrics.minBarWidth) };
+  return { left: left - metrics.halfHeights.milestone, right: left + metrics.halfHeights.milestone };
+}
+
+/** Cuts `extent` to the window and its overdraw. The result is empty when `extent` is outside. */
+export function cutExtent({ left, right }: Extent, timeWindow: TimeWindow): Extent {
+  const maxX = getWindowWidth(timeWindow) + OVERDRAW;
+  return { left: clamp(left, -OVERDRAW, maxX), right: clamp(right, -OVERDRAW, maxX) };
+}
+
+function buildDiamondPath(centerX: number, centerY: number, radius: number): string {
+  return buildPolygonPath([
+    [centerX, centerY - radius],
+    [centerX + radius, centerY],
+    [centerX, centerY + radius],
+    [centerX - radius, centerY],
+  ]);
+}
+
+function buildBracketPath({ left, right }: Extent, { centerY, halfHeights }: RowMetrics): string {
+  const top = centerY - halfHeights.summary;
+  const bottom = centerY + halfHeights.summary * 0.7;
+  const tipSize = halfHeights.summary * 1.7;
+  const tipWidth = Math.min(tipSize, (right - left) / 2);
+  return buildPolygonPath([
+    [left, top],
+    [right, top],
+    [right, bottom + tipSize],
+    [right - tipWidth, bottom],
+    [left + tipWidth, bottom],
+    [left, bottom + tipSize],
+  ]);
+}
+
+function buildTaskPath(extent: Extent, { centerY, halfHeights, cornerRadius }: RowMetrics, endRadius: number): string {
+  const rect = { ...extent, top: centerY - halfHeights.task, bottom: centerY + halfHeights.task };
+  return buildRoundedRectPath(rect, cornerRadius, endRadius);
+}
+
+/** Returns a task's rounded bar, a summary's bracket or a milestone's diamond; empty outside the window. */
+export function buildBarPath(type: TaskType, extent: Extent, timeWindow: TimeWindow, metrics: RowMetrics): string {
+  const cut = cutExtent(extent, timeWindow);
+  if (cut.left === cut.right) return '';
+  if (type === 'task') return buildTaskPath(cut, metrics, metrics.cornerRadius);
+  if (type === 'summary') return buildBracketPath(cut, metrics);
+  return buildDiamondPath((extent.left + extent.right) / 2, metrics.centerY, metrics.halfHeights.milestone);
+}
+
+/** Returns the completed part of a task's bar. */
+export function buildProgressPath(
+  { left, right }: Extent,
+  percentComplete: number,
+  timeWindow: TimeWindow,
+  metrics: RowMetrics,
+): string {
+  const progressX = left + ((right - left) * percentComplete) / 100;
+  const cut = cutExtent({ left, right: progressX }, timeWindow);
+  if (cut.left === cut.right) return '';
+  return buildTaskPath(cut, metrics, Math.max(0, metrics.cornerRadius - (right - progressX)));
+}
+
+/** Returns the thin bar under a task's own. */
+export function buildBaselinePath(baseline: BaselineSpan, timeWindow: TimeWindow, metrics: RowMetrics): string {
+  const span = { startDay: baseline.startDay, endDay: baseline.finishDay + 1 };
+  const cut = cutExtent(getBarExtent('task', span, timeWindow, metrics), timeWindow);
+  if (cut.left === cut.right) return '';
+  const thickness = metrics.halfHeights.task / 3;
+  const top = metrics.centerY + metrics.halfHeights.task + thickness;
+  return buildRoundedRectPath({ ...cut, top, bottom: top + thickness }, thickness / 2);
+}
+
+/** Returns a marker that points down at the end of `deadlineDay`, above the bar. */
+export function buildDeadlinePath(deadlineDay: EpochDay, timeWindow: TimeWindow, metrics: RowMetrics): string {
+  if (deadlineDay < timeWindow.startDay || deadlineDay >= timeWindow.endDay) return '';
+  const x = getX(timeWindow, deadlineDay + 1);
+  const size = metrics.halfHeights.task / 2;
+  const tipY = metrics.centerY - metrics.halfHeights.task - size / 3;
+  return buildPolygonPath([
+    [x - size, tipY - size * 1.5],
+    [x + size, tipY - size * 1.5],
+    [x, tipY],
+  ]);
+}

@@ -1,0 +1,75 @@
+import type { Link, Schedule } from '../schedule/types';
+import { getBarSpans } from './bar-spans';
+import type { RowMetrics } from './row-metrics';
+import { NO_ROW } from './rows';
+import type { DaySpan } from './time-scale';
+
+/**
+ * The path of one link. It leaves the predecessor at `fromX`, runs along the row to `trunkX`, crosses the rows in
+ * between, steps to `approachX` at the edge of the successor's row, and ends at `toX`. Each x is from epoch day 0.
+ */
+export interface LinkRoute {
+  link: Link;
+  fromRow: number;
+  toRow: number;
+  fromX: number;
+  trunkX: number;
+  approachX: number;
+  /** Equal to `trunkX` for a link that drops straight onto its successor. */
+  toX: number;
+  isCritical: boolean;
+}
+
+interface RouteContext {
+  spans: readonly DaySpan[];
+  dayWidth: number;
+  metrics: RowMetrics;
+}
+
+function routeLink(link: Link, fromRow: number, toRow: number, { spans, dayWidth, metrics }: RouteContext): LinkRoute {
+  const { predecessor, successor, isFromFinish, isToFinish } = link;
+  const { linkStubLength, arrowLength, halfHeights } = metrics;
+  const fromSpan = spans[predecessor.index];
+  const toSpan = spans[successor.index];
+  const fromX = (isFromFinish ? fromSpan.endDay : fromSpan.startDay) * dayWidth;
+  const toEndX = (isToFinish ? toSpan.endDay : toSpan.startDay) * dayWidth;
+  const isDriver = successor.driver === link || successor.finishDriver === link || successor.boundDriver === link;
+  const isCritical = isDriver && predecessor.isCritical && successor.isCritical;
+
+  if (isFromFinish && !isToFinish) {
+    const dropX = toEndX + Math.min(linkStubLength, ((toSpan.endDay - toSpan.startDay) * dayWidth) / 2);
+    if (dropX >= fromX) return { link, fromRow, toRow, fromX, trunkX: dropX, approachX: dropX, toX: dropX, isCritical };
+  }
+
+  const fromSide = isFromFinish ? 1 : -1;
+  const toSide = isToFinish ? 1 : -1;
+  const exitX =
+    fromX + fromSide * (linkStubLength + (predecessor.task.type === 'milestone' ? halfHeights.milestone : 0));
+  const toX = toEndX + toSide * (successor.task.type === 'milestone' ? halfHeights.milestone : 0);
+  const entryX = toX + toSide * (linkStubLength + arrowLength);
+  // One vertical line serves when it can be clear of both ends. Otherwise the link doubles back.
+  const canUseEntry = (entryX - exitX) * fromSide >= 0;
+  const trunkX = canUseEntry ? entryX : exitX;
+  const approachX = canUseEntry || fromSide === toSide ? trunkX : entryX;
+  return { link, fromRow, toRow, fromX, trunkX, approachX, toX, isCritical };
+}
+
+/** Routes each link whose ends are in two different rows. `rowIndexes` is by task index. */
+export function routeLinks(
+  schedule: Schedule,
+  rowIndexes: Int32Array,
+  dayWidth: number,
+  metrics: RowMetrics,
+): LinkRoute[] {
+  const context = { spans: getBarSpans(schedule), dayWidth, metrics };
+  const routes: LinkRoute[] = [];
+  function addRoute(link: Link): void {
+    const fromRow = rowIndexes[link.predecessor.index];
+    const toRow = rowIndexes[link.successor.index];
+    if (fromRow === NO_ROW || toRow === NO_ROW || fromRow === toRow) return;
+    routes.push(routeLink(link, fromRow, toRow, context));
+  }
+  for (const node of schedule.tasks) node.outgoingLinks.forEach(addRoute);
+  for (const { ignoredLink } of schedule.cycles) addRoute(ignoredLink);
+  return routes;
+}
