@@ -1,4 +1,5 @@
 import type { Calendar, ConstraintType, DependencyType, IsoDate, ResourceType } from '../model/types';
+import type { TableSummary } from './table/table-fields';
 
 /** A date as a file stores it. */
 export interface DraftDate {
@@ -104,4 +105,6 @@ export interface ProjectDraft {
   resources: DraftResource[];
   assignments: DraftAssignment[];
   warnings: FileWarning[];
+  /** How the columns of a CSV or xlsx file were read. */
+  table?: TableSummary;
 }

@@ -1,8 +1,17 @@
+import { formatCount } from '../text/quantities';
 import type { FileWarning } from './draft';
 
 export interface WarningText {
   getMessage(count: number): string;
   detail: string;
+}
+
+/** Returns the texts of a warning whose message reads "1 link was left out" or "3 links were left out". */
+export function describeCount(singular: string, complement: string, detail: string): WarningText {
+  return {
+    getMessage: (count) => `${formatCount(count, singular)} ${count === 1 ? 'was' : 'were'} ${complement}`,
+    detail,
+  };
 }
 
 export interface WarningCollector<Code extends string> {

@@ -1,0 +1,85 @@
+import { scaleProgress, type Job } from '../../jobs/job';
+import type { Project } from '../../model/types';
+import { findDateRangeViolation, getSchedule } from '../../schedule/calculate-schedule';
+import { formatCount } from '../../text/quantities';
+import type { FileWarning, ProjectDraft } from '../draft';
+import { refuseViolation } from '../unreadable-file-error';
+import { createWarningCollector, type WarningText } from '../warning-collector';
+import { buildDateReport, findDifferingNodes } from './date-report';
+import type { ImportOptions, ImportOutcome, ImportResult } from './import-types';
+import { keepStoredDates } from './keep-stored-dates';
+import { listAdjustments } from './list-adjustments';
+import { normalizeDraft, type NormalizedDraft } from './normalize-draft';
+import type { StoredDates } from './stored-dates';
+
+const SCHEDULE_WARNINGS = {
+  'dependency-cycle': {
+    getMessage: (count) => `The links form ${formatCount(count, 'loop')}`,
+    detail: 'One link of each loop is ignored until you remove it. Diagnostics lists them',
+  },
+  'status-date-not-applied': {
+    getMessage: () => 'Unfinished work lies before the status date',
+    detail: 'It stays there until you choose “Reschedule unfinished work” on Overview',
+  },
+} satisfies Record<string, WarningText>;
+
+function listScheduleWarnings(project: Project): FileWarning[] {
+  const warnings = createWarningCollector(SCHEDULE_WARNINGS);
+  for (const { ignoredLink } of getSchedule(project).cycles) {
+    warnings.add('dependency-cycle', ignoredLink.successor.task.name);
+  }
+  if (!project.isStatusDateApplied) warnings.add('status-date-not-applied');
+  return warnings.list();
+}
+
+/** Returns `applied` unless its status date takes a task off the stored dates that it shows in `unapplied`. */
+function* selectStatusDateUse(applied: Project, unapplied: Project, storedDates: StoredDates[]): Job<Project> {
+  yield 0;
+  const appliedNodes = findDifferingNodes(applied, storedDates);
+  if (appliedNodes.length === 0) return applied;
+  yield 0.5;
+  const unappliedIndexes = new Set(findDifferingNodes(unapplied, storedDates).map(({ index }) => index));
+  return appliedNodes.every(({ index }) => unappliedIndexes.has(index)) ? applied : unapplied;
+}
+
+/** Returns the project of each mode. */
+function* buildProjects({ project, storedDates }: NormalizedDraft): Job<{ keep: Project; recalculate: Project }> {
+  const applied = { ...project, isStatusDateApplied: true };
+  const keptApplied = yield* scaleProgress(keepStoredDates(applied, storedDates), 0, 0.4);
+  if (project.statusDate === null || keptApplied === applied) return { keep: keptApplied, recalculate: applied };
+
+  const keptUnapplied = yield* scaleProgress(keepStoredDates(project, storedDates), 0.4, 0.8);
+  // A plan that agrees without the status date gains no adjustment for the sake of applying it.
+  if (keptUnapplied === project) return { keep: project, recalculate: project };
+  return {
+    keep: yield* scaleProgress(selectStatusDateUse(keptApplied, keptUnapplied, storedDates), 0.8, 0.9),
+    recalculate: yield* scaleProgress(selectStatusDateUse(applied, project, storedDates), 0.9, 1),
+  };
+}
+
+function buildOutcome(normalized: NormalizedDraft, project: Project): ImportOutcome {
+  const { adjustedIds, warnings } = listAdjustments(normalized.project, project);
+  return {
+    project,
+    dateReport: buildDateReport(project, normalized.storedDates, adjustedIds),
+    warnings: [...normalized.warnings, ...listScheduleWarnings(project), ...warnings],
+  };
+}
+
+/** Turns what a reader found into a valid project for each date mode. Throws `UnreadableFileError` past a limit. */
+export function* importDraft(draft: ProjectDraft, options: ImportOptions): Job<ImportResult> {
+  const normalized = yield* scaleProgress(normalizeDraft(draft, options), 0, 0.5);
+  yield 0.5;
+  const projects = yield* scaleProgress(buildProjects(normalized), 0.5, 0.95);
+  refuseViolation(findDateRangeViolation(getSchedule(projects.keep)));
+  const keep = buildOutcome(normalized, projects.keep);
+  yield 0.95;
+
+  const canRecalculate = findDateRangeViolation(getSchedule(projects.recalculate)) === null;
+  const isChanged =
+    listAdjustments(normalized.project, projects.keep).adjustedIds.size > 0 ||
+    projects.keep.isStatusDateApplied !== projects.recalculate.isStatusDateApplied;
+  const doModesDiffer = canRecalculate && isChanged;
+  const recalculate = doModesDiffer ? buildOutcome(normalized, projects.recalculate) : keep;
+  return { outcomes: { keep, recalculate }, doModesDiffer, table: draft.table };
+}

@@ -1,0 +1,60 @@
+import { getTask } from '../../model/outline';
+import type { Project, Task } from '../../model/types';
+import { isFixedConstraint } from '../../schedule/bounds';
+import type { FileWarning } from '../draft';
+import { createWarningCollector, describeCount } from '../warning-collector';
+
+const ADJUSTMENT_WARNINGS = {
+  'duration-adjusted': describeCount('duration', 'taken from the dates', 'The file’s duration gave other dates'),
+  'leveling-delay-adjusted': describeCount('leveling delay', 'changed', 'The file’s delay gave other dates'),
+  'constraint-added': describeCount(
+    'task',
+    'held to the file’s start',
+    'They will not start earlier, and still follow their links when those slip',
+  ),
+  'fixed-date-added': describeCount('task', 'fixed on the file’s date', 'They will not move when their links do'),
+  'constraint-replaced': describeCount(
+    'constraint',
+    'replaced',
+    'They gave other dates than the file. “Finish no later than” became a deadline',
+  ),
+  'lag-reduced': describeCount('lag', 'reduced', 'The file has those tasks earlier than their links allow'),
+};
+
+type AdjustmentCode = keyof typeof ADJUSTMENT_WARNINGS;
+
+export interface Adjustments {
+  adjustedIds: Set<string>;
+  warnings: FileWarning[];
+}
+
+function listTaskAdjustments(original: Task, adjusted: Task): AdjustmentCode[] {
+  const codes: AdjustmentCode[] = [];
+  if (adjusted.durationDays !== original.durationDays) codes.push('duration-adjusted');
+  if (adjusted.levelingDelayDays !== original.levelingDelayDays) codes.push('leveling-delay-adjusted');
+  if (adjusted.constraintType === original.constraintType && adjusted.constraintDate === original.constraintDate) {
+    return codes;
+  }
+  if (original.constraintType !== 'ASAP') codes.push('constraint-replaced');
+  if (isFixedConstraint(adjusted.constraintType)) codes.push('fixed-date-added');
+  else if (original.constraintType === 'ASAP') codes.push('constraint-added');
+  return codes;
+}
+
+/** Compares `adjusted` with `original`, whose tasks and links it has in the same order. */
+export function listAdjustments(original: Project, adjusted: Project): Adjustments {
+  const adjustedIds = new Set<string>();
+  const warnings = createWarningCollector(ADJUSTMENT_WARNINGS);
+  function addAdjustment(code: AdjustmentCode, { id, name }: Task): void {
+    adjustedIds.add(id);
+    warnings.add(code, name);
+  }
+
+  adjusted.tasks.forEach((task, index) => {
+    for (const code of listTaskAdjustments(original.tasks[index], task)) addAdjustment(code, task);
+  });
+  adjusted.dependencies.forEach(({ lagDays, successorId }, index) => {
+    if (lagDays !== original.dependencies[index].lagDays) addAdjustment('lag-reduced', getTask(adjusted, successorId));
+  });
+  return { adjustedIds, warnings: warnings.list() };
+}

@@ -1,0 +1,47 @@
+import { LIMITS } from '../../model/limits';
+import { describeCount, type WarningText } from '../warning-collector';
+
+export const REPAIR_WARNINGS = {
+  'missing-name': describeCount('name', 'missing', 'They are listed as “Untitled”'),
+  'long-name': describeCount('name', 'too long', `They were cut to ${LIMITS.nameLength} characters`),
+  'duplicate-id': describeCount('ID', 'used more than once', 'Links and assignments go to the first use'),
+  'outline-gap': describeCount('task', 'indented too far', 'They now sit directly under the task above'),
+  'invalid-date': describeCount('date', 'not valid', 'Those dates were left out'),
+  'finish-before-start': describeCount('finish date', 'before the start', 'Those finish dates were corrected'),
+  'duration-out-of-range': describeCount(
+    'duration',
+    'out of range',
+    `They now lie from 0 to ${LIMITS.durationDays} days`,
+  ),
+  'lag-out-of-range': describeCount('lag', 'out of range', `They were cut to ${LIMITS.lagDays} days`),
+  'number-out-of-range': describeCount('number', 'out of range', 'The nearest allowed value is used'),
+  'milestone-with-duration': describeCount(
+    'milestone',
+    'given a duration',
+    'They are shown as tasks, with their dates',
+  ),
+  'constraint-without-date': describeCount('constraint', 'missing a date', 'Those tasks start as soon as possible'),
+  'summary-constraint': describeCount('summary constraint', 'left out', 'A summary takes its dates from its tasks'),
+  'finished-below-100': describeCount(
+    'finished task',
+    'below 100%',
+    'They have an actual finish, so they count as done',
+  ),
+  'missing-link-target': describeCount('link', 'pointing to a missing task', 'Those links were left out'),
+  'self-link': describeCount('task', 'linked to itself', 'Those links were left out'),
+  'duplicate-link': describeCount('link', 'listed twice', 'The first of each was kept'),
+  'summary-finish-link': describeCount('link', 'pointing to the finish of a summary', 'Those links were left out'),
+  'elapsed-lag': describeCount('lag', 'in elapsed time', 'They became the working time in the same span'),
+  'missing-assignment-target': describeCount('assignment', 'missing a task or resource', 'They were left out'),
+  'duplicate-assignment': describeCount('assignment', 'listed twice', 'Their amounts were added together'),
+  'no-working-days': {
+    getMessage: () => 'The calendar had no working weekday',
+    detail: 'Your default working days are used',
+  },
+  'invalid-currency': {
+    getMessage: () => 'The currency was not recognized',
+    detail: 'Amounts are shown in your default currency',
+  },
+} satisfies Record<string, WarningText>;
+
+export type RepairCode = keyof typeof REPAIR_WARNINGS;

@@ -1,0 +1,41 @@
+import type { WorkingTime } from '../../calendar/working-time';
+import type { ScheduledTask } from '../../schedule/types';
+import type { DraftTask } from '../draft';
+import { resolveFinish, resolvePoint, resolveStart, type Instant } from './draft-instants';
+
+/** The dates that the sender of a file saw for one task. Either can be missing. */
+export interface StoredDates {
+  start: Instant | null;
+  finish: Instant | null;
+}
+
+/** Returns whether the file describes `task` as a single instant. */
+export function isPointInTime({ durationDays, isMilestone, start, finish }: DraftTask): boolean {
+  const hasNoDuration = durationDays === undefined ? isMilestone === true : durationDays <= 0;
+  return hasNoDuration && (start === undefined || finish === undefined || start.date >= finish.date);
+}
+
+export function resolveStoredDates(workingTime: WorkingTime, task: DraftTask): StoredDates {
+  if (isPointInTime(task)) {
+    const draftDate = task.start ?? task.finish;
+    const point = draftDate === undefined ? null : resolvePoint(workingTime, draftDate);
+    return { start: point, finish: point };
+  }
+  const start = task.start === undefined ? null : resolveStart(workingTime, task.start);
+  const finish = task.finish === undefined ? null : resolveFinish(workingTime, task.finish);
+  if (start === null || finish === null || finish.day >= start.day) return { start, finish };
+  // No working time lies between the two, so moving each to its working day has swapped them.
+  return { start: resolvePoint(workingTime, task.start!), finish: resolvePoint(workingTime, task.finish!) };
+}
+
+/** Returns whether `node` shows `stored`, or is a milestone or summary at the same instants under other labels. */
+export function showsStoredDates(workingTime: WorkingTime, node: ScheduledTask, stored: StoredDates): boolean {
+  const canChangeLabel = node.isSummary || node.durationMinutes === 0;
+  const isMatch = (instant: Instant | null, day: number, offset: number): boolean =>
+    instant === null ||
+    instant.day === day ||
+    (canChangeLabel && instant.offset === offset && workingTime.getDayMinutes(instant.day) > 0);
+  return (
+    isMatch(stored.start, node.startDay, node.startOffset) && isMatch(stored.finish, node.finishDay, node.finishOffset)
+  );
+}

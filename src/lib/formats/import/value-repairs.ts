@@ -1,0 +1,69 @@
+import { memoizeByValue } from '../../memoize';
+import { LIMITS } from '../../model/limits';
+import { toMinorUnits } from '../../model/money';
+import { dateSchema } from '../../model/record-schemas';
+import type { IsoDate } from '../../model/types';
+import { UnreadableFileError } from '../unreadable-file-error';
+import type { WarningCollector } from '../warning-collector';
+import type { RepairCode } from './repair-warnings';
+
+export interface NumberRange {
+  min: number;
+  max: number;
+  /** The warning for a value outside the range. */
+  code?: RepairCode;
+}
+
+/** Each function returns a value that the schema accepts, and reports any change against `subject`. */
+export interface ValueRepairs {
+  warnings: WarningCollector<RepairCode>;
+  repairName(name: string | undefined): string;
+  /** Returns undefined for a date that does not exist. Throws `UnreadableFileError` outside the supported years. */
+  repairDate(date: IsoDate | undefined, subject: string): IsoDate | undefined;
+  repairNumber(value: number, range: NumberRange, subject: string): number;
+  /** Converts whole currency units to minor units. */
+  repairMoney(amount: number | undefined, subject: string): number;
+}
+
+export const UNTITLED_NAME = 'Untitled';
+/** Stays a safe integer in minor units of every currency. */
+export const MAX_AMOUNT = 1e12;
+
+export function createValueRepairs(warnings: WarningCollector<RepairCode>, currency: string): ValueRepairs {
+  const classifyDate = memoizeByValue((date: IsoDate): 'valid' | 'invalid' | 'out-of-range' => {
+    const { error } = dateSchema.safeParse(date);
+    if (error === undefined) return 'valid';
+    return error.issues[0].code === 'invalid_format' ? 'invalid' : 'out-of-range';
+  });
+
+  function repairNumber(
+    value: number,
+    { min, max, code = 'number-out-of-range' }: NumberRange,
+    subject: string,
+  ): number {
+    if (value >= min && value <= max) return value;
+    warnings.add(code, subject);
+    return Math.min(max, Math.max(min, value || 0));
+  }
+
+  return {
+    warnings,
+    repairNumber,
+    repairName(text = '') {
+      const name = text.trim().slice(0, LIMITS.nameLength);
+      if (name === '') warnings.add('missing-name');
+      else if (name.length < text.trim().length) warnings.add('long-name', name);
+      return name || UNTITLED_NAME;
+    },
+    repairDate(date, subject) {
+      if (date === undefined || classifyDate(date) === 'valid') return date;
+      if (classifyDate(date) === 'out-of-range') {
+        throw new UnreadableFileError(`Dates must be from 1970 to 2199, but “${subject}” has ${date}.`);
+      }
+      warnings.add('invalid-date', subject);
+      return undefined;
+    },
+    repairMoney: (amount, subject) =>
+      amount ? toMinorUnits(repairNumber(amount, { min: 0, max: MAX_AMOUNT }, subject), currency) : 0,
+  };
+}
