@@ -25,3 +25,8 @@ export function setTaskDuration(project: Project, taskId: string, durationDays: 
   }
   return replaceTaskFields(project, taskId, { durationDays });
 }
+
+/** Adds `dayCount` days to a duration. Stepping down stops at one day, so a task never vanishes from the chart. */
+export function stepDuration(durationDays: number, dayCount: number): number {
+  return Math.max(durationDays + dayCount, Math.min(durationDays, 1));
+}

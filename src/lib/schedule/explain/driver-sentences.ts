@@ -103,11 +103,3 @@ export function describeDriverStepBriefly(project: Project, step: DriverStep, fo
       return describeDriverStep(project, step, format);
   }
 }
-
-/** Returns "no float", "3 days of float" or "2 days behind"; null for completed work. */
-export function describeFloat(project: Project, { totalFloatMinutes }: ScheduledTask): string | null {
-  if (totalFloatMinutes === null) return null;
-  if (totalFloatMinutes === 0) return 'no float';
-  const days = formatDays(Math.abs(getSchedule(project).workingTime.toDays(totalFloatMinutes)));
-  return totalFloatMinutes > 0 ? `${days} of float` : `${days} behind`;
-}

@@ -1,0 +1,134 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Task } from '@/lib/model/types';
+import type { TaskLine } from '@/lib/text/parse-task-lines';
+import { formatCount, formatDays } from '@/lib/text/quantities';
+import { radii, sizes, spacing } from '@/theme';
+
+import { AppText } from '../common/AppText';
+import { AppTextInput } from '../common/AppTextInput';
+import { Chip } from '../common/Chip';
+import { FieldError } from '../common/FieldError';
+import { IconButton } from '../common/IconButton';
+import { createThemedStyles } from '../common/theme-context';
+import { useComposer } from './use-composer';
+
+const MAX_VISIBLE_LINE_COUNT = 4;
+
+interface TaskComposerProps {
+  /** Null adds at the end of the plan. Each further task follows the one before it. */
+  afterTaskId: string | null;
+  onAdded(taskId: string): void;
+  onClose(): void;
+}
+
+function describeLines(lines: TaskLine[], isMilestone: boolean): string {
+  if (lines.length > 1) return formatCount(lines.length, 'task');
+  const durationDays = lines[0]?.durationDays ?? (isMilestone ? 0 : 1);
+  if (durationDays === 0) return 'Milestone';
+  return lines.length === 0 ? 'New task' : formatDays(durationDays);
+}
+
+function describePosition(anchor: Task | undefined, isLinkedToPrevious: boolean): string {
+  if (anchor === undefined) return 'first in the plan';
+  return `${isLinkedToPrevious ? 'starts after' : 'below'} ${anchor.name}`;
+}
+
+/** Adds a task for each typed or pasted line. The keyboard stays open for the next one. */
+export function TaskComposer({ afterTaskId, onAdded, onClose }: TaskComposerProps): ReactNode {
+  const styles = useStyles();
+  const composer = useComposer(afterTaskId, onAdded);
+  const { text, lines, anchor, isMilestone, isLinkedToPrevious, error, submit } = composer;
+
+  function handleChangeText(nextText: string): void {
+    // Some keyboards send the return key of a multi-line input as text instead of as a submit event.
+    if (nextText === `${text}\n`) submit();
+    else composer.setText(nextText);
+  }
+
+  return (
+    <View style={styles.dock}>
+      <View style={styles.column}>
+        <AppText variant="caption" color="textSecondary" numberOfLines={1} isCompact style={styles.caption}>
+          <AppText variant="captionStrong" color="accent" isCompact>
+            {describeLines(lines, isMilestone)}
+          </AppText>
+          {` · ${describePosition(anchor, isLinkedToPrevious)}`}
+        </AppText>
+        <View style={styles.row}>
+          {/* Only a multi-line input keeps the line breaks of pasted text. */}
+          <AppTextInput
+            label="New task"
+            placeholder={isMilestone ? 'Milestone name' : 'Task name, or “Pour slab 3d”'}
+            value={text}
+            onChangeText={handleChangeText}
+            onSubmitEditing={submit}
+            multiline
+            numberOfLines={Math.min(text.split('\n').length, MAX_VISIBLE_LINE_COUNT)}
+            submitBehavior="submit"
+            returnKeyType="next"
+            autoFocus
+            style={[styles.input, error !== undefined && styles.invalid]}
+          />
+          <IconButton icon="arrow-up" label="Add" variant="filled" isDisabled={lines.length === 0} onPress={submit} />
+        </View>
+        <FieldError message={error} style={styles.error} />
+        <View style={styles.row}>
+          <View style={styles.chips}>
+            <Chip
+              label="Link to previous"
+              icon={isLinkedToPrevious ? 'checkmark' : 'link-outline'}
+              isSelected={isLinkedToPrevious}
+              onPress={() => composer.setIsLinkedToPrevious(!isLinkedToPrevious)}
+            />
+            <Chip
+              label="Milestone"
+              icon={isMilestone ? 'checkmark' : 'flag-outline'}
+              isSelected={isMilestone}
+              onPress={() => composer.setIsMilestone(!isMilestone)}
+            />
+          </View>
+          <IconButton icon="close" label="Stop adding" color="textSecondary" onPress={onClose} />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) =>
+  StyleSheet.create({
+    dock: {
+      borderTopLeftRadius: radii.lg,
+      borderTopRightRadius: radii.lg,
+      backgroundColor: colors.surfaceRaised,
+      boxShadow: `0 -2px 16px ${colors.shadow}`,
+    },
+    column: {
+      width: '100%',
+      maxWidth: sizes.maxContentWidth,
+      alignSelf: 'center',
+      paddingTop: 10,
+      paddingBottom: 2,
+      paddingLeft: spacing.md,
+      paddingRight: spacing.sm,
+    },
+    caption: { marginHorizontal: spacing.xs, marginBottom: 6 },
+    row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.xs },
+    input: {
+      flex: 1,
+      minHeight: sizes.touchTarget,
+      maxHeight: 110,
+      paddingHorizontal: spacing.md,
+      paddingTop: 11,
+      paddingBottom: 11,
+      borderRadius: radii.md,
+      borderWidth: 1,
+      borderColor: colors.separator,
+      backgroundColor: colors.surfaceMuted,
+    },
+    invalid: { borderColor: colors.red },
+    error: { marginTop: spacing.xs },
+    chips: { flex: 1, flexDirection: 'row', gap: 6 },
+  }),
+);

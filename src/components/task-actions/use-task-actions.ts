@@ -1,0 +1,60 @@
+import { useMemo } from 'react';
+
+import type { Project } from '@/lib/model/types';
+import { useServices } from '@/services/services-context';
+import { useDisplayFormat } from '@/state/hooks';
+import { useStores } from '@/state/stores-context';
+
+import { useConfirm } from '../feedback/ConfirmProvider';
+import { useToast } from '../feedback/ToastProvider';
+import { useApplyEdit } from '../feedback/use-apply-edit';
+import { openProjectScreen } from '../navigation/project-routes';
+import type { ActionContext } from './action-context';
+import { createDateActions, type DateActions } from './create-date-actions';
+import { createOutlineActions, type OutlineActions } from './create-outline-actions';
+
+export interface TaskActions extends DateActions, OutlineActions {
+  openEditor(taskId: string): void;
+  openProgress(taskId: string): void;
+}
+
+/**
+ * Returns the edits that gestures, buttons and screen-reader actions share, each with its undo label, confirmation,
+ * haptic and message. The object keeps its identity when the project changes.
+ */
+export function useTaskActions(): TaskActions {
+  const { openProject } = useStores();
+  const { createId, haptics } = useServices();
+  const applyEdit = useApplyEdit();
+  const confirm = useConfirm();
+  const showToast = useToast();
+  const format = useDisplayFormat();
+
+  return useMemo(() => {
+    function getProject(): Project {
+      const { project } = openProject.getState();
+      if (project === null) throw new Error('A task action requires an open project');
+      return project;
+    }
+
+    const context: ActionContext = {
+      getProject,
+      confirm,
+      createId,
+      format,
+      applyEdit(label, edit, options) {
+        const result = applyEdit(label, edit, options);
+        if (result.ok) haptics.playSelection();
+        return result;
+      },
+      showUndoToast: (message, detail) =>
+        showToast({ message, detail, action: { label: 'Undo', onPress: openProject.getState().undo } }),
+    };
+    return {
+      ...createDateActions(context),
+      ...createOutlineActions(context),
+      openEditor: (taskId) => openProjectScreen(getProject().id, `task/${taskId}`),
+      openProgress: (taskId) => openProjectScreen(getProject().id, `progress/${taskId}`),
+    };
+  }, [openProject, createId, haptics, applyEdit, confirm, showToast, format]);
+}
