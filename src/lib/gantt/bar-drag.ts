@@ -1,0 +1,42 @@
+import { getWorkingDayDifference } from '../analysis/baseline-variance';
+import { MAX_DAY, MIN_DAY, toIsoDate, type EpochDay } from '../calendar/epoch-day';
+import type { WorkingTime } from '../calendar/working-time';
+import { clamp } from '../clamp';
+import { getTaskIndex } from '../model/outline';
+import type { IsoDate, Project } from '../model/types';
+import { getSchedule } from '../schedule/calculate-schedule';
+
+export type DragKind = 'move' | 'resize';
+
+/** A bar, or its end, held `dayDelta` calendar days from where it was. */
+export interface BarDrag {
+  taskId: string;
+  kind: DragKind;
+  dayDelta: number;
+}
+
+export type DragTarget = { kind: 'move'; date: IsoDate } | { kind: 'resize'; durationDays: number };
+
+/** Returns the working day nearest to `day`; on a tie, the one in the direction of `dayDelta`. */
+function snapToWorkingDay(workingTime: WorkingTime, day: EpochDay, dayDelta: number): EpochDay {
+  const nextDay = workingTime.getStartDay(workingTime.getDayStartOffset(day));
+  const previousDay = workingTime.getFinishDay(workingTime.getDayEndOffset(day));
+  const advantage = day - previousDay - (nextDay - day);
+  return advantage > 0 || (advantage === 0 && dayDelta > 0) ? nextDay : previousDay;
+}
+
+/** Returns the start date or duration that releasing `drag` asks for; null when it asks for no change. */
+export function getDragTarget(project: Project, { taskId, kind, dayDelta }: BarDrag): DragTarget | null {
+  if (dayDelta === 0) return null;
+  const { tasks, workingTime } = getSchedule(project);
+  const { startDay, finishDay, task } = tasks[getTaskIndex(project, taskId)];
+  const snap = (day: EpochDay): EpochDay => snapToWorkingDay(workingTime, clamp(day, MIN_DAY, MAX_DAY), dayDelta);
+
+  if (kind === 'move') {
+    const targetDay = snap(startDay + dayDelta);
+    return targetDay === startDay ? null : { kind, date: toIsoDate(targetDay) };
+  }
+  const addedDays = getWorkingDayDifference(workingTime, finishDay, snap(finishDay + dayDelta));
+  const durationDays = Math.max(Math.min(1, task.durationDays), task.durationDays + addedDays);
+  return durationDays === task.durationDays ? null : { kind, durationDays };
+}

@@ -1,0 +1,163 @@
+import fc from 'fast-check';
+
+import { buildProject, type ProjectSpec } from '@test/builders/build-project';
+import { ALL_FEATURES, createProjectArbitrary } from '@test/builders/random-project';
+
+import { toEpochDay } from '../calendar/epoch-day';
+import { getWorkingTime } from '../calendar/working-time';
+import type { Project } from '../model/types';
+import { getSchedule } from '../schedule/calculate-schedule';
+import { getBarSpans } from './bar-spans';
+import { buildChartGeometry, getRowLinkPath, getRowShapes } from './chart-geometry';
+import { DEFAULT_ROW_QUERY } from './row-query';
+import { buildRows } from './rows';
+import { getNonWorkingSpans } from './time-scale';
+
+const MONDAY = toEpochDay('2027-01-04');
+const TIME_WINDOW = { startDay: MONDAY - 7, endDay: MONDAY + 63, dayWidth: 10 };
+const MONDAY_X = 70;
+const ROW_HEIGHT = 44;
+
+function buildGeometry(project: Project, collapsedTaskIds: string[] = []) {
+  const rowList = buildRows(project, { query: DEFAULT_ROW_QUERY, collapsedTaskIds, today: '2027-01-04' });
+  return buildChartGeometry(project, rowList, { dayWidth: TIME_WINDOW.dayWidth, rowHeight: ROW_HEIGHT });
+}
+
+function getDrawnKinds(spec: ProjectSpec, rowIndex: number) {
+  const shapes = getRowShapes(buildGeometry(buildProject(spec)), rowIndex, TIME_WINDOW);
+  return shapes.filter(({ path }) => path !== '').map(({ kind }) => kind);
+}
+
+function getSpan(spec: ProjectSpec, taskIndex: number) {
+  const { startDay, endDay } = getBarSpans(getSchedule(buildProject(spec)))[taskIndex];
+  return [startDay - MONDAY, endDay - MONDAY];
+}
+
+/** Returns the x of each line of `path` that touches the height `y`. */
+function getCrossings(path: string, y: number) {
+  const lines = [...path.matchAll(/M([-\d.]+) ([-\d.]+)L\1 ([-\d.]+)(?=M|$)/g)];
+  return new Set(lines.filter((line) => line.slice(2).map(Number).includes(y)).map((line) => Number(line[1])));
+}
+
+describe('bars', () => {
+  test('three days from a Friday cover five columns, across a clock change', () => {
+    const [startDay, endDay] = getSpan({ start: '2027-03-12', tasks: { A: 3 } }, 0);
+
+    expect(endDay - startDay).toBe(5);
+  });
+
+  test('a part of a day covers that part of its column', () => {
+    expect(getSpan({ tasks: { A: 0.5, B: 1 }, dependencies: [['A', 'B']] }, 1)).toEqual([0.5, 1.5]);
+  });
+
+  test('a milestone sits at the end of the task that it follows', () => {
+    expect(getSpan({ tasks: { A: 5, M: 0 }, dependencies: [['A', 'M']] }, 1)).toEqual([5, 5]);
+  });
+
+  test.each<[string, ProjectSpec['tasks'], string[]]>([
+    ['a task with float', { A: 1, B: 2 }, ['task']],
+    ['a critical task', { A: 1 }, ['criticalTask']],
+    ['a summary', { S: { children: { A: 1 } } }, ['summary']],
+    ['a milestone', { M: 0, B: 2 }, ['milestone']],
+    [
+      'progress',
+      { A: { durationDays: 2, percentComplete: 50, actualStart: '2027-01-04' }, B: 5 },
+      ['task', 'progress'],
+    ],
+    ['a deadline', { A: { deadline: '2027-01-08' }, B: 5 }, ['task', 'deadline']],
+    ['a missed deadline', { A: { durationDays: 5, deadline: '2027-01-05' } }, ['criticalTask', 'missedDeadline']],
+    ['nothing outside the window', { A: { constraintType: 'SNET', constraintDate: '2028-01-03' } }, []],
+  ])('a row draws %s', (_name, tasks, expectedKinds) => {
+    expect(getDrawnKinds({ tasks }, 0)).toEqual(expectedKinds);
+  });
+
+  test('a row draws its baseline behind its bar', () => {
+    const tasks = [{ taskId: 'A', start: '2027-01-04', finish: '2027-01-05', durationDays: 2, cost: 0 }];
+    const baseline = { savedAt: '2027-01-01T09:00:00.000Z', tasks };
+
+    expect(getDrawnKinds({ tasks: { A: 1 }, baseline }, 0)).toEqual(['baseline', 'criticalTask']);
+  });
+
+  test('a ten-year bar is cut to the window', () => {
+    const shapes = getRowShapes(buildGeometry(buildProject({ tasks: { A: 2600 } })), 0, TIME_WINDOW);
+
+    const coordinates = shapes.flatMap(({ path }) => path.match(/[\d.]+/g) ?? []).map(Number);
+    expect(Math.max(...coordinates)).toBeLessThan(720);
+  });
+});
+
+describe('links', () => {
+  function getRoute(spec: ProjectSpec, collapsedTaskIds?: string[]) {
+    const [{ fromRow, toRow, ...route }] = buildGeometry(buildProject(spec), collapsedTaskIds).routes;
+    const xs = [route.fromX, route.trunkX, route.approachX, route.toX];
+    return { rows: [fromRow, toRow], xs: xs.map((x) => x - MONDAY * TIME_WINDOW.dayWidth) };
+  }
+
+  test.each([
+    ['FS', 0, 'drops onto its successor', [30, 35, 35, 35]],
+    ['FS', -2, 'doubles back to an overlapping successor', [30, 36, -0.5, 10]],
+    ['SS', 1, 'runs left of both starts', [0, -6, -6, 10]],
+    ['FF', 1, 'runs right of both finishes', [30, 50.5, 50.5, 40]],
+    ['SF', 2, 'doubles back to the finish', [0, -6, 30.5, 20]],
+  ] as const)('%s with lag %d %s', (type, lagDays, _name, expectedXs) => {
+    expect(getRoute({ tasks: { A: 3, B: 1 }, dependencies: [['A', 'B', type, lagDays]] }).xs).toEqual(expectedXs);
+  });
+
+  test('a link from a collapsed task leaves its summary at the date of the task', () => {
+    const spec: ProjectSpec = { tasks: { S: { children: { A: 1, B: 4 } }, C: 2 }, dependencies: [['A', 'C']] };
+
+    expect(getRoute(spec, ['S'])).toEqual({ rows: [0, 1], xs: [10, 16, 16, 16] });
+  });
+
+  test('a link inside a collapsed summary is not drawn', () => {
+    const project = buildProject({ tasks: { S: { children: { A: 1, B: 1 } } }, dependencies: [['A', 'B']] });
+
+    expect(buildGeometry(project, ['S']).routes).toEqual([]);
+  });
+
+  test('only a driving link between critical tasks is critical', () => {
+    const dependencies: ProjectSpec['dependencies'] = [
+      ['A', 'B'],
+      ['A', 'C'],
+      ['B', 'C'],
+    ];
+    const { routes } = buildGeometry(buildProject({ tasks: { A: 1, B: 1, C: 1 }, dependencies }));
+
+    expect(routes.map(({ isCritical }) => isCritical)).toEqual([true, false, true]);
+  });
+
+  test.each([
+    ['downward', 'T0', 'T199'],
+    ['upward', 'T199', 'T0'],
+  ])('a row far from both ends draws a %s link through it', (_name, predecessorId, successorId) => {
+    const tasks = Object.fromEntries(Array.from({ length: 200 }, (_, index) => [`T${index}`, 2]));
+    const geometry = buildGeometry(buildProject({ tasks, dependencies: [[predecessorId, successorId]] }));
+
+    const x = MONDAY_X + 26;
+    expect(getRowShapes(geometry, 100, TIME_WINDOW)).toContainEqual({
+      kind: 'criticalLink',
+      path: `M${x} 0L${x} ${ROW_HEIGHT}`,
+    });
+  });
+
+  test('every line that leaves the bottom of a row enters the top of the next', () => {
+    fc.assert(
+      fc.property(createProjectArbitrary({ ...ALL_FEATURES, maxTaskCount: 80 }), (project) => {
+        const geometry = buildGeometry(project);
+        const paths = geometry.rows.map((_, index) => getRowLinkPath(geometry, geometry.routes, index, TIME_WINDOW));
+
+        const exits = paths.slice(0, -1).map((path) => getCrossings(path, ROW_HEIGHT));
+        expect(paths.slice(1).map((path) => getCrossings(path, 0))).toEqual(exits);
+      }),
+      { seed: 1, numRuns: 40 },
+    );
+  });
+});
+
+test('a holiday joins the weekend next to it', () => {
+  const workingTime = getWorkingTime(buildProject({ calendar: { holidays: ['2027-01-08'] } }).calendar);
+
+  const spans = getNonWorkingSpans(workingTime, { startDay: MONDAY, endDay: MONDAY + 8, dayWidth: 8 });
+
+  expect(spans).toEqual([{ startDay: MONDAY + 4, endDay: MONDAY + 7 }]);
+});
