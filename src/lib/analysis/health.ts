@@ -3,6 +3,7 @@ import type { DisplayFormat } from '../text/display-format';
 import { formatCount } from '../text/quantities';
 import { getEarnedValue } from './earned-value';
 import { getResourceLoads } from './resource-load';
+import { roundWithinRating } from './round-within-rating';
 import { getLatenesses } from './task-status';
 
 export const HEALTH_LEVELS = ['green', 'amber', 'red'] as const;
@@ -31,10 +32,7 @@ export function getIndexLevel(index: number): HealthLevel {
 
 /** Formats an SPI or CPI with two decimals, never rounded up to a limit that it misses; "—" for null. */
 export function formatIndex(index: number | null, format: DisplayFormat): string {
-  if (index === null) return '—';
-  const roundedIndex = Math.round(index * 100) / 100;
-  const isSameLevel = getIndexLevel(roundedIndex) === getIndexLevel(index);
-  return format.formatNumber(isSameLevel ? roundedIndex : roundedIndex - 0.01, 2);
+  return index === null ? '—' : format.formatNumber(roundWithinRating(index, 2, getIndexLevel), 2);
 }
 
 function listLateMilestoneNames(project: Project, today: IsoDate): string[] {

@@ -1,0 +1,46 @@
+import { buildProject } from '@test/builders/build-project';
+
+import { filterAgenda, getAgenda } from './agenda';
+
+const TODAY = '2027-01-11';
+
+const listIds = (nodes) => nodes.map(({ task }) => task.id);
+const createMilestone = (constraintDate) => ({ durationDays: 0, constraintType: 'SNET', constraintDate });
+
+test('the active tasks are the non-summary tasks whose dates include the reference date', () => {
+  const project = buildProject({
+    tasks: { S: { children: { Past: 5, Ending: 6, Starting: 1, Future: 1 } } },
+    dependencies: [
+      ['Past', 'Starting'],
+      ['Starting', 'Future'],
+    ],
+  });
+
+  expect(listIds(getAgenda(project, TODAY).activeNodes)).toEqual(['Ending', 'Starting']);
+});
+
+test('late tasks list the longest overdue first, and missed deadlines last', () => {
+  const project = buildProject({
+    tasks: { Deadline: { durationDays: 10, deadline: '2027-01-04' }, Recent: 4, Old: 2 },
+  });
+
+  expect(getAgenda(project, TODAY).lateTasks.map(({ node, delayDays }) => [node.task.id, delayDays])).toEqual([
+    ['Old', 4],
+    ['Recent', 2],
+    ['Deadline', 9],
+  ]);
+});
+
+test('milestones are listed by date through the fourteenth day', () => {
+  const project = buildProject({
+    tasks: { Day15: createMilestone('2027-01-26'), Day14: createMilestone('2027-01-25'), Day0: createMilestone(TODAY) },
+  });
+
+  expect(listIds(getAgenda(project, TODAY).milestoneNodes)).toEqual(['Day0', 'Day14']);
+});
+
+test('a resource filter keeps only that resource’s tasks', () => {
+  const project = buildProject({ tasks: { A: 10, B: 10 }, resources: { Crew: {} }, assignments: [['B', 'Crew']] });
+
+  expect(listIds(filterAgenda(project, getAgenda(project, TODAY), 'Crew').activeNodes)).toEqual(['B']);
+});

@@ -1,0 +1,65 @@
+import { toIsoDate } from '../calendar/epoch-day';
+import { getResourceAssignments } from '../model/assignment-index';
+import type { Project } from '../model/types';
+import { getSchedule } from '../schedule/calculate-schedule';
+import type { ScheduledTask } from '../schedule/types';
+import { getWorkingDayDifference } from './baseline-variance';
+import { memoizeByReferenceDate } from './memoize-by-reference-date';
+import { getLatenesses, type Lateness } from './task-status';
+
+export const MILESTONE_WINDOW_DAYS = 14;
+
+export interface LateTask extends Lateness {
+  node: ScheduledTask;
+  /** Working days from `dueDay` to the finish, or to the reference date when that is later. */
+  delayDays: number;
+}
+
+/** The tasks and milestones that need attention on the reference date. */
+export interface Agenda {
+  /** Those whose dates include the reference date, in outline order, finished ones too. */
+  activeNodes: ScheduledTask[];
+  /** Overdue ones, then those that will miss their deadline; each group earliest first. */
+  lateTasks: LateTask[];
+  /** Unfinished milestones in the next `MILESTONE_WINDOW_DAYS` days, earliest first. */
+  milestoneNodes: ScheduledTask[];
+}
+
+function compareLateTasks(first: LateTask, second: LateTask): number {
+  if (first.cause !== second.cause) return first.cause === 'overdue' ? -1 : 1;
+  return first.dueDay - second.dueDay;
+}
+
+export const getAgenda = memoizeByReferenceDate((project, referenceDay): Agenda => {
+  const { tasks, workingTime } = getSchedule(project);
+  const latenesses = getLatenesses(project, toIsoDate(referenceDay));
+  const agenda: Agenda = { activeNodes: [], lateTasks: [], milestoneNodes: [] };
+  for (const node of tasks) {
+    if (node.isSummary) continue;
+    const { startDay, finishDay } = node;
+    if (startDay <= referenceDay && referenceDay <= finishDay) agenda.activeNodes.push(node);
+
+    const lateness = latenesses[node.index];
+    if (lateness !== null) {
+      const { cause, dueDay } = lateness;
+      const delayDays = getWorkingDayDifference(workingTime, dueDay, Math.max(finishDay, referenceDay));
+      agenda.lateTasks.push({ node, cause, dueDay, delayDays });
+    }
+    const isInWindow = finishDay >= referenceDay && finishDay <= referenceDay + MILESTONE_WINDOW_DAYS;
+    if (isInWindow && node.task.type === 'milestone' && node.percentComplete < 100) agenda.milestoneNodes.push(node);
+  }
+  agenda.lateTasks.sort(compareLateTasks);
+  agenda.milestoneNodes.sort((first, second) => first.finishDay - second.finishDay);
+  return agenda;
+});
+
+/** Keeps the entries of `agenda` to which the resource `resourceId` is assigned. */
+export function filterAgenda(project: Project, agenda: Agenda, resourceId: string): Agenda {
+  const taskIds = new Set(getResourceAssignments(project, resourceId).map(({ taskId }) => taskId));
+  const isAssigned = ({ task }: ScheduledTask): boolean => taskIds.has(task.id);
+  return {
+    activeNodes: agenda.activeNodes.filter(isAssigned),
+    lateTasks: agenda.lateTasks.filter(({ node }) => isAssigned(node)),
+    milestoneNodes: agenda.milestoneNodes.filter(isAssigned),
+  };
+}

@@ -1,0 +1,157 @@
+import { buildProject, type ProjectSpec } from '@test/builders/build-project';
+import { ALL_FEATURES, createProjectArbitrary } from '@test/builders/random-project';
+import fc from 'fast-check';
+
+import { getSchedule } from '../../schedule/calculate-schedule';
+import { createDisplayFormat } from '../../text/display-format';
+import { describeDiagnostic } from './describe-diagnostic';
+import { countDiagnosticErrors, getDiagnostics } from './diagnostics';
+
+const TODAY = '2027-01-06';
+const FORMAT = createDisplayFormat('en-GB', TODAY);
+
+function listMessages(spec: ProjectSpec, code: string) {
+  const project = buildProject(spec);
+  return getDiagnostics(project, TODAY)
+    .filter((diagnostic) => diagnostic.code === code)
+    .map((diagnostic) => describeDiagnostic(project, diagnostic, FORMAT))
+    .map(({ title, detail }) => `${title}: ${detail}`);
+}
+
+const createConstrainedTask = (constraintType, constraintDate, fields = {}) => ({
+  durationDays: 2,
+  constraintType,
+  constraintDate,
+  ...fields,
+});
+
+test('a cycle names its tasks and the ignored link', () => {
+  const spec: ProjectSpec = {
+    tasks: { A: 1, B: 1, C: 1 },
+    dependencies: [
+      ['A', 'B'],
+      ['B', 'C'],
+      ['C', 'A'],
+    ],
+  };
+
+  expect(listMessages(spec, 'dependency-cycle')).toEqual([
+    'A: The links of A, B and C form a loop, so the one from C to A is ignored',
+  ]);
+});
+
+describe('constraint conflicts', () => {
+  test.each<[string, ProjectSpec, string]>([
+    [
+      'a predecessor',
+      {
+        tasks: { Z: 1, A: 4, B: createConstrainedTask('MSO', '2027-01-07') },
+        dependencies: [
+          ['Z', 'A'],
+          ['A', 'B'],
+        ],
+      },
+      'B: Must start on Thu 7 Jan, but A ends 2 days too late',
+    ],
+    [
+      'the project start',
+      { tasks: { A: createConstrainedTask('FNLT', '2027-01-04') } },
+      'A: Finish no later than Mon 4 Jan, but the project starts 1 day too late for it',
+    ],
+    [
+      'the status date',
+      { statusDate: '2027-01-08', tasks: { A: createConstrainedTask('SNLT', '2027-01-05') } },
+      'A: Start no later than Tue 5 Jan, but the work left at the status date makes it 3 days late',
+    ],
+    [
+      'a summary’s constraint',
+      {
+        tasks: {
+          S: {
+            constraintType: 'SNET',
+            constraintDate: '2027-01-06',
+            children: { A: createConstrainedTask('MSO', '2027-01-05') },
+          },
+        },
+      },
+      'A: Must start on Tue 5 Jan, but the constraint on S makes it 1 day late',
+    ],
+    [
+      'an actual start',
+      { tasks: { A: createConstrainedTask('MFO', '2027-01-05', { actualStart: '2027-01-05' }) } },
+      'A: Must finish on Tue 5 Jan, but its actual start and duration make it 1 day late',
+    ],
+    [
+      'a leveling delay',
+      { tasks: { A: { durationDays: 1, levelingDelayDays: 2, deadline: '2027-01-04' } } },
+      'A: The deadline is Mon 4 Jan, but its leveling delay makes it 2 days late',
+    ],
+    [
+      'a summary’s last task',
+      { tasks: { S: { deadline: '2027-01-05', children: { A: 1, B: 3 } } } },
+      'S: The deadline is Tue 5 Jan, but B ends 1 day too late',
+    ],
+  ])('one conflict names %s as its cause', (_description, spec, expectedMessage) => {
+    expect(listMessages(spec, 'constraint-conflict')).toEqual([expectedMessage]);
+  });
+
+  test.each([
+    ['a constraint that is met exactly', createConstrainedTask('FNLT', '2027-01-05')],
+    ['a start constraint on started work', createConstrainedTask('MSO', '2027-01-04', { actualStart: '2027-01-06' })],
+    [
+      'the deadline of finished work',
+      { deadline: '2027-01-04', percentComplete: 100, actualStart: TODAY, actualFinish: TODAY },
+    ],
+  ])('%s is not a conflict', (_description, task) => {
+    expect(listMessages({ tasks: { A: task } }, 'constraint-conflict')).toEqual([]);
+  });
+
+  test('negative float always has an error that explains it', () => {
+    const property = fc.property(createProjectArbitrary(ALL_FEATURES), (project) => {
+      const hasNegativeFloat = getSchedule(project).tasks.some((node) => node.totalFloatMinutes < 0);
+      return !hasNegativeFloat || countDiagnosticErrors(project) > 0;
+    });
+
+    expect(fc.check(property, { seed: 1, numRuns: 500 }).counterexample).toBeNull();
+  });
+});
+
+test('consecutive overloaded days are one warning', () => {
+  const spec: ProjectSpec = {
+    tasks: { A: 2, B: 3 },
+    resources: { Crew: {} },
+    assignments: [
+      ['A', 'Crew'],
+      ['B', 'Crew'],
+    ],
+  };
+
+  expect(listMessages(spec, 'resource-overload')).toEqual([
+    'Crew overloaded: Mon 4 – Tue 5 Jan · 2 needed, 1 available',
+  ]);
+});
+
+test('a task is unlinked only when its summaries have no links either', () => {
+  const spec: ProjectSpec = { tasks: { A: 1, S: { children: { B: 1 } }, C: 1 }, dependencies: [['A', 'S']] };
+
+  expect(listMessages(spec, 'unlinked-task')).toEqual([
+    'C: Not linked to any other task, so a delay here would not show',
+  ]);
+});
+
+test.each([
+  ['2027-01-05', ['A: Started Thu 7 Jan, after the status date']],
+  ['2027-01-07', []],
+  [null, ['A: Started Thu 7 Jan, which is in the future']],
+])('an actual start on 7 January with the status date %s gives %j', (statusDate, expectedMessages) => {
+  expect(listMessages({ statusDate, tasks: { A: { actualStart: '2027-01-07' } } }, 'actual-after-status-date')).toEqual(
+    expectedMessages,
+  );
+});
+
+test('the error count leaves out warnings', () => {
+  const project = buildProject({ tasks: { A: 1, B: { durationDays: 2, deadline: '2027-01-04' } } });
+
+  expect(getDiagnostics(project, TODAY).map(({ severity }) => severity)).toEqual(['error', 'warning', 'warning']);
+  expect(countDiagnosticErrors(project)).toBe(1);
+});

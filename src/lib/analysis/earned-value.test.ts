@@ -1,0 +1,135 @@
+import { buildBaselinedProject, buildEarnedValueProject } from '@test/builders/baselined-project';
+import { buildProject, type ProjectSpec } from '@test/builders/build-project';
+
+import { toIsoDate } from '../calendar/epoch-day';
+import { getEarnedValue } from './earned-value';
+import { getPlannedValueCurve } from './planned-value';
+
+const TODAY = '2027-01-08';
+const HALF_DONE = { durationDays: 10, percentComplete: 50, actualStart: '2027-01-04' };
+
+/** Gives each task in `taskIds` a cost of 1,000 minor units. */
+function assignFees(...taskIds: string[]): ProjectSpec {
+  return {
+    resources: { Fee: { type: 'cost' } },
+    assignments: taskIds.map((taskId) => [taskId, 'Fee', { costAmount: 1000 }]),
+  };
+}
+
+test('a task 40% done at day 5 of 10, with half its budget spent, has an SPI and CPI of 0.8', () => {
+  expect(getEarnedValue(buildEarnedValueProject(40, 50_000), TODAY).project).toEqual({
+    bac: 100_000,
+    pv: 50_000,
+    ev: 40_000,
+    ac: 50_000,
+    spi: 0.8,
+    cpi: 0.8,
+    forecastCost: 125_000,
+  });
+});
+
+test('there is no earned value without a baseline', () => {
+  expect(getEarnedValue(buildProject({ tasks: { A: 1 } }), TODAY)).toBeNull();
+});
+
+test('SPI and CPI are null when their denominators are 0', () => {
+  const project = buildBaselinedProject({ tasks: { A: 10 }, ...assignFees('A') });
+
+  expect(getEarnedValue(project, '2027-01-01').project).toMatchObject({ spi: null, cpi: null, forecastCost: 1000 });
+});
+
+describe('planned value', () => {
+  test.each([
+    ['through the end of the status date', '2027-01-06', 300],
+    ['over working time only', '2027-01-10', 500],
+    ['through yesterday when there is no status date', null, 400],
+    ['up to the baseline cost', '2027-03-01', 1000],
+  ])('accrues %s', (_description, statusDate, expectedValue) => {
+    const project = buildBaselinedProject({ statusDate, tasks: { A: 10 }, ...assignFees('A') });
+
+    expect(getEarnedValue(project, TODAY).project.pv).toBe(expectedValue);
+  });
+
+  test.each([
+    ['2027-01-07', 0],
+    ['2027-01-08', 1000],
+  ])('of a milestone on Friday is, on %s, %d', (statusDate, expectedValue) => {
+    const project = buildBaselinedProject({
+      statusDate,
+      tasks: { A: 5, M: 0 },
+      dependencies: [['A', 'M']],
+      ...assignFees('M'),
+    });
+
+    expect(getEarnedValue(project, TODAY).project.pv).toBe(expectedValue);
+  });
+
+  test('of a deleted task stays in the project row only', () => {
+    const project = buildBaselinedProject(
+      { statusDate: TODAY, tasks: { S: { children: { A: 10 } } }, ...assignFees('A') },
+      { tasks: { S: { children: { A: 10, B: 10 } } }, ...assignFees('A', 'B') },
+    );
+
+    const report = getEarnedValue(project, TODAY);
+
+    expect([report.project.pv, report.summaries[0].earnedValue.pv]).toEqual([1000, 500]);
+  });
+
+  test('on the curve equals the table’s at every sampled day of a long plan', () => {
+    const project = buildBaselinedProject({
+      tasks: { A: 100, B: 1, M: 0, C: 250 },
+      dependencies: [
+        ['A', 'B'],
+        ['B', 'M'],
+        ['A', 'C', 'SS', 7],
+      ],
+      ...assignFees('A', 'B', 'M', 'C'),
+    });
+
+    const curve = getPlannedValueCurve(project);
+
+    const tableValues = curve.map(({ day }) => getEarnedValue(project, toIsoDate(day + 1)).project.pv);
+    expect(curve.map(({ plannedValue }) => plannedValue)).toEqual(tableValues);
+    expect([tableValues[0], tableValues.at(-1)]).toEqual([0, 4000]);
+  });
+});
+
+describe('actual cost', () => {
+  test('falls back to percent × cost for each task that has none entered', () => {
+    const project = buildBaselinedProject({
+      tasks: { A: HALF_DONE, B: HALF_DONE },
+      resources: { Fee: { type: 'cost' } },
+      assignments: [
+        ['A', 'Fee', { costAmount: 1000, actualCost: 700 }],
+        ['B', 'Fee', { costAmount: 1000 }],
+      ],
+    });
+
+    expect(getEarnedValue(project, TODAY).project.ac).toBe(1200);
+  });
+
+  test('of 0 is an entered value', () => {
+    expect(getEarnedValue(buildEarnedValueProject(40, 0), TODAY).project.ac).toBe(0);
+  });
+
+  test('is the only value of a task added after the baseline', () => {
+    const project = buildBaselinedProject(
+      { tasks: { A: 1, B: HALF_DONE }, ...assignFees('B') },
+      { tasks: { A: 1 }, assignments: [] },
+    );
+
+    expect(getEarnedValue(project, TODAY).project).toMatchObject({ pv: 0, ev: 0, ac: 500 });
+  });
+});
+
+test('each summary totals its descendants, in outline order', () => {
+  const project = buildBaselinedProject({
+    tasks: { S: { children: { A: HALF_DONE, T: { children: { B: HALF_DONE } } } } },
+    ...assignFees('A', 'B'),
+  });
+
+  expect(getEarnedValue(project, TODAY).summaries).toMatchObject([
+    { taskIndex: 0, earnedValue: { ev: 1000 } },
+    { taskIndex: 2, earnedValue: { ev: 500 } },
+  ]);
+});

@@ -1,0 +1,29 @@
+import type { Link, ScheduledTask } from '../../schedule/types';
+import type { Measurement, NotApplicable, QualityScope } from './types';
+
+const NO_LINKS: NotApplicable = { reason: 'No unfinished task has a predecessor' };
+
+function listSuccessors(links: Link[]): ScheduledTask[] {
+  return [...new Set(links.map(({ successor }) => successor))];
+}
+
+export function measureLeads({ openLinks }: QualityScope): Measurement | NotApplicable {
+  if (openLinks.length === 0) return NO_LINKS;
+  const links = openLinks.filter(({ lagMinutes }) => lagMinutes < 0);
+  return { value: links.length, nodes: listSuccessors(links) };
+}
+
+export function measureLags({ openLinks }: QualityScope): Measurement | NotApplicable {
+  if (openLinks.length === 0) return NO_LINKS;
+  const links = openLinks.filter(({ lagMinutes }) => lagMinutes > 0);
+  return { value: (links.length * 100) / openLinks.length, nodes: listSuccessors(links) };
+}
+
+export function measureFinishToStartLinks({ openLinks }: QualityScope): Measurement | NotApplicable {
+  if (openLinks.length === 0) return NO_LINKS;
+  const otherLinks = openLinks.filter(({ dependency }) => dependency.type !== 'FS');
+  return {
+    value: ((openLinks.length - otherLinks.length) * 100) / openLinks.length,
+    nodes: listSuccessors(otherLinks),
+  };
+}

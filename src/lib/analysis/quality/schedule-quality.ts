@@ -1,0 +1,49 @@
+import { getSchedule } from '../../schedule/calculate-schedule';
+import type { Link } from '../../schedule/types';
+import type { DisplayFormat } from '../../text/display-format';
+import { memoizeByReferenceDate } from '../memoize-by-reference-date';
+import { roundWithinRating } from '../round-within-rating';
+import { QUALITY_CHECKS } from './quality-checks';
+import type { QualityCheck, QualityLimit, QualityResult, QualityScope } from './types';
+
+function isWithinLimit(value: number, limit: QualityLimit): boolean {
+  return limit.bound === 'max' ? value <= limit.value : value >= limit.value;
+}
+
+function runCheck(check: QualityCheck, scope: QualityScope): QualityResult {
+  const outcome = check.measure(scope);
+  if ('reason' in outcome) return { check, status: 'not-applicable', ...outcome };
+  return { check, status: isWithinLimit(outcome.value, check.limit) ? 'passed' : 'failed', ...outcome };
+}
+
+/** Runs every check in `QUALITY_CHECKS`. Returns no results when the plan has no unfinished work. */
+export const getScheduleQuality = memoizeByReferenceDate((project, referenceDay): QualityResult[] => {
+  const schedule = getSchedule(project);
+  const openNodes = schedule.tasks.filter((node) => !node.isSummary && node.percentComplete < 100);
+  if (openNodes.length === 0) return [];
+
+  const openLinks: Link[] = schedule.tasks.flatMap((node) => (node.percentComplete < 100 ? node.incomingLinks : []));
+  const scope = { project, schedule, referenceDay, openNodes, openLinks };
+  return QUALITY_CHECKS.map((check) => runCheck(check, scope));
+});
+
+export function formatQualityValue(value: number, limit: QualityLimit, format: DisplayFormat): string {
+  const isPassing = (candidate: number): boolean => isWithinLimit(candidate, limit);
+  switch (limit.unit) {
+    case 'percent':
+      return `${format.formatNumber(roundWithinRating(value, 1, isPassing))}%`;
+    case 'count':
+      return format.formatNumber(value);
+    case 'index':
+      return format.formatNumber(roundWithinRating(value, 2, isPassing), 2);
+    case 'flag':
+      return value === 1 ? 'Yes' : 'No';
+  }
+}
+
+/** Returns "at most 5%", "at least 0.95", "must be 0" or "must be yes". */
+export function formatQualityLimit(limit: QualityLimit, format: DisplayFormat): string {
+  const valueText = formatQualityValue(limit.value, limit, format).toLowerCase();
+  if (limit.unit === 'count' || limit.unit === 'flag') return `must be ${valueText}`;
+  return `${limit.bound === 'max' ? 'at most' : 'at least'} ${valueText}`;
+}

@@ -1,0 +1,43 @@
+import { buildBaselinedProject } from '@test/builders/baselined-project';
+import { buildProject } from '@test/builders/build-project';
+
+import { getTaskStatuses } from './task-status';
+
+const STARTED = { percentComplete: 50, actualStart: '2027-01-04' };
+const DONE = { ...STARTED, percentComplete: 100, actualFinish: '2027-01-08' };
+
+test.each([
+  ['not-started', 'on its planned finish', { durationDays: 3 }, '2027-01-06'],
+  ['in-progress', 'once it has an actual start', { durationDays: 3, ...STARTED, percentComplete: 0 }, '2027-01-06'],
+  ['late', 'the day after its planned finish', { durationDays: 3, ...STARTED }, '2027-01-07'],
+  ['late', 'when it will finish after its deadline', { durationDays: 3, deadline: '2027-01-05' }, '2027-01-01'],
+  ['done', 'even when it finished late', { durationDays: 3, deadline: '2027-01-05', ...DONE }, '2027-02-01'],
+])('a task is %s %s', (expectedStatus, _description, task, today) => {
+  expect(getTaskStatuses(buildProject({ tasks: { A: task } }), today)).toEqual([expectedStatus]);
+});
+
+test('a task that the status date has moved is late by its planned finish', () => {
+  const project = buildProject({ statusDate: '2027-01-11', tasks: { A: 3 } });
+
+  expect(getTaskStatuses(project, '2027-01-01')).toEqual(['late']);
+});
+
+test('the baseline finish takes the place of the planned finish', () => {
+  const project = buildBaselinedProject({ tasks: { A: 10 } }, { tasks: { A: 2 } });
+
+  expect(getTaskStatuses(project, '2027-01-06')).toEqual(['late']);
+});
+
+test('a slipping task is not late before its baseline finish', () => {
+  const project = buildBaselinedProject({ tasks: { A: 10 } }, { tasks: { A: 5 } });
+
+  expect(getTaskStatuses(project, '2027-01-06')).toEqual(['not-started']);
+});
+
+test('a summary is in progress once any descendant has started', () => {
+  const project = buildProject({
+    tasks: { S: { children: { T: { children: { A: { durationDays: 5, ...STARTED, percentComplete: 0 } } } } } },
+  });
+
+  expect(getTaskStatuses(project, '2027-01-04')[0]).toBe('in-progress');
+});
