@@ -38,7 +38,7 @@ export interface FilePicker {
 }
 
 export interface IncomingFiles {
-  /** Calls `onFile` for each file that another app opens in this one, including the file that launched it. */
+  /** Calls the one subscriber for each file that another app opens in this one, including the file that launched it. */
   subscribe(onFile: (file: PickedFile) => void): Unsubscribe;
 }
 
@@ -101,6 +101,8 @@ export interface DeviceLocale {
 export interface DatePickerProps {
   title: string;
   value: IsoDate;
+  /** 0 is Sunday. iOS always follows the system setting. */
+  weekStart?: number;
   colors: DialogColors;
   colorScheme: ColorScheme;
   onSelect(date: IsoDate): void;
@@ -117,6 +119,7 @@ export interface DialogColors {
   backdrop: string;
 }
 
+/** Keep it mounted until it calls back: it may finish closing first. */
 export interface ConfirmDialogProps {
   isVisible: boolean;
   title: string;

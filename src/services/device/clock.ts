@@ -1,11 +1,10 @@
-import dayjs from 'dayjs';
-
 import type { Clock } from '../types';
+import { toLocalIsoDate } from './local-dates';
 
 /** Polling follows clock and time zone changes, which one timer set for midnight would miss. */
 const POLL_INTERVAL_MS = 30_000;
 
-const getToday = (): string => dayjs().format('YYYY-MM-DD');
+const getToday = (): string => toLocalIsoDate(new Date());
 
 export const clock: Clock = {
   getToday,

@@ -1,0 +1,41 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { randomUUID } from 'expo-crypto';
+import { Platform } from 'react-native';
+
+import type { Services } from '../types';
+import { AndroidDatePicker } from './AndroidDatePicker';
+import { appVersion } from './app-version';
+import { appearance } from './appearance';
+import { clock } from './clock';
+import { DeviceConfirmDialog } from './DeviceConfirmDialog';
+import { createFilePicker } from './file-picker';
+import { fileStorage } from './file-storage';
+import { foreground } from './foreground';
+import { haptics } from './haptics';
+import { incomingFiles } from './incoming-files';
+import { IosDatePicker } from './IosDatePicker';
+import { getDeviceLocale } from './locale';
+import { pdfPrinter } from './pdf-printer';
+import { createShareSheet } from './share-sheet';
+import { viewCapture } from './view-capture';
+
+export function createDeviceServices(): Services {
+  return {
+    storage: fileStorage,
+    filePicker: createFilePicker(),
+    incomingFiles,
+    shareSheet: createShareSheet(),
+    pdfPrinter,
+    viewCapture,
+    clock,
+    createId: randomUUID,
+    haptics,
+    appearance,
+    foreground,
+    locale: getDeviceLocale(),
+    appVersion,
+    DatePicker: Platform.OS === 'android' ? AndroidDatePicker : IosDatePicker,
+    ConfirmDialog: DeviceConfirmDialog,
+    SheetTextInput: BottomSheetTextInput,
+  };
+}

@@ -1,0 +1,32 @@
+import { randomUUID } from 'expo-crypto';
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import type { ShareSheet } from '../types';
+import { writeFileCompletely } from './file-storage';
+import { deleteIfPossible } from './temporary-files';
+
+const EXPORT_DIRECTORY_NAME = 'exports';
+
+/** Deletes the exports of earlier launches. A receiving app may read its file long after the sheet has closed. */
+export function createShareSheet(): ShareSheet {
+  deleteIfPossible(new Directory(Paths.cache, EXPORT_DIRECTORY_NAME));
+  let isOpen = false;
+
+  return {
+    async shareFile({ name, mimeType, bytes }) {
+      if (isOpen) return;
+      isOpen = true;
+      try {
+        // The receiver sees the file's own name, so a directory per share keeps equal names apart.
+        const directory = new Directory(Paths.cache, EXPORT_DIRECTORY_NAME, randomUUID());
+        directory.create({ intermediates: true });
+        const file = new File(directory, name);
+        writeFileCompletely(file, bytes);
+        await shareAsync(file.uri, { mimeType, dialogTitle: name });
+      } finally {
+        isOpen = false;
+      }
+    },
+  };
+}
