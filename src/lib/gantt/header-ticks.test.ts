@@ -13,8 +13,8 @@ function getLabels(start: string, dayCount: number, dayWidth: number, weekStart 
   return [ticks.major, ticks.minor].map((row) => row.map(({ label }) => label));
 }
 
-test('day zoom shows days under months', () => {
-  expect(getLabels('2027-03-08', 3, DAY_WIDTHS.day)).toEqual([['March 2027'], ['8', '9', '10']]);
+test('day zoom shows weekdays and dates under months', () => {
+  expect(getLabels('2027-03-08', 3, DAY_WIDTHS.day)).toEqual([['March 2027'], ['M 8', 'T 9', 'W 10']]);
 });
 
 test('week zoom shows the first date of each week', () => {
