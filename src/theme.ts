@@ -22,7 +22,7 @@ export const lightColors = {
   link: '#7C867F',
   green: '#1F7244',
   amber: '#8A5A00',
-  red: '#C8352B',
+  red: '#BF3028',
   onRed: '#FFFFFF',
   greenTint: '#E5F0EA',
   amberTint: '#FDF1D7',

@@ -15,7 +15,14 @@ export interface AppTextInputProps extends TextInputProps {
 }
 
 /** A themed text input with no frame. */
-export function AppTextInput({ label, variant = 'body', isInSheet, style, ref, ...inputProps }: AppTextInputProps): ReactNode {
+export function AppTextInput({
+  label,
+  variant = 'body',
+  isInSheet,
+  style,
+  ref,
+  ...inputProps
+}: AppTextInputProps): ReactNode {
   const colors = useColors();
   const colorScheme = useAppColorScheme();
   const { SheetTextInput } = useServices();

@@ -40,7 +40,13 @@ export function Chip({ label, onPress, isSelected, icon, trailingIcon, accessibi
 
 const useStyles = createThemedStyles((colors) =>
   StyleSheet.create({
-    target: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, maxWidth: 240, flexShrink: 1, justifyContent: 'center' },
+    target: {
+      minHeight: sizes.touchTarget,
+      minWidth: sizes.touchTarget,
+      maxWidth: 240,
+      flexShrink: 1,
+      justifyContent: 'center',
+    },
     chip: {
       minHeight: 32,
       flexDirection: 'row',

@@ -20,7 +20,11 @@ export function ChoiceRow<Value>({ choices, value, onChange, ...rowProps }: Choi
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <ListRow {...rowProps} value={choices.find((choice) => choice.value === value)?.label} onPress={() => setIsOpen(true)} />
+      <ListRow
+        {...rowProps}
+        value={choices.find((choice) => choice.value === value)?.label}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && (
         <MenuSheet
           title={rowProps.title}

@@ -19,7 +19,14 @@ interface DateRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon' 
   initialDate?: IsoDate;
 }
 
-export function DateRow({ value, onChange, onClear, placeholder = 'None', initialDate, ...rowProps }: DateRowProps): ReactNode {
+export function DateRow({
+  value,
+  onChange,
+  onClear,
+  placeholder = 'None',
+  initialDate,
+  ...rowProps
+}: DateRowProps): ReactNode {
   const { formatDay } = useDisplayFormat();
   const today = useToday();
   const [isPicking, setIsPicking] = useState(false);
@@ -31,7 +38,8 @@ export function DateRow({ value, onChange, onClear, placeholder = 'None', initia
         value={value === null ? placeholder : formatDay(toEpochDay(value))}
         onPress={() => setIsPicking(true)}
         trailingControl={
-          onClear && value !== null && (
+          onClear &&
+          value !== null && (
             <IconButton icon="close-circle-outline" label={clearLabel} color="textSecondary" onPress={onClear} />
           )
         }

@@ -22,7 +22,11 @@ export function EmptyState({ icon, title, message, tone = 'green', children }: E
   const colors = useColors();
   const { background, foreground } = TONES[tone];
   return (
-    <ScrollView contentContainerStyle={styles.container} keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
+    <ScrollView
+      contentContainerStyle={styles.container}
+      keyboardShouldPersistTaps="handled"
+      alwaysBounceVertical={false}
+    >
       <View style={[styles.iconFrame, { backgroundColor: colors[background] }]}>
         <Icon name={icon} size={32} color={foreground} />
       </View>

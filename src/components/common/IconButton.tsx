@@ -39,7 +39,11 @@ export function IconButton({
       style={({ pressed }) => [styles.target, pressed && styles.pressed, isDisabled && styles.disabled]}
     >
       <View style={[styles.face, variant !== 'plain' && styles[variant], isActive && styles.active]}>
-        <Icon name={icon} size={variant === 'outlined' ? 18 : 23} color={variant === 'filled' ? 'onAccent' : stateColor} />
+        <Icon
+          name={icon}
+          size={variant === 'outlined' ? 18 : 23}
+          color={variant === 'filled' ? 'onAccent' : stateColor}
+        />
       </View>
     </Pressable>
   );

@@ -61,7 +61,11 @@ export function ListRow(props: ListRowProps): ReactNode {
       {accessory}
       {role === 'radio' && isChecked && <Icon name="checkmark" color="accent" />}
       {role === 'checkbox' && (
-        <Icon name={isChecked ? 'checkbox' : 'square-outline'} size={24} color={isChecked ? 'accent' : 'textSecondary'} />
+        <Icon
+          name={isChecked ? 'checkbox' : 'square-outline'}
+          size={24}
+          color={isChecked ? 'accent' : 'textSecondary'}
+        />
       )}
       {hasChevron && <Icon name="chevron-forward" size={17} color="textSecondary" />}
     </>

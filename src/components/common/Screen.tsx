@@ -19,7 +19,14 @@ interface ScreenProps {
 }
 
 /** The frame of every screen: safe areas, keyboard avoidance and the width limit. */
-export function Screen({ header, footer, background = 'surface', isFullWidth, isTab, children }: ScreenProps): ReactNode {
+export function Screen({
+  header,
+  footer,
+  background = 'surface',
+  isFullWidth,
+  isTab,
+  children,
+}: ScreenProps): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const insetStyle = {

@@ -27,7 +27,12 @@ export function SearchField(props: SearchFieldProps): ReactNode {
         style={styles.input}
       />
       {props.value !== '' && (
-        <IconButton icon="close-circle" label="Clear search" color="textSecondary" onPress={() => props.onChangeText('')} />
+        <IconButton
+          icon="close-circle"
+          label="Clear search"
+          color="textSecondary"
+          onPress={() => props.onChangeText('')}
+        />
       )}
     </View>
   );

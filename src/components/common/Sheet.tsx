@@ -61,12 +61,20 @@ export function Sheet(props: SheetProps): ReactNode {
   useEffect(() => Keyboard.dismiss(), []);
 
   const wholeHeight = HANDLE_AND_TITLE_HEIGHT + contentHeight + (footer ? FOOTER_HEIGHT : 0);
-  const sheetHeight = Math.min(wholeHeight * fontScale + insets.bottom + spacing.md, (height - insets.top) * MAX_WINDOW_SHARE);
+  const sheetHeight = Math.min(
+    wholeHeight * fontScale + insets.bottom + spacing.md,
+    (height - insets.top) * MAX_WINDOW_SHARE,
+  );
   const sideMargin = Math.max(0, (width - sizes.maxContentWidth) / 2);
 
   return (
     <Portal>
-      <Animated.View aria-modal exiting={FadeOut.duration(motion.exit)} onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
+      <Animated.View
+        aria-modal
+        exiting={FadeOut.duration(motion.exit)}
+        onAccessibilityEscape={onClose}
+        style={StyleSheet.absoluteFill}
+      >
         <BottomSheet
           accessible={false}
           snapPoints={[sheetHeight]}
@@ -95,7 +103,11 @@ export function Sheet(props: SheetProps): ReactNode {
               </View>
               {accessory ?? <IconButton icon="close" label="Close sheet" color="textSecondary" onPress={onClose} />}
             </View>
-            {hasOwnScroll ? children : <BottomSheetScrollView keyboardShouldPersistTaps="handled">{children}</BottomSheetScrollView>}
+            {hasOwnScroll ? (
+              children
+            ) : (
+              <BottomSheetScrollView keyboardShouldPersistTaps="handled">{children}</BottomSheetScrollView>
+            )}
             {!!footer && <View style={styles.footer}>{footer}</View>}
           </View>
         </BottomSheet>
@@ -107,7 +119,12 @@ export function Sheet(props: SheetProps): ReactNode {
 const useStyles = createThemedStyles((colors) =>
   StyleSheet.create({
     backdrop: { backgroundColor: colors.backdrop },
-    background: { backgroundColor: colors.surface, borderRadius: 0, borderTopLeftRadius: radii.lg, borderTopRightRadius: radii.lg },
+    background: {
+      backgroundColor: colors.surface,
+      borderRadius: 0,
+      borderTopLeftRadius: radii.lg,
+      borderTopRightRadius: radii.lg,
+    },
     handle: { width: 36, backgroundColor: colors.baseline },
     body: { flex: 1 },
     header: {

@@ -16,7 +16,13 @@ export function Stepper({ onStep, isDisabled, ...inputProps }: StepperProps): Re
   const name = inputProps.label.toLowerCase();
   return (
     <View style={styles.stepper}>
-      <IconButton icon="remove" label={`Decrease ${name}`} variant="outlined" isDisabled={isDisabled} onPress={() => onStep(-1)} />
+      <IconButton
+        icon="remove"
+        label={`Decrease ${name}`}
+        variant="outlined"
+        isDisabled={isDisabled}
+        onPress={() => onStep(-1)}
+      />
       <AppTextInput
         variant="bodyStrong"
         selectTextOnFocus
@@ -27,7 +33,13 @@ export function Stepper({ onStep, isDisabled, ...inputProps }: StepperProps): Re
         {...inputProps}
         style={styles.input}
       />
-      <IconButton icon="add" label={`Increase ${name}`} variant="outlined" isDisabled={isDisabled} onPress={() => onStep(1)} />
+      <IconButton
+        icon="add"
+        label={`Increase ${name}`}
+        variant="outlined"
+        isDisabled={isDisabled}
+        onPress={() => onStep(1)}
+      />
     </View>
   );
 }

@@ -31,7 +31,11 @@ export function Toast({ content, dockHeight, onDismiss }: ToastProps): ReactNode
     : { bottom: insets.bottom + sizes.tabBar + spacing.lg + dockHeight };
   return (
     <View style={[styles.layer, position]}>
-      <Animated.View entering={FadeIn.duration(motion.enter)} exiting={FadeOut.duration(motion.exit)} style={styles.toast}>
+      <Animated.View
+        entering={FadeIn.duration(motion.enter)}
+        exiting={FadeOut.duration(motion.exit)}
+        style={styles.toast}
+      >
         <Pressable role="alert" onPress={onDismiss} style={styles.body}>
           {isError && <Icon name="alert-circle" size={20} color="onInverse" />}
           <View style={styles.texts}>
@@ -66,7 +70,13 @@ export function Toast({ content, dockHeight, onDismiss }: ToastProps): ReactNode
 
 const useStyles = createThemedStyles((colors) =>
   StyleSheet.create({
-    layer: { position: 'absolute', left: spacing.md, right: spacing.md, alignItems: 'center', pointerEvents: 'box-none' },
+    layer: {
+      position: 'absolute',
+      left: spacing.md,
+      right: spacing.md,
+      alignItems: 'center',
+      pointerEvents: 'box-none',
+    },
     toast: {
       width: '100%',
       maxWidth: 480,
@@ -75,7 +85,14 @@ const useStyles = createThemedStyles((colors) =>
       backgroundColor: colors.inverseSurface,
       boxShadow: `0 6px 20px ${colors.shadow}`,
     },
-    body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+    body: {
+      flex: 1,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: 10,
+      paddingHorizontal: spacing.lg,
+      paddingVertical: spacing.md,
+    },
     texts: { flex: 1 },
     action: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingHorizontal: spacing.lg },
     pressed: { opacity: 0.6 },

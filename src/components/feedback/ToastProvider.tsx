@@ -55,7 +55,10 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
   useEffect(() => {
     if (content === null) return undefined;
     AccessibilityInfo.announceForAccessibility([content.message, content.detail].filter(Boolean).join('. '));
-    const timer = setTimeout(() => setContent(null), content.action || content.detail ? LONG_TIMEOUT_MS : SHORT_TIMEOUT_MS);
+    const timer = setTimeout(
+      () => setContent(null),
+      content.action || content.detail ? LONG_TIMEOUT_MS : SHORT_TIMEOUT_MS,
+    );
     return () => clearTimeout(timer);
   }, [content]);
 

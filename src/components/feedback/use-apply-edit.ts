@@ -28,7 +28,8 @@ export function useApplyEdit(): ApplyEdit {
       const result = applyEdit(label, edit);
       if (!result.ok) {
         haptics.playWarning();
-        if (!isErrorShownInline) showToast({ message: result.error.message, detail: result.error.detail, isError: true });
+        if (!isErrorShownInline)
+          showToast({ message: result.error.message, detail: result.error.detail, isError: true });
       } else if (successMessage !== undefined && result.project !== project) {
         showToast({ message: successMessage, detail: successDetail, action: { label: 'Undo', onPress: undo } });
       }

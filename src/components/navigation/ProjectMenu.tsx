@@ -20,7 +20,11 @@ export function ProjectMenu({ leadingItems, onClose }: ProjectMenuProps): ReactN
 
   const items: MenuItem[] = [
     ...leadingItems,
-    { label: 'Baseline and earned value', icon: 'trending-up-outline', onPress: () => openProjectScreen(id, 'baseline') },
+    {
+      label: 'Baseline and earned value',
+      icon: 'trending-up-outline',
+      onPress: () => openProjectScreen(id, 'baseline'),
+    },
     { label: 'Export', icon: 'share-outline', onPress: () => openProjectScreen(id, 'export') },
     { label: 'Merge updates', icon: 'git-merge-outline', onPress: () => openProjectScreen(id, 'merge') },
     { label: 'Project settings', icon: 'options-outline', onPress: () => openProjectScreen(id, 'settings') },

@@ -74,7 +74,14 @@ const useStyles = createThemedStyles((colors) =>
       borderTopColor: colors.separator,
       backgroundColor: colors.surface,
     },
-    tab: { flex: 1, maxWidth: sizes.maxContentWidth / 4, height: sizes.tabBar, alignItems: 'center', justifyContent: 'center', gap: 2 },
+    tab: {
+      flex: 1,
+      maxWidth: sizes.maxContentWidth / 4,
+      height: sizes.tabBar,
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: 2,
+    },
     icon: { width: 64, height: 26, alignItems: 'center', justifyContent: 'center' },
     badge: {
       position: 'absolute',

@@ -1,0 +1,3 @@
+export { AppLayout as default } from '@/screens/layouts/AppLayout';
+
+export const unstable_settings = { anchor: 'index' };

@@ -1,0 +1,1 @@
+export { ProjectTabsLayout as default } from '@/screens/layouts/ProjectTabsLayout';

@@ -1,0 +1,1 @@
+export { GanttScreen as default } from '@/screens/GanttScreen';

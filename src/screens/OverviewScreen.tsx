@@ -1,0 +1,12 @@
+import type { ReactNode } from 'react';
+
+import { Screen } from '@/components/common/Screen';
+import { ProjectHeader } from '@/components/navigation/ProjectHeader';
+
+export function OverviewScreen(): ReactNode {
+  return (
+    <Screen isTab header={<ProjectHeader />}>
+      {null}
+    </Screen>
+  );
+}

@@ -1,0 +1,58 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { PortalProvider } from '@gorhom/portal';
+import { useFonts } from 'expo-font';
+import { SplashScreen, Stack } from 'expo-router';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useStore } from 'zustand';
+
+import { ThemeProvider } from '@/components/common/ThemeProvider';
+import { ConfirmProvider } from '@/components/feedback/ConfirmProvider';
+import { ToastProvider } from '@/components/feedback/ToastProvider';
+import { useStackOptions } from '@/components/navigation/use-stack-options';
+import { useStores } from '@/state/stores-context';
+
+// The splash stays until the settings give the theme, so that the first frame has the right colours.
+void SplashScreen.preventAutoHideAsync();
+
+function renderScreen({ children }: { children: ReactElement }): ReactElement {
+  return <PortalProvider>{children}</PortalProvider>;
+}
+
+function AppStack(): ReactNode {
+  return (
+    <Stack screenOptions={useStackOptions()} screenLayout={renderScreen}>
+      <Stack.Screen name="index" />
+      {/* Swipe-back would fight the horizontal pan of the chart and the load grid. */}
+      <Stack.Screen name="project/[projectId]" options={{ gestureEnabled: false }} />
+    </Stack>
+  );
+}
+
+export function AppLayout(): ReactNode {
+  const areSettingsLoaded = useStore(useStores().settings, (state) => state.isLoaded);
+  const [isFontLoaded, fontError] = useFonts(Ionicons.font);
+  const isReady = areSettingsLoaded && (isFontLoaded || fontError !== null);
+
+  useEffect(() => {
+    if (isReady) void SplashScreen.hideAsync();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  return (
+    <GestureHandlerRootView style={styles.fill}>
+      <ThemeProvider>
+        <ConfirmProvider>
+          <ToastProvider>
+            <AppStack />
+          </ToastProvider>
+        </ConfirmProvider>
+      </ThemeProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});
