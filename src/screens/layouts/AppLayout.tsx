@@ -10,6 +10,7 @@ import { useStore } from 'zustand';
 import { ThemeProvider } from '@/components/common/ThemeProvider';
 import { ConfirmProvider } from '@/components/feedback/ConfirmProvider';
 import { ToastProvider } from '@/components/feedback/ToastProvider';
+import { ImportFileProvider } from '@/components/import/ImportFileProvider';
 import { useStackOptions } from '@/components/navigation/use-stack-options';
 import { useStores } from '@/state/stores-context';
 
@@ -45,7 +46,9 @@ export function AppLayout(): ReactNode {
       <ThemeProvider>
         <ConfirmProvider>
           <ToastProvider>
-            <AppStack />
+            <ImportFileProvider>
+              <AppStack />
+            </ImportFileProvider>
           </ToastProvider>
         </ConfirmProvider>
       </ThemeProvider>

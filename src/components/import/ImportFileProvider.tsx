@@ -1,0 +1,62 @@
+import { router } from 'expo-router';
+import { createContext, useCallback, useContext, useEffect, useMemo, useState, type ReactNode } from 'react';
+
+import { useServices } from '@/services/services-context';
+import type { PickedFile } from '@/services/types';
+
+import { useToast } from '../feedback/ToastProvider';
+
+interface ImportFile {
+  /** The file that the import screen shows. A route parameter cannot carry it. */
+  file: PickedFile | null;
+  /** Differs for each opened file, so that the screen starts afresh. */
+  openCount: number;
+  openFile(file: PickedFile): void;
+}
+
+const ImportFileContext = createContext<ImportFile | null>(null);
+
+export function useImportFile(): ImportFile {
+  const importFile = useContext(ImportFileContext);
+  if (importFile === null) throw new Error('useImportFile must be called under ImportFileProvider');
+  return importFile;
+}
+
+/** Returns a function that opens the system file picker. It resolves to null on a cancel, and reports a failure. */
+export function usePickFile(): () => Promise<PickedFile | null> {
+  const { filePicker } = useServices();
+  const showToast = useToast();
+  return () =>
+    filePicker.pickFile().catch(() => {
+      showToast({
+        message: 'That file could not be opened',
+        detail: 'Save it to this phone, then try again.',
+        isError: true,
+      });
+      return null;
+    });
+}
+
+/** Returns a function that lets the user pick a file, then shows its import preview. */
+export function usePickAndImport(): () => Promise<void> {
+  const pickFile = usePickFile();
+  const { openFile } = useImportFile();
+  return async () => {
+    const file = await pickFile();
+    if (file !== null) openFile(file);
+  };
+}
+
+export function ImportFileProvider({ children }: { children: ReactNode }): ReactNode {
+  const { incomingFiles } = useServices();
+  const [opened, setOpened] = useState<Omit<ImportFile, 'openFile'>>({ file: null, openCount: 0 });
+
+  const openFile = useCallback((file: PickedFile) => {
+    setOpened(({ openCount }) => ({ file, openCount: openCount + 1 }));
+    router.navigate('/import');
+  }, []);
+  useEffect(() => incomingFiles.subscribe(openFile), [incomingFiles, openFile]);
+
+  const importFile = useMemo(() => ({ ...opened, openFile }), [opened, openFile]);
+  return <ImportFileContext value={importFile}>{children}</ImportFileContext>;
+}

@@ -1,0 +1,47 @@
+import { screen } from '@testing-library/react-native';
+import { buildProject } from '@test/builders/build-project';
+import { renderApp, renderProject } from '@test/support/render-app';
+import { press } from '@test/support/user-actions';
+
+const project = buildProject({ tasks: { A: 3 } });
+
+test('a tab opens its screen', async () => {
+  const app = await renderProject(project, 'overview');
+
+  await press('Resources');
+
+  expect(app.getPathname()).toBe('/project/project-1/resources');
+});
+
+test('the project menu lists the project-wide screens', async () => {
+  await renderProject(project, 'overview');
+
+  await press('Project menu');
+
+  for (const label of ['Baseline and earned value', 'Export', 'Merge updates', 'Project settings']) {
+    expect(screen.getAllByLabelText(label).length).toBeGreaterThan(0);
+  }
+});
+
+test('Back closes the project and shows the project list', async () => {
+  const app = await renderProject(project, 'diagnostics');
+
+  await press('Back');
+
+  expect(app.getPathname()).toBe('/');
+  expect(app.stores.openProject.getState().status).toBe('closed');
+});
+
+test('a link to a deleted project says that it is gone', async () => {
+  await renderApp({ url: '/project/deleted/gantt' });
+
+  expect(screen.getByText('This project could not be opened')).toBeOnTheScreen();
+});
+
+test('a link to no screen offers the way back', async () => {
+  const app = await renderApp({ url: '/nowhere' });
+
+  await press('Back to projects');
+
+  expect(app.getPathname()).toBe('/');
+});
