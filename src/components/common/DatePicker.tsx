@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { IsoDate } from '@/lib/model/types';
 import { useServices } from '@/services/services-context';
+import { useSettings } from '@/state/hooks';
 
 import { useAppColorScheme, useColors } from './theme-context';
 
@@ -16,12 +17,14 @@ interface DatePickerProps {
 /** The device's date picker, open while mounted. */
 export function DatePicker({ title, value, onSelect, onClose }: DatePickerProps): ReactNode {
   const { DatePicker: DeviceDatePicker } = useServices();
+  const { weekStart } = useSettings();
   const colors = useColors();
   const colorScheme = useAppColorScheme();
   return (
     <DeviceDatePicker
       title={title}
       value={value}
+      weekStart={weekStart}
       colors={colors}
       colorScheme={colorScheme}
       onSelect={(date) => {

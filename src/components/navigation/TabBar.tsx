@@ -2,7 +2,9 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
+import { countDiagnosticErrors } from '@/lib/analysis/diagnostics/diagnostics';
 import { formatCount } from '@/lib/text/quantities';
+import { useProject } from '@/state/project-context';
 import { radii, sizes } from '@/theme';
 
 import { AppText } from '../common/AppText';
@@ -21,7 +23,7 @@ const TABS: Record<string, { label: string; icons?: { idle: IconName; selected: 
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
-  const errorCount: number = 0;
+  const errorCount = countDiagnosticErrors(useProject());
   const isPhoneLandscape = useIsPhoneLandscape();
   if (isPhoneLandscape && state.routes[state.index].name === 'gantt') return null;
 
