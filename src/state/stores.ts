@@ -5,6 +5,7 @@ import type { Project } from '@/lib/model/types';
 import { createDocumentStore } from '@/services/storage/document-store';
 import type { Services } from '@/services/types';
 
+import { createGanttViewStore, type GanttViewState } from './gantt-view-store';
 import { createOpenProjectStore, type OpenProjectState } from './open-project-store';
 import { createProjectIndex } from './project-index';
 import { createProjectListStore, type ProjectListState } from './project-list-store';
@@ -19,6 +20,7 @@ export interface Stores {
   today: StoreApi<TodayState>;
   projectList: StoreApi<ProjectListState>;
   openProject: StoreApi<OpenProjectState>;
+  ganttView: StoreApi<GanttViewState>;
   recovery: StoreApi<RecoveryState>;
   projectSaves: SaveQueue<Project>;
   settingsSaves: SaveQueue<Settings>;
@@ -55,6 +57,7 @@ export function createStores(services: Services): Stores {
     today: createTodayStore(services),
     projectList,
     openProject,
+    ganttView: createGanttViewStore(openProject),
     recovery,
     projectSaves: repository.saveQueue,
     settingsSaves: settings.saveQueue,

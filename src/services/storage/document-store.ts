@@ -89,6 +89,8 @@ export function createDocumentStore(storage: FileStorage): DocumentStore {
   }
 
   async function save(name: string, text: string): Promise<void> {
+    // A leftover of the same size would hide a write that stored nothing.
+    await storage.remove(name + TEMPORARY_SUFFIX);
     await storage.write(name + TEMPORARY_SUFFIX, encodeUtf8(text));
     if (await storage.exists(name)) await storage.rename(name, name + BACKUP_SUFFIX);
     await storage.rename(name + TEMPORARY_SUFFIX, name);

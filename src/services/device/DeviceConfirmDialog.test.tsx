@@ -1,0 +1,51 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Modal } from 'react-native';
+
+import { DeviceConfirmDialog } from './DeviceConfirmDialog';
+
+jest.useFakeTimers();
+
+const finishAnimations = () => act(() => jest.advanceTimersByTime(1000));
+
+function renderDialog() {
+  const callbacks = { onConfirm: jest.fn(), onCancel: jest.fn() };
+  const text = { title: 'Delete plan?', message: 'It is gone for good.', confirmLabel: 'Delete', cancelLabel: 'Keep' };
+  render(<DeviceConfirmDialog isVisible isDestructive colors={{ text: '#111111' }} {...text} {...callbacks} />);
+  finishAnimations();
+  return callbacks;
+}
+
+test('the title has an explicit colour', () => {
+  renderDialog();
+
+  expect(screen.getByText('Delete plan?')).toHaveStyle({ color: '#111111' });
+});
+
+test('the answer arrives only after the dialog has closed', () => {
+  const { onConfirm } = renderDialog();
+
+  fireEvent.press(screen.getByText('Delete'));
+  expect(onConfirm).not.toHaveBeenCalled();
+  finishAnimations();
+
+  expect(onConfirm).toHaveBeenCalledTimes(1);
+});
+
+test('a second tap while it closes does not change the answer', () => {
+  const { onConfirm, onCancel } = renderDialog();
+
+  fireEvent.press(screen.getByText('Keep'));
+  fireEvent.press(screen.getByText('Delete'));
+  finishAnimations();
+
+  expect([onCancel.mock.calls.length, onConfirm.mock.calls.length]).toEqual([1, 0]);
+});
+
+test('Android back cancels', () => {
+  const { onCancel } = renderDialog();
+
+  fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+  finishAnimations();
+
+  expect(onCancel).toHaveBeenCalledTimes(1);
+});

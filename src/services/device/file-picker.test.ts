@@ -1,0 +1,85 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { Platform } from 'react-native';
+
+import { LIMITS } from '@/lib/model/limits';
+import { mockDisk } from '@test/fakes/expo-file-system-mock';
+
+import { createFilePicker } from './file-picker';
+
+jest.mock('expo-file-system', () => jest.requireActual('@test/fakes/expo-file-system-mock'));
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+
+const isIos = Platform.OS === 'ios';
+const PICKED_URI = isIos ? 'file:///tmp/app.ganttfold-Inbox/8F21' : 'content://downloads/document/17';
+
+function mockPick(size) {
+  mockDisk.putFile(PICKED_URI, Uint8Array.of(7));
+  getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ uri: PICKED_URI, name: 'Plan.xml', size }] });
+}
+
+beforeEach(() => {
+  mockDisk.reset();
+  jest.resetAllMocks();
+});
+
+test('offers every file type, and asks for no cache copy', async () => {
+  mockPick(1);
+
+  await createFilePicker().pickFile();
+
+  expect(getDocumentAsync).toHaveBeenCalledWith({ type: '*/*', copyToCacheDirectory: false });
+});
+
+test('returns the display name, and null for an unreported size', async () => {
+  mockPick(undefined);
+
+  expect(await createFilePicker().pickFile()).toMatchObject({ name: 'Plan.xml', byteCount: null });
+});
+
+test('the bytes can be read twice', async () => {
+  mockPick(1);
+  const file = await createFilePicker().pickFile();
+
+  expect([await file.readBytes(), await file.readBytes()]).toEqual([Uint8Array.of(7), Uint8Array.of(7)]);
+});
+
+test('a read deletes the copy that iOS made, and never the original on Android', async () => {
+  mockPick(1);
+
+  await (await createFilePicker().pickFile()).readBytes();
+
+  expect(mockDisk.getUris()).toEqual(isIos ? [] : [PICKED_URI]);
+});
+
+test('the copy of a file over the limit is deleted unread', async () => {
+  mockPick(LIMITS.fileBytes + 1);
+
+  await createFilePicker().pickFile();
+
+  expect(mockDisk.getUris()).toEqual(isIos ? [] : [PICKED_URI]);
+});
+
+test('a cancel resolves to null', async () => {
+  getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
+
+  expect(await createFilePicker().pickFile()).toBeNull();
+});
+
+test('a double tap opens one picker', async () => {
+  mockPick(1);
+  const picker = createFilePicker();
+
+  const [, secondFile] = await Promise.all([picker.pickFile(), picker.pickFile()]);
+
+  expect(secondFile).toBeNull();
+  expect(getDocumentAsync).toHaveBeenCalledTimes(1);
+});
+
+test('the picker opens again after a failure', async () => {
+  mockPick(1);
+  getDocumentAsync.mockRejectedValueOnce(new Error('No activity'));
+  const picker = createFilePicker();
+  await expect(picker.pickFile()).rejects.toThrow();
+
+  expect(await picker.pickFile()).not.toBeNull();
+});

@@ -1,0 +1,51 @@
+import { DOCUMENT_URI, mockDisk } from '@test/fakes/expo-file-system-mock';
+
+import { fileStorage } from './file-storage';
+
+jest.mock('expo-file-system', () => jest.requireActual('@test/fakes/expo-file-system-mock'));
+beforeEach(mockDisk.reset);
+
+test('reads back what it wrote', async () => {
+  await fileStorage.write('a.gan', Uint8Array.of(1, 2));
+
+  expect(await fileStorage.read('a.gan')).toEqual(Uint8Array.of(1, 2));
+});
+
+test('reads a missing file as null', async () => {
+  expect(await fileStorage.read('a.gan')).toBeNull();
+});
+
+test('lists files and skips directories', async () => {
+  mockDisk.putFile(`${DOCUMENT_URI}/Inbox/plan.xml`, Uint8Array.of(1));
+  await fileStorage.write('a.gan', Uint8Array.of(1, 2));
+
+  expect(await fileStorage.list()).toEqual([{ name: 'a.gan', byteCount: 2, modifiedAt: expect.any(Number) }]);
+});
+
+test('a rename replaces its target', async () => {
+  await fileStorage.write('old', Uint8Array.of(1));
+  await fileStorage.write('new', Uint8Array.of(2));
+
+  await fileStorage.rename('new', 'old');
+
+  expect([await fileStorage.read('old'), await fileStorage.exists('new')]).toEqual([Uint8Array.of(2), false]);
+});
+
+test('a write to a renamed name leaves the renamed file alone', async () => {
+  await fileStorage.write('a.tmp', Uint8Array.of(1));
+  await fileStorage.rename('a.tmp', 'a.gan');
+
+  await fileStorage.write('a.tmp', Uint8Array.of(2));
+
+  expect(await fileStorage.read('a.gan')).toEqual(Uint8Array.of(1));
+});
+
+test('a short write rejects', async () => {
+  mockDisk.injectFault('short-write', 2);
+
+  await expect(fileStorage.write('a.gan', Uint8Array.of(1, 2, 3, 4))).rejects.toThrow('Wrote 2 of 4 bytes');
+});
+
+test('removing a missing file succeeds', async () => {
+  await expect(fileStorage.remove('a.gan')).resolves.toBeUndefined();
+});

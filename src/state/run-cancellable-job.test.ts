@@ -1,0 +1,52 @@
+import { CANCELLED, runCancellableJob } from './run-cancellable-job';
+
+jest.useFakeTimers();
+
+/** Each of its four steps takes 10 ms. */
+function* countSteps(completedSteps = []) {
+  for (let step = 1; step <= 4; step++) {
+    jest.setSystemTime(Date.now() + 10);
+    completedSteps.push(step);
+    yield step / 4;
+  }
+  return 'done';
+}
+
+test('reports progress after each slice and resolves to the result', async () => {
+  const onProgress = jest.fn();
+
+  const { result } = runCancellableJob(countSteps(), { onProgress });
+  await jest.runAllTimersAsync();
+
+  expect(onProgress.mock.calls).toEqual([[0.5], [1]]);
+  expect(await result).toBe('done');
+});
+
+test('does no work before the UI has had a turn', () => {
+  const completedSteps = [];
+
+  runCancellableJob(countSteps(completedSteps)).cancel();
+
+  expect(completedSteps).toEqual([]);
+});
+
+test('a cancel stops the job at the end of the slice', async () => {
+  const completedSteps = [];
+
+  const job = runCancellableJob(countSteps(completedSteps), { onProgress: () => job.cancel() });
+  await jest.runAllTimersAsync();
+
+  expect([await job.result, completedSteps]).toEqual([CANCELLED, [1, 2]]);
+});
+
+test('rejects with the error that the job throws', async () => {
+  function* fail() {
+    yield 0;
+    throw new Error('bad input');
+  }
+
+  const outcome = runCancellableJob(fail()).result.catch((error) => error.message);
+  await jest.runAllTimersAsync();
+
+  expect(await outcome).toBe('bad input');
+});
