@@ -34,23 +34,29 @@ export function buildLoadSpans(workingTime: WorkingTime, changes: LoadChange[], 
     if (load > 0) spans.push({ startDay, finishDay, units: load / UNIT_SCALE, isOverloaded: load > capacity });
   }
 
+  // `load` has applied to every whole day since `runStartDay`.
   let load = 0;
-  let dayEndOffset = -Infinity;
+  let runStartDay = -Infinity;
   let index = 0;
   while (index < changes.length) {
-    const day = workingTime.getStartDay(changes[index].offset);
+    const { offset } = changes[index];
+    const day = workingTime.getStartDay(offset);
     const dayStartOffset = workingTime.getDayStartOffset(day);
-    if (load > 0 && dayStartOffset > dayEndOffset) {
-      addSpan(workingTime.getStartDay(dayEndOffset), workingTime.getFinishDay(dayStartOffset), load);
+    if (load > 0 && day > runStartDay) addSpan(runStartDay, workingTime.getFinishDay(dayStartOffset), load);
+
+    if (offset === dayStartOffset) {
+      for (; index < changes.length && changes[index].offset === offset; index++) load += changes[index].scaledUnits;
+      runStartDay = day;
+      continue;
     }
-    dayEndOffset = workingTime.getDayEndOffset(day);
+    const dayEndOffset = workingTime.getDayEndOffset(day);
     let dayWork = load * (dayEndOffset - dayStartOffset);
     for (; index < changes.length && changes[index].offset < dayEndOffset; index++) {
-      const { offset, scaledUnits } = changes[index];
-      dayWork += scaledUnits * (dayEndOffset - offset);
-      load += scaledUnits;
+      dayWork += changes[index].scaledUnits * (dayEndOffset - changes[index].offset);
+      load += changes[index].scaledUnits;
     }
     addSpan(day, day, dayWork / (dayEndOffset - dayStartOffset));
+    runStartDay = workingTime.getStartDay(dayEndOffset);
   }
   return spans;
 }
