@@ -1,6 +1,6 @@
 import { getTask, getTaskIndex } from '../model/outline';
 import { createTask } from '../model/records';
-import type { IdGenerator, Project, Task, TaskType } from '../model/types';
+import type { IdGenerator, Project, Task } from '../model/types';
 import { EditError } from './edit-error';
 import { replaceTaskFields } from './replace-task';
 import { canSummaryHoldConstraint, convertToSummary, isLinkIntoFinishOf } from './summary-conversion';
@@ -30,22 +30,29 @@ function splitIntoSummary(project: Project, taskId: string, childId: string): Pr
   };
 }
 
-function getLeafTypeChanges(task: Task, type: TaskType, changes: TaskChanges): TaskChanges {
-  if (type === 'milestone') return { type, durationDays: 0 };
-  if (type === 'task') return { type, durationDays: changes.durationDays ?? 1 };
-  // The first child of the new summary keeps the task's own type, unless it was given a duration.
-  return { type: (changes.durationDays ?? 0) > 0 ? 'task' : task.type };
+/** Returns the type and duration that the task has after `changes`, or that its child has if it becomes a summary. */
+function getLeafFields(
+  task: Task,
+  { type = task.type, durationDays }: TaskChanges,
+): Pick<Task, 'type' | 'durationDays'> {
+  const isMilestone = type === 'summary' ? task.type === 'milestone' && !durationDays : type === 'milestone';
+  if (isMilestone) return { type: 'milestone', durationDays: 0 };
+  return { type: 'task', durationDays: durationDays ?? (task.type === 'milestone' ? 1 : task.durationDays) };
 }
 
 /** Applies `changes` to a task. Choosing the type `summary` applies the other changes first, then creates its child. */
 export function updateTask(project: Project, taskId: string, changes: TaskChanges, createId: IdGenerator): Project {
   const task = getTask(project, taskId);
-  const { type = task.type } = changes;
-  if (type === task.type) return replaceTaskFields(project, taskId, changes);
   if (task.type === 'summary') {
+    if ((changes.type ?? 'summary') === 'summary') return replaceTaskFields(project, taskId, changes);
     const message = 'A summary has tasks under it. Outdent or delete them first.';
     throw new EditError(message, { fieldErrors: { type: message } });
   }
-  const editedProject = replaceTaskFields(project, taskId, { ...changes, ...getLeafTypeChanges(task, type, changes) });
-  return type === 'summary' ? splitIntoSummary(editedProject, taskId, createId()) : editedProject;
+
+  const fields = { ...changes, ...getLeafFields(task, changes) };
+  const { actualFinish } = { ...task, ...changes };
+  // A milestone has one actual date.
+  if (fields.type === 'milestone' && task.type === 'task' && actualFinish !== null) fields.actualStart = actualFinish;
+  const editedProject = replaceTaskFields(project, taskId, fields);
+  return changes.type === 'summary' ? splitIntoSummary(editedProject, taskId, createId()) : editedProject;
 }

@@ -1,0 +1,1 @@
+export { DependencyScreen as default } from '@/screens/DependencyScreen';

@@ -1,0 +1,109 @@
+import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
+
+import { addDependency, removeDependency, updateDependency, type DependencyFields } from '@/lib/edits/dependencies';
+import { tryEdit, type Edit } from '@/lib/edits/try-edit';
+import { getTask } from '@/lib/model/outline';
+import type { Dependency } from '@/lib/model/types';
+import { useServices } from '@/services/services-context';
+import { useProject } from '@/state/project-context';
+import { spacing } from '@/theme';
+
+import { Button } from '../common/Button';
+import { Header } from '../common/Header';
+import { Screen, ScreenScrollView } from '../common/Screen';
+import { useApplyEdit } from '../feedback/use-apply-edit';
+import { useDiscardGuard } from '../navigation/use-discard-guard';
+import { DependencyForm } from './DependencyForm';
+import { getOppositeEnd, type LinkEnd } from './link-text';
+import { TaskPickerPage } from './TaskPickerPage';
+
+interface DependencyEditorProps {
+  /** A saved link, or a new one whose ends have just been chosen. */
+  initialDependency: Dependency;
+  isNew: boolean;
+  /** Called when the editor starts to close. */
+  onClosing(): void;
+}
+
+function createSaveEdit(dependency: Dependency, isNew: boolean): Edit {
+  return (project) =>
+    isNew ? addDependency(project, dependency) : updateDependency(project, dependency.id, dependency);
+}
+
+export function DependencyEditor({ initialDependency, isNew, onClosing }: DependencyEditorProps): ReactNode {
+  const project = useProject();
+  const { haptics } = useServices();
+  const applyEdit = useApplyEdit();
+  const [dependency, setDependency] = useState(initialDependency);
+  const [pickedEnd, setPickedEnd] = useState<LinkEnd | null>(null);
+  const isClosingRef = useRef(false);
+
+  const result = useMemo(() => tryEdit(project, createSaveEdit(dependency, isNew)), [project, dependency, isNew]);
+  // A new link that is refused as it was picked holds nothing worth a question.
+  const leaveEditor = useDiscardGuard(result.ok ? result.project !== project : dependency !== initialDependency);
+
+  function getNames({ predecessorId, successorId }: Dependency): string {
+    return `${getTask(project, predecessorId).name} to ${getTask(project, successorId).name}`;
+  }
+
+  function applyAndClose(...args: Parameters<typeof applyEdit>): void {
+    Keyboard.dismiss();
+    if (isClosingRef.current || !applyEdit(...args).ok) return;
+    isClosingRef.current = true;
+    haptics.playSuccess();
+    onClosing();
+    leaveEditor();
+  }
+
+  function saveLink(): void {
+    const label = `${isNew ? 'link' : 'edit link'} ${getNames(dependency)}`;
+    applyAndClose(label, createSaveEdit(dependency, isNew), { isErrorShownInline: true });
+  }
+
+  function removeLink(): void {
+    const names = getNames(initialDependency);
+    applyAndClose(`unlink ${names}`, (savedProject) => removeDependency(savedProject, dependency.id), {
+      successMessage: `Removed the link from ${names}`,
+    });
+  }
+
+  function changeFields(changes: Partial<DependencyFields>): void {
+    setDependency((current) => ({ ...current, ...changes }));
+  }
+
+  if (pickedEnd !== null) {
+    return (
+      <TaskPickerPage
+        end={pickedEnd}
+        fixedTaskId={dependency[`${getOppositeEnd(pickedEnd)}Id`]}
+        dependencyId={dependency.id}
+        onCancel={() => setPickedEnd(null)}
+        onPick={(taskId) => {
+          changeFields({ [`${pickedEnd}Id`]: taskId });
+          setPickedEnd(null);
+        }}
+      />
+    );
+  }
+  return (
+    <Screen header={<Header title={isNew ? 'New link' : 'Link'} leaveButton="close" onSave={saveLink} />}>
+      <ScreenScrollView>
+        <DependencyForm fields={dependency} result={result} onChange={changeFields} onChooseTask={setPickedEnd} />
+        {!isNew && (
+          <Button
+            label="Remove link"
+            icon="unlink-outline"
+            variant="destructive"
+            onPress={removeLink}
+            style={styles.removeButton}
+          />
+        )}
+      </ScreenScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  removeButton: { marginHorizontal: spacing.lg, marginTop: spacing.xl },
+});

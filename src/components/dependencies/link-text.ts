@@ -1,0 +1,21 @@
+import { getTaskIndex, getWbsCodes } from '@/lib/model/outline';
+import type { Dependency, Project } from '@/lib/model/types';
+import { DEPENDENCY_LABELS } from '@/lib/text/labels';
+import { formatDays } from '@/lib/text/quantities';
+
+export type LinkEnd = 'predecessor' | 'successor';
+
+export function getOppositeEnd(end: LinkEnd): LinkEnd {
+  return end === 'predecessor' ? 'successor' : 'predecessor';
+}
+
+/** Returns "2.3 Inspection". */
+export function formatTaskTitle(project: Project, taskId: string): string {
+  const taskIndex = getTaskIndex(project, taskId);
+  return `${getWbsCodes(project.tasks)[taskIndex]} ${project.tasks[taskIndex].name}`;
+}
+
+/** Returns "Finish to start · no lag". */
+export function describeDependency({ type, lagDays }: Dependency): string {
+  return `${DEPENDENCY_LABELS[type]} · ${lagDays === 0 ? 'no lag' : `lag ${formatDays(lagDays)}`}`;
+}

@@ -1,0 +1,105 @@
+import type { ReactNode } from 'react';
+
+import { toIsoDate } from '@/lib/calendar/epoch-day';
+import { stepDuration } from '@/lib/edits/task-dates';
+import { isDatedConstraint, isFinishConstraint } from '@/lib/model/records';
+import { CONSTRAINT_TYPES, SUMMARY_CONSTRAINT_TYPES, type ConstraintType } from '@/lib/model/types';
+import { getSchedule } from '@/lib/schedule/calculate-schedule';
+import type { ScheduledTask } from '@/lib/schedule/types';
+import { CONSTRAINT_LABELS } from '@/lib/text/labels';
+import { formatDays } from '@/lib/text/quantities';
+import { useProject } from '@/state/project-context';
+
+import { ChoiceRow } from '../common/ChoiceRow';
+import { DateRow } from '../common/DateRow';
+import { DaysRow } from '../common/DaysRow';
+import { IconButton } from '../common/IconButton';
+import { ListRow } from '../common/ListRow';
+import type { TaskForm } from './use-task-form';
+
+interface ScheduleFieldsProps {
+  /** The saved task. */
+  node: ScheduledTask;
+  form: TaskForm;
+}
+
+export function ScheduleFields({ node, form }: ScheduleFieldsProps): ReactNode {
+  const { values, fieldErrors, changeSchedule } = form;
+  const project = useProject();
+  const constraintTypes = node.isSummary ? SUMMARY_CONSTRAINT_TYPES : CONSTRAINT_TYPES;
+  const hasOwnDuration =
+    !node.isSummary && values.type !== 'milestone' && !(values.type === 'summary' && values.durationDays === 0);
+
+  function changeConstraintType(constraintType: ConstraintType): void {
+    // A new constraint starts on the task's own date, so choosing it moves nothing.
+    const ownDate = toIsoDate(isFinishConstraint(constraintType) ? node.finishDay : node.startDay);
+    const isDateKept = isFinishConstraint(constraintType) === isFinishConstraint(values.constraintType);
+    const constraintDate = (isDateKept ? values.constraintDate : null) ?? ownDate;
+    changeSchedule({ constraintType, constraintDate: isDatedConstraint(constraintType) ? constraintDate : null });
+  }
+
+  return (
+    <>
+      {node.isSummary && (
+        <ListRow
+          title="Duration"
+          subtitle="From its tasks"
+          icon="hourglass-outline"
+          value={formatDays(getSchedule(project).workingTime.toDays(node.durationMinutes))}
+        />
+      )}
+      {hasOwnDuration && (
+        <DaysRow
+          title="Duration"
+          icon="hourglass-outline"
+          calendar={project.calendar}
+          days={values.durationDays}
+          getSteppedDays={stepDuration}
+          error={fieldErrors.durationDays}
+          onChange={(durationDays) => changeSchedule({ durationDays })}
+        />
+      )}
+      <ChoiceRow
+        title="Constraint"
+        icon="lock-closed-outline"
+        choices={constraintTypes.map((type) => ({ value: type, label: CONSTRAINT_LABELS[type] }))}
+        value={values.constraintType}
+        error={fieldErrors.constraintType}
+        onChange={changeConstraintType}
+      />
+      {isDatedConstraint(values.constraintType) && (
+        <DateRow
+          title="Constraint date"
+          icon="calendar-outline"
+          value={values.constraintDate}
+          error={fieldErrors.constraintDate}
+          onChange={(constraintDate) => changeSchedule({ constraintDate })}
+        />
+      )}
+      <DateRow
+        title="Deadline"
+        icon="flag-outline"
+        value={values.deadline}
+        initialDate={toIsoDate(node.finishDay)}
+        error={fieldErrors.deadline}
+        onChange={(deadline) => changeSchedule({ deadline })}
+        onClear={() => changeSchedule({ deadline: null })}
+      />
+      {values.levelingDelayDays > 0 && (
+        <ListRow
+          title="Leveling delay"
+          icon="time-outline"
+          value={formatDays(values.levelingDelayDays)}
+          trailingControl={
+            <IconButton
+              icon="close-circle-outline"
+              label="Clear leveling delay"
+              color="textSecondary"
+              onPress={() => changeSchedule({ levelingDelayDays: 0 })}
+            />
+          }
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,92 @@
+import { useMemo, useState } from 'react';
+
+import type { EditError, FieldErrors } from '@/lib/edits/edit-error';
+import { applyProgressChange, getProgressContext, type ProgressChange } from '@/lib/edits/progress';
+import { tryEdit } from '@/lib/edits/try-edit';
+import { updateTask, type TaskChanges } from '@/lib/edits/update-task';
+import type { Project, Task } from '@/lib/model/types';
+import { useServices } from '@/services/services-context';
+import { useToday } from '@/state/hooks';
+import { useProject } from '@/state/project-context';
+
+import { useApplyEdit } from '../feedback/use-apply-edit';
+
+const PREVIEW_CHILD_ID = 'preview-child';
+
+type TextChanges = Pick<TaskChanges, 'name' | 'notes'>;
+type ScheduleChanges = Omit<TaskChanges, keyof TextChanges>;
+
+export interface TaskForm {
+  /** The saved task with the unsaved changes over it. */
+  values: Task;
+  changeText(changes: TextChanges): void;
+  changeSchedule(changes: ScheduleChanges): void;
+  changeProgress(change: ProgressChange): void;
+  /** The project and the task in it that the unsaved fields would give; the saved ones while a field is invalid. */
+  preview: { project: Project; taskId: string; isValid: boolean };
+  fieldErrors: FieldErrors;
+  /** A refusal that belongs to no field, such as a date past the last supported year. */
+  formError: string | undefined;
+  hasChanges: boolean;
+  /** Returns the refusal, or null once saved. */
+  save(): EditError | null;
+}
+
+export function useTaskForm(task: Task): TaskForm {
+  const project = useProject();
+  const today = useToday();
+  const { createId } = useServices();
+  const applyEdit = useApplyEdit();
+  // Text is kept apart so that typing a name or a note does not reschedule the plan.
+  const [textChanges, setTextChanges] = useState<TextChanges>({});
+  const [scheduleChanges, setScheduleChanges] = useState<ScheduleChanges>({});
+  const [nameError, setNameError] = useState<string>();
+
+  const result = useMemo(
+    () =>
+      tryEdit(project, (savedProject) => updateTask(savedProject, task.id, scheduleChanges, () => PREVIEW_CHILD_ID)),
+    [project, task.id, scheduleChanges],
+  );
+  const values = { ...task, ...textChanges, ...scheduleChanges };
+  const isBecomingSummary = values.type === 'summary' && task.type !== 'summary';
+  const scheduleErrors = result.ok ? {} : result.error.fieldErrors;
+
+  function changeSchedule(changes: ScheduleChanges): void {
+    setScheduleChanges((currentChanges) => ({ ...currentChanges, ...changes }));
+  }
+
+  return {
+    values,
+    changeSchedule,
+    changeText(changes) {
+      if (changes.name !== undefined) setNameError(undefined);
+      setTextChanges((currentChanges) => ({ ...currentChanges, ...changes }));
+    },
+    changeProgress(change) {
+      const fields = values.type === 'milestone' ? { ...values, durationDays: 0 } : values;
+      const context = getProgressContext(project, task.id, today);
+      const { percentComplete, actualStart, actualFinish } = applyProgressChange(fields, change, context);
+      changeSchedule({ percentComplete, actualStart, actualFinish });
+    },
+    preview: result.ok
+      ? { project: result.project, taskId: isBecomingSummary ? PREVIEW_CHILD_ID : task.id, isValid: true }
+      : { project, taskId: task.id, isValid: false },
+    fieldErrors: { ...scheduleErrors, name: nameError },
+    formError: result.ok || Object.keys(scheduleErrors).length > 0 ? undefined : result.error.message,
+    hasChanges: values.name !== task.name || values.notes !== task.notes || !result.ok || result.project !== project,
+    save() {
+      const name = textChanges.name?.trim() ?? task.name;
+      const changes = { ...textChanges, ...scheduleChanges, name };
+      const saveResult = applyEdit(
+        `edit ${name}`,
+        (savedProject) => updateTask(savedProject, task.id, changes, createId),
+        {
+          isErrorShownInline: true,
+        },
+      );
+      if (saveResult.ok) return null;
+      setNameError(saveResult.error.fieldErrors.name);
+      return saveResult.error;
+    },
+  };
+}

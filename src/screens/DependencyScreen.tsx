@@ -1,0 +1,43 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+
+import { DependencyEditor } from '@/components/dependencies/DependencyEditor';
+import { TaskPickerPage } from '@/components/dependencies/TaskPickerPage';
+import { MissingRecord } from '@/components/navigation/MissingRecord';
+import { useHeldProject } from '@/components/navigation/use-held-project';
+import { createDependency } from '@/lib/edits/dependencies';
+import { findTaskIndex } from '@/lib/model/outline';
+import type { Dependency } from '@/lib/model/types';
+import { useServices } from '@/services/services-context';
+import { ProjectContext } from '@/state/project-context';
+
+/** One parameter is set: the link to edit, or the known end of a new link. */
+type DependencyParams = Partial<Record<'dependencyId' | 'predecessorId' | 'successorId', string>>;
+
+export function DependencyScreen(): ReactNode {
+  const { dependencyId, predecessorId, successorId } = useLocalSearchParams<DependencyParams>();
+  const { createId } = useServices();
+  const [project, holdProject] = useHeldProject();
+  const [newDependency, setNewDependency] = useState<Dependency | null>(null);
+
+  const dependency = newDependency ?? project.dependencies.find(({ id }) => id === dependencyId);
+  if (dependency !== undefined) {
+    return (
+      <ProjectContext value={project}>
+        <DependencyEditor initialDependency={dependency} isNew={dependency === newDependency} onClosing={holdProject} />
+      </ProjectContext>
+    );
+  }
+
+  const fixedTaskId = successorId ?? predecessorId;
+  if (fixedTaskId === undefined) return <MissingRecord noun="link" />;
+  if (findTaskIndex(project, fixedTaskId) === undefined) return <MissingRecord noun="task" />;
+
+  function startLink(taskId: string): void {
+    const ends = { predecessorId: predecessorId ?? taskId, successorId: successorId ?? taskId };
+    setNewDependency(createDependency({ id: createId(), ...ends }));
+  }
+
+  const end = successorId === undefined ? 'successor' : 'predecessor';
+  return <TaskPickerPage end={end} fixedTaskId={fixedTaskId} onPick={startLink} />;
+}
