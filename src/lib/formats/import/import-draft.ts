@@ -23,7 +23,7 @@ const SCHEDULE_WARNINGS = {
   },
 } satisfies Record<string, WarningText>;
 
-function listScheduleWarnings(project: Project): FileWarning[] {
+export function listScheduleWarnings(project: Project): FileWarning[] {
   const warnings = createWarningCollector(SCHEDULE_WARNINGS);
   for (const { ignoredLink } of getSchedule(project).cycles) {
     warnings.add('dependency-cycle', ignoredLink.successor.task.name);

@@ -1,15 +1,11 @@
-import { dateSchema } from '../../model/record-schemas';
-import type { Calendar, IsoDate } from '../../model/types';
+import type { Calendar } from '../../model/types';
+import { WEEKDAYS } from '../clock/clock-calendar';
+import { isValidDate } from '../date-validity';
 import type { ValueRepairs } from './value-repairs';
 
 const HOURS_RANGE = { min: 0.25, max: 24 };
-const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 
-// A holiday outside the supported years cannot affect any task.
-function isSupportedDate(date: IsoDate): boolean {
-  return dateSchema.safeParse(date).success;
-}
-
+/** A date outside the supported years is dropped without a warning, because it cannot affect any task. */
 export function normalizeCalendar(calendar: Calendar, defaultCalendar: Calendar, repairs: ValueRepairs): Calendar {
   const repairHours = (hours: number): number => repairs.repairNumber(hours, HOURS_RANGE, 'Working hours');
   const workingDays = WEEKDAYS.filter((weekday) => calendar.workingDays.includes(weekday));
@@ -21,9 +17,9 @@ export function normalizeCalendar(calendar: Calendar, defaultCalendar: Calendar,
     weekdayHours: calendar.weekdayHours
       .filter(({ weekday }) => workingDays.includes(weekday))
       .map(({ weekday, hours }) => ({ weekday, hours: repairHours(hours) })),
-    holidays: [...new Set(calendar.holidays)].filter(isSupportedDate).sort(),
+    holidays: [...new Set(calendar.holidays)].filter(isValidDate).sort(),
     exceptions: [...hoursByDate.keys()]
-      .filter(isSupportedDate)
+      .filter(isValidDate)
       .sort()
       .map((date) => ({ date, hours: repairHours(hoursByDate.get(date)!) })),
   };

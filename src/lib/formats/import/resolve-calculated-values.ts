@@ -1,38 +1,25 @@
 import { getEarlierDate, getLaterDate, toEpochDay } from '../../calendar/epoch-day';
-import type { WorkingTime } from '../../calendar/working-time';
 import type { Job } from '../../jobs/job';
 import type { Project, Task } from '../../model/types';
 import { runForwardStep } from '../../schedule/forward-pass';
 import type { Link, ScheduledTask } from '../../schedule/types';
+import { MINUTES_PER_DAY } from '../clock/clock-calendar';
+import { createClock, type Clock } from '../clock/clock-time';
 import type { DraftLag } from '../draft';
-import { MINUTES_PER_DAY } from '../time-of-day';
-import { toSupportedDate, type Instant } from './draft-instants';
+import { toSupportedDate } from './draft-instants';
 import { LAG_RANGE } from './normalize-dependencies';
 import { rewriteProject, type NetworkEditor } from './rewrite-project';
 import type { StoredDates } from './stored-dates';
 import type { ValueRepairs } from './value-repairs';
 
-const WORK_START_MINUTES = 8 * 60;
-
-/** Returns the working minutes in the `elapsedDays` from `from`, taking each day's work as one period from 08:00. */
-function getElapsedWorkingMinutes(workingTime: WorkingTime, from: Instant, elapsedDays: number): number {
-  const getWorkStart = (day: number): number =>
-    Math.min(WORK_START_MINUTES, MINUTES_PER_DAY - workingTime.getDayMinutes(day));
-  const fromMinutes = getWorkStart(from.day) + from.offset - workingTime.getDayStartOffset(from.day);
-  const toMinutes = fromMinutes + Math.round(elapsedDays * MINUTES_PER_DAY);
-  const dayCount = Math.floor(toMinutes / MINUTES_PER_DAY);
-  const day = from.day + dayCount;
-  const workedMinutes = Math.max(0, toMinutes - dayCount * MINUTES_PER_DAY - getWorkStart(day));
-  return workingTime.getDayStartOffset(day) + Math.min(workedMinutes, workingTime.getDayMinutes(day)) - from.offset;
-}
-
-function getLagMinutes(workingTime: WorkingTime, link: Link, lag: DraftLag, stored: StoredDates): number {
+function getLagMinutes(clock: Clock, link: Link, lag: DraftLag, stored: StoredDates): number {
   const { predecessor, isFromFinish } = link;
   if (lag.unit === 'percent') return Math.round((predecessor.durationMinutes * lag.value) / 100);
   const from = isFromFinish
     ? (stored.finish ?? { day: predecessor.finishDay, offset: predecessor.finishOffset })
     : (stored.start ?? { day: predecessor.startDay, offset: predecessor.startOffset });
-  return getElapsedWorkingMinutes(workingTime, from, lag.value);
+  const fromTime = (isFromFinish ? clock.getFinishTime : clock.getStartTime)(from.offset, from.day);
+  return clock.toOffset(fromTime + Math.round(lag.value * MINUTES_PER_DAY)) - from.offset;
 }
 
 function lacksActualDate({ percentComplete, actualStart, actualFinish }: Task): boolean {
@@ -60,13 +47,14 @@ export function* resolveCalculatedValues(
   repairs: ValueRepairs,
 ): Job<Project> {
   if (relativeLags.size === 0 && !project.tasks.some(lacksActualDate)) return project;
+  const clock = createClock(project.calendar);
   return yield* rewriteProject(project, (editor, step) => {
     const { network } = editor;
     const { node, kind } = step;
     for (const link of kind === 'roll-up' ? [] : node.incomingLinks) {
       const lag = relativeLags.get(link.dependency.id);
       if (lag === undefined) continue;
-      const lagMinutes = getLagMinutes(network.workingTime, link, lag, storedDates[link.predecessor.index]);
+      const lagMinutes = getLagMinutes(clock, link, lag, storedDates[link.predecessor.index]);
       editor.setLagDays(link, repairs.repairNumber(network.workingTime.toDays(lagMinutes), LAG_RANGE, node.task.name));
       if (lag.unit === 'elapsed-days') repairs.warnings.add('elapsed-lag', node.task.name);
     }

@@ -1,8 +1,7 @@
-import { memoizeByValue } from '../../memoize';
 import { LIMITS } from '../../model/limits';
 import { toMinorUnits } from '../../model/money';
-import { dateSchema } from '../../model/record-schemas';
 import type { IsoDate } from '../../model/types';
+import { getDateValidity } from '../date-validity';
 import { UnreadableFileError } from '../unreadable-file-error';
 import type { WarningCollector } from '../warning-collector';
 import type { RepairCode } from './repair-warnings';
@@ -30,12 +29,6 @@ export const UNTITLED_NAME = 'Untitled';
 export const MAX_AMOUNT = 1e12;
 
 export function createValueRepairs(warnings: WarningCollector<RepairCode>, currency: string): ValueRepairs {
-  const classifyDate = memoizeByValue((date: IsoDate): 'valid' | 'invalid' | 'out-of-range' => {
-    const { error } = dateSchema.safeParse(date);
-    if (error === undefined) return 'valid';
-    return error.issues[0].code === 'invalid_format' ? 'invalid' : 'out-of-range';
-  });
-
   function repairNumber(
     value: number,
     { min, max, code = 'number-out-of-range' }: NumberRange,
@@ -56,8 +49,8 @@ export function createValueRepairs(warnings: WarningCollector<RepairCode>, curre
       return name || UNTITLED_NAME;
     },
     repairDate(date, subject) {
-      if (date === undefined || classifyDate(date) === 'valid') return date;
-      if (classifyDate(date) === 'out-of-range') {
+      if (date === undefined || getDateValidity(date) === 'valid') return date;
+      if (getDateValidity(date) === 'out-of-range') {
         throw new UnreadableFileError(`Dates must be from 1970 to 2199, but “${subject}” has ${date}.`);
       }
       warnings.add('invalid-date', subject);

@@ -41,6 +41,10 @@ const BUILDER_OPTIONS: XmlBuilderOptions = {
 
 const recordBuilder = new XMLBuilder(BUILDER_OPTIONS);
 
+export function buildElement(name: string, fields: XmlFields): string {
+  return recordBuilder.build({ [name]: fields });
+}
+
 /** Returns the markup of one element `name` for each item, to be placed in a document by `buildXmlDocument`. */
 export function* buildRecords<Item>(
   name: string,
@@ -49,7 +53,7 @@ export function* buildRecords<Item>(
 ): Job<string> {
   const lines: string[] = [];
   for (let index = 0; index < items.length; index++) {
-    lines.push(recordBuilder.build({ [name]: getFields(items[index], index) }));
+    lines.push(buildElement(name, getFields(items[index], index)));
     yield lines.length / items.length;
   }
   return lines.join('\n');

@@ -1,0 +1,29 @@
+import { FORMAT_LABELS, type FormatId } from '../format-labels';
+import { ganWriter } from '../gan/write-gan';
+import { mspdiWriter } from '../mspdi/write-mspdi';
+import type { ProjectWriter } from '../project-writer';
+
+export interface ExportFormat {
+  id: FormatId;
+  label: string;
+  /** Without the leading dot. */
+  extension: string;
+  mimeType: string;
+  writer: ProjectWriter;
+}
+
+function defineFormat(id: FormatId, extension: string, mimeType: string, writer: ProjectWriter): ExportFormat {
+  return { id, label: FORMAT_LABELS[id], extension, mimeType, writer };
+}
+
+export const EXPORT_FORMATS: readonly ExportFormat[] = [
+  defineFormat('gan', 'gan', 'application/octet-stream', ganWriter),
+  defineFormat('mspdi', 'xml', 'application/xml', mspdiWriter),
+];
+
+/** Returns the format with the longest extension that `fileName` ends in, or undefined. */
+export function findExportFormat(fileName: string): ExportFormat | undefined {
+  return EXPORT_FORMATS.filter(({ extension }) => fileName.toLowerCase().endsWith(`.${extension}`)).sort(
+    (first, second) => second.extension.length - first.extension.length,
+  )[0];
+}

@@ -1,0 +1,11 @@
+export const FORMAT_LABELS = {
+  gan: 'Ganttfold',
+  mspdi: 'Microsoft Project XML',
+  mpx: 'MPX',
+  planner: 'Planner',
+  ganttproject: 'GanttProject',
+  xlsx: 'Excel workbook',
+  csv: 'CSV',
+} as const;
+
+export type FormatId = keyof typeof FORMAT_LABELS;

@@ -1,0 +1,12 @@
+import type { ProjectWriter } from '../project-writer';
+import { encodeUtf8 } from '../text-codec';
+import { serializeProject } from './gan-document';
+
+export const ganWriter: ProjectWriter = {
+  listLosses: () => [],
+  *write(project) {
+    const text = serializeProject(project);
+    yield 0.5;
+    return encodeUtf8(text);
+  },
+};

@@ -1,0 +1,89 @@
+import { TextDecoder } from '@exodus/bytes/encoding.js';
+
+import { LIMITS } from '../../model/limits';
+import { peekText } from '../text-codec';
+import { UnreadableFileError } from '../unreadable-file-error';
+import { createDamagedXmlError } from '../xml/parse-xml';
+import type { FormatId } from '../format-labels';
+
+export interface ImportedFile {
+  name: string;
+  bytes: Uint8Array;
+}
+
+const REFUSALS = {
+  mpp: 'It is a Microsoft Project .mpp file. In Project, choose File, Save As, then “XML Format (*.xml)”, and open that file here.',
+  xls: 'It is in an old Excel format. In Excel, choose File, Save As, then “Excel Workbook (*.xlsx)”, and open that file here.',
+  encrypted: 'It is protected by a password. Save a copy without the password, and open that file here.',
+  primavera:
+    'It is a Primavera P6 file (.xer or P6 XML). In P6, choose File, Export, then “Microsoft Project XML”, and open that file here.',
+  pod: 'It is a ProjectLibre .pod file. In ProjectLibre, choose File, Save As, then “MS Project XML (*.xml)”, and open that file here.',
+  empty: 'It is empty. Ask for the file to be sent again.',
+  unknown:
+    'It is not a plan that Ganttfold can open. Export the plan as Microsoft Project XML, MPX, Planner, GanttProject, Excel (.xlsx) or CSV.',
+};
+
+const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
+const COMPOUND_FILE_SIGNATURE = [0xd0, 0xcf, 0x11, 0xe0];
+const JAVA_STREAM_SIGNATURE = [0xac, 0xed, 0x00, 0x05];
+const COMPOUND_HEADER_BYTE_COUNT = 512;
+
+const XML_PROLOG = /<\?[\s\S]*?\?>|<!--[\s\S]*?-->/g;
+const XML_START_TAG = /<(?:\w+:)?([A-Za-z]\w*)([^>]*)>/;
+
+function refuseFile(kind: keyof typeof REFUSALS): never {
+  throw new UnreadableFileError(REFUSALS[kind]);
+}
+
+function hasSignature(bytes: Uint8Array, signature: number[]): boolean {
+  return signature.every((byte, index) => bytes[index] === byte);
+}
+
+/** Returns the first directory sector of an OLE compound file as text, which holds the names of its first streams. */
+function peekStreamNames(bytes: Uint8Array): string {
+  if (bytes.length < COMPOUND_HEADER_BYTE_COUNT) return '';
+  const header = new DataView(bytes.buffer, bytes.byteOffset);
+  const sectorSize = 2 ** header.getUint16(0x1e, true);
+  const startIndex = (header.getUint32(0x30, true) + 1) * sectorSize;
+  return new TextDecoder('utf-16le').decode(bytes.subarray(startIndex, startIndex + 4096));
+}
+
+function refuseCompoundFile({ name, bytes }: ImportedFile): never {
+  const streamNames = peekStreamNames(bytes);
+  if (/EncryptedPackage|DataSpaces/.test(streamNames)) refuseFile('encrypted');
+  if (/Workbook|Book\0/.test(streamNames) || /\.xls$/i.test(name)) refuseFile('xls');
+  refuseFile(/WordDocument|PowerPoint/.test(streamNames) ? 'unknown' : 'mpp');
+}
+
+function detectXmlFormat(text: string): FormatId {
+  const startTag = XML_START_TAG.exec(text.replace(XML_PROLOG, ''));
+  if (startTag === null) throw createDamagedXmlError();
+  const [, rootName, attributes] = startTag;
+  if (rootName === 'Project') return 'mspdi';
+  if (rootName === 'project') return attributes.includes('mrproject-version') ? 'planner' : 'ganttproject';
+  if (rootName === 'APIBusinessObjects') refuseFile('primavera');
+  refuseFile(rootName === 'Workbook' ? 'xls' : 'unknown');
+}
+
+/** Throws `UnreadableFileError` when a file of `byteCount` is too large to import. */
+export function checkFileSize(byteCount: number): void {
+  if (byteCount > LIMITS.fileBytes) throw new UnreadableFileError('A file can be up to 60 MB.');
+}
+
+/** Detects the format from the content. Throws `UnreadableFileError` with advice for one that cannot be read. */
+export function detectFormat(file: ImportedFile): FormatId {
+  const { bytes } = file;
+  checkFileSize(bytes.length);
+  if (hasSignature(bytes, ZIP_SIGNATURE)) return 'xlsx';
+  if (hasSignature(bytes, COMPOUND_FILE_SIGNATURE)) refuseCompoundFile(file);
+  if (hasSignature(bytes, JAVA_STREAM_SIGNATURE)) refuseFile('pod');
+
+  const text = peekText(bytes).trimStart();
+  if (text === '') refuseFile('empty');
+  if (text.startsWith('ERMHDR')) refuseFile('primavera');
+  if (text.startsWith('<')) return detectXmlFormat(text);
+  if (text.startsWith('{')) return 'gan';
+  if (/^MPX[^\w\s]/.test(text)) return 'mpx';
+  if (text.includes('\0') || text.startsWith('%PDF')) refuseFile('unknown');
+  return 'csv';
+}

@@ -1,0 +1,50 @@
+import { scaleProgress, type Job } from '../../jobs/job';
+import { FORMAT_LABELS, type FormatId } from '../format-labels';
+import { parseProject } from '../gan/gan-document';
+import { decodeText } from '../text-codec';
+import { UnreadableFileError } from '../unreadable-file-error';
+import { detectFormat, type ImportedFile } from './detect-format';
+import { DRAFT_READERS } from './draft-readers';
+import { importDraft, listScheduleWarnings } from './import-draft';
+import type { ImportOptions, ImportResult } from './import-types';
+
+export interface FileImportResult extends ImportResult {
+  format: FormatId;
+  formatLabel: string;
+  /** Whether the preview offers the list of encodings. */
+  canChooseEncoding: boolean;
+}
+
+const READING_SHARE = 0.85;
+const EXTENSION = /(\.ganttproject)?\.\w{1,8}$/i;
+
+/** The copy gets a new project ID, and keeps the `originId` and task IDs that Merge matches on. */
+function importNativeFile(bytes: Uint8Array, { createId, encoding }: ImportOptions): ImportResult {
+  const project = { ...parseProject(decodeText(bytes, encoding)), id: createId() };
+  const dateReport = { matchCount: project.tasks.length, adjustedCount: 0, differences: [] };
+  const outcome = { project, dateReport, warnings: listScheduleWarnings(project) };
+  return { outcomes: { keep: outcome, recalculate: outcome }, doModesDiffer: false };
+}
+
+function* importForeignFile(
+  { name, bytes }: ImportedFile,
+  format: FormatId,
+  options: ImportOptions,
+): Job<ImportResult> {
+  const readDraft = DRAFT_READERS[format];
+  if (readDraft === undefined) throw new UnreadableFileError(`${FORMAT_LABELS[format]} files cannot be opened.`);
+  const draft = yield* scaleProgress(readDraft(bytes, options), 0, READING_SHARE);
+  const namedDraft = { ...draft, name: draft.name?.trim() || name.replace(EXTENSION, '') };
+  return yield* scaleProgress(importDraft(namedDraft, options), READING_SHARE, 1);
+}
+
+/** Imports a file of any supported format. Throws `UnreadableFileError`, or a subclass that asks the user a question. */
+export function* importFile(file: ImportedFile, options: ImportOptions): Job<FileImportResult> {
+  const format = detectFormat(file);
+  // Lets the progress screen paint before the first library call.
+  yield 0;
+  const result =
+    format === 'gan' ? importNativeFile(file.bytes, options) : yield* importForeignFile(file, format, options);
+  const canChooseEncoding = format === 'csv' || format === 'mpx' || options.encoding !== undefined;
+  return { ...result, format, formatLabel: FORMAT_LABELS[format], canChooseEncoding };
+}

@@ -1,1 +1,0 @@
-export const MINUTES_PER_DAY = 24 * 60;
