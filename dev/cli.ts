@@ -1,6 +1,6 @@
 import { runCli } from './cli/run-cli';
 
 const { exitCode, stdout, stderr } = runCli(process.argv.slice(2));
-process.stdout.write(stdout);
-process.stderr.write(stderr);
+if (stdout !== '') console.log(stdout);
+if (stderr !== '') console.error(stderr);
 process.exitCode = exitCode;

@@ -41,10 +41,8 @@ function runConvert(cliArguments: CliArguments): CliResult {
   }
   const { project, warnings } = importPath(cliArguments).outcomes[cliArguments.dateMode];
   writeFileSync(outputPath, runJobSync(exportFormat.writer.write(project)));
-  const lines = [...warnings, ...exportFormat.writer.listLosses(project)].map(
-    (warning) => `${formatWarning(warning)}\n`,
-  );
-  return { exitCode: 0, stdout: '', stderr: lines.join('') };
+  const lines = [...warnings, ...exportFormat.writer.listLosses(project)].map(formatWarning);
+  return { exitCode: 0, stdout: '', stderr: lines.join('\n') };
 }
 
 function runReport(cliArguments: CliArguments): CliResult {
@@ -53,7 +51,7 @@ function runReport(cliArguments: CliArguments): CliResult {
   const project =
     cliArguments.command === 'level' ? runJobSync(levelProject(outcome.project)).project : outcome.project;
   const report = buildReport(format, { ...outcome, project }, cliArguments.today);
-  return { exitCode: 0, stdout: `${JSON.stringify(report, null, 2)}\n`, stderr: '' };
+  return { exitCode: 0, stdout: JSON.stringify(report, null, 2), stderr: '' };
 }
 
 function isFileSystemError(error: unknown): error is NodeJS.ErrnoException {
@@ -61,7 +59,7 @@ function isFileSystemError(error: unknown): error is NodeJS.ErrnoException {
 }
 
 export function runCli(args: string[]): CliResult {
-  const createFailure = (exitCode: number, message: string) => ({ exitCode, stdout: '', stderr: `${message}\n` });
+  const createFailure = (exitCode: number, message: string) => ({ exitCode, stdout: '', stderr: message });
   try {
     const cliArguments = parseArguments(args);
     return cliArguments.command === 'convert' ? runConvert(cliArguments) : runReport(cliArguments);

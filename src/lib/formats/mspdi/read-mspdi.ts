@@ -2,7 +2,7 @@ import { mapInBatches, scaleProgress, type Job } from '../../jobs/job';
 import { findCountViolation } from '../../model/project-limits';
 import { fromClockCalendar, MINUTES_PER_DAY } from '../clock/clock-calendar';
 import { createClock } from '../clock/clock-time';
-import type { DraftAssignment, DraftTask, ProjectDraft } from '../draft';
+import type { DraftAssignment, DraftResource, DraftTask, ProjectDraft } from '../draft';
 import type { ReadOptions } from '../project-reader';
 import { refuseViolation, UnreadableFileError } from '../unreadable-file-error';
 import { createWarningCollector } from '../warning-collector';
@@ -62,6 +62,19 @@ function addUnassignedCosts(taskRecords: TaskRecord[], assignments: DraftAssignm
   });
 }
 
+/** Smartsheet gives each unassigned task its own resource, with neither name nor rate. */
+function removePlaceholderResources(
+  resources: DraftResource[],
+  assignments: DraftAssignment[],
+): Pick<ProjectDraft, 'resources' | 'assignments'> {
+  const placeholders = resources.filter(({ name, type, stdRate, costPerUse }) => !name && type === 'work' && !stdRate && !costPerUse);
+  const placeholderKeys = new Set(placeholders.map(({ key }) => key));
+  return {
+    resources: resources.filter(({ key }) => !placeholderKeys.has(key)),
+    assignments: assignments.filter(({ resourceKey }) => !placeholderKeys.has(resourceKey)),
+  };
+}
+
 export function* readMspdi(bytes: Uint8Array, options: ReadOptions): Job<ProjectDraft> {
   const text = decodeXml(bytes, options.encoding);
   const { root, records } = yield* scaleProgress(splitRecords(text, RECORD_NAMES), 0, 0.1);
@@ -106,6 +119,7 @@ export function* readMspdi(bytes: Uint8Array, options: ReadOptions): Job<Project
   };
   const assignmentJob = mapRecords(records.Assignment, (record) => readAssignment(record, assignmentContext));
   const assignments = (yield* scaleProgress(assignmentJob, 0.7, 1)).filter((assignment) => assignment !== null);
+  const namedRecords = removePlaceholderResources(resources, assignments);
 
   return {
     name: readProjectName(root),
@@ -113,10 +127,9 @@ export function* readMspdi(bytes: Uint8Array, options: ReadOptions): Job<Project
     statusDate: getDateTime(root, 'StatusDate')?.date,
     currency: getText(root, 'CurrencyCode'),
     calendar,
-    tasks: addUnassignedCosts(taskRecords, assignments),
+    tasks: addUnassignedCosts(taskRecords, namedRecords.assignments),
     dependencies: taskRecords.flatMap(({ dependencies }) => dependencies),
-    resources,
-    assignments,
+    ...namedRecords,
     warnings: context.warnings.list(),
   };
 }
