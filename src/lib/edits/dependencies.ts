@@ -3,7 +3,7 @@ import { dependencySchema } from '../model/record-schemas';
 import { isLinkToFinish } from '../model/records';
 import type { Dependency, IdGenerator, Project } from '../model/types';
 import { EditError, validateRecord } from './edit-error';
-import { refuseNewLoop } from './loop-guard';
+import { refuseLoopingLink, refuseNewLoop } from './loop-guard';
 import { getSelectionRootIndexes } from './selection';
 
 type DependencyEnds = Pick<Dependency, 'predecessorId' | 'successorId'>;
@@ -38,7 +38,7 @@ function refuseSecondLink(project: Project, ends: DependencyEnds): void {
 export function addDependency(project: Project, fields: Parameters<typeof createDependency>[0]): Project {
   refuseSecondLink(project, fields);
   const dependency = validateDependency(project, createDependency(fields));
-  return refuseNewLoop(project, { ...project, dependencies: [...project.dependencies, dependency] });
+  return refuseLoopingLink({ ...project, dependencies: [...project.dependencies, dependency] }, dependency);
 }
 
 export function updateDependency(project: Project, dependencyId: string, changes: Partial<DependencyFields>): Project {
@@ -53,7 +53,7 @@ export function updateDependency(project: Project, dependencyId: string, changes
   dependencies[index] = dependency;
   if (areEndsKept) return { ...project, dependencies };
   refuseSecondLink(project, dependency);
-  return refuseNewLoop(project, { ...project, dependencies });
+  return refuseLoopingLink({ ...project, dependencies }, dependency);
 }
 
 export function removeDependency(project: Project, dependencyId: string): Project {

@@ -1,15 +1,18 @@
-import type { Project } from '../model/types';
+import { getTaskIndex } from '../model/outline';
+import type { Dependency, Project } from '../model/types';
 import { getSchedule } from '../schedule/calculate-schedule';
 import { buildNetwork } from '../schedule/network';
 import type { Cycle } from '../schedule/types';
 import { EditError } from './edit-error';
+import { findLinkPath } from './find-link-path';
 
 const MAX_LISTED_TASK_COUNT = 8;
 
-function describeLoop({ tasks }: Project, { taskIndexes }: Cycle): string {
+function createLoopError({ tasks }: Project, taskIndexes: number[]): EditError {
   const names = taskIndexes.slice(0, MAX_LISTED_TASK_COUNT).map((index) => tasks[index].name);
   const omittedCount = taskIndexes.length - names.length;
-  return [...names, ...(omittedCount > 0 ? [`${omittedCount} more`] : []), names[0]].join(' → ');
+  const detail = [...names, ...(omittedCount > 0 ? [`${omittedCount} more`] : []), names[0]].join(' → ');
+  return new EditError('This link would create a loop', { detail });
 }
 
 /** An imported plan can already hold cycles, so this looks only for one that `editedProject` adds. */
@@ -31,5 +34,18 @@ function findNewCycle(project: Project, editedProject: Project): Cycle | undefin
 export function refuseNewLoop(project: Project, editedProject: Project): Project {
   const cycle = findNewCycle(project, editedProject);
   if (cycle === undefined) return editedProject;
-  throw new EditError('This link would create a loop', { detail: describeLoop(editedProject, cycle) });
+  throw createLoopError(editedProject, cycle.taskIndexes);
+}
+
+/** Returns `editedProject`, or throws an `EditError` when its new `dependency` lies on a loop. */
+export function refuseLoopingLink(editedProject: Project, { predecessorId, successorId }: Dependency): Project {
+  const schedule = getSchedule(editedProject);
+  if (schedule.cycles.length === 0) return editedProject;
+  const path = findLinkPath(
+    schedule,
+    getTaskIndex(editedProject, successorId),
+    getTaskIndex(editedProject, predecessorId),
+  );
+  if (path === null) return editedProject;
+  throw createLoopError(editedProject, path);
 }

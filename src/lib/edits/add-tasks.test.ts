@@ -1,0 +1,44 @@
+import { buildProject, createSequentialIds } from '@test/builders/build-project';
+import { getLinkLines, getOutlineLines } from '@test/builders/task-queries';
+
+import { addTasks } from './add-tasks';
+
+const project = buildProject({ tasks: { S: { children: { A: 1, B: 1 } }, T: { children: { C: 1 } } } });
+const createNewTask = (name, depth = 0, durationDays = 1) => ({ id: name, name, durationDays, depth });
+const createOptions = (afterTaskId, isLinkedToPrevious = false) => ({
+  afterTaskId,
+  isLinkedToPrevious,
+  createId: createSequentialIds(),
+});
+
+test.each([
+  ['A', ['S', '  A', '  X', '  B', 'T', '  C']],
+  ['S', ['S', '  A', '  B', 'X', 'T', '  C']],
+  [null, ['S', '  A', '  B', 'T', '  C', 'X']],
+])('a task added after %s takes that task’s level', (afterTaskId, expectedLines) => {
+  expect(getOutlineLines(addTasks(project, [createNewTask('X')], createOptions(afterTaskId)))).toEqual(expectedLines);
+});
+
+test('a task with no duration is a milestone', () => {
+  expect(addTasks(buildProject(), [createNewTask('X', 0, 0)], createOptions(null)).tasks[0].type).toBe('milestone');
+});
+
+test('uneven depths make an outline', () => {
+  const newTasks = [
+    createNewTask('V', 2),
+    createNewTask('W', 8),
+    createNewTask('X', 5),
+    createNewTask('Y', 6),
+    createNewTask('Z'),
+  ];
+
+  const editedProject = addTasks(buildProject(), newTasks, createOptions(null));
+
+  expect(getOutlineLines(editedProject)).toEqual(['V', '  W', '  X', '    Y', 'Z']);
+});
+
+test('linking to the previous task chains the work and leaves new summaries unlinked', () => {
+  const newTasks = [createNewTask('Phase'), createNewTask('X', 1), createNewTask('Y', 1), createNewTask('Z')];
+
+  expect(getLinkLines(addTasks(project, newTasks, createOptions('A', true)))).toEqual(['A FS X', 'X FS Y', 'Y FS Z']);
+});

@@ -1,0 +1,33 @@
+import { buildProject } from '@test/builders/build-project';
+import { getLinkLines, getOutlineLines } from '@test/builders/task-queries';
+
+import { saveBaseline } from './baseline';
+import { deleteTasks } from './delete-tasks';
+
+const project = buildProject({
+  tasks: { S: { children: { A: 2 } }, B: 1, C: 1 },
+  dependencies: [
+    ['A', 'B'],
+    ['B', 'C'],
+  ],
+  resources: { R: {} },
+  assignments: [['A', 'R']],
+});
+
+test('deleting a summary deletes its children with their links and assignments', () => {
+  const editedProject = deleteTasks(project, ['S']);
+
+  expect(getOutlineLines(editedProject)).toEqual(['B', 'C']);
+  expect(getLinkLines(editedProject)).toEqual(['B FS C']);
+  expect(editedProject.assignments).toEqual([]);
+});
+
+test('a summary whose last child is deleted becomes a one-day task', () => {
+  expect(deleteTasks(project, ['A']).tasks[0]).toMatchObject({ id: 'S', type: 'task', durationDays: 1 });
+});
+
+test('a deleted task keeps its baseline entry', () => {
+  const baselinedProject = saveBaseline(project, '2027-01-01T09:00:00.000Z');
+
+  expect(deleteTasks(baselinedProject, ['A']).baseline).toBe(baselinedProject.baseline);
+});

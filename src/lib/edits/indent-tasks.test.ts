@@ -1,0 +1,60 @@
+import { buildProject } from '@test/builders/build-project';
+import { getRefusal } from '@test/builders/edit-results';
+import { getLinkLines, getOutlineLines } from '@test/builders/task-queries';
+
+import { projectSchema } from '../model/project-schema';
+import { saveBaseline } from './baseline';
+import { getIndentLosses, indentTasks, planIndent } from './indent-tasks';
+
+test('selected tasks go under the sibling above them, with their descendants', () => {
+  const project = buildProject({ tasks: { A: 3, B: 1, S: { children: { C: 1 } }, D: 1, E: 1 } });
+
+  const lines = getOutlineLines(indentTasks(project, ['B', 'S', 'C', 'E']));
+
+  expect(lines).toEqual(['A', '  B', '  S', '    C', 'D', '  E']);
+});
+
+test('the first task of a summary cannot be indented', () => {
+  const project = buildProject({ tasks: { A: 1, S: { children: { B: 1 } } } });
+
+  expect(getRefusal(project, () => indentTasks(project, ['B'])).message).toBe('There is no task above to indent under');
+});
+
+test('the link between a task and its new child is removed, and its other links stay', () => {
+  const project = buildProject({
+    tasks: { A: 1, B: 1, C: 1 },
+    dependencies: [
+      ['A', 'B'],
+      ['B', 'C'],
+    ],
+  });
+
+  expect(getLinkLines(indentTasks(project, ['C']))).toEqual(['A FS B']);
+});
+
+test('a new summary keeps the fields that a summary can hold', () => {
+  const fields = { constraintType: 'SNET', constraintDate: '2027-02-01', deadline: '2027-03-01', notes: 'North side' };
+  const project = buildProject({ tasks: { A: { durationDays: 3, ...fields }, B: 1 } });
+
+  expect(indentTasks(project, ['B']).tasks[0]).toMatchObject({ type: 'summary', durationDays: 0, ...fields });
+  expect(getIndentLosses(project, planIndent(project, ['B']))).toEqual([]);
+});
+
+describe.each([
+  ['assignments', buildProject({ tasks: { A: 1, B: 1 }, resources: { R: {} }, assignments: [['A', 'R']] })],
+  ['progress', buildProject({ tasks: { A: { percentComplete: 50, actualStart: '2027-01-04' }, B: 1 } })],
+  ['baseline', saveBaseline(buildProject({ tasks: { A: 1, B: 1 } }), '2027-01-01T09:00:00.000Z')],
+  ['constraint', buildProject({ tasks: { A: { constraintType: 'MSO', constraintDate: '2027-01-05' }, B: 1 } })],
+  ['finish-links', buildProject({ tasks: { P: 1, A: 1, B: 1 }, dependencies: [['P', 'A', 'FF']] })],
+])('indenting under a task with %s', (loss, project) => {
+  test('reports the loss', () => {
+    expect(getIndentLosses(project, planIndent(project, ['B']))).toEqual([loss]);
+  });
+
+  test('leaves a valid project in which the summary no longer has it', () => {
+    const editedProject = indentTasks(project, ['B']);
+
+    expect(projectSchema.safeParse(editedProject).error).toBeUndefined();
+    expect(editedProject.baseline?.tasks.find(({ taskId }) => taskId === 'A')).toBeUndefined();
+  });
+});

@@ -1,0 +1,87 @@
+import { buildProject } from '@test/builders/build-project';
+import { getRefusal } from '@test/builders/edit-results';
+import { getDates } from '@test/builders/schedule-queries';
+
+import { saveBaseline } from './baseline';
+import { updateTask } from './update-task';
+
+const changeTask = (project, changes) => updateTask(project, 'A', changes, () => 'child');
+
+test.each([
+  [3, { type: 'milestone', durationDays: 4 }, { type: 'milestone', durationDays: 0 }],
+  [0, { type: 'milestone', durationDays: 4 }, { type: 'milestone', durationDays: 0 }],
+  [0, { type: 'task' }, { type: 'task', durationDays: 1 }],
+  [0, { type: 'task', durationDays: 4 }, { type: 'task', durationDays: 4 }],
+])('a task of %d days changed by %j becomes %j', (durationDays, changes, expected) => {
+  expect(changeTask(buildProject({ tasks: { A: durationDays } }), changes).tasks[0]).toMatchObject(expected);
+});
+
+test('a finished task that becomes a milestone keeps its finish as its one actual date', () => {
+  const project = buildProject({
+    tasks: { A: { percentComplete: 100, actualStart: '2027-01-04', actualFinish: '2027-01-06' } },
+  });
+
+  expect(changeTask(project, { type: 'milestone' }).tasks[0].actualStart).toBe('2027-01-06');
+});
+
+test('saving the same values returns the same project', () => {
+  const project = buildProject({ tasks: { A: 3 } });
+
+  expect(changeTask(project, { name: 'A', type: 'task', durationDays: 3 })).toBe(project);
+});
+
+test('a summary with children cannot change its type', () => {
+  const project = buildProject({ tasks: { A: { children: { B: 1 } } } });
+
+  expect(getRefusal(project, () => changeTask(project, { type: 'task' })).fieldErrors.type).toMatch(
+    /has tasks under it/,
+  );
+});
+
+describe('choosing the type Summary', () => {
+  const work = {
+    durationDays: 4,
+    percentComplete: 50,
+    actualStart: '2027-01-05',
+    constraintType: 'FNET',
+    constraintDate: '2027-01-12',
+  };
+  const project = saveBaseline(
+    buildProject({
+      tasks: { P: 1, Q: 1, A: { ...work, notes: 'North side' }, B: 1 },
+      dependencies: [
+        ['P', 'A'],
+        ['Q', 'A', 'FF'],
+        ['A', 'B'],
+      ],
+      resources: { R: {} },
+      assignments: [['A', 'R']],
+    }),
+    '2027-01-01T09:00:00.000Z',
+  );
+  const editedProject = changeTask(project, { type: 'summary' });
+
+  test('gives the work to a first child', () => {
+    expect(editedProject.tasks[2]).toMatchObject({
+      id: 'A',
+      type: 'summary',
+      constraintType: 'ASAP',
+      notes: 'North side',
+    });
+    expect(editedProject.tasks[3]).toMatchObject({ id: 'child', parentId: 'A', type: 'task', ...work });
+  });
+
+  test('gives the assignments and the baseline entry to the child', () => {
+    expect(editedProject.assignments[0].taskId).toBe('child');
+    expect(editedProject.baseline.tasks.map(({ taskId }) => taskId)).toEqual(['P', 'Q', 'child', 'B']);
+  });
+
+  test('moves only the links into its finish to the child', () => {
+    expect(editedProject.dependencies.map(({ successorId }) => successorId)).toEqual(['A', 'child', 'B']);
+  });
+
+  test('moves no date', () => {
+    expect(getDates(editedProject, 'A')).toEqual(getDates(project, 'A'));
+    expect(getDates(editedProject, 'B')).toEqual(getDates(project, 'B'));
+  });
+});
