@@ -1,0 +1,98 @@
+import { toEpochDay } from '../calendar/epoch-day';
+import { getRowShapes, type Shape } from '../gantt/chart-geometry';
+import { getHeaderTicks, TICK_PADDING, type HeaderTicks } from '../gantt/header-ticks';
+import { SHAPE_PAINTS } from '../gantt/shape-paints';
+import { buildLinePath } from '../gantt/svg-path';
+import { getNonWorkingSpans, getStatusLineX, getX } from '../gantt/time-scale';
+import { getSchedule } from '../schedule/calculate-schedule';
+import { getReferenceDate } from '../schedule/reference-date';
+import {
+  createHairlines,
+  createRect,
+  getTextBaseline,
+  type SceneLayer,
+  type ScenePath,
+  type SceneText,
+} from './page-scene';
+import { getRowTop, HEADER_TOP, PAGE_MARGIN, ROWS_TOP, type PageContent, type PrintLayout } from './print-layout';
+
+const HEADER_FONT_SIZE = 7;
+const STROKE_SCALE = 0.5;
+export const STATUS_LINE_WIDTH = 1;
+
+export function paintShape({ kind, path }: Shape, origin: { x: number; y: number }): ScenePath {
+  const { fill, stroke, strokeWidth } = SHAPE_PAINTS[kind];
+  return { path, origin, fill, stroke, strokeWidth: strokeWidth * STROKE_SCALE };
+}
+
+function buildHeaderTexts({ major, minor, isMinorCentered }: HeaderTicks, chartLeft: number): SceneText[] {
+  const rowHeight = (ROWS_TOP - HEADER_TOP) / 2;
+  const majorY = getTextBaseline(HEADER_TOP + rowHeight * 0.55, HEADER_FONT_SIZE);
+  const minorY = getTextBaseline(HEADER_TOP + rowHeight * 1.45, HEADER_FONT_SIZE);
+  return [
+    ...major.map(({ label, x }): SceneText => ({
+      text: label,
+      x: chartLeft + x + TICK_PADDING,
+      y: majorY,
+      fontSize: HEADER_FONT_SIZE,
+      color: 'text',
+      isBold: true,
+    })),
+    ...minor.map(({ label, x, width }): SceneText => ({
+      text: label,
+      x: chartLeft + x + (isMinorCentered ? width / 2 : TICK_PADDING),
+      y: minorY,
+      fontSize: HEADER_FONT_SIZE,
+      color: 'textSecondary',
+      anchor: isMinorCentered ? 'middle' : 'start',
+    })),
+  ];
+}
+
+function buildGridLayer(layout: PrintLayout, { timeWindow, rowIndexes, rowsBottom }: PageContent): SceneLayer {
+  const { project, options, chartLeft, pageWidth } = layout;
+  const chartRight = pageWidth - PAGE_MARGIN;
+  const ticks = getHeaderTicks(timeWindow, { ...options, fontSize: HEADER_FONT_SIZE });
+  const shadedDays = getNonWorkingSpans(getSchedule(project).workingTime, timeWindow).map(({ startDay, endDay }) =>
+    createRect(
+      chartLeft + getX(timeWindow, startDay),
+      ROWS_TOP,
+      chartLeft + getX(timeWindow, endDay),
+      rowsBottom,
+      'nonWorkingDay',
+    ),
+  );
+  const gridLines = createHairlines([
+    ...ticks.major.map(({ x }) => buildLinePath(chartLeft + x, HEADER_TOP, chartLeft + x, rowsBottom)),
+    ...(shadedDays.length > 0 ? [] : ticks.minor).map(({ x }) =>
+      buildLinePath(chartLeft + x, ROWS_TOP, chartLeft + x, rowsBottom),
+    ),
+    ...rowIndexes.map((_rowIndex, position) =>
+      buildLinePath(chartLeft, getRowTop(position), chartRight, getRowTop(position)),
+    ),
+  ]);
+  return {
+    paths: [createRect(chartLeft, HEADER_TOP, chartRight, ROWS_TOP, 'surfaceMuted'), ...shadedDays, gridLines],
+    texts: buildHeaderTexts(ticks, chartLeft),
+  };
+}
+
+function buildStatusLine(
+  { project, options, chartLeft }: PrintLayout,
+  { timeWindow, rowsBottom }: PageContent,
+): ScenePath[] {
+  const referenceDay = toEpochDay(getReferenceDate(project, options.today));
+  if (referenceDay < timeWindow.startDay || referenceDay >= timeWindow.endDay) return [];
+  const x = chartLeft + getStatusLineX(timeWindow, referenceDay);
+  return [{ path: buildLinePath(x, ROWS_TOP, x, rowsBottom), stroke: 'accent', strokeWidth: STATUS_LINE_WIDTH }];
+}
+
+/** Returns the date header, grid, bars, links and status line. Bars overdraw the chart's sides. */
+export function buildChartLayers(layout: PrintLayout, content: PageContent): SceneLayer[] {
+  const shapePaths = content.rowIndexes.flatMap((rowIndex, position) =>
+    getRowShapes(layout.geometry, rowIndex, content.timeWindow)
+      .filter(({ path }) => path !== '')
+      .map((shape) => paintShape(shape, { x: layout.chartLeft, y: getRowTop(position) })),
+  );
+  return [buildGridLayer(layout, content), { paths: [...shapePaths, ...buildStatusLine(layout, content)], texts: [] }];
+}
