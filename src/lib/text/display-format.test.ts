@@ -1,0 +1,23 @@
+import { toEpochDay } from '../calendar/epoch-day';
+import { createDisplayFormat } from './display-format';
+
+const createFormat = (locale) => createDisplayFormat(locale, '2027-01-04');
+
+test.each([
+  ['en-GB', '2027-03-15', '2027-03-19', '15–19 Mar'],
+  ['en-US', '2027-03-15', '2027-03-19', 'Mar 15–19'],
+  ['ja-JP', '2027-03-15', '2027-03-19', '3月15日–3月19日'],
+  ['en-GB', '2027-03-10', '2027-04-02', '10 Mar–2 Apr'],
+  ['en-GB', '2026-03-10', '2026-04-02', '10 Mar–2 Apr 2026'],
+  ['en-GB', '2027-03-12', '2027-03-12', '12 Mar'],
+])('in %s, %s to %s is "%s"', (locale, start, finish, expectedText) => {
+  expect(createFormat(locale).formatShortDayRange(toEpochDay(start), toEpochDay(finish))).toBe(expectedText);
+});
+
+test.each([
+  [185000, 'GBP', '£1,850'],
+  [1250, 'GBP', '£12.50'],
+  [1250, 'JPY', 'JP¥1,250'],
+])('%d minor units of %s are "%s"', (minorUnits, currency, expectedText) => {
+  expect(createFormat('en-GB').formatMoney(minorUnits, currency)).toBe(expectedText);
+});
