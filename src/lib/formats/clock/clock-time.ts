@@ -19,6 +19,8 @@ export type ClockTime = number;
 export interface Clock {
   clockCalendar: ClockCalendar;
   toDraftDate(time: ClockTime): DraftDate;
+  /** As `toDraftDate`, but midnight is the end of the day before. */
+  toDraftFinish(time: ClockTime): DraftDate;
   toOffset(time: ClockTime): WorkingOffset;
   /** Returns the time of a start at `offset`, clamped to `day`. In a break, that is when work resumes. */
   getStartTime(offset: WorkingOffset, day?: EpochDay): ClockTime;
@@ -45,9 +47,12 @@ export function createClock(calendar: Calendar, clockCalendar = toClockCalendar(
   const workingTime = getWorkingTime(calendar);
   const ordinaryIntervals = createDayIntervals(calendar.hoursPerDay);
 
-  function getWorkedMinutes(time: ClockTime): number {
-    const day = getClockDay(time);
+  function getWorkedMinutes(time: ClockTime, day: EpochDay): number {
     return countWorkedMinutes(getDayIntervals(clockCalendar, day), time - day * MINUTES_PER_DAY);
+  }
+
+  function buildDraftDate(time: ClockTime, day: EpochDay): DraftDate {
+    return { date: toIsoDate(day), workedMinutes: getWorkedMinutes(time, day) };
   }
 
   function getTime(offset: WorkingOffset, day: EpochDay, isFinish: boolean): ClockTime {
@@ -73,15 +78,18 @@ export function createClock(calendar: Calendar, clockCalendar = toClockCalendar(
 
   return {
     clockCalendar,
-    toDraftDate: (time) => ({ date: toIsoDate(getClockDay(time)), workedMinutes: getWorkedMinutes(time) }),
-    toOffset: (time) => workingTime.getDayStartOffset(getClockDay(time)) + getWorkedMinutes(time),
+    toDraftDate: (time) => buildDraftDate(time, getClockDay(time)),
+    toDraftFinish: (time) => buildDraftDate(time, getClockDay(time - 1)),
+    toOffset: (time) => workingTime.getDayStartOffset(getClockDay(time)) + getWorkedMinutes(time, getClockDay(time)),
     getStartTime,
     getFinishTime,
-    getTaskTimes({ startOffset, finishOffset, startDay, finishDay }) {
+    getTaskTimes({ startOffset, finishOffset, startDay, finishDay, durationMinutes }) {
       const start = getStartTime(startOffset, startDay);
       const finish = getFinishTime(finishOffset, finishDay);
-      const isInstant = startOffset === finishOffset && startDay === finishDay;
-      return isInstant ? { start: Math.min(start, finish), finish: Math.min(start, finish) } : { start, finish };
+      if (durationMinutes > 0 || startDay < finishDay) return { start, finish };
+      // Midnight at the end of a 24-hour day would date the milestone a day later.
+      const time = Math.min(start, finish, (startDay + 1) * MINUTES_PER_DAY - 1);
+      return { start: time, finish: time };
     },
   };
 }

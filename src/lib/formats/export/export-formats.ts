@@ -1,6 +1,9 @@
 import { FORMAT_LABELS, type FormatId } from '../format-labels';
 import { ganWriter } from '../gan/write-gan';
+import { ganttProjectWriter } from '../ganttproject/write-ganttproject';
+import { mpxWriter } from '../mpx/write-mpx';
 import { mspdiWriter } from '../mspdi/write-mspdi';
+import { plannerWriter } from '../planner/write-planner';
 import type { ProjectWriter } from '../project-writer';
 
 export interface ExportFormat {
@@ -19,6 +22,9 @@ function defineFormat(id: FormatId, extension: string, mimeType: string, writer:
 export const EXPORT_FORMATS: readonly ExportFormat[] = [
   defineFormat('gan', 'gan', 'application/octet-stream', ganWriter),
   defineFormat('mspdi', 'xml', 'application/xml', mspdiWriter),
+  defineFormat('mpx', 'mpx', 'application/x-project', mpxWriter),
+  defineFormat('planner', 'planner', 'application/x-planner', plannerWriter),
+  defineFormat('ganttproject', 'ganttproject.gan', 'application/x-ganttproject', ganttProjectWriter),
 ];
 
 /** Returns the format with the longest extension that `fileName` ends in, or undefined. */

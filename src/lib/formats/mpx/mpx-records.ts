@@ -1,0 +1,109 @@
+import Papa from 'papaparse';
+
+import type { Job } from '../../jobs/job';
+import { findCountViolation } from '../../model/project-limits';
+import { normalizeTerm } from '../terms/term-index';
+import { decodeText, peekText } from '../text-codec';
+import { refuseViolation, UnreadableFileError } from '../unreadable-file-error';
+import { ENCODING_LABELS } from './mpx-code-pages';
+import { LINE_BREAK, RECORD } from './mpx-fields';
+
+/** A line of the file. */
+export interface MpxRecord {
+  number: number;
+  /** The values after the record number. Trailing ones can be missing. */
+  values: (string | undefined)[];
+  /** The records that belong to this calendar, resource or task. */
+  details: MpxRecord[];
+}
+
+export interface MpxDocument {
+  separator: string;
+  programName: string;
+  /** Returns the records with `number`, in file order. */
+  listRecords(number: number): MpxRecord[];
+  /** Returns the values of the first record with `number`; none if there is no such record. */
+  getValues(number: number): MpxRecord['values'];
+}
+
+/** Returns one field of a task or resource, or '' when the file does not have it. */
+export type FieldReader<Field extends string> = (record: MpxRecord, field: Field) => string;
+
+const FIRST_RECORD = /^\s*"?MPX"?([^\w\r\n])(.*)/i;
+const LINE_ENDS = /\r\n?/g;
+
+const OWNER_NUMBERS = new Map<number, number>([
+  [RECORD.calendarHours, RECORD.calendar],
+  [RECORD.calendarException, RECORD.calendar],
+  [RECORD.resourceNotes, RECORD.resource],
+  [RECORD.resourceCalendar, RECORD.resource],
+  [RECORD.resourceHours, RECORD.resource],
+  [RECORD.resourceException, RECORD.resource],
+  [RECORD.taskNotes, RECORD.task],
+  [RECORD.recurrence, RECORD.task],
+  [RECORD.assignment, RECORD.task],
+]);
+
+function splitRows(text: string, separator: string): string[][] {
+  const { data, errors } = Papa.parse<string[]>(text.replace(LINE_ENDS, '\n'), { delimiter: separator, newline: '\n' });
+  // After a stray quotation mark, the parser takes whole records for one value.
+  if (errors.length > 0) {
+    throw new UnreadableFileError(`Line ${(errors[0].row ?? 0) + 1} has a quotation mark that is not closed.`);
+  }
+  return data;
+}
+
+function groupRecords(rows: string[][]): Map<number, MpxRecord[]> {
+  const recordsByNumber = new Map<number, MpxRecord[]>();
+  for (const row of rows) {
+    const record: MpxRecord = { number: Number(row[0]), values: row.slice(1), details: [] };
+    const ownerNumber = OWNER_NUMBERS.get(record.number);
+    const records = recordsByNumber.get(ownerNumber ?? record.number);
+    if (ownerNumber !== undefined) records?.[records.length - 1].details.push(record);
+    else if (records === undefined) recordsByNumber.set(record.number, [record]);
+    else records.push(record);
+  }
+  return recordsByNumber;
+}
+
+export function* parseMpxDocument(bytes: Uint8Array, encoding?: string): Job<MpxDocument> {
+  const firstRecord = FIRST_RECORD.exec(peekText(bytes));
+  if (firstRecord === null) throw new UnreadableFileError('It does not begin like an MPX file.');
+  const [, separator, firstValues] = firstRecord;
+  const [programName = '', , codePage = ''] = splitRows(firstValues, separator)[0] ?? [];
+  const text = decodeText(bytes, encoding ?? ENCODING_LABELS[codePage.trim().toUpperCase() || 'ANSI']);
+  yield 0.3;
+  const rows = splitRows(text, separator);
+  yield 0.8;
+  const recordsByNumber = groupRecords(rows);
+  const listRecords = (number: number) => recordsByNumber.get(number) ?? [];
+  // Either table can begin with a row that stands for the project or for no resource.
+  const [taskCount, resourceCount] = [RECORD.task, RECORD.resource].map((number) => listRecords(number).length - 1);
+  refuseViolation(findCountViolation({ taskCount, resourceCount }));
+  return { separator, programName, listRecords, getValues: (number) => listRecords(number)[0]?.values ?? [] };
+}
+
+/** Locates `fields` by the file's field numbers or, when it lists only names, by their English names. */
+export function createFieldReader<Field extends string>(
+  fields: Record<Field, number>,
+  numbers: MpxRecord['values'],
+  names: MpxRecord['values'],
+): FieldReader<Field> {
+  const fileNumbers = numbers.map(Number);
+  const fileNames = names.map((name) => normalizeTerm(name ?? ''));
+  const indexes = new Map(
+    Object.entries<number>(fields).map(([name, number]) => [
+      name,
+      numbers.length > 0 ? fileNumbers.indexOf(number) : fileNames.indexOf(normalizeTerm(name)),
+    ]),
+  );
+  return ({ values }, field) => values[indexes.get(field)!] ?? '';
+}
+
+export function findDetails({ details }: MpxRecord, number: number): MpxRecord[] {
+  return details.filter((detail) => detail.number === number);
+}
+
+export function restoreLineBreaks(text: string): string {
+  return text.split(LINE_BREAK).join('\n');
+}

@@ -1,0 +1,62 @@
+import { runJobSync } from '../../jobs/job';
+import type { Project } from '../../model/types';
+import { formatCount } from '../../text/quantities';
+import { CURRENCY_LOSS, describeProjectStartLoss } from '../export/desktop-losses';
+import type { FormatCapabilities } from '../export/list-losses';
+import { listAllocations } from './planner-allocations';
+import { PLANNER_CONSTRAINT_TYPES } from './planner-keywords';
+import { calculatePlannerTiming, getPlannerProjectStart } from './planner-timing';
+
+function findAddedConstraints(project: Project): string[] {
+  const timing = runJobSync(calculatePlannerTiming(project));
+  return project.tasks.filter((_task, index) => timing.tasks[index].isConstraintAdded).map(({ name }) => name);
+}
+
+function findRoundedAllocations(project: Project): string[] {
+  return project.tasks
+    .filter(({ id }) => listAllocations(project, id).some(({ amount, percent }) => percent / 100 !== amount))
+    .map(({ name }) => name);
+}
+
+export const PLANNER_CAPABILITIES: FormatCapabilities = {
+  constraintTypes: PLANNER_CONSTRAINT_TYPES,
+  unsupportedFeatures: [
+    'summary-constraints',
+    'deadlines',
+    'leveling-delays',
+    'actual-dates',
+    'status-date',
+    'baseline',
+    'max-units',
+    'cost-per-use',
+    'actual-costs',
+    'control-characters',
+  ],
+  otherLosses: {
+    'added-constraints': {
+      getMessage: (count) => `Adds a start constraint to ${formatCount(count, 'task')}`,
+      detail: 'It keeps them on their dates in Planner',
+      findSubjects: findAddedConstraints,
+    },
+    'project-start': describeProjectStartLoss(getPlannerProjectStart),
+    'cost-resources': {
+      getMessage: (count) => `Leaves out ${formatCount(count, 'cost resource')}`,
+      detail: 'Their tasks cost less in the file',
+      findSubjects: ({ resources }) => resources.filter(({ type }) => type === 'cost').map(({ name }) => name),
+    },
+    'material-units': {
+      getMessage: (count) => `Leaves out the unit of ${formatCount(count, 'material')}`,
+      detail: 'Planner charges a material by the hour, so its cost differs there',
+      findSubjects: ({ resources }) =>
+        resources
+          .filter(({ type, materialLabel, stdRate }) => type === 'material' && (materialLabel !== null || stdRate > 0))
+          .map(({ name }) => name),
+    },
+    'rounded-units': {
+      getMessage: (count) => `Rounds the assigned units of ${formatCount(count, 'task')}`,
+      detail: 'Planner stores whole percentages',
+      findSubjects: findRoundedAllocations,
+    },
+    currency: CURRENCY_LOSS,
+  },
+};
