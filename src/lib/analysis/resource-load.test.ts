@@ -2,7 +2,13 @@ import { buildProject, type ProjectSpec } from '@test/builders/build-project';
 
 import { toEpochDay, toIsoDate } from '../calendar/epoch-day';
 import type { Project } from '../model/types';
-import { countOverloadedResources, getLoadContributions, getOverloads, getResourceLoads } from './resource-load';
+import {
+  countOverloadedResources,
+  getLoadContributions,
+  getOverloads,
+  getResourceLoads,
+  getTaskOverloads,
+} from './resource-load';
 import { findLoadSpan } from './resource-load-spans';
 
 function buildSharedProject(spec: ProjectSpec): Project {
@@ -94,5 +100,13 @@ test('the contributions to a day are its tasks, largest share first', () => {
   expect(contributions.map(({ node, units }) => [node.task.id, units])).toEqual([
     ['B', 1],
     ['A', 0.5],
+  ]);
+});
+
+test('the overloads of a task leave out the days before and after it', () => {
+  const project = buildSharedProject({ tasks: { A: 5, B: 5, C: 1, D: 2 }, dependencies: [['C', 'D']] });
+
+  expect(getTaskOverloads(project, project.assignments[3])).toMatchObject([
+    { startDay: toEpochDay('2027-01-05'), dayCount: 2 },
   ]);
 });

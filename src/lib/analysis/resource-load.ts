@@ -1,7 +1,7 @@
 import { toEpochDay, type EpochDay } from '../calendar/epoch-day';
 import { getWorkingDays, type WorkingDays } from '../calendar/working-days';
 import { memoizeByReference } from '../memoize';
-import { getResourceAssignments } from '../model/assignment-index';
+import { getResource, getResourceAssignments } from '../model/assignment-index';
 import { getOutline, getTaskIndex } from '../model/outline';
 import type { Assignment, Project, Resource } from '../model/types';
 import { getSchedule } from '../schedule/calculate-schedule';
@@ -101,6 +101,21 @@ export function countOverloadedResources(project: Project): number {
 
 export function countOverloadedDays(overloads: readonly Overload[]): number {
   return overloads.reduce((total, { dayCount }) => total + dayCount, 0);
+}
+
+/** Returns the overloads of the resource of `assignment`, cut to the days of its task. */
+export function getTaskOverloads(project: Project, { taskId, resourceId }: Assignment): Overload[] {
+  const { tasks, workingTime } = getSchedule(project);
+  const { startOffset, finishOffset } = tasks[getTaskIndex(project, taskId)];
+  const resource = getResource(project, resourceId);
+  if (resource.type !== 'work' || finishOffset <= startOffset) return [];
+
+  const firstDay = Math.max(workingTime.getStartDay(startOffset), getFirstCountedDay(project));
+  const lastDay = workingTime.getFinishDay(finishOffset);
+  const spans = buildLoadSpans(workingTime, collectLoadChanges(project, resource), resource.maxUnits)
+    .filter(({ startDay }) => startDay <= lastDay)
+    .map((span) => ({ ...span, finishDay: Math.min(span.finishDay, lastDay) }));
+  return collectOverloads(resource, spans, getWorkingDays(project.calendar), firstDay);
 }
 
 /** Returns the tasks that load the work resource `resourceId` on `day`, largest share first. */

@@ -1,0 +1,1 @@
+export { ResourceEditorScreen as default } from '@/screens/ResourceEditorScreen';

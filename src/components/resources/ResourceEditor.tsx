@@ -1,0 +1,98 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { shallow } from 'zustand/shallow';
+
+import { createResourceForm, parseResourceForm, type ResourceForm } from '@/lib/edits/resource-form';
+import { deleteResource, saveResource } from '@/lib/edits/resources';
+import { getResourceAssignments } from '@/lib/model/assignment-index';
+import type { Resource, ResourceType } from '@/lib/model/types';
+import { formatCount } from '@/lib/text/quantities';
+import { useProject } from '@/state/project-context';
+import { spacing } from '@/theme';
+
+import { Button } from '../common/Button';
+import { Header } from '../common/Header';
+import { Notice } from '../common/Notice';
+import { Screen, ScreenScrollView } from '../common/Screen';
+import { useConfirm } from '../feedback/ConfirmProvider';
+import { ResourceFields } from './ResourceFields';
+import { ResourceTasks } from './ResourceTasks';
+import { useAmountNotation } from './use-amount-notation';
+import { useRecordEditor } from './use-record-editor';
+
+const COST_BASIS_LABELS: Record<ResourceType, string> = { work: 'units', material: 'quantity', cost: 'amount' };
+
+interface ResourceEditorProps {
+  resource: Resource;
+  isNew: boolean;
+  /** Called when the editor starts to close. */
+  onClosing(): void;
+}
+
+export function ResourceEditor({ resource, isNew, onClosing }: ResourceEditorProps): ReactNode {
+  const project = useProject();
+  const confirm = useConfirm();
+  const notation = useAmountNotation();
+  const savedForm = createResourceForm(resource, notation);
+  const [form, setForm] = useState(savedForm);
+  const { fieldErrors, clearErrors, applyAndClose } = useRecordEditor(!shallow(form, savedForm), onClosing);
+  const assignmentCount = getResourceAssignments(project, resource.id).length;
+
+  function changeForm(changes: Partial<ResourceForm>): void {
+    setForm((current) => ({ ...current, ...changes }));
+    clearErrors(Object.keys(changes));
+  }
+
+  function saveForm(): void {
+    applyAndClose(`${isNew ? 'add' : 'edit'} ${form.name.trim()}`, (savedProject) =>
+      saveResource(savedProject, parseResourceForm(resource, form, notation)),
+    );
+  }
+
+  async function confirmDelete(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: `Delete ${resource.name}?`,
+      message:
+        assignmentCount === 0
+          ? 'It is not assigned to any task.'
+          : `This also removes its ${formatCount(assignmentCount, 'assignment')}. The tasks stay.`,
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    const { id, name } = resource;
+    applyAndClose(`delete ${name}`, (savedProject) => deleteResource(savedProject, id), `Deleted ${name}`);
+  }
+
+  return (
+    <Screen header={<Header title={isNew ? 'New resource' : 'Resource'} leaveButton="close" onSave={saveForm} />}>
+      <ScreenScrollView>
+        <ResourceFields form={form} errors={fieldErrors} onChange={changeForm} />
+        {form.type !== resource.type && assignmentCount > 0 && (
+          <Notice
+            tone="amber"
+            icon="warning"
+            title="This changes its cost"
+            message={`After saving, check the ${COST_BASIS_LABELS[form.type]} on its ${formatCount(assignmentCount, 'task')}.`}
+          />
+        )}
+        {!isNew && (
+          <>
+            <ResourceTasks resourceId={resource.id} />
+            <Button
+              label="Delete resource"
+              icon="trash-outline"
+              variant="destructive"
+              onPress={confirmDelete}
+              style={styles.deleteButton}
+            />
+          </>
+        )}
+      </ScreenScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  deleteButton: { marginHorizontal: spacing.lg, marginTop: spacing.xl },
+});

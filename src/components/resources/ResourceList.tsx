@@ -1,0 +1,113 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getCosts } from '@/lib/analysis/cost';
+import { getOverloads } from '@/lib/analysis/resource-load';
+import type { Resource } from '@/lib/model/types';
+import { useDisplayFormat } from '@/state/hooks';
+import { useProject } from '@/state/project-context';
+import { spacing } from '@/theme';
+
+import { AppText } from '../common/AppText';
+import { Badge } from '../common/Badge';
+import { Button } from '../common/Button';
+import { Card } from '../common/Card';
+import { EmptyState } from '../common/EmptyState';
+import { ListRow } from '../common/ListRow';
+import { MetricRow } from '../common/MetricRow';
+import { SearchField } from '../common/SearchField';
+import { openProjectScreen } from '../navigation/project-routes';
+import { describeResource, RESOURCE_TYPE_ICONS } from './resource-text';
+import { useResourceSearch } from './use-resource-search';
+
+/** The `resourceId` route parameter that opens the editor on a new resource. */
+export const NEW_RESOURCE_ID = 'new';
+const MIN_SEARCHABLE_COUNT = 10;
+
+function ResourceRow({ resource, isOverloaded }: { resource: Resource; isOverloaded: boolean }): ReactNode {
+  const project = useProject();
+  const format = useDisplayFormat();
+  const description = describeResource(resource, project.currency, format);
+  const costText = format.formatMoney(getCosts(project).resourceCosts.get(resource.id) ?? 0, project.currency);
+  return (
+    <ListRow
+      title={resource.name}
+      subtitle={description}
+      icon={RESOURCE_TYPE_ICONS[resource.type]}
+      accessory={
+        <View style={styles.totals}>
+          <AppText color="textSecondary" hasTabularDigits isCompact>
+            {costText}
+          </AppText>
+          {isOverloaded && <Badge label="Overloaded" tone="red" icon="alert-circle" />}
+        </View>
+      }
+      accessibilityLabel={`${resource.name}, ${description}, ${costText}${isOverloaded ? ', overloaded' : ''}`}
+      onPress={() => openProjectScreen(project.id, `resource/${resource.id}`)}
+    />
+  );
+}
+
+export function ResourceList(): ReactNode {
+  const project = useProject();
+  const format = useDisplayFormat();
+  const { searchText, setSearchText, matches } = useResourceSearch(project.resources);
+  const overloadedIds = useMemo(() => new Set(getOverloads(project).map(({ resource }) => resource.id)), [project]);
+  const addResource = (): void => openProjectScreen(project.id, `resource/${NEW_RESOURCE_ID}`);
+
+  if (project.resources.length === 0) {
+    return (
+      <EmptyState
+        icon="people-outline"
+        title="No resources yet"
+        message="Add people, equipment and materials to see what the plan costs and who is overbooked."
+      >
+        <Button label="Add resource" icon="add" onPress={addResource} />
+      </EmptyState>
+    );
+  }
+
+  const renderRow = ({ item }: { item: Resource }): ReactElement => (
+    <ResourceRow resource={item} isOverloaded={overloadedIds.has(item.id)} />
+  );
+  const header = (
+    <>
+      <View style={styles.header}>
+        <Card>
+          <MetricRow
+            metrics={[
+              { label: 'Project cost', value: format.formatMoney(getCosts(project).projectCost, project.currency) },
+              {
+                label: 'Overloaded',
+                value: `${format.formatNumber(overloadedIds.size)} of ${format.formatNumber(project.resources.length)}`,
+                color: overloadedIds.size > 0 ? 'red' : undefined,
+              },
+            ]}
+          />
+        </Card>
+        {(project.resources.length >= MIN_SEARCHABLE_COUNT || searchText !== '') && (
+          <SearchField label="Search resources" value={searchText} onChangeText={setSearchText} />
+        )}
+      </View>
+      <ListRow title="Add resource" titleColor="accent" icon="add" onPress={addResource} />
+    </>
+  );
+  return (
+    <FlashList
+      data={matches}
+      renderItem={renderRow}
+      keyExtractor={({ id }) => id}
+      ListHeaderComponent={header}
+      ListEmptyComponent={<ListRow title={`No resource matches “${searchText.trim()}”`} titleColor="textSecondary" />}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      maintainVisibleContentPosition={{ disabled: true }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  totals: { alignItems: 'flex-end', gap: 2 },
+});

@@ -1,0 +1,44 @@
+import { getWorkingTime } from '@/lib/calendar/working-time';
+import { getResource } from '@/lib/model/assignment-index';
+import { getTask } from '@/lib/model/outline';
+import type { Assignment, Project, Resource, ResourceType } from '@/lib/model/types';
+import type { DisplayFormat } from '@/lib/text/display-format';
+
+import type { IconName } from '../common/Icon';
+
+export const RESOURCE_TYPE_LABELS: Record<ResourceType, string> = { work: 'Work', material: 'Material', cost: 'Cost' };
+
+export const RESOURCE_TYPE_ICONS: Record<ResourceType, IconName> = {
+  work: 'person-outline',
+  material: 'cube-outline',
+  cost: 'cash-outline',
+};
+
+/** Returns "2.0" or "0.25": one decimal, or two where the second is needed. */
+export function formatUnits(units: number, format: DisplayFormat): string {
+  return format.formatNumber(units, Math.round(units * 100) % 10 === 0 ? 1 : 2);
+}
+
+/** Returns "Work · max 2.0 · £45/h" or "Material · £8.50/sheet". */
+export function describeResource(resource: Resource, currency: string, format: DisplayFormat): string {
+  const { type, maxUnits, stdRate, materialLabel } = resource;
+  const parts = [RESOURCE_TYPE_LABELS[type]];
+  if (type === 'work') parts.push(`max ${formatUnits(maxUnits, format)}`);
+  if (type !== 'cost' && stdRate > 0) {
+    parts.push(`${format.formatMoney(stdRate, currency)}/${type === 'work' ? 'h' : (materialLabel ?? 'unit')}`);
+  }
+  return parts.join(' · ');
+}
+
+/** Returns "2 units · 80 h", "60 sheets" or "Fixed amount". */
+export function describeAssignment(project: Project, assignment: Assignment, format: DisplayFormat): string {
+  const { type, materialLabel } = getResource(project, assignment.resourceId);
+  if (type === 'cost') return 'Fixed amount';
+  if (type === 'material') {
+    const quantity = format.formatNumber(assignment.quantity);
+    return materialLabel === null ? `Quantity ${quantity}` : `${quantity} ${materialLabel}`;
+  }
+  const minutes = getWorkingTime(project.calendar).toMinutes(getTask(project, assignment.taskId).durationDays);
+  const units = `${format.formatNumber(assignment.units)} ${assignment.units === 1 ? 'unit' : 'units'}`;
+  return `${units} · ${format.formatNumber((minutes * assignment.units) / 60)} h`;
+}

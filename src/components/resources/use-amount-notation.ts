@@ -1,0 +1,11 @@
+import { useMemo } from 'react';
+
+import type { AmountNotation } from '@/lib/edits/amount-fields';
+import { useServices } from '@/services/services-context';
+import { useProject } from '@/state/project-context';
+
+export function useAmountNotation(): AmountNotation {
+  const { currency } = useProject();
+  const decimalSeparator = useServices().locale.decimalSeparator === ',' ? ',' : '.';
+  return useMemo(() => ({ currency, decimalSeparator }), [currency, decimalSeparator]);
+}

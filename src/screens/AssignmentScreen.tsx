@@ -1,0 +1,61 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+
+import { MissingRecord } from '@/components/navigation/MissingRecord';
+import { useHeldProject } from '@/components/navigation/use-held-project';
+import { AssignmentEditor } from '@/components/resources/AssignmentEditor';
+import { ResourcePickerPage } from '@/components/resources/ResourcePickerPage';
+import { getResource } from '@/lib/model/assignment-index';
+import { findTaskIndex } from '@/lib/model/outline';
+import { createAssignment, createResource } from '@/lib/model/records';
+import type { Assignment, Project, Resource } from '@/lib/model/types';
+import { useServices } from '@/services/services-context';
+import { ProjectContext } from '@/state/project-context';
+
+/** One parameter is set: the assignment to edit, or the task of a new one. */
+type AssignmentParams = Partial<Record<'assignmentId' | 'taskId', string>>;
+
+interface EditedRecords {
+  assignment: Assignment;
+  resource: Resource;
+}
+
+function findSavedRecords(project: Project, assignmentId: string | undefined): EditedRecords | null {
+  const assignment = project.assignments.find(({ id }) => id === assignmentId);
+  return assignment === undefined ? null : { assignment, resource: getResource(project, assignment.resourceId) };
+}
+
+/** A part-time resource starts at its max units, so that one assignment does not overload it. */
+function createNewRecords(id: string, taskId: string, resource: Resource): EditedRecords {
+  const units = Math.min(1, resource.maxUnits) || 1;
+  return { assignment: createAssignment({ id, taskId, resourceId: resource.id, units, quantity: 1 }), resource };
+}
+
+export function AssignmentScreen(): ReactNode {
+  const { assignmentId, taskId } = useLocalSearchParams<AssignmentParams>();
+  const { createId } = useServices();
+  const [project, holdProject] = useHeldProject();
+  // With no resource to pick, the screen opens on a new one.
+  const [newRecords, setNewRecords] = useState(() =>
+    taskId !== undefined && project.resources.length === 0
+      ? createNewRecords(createId(), taskId, createResource({ id: createId(), name: '' }))
+      : null,
+  );
+
+  if (taskId !== undefined && findTaskIndex(project, taskId) === undefined) return <MissingRecord noun="task" />;
+  const records = newRecords ?? findSavedRecords(project, assignmentId);
+  if (records !== null) {
+    return (
+      <ProjectContext value={project}>
+        <AssignmentEditor {...records} onClosing={holdProject} />
+      </ProjectContext>
+    );
+  }
+  if (taskId === undefined) return <MissingRecord noun="assignment" />;
+  return (
+    <ResourcePickerPage
+      taskId={taskId}
+      onPick={(resource) => setNewRecords(createNewRecords(createId(), taskId, resource))}
+    />
+  );
+}
