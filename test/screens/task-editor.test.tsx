@@ -1,0 +1,188 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { buildProject } from '@test/builders/build-project';
+import { getOutlineLines } from '@test/builders/task-queries';
+import { advanceTime, renderProject } from '@test/support/render-app';
+import { answerDialog, pickDate, press, pressText, selectSegment, typeText } from '@test/support/user-actions';
+
+import { openProjectScreen } from '@/components/navigation/project-routes';
+import { saveBaseline } from '@/lib/edits/baseline';
+
+const LINKED_PLAN = buildProject({ tasks: { Dig: 3, Pour: 2, Fence: 1 }, dependencies: [['Dig', 'Pour']] });
+const SUMMARY_PLAN = buildProject({
+  tasks: { Shell: { children: { Walls: 4, Roof: 4 } }, Paint: 1 },
+  dependencies: [['Walls', 'Roof']],
+});
+
+/** Opens the editor over a tab, so that closing it stays in the project. */
+async function openEditor(project, taskId) {
+  const app = await renderProject(project, 'diagnostics');
+  act(() => openProjectScreen(project.id, `task/${taskId}`));
+  await advanceTime();
+  return app;
+}
+
+test('acceptance check 9: an actual finish before the actual start blocks the save with an inline error', async () => {
+  const app = await openEditor(LINKED_PLAN, 'Dig');
+
+  await pickDate(/^Actual start/, '2027-01-06');
+  await pickDate(/^Actual finish/, '2027-01-05');
+  await press('Save');
+
+  expect(screen.getByText('Actual finish cannot be earlier than actual start')).toBeOnTheScreen();
+  expect(app.getPathname()).toBe('/project/project-1/task/Dig');
+  expect(app.getProject()).toEqual(LINKED_PLAN);
+});
+
+test('the editor shows the dates, their cause and the float', async () => {
+  await openEditor(LINKED_PLAN, 'Fence');
+
+  expect(screen.getByText('Starts with the project, Mon 4 Jan')).toBeOnTheScreen();
+  expect(screen.getByText('4 days of float')).toBeOnTheScreen();
+});
+
+test('an unsaved duration shows its dates, baseline variance and effect on the finish', async () => {
+  const app = await openEditor(saveBaseline(LINKED_PLAN, LINKED_PLAN.createdAt), 'Pour');
+
+  await typeText('Duration', '1W');
+
+  expect(screen.getByText('Thu 7 – Wed 13 Jan')).toBeOnTheScreen();
+  expect(screen.getByText('3 days after baseline')).toBeOnTheScreen();
+  expect(screen.getByText('Project finishes 3 days later, Wed 13 Jan')).toBeOnTheScreen();
+  expect(app.getProject().tasks[1].durationDays).toBe(2);
+});
+
+test('saving applies every field as one undo step and closes the editor', async () => {
+  const app = await openEditor(LINKED_PLAN, 'Dig');
+
+  await typeText('Name', ' Dig footings ');
+  await press('Increase duration');
+  await pickDate(/^Deadline/, '2027-01-15');
+  await typeText('Notes', 'Call the surveyor');
+  await press('Save');
+
+  expect(app.getProject().tasks[0]).toMatchObject({
+    name: 'Dig footings',
+    durationDays: 4,
+    deadline: '2027-01-15',
+    notes: 'Call the surveyor',
+  });
+  expect(app.stores.openProject.getState().undoLabel).toBe('edit Dig footings');
+  expect(app.getPathname()).toBe('/project/project-1/diagnostics');
+});
+
+test.each([
+  ['Name', '  ', 'Enter a name'],
+  ['Duration', 'soon', 'Enter a length such as 3d, 4h or 2w'],
+  ['Duration', '4000', 'Duration must be from 0 to 3650 days'],
+  ['Complete', '120', 'Percent complete must be from 0 to 100'],
+])('%s %j is refused at its field, and stays typed', async (label, text, expectedMessage) => {
+  const app = await openEditor(LINKED_PLAN, 'Dig');
+
+  await typeText(label, text);
+  await press('Save');
+
+  expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  expect(screen.getByLabelText(label)).toHaveDisplayValue(text, { normalizer: (value) => value });
+  expect(app.getProject()).toEqual(LINKED_PLAN);
+});
+
+test('a new constraint starts on the task’s own date', async () => {
+  const app = await openEditor(LINKED_PLAN, 'Pour');
+
+  await press(/^Constraint,/);
+  await press('Must finish on');
+  await press('Save');
+
+  expect(app.getProject().tasks[1]).toMatchObject({ constraintType: 'MFO', constraintDate: '2027-01-08' });
+});
+
+test('100% fills the actual dates from the status date', async () => {
+  const app = await openEditor({ ...LINKED_PLAN, statusDate: '2027-01-07' }, 'Dig');
+
+  await typeText('Complete', '100');
+  await press('Save');
+
+  expect(app.getProject().tasks[0]).toMatchObject({ actualStart: '2027-01-04', actualFinish: '2027-01-07' });
+});
+
+test('choosing Milestone removes the duration', async () => {
+  const app = await openEditor(LINKED_PLAN, 'Pour');
+
+  await selectSegment('Type', 'Milestone');
+  expect(screen.queryByLabelText('Duration')).toBeNull();
+  await press('Save');
+
+  expect(app.getProject().tasks[1]).toMatchObject({ type: 'milestone', durationDays: 0 });
+});
+
+test('choosing Summary creates one first child, also on a double tap', async () => {
+  const app = await openEditor(LINKED_PLAN, 'Pour');
+  await selectSegment('Type', 'Summary');
+
+  const saveButton = screen.getByLabelText('Save');
+  fireEvent.press(saveButton);
+  fireEvent.press(saveButton);
+  await advanceTime();
+
+  expect(getOutlineLines(app.getProject())).toEqual(['Dig', 'Pour', '  Pour', 'Fence']);
+});
+
+test('a summary says why it cannot become a task', async () => {
+  await openEditor(SUMMARY_PLAN, 'Shell');
+
+  await selectSegment('Type', 'Task');
+
+  expect(screen.getByText('A summary has tasks under it. Outdent or delete them first.')).toBeOnTheScreen();
+});
+
+test('deleting a summary asks first, and deletes its children', async () => {
+  const app = await openEditor(SUMMARY_PLAN, 'Shell');
+
+  await press('Delete summary');
+  expect(screen.getByText(/also deletes 2 tasks under it/)).toBeOnTheScreen();
+  await answerDialog('Delete');
+
+  expect(getOutlineLines(app.getProject())).toEqual(['Paint']);
+  expect(app.getPathname()).toBe('/project/project-1/diagnostics');
+});
+
+test('closing with changes asks before discarding them', async () => {
+  await openEditor(LINKED_PLAN, 'Dig');
+  await typeText('Notes', 'Call the surveyor');
+
+  await press('Close');
+  await answerDialog('Keep editing');
+
+  expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Call the surveyor');
+});
+
+test('unsaved fields survive adding a link', async () => {
+  const app = await openEditor(LINKED_PLAN, 'Fence');
+  await typeText('Name', 'Fence and gate');
+
+  await press('Add predecessor');
+  await press(/^2 Pour/);
+  await press('Save');
+
+  expect(screen.getByText('Waits for Pour, which ends Fri 8 Jan')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Fence and gate');
+  expect(app.getProject().tasks[2].name).toBe('Fence');
+});
+
+test('a step of Why? opens that task over the unsaved fields', async () => {
+  await openEditor(LINKED_PLAN, 'Pour');
+  await typeText('Name', 'Pour slab');
+
+  await pressText('Why?');
+  await press('Dig. Starts with the project, Mon 4 Jan');
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Dig');
+  await press('Close');
+
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Pour slab');
+});
+
+test('a deleted task’s route says that it is gone', async () => {
+  await openEditor(LINKED_PLAN, 'deleted');
+
+  expect(screen.getByText('This task is no longer here')).toBeOnTheScreen();
+});
