@@ -22,6 +22,8 @@ export const TABLE_FIELD_LABELS = {
   deadline: 'Deadline',
   levelingDelay: 'Leveling delay',
   resources: 'Resources',
+  resourceLoads: 'Resource loads',
+  resourceRates: 'Resource rates',
   cost: 'Cost',
   actualCost: 'Actual cost',
   baselineStart: 'Baseline start',

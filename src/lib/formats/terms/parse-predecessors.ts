@@ -29,6 +29,10 @@ const LAG_SUFFIX = /[+-]\s*[\d.,][^+-]*$/;
 const PERIOD_SUFFIX = /[=>](-?)P(-?\d+D)$/;
 const TYPE_SUFFIX = /[\s:-]{0,3}([a-z]{2})$/i;
 
+export function isNumericReference(text: string): boolean {
+  return NUMERIC_REFERENCE.test(text);
+}
+
 function parseLinkHead(text: string, isReference: ReferenceTest): ParsedPredecessor | null {
   if (isReference(text)) return { reference: text, type: 'FS' };
   const match = TYPE_SUFFIX.exec(text);
@@ -72,7 +76,7 @@ function splitAtCommas(text: string, style: DurationStyle, isReference: Referenc
 export function parsePredecessors(
   text: string,
   style: DurationStyle,
-  isReference: ReferenceTest = (reference) => NUMERIC_REFERENCE.test(reference),
+  isReference: ReferenceTest = isNumericReference,
 ): ParsedPredecessorList {
   const list: ParsedPredecessorList = { predecessors: [], invalidItems: [] };
   for (const group of text.split(LIST_SEPARATOR)) {

@@ -1,0 +1,83 @@
+import Papa from 'papaparse';
+
+import { mapInBatches, scaleProgress, type Job } from '../../jobs/job';
+import type { ProjectReader } from '../project-reader';
+import { MAX_TITLE_ROW_COUNT, scoreHeader } from '../table/find-table';
+import { taskHeaderMatcher } from '../table/header-matchers';
+import { readSheets } from '../table/read-sheets';
+import { checkRowCount, isFilled, MAX_COLUMN_COUNT, SERIAL_EPOCH_DAY, type Row } from '../table/sheet';
+import { decodeText } from '../text-codec';
+import { UnreadableFileError } from '../unreadable-file-error';
+import { unguardFormula } from './formula-guard';
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const SEPARATOR_LINE = /^"?sep=(.)"?[,;\t]*(?:\r\n?|\n)/i;
+const SAMPLE_LENGTH = 65_536;
+// What a spreadsheet can save. Past these, parsing alone would run out of memory.
+const MAX_LINE_COUNT = 1_100_000;
+const MAX_CELL_COUNT = 10_000_000;
+
+type Newline = '\n' | '\r';
+
+function exceedsCount(text: string, searchText: string, maxCount: number): boolean {
+  if (text.length <= maxCount) return false;
+  let index = -1;
+  for (let count = 0; count <= maxCount; count++) {
+    index = text.indexOf(searchText, index + 1);
+    if (index < 0) return false;
+  }
+  return true;
+}
+
+/** Picks the delimiter that gives the best header, and among equals the one that gives most rows the same width. */
+function* detectDelimiter(text: string, newline: Newline): Job<string> {
+  const sample = text.slice(0, SAMPLE_LENGTH);
+  // The parser accepts a quote only directly after the delimiter, so in `a, "b"` the space is part of that.
+  const spacedDelimiters = [', ', '; '].filter((delimiter) => sample.includes(`${delimiter}"`));
+  let best = { delimiter: DELIMITERS[0], score: 0 };
+  for (const delimiter of [...spacedDelimiters, ...DELIMITERS].filter((candidate) => sample.includes(candidate))) {
+    const { data } = Papa.parse<string[]>(sample, { delimiter, newline, skipEmptyLines: 'greedy' });
+    const records = data.slice(0, MAX_TITLE_ROW_COUNT).map((record) => record.slice(0, MAX_COLUMN_COUNT));
+    for (const record of records) {
+      const headerScore = scoreHeader(record.map((cell) => cell.trim()), taskHeaderMatcher);
+      const sameWidthCount = record.length > 1 ? records.filter(({ length }) => length === record.length).length : 0;
+      const score = headerScore * MAX_TITLE_ROW_COUNT * 4 + sameWidthCount;
+      if (score > best.score) best = { delimiter, score };
+      yield 0;
+    }
+  }
+  return best.delimiter;
+}
+
+function* parseRows(fileText: string): Job<Row[]> {
+  const separatorMatch = SEPARATOR_LINE.exec(fileText);
+  const text = fileText.slice(separatorMatch?.[0].length);
+  // Splitting at the line feed alone reads files that mix it with CRLF.
+  const newline = /\r\n?|\n/.exec(text)?.[0] === '\r' ? '\r' : '\n';
+  const delimiter = separatorMatch?.[1] ?? (yield* detectDelimiter(text, newline));
+  if (exceedsCount(text, newline, MAX_LINE_COUNT) || exceedsCount(text, delimiter, MAX_CELL_COUNT)) {
+    checkRowCount(Infinity);
+  }
+
+  const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline });
+  // After a stray quote, the parser takes the following rows for the rest of that cell.
+  const error = errors.find(({ code, row = 0 }) => code === 'MissingQuotes' || data[row]?.join().includes(newline));
+  if (error) {
+    const rowNumber = (error.row ?? 0) + 1;
+    throw new UnreadableFileError(`A quotation mark in row ${rowNumber} is not closed. The file may be incomplete.`);
+  }
+
+  const rows: Row[] = [];
+  yield* mapInBatches(data, (record, index) => {
+    if (!record.some(isFilled)) return;
+    const lastCell = record[record.length - 1];
+    if (lastCell.endsWith('\r')) record[record.length - 1] = lastCell.slice(0, -1);
+    checkRowCount(rows.push({ number: index + 1, cells: record.slice(0, MAX_COLUMN_COUNT).map(unguardFormula) }));
+  });
+  return rows;
+}
+
+export const readCsv: ProjectReader = function* (bytes, options) {
+  const rows = yield* scaleProgress(parseRows(decodeText(bytes, options.encoding)), 0, 0.2);
+  return yield* scaleProgress(readSheets([{ rows, serialEpochDay: SERIAL_EPOCH_DAY }], options), 0.2, 1);
+};

@@ -1,0 +1,44 @@
+import { createHeaderMatcher } from './match-headers';
+import { TASK_HEADER_TERMS } from './task-header-terms';
+
+export type ResourceField = 'id' | 'name' | 'type' | 'maxUnits' | 'rate' | 'costPerUse' | 'materialLabel' | 'contact';
+export type AssignmentField =
+  'taskId' | 'taskName' | 'resourceId' | 'resourceName' | 'units' | 'quantity' | 'cost' | 'actualCost';
+
+export const taskHeaderMatcher = createHeaderMatcher(TASK_HEADER_TERMS);
+
+export const resourceHeaderMatcher = createHeaderMatcher<ResourceField>([
+  ['id', 'ID, Resource ID, Nr, N°, #'],
+  ['name', 'Resource name, Resource, Name, Ressourcenname, Nom, Nom de la ressource, Nombre, Nombre del recurso, Nome'],
+  ['type', 'Type, Resource type, Art, Tipo'],
+  ['maxUnits', 'Max units, Max Einh, Capacité max, Capacidad máxima, Unidades máximas, Unità max'],
+  ['rate', 'Standard rate, Std rate, Rate, Hourly rate, Standardsatz, Taux standard, Tasa estándar, Taxa padrão'],
+  ['costPerUse', 'Cost per use, Cost/use, Kosten pro Einsatz, Coût par utilisation, Costo por uso, Custo por uso'],
+  ['materialLabel', 'Material label, Unit, Materialbeschriftung, Étiquette matériau, Etiqueta de material'],
+  // Not imported, but it marks the header of a table of people.
+  ['contact', 'E-mail, Mail, Phone, Default role, Courriel, Téléphone, Rôle par défaut, Teléfono, Telefon, Telefone'],
+]);
+
+export const assignmentHeaderMatcher = createHeaderMatcher<AssignmentField>([
+  ['taskId', 'Task ID'],
+  ['taskName', 'Task name, Task, Vorgangsname, Nom de la tâche, Nombre de tarea, Nome da tarefa, Nome attività'],
+  ['resourceId', 'Resource ID'],
+  [
+    'resourceName',
+    'Resource name, Resource, Ressourcenname, Nom de la ressource, Nombre del recurso, Nome do recurso, Nome risorsa',
+  ],
+  ['units', 'Units, Einheiten, Unités, Unidades, Unità'],
+  ['quantity', 'Quantity'],
+  ['cost', 'Cost, Kosten, Coût, Costo, Custo'],
+  ['actualCost', 'Actual cost'],
+]);
+
+export const settingHeaderMatcher = createHeaderMatcher([
+  ['setting', 'Setting'],
+  ['value', 'Value'],
+]);
+
+export const calendarHeaderMatcher = createHeaderMatcher([
+  ['day', 'Weekday or date'],
+  ['hours', 'Working hours'],
+]);

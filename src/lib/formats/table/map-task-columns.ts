@@ -1,0 +1,99 @@
+import { isEmptyValue, parseBoolean } from '../terms/keywords';
+import { taskHeaderMatcher } from './header-matchers';
+import { getColumnLetters, sampleColumn, type Table } from './sheet';
+import { ColumnMappingError } from './table-errors';
+import { TABLE_FIELDS, type ColumnMapping, type TableColumn, type TableField, type TableSummary } from './table-fields';
+
+type ColumnIndexes = Table<TableField>['columnIndexes'];
+
+const SAMPLE_ROW_COUNT = 200;
+const TESTED_VALUE_COUNT = 20;
+const SHOWN_VALUE_COUNT = 3;
+const CODE = /^(?:[A-Z]{1,2}|[A-Z]{0,3}-?\d[\d.]*)$/;
+const WHOLE_NUMBER = /^\d+(?:[.,]0+)?$/;
+const WORD = /[a-z\u00c0-\uffff]{2}/i;
+const ANY_NAME_HEADER = /name|nom/i;
+
+/** What most values must look like in a column whose header has other meanings too, as "Level" has. */
+const VALUE_TESTS: Partial<Record<TableField, (text: string) => boolean>> = {
+  outlineLevel: (text) => WHOLE_NUMBER.test(text),
+  milestone: (text) => parseBoolean(text) !== undefined,
+};
+
+function detectColumns({ headers, rows }: Table<TableField>): ColumnIndexes {
+  const sampleRows = rows.slice(0, SAMPLE_ROW_COUNT);
+  const getValues = (columnIndex: number): string[] =>
+    sampleColumn(sampleRows, columnIndex, TESTED_VALUE_COUNT).filter((text) => !isEmptyValue(text));
+
+  function acceptsColumn(field: TableField, columnIndex: number): boolean {
+    const isValid = VALUE_TESTS[field];
+    if (isValid === undefined) return true;
+    const values = getValues(columnIndex);
+    return values.filter(isValid).length >= values.length / 2;
+  }
+
+  const columnIndexes = taskHeaderMatcher.matchHeaders(headers, acceptsColumn);
+  const { name: nameIndex } = columnIndexes;
+  if (nameIndex === undefined) {
+    // People often leave the cell above the names empty.
+    const firstKnownIndex = Math.min(...Object.values(columnIndexes));
+    const index = headers.findIndex((header, index) => header === '' && getValues(index).some((text) => WORD.test(text)));
+    return index >= 0 && index <= firstKnownIndex + 1 ? { ...columnIndexes, name: index } : columnIndexes;
+  }
+  if ('id' in columnIndexes || ANY_NAME_HEADER.test(headers[nameIndex])) return columnIndexes;
+  if (!getValues(nameIndex).every((text) => CODE.test(text))) return columnIndexes;
+
+  // "Activity" holds codes such as A and B, which are IDs when another column has the names.
+  const otherHeaders = headers.map((header, index) => (index === nameIndex ? '' : header));
+  const otherIndexes = taskHeaderMatcher.matchHeaders(otherHeaders, acceptsColumn);
+  const hasOtherNames = otherIndexes.name !== undefined && getValues(otherIndexes.name).length > 0;
+  return hasOtherNames ? { ...otherIndexes, id: nameIndex } : columnIndexes;
+}
+
+function resolveOverlaps(columnIndexes: ColumnIndexes): ColumnIndexes {
+  const { deadline, successors, ...resolvedIndexes } = columnIndexes;
+  const { start, finish, duration, predecessors } = columnIndexes;
+  // Beside a start alone, people mean the end of the task by "Deadline".
+  const isDeadlineTheFinish = start !== undefined && finish === undefined && duration === undefined;
+  return {
+    ...resolvedIndexes,
+    [isDeadlineTheFinish ? 'finish' : 'deadline']: deadline,
+    successors: predecessors === undefined ? successors : undefined,
+  };
+}
+
+function applyMapping(detectedIndexes: ColumnIndexes, mapping: ColumnMapping): ColumnIndexes {
+  const columnIndexes: ColumnIndexes = {};
+  for (const field of TABLE_FIELDS) {
+    const index = detectedIndexes[field];
+    if (index !== undefined && mapping[index] === undefined) columnIndexes[field] = index;
+  }
+  for (const [index, field] of Object.entries(mapping)) {
+    if (field) columnIndexes[field] = Number(index);
+  }
+  return columnIndexes;
+}
+
+function summarizeTable({ sheet, headers, rows, columnIndexes }: Table<TableField>): TableSummary {
+  const sampleRows = rows.slice(0, SAMPLE_ROW_COUNT);
+  const columnCount = Math.max(headers.length, ...sampleRows.map(({ cells }) => cells.length));
+  const columns: TableColumn[] = [];
+  for (let index = 0; index < columnCount; index++) {
+    const samples = sampleColumn(sampleRows, index, SHOWN_VALUE_COUNT);
+    const field = TABLE_FIELDS.find((candidate) => columnIndexes[candidate] === index) ?? null;
+    if (samples.length === 0 && field === null) continue;
+    columns.push({ index, header: headers[index] || `Column ${getColumnLetters(index)}`, samples, field });
+  }
+  return { sheetName: sheet.name, columns };
+}
+
+/** Settles the field of each column, with the user's `mapping` last. Throws `ColumnMappingError` without a name column. */
+export function mapTaskColumns(
+  foundTable: Table<TableField>,
+  mapping: ColumnMapping = {},
+): { table: Table<TableField>; summary: TableSummary } {
+  const table = { ...foundTable, columnIndexes: applyMapping(resolveOverlaps(detectColumns(foundTable)), mapping) };
+  const summary = summarizeTable(table);
+  if (table.columnIndexes.name === undefined) throw new ColumnMappingError(summary);
+  return { table, summary };
+}

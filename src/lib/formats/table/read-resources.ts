@@ -1,0 +1,67 @@
+import { mapInBatches, type Job } from '../../jobs/job';
+import { findCountViolation } from '../../model/project-limits';
+import type { ResourceType } from '../../model/types';
+import type { DraftResource } from '../draft';
+import { createTermLookup } from '../terms/term-index';
+import { refuseViolation } from '../unreadable-file-error';
+import { parseMoneyCell, parseRateCell, parseUnitsCell } from './cell-parsers';
+import { createCellReader, type ReadContext } from './cell-reader';
+import type { ResourceField } from './header-matchers';
+import { getFieldText, type Table } from './sheet';
+
+/** The resources of a file. It grows when an assignment names one that no table lists. */
+export interface ResourceRegistry {
+  resources: DraftResource[];
+  findById(id: string): DraftResource | undefined;
+  findByName(name: string): DraftResource | undefined;
+  addResource(fields: Omit<DraftResource, 'key'>, id?: string): DraftResource;
+}
+
+const findResourceType = createTermLookup<ResourceType>([
+  ['material', 'Material, Matériel, Matériau, Materiale'],
+  ['cost', 'Cost, Kosten, Coût, Costo, Custo'],
+]);
+
+/** Two names with the same key are one resource. */
+export function toResourceNameKey(name: string): string {
+  return name.trim().toLowerCase();
+}
+
+function createResourceRegistry(): ResourceRegistry {
+  const resources: DraftResource[] = [];
+  const resourcesById = new Map<string, DraftResource>();
+  const resourcesByName = new Map<string, DraftResource>();
+  const findByName: ResourceRegistry['findByName'] = (name) => resourcesByName.get(toResourceNameKey(name));
+  return {
+    resources,
+    findById: (id) => resourcesById.get(id),
+    findByName,
+    addResource(fields, id) {
+      const resource = { key: String(resources.length), ...fields };
+      refuseViolation(findCountViolation({ resourceCount: resources.push(resource) }));
+      if (id) resourcesById.set(id, resource);
+      if (!findByName(resource.name)) resourcesByName.set(toResourceNameKey(resource.name), resource);
+      return resource;
+    },
+  };
+}
+
+export function* readResources(table: Table<ResourceField> | null, context: ReadContext): Job<ResourceRegistry> {
+  const registry = createResourceRegistry();
+  if (table === null) return registry;
+  const { readValue } = createCellReader(table, context);
+  yield* mapInBatches(table.rows, (row) => {
+    const name = getFieldText(table, row, 'name');
+    if (name === '') return;
+    const fields = {
+      name,
+      type: findResourceType(getFieldText(table, row, 'type')) ?? 'work',
+      maxUnits: readValue(row, 'maxUnits', parseUnitsCell),
+      stdRate: readValue(row, 'rate', parseRateCell),
+      costPerUse: readValue(row, 'costPerUse', parseMoneyCell),
+      materialLabel: getFieldText(table, row, 'materialLabel'),
+    };
+    registry.addResource(fields, getFieldText(table, row, 'id'));
+  });
+  return registry;
+}

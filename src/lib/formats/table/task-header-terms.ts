@@ -1,0 +1,162 @@
+import type { HeaderTerms } from './match-headers';
+import type { TableField } from './table-fields';
+
+/** Explicit headers come first, so that "Task name" wins over "Name", and "Start" over "Planned start". */
+export const TASK_HEADER_TERMS: HeaderTerms<TableField> = [
+  [
+    'name',
+    `Task name, Activity name, Task title, Item name, Vorgangsname, Aufgabenname, Nom de la tâche, Titre de la tâche,
+    Nom de l'activité, Nombre de tarea, Nombre de actividad, Título de tarea, Nome da tarefa, Nome da atividade,
+    Nome attività`,
+  ],
+  [
+    'name',
+    `Task, Activity, Vorgang, Vorgänge, Aufgabe, Aufgaben, Tätigkeit, Aktivität, Tâche, Activité, Tarea, Actividad,
+    Actividades, Tarefa, Atividade, Attività, Activities`,
+  ],
+  ['name', 'Name, Title, Titel, Bezeichnung, Nom, Titre, Libellé, Intitulé, Nombre, Título, Nome, Titolo'],
+  [
+    'name',
+    `Task description, Activity description, Milestone description, Work item, Action item, Work package, Deliverable,
+    Summary, Subject, Text, Arbeitspaket, Maßnahme, Livrable, Désignation, Entregable, Entregável`,
+  ],
+  ['name', 'Description, Beschreibung, Descripción, Descrição, Descrizione'],
+  ['name', 'Item, Action, Feature, Step, Event, Job, Label, Compito'],
+  ['wbs', 'WBS, WBS number, WBS #, WBS code, WBS ID, ID WBS, PSP, PSP code, Code WBS, EDT, EAP, Codice WBS'],
+  [
+    'wbs',
+    `Outline number, Outline, Gliederungsnummer, Numéro hiérarchique, Número de esquema,
+    Número da estrutura de tópicos, Numero struttura`,
+  ],
+  ['id', 'ID, Task ID, Activity ID, ID tâche, ID tarea, ID tarefa, ID attività'],
+  [
+    'id',
+    `#, No, Nr, N°, Nº, Num, Number, Task #, Task no, Task number, Activity code, Sr no, S no, Row, Row ID, Line, Ref,
+    Key, Issue key, Code, Pos, Lfd Nr, Nummer, Numéro, Código, Codice, Item`,
+  ],
+  ['id', 'Unique ID, UID'],
+  [
+    'outlineLevel',
+    `Outline level, Level, WBS level, Indent, Indent level, Depth, Gliederungsebene, Ebene, Niveau hiérarchique, Niveau,
+    Nivel de esquema, Nível da estrutura de tópicos, Nivel, Livello struttura, Livello`,
+  ],
+  ['parent', 'Parent, Parent ID, Parent task, Parent task ID, Übergeordneter Vorgang, Tâche parente, Tarea padre'],
+  ['type', 'Type, Task type, Activity type, Typ, Art, Tipo'],
+  ['milestone', 'Milestone, Is milestone, Meilenstein, Jalon, Hito, Marco, Cardine'],
+  ['duration', 'Duration, Dauer, Durée, Duración, Duração, Durata'],
+  [
+    'duration',
+    `Task duration, Original duration, Planned duration, Plan duration, Estimated duration, Scheduled duration, Dur,
+    Length, Work days, Working days, Business days, Arbeitstage, Jours ouvrés, Días hábiles, Dias úteis`,
+  ],
+  [
+    'duration',
+    `Days, # days, No of days, Number of days, Calendar days, Tage, Jours, Nombre de jours, Días, Giorni, Weeks, Wochen,
+    Semaines, Semanas, Settimane`,
+  ],
+  [
+    'start',
+    `Start, Start date, Begin, Begin date, Start time, Start on, Date start, Starting date, Anfang, Beginn, Startdatum,
+    Anfangsdatum, Starttermin, Anfangstermin, Début, Date de début, Comienzo, Inicio, Fecha de inicio,
+    Fecha de comienzo, Data de início, Inizio, Data di inizio`,
+  ],
+  [
+    'finish',
+    `Finish, Finish date, End, End date, End time, Finish time, Date end, Ending date, Stop, Ende, Enddatum, Endtermin,
+    Fertig stellen, Fin, Date de fin, Fecha de fin, Fecha final, Fecha de finalización, Fecha de término, Término, Fim,
+    Data de término, Data de fim, Data final, Fine, Data di fine`,
+  ],
+  [
+    'start',
+    `Planned start, Planned start date, Plan start, Scheduled start, Estimated start, Early start, Geplanter Anfang,
+    Début prévu, Inicio previsto, Inizio previsto, From, Von, Desde, Dal`,
+  ],
+  [
+    'finish',
+    `Planned finish, Planned finish date, Planned end, Planned end date, Plan end, Scheduled finish, Estimated finish,
+    Estimated end, Early finish, Geplantes Ende, Fin prévue, Fin previsto, Término previsto, Fine prevista, To, Until,
+    Bis, Hasta, Al, Conclusão, Data de conclusão`,
+  ],
+  ['finish', 'Due, Due date, Due on, Target date, Fällig, Fällig am, Fälligkeitsdatum, Vencimiento'],
+  ['start', 'Date, Datum, Fecha, Data'],
+  [
+    'predecessors',
+    `Predecessors, Predecessor IDs, Immediate predecessors, Predecessor tasks, Pred, Prerequisites, Dependencies,
+    Dependency, Depends on, Depends, Blocked by, Vorgänger, Abhängigkeiten, Abhängig von, Prédécesseurs, Dépendances,
+    Antécédents, Predecesoras, Predecesores, Antecesores, Dependencias, Depende de, Predecessoras, Predecessores,
+    Predecessori, Dipendenze`,
+  ],
+  ['successors', 'Successors, Nachfolger, Successeurs, Sucesoras, Sucessoras, Successori'],
+  [
+    'percentComplete',
+    `% complete, % completed, Percent complete, Percentage complete, Percent comp, Pct complete, Complete %, % done,
+    Percent done, Completion %, % completion, Progress %, % progress, % of task complete, Pct of task complete,
+    Activity % complete, % abgeschlossen, Prozent abgeschlossen, % achevé, % d'avancement, % completado, % avance,
+    Porcentaje completado, % concluída, % concluído, % completamento`,
+  ],
+  [
+    'percentComplete',
+    `Progress, Completion, Complete, Completed, Done, Percent, %, Fortschritt, Fertigstellung, Erledigt, Avancée,
+    Avancement, Progression, Progression de la tâche, Progreso, Avance, Progresso, Avanzamento, Completamento`,
+  ],
+  ['status', 'Status, State, Statut, État, Estado, Situação, Stato'],
+  [
+    'actualStart',
+    `Actual start, Actual start date, Aktueller Anfang, Ist-Anfang, Ist-Start, Début réel, Comienzo real, Inicio real,
+    Inizio effettivo`,
+  ],
+  [
+    'actualFinish',
+    `Actual finish, Actual finish date, Actual end, Actual end date, Aktuelles Ende, Ist-Ende, Fin réelle, Fin real,
+    Término real, Fine effettiva`,
+  ],
+  [
+    'constraintType',
+    `Constraint type, Constraint, Einschränkungsart, Type de contrainte, Tipo de restricción, Tipo de restrição,
+    Tipo di vincolo`,
+  ],
+  [
+    'constraintDate',
+    `Constraint date, Start after, Earliest begin, Einschränkungstermin, Date de contrainte, Fecha de restricción,
+    Data da restrição, Data vincolo`,
+  ],
+  ['deadline', 'Deadline, End before, Due date, Stichtag, Frist, Échéance, Fecha límite, Data limite, Prazo, Scadenza'],
+  ['levelingDelay', 'Leveling delay, Abgleichsverzögerung, Retard d’audit, Retraso por redistribución'],
+  [
+    'resources',
+    `Resource names, Resources, Ressourcennamen, Ressourcen, Noms ressources, Ressources, Nombres de los recursos,
+    Recursos, Nomes dos recursos, Nomi risorse, Risorse`,
+  ],
+  [
+    'resources',
+    `Assigned to, Assigned, Assignee, Owner, Task owner, Responsible, Lead, Task lead, Person, Who, Coordinator,
+    Verantwortlich, Verantwortlicher, Zuständig, Bearbeiter, Responsable, Assigné à, Propriétaire de la tâche,
+    Asignado a, Responsável, Atribuído a, Responsabile, Assegnato a`,
+  ],
+  ['resourceLoads', 'Assignments'],
+  ['resourceRates', 'Resource rates'],
+  [
+    'cost',
+    'Cost, Total cost, Total task cost, Kosten, Gesamtkosten, Coût, Coût total, Costo, Coste, Costo total, Custo, Costi',
+  ],
+  ['cost', 'Task cost, Fixed cost, Budget, Planned cost, Estimated cost, Presupuesto, Orçamento'],
+  ['actualCost', 'Actual cost, Aktuelle Kosten, Ist-Kosten, Coût réel, Costo real, Custo real, Costo effettivo'],
+  [
+    'baselineStart',
+    `Baseline start, Planned start, Geplanter Anfang, Début planifié, Comienzo previsto, Comienzo de línea base,
+    Início da linha de base, Inizio previsto`,
+  ],
+  [
+    'baselineFinish',
+    `Baseline finish, Baseline end, Planned finish, Planned end, Geplantes Ende, Fin planifiée, Fin previsto,
+    Fin de línea base, Término da linha de base, Fine prevista`,
+  ],
+  ['baselineDuration', 'Baseline duration, Geplante Dauer, Durée planifiée, Duración de línea base, Durata prevista'],
+  ['baselineCost', 'Baseline cost, Geplante Kosten, Coût planifié, Costo de línea base, Costo previsto'],
+  [
+    'notes',
+    `Notes, Comments, Remarks, Notizen, Notiz, Bemerkung, Bemerkungen, Anmerkungen, Kommentar, Remarques, Commentaires,
+    Notas, Comentarios, Observaciones, Anotações, Observações, Commenti`,
+  ],
+  ['notes', 'Description, Task description, Desc, Details, Beschreibung, Descripción, Descrição, Descrizione'],
+];

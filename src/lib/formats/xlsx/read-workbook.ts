@@ -1,0 +1,91 @@
+import { toEpochDay } from '../../calendar/epoch-day';
+import { scaleProgress, type Job } from '../../jobs/job';
+import { SERIAL_EPOCH_DAY, type Sheet } from '../table/sheet';
+import { UnreadableFileError } from '../unreadable-file-error';
+import { decodeXml, parseXml } from '../xml/parse-xml';
+import { mapRecords, splitRecords } from '../xml/split-records';
+import { getBoolean, getChild, getChildren, getText, type XmlElement } from '../xml/xml-element';
+import { readCellFormats } from './read-styles';
+import { readRichText, readWorksheet, type WorkbookContext } from './read-worksheet';
+import { createDamagedWorkbookError, toPartKey, unzipParts, type PackageParts } from './unzip-parts';
+
+interface Relationship {
+  id?: string;
+  /** The last segment of the type's URI, such as `worksheet`. */
+  type: string;
+  path: string;
+}
+
+const SERIAL_EPOCH_DAY_1904 = toEpochDay('1904-01-01');
+
+function readPartText(parts: PackageParts, path: string): string {
+  const bytes = parts.get(path);
+  if (bytes === undefined) throw createDamagedWorkbookError();
+  try {
+    return decodeXml(bytes);
+  } catch {
+    // A workbook states its encoding, so no choice of the user would help.
+    throw createDamagedWorkbookError();
+  }
+}
+
+/** Returns the parts that the part at `sourcePath` refers to; an empty path stands for the package. */
+function readRelationships(parts: PackageParts, sourcePath: string): Relationship[] {
+  const directory = sourcePath.slice(0, sourcePath.lastIndexOf('/') + 1);
+  const path = `${directory}_rels/${sourcePath.slice(directory.length)}.rels`;
+  if (!parts.has(path)) return [];
+  return getChildren(parseXml(readPartText(parts, path)), 'Relationship').map((element) => {
+    const target = getText(element, '@Target') ?? '';
+    const targetPath = target.startsWith('/') ? target : directory + target;
+    const type = (getText(element, '@Type') ?? '').split('/').pop()!;
+    return { id: getText(element, '@Id'), type, path: toPartKey(targetPath.replace(/[^/]+\/\.\.\/|\.\//g, '')) };
+  });
+}
+
+function* readSharedStrings(parts: PackageParts, path: string | undefined): Job<string[]> {
+  if (path === undefined || !parts.has(path)) return [];
+  const { records } = yield* scaleProgress(splitRecords(readPartText(parts, path), ['si']), 0, 0.1);
+  return yield* scaleProgress(mapRecords(records.si, readRichText), 0.1, 1);
+}
+
+function listVisibleSheets(workbook: XmlElement, relationships: Relationship[]): { name: string; path: string }[] {
+  const paths = new Map(relationships.filter(({ type }) => type === 'worksheet').map(({ id, path }) => [id, path]));
+  const usedPaths = new Set<string>();
+  return getChildren(getChild(workbook, 'sheets'), 'sheet').flatMap((sheet) => {
+    const path = paths.get(getText(sheet, '@id'));
+    if (path === undefined || usedPaths.has(path) || (getText(sheet, '@state') ?? 'visible') !== 'visible') return [];
+    usedPaths.add(path);
+    return [{ name: getText(sheet, '@name') ?? '', path }];
+  });
+}
+
+/** Returns the cells of each visible sheet of an xlsx file. */
+export function* readWorkbook(bytes: Uint8Array): Job<Sheet[]> {
+  const parts = yield* scaleProgress(unzipParts(bytes), 0, 0.1);
+  const workbookPath = readRelationships(parts, '').find(({ type }) => type === 'officeDocument')?.path ?? '';
+  if (!workbookPath.includes('workbook') || !parts.has(workbookPath)) {
+    throw new UnreadableFileError('It is a zip archive with no Excel workbook in it. Save the table as .xlsx or CSV.');
+  }
+  const workbook = parseXml(readPartText(parts, workbookPath));
+  const relationships = readRelationships(parts, workbookPath);
+  const findPath = (type: string): string | undefined => relationships.find((item) => item.type === type)?.path;
+  const stylesPath = findPath('styles');
+  const context: WorkbookContext = {
+    sharedStrings: yield* scaleProgress(readSharedStrings(parts, findPath('sharedStrings')), 0.1, 0.2),
+    cellFormats: stylesPath && parts.has(stylesPath) ? readCellFormats(parseXml(readPartText(parts, stylesPath))) : [],
+    serialEpochDay: getBoolean(getChild(workbook, 'workbookPr'), '@date1904') ? SERIAL_EPOCH_DAY_1904 : SERIAL_EPOCH_DAY,
+  };
+
+  const sheetParts = listVisibleSheets(workbook, relationships);
+  const getSize = ({ path }: { path: string }): number => parts.get(path)?.length ?? 0;
+  const totalSize = sheetParts.reduce((sum, part) => sum + getSize(part), 1);
+  const sheets: Sheet[] = [];
+  let progress = 0.2;
+  for (const part of sheetParts) {
+    const endProgress = progress + (0.8 * getSize(part)) / totalSize;
+    const rows = yield* scaleProgress(readWorksheet(readPartText(parts, part.path), context), progress, endProgress);
+    sheets.push({ name: part.name, rows, serialEpochDay: context.serialEpochDay });
+    progress = endProgress;
+  }
+  return sheets;
+}

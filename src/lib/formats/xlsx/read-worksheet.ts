@@ -1,0 +1,97 @@
+import type { EpochDay } from '../../calendar/epoch-day';
+import { scaleProgress, type Job } from '../../jobs/job';
+import { MINUTES_PER_DAY } from '../clock/clock-calendar';
+import { convertSerialDate } from '../table/cell-parsers';
+import { checkRowCount, isFilled, MAX_COLUMN_COUNT, type Cell, type Row } from '../table/sheet';
+import { mapRecords, splitRecords } from '../xml/split-records';
+import { getChild, getChildren, getNumber, getText, type XmlElement } from '../xml/xml-element';
+import { unescapeCellText } from './cell-text';
+import type { CellFormat } from './read-styles';
+
+/** What the cells of every sheet refer to. */
+export interface WorkbookContext {
+  sharedStrings: string[];
+  cellFormats: CellFormat[];
+  serialEpochDay: EpochDay;
+}
+
+const CELL_CONTENT = /<(?:\w+:)?(?:v|is|f)[\s>]/;
+const COLUMN_LETTERS = /^[A-Z]+/;
+
+/** Reads a shared or inline string, which is plain text or a list of formatted runs. */
+export function readRichText(element: XmlElement | undefined): string {
+  const runs = getChildren(element, 'r').map((run) => getText(run, 't') ?? '');
+  return unescapeCellText((getText(element, 't') ?? '') + runs.join(''));
+}
+
+function getColumnIndex(reference: string | undefined): number | undefined {
+  const letters = COLUMN_LETTERS.exec(reference ?? '')?.[0];
+  if (letters === undefined) return undefined;
+  let columnNumber = 0;
+  for (let index = 0; index < letters.length; index++) columnNumber = columnNumber * 26 + letters.charCodeAt(index) - 64;
+  return columnNumber - 1;
+}
+
+function formatMinutes(minutes: number): string {
+  return `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`;
+}
+
+/** Drops the binary noise of a stored number: 1.1000000000000001 is 1.1. */
+function roundNumber(value: number): number {
+  return Number.isInteger(value) ? value : Number(value.toPrecision(15));
+}
+
+function formatNumberCell(value: number, format: CellFormat | undefined, serialEpochDay: EpochDay): Cell {
+  if (format?.kind === 'percent') return `${roundNumber(value * 100)}%`;
+  const isDate = format?.kind === 'date' || format?.kind === 'time';
+  const parsedDate = isDate ? convertSerialDate(value, serialEpochDay) : null;
+  if (parsedDate) return parsedDate.minuteOfDay ? `${parsedDate.date} ${formatMinutes(parsedDate.minuteOfDay)}` : parsedDate.date;
+  // A difference of two dates inherits their format, and stays a number of days.
+  return format?.kind === 'time' && value > 0 ? formatMinutes(Math.round(value * MINUTES_PER_DAY)) : roundNumber(value);
+}
+
+function readCell(cell: XmlElement, format: CellFormat | undefined, context: WorkbookContext): Cell | undefined {
+  const type = getText(cell, '@t');
+  if (type === 'inlineStr') return readRichText(getChild(cell, 'is'));
+  const text = getText(cell, 'v');
+  if (text === undefined) {
+    // A formula that was never calculated is passed on as text, so that it is reported as a bad cell.
+    return type !== 'str' && cell.f !== undefined ? `=${getText(cell, 'f') ?? ''}` : undefined;
+  }
+  if (type === 's') return context.sharedStrings[Number(text)];
+  if (type === 'b') return text === '1' ? 'TRUE' : 'FALSE';
+  const isNumber = (type === undefined || type === 'n') && Number.isFinite(Number(text));
+  return isNumber ? formatNumberCell(Number(text), format, context.serialEpochDay) : unescapeCellText(text);
+}
+
+function readRow(element: XmlElement, defaultNumber: number, context: WorkbookContext): Row {
+  const row: Row = {
+    number: getNumber(element, '@r') ?? defaultNumber,
+    cells: [],
+    groupDepth: getNumber(element, '@outlineLevel'),
+  };
+  let columnIndex = -1;
+  for (const cellElement of getChildren(element, 'c')) {
+    columnIndex = getColumnIndex(getText(cellElement, '@r')) ?? columnIndex + 1;
+    const format = context.cellFormats[Number(getText(cellElement, '@s') ?? 0)];
+    const cell = columnIndex < MAX_COLUMN_COUNT ? readCell(cellElement, format, context) : undefined;
+    if (cell === undefined) continue;
+    row.cells[columnIndex] = cell;
+    if (format?.indent) (row.indents ??= [])[columnIndex] = format.indent;
+  }
+  return row;
+}
+
+/** Returns the filled rows of a worksheet part. */
+export function* readWorksheet(xml: string, context: WorkbookContext): Job<Row[]> {
+  const { records } = yield* scaleProgress(splitRecords(xml, ['row']), 0, 0.1);
+  // Formatting a whole column leaves up to a million rows without content.
+  const filledIndexes: number[] = [];
+  for (let index = 0; index < records.row.length; index++) {
+    if (CELL_CONTENT.test(records.row[index])) checkRowCount(filledIndexes.push(index));
+    if (index % 100 === 0) yield 0.1;
+  }
+  const filledRecords = filledIndexes.map((index) => records.row[index]);
+  const rowJob = mapRecords(filledRecords, (element, index) => readRow(element, filledIndexes[index] + 1, context));
+  return (yield* scaleProgress(rowJob, 0.1, 1)).filter(({ cells }) => cells.some(isFilled));
+}
