@@ -39,7 +39,10 @@ function* detectDelimiter(text: string, newline: Newline): Job<string> {
     const { data } = Papa.parse<string[]>(sample, { delimiter, newline, skipEmptyLines: 'greedy' });
     const records = data.slice(0, MAX_TITLE_ROW_COUNT).map((record) => record.slice(0, MAX_COLUMN_COUNT));
     for (const record of records) {
-      const headerScore = scoreHeader(record.map((cell) => cell.trim()), taskHeaderMatcher);
+      const headerScore = scoreHeader(
+        record.map((cell) => cell.trim()),
+        taskHeaderMatcher,
+      );
       const sameWidthCount = record.length > 1 ? records.filter(({ length }) => length === record.length).length : 0;
       const score = headerScore * MAX_TITLE_ROW_COUNT * 4 + sameWidthCount;
       if (score > best.score) best = { delimiter, score };

@@ -50,7 +50,9 @@ function isYearFirst(readings: Reading[]): boolean {
   if (readings.length === 0 || readings.some(({ ymd }) => ymd === null)) return false;
   const isPlausible = (order: DateFieldOrder): boolean => getYearSpan(readings, order) <= MAX_PLAUSIBLE_YEAR_SPAN;
   const hasDayAndMonthInEitherOrder = readings.every(({ dmy, mdy }) => dmy !== null && mdy !== null);
-  return !hasDayAndMonthInEitherOrder && getYearSpan(readings, 'ymd') <= 1 && !isPlausible('dmy') && !isPlausible('mdy');
+  return (
+    !hasDayAndMonthInEitherOrder && getYearSpan(readings, 'ymd') <= 1 && !isPlausible('dmy') && !isPlausible('mdy')
+  );
 }
 
 function isAmbiguous(reading: Reading): reading is Reading & DateOrderExample {

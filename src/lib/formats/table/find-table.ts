@@ -48,7 +48,10 @@ function* findHeaderRow(rows: Row[], matcher: HeaderMatcher<string>): Job<{ inde
 }
 
 /** Returns the table under the best header of `sheet`, or null when no row has two known headers. */
-export function* findTable<Field extends string>(sheet: Sheet, matcher: HeaderMatcher<Field>): Job<Table<Field> | null> {
+export function* findTable<Field extends string>(
+  sheet: Sheet,
+  matcher: HeaderMatcher<Field>,
+): Job<Table<Field> | null> {
   const { index, score } = yield* findHeaderRow(sheet.rows, matcher);
   return score < 1.25 ? null : createTable(sheet, getRowTexts(sheet.rows[index]), index + 1, matcher);
 }

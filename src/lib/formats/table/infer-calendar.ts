@@ -33,7 +33,8 @@ function observeSummary(tasks: DraftTask[], summaryIndex: number): Observation {
   const { start, finish, durationDays, outlineLevel } = tasks[summaryIndex];
   if (!start || finish || !durationDays) return { workedDays: [] };
   let lastTask = tasks[summaryIndex + 1];
-  const getCalendarEnd = (task: DraftTask): number => (task.start ? toEpochDay(task.start.date) + (task.durationDays ?? 0) : 0);
+  const getCalendarEnd = (task: DraftTask): number =>
+    task.start ? toEpochDay(task.start.date) + (task.durationDays ?? 0) : 0;
   for (let index = summaryIndex + 1; tasks[index]?.outlineLevel > outlineLevel; index++) {
     if (getCalendarEnd(tasks[index]) >= getCalendarEnd(lastTask)) lastTask = tasks[index];
   }

@@ -37,7 +37,9 @@ function detectColumns({ headers, rows }: Table<TableField>): ColumnIndexes {
   if (nameIndex === undefined) {
     // People often leave the cell above the names empty.
     const firstKnownIndex = Math.min(...Object.values(columnIndexes));
-    const index = headers.findIndex((header, index) => header === '' && getValues(index).some((text) => WORD.test(text)));
+    const index = headers.findIndex(
+      (header, index) => header === '' && getValues(index).some((text) => WORD.test(text)),
+    );
     return index >= 0 && index <= firstKnownIndex + 1 ? { ...columnIndexes, name: index } : columnIndexes;
   }
   if ('id' in columnIndexes || ANY_NAME_HEADER.test(headers[nameIndex])) return columnIndexes;

@@ -72,7 +72,9 @@ export function createHeaderMatcher<Field extends string>(terms: HeaderTerms<Fie
     matchHeaders(headers, acceptsColumn = () => true) {
       const matches = headers
         .flatMap((header, columnIndex) => findEntries(header).map((match) => ({ ...match, columnIndex })))
-        .sort((a, b) => a.entryIndex - b.entryIndex || a.spellingIndex - b.spellingIndex || a.columnIndex - b.columnIndex);
+        .sort(
+          (a, b) => a.entryIndex - b.entryIndex || a.spellingIndex - b.spellingIndex || a.columnIndex - b.columnIndex,
+        );
       const columnIndexes: Partial<Record<Field, number>> = {};
       const usedIndexes = new Set<number>();
       for (const { entryIndex, columnIndex } of matches) {

@@ -6,7 +6,7 @@ import { createCellReader, type ReadContext } from './cell-reader';
 import type { AssignmentField } from './header-matchers';
 import { toResourceNameKey, type ResourceRegistry } from './read-resources';
 import { getTaskKey } from './read-tasks';
-import { parseResourceList, unquoteListText, type ResourceListItem } from './resource-list';
+import { parseResourceList, splitMaterialAmount, type ResourceListItem } from './resource-list';
 import type { TaskRow } from './select-task-rows';
 import { getFieldText, type Row, type Table } from './sheet';
 import type { TableField } from './table-fields';
@@ -20,23 +20,23 @@ interface TypedAmount {
   resourceFields: Pick<DraftResource, 'type' | 'materialLabel'>;
 }
 
-/** The label that an export gives a material without one, so that its quantity differs from units of work. */
-export const DEFAULT_MATERIAL_LABEL = 'units';
-const QUANTITY_AND_LABEL = /^([\d.,]+)\s*([^\d.,%$€£\s][^]*|\s\d[^]*)$/;
+const WORK_AMOUNT = /^[\d.,\s]+%?$/;
 
 /** Parses "50%" or "0.5" as work, "12 kg" as material and "$200" as a cost. */
 function parseTypedAmount(text: string, style: CellStyle): TypedAmount | null {
-  const match = QUANTITY_AND_LABEL.exec(text);
-  if (match) {
-    const quantity = parseNumberCell(match[1], style);
-    const label = unquoteListText(match[2].trim());
-    const materialLabel = label === DEFAULT_MATERIAL_LABEL ? undefined : label;
-    return quantity === null ? null : { amount: { quantity }, resourceFields: { type: 'material', materialLabel } };
+  const material = splitMaterialAmount(text);
+  if (material) {
+    const quantity = parseNumberCell(material.quantityText, style);
+    const resourceFields = { type: 'material', materialLabel: material.label } as const;
+    return quantity === null ? null : { amount: { quantity }, resourceFields };
   }
-  const isWork = /^[\d.,\s]+%?$/.test(text);
+  const isWork = WORK_AMOUNT.test(text);
   const value = isWork ? parseUnitsCell(text, style) : parseMoneyCell(text, style);
   if (value === null) return null;
-  return { amount: isWork ? { units: value } : { costAmount: value }, resourceFields: { type: isWork ? 'work' : 'cost' } };
+  return {
+    amount: isWork ? { units: value } : { costAmount: value },
+    resourceFields: { type: isWork ? 'work' : 'cost' },
+  };
 }
 
 /** Reads a sheet with one row for each assignment. */
@@ -109,7 +109,9 @@ export function* readResourceColumns(
   /** GanttProject lists `resource ID:load` pairs in the order of the names. */
   function readLoads(row: Row): (number | undefined)[] {
     const pairs = getFieldText(table, row, 'resourceLoads').split(';');
-    return pairs.map((pair) => (pair.includes(':') ? (parseUnitsCell(`${pair.split(':')[1]}%`, style) ?? 1) : undefined));
+    return pairs.map((pair) =>
+      pair.includes(':') ? (parseUnitsCell(`${pair.split(':')[1]}%`, style) ?? 1) : undefined,
+    );
   }
 
   const assignments: DraftAssignment[] = [];

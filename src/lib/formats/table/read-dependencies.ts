@@ -87,7 +87,11 @@ export function* readDependencies(
   references: TaskReferences,
   context: ReadContext,
 ): Job<DraftDependency[]> {
-  const fromPredecessors = yield* scaleProgress(readLinkColumn(table, 'predecessors', rows, references, context), 0, 0.5);
+  const fromPredecessors = yield* scaleProgress(
+    readLinkColumn(table, 'predecessors', rows, references, context),
+    0,
+    0.5,
+  );
   const fromSuccessors = yield* scaleProgress(readLinkColumn(table, 'successors', rows, references, context), 0.5, 1);
   return fromPredecessors.concat(fromSuccessors);
 }

@@ -122,7 +122,8 @@ function orderRows(parentIndexes: number[]): OutlineEntry[] {
       if (isListed[entry.rowIndex]) continue;
       isListed[entry.rowIndex] = true;
       entries.push(entry);
-      for (const rowIndex of childIndexes[entry.rowIndex].reverse()) pendingEntries.push({ rowIndex, level: entry.level + 1 });
+      for (const rowIndex of childIndexes[entry.rowIndex].reverse())
+        pendingEntries.push({ rowIndex, level: entry.level + 1 });
     }
   }
   return entries;

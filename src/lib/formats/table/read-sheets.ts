@@ -60,7 +60,8 @@ export function* readSheets(sheets: Sheet[], options: ReadOptions): Job<ProjectD
   const named = yield* scaleProgress(readResourceColumns(table, rows, registry, listed, context), 0.9, 0.9);
   const calendar = project.calendar ?? (yield* scaleProgress(inferCalendar(tasks, warnings), 0.95, 0.95));
 
-  const isFirstRowTheProject = hasSummaryRow || findRowType(rows[0] ? getFieldText(table, rows[0], 'type') : '') === 'project';
+  const isFirstRowTheProject =
+    hasSummaryRow || findRowType(rows[0] ? getFieldText(table, rows[0], 'type') : '') === 'project';
   const draft: ProjectDraft = {
     ...project,
     name: project.name ?? (isFirstRowTheProject ? allRows[0].name : undefined),

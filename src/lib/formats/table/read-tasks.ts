@@ -66,7 +66,12 @@ export function* readTasks(
   return yield* mapInBatches(outline, ({ rowIndex, level }): DraftTask => {
     const row = rows[rowIndex];
     const duration = readValue(row, 'duration', parseDuration);
-    const { start, finish, durationDays } = getTaskTiming(readDate(row, 'start'), readDate(row, 'finish'), duration, style);
+    const { start, finish, durationDays } = getTaskTiming(
+      readDate(row, 'start'),
+      readDate(row, 'finish'),
+      duration,
+      style,
+    );
     const constraintType = readValue(row, 'constraintType', (cell) => parseConstraintType(getCellText(cell)));
     const constraintDate = toDraftDate(readDate(row, 'constraintDate'), style);
     const notes = getCell(table, row, 'notes');
@@ -103,7 +108,8 @@ export function insertGroupSummaries(
   if (!('group' in table.columnIndexes)) return tasks;
   let currentGroup = '';
   return tasks.flatMap((task, index) => {
-    const group = (task.outlineLevel === 1 && getFieldText(table, rows[outline[index].rowIndex], 'group')) || currentGroup;
+    const group =
+      (task.outlineLevel === 1 && getFieldText(table, rows[outline[index].rowIndex], 'group')) || currentGroup;
     const summaries = group === currentGroup ? [] : [{ key: `group-${index}`, name: group, outlineLevel: 1 }];
     currentGroup = group;
     return [...summaries, group === '' ? task : { ...task, outlineLevel: task.outlineLevel + 1 }];

@@ -33,7 +33,8 @@ const findTotalLabel = createTermLookup([
 function listNameColumns({ headers, columnIndexes }: Table<TableField>): number[] {
   const indexes = [columnIndexes.name!];
   const mappedIndexes = Object.values(columnIndexes);
-  for (let index = indexes[0] + 1; headers[index] === '' && !mappedIndexes.includes(index); index++) indexes.push(index);
+  for (let index = indexes[0] + 1; headers[index] === '' && !mappedIndexes.includes(index); index++)
+    indexes.push(index);
   return indexes;
 }
 
@@ -62,7 +63,8 @@ function isRepeatedHeader({ headers }: Table<TableField>, { cells }: Row): boole
 function isTotalRow(table: Table<TableField>, row: TaskRow): boolean {
   const label = getCellText(row.cells.find(isFilled));
   // A task that is really called "Total" has an ID or a link.
-  const isNamedTask = row.name !== '' && (['id', 'wbs', 'predecessors'] as const).some((field) => hasValue(table, row, field));
+  const isNamedTask =
+    row.name !== '' && (['id', 'wbs', 'predecessors'] as const).some((field) => hasValue(table, row, field));
   if (isNamedTask) return false;
   return !!findTotalLabel(row.name === '' ? label : row.name);
 }

@@ -9,7 +9,9 @@ export function isSummaryAt(tasks: ProjectDraft['tasks'], index: number): boolea
  * task's resources or a summary's tasks, so that no cost counts twice. It changes `draft` in place.
  */
 export function settleTaskCosts({ tasks, resources, assignments }: ProjectDraft): void {
-  const pricedKeys = new Set(resources.filter(({ stdRate, costPerUse }) => stdRate || costPerUse).map(({ key }) => key));
+  const pricedKeys = new Set(
+    resources.filter(({ stdRate, costPerUse }) => stdRate || costPerUse).map(({ key }) => key),
+  );
   const pricedTaskKeys = new Set<string>();
   const taskKeysWithActuals = new Set<string>();
   const firstAssignments = new Map<string, ProjectDraft['assignments'][number]>();

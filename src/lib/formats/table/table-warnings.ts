@@ -29,7 +29,11 @@ const TABLE_WARNINGS = {
     getMessage: () => 'The working week was taken from the dates',
     detail: 'The tasks do not follow Monday to Friday. You can change it in the project’s calendar',
   },
-  'working-day-added': describeCount('non-working day', 'made a working day', 'A task starts or finishes on each of them'),
+  'working-day-added': describeCount(
+    'non-working day',
+    'made a working day',
+    'A task starts or finishes on each of them',
+  ),
 } satisfies Record<string, WarningText>;
 
 export type TableWarningCode = keyof typeof TABLE_WARNINGS;

@@ -73,7 +73,9 @@ export function* readWorkbook(bytes: Uint8Array): Job<Sheet[]> {
   const context: WorkbookContext = {
     sharedStrings: yield* scaleProgress(readSharedStrings(parts, findPath('sharedStrings')), 0.1, 0.2),
     cellFormats: stylesPath && parts.has(stylesPath) ? readCellFormats(parseXml(readPartText(parts, stylesPath))) : [],
-    serialEpochDay: getBoolean(getChild(workbook, 'workbookPr'), '@date1904') ? SERIAL_EPOCH_DAY_1904 : SERIAL_EPOCH_DAY,
+    serialEpochDay: getBoolean(getChild(workbook, 'workbookPr'), '@date1904')
+      ? SERIAL_EPOCH_DAY_1904
+      : SERIAL_EPOCH_DAY,
   };
 
   const sheetParts = listVisibleSheets(workbook, relationships);

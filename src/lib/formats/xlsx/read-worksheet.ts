@@ -28,7 +28,8 @@ function getColumnIndex(reference: string | undefined): number | undefined {
   const letters = COLUMN_LETTERS.exec(reference ?? '')?.[0];
   if (letters === undefined) return undefined;
   let columnNumber = 0;
-  for (let index = 0; index < letters.length; index++) columnNumber = columnNumber * 26 + letters.charCodeAt(index) - 64;
+  for (let index = 0; index < letters.length; index++)
+    columnNumber = columnNumber * 26 + letters.charCodeAt(index) - 64;
   return columnNumber - 1;
 }
 
@@ -45,7 +46,8 @@ function formatNumberCell(value: number, format: CellFormat | undefined, serialE
   if (format?.kind === 'percent') return `${roundNumber(value * 100)}%`;
   const isDate = format?.kind === 'date' || format?.kind === 'time';
   const parsedDate = isDate ? convertSerialDate(value, serialEpochDay) : null;
-  if (parsedDate) return parsedDate.minuteOfDay ? `${parsedDate.date} ${formatMinutes(parsedDate.minuteOfDay)}` : parsedDate.date;
+  if (parsedDate)
+    return parsedDate.minuteOfDay ? `${parsedDate.date} ${formatMinutes(parsedDate.minuteOfDay)}` : parsedDate.date;
   // A difference of two dates inherits their format, and stays a number of days.
   return format?.kind === 'time' && value > 0 ? formatMinutes(Math.round(value * MINUTES_PER_DAY)) : roundNumber(value);
 }

@@ -1,0 +1,37 @@
+import Papa from 'papaparse';
+
+import { toIsoDate } from '../../calendar/epoch-day';
+import { mapInBatches, scaleProgress } from '../../jobs/job';
+import { listFormatLosses } from '../export/list-losses';
+import type { ProjectWriter } from '../project-writer';
+import { buildTaskTable } from '../table/build-task-table';
+import { formatPercent, type OutputCell } from '../table/output-table';
+import { encodeUtf8 } from '../text-codec';
+import { CSV_CAPABILITIES } from './csv-losses';
+import { guardFormula } from './formula-guard';
+
+// Without it, Excel reads UTF-8 in the system's code page.
+const BYTE_ORDER_MARK = '\ufeff';
+// Spreadsheets in many locales split at these too.
+const OTHER_DELIMITERS = /[;\t]/;
+
+function formatCell(cell: OutputCell): string {
+  if (cell === null) return '';
+  if (typeof cell === 'string') return guardFormula(cell);
+  if (typeof cell === 'number') return String(cell);
+  if (cell.kind === 'date') return toIsoDate(cell.value);
+  return cell.kind === 'percent' ? formatPercent(cell.value) : String(cell.value);
+}
+
+function formatRow(cells: OutputCell[]): string {
+  return `${Papa.unparse([cells.map(formatCell)], { quotes: (text: string) => OTHER_DELIMITERS.test(text) })}\r\n`;
+}
+
+export const csvWriter: ProjectWriter = {
+  listLosses: (project) => listFormatLosses(project, CSV_CAPABILITIES),
+  *write(project) {
+    const { columns, rows } = yield* scaleProgress(buildTaskTable(project, { hasRatesColumn: true }), 0, 0.4);
+    const lines = yield* scaleProgress(mapInBatches(rows, formatRow), 0.4, 1);
+    return encodeUtf8(BYTE_ORDER_MARK + formatRow(columns.map(({ header }) => header)) + lines.join(''));
+  },
+};

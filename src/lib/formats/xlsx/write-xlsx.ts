@@ -1,0 +1,127 @@
+import { zipSync, type Zippable } from 'fflate';
+
+import { scaleProgress, type Job } from '../../jobs/job';
+import type { Project } from '../../model/types';
+import { formatCount } from '../../text/quantities';
+import { listFormatLosses, type FormatCapabilities } from '../export/list-losses';
+import type { ProjectWriter } from '../project-writer';
+import { buildAssignmentTable, buildCalendarTable, buildResourceTable, buildSettingTable } from '../table/build-project-tables';
+import { buildTaskTable, formatPredecessor } from '../table/build-task-table';
+import type { OutputTable } from '../table/output-table';
+import { buildRecords, buildXmlDocument } from '../xml/build-xml';
+import { escapeCellText, limitCellText, MAX_CELL_LENGTH } from './cell-text';
+import { createStyleTable, SPREADSHEET_NAMESPACE } from './write-styles';
+import { writeWorksheet, type SharedParts } from './write-worksheet';
+
+/** A file in the `xl` directory. Its type names both its relationship and its content type. */
+interface WorkbookPart {
+  path: string;
+  type: 'worksheet' | 'styles' | 'sharedStrings';
+  bytes: Uint8Array;
+}
+
+const PACKAGE_NAMESPACE = 'http://schemas.openxmlformats.org/package/2006';
+const RELATIONSHIP_NAMESPACE = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
+const CONTENT_TYPE_PREFIX = 'application/vnd.openxmlformats-officedocument.spreadsheetml';
+// A fixed time makes the bytes depend on the project alone. Higher levels take twice as long for little gain.
+const ZIP_OPTIONS = { level: 1, mtime: '2000-01-01T12:00:00Z' } as const;
+
+function findOverlongTasks(project: Project): string[] {
+  const linkLengths = new Map<string, number>();
+  for (const dependency of project.dependencies) {
+    const length = formatPredecessor(project, dependency).length + 1;
+    linkLengths.set(dependency.successorId, (linkLengths.get(dependency.successorId) ?? -1) + length);
+  }
+  return project.tasks
+    .filter(({ id, notes }) => Math.max(notes.length, linkLengths.get(id) ?? 0) > MAX_CELL_LENGTH)
+    .map(({ name }) => name);
+}
+
+const XLSX_CAPABILITIES: FormatCapabilities = {
+  unsupportedFeatures: ['deleted-baseline-tasks'],
+  otherLosses: {
+    'long-cells': {
+      getMessage: (count) => `Shortens the notes or links of ${formatCount(count, 'task')}`,
+      detail: 'A cell holds up to 32,767 characters',
+      findSubjects: findOverlongTasks,
+    },
+  },
+};
+
+function buildRelationships(targets: { path: string; type: string }[]): Uint8Array {
+  const Relationship = targets.map(({ path, type }, index) => ({
+    '@Id': `rId${index + 1}`,
+    '@Type': `${RELATIONSHIP_NAMESPACE}/${type}`,
+    '@Target': path,
+  }));
+  return buildXmlDocument({ Relationships: { '@xmlns': `${PACKAGE_NAMESPACE}/relationships`, Relationship } });
+}
+
+function buildContentTypes(parts: WorkbookPart[]): Uint8Array {
+  const Override = [{ path: 'workbook.xml', type: 'sheet.main' }, ...parts].map(({ path, type }) => ({
+    '@PartName': `/xl/${path}`,
+    '@ContentType': `${CONTENT_TYPE_PREFIX}.${type}+xml`,
+  }));
+  const Default = [
+    { '@Extension': 'rels', '@ContentType': 'application/vnd.openxmlformats-package.relationships+xml' },
+    { '@Extension': 'xml', '@ContentType': 'application/xml' },
+  ];
+  return buildXmlDocument({ Types: { '@xmlns': `${PACKAGE_NAMESPACE}/content-types`, Default, Override } });
+}
+
+function buildWorkbook(tables: OutputTable[]): Uint8Array {
+  const sheet = tables.map(({ name }, index) => ({ '@name': name, '@sheetId': index + 1, '@r:id': `rId${index + 1}` }));
+  const namespaces = { '@xmlns': SPREADSHEET_NAMESPACE, '@xmlns:r': RELATIONSHIP_NAMESPACE };
+  return buildXmlDocument({ workbook: { ...namespaces, bookViews: { workbookView: '' }, sheets: { sheet } } });
+}
+
+function* writeSharedStrings(texts: string[]): Job<Uint8Array> {
+  const markup = yield* buildRecords('si', texts, (text) => ({
+    t: { '@xml:space': 'preserve', '#text': escapeCellText(limitCellText(text)) },
+  }));
+  return buildXmlDocument({ sst: { '@xmlns': SPREADSHEET_NAMESPACE, '#text': markup } }, ['sst']);
+}
+
+/** Returns the worksheets first, so that their relationship IDs are their sheet numbers. */
+function* writeParts(tables: OutputTable[], currency: string): Job<WorkbookPart[]> {
+  const sharedParts: SharedParts = { styles: createStyleTable(currency), stringIndexes: new Map() };
+  const getCellCount = ({ rows, columns }: OutputTable): number => rows.length * columns.length;
+  const totalCellCount = tables.reduce((sum, table) => sum + getCellCount(table), 0);
+  const parts: WorkbookPart[] = [];
+  let progress = 0;
+  for (const table of tables) {
+    const endProgress = progress + (0.9 * getCellCount(table)) / totalCellCount;
+    const bytes = yield* scaleProgress(writeWorksheet(table, sharedParts), progress, endProgress);
+    parts.push({ path: `worksheets/sheet${parts.length + 1}.xml`, type: 'worksheet', bytes });
+    progress = endProgress;
+  }
+  const stringBytes = yield* scaleProgress(writeSharedStrings([...sharedParts.stringIndexes.keys()]), progress, 1);
+  return [
+    ...parts,
+    { path: 'sharedStrings.xml', type: 'sharedStrings', bytes: stringBytes },
+    { path: 'styles.xml', type: 'styles', bytes: buildXmlDocument({ styleSheet: sharedParts.styles.buildStyleSheet() }) },
+  ];
+}
+
+export const xlsxWriter: ProjectWriter = {
+  listLosses: (project) => listFormatLosses(project, XLSX_CAPABILITIES),
+  *write(project) {
+    const tables = [
+      yield* scaleProgress(buildTaskTable(project, { hasRatesColumn: false }), 0, 0.1),
+      yield* scaleProgress(buildResourceTable(project), 0.1, 0.11),
+      yield* scaleProgress(buildAssignmentTable(project), 0.11, 0.15),
+      buildSettingTable(project),
+      buildCalendarTable(project),
+    ];
+    const parts = yield* scaleProgress(writeParts(tables, project.currency), 0.15, 0.85);
+    const files: Zippable = {
+      '[Content_Types].xml': buildContentTypes(parts),
+      '_rels/.rels': buildRelationships([{ path: 'xl/workbook.xml', type: 'officeDocument' }]),
+      'xl/workbook.xml': buildWorkbook(tables),
+      'xl/_rels/workbook.xml.rels': buildRelationships(parts),
+    };
+    for (const { path, bytes } of parts) files[`xl/${path}`] = bytes;
+    yield 0.85;
+    return zipSync(files, ZIP_OPTIONS);
+  },
+};
