@@ -3,6 +3,7 @@ import { getTaskAssignments } from '../../model/assignment-index';
 import type { Project } from '../../model/types';
 import { getSchedule } from '../../schedule/calculate-schedule';
 import { formatCount } from '../../text/quantities';
+import { findTasks } from '../export/feature-losses';
 import type { FormatCapabilities } from '../export/list-losses';
 import { toResourceNameKey } from '../table/read-resources';
 
@@ -45,6 +46,11 @@ export const CSV_CAPABILITIES: FormatCapabilities = {
       getMessage: () => 'Leaves out the project start',
       detail: 'The project starts with its first task when the file is opened',
       findSubjects: findLostProjectStart,
+    },
+    'null-characters': {
+      getMessage: (count) => `Removes invisible null characters from ${formatCount(count, 'task')}`,
+      detail: 'The visible text is kept',
+      findSubjects: findTasks(({ name, notes }) => name.includes('\0') || notes.includes('\0')),
     },
     'repeated-resource-names': {
       getMessage: (count) => `Merges ${formatCount(count, 'resource')} into another with the same name`,

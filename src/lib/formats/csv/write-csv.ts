@@ -14,10 +14,12 @@ import { guardFormula } from './formula-guard';
 const BYTE_ORDER_MARK = '\ufeff';
 // Spreadsheets in many locales split at these too.
 const OTHER_DELIMITERS = /[;\t]/;
+// One of these makes programs take the file for binary data.
+const NULL_CHARACTERS = /\0/g;
 
 function formatCell(cell: OutputCell): string {
   if (cell === null) return '';
-  if (typeof cell === 'string') return guardFormula(cell);
+  if (typeof cell === 'string') return guardFormula(cell.replace(NULL_CHARACTERS, ''));
   if (typeof cell === 'number') return String(cell);
   if (cell.kind === 'date') return toIsoDate(cell.value);
   return cell.kind === 'percent' ? formatPercent(cell.value) : String(cell.value);

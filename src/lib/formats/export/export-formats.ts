@@ -1,3 +1,4 @@
+import { csvWriter } from '../csv/write-csv';
 import { FORMAT_LABELS, type FormatId } from '../format-labels';
 import { ganWriter } from '../gan/write-gan';
 import { ganttProjectWriter } from '../ganttproject/write-ganttproject';
@@ -5,6 +6,7 @@ import { mpxWriter } from '../mpx/write-mpx';
 import { mspdiWriter } from '../mspdi/write-mspdi';
 import { plannerWriter } from '../planner/write-planner';
 import type { ProjectWriter } from '../project-writer';
+import { xlsxWriter } from '../xlsx/write-xlsx';
 
 export interface ExportFormat {
   id: FormatId;
@@ -25,6 +27,8 @@ export const EXPORT_FORMATS: readonly ExportFormat[] = [
   defineFormat('mpx', 'mpx', 'application/x-project', mpxWriter),
   defineFormat('planner', 'planner', 'application/x-planner', plannerWriter),
   defineFormat('ganttproject', 'ganttproject.gan', 'application/x-ganttproject', ganttProjectWriter),
+  defineFormat('xlsx', 'xlsx', 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet', xlsxWriter),
+  defineFormat('csv', 'csv', 'text/csv', csvWriter),
 ];
 
 /** Returns the format with the longest extension that `fileName` ends in, or undefined. */

@@ -1,13 +1,17 @@
+import { readCsv } from '../csv/read-csv';
 import type { FormatId } from '../format-labels';
 import { readGanttProject } from '../ganttproject/read-ganttproject';
 import { readMpx } from '../mpx/read-mpx';
 import { readMspdi } from '../mspdi/read-mspdi';
 import { readPlanner } from '../planner/read-planner';
 import type { ProjectReader } from '../project-reader';
+import { readXlsx } from '../xlsx/read-xlsx';
 
 export const DRAFT_READERS: Partial<Record<FormatId, ProjectReader>> = {
   mspdi: readMspdi,
   mpx: readMpx,
   planner: readPlanner,
   ganttproject: readGanttProject,
+  csv: readCsv,
+  xlsx: readXlsx,
 };

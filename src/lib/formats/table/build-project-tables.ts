@@ -4,7 +4,14 @@ import type { Job } from '../../jobs/job';
 import { getResource } from '../../model/assignment-index';
 import { getTask, getTaskIndex } from '../../model/outline';
 import type { Assignment, Project, Resource, ResourceType } from '../../model/types';
-import { buildOutputTable, toDateCell, toMoneyCell, type OutputCell, type OutputColumn, type OutputTable } from './output-table';
+import {
+  buildOutputTable,
+  toDateCell,
+  toMoneyCell,
+  type OutputCell,
+  type OutputColumn,
+  type OutputTable,
+} from './output-table';
 import { SETTING_LABELS } from './read-project-tables';
 
 const TYPE_LABELS: Record<ResourceType, string> = { work: 'Work', material: 'Material', cost: 'Cost' };
@@ -15,7 +22,11 @@ export function buildResourceTable({ resources, currency }: Project): Job<Output
     { header: 'ID', width: 6, getCell: (_, index) => index + 1 },
     { header: 'Name', width: 32, getCell: ({ name }) => name },
     { header: 'Type', width: 11, getCell: ({ type }) => TYPE_LABELS[type] },
-    { header: 'Max Units', width: 12, getCell: ({ type, maxUnits }) => (type === 'work' ? { kind: 'percent', value: maxUnits } : null) },
+    {
+      header: 'Max Units',
+      width: 12,
+      getCell: ({ type, maxUnits }) => (type === 'work' ? { kind: 'percent', value: maxUnits } : null),
+    },
     { header: `Standard Rate (${currency})`, width: 16, getCell: ({ stdRate }) => toMoneyCell(stdRate, currency) },
     { header: `Cost Per Use (${currency})`, width: 16, getCell: ({ costPerUse }) => toMoneyCell(costPerUse, currency) },
     { header: 'Material Label', width: 16, getCell: ({ materialLabel }) => materialLabel },
@@ -26,15 +37,24 @@ export function buildResourceTable({ resources, currency }: Project): Job<Output
 export function buildAssignmentTable(project: Project): Job<OutputTable> {
   const { resources, assignments, currency } = project;
   const numbersByResourceId = new Map(resources.map(({ id }, index) => [id, index + 1]));
-  const hasType = ({ resourceId }: Assignment, type: ResourceType): boolean => getResource(project, resourceId).type === type;
+  const hasType = ({ resourceId }: Assignment, type: ResourceType): boolean =>
+    getResource(project, resourceId).type === type;
   const columns: OutputColumn<Assignment>[] = [
     { header: 'Task ID', width: 9, getCell: ({ taskId }) => getTaskIndex(project, taskId) + 1 },
     { header: 'Task Name', width: 44, getCell: ({ taskId }) => getTask(project, taskId).name },
     { header: 'Resource ID', width: 11, getCell: ({ resourceId }) => numbersByResourceId.get(resourceId)! },
     { header: 'Resource Name', width: 32, getCell: ({ resourceId }) => getResource(project, resourceId).name },
-    { header: 'Units', width: 10, getCell: (item) => (hasType(item, 'work') ? { kind: 'percent', value: item.units } : null) },
+    {
+      header: 'Units',
+      width: 10,
+      getCell: (item) => (hasType(item, 'work') ? { kind: 'percent', value: item.units } : null),
+    },
     { header: 'Quantity', width: 11, getCell: (item) => (hasType(item, 'material') ? item.quantity : null) },
-    { header: `Cost (${currency})`, width: 14, getCell: (item) => toMoneyCell(getAssignmentCost(project, item), currency) },
+    {
+      header: `Cost (${currency})`,
+      width: 14,
+      getCell: (item) => toMoneyCell(getAssignmentCost(project, item), currency),
+    },
     { header: `Actual Cost (${currency})`, width: 14, getCell: ({ actualCost }) => toMoneyCell(actualCost, currency) },
   ];
   return buildOutputTable('Assignments', columns, assignments);
@@ -66,7 +86,10 @@ export function buildCalendarTable({ calendar }: Project): OutputTable {
       { header: 'Working Hours', width: 16 },
     ],
     rows: [
-      ...[1, 2, 3, 4, 5, 6, 0].map((weekday): OutputCell[] => [WEEKDAY_LABELS[weekday], getWeekdayHours(calendar, weekday)]),
+      ...[1, 2, 3, 4, 5, 6, 0].map((weekday): OutputCell[] => [
+        WEEKDAY_LABELS[weekday],
+        getWeekdayHours(calendar, weekday),
+      ]),
       ...calendar.holidays.map((date) => [toDateCell(date), 0]),
       ...calendar.exceptions.map(({ date, hours }) => [toDateCell(date), hours]),
     ],

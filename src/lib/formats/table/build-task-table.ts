@@ -59,18 +59,24 @@ function listScheduleColumns(project: Project, predecessorsByTaskId: Map<string,
     {
       header: 'Duration (days)',
       width: 10,
-      getCell: ({ task, isSummary, durationMinutes }) => roundCellNumber(isSummary ? toDays(durationMinutes) : task.durationDays),
+      getCell: ({ task, isSummary, durationMinutes }) =>
+        roundCellNumber(isSummary ? toDays(durationMinutes) : task.durationDays),
     },
     { header: 'Start', width: DATE_WIDTH, getCell: ({ startDay }) => toDateCell(startDay) },
     { header: 'Finish', width: DATE_WIDTH, getCell: ({ finishDay }) => toDateCell(finishDay) },
     { header: 'Predecessors', width: 16, getCell: ({ task }) => predecessorsByTaskId.get(task.id) ?? null },
-    { header: '% Complete', width: 12, getCell: ({ percentComplete }) => ({ kind: 'percent', value: percentComplete / 100 }) },
+    {
+      header: '% Complete',
+      width: 12,
+      getCell: ({ percentComplete }) => ({ kind: 'percent', value: percentComplete / 100 }),
+    },
     { header: 'Type', width: 11, getCell: ({ task }) => TYPE_LABELS[task.type] },
     { header: 'Outline Level', width: 10, getCell: ({ index }) => levels[index] },
     {
       header: 'Total Float (days)',
       width: 12,
-      getCell: ({ totalFloatMinutes }) => (totalFloatMinutes === null ? null : roundCellNumber(toDays(totalFloatMinutes))),
+      getCell: ({ totalFloatMinutes }) =>
+        totalFloatMinutes === null ? null : roundCellNumber(toDays(totalFloatMinutes)),
     },
     { header: 'Critical', width: 10, getCell: ({ isCritical }) => (isCritical ? 'Yes' : 'No') },
   ];
@@ -84,7 +90,11 @@ const CONSTRAINT_AND_PROGRESS_COLUMNS: TaskColumn[] = [
   },
   { header: 'Constraint Date', width: DATE_WIDTH, getCell: ({ task }) => toDateCell(task.constraintDate) },
   { header: 'Deadline', width: DATE_WIDTH, getCell: ({ task }) => toDateCell(task.deadline) },
-  { header: 'Leveling Delay (days)', width: 14, getCell: ({ task }) => roundCellNumber(task.levelingDelayDays) || null },
+  {
+    header: 'Leveling Delay (days)',
+    width: 14,
+    getCell: ({ task }) => roundCellNumber(task.levelingDelayDays) || null,
+  },
   { header: 'Actual Start', width: DATE_WIDTH, getCell: ({ task }) => toDateCell(task.actualStart) },
   { header: 'Actual Finish', width: DATE_WIDTH, getCell: ({ task }) => toDateCell(task.actualFinish) },
 ];
@@ -93,15 +103,27 @@ function listResourceColumns(project: Project, hasRatesColumn: boolean): TaskCol
   const { currency } = project;
   const { taskCosts } = getCosts(project);
   const listAssigned = ({ task }: ScheduledTask) =>
-    getTaskAssignments(project, task.id).map((assignment) => ({ assignment, resource: getResource(project, assignment.resourceId) }));
+    getTaskAssignments(project, task.id).map((assignment) => ({
+      assignment,
+      resource: getResource(project, assignment.resourceId),
+    }));
 
   function formatNames(node: ScheduledTask): string {
     const assigned = listAssigned(node);
-    return formatResourceList(assigned.map(({ resource, assignment }) => ({ name: resource.name, amount: formatAmount(resource, assignment, currency) })));
+    return formatResourceList(
+      assigned.map(({ resource, assignment }) => ({
+        name: resource.name,
+        amount: formatAmount(resource, assignment, currency),
+      })),
+    );
   }
   function formatRates(node: ScheduledTask): string {
-    const resources = listAssigned(node).map(({ resource }) => resource).filter(({ stdRate }) => stdRate > 0);
-    return formatResourceList(resources.map(({ name, stdRate }) => ({ name, amount: String(toMajorUnits(stdRate, currency)) })));
+    const resources = listAssigned(node)
+      .map(({ resource }) => resource)
+      .filter(({ stdRate }) => stdRate > 0);
+    return formatResourceList(
+      resources.map(({ name, stdRate }) => ({ name, amount: String(toMajorUnits(stdRate, currency)) })),
+    );
   }
   function sumActualCosts({ task }: ScheduledTask): number | null {
     const costs = getTaskAssignments(project, task.id).flatMap(({ actualCost }) => actualCost ?? []);
@@ -111,7 +133,11 @@ function listResourceColumns(project: Project, hasRatesColumn: boolean): TaskCol
   return [
     { header: 'Resource Names', width: 28, getCell: (node) => formatNames(node) || null },
     { header: 'Resource Rates', width: 28, getCell: (node) => (hasRatesColumn && formatRates(node)) || null },
-    { header: `Cost (${currency})`, width: 14, getCell: ({ index }) => toMoneyCell(taskCosts[index] || null, currency) },
+    {
+      header: `Cost (${currency})`,
+      width: 14,
+      getCell: ({ index }) => toMoneyCell(taskCosts[index] || null, currency),
+    },
     { header: `Actual Cost (${currency})`, width: 14, getCell: (node) => toMoneyCell(sumActualCosts(node), currency) },
   ];
 }
@@ -124,7 +150,11 @@ function listBaselineColumns({ baseline, currency }: Project): TaskColumn[] {
     { header: 'Baseline Start', width: DATE_WIDTH, getCell: (node) => toDateCell(findEntry(node)?.start) },
     { header: 'Baseline Finish', width: DATE_WIDTH, getCell: (node) => toDateCell(findEntry(node)?.finish) },
     { header: 'Baseline Duration (days)', width: 16, getCell: (node) => findEntry(node)?.durationDays ?? null },
-    { header: `Baseline Cost (${currency})`, width: 14, getCell: (node) => toMoneyCell(findEntry(node)?.cost, currency) },
+    {
+      header: `Baseline Cost (${currency})`,
+      width: 14,
+      getCell: (node) => toMoneyCell(findEntry(node)?.cost, currency),
+    },
   ];
 }
 

@@ -38,14 +38,20 @@ export function toDateCell(date: IsoDate | EpochDay | null | undefined): OutputC
 }
 
 export function toMoneyCell(minorUnits: number | null | undefined, currency: string): OutputCell {
-  return minorUnits === null || minorUnits === undefined ? null : { kind: 'money', value: toMajorUnits(minorUnits, currency) };
+  return minorUnits === null || minorUnits === undefined
+    ? null
+    : { kind: 'money', value: toMajorUnits(minorUnits, currency) };
 }
 
 export function formatPercent(fraction: number): string {
   return `${roundCellNumber(fraction * 100)}%`;
 }
 
-export function* buildOutputTable<Item>(name: string, columns: OutputColumn<Item>[], items: readonly Item[]): Job<OutputTable> {
+export function* buildOutputTable<Item>(
+  name: string,
+  columns: OutputColumn<Item>[],
+  items: readonly Item[],
+): Job<OutputTable> {
   const isUsed = columns.map(({ isOptional }) => !isOptional);
   const buildRow = (item: Item, index: number): OutputCell[] =>
     columns.map((column, columnIndex) => {

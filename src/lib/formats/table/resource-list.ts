@@ -27,7 +27,8 @@ function unquoteListText(text: string): string {
 }
 
 export function formatResourceList(items: ResourceListItem[]): string {
-  const formatName = (name: string): string => SPECIAL_CHARACTERS.test(name) || isEmptyValue(name) ? quoteListText(name) : name;
+  const formatName = (name: string): string =>
+    SPECIAL_CHARACTERS.test(name) || isEmptyValue(name) ? quoteListText(name) : name;
   return items.map(({ name, amount }) => formatName(name) + (amount === undefined ? '' : `[${amount}]`)).join('; ');
 }
 

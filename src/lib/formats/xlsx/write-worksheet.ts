@@ -51,10 +51,19 @@ export function* writeWorksheet(table: OutputTable, sharedParts: SharedParts): J
       });
     });
     const heightFields = isHeader ? { '@ht': HEADER_HEIGHT, '@customHeight': 1 } : undefined;
-    return { '@r': sheetIndex + 1, ...heightFields, '@outlineLevel': Math.min(depth, MAX_GROUP_DEPTH) || undefined, c: cellElements };
+    return {
+      '@r': sheetIndex + 1,
+      ...heightFields,
+      '@outlineLevel': Math.min(depth, MAX_GROUP_DEPTH) || undefined,
+      c: cellElements,
+    };
   }
 
-  const sheetData = yield* buildRecords('row', [columns.map(({ header }): OutputCell => header)].concat(rows), buildRow);
+  const sheetData = yield* buildRecords(
+    'row',
+    [columns.map(({ header }): OutputCell => header)].concat(rows),
+    buildRow,
+  );
   const maxDepth = outlineLevels.reduce((max, level) => Math.max(max, level - 1), 0);
   const worksheet: XmlFields = {
     '@xmlns': SPREADSHEET_NAMESPACE,
@@ -68,7 +77,12 @@ export function* writeWorksheet(table: OutputTable, sharedParts: SharedParts): J
     },
     sheetFormatPr: { '@defaultRowHeight': 15, '@outlineLevelRow': Math.min(maxDepth, MAX_GROUP_DEPTH) },
     cols: {
-      col: columns.map(({ width }, index) => ({ '@min': index + 1, '@max': index + 1, '@width': width, '@customWidth': 1 })),
+      col: columns.map(({ width }, index) => ({
+        '@min': index + 1,
+        '@max': index + 1,
+        '@width': width,
+        '@customWidth': 1,
+      })),
     },
     sheetData,
   };

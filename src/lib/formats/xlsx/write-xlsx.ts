@@ -5,7 +5,12 @@ import type { Project } from '../../model/types';
 import { formatCount } from '../../text/quantities';
 import { listFormatLosses, type FormatCapabilities } from '../export/list-losses';
 import type { ProjectWriter } from '../project-writer';
-import { buildAssignmentTable, buildCalendarTable, buildResourceTable, buildSettingTable } from '../table/build-project-tables';
+import {
+  buildAssignmentTable,
+  buildCalendarTable,
+  buildResourceTable,
+  buildSettingTable,
+} from '../table/build-project-tables';
 import { buildTaskTable, formatPredecessor } from '../table/build-task-table';
 import type { OutputTable } from '../table/output-table';
 import { buildRecords, buildXmlDocument } from '../xml/build-xml';
@@ -99,7 +104,11 @@ function* writeParts(tables: OutputTable[], currency: string): Job<WorkbookPart[
   return [
     ...parts,
     { path: 'sharedStrings.xml', type: 'sharedStrings', bytes: stringBytes },
-    { path: 'styles.xml', type: 'styles', bytes: buildXmlDocument({ styleSheet: sharedParts.styles.buildStyleSheet() }) },
+    {
+      path: 'styles.xml',
+      type: 'styles',
+      bytes: buildXmlDocument({ styleSheet: sharedParts.styles.buildStyleSheet() }),
+    },
   ];
 }
 
