@@ -2,6 +2,7 @@ import type { ComponentType, RefObject } from 'react';
 import type { TextInputProps, View } from 'react-native';
 
 import type { IdGenerator, IsoDate } from '@/lib/model/types';
+import type { DecimalSeparator } from '@/lib/text/parse-number';
 
 export type Unsubscribe = () => void;
 
@@ -92,7 +93,7 @@ export interface DeviceLocale {
   /** A BCP 47 tag. */
   languageTag: string;
   currency: string | null;
-  decimalSeparator: string;
+  decimalSeparator: DecimalSeparator;
   /** 0 is Sunday. */
   weekStart: number;
 }

@@ -3,7 +3,7 @@ import { TextInput } from 'react-native';
 import { addDays } from '@/lib/calendar/epoch-day';
 import { encodeUtf8 } from '@/lib/formats/text-codec';
 import type { IsoDate } from '@/lib/model/types';
-import type { OutgoingFile, PdfPrinter, PickedFile, Services } from '@/services/types';
+import type { DeviceLocale, OutgoingFile, PdfPrinter, PickedFile, Services } from '@/services/types';
 
 import { createSequentialIds } from '../builders/build-project';
 import { FakeConfirmDialog, FakeDatePicker } from './fake-dialogs';
@@ -86,7 +86,7 @@ function createDefaultFakes() {
     },
     appearance,
     foreground: { subscribe: foreground.subscribe, setForeground: foreground.emit },
-    locale: { languageTag: 'en-GB', currency: 'GBP', decimalSeparator: '.', weekStart: 1 },
+    locale: { languageTag: 'en-GB', currency: 'GBP', decimalSeparator: '.', weekStart: 1 } as DeviceLocale,
     appVersion: '1.0.0',
     DatePicker: FakeDatePicker,
     ConfirmDialog: FakeConfirmDialog,

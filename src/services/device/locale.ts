@@ -10,7 +10,7 @@ export function getDeviceLocale(): DeviceLocale {
   return {
     languageTag,
     currency: currencyCode,
-    decimalSeparator: decimalSeparator ?? '.',
+    decimalSeparator: decimalSeparator === ',' ? ',' : '.',
     // expo-localization numbers the weekdays from 1 for Sunday.
     weekStart: (firstWeekday ?? EXPO_MONDAY) - 1,
   };

@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+
+import type { ProjectEntry } from '@/state/project-list-store';
+import { getReadFailureReason } from '@/state/project-repository';
+import { useStores } from '@/state/stores-context';
+
+import { MenuSheet, type MenuItem } from '../common/MenuSheet';
+import { useConfirm } from '../feedback/ConfirmProvider';
+import { useToast } from '../feedback/ToastProvider';
+import { SHARE_FAILURE_MESSAGE, useShareProject } from '../storage/use-share-project';
+import { getEntryName } from './entry-name';
+import { useExclusiveAction } from './use-exclusive-action';
+
+export function EntryMenu({ entry, onClose }: { entry: ProjectEntry; onClose(): void }): ReactNode {
+  const { projectList } = useStores();
+  const confirm = useConfirm();
+  const showToast = useToast();
+  const shareProject = useShareProject();
+  const runExclusively = useExclusiveAction();
+  const name = getEntryName(entry);
+
+  function duplicate(): Promise<void> {
+    return projectList
+      .getState()
+      .duplicateProject(entry.id)
+      .then(
+        (copy) => showToast({ message: `Created ${copy.name}` }),
+        (error) =>
+          showToast({ message: 'The project could not be copied', detail: getReadFailureReason(error), isError: true }),
+      );
+  }
+
+  async function share(): Promise<void> {
+    if (!(await shareProject(entry.id, name))) showToast({ message: SHARE_FAILURE_MESSAGE, isError: true });
+  }
+
+  async function confirmAndDelete(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: 'Delete this project?',
+      message: `“${name}” will be removed from this phone. This cannot be undone.`,
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await projectList
+      .getState()
+      .deleteProject(entry.id)
+      .catch(() => showToast({ message: 'The project could not be deleted. Try again.', isError: true }));
+  }
+
+  const isUnreadable = entry.kind === 'unreadable';
+  const items: MenuItem[] = [
+    isUnreadable
+      ? { label: 'Try again', icon: 'refresh-outline', onPress: () => projectList.getState().refresh() }
+      : { label: 'Duplicate', icon: 'copy-outline', onPress: () => runExclusively(duplicate) },
+    {
+      label: isUnreadable ? 'Share the file' : 'Share a copy',
+      icon: 'share-outline',
+      onPress: () => runExclusively(share),
+    },
+    { label: 'Delete', icon: 'trash-outline', isDestructive: true, onPress: () => runExclusively(confirmAndDelete) },
+  ];
+  return <MenuSheet title={name} subtitle={isUnreadable ? entry.reason : undefined} items={items} onClose={onClose} />;
+}

@@ -1,0 +1,87 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { HEALTH_LABELS } from '@/lib/analysis/health';
+import { describeSummary } from '@/lib/project-list/project-summary';
+import { useDisplayFormat } from '@/state/hooks';
+import type { ProjectEntry } from '@/state/project-list-store';
+import { radii, spacing } from '@/theme';
+
+import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
+import { ProgressBar } from '../common/ProgressBar';
+import { createThemedStyles } from '../common/theme-context';
+import { openProjectScreen } from '../navigation/project-routes';
+import { HealthBadge } from '../overview/HealthBadge';
+import { EntryCard } from './EntryCard';
+import { getEntryName } from './entry-name';
+import { PlanThumbnail, THUMBNAIL_SIZE } from './PlanThumbnail';
+
+interface ProjectCardProps {
+  entry: ProjectEntry;
+  onOpenMenu(projectId: string): void;
+}
+
+export function ProjectCard({ entry, onOpenMenu }: ProjectCardProps): ReactNode {
+  const styles = useStyles();
+  const format = useDisplayFormat();
+  const openMenu = (): void => onOpenMenu(entry.id);
+  const cardProps = {
+    title: getEntryName(entry),
+    onPress: () => openProjectScreen(entry.id, 'overview'),
+    onOpenMenu: openMenu,
+  };
+
+  if (entry.kind === 'loading') {
+    return <EntryCard {...cardProps} caption="Reading the plan…" picture={<PlanThumbnail bars={[]} />} />;
+  }
+  if (entry.kind === 'unreadable') {
+    const picture = (
+      <View style={styles.warning}>
+        <Icon name="alert-circle-outline" size={26} color="red" />
+      </View>
+    );
+    return (
+      <EntryCard {...cardProps} caption={`Can’t be opened. ${entry.reason}`} picture={picture} onPress={openMenu} />
+    );
+  }
+
+  const { percentComplete, health, thumbnailBars } = entry.summary;
+  return (
+    <EntryCard
+      {...cardProps}
+      caption={describeSummary(entry.summary, format)}
+      picture={<PlanThumbnail bars={thumbnailBars} />}
+      spokenDetail={`${percentComplete}% complete, ${HEALTH_LABELS[health]}`}
+    >
+      <View style={styles.status}>
+        <View style={styles.progress}>
+          <ProgressBar label="Complete" percent={percentComplete} />
+        </View>
+        <AppText variant="captionStrong" color="textSecondary" hasTabularDigits isCompact style={styles.percent}>
+          {`${percentComplete}%`}
+        </AppText>
+        <View style={styles.health}>
+          <HealthBadge level={health} />
+        </View>
+      </View>
+    </EntryCard>
+  );
+}
+
+const useStyles = createThemedStyles((colors) =>
+  StyleSheet.create({
+    status: { flexDirection: 'row', alignItems: 'center' },
+    progress: { flex: 1, marginRight: spacing.md },
+    // The minimum widths give the bars of all cards one length.
+    percent: { minWidth: 40 },
+    health: { minWidth: 100, alignItems: 'flex-end' },
+    warning: {
+      ...THUMBNAIL_SIZE,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: radii.sm,
+      backgroundColor: colors.redTint,
+    },
+  }),
+);

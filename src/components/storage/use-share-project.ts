@@ -1,0 +1,29 @@
+import { createFileName } from '@/lib/formats/file-name';
+import { serializeProject } from '@/lib/formats/gan/gan-document';
+import { encodeUtf8 } from '@/lib/formats/text-codec';
+import { useServices } from '@/services/services-context';
+import { useStores } from '@/state/stores-context';
+
+export const SHARE_FAILURE_MESSAGE = 'The copy could not be shared. Free up some space, then try again.';
+
+/**
+ * Returns a function that shares a project's `.gan` with its unsaved changes, or an unreadable project's file as it is.
+ * It resolves to whether the share sheet opened.
+ */
+export function useShareProject(): (projectId: string, name: string) => Promise<boolean> {
+  const { shareSheet } = useServices();
+  const { projectList } = useStores();
+
+  async function shareProject(projectId: string, name: string): Promise<boolean> {
+    const { readProject, readRawBytes } = projectList.getState();
+    const bytes = await readProject(projectId).then(
+      (project) => encodeUtf8(serializeProject(project)),
+      () => readRawBytes(projectId),
+    );
+    if (bytes === null) return false;
+    await shareSheet.shareFile({ name: createFileName(name, '.gan'), mimeType: 'application/octet-stream', bytes });
+    return true;
+  }
+
+  return (projectId, name) => shareProject(projectId, name).catch(() => false);
+}
