@@ -1,4 +1,5 @@
-import type { WorkingTime } from '../../calendar/working-time';
+import type { EpochDay } from '../../calendar/epoch-day';
+import type { WorkingOffset, WorkingTime } from '../../calendar/working-time';
 import type { ScheduledTask } from '../../schedule/types';
 import type { DraftTask } from '../draft';
 import { resolveFinish, resolvePoint, resolveStart, type Instant } from './draft-instants';
@@ -30,11 +31,11 @@ export function resolveStoredDates(workingTime: WorkingTime, task: DraftTask): S
 
 /** Returns whether `node` shows `stored`, or is a milestone or summary at the same instants under other labels. */
 export function showsStoredDates(workingTime: WorkingTime, node: ScheduledTask, stored: StoredDates): boolean {
-  const canChangeLabel = node.isSummary || node.durationMinutes === 0;
-  const isMatch = (instant: Instant | null, day: number, offset: number): boolean =>
-    instant === null ||
-    instant.day === day ||
-    (canChangeLabel && instant.offset === offset && workingTime.getDayMinutes(instant.day) > 0);
+  // A summary takes its labels from its children, and any of those that differs is reported itself.
+  const canChangeLabel = (storedDay: EpochDay): boolean =>
+    node.isSummary || (node.durationMinutes === 0 && workingTime.getDayMinutes(storedDay) > 0);
+  const isMatch = (instant: Instant | null, day: EpochDay, offset: WorkingOffset): boolean =>
+    instant === null || instant.day === day || (instant.offset === offset && canChangeLabel(instant.day));
   return (
     isMatch(stored.start, node.startDay, node.startOffset) && isMatch(stored.finish, node.finishDay, node.finishOffset)
   );

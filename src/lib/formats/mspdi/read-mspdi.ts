@@ -2,6 +2,7 @@ import { mapInBatches, scaleProgress, type Job } from '../../jobs/job';
 import { findCountViolation } from '../../model/project-limits';
 import { fromClockCalendar, MINUTES_PER_DAY } from '../clock/clock-calendar';
 import { createClock } from '../clock/clock-time';
+import { findCurrency } from '../currency-symbol';
 import type { DraftAssignment, DraftResource, DraftTask, ProjectDraft } from '../draft';
 import type { ReadOptions } from '../project-reader';
 import { refuseViolation, UnreadableFileError } from '../unreadable-file-error';
@@ -125,7 +126,7 @@ export function* readMspdi(bytes: Uint8Array, options: ReadOptions): Job<Project
     name: readProjectName(root),
     start: getDateTime(root, 'StartDate')?.date,
     statusDate: getDateTime(root, 'StatusDate')?.date,
-    currency: getText(root, 'CurrencyCode'),
+    currency: getText(root, 'CurrencyCode') ?? findCurrency(getText(root, 'CurrencySymbol')),
     calendar,
     tasks: addUnassignedCosts(taskRecords, namedRecords.assignments),
     dependencies: taskRecords.flatMap(({ dependencies }) => dependencies),

@@ -1,4 +1,3 @@
-import { addDays } from '../../calendar/epoch-day';
 import { isDatedConstraint, isFinishConstraint } from '../../model/records';
 import { MINUTES_PER_DAY } from '../clock/clock-calendar';
 import type { DraftBaseline, DraftDate, DraftDependency, DraftLag, DraftTask } from '../draft';
@@ -29,9 +28,8 @@ function toStartDate(dateTime: DateTime | undefined, { clock }: ReadContext): Dr
 
 /** A finish at midnight belongs to the day before, unless `start` is the same instant. */
 function toFinishDate(dateTime: DateTime | undefined, context: ReadContext, start?: DateTime): DraftDate | undefined {
-  const isMidnight = dateTime?.time !== undefined && dateTime.time % MINUTES_PER_DAY === 0;
-  if (isMidnight && dateTime.time !== start?.time) return { date: addDays(dateTime.date, -1), workedMinutes: Infinity };
-  return toStartDate(dateTime, context);
+  if (dateTime?.time === undefined || dateTime.time === start?.time) return toStartDate(dateTime, context);
+  return context.clock.toDraftFinish(dateTime.time);
 }
 
 function readLag(link: XmlElement, { minutesPerDay }: ReadContext): DraftLag {

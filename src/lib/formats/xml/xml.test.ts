@@ -1,11 +1,11 @@
+import { matchReason } from '@test/builders/file-exchange';
+
 import { runJobSync } from '../../jobs/job';
 import { encodeUtf8, EncodingError } from '../text-codec';
 import { buildRecords, buildXmlDocument } from './build-xml';
 import { decodeXml, parseXml } from './parse-xml';
 import { mapRecords, splitRecords } from './split-records';
 import { getChild, getChildren, getNumber, getText } from './xml-element';
-
-const matchReason = (pattern: RegExp) => expect.objectContaining({ reason: expect.stringMatching(pattern) });
 
 describe('parsing', () => {
   test.each([

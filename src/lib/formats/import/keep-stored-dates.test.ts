@@ -1,0 +1,122 @@
+import { getJanuaryDate, getJanuarySpan, importDraftSpec, type DraftSpec } from '@test/builders/build-draft';
+
+import { toEpochDay } from '../../calendar/epoch-day';
+
+const getPoint = (dayOfMonth: number, workedMinutes?: number) => {
+  const date = getJanuaryDate(dayOfMonth, workedMinutes);
+  return { durationDays: 0, start: date, finish: date };
+};
+
+test('a plan that already agrees gains no constraint', () => {
+  const result = importDraftSpec({ tasks: { A: getJanuarySpan(4, 6), B: getJanuarySpan(7, 8) }, dependencies: [['A', 'B']] });
+
+  expect(result).toMatchObject({ doModesDiffer: false, warnings: [], dateReport: { matchCount: 2, adjustedCount: 0 } });
+});
+
+test('a duration that contradicts the dates is taken from them', () => {
+  const { tasks, warningCodes } = importDraftSpec({ tasks: { A: { ...getJanuarySpan(4, 8), durationDays: 2 } } });
+
+  expect([tasks.A.durationDays, warningCodes]).toEqual([5, ['duration-adjusted']]);
+});
+
+test('a later start adds SNET, and leaves a part-day duration alone', () => {
+  const { tasks } = importDraftSpec({ tasks: { A: { ...getJanuarySpan(12, 12), durationDays: 0.5 } } });
+
+  expect(tasks.A).toMatchObject({ constraintType: 'SNET', constraintDate: '2027-01-12', durationDays: 0.5 });
+});
+
+test('only the first task of a late chain is adjusted', () => {
+  const { tasks, dateReport } = importDraftSpec({
+    tasks: { B: getJanuarySpan(13, 14), A: getJanuarySpan(11, 12) },
+    dependencies: [['A', 'B']],
+  });
+
+  expect(tasks.B.constraintType).toBe('ASAP');
+  expect(dateReport).toEqual({ matchCount: 1, adjustedCount: 1, differences: [] });
+});
+
+test('a start earlier than a link allows reduces that lag', () => {
+  const { project, tasks } = importDraftSpec({
+    tasks: { A: getJanuarySpan(4, 8), B: getJanuarySpan(7, 12) },
+    dependencies: [['A', 'B']],
+  });
+
+  expect([project.dependencies[0].lagDays, tasks.B.constraintType]).toEqual([-2, 'ASAP']);
+});
+
+test('a link into a summary is reduced for the earliest descendant', () => {
+  const { project, dates } = importDraftSpec({
+    tasks: { A: getJanuarySpan(4, 8), S: {}, B: { ...getJanuarySpan(7, 7), outlineLevel: 2 } },
+    dependencies: [['A', 'S']],
+  });
+
+  expect([project.dependencies[0].lagDays, dates.B[0]]).toEqual([-2, '2027-01-07']);
+});
+
+test('a start before the project start uses MSO', () => {
+  const { tasks, warningCodes } = importDraftSpec({ start: '2027-01-11', tasks: { A: getJanuarySpan(6, 7) } });
+
+  expect([tasks.A.constraintType, warningCodes]).toEqual(['MSO', ['fixed-date-added']]);
+});
+
+test('a replaced FNLT becomes the deadline', () => {
+  const { tasks, warningCodes } = importDraftSpec({
+    tasks: { A: { ...getJanuarySpan(11, 12), constraintType: 'FNLT', constraintDate: getJanuaryDate(20) } },
+  });
+
+  expect(tasks.A).toMatchObject({ constraintType: 'SNET', deadline: '2027-01-20' });
+  expect(warningCodes).toEqual(['constraint-replaced']);
+});
+
+test('a milestone at the same instant under another label gains no constraint', () => {
+  const result = importDraftSpec({ tasks: { A: getJanuarySpan(4, 8), M: getPoint(11) }, dependencies: [['A', 'M']] });
+
+  expect(result).toMatchObject({ doModesDiffer: false, dateReport: { matchCount: 2 } });
+});
+
+test('a late milestone at the end of its day gets FNET', () => {
+  expect(importDraftSpec({ tasks: { M: getPoint(8, 480) } }).tasks.M.constraintType).toBe('FNET');
+});
+
+describe('an ALAP task', () => {
+  const buildSpec = (startDay: number): DraftSpec => ({
+    tasks: { A: { ...getJanuarySpan(4, 8), durationDays: 1 }, B: { ...getJanuarySpan(startDay, startDay), constraintType: 'ALAP' } },
+  });
+
+  test('stays ALAP when that gives its date after the other adjustments', () => {
+    expect(importDraftSpec(buildSpec(8)).tasks.B.constraintType).toBe('ALAP');
+  });
+
+  test('gets SNET when its late start is another date', () => {
+    expect(importDraftSpec(buildSpec(6)).tasks.B).toMatchObject({ constraintType: 'SNET', constraintDate: '2027-01-06' });
+  });
+});
+
+describe('the status date', () => {
+  test('is kept but not applied when it would move the stored dates', () => {
+    const { project, dates } = importDraftSpec({ statusDate: '2027-01-13', tasks: { A: getJanuarySpan(4, 5) } });
+
+    expect(project).toMatchObject({ statusDate: '2027-01-13', isStatusDateApplied: false });
+    expect(dates.A).toEqual(['2027-01-04', '2027-01-05']);
+  });
+
+  test('is applied when it explains the stored dates', () => {
+    const { project, tasks } = importDraftSpec({ statusDate: '2027-01-13', tasks: { A: getJanuarySpan(13, 14) } });
+
+    expect([project.isStatusDateApplied, tasks.A.constraintType]).toEqual([true, 'ASAP']);
+  });
+});
+
+test('a task that cannot show its dates is listed with both', () => {
+  const { dateReport } = importDraftSpec({ tasks: { A: getJanuarySpan(9, 12) } });
+
+  expect(dateReport.differences).toMatchObject([
+    { name: 'A', storedStartDay: toEpochDay('2027-01-09'), startDay: toEpochDay('2027-01-11') },
+  ]);
+});
+
+test('recalculating uses only links, durations and the file’s constraints', () => {
+  const result = importDraftSpec({ tasks: { A: getJanuarySpan(11, 12) } }, 'recalculate');
+
+  expect(result).toMatchObject({ doModesDiffer: true, dates: { A: ['2027-01-04', '2027-01-05'] }, warnings: [] });
+});
