@@ -29,7 +29,10 @@ test('inspect prints the scheduled plan', () => {
     start: '2027-01-04',
     finish: '2027-01-11',
     taskCount: 2,
-    tasks: [{ name: 'A', outlineLevel: 1, durationDays: 3, totalFloatDays: 0, critical: true }, { start: '2027-01-08' }],
+    tasks: [
+      { name: 'A', outlineLevel: 1, durationDays: 3, totalFloatDays: 0, critical: true },
+      { start: '2027-01-08' },
+    ],
     dependencies: [{ predecessorIndex: 0, successorIndex: 1, type: 'FS', lagDays: 1 }],
     diagnostics: [],
     earnedValue: null,
@@ -47,7 +50,14 @@ test('--recalculate drops the stored dates', () => {
 });
 
 test('level moves the finish to remove an overload', () => {
-  const path = writeProject({ tasks: { A: 2, B: 2 }, resources: { R: {} }, assignments: [['A', 'R'], ['B', 'R']] });
+  const path = writeProject({
+    tasks: { A: 2, B: 2 },
+    resources: { R: {} },
+    assignments: [
+      ['A', 'R'],
+      ['B', 'R'],
+    ],
+  });
 
   expect(readReport('level', path).finish).toBe('2027-01-07');
 });
@@ -73,9 +83,12 @@ test('a missing file exits with 1', () => {
   expect(runCli(['inspect', join(directory, 'missing')]).exitCode).toBe(1);
 });
 
-test.each([[[]], [['inspect']], [['inspect', 'a', '--today', 'soon']], [['inspect', 'a', '--fast']], [['convert', 'a', 'b.mpp']]])(
-  'the arguments %j print the usage',
-  (args) => {
-    expect(runCli(args)).toMatchObject({ exitCode: 2, stderr: expect.stringContaining('Usage:') });
-  },
-);
+test.each([
+  [[]],
+  [['inspect']],
+  [['inspect', 'a', '--today', 'soon']],
+  [['inspect', 'a', '--fast']],
+  [['convert', 'a', 'b.mpp']],
+])('the arguments %j print the usage', (args) => {
+  expect(runCli(args)).toMatchObject({ exitCode: 2, stderr: expect.stringContaining('Usage:') });
+});

@@ -1,5 +1,7 @@
 // "$" and "¥" stand for several currencies. The most common one shows the same symbol as the file.
-const CURRENCIES_BY_SYMBOL = new Map(Object.entries({ $: 'USD', '€': 'EUR', '£': 'GBP', '¥': 'JPY', R$: 'BRL', '₹': 'INR' }));
+const CURRENCIES_BY_SYMBOL = new Map(
+  Object.entries({ $: 'USD', '€': 'EUR', '£': 'GBP', '¥': 'JPY', R$: 'BRL', '₹': 'INR' }),
+);
 
 /** Returns the ISO 4217 code for a file's currency `symbol`, which can itself be a code; undefined when it is unknown. */
 export function findCurrency(symbol = ''): string | undefined {

@@ -12,9 +12,27 @@ const FEATURE_NAMES = Object.keys(ALL_FEATURES) as (keyof RandomProjectFeatures)
 // Each plan has a random subset of the features, so that every format meets plans that it can hold.
 const arbitraryProject = fc
   .tuple(fc.noBias(fc.nat()), fc.subarray(FEATURE_NAMES))
-  .map(([seed, names]) => buildRandomProject(seed, { maxTaskCount: 12, ...Object.fromEntries(names.map((name) => [name, true])) }));
+  .map(([seed, names]) =>
+    buildRandomProject(seed, { maxTaskCount: 12, ...Object.fromEntries(names.map((name) => [name, true])) }),
+  );
 
-const INSERTED_TEXTS = ['', '-', '0', '9999999999', '1e308', 'NaN', '<', '"', ',', ';', '\n', '&', '\0', '\xff', '__proto__'];
+const INSERTED_TEXTS = [
+  '',
+  '-',
+  '0',
+  '9999999999',
+  '1e308',
+  'NaN',
+  '<',
+  '"',
+  ',',
+  ';',
+  '\n',
+  '&',
+  '\0',
+  '\xff',
+  '__proto__',
+];
 
 const arbitraryMutations = fc.array(
   fc.record({
@@ -26,7 +44,10 @@ const arbitraryMutations = fc.array(
   { minLength: 1, maxLength: 3 },
 );
 
-function mutateText(content: string, { position, kind, text, length }: { position: number; kind: string; text: string; length: number }) {
+function mutateText(
+  content: string,
+  { position, kind, text, length }: { position: number; kind: string; text: string; length: number },
+) {
   const index = Math.floor(position * content.length);
   const [head, tail] = [content.slice(0, index), content.slice(index)];
   if (kind === 'truncate') return head;
@@ -47,7 +68,9 @@ describe.each(EXPORT_FORMATS)('$label', ({ writer }) => {
   });
 
   test('a mutated file gives a valid project or the typed error', () => {
-    const files = [1, 2, 3].map((seed) => runJobSync(writer.write(buildRandomProject(seed, { ...ALL_FEATURES, maxTaskCount: 8 }))));
+    const files = [1, 2, 3].map((seed) =>
+      runJobSync(writer.write(buildRandomProject(seed, { ...ALL_FEATURES, maxTaskCount: 8 }))),
+    );
     fc.assert(
       fc.property(fc.constantFrom(...files), arbitraryMutations, (file, mutations) => {
         const content = mutations.reduce(mutateText, Buffer.from(file).toString('latin1'));

@@ -6,7 +6,11 @@ import { listFormatLosses } from './list-losses';
 
 describe('listFormatLosses', () => {
   const project = buildProject({
-    tasks: { A: { deadline: '2027-02-01' }, B: { constraintType: 'ALAP' }, C: { constraintType: 'SNET', constraintDate: '2027-01-06' } },
+    tasks: {
+      A: { deadline: '2027-02-01' },
+      B: { constraintType: 'ALAP' },
+      C: { constraintType: 'SNET', constraintDate: '2027-01-06' },
+    },
   });
 
   test('names the tasks that use a feature which the format lacks', () => {

@@ -7,7 +7,8 @@ import { readPlanner } from '../planner/read-planner';
 import type { ProjectReader } from '../project-reader';
 import { readXlsx } from '../xlsx/read-xlsx';
 
-export const DRAFT_READERS: Partial<Record<FormatId, ProjectReader>> = {
+/** A native file needs no reader, because it holds a project rather than a draft. */
+export const DRAFT_READERS: Record<Exclude<FormatId, 'gan'>, ProjectReader> = {
   mspdi: readMspdi,
   mpx: readMpx,
   planner: readPlanner,

@@ -47,12 +47,16 @@ function* readSampleNames(readDraft: ProjectReader, bytes: Uint8Array, options: 
 
 /** Lists the common encodings in which `file` is valid text, each with task names as it would read them. */
 export function* listEncodingSamples(file: ImportedFile, options: ReadOptions = {}): Job<EncodingSample[]> {
-  const readDraft = DRAFT_READERS[detectFormat(file)];
-  if (readDraft === undefined) return COMMON_ENCODINGS.map((entry) => ({ ...entry, taskNames: [] }));
+  const format = detectFormat(file);
+  if (format === 'gan') return COMMON_ENCODINGS.map((entry) => ({ ...entry, taskNames: [] }));
   const samples: EncodingSample[] = [];
   for (const [index, { encoding, label }] of COMMON_ENCODINGS.entries()) {
     // Names do not depend on the date order, so any order avoids that question.
-    const job = readSampleNames(readDraft, file.bytes, { ...options, dateOrder: options.dateOrder ?? 'dmy', encoding });
+    const job = readSampleNames(DRAFT_READERS[format], file.bytes, {
+      ...options,
+      dateOrder: options.dateOrder ?? 'dmy',
+      encoding,
+    });
     const taskNames = yield* scaleProgress(job, index / COMMON_ENCODINGS.length, (index + 1) / COMMON_ENCODINGS.length);
     if (taskNames !== null) samples.push({ encoding, label, taskNames });
   }

@@ -50,8 +50,12 @@ const arbitraryDraft: fc.Arbitrary<ProjectDraft> = fc.record({
       lag: makeOptional(fc.record({ unit: fc.constantFrom('days', 'percent', 'elapsed-days'), value: amount })),
     }),
   ),
-  resources: fc.array(fc.record({ key, name: key, type: fc.constantFrom(...RESOURCE_TYPES), stdRate: amount, maxUnits: amount })),
-  assignments: fc.array(fc.record({ taskKey: key, resourceKey: key, units: amount, quantity: amount, actualCost: amount })),
+  resources: fc.array(
+    fc.record({ key, name: key, type: fc.constantFrom(...RESOURCE_TYPES), stdRate: amount, maxUnits: amount }),
+  ),
+  assignments: fc.array(
+    fc.record({ taskKey: key, resourceKey: key, units: amount, quantity: amount, actualCost: amount }),
+  ),
   warnings: fc.constant([]),
 });
 
@@ -73,13 +77,24 @@ test('any draft gives a valid project in both modes, or the typed error', () => 
 test('any working days can be kept, whatever the links, durations and constraints say', () => {
   const workingDate = validDate.filter((day) => getWeekday(toEpochDay(day)) % 6 !== 0);
   const spans = fc.array(fc.tuple(workingDate, workingDate), { minLength: 25, maxLength: 25 });
-  const projects = createProjectArbitrary({ ...ALL_FEATURES, hasProgress: false, hasCustomCalendar: false, hasMilestones: false });
+  const projects = createProjectArbitrary({
+    ...ALL_FEATURES,
+    hasProgress: false,
+    hasCustomCalendar: false,
+    hasMilestones: false,
+  });
   fc.assert(
     fc.property(projects, spans, (project, datePairs) => {
       const rows = listTaskRows(project);
       const tasks = project.tasks.map(({ id, name, type, durationDays, constraintType, constraintDate }, index) => {
         const [start, finish] = [...datePairs[index]].sort().map((day) => ({ date: day }));
-        const fields = { durationDays, start, finish, constraintType, constraintDate: { date: constraintDate ?? '2027-01-04' } };
+        const fields = {
+          durationDays,
+          start,
+          finish,
+          constraintType,
+          constraintDate: { date: constraintDate ?? '2027-01-04' },
+        };
         return { key: id, name, outlineLevel: rows[index].level, ...(type === 'summary' ? {} : fields) };
       });
       const dependencies = project.dependencies.map(({ predecessorId, successorId, type }) => ({

@@ -29,7 +29,9 @@ test('a native file gets a new project ID and keeps its origin and task IDs', ()
 });
 
 test('a plan with no name takes that of its file', () => {
-  expect(importContent('<Project><Tasks/></Project>', {}, 'Site v1.2.xml').outcomes.keep.project.name).toBe('Site v1.2');
+  expect(importContent('<Project><Tasks/></Project>', {}, 'Site v1.2.xml').outcomes.keep.project.name).toBe(
+    'Site v1.2',
+  );
 });
 
 test('UTF-16 XML is read by its byte order mark', () => {

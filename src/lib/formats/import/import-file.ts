@@ -1,8 +1,8 @@
 import { scaleProgress, type Job } from '../../jobs/job';
 import { FORMAT_LABELS, type FormatId } from '../format-labels';
 import { parseProject } from '../gan/gan-document';
+import type { ProjectReader } from '../project-reader';
 import { decodeText } from '../text-codec';
-import { UnreadableFileError } from '../unreadable-file-error';
 import { detectFormat, type ImportedFile } from './detect-format';
 import { DRAFT_READERS } from './draft-readers';
 import { importDraft, listScheduleWarnings } from './import-draft';
@@ -28,11 +28,9 @@ function importNativeFile(bytes: Uint8Array, { createId, encoding }: ImportOptio
 
 function* importForeignFile(
   { name, bytes }: ImportedFile,
-  format: FormatId,
+  readDraft: ProjectReader,
   options: ImportOptions,
 ): Job<ImportResult> {
-  const readDraft = DRAFT_READERS[format];
-  if (readDraft === undefined) throw new UnreadableFileError(`${FORMAT_LABELS[format]} files cannot be opened.`);
   const draft = yield* scaleProgress(readDraft(bytes, options), 0, READING_SHARE);
   const namedDraft = { ...draft, name: draft.name?.trim() || name.replace(EXTENSION, '') };
   return yield* scaleProgress(importDraft(namedDraft, options), READING_SHARE, 1);
@@ -44,7 +42,9 @@ export function* importFile(file: ImportedFile, options: ImportOptions): Job<Fil
   // Lets the progress screen paint before the first library call.
   yield 0;
   const result =
-    format === 'gan' ? importNativeFile(file.bytes, options) : yield* importForeignFile(file, format, options);
+    format === 'gan'
+      ? importNativeFile(file.bytes, options)
+      : yield* importForeignFile(file, DRAFT_READERS[format], options);
   const canChooseEncoding = format === 'csv' || format === 'mpx' || options.encoding !== undefined;
   return { ...result, format, formatLabel: FORMAT_LABELS[format], canChooseEncoding };
 }

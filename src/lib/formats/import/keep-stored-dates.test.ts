@@ -8,7 +8,10 @@ const getPoint = (dayOfMonth: number, workedMinutes?: number) => {
 };
 
 test('a plan that already agrees gains no constraint', () => {
-  const result = importDraftSpec({ tasks: { A: getJanuarySpan(4, 6), B: getJanuarySpan(7, 8) }, dependencies: [['A', 'B']] });
+  const result = importDraftSpec({
+    tasks: { A: getJanuarySpan(4, 6), B: getJanuarySpan(7, 8) },
+    dependencies: [['A', 'B']],
+  });
 
   expect(result).toMatchObject({ doModesDiffer: false, warnings: [], dateReport: { matchCount: 2, adjustedCount: 0 } });
 });
@@ -80,7 +83,10 @@ test('a late milestone at the end of its day gets FNET', () => {
 
 describe('an ALAP task', () => {
   const buildSpec = (startDay: number): DraftSpec => ({
-    tasks: { A: { ...getJanuarySpan(4, 8), durationDays: 1 }, B: { ...getJanuarySpan(startDay, startDay), constraintType: 'ALAP' } },
+    tasks: {
+      A: { ...getJanuarySpan(4, 8), durationDays: 1 },
+      B: { ...getJanuarySpan(startDay, startDay), constraintType: 'ALAP' },
+    },
   });
 
   test('stays ALAP when that gives its date after the other adjustments', () => {
@@ -88,7 +94,10 @@ describe('an ALAP task', () => {
   });
 
   test('gets SNET when its late start is another date', () => {
-    expect(importDraftSpec(buildSpec(6)).tasks.B).toMatchObject({ constraintType: 'SNET', constraintDate: '2027-01-06' });
+    expect(importDraftSpec(buildSpec(6)).tasks.B).toMatchObject({
+      constraintType: 'SNET',
+      constraintDate: '2027-01-06',
+    });
   });
 });
 

@@ -3,7 +3,13 @@ import { importContent, listTaskRows, matchReason } from '@test/builders/file-ex
 import { buildXmlDocument, type XmlFields } from '../xml/build-xml';
 
 function importPlan(tasks: XmlFields[], projectFields: XmlFields = {}) {
-  const Task = tasks.map((task, index) => ({ UID: index + 1, Name: `T${index + 1}`, OutlineLevel: 1, Duration: 'PT8H0M0S', ...task }));
+  const Task = tasks.map((task, index) => ({
+    UID: index + 1,
+    Name: `T${index + 1}`,
+    OutlineLevel: 1,
+    Duration: 'PT8H0M0S',
+    ...task,
+  }));
   const bytes = buildXmlDocument({ Project: { StartDate: '2027-01-04T08:00:00', Tasks: { Task }, ...projectFields } });
   const { project, warnings } = importContent(bytes).outcomes.keep;
   return { ...project, rows: listTaskRows(project), warningCodes: warnings.map(({ code }) => code) };
@@ -14,7 +20,10 @@ function importCalendar(fields: XmlFields) {
 }
 
 const getPeriod = (from: string, to: string) => ({ FromDate: `${from}T00:00:00`, ToDate: `${to}T23:59:00` });
-const getHours = (FromTime: string, ToTime: string) => ({ DayWorking: 1, WorkingTimes: { WorkingTime: { FromTime, ToTime } } });
+const getHours = (FromTime: string, ToTime: string) => ({
+  DayWorking: 1,
+  WorkingTimes: { WorkingTime: { FromTime, ToTime } },
+});
 
 describe('tasks', () => {
   test('the project row and blank rows are skipped', () => {
@@ -34,11 +43,15 @@ describe('tasks', () => {
   });
 
   test('a finish at midnight belongs to the previous day', () => {
-    expect(importPlan([{ Start: '2027-01-04T08:00:00', Finish: '2027-01-09T00:00:00' }]).rows[0].finish).toBe('2027-01-08');
+    expect(importPlan([{ Start: '2027-01-04T08:00:00', Finish: '2027-01-09T00:00:00' }]).rows[0].finish).toBe(
+      '2027-01-08',
+    );
   });
 
   test('a constraint date of 1970-01-01 means none', () => {
-    expect(importPlan([{ ConstraintType: 4, ConstraintDate: '1970-01-01T00:00:00' }]).tasks[0].constraintType).toBe('ASAP');
+    expect(importPlan([{ ConstraintType: 4, ConstraintDate: '1970-01-01T00:00:00' }]).tasks[0].constraintType).toBe(
+      'ASAP',
+    );
   });
 
   test('an actual start with no sign of progress does not pin the task', () => {
@@ -46,9 +59,15 @@ describe('tasks', () => {
   });
 
   test('only baseline 0 is read', () => {
-    const Baseline = [1, 0].map((number) => ({ Number: number, Start: '2027-01-04T08:00:00', Finish: `2027-01-0${5 + number}T17:00:00` }));
+    const Baseline = [1, 0].map((number) => ({
+      Number: number,
+      Start: '2027-01-04T08:00:00',
+      Finish: `2027-01-0${5 + number}T17:00:00`,
+    }));
 
-    expect(importPlan([{ Baseline }]).baseline?.tasks).toMatchObject([{ finish: '2027-01-05', durationDays: 2, cost: 0 }]);
+    expect(importPlan([{ Baseline }]).baseline?.tasks).toMatchObject([
+      { finish: '2027-01-05', durationDays: 2, cost: 0 },
+    ]);
   });
 
   test.each([
@@ -69,11 +88,17 @@ describe('links', () => {
     [28800, 40, '2027-01-11'],
     [40, 19, '2027-01-13'],
     [-4800, 53, '2027-01-08'],
-  ])('after a task that ends on Friday, LinkLag %d in format %d gives a start on %s', (LinkLag, LagFormat, expected) => {
-    const { rows } = importPlan([{ Duration: 'PT40H0M0S' }, { PredecessorLink: { PredecessorUID: 1, Type: 1, LinkLag, LagFormat } }]);
+  ])(
+    'after a task that ends on Friday, LinkLag %d in format %d gives a start on %s',
+    (LinkLag, LagFormat, expected) => {
+      const { rows } = importPlan([
+        { Duration: 'PT40H0M0S' },
+        { PredecessorLink: { PredecessorUID: 1, Type: 1, LinkLag, LagFormat } },
+      ]);
 
-    expect(rows[1].start).toBe(expected);
-  });
+      expect(rows[1].start).toBe(expected);
+    },
+  );
 
   test('an empty link is ignored without a warning', () => {
     expect(importPlan([{ PredecessorLink: '' }])).toMatchObject({ dependencies: [], warningCodes: [] });
@@ -83,8 +108,18 @@ describe('links', () => {
 describe('resources', () => {
   const importResource = (resource: XmlFields, assignment: XmlFields) =>
     importPlan([{}], {
-      Resources: { Resource: [{ UID: 0, Name: 'Sin asignar' }, { UID: 1, Name: 'R', ...resource }] },
-      Assignments: { Assignment: [{ TaskUID: 1, ResourceUID: -65535 }, { TaskUID: 1, ResourceUID: 1, ...assignment }] },
+      Resources: {
+        Resource: [
+          { UID: 0, Name: 'Sin asignar' },
+          { UID: 1, Name: 'R', ...resource },
+        ],
+      },
+      Assignments: {
+        Assignment: [
+          { TaskUID: 1, ResourceUID: -65535 },
+          { TaskUID: 1, ResourceUID: 1, ...assignment },
+        ],
+      },
     });
 
   test('rates are whole currency units and costs are hundredths', () => {
@@ -134,7 +169,10 @@ describe('calendars', () => {
   test('the calendar that most tasks name becomes the project’s', () => {
     const Calendar = [{ UID: 1 }, { UID: 2, WeekDays: { WeekDay: { DayType: 7, DayWorking: 1 } } }];
 
-    const plan = importPlan([{ CalendarUID: 2 }, { CalendarUID: 2 }, { CalendarUID: -1 }], { CalendarUID: 1, Calendars: { Calendar } });
+    const plan = importPlan([{ CalendarUID: 2 }, { CalendarUID: 2 }, { CalendarUID: -1 }], {
+      CalendarUID: 1,
+      Calendars: { Calendar },
+    });
 
     expect([plan.calendar.workingDays.length, plan.warningCodes]).toEqual([6, ['task-calendar']]);
   });
@@ -172,5 +210,7 @@ describe('calendars', () => {
 });
 
 test('another kind of Project XML is refused', () => {
-  expect(() => importContent('<Project Sdk="Microsoft.NET.Sdk"/>')).toThrow(matchReason(/not a Microsoft Project plan/));
+  expect(() => importContent('<Project Sdk="Microsoft.NET.Sdk"/>')).toThrow(
+    matchReason(/not a Microsoft Project plan/),
+  );
 });

@@ -68,7 +68,9 @@ function removePlaceholderResources(
   resources: DraftResource[],
   assignments: DraftAssignment[],
 ): Pick<ProjectDraft, 'resources' | 'assignments'> {
-  const placeholders = resources.filter(({ name, type, stdRate, costPerUse }) => !name && type === 'work' && !stdRate && !costPerUse);
+  const placeholders = resources.filter(
+    ({ name, type, stdRate, costPerUse }) => !name && type === 'work' && !stdRate && !costPerUse,
+  );
   const placeholderKeys = new Set(placeholders.map(({ key }) => key));
   return {
     resources: resources.filter(({ key }) => !placeholderKeys.has(key)),

@@ -18,7 +18,14 @@ function writeRecords(project: Project, name: string) {
 function describeProject({ tasks, dependencies, resources, assignments, baseline, ...project }: Project) {
   const names = new Map([...tasks, ...resources].map(({ id, name }) => [id, name]));
   const replaceIds = (records: object[]) =>
-    records.map((record) => Object.entries(record).sort().map(([key, value]) => `${key} ${/^id$|Id$/.test(key) ? names.get(value) : value}`).join(', ')).sort();
+    records
+      .map((record) =>
+        Object.entries(record)
+          .sort()
+          .map(([key, value]) => `${key} ${/^id$|Id$/.test(key) ? names.get(value) : value}`)
+          .join(', '),
+      )
+      .sort();
   const { name, start, statusDate, currency, calendar } = project;
   const lists = [tasks, dependencies, resources, assignments, baseline?.tasks ?? []].map(replaceIds);
   return { name, start, statusDate, currency, calendar, lists };
@@ -77,7 +84,11 @@ test.each(['EUR', 'JPY', 'KWD'])('export then import keeps every part of a plan 
       C: { durationDays: 2, levelingDelayDays: 3, deadline: '2027-02-01' },
       M: { durationDays: 0, constraintType: 'MFO', constraintDate: '2027-02-03' },
     },
-    dependencies: [['A', 'B'], ['S', 'C', 'SS', 4.5], ['C', 'M', 'FF', -1]],
+    dependencies: [
+      ['A', 'B'],
+      ['S', 'C', 'SS', 4.5],
+      ['C', 'M', 'FF', -1],
+    ],
     resources: {
       Crew: { maxUnits: 2.5, stdRate: 4551, costPerUse: 1001 },
       Sand: { type: 'material', stdRate: 1234, materialLabel: 't' },
