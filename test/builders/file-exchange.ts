@@ -43,6 +43,23 @@ export function listTaskRows(project: Project) {
   }));
 }
 
+/** Replaces each ID by the name of its record, because an import generates new ones. */
+export function describeProject({ tasks, dependencies, resources, assignments, baseline, ...project }: Project) {
+  const names = new Map([...tasks, ...resources].map(({ id, name }) => [id, name]));
+  const replaceIds = (records: object[]) =>
+    records
+      .map((record) =>
+        Object.entries(record)
+          .sort()
+          .map(([key, value]) => `${key} ${/^id$|Id$/.test(key) ? names.get(value) : value}`)
+          .join(', '),
+      )
+      .sort();
+  const { name, start, statusDate, currency, calendar } = project;
+  const lists = [tasks, dependencies, resources, assignments, baseline?.tasks ?? []].map(replaceIds);
+  return { name, start, statusDate, currency, calendar, lists };
+}
+
 /** Matches an `UnreadableFileError` by the cause that the user reads. */
 export function matchReason(pattern: RegExp) {
   return expect.objectContaining({ message: 'This file could not be read', reason: expect.stringMatching(pattern) });

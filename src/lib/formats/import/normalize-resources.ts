@@ -15,8 +15,11 @@ export interface NormalizedResources {
 const UNITS_RANGE = { min: 0, max: 100_000 };
 const QUANTITY_RANGE = { min: 0, max: 1e9 };
 
+/** The cost resource that carries the fixed costs of imported tasks. */
+export const FIXED_COST_NAME = 'Fixed cost';
+
 // The key cannot collide with one from a file, because no format can hold this character.
-const FIXED_COST_RESOURCE: DraftResource = { key: '\0', name: 'Fixed cost', type: 'cost' };
+const FIXED_COST_RESOURCE: DraftResource = { key: '\0', name: FIXED_COST_NAME, type: 'cost' };
 
 function normalizeResource(resource: DraftResource, { repairs, createId }: NormalizationContext): Resource {
   const name = repairs.repairName(resource.name);

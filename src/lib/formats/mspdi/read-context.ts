@@ -1,5 +1,5 @@
 import type { Clock } from '../clock/clock-time';
-import { describeCount, type WarningCollector } from '../warning-collector';
+import { describeCount, type WarningCollector, type WarningText } from '../warning-collector';
 
 export const MSPDI_WARNINGS = {
   'task-calendar': describeCount('task', 'on another calendar', 'They now follow the project calendar'),
@@ -29,7 +29,7 @@ export const MSPDI_WARNINGS = {
     getMessage: () => 'The plan was scheduled from its finish date',
     detail: 'It is now scheduled from its start date',
   },
-};
+} satisfies Record<string, WarningText>;
 
 export interface ReadContext {
   clock: Clock;

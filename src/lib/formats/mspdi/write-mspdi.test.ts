@@ -1,5 +1,5 @@
 import { buildProject } from '@test/builders/build-project';
-import { listTaskRows, reimportProject } from '@test/builders/file-exchange';
+import { describeProject, listTaskRows, reimportProject } from '@test/builders/file-exchange';
 import { ALL_FEATURES, createProjectArbitrary } from '@test/builders/random-project';
 import fc from 'fast-check';
 
@@ -12,23 +12,6 @@ import { mspdiWriter } from './write-mspdi';
 function writeRecords(project: Project, name: string) {
   const root = parseXml(decodeXml(runJobSync(mspdiWriter.write(project))));
   return getChildren(getChild(root, `${name}s`), name);
-}
-
-/** Replaces each ID by the name of its record, because an import generates new ones. */
-function describeProject({ tasks, dependencies, resources, assignments, baseline, ...project }: Project) {
-  const names = new Map([...tasks, ...resources].map(({ id, name }) => [id, name]));
-  const replaceIds = (records: object[]) =>
-    records
-      .map((record) =>
-        Object.entries(record)
-          .sort()
-          .map(([key, value]) => `${key} ${/^id$|Id$/.test(key) ? names.get(value) : value}`)
-          .join(', '),
-      )
-      .sort();
-  const { name, start, statusDate, currency, calendar } = project;
-  const lists = [tasks, dependencies, resources, assignments, baseline?.tasks ?? []].map(replaceIds);
-  return { name, start, statusDate, currency, calendar, lists };
 }
 
 test('an unassigned task has a duration, its format and a remaining duration', () => {
