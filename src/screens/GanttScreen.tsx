@@ -1,12 +1,106 @@
-import type { ReactNode } from 'react';
+import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { IconButton } from '@/components/common/IconButton';
 import { Screen } from '@/components/common/Screen';
+import { UndoButtons } from '@/components/common/UndoButtons';
+import { useBackHandler } from '@/components/common/use-back-handler';
+import { useToastClearance } from '@/components/feedback/ToastProvider';
+import { GanttChart } from '@/components/gantt/GanttChart';
+import { NoResultsState, NoTasksState } from '@/components/gantt/GanttEmptyStates';
+import { GanttToolbar } from '@/components/gantt/toolbar/GanttToolbar';
+import { QueryChips } from '@/components/gantt/toolbar/QueryChips';
+import { SearchHeader } from '@/components/gantt/toolbar/SearchHeader';
+import { useFollowSelection } from '@/components/gantt/use-follow-selection';
+import { useGantt } from '@/components/gantt/use-gantt';
+import { useStableCallback } from '@/components/gantt/use-stable-callback';
 import { ProjectHeader } from '@/components/navigation/ProjectHeader';
+import { useIsPhoneLandscape } from '@/components/navigation/use-is-phone-landscape';
+import { TaskComposer } from '@/components/task-actions/TaskComposer';
+import { spacing } from '@/theme';
+
+/** From this width the toolbar shares the header's row, which leaves more height for tasks. */
+const INLINE_TOOLBAR_SCREEN_WIDTH = 640;
+const MAX_INLINE_TOOLBAR_WIDTH = 470;
+/** The header's own buttons and a short title. */
+const MIN_HEADER_WIDTH = 310;
+
+/** Calls `onShowTask` for the route's `taskId`, then clears it so that the same task can be asked for again. */
+function useTaskIdParameter(onShowTask: (taskId: string) => void): void {
+  const { taskId } = useLocalSearchParams<{ taskId?: string }>();
+  const isFocused = useIsFocused();
+  const showTask = useEffectEvent(onShowTask);
+  useEffect(() => {
+    if (!isFocused || !taskId) return;
+    showTask(taskId);
+    router.setParams({ taskId: undefined });
+  }, [isFocused, taskId]);
+}
 
 export function GanttScreen(): ReactNode {
+  const [dockHeight, setDockHeight] = useState(0);
+  const [isSearchOpen, setIsSearchOpen] = useState(false);
+  const gantt = useGantt(dockHeight);
+  const { project, panes, rows, selection } = gantt;
+  const { mode } = selection;
+  const isComposing = mode.kind === 'compose';
+  const leaveMode = useStableCallback(selection.leaveMode);
+  // Landscape hides the tab bar, which otherwise covers the bottom inset.
+  const { bottom } = useSafeAreaInsets();
+  const bottomInset = useIsPhoneLandscape() ? bottom : 0;
+
+  useFollowSelection(gantt);
+  useTaskIdParameter(selection.showTask);
+  useBackHandler(mode.kind === 'idle' ? undefined : leaveMode);
+  useToastClearance(dockHeight);
+
+  const hasTasks = project.tasks.length > 0;
+  const isToolbarInline = panes.width >= INLINE_TOOLBAR_SCREEN_WIDTH;
+  const header = isSearchOpen ? (
+    <SearchHeader onClose={() => setIsSearchOpen(false)} />
+  ) : (
+    <ProjectHeader>
+      {hasTasks && isToolbarInline && (
+        <GanttToolbar gantt={gantt} width={Math.min(MAX_INLINE_TOOLBAR_WIDTH, panes.width - MIN_HEADER_WIDTH)} />
+      )}
+      <UndoButtons />
+      {hasTasks && <IconButton icon="search-outline" label="Search" onPress={() => setIsSearchOpen(true)} />}
+    </ProjectHeader>
+  );
+
+  function renderBody(): ReactNode {
+    if (!hasTasks) {
+      const startComposing = (): void => selection.setMode({ kind: 'compose', taskId: null });
+      return <NoTasksState onAddTask={isComposing ? undefined : startComposing} />;
+    }
+    if (rows.rowList.rows.length === 0) return <NoResultsState />;
+    return <GanttChart gantt={gantt} bottomInset={bottomInset} onDockHeightChange={setDockHeight} />;
+  }
+
   return (
-    <Screen isTab header={<ProjectHeader />}>
-      {null}
+    <Screen header={header} isTab isFullWidth>
+      {hasTasks && !isToolbarInline && (
+        <View style={styles.toolbar}>
+          <GanttToolbar gantt={gantt} width={panes.width} />
+        </View>
+      )}
+      {hasTasks && <QueryChips project={project} isSearchOpen={isSearchOpen} />}
+      {renderBody()}
+      {isComposing && (
+        <View style={{ paddingBottom: bottomInset }}>
+          <TaskComposer
+            afterTaskId={mode.taskId}
+            onAdded={(taskId) => selection.showTask(taskId, 'compose')}
+            onClose={leaveMode}
+          />
+        </View>
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  toolbar: { marginTop: -spacing.xs, paddingBottom: spacing.xs },
+});

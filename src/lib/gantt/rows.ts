@@ -1,3 +1,4 @@
+import type { EpochDay } from '../calendar/epoch-day';
 import { getOutline } from '../model/outline';
 import type { IsoDate, Project } from '../model/types';
 import { getSchedule } from '../schedule/calculate-schedule';
@@ -112,4 +113,16 @@ export function buildRows(project: Project, options: RowOptions): RowList {
 export function findRowIndex({ rows, rowIndexes }: RowList, taskIndex: number): number {
   const row = rows[rowIndexes[taskIndex]];
   return row?.kind === 'task' && row.node.index === taskIndex ? rowIndexes[taskIndex] : NO_ROW;
+}
+
+/** Returns the first row with work on `day`, else the first with work after it; null when all work ends before it. */
+export function findRowIndexAtDay({ rows }: RowList, day: EpochDay): number | null {
+  let laterRowIndex: number | null = null;
+  for (let index = 0; index < rows.length; index++) {
+    const row = rows[index];
+    if (row.kind === 'group' || (row.node.isSummary && row.isExpanded !== false) || row.node.finishDay < day) continue;
+    if (row.node.startDay <= day) return index;
+    laterRowIndex ??= index;
+  }
+  return laterRowIndex;
 }

@@ -1,4 +1,4 @@
-import { MAX_DAY, MIN_DAY, type EpochDay } from '../calendar/epoch-day';
+import type { EpochDay } from '../calendar/epoch-day';
 import { clamp } from '../clamp';
 import { ZOOM_LEVELS, type ZoomLevel } from '../model/settings';
 import type { Schedule } from '../schedule/types';
@@ -29,14 +29,14 @@ export function getScheduleSpan({ startDay, finishDay }: Schedule): DaySpan {
   return { startDay, endDay: finishDay + 1 };
 }
 
-/** Returns the range of scroll days: the plan and the reference date, each of which can reach the middle. */
+/** Returns the range of scroll days: it covers the plan and the reference date. */
 export function getScrollBounds(
   span: DaySpan,
   referenceDay: EpochDay,
   { width, dayWidth }: Viewport,
 ): [number, number] {
   const halfDayCount = Math.max(width / 2, EDGE_PADDING) / dayWidth;
-  const firstDay = clamp(Math.min(span.startDay, referenceDay), MIN_DAY, MAX_DAY);
+  const firstDay = Math.min(span.startDay, referenceDay);
   return [firstDay - halfDayCount, Math.max(span.endDay, referenceDay + 1) - EDGE_PADDING / dayWidth];
 }
 
@@ -56,11 +56,12 @@ export function getInitialScrollDay(span: DaySpan, referenceDay: EpochDay, viewp
   return Math.max(startScrollDay, getScrollDayForDate(referenceDay, viewport));
 }
 
-/** Returns the nearest scroll day that shows all of `span`, or its start when it is too long. */
+/** Returns the nearest scroll day that shows all of `span` or, when it is too long, fills the viewport with it. */
 export function getScrollDayToReveal(span: DaySpan, scrollDay: number, { width, dayWidth }: Viewport): number {
-  const maxScrollDay = getScrollDayForStart(span, dayWidth);
-  const minScrollDay = span.endDay + (2 * EDGE_PADDING - width) / dayWidth;
-  return Math.min(maxScrollDay, Math.max(minScrollDay, scrollDay));
+  const startScrollDay = getScrollDayForStart(span, dayWidth);
+  // The end of a selected bar has a handle, which needs more room.
+  const endScrollDay = span.endDay + (2 * EDGE_PADDING - width) / dayWidth;
+  return clamp(scrollDay, Math.min(startScrollDay, endScrollDay), Math.max(startScrollDay, endScrollDay));
 }
 
 /** Returns the day width at which `span` fills `width`, up to that of day zoom. */

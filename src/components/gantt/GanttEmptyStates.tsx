@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+
+import { NO_CONDITIONS } from '@/lib/gantt/row-query';
+
+import { Button } from '../common/Button';
+import { EmptyState } from '../common/EmptyState';
+import { useRowQuery } from './use-row-query';
+
+/** `onAddTask` is left out while the composer is already open. */
+export function NoTasksState({ onAddTask }: { onAddTask?(): void }): ReactNode {
+  return (
+    <EmptyState
+      icon="list-outline"
+      title="No tasks yet"
+      message="Type one task a line, such as “Pour slab 3d”, or paste a list. Dates follow by themselves."
+    >
+      {onAddTask && <Button label="Add task" icon="add" onPress={onAddTask} />}
+    </EmptyState>
+  );
+}
+
+export function NoResultsState(): ReactNode {
+  const { updateQuery } = useRowQuery();
+  return (
+    <EmptyState icon="search-outline" title="No tasks match" message="Try other words, or fewer filters.">
+      <Button label="Show all tasks" variant="secondary" onPress={() => updateQuery(NO_CONDITIONS)} />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+
+import type { DaySpan } from '@/lib/gantt/time-scale';
+import { radii, sizes } from '@/theme';
+
+import { Icon } from '../../common/Icon';
+import { createThemedStyles } from '../../common/theme-context';
+import { useChart } from './chart-context';
+
+interface EdgeArrowProps {
+  span: DaySpan;
+  isCritical: boolean;
+  onPress(): void;
+}
+
+/** Points at a bar that is out of view. Screen readers skip it, because selecting the row also shows the bar. */
+export function EdgeArrow({ span: { startDay, endDay }, isCritical, onPress }: EdgeArrowProps): ReactNode {
+  const styles = useStyles();
+  const { scrollDay, timeWindow, panes } = useChart();
+  const { dayWidth } = timeWindow;
+  const { width, dividerX } = panes;
+
+  const positionStyle = useAnimatedStyle(() => {
+    const chartWidth = width - dividerX.get();
+    const isLeft = endDay < scrollDay.get();
+    const isRight = (startDay - scrollDay.get()) * dayWidth > chartWidth;
+    // An unneeded arrow waits beyond the right edge, where it cannot be pressed.
+    const translateX = isLeft ? 0 : chartWidth - (isRight ? sizes.touchTarget : 0);
+    return { opacity: isLeft || isRight ? 1 : 0, transform: [{ translateX }, { scaleX: isLeft ? -1 : 1 }] };
+  });
+
+  return (
+    <Animated.View aria-hidden style={[styles.frame, positionStyle]}>
+      <Pressable
+        testID="edge-arrow"
+        accessible={false}
+        tabIndex={-1}
+        onPress={onPress}
+        style={({ pressed }) => [styles.target, pressed && styles.pressed]}
+      >
+        <View style={styles.face}>
+          <Icon name="arrow-forward" size={13} color={isCritical ? 'criticalDone' : 'textSecondary'} />
+        </View>
+      </Pressable>
+    </Animated.View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) =>
+  StyleSheet.create({
+    frame: { position: 'absolute', top: 0, bottom: 0, left: 0, width: sizes.touchTarget },
+    target: { flex: 1, alignItems: 'flex-end', justifyContent: 'center', paddingRight: 5 },
+    face: {
+      width: 22,
+      height: 22,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: radii.full,
+      borderWidth: StyleSheet.hairlineWidth,
+      borderColor: colors.separator,
+      backgroundColor: colors.surface,
+    },
+    pressed: { opacity: 0.5 },
+  }),
+);

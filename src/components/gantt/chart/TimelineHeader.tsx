@@ -1,0 +1,82 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import type { EpochDay } from '@/lib/calendar/epoch-day';
+import { getHeaderTicks, TICK_PADDING, type HeaderTick } from '@/lib/gantt/header-ticks';
+import { estimateTextWidth } from '@/lib/gantt/text-width';
+import { getStatusLineX } from '@/lib/gantt/time-scale';
+import { getDayOfMonth } from '@/lib/text/display-format';
+import { useDisplayFormat, useSettings } from '@/state/hooks';
+import { MAX_COMPACT_FONT_SCALE, radii, typography } from '@/theme';
+
+import { AppText } from '../../common/AppText';
+import { createThemedStyles } from '../../common/theme-context';
+import { useChart } from './chart-context';
+import { TickLabel } from './TickLabel';
+import { TimeLayer } from './TimeLayer';
+
+const PILL_PADDING = 10;
+
+interface TimelineHeaderProps {
+  referenceDay: EpochDay;
+  onScrollByPage(direction: 1 | -1): void;
+}
+
+/** The dates over the chart, with the label of the status line. */
+export const TimelineHeader = memo(function TimelineHeader(props: TimelineHeaderProps): ReactNode {
+  const { referenceDay, onScrollByPage } = props;
+  const styles = useStyles();
+  const format = useDisplayFormat();
+  const { weekStart } = useSettings();
+  const { geometry, timeWindow } = useChart();
+  const fontSize = typography.micro.fontSize * Math.min(useWindowDimensions().fontScale, MAX_COMPACT_FONT_SCALE);
+  const { major, minor, isMinorCentered } = getHeaderTicks(timeWindow, { weekStart, format, fontSize });
+
+  const hasStatusDate = geometry.project.statusDate !== null;
+  const pillText = hasStatusDate ? `${getDayOfMonth(referenceDay)}` : 'Today';
+  const pillWidth = estimateTextWidth(pillText, fontSize) + PILL_PADDING;
+  const pillLeft = getStatusLineX(timeWindow, referenceDay) - pillWidth / 2;
+
+  function isClearOfPill({ x, width, labelWidth }: HeaderTick): boolean {
+    const left = x + (isMinorCentered ? (width - labelWidth) / 2 : TICK_PADDING);
+    return left + labelWidth <= pillLeft || left >= pillLeft + pillWidth;
+  }
+
+  return (
+    <View
+      accessible
+      accessibilityRole="adjustable"
+      aria-label={`Timeline, ${hasStatusDate ? 'status date' : 'today is'} ${format.formatLongDay(referenceDay)}`}
+      accessibilityActions={[
+        { name: 'increment', label: 'Show later dates' },
+        { name: 'decrement', label: 'Show earlier dates' },
+      ]}
+      onAccessibilityAction={({ nativeEvent }) => onScrollByPage(nativeEvent.actionName === 'increment' ? 1 : -1)}
+      style={styles.header}
+    >
+      <TimeLayer>
+        {major.map((tick) => (
+          <TickLabel key={tick.startDay} tick={tick} tier="major" />
+        ))}
+        {minor.filter(isClearOfPill).map((tick) => (
+          <TickLabel key={tick.startDay} tick={tick} tier={isMinorCentered ? 'centered' : 'minor'} />
+        ))}
+        <View style={[styles.pillFrame, { left: pillLeft, width: pillWidth }]}>
+          <View style={styles.pill}>
+            <AppText variant="microStrong" color="onAccent" numberOfLines={1} isCompact>
+              {pillText}
+            </AppText>
+          </View>
+        </View>
+      </TimeLayer>
+    </View>
+  );
+});
+
+const useStyles = createThemedStyles((colors) =>
+  StyleSheet.create({
+    header: { flex: 1 },
+    pillFrame: { position: 'absolute', bottom: 2, height: '50%', justifyContent: 'center' },
+    pill: { alignItems: 'center', paddingVertical: 1.5, borderRadius: radii.full, backgroundColor: colors.accent },
+  }),
+);

@@ -1,0 +1,86 @@
+import { useCallback, useState } from 'react';
+import { Gesture, type PanGesture } from 'react-native-gesture-handler';
+import { useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { useServices } from '@/services/services-context';
+
+import type { Gantt } from '../use-gantt';
+import { useStableCallback } from '../use-stable-callback';
+
+export const LONG_PRESS_MS = 400;
+
+/** The finger's state, on the UI thread. Each x is from the list's left edge, and each y from the pressed row's top. */
+export interface LinkPointer {
+  startX: number;
+  startY: number;
+  x: number;
+  y: number;
+}
+
+export interface LinkDragControls {
+  /** The y of the pressed row in the list's frame while the finger is down; otherwise null. */
+  rowTop: number | null;
+  pointer: SharedValue<LinkPointer>;
+  /** Returns the long press that starts a link from the bar of a row. */
+  createLinkGesture(rowIndex: number): PanGesture;
+}
+
+interface LinkOptions {
+  pointer: SharedValue<LinkPointer>;
+  windowX: number;
+  onStart(rowIndex: number): void;
+  /** `y` is null when the system cancels the gesture. */
+  onEnd(rowIndex: number, y: number | null): void;
+}
+
+function createLinkDrag(rowIndex: number, { pointer, windowX, onStart, onEnd }: LinkOptions): PanGesture {
+  return Gesture.Pan()
+    .withTestId(`bar-link-${rowIndex}`)
+    .maxPointers(1)
+    .activateAfterLongPress(LONG_PRESS_MS)
+    .onStart(({ absoluteX, y }) => {
+      'worklet';
+      pointer.set({ startX: absoluteX - windowX, startY: y, x: absoluteX - windowX, y });
+      scheduleOnRN(onStart, rowIndex);
+    })
+    .onUpdate(({ translationX, translationY }) => {
+      'worklet';
+      const { startX, startY } = pointer.get();
+      pointer.set({ startX, startY, x: startX + translationX, y: startY + translationY });
+    })
+    .onEnd((_event, isCompleted) => {
+      'worklet';
+      scheduleOnRN(onEnd, rowIndex, isCompleted ? pointer.get().y : null);
+    });
+}
+
+/** A long press on a bar starts a link. Lifting over another row completes it; lifting elsewhere waits for a tap. */
+export function useLinkDrag({ panes, rows, selection, rowScroll }: Gantt): LinkDragControls {
+  const { haptics } = useServices();
+  const [rowTop, setRowTop] = useState<number | null>(null);
+  const pointer = useSharedValue<LinkPointer>({ startX: 0, startY: 0, x: 0, y: 0 });
+  const { windowX, rowHeight } = panes;
+
+  const onStart = useStableCallback((rowIndex: number) => {
+    const row = rows.rowList.rows[rowIndex];
+    if (row?.kind !== 'task') return;
+    haptics.playSelection();
+    selection.setMode({ kind: 'link', taskId: row.node.task.id, rowKey: row.key });
+    setRowTop(rowScroll.getRowTop(rowIndex));
+  });
+
+  const onEnd = useStableCallback((rowIndex: number, y: number | null) => {
+    setRowTop(null);
+    if (y === null || selection.mode.kind !== 'link') return;
+    const listY = rowScroll.getRowTop(rowIndex) + y;
+    const row = rows.rowList.rows[rowIndex + Math.floor(y / rowHeight)];
+    if (row?.kind === 'task' && listY >= 0 && listY <= rowScroll.visibleHeight) selection.pressRow(row);
+  });
+
+  const createLinkGesture = useCallback(
+    (rowIndex: number) => createLinkDrag(rowIndex, { pointer, windowX, onStart, onEnd }),
+    [pointer, windowX, onStart, onEnd],
+  );
+  return { rowTop, pointer, createLinkGesture };
+}

@@ -1,0 +1,84 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import {
+  DEFAULT_ROW_QUERY,
+  GROUPING_LABELS,
+  removeStaleConditions,
+  SORT_KEY_LABELS,
+  TASK_FILTER_LABELS,
+  type RowQuery,
+} from '@/lib/gantt/row-query';
+import { getResource } from '@/lib/model/assignment-index';
+import { getTask } from '@/lib/model/outline';
+import type { Project } from '@/lib/model/types';
+import { toggleItem } from '@/lib/toggle-item';
+import { spacing } from '@/theme';
+
+import { Button } from '../../common/Button';
+import { Chip } from '../../common/Chip';
+import { useRowQuery } from '../use-row-query';
+
+interface QueryChip {
+  label: string;
+  /** The change that takes this part out of the query. */
+  removal: Partial<RowQuery>;
+}
+
+function listChips(project: Project, query: RowQuery): QueryChip[] {
+  const { searchText, filters, resourceIds, chainTaskId, sortKey, grouping } = query;
+  const chips: QueryChip[] = [];
+  if (searchText.trim() !== '') chips.push({ label: `“${searchText.trim()}”`, removal: { searchText: '' } });
+  if (chainTaskId !== null) {
+    chips.push({ label: `Chain of ${getTask(project, chainTaskId).name}`, removal: { chainTaskId: null } });
+  }
+  for (const filter of filters) {
+    chips.push({ label: TASK_FILTER_LABELS[filter], removal: { filters: toggleItem(filters, filter) } });
+  }
+  for (const id of resourceIds) {
+    chips.push({ label: getResource(project, id).name, removal: { resourceIds: toggleItem(resourceIds, id) } });
+  }
+  if (sortKey !== 'wbs') chips.push({ label: `Sort: ${SORT_KEY_LABELS[sortKey]}`, removal: { sortKey: 'wbs' } });
+  if (grouping !== 'none') chips.push({ label: `Group: ${GROUPING_LABELS[grouping]}`, removal: { grouping: 'none' } });
+  return chips;
+}
+
+interface QueryChipsProps {
+  project: Project;
+  /** The search text has no chip while its field is on screen. */
+  isSearchOpen: boolean;
+}
+
+/** Shows each part of the query that is in effect. A tap removes it. */
+export function QueryChips({ project, isSearchOpen }: QueryChipsProps): ReactNode {
+  const { query, updateQuery } = useRowQuery();
+  const chips = listChips(project, removeStaleConditions(isSearchOpen ? { ...query, searchText: '' } : query, project));
+  if (chips.length === 0) return null;
+  return (
+    <View style={styles.row}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.chips}
+      >
+        {chips.map(({ label, removal }, index) => (
+          <Chip
+            key={index}
+            label={label}
+            accessibilityLabel={`Remove ${label}`}
+            trailingIcon="close"
+            isSelected
+            onPress={() => updateQuery(removal)}
+          />
+        ))}
+      </ScrollView>
+      {chips.length > 1 && <Button label="Clear" variant="plain" onPress={() => updateQuery(DEFAULT_ROW_QUERY)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', marginTop: -spacing.xs, paddingRight: spacing.xs },
+  chips: { gap: 6, paddingHorizontal: 10 },
+});

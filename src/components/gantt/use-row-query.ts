@@ -1,0 +1,8 @@
+import { useStore } from 'zustand';
+
+import type { GanttViewState } from '@/state/gantt-view-store';
+import { useStores } from '@/state/stores-context';
+
+export function useRowQuery(): GanttViewState {
+  return useStore(useStores().ganttView);
+}

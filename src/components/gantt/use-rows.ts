@@ -1,0 +1,75 @@
+import { useDeferredValue, useMemo } from 'react';
+
+import { NO_CONDITIONS, removeStaleConditions, type RowQuery } from '@/lib/gantt/row-query';
+import { buildRows, findRowIndex, NO_ROW, type GanttRow, type RowList } from '@/lib/gantt/rows';
+import { findTaskIndex, getAncestorIndexes, getOutline } from '@/lib/model/outline';
+import type { Project } from '@/lib/model/types';
+import { toggleItem } from '@/lib/toggle-item';
+import { useOpenProject, useToday } from '@/state/hooks';
+import { useStores } from '@/state/stores-context';
+
+import { useRowQuery } from './use-row-query';
+
+export interface Rows {
+  rowList: RowList;
+  /** The query that `rowList` was built from. It trails the stored one while the user types. */
+  query: RowQuery;
+  toggleRow(row: GanttRow): void;
+  setAllExpanded(isExpanded: boolean): void;
+  expandAncestors(taskId: string): void;
+  /** Gives the task a row, by expanding its ancestors and dropping whatever in the query hides it. */
+  unhideTask(taskId: string): void;
+}
+
+export function useRows(project: Project): Rows {
+  const { openProject } = useStores();
+  const today = useToday();
+  const { query: storedQuery, updateQuery } = useRowQuery();
+  const query = useDeferredValue(storedQuery);
+  const collapsedTaskIds = useOpenProject((state) => state.view.collapsedTaskIds);
+  const updateView = useOpenProject((state) => state.updateView);
+  const rowList = useMemo(
+    () => buildRows(project, { query: removeStaleConditions(query, project), collapsedTaskIds, today }),
+    [project, query, collapsedTaskIds, today],
+  );
+
+  // These two read the store, because a task that was just added is not yet in `project`.
+  function expandAncestors(taskId: string): void {
+    const latestProject = openProject.getState().project ?? project;
+    const { tasks } = latestProject;
+    const taskIndex = findTaskIndex(latestProject, taskId);
+    if (taskIndex === undefined) return;
+    const ancestorIds = getAncestorIndexes(getOutline(tasks), taskIndex).map((index) => tasks[index].id);
+    const remainingIds = collapsedTaskIds.filter((id) => !ancestorIds.includes(id));
+    if (remainingIds.length < collapsedTaskIds.length) updateView({ collapsedTaskIds: remainingIds });
+  }
+
+  function unhideTask(taskId: string): void {
+    const latestProject = openProject.getState().project ?? project;
+    const taskIndex = findTaskIndex(latestProject, taskId);
+    if (taskIndex === undefined) return;
+    expandAncestors(taskId);
+    const latestQuery = removeStaleConditions(storedQuery, latestProject);
+    const expandedRows = buildRows(latestProject, { query: latestQuery, collapsedTaskIds: [], today });
+    if (findRowIndex(expandedRows, taskIndex) !== NO_ROW) return;
+    const grouping = latestProject.tasks[taskIndex].type === 'summary' ? 'none' : storedQuery.grouping;
+    updateQuery({ ...NO_CONDITIONS, grouping, collapsedGroupKeys: [] });
+  }
+
+  function toggleRow(row: GanttRow): void {
+    if (row.kind === 'group') updateQuery({ collapsedGroupKeys: toggleItem(storedQuery.collapsedGroupKeys, row.key) });
+    else updateView({ collapsedTaskIds: toggleItem(collapsedTaskIds, row.node.task.id) });
+  }
+
+  function setAllExpanded(isExpanded: boolean): void {
+    if (query.grouping === 'none') {
+      const summaryIds = project.tasks.filter(({ type }) => type === 'summary').map(({ id }) => id);
+      updateView({ collapsedTaskIds: isExpanded ? [] : summaryIds });
+    } else {
+      const groupKeys = rowList.rows.filter(({ kind }) => kind === 'group').map(({ key }) => key);
+      updateQuery({ collapsedGroupKeys: isExpanded ? [] : groupKeys });
+    }
+  }
+
+  return { rowList, query, toggleRow, setAllExpanded, expandAncestors, unhideTask };
+}

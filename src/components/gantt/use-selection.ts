@@ -1,0 +1,85 @@
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+
+import { findRowIndex, NO_ROW, type RowList, type TaskRow } from '@/lib/gantt/rows';
+import { findTaskIndex } from '@/lib/model/outline';
+import type { Project } from '@/lib/model/types';
+import { toggleItem } from '@/lib/toggle-item';
+
+import { useTaskActions } from '../task-actions/use-task-actions';
+import type { Rows } from './use-rows';
+
+/** What a tap on a row does, and what is docked under the chart. */
+export type Mode =
+  | { kind: 'idle' }
+  /** `rowKey` tells apart the rows of a task that is in several groups. */
+  | { kind: 'task' | 'link'; taskId: string; rowKey?: string }
+  | { kind: 'compose'; taskId: string | null; rowKey?: string }
+  | { kind: 'multiple'; taskIds: readonly string[] };
+
+export const IDLE_MODE: Mode = { kind: 'idle' };
+
+export interface Selection {
+  mode: Mode;
+  /** The row of the mode's one task, or `NO_ROW`. */
+  rowIndex: number;
+  setMode(mode: Mode): void;
+  /** Selects the task even when it is collapsed away or filtered out. */
+  showTask(taskId: string, kind?: 'task' | 'compose'): void;
+  pressRow(row: TaskRow): void;
+  /** Steps back: from linking to the task’s card, and from any other mode to no selection. */
+  leaveMode(): void;
+}
+
+function findModeRowIndex(mode: Mode, project: Project, rowList: RowList): number {
+  if (!('taskId' in mode) || mode.taskId === null) return NO_ROW;
+  const keyIndex = rowList.rows.findIndex(({ key }) => key === mode.rowKey);
+  if (keyIndex !== NO_ROW) return keyIndex;
+  const taskIndex = findTaskIndex(project, mode.taskId);
+  return taskIndex === undefined ? NO_ROW : findRowIndex(rowList, taskIndex);
+}
+
+function resolveMode(mode: Mode, project: Project, rowIndex: number): Mode {
+  // A card must describe a row on screen. A link may start from one that a search for its successor has hidden.
+  if (mode.kind === 'task' && rowIndex === NO_ROW) return IDLE_MODE;
+  if (mode.kind === 'link' && findTaskIndex(project, mode.taskId) === undefined) return IDLE_MODE;
+  return mode.kind === 'multiple' && project.tasks.length === 0 ? IDLE_MODE : mode;
+}
+
+export function useSelection(project: Project, { rowList, unhideTask, expandAncestors }: Rows): Selection {
+  const actions = useTaskActions();
+  const [chosenMode, setMode] = useState(IDLE_MODE);
+  const rowIndex = useMemo(() => findModeRowIndex(chosenMode, project, rowList), [chosenMode, project, rowList]);
+  const mode = resolveMode(chosenMode, project, rowIndex);
+
+  // An indent can move the selected task into a collapsed summary.
+  const keepRowExpanded = useEffectEvent(() => {
+    if (chosenMode.kind === 'task') expandAncestors(chosenMode.taskId);
+  });
+  useEffect(() => keepRowExpanded(), [project.tasks]);
+
+  function pressRow({ key: rowKey, node }: TaskRow): void {
+    const taskId = node.task.id;
+    if (mode.kind === 'multiple') {
+      setMode({ ...mode, taskIds: toggleItem(mode.taskIds, taskId) });
+    } else if (mode.kind === 'link') {
+      // A refused link keeps the mode, so that another successor can be chosen.
+      if (taskId !== mode.taskId && actions.link(mode.taskId, taskId)) setMode({ kind: 'task', taskId, rowKey });
+    } else if (mode.kind === 'task' && rowList.rows[rowIndex].key === rowKey) {
+      actions.openEditor(taskId);
+    } else {
+      setMode({ kind: mode.kind === 'compose' ? 'compose' : 'task', taskId, rowKey });
+    }
+  }
+
+  return {
+    mode,
+    rowIndex,
+    setMode,
+    pressRow,
+    showTask(taskId, kind = 'task') {
+      unhideTask(taskId);
+      setMode({ kind, taskId });
+    },
+    leaveMode: () => setMode(mode.kind === 'link' ? { ...mode, kind: 'task' } : IDLE_MODE),
+  };
+}

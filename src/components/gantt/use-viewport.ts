@@ -1,0 +1,127 @@
+import { useLayoutEffect, useMemo, useState } from 'react';
+import { Easing, useAnimatedReaction, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { toEpochDay, type EpochDay } from '@/lib/calendar/epoch-day';
+import { clamp } from '@/lib/clamp';
+import { DAY_WIDTHS, type DaySpan, type TimeWindow } from '@/lib/gantt/time-scale';
+import {
+  findNextZoom,
+  getFitDayWidth,
+  getInitialScrollDay,
+  getScheduleSpan,
+  getScrollBounds,
+  getScrollDayForDate,
+  getScrollDayForStart,
+  getScrollDayToReveal,
+  getTimeWindow,
+  getWindowMargin,
+} from '@/lib/gantt/viewport';
+import type { ZoomLevel } from '@/lib/model/settings';
+import type { Project } from '@/lib/model/types';
+import { getSchedule } from '@/lib/schedule/calculate-schedule';
+import { getReferenceDate } from '@/lib/schedule/reference-date';
+import { useServices } from '@/services/services-context';
+import { useOpenProject, useToday } from '@/state/hooks';
+import { motion } from '@/theme';
+
+import type { Panes } from './use-panes';
+
+/** The chart's position in time. Panning changes only `scrollDay`, on the UI thread, until it nears the window's end. */
+export interface ChartViewport {
+  /** The fractional epoch day at the chart's left edge. */
+  scrollDay: SharedValue<number>;
+  minScrollDay: number;
+  maxScrollDay: number;
+  timeWindow: TimeWindow;
+  referenceDay: EpochDay;
+  /** Null while the project is fitted to the screen. */
+  zoom: ZoomLevel | null;
+  /** The date at `focalX` in the chart stays where it is. */
+  setZoom(zoom: ZoomLevel, focalX?: number): void;
+  stepZoom(direction: 'in' | 'out', focalX: number): void;
+  fitProject(): void;
+  scrollToReferenceDay(): void;
+  scrollByPage(direction: 1 | -1): void;
+  revealSpan(span: DaySpan): void;
+}
+
+export function useViewport(project: Project, panes: Panes): ChartViewport {
+  const { haptics } = useServices();
+  const storedZoom = useOpenProject((state) => state.view.zoom);
+  const updateView = useOpenProject((state) => state.updateView);
+  const referenceDay = toEpochDay(getReferenceDate(project, useToday()));
+  const span = getScheduleSpan(getSchedule(project));
+
+  const [fitDayWidth, setFitDayWidth] = useState<number | null>(null);
+  const dayWidth = fitDayWidth ?? DAY_WIDTHS[storedZoom];
+  // A hidden chart keeps a usable position for when it returns.
+  const width = panes.chartWidth === 0 ? panes.width / 2 : panes.chartWidth;
+  const viewport = useMemo(() => ({ width, dayWidth }), [width, dayWidth]);
+  const margin = getWindowMargin(panes.width);
+  const [minScrollDay, maxScrollDay] = getScrollBounds(span, referenceDay, viewport);
+
+  // The window is drawn around the anchor. After a jump, the scroll position follows once that window is drawn.
+  const [anchor, setAnchor] = useState({ day: getInitialScrollDay(span, referenceDay, viewport), isJump: false });
+  const timeWindow = useMemo(() => getTimeWindow(anchor.day, viewport, margin), [anchor.day, viewport, margin]);
+  const scrollDay = useSharedValue(anchor.day);
+  const anchorDay = useSharedValue(anchor.day);
+
+  useLayoutEffect(() => {
+    if (!anchor.isJump) return;
+    anchorDay.set(anchor.day);
+    scrollDay.set(anchor.day);
+  }, [anchor, anchorDay, scrollDay]);
+
+  useAnimatedReaction(
+    () => scrollDay.get(),
+    (day) => {
+      if (Math.abs(day - anchorDay.get()) * dayWidth <= margin / 2) return;
+      anchorDay.set(day);
+      scheduleOnRN(setAnchor, { day, isJump: false });
+    },
+    [dayWidth, margin],
+  );
+
+  function scrollToDay(day: number): void {
+    const distance = Math.abs(day - scrollDay.get()) * dayWidth;
+    if (distance > margin) setAnchor({ day, isJump: true });
+    else if (distance > 0) scrollDay.set(withTiming(day, { duration: motion.enter, easing: Easing.out(Easing.cubic) }));
+  }
+
+  function setZoom(zoom: ZoomLevel, focalX?: number): void {
+    const nextViewport = { width, dayWidth: DAY_WIDTHS[zoom] };
+    const x = clamp(focalX ?? width / 3, 0, width);
+    const day = scrollDay.get() + x / dayWidth - x / nextViewport.dayWidth;
+    // A button has no focal date, so it spends no room on the time before the plan.
+    const firstDay = Math.min(scrollDay.get(), getScrollDayForStart(span, nextViewport.dayWidth));
+    setAnchor({ day: focalX === undefined ? Math.max(day, firstDay) : day, isJump: true });
+    setFitDayWidth(null);
+    updateView({ zoom });
+  }
+
+  return {
+    scrollDay,
+    minScrollDay,
+    maxScrollDay,
+    timeWindow,
+    referenceDay,
+    zoom: fitDayWidth === null ? storedZoom : null,
+    setZoom,
+    stepZoom(direction, focalX) {
+      const zoom = findNextZoom(dayWidth, direction);
+      if (zoom === null) return;
+      haptics.playSelection();
+      setZoom(zoom, focalX);
+    },
+    fitProject() {
+      const nextDayWidth = getFitDayWidth(span, width);
+      setFitDayWidth(nextDayWidth);
+      setAnchor({ day: getScrollDayForStart(span, nextDayWidth), isJump: true });
+    },
+    scrollToReferenceDay: () => scrollToDay(getScrollDayForDate(referenceDay, viewport)),
+    scrollByPage: (direction) =>
+      scrollToDay(clamp(scrollDay.get() + (direction * width) / dayWidth, minScrollDay, maxScrollDay)),
+    revealSpan: (barSpan) => scrollToDay(getScrollDayToReveal(barSpan, scrollDay.get(), viewport)),
+  };
+}
