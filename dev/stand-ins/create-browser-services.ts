@@ -10,6 +10,7 @@ import { browserFilePicker, browserPdfPrinter, browserShareSheet, browserViewCap
 import { createBrowserStorage } from './browser-storage';
 import { BrowserConfirmDialog } from './BrowserConfirmDialog';
 import { BrowserDatePicker } from './BrowserDatePicker';
+import { holdLongPressTouches } from './hold-long-press';
 
 const browserForeground: ForegroundState = {
   subscribe(onChange) {
@@ -25,6 +26,7 @@ const browserForeground: ForegroundState = {
 const doNothing = (): void => {};
 
 export function createBrowserServices(): Services {
+  holdLongPressTouches();
   return {
     storage: createBrowserStorage(),
     filePicker: browserFilePicker,

@@ -93,7 +93,10 @@ export function GanttChart({ gantt, bottomInset, onDockHeightChange }: GanttChar
           list={<View style={styles.divider} />}
           chart={
             <TimeLayer>
-              <View testID="status-line" style={[styles.statusLine, { left: getStatusLineX(timeWindow, referenceDay) }]} />
+              <View
+                testID="status-line"
+                style={[styles.statusLine, { left: getStatusLineX(timeWindow, referenceDay) }]}
+              />
             </TimeLayer>
           }
         />
@@ -101,7 +104,10 @@ export function GanttChart({ gantt, bottomInset, onDockHeightChange }: GanttChar
         {linkDrag.rowTop !== null && (
           <DraggedLink pointer={linkDrag.pointer} rowTop={linkDrag.rowTop} rowIndex={selection.rowIndex} />
         )}
-        <View onLayout={({ nativeEvent }) => onDockHeightChange(nativeEvent.layout.height)} style={[styles.dock, { paddingBottom: bottomInset }]}>
+        <View
+          onLayout={({ nativeEvent }) => onDockHeightChange(nativeEvent.layout.height)}
+          style={[styles.dock, { paddingBottom: bottomInset }]}
+        >
           {impact ? <ImpactNotice impact={impact} /> : <GanttDock gantt={gantt} />}
         </View>
       </View>

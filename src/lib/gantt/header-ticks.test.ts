@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { toEpochDay } from '../calendar/epoch-day';
 import { createDisplayFormat } from '../text/display-format';
-import { getHeaderTicks, TICK_PADDING } from './header-ticks';
+import { avoidMarker, getHeaderTicks, TICK_PADDING } from './header-ticks';
 import { DAY_WIDTHS, getWindowWidth } from './time-scale';
 
 const OPTIONS = { weekStart: 1, format: createDisplayFormat('en-GB', '2027-01-04'), fontSize: 11 };
@@ -34,6 +34,18 @@ test('month zoom shows months under years', () => {
 
 test('a smaller scale shows quarters', () => {
   expect(getLabels('2027-01-01', 365, 0.5)).toEqual([['2027'], ['Q1', 'Q2', 'Q3', 'Q4']]);
+});
+
+test.each([
+  ['leaves out the week', DAY_WIDTHS.week, ['8', '15', '22', '29']],
+  ['moves the month', DAY_WIDTHS.month, ['Mar']],
+])('a marker over the first label %s', (_name, dayWidth, expectedLabels) => {
+  const startDay = toEpochDay('2027-03-01');
+  const ticks = getHeaderTicks({ startDay, endDay: startDay + 31, dayWidth }, OPTIONS);
+
+  const clearTicks = avoidMarker(ticks, { left: 0, right: 20 }, dayWidth);
+
+  expect(clearTicks.filter(({ x }) => x >= 20).map(({ label }) => label)).toEqual(expectedLabels);
 });
 
 test('ticks tile the window, and each label fits its tick, in any locale and at any scale', () => {

@@ -1,5 +1,6 @@
 import { fromDayjs, getWeekday, toDayjs, type EpochDay } from '../calendar/epoch-day';
 import { getDayOfMonth, type DisplayFormat } from '../text/display-format';
+import type { Extent } from './bar-paths';
 import { estimateTextWidth } from './text-width';
 import { getX, type TimeWindow } from './time-scale';
 
@@ -127,4 +128,16 @@ export function getHeaderTicks(timeWindow: TimeWindow, options: HeaderOptions): 
     minor: buildTicks(minor, timeWindow, options.fontSize),
     isMinorCentered: minor.minDayCount === 1,
   };
+}
+
+/** Returns the minor ticks whose labels are clear of `marker`. The label of a month or more moves past it if it can. */
+export function avoidMarker({ minor, isMinorCentered }: HeaderTicks, marker: Extent, dayWidth: number): HeaderTick[] {
+  return minor.flatMap((tick) => {
+    const { x, width, labelWidth } = tick;
+    const labelX = x + (isMinorCentered ? (width - labelWidth) / 2 : TICK_PADDING);
+    if (labelX + labelWidth <= marker.left || labelX >= marker.right) return [tick];
+    const remainingWidth = x + width - marker.right;
+    const canMove = Math.round(width / dayWidth) > 7 && labelWidth + TICK_PADDING <= remainingWidth;
+    return canMove ? [{ ...tick, x: marker.right, width: remainingWidth }] : [];
+  });
 }

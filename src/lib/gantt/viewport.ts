@@ -52,8 +52,9 @@ export function getScrollDayForStart(span: DaySpan, dayWidth: number): number {
 /** Returns the scroll day on opening: at the reference date, or at the plan's start when that date is outside it. */
 export function getInitialScrollDay(span: DaySpan, referenceDay: EpochDay, viewport: Viewport): number {
   const startScrollDay = getScrollDayForStart(span, viewport.dayWidth);
-  if (referenceDay < span.startDay || referenceDay >= span.endDay) return startScrollDay;
-  return Math.max(startScrollDay, getScrollDayForDate(referenceDay, viewport));
+  const isInPlan = referenceDay >= span.startDay && referenceDay < span.endDay;
+  const isNearStart = (referenceDay - startScrollDay) * viewport.dayWidth < viewport.width / 2;
+  return isInPlan && !isNearStart ? getScrollDayForDate(referenceDay, viewport) : startScrollDay;
 }
 
 /** Returns the nearest scroll day that shows all of `span` or, when it is too long, fills the viewport with it. */

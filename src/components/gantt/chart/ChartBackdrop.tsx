@@ -30,10 +30,14 @@ export const ChartBackdrop = memo(function ChartBackdrop(): ReactNode {
           {spans.map(({ startDay, endDay }) => (
             <View
               key={startDay}
-              style={[styles.shade, { left: getX(timeWindow, startDay), width: (endDay - startDay) * timeWindow.dayWidth }]}
+              style={[
+                styles.shade,
+                { left: getX(timeWindow, startDay), width: (endDay - startDay) * timeWindow.dayWidth },
+              ]}
             />
           ))}
-          {hasGridLines && ticks.minor.map(({ startDay, x }) => <View key={startDay} style={[styles.line, { left: x }]} />)}
+          {hasGridLines &&
+            ticks.minor.map(({ startDay, x }) => <View key={startDay} style={[styles.line, { left: x }]} />)}
         </TimeLayer>
       }
     />

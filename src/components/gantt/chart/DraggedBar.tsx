@@ -96,7 +96,13 @@ export function DraggedBar({ drag, pointer, impact }: DraggedBarProps): ReactNod
 const useStyles = createThemedStyles((colors) =>
   StyleSheet.create({
     overlay: { position: 'absolute', inset: 0, pointerEvents: 'none' },
-    landing: { position: 'absolute', borderRadius: 4, borderWidth: 1.5, borderStyle: 'dashed', borderColor: colors.text },
+    landing: {
+      position: 'absolute',
+      borderRadius: 4,
+      borderWidth: 1.5,
+      borderStyle: 'dashed',
+      borderColor: colors.text,
+    },
     bar: {
       position: 'absolute',
       left: 0,

@@ -2,7 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { EpochDay } from '@/lib/calendar/epoch-day';
-import { getHeaderTicks, TICK_PADDING, type HeaderTick } from '@/lib/gantt/header-ticks';
+import { avoidMarker, getHeaderTicks } from '@/lib/gantt/header-ticks';
 import { estimateTextWidth } from '@/lib/gantt/text-width';
 import { getStatusLineX } from '@/lib/gantt/time-scale';
 import { getDayOfMonth } from '@/lib/text/display-format';
@@ -15,7 +15,7 @@ import { useChart } from './chart-context';
 import { TickLabel } from './TickLabel';
 import { TimeLayer } from './TimeLayer';
 
-const PILL_PADDING = 10;
+const PILL_PADDING = 6;
 
 interface TimelineHeaderProps {
   referenceDay: EpochDay;
@@ -30,17 +30,13 @@ export const TimelineHeader = memo(function TimelineHeader(props: TimelineHeader
   const { weekStart } = useSettings();
   const { geometry, timeWindow } = useChart();
   const fontSize = typography.micro.fontSize * Math.min(useWindowDimensions().fontScale, MAX_COMPACT_FONT_SCALE);
-  const { major, minor, isMinorCentered } = getHeaderTicks(timeWindow, { weekStart, format, fontSize });
+  const ticks = getHeaderTicks(timeWindow, { weekStart, format, fontSize });
 
   const hasStatusDate = geometry.project.statusDate !== null;
   const pillText = hasStatusDate ? `${getDayOfMonth(referenceDay)}` : 'Today';
-  const pillWidth = estimateTextWidth(pillText, fontSize) + PILL_PADDING;
+  const pillWidth = estimateTextWidth(pillText.padEnd(2, '0'), fontSize) + PILL_PADDING;
   const pillLeft = getStatusLineX(timeWindow, referenceDay) - pillWidth / 2;
-
-  function isClearOfPill({ x, width, labelWidth }: HeaderTick): boolean {
-    const left = x + (isMinorCentered ? (width - labelWidth) / 2 : TICK_PADDING);
-    return left + labelWidth <= pillLeft || left >= pillLeft + pillWidth;
-  }
+  const minorTicks = avoidMarker(ticks, { left: pillLeft, right: pillLeft + pillWidth }, timeWindow.dayWidth);
 
   return (
     <View
@@ -55,11 +51,11 @@ export const TimelineHeader = memo(function TimelineHeader(props: TimelineHeader
       style={styles.header}
     >
       <TimeLayer>
-        {major.map((tick) => (
+        {ticks.major.map((tick) => (
           <TickLabel key={tick.startDay} tick={tick} tier="major" />
         ))}
-        {minor.filter(isClearOfPill).map((tick) => (
-          <TickLabel key={tick.startDay} tick={tick} tier={isMinorCentered ? 'centered' : 'minor'} />
+        {minorTicks.map((tick) => (
+          <TickLabel key={tick.startDay} tick={tick} tier={ticks.isMinorCentered ? 'centered' : 'minor'} />
         ))}
         <View style={[styles.pillFrame, { left: pillLeft, width: pillWidth }]}>
           <View style={styles.pill}>

@@ -61,8 +61,15 @@ export function FilterSheet({ project, onClose }: FilterSheetProps): ReactNode {
           <Button label="Reset" variant="plain" onPress={() => updateQuery({ filters: [], resourceIds: [] })} />
         ) : undefined
       }
-      contentHeight={(TASK_FILTERS.length + resources.length) * (sizes.row + 1) + (hasResources ? SECTION_HEADER_HEIGHT : 0)}
-      footer={<Button label={matchCount === 0 ? 'No tasks match' : `Show ${formatCount(matchCount, 'task')}`} onPress={onClose} />}
+      contentHeight={
+        (TASK_FILTERS.length + resources.length) * (sizes.row + 1) + (hasResources ? SECTION_HEADER_HEIGHT : 0)
+      }
+      footer={
+        <Button
+          label={matchCount === 0 ? 'No tasks match' : `Show ${formatCount(matchCount, 'task')}`}
+          onPress={onClose}
+        />
+      }
       hasOwnScroll
       onClose={onClose}
     >

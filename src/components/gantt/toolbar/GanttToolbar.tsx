@@ -45,11 +45,40 @@ export function GanttToolbar({ gantt, width }: GanttToolbarProps): ReactNode {
   }
 
   const actions: ToolbarAction[] = [
-    { label: 'Filter', icon: 'funnel-outline', minWidth: 0, isActive: hasFilters(query), onPress: () => setOpenSheet('filter') },
-    { label: 'Sort', icon: 'swap-vertical-outline', minWidth: 350, isActive: query.sortKey !== 'wbs', onPress: () => setOpenSheet('sort') },
-    { label: 'Group', icon: 'layers-outline', minWidth: 390, isActive: query.grouping !== 'none', onPress: () => setOpenSheet('group') },
-    { label: project.statusDate === null ? 'Go to today' : 'Go to the status date', icon: 'locate-outline', minWidth: 0, onPress: goToReferenceDay },
-    { label: 'Fit the project', icon: 'scan-outline', minWidth: 440, isActive: viewport.zoom === null, onPress: viewport.fitProject },
+    {
+      label: 'Filter',
+      icon: 'funnel-outline',
+      minWidth: 0,
+      isActive: hasFilters(query),
+      onPress: () => setOpenSheet('filter'),
+    },
+    {
+      label: 'Sort',
+      icon: 'swap-vertical-outline',
+      minWidth: 350,
+      isActive: query.sortKey !== 'wbs',
+      onPress: () => setOpenSheet('sort'),
+    },
+    {
+      label: 'Group',
+      icon: 'layers-outline',
+      minWidth: 390,
+      isActive: query.grouping !== 'none',
+      onPress: () => setOpenSheet('group'),
+    },
+    {
+      label: project.statusDate === null ? 'Go to today' : 'Go to the status date',
+      icon: 'locate-outline',
+      minWidth: 0,
+      onPress: goToReferenceDay,
+    },
+    {
+      label: 'Fit the project',
+      icon: 'scan-outline',
+      minWidth: 440,
+      isActive: viewport.zoom === null,
+      onPress: viewport.fitProject,
+    },
   ];
 
   return (
@@ -65,9 +94,21 @@ export function GanttToolbar({ gantt, width }: GanttToolbarProps): ReactNode {
         {actions
           .filter(({ minWidth }) => minWidth <= width)
           .map(({ label, icon, isActive, onPress }) => (
-            <IconButton key={label} variant="outlined" icon={icon} label={label} isActive={isActive} onPress={onPress} />
+            <IconButton
+              key={label}
+              variant="outlined"
+              icon={icon}
+              label={label}
+              isActive={isActive}
+              onPress={onPress}
+            />
           ))}
-        <IconButton variant="outlined" icon="options-outline" label="View options" onPress={() => setOpenSheet('view')} />
+        <IconButton
+          variant="outlined"
+          icon="options-outline"
+          label="View options"
+          onPress={() => setOpenSheet('view')}
+        />
       </View>
       {openSheet === 'filter' && <FilterSheet project={project} onClose={closeSheet} />}
       {openSheet === 'sort' && <SortSheet onClose={closeSheet} />}

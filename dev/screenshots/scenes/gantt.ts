@@ -1,0 +1,190 @@
+import { test, type Page } from '@playwright/test';
+import { buildProject } from '@test/builders/build-project';
+import { buildFiveYearProject } from '@test/builders/gantt-projects';
+
+import { toIsoDate } from '@/lib/calendar/epoch-day';
+import type { Project } from '@/lib/model/types';
+import { getSchedule } from '@/lib/schedule/calculate-schedule';
+
+import { getBar, getRow, selectZoom, tapButton } from '../../../e2e/support/gantt';
+import { openProject } from '../../../e2e/support/open-app';
+import { connectTouchScreen, getCenter } from '../../../e2e/support/touch';
+import { captureScreen } from '../capture';
+
+function buildFitOut(): Project {
+  const project = buildProject({
+    name: 'Harbour Street fit-out',
+    start: '2027-03-01',
+    statusDate: '2027-03-10',
+    tasks: {
+      'Strip-out': {
+        children: {
+          'Remove ceilings': { durationDays: 2, percentComplete: 100, actualStart: '2027-03-01', actualFinish: '2027-03-02' },
+          'Clear partitions': { durationDays: 3, percentComplete: 100, actualStart: '2027-03-03', actualFinish: '2027-03-05' },
+        },
+      },
+      Services: {
+        children: {
+          'Electrical first fix': { durationDays: 5, percentComplete: 60, actualStart: '2027-03-08' },
+          'Plumbing first fix': { durationDays: 4, percentComplete: 50, actualStart: '2027-03-08' },
+          Inspection: 0,
+        },
+      },
+      Interior: {
+        children: {
+          'Order joinery': { durationDays: 3, deadline: '2027-03-17' },
+          Plasterboard: 5,
+          'Skim and dry': 4,
+          'Floor screed': 3,
+          Decoration: 6,
+        },
+      },
+      Handover: { children: { 'Fit joinery': 4, Snagging: 3, 'Keys to the client': 0 } },
+    },
+    dependencies: [
+      ['Remove ceilings', 'Clear partitions'],
+      ['Clear partitions', 'Electrical first fix'],
+      ['Clear partitions', 'Plumbing first fix'],
+      ['Electrical first fix', 'Inspection'],
+      ['Inspection', 'Plasterboard'],
+      ['Plasterboard', 'Skim and dry'],
+      ['Plasterboard', 'Floor screed'],
+      ['Skim and dry', 'Decoration'],
+      ['Decoration', 'Fit joinery'],
+      ['Fit joinery', 'Snagging'],
+      ['Snagging', 'Keys to the client'],
+    ],
+    resources: { Electricians: {}, Plumbers: {}, Plasterers: {} },
+    assignments: [
+      ['Electrical first fix', 'Electricians'],
+      ['Plumbing first fix', 'Plumbers'],
+      ['Plasterboard', 'Plasterers'],
+      ['Skim and dry', 'Plasterers'],
+    ],
+  });
+  const leaves = getSchedule(project).tasks.filter(({ isSummary }) => !isSummary);
+  const tasks = leaves.map(({ task, startDay, finishDay, isCritical }) => ({
+    taskId: task.id,
+    start: toIsoDate(startDay - (isCritical ? 3 : 0)),
+    finish: toIsoDate(finishDay - (isCritical ? 3 : 0)),
+    durationDays: task.durationDays,
+    cost: 0,
+  }));
+  return { ...project, baseline: { savedAt: project.createdAt, tasks } };
+}
+
+const openFitOut = (page: Page) => openProject(page, buildFitOut(), 'gantt', '2027-03-10');
+
+for (const tag of ['', ' @wide']) {
+  test(`zoom levels${tag}`, async ({ page }) => {
+    await openFitOut(page);
+    await captureScreen(page, 'gantt-week');
+    await getRow(page, 'Electrical first fix').tap({ position: { x: 80, y: 20 } });
+    await captureScreen(page, 'gantt-selected');
+    await tapButton(page, 'Deselect');
+    await selectZoom(page, 'Day');
+    await captureScreen(page, 'gantt-day');
+    await selectZoom(page, 'Month');
+    await captureScreen(page, 'gantt-month');
+  });
+}
+
+test('drag', async ({ page }) => {
+  await openProject(page, buildFitOut(), 'gantt?taskId=Plasterboard', '2027-03-10');
+  await page.waitForTimeout(800);
+  const touch = await connectTouchScreen(page);
+  const { x, y } = await getCenter(page.getByTestId('bar-move-target'));
+  await touch.press({ x, y });
+  await touch.moveTo({ x: x + 24, y });
+  await captureScreen(page, 'gantt-drag');
+  await touch.moveTo({ x: x - 40, y });
+  await captureScreen(page, 'gantt-drag-blocked');
+});
+
+test('link', async ({ page }) => {
+  await openFitOut(page);
+  const touch = await connectTouchScreen(page);
+  const { x, y } = await getCenter(getBar(page, 'Plumbing first fix'));
+  await touch.press({ x, y });
+  await page.getByText('Link from Plumbing first fix').waitFor();
+  await touch.moveTo({ x: x + 30, y: y + 44 });
+  await captureScreen(page, 'gantt-link');
+});
+
+test('view options', async ({ page }) => {
+  await openFitOut(page);
+  await tapButton(page, 'View options');
+  await captureScreen(page, 'gantt-view-options');
+  await page.getByRole('radio', { name: 'List only' }).tap();
+  await captureScreen(page, 'gantt-list-only');
+  await tapButton(page, 'View options');
+  await page.getByRole('radio', { name: 'Chart only' }).tap();
+  await tapButton(page, 'View options');
+  await tapButton(page, 'Fit the project');
+  await captureScreen(page, 'gantt-chart-only');
+});
+
+test('filter, group and search', async ({ page }) => {
+  await openFitOut(page);
+  await tapButton(page, 'Filter');
+  await page.getByRole('checkbox', { name: 'Incomplete' }).tap();
+  await captureScreen(page, 'gantt-filter');
+  await page.getByRole('button', { name: /^Show \d+/ }).tap();
+  if (page.viewportSize()!.width < 390) await tapButton(page, 'View options');
+  await tapButton(page, 'Group');
+  await page.getByRole('radio', { name: 'Resource' }).tap();
+  await captureScreen(page, 'gantt-grouped');
+  await tapButton(page, 'Search');
+  await page.getByLabel('Search tasks').fill('scaffold');
+  await captureScreen(page, 'gantt-no-results');
+});
+
+test('several selected', async ({ page }) => {
+  await openFitOut(page);
+  await tapButton(page, 'View options');
+  await tapButton(page, 'Select several tasks');
+  await getRow(page, 'Clear partitions').tap();
+  await getRow(page, 'Electrical first fix').tap();
+  await captureScreen(page, 'gantt-several-selected');
+});
+
+test('empty', async ({ page }) => {
+  await openProject(page, buildProject({ name: 'Warehouse move' }), 'gantt');
+  await captureScreen(page, 'gantt-empty');
+  await tapButton(page, 'Add task');
+  await page.getByLabel('New task').fill('Pack the archive 3d\nHire vans 1d\nMove in 2d');
+  await tapButton(page, 'Add');
+  await captureScreen(page, 'gantt-first-tasks');
+});
+
+test('link types and long names', async ({ page }) => {
+  const project = buildProject({
+    name: 'Link types',
+    tasks: {
+      'Excavate the northern retaining wall footings': 4,
+      基础施工: 3,
+      Бетонирование: 4,
+      'Finish together': 3,
+      'Night shift': 2,
+      'Sign-off': 0,
+      'Listed late': 2,
+      'Starts first': 3,
+    },
+    dependencies: [
+      ['Excavate the northern retaining wall footings', '基础施工', 'FS', -2],
+      ['基础施工', 'Бетонирование', 'SS', 3],
+      ['Бетонирование', 'Finish together', 'FF', 3],
+      ['Finish together', 'Night shift', 'SF', 0],
+      ['Finish together', 'Sign-off', 'FF', 2],
+      ['Starts first', 'Listed late'],
+      ['Listed late', 'Night shift', 'SS'],
+    ],
+  });
+  await openProject(page, project, 'gantt', '2026-12-01');
+  await captureScreen(page, 'gantt-link-types');
+});
+
+test('2,000 tasks', async ({ page }) => {
+  await openProject(page, buildFiveYearProject(2000), 'gantt?taskId=Task 900');
+  await captureScreen(page, 'gantt-large');
+});

@@ -1,0 +1,30 @@
+import { LONG_PRESS_MS } from '@/components/gantt/gestures/use-link-drag';
+
+/**
+ * On a phone, a recognized long press keeps the touch when the finger then moves. A browser takes the touch back to
+ * scroll, unless its first move is cancelled.
+ */
+export function holdLongPressTouches(): void {
+  let pressStartTime: number | null = null;
+  let isHeld = false;
+  const options = { capture: true, passive: false };
+
+  document.addEventListener(
+    'touchstart',
+    ({ target, timeStamp }) => {
+      const isOnBar = target instanceof Element && target.closest('[data-testid="bar-target"]') !== null;
+      pressStartTime = isOnBar ? timeStamp : null;
+      isHeld = false;
+    },
+    options,
+  );
+  document.addEventListener(
+    'touchmove',
+    (event) => {
+      if (pressStartTime !== null) isHeld = event.timeStamp - pressStartTime >= LONG_PRESS_MS;
+      pressStartTime = null;
+      if (isHeld && event.cancelable) event.preventDefault();
+    },
+    options,
+  );
+}
