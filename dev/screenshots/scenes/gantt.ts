@@ -19,8 +19,18 @@ function buildFitOut(): Project {
     tasks: {
       'Strip-out': {
         children: {
-          'Remove ceilings': { durationDays: 2, percentComplete: 100, actualStart: '2027-03-01', actualFinish: '2027-03-02' },
-          'Clear partitions': { durationDays: 3, percentComplete: 100, actualStart: '2027-03-03', actualFinish: '2027-03-05' },
+          'Remove ceilings': {
+            durationDays: 2,
+            percentComplete: 100,
+            actualStart: '2027-03-01',
+            actualFinish: '2027-03-02',
+          },
+          'Clear partitions': {
+            durationDays: 3,
+            percentComplete: 100,
+            actualStart: '2027-03-03',
+            actualFinish: '2027-03-05',
+          },
         },
       },
       Services: {
