@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { MissingRecord } from '@/components/navigation/MissingRecord';
 import { useHeldProject } from '@/components/navigation/use-held-project';
 import { ResourceEditor } from '@/components/resources/ResourceEditor';
-import { NEW_RESOURCE_ID } from '@/components/resources/ResourceList';
+import { NEW_RESOURCE_ID } from '@/components/resources/resource-routes';
 import { findResource } from '@/lib/model/assignment-index';
 import { createResource } from '@/lib/model/records';
 import { useServices } from '@/services/services-context';

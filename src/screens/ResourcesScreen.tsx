@@ -1,13 +1,71 @@
-import type { ReactNode } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useMemo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Screen } from '@/components/common/Screen';
+import { Segments } from '@/components/common/Segments';
+import { UndoButtons } from '@/components/common/UndoButtons';
+import type { CellAddress } from '@/components/load/grid-layout';
+import { LoadView } from '@/components/load/LoadView';
 import { ProjectHeader } from '@/components/navigation/ProjectHeader';
+import { useIsPhoneLandscape } from '@/components/navigation/use-is-phone-landscape';
 import { ResourceList } from '@/components/resources/ResourceList';
+import { toEpochDay, toIsoDate } from '@/lib/calendar/epoch-day';
+import { dateSchema } from '@/lib/model/record-schemas';
+import { sizes, spacing } from '@/theme';
+
+/** `resourceId` and `day` name the cell of Load whose sheet is open. */
+type ResourcesParams = Partial<Record<'view' | 'resourceId' | 'day', string>>;
+
+const VIEW_OPTIONS = [
+  { value: 'list', label: 'Resources' },
+  { value: 'load', label: 'Load' },
+];
+
+function setOpenCell(cell: CellAddress | null): void {
+  router.setParams({ resourceId: cell?.resourceId, day: cell === null ? undefined : toIsoDate(cell.day) });
+}
 
 export function ResourcesScreen(): ReactNode {
+  const { view, resourceId, day } = useLocalSearchParams<ResourcesParams>();
+  const isPhoneLandscape = useIsPhoneLandscape();
+  const isLoad = view === 'load';
+  const openCell = useMemo(() => {
+    const { data: date } = dateSchema.safeParse(day);
+    return resourceId === undefined || date === undefined ? null : { resourceId, day: toEpochDay(date) };
+  }, [resourceId, day]);
+
+  const viewControl = (
+    <View style={isPhoneLandscape ? styles.headerControl : styles.control}>
+      <Segments
+        label="View"
+        options={VIEW_OPTIONS}
+        value={isLoad ? 'load' : 'list'}
+        onChange={(nextView) => router.setParams({ view: nextView })}
+      />
+    </View>
+  );
+  const header = (
+    <ProjectHeader>
+      {isPhoneLandscape && viewControl}
+      <UndoButtons />
+    </ProjectHeader>
+  );
   return (
-    <Screen isTab header={<ProjectHeader />}>
-      <ResourceList />
+    <Screen isTab isFullWidth={isLoad} header={header}>
+      {!isPhoneLandscape && viewControl}
+      {isLoad ? <LoadView openCell={openCell} onOpenCell={setOpenCell} /> : <ResourceList />}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  control: {
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
+    alignSelf: 'center',
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.xs,
+  },
+  headerControl: { width: 240, marginRight: spacing.sm },
+});

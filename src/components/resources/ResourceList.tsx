@@ -18,11 +18,10 @@ import { ListRow } from '../common/ListRow';
 import { MetricRow } from '../common/MetricRow';
 import { SearchField } from '../common/SearchField';
 import { openProjectScreen } from '../navigation/project-routes';
+import { openNewResource } from './resource-routes';
 import { describeResource, RESOURCE_TYPE_ICONS } from './resource-text';
 import { useResourceSearch } from './use-resource-search';
 
-/** The `resourceId` route parameter that opens the editor on a new resource. */
-export const NEW_RESOURCE_ID = 'new';
 const MIN_SEARCHABLE_COUNT = 10;
 
 function ResourceRow({ resource, isOverloaded }: { resource: Resource; isOverloaded: boolean }): ReactNode {
@@ -54,7 +53,7 @@ export function ResourceList(): ReactNode {
   const format = useDisplayFormat();
   const { searchText, setSearchText, matches } = useResourceSearch(project.resources);
   const overloadedIds = useMemo(() => new Set(getOverloads(project).map(({ resource }) => resource.id)), [project]);
-  const addResource = (): void => openProjectScreen(project.id, `resource/${NEW_RESOURCE_ID}`);
+  const addResource = (): void => openNewResource(project.id);
 
   if (project.resources.length === 0) {
     return (

@@ -1,0 +1,1 @@
+export { LevelingScreen as default } from '@/screens/LevelingScreen';

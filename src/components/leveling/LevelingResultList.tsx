@@ -1,0 +1,92 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getWorkingTime } from '@/lib/calendar/working-time';
+import type { LevelingResult, TaskMove } from '@/lib/schedule/leveling/level-project';
+import { describeOverloadCause } from '@/lib/schedule/leveling/overload-cause';
+import type { LevelingOptions } from '@/lib/schedule/leveling/types';
+import { formatShortDays } from '@/lib/text/quantities';
+import { useDisplayFormat } from '@/state/hooks';
+import { spacing } from '@/theme';
+
+import { ListRow } from '../common/ListRow';
+import { Notice } from '../common/Notice';
+import { PagedRows } from '../common/PagedRows';
+import { SectionHeader } from '../common/SectionHeader';
+import { describeOverload, getOverloadKey } from '../load/overload-text';
+import { LevelingSummary } from './LevelingSummary';
+
+const NO_MOVE_ADVICE = {
+  'within-float': 'Let the finish date move, or change the assignments.',
+  'finish-may-move': 'Lower the units, raise the max units or give the work to another resource.',
+};
+
+interface LevelingResultListProps {
+  result: LevelingResult;
+  options: LevelingOptions;
+}
+
+/** The outcome, the overloads that stay with their causes, and every task that would move. */
+export function LevelingResultList({ result, options }: LevelingResultListProps): ReactNode {
+  const format = useDisplayFormat();
+  const { project, moves, remainingOverloads } = result;
+
+  function renderMove({ item: { before, after } }: { item: TaskMove }): ReactElement {
+    const shiftDays = getWorkingTime(project.calendar).toDays(after.startOffset - before.startOffset);
+    const isDelayed = after.task.levelingDelayDays > before.task.levelingDelayDays;
+    const dates = [before, after].map(({ startDay, finishDay }) => format.formatShortDayRange(startDay, finishDay));
+    return (
+      <ListRow
+        title={after.task.name}
+        subtitle={`${dates.join(' → ')}${isDelayed || shiftDays < 0 ? '' : ' · follows'}`}
+        value={`${shiftDays > 0 ? '+' : ''}${formatShortDays(shiftDays)}`}
+      />
+    );
+  }
+
+  const header = (
+    <>
+      {moves.length > 0 ? (
+        <LevelingSummary result={result} />
+      ) : (
+        <View style={styles.notice}>
+          <Notice
+            tone="amber"
+            icon="warning"
+            title="Moving tasks does not help"
+            message={NO_MOVE_ADVICE[options.mode]}
+          />
+        </View>
+      )}
+      {remainingOverloads.length > 0 && (
+        <SectionHeader title="Overloads that stay" detail={format.formatNumber(remainingOverloads.length)} />
+      )}
+      <PagedRows
+        items={remainingOverloads}
+        renderRow={(overload) => (
+          <ListRow
+            key={getOverloadKey(overload)}
+            title={overload.resource.name}
+            subtitle={`${describeOverload(overload, format)}\n${describeOverloadCause(project, overload, options)}`}
+            icon="alert-circle"
+            iconColor="red"
+          />
+        )}
+      />
+      {moves.length > 0 && <SectionHeader title="Tasks that move" detail={format.formatNumber(moves.length)} />}
+    </>
+  );
+  return (
+    <FlashList
+      data={moves}
+      renderItem={renderMove}
+      keyExtractor={({ after }) => after.task.id}
+      ListHeaderComponent={header}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { marginTop: spacing.sm },
+});

@@ -1,0 +1,86 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { countOverloadedDays, getOverloads, getResourceLoads, type Overload } from '@/lib/analysis/resource-load';
+import type { Project } from '@/lib/model/types';
+import { useDisplayFormat } from '@/state/hooks';
+import { useProject } from '@/state/project-context';
+import { sizes, spacing } from '@/theme';
+
+import { Button } from '../common/Button';
+import { ListRow } from '../common/ListRow';
+import { SectionHeader } from '../common/SectionHeader';
+import { LeveledTasksRow } from '../leveling/LeveledTasksRow';
+import { openProjectScreen } from '../navigation/project-routes';
+import type { CellAddress } from './grid-layout';
+import { describeOverload, getOverloadKey } from './overload-text';
+
+function describeNoOverloads(project: Project): string {
+  if (project.assignments.length === 0) return 'Open a task and choose Assign a resource to see its load here';
+  const hasPastOverloads = getResourceLoads(project).some(({ spans }) => spans.some((span) => span.isOverloaded));
+  return hasPastOverloads ? 'The shaded days are before the status date' : 'Every resource is within its max units';
+}
+
+/** The overloaded days of every resource, with the way into leveling. */
+export function OverloadList({ onSelect }: { onSelect(cell: CellAddress): void }): ReactNode {
+  const project = useProject();
+  const format = useDisplayFormat();
+  const overloads = getOverloads(project);
+
+  const renderRow = ({ item }: { item: Overload }): ReactElement => (
+    <ListRow
+      title={item.resource.name}
+      subtitle={describeOverload(item, format)}
+      icon="alert-circle"
+      iconColor="red"
+      hasChevron
+      onPress={() => onSelect({ resourceId: item.resource.id, day: item.startDay })}
+    />
+  );
+
+  return (
+    <View style={styles.fill}>
+      <View style={styles.header}>
+        <View style={styles.fill}>
+          <SectionHeader title="Overloaded days" detail={format.formatNumber(countOverloadedDays(overloads))} />
+        </View>
+        {overloads.length > 0 && (
+          <Button
+            label="Level"
+            icon="git-compare-outline"
+            variant="secondary"
+            onPress={() => openProjectScreen(project.id, 'leveling')}
+            style={styles.levelButton}
+          />
+        )}
+      </View>
+      <FlashList
+        data={overloads}
+        renderItem={renderRow}
+        keyExtractor={getOverloadKey}
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListEmptyComponent={
+          <ListRow
+            title="No one is overbooked"
+            subtitle={describeNoOverloads(project)}
+            icon="checkmark-circle"
+            iconColor="green"
+          />
+        }
+        ListFooterComponent={<LeveledTasksRow />}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: { flexDirection: 'row', alignItems: 'center' },
+  levelButton: {
+    minHeight: sizes.touchTarget,
+    marginTop: spacing.md,
+    marginRight: spacing.md,
+    paddingHorizontal: spacing.md,
+  },
+});

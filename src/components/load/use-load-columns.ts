@@ -1,0 +1,80 @@
+import { useCallback, useMemo, useState } from 'react';
+import { useAnimatedReaction, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import type { EpochDay } from '@/lib/calendar/epoch-day';
+import { getWorkingDays } from '@/lib/calendar/working-days';
+import { clamp } from '@/lib/clamp';
+import type { Project } from '@/lib/model/types';
+import { getSchedule } from '@/lib/schedule/calculate-schedule';
+import { motion } from '@/theme';
+
+import { COLUMN_WIDTH, type Column } from './grid-layout';
+
+/** The columns drawn on each side of the visible ones. */
+const MARGIN_COUNT = 8;
+
+/** The horizontal position of the grid. Panning changes only `scrollColumn` until it nears the end of `columns`. */
+export interface LoadColumns {
+  /** The fractional column at the left edge; 0 is the plan's first working day. */
+  scrollColumn: SharedValue<number>;
+  maxScrollColumn: number;
+  initialColumn: number;
+  columns: Column[];
+  getColumnDay(column: number): EpochDay;
+  /** Scrolls to `day` unless it is in view. */
+  revealDay(day: EpochDay): void;
+}
+
+/** Opens on `initialDay`, or on the plan's start when that day is outside the plan. */
+export function useLoadColumns(project: Project, initialDay: EpochDay, visibleCount: number): LoadColumns {
+  const { startDay, finishDay } = getSchedule(project);
+  const workingDays = getWorkingDays(project.calendar);
+  const firstIndex = workingDays.getIndex(startDay);
+  const columnCount = Math.max(visibleCount, workingDays.countDays(startDay, finishDay));
+  const maxScrollColumn = columnCount - visibleCount;
+
+  const getScrollColumn = useCallback(
+    (day: EpochDay) => clamp(workingDays.getIndex(day) - firstIndex - Math.floor(visibleCount / 3), 0, maxScrollColumn),
+    [workingDays, firstIndex, visibleCount, maxScrollColumn],
+  );
+  const [initialColumn] = useState(initialDay > finishDay ? 0 : getScrollColumn(initialDay));
+  const scrollColumn = useSharedValue(initialColumn);
+  const sharedAnchor = useSharedValue(initialColumn);
+  const [anchor, setAnchor] = useState(initialColumn);
+
+  useAnimatedReaction(
+    () => scrollColumn.get(),
+    (column) => {
+      // An edit or a rotation can end the grid before the position.
+      if (column > maxScrollColumn) scrollColumn.set(maxScrollColumn);
+      if (Math.abs(column - sharedAnchor.get()) <= MARGIN_COUNT / 2) return;
+      sharedAnchor.set(Math.round(column));
+      scheduleOnRN(setAnchor, Math.round(column));
+    },
+    [maxScrollColumn],
+  );
+
+  const columns = useMemo(() => {
+    const firstColumn = Math.max(0, Math.min(anchor, maxScrollColumn) - MARGIN_COUNT);
+    const endColumn = Math.min(columnCount, anchor + visibleCount + MARGIN_COUNT);
+    return Array.from({ length: endColumn - firstColumn }, (_, index) => ({
+      day: workingDays.getDay(firstIndex + firstColumn + index),
+      x: (firstColumn + index) * COLUMN_WIDTH,
+    }));
+  }, [anchor, columnCount, maxScrollColumn, visibleCount, workingDays, firstIndex]);
+
+  function revealDay(day: EpochDay): void {
+    const visibleColumn = workingDays.getIndex(day) - firstIndex - scrollColumn.get();
+    if (visibleColumn >= 0 && visibleColumn <= visibleCount - 1) return;
+    const column = getScrollColumn(day);
+    // Animating across a long plan would draw every column on the way.
+    const isNear = Math.abs(column - scrollColumn.get()) <= MARGIN_COUNT;
+    scrollColumn.set(isNear ? withTiming(column, { duration: motion.enter }) : column);
+    sharedAnchor.set(column);
+    setAnchor(column);
+  }
+
+  const getColumnDay = (column: number): EpochDay => workingDays.getDay(firstIndex + column);
+  return { scrollColumn, maxScrollColumn, initialColumn, columns, getColumnDay, revealDay };
+}

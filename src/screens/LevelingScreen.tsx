@@ -1,0 +1,38 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+
+import { Button } from '@/components/common/Button';
+import { EmptyState } from '@/components/common/EmptyState';
+import { Header } from '@/components/common/Header';
+import { Screen } from '@/components/common/Screen';
+import { LevelingPage } from '@/components/leveling/LevelingPage';
+import { goBack } from '@/components/navigation/go-back';
+import { useHeldProject } from '@/components/navigation/use-held-project';
+import { getOverloads } from '@/lib/analysis/resource-load';
+import { DEFAULT_LEVELING_OPTIONS } from '@/lib/schedule/leveling/level-project';
+import { ProjectContext } from '@/state/project-context';
+
+export function LevelingScreen(): ReactNode {
+  const { resourceId } = useLocalSearchParams<{ resourceId?: string }>();
+  const [project, holdProject] = useHeldProject();
+  const overloads = getOverloads(project);
+  const [options, setOptions] = useState(() => ({
+    ...DEFAULT_LEVELING_OPTIONS,
+    resourceId: overloads.find(({ resource }) => resource.id === resourceId)?.resource.id ?? null,
+  }));
+
+  if (overloads.length === 0) {
+    return (
+      <Screen header={<Header title="Level resources" leaveButton="close" />}>
+        <EmptyState icon="checkmark-circle-outline" title="Nothing to level" message="No resource is overloaded.">
+          <Button label="Go back" variant="secondary" onPress={goBack} />
+        </EmptyState>
+      </Screen>
+    );
+  }
+  return (
+    <ProjectContext value={project}>
+      <LevelingPage options={options} onChangeOptions={setOptions} onClosing={holdProject} />
+    </ProjectContext>
+  );
+}
