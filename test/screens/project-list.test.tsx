@@ -1,0 +1,123 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { buildProject } from '@test/builders/build-project';
+import { createFakeServices } from '@test/fakes/create-fake-services';
+import { advanceTime, renderApp } from '@test/support/render-app';
+import { answerDialog, press } from '@test/support/user-actions';
+
+import { decodeText } from '@/lib/formats/text-codec';
+
+const project = buildProject({ name: 'Depot', tasks: { A: 3, Handover: 0 }, dependencies: [['A', 'Handover']] });
+const getEntries = (app) => app.stores.projectList.getState().entries;
+
+async function doubleTap(label) {
+  const control = screen.getByLabelText(label);
+  fireEvent.press(control);
+  fireEvent.press(control);
+  await advanceTime();
+}
+
+test('acceptance check 1: a fresh install shows the empty state with New and Import', async () => {
+  await renderApp();
+
+  expect(screen.getByText('No projects yet')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'New project' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Import' })).toBeOnTheScreen();
+});
+
+test('a cancelled pick does nothing', async () => {
+  const app = await renderApp();
+
+  await press('Import');
+
+  expect(app.getPathname()).toBe('/');
+});
+
+test('a double tap on the example opens one example', async () => {
+  const app = await renderApp();
+
+  await doubleTap('Look around an example');
+
+  expect([app.getPathname(), getEntries(app).length]).toEqual(['/project/id-1/overview', 1]);
+});
+
+test('a card shows the finish, task count, percent and health', async () => {
+  await renderApp({ projects: [project] });
+
+  expect(screen.getByLabelText(/^Depot, Finishes Wed,? 6 Jan · 2 tasks, 0% complete, On track$/)).toBeOnTheScreen();
+});
+
+test('health follows the date when the app returns to the foreground', async () => {
+  const { services } = await renderApp({ projects: [project] });
+
+  services.clock.setToday('2027-01-11');
+  await act(async () => services.foreground.setForeground(true));
+  await advanceTime();
+
+  expect(screen.getByText('Off track')).toBeOnTheScreen();
+});
+
+test('tapping a card opens Overview', async () => {
+  const app = await renderApp({ projects: [project] });
+
+  await press(/^Depot/);
+
+  expect(app.getPathname()).toBe('/project/project-1/overview');
+});
+
+test('the list shows a change after going back to it', async () => {
+  const app = await renderApp({ projects: [project] });
+  await press(/^Depot/);
+  act(() => void app.stores.openProject.getState().applyEdit('rename', (current) => ({ ...current, name: 'Yard' })));
+
+  await press('Back');
+  await advanceTime();
+
+  expect(screen.getByLabelText(/^Yard, Finishes/)).toBeOnTheScreen();
+});
+
+test('a double tap on Duplicate makes one copy', async () => {
+  const app = await renderApp({ projects: [project] });
+  await press('Actions for Depot');
+
+  await doubleTap('Duplicate');
+
+  expect(getEntries(app).map(({ summary }) => summary.name)).toEqual(['Depot copy', 'Depot']);
+});
+
+test.each([
+  ['Delete', false],
+  ['Cancel', true],
+])('answering %s to the delete question', async (answer, isKept) => {
+  const { services } = await renderApp({ projects: [project] });
+  await press('Actions for Depot');
+  await press('Delete');
+
+  await answerDialog(answer);
+
+  expect([await services.storage.exists('project-1.gan'), screen.queryByText('Depot') !== null]).toEqual([
+    isKept,
+    isKept,
+  ]);
+});
+
+test('a damaged file shows its reason and is shared as it is', async () => {
+  const services = createFakeServices();
+  services.storage.putText('broken.gan', '{"format":"gantt');
+  await renderApp({ services });
+
+  await press('Unnamed project, Can’t be opened. It is damaged or incomplete.');
+  await press('Share the file');
+
+  expect(decodeText(services.shareSheet.sharedFiles[0].bytes)).toBe('{"format":"gantt');
+});
+
+test('a failed listing can be tried again', async () => {
+  const services = createFakeServices();
+  const list = jest.spyOn(services.storage, 'list').mockRejectedValue(new Error('EIO'));
+  await renderApp({ services, projects: [project] });
+  list.mockRestore();
+
+  await press('Try again');
+
+  expect(screen.getByText('Depot')).toBeOnTheScreen();
+});

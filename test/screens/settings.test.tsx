@@ -1,0 +1,71 @@
+import { screen } from '@testing-library/react-native';
+import { renderApp } from '@test/support/render-app';
+import { press, selectSegment, typeText } from '@test/support/user-actions';
+
+const openSettings = (options) => renderApp({ url: '/settings', ...options });
+const getSettings = (app) => app.stores.settings.getState().settings;
+
+test('the appearance reaches the native controls', async () => {
+  const { services } = await openSettings();
+
+  await selectSegment('Appearance', 'Dark');
+
+  expect(services.appearance.preference).toBe('dark');
+});
+
+test.each([
+  [/^First day of week/, 'Sunday', { weekStart: 0 }],
+  [/^Default zoom/, 'Month', { defaultZoom: 'month' }],
+  [/^Currency/, 'Euro, EUR', { currency: 'EUR' }],
+])('%s set to %s survives a restart', async (row, choice, expectedSettings) => {
+  const app = await openSettings();
+  await press(row);
+  await press(choice);
+  await app.stores.flushSaves();
+  app.unmount();
+
+  expect(getSettings(await openSettings({ services: app.services }))).toMatchObject(expectedSettings);
+});
+
+test('a currency outside the list can be typed', async () => {
+  const app = await openSettings();
+  await press(/^Currency/);
+
+  await typeText('Search by name or code', 'pen');
+  await press('Other currency, PEN');
+
+  expect(getSettings(app).currency).toBe('PEN');
+});
+
+test('the last working day cannot be switched off', async () => {
+  const app = await openSettings({ settings: { workingDays: [1] } });
+
+  await press('Monday');
+
+  expect(screen.getByText('Choose at least one working day')).toBeOnTheScreen();
+  expect(getSettings(app).workingDays).toEqual([1]);
+});
+
+test('hours can be typed with a decimal comma', async () => {
+  const app = await openSettings();
+
+  await typeText('Hours per day', '7,5');
+
+  expect(getSettings(app).hoursPerDay).toBe(7.5);
+});
+
+test('invalid hours show the limit and keep the earlier value', async () => {
+  const app = await openSettings();
+
+  await typeText('Hours per day', '2');
+  await typeText('Hours per day', '25');
+
+  expect(screen.getByText('A working day must be from 0.25 to 24 hours')).toBeOnTheScreen();
+  expect(getSettings(app).hoursPerDay).toBe(8);
+});
+
+test('About shows the version', async () => {
+  await openSettings();
+
+  expect(screen.getByText('1.0.0')).toBeOnTheScreen();
+});
