@@ -11,6 +11,7 @@ import { getKey, listNestedTasks, parseNestedDocument, type NestedTask } from '.
 import { getBoolean, getChild, getChildren, getNumber, getText, type XmlElement } from '../xml/xml-element';
 import { readGanttProjectCalendar } from './ganttproject-calendar';
 import { EARLIEST_START, LINK_TYPES } from './ganttproject-keywords';
+import { redateStartedMilestones } from './started-milestones';
 
 interface ReadContext {
   calendar: Calendar;
@@ -184,7 +185,8 @@ export const readGanttProject: ProjectReader = function* (bytes, { encoding }) {
     for (const link of getChildren(task.element, 'depend')) dependencies.push(readDependency(link, task.element));
     return readTask(task, spans[index], context);
   };
-  const tasks = yield* scaleProgress(mapInBatches(nestedTasks, readTaskAndLinks), 0.85, 1);
+  const storedTasks = yield* scaleProgress(mapInBatches(nestedTasks, readTaskAndLinks), 0.85, 1);
+  const tasks = redateStartedMilestones(storedTasks, dependencies, calendar);
   const name = getText(root, '@name');
   return { name, calendar, tasks, dependencies, resources, assignments, warnings: warnings.list() };
 };

@@ -35,10 +35,10 @@ function buildLink(spans: DaySpan[], link: Link): XmlFields {
   };
 }
 
-function buildEarliestStart(spans: DaySpan[], node: ScheduledTask): XmlFields {
+function buildEarliestStart(project: Project, node: ScheduledTask): XmlFields {
   const ownDate = node.task.constraintType === 'SNET' && !node.isSummary ? node.task.constraintDate : null;
   const isOwnDateDriving = ownDate !== null && node.driver.kind === 'constraint' && node.driver.owner === node;
-  const date = !isOwnDateDriving && isMilestoneDayAmbiguous(spans, node) ? toIsoDate(node.startDay) : ownDate;
+  const date = !isOwnDateDriving && isMilestoneDayAmbiguous(project, node) ? toIsoDate(node.startDay) : ownDate;
   return date === null ? {} : { '@thirdDate': date, '@thirdDate-constraint': EARLIEST_START };
 }
 
@@ -64,7 +64,7 @@ function buildTask(project: Project, node: ScheduledTask, links: Link[]): XmlFie
     '@start': toIsoDate(startDay),
     '@duration': endIndex - startIndex,
     '@complete': node.percentComplete,
-    ...buildEarliestStart(spans, node),
+    ...buildEarliestStart(project, node),
     '@expand': 'true',
     ...buildCost(project, node, endIndex - startIndex),
     notes: node.task.notes || undefined,

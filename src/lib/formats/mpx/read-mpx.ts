@@ -1,6 +1,8 @@
 import { toIsoDate } from '../../calendar/epoch-day';
 import { mapInBatches, scaleProgress } from '../../jobs/job';
+import { isLinkFromFinish } from '../../model/records';
 import type { IsoDate } from '../../model/types';
+import { MINUTES_PER_DAY } from '../clock/clock-calendar';
 import type { DraftAssignment, DraftDependency, DraftTask } from '../draft';
 import type { ProjectReader } from '../project-reader';
 import { createReaderWarnings } from '../reader-warnings';
@@ -31,6 +33,13 @@ function listTaskRecords({ document, getField }: ReadContext): { records: MpxRec
   return { records, keys };
 }
 
+/** Without a time of day, a milestone that follows a finish is at the end of its day. */
+function getMilestoneDates({ key, durationDays, start }: DraftTask, links: DraftDependency[]): Partial<DraftTask> {
+  if (durationDays !== 0 || start === undefined || start.workedMinutes !== undefined) return {};
+  const followsFinish = links.some(({ successorKey, type }) => successorKey === key && isLinkFromFinish(type));
+  return followsFinish ? { start: { date: start.date, workedMinutes: MINUTES_PER_DAY } } : {};
+}
+
 export const readMpx: ProjectReader = function* (bytes, { encoding, dateOrder }) {
   const document = yield* scaleProgress(parseMpxDocument(bytes, encoding), 0, 0.2);
   yield 0.2;
@@ -56,8 +65,9 @@ export const readMpx: ProjectReader = function* (bytes, { encoding, dateOrder })
     const isSummary = tasksWithoutCosts[index + 1]?.outlineLevel > task.outlineLevel;
     const costs = readTaskCosts(records[index], task, isSummary, resourceTable, context);
     for (const assignment of costs.assignments) assignments.push(assignment);
-    for (const dependency of readLinks(index)) dependencies.push(dependency);
-    return { ...task, fixedCost: costs.fixedCost, actualFixedCost: costs.actualFixedCost };
+    const links = readLinks(index);
+    for (const dependency of links) dependencies.push(dependency);
+    return { ...task, ...getMilestoneDates(task, links), fixedCost: costs.fixedCost, actualFixedCost: costs.actualFixedCost };
   };
   const tasks = yield* scaleProgress(mapInBatches(tasksWithoutCosts, completeTask), 0.7, 1);
 
