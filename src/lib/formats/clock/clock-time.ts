@@ -30,6 +30,9 @@ export interface Clock {
   getTaskTimes(node: ScheduledTask): { start: ClockTime; finish: ClockTime };
 }
 
+/** 23:59, which stands for the end of a day that works until midnight. */
+const LAST_MINUTE = MINUTES_PER_DAY - 1;
+
 export function getClockDay(time: ClockTime): EpochDay {
   return Math.floor(time / MINUTES_PER_DAY);
 }
@@ -48,7 +51,11 @@ export function createClock(calendar: Calendar, clockCalendar = toClockCalendar(
   const ordinaryIntervals = createDayIntervals(calendar.hoursPerDay);
 
   function getWorkedMinutes(time: ClockTime, day: EpochDay): number {
-    return countWorkedMinutes(getDayIntervals(clockCalendar, day), time - day * MINUTES_PER_DAY);
+    const minuteOfDay = time - day * MINUTES_PER_DAY;
+    return countWorkedMinutes(
+      getDayIntervals(clockCalendar, day),
+      minuteOfDay === LAST_MINUTE ? Infinity : minuteOfDay,
+    );
   }
 
   function buildDraftDate(time: ClockTime, day: EpochDay): DraftDate {
@@ -88,7 +95,7 @@ export function createClock(calendar: Calendar, clockCalendar = toClockCalendar(
       const finish = getFinishTime(finishOffset, finishDay);
       if (durationMinutes > 0 || startDay < finishDay) return { start, finish };
       // Midnight at the end of a 24-hour day would date the milestone a day later.
-      const time = Math.min(start, finish, (startDay + 1) * MINUTES_PER_DAY - 1);
+      const time = Math.min(start, finish, startDay * MINUTES_PER_DAY + LAST_MINUTE);
       return { start: time, finish: time };
     },
   };

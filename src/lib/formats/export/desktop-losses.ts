@@ -1,6 +1,8 @@
 import { getCosts } from '../../analysis/cost';
-import type { Project } from '../../model/types';
+import { getResourceAssignments } from '../../model/assignment-index';
+import type { Project, Resource } from '../../model/types';
 import { formatCount } from '../../text/quantities';
+import { FIXED_COST_NAME } from '../import/normalize-resources';
 import type { FeatureLoss } from './feature-losses';
 
 /** For a format whose amounts have no currency. */
@@ -13,11 +15,21 @@ export const CURRENCY_LOSS: FeatureLoss = {
   },
 };
 
+/** Returns true when an import would rebuild `resource` and its assignments from the fixed costs. */
+function isImportedFixedCost(project: Project, { id, name, type }: Resource): boolean {
+  const assignments = getResourceAssignments(project, id);
+  const hasAmounts = assignments.every(({ costAmount, actualCost }) => (actualCost ?? costAmount) > 0);
+  return type === 'cost' && name === FIXED_COST_NAME && assignments.length > 0 && hasAmounts;
+}
+
 /** For a format that has only work resources, and a fixed cost on each task. */
 export const FIXED_COST_LOSS: FeatureLoss = {
   getMessage: (count) => `Leaves out ${formatCount(count, 'material or cost resource')}`,
   detail: 'What they cost is kept as a fixed cost of each task',
-  findSubjects: ({ resources }) => resources.filter(({ type }) => type !== 'work').map(({ name }) => name),
+  findSubjects: (project) =>
+    project.resources
+      .filter((resource) => resource.type !== 'work' && !isImportedFixedCost(project, resource))
+      .map(({ name }) => name),
 };
 
 /** For a format that starts the project on `getStart(project)`. */

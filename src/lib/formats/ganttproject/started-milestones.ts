@@ -8,7 +8,11 @@ import type { DraftDependency, DraftTask } from '../draft';
  * GanttProject dates a milestone that follows a finish on the next working day. The scheduler shows an open one on the
  * day of that finish; this moves those with progress there too, because their stored date becomes their actual date.
  */
-export function redateStartedMilestones(tasks: DraftTask[], dependencies: DraftDependency[], calendar: Calendar): DraftTask[] {
+export function redateStartedMilestones(
+  tasks: DraftTask[],
+  dependencies: DraftDependency[],
+  calendar: Calendar,
+): DraftTask[] {
   const { getIndex, getDay } = getWorkingDays(calendar);
   const tasksByKey = new Map(tasks.map((task) => [task.key, task]));
   const redatedTasks = new Map<DraftTask, DraftTask>();
@@ -16,7 +20,8 @@ export function redateStartedMilestones(tasks: DraftTask[], dependencies: DraftD
     const milestone = tasksByKey.get(successorKey);
     if (!milestone?.isMilestone || !milestone.percentComplete || !milestone.start || !isLinkFromFinish(type)) continue;
     const predecessor = tasksByKey.get(predecessorKey);
-    if (!predecessor?.finish || predecessor.isMilestone || milestone.constraintDate?.date === milestone.start.date) continue;
+    if (!predecessor?.finish || predecessor.isMilestone || milestone.constraintDate?.date === milestone.start.date)
+      continue;
     const linkedIndex = getIndex(toEpochDay(predecessor.finish.date) + 1) + (lag?.value ?? 0);
     const day = toEpochDay(milestone.start.date);
     if (linkedIndex !== getIndex(day) || getDay(linkedIndex) !== day) continue;

@@ -2,6 +2,7 @@ import { toEpochDay } from '../../calendar/epoch-day';
 import { memoizeByValue } from '../../memoize';
 import { parseTimeSpan, type DurationStyle, type TimeSpan } from '../../text/parse-duration';
 import { parseNumber, type DecimalSeparator } from '../../text/parse-number';
+import { findCurrency } from '../currency-symbol';
 import type { DateOrder } from '../project-reader';
 import type { ReaderWarnings } from '../reader-warnings';
 import { DateOrderError, type DateOrderExample } from '../table/table-errors';
@@ -35,7 +36,6 @@ export interface ValueReaders {
 }
 
 const DATE_ORDERS: DateFieldOrder[] = ['mdy', 'dmy', 'ymd'];
-const CURRENCIES_BY_SYMBOL = new Map(Object.entries({ $: 'USD', '€': 'EUR', '£': 'GBP', '¥': 'JPY', R$: 'BRL' }));
 const ITALIAN_DURATION = /\d\s*t?[gor]$/;
 
 /** The language matters only where it changes the meaning of a unit. */
@@ -111,7 +111,7 @@ export function createValueReaders(
 
   return {
     style,
-    currency: /^[A-Z]{3}$/.test(symbol) ? symbol : CURRENCIES_BY_SYMBOL.get(symbol),
+    currency: findCurrency(symbol),
     readNumber: createReader(parseAmount),
     readUnits: createReader((text) => {
       const amount = parseAmount(text);

@@ -1,6 +1,6 @@
 import { mapInBatches, type Job } from '../../jobs/job';
 import type { DraftAssignment, DraftResource, DraftTask } from '../draft';
-import { RECORD, RESOURCE_FIELDS } from './mpx-fields';
+import { RECORD, RESOURCE_FIELDS, type TaskField } from './mpx-fields';
 import { createFieldReader, findDetails, restoreLineBreaks, type MpxRecord } from './mpx-records';
 import type { ReadContext } from './read-context';
 import { findProjectCalendar } from './read-mpx-calendar';
@@ -20,8 +20,9 @@ export interface TaskCosts extends Pick<DraftTask, 'fixedCost' | 'actualFixedCos
 const ASSIGNMENT = { resourceId: 0, units: 1, cost: 6, actualCost: 8, resourceUniqueId: 12 };
 const INHERITED_DAY = '2';
 const NAME_WITH_UNITS = /^(.*)\[([^\]]*)\]$/;
-// Each stored amount is rounded, so a smaller remainder is no cost of its own.
+// Other programs round each stored amount separately, so a smaller remainder is no cost of its own.
 const COST_TOLERANCE = 0.05;
+const OWN_COST_TOLERANCE = 0.0001;
 
 function hasOwnWorkingTime(resource: MpxRecord, projectCalendarName: string | undefined): boolean {
   return resource.details.some(({ number, values: [baseName, ...flags] }) =>
@@ -84,10 +85,6 @@ function readNamedAssignments(
   });
 }
 
-function getRemainder(total: number | undefined, part: number): number | undefined {
-  return total !== undefined && total - part > COST_TOLERANCE ? total - part : undefined;
-}
-
 /** Reads a task's assignments. The part of its cost that no resource's rates explain becomes its fixed cost. */
 export function readTaskCosts(
   record: MpxRecord,
@@ -125,8 +122,10 @@ export function readTaskCosts(
 
   const statedFixedCost = readNumber(getField(record, 'Fixed Cost'), task.name);
   if (isSummary) return { assignments, fixedCost: statedFixedCost };
-  const fixedCost =
-    statedFixedCost ?? getRemainder(readNumber(getField(record, 'Cost'), task.name), ratedCost + unratedCost) ?? 0;
-  const actualFixedCost = getRemainder(readNumber(getField(record, 'Actual Cost'), task.name), assignedActualCost);
-  return { assignments, fixedCost: fixedCost + unratedCost, actualFixedCost };
+  const readRemainder = (field: TaskField, assignedAmount: number): number | undefined => {
+    const remainder = (readNumber(getField(record, field), task.name) ?? 0) - assignedAmount;
+    return remainder > (isOwnFile ? OWN_COST_TOLERANCE : COST_TOLERANCE) ? remainder : undefined;
+  };
+  const fixedCost = (statedFixedCost ?? readRemainder('Cost', ratedCost + unratedCost) ?? 0) + unratedCost;
+  return { assignments, fixedCost, actualFixedCost: readRemainder('Actual Cost', assignedActualCost) };
 }

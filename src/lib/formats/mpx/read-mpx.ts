@@ -67,7 +67,12 @@ export const readMpx: ProjectReader = function* (bytes, { encoding, dateOrder })
     for (const assignment of costs.assignments) assignments.push(assignment);
     const links = readLinks(index);
     for (const dependency of links) dependencies.push(dependency);
-    return { ...task, ...getMilestoneDates(task, links), fixedCost: costs.fixedCost, actualFixedCost: costs.actualFixedCost };
+    return {
+      ...task,
+      ...getMilestoneDates(task, links),
+      fixedCost: costs.fixedCost,
+      actualFixedCost: costs.actualFixedCost,
+    };
   };
   const tasks = yield* scaleProgress(mapInBatches(tasksWithoutCosts, completeTask), 0.7, 1);
 
