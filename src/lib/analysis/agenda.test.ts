@@ -1,6 +1,6 @@
 import { buildProject } from '@test/builders/build-project';
 
-import { filterAgenda, getAgenda } from './agenda';
+import { filterAgenda, getAgenda, listNextNodes } from './agenda';
 
 const TODAY = '2027-01-11';
 
@@ -43,4 +43,10 @@ test('a resource filter keeps only that resource’s tasks', () => {
   const project = buildProject({ tasks: { A: 10, B: 10 }, resources: { Crew: {} }, assignments: [['B', 'Crew']] });
 
   expect(listIds(filterAgenda(project, getAgenda(project, TODAY), 'Crew').activeNodes)).toEqual(['B']);
+});
+
+test('the next tasks are those that start soonest after the reference date', () => {
+  const project = buildProject({ tasks: { A: 1, B: 1, C: 3 }, dependencies: [['A', 'B']] });
+
+  expect(listIds(listNextNodes(getAgenda(project, '2027-01-01')))).toEqual(['A', 'C']);
 });

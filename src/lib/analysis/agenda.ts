@@ -23,6 +23,8 @@ export interface Agenda {
   lateTasks: LateTask[];
   /** Unfinished milestones in the next `MILESTONE_WINDOW_DAYS` days, earliest first. */
   milestoneNodes: ScheduledTask[];
+  /** Unfinished tasks that start after the reference date, in outline order. */
+  futureNodes: ScheduledTask[];
 }
 
 function compareLateTasks(first: LateTask, second: LateTask): number {
@@ -33,7 +35,7 @@ function compareLateTasks(first: LateTask, second: LateTask): number {
 export const getAgenda = memoizeByReferenceDate((project, referenceDay): Agenda => {
   const { tasks, workingTime } = getSchedule(project);
   const latenesses = getLatenesses(project, toIsoDate(referenceDay));
-  const agenda: Agenda = { activeNodes: [], lateTasks: [], milestoneNodes: [] };
+  const agenda: Agenda = { activeNodes: [], lateTasks: [], milestoneNodes: [], futureNodes: [] };
   for (const node of tasks) {
     if (node.isSummary) continue;
     const { startDay, finishDay } = node;
@@ -45,8 +47,12 @@ export const getAgenda = memoizeByReferenceDate((project, referenceDay): Agenda 
       const delayDays = getWorkingDayDifference(workingTime, dueDay, Math.max(finishDay, referenceDay));
       agenda.lateTasks.push({ node, cause, dueDay, delayDays });
     }
-    const isInWindow = finishDay >= referenceDay && finishDay <= referenceDay + MILESTONE_WINDOW_DAYS;
-    if (isInWindow && node.task.type === 'milestone' && node.percentComplete < 100) agenda.milestoneNodes.push(node);
+    if (node.percentComplete === 100 || startDay < referenceDay) continue;
+    if (node.task.type === 'milestone') {
+      if (startDay <= referenceDay + MILESTONE_WINDOW_DAYS) agenda.milestoneNodes.push(node);
+    } else if (startDay > referenceDay) {
+      agenda.futureNodes.push(node);
+    }
   }
   agenda.lateTasks.sort(compareLateTasks);
   agenda.milestoneNodes.sort((first, second) => first.finishDay - second.finishDay);
@@ -61,5 +67,12 @@ export function filterAgenda(project: Project, agenda: Agenda, resourceId: strin
     activeNodes: agenda.activeNodes.filter(isAssigned),
     lateTasks: agenda.lateTasks.filter(({ node }) => isAssigned(node)),
     milestoneNodes: agenda.milestoneNodes.filter(isAssigned),
+    futureNodes: agenda.futureNodes.filter(isAssigned),
   };
+}
+
+/** Returns the tasks that start on the first day after the reference date on which any starts. */
+export function listNextNodes({ futureNodes }: Agenda): ScheduledTask[] {
+  const nextDay = futureNodes.reduce((earliestDay, { startDay }) => Math.min(earliestDay, startDay), Infinity);
+  return futureNodes.filter(({ startDay }) => startDay === nextDay);
 }

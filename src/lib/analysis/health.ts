@@ -13,7 +13,7 @@ export type HealthLevel = (typeof HEALTH_LEVELS)[number];
 export const HEALTH_LABELS: Record<HealthLevel, string> = { green: 'On track', amber: 'At risk', red: 'Off track' };
 
 export type HealthReason =
-  { kind: 'late-milestones' | 'overloads'; names: string[] } | { kind: 'low-spi'; spi: number };
+  { kind: 'late-milestones' | 'overloads'; records: { id: string; name: string }[] } | { kind: 'low-spi'; spi: number };
 
 export interface Health {
   level: HealthLevel;
@@ -35,31 +35,26 @@ export function formatIndex(index: number | null, format: DisplayFormat): string
   return index === null ? '—' : format.formatNumber(roundWithinRating(index, 2, getIndexLevel), 2);
 }
 
-function listLateMilestoneNames(project: Project, today: IsoDate): string[] {
-  const latenesses = getLatenesses(project, today);
-  return project.tasks
-    .filter(({ type }, index) => type === 'milestone' && latenesses[index] !== null)
-    .map(({ name }) => name);
-}
-
 export function getHealth(project: Project, today: IsoDate): Health {
-  const milestoneNames = listLateMilestoneNames(project, today);
-  if (milestoneNames.length > 0) return { level: 'red', reason: { kind: 'late-milestones', names: milestoneNames } };
+  const milestones = project.tasks.filter(
+    ({ type }, index) => type === 'milestone' && getLatenesses(project, today)[index] !== null,
+  );
+  if (milestones.length > 0) return { level: 'red', reason: { kind: 'late-milestones', records: milestones } };
 
   const spi = getEarnedValue(project, today)?.project.spi ?? null;
   if (spi !== null && spi < AMBER_INDEX_LIMIT) return { level: getIndexLevel(spi), reason: { kind: 'low-spi', spi } };
 
-  const resourceNames = getResourceLoads(project)
+  const resources = getResourceLoads(project)
     .filter(({ overloads }) => overloads.length > 0)
-    .map(({ resource }) => resource.name);
-  if (resourceNames.length > 0) return { level: 'amber', reason: { kind: 'overloads', names: resourceNames } };
+    .map(({ resource }) => resource);
+  if (resources.length > 0) return { level: 'amber', reason: { kind: 'overloads', records: resources } };
   return { level: 'green', reason: null };
 }
 
 export function describeHealth({ reason }: Health, format: DisplayFormat): string {
   if (reason === null) return 'No late milestones or overloads';
   if (reason.kind === 'low-spi') return `Less work is done than planned: SPI is ${formatIndex(reason.spi, format)}`;
-  const { names } = reason;
+  const names = reason.records.map(({ name }) => name);
   if (reason.kind === 'overloads') {
     return names.length === 1
       ? `Too much work for ${names[0]}`

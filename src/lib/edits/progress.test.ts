@@ -1,7 +1,14 @@
 import { buildProject, type ProjectSpec, type TaskSpec } from '@test/builders/build-project';
 import { getDates } from '@test/builders/schedule-queries';
 import { getTask } from '../model/outline';
-import { applyProgressChange, changeProgress, getDaysLeft, getProgressContext, type ProgressChange } from './progress';
+import {
+  applyProgressChange,
+  changeProgress,
+  getDaysLeft,
+  getProgressContext,
+  getSteppedPercent,
+  type ProgressChange,
+} from './progress';
 
 const TODAY = '2027-01-13';
 const STARTED = { durationDays: 5, percentComplete: 40, actualStart: '2027-01-04' };
@@ -63,6 +70,16 @@ describe('percent complete', () => {
       'Percent complete must be from 0 to 100',
     );
   });
+});
+
+test.each([
+  [60, 1, 65],
+  [33, 1, 35],
+  [33, -1, 30],
+  [0, -1, 0],
+  [100, 1, 100],
+] as const)('%d percent stepped by %d is %d', (percentComplete, direction, expectedPercent) => {
+  expect(getSteppedPercent(percentComplete, direction)).toBe(expectedPercent);
 });
 
 describe('actual dates', () => {

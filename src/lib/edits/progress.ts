@@ -1,5 +1,6 @@
 import { getEarlierDate, getLaterDate, toEpochDay, toIsoDate } from '../calendar/epoch-day';
 import type { WorkingTime } from '../calendar/working-time';
+import { clamp } from '../clamp';
 import { getTaskIndex } from '../model/outline';
 import type { IsoDate, Project, Task } from '../model/types';
 import { getPlannedSchedule } from '../schedule/calculate-schedule';
@@ -29,6 +30,12 @@ export function getProgressContext(project: Project, taskId: string, today: IsoD
   const { workingTime, tasks } = getPlannedSchedule(project);
   const plannedNode = tasks[getTaskIndex(project, taskId)];
   return { referenceDate: getReferenceDate(project, today), workingTime, plannedNode };
+}
+
+/** Returns the next multiple of `PERCENT_STEP` in `direction`, so that an imported 33 steps to 35 or 30. */
+export function getSteppedPercent(percentComplete: number, direction: -1 | 1): number {
+  const roundToStep = direction > 0 ? Math.floor : Math.ceil;
+  return clamp((roundToStep(percentComplete / PERCENT_STEP) + direction) * PERCENT_STEP, 0, 100);
 }
 
 export function getProgressFields(fields: ProgressFields): ProgressFields {
@@ -95,7 +102,7 @@ function getElapsedPercent(elapsedDays: number, durationDays: number): number {
 }
 
 function setDaysLeft(fields: ProgressFields, daysLeft: number, context: ProgressContext): ProgressFields {
-  if (daysLeft <= 0) return setPercent(fields, 100, context);
+  if (daysLeft === 0) return setPercent(fields, 100, context);
   const elapsedDays = getElapsedDays(fields, context);
   const durationDays = elapsedDays + daysLeft;
   return { ...fields, durationDays, percentComplete: getElapsedPercent(elapsedDays, durationDays), actualFinish: null };

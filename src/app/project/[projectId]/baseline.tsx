@@ -1,0 +1,1 @@
+export { BaselineScreen as default } from '@/screens/BaselineScreen';

@@ -1,0 +1,65 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { EarnedValueReport } from '@/lib/analysis/earned-value';
+import { getOutline } from '@/lib/model/outline';
+import type { Task } from '@/lib/model/types';
+import { useProject } from '@/state/project-context';
+import { spacing } from '@/theme';
+
+import { BaselineRows } from './BaselineRows';
+import { StatusDateRow } from './StatusDateRow';
+import { ValueDetailSheet } from './ValueDetailSheet';
+import { ValueSummary } from './ValueSummary';
+import { ValueTableHeader, ValueTableRow, type ValueRow } from './ValueTableRow';
+
+function buildRows(tasks: Task[], report: EarnedValueReport): ValueRow[] {
+  const { levels } = getOutline(tasks);
+  const summaryRows = report.summaries.map(({ taskIndex, earnedValue }) => ({
+    name: tasks[taskIndex].name,
+    level: levels[taskIndex],
+    earnedValue,
+  }));
+  return [{ name: 'Project', level: 0, earnedValue: report.project }, ...summaryRows];
+}
+
+interface EarnedValueListProps {
+  report: EarnedValueReport;
+  baselineSavedAt: string;
+}
+
+/** The body of the screen while there is a baseline: its settings, the chart, and a table row for each summary. */
+export function EarnedValueList({ report, baselineSavedAt }: EarnedValueListProps): ReactNode {
+  const { tasks, currency } = useProject();
+  const rows = useMemo(() => buildRows(tasks, report), [tasks, report]);
+  const [detailRow, setDetailRow] = useState<ValueRow | null>(null);
+  return (
+    <>
+      <FlashList
+        data={rows}
+        renderItem={({ item }) => <ValueTableRow row={item} currency={currency} onPress={() => setDetailRow(item)} />}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={
+          <>
+            <StatusDateRow />
+            <BaselineRows savedAt={baselineSavedAt} bac={report.project.bac} />
+            <ValueSummary earnedValue={report.project} />
+            <View style={styles.tableHeader}>
+              <ValueTableHeader currency={currency} />
+            </View>
+          </>
+        }
+      />
+      {detailRow !== null && (
+        <ValueDetailSheet row={detailRow} currency={currency} onClose={() => setDetailRow(null)} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: spacing.xl },
+  tableHeader: { marginTop: spacing.sm },
+});

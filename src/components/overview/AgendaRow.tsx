@@ -1,0 +1,133 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { describeDaysAhead, describeLateness, describeTiming, describeWorkers } from '@/lib/analysis/agenda-text';
+import { toEpochDay } from '@/lib/calendar/epoch-day';
+import type { Task } from '@/lib/model/types';
+import { getReferenceDate } from '@/lib/schedule/reference-date';
+import type { ScheduledTask } from '@/lib/schedule/types';
+import { formatDays } from '@/lib/text/quantities';
+import { useDisplayFormat, useToday } from '@/state/hooks';
+import { useProject } from '@/state/project-context';
+import { sizes, spacing } from '@/theme';
+
+import { AppText } from '../common/AppText';
+import { Badge } from '../common/Badge';
+import { Icon } from '../common/Icon';
+import { ListRow } from '../common/ListRow';
+import { SectionHeader } from '../common/SectionHeader';
+import { openProjectScreen } from '../navigation/project-routes';
+import type { AgendaItem } from './agenda-items';
+import { DoneCheck } from './DoneCheck';
+import { MilestoneIcon } from './MilestoneIcon';
+
+interface AgendaRowProps {
+  item: AgendaItem;
+  onToggleDone(task: Task): void;
+}
+
+function joinParts(parts: (string | false)[], separator: string): string {
+  return parts.filter(Boolean).join(separator);
+}
+
+export function AgendaRow({ item, onToggleDone }: AgendaRowProps): ReactNode {
+  const project = useProject();
+  const format = useDisplayFormat();
+  const referenceDay = toEpochDay(getReferenceDate(project, useToday()));
+  const openProgress = ({ task }: ScheduledTask): void => openProjectScreen(project.id, `progress/${task.id}`);
+
+  switch (item.kind) {
+    case 'heading':
+      return <SectionHeader title={item.title} detail={item.detail} />;
+    case 'placeholder':
+      return (
+        <AppText color="textSecondary" style={styles.placeholder}>
+          {item.text}
+        </AppText>
+      );
+    case 'task': {
+      const { task, isCritical } = item.node;
+      const isDone = task.percentComplete === 100;
+      const subtitle = joinParts(
+        [describeWorkers(project, task.id), describeTiming(item.node, referenceDay, format)],
+        ' · ',
+      );
+      return (
+        <ListRow
+          title={task.name}
+          titleColor={isDone ? 'textSecondary' : 'text'}
+          subtitle={subtitle}
+          leadingControl={<DoneCheck taskName={task.name} isDone={isDone} onPress={() => onToggleDone(task)} />}
+          accessory={
+            <View style={styles.figures}>
+              <AppText
+                variant="captionStrong"
+                color="textSecondary"
+                hasTabularDigits
+              >{`${task.percentComplete}%`}</AppText>
+              {isCritical && (
+                <AppText variant="caption" color="red" isCompact>
+                  Critical
+                </AppText>
+              )}
+            </View>
+          }
+          accessibilityLabel={joinParts(
+            [task.name, subtitle, `${task.percentComplete}%`, isCritical && 'critical'],
+            ', ',
+          )}
+          onPress={() => openProgress(item.node)}
+        />
+      );
+    }
+    case 'late': {
+      const { node, cause, delayDays } = item.lateTask;
+      const subtitle = describeLateness(item.lateTask, format);
+      const delayText = delayDays > 0 ? `+${formatDays(delayDays)}` : 'Late';
+      return (
+        <ListRow
+          title={node.task.name}
+          subtitle={subtitle}
+          leadingControl={
+            <View style={styles.icon}>
+              <Icon name={cause === 'overdue' ? 'time-outline' : 'flag-outline'} size={24} color="red" />
+            </View>
+          }
+          accessory={<Badge label={delayText} tone="red" />}
+          accessibilityLabel={[node.task.name, subtitle, delayText].join(', ')}
+          onPress={() => openProgress(node)}
+        />
+      );
+    }
+    case 'milestone': {
+      const { task, finishDay, isCritical } = item.node;
+      const subtitle = format.formatDay(finishDay);
+      const distanceText = describeDaysAhead(finishDay - referenceDay);
+      return (
+        <ListRow
+          title={task.name}
+          subtitle={subtitle}
+          leadingControl={
+            <View style={styles.icon}>
+              <MilestoneIcon color={isCritical ? 'criticalDone' : 'text'} />
+            </View>
+          }
+          accessory={
+            <AppText variant="caption" color="textSecondary" isCompact>
+              {distanceText}
+            </AppText>
+          }
+          accessibilityLabel={joinParts([task.name, subtitle, distanceText, isCritical && 'critical'], ', ')}
+          onPress={() => openProgress(item.node)}
+        />
+      );
+    }
+  }
+}
+
+const styles = StyleSheet.create({
+  placeholder: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  // As wide as the check control, so that every name starts at the same x.
+  icon: { width: sizes.touchTarget, alignItems: 'center' },
+  figures: { alignItems: 'flex-end' },
+});

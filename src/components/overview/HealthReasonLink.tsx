@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+
+import { describeHealth, getHealth } from '@/lib/analysis/health';
+import { useDisplayFormat, useToday } from '@/state/hooks';
+import { useProject } from '@/state/project-context';
+import { sizes, spacing } from '@/theme';
+
+import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
+import { createThemedStyles } from '../common/theme-context';
+import { openProjectScreen, showProjectTab } from '../navigation/project-routes';
+
+/** The reason for the project's health, which opens the screen where it can be looked into. */
+export function HealthReasonLink(): ReactNode {
+  const styles = useStyles();
+  const project = useProject();
+  const health = getHealth(project, useToday());
+  const text = describeHealth(health, useDisplayFormat());
+
+  function openCause(): void {
+    const { reason } = health;
+    if (reason?.kind === 'overloads') showProjectTab(project.id, 'resources', { view: 'load' });
+    else if (reason?.kind === 'late-milestones') showProjectTab(project.id, 'gantt', { taskId: reason.records[0].id });
+    else openProjectScreen(project.id, 'baseline');
+  }
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={text}
+      onPress={openCause}
+      style={({ pressed }) => [styles.link, pressed && styles.pressed]}
+    >
+      <AppText
+        variant="caption"
+        color={health.level === 'green' ? 'textSecondary' : health.level}
+        numberOfLines={3}
+        style={styles.text}
+      >
+        {text}
+      </AppText>
+      <Icon name="chevron-forward" size={17} color="textSecondary" />
+    </Pressable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) =>
+  StyleSheet.create({
+    link: {
+      minHeight: sizes.touchTarget,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.sm,
+      paddingVertical: spacing.xs,
+      borderTopWidth: StyleSheet.hairlineWidth,
+      borderTopColor: colors.separator,
+    },
+    text: { flex: 1 },
+    pressed: { opacity: 0.6 },
+  }),
+);

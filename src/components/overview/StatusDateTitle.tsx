@@ -1,0 +1,94 @@
+import { useState, type ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { getHealth } from '@/lib/analysis/health';
+import { toEpochDay } from '@/lib/calendar/epoch-day';
+import { getReferenceDate } from '@/lib/schedule/reference-date';
+import { useDisplayFormat, useToday } from '@/state/hooks';
+import { useProject } from '@/state/project-context';
+import { spacing } from '@/theme';
+
+import { AppText } from '../common/AppText';
+import { DatePicker } from '../common/DatePicker';
+import { Icon } from '../common/Icon';
+import { MenuSheet, type MenuItem } from '../common/MenuSheet';
+import { HealthBadge } from './HealthBadge';
+import { useSetStatusDate } from './use-set-status-date';
+
+/** The reference date as the page title, which opens the status date menu, and the project's health. */
+export function StatusDateTitle(): ReactNode {
+  const project = useProject();
+  const today = useToday();
+  const { formatLongDay } = useDisplayFormat();
+  const setStatusDate = useSetStatusDate();
+  const [overlay, setOverlay] = useState<'menu' | 'picker' | null>(null);
+  const { statusDate } = project;
+  const referenceDate = getReferenceDate(project, today);
+  const title = formatLongDay(toEpochDay(referenceDate));
+
+  const menuItems: MenuItem[] = [
+    {
+      label: statusDate === null ? 'Set to today' : 'Move to today',
+      icon: 'today-outline',
+      isDisabled: statusDate === today,
+      onPress: () => setStatusDate(today),
+    },
+    { label: 'Choose a date', icon: 'calendar-outline', onPress: () => setOverlay('picker') },
+  ];
+  if (statusDate !== null) {
+    menuItems.push({ label: 'Clear status date', icon: 'close-circle-outline', onPress: () => setStatusDate(null) });
+  }
+
+  return (
+    <View style={styles.row}>
+      <Pressable
+        role="button"
+        aria-label={`Change status date, ${statusDate === null ? 'not set' : title}`}
+        onPress={() => setOverlay('menu')}
+        style={({ pressed }) => [styles.texts, pressed && styles.pressed]}
+      >
+        <AppText variant="title" isCompact>
+          {title}
+        </AppText>
+        <View style={styles.caption}>
+          <AppText variant="caption" color="textSecondary">
+            {statusDate === null ? 'Today · no status date' : 'Status date'}
+          </AppText>
+          <Icon name="chevron-down" size={14} color="textSecondary" />
+        </View>
+      </Pressable>
+      <HealthBadge level={getHealth(project, today).level} />
+      {overlay === 'menu' && (
+        <MenuSheet
+          title="Status date"
+          subtitle="Progress is measured on this day, and unfinished work is rescheduled from it."
+          items={menuItems}
+          onClose={() => setOverlay(null)}
+        />
+      )}
+      {overlay === 'picker' && (
+        <DatePicker
+          title="Status date"
+          value={referenceDate}
+          onSelect={setStatusDate}
+          onClose={() => setOverlay(null)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.sm,
+  },
+  texts: { flexShrink: 1 },
+  caption: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  pressed: { opacity: 0.6 },
+});

@@ -1,0 +1,26 @@
+import { describeFinishChange } from '@/lib/analysis/finish-change';
+import type { Edit, EditResult } from '@/lib/edits/try-edit';
+import { getSchedule } from '@/lib/schedule/calculate-schedule';
+import { useStores } from '@/state/stores-context';
+
+import { useToast } from '../feedback/ToastProvider';
+import { useApplyEdit } from '../feedback/use-apply-edit';
+
+/** `label` names the undo step, and `message` confirms the edit. */
+type ApplyTrackingEdit = (label: string, edit: Edit, message: string) => EditResult;
+
+/** Returns a function that applies an edit, and confirms it with Undo and its effect on the project finish. */
+export function useApplyTrackingEdit(): ApplyTrackingEdit {
+  const { openProject } = useStores();
+  const applyEdit = useApplyEdit();
+  const showToast = useToast();
+  return (label, edit, message) => {
+    const { project, undo } = openProject.getState();
+    const result = applyEdit(label, edit);
+    if (project !== null && result.ok && result.project !== project) {
+      const { title } = describeFinishChange(getSchedule(project), result.schedule);
+      showToast({ message, detail: title, action: { label: 'Undo', onPress: undo } });
+    }
+    return result;
+  };
+}

@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+
+import { toEpochDay } from '@/lib/calendar/epoch-day';
+import { applyProgressChange } from '@/lib/edits/progress';
+import { useDisplayFormat } from '@/state/hooks';
+
+import { ListRow } from '../common/ListRow';
+import type { ProgressFormState } from './use-progress-form';
+
+/** Fills in the planned dates as the actual ones. It is offered until the task is saved as done. */
+export function DoneAsPlannedRow({
+  form: { fields, context, changeProgress },
+}: {
+  form: ProgressFormState;
+}): ReactNode {
+  const { formatDayRange } = useDisplayFormat();
+  if (context.plannedNode.task.actualFinish !== null) return null;
+  const { actualStart, actualFinish } = applyProgressChange(fields, { kind: 'done-as-planned' }, context);
+  return (
+    <ListRow
+      title="Done as planned"
+      titleColor="accent"
+      subtitle={formatDayRange(toEpochDay(actualStart!), toEpochDay(actualFinish!))}
+      icon="calendar-outline"
+      onPress={() => changeProgress({ kind: 'done-as-planned' })}
+    />
+  );
+}

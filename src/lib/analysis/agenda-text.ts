@@ -1,0 +1,39 @@
+import type { EpochDay } from '../calendar/epoch-day';
+import { getResource, getTaskAssignments } from '../model/assignment-index';
+import type { Project } from '../model/types';
+import type { ScheduledTask } from '../schedule/types';
+import type { DisplayFormat } from '../text/display-format';
+import { formatNameList } from '../text/quantities';
+import type { LateTask } from './agenda';
+
+const MAX_WORKER_NAME_COUNT = 2;
+
+/** Returns the names of the work resources on a task; an empty string when it has none. */
+export function describeWorkers(project: Project, taskId: string): string {
+  const resources = getTaskAssignments(project, taskId).map(({ resourceId }) => getResource(project, resourceId));
+  return formatNameList(
+    resources.filter(({ type }) => type === 'work').map(({ name }) => name),
+    MAX_WORKER_NAME_COUNT,
+  );
+}
+
+/** Says when a task that is active on `referenceDay`, or starts after it, runs: "Until Fri 12 Mar". */
+export function describeTiming(node: ScheduledTask, referenceDay: EpochDay, format: DisplayFormat): string {
+  const { task, startDay, finishDay } = node;
+  if (task.actualFinish !== null) return 'Done';
+  if (startDay > referenceDay) return `Starts ${format.formatDay(startDay)}`;
+  if (finishDay === referenceDay) return 'Due today';
+  if (startDay === referenceDay && task.actualStart === null) return 'Starts today';
+  return `Until ${format.formatDay(finishDay)}`;
+}
+
+export function describeLateness({ node, cause, dueDay }: LateTask, format: DisplayFormat): string {
+  if (cause === 'overdue') return `Was due ${format.formatDay(dueDay)}`;
+  return `Ends ${format.formatDay(node.finishDay)}, deadline ${format.formatDay(dueDay)}`;
+}
+
+/** Returns "today", "tomorrow" or "in 12 days". */
+export function describeDaysAhead(dayCount: number): string {
+  if (dayCount === 0) return 'today';
+  return dayCount === 1 ? 'tomorrow' : `in ${dayCount} days`;
+}

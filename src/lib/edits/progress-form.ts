@@ -1,0 +1,85 @@
+import { formatDecimal } from '../formats/export/format-decimal';
+import { getTaskAssignments } from '../model/assignment-index';
+import { toMajorUnits } from '../model/money';
+import { getTask } from '../model/outline';
+import type { Project } from '../model/types';
+import { parseMoney } from '../text/parse-money';
+import type { DecimalSeparator } from '../text/parse-number';
+import { setActualCost } from './assignments';
+import { EditError } from './edit-error';
+import { applyProgressChange, getProgressFields, type ProgressContext, type ProgressFields } from './progress';
+import { replaceTaskFields } from './replace-task';
+
+/** The unsaved progress of one task. */
+export interface ProgressDraft {
+  fields: ProgressFields;
+  /**
+   * Entered since the last other change; NaN for unreadable text. It is kept apart from `fields`, so that the "0" on
+   * the way to "0.5" does not leave the task started.
+   */
+  daysLeft: number | null;
+}
+
+export interface ProgressForm {
+  draft: ProgressDraft;
+  /** By assignment ID. Blank text means that no cost is entered. */
+  costTexts: Record<string, string>;
+  notes: string;
+}
+
+export function createProgressForm(project: Project, taskId: string, decimalSeparator: DecimalSeparator): ProgressForm {
+  const task = getTask(project, taskId);
+  const costTexts: Record<string, string> = {};
+  for (const { id, actualCost } of getTaskAssignments(project, taskId)) {
+    costTexts[id] =
+      actualCost === null
+        ? ''
+        : formatDecimal(toMajorUnits(actualCost, project.currency)).replace('.', decimalSeparator);
+  }
+  return { draft: { fields: getProgressFields(task), daysLeft: null }, costTexts, notes: task.notes };
+}
+
+/** Returns the draft's fields with its days left applied, when those are valid. */
+export function resolveDraftFields({ fields, daysLeft }: ProgressDraft, context: ProgressContext): ProgressFields {
+  return daysLeft !== null && daysLeft >= 0
+    ? applyProgressChange(fields, { kind: 'days-left', daysLeft }, context)
+    : fields;
+}
+
+export function saveProgressDraft(project: Project, draft: ProgressDraft, context: ProgressContext): Project {
+  if (draft.daysLeft !== null && !(draft.daysLeft >= 0)) {
+    const message = 'Days left must be 0 or more';
+    throw new EditError(message, { fieldErrors: { durationDays: message } });
+  }
+  return replaceTaskFields(project, context.plannedNode.task.id, resolveDraftFields(draft, context));
+}
+
+function saveCostText(
+  project: Project,
+  assignmentId: string,
+  text: string,
+  decimalSeparator: DecimalSeparator,
+): Project {
+  // The assignment schema refuses NaN with its message for an amount.
+  const actualCost = text.trim() === '' ? null : (parseMoney(text, project.currency, decimalSeparator) ?? NaN);
+  try {
+    return setActualCost(project, assignmentId, actualCost);
+  } catch (error) {
+    if (!(error instanceof EditError)) throw error;
+    throw new EditError(error.message, { fieldErrors: { [assignmentId]: error.message } });
+  }
+}
+
+/** Saves the whole form. The error of an actual cost is keyed by its assignment's ID. */
+export function saveProgressForm(
+  project: Project,
+  form: ProgressForm,
+  context: ProgressContext,
+  decimalSeparator: DecimalSeparator,
+): Project {
+  let editedProject = saveProgressDraft(project, form.draft, context);
+  for (const [assignmentId, text] of Object.entries(form.costTexts)) {
+    editedProject = saveCostText(editedProject, assignmentId, text, decimalSeparator);
+  }
+  return replaceTaskFields(editedProject, context.plannedNode.task.id, { notes: form.notes });
+}

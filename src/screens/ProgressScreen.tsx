@@ -1,0 +1,41 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/common/Button';
+import { EmptyState } from '@/components/common/EmptyState';
+import { Header } from '@/components/common/Header';
+import { Screen } from '@/components/common/Screen';
+import { MissingRecord } from '@/components/navigation/MissingRecord';
+import { showProjectTab } from '@/components/navigation/project-routes';
+import { useHeldProject } from '@/components/navigation/use-held-project';
+import { PROGRESS_TITLE, ProgressEditor } from '@/components/progress/ProgressEditor';
+import { findTaskIndex } from '@/lib/model/outline';
+import { getSchedule } from '@/lib/schedule/calculate-schedule';
+import { ProjectContext } from '@/state/project-context';
+
+export function ProgressScreen(): ReactNode {
+  const { taskId } = useLocalSearchParams<{ taskId: string }>();
+  const [project, holdProject] = useHeldProject();
+  const taskIndex = findTaskIndex(project, taskId);
+  if (taskIndex === undefined) return <MissingRecord noun="task" />;
+
+  const node = getSchedule(project).tasks[taskIndex];
+  if (node.isSummary) {
+    return (
+      <Screen header={<Header title={PROGRESS_TITLE} leaveButton="close" />}>
+        <EmptyState
+          icon="layers-outline"
+          title={`${node.task.name} is ${node.percentComplete}% done`}
+          message="A summary takes its progress from its tasks. Update one of those instead."
+        >
+          <Button label="Show its tasks" onPress={() => showProjectTab(project.id, 'gantt', { taskId })} />
+        </EmptyState>
+      </Screen>
+    );
+  }
+  return (
+    <ProjectContext value={project}>
+      <ProgressEditor key={taskId} node={node} onClosing={holdProject} />
+    </ProjectContext>
+  );
+}
