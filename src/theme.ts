@@ -94,6 +94,7 @@ export const MAX_COMPACT_FONT_SCALE = 1.3;
 export const typography = {
   title: { fontSize: 30, lineHeight: 36, fontWeight: '700', letterSpacing: -0.6 },
   heading: { fontSize: 24, lineHeight: 30, fontWeight: '700', letterSpacing: -0.4 },
+  sectionTitle: { fontSize: 20, lineHeight: 26, fontWeight: '700', letterSpacing: -0.2 },
   metric: { fontSize: 20, lineHeight: 26, fontWeight: '700', fontVariant: ['tabular-nums'] },
   subheading: { fontSize: 17, lineHeight: 22, fontWeight: '600' },
   bodyStrong: { fontSize: 16, lineHeight: 22, fontWeight: '600' },

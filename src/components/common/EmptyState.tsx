@@ -30,7 +30,7 @@ export function EmptyState({ icon, title, message, tone = 'green', children }: E
       <View style={[styles.iconFrame, { backgroundColor: colors[background] }]}>
         <Icon name={icon} size={32} color={foreground} />
       </View>
-      <AppText role="heading" variant="metric" style={styles.text}>
+      <AppText role="heading" variant="sectionTitle" style={styles.text}>
         {title}
       </AppText>
       <AppText color="textSecondary" style={styles.text}>
@@ -51,6 +51,6 @@ const styles = StyleSheet.create({
     marginBottom: spacing.sm,
     borderRadius: radii.lg,
   },
-  text: { maxWidth: 340, textAlign: 'center', fontVariant: [] },
+  text: { maxWidth: 340, textAlign: 'center' },
   actions: { width: '100%', maxWidth: 300, gap: spacing.sm, marginTop: spacing.lg },
 });

@@ -1,0 +1,48 @@
+import { useMemo, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { buildPrintLayout, type PaperName, type PrintLayout } from '@/lib/print/print-layout';
+import type { DayRange } from '@/lib/print/rows-in-range';
+import { getSchedule } from '@/lib/schedule/calculate-schedule';
+import { useDisplayFormat, useOpenProject, useSettings, useToday } from '@/state/hooks';
+import { useProject } from '@/state/project-context';
+import { useStores } from '@/state/stores-context';
+
+export interface ChartExportChoices {
+  paper: PaperName;
+  isFitted: boolean;
+  range: DayRange;
+  isLimitedToRange: boolean;
+}
+
+export interface ChartExport {
+  choices: ChartExportChoices;
+  updateChoices(changes: Partial<ChartExportChoices>): void;
+}
+
+/** The choices that the PDF and the image share. */
+export function useChartExport(): ChartExport {
+  const { startDay, finishDay } = getSchedule(useProject());
+  const [choices, setChoices] = useState<ChartExportChoices>({
+    paper: 'A4',
+    isFitted: true,
+    range: { firstDay: startDay, lastDay: finishDay },
+    isLimitedToRange: true,
+  });
+  return { choices, updateChoices: (changes) => setChoices({ ...choices, ...changes }) };
+}
+
+/** Lays out the current Gantt view, with its filter, grouping, collapsed rows and zoom. */
+export function usePrintLayout({ isFitted, range, isLimitedToRange }: ChartExportChoices, paper: PaperName | 'image'): PrintLayout {
+  const project = useProject();
+  const query = useStore(useStores().ganttView, (state) => state.query);
+  const { zoom, collapsedTaskIds } = useOpenProject((state) => state.view);
+  const { weekStart } = useSettings();
+  const today = useToday();
+  const format = useDisplayFormat();
+  return useMemo(
+    () =>
+      buildPrintLayout(project, { paper, zoom: isFitted ? 'fit' : zoom, range, isLimitedToRange, query, collapsedTaskIds, today, weekStart, format }),
+    [project, paper, isFitted, zoom, range, isLimitedToRange, query, collapsedTaskIds, today, weekStart, format],
+  );
+}

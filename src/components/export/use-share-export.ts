@@ -1,0 +1,41 @@
+import { useRef, useState } from 'react';
+
+import { getExportFileName } from '@/lib/formats/export/file-name';
+import { useServices } from '@/services/services-context';
+import { useProject } from '@/state/project-context';
+import { CANCELLED } from '@/state/run-cancellable-job';
+
+import { useToast } from '../feedback/ToastProvider';
+
+interface ExportRequest {
+  extension: string;
+  mimeType: string;
+  createBytes(): Promise<Uint8Array | typeof CANCELLED>;
+}
+
+/** Creates a file of the open project and hands it to the share sheet, one at a time. */
+export function useShareExport(): { isExporting: boolean; shareExport(request: ExportRequest): Promise<void> } {
+  const { name } = useProject();
+  const { shareSheet } = useServices();
+  const showToast = useToast();
+  const [isExporting, setIsExporting] = useState(false);
+  const isExportingRef = useRef(false);
+
+  async function createAndShare({ extension, mimeType, createBytes }: ExportRequest): Promise<void> {
+    const bytes = await createBytes();
+    if (bytes !== CANCELLED) await shareSheet.shareFile({ name: getExportFileName(name, extension), mimeType, bytes });
+  }
+
+  async function shareExport(request: ExportRequest): Promise<void> {
+    if (isExportingRef.current) return;
+    isExportingRef.current = true;
+    setIsExporting(true);
+    await createAndShare(request).catch(() =>
+      showToast({ message: 'The file could not be created', detail: 'Check that the phone has free space, then try again. Your project is unchanged.', isError: true }),
+    );
+    isExportingRef.current = false;
+    setIsExporting(false);
+  }
+
+  return { isExporting, shareExport };
+}

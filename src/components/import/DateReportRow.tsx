@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+
+import type { DateDifference, DateReport } from '@/lib/formats/import/import-types';
+import { formatCount, formatDays } from '@/lib/text/quantities';
+import { useDisplayFormat } from '@/state/hooks';
+
+import { DetailRow } from './DetailRow';
+
+function getDayGap({ storedStartDay, storedFinishDay, startDay, finishDay }: DateDifference): number {
+  return Math.max(Math.abs(startDay - (storedStartDay ?? startDay)), Math.abs(finishDay - (storedFinishDay ?? finishDay)));
+}
+
+function describeExceptions({ adjustedCount, differences }: DateReport): string {
+  const maxDayGap = differences.reduce((max, difference) => Math.max(max, getDayGap(difference)), 0);
+  const phrases = [
+    adjustedCount > 0 && `${formatCount(adjustedCount, 'task was', 'tasks were')} adjusted to match`,
+    differences.length > 0 && `${formatCount(differences.length, 'task differs', 'tasks differ')} by up to ${formatDays(maxDayGap)}`,
+  ].filter(Boolean);
+  return phrases.length === 0 ? 'Nothing had to be adjusted' : phrases.join(' · ');
+}
+
+/** Says how many tasks show the file's dates, and lists those that do not. */
+export function DateReportRow({ report }: { report: DateReport }): ReactNode {
+  const { formatShortDayRange } = useDisplayFormat();
+  const agreeingCount = report.matchCount + report.adjustedCount;
+  const totalCount = agreeingCount + report.differences.length;
+  if (totalCount === 0) return null;
+
+  const isExact = agreeingCount === totalCount;
+  return (
+    <DetailRow
+      icon={isExact ? 'checkmark-circle' : 'alert-circle'}
+      iconColor={isExact ? 'green' : 'amber'}
+      title={`${agreeingCount} of ${totalCount} dates match the file`}
+      subtitle={describeExceptions(report)}
+      items={report.differences}
+      describeItem={({ name, storedStartDay, storedFinishDay, startDay, finishDay }) => {
+        const storedText = formatShortDayRange(storedStartDay ?? storedFinishDay!, storedFinishDay ?? storedStartDay!);
+        return { title: name, subtitle: `${storedText} in the file, ${formatShortDayRange(startDay, finishDay)} here` };
+      }}
+    />
+  );
+}

@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+
+import type { DateMode } from '@/lib/formats/import/import-types';
+import type { ReadOptions } from '@/lib/formats/project-reader';
+import { getSchedule } from '@/lib/schedule/calculate-schedule';
+import { useDisplayFormat } from '@/state/hooks';
+
+import { ListRow } from '../common/ListRow';
+import { Notice } from '../common/Notice';
+import { ScreenScrollView } from '../common/Screen';
+import { SectionHeader } from '../common/SectionHeader';
+import { DateReportRow } from './DateReportRow';
+import { FileHeading } from './FileHeading';
+import { ProjectFigures } from './ProjectFigures';
+import { ReadOptionRows } from './ReadOptionRows';
+import type { ImportAttempt } from './use-file-import';
+import { WarningList } from './WarningList';
+
+const DATE_MODES: { mode: DateMode; title: string; meaning: string }[] = [
+  { mode: 'keep', title: 'Keep the file’s dates', meaning: 'As the sender saw them' },
+  { mode: 'recalculate', title: 'Recalculate', meaning: 'From links, durations and constraints only' },
+];
+
+interface ImportPreviewProps {
+  attempt: Extract<ImportAttempt, { kind: 'read' }>;
+  dateMode: DateMode;
+  isAlreadyOnPhone: boolean;
+  onDateModeChange(dateMode: DateMode): void;
+  onReadOptionsChange(changes: ReadOptions): void;
+}
+
+export function ImportPreview(props: ImportPreviewProps): ReactNode {
+  const { attempt, dateMode, isAlreadyOnPhone, onDateModeChange, onReadOptionsChange } = props;
+  const { source, result, readOptions } = attempt;
+  const { project, dateReport, warnings } = result.outcomes[dateMode];
+  const { formatDay } = useDisplayFormat();
+  return (
+    <ScreenScrollView>
+      <FileHeading title={project.name} caption={`${source.name} · ${result.formatLabel}`} />
+      <ProjectFigures project={project} />
+      {isAlreadyOnPhone ? (
+        <Notice
+          tone="green"
+          icon="git-merge-outline"
+          title="This project is already on this phone"
+          message="Merge takes the file’s progress, actual costs and notes into yours, after you review them. Keep both adds it as a separate copy."
+        />
+      ) : (
+        <DateReportRow report={dateReport} />
+      )}
+      {result.doModesDiffer && (
+        <>
+          <SectionHeader title="Dates" />
+          {DATE_MODES.map(({ mode, title, meaning }) => (
+            <ListRow
+              key={mode}
+              role="radio"
+              isChecked={mode === dateMode}
+              title={title}
+              subtitle={`${meaning} · finishes ${formatDay(getSchedule(result.outcomes[mode].project).finishDay)}`}
+              onPress={() => onDateModeChange(mode)}
+            />
+          ))}
+        </>
+      )}
+      <WarningList title="Good to know" warnings={warnings} />
+      <ReadOptionRows source={source} result={result} readOptions={readOptions} onChange={onReadOptionsChange} />
+    </ScreenScrollView>
+  );
+}

@@ -1,0 +1,93 @@
+import type { FileWarning } from '../formats/draft';
+import { createWarningCollector, type WarningCollector, type WarningText } from '../formats/warning-collector';
+import { getResource } from '../model/assignment-index';
+import { findTaskIndex, getTask } from '../model/outline';
+import type { Project, Task } from '../model/types';
+import { formatCount, formatDays } from '../text/quantities';
+
+function createText(singular: string, plural: string, detail: string): WarningText {
+  return { getMessage: (count) => formatCount(count, singular, plural), detail };
+}
+
+const DIFFERENCE_TEXTS = {
+  'task-added': createText('task is only in the file', 'tasks are only in the file', 'Add them by hand if you need them'),
+  'task-removed': createText('task is only on this phone', 'tasks are only on this phone', 'They stay as they are'),
+  duration: createText('duration differs', 'durations differ', 'Yours stay as they are'),
+  task: createText('task differs in other ways', 'tasks differ in other ways', 'Name, type, summary, constraint, deadline or leveling'),
+  link: createText('link differs', 'links differ', 'Yours stay as they are'),
+  resource: createText('resource differs', 'resources differ', 'Yours stay as they are'),
+  assignment: createText('assignment differs', 'assignments differ', 'Yours stay as they are'),
+  setting: createText('project setting differs', 'project settings differ', 'Yours stay as they are'),
+};
+
+type Collector = WarningCollector<keyof typeof DIFFERENCE_TEXTS>;
+
+const OTHER_TASK_FIELDS: (keyof Task)[] = ['name', 'type', 'parentId', 'constraintType', 'constraintDate', 'deadline', 'levelingDelayDays'];
+
+function compareTasks(local: Project, returned: Project, collector: Collector): void {
+  for (const { id, name } of returned.tasks) {
+    if (findTaskIndex(local, id) === undefined) collector.add('task-added', name);
+  }
+  for (const task of local.tasks) {
+    if (findTaskIndex(returned, task.id) === undefined) {
+      collector.add('task-removed', task.name);
+      continue;
+    }
+    const returnedTask = getTask(returned, task.id);
+    if (task.durationDays !== returnedTask.durationDays) {
+      const values = `${formatDays(task.durationDays)} here, ${formatDays(returnedTask.durationDays)} in the file`;
+      collector.add('duration', `${task.name}: ${values}`);
+    }
+    if (OTHER_TASK_FIELDS.some((field) => task[field] !== returnedTask[field])) collector.add('task', task.name);
+  }
+}
+
+/** What identifies a record across copies, what to call it, and the values to compare. */
+type Signature = [key: string, subject: string, values: unknown];
+
+const SIGNATURE_LISTERS = {
+  link: (project) =>
+    project.dependencies.map(({ predecessorId, successorId, type, lagDays }) => [
+      `${predecessorId} ${successorId} ${type}`,
+      `${getTask(project, predecessorId).name} → ${getTask(project, successorId).name}`,
+      lagDays,
+    ]),
+  resource: (project) =>
+    project.resources.map(({ id, name, type, maxUnits, stdRate, costPerUse }) => [id, name, [name, type, maxUnits, stdRate, costPerUse]]),
+  assignment: (project) =>
+    project.assignments.map(({ taskId, resourceId, units, quantity, costAmount }) => [
+      `${taskId} ${resourceId}`,
+      `${getResource(project, resourceId).name} on ${getTask(project, taskId).name}`,
+      [units, quantity, costAmount],
+    ]),
+  setting: ({ start, statusDate, currency, calendar, baseline }) => [
+    ['start', 'Project start', start],
+    ['statusDate', 'Status date', statusDate],
+    ['currency', 'Currency, so actual costs are not compared', currency],
+    ['calendar', 'Calendar', [calendar.workingDays, calendar.hoursPerDay, calendar.weekdayHours, calendar.holidays, calendar.exceptions]],
+    ['baseline', 'Baseline', baseline?.savedAt],
+  ],
+} satisfies Record<string, (project: Project) => Signature[]>;
+
+/** Returns the subjects of the signatures that only one list has, or whose values differ. */
+function listDifferingSubjects(localSignatures: Signature[], returnedSignatures: Signature[]): string[] {
+  const unmatchedByKey = new Map(localSignatures.map((signature) => [signature[0], signature]));
+  for (const signature of returnedSignatures) {
+    const [key, , values] = signature;
+    const localSignature = unmatchedByKey.get(key);
+    if (localSignature === undefined) unmatchedByKey.set(key, signature);
+    else if (JSON.stringify(localSignature[2]) === JSON.stringify(values)) unmatchedByKey.delete(key);
+  }
+  return [...unmatchedByKey.values()].map(([, subject]) => subject);
+}
+
+/** Lists the differences that a merge reports and does not apply. */
+export function listStructuralDifferences(local: Project, returned: Project): FileWarning[] {
+  const collector = createWarningCollector(DIFFERENCE_TEXTS);
+  compareTasks(local, returned, collector);
+  for (const code of ['link', 'resource', 'assignment', 'setting'] as const) {
+    const listSignatures = SIGNATURE_LISTERS[code];
+    for (const subject of listDifferingSubjects(listSignatures(local), listSignatures(returned))) collector.add(code, subject);
+  }
+  return collector.list();
+}

@@ -1,0 +1,69 @@
+import { useState, type ReactNode } from 'react';
+
+import { Button } from '@/components/common/Button';
+import { EmptyState } from '@/components/common/EmptyState';
+import { Header } from '@/components/common/Header';
+import { LoadingState } from '@/components/common/LoadingState';
+import { Screen } from '@/components/common/Screen';
+import { ImportActions, type ListedProject } from '@/components/import/ImportActions';
+import { useImportFile, usePickAndImport } from '@/components/import/ImportFileProvider';
+import { ImportPreview } from '@/components/import/ImportPreview';
+import { ImportRefusal } from '@/components/import/ImportRefusal';
+import { useFileImport } from '@/components/import/use-file-import';
+import { goBack } from '@/components/navigation/go-back';
+import type { DateMode } from '@/lib/formats/import/import-types';
+import type { PickedFile } from '@/services/types';
+import { useProjectList } from '@/state/hooks';
+
+const header = <Header title="Import" leaveButton="close" />;
+
+function FileImport({ file }: { file: PickedFile }): ReactNode {
+  const { attempt, isReading, progress, changeReadOptions } = useFileImport(file);
+  const entries = useProjectList((state) => state.entries);
+  const pickAndImport = usePickAndImport();
+  const [dateMode, setDateMode] = useState<DateMode>('keep');
+
+  if (attempt === null || (isReading && attempt.kind === 'refused')) {
+    return (
+      <Screen header={header}>
+        <LoadingState label={`Reading ${file.name}`} progress={progress} onCancel={goBack} />
+      </Screen>
+    );
+  }
+  if (attempt.kind === 'refused') {
+    return (
+      <Screen header={header}>
+        <ImportRefusal fileName={file.name} attempt={attempt} onAnswer={changeReadOptions} onPickAnother={pickAndImport} />
+      </Screen>
+    );
+  }
+
+  const { project } = attempt.result.outcomes[dateMode];
+  const localCopies = entries.filter(
+    (entry): entry is ListedProject => entry.kind === 'ready' && entry.id !== project.id && entry.summary.originId === project.originId,
+  );
+  return (
+    <Screen header={header} footer={<ImportActions project={project} localCopies={localCopies} isDisabled={isReading} />}>
+      <ImportPreview
+        attempt={attempt}
+        dateMode={dateMode}
+        isAlreadyOnPhone={localCopies.length > 0}
+        onDateModeChange={setDateMode}
+        onReadOptionsChange={changeReadOptions}
+      />
+    </Screen>
+  );
+}
+
+export function ImportScreen(): ReactNode {
+  const { file, openCount } = useImportFile();
+  const pickAndImport = usePickAndImport();
+  if (file !== null) return <FileImport key={openCount} file={file} />;
+  return (
+    <Screen header={header}>
+      <EmptyState icon="folder-open-outline" title="Bring in a plan" message="From Microsoft Project, GanttProject, Planner, a spreadsheet or Ganttfold.">
+        <Button label="Choose a file" onPress={pickAndImport} />
+      </EmptyState>
+    </Screen>
+  );
+}

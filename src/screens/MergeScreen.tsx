@@ -1,0 +1,72 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+
+import { Button } from '@/components/common/Button';
+import { EmptyState } from '@/components/common/EmptyState';
+import { Header } from '@/components/common/Header';
+import { LoadingState } from '@/components/common/LoadingState';
+import { Screen } from '@/components/common/Screen';
+import { useImportFile, usePickFile } from '@/components/import/ImportFileProvider';
+import { useFileImport } from '@/components/import/use-file-import';
+import { MergeReview } from '@/components/merge/MergeReview';
+import { goBack } from '@/components/navigation/go-back';
+import type { PickedFile } from '@/services/types';
+import { useProject } from '@/state/project-context';
+
+const header = <Header title="Merge updates" leaveButton="close" />;
+
+function ReturnedFile({ file, onPickAnother }: { file: PickedFile; onPickAnother(): void }): ReactNode {
+  const { originId } = useProject();
+  const { openFile } = useImportFile();
+  const { attempt, progress } = useFileImport(file);
+
+  if (attempt === null) {
+    return (
+      <Screen header={header}>
+        <LoadingState label={`Reading ${file.name}`} progress={progress} onCancel={goBack} />
+      </Screen>
+    );
+  }
+  const returnedProject = attempt.kind === 'read' ? attempt.result.outcomes.keep.project : null;
+  if (returnedProject?.originId === originId) {
+    return <MergeReview header={header} fileName={file.name} returnedProject={returnedProject} />;
+  }
+
+  const [title, message] =
+    attempt.kind === 'refused'
+      ? [attempt.error.message, attempt.error.reason]
+      : ['This is not a copy of this project', 'Merge needs a Ganttfold file (.gan) that began as an export of this project.'];
+  return (
+    <Screen header={header}>
+      <EmptyState icon="document-outline" tone="red" title={title} message={message}>
+        <Button label="Choose another file" icon="folder-open-outline" onPress={onPickAnother} />
+        {attempt.kind === 'read' && <Button label="Import it as a new project" variant="plain" onPress={() => openFile(file)} />}
+      </EmptyState>
+    </Screen>
+  );
+}
+
+export function MergeScreen(): ReactNode {
+  const { source } = useLocalSearchParams<{ source?: 'import' }>();
+  const importedFile = useImportFile().file;
+  const pickFile = usePickFile();
+  const [picked, setPicked] = useState({ file: source === 'import' ? importedFile : null, pickCount: 0 });
+
+  async function pickReturnedFile(): Promise<void> {
+    const file = await pickFile();
+    if (file !== null) setPicked(({ pickCount }) => ({ file, pickCount: pickCount + 1 }));
+  }
+
+  if (picked.file !== null) return <ReturnedFile key={picked.pickCount} file={picked.file} onPickAnother={pickReturnedFile} />;
+  return (
+    <Screen header={header}>
+      <EmptyState
+        icon="git-merge-outline"
+        title="Bring progress back"
+        message="Export this project as a Ganttfold file and send it to the people on site. When a copy comes back, choose it here to review their progress, actual costs and notes."
+      >
+        <Button label="Choose a file" icon="folder-open-outline" onPress={pickReturnedFile} />
+      </EmptyState>
+    </Screen>
+  );
+}
