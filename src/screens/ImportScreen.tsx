@@ -33,17 +33,26 @@ function FileImport({ file }: { file: PickedFile }): ReactNode {
   if (attempt.kind === 'refused') {
     return (
       <Screen header={header}>
-        <ImportRefusal fileName={file.name} attempt={attempt} onAnswer={changeReadOptions} onPickAnother={pickAndImport} />
+        <ImportRefusal
+          fileName={file.name}
+          attempt={attempt}
+          onAnswer={changeReadOptions}
+          onPickAnother={pickAndImport}
+        />
       </Screen>
     );
   }
 
   const { project } = attempt.result.outcomes[dateMode];
   const localCopies = entries.filter(
-    (entry): entry is ListedProject => entry.kind === 'ready' && entry.id !== project.id && entry.summary.originId === project.originId,
+    (entry): entry is ListedProject =>
+      entry.kind === 'ready' && entry.id !== project.id && entry.summary.originId === project.originId,
   );
   return (
-    <Screen header={header} footer={<ImportActions project={project} localCopies={localCopies} isDisabled={isReading} />}>
+    <Screen
+      header={header}
+      footer={<ImportActions project={project} localCopies={localCopies} isDisabled={isReading} />}
+    >
       <ImportPreview
         attempt={attempt}
         dateMode={dateMode}
@@ -61,7 +70,11 @@ export function ImportScreen(): ReactNode {
   if (file !== null) return <FileImport key={openCount} file={file} />;
   return (
     <Screen header={header}>
-      <EmptyState icon="folder-open-outline" title="Bring in a plan" message="From Microsoft Project, GanttProject, Planner, a spreadsheet or Ganttfold.">
+      <EmptyState
+        icon="folder-open-outline"
+        title="Bring in a plan"
+        message="From Microsoft Project, GanttProject, Planner, a spreadsheet or Ganttfold."
+      >
         <Button label="Choose a file" onPress={pickAndImport} />
       </EmptyState>
     </Screen>

@@ -35,12 +35,17 @@ function ReturnedFile({ file, onPickAnother }: { file: PickedFile; onPickAnother
   const [title, message] =
     attempt.kind === 'refused'
       ? [attempt.error.message, attempt.error.reason]
-      : ['This is not a copy of this project', 'Merge needs a Ganttfold file (.gan) that began as an export of this project.'];
+      : [
+          'This is not a copy of this project',
+          'Merge needs a Ganttfold file (.gan) that began as an export of this project.',
+        ];
   return (
     <Screen header={header}>
       <EmptyState icon="document-outline" tone="red" title={title} message={message}>
         <Button label="Choose another file" icon="folder-open-outline" onPress={onPickAnother} />
-        {attempt.kind === 'read' && <Button label="Import it as a new project" variant="plain" onPress={() => openFile(file)} />}
+        {attempt.kind === 'read' && (
+          <Button label="Import it as a new project" variant="plain" onPress={() => openFile(file)} />
+        )}
       </EmptyState>
     </Screen>
   );
@@ -57,7 +62,8 @@ export function MergeScreen(): ReactNode {
     if (file !== null) setPicked(({ pickCount }) => ({ file, pickCount: pickCount + 1 }));
   }
 
-  if (picked.file !== null) return <ReturnedFile key={picked.pickCount} file={picked.file} onPickAnother={pickReturnedFile} />;
+  if (picked.file !== null)
+    return <ReturnedFile key={picked.pickCount} file={picked.file} onPickAnother={pickReturnedFile} />;
   return (
     <Screen header={header}>
       <EmptyState

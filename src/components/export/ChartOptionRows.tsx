@@ -32,26 +32,38 @@ export function ChartOptionRows({ layout, choices, updateChoices }: ChartOptionR
     { label: 'Next 3 weeks', range: { firstDay: referenceDay, lastDay: referenceDay + 20 } },
     { label: 'Next 12 weeks', range: { firstDay: referenceDay, lastDay: referenceDay + 83 } },
   ];
-  const viewPhrases = [...describeView(project, options.query), ...(options.collapsedTaskIds.length > 0 ? ['Some rows collapsed'] : [])];
+  const viewPhrases = [
+    ...describeView(project, options.query),
+    ...(options.collapsedTaskIds.length > 0 ? ['Some rows collapsed'] : []),
+  ];
 
   return (
     <>
       <View style={styles.presets}>
         {presets.map(({ label, range }) => (
-          <Chip key={label} label={label} isSelected={range.firstDay === firstDay && range.lastDay === lastDay} onPress={() => updateChoices({ range })} />
+          <Chip
+            key={label}
+            label={label}
+            isSelected={range.firstDay === firstDay && range.lastDay === lastDay}
+            onPress={() => updateChoices({ range })}
+          />
         ))}
       </View>
       <DateRow
         icon="calendar-outline"
         title="From"
         value={toIsoDate(firstDay)}
-        onChange={(date) => updateChoices({ range: { firstDay: toEpochDay(date), lastDay: Math.max(lastDay, toEpochDay(date)) } })}
+        onChange={(date) =>
+          updateChoices({ range: { firstDay: toEpochDay(date), lastDay: Math.max(lastDay, toEpochDay(date)) } })
+        }
       />
       <DateRow
         icon="flag-outline"
         title="To"
         value={toIsoDate(lastDay)}
-        onChange={(date) => updateChoices({ range: { firstDay: Math.min(firstDay, toEpochDay(date)), lastDay: toEpochDay(date) } })}
+        onChange={(date) =>
+          updateChoices({ range: { firstDay: Math.min(firstDay, toEpochDay(date)), lastDay: toEpochDay(date) } })
+        }
       />
       <SwitchRow
         icon="cut-outline"
@@ -70,7 +82,9 @@ export function ChartOptionRows({ layout, choices, updateChoices }: ChartOptionR
         value={choices.isFitted}
         onChange={(isFitted) => updateChoices({ isFitted })}
       />
-      {viewPhrases.length > 0 && <ListRow icon="funnel-outline" title="As shown in the Gantt tab" subtitle={viewPhrases.join(' · ')} />}
+      {viewPhrases.length > 0 && (
+        <ListRow icon="funnel-outline" title="As shown in the Gantt tab" subtitle={viewPhrases.join(' · ')} />
+      )}
     </>
   );
 }

@@ -19,7 +19,14 @@ interface ExportFrameProps {
 }
 
 /** The options of one kind of export, over its share button or its progress. */
-export function ExportFrame({ shareLabel, isDisabled, progress = null, onShare, onCancel, children }: ExportFrameProps): ReactNode {
+export function ExportFrame({
+  shareLabel,
+  isDisabled,
+  progress = null,
+  onShare,
+  onCancel,
+  children,
+}: ExportFrameProps): ReactNode {
   return (
     <>
       <ScreenScrollView>{children}</ScreenScrollView>

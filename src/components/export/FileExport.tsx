@@ -21,7 +21,11 @@ const FORMAT_PURPOSES: Record<FormatId, string> = {
   csv: 'One table of tasks, for any spreadsheet',
 };
 
-const FORMAT_CHOICES = EXPORT_FORMATS.map((format) => ({ value: format, label: format.label, subtitle: FORMAT_PURPOSES[format.id] }));
+const FORMAT_CHOICES = EXPORT_FORMATS.map((format) => ({
+  value: format,
+  label: format.label,
+  subtitle: FORMAT_PURPOSES[format.id],
+}));
 
 export function FileExport(): ReactNode {
   const project = useProject();
@@ -38,9 +42,21 @@ export function FileExport(): ReactNode {
       onShare={() => shareExport({ ...format, createBytes: () => runJob(format.writer.write(project)) })}
       onCancel={cancelJob}
     >
-      <ChoiceRow icon="document-outline" title="Format" choices={FORMAT_CHOICES} value={format} isDisabled={isExporting} onChange={setFormat} />
+      <ChoiceRow
+        icon="document-outline"
+        title="Format"
+        choices={FORMAT_CHOICES}
+        value={format}
+        isDisabled={isExporting}
+        onChange={setFormat}
+      />
       {losses.length === 0 && (
-        <ListRow icon="checkmark-circle" iconColor="green" title="This format holds the whole plan" subtitle={FORMAT_PURPOSES[format.id]} />
+        <ListRow
+          icon="checkmark-circle"
+          iconColor="green"
+          title="This format holds the whole plan"
+          subtitle={FORMAT_PURPOSES[format.id]}
+        />
       )}
       <WarningList title="What this format cannot hold" warnings={losses} />
     </ExportFrame>

@@ -31,7 +31,12 @@ export function ImageExport({ choices, updateChoices, onChoosePdf }: ChartExport
     if (layout.pageCount === 0) return <NoRowsNotice />;
     if (imageScale === null) {
       return (
-        <Notice tone="amber" icon="alert-circle" title="This is too large for one image" message="Choose fewer dates or rows, or share it as a PDF.">
+        <Notice
+          tone="amber"
+          icon="alert-circle"
+          title="This is too large for one image"
+          message="Choose fewer dates or rows, or share it as a PDF."
+        >
           <Button label="Make a PDF instead" variant="plain" onPress={onChoosePdf} />
         </Notice>
       );
@@ -42,7 +47,13 @@ export function ImageExport({ choices, updateChoices, onChoosePdf }: ChartExport
         <PreviewFrame aria-label="Preview of the image" style={styles.frame}>
           <ScrollView nestedScrollEnabled>
             <ScrollView horizontal>
-              <View ref={imageRef} testID="export-image" collapsable={false} onLayout={() => setIsLaidOut(true)} style={styles.image}>
+              <View
+                ref={imageRef}
+                testID="export-image"
+                collapsable={false}
+                onLayout={() => setIsLaidOut(true)}
+                style={styles.image}
+              >
                 <PageView page={buildPage(layout, 0)} scale={imageScale / PixelRatio.get()} />
               </View>
             </ScrollView>
@@ -59,7 +70,9 @@ export function ImageExport({ choices, updateChoices, onChoosePdf }: ChartExport
     <ExportFrame
       shareLabel="Share image"
       isDisabled={isExporting || !isLaidOut || imageScale === null || layout.pageCount === 0}
-      onShare={() => shareExport({ extension: 'png', mimeType: 'image/png', createBytes: () => viewCapture.capturePng(imageRef) })}
+      onShare={() =>
+        shareExport({ extension: 'png', mimeType: 'image/png', createBytes: () => viewCapture.capturePng(imageRef) })
+      }
     >
       {renderPreview()}
       <ChartOptionRows layout={layout} choices={choices} updateChoices={updateChoices} />

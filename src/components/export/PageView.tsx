@@ -22,7 +22,15 @@ export function PageView({ page, scale }: PageViewProps): ReactNode {
             <Path key={index} d={scenePath.path} {...getPathPaint(scenePath, lightColors)} />
           ))}
           {texts.map(({ text, x, y, fontSize, color, isBold, anchor }, index) => (
-            <Text key={index} x={x} y={y} fontSize={fontSize} fontWeight={isBold ? '600' : '400'} textAnchor={anchor} fill={lightColors[color]}>
+            <Text
+              key={index}
+              x={x}
+              y={y}
+              fontSize={fontSize}
+              fontWeight={isBold ? '600' : '400'}
+              textAnchor={anchor}
+              fill={lightColors[color]}
+            >
               {text}
             </Text>
           ))}

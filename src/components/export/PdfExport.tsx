@@ -51,7 +51,13 @@ export function PdfExport({ choices, updateChoices }: ChartExport): ReactNode {
       )}
       {layout.pageCount === 0 ? <NoRowsNotice /> : <PdfPreview layout={layout} />}
       <ChartOptionRows layout={layout} choices={choices} updateChoices={updateChoices} />
-      <ChoiceRow icon="document-outline" title="Paper" choices={PAPER_CHOICES} value={choices.paper} onChange={(paper) => updateChoices({ paper })} />
+      <ChoiceRow
+        icon="document-outline"
+        title="Paper"
+        choices={PAPER_CHOICES}
+        value={choices.paper}
+        onChange={(paper) => updateChoices({ paper })}
+      />
     </ExportFrame>
   );
 }

@@ -27,11 +27,21 @@ export function PdfPreview({ layout }: { layout: PrintLayout }): ReactNode {
         {frameWidth > 0 && <PageView page={buildPage(layout, pageIndex)} scale={frameWidth / pageWidth} />}
       </PreviewFrame>
       <View style={styles.pager}>
-        <IconButton icon="chevron-back" label="Previous page" isDisabled={pageIndex === 0} onPress={() => setChosenIndex(pageIndex - 1)} />
+        <IconButton
+          icon="chevron-back"
+          label="Previous page"
+          isDisabled={pageIndex === 0}
+          onPress={() => setChosenIndex(pageIndex - 1)}
+        />
         <AppText variant="caption" color="textSecondary" hasTabularDigits>
           {pageLabel}
         </AppText>
-        <IconButton icon="chevron-forward" label="Next page" isDisabled={pageIndex === pageCount - 1} onPress={() => setChosenIndex(pageIndex + 1)} />
+        <IconButton
+          icon="chevron-forward"
+          label="Next page"
+          isDisabled={pageIndex === pageCount - 1}
+          onPress={() => setChosenIndex(pageIndex + 1)}
+        />
       </View>
     </>
   );

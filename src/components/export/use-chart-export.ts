@@ -33,7 +33,10 @@ export function useChartExport(): ChartExport {
 }
 
 /** Lays out the current Gantt view, with its filter, grouping, collapsed rows and zoom. */
-export function usePrintLayout({ isFitted, range, isLimitedToRange }: ChartExportChoices, paper: PaperName | 'image'): PrintLayout {
+export function usePrintLayout(
+  { isFitted, range, isLimitedToRange }: ChartExportChoices,
+  paper: PaperName | 'image',
+): PrintLayout {
   const project = useProject();
   const query = useStore(useStores().ganttView, (state) => state.query);
   const { zoom, collapsedTaskIds } = useOpenProject((state) => state.view);
@@ -42,7 +45,17 @@ export function usePrintLayout({ isFitted, range, isLimitedToRange }: ChartExpor
   const format = useDisplayFormat();
   return useMemo(
     () =>
-      buildPrintLayout(project, { paper, zoom: isFitted ? 'fit' : zoom, range, isLimitedToRange, query, collapsedTaskIds, today, weekStart, format }),
+      buildPrintLayout(project, {
+        paper,
+        zoom: isFitted ? 'fit' : zoom,
+        range,
+        isLimitedToRange,
+        query,
+        collapsedTaskIds,
+        today,
+        weekStart,
+        format,
+      }),
     [project, paper, isFitted, zoom, range, isLimitedToRange, query, collapsedTaskIds, today, weekStart, format],
   );
 }

@@ -31,7 +31,11 @@ export function useShareExport(): { isExporting: boolean; shareExport(request: E
     isExportingRef.current = true;
     setIsExporting(true);
     await createAndShare(request).catch(() =>
-      showToast({ message: 'The file could not be created', detail: 'Check that the phone has free space, then try again. Your project is unchanged.', isError: true }),
+      showToast({
+        message: 'The file could not be created',
+        detail: 'Check that the phone has free space, then try again. Your project is unchanged.',
+        isError: true,
+      }),
     );
     isExportingRef.current = false;
     setIsExporting(false);

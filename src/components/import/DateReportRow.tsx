@@ -7,14 +7,18 @@ import { useDisplayFormat } from '@/state/hooks';
 import { DetailRow } from './DetailRow';
 
 function getDayGap({ storedStartDay, storedFinishDay, startDay, finishDay }: DateDifference): number {
-  return Math.max(Math.abs(startDay - (storedStartDay ?? startDay)), Math.abs(finishDay - (storedFinishDay ?? finishDay)));
+  return Math.max(
+    Math.abs(startDay - (storedStartDay ?? startDay)),
+    Math.abs(finishDay - (storedFinishDay ?? finishDay)),
+  );
 }
 
 function describeExceptions({ adjustedCount, differences }: DateReport): string {
   const maxDayGap = differences.reduce((max, difference) => Math.max(max, getDayGap(difference)), 0);
   const phrases = [
     adjustedCount > 0 && `${formatCount(adjustedCount, 'task was', 'tasks were')} adjusted to match`,
-    differences.length > 0 && `${formatCount(differences.length, 'task differs', 'tasks differ')} by up to ${formatDays(maxDayGap)}`,
+    differences.length > 0 &&
+      `${formatCount(differences.length, 'task differs', 'tasks differ')} by up to ${formatDays(maxDayGap)}`,
   ].filter(Boolean);
   return phrases.length === 0 ? 'Nothing had to be adjusted' : phrases.join(' · ');
 }

@@ -21,8 +21,17 @@ export function DetailRow<Item>({ items, describeItem, ...rowProps }: DetailRowP
     <>
       <ListRow {...rowProps} hasChevron onPress={() => setIsOpen(true)} />
       {isOpen && (
-        <Sheet title={rowProps.title} subtitle={rowProps.subtitle} contentHeight={(items.length + 0.5) * ITEM_HEIGHT} hasOwnScroll onClose={() => setIsOpen(false)}>
-          <BottomSheetFlatList data={items} renderItem={({ item }: { item: Item }) => <ListRow {...describeItem(item)} />} />
+        <Sheet
+          title={rowProps.title}
+          subtitle={rowProps.subtitle}
+          contentHeight={(items.length + 0.5) * ITEM_HEIGHT}
+          hasOwnScroll
+          onClose={() => setIsOpen(false)}
+        >
+          <BottomSheetFlatList
+            data={items}
+            renderItem={({ item }: { item: Item }) => <ListRow {...describeItem(item)} />}
+          />
         </Sheet>
       )}
     </>

@@ -28,7 +28,8 @@ export function EncodingList({ source, readOptions, onSelect }: EncodingListProp
   }, [source, readOptions, runJob]);
 
   if (samples === null) return <LoadingState label="Trying each encoding" progress={progress ?? 0} />;
-  if (samples.length === 0) return <ListRow title="No common encoding fits" subtitle="Save the file as UTF-8 and open it again" />;
+  if (samples.length === 0)
+    return <ListRow title="No common encoding fits" subtitle="Save the file as UTF-8 and open it again" />;
   return samples.map(({ encoding, label, taskNames }) => (
     <ListRow
       key={encoding}

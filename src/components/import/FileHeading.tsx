@@ -34,7 +34,14 @@ export function FileHeading({ title, caption, tone = 'green' }: FileHeadingProps
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.lg },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.lg,
+  },
   iconFrame: { width: 52, height: 52, alignItems: 'center', justifyContent: 'center', borderRadius: radii.md },
   texts: { flex: 1 },
 });

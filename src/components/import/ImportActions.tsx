@@ -43,7 +43,8 @@ export function ImportActions({ project, localCopies, isDisabled }: ImportAction
     openProjectScreen(projectId, 'merge', { source: 'import' });
   }
 
-  if (localCopies.length === 0) return <Button label="Create project" isDisabled={isDisabled} onPress={createProject} />;
+  if (localCopies.length === 0)
+    return <Button label="Create project" isDisabled={isDisabled} onPress={createProject} />;
   return (
     <>
       <Button

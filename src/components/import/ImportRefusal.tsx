@@ -62,7 +62,9 @@ export function ImportRefusal({ fileName, attempt, onAnswer, onPickAnother }: Im
             key={value}
             icon="calendar-outline"
             title={label}
-            subtitle={error.examples.map((example) => `${example.text} is ${formatDayWithYear(toEpochDay(example[value]))}`).join('\n')}
+            subtitle={error.examples
+              .map((example) => `${example.text} is ${formatDayWithYear(toEpochDay(example[value]))}`)
+              .join('\n')}
             hasChevron
             onPress={() => onAnswer({ dateOrder: value })}
           />

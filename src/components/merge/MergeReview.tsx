@@ -6,6 +6,7 @@ import { tryEdit } from '@/lib/edits/try-edit';
 import { listStructuralDifferences } from '@/lib/merge/structural-differences';
 import { listUpdates, type Update } from '@/lib/merge/updates';
 import type { Project } from '@/lib/model/types';
+import { getSchedule } from '@/lib/schedule/calculate-schedule';
 import { formatCount } from '@/lib/text/quantities';
 import { useProject } from '@/state/project-context';
 
@@ -13,12 +14,12 @@ import { Button } from '../common/Button';
 import { ListRow } from '../common/ListRow';
 import { Screen } from '../common/Screen';
 import { SectionHeader } from '../common/SectionHeader';
-import { FinishChangeNote } from '../dependencies/FinishChangeNote';
 import { useApplyEdit } from '../feedback/use-apply-edit';
 import { FileHeading } from '../import/FileHeading';
 import { WarningList } from '../import/WarningList';
 import { goBack } from '../navigation/go-back';
 import { useDiscardGuard } from '../navigation/use-discard-guard';
+import { FinishEffect } from './FinishEffect';
 import { UpdateRow } from './UpdateRow';
 
 interface MergeReviewProps {
@@ -35,7 +36,10 @@ export function MergeReview({ header, fileName, returnedProject }: MergeReviewPr
   const updates = useMemo(() => listUpdates(project, returnedProject), [project, returnedProject]);
   const differences = useMemo(() => listStructuralDifferences(project, returnedProject), [project, returnedProject]);
   const [tickedUpdates, setTickedUpdates] = useState(() => new Set(updates.filter(({ isSafe }) => isSafe)));
-  const preview = useMemo(() => tryEdit(project, () => applyUpdates(project, [...tickedUpdates])), [project, tickedUpdates]);
+  const preview = useMemo(
+    () => tryEdit(project, () => applyUpdates(project, [...tickedUpdates])),
+    [project, tickedUpdates],
+  );
   const countText = formatCount(tickedUpdates.size, 'update');
 
   function toggleUpdate(update: Update): void {
@@ -46,7 +50,9 @@ export function MergeReview({ header, fileName, returnedProject }: MergeReviewPr
 
   function mergeUpdates(): void {
     closeScreen(() => {
-      applyEdit('merge updates', (current) => applyUpdates(current, [...tickedUpdates]), { successMessage: `Merged ${countText}` });
+      applyEdit('merge updates', (current) => applyUpdates(current, [...tickedUpdates]), {
+        successMessage: `Merged ${countText}`,
+      });
       goBack();
     });
   }
@@ -55,7 +61,11 @@ export function MergeReview({ header, fileName, returnedProject }: MergeReviewPr
     updates.length === 0 ? (
       <Button label="Done" variant="secondary" onPress={goBack} />
     ) : (
-      <Button label={`Apply ${countText}`} isDisabled={tickedUpdates.size === 0 || !preview.ok} onPress={mergeUpdates} />
+      <Button
+        label={`Apply ${countText}`}
+        isDisabled={tickedUpdates.size === 0 || !preview.ok}
+        onPress={mergeUpdates}
+      />
     );
   return (
     <Screen header={header} footer={footer}>
@@ -63,20 +73,27 @@ export function MergeReview({ header, fileName, returnedProject }: MergeReviewPr
         data={updates}
         extraData={tickedUpdates}
         keyExtractor={({ key }) => key}
-        renderItem={({ item }) => <UpdateRow project={project} update={item} isTicked={tickedUpdates.has(item)} onToggle={toggleUpdate} />}
+        renderItem={({ item }) => (
+          <UpdateRow project={project} update={item} isTicked={tickedUpdates.has(item)} onToggle={toggleUpdate} />
+        )}
         ListHeaderComponent={
           <>
             <FileHeading title={returnedProject.name} caption={fileName} />
             {updates.length > 0 && (
               <>
-                <FINISHNOTE />
+                {preview.ok && <FinishEffect before={getSchedule(project)} after={preview.schedule} />}
                 <SectionHeader title="Updates" detail="on this phone → in the file" />
               </>
             )}
           </>
         }
         ListEmptyComponent={
-          <ListRow icon="checkmark-circle" iconColor="green" title="Nothing to merge" subtitle="Progress, actual costs and notes are the same in both" />
+          <ListRow
+            icon="checkmark-circle"
+            iconColor="green"
+            title="Nothing to merge"
+            subtitle="Progress, actual costs and notes are the same in both"
+          />
         }
         ListFooterComponent={<WarningList title="Not merged" warnings={differences} />}
       />

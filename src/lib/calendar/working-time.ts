@@ -85,7 +85,7 @@ function buildOverrideTable(calendar: Calendar, week: WeekTable): OverrideTable 
 }
 
 /** Returns how many of the ascending `values` are at most `limit`. */
-function countAtMost(values: number[], limit: number): number {
+export function countAtMost(values: number[], limit: number): number {
   let low = 0;
   let high = values.length;
   while (low < high) {

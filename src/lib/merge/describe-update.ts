@@ -15,14 +15,22 @@ const NO_VALUE = 'None';
 
 export function describeUpdate(project: Project, update: Update, format: DisplayFormat): ValueChange[] {
   if (update.kind === 'actual-cost') {
-    const formatCost = (cost: number | null): string => (cost === null ? NO_VALUE : format.formatMoney(cost, project.currency));
+    const formatCost = (cost: number | null): string =>
+      cost === null ? NO_VALUE : format.formatMoney(cost, project.currency);
     const label = `Actual cost of ${getResource(project, update.assignment.resourceId).name}`;
-    return [{ label, localText: formatCost(update.assignment.actualCost), returnedText: formatCost(update.actualCost) }];
+    return [
+      { label, localText: formatCost(update.assignment.actualCost), returnedText: formatCost(update.actualCost) },
+    ];
   }
 
   const { task, fields } = update;
   const changes: ValueChange[] = [];
-  function addChange<Value>(label: string, localValue: Value, returnedValue: Value | undefined, formatValue: (value: Value) => string): void {
+  function addChange<Value>(
+    label: string,
+    localValue: Value,
+    returnedValue: Value | undefined,
+    formatValue: (value: Value) => string,
+  ): void {
     if (returnedValue === undefined) return;
     changes.push({ label, localText: formatValue(localValue), returnedText: formatValue(returnedValue) });
   }

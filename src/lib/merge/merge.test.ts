@@ -8,7 +8,11 @@ import { listStructuralDifferences } from './structural-differences';
 import { listUpdates } from './updates';
 
 const buildCopy = (fields = {}, actualCost = null) =>
-  buildProject({ tasks: { A: { durationDays: 5, ...fields } }, resources: { Crew: {} }, assignments: [['A', 'Crew', { actualCost }]] });
+  buildProject({
+    tasks: { A: { durationDays: 5, ...fields } },
+    resources: { Crew: {} },
+    assignments: [['A', 'Crew', { actualCost }]],
+  });
 const createStarted = (percentComplete, actualStart = '2027-01-04') => ({ percentComplete, actualStart });
 const createDone = (actualFinish) => ({ ...createStarted(100), actualFinish });
 
@@ -36,7 +40,9 @@ test.each([
   [0, 500, false],
   [500, null, false],
 ])('an actual cost from %s to %s is safe: %s', (localCost, returnedCost, isSafe) => {
-  expect(listUpdates(buildCopy({}, localCost), buildCopy({}, returnedCost))).toMatchObject([{ kind: 'actual-cost', isSafe }]);
+  expect(listUpdates(buildCopy({}, localCost), buildCopy({}, returnedCost))).toMatchObject([
+    { kind: 'actual-cost', isSafe },
+  ]);
 });
 
 test('costs in another currency are not offered', () => {
@@ -52,11 +58,20 @@ test('a higher percent can be taken without the other actual start', () => {
 
 describe('for any two copies', () => {
   const copyArbitrary = fc
-    .tuple(fc.constantFrom(null, 0, 40, 100), fc.nat(6), fc.nat(4), fc.constantFrom('', 'a', 'b'), fc.constantFrom(null, 0, 9))
+    .tuple(
+      fc.constantFrom(null, 0, 40, 100),
+      fc.nat(6),
+      fc.nat(4),
+      fc.constantFrom('', 'a', 'b'),
+      fc.constantFrom(null, 0, 9),
+    )
     .map(([percent, startDelay, dayCount, notes, actualCost]) => {
       const actualStart = addDays('2027-01-04', startDelay);
       const actualFinish = percent === 100 ? addDays(actualStart, dayCount) : null;
-      return buildCopy(percent === null ? { notes } : { percentComplete: percent, actualStart, actualFinish, notes }, actualCost);
+      return buildCopy(
+        percent === null ? { notes } : { percentComplete: percent, actualStart, actualFinish, notes },
+        actualCost,
+      );
     });
 
   test('any selection of updates gives a valid project', () => {
@@ -81,7 +96,11 @@ describe('for any two copies', () => {
 
 test('structural differences are listed by kind, with their subjects', () => {
   const local = buildProject({ tasks: { A: 3, B: 1, Mine: 1 }, dependencies: [['A', 'B']] });
-  const returned = buildProject({ tasks: { A: 5, B: 1, Theirs: 1 }, dependencies: [['A', 'B', 'FS', 2]], statusDate: '2027-01-08' });
+  const returned = buildProject({
+    tasks: { A: 5, B: 1, Theirs: 1 },
+    dependencies: [['A', 'B', 'FS', 2]],
+    statusDate: '2027-01-08',
+  });
 
   expect(listStructuralDifferences(local, returned).map(({ code, subjects }) => [code, ...subjects])).toEqual([
     ['task-added', 'Theirs'],

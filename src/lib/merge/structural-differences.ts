@@ -10,10 +10,18 @@ function createText(singular: string, plural: string, detail: string): WarningTe
 }
 
 const DIFFERENCE_TEXTS = {
-  'task-added': createText('task is only in the file', 'tasks are only in the file', 'Add them by hand if you need them'),
+  'task-added': createText(
+    'task is only in the file',
+    'tasks are only in the file',
+    'Add them by hand if you need them',
+  ),
   'task-removed': createText('task is only on this phone', 'tasks are only on this phone', 'They stay as they are'),
   duration: createText('duration differs', 'durations differ', 'Yours stay as they are'),
-  task: createText('task differs in other ways', 'tasks differ in other ways', 'Name, type, summary, constraint, deadline or leveling'),
+  task: createText(
+    'task differs in other ways',
+    'tasks differ in other ways',
+    'Name, type, summary, constraint, deadline or leveling',
+  ),
   link: createText('link differs', 'links differ', 'Yours stay as they are'),
   resource: createText('resource differs', 'resources differ', 'Yours stay as they are'),
   assignment: createText('assignment differs', 'assignments differ', 'Yours stay as they are'),
@@ -22,7 +30,15 @@ const DIFFERENCE_TEXTS = {
 
 type Collector = WarningCollector<keyof typeof DIFFERENCE_TEXTS>;
 
-const OTHER_TASK_FIELDS: (keyof Task)[] = ['name', 'type', 'parentId', 'constraintType', 'constraintDate', 'deadline', 'levelingDelayDays'];
+const OTHER_TASK_FIELDS: (keyof Task)[] = [
+  'name',
+  'type',
+  'parentId',
+  'constraintType',
+  'constraintDate',
+  'deadline',
+  'levelingDelayDays',
+];
 
 function compareTasks(local: Project, returned: Project, collector: Collector): void {
   for (const { id, name } of returned.tasks) {
@@ -53,7 +69,11 @@ const SIGNATURE_LISTERS = {
       lagDays,
     ]),
   resource: (project) =>
-    project.resources.map(({ id, name, type, maxUnits, stdRate, costPerUse }) => [id, name, [name, type, maxUnits, stdRate, costPerUse]]),
+    project.resources.map(({ id, name, type, maxUnits, stdRate, costPerUse }) => [
+      id,
+      name,
+      [name, type, maxUnits, stdRate, costPerUse],
+    ]),
   assignment: (project) =>
     project.assignments.map(({ taskId, resourceId, units, quantity, costAmount }) => [
       `${taskId} ${resourceId}`,
@@ -64,7 +84,11 @@ const SIGNATURE_LISTERS = {
     ['start', 'Project start', start],
     ['statusDate', 'Status date', statusDate],
     ['currency', 'Currency, so actual costs are not compared', currency],
-    ['calendar', 'Calendar', [calendar.workingDays, calendar.hoursPerDay, calendar.weekdayHours, calendar.holidays, calendar.exceptions]],
+    [
+      'calendar',
+      'Calendar',
+      [calendar.workingDays, calendar.hoursPerDay, calendar.weekdayHours, calendar.holidays, calendar.exceptions],
+    ],
     ['baseline', 'Baseline', baseline?.savedAt],
   ],
 } satisfies Record<string, (project: Project) => Signature[]>;
@@ -87,7 +111,8 @@ export function listStructuralDifferences(local: Project, returned: Project): Fi
   compareTasks(local, returned, collector);
   for (const code of ['link', 'resource', 'assignment', 'setting'] as const) {
     const listSignatures = SIGNATURE_LISTERS[code];
-    for (const subject of listDifferingSubjects(listSignatures(local), listSignatures(returned))) collector.add(code, subject);
+    for (const subject of listDifferingSubjects(listSignatures(local), listSignatures(returned)))
+      collector.add(code, subject);
   }
   return collector.list();
 }

@@ -1,17 +1,30 @@
 import type { ScheduledTask } from './types';
 
+/**
+ * A planned milestone at the start of a day, directly after the summary's last work, is at the instant where that work
+ * finishes. The summary then shows the work's finish day, as any finish on a day boundary does.
+ */
+function isMilestoneAtEndOfWork(child: ScheduledTask, latestChild: ScheduledTask): boolean {
+  const isPlannedMilestone = child.durationMinutes === 0 && child.task.actualStart === null;
+  return isPlannedMilestone && latestChild.durationMinutes > 0 && child.finishOffset === latestChild.finishOffset;
+}
+
 /** Sets a summary's early dates from its children. */
 export function rollUpDates(summary: ScheduledTask): void {
   const { children } = summary;
   let earliestChild = children[0];
   let latestChild = children[0];
-  let { startDay, finishDay } = children[0];
   for (let index = 1; index < children.length; index++) {
     const child = children[index];
     if (child.startOffset < earliestChild.startOffset) earliestChild = child;
-    if (child.finishOffset > latestChild.finishOffset) latestChild = child;
+    if (child.finishOffset > latestChild.finishOffset || isMilestoneAtEndOfWork(latestChild, child))
+      latestChild = child;
+  }
+  let { startDay, finishDay } = latestChild;
+  for (let index = 0; index < children.length; index++) {
+    const child = children[index];
     if (child.startDay < startDay) startDay = child.startDay;
-    if (child.finishDay > finishDay) finishDay = child.finishDay;
+    if (child.finishDay > finishDay && !isMilestoneAtEndOfWork(child, latestChild)) finishDay = child.finishDay;
   }
   summary.startOffset = earliestChild.startOffset;
   summary.finishOffset = latestChild.finishOffset;

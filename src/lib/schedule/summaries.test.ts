@@ -28,6 +28,15 @@ test('a link out of a summary uses its latest child', () => {
   expect(getDates(project, 'C')[0]).toBe('2027-01-07');
 });
 
+test.each([
+  ['directly after its last work', '2027-01-11', '2027-01-08'],
+  ['later than its last work', '2027-01-13', '2027-01-13'],
+])('a summary with a milestone %s, at the start of %s, finishes on %s', (_position, constraintDate, expectedFinish) => {
+  const milestone = { durationDays: 0, constraintType: 'SNET', constraintDate };
+
+  expect(getDates(buildProject({ tasks: { S: { children: { M: milestone, A: 5 } } } }), 'S')[1]).toBe(expectedFinish);
+});
+
 test('a summary’s float is the least of its unfinished descendants', () => {
   const project = buildProject({ tasks: { S: { children: { A: { durationDays: 5, ...DONE }, B: 2, C: 3 } } } });
 

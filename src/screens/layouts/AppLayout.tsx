@@ -12,6 +12,7 @@ import { ConfirmProvider } from '@/components/feedback/ConfirmProvider';
 import { ToastProvider } from '@/components/feedback/ToastProvider';
 import { ImportFileProvider } from '@/components/import/ImportFileProvider';
 import { useStackOptions } from '@/components/navigation/use-stack-options';
+import { StorageBanners } from '@/components/storage/StorageBanners';
 import { useStores } from '@/state/stores-context';
 
 // The splash stays until the settings give the theme, so that the first frame has the right colours.
@@ -45,11 +46,13 @@ export function AppLayout(): ReactNode {
     <GestureHandlerRootView style={styles.fill}>
       <ThemeProvider>
         <ConfirmProvider>
-          <ToastProvider>
-            <ImportFileProvider>
-              <AppStack />
-            </ImportFileProvider>
-          </ToastProvider>
+          <StorageBanners>
+            <ToastProvider>
+              <ImportFileProvider>
+                <AppStack />
+              </ImportFileProvider>
+            </ToastProvider>
+          </StorageBanners>
         </ConfirmProvider>
       </ThemeProvider>
     </GestureHandlerRootView>
