@@ -54,7 +54,7 @@ describe('a Microsoft Project file', () => {
   test('a warning opens the names that it counts', async () => {
     await openPreview(file);
 
-    await press(/^1 link was dropped/);
+    await press(/^1 link .*missing task/);
 
     expect(screen.getByText(/Paint/)).toBeOnTheScreen();
   });

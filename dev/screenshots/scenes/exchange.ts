@@ -1,0 +1,90 @@
+import { test, type Page } from '@playwright/test';
+import { buildProject } from '@test/builders/build-project';
+import { buildExample } from '@test/builders/example-project';
+
+import { changeProgress } from '@/lib/edits/progress';
+import { replaceTaskFields } from '@/lib/edits/replace-task';
+import { serializeProject } from '@/lib/formats/gan/gan-document';
+import { mspdiWriter } from '@/lib/formats/mspdi/write-mspdi';
+import { runJobSync } from '@/lib/jobs/job';
+
+import { openApp, openProject, pickFile } from '../../../e2e/support/open-app';
+import { captureScreen } from '../capture';
+
+const TODAY = '2027-03-10';
+const example = buildExample(TODAY);
+
+function buildReturnedCopy(): string {
+  const [first, second] = example.tasks.filter(({ type, percentComplete }) => type === 'task' && percentComplete < 100);
+  const notedTask = example.tasks.find(({ notes }) => notes !== '')!;
+  let copy = changeProgress(example, first.id, { kind: 'done' }, TODAY);
+  copy = changeProgress(copy, second.id, { kind: 'percent', percentComplete: 85 }, TODAY);
+  copy = replaceTaskFields(copy, notedTask.id, { notes: 'Waiting for the distribution board.' });
+  return serializeProject(replaceTaskFields(copy, second.id, { durationDays: 9 }));
+}
+
+const IMPORTED_FILES = {
+  'import-preview': { name: 'fit-out-rev4.xml', content: runJobSync(mspdiWriter.write(example)) },
+  'import-table': {
+    name: 'Warehouse move.csv',
+    content:
+      'Task;Start;End;After;Zone\nPack racking;2027-03-01;2027-03-05;;A\n基础施工;2027-03-15;2027-03-19;1;B\nSign off;soon;;7;B',
+  },
+  'import-date-order': { name: 'plan.csv', content: 'Name,Start,Duration\nDig,03/02/2027,1\nPour,04/02/2027,1' },
+  'import-encoding': { name: 'plan.csv', content: Buffer.from('Name;Duration\nPrüfung;2\nÜbergabe;1', 'latin1') },
+  'import-name-column': { name: 'plan.csv', content: 'Duration,Thingy,Zone\n2,Dig,A\n3,Pour,B' },
+  'import-unreadable': {
+    name: 'plan.xml',
+    content: '<Project xmlns="http://schemas.microsoft.com/project"><Tasks><Task>',
+  },
+};
+
+async function tapButton(page: Page, name: string | RegExp): Promise<void> {
+  await page.getByRole('button', { name }).last().tap();
+}
+
+for (const [sceneName, file] of Object.entries(IMPORTED_FILES)) {
+  test(sceneName, async ({ page }) => {
+    await openApp(page, { today: TODAY });
+    await pickFile(page, 'Import', file);
+    await page
+      .getByText(/Tasks|One question|could not be read/)
+      .first()
+      .waitFor();
+    await captureScreen(page, sceneName);
+  });
+}
+
+test('import of a known project, then merge', async ({ page }) => {
+  await openApp(page, { projects: [example], today: TODAY });
+  await pickFile(page, 'Open file', { name: 'From site.gan', content: buildReturnedCopy() });
+  await page.getByText('Keep both', { exact: true }).waitFor();
+  await captureScreen(page, 'import-known-project');
+  await tapButton(page, 'Merge');
+  await page.getByText(/^Apply/).waitFor();
+  await captureScreen(page, 'merge-review');
+});
+
+test('merge without a file', async ({ page }) => {
+  await openProject(page, example, 'merge', TODAY);
+  await captureScreen(page, 'merge-empty');
+});
+
+test('export', async ({ page }) => {
+  await openProject(page, example, 'export', TODAY);
+  await captureScreen(page, 'export-pdf');
+  await tapButton(page, 'Image');
+  await captureScreen(page, 'export-image');
+  await tapButton(page, 'Plan file');
+  await tapButton(page, /^Format/);
+  await captureScreen(page, 'export-formats');
+  await page.getByRole('radio', { name: 'Planner' }).tap();
+  await captureScreen(page, 'export-losses');
+  await tapButton(page, /deadline|actual/);
+  await captureScreen(page, 'export-loss-details');
+});
+
+test('export of an empty project', async ({ page }) => {
+  await openProject(page, buildProject(), 'export');
+  await captureScreen(page, 'export-empty');
+});
