@@ -1,19 +1,17 @@
-import { useMemo, useRef, useState, type ReactNode } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { addDependency, removeDependency, updateDependency, type DependencyFields } from '@/lib/edits/dependencies';
 import { tryEdit, type Edit } from '@/lib/edits/try-edit';
 import { getTask } from '@/lib/model/outline';
 import type { Dependency } from '@/lib/model/types';
-import { useServices } from '@/services/services-context';
 import { useProject } from '@/state/project-context';
 import { spacing } from '@/theme';
 
 import { Button } from '../common/Button';
 import { Header } from '../common/Header';
 import { Screen, ScreenScrollView } from '../common/Screen';
-import { useApplyEdit } from '../feedback/use-apply-edit';
-import { useDiscardGuard } from '../navigation/use-discard-guard';
+import { useRecordEditor } from '../resources/use-record-editor';
 import { DependencyForm } from './DependencyForm';
 import { getOppositeEnd, type LinkEnd } from './link-text';
 import { TaskPickerPage } from './TaskPickerPage';
@@ -33,39 +31,30 @@ function createSaveEdit(dependency: Dependency, isNew: boolean): Edit {
 
 export function DependencyEditor({ initialDependency, isNew, onClosing }: DependencyEditorProps): ReactNode {
   const project = useProject();
-  const { haptics } = useServices();
-  const applyEdit = useApplyEdit();
   const [dependency, setDependency] = useState(initialDependency);
   const [pickedEnd, setPickedEnd] = useState<LinkEnd | null>(null);
-  const isClosingRef = useRef(false);
 
   const result = useMemo(() => tryEdit(project, createSaveEdit(dependency, isNew)), [project, dependency, isNew]);
   // A new link that is refused as it was picked holds nothing worth a question.
-  const leaveEditor = useDiscardGuard(result.ok ? result.project !== project : dependency !== initialDependency);
+  const hasChanges = result.ok ? result.project !== project : dependency !== initialDependency;
+  const { applyAndClose } = useRecordEditor(hasChanges, onClosing);
 
   function getNames({ predecessorId, successorId }: Dependency): string {
     return `${getTask(project, predecessorId).name} to ${getTask(project, successorId).name}`;
   }
 
-  function applyAndClose(...args: Parameters<typeof applyEdit>): void {
-    Keyboard.dismiss();
-    if (isClosingRef.current || !applyEdit(...args).ok) return;
-    isClosingRef.current = true;
-    haptics.playSuccess();
-    onClosing();
-    leaveEditor();
-  }
-
   function saveLink(): void {
     const label = `${isNew ? 'link' : 'edit link'} ${getNames(dependency)}`;
-    applyAndClose(label, createSaveEdit(dependency, isNew), { isErrorShownInline: true });
+    applyAndClose(label, createSaveEdit(dependency, isNew));
   }
 
   function removeLink(): void {
     const names = getNames(initialDependency);
-    applyAndClose(`unlink ${names}`, (savedProject) => removeDependency(savedProject, dependency.id), {
-      successMessage: `Removed the link from ${names}`,
-    });
+    applyAndClose(
+      `unlink ${names}`,
+      (savedProject) => removeDependency(savedProject, dependency.id),
+      `Removed the link from ${names}`,
+    );
   }
 
   function changeFields(changes: Partial<DependencyFields>): void {

@@ -80,7 +80,7 @@ export function DependencyForm({ fields, result, onChange, onChooseTask }: Depen
       <Outcome fields={fields} result={result} />
       <DaysRow
         title="Lag"
-        subtitle="Below zero, they overlap"
+        subtitle="Minus overlaps"
         icon="time-outline"
         calendar={project.calendar}
         days={fields.lagDays}

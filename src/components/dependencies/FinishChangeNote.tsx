@@ -1,27 +1,43 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { getWorkingDayDifference } from '@/lib/analysis/baseline-variance';
+import { describeFinishChange, type FinishChange } from '@/lib/analysis/finish-change';
 import type { Project } from '@/lib/model/types';
 import { getSchedule } from '@/lib/schedule/calculate-schedule';
-import { formatDays } from '@/lib/text/quantities';
 import { useDisplayFormat } from '@/state/hooks';
+import { spacing, type ColorName } from '@/theme';
 
 import { AppText } from '../common/AppText';
+import { Icon, type IconName } from '../common/Icon';
+
+const APPEARANCES: Record<FinishChange['outcome'], { icon: IconName; color: ColorName }> = {
+  later: { icon: 'trending-up', color: 'amber' },
+  earlier: { icon: 'trending-down', color: 'green' },
+  unchanged: { icon: 'checkmark', color: 'textSecondary' },
+};
 
 interface FinishChangeNoteProps {
   project: Project;
   editedProject: Project;
 }
 
-/** Says how an unsaved edit would move the project finish. It is empty when the finish stays. */
+/** Says what an unsaved edit would do to the project finish. */
 export function FinishChangeNote({ project, editedProject }: FinishChangeNoteProps): ReactNode {
   const { formatDay } = useDisplayFormat();
-  const { workingTime, finishDay } = getSchedule(editedProject);
-  const changeDays = getWorkingDayDifference(workingTime, getSchedule(project).finishDay, finishDay);
-  if (changeDays === 0) return null;
+  const editedSchedule = getSchedule(editedProject);
+  const { outcome, title } = describeFinishChange(getSchedule(project), editedSchedule);
+  const { icon, color } = APPEARANCES[outcome];
   return (
-    <AppText variant="captionStrong" color={changeDays > 0 ? 'amber' : 'green'}>
-      {`Project finishes ${formatDays(Math.abs(changeDays))} ${changeDays > 0 ? 'later' : 'earlier'}, ${formatDay(finishDay)}`}
-    </AppText>
+    <View style={styles.note}>
+      <Icon name={icon} size={16} color={color} />
+      <AppText variant="captionStrong" color={color} style={styles.text}>
+        {outcome === 'unchanged' ? title : `${title}, ${formatDay(editedSchedule.finishDay)}`}
+      </AppText>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  note: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  text: { flex: 1 },
+});

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 
 import { getTaskIndex } from '@/lib/model/outline';
 import { getSchedule } from '@/lib/schedule/calculate-schedule';
@@ -6,12 +6,10 @@ import { useProject } from '@/state/project-context';
 
 import { Badge } from '../common/Badge';
 import { ListRow } from '../common/ListRow';
+import { PagedRows } from '../common/PagedRows';
 import { SectionHeader } from '../common/SectionHeader';
 import { openProjectScreen } from '../navigation/project-routes';
 import { describeDependency, formatTaskTitle, getOppositeEnd, type LinkEnd } from './link-text';
-
-const INITIAL_ROW_COUNT = 8;
-const PAGE_ROW_COUNT = 50;
 
 interface LinksSectionProps {
   taskId: string;
@@ -22,7 +20,6 @@ interface LinksSectionProps {
 /** A task's predecessors or successors, each of which opens its link. */
 export function LinksSection({ taskId, otherEnd }: LinksSectionProps): ReactNode {
   const project = useProject();
-  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   const ownField = `${getOppositeEnd(otherEnd)}Id` as const;
   const otherField = `${otherEnd}Id` as const;
   const dependencies = useMemo(
@@ -33,34 +30,28 @@ export function LinksSection({ taskId, otherEnd }: LinksSectionProps): ReactNode
     [project, taskId, ownField, otherField],
   );
   const { cycles } = getSchedule(project);
-  const hiddenCount = dependencies.length - rowCount;
 
   return (
     <>
       <SectionHeader title={otherEnd === 'predecessor' ? 'Comes after' : 'Comes before'} />
-      {dependencies.slice(0, rowCount).map((dependency) => (
-        <ListRow
-          key={dependency.id}
-          title={formatTaskTitle(project, dependency[otherField])}
-          subtitle={describeDependency(dependency)}
-          icon="link-outline"
-          accessory={
-            cycles.some(({ ignoredLink }) => ignoredLink.dependency === dependency) && (
-              <Badge label="Loop" tone="red" icon="warning" />
-            )
-          }
-          hasChevron
-          onPress={() => openProjectScreen(project.id, 'dependency', { dependencyId: dependency.id })}
-        />
-      ))}
-      {hiddenCount > 0 && (
-        <ListRow
-          title={`Show ${Math.min(hiddenCount, PAGE_ROW_COUNT)} more`}
-          titleColor="accent"
-          icon="chevron-down"
-          onPress={() => setRowCount(rowCount + PAGE_ROW_COUNT)}
-        />
-      )}
+      <PagedRows
+        items={dependencies}
+        renderRow={(dependency) => (
+          <ListRow
+            key={dependency.id}
+            title={formatTaskTitle(project, dependency[otherField])}
+            subtitle={describeDependency(dependency)}
+            icon="link-outline"
+            accessory={
+              cycles.some(({ ignoredLink }) => ignoredLink.dependency === dependency) && (
+                <Badge label="Loop" tone="red" icon="warning" />
+              )
+            }
+            hasChevron
+            onPress={() => openProjectScreen(project.id, 'dependency', { dependencyId: dependency.id })}
+          />
+        )}
+      />
       <ListRow
         title={`Add ${otherEnd}`}
         titleColor="accent"

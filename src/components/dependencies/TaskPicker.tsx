@@ -23,7 +23,7 @@ import { goBack } from '../navigation/go-back';
 import { formatTaskTitle, getOppositeEnd, type LinkEnd } from './link-text';
 
 const TYPE_ICONS: Record<TaskType, IconName> = {
-  task: 'reorder-two-outline',
+  task: 'tablet-landscape-outline',
   milestone: 'flag-outline',
   summary: 'folder-outline',
 };

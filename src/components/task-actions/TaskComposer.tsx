@@ -14,8 +14,6 @@ import { IconButton } from '../common/IconButton';
 import { createThemedStyles } from '../common/theme-context';
 import { useComposer } from './use-composer';
 
-const MAX_VISIBLE_LINE_COUNT = 4;
-
 interface TaskComposerProps {
   /** Null adds at the end of the plan. Each further task follows the one before it. */
   afterTaskId: string | null;
@@ -65,7 +63,6 @@ export function TaskComposer({ afterTaskId, onAdded, onClose }: TaskComposerProp
             onChangeText={handleChangeText}
             onSubmitEditing={submit}
             multiline
-            numberOfLines={Math.min(text.split('\n').length, MAX_VISIBLE_LINE_COUNT)}
             submitBehavior="submit"
             returnKeyType="next"
             autoFocus

@@ -8,12 +8,10 @@ import { getFirstDriverStep } from '@/lib/schedule/explain/driver-chain';
 import { describeDriverStep } from '@/lib/schedule/explain/driver-sentences';
 import { describeFloat } from '@/lib/schedule/explain/float-sentences';
 import { useDisplayFormat } from '@/state/hooks';
-import { useProject } from '@/state/project-context';
 import { spacing } from '@/theme';
 
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
-import { FinishChangeNote } from '../dependencies/FinishChangeNote';
 import { ScheduleBadge } from '../task-actions/ScheduleBadge';
 import { useTaskActions } from '../task-actions/use-task-actions';
 import { WhySheet } from '../task-actions/WhySheet';
@@ -22,7 +20,6 @@ import type { TaskForm } from './use-task-form';
 /** The dates that the unsaved fields would give, with their cause, float and baseline variance. */
 export function DatesCard({ preview }: Pick<TaskForm, 'preview'>): ReactNode {
   const { project, taskId, isValid } = preview;
-  const savedProject = useProject();
   const format = useDisplayFormat();
   const actions = useTaskActions();
   const [isWhyOpen, setIsWhyOpen] = useState(false);
@@ -30,7 +27,7 @@ export function DatesCard({ preview }: Pick<TaskForm, 'preview'>): ReactNode {
   const node = getSchedule(project).tasks[getTaskIndex(project, taskId)];
   const dates = format.formatDayRange(node.startDay, node.finishDay);
   const sentence = describeDriverStep(project, getFirstDriverStep(node), format);
-  const floatText = node.totalFloatMinutes === 0 ? null : describeFloat(project, node);
+  const floatText = node.totalFloatMinutes === 0 ? 'No float' : describeFloat(project, node);
   const varianceDays = getFinishVarianceDays(project, node.index);
 
   return (
@@ -67,7 +64,6 @@ export function DatesCard({ preview }: Pick<TaskForm, 'preview'>): ReactNode {
               )}
             </AppText>
           )}
-          <FinishChangeNote project={savedProject} editedProject={project} />
         </Card>
       </Pressable>
       {isWhyOpen && (
@@ -84,8 +80,8 @@ export function DatesCard({ preview }: Pick<TaskForm, 'preview'>): ReactNode {
 
 const styles = StyleSheet.create({
   target: { marginHorizontal: spacing.lg, marginTop: spacing.md, marginBottom: spacing.xs },
-  card: { gap: spacing.xs },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  card: { gap: 0, paddingVertical: spacing.md },
+  row: { minHeight: 24, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1 },
   dimmed: { opacity: 0.6 },
 });

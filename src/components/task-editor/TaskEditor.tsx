@@ -1,9 +1,9 @@
-import { useRef, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View, type ScrollView } from 'react-native';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 
 import { getWbsCodes } from '@/lib/model/outline';
+import { getSchedule } from '@/lib/schedule/calculate-schedule';
 import type { ScheduledTask } from '@/lib/schedule/types';
-import { useServices } from '@/services/services-context';
 import { useProject } from '@/state/project-context';
 import { spacing } from '@/theme';
 
@@ -13,9 +13,9 @@ import { Header } from '../common/Header';
 import { Screen, ScreenScrollView } from '../common/Screen';
 import { SectionHeader } from '../common/SectionHeader';
 import { TextField } from '../common/TextField';
+import { FinishChangeNote } from '../dependencies/FinishChangeNote';
 import { LinksSection } from '../dependencies/LinksSection';
-import { useDiscardGuard } from '../navigation/use-discard-guard';
-import { useTaskActions } from '../task-actions/use-task-actions';
+import { AssignmentsSection } from '../resources/AssignmentsSection';
 import { DatesCard } from './DatesCard';
 import { ProgressSection } from './ProgressSection';
 import { ScheduleFields } from './ScheduleFields';
@@ -26,50 +26,40 @@ const PROGRESS_FIELDS = ['percentComplete', 'actualStart', 'actualFinish'];
 
 interface TaskEditorProps {
   node: ScheduledTask;
-  /** Called when the editor starts to close, before a delete and after a save. */
+  /** Called when the editor starts to close. */
   onClosing(): void;
 }
 
 export function TaskEditor({ node, onClosing }: TaskEditorProps): ReactNode {
   const { task } = node;
   const project = useProject();
-  const { haptics } = useServices();
-  const actions = useTaskActions();
-  const form = useTaskForm(task);
-  const leaveEditor = useDiscardGuard(form.hasChanges);
+  const form = useTaskForm(task, onClosing);
+  const { preview, saveErrors } = form;
   const scrollRef = useRef<ScrollView>(null);
   const progressTopRef = useRef(0);
-  const isClosingRef = useRef(false);
 
-  function closeEditor(): void {
-    isClosingRef.current = true;
-    onClosing();
-    leaveEditor();
-  }
-
-  function saveTask(): void {
-    if (isClosingRef.current) return;
-    Keyboard.dismiss();
-    const error = form.save();
-    if (error === null) {
-      haptics.playSuccess();
-      closeEditor();
-      return;
-    }
-    const [firstField] = Object.keys(error.fieldErrors);
+  useEffect(() => {
+    const [firstField] = Object.keys(saveErrors);
+    if (firstField === undefined) return;
     scrollRef.current?.scrollTo({ y: PROGRESS_FIELDS.includes(firstField) ? progressTopRef.current : 0 });
-  }
+  }, [saveErrors]);
 
   const title = `Task ${getWbsCodes(project.tasks)[node.index]}`;
+  const isFinishMoved = getSchedule(preview.project).finishDay !== getSchedule(project).finishDay;
   return (
-    <Screen header={<Header title={title} leaveButton="close" onSave={saveTask} />}>
+    <Screen
+      header={<Header title={title} leaveButton="close" onSave={form.saveTask} />}
+      // In the footer it stays in view for every field, and moves no control from under the thumb when it appears.
+      footer={isFinishMoved && <FinishChangeNote project={project} editedProject={preview.project} />}
+    >
       <ScreenScrollView ref={scrollRef}>
         <TaskHeading savedTask={task} form={form} />
-        <DatesCard preview={form.preview} />
+        <DatesCard preview={preview} />
         <FieldError message={form.formError} style={styles.formError} />
         <ScheduleFields node={node} form={form} />
         <LinksSection taskId={task.id} otherEnd="predecessor" />
         <LinksSection taskId={task.id} otherEnd="successor" />
+        {!node.isSummary && <AssignmentsSection taskId={task.id} />}
         <View
           onLayout={({ nativeEvent }) => {
             progressTopRef.current = nativeEvent.layout.y;
@@ -90,7 +80,7 @@ export function TaskEditor({ node, onClosing }: TaskEditorProps): ReactNode {
           label={`Delete ${task.type}`}
           icon="trash-outline"
           variant="destructive"
-          onPress={() => actions.remove([task.id], closeEditor)}
+          onPress={form.deleteTask}
           style={styles.deleteButton}
         />
       </ScreenScrollView>

@@ -1,15 +1,19 @@
 import { useMemo, useState } from 'react';
 
-import type { EditError, FieldErrors } from '@/lib/edits/edit-error';
+import { deleteTasks } from '@/lib/edits/delete-tasks';
+import type { FieldErrors } from '@/lib/edits/edit-error';
 import { applyProgressChange, getProgressContext, type ProgressChange } from '@/lib/edits/progress';
 import { tryEdit } from '@/lib/edits/try-edit';
 import { updateTask, type TaskChanges } from '@/lib/edits/update-task';
+import { nameSchema } from '@/lib/model/record-schemas';
 import type { Project, Task } from '@/lib/model/types';
 import { useServices } from '@/services/services-context';
 import { useToday } from '@/state/hooks';
 import { useProject } from '@/state/project-context';
 
-import { useApplyEdit } from '../feedback/use-apply-edit';
+import { useConfirm } from '../feedback/ConfirmProvider';
+import { useRecordEditor } from '../resources/use-record-editor';
+import { getDeleteConfirmation } from '../task-actions/outline-confirmations';
 
 const PREVIEW_CHILD_ID = 'preview-child';
 
@@ -27,20 +31,21 @@ export interface TaskForm {
   fieldErrors: FieldErrors;
   /** A refusal that belongs to no field, such as a date past the last supported year. */
   formError: string | undefined;
-  hasChanges: boolean;
-  /** Returns the refusal, or null once saved. */
-  save(): EditError | null;
+  /** The errors of the latest refused save; a new object for each. */
+  saveErrors: FieldErrors;
+  saveTask(): void;
+  deleteTask(): Promise<void>;
 }
 
-export function useTaskForm(task: Task): TaskForm {
+/** `onClosing` is called when the editor starts to close, after a save or a delete. */
+export function useTaskForm(task: Task, onClosing: () => void): TaskForm {
   const project = useProject();
   const today = useToday();
   const { createId } = useServices();
-  const applyEdit = useApplyEdit();
+  const confirm = useConfirm();
   // Text is kept apart so that typing a name or a note does not reschedule the plan.
   const [textChanges, setTextChanges] = useState<TextChanges>({});
   const [scheduleChanges, setScheduleChanges] = useState<ScheduleChanges>({});
-  const [nameError, setNameError] = useState<string>();
 
   const result = useMemo(
     () =>
@@ -49,7 +54,11 @@ export function useTaskForm(task: Task): TaskForm {
   );
   const values = { ...task, ...textChanges, ...scheduleChanges };
   const isBecomingSummary = values.type === 'summary' && task.type !== 'summary';
+  const isNameValid = nameSchema.safeParse(values.name.trim()).success;
   const scheduleErrors = result.ok ? {} : result.error.fieldErrors;
+  const hasChanges =
+    values.name !== task.name || values.notes !== task.notes || !result.ok || result.project !== project;
+  const { fieldErrors: saveErrors, applyAndClose } = useRecordEditor(hasChanges, onClosing);
 
   function changeSchedule(changes: ScheduleChanges): void {
     setScheduleChanges((currentChanges) => ({ ...currentChanges, ...changes }));
@@ -59,7 +68,6 @@ export function useTaskForm(task: Task): TaskForm {
     values,
     changeSchedule,
     changeText(changes) {
-      if (changes.name !== undefined) setNameError(undefined);
       setTextChanges((currentChanges) => ({ ...currentChanges, ...changes }));
     },
     changeProgress(change) {
@@ -71,22 +79,21 @@ export function useTaskForm(task: Task): TaskForm {
     preview: result.ok
       ? { project: result.project, taskId: isBecomingSummary ? PREVIEW_CHILD_ID : task.id, isValid: true }
       : { project, taskId: task.id, isValid: false },
-    fieldErrors: { ...scheduleErrors, name: nameError },
+    fieldErrors: { ...scheduleErrors, name: isNameValid ? undefined : saveErrors.name },
     formError: result.ok || Object.keys(scheduleErrors).length > 0 ? undefined : result.error.message,
-    hasChanges: values.name !== task.name || values.notes !== task.notes || !result.ok || result.project !== project,
-    save() {
+    saveErrors,
+    saveTask() {
       const name = textChanges.name?.trim() ?? task.name;
       const changes = { ...textChanges, ...scheduleChanges, name };
-      const saveResult = applyEdit(
-        `edit ${name}`,
-        (savedProject) => updateTask(savedProject, task.id, changes, createId),
-        {
-          isErrorShownInline: true,
-        },
+      applyAndClose(`edit ${name}`, (savedProject) => updateTask(savedProject, task.id, changes, createId));
+    },
+    async deleteTask() {
+      if (!(await confirm(getDeleteConfirmation(project, [task.id])))) return;
+      applyAndClose(
+        `delete ${task.name}`,
+        (savedProject) => deleteTasks(savedProject, [task.id]),
+        `Deleted ${task.name}`,
       );
-      if (saveResult.ok) return null;
-      setNameError(saveResult.error.fieldErrors.name);
-      return saveResult.error;
     },
   };
 }
