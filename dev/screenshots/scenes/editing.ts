@@ -97,3 +97,38 @@ test('saved link', async ({ page }) => {
   await tapButton(page, 'Increase lag');
   await captureScreen(page, 'link');
 });
+
+test('action card', async ({ page }) => {
+  await openProject(page, PLAN, 'gantt?taskId=Plasterboard', TODAY);
+  await captureScreen(page, 'card');
+  await tapButton(page, 'More');
+  await captureScreen(page, 'card-menu');
+  await tapButton(page, 'Move a day earlier');
+  await captureScreen(page, 'card-move-refused');
+  await page.getByRole('alert').tap();
+  await tapButton(page, 'Why these dates?');
+  await captureScreen(page, 'card-why');
+});
+
+test('indent confirmation and multi-select', async ({ page }) => {
+  await openProject(page, PLAN, 'gantt?taskId=Skim', TODAY);
+  await tapButton(page, 'Indent');
+  await captureScreen(page, 'card-indent-confirmation');
+  await tapButton(page, 'Cancel');
+  await tapButton(page, 'More');
+  await tapButton(page, 'Select several');
+  await page.getByTestId('task-row-Plasterboard').tap();
+  await captureScreen(page, 'multi-select');
+});
+
+test('composer', async ({ page }) => {
+  await openProject(page, buildProject({ start: TODAY }), 'gantt', TODAY);
+  await tapButton(page, 'Add task');
+  await captureScreen(page, 'composer-empty');
+  await page.getByRole('textbox').fill('Shell\n  Walls 4d\n  Roof 2d\nPaint 3d');
+  await captureScreen(page, 'composer-paste');
+  await tapButton(page, 'Add');
+  await page.getByRole('textbox').fill('Snagging 4000d');
+  await tapButton(page, 'Add');
+  await captureScreen(page, 'composer-error');
+});

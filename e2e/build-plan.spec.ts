@@ -1,0 +1,32 @@
+import { expect, test } from '@playwright/test';
+import { buildProject } from '@test/builders/build-project';
+
+import { openProject } from './support/open-app';
+
+test.beforeEach(async ({ page }) => {
+  await openProject(page, buildProject(), 'gantt');
+  await page.getByRole('button', { name: 'Add task' }).tap();
+  await expect(page.getByRole('textbox', { name: 'New task' })).toBeFocused();
+});
+
+test('typing lines builds a linked plan that is still there after a reload', async ({ page }) => {
+  for (const line of ['Dig 3d', 'Pour slab 2d', 'Cure 1w', 'Inspection 0d']) {
+    await page.keyboard.type(line);
+    await page.keyboard.press('Enter');
+  }
+  const lastRow = page.getByTestId('task-row-Inspection');
+  await expect(lastRow).toHaveAccessibleName(/milestone 4, Fri 15 January, critical/);
+
+  await page.reload();
+
+  await lastRow.tap();
+  await expect(page.getByText('Starts after Cure · no float')).toBeVisible();
+});
+
+test('pasted lines keep their outline', async ({ page }) => {
+  await page.keyboard.insertText('Shell\n  Walls 4d\n  Roof 2d\nPaint');
+  await page.getByRole('button', { name: 'Add', exact: true }).tap();
+
+  await expect(page.getByTestId('task-row-Shell')).toHaveAccessibleName(/summary 1, 6 days/);
+  await expect(page.getByTestId('task-row-Paint')).toHaveAccessibleName(/task 2, 1 day, Tue 12 January/);
+});

@@ -1,0 +1,110 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { buildProject } from '@test/builders/build-project';
+import { getLinkLines, getOutlineLines } from '@test/builders/task-queries';
+import { pressTaskRow, submitTaskText } from '@test/support/plan-actions';
+import { renderProject } from '@test/support/render-app';
+import { press, typeText } from '@test/support/user-actions';
+
+async function openComposer() {
+  const app = await renderProject(buildProject(), 'gantt');
+  await press('Add task');
+  return app;
+}
+
+test('each typed line becomes a task that is linked to the one before', async () => {
+  const app = await openComposer();
+
+  await submitTaskText('Dig 3d');
+  await submitTaskText('Pour slab');
+
+  expect(app.getProject().tasks).toMatchObject([
+    { name: 'Dig', durationDays: 3 },
+    { name: 'Pour slab', durationDays: 1 },
+  ]);
+  expect(getLinkLines(app.getProject())).toEqual(['Dig FS Pour slab']);
+});
+
+test('the same input stays, empty, for the next task', async () => {
+  await openComposer();
+  const input = screen.getByLabelText('New task');
+
+  await submitTaskText('Dig 3d');
+
+  expect(input).toBeOnTheScreen();
+  expect(input).toHaveDisplayValue('');
+  expect(input).toHaveProp('submitBehavior', 'submit');
+});
+
+test('a return key that arrives as text adds the task too', async () => {
+  const app = await openComposer();
+
+  await typeText('New task', 'Dig');
+  await typeText('New task', 'Dig\n');
+
+  expect(getOutlineLines(app.getProject())).toEqual(['Dig']);
+});
+
+test('the Milestone toggle applies to one task', async () => {
+  const app = await openComposer();
+
+  await press('Milestone');
+  await submitTaskText('Permit');
+  await submitTaskText('Dig');
+
+  expect(app.getProject().tasks.map(({ type }) => type)).toEqual(['milestone', 'task']);
+});
+
+test('pasted lines make an outline in one undo step', async () => {
+  const app = await openComposer();
+
+  await submitTaskText('Shell\n\tWalls 4d\n\tRoof 2d\nPaint 1d\n');
+  expect(getOutlineLines(app.getProject())).toEqual(['Shell', '  Walls', '  Roof', 'Paint']);
+  await press('Undo add 4 tasks');
+
+  expect(app.getProject().tasks).toEqual([]);
+});
+
+test('Add below keeps adding at that row, also after an undo', async () => {
+  const app = await renderProject(buildProject({ tasks: { Shell: { children: { Walls: 1, Roof: 1 } } } }), 'gantt');
+  await pressTaskRow('Walls');
+  await press('Add below');
+
+  await submitTaskText('Windows');
+  await submitTaskText('Typo');
+  await press('Undo add Typo');
+  await submitTaskText('Doors');
+
+  expect(getOutlineLines(app.getProject())).toEqual(['Shell', '  Walls', '  Windows', '  Doors', '  Roof']);
+});
+
+test('a refused line stays typed, with the reason', async () => {
+  await openComposer();
+
+  await submitTaskText('Dig 4000d');
+
+  expect(screen.getByText('Duration must be from 0 to 3650 days')).toBeOnTheScreen();
+  expect(screen.getByLabelText('New task')).toHaveDisplayValue('Dig 4000d');
+});
+
+test('typed text is still there after closing and reopening', async () => {
+  await openComposer();
+  await typeText('New task', 'Pour sl');
+
+  await press('Stop adding');
+  await press('Add task');
+
+  expect(screen.getByLabelText('New task')).toHaveDisplayValue('Pour sl');
+});
+
+test('a double tap adds the task once', async () => {
+  const app = await openComposer();
+  await typeText('New task', 'Dig');
+
+  const addButton = screen.getByLabelText('Add');
+  await act(async () => {
+    fireEvent.press(addButton);
+    fireEvent.press(addButton);
+  });
+
+  expect(getOutlineLines(app.getProject())).toEqual(['Dig']);
+});
