@@ -56,3 +56,16 @@ export function parseXml(text: string): XmlElement {
   if (root === undefined) throw createDamagedXmlError();
   return root;
 }
+
+const END_MARKER = 'end-of-record';
+
+/**
+ * `parseXml` for one of many records. Validating would add half to the parse time, so this checks only that the tags
+ * balance: an element appended to the record must come out as its only sibling.
+ */
+export function parseRecord(markup: string): XmlElement {
+  const document = parseDocument(`${markup}<${END_MARKER}/>`);
+  const names = Object.keys(document);
+  if (names.length !== 2 || names[1] !== END_MARKER) throw createDamagedXmlError();
+  return getChild(document, names[0])!;
+}

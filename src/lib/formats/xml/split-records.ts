@@ -1,5 +1,5 @@
 import type { Job } from '../../jobs/job';
-import { createDamagedXmlError, parseXml } from './parse-xml';
+import { createDamagedXmlError, parseRecord, parseXml } from './parse-xml';
 import type { XmlElement } from './xml-element';
 
 export interface SplitDocument<Name extends string> {
@@ -53,7 +53,7 @@ export function* mapRecords<Result>(
 ): Job<Result[]> {
   const results: Result[] = [];
   for (let index = 0; index < records.length; index++) {
-    results.push(readRecord(parseXml(records[index]), index));
+    results.push(readRecord(parseRecord(records[index]), index));
     yield results.length / records.length;
   }
   return results;

@@ -72,7 +72,14 @@ describe('splitRecords', () => {
     expect(readNames('<P><Task><Name>A</Name><Task><Name>B</Name></Task></Task></P>')).toEqual(['A']);
   });
 
-  test.each(['<P><Task><Name>A', '<P><Task/>', '<P></Task></P>'])('refuses %j', (text) => {
+  test.each([
+    '<P><Task><Name>A',
+    '<P><Task/>',
+    '<P></Task></P>',
+    '<P><Task><Name>A</Task></P>',
+    '<P><Task>A</Name><Notes/></Task></P>',
+    '<P><Task><Name>a < b</Name></Task></P>',
+  ])('refuses %j', (text) => {
     expect(() => readNames(text)).toThrow(matchReason(/damaged or incomplete/));
   });
 });
