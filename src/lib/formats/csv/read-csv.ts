@@ -32,8 +32,10 @@ function exceedsCount(text: string, searchText: string, maxCount: number): boole
 /** Picks the delimiter that gives the best header, and among equals the one that gives most rows the same width. */
 function* detectDelimiter(text: string, newline: Newline): Job<string> {
   const sample = text.slice(0, SAMPLE_LENGTH);
-  // The parser accepts a quote only directly after the delimiter, so in `a, "b"` the space is part of that.
-  const spacedDelimiters = [', ', '; '].filter((delimiter) => sample.includes(`${delimiter}"`));
+  // A space after every delimiter is part of it, and so is one before a quote, which the parser would not accept.
+  const spacedDelimiters = [', ', '; '].filter(
+    (delimiter) => sample.includes(`${delimiter}"`) || !new RegExp(`${delimiter[0]}(?! )`).test(text),
+  );
   let best = { delimiter: DELIMITERS[0], score: 0 };
   for (const delimiter of [...spacedDelimiters, ...DELIMITERS].filter((candidate) => sample.includes(candidate))) {
     const { data } = Papa.parse<string[]>(sample, { delimiter, newline, skipEmptyLines: 'greedy' });

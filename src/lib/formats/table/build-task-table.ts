@@ -1,12 +1,14 @@
 import { getCosts } from '../../analysis/cost';
-import { mapInBatches, scaleProgress, type Job } from '../../jobs/job';
+import { scaleProgress, type Job } from '../../jobs/job';
 import { getResource, getTaskAssignments } from '../../model/assignment-index';
 import { toMajorUnits } from '../../model/money';
 import { getOutline, getWbsCodes } from '../../model/outline';
-import type { Assignment, Dependency, Project, Resource, TaskType } from '../../model/types';
+import type { Assignment, Project, Resource, TaskType } from '../../model/types';
 import { getSchedule } from '../../schedule/calculate-schedule';
 import type { ScheduledTask } from '../../schedule/types';
 import { CONSTRAINT_LABELS } from '../../text/labels';
+import { listTaskLinks } from '../export/file-links';
+import { formatPredecessor } from '../terms/format-predecessor';
 import {
   buildOutputTable,
   DATE_WIDTH,
@@ -23,23 +25,9 @@ type TaskColumn = OutputColumn<ScheduledTask>;
 
 const TYPE_LABELS: Record<TaskType, string> = { task: 'Task', milestone: 'Milestone', summary: 'Summary' };
 
-/** Returns "4", "4SS" or "4FS+2d". A task's ID is its position in the outline. */
-export function formatPredecessor({ tasks }: Project, { predecessorId, type, lagDays }: Dependency): string {
-  const id = getOutline(tasks).indexById.get(predecessorId)! + 1;
-  const lag = roundCellNumber(lagDays);
-  if (lag === 0) return type === 'FS' ? String(id) : `${id}${type}`;
-  return `${id}${type}${lag > 0 ? '+' : ''}${lag}d`;
-}
-
-/** Includes the links that the scheduler ignores to break a loop. */
-function* listPredecessors(project: Project): Job<Map<string, string>> {
-  const textsByTaskId = new Map<string, string>();
-  yield* mapInBatches(project.dependencies, (dependency) => {
-    const earlierText = textsByTaskId.get(dependency.successorId);
-    const text = formatPredecessor(project, dependency);
-    textsByTaskId.set(dependency.successorId, earlierText === undefined ? text : `${earlierText};${text}`);
-  });
-  return textsByTaskId;
+/** Returns the predecessor list of each task, by task index. */
+export function formatPredecessorLists(project: Project): string[] {
+  return listTaskLinks(getSchedule(project), 'successor').map((links) => links.map(formatPredecessor).join(';'));
 }
 
 function formatAmount({ type, materialLabel }: Resource, assignment: Assignment, currency: string): string | undefined {
@@ -48,9 +36,10 @@ function formatAmount({ type, materialLabel }: Resource, assignment: Assignment,
   return assignment.units === 1 ? undefined : formatPercent(assignment.units);
 }
 
-function listScheduleColumns(project: Project, predecessorsByTaskId: Map<string, string>): TaskColumn[] {
+function listScheduleColumns(project: Project): TaskColumn[] {
   const { toDays } = getSchedule(project).workingTime;
   const { levels } = getOutline(project.tasks);
+  const predecessorLists = formatPredecessorLists(project);
   const wbsCodes = getWbsCodes(project.tasks);
   return [
     { header: 'ID', width: 6, getCell: ({ index }) => index + 1 },
@@ -64,7 +53,7 @@ function listScheduleColumns(project: Project, predecessorsByTaskId: Map<string,
     },
     { header: 'Start', width: DATE_WIDTH, getCell: ({ startDay }) => toDateCell(startDay) },
     { header: 'Finish', width: DATE_WIDTH, getCell: ({ finishDay }) => toDateCell(finishDay) },
-    { header: 'Predecessors', width: 16, getCell: ({ task }) => predecessorsByTaskId.get(task.id) ?? null },
+    { header: 'Predecessors', width: 16, getCell: ({ index }) => predecessorLists[index] || null },
     {
       header: '% Complete',
       width: 12,
@@ -162,7 +151,6 @@ function listBaselineColumns({ baseline, currency }: Project): TaskColumn[] {
 export function* buildTaskTable(project: Project, { hasRatesColumn }: { hasRatesColumn: boolean }): Job<OutputTable> {
   const { tasks } = getSchedule(project);
   yield 0;
-  const predecessorsByTaskId = yield* scaleProgress(listPredecessors(project), 0, 0.1);
   const optionalColumns: TaskColumn[] = [
     ...CONSTRAINT_AND_PROGRESS_COLUMNS,
     ...listResourceColumns(project, hasRatesColumn),
@@ -170,7 +158,7 @@ export function* buildTaskTable(project: Project, { hasRatesColumn }: { hasRates
     { header: 'Notes', width: 50, getCell: ({ task }) => task.notes || null },
   ];
   const columns = [
-    ...listScheduleColumns(project, predecessorsByTaskId),
+    ...listScheduleColumns(project),
     ...optionalColumns.map((column) => ({ ...column, isOptional: true })),
   ];
   const table = yield* scaleProgress(buildOutputTable('Tasks', columns, tasks), 0.1, 1);

@@ -3,6 +3,7 @@ import { getMinorDigits } from '../../model/money';
 import { parseTimeSpan, type DurationStyle, type TimeSpan } from '../../text/parse-duration';
 import { parseNumber } from '../../text/parse-number';
 import { MINUTES_PER_DAY } from '../clock/clock-calendar';
+import { formatDecimal } from '../export/format-decimal';
 import { parseDate, type DateFieldOrder, type ParsedDate } from '../terms/parse-date';
 import type { Cell } from './sheet';
 
@@ -32,7 +33,8 @@ export function parseDateCell(cell: Cell, { dateOrder }: CellStyle, serialEpochD
 }
 
 export function parseDurationCell(cell: Cell, style: DurationStyle): TimeSpan | null {
-  const span = parseTimeSpan(String(cell), typeof cell === 'number' ? { ...style, decimalSeparator: '.' } : style);
+  const amount = parseNumberCell(cell, style);
+  const span = amount === null ? parseTimeSpan(String(cell), style) : parseTimeSpan(formatDecimal(amount), { ...style, decimalSeparator: '.' });
   return span !== null && span.unit !== 'percent' && span.value >= 0 ? span : null;
 }
 

@@ -1,5 +1,6 @@
 import { isEmptyValue } from '../terms/keywords';
 import type { ParsedDate } from '../terms/parse-date';
+import { normalizeCharacters } from '../terms/term-index';
 import { parseDateCell, type CellStyle } from './cell-parsers';
 import { getCell, getCellText, getColumnLetters, type Cell, type Row, type Table } from './sheet';
 import type { TableWarningCode, TableWarnings } from './table-warnings';
@@ -44,7 +45,7 @@ export function createCellReader<Field extends string>(
     const cell = getCell(table, row, field);
     const text = getCellText(cell);
     if (text === '') return undefined;
-    const value = parseCell(typeof cell === 'number' ? cell : text, style) ?? undefined;
+    const value = parseCell(typeof cell === 'number' ? cell : normalizeCharacters(text), style) ?? undefined;
     if (value === undefined && !isEmptyValue(text)) reportCell('invalid-cell', row, field, text);
     return value;
   }

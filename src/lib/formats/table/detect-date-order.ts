@@ -2,6 +2,7 @@ import { getWeekday, toEpochDay } from '../../calendar/epoch-day';
 import { mapInBatches, type Job } from '../../jobs/job';
 import type { IsoDate } from '../../model/types';
 import { resolveDate, splitDate, type DateFieldOrder } from '../terms/parse-date';
+import { normalizeCharacters } from '../terms/term-index';
 import { getFieldText, getHeader, type Table } from './sheet';
 import { DateOrderError, type DateOrderExample } from './table-errors';
 import type { TableField } from './table-fields';
@@ -65,7 +66,7 @@ export function* detectDateOrder(table: Table<TableField>): Job<DateFieldOrder> 
   const readingsByText = new Map<string, Reading | null>();
   yield* mapInBatches(table.rows, (row) => {
     for (const field of fields) {
-      const text = getFieldText(table, row, field);
+      const text = normalizeCharacters(getFieldText(table, row, field));
       if (!FOUR_DIGITS_FIRST.test(text) && !readingsByText.has(text)) readingsByText.set(text, readInEachOrder(text));
     }
   });

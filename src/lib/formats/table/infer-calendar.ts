@@ -15,7 +15,17 @@ interface Observation {
   span?: { startDay: EpochDay; finishDay: EpochDay; dayCount: number };
 }
 
-const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
+// Monday to Saturday, every day, Sunday to Thursday, Tuesday to Saturday, Wednesday to Sunday, Saturday to Wednesday.
+const OTHER_WEEKS = [
+  [1, 2, 3, 4, 5, 6],
+  [0, 1, 2, 3, 4, 5, 6],
+  [0, 1, 2, 3, 4],
+  [2, 3, 4, 5, 6],
+  [0, 3, 4, 5, 6],
+  [0, 1, 2, 3, 6],
+];
+// A fixed penalty is enough, because in a longer plan tasks start or finish on every working weekday.
+const REMOVED_DAY_PENALTY = 2.5;
 const MAX_SAMPLE_COUNT = 200;
 
 function observeTask({ start, finish, durationDays, actualStart, actualFinish }: DraftTask): Observation {
@@ -61,16 +71,12 @@ function countConflicts(calendar: Calendar, observations: Observation[]): number
 function* findBestWeek(observations: Observation[]): Job<Calendar> {
   const standardWeek = createCalendar();
   const addedDayPenalty = 1.25 + observations.length * 0.05;
-  const removedDayPenalty = addedDayPenalty * 3;
   let best = { calendar: standardWeek, cost: countConflicts(standardWeek, observations) };
-  for (let weekdayMask = 1; weekdayMask < 2 ** WEEKDAYS.length; weekdayMask++) {
-    const workingDays = WEEKDAYS.filter((weekday) => weekdayMask & (1 << weekday));
+  for (const workingDays of OTHER_WEEKS) {
     const addedCount = workingDays.filter((weekday) => !standardWeek.workingDays.includes(weekday)).length;
     const removedCount = standardWeek.workingDays.length + addedCount - workingDays.length;
-    const penalty = addedCount * addedDayPenalty + removedCount * removedDayPenalty;
-    if (penalty >= best.cost) continue;
     const calendar = createCalendar({ workingDays });
-    const cost = penalty + countConflicts(calendar, observations);
+    const cost = addedCount * addedDayPenalty + removedCount * REMOVED_DAY_PENALTY + countConflicts(calendar, observations);
     if (cost < best.cost) best = { calendar, cost };
     yield 1;
   }

@@ -12,6 +12,8 @@ const SHOWN_VALUE_COUNT = 3;
 const CODE = /^(?:[A-Z]{1,2}|[A-Z]{0,3}-?\d[\d.]*)$/;
 const WHOLE_NUMBER = /^\d+(?:[.,]0+)?$/;
 const WORD = /[a-z\u00c0-\uffff]{2}/i;
+// In the singular, these number the day or week of a task. In the plural they are its duration.
+const PERIOD_HEADER = /^(?:day|week|jour|semaine|d[ií]a|semana)$/i;
 const ANY_NAME_HEADER = /name|nom/i;
 
 /** What most values must look like in a column whose header has other meanings too, as "Level" has. */
@@ -26,6 +28,9 @@ function detectColumns({ headers, rows }: Table<TableField>): ColumnIndexes {
     sampleColumn(sampleRows, columnIndex, TESTED_VALUE_COUNT).filter((text) => !isEmptyValue(text));
 
   function acceptsColumn(field: TableField, columnIndex: number): boolean {
+    if (PERIOD_HEADER.test(headers[columnIndex])) return false;
+    // A merged header can sit above an empty column, with the names in the next.
+    if (field === 'name' && rows.length > 0 && headers[columnIndex + 1] !== '') return sampleColumn(sampleRows, columnIndex, 1).length > 0;
     const isValid = VALUE_TESTS[field];
     if (isValid === undefined) return true;
     const values = getValues(columnIndex);

@@ -1,4 +1,5 @@
 import { foldText } from '../../text/fold-text';
+import { normalizeCharacters } from '../terms/term-index';
 import { parseTimeUnit, type TimeUnit } from '../terms/time-units';
 
 /** Pairs of a field and its comma-separated headers, best first. A field can have several entries. */
@@ -30,7 +31,7 @@ function toHeaderKey(header: string): string {
 
 /** Returns the unit that a header states, as in "Duration (hours)", "Durée en semaines" or "Weeks". */
 export function getHeaderUnit(header: string): TimeUnit | undefined {
-  const unitText = BRACKETED_TEXT.exec(header)?.[1] ?? LAST_WORD.exec(header)?.[1] ?? header;
+  const unitText = BRACKETED_TEXT.exec(normalizeCharacters(header))?.[1] ?? LAST_WORD.exec(header)?.[1] ?? header;
   return parseTimeUnit(unitText.replace(/^(?:in|en|em) /i, ''))?.unit;
 }
 
@@ -60,7 +61,7 @@ export function createHeaderMatcher<Field extends string>(terms: HeaderTerms<Fie
   function findEntries(header: string): { entryIndex: number; spellingIndex: number }[] {
     if (header === '' || header.length > MAX_HEADER_LENGTH) return [];
     entryIndexesByKey ??= indexEntries(terms);
-    for (const [spellingIndex, spelling] of listSpellings(header).entries()) {
+    for (const [spellingIndex, spelling] of listSpellings(normalizeCharacters(header)).entries()) {
       const entryIndexes = entryIndexesByKey.get(toHeaderKey(spelling));
       if (entryIndexes) return entryIndexes.map((entryIndex) => ({ entryIndex, spellingIndex }));
     }

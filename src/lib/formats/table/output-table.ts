@@ -2,6 +2,7 @@ import { toEpochDay, type EpochDay } from '../../calendar/epoch-day';
 import { mapInBatches, scaleProgress, type Job } from '../../jobs/job';
 import { toMajorUnits } from '../../model/money';
 import type { IsoDate } from '../../model/types';
+import { formatDecimal } from '../export/format-decimal';
 
 /** A date's value is an epoch day, a percentage's a fraction, and money's whole currency units. */
 export type OutputCell = string | number | { kind: 'date' | 'percent' | 'money'; value: number } | null;
@@ -29,7 +30,7 @@ export const DATE_WIDTH = 12;
 
 /** Six decimals keep every duration exact to the minute. */
 export function roundCellNumber(value: number): number {
-  return Math.round(value * 1e6) / 1e6;
+  return Number.isInteger(value) ? value : Number(formatDecimal(value));
 }
 
 export function toDateCell(date: IsoDate | EpochDay | null | undefined): OutputCell {
@@ -44,7 +45,7 @@ export function toMoneyCell(minorUnits: number | null | undefined, currency: str
 }
 
 export function formatPercent(fraction: number): string {
-  return `${roundCellNumber(fraction * 100)}%`;
+  return `${formatDecimal(fraction * 100)}%`;
 }
 
 export function* buildOutputTable<Item>(

@@ -3,6 +3,7 @@ import { findCountViolation } from '../../model/project-limits';
 import type { DraftDependency } from '../draft';
 import { isEmptyValue } from '../terms/keywords';
 import { isNumericReference, parsePredecessors, type ParsedPredecessor } from '../terms/parse-predecessors';
+import { normalizeCharacters } from '../terms/term-index';
 import { refuseViolation } from '../unreadable-file-error';
 import { createCellReader, type ReadContext } from './cell-reader';
 import { getTaskKey } from './read-tasks';
@@ -43,7 +44,7 @@ function* readLinkColumn(
   let linkCount = 0;
   const parseJob = mapInBatches(rows, (row) => {
     const cell = getCell(table, row, field);
-    const cellText = getCellText(cell);
+    const cellText = normalizeCharacters(getCellText(cell));
     if (cellText === '' || ((isEmptyValue(cellText) || cellText === '0') && !isKnown(cellText))) return [];
     // With a decimal comma, a spreadsheet stores the list "2,3" as the number 2.3.
     const text = typeof cell === 'number' && !isKnown(cellText) ? cellText.replace('.', ',') : cellText;

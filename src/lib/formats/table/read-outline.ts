@@ -15,7 +15,8 @@ export interface OutlineEntry {
 }
 
 const CODE_SEPARATOR = /[.,-]/g;
-const TRAILING_ZEROS = /(?:\.0*)+$/;
+// An arrow or bullet before a code, and the zeros of "2.0".
+const CODE_PADDING = /^\W+|(?:\.0*)+$/g;
 const MAX_CODE_LENGTH = 600;
 const NAME_NUMBERING = /^\d+(?:\.\d+)*(?=\.?\s)/;
 
@@ -34,7 +35,7 @@ function findParentsByDepth(depths: number[]): number[] {
 function* findParentsByCode(rows: TaskRow[], getCode: (row: TaskRow) => string): Job<number[]> {
   const indexesByCode = new Map<string, number[]>();
   const codes = yield* mapInBatches(rows, (row, index) => {
-    const code = getCode(row).slice(0, MAX_CODE_LENGTH).replace(CODE_SEPARATOR, '.').replace(TRAILING_ZEROS, '');
+    const code = getCode(row).slice(0, MAX_CODE_LENGTH).replace(CODE_SEPARATOR, '.').replace(CODE_PADDING, '');
     if (indexesByCode.get(code)?.push(index) === undefined) indexesByCode.set(code, [index]);
     return code;
   });

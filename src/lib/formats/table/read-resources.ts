@@ -2,7 +2,7 @@ import { mapInBatches, type Job } from '../../jobs/job';
 import { findCountViolation } from '../../model/project-limits';
 import type { ResourceType } from '../../model/types';
 import type { DraftResource } from '../draft';
-import { createTermLookup } from '../terms/term-index';
+import { createTermLookup, normalizeCharacters } from '../terms/term-index';
 import { refuseViolation } from '../unreadable-file-error';
 import { parseMoneyCell, parseRateCell, parseUnitsCell } from './cell-parsers';
 import { createCellReader, type ReadContext } from './cell-reader';
@@ -24,7 +24,7 @@ const findResourceType = createTermLookup<ResourceType>([
 
 /** Two names with the same key are one resource. */
 export function toResourceNameKey(name: string): string {
-  return name.trim().toLowerCase();
+  return normalizeCharacters(name).trim().toLowerCase();
 }
 
 function createResourceRegistry(): ResourceRegistry {

@@ -18,6 +18,7 @@ export interface TaskRow extends Row {
 
 const TAB_WIDTH = 4;
 const NUMBERING = /^[\d.,]*$/;
+const HORIZONTAL_RULE = /^[-=_*~`]{3,}$/;
 const ZERO_OR_ERROR = /^(?:0|0:00|#.*)$/;
 const SCHEDULE_FIELDS: TableField[] = ['start', 'finish', 'duration', 'predecessors', 'successors'];
 
@@ -69,9 +70,9 @@ function isTotalRow(table: Table<TableField>, row: TaskRow): boolean {
   return !!findTotalLabel(row.name === '' ? label : row.name);
 }
 
-/** Templates fill their unused rows with numbering and with formulas that give 0 or 1. */
+/** Recognizes a line of dashes, and the spare rows that templates fill with numbering and formulas. */
 function isUnusedRow(table: Table<TableField>, row: TaskRow): boolean {
-  if (row.name !== '') return false;
+  if (row.name !== '') return HORIZONTAL_RULE.test(row.name) && !(['id', 'start', 'duration'] as const).some((field) => /\w/.test(getFieldText(table, row, field)));
   const fields: TableField[] = 'start' in table.columnIndexes ? ['start', 'finish', 'predecessors'] : SCHEDULE_FIELDS;
   return !fields.some((field) => hasValue(table, row, field));
 }

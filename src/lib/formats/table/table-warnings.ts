@@ -19,7 +19,7 @@ const TABLE_WARNINGS = {
     detail: 'A separator inside a value can have moved the values after it. Check those tasks',
   },
   'skipped-row': describeCount('row', 'left out', 'They look like totals or remarks, not tasks'),
-  'heading-row': describeCount('heading', 'made a summary', 'Each holds the tasks below it'),
+  'heading-row': describeCount('heading', 'found between the tasks', 'Each is now a summary of the tasks below it'),
   'other-sheet': describeCount('other sheet', 'left out', 'Tasks are imported from one sheet'),
   'percent-as-fraction': {
     getMessage: () => 'A progress of 1 was read as 100%',

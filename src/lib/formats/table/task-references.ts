@@ -1,5 +1,6 @@
 import { mapInBatches, type Job } from '../../jobs/job';
 import { foldText } from '../../text/fold-text';
+import { normalizeCharacters } from '../terms/term-index';
 import type { TaskRow } from './select-task-rows';
 import { getFieldText, type Table } from './sheet';
 import type { TableField } from './table-fields';
@@ -16,7 +17,7 @@ export type TaskReferences = Record<'id' | 'wbs' | 'name', ReferenceIndex>;
 const NUMBER_PADDING = /^0+(?=\d)|\.0*$/g;
 
 function toReferenceKey(text: string): string {
-  return foldText(text).replace(NUMBER_PADDING, '');
+  return foldText(normalizeCharacters(text)).replace(NUMBER_PADDING, '');
 }
 
 function* indexRows(rows: TaskRow[], getReference: (row: TaskRow, index: number) => string): Job<ReferenceIndex> {

@@ -1,5 +1,6 @@
 import { foldText } from '../../text/fold-text';
 
+const NON_ASCII = /[\u0080-\uffff]/;
 const PUNCTUATION = /[\s._\-/\\'’"()[\]:?*,]+/g;
 
 /** Returns the value of a term in any case, with or without accents, spaces and punctuation. */
@@ -21,4 +22,9 @@ export function createTermLookup<Value>(entries: readonly (readonly [Value, stri
     );
     return valuesByTerm.get(text) ?? valuesByTerm.get(normalizeTerm(text));
   };
+}
+
+/** Replaces full-width characters, no-break spaces and decomposed accents with their ordinary forms. */
+export function normalizeCharacters(text: string): string {
+  return NON_ASCII.test(text) ? text.normalize('NFKC') : text;
 }

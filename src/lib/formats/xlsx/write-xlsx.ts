@@ -11,7 +11,7 @@ import {
   buildResourceTable,
   buildSettingTable,
 } from '../table/build-project-tables';
-import { buildTaskTable, formatPredecessor } from '../table/build-task-table';
+import { buildTaskTable, formatPredecessorLists } from '../table/build-task-table';
 import type { OutputTable } from '../table/output-table';
 import { buildRecords, buildXmlDocument } from '../xml/build-xml';
 import { escapeCellText, limitCellText, MAX_CELL_LENGTH } from './cell-text';
@@ -32,13 +32,9 @@ const CONTENT_TYPE_PREFIX = 'application/vnd.openxmlformats-officedocument.sprea
 const ZIP_OPTIONS = { level: 1, mtime: '2000-01-01T12:00:00Z' } as const;
 
 function findOverlongTasks(project: Project): string[] {
-  const linkLengths = new Map<string, number>();
-  for (const dependency of project.dependencies) {
-    const length = formatPredecessor(project, dependency).length + 1;
-    linkLengths.set(dependency.successorId, (linkLengths.get(dependency.successorId) ?? -1) + length);
-  }
+  const predecessorLists = formatPredecessorLists(project);
   return project.tasks
-    .filter(({ id, notes }) => Math.max(notes.length, linkLengths.get(id) ?? 0) > MAX_CELL_LENGTH)
+    .filter(({ notes }, index) => Math.max(notes.length, predecessorLists[index].length) > MAX_CELL_LENGTH)
     .map(({ name }) => name);
 }
 
