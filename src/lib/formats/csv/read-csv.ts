@@ -11,6 +11,8 @@ import { UnreadableFileError } from '../unreadable-file-error';
 import { unguardFormula } from './formula-guard';
 
 const DELIMITERS = [',', ';', '\t', '|'];
+// Under a header of one cell, commas and semicolons belong to the names.
+const SINGLE_COLUMN_DELIMITER = '\t';
 const SEPARATOR_LINE = /^"?sep=(.)"?[,;\t]*(?:\r\n?|\n)/i;
 const SAMPLE_LENGTH = 65_536;
 // What a spreadsheet can save. Past these, parsing alone would run out of memory.
@@ -36,8 +38,9 @@ function* detectDelimiter(text: string, newline: Newline): Job<string> {
   const spacedDelimiters = [', ', '; '].filter(
     (delimiter) => sample.includes(`${delimiter}"`) || !new RegExp(`${delimiter[0]}(?! )`).test(text),
   );
-  let best = { delimiter: DELIMITERS[0], score: 0 };
-  for (const delimiter of [...spacedDelimiters, ...DELIMITERS].filter((candidate) => sample.includes(candidate))) {
+  const delimiters = [...spacedDelimiters, ...DELIMITERS].filter((delimiter) => sample.includes(delimiter));
+  let best = { delimiter: delimiters[0] ?? SINGLE_COLUMN_DELIMITER, score: 0 };
+  for (const delimiter of delimiters) {
     const { data } = Papa.parse<string[]>(sample, { delimiter, newline, skipEmptyLines: 'greedy' });
     const records = data.slice(0, MAX_TITLE_ROW_COUNT).map((record) => record.slice(0, MAX_COLUMN_COUNT));
     for (const record of records) {
@@ -47,7 +50,7 @@ function* detectDelimiter(text: string, newline: Newline): Job<string> {
       );
       const sameWidthCount = record.length > 1 ? records.filter(({ length }) => length === record.length).length : 0;
       const score = headerScore * MAX_TITLE_ROW_COUNT * 4 + sameWidthCount;
-      if (score > best.score) best = { delimiter, score };
+      if (score > best.score) best = { delimiter: record.length > 1 ? delimiter : SINGLE_COLUMN_DELIMITER, score };
       yield 0;
     }
   }

@@ -121,7 +121,11 @@ function listResourceColumns(project: Project, hasRatesColumn: boolean): TaskCol
 
   return [
     { header: 'Resource Names', width: 28, getCell: (node) => formatNames(node) || null },
-    { header: 'Resource Rates', width: 28, getCell: (node) => (hasRatesColumn && formatRates(node)) || null },
+    {
+      header: `Resource Rates (${currency})`,
+      width: 28,
+      getCell: (node) => (hasRatesColumn && formatRates(node)) || null,
+    },
     {
       header: `Cost (${currency})`,
       width: 14,

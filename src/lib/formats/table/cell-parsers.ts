@@ -34,7 +34,10 @@ export function parseDateCell(cell: Cell, { dateOrder }: CellStyle, serialEpochD
 
 export function parseDurationCell(cell: Cell, style: DurationStyle): TimeSpan | null {
   const amount = parseNumberCell(cell, style);
-  const span = amount === null ? parseTimeSpan(String(cell), style) : parseTimeSpan(formatDecimal(amount), { ...style, decimalSeparator: '.' });
+  const span =
+    amount === null
+      ? parseTimeSpan(String(cell), style)
+      : parseTimeSpan(formatDecimal(amount), { ...style, decimalSeparator: '.' });
   return span !== null && span.unit !== 'percent' && span.value >= 0 ? span : null;
 }
 

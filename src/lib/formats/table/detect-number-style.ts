@@ -1,15 +1,15 @@
 import type { DecimalSeparator } from '../../text/parse-number';
+import { findCurrency } from '../currency-symbol';
 import { getCell, getHeader, type Table } from './sheet';
 import type { TableField } from './table-fields';
 
-const MONEY_FIELDS: TableField[] = ['cost', 'actualCost', 'baselineCost', 'resourceRates'];
+const MONEY_FIELDS: TableField[] = ['cost', 'actualCost', 'baselineCost'];
 const NUMBER_FIELDS: TableField[] = ['duration', 'percentComplete', ...MONEY_FIELDS];
 const SAMPLE_ROW_COUNT = 500;
 // A separator cannot group thousands after a lone zero, or before anything but three digits.
 const DECIMAL_SEPARATOR = /(?:^|[^\d.,])0([.,])\d|\d([.,])(?:\d{1,2}|\d{4,})(?![\d.,])/;
 const CURRENCY_CODE = /\(([A-Z]{3})\)/;
-// "$" and "¥" each stand for several currencies.
-const CURRENCIES_BY_SYMBOL = Object.entries({ '€': 'EUR', '£': 'GBP', R$: 'BRL', '₹': 'INR' });
+const CURRENCY_SYMBOL = /[A-Z]*\$|[£¥\u20a0-\u20bf]/;
 
 function sampleTexts(table: Table<TableField>, fields: TableField[]): string[] {
   const rows = table.rows.slice(0, SAMPLE_ROW_COUNT);
@@ -29,7 +29,7 @@ export function detectDecimalSeparator(table: Table<TableField>): DecimalSeparat
 
 /** Returns the ISO 4217 code that a header such as "Cost (EUR)" states, or that a currency symbol implies. */
 export function detectCurrency(table: Table<TableField>): string | undefined {
-  const headerText = MONEY_FIELDS.map((field) => getHeader(table, field)).join(' ');
+  const headerText = [...MONEY_FIELDS, 'resourceRates' as const].map((field) => getHeader(table, field)).join(' ');
   const text = headerText + sampleTexts(table, MONEY_FIELDS).join(' ');
-  return CURRENCY_CODE.exec(headerText)?.[1] ?? CURRENCIES_BY_SYMBOL.find(([symbol]) => text.includes(symbol))?.[1];
+  return findCurrency(CURRENCY_CODE.exec(headerText)?.[1] ?? CURRENCY_SYMBOL.exec(text)?.[0]);
 }

@@ -2,7 +2,7 @@ import { getWeekday, toEpochDay, toIsoDate, type EpochDay } from '../../calendar
 import { getWorkingTime } from '../../calendar/working-time';
 import { mapInBatches, type Job } from '../../jobs/job';
 import { createCalendar } from '../../model/records';
-import type { Calendar } from '../../model/types';
+import type { Calendar, IsoDate } from '../../model/types';
 import type { DraftTask } from '../draft';
 import { isSummaryAt } from './settle-task-costs';
 import type { TableWarnings } from './table-warnings';
@@ -28,7 +28,10 @@ const OTHER_WEEKS = [
 const REMOVED_DAY_PENALTY = 2.5;
 const MAX_SAMPLE_COUNT = 200;
 
-function observeTask({ start, finish, durationDays, actualStart, actualFinish }: DraftTask): Observation {
+function observeTask(task: DraftTask, actualFinishDates: Set<IsoDate | undefined>): Observation {
+  const { start, finish, durationDays, actualStart, actualFinish } = task;
+  // A milestone shows the day on which its predecessor actually finished.
+  if (durationDays === 0 && start && actualFinishDates.has(start.date)) return { workedDays: [] };
   const startDay = start && !actualStart ? toEpochDay(start.date) : undefined;
   // A finish at the start of a day is the end of the day before.
   const finishDay = finish && !actualFinish && finish.workedMinutes !== 0 ? toEpochDay(finish.date) : undefined;
@@ -76,7 +79,8 @@ function* findBestWeek(observations: Observation[]): Job<Calendar> {
     const addedCount = workingDays.filter((weekday) => !standardWeek.workingDays.includes(weekday)).length;
     const removedCount = standardWeek.workingDays.length + addedCount - workingDays.length;
     const calendar = createCalendar({ workingDays });
-    const cost = addedCount * addedDayPenalty + removedCount * REMOVED_DAY_PENALTY + countConflicts(calendar, observations);
+    const cost =
+      addedCount * addedDayPenalty + removedCount * REMOVED_DAY_PENALTY + countConflicts(calendar, observations);
     if (cost < best.cost) best = { calendar, cost };
     yield 1;
   }
@@ -86,8 +90,9 @@ function* findBestWeek(observations: Observation[]): Job<Calendar> {
 /** Returns a calendar on which each of `tasks` can keep its dates, or undefined when none has a date. */
 export function* inferCalendar(tasks: DraftTask[], warnings: TableWarnings): Job<Calendar | undefined> {
   if (!tasks.some(({ start, finish }) => start ?? finish)) return undefined;
+  const actualFinishDates = new Set(tasks.map(({ actualFinish }) => actualFinish?.date));
   const observations = yield* mapInBatches(tasks, (task, index) =>
-    isSummaryAt(tasks, index) ? observeSummary(tasks, index) : observeTask(task),
+    isSummaryAt(tasks, index) ? observeSummary(tasks, index) : observeTask(task, actualFinishDates),
   );
   const useful = observations.filter(({ workedDays, span }) => workedDays.length > 0 || span);
   const stride = Math.ceil(useful.length / MAX_SAMPLE_COUNT);

@@ -30,7 +30,8 @@ function detectColumns({ headers, rows }: Table<TableField>): ColumnIndexes {
   function acceptsColumn(field: TableField, columnIndex: number): boolean {
     if (PERIOD_HEADER.test(headers[columnIndex])) return false;
     // A merged header can sit above an empty column, with the names in the next.
-    if (field === 'name' && rows.length > 0 && headers[columnIndex + 1] !== '') return sampleColumn(sampleRows, columnIndex, 1).length > 0;
+    if (field === 'name' && rows.length > 0 && headers[columnIndex + 1] !== '')
+      return sampleColumn(sampleRows, columnIndex, 1).length > 0;
     const isValid = VALUE_TESTS[field];
     if (isValid === undefined) return true;
     const values = getValues(columnIndex);

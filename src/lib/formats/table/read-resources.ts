@@ -17,6 +17,8 @@ export interface ResourceRegistry {
   addResource(fields: Omit<DraftResource, 'key'>, id?: string): DraftResource;
 }
 
+const NAME_NOISE = /\s+|\.$/g;
+
 const findResourceType = createTermLookup<ResourceType>([
   ['material', 'Material, Matériel, Matériau, Materiale'],
   ['cost', 'Cost, Kosten, Coût, Costo, Custo'],
@@ -24,7 +26,7 @@ const findResourceType = createTermLookup<ResourceType>([
 
 /** Two names with the same key are one resource. */
 export function toResourceNameKey(name: string): string {
-  return normalizeCharacters(name).trim().toLowerCase();
+  return normalizeCharacters(name).trim().toLowerCase().replace(NAME_NOISE, '');
 }
 
 function createResourceRegistry(): ResourceRegistry {

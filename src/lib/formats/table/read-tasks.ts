@@ -74,6 +74,7 @@ export function* readTasks(
     );
     const constraintType = readValue(row, 'constraintType', (cell) => parseConstraintType(getCellText(cell)));
     const constraintDate = toDraftDate(readDate(row, 'constraintDate'), style);
+    const deadline = readDate(row, 'deadline')?.date;
     const notes = getCell(table, row, 'notes');
     return {
       key: getTaskKey(rowIndex),
@@ -85,7 +86,7 @@ export function* readTasks(
       durationDays,
       constraintType: constraintType ?? (constraintDate && 'SNET'),
       constraintDate,
-      deadline: toDraftDate(readDate(row, 'deadline'), style),
+      deadline: deadline === undefined ? undefined : { date: deadline },
       levelingDelayDays: readValue(row, 'levelingDelay', parseLevelingDelay)?.value,
       percentComplete: readProgress(row),
       actualStart: toDraftDate(readDate(row, 'actualStart'), style),

@@ -72,7 +72,11 @@ function isTotalRow(table: Table<TableField>, row: TaskRow): boolean {
 
 /** Recognizes a line of dashes, and the spare rows that templates fill with numbering and formulas. */
 function isUnusedRow(table: Table<TableField>, row: TaskRow): boolean {
-  if (row.name !== '') return HORIZONTAL_RULE.test(row.name) && !(['id', 'start', 'duration'] as const).some((field) => /\w/.test(getFieldText(table, row, field)));
+  if (row.name !== '')
+    return (
+      HORIZONTAL_RULE.test(row.name) &&
+      !(['id', 'start', 'duration'] as const).some((field) => /\w/.test(getFieldText(table, row, field)))
+    );
   const fields: TableField[] = 'start' in table.columnIndexes ? ['start', 'finish', 'predecessors'] : SCHEDULE_FIELDS;
   return !fields.some((field) => hasValue(table, row, field));
 }

@@ -63,5 +63,7 @@ const findEmptyMarker = createTermLookup([[true, 'NA, NV, NC, ND, NOD, none, nul
 /** Returns true for blank text and for the words that stand for no value: `NA`, `N/A`, `NV`, `-` and so on. */
 export function isEmptyValue(text: string): boolean {
   const trimmedText = text.trim();
+  // Quotation marks make such a word literal.
+  if (trimmedText.startsWith('"')) return false;
   return trimmedText === '' || trimmedText === '-' || (trimmedText.length <= 4 && !!findEmptyMarker(trimmedText));
 }

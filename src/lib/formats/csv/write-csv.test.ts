@@ -1,0 +1,56 @@
+import { buildProject, type ProjectSpec } from '@test/builders/build-project';
+import { runJobSync } from '../../jobs/job';
+import { csvWriter } from './write-csv';
+
+function writeText(spec: ProjectSpec) {
+  return Buffer.from(runJobSync(csvWriter.write(buildProject(spec)))).toString();
+}
+
+test('writes a byte order mark, a header and a row for each task', () => {
+  const text = writeText({
+    tasks: { Prüfung: 2, 'Dig, north': 0.5 },
+    dependencies: [['Prüfung', 'Dig, north', 'SS', 1]],
+  });
+
+  expect(text.split('\r\n')).toEqual([
+    '\ufeffID,WBS,Name,Duration (days),Start,Finish,Predecessors,% Complete,Type,Outline Level,Total Float (days),Critical',
+    '1,1,Prüfung,2,2027-01-04,2027-01-05,,0%,Task,1,0,Yes',
+    '2,2,"Dig, north",0.5,2027-01-05,2027-01-05,1SS+1d,0%,Task,1,0.5,No',
+    '',
+  ]);
+});
+
+test.each(['=SUM(A1)', '+1', '-1', '@cmd'])('guards the name %s against running as a formula', (name) => {
+  expect(writeText({ tasks: { A: { name } } })).toContain(`,'${name},`);
+});
+
+test.each<[string, ProjectSpec]>([
+  ['holidays', { calendar: { holidays: ['2027-01-06'] } }],
+  ['status-date', { statusDate: '2027-01-04' }],
+  ['project-start', { tasks: { A: { constraintType: 'SNET', constraintDate: '2027-02-01' } } }],
+  ['null-characters', { tasks: { A: { notes: 'a\0' } } }],
+  [
+    'repeated-resource-names',
+    {
+      tasks: { A: 1 },
+      resources: { Ann: {}, ANN: {} },
+      assignments: [
+        ['A', 'Ann'],
+        ['A', 'ANN'],
+      ],
+    },
+  ],
+  [
+    'actual-cost-split',
+    {
+      tasks: { A: 1 },
+      resources: { Ann: {}, Bob: {} },
+      assignments: [
+        ['A', 'Ann'],
+        ['A', 'Bob', { actualCost: 5 }],
+      ],
+    },
+  ],
+])('lists the loss %s', (code, spec) => {
+  expect(csvWriter.listLosses(buildProject(spec))).toMatchObject([{ code }]);
+});

@@ -1,0 +1,88 @@
+import { importTable } from '@test/builders/table-import';
+import { ColumnMappingError } from './table-errors';
+
+function listFields(lines: string[], options = {}) {
+  return importTable(lines, options).table!.columns.map(({ field }) => field);
+}
+
+test.each([
+  'TASK NAME;START_DATE;finish date;Duration (days);Predecessors;% Complete',
+  'TaskName;StartDate;EndDate;Days;Depends on;Progress',
+  'Name / Title;Begin date;End date;Duration;Prerequisites;Completed',
+  'Vorgangsname;Anfang;Ende;Dauer in Tagen;Vorgänger;% abgeschlossen',
+  'Nom de la tâche;Date de début;Date de fin;Durée;Prédécesseurs;Avancée',
+  'Nombre de tarea;Comienzo;Fin;Duración;Predecesoras;% completado',
+  'Nome da tarefa;Início;Término;Duração;Predecessoras;% concluída',
+  'Nome attività;Inizio;Fine;Durata;Predecessori;% completamento',
+])('recognizes the header %s', (header) => {
+  expect(listFields([header, 'Dig;2027-01-04;2027-01-06;3;-;0'])).toEqual([
+    'name',
+    'start',
+    'finish',
+    'duration',
+    'predecessors',
+    'percentComplete',
+  ]);
+});
+
+test.each([
+  ['the first of two equal headers', ['Name,Duration,Duration', 'Dig,2,9'], ['name', 'duration', null]],
+  ['an exact header over one with a unit', ['Name,Duration hours,Duration', 'Dig,16,2d'], ['name', null, 'duration']],
+  ['a description as the name', ['Description,Duration', 'Dig,2'], ['name', 'duration']],
+  ['a description beside a name as notes', ['Description,Task', 'By hand,Dig'], ['notes', 'name']],
+  ['activity letters as IDs', ['Activity,Description', 'A,Dig', 'B,Pour'], ['id', 'name']],
+  ['no level of risk', ['Name,Level', 'Dig,High'], ['name', null]],
+  ['no week number', ['Name,Week', 'Dig,14'], ['name', null]],
+  ['names under an empty header', [',Start,End', 'Dig,2027-01-04,2027-01-05'], ['name', 'start', 'finish']],
+  ['a lone deadline as the finish', ['Name,Start,Deadline', 'Dig,2027-01-04,2027-01-05'], ['name', 'start', 'finish']],
+  [
+    'a header in two rows',
+    ['Task,Planned,Planned,Actual', ',Start,End,Start', 'Dig,2027-01-04,2027-01-05,2027-01-04'],
+    ['name', 'start', 'finish', 'actualStart'],
+  ],
+])('maps %s', (_, lines, expected) => {
+  expect(listFields(lines)).toEqual(expected);
+});
+
+test('skips labels in the title', () => {
+  const { outline } = importTable(['Name:,Barn,Start date:,2027-01-04', 'Task,Duration', 'Dig,2']);
+
+  expect(outline).toEqual(['Dig']);
+});
+
+test('describes each column for the preview', () => {
+  const { table } = importTable(['Task,Colour,', 'Dig,red,x', 'Pour,,', 'Cure,blue,', 'Strip,,']);
+
+  expect(table!.columns).toEqual([
+    { index: 0, header: 'Task', samples: ['Dig', 'Pour', 'Cure'], field: 'name' },
+    { index: 1, header: 'Colour', samples: ['red', 'blue'], field: null },
+    { index: 2, header: 'Column C', samples: ['x'], field: null },
+  ]);
+});
+
+test('the user can move a field to another column', () => {
+  const fields = listFields(['Name,Duration,Guess', 'Dig,2,5'], { columnMapping: { 2: 'duration' } });
+
+  expect(fields).toEqual(['name', null, 'duration']);
+});
+
+test('the user can ignore a column', () => {
+  expect(importTable(['Name,Duration', 'Dig,2'], { columnMapping: { 1: null } }).durations).toEqual([1]);
+});
+
+test('a table with no name column asks for the mapping, with its columns', () => {
+  const columns = [
+    { index: 0, header: 'Taak', samples: ['Graven'], field: null },
+    { index: 1, header: 'Duur', samples: ['2'], field: null },
+  ];
+
+  expect(() => importTable(['Planning', 'Taak;Duur', 'Graven;2'])).toThrow(
+    expect.objectContaining({ constructor: ColumnMappingError, table: { columns } }),
+  );
+});
+
+test('a table with no header keeps its first row once it is mapped', () => {
+  const { outline } = importTable(['Dig,2', 'Start,3'], { columnMapping: { 0: 'name', 1: 'duration' } });
+
+  expect(outline).toEqual(['Dig', 'Start']);
+});

@@ -1,0 +1,39 @@
+import { importTable } from '@test/builders/table-import';
+
+test.each([
+  ['IDs', ['ID,Name,Predecessors', '4,A,', '7,B,', '9,C,4SS+2d;7']],
+  ['padded IDs', ['ID,Name,Predecessors', '004,A,', '7.0,B,', '9,C,"4SS+2, 7"']],
+  ['codes', ['ID,Name,Predecessors', 'T-1,A,', 'T-2,B,', 'T-3,C,T-1SS+2d;t-2']],
+  ['positions', ['Name,Predecessors', 'A,-', '', 'B,0', 'C,1CC+2 días;2']],
+  ['WBS codes', ['WBS,Name,Predecessors', '1.1,A,', '1.2,B,', '2,C,1.1SS+2d;1.2']],
+  ['names', ['Name,Depends on', 'A,', 'B,', 'C,A SS+2d; B']],
+  ['the notation of GanttProject', ['ID,Name,Predecessors', '0,A,', '3,B,', '5,C,0-SS=P2D;3-FS>P0D']],
+  ['successors', ['Name,Successors', 'A,3SS+2d', 'B,3', 'C,']],
+])('reads links by %s', (_, lines) => {
+  expect(importTable(lines).links).toEqual(['A SS2 C', 'B FS C']);
+});
+
+test('numbers are positions when the WBS codes do not explain them', () => {
+  const { links } = importTable(['WBS,Name,Predecessors', '1,S,', '1.1,A,', '1.2,B,2', '2,C,3']);
+
+  expect(links).toEqual(['A FS B', 'B FS C']);
+});
+
+test('numbers are WBS codes when others in the column are', () => {
+  const { links } = importTable(['WBS,Name,Prerequisites', '1,S,', '1.1,A,', '1.2,B,1.1', '2,C,', '3,D,2']);
+
+  expect(links).toEqual(['A FS B', 'C FS D']);
+});
+
+test('a repeated name links to the nearest task above', () => {
+  const { project } = importTable(['Name,Depends on', 'Test,', 'Test,', 'Ship,Test', 'Test,']);
+
+  expect(project.dependencies[0].predecessorId).toBe(project.tasks[1].id);
+});
+
+test('reports a link to no task, and keeps the others in its cell', () => {
+  const { links, getWarningSubjects } = importTable(['ID,Name,Predecessors', '1,A,', '2,B,1;9']);
+
+  expect(links).toEqual(['A FS B']);
+  expect(getWarningSubjects('unknown-reference')).toEqual(['Row 3, column C (Predecessors): “9”']);
+});

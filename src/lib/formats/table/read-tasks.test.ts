@@ -1,0 +1,73 @@
+import { importTable } from '@test/builders/table-import';
+
+test('reads durations in any spelling', () => {
+  const { durations } = importTable(['Name;Duration', 'A;3', 'B;2,5 days', 'C;3w 2d', 'D;4h', 'E;1.5E1', 'F;２']);
+
+  expect(durations).toEqual([3, 2.5, 17, 0.5, 15, 2]);
+});
+
+test('a bare duration is in the unit of its header', () => {
+  expect(importTable(['Name,Duration (hours)', 'A,12', 'B,2d']).durations).toEqual([1.5, 2]);
+});
+
+test.each([
+  ['whole days', '2027-01-07,2027-01-12', 4],
+  ['dates at midnight', '2027-01-07 00:00:00,2027-01-08 00:00:00', 2],
+  ['a morning', '2027-01-07 08:00,2027-01-07 12:00', 0.5],
+  ['other office hours', '2027-01-07 9:00,2027-01-08 16:30', 2],
+  ['one instant', '2027-01-07 12:00,2027-01-07 12:00', 0],
+  ['an evening', '2027-01-07 18:00,2027-01-07 20:00', 0.25],
+])('takes a missing duration from %s', (_, cells, expected) => {
+  expect(importTable(['Name,Start,End', `A,${cells}`]).durations).toEqual([expected]);
+});
+
+test('an elapsed duration counts every day', () => {
+  expect(importTable(['Name,Start,Duration', 'A,2027-01-04,10 edays']).dates).toEqual(['2027-01-04 2027-01-13']);
+});
+
+test.each([
+  ['its type', 'Type', 'milestone'],
+  ['a flag', 'Meilenstein', 'Ja'],
+  ['no duration', 'Duration', '0 days'],
+])('recognizes a milestone by %s', (_, header, cell) => {
+  const { project } = importTable([`Name,Start,End,${header}`, `A,2027-01-04,2027-01-04,${cell}`]);
+
+  expect(project.tasks[0].type).toBe('milestone');
+});
+
+test.each([
+  ['percentages', ['50%', '1 %', '100%'], [50, 1, 100]],
+  ['numbers up to 100', ['50', '1', '100'], [50, 1, 100]],
+  ['fractions', ['0,5', '0', '1'], [50, 0, 100]],
+  ['words', ['Done', 'no', 'Not started'], [100, 0, 0]],
+])('reads progress as %s', (_, cells, expected) => {
+  const { project } = importTable(['Name;Progress', ...cells.map((cell) => `A;${cell}`)]);
+
+  expect(project.tasks.map(({ percentComplete }) => percentComplete)).toEqual(expected);
+});
+
+test('a finished status completes the task', () => {
+  expect(importTable(['Name,Status', 'A,Completed']).project.tasks[0].percentComplete).toBe(100);
+});
+
+test('reads a translated constraint', () => {
+  const { project } = importTable(['Name;Einschränkungsart;Einschränkungstermin', 'A;Muss anfangen am;18.01.2027']);
+
+  expect(project.tasks[0]).toMatchObject({ constraintType: 'MSO', constraintDate: '2027-01-18' });
+});
+
+test('reports each bad cell with its row and column, and keeps the task', () => {
+  const { outline, getWarningSubjects } = importTable([
+    'Plan',
+    '',
+    'Name,Duration,Start',
+    'A,soon,2027-02-30',
+    'B,N/A,',
+  ]);
+
+  expect(outline).toEqual(['A', 'B']);
+  expect(getWarningSubjects('invalid-cell')).toEqual([
+    'Row 4, column B (Duration): “soon”',
+    'Row 4, column C (Start): “2027-02-30”',
+  ]);
+});
