@@ -1,11 +1,12 @@
 import { expect, test } from '@playwright/test';
 import { buildProject } from '@test/builders/build-project';
 
+import { getRow, tapButton } from './support/gantt';
 import { openProject } from './support/open-app';
 
 test.beforeEach(async ({ page }) => {
   await openProject(page, buildProject(), 'gantt');
-  await page.getByRole('button', { name: 'Add task' }).tap();
+  await tapButton(page, 'Add task');
   await expect(page.getByRole('textbox', { name: 'New task' })).toBeFocused();
 });
 
@@ -14,7 +15,7 @@ test('typing lines builds a linked plan that is still there after a reload', asy
     await page.keyboard.type(line);
     await page.keyboard.press('Enter');
   }
-  const lastRow = page.getByTestId('task-row-Inspection');
+  const lastRow = getRow(page, 'Inspection');
   await expect(lastRow).toHaveAccessibleName(/milestone 4, Fri 15 January, critical/);
 
   await page.reload();
@@ -25,8 +26,8 @@ test('typing lines builds a linked plan that is still there after a reload', asy
 
 test('pasted lines keep their outline', async ({ page }) => {
   await page.keyboard.insertText('Shell\n  Walls 4d\n  Roof 2d\nPaint');
-  await page.getByRole('button', { name: 'Add', exact: true }).tap();
+  await tapButton(page, 'Add');
 
-  await expect(page.getByTestId('task-row-Shell')).toHaveAccessibleName(/summary 1, 6 days/);
-  await expect(page.getByTestId('task-row-Paint')).toHaveAccessibleName(/task 2, 1 day, Tue 12 January/);
+  await expect(getRow(page, 'Shell')).toHaveAccessibleName(/summary 1, 6 days/);
+  await expect(getRow(page, 'Paint')).toHaveAccessibleName(/task 2, 1 day, Tue 12 January/);
 });

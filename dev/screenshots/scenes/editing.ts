@@ -1,9 +1,10 @@
-import { test, type Page } from '@playwright/test';
+import { test } from '@playwright/test';
 import { buildProject } from '@test/builders/build-project';
 
 import { saveBaseline } from '@/lib/edits/baseline';
 import { setTaskDuration } from '@/lib/edits/task-dates';
 
+import { getRow, tapButton } from '../../../e2e/support/gantt';
 import { openProject } from '../../../e2e/support/open-app';
 import { captureScreen } from '../capture';
 
@@ -56,21 +57,18 @@ const BASE_PLAN = buildProject({
 });
 const PLAN = setTaskDuration(saveBaseline(BASE_PLAN, BASE_PLAN.createdAt), 'Electrical', 5);
 
-function tapButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).last().tap();
-}
-
 test('task editor', async ({ page }) => {
   await openProject(page, PLAN, 'task/Plasterboard', TODAY);
+  await tapButton(page, 'Increase duration');
   await captureScreen(page, 'editor');
   await page.getByText('Why?').tap();
   await captureScreen(page, 'editor-why');
   await tapButton(page, 'Close sheet');
-  await page.getByLabel('Complete').fill('120');
+  await page.getByRole('textbox', { name: 'Complete' }).fill('120');
   await page.getByRole('button', { name: 'Delete task' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'editor-end');
-  await page.getByLabel('Name').fill('');
-  await page.getByLabel('Duration', { exact: true }).fill('soon');
+  await page.getByRole('textbox', { name: 'Name' }).fill('');
+  await page.getByRole('textbox', { name: 'Duration' }).fill('soon');
   await tapButton(page, 'Save');
   await captureScreen(page, 'editor-errors');
 });
@@ -88,7 +86,7 @@ test('new link', async ({ page }) => {
   await page.getByRole('textbox').fill('roof');
   await captureScreen(page, 'link-picker-no-results');
   await page.getByRole('textbox').fill('skim');
-  await tapButton(page, /Skim/);
+  await page.getByRole('button', { name: /^3.2 Skim/ }).tap();
   await captureScreen(page, 'link-loop');
 });
 
@@ -117,7 +115,7 @@ test('indent confirmation and multi-select', async ({ page }) => {
   await tapButton(page, 'Cancel');
   await tapButton(page, 'More');
   await tapButton(page, 'Select several');
-  await page.getByTestId('task-row-Plasterboard').tap();
+  await getRow(page, 'Plasterboard').tap();
   await captureScreen(page, 'multi-select');
 });
 

@@ -35,7 +35,7 @@ export function DaysRow({ calendar, days, onChange, getSteppedDays, error, ...ro
           value={typedText ?? (isUnreadable ? '' : formatDays(days))}
           onChangeText={(text) => {
             setTypedText(text);
-            onChange(parseDurationDays(text, calendar, locale.decimalSeparator === ',' ? ',' : '.') ?? NaN);
+            onChange(parseDurationDays(text, calendar, locale.decimalSeparator) ?? NaN);
           }}
           onFocus={() => setIsFocused(true)}
           onBlur={() => {

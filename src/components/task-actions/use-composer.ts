@@ -56,7 +56,7 @@ export function useComposer(afterTaskId: string | null, onAdded: (taskId: string
 
   const text = textByProjectId[project.id] ?? '';
   const { calendar } = project;
-  const decimalSeparator = locale.decimalSeparator === ',' ? ',' : '.';
+  const { decimalSeparator } = locale;
   const lines = useMemo(() => parseTaskLines(text, calendar, decimalSeparator), [text, calendar, decimalSeparator]);
 
   function setText(nextText: string): void {
