@@ -2,16 +2,20 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { MenuItem } from '@/components/common/MenuSheet';
 import { Screen } from '@/components/common/Screen';
 import { Segments } from '@/components/common/Segments';
 import { UndoButtons } from '@/components/common/UndoButtons';
+import { useClearLeveling } from '@/components/leveling/use-clear-leveling';
 import type { CellAddress } from '@/components/load/grid-layout';
 import { LoadView } from '@/components/load/LoadView';
 import { ProjectHeader } from '@/components/navigation/ProjectHeader';
 import { useIsPhoneLandscape } from '@/components/navigation/use-is-phone-landscape';
 import { ResourceList } from '@/components/resources/ResourceList';
 import { toEpochDay, toIsoDate } from '@/lib/calendar/epoch-day';
+import { countLeveledTasks } from '@/lib/edits/leveling';
 import { dateSchema } from '@/lib/model/record-schemas';
+import { useProject } from '@/state/project-context';
 import { sizes, spacing } from '@/theme';
 
 /** `resourceId` and `day` name the cell of Load whose sheet is open. */
@@ -28,6 +32,8 @@ function setOpenCell(cell: CellAddress | null): void {
 
 export function ResourcesScreen(): ReactNode {
   const { view, resourceId, day } = useLocalSearchParams<ResourcesParams>();
+  const project = useProject();
+  const clearLeveling = useClearLeveling();
   const isPhoneLandscape = useIsPhoneLandscape();
   const isLoad = view === 'load';
   const openCell = useMemo(() => {
@@ -35,6 +41,10 @@ export function ResourcesScreen(): ReactNode {
     return resourceId === undefined || date === undefined ? null : { resourceId, day: toEpochDay(date) };
   }, [resourceId, day]);
 
+  const menuItems: MenuItem[] =
+    countLeveledTasks(project) > 0
+      ? [{ label: 'Clear leveling', icon: 'git-compare-outline', onPress: clearLeveling }]
+      : [];
   const viewControl = (
     <View style={isPhoneLandscape ? styles.headerControl : styles.control}>
       <Segments
@@ -46,7 +56,7 @@ export function ResourcesScreen(): ReactNode {
     </View>
   );
   const header = (
-    <ProjectHeader>
+    <ProjectHeader menuItems={menuItems}>
       {isPhoneLandscape && viewControl}
       <UndoButtons />
     </ProjectHeader>

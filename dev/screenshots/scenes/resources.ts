@@ -150,12 +150,13 @@ test('leveling that cannot help', async ({ page }) => {
 });
 
 test('leveling in progress', async ({ page }) => {
-  await openPlan(page, 'leveling', createLargeSpec(10_000));
+  await openPlan(page, 'leveling', createLargeSpec(20_000));
   await page.getByRole('button', { name: 'Apply leveling' }).waitFor();
-  await page.clock.pauseAt(`${TODAY}T13:00:00Z`);
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setCPUThrottlingRate', { rate: 20 });
   await page.getByText('Within float only').tap();
-  await page.clock.runFor(100);
   await captureScreen(page, 'leveling-running');
   await tapButton(page, 'Cancel');
+  await session.send('Emulation.setCPUThrottlingRate', { rate: 1 });
   await captureScreen(page, 'leveling-cancelled');
 });

@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
 
-import { clearLeveling, countLeveledTasks } from '@/lib/edits/leveling';
+import { countLeveledTasks } from '@/lib/edits/leveling';
 import { formatCount } from '@/lib/text/quantities';
 import { useProject } from '@/state/project-context';
 
 import { Button } from '../common/Button';
 import { ListRow } from '../common/ListRow';
-import { useApplyEdit } from '../feedback/use-apply-edit';
+import { useClearLeveling } from './use-clear-leveling';
 
 /** Says how many tasks leveling has delayed, and takes those delays away. It is empty when there are none. */
 export function LeveledTasksRow(): ReactNode {
-  const applyEdit = useApplyEdit();
+  const clearLeveling = useClearLeveling();
   const taskCount = countLeveledTasks(useProject());
   if (taskCount === 0) return null;
   return (
@@ -18,13 +18,7 @@ export function LeveledTasksRow(): ReactNode {
       title="Leveled"
       subtitle={`${formatCount(taskCount, 'task')} delayed`}
       icon="git-compare-outline"
-      trailingControl={
-        <Button
-          label="Clear leveling"
-          variant="plain"
-          onPress={() => applyEdit('clear leveling', clearLeveling, { successMessage: 'Cleared leveling' })}
-        />
-      }
+      trailingControl={<Button label="Clear leveling" variant="plain" onPress={clearLeveling} />}
     />
   );
 }

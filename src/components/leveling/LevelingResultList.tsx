@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { Overload } from '@/lib/analysis/resource-load';
 import { getWorkingTime } from '@/lib/calendar/working-time';
 import type { LevelingResult, TaskMove } from '@/lib/schedule/leveling/level-project';
 import { describeOverloadCause } from '@/lib/schedule/leveling/overload-cause';
@@ -31,6 +32,7 @@ interface LevelingResultListProps {
 export function LevelingResultList({ result, options }: LevelingResultListProps): ReactNode {
   const format = useDisplayFormat();
   const { project, moves, remainingOverloads } = result;
+  const getRank = ({ resource }: Overload): number => (resource.id === options.resourceId ? 0 : 1);
 
   function renderMove({ item: { before, after } }: { item: TaskMove }): ReactElement {
     const shiftDays = getWorkingTime(project.calendar).toDays(after.startOffset - before.startOffset);
@@ -39,7 +41,7 @@ export function LevelingResultList({ result, options }: LevelingResultListProps)
     return (
       <ListRow
         title={after.task.name}
-        subtitle={`${dates.join(' → ')}${isDelayed || shiftDays < 0 ? '' : ' · follows'}`}
+        subtitle={`${dates.join(' → ')}${isDelayed || shiftDays < 0 ? '' : ' · by a link'}`}
         value={`${shiftDays > 0 ? '+' : ''}${formatShortDays(shiftDays)}`}
       />
     );
@@ -63,7 +65,7 @@ export function LevelingResultList({ result, options }: LevelingResultListProps)
         <SectionHeader title="Overloads that stay" detail={format.formatNumber(remainingOverloads.length)} />
       )}
       <PagedRows
-        items={remainingOverloads}
+        items={[...remainingOverloads].sort((first, second) => getRank(first) - getRank(second))}
         renderRow={(overload) => (
           <ListRow
             key={getOverloadKey(overload)}

@@ -50,7 +50,9 @@ export function LoadView({ openCell, onOpenCell }: LoadViewProps): ReactNode {
   const width = window.width - insets.left - insets.right;
   const height = measuredHeight ?? window.height;
   const isSideBySide = width >= MIN_SIDE_BY_SIDE_WIDTH && window.width > window.height;
-  const stackedHeight = Math.min(DATE_HEADER_HEIGHT + loads.length * ROW_HEIGHT, height * MAX_GRID_SHARE);
+  // A row that is cut in half shows that the grid scrolls.
+  const maxRowCount = Math.max(1, Math.floor((height * MAX_GRID_SHARE - DATE_HEADER_HEIGHT) / ROW_HEIGHT - 0.5)) + 0.5;
+  const stackedHeight = DATE_HEADER_HEIGHT + Math.min(loads.length, maxRowCount) * ROW_HEIGHT;
   const openLoad = loads.find(({ resource }) => resource.id === openCell?.resourceId);
 
   function pressCell(cell: CellAddress): void {

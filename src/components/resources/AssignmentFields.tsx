@@ -27,7 +27,7 @@ export function AssignmentFields({ form, errors, onChange }: AssignmentFieldsPro
   return (
     <>
       {type === 'work' && (
-        <InputRow label="Units" subtitle="1 is one full-time" icon="people-outline" {...bindField('units')} />
+        <InputRow label="Units" subtitle="1 is full time" icon="people-outline" {...bindField('units')} />
       )}
       {type === 'material' && (
         <InputRow label="Quantity" icon="layers-outline" unit={materialLabel} {...bindField('quantity')} />

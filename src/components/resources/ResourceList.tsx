@@ -15,7 +15,6 @@ import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { EmptyState } from '../common/EmptyState';
 import { ListRow } from '../common/ListRow';
-import { MetricRow } from '../common/MetricRow';
 import { SearchField } from '../common/SearchField';
 import { openProjectScreen } from '../navigation/project-routes';
 import { openNewResource } from './resource-routes';
@@ -73,17 +72,18 @@ export function ResourceList(): ReactNode {
   const header = (
     <>
       <View style={styles.header}>
-        <Card>
-          <MetricRow
-            metrics={[
-              { label: 'Project cost', value: format.formatMoney(getCosts(project).projectCost, project.currency) },
-              {
-                label: 'Overloaded',
-                value: `${format.formatNumber(overloadedIds.size)} of ${format.formatNumber(project.resources.length)}`,
-                color: overloadedIds.size > 0 ? 'red' : undefined,
-              },
-            ]}
-          />
+        <Card accessible style={styles.summary}>
+          <View>
+            <AppText variant="caption" color="textSecondary">
+              Project cost
+            </AppText>
+            <AppText variant="heading">{format.formatMoney(getCosts(project).projectCost, project.currency)}</AppText>
+          </View>
+          {overloadedIds.size > 0 ? (
+            <Badge label={`${format.formatNumber(overloadedIds.size)} overloaded`} tone="red" icon="alert-circle" />
+          ) : (
+            <Badge label="No overloads" tone="green" icon="checkmark-circle" />
+          )}
         </Card>
         {(project.resources.length >= MIN_SEARCHABLE_COUNT || searchText !== '') && (
           <SearchField label="Search resources" value={searchText} onChangeText={setSearchText} />
@@ -108,5 +108,6 @@ export function ResourceList(): ReactNode {
 
 const styles = StyleSheet.create({
   header: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
   totals: { alignItems: 'flex-end', gap: 2 },
 });

@@ -19,14 +19,14 @@ export function formatUnits(units: number, format: DisplayFormat): string {
   return format.formatNumber(units, Math.round(units * 100) % 10 === 0 ? 1 : 2);
 }
 
-/** Returns "Work · max 2.0 · £45/h" or "Material · £8.50/sheet". */
+/** Returns "Work · max 2.0 · £45/h" or "Material · sheets · £8.50 each". */
 export function describeResource(resource: Resource, currency: string, format: DisplayFormat): string {
   const { type, maxUnits, stdRate, materialLabel } = resource;
   const parts = [RESOURCE_TYPE_LABELS[type]];
   if (type === 'work') parts.push(`max ${formatUnits(maxUnits, format)}`);
-  if (type !== 'cost' && stdRate > 0) {
-    parts.push(`${format.formatMoney(stdRate, currency)}/${type === 'work' ? 'h' : (materialLabel ?? 'unit')}`);
-  }
+  if (type === 'material' && materialLabel !== null) parts.push(materialLabel);
+  if (type !== 'cost' && stdRate > 0)
+    parts.push(format.formatMoney(stdRate, currency) + (type === 'work' ? '/h' : ' each'));
   return parts.join(' · ');
 }
 

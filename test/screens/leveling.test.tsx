@@ -1,0 +1,73 @@
+import { buildOverloadedProject } from '@test/builders/overloaded-project';
+import { advanceTime, renderProject } from '@test/support/render-app';
+import { press, selectSegment } from '@test/support/user-actions';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { countLeveledTasks } from '@/lib/edits/leveling';
+
+const LOAD_PATH = 'resources?view=load';
+
+test('the preview shows the moved task and the new finish, and changes nothing', async () => {
+  const { getProject } = await renderProject(buildOverloadedProject(), 'leveling');
+
+  expect(screen.getByText('Alarms')).toBeOnTheScreen();
+  expect(screen.getByText('+3d')).toBeOnTheScreen();
+  expect(screen.getByText('2 days later')).toBeOnTheScreen();
+  expect(countLeveledTasks(getProject())).toBe(0);
+});
+
+test('a cell’s fix is previewed for its resource', async () => {
+  await renderProject(buildOverloadedProject(), `${LOAD_PATH}&resourceId=Crew&day=2027-01-04`);
+
+  await press('Preview a fix');
+
+  expect(screen.getByLabelText('Resource, Crew')).toBeOnTheScreen();
+});
+
+test('within float, an overload that stays is named with its cause', async () => {
+  await renderProject(buildOverloadedProject({ tasks: { Wiring: 3, Alarms: 3 } }), 'leveling');
+
+  await selectSegment('How far tasks may move', 'Within float only');
+
+  expect(screen.getByText(/Not enough float to move Wiring and Alarms/)).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Apply leveling')).toBeNull();
+});
+
+test('applying removes the overload in one undo step', async () => {
+  const project = buildOverloadedProject();
+  const { getProject } = await renderProject(project, LOAD_PATH);
+
+  await press('Level');
+  await advanceTime();
+  await press('Apply leveling');
+  expect(screen.getByText('No one is overbooked')).toBeOnTheScreen();
+  await press('Undo level resources');
+
+  expect(getProject().tasks).toEqual(project.tasks);
+});
+
+test('leveling can be cleared', async () => {
+  const project = buildOverloadedProject({ tasks: { Wiring: 3, Alarms: { durationDays: 2, levelingDelayDays: 3 } } });
+  const { getProject } = await renderProject(project, LOAD_PATH);
+
+  await press('Clear leveling');
+
+  expect(countLeveledTasks(getProject())).toBe(0);
+});
+
+test('a running preview can be cancelled and started again', async () => {
+  await renderProject(buildOverloadedProject(), LOAD_PATH);
+
+  fireEvent.press(screen.getByLabelText('Level'));
+  await press('Cancel');
+  expect(screen.getByText('Preview cancelled')).toBeOnTheScreen();
+  await press('Try again');
+
+  expect(screen.getByLabelText('Apply leveling')).toBeOnTheScreen();
+});
+
+test('a plan with no overload has nothing to level', async () => {
+  await renderProject(buildOverloadedProject({ dependencies: [['Wiring', 'Alarms']] }), 'leveling');
+
+  expect(screen.getByText('Nothing to level')).toBeOnTheScreen();
+});

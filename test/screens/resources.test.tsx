@@ -1,0 +1,121 @@
+import { buildProject } from '@test/builders/build-project';
+import { buildOverloadedProject } from '@test/builders/overloaded-project';
+import { advanceTime, renderProject } from '@test/support/render-app';
+import { answerDialog, press, selectSegment, typeText } from '@test/support/user-actions';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+const FIELD_LABELS = ['Max units', 'Standard rate', 'Cost per use', 'Material label'];
+
+describe('the resource list', () => {
+  test('shows each resource with its type, cost and overload', async () => {
+    await renderProject(buildOverloadedProject(), 'resources');
+
+    expect(screen.getByLabelText(/^Crew, Work · max 1.0 · .*50\/h, .*2,000, overloaded$/)).toBeOnTheScreen();
+  });
+
+  test('is searchable when long', async () => {
+    const resources = Object.fromEntries(Array.from({ length: 12 }, (_, index) => [`Crew ${index}`, {}]));
+    await renderProject(buildProject({ resources: { ...resources, Électricien: {} } }), 'resources');
+
+    await typeText('Search resources', 'electr');
+
+    expect(screen.getAllByLabelText(/, Work · /)).toHaveLength(1);
+  });
+
+  test('shows a resource added from the empty state', async () => {
+    await renderProject(buildProject(), 'resources');
+
+    await press('Add resource');
+    await typeText('Resource name', 'Crane');
+    await press('Save');
+
+    expect(screen.getByLabelText(/^Crane, Work/)).toBeOnTheScreen();
+  });
+});
+
+describe('the resource editor', () => {
+  test.each([
+    ['Work', ['Max units', 'Standard rate', 'Cost per use']],
+    ['Material', ['Standard rate', 'Material label']],
+    ['Cost', []],
+  ])('shows only the fields of the type %s', async (type, expectedLabels) => {
+    await renderProject(buildOverloadedProject(), 'resource/Crew');
+
+    await selectSegment('Resource type', type);
+
+    expect(FIELD_LABELS.filter((label) => screen.queryByLabelText(label) !== null)).toEqual(expectedLabels);
+  });
+
+  test('reads a decimal comma', async () => {
+    const { getProject } = await renderProject(buildOverloadedProject(), 'resource/Crew');
+
+    await typeText('Max units', '2,5');
+    await typeText('Standard rate', '42,50');
+    await press('Save');
+
+    expect(getProject().resources[0]).toMatchObject({ maxUnits: 2.5, stdRate: 4250 });
+  });
+
+  test('keeps bad input and shows its error', async () => {
+    await renderProject(buildOverloadedProject(), 'resource/Crew');
+
+    await typeText('Standard rate', 'lots');
+    await press('Save');
+
+    expect(screen.getByText('Enter an amount, such as 1200')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Standard rate')).toHaveDisplayValue('lots');
+  });
+
+  test('adds one resource on a double tap', async () => {
+    const { getProject } = await renderProject(buildProject(), 'resource/new');
+    await typeText('Resource name', 'Crane');
+
+    const saveButton = screen.getByLabelText('Save');
+    fireEvent.press(saveButton);
+    fireEvent.press(saveButton);
+    await advanceTime();
+
+    expect(getProject().resources).toHaveLength(1);
+  });
+
+  test('asks before it discards a change', async () => {
+    await renderProject(buildOverloadedProject(), 'resource/Crew');
+
+    await typeText('Max units', '3');
+    await press('Close');
+
+    expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+  });
+
+  test('lists the tasks of the resource', async () => {
+    await renderProject(buildOverloadedProject(), 'resource/Crew');
+
+    expect(screen.getByLabelText(/^Wiring, .* · 1 unit · 24 h, .*1,200$/)).toBeOnTheScreen();
+  });
+
+  test('says how many assignments a delete removes', async () => {
+    await renderProject(buildOverloadedProject(), 'resource/Crew');
+
+    await press('Delete resource');
+
+    expect(screen.getByText('This also removes its 2 assignments. The tasks stay.')).toBeOnTheScreen();
+  });
+
+  test('deletes in a step that can be undone', async () => {
+    const project = buildOverloadedProject();
+    const { getProject } = await renderProject(project, 'resource/Crew');
+
+    await press('Delete resource');
+    await answerDialog('Delete');
+    expect(getProject()).toMatchObject({ resources: [], assignments: [] });
+    await press('Undo');
+
+    expect(getProject()).toMatchObject({ resources: project.resources, assignments: project.assignments });
+  });
+
+  test('says so when its resource is gone', async () => {
+    await renderProject(buildProject(), 'resource/deleted');
+
+    expect(screen.getByText('This resource is no longer here')).toBeOnTheScreen();
+  });
+});
