@@ -1,7 +1,7 @@
 import { buildProject } from '@test/builders/build-project';
 import { buildOverloadedProject } from '@test/builders/overloaded-project';
 import { advanceTime, renderProject } from '@test/support/render-app';
-import { answerDialog, press, selectSegment, typeText } from '@test/support/user-actions';
+import { answerDialog, press, pressText, selectSegment, typeText } from '@test/support/user-actions';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 const FIELD_LABELS = ['Max units', 'Standard rate', 'Cost per use', 'Material label'];
@@ -108,7 +108,7 @@ describe('the resource editor', () => {
     await press('Delete resource');
     await answerDialog('Delete');
     expect(getProject()).toMatchObject({ resources: [], assignments: [] });
-    await press('Undo');
+    await pressText('Undo');
 
     expect(getProject()).toMatchObject({ resources: project.resources, assignments: project.assignments });
   });

@@ -11,7 +11,7 @@ import { spacing } from '@/theme';
 import { Button } from '../common/Button';
 import { Header } from '../common/Header';
 import { Screen, ScreenScrollView } from '../common/Screen';
-import { useRecordEditor } from '../resources/use-record-editor';
+import { useRecordEditor } from '../navigation/use-record-editor';
 import { DependencyForm } from './DependencyForm';
 import { getOppositeEnd, type LinkEnd } from './link-text';
 import { TaskPickerPage } from './TaskPickerPage';

@@ -11,7 +11,7 @@ import { EmptyState } from '../common/EmptyState';
 import { Header } from '../common/Header';
 import { LoadingState } from '../common/LoadingState';
 import { Screen } from '../common/Screen';
-import { useRecordEditor } from '../resources/use-record-editor';
+import { useRecordEditor } from '../navigation/use-record-editor';
 import { LevelingOptionsFields } from './LevelingOptionsFields';
 import { LevelingResultList } from './LevelingResultList';
 import { useLevelingPreview, type LevelingPreview } from './use-leveling-preview';

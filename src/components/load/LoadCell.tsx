@@ -9,7 +9,9 @@ import { radii, sizes } from '@/theme';
 import { AppText } from '../common/AppText';
 import { createThemedStyles } from '../common/theme-context';
 import { formatUnits } from '../resources/resource-text';
-import { COLUMN_WIDTH, ROW_HEIGHT, type CellAddress } from './grid-layout';
+import { COLUMN_WIDTH, type CellAddress } from './grid-layout';
+
+const CELL_MARGIN = 2;
 
 interface LoadCellProps {
   resource: Resource;
@@ -26,7 +28,7 @@ export const LoadCell = memo(function LoadCell(props: LoadCellProps): ReactNode 
   const format = useDisplayFormat();
   if (units === 0) {
     return (
-      <View style={styles.cell}>
+      <View style={styles.empty}>
         <View style={styles.dot} />
       </View>
     );
@@ -40,29 +42,33 @@ export const LoadCell = memo(function LoadCell(props: LoadCellProps): ReactNode 
       aria-label={`${resource.name}, ${format.formatDay(day)}, ${loadText}`}
       aria-selected={isSelected}
       onPress={() => onPress({ resourceId: resource.id, day })}
-      style={({ pressed }) => [styles.cell, pressed && styles.pressed]}
+      style={({ pressed }) => [
+        styles.loaded,
+        isOverloaded && styles.overloaded,
+        isSelected && styles.selected,
+        pressed && styles.pressed,
+      ]}
     >
-      <View style={[styles.face, isOverloaded && styles.overloaded, isSelected && styles.selected]}>
-        <AppText
-          variant="captionStrong"
-          color={isOverloaded ? 'onRed' : 'accent'}
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          isCompact
-        >
-          {unitsText}
-        </AppText>
-      </View>
+      <AppText
+        variant="captionStrong"
+        color={isOverloaded ? 'onRed' : 'accent'}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        isCompact
+      >
+        {unitsText}
+      </AppText>
     </Pressable>
   );
 });
 
 const useStyles = createThemedStyles((colors) =>
   StyleSheet.create({
-    cell: { width: COLUMN_WIDTH, height: ROW_HEIGHT, alignItems: 'center', justifyContent: 'center' },
-    face: {
-      width: COLUMN_WIDTH - 4,
-      height: sizes.touchTarget - 2,
+    empty: { width: COLUMN_WIDTH, alignItems: 'center' },
+    loaded: {
+      width: COLUMN_WIDTH - 2 * CELL_MARGIN,
+      marginHorizontal: CELL_MARGIN,
+      height: sizes.touchTarget,
       alignItems: 'center',
       justifyContent: 'center',
       borderRadius: radii.sm,

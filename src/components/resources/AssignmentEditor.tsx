@@ -24,7 +24,7 @@ import { AssignmentOutcome } from './AssignmentOutcome';
 import { describeResource } from './resource-text';
 import { ResourceFields } from './ResourceFields';
 import { useAmountNotation } from './use-amount-notation';
-import { useRecordEditor } from './use-record-editor';
+import { useRecordEditor } from '../navigation/use-record-editor';
 
 interface AssignmentEditorProps {
   assignment: Assignment;

@@ -18,7 +18,7 @@ import { useConfirm } from '../feedback/ConfirmProvider';
 import { ResourceFields } from './ResourceFields';
 import { ResourceTasks } from './ResourceTasks';
 import { useAmountNotation } from './use-amount-notation';
-import { useRecordEditor } from './use-record-editor';
+import { useRecordEditor } from '../navigation/use-record-editor';
 
 const COST_BASIS_LABELS: Record<ResourceType, string> = { work: 'units', material: 'quantity', cost: 'amount' };
 

@@ -6,6 +6,6 @@ import { useProject } from '@/state/project-context';
 
 export function useAmountNotation(): AmountNotation {
   const { currency } = useProject();
-  const decimalSeparator = useServices().locale.decimalSeparator === ',' ? ',' : '.';
+  const { decimalSeparator } = useServices().locale;
   return useMemo(() => ({ currency, decimalSeparator }), [currency, decimalSeparator]);
 }

@@ -12,7 +12,7 @@ import { useToday } from '@/state/hooks';
 import { useProject } from '@/state/project-context';
 
 import { useConfirm } from '../feedback/ConfirmProvider';
-import { useRecordEditor } from '../resources/use-record-editor';
+import { useRecordEditor } from '../navigation/use-record-editor';
 import { getDeleteConfirmation } from '../task-actions/outline-confirmations';
 
 const PREVIEW_CHILD_ID = 'preview-child';

@@ -1,5 +1,6 @@
 import type { EpochDay } from '../calendar/epoch-day';
 import type { WorkingOffset, WorkingTime } from '../calendar/working-time';
+import { memoizeByValue } from '../memoize';
 
 /** Divisible by 3, so that thirds add up exactly, as decimal fractions do. */
 const UNIT_SCALE = 3_000_000;
@@ -23,11 +24,37 @@ export interface LoadSpan {
   isOverloaded: boolean;
 }
 
+/** The working day that holds an instant, with its working neighbours. */
+interface DayBounds {
+  day: EpochDay;
+  startOffset: WorkingOffset;
+  endOffset: WorkingOffset;
+  previousDay: EpochDay;
+  nextDay: EpochDay;
+}
+
+export type DayLookup = (offset: WorkingOffset) => DayBounds;
+
+/** Tasks share their instants, so one cached lookup for all resources saves most of the calendar arithmetic. */
+export function createDayLookup({
+  getStartDay,
+  getFinishDay,
+  getDayStartOffset,
+  getDayEndOffset,
+}: WorkingTime): DayLookup {
+  return memoizeByValue((offset: WorkingOffset) => {
+    const day = getStartDay(offset);
+    const startOffset = getDayStartOffset(day);
+    const endOffset = getDayEndOffset(day);
+    return { day, startOffset, endOffset, previousDay: getFinishDay(startOffset), nextDay: getStartDay(endOffset) };
+  });
+}
+
 /**
  * Returns the daily load that `changes`, sorted by offset, add up to. The cost depends on the number of changes, not
  * on the number of days.
  */
-export function buildLoadSpans(workingTime: WorkingTime, changes: LoadChange[], maxUnits: number): LoadSpan[] {
+export function buildLoadSpans(getDayBounds: DayLookup, changes: LoadChange[], maxUnits: number): LoadSpan[] {
   const capacity = toScaledUnits(maxUnits);
   const spans: LoadSpan[] = [];
   function addSpan(startDay: EpochDay, finishDay: EpochDay, load: number): void {
@@ -40,23 +67,21 @@ export function buildLoadSpans(workingTime: WorkingTime, changes: LoadChange[], 
   let index = 0;
   while (index < changes.length) {
     const { offset } = changes[index];
-    const day = workingTime.getStartDay(offset);
-    const dayStartOffset = workingTime.getDayStartOffset(day);
-    if (load > 0 && day > runStartDay) addSpan(runStartDay, workingTime.getFinishDay(dayStartOffset), load);
+    const { day, startOffset, endOffset, previousDay, nextDay } = getDayBounds(offset);
+    if (load > 0 && day > runStartDay) addSpan(runStartDay, previousDay, load);
 
-    if (offset === dayStartOffset) {
+    if (offset === startOffset) {
       for (; index < changes.length && changes[index].offset === offset; index++) load += changes[index].scaledUnits;
       runStartDay = day;
       continue;
     }
-    const dayEndOffset = workingTime.getDayEndOffset(day);
-    let dayWork = load * (dayEndOffset - dayStartOffset);
-    for (; index < changes.length && changes[index].offset < dayEndOffset; index++) {
-      dayWork += changes[index].scaledUnits * (dayEndOffset - changes[index].offset);
+    let dayWork = load * (endOffset - startOffset);
+    for (; index < changes.length && changes[index].offset < endOffset; index++) {
+      dayWork += changes[index].scaledUnits * (endOffset - changes[index].offset);
       load += changes[index].scaledUnits;
     }
-    addSpan(day, day, dayWork / (dayEndOffset - dayStartOffset));
-    runStartDay = workingTime.getStartDay(dayEndOffset);
+    addSpan(day, day, dayWork / (endOffset - startOffset));
+    runStartDay = nextDay;
   }
   return spans;
 }

@@ -6,7 +6,7 @@ import { getOutline, getTaskIndex } from '../model/outline';
 import type { Assignment, Project, Resource } from '../model/types';
 import { getSchedule } from '../schedule/calculate-schedule';
 import type { ScheduledTask } from '../schedule/types';
-import { buildLoadSpans, toScaledUnits, type LoadChange, type LoadSpan } from './resource-load-spans';
+import { buildLoadSpans, createDayLookup, toScaledUnits, type LoadChange, type LoadSpan } from './resource-load-spans';
 
 /** Consecutive working days on which one resource is overloaded. */
 export interface Overload {
@@ -77,13 +77,13 @@ export function getFirstCountedDay({ calendar, statusDate }: Project): EpochDay 
 
 /** Returns the load of each work resource, in the order of `project.resources`. */
 export const getResourceLoads = memoizeByReference((project: Project): ResourceLoad[] => {
-  const { workingTime } = getSchedule(project);
+  const getDayBounds = createDayLookup(getSchedule(project).workingTime);
   const workingDays = getWorkingDays(project.calendar);
   const firstDay = getFirstCountedDay(project);
   return project.resources
     .filter(({ type }) => type === 'work')
     .map((resource) => {
-      const spans = buildLoadSpans(workingTime, collectLoadChanges(project, resource), resource.maxUnits);
+      const spans = buildLoadSpans(getDayBounds, collectLoadChanges(project, resource), resource.maxUnits);
       return { resource, spans, overloads: collectOverloads(resource, spans, workingDays, firstDay) };
     });
 });
@@ -112,7 +112,7 @@ export function getTaskOverloads(project: Project, { taskId, resourceId }: Assig
 
   const firstDay = Math.max(workingTime.getStartDay(startOffset), getFirstCountedDay(project));
   const lastDay = workingTime.getFinishDay(finishOffset);
-  const spans = buildLoadSpans(workingTime, collectLoadChanges(project, resource), resource.maxUnits)
+  const spans = buildLoadSpans(createDayLookup(workingTime), collectLoadChanges(project, resource), resource.maxUnits)
     .filter(({ startDay }) => startDay <= lastDay)
     .map((span) => ({ ...span, finishDay: Math.min(span.finishDay, lastDay) }));
   return collectOverloads(resource, spans, getWorkingDays(project.calendar), firstDay);

@@ -7,7 +7,7 @@ import { useServices } from '@/services/services-context';
 
 import { useToast } from '../feedback/ToastProvider';
 import { useApplyEdit } from '../feedback/use-apply-edit';
-import { useDiscardGuard } from '../navigation/use-discard-guard';
+import { useDiscardGuard } from './use-discard-guard';
 
 interface RecordEditor {
   /** From the last refused edit. */
