@@ -1,7 +1,8 @@
+import { findCountViolation } from '../../model/project-limits';
 import { projectSchema } from '../../model/project-schema';
 import type { Project } from '../../model/types';
 import { findDateRangeViolation, getSchedule } from '../../schedule/calculate-schedule';
-import { UnreadableFileError } from '../unreadable-file-error';
+import { refuseViolation, UnreadableFileError } from '../unreadable-file-error';
 
 const FORMAT_NAME = 'ganttfold';
 export const FORMAT_VERSION = 1;
@@ -18,7 +19,7 @@ export function serializeProject(project: Project): string {
   return JSON.stringify({ format: FORMAT_NAME, formatVersion: FORMAT_VERSION, project });
 }
 
-function parseJson(text: string): { format?: unknown; formatVersion?: unknown; project?: unknown } | null {
+function parseJson(text: string): { format?: unknown; formatVersion?: unknown; project?: Partial<Project> } | null {
   try {
     return JSON.parse(text);
   } catch {
@@ -34,12 +35,20 @@ export function parseProject(text: string): Project {
   }
   if (document.formatVersion > FORMAT_VERSION) throw new NewerFormatError();
 
+  // The schema checks these too, but only after it has validated every record.
+  const { tasks, dependencies, resources } = document.project ?? {};
+  refuseViolation(
+    findCountViolation({
+      taskCount: tasks?.length,
+      dependencyCount: dependencies?.length,
+      resourceCount: resources?.length,
+    }),
+  );
   const result = projectSchema.safeParse(document.project);
   if (!result.success) {
     const { message, path } = result.error.issues[0];
     throw new UnreadableFileError(path.length > 0 ? `${message} (at ${path.join('.')}).` : `${message}.`);
   }
-  const violation = findDateRangeViolation(getSchedule(result.data));
-  if (violation !== null) throw new UnreadableFileError(`${violation}.`);
+  refuseViolation(findDateRangeViolation(getSchedule(result.data)));
   return result.data;
 }

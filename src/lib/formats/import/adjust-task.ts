@@ -125,6 +125,9 @@ const ADJUSTMENTS = [
   advanceStart,
   fixStart,
   stretchToStoredFinish,
+  // Stretching a task that a link holds by its finish moves its start earlier instead.
+  delayStart,
+  stretchToStoredFinish,
 ];
 
 /** Changes the task of `step`, whose dates are calculated, until it shows `stored` or nothing more can be tried. */

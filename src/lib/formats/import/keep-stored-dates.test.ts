@@ -62,6 +62,18 @@ test('a start before the project start uses MSO', () => {
   expect([tasks.A.constraintType, warningCodes]).toEqual(['MSO', ['fixed-date-added']]);
 });
 
+test('a task held by its finish is stretched without moving its start to another day', () => {
+  const { dateReport } = importDraftSpec({
+    tasks: {
+      A: getJanuarySpan(4, 6),
+      B: { durationDays: 1, start: getJanuaryDate(6, 240), finish: getJanuaryDate(7, 240) },
+    },
+    dependencies: [['A', 'B', 'FF']],
+  });
+
+  expect(dateReport.differences).toEqual([]);
+});
+
 test('a replaced FNLT becomes the deadline', () => {
   const { tasks, warningCodes } = importDraftSpec({
     tasks: { A: { ...getJanuarySpan(11, 12), constraintType: 'FNLT', constraintDate: getJanuaryDate(20) } },

@@ -17,7 +17,9 @@ import { listOccurrenceDays, listPeriodDays } from './recurrence';
 export type CalendarElements = Map<number | undefined, XmlElement>;
 
 const EXCEPTION_DAY_TYPE = 0;
-/** Bounds the work for a calendar of very many long exceptions: about 50 that each span 165 years. */
+/** Project itself derives a calendar only once. */
+const MAX_INHERITANCE_DEPTH = 10;
+/** Bounds the work for a calendar of very many long exceptions: about 50 that run from 1984 to 2149. */
 const MAX_PERIOD_DAY_COUNT = 3_000_000;
 
 /** Returns undefined when `element` leaves the day as it is inherited. */
@@ -60,14 +62,14 @@ function readWeek(element: XmlElement, defaultIntervals: ClockInterval[]): (Cloc
 
 /** Returns the calendar `uid` and those that it derives from, the base first. */
 function listInheritedCalendars(calendars: CalendarElements, uid: number | undefined): XmlElement[] {
-  const chain = new Set<XmlElement>();
+  const chain: XmlElement[] = [];
   let calendar = calendars.get(uid);
-  while (calendar !== undefined && !chain.has(calendar)) {
-    chain.add(calendar);
+  while (calendar !== undefined && chain.length < MAX_INHERITANCE_DEPTH && !chain.includes(calendar)) {
+    chain.push(calendar);
     const baseUid = getBoolean(calendar, 'IsBaseCalendar') ? undefined : getNumber(calendar, 'BaseCalendarUID');
     calendar = baseUid === undefined ? undefined : calendars.get(baseUid);
   }
-  return [...chain].reverse();
+  return chain.reverse();
 }
 
 /** Returns the calendar that defines the working time of `uid`: itself, or the base to which it adds nothing. */

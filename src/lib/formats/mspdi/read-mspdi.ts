@@ -1,4 +1,5 @@
 import { mapInBatches, scaleProgress, type Job } from '../../jobs/job';
+import { LIMITS } from '../../model/limits';
 import { findCountViolation } from '../../model/project-limits';
 import { fromClockCalendar, MINUTES_PER_DAY } from '../clock/clock-calendar';
 import { createClock } from '../clock/clock-time';
@@ -23,8 +24,18 @@ const DEFAULT_MINUTES_PER_DAY = 480;
 const PLACEHOLDER_ROW = /<IsNull>1<|<UID>0<|<OutlineLevel>0</;
 const TASK_CALENDAR_UID = /<CalendarUID>(\d+)</;
 
-function countRows(records: string[]): number {
-  return records.filter((record) => !PLACEHOLDER_ROW.test(record)).length;
+function countRows(records: string[], limit: number): number {
+  return records.length <= limit ? records.length : records.filter((record) => !PLACEHOLDER_ROW.test(record)).length;
+}
+
+function checkRecordCounts(taskRecords: string[], resourceRecords: string[]): void {
+  const taskCount = countRows(taskRecords, LIMITS.taskCount);
+  refuseViolation(findCountViolation({ taskCount, resourceCount: countRows(resourceRecords, LIMITS.resourceCount) }));
+}
+
+function* checkLinkCount(taskRecords: string[]): Job<void> {
+  const linkCounts = yield* mapInBatches(taskRecords, (record) => record.split('<PredecessorUID>').length - 1);
+  refuseViolation(findCountViolation({ dependencyCount: linkCounts.reduce((total, count) => total + count, 0) }));
 }
 
 /** A plan has one calendar: the project's, unless most of the tasks name the same other one. */
@@ -84,11 +95,8 @@ export function* readMspdi(bytes: Uint8Array, options: ReadOptions): Job<Project
   if (root.Tasks === undefined && root.StartDate === undefined) {
     throw new UnreadableFileError('It is an XML file, but not a Microsoft Project plan.');
   }
-  if (findCountViolation({ taskCount: records.Task.length, resourceCount: records.Resource.length }) !== null) {
-    refuseViolation(
-      findCountViolation({ taskCount: countRows(records.Task), resourceCount: countRows(records.Resource) }),
-    );
-  }
+  checkRecordCounts(records.Task, records.Resource);
+  yield* scaleProgress(checkLinkCount(records.Task), 0.1, 0.1);
 
   const calendarJob = mapRecords(records.Calendar, (record) => [getNumber(record, 'UID'), record] as const);
   const calendars: CalendarElements = new Map(yield* scaleProgress(calendarJob, 0.1, 0.12));

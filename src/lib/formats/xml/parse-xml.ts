@@ -11,6 +11,9 @@ const DECLARED_ENCODING = /^\s*<\?xml[^>]*\sencoding\s*=\s*["']([^"']+)["']/;
 /** Leaves room for formats that nest their tasks, so that an outline past its limit is refused by that limit's name. */
 export const MAX_XML_DEPTH = 2 * LIMITS.outlineDepth;
 
+const MAX_TAG_COUNT = 1_000_000;
+const MAX_TEXT_LENGTH = 8_000_000;
+
 const parser = new XMLParser({
   ignoreAttributes: false,
   attributeNamePrefix: ATTRIBUTE_PREFIX,
@@ -35,6 +38,24 @@ export function createDamagedXmlError(): UnreadableFileError {
   return new UnreadableFileError('Its XML is damaged or incomplete. Ask for the file to be saved and sent again.');
 }
 
+export function createOversizedXmlError(): UnreadableFileError {
+  return new UnreadableFileError(
+    'It holds far more data than a plan of 20,000 tasks and 100,000 links, which is the limit.',
+  );
+}
+
+/** The parser's time and memory grow with the number of tags and with the length of each text. */
+function checkMarkupSize(text: string): void {
+  if (text.length <= MAX_TAG_COUNT) return;
+  let tagCount = 0;
+  for (let index = 0; index < text.length; tagCount++) {
+    const nextIndex = text.indexOf('<', index + 1);
+    const endIndex = nextIndex === -1 ? text.length : nextIndex;
+    if (tagCount === MAX_TAG_COUNT || endIndex - index > MAX_TEXT_LENGTH) throw createOversizedXmlError();
+    index = endIndex;
+  }
+}
+
 function parseDocument(text: string): XmlElement {
   try {
     return parser.parse(text);
@@ -49,6 +70,7 @@ function parseDocument(text: string): XmlElement {
 
 /** Returns the root element of `text`. Throws `UnreadableFileError` unless it is well-formed. */
 export function parseXml(text: string): XmlElement {
+  checkMarkupSize(text);
   // The parser alone accepts truncated documents and mismatched tags.
   if (XMLValidator.validate(text) !== true) throw createDamagedXmlError();
   const document = parseDocument(text);
@@ -64,6 +86,7 @@ const END_MARKER = 'end-of-record';
  * balance: an element appended to the record must come out as its only sibling.
  */
 export function parseRecord(markup: string): XmlElement {
+  checkMarkupSize(markup);
   const document = parseDocument(`${markup}<${END_MARKER}/>`);
   const names = Object.keys(document);
   if (names.length !== 2 || names[1] !== END_MARKER) throw createDamagedXmlError();

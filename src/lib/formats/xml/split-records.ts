@@ -1,5 +1,5 @@
 import type { Job } from '../../jobs/job';
-import { createDamagedXmlError, parseRecord, parseXml } from './parse-xml';
+import { createDamagedXmlError, createOversizedXmlError, parseRecord, parseXml } from './parse-xml';
 import type { XmlElement } from './xml-element';
 
 export interface SplitDocument<Name extends string> {
@@ -8,6 +8,9 @@ export interface SplitDocument<Name extends string> {
   /** The unparsed markup of each record, so that a caller can check counts before it pays for `mapRecords`. */
   records: Record<Name, string[]>;
 }
+
+/** The rows of a full Excel sheet, which can all be present for their formatting alone. */
+const MAX_RECORD_COUNT = 2 ** 20;
 
 const TERMINATORS: Record<string, string> = { '<!--': '-->', '<![CDATA[': ']]>' };
 
@@ -37,7 +40,8 @@ export function* splitRecords<Name extends string>(text: string, names: readonly
     if (slash === '/') depth--;
     else if (text[endIndex - 2] !== '/') depth++;
     if (depth !== 0) continue;
-    records[name as Name].push(text.slice(partIndex, endIndex));
+    const recordCount = records[name as Name].push(text.slice(partIndex, endIndex));
+    if (recordCount > MAX_RECORD_COUNT) throw createOversizedXmlError();
     partIndex = endIndex;
     yield endIndex / text.length;
   }

@@ -38,6 +38,13 @@ describe('parsing', () => {
     expect(() => parseXml('<a>'.repeat(5000) + '</a>'.repeat(5000))).toThrow(matchReason(/100 levels/));
   });
 
+  test.each([
+    ['tags', '<a/>'.repeat(1_000_000)],
+    ['text', 'x'.repeat(9_000_000)],
+  ])('refuses an amount of %s that no plan has', (_, content) => {
+    expect(() => parseXml(`<root>${content}</root>`)).toThrow(matchReason(/far more data/));
+  });
+
   test('decodes in the declared encoding', () => {
     const bytes = Buffer.from('<?xml version="1.0" encoding="ISO-8859-1"?><a>é</a>', 'latin1');
 
