@@ -11,8 +11,10 @@ const HOLIDAY = 'HOLIDAY';
 const WORKING_DAY = 'WORKING_DAY';
 
 function readWorkingDays(dayTypes: XmlElement | undefined, warnings: ReaderWarnings): number[] {
-  if (getBoolean(getChild(dayTypes, 'only-show-weekends'), '@value')) return [...WEEKDAYS];
-  const week = getChild(dayTypes, 'default-week');
+  // In older files, the week is one level deeper.
+  const settings = getChild(dayTypes, 'calendar') ?? dayTypes;
+  if (getBoolean(getChild(settings, 'only-show-weekends'), '@value')) return [...WEEKDAYS];
+  const week = getChild(settings, 'default-week');
   if (week === undefined) return createCalendar().workingDays;
   const workingDays = WEEKDAYS.filter((weekday) => !getBoolean(week, WEEKDAY_ATTRIBUTES[weekday]));
   if (workingDays.length > 0) return workingDays;

@@ -7,7 +7,7 @@ import type { DraftAssignment, DraftBaseline, DraftDependency, DraftResource, Dr
 import type { ProjectReader } from '../project-reader';
 import { createReaderWarnings, type ReaderWarnings } from '../reader-warnings';
 import { parseDate } from '../terms/parse-date';
-import { getKey, listNestedTasks, parseNestedDocument, type NestedTask } from '../xml/nested-tasks';
+import { getKey, hasCustomValue, listNestedTasks, parseNestedDocument, type NestedTask } from '../xml/nested-tasks';
 import { getBoolean, getChild, getChildren, getNumber, getText, type XmlElement } from '../xml/xml-element';
 import { readGanttProjectCalendar } from './ganttproject-calendar';
 import { EARLIEST_START, LINK_TYPES } from './ganttproject-keywords';
@@ -83,9 +83,7 @@ function readTask({ element, outlineLevel, isSummary }: NestedTask, span: Span, 
   const { calendar, warnings, baselineEntriesByKey } = context;
   const key = getKey(element);
   const name = getText(element, '@name') ?? '';
-  if (getChildren(element, 'customproperty').some((property) => getText(property, '@value'))) {
-    warnings.add('custom-field', name);
-  }
+  if (hasCustomValue(getChildren(element, 'customproperty'))) warnings.add('custom-field', name);
   const finish = findFinish(span, calendar);
   const isMilestone = !isSummary && span.durationDays === 0;
   // A milestone is at the start of its day.

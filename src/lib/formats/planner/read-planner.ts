@@ -9,7 +9,7 @@ import type { DraftAssignment, DraftDependency, DraftResource, DraftTask } from 
 import type { ProjectReader } from '../project-reader';
 import { createReaderWarnings, type ReaderWarnings } from '../reader-warnings';
 import { parseDependencyType } from '../terms/keywords';
-import { getKey, listNestedTasks, parseNestedDocument, type NestedTask } from '../xml/nested-tasks';
+import { getKey, hasCustomValue, listNestedTasks, parseNestedDocument, type NestedTask } from '../xml/nested-tasks';
 import { getChild, getChildren, getNumber, getText, type XmlElement } from '../xml/xml-element';
 import { readPlannerCalendar } from './planner-calendar';
 import { CONSTRAINT_NAMES, MATERIAL_RESOURCE, PLANNER_CONSTRAINT_TYPES } from './planner-keywords';
@@ -65,7 +65,7 @@ function readTask({ element, outlineLevel, isSummary }: NestedTask, context: Rea
   const name = getText(element, '@name') ?? '';
   const isMilestone = !isSummary && getText(element, '@type') === 'milestone';
   const properties = getChildren(getChild(element, 'properties'), 'property');
-  if (properties.some((property) => getText(property, '@value'))) context.warnings.add('custom-field', name);
+  if (hasCustomValue(properties)) context.warnings.add('custom-field', name);
   const task: DraftTask = {
     key: getKey(element),
     name,

@@ -18,10 +18,16 @@ export interface NestedTask {
 export const WEEKDAY_ATTRIBUTES = ['@sun', '@mon', '@tue', '@wed', '@thu', '@fri', '@sat'];
 
 const END_TAG = '</task>';
+const DEFAULT_VALUES = [undefined, '0', 'false'];
 
 /** Returns the ID that `attribute` holds, as a draft key. */
 export function getKey(element: XmlElement, attribute = '@id'): string {
   return getText(element, attribute)?.trim() ?? '';
+}
+
+/** Both programs write a custom field on every task, with its default where nothing was entered. */
+export function hasCustomValue(properties: XmlElement[]): boolean {
+  return properties.some((property) => !DEFAULT_VALUES.includes(getText(property, '@value')));
 }
 
 function countElements(text: string, name: string): number {
