@@ -1,15 +1,18 @@
 import { runJobSync } from '../../jobs/job';
+import { memoizeByReference } from '../../memoize';
 import type { Project } from '../../model/types';
 import { formatCount } from '../../text/quantities';
 import { CURRENCY_LOSS, describeProjectStartLoss } from '../export/desktop-losses';
+import type { FeatureLoss } from '../export/feature-losses';
 import type { FormatCapabilities } from '../export/list-losses';
 import { listAllocations } from './planner-allocations';
 import { PLANNER_CONSTRAINT_TYPES } from './planner-keywords';
 import { calculatePlannerTiming, getPlannerProjectStart } from './planner-timing';
 
-function findAddedConstraints(project: Project): string[] {
-  const timing = runJobSync(calculatePlannerTiming(project));
-  return project.tasks.filter((_task, index) => timing.tasks[index].isConstraintAdded).map(({ name }) => name);
+const getTaskTimings = memoizeByReference((project: Project) => runJobSync(calculatePlannerTiming(project)).tasks);
+
+function findTimedTasks(flag: 'isConstraintAdded' | 'hasIgnoredLinks'): FeatureLoss['findSubjects'] {
+  return (project) => project.tasks.filter((_task, index) => getTaskTimings(project)[index][flag]).map(({ name }) => name);
 }
 
 function findRoundedAllocations(project: Project): string[] {
@@ -36,7 +39,12 @@ export const PLANNER_CAPABILITIES: FormatCapabilities = {
     'added-constraints': {
       getMessage: (count) => `Adds a start constraint to ${formatCount(count, 'task')}`,
       detail: 'It keeps them on their dates in Planner',
-      findSubjects: findAddedConstraints,
+      findSubjects: findTimedTasks('isConstraintAdded'),
+    },
+    'ignored-links': {
+      getMessage: (count) => `Planner will drop the links to the finish of ${formatCount(count, 'task')}`,
+      detail: 'It cannot combine them with other links or constraints. The tasks keep their dates',
+      findSubjects: findTimedTasks('hasIgnoredLinks'),
     },
     'project-start': describeProjectStartLoss(getPlannerProjectStart),
     'cost-resources': {

@@ -24,6 +24,8 @@ export interface TaskTiming {
   constraint?: PlannerConstraint;
   /** True when `constraint` is not the task's own. */
   isConstraintAdded?: boolean;
+  /** True when Planner does not follow one of the task's FF or SF links. */
+  hasIgnoredLinks?: boolean;
 }
 
 export interface PlannerTiming {
@@ -63,17 +65,31 @@ export function getElapsedLagMinutes(timing: PlannerTiming, link: Link): number 
   return link.isFromFinish ? shortestLag : longestLag;
 }
 
-/** Returns the earliest start that the project start, the ancestors' links and the task's own links allow. */
-function getLinkedStart(timing: PlannerTiming, node: ScheduledTask, durationMinutes: number): ClockTime {
+/** Returns the earliest start that `links` allow a task lasting `durationMinutes`; -Infinity when there are none. */
+function getLinkedStart(timing: PlannerTiming, links: Link[], durationMinutes: number): ClockTime {
   const { clock } = timing;
-  // Until its roll-up, a summary's `start` is the bound that it passes on.
-  let start = node.parent === null ? timing.projectStart : timing.tasks[node.parent.index].start;
-  for (const link of node.incomingLinks) {
+  let start = -Infinity;
+  for (const link of links) {
     const time = getLinkOrigin(timing, link) + getElapsedLagMinutes(timing, link);
     const isBeforeFinish = link.isToFinish && durationMinutes > 0;
     start = Math.max(start, isBeforeFinish ? clock.getStartTime(clock.toOffset(time) - durationMinutes) : time);
   }
   return start;
+}
+
+function getInheritedStart({ projectStart, tasks }: PlannerTiming, { parent }: ScheduledTask): ClockTime {
+  // Until its roll-up, a summary's `start` is the bound that it passes on.
+  return parent === null ? projectStart : tasks[parent.index].start;
+}
+
+/**
+ * Planner drops an FF or SF link unless it is a task's only link and the task has no SNET. The one that it keeps
+ * overrides the project start, and takes the lag of an SF link from the wrong end.
+ */
+function isFinishLinkFollowed({ incomingLinks, driver, task }: ScheduledTask): boolean {
+  const [link] = incomingLinks;
+  const isOnlyDriver = incomingLinks.length === 1 && driver === link && task.constraintType !== 'SNET';
+  return isOnlyDriver && (link.isFromFinish || link.lagMinutes === 0);
 }
 
 function getOwnConstraint(clock: Clock, { task }: ScheduledTask): PlannerConstraint | undefined {
@@ -94,16 +110,25 @@ function timeTask(timing: PlannerTiming, node: ScheduledTask): TaskTiming {
   const { start: workStart, finish: end } = clock.getTaskTimes(node);
   // Actual dates that enclose no working time would otherwise turn the task into a milestone.
   const durationMinutes = node.finishOffset - node.startOffset || node.durationMinutes;
-  const linkedStart = getLinkedStart(timing, node, durationMinutes);
+  const inheritedStart = getInheritedStart(timing, node);
+  const { incomingLinks } = node;
+  const followedLinks = isFinishLinkFollowed(node) ? incomingLinks : incomingLinks.filter((link) => !link.isToFinish);
   const constraint = getOwnConstraint(clock, node);
-  const start = constraint?.type === 'MSO' ? constraint.time : Math.max(linkedStart, constraint?.time ?? -Infinity);
+  const start =
+    constraint?.type === 'MSO'
+      ? constraint.time
+      : Math.max(inheritedStart, getLinkedStart(timing, followedLinks, durationMinutes), constraint?.time ?? -Infinity);
+  const hasIgnoredLinks = followedLinks.length < incomingLinks.length;
+  // With nothing else on the task, Planner would keep one of those links and misplace the task by it.
+  const isMisplaced = hasIgnoredLinks && followedLinks.length === 0 && constraint === undefined;
 
-  if (clock.toOffset(start) === node.startOffset && isDayReproduced(node, start, constraint)) {
+  if (!isMisplaced && clock.toOffset(start) === node.startOffset && isDayReproduced(node, start, constraint)) {
     const shownStart = durationMinutes === 0 ? workStart : Math.min(start, workStart);
-    return { start: shownStart, workStart, end, durationMinutes, constraint };
+    return { start: shownStart, workStart, end, durationMinutes, constraint, hasIgnoredLinks };
   }
-  const addedConstraint: PlannerConstraint = { type: workStart > linkedStart ? 'SNET' : 'MSO', time: workStart };
-  return { start: workStart, workStart, end, durationMinutes, constraint: addedConstraint, isConstraintAdded: true };
+  const linkedStart = Math.max(inheritedStart, getLinkedStart(timing, incomingLinks, durationMinutes));
+  const addedConstraint: PlannerConstraint = { type: workStart >= linkedStart ? 'SNET' : 'MSO', time: workStart };
+  return { start: workStart, workStart, end, durationMinutes, constraint: addedConstraint, hasIgnoredLinks, isConstraintAdded: true };
 }
 
 function timeSummary({ tasks }: PlannerTiming, { children, durationMinutes }: ScheduledTask): TaskTiming {
@@ -127,7 +152,7 @@ export function* calculatePlannerTiming(project: Project): Job<PlannerTiming> {
     if (kind === 'task') {
       timing.tasks[node.index] = timeTask(timing, node);
     } else if (kind === 'bound') {
-      const start = getLinkedStart(timing, node, 0);
+      const start = Math.max(getInheritedStart(timing, node), getLinkedStart(timing, node.incomingLinks, 0));
       timing.tasks[node.index] = { start, workStart: start, end: start, durationMinutes: 0 };
     } else {
       timing.tasks[node.index] = timeSummary(timing, node);

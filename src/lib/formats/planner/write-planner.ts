@@ -41,6 +41,8 @@ function buildPredecessor(timing: PlannerTiming, link: Link): XmlFields {
 
 function buildTask(timing: PlannerTiming, node: ScheduledTask, links: Link[], allocations: Allocation[]): XmlFields {
   const { start, workStart, end, durationMinutes, constraint } = timing.tasks[node.index];
+  // Planner adds links from the last to the first, and would keep a link to the finish that it adds first.
+  const orderedLinks = [...links].sort((first, second) => Number(second.isToFinish) - Number(first.isToFinish));
   return {
     '@id': node.index + 1,
     '@name': node.task.name,
@@ -56,7 +58,7 @@ function buildTask(timing: PlannerTiming, node: ScheduledTask, links: Link[], al
       '@type': CONSTRAINT_NAMES[constraint.type],
       '@time': formatPlannerTime(constraint.time),
     },
-    predecessors: links.length > 0 ? { predecessor: links.map((link) => buildPredecessor(timing, link)) } : undefined,
+    predecessors: links.length > 0 ? { predecessor: orderedLinks.map((link) => buildPredecessor(timing, link)) } : undefined,
   };
 }
 

@@ -1,0 +1,96 @@
+import { importContent, listTaskRows } from '@test/builders/file-exchange';
+
+import { getCosts } from '../../analysis/cost';
+
+const TASK = '<task id="0" name="A" start="2027-01-04" duration="2"/>';
+
+function importBody(tasks: string, otherElements = '') {
+  const xml = `<project name="Hall" version="3.2" view-date="2027-01-04"><tasks>${tasks}</tasks>${otherElements}</project>`;
+  const { project, warnings } = importContent(xml).outcomes.keep;
+  return { project, warnings, tasks: project.tasks, rows: listTaskRows(project) };
+}
+
+test('nested tasks give the outline, with notes and progress', () => {
+  const { tasks, rows } = importBody(`<task id="0" name="S" start="2027-01-07" duration="3">
+    <task id="1" name="A" start="2027-01-07" duration="3" complete="40"><notes><![CDATA[a <b>]]></notes></task></task>`);
+
+  expect(rows[1]).toEqual({ name: 'A', level: 2, start: '2027-01-07', finish: '2027-01-11' });
+  expect(tasks[1]).toMatchObject({ notes: 'a <b>', percentComplete: 40 });
+});
+
+test.each([
+  [1, 'SS'],
+  [2, 'FS'],
+  [3, 'FF'],
+  [4, 'SF'],
+])('a link of type %i is %s, from the task that lists it', (code, type) => {
+  const { project, tasks } = importBody(`<task id="0" name="A" duration="5"><depend id="1" type="${code}" difference="-1"/></task>
+    <task id="1" name="B" duration="1"/>`);
+
+  expect(project.dependencies).toMatchObject([{ predecessorId: tasks[0].id, successorId: tasks[1].id, type, lagDays: -1 }]);
+});
+
+test.each([
+  [1, 'SNET'],
+  [0, 'ASAP'],
+])('a third date with constraint %i gives %s', (code, constraintType) => {
+  const { tasks } = importBody(`<task id="0" name="A" start="2027-01-04" duration="1" thirdDate="2027-01-04" thirdDate-constraint="${code}"/>`);
+
+  expect(tasks[0].constraintType).toBe(constraintType);
+});
+
+test.each([0, 100])('a milestone at %i%% that follows a finish shows on the day of that finish', (percent) => {
+  const { rows, warnings } = importBody(`<task id="0" name="A" start="2027-01-04" duration="5"><depend id="1" type="2"/></task>
+    <task id="1" name="M" meeting="true" start="2027-01-11" duration="0" complete="${percent}"/>`);
+
+  expect(rows[1].start).toBe('2027-01-08');
+  expect(warnings).toEqual([]);
+});
+
+test('an unlinked milestone keeps its date', () => {
+  expect(importBody(`${TASK}<task id="1" name="M" meeting="true" start="2027-01-11" duration="1"/>`).rows[1].start).toBe('2027-01-11');
+});
+
+test.each([
+  ['<default-week sun="0" mon="0" tue="0" wed="0" thu="0" fri="1" sat="1"/>', [0, 1, 2, 3, 4]],
+  ['<calendar id="1"><default-week sun="1" mon="0" tue="0" wed="0" thu="0" fri="0" sat="0"/></calendar>', [1, 2, 3, 4, 5, 6]],
+  ['<default-week sun="1" sat="1"/><only-show-weekends value="true"/>', [0, 1, 2, 3, 4, 5, 6]],
+])('the week %s is read', (week, workingDays) => {
+  const { project } = importBody(TASK, `<calendars><day-types>${week}</day-types></calendars>`);
+
+  expect(project.calendar.workingDays).toEqual(workingDays);
+});
+
+test('a yearly holiday repeats past the plan, except where a dated event overrides it', () => {
+  const { project } = importBody(
+    TASK,
+    `<calendars><date year="2028" month="5" date="1" type="WORKING_DAY"/><date year="" month="5" date="1"/>
+      <date year="2027" month="3" date="1" type="NEUTRAL"/></calendars>`,
+  );
+
+  expect(project.calendar).toMatchObject({ holidays: ['2027-05-01', '2029-05-01'], exceptions: [{ date: '2028-05-01', hours: 8 }] });
+});
+
+test.each([
+  ['true', 40_000],
+  ['false', 100_000],
+])('with cost-calculated %s, a task with a daily rate and an entered cost costs %i', (isCalculated, cost) => {
+  const { project } = importBody(
+    `<task id="0" name="A" start="2027-01-04" duration="2" cost-manual-value="1000" cost-calculated="${isCalculated}"/>`,
+    `<resources><resource id="0" name="Ann"><rate name="standard" value="400"/></resource></resources>
+    <allocations><allocation task-id="0" resource-id="0" load="50.0"/></allocations>`,
+  );
+
+  expect(getCosts(project).projectCost).toBe(cost);
+});
+
+test('the latest baseline is kept, and the others are reported', () => {
+  const { project, warnings } = importBody(
+    TASK,
+    `<previous><previous-tasks name="Bid"><previous-task id="0" start="2027-01-04" duration="1"/></previous-tasks>
+      <previous-tasks name="Contract"><previous-task id="0" start="2027-01-08" duration="2"/></previous-tasks></previous>`,
+  );
+
+  expect(project.baseline?.tasks).toMatchObject([{ start: '2027-01-08', finish: '2027-01-11', durationDays: 2 }]);
+  expect(warnings).toMatchObject([{ code: 'earlier-baseline', subjects: ['Bid'] }]);
+});

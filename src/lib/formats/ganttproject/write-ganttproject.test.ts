@@ -1,0 +1,67 @@
+import { buildBaselinedProject } from '@test/builders/baselined-project';
+import { buildProject, type ProjectSpec } from '@test/builders/build-project';
+import { describeProject, reimportProject } from '@test/builders/file-exchange';
+
+import { runJobSync } from '../../jobs/job';
+import { listNestedTasks } from '../xml/nested-tasks';
+import { decodeXml, parseXml } from '../xml/parse-xml';
+import { ganttProjectWriter } from './write-ganttproject';
+
+function exportSpec(spec: ProjectSpec) {
+  const project = buildProject(spec);
+  const root = parseXml(decodeXml(runJobSync(ganttProjectWriter.write(project))));
+  return {
+    tasks: listNestedTasks(root).map(({ element }) => element),
+    lossCodes: ganttProjectWriter.listLosses(project).map(({ code }) => code),
+  };
+}
+
+test('a plan with every feature that GanttProject holds comes back whole', () => {
+  const project = buildBaselinedProject({
+    name: 'Hall <east> & "west"',
+    calendar: { workingDays: [0, 1, 2, 3, 4], holidays: ['2027-01-18'], exceptions: [{ date: '2027-01-16', hours: 8 }] },
+    tasks: {
+      S: { notes: 'Phase', children: { T: { children: { A: 2 } }, B: { durationDays: 3, notes: ' 基础\r\n]]> ' } } },
+      C: { durationDays: 2, constraintType: 'SNET', constraintDate: '2027-01-20' },
+      M: 0,
+    },
+    dependencies: [['A', 'B', 'FS', 1], ['S', 'C', 'SS', 4], ['C', 'M', 'FF', -1]],
+    resources: { Ann: {} },
+    assignments: [['A', 'Ann', { units: 0.355 }]],
+  });
+
+  expect(describeProject(reimportProject(project, ganttProjectWriter).project)).toEqual(describeProject(project));
+  expect(ganttProjectWriter.listLosses(project)).toEqual([]);
+});
+
+test('a milestone after a finish is dated the next working day', () => {
+  const { tasks } = exportSpec({ tasks: { A: 5, M: 0 }, dependencies: [['A', 'M']] });
+
+  expect(tasks[1]).toMatchObject({ '@meeting': 'true', '@start': '2027-01-11', '@duration': '0' });
+});
+
+test('two half days in a row stay on one day', () => {
+  const { tasks, lossCodes } = exportSpec({ tasks: { A: 0.5, B: 0.5 }, dependencies: [['A', 'B']] });
+
+  expect(tasks).toMatchObject([{ '@duration': '1', depend: { '@difference': '-1' } }, { '@start': '2027-01-04' }]);
+  expect(lossCodes).toEqual(['whole-day-durations', 'whole-day-lags']);
+});
+
+test.each([
+  [0, 'Strong'],
+  [2, 'Rubber'],
+])('a link to a task with a leveling delay of %i days is %s', (levelingDelayDays, hardness) => {
+  const { tasks } = exportSpec({ tasks: { A: 1, B: { levelingDelayDays } }, dependencies: [['A', 'B']] });
+
+  expect(tasks[0].depend).toMatchObject({ '@difference': '0', '@hardness': hardness });
+});
+
+test('a cost that daily rates do not give is entered on the task', () => {
+  const { tasks } = exportSpec({
+    tasks: { A: 1 },
+    resources: { Ann: { stdRate: 1000 }, Permit: { type: 'cost' } },
+    assignments: [['A', 'Ann'], ['A', 'Permit', { costAmount: 550 }]],
+  });
+
+  expect(tasks[0]).toMatchObject({ '@cost-manual-value': '85.5', '@cost-calculated': 'false' });
+});

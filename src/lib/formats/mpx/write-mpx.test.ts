@@ -1,0 +1,77 @@
+import { buildBaselinedProject } from '@test/builders/baselined-project';
+import { buildProject } from '@test/builders/build-project';
+import { describeProject, reimportProject } from '@test/builders/file-exchange';
+
+import { getCosts } from '../../analysis/cost';
+import { runJobSync } from '../../jobs/job';
+import type { Project } from '../../model/types';
+import { mpxWriter } from './write-mpx';
+
+function writeLines(project: Project) {
+  return Buffer.from(runJobSync(mpxWriter.write(project))).toString('latin1').split('\r\n');
+}
+
+test('a plan with every feature that MPX holds comes back whole', () => {
+  const project = buildBaselinedProject({
+    name: 'Hall, "east"',
+    currency: 'KWD',
+    statusDate: '2027-01-12',
+    calendar: { hoursPerDay: 7.5, weekdayHours: [{ weekday: 5, hours: 4 }], holidays: ['2027-01-18'] },
+    tasks: {
+      S: {
+        constraintType: 'FNLT',
+        constraintDate: '2027-02-26',
+        children: {
+          A: { durationDays: 2, percentComplete: 100, actualStart: '2027-01-04', actualFinish: '2027-01-05' },
+          B: { durationDays: 3.5, notes: ' Prüfung\n=1+1 ' },
+        },
+      },
+      C: { durationDays: 2, levelingDelayDays: 3 },
+      M: { durationDays: 0, constraintType: 'MFO', constraintDate: '2027-02-03' },
+    },
+    dependencies: [['A', 'B'], ['S', 'C', 'SS', 8.5], ['C', 'M', 'FF', -1]],
+    resources: { Crew: { maxUnits: 2.5, stdRate: 4551, costPerUse: 1001 }, 'Fixed cost': { type: 'cost' } },
+    assignments: [['A', 'Crew', { units: 0.35, actualCost: 0 }], ['B', 'Fixed cost', { costAmount: 5001, actualCost: 7 }]],
+  });
+
+  const { project: imported, warnings } = reimportProject(project, mpxWriter);
+
+  expect(describeProject(imported)).toEqual(describeProject(project));
+  expect([...mpxWriter.listLosses(project), ...warnings]).toEqual([]);
+});
+
+test('work that the status date moved is held there for other programs', () => {
+  const project = buildProject({ statusDate: '2027-01-12', tasks: { A: 1 } });
+
+  expect(writeLines(project).find((line) => line.startsWith('70,'))).toContain('Start No Earlier Than,12/01/2027 08:00');
+});
+
+test('materials and cost resources are reported, and their cost stays on the task', () => {
+  const project = buildProject({
+    tasks: { A: 1 },
+    resources: { Sand: { type: 'material', stdRate: 250 }, Permit: { type: 'cost' } },
+    assignments: [['A', 'Sand', { quantity: 4 }], ['A', 'Permit', { costAmount: 500 }]],
+  });
+
+  expect(mpxWriter.listLosses(project)).toMatchObject([{ code: 'fixed-costs', subjects: ['Sand', 'Permit'] }]);
+  expect(getCosts(reimportProject(project, mpxWriter).project).taskCosts).toEqual([1500]);
+});
+
+test.each([
+  ['Prüfung €', 'ANSI'],
+  ['План', 'RU'],
+  ['基础施工', 'ZH'],
+])('the name %s is written in code page %s', (name, codePage) => {
+  const project = buildProject({ tasks: { A: { name } } });
+
+  expect(writeLines(project)[0]).toBe(`MPX,Ganttfold,4.0,${codePage}`);
+  expect(reimportProject(project, mpxWriter).project.tasks[0].name).toBe(name);
+  expect(mpxWriter.listLosses(project)).toEqual([]);
+});
+
+test('characters that no code page holds are reported, and lose their accent or become a question mark', () => {
+  const project = buildProject({ tasks: { A: { name: 'Wstęp 🚧' }, B: 1 } });
+
+  expect(mpxWriter.listLosses(project)).toMatchObject([{ code: 'replaced-characters', subjects: ['Wstęp 🚧'] }]);
+  expect(reimportProject(project, mpxWriter).project.tasks[0].name).toBe('Wstep ?');
+});

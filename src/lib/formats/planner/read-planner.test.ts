@@ -1,0 +1,102 @@
+import { importContent, listTaskRows, matchReason } from '@test/builders/file-exchange';
+
+function importBody(body: string, calendarId = 1) {
+  const xml = `<project name="Hall" mrproject-version="2" project-start="20270104T000000Z" calendar="${calendarId}">${body}</project>`;
+  const { project, warnings } = importContent(xml).outcomes.keep;
+  return { project, warnings, tasks: project.tasks };
+}
+
+test('nested tasks give the outline, with notes and progress', () => {
+  const { project, tasks } = importBody(`<tasks>
+    <task id="1" name="S"><task id="2" name="Pr&#xFC;fung" note="a&#10;b" work="57600" percent-complete="50"/></task>
+    <task id="3" name="M" type="milestone" work="0"/></tasks>`);
+
+  expect(listTaskRows(project).map(({ level }) => level)).toEqual([1, 2, 1]);
+  expect(tasks).toMatchObject([
+    { type: 'summary' },
+    { name: 'Prüfung', notes: 'a\nb', durationDays: 2, percentComplete: 50 },
+    { type: 'milestone' },
+  ]);
+});
+
+test.each([
+  ['fixed-work', 2],
+  ['fixed-duration', 5],
+])('a %s task with 150%% assigned lasts %i days', (scheduling, durationDays) => {
+  const { tasks } = importBody(`<tasks><task id="1" name="A" work="86400" duration="144000" scheduling="${scheduling}"/></tasks>
+    <resources><resource id="1" name="Ann" type="1"/><resource id="2" name="Bob" type="1"/></resources>
+    <allocations><allocation task-id="1" resource-id="1" units="100"/><allocation task-id="1" resource-id="2" units="50"/></allocations>`);
+
+  expect(tasks[0].durationDays).toBe(durationDays);
+});
+
+test('without a work start, a start after working hours is on the next working day', () => {
+  const { project } = importBody('<tasks><task id="1" name="A" work="28800" start="20270108T170000Z" end="20270112T000000Z"/></tasks>');
+
+  expect(listTaskRows(project)).toMatchObject([{ start: '2027-01-11', finish: '2027-01-11' }]);
+});
+
+test.each([
+  ['FS', 3, 1],
+  ['FS', 2, 0],
+  ['SS', 3, 1],
+])('an %s lag of %i calendar days from Friday evening is %i working days', (type, elapsedDays, lagDays) => {
+  const { project, warnings } = importBody(`<tasks>
+    <task id="1" name="A" type="milestone" start="20270108T170000Z" end="20270108T170000Z"/>
+    <task id="2" name="B" work="28800"><predecessors>
+      <predecessor id="1" predecessor-id="1" type="${type}" lag="${elapsedDays * 86_400}"/>
+    </predecessors></task></tasks>`);
+
+  expect(project.dependencies).toMatchObject([{ type, lagDays }]);
+  expect(warnings[0]).toMatchObject({ code: 'elapsed-lag', subjects: ['B'] });
+});
+
+test('a constraint applies to a task but not to a summary', () => {
+  const constraint = '<constraint type="must-start-on" time="20270111T000000Z"/>';
+  const { tasks } = importBody(`<tasks><task id="1" name="S">${constraint}<task id="2" name="A">${constraint}</task></task></tasks>`);
+
+  expect(tasks).toMatchObject([{ constraintType: 'ASAP' }, { constraintType: 'MSO', constraintDate: '2027-01-11' }]);
+});
+
+test('a derived calendar inherits what it does not override', () => {
+  const { project } = importBody(
+    `<calendars><calendar id="1" name="Base">
+      <default-week mon="0" tue="0" wed="0" thu="0" fri="0" sat="1" sun="1"/>
+      <overridden-day-types><overridden-day-type id="0"><interval start="0900" end="1630"/></overridden-day-type></overridden-day-types>
+      <days><day date="20270106" type="day-type" id="1"/></days>
+      <calendar id="2" name="Site">
+        <default-week mon="1" tue="2" wed="2" thu="2" fri="2" sat="3" sun="2"/>
+        <overridden-day-types><overridden-day-type id="3"><interval start="2000" end="0000"/></overridden-day-type></overridden-day-types>
+        <days><day date="20270110" type="day-type" id="0"/></days>
+      </calendar></calendar></calendars>`,
+    2,
+  );
+
+  expect(project.calendar).toEqual({
+    workingDays: [2, 3, 4, 5, 6],
+    hoursPerDay: 7.5,
+    weekdayHours: [{ weekday: 6, hours: 4 }],
+    holidays: ['2027-01-06'],
+    exceptions: [{ date: '2027-01-10', hours: 7.5 }],
+  });
+});
+
+test('the allocation of a material is its quantity', () => {
+  const { project } = importBody(`<tasks><task id="1" name="A" work="28800"/></tasks>
+    <resources><resource id="1" name="Sand" type="2" std-rate="12.5"/></resources>
+    <allocations><allocation task-id="1" resource-id="1" units="300"/></allocations>`);
+
+  expect(project.resources).toMatchObject([{ type: 'material', stdRate: 1250 }]);
+  expect(project.assignments).toMatchObject([{ quantity: 3 }]);
+});
+
+test('resource calendars, contact details and custom fields are reported', () => {
+  const { warnings } = importBody(`<tasks><task id="1" name="A"><properties><property name="Zone" value="North"/></properties></task></tasks>
+    <resources><resource id="1" name="Ann" type="1" calendar="2" note="Part time"/></resources>`);
+
+  expect(warnings.map(({ code }) => code)).toEqual(['resource-calendar', 'resource-details', 'custom-field']);
+});
+
+test('too many tasks are refused by the name of the limit', () => {
+  expect(() => importBody(`<tasks>${'<task id="1"/>'.repeat(20_001)}</tasks>`)).toThrow(matchReason(/20,000 tasks/));
+});

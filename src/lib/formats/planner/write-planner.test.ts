@@ -1,0 +1,74 @@
+import { buildProject, type ProjectSpec } from '@test/builders/build-project';
+import { describeProject, reimportProject } from '@test/builders/file-exchange';
+
+import { runJobSync } from '../../jobs/job';
+import { listNestedTasks } from '../xml/nested-tasks';
+import { decodeXml, parseXml } from '../xml/parse-xml';
+import { plannerWriter } from './write-planner';
+
+function exportSpec(spec: ProjectSpec) {
+  const project = buildProject(spec);
+  const root = parseXml(decodeXml(runJobSync(plannerWriter.write(project))));
+  return {
+    root,
+    tasks: listNestedTasks(root).map(({ element }) => element),
+    lossCodes: plannerWriter.listLosses(project).map(({ code }) => code),
+  };
+}
+
+test('a plan with every feature that Planner holds comes back whole', () => {
+  const project = buildProject({
+    name: 'Hall <east> & "west"',
+    calendar: {
+      hoursPerDay: 7.5,
+      weekdayHours: [{ weekday: 5, hours: 4 }],
+      holidays: ['2027-01-18'],
+      exceptions: [{ date: '2027-01-16', hours: 3 }],
+    },
+    tasks: {
+      S: { children: { T: { children: { A: 2.5 } }, B: { durationDays: 3, notes: ' "基础"\n\t<b> ' } } },
+      C: { durationDays: 2, constraintType: 'SNET', constraintDate: '2027-01-20' },
+      M: 0,
+    },
+    dependencies: [['A', 'B', 'FS', 0.5], ['S', 'C', 'SS', 4], ['C', 'M', 'FF', -1]],
+    resources: { Ann: {}, Bob: {}, Sand: { type: 'material' } },
+    assignments: [['A', 'Ann', { units: 0.35 }], ['A', 'Bob'], ['B', 'Sand', { quantity: 12.5 }]],
+  });
+
+  expect(describeProject(reimportProject(project, plannerWriter).project)).toEqual(describeProject(project));
+  expect(plannerWriter.listLosses(project)).toEqual([]);
+});
+
+test('a lag across a weekend is written as the calendar time that it spans', () => {
+  const { tasks } = exportSpec({ tasks: { A: 5, B: 1 }, dependencies: [['A', 'B', 'FS', 2]] });
+
+  expect(tasks[1]).toMatchObject({ predecessors: { predecessor: { '@lag': String(4 * 86_400) } } });
+});
+
+test.each<[string, ProjectSpec, string]>([
+  ['the status date delays', { statusDate: '2027-01-13', tasks: { A: 5, B: 1 } }, 'start-no-earlier-than'],
+  [
+    'started before its link allows',
+    { tasks: { A: 10, B: { actualStart: '2027-01-13' } }, dependencies: [['A', 'B']] },
+    'must-start-on',
+  ],
+])('a task that %s is held on its date', (_name, spec, type) => {
+  const { tasks, lossCodes } = exportSpec(spec);
+
+  expect(tasks[1].constraint).toEqual({ '@type': type, '@time': '20270113T080000Z' });
+  expect(lossCodes).toContain('added-constraints');
+});
+
+test('a task driven by an FF link that Planner drops is held on its date', () => {
+  const { tasks, lossCodes } = exportSpec({ tasks: { A: 8, B: 1, C: 1 }, dependencies: [['A', 'C', 'FF'], ['B', 'C']] });
+
+  expect(tasks[2].constraint).toMatchObject({ '@time': '20270113T080000Z' });
+  expect(lossCodes).toEqual(['added-constraints', 'ignored-links']);
+});
+
+test('the project starts no later than its first task', () => {
+  const { root, lossCodes } = exportSpec({ tasks: { A: { actualStart: '2026-12-30' } } });
+
+  expect(root['@project-start']).toBe('20261230T080000Z');
+  expect(lossCodes).toContain('project-start');
+});
