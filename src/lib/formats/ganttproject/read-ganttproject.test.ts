@@ -24,23 +24,29 @@ test.each([
   [3, 'FF'],
   [4, 'SF'],
 ])('a link of type %i is %s, from the task that lists it', (code, type) => {
-  const { project, tasks } = importBody(`<task id="0" name="A" duration="5"><depend id="1" type="${code}" difference="-1"/></task>
+  const { project, tasks } =
+    importBody(`<task id="0" name="A" duration="5"><depend id="1" type="${code}" difference="-1"/></task>
     <task id="1" name="B" duration="1"/>`);
 
-  expect(project.dependencies).toMatchObject([{ predecessorId: tasks[0].id, successorId: tasks[1].id, type, lagDays: -1 }]);
+  expect(project.dependencies).toMatchObject([
+    { predecessorId: tasks[0].id, successorId: tasks[1].id, type, lagDays: -1 },
+  ]);
 });
 
 test.each([
   [1, 'SNET'],
   [0, 'ASAP'],
 ])('a third date with constraint %i gives %s', (code, constraintType) => {
-  const { tasks } = importBody(`<task id="0" name="A" start="2027-01-04" duration="1" thirdDate="2027-01-04" thirdDate-constraint="${code}"/>`);
+  const { tasks } = importBody(
+    `<task id="0" name="A" start="2027-01-04" duration="1" thirdDate="2027-01-04" thirdDate-constraint="${code}"/>`,
+  );
 
   expect(tasks[0].constraintType).toBe(constraintType);
 });
 
 test.each([0, 100])('a milestone at %i%% that follows a finish shows on the day of that finish', (percent) => {
-  const { rows, warnings } = importBody(`<task id="0" name="A" start="2027-01-04" duration="5"><depend id="1" type="2"/></task>
+  const { rows, warnings } =
+    importBody(`<task id="0" name="A" start="2027-01-04" duration="5"><depend id="1" type="2"/></task>
     <task id="1" name="M" meeting="true" start="2027-01-11" duration="0" complete="${percent}"/>`);
 
   expect(rows[1].start).toBe('2027-01-08');
@@ -48,12 +54,17 @@ test.each([0, 100])('a milestone at %i%% that follows a finish shows on the day 
 });
 
 test('an unlinked milestone keeps its date', () => {
-  expect(importBody(`${TASK}<task id="1" name="M" meeting="true" start="2027-01-11" duration="1"/>`).rows[1].start).toBe('2027-01-11');
+  expect(
+    importBody(`${TASK}<task id="1" name="M" meeting="true" start="2027-01-11" duration="1"/>`).rows[1].start,
+  ).toBe('2027-01-11');
 });
 
 test.each([
   ['<default-week sun="0" mon="0" tue="0" wed="0" thu="0" fri="1" sat="1"/>', [0, 1, 2, 3, 4]],
-  ['<calendar id="1"><default-week sun="1" mon="0" tue="0" wed="0" thu="0" fri="0" sat="0"/></calendar>', [1, 2, 3, 4, 5, 6]],
+  [
+    '<calendar id="1"><default-week sun="1" mon="0" tue="0" wed="0" thu="0" fri="0" sat="0"/></calendar>',
+    [1, 2, 3, 4, 5, 6],
+  ],
   ['<default-week sun="1" sat="1"/><only-show-weekends value="true"/>', [0, 1, 2, 3, 4, 5, 6]],
 ])('the week %s is read', (week, workingDays) => {
   const { project } = importBody(TASK, `<calendars><day-types>${week}</day-types></calendars>`);
@@ -68,7 +79,10 @@ test('a yearly holiday repeats past the plan, except where a dated event overrid
       <date year="2027" month="3" date="1" type="NEUTRAL"/></calendars>`,
   );
 
-  expect(project.calendar).toMatchObject({ holidays: ['2027-05-01', '2029-05-01'], exceptions: [{ date: '2028-05-01', hours: 8 }] });
+  expect(project.calendar).toMatchObject({
+    holidays: ['2027-05-01', '2029-05-01'],
+    exceptions: [{ date: '2028-05-01', hours: 8 }],
+  });
 });
 
 test.each([

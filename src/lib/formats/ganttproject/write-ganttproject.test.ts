@@ -19,13 +19,21 @@ function exportSpec(spec: ProjectSpec) {
 test('a plan with every feature that GanttProject holds comes back whole', () => {
   const project = buildBaselinedProject({
     name: 'Hall <east> & "west"',
-    calendar: { workingDays: [0, 1, 2, 3, 4], holidays: ['2027-01-18'], exceptions: [{ date: '2027-01-16', hours: 8 }] },
+    calendar: {
+      workingDays: [0, 1, 2, 3, 4],
+      holidays: ['2027-01-18'],
+      exceptions: [{ date: '2027-01-16', hours: 8 }],
+    },
     tasks: {
       S: { notes: 'Phase', children: { T: { children: { A: 2 } }, B: { durationDays: 3, notes: ' 基础\r\n]]> ' } } },
       C: { durationDays: 2, constraintType: 'SNET', constraintDate: '2027-01-20' },
       M: 0,
     },
-    dependencies: [['A', 'B', 'FS', 1], ['S', 'C', 'SS', 4], ['C', 'M', 'FF', -1]],
+    dependencies: [
+      ['A', 'B', 'FS', 1],
+      ['S', 'C', 'SS', 4],
+      ['C', 'M', 'FF', -1],
+    ],
     resources: { Ann: {} },
     assignments: [['A', 'Ann', { units: 0.355 }]],
   });
@@ -60,7 +68,10 @@ test('a cost that daily rates do not give is entered on the task', () => {
   const { tasks } = exportSpec({
     tasks: { A: 1 },
     resources: { Ann: { stdRate: 1000 }, Permit: { type: 'cost' } },
-    assignments: [['A', 'Ann'], ['A', 'Permit', { costAmount: 550 }]],
+    assignments: [
+      ['A', 'Ann'],
+      ['A', 'Permit', { costAmount: 550 }],
+    ],
   });
 
   expect(tasks[0]).toMatchObject({ '@cost-manual-value': '85.5', '@cost-calculated': 'false' });

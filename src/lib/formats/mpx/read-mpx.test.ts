@@ -44,7 +44,8 @@ describe('text', () => {
 
 describe('dates', () => {
   const importStart = (dateFormat: string[], text: string, options = {}) =>
-    listTaskRows(importLines(['MPX,Scheduler,4.0,ANSI', ...dateFormat, '61,1,50', `70,A,${text}`], options).project)[0].start;
+    listTaskRows(importLines(['MPX,Scheduler,4.0,ANSI', ...dateFormat, '61,1,50', `70,A,${text}`], options).project)[0]
+      .start;
 
   test.each([
     [0, '02/03/27'],
@@ -114,11 +115,16 @@ describe('tasks and links', () => {
   test('the project row and blank rows are no tasks', () => {
     const { project } = importLines([...HEADER, '61,90,1,3', '70,0,Plan,0', '70,1,S,1', '70,2', '70,3,A,2']);
 
-    expect(listTaskRows(project)).toMatchObject([{ name: 'S', level: 1 }, { name: 'A', level: 2 }]);
+    expect(listTaskRows(project)).toMatchObject([
+      { name: 'S', level: 1 },
+      { name: 'A', level: 2 },
+    ]);
   });
 
   test('English field names stand in for missing field numbers', () => {
-    expect(importLines([...HEADER, '60,Duration,name', '70,3d,A']).tasks).toMatchObject([{ name: 'A', durationDays: 3 }]);
+    expect(importLines([...HEADER, '60,Duration,name', '70,3d,A']).tasks).toMatchObject([
+      { name: 'A', durationDays: 3 },
+    ]);
   });
 
   test.each([
@@ -126,9 +132,16 @@ describe('tasks and links', () => {
     ['unique ID predecessors', 74, ['', '17FF-25%']],
     ['successors', 71, ['2FF-25%', '']],
   ])('a link listed under %s is read', (_name, fieldNumber, [first, second]) => {
-    const { project, tasks } = importLines([...HEADER, `61,90,98,1,40,${fieldNumber}`, `70,1,17,A,4d,${first}`, `70,2,9,B,1d,${second}`]);
+    const { project, tasks } = importLines([
+      ...HEADER,
+      `61,90,98,1,40,${fieldNumber}`,
+      `70,1,17,A,4d,${first}`,
+      `70,2,9,B,1d,${second}`,
+    ]);
 
-    expect(project.dependencies).toMatchObject([{ predecessorId: tasks[0].id, successorId: tasks[1].id, type: 'FF', lagDays: -1 }]);
+    expect(project.dependencies).toMatchObject([
+      { predecessorId: tasks[0].id, successorId: tasks[1].id, type: 'FF', lagDays: -1 },
+    ]);
   });
 
   test('an elapsed duration becomes the working time in it', () => {
@@ -178,7 +191,13 @@ describe('calendar', () => {
 
 describe('resources and costs', () => {
   test('rates become hourly, in the file’s currency and number format', () => {
-    const { project } = importLines([...SEMICOLON_HEADER, '41;40;1;41;42;44', '50;0', '50;1;Crew;2,5;1.200,00 EUR/t;30 EUR', '61;1']);
+    const { project } = importLines([
+      ...SEMICOLON_HEADER,
+      '41;40;1;41;42;44',
+      '50;0',
+      '50;1;Crew;2,5;1.200,00 EUR/t;30 EUR',
+      '61;1',
+    ]);
 
     expect(project.currency).toBe('EUR');
     expect(project.resources).toMatchObject([{ name: 'Crew', maxUnits: 2.5, stdRate: 15_000, costPerUse: 3000 }]);
@@ -187,7 +206,9 @@ describe('resources and costs', () => {
   test('a resource with its own days off is reported', () => {
     const lines = ['41,40,1', '50,1,Ann', '55,Standard,2,2,2,2,2,2,2', '50,2,Bob', '57,05/01/27,05/01/27,0', '61,1'];
 
-    expect(importLines([...HEADER, ...lines]).warnings).toMatchObject([{ code: 'resource-calendar', subjects: ['Bob'] }]);
+    expect(importLines([...HEADER, ...lines]).warnings).toMatchObject([
+      { code: 'resource-calendar', subjects: ['Bob'] },
+    ]);
   });
 
   test('the cost that a task’s resources do not explain is its fixed cost', () => {
@@ -200,7 +221,10 @@ describe('resources and costs', () => {
       '75,1,0.5,4h,,,,$40.00,,$25.00',
     ]);
 
-    expect(project.assignments).toMatchObject([{ units: 0.5, actualCost: 2500 }, { costAmount: 50_000, actualCost: 10_000 }]);
+    expect(project.assignments).toMatchObject([
+      { units: 0.5, actualCost: 2500 },
+      { costAmount: 50_000, actualCost: 10_000 },
+    ]);
   });
 
   test('resource names on a task stand in for assignment records', () => {

@@ -8,7 +8,9 @@ import type { Project } from '../../model/types';
 import { mpxWriter } from './write-mpx';
 
 function writeLines(project: Project) {
-  return Buffer.from(runJobSync(mpxWriter.write(project))).toString('latin1').split('\r\n');
+  return Buffer.from(runJobSync(mpxWriter.write(project)))
+    .toString('latin1')
+    .split('\r\n');
 }
 
 test('a plan with every feature that MPX holds comes back whole', () => {
@@ -29,9 +31,16 @@ test('a plan with every feature that MPX holds comes back whole', () => {
       C: { durationDays: 2, levelingDelayDays: 3 },
       M: { durationDays: 0, constraintType: 'MFO', constraintDate: '2027-02-03' },
     },
-    dependencies: [['A', 'B'], ['S', 'C', 'SS', 8.5], ['C', 'M', 'FF', -1]],
+    dependencies: [
+      ['A', 'B'],
+      ['S', 'C', 'SS', 8.5],
+      ['C', 'M', 'FF', -1],
+    ],
     resources: { Crew: { maxUnits: 2.5, stdRate: 4551, costPerUse: 1001 }, 'Fixed cost': { type: 'cost' } },
-    assignments: [['A', 'Crew', { units: 0.35, actualCost: 0 }], ['B', 'Fixed cost', { costAmount: 5001, actualCost: 7 }]],
+    assignments: [
+      ['A', 'Crew', { units: 0.35, actualCost: 0 }],
+      ['B', 'Fixed cost', { costAmount: 5001, actualCost: 7 }],
+    ],
   });
 
   const { project: imported, warnings } = reimportProject(project, mpxWriter);
@@ -43,14 +52,19 @@ test('a plan with every feature that MPX holds comes back whole', () => {
 test('work that the status date moved is held there for other programs', () => {
   const project = buildProject({ statusDate: '2027-01-12', tasks: { A: 1 } });
 
-  expect(writeLines(project).find((line) => line.startsWith('70,'))).toContain('Start No Earlier Than,12/01/2027 08:00');
+  expect(writeLines(project).find((line) => line.startsWith('70,'))).toContain(
+    'Start No Earlier Than,12/01/2027 08:00',
+  );
 });
 
 test('materials and cost resources are reported, and their cost stays on the task', () => {
   const project = buildProject({
     tasks: { A: 1 },
     resources: { Sand: { type: 'material', stdRate: 250 }, Permit: { type: 'cost' } },
-    assignments: [['A', 'Sand', { quantity: 4 }], ['A', 'Permit', { costAmount: 500 }]],
+    assignments: [
+      ['A', 'Sand', { quantity: 4 }],
+      ['A', 'Permit', { costAmount: 500 }],
+    ],
   });
 
   expect(mpxWriter.listLosses(project)).toMatchObject([{ code: 'fixed-costs', subjects: ['Sand', 'Permit'] }]);

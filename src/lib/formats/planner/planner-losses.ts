@@ -12,7 +12,8 @@ import { calculatePlannerTiming, getPlannerProjectStart } from './planner-timing
 const getTaskTimings = memoizeByReference((project: Project) => runJobSync(calculatePlannerTiming(project)).tasks);
 
 function findTimedTasks(flag: 'isConstraintAdded' | 'hasIgnoredLinks'): FeatureLoss['findSubjects'] {
-  return (project) => project.tasks.filter((_task, index) => getTaskTimings(project)[index][flag]).map(({ name }) => name);
+  return (project) =>
+    project.tasks.filter((_task, index) => getTaskTimings(project)[index][flag]).map(({ name }) => name);
 }
 
 function findRoundedAllocations(project: Project): string[] {

@@ -128,7 +128,15 @@ function timeTask(timing: PlannerTiming, node: ScheduledTask): TaskTiming {
   }
   const linkedStart = Math.max(inheritedStart, getLinkedStart(timing, incomingLinks, durationMinutes));
   const addedConstraint: PlannerConstraint = { type: workStart >= linkedStart ? 'SNET' : 'MSO', time: workStart };
-  return { start: workStart, workStart, end, durationMinutes, constraint: addedConstraint, hasIgnoredLinks, isConstraintAdded: true };
+  return {
+    start: workStart,
+    workStart,
+    end,
+    durationMinutes,
+    constraint: addedConstraint,
+    hasIgnoredLinks,
+    isConstraintAdded: true,
+  };
 }
 
 function timeSummary({ tasks }: PlannerTiming, { children, durationMinutes }: ScheduledTask): TaskTiming {

@@ -23,7 +23,8 @@ test.each([
   ['fixed-work', 2],
   ['fixed-duration', 5],
 ])('a %s task with 150%% assigned lasts %i days', (scheduling, durationDays) => {
-  const { tasks } = importBody(`<tasks><task id="1" name="A" work="86400" duration="144000" scheduling="${scheduling}"/></tasks>
+  const { tasks } =
+    importBody(`<tasks><task id="1" name="A" work="86400" duration="144000" scheduling="${scheduling}"/></tasks>
     <resources><resource id="1" name="Ann" type="1"/><resource id="2" name="Bob" type="1"/></resources>
     <allocations><allocation task-id="1" resource-id="1" units="100"/><allocation task-id="1" resource-id="2" units="50"/></allocations>`);
 
@@ -31,7 +32,9 @@ test.each([
 });
 
 test('without a work start, a start after working hours is on the next working day', () => {
-  const { project } = importBody('<tasks><task id="1" name="A" work="28800" start="20270108T170000Z" end="20270112T000000Z"/></tasks>');
+  const { project } = importBody(
+    '<tasks><task id="1" name="A" work="28800" start="20270108T170000Z" end="20270112T000000Z"/></tasks>',
+  );
 
   expect(listTaskRows(project)).toMatchObject([{ start: '2027-01-11', finish: '2027-01-11' }]);
 });
@@ -53,7 +56,9 @@ test.each([
 
 test('a constraint applies to a task but not to a summary', () => {
   const constraint = '<constraint type="must-start-on" time="20270111T000000Z"/>';
-  const { tasks } = importBody(`<tasks><task id="1" name="S">${constraint}<task id="2" name="A">${constraint}</task></task></tasks>`);
+  const { tasks } = importBody(
+    `<tasks><task id="1" name="S">${constraint}<task id="2" name="A">${constraint}</task></task></tasks>`,
+  );
 
   expect(tasks).toMatchObject([{ constraintType: 'ASAP' }, { constraintType: 'MSO', constraintDate: '2027-01-11' }]);
 });
@@ -91,7 +96,8 @@ test('the allocation of a material is its quantity', () => {
 });
 
 test('resource calendars, contact details and custom fields are reported', () => {
-  const { warnings } = importBody(`<tasks><task id="1" name="A"><properties><property name="Zone" value="North"/></properties></task></tasks>
+  const { warnings } =
+    importBody(`<tasks><task id="1" name="A"><properties><property name="Zone" value="North"/></properties></task></tasks>
     <resources><resource id="1" name="Ann" type="1" calendar="2" note="Part time"/></resources>`);
 
   expect(warnings.map(({ code }) => code)).toEqual(['resource-calendar', 'resource-details', 'custom-field']);

@@ -30,9 +30,17 @@ test('a plan with every feature that Planner holds comes back whole', () => {
       C: { durationDays: 2, constraintType: 'SNET', constraintDate: '2027-01-20' },
       M: 0,
     },
-    dependencies: [['A', 'B', 'FS', 0.5], ['S', 'C', 'SS', 4], ['C', 'M', 'FF', -1]],
+    dependencies: [
+      ['A', 'B', 'FS', 0.5],
+      ['S', 'C', 'SS', 4],
+      ['C', 'M', 'FF', -1],
+    ],
     resources: { Ann: {}, Bob: {}, Sand: { type: 'material' } },
-    assignments: [['A', 'Ann', { units: 0.35 }], ['A', 'Bob'], ['B', 'Sand', { quantity: 12.5 }]],
+    assignments: [
+      ['A', 'Ann', { units: 0.35 }],
+      ['A', 'Bob'],
+      ['B', 'Sand', { quantity: 12.5 }],
+    ],
   });
 
   expect(describeProject(reimportProject(project, plannerWriter).project)).toEqual(describeProject(project));
@@ -60,7 +68,13 @@ test.each<[string, ProjectSpec, string]>([
 });
 
 test('a task driven by an FF link that Planner drops is held on its date', () => {
-  const { tasks, lossCodes } = exportSpec({ tasks: { A: 8, B: 1, C: 1 }, dependencies: [['A', 'C', 'FF'], ['B', 'C']] });
+  const { tasks, lossCodes } = exportSpec({
+    tasks: { A: 8, B: 1, C: 1 },
+    dependencies: [
+      ['A', 'C', 'FF'],
+      ['B', 'C'],
+    ],
+  });
 
   expect(tasks[2].constraint).toMatchObject({ '@time': '20270113T080000Z' });
   expect(lossCodes).toEqual(['added-constraints', 'ignored-links']);

@@ -58,7 +58,8 @@ function buildTask(timing: PlannerTiming, node: ScheduledTask, links: Link[], al
       '@type': CONSTRAINT_NAMES[constraint.type],
       '@time': formatPlannerTime(constraint.time),
     },
-    predecessors: links.length > 0 ? { predecessor: orderedLinks.map((link) => buildPredecessor(timing, link)) } : undefined,
+    predecessors:
+      links.length > 0 ? { predecessor: orderedLinks.map((link) => buildPredecessor(timing, link)) } : undefined,
   };
 }
 
