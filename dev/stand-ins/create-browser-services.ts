@@ -26,6 +26,8 @@ const browserForeground: ForegroundState = {
 const doNothing = (): void => {};
 
 export function createBrowserServices(): Services {
+  // On a phone a multiline input grows with its text.
+  document.head.insertAdjacentHTML('beforeend', '<style>textarea { field-sizing: content }</style>');
   holdLongPressTouches();
   return {
     storage: createBrowserStorage(),
