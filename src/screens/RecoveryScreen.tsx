@@ -1,4 +1,4 @@
-import { router, SplashScreen, type ErrorBoundaryProps } from 'expo-router';
+import { SplashScreen, type ErrorBoundaryProps } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/common/Button';
@@ -35,10 +35,6 @@ export function RecoveryScreen({ retry }: ErrorBoundaryProps): ReactNode {
     setShareError((await shareProject(id, name)) ? undefined : SHARE_FAILURE_MESSAGE);
   }
 
-  async function showProjectList(): Promise<void> {
-    await retry();
-  }
-
   return (
     <ThemeProvider>
       <Screen>
@@ -48,7 +44,8 @@ export function RecoveryScreen({ retry }: ErrorBoundaryProps): ReactNode {
           title="Something went wrong"
           message="This screen could not be shown. Your plans are still on this phone, and you can share a copy."
         >
-          <Button label="Back to projects" onPress={showProjectList} />
+          {/* The navigator lost its state when it unmounted, so a retry starts at Project List. */}
+          <Button label="Back to projects" onPress={retry} />
           <FieldError message={shareError} />
           {projects.map(({ id, name }) => (
             <Button

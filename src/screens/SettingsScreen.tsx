@@ -29,7 +29,7 @@ const ZOOM_OPTIONS = [
 
 const PRIVACY_TEXT =
   'Ganttfold has no account, collects nothing and never uses the network. Your plans leave this phone only when you ' +
-  'share them, or in your own iPhone backup or phone-to-phone transfer.';
+  'share them, or through your phone’s own backup or transfer.';
 
 export function SettingsScreen(): ReactNode {
   const settings = useSettings();

@@ -36,6 +36,19 @@ test('leaving the foreground saves at once', async () => {
   expect(getSaved().name).toBe('Depot');
 });
 
+test('returning to the foreground retries a failed save', async () => {
+  const { services, getState, getSaved } = await openProject();
+  services.storage.isDiskFull = true;
+  getState().applyEdit('rename', renameTo('Depot'));
+  await jest.runAllTimersAsync();
+
+  services.storage.isDiskFull = false;
+  services.foreground.setForeground(true);
+  await jest.runAllTimersAsync();
+
+  expect(getSaved().name).toBe('Depot');
+});
+
 test('one edit and two undos give the content of the file', async () => {
   const { stores, getState, getSaved } = await openProject();
   getState().applyEdit('rename', renameTo('Depot'));

@@ -47,9 +47,8 @@ export function createStores(services: Services): Stores {
     await Promise.all([repository.saveQueue.getState().flush(), settings.saveQueue.getState().flush(), index.flush()]);
   }
 
-  services.foreground.subscribe((isForeground) => {
-    if (!isForeground) void flushSaves();
-  });
+  // Leaving may be the last chance to save; on returning, the user may have freed space for a failed save.
+  services.foreground.subscribe(() => void flushSaves());
   void projectList.getState().refresh();
 
   return {

@@ -40,6 +40,11 @@ test('no projects', async ({ page }) => {
 test('project list @wide', async ({ page }) => {
   await openApp(page, { projects: PROJECTS, today: TODAY });
   await captureScreen(page, 'projects');
+});
+
+test('project list and its menu', async ({ page }) => {
+  await openApp(page, { projects: PROJECTS, today: TODAY });
+  await captureScreen(page, 'projects');
   await tapButton(page, 'Actions for Spring product launch');
   await captureScreen(page, 'projects-menu');
   await tapButton(page, 'Delete');

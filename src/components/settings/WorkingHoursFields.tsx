@@ -35,7 +35,7 @@ export function WorkingHoursFields({ form, fieldErrors, onChange }: WorkingHours
       <InputRow
         icon="time-outline"
         label="Hours per day"
-        subtitle="Tasks keep their length in days"
+        subtitle="Durations stay in days"
         unit="h"
         inputMode="decimal"
         value={hoursPerDayText}
@@ -45,7 +45,7 @@ export function WorkingHoursFields({ form, fieldErrors, onChange }: WorkingHours
       <SwitchRow
         icon="options-outline"
         title="Hours differ by day"
-        subtitle="For a short Friday, say"
+        subtitle="Such as a short Friday"
         isOn={hasWeekdayHours}
         onChange={toggleWeekdayHours}
       />

@@ -1,5 +1,5 @@
 import { NewerFormatError } from '@/lib/formats/gan/gan-document';
-import { decodeText, encodeUtf8, EncodingError } from '@/lib/formats/text-codec';
+import { decodeText, encodeUtf8 } from '@/lib/formats/text-codec';
 import { UnreadableFileError } from '@/lib/formats/unreadable-file-error';
 
 import { createSerialExecutor } from '../serial-executor';
@@ -32,12 +32,12 @@ export interface DocumentStore {
   remove(name: string): Promise<void>;
 }
 
-function parseVersion<Value>(bytes: Uint8Array, parse: Parser<Value>): { value: Value } | UnreadableFileError {
+/** Returns null when `bytes` are damaged. A newer format is intact, so its error propagates and stops recovery. */
+function parseVersion<Value>(bytes: Uint8Array, parse: Parser<Value>): Value | null {
   try {
-    return { value: parse(decodeText(bytes)) };
+    return parse(decodeText(bytes));
   } catch (error) {
-    if (error instanceof EncodingError) return new UnreadableFileError('It is damaged or incomplete.');
-    if (error instanceof UnreadableFileError && !(error instanceof NewerFormatError)) return error;
+    if (error instanceof UnreadableFileError && !(error instanceof NewerFormatError)) return null;
     throw error;
   }
 }
@@ -61,21 +61,21 @@ export function createDocumentStore(storage: FileStorage): DocumentStore {
   }
 
   async function load<Value>(name: string, parse: Parser<Value>): Promise<LoadedDocument<Value> | null> {
-    let firstError: UnreadableFileError | null = null;
+    let isDamaged = false;
     for (const suffix of VERSION_SUFFIXES) {
       const bytes = await storage.read(name + suffix);
       if (bytes === null) continue;
-      const result = parseVersion(bytes, parse);
-      if (result instanceof UnreadableFileError) {
+      const value = parseVersion(bytes, parse);
+      if (value === null) {
         // An incomplete temporary file is a save that never finished, not a damaged document.
-        if (suffix !== TEMPORARY_SUFFIX) firstError ??= result;
+        if (suffix !== TEMPORARY_SUFFIX) isDamaged = true;
         continue;
       }
-      if (firstError !== null) await storage.rename(name, name + CORRUPT_SUFFIX);
+      if (isDamaged) await storage.rename(name, name + CORRUPT_SUFFIX);
       if (suffix !== '') await storage.rename(name + suffix, name);
-      return { value: result.value, wasRecovered: firstError !== null || suffix === BACKUP_SUFFIX };
+      return { value, wasRecovered: isDamaged || suffix === BACKUP_SUFFIX };
     }
-    if (firstError !== null) throw firstError;
+    if (isDamaged) throw new UnreadableFileError('It is damaged or incomplete.');
     await storage.remove(name + TEMPORARY_SUFFIX);
     return null;
   }
