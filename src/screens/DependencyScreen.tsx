@@ -21,6 +21,9 @@ export function DependencyScreen(): ReactNode {
   const [newDependency, setNewDependency] = useState<Dependency | null>(null);
 
   const dependency = newDependency ?? project.dependencies.find(({ id }) => id === dependencyId);
+  const taskIds = [predecessorId, successorId, dependency?.predecessorId, dependency?.successorId];
+  if (taskIds.some((id) => id !== undefined && findTaskIndex(project, id) === undefined))
+    return <MissingRecord noun="task" />;
   if (dependency !== undefined) {
     return (
       <ProjectContext value={project}>
@@ -31,7 +34,6 @@ export function DependencyScreen(): ReactNode {
 
   const fixedTaskId = successorId ?? predecessorId;
   if (fixedTaskId === undefined) return <MissingRecord noun="link" />;
-  if (findTaskIndex(project, fixedTaskId) === undefined) return <MissingRecord noun="task" />;
 
   function startLink(taskId: string): void {
     const ends = { predecessorId: predecessorId ?? taskId, successorId: successorId ?? taskId };

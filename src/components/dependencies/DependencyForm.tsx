@@ -80,7 +80,7 @@ export function DependencyForm({ fields, result, onChange, onChooseTask }: Depen
       <Outcome fields={fields} result={result} />
       <DaysRow
         title="Lag"
-        subtitle="Minus overlaps"
+        subtitle={fields.lagDays < 0 ? 'Overlap' : undefined}
         icon="time-outline"
         calendar={project.calendar}
         days={fields.lagDays}
@@ -92,7 +92,7 @@ export function DependencyForm({ fields, result, onChange, onChooseTask }: Depen
       <FieldError message={fieldErrors.type} style={styles.typeError} />
       {DEPENDENCY_TYPES.map((type) => {
         const isDisabled = isIntoSummary && isLinkToFinish(type);
-        const meaning = `${isLinkToFinish(type) ? 'Ends' : 'Starts'} once the predecessor ${isLinkFromFinish(type) ? 'ends' : 'starts'}`;
+        const meaning = `${isLinkToFinish(type) ? 'Ends' : 'Starts'} once the other ${isLinkFromFinish(type) ? 'ends' : 'starts'}`;
         return (
           <ListRow
             key={type}

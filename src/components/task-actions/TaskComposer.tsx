@@ -48,12 +48,15 @@ export function TaskComposer({ afterTaskId, onAdded, onClose }: TaskComposerProp
   return (
     <View style={styles.dock}>
       <View style={styles.column}>
-        <AppText variant="caption" color="textSecondary" numberOfLines={1} isCompact style={styles.caption}>
-          <AppText variant="captionStrong" color="accent" isCompact>
-            {describeLines(lines, isMilestone)}
+        <View style={styles.heading}>
+          <AppText variant="caption" color="textSecondary" numberOfLines={1} isCompact style={styles.caption}>
+            <AppText variant="captionStrong" color="accent" isCompact>
+              {describeLines(lines, isMilestone)}
+            </AppText>
+            {` · ${describePosition(anchor, isLinkedToPrevious)}`}
           </AppText>
-          {` · ${describePosition(anchor, isLinkedToPrevious)}`}
-        </AppText>
+          <IconButton icon="close" label="Stop adding" color="textSecondary" onPress={onClose} />
+        </View>
         <View style={styles.row}>
           {/* Only a multi-line input keeps the line breaks of pasted text. */}
           <AppTextInput
@@ -71,22 +74,19 @@ export function TaskComposer({ afterTaskId, onAdded, onClose }: TaskComposerProp
           <IconButton icon="arrow-up" label="Add" variant="filled" isDisabled={lines.length === 0} onPress={submit} />
         </View>
         <FieldError message={error} style={styles.error} />
-        <View style={styles.row}>
-          <View style={styles.chips}>
-            <Chip
-              label="Link to previous"
-              icon={isLinkedToPrevious ? 'checkmark' : 'link-outline'}
-              isSelected={isLinkedToPrevious}
-              onPress={() => composer.setIsLinkedToPrevious(!isLinkedToPrevious)}
-            />
-            <Chip
-              label="Milestone"
-              icon={isMilestone ? 'checkmark' : 'flag-outline'}
-              isSelected={isMilestone}
-              onPress={() => composer.setIsMilestone(!isMilestone)}
-            />
-          </View>
-          <IconButton icon="close" label="Stop adding" color="textSecondary" onPress={onClose} />
+        <View style={styles.chips}>
+          <Chip
+            label="Link to previous"
+            icon={isLinkedToPrevious ? 'checkmark' : 'link-outline'}
+            isSelected={isLinkedToPrevious}
+            onPress={() => composer.setIsLinkedToPrevious(!isLinkedToPrevious)}
+          />
+          <Chip
+            label="Milestone"
+            icon={isMilestone ? 'checkmark' : 'flag-outline'}
+            isSelected={isMilestone}
+            onPress={() => composer.setIsMilestone(!isMilestone)}
+          />
         </View>
       </View>
     </View>
@@ -105,12 +105,12 @@ const useStyles = createThemedStyles((colors) =>
       width: '100%',
       maxWidth: sizes.maxContentWidth,
       alignSelf: 'center',
-      paddingTop: 10,
       paddingBottom: 2,
       paddingLeft: spacing.md,
       paddingRight: spacing.sm,
     },
-    caption: { marginHorizontal: spacing.xs, marginBottom: 6 },
+    heading: { flexDirection: 'row', alignItems: 'center' },
+    caption: { flex: 1, marginLeft: spacing.xs },
     row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.xs },
     input: {
       flex: 1,
@@ -126,6 +126,6 @@ const useStyles = createThemedStyles((colors) =>
     },
     invalid: { borderColor: colors.red },
     error: { marginTop: spacing.xs },
-    chips: { flex: 1, flexDirection: 'row', gap: 6 },
+    chips: { flexDirection: 'row', gap: 6 },
   }),
 );

@@ -27,8 +27,9 @@ export function ScheduleFields({ node, form }: ScheduleFieldsProps): ReactNode {
   const { values, fieldErrors, changeSchedule } = form;
   const project = useProject();
   const constraintTypes = node.isSummary ? SUMMARY_CONSTRAINT_TYPES : CONSTRAINT_TYPES;
-  const hasOwnDuration =
-    !node.isSummary && values.type !== 'milestone' && !(values.type === 'summary' && values.durationDays === 0);
+  const isMilestone =
+    values.type === 'milestone' ||
+    (values.type === 'summary' && node.task.type === 'milestone' && values.durationDays === 0);
 
   function changeConstraintType(constraintType: ConstraintType): void {
     // A new constraint starts on the task's own date, so choosing it moves nothing.
@@ -48,7 +49,7 @@ export function ScheduleFields({ node, form }: ScheduleFieldsProps): ReactNode {
           value={formatDays(getSchedule(project).workingTime.toDays(node.durationMinutes))}
         />
       )}
-      {hasOwnDuration && (
+      {!node.isSummary && !isMilestone && (
         <DaysRow
           title="Duration"
           icon="hourglass-outline"

@@ -8,6 +8,7 @@ import { useProject } from '@/state/project-context';
 import { spacing } from '@/theme';
 
 import { Button } from '../common/Button';
+import { Card } from '../common/Card';
 import { FieldError } from '../common/FieldError';
 import { Header } from '../common/Header';
 import { Screen, ScreenScrollView } from '../common/Screen';
@@ -50,7 +51,13 @@ export function TaskEditor({ node, onClosing }: TaskEditorProps): ReactNode {
     <Screen
       header={<Header title={title} leaveButton="close" onSave={form.saveTask} />}
       // In the footer it stays in view for every field, and moves no control from under the thumb when it appears.
-      footer={isFinishMoved && <FinishChangeNote project={project} editedProject={preview.project} />}
+      footer={
+        isFinishMoved && (
+          <Card>
+            <FinishChangeNote project={project} editedProject={preview.project} />
+          </Card>
+        )
+      }
     >
       <ScreenScrollView ref={scrollRef}>
         <TaskHeading savedTask={task} form={form} />
