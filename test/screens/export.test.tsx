@@ -111,12 +111,13 @@ test('a range without tasks says so and cannot be shared', async () => {
   expect(screen.getByLabelText('Share PDF')).toBeDisabled();
 });
 
-test('an image is shared once its preview is laid out', async () => {
+test('an image is captured once its full-size view is laid out', async () => {
   const { services } = await renderProject(project, 'export');
   await selectSegment('Export as', 'Image');
 
+  await press('Share image');
   fireEvent(screen.getByTestId('export-image'), 'layout');
-  await share('Share image');
+  await advanceTime(500);
 
   expect(services.shareSheet.sharedFiles).toMatchObject([{ name: 'Site north east.png', mimeType: 'image/png' }]);
 });

@@ -6,6 +6,9 @@ import { lightColors, spacing } from '@/theme';
 import { ListRow, type ListRowProps } from './ListRow';
 import { useColors } from './theme-context';
 
+// Some implementations of Switch colour the thumb of the on state separately.
+const THUMB_COLORS = { thumbColor: lightColors.surface, activeThumbColor: lightColors.surface };
+
 interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon'> {
   isOn: boolean;
   onChange(isOn: boolean): void;
@@ -22,7 +25,7 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): Reac
           value={isOn}
           onValueChange={onChange}
           trackColor={{ false: colors.baseline, true: colors.accent }}
-          thumbColor={lightColors.surface}
+          {...THUMB_COLORS}
           style={styles.switch}
         />
       }

@@ -12,8 +12,8 @@ import { ExportFrame } from './ExportFrame';
 import { useShareExport } from './use-share-export';
 
 const FORMAT_PURPOSES: Record<FormatId, string> = {
-  gan: 'For another phone, a backup, or updates to merge back',
-  mspdi: 'For Microsoft Project, ProjectLibre and most planning tools',
+  gan: 'For another phone, merging or a backup',
+  mspdi: 'For Microsoft Project and ProjectLibre',
   mpx: 'For older planning tools',
   planner: 'For GNOME Planner',
   ganttproject: 'For GanttProject on a computer',

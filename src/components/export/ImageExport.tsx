@@ -1,9 +1,10 @@
 import { useRef, useState, type ReactNode } from 'react';
-import { PixelRatio, ScrollView, StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 
 import { buildPage } from '@/lib/print/build-page';
 import { getImageScale } from '@/lib/print/print-limits';
 import { useServices } from '@/services/services-context';
+import { yieldToUi } from '@/state/yield-to-ui';
 import { lightColors, spacing } from '@/theme';
 
 import { AppText } from '../common/AppText';
@@ -12,12 +13,10 @@ import { Notice } from '../common/Notice';
 import { ChartOptionRows } from './ChartOptionRows';
 import { ExportFrame } from './ExportFrame';
 import { NoRowsNotice } from './NoRowsNotice';
+import { PagePreview } from './PagePreview';
 import { PageView } from './PageView';
-import { PreviewFrame } from './PreviewFrame';
 import { usePrintLayout, type ChartExport } from './use-chart-export';
 import { useShareExport } from './use-share-export';
-
-const PREVIEW_HEIGHT = 250;
 
 export function ImageExport({ choices, updateChoices, onChoosePdf }: ChartExport & { onChoosePdf(): void }): ReactNode {
   const { viewCapture } = useServices();
@@ -25,7 +24,14 @@ export function ImageExport({ choices, updateChoices, onChoosePdf }: ChartExport
   const layout = usePrintLayout(choices, 'image');
   const imageScale = getImageScale(layout);
   const imageRef = useRef<View>(null);
-  const [isLaidOut, setIsLaidOut] = useState(false);
+  const [pendingCapture, setPendingCapture] = useState<{ onLaidOut(): void } | null>(null);
+
+  /** A capture has its view's size in physical pixels, so a full-size view is mounted for as long as it takes. */
+  async function captureImage(): Promise<Uint8Array> {
+    await new Promise<void>((resolve) => setPendingCapture({ onLaidOut: () => resolve() }));
+    await yieldToUi();
+    return viewCapture.capturePng(imageRef).finally(() => setPendingCapture(null));
+  }
 
   function renderPreview(): ReactNode {
     if (layout.pageCount === 0) return <NoRowsNotice />;
@@ -41,24 +47,22 @@ export function ImageExport({ choices, updateChoices, onChoosePdf }: ChartExport
         </Notice>
       );
     }
-    // The capture has the view's size in physical pixels, so the preview shows it at that size and scrolls.
+    const page = buildPage(layout, 0);
     return (
       <>
-        <PreviewFrame aria-label="Preview of the image" style={styles.frame}>
-          <ScrollView nestedScrollEnabled>
-            <ScrollView horizontal>
-              <View
-                ref={imageRef}
-                testID="export-image"
-                collapsable={false}
-                onLayout={() => setIsLaidOut(true)}
-                style={styles.image}
-              >
-                <PageView page={buildPage(layout, 0)} scale={imageScale / PixelRatio.get()} />
-              </View>
-            </ScrollView>
-          </ScrollView>
-        </PreviewFrame>
+        <PagePreview label="Preview of the image" page={page}>
+          {pendingCapture !== null && (
+            <View
+              ref={imageRef}
+              testID="export-image"
+              collapsable={false}
+              onLayout={pendingCapture.onLaidOut}
+              style={styles.image}
+            >
+              <PageView page={page} scale={imageScale / PixelRatio.get()} />
+            </View>
+          )}
+        </PagePreview>
         <AppText variant="caption" color="textSecondary" style={styles.caption}>
           {Math.round(layout.pageWidth * imageScale)} × {Math.round(layout.pageHeight * imageScale)} pixels
         </AppText>
@@ -69,10 +73,8 @@ export function ImageExport({ choices, updateChoices, onChoosePdf }: ChartExport
   return (
     <ExportFrame
       shareLabel="Share image"
-      isDisabled={isExporting || !isLaidOut || imageScale === null || layout.pageCount === 0}
-      onShare={() =>
-        shareExport({ extension: 'png', mimeType: 'image/png', createBytes: () => viewCapture.capturePng(imageRef) })
-      }
+      isDisabled={isExporting || imageScale === null || layout.pageCount === 0}
+      onShare={() => shareExport({ extension: 'png', mimeType: 'image/png', createBytes: captureImage })}
     >
       {renderPreview()}
       <ChartOptionRows layout={layout} choices={choices} updateChoices={updateChoices} />
@@ -81,7 +83,6 @@ export function ImageExport({ choices, updateChoices, onChoosePdf }: ChartExport
 }
 
 const styles = StyleSheet.create({
-  frame: { height: PREVIEW_HEIGHT, backgroundColor: lightColors.surface },
-  image: { backgroundColor: lightColors.surface },
+  image: { position: 'absolute', top: 0, left: 0, backgroundColor: lightColors.surface },
   caption: { paddingVertical: spacing.md, textAlign: 'center' },
 });

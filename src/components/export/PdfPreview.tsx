@@ -7,25 +7,17 @@ import { spacing } from '@/theme';
 
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
-import { PageView } from './PageView';
-import { PreviewFrame } from './PreviewFrame';
+import { PagePreview } from './PagePreview';
 
 /** One page at a time. `layout` must have at least one. */
 export function PdfPreview({ layout }: { layout: PrintLayout }): ReactNode {
-  const { pageCount, pageWidth, pageHeight } = layout;
-  const [frameWidth, setFrameWidth] = useState(0);
+  const { pageCount } = layout;
   const [chosenIndex, setChosenIndex] = useState(0);
   const pageIndex = Math.min(chosenIndex, pageCount - 1);
   const pageLabel = `Page ${pageIndex + 1} of ${pageCount}`;
   return (
     <>
-      <PreviewFrame
-        aria-label={`Preview of ${pageLabel.toLowerCase()}`}
-        style={{ aspectRatio: pageWidth / pageHeight }}
-        onLayout={({ nativeEvent }) => setFrameWidth(nativeEvent.layout.width)}
-      >
-        {frameWidth > 0 && <PageView page={buildPage(layout, pageIndex)} scale={frameWidth / pageWidth} />}
-      </PreviewFrame>
+      <PagePreview label={`Preview of ${pageLabel.toLowerCase()}`} page={buildPage(layout, pageIndex)} />
       <View style={styles.pager}>
         <IconButton
           icon="chevron-back"
