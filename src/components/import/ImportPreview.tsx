@@ -18,7 +18,7 @@ import { WarningList } from './WarningList';
 
 const DATE_MODES: { mode: DateMode; title: string; meaning: string }[] = [
   { mode: 'keep', title: 'Keep the file’s dates', meaning: 'As the sender saw them' },
-  { mode: 'recalculate', title: 'Recalculate', meaning: 'From links, durations and constraints only' },
+  { mode: 'recalculate', title: 'Recalculate', meaning: 'From links and durations' },
 ];
 
 interface ImportPreviewProps {
