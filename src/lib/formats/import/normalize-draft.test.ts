@@ -78,6 +78,12 @@ describe('missing values', () => {
     expect(importDraftSpec(spec).project.start).toBe('2027-01-06');
   });
 
+  test('a project start after most tasks moves to the first of them', () => {
+    const { project, warningCodes } = importDraftSpec({ start: '2027-01-11', tasks: { A: getJanuarySpan(6, 7) } });
+
+    expect([project.start, warningCodes]).toEqual(['2027-01-06', ['project-start-moved']]);
+  });
+
   test('actual dates come from the stored dates', () => {
     const { tasks } = importDraftSpec({ tasks: { A: { ...getJanuarySpan(6, 8), percentComplete: 100 } } });
 

@@ -4,16 +4,16 @@ import { getMinorDigits, toMajorUnits } from '../../model/money';
 import { findCountViolation, findLimitViolation } from '../../model/project-limits';
 import { currencySchema } from '../../model/record-schemas';
 import { createProject } from '../../model/records';
-import type { IsoDate, Project } from '../../model/types';
+import type { Project } from '../../model/types';
 import type { FileWarning, ProjectDraft } from '../draft';
 import { refuseViolation } from '../unreadable-file-error';
 import { createWarningCollector, describeCount } from '../warning-collector';
-import { toSupportedDate } from './draft-instants';
 import type { ImportOptions } from './import-types';
 import { normalizeCalendar } from './normalize-calendar';
 import { normalizeDependencies } from './normalize-dependencies';
 import { normalizeResources, type NormalizedResources } from './normalize-resources';
-import { normalizeTasks, type NormalizedTasks } from './normalize-tasks';
+import { normalizeTasks } from './normalize-tasks';
+import { findProjectStart } from './project-start';
 import { REPAIR_WARNINGS } from './repair-warnings';
 import { resolveCalculatedValues } from './resolve-calculated-values';
 import type { StoredDates } from './stored-dates';
@@ -25,16 +25,6 @@ export interface NormalizedDraft {
   /** By task index. */
   storedDates: StoredDates[];
   warnings: FileWarning[];
-}
-
-function findEarliestDate({ tasks, storedDates }: NormalizedTasks): IsoDate | undefined {
-  let earliestDate: IsoDate | undefined;
-  tasks.forEach(({ actualStart }, index) => {
-    const stored = storedDates[index].start ?? storedDates[index].finish;
-    const date = stored === null ? actualStart : toSupportedDate(stored.day);
-    if (date !== null && (earliestDate === undefined || date < earliestDate)) earliestDate = date;
-  });
-  return earliestDate;
 }
 
 function listSummaryCostWarnings({ summaryCosts }: NormalizedResources, currency: string): FileWarning[] {
@@ -76,7 +66,7 @@ export function* normalizeDraft(draft: ProjectDraft, options: ImportOptions): Jo
   const unresolvedProject = createProject({
     id: createId(),
     name,
-    start: repairs.repairDate(draft.start, name) ?? findEarliestDate(normalizedTasks) ?? options.today,
+    start: findProjectStart(repairs.repairDate(draft.start, name), normalizedTasks, context) ?? options.today,
     statusDate: repairs.repairDate(draft.statusDate, name) ?? null,
     isStatusDateApplied: false,
     currency,

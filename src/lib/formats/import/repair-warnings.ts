@@ -38,6 +38,10 @@ export const REPAIR_WARNINGS = {
     getMessage: () => 'The calendar had no working weekday',
     detail: 'Your default working days are used',
   },
+  'project-start-moved': {
+    getMessage: () => 'Most tasks lie before the project’s start date',
+    detail: 'The project now starts with its first task',
+  },
   'invalid-currency': {
     getMessage: () => 'The currency was not recognized',
     detail: 'Amounts are shown in your default currency',
