@@ -57,7 +57,10 @@ test('a link into a summary is reduced for the earliest descendant', () => {
 });
 
 test('a start before the project start uses MSO', () => {
-  const { tasks, warningCodes } = importDraftSpec({ start: '2027-01-11', tasks: { A: getJanuarySpan(6, 7), B: getJanuarySpan(11, 11) } });
+  const { tasks, warningCodes } = importDraftSpec({
+    start: '2027-01-11',
+    tasks: { A: getJanuarySpan(6, 7), B: getJanuarySpan(11, 11) },
+  });
 
   expect([tasks.A.constraintType, warningCodes]).toEqual(['MSO', ['fixed-date-added']]);
 });
