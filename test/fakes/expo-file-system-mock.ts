@@ -48,7 +48,11 @@ class Entry {
   uri: string;
 
   constructor(parent: string | Entry, ...names: string[]) {
-    this.uri = [typeof parent === 'string' ? parent : parent.uri, ...names.map(encodeURIComponent)].join('/');
+    this.uri = [
+      typeof parent === 'string' ? parent : parent.uri,
+      ...names.map((name) => name.replaceAll(' ', '%20')),
+    ].join('/');
+    if (/[[\]^|]/.test(this.uri)) throw new Error(`Illegal character in ${this.uri}`);
     if (!this.uri.includes('://')) throw new Error(`URI is not absolute: ${this.uri}`);
   }
 

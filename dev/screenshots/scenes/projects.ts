@@ -57,7 +57,7 @@ test('damaged file and full disk', async ({ page }) => {
   await page.evaluate((key) => localStorage.setItem(key, 'true'), DISK_FULL_KEY);
   await tapButton(page, /^Actions for Example/);
   await tapButton(page, 'Duplicate');
-  await tapButton(page, /^Example: café fit-out copy/);
+  await tapButton(page, /^Example café refit copy/);
   await captureScreen(page, 'save-failure');
 });
 
@@ -75,6 +75,7 @@ test('settings', async ({ page }) => {
   await openApp(page, { url: '/settings' });
   await captureScreen(page, 'settings');
   await tapButton(page, /^Currency/);
+  await page.getByLabel('Search by name or code').waitFor();
   await captureScreen(page, 'settings-currency');
 });
 

@@ -1,4 +1,4 @@
-import { createFileName } from '@/lib/formats/file-name';
+import { getExportFileName } from '@/lib/formats/export/file-name';
 import { serializeProject } from '@/lib/formats/gan/gan-document';
 import { encodeUtf8 } from '@/lib/formats/text-codec';
 import { useServices } from '@/services/services-context';
@@ -21,7 +21,7 @@ export function useShareProject(): (projectId: string, name: string) => Promise<
       () => readRawBytes(projectId),
     );
     if (bytes === null) return false;
-    await shareSheet.shareFile({ name: createFileName(name, '.gan'), mimeType: 'application/octet-stream', bytes });
+    await shareSheet.shareFile({ name: getExportFileName(name, 'gan'), mimeType: 'application/octet-stream', bytes });
     return true;
   }
 

@@ -92,7 +92,7 @@ export function buildExampleProject({ today, currency, createdAt, createId }: Ex
 
   const plan = createProject({
     id: createId(),
-    name: 'Example: café fit-out',
+    name: 'Example café refit',
     start,
     currency,
     createdAt,

@@ -42,5 +42,7 @@ export function describeSummary(
 ): string {
   if (taskCount === 0) return 'No tasks yet';
   const verb = percentComplete === 100 ? 'Finished' : 'Finishes';
-  return `${verb} ${format.formatDay(finishDay)} · ${formatCount(taskCount, 'task')}`;
+  // A narrow card wraps this line, and must not part the count from its noun.
+  const count = formatCount(taskCount, 'task').replace(' ', '\u00a0');
+  return `${verb} ${format.formatDay(finishDay)} · ${count}`;
 }

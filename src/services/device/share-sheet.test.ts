@@ -22,6 +22,12 @@ test('shares a cache file under its final name, with its MIME type', async () =>
   expect(shareAsync).toHaveBeenCalledWith(FILE_URI, expect.objectContaining({ mimeType: 'text/csv' }));
 });
 
+test('a name with square brackets is kept', async () => {
+  await createShareSheet().shareFile({ ...FILE, name: 'Plan [draft].csv' });
+
+  expect(decodeURIComponent(shareAsync.mock.lastCall[0])).toBe('file:///cache/exports/share-id/Plan [draft].csv');
+});
+
 test('the file outlives the sheet', async () => {
   await createShareSheet().shareFile(FILE);
 

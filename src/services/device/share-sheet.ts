@@ -21,7 +21,8 @@ export function createShareSheet(): ShareSheet {
         // The receiver sees the file's own name, so a directory per share keeps equal names apart.
         const directory = new Directory(Paths.cache, EXPORT_DIRECTORY_NAME, randomUUID());
         directory.create({ intermediates: true });
-        const file = new File(directory, name);
+        // The library's own joining leaves square brackets unescaped, and Android refuses them in a URI.
+        const file = new File(`${directory.uri.replace(/\/$/, '')}/${encodeURIComponent(name)}`);
         writeFileCompletely(file, bytes);
         await shareAsync(file.uri, { mimeType, dialogTitle: name });
       } finally {
