@@ -1,4 +1,4 @@
-import { test, type Page } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
 import { buildProject, type ProjectSpec } from '@test/builders/build-project';
 
 import { openProject } from '../../../e2e/support/open-app';
@@ -119,6 +119,7 @@ for (const suffix of ['', ' @wide']) {
     await openPlan(page, 'resources?view=load');
     await captureScreen(page, 'load');
     await tapButton(page, /^Electricians, Wed.* 10 Mar, 3.0/);
+    await expect(page.getByRole('button', { name: 'Preview a fix' })).toBeInViewport({ ratio: 1 });
     await captureScreen(page, 'load-sheet');
     await tapButton(page, 'Preview a fix');
     await captureScreen(page, 'leveling-one');

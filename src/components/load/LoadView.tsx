@@ -15,7 +15,7 @@ import { LoadGrid } from './LoadGrid';
 import { OverloadList } from './OverloadList';
 
 const MIN_SIDE_BY_SIDE_WIDTH = 640;
-const SIDE_LIST_WIDTH = 300;
+const SIDE_LIST_WIDTH = 330;
 /** Of the height, when the list is under the grid. */
 const MAX_GRID_SHARE = 0.62;
 

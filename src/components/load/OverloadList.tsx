@@ -76,7 +76,7 @@ export function OverloadList({ onSelect }: { onSelect(cell: CellAddress): void }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  header: { flexDirection: 'row', alignItems: 'center' },
+  header: { flexDirection: 'row', alignItems: 'center', paddingBottom: spacing.xs },
   levelButton: {
     minHeight: sizes.touchTarget,
     marginTop: spacing.md,

@@ -31,7 +31,8 @@ export function useLoadColumns(project: Project, initialDay: EpochDay, visibleCo
   const { startDay, finishDay } = getSchedule(project);
   const workingDays = getWorkingDays(project.calendar);
   const firstIndex = workingDays.getIndex(startDay);
-  const columnCount = Math.max(visibleCount, workingDays.countDays(startDay, finishDay));
+  const planDayCount = workingDays.countDays(startDay, finishDay);
+  const columnCount = Math.max(visibleCount, planDayCount);
   const maxScrollColumn = columnCount - visibleCount;
 
   const getScrollColumn = useCallback(
@@ -49,14 +50,15 @@ export function useLoadColumns(project: Project, initialDay: EpochDay, visibleCo
       // An edit or a rotation can end the grid before the position.
       if (column > maxScrollColumn) scrollColumn.set(maxScrollColumn);
       if (Math.abs(column - sharedAnchor.get()) <= MARGIN_COUNT / 2) return;
-      sharedAnchor.set(Math.round(column));
-      scheduleOnRN(setAnchor, Math.round(column));
+      const nextAnchor = Math.round(column);
+      sharedAnchor.set(nextAnchor);
+      scheduleOnRN(setAnchor, nextAnchor);
     },
     [maxScrollColumn],
   );
 
   const columns = useMemo(() => {
-    const firstColumn = Math.max(0, Math.min(anchor, maxScrollColumn) - MARGIN_COUNT);
+    const firstColumn = clamp(anchor - MARGIN_COUNT, 0, maxScrollColumn);
     const endColumn = Math.min(columnCount, anchor + visibleCount + MARGIN_COUNT);
     return Array.from({ length: endColumn - firstColumn }, (_, index) => ({
       day: workingDays.getDay(firstIndex + firstColumn + index),
@@ -65,11 +67,12 @@ export function useLoadColumns(project: Project, initialDay: EpochDay, visibleCo
   }, [anchor, columnCount, maxScrollColumn, visibleCount, workingDays, firstIndex]);
 
   function revealDay(day: EpochDay): void {
-    const visibleColumn = workingDays.getIndex(day) - firstIndex - scrollColumn.get();
+    const currentColumn = scrollColumn.get();
+    const visibleColumn = workingDays.getIndex(day) - firstIndex - currentColumn;
     if (visibleColumn >= 0 && visibleColumn <= visibleCount - 1) return;
     const column = getScrollColumn(day);
     // Animating across a long plan would draw every column on the way.
-    const isNear = Math.abs(column - scrollColumn.get()) <= MARGIN_COUNT;
+    const isNear = Math.abs(column - currentColumn) <= MARGIN_COUNT;
     scrollColumn.set(isNear ? withTiming(column, { duration: motion.enter }) : column);
     sharedAnchor.set(column);
     setAnchor(column);
