@@ -61,7 +61,7 @@ export function StatusDateTitle(): ReactNode {
       {overlay === 'menu' && (
         <MenuSheet
           title="Status date"
-          subtitle="Progress is measured on this day, and unfinished work is rescheduled from it."
+          subtitle="Unfinished work moves to this day"
           items={menuItems}
           onClose={() => setOverlay(null)}
         />

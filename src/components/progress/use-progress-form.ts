@@ -19,11 +19,11 @@ import {
 } from '@/lib/edits/progress-form';
 import { tryEdit, type EditResult } from '@/lib/edits/try-edit';
 import type { Task } from '@/lib/model/types';
-import { useServices } from '@/services/services-context';
 import { useToday } from '@/state/hooks';
 import { useProject } from '@/state/project-context';
 
 import { useApplyTrackingEdit } from '../overview/use-apply-tracking-edit';
+import { useAmountNotation } from '../resources/use-amount-notation';
 
 export interface ProgressFormState extends ProgressForm {
   context: ProgressContext;
@@ -45,10 +45,9 @@ export interface ProgressFormState extends ProgressForm {
 export function useProgressForm(task: Task): ProgressFormState {
   const project = useProject();
   const today = useToday();
-  const { locale } = useServices();
-  const decimalSeparator = locale.decimalSeparator === ',' ? ',' : '.';
+  const notation = useAmountNotation();
   const applyTrackingEdit = useApplyTrackingEdit();
-  const [initialForm] = useState(() => createProgressForm(project, task.id, decimalSeparator));
+  const [initialForm] = useState(() => createProgressForm(project, task.id, notation));
   const [form, setForm] = useState(initialForm);
   const [saveError, setSaveError] = useState<EditError | null>(null);
 
@@ -87,7 +86,7 @@ export function useProgressForm(task: Task): ProgressFormState {
       const isNewlyDone = task.percentComplete < 100 && resolveDraftFields(draft, context).percentComplete === 100;
       const result = applyTrackingEdit(
         `update ${task.name}`,
-        (savedProject) => saveProgressForm(savedProject, { ...form, draft }, context, decimalSeparator),
+        (savedProject) => saveProgressForm(savedProject, { ...form, draft }, context, notation),
         `${task.name} ${isNewlyDone ? 'is done' : 'updated'}`,
       );
       setSaveError(result.ok ? null : result.error);

@@ -1,10 +1,7 @@
-import { formatDecimal } from '../formats/export/format-decimal';
 import { getTaskAssignments } from '../model/assignment-index';
-import { toMajorUnits } from '../model/money';
 import { getTask } from '../model/outline';
 import type { Project } from '../model/types';
-import { parseMoney } from '../text/parse-money';
-import type { DecimalSeparator } from '../text/parse-number';
+import { formatAmountField, parseAmountField, type AmountNotation } from './amount-fields';
 import { setActualCost } from './assignments';
 import { EditError } from './edit-error';
 import { applyProgressChange, getProgressFields, type ProgressContext, type ProgressFields } from './progress';
@@ -27,14 +24,11 @@ export interface ProgressForm {
   notes: string;
 }
 
-export function createProgressForm(project: Project, taskId: string, decimalSeparator: DecimalSeparator): ProgressForm {
+export function createProgressForm(project: Project, taskId: string, notation: AmountNotation): ProgressForm {
   const task = getTask(project, taskId);
   const costTexts: Record<string, string> = {};
   for (const { id, actualCost } of getTaskAssignments(project, taskId)) {
-    costTexts[id] =
-      actualCost === null
-        ? ''
-        : formatDecimal(toMajorUnits(actualCost, project.currency)).replace('.', decimalSeparator);
+    costTexts[id] = formatAmountField(actualCost, 'optional-money', notation);
   }
   return { draft: { fields: getProgressFields(task), daysLeft: null }, costTexts, notes: task.notes };
 }
@@ -54,16 +48,11 @@ export function saveProgressDraft(project: Project, draft: ProgressDraft, contex
   return replaceTaskFields(project, context.plannedNode.task.id, resolveDraftFields(draft, context));
 }
 
-function saveCostText(
-  project: Project,
-  assignmentId: string,
-  text: string,
-  decimalSeparator: DecimalSeparator,
-): Project {
-  // The assignment schema refuses NaN with its message for an amount.
-  const actualCost = text.trim() === '' ? null : (parseMoney(text, project.currency, decimalSeparator) ?? NaN);
+function saveCostText(project: Project, assignmentId: string, text: string, notation: AmountNotation): Project {
+  const amount = parseAmountField(text, 'optional-money', notation);
   try {
-    return setActualCost(project, assignmentId, actualCost);
+    if ('error' in amount) throw new EditError(amount.error);
+    return setActualCost(project, assignmentId, amount.value);
   } catch (error) {
     if (!(error instanceof EditError)) throw error;
     throw new EditError(error.message, { fieldErrors: { [assignmentId]: error.message } });
@@ -75,11 +64,11 @@ export function saveProgressForm(
   project: Project,
   form: ProgressForm,
   context: ProgressContext,
-  decimalSeparator: DecimalSeparator,
+  notation: AmountNotation,
 ): Project {
   let editedProject = saveProgressDraft(project, form.draft, context);
   for (const [assignmentId, text] of Object.entries(form.costTexts)) {
-    editedProject = saveCostText(editedProject, assignmentId, text, decimalSeparator);
+    editedProject = saveCostText(editedProject, assignmentId, text, notation);
   }
   return replaceTaskFields(editedProject, context.plannedNode.task.id, { notes: form.notes });
 }

@@ -3,8 +3,8 @@ import type { DisplayFormat } from './display-format';
 
 const SUFFIXES = ['k', 'M', 'B', 'T'];
 
-/** Returns an amount in at most five characters, with no currency symbol: "500", "34.0k", "125k" or "1.2M". */
-export function formatCompactAmount(minorUnits: number, currency: string, format: DisplayFormat): string {
+/** Returns the amount rounded to three significant digits and at most one decimal, with the suffix of its scale. */
+function scaleAmount(minorUnits: number, currency: string): { amount: number; suffix: string } {
   let amount = toMajorUnits(minorUnits, currency);
   let suffix = '';
   for (const nextSuffix of SUFFIXES) {
@@ -12,12 +12,17 @@ export function formatCompactAmount(minorUnits: number, currency: string, format
     amount /= 1000;
     suffix = nextSuffix;
   }
-  const hasDecimal = amount < 99.95 && (suffix !== '' || !Number.isInteger(amount));
-  return format.formatNumber(amount, hasDecimal ? 1 : 0) + suffix;
+  return { amount: amount < 100 ? Math.round(amount * 10) / 10 : Math.round(amount), suffix };
 }
 
-/** Returns "$81.6k" or "81,6k €". Intl has no compact notation on iOS, so the amount replaces a formatted zero. */
+/** Returns an amount for a table column, with no currency symbol: "500", "34.0k", "125k" or "1.2M". */
+export function formatCompactAmount(minorUnits: number, currency: string, format: DisplayFormat): string {
+  const { amount, suffix } = scaleAmount(minorUnits, currency);
+  return format.formatNumber(amount, suffix !== '' && amount < 100 ? 1 : undefined) + suffix;
+}
+
+/** Returns "$80k" or "81,6k €". Intl has no compact notation on iOS, so the amount replaces a formatted zero. */
 export function formatCompactMoney(minorUnits: number, currency: string, format: DisplayFormat): string {
-  const amountText = formatCompactAmount(minorUnits, currency, format);
-  return format.formatMoney(0, currency).replace(format.formatNumber(0), amountText);
+  const { amount, suffix } = scaleAmount(minorUnits, currency);
+  return format.formatMoney(0, currency).replace(format.formatNumber(0), format.formatNumber(amount) + suffix);
 }

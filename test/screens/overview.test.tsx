@@ -1,0 +1,193 @@
+import { buildEarnedValueProject } from '@test/builders/baselined-project';
+import { buildProject, type ProjectSpec } from '@test/builders/build-project';
+import { getDates } from '@test/builders/schedule-queries';
+import { advanceTime, renderProject } from '@test/support/render-app';
+import { pickDate, press, pressText } from '@test/support/user-actions';
+import { act, screen } from '@testing-library/react-native';
+
+import { getTask } from '@/lib/model/outline';
+
+const TODAY = '2027-01-06';
+
+const SITE_PLAN: ProjectSpec = {
+  statusDate: TODAY,
+  tasks: { Dig: { durationDays: 5, percentComplete: 40, actualStart: '2027-01-04' }, Pour: 2, Fence: 4, Poured: 0 },
+  dependencies: [
+    ['Dig', 'Pour'],
+    ['Pour', 'Poured'],
+  ],
+  resources: { Diggers: {}, Fencers: {} },
+  assignments: [
+    ['Dig', 'Diggers'],
+    ['Fence', 'Fencers'],
+  ],
+};
+
+function renderOverview(spec: ProjectSpec = SITE_PLAN, today = TODAY) {
+  return renderProject(buildProject(spec), 'overview', { today });
+}
+
+test('lists the tasks that are active on the status date, and the coming milestones', async () => {
+  await renderOverview();
+
+  expect(screen.getByLabelText('Dig, Diggers · Until Fri 8 Jan, 40%, critical')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Poured, Tue 12 Jan, in 6 days, critical')).toBeOnTheScreen();
+  expect(screen.queryByText('Pour')).toBeNull();
+});
+
+test('a late task shows when it was due and by how much it is late', async () => {
+  await renderOverview({ statusDate: TODAY, tasks: { Survey: 1 } });
+
+  expect(screen.getByLabelText('Survey, Was due Mon 4 Jan, +2 days')).toBeOnTheScreen();
+});
+
+test('a day with no work shows what starts next', async () => {
+  await renderOverview({ tasks: { Survey: 1 } }, '2027-01-01');
+
+  expect(screen.getByText('No work is planned for this day')).toBeOnTheScreen();
+  expect(screen.getByText('Starts Mon 4 Jan')).toBeOnTheScreen();
+});
+
+test('an empty project leads to the Gantt tab', async () => {
+  const app = await renderOverview({});
+
+  await press('Add tasks');
+
+  expect(app.getPathname()).toBe('/project/project-1/gantt');
+});
+
+test('the resource filter narrows the lists', async () => {
+  await renderOverview();
+
+  await press(/^Filter by resource/);
+  await press('Fencers');
+
+  expect(screen.getByText('Fence')).toBeOnTheScreen();
+  expect(screen.queryByText('Dig')).toBeNull();
+});
+
+test('thousands of late tasks render only a window of rows', async () => {
+  const tasks = Object.fromEntries(Array.from({ length: 2000 }, (_item, index) => [`Task ${index}`, 1]));
+
+  await renderOverview({ tasks });
+
+  expect(screen.getAllByText('Was due Mon 4 Jan').length).toBeLessThan(60);
+});
+
+describe('marking a task done', () => {
+  test('acceptance check 8: Mark done finishes it on the status date and reschedules its successors', async () => {
+    const app = await renderOverview(SITE_PLAN, '2027-01-07');
+
+    await press(/^Dig,/);
+    await press('Mark done');
+
+    expect(getTask(app.getProject(), 'Dig')).toMatchObject({ percentComplete: 100, actualFinish: TODAY });
+    expect(getDates(app.getProject(), 'Pour')).toEqual(['2027-01-07', '2027-01-08']);
+    expect(screen.getByRole('checkbox', { name: 'Mark Dig done' })).toBeChecked();
+  });
+
+  test('the check control does it in one tap, and tells the effect on the finish', async () => {
+    const app = await renderOverview();
+
+    await press('Mark Dig done');
+
+    expect(getTask(app.getProject(), 'Dig').actualFinish).toBe(TODAY);
+    expect(screen.getByText('Project finishes 1 day earlier')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['Undo', () => pressText('Undo')],
+    ['unchecking it straight away', () => press('Mark Dig done')],
+  ])('%s restores the earlier percent', async (_description, revert) => {
+    const app = await renderOverview();
+    await press('Mark Dig done');
+
+    await revert();
+
+    expect(getTask(app.getProject(), 'Dig').percentComplete).toBe(40);
+  });
+
+  test('unchecking it after another edit opens its progress and reverts nothing', async () => {
+    const app = await renderOverview();
+    await press('Mark Dig done');
+    await press('Mark Fence done');
+
+    await press('Mark Dig done');
+
+    expect(app.getPathname()).toBe('/project/project-1/progress/Dig');
+    expect(getTask(app.getProject(), 'Fence').percentComplete).toBe(100);
+  });
+});
+
+describe('health', () => {
+  test.each([
+    [44, 'Off track', 'Less work is done than planned: SPI is 0.88'],
+    [45, 'At risk', 'Less work is done than planned: SPI is 0.90'],
+    [49, 'At risk', 'Less work is done than planned: SPI is 0.98'],
+    [50, 'On track', 'No late milestones or overloads'],
+  ])('%d percent done when half is planned is %s', async (percentComplete, expectedLabel, expectedReason) => {
+    await renderProject(buildEarnedValueProject(percentComplete), 'overview');
+
+    expect(screen.getByText(expectedLabel)).toBeOnTheScreen();
+    expect(screen.getByText(expectedReason)).toBeOnTheScreen();
+  });
+
+  test('an overload is At risk, and is counted', async () => {
+    await renderOverview({
+      ...SITE_PLAN,
+      assignments: [
+        ['Dig', 'Diggers'],
+        ['Fence', 'Diggers'],
+      ],
+    });
+
+    expect(screen.getByText('At risk')).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Overloaded 1/)).toBeOnTheScreen();
+  });
+
+  test('a late milestone is Off track', async () => {
+    await renderOverview({ tasks: { Permit: 0 } });
+
+    expect(screen.getByText('Off track')).toBeOnTheScreen();
+    expect(screen.getByText('The milestone Permit is late')).toBeOnTheScreen();
+  });
+});
+
+describe('the status date', () => {
+  test('can be chosen from the title', async () => {
+    await renderOverview();
+
+    await press(/^Change status date/);
+    await pickDate('Choose a date', '2027-01-08');
+
+    expect(screen.getByText('Fri 8 January')).toBeOnTheScreen();
+  });
+
+  test('in the past can be moved to today', async () => {
+    const app = await renderOverview(SITE_PLAN, '2027-01-11');
+
+    await press('Move to today');
+
+    expect(app.getProject().statusDate).toBe('2027-01-11');
+    expect(screen.queryByLabelText('Move to today')).toBeNull();
+  });
+
+  test('of an imported plan moves unfinished work only when asked', async () => {
+    const app = await renderOverview({ ...SITE_PLAN, isStatusDateApplied: false });
+
+    await press('Reschedule unfinished work');
+
+    expect(getDates(app.getProject(), 'Fence')[0]).toBe(TODAY);
+    expect(screen.queryByLabelText('Reschedule unfinished work')).toBeNull();
+  });
+
+  test('when not set follows today as the app returns to the foreground', async () => {
+    const { services } = await renderOverview({ ...SITE_PLAN, statusDate: null });
+
+    services.clock.setToday('2027-01-11');
+    act(() => services.foreground.setForeground(true));
+    await advanceTime();
+
+    expect(screen.getByText('Mon 11 January')).toBeOnTheScreen();
+  });
+});
