@@ -81,7 +81,7 @@ test('clearing the baseline brings back the no-baseline text', async () => {
   expect(screen.getByText(NO_BASELINE_TEXT)).toBeOnTheScreen();
 });
 
-test('an empty project leads to the Gantt tab', async () => {
+test('an empty project closes the screen and leads to the Gantt tab', async () => {
   const app = await renderProject(buildProject(), 'baseline');
 
   await press('Add tasks first');

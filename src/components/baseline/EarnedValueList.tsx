@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { EarnedValueReport } from '@/lib/analysis/earned-value';
 import { getOutline } from '@/lib/model/outline';
@@ -14,14 +14,17 @@ import { ValueDetailSheet } from './ValueDetailSheet';
 import { ValueSummary } from './ValueSummary';
 import { ValueTableHeader, ValueTableRow, type ValueRow } from './ValueTableRow';
 
-function buildRows(tasks: Task[], report: EarnedValueReport): ValueRow[] {
+const COLUMN_HEADER = 'column-header';
+const STICKY_INDEXES = [0];
+
+function buildRows(tasks: Task[], report: EarnedValueReport): (ValueRow | typeof COLUMN_HEADER)[] {
   const { levels } = getOutline(tasks);
   const summaryRows = report.summaries.map(({ taskIndex, earnedValue }) => ({
     name: tasks[taskIndex].name,
     level: levels[taskIndex],
     earnedValue,
   }));
-  return [{ name: 'Project', level: 0, earnedValue: report.project }, ...summaryRows];
+  return [COLUMN_HEADER, { name: 'Project', level: 0, earnedValue: report.project }, ...summaryRows];
 }
 
 interface EarnedValueListProps {
@@ -38,7 +41,15 @@ export function EarnedValueList({ report, baselineSavedAt }: EarnedValueListProp
     <>
       <FlashList
         data={rows}
-        renderItem={({ item }) => <ValueTableRow row={item} currency={currency} onPress={() => setDetailRow(item)} />}
+        stickyHeaderIndices={STICKY_INDEXES}
+        getItemType={(item) => (item === COLUMN_HEADER ? item : 'row')}
+        renderItem={({ item }) =>
+          item === COLUMN_HEADER ? (
+            <ValueTableHeader currency={currency} />
+          ) : (
+            <ValueTableRow row={item} currency={currency} onPress={() => setDetailRow(item)} />
+          )
+        }
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
         ListHeaderComponent={
@@ -46,9 +57,6 @@ export function EarnedValueList({ report, baselineSavedAt }: EarnedValueListProp
             <StatusDateRow />
             <BaselineRows savedAt={baselineSavedAt} bac={report.project.bac} />
             <ValueSummary earnedValue={report.project} />
-            <View style={styles.tableHeader}>
-              <ValueTableHeader currency={currency} />
-            </View>
           </>
         }
       />
@@ -61,5 +69,4 @@ export function EarnedValueList({ report, baselineSavedAt }: EarnedValueListProp
 
 const styles = StyleSheet.create({
   content: { paddingBottom: spacing.xl },
-  tableHeader: { marginTop: spacing.sm },
 });

@@ -17,7 +17,9 @@ import { AppText } from '../common/AppText';
 import { useColors } from '../common/theme-context';
 
 const CHART_HEIGHT = 176;
-const MARKER_RADIUS = 5.5;
+const CIRCLE_RADIUS = 5;
+/** Larger than the circle, so that both show when the two values are equal. */
+const SQUARE_SIZE = 14;
 /** Keeps a marker at the edge of the plot inside the drawing. */
 const PLOT_INSET = 8;
 const AXIS_WIDTH = 52;
@@ -102,14 +104,14 @@ export function ValueChart({ earnedValue: { bac, pv, ev, ac } }: { earnedValue: 
               />
               <Line x1={markerX} x2={markerX} y1={0} y2={getY(0)} stroke={colors.accent} strokeDasharray="3 3" />
               <Rect
-                x={markerX - MARKER_RADIUS}
-                y={getY(ac) - MARKER_RADIUS}
-                width={2 * MARKER_RADIUS}
-                height={2 * MARKER_RADIUS}
+                x={markerX - SQUARE_SIZE / 2}
+                y={getY(ac) - SQUARE_SIZE / 2}
+                width={SQUARE_SIZE}
+                height={SQUARE_SIZE}
                 fill={colors.amber}
                 {...outline}
               />
-              <Circle cx={markerX} cy={getY(ev)} r={MARKER_RADIUS} fill={colors.taskDone} {...outline} />
+              <Circle cx={markerX} cy={getY(ev)} r={CIRCLE_RADIUS} fill={colors.taskDone} {...outline} />
             </Svg>
           )}
         </View>
@@ -128,7 +130,7 @@ export function ValueChart({ earnedValue: { bac, pv, ev, ac } }: { earnedValue: 
 }
 
 const styles = StyleSheet.create({
-  chart: { paddingHorizontal: spacing.lg },
+  chart: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   row: { flexDirection: 'row' },
   axis: { width: AXIS_WIDTH },
   gridLabel: { position: 'absolute' },

@@ -55,7 +55,7 @@ export function ValueTableHeader({ currency }: { currency: string }): ReactNode 
   const styles = useStyles();
   const isStacked = useIsStacked();
   return (
-    <View aria-hidden style={[styles.row, !isStacked && styles.inlineRow]}>
+    <View aria-hidden style={[styles.row, styles.header, !isStacked && styles.inlineRow]}>
       <AppText
         variant="caption"
         color="textSecondary"
@@ -113,6 +113,8 @@ const useStyles = createThemedStyles((colors) =>
       borderBottomWidth: StyleSheet.hairlineWidth,
       borderBottomColor: colors.separator,
     },
+    // Opaque, because rows scroll under it.
+    header: { backgroundColor: colors.surface },
     inlineRow: { flexDirection: 'row', alignItems: 'center' },
     inlineName: { flex: 1 },
     cells: { flexDirection: 'row' },

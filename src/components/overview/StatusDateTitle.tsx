@@ -15,16 +15,21 @@ import { MenuSheet, type MenuItem } from '../common/MenuSheet';
 import { HealthBadge } from './HealthBadge';
 import { useSetStatusDate } from './use-set-status-date';
 
+/** A longer date abbreviates its month, to leave room for the badge beside it. */
+const MAX_TITLE_LENGTH = 14;
+
 /** The reference date as the page title, which opens the status date menu, and the project's health. */
 export function StatusDateTitle(): ReactNode {
   const project = useProject();
   const today = useToday();
-  const { formatLongDay } = useDisplayFormat();
+  const { formatDay, formatLongDay } = useDisplayFormat();
   const setStatusDate = useSetStatusDate();
   const [overlay, setOverlay] = useState<'menu' | 'picker' | null>(null);
   const { statusDate } = project;
   const referenceDate = getReferenceDate(project, today);
-  const title = formatLongDay(toEpochDay(referenceDate));
+  const referenceDay = toEpochDay(referenceDate);
+  const longTitle = formatLongDay(referenceDay);
+  const title = longTitle.length <= MAX_TITLE_LENGTH ? longTitle : formatDay(referenceDay);
 
   const menuItems: MenuItem[] = [
     {

@@ -40,7 +40,8 @@ export const getLatenesses = memoizeByReferenceDate((project, referenceDay): (La
 /** Returns the status of each task, by task index. */
 export const getTaskStatuses = memoizeByReferenceDate((project, referenceDay): TaskStatus[] => {
   const { tasks } = getSchedule(project);
-  const statuses = new Array<TaskStatus>(tasks.length);
+  // Filled first, because Hermes takes quadratic time to write an empty array from its end.
+  const statuses = new Array<TaskStatus>(tasks.length).fill('not-started');
   const hasStartedChild = new Array<boolean>(tasks.length).fill(false);
   for (let index = tasks.length - 1; index >= 0; index--) {
     const node = tasks[index];
@@ -49,7 +50,7 @@ export const getTaskStatuses = memoizeByReferenceDate((project, referenceDay): T
 
     if (node.percentComplete === 100) statuses[index] = 'done';
     else if (findLateness(project, node, referenceDay) !== null) statuses[index] = 'late';
-    else statuses[index] = isStarted ? 'in-progress' : 'not-started';
+    else if (isStarted) statuses[index] = 'in-progress';
   }
   return statuses;
 });

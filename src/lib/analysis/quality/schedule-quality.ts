@@ -22,7 +22,10 @@ export const getScheduleQuality = memoizeByReferenceDate((project, referenceDay)
   const openNodes = schedule.tasks.filter((node) => !node.isSummary && node.percentComplete < 100);
   if (openNodes.length === 0) return [];
 
-  const openLinks: Link[] = schedule.tasks.flatMap((node) => (node.percentComplete < 100 ? node.incomingLinks : []));
+  const openLinks: Link[] = [];
+  for (const { percentComplete, incomingLinks } of schedule.tasks) {
+    if (percentComplete < 100) incomingLinks.forEach((link) => openLinks.push(link));
+  }
   const scope = { project, schedule, referenceDay, openNodes, openLinks };
   return QUALITY_CHECKS.map((check) => runCheck(check, scope));
 });
