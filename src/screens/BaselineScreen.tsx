@@ -8,7 +8,7 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { Header } from '@/components/common/Header';
 import { IconButton } from '@/components/common/IconButton';
 import { Screen } from '@/components/common/Screen';
-import { returnToProjectTab } from '@/components/navigation/return-to-tab';
+import { returnToGantt } from '@/components/navigation/return-to-gantt';
 import { getEarnedValue } from '@/lib/analysis/earned-value';
 import { useToday } from '@/state/hooks';
 import { useProject } from '@/state/project-context';
@@ -43,7 +43,7 @@ export function BaselineScreen(): ReactNode {
         {project.tasks.length > 0 ? (
           <Button label="Save baseline" icon="bookmark" onPress={save} />
         ) : (
-          <Button label="Add tasks first" icon="add" onPress={() => returnToProjectTab(project.id, 'gantt')} />
+          <Button label="Add tasks first" icon="add" onPress={() => returnToGantt(project.id)} />
         )}
       </EmptyState>
     </Screen>

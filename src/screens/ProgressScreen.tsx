@@ -6,7 +6,7 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { Header } from '@/components/common/Header';
 import { Screen } from '@/components/common/Screen';
 import { MissingRecord } from '@/components/navigation/MissingRecord';
-import { returnToProjectTab } from '@/components/navigation/return-to-tab';
+import { returnToGantt } from '@/components/navigation/return-to-gantt';
 import { useHeldProject } from '@/components/navigation/use-held-project';
 import { PROGRESS_TITLE, ProgressEditor } from '@/components/progress/ProgressEditor';
 import { findTaskIndex } from '@/lib/model/outline';
@@ -28,7 +28,7 @@ export function ProgressScreen(): ReactNode {
           title={`${node.task.name} is ${node.percentComplete}% done`}
           message="A summary takes its progress from its tasks. Update one of those instead."
         >
-          <Button label="Show its tasks" onPress={() => returnToProjectTab(project.id, 'gantt', { taskId })} />
+          <Button label="Show its tasks" onPress={() => returnToGantt(project.id, taskId)} />
         </EmptyState>
       </Screen>
     );
