@@ -3,6 +3,7 @@ export const LIMITS = {
   taskCount: 20_000,
   dependencyCount: 100_000,
   resourceCount: 2_000,
+  cycleCount: 100,
   outlineDepth: 100,
   nameLength: 255,
   durationDays: 3650,

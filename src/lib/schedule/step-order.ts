@@ -1,4 +1,13 @@
+import { LIMITS } from '../model/limits';
 import type { Cycle, Link, ScheduledTask, Step } from './types';
+
+/** Breaking a cycle takes time in proportion to its length, so their number is limited. Only a file can exceed it. */
+export class CycleLimitError extends Error {
+  constructor() {
+    super(`A plan can have up to ${LIMITS.cycleCount} loops of links`);
+    this.name = 'CycleLimitError';
+  }
+}
 
 /** A step with its state in the depth-first search. */
 interface Vertex extends Step {
@@ -81,6 +90,7 @@ export function sortSteps(nodes: ScheduledTask[]): { steps: Step[]; cycles: Cycl
       } else if (prerequisite.state === 'sorted') {
         vertex.prerequisiteIndex++;
       } else if (prerequisite.state === 'visiting') {
+        if (cycles.length === LIMITS.cycleCount) throw new CycleLimitError();
         cycles.push(breakCycle(stack, prerequisite));
       } else {
         prerequisite.state = 'visiting';

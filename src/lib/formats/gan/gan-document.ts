@@ -2,7 +2,7 @@ import { findCountViolation } from '../../model/project-limits';
 import { projectSchema } from '../../model/project-schema';
 import type { Project } from '../../model/types';
 import { findDateRangeViolation, getSchedule } from '../../schedule/calculate-schedule';
-import { refuseViolation, UnreadableFileError } from '../unreadable-file-error';
+import { refuseViolation, translateScheduleError, UnreadableFileError } from '../unreadable-file-error';
 
 const FORMAT_NAME = 'ganttfold';
 export const FORMAT_VERSION = 1;
@@ -49,6 +49,10 @@ export function parseProject(text: string): Project {
     const { message, path } = result.error.issues[0];
     throw new UnreadableFileError(path.length > 0 ? `${message} (at ${path.join('.')}).` : `${message}.`);
   }
-  refuseViolation(findDateRangeViolation(getSchedule(result.data)));
+  try {
+    refuseViolation(findDateRangeViolation(getSchedule(result.data)));
+  } catch (error) {
+    throw translateScheduleError(error);
+  }
   return result.data;
 }

@@ -3,7 +3,7 @@ import type { Project } from '../../model/types';
 import { findDateRangeViolation, getSchedule } from '../../schedule/calculate-schedule';
 import { formatCount } from '../../text/quantities';
 import type { FileWarning, ProjectDraft } from '../draft';
-import { refuseViolation } from '../unreadable-file-error';
+import { refuseViolation, translateScheduleError } from '../unreadable-file-error';
 import { createWarningCollector, type WarningText } from '../warning-collector';
 import { buildDateReport, findDifferingNodes } from './date-report';
 import type { ImportOptions, ImportOutcome, ImportResult } from './import-types';
@@ -66,8 +66,7 @@ function buildOutcome(normalized: NormalizedDraft, project: Project): ImportOutc
   };
 }
 
-/** Turns what a reader found into a valid project for each date mode. Throws `UnreadableFileError` past a limit. */
-export function* importDraft(draft: ProjectDraft, options: ImportOptions): Job<ImportResult> {
+function* buildResult(draft: ProjectDraft, options: ImportOptions): Job<ImportResult> {
   const normalized = yield* scaleProgress(normalizeDraft(draft, options), 0, 0.5);
   yield 0.5;
   const projects = yield* scaleProgress(buildProjects(normalized), 0.5, 0.95);
@@ -82,4 +81,13 @@ export function* importDraft(draft: ProjectDraft, options: ImportOptions): Job<I
   const doModesDiffer = canRecalculate && isChanged;
   const recalculate = doModesDiffer ? buildOutcome(normalized, projects.recalculate) : keep;
   return { outcomes: { keep, recalculate }, doModesDiffer, table: draft.table };
+}
+
+/** Turns what a reader found into a valid project for each date mode. Throws `UnreadableFileError` past a limit. */
+export function* importDraft(draft: ProjectDraft, options: ImportOptions): Job<ImportResult> {
+  try {
+    return yield* buildResult(draft, options);
+  } catch (error) {
+    throw translateScheduleError(error);
+  }
 }

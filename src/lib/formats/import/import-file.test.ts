@@ -28,6 +28,16 @@ test('a native file gets a new project ID and keeps its origin and task IDs', ()
   expect(importContent(serializeProject(project)).outcomes.keep.project).toEqual({ ...project, id: 'imported-1' });
 });
 
+test('a native file with too many loops is refused', () => {
+  const dependencies = Array.from({ length: LIMITS.cycleCount + 1 }, (_, index) => ({
+    ...project.dependencies[0],
+    id: `link-${index}`,
+    successorId: 'A',
+  }));
+
+  expect(() => importContent(serializeProject({ ...project, dependencies }))).toThrow(matchReason(/100 loops/));
+});
+
 test('a plan with no name takes that of its file', () => {
   expect(importContent('<Project><Tasks/></Project>', {}, 'Site v1.2.xml').outcomes.keep.project.name).toBe(
     'Site v1.2',

@@ -182,12 +182,14 @@ describe('limits', () => {
     successorKey: `${to}`,
     type: 'FS' as const,
   });
+  const loopLinks = listTasks(101).flatMap((_, index) => [createLink(index, index + 1), createLink(index + 1, index)]);
 
   test.each<[RegExp, Partial<ProjectDraft>]>([
     [/20,000 tasks/, { tasks: listTasks(20_001) }],
     [/100,000 links/, { dependencies: new Array(100_001).fill(createLink(0, 1)) }],
     [/2,000 resources/, { resources: listTasks(2001) }],
     [/100 levels/, { tasks: listTasks(101, (index) => index + 1) }],
+    [/100 loops/, { tasks: listTasks(102), dependencies: loopLinks }],
     [/1970 to 2199/, { start: '1969-12-30' }],
     [/1970 to 2199/, { start: '2199-12-01', tasks: [{ ...listTasks(1)[0], durationDays: 100 }] }],
   ])('refuses input past %s', (reason, fields) => {
