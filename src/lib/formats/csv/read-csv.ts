@@ -3,12 +3,12 @@ import Papa from 'papaparse';
 import { mapInBatches, scaleProgress, type Job } from '../../jobs/job';
 import type { ProjectReader } from '../project-reader';
 import { MAX_TITLE_ROW_COUNT, scoreHeader } from '../table/find-table';
+import { unguardFormula } from '../table/formula-guard';
 import { taskHeaderMatcher } from '../table/header-matchers';
 import { readSheets } from '../table/read-sheets';
 import { checkRowCount, isFilled, MAX_COLUMN_COUNT, SERIAL_EPOCH_DAY, type Row } from '../table/sheet';
 import { decodeText } from '../text-codec';
 import { UnreadableFileError } from '../unreadable-file-error';
-import { unguardFormula } from './formula-guard';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 // Under a header of one cell, commas and semicolons belong to the names.

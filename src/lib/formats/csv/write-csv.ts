@@ -5,10 +5,10 @@ import { mapInBatches, scaleProgress } from '../../jobs/job';
 import { listFormatLosses } from '../export/list-losses';
 import type { ProjectWriter } from '../project-writer';
 import { buildTaskTable } from '../table/build-task-table';
+import { guardFormula } from '../table/formula-guard';
 import { formatPercent, type OutputCell } from '../table/output-table';
 import { encodeUtf8 } from '../text-codec';
 import { CSV_CAPABILITIES } from './csv-losses';
-import { guardFormula } from './formula-guard';
 
 // Without it, Excel reads UTF-8 in the system's code page.
 const BYTE_ORDER_MARK = '\ufeff';

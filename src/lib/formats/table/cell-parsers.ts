@@ -66,7 +66,7 @@ export function parseUnitsCell(cell: Cell, style: DurationStyle): number | null 
   return percent === null ? parseNumberCell(cell, style) : Number((percent / 100).toPrecision(12));
 }
 
-/** Parses "50" or "$400/day" as an amount per hour. Any other unit, as in "12/kg", leaves the amount as it is. */
+/** Parses "$400/day" as an amount per hour. With no unit, or another as in "12/kg", the amount stays as it is. */
 export function parseRateCell(cell: Cell, style: CellStyle): number | null {
   if (typeof cell === 'number') return cell;
   const [amountText, unitText] = cell.split('/');

@@ -4,10 +4,10 @@ import type { ResourceType } from '../../model/types';
 import type { DraftResource } from '../draft';
 import { createTermLookup, normalizeCharacters } from '../terms/term-index';
 import { refuseViolation } from '../unreadable-file-error';
-import { parseMoneyCell, parseRateCell, parseUnitsCell } from './cell-parsers';
+import { parseMoneyCell, parseRateCell, parseUnitsCell, type CellStyle } from './cell-parsers';
 import { createCellReader, type ReadContext } from './cell-reader';
-import type { ResourceField } from './header-matchers';
-import { getFieldText, type Table } from './sheet';
+import type { FileTables } from './select-tables';
+import { getFieldText, type Cell } from './sheet';
 
 /** The resources of a file. It grows when an assignment names one that no table lists. */
 export interface ResourceRegistry {
@@ -48,10 +48,17 @@ function createResourceRegistry(): ResourceRegistry {
   };
 }
 
-export function* readResources(table: Table<ResourceField> | null, context: ReadContext): Job<ResourceRegistry> {
+export function* readResources({ resources: table, tasks }: FileTables, context: ReadContext): Job<ResourceRegistry> {
   const registry = createResourceRegistry();
   if (table === null) return registry;
   const { readValue } = createCellReader(table, context);
+  // GanttProject, which writes its resources below its tasks, states a rate per day.
+  const hasDailyRates = table.sheet.name === tasks.sheet.name;
+  function parseRate(cell: Cell, style: CellStyle): number | null {
+    const rate = parseRateCell(cell, style);
+    return rate !== null && hasDailyRates && !String(cell).includes('/') ? rate / style.hoursPerDay : rate;
+  }
+
   yield* mapInBatches(table.rows, (row) => {
     const name = getFieldText(table, row, 'name');
     if (name === '') return;
@@ -59,7 +66,7 @@ export function* readResources(table: Table<ResourceField> | null, context: Read
       name,
       type: findResourceType(getFieldText(table, row, 'type')) ?? 'work',
       maxUnits: readValue(row, 'maxUnits', parseUnitsCell),
-      stdRate: readValue(row, 'rate', parseRateCell),
+      stdRate: readValue(row, 'rate', parseRate),
       costPerUse: readValue(row, 'costPerUse', parseMoneyCell),
       materialLabel: getFieldText(table, row, 'materialLabel'),
     };

@@ -55,7 +55,7 @@ export function* readSheets(sheets: Sheet[], options: ReadOptions): Job<ProjectD
   const outline = yield* scaleProgress(readOutline(table, rows, references, context), 0.3, 0.3);
   const tasks = yield* scaleProgress(readTasks(table, rows, outline, context), 0.3, 0.6);
   const dependencies = yield* scaleProgress(readDependencies(table, rows, references, context), 0.6, 0.8);
-  const registry = yield* scaleProgress(readResources(tables.resources, context), 0.8, 0.8);
+  const registry = yield* scaleProgress(readResources(tables, context), 0.8, 0.8);
   const listed = yield* scaleProgress(readAssignmentTable(tables.assignments, references, registry, context), 0.8, 0.9);
   const named = yield* scaleProgress(readResourceColumns(table, rows, registry, listed, context), 0.9, 0.9);
   const calendar = project.calendar ?? (yield* scaleProgress(inferCalendar(tasks, warnings), 0.95, 0.95));

@@ -1,4 +1,5 @@
 import type { ProjectDraft } from '../draft';
+import { roundCellNumber } from './output-table';
 
 export function isSummaryAt(tasks: ProjectDraft['tasks'], index: number): boolean {
   return tasks[index + 1]?.outlineLevel > tasks[index].outlineLevel;
@@ -13,11 +14,13 @@ export function settleTaskCosts({ tasks, resources, assignments }: ProjectDraft)
     resources.filter(({ stdRate, costPerUse }) => stdRate || costPerUse).map(({ key }) => key),
   );
   const pricedTaskKeys = new Set<string>();
+  const amountsByTaskKey = new Map<string, number>();
   const taskKeysWithActuals = new Set<string>();
   const firstAssignments = new Map<string, ProjectDraft['assignments'][number]>();
   for (const assignment of assignments) {
     const { taskKey, resourceKey, costAmount, actualCost } = assignment;
-    if (costAmount || pricedKeys.has(resourceKey)) pricedTaskKeys.add(taskKey);
+    if (pricedKeys.has(resourceKey)) pricedTaskKeys.add(taskKey);
+    if (costAmount) amountsByTaskKey.set(taskKey, (amountsByTaskKey.get(taskKey) ?? 0) + costAmount);
     if (actualCost !== undefined) taskKeysWithActuals.add(taskKey);
     if (!firstAssignments.has(taskKey)) firstAssignments.set(taskKey, assignment);
   }
@@ -26,6 +29,8 @@ export function settleTaskCosts({ tasks, resources, assignments }: ProjectDraft)
   tasks.forEach((task, index) => {
     const isSummary = isSummaryAt(tasks, index);
     if (isSummary ? hasLeafCosts : pricedTaskKeys.has(task.key)) task.fixedCost = undefined;
+    const amount = amountsByTaskKey.get(task.key);
+    if (task.fixedCost && amount) task.fixedCost = Math.max(0, roundCellNumber(task.fixedCost - amount));
     const firstAssignment = firstAssignments.get(task.key);
     if (firstAssignment && !taskKeysWithActuals.has(task.key)) firstAssignment.actualCost = task.actualFixedCost;
     if (firstAssignment || isSummary) task.actualFixedCost = undefined;

@@ -1,3 +1,4 @@
+import { countAtMost } from '../../calendar/working-time';
 import { mapInBatches, type Job } from '../../jobs/job';
 import { foldText } from '../../text/fold-text';
 import { normalizeCharacters } from '../terms/term-index';
@@ -41,7 +42,7 @@ export function* indexTaskReferences(table: Table<TableField>, rows: TaskRow[]):
 
 /** Returns the last of the ascending `rowIndexes` above `fromIndex`, or else the first. */
 export function selectNearestRow(rowIndexes: number[], fromIndex: number): number {
-  return rowIndexes.filter((index) => index < fromIndex).pop() ?? rowIndexes[0];
+  return rowIndexes[Math.max(0, countAtMost(rowIndexes, fromIndex - 1) - 1)];
 }
 
 export function findReferencedRows({ id, wbs, name }: TaskReferences, reference: string): number[] | undefined {

@@ -1,5 +1,6 @@
 import { toEpochDay } from '../../calendar/epoch-day';
 import { scaleProgress, type Job } from '../../jobs/job';
+import { unguardFormula } from '../table/formula-guard';
 import { SERIAL_EPOCH_DAY, type Sheet } from '../table/sheet';
 import { UnreadableFileError } from '../unreadable-file-error';
 import { decodeXml, parseXml } from '../xml/parse-xml';
@@ -70,15 +71,17 @@ export function* readWorkbook(bytes: Uint8Array): Job<Sheet[]> {
   const relationships = readRelationships(parts, workbookPath);
   const findPath = (type: string): string | undefined => relationships.find((item) => item.type === type)?.path;
   const stylesPath = findPath('styles');
+  const sheetParts = listVisibleSheets(workbook, relationships);
+  const strings = yield* scaleProgress(readSharedStrings(parts, findPath('sharedStrings')), 0.1, 0.2);
   const context: WorkbookContext = {
-    sharedStrings: yield* scaleProgress(readSharedStrings(parts, findPath('sharedStrings')), 0.1, 0.2),
+    // A CSV export that was saved as a workbook has one sheet, and still has its guards.
+    sharedStrings: sheetParts.length === 1 ? strings.map(unguardFormula) : strings,
     cellFormats: stylesPath && parts.has(stylesPath) ? readCellFormats(parseXml(readPartText(parts, stylesPath))) : [],
     serialEpochDay: getBoolean(getChild(workbook, 'workbookPr'), '@date1904')
       ? SERIAL_EPOCH_DAY_1904
       : SERIAL_EPOCH_DAY,
   };
 
-  const sheetParts = listVisibleSheets(workbook, relationships);
   const getSize = ({ path }: { path: string }): number => parts.get(path)?.length ?? 0;
   const totalSize = sheetParts.reduce((sum, part) => sum + getSize(part), 1);
   const sheets: Sheet[] = [];

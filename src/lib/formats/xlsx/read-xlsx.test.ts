@@ -87,6 +87,12 @@ test('reads shared, rich and calculated text', () => {
   expect(importTable(buildWorkbook({ Plan: rows }, { strings })).outline).toEqual(['Dig', 'Pour slab', 'R&D']);
 });
 
+test('removes the formula guard of a CSV export that was saved as a workbook', () => {
+  const bytes = buildWorkbook({ Plan: [['Name'], ['<c t="s"><v>0</v></c>']] }, { strings: "<si><t>'=SUM(A1)</t></si>" });
+
+  expect(importTable(bytes).outline).toEqual(['=SUM(A1)']);
+});
+
 test('takes the column from the reference when cells are omitted', () => {
   const rows = [
     ['Name', 'Notes', 'Duration'],
