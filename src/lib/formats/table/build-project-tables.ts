@@ -19,7 +19,7 @@ const WEEKDAY_LABELS = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 
 
 export function buildResourceTable({ resources, currency }: Project): Job<OutputTable> {
   const columns: OutputColumn<Resource>[] = [
-    { header: 'ID', width: 6, getCell: (_, index) => index + 1 },
+    { header: 'ID', width: 8, getCell: (_, index) => index + 1 },
     { header: 'Name', width: 32, getCell: ({ name }) => name },
     { header: 'Type', width: 11, getCell: ({ type }) => TYPE_LABELS[type] },
     {

@@ -42,12 +42,12 @@ function listScheduleColumns(project: Project): TaskColumn[] {
   const predecessorLists = formatPredecessorLists(project);
   const wbsCodes = getWbsCodes(project.tasks);
   return [
-    { header: 'ID', width: 6, getCell: ({ index }) => index + 1 },
+    { header: 'ID', width: 8, getCell: ({ index }) => index + 1 },
     { header: 'WBS', width: 9, getCell: ({ index }) => wbsCodes[index] },
     { header: 'Name', width: 44, isIndented: true, getCell: ({ task }) => task.name },
     {
       header: 'Duration (days)',
-      width: 10,
+      width: 12,
       getCell: ({ task, isSummary, durationMinutes }) =>
         roundCellNumber(isSummary ? toDays(durationMinutes) : task.durationDays),
     },
@@ -56,7 +56,7 @@ function listScheduleColumns(project: Project): TaskColumn[] {
     { header: 'Predecessors', width: 16, getCell: ({ index }) => predecessorLists[index] || null },
     {
       header: '% Complete',
-      width: 12,
+      width: 14,
       getCell: ({ percentComplete }) => ({ kind: 'percent', value: percentComplete / 100 }),
     },
     { header: 'Type', width: 11, getCell: ({ task }) => TYPE_LABELS[task.type] },
@@ -120,7 +120,7 @@ function listResourceColumns(project: Project, hasRatesColumn: boolean): TaskCol
   }
 
   return [
-    { header: 'Resource Names', width: 28, getCell: (node) => formatNames(node) || null },
+    { header: 'Resource Names', width: 36, getCell: (node) => formatNames(node) || null },
     {
       header: `Resource Rates (${currency})`,
       width: 28,

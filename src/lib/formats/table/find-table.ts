@@ -10,11 +10,12 @@ const SAMPLE_ROW_COUNT = 20;
 const NUMBER_OR_DATE = /^[\d\s.,:/%-]+$/;
 const LETTER = /[a-z#%]/i;
 
-function getRowTexts({ cells }: Row): string[] {
+export function getRowTexts({ cells }: Row): string[] {
   return Array.from(cells, getCellText);
 }
 
-function hasValues(texts: string[]): boolean {
+/** Returns whether any of `texts` is a number or a date. */
+export function hasValues(texts: string[]): boolean {
   return texts.some((text) => NUMBER_OR_DATE.test(text));
 }
 

@@ -27,6 +27,8 @@ const OTHER_WEEKS = [
 // A fixed penalty is enough, because in a longer plan tasks start or finish on every working weekday.
 const REMOVED_DAY_PENALTY = 2.5;
 const MAX_SAMPLE_COUNT = 200;
+// Small summaries are evidence enough, and the bound keeps a deep outline from costing quadratic time.
+const MAX_DESCENDANT_COUNT = 30;
 
 function observeTask(task: DraftTask, actualFinishDates: Set<IsoDate | undefined>): Observation {
   const { start, finish, durationDays, actualStart, actualFinish } = task;
@@ -49,6 +51,7 @@ function observeSummary(tasks: DraftTask[], summaryIndex: number): Observation {
   const getCalendarEnd = (task: DraftTask): number =>
     task.start ? toEpochDay(task.start.date) + (task.durationDays ?? 0) : 0;
   for (let index = summaryIndex + 1; tasks[index]?.outlineLevel > outlineLevel; index++) {
+    if (index > summaryIndex + MAX_DESCENDANT_COUNT) return { workedDays: [] };
     if (getCalendarEnd(tasks[index]) >= getCalendarEnd(lastTask)) lastTask = tasks[index];
   }
   const dayCount = durationDays - (lastTask.durationDays ?? NaN);

@@ -26,7 +26,7 @@ export interface OutputTable {
   outlineLevels?: number[];
 }
 
-export const DATE_WIDTH = 12;
+export const DATE_WIDTH = 14;
 
 /** Six decimals keep every duration exact to the minute. */
 export function roundCellNumber(value: number): number {

@@ -1,7 +1,7 @@
 import type { Job } from '../../jobs/job';
 import { createTermLookup } from '../terms/term-index';
 import { UnreadableFileError } from '../unreadable-file-error';
-import { findTable, findTaskTable, MAX_TITLE_ROW_COUNT, scoreHeader } from './find-table';
+import { findTable, findTaskTable, getRowTexts, hasValues, MAX_TITLE_ROW_COUNT, scoreHeader } from './find-table';
 import {
   assignmentHeaderMatcher,
   calendarHeaderMatcher,
@@ -12,7 +12,7 @@ import {
   type ResourceField,
 } from './header-matchers';
 import type { HeaderMatcher } from './match-headers';
-import { getCellText, type Row, type Sheet, type Table } from './sheet';
+import type { Row, Sheet, Table } from './sheet';
 import type { TableField } from './table-fields';
 import type { TableWarnings } from './table-warnings';
 
@@ -32,8 +32,9 @@ const findSheetRole = createTermLookup<keyof FileTables>([
   ['calendar', 'Calendar'],
 ]);
 
-function isResourceHeader({ cells }: Row): boolean {
-  const texts = Array.from(cells, getCellText);
+function isResourceHeader(row: Row): boolean {
+  const texts = getRowTexts(row);
+  if (hasValues(texts)) return false;
   const { name, ...otherIndexes } = resourceHeaderMatcher.matchHeaders(texts);
   const { start, finish, duration } = taskHeaderMatcher.matchHeaders(texts);
   return name !== undefined && Object.keys(otherIndexes).length > 0 && (start ?? finish ?? duration) === undefined;

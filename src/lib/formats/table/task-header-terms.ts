@@ -52,7 +52,7 @@ export const TASK_HEADER_TERMS: HeaderTerms<TableField> = [
   [
     'duration',
     `Days, # days, No of days, Number of days, Calendar days, Tage, Jours, Nombre de jours, Días, Giorni, Weeks, Wochen,
-    Semaines, Semanas, Settimane`,
+    Semaines, Semanas, Settimane, Time (days), Time (weeks)`,
   ],
   [
     'start',

@@ -43,7 +43,8 @@ function buildCellFormat({ kind, isBold, indent, isLeftAligned }: CellStyle): Xm
       '@horizontal': isLeftAligned ? 'left' : 'right',
       '@vertical': 'top',
       '@wrapText': isHeader ? 1 : undefined,
-      '@indent': indent || undefined,
+      // One step of indentation keeps a number apart from the text in the next column.
+      '@indent': isLeftAligned ? indent || undefined : 1,
     },
   };
 }
