@@ -1,5 +1,6 @@
 export type DecimalSeparator = '.' | ',';
 
+const MAX_TEXT_LENGTH = 100;
 const INTEGER = /^-?\d{1,15}$/;
 const MINUS_SIGNS = /[\u2010-\u2015\u2212]/g;
 const CURRENCY = /(?:[A-Z]{0,2}\$|[¢-¥\u20a0-\u20bf]|[A-Z]{3}|kr\.?|Fr\.|zł|Kč)/.source;
@@ -33,6 +34,7 @@ function findDecimalIndex(digits: string, decimalSeparator?: DecimalSeparator): 
  */
 export function parseNumber(text: string, decimalSeparator?: DecimalSeparator): number | null {
   if (INTEGER.test(text)) return Number(text) || 0;
+  if (text.length > MAX_TEXT_LENGTH) return null;
   const match = AMOUNT.exec(normalizeMinusSigns(text.trim()).replace(ACCOUNTING_NEGATIVE, '-$1'));
   if (!match) return null;
   const [, outerSign, innerSign, digits, exponent = ''] = match;

@@ -14,7 +14,7 @@ export interface CellStyle extends DurationStyle {
 }
 
 const SERIAL_DATE = /^\d{5}(?:[.,]\d+)?$/;
-const PERCENT_SIGN = /^%|\s*%$/;
+const PERCENT_SIGN = /^%|%$/;
 // Spreadsheets show an empty or small number as a date around 1900, or in 1904.
 const LAST_PLACEHOLDER_DATE = '1904-12-31';
 

@@ -9,7 +9,7 @@ const SAMPLE_ROW_COUNT = 500;
 // A separator cannot group thousands after a lone zero, or before anything but three digits.
 const DECIMAL_SEPARATOR = /(?:^|[^\d.,])0([.,])\d|\d([.,])(?:\d{1,2}|\d{4,})(?![\d.,])/;
 const CURRENCY_CODE = /\(([A-Z]{3})\)/;
-const CURRENCY_SYMBOL = /[A-Z]*\$|[£¥\u20a0-\u20bf]/;
+const CURRENCY_SYMBOL = /[A-Z]{0,2}\$|[£¥\u20a0-\u20bf]/;
 
 function sampleTexts(table: Table<TableField>, fields: TableField[]): string[] {
   const rows = table.rows.slice(0, SAMPLE_ROW_COUNT);

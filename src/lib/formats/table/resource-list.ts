@@ -16,7 +16,7 @@ const QUOTED_TEXT = /^"([^]*)"$/;
 // A doubled quote is two adjacent quoted runs. The bounds keep unbalanced brackets from costing quadratic time.
 const SEMICOLON_ITEMS = /(?:"[^"]{0,300}"|\[[^\]"]{0,300}\]|[^;\r\n])+/g;
 const COMMA_ITEMS = /(?:"[^"]{0,300}"|\[[^\]"]{0,300}\]|[^,;\r\n])+/g;
-const NAME_AND_AMOUNT = /^((?:"[^"]*")+|[^[]+)\s*\[([^]*)\]$/;
+const NAME_AND_AMOUNT = /^((?:"[^"]*")+ ?|[^[]+)\[([^]*)\]$/;
 
 function quoteListText(text: string): string {
   return `"${text.replace(/"/g, '""')}"`;

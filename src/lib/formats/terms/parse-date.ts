@@ -11,7 +11,7 @@ export interface ParsedDate {
 }
 
 /** A date's text, split up before the order of its fields is known. */
-export interface DateFields {
+interface DateFields {
   /** Three numbers, or two beside `month`. */
   numbers: string[];
   /** From a month name; 1 is January. */

@@ -11,12 +11,12 @@ export interface ParsedPredecessor {
   lag?: DraftLag;
 }
 
-export interface ParsedPredecessorList {
+interface ParsedPredecessorList {
   predecessors: ParsedPredecessor[];
   invalidItems: string[];
 }
 
-export type ReferenceTest = (text: string) => boolean;
+type ReferenceTest = (text: string) => boolean;
 
 const MAX_ITEM_LENGTH = 400;
 const NUMERIC_REFERENCE = /^\d+(?:\.\d+)*$/;

@@ -4,7 +4,7 @@ const NON_ASCII = /[\u0080-\uffff]/;
 const PUNCTUATION = /[\s._\-/\\'’"()[\]:?*,]+/g;
 
 /** Returns the value of a term in any case, with or without accents, spaces and punctuation. */
-export type TermLookup<Value> = (text: string) => Value | undefined;
+type TermLookup<Value> = (text: string) => Value | undefined;
 
 export function normalizeTerm(text: string): string {
   return foldText(text).replace(PUNCTUATION, '');

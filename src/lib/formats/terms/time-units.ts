@@ -5,7 +5,7 @@ export type TimeUnit = 'minute' | 'hour' | 'day' | 'week' | 'month' | 'year' | '
 /** The languages in which one letter means another unit than elsewhere: Italian `m` and Swedish `t`. */
 export type UnitLanguage = 'it' | 'sv';
 
-export interface ParsedTimeUnit {
+interface ParsedTimeUnit {
   unit: TimeUnit;
   /** True for calendar time, false for working time. */
   isElapsed: boolean;
