@@ -3,7 +3,7 @@ import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
 import { importContent, matchReason } from '@test/builders/file-exchange';
 import { importTable } from '@test/builders/table-import';
-import { buildExample } from '@test/builders/example-project';
+import { buildBaselinedProject } from '@test/builders/baselined-project';
 import { runJobSync } from '../../jobs/job';
 import { projectSchema } from '../../model/project-schema';
 import { UnreadableFileError } from '../unreadable-file-error';
@@ -88,7 +88,10 @@ test('reads shared, rich and calculated text', () => {
 });
 
 test('removes the formula guard of a CSV export that was saved as a workbook', () => {
-  const bytes = buildWorkbook({ Plan: [['Name'], ['<c t="s"><v>0</v></c>']] }, { strings: "<si><t>'=SUM(A1)</t></si>" });
+  const bytes = buildWorkbook(
+    { Plan: [['Name'], ['<c t="s"><v>0</v></c>']] },
+    { strings: "<si><t>'=SUM(A1)</t></si>" },
+  );
 
   expect(importTable(bytes).outline).toEqual(['=SUM(A1)']);
 });
@@ -226,7 +229,14 @@ test.each([
 });
 
 test('an intact archive with a mutated part gives a valid project or the typed error', () => {
-  const parts = unzipSync(runJobSync(xlsxWriter.write(buildExample('2027-01-04'))));
+  const project = buildBaselinedProject({
+    calendar: { holidays: ['2027-01-06'] },
+    tasks: { S: { children: { A: 2, B: 1 } } },
+    dependencies: [['A', 'B']],
+    resources: { Ann: { stdRate: 5000 } },
+    assignments: [['A', 'Ann']],
+  });
+  const parts = unzipSync(runJobSync(xlsxWriter.write(project)));
   const mutationArbitrary = fc.record({
     path: fc.constantFrom(...Object.keys(parts)),
     position: fc.noBias(fc.nat(999)),
@@ -244,5 +254,5 @@ test('an intact archive with a mutated part gives a valid project or the typed e
     }
   });
 
-  fc.assert(property, { seed: 4, numRuns: 30 });
+  fc.assert(property, { seed: 4, numRuns: 60 });
 });
