@@ -79,6 +79,13 @@ describe('the outline', () => {
   });
 });
 
+test('stepping the duration puts no Undo toast over the buttons', async () => {
+  await runMenuAction(PLAN, 'Pour', 'Make a day longer');
+
+  expect(screen.getByText('3 days')).toBeOnTheScreen();
+  expect(screen.queryByText('Undo')).toBeNull();
+});
+
 describe('moving by a day', () => {
   test('skips the weekend', async () => {
     const project = buildProject({ tasks: { A: { constraintType: 'SNET', constraintDate: '2027-01-08' } } });

@@ -103,7 +103,6 @@ test('action card', async ({ page }) => {
   await captureScreen(page, 'card-menu');
   await tapButton(page, 'Move a day earlier');
   await captureScreen(page, 'card-move-refused');
-  await page.getByRole('alert').tap();
   await tapButton(page, 'Why these dates?');
   await captureScreen(page, 'card-why');
 });

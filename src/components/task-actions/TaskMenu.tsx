@@ -1,20 +1,17 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { canReorderTask } from '@/lib/edits/reorder-task';
-import { getWbsCodes } from '@/lib/model/outline';
 import type { ScheduledTask } from '@/lib/schedule/types';
-import { formatDays } from '@/lib/text/quantities';
 import { useDisplayFormat } from '@/state/hooks';
 import { useProject } from '@/state/project-context';
 import { sizes } from '@/theme';
 
-import { IconButton } from '../common/IconButton';
 import { ListRow } from '../common/ListRow';
 import { Sheet } from '../common/Sheet';
+import { countStepRows, TaskStepRows } from './TaskStepRows';
 import { useTaskActions } from './use-task-actions';
 
-const MAX_ROW_COUNT = 8;
+/** Why, Duplicate, Select several and Delete. */
+const FIXED_ROW_COUNT = 4;
 
 interface TaskMenuProps {
   node: ScheduledTask;
@@ -29,10 +26,8 @@ export function TaskMenu({ node, onShowWhy, onSelectTask, onStartMultiSelect, on
   const project = useProject();
   const format = useDisplayFormat();
   const actions = useTaskActions();
-  const { id, name, type, durationDays, actualStart, actualFinish } = node.task;
-  const canMove = actualStart === null;
-  const canResize = type === 'task' && actualFinish === null;
-  const rowCount = MAX_ROW_COUNT - [node.isSummary, !canMove, !canResize].filter(Boolean).length;
+  const { id, name } = node.task;
+  const rowCount = FIXED_ROW_COUNT + countStepRows(node.task) + Number(!node.isSummary);
 
   function closeAndRun(action: () => void): () => void {
     return () => {
@@ -56,76 +51,7 @@ export function TaskMenu({ node, onShowWhy, onSelectTask, onStartMultiSelect, on
           onPress={closeAndRun(() => actions.openProgress(id))}
         />
       )}
-      {canMove && (
-        <ListRow
-          title="Start"
-          icon="calendar-outline"
-          value={format.formatShortDay(node.startDay)}
-          trailingControl={
-            <View style={styles.pair}>
-              <IconButton
-                icon="arrow-back"
-                label="Move a day earlier"
-                variant="outlined"
-                onPress={() => actions.moveByDays(id, -1)}
-              />
-              <IconButton
-                icon="arrow-forward"
-                label="Move a day later"
-                variant="outlined"
-                onPress={() => actions.moveByDays(id, 1)}
-              />
-            </View>
-          }
-        />
-      )}
-      {canResize && (
-        <ListRow
-          title="Duration"
-          icon="hourglass-outline"
-          value={formatDays(durationDays)}
-          trailingControl={
-            <View style={styles.pair}>
-              <IconButton
-                icon="remove"
-                label="Make a day shorter"
-                variant="outlined"
-                isDisabled={durationDays <= 1}
-                onPress={() => actions.resizeByDays(id, -1)}
-              />
-              <IconButton
-                icon="add"
-                label="Make a day longer"
-                variant="outlined"
-                onPress={() => actions.resizeByDays(id, 1)}
-              />
-            </View>
-          }
-        />
-      )}
-      <ListRow
-        title="Order"
-        icon="list-outline"
-        value={getWbsCodes(project.tasks)[node.index]}
-        trailingControl={
-          <View style={styles.pair}>
-            <IconButton
-              icon="arrow-up"
-              label="Move up"
-              variant="outlined"
-              isDisabled={!canReorderTask(project, id, 'up')}
-              onPress={() => actions.reorder(id, 'up')}
-            />
-            <IconButton
-              icon="arrow-down"
-              label="Move down"
-              variant="outlined"
-              isDisabled={!canReorderTask(project, id, 'down')}
-              onPress={() => actions.reorder(id, 'down')}
-            />
-          </View>
-        }
-      />
+      <TaskStepRows project={project} node={node} />
       <ListRow
         title="Duplicate"
         icon="copy-outline"
@@ -141,7 +67,3 @@ export function TaskMenu({ node, onShowWhy, onSelectTask, onStartMultiSelect, on
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  pair: { flexDirection: 'row' },
-});

@@ -1,16 +1,17 @@
+import type { Edit, EditResult } from '@/lib/edits/try-edit';
 import type { IdGenerator, Project } from '@/lib/model/types';
 import type { DisplayFormat } from '@/lib/text/display-format';
 
 import type { Confirmation } from '../feedback/ConfirmProvider';
-import type { ApplyEdit } from '../feedback/use-apply-edit';
 
 /** What the task actions need from the app. */
 export interface ActionContext {
   /** Returns the project as it is at the time of the call. */
   getProject(): Project;
-  applyEdit: ApplyEdit;
+  /** Shows a refusal, or `successMessage` with an Undo button once the project has changed. */
+  applyEdit(label: string, edit: Edit, successMessage?: string): EditResult;
   confirm(confirmation: Confirmation): Promise<boolean>;
-  showUndoToast(message: string, detail?: string): void;
+  showUndoMessage(message: string, detail?: string): void;
   createId: IdGenerator;
   format: DisplayFormat;
 }

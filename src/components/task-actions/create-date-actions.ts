@@ -24,9 +24,10 @@ function getNode(project: Project, taskId: string): ScheduledTask {
   return getSchedule(project).tasks[getTaskIndex(project, taskId)];
 }
 
-export function createDateActions({ getProject, applyEdit, showUndoToast, format }: ActionContext): DateActions {
+export function createDateActions({ getProject, applyEdit, showUndoMessage, format }: ActionContext): DateActions {
   function moveToDate(taskId: string, date: IsoDate): boolean {
-    const { task, startOffset, startDay } = getNode(getProject(), taskId);
+    const savedProject = getProject();
+    const { task, startOffset, startDay } = getNode(savedProject, taskId);
     const result = applyEdit(`move ${task.name}`, (project) => {
       const movedProject = moveTaskToDate(project, taskId, date);
       const obstacle = findMoveObstacle(movedProject, taskId, format);
@@ -37,7 +38,8 @@ export function createDateActions({ getProject, applyEdit, showUndoToast, format
       }
       return movedProject;
     });
-    if (!result.ok) return false;
+    // An Undo button after a move that changed nothing would revert an earlier edit.
+    if (!result.ok || result.project === savedProject) return false;
 
     const replacedConstraint = describeReplacedConstraint(task, format);
     const details = [
@@ -45,15 +47,14 @@ export function createDateActions({ getProject, applyEdit, showUndoToast, format
       replacedConstraint && `This replaces “${replacedConstraint}”`,
     ];
     const message = `Moved ${task.name} to ${format.formatDay(getNode(result.project, taskId).startDay)}`;
-    showUndoToast(message, details.filter(Boolean).join('. '));
+    showUndoMessage(message, details.filter(Boolean).join('. '));
     return true;
   }
 
   function setDuration(taskId: string, durationDays: number): boolean {
     const { name } = getTask(getProject(), taskId);
     const successMessage = `${name} now takes ${formatDays(durationDays)}`;
-    return applyEdit(`resize ${name}`, (project) => setTaskDuration(project, taskId, durationDays), { successMessage })
-      .ok;
+    return applyEdit(`resize ${name}`, (project) => setTaskDuration(project, taskId, durationDays), successMessage).ok;
   }
 
   return {

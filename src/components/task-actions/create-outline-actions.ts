@@ -31,7 +31,7 @@ function describeRemovedLinks(project: Project, links: Dependency[]): string {
 }
 
 export function createOutlineActions(context: ActionContext): OutlineActions {
-  const { getProject, applyEdit, confirm, showUndoToast, createId } = context;
+  const { getProject, applyEdit, confirm, showUndoMessage, createId } = context;
   const getNames = (taskIds: readonly string[]): string => describeTasks(getProject(), taskIds);
 
   async function indent(taskIds: readonly string[]): Promise<boolean> {
@@ -44,7 +44,7 @@ export function createOutlineActions(context: ActionContext): OutlineActions {
 
     const { parentLinks } = planIndent(project, taskIds);
     if (parentLinks.length > 0) {
-      showUndoToast(describeRemovedLinks(project, parentLinks), 'A summary cannot be linked to its own tasks.');
+      showUndoMessage(describeRemovedLinks(project, parentLinks), 'A summary cannot be linked to its own tasks.');
     }
     return true;
   }
@@ -54,15 +54,15 @@ export function createOutlineActions(context: ActionContext): OutlineActions {
     link(predecessorId, successorId) {
       const names = `${getNames([predecessorId])} to ${getNames([successorId])}`;
       const fields = { id: createId(), predecessorId, successorId };
-      return applyEdit(`link ${names}`, (project) => addDependency(project, fields), {
-        successMessage: `Linked ${names}`,
-      }).ok;
+      return applyEdit(`link ${names}`, (project) => addDependency(project, fields), `Linked ${names}`).ok;
     },
     linkInSequence(taskIds) {
       const names = getNames(taskIds);
-      return applyEdit(`link ${names}`, (project) => linkTasksInSequence(project, taskIds, createId), {
-        successMessage: `Linked ${names} in sequence`,
-      }).ok;
+      return applyEdit(
+        `link ${names}`,
+        (project) => linkTasksInSequence(project, taskIds, createId),
+        `Linked ${names} in sequence`,
+      ).ok;
     },
     outdent: (taskIds) => applyEdit(`outdent ${getNames(taskIds)}`, (project) => outdentTasks(project, taskIds)).ok,
     reorder: (taskId, direction) =>
@@ -70,18 +70,18 @@ export function createOutlineActions(context: ActionContext): OutlineActions {
     duplicate(taskId) {
       const name = getNames([taskId]);
       const copyId = createId();
-      const result = applyEdit(`duplicate ${name}`, (project) => duplicateTask(project, taskId, copyId, createId), {
-        successMessage: `Duplicated ${name}`,
-      });
+      const result = applyEdit(
+        `duplicate ${name}`,
+        (project) => duplicateTask(project, taskId, copyId, createId),
+        `Duplicated ${name}`,
+      );
       return result.ok ? copyId : null;
     },
     async remove(taskIds, onConfirmed) {
       const names = getNames(taskIds);
       if (!(await confirm(getDeleteConfirmation(getProject(), taskIds)))) return false;
       onConfirmed?.();
-      return applyEdit(`delete ${names}`, (project) => deleteTasks(project, taskIds), {
-        successMessage: `Deleted ${names}`,
-      }).ok;
+      return applyEdit(`delete ${names}`, (project) => deleteTasks(project, taskIds), `Deleted ${names}`).ok;
     },
   };
 }

@@ -6,6 +6,7 @@ import { useDisplayFormat } from '@/state/hooks';
 import { useStores } from '@/state/stores-context';
 
 import { useConfirm } from '../feedback/ConfirmProvider';
+import type { ToastContent } from '../feedback/Toast';
 import { useToast } from '../feedback/ToastProvider';
 import { useApplyEdit } from '../feedback/use-apply-edit';
 import { openProjectScreen } from '../navigation/project-routes';
@@ -20,14 +21,16 @@ export interface TaskActions extends DateActions, OutlineActions {
 
 /**
  * Returns the edits that gestures, buttons and screen-reader actions share, each with its undo label, confirmation,
- * haptic and message. The object keeps its identity when the project changes.
+ * haptic and message. The object keeps its identity when the project changes. Messages go to a toast,
+ * or to `onMessage`, which must be stable.
  */
-export function useTaskActions(): TaskActions {
+export function useTaskActions(onMessage?: (content: ToastContent) => void): TaskActions {
   const { openProject } = useStores();
   const { createId, haptics } = useServices();
   const applyEdit = useApplyEdit();
   const confirm = useConfirm();
   const showToast = useToast();
+  const showMessage = onMessage ?? showToast;
   const format = useDisplayFormat();
 
   return useMemo(() => {
@@ -37,18 +40,27 @@ export function useTaskActions(): TaskActions {
       return project;
     }
 
+    function showUndoMessage(message: string, detail?: string): void {
+      showMessage({ message, detail, action: { label: 'Undo', onPress: openProject.getState().undo } });
+    }
+
     const context: ActionContext = {
       getProject,
       confirm,
       createId,
       format,
-      applyEdit(label, edit, options) {
-        const result = applyEdit(label, edit, options);
-        if (result.ok) haptics.playSelection();
+      showUndoMessage,
+      applyEdit(label, edit, successMessage) {
+        const project = getProject();
+        const result = applyEdit(label, edit, { isErrorShownInline: true });
+        if (!result.ok) {
+          showMessage({ message: result.error.message, detail: result.error.detail, isError: true });
+        } else if (result.project !== project) {
+          haptics.playSelection();
+          if (successMessage !== undefined) showUndoMessage(successMessage);
+        }
         return result;
       },
-      showUndoToast: (message, detail) =>
-        showToast({ message, detail, action: { label: 'Undo', onPress: openProject.getState().undo } }),
     };
     return {
       ...createDateActions(context),
@@ -56,5 +68,5 @@ export function useTaskActions(): TaskActions {
       openEditor: (taskId) => openProjectScreen(getProject().id, `task/${taskId}`),
       openProgress: (taskId) => openProjectScreen(getProject().id, `progress/${taskId}`),
     };
-  }, [openProject, createId, haptics, applyEdit, confirm, showToast, format]);
+  }, [openProject, createId, haptics, applyEdit, confirm, showMessage, format]);
 }

@@ -66,7 +66,7 @@ export function TaskEditor({ node, onClosing }: TaskEditorProps): ReactNode {
         <ScheduleFields node={node} form={form} />
         <LinksSection taskId={task.id} otherEnd="predecessor" />
         <LinksSection taskId={task.id} otherEnd="successor" />
-        {!node.isSummary && <AssignmentsSection taskId={task.id} />}
+        <AssignmentsSection taskId={task.id} />
         <View
           onLayout={({ nativeEvent }) => {
             progressTopRef.current = nativeEvent.layout.y;

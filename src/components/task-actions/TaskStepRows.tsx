@@ -1,0 +1,100 @@
+import { useCallback, useState, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+
+import { canReorderTask } from '@/lib/edits/reorder-task';
+import { getWbsCodes } from '@/lib/model/outline';
+import type { Project, Task } from '@/lib/model/types';
+import type { ScheduledTask } from '@/lib/schedule/types';
+import { formatDays } from '@/lib/text/quantities';
+import { useDisplayFormat } from '@/state/hooks';
+
+import type { IconName } from '../common/Icon';
+import { IconButton } from '../common/IconButton';
+import { ListRow, type ListRowProps } from '../common/ListRow';
+import { Notice } from '../common/Notice';
+import type { ToastContent } from '../feedback/Toast';
+import { useTaskActions } from './use-task-actions';
+
+interface StepRowProps extends Pick<ListRowProps, 'title' | 'icon' | 'value'> {
+  buttons: { icon: IconName; label: string; isDisabled?: boolean; onPress(): void }[];
+}
+
+function StepRow({ buttons, ...rowProps }: StepRowProps): ReactNode {
+  const controls = buttons.map((button) => <IconButton key={button.label} variant="outlined" {...button} />);
+  return <ListRow {...rowProps} trailingControl={<View style={styles.buttons}>{controls}</View>} />;
+}
+
+function canMove({ actualStart }: Task): boolean {
+  return actualStart === null;
+}
+
+function canResize({ type, actualFinish }: Task): boolean {
+  return type === 'task' && actualFinish === null;
+}
+
+export function countStepRows(task: Task): number {
+  return 1 + Number(canMove(task)) + Number(canResize(task));
+}
+
+/** Buttons that move, resize and reorder a task one step at a time. */
+export function TaskStepRows({ project, node }: { project: Project; node: ScheduledTask }): ReactNode {
+  const { task } = node;
+  const format = useDisplayFormat();
+  const [notice, setNotice] = useState<ToastContent | null>(null);
+  // A toast would cover these buttons, and a repeated tap would land on its Undo.
+  const showMessage = useCallback((content: ToastContent) => {
+    AccessibilityInfo.announceForAccessibility([content.message, content.detail].filter(Boolean).join('. '));
+    setNotice(content.isError || content.detail ? content : null);
+  }, []);
+  const actions = useTaskActions(showMessage);
+
+  return (
+    <>
+      {canMove(task) && (
+        <StepRow
+          title="Start"
+          icon="calendar-outline"
+          value={format.formatShortDay(node.startDay)}
+          buttons={[
+            { icon: 'arrow-back', label: 'Move a day earlier', onPress: () => actions.moveByDays(task.id, -1) },
+            { icon: 'arrow-forward', label: 'Move a day later', onPress: () => actions.moveByDays(task.id, 1) },
+          ]}
+        />
+      )}
+      {canResize(task) && (
+        <StepRow
+          title="Duration"
+          icon="hourglass-outline"
+          value={formatDays(task.durationDays)}
+          buttons={[
+            {
+              icon: 'remove',
+              label: 'Make a day shorter',
+              isDisabled: task.durationDays <= 1,
+              onPress: () => actions.resizeByDays(task.id, -1),
+            },
+            { icon: 'add', label: 'Make a day longer', onPress: () => actions.resizeByDays(task.id, 1) },
+          ]}
+        />
+      )}
+      <StepRow
+        title="Order"
+        icon="list-outline"
+        value={getWbsCodes(project.tasks)[node.index]}
+        buttons={(['up', 'down'] as const).map((direction) => ({
+          icon: `arrow-${direction}`,
+          label: `Move ${direction}`,
+          isDisabled: !canReorderTask(project, task.id, direction),
+          onPress: () => actions.reorder(task.id, direction),
+        }))}
+      />
+      {notice !== null && (
+        <Notice tone="amber" icon="information-circle" title={notice.message} message={notice.detail ?? undefined} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row' },
+});
