@@ -178,7 +178,7 @@ describe('Why?', () => {
   test('can show only the chain in the chart', async () => {
     await runMenuAction(PLAN, 'Pour', 'Why these dates?');
 
-    fireEvent(screen.getByRole('switch', { name: 'Show only this chain' }), 'valueChange', true);
+    fireEvent(screen.getByLabelText('Show only this chain'), 'valueChange', true);
     await advanceTime();
     await press('Close sheet');
 
