@@ -18,6 +18,16 @@ test('nested tasks give the outline, with notes and progress', () => {
   expect(tasks[1]).toMatchObject({ notes: 'a <b>', percentComplete: 40 });
 });
 
+test('the indentation around a note is no part of it', () => {
+  const indentation = `\n${' '.repeat(16)}`;
+
+  const { tasks } = importBody(
+    `<task id="0" name="A"><notes>${indentation}<![CDATA[a\n b]]>${indentation}</notes></task>`,
+  );
+
+  expect(tasks[0].notes).toBe('a\n b');
+});
+
 test.each([
   [1, 'SS'],
   [2, 'FS'],

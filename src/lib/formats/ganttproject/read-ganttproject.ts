@@ -31,6 +31,7 @@ interface Span {
 const EXTRA_YEAR_COUNT = 2;
 const MIN_WORKING_DAYS_PER_YEAR = 200;
 const COST_TOLERANCE = 0.005;
+const INDENTED_START = /^ *\r?\n {8}/;
 
 function readDate(element: XmlElement, attribute: string): IsoDate | undefined {
   // Version 1 wrote the day first; later versions write ISO dates.
@@ -63,6 +64,12 @@ function listPlanYears(spans: Span[]): number[] {
   return Array.from({ length: yearCount }, (_item, index) => firstYear + index);
 }
 
+/** Some versions put the text on an indented line of its own. */
+function readNotes(element: XmlElement): string {
+  const notes = getText(element, 'notes') ?? '';
+  return INDENTED_START.test(notes) ? notes.trim() : notes;
+}
+
 function readBaseline(entry: XmlElement | undefined, calendar: Calendar): DraftBaseline | undefined {
   if (entry === undefined) return undefined;
   const span = readSpan(entry);
@@ -92,7 +99,7 @@ function readTask({ element, outlineLevel, isSummary }: NestedTask, span: Span, 
     key,
     name,
     outlineLevel,
-    notes: getText(element, 'notes'),
+    notes: readNotes(element),
     start: span.start === undefined ? undefined : { date: span.start, workedMinutes },
     finish: finish === undefined ? undefined : { date: finish, workedMinutes },
     fixedCost: readFixedCost(element, span.durationDays ?? 0, context),

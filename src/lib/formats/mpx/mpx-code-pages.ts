@@ -42,7 +42,8 @@ function createCodePage(name: string, characters: string[]): CodePage {
     substitutes.set(character, canEncode(baseLetter) ? baseLetter : '?');
   }
   const substitute = (character: string) => substitutes.get(character) ?? character;
-  return { name, substitutes, encode: (text) => encodeStrictly(text.replace(NON_ASCII, substitute)) };
+  const encode = (text: string) => encodeStrictly(substitutes.size > 0 ? text.replace(NON_ASCII, substitute) : text);
+  return { name, substitutes, encode };
 }
 
 /** Returns the code page that lacks the fewest characters of `text`; ANSI on a tie. */

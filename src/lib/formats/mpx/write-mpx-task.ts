@@ -1,5 +1,5 @@
 import { getBaselineSpans } from '../../analysis/baseline-variance';
-import { calculateAssignmentCost, getCosts } from '../../analysis/cost';
+import { calculateAssignmentCost } from '../../analysis/cost';
 import { toEpochDay } from '../../calendar/epoch-day';
 import { getResource, getTaskAssignments } from '../../model/assignment-index';
 import { getOutline, getWbsCodes } from '../../model/outline';
@@ -27,6 +27,7 @@ export interface WriteContext {
   clock: Clock;
   /** Incoming, by task index. */
   links: Link[][];
+  taskCosts: number[];
   baselinesByTaskId: Map<string, BaselineTask>;
   /** The file's ID of each work resource. */
   resourceIds: Map<string, number>;
@@ -165,7 +166,7 @@ function buildAssignments(
   }
   const values = {
     Work: node.isSummary ? undefined : formatWork(workMinutes),
-    Cost: formatAmount(getCosts(project).taskCosts[node.index]),
+    Cost: formatAmount(context.taskCosts[node.index]),
     'Fixed Cost': formatAmount(fixedCost),
     'Actual Cost': formatAmount(totalActualCost),
   };

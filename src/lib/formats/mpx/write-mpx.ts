@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
 
+import { getCosts } from '../../analysis/cost';
 import { toEpochDay } from '../../calendar/epoch-day';
 import { mapInBatches, scaleProgress, type Job } from '../../jobs/job';
 import { getMinorDigits } from '../../model/money';
@@ -112,12 +113,15 @@ function* writeMpx(project: Project): Job<Uint8Array> {
   const schedule = getSchedule(project);
   yield 0;
   const codePage = selectProjectCodePage(project);
+  const { taskCosts } = getCosts(project);
+  yield 0.02;
   const clock = createClock(project.calendar);
   const resources = project.resources.filter(({ type }) => type === 'work');
   const context: WriteContext = {
     project,
     clock,
     links: listTaskLinks(schedule, 'successor'),
+    taskCosts,
     baselinesByTaskId: new Map(project.baseline?.tasks.map((saved) => [saved.taskId, saved])),
     resourceIds: new Map(resources.map(({ id }, index) => [id, index + 1])),
   };
