@@ -16,6 +16,8 @@ export interface WorkbookContext {
 }
 
 const CELL_CONTENT = /<(?:\w+:)?(?:v|is|f)[\s>]/;
+// A chart that is drawn by colouring cells leaves hundreds of these in each row.
+const EMPTY_CELLS = /<c r="\w+" s="\d+"\/>/g;
 const COLUMN_LETTERS = /^[A-Z]+/;
 
 /** Reads a shared or inline string, which is plain text or a list of formatted runs. */
@@ -89,11 +91,13 @@ export function* readWorksheet(xml: string, context: WorkbookContext): Job<Row[]
   const { records } = yield* scaleProgress(splitRecords(xml, ['row']), 0, 0.1);
   // Formatting a whole column leaves up to a million rows without content.
   const filledIndexes: number[] = [];
+  const filledRecords: string[] = [];
   for (let index = 0; index < records.row.length; index++) {
-    if (CELL_CONTENT.test(records.row[index])) checkRowCount(filledIndexes.push(index));
-    if (index % 100 === 0) yield 0.1;
+    if (index % 20 === 0) yield 0.1;
+    if (!CELL_CONTENT.test(records.row[index])) continue;
+    checkRowCount(filledIndexes.push(index));
+    filledRecords.push(records.row[index].replace(EMPTY_CELLS, ''));
   }
-  const filledRecords = filledIndexes.map((index) => records.row[index]);
   const rowJob = mapRecords(filledRecords, (element, index) => readRow(element, filledIndexes[index] + 1, context));
   return (yield* scaleProgress(rowJob, 0.1, 1)).filter(({ cells }) => cells.some(isFilled));
 }

@@ -1,7 +1,7 @@
-import type { Job } from '../../jobs/job';
+import { mapInBatches, type Job } from '../../jobs/job';
 import type { OutputCell, OutputTable } from '../table/output-table';
 import { getColumnLetters, SERIAL_EPOCH_DAY } from '../table/sheet';
-import { buildRecords, buildXmlDocument, type XmlFields } from '../xml/build-xml';
+import { buildXmlDocument, type XmlFields } from '../xml/build-xml';
 import { SPREADSHEET_NAMESPACE, type CellStyle, type StyleTable } from './write-styles';
 
 /** What the sheets of one workbook share. `stringIndexes` grows as they are written. */
@@ -34,36 +34,29 @@ export function* writeWorksheet(table: OutputTable, sharedParts: SharedParts): J
   // A column and its header take the alignment of its first value.
   const isTextColumn = columns.map((_, index) => typeof rows.find((row) => row[index] !== null)?.[index] === 'string');
 
-  function buildRow(cells: OutputCell[], sheetIndex: number): XmlFields {
+  // Text goes to the shared strings, so a row holds only numbers and needs no escaping. The XML builder would take
+  // several times as long.
+  function formatRow(cells: OutputCell[], sheetIndex: number): string {
     const isHeader = sheetIndex === 0;
+    const rowNumber = sheetIndex + 1;
     const depth = (outlineLevels[sheetIndex - 1] ?? 1) - 1;
     const isBold = isHeader || outlineLevels[sheetIndex] > depth + 1;
-    const cellElements: XmlFields[] = [];
-    cells.forEach((cell, index) => {
-      if (cell === null) return;
+    const cellElements = cells.map((cell, index) => {
+      if (cell === null) return '';
       const kind = isHeader ? 'header' : getCellKind(cell);
       const indent = columns[index].isIndented ? Math.min(depth, MAX_INDENT) : 0;
-      cellElements.push({
-        '@r': columnLetters[index] + (sheetIndex + 1),
-        '@s': sharedParts.styles.getStyleIndex({ kind, isBold, indent, isLeftAligned: isTextColumn[index] }),
-        '@t': typeof cell === 'string' ? 's' : undefined,
-        v: getStoredValue(cell, sharedParts),
-      });
+      const styleIndex = sharedParts.styles.getStyleIndex({ kind, isBold, indent, isLeftAligned: isTextColumn[index] });
+      const typeAttribute = typeof cell === 'string' ? ' t="s"' : '';
+      const value = getStoredValue(cell, sharedParts);
+      return `<c r="${columnLetters[index]}${rowNumber}" s="${styleIndex}"${typeAttribute}><v>${value}</v></c>`;
     });
-    const heightFields = isHeader ? { '@ht': HEADER_HEIGHT, '@customHeight': 1 } : undefined;
-    return {
-      '@r': sheetIndex + 1,
-      ...heightFields,
-      '@outlineLevel': Math.min(depth, MAX_GROUP_DEPTH) || undefined,
-      c: cellElements,
-    };
+    const heightAttributes = isHeader ? ` ht="${HEADER_HEIGHT}" customHeight="1"` : '';
+    const groupAttribute = depth > 0 ? ` outlineLevel="${Math.min(depth, MAX_GROUP_DEPTH)}"` : '';
+    return `<row r="${rowNumber}"${heightAttributes}${groupAttribute}>${cellElements.join('')}</row>`;
   }
 
-  const sheetData = yield* buildRecords(
-    'row',
-    [columns.map(({ header }): OutputCell => header)].concat(rows),
-    buildRow,
-  );
+  const headerRow: OutputCell[] = columns.map(({ header }) => header);
+  const sheetData = (yield* mapInBatches([headerRow].concat(rows), formatRow)).join('');
   const maxDepth = outlineLevels.reduce((max, level) => Math.max(max, level - 1), 0);
   const worksheet: XmlFields = {
     '@xmlns': SPREADSHEET_NAMESPACE,
@@ -86,5 +79,6 @@ export function* writeWorksheet(table: OutputTable, sharedParts: SharedParts): J
     },
     sheetData,
   };
+  yield 1;
   return buildXmlDocument({ worksheet }, ['worksheet.sheetData']);
 }
