@@ -10,6 +10,7 @@ import type { Link, ScheduledTask } from '../../schedule/types';
 import { MINUTES_PER_DAY } from '../clock/clock-calendar';
 import type { Clock, ClockTime } from '../clock/clock-time';
 import { formatDecimal } from '../export/format-decimal';
+import { formatPredecessor } from '../terms/format-predecessor';
 import {
   formatBoolean,
   formatDateTime,
@@ -77,12 +78,6 @@ const CONSTRAINT_NAMES: Record<ConstraintType, string> = {
   MSO: 'Must Start On',
   MFO: 'Must Finish On',
 };
-
-function formatLink({ predecessor, dependency: { type, lagDays } }: Link): string {
-  const id = predecessor.index + 1;
-  if (lagDays === 0) return type === 'FS' ? `${id}` : `${id}${type}`;
-  return `${id}${type}${lagDays > 0 ? '+' : ''}${formatDuration(lagDays)}`;
-}
 
 /** Formats the start or the end of the working time of `day`. */
 function formatDayBoundary(clock: Clock, day: number, isEnd: boolean): string {
@@ -193,7 +188,7 @@ export function buildTaskRows(context: WriteContext, node: ScheduledTask): MpxRo
     Fixed: formatBoolean(true),
     Duration: formatDuration(isSummary ? toDays(node.durationMinutes) : task.durationDays),
     ...dates,
-    Predecessors: links[index].map(formatLink).join(SEPARATOR),
+    Predecessors: links[index].map(formatPredecessor).join(SEPARATOR),
     ...getConstraintValues(context, node, start),
     Delay: formatDelay(context, node, start),
     'Total Slack': formatDuration(toDays(totalFloatMinutes ?? 0)),
