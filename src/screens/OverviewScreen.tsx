@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useState, type ReactNode } from 'react';
 
 import { Screen } from '@/components/common/Screen';
 import { ProjectHeader } from '@/components/navigation/ProjectHeader';
@@ -8,6 +9,12 @@ import { useProject } from '@/state/project-context';
 
 export function OverviewScreen(): ReactNode {
   const { tasks } = useProject();
+  // A link to another screen mounts this one hidden beneath it, where a list has no height and would render every row.
+  const isFocused = useIsFocused();
+  const [hasBeenFocused, setHasBeenFocused] = useState(isFocused);
+  if (isFocused && !hasBeenFocused) setHasBeenFocused(true);
+  if (!hasBeenFocused) return null;
+
   return (
     <Screen isTab header={<ProjectHeader />}>
       {tasks.length === 0 ? (

@@ -74,6 +74,15 @@ test('thousands of late tasks render only a window of rows', async () => {
   expect(screen.getAllByText('Was due Mon 4 Jan').length).toBeLessThan(60);
 });
 
+test('beneath a screen that a link opened, it renders nothing until it is shown', async () => {
+  await renderProject(buildProject(SITE_PLAN), 'baseline', { today: TODAY });
+  expect(screen.queryByText('Dig', { includeHiddenElements: true })).toBeNull();
+
+  await press('Back');
+
+  expect(screen.getByText('Dig')).toBeOnTheScreen();
+});
+
 describe('marking a task done', () => {
   test('acceptance check 8: Mark done finishes it on the status date and reschedules its successors', async () => {
     const app = await renderOverview(SITE_PLAN, '2027-01-07');
