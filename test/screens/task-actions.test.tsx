@@ -6,6 +6,8 @@ import { getTaskRow, pressTaskRow } from '@test/support/plan-actions';
 import { advanceTime, renderProject } from '@test/support/render-app';
 import { answerDialog, press } from '@test/support/user-actions';
 
+import { sizes } from '@/theme';
+
 const PLAN = buildProject({ tasks: { Dig: 5, Pour: 2, Fence: 1, Gate: 1 }, dependencies: [['Dig', 'Pour']] });
 
 async function selectTask(project, name) {
@@ -84,6 +86,15 @@ test('stepping the duration puts no Undo toast over the buttons', async () => {
 
   expect(screen.getByText('3 days')).toBeOnTheScreen();
   expect(screen.queryByText('Undo')).toBeNull();
+});
+
+test('a toast moves to the top when a sheet opens under it', async () => {
+  await runMenuAction(PLAN, 'Pour', 'Duplicate');
+  expect(screen.getByTestId('toast')).not.toHaveStyle({ top: sizes.header });
+
+  await press('More');
+
+  expect(screen.getByTestId('toast')).toHaveStyle({ top: sizes.header });
 });
 
 describe('moving by a day', () => {

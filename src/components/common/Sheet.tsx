@@ -12,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { motion, radii, sizes, spacing } from '@/theme';
 
+import { useToastAboveSheet } from '../feedback/ToastProvider';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { createThemedStyles } from './theme-context';
@@ -58,6 +59,7 @@ export function Sheet(props: SheetProps): ReactNode {
   const { width, height, fontScale } = useWindowDimensions();
   const animationConfigs = useBottomSheetTimingConfigs({ duration: motion.enter, easing: Easing.out(Easing.cubic) });
   useBackHandler(onClose);
+  useToastAboveSheet();
   useEffect(() => Keyboard.dismiss(), []);
 
   const wholeHeight = HANDLE_AND_TITLE_HEIGHT + contentHeight + (footer ? FOOTER_HEIGHT : 0);

@@ -19,18 +19,20 @@ export interface ToastContent {
 interface ToastProps {
   content: ToastContent;
   dockHeight: number;
+  isSheetOpen: boolean;
   onDismiss(): void;
 }
 
-export function Toast({ content, dockHeight, onDismiss }: ToastProps): ReactNode {
+export function Toast({ content, dockHeight, isSheetOpen, onDismiss }: ToastProps): ReactNode {
   const { message, detail, isError, action } = content;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const position = Keyboard.isVisible()
-    ? { top: insets.top + sizes.header }
-    : { bottom: insets.bottom + sizes.tabBar + spacing.lg + dockHeight };
+  const position =
+    isSheetOpen || Keyboard.isVisible()
+      ? { top: insets.top + sizes.header }
+      : { bottom: insets.bottom + sizes.tabBar + spacing.lg + dockHeight };
   return (
-    <View style={[styles.layer, position]}>
+    <View testID="toast" style={[styles.layer, position]}>
       <Animated.View
         entering={FadeIn.duration(motion.enter)}
         exiting={FadeOut.duration(motion.exit)}

@@ -12,6 +12,7 @@ const LONG_TIMEOUT_MS = 6000;
 interface ToastControls {
   showToast(content: ToastContent): void;
   setDockHeight(height: number): void;
+  setSheetCount(update: (count: number) => number): void;
 }
 
 const ToastContext = createContext<ToastControls | null>(null);
@@ -37,11 +38,21 @@ export function useToastClearance(height: number): void {
   );
 }
 
+/** Shows toasts at the top while the calling sheet is mounted, where they cover none of its rows. */
+export function useToastAboveSheet(): void {
+  const { setSheetCount } = useToastControls();
+  useEffect(() => {
+    setSheetCount((count) => count + 1);
+    return () => setSheetCount((count) => count - 1);
+  }, [setSheetCount]);
+}
+
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
   const { openProject } = useStores();
   const [content, setContent] = useState<ToastContent | null>(null);
   const [dockHeight, setDockHeight] = useState(0);
-  const controls = useMemo(() => ({ showToast: setContent, setDockHeight }), []);
+  const [sheetCount, setSheetCount] = useState(0);
+  const controls = useMemo(() => ({ showToast: setContent, setDockHeight, setSheetCount }), []);
 
   // A toast describes the latest edit, and its Undo must never revert a later one.
   useEffect(
@@ -65,7 +76,14 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
   return (
     <ToastContext value={controls}>
       {children}
-      {content !== null && <Toast content={content} dockHeight={dockHeight} onDismiss={() => setContent(null)} />}
+      {content !== null && (
+        <Toast
+          content={content}
+          dockHeight={dockHeight}
+          isSheetOpen={sheetCount > 0}
+          onDismiss={() => setContent(null)}
+        />
+      )}
     </ToastContext>
   );
 }

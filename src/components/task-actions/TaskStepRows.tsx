@@ -41,7 +41,7 @@ export function TaskStepRows({ project, node }: { project: Project; node: Schedu
   const { task } = node;
   const format = useDisplayFormat();
   const [notice, setNotice] = useState<ToastContent | null>(null);
-  // A toast would cover these buttons, and a repeated tap would land on its Undo.
+  // The rows show each step's result, so only a refusal or a side effect needs words, and those belong beside them.
   const showMessage = useCallback((content: ToastContent) => {
     AccessibilityInfo.announceForAccessibility([content.message, content.detail].filter(Boolean).join('. '));
     setNotice(content.isError || content.detail ? content : null);
