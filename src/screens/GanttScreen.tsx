@@ -41,6 +41,7 @@ function useTaskIdParameter(onShowTask: (taskId: string) => void): void {
 
 export function GanttScreen(): ReactNode {
   const [dockHeight, setDockHeight] = useState(0);
+  const [composerHeight, setComposerHeight] = useState(0);
   const [isSearchOpen, setIsSearchOpen] = useState(false);
   const gantt = useGantt(dockHeight);
   const { project, panes, rows, selection } = gantt;
@@ -54,7 +55,7 @@ export function GanttScreen(): ReactNode {
   useFollowSelection(gantt);
   useTaskIdParameter(selection.showTask);
   useBackHandler(mode.kind === 'idle' ? undefined : leaveMode);
-  useToastClearance(dockHeight);
+  useToastClearance(isComposing ? composerHeight : dockHeight);
 
   const hasTasks = project.tasks.length > 0;
   const isToolbarInline = panes.width >= INLINE_TOOLBAR_SCREEN_WIDTH;
@@ -89,7 +90,10 @@ export function GanttScreen(): ReactNode {
       {hasTasks && <QueryChips project={project} isSearchOpen={isSearchOpen} />}
       {renderBody()}
       {isComposing && (
-        <View style={{ paddingBottom: bottomInset }}>
+        <View
+          onLayout={({ nativeEvent }) => setComposerHeight(nativeEvent.layout.height)}
+          style={{ paddingBottom: bottomInset }}
+        >
           <TaskComposer
             afterTaskId={mode.taskId}
             onAdded={(taskId) => selection.showTask(taskId, 'compose')}

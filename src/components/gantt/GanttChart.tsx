@@ -3,20 +3,19 @@ import { StyleSheet, View } from 'react-native';
 
 import { buildChartGeometry } from '@/lib/gantt/chart-geometry';
 import { getDragImpact } from '@/lib/gantt/drag-impact';
-import { getStatusLineX } from '@/lib/gantt/time-scale';
 import { useDisplayFormat } from '@/state/hooks';
 import { sizes } from '@/theme';
 
 import { createThemedStyles } from '../common/theme-context';
 import { ChartContext } from './chart/chart-context';
 import { ChartBackdrop } from './chart/ChartBackdrop';
+import { ChartLines } from './chart/ChartLines';
 import { ColumnTitles } from './chart/ColumnTitles';
 import { DividerHandle } from './chart/DividerHandle';
 import { DraggedBar } from './chart/DraggedBar';
 import { DraggedLink } from './chart/DraggedLink';
 import { RowListView } from './chart/RowListView';
 import { SplitPanes } from './chart/SplitPanes';
-import { TimeLayer } from './chart/TimeLayer';
 import { TimelineHeader } from './chart/TimelineHeader';
 import { useRowActions } from './chart/use-row-actions';
 import { GanttDock } from './GanttDock';
@@ -26,8 +25,6 @@ import { useLinkDrag } from './gestures/use-link-drag';
 import { ImpactNotice } from './ImpactNotice';
 import type { Gantt } from './use-gantt';
 import { useStableCallback } from './use-stable-callback';
-
-const STATUS_LINE_WIDTH = 1.5;
 
 interface GanttChartProps {
   gantt: Gantt;
@@ -63,6 +60,8 @@ export function GanttChart({ gantt, bottomInset, onDockHeightChange }: GanttChar
   const deferredDrag = useDeferredValue(drag);
   const impactDrag = drag && (deferredDrag ?? drag);
   const impact = useMemo(() => impactDrag && getDragImpact(project, impactDrag, format), [project, impactDrag, format]);
+  // The status line runs over the bars, except where it would strike through their names.
+  const hasBarNames = panes.listWidth === 0;
 
   return (
     <ChartContext value={chart}>
@@ -79,6 +78,7 @@ export function GanttChart({ gantt, bottomInset, onDockHeightChange }: GanttChar
         style={styles.body}
       >
         <ChartBackdrop />
+        {hasBarNames && <ChartLines referenceDay={referenceDay} />}
         <RowListView
           mode={selection.mode}
           rowIndex={selection.rowIndex}
@@ -88,18 +88,7 @@ export function GanttChart({ gantt, bottomInset, onDockHeightChange }: GanttChar
             if (selection.mode.kind === 'task' && !isGliding()) selection.leaveMode();
           }}
         />
-        <SplitPanes
-          style={styles.overlay}
-          list={<View style={styles.divider} />}
-          chart={
-            <TimeLayer>
-              <View
-                testID="status-line"
-                style={[styles.statusLine, { left: getStatusLineX(timeWindow, referenceDay) }]}
-              />
-            </TimeLayer>
-          }
-        />
+        {!hasBarNames && <ChartLines referenceDay={referenceDay} />}
         {drag && impact && <DraggedBar drag={drag} pointer={pointer} impact={impact} />}
         {linkDrag.rowTop !== null && (
           <DraggedLink pointer={linkDrag.pointer} rowTop={linkDrag.rowTop} rowIndex={selection.rowIndex} />
@@ -125,16 +114,6 @@ const useStyles = createThemedStyles((colors) =>
       borderColor: colors.separator,
     },
     body: { flex: 1, overflow: 'hidden', backgroundColor: colors.surface },
-    overlay: { pointerEvents: 'none' },
-    divider: { flex: 1, alignSelf: 'flex-end', width: StyleSheet.hairlineWidth, backgroundColor: colors.separator },
-    statusLine: {
-      position: 'absolute',
-      top: 0,
-      bottom: 0,
-      width: STATUS_LINE_WIDTH,
-      marginLeft: -STATUS_LINE_WIDTH / 2,
-      backgroundColor: colors.accent,
-    },
     dock: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'box-none' },
   }),
 );

@@ -1,8 +1,9 @@
 import { buildProject } from '@test/builders/build-project';
 
+import { toEpochDay } from '../calendar/epoch-day';
 import type { Project } from '../model/types';
 import { DEFAULT_ROW_QUERY, removeStaleConditions, type RowQuery } from './row-query';
-import { buildRows, findRowIndex, NO_ROW } from './rows';
+import { buildRows, findRowIndex, findRowIndexAtDay, NO_ROW } from './rows';
 
 const PROJECT = buildProject({
   statusDate: '2027-01-07',
@@ -101,6 +102,15 @@ test('sorting by start orders top-level tasks too', () => {
   const project = buildProject({ tasks: { A: 1, B: 1 }, dependencies: [['B', 'A']] });
 
   expect(listRows({ sortKey: 'start' }, [], project)).toBe('B A');
+});
+
+test.each([
+  ['2026-12-01', 1],
+  ['2027-01-12', 2],
+  ['2027-01-22', 4],
+  ['2027-06-01', null],
+])('the first work on or after %s is in row %s', (date, expectedRowIndex) => {
+  expect(findRowIndexAtDay(buildRowList({}), toEpochDay(date))).toBe(expectedRowIndex);
 });
 
 test('a task under two resources has two row keys', () => {

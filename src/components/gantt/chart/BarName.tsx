@@ -39,6 +39,7 @@ export function BarName({ task, span: { startDay, endDay }, isSelected }: BarNam
 
   return (
     <Animated.View
+      testID="bar-name"
       onLayout={({ nativeEvent }) => nameWidth.set(nativeEvent.layout.width)}
       style={[styles.frame, positionStyle]}
     >

@@ -26,7 +26,13 @@ export function RowDrawing({ rowIndex, selectedLinkPath }: RowDrawingProps): Rea
     ...(row.kind === 'task' ? getBarShapes(geometry, row.node, timeWindow) : []),
   ];
   return (
-    <Svg aria-hidden width={getWindowWidth(timeWindow)} height={geometry.metrics.rowHeight} style={styles.drawing}>
+    <Svg
+      testID="row-drawing"
+      aria-hidden
+      width={getWindowWidth(timeWindow)}
+      height={geometry.metrics.rowHeight}
+      style={styles.drawing}
+    >
       {shapes.map(({ kind, path }, index) => (
         <ShapePath key={index} kind={kind} path={path} />
       ))}

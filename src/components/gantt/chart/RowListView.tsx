@@ -23,7 +23,7 @@ function GestureScrollView(props: ScrollViewProps & { ref?: Ref<ScrollView> }): 
   const gesture = useContext(ScrollGestureContext)!;
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
-      <ScrollView {...props} />
+      <ScrollView scrollEventThrottle={16} {...props} />
     </GestureDetector>
   );
 }

@@ -17,7 +17,11 @@ function TranslatedLayer({ children }: TimeLayerProps): ReactNode {
   const scrollStyle = useAnimatedStyle(() => ({ transform: [{ translateX: -scrollDay.get() * dayWidth }] }));
   // The window's offset is layout and not animation, so that it changes in the same frame as the content.
   const windowStyle = { left: startDay * dayWidth, width: getWindowWidth(timeWindow) };
-  return <Animated.View style={[styles.layer, windowStyle, scrollStyle]}>{children}</Animated.View>;
+  return (
+    <Animated.View testID="time-layer" style={[styles.layer, windowStyle, scrollStyle]}>
+      {children}
+    </Animated.View>
+  );
 }
 
 /** Slides its content with the chart, on the UI thread. */

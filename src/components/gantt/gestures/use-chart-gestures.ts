@@ -11,6 +11,8 @@ import type { ChartViewport } from '../use-viewport';
 /** A vertical scroll drifts sideways by less than this. */
 const PAN_ACTIVATION_DISTANCE = 14;
 const PINCH_STEP_SCALE = 1.4;
+/** Glides about as far as a native scroll view. */
+const DECELERATION = 0.999;
 const MIN_GLIDE_MS = 60;
 const MAX_GLIDE_MS = 500;
 
@@ -51,7 +53,8 @@ function createPan({ scrollDay, minScrollDay, maxScrollDay, dayWidth, glideEndTi
       'worklet';
       glideEndTime.set(Date.now() + clamp(Math.abs(velocityX) / 4, MIN_GLIDE_MS, MAX_GLIDE_MS));
       if (!isCompleted || velocityX === 0) return;
-      scrollDay.set(withDecay({ velocity: -velocityX, velocityFactor: 1 / dayWidth, clamp: getBounds() }));
+      const config = { velocity: -velocityX, velocityFactor: 1 / dayWidth, deceleration: DECELERATION };
+      scrollDay.set(withDecay({ ...config, clamp: getBounds() }));
     });
 }
 

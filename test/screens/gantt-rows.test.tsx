@@ -1,0 +1,192 @@
+import { buildProject, type ProjectSpec } from '@test/builders/build-project';
+import { getRow, getShapes, listRowNames, pressRow, renderGantt } from '@test/support/gantt';
+import { advanceTime } from '@test/support/render-app';
+import { press, typeText } from '@test/support/user-actions';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+
+import { showProjectTab } from '@/components/navigation/project-routes';
+import { darkColors, lightColors } from '@/theme';
+
+const PARALLEL_PATHS: ProjectSpec = {
+  tasks: { A: 5, C: 2, D: 1 },
+  dependencies: [
+    ['A', 'D'],
+    ['C', 'D'],
+  ],
+};
+const OUTLINE = buildProject({ tasks: { Site: { children: { Dig: 3, Fence: 1 } }, Pour: 2, Paint: 1 } });
+const LANDSCAPE = { width: 844, height: 390 };
+
+describe('acceptance check 4: with A (5d) and C (2d) before D', () => {
+  test('C has 3 days of float', async () => {
+    await renderGantt(buildProject(PARALLEL_PATHS));
+
+    await pressRow('C');
+
+    expect(screen.getByText(/3 days of float/)).toBeOnTheScreen();
+  });
+
+  test('A and D are red, and C is not', async () => {
+    await renderGantt(buildProject(PARALLEL_PATHS));
+
+    const strokes = [getShapes('A').criticalTask, getShapes('C').task, getShapes('D').criticalTask].map(
+      ({ stroke }) => stroke,
+    );
+
+    expect(strokes).toEqual([lightColors.criticalDone, lightColors.taskDone, lightColors.criticalDone]);
+  });
+});
+
+describe('acceptance check 12: in dark appearance', () => {
+  const renderDark = () => renderGantt(buildProject(PARALLEL_PATHS), { settings: { appearance: 'dark' } });
+
+  test('the chart has a dark background', async () => {
+    await renderDark();
+
+    expect(screen.getByTestId('gantt-body')).toHaveStyle({ backgroundColor: darkColors.surface });
+  });
+
+  test('a critical bar differs in colour and in outline', async () => {
+    await renderDark();
+
+    const [criticalBar, otherBar] = [getShapes('A').criticalTask, getShapes('C').task];
+
+    expect([criticalBar.stroke, otherBar.stroke]).toEqual([darkColors.criticalDone, darkColors.taskDone]);
+    expect(criticalBar.strokeWidth).toBeGreaterThan(otherBar.strokeWidth);
+  });
+});
+
+describe('a row', () => {
+  test('shows its WBS code, duration and dates', async () => {
+    await renderGantt(OUTLINE);
+
+    expect(within(getRow('Dig')).getByText(/^1\.1 · 3d · (4–6 Jan|Jan 4–6)$/)).toBeOnTheScreen();
+  });
+
+  test('has a float column in landscape', async () => {
+    await renderGantt(buildProject(PARALLEL_PATHS), { window: LANDSCAPE });
+
+    expect(within(getRow('C')).getByText('3d')).toBeOnTheScreen();
+  });
+
+  test('reads as one sentence', async () => {
+    await renderGantt(buildProject(PARALLEL_PATHS));
+
+    expect(getRow('A')).toHaveAccessibleName(/^A, task 1, 5 days, Mon.* to Fri.*, critical, no float$/);
+  });
+
+  test('grows with 200% text', async () => {
+    await renderGantt(OUTLINE, { window: { fontScale: 2 } });
+
+    expect(within(getRow('Dig')).getByTestId('row-drawing', { includeHiddenElements: true })).toHaveProp('height', 76);
+  });
+});
+
+describe('selection', () => {
+  test('emphasizes the links of the task, also in the rows that they cross', async () => {
+    await renderGantt(buildProject(PARALLEL_PATHS));
+
+    await pressRow('A');
+
+    expect(['A', 'C', 'D'].map((name) => 'selectedLink' in getShapes(name))).toEqual([true, true, true]);
+  });
+
+  test('opens the editor on a second tap', async () => {
+    const app = await renderGantt(OUTLINE);
+
+    await pressRow('Dig');
+    await pressRow('Dig');
+
+    expect(app.getPathname()).toBe('/project/project-1/task/Dig');
+  });
+
+  test('ends with Deselect', async () => {
+    await renderGantt(OUTLINE, { taskId: 'Dig' });
+
+    await press('Deselect');
+
+    expect(screen.queryByLabelText('Edit Dig')).toBeNull();
+  });
+
+  test('from another screen shows a task that was collapsed away and filtered out', async () => {
+    const { stores } = await renderGantt(OUTLINE);
+    await press('Collapse Site');
+    await act(async () => stores.ganttView.getState().updateQuery({ searchText: 'paint' }));
+
+    await act(async () => showProjectTab(OUTLINE.id, 'gantt', { taskId: 'Dig' }));
+    await advanceTime();
+
+    expect(getRow('Dig')).toBeSelected();
+  });
+
+  test('follows a task that is indented into a collapsed summary', async () => {
+    await renderGantt(OUTLINE, { taskId: 'Pour' });
+    await press('Collapse Site');
+
+    await press('Indent');
+
+    expect(getRow('Pour')).toBeSelected();
+  });
+
+  test('of several tasks starts with a long press on a name', async () => {
+    const app = await renderGantt(OUTLINE);
+
+    fireEvent(getRow('Pour'), 'longPress', { nativeEvent: { pageX: 60 } });
+    await pressRow('Paint');
+    await press('Link in order');
+
+    expect(app.getProject().dependencies).toMatchObject([{ predecessorId: 'Pour', successorId: 'Paint' }]);
+  });
+});
+
+describe('collapsing', () => {
+  test('a summary hides its children', async () => {
+    await renderGantt(OUTLINE);
+
+    await press('Collapse Site');
+
+    expect(listRowNames()).toEqual(['Site', 'Pour', 'Paint']);
+  });
+
+  test('all is undone by Expand all', async () => {
+    await renderGantt(OUTLINE);
+    await press('View options');
+    await press('Collapse all');
+    expect(listRowNames()).toHaveLength(3);
+
+    await press('View options');
+    await press('Expand all');
+
+    expect(listRowNames()).toHaveLength(5);
+  });
+
+  test('is remembered after a restart', async () => {
+    const { services, stores, unmount } = await renderGantt(OUTLINE);
+    await press('Collapse Site');
+    await stores.flushSaves();
+    unmount();
+
+    await renderGantt(OUTLINE, { services });
+
+    expect(screen.getByLabelText('Expand Site')).toBeOnTheScreen();
+  });
+});
+
+describe('an empty project', () => {
+  test('says what to do next', async () => {
+    await renderGantt(buildProject());
+
+    expect(screen.getByText('No tasks yet')).toBeOnTheScreen();
+  });
+
+  test('shows its first task as a row while the composer stays open', async () => {
+    await renderGantt(buildProject());
+
+    await press('Add task');
+    await typeText('New task', 'Pour slab 3d');
+    await press('Add');
+
+    expect(listRowNames()).toEqual(['Pour slab']);
+    expect(screen.getByLabelText('New task')).toBeOnTheScreen();
+  });
+});

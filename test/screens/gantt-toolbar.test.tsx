@@ -1,0 +1,109 @@
+import { buildProject } from '@test/builders/build-project';
+import { listRowNames, renderGantt } from '@test/support/gantt';
+import { press, typeText } from '@test/support/user-actions';
+import { screen } from '@testing-library/react-native';
+
+const PROJECT = buildProject({
+  tasks: { Site: { children: { Dig: 5, Fence: 1 } }, Prüfung: 2, Keys: 0 },
+  dependencies: [
+    ['Dig', 'Prüfung'],
+    ['Prüfung', 'Keys'],
+  ],
+  resources: { Crew: {} },
+  assignments: [
+    ['Dig', 'Crew'],
+    ['Fence', 'Crew'],
+  ],
+});
+const ALL_NAMES = ['Site', 'Dig', 'Fence', 'Prüfung', 'Keys'];
+
+async function searchTasks(text: string) {
+  await press('Search');
+  await typeText('Search tasks', text);
+}
+
+async function chooseFilters(...labels: string[]) {
+  await press('Filter');
+  for (const label of labels) await press(label);
+  await press(/^Show \d/);
+}
+
+test('search ignores case and accents', async () => {
+  await renderGantt(PROJECT);
+
+  await searchTasks('PRUF');
+
+  expect(listRowNames()).toEqual(['Prüfung']);
+});
+
+test('a closed search stays in effect as a chip', async () => {
+  await renderGantt(PROJECT);
+  await searchTasks('fence');
+
+  await press('Done');
+
+  expect(screen.getByLabelText('Remove “fence”')).toBeOnTheScreen();
+});
+
+test('a search with no results offers the way back', async () => {
+  await renderGantt(PROJECT);
+  await searchTasks('scaffold');
+
+  await press('Show all tasks');
+
+  expect(listRowNames()).toEqual(ALL_NAMES);
+});
+
+test('filters combine, and keep ancestors as context', async () => {
+  await renderGantt(PROJECT);
+
+  await chooseFilters('Critical', 'Crew');
+
+  expect(listRowNames()).toEqual(['Site', 'Dig']);
+});
+
+test('a tap on a chip removes only its filter', async () => {
+  await renderGantt(PROJECT);
+  await chooseFilters('Critical', 'Crew');
+
+  await press('Remove Critical');
+
+  expect(listRowNames()).toEqual(['Site', 'Dig', 'Fence']);
+});
+
+test('Clear removes every chip', async () => {
+  await renderGantt(PROJECT);
+  await chooseFilters('Critical', 'Milestones');
+
+  await press('Clear');
+
+  expect(listRowNames()).toEqual(ALL_NAMES);
+});
+
+test('sorting by finish orders the tasks within their summary', async () => {
+  await renderGantt(PROJECT);
+
+  await press('Sort');
+  await press('Finish');
+
+  expect(listRowNames()).toEqual(['Site', 'Fence', 'Dig', 'Prüfung', 'Keys']);
+});
+
+test('a group has a heading that collapses it', async () => {
+  await renderGantt(PROJECT);
+  await press('Group');
+  await press('Resource');
+
+  await press('Crew, 2 tasks');
+
+  expect(listRowNames()).toEqual(['Prüfung', 'Keys']);
+});
+
+test('a small phone reaches sorting through the View sheet', async () => {
+  await renderGantt(PROJECT, { window: { width: 320, height: 568 } });
+
+  await press('View options');
+  await press('Sort');
+
+  expect(screen.getByText('Sort by')).toBeOnTheScreen();
+});

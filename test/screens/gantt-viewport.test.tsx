@@ -1,0 +1,184 @@
+import { buildProject } from '@test/builders/build-project';
+import {
+  getDateAt,
+  getRow,
+  LIST_WIDTH,
+  performGesture,
+  pressRow,
+  renderGantt,
+  runAccessibilityAction,
+  startGesture,
+} from '@test/support/gantt';
+import { advanceTime } from '@test/support/render-app';
+import { press, selectSegment } from '@test/support/user-actions';
+import { fireEvent, screen, within } from '@testing-library/react-native';
+
+import { DAY_WIDTHS } from '@/lib/gantt/time-scale';
+
+// The stock mock runs no animation or reaction, and these tests depend on both.
+jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
+
+const PROJECT = buildProject({
+  tasks: { Design: 60, Build: 120, Launch: 2 },
+  dependencies: [
+    ['Design', 'Build'],
+    ['Build', 'Launch'],
+  ],
+});
+/** The x in the chart of the first day of a bar that was scrolled to, and of the reference date. */
+const START_X = 21;
+const REFERENCE_X = 75;
+const HIDDEN = { includeHiddenElements: true };
+
+describe('the chart opens', () => {
+  test('at today', async () => {
+    await renderGantt(PROJECT, { today: '2027-05-12' });
+
+    expect(getDateAt(REFERENCE_X)).toBe('2027-05-12');
+  });
+
+  test('at the status date when there is one', async () => {
+    await renderGantt({ ...PROJECT, statusDate: '2027-04-07', isStatusDateApplied: false });
+
+    expect(getDateAt(REFERENCE_X)).toBe('2027-04-07');
+  });
+
+  test('at the project start when today is outside the plan', async () => {
+    await renderGantt(PROJECT, { today: '2029-01-01' });
+
+    expect(getDateAt(START_X)).toBe('2027-01-04');
+  });
+});
+
+describe('a pan', () => {
+  test('moves the dates with the finger', async () => {
+    await renderGantt(PROJECT);
+
+    await performGesture('chart-pan', { translationX: -14 * DAY_WIDTHS.week });
+
+    expect(getDateAt(START_X)).toBe('2027-01-18');
+  });
+
+  test('glides on after a fling', async () => {
+    await renderGantt(PROJECT);
+
+    const pan = await startGesture('chart-pan');
+    await pan.release({ velocityX: -2000 });
+    await advanceTime(2000);
+
+    expect(getDateAt(START_X) > '2027-01-18').toBe(true);
+  });
+
+  test('stops at the end of the plan', async () => {
+    await renderGantt(PROJECT);
+
+    await performGesture('chart-pan', { translationX: -50_000 });
+
+    expect(getDateAt(START_X - 2)).toBe('2027-09-14');
+  });
+
+  test('draws the months that it reaches', async () => {
+    await renderGantt(PROJECT);
+
+    await performGesture('chart-pan', { translationX: -200 * DAY_WIDTHS.week });
+
+    expect(screen.getByText('July 2027')).toBeOnTheScreen();
+  });
+
+  test('has a screen-reader action', async () => {
+    await renderGantt(PROJECT);
+
+    await runAccessibilityAction(screen.getByLabelText(/^Timeline/), 'Show later dates');
+
+    expect(getDateAt(START_X)).toBe('2027-02-01');
+  });
+});
+
+describe('zoom', () => {
+  test.each([
+    ['apart', 1.5, 'day'],
+    ['together', 0.6, 'month'],
+  ] as const)('follows a pinch %s and keeps the date between the fingers', async (_name, scale, zoom) => {
+    const app = await renderGantt(PROJECT, { today: '2027-05-12' });
+    const focalDate = getDateAt(150);
+
+    await performGesture('chart-pinch', { scale, focalX: LIST_WIDTH + 150 });
+
+    expect(app.stores.openProject.getState().view.zoom).toBe(zoom);
+    expect(getDateAt(150, DAY_WIDTHS[zoom])).toBe(focalDate);
+  });
+
+  test('is remembered after a restart', async () => {
+    const { services, stores, unmount } = await renderGantt(PROJECT);
+    await selectSegment('Zoom', 'Month');
+    await stores.flushSaves();
+    unmount();
+
+    await renderGantt(PROJECT, { services });
+
+    expect(screen.getByText('Feb')).toBeOnTheScreen();
+  });
+
+  test('fits the whole project', async () => {
+    await renderGantt(PROJECT, { window: { width: 500 } });
+
+    await press('Fit the project');
+
+    // The plan's 254 days fill the 290-point chart, less 20 points at each side.
+    const dayWidth = 250 / 254;
+    expect([getDateAt(20.1, dayWidth), getDateAt(269.9, dayWidth)]).toEqual(['2027-01-04', '2027-09-14']);
+  });
+});
+
+test('Go to today returns from anywhere', async () => {
+  await renderGantt(PROJECT, { today: '2027-02-10' });
+  await performGesture('chart-pan', { translationX: -1000 });
+
+  await press('Go to today');
+
+  expect(getDateAt(REFERENCE_X)).toBe('2027-02-10');
+});
+
+test('an edge arrow jumps to its bar without selecting it', async () => {
+  await renderGantt(PROJECT);
+
+  fireEvent.press(within(getRow('Build')).getByTestId('edge-arrow', HIDDEN));
+  await advanceTime();
+
+  expect(getDateAt(START_X)).toBe('2027-03-29');
+  expect(getRow('Build')).not.toBeSelected();
+});
+
+test('selecting a row brings its bar into view', async () => {
+  await renderGantt(PROJECT);
+
+  await pressRow('Launch');
+
+  expect(getDateAt(180)).toBe('2027-09-14');
+});
+
+describe('the divider', () => {
+  test('dragged to the right shows columns', async () => {
+    await renderGantt(PROJECT);
+
+    await performGesture('divider-pan', { translationX: 200 });
+
+    expect(screen.getByText('Float', HIDDEN)).toBeOnTheScreen();
+  });
+
+  test('dragged to the left puts names beside the bars', async () => {
+    await renderGantt(PROJECT);
+
+    await performGesture('divider-pan', { translationX: -150 });
+
+    expect(within(getRow('Design')).getByTestId('bar-name')).toHaveTextContent('Design');
+  });
+
+  test('has a screen-reader action', async () => {
+    await renderGantt(PROJECT);
+
+    await runAccessibilityAction(screen.getByLabelText(/^Divider/), 'More list');
+
+    expect(screen.getByLabelText(/^Divider/)).toHaveAccessibilityValue({ text: 'List only' });
+  });
+});
