@@ -6,6 +6,8 @@ import { clamp } from '@/lib/clamp';
 
 /** A vertical scroll drifts sideways by less than this. */
 const PAN_ACTIVATION_DISTANCE = 14;
+/** Glides about as far as a native scroll view. */
+const DECELERATION = 0.999;
 const MIN_GLIDE_MS = 60;
 const MAX_GLIDE_MS = 500;
 
@@ -49,7 +51,14 @@ function createPan(options: DayPanOptions, glideEndTime: SharedValue<number>): P
       'worklet';
       glideEndTime.set(Date.now() + clamp(Math.abs(velocityX) / 4, MIN_GLIDE_MS, MAX_GLIDE_MS));
       if (!isCompleted || velocityX === 0) return;
-      scrollDay.set(withDecay({ velocity: -velocityX, velocityFactor: 1 / dayWidth, clamp: getBounds() }));
+      scrollDay.set(
+        withDecay({
+          velocity: -velocityX,
+          velocityFactor: 1 / dayWidth,
+          deceleration: DECELERATION,
+          clamp: getBounds(),
+        }),
+      );
     });
 }
 

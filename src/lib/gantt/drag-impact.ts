@@ -1,4 +1,4 @@
-import { getWorkingDayDifference } from '../analysis/baseline-variance';
+import { describeFinishChange, type FinishChange } from '../analysis/finish-change';
 import { moveTaskToDate, setTaskDuration } from '../edits/task-dates';
 import { tryEdit } from '../edits/try-edit';
 import { getTaskIndex } from '../model/outline';
@@ -7,7 +7,7 @@ import { getSchedule } from '../schedule/calculate-schedule';
 import { describeReplacedConstraint, findMoveObstacle } from '../schedule/explain/move-outcome';
 import type { Schedule, ScheduledTask } from '../schedule/types';
 import type { DisplayFormat } from '../text/display-format';
-import { formatCount, formatDays, formatShortDays } from '../text/quantities';
+import { formatCount, formatShortDays } from '../text/quantities';
 import { getDragTarget, type BarDrag, type DragKind } from './bar-drag';
 import { getBarSpan } from './bar-spans';
 import type { DaySpan } from './time-scale';
@@ -15,7 +15,7 @@ import type { DaySpan } from './time-scale';
 /** What releasing a drag would do, in the user's words. */
 export interface DragImpact {
   /** `blocked` when something holds the task; otherwise the change in the project finish. */
-  outcome: 'later' | 'earlier' | 'unchanged' | 'blocked';
+  outcome: FinishChange['outcome'] | 'blocked';
   title: string;
   detail: string;
   /** Where the bar would end up. */
@@ -43,13 +43,6 @@ function describeBar(
       ? format.formatDay(node.startDay)
       : `${formatShortDays(node.task.durationDays)} · ends ${format.formatDay(node.finishDay)}`;
   return { span: getBarSpan(workingTime, node), barLabel };
-}
-
-function describeFinishChange(before: Schedule, after: Schedule): Pick<DragImpact, 'outcome' | 'title'> {
-  const delayDays = getWorkingDayDifference(before.workingTime, before.finishDay, after.finishDay);
-  if (delayDays === 0) return { outcome: 'unchanged', title: 'Project finish stays the same' };
-  const outcome = delayDays > 0 ? 'later' : 'earlier';
-  return { outcome, title: `Project finishes ${formatDays(Math.abs(delayDays))} ${outcome}` };
 }
 
 /** Reschedules a copy of `project` as if `drag` were released now. */
