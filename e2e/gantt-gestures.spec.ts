@@ -45,6 +45,15 @@ test('a horizontal pan moves the bars and not the tasks', async ({ page }) => {
   await expect(getRow(page, 'Fence')).toContainText('4–7 Jan');
 });
 
+test('a pan that starts on empty space moves the bars', async ({ page }) => {
+  await openProject(page, PLAN, 'gantt');
+  const left = await getLeft(getBar(page, 'Fence'));
+
+  await dragBy(page, { x: 340, y: 600 }, { x: -120, y: 0 });
+
+  await expect.poll(() => getLeft(getBar(page, 'Fence'))).toBeLessThan(left - 80);
+});
+
 test('a vertical swipe that starts on a bar scrolls both panes', async ({ page }) => {
   await openProject(page, buildFiveYearProject(2000), 'gantt');
 

@@ -6,11 +6,11 @@ import { clock } from '@/services/device/clock';
 import { getDeviceLocale } from '@/services/device/locale';
 import type { ForegroundState, Services } from '@/services/types';
 
+import { setUpChartTouches } from './browser-chart-touches';
 import { browserFilePicker, browserPdfPrinter, browserShareSheet, browserViewCapture } from './browser-files';
 import { createBrowserStorage } from './browser-storage';
 import { BrowserConfirmDialog } from './BrowserConfirmDialog';
 import { BrowserDatePicker } from './BrowserDatePicker';
-import { holdLongPressTouches } from './hold-long-press';
 
 const browserForeground: ForegroundState = {
   subscribe(onChange) {
@@ -28,7 +28,7 @@ const doNothing = (): void => {};
 export function createBrowserServices(): Services {
   // On a phone a multiline input grows with its text.
   document.head.insertAdjacentHTML('beforeend', '<style>textarea { field-sizing: content }</style>');
-  holdLongPressTouches();
+  setUpChartTouches();
   return {
     storage: createBrowserStorage(),
     filePicker: browserFilePicker,

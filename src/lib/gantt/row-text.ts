@@ -36,11 +36,11 @@ export function getCellText(project: Project, node: ScheduledTask, column: Colum
   }
 }
 
-/** Returns "2.1 · 5d · 8–12 Mar". A milestone has no duration. */
+/** Returns "2.1 · 5d · 8–12 Mar". A milestone has no duration, and the year is left to the chart's header. */
 export function getRowCaption(project: Project, node: ScheduledTask, format: DisplayFormat): string {
   const columns: ColumnKey[] = node.task.type === 'milestone' ? ['wbs'] : ['wbs', 'duration'];
   const cells = columns.map((column) => getCellText(project, node, column, format));
-  return [...cells, format.formatShortDayRange(node.startDay, node.finishDay)].join(' · ');
+  return [...cells, format.formatDayRangeWithoutYear(node.startDay, node.finishDay)].join(' · ');
 }
 
 /** Returns all that a row shows as one sentence, for a screen reader. */

@@ -21,3 +21,11 @@ test.each([
 ])('%d minor units of %s are "%s"', (minorUnits, currency, expectedText) => {
   expect(createFormat('en-GB').formatMoney(minorUnits, currency)).toBe(expectedText);
 });
+
+test.each([
+  ['en-GB', '2013-03-15', '2013-03-19', '15–19 Mar'],
+  ['en-US', '2013-03-15', '2013-03-19', 'Mar 15–19'],
+  ['en-GB', '2013-12-29', '2014-01-02', '29 Dec–2 Jan'],
+])('in %s, %s to %s without the year is "%s"', (locale, start, finish, expectedText) => {
+  expect(createFormat(locale).formatDayRangeWithoutYear(toEpochDay(start), toEpochDay(finish))).toBe(expectedText);
+});

@@ -19,6 +19,8 @@ export interface DisplayFormat {
   formatDayRange(startDay: EpochDay, finishDay: EpochDay): string;
   /** "15–19 Mar" */
   formatShortDayRange(startDay: EpochDay, finishDay: EpochDay): string;
+  /** "29 Dec–2 Jan", for where something else shows the year. */
+  formatDayRangeWithoutYear(startDay: EpochDay, finishDay: EpochDay): string;
   /** "March 2027" */
   formatMonthWithYear: DayFormatter;
   /** "Mar" */
@@ -92,6 +94,14 @@ export function createDisplayFormat(locale: string, today: IsoDate): DisplayForm
   const isDayFirst = sampleText.startsWith('22');
   const isDayLast = sampleText.endsWith('22');
 
+  function formatDayRangeWithoutYear(startDay: EpochDay, finishDay: EpochDay): string {
+    const [startText, finishText] = [formatDayAndMonth(startDay), formatDayAndMonth(finishDay)];
+    if (startDay === finishDay) return startText;
+    if (isDayFirst && isSameMonth(startDay, finishDay)) return `${getDayOfMonth(startDay)}–${finishText}`;
+    if (isDayLast && isSameMonth(startDay, finishDay)) return `${startText}–${getDayOfMonth(finishDay)}`;
+    return `${startText}–${finishText}`;
+  }
+
   return {
     formatDay,
     formatShortDay,
@@ -106,14 +116,14 @@ export function createDisplayFormat(locale: string, today: IsoDate): DisplayForm
       return `${startText} – ${formatDay(finishDay)}`;
     },
     formatShortDayRange(startDay, finishDay) {
+      if (isCurrentYear(startDay) && isCurrentYear(finishDay)) return formatDayRangeWithoutYear(startDay, finishDay);
       if (startDay === finishDay) return formatShortDay(startDay);
-      if (isSameMonth(startDay, finishDay)) {
-        if (isDayFirst) return `${getDayOfMonth(startDay)}–${formatShortDay(finishDay)}`;
-        if (isDayLast && isCurrentYear(startDay)) return `${formatShortDay(startDay)}–${getDayOfMonth(finishDay)}`;
-      }
+      if (isDayFirst && isSameMonth(startDay, finishDay))
+        return `${getDayOfMonth(startDay)}–${formatShortDay(finishDay)}`;
       const isSameYear = toIsoDate(startDay).slice(0, 4) === toIsoDate(finishDay).slice(0, 4);
       return `${isSameYear ? formatDayAndMonth(startDay) : formatShortDay(startDay)}–${formatShortDay(finishDay)}`;
     },
+    formatDayRangeWithoutYear,
     formatMonthWithYear: createDayFormatter(locale, { month: 'long', year: 'numeric' }),
     formatShortMonth: createDayFormatter(locale, { month: 'short' }),
     formatShortWeekday,

@@ -25,7 +25,7 @@ function DragTarget({ kind, style, children }: DragTargetProps): ReactNode {
   const { createDragGesture } = useChart();
   const gesture = useMemo(() => createDragGesture(kind), [createDragGesture, kind]);
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
+    <GestureDetector gesture={gesture}>
       <View testID={`bar-${kind}-target`} collapsable={false} style={style}>
         {children}
       </View>
@@ -62,7 +62,7 @@ export function BarTargets({ task, span, rowIndex, isSelected }: BarTargetsProps
   const width = moveRight - moveLeft + (isResizable ? sizes.touchTarget : 0);
 
   return (
-    <GestureDetector gesture={linkGesture} touchAction="pan-y">
+    <GestureDetector gesture={linkGesture}>
       <View testID="bar-target" collapsable={false} style={[styles.targets, { left: moveLeft, width }]}>
         {isSelected && <View style={[styles.ring, ringStyle]} />}
         {isSelected && <DragTarget kind="move" style={styles.moveTarget} />}

@@ -22,7 +22,7 @@ const ScrollGestureContext = createContext<ComposedGesture | null>(null);
 function GestureScrollView(props: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactNode {
   const gesture = useContext(ScrollGestureContext)!;
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
+    <GestureDetector gesture={gesture}>
       <ScrollView scrollEventThrottle={16} {...props} />
     </GestureDetector>
   );

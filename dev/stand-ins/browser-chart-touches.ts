@@ -4,7 +4,7 @@ import { LONG_PRESS_MS } from '@/components/gantt/gestures/use-link-drag';
  * On a phone, a recognized long press keeps the touch when the finger then moves. A browser takes the touch back to
  * scroll, unless its first move is cancelled.
  */
-export function holdLongPressTouches(): void {
+function holdLongPressTouches(): void {
   let pressStartTime: number | null = null;
   let isHeld = false;
   const options = { capture: true, passive: false };
@@ -27,4 +27,17 @@ export function holdLongPressTouches(): void {
     },
     options,
   );
+}
+
+/** Leaves the browser only the vertical scroll of the Gantt rows. It would otherwise cancel each pan and pinch. */
+function limitBrowserGestures(): void {
+  const style = document.createElement('style');
+  style.textContent = '[data-testid="gantt-rows"], [data-testid="gantt-rows"] * { touch-action: pan-y !important; }';
+  document.head.append(style);
+}
+
+/** Makes the browser share touches on the chart with its gestures, as a phone does. */
+export function setUpChartTouches(): void {
+  limitBrowserGestures();
+  holdLongPressTouches();
 }
