@@ -1,7 +1,7 @@
 import { buildProject, type ProjectSpec } from '@test/builders/build-project';
 import { getRow, getShapes, listRowNames, pressRow, renderGantt } from '@test/support/gantt';
 import { advanceTime } from '@test/support/render-app';
-import { press, typeText } from '@test/support/user-actions';
+import { answerDialog, press, typeText } from '@test/support/user-actions';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import { showProjectTab } from '@/components/navigation/project-routes';
@@ -106,6 +106,17 @@ describe('selection', () => {
     await press('Deselect');
 
     expect(screen.queryByLabelText('Edit Dig')).toBeNull();
+  });
+
+  test('ends when the task is deleted', async () => {
+    await renderGantt(OUTLINE, { taskId: 'Paint' });
+
+    await press('More');
+    await press(/^Delete/);
+    await answerDialog('Delete');
+
+    expect(listRowNames()).toEqual(['Site', 'Dig', 'Fence', 'Pour']);
+    expect(screen.getByLabelText('Add task')).toBeOnTheScreen();
   });
 
   test('from another screen shows a task that was collapsed away and filtered out', async () => {

@@ -30,7 +30,7 @@ const SETTLE_MS = 600;
 /** Opens the Gantt tab on a phone in portrait, on Monday 2027-01-04. */
 export async function renderGantt(project: Project, options: GanttOptions = {}): Promise<RenderedApp> {
   const { window, taskId, ...renderOptions } = options;
-  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1, ...window } });
+  jest.spyOn(Dimensions, 'get').mockReturnValue({ width: 390, height: 844, scale: 3, fontScale: 1, ...window });
   const path = taskId === undefined ? 'gantt' : `gantt?taskId=${taskId}`;
   const app = await renderProject(project, path, { today: '2027-01-04', ...renderOptions });
   const body = screen.queryByTestId('gantt-body');

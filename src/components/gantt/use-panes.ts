@@ -1,5 +1,5 @@
 import { useLayoutEffect, useMemo, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { PixelRatio, useWindowDimensions } from 'react-native';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -44,6 +44,8 @@ export function usePanes(project: Project): Panes {
   return useMemo(
     () => ({
       ...layout,
+      // Rows of a fractional pixel height would differ in size, and show seams in the links that cross them.
+      rowHeight: PixelRatio.roundToNearestPixel(layout.rowHeight),
       width,
       windowX: insets.left,
       dividerX,

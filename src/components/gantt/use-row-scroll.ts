@@ -4,6 +4,9 @@ import { useRef, useState, type RefObject } from 'react';
 import { clamp } from '@/lib/clamp';
 import type { GanttRow } from '@/lib/gantt/rows';
 
+/** How far down the list a distant row lands, from 0 to 1. */
+const JUMP_POSITION = 0.25;
+
 /** The vertical position of the list of rows. */
 export interface RowScroll {
   listRef: RefObject<FlashListRef<GanttRow> | null>;
@@ -12,7 +15,7 @@ export interface RowScroll {
   setListHeight(height: number): void;
   /** Returns the y of a row's top edge in the list's frame. */
   getRowTop(rowIndex: number): number;
-  scrollToRow(rowIndex: number): void;
+  scrollToTop(): void;
   /** Scrolls as little as it can to show the row clear of the docked card. */
   revealRow(rowIndex: number): void;
 }
@@ -22,23 +25,23 @@ export function useRowScroll(rowHeight: number, dockHeight: number): RowScroll {
   const [listHeight, setListHeight] = useState(0);
   const visibleHeight = Math.max(0, listHeight - dockHeight);
   const getOffset = (): number => listRef.current?.getAbsoluteLastScrollOffset() ?? 0;
-
-  function scrollToOffset(offset: number): void {
-    const distance = Math.abs(offset - getOffset());
-    // Animating across a long plan would render every row on the way.
-    if (distance >= 1) listRef.current?.scrollToOffset({ offset, animated: distance < listHeight });
-  }
+  // The list estimates the rows that it has not measured, so its own position is the one to scroll to.
+  const getRowY = (rowIndex: number): number => listRef.current?.getLayout(rowIndex)?.y ?? rowIndex * rowHeight;
 
   return {
     listRef,
     visibleHeight,
     setListHeight,
-    getRowTop: (rowIndex) => rowIndex * rowHeight - getOffset(),
-    scrollToRow: (rowIndex) => scrollToOffset(rowIndex * rowHeight),
+    getRowTop: (rowIndex) => getRowY(rowIndex) - getOffset(),
+    scrollToTop: () => listRef.current?.scrollToTop(),
     revealRow(rowIndex) {
       if (listHeight === 0) return;
-      const top = rowIndex * rowHeight;
-      scrollToOffset(clamp(getOffset(), top + rowHeight - visibleHeight, top));
+      const y = getRowY(rowIndex);
+      const offset = clamp(getOffset(), y + rowHeight - visibleHeight, y);
+      const distance = Math.abs(offset - getOffset());
+      // Animating across a long plan would render every row on the way.
+      if (distance > listHeight) void listRef.current?.scrollToIndex({ index: rowIndex, viewPosition: JUMP_POSITION });
+      else if (distance >= 1) listRef.current?.scrollToOffset({ offset, animated: true });
     },
   };
 }

@@ -1,8 +1,11 @@
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 
-import { findRowIndex, NO_ROW, type RowList, type TaskRow } from '@/lib/gantt/rows';
+import { getBarSpans } from '@/lib/gantt/bar-spans';
+import { findRowIndex, NO_ROW, type GanttRow, type RowList, type TaskRow } from '@/lib/gantt/rows';
+import type { DaySpan } from '@/lib/gantt/time-scale';
 import { findTaskIndex } from '@/lib/model/outline';
 import type { Project } from '@/lib/model/types';
+import { getSchedule } from '@/lib/schedule/calculate-schedule';
 import { toggleItem } from '@/lib/toggle-item';
 
 import { useTaskActions } from '../task-actions/use-task-actions';
@@ -22,6 +25,8 @@ export interface Selection {
   mode: Mode;
   /** The row of the mode's one task, or `NO_ROW`. */
   rowIndex: number;
+  /** The bar of that row; null when there is none. */
+  span: DaySpan | null;
   setMode(mode: Mode): void;
   /** Selects the task even when it is collapsed away or filtered out. */
   showTask(taskId: string, kind?: 'task' | 'compose'): void;
@@ -50,6 +55,7 @@ export function useSelection(project: Project, { rowList, unhideTask, expandAnce
   const [chosenMode, setMode] = useState(IDLE_MODE);
   const rowIndex = useMemo(() => findModeRowIndex(chosenMode, project, rowList), [chosenMode, project, rowList]);
   const mode = resolveMode(chosenMode, project, rowIndex);
+  const row: GanttRow | undefined = rowList.rows[rowIndex];
 
   // An indent can move the selected task into a collapsed summary.
   const keepRowExpanded = useEffectEvent(() => {
@@ -64,7 +70,7 @@ export function useSelection(project: Project, { rowList, unhideTask, expandAnce
     } else if (mode.kind === 'link') {
       // A refused link keeps the mode, so that another successor can be chosen.
       if (taskId !== mode.taskId && actions.link(mode.taskId, taskId)) setMode({ kind: 'task', taskId, rowKey });
-    } else if (mode.kind === 'task' && rowList.rows[rowIndex].key === rowKey) {
+    } else if (mode.kind === 'task' && row?.key === rowKey) {
       actions.openEditor(taskId);
     } else {
       setMode({ kind: mode.kind === 'compose' ? 'compose' : 'task', taskId, rowKey });
@@ -74,6 +80,7 @@ export function useSelection(project: Project, { rowList, unhideTask, expandAnce
   return {
     mode,
     rowIndex,
+    span: row?.kind === 'task' ? getBarSpans(getSchedule(project))[row.node.index] : null,
     setMode,
     pressRow,
     showTask(taskId, kind = 'task') {

@@ -7,6 +7,7 @@ import { clamp } from '@/lib/clamp';
 import { DAY_WIDTHS, type DaySpan, type TimeWindow } from '@/lib/gantt/time-scale';
 import {
   findNextZoom,
+  getDefaultFocalX,
   getFitDayWidth,
   getInitialScrollDay,
   getScheduleSpan,
@@ -37,8 +38,9 @@ export interface ChartViewport {
   referenceDay: EpochDay;
   /** Null while the project is fitted to the screen. */
   zoom: ZoomLevel | null;
-  /** The date at `focalX` in the chart stays where it is. */
-  setZoom(zoom: ZoomLevel, focalX?: number): void;
+  /** Keeps the selected bar, the reference date or the plan's start where it is, whichever is first in view. */
+  setZoom(zoom: ZoomLevel, selectedSpan: DaySpan | null): void;
+  /** Keeps the date at `focalX` in the chart where it is. */
   stepZoom(direction: 'in' | 'out', focalX: number): void;
   fitProject(): void;
   scrollToReferenceDay(): void;
@@ -89,13 +91,9 @@ export function useViewport(project: Project, panes: Panes): ChartViewport {
     else if (distance > 0) scrollDay.set(withTiming(day, { duration: motion.enter, easing: Easing.out(Easing.cubic) }));
   }
 
-  function setZoom(zoom: ZoomLevel, focalX?: number): void {
-    const nextViewport = { width, dayWidth: DAY_WIDTHS[zoom] };
-    const x = clamp(focalX ?? width / 3, 0, width);
-    const day = scrollDay.get() + x / dayWidth - x / nextViewport.dayWidth;
-    // A button has no focal date, so it spends no room on the time before the plan.
-    const firstDay = Math.min(scrollDay.get(), getScrollDayForStart(span, nextViewport.dayWidth));
-    setAnchor({ day: focalX === undefined ? Math.max(day, firstDay) : day, isJump: true });
+  function zoomAround(zoom: ZoomLevel, focalX: number, minDay = -Infinity): void {
+    const day = scrollDay.get() + focalX / dayWidth - focalX / DAY_WIDTHS[zoom];
+    setAnchor({ day: Math.max(day, minDay), isJump: true });
     setFitDayWidth(null);
     updateView({ zoom });
   }
@@ -107,12 +105,17 @@ export function useViewport(project: Project, panes: Panes): ChartViewport {
     timeWindow,
     referenceDay,
     zoom: fitDayWidth === null ? storedZoom : null,
-    setZoom,
+    setZoom(zoom, selectedSpan) {
+      const days = [...(selectedSpan === null ? [] : [selectedSpan.startDay]), referenceDay + 0.5, span.startDay];
+      // Zooming out spends no more room on the time before the plan than is spent now.
+      const minDay = Math.min(scrollDay.get(), getScrollDayForStart(span, DAY_WIDTHS[zoom]));
+      zoomAround(zoom, getDefaultFocalX(days, scrollDay.get(), viewport), minDay);
+    },
     stepZoom(direction, focalX) {
       const zoom = findNextZoom(dayWidth, direction);
       if (zoom === null) return;
       haptics.playSelection();
-      setZoom(zoom, focalX);
+      zoomAround(zoom, clamp(focalX, 0, width));
     },
     fitProject() {
       const nextDayWidth = getFitDayWidth(span, width);

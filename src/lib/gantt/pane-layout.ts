@@ -30,13 +30,13 @@ export const WIDE_LAYOUT_WIDTH = 560;
 const COLUMN_ORDER: ColumnKey[] = ['wbs', 'duration', 'start', 'finish', 'float', 'progress'];
 const REQUIRED_COLUMNS: ColumnKey[] = ['duration', 'start', 'finish', 'float'];
 const OPTIONAL_COLUMNS: ColumnKey[] = ['wbs', 'progress'];
-const MIN_NAME_WIDTH = 112;
+const MIN_NAME_WIDTH = 110;
 const PREFERRED_NAME_WIDTH = 190;
 const MIN_PANE_WIDTH = 96;
 const MAX_DEFAULT_LIST_FRACTION = 0.62;
 
 function getColumnWidth(key: ColumnKey, { fontScale, hasLongDates }: PaneOptions): number {
-  const dateWidth = hasLongDates ? 86 : 54;
+  const dateWidth = hasLongDates ? 88 : 56;
   const widths = { wbs: 52, duration: 48, start: dateWidth, finish: dateWidth, float: 50, progress: 46 };
   return Math.ceil(widths[key] * fontScale);
 }

@@ -18,19 +18,25 @@ export const COLUMN_TITLES: Record<ColumnKey, string> = {
   progress: 'Done',
 };
 
+/** A cell holds about three digits, so larger values lose decimals. */
+function formatCellDays(days: number): string {
+  const precision = Math.abs(days) >= 100 ? 1 : Math.abs(days) >= 10 ? 10 : 100;
+  return formatShortDays(Math.round(days * precision) / precision);
+}
+
 export function getCellText(project: Project, node: ScheduledTask, column: ColumnKey, format: DisplayFormat): string {
   const { toDays } = getSchedule(project).workingTime;
   switch (column) {
     case 'wbs':
       return getWbsCodes(project.tasks)[node.index];
     case 'duration':
-      return formatShortDays(toDays(node.durationMinutes));
+      return formatCellDays(toDays(node.durationMinutes));
     case 'start':
       return format.formatShortDay(node.startDay);
     case 'finish':
       return format.formatShortDay(node.finishDay);
     case 'float':
-      return node.totalFloatMinutes === null ? '—' : formatShortDays(toDays(node.totalFloatMinutes));
+      return node.totalFloatMinutes === null ? '—' : formatCellDays(toDays(node.totalFloatMinutes));
     case 'progress':
       return `${node.percentComplete}%`;
   }

@@ -1,5 +1,12 @@
 import { DAY_WIDTHS, getWindowWidth } from './time-scale';
-import { findNextZoom, getFitDayWidth, getInitialScrollDay, getScrollDayToReveal, getTimeWindow } from './viewport';
+import {
+  findNextZoom,
+  getDefaultFocalX,
+  getFitDayWidth,
+  getInitialScrollDay,
+  getScrollDayToReveal,
+  getTimeWindow,
+} from './viewport';
 
 const VIEWPORT = { width: 240, dayWidth: 10 };
 const PLAN = { startDay: 100, endDay: 200 };
@@ -26,6 +33,14 @@ test('the window covers the viewport and both margins', () => {
   const timeWindow = getTimeWindow(100.5, VIEWPORT, 300);
 
   expect([timeWindow.startDay, getWindowWidth(timeWindow)]).toEqual([70, 850]);
+});
+
+test.each([
+  [[105, 110], 50],
+  [[90, 110], 100],
+  [[90, 130], 80],
+])('with the days %j of interest, a zoom button keeps x = %d still', (days, expectedX) => {
+  expect(getDefaultFocalX(days, 100, VIEWPORT)).toBe(expectedX);
 });
 
 test('fitting fills the width less its padding', () => {

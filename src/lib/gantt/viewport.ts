@@ -65,6 +65,11 @@ export function getScrollDayToReveal(span: DaySpan, scrollDay: number, { width, 
   return clamp(scrollDay, Math.min(startScrollDay, endScrollDay), Math.max(startScrollDay, endScrollDay));
 }
 
+/** Returns the x to zoom around when no finger gives one: that of the first of `days` in view, else a third across. */
+export function getDefaultFocalX(days: readonly number[], scrollDay: number, { width, dayWidth }: Viewport): number {
+  return days.map((day) => (day - scrollDay) * dayWidth).find((x) => x >= 0 && x <= width) ?? width / 3;
+}
+
 /** Returns the day width at which `span` fills `width`, up to that of day zoom. */
 export function getFitDayWidth(span: DaySpan, width: number): number {
   return Math.min(DAY_WIDTHS.day, Math.max(width - 2 * EDGE_PADDING, EDGE_PADDING) / (span.endDay - span.startDay));

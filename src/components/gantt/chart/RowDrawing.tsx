@@ -18,8 +18,6 @@ interface RowDrawingProps {
 export function RowDrawing({ rowIndex, selectedLinkPath }: RowDrawingProps): ReactNode {
   const { geometry, timeWindow } = useChart();
   const row = geometry.rows[rowIndex];
-  // A recycled row can render once more with its old index after the list has shrunk.
-  if (row === undefined) return null;
   const shapes: Shape[] = [
     ...getLinkShapes(geometry, rowIndex, timeWindow),
     { kind: 'selectedLink', path: selectedLinkPath },

@@ -33,7 +33,7 @@ interface GanttToolbarProps {
 }
 
 export function GanttToolbar({ gantt, width }: GanttToolbarProps): ReactNode {
-  const { project, rows, viewport, rowScroll } = gantt;
+  const { project, rows, selection, viewport, rowScroll } = gantt;
   const { query } = rows;
   const [openSheet, setOpenSheet] = useState<'filter' | 'sort' | 'group' | 'view' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
@@ -41,7 +41,7 @@ export function GanttToolbar({ gantt, width }: GanttToolbarProps): ReactNode {
   function goToReferenceDay(): void {
     viewport.scrollToReferenceDay();
     const rowIndex = findRowIndexAtDay(rows.rowList, viewport.referenceDay);
-    if (rowIndex !== null) rowScroll.scrollToRow(Math.max(0, rowIndex - 1));
+    if (rowIndex !== null) rowScroll.revealRow(rowIndex);
   }
 
   const actions: ToolbarAction[] = [
@@ -87,7 +87,7 @@ export function GanttToolbar({ gantt, width }: GanttToolbarProps): ReactNode {
         label="Zoom"
         options={ZOOM_OPTIONS}
         value={viewport.zoom}
-        onChange={(zoom) => zoom !== null && viewport.setZoom(zoom)}
+        onChange={(zoom) => zoom !== null && viewport.setZoom(zoom, selection.span)}
         style={styles.zoom}
       />
       <View style={styles.buttons}>
