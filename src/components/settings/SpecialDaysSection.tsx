@@ -15,8 +15,8 @@ import { DateRangeForm } from './DateRangeForm';
 const PAGE_SIZE = 20;
 
 const KINDS = {
-  holidays: { title: 'Holidays', addLabel: 'Add holidays', icon: 'sunny-outline', sheetHeight: 190 },
-  extraDays: { title: 'Extra working days', addLabel: 'Add working days', icon: 'hammer-outline', sheetHeight: 250 },
+  holidays: { title: 'Holidays', addLabel: 'Add holidays', icon: 'sunny-outline', sheetHeight: 220 },
+  extraDays: { title: 'Extra working days', addLabel: 'Add working days', icon: 'hammer-outline', sheetHeight: 285 },
 } as const;
 
 interface SpecialDaysSectionProps {
