@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/theme';
 
 import { AppText } from '../common/AppText';
-import { DateRow } from '../common/DateRow';
 import { MilestoneIcon } from '../overview/MilestoneIcon';
+import { ActualDateRows } from './ActualDateRows';
 import { DoneAsPlannedRow } from './DoneAsPlannedRow';
 import { FinishEffect } from './FinishEffect';
 import type { ProgressFormState } from './use-progress-form';
@@ -21,15 +21,12 @@ export function MilestoneProgressFields({ form }: { form: ProgressFormState }): 
         <AppText variant="subheading">{isReached ? 'Milestone reached' : 'Not reached yet'}</AppText>
       </View>
       <FinishEffect preview={form.preview} />
-      <DateRow
-        title="Actual date"
-        icon="checkmark-done-outline"
-        placeholder="Not reached"
-        value={fields.actualFinish}
+      <ActualDateRows
+        fields={fields}
+        fieldErrors={fieldErrors}
+        isMilestone
         initialDate={context.referenceDate}
-        error={fieldErrors.actualFinish ?? fieldErrors.actualStart}
-        onChange={(date) => changeProgress({ kind: 'actual-finish', date })}
-        onClear={() => changeProgress({ kind: 'actual-finish', date: null })}
+        onChange={changeProgress}
       />
       <DoneAsPlannedRow form={form} />
     </>

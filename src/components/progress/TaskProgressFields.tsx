@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { formatDays } from '@/lib/text/quantities';
 import { useProject } from '@/state/project-context';
 
-import { DateRow } from '../common/DateRow';
 import { DaysRow } from '../common/DaysRow';
+import { ActualDateRows } from './ActualDateRows';
 import { DoneAsPlannedRow } from './DoneAsPlannedRow';
 import { FinishEffect } from './FinishEffect';
 import { PercentControl } from './PercentControl';
@@ -36,25 +36,12 @@ export function TaskProgressFields({ form }: { form: ProgressFormState }): React
         getSteppedDays={getSteppedDaysLeft}
         onChange={form.changeDaysLeft}
       />
-      <DateRow
-        title="Actual start"
-        icon="play-outline"
-        placeholder="Not started"
-        value={fields.actualStart}
+      <ActualDateRows
+        fields={fields}
+        fieldErrors={fieldErrors}
+        isMilestone={false}
         initialDate={context.referenceDate}
-        error={fieldErrors.actualStart}
-        onChange={(date) => changeProgress({ kind: 'actual-start', date })}
-        onClear={() => changeProgress({ kind: 'actual-start', date: null })}
-      />
-      <DateRow
-        title="Actual finish"
-        icon="checkmark-done-outline"
-        placeholder="Not finished"
-        value={fields.actualFinish}
-        initialDate={context.referenceDate}
-        error={fieldErrors.actualFinish}
-        onChange={(date) => changeProgress({ kind: 'actual-finish', date })}
-        onClear={() => changeProgress({ kind: 'actual-finish', date: null })}
+        onChange={changeProgress}
       />
       <DoneAsPlannedRow form={form} />
     </>

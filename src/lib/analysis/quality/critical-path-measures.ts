@@ -1,4 +1,5 @@
-import { calculateSchedule } from '../../schedule/calculate-schedule';
+import { runForwardPass } from '../../schedule/forward-pass';
+import { buildNetwork } from '../../schedule/network';
 import type { ScheduledTask } from '../../schedule/types';
 import { getProjectFinishVarianceDays } from '../baseline-variance';
 import type { Measurement, NotApplicable, QualityScope } from './types';
@@ -23,11 +24,14 @@ export function measureCriticalPathContinuity({
   if (candidates.length === 0) return { reason: 'There is no critical task to extend' };
   const node = candidates.reduce((earliest, other) => (other.startOffset < earliest.startOffset ? other : earliest));
 
-  const tasks = project.tasks.slice();
-  tasks[node.index] = { ...node.task, durationDays: node.task.durationDays + EXTENSION_DAYS };
-  const extendedSchedule = calculateSchedule({ ...project, tasks });
-  const taskDelay = extendedSchedule.tasks[node.index].finishOffset - node.finishOffset;
-  const projectDelay = extendedSchedule.finishOffset - schedule.finishOffset;
+  // The forward pass alone gives both finishes, because ALAP moves neither a critical task nor the project finish.
+  const network = buildNetwork(project);
+  const extendedNode = network.tasks[node.index];
+  extendedNode.durationMinutes += network.workingTime.toMinutes(EXTENSION_DAYS);
+  runForwardPass(network);
+  const finishOffset = network.tasks.reduce((latest, other) => Math.max(latest, other.finishOffset), -Infinity);
+  const taskDelay = extendedNode.finishOffset - node.finishOffset;
+  const projectDelay = finishOffset - schedule.finishOffset;
   return taskDelay > 0 && projectDelay >= taskDelay ? { value: 1, nodes: [] } : { value: 0, nodes: [node] };
 }
 
