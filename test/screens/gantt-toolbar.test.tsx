@@ -1,6 +1,6 @@
 import { buildProject } from '@test/builders/build-project';
 import { listRowNames, renderGantt } from '@test/support/gantt';
-import { press, typeText } from '@test/support/user-actions';
+import { press, selectSegment, typeText } from '@test/support/user-actions';
 import { screen } from '@testing-library/react-native';
 
 const PROJECT = buildProject({
@@ -97,6 +97,15 @@ test('a group has a heading that collapses it', async () => {
   await press('Crew, 2 tasks');
 
   expect(listRowNames()).toEqual(['Prüfung', 'Keys']);
+});
+
+test('the View sheet moves the divider without a drag', async () => {
+  await renderGantt(PROJECT);
+
+  await press('View options');
+  await selectSegment('Panes', 'Chart');
+
+  expect(screen.getByLabelText(/^Divider/)).toHaveAccessibilityValue({ text: 'Chart only' });
 });
 
 test('a small phone reaches sorting through the View sheet', async () => {

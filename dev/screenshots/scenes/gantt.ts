@@ -1,4 +1,4 @@
-import { test, type Page } from '@playwright/test';
+import { expect, test, type Locator, type Page } from '@playwright/test';
 import { buildProject } from '@test/builders/build-project';
 import { buildFiveYearProject } from '@test/builders/gantt-projects';
 
@@ -85,6 +85,12 @@ function buildFitOut(): Project {
 
 const openFitOut = (page: Page) => openProject(page, buildFitOut(), 'gantt', '2027-03-10');
 
+/** A tap on a sheet that is still rising would scroll the page to reach it. */
+async function tapInSheet(control: Locator): Promise<void> {
+  await expect(control).toBeInViewport({ ratio: 1 });
+  await control.tap();
+}
+
 for (const tag of ['', ' @wide']) {
   test(`zoom levels${tag}`, async ({ page }) => {
     await openFitOut(page);
@@ -125,24 +131,24 @@ test('view options', async ({ page }) => {
   await openFitOut(page);
   await tapButton(page, 'View options');
   await captureScreen(page, 'gantt-view-options');
-  await page.getByRole('radio', { name: 'List only' }).tap();
+  await tapInSheet(page.getByTestId('List'));
   await captureScreen(page, 'gantt-list-only');
   await tapButton(page, 'View options');
-  await page.getByRole('radio', { name: 'Chart only' }).tap();
+  await tapInSheet(page.getByTestId('Chart'));
   await tapButton(page, 'View options');
-  await tapButton(page, 'Fit the project');
+  await tapInSheet(page.getByRole('button', { name: 'Fit the project' }));
   await captureScreen(page, 'gantt-chart-only');
 });
 
 test('filter, group and search', async ({ page }) => {
   await openFitOut(page);
   await tapButton(page, 'Filter');
-  await page.getByRole('checkbox', { name: 'Incomplete' }).tap();
+  await tapInSheet(page.getByRole('checkbox', { name: 'Incomplete' }));
   await captureScreen(page, 'gantt-filter');
   await page.getByRole('button', { name: /^Show \d+/ }).tap();
   if (page.viewportSize()!.width < 390) await tapButton(page, 'View options');
-  await tapButton(page, 'Group');
-  await page.getByRole('radio', { name: 'Resource' }).tap();
+  await tapInSheet(page.getByRole('button', { name: 'Group', exact: true }));
+  await tapInSheet(page.getByRole('radio', { name: 'Resource' }));
   await captureScreen(page, 'gantt-grouped');
   await tapButton(page, 'Search');
   await page.getByLabel('Search tasks').fill('scaffold');
@@ -152,7 +158,7 @@ test('filter, group and search', async ({ page }) => {
 test('several selected', async ({ page }) => {
   await openFitOut(page);
   await tapButton(page, 'View options');
-  await tapButton(page, 'Select several tasks');
+  await tapInSheet(page.getByRole('button', { name: 'Select several tasks' }));
   await getRow(page, 'Clear partitions').tap();
   await getRow(page, 'Electrical first fix').tap();
   await captureScreen(page, 'gantt-several-selected');

@@ -12,7 +12,7 @@ export function NoTasksState({ onAddTask }: { onAddTask?(): void }): ReactNode {
     <EmptyState
       icon="list-outline"
       title="No tasks yet"
-      message="Type one task a line, such as “Pour slab 3d”, or paste a list. Dates follow by themselves."
+      message="Type one task a line, such as “Pour slab 3d”, or paste a list. Ganttfold works out the dates."
     >
       {onAddTask && <Button label="Add task" icon="add" onPress={onAddTask} />}
     </EmptyState>

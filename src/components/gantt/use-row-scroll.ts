@@ -24,7 +24,7 @@ export function useRowScroll(rowHeight: number, dockHeight: number): RowScroll {
   const listRef = useRef<FlashListRef<GanttRow>>(null);
   const [listHeight, setListHeight] = useState(0);
   const visibleHeight = Math.max(0, listHeight - dockHeight);
-  const getOffset = (): number => listRef.current?.getAbsoluteLastScrollOffset() ?? 0;
+  const getOffset = (): number => Math.max(0, listRef.current?.getAbsoluteLastScrollOffset() ?? 0);
   // The list estimates the rows that it has not measured, so its own position is the one to scroll to.
   const getRowY = (rowIndex: number): number => listRef.current?.getLayout(rowIndex)?.y ?? rowIndex * rowHeight;
 

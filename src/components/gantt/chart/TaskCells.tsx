@@ -45,14 +45,21 @@ export const TaskCells = memo(function TaskCells(props: TaskCellsProps): ReactNo
         <AppText
           variant="caption"
           color={isMuted ? 'textSecondary' : 'text'}
-          numberOfLines={hasWbsColumn ? 2 : 1}
+          numberOfLines={hasColumns ? 2 : 1}
           style={node.isSummary ? styles.summaryName : styles.name}
         >
+          {hasColumns && !hasWbsColumn && (
+            <AppText
+              variant="micro"
+              color="textSecondary"
+              style={styles.wbsPrefix}
+            >{`${getCellText(project, node, 'wbs', format)} `}</AppText>
+          )}
           {node.task.name}
         </AppText>
-        {!hasWbsColumn && (
+        {!hasColumns && (
           <AppText variant="micro" color="textSecondary" numberOfLines={1}>
-            {hasColumns ? getCellText(project, node, 'wbs', format) : getRowCaption(project, node, format)}
+            {getRowCaption(project, node, format)}
           </AppText>
         )}
       </View>
@@ -78,5 +85,6 @@ const styles = StyleSheet.create({
   texts: { flex: 1, paddingRight: spacing.xs },
   name: { fontSize: 13.5, lineHeight: 17, fontWeight: '500' },
   summaryName: { fontSize: 13.5, lineHeight: 17, fontWeight: '700' },
+  wbsPrefix: { lineHeight: 17 },
   cell: { fontSize: 12, lineHeight: 16, paddingRight: spacing.sm, textAlign: 'right' },
 });

@@ -6,25 +6,20 @@ import { findRowIndexAtDay } from '@/lib/gantt/rows';
 import { ZOOM_LEVELS, type ZoomLevel } from '@/lib/model/settings';
 import { spacing } from '@/theme';
 
-import type { IconName } from '../../common/Icon';
 import { IconButton } from '../../common/IconButton';
-import { MenuSheet } from '../../common/MenuSheet';
 import { Segments } from '../../common/Segments';
 import type { Gantt } from '../use-gantt';
 import { FilterSheet } from './FilterSheet';
-import { listViewOptions } from './list-view-options';
 import { GroupSheet, SortSheet } from './OrderSheets';
+import { ViewSheet, type ViewAction } from './ViewSheet';
 
 const ZOOM_LABELS: Record<ZoomLevel, string> = { day: 'Day', week: 'Week', month: 'Month' };
 const ZOOM_OPTIONS = ZOOM_LEVELS.map((value) => ({ value, label: ZOOM_LABELS[value] }));
 
-interface ToolbarAction {
-  label: string;
-  icon: IconName;
+interface ToolbarAction extends ViewAction {
   /** In a narrower toolbar, the action is in the View sheet. */
   minWidth: number;
   isActive?: boolean;
-  onPress(): void;
 }
 
 interface GanttToolbarProps {
@@ -114,9 +109,9 @@ export function GanttToolbar({ gantt, width }: GanttToolbarProps): ReactNode {
       {openSheet === 'sort' && <SortSheet onClose={closeSheet} />}
       {openSheet === 'group' && <GroupSheet onClose={closeSheet} />}
       {openSheet === 'view' && (
-        <MenuSheet
-          title="View"
-          items={[...actions.filter(({ minWidth }) => minWidth > width), ...listViewOptions(gantt)]}
+        <ViewSheet
+          gantt={gantt}
+          overflowActions={actions.filter(({ minWidth }) => minWidth > width)}
           onClose={closeSheet}
         />
       )}
