@@ -11,6 +11,8 @@ export interface PaneLayout {
   listWidth: number;
   chartWidth: number;
   rowHeight: number;
+  /** The part of the list that the columns leave. */
+  nameWidth: number;
   /** Empty when the list is too narrow for columns and shows a caption under each name. */
   columns: Column[];
 }
@@ -25,7 +27,7 @@ export interface PaneOptions {
 }
 
 /** Tablets, and phones in landscape, are at least this wide. */
-export const WIDE_LAYOUT_WIDTH = 560;
+const WIDE_LAYOUT_WIDTH = 560;
 
 const COLUMN_ORDER: ColumnKey[] = ['wbs', 'duration', 'start', 'finish', 'float', 'progress'];
 const REQUIRED_COLUMNS: ColumnKey[] = ['duration', 'start', 'finish', 'float'];
@@ -37,7 +39,7 @@ const MAX_DEFAULT_LIST_FRACTION = 0.62;
 
 function getColumnWidth(key: ColumnKey, { fontScale, hasLongDates }: PaneOptions): number {
   const dateWidth = hasLongDates ? 88 : 56;
-  const widths = { wbs: 52, duration: 48, start: dateWidth, finish: dateWidth, float: 50, progress: 46 };
+  const widths = { wbs: 70, duration: 48, start: dateWidth, finish: dateWidth, float: 50, progress: 46 };
   return Math.ceil(widths[key] * fontScale);
 }
 
@@ -68,11 +70,13 @@ function getDefaultListWidth(options: PaneOptions): number {
 export function getPaneLayout(options: PaneOptions): PaneLayout {
   const { width, listFraction, fontScale } = options;
   const listWidth = Math.round(listFraction === null ? getDefaultListWidth(options) : width * listFraction);
+  const columns = selectColumns(listWidth, options);
   return {
     listWidth,
     chartWidth: Math.max(0, width - listWidth),
     rowHeight: Math.max(44, Math.ceil(32 * fontScale) + 12),
-    columns: selectColumns(listWidth, options),
+    nameWidth: columns.reduce((remainder, column) => remainder - column.width, listWidth),
+    columns,
   };
 }
 

@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Column } from '@/lib/gantt/pane-layout';
+import type { PaneLayout } from '@/lib/gantt/pane-layout';
 import { getCellText, getRowCaption } from '@/lib/gantt/row-text';
 import type { TaskRow } from '@/lib/gantt/rows';
 import type { Project } from '@/lib/model/types';
@@ -11,10 +11,13 @@ import { spacing } from '@/theme';
 import { AppText } from '../../common/AppText';
 import { Icon } from '../../common/Icon';
 
+/** In a narrower name column, a WBS code would take one of the name's two lines. */
+const MIN_WBS_PREFIX_WIDTH = 160;
+
 interface TaskCellsProps {
   project: Project;
   row: TaskRow;
-  columns: readonly Column[];
+  layout: PaneLayout;
   /** The space left of the name, which holds the outline's indent and chevron. */
   indent: number;
   /** Null except while several tasks are being selected. */
@@ -23,11 +26,12 @@ interface TaskCellsProps {
 
 /** A row's part of the list: the name over a caption, or the name beside columns. */
 export const TaskCells = memo(function TaskCells(props: TaskCellsProps): ReactNode {
-  const { project, row, columns, indent, isChecked } = props;
+  const { project, row, layout, indent, isChecked } = props;
+  const { columns, nameWidth } = layout;
   const format = useDisplayFormat();
   const { node, isContext } = row;
   const hasColumns = columns.length > 0;
-  const hasWbsColumn = columns.some(({ key }) => key === 'wbs');
+  const hasWbsPrefix = hasColumns && nameWidth >= MIN_WBS_PREFIX_WIDTH && columns.every(({ key }) => key !== 'wbs');
   const isMuted = isContext || (node.percentComplete === 100 && !node.isSummary);
 
   return (
@@ -48,7 +52,7 @@ export const TaskCells = memo(function TaskCells(props: TaskCellsProps): ReactNo
           numberOfLines={hasColumns ? 2 : 1}
           style={node.isSummary ? styles.summaryName : styles.name}
         >
-          {hasColumns && !hasWbsColumn && (
+          {hasWbsPrefix && (
             <AppText
               variant="micro"
               color="textSecondary"

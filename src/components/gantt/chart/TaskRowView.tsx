@@ -41,11 +41,10 @@ export const TaskRowView = memo(function TaskRowView(props: TaskRowViewProps): R
   const today = useToday();
   const { geometry, panes, rowActions } = useChart();
   const { project } = geometry;
-  const { listWidth, chartWidth, rowHeight, columns } = panes;
+  const { listWidth, chartWidth, rowHeight, nameWidth } = panes;
   const { node, depth, isExpanded } = row;
 
   const span = getBarSpan(getSchedule(project).workingTime, node);
-  const nameWidth = columns.reduce((remainder, { width }) => remainder - width, listWidth);
   const indent = CHEVRON_WIDTH + Math.min(depth * LEVEL_INDENT, nameWidth * MAX_INDENT_SHARE);
 
   return (
@@ -69,7 +68,7 @@ export const TaskRowView = memo(function TaskRowView(props: TaskRowViewProps): R
         style={({ pressed }) => [styles.target, pressed && styles.pressed]}
       >
         <SplitPanes
-          list={<TaskCells project={project} row={row} columns={columns} indent={indent} isChecked={isChecked} />}
+          list={<TaskCells project={project} row={row} layout={panes} indent={indent} isChecked={isChecked} />}
           chart={
             <>
               <TimeLayer>
