@@ -24,7 +24,7 @@ interface GanttOptions extends NonNullable<RenderOptions> {
 /** On the default 390-point window. */
 export const LIST_WIDTH = 164;
 export const ROW_HEIGHT = 44;
-export const LIST_HEIGHT = 600;
+const LIST_HEIGHT = 600;
 const SETTLE_MS = 600;
 
 /** Opens the Gantt tab on a phone in portrait, on Monday 2027-01-04. */

@@ -19,7 +19,7 @@ export type Mode =
   | { kind: 'compose'; taskId: string | null; rowKey?: string }
   | { kind: 'multiple'; taskIds: readonly string[] };
 
-export const IDLE_MODE: Mode = { kind: 'idle' };
+const IDLE_MODE: Mode = { kind: 'idle' };
 
 export interface Selection {
   mode: Mode;

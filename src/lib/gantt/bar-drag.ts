@@ -15,7 +15,7 @@ export interface BarDrag {
   dayDelta: number;
 }
 
-export type DragTarget = { kind: 'move'; date: IsoDate } | { kind: 'resize'; durationDays: number };
+type DragTarget = { kind: 'move'; date: IsoDate } | { kind: 'resize'; durationDays: number };
 
 /** Returns the working day nearest to `day`; on a tie, the one in the direction of `dayDelta`. */
 function snapToWorkingDay(workingTime: WorkingTime, day: EpochDay, dayDelta: number): EpochDay {

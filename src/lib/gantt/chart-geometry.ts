@@ -58,7 +58,7 @@ export function getLinkShapes(geometry: ChartGeometry, rowIndex: number, timeWin
   });
 }
 
-export function getBarKind({ task, isCritical, percentComplete }: ScheduledTask): ShapeKind {
+function getBarKind({ task, isCritical, percentComplete }: ScheduledTask): ShapeKind {
   if (task.type === 'summary') return 'summary';
   if (task.type === 'task') return isCritical ? 'criticalTask' : 'task';
   if (percentComplete === 100) return 'completedMilestone';

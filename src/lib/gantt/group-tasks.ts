@@ -4,7 +4,7 @@ import type { IsoDate, Project } from '../model/types';
 import type { ScheduledTask } from '../schedule/types';
 import type { Grouping } from './row-query';
 
-export interface TaskGroup {
+interface TaskGroup {
   id: string;
   title: string;
   nodes: ScheduledTask[];

@@ -6,7 +6,7 @@ import { buildLinePath, buildPolygonPath } from './svg-path';
 import { getWindowWidth, type TimeWindow } from './time-scale';
 
 /** The row to draw links in. `type` is that of its own shape, which a link that drops onto it must stop at. */
-export interface LinkRow {
+interface LinkRow {
   index: number;
   type: TaskType;
 }

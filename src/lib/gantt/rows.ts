@@ -39,7 +39,7 @@ export interface RowList {
   rowIndexes: Int32Array;
 }
 
-export interface RowOptions {
+interface RowOptions {
   query: RowQuery;
   collapsedTaskIds: readonly string[];
   today: IsoDate;

@@ -11,7 +11,7 @@ export type ChartColorName =
   | 'criticalDone'
   | 'criticalRemaining';
 
-export interface ShapePaint {
+interface ShapePaint {
   fill: ChartColorName;
   stroke: ChartColorName;
   /** At a row height of 44 points; 0 for no outline. */

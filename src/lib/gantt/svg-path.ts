@@ -1,4 +1,4 @@
-export type Point = readonly [x: number, y: number];
+type Point = readonly [x: number, y: number];
 
 function round(value: number): number {
   return Math.round(value * 100) / 100;

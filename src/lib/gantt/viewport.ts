@@ -5,7 +5,7 @@ import type { Schedule } from '../schedule/types';
 import { DAY_WIDTHS, type DaySpan, type TimeWindow } from './time-scale';
 
 /** The visible part of the chart. Its position is a scroll day: the fractional epoch day at its left edge. */
-export interface Viewport {
+interface Viewport {
   width: number;
   dayWidth: number;
 }

@@ -10,7 +10,7 @@ import type { Panes } from '../use-panes';
 import type { RowActions } from './use-row-actions';
 
 /** What every row shares. Any change renders every mounted row, so the selection is not part of it. */
-export interface ChartContextValue {
+interface ChartContextValue {
   geometry: ChartGeometry;
   timeWindow: TimeWindow;
   scrollDay: SharedValue<number>;
