@@ -1,11 +1,17 @@
+import { toEpochDay } from '../calendar/epoch-day';
 import type { ScheduledTask } from './types';
+
+/** Returns false when only an actual date puts `milestone` on its day. */
+function isOnPlannedDay({ task, startDay }: ScheduledTask): boolean {
+  return task.actualStart === null || (task.constraintType === 'SNET' && toEpochDay(task.constraintDate!) === startDay);
+}
 
 /**
  * A planned milestone at the start of a day, directly after the summary's last work, is at the instant where that work
  * finishes. The summary then shows the work's finish day, as any finish on a day boundary does.
  */
 function isMilestoneAtEndOfWork(child: ScheduledTask, latestChild: ScheduledTask): boolean {
-  const isPlannedMilestone = child.durationMinutes === 0 && child.task.actualStart === null;
+  const isPlannedMilestone = child.durationMinutes === 0 && isOnPlannedDay(child);
   return isPlannedMilestone && latestChild.durationMinutes > 0 && child.finishOffset === latestChild.finishOffset;
 }
 

@@ -37,6 +37,16 @@ test.each([
   expect(getDates(buildProject({ tasks: { S: { children: { M: milestone, A: 5 } } } }), 'S')[1]).toBe(expectedFinish);
 });
 
+test.each([
+  ['the day of its constraint', { constraintType: 'SNET', constraintDate: '2027-01-11' }, '2027-01-08'],
+  ['a day that it was not planned for', {}, '2027-01-11'],
+])('a summary whose last milestone was done on %s finishes accordingly', (_day, constraint, expectedFinish) => {
+  const actuals = { percentComplete: 100, actualStart: '2027-01-11', actualFinish: '2027-01-11' };
+  const tasks = { S: { children: { A: 5, M: { durationDays: 0, ...constraint, ...actuals } } } };
+
+  expect(getDates(buildProject({ tasks, dependencies: [['A', 'M']] }), 'S')[1]).toBe(expectedFinish);
+});
+
 test('a summary’s float is the least of its unfinished descendants', () => {
   const project = buildProject({ tasks: { S: { children: { A: { durationDays: 5, ...DONE }, B: 2, C: 3 } } } });
 

@@ -57,7 +57,7 @@ export const GANTTPROJECT_CAPABILITIES: FormatCapabilities = {
   otherLosses: {
     'whole-day-durations': {
       getMessage: (count) => `Changes ${formatCount(count, 'duration')} to the whole days that the task covers`,
-      detail: 'The tasks keep their dates',
+      detail: 'The tasks keep their dates, work and cost',
       findSubjects: findChangedDurations,
     },
     'whole-day-lags': {

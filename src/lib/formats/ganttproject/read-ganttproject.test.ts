@@ -118,3 +118,11 @@ test('the latest baseline is kept, and the others are reported', () => {
   expect(project.baseline?.tasks).toMatchObject([{ start: '2027-01-08', finish: '2027-01-11', durationDays: 2 }]);
   expect(warnings).toMatchObject([{ code: 'earlier-baseline', subjects: ['Bid'] }]);
 });
+
+test.each([0, 100])('a summary that closes with an unlinked milestone at %i%% keeps its finish', (percent) => {
+  const { rows } = importBody(`<task id="0" name="S" start="2027-01-04" duration="2">
+    <task id="1" name="M" meeting="true" start="2027-01-06" duration="0" complete="${percent}"/>
+    <task id="2" name="A" start="2027-01-04" duration="2"/></task>`);
+
+  expect(rows.map(({ finish }) => finish)).toEqual(['2027-01-05', '2027-01-06', '2027-01-05']);
+});

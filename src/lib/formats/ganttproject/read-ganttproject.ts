@@ -11,7 +11,7 @@ import { getKey, hasCustomValue, listNestedTasks, parseNestedDocument, type Nest
 import { getBoolean, getChild, getChildren, getNumber, getText, type XmlElement } from '../xml/xml-element';
 import { readGanttProjectCalendar } from './ganttproject-calendar';
 import { EARLIEST_START, LINK_TYPES } from './ganttproject-keywords';
-import { redateStartedMilestones } from './started-milestones';
+import { constrainClosingMilestones, redateStartedMilestones } from './started-milestones';
 
 interface ReadContext {
   calendar: Calendar;
@@ -191,7 +191,7 @@ export const readGanttProject: ProjectReader = function* (bytes, { encoding }) {
     return readTask(task, spans[index], context);
   };
   const storedTasks = yield* scaleProgress(mapInBatches(nestedTasks, readTaskAndLinks), 0.85, 1);
-  const tasks = redateStartedMilestones(storedTasks, dependencies, calendar);
+  const tasks = constrainClosingMilestones(redateStartedMilestones(storedTasks, dependencies, calendar));
   const name = getText(root, '@name');
   return { name, calendar, tasks, dependencies, resources, assignments, warnings: warnings.list() };
 };

@@ -1,7 +1,7 @@
 import { toEpochDay, toIsoDate } from '../../calendar/epoch-day';
 import { getWorkingDays } from '../../calendar/working-days';
 import { isLinkFromFinish } from '../../model/records';
-import type { Calendar } from '../../model/types';
+import type { Calendar, IsoDate } from '../../model/types';
 import type { DraftDependency, DraftTask } from '../draft';
 
 /**
@@ -29,4 +29,19 @@ export function redateStartedMilestones(
     redatedTasks.set(milestone, { ...milestone, start: dayEnd, finish: dayEnd });
   }
   return tasks.map((task) => redatedTasks.get(task) ?? task);
+}
+
+/**
+ * An actual date alone puts a milestone at the end of its day, which is past a summary that ends at the start of that
+ * day. This gives such a milestone an earliest start, so that it keeps its instant.
+ */
+export function constrainClosingMilestones(tasks: DraftTask[]): DraftTask[] {
+  const finishDatesByLevel: (IsoDate | undefined)[] = [];
+  return tasks.map((task) => {
+    const { outlineLevel, isMilestone, percentComplete, start, finish } = task;
+    finishDatesByLevel[outlineLevel] = finish?.date;
+    const summaryFinish = finishDatesByLevel[outlineLevel - 1];
+    if (!isMilestone || !percentComplete || !start || !summaryFinish || start.date <= summaryFinish) return task;
+    return { ...task, constraintType: 'SNET', constraintDate: start };
+  });
 }

@@ -2,6 +2,7 @@ import { buildBaselinedProject } from '@test/builders/baselined-project';
 import { buildProject, type ProjectSpec } from '@test/builders/build-project';
 import { describeProject, reimportProject } from '@test/builders/file-exchange';
 
+import { getCosts } from '../../analysis/cost';
 import { runJobSync } from '../../jobs/job';
 import { listNestedTasks } from '../xml/nested-tasks';
 import { decodeXml, parseXml } from '../xml/parse-xml';
@@ -75,4 +76,14 @@ test('a cost that daily rates do not give is entered on the task', () => {
   });
 
   expect(tasks[0]).toMatchObject({ '@cost-manual-value': '85.5', '@cost-calculated': 'false' });
+});
+
+test('a task of half a day keeps its cost when it is written as a whole day', () => {
+  const project = buildProject({
+    tasks: { A: 0.5 },
+    resources: { Ann: { stdRate: 5000 } },
+    assignments: [['A', 'Ann']],
+  });
+
+  expect(getCosts(reimportProject(project, ganttProjectWriter).project).projectCost).toBe(20_000);
 });

@@ -1,11 +1,11 @@
 import { getCosts } from '../../analysis/cost';
 import { toIsoDate } from '../../calendar/epoch-day';
-import { getWorkingTime } from '../../calendar/working-time';
+import { getWorkingDays } from '../../calendar/working-days';
 import { scaleProgress, type Job } from '../../jobs/job';
 import { getResource, getTaskAssignments } from '../../model/assignment-index';
 import { toMajorUnits } from '../../model/money';
 import { getTaskIndex } from '../../model/outline';
-import type { Project, Resource } from '../../model/types';
+import type { Assignment, Project, Resource } from '../../model/types';
 import { getSchedule } from '../../schedule/calculate-schedule';
 import type { Link, ScheduledTask } from '../../schedule/types';
 import { formatDecimal } from '../export/format-decimal';
@@ -43,30 +43,37 @@ function buildEarliestStart(project: Project, node: ScheduledTask): XmlFields {
 }
 
 /** Enters the cost by hand where daily rate × load × days would not give it. */
-function buildCost(project: Project, node: ScheduledTask, dayCount: number): XmlFields {
+function buildCost(project: Project, node: ScheduledTask): XmlFields {
   const cost = getCosts(project).taskCosts[node.index];
   if (node.isSummary || cost === 0) return {};
   const hasOnlyRates = getTaskAssignments(project, node.task.id).every(({ resourceId }) => {
     const { type, costPerUse } = getResource(project, resourceId);
     return type === 'work' && costPerUse === 0;
   });
-  if (hasOnlyRates && getWorkingTime(project.calendar).toMinutes(dayCount) === node.durationMinutes) return {};
+  if (hasOnlyRates) return {};
   return { '@cost-manual-value': toMajorUnits(cost, project.currency), '@cost-calculated': 'false' };
+}
+
+/** A summary is written up to the finish day that the app shows, which a milestone on that day does not cover. */
+function countDays(project: Project, node: ScheduledTask): number {
+  const { startIndex, endIndex } = getDaySpans(project)[node.index];
+  if (!node.isSummary || endIndex === startIndex) return endIndex - startIndex;
+  return Math.max(endIndex, getWorkingDays(project.calendar).getIndex(node.finishDay + 1)) - startIndex;
 }
 
 function buildTask(project: Project, node: ScheduledTask, links: Link[]): XmlFields {
   const spans = getDaySpans(project);
-  const { startDay, startIndex, endIndex } = spans[node.index];
+  const dayCount = countDays(project, node);
   return {
     '@id': node.index,
     '@name': node.task.name,
-    '@meeting': String(!node.isSummary && startIndex === endIndex),
-    '@start': toIsoDate(startDay),
-    '@duration': endIndex - startIndex,
+    '@meeting': String(!node.isSummary && dayCount === 0),
+    '@start': toIsoDate(spans[node.index].startDay),
+    '@duration': dayCount,
     '@complete': node.percentComplete,
     ...buildEarliestStart(project, node),
     '@expand': 'true',
-    ...buildCost(project, node, endIndex - startIndex),
+    ...buildCost(project, node),
     notes: node.task.notes || undefined,
     depend: links.map((link) => buildLink(spans, link)),
   };
@@ -84,15 +91,23 @@ function buildResource({ calendar, currency }: Project, { name, stdRate }: Resou
   };
 }
 
+/** Spreads the work over the whole days that the task is written with, so that its total and its cost stay the same. */
+function getLoad(project: Project, { taskId, units }: Assignment): number {
+  const { tasks, workingTime } = getSchedule(project);
+  const node = tasks[getTaskIndex(project, taskId)];
+  const writtenMinutes = workingTime.toMinutes(countDays(project, node));
+  return writtenMinutes === 0 ? units : (units * node.durationMinutes) / writtenMinutes;
+}
+
 function buildAllocations(project: Project, resources: Resource[]): Job<string> {
   const resourceIds = new Map(resources.map(({ id }, index) => [id, index]));
   const assignments = project.assignments.filter(({ resourceId }) => resourceIds.has(resourceId));
-  return buildRecords('allocation', assignments, ({ taskId, resourceId, units }) => ({
-    '@task-id': getTaskIndex(project, taskId),
-    '@resource-id': resourceIds.get(resourceId),
+  return buildRecords('allocation', assignments, (assignment) => ({
+    '@task-id': getTaskIndex(project, assignment.taskId),
+    '@resource-id': resourceIds.get(assignment.resourceId),
     '@function': DEFAULT_ROLE,
     '@responsible': 'false',
-    '@load': formatDecimal(units * 100),
+    '@load': formatDecimal(getLoad(project, assignment) * 100),
   }));
 }
 

@@ -31,6 +31,10 @@ const COMPOUND_HEADER_BYTE_COUNT = 512;
 const XML_PROLOG = /<\?[\s\S]*?\?>|<!--[\s\S]*?-->/g;
 const XML_START_TAG = /<(?:\w+:)?([A-Za-z]\w*)([^>]*)>/;
 
+const TABLE_EXTENSION = /\.[ct]sv$/i;
+/** A placeholder of a template, such as `<Project name>` or `{Client}`, which is neither a tag of a plan nor JSON. */
+const TABLE_TITLE = /^(?:<(?![?!]|Project>)[^=>]*>|\{\w)/;
+
 function refuseFile(kind: keyof typeof REFUSALS): never {
   throw new UnreadableFileError(REFUSALS[kind]);
 }
@@ -81,9 +85,10 @@ export function detectFormat(file: ImportedFile): FormatId {
   const text = peekText(bytes).trimStart();
   if (text === '') refuseFile('empty');
   if (text.startsWith('ERMHDR')) refuseFile('primavera');
+  if (TABLE_EXTENSION.test(file.name) && TABLE_TITLE.test(text)) return 'csv';
   if (text.startsWith('<')) return detectXmlFormat(text);
   if (text.startsWith('{')) return 'gan';
-  if (/^MPX[^\w\s]/.test(text)) return 'mpx';
+  if (/^MPX[^\w\s-]/i.test(text)) return 'mpx';
   if (text.includes('\0') || text.startsWith('%PDF')) refuseFile('unknown');
   return 'csv';
 }

@@ -91,3 +91,19 @@ describe('a file that is not in its stated encoding', () => {
     expect([outcomes.keep.project.tasks[0].name, canChooseEncoding]).toEqual(['План', true]);
   });
 });
+
+test.each(['<Project name>', '{Client} schedule', 'MPX-200 launch'])('a table can have the title %s', (title) => {
+  expect(importContent(`${title}\nTask,Duration\nDig,2`, {}, 'plan.csv').format).toBe('csv');
+});
+
+test('XML that was cut inside a character is refused as incomplete', () => {
+  const bytes = Buffer.from('<Project><Tasks><Task><Name>基').subarray(0, -1);
+
+  expect(() => importContent(bytes)).toThrow(matchReason(/incomplete/));
+});
+
+test('a long name is not cut inside an emoji', () => {
+  const letters = 'a'.repeat(LIMITS.nameLength - 1);
+
+  expect(importContent(`Name\n${letters}😀`).outcomes.keep.project.tasks[0].name).toBe(letters);
+});

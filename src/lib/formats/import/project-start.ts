@@ -1,14 +1,21 @@
-import { toEpochDay } from '../../calendar/epoch-day';
-import type { WorkingOffset } from '../../calendar/working-time';
-import type { IsoDate } from '../../model/types';
+import { toEpochDay, type EpochDay } from '../../calendar/epoch-day';
+import type { WorkingOffset, WorkingTime } from '../../calendar/working-time';
+import type { IsoDate, Task } from '../../model/types';
 import { toSupportedDate } from './draft-instants';
 import type { NormalizationContext, NormalizedTasks } from './normalize-tasks';
+import type { StoredDates } from './stored-dates';
 
-function findEarliestDate({ tasks, storedDates }: NormalizedTasks): IsoDate | undefined {
+/** Returns the stored start day or, for a task with only a finish, the day from which its duration reaches that. */
+function findStartDay(workingTime: WorkingTime, task: Task, { start, finish }: StoredDates): EpochDay | undefined {
+  if (start !== null || finish === null) return start?.day;
+  return Math.min(finish.day, workingTime.getStartDay(finish.offset - workingTime.toMinutes(task.durationDays)));
+}
+
+function findEarliestDate({ tasks, storedDates }: NormalizedTasks, workingTime: WorkingTime): IsoDate | undefined {
   let earliestDate: IsoDate | undefined;
-  tasks.forEach(({ actualStart }, index) => {
-    const stored = storedDates[index].start ?? storedDates[index].finish;
-    const date = stored === null ? actualStart : toSupportedDate(stored.day);
+  tasks.forEach((task, index) => {
+    const startDay = findStartDay(workingTime, task, storedDates[index]);
+    const date = startDay === undefined ? task.actualStart : toSupportedDate(startDay);
     if (date !== null && (earliestDate === undefined || date < earliestDate)) earliestDate = date;
   });
   return earliestDate;
@@ -33,5 +40,5 @@ export function findProjectStart(
     if (!isAfterMostTasks(workingTime.getDayStartOffset(toEpochDay(statedStart)), normalizedTasks)) return statedStart;
     repairs.warnings.add('project-start-moved');
   }
-  return findEarliestDate(normalizedTasks);
+  return findEarliestDate(normalizedTasks, workingTime);
 }

@@ -28,6 +28,9 @@ export const UNTITLED_NAME = 'Untitled';
 /** Stays a safe integer in minor units of every currency. */
 export const MAX_AMOUNT = 1e12;
 
+/** The half of an emoji that cutting a name leaves behind. */
+const TRAILING_HIGH_SURROGATE = /[\ud800-\udbff]$/;
+
 export function createValueRepairs(warnings: WarningCollector<RepairCode>, currency: string): ValueRepairs {
   function repairNumber(
     value: number,
@@ -43,7 +46,7 @@ export function createValueRepairs(warnings: WarningCollector<RepairCode>, curre
     warnings,
     repairNumber,
     repairName(text = '') {
-      const name = text.trim().slice(0, LIMITS.nameLength);
+      const name = text.trim().slice(0, LIMITS.nameLength).replace(TRAILING_HIGH_SURROGATE, '');
       if (name === '') warnings.add('missing-name');
       else if (name.length < text.trim().length) warnings.add('long-name', name);
       return name || UNTITLED_NAME;

@@ -71,3 +71,9 @@ test('reports each bad cell with its row and column, and keeps the task', () => 
     'Row 4, column C (Start): “2027-02-30”',
   ]);
 });
+
+test('a first task with a finish and a duration starts the project, and needs no constraint', () => {
+  const { project } = importTable(['Name,Duration,Finish', 'A,5,2027-02-05']);
+
+  expect(project).toMatchObject({ start: '2027-02-01', tasks: [{ constraintType: 'ASAP' }] });
+});
