@@ -14,6 +14,7 @@ import { createRecoveryStore, type RecoveryState } from './recovery-store';
 import type { SaveQueue } from './save-queue';
 import { createSettingsStore, type SettingsState } from './settings-store';
 import { createTodayStore, type TodayState } from './today-store';
+import { createUnsavedEditorsStore, type UnsavedEditorsState } from './unsaved-editors-store';
 
 export interface Stores {
   settings: StoreApi<SettingsState>;
@@ -22,6 +23,7 @@ export interface Stores {
   openProject: StoreApi<OpenProjectState>;
   ganttView: StoreApi<GanttViewState>;
   recovery: StoreApi<RecoveryState>;
+  unsavedEditors: StoreApi<UnsavedEditorsState>;
   projectSaves: SaveQueue<Project>;
   settingsSaves: SaveQueue<Settings>;
   /** Writes every unsaved change now. It never rejects. */
@@ -58,6 +60,7 @@ export function createStores(services: Services): Stores {
     openProject,
     ganttView: createGanttViewStore(openProject),
     recovery,
+    unsavedEditors: createUnsavedEditorsStore(),
     projectSaves: repository.saveQueue,
     settingsSaves: settings.saveQueue,
     flushSaves,

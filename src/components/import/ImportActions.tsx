@@ -8,8 +8,7 @@ import { useStores } from '@/state/stores-context';
 
 import { Button } from '../common/Button';
 import { MenuSheet } from '../common/MenuSheet';
-import { goToProjectList } from '../navigation/go-back';
-import { openProjectScreen } from '../navigation/project-routes';
+import { switchToProject } from '../navigation/project-routes';
 
 export type ListedProject = Extract<ProjectEntry, { kind: 'ready' }>;
 
@@ -33,14 +32,12 @@ export function ImportActions({ project, localCopies, isDisabled }: ImportAction
     const name = localNames.includes(project.name) ? getCopyName(project.name, localNames) : project.name;
     const saved = projectList.getState().addProject(name === project.name ? project : { ...project, name });
     haptics.playSuccess();
-    goToProjectList();
-    openProjectScreen(project.id, 'gantt');
+    switchToProject(project.id, 'gantt');
     await saved;
   }
 
   function openMerge(projectId: string): void {
-    goToProjectList();
-    openProjectScreen(projectId, 'merge', { source: 'import' });
+    switchToProject(projectId, 'merge', { source: 'import' });
   }
 
   if (localCopies.length === 0)

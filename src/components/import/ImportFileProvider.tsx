@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
-import { createContext, useCallback, useContext, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { createContext, useCallback, useContext, useMemo, useState, type ReactNode } from 'react';
 
 import { useServices } from '@/services/services-context';
 import type { PickedFile } from '@/services/types';
 
 import { useToast } from '../feedback/ToastProvider';
+import { useIncomingFiles } from './use-incoming-files';
 
 interface ImportFile {
   /** The file that the import screen shows. A route parameter cannot carry it. */
@@ -48,14 +49,13 @@ export function usePickAndImport(): () => Promise<void> {
 }
 
 export function ImportFileProvider({ children }: { children: ReactNode }): ReactNode {
-  const { incomingFiles } = useServices();
   const [opened, setOpened] = useState<Omit<ImportFile, 'openFile'>>({ file: null, openCount: 0 });
 
   const openFile = useCallback((file: PickedFile) => {
     setOpened(({ openCount }) => ({ file, openCount: openCount + 1 }));
     router.navigate('/import');
   }, []);
-  useEffect(() => incomingFiles.subscribe(openFile), [incomingFiles, openFile]);
+  useIncomingFiles(openFile);
 
   const importFile = useMemo(() => ({ ...opened, openFile }), [opened, openFile]);
   return <ImportFileContext value={importFile}>{children}</ImportFileContext>;

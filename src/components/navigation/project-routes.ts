@@ -1,6 +1,10 @@
-import { router, type Href } from 'expo-router';
+import { router, useNavigationContainerRef, type Href } from 'expo-router';
 
-type ProjectTab = 'overview' | 'gantt' | 'resources' | 'diagnostics';
+import { goToProjectList } from './go-back';
+
+const PROJECT_TABS = ['overview', 'gantt', 'resources', 'diagnostics'] as const;
+
+type ProjectTab = (typeof PROJECT_TABS)[number];
 type RouteParams = Record<string, string | number | undefined>;
 
 /** `path` is relative to the project, as in `gantt` or `task/${taskId}`. */
@@ -14,7 +18,25 @@ export function openProjectScreen(projectId: string, path: string, params?: Rout
   router.navigate(getProjectHref(projectId, path, params));
 }
 
-/** Shows a tab of the open project from another tab or from a screen over the tabs. */
+/** Closes every screen but Project List, then opens a screen of the project, over its tabs unless it is one. */
+export function switchToProject(projectId: string, path: string, params?: RouteParams): void {
+  goToProjectList();
+  router.navigate(getProjectHref(projectId, path, params), { withAnchor: true });
+}
+
+/** Returns a function that shows a tab of the open project, and closes any screens that are over the tabs. */
+export function useShowProjectTab(): (projectId: string, tab: ProjectTab, params?: RouteParams) => void {
+  const navigationRef = useNavigationContainerRef();
+  return (projectId, tab, params) => {
+    const href = getProjectHref(projectId, tab, params);
+    const currentRoute = navigationRef.getCurrentRoute() as { name: string } | undefined;
+    // From a screen over the tabs, `navigate` would push a second set of tabs; between tabs, `dismissTo` does nothing.
+    if (PROJECT_TABS.some((name) => name === currentRoute?.name)) router.navigate(href);
+    else router.dismissTo(href);
+  };
+}
+
+/** Shows a tab of the open project from another tab. */
 export function showProjectTab(projectId: string, tab: ProjectTab, params?: RouteParams): void {
   router.navigate(getProjectHref(projectId, tab, params));
 }

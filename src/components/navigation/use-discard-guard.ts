@@ -1,6 +1,8 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
+
+import { useStores } from '@/state/stores-context';
 
 import { useConfirm } from '../feedback/ConfirmProvider';
 import { goBack } from './go-back';
@@ -12,7 +14,10 @@ import { goBack } from './go-back';
 export function useDiscardGuard(hasChanges: boolean): (leave?: () => void) => void {
   const navigation = useNavigation();
   const confirm = useConfirm();
+  const { unsavedEditors } = useStores();
   const isClosingRef = useRef(false);
+
+  useEffect(() => (hasChanges ? unsavedEditors.getState().addEditor() : undefined), [hasChanges, unsavedEditors]);
 
   usePreventRemove(hasChanges, async ({ data }) => {
     const canLeave =

@@ -1,0 +1,77 @@
+import { act, screen } from '@testing-library/react-native';
+import { buildProject } from '@test/builders/build-project';
+import { createPickedFile } from '@test/fakes/create-fake-services';
+import { advanceTime, renderProject } from '@test/support/render-app';
+import { answerDialog, press, typeText } from '@test/support/user-actions';
+
+import { serializeProject } from '@/lib/formats/gan/gan-document';
+
+const project = buildProject({ tasks: { Dig: 3 } });
+const returnedCopy = createPickedFile(
+  'site.gan',
+  serializeProject(buildProject({ tasks: { Dig: { durationDays: 3, notes: 'Rock at 2 m' } } })),
+);
+const otherPlan = createPickedFile('Depot.csv', 'Name,Duration\nSurvey,2');
+
+async function receiveFile(app, file) {
+  act(() => app.services.incomingFiles.openFile(file));
+  await advanceTime(500);
+  await advanceTime(500);
+}
+
+async function receiveFileWhileEditing() {
+  const app = await renderProject(project, 'task/Dig');
+  await typeText('Notes', 'Unsaved');
+  await receiveFile(app, otherPlan);
+  return app;
+}
+
+test('a project created from a received file replaces the open one', async () => {
+  const app = await renderProject(project, 'gantt');
+  await receiveFile(app, otherPlan);
+
+  await press('Create project');
+  await advanceTime();
+  expect(app.getProject().name).toBe('Depot');
+  await press('Back');
+
+  expect(app.getPathname()).toBe('/');
+});
+
+test('merging a received copy of the open project ends on its Overview, with Undo', async () => {
+  const app = await renderProject(project, 'gantt');
+  await receiveFile(app, returnedCopy);
+  await press('Merge');
+  await advanceTime(500);
+  await advanceTime(500);
+
+  await press('Apply 1 update');
+
+  expect(app.getPathname()).toBe('/project/project-1/overview');
+  expect(screen.getByText('Merged 1 update')).toBeOnTheScreen();
+});
+
+test('a received file does not cover an editor with unsaved changes', async () => {
+  const app = await receiveFileWhileEditing();
+
+  expect(app.getPathname()).toBe('/project/project-1/task/Dig');
+  expect(screen.getByText('Depot.csv will open after that.')).toBeOnTheScreen();
+});
+
+test('a deferred file opens once the editor is saved', async () => {
+  const app = await receiveFileWhileEditing();
+
+  await press('Save');
+
+  expect(app.getProject().tasks[0].notes).toBe('Unsaved');
+  expect(app.getPathname()).toBe('/import');
+});
+
+test('a deferred file opens once the changes are discarded', async () => {
+  const app = await receiveFileWhileEditing();
+
+  await press('Close');
+  await answerDialog('Discard');
+
+  expect(app.getPathname()).toBe('/import');
+});
