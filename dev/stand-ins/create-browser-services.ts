@@ -39,6 +39,7 @@ export function createBrowserServices(): Services {
     clock,
     createId: randomUUID,
     haptics: { playSelection: doNothing, playSuccess: doNothing, playWarning: doNothing },
+    screenReader: { focusView: doNothing },
     appearance: {
       setPreference(preference) {
         document.documentElement.style.colorScheme = preference === 'system' ? 'light dark' : preference;

@@ -78,6 +78,11 @@ export interface Haptics {
   playWarning(): void;
 }
 
+export interface ScreenReader {
+  /** Moves the screen reader's focus. Does nothing while no screen reader is running. */
+  focusView(viewRef: RefObject<View | null>): void;
+}
+
 export type ColorScheme = 'light' | 'dark';
 
 export interface AppearanceService {
@@ -144,6 +149,7 @@ export interface Services {
   clock: Clock;
   createId: IdGenerator;
   haptics: Haptics;
+  screenReader: ScreenReader;
   appearance: AppearanceService;
   foreground: ForegroundState;
   locale: DeviceLocale;

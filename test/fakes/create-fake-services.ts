@@ -84,6 +84,7 @@ function createDefaultFakes() {
       playSuccess: () => void playedEffects.push('success'),
       playWarning: () => void playedEffects.push('warning'),
     },
+    screenReader: { focusView: () => {} },
     appearance,
     foreground: { subscribe: foreground.subscribe, setForeground: foreground.emit },
     locale: { languageTag: 'en-GB', currency: 'GBP', decimalSeparator: '.', weekStart: 1 } as DeviceLocale,

@@ -1,10 +1,11 @@
-import type { ReactNode, Ref } from 'react';
+import { useContext, useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { useServices } from '@/services/services-context';
 import { typography, type TextVariant } from '@/theme';
 
 import { useAppColorScheme, useColors } from './theme-context';
+import { InputFocusContext } from './use-reveal-input';
 
 export interface AppTextInputProps extends TextInputProps {
   label: string;
@@ -26,6 +27,9 @@ export function AppTextInput({
   const colors = useColors();
   const colorScheme = useAppColorScheme();
   const { SheetTextInput } = useServices();
+  const onInputFocus = useContext(InputFocusContext);
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => inputRef.current!, []);
   // A line height misplaces the text of a single-line input on iOS.
   const { fontSize, fontWeight } = typography[variant];
   const themedProps: TextInputProps = {
@@ -36,7 +40,17 @@ export function AppTextInput({
     ...inputProps,
     style: [styles.input, { fontSize, fontWeight, color: colors.text }, style],
   };
-  return isInSheet ? <SheetTextInput {...themedProps} /> : <TextInput ref={ref} {...themedProps} />;
+  if (isInSheet) return <SheetTextInput {...themedProps} />;
+  return (
+    <TextInput
+      ref={inputRef}
+      {...themedProps}
+      onFocus={(event) => {
+        onInputFocus(inputRef.current);
+        inputProps.onFocus?.(event);
+      }}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

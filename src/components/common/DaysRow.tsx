@@ -29,6 +29,7 @@ export function DaysRow({ calendar, days, onChange, getSteppedDays, error, ...ro
     <ListRow
       {...rowProps}
       error={isUnreadable ? unreadableError : error}
+      isTitleOnControl
       trailingControl={
         <Stepper
           label={rowProps.title}

@@ -26,6 +26,7 @@ export function InputRow({ icon, subtitle, unit, error, ...inputProps }: InputRo
       subtitle={subtitle}
       icon={icon}
       error={error}
+      isTitleOnControl
       trailingControl={
         <View style={[styles.frame, !!error && styles.invalid]}>
           <AppTextInput selectTextOnFocus returnKeyType="done" {...inputProps} style={styles.input} />

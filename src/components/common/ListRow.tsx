@@ -30,12 +30,18 @@ export interface ListRowProps {
   isDisabled?: boolean;
   /** Replaces the default, which reads the title, subtitle and value. */
   accessibilityLabel?: string;
+  accessibilityHint?: string;
+  /** Set when `trailingControl` has the title as its label, so that a screen reader reads it once. */
+  isTitleOnControl?: boolean;
 }
+
+const UNSPOKEN_TEXT_PROPS = { accessible: false, importantForAccessibility: 'no' } as const;
 
 /** A full-width row with a hairline below it. */
 export function ListRow(props: ListRowProps): ReactNode {
   const { title, titleColor, subtitle, icon, iconColor, value, accessory, leadingControl, trailingControl } = props;
-  const { hasChevron, error, onPress, role = 'button', isChecked, isDisabled, accessibilityLabel } = props;
+  const { hasChevron, error, onPress, role = 'button', isChecked, isDisabled } = props;
+  const { accessibilityLabel, accessibilityHint, isTitleOnControl } = props;
   const styles = useStyles();
   const label = accessibilityLabel ?? [title, subtitle, value].filter(Boolean).join(', ');
   const contentStyle = [styles.content, !!leadingControl && styles.afterControl, isDisabled && styles.disabled];
@@ -44,7 +50,7 @@ export function ListRow(props: ListRowProps): ReactNode {
     <>
       {icon && <Icon name={icon} size={21} color={iconColor ?? titleColor ?? 'textSecondary'} />}
       <View style={styles.texts}>
-        <AppText variant="label" color={titleColor} numberOfLines={3}>
+        <AppText variant="label" color={titleColor} numberOfLines={3} {...(isTitleOnControl && UNSPOKEN_TEXT_PROPS)}>
           {title}
         </AppText>
         {!!subtitle && (
@@ -79,6 +85,7 @@ export function ListRow(props: ListRowProps): ReactNode {
           <Pressable
             role={role}
             aria-label={label}
+            accessibilityHint={accessibilityHint}
             aria-checked={isChecked}
             disabled={isDisabled}
             onPress={() => onPress()}
@@ -87,7 +94,7 @@ export function ListRow(props: ListRowProps): ReactNode {
             {content}
           </Pressable>
         ) : (
-          <View accessible style={contentStyle}>
+          <View accessible={!isTitleOnControl} style={contentStyle}>
             {content}
           </View>
         )}

@@ -42,6 +42,7 @@ export function MenuSheet({ title, subtitle, items, onClose }: MenuSheetProps): 
           isChecked={item.isChecked}
           isDisabled={item.isDisabled}
           accessibilityLabel={item.label}
+          accessibilityHint={item.subtitle}
           onPress={() => {
             onClose();
             item.onPress();

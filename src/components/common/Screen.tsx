@@ -1,10 +1,13 @@
-import type { ReactNode } from 'react';
+import { useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes, spacing } from '@/theme';
 
 import { useColors } from './theme-context';
+import { InputFocusContext, useRevealInput } from './use-reveal-input';
+
+const SCROLL_EVENT_INTERVAL_MS = 50;
 
 interface ScreenProps {
   header?: ReactNode;
@@ -37,7 +40,12 @@ export function Screen({
   };
   return (
     // Edge-to-edge Android does not resize the window for the keyboard, so both platforms use padding.
-    <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: colors[background] }]}>
+    // The keyboard covers the bottom inset, so the offset takes that inset off the padding.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insetStyle.paddingBottom}
+      style={[styles.fill, { backgroundColor: colors[background] }]}
+    >
       <View style={[styles.fill, insetStyle]}>
         {header}
         <View style={[styles.fill, !isFullWidth && styles.column]}>
@@ -49,14 +57,32 @@ export function Screen({
   );
 }
 
-/** The scrolling body of a form or page. */
-export function ScreenScrollView(props: ScrollViewProps & { ref?: React.Ref<ScrollView> }): ReactNode {
-  return <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrollContent} {...props} />;
+/** The scrolling body of a form or page. It keeps the focused input above the keyboard. */
+export function ScreenScrollView({ ref, children, ...props }: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactNode {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+  const { scrollViewProps, onInputFocus } = useRevealInput(scrollViewRef, contentRef);
+  useImperativeHandle(ref, () => scrollViewRef.current!, []);
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
+      contentContainerStyle={styles.scrollContainer}
+      {...scrollViewProps}
+      {...props}
+    >
+      <View ref={contentRef} collapsable={false} style={styles.scrollContent}>
+        <InputFocusContext value={onInputFocus}>{children}</InputFocusContext>
+      </View>
+    </ScrollView>
+  );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   column: { width: '100%', maxWidth: sizes.maxContentWidth, alignSelf: 'center' },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.md },
+  scrollContainer: { flexGrow: 1 },
   scrollContent: { flexGrow: 1, paddingBottom: spacing.xl },
 });

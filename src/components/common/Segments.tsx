@@ -1,8 +1,8 @@
 import SegmentedControl from '@react-native-segmented-control/segmented-control';
 import type { ReactNode } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, type StyleProp, type ViewStyle } from 'react-native';
 
-import { sizes, typography } from '@/theme';
+import { MAX_COMPACT_FONT_SCALE, sizes, typography } from '@/theme';
 
 import { useAppColorScheme, useColors } from './theme-context';
 
@@ -15,11 +15,17 @@ interface SegmentsProps<Value> {
   style?: StyleProp<ViewStyle>;
 }
 
+/** The library has no `maxFontSizeMultiplier`: its iOS control ignores `fontScale`, and its Android one applies all of it. */
+function getFontSize(fontScale: number): number {
+  const scaledSize = typography.caption.fontSize * Math.min(fontScale, MAX_COMPACT_FONT_SCALE);
+  return Platform.OS === 'ios' ? Math.round(scaledSize) : scaledSize / fontScale;
+}
+
 export function Segments<Value>({ label, options, value, onChange, style }: SegmentsProps<Value>): ReactNode {
   const colors = useColors();
   const colorScheme = useAppColorScheme();
   const labels = options.map((option) => option.label);
-  const { fontSize } = typography.caption;
+  const fontSize = getFontSize(useWindowDimensions().fontScale);
   // On Android the library reads a segment's test ID aloud as its label.
   const androidProps = { testIDS: labels };
   return (

@@ -3,24 +3,27 @@ import BottomSheet, {
   BottomSheetScrollView,
   useBottomSheetTimingConfigs,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { Easing, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useServices } from '@/services/services-context';
 import { motion, radii, sizes, spacing } from '@/theme';
 
 import { useToastAboveSheet } from '../feedback/ToastProvider';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { useCoverScreen } from './SheetHost';
 import { createThemedStyles } from './theme-context';
 import { useBackHandler } from './use-back-handler';
 
 const HANDLE_AND_TITLE_HEIGHT = 84;
 const FOOTER_HEIGHT = 64;
-const MAX_WINDOW_SHARE = 0.9;
+const MAX_HEIGHT_RATIO = 0.9;
 
 interface SheetProps {
   title: string;
@@ -46,9 +49,21 @@ function Backdrop(props: BottomSheetBackdropProps): ReactNode {
       disappearsOnIndex={-1}
       opacity={1}
       accessibilityLabel="Dismiss"
+      accessibilityHint="Closes the sheet"
       style={[props.style, styles.backdrop]}
     />
   );
+}
+
+// The library's own background and handle each announce themselves as a slider, which neither is.
+function Background({ style }: BottomSheetBackgroundProps): ReactNode {
+  const styles = useStyles();
+  return <View style={[style, styles.background]} />;
+}
+
+function Handle(): ReactNode {
+  const styles = useStyles();
+  return <View style={styles.handle} />;
 }
 
 /** A bottom sheet over the whole screen, open while mounted. Its content sees only contexts from above the screen. */
@@ -58,16 +73,19 @@ export function Sheet(props: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
   const { width, height, fontScale } = useWindowDimensions();
   const animationConfigs = useBottomSheetTimingConfigs({ duration: motion.enter, easing: Easing.out(Easing.cubic) });
+  const { screenReader } = useServices();
+  const titlesRef = useRef<View>(null);
   useBackHandler(onClose);
+  useCoverScreen();
   useToastAboveSheet();
   useEffect(() => Keyboard.dismiss(), []);
 
-  const wholeHeight = HANDLE_AND_TITLE_HEIGHT + contentHeight + (footer ? FOOTER_HEIGHT : 0);
+  const totalHeight = HANDLE_AND_TITLE_HEIGHT + contentHeight + (footer ? FOOTER_HEIGHT : 0);
   const sheetHeight = Math.min(
-    wholeHeight * fontScale + insets.bottom + spacing.md,
-    (height - insets.top) * MAX_WINDOW_SHARE,
+    totalHeight * fontScale + insets.bottom + spacing.md,
+    (height - insets.top) * MAX_HEIGHT_RATIO,
   );
-  const sideMargin = Math.max(0, (width - sizes.maxContentWidth) / 2);
+  const sideMargin = Math.max(insets.left, insets.right, (width - sizes.maxContentWidth) / 2);
 
   return (
     <Portal>
@@ -85,15 +103,16 @@ export function Sheet(props: SheetProps): ReactNode {
           animationConfigs={animationConfigs}
           keyboardBlurBehavior="restore"
           topInset={insets.top}
+          onChange={(snapIndex) => snapIndex === 0 && screenReader.focusView(titlesRef)}
           onClose={onClose}
           backdropComponent={Backdrop}
-          backgroundStyle={styles.background}
-          handleIndicatorStyle={styles.handle}
+          backgroundComponent={Background}
+          handleComponent={Handle}
           style={{ marginHorizontal: sideMargin }}
         >
           <View style={[styles.body, { paddingBottom: insets.bottom }]}>
             <View style={styles.header}>
-              <View style={styles.titles}>
+              <View ref={titlesRef} accessible style={styles.titles}>
                 <AppText role="heading" variant="subheading" numberOfLines={2}>
                   {title}
                 </AppText>
@@ -123,11 +142,18 @@ const useStyles = createThemedStyles((colors) =>
     backdrop: { backgroundColor: colors.backdrop },
     background: {
       backgroundColor: colors.surface,
-      borderRadius: 0,
+      pointerEvents: 'none',
       borderTopLeftRadius: radii.lg,
       borderTopRightRadius: radii.lg,
     },
-    handle: { width: 36, backgroundColor: colors.baseline },
+    handle: {
+      alignSelf: 'center',
+      width: 36,
+      height: 4,
+      marginVertical: 10,
+      borderRadius: radii.full,
+      backgroundColor: colors.baseline,
+    },
     body: { flex: 1 },
     header: {
       minHeight: sizes.header,

@@ -19,12 +19,15 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): Reac
   return (
     <ListRow
       {...rowProps}
+      isTitleOnControl
       trailingControl={
         <Switch
           aria-label={rowProps.title}
           value={isOn}
           onValueChange={onChange}
           trackColor={{ false: colors.baseline, true: colors.accent }}
+          ios_backgroundColor={colors.baseline}
+          hitSlop={spacing.sm}
           {...THUMB_COLORS}
           style={styles.switch}
         />

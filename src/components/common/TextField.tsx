@@ -60,7 +60,8 @@ const useStyles = createThemedStyles((colors) =>
       borderColor: colors.separator,
     },
     multiline: { minHeight: 96, textAlignVertical: 'top' },
-    focused: { borderColor: colors.accent },
+    // A long note scrolls inside a height that fits above the keyboard, where the system keeps the caret in view.
+    focused: { maxHeight: 180, borderColor: colors.accent },
     invalid: { borderColor: colors.red },
   }),
 );

@@ -1,10 +1,18 @@
+import { DarkTheme, DefaultTheme, ThemeProvider as NavigationThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 
 import { useSettings } from '@/state/hooks';
+import { darkColors, lightColors } from '@/theme';
 
 import { ColorSchemeContext } from './theme-context';
+
+// The navigators paint this background behind their screens, where it shows during transitions and rotation.
+const NAVIGATION_THEMES = {
+  light: { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: lightColors.surface } },
+  dark: { ...DarkTheme, colors: { ...DarkTheme.colors, background: darkColors.surface } },
+};
 
 /** Resolves the appearance setting to a colour scheme. */
 export function ThemeProvider({ children }: { children: ReactNode }): ReactNode {
@@ -15,7 +23,7 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactNode 
   return (
     <ColorSchemeContext value={colorScheme}>
       <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
-      {children}
+      <NavigationThemeProvider value={NAVIGATION_THEMES[colorScheme]}>{children}</NavigationThemeProvider>
     </ColorSchemeContext>
   );
 }

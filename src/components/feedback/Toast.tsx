@@ -54,6 +54,7 @@ export function Toast({ content, dockHeight, isSheetOpen, onDismiss }: ToastProp
         {action && (
           <Pressable
             role="button"
+            aria-label={action.label}
             onPress={() => {
               onDismiss();
               action.onPress();

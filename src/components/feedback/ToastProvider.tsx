@@ -68,7 +68,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
     AccessibilityInfo.announceForAccessibility([content.message, content.detail].filter(Boolean).join('. '));
     const timer = setTimeout(
       () => setContent(null),
-      content.action || content.detail ? LONG_TIMEOUT_MS : SHORT_TIMEOUT_MS,
+      content.action || content.detail || content.isError ? LONG_TIMEOUT_MS : SHORT_TIMEOUT_MS,
     );
     return () => clearTimeout(timer);
   }, [content]);

@@ -25,7 +25,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const styles = useStyles();
   const errorCount = countDiagnosticErrors(useProject());
   const isPhoneLandscape = useIsPhoneLandscape();
-  if (isPhoneLandscape && state.routes[state.index].name === 'gantt') return null;
+  if (isPhoneLandscape && state.routes[state.index].name === 'gantt') return <View style={{ height: insets.bottom }} />;
 
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>

@@ -1,5 +1,4 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { PortalProvider } from '@gorhom/portal';
 import { useFonts } from 'expo-font';
 import { SplashScreen, Stack } from 'expo-router';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
@@ -7,11 +6,11 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 
+import { SheetHost } from '@/components/common/SheetHost';
 import { ThemeProvider } from '@/components/common/ThemeProvider';
 import { ConfirmProvider } from '@/components/feedback/ConfirmProvider';
 import { ToastProvider } from '@/components/feedback/ToastProvider';
 import { ImportFileProvider } from '@/components/import/ImportFileProvider';
-import { useStackOptions } from '@/components/navigation/use-stack-options';
 import { StorageBanners } from '@/components/storage/StorageBanners';
 import { useStores } from '@/state/stores-context';
 
@@ -19,12 +18,12 @@ import { useStores } from '@/state/stores-context';
 void SplashScreen.preventAutoHideAsync();
 
 function renderScreen({ children }: { children: ReactElement }): ReactElement {
-  return <PortalProvider>{children}</PortalProvider>;
+  return <SheetHost>{children}</SheetHost>;
 }
 
 function AppStack(): ReactNode {
   return (
-    <Stack screenOptions={useStackOptions()} screenLayout={renderScreen}>
+    <Stack screenOptions={{ headerShown: false }} screenLayout={renderScreen}>
       <Stack.Screen name="index" />
       {/* Swipe-back would fight the horizontal pan of the chart and the load grid. */}
       <Stack.Screen name="project/[projectId]" options={{ gestureEnabled: false }} />

@@ -1,33 +1,35 @@
-import { PortalProvider } from '@gorhom/portal';
 import { Stack, useFocusEffect, useLocalSearchParams } from 'expo-router';
-import { useCallback, useEffect, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Header } from '@/components/common/Header';
 import { LoadingState } from '@/components/common/LoadingState';
 import { Screen } from '@/components/common/Screen';
+import { SheetHost } from '@/components/common/SheetHost';
 import { goToProjectList } from '@/components/navigation/go-back';
 import { ProjectProvider } from '@/components/navigation/ProjectProvider';
-import { useStackOptions } from '@/components/navigation/use-stack-options';
 import { useOpenProject } from '@/state/hooks';
+import type { OpenProjectState } from '@/state/open-project-store';
 import { useStores } from '@/state/stores-context';
 
 function renderScreen({ children }: { children: ReactElement }): ReactElement {
   return (
     <ProjectProvider>
-      <PortalProvider>{children}</PortalProvider>
+      <SheetHost>{children}</SheetHost>
     </ProjectProvider>
   );
 }
 
-/** Keeps `projectId` open while its screens are focused, and closes it when they are gone. */
-function useOpenedProject(projectId: string): void {
+/** Keeps `projectId` open while its screens are focused, closes it when they are gone, and returns its status. */
+function useOpenedProject(projectId: string): OpenProjectState['status'] {
   const { openProject } = useStores();
+  // A layout that replaces another of the same project first sees that one's session, which is about to close.
+  const [hasOpened, setHasOpened] = useState(false);
   useFocusEffect(
     useCallback(() => {
-      const state = openProject.getState();
-      if (state.projectId !== projectId) void state.open(projectId);
+      void openProject.getState().open(projectId);
+      setHasOpened(true);
     }, [openProject, projectId]),
   );
   useEffect(
@@ -37,18 +39,17 @@ function useOpenedProject(projectId: string): void {
     },
     [openProject, projectId],
   );
+  return useOpenProject((state) => (hasOpened && state.projectId === projectId ? state.status : 'loading'));
 }
 
 export function ProjectLayout(): ReactNode {
   const { projectId } = useLocalSearchParams<{ projectId: string }>();
-  const status = useOpenProject((state) => (state.projectId === projectId ? state.status : 'loading'));
+  const status = useOpenedProject(projectId);
   const failureReason = useOpenProject((state) => state.failureReason);
-  const stackOptions = useStackOptions();
-  useOpenedProject(projectId);
 
   if (status === 'ready') {
     return (
-      <Stack screenOptions={stackOptions} screenLayout={renderScreen}>
+      <Stack screenOptions={{ headerShown: false }} screenLayout={renderScreen}>
         <Stack.Screen name="(tabs)" />
       </Stack>
     );

@@ -16,6 +16,7 @@ import { incomingFiles } from './incoming-files';
 import { IosDatePicker } from './IosDatePicker';
 import { getDeviceLocale } from './locale';
 import { pdfPrinter } from './pdf-printer';
+import { screenReader } from './screen-reader';
 import { createShareSheet } from './share-sheet';
 import { viewCapture } from './view-capture';
 
@@ -30,6 +31,7 @@ export function createDeviceServices(): Services {
     clock,
     createId: randomUUID,
     haptics,
+    screenReader,
     appearance,
     foreground,
     locale: getDeviceLocale(),
