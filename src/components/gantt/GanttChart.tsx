@@ -84,6 +84,7 @@ export function GanttChart({ gantt, bottomInset, onDockHeightChange }: GanttChar
           rowIndex={selection.rowIndex}
           listRef={rowScroll.listRef}
           gesture={gesture}
+          onLoadedChange={rowScroll.setIsListLoaded}
           onPressOutside={() => {
             if (selection.mode.kind === 'task' && !isGliding()) selection.leaveMode();
           }}

@@ -1,5 +1,5 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
-import { createContext, useCallback, useContext, useMemo, type ReactNode, type Ref } from 'react';
+import { createContext, useCallback, useContext, useEffect, useMemo, type ReactNode, type Ref } from 'react';
 import { Pressable, ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
 import { GestureDetector, type ComposedGesture } from 'react-native-gesture-handler';
 
@@ -33,18 +33,21 @@ const getRowKind = (row: GanttRow): string => row.kind;
 
 interface RowListViewProps extends Pick<Selection, 'mode' | 'rowIndex'>, Pick<RowScroll, 'listRef'> {
   gesture: ComposedGesture;
+  onLoadedChange(isLoaded: boolean): void;
   /** Called for a tap under the last row. */
   onPressOutside(): void;
 }
 
 /** One virtualized list whose rows hold both panes, so that the two cannot drift apart. */
-export function RowListView({ mode, rowIndex, listRef, gesture, onPressOutside }: RowListViewProps): ReactNode {
+export function RowListView(props: RowListViewProps): ReactNode {
+  const { mode, rowIndex, listRef, gesture, onLoadedChange, onPressOutside } = props;
   const { geometry, timeWindow } = useChart();
   const checkedTaskIds = mode.kind === 'multiple' ? mode.taskIds : null;
   const selectedRoutes = useMemo(
     () => geometry.routes.filter(({ fromRow, toRow }) => fromRow === rowIndex || toRow === rowIndex),
     [geometry, rowIndex],
   );
+  useEffect(() => () => onLoadedChange(false), [onLoadedChange]);
 
   const renderRow = useCallback(
     ({ item: row, index }: ListRenderItemInfo<GanttRow>) => {
@@ -72,6 +75,7 @@ export function RowListView({ mode, rowIndex, listRef, gesture, onPressOutside }
         keyExtractor={getRowKey}
         getItemType={getRowKind}
         renderItem={renderRow}
+        onLoad={() => onLoadedChange(true)}
         renderScrollComponent={GestureScrollView}
         maintainVisibleContentPosition={NO_CONTENT_ANCHOR}
         keyboardShouldPersistTaps="handled"
