@@ -12,6 +12,8 @@ export interface DurationStyle {
   language?: UnitLanguage;
   /** The unit of a bare number; days when omitted. */
   defaultUnit?: TimeUnit;
+  /** Whether a bare number is calendar time. */
+  isElapsedByDefault?: boolean;
 }
 
 /** Working days, 24-hour days or a percentage. */
@@ -49,7 +51,9 @@ function parseTerm(amountText: string, unitText: string, style: DurationStyle): 
   // Nobody groups the digits of a duration with a point unless the decimal comma is their convention.
   const amount = parseNumber(amountText, style.decimalSeparator ?? (amountText.includes('.') ? '.' : undefined));
   const parsedUnit =
-    unitText === '' ? { unit: style.defaultUnit ?? 'day', isElapsed: false } : parseTimeUnit(unitText, style.language);
+    unitText === ''
+      ? { unit: style.defaultUnit ?? 'day', isElapsed: style.isElapsedByDefault }
+      : parseTimeUnit(unitText, style.language);
   if (amount === null || parsedUnit === null) return null;
   const { unit, isElapsed } = parsedUnit;
   if (unit === 'percent') return { unit, value: amount };

@@ -47,3 +47,7 @@ test.each([
 ] as const)('parses %j with decimalSeparator %j as %j', (text, decimalSeparator, expected) => {
   expect(parseNumber(text, decimalSeparator)).toBe(expected);
 });
+
+test.each(['1.200,- €', '1’200.–'])('a dash stands for the cents of %s', (text) => {
+  expect(parseNumber(text)).toBe(1200);
+});

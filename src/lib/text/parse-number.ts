@@ -8,6 +8,8 @@ const AMOUNT = new RegExp(
   `^([+-]?)\\s*(?:${CURRENCY}\\s*)?([+-]?)([\\d.,](?:[\\d.,'’\\s]*[\\d.,])?)([eE][+-]?\\d+)?(?:\\s*${CURRENCY})?$`,
 );
 const ACCOUNTING_NEGATIVE = /^\((.*)\)$/;
+// A whole amount in German and Swiss prices: 1.200,- and 80.–
+const DASHED_CENTS = /(\d[.,])--?(?!\d)/;
 const AMBIGUOUS_DIGITS = /^[1-9]\d{0,2}[.,]\d{3}$/;
 const UNGROUPED_DIGITS = /^\d*$/;
 // Groups of two digits before the last group are the Indian convention: 12,34,567.
@@ -35,7 +37,11 @@ function findDecimalIndex(digits: string, decimalSeparator?: DecimalSeparator): 
 export function parseNumber(text: string, decimalSeparator?: DecimalSeparator): number | null {
   if (INTEGER.test(text)) return Number(text) || 0;
   if (text.length > MAX_TEXT_LENGTH) return null;
-  const match = AMOUNT.exec(normalizeMinusSigns(text.trim()).replace(ACCOUNTING_NEGATIVE, '-$1'));
+  const match = AMOUNT.exec(
+    normalizeMinusSigns(text.trim())
+      .replace(ACCOUNTING_NEGATIVE, '-$1')
+      .replace(DASHED_CENTS, (_, head) => `${head}00`),
+  );
   if (!match) return null;
   const [, outerSign, innerSign, digits, exponent = ''] = match;
   const decimalIndex = findDecimalIndex(digits, decimalSeparator);

@@ -68,6 +68,7 @@ export const TASK_FIELDS = {
   Delay: 92,
   'Total Slack': 94,
   'Unique ID': 98,
+  'Outline Number': 99,
   Summary: 120,
 } as const;
 

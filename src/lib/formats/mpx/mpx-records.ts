@@ -6,7 +6,7 @@ import { normalizeTerm } from '../terms/term-index';
 import { decodeText, peekText } from '../text-codec';
 import { refuseViolation, UnreadableFileError } from '../unreadable-file-error';
 import { ENCODING_LABELS } from './mpx-code-pages';
-import { LINE_BREAK, RECORD } from './mpx-fields';
+import { LINE_BREAK, PROGRAM_NAME, RECORD } from './mpx-fields';
 
 /** A line of the file. */
 export interface MpxRecord {
@@ -32,6 +32,8 @@ export type FieldReader<Field extends string> = (record: MpxRecord, field: Field
 const FIRST_RECORD = /^\s*"?MPX"?([^\w\r\n])(.*)/i;
 const LINE_ENDS = /\r\n?/g;
 
+const END_OF_FILE_MARK = '\x1a';
+const PARTIAL_RECORD_NUMBER = /^\d$/;
 const OWNER_NUMBERS = new Map<number, number>([
   [RECORD.calendarHours, RECORD.calendar],
   [RECORD.calendarException, RECORD.calendar],
@@ -51,6 +53,18 @@ function splitRows(text: string, separator: string): string[][] {
     throw new UnreadableFileError(`Line ${(errors[0].row ?? 0) + 1} has a quotation mark that is not closed.`);
   }
   return data;
+}
+
+/**
+ * MPX has no end marker, but every program ends each record with a line break. Without one, the last record was cut if
+ * its number is the start of another, or if it is shorter than each of several records of its kind.
+ */
+function isTruncated(rows: string[][], isOwnFile: boolean): boolean {
+  const lastRow = rows[rows.length - 1];
+  if (rows.length === 1 || lastRow.join('').replace(END_OF_FILE_MARK, '').trim() === '') return false;
+  if (isOwnFile || PARTIAL_RECORD_NUMBER.test(lastRow.join())) return true;
+  const earlierRows = rows.filter((row) => row !== lastRow && row[0] === lastRow[0]);
+  return earlierRows.length > 1 && earlierRows.every((row) => row.length > lastRow.length);
 }
 
 function groupRecords(rows: string[][]): Map<number, MpxRecord[]> {
@@ -74,6 +88,11 @@ export function* parseMpxDocument(bytes: Uint8Array, encoding?: string): Job<Mpx
   const text = decodeText(bytes, encoding ?? ENCODING_LABELS[codePage.trim().toUpperCase() || 'ANSI']);
   yield 0.3;
   const rows = splitRows(text, separator);
+  if (isTruncated(rows, programName === PROGRAM_NAME)) {
+    throw new UnreadableFileError(
+      'It is incomplete: it ends in the middle of a line. Ask for the file to be sent again.',
+    );
+  }
   yield 0.8;
   const recordsByNumber = groupRecords(rows);
   const listRecords = (number: number) => recordsByNumber.get(number) ?? [];

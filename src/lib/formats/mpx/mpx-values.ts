@@ -8,7 +8,7 @@ import type { ReaderWarnings } from '../reader-warnings';
 import { DateOrderError, type DateOrderExample } from '../table/table-errors';
 import { isEmptyValue } from '../terms/keywords';
 import { parseDate, parseTimeOfDay, type DateFieldOrder } from '../terms/parse-date';
-import type { UnitLanguage } from '../terms/time-units';
+import type { TimeUnit, UnitLanguage } from '../terms/time-units';
 import { RECORD, type TaskField } from './mpx-fields';
 import type { FieldReader, MpxDocument } from './mpx-records';
 
@@ -36,6 +36,7 @@ export interface ValueReaders {
 }
 
 const DATE_ORDERS: DateFieldOrder[] = ['mdy', 'dmy', 'ymd'];
+const DURATION_UNITS: TimeUnit[] = ['minute', 'hour', 'day', 'week'];
 const ITALIAN_DURATION = /\d\s*t?[gor]$/;
 
 /** The language matters only where it changes the meaning of a unit. */
@@ -72,7 +73,9 @@ function readDurationStyle(document: MpxDocument, language?: UnitLanguage): Dura
     (index) => parseNumber(document.getValues(RECORD.defaults)[index] ?? '', decimalSeparator) ?? 0,
   );
   const hoursPerDay = dayHours >= 0.25 && dayHours <= 24 ? dayHours : 8;
-  return { hoursPerDay, daysPerWeek: weekHours > 0 ? weekHours / hoursPerDay : 5, decimalSeparator, language };
+  const daysPerWeek = weekHours > 0 ? weekHours / hoursPerDay : 5;
+  const defaultUnit = DURATION_UNITS[parseInt(document.getValues(RECORD.defaults)[0] ?? '', 10)];
+  return { hoursPerDay, daysPerWeek, decimalSeparator, language, defaultUnit };
 }
 
 export function createValueReaders(

@@ -13,6 +13,9 @@ import type { ReadContext } from './read-context';
 /** Reads one field of the task at hand. */
 type TaskReader = <Value>(readValue: ValueReader<Value>, field: TaskField) => Value | undefined;
 
+// Some programs number a top-level task 1.0.
+const TRAILING_ZERO = /\.0$/;
+
 function toDraftDate({ clock }: ReadContext, date: MpxDate | undefined, isFinish: boolean): DraftDate | undefined {
   if (date === undefined) return undefined;
   if (date.minuteOfDay === undefined) return { date: toIsoDate(date.day) };
@@ -89,7 +92,9 @@ export function readMpxTask(record: MpxRecord, key: string, context: ReadContext
   return {
     key,
     name,
-    outlineLevel: read(readNumber, 'Outline Level') ?? 1,
+    outlineLevel:
+      read(readNumber, 'Outline Level') ??
+      getField(record, 'Outline Number').replace(TRAILING_ZERO, '').split('.').length,
     isMilestone,
     durationDays: toWorkingDays(context, duration, start, 1),
     start: toDraftDate(context, start, false),

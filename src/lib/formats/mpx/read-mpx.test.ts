@@ -234,3 +234,19 @@ describe('resources and costs', () => {
     expect(project.assignments).toMatchObject([{ units: 1 }, { units: 0.5 }]);
   });
 });
+
+test('a duration without a unit is in the file’s default unit', () => {
+  expect(importLines(['mpx,Scheduler,4.0,ansi', '11,1,0,1,8,40', '61,1,40', '70,A,16']).tasks[0].durationDays).toBe(2);
+});
+
+test('outline numbers give the outline when the file has no levels', () => {
+  const { project } = importLines([...HEADER, '61,1,99', '70,S,1.0', '70,A,1.1', '70,B,2']);
+
+  expect(listTaskRows(project).map(({ level }) => level)).toEqual([1, 2, 1]);
+});
+
+test.each(['7', '70,C,3'])('a file that ends in the partial record %s is refused', (lastLine) => {
+  const lines = [...HEADER, '61,1,40,90', '70,A,1d,1', '70,B,2d,2', lastLine];
+
+  expect(() => importLines(lines)).toThrow(matchReason(/incomplete/));
+});

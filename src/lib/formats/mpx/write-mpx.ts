@@ -90,17 +90,17 @@ function buildCalendarRows({ weekdayIntervals, dateIntervals }: ClockCalendar): 
 
 function buildProjectRow(project: Project, clock: Clock): MpxRow {
   const { finishOffset, finishDay } = getSchedule(project);
-  const formatMorning = (date: IsoDate) => formatDateTime(clock.getStartTime(-Infinity, toEpochDay(date)));
+  const formatDayStart = (date: IsoDate) => formatDateTime(clock.getStartTime(-Infinity, toEpochDay(date)));
   return [
     RECORD.project,
     formatText(project.name),
     undefined,
     undefined,
     CALENDAR_NAME,
-    formatMorning(project.start),
+    formatDayStart(project.start),
     formatDateTime(clock.getFinishTime(finishOffset, finishDay)),
     SCHEDULE_FROM_START,
-    project.statusDate === null ? undefined : formatMorning(project.statusDate),
+    project.statusDate === null ? undefined : formatDayStart(project.statusDate),
   ];
 }
 

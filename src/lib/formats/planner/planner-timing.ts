@@ -42,7 +42,7 @@ export function getPlannerProjectStart(project: Project): IsoDate {
   return toIsoDate(Math.min(toEpochDay(project.start), getSchedule(project).startDay));
 }
 
-function getMorningTime(clock: Clock, date: IsoDate): ClockTime {
+function getDayStartTime(clock: Clock, date: IsoDate): ClockTime {
   return clock.getStartTime(-Infinity, toEpochDay(date));
 }
 
@@ -94,7 +94,7 @@ function isFinishLinkFollowed({ incomingLinks, driver, task }: ScheduledTask): b
 
 function getOwnConstraint(clock: Clock, { task }: ScheduledTask): PlannerConstraint | undefined {
   const type = task.constraintType;
-  return type === 'SNET' || type === 'MSO' ? { type, time: getMorningTime(clock, task.constraintDate!) } : undefined;
+  return type === 'SNET' || type === 'MSO' ? { type, time: getDayStartTime(clock, task.constraintDate!) } : undefined;
 }
 
 /** A milestone on a day boundary could be shown on either day. Returns true when Planner can tell which. */
@@ -105,7 +105,7 @@ function isDayReproduced(node: ScheduledTask, start: ClockTime, constraint?: Pla
   return driver.kind === 'link' || driver.kind === 'project-start';
 }
 
-function timeTask(timing: PlannerTiming, node: ScheduledTask): TaskTiming {
+function calculateTaskTiming(timing: PlannerTiming, node: ScheduledTask): TaskTiming {
   const { clock } = timing;
   const { start: workStart, finish: end } = clock.getTaskTimes(node);
   // Actual dates that enclose no working time would otherwise turn the task into a milestone.
@@ -139,7 +139,7 @@ function timeTask(timing: PlannerTiming, node: ScheduledTask): TaskTiming {
   };
 }
 
-function timeSummary({ tasks }: PlannerTiming, { children, durationMinutes }: ScheduledTask): TaskTiming {
+function calculateSummaryTiming({ tasks }: PlannerTiming, { children, durationMinutes }: ScheduledTask): TaskTiming {
   const summary = { start: Infinity, workStart: Infinity, end: -Infinity, durationMinutes };
   for (const { index } of children) {
     summary.start = Math.min(summary.start, tasks[index].start);
@@ -152,18 +152,18 @@ function timeSummary({ tasks }: PlannerTiming, { children, durationMinutes }: Sc
 export function* calculatePlannerTiming(project: Project): Job<PlannerTiming> {
   const { steps, tasks } = getSchedule(project);
   const clock = createClock(project.calendar);
-  const projectStart = getMorningTime(clock, getPlannerProjectStart(project));
+  const projectStart = getDayStartTime(clock, getPlannerProjectStart(project));
   const timing: PlannerTiming = { clock, projectStart, tasks: new Array(tasks.length) };
   for (let index = 0; index < steps.length; index++) {
     if (index % STEPS_PER_YIELD === 0) yield index / steps.length;
     const { kind, node } = steps[index];
     if (kind === 'task') {
-      timing.tasks[node.index] = timeTask(timing, node);
+      timing.tasks[node.index] = calculateTaskTiming(timing, node);
     } else if (kind === 'bound') {
       const start = Math.max(getInheritedStart(timing, node), getLinkedStart(timing, node.incomingLinks, 0));
       timing.tasks[node.index] = { start, workStart: start, end: start, durationMinutes: 0 };
     } else {
-      timing.tasks[node.index] = timeSummary(timing, node);
+      timing.tasks[node.index] = calculateSummaryTiming(timing, node);
     }
   }
   return timing;

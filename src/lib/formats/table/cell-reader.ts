@@ -1,5 +1,5 @@
 import { isEmptyValue } from '../terms/keywords';
-import type { ParsedDate } from '../terms/parse-date';
+import { parseDate, type ParsedDate } from '../terms/parse-date';
 import { normalizeCharacters } from '../terms/term-index';
 import { parseDateCell, type CellStyle } from './cell-parsers';
 import { getCell, getCellText, getColumnLetters, type Cell, type Row, type Table } from './sheet';
@@ -22,9 +22,15 @@ export interface CellReader<Field extends string> {
 }
 
 const MAX_QUOTED_LENGTH = 40;
+const LEAP_YEAR = 2000;
 
 export function quoteCellText(text: string): string {
   return `“${text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text}”`;
+}
+
+function getDateWarningCode(text: string): TableWarningCode {
+  const withYear = `${text} ${LEAP_YEAR}`;
+  return (parseDate(withYear, 'dmy') ?? parseDate(withYear, 'mdy')) ? 'missing-year' : 'invalid-cell';
 }
 
 export function createCellReader<Field extends string>(
@@ -41,12 +47,17 @@ export function createCellReader<Field extends string>(
     warnings.add(code, `${rowLabel}, column ${getColumnLetters(columnIndex)}${headerLabel}: ${quoteCellText(text)}`);
   }
 
-  function readValue<Value>(row: Row, field: Field, parseCell: CellParser<Value>): Value | undefined {
+  function readCell<Value>(
+    row: Row,
+    field: Field,
+    parseCell: CellParser<Value>,
+    getWarningCode: (text: string) => TableWarningCode,
+  ): Value | undefined {
     const cell = getCell(table, row, field);
     const text = getCellText(cell);
     if (text === '') return undefined;
     const value = parseCell(typeof cell === 'number' ? cell : normalizeCharacters(text), style) ?? undefined;
-    if (value === undefined && !isEmptyValue(text)) reportCell('invalid-cell', row, field, text);
+    if (value === undefined && !isEmptyValue(text)) reportCell(getWarningCode(text), row, field, text);
     return value;
   }
 
@@ -56,9 +67,10 @@ export function createCellReader<Field extends string>(
   }
 
   return {
-    readValue,
+    readValue: (row, field, parseCell) => readCell(row, field, parseCell, () => 'invalid-cell'),
     // A formula that refers to an empty cell gives 0.
-    readDate: (row, field) => (getCell(table, row, field) === 0 ? undefined : readValue(row, field, parseCachedDate)),
+    readDate: (row, field) =>
+      getCell(table, row, field) === 0 ? undefined : readCell(row, field, parseCachedDate, getDateWarningCode),
     reportCell,
   };
 }

@@ -5,7 +5,7 @@ export type ResourceField = 'id' | 'name' | 'type' | 'maxUnits' | 'rate' | 'cost
 export type AssignmentField =
   'taskId' | 'taskName' | 'resourceId' | 'resourceName' | 'units' | 'quantity' | 'cost' | 'actualCost';
 
-export const taskHeaderMatcher = createHeaderMatcher(TASK_HEADER_TERMS);
+export const taskHeaderMatcher = createHeaderMatcher(TASK_HEADER_TERMS, { matchesConcepts: true });
 
 export const resourceHeaderMatcher = createHeaderMatcher<ResourceField>([
   ['id', 'ID, Resource ID, Nr, N°, #'],

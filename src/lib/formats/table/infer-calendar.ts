@@ -4,7 +4,7 @@ import { mapInBatches, type Job } from '../../jobs/job';
 import { createCalendar } from '../../model/records';
 import type { Calendar, IsoDate } from '../../model/types';
 import type { DraftTask } from '../draft';
-import { isSummaryAt } from './settle-task-costs';
+import { isSummaryAt } from './deduplicate-task-costs';
 import type { TableWarnings } from './table-warnings';
 
 /** What one task says about the working week. */

@@ -14,6 +14,12 @@ test.each([
   'Nombre de tarea;Comienzo;Fin;Duración;Predecesoras;% completado',
   'Nome da tarefa;Início;Término;Duração;Predecessoras;% concluída',
   'Nome attività;Inizio;Fine;Durata;Predecessori;% completamento',
+  'Task;Est. Start;Est. Finish;Duration in working days;Preceding task;% Comp',
+  'Gewerk;Baubeginn;Bauende;Dauer in Arbeitstagen;Vorgänger-Nr.;Erledigt in %',
+  'Étape;Date début;Date fin;Nb jours;Tâches antérieures;Taux d’avancement',
+  'Partida;F. Inicio;F. Fin;Plazo (días);Actividad predecesora;% completo',
+  'Atividade;Data inicial;Data final;Dias;Predecessora;% Realizado',
+  'Fase;Data iniziale;Data finale;Giorni lavorativi;Attività precedenti;% avanzamento',
 ])('recognizes the header %s', (header) => {
   expect(listFields([header, 'Dig;2027-01-04;2027-01-06;3;-;0'])).toEqual([
     'name',
@@ -31,6 +37,18 @@ test.each([
   ['a description as the name', ['Description,Duration', 'Dig,2'], ['name', 'duration']],
   ['a description beside a name as notes', ['Description,Task', 'By hand,Dig'], ['notes', 'name']],
   ['activity letters as IDs', ['Activity,Description', 'A,Dig', 'B,Pour'], ['id', 'name']],
+  [
+    'an actual date by its remark',
+    ['Name,Start (actual),Start (planned)', 'Dig,2027-01-05,2027-01-04'],
+    ['name', 'actualStart', 'start'],
+  ],
+  ['no remaining duration', ['Name,Duration (remaining)', 'Dig,2'], ['name', null]],
+  ['no variance of a date', ['Name,Start variance', 'Dig,2'], ['name', null]],
+  ['hours as the duration', ['Name,Hours', 'Dig,16'], ['name', 'duration']],
+  ['no hours beside a finish', ['Name,Finish,Hours', 'Dig,2027-01-08,16'], ['name', 'finish', null]],
+  ['no estimate without a unit', ['Name,Estimate', 'Dig,500'], ['name', null]],
+  ['a listed header over a composed one', ['Name,Final,End', 'Dig,x,2027-01-05'], ['name', null, 'finish']],
+  ['no weekday letter', ['Name,T,F', 'Dig,x,x'], ['name', null, null]],
   ['no level of risk', ['Name,Level', 'Dig,High'], ['name', null]],
   ['no week number', ['Name,Week', 'Dig,14'], ['name', null]],
   ['names under an empty header', [',Start,End', 'Dig,2027-01-04,2027-01-05'], ['name', 'start', 'finish']],
@@ -85,4 +103,17 @@ test('a table with no header keeps its first row once it is mapped', () => {
   const { outline } = importTable(['Dig,2', 'Start,3'], { columnMapping: { 0: 'name', 1: 'duration' } });
 
   expect(outline).toEqual(['Dig', 'Start']);
+});
+
+test.each([
+  ['beside their task', ['Prepare,Dig', ',Pour']],
+  ['below their task', ['Prepare,', ',Dig', ',Pour']],
+])('reads subtasks that are listed %s', (_, lines) => {
+  const { tasks } = importTable(['Task,Subtask', ...lines]).project;
+
+  expect(tasks).toMatchObject([
+    { name: 'Prepare' },
+    { name: 'Dig', parentId: tasks[0].id },
+    { name: 'Pour', parentId: tasks[0].id },
+  ]);
 });

@@ -1,6 +1,9 @@
-import { isEmptyValue, parseBoolean } from '../terms/keywords';
+import { isEmptyValue, parseBoolean, parseDependencyType } from '../terms/keywords';
+import { splitDate } from '../terms/parse-date';
 import { taskHeaderMatcher } from './header-matchers';
-import { getColumnLetters, sampleColumn, type Table } from './sheet';
+import { getHeaderUnit } from './match-headers';
+import { isSubtaskHeader } from './select-task-rows';
+import { getColumnLetters, isFilled, sampleColumn, type Table } from './sheet';
 import { ColumnMappingError } from './table-errors';
 import { TABLE_FIELDS, type ColumnMapping, type TableColumn, type TableField, type TableSummary } from './table-fields';
 
@@ -14,21 +17,49 @@ const WHOLE_NUMBER = /^\d+(?:[.,]0+)?$/;
 const WORD = /[a-z\u00c0-\uffff]{2}/i;
 // In the singular, these number the day or week of a task. In the plural they are its duration.
 const PERIOD_HEADER = /^(?:day|week|jour|semaine|d[ií]a|semana)$/i;
+// These state the work, which is the duration only when no finish date says otherwise.
+const EFFORT_HEADER = /^(?:\w+ )?(?:hours|estimate|effort|stunden|aufwand|heures|horas|ore)\b/i;
+const DURATION_HEADER = /^d(?:ur|au)/i;
+const UNIT_LETTER = /[a-z]/i;
 const ANY_NAME_HEADER = /name|nom/i;
+
+function isName(text: string): boolean {
+  return WORD.test(text) && !CODE.test(text) && splitDate(text) === null;
+}
 
 /** What most values must look like in a column whose header has other meanings too, as "Level" has. */
 const VALUE_TESTS: Partial<Record<TableField, (text: string) => boolean>> = {
   outlineLevel: (text) => WHOLE_NUMBER.test(text),
   milestone: (text) => parseBoolean(text) !== undefined,
+  linkType: (text) => parseDependencyType(text.split(/[;,]/)[0]) !== undefined,
 };
+
+/** Returns the unmapped column with the most different texts, or undefined when none has words. */
+function findNameColumn(valuesByColumn: string[][], columnIndexes: ColumnIndexes): number | undefined {
+  const mappedIndexes = Object.values(columnIndexes);
+  const counts = valuesByColumn.map((values, index) =>
+    mappedIndexes.includes(index) ? 0 : new Set(values.filter(isName)).size,
+  );
+  const maxCount = Math.max(0, ...counts);
+  return maxCount > 0 ? counts.indexOf(maxCount) : undefined;
+}
 
 function detectColumns({ headers, rows }: Table<TableField>): ColumnIndexes {
   const sampleRows = rows.slice(0, SAMPLE_ROW_COUNT);
   const getValues = (columnIndex: number): string[] =>
     sampleColumn(sampleRows, columnIndex, TESTED_VALUE_COUNT).filter((text) => !isEmptyValue(text));
 
+  function isEffortTheDuration(columnIndex: number): boolean {
+    const hasUnit =
+      !!getHeaderUnit(headers[columnIndex]) || getValues(columnIndex).some((text) => UNIT_LETTER.test(text));
+    return hasUnit && !('finish' in taskHeaderMatcher.matchHeaders(headers));
+  }
+
   function acceptsColumn(field: TableField, columnIndex: number): boolean {
-    if (PERIOD_HEADER.test(headers[columnIndex])) return false;
+    const header = headers[columnIndex];
+    if (PERIOD_HEADER.test(header)) return false;
+    if (field === 'duration' && EFFORT_HEADER.test(header) && !DURATION_HEADER.test(header))
+      return isEffortTheDuration(columnIndex);
     // A merged header can sit above an empty column, with the names in the next.
     if (field === 'name' && rows.length > 0 && headers[columnIndex + 1] !== '')
       return sampleColumn(sampleRows, columnIndex, 1).length > 0;
@@ -46,8 +77,21 @@ function detectColumns({ headers, rows }: Table<TableField>): ColumnIndexes {
     const index = headers.findIndex(
       (header, index) => header === '' && getValues(index).some((text) => WORD.test(text)),
     );
-    return index >= 0 && index <= firstKnownIndex + 1 ? { ...columnIndexes, name: index } : columnIndexes;
+    if (index >= 0 && index <= firstKnownIndex + 1) return { ...columnIndexes, name: index };
+    const { start, finish, duration } = columnIndexes;
+    if ((start ?? finish ?? duration) === undefined) return columnIndexes;
+    // Names have endless headers, such as "Trade" or "Phase", so beside a schedule the values tell their column.
+    return {
+      ...columnIndexes,
+      name: findNameColumn(
+        headers.map((_, index) => getValues(index)),
+        columnIndexes,
+      ),
+    };
   }
+  const hasOnlySubtasks =
+    isSubtaskHeader(headers[nameIndex + 1]) && sampleRows.every(({ cells }) => isFilled(cells[nameIndex + 1]));
+  if (hasOnlySubtasks) return { ...columnIndexes, group: nameIndex, name: nameIndex + 1 };
   if ('id' in columnIndexes || ANY_NAME_HEADER.test(headers[nameIndex])) return columnIndexes;
   if (!getValues(nameIndex).every((text) => CODE.test(text))) return columnIndexes;
 

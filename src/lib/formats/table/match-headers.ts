@@ -1,6 +1,7 @@
-import { foldText } from '../../text/fold-text';
+import type { DurationStyle } from '../../text/parse-duration';
 import { normalizeCharacters } from '../terms/term-index';
 import { parseTimeUnit, type TimeUnit } from '../terms/time-units';
+import { namesVariant, toConceptKey, toHeaderKey } from './header-keys';
 
 /** Pairs of a field and its comma-separated headers, best first. A field can have several entries. */
 export type HeaderTerms<Field extends string> = readonly (readonly [Field, string])[];
@@ -15,19 +16,11 @@ export interface HeaderMatcher<Field extends string> {
 }
 
 const MAX_HEADER_LENGTH = 60;
-const WORDS = /[a-z0-9ß°º]+|[%#]/g;
-const STOP_WORDS = new Set('of the de del des du d la las los l da das do dos di della'.split(' '));
-const PLURAL_ENDING = /([a-z])s$/;
 const BRACKETED_TEXT = /[([]([^)\]]*)[)\]]?/;
 const LAST_WORD = /[\s_,-]+(?:(?:in|en|em)[\s_]+)?([^\s_,-]+)$/i;
+const ELAPSED_HEADER = /elapsed|[ck]alend|naturales|corridos/i;
+const ITALIAN_HEADER = /durata/i;
 const ALTERNATIVE_SEPARATOR = /[/\n]/;
-
-/** Gives "Fecha de inicio", "FECHA_INICIO" and "FechaInicio" the same key. */
-function toHeaderKey(header: string): string {
-  const words = foldText(header).match(WORDS) ?? [];
-  const keptWords = words.filter((word) => !STOP_WORDS.has(word));
-  return keptWords.map((word) => word.replace(PLURAL_ENDING, '$1')).join('');
-}
 
 /** Returns the unit that a header states, as in "Duration (hours)", "Durée en semaines" or "Weeks". */
 export function getHeaderUnit(header: string): TimeUnit | undefined {
@@ -35,8 +28,18 @@ export function getHeaderUnit(header: string): TimeUnit | undefined {
   return parseTimeUnit(unitText.replace(/^(?:in|en|em) /i, ''))?.unit;
 }
 
+/** Returns how the durations under `header` are to be read. */
+export function getHeaderStyle(header: string): Partial<DurationStyle> {
+  return {
+    defaultUnit: getHeaderUnit(header),
+    isElapsedByDefault: ELAPSED_HEADER.test(header),
+    language: ITALIAN_HEADER.test(header) ? 'it' : undefined,
+  };
+}
+
 /** Returns `header` itself, then without its remark or unit, then each half of "Name / Title". */
 function listSpellings(header: string): string[] {
+  if (namesVariant(BRACKETED_TEXT.exec(header)?.[1] ?? '')) return [header];
   const bareHeader = header.replace(BRACKETED_TEXT, '').trim();
   const lastWordMatch = LAST_WORD.exec(bareHeader);
   const hasUnit = lastWordMatch !== null && lastWordMatch[1].length > 1 && parseTimeUnit(lastWordMatch[1]) !== null;
@@ -44,26 +47,35 @@ function listSpellings(header: string): string[] {
   return [...new Set([header, bareHeader, headerWithoutUnit, ...bareHeader.split(ALTERNATIVE_SEPARATOR)])];
 }
 
-function indexEntries(terms: HeaderTerms<string>): Map<string, number[]> {
+function indexEntries(terms: HeaderTerms<string>, toKey: (header: string) => string): Map<string, number[]> {
   const entryIndexesByKey = new Map<string, number[]>();
   terms.forEach(([, headers], entryIndex) => {
-    for (const key of headers.split(',').map(toHeaderKey)) {
-      entryIndexesByKey.set(key, [...(entryIndexesByKey.get(key) ?? []), entryIndex]);
+    for (const key of new Set(headers.split(',').map(toKey))) {
+      if (key !== '') entryIndexesByKey.set(key, [...(entryIndexesByKey.get(key) ?? []), entryIndex]);
     }
   });
   return entryIndexesByKey;
 }
 
-export function createHeaderMatcher<Field extends string>(terms: HeaderTerms<Field>): HeaderMatcher<Field> {
-  let entryIndexesByKey: Map<string, number[]> | undefined;
+/** With `matchesConcepts`, a header also matches a term that has the same words in another order or language. */
+export function createHeaderMatcher<Field extends string>(
+  terms: HeaderTerms<Field>,
+  { matchesConcepts = false } = {},
+): HeaderMatcher<Field> {
+  const keyFunctions = matchesConcepts ? [toHeaderKey, toConceptKey] : [toHeaderKey];
+  const entryIndexesByKey: Map<string, number[]>[] = [];
 
-  /** `spellingIndex` is 0 for an exact match, which wins over a loose one: "Duration" over "Duration hours". */
-  function findEntries(header: string): { entryIndex: number; spellingIndex: number }[] {
+  /** A closer match has a lower `rank`: "Duration" wins over "Total duration" and "Duration (hours)". */
+  function findEntries(header: string): { entryIndex: number; rank: number }[] {
     if (header === '' || header.length > MAX_HEADER_LENGTH) return [];
-    entryIndexesByKey ??= indexEntries(terms);
-    for (const [spellingIndex, spelling] of listSpellings(normalizeCharacters(header)).entries()) {
-      const entryIndexes = entryIndexesByKey.get(toHeaderKey(spelling));
-      if (entryIndexes) return entryIndexes.map((entryIndex) => ({ entryIndex, spellingIndex }));
+    let rank = 0;
+    for (const spelling of listSpellings(normalizeCharacters(header))) {
+      for (const [index, toKey] of keyFunctions.entries()) {
+        entryIndexesByKey[index] ??= indexEntries(terms, toKey);
+        const entryIndexes = entryIndexesByKey[index].get(toKey(spelling));
+        if (entryIndexes) return entryIndexes.map((entryIndex) => ({ entryIndex, rank }));
+        rank++;
+      }
     }
     return [];
   }
@@ -73,9 +85,7 @@ export function createHeaderMatcher<Field extends string>(terms: HeaderTerms<Fie
     matchHeaders(headers, acceptsColumn = () => true) {
       const matches = headers
         .flatMap((header, columnIndex) => findEntries(header).map((match) => ({ ...match, columnIndex })))
-        .sort(
-          (a, b) => a.entryIndex - b.entryIndex || a.spellingIndex - b.spellingIndex || a.columnIndex - b.columnIndex,
-        );
+        .sort((a, b) => a.entryIndex - b.entryIndex || a.rank - b.rank || a.columnIndex - b.columnIndex);
       const columnIndexes: Partial<Record<Field, number>> = {};
       const usedIndexes = new Set<number>();
       for (const { entryIndex, columnIndex } of matches) {

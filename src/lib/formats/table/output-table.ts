@@ -60,8 +60,8 @@ export function* buildOutputTable<Item>(
       if (cell !== null) isUsed[columnIndex] = true;
       return cell;
     });
-  const keepUsed = <Value>(values: Value[]): Value[] => values.filter((_, columnIndex) => isUsed[columnIndex]);
+  const filterUsedColumns = <Value>(values: Value[]): Value[] => values.filter((_, columnIndex) => isUsed[columnIndex]);
   const fullRows = yield* scaleProgress(mapInBatches(items, buildRow), 0, 0.8);
-  const rows = yield* scaleProgress(mapInBatches(fullRows, keepUsed), 0.8, 1);
-  return { name, columns: keepUsed(columns), rows };
+  const rows = yield* scaleProgress(mapInBatches(fullRows, filterUsedColumns), 0.8, 1);
+  return { name, columns: filterUsedColumns(columns), rows };
 }

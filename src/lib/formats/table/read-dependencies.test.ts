@@ -37,3 +37,33 @@ test('reports a link to no task, and keeps the others in its cell', () => {
   expect(links).toEqual(['A FS B']);
   expect(getWarningSubjects('unknown-reference')).toEqual(['Row 3, column C (Predecessors): “9”']);
 });
+
+test.each([
+  ['count empty rows, as Microsoft Project’s IDs do', ['A,', ',', 'B,1', 'C,3', 'D,4']],
+  ['are the row numbers of the sheet', ['A,', 'B,2', 'C,3', 'D,4']],
+])('without an ID column, numbers can %s', (_, lines) => {
+  expect(importTable(['Name,Predecessors', ...lines]).links).toEqual(['A FS B', 'B FS C', 'C FS D']);
+});
+
+test('one mistyped number does not change what the others mean', () => {
+  expect(importTable(['Name,Predecessors', 'A,', 'B,', 'C,2', 'D,4']).links).toEqual(['B FS C']);
+});
+
+test.each([
+  ['one value for all links', '1;2,SS,2', ['A SS2 C', 'B SS2 C']],
+  ['one value for each link', '1;2,SS;FF,2;3', ['A SS2 C', 'B FF3 C']],
+])('reads type and lag columns with %s', (_, cells, expected) => {
+  const { links } = importTable(['Name,Predecessor,Dependency type,Lag (days)', 'A,,,', 'B,,,', `C,${cells}`]);
+
+  expect(links).toEqual(expected);
+});
+
+test.each(['1-3', '1+2'])('%s, which can be a lag or several tasks, is reported', (cell) => {
+  const { getWarningSubjects } = importTable(['Name,Predecessors', 'A,', 'B,', 'C,', `D,${cell}`]);
+
+  expect(getWarningSubjects('invalid-cell')).toEqual([`Row 5, column B (Predecessors): “${cell}”`]);
+});
+
+test.each(['1 & 2', '1 und 2', '1 et 2'])('%s is a list', (cell) => {
+  expect(importTable(['Name,Predecessors', 'A,', 'B,', `C,${cell}`]).links).toEqual(['A FS C', 'B FS C']);
+});

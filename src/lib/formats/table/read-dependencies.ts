@@ -1,20 +1,23 @@
 import { mapInBatches, scaleProgress, type Job } from '../../jobs/job';
 import { findCountViolation } from '../../model/project-limits';
+import { parseTimeSpan } from '../../text/parse-duration';
 import type { DraftDependency } from '../draft';
-import { isEmptyValue } from '../terms/keywords';
+import { isEmptyValue, parseDependencyType } from '../terms/keywords';
 import { isNumericReference, parsePredecessors, type ParsedPredecessor } from '../terms/parse-predecessors';
 import { normalizeCharacters } from '../terms/term-index';
 import { refuseViolation } from '../unreadable-file-error';
 import { createCellReader, type ReadContext } from './cell-reader';
+import { getHeaderStyle } from './match-headers';
 import { getTaskKey } from './read-tasks';
 import type { TaskRow } from './select-task-rows';
-import { getCell, getCellText, type Table } from './sheet';
+import { getCell, getCellText, getHeader, type Table } from './sheet';
 import type { TableField } from './table-fields';
 import { findReferencedRows, selectNearestRow, type ReferenceIndex, type TaskReferences } from './task-references';
 
 type LinkField = 'predecessors' | 'successors';
 
 const SAMPLE_ROW_COUNT = 500;
+const USUAL_LINK_SCORE = 2;
 
 /** Scores `index` by the references that it resolves, counting double those that point the usual way. */
 function scoreIndex(index: ReferenceIndex, linksByRow: ParsedPredecessor[][], field: LinkField): number {
@@ -23,10 +26,64 @@ function scoreIndex(index: ReferenceIndex, linksByRow: ParsedPredecessor[][], fi
     for (const { reference } of links) {
       const targetIndex = index.findRows(reference)?.[0];
       if (targetIndex === undefined || targetIndex === rowIndex) continue;
-      score += targetIndex < rowIndex === (field === 'predecessors') ? 2 : 1;
+      score += targetIndex < rowIndex === (field === 'predecessors') ? USUAL_LINK_SCORE : 1;
     }
   });
   return score;
+}
+
+/** Returns whether each number in `linksByRow` names another task in `index`. */
+function resolvesAllNumbers(index: ReferenceIndex, linksByRow: ParsedPredecessor[][]): boolean {
+  return linksByRow
+    .slice(0, SAMPLE_ROW_COUNT)
+    .every((links, rowIndex) =>
+      links.every(
+        ({ reference }) => !isNumericReference(reference) || (index.findRows(reference)?.[0] ?? rowIndex) !== rowIndex,
+      ),
+    );
+}
+
+/** "2" can be an ID, a WBS code or a row number, and a column uses one kind throughout. */
+function selectMainIndex(
+  { id, wbs, rowNumberings }: TaskReferences,
+  linksByRow: ParsedPredecessor[][],
+  field: LinkField,
+): ReferenceIndex {
+  const idScore = scoreIndex(id, linksByRow, field);
+  if (scoreIndex(wbs, linksByRow, field) > idScore) return wbs;
+  // One mistyped number must not shift every link, so another numbering has to explain more than a single link does.
+  const isBetter = (index: ReferenceIndex): boolean =>
+    resolvesAllNumbers(index, linksByRow) && scoreIndex(index, linksByRow, field) > idScore + USUAL_LINK_SCORE;
+  return resolvesAllNumbers(id, linksByRow) ? id : (rowNumberings.find(isBetter) ?? id);
+}
+
+/** Returns a function that completes the links of a row from its type and lag cells: one value for all, or one each. */
+function createLinkDetailReader(table: Table<TableField>, context: ReadContext) {
+  const { readValue } = createCellReader(table, context);
+  const lagStyle = { ...context.style, ...getHeaderStyle(getHeader(table, 'lag')) };
+
+  function readList<Value>(
+    row: TaskRow,
+    field: TableField,
+    count: number,
+    parseItem: (text: string) => Value | null | undefined,
+  ): Value[] | undefined {
+    return readValue(row, field, (cell) => {
+      const items = count === 1 ? [String(cell)] : String(cell).split(String(cell).includes(';') ? ';' : ',');
+      const values = items.flatMap((item) => parseItem(item) ?? []);
+      return values.length === items.length && [1, count].includes(values.length) ? values : null;
+    });
+  }
+
+  return (row: TaskRow, links: ParsedPredecessor[]): ParsedPredecessor[] => {
+    const types = readList(row, 'linkType', links.length, parseDependencyType) ?? [];
+    const lags = readList(row, 'lag', links.length, (text) => parseTimeSpan(text, lagStyle)) ?? [];
+    return links.map(({ reference, type, lag }, index) => ({
+      reference,
+      type: type === 'FS' ? (types[index] ?? types[0] ?? type) : type,
+      lag: lag ?? lags[index] ?? lags[0],
+    }));
+  };
 }
 
 function* readLinkColumn(
@@ -41,6 +98,8 @@ function* readLinkColumn(
   const isKnown = (text: string): boolean => findReferencedRows(references, text) !== undefined;
   const isReference = (text: string): boolean => isNumericReference(text) || isKnown(text);
 
+  const readLinkDetails = createLinkDetailReader(table, context);
+
   let linkCount = 0;
   const parseJob = mapInBatches(rows, (row) => {
     const cell = getCell(table, row, field);
@@ -52,18 +111,16 @@ function* readLinkColumn(
     for (const item of invalidItems) reportCell('invalid-cell', row, field, item);
     linkCount += predecessors.length;
     refuseViolation(findCountViolation({ dependencyCount: linkCount }));
-    return predecessors;
+    return readLinkDetails(row, predecessors);
   });
   const linksByRow = yield* scaleProgress(parseJob, 0, 0.7);
 
-  // "2" can be an ID or a WBS code, and a column uses one kind throughout.
-  const { id, wbs, name } = references;
-  const mainIndex = scoreIndex(wbs, linksByRow, field) > scoreIndex(id, linksByRow, field) ? wbs : id;
+  const mainIndex = selectMainIndex(references, linksByRow, field);
   const findRows = (reference: string): number[] | undefined =>
     mainIndex.findRows(reference) ??
     (reference.includes('.') || !isNumericReference(reference)
       ? findReferencedRows(references, reference)
-      : name.findRows(reference));
+      : references.name.findRows(reference));
 
   const dependencies: DraftDependency[] = [];
   const resolveJob = mapInBatches(linksByRow, (links, rowIndex) => {

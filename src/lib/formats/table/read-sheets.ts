@@ -18,7 +18,7 @@ import { readResources } from './read-resources';
 import { findRowType, insertGroupSummaries, readTasks } from './read-tasks';
 import { selectTables } from './select-tables';
 import { selectTaskRows, type TaskRow } from './select-task-rows';
-import { settleTaskCosts } from './settle-task-costs';
+import { deduplicateTaskCosts } from './deduplicate-task-costs';
 import { getFieldText, type Sheet, type Table } from './sheet';
 import type { TableField } from './table-fields';
 import { createTableWarnings } from './table-warnings';
@@ -74,6 +74,6 @@ export function* readSheets(sheets: Sheet[], options: ReadOptions): Job<ProjectD
     warnings: warnings.list(),
     table: summary,
   };
-  settleTaskCosts(draft);
+  deduplicateTaskCosts(draft);
   return draft;
 }

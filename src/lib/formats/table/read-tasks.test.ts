@@ -77,3 +77,17 @@ test('a first task with a finish and a duration starts the project, and needs no
 
   expect(project).toMatchObject({ start: '2027-02-01', tasks: [{ constraintType: 'ASAP' }] });
 });
+
+test('a bare number under a header of calendar days counts every day', () => {
+  expect(importTable(['Name,Start,Calendar days', 'A,2027-01-04,10']).dates).toEqual(['2027-01-04 2027-01-13']);
+});
+
+test('under an Italian header, m is a month', () => {
+  expect(importTable(['Nome;Durata', 'A;1 m']).durations).toEqual([20]);
+});
+
+test.each(['04-Jan', '13.1.', '1/13'])('says that the date %s lacks its year', (cell) => {
+  const { getWarningSubjects } = importTable(['Name,Start', `A,${cell}`]);
+
+  expect(getWarningSubjects('missing-year')).toEqual([`Row 2, column B (Start): “${cell}”`]);
+});

@@ -5,7 +5,7 @@ import { parseBoolean, parseConstraintType } from '../terms/keywords';
 import { createTermLookup } from '../terms/term-index';
 import { parseDurationCell, parseMoneyCell } from './cell-parsers';
 import { createCellReader, type ReadContext } from './cell-reader';
-import { getHeaderUnit } from './match-headers';
+import { getHeaderStyle } from './match-headers';
 import type { OutlineEntry } from './read-outline';
 import { createProgressReader } from './read-progress';
 import { getTaskTiming, toDraftDate } from './read-task-timing';
@@ -25,7 +25,7 @@ export function getTaskKey(rowIndex: number): string {
 }
 
 function createDurationParser(table: Table<TableField>, field: TableField, { style }: ReadContext) {
-  const columnStyle = { ...style, defaultUnit: getHeaderUnit(getHeader(table, field)) };
+  const columnStyle = { ...style, ...getHeaderStyle(getHeader(table, field)) };
   // A plan repeats a few durations many times.
   const spansByCell = new Map<Cell, TimeSpan | null>();
   return (cell: Cell) => {

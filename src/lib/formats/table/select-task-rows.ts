@@ -30,12 +30,25 @@ const findTotalLabel = createTermLookup([
   ],
 ]);
 
-/** Returns the name column and the headerless columns after it, into which people shift the names of subtasks. */
+const findSubtaskHeader = createTermLookup([
+  [
+    true,
+    `Subtask, Subtasks, Sub-activity, Teilaufgabe, Unteraufgabe, Sous-tâche, Sous-tâches, Subtarea, Subtareas, Subtarefa,
+     Sottoattività`,
+  ],
+]);
+
+export function isSubtaskHeader(header = ''): boolean {
+  return findSubtaskHeader(header) ?? false;
+}
+
+/** Returns the name column and the columns after it into which people shift the names of subtasks. */
 function listNameColumns({ headers, columnIndexes }: Table<TableField>): number[] {
   const indexes = [columnIndexes.name!];
   const mappedIndexes = Object.values(columnIndexes);
-  for (let index = indexes[0] + 1; headers[index] === '' && !mappedIndexes.includes(index); index++)
-    indexes.push(index);
+  const holdsSubtasks = (index: number): boolean =>
+    (headers[index] === '' || isSubtaskHeader(headers[index])) && !mappedIndexes.includes(index);
+  for (let index = indexes[0] + 1; holdsSubtasks(index); index++) indexes.push(index);
   return indexes;
 }
 

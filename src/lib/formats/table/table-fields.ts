@@ -13,6 +13,8 @@ export const TABLE_FIELD_LABELS = {
   finish: 'Finish',
   predecessors: 'Predecessors',
   successors: 'Successors',
+  linkType: 'Link type',
+  lag: 'Lag',
   percentComplete: 'Percent complete',
   status: 'Status',
   actualStart: 'Actual start',

@@ -6,6 +6,10 @@ const TABLE_WARNINGS = {
     getMessage: (count) => `${formatCount(count, 'cell')} could not be read`,
     detail: 'The rest of each row was imported',
   },
+  'missing-year': {
+    getMessage: (count) => `${formatCount(count, 'date has', 'dates have')} no year`,
+    detail: 'Those dates were left out. Show the year in their cells, save the file and import it again',
+  },
   'unknown-reference': {
     getMessage: (count) => `${formatCount(count, 'reference')} to a task or resource could not be followed`,
     detail: 'No row of the file matches, so they were left out',

@@ -28,7 +28,7 @@ export const TASK_HEADER_TERMS: HeaderTerms<TableField> = [
     `Outline number, Outline, Gliederungsnummer, Numéro hiérarchique, Número de esquema,
     Número da estrutura de tópicos, Numero struttura`,
   ],
-  ['id', 'ID, Task ID, Activity ID, ID tâche, ID tarea, ID tarefa, ID attività'],
+  ['id', 'ID, Task ID, Issue ID, Activity ID, ID tâche, ID tarea, ID tarefa, ID attività'],
   [
     'id',
     `#, No, Nr, N°, Nº, Num, Number, Task #, Task no, Task number, Activity code, Sr no, S no, Row, Row ID, Line, Ref,
@@ -41,19 +41,27 @@ export const TASK_HEADER_TERMS: HeaderTerms<TableField> = [
     Nivel de esquema, Nível da estrutura de tópicos, Nivel, Livello struttura, Livello`,
   ],
   ['parent', 'Parent, Parent ID, Parent task, Parent task ID, Übergeordneter Vorgang, Tâche parente, Tarea padre'],
+  [
+    'linkType',
+    `Link type, Dependency type, Relationship type, Relationship, Relation, Type, Verknüpfungsart, Anordnungsbeziehung, Typ,
+     Art, Type de lien, Tipo de relación, Tipo de dependencia, Tipo de vínculo, Tipo di relazione, Tipo`,
+  ],
+  ['lag', 'Lag, Lag time, Lead/lag, Zeitabstand, Décalage, Posposición, Desfase, Latência, Ritardo'],
   ['type', 'Type, Task type, Activity type, Typ, Art, Tipo'],
   ['milestone', 'Milestone, Is milestone, Meilenstein, Jalon, Hito, Marco, Cardine'],
   ['duration', 'Duration, Dauer, Durée, Duración, Duração, Durata'],
   [
     'duration',
-    `Task duration, Original duration, Planned duration, Plan duration, Estimated duration, Scheduled duration, Dur,
-    Length, Work days, Working days, Business days, Arbeitstage, Jours ouvrés, Días hábiles, Dias úteis`,
+    `Task duration, Original duration, Planned duration, Plan duration, Estimated duration, Scheduled duration, Duration days, Dur,
+    Length, Work days, Working days, Business days, Arbeitstage, Jours ouvrés, Días hábiles, Dias úteis, Giorni lavorativi,
+     Days required, Plazo`,
   ],
   [
     'duration',
     `Days, # days, No of days, Number of days, Calendar days, Tage, Jours, Nombre de jours, Días, Giorni, Weeks, Wochen,
-    Semaines, Semanas, Settimane, Time (days), Time (weeks)`,
+    Semaines, Semanas, Settimane, Time (days), Time (weeks), Months, Kalendertage`,
   ],
+  ['duration', 'Hours, Estimated hours, Estimate, Effort, Stunden, Aufwand, Heures, Horas, Ore'],
   [
     'start',
     `Start, Start date, Begin, Begin date, Start time, Start on, Date start, Starting date, Anfang, Beginn, Startdatum,
@@ -78,10 +86,11 @@ export const TASK_HEADER_TERMS: HeaderTerms<TableField> = [
     Bis, Hasta, Al, Conclusão, Data de conclusão`,
   ],
   ['finish', 'Due, Due date, Due on, Target date, Fällig, Fällig am, Fälligkeitsdatum, Vencimiento'],
+  ['finish', 'Completion date, Planned completion, Planned completion date'],
   ['start', 'Date, Datum, Fecha, Data'],
   [
     'predecessors',
-    `Predecessors, Predecessor IDs, Immediate predecessors, Predecessor tasks, Pred, Prerequisites, Dependencies,
+    `Predecessors, Predecessor IDs, Vorg, Immediate predecessors, Predecessor tasks, Pred, Prerequisites, Dependencies,
     Dependency, Depends on, Depends, Blocked by, Vorgänger, Abhängigkeiten, Abhängig von, Prédécesseurs, Dépendances,
     Antécédents, Predecesoras, Predecesores, Antecesores, Dependencias, Depende de, Predecessoras, Predecessores,
     Predecessori, Dipendenze`,
@@ -90,7 +99,7 @@ export const TASK_HEADER_TERMS: HeaderTerms<TableField> = [
   [
     'percentComplete',
     `% complete, % completed, Percent complete, Percentage complete, Percent comp, Pct complete, Complete %, % done,
-    Percent done, Completion %, % completion, Progress %, % progress, % of task complete, Pct of task complete,
+    Percent done, Completion %, % completion, Progress %, % progress, % of task complete, % work complete, Pct of task complete,
     Activity % complete, % abgeschlossen, Prozent abgeschlossen, % achevé, % d'avancement, % completado, % avance,
     Porcentaje completado, % concluída, % concluído, % completamento`,
   ],
@@ -108,7 +117,7 @@ export const TASK_HEADER_TERMS: HeaderTerms<TableField> = [
   [
     'actualFinish',
     `Actual finish, Actual finish date, Actual end, Actual end date, Aktuelles Ende, Ist-Ende, Fin réelle, Fin real,
-    Término real, Fine effettiva`,
+    Término real, Fine effettiva, Completion date, Date completed, Completed at`,
   ],
   [
     'constraintType',
@@ -125,13 +134,14 @@ export const TASK_HEADER_TERMS: HeaderTerms<TableField> = [
   [
     'resources',
     `Resource names, Resources, Ressourcennamen, Ressourcen, Noms ressources, Ressources, Nombres de los recursos,
-    Recursos, Nomes dos recursos, Nomi risorse, Risorse`,
+    Recursos, Nomes dos recursos, Nomi risorse, Risorse, Risorsa, Assigned resources`,
   ],
   [
     'resources',
     `Assigned to, Assigned, Assignee, Owner, Task owner, Responsible, Lead, Task lead, Person, Who, Coordinator,
     Verantwortlich, Verantwortlicher, Zuständig, Bearbeiter, Responsable, Assigné à, Propriétaire de la tâche,
-    Asignado a, Responsável, Atribuído a, Responsabile, Assegnato a`,
+    Asignado a, Responsável, Atribuído a, Responsabile, Assegnato a,
+     Responsible person, Team member, Crew, Wer, Zuständigkeit, Qui, Encargado, Responsáveis, Chi`,
   ],
   ['resourceLoads', 'Assignments'],
   ['resourceRates', 'Resource rates'],
@@ -143,12 +153,12 @@ export const TASK_HEADER_TERMS: HeaderTerms<TableField> = [
   ['actualCost', 'Actual cost, Aktuelle Kosten, Ist-Kosten, Coût réel, Costo real, Custo real, Costo effettivo'],
   [
     'baselineStart',
-    `Baseline start, Planned start, Geplanter Anfang, Début planifié, Comienzo previsto, Comienzo de línea base,
+    `Baseline start, Baseline start date, Planned start, Planned start date, Geplanter Anfang, Début planifié, Comienzo previsto, Comienzo de línea base,
     Início da linha de base, Inizio previsto`,
   ],
   [
     'baselineFinish',
-    `Baseline finish, Baseline end, Planned finish, Planned end, Geplantes Ende, Fin planifiée, Fin previsto,
+    `Baseline finish, Baseline finish date, Baseline end, Planned finish date, Planned finish, Planned end, Geplantes Ende, Fin planifiée, Fin previsto,
     Fin de línea base, Término da linha de base, Fine prevista`,
   ],
   ['baselineDuration', 'Baseline duration, Geplante Dauer, Durée planifiée, Duración de línea base, Durata prevista'],

@@ -12,7 +12,10 @@ export interface ReferenceIndex {
   findRows(reference: string): number[] | undefined;
 }
 
-export type TaskReferences = Record<'id' | 'wbs' | 'name', ReferenceIndex>;
+export interface TaskReferences extends Record<'id' | 'wbs' | 'name', ReferenceIndex> {
+  /** What else numbers can count in a table without IDs: the rows under the header, or those of the whole sheet. */
+  rowNumberings: ReferenceIndex[];
+}
 
 // Spreadsheets turn 7 into 007 or 7.0.
 const NUMBER_PADDING = /^0+(?=\d)|\.0*$/g;
@@ -33,7 +36,15 @@ function* indexRows(rows: TaskRow[], getReference: (row: TaskRow, index: number)
 /** Without an ID column, a task's ID is its position, counted from 1. */
 export function* indexTaskReferences(table: Table<TableField>, rows: TaskRow[]): Job<TaskReferences> {
   const hasIds = rows.some((row) => getFieldText(table, row, 'id') !== '');
+  const firstRowNumber = table.rows[0]?.number ?? 1;
+  const rowNumberings = hasIds
+    ? []
+    : [
+        yield* indexRows(rows, ({ number }) => String(number - firstRowNumber + 1)),
+        yield* indexRows(rows, ({ number }) => String(number)),
+      ];
   return {
+    rowNumberings,
     id: yield* indexRows(rows, (row, index) => (hasIds ? getFieldText(table, row, 'id') : String(index + 1))),
     wbs: yield* indexRows(rows, (row) => getFieldText(table, row, 'wbs')),
     name: yield* indexRows(rows, ({ name }) => name),

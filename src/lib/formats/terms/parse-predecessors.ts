@@ -21,10 +21,11 @@ type ReferenceTest = (text: string) => boolean;
 const MAX_ITEM_LENGTH = 400;
 const NUMERIC_REFERENCE = /^\d+(?:\.\d+)*$/;
 const LIST_SEPARATOR = /[;|\r\n]/;
-const WORD_SEPARATOR = /\s+(?:and\s+)?|\s*[&/]\s*/;
+const WORD_SEPARATOR = /\s*[&/]\s*|\s+(?:(?:and|und|et|y|e)\s+)?/;
 const UNFINISHED_LAG = /[+-]\s*\d+$/;
 const BRACKETS = /[()[\]]/g;
 const LAG_SUFFIX = /[+-]\s*[\d.,][^+-]*$/;
+const BARE_LAG = /^[+-]\s*\d+$/;
 // GanttProject writes a lag as an ISO 8601 period: `3-FS=P2D`, `11-FS>P-1D`.
 const PERIOD_SUFFIX = /[=>](-?)P(-?\d+D)$/;
 const TYPE_SUFFIX = /[\s:-]{0,3}([a-z]{2})$/i;
@@ -51,7 +52,10 @@ function parseItem(item: string, style: DurationStyle, isReference: ReferenceTes
   const periodMatch = PERIOD_SUFFIX.exec(text);
   const lagMatch = periodMatch ?? LAG_SUFFIX.exec(text);
   if (!lagMatch) return parseLinkHead(text, isReference);
-  const link = parseLinkHead(text.slice(0, lagMatch.index).trim(), isReference);
+  const head = text.slice(0, lagMatch.index).trim();
+  // With neither a type nor a unit, `1-3` and `1+2` can as well be a range and a list.
+  if (isReference(head) && BARE_LAG.test(lagMatch[0])) return null;
+  const link = parseLinkHead(head, isReference);
   const lag = parseTimeSpan(periodMatch ? periodMatch[1] + periodMatch[2] : lagMatch[0], style);
   return link && lag && { ...link, lag };
 }

@@ -15,11 +15,14 @@ const findUnit = createTermLookup<TimeUnit>([
   ['minute', 'm, mn, min, mins, minute, minutes, minuten, minuto, minutos, minuti, r'],
   ['hour', 'h, hr, hrs, hour, hours, std, stunde, stunden, heure, heures, hora, horas, o, ora, ore'],
   ['day', 'd, dy, dys, day, days, t, tag, tage, tagen, j, jr, jrs, jour, jours, día, días, g, gg, giorno, giorni'],
-  ['day', 'wd, workday, workdays, Arbeitstag, Arbeitstage, Werktag, Werktage'],
+  ['day', 'wd, workday, workdays, Arbeitstag, Arbeitstage, Arbeitstagen, AT, Werktag, Werktage, Werktagen'],
   ['week', 'w, wk, wks, week, weeks, wo, woche, wochen, s, sm, sem, sems, semaine, semaines, semana, semanas'],
   ['week', 'sett, settimana, settimane'],
-  ['month', 'mo, mos, mon, mons, mth, mths, month, months, monat, monate, ms, mss, mois, mes, meses, mese, mesi'],
-  ['year', 'y, yr, yrs, year, years, jahr, jahre, a, an, ans, année, années, año, años, anno, anni'],
+  [
+    'month',
+    'mo, mos, mon, mons, mth, mths, month, months, monat, monate, monaten, ms, mss, mois, mes, meses, mese, mesi',
+  ],
+  ['year', 'y, yr, yrs, year, years, jahr, jahre, a, an, ans, année, années, año, años, ano, anos, anno, anni'],
   ['percent', '%'],
 ]);
 

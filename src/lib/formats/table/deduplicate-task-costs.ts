@@ -9,7 +9,7 @@ export function isSummaryAt(tasks: ProjectDraft['tasks'], index: number): boolea
  * A table's cost columns hold totals. This keeps them as fixed costs only where they are not already explained by a
  * task's resources or a summary's tasks, so that no cost counts twice. It changes `draft` in place.
  */
-export function settleTaskCosts({ tasks, resources, assignments }: ProjectDraft): void {
+export function deduplicateTaskCosts({ tasks, resources, assignments }: ProjectDraft): void {
   const pricedKeys = new Set(
     resources.filter(({ stdRate, costPerUse }) => stdRate || costPerUse).map(({ key }) => key),
   );
