@@ -31,12 +31,6 @@ function findAssignedTasks(isAffected: (assignment: Assignment) => boolean): Sub
   };
 }
 
-function findFractionalLags(project: Project): string[] {
-  const dependencies = project.dependencies.filter(({ lagDays }) => !Number.isInteger(lagDays));
-  const successorIds = dependencies.map(({ successorId }) => successorId);
-  return getTaskNames(project, successorIds);
-}
-
 function findDeletedBaselineTasks({ tasks, baseline }: Project): string[] {
   const { indexById } = getOutline(tasks);
   const entries = baseline?.tasks.filter(({ taskId }) => !indexById.has(taskId)) ?? [];
@@ -73,26 +67,11 @@ export const FEATURE_LOSSES = {
     'The tasks in those summaries can move when the plan is recalculated',
     findTasks(({ type, constraintType }) => type === 'summary' && constraintType !== 'ASAP'),
   ),
-  'fractional-durations': {
-    getMessage: (count) => `Rounds ${formatCount(count, 'duration')} to whole days`,
-    detail: 'Dates can move when the plan is recalculated',
-    findSubjects: findTasks(({ durationDays }) => !Number.isInteger(durationDays)),
-  },
-  'fractional-lags': {
-    getMessage: (count) => `Rounds ${formatCount(count, 'lag')} to whole days`,
-    detail: 'Dates can move when the plan is recalculated',
-    findSubjects: findFractionalLags,
-  },
   'actual-dates': {
     getMessage: (count) => `Leaves out the actual dates of ${formatCount(count, 'task')}`,
     detail: 'Percent complete is kept',
     findSubjects: findTasks(({ actualStart }) => actualStart !== null),
   },
-  notes: describeOmission(
-    'note',
-    'This format has no notes',
-    findTasks(({ notes }) => notes !== ''),
-  ),
   'control-characters': {
     getMessage: (count) => `Removes invisible control characters from ${formatCount(count, 'task')}`,
     detail: 'The visible text is kept',
@@ -151,26 +130,11 @@ export const FEATURE_LOSSES = {
       return resources.filter(({ id }) => !assignedIds.has(id)).map(({ name }) => name);
     },
   },
-  'material-resources': {
-    getMessage: (count) => `Cannot mark ${formatCount(count, 'resource')} as material`,
-    detail: 'Quantities and their costs can change',
-    findSubjects: findResources(({ type }) => type === 'material'),
-  },
-  'cost-resources': {
-    getMessage: (count) => `Cannot mark ${formatCount(count, 'resource')} as a cost`,
-    detail: 'Those amounts can be missing from the cost of their tasks',
-    findSubjects: findResources(({ type }) => type === 'cost'),
-  },
   'max-units': {
     getMessage: (count) => `Leaves out the availability of ${formatCount(count, 'resource')}`,
     detail: 'They count as one full-time unit',
     findSubjects: findResources(({ type, maxUnits }) => type === 'work' && maxUnits !== 1),
   },
-  rates: describeOmission(
-    'resource rate',
-    'Costs cannot be recalculated without them',
-    findResources(({ stdRate }) => stdRate > 0),
-  ),
   'cost-per-use': {
     getMessage: (count) => `Leaves out the cost per use of ${formatCount(count, 'resource')}`,
     detail: 'Their tasks cost less in the file',
