@@ -16,16 +16,17 @@ export interface Outline {
 
 export const getOutline = memoizeByReference((tasks: readonly Task[]): Outline => {
   const indexById = new Map<string, number>();
-  const parentIndexes: number[] = [];
-  const levels: number[] = [];
-  const subtreeEndIndexes: number[] = [];
+  // On Hermes, assigning to an array of the final length is several times faster than `push`.
+  const parentIndexes = new Array<number>(tasks.length);
+  const levels = new Array<number>(tasks.length);
+  const subtreeEndIndexes = new Array<number>(tasks.length);
   for (let index = 0; index < tasks.length; index++) {
     const { id, parentId } = tasks[index];
     const parentIndex = parentId === null ? NO_PARENT : (indexById.get(parentId) ?? NO_PARENT);
     indexById.set(id, index);
-    parentIndexes.push(parentIndex);
-    levels.push(parentIndex === NO_PARENT ? 1 : levels[parentIndex] + 1);
-    subtreeEndIndexes.push(index + 1);
+    parentIndexes[index] = parentIndex;
+    levels[index] = parentIndex === NO_PARENT ? 1 : levels[parentIndex] + 1;
+    subtreeEndIndexes[index] = index + 1;
   }
   for (let index = tasks.length - 1; index > 0; index--) {
     const parentIndex = parentIndexes[index];

@@ -102,13 +102,14 @@ function getTaskIncomingLimits(node: ScheduledTask): Limits {
   };
 }
 
-function getSummaryIncomingLimits({ incomingLimits }: BackwardPass, summary: ScheduledTask): Limits {
-  const limits = { ...NO_LIMITS };
-  for (const child of summary.children) {
-    limits.lateStart = Math.min(limits.lateStart, incomingLimits[child.index].lateStart);
-    limits.freeStart = Math.min(limits.freeStart, incomingLimits[child.index].freeStart);
+function getSummaryIncomingLimits({ incomingLimits }: BackwardPass, { children }: ScheduledTask): Limits {
+  let { lateStart, freeStart } = NO_LIMITS;
+  for (let index = 0; index < children.length; index++) {
+    const limits = incomingLimits[children[index].index];
+    if (limits.lateStart < lateStart) lateStart = limits.lateStart;
+    if (limits.freeStart < freeStart) freeStart = limits.freeStart;
   }
-  return limits;
+  return { lateStart, lateFinish: Infinity, freeStart, freeFinish: Infinity };
 }
 
 /** Sets the late dates and float of every task from the early dates. */

@@ -8,7 +8,22 @@ import { sortSteps } from './step-order';
 import type { Network, ScheduledTask } from './types';
 
 function createNode(task: Task, index: number, parent: ScheduledTask | null, durationMinutes: number): ScheduledTask {
+  // Hermes copies a literal's leading constant fields in one step, so those come first.
   return {
+    startOffset: 0,
+    finishOffset: 0,
+    startDay: 0,
+    finishDay: 0,
+    boundOffset: 0,
+    levelingDelayMinutes: 0,
+    lateStartOffset: 0,
+    lateFinishOffset: 0,
+    totalFloatMinutes: null,
+    freeFloatMinutes: null,
+    isCritical: false,
+    driver: PROJECT_START_DRIVER,
+    finishDriver: PROJECT_START_DRIVER,
+    boundDriver: PROJECT_START_DRIVER,
     index,
     task,
     parent,
@@ -17,33 +32,19 @@ function createNode(task: Task, index: number, parent: ScheduledTask | null, dur
     incomingLinks: [],
     outgoingLinks: [],
     durationMinutes,
-    startOffset: 0,
-    finishOffset: 0,
-    startDay: 0,
-    finishDay: 0,
-    driver: PROJECT_START_DRIVER,
-    finishDriver: PROJECT_START_DRIVER,
-    boundOffset: 0,
-    boundDriver: PROJECT_START_DRIVER,
-    levelingDelayMinutes: 0,
-    lateStartOffset: 0,
-    lateFinishOffset: 0,
-    totalFloatMinutes: null,
-    freeFloatMinutes: null,
-    isCritical: false,
     percentComplete: task.percentComplete,
   };
 }
 
 function createNodes({ tasks }: Project, workingTime: WorkingTime): ScheduledTask[] {
   const { parentIndexes } = getOutline(tasks);
-  const nodes: ScheduledTask[] = [];
+  const nodes = new Array<ScheduledTask>(tasks.length);
   for (let index = 0; index < tasks.length; index++) {
     const task = tasks[index];
     const parent = parentIndexes[index] === NO_PARENT ? null : nodes[parentIndexes[index]];
     const node = createNode(task, index, parent, workingTime.toMinutes(task.durationDays));
     parent?.children.push(node);
-    nodes.push(node);
+    nodes[index] = node;
   }
   return nodes;
 }

@@ -21,6 +21,7 @@ function getPercent({ leafCount, percentSum, durationMinutes, durationWeightedPe
 
 /** Sets `percentComplete` on each summary of `nodes`, and returns the project's. */
 export function rollUpPercentComplete(nodes: ScheduledTask[]): number {
+  if (nodes.every((node) => node.percentComplete === 0)) return 0;
   const projectTotals = createTotals();
   const totalsByIndex = nodes.map((node) => (node.isSummary ? createTotals() : null));
   for (let index = nodes.length - 1; index >= 0; index--) {

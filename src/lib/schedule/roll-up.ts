@@ -47,15 +47,18 @@ function getLesserFloat(first: number | null, second: number | null): number | n
 
 /** Sets a summary's late dates and float from its children. */
 export function rollUpFloat(summary: ScheduledTask): void {
-  summary.lateStartOffset = Infinity;
-  summary.lateFinishOffset = -Infinity;
-  summary.totalFloatMinutes = null;
-  summary.freeFloatMinutes = null;
-  for (const child of summary.children) {
-    summary.lateStartOffset = Math.min(summary.lateStartOffset, child.lateStartOffset);
-    summary.lateFinishOffset = Math.max(summary.lateFinishOffset, child.lateFinishOffset);
-    summary.totalFloatMinutes = getLesserFloat(summary.totalFloatMinutes, child.totalFloatMinutes);
-    summary.freeFloatMinutes = getLesserFloat(summary.freeFloatMinutes, child.freeFloatMinutes);
+  const { children } = summary;
+  let { lateStartOffset, lateFinishOffset, totalFloatMinutes, freeFloatMinutes } = children[0];
+  for (let index = 1; index < children.length; index++) {
+    const child = children[index];
+    if (child.lateStartOffset < lateStartOffset) lateStartOffset = child.lateStartOffset;
+    if (child.lateFinishOffset > lateFinishOffset) lateFinishOffset = child.lateFinishOffset;
+    totalFloatMinutes = getLesserFloat(totalFloatMinutes, child.totalFloatMinutes);
+    freeFloatMinutes = getLesserFloat(freeFloatMinutes, child.freeFloatMinutes);
   }
-  summary.isCritical = summary.totalFloatMinutes !== null && summary.totalFloatMinutes <= 0;
+  summary.lateStartOffset = lateStartOffset;
+  summary.lateFinishOffset = lateFinishOffset;
+  summary.totalFloatMinutes = totalFloatMinutes;
+  summary.freeFloatMinutes = freeFloatMinutes;
+  summary.isCritical = totalFloatMinutes !== null && totalFloatMinutes <= 0;
 }
