@@ -140,7 +140,7 @@ describe('a table', () => {
   });
 
   test('the column of names is asked when no header names it', async () => {
-    const app = await openPreview(createPickedFile('plan.csv', 'Duration,Thingy,Other\n2,Dig,x\n3,Pour,y'));
+    const app = await openPreview(createPickedFile('plan.csv', 'Duration,Thingy,Other\n2,Dig,North\n3,Pour,South'));
 
     await press(/^Thingy/);
     await advanceTime(500);

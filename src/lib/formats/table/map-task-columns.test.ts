@@ -117,3 +117,7 @@ test.each([
     { name: 'Pour', parentId: tasks[0].id },
   ]);
 });
+
+test('a table with two columns that could hold the names asks for the mapping', () => {
+  expect(() => importTable(['Duration,Trade,Zone', '2,Dig,North', '3,Pour,South'])).toThrow(ColumnMappingError);
+});

@@ -34,14 +34,15 @@ const VALUE_TESTS: Partial<Record<TableField, (text: string) => boolean>> = {
   linkType: (text) => parseDependencyType(text.split(/[;,]/)[0]) !== undefined,
 };
 
-/** Returns the unmapped column with the most different texts, or undefined when none has words. */
+/** Returns the unmapped column with the most different texts, or undefined when no single column has that. */
 function findNameColumn(valuesByColumn: string[][], columnIndexes: ColumnIndexes): number | undefined {
   const mappedIndexes = Object.values(columnIndexes);
   const counts = valuesByColumn.map((values, index) =>
     mappedIndexes.includes(index) ? 0 : new Set(values.filter(isName)).size,
   );
   const maxCount = Math.max(0, ...counts);
-  return maxCount > 0 ? counts.indexOf(maxCount) : undefined;
+  const index = counts.indexOf(maxCount);
+  return maxCount > 0 && index === counts.lastIndexOf(maxCount) ? index : undefined;
 }
 
 function detectColumns({ headers, rows }: Table<TableField>): ColumnIndexes {
