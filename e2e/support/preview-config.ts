@@ -5,7 +5,7 @@ import path from 'node:path';
 const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
 const PORT = process.env.PREVIEW_PORT ?? '4173';
 
-export function findChromiumPath(): string {
+function findChromiumPath(): string {
   const directories = (process.env.PATH ?? '').split(path.delimiter);
   const candidates = ['chromium', 'chromium-browser', 'google-chrome'].flatMap((name) =>
     directories.map((directory) => path.join(directory, name)),
