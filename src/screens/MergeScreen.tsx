@@ -7,9 +7,11 @@ import { Header } from '@/components/common/Header';
 import { LoadingState } from '@/components/common/LoadingState';
 import { Screen } from '@/components/common/Screen';
 import { useImportFile, usePickFile } from '@/components/import/ImportFileProvider';
+import { needsAnswer } from '@/components/import/ImportRefusal';
 import { useFileImport } from '@/components/import/use-file-import';
 import { MergeReview } from '@/components/merge/MergeReview';
 import { goBack } from '@/components/navigation/go-back';
+import { useShareProjectWithToast } from '@/components/storage/use-share-project';
 import type { PickedFile } from '@/services/types';
 import { useProject } from '@/state/project-context';
 
@@ -32,8 +34,9 @@ function ReturnedFile({ file, onPickAnother }: { file: PickedFile; onPickAnother
     return <MergeReview header={header} fileName={file.name} returnedProject={returnedProject} />;
   }
 
+  const isImportable = attempt.kind === 'read' || needsAnswer(attempt.error);
   const [title, message] =
-    attempt.kind === 'refused'
+    attempt.kind === 'refused' && !isImportable
       ? [attempt.error.message, attempt.error.reason]
       : [
           'This is not a copy of this project',
@@ -41,11 +44,9 @@ function ReturnedFile({ file, onPickAnother }: { file: PickedFile; onPickAnother
         ];
   return (
     <Screen header={header}>
-      <EmptyState icon="document-outline" tone="red" title={title} message={message}>
+      <EmptyState icon="document-outline" tone="red" title={title} subject={file.name} message={message}>
         <Button label="Choose another file" icon="folder-open-outline" onPress={onPickAnother} />
-        {attempt.kind === 'read' && (
-          <Button label="Import it as a new project" variant="plain" onPress={() => openFile(file)} />
-        )}
+        {isImportable && <Button label="Import it as a new project" variant="plain" onPress={() => openFile(file)} />}
       </EmptyState>
     </Screen>
   );
@@ -54,7 +55,9 @@ function ReturnedFile({ file, onPickAnother }: { file: PickedFile; onPickAnother
 export function MergeScreen(): ReactNode {
   const { source } = useLocalSearchParams<{ source?: 'import' }>();
   const importedFile = useImportFile().file;
+  const { id, name } = useProject();
   const pickFile = usePickFile();
+  const shareProject = useShareProjectWithToast();
   const [picked, setPicked] = useState({ file: source === 'import' ? importedFile : null, pickCount: 0 });
 
   async function pickReturnedFile(): Promise<void> {
@@ -69,9 +72,10 @@ export function MergeScreen(): ReactNode {
       <EmptyState
         icon="git-merge-outline"
         title="Bring progress back"
-        message="Export this project as a Ganttfold file and send it to the people on site. When a copy comes back, choose it here to review their progress, actual costs and notes."
+        message="Share a copy with the people on site. When it comes back, choose it here to review their progress, actual costs and notes."
       >
         <Button label="Choose a file" icon="folder-open-outline" onPress={pickReturnedFile} />
+        <Button label="Share a copy" icon="share-outline" variant="secondary" onPress={() => shareProject(id, name)} />
       </EmptyState>
     </Screen>
   );

@@ -19,9 +19,17 @@ const returnedProject = buildProject({
   dependencies: [['Dig', 'Pour']],
 });
 
-async function openReview(project) {
-  const app = await renderProject(localProject, 'overview');
-  app.services.filePicker.nextFile = createPickedFile('site.gan', serializeProject(project));
+const twoNotesProject = buildProject({
+  tasks: { Dig: { durationDays: 3, notes: 'Clay' }, Pour: { durationDays: 2, notes: 'Mine' } },
+});
+
+function openReview(returned, local = localProject) {
+  return chooseFile(createPickedFile('site.gan', serializeProject(returned)), local);
+}
+
+async function chooseFile(file, local = localProject) {
+  const app = await renderProject(local, 'overview');
+  app.services.filePicker.nextFile = file;
   await press('Project menu');
   await press('Merge updates');
   await press('Choose a file');
@@ -32,15 +40,15 @@ async function openReview(project) {
 test('new progress starts ticked, and a replaced note does not', async () => {
   await openReview(returnedProject);
 
-  expect(screen.getByRole('checkbox', { name: /^Dig, Complete: 0% → 100%/ })).toBeChecked();
-  expect(screen.getByRole('checkbox', { name: 'Pour, Notes: Mine → Theirs' })).not.toBeChecked();
+  expect(screen.getByRole('checkbox', { name: /^1 Dig, Complete: 0% → 100%/ })).toBeChecked();
+  expect(screen.getByRole('checkbox', { name: /^2 Pour, Your note/ })).not.toBeChecked();
 });
 
 test('the effect on the finish follows the ticks', async () => {
   await openReview(returnedProject);
   expect(screen.getByText('Project finishes 2 days later')).toBeOnTheScreen();
 
-  await press(/^Dig, Complete/);
+  await press(/^1 Dig, Complete/);
 
   expect(screen.getByText('Project finish stays the same')).toBeOnTheScreen();
 });
@@ -55,13 +63,21 @@ test('only the ticked updates are applied', async () => {
 
 test('a merge is one undo step', async () => {
   const app = await openReview(returnedProject);
-  await press(/^Pour, Notes/);
+  await press(/^2 Pour, Your note/);
   await press('Apply 2 updates');
 
   await press('Project menu');
   await press('Undo merge updates');
 
   expect(app.getProject()).toEqual(localProject);
+});
+
+test('Tick all selects every update of its section', async () => {
+  await openReview(buildProject({ tasks: { Dig: { durationDays: 3, notes: 'Rock' }, Pour: 2 } }), twoNotesProject);
+
+  await press('Tick all');
+
+  expect(screen.getByLabelText('Apply 2 updates')).toBeEnabled();
 });
 
 test('a structural difference is reported', async () => {
@@ -80,4 +96,21 @@ test('a file of another project is refused', async () => {
   await openReview({ ...returnedProject, originId: 'other' });
 
   expect(screen.getByText('This is not a copy of this project')).toBeOnTheScreen();
+});
+
+test('a table that import would ask about can be imported instead', async () => {
+  await chooseFile(createPickedFile('plan.csv', 'Name,Start\nDig,03/02/2027'));
+
+  await press('Import it as a new project');
+  await advanceTime(500);
+
+  expect(screen.getByText('Does the day or the month come first?')).toBeOnTheScreen();
+});
+
+test('the copy to send out can be shared before a file is chosen', async () => {
+  const { services } = await renderProject(localProject, 'merge');
+
+  await press('Share a copy');
+
+  expect(services.shareSheet.sharedFiles).toMatchObject([{ name: 'Test plan.gan' }]);
 });

@@ -11,6 +11,8 @@ import { useColors } from './theme-context';
 interface EmptyStateProps {
   icon: IconName;
   title: string;
+  /** What the title is about, such as a file name. */
+  subject?: string;
   message: string;
   tone?: Tone;
   /** The buttons for what to do next. */
@@ -18,7 +20,7 @@ interface EmptyStateProps {
 }
 
 /** An empty or error state, centred in the space that it is given. */
-export function EmptyState({ icon, title, message, tone = 'green', children }: EmptyStateProps): ReactNode {
+export function EmptyState({ icon, title, subject, message, tone = 'green', children }: EmptyStateProps): ReactNode {
   const colors = useColors();
   const { background, foreground } = TONES[tone];
   return (
@@ -33,6 +35,11 @@ export function EmptyState({ icon, title, message, tone = 'green', children }: E
       <AppText role="heading" variant="sectionTitle" style={styles.text}>
         {title}
       </AppText>
+      {!!subject && (
+        <AppText variant="label" numberOfLines={2} style={styles.text}>
+          {subject}
+        </AppText>
+      )}
       <AppText color="textSecondary" style={styles.text}>
         {message}
       </AppText>

@@ -41,6 +41,11 @@ function Question({ fileName, question, reason, children }: QuestionProps): Reac
   );
 }
 
+/** True when the file can be read once the user has answered a question. */
+export function needsAnswer(error: Error): boolean {
+  return error instanceof EncodingError || error instanceof DateOrderError || error instanceof ColumnMappingError;
+}
+
 /** Says why a file could not be read, and asks the question that would let it be read when there is one. */
 export function ImportRefusal({ fileName, attempt, onAnswer, onPickAnother }: ImportRefusalProps): ReactNode {
   const { formatDayWithYear } = useDisplayFormat();
@@ -88,7 +93,7 @@ export function ImportRefusal({ fileName, attempt, onAnswer, onPickAnother }: Im
     );
   }
   return (
-    <EmptyState icon="document-outline" tone="red" title={error.message} message={error.reason}>
+    <EmptyState icon="document-outline" tone="red" title={error.message} subject={fileName} message={error.reason}>
       <Button label="Choose another file" icon="folder-open-outline" onPress={onPickAnother} />
     </EmptyState>
   );

@@ -7,7 +7,7 @@ import { useStores } from '@/state/stores-context';
 import { MenuSheet, type MenuItem } from '../common/MenuSheet';
 import { useConfirm } from '../feedback/ConfirmProvider';
 import { useToast } from '../feedback/ToastProvider';
-import { SHARE_FAILURE_MESSAGE, useShareProject } from '../storage/use-share-project';
+import { useShareProjectWithToast } from '../storage/use-share-project';
 import { getEntryName } from './entry-name';
 import { useExclusiveAction } from './use-exclusive-action';
 
@@ -15,11 +15,11 @@ export function EntryMenu({ entry, onClose }: { entry: ProjectEntry; onClose(): 
   const { projectList } = useStores();
   const confirm = useConfirm();
   const showToast = useToast();
-  const shareProject = useShareProject();
+  const shareProject = useShareProjectWithToast();
   const runExclusively = useExclusiveAction();
   const name = getEntryName(entry);
 
-  function duplicate(): Promise<void> {
+  function duplicateEntry(): Promise<void> {
     return projectList
       .getState()
       .duplicateProject(entry.id)
@@ -28,10 +28,6 @@ export function EntryMenu({ entry, onClose }: { entry: ProjectEntry; onClose(): 
         (error) =>
           showToast({ message: 'The project could not be copied', detail: getReadFailureReason(error), isError: true }),
       );
-  }
-
-  async function share(): Promise<void> {
-    if (!(await shareProject(entry.id, name))) showToast({ message: SHARE_FAILURE_MESSAGE, isError: true });
   }
 
   async function confirmAndDelete(): Promise<void> {
@@ -52,11 +48,11 @@ export function EntryMenu({ entry, onClose }: { entry: ProjectEntry; onClose(): 
   const items: MenuItem[] = [
     isUnreadable
       ? { label: 'Try again', icon: 'refresh-outline', onPress: () => projectList.getState().refresh() }
-      : { label: 'Duplicate', icon: 'copy-outline', onPress: () => runExclusively(duplicate) },
+      : { label: 'Duplicate', icon: 'copy-outline', onPress: () => runExclusively(duplicateEntry) },
     {
       label: isUnreadable ? 'Share the file' : 'Share a copy',
       icon: 'share-outline',
-      onPress: () => runExclusively(share),
+      onPress: () => runExclusively(() => shareProject(entry.id, name)),
     },
     { label: 'Delete', icon: 'trash-outline', isDestructive: true, onPress: () => runExclusively(confirmAndDelete) },
   ];

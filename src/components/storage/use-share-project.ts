@@ -4,6 +4,8 @@ import { encodeUtf8 } from '@/lib/formats/text-codec';
 import { useServices } from '@/services/services-context';
 import { useStores } from '@/state/stores-context';
 
+import { useToast } from '../feedback/ToastProvider';
+
 export const SHARE_FAILURE_MESSAGE = 'The copy could not be shared. Free up some space, then try again.';
 
 /**
@@ -26,4 +28,13 @@ export function useShareProject(): (projectId: string, name: string) => Promise<
   }
 
   return (projectId, name) => shareProject(projectId, name).catch(() => false);
+}
+
+/** As `useShareProject`, and shows a toast when the copy could not be shared. */
+export function useShareProjectWithToast(): (projectId: string, name: string) => Promise<void> {
+  const shareProject = useShareProject();
+  const showToast = useToast();
+  return async (projectId, name) => {
+    if (!(await shareProject(projectId, name))) showToast({ message: SHARE_FAILURE_MESSAGE, isError: true });
+  };
 }

@@ -4,40 +4,45 @@ import type { IsoDate, Project } from '../model/types';
 import type { DisplayFormat } from '../text/display-format';
 import type { Update } from './updates';
 
-/** One field of an update, in the user's words. */
-export interface ValueChange {
-  label: string;
-  localText: string;
-  returnedText: string;
-}
-
 const NO_VALUE = 'None';
 
-export function describeUpdate(project: Project, update: Update, format: DisplayFormat): ValueChange[] {
+function describeChange<Value>(
+  label: string,
+  localValue: Value | null,
+  returnedValue: Value | null | undefined,
+  formatValue: (value: Value) => string,
+): string[] {
+  if (returnedValue === undefined) return [];
+  const texts = [localValue, returnedValue].map((value) => (value === null ? NO_VALUE : formatValue(value)));
+  return [`${label}: ${texts.join(' → ')}`];
+}
+
+/** Notes can be long, so each version gets its own line. */
+function describeNotes(localNotes: string, returnedNotes: string | undefined): string[] {
+  if (returnedNotes === undefined) return [];
+  if (localNotes === '') return [`New note: “${returnedNotes}”`];
+  return [
+    `Your note: “${localNotes}”`,
+    returnedNotes === '' ? 'Cleared in the file' : `In the file: “${returnedNotes}”`,
+  ];
+}
+
+/** Returns the lines that show the local and the returned value of each field of `update`. */
+export function describeUpdate(project: Project, update: Update, format: DisplayFormat): string[] {
   if (update.kind === 'actual-cost') {
-    const formatCost = (cost: number | null): string =>
-      cost === null ? NO_VALUE : format.formatMoney(cost, project.currency);
-    const label = `Actual cost of ${getResource(project, update.assignment.resourceId).name}`;
-    return [
-      { label, localText: formatCost(update.assignment.actualCost), returnedText: formatCost(update.actualCost) },
-    ];
+    const { assignment, actualCost } = update;
+    const label = `Actual cost of ${getResource(project, assignment.resourceId).name}`;
+    return describeChange(label, assignment.actualCost, actualCost, (cost) =>
+      format.formatMoney(cost, project.currency),
+    );
   }
 
   const { task, fields } = update;
-  const changes: ValueChange[] = [];
-  function addChange<Value>(
-    label: string,
-    localValue: Value,
-    returnedValue: Value | undefined,
-    formatValue: (value: Value) => string,
-  ): void {
-    if (returnedValue === undefined) return;
-    changes.push({ label, localText: formatValue(localValue), returnedText: formatValue(returnedValue) });
-  }
-  const formatDate = (date: IsoDate | null): string => (date === null ? NO_VALUE : format.formatDay(toEpochDay(date)));
-  addChange('Complete', task.percentComplete, fields.percentComplete, (percent) => `${percent}%`);
-  addChange('Actual start', task.actualStart, fields.actualStart, formatDate);
-  addChange('Actual finish', task.actualFinish, fields.actualFinish, formatDate);
-  addChange('Notes', task.notes, fields.notes, (notes) => notes || NO_VALUE);
-  return changes;
+  const formatDate = (date: IsoDate): string => format.formatDay(toEpochDay(date));
+  return [
+    ...describeChange('Complete', task.percentComplete, fields.percentComplete, (percent) => `${percent}%`),
+    ...describeChange('Actual start', task.actualStart, fields.actualStart, formatDate),
+    ...describeChange('Actual finish', task.actualFinish, fields.actualFinish, formatDate),
+    ...describeNotes(task.notes, fields.notes),
+  ];
 }

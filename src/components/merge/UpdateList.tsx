@@ -1,0 +1,106 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { describeUpdate } from '@/lib/merge/describe-update';
+import type { Update } from '@/lib/merge/updates';
+import { getTaskIndex, getWbsCodes } from '@/lib/model/outline';
+import type { Project } from '@/lib/model/types';
+import { useDisplayFormat } from '@/state/hooks';
+import { spacing } from '@/theme';
+
+import { Button } from '../common/Button';
+import { ListRow } from '../common/ListRow';
+import { SectionHeader } from '../common/SectionHeader';
+
+interface Section {
+  kind: 'section';
+  key: string;
+  title: string;
+  updates: Update[];
+}
+
+interface UpdateListProps {
+  project: Project;
+  updates: Update[];
+  selectedUpdates: ReadonlySet<Update>;
+  header: ReactElement;
+  footer: ReactElement;
+  onSelectionChange(updates: Update[], isSelected: boolean): void;
+}
+
+function createSectionItems(title: string, updates: Update[]): (Section | Update)[] {
+  return updates.length === 0 ? [] : [{ kind: 'section', key: title, title, updates }, ...updates];
+}
+
+/** The updates of a returned copy, with those that would overwrite something in a section of their own. */
+export function UpdateList(props: UpdateListProps): ReactNode {
+  const { project, updates, selectedUpdates, header, footer, onSelectionChange } = props;
+  const format = useDisplayFormat();
+  const safeUpdates = updates.filter(({ isSafe }) => isSafe);
+  const overwritingUpdates = updates.filter(({ isSafe }) => !isSafe);
+  const items = [
+    ...createSectionItems('New in the file', safeUpdates),
+    ...createSectionItems('Would replace yours', overwritingUpdates),
+  ];
+
+  function renderSection(section: Section): ReactElement {
+    const areAllSelected = section.updates.every((update) => selectedUpdates.has(update));
+    return (
+      <View style={styles.section}>
+        <View style={styles.sectionTitle}>
+          <SectionHeader title={section.title} detail={`${section.updates.length}`} />
+        </View>
+        {section.updates.length > 1 && (
+          <Button
+            label={areAllSelected ? 'Untick all' : 'Tick all'}
+            variant="plain"
+            onPress={() => onSelectionChange(section.updates, !areAllSelected)}
+            style={styles.sectionButton}
+          />
+        )}
+      </View>
+    );
+  }
+
+  function renderUpdate(update: Update): ReactElement {
+    const isSelected = selectedUpdates.has(update);
+    const wbsCode = getWbsCodes(project.tasks)[getTaskIndex(project, update.task.id)];
+    return (
+      <ListRow
+        role="checkbox"
+        isChecked={isSelected}
+        title={`${wbsCode} ${update.task.name}`}
+        subtitle={describeUpdate(project, update, format).join('\n')}
+        onPress={() => onSelectionChange([update], !isSelected)}
+      />
+    );
+  }
+
+  return (
+    <FlashList
+      data={items}
+      extraData={selectedUpdates}
+      keyExtractor={({ key }) => key}
+      getItemType={({ kind }) => kind}
+      renderItem={({ item }) => (item.kind === 'section' ? renderSection(item) : renderUpdate(item))}
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        <ListRow
+          icon="checkmark-circle"
+          iconColor="green"
+          title="Nothing to merge"
+          subtitle="Progress, actual costs and notes are the same in both"
+        />
+      }
+      ListFooterComponent={footer}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { flexDirection: 'row', alignItems: 'flex-start' },
+  sectionTitle: { flex: 1 },
+  // Centres the button's label on the title's first line.
+  sectionButton: { marginTop: 9, marginRight: spacing.sm },
+});
