@@ -91,6 +91,9 @@ export const motion = { enter: 260, exit: 160 } as const;
 /** The largest text scale for labels in controls of a fixed size, such as tabs and headers. */
 export const MAX_COMPACT_FONT_SCALE = 1.3;
 
+/** An input in a row widens with the text scale up to this factor, at which it still fits a 320 pt screen. */
+export const MAX_CONTROL_WIDTH_SCALE = 2;
+
 export const typography = {
   title: { fontSize: 30, lineHeight: 36, fontWeight: '700', letterSpacing: -0.6 },
   heading: { fontSize: 24, lineHeight: 30, fontWeight: '700', letterSpacing: -0.4 },

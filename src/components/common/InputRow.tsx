@@ -1,13 +1,15 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { radii, sizes, spacing } from '@/theme';
+import { MAX_CONTROL_WIDTH_SCALE, radii, sizes, spacing } from '@/theme';
 
 import { AppText } from './AppText';
 import { AppTextInput, type AppTextInputProps } from './AppTextInput';
 import type { IconName } from './Icon';
 import { ListRow } from './ListRow';
 import { createThemedStyles } from './theme-context';
+
+const FRAME_WIDTH = 140;
 
 interface InputRowProps extends AppTextInputProps {
   icon?: IconName;
@@ -20,6 +22,7 @@ interface InputRowProps extends AppTextInputProps {
 /** A row with a short typed value at the right. */
 export function InputRow({ icon, subtitle, unit, error, ...inputProps }: InputRowProps): ReactNode {
   const styles = useStyles();
+  const width = FRAME_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_CONTROL_WIDTH_SCALE);
   return (
     <ListRow
       title={inputProps.label}
@@ -28,7 +31,7 @@ export function InputRow({ icon, subtitle, unit, error, ...inputProps }: InputRo
       error={error}
       isTitleOnControl
       trailingControl={
-        <View style={[styles.frame, !!error && styles.invalid]}>
+        <View style={[styles.frame, { width }, !!error && styles.invalid]}>
           <AppTextInput selectTextOnFocus returnKeyType="done" {...inputProps} style={styles.input} />
           {!!unit && (
             <AppText variant="caption" color="textSecondary" numberOfLines={1} style={styles.unit} isCompact>
@@ -44,7 +47,6 @@ export function InputRow({ icon, subtitle, unit, error, ...inputProps }: InputRo
 const useStyles = createThemedStyles((colors) =>
   StyleSheet.create({
     frame: {
-      width: 140,
       flexDirection: 'row',
       alignItems: 'center',
       gap: 6,

@@ -7,6 +7,7 @@ import { AppText } from './AppText';
 import { FieldError } from './FieldError';
 import { Icon, type IconName } from './Icon';
 import { createThemedStyles } from './theme-context';
+import { useIsLargeText } from './use-is-large-text';
 
 export interface ListRowProps {
   title: string;
@@ -43,8 +44,19 @@ export function ListRow(props: ListRowProps): ReactNode {
   const { hasChevron, error, onPress, role = 'button', isChecked, isDisabled } = props;
   const { accessibilityLabel, accessibilityHint, isTitleOnControl } = props;
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const label = accessibilityLabel ?? [title, subtitle, value].filter(Boolean).join(', ');
-  const contentStyle = [styles.content, !!leadingControl && styles.afterControl, isDisabled && styles.disabled];
+  const contentStyle = [
+    styles.content,
+    isLargeText && !!trailingControl && styles.wideContent,
+    !!leadingControl && styles.afterControl,
+    isDisabled && styles.disabled,
+  ];
+  const valueText = value !== undefined && (
+    <AppText color="textSecondary" style={!isLargeText && styles.value}>
+      {value}
+    </AppText>
+  );
 
   const content = (
     <>
@@ -58,12 +70,9 @@ export function ListRow(props: ListRowProps): ReactNode {
             {subtitle}
           </AppText>
         )}
+        {isLargeText && valueText}
       </View>
-      {value !== undefined && (
-        <AppText color="textSecondary" style={styles.value}>
-          {value}
-        </AppText>
-      )}
+      {!isLargeText && valueText}
       {accessory}
       {role === 'radio' && isChecked && <Icon name="checkmark" color="accent" />}
       {role === 'checkbox' && (
@@ -79,7 +88,7 @@ export function ListRow(props: ListRowProps): ReactNode {
 
   return (
     <View>
-      <View style={styles.row}>
+      <View style={[styles.row, isLargeText && !!trailingControl && styles.wrappingRow]}>
         {!!leadingControl && <View style={styles.leadingControl}>{leadingControl}</View>}
         {onPress ? (
           <Pressable
@@ -98,7 +107,9 @@ export function ListRow(props: ListRowProps): ReactNode {
             {content}
           </View>
         )}
-        {!!trailingControl && <View style={styles.trailingControl}>{trailingControl}</View>}
+        {!!trailingControl && (
+          <View style={[styles.trailingControl, isLargeText && styles.wideControl]}>{trailingControl}</View>
+        )}
       </View>
       <FieldError message={error} style={styles.error} />
       <View style={styles.separator} />
@@ -118,9 +129,13 @@ const useStyles = createThemedStyles((colors) =>
       paddingHorizontal: spacing.lg,
       paddingVertical: 10,
     },
+    // With large text, a control that needs over a third of the row wraps under the title.
+    wrappingRow: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+    wideContent: { flexBasis: '65%' },
     afterControl: { paddingLeft: spacing.xs },
     leadingControl: { paddingLeft: 6 },
     trailingControl: { flexShrink: 1, maxWidth: '62%', marginLeft: -spacing.md, paddingRight: spacing.md },
+    wideControl: { maxWidth: '100%' },
     texts: { flex: 1 },
     value: { maxWidth: '55%', textAlign: 'right' },
     error: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },

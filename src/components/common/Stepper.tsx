@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { sizes } from '@/theme';
+import { MAX_CONTROL_WIDTH_SCALE, sizes } from '@/theme';
 
 import { AppTextInput, type AppTextInputProps } from './AppTextInput';
 import { IconButton } from './IconButton';
+
+const INPUT_WIDTH = 84;
 
 interface StepperProps extends AppTextInputProps {
   onStep(direction: -1 | 1): void;
@@ -14,6 +16,7 @@ interface StepperProps extends AppTextInputProps {
 /** A typed value between minus and plus buttons, for a `ListRow`'s `trailingControl`. */
 export function Stepper({ onStep, isDisabled, ...inputProps }: StepperProps): ReactNode {
   const name = inputProps.label.toLowerCase();
+  const width = INPUT_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_CONTROL_WIDTH_SCALE);
   return (
     <View style={styles.stepper}>
       <IconButton
@@ -31,7 +34,7 @@ export function Stepper({ onStep, isDisabled, ...inputProps }: StepperProps): Re
         returnKeyType="done"
         readOnly={isDisabled}
         {...inputProps}
-        style={styles.input}
+        style={[styles.input, { width }]}
       />
       <IconButton
         icon="add"
@@ -46,5 +49,5 @@ export function Stepper({ onStep, isDisabled, ...inputProps }: StepperProps): Re
 
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center' },
-  input: { width: 84, flexShrink: 1, minHeight: sizes.touchTarget, textAlign: 'center' },
+  input: { flexShrink: 1, minHeight: sizes.touchTarget, textAlign: 'center' },
 });

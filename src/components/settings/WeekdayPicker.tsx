@@ -47,8 +47,10 @@ export function WeekdayPicker({ workingDays, error, onChange }: WeekdayPickerPro
     <View>
       <View accessible style={styles.heading}>
         <Icon name="calendar-outline" size={21} color="textSecondary" />
-        <AppText variant="label">Working days</AppText>
-        <AppText variant="caption" color="textSecondary" style={styles.summary}>
+        <AppText variant="label" style={styles.title}>
+          Working days
+        </AppText>
+        <AppText variant="caption" color="textSecondary">
           {describeWorkingDays(workingDays, format)}
         </AppText>
       </View>
@@ -63,12 +65,13 @@ const useStyles = createThemedStyles((colors) =>
   StyleSheet.create({
     heading: {
       flexDirection: 'row',
+      flexWrap: 'wrap',
       alignItems: 'center',
-      gap: spacing.md,
+      columnGap: spacing.md,
       padding: spacing.lg,
       paddingBottom: spacing.sm,
     },
-    summary: { flex: 1, textAlign: 'right' },
+    title: { flexGrow: 1 },
     toggles: { flexDirection: 'row', paddingHorizontal: 6, paddingBottom: spacing.md },
     toggle: { flex: 1, height: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
     circle: {
