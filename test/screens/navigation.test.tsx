@@ -32,6 +32,15 @@ test('Back closes the project and shows the project list', async () => {
   expect(app.stores.openProject.getState().status).toBe('closed');
 });
 
+test('a tab shown from a screen over the tabs replaces that screen', async () => {
+  const app = await renderProject(buildProject(), 'export');
+
+  await press('Add tasks');
+
+  expect(app.getPathname()).toBe('/project/project-1/gantt');
+  expect(screen.queryByText('Export', { includeHiddenElements: true })).toBeNull();
+});
+
 test('a link to a deleted project says that it is gone', async () => {
   await renderApp({ url: '/project/deleted/gantt' });
 

@@ -50,11 +50,16 @@ export function Screen({
         {header}
         <View style={[styles.fill, !isFullWidth && styles.column]}>
           <View style={styles.fill}>{children}</View>
-          {!!footer && <View style={styles.footer}>{footer}</View>}
+          {!!footer && <ScreenFooter>{footer}</ScreenFooter>}
         </View>
       </View>
     </KeyboardAvoidingView>
   );
+}
+
+/** The margins of what is pinned under a screen's content. */
+export function ScreenFooter({ children }: { children: ReactNode }): ReactNode {
+  return <View style={styles.footer}>{children}</View>;
 }
 
 /** The scrolling body of a form or page. It keeps the focused input above the keyboard. */

@@ -6,7 +6,7 @@ import { sizes, spacing } from '@/theme';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { ProgressBar } from '../common/ProgressBar';
-import { ScreenScrollView } from '../common/Screen';
+import { ScreenFooter, ScreenScrollView } from '../common/Screen';
 
 interface ExportFrameProps {
   shareLabel: string;
@@ -30,7 +30,7 @@ export function ExportFrame({
   return (
     <>
       <ScreenScrollView>{children}</ScreenScrollView>
-      <View style={styles.footer}>
+      <ScreenFooter>
         {progress === null ? (
           <Button label={shareLabel} icon="share-outline" isDisabled={isDisabled} onPress={onShare} />
         ) : (
@@ -44,13 +44,12 @@ export function ExportFrame({
             {onCancel && <Button label="Cancel" variant="plain" onPress={onCancel} />}
           </View>
         )}
-      </View>
+      </ScreenFooter>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.md },
   progressRow: { minHeight: sizes.row, flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   progress: { flex: 1, gap: spacing.xs },
 });

@@ -72,7 +72,7 @@ export function ImageExport({ choices, updateChoices, onChoosePdf }: ChartExport
 
   return (
     <ExportFrame
-      shareLabel="Share image"
+      shareLabel={isExporting ? 'Preparing the image' : 'Share image'}
       isDisabled={isExporting || imageScale === null || layout.pageCount === 0}
       onShare={() => shareExport({ extension: 'png', mimeType: 'image/png', createBytes: captureImage })}
     >

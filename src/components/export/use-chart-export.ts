@@ -4,6 +4,8 @@ import { useStore } from 'zustand';
 import { buildPrintLayout, type PaperName, type PrintLayout } from '@/lib/print/print-layout';
 import type { DayRange } from '@/lib/print/rows-in-range';
 import { getSchedule } from '@/lib/schedule/calculate-schedule';
+import { getDefaultPaper } from '@/lib/settings/default-paper';
+import { useServices } from '@/services/services-context';
 import { useDisplayFormat, useOpenProject, useSettings, useToday } from '@/state/hooks';
 import { useProject } from '@/state/project-context';
 import { useStores } from '@/state/stores-context';
@@ -23,8 +25,9 @@ export interface ChartExport {
 /** The choices that the PDF and the image share. */
 export function useChartExport(): ChartExport {
   const { startDay, finishDay } = getSchedule(useProject());
+  const { locale } = useServices();
   const [choices, setChoices] = useState<ChartExportChoices>({
-    paper: 'A4',
+    paper: getDefaultPaper(locale.languageTag),
     isFitted: true,
     range: { firstDay: startDay, lastDay: finishDay },
     isLimitedToRange: true,
