@@ -1,14 +1,20 @@
 import { act } from '@testing-library/react-native';
+import { createPickedFile } from '@test/fakes/create-fake-services';
 import { advanceTime, renderApp } from '@test/support/render-app';
-import { press } from '@test/support/user-actions';
+import { press, selectSegment } from '@test/support/user-actions';
 import { router } from 'expo-router';
 
 const NETWORK_APIS = ['fetch', 'XMLHttpRequest', 'WebSocket'];
 const PROJECT_PATHS = ['gantt', 'resources', 'diagnostics', 'settings', 'task/electrical-first-fix'];
 
+function mockNetwork() {
+  const sendRequest = jest.fn();
+  for (const name of NETWORK_APIS) Object.defineProperty(globalThis, name, { value: sendRequest, configurable: true });
+  return sendRequest;
+}
+
 test('creating, viewing and sharing a project makes no network request', async () => {
-  const useNetwork = jest.fn();
-  for (const name of NETWORK_APIS) Object.defineProperty(globalThis, name, { value: useNetwork, configurable: true });
+  const sendRequest = mockNetwork();
   const app = await renderApp();
 
   await press('Look around an example');
@@ -24,5 +30,24 @@ test('creating, viewing and sharing a project makes no network request', async (
   await advanceTime(60_000);
 
   expect(app.services.shareSheet.sharedFiles).toHaveLength(1);
-  expect(useNetwork).not.toHaveBeenCalled();
+  expect(sendRequest).not.toHaveBeenCalled();
+});
+
+test('importing and exporting makes no network request', async () => {
+  const sendRequest = mockNetwork();
+  const { services } = await renderApp();
+  services.filePicker.nextFile = createPickedFile('Depot.csv', 'Name,Duration\nSurvey,2');
+
+  await press('Import');
+  await advanceTime(500);
+  await press('Create project');
+  await press('Project menu');
+  await press('Export');
+  await press('Share PDF');
+  await selectSegment('Export as', 'Plan file');
+  await press('Share Ganttfold file');
+  await advanceTime(60_000);
+
+  expect(services.shareSheet.sharedFiles.map(({ name }) => name)).toEqual(['Depot.pdf', 'Depot.gan']);
+  expect(sendRequest).not.toHaveBeenCalled();
 });

@@ -65,6 +65,13 @@ test('import of a known project, then merge', async ({ page }) => {
   await captureScreen(page, 'merge-review');
 });
 
+test('merge of another project’s file', async ({ page }) => {
+  await openProject(page, example, 'merge', TODAY);
+  await pickFile(page, 'Choose a file', IMPORTED_FILES['import-table']);
+  await page.getByText('This is not a copy of this project').waitFor();
+  await captureScreen(page, 'merge-refused');
+});
+
 test('merge without a file', async ({ page }) => {
   await openProject(page, example, 'merge', TODAY);
   await captureScreen(page, 'merge-empty');

@@ -14,3 +14,8 @@ test('missing project', async ({ page }) => {
   await openApp(page, { url: '/project/deleted/gantt' });
   await captureScreen(page, 'project-missing');
 });
+
+test('unknown link', async ({ page }) => {
+  await openApp(page, { url: '/nowhere' });
+  await captureScreen(page, 'not-found');
+});

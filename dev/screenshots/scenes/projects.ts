@@ -61,12 +61,36 @@ test('damaged file and full disk', async ({ page }) => {
   await captureScreen(page, 'save-failure');
 });
 
+test('project restored from its backup', async ({ page }) => {
+  await openProject(page, EXAMPLE, 'settings', TODAY);
+  await page.getByLabel('Project name').fill('Renamed');
+  await tapButton(page, 'Save');
+  await tapButton(page, 'Back');
+  await page.getByRole('button', { name: /^Renamed/ }).waitFor();
+  await openApp(page, { projects: [{ ...EXAMPLE, start: 'never' }], today: TODAY });
+  await page.getByText('Restored from an earlier save').waitFor();
+  await captureScreen(page, 'projects-restored');
+});
+
+test('recovery from a render error', async ({ page }) => {
+  await openProject(page, EXAMPLE, 'overview', TODAY);
+  await tapButton(page, 'Project menu');
+  // Project settings formats dates as it renders, which now throws.
+  await page.evaluate(() => Object.defineProperty(Intl.DateTimeFormat.prototype, 'format', { value: null }) && null);
+  await tapButton(page, 'Project settings');
+  await page.getByText('Something went wrong').waitFor();
+  await captureScreen(page, 'recovery');
+});
+
 test('new project', async ({ page }) => {
   await openApp(page, { url: '/new-project' });
   await tapButton(page, 'Save');
   await captureScreen(page, 'new-project-error');
   await page.getByLabel('Project name').fill('Garden studio');
   await captureScreen(page, 'new-project');
+  await tapButton(page, 'Close');
+  await captureScreen(page, 'discard-changes');
+  await tapButton(page, 'Keep editing');
   await tapButton(page, /^Start date/);
   await captureScreen(page, 'date-picker');
 });
