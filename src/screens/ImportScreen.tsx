@@ -56,7 +56,7 @@ function FileImport({ file }: { file: PickedFile }): ReactNode {
       <ImportPreview
         attempt={attempt}
         dateMode={dateMode}
-        isAlreadyOnPhone={localCopies.length > 0}
+        hasLocalCopy={localCopies.length > 0}
         onDateModeChange={setDateMode}
         onReadOptionsChange={changeReadOptions}
       />

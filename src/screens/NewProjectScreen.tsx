@@ -46,13 +46,13 @@ export function NewProjectScreen(): ReactNode {
     router.replace(getProjectHref(project.id, 'gantt'));
   }
 
-  function save(): void {
+  function submitForm(): void {
     setHasTriedToSave(true);
     if (nameError === undefined && startError === undefined) closeEditor(createAndOpenProject);
   }
 
   return (
-    <Screen header={<Header title="New project" leaveButton="close" onSave={save} />}>
+    <Screen header={<Header title="New project" leaveButton="close" onSave={submitForm} />}>
       <ScreenScrollView>
         <TextField
           label="Project name"

@@ -39,7 +39,7 @@ export function ProjectSettingsScreen(): ReactNode {
     setFieldErrors({});
   }
 
-  function save(): void {
+  function saveSettings(): void {
     if (!hasChanges) return closeEditor();
     // A refusal also shows as a toast, because its field may be scrolled out of view.
     const result = applyEdit('change project settings', (current) => applyProjectSettings(current, form), {
@@ -51,7 +51,7 @@ export function ProjectSettingsScreen(): ReactNode {
 
   return (
     <Screen
-      header={<Header title="Project settings" leaveButton="close" onSave={save} />}
+      header={<Header title="Project settings" leaveButton="close" onSave={saveSettings} />}
       footer={<FinishPreview project={project} form={form} />}
     >
       <ScreenScrollView>

@@ -31,7 +31,7 @@ export function RecoveryScreen({ retry }: ErrorBoundaryProps): ReactNode {
     void SplashScreen.hideAsync();
   }, [stores]);
 
-  async function share(id: string, name: string): Promise<void> {
+  async function shareCopy(id: string, name: string): Promise<void> {
     setShareError((await shareProject(id, name)) ? undefined : SHARE_FAILURE_MESSAGE);
   }
 
@@ -53,7 +53,7 @@ export function RecoveryScreen({ retry }: ErrorBoundaryProps): ReactNode {
               label={`Share ${name}`}
               icon="share-outline"
               variant="secondary"
-              onPress={() => share(id, name)}
+              onPress={() => shareCopy(id, name)}
             />
           ))}
         </EmptyState>

@@ -35,7 +35,7 @@ export function createStores(services: Services): Stores {
   const documents = createDocumentStore(services.storage);
   const settings = createSettingsStore(services, documents);
   const recovery = createRecoveryStore();
-  const repository = createProjectRepository(documents, ({ name }) => recovery.getState().report(name));
+  const repository = createProjectRepository(documents, ({ name }) => recovery.getState().reportRecovery(name));
   const index = createProjectIndex(documents);
   const openProject = createOpenProjectStore({
     repository,

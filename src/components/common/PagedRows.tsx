@@ -2,18 +2,18 @@ import { useState, type ReactNode } from 'react';
 
 import { ListRow } from './ListRow';
 
-const INITIAL_ROW_COUNT = 8;
 const PAGE_ROW_COUNT = 50;
 
 interface PagedRowsProps<Item> {
   items: readonly Item[];
+  initialRowCount?: number;
   /** Returns an element with a key. */
   renderRow(item: Item): ReactNode;
 }
 
 /** Rows inside a scrolling page. A long list starts short, and grows through a "Show more" row. */
-export function PagedRows<Item>({ items, renderRow }: PagedRowsProps<Item>): ReactNode {
-  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
+export function PagedRows<Item>({ items, initialRowCount = 8, renderRow }: PagedRowsProps<Item>): ReactNode {
+  const [rowCount, setRowCount] = useState(initialRowCount);
   const hiddenCount = items.length - rowCount;
   return (
     <>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -19,18 +19,17 @@ export interface ToastContent {
 interface ToastProps {
   content: ToastContent;
   dockHeight: number;
-  isSheetOpen: boolean;
+  isAtTop: boolean;
   onDismiss(): void;
 }
 
-export function Toast({ content, dockHeight, isSheetOpen, onDismiss }: ToastProps): ReactNode {
+export function Toast({ content, dockHeight, isAtTop, onDismiss }: ToastProps): ReactNode {
   const { message, detail, isError, action } = content;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const position =
-    isSheetOpen || Keyboard.isVisible()
-      ? { top: insets.top + sizes.header }
-      : { bottom: insets.bottom + sizes.tabBar + spacing.lg + dockHeight };
+  const position = isAtTop
+    ? { top: insets.top + sizes.header }
+    : { bottom: insets.bottom + sizes.tabBar + spacing.lg + dockHeight };
   return (
     <View testID="toast" style={[styles.layer, position]}>
       <Animated.View

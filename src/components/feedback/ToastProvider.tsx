@@ -1,6 +1,6 @@
 import { useFocusEffect } from 'expo-router';
 import { createContext, useCallback, useContext, useEffect, useMemo, useState, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 
 import { useStores } from '@/state/stores-context';
 
@@ -52,7 +52,12 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
   const [content, setContent] = useState<ToastContent | null>(null);
   const [dockHeight, setDockHeight] = useState(0);
   const [sheetCount, setSheetCount] = useState(0);
-  const controls = useMemo(() => ({ showToast: setContent, setDockHeight, setSheetCount }), []);
+  const [wasKeyboardVisible, setWasKeyboardVisible] = useState(false);
+  const showToast = useCallback((newContent: ToastContent) => {
+    setWasKeyboardVisible(Keyboard.isVisible());
+    setContent(newContent);
+  }, []);
+  const controls = useMemo(() => ({ showToast, setDockHeight, setSheetCount }), [showToast]);
 
   // A toast describes the latest edit, and its Undo must never revert a later one.
   useEffect(
@@ -80,7 +85,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
         <Toast
           content={content}
           dockHeight={dockHeight}
-          isSheetOpen={sheetCount > 0}
+          isAtTop={sheetCount > 0 || wasKeyboardVisible}
           onDismiss={() => setContent(null)}
         />
       )}

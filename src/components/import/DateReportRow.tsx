@@ -26,16 +26,16 @@ function describeExceptions({ adjustedCount, differences }: DateReport): string 
 /** Says how many tasks show the file's dates, and lists those that do not. */
 export function DateReportRow({ report }: { report: DateReport }): ReactNode {
   const { formatShortDayRange } = useDisplayFormat();
-  const agreeingCount = report.matchCount + report.adjustedCount;
-  const totalCount = agreeingCount + report.differences.length;
+  const equalCount = report.matchCount + report.adjustedCount;
+  const totalCount = equalCount + report.differences.length;
   if (totalCount === 0) return null;
 
-  const isExact = agreeingCount === totalCount;
+  const isExact = equalCount === totalCount;
   return (
     <DetailRow
       icon={isExact ? 'checkmark-circle' : 'alert-circle'}
       iconColor={isExact ? 'green' : 'amber'}
-      title={`${agreeingCount} of ${totalCount} dates match the file`}
+      title={`${equalCount} of ${totalCount} dates match the file`}
       subtitle={describeExceptions(report)}
       items={report.differences}
       describeItem={({ name, storedStartDay, storedFinishDay, startDay, finishDay }) => {

@@ -16,21 +16,21 @@ import { ReadOptionRows } from './ReadOptionRows';
 import type { ImportAttempt } from './use-file-import';
 import { WarningList } from './WarningList';
 
-const DATE_MODES: { mode: DateMode; title: string; meaning: string }[] = [
-  { mode: 'keep', title: 'Keep the file’s dates', meaning: 'As the sender saw them' },
-  { mode: 'recalculate', title: 'Recalculate', meaning: 'From links and durations' },
+const DATE_MODES: { mode: DateMode; title: string; description: string }[] = [
+  { mode: 'keep', title: 'Keep the file’s dates', description: 'As the sender saw them' },
+  { mode: 'recalculate', title: 'Recalculate', description: 'From links and durations' },
 ];
 
 interface ImportPreviewProps {
   attempt: Extract<ImportAttempt, { kind: 'read' }>;
   dateMode: DateMode;
-  isAlreadyOnPhone: boolean;
+  hasLocalCopy: boolean;
   onDateModeChange(dateMode: DateMode): void;
   onReadOptionsChange(changes: ReadOptions): void;
 }
 
 export function ImportPreview(props: ImportPreviewProps): ReactNode {
-  const { attempt, dateMode, isAlreadyOnPhone, onDateModeChange, onReadOptionsChange } = props;
+  const { attempt, dateMode, hasLocalCopy, onDateModeChange, onReadOptionsChange } = props;
   const { source, result, readOptions } = attempt;
   const { project, dateReport, warnings } = result.outcomes[dateMode];
   const { formatDay } = useDisplayFormat();
@@ -38,7 +38,7 @@ export function ImportPreview(props: ImportPreviewProps): ReactNode {
     <ScreenScrollView>
       <FileHeading title={project.name} caption={`${source.name} · ${result.formatLabel}`} />
       <ProjectFigures project={project} />
-      {isAlreadyOnPhone ? (
+      {hasLocalCopy ? (
         <Notice
           tone="green"
           icon="git-merge-outline"
@@ -51,13 +51,13 @@ export function ImportPreview(props: ImportPreviewProps): ReactNode {
       {result.doModesDiffer && (
         <>
           <SectionHeader title="Dates" />
-          {DATE_MODES.map(({ mode, title, meaning }) => (
+          {DATE_MODES.map(({ mode, title, description }) => (
             <ListRow
               key={mode}
               role="radio"
               isChecked={mode === dateMode}
               title={title}
-              subtitle={`${meaning} · finishes ${formatDay(getSchedule(result.outcomes[mode].project).finishDay)}`}
+              subtitle={`${description} · finishes ${formatDay(getSchedule(result.outcomes[mode].project).finishDay)}`}
               onPress={() => onDateModeChange(mode)}
             />
           ))}

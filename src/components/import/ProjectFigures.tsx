@@ -13,10 +13,10 @@ import { MetricRow } from '../common/MetricRow';
 export function ProjectFigures({ project }: { project: Project }): ReactNode {
   const { formatNumber, formatDayRange } = useDisplayFormat();
   const { startDay, finishDay, percentComplete } = getSchedule(project);
-  const facts = [
+  const phrases = [
     formatDayRange(startDay, finishDay),
-    percentComplete > 0 && `${percentComplete}% complete`,
-    project.baseline !== null && 'baseline included',
+    percentComplete > 0 && `${percentComplete}%\u00a0complete`,
+    project.baseline !== null && 'baseline\u00a0included',
   ];
   return (
     <Card style={styles.card}>
@@ -28,7 +28,7 @@ export function ProjectFigures({ project }: { project: Project }): ReactNode {
         ]}
       />
       <AppText variant="caption" color="textSecondary">
-        {facts.filter(Boolean).join(' · ')}
+        {phrases.filter(Boolean).join(' · ')}
       </AppText>
     </Card>
   );

@@ -10,9 +10,9 @@ import { IconButton } from '../common/IconButton';
 interface EntryCardProps {
   title: string;
   caption: string;
-  picture: ReactNode;
+  thumbnail: ReactNode;
   /** What a screen reader adds after the title and caption. */
-  spokenDetail?: string;
+  accessibilityDetail?: string;
   onPress(): void;
   onOpenMenu(): void;
   children?: ReactNode;
@@ -22,8 +22,8 @@ interface EntryCardProps {
 export function EntryCard({
   title,
   caption,
-  picture,
-  spokenDetail,
+  thumbnail,
+  accessibilityDetail,
   onPress,
   onOpenMenu,
   children,
@@ -32,14 +32,14 @@ export function EntryCard({
     <View>
       <Pressable
         role="button"
-        aria-label={[title, caption, spokenDetail].filter(Boolean).join(', ')}
+        aria-label={[title, caption, accessibilityDetail].filter(Boolean).join(', ')}
         onPress={() => onPress()}
         onLongPress={() => onOpenMenu()}
         style={({ pressed }) => pressed && styles.pressed}
       >
         <Card variant="bordered" style={styles.card}>
           <View style={styles.heading}>
-            {picture}
+            {thumbnail}
             <View style={styles.texts}>
               <AppText variant="subheading" numberOfLines={2}>
                 {title}

@@ -33,16 +33,16 @@ export function ProjectCard({ entry, onOpenMenu }: ProjectCardProps): ReactNode 
   };
 
   if (entry.kind === 'loading') {
-    return <EntryCard {...cardProps} caption="Reading the plan…" picture={<PlanThumbnail bars={[]} />} />;
+    return <EntryCard {...cardProps} caption="Reading the plan…" thumbnail={<PlanThumbnail bars={[]} />} />;
   }
   if (entry.kind === 'unreadable') {
-    const picture = (
+    const thumbnail = (
       <View style={styles.warning}>
         <Icon name="alert-circle-outline" size={26} color="red" />
       </View>
     );
     return (
-      <EntryCard {...cardProps} caption={`Can’t be opened. ${entry.reason}`} picture={picture} onPress={openMenu} />
+      <EntryCard {...cardProps} caption={`Can’t be opened. ${entry.reason}`} thumbnail={thumbnail} onPress={openMenu} />
     );
   }
 
@@ -51,8 +51,8 @@ export function ProjectCard({ entry, onOpenMenu }: ProjectCardProps): ReactNode 
     <EntryCard
       {...cardProps}
       caption={describeSummary(entry.summary, format)}
-      picture={<PlanThumbnail bars={thumbnailBars} />}
-      spokenDetail={`${percentComplete}% complete, ${HEALTH_LABELS[health]}`}
+      thumbnail={<PlanThumbnail bars={thumbnailBars} />}
+      accessibilityDetail={`${percentComplete}% complete, ${HEALTH_LABELS[health]}`}
     >
       <View style={styles.status}>
         <View style={styles.progress}>

@@ -38,7 +38,7 @@ export function DateRangeForm({ initialDate, hasHours, onAdd }: DateRangeFormPro
     setErrors({});
   }
 
-  function submit(): void {
+  function submitRange(): void {
     const parsedHours = hoursText.trim() === '' ? null : parseWorkingHours(hoursText);
     if (parsedHours?.error !== undefined) return setErrors({ hours: parsedHours.error });
     const range = { firstDate, lastDate: lastDate ?? firstDate };
@@ -77,7 +77,7 @@ export function DateRangeForm({ initialDate, hasHours, onAdd }: DateRangeFormPro
       )}
       <View style={styles.actions}>
         <FieldError message={errors.range} />
-        <Button label="Add" onPress={submit} />
+        <Button label="Add" onPress={submitRange} />
       </View>
     </>
   );

@@ -7,12 +7,13 @@ import { useDisplayFormat, useToday } from '@/state/hooks';
 
 import { IconButton } from '../common/IconButton';
 import { ListRow } from '../common/ListRow';
+import { PagedRows } from '../common/PagedRows';
 import { SectionHeader } from '../common/SectionHeader';
 import { Sheet } from '../common/Sheet';
 import { DateRangeForm } from './DateRangeForm';
 
-/** An imported calendar can hold decades of holidays, so rows are added a page at a time. */
-const PAGE_SIZE = 20;
+/** About a year of holidays. An imported calendar can hold decades of them. */
+const INITIAL_ROW_COUNT = 20;
 
 const KINDS = {
   holidays: { title: 'Holidays', addLabel: 'Add holidays', icon: 'sunny-outline', sheetHeight: 220 },
@@ -31,7 +32,6 @@ export function SpecialDaysSection({ kind, runs, onAdd, onRemove }: SpecialDaysS
   const { formatDayRange, formatNumber } = useDisplayFormat();
   const today = useToday();
   const [isAdding, setIsAdding] = useState(false);
-  const [shownCount, setShownCount] = useState(PAGE_SIZE);
 
   function addRange(range: DateRange, hours: number | null): void {
     onAdd(range, hours);
@@ -62,16 +62,8 @@ export function SpecialDaysSection({ kind, runs, onAdd, onRemove }: SpecialDaysS
 
   return (
     <>
-      <SectionHeader title={title} />
-      {runs.slice(0, shownCount).map(renderRun)}
-      {runs.length > shownCount && (
-        <ListRow
-          icon="chevron-down"
-          title="Show more"
-          value={`${runs.length - shownCount}`}
-          onPress={() => setShownCount(shownCount + PAGE_SIZE)}
-        />
-      )}
+      <SectionHeader title={title} detail={runs.length > 0 ? `${runs.length}` : undefined} />
+      <PagedRows items={runs} initialRowCount={INITIAL_ROW_COUNT} renderRow={renderRun} />
       <ListRow icon="add" title={addLabel} titleColor="accent" onPress={() => setIsAdding(true)} />
       {isAdding && (
         <Sheet

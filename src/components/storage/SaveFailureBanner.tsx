@@ -20,7 +20,7 @@ export function SaveFailureBanner(): ReactNode {
   const name = useStore(projectSaves, ({ getUnsaved }) => projectId && getUnsaved(projectId)?.name);
   const [message, setMessage] = useState('The phone may be full. Free up space before you close the app.');
 
-  async function retry(): Promise<void> {
+  async function retrySave(): Promise<void> {
     await flushSaves();
     // After a successful retry the banner is gone, so only a failed one shows this.
     setMessage('Still not saved. Free up space before you close the app.');
@@ -33,7 +33,7 @@ export function SaveFailureBanner(): ReactNode {
   const title = projectId === undefined ? 'Settings are not saved' : 'Changes are not saved';
   return (
     <Notice tone="red" icon="warning" title={title} message={message}>
-      <Button label="Retry" variant="plain" onPress={retry} />
+      <Button label="Retry" variant="plain" onPress={retrySave} />
       {projectId !== undefined && <Button label="Share a copy" variant="plain" onPress={shareCopy} />}
     </Notice>
   );

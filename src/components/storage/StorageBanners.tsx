@@ -17,7 +17,7 @@ export function StorageBanners({ children }: { children: ReactNode }): ReactNode
   const { projectSaves, settingsSaves, recovery } = useStores();
   const hasUnsavedProject = useStore(projectSaves, ({ failedKeys }) => failedKeys.length > 0);
   const hasUnsavedSettings = useStore(settingsSaves, ({ failedKeys }) => failedKeys.length > 0);
-  const { recoveredProjectNames, dismiss } = useStore(recovery);
+  const { recoveredProjectNames, dismissNotice } = useStore(recovery);
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const hasSaveFailed = hasUnsavedProject || hasUnsavedSettings;
@@ -44,7 +44,7 @@ export function StorageBanners({ children }: { children: ReactNode }): ReactNode
                 title="Restored from an earlier save"
                 message={`The latest save of ${formatNameList(recoveredProjectNames)} was damaged. Check that your last changes are there.`}
               >
-                <Button label="Got it" variant="plain" onPress={dismiss} />
+                <Button label="Got it" variant="plain" onPress={dismissNotice} />
               </Notice>
             )}
           </View>
