@@ -6,7 +6,7 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { Header } from '@/components/common/Header';
 import { Screen } from '@/components/common/Screen';
 import { MissingRecord } from '@/components/navigation/MissingRecord';
-import { returnToGantt } from '@/components/navigation/return-to-gantt';
+import { useShowProjectTab } from '@/components/navigation/project-routes';
 import { useHeldProject } from '@/components/navigation/use-held-project';
 import { PROGRESS_TITLE, ProgressEditor } from '@/components/progress/ProgressEditor';
 import { findTaskIndex } from '@/lib/model/outline';
@@ -16,6 +16,7 @@ import { ProjectContext } from '@/state/project-context';
 export function ProgressScreen(): ReactNode {
   const { taskId } = useLocalSearchParams<{ taskId: string }>();
   const [project, holdProject] = useHeldProject();
+  const showProjectTab = useShowProjectTab();
   const taskIndex = findTaskIndex(project, taskId);
   if (taskIndex === undefined) return <MissingRecord noun="task" />;
 
@@ -28,7 +29,7 @@ export function ProgressScreen(): ReactNode {
           title={`${node.task.name} is ${node.percentComplete}% done`}
           message="A summary takes its progress from its tasks. Update one of those instead."
         >
-          <Button label="Show its tasks" onPress={() => returnToGantt(project.id, taskId)} />
+          <Button label="Show its tasks" onPress={() => showProjectTab(project.id, 'gantt', { taskId })} />
         </EmptyState>
       </Screen>
     );

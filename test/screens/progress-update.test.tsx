@@ -123,9 +123,18 @@ test('an unreadable cost is refused, and the other changes stay in the form', as
   await typeText('Actual cost of Diggers', 'a lot');
   await press('Mark done');
 
-  expect(screen.getAllByText('Enter an amount, such as 1200')).not.toHaveLength(0);
+  expect(screen.getByText('Enter an amount, such as 1200')).toBeOnTheScreen();
   expect(screen.getByDisplayValue('Rock at 2 m')).toBeOnTheScreen();
   expect(app.getProject()).toEqual(PROJECT);
+});
+
+test('a refused save names the cost at fault', async () => {
+  await renderProgress();
+
+  await typeText('Actual cost of Skip', '-5');
+  await press('Save');
+
+  expect(screen.getByText('Check the actual cost of Skip')).toBeOnTheScreen();
 });
 
 test('closing with changes asks first', async () => {

@@ -1,48 +1,62 @@
 import type { ReactNode } from 'react';
 
+import { getEarlierDate, toIsoDate } from '@/lib/calendar/epoch-day';
 import type { FieldErrors } from '@/lib/edits/edit-error';
 import type { ProgressChange, ProgressFields } from '@/lib/edits/progress';
 import type { IsoDate } from '@/lib/model/types';
+import { getReferenceDate } from '@/lib/schedule/reference-date';
+import type { ScheduledTask } from '@/lib/schedule/types';
+import { useToday } from '@/state/hooks';
+import { useProject } from '@/state/project-context';
 
 import { DateRow } from '../common/DateRow';
 
 interface ActualDateRowsProps {
-  fields: ProgressFields;
+  /** The saved task, whose start the picker of an empty actual start opens on. */
+  node: ScheduledTask;
+  fields: Pick<ProgressFields, 'actualStart' | 'actualFinish'>;
   fieldErrors: FieldErrors;
   isMilestone: boolean;
-  /** The date that a picker opens on while its field is empty. */
-  initialDate: IsoDate;
   onChange(change: ProgressChange): void;
 }
 
 /** The actual start and finish of a task, or the one actual date of a milestone. */
-export function ActualDateRows({
-  fields,
-  fieldErrors,
-  isMilestone,
-  initialDate,
-  onChange,
-}: ActualDateRowsProps): ReactNode {
+export function ActualDateRows({ node, fields, fieldErrors, isMilestone, onChange }: ActualDateRowsProps): ReactNode {
+  const referenceDate = getReferenceDate(useProject(), useToday());
+  const startProps = {
+    initialDate: getEarlierDate(toIsoDate(node.startDay), referenceDate),
+    onChange: (date: IsoDate) => onChange({ kind: 'actual-start', date }),
+    onClear: () => onChange({ kind: 'actual-start', date: null }),
+  };
+
+  if (isMilestone) {
+    return (
+      <DateRow
+        title="Actual date"
+        icon="checkmark-done-outline"
+        placeholder="Not reached"
+        value={fields.actualFinish ?? fields.actualStart}
+        error={fieldErrors.actualStart ?? fieldErrors.actualFinish}
+        {...startProps}
+      />
+    );
+  }
   return (
     <>
-      {!isMilestone && (
-        <DateRow
-          title="Actual start"
-          icon="play-outline"
-          placeholder="Not started"
-          value={fields.actualStart}
-          initialDate={initialDate}
-          error={fieldErrors.actualStart}
-          onChange={(date) => onChange({ kind: 'actual-start', date })}
-          onClear={() => onChange({ kind: 'actual-start', date: null })}
-        />
-      )}
       <DateRow
-        title={isMilestone ? 'Actual date' : 'Actual finish'}
+        title="Actual start"
+        icon="play-outline"
+        placeholder="Not started"
+        value={fields.actualStart}
+        error={fieldErrors.actualStart}
+        {...startProps}
+      />
+      <DateRow
+        title="Actual finish"
         icon="checkmark-done-outline"
-        placeholder={isMilestone ? 'Not reached' : 'Not finished'}
+        placeholder="Not finished"
         value={fields.actualFinish}
-        initialDate={initialDate}
+        initialDate={referenceDate}
         error={fieldErrors.actualFinish}
         onChange={(date) => onChange({ kind: 'actual-finish', date })}
         onClear={() => onChange({ kind: 'actual-finish', date: null })}

@@ -8,11 +8,8 @@ import { ListRow } from '../common/ListRow';
 import type { ProgressFormState } from './use-progress-form';
 
 /** Fills in the planned dates as the actual ones. It is offered until the task is saved as done. */
-export function DoneAsPlannedRow({
-  form: { fields, context, changeProgress },
-}: {
-  form: ProgressFormState;
-}): ReactNode {
+export function DoneAsPlannedRow({ form }: { form: ProgressFormState }): ReactNode {
+  const { fields, context, changeProgress } = form;
   const { formatDayRange } = useDisplayFormat();
   if (context.plannedNode.task.actualFinish !== null) return null;
   const { actualStart, actualFinish } = applyProgressChange(fields, { kind: 'done-as-planned' }, context);

@@ -22,10 +22,10 @@ export function MilestoneProgressFields({ form }: { form: ProgressFormState }): 
       </View>
       <FinishEffect preview={form.preview} />
       <ActualDateRows
+        node={context.plannedNode}
         fields={fields}
         fieldErrors={fieldErrors}
         isMilestone
-        initialDate={context.referenceDate}
         onChange={changeProgress}
       />
       <DoneAsPlannedRow form={form} />

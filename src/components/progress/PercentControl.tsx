@@ -11,6 +11,8 @@ import { Icon } from '../common/Icon';
 import { createThemedStyles, useColors } from '../common/theme-context';
 
 const STEP_BUTTON_SIZE = 64;
+/** Android's default thumb is too small to find with the hand that holds the phone. */
+const THUMB_SIZE = 28;
 
 interface PercentControlProps {
   percent: number;
@@ -68,6 +70,7 @@ export function PercentControl({ percent, onChange }: PercentControlProps): Reac
         onValueChange={(value) => changePercent(Math.round(value))}
         minimumTrackTintColor={colors.accent}
         maximumTrackTintColor={colors.separator}
+        thumbSize={THUMB_SIZE}
         thumbTintColor={colors.accent}
         style={styles.slider}
       />

@@ -1,5 +1,5 @@
-import { useRef, useState, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View, type ScrollView } from 'react-native';
+import { useRef, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import type { ProgressChange } from '@/lib/edits/progress';
 import type { ScheduledTask } from '@/lib/schedule/types';
@@ -33,8 +33,6 @@ export function ProgressEditor({ node, onClosing }: ProgressEditorProps): ReactN
   const form = useProgressForm(task);
   const leaveEditor = useDiscardGuard(form.hasChanges);
   const isSavedRef = useRef(false);
-  const scrollRef = useRef<ScrollView>(null);
-  const [isEditingNotes, setIsEditingNotes] = useState(false);
 
   function saveAndClose(finalChange?: ProgressChange): void {
     Keyboard.dismiss();
@@ -43,11 +41,6 @@ export function ProgressEditor({ node, onClosing }: ProgressEditorProps): ReactN
     haptics.playSuccess();
     onClosing();
     leaveEditor();
-  }
-
-  /** The keyboard shrinks the scroll view after the field has focus, which would hide the last field. */
-  function revealNotes(): void {
-    if (isEditingNotes) scrollRef.current?.scrollToEnd();
   }
 
   // Save is repeated down here, where the thumb of the hand that holds the phone reaches it.
@@ -69,7 +62,7 @@ export function ProgressEditor({ node, onClosing }: ProgressEditorProps): ReactN
 
   return (
     <Screen header={<Header title={PROGRESS_TITLE} leaveButton="close" onSave={saveAndClose} />} footer={footer}>
-      <ScreenScrollView ref={scrollRef} onLayout={revealNotes}>
+      <ScreenScrollView>
         <ProgressHeading node={node} />
         {task.durationDays === 0 ? <MilestoneProgressFields form={form} /> : <TaskProgressFields form={form} />}
         <ActualCostFields taskId={task.id} form={form} />
@@ -81,8 +74,6 @@ export function ProgressEditor({ node, onClosing }: ProgressEditorProps): ReactN
           placeholder="What was done, and what is in the way"
           value={form.notes}
           onChangeText={form.changeNotes}
-          onFocus={() => setIsEditingNotes(true)}
-          onBlur={() => setIsEditingNotes(false)}
         />
       </ScreenScrollView>
     </Screen>

@@ -37,10 +37,10 @@ export function TaskProgressFields({ form }: { form: ProgressFormState }): React
         onChange={form.changeDaysLeft}
       />
       <ActualDateRows
+        node={context.plannedNode}
         fields={fields}
         fieldErrors={fieldErrors}
         isMilestone={false}
-        initialDate={context.referenceDate}
         onChange={changeProgress}
       />
       <DoneAsPlannedRow form={form} />

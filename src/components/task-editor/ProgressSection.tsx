@@ -1,13 +1,12 @@
 import { useState, type ReactNode } from 'react';
 
-import { toIsoDate } from '@/lib/calendar/epoch-day';
 import type { ScheduledTask } from '@/lib/schedule/types';
 import { parseNumber } from '@/lib/text/parse-number';
 
-import { DateRow } from '../common/DateRow';
 import { InputRow } from '../common/InputRow';
 import { ListRow } from '../common/ListRow';
 import { SectionHeader } from '../common/SectionHeader';
+import { ActualDateRows } from '../progress/ActualDateRows';
 import type { TaskForm } from './use-task-form';
 
 interface ProgressSectionProps {
@@ -26,7 +25,6 @@ function ProgressFields({ node, form: { values, fieldErrors, changeProgress } }:
   const [typedText, setTypedText] = useState('0');
   // Choosing an actual date also changes the percent, which then replaces the typed text.
   const isTypedTextCurrent = Object.is(parsePercent(typedText), values.percentComplete);
-  const isMilestone = values.type === 'milestone';
 
   return (
     <>
@@ -42,28 +40,13 @@ function ProgressFields({ node, form: { values, fieldErrors, changeProgress } }:
           changeProgress({ kind: 'percent', percentComplete: parsePercent(text) });
         }}
       />
-      <DateRow
-        title={isMilestone ? 'Actual date' : 'Actual start'}
-        icon="play-outline"
-        placeholder={isMilestone ? 'Not reached' : 'Not started'}
-        value={(isMilestone ? values.actualFinish : null) ?? values.actualStart}
-        initialDate={toIsoDate(node.startDay)}
-        error={fieldErrors.actualStart ?? (isMilestone ? fieldErrors.actualFinish : undefined)}
-        onChange={(date) => changeProgress({ kind: 'actual-start', date })}
-        onClear={() => changeProgress({ kind: 'actual-start', date: null })}
+      <ActualDateRows
+        node={node}
+        fields={values}
+        fieldErrors={fieldErrors}
+        isMilestone={values.type === 'milestone'}
+        onChange={changeProgress}
       />
-      {!isMilestone && (
-        <DateRow
-          title="Actual finish"
-          icon="checkmark-done-outline"
-          placeholder="Not finished"
-          value={values.actualFinish}
-          initialDate={toIsoDate(node.finishDay)}
-          error={fieldErrors.actualFinish}
-          onChange={(date) => changeProgress({ kind: 'actual-finish', date })}
-          onClear={() => changeProgress({ kind: 'actual-finish', date: null })}
-        />
-      )}
     </>
   );
 }

@@ -1,6 +1,6 @@
-import { getTaskAssignments } from '../model/assignment-index';
+import { getResource, getTaskAssignments } from '../model/assignment-index';
 import { getTask } from '../model/outline';
-import type { Project } from '../model/types';
+import type { Assignment, Project } from '../model/types';
 import { formatAmountField, parseAmountField, type AmountNotation } from './amount-fields';
 import { setActualCost } from './assignments';
 import { EditError } from './edit-error';
@@ -48,14 +48,16 @@ export function saveProgressDraft(project: Project, draft: ProgressDraft, contex
   return replaceTaskFields(project, context.plannedNode.task.id, resolveDraftFields(draft, context));
 }
 
-function saveCostText(project: Project, assignmentId: string, text: string, notation: AmountNotation): Project {
+function saveCostText(project: Project, assignment: Assignment, text: string, notation: AmountNotation): Project {
   const amount = parseAmountField(text, 'optional-money', notation);
   try {
     if ('error' in amount) throw new EditError(amount.error);
-    return setActualCost(project, assignmentId, amount.value);
+    return setActualCost(project, assignment.id, amount.value);
   } catch (error) {
     if (!(error instanceof EditError)) throw error;
-    throw new EditError(error.message, { fieldErrors: { [assignmentId]: error.message } });
+    // The field can be scrolled out of view, so the message names it.
+    const { name } = getResource(project, assignment.resourceId);
+    throw new EditError(`Check the actual cost of ${name}`, { fieldErrors: { [assignment.id]: error.message } });
   }
 }
 
@@ -66,9 +68,10 @@ export function saveProgressForm(
   context: ProgressContext,
   notation: AmountNotation,
 ): Project {
+  const taskId = context.plannedNode.task.id;
   let editedProject = saveProgressDraft(project, form.draft, context);
-  for (const [assignmentId, text] of Object.entries(form.costTexts)) {
-    editedProject = saveCostText(editedProject, assignmentId, text, notation);
+  for (const assignment of getTaskAssignments(project, taskId)) {
+    editedProject = saveCostText(editedProject, assignment, form.costTexts[assignment.id], notation);
   }
-  return replaceTaskFields(editedProject, context.plannedNode.task.id, { notes: form.notes });
+  return replaceTaskFields(editedProject, taskId, { notes: form.notes });
 }
