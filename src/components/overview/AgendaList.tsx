@@ -3,8 +3,9 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { filterAgenda, getAgenda } from '@/lib/analysis/agenda';
+import { toEpochDay } from '@/lib/calendar/epoch-day';
 import { findResource } from '@/lib/model/assignment-index';
-import { useToday } from '@/state/hooks';
+import { useDisplayFormat, useToday } from '@/state/hooks';
 import { useProject } from '@/state/project-context';
 import { spacing } from '@/theme';
 
@@ -21,22 +22,32 @@ import { useToggleDone } from './use-toggle-done';
 export function AgendaList(): ReactNode {
   const project = useProject();
   const today = useToday();
+  const format = useDisplayFormat();
   const toggleDone = useToggleDone(project.id);
   const [resourceId, setResourceId] = useState<string | null>(null);
+  const [isLateExpanded, setIsLateExpanded] = useState(false);
   const resource = resourceId === null ? undefined : findResource(project, resourceId);
 
   const agenda = useMemo(() => {
     const wholeAgenda = getAgenda(project, today);
     return resource === undefined ? wholeAgenda : filterAgenda(project, wholeAgenda, resource.id);
   }, [project, today, resource]);
-  const items = useMemo(() => buildAgendaItems(agenda), [agenda]);
+  // Without a status date, overdue work stays in the past and the project finish ignores it.
+  const todayDay = toEpochDay(today);
+  const canReschedule = project.statusDate === null && agenda.lateTasks.some(({ node }) => node.finishDay < todayDay);
+  const items = useMemo(
+    () => buildAgendaItems(agenda, { resourceName: resource?.name, canReschedule, isLateExpanded, format }),
+    [agenda, resource, canReschedule, isLateExpanded, format],
+  );
 
   return (
     <FlashList
       data={items}
       keyExtractor={({ key }) => key}
       getItemType={({ kind }) => kind}
-      renderItem={({ item }) => <AgendaRow item={item} onToggleDone={toggleDone} />}
+      renderItem={({ item }) => (
+        <AgendaRow item={item} onToggleDone={toggleDone} onExpandLate={() => setIsLateExpanded(true)} />
+      )}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
       ListHeaderComponent={
@@ -45,7 +56,7 @@ export function AgendaList(): ReactNode {
           <StatusDateNotice />
           <SummaryCard />
           <View style={styles.todayHeading}>
-            <SectionHeader title="Today" detail={String(agenda.activeNodes.length)} />
+            <SectionHeader title="Today" detail={format.formatNumber(agenda.activeNodes.length)} />
             {project.resources.length > 0 && (
               <View style={styles.filter}>
                 <ResourceFilter resources={project.resources} selectedResource={resource} onSelect={setResourceId} />

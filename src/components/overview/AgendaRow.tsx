@@ -20,17 +20,19 @@ import { openProjectScreen } from '../navigation/project-routes';
 import type { AgendaItem } from './agenda-items';
 import { DoneCheck } from './DoneCheck';
 import { MilestoneIcon } from './MilestoneIcon';
+import { RescheduleNotice } from './RescheduleNotice';
 
 interface AgendaRowProps {
   item: AgendaItem;
   onToggleDone(task: Task): void;
+  onExpandLate(): void;
 }
 
 function joinParts(parts: (string | false)[], separator: string): string {
   return parts.filter(Boolean).join(separator);
 }
 
-export function AgendaRow({ item, onToggleDone }: AgendaRowProps): ReactNode {
+export function AgendaRow({ item, onToggleDone, onExpandLate }: AgendaRowProps): ReactNode {
   const project = useProject();
   const format = useDisplayFormat();
   const referenceDay = toEpochDay(getReferenceDate(project, useToday()));
@@ -45,6 +47,10 @@ export function AgendaRow({ item, onToggleDone }: AgendaRowProps): ReactNode {
           {item.text}
         </AppText>
       );
+    case 'reschedule':
+      return <RescheduleNotice />;
+    case 'show-all-late':
+      return <ListRow title={item.title} titleColor="accent" icon="chevron-down" onPress={onExpandLate} />;
     case 'task': {
       const { task, isCritical } = item.node;
       const isDone = task.percentComplete === 100;
@@ -64,6 +70,7 @@ export function AgendaRow({ item, onToggleDone }: AgendaRowProps): ReactNode {
                 variant="captionStrong"
                 color="textSecondary"
                 hasTabularDigits
+                isCompact
               >{`${task.percentComplete}%`}</AppText>
               {isCritical && (
                 <AppText variant="caption" color="red" isCompact>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { describeHealth, getHealth } from '@/lib/analysis/health';
 import { useDisplayFormat, useToday } from '@/state/hooks';
@@ -9,22 +9,32 @@ import { sizes, spacing } from '@/theme';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { createThemedStyles } from '../common/theme-context';
-import { openProjectScreen, showProjectTab } from '../navigation/project-routes';
+import { openProjectScreen, useShowProjectTab } from '../navigation/project-routes';
 
 /** The reason for the project's health, which opens the screen where it can be looked into. */
 export function HealthReasonLink(): ReactNode {
   const styles = useStyles();
   const project = useProject();
+  const showProjectTab = useShowProjectTab();
   const health = getHealth(project, useToday());
   const text = describeHealth(health, useDisplayFormat());
+  const { level, reason } = health;
 
-  function openCause(): void {
-    const { reason } = health;
-    if (reason?.kind === 'overloads') showProjectTab(project.id, 'resources', { view: 'load' });
-    else if (reason?.kind === 'late-milestones') showProjectTab(project.id, 'gantt', { taskId: reason.records[0].id });
-    else openProjectScreen(project.id, 'baseline');
+  if (reason === null) {
+    return (
+      <View style={styles.link}>
+        <AppText variant="caption" color="textSecondary" style={styles.text}>
+          {text}
+        </AppText>
+      </View>
+    );
   }
 
+  const openCause = (): void => {
+    if (reason.kind === 'overloads') showProjectTab(project.id, 'resources', { view: 'load' });
+    else if (reason.kind === 'late-milestones') showProjectTab(project.id, 'gantt', { taskId: reason.records[0].id });
+    else openProjectScreen(project.id, 'baseline');
+  };
   return (
     <Pressable
       role="button"
@@ -32,12 +42,7 @@ export function HealthReasonLink(): ReactNode {
       onPress={openCause}
       style={({ pressed }) => [styles.link, pressed && styles.pressed]}
     >
-      <AppText
-        variant="caption"
-        color={health.level === 'green' ? 'textSecondary' : health.level}
-        numberOfLines={3}
-        style={styles.text}
-      >
+      <AppText variant="caption" color={level} numberOfLines={3} style={styles.text}>
         {text}
       </AppText>
       <Icon name="chevron-forward" size={17} color="textSecondary" />

@@ -5,11 +5,12 @@ import { useProject } from '@/state/project-context';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import type { IconName } from '../common/Icon';
-import { showProjectTab } from '../navigation/project-routes';
+import { useShowProjectTab } from '../navigation/project-routes';
 
 /** Stands in for a screen that has nothing to show until the plan has tasks. */
 export function NoTasksState({ icon, message }: { icon: IconName; message: string }): ReactNode {
   const { id } = useProject();
+  const showProjectTab = useShowProjectTab();
   return (
     <EmptyState icon={icon} title="No tasks yet" message={message}>
       <Button label="Add tasks" icon="add" onPress={() => showProjectTab(id, 'gantt')} />

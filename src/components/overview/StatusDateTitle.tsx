@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { getHealth } from '@/lib/analysis/health';
 import { toEpochDay } from '@/lib/calendar/epoch-day';
@@ -15,8 +15,9 @@ import { MenuSheet, type MenuItem } from '../common/MenuSheet';
 import { HealthBadge } from './HealthBadge';
 import { useSetStatusDate } from './use-set-status-date';
 
-/** A longer date abbreviates its month, to leave room for the badge beside it. */
-const MAX_TITLE_LENGTH = 14;
+/** The width that the page margins and the health badge take from the title's line. */
+const RESERVED_WIDTH = 140;
+const TITLE_CHARACTER_WIDTH = 17;
 
 /** The reference date as the page title, which opens the status date menu, and the project's health. */
 export function StatusDateTitle(): ReactNode {
@@ -25,11 +26,13 @@ export function StatusDateTitle(): ReactNode {
   const { formatDay, formatLongDay } = useDisplayFormat();
   const setStatusDate = useSetStatusDate();
   const [overlay, setOverlay] = useState<'menu' | 'picker' | null>(null);
+  const { width } = useWindowDimensions();
   const { statusDate } = project;
   const referenceDate = getReferenceDate(project, today);
   const referenceDay = toEpochDay(referenceDate);
   const longTitle = formatLongDay(referenceDay);
-  const title = longTitle.length <= MAX_TITLE_LENGTH ? longTitle : formatDay(referenceDay);
+  const hasRoomForLongTitle = longTitle.length * TITLE_CHARACTER_WIDTH <= width - RESERVED_WIDTH;
+  const title = hasRoomForLongTitle ? longTitle : formatDay(referenceDay);
 
   const menuItems: MenuItem[] = [
     {

@@ -15,7 +15,7 @@ import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { MetricRow, type MetricValue } from '../common/MetricRow';
 import { ProgressBar } from '../common/ProgressBar';
-import { openProjectScreen, showProjectTab } from '../navigation/project-routes';
+import { openProjectScreen, useShowProjectTab } from '../navigation/project-routes';
 import { HealthReasonLink } from './HealthReasonLink';
 
 interface MetricLinkProps {
@@ -33,7 +33,10 @@ function MetricLink({ metrics, destination, onPress }: MetricLinkProps): ReactNo
       onPress={onPress}
       style={({ pressed }) => [styles.link, { flex: metrics.length }, pressed && styles.pressed]}
     >
-      <MetricRow metrics={metrics} />
+      {/* The button speaks for the metrics, which would otherwise each take screen-reader focus. */}
+      <View aria-hidden>
+        <MetricRow metrics={metrics} />
+      </View>
     </Pressable>
   );
 }
@@ -48,6 +51,7 @@ export function SummaryCard(): ReactNode {
   const project = useProject();
   const today = useToday();
   const format = useDisplayFormat();
+  const showProjectTab = useShowProjectTab();
   const { finishDay, percentComplete } = getSchedule(project);
   const varianceDays = getProjectFinishVarianceDays(project);
   const { spi = null, cpi = null } = getEarnedValue(project, today)?.project ?? {};

@@ -1,5 +1,10 @@
 import { listNextNodes, MILESTONE_WINDOW_DAYS, type Agenda, type LateTask } from '@/lib/analysis/agenda';
 import type { ScheduledTask } from '@/lib/schedule/types';
+import type { DisplayFormat } from '@/lib/text/display-format';
+import { formatCount } from '@/lib/text/quantities';
+
+/** More late tasks than this are collapsed, so that the milestones under them stay within reach. */
+const MAX_COLLAPSED_LATE_COUNT = 8;
 
 /** One row of the Overview's list, below the heading of today's tasks. */
 export type AgendaItem = { key: string } & (
@@ -7,7 +12,18 @@ export type AgendaItem = { key: string } & (
   | { kind: 'placeholder'; text: string }
   | { kind: 'task' | 'milestone'; node: ScheduledTask }
   | { kind: 'late'; lateTask: LateTask }
+  | { kind: 'show-all-late'; title: string }
+  | { kind: 'reschedule' }
 );
+
+interface AgendaItemOptions {
+  /** The resource that `agenda` is narrowed to. */
+  resourceName: string | undefined;
+  /** Heads the late tasks with the offer to set a status date. */
+  canReschedule: boolean;
+  isLateExpanded: boolean;
+  format: DisplayFormat;
+}
 
 function createTaskItem(node: ScheduledTask): AgendaItem {
   return { key: `task-${node.task.id}`, kind: 'task', node };
@@ -17,14 +33,33 @@ function addPlaceholder(items: AgendaItem[], text: string): AgendaItem[] {
   return items.length > 0 ? items : [{ key: text, kind: 'placeholder', text }];
 }
 
-export function buildAgendaItems(agenda: Agenda): AgendaItem[] {
-  const activeItems = agenda.activeNodes.map(createTaskItem);
-  const nextItems = activeItems.length === 0 ? listNextNodes(agenda).map(createTaskItem) : [];
-  const lateItems = agenda.lateTasks.map((lateTask): AgendaItem => ({
+function buildNextItems(agenda: Agenda): AgendaItem[] {
+  const isDayDone = agenda.activeNodes.every(({ percentComplete }) => percentComplete === 100);
+  const items = isDayDone ? listNextNodes(agenda).map(createTaskItem) : [];
+  return items.length > 0 ? [{ key: 'next', kind: 'heading', title: 'Up next' }, ...items] : [];
+}
+
+function buildLateItems({ lateTasks }: Agenda, options: AgendaItemOptions): AgendaItem[] {
+  const shownTasks = options.isLateExpanded ? lateTasks : lateTasks.slice(0, MAX_COLLAPSED_LATE_COUNT);
+  const items = shownTasks.map((lateTask): AgendaItem => ({
     key: `late-${lateTask.node.task.id}`,
     kind: 'late',
     lateTask,
   }));
+  if (shownTasks.length < lateTasks.length) {
+    items.push({
+      key: 'show-all-late',
+      kind: 'show-all-late',
+      title: `Show all ${formatCount(lateTasks.length, 'late task')}`,
+    });
+  }
+  if (options.canReschedule) items.unshift({ key: 'reschedule', kind: 'reschedule' });
+  return items;
+}
+
+export function buildAgendaItems(agenda: Agenda, options: AgendaItemOptions): AgendaItem[] {
+  const { resourceName, format } = options;
+  const scopeText = resourceName === undefined ? '' : ` for ${resourceName}`;
   const milestoneItems = agenda.milestoneNodes.map((node): AgendaItem => ({
     key: `milestone-${node.task.id}`,
     kind: 'milestone',
@@ -32,13 +67,12 @@ export function buildAgendaItems(agenda: Agenda): AgendaItem[] {
   }));
 
   const sections: AgendaItem[][] = [
-    addPlaceholder(activeItems, 'No work is planned for this day'),
-    nextItems.length > 0 ? [{ key: 'next', kind: 'heading', title: 'Up next' }] : [],
-    nextItems,
-    [{ key: 'late', kind: 'heading', title: 'Late', detail: String(lateItems.length) }],
-    addPlaceholder(lateItems, 'Nothing is late'),
+    addPlaceholder(agenda.activeNodes.map(createTaskItem), `No work is planned${scopeText} on this day`),
+    buildNextItems(agenda),
+    [{ key: 'late', kind: 'heading', title: 'Late', detail: format.formatNumber(agenda.lateTasks.length) }],
+    addPlaceholder(buildLateItems(agenda, options), `Nothing is late${scopeText}`),
     [{ key: 'milestones', kind: 'heading', title: 'Milestones', detail: `next ${MILESTONE_WINDOW_DAYS} days` }],
-    addPlaceholder(milestoneItems, 'No milestones are coming up'),
+    addPlaceholder(milestoneItems, `No milestones are coming up${scopeText}`),
   ];
   return sections.flat();
 }

@@ -1,40 +1,49 @@
 import { useRef } from 'react';
 
-import { changeProgress } from '@/lib/edits/progress';
-import type { Project, Task } from '@/lib/model/types';
+import { changeProgress, getProgressFields } from '@/lib/edits/progress';
+import { replaceTaskFields } from '@/lib/edits/replace-task';
+import { getTask } from '@/lib/model/outline';
+import type { Task } from '@/lib/model/types';
 import { useServices } from '@/services/services-context';
 import { useToday } from '@/state/hooks';
-import { useStores } from '@/state/stores-context';
 
 import { openProjectScreen } from '../navigation/project-routes';
 import { useApplyTrackingEdit } from './use-apply-tracking-edit';
 
 /**
- * Returns the action of a task's check control. Unchecking undoes a check that is still the latest edit; otherwise it
- * opens Progress Update, because the percent to return to is unknown.
+ * Returns the action of a task's check control. Unchecking restores the progress that the check replaced. When the
+ * task was finished or edited elsewhere, that progress is unknown, so it opens Progress Update instead.
  */
 export function useToggleDone(projectId: string): (task: Task) => void {
-  const { openProject } = useStores();
   const { haptics } = useServices();
   const today = useToday();
   const applyTrackingEdit = useApplyTrackingEdit();
-  const lastCheckRef = useRef<{ taskId: string; project: Project } | null>(null);
+  // Keyed by the task record that the check produced, which any later edit of that task replaces.
+  const uncheckedTasksRef = useRef(new WeakMap<Task, Task>());
 
-  function markDone({ id, name }: Task): void {
+  function checkTask(task: Task): void {
     const result = applyTrackingEdit(
-      `finish ${name}`,
-      (project) => changeProgress(project, id, { kind: 'done' }, today),
-      `${name} is done`,
+      `finish ${task.name}`,
+      (project) => changeProgress(project, task.id, { kind: 'done' }, today),
+      `${task.name} is done`,
     );
     if (!result.ok) return;
-    lastCheckRef.current = { taskId: id, project: result.project };
+    uncheckedTasksRef.current.set(getTask(result.project, task.id), task);
     haptics.playSuccess();
   }
 
-  return (task) => {
-    const { project, undo } = openProject.getState();
-    if (task.percentComplete < 100) markDone(task);
-    else if (lastCheckRef.current?.taskId === task.id && lastCheckRef.current.project === project) undo();
-    else openProjectScreen(projectId, `progress/${task.id}`);
-  };
+  function uncheckTask(task: Task): void {
+    const uncheckedTask = uncheckedTasksRef.current.get(task);
+    if (uncheckedTask === undefined) {
+      openProjectScreen(projectId, `progress/${task.id}`);
+      return;
+    }
+    applyTrackingEdit(
+      `reopen ${task.name}`,
+      (project) => replaceTaskFields(project, task.id, getProgressFields(uncheckedTask)),
+      `${task.name} is back at ${uncheckedTask.percentComplete}%`,
+    );
+  }
+
+  return (task) => (task.percentComplete < 100 ? checkTask(task) : uncheckTask(task));
 }
