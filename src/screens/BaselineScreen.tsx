@@ -8,7 +8,7 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { Header } from '@/components/common/Header';
 import { IconButton } from '@/components/common/IconButton';
 import { Screen } from '@/components/common/Screen';
-import { returnToGantt } from '@/components/navigation/return-to-gantt';
+import { useShowProjectTab } from '@/components/navigation/project-routes';
 import { getEarnedValue } from '@/lib/analysis/earned-value';
 import { useToday } from '@/state/hooks';
 import { useProject } from '@/state/project-context';
@@ -18,6 +18,7 @@ const TITLE = 'Baseline and earned value';
 export function BaselineScreen(): ReactNode {
   const project = useProject();
   const report = getEarnedValue(project, useToday());
+  const showProjectTab = useShowProjectTab();
   const { save, clear } = useBaselineActions();
 
   if (project.baseline !== null && report !== null) {
@@ -43,7 +44,7 @@ export function BaselineScreen(): ReactNode {
         {project.tasks.length > 0 ? (
           <Button label="Save baseline" icon="bookmark" onPress={save} />
         ) : (
-          <Button label="Add tasks first" icon="add" onPress={() => returnToGantt(project.id)} />
+          <Button label="Add tasks first" icon="add" onPress={() => showProjectTab(project.id, 'gantt')} />
         )}
       </EmptyState>
     </Screen>

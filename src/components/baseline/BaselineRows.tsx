@@ -29,6 +29,7 @@ export function BaselineRows({ savedAt, bac }: BaselineRowsProps): ReactNode {
   const { formatDay, formatShortDay, formatMoney } = useDisplayFormat();
   const { overwrite, addNewTasks } = useBaselineActions();
   const savedLocalDay = toEpochDay(dayjs(savedAt).format('YYYY-MM-DD'));
+  const budgetText = bac === 0 ? '' : ` · budget ${formatMoney(bac, project.currency)}`;
   const newTaskCount = listUnbaselinedTasks(project).length;
   const span = getProjectBaselineSpan(project);
   const varianceDays = getProjectFinishVarianceDays(project);
@@ -37,7 +38,7 @@ export function BaselineRows({ savedAt, bac }: BaselineRowsProps): ReactNode {
     <>
       <ListRow
         title="Baseline"
-        subtitle={`Saved ${formatShortDay(savedLocalDay)} · budget ${formatMoney(bac, project.currency)}`}
+        subtitle={`Saved ${formatShortDay(savedLocalDay)}${budgetText}`}
         icon="bookmark-outline"
         trailingControl={<Button label="Overwrite" variant="plain" onPress={overwrite} />}
       />

@@ -8,7 +8,7 @@ import { getCutoffDay, getPlannedValueCurve } from '@/lib/analysis/planned-value
 import { toEpochDay, type EpochDay } from '@/lib/calendar/epoch-day';
 import { clamp } from '@/lib/clamp';
 import { getReferenceDate } from '@/lib/schedule/reference-date';
-import { formatCompactMoney } from '@/lib/text/compact-money';
+import { formatCompactAmount, formatCompactMoney } from '@/lib/text/compact-money';
 import { useDisplayFormat, useToday } from '@/state/hooks';
 import { useProject } from '@/state/project-context';
 import { radii, spacing, typography, type ColorName } from '@/theme';
@@ -22,23 +22,27 @@ const CIRCLE_RADIUS = 5;
 const SQUARE_SIZE = 14;
 /** Keeps a marker at the edge of the plot inside the drawing. */
 const PLOT_INSET = 8;
-const AXIS_WIDTH = 52;
+const AXIS_WIDTH = 44;
 
-function LegendEntry({
-  label,
-  color,
-  shape,
-}: {
+interface LegendEntryProps {
   label: string;
+  value: string;
   color: ColorName;
   shape: 'line' | 'circle' | 'square';
-}): ReactNode {
+}
+
+function LegendEntry({ label, value, color, shape }: LegendEntryProps): ReactNode {
   const colors = useColors();
   return (
-    <View style={styles.legendEntry}>
-      <View style={[styles[shape], { backgroundColor: colors[color] }]} />
-      <AppText variant="captionStrong" color={color} isCompact>
-        {label}
+    <View accessible style={styles.legendEntry}>
+      <View style={styles.legendLabel}>
+        <View style={[styles[shape], { backgroundColor: colors[color] }]} />
+        <AppText variant="caption" color="textSecondary" isCompact>
+          {label}
+        </AppText>
+      </View>
+      <AppText variant="bodyStrong" color={color} numberOfLines={1} adjustsFontSizeToFit isCompact>
+        {value}
       </AppText>
     </View>
   );
@@ -86,7 +90,11 @@ export function ValueChart({ earnedValue: { bac, pv, ev, ac } }: { earnedValue: 
       <View aria-hidden style={styles.row}>
         <View style={styles.axis}>
           {gridValues.map((value) => (
-            <AxisLabel key={value} text={formatValue(value)} top={getY(value) - typography.micro.lineHeight / 2} />
+            <AxisLabel
+              key={value}
+              text={formatCompactAmount(value, project.currency, format)}
+              top={getY(value) - typography.micro.lineHeight / 2}
+            />
           ))}
         </View>
         <View style={styles.plot} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
@@ -120,10 +128,10 @@ export function ValueChart({ earnedValue: { bac, pv, ev, ac } }: { earnedValue: 
         <AxisLabel text={format.formatShortDay(firstDay + 1)} />
         <AxisLabel text={format.formatShortDay(lastDay)} />
       </View>
-      <View accessible style={styles.legend}>
-        <LegendEntry label={`Planned ${formatValue(pv)}`} color="accent" shape="line" />
-        <LegendEntry label={`Earned ${formatValue(ev)}`} color="taskDone" shape="circle" />
-        <LegendEntry label={`Spent ${formatValue(ac)}`} color="amber" shape="square" />
+      <View style={styles.legend}>
+        <LegendEntry label="Planned" value={formatValue(pv)} color="accent" shape="line" />
+        <LegendEntry label="Earned" value={formatValue(ev)} color="taskDone" shape="circle" />
+        <LegendEntry label="Spent" value={formatValue(ac)} color="amber" shape="square" />
       </View>
     </View>
   );
@@ -136,14 +144,9 @@ const styles = StyleSheet.create({
   gridLabel: { position: 'absolute' },
   plot: { flex: 1, height: CHART_HEIGHT, overflow: 'hidden' },
   dates: { flexDirection: 'row', justifyContent: 'space-between', marginLeft: AXIS_WIDTH },
-  legend: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    columnGap: spacing.lg,
-    marginTop: spacing.sm,
-  },
-  legendEntry: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  legend: { flexDirection: 'row', gap: spacing.sm, marginTop: spacing.md },
+  legendEntry: { flex: 1 },
+  legendLabel: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   line: { width: 12, height: 3, borderRadius: radii.full },
   circle: { width: 9, height: 9, borderRadius: radii.full },
   square: { width: 9, height: 9 },

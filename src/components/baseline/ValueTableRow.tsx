@@ -59,6 +59,7 @@ export function ValueTableHeader({ currency }: { currency: string }): ReactNode 
       <AppText
         variant="caption"
         color="textSecondary"
+        isCompact
         style={!isStacked && styles.inlineName}
       >{`In ${currency}`}</AppText>
       <Cells cells={COLUMN_TITLES.map((text) => ({ text, color: 'textSecondary' }))} />
