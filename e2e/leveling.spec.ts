@@ -23,7 +23,7 @@ test('an overload is previewed, leveled and undone', async ({ page }) => {
 
 test('panning the load grid draws later days and keeps the names in view', async ({ page }) => {
   await openProject(page, buildOverloadedProject({ tasks: { Wiring: 200, Alarms: 2 } }), 'resources?view=load');
-  const name = page.getByRole('button', { name: 'Crew, max 1.0' });
+  const name = page.getByRole('button', { name: /^Crew, max 1.0/ });
   const nameCenter = await getCenter(name);
   const touchScreen = await connectTouchScreen(page);
 

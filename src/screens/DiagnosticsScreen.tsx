@@ -7,6 +7,7 @@ import { Segments } from '@/components/common/Segments';
 import { IssueList } from '@/components/diagnostics/IssueList';
 import { QualityList } from '@/components/diagnostics/QualityList';
 import { ProjectHeader } from '@/components/navigation/ProjectHeader';
+import { useIsPhoneLandscape } from '@/components/navigation/use-is-phone-landscape';
 import { NoTasksState } from '@/components/overview/NoTasksState';
 import { getDiagnostics } from '@/lib/analysis/diagnostics/diagnostics';
 import type { Diagnostic } from '@/lib/analysis/diagnostics/types';
@@ -38,12 +39,15 @@ function DiagnosticsBody(): ReactNode {
   const project = useProject();
   const today = useToday();
   const [view, setView] = useState<(typeof VIEWS)[number]['value']>('issues');
+  const isPhoneLandscape = useIsPhoneLandscape();
   const diagnostics = getDiagnostics(project, today);
   // The quality checks reschedule a copy of the plan, so they run only while they are shown.
   const results = view === 'quality' ? getScheduleQuality(project, today) : null;
   return (
     <>
-      <PageTitle title="Diagnostics" caption={results ? summarizeQuality(results) : summarizeIssues(diagnostics)} />
+      {!isPhoneLandscape && (
+        <PageTitle title="Diagnostics" caption={results ? summarizeQuality(results) : summarizeIssues(diagnostics)} />
+      )}
       <Segments label="Diagnostics view" options={VIEWS} value={view} onChange={setView} style={styles.segments} />
       {results ? <QualityList results={results} /> : <IssueList diagnostics={diagnostics} />}
     </>

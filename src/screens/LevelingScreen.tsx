@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
@@ -16,10 +16,15 @@ export function LevelingScreen(): ReactNode {
   const { resourceId } = useLocalSearchParams<{ resourceId?: string }>();
   const [project, holdProject] = useHeldProject();
   const overloads = getOverloads(project);
-  const [options, setOptions] = useState(() => ({
-    ...DEFAULT_LEVELING_OPTIONS,
-    resourceId: overloads.find(({ resource }) => resource.id === resourceId)?.resource.id ?? null,
-  }));
+  const [chosenOptions, setChosenOptions] = useState({ ...DEFAULT_LEVELING_OPTIONS, resourceId: resourceId ?? null });
+  // An edit made from the preview can fix or delete the chosen resource.
+  const options = useMemo(
+    () =>
+      overloads.some(({ resource }) => resource.id === chosenOptions.resourceId)
+        ? chosenOptions
+        : { ...chosenOptions, resourceId: null },
+    [overloads, chosenOptions],
+  );
 
   if (overloads.length === 0) {
     return (
@@ -32,7 +37,7 @@ export function LevelingScreen(): ReactNode {
   }
   return (
     <ProjectContext value={project}>
-      <LevelingPage options={options} onChangeOptions={setOptions} onClosing={holdProject} />
+      <LevelingPage options={options} onChangeOptions={setChosenOptions} onClosing={holdProject} />
     </ProjectContext>
   );
 }

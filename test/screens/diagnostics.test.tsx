@@ -26,7 +26,7 @@ test('acceptance check 6: a resource on two overlapping tasks has a warning', as
   await renderDiagnostics(OVERLOADED_PLAN);
 
   expect(
-    screen.getByLabelText('Warning: Crew overloaded, Mon 4 – Tue 5 Jan · 2 needed, 1 available'),
+    screen.getByLabelText('Warning: Crew overloaded, Mon 4 – Tue 5 Jan · 2 needed, 1 available, for A and B'),
   ).toBeOnTheScreen();
 });
 
@@ -36,6 +36,17 @@ test('an overload opens its first day, with the tasks that cause it', async () =
   await press(/^Warning: Crew/);
 
   expect(screen.getByText('Crew · Mon 4 Jan')).toBeOnTheScreen();
+});
+
+test('a task of an overload opens over Diagnostics', async () => {
+  const app = await renderDiagnostics(OVERLOADED_PLAN);
+  await press(/^Warning: Crew/);
+
+  await press(/^B, /);
+  expect(app.getPathname()).toBe('/project/project-1/task/B');
+  await press('Close');
+
+  expect(app.getPathname()).toBe('/project/project-1/diagnostics');
 });
 
 test('errors are listed before warnings, and both are counted', async () => {

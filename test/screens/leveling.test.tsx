@@ -1,6 +1,6 @@
 import { buildOverloadedProject } from '@test/builders/overloaded-project';
 import { advanceTime, renderProject } from '@test/support/render-app';
-import { press, selectSegment } from '@test/support/user-actions';
+import { press, selectSegment, typeText } from '@test/support/user-actions';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { countLeveledTasks } from '@/lib/edits/leveling';
@@ -31,6 +31,19 @@ test('within float, an overload that stays is named with its cause', async () =>
 
   expect(screen.getByText(/Not enough float to move Wiring and Alarms/)).toBeOnTheScreen();
   expect(screen.queryByLabelText('Apply leveling')).toBeNull();
+});
+
+test('an overload that stays opens its resource, and the preview follows the edit', async () => {
+  await renderProject(
+    buildOverloadedProject({ assignments: [['Wiring', 'Crew', { units: 2 }]] }),
+    'leveling?resourceId=Crew',
+  );
+
+  await press(/^Crew, .* 2.0 of 1.0/);
+  await typeText('Max units', '2');
+  await press('Save');
+
+  expect(screen.getByText('Nothing to level')).toBeOnTheScreen();
 });
 
 test('applying removes the overload in one undo step', async () => {

@@ -52,7 +52,15 @@ test('a listed day far from the view is drawn and selected when tapped', async (
 
   await press(/^Crew, .* · 2.0 of 1.0$/);
 
-  expect(screen.getAllByLabelText(OVERLOADED_CELL_LABEL)[0]).toBeSelected();
+  expect(screen.getAllByLabelText(OVERLOADED_CELL_LABEL, { includeHiddenElements: true })[0]).toBeSelected();
+});
+
+test('a listed day opens the tasks that contribute to it', async () => {
+  await renderProject(buildOverloadedProject(), LOAD_PATH);
+
+  await press(/^Crew, .* · 2.0 of 1.0$/);
+
+  expect(screen.getByText('Crew · Mon 4 Jan')).toBeOnTheScreen();
 });
 
 test('the month button goes to a picked date', async () => {

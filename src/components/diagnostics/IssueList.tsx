@@ -1,12 +1,17 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Diagnostic } from '@/lib/analysis/diagnostics/types';
+import { useDisplayFormat } from '@/state/hooks';
+import { useProject } from '@/state/project-context';
 import { spacing } from '@/theme';
 
 import { EmptyState } from '../common/EmptyState';
 import { SectionHeader } from '../common/SectionHeader';
+import type { CellAddress } from '../load/grid-layout';
+import { LoadDaySheet } from '../load/LoadDaySheet';
+import { openProjectScreen } from '../navigation/project-routes';
 import { IssueRow } from './IssueRow';
 
 type IssueItem = Diagnostic | { code: 'heading'; title: string; count: number };
@@ -21,32 +26,45 @@ function buildItems(diagnostics: Diagnostic[]): IssueItem[] {
   return buildSection('Errors', errors).concat(buildSection('Warnings', warnings));
 }
 
-function renderItem({ item }: { item: IssueItem }): ReactElement {
-  return item.code === 'heading' ? (
-    <SectionHeader title={item.title} detail={String(item.count)} />
-  ) : (
-    <IssueRow diagnostic={item} />
-  );
-}
-
 export function IssueList({ diagnostics }: { diagnostics: Diagnostic[] }): ReactNode {
+  const project = useProject();
+  const { formatNumber } = useDisplayFormat();
   const items = useMemo(() => buildItems(diagnostics), [diagnostics]);
-  if (items.length === 0) {
-    return (
-      <EmptyState
-        icon="checkmark-circle-outline"
-        title="No issues found"
-        message="There are no loops, date conflicts, overloads or unlinked tasks, and no actual dates in the future."
-      />
-    );
+  const [openCell, setOpenCell] = useState<CellAddress | null>(null);
+
+  /** An overload has several tasks, so it opens the sheet that lists them. */
+  function openDiagnostic(diagnostic: Diagnostic): void {
+    if (diagnostic.code === 'resource-overload') {
+      setOpenCell({ resourceId: diagnostic.overload.resource.id, day: diagnostic.overload.startDay });
+    } else {
+      openProjectScreen(project.id, `task/${diagnostic.node.task.id}`);
+    }
   }
+
+  function renderItem({ item }: { item: IssueItem }): ReactElement {
+    if (item.code === 'heading') return <SectionHeader title={item.title} detail={formatNumber(item.count)} />;
+    return <IssueRow diagnostic={item} onPress={() => openDiagnostic(item)} />;
+  }
+
   return (
-    <FlashList
-      data={items}
-      getItemType={({ code }) => code}
-      renderItem={renderItem}
-      contentContainerStyle={styles.content}
-    />
+    <>
+      {items.length === 0 ? (
+        <EmptyState
+          icon="checkmark-circle-outline"
+          title="No issues found"
+          message="There are no loops, date conflicts, overloads or unlinked tasks, and no actual dates in the future."
+        />
+      ) : (
+        <FlashList
+          data={items}
+          getItemType={({ code }) => code}
+          renderItem={renderItem}
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={styles.content}
+        />
+      )}
+      {openCell !== null && <LoadDaySheet cell={openCell} onClose={() => setOpenCell(null)} />}
+    </>
   );
 }
 

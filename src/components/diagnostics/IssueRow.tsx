@@ -2,13 +2,14 @@ import type { ReactNode } from 'react';
 
 import { describeDiagnostic } from '@/lib/analysis/diagnostics/describe-diagnostic';
 import type { Diagnostic } from '@/lib/analysis/diagnostics/types';
-import { toIsoDate } from '@/lib/calendar/epoch-day';
+import { getLoadContributions, type Overload } from '@/lib/analysis/resource-load';
+import type { Project } from '@/lib/model/types';
+import { formatNameList } from '@/lib/text/quantities';
 import { useDisplayFormat } from '@/state/hooks';
 import { useProject } from '@/state/project-context';
 
 import type { IconName } from '../common/Icon';
 import { ListRow } from '../common/ListRow';
-import { openProjectScreen, showProjectTab } from '../navigation/project-routes';
 
 const ICONS: Record<Diagnostic['code'], IconName> = {
   'dependency-cycle': 'sync-circle',
@@ -18,29 +19,31 @@ const ICONS: Record<Diagnostic['code'], IconName> = {
   'unlinked-task': 'unlink',
 };
 
-/** Opens the diagnostic's task or, for an overload, the first overloaded day with the tasks that cause it. */
-function openDiagnostic(projectId: string, diagnostic: Diagnostic): void {
-  if (diagnostic.code === 'resource-overload') {
-    const { resource, startDay } = diagnostic.overload;
-    showProjectTab(projectId, 'resources', { view: 'load', resourceId: resource.id, day: toIsoDate(startDay) });
-  } else {
-    openProjectScreen(projectId, `task/${diagnostic.node.task.id}`);
-  }
+const MAX_TASK_NAME_COUNT = 2;
+
+/** Names the largest tasks on the overload's first day. */
+function describeOverloadTasks(project: Project, { resource, startDay }: Overload): string {
+  const names = getLoadContributions(project, resource.id, startDay).map(({ node }) => node.task.name);
+  return formatNameList(names, MAX_TASK_NAME_COUNT);
 }
 
-export function IssueRow({ diagnostic }: { diagnostic: Diagnostic }): ReactNode {
+export function IssueRow({ diagnostic, onPress }: { diagnostic: Diagnostic; onPress(): void }): ReactNode {
   const project = useProject();
   const { title, detail } = describeDiagnostic(project, diagnostic, useDisplayFormat());
+  const subtitle =
+    diagnostic.code === 'resource-overload'
+      ? `${detail}, for ${describeOverloadTasks(project, diagnostic.overload)}`
+      : detail;
   const isError = diagnostic.severity === 'error';
   return (
     <ListRow
       title={title}
-      subtitle={detail}
+      subtitle={subtitle}
       icon={ICONS[diagnostic.code]}
       iconColor={isError ? 'red' : 'amber'}
       hasChevron
-      accessibilityLabel={`${isError ? 'Error' : 'Warning'}: ${title}, ${detail}`}
-      onPress={() => openDiagnostic(project.id, diagnostic)}
+      accessibilityLabel={`${isError ? 'Error' : 'Warning'}: ${title}, ${subtitle}`}
+      onPress={onPress}
     />
   );
 }

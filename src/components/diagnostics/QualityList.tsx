@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { describeFinding } from '@/lib/analysis/quality/describe-finding';
 import type { QualityResult } from '@/lib/analysis/quality/types';
 import { getWbsCodes } from '@/lib/model/outline';
 import type { ScheduledTask } from '@/lib/schedule/types';
@@ -20,7 +21,7 @@ import { QualityCheckRow } from './QualityCheckRow';
 type QualityItem = { key: string } & (
   | { kind: 'heading'; title: string; count: number }
   | { kind: 'check'; result: QualityResult }
-  | { kind: 'task'; node: ScheduledTask }
+  | { kind: 'task'; checkId: string; node: ScheduledTask }
 );
 
 const SECTIONS: { status: QualityResult['status']; title: string }[] = [
@@ -37,7 +38,8 @@ function buildItems(results: QualityResult[], expandedCheckId: string | null): Q
     for (const result of sectionResults) {
       items.push({ key: result.check.id, kind: 'check', result });
       if (result.check.id !== expandedCheckId || result.status === 'not-applicable') continue;
-      for (const node of result.nodes) items.push({ key: `${result.check.id}-${node.task.id}`, kind: 'task', node });
+      for (const node of result.nodes)
+        items.push({ key: `${result.check.id}-${node.task.id}`, kind: 'task', checkId: result.check.id, node });
     }
   }
   return items;
@@ -46,7 +48,7 @@ function buildItems(results: QualityResult[], expandedCheckId: string | null): Q
 export function QualityList({ results }: { results: QualityResult[] }): ReactNode {
   const styles = useStyles();
   const project = useProject();
-  const { formatShortDayRange } = useDisplayFormat();
+  const format = useDisplayFormat();
   const [expandedCheckId, setExpandedCheckId] = useState<string | null>(null);
   const items = useMemo(() => buildItems(results, expandedCheckId), [results, expandedCheckId]);
 
@@ -63,12 +65,12 @@ export function QualityList({ results }: { results: QualityResult[] }): ReactNod
         />
       );
     }
-    const { task, index, startDay, finishDay } = item.node;
+    const { task, index } = item.node;
     return (
       <View style={styles.task}>
         <ListRow
           title={task.name}
-          subtitle={`${getWbsCodes(project.tasks)[index]} · ${formatShortDayRange(startDay, finishDay)}`}
+          subtitle={`${getWbsCodes(project.tasks)[index]} · ${describeFinding(project, item.checkId, item.node, format)}`}
           hasChevron
           onPress={() => openProjectScreen(project.id, `task/${task.id}`)}
         />
@@ -91,6 +93,7 @@ export function QualityList({ results }: { results: QualityResult[] }): ReactNod
       keyExtractor={({ key }) => key}
       getItemType={({ kind }) => kind}
       renderItem={renderItem}
+      maintainVisibleContentPosition={{ disabled: true }}
       ListFooterComponent={
         <AppText variant="caption" color="textSecondary" style={styles.note}>
           These are the DCMA 14-point checks, which planners use to judge whether a schedule can be relied on.

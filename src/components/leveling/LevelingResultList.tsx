@@ -16,11 +16,15 @@ import { Notice } from '../common/Notice';
 import { PagedRows } from '../common/PagedRows';
 import { SectionHeader } from '../common/SectionHeader';
 import { describeOverload, getOverloadKey } from '../load/overload-text';
+import { openProjectScreen } from '../navigation/project-routes';
 import { LevelingSummary } from './LevelingSummary';
 
-const NO_MOVE_ADVICE = {
-  'within-float': 'Let the finish date move, or change the assignments.',
-  'finish-may-move': 'Lower the units, raise the max units or give the work to another resource.',
+const NO_MOVE_NOTICES = {
+  'within-float': { title: 'The float is not enough', message: 'Let the finish date move, or change the assignments.' },
+  'finish-may-move': {
+    title: 'Moving tasks does not help',
+    message: 'Lower the units, raise the max units or give the work to another resource.',
+  },
 };
 
 interface LevelingResultListProps {
@@ -41,7 +45,7 @@ export function LevelingResultList({ result, options }: LevelingResultListProps)
     return (
       <ListRow
         title={after.task.name}
-        subtitle={`${dates.join(' → ')}${isDelayed || shiftDays < 0 ? '' : ' · by a link'}`}
+        subtitle={`${dates.join(' → ')}${isDelayed || shiftDays < 0 ? '' : ' · follows a link'}`}
         value={`${shiftDays > 0 ? '+' : ''}${formatShortDays(shiftDays)}`}
       />
     );
@@ -53,12 +57,7 @@ export function LevelingResultList({ result, options }: LevelingResultListProps)
         <LevelingSummary result={result} />
       ) : (
         <View style={styles.notice}>
-          <Notice
-            tone="amber"
-            icon="warning"
-            title="Moving tasks does not help"
-            message={NO_MOVE_ADVICE[options.mode]}
-          />
+          <Notice tone="amber" icon="warning" {...NO_MOVE_NOTICES[options.mode]} />
         </View>
       )}
       {remainingOverloads.length > 0 && (
@@ -73,6 +72,8 @@ export function LevelingResultList({ result, options }: LevelingResultListProps)
             subtitle={`${describeOverload(overload, format)}\n${describeOverloadCause(project, overload, options)}`}
             icon="alert-circle"
             iconColor="red"
+            hasChevron
+            onPress={() => openProjectScreen(project.id, `resource/${overload.resource.id}`)}
           />
         )}
       />
@@ -85,6 +86,7 @@ export function LevelingResultList({ result, options }: LevelingResultListProps)
       renderItem={renderMove}
       keyExtractor={({ after }) => after.task.id}
       ListHeaderComponent={header}
+      maintainVisibleContentPosition={{ disabled: true }}
     />
   );
 }

@@ -4,5 +4,5 @@ import { useApplyEdit } from '../feedback/use-apply-edit';
 
 export function useClearLeveling(): () => void {
   const applyEdit = useApplyEdit();
-  return () => applyEdit('clear leveling', clearLeveling, { successMessage: 'Cleared leveling' });
+  return () => applyEdit('clear leveling', clearLeveling, { successMessage: 'Leveling cleared' });
 }

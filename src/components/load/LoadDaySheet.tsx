@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getFirstCountedDay, getLoadContributions, type ResourceLoad } from '@/lib/analysis/resource-load';
+import { getFirstCountedDay, getLoadContributions, getResourceLoads } from '@/lib/analysis/resource-load';
 import { findLoadSpan } from '@/lib/analysis/resource-load-spans';
-import type { EpochDay } from '@/lib/calendar/epoch-day';
 import type { Project } from '@/lib/model/types';
 import { describeFloat } from '@/lib/schedule/explain/float-sentences';
 import type { ScheduledTask } from '@/lib/schedule/types';
@@ -20,13 +19,13 @@ import { PagedRows } from '../common/PagedRows';
 import { Sheet } from '../common/Sheet';
 import { openProjectScreen } from '../navigation/project-routes';
 import { formatUnits } from '../resources/resource-text';
+import type { CellAddress } from './grid-layout';
 
 const TASK_ROW_HEIGHT = 61;
 const MAX_VISIBLE_ROW_COUNT = 5.5;
 
 interface LoadDaySheetProps {
-  load: ResourceLoad;
-  day: EpochDay;
+  cell: CellAddress;
   onClose(): void;
 }
 
@@ -36,10 +35,14 @@ function describeTask(project: Project, node: ScheduledTask, format: DisplayForm
   return `${format.formatShortDayRange(node.startDay, node.finishDay)} · ${state}`;
 }
 
-/** The tasks that load one resource on one day. */
-export function LoadDaySheet({ load: { resource, spans }, day, onClose }: LoadDaySheetProps): ReactNode {
+/** The tasks that load one resource on one day. It is empty when `cell` names no work resource. */
+export function LoadDaySheet({ cell: { resourceId, day }, onClose }: LoadDaySheetProps): ReactNode {
   const project = useProject();
   const format = useDisplayFormat();
+  const load = getResourceLoads(project).find(({ resource }) => resource.id === resourceId);
+  if (load === undefined) return null;
+
+  const { resource, spans } = load;
   const contributions = getLoadContributions(project, resource.id, day);
   const { units, isOverloaded } = findLoadSpan(spans, day) ?? { units: 0, isOverloaded: false };
   const isPast = day < getFirstCountedDay(project);
@@ -47,7 +50,7 @@ export function LoadDaySheet({ load: { resource, spans }, day, onClose }: LoadDa
 
   function previewFix(): void {
     onClose();
-    openProjectScreen(project.id, 'leveling', { resourceId: resource.id });
+    openProjectScreen(project.id, 'leveling', { resourceId });
   }
 
   return (

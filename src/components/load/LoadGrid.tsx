@@ -93,6 +93,7 @@ export function LoadGrid({ width, height, selectedCell, onPressCell }: LoadGridP
           keyExtractor={({ resource }) => resource.id}
           drawDistance={2 * ROW_HEIGHT}
           alwaysBounceVertical={false}
+          maintainVisibleContentPosition={{ disabled: true }}
           onLoad={revealSelectedRow}
         />
       </View>

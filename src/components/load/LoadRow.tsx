@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
 import type { ResourceLoad } from '@/lib/analysis/resource-load';
@@ -30,6 +30,8 @@ export const LoadRow = memo(function LoadRow(props: LoadRowProps): ReactNode {
   const { load, columns, scrollColumn, trackWidth, selectedDay, onPressCell, onPressName } = props;
   const { resource, spans, overloads } = load;
   const styles = useStyles();
+  // Two lines of larger text do not fit the fixed row height.
+  const nameLineCount = useWindowDimensions().fontScale > 1 ? 1 : 2;
   const maxText = `max ${formatUnits(resource.maxUnits, useDisplayFormat())}`;
 
   function renderCell({ day }: Column): ReactNode {
@@ -51,11 +53,11 @@ export const LoadRow = memo(function LoadRow(props: LoadRowProps): ReactNode {
     <View style={styles.row}>
       <Pressable
         role="button"
-        aria-label={`${resource.name}, ${maxText}`}
+        aria-label={`${resource.name}, ${maxText}${overloads.length > 0 ? ', has overloads' : ''}`}
         onPress={() => onPressName(resource.id)}
         style={({ pressed }) => [styles.name, pressed && styles.pressed]}
       >
-        <AppText variant="label" numberOfLines={1} isCompact>
+        <AppText variant="label" numberOfLines={nameLineCount} style={styles.nameText} isCompact>
           {resource.name}
         </AppText>
         <View style={styles.caption}>
@@ -75,6 +77,7 @@ const useStyles = createThemedStyles((colors) =>
   StyleSheet.create({
     row: { height: ROW_HEIGHT, flexDirection: 'row', paddingRight: spacing.sm },
     name: { flex: 1, justifyContent: 'center', paddingLeft: spacing.lg, paddingRight: spacing.xs },
+    nameText: { fontSize: 15, lineHeight: 18 },
     caption: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
     separator: {
       position: 'absolute',

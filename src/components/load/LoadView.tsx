@@ -2,7 +2,9 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { getResourceLoads } from '@/lib/analysis/resource-load';
+import { getOverloads, getResourceLoads } from '@/lib/analysis/resource-load';
+import { countLeveledTasks } from '@/lib/edits/leveling';
+import type { Project } from '@/lib/model/types';
 import { useProject } from '@/state/project-context';
 
 import { Button } from '../common/Button';
@@ -17,7 +19,23 @@ import { OverloadList } from './OverloadList';
 const MIN_SIDE_BY_SIDE_WIDTH = 640;
 const SIDE_LIST_WIDTH = 330;
 /** Of the height, when the list is under the grid. */
-const MAX_GRID_SHARE = 0.62;
+const MAX_LIST_SHARE = 0.38;
+const LIST_HEADER_HEIGHT = 64;
+const LIST_ROW_HEIGHT = 61;
+
+/** Returns the height of a grid above the list: the space that the list does not need, or all of its rows. */
+function getStackedGridHeight(project: Project, viewHeight: number, fontScale: number): number {
+  const listRowCount = Math.max(1, getOverloads(project).length) + (countLeveledTasks(project) > 0 ? 1 : 0);
+  const listHeight = Math.min(
+    (LIST_HEADER_HEIGHT + listRowCount * LIST_ROW_HEIGHT) * fontScale,
+    viewHeight * MAX_LIST_SHARE,
+  );
+  const fittingRowCount = (viewHeight - listHeight - DATE_HEADER_HEIGHT) / ROW_HEIGHT;
+  const rowCount = getResourceLoads(project).length;
+  // A row that is cut in half shows that the grid scrolls.
+  const visibleRowCount = rowCount <= fittingRowCount ? rowCount : Math.max(1, Math.floor(fittingRowCount - 0.5)) + 0.5;
+  return DATE_HEADER_HEIGHT + Math.min(rowCount, visibleRowCount) * ROW_HEIGHT;
+}
 
 interface LoadViewProps {
   /** The cell whose sheet is open. */
@@ -32,10 +50,8 @@ export function LoadView({ openCell, onOpenCell }: LoadViewProps): ReactNode {
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
   const [measuredHeight, setMeasuredHeight] = useState<number | null>(null);
-  const [listedCell, setListedCell] = useState<CellAddress | null>(null);
-  const loads = getResourceLoads(project);
 
-  if (loads.length === 0) {
+  if (getResourceLoads(project).length === 0) {
     return (
       <EmptyState
         icon="grid-outline"
@@ -50,15 +66,6 @@ export function LoadView({ openCell, onOpenCell }: LoadViewProps): ReactNode {
   const width = window.width - insets.left - insets.right;
   const height = measuredHeight ?? window.height;
   const isSideBySide = width >= MIN_SIDE_BY_SIDE_WIDTH && window.width > window.height;
-  // A row that is cut in half shows that the grid scrolls.
-  const maxRowCount = Math.max(1, Math.floor((height * MAX_GRID_SHARE - DATE_HEADER_HEIGHT) / ROW_HEIGHT - 0.5)) + 0.5;
-  const stackedHeight = DATE_HEADER_HEIGHT + Math.min(loads.length, maxRowCount) * ROW_HEIGHT;
-  const openLoad = loads.find(({ resource }) => resource.id === openCell?.resourceId);
-
-  function pressCell(cell: CellAddress): void {
-    setListedCell(null);
-    onOpenCell(cell);
-  }
 
   return (
     <View
@@ -67,16 +74,14 @@ export function LoadView({ openCell, onOpenCell }: LoadViewProps): ReactNode {
     >
       <LoadGrid
         width={isSideBySide ? width - SIDE_LIST_WIDTH : width}
-        height={isSideBySide ? height : stackedHeight}
-        selectedCell={openCell ?? listedCell}
-        onPressCell={pressCell}
+        height={isSideBySide ? height : getStackedGridHeight(project, height, window.fontScale)}
+        selectedCell={openCell}
+        onPressCell={onOpenCell}
       />
       <View style={[styles.fill, isSideBySide && styles.sideList]}>
-        <OverloadList onSelect={setListedCell} />
+        <OverloadList onSelect={onOpenCell} />
       </View>
-      {openCell !== null && openLoad !== undefined && (
-        <LoadDaySheet load={openLoad} day={openCell.day} onClose={() => onOpenCell(null)} />
-      )}
+      {openCell !== null && <LoadDaySheet cell={openCell} onClose={() => onOpenCell(null)} />}
     </View>
   );
 }

@@ -1,0 +1,57 @@
+import { toEpochDay } from '../../calendar/epoch-day';
+import type { Project } from '../../model/types';
+import { getSchedule } from '../../schedule/calculate-schedule';
+import { describeFloat } from '../../schedule/explain/float-sentences';
+import type { Link, ScheduledTask } from '../../schedule/types';
+import type { DisplayFormat } from '../../text/display-format';
+import { CONSTRAINT_LABELS, DEPENDENCY_LABELS } from '../../text/labels';
+import { formatDays, formatNameList } from '../../text/quantities';
+import { getBaselineSpans } from '../baseline-variance';
+import { getLinkCoverage } from '../link-coverage';
+
+function describeMissingLinks(project: Project, { index }: ScheduledTask): string {
+  const { hasPredecessor, hasSuccessor } = getLinkCoverage(getSchedule(project));
+  if (hasPredecessor[index]) return 'No successor';
+  return hasSuccessor[index] ? 'No predecessor' : 'No links';
+}
+
+function describeLags(links: Link[]): string {
+  return formatNameList(
+    links.map(({ dependency, predecessor }) => `${formatDays(dependency.lagDays)} after ${predecessor.task.name}`),
+  );
+}
+
+function describeLinkTypes(links: Link[]): string {
+  return formatNameList(
+    links.map(({ dependency, predecessor }) => `${DEPENDENCY_LABELS[dependency.type]} from ${predecessor.task.name}`),
+  );
+}
+
+/** Says what makes `node` count against the quality check `checkId`, or else gives its dates. */
+export function describeFinding(project: Project, checkId: string, node: ScheduledTask, format: DisplayFormat): string {
+  const { task, index, incomingLinks, startDay, finishDay } = node;
+  switch (checkId) {
+    case 'missing-links':
+      return describeMissingLinks(project, node);
+    case 'leads':
+      return describeLags(incomingLinks.filter(({ lagMinutes }) => lagMinutes < 0));
+    case 'lags':
+      return describeLags(incomingLinks.filter(({ lagMinutes }) => lagMinutes > 0));
+    case 'finish-to-start-links':
+      return describeLinkTypes(incomingLinks.filter(({ dependency }) => dependency.type !== 'FS'));
+    case 'hard-constraints':
+      return `${CONSTRAINT_LABELS[task.constraintType]} ${format.formatShortDay(toEpochDay(task.constraintDate!))}`;
+    case 'high-float':
+    case 'negative-float':
+      return describeFloat(project, node)!;
+    case 'long-durations':
+      return formatDays(task.durationDays);
+    case 'missed-finishes':
+    case 'baseline-execution': {
+      const outcome = task.actualFinish === null ? 'not finished' : `finished ${format.formatShortDay(finishDay)}`;
+      return `Due ${format.formatShortDay(getBaselineSpans(project)[index]!.finishDay)}, ${outcome}`;
+    }
+    default:
+      return format.formatShortDayRange(startDay, finishDay);
+  }
+}
