@@ -5,9 +5,10 @@ import { MissingRecord } from '@/components/navigation/MissingRecord';
 import { useHeldProject } from '@/components/navigation/use-held-project';
 import { AssignmentEditor } from '@/components/resources/AssignmentEditor';
 import { ResourcePickerPage } from '@/components/resources/ResourcePickerPage';
+import { createDefaultAssignment } from '@/lib/edits/assignments';
 import { getResource } from '@/lib/model/assignment-index';
 import { findTaskIndex } from '@/lib/model/outline';
-import { createAssignment, createResource } from '@/lib/model/records';
+import { createResource } from '@/lib/model/records';
 import type { Assignment, Project, Resource } from '@/lib/model/types';
 import { useServices } from '@/services/services-context';
 import { ProjectContext } from '@/state/project-context';
@@ -25,10 +26,8 @@ function findSavedRecords(project: Project, assignmentId: string | undefined): E
   return assignment === undefined ? null : { assignment, resource: getResource(project, assignment.resourceId) };
 }
 
-/** A part-time resource starts at its max units, so that one assignment does not overload it. */
 function createNewRecords(id: string, taskId: string, resource: Resource): EditedRecords {
-  const units = Math.min(1, resource.maxUnits) || 1;
-  return { assignment: createAssignment({ id, taskId, resourceId: resource.id, units, quantity: 1 }), resource };
+  return { assignment: createDefaultAssignment(id, taskId, resource), resource };
 }
 
 export function AssignmentScreen(): ReactNode {

@@ -119,3 +119,39 @@ describe('the resource editor', () => {
     expect(screen.getByText('This resource is no longer here')).toBeOnTheScreen();
   });
 });
+
+describe('assigning a resource to several tasks', () => {
+  const project = buildOverloadedProject({
+    tasks: { Wiring: 3, Alarms: 2, Finishes: { children: { Painting: 1 } } },
+    assignments: [['Wiring', 'Crew']],
+  });
+
+  test('adds the ticked tasks to the resource in one undo step', async () => {
+    const app = await renderProject(project, 'resource/Crew');
+
+    await press('Assign to tasks');
+    await press(/Alarms/);
+    await press(/Painting/);
+    await press('Assign to 2 tasks');
+
+    expect(screen.getByLabelText(/^Painting, .* 1 unit/)).toBeOnTheScreen();
+    expect(app.stores.openProject.getState().undoLabel).toBe('assign Crew to 2 tasks');
+  });
+
+  test('offers neither a summary nor a task that it already has', async () => {
+    await renderProject(project, 'assign-tasks?resourceId=Crew');
+
+    expect(screen.queryByLabelText(/Finishes/)).toBeNull();
+    expect(screen.getByLabelText(/Wiring.*Already assigned/)).toBeDisabled();
+  });
+
+  test('keeps a ticked task that a search hides', async () => {
+    await renderProject(project, 'assign-tasks?resourceId=Crew');
+    await press(/Alarms/);
+
+    await typeText('Search by name or number', 'paint');
+    await press(/Painting/);
+
+    expect(screen.getByLabelText('Assign to 2 tasks')).toBeEnabled();
+  });
+});

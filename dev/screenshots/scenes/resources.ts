@@ -97,6 +97,13 @@ test('resource list', async ({ page }) => {
   await captureScreen(page, 'resources-delete');
 });
 
+test('assigning to several tasks', async ({ page }) => {
+  await openPlan(page, 'assign-tasks?resourceId=Dryliners');
+  await page.getByRole('checkbox', { name: /Strip-out/ }).tap();
+  await page.getByRole('checkbox', { name: /Fire alarm/ }).tap();
+  await captureScreen(page, 'resources-assign-tasks');
+});
+
 test('no resources', async ({ page }) => {
   await openPlan(page, 'resources', { ...FIT_OUT, resources: {}, assignments: [] });
   await captureScreen(page, 'resources-empty');
@@ -135,6 +142,8 @@ for (const suffix of ['', ' @wide']) {
     await captureScreen(page, 'resources-large');
     await page.getByText('Load', { exact: true }).tap();
     await tapButton(page, /^Crew \d+, .* · /);
+    await captureScreen(page, 'load-large-sheet');
+    await page.getByLabel('Dismiss').tap({ position: { x: 10, y: 10 } });
     await captureScreen(page, 'load-large');
     await tapButton(page, /^Level$/);
     await page.getByRole('button', { name: 'Apply leveling' }).waitFor();
@@ -148,6 +157,11 @@ test('leveling that cannot help', async ({ page }) => {
   await captureScreen(page, 'leveling-within-float');
   await openPlan(page, 'leveling', { ...FIT_OUT, assignments: [['first', 'Plumbers', { units: 3 }]] });
   await captureScreen(page, 'leveling-no-moves');
+});
+
+test('nothing to level', async ({ page }) => {
+  await openPlan(page, 'leveling', { ...FIT_OUT, assignments: [] });
+  await captureScreen(page, 'leveling-nothing');
 });
 
 test('leveling in progress', async ({ page }) => {

@@ -146,14 +146,30 @@ test('baseline', async ({ page }) => {
 test('diagnostics', async ({ page }) => {
   await openProject(page, FIT_OUT, 'diagnostics', TODAY);
   await captureScreen(page, 'diagnostics');
+  await tapButton(page, /^Warning: Electricians/);
+  await captureScreen(page, 'diagnostics-overload');
+  await page.getByLabel('Dismiss').tap({ position: { x: 10, y: 10 } });
   await page.getByText('Schedule quality').tap();
   await tapButton(page, /^Missing links/);
   await captureScreen(page, 'diagnostics-quality');
 });
 
+test('tracking screens @wide', async ({ page }) => {
+  await openProject(page, FIT_OUT, 'overview', TODAY);
+  await captureScreen(page, 'overview');
+  await tapButton(page, /^Electrical first fix, Electricians/);
+  await captureScreen(page, 'progress');
+  await tapButton(page, 'Close');
+  await tapButton(page, /^SPI/);
+  await captureScreen(page, 'baseline');
+  await openProject(page, FIT_OUT, 'diagnostics', TODAY);
+  await captureScreen(page, 'diagnostics');
+});
+
 const STATES = {
   'overview-empty': [buildProject(), 'overview'],
   'overview-large': [LARGE_PLAN, 'overview'],
+  'overview-overdue': [buildProject(createFitOutSpec(false)), 'overview'],
   'progress-milestone': [FIT_OUT, 'progress/Services inspection'],
   'progress-summary': [FIT_OUT, 'progress/Services'],
   'progress-long-name': [LARGE_PLAN, 'progress/T7'],

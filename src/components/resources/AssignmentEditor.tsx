@@ -19,12 +19,12 @@ import { Button } from '../common/Button';
 import { Header } from '../common/Header';
 import { Screen, ScreenScrollView } from '../common/Screen';
 import { SectionHeader } from '../common/SectionHeader';
+import { useRecordEditor } from '../navigation/use-record-editor';
 import { AssignmentFields } from './AssignmentFields';
 import { AssignmentOutcome } from './AssignmentOutcome';
 import { describeResource } from './resource-text';
 import { ResourceFields } from './ResourceFields';
 import { useAmountNotation } from './use-amount-notation';
-import { useRecordEditor } from '../navigation/use-record-editor';
 
 interface AssignmentEditorProps {
   assignment: Assignment;

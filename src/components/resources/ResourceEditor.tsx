@@ -15,10 +15,10 @@ import { Header } from '../common/Header';
 import { Notice } from '../common/Notice';
 import { Screen, ScreenScrollView } from '../common/Screen';
 import { useConfirm } from '../feedback/ConfirmProvider';
+import { useRecordEditor } from '../navigation/use-record-editor';
 import { ResourceFields } from './ResourceFields';
 import { ResourceTasks } from './ResourceTasks';
 import { useAmountNotation } from './use-amount-notation';
-import { useRecordEditor } from '../navigation/use-record-editor';
 
 const COST_BASIS_LABELS: Record<ResourceType, string> = { work: 'units', material: 'quantity', cost: 'amount' };
 

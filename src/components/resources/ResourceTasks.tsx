@@ -24,23 +24,16 @@ export function ResourceTasks({ resourceId }: { resourceId: string }): ReactNode
       .sort((first, second) => first.node.startOffset - second.node.startOffset);
   }, [project, resourceId]);
   const totalCost = getCosts(project).resourceCosts.get(resourceId) ?? 0;
-
-  if (entries.length === 0) {
-    return (
-      <>
-        <SectionHeader title="Tasks" />
-        <ListRow
-          title="Not assigned yet"
-          titleColor="textSecondary"
-          subtitle="Open a task and choose Assign a resource"
-        />
-      </>
-    );
-  }
   const costText = totalCost > 0 ? ` · ${format.formatMoney(totalCost, project.currency)}` : '';
   return (
     <>
       <SectionHeader title="Tasks" detail={format.formatNumber(entries.length) + costText} />
+      <ListRow
+        title="Assign to tasks"
+        titleColor="accent"
+        icon="add"
+        onPress={() => openProjectScreen(project.id, 'assign-tasks', { resourceId })}
+      />
       <PagedRows
         items={entries}
         renderRow={({ assignment, node: { task, startDay, finishDay } }) => (

@@ -1,7 +1,7 @@
 import { buildProject } from '@test/builders/build-project';
 
 import { createAssignment } from '../model/records';
-import { deleteAssignment, saveAssignment, setActualCost } from './assignments';
+import { assignToTasks, deleteAssignment, saveAssignment, setActualCost } from './assignments';
 
 const project = buildProject({
   tasks: { S: { children: { A: 2, B: 1 } } },
@@ -23,6 +23,22 @@ test('a summary takes no assignment', () => {
 
 test('a resource is assigned to a task only once', () => {
   expect(() => assignCrew('A')).toThrow('Crew is already assigned to this task');
+});
+
+test('a part-time resource is assigned to several tasks at its max units', () => {
+  const unstaffedProject = buildProject({ tasks: { A: 2, B: 1 }, resources: { Crew: { maxUnits: 0.5 } } });
+  const ids = ['first', 'second'];
+
+  const { assignments } = assignToTasks(unstaffedProject, 'Crew', ['A', 'B'], () => ids.shift()!);
+
+  expect(assignments).toMatchObject([
+    { taskId: 'A', units: 0.5 },
+    { taskId: 'B', units: 0.5 },
+  ]);
+});
+
+test('several tasks are refused when one of them is a summary', () => {
+  expect(() => assignToTasks(project, 'Crew', ['B', 'S'], () => 'new')).toThrow('A summary takes no assignments');
 });
 
 test('an actual cost of zero is an entered value', () => {

@@ -1,7 +1,8 @@
 import { getResource, getTaskAssignments } from '../model/assignment-index';
 import { getTask } from '../model/outline';
 import { assignmentSchema } from '../model/record-schemas';
-import type { Assignment, Project } from '../model/types';
+import { createAssignment } from '../model/records';
+import type { Assignment, Project, Resource } from '../model/types';
 import { EditError, validateRecord } from './edit-error';
 import { upsertRecord, validateTotalCost } from './save-record';
 
@@ -16,6 +17,31 @@ function validateTarget(project: Project, { id, taskId, resourceId }: Assignment
     const message = `${resource.name} is already assigned to this task`;
     throw new EditError(message, { fieldErrors: { resourceId: message } });
   }
+}
+
+/** Returns an unsaved assignment. A part-time resource starts at its max units, so that one task does not overload it. */
+export function createDefaultAssignment(id: string, taskId: string, resource: Resource): Assignment {
+  return createAssignment({
+    id,
+    taskId,
+    resourceId: resource.id,
+    units: Math.min(1, resource.maxUnits) || 1,
+    quantity: 1,
+  });
+}
+
+/** Gives each of `taskIds` the default assignment of one resource. */
+export function assignToTasks(
+  project: Project,
+  resourceId: string,
+  taskIds: readonly string[],
+  createId: () => string,
+): Project {
+  if (taskIds.length === 0) return project;
+  const resource = getResource(project, resourceId);
+  const assignments = taskIds.map((taskId) => createDefaultAssignment(createId(), taskId, resource));
+  for (const assignment of assignments) validateTarget(project, assignment);
+  return validateTotalCost({ ...project, assignments: project.assignments.concat(assignments) });
 }
 
 /** Adds `assignment`, or replaces the one with its ID. */

@@ -1,0 +1,1 @@
+export { AssignTasksScreen as default } from '@/screens/AssignTasksScreen';
