@@ -1,3 +1,7 @@
+import { z } from 'zod';
+
+import { runJobSync, type Job } from '../../jobs/job';
+import { memoizeByReference } from '../../memoize';
 import { findCountViolation } from '../../model/project-limits';
 import { projectSchema } from '../../model/project-schema';
 import type { Project } from '../../model/types';
@@ -27,9 +31,16 @@ function parseJson(text: string): { format?: unknown; formatVersion?: unknown; p
   }
 }
 
-/** Parses and validates a `.gan` document. Throws `UnreadableFileError`. */
-export function parseProject(text: string): Project {
+/**
+ * A compiled schema validates about four times as fast, and falls back to the plain one where the engine cannot
+ * evaluate code. Compiling on first use keeps that time out of the app's start.
+ */
+const getCompiledSchema = memoizeByReference((schema: typeof projectSchema) => z.compile(schema));
+
+/** Parses, validates and schedules a `.gan` document. Throws `UnreadableFileError`. */
+export function* readProject(text: string): Job<Project> {
   const document = parseJson(text);
+  yield 0.4;
   if (document?.format !== FORMAT_NAME || typeof document.formatVersion !== 'number') {
     throw new UnreadableFileError('It is not a Ganttfold plan.');
   }
@@ -44,15 +55,21 @@ export function parseProject(text: string): Project {
       resourceCount: resources?.length,
     }),
   );
-  const result = projectSchema.safeParse(document.project);
+  const result = getCompiledSchema(projectSchema).safeParse(document.project);
   if (!result.success) {
     const { message, path } = result.error.issues[0];
     throw new UnreadableFileError(path.length > 0 ? `${message} (at ${path.join('.')}).` : `${message}.`);
   }
+  yield 0.8;
   try {
     refuseViolation(findDateRangeViolation(getSchedule(result.data)));
   } catch (error) {
     throw translateScheduleError(error);
   }
   return result.data;
+}
+
+/** `readProject` without pausing. */
+export function parseProject(text: string): Project {
+  return runJobSync(readProject(text));
 }

@@ -1,6 +1,6 @@
 import { scaleProgress, type Job } from '../../jobs/job';
 import { FORMAT_LABELS, type FormatId } from '../format-labels';
-import { parseProject } from '../gan/gan-document';
+import { readProject } from '../gan/gan-document';
 import type { ProjectReader } from '../project-reader';
 import { decodeText } from '../text-codec';
 import { detectFormat, type ImportedFile } from './detect-format';
@@ -19,10 +19,13 @@ const READING_SHARE = 0.85;
 const EXTENSION = /(\.ganttproject)?\.\w{1,8}$/i;
 
 /** The copy gets a new project ID, and keeps the `originId` and task IDs that Merge matches on. */
-function importNativeFile(bytes: Uint8Array, { createId, encoding }: ImportOptions): ImportResult {
-  const project = { ...parseProject(decodeText(bytes, encoding)), id: createId() };
+function* importNativeFile(bytes: Uint8Array, { createId, encoding }: ImportOptions): Job<ImportResult> {
+  const text = decodeText(bytes, encoding);
+  yield 0.3;
+  const storedProject = yield* scaleProgress(readProject(text), 0.3, 1);
+  const project = { ...storedProject, id: createId() };
   const dateReport = { matchCount: project.tasks.length, adjustedCount: 0, differences: [] };
-  const outcome = { project, dateReport, warnings: listScheduleWarnings(project) };
+  const outcome = { project, dateReport, warnings: listScheduleWarnings(storedProject) };
   return { outcomes: { keep: outcome, recalculate: outcome }, doModesDiffer: false };
 }
 
@@ -43,7 +46,7 @@ export function* importFile(file: ImportedFile, options: ImportOptions): Job<Fil
   yield 0;
   const result =
     format === 'gan'
-      ? importNativeFile(file.bytes, options)
+      ? yield* importNativeFile(file.bytes, options)
       : yield* importForeignFile(file, DRAFT_READERS[format], options);
   const canChooseEncoding = format === 'csv' || format === 'mpx' || options.encoding !== undefined;
   return { ...result, format, formatLabel: FORMAT_LABELS[format], canChooseEncoding };
