@@ -1,5 +1,3 @@
-import { zipSync, type Zippable } from 'fflate';
-
 import { scaleProgress, type Job } from '../../jobs/job';
 import type { Project } from '../../model/types';
 import { formatCount } from '../../text/quantities';
@@ -17,6 +15,7 @@ import { buildRecords, buildXmlDocument } from '../xml/build-xml';
 import { escapeCellText, limitCellText, MAX_CELL_LENGTH } from './cell-text';
 import { createStyleTable, SPREADSHEET_NAMESPACE } from './write-styles';
 import { writeWorksheet, type SharedParts } from './write-worksheet';
+import { zipParts } from './zip-parts';
 
 /** A file in the `xl` directory. Its type names both its relationship and its content type. */
 interface WorkbookPart {
@@ -28,8 +27,6 @@ interface WorkbookPart {
 const PACKAGE_NAMESPACE = 'http://schemas.openxmlformats.org/package/2006';
 const RELATIONSHIP_NAMESPACE = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
 const CONTENT_TYPE_PREFIX = 'application/vnd.openxmlformats-officedocument.spreadsheetml';
-// A fixed time makes the bytes depend on the project alone. Higher levels take twice as long for little gain.
-const ZIP_OPTIONS = { level: 1, mtime: '2000-01-01T12:00:00Z' } as const;
 
 function findOverlongTasks(project: Project): string[] {
   const predecessorLists = formatPredecessorLists(project);
@@ -118,15 +115,14 @@ export const xlsxWriter: ProjectWriter = {
       buildSettingTable(project),
       buildCalendarTable(project),
     ];
-    const parts = yield* scaleProgress(writeParts(tables, project.currency), 0.15, 0.85);
-    const files: Zippable = {
+    const parts = yield* scaleProgress(writeParts(tables, project.currency), 0.15, 0.5);
+    const files: Record<string, Uint8Array> = {
       '[Content_Types].xml': buildContentTypes(parts),
       '_rels/.rels': buildRelationships([{ path: 'xl/workbook.xml', type: 'officeDocument' }]),
       'xl/workbook.xml': buildWorkbook(tables),
       'xl/_rels/workbook.xml.rels': buildRelationships(parts),
     };
     for (const { path, bytes } of parts) files[`xl/${path}`] = bytes;
-    yield 0.85;
-    return zipSync(files, ZIP_OPTIONS);
+    return yield* scaleProgress(zipParts(files), 0.5, 1);
   },
 };

@@ -1,0 +1,43 @@
+import { Zip, ZipDeflate } from 'fflate';
+
+import type { Job } from '../../jobs/job';
+
+const CHUNK_LENGTH = 32_768;
+// A fixed time makes the bytes depend on the project alone. Higher levels take twice as long for little gain.
+const MODIFICATION_TIME = '2000-01-01T12:00:00Z';
+const COMPRESSION_LEVEL = 1;
+
+function concatenateBytes(chunks: Uint8Array[]): Uint8Array {
+  const bytes = new Uint8Array(chunks.reduce((total, { length }) => total + length, 0));
+  let offset = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, offset);
+    offset += chunk.length;
+  }
+  return bytes;
+}
+
+/** Returns a zip archive of `partsByPath`. It deflates in chunks, because `zipSync` would block the UI for seconds. */
+export function* zipParts(partsByPath: Record<string, Uint8Array>): Job<Uint8Array> {
+  const chunks: Uint8Array[] = [];
+  const zip = new Zip((error, chunk) => {
+    if (error) throw error;
+    chunks.push(chunk);
+  });
+  const totalLength = Object.values(partsByPath).reduce((total, { length }) => total + length, 0);
+  let deflatedLength = 0;
+  for (const [path, bytes] of Object.entries(partsByPath)) {
+    const file = new ZipDeflate(path, { level: COMPRESSION_LEVEL });
+    file.mtime = MODIFICATION_TIME;
+    zip.add(file);
+    for (let offset = 0; offset < bytes.length; offset += CHUNK_LENGTH) {
+      const chunk = bytes.subarray(offset, offset + CHUNK_LENGTH);
+      file.push(chunk);
+      deflatedLength += chunk.length;
+      yield deflatedLength / totalLength;
+    }
+    file.push(new Uint8Array(0), true);
+  }
+  zip.end();
+  return concatenateBytes(chunks);
+}
