@@ -1,5 +1,5 @@
-import { buildRecords, type XmlFields } from '../formats/xml/build-xml';
-import { runJobSync, type Job } from '../jobs/job';
+import { escapeText } from '../formats/xml/build-xml';
+import type { Job } from '../jobs/job';
 import { buildPage } from './build-page';
 import { getPathPaint, type PageColors, type PageScene, type ScenePath, type SceneText } from './page-scene';
 import type { PrintLayout } from './print-layout';
@@ -12,46 +12,38 @@ div + div { page-break-before: always }
 svg { display: block; width: 100%; font-family: -apple-system, Roboto, Helvetica, Arial, sans-serif }
 `;
 
-function getPathFields(scenePath: ScenePath, colors: PageColors): XmlFields {
+// The attributes hold only numbers and theme colours, so they need no escaping. The XML builder would take several
+// times as long.
+function formatPath(scenePath: ScenePath, colors: PageColors): string {
   const { transform, fill, stroke, strokeWidth } = getPathPaint(scenePath, colors);
-  return {
-    '@d': scenePath.path,
-    '@transform': transform,
-    '@fill': fill,
-    '@stroke': stroke,
-    '@stroke-width': stroke && strokeWidth,
-  };
+  const transformAttribute = transform === undefined ? '' : ` transform="${transform}"`;
+  const strokeAttributes = stroke === undefined ? '' : ` stroke="${stroke}" stroke-width="${strokeWidth}"`;
+  return `<path d="${scenePath.path}"${transformAttribute} fill="${fill}"${strokeAttributes}/>`;
 }
 
-function getTextFields({ text, x, y, fontSize, color, isBold, anchor }: SceneText, colors: PageColors): XmlFields {
-  return {
-    '@x': x.toFixed(2),
-    '@y': y.toFixed(2),
-    '@font-size': fontSize,
-    '@font-weight': isBold ? 600 : undefined,
-    '@text-anchor': anchor,
-    '@fill': colors[color],
-    '#text': text,
-  };
+function formatText({ text, x, y, fontSize, color, isBold, anchor }: SceneText, colors: PageColors): string {
+  const position = `x="${x.toFixed(2)}" y="${y.toFixed(2)}"`;
+  const font = `font-size="${fontSize}"${isBold ? ' font-weight="600"' : ''}`;
+  const anchorAttribute = anchor === undefined ? '' : ` text-anchor="${anchor}"`;
+  return `<text ${position} ${font}${anchorAttribute} fill="${colors[color]}">${escapeText(text)}</text>`;
 }
 
-function getSvgFields({ width, height, layers }: PageScene, colors: PageColors): XmlFields {
-  return {
-    '@viewBox': `0 0 ${width} ${height}`,
-    '@stroke-linejoin': 'round',
-    g: layers.map(({ paths, texts }) => ({
-      path: paths.map((scenePath) => getPathFields(scenePath, colors)),
-      text: texts.map((sceneText) => getTextFields(sceneText, colors)),
-    })),
-  };
+function formatPage({ width, height, layers }: PageScene, colors: PageColors): string {
+  const groups = layers.map(({ paths, texts }) => {
+    const pathElements = paths.map((scenePath) => formatPath(scenePath, colors));
+    const textElements = texts.map((sceneText) => formatText(sceneText, colors));
+    return `<g>${pathElements.join('')}${textElements.join('')}</g>`;
+  });
+  return `<div><svg viewBox="0 0 ${width} ${height}" stroke-linejoin="round">${groups.join('')}</svg></div>`;
 }
 
 /** Returns an HTML document with one SVG on each page, for the device to print to PDF. */
 export function* buildPrintHtml(layout: PrintLayout, colors: PageColors): Job<string> {
-  const pageIndexes = Array.from({ length: layout.pageCount }, (_value, index) => index);
-  const pages = yield* buildRecords('div', pageIndexes, (pageIndex) => ({
-    svg: getSvgFields(buildPage(layout, pageIndex), colors),
-  }));
-  const title = runJobSync(buildRecords('title', [layout.project.name], (name) => ({ '#text': name })));
-  return `<!DOCTYPE html><html><head><meta charset="utf-8">${title}<style>${STYLE_SHEET}</style></head><body>${pages}</body></html>`;
+  const pages: string[] = [];
+  while (pages.length < layout.pageCount) {
+    pages.push(formatPage(buildPage(layout, pages.length), colors));
+    yield pages.length / layout.pageCount;
+  }
+  const head = `<meta charset="utf-8"><title>${escapeText(layout.project.name)}</title><style>${STYLE_SHEET}</style>`;
+  return `<!DOCTYPE html><html><head>${head}</head><body>${pages.join('\n')}</body></html>`;
 }

@@ -22,10 +22,17 @@ const ESCAPES: Record<string, string> = {
 // A reader turns a literal carriage return into a line feed, and any white space in an attribute into a space.
 const TEXT_SPECIALS = /[&<>\r]/g;
 const ATTRIBUTE_SPECIALS = /[&<>\t\n\r]/g;
+// Most values hold none of these, and on Hermes one test is much faster than two replacements.
+const SPECIAL_OR_CONTROL = /[&<>\x00-\x1f\ufffe\uffff]/;
 
-function escapeValue(value: unknown, specials: RegExp): unknown {
-  if (typeof value !== 'string') return value;
-  return removeControlCharacters(value).replace(specials, (character) => ESCAPES[character]);
+function escapeSpecials(text: string, specials: RegExp): string {
+  if (!SPECIAL_OR_CONTROL.test(text)) return text;
+  return removeControlCharacters(text).replace(specials, (character) => ESCAPES[character]);
+}
+
+/** Returns `text` as the content of an element. */
+export function escapeText(text: string): string {
+  return escapeSpecials(text, TEXT_SPECIALS);
 }
 
 const BUILDER_OPTIONS: XmlBuilderOptions = {
@@ -35,8 +42,9 @@ const BUILDER_OPTIONS: XmlBuilderOptions = {
   suppressEmptyNode: true,
   maxNestedTags: MAX_XML_DEPTH,
   processEntities: false,
-  tagValueProcessor: (_name, value) => escapeValue(value, TEXT_SPECIALS),
-  attributeValueProcessor: (_name, value) => escapeValue(value, ATTRIBUTE_SPECIALS),
+  tagValueProcessor: (_name, value) => (typeof value === 'string' ? escapeText(value) : value),
+  attributeValueProcessor: (_name, value) =>
+    typeof value === 'string' ? escapeSpecials(value, ATTRIBUTE_SPECIALS) : value,
 };
 
 const recordBuilder = new XMLBuilder(BUILDER_OPTIONS);

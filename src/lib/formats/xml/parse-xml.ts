@@ -3,7 +3,7 @@ import { XMLParser, XMLValidator } from 'fast-xml-parser';
 import { LIMITS } from '../../model/limits';
 import { decodeText, peekText } from '../text-codec';
 import { UnreadableFileError } from '../unreadable-file-error';
-import { ATTRIBUTE_PREFIX, getChild, type XmlElement } from './xml-element';
+import { ATTRIBUTE_PREFIX, getChild, getChildren, type XmlElement } from './xml-element';
 import { ENTITY_DECODER } from './xml-entities';
 
 const MAX_ASCII_BYTE = 0x7f;
@@ -83,16 +83,20 @@ export function parseXml(text: string): XmlElement {
   return root;
 }
 
-const END_MARKER = 'end-of-record';
+const END_MARKER = 'end-of-records';
 
 /**
- * `parseXml` for one of many records. Validating would add half to the parse time, so this checks only that the tags
- * balance: an element appended to the record must come out as its only sibling.
+ * `parseXml` for some of many records of one name. Validating would add half to the parse time, so this checks only
+ * that the tags balance: the records and an element appended to them must all come out as siblings.
  */
-export function parseRecord(markup: string): XmlElement {
+export function parseRecords(records: readonly string[]): XmlElement[] {
+  const markup = records.join('');
   checkMarkupSize(markup);
   const document = parseDocument(`${markup}<${END_MARKER}/>`);
   const names = Object.keys(document);
-  if (names.length !== 2 || names[1] !== END_MARKER) throw createDamagedXmlError();
-  return getChild(document, names[0])!;
+  const elements = getChildren(document, names[0]);
+  if (names.length !== 2 || names[1] !== END_MARKER || elements.length !== records.length) {
+    throw createDamagedXmlError();
+  }
+  return elements;
 }

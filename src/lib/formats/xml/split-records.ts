@@ -1,5 +1,5 @@
 import type { Job } from '../../jobs/job';
-import { createDamagedXmlError, createOversizedXmlError, parseRecord, parseXml } from './parse-xml';
+import { createDamagedXmlError, createOversizedXmlError, parseRecords, parseXml } from './parse-xml';
 import type { XmlElement } from './xml-element';
 
 export interface SplitDocument<Name extends string> {
@@ -50,14 +50,23 @@ export function* splitRecords<Name extends string>(text: string, names: readonly
   return { root: parseXml(remainingParts.join('')), records };
 }
 
-/** Parses `records` one at a time, so that only the results of `readRecord` stay in memory. */
+/** Each call of the parser has a fixed cost, so small records share one. This much markup takes a few milliseconds. */
+const BATCH_LENGTH = 4096;
+
+/** Parses `records` a few at a time, so that only the results of `readRecord` stay in memory. */
 export function* mapRecords<Result>(
   records: readonly string[],
   readRecord: (record: XmlElement, index: number) => Result,
 ): Job<Result[]> {
   const results: Result[] = [];
-  for (let index = 0; index < records.length; index++) {
-    results.push(readRecord(parseRecord(records[index]), index));
+  while (results.length < records.length) {
+    let endIndex = results.length;
+    for (let length = 0; length < BATCH_LENGTH && endIndex < records.length; endIndex++) {
+      length += records[endIndex].length;
+    }
+    for (const element of parseRecords(records.slice(results.length, endIndex))) {
+      results.push(readRecord(element, results.length));
+    }
     yield results.length / records.length;
   }
   return results;
