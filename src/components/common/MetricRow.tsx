@@ -17,10 +17,10 @@ export function MetricRow({ metrics }: { metrics: MetricValue[] }): ReactNode {
     <View style={styles.row}>
       {metrics.map(({ label, value, color }) => (
         <View key={label} accessible aria-label={`${label}: ${value}`} style={styles.metric}>
-          <AppText variant="metric" color={color} numberOfLines={1} adjustsFontSizeToFit>
+          <AppText variant="metric" color={color} numberOfLines={1} adjustsFontSizeToFit isCompact>
             {value}
           </AppText>
-          <AppText variant="caption" color="textSecondary">
+          <AppText variant="caption" color="textSecondary" isCompact>
             {label}
           </AppText>
         </View>
