@@ -73,6 +73,29 @@ test('an exported workbook imports again', async ({ page }) => {
   await expect(page.getByText('44 of 44 dates match the file')).toBeVisible();
 });
 
+test('progress recorded on another phone comes back through a merge', async ({ page, browser }) => {
+  await openProject(page, project, 'merge');
+  const sentFile = await downloadFile(page, 'Share a copy');
+
+  const sitePage = await browser.newPage();
+  await openApp(sitePage);
+  await pickFile(sitePage, 'Import', sentFile);
+  await tapButton(sitePage, 'Create project');
+  await sitePage.getByRole('tab', { name: 'Overview' }).tap();
+  await sitePage.getByRole('checkbox', { name: /Dig/ }).tap();
+  await tapButton(sitePage, 'Back');
+  await tapButton(sitePage, 'Actions for Clinic extension');
+  const returnedFile = await downloadFile(sitePage, 'Share a copy');
+
+  await page.goto('/');
+  await pickFile(page, 'Open file', returnedFile);
+  await tapButton(page, 'Merge');
+  await tapButton(page, 'Apply 1 update');
+  await page.getByRole('tab', { name: 'Gantt' }).tap();
+
+  await expect(getRow(page, 'Dig')).toHaveAccessibleName(/100% complete|done/i);
+});
+
 test('the shared image is a PNG of the size that the preview states', async ({ page }) => {
   await openProject(page, project, 'export');
   await tapButton(page, 'Image');

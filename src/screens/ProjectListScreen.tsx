@@ -71,8 +71,10 @@ export function ProjectListScreen(): ReactNode {
     >
       <View style={styles.title}>
         <PageTitle title="Projects" caption={caption}>
-          <IconButton icon="folder-open-outline" label="Open file" onPress={pickAndImport} />
-          <IconButton icon="settings-outline" label="Settings" onPress={() => router.navigate('/settings')} />
+          <View style={styles.buttons}>
+            <IconButton icon="folder-open-outline" label="Open file" onPress={pickAndImport} />
+            <IconButton icon="settings-outline" label="Settings" onPress={() => router.navigate('/settings')} />
+          </View>
         </PageTitle>
       </View>
       {renderContent()}
@@ -82,7 +84,8 @@ export function ProjectListScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  title: { paddingTop: spacing.lg },
   // The negative margin lines the last icon, not its touch target, up with the cards.
-  title: { paddingTop: spacing.lg, marginRight: -10 },
+  buttons: { flexDirection: 'row', marginRight: -10 },
   list: { gap: 10, paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.sm },
 });

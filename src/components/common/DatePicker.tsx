@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 
 import type { IsoDate } from '@/lib/model/types';
 import { useServices } from '@/services/services-context';
@@ -20,6 +21,7 @@ export function DatePicker({ title, value, onSelect, onClose }: DatePickerProps)
   const { weekStart } = useSettings();
   const colors = useColors();
   const colorScheme = useAppColorScheme();
+  useEffect(() => Keyboard.dismiss(), []);
   return (
     <DeviceDatePicker
       title={title}

@@ -57,7 +57,7 @@ export function ImportPreview(props: ImportPreviewProps): ReactNode {
               role="radio"
               isChecked={mode === dateMode}
               title={title}
-              subtitle={`${description} · finishes ${formatDay(getSchedule(result.outcomes[mode].project).finishDay)}`}
+              subtitle={`${description}\nFinishes ${formatDay(getSchedule(result.outcomes[mode].project).finishDay)}`}
               onPress={() => onDateModeChange(mode)}
             />
           ))}
