@@ -43,7 +43,7 @@ export function ProjectSettingsScreen(): ReactNode {
     if (!hasChanges) return closeEditor();
     // A refusal also shows as a toast, because its field may be scrolled out of view.
     const result = applyEdit('change project settings', (current) => applyProjectSettings(current, form), {
-      successMessage: 'Project settings saved',
+      successMessage: 'Project settings changed',
     });
     if (result.ok) closeEditor();
     else setFieldErrors(result.error.fieldErrors);

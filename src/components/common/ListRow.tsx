@@ -135,7 +135,7 @@ const useStyles = createThemedStyles((colors) =>
     afterControl: { paddingLeft: spacing.xs },
     leadingControl: { paddingLeft: 6 },
     trailingControl: { flexShrink: 1, maxWidth: '62%', marginLeft: -spacing.md, paddingRight: spacing.md },
-    wideControl: { maxWidth: '100%' },
+    wideControl: { maxWidth: '100%', paddingVertical: spacing.xs },
     texts: { flex: 1 },
     value: { maxWidth: '55%', textAlign: 'right' },
     error: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },

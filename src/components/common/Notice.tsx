@@ -13,20 +13,28 @@ interface NoticeProps {
   icon: IconName;
   title: string;
   message?: string;
+  /** Limits text scaling, for a notice that is docked and cannot scroll. */
+  isCompact?: boolean;
   /** Plain buttons, shown under the text. */
   children?: ReactNode;
 }
 
 /** A tinted message inside a page, with the page's side margins. */
-export function Notice({ tone, icon, title, message, children }: NoticeProps): ReactNode {
+export function Notice({ tone, icon, title, message, isCompact, children }: NoticeProps): ReactNode {
   const colors = useColors();
   const { background, foreground } = TONES[tone];
   return (
     <View style={[styles.notice, { backgroundColor: colors[background] }]}>
       <Icon name={icon} size={20} color={foreground} />
       <View style={styles.texts}>
-        <AppText variant="bodyStrong">{title}</AppText>
-        {!!message && <AppText variant="caption">{message}</AppText>}
+        <AppText variant="bodyStrong" isCompact={isCompact}>
+          {title}
+        </AppText>
+        {!!message && (
+          <AppText variant="caption" isCompact={isCompact}>
+            {message}
+          </AppText>
+        )}
         {!!children && <View style={styles.actions}>{children}</View>}
       </View>
     </View>

@@ -6,6 +6,7 @@ import { spacing } from '@/theme';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { IconButton } from '../common/IconButton';
+import { useIsLargeText } from '../common/use-is-large-text';
 
 interface EntryCardProps {
   title: string;
@@ -28,6 +29,7 @@ export function EntryCard({
   onOpenMenu,
   children,
 }: EntryCardProps): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
     <View>
       <Pressable
@@ -39,7 +41,7 @@ export function EntryCard({
       >
         <Card variant="bordered" style={styles.card}>
           <View style={styles.heading}>
-            {thumbnail}
+            {!isLargeText && thumbnail}
             <View style={styles.texts}>
               <AppText variant="subheading" numberOfLines={2}>
                 {title}

@@ -25,13 +25,13 @@ export function FinishPreview({ project, form }: { project: Project; form: Proje
   const finishDay = result.ok ? result.schedule.finishDay : savedDay;
   if (finishDay === savedDay) {
     return (
-      <AppText variant="caption" color="textSecondary" style={styles.text}>
+      <AppText variant="caption" color="textSecondary" isCompact style={styles.text}>
         {`Project finishes ${formatDay(savedDay)}`}
       </AppText>
     );
   }
   return (
-    <AppText variant="captionStrong" color={finishDay > savedDay ? 'amber' : 'green'} style={styles.text}>
+    <AppText variant="captionStrong" color={finishDay > savedDay ? 'amber' : 'green'} isCompact style={styles.text}>
       {`Finish moves from ${formatDay(savedDay)} to ${formatDay(finishDay)}`}
     </AppText>
   );

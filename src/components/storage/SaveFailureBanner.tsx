@@ -32,7 +32,7 @@ export function SaveFailureBanner(): ReactNode {
 
   const title = projectId === undefined ? 'Settings are not saved' : 'Changes are not saved';
   return (
-    <Notice tone="red" icon="warning" title={title} message={message}>
+    <Notice tone="red" icon="warning" title={title} message={message} isCompact>
       <Button label="Retry" variant="plain" onPress={retrySave} />
       {projectId !== undefined && <Button label="Share a copy" variant="plain" onPress={shareCopy} />}
     </Notice>

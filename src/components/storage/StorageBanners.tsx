@@ -39,6 +39,7 @@ export function StorageBanners({ children }: { children: ReactNode }): ReactNode
               <SaveFailureBanner />
             ) : (
               <Notice
+                isCompact
                 tone="amber"
                 icon="time-outline"
                 title="Restored from an earlier save"
