@@ -6,15 +6,19 @@ import { readdirSync } from 'node:fs';
 const TODAY = '2027-03-10';
 const project = buildExample(TODAY);
 const { id: assignmentId, taskId, resourceId } = project.assignments[0];
-const { id: dependencyId } = project.dependencies[0];
-const ROUTE_PARAMS = { projectId: project.id, taskId, resourceId };
-const QUERY = new URLSearchParams({ assignmentId, dependencyId }).toString();
+const PARAMS = { projectId: project.id, taskId, resourceId, assignmentId, dependencyId: project.dependencies[0].id };
 
 /** Lists the files of src/app, so that a new route is covered without a change here. */
 function listRoutes() {
   return readdirSync('src/app', { recursive: true })
     .filter((fileName) => fileName.endsWith('.tsx') && !fileName.endsWith('_layout.tsx'))
     .map((fileName) => `/${fileName.replace(/\(tabs\)\/|index|\.tsx$/g, '')}`);
+}
+
+/** Fills in the parameters that `route` names, and passes the others in the query. */
+function buildUrl(route) {
+  const queryEntries = Object.entries(PARAMS).filter(([name]) => !route.includes(`[${name}]`));
+  return `${route.replace(/\[(\w+)\]/g, (_, name) => PARAMS[name])}?${new URLSearchParams(queryEntries)}`;
 }
 
 const getRole = ({ props }) => props.role ?? props.accessibilityRole;
@@ -29,8 +33,7 @@ function describeFault(node) {
 }
 
 test.each(listRoutes())('every control on %s has a role and a label', async (route) => {
-  const path = route.replace(/\[(\w+)\]/g, (_, name) => ROUTE_PARAMS[name]);
-  await renderApp({ projects: [project], today: TODAY, url: `${path}?${QUERY}` });
+  await renderApp({ projects: [project], today: TODAY, url: buildUrl(route) });
 
   const controls = screen.root.findAll((node) => isControl(node) && node.props.accessible !== false);
 

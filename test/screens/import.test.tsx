@@ -187,6 +187,6 @@ describe('a copy of a project that is on the phone', () => {
     await advanceTime();
     await advanceTime(500);
 
-    expect(screen.getByText('Notes: None → From site')).toBeOnTheScreen();
+    expect(screen.getByText('New note: “From site”')).toBeOnTheScreen();
   });
 });

@@ -7,6 +7,10 @@ const PROJECT_TABS = ['overview', 'gantt', 'resources', 'diagnostics'] as const;
 type ProjectTab = (typeof PROJECT_TABS)[number];
 type RouteParams = Record<string, string | number | undefined>;
 
+function isProjectTab(routeName: string | undefined): boolean {
+  return PROJECT_TABS.some((tab) => tab === routeName);
+}
+
 /** `path` is relative to the project, as in `gantt` or `task/${taskId}`. */
 export function getProjectHref(projectId: string, path: string, params: RouteParams = {}): Href {
   const definedParams = Object.fromEntries(Object.entries(params).filter(([, value]) => value !== undefined));
@@ -21,7 +25,8 @@ export function openProjectScreen(projectId: string, path: string, params?: Rout
 /** Closes every screen but Project List, then opens a screen of the project, over its tabs unless it is one. */
 export function switchToProject(projectId: string, path: string, params?: RouteParams): void {
   goToProjectList();
-  router.navigate(getProjectHref(projectId, path, params), { withAnchor: true });
+  // The anchor is the tabs. Loading it under a tab would show the first tab instead.
+  router.navigate(getProjectHref(projectId, path, params), { withAnchor: !isProjectTab(path) });
 }
 
 /** Returns a function that shows a tab of the open project, and closes any screens that are over the tabs. */
@@ -31,7 +36,7 @@ export function useShowProjectTab(): (projectId: string, tab: ProjectTab, params
     const href = getProjectHref(projectId, tab, params);
     const currentRoute = navigationRef.getCurrentRoute() as { name: string } | undefined;
     // From a screen over the tabs, `navigate` would push a second set of tabs; between tabs, `dismissTo` does nothing.
-    if (PROJECT_TABS.some((name) => name === currentRoute?.name)) router.navigate(href);
+    if (isProjectTab(currentRoute?.name)) router.navigate(href);
     else router.dismissTo(href);
   };
 }
