@@ -128,6 +128,12 @@ test('an unreadable cost is refused, and the other changes stay in the form', as
   expect(app.getProject()).toEqual(PROJECT);
 });
 
+test('a blank cost beside an entered one is said to count as 0', async () => {
+  await renderProgress();
+
+  expect(screen.getByText('Once one cost is entered, a blank one counts as 0.')).toBeOnTheScreen();
+});
+
 test('a refused save names the cost at fault', async () => {
   await renderProgress();
 

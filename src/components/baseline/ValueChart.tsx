@@ -8,7 +8,7 @@ import { getCutoffDay, getPlannedValueCurve } from '@/lib/analysis/planned-value
 import { toEpochDay, type EpochDay } from '@/lib/calendar/epoch-day';
 import { clamp } from '@/lib/clamp';
 import { getReferenceDate } from '@/lib/schedule/reference-date';
-import { formatCompactAmount, formatCompactMoney } from '@/lib/text/compact-money';
+import { formatCompactMoney } from '@/lib/text/compact-money';
 import { useDisplayFormat, useToday } from '@/state/hooks';
 import { useProject } from '@/state/project-context';
 import { radii, spacing, typography, type ColorName } from '@/theme';
@@ -22,7 +22,6 @@ const CIRCLE_RADIUS = 5;
 const SQUARE_SIZE = 14;
 /** Keeps a marker at the edge of the plot inside the drawing. */
 const PLOT_INSET = 8;
-const AXIS_WIDTH = 44;
 
 interface LegendEntryProps {
   label: string;
@@ -34,7 +33,7 @@ interface LegendEntryProps {
 function LegendEntry({ label, value, color, shape }: LegendEntryProps): ReactNode {
   const colors = useColors();
   return (
-    <View accessible style={styles.legendEntry}>
+    <View accessible style={styles.fill}>
       <View style={styles.legendLabel}>
         <View style={[styles[shape], { backgroundColor: colors[color] }]} />
         <AppText variant="caption" color="textSecondary" isCompact>
@@ -88,45 +87,49 @@ export function ValueChart({ earnedValue: { bac, pv, ev, ac } }: { earnedValue: 
   return (
     <View style={styles.chart}>
       <View aria-hidden style={styles.row}>
-        <View style={styles.axis}>
+        <View>
+          {/* The labels are positioned absolutely, so these copies give the axis its width. */}
+          <View style={styles.axisSpacer}>
+            {gridValues.map((value) => (
+              <AxisLabel key={value} text={formatValue(value)} />
+            ))}
+          </View>
           {gridValues.map((value) => (
-            <AxisLabel
-              key={value}
-              text={formatCompactAmount(value, project.currency, format)}
-              top={getY(value) - typography.micro.lineHeight / 2}
-            />
+            <AxisLabel key={value} text={formatValue(value)} top={getY(value) - typography.micro.lineHeight / 2} />
           ))}
         </View>
-        <View style={styles.plot} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-          {width > 0 && (
-            <Svg width={width} height={CHART_HEIGHT}>
-              <Path d={`${linePath}V${getY(0)}Z`} fill={colors.accentTint} />
-              <Path d={gridValues.map((value) => `M0 ${getY(value)}H${width}`).join('')} stroke={colors.separator} />
-              <Path
-                d={linePath}
-                fill="none"
-                stroke={colors.accent}
-                strokeWidth={2.5}
-                strokeLinejoin="round"
-                strokeLinecap="round"
-              />
-              <Line x1={markerX} x2={markerX} y1={0} y2={getY(0)} stroke={colors.accent} strokeDasharray="3 3" />
-              <Rect
-                x={markerX - SQUARE_SIZE / 2}
-                y={getY(ac) - SQUARE_SIZE / 2}
-                width={SQUARE_SIZE}
-                height={SQUARE_SIZE}
-                fill={colors.amber}
-                {...outline}
-              />
-              <Circle cx={markerX} cy={getY(ev)} r={CIRCLE_RADIUS} fill={colors.taskDone} {...outline} />
-            </Svg>
-          )}
+        <View style={styles.fill}>
+          <View style={styles.plot} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+            {width > 0 && (
+              <Svg width={width} height={CHART_HEIGHT}>
+                <Path d={`${linePath}V${getY(0)}Z`} fill={colors.accentTint} />
+                <Path d={gridValues.map((value) => `M0 ${getY(value)}H${width}`).join('')} stroke={colors.separator} />
+                <Path
+                  d={linePath}
+                  fill="none"
+                  stroke={colors.accent}
+                  strokeWidth={2.5}
+                  strokeLinejoin="round"
+                  strokeLinecap="round"
+                />
+                <Line x1={markerX} x2={markerX} y1={0} y2={getY(0)} stroke={colors.accent} strokeDasharray="3 3" />
+                <Rect
+                  x={markerX - SQUARE_SIZE / 2}
+                  y={getY(ac) - SQUARE_SIZE / 2}
+                  width={SQUARE_SIZE}
+                  height={SQUARE_SIZE}
+                  fill={colors.amber}
+                  {...outline}
+                />
+                <Circle cx={markerX} cy={getY(ev)} r={CIRCLE_RADIUS} fill={colors.taskDone} {...outline} />
+              </Svg>
+            )}
+          </View>
+          <View style={styles.dates}>
+            <AxisLabel text={format.formatShortDay(firstDay + 1)} />
+            <AxisLabel text={format.formatShortDay(lastDay)} />
+          </View>
         </View>
-      </View>
-      <View aria-hidden style={styles.dates}>
-        <AxisLabel text={format.formatShortDay(firstDay + 1)} />
-        <AxisLabel text={format.formatShortDay(lastDay)} />
       </View>
       <View style={styles.legend}>
         <LegendEntry label="Planned" value={formatValue(pv)} color="accent" shape="line" />
@@ -140,12 +143,12 @@ export function ValueChart({ earnedValue: { bac, pv, ev, ac } }: { earnedValue: 
 const styles = StyleSheet.create({
   chart: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   row: { flexDirection: 'row' },
-  axis: { width: AXIS_WIDTH },
+  fill: { flex: 1 },
+  axisSpacer: { paddingRight: spacing.sm, opacity: 0 },
   gridLabel: { position: 'absolute' },
-  plot: { flex: 1, height: CHART_HEIGHT, overflow: 'hidden' },
-  dates: { flexDirection: 'row', justifyContent: 'space-between', marginLeft: AXIS_WIDTH },
+  plot: { height: CHART_HEIGHT, overflow: 'hidden' },
+  dates: { flexDirection: 'row', justifyContent: 'space-between' },
   legend: { flexDirection: 'row', gap: spacing.sm, marginTop: spacing.md },
-  legendEntry: { flex: 1 },
   legendLabel: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   line: { width: 12, height: 3, borderRadius: radii.full },
   circle: { width: 9, height: 9, borderRadius: radii.full },

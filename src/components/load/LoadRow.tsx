@@ -77,7 +77,7 @@ const useStyles = createThemedStyles((colors) =>
   StyleSheet.create({
     row: { height: ROW_HEIGHT, flexDirection: 'row', paddingRight: spacing.sm },
     name: { flex: 1, justifyContent: 'center', paddingLeft: spacing.lg, paddingRight: spacing.xs },
-    nameText: { fontSize: 15, lineHeight: 18 },
+    nameText: { fontSize: 15, lineHeight: 17 },
     caption: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
     separator: {
       position: 'absolute',

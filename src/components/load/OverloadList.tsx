@@ -11,6 +11,7 @@ import { sizes, spacing } from '@/theme';
 import { Button } from '../common/Button';
 import { ListRow } from '../common/ListRow';
 import { SectionHeader } from '../common/SectionHeader';
+import { useIsLargeText } from '../common/use-is-large-text';
 import { LeveledTasksRow } from '../leveling/LeveledTasksRow';
 import { openProjectScreen } from '../navigation/project-routes';
 import type { CellAddress } from './grid-layout';
@@ -26,6 +27,7 @@ function describeNoOverloads(project: Project): string {
 export function OverloadList({ onSelect }: { onSelect(cell: CellAddress): void }): ReactNode {
   const project = useProject();
   const format = useDisplayFormat();
+  const isLargeText = useIsLargeText();
   const overloads = getOverloads(project);
 
   const renderRow = ({ item }: { item: Overload }): ReactElement => (
@@ -39,23 +41,29 @@ export function OverloadList({ onSelect }: { onSelect(cell: CellAddress): void }
     />
   );
 
+  const header = (
+    <View style={styles.header}>
+      <View style={styles.fill}>
+        <SectionHeader title="Overloaded days" detail={format.formatNumber(countOverloadedDays(overloads))} />
+      </View>
+      {overloads.length > 0 && (
+        <Button
+          label="Level"
+          icon="git-compare-outline"
+          variant="secondary"
+          onPress={() => openProjectScreen(project.id, 'leveling')}
+          style={styles.levelButton}
+        />
+      )}
+    </View>
+  );
+
+  // With large text a fixed header would leave no room for the rows.
   return (
     <View style={styles.fill}>
-      <View style={styles.header}>
-        <View style={styles.fill}>
-          <SectionHeader title="Overloaded days" detail={format.formatNumber(countOverloadedDays(overloads))} />
-        </View>
-        {overloads.length > 0 && (
-          <Button
-            label="Level"
-            icon="git-compare-outline"
-            variant="secondary"
-            onPress={() => openProjectScreen(project.id, 'leveling')}
-            style={styles.levelButton}
-          />
-        )}
-      </View>
+      {!isLargeText && header}
       <FlashList
+        ListHeaderComponent={isLargeText ? header : null}
         data={overloads}
         renderItem={renderRow}
         keyExtractor={getOverloadKey}

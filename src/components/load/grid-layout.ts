@@ -1,7 +1,7 @@
 import type { EpochDay } from '@/lib/calendar/epoch-day';
 
 export const COLUMN_WIDTH = 50;
-export const ROW_HEIGHT = 58;
+export const ROW_HEIGHT = 62;
 export const DATE_HEADER_HEIGHT = 44;
 
 /** One resource on one working day. */

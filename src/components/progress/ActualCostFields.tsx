@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { getAssignmentCost } from '@/lib/analysis/cost';
 import { getResource, getTaskAssignments } from '@/lib/model/assignment-index';
 import { useDisplayFormat } from '@/state/hooks';
 import { useProject } from '@/state/project-context';
+import { spacing } from '@/theme';
 
+import { AppText } from '../common/AppText';
 import { InputRow } from '../common/InputRow';
 import { SectionHeader } from '../common/SectionHeader';
 import type { ProgressFormState } from './use-progress-form';
@@ -15,6 +18,7 @@ export function ActualCostFields({ taskId, form }: { taskId: string; form: Progr
   const { formatMoney } = useDisplayFormat();
   const assignments = getTaskAssignments(project, taskId);
   if (assignments.length === 0) return null;
+  const blankCount = assignments.filter(({ id }) => form.costTexts[id].trim() === '').length;
   return (
     <>
       <SectionHeader title="Actual cost" detail="so far" />
@@ -36,6 +40,17 @@ export function ActualCostFields({ taskId, form }: { taskId: string; form: Progr
           />
         );
       })}
+      {blankCount > 0 && (
+        <AppText variant="caption" color="textSecondary" style={styles.hint}>
+          {blankCount === assignments.length
+            ? 'Left blank, it is estimated from the percent complete.'
+            : 'Once one cost is entered, a blank one counts as 0.'}
+        </AppText>
+      )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  hint: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+});

@@ -20,7 +20,7 @@ export function ProgressHeading({ node }: { node: ScheduledTask }): ReactNode {
       <AppText variant="caption" color="textSecondary" numberOfLines={1} ellipsizeMode="middle">
         {parent === null ? `Task ${wbsCode}` : `${parent.task.name} · ${wbsCode}`}
       </AppText>
-      <AppText role="heading" variant="heading" numberOfLines={3}>
+      <AppText role="heading" variant="heading" numberOfLines={3} isCompact>
         {task.name}
       </AppText>
       <AppText variant="caption" color="textSecondary" numberOfLines={2}>
