@@ -49,7 +49,7 @@ export function UpdateList(props: UpdateListProps): ReactNode {
     return (
       <View style={styles.section}>
         <View style={styles.sectionTitle}>
-          <SectionHeader title={section.title} detail={`${section.updates.length}`} />
+          <SectionHeader title={section.title} detail={format.formatNumber(section.updates.length)} />
         </View>
         {section.updates.length > 1 && (
           <Button

@@ -40,8 +40,3 @@ export function useShowProjectTab(): (projectId: string, tab: ProjectTab, params
     else router.dismissTo(href);
   };
 }
-
-/** Shows a tab of the open project from another tab. */
-export function showProjectTab(projectId: string, tab: ProjectTab, params?: RouteParams): void {
-  router.navigate(getProjectHref(projectId, tab, params));
-}
