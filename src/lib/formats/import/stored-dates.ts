@@ -1,5 +1,5 @@
 import type { EpochDay } from '../../calendar/epoch-day';
-import type { WorkingOffset, WorkingTime } from '../../calendar/working-time';
+import type { WorkingTime } from '../../calendar/working-time';
 import type { ScheduledTask } from '../../schedule/types';
 import type { DraftTask } from '../draft';
 import { resolveFinish, resolvePoint, resolveStart, type Instant } from './draft-instants';
@@ -29,14 +29,20 @@ export function resolveStoredDates(workingTime: WorkingTime, task: DraftTask): S
   return { start: resolvePoint(workingTime, task.start!), finish: resolvePoint(workingTime, task.finish!) };
 }
 
+function canChangeLabel(workingTime: WorkingTime, node: ScheduledTask, storedDay: EpochDay): boolean {
+  // A summary takes its labels from its children, and any of those that differs is reported itself.
+  return node.isSummary || (node.durationMinutes === 0 && workingTime.getDayMinutes(storedDay) > 0);
+}
+
+function showsInstant(workingTime: WorkingTime, node: ScheduledTask, stored: Instant | null, shown: Instant): boolean {
+  if (stored === null || stored.day === shown.day) return true;
+  return stored.offset === shown.offset && canChangeLabel(workingTime, node, stored.day);
+}
+
 /** Returns whether `node` shows `stored`, or is a milestone or summary at the same instants under other labels. */
 export function showsStoredDates(workingTime: WorkingTime, node: ScheduledTask, stored: StoredDates): boolean {
-  // A summary takes its labels from its children, and any of those that differs is reported itself.
-  const canChangeLabel = (storedDay: EpochDay): boolean =>
-    node.isSummary || (node.durationMinutes === 0 && workingTime.getDayMinutes(storedDay) > 0);
-  const isMatch = (instant: Instant | null, day: EpochDay, offset: WorkingOffset): boolean =>
-    instant === null || instant.day === day || (instant.offset === offset && canChangeLabel(instant.day));
   return (
-    isMatch(stored.start, node.startDay, node.startOffset) && isMatch(stored.finish, node.finishDay, node.finishOffset)
+    showsInstant(workingTime, node, stored.start, { day: node.startDay, offset: node.startOffset }) &&
+    showsInstant(workingTime, node, stored.finish, { day: node.finishDay, offset: node.finishOffset })
   );
 }
