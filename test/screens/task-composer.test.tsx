@@ -108,3 +108,64 @@ test('a double tap adds the task once', async () => {
 
   expect(getOutlineLines(app.getProject())).toEqual(['Dig']);
 });
+
+test('a return that also accepts an autocorrection adds the corrected name', async () => {
+  const app = await openComposer();
+  await typeText('New task', 'Scafold');
+
+  const input = screen.getByLabelText('New task');
+  await act(async () => {
+    fireEvent.changeText(input, 'Scaffold');
+    fireEvent(input, 'submitEditing');
+  });
+
+  expect(getOutlineLines(app.getProject())).toEqual(['Scaffold']);
+});
+
+describe('the level of the next task', () => {
+  const PHASE_PLAN = buildProject({ tasks: { Shell: { children: { Walls: 1 } } } });
+
+  test('Indent and Outdent build phases without closing the composer', async () => {
+    const app = await openComposer();
+
+    await submitTaskText('Shell');
+    await press('Indent');
+    await submitTaskText('Walls');
+    await submitTaskText('Roof');
+    await press('Outdent');
+    await submitTaskText('Paint');
+
+    expect(getOutlineLines(app.getProject())).toEqual(['Shell', '  Walls', '  Roof', 'Paint']);
+    expect(getLinkLines(app.getProject())).toEqual(['Walls FS Roof', 'Shell FS Paint']);
+  });
+
+  test('Indent after a summary continues its tasks', async () => {
+    const app = await renderProject(PHASE_PLAN, 'gantt');
+    await press('Add task');
+
+    await press('Indent');
+    await submitTaskText('Roof');
+
+    expect(getLinkLines(app.getProject())).toEqual(['Walls FS Roof']);
+  });
+
+  test('Outdent cancels an Indent', async () => {
+    const app = await openComposer();
+    await submitTaskText('Dig');
+
+    await press('Indent');
+    await press('Outdent');
+    await submitTaskText('Pour');
+
+    expect(getOutlineLines(app.getProject())).toEqual(['Dig', 'Pour']);
+  });
+
+  test('Indent is disabled after a task that would lose its resources', async () => {
+    const project = buildProject({ tasks: { Dig: 1 }, resources: { Crew: {} }, assignments: [['Dig', 'Crew']] });
+    await renderProject(project, 'gantt');
+
+    await press('Add task');
+
+    expect(screen.getByLabelText('Indent')).toBeDisabled();
+  });
+});

@@ -1,10 +1,9 @@
 import { useMemo, useState } from 'react';
 import { createStore, useStore } from 'zustand';
 
-import { addTasks, findAnchorTask } from '@/lib/edits/add-tasks';
+import { addTasks } from '@/lib/edits/add-tasks';
 import { memoizeByReference } from '@/lib/memoize';
-import { findTaskIndex, getTask } from '@/lib/model/outline';
-import type { Task } from '@/lib/model/types';
+import { getTask } from '@/lib/model/outline';
 import { parseTaskLines, type TaskLine } from '@/lib/text/parse-task-lines';
 import { formatCount } from '@/lib/text/quantities';
 import { useServices } from '@/services/services-context';
@@ -12,6 +11,7 @@ import { useProject } from '@/state/project-context';
 import { useStores } from '@/state/stores-context';
 
 import { useApplyEdit } from '../feedback/use-apply-edit';
+import { useComposerPosition, type ComposerPosition } from './use-composer-position';
 
 interface ComposerDraft {
   textByProjectId: Partial<Record<string, string>>;
@@ -23,8 +23,9 @@ interface Composer {
   setText(text: string): void;
   /** The tasks that `submit` would add. */
   lines: TaskLine[];
-  /** The task that they would follow. */
-  anchor: Task | undefined;
+  /** For a line that gives no duration. */
+  defaultDurationDays: number;
+  position: ComposerPosition;
   isMilestone: boolean;
   setIsMilestone(isMilestone: boolean): void;
   isLinkedToPrevious: boolean;
@@ -46,18 +47,13 @@ export function useComposer(afterTaskId: string | null, onAdded: (taskId: string
   const { textByProjectId, isLinkedToPrevious } = useStore(draftStore);
   const [isMilestone, setIsMilestone] = useState(false);
   const [error, setError] = useState<string>();
-
-  // Earlier anchors are kept, so that the next task still lands in the right row after an undo removes the latest.
-  const [anchors, setAnchors] = useState({ afterTaskId, taskIds: [afterTaskId] });
-  if (anchors.afterTaskId !== afterTaskId) {
-    setAnchors({ afterTaskId, taskIds: afterTaskId === null ? anchors.taskIds : [...anchors.taskIds, afterTaskId] });
-  }
-  const anchorId = anchors.taskIds.findLast((id) => id !== null && findTaskIndex(project, id) !== undefined) ?? null;
+  const position = useComposerPosition(project, afterTaskId);
 
   const text = textByProjectId[project.id] ?? '';
   const { calendar } = project;
   const { decimalSeparator } = locale;
   const lines = useMemo(() => parseTaskLines(text, calendar, decimalSeparator), [text, calendar, decimalSeparator]);
+  const defaultDurationDays = isMilestone ? 0 : 1;
 
   function setText(nextText: string): void {
     setError(undefined);
@@ -65,13 +61,19 @@ export function useComposer(afterTaskId: string | null, onAdded: (taskId: string
   }
 
   function submit(): void {
-    // The second tap of a double tap arrives before the next render, and finds the draft already cleared.
-    if (lines.length === 0 || draftStore.getState().textByProjectId[project.id] !== text) return;
-    const defaultDays = isMilestone ? 0 : 1;
-    const newTasks = lines.map((line) => ({ ...line, id: createId(), durationDays: line.durationDays ?? defaultDays }));
+    // An autocorrection on return, or a double tap, changes the draft before the next render.
+    const draftText = draftStore.getState().textByProjectId[project.id] ?? '';
+    const newTasks = parseTaskLines(draftText, calendar, decimalSeparator).map((line) => ({
+      ...line,
+      id: createId(),
+      durationDays: line.durationDays ?? defaultDurationDays,
+    }));
+    if (newTasks.length === 0) return;
+    const { anchor, isNested } = position;
+    const options = { afterTaskId: anchor?.id ?? null, isNested, isLinkedToPrevious, createId };
     const result = applyEdit(
-      `add ${lines.length === 1 ? lines[0].name : formatCount(lines.length, 'task')}`,
-      (currentProject) => addTasks(currentProject, newTasks, { afterTaskId: anchorId, isLinkedToPrevious, createId }),
+      `add ${newTasks.length === 1 ? newTasks[0].name : formatCount(newTasks.length, 'task')}`,
+      (currentProject) => addTasks(currentProject, newTasks, options),
       { isErrorShownInline: true },
     );
     if (!result.ok) {
@@ -83,7 +85,7 @@ export function useComposer(afterTaskId: string | null, onAdded: (taskId: string
     haptics.playSelection();
     setText('');
     setIsMilestone(false);
-    setAnchors({ afterTaskId, taskIds: [...anchors.taskIds, lastRootId] });
+    position.setAnchor(lastRootId);
     onAdded(lastRootId);
   }
 
@@ -91,7 +93,8 @@ export function useComposer(afterTaskId: string | null, onAdded: (taskId: string
     text,
     setText,
     lines,
-    anchor: findAnchorTask(project, anchorId),
+    defaultDurationDays,
+    position,
     isMilestone,
     setIsMilestone,
     isLinkedToPrevious,

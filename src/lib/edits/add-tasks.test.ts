@@ -42,3 +42,16 @@ test('linking to the previous task chains the work and leaves new summaries unli
 
   expect(getLinkLines(addTasks(project, newTasks, createOptions('A', true)))).toEqual(['A FS X', 'X FS Y', 'Y FS Z']);
 });
+
+describe('nested tasks', () => {
+  const newTasks = [createNewTask('X'), createNewTask('Y', 1), createNewTask('Z')];
+  const editedProject = addTasks(project, newTasks, { ...createOptions('A', true), isNested: true });
+
+  test('make the anchor their summary', () => {
+    expect(getOutlineLines(editedProject)).toEqual(['S', '  A', '    X', '      Y', '    Z', '  B', 'T', '  C']);
+  });
+
+  test('are linked to each other and not to the anchor', () => {
+    expect(getLinkLines(editedProject)).toEqual(['Y FS Z']);
+  });
+});

@@ -5,6 +5,7 @@ import { createTask } from '../model/records';
 import type { Dependency, IdGenerator, Project, Task } from '../model/types';
 import { createDependency } from './dependencies';
 import { EditError, validateRecord } from './edit-error';
+import { getIndentLosses, indentTasks } from './indent-tasks';
 
 export interface NewTask {
   id: string;
@@ -18,6 +19,8 @@ export interface NewTask {
 export interface AddTasksOptions {
   /** The new tasks follow this task and its descendants, at its level. Null appends them at the top level. */
   afterTaskId: string | null;
+  /** Puts the new tasks under that task instead, which makes it a summary. */
+  isNested?: boolean;
   /** Links each new task or milestone to the one before it, finish to start. */
   isLinkedToPrevious: boolean;
   createId: IdGenerator;
@@ -27,6 +30,11 @@ export interface AddTasksOptions {
 export function findAnchorTask(project: Project, afterTaskId: string | null): Task | undefined {
   if (afterTaskId !== null) return project.tasks[getTaskIndex(project, afterTaskId)];
   return project.tasks.findLast(({ parentId }) => parentId === null);
+}
+
+/** Returns whether `task` can become the summary of new tasks and lose nothing but its duration. */
+export function canNestUnder(project: Project, task: Task): boolean {
+  return getIndentLosses(project, { newSummaries: [task], parentLinks: [] }).length === 0;
 }
 
 function createOutline(newTasks: readonly NewTask[], rootParentId: string | null): Task[] {
@@ -42,9 +50,9 @@ function createOutline(newTasks: readonly NewTask[], rootParentId: string | null
   });
 }
 
-function createChain(anchor: Task | undefined, addedTasks: Task[], createId: IdGenerator): Dependency[] {
+function createChain(predecessor: Task | undefined, addedTasks: Task[], createId: IdGenerator): Dependency[] {
   const leaves = addedTasks.filter(({ type }) => type !== 'summary');
-  const chain = anchor === undefined ? leaves : [anchor].concat(leaves);
+  const chain = predecessor === undefined ? leaves : [predecessor].concat(leaves);
   return chain
     .slice(1)
     .map((task, index) => createDependency({ id: createId(), predecessorId: chain[index].id, successorId: task.id }));
@@ -60,11 +68,15 @@ export function addTasks(project: Project, newTasks: readonly NewTask[], options
   const { subtreeEndIndexes } = getOutline(project.tasks);
   const insertIndex = anchor === undefined ? 0 : subtreeEndIndexes[getTaskIndex(project, anchor.id)];
   const addedTasks = createOutline(newTasks, anchor?.parentId ?? null);
-  return {
+  // A summary cannot be linked to its own tasks.
+  const predecessor = options.isNested ? undefined : anchor;
+  const editedProject = {
     ...project,
     tasks: project.tasks.slice(0, insertIndex).concat(addedTasks, project.tasks.slice(insertIndex)),
     dependencies: options.isLinkedToPrevious
-      ? project.dependencies.concat(createChain(anchor, addedTasks, options.createId))
+      ? project.dependencies.concat(createChain(predecessor, addedTasks, options.createId))
       : project.dependencies,
   };
+  const addedIds = addedTasks.map(({ id }) => id);
+  return options.isNested ? indentTasks(editedProject, addedIds) : editedProject;
 }

@@ -58,8 +58,11 @@ export function planIndent(project: Project, taskIds: readonly string[]): Indent
   };
 }
 
-/** Returns what the new summaries of `plan` would lose. The user confirms an indent that loses anything. */
-export function getIndentLosses(project: Project, { newSummaries, parentLinks }: IndentPlan): IndentLoss[] {
+/** Returns what `newSummaries` would lose. The user confirms an indent that loses anything. */
+export function getIndentLosses(
+  project: Project,
+  { newSummaries, parentLinks }: Omit<IndentPlan, 'parentIds'>,
+): IndentLoss[] {
   const summaryIds = new Set(newSummaries.map(({ id }) => id));
   const removedLinks = new Set(parentLinks);
   const losses: IndentLoss[] = [];
