@@ -96,6 +96,28 @@ test('a new constraint starts on the task’s own date', async () => {
   expect(app.getProject().tasks[1]).toMatchObject({ constraintType: 'MFO', constraintDate: '2027-01-08' });
 });
 
+test('a new finish constraint starts on the finish that an unsaved duration gives', async () => {
+  const app = await openEditor(LINKED_PLAN, 'Pour');
+  await typeText('Duration', '4d');
+
+  await press(/^Constraint,/);
+  await press('Must finish on');
+  await press('Save');
+
+  expect(app.getProject().tasks[1].constraintDate).toBe('2027-01-12');
+});
+
+test('retyping 100% keeps the saved actual finish', async () => {
+  const dig = { durationDays: 3, percentComplete: 100, actualStart: '2027-01-04', actualFinish: '2027-01-06' };
+  const app = await openEditor(buildProject({ statusDate: '2027-01-20', tasks: { Dig: dig } }), 'Dig');
+
+  await typeText('Complete', '10');
+  await typeText('Complete', '100');
+  await press('Save');
+
+  expect(app.getProject().tasks[0].actualFinish).toBe('2027-01-06');
+});
+
 test('100% fills the actual dates from the status date', async () => {
   const app = await openEditor({ ...LINKED_PLAN, statusDate: '2027-01-07' }, 'Dig');
 

@@ -2,8 +2,6 @@ import { useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { describeFinishVariance, getFinishVarianceDays } from '@/lib/analysis/baseline-variance';
-import { getTaskIndex } from '@/lib/model/outline';
-import { getSchedule } from '@/lib/schedule/calculate-schedule';
 import { getFirstDriverStep } from '@/lib/schedule/explain/driver-chain';
 import { describeDriverStep } from '@/lib/schedule/explain/driver-sentences';
 import { describeFloat } from '@/lib/schedule/explain/float-sentences';
@@ -19,12 +17,11 @@ import type { TaskForm } from './use-task-form';
 
 /** The dates that the unsaved fields would give, with their cause, float and baseline variance. */
 export function DatesCard({ preview }: Pick<TaskForm, 'preview'>): ReactNode {
-  const { project, taskId, isValid } = preview;
+  const { project, node, isValid } = preview;
   const format = useDisplayFormat();
   const actions = useTaskActions();
   const [isWhyOpen, setIsWhyOpen] = useState(false);
 
-  const node = getSchedule(project).tasks[getTaskIndex(project, taskId)];
   const dates = format.formatDayRange(node.startDay, node.finishDay);
   const sentence = describeDriverStep(project, getFirstDriverStep(node), format);
   const floatText = node.totalFloatMinutes === 0 ? 'No float' : describeFloat(project, node);
@@ -69,7 +66,7 @@ export function DatesCard({ preview }: Pick<TaskForm, 'preview'>): ReactNode {
       {isWhyOpen && (
         <WhySheet
           project={project}
-          taskId={taskId}
+          taskId={node.task.id}
           onSelectTask={actions.openEditor}
           onClose={() => setIsWhyOpen(false)}
         />

@@ -25,6 +25,7 @@ interface ScheduleFieldsProps {
 
 export function ScheduleFields({ node, form }: ScheduleFieldsProps): ReactNode {
   const { values, fieldErrors, changeSchedule } = form;
+  const { startDay, finishDay } = form.preview.node;
   const project = useProject();
   const constraintTypes = node.isSummary ? SUMMARY_CONSTRAINT_TYPES : CONSTRAINT_TYPES;
   const isMilestone =
@@ -33,7 +34,7 @@ export function ScheduleFields({ node, form }: ScheduleFieldsProps): ReactNode {
 
   function changeConstraintType(constraintType: ConstraintType): void {
     // A new constraint starts on the task's own date, so choosing it moves nothing.
-    const ownDate = toIsoDate(isFinishConstraint(constraintType) ? node.finishDay : node.startDay);
+    const ownDate = toIsoDate(isFinishConstraint(constraintType) ? finishDay : startDay);
     const isDateKept = isFinishConstraint(constraintType) === isFinishConstraint(values.constraintType);
     const constraintDate = (isDateKept ? values.constraintDate : null) ?? ownDate;
     changeSchedule({ constraintType, constraintDate: isDatedConstraint(constraintType) ? constraintDate : null });
@@ -81,7 +82,7 @@ export function ScheduleFields({ node, form }: ScheduleFieldsProps): ReactNode {
         title="Deadline"
         icon="flag-outline"
         value={values.deadline}
-        initialDate={toIsoDate(node.finishDay)}
+        initialDate={toIsoDate(finishDay)}
         error={fieldErrors.deadline}
         onChange={(deadline) => changeSchedule({ deadline })}
         onClear={() => changeSchedule({ deadline: null })}

@@ -5,8 +5,11 @@ import type { FieldErrors } from '@/lib/edits/edit-error';
 import { applyProgressChange, getProgressContext, type ProgressChange } from '@/lib/edits/progress';
 import { tryEdit } from '@/lib/edits/try-edit';
 import { updateTask, type TaskChanges } from '@/lib/edits/update-task';
+import { getTaskIndex } from '@/lib/model/outline';
 import { nameSchema } from '@/lib/model/record-schemas';
 import type { Project, Task } from '@/lib/model/types';
+import { getSchedule } from '@/lib/schedule/calculate-schedule';
+import type { ScheduledTask } from '@/lib/schedule/types';
 import { useServices } from '@/services/services-context';
 import { useToday } from '@/state/hooks';
 import { useProject } from '@/state/project-context';
@@ -27,7 +30,7 @@ export interface TaskForm {
   changeSchedule(changes: ScheduleChanges): void;
   changeProgress(change: ProgressChange): void;
   /** The project and the task in it that the unsaved fields would give; the saved ones while a field is invalid. */
-  preview: { project: Project; taskId: string; isValid: boolean };
+  preview: { project: Project; node: ScheduledTask; isValid: boolean };
   fieldErrors: FieldErrors;
   /** A refusal that belongs to no field, such as a date past the last supported year. */
   formError: string | undefined;
@@ -54,6 +57,9 @@ export function useTaskForm(task: Task, onClosing: () => void): TaskForm {
   );
   const values = { ...task, ...textChanges, ...scheduleChanges };
   const isBecomingSummary = values.type === 'summary' && task.type !== 'summary';
+  const previewProject = result.ok ? result.project : project;
+  const previewTaskId = result.ok && isBecomingSummary ? PREVIEW_CHILD_ID : task.id;
+  const previewNode = getSchedule(previewProject).tasks[getTaskIndex(previewProject, previewTaskId)];
   const isNameValid = nameSchema.safeParse(values.name.trim()).success;
   const scheduleErrors = result.ok ? {} : result.error.fieldErrors;
   const hasChanges =
@@ -71,14 +77,14 @@ export function useTaskForm(task: Task, onClosing: () => void): TaskForm {
       setTextChanges((currentChanges) => ({ ...currentChanges, ...changes }));
     },
     changeProgress(change) {
-      const fields = values.type === 'milestone' ? { ...values, durationDays: 0 } : values;
+      const fields = { ...values, durationDays: values.type === 'milestone' ? 0 : values.durationDays };
+      // Retyping "100" passes through "1" and "10", which clear actualFinish; the saved date must survive that.
+      if (change.kind === 'percent' && fields.actualFinish === null) fields.actualFinish = task.actualFinish;
       const context = getProgressContext(project, task.id, today);
       const { percentComplete, actualStart, actualFinish } = applyProgressChange(fields, change, context);
       changeSchedule({ percentComplete, actualStart, actualFinish });
     },
-    preview: result.ok
-      ? { project: result.project, taskId: isBecomingSummary ? PREVIEW_CHILD_ID : task.id, isValid: true }
-      : { project, taskId: task.id, isValid: false },
+    preview: { project: previewProject, node: previewNode, isValid: result.ok },
     fieldErrors: { ...scheduleErrors, name: isNameValid ? undefined : saveErrors.name },
     formError: result.ok || Object.keys(scheduleErrors).length > 0 ? undefined : result.error.message,
     saveErrors,
