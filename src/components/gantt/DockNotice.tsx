@@ -1,11 +1,11 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { spacing, type ColorName } from '@/theme';
 
 import { AppText } from '../common/AppText';
-import { Card } from '../common/Card';
 import { Icon, type IconName } from '../common/Icon';
+import { DockCard } from '../task-actions/DockCard';
 
 interface DockNoticeProps {
   icon: IconName;
@@ -18,26 +18,27 @@ interface DockNoticeProps {
 
 /** A card over the bottom of the chart that says what the current gesture does. */
 export function DockNotice({ icon, iconColor, title, detail, children }: DockNoticeProps): ReactNode {
+  // iOS has no live regions.
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(`${title}. ${detail}`);
+  }, [title, detail]);
   return (
-    <View style={styles.frame}>
-      <Card variant="floating" style={styles.card}>
-        <Icon name={icon} size={24} color={iconColor} />
-        <View aria-live="polite" style={styles.texts}>
-          <AppText variant="bodyStrong" numberOfLines={2} isCompact>
-            {title}
-          </AppText>
-          <AppText variant="caption" color="textSecondary" numberOfLines={3} isCompact>
-            {detail}
-          </AppText>
-        </View>
-        {children}
-      </Card>
-    </View>
+    <DockCard style={styles.card}>
+      <Icon name={icon} size={24} color={iconColor} />
+      <View style={styles.texts}>
+        <AppText variant="bodyStrong" numberOfLines={2} isCompact>
+          {title}
+        </AppText>
+        <AppText variant="caption" color="textSecondary" numberOfLines={3} isCompact>
+          {detail}
+        </AppText>
+      </View>
+      {children}
+    </DockCard>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { width: '100%', maxWidth: 480, alignSelf: 'center', padding: 10, pointerEvents: 'box-none' },
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: 14, paddingVertical: 10 },
   texts: { flex: 1 },
 });

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 
 import { getTask } from '@/lib/model/outline';
-import { radii, sizes, spacing } from '@/theme';
+import { radii, spacing } from '@/theme';
 
 import { Button } from '../common/Button';
 import { Icon } from '../common/Icon';
@@ -48,27 +48,15 @@ export function GanttDock({ gantt: { project, selection } }: { gantt: Gantt }): 
       );
     case 'task':
       return (
-        <View style={styles.cardFrame}>
-          <TaskActionCard
-            taskId={mode.taskId}
-            onSelectTask={(taskId) => (taskId === null ? leaveMode() : showTask(taskId))}
-            onAddBelow={() => setMode({ ...mode, kind: 'compose' })}
-            onStartLink={() => setMode({ ...mode, kind: 'link' })}
-            onStartMultiSelect={() => setMode({ kind: 'multiple', taskIds: [mode.taskId] })}
-            isChainShown={query.chainTaskId !== null}
-            onShowChainChange={(isShown) => updateQuery({ chainTaskId: isShown ? mode.taskId : null })}
-          />
-          <Pressable
-            role="button"
-            aria-label="Deselect"
-            onPress={leaveMode}
-            style={({ pressed }) => [styles.deselectButton, pressed && styles.pressed]}
-          >
-            <View style={styles.deselectFace}>
-              <Icon name="close" size={15} color="textSecondary" />
-            </View>
-          </Pressable>
-        </View>
+        <TaskActionCard
+          taskId={mode.taskId}
+          onSelectTask={(taskId) => (taskId === null ? leaveMode() : showTask(taskId))}
+          onAddBelow={() => setMode({ ...mode, kind: 'compose' })}
+          onStartLink={() => setMode({ ...mode, kind: 'link' })}
+          onStartMultiSelect={() => setMode({ kind: 'multiple', taskIds: [mode.taskId] })}
+          isChainShown={query.chainTaskId !== null}
+          onShowChainChange={(isShown) => updateQuery({ chainTaskId: isShown ? mode.taskId : null })}
+        />
       );
   }
 }
@@ -86,26 +74,6 @@ const useStyles = createThemedStyles((colors) =>
       borderRadius: radii.full,
       backgroundColor: colors.accent,
       boxShadow: `0 3px 12px ${colors.shadow}`,
-    },
-    cardFrame: { width: '100%', maxWidth: 480, alignSelf: 'center', paddingTop: 14, pointerEvents: 'box-none' },
-    deselectButton: {
-      position: 'absolute',
-      top: 0,
-      right: 0,
-      width: sizes.touchTarget,
-      height: sizes.touchTarget,
-      alignItems: 'center',
-      justifyContent: 'center',
-    },
-    deselectFace: {
-      width: 26,
-      height: 26,
-      alignItems: 'center',
-      justifyContent: 'center',
-      borderRadius: radii.full,
-      borderWidth: 1,
-      borderColor: colors.separator,
-      backgroundColor: colors.surfaceRaised,
     },
     pressed: { opacity: 0.7 },
   }),

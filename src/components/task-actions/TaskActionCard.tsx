@@ -47,6 +47,7 @@ export function TaskActionCard(props: TaskActionCardProps): ReactNode {
   return (
     <>
       <ActionBar
+        onDeselect={() => onSelectTask(null)}
         actions={[
           { label: 'Add below', icon: 'add-circle-outline', onPress: onAddBelow },
           { label: 'Link', icon: 'link-outline', isDisabled: project.tasks.length < 2, onPress: onStartLink },
@@ -73,7 +74,7 @@ export function TaskActionCard(props: TaskActionCardProps): ReactNode {
           style={({ pressed }) => [styles.heading, pressed && styles.pressed]}
         >
           <View style={styles.texts}>
-            <AppText variant="bodyStrong" numberOfLines={1} isCompact>
+            <AppText variant="bodyStrong" numberOfLines={2} isCompact>
               {name}
             </AppText>
             <AppText variant="caption" color="textSecondary" numberOfLines={2} isCompact>

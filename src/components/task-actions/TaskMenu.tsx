@@ -57,7 +57,7 @@ export function TaskMenu({ node, onShowWhy, onSelectTask, onStartMultiSelect, on
         icon="copy-outline"
         onPress={closeAndRun(() => onSelectTask(actions.duplicate(id) ?? id))}
       />
-      <ListRow title="Select several" icon="checkmark-done-outline" onPress={closeAndRun(onStartMultiSelect)} />
+      <ListRow title="Select several tasks" icon="checkmark-done-outline" onPress={closeAndRun(onStartMultiSelect)} />
       <ListRow
         title="Delete"
         titleColor="red"

@@ -1,5 +1,5 @@
-import { useCallback, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { canReorderTask } from '@/lib/edits/reorder-task';
 import { getWbsCodes } from '@/lib/model/outline';
@@ -11,8 +11,6 @@ import { useDisplayFormat } from '@/state/hooks';
 import type { IconName } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 import { ListRow, type ListRowProps } from '../common/ListRow';
-import { Notice } from '../common/Notice';
-import type { ToastContent } from '../feedback/Toast';
 import { useTaskActions } from './use-task-actions';
 
 interface StepRowProps extends Pick<ListRowProps, 'title' | 'icon' | 'value'> {
@@ -40,13 +38,7 @@ export function countStepRows(task: Task): number {
 export function TaskStepRows({ project, node }: { project: Project; node: ScheduledTask }): ReactNode {
   const { task } = node;
   const format = useDisplayFormat();
-  const [notice, setNotice] = useState<ToastContent | null>(null);
-  // The rows show each step's result, so only a refusal or a side effect needs words, and those belong beside them.
-  const showMessage = useCallback((content: ToastContent) => {
-    AccessibilityInfo.announceForAccessibility([content.message, content.detail].filter(Boolean).join('. '));
-    setNotice(content.isError || content.detail ? content : null);
-  }, []);
-  const actions = useTaskActions(showMessage);
+  const actions = useTaskActions();
 
   return (
     <>
@@ -88,9 +80,6 @@ export function TaskStepRows({ project, node }: { project: Project; node: Schedu
           onPress: () => actions.reorder(task.id, direction),
         }))}
       />
-      {notice !== null && (
-        <Notice tone="amber" icon="information-circle" title={notice.message} message={notice.detail ?? undefined} />
-      )}
     </>
   );
 }

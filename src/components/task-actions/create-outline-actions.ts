@@ -61,7 +61,7 @@ export function createOutlineActions(context: ActionContext): OutlineActions {
       return applyEdit(
         `link ${names}`,
         (project) => linkTasksInSequence(project, taskIds, createId),
-        `Linked ${names} in sequence`,
+        `Linked ${names} in order`,
       ).ok;
     },
     outdent: (taskIds) => applyEdit(`outdent ${getNames(taskIds)}`, (project) => outdentTasks(project, taskIds)).ok,

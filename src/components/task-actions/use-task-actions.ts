@@ -6,7 +6,6 @@ import { useDisplayFormat } from '@/state/hooks';
 import { useStores } from '@/state/stores-context';
 
 import { useConfirm } from '../feedback/ConfirmProvider';
-import type { ToastContent } from '../feedback/Toast';
 import { useToast } from '../feedback/ToastProvider';
 import { useApplyEdit } from '../feedback/use-apply-edit';
 import { openProjectScreen } from '../navigation/project-routes';
@@ -21,16 +20,14 @@ export interface TaskActions extends DateActions, OutlineActions {
 
 /**
  * Returns the edits that gestures, buttons and screen-reader actions share, each with its undo label, confirmation,
- * haptic and message. The object keeps its identity when the project changes. Messages go to a toast,
- * or to `onMessage`, which must be stable.
+ * haptic and message. The object keeps its identity when the project changes.
  */
-export function useTaskActions(onMessage?: (content: ToastContent) => void): TaskActions {
+export function useTaskActions(): TaskActions {
   const { openProject } = useStores();
   const { createId, haptics } = useServices();
   const applyEdit = useApplyEdit();
   const confirm = useConfirm();
   const showToast = useToast();
-  const showMessage = onMessage ?? showToast;
   const format = useDisplayFormat();
 
   return useMemo(() => {
@@ -41,7 +38,7 @@ export function useTaskActions(onMessage?: (content: ToastContent) => void): Tas
     }
 
     function showUndoMessage(message: string, detail?: string): void {
-      showMessage({ message, detail, action: { label: 'Undo', onPress: openProject.getState().undo } });
+      showToast({ message, detail, action: { label: 'Undo', onPress: openProject.getState().undo } });
     }
 
     const context: ActionContext = {
@@ -52,13 +49,8 @@ export function useTaskActions(onMessage?: (content: ToastContent) => void): Tas
       showUndoMessage,
       applyEdit(label, edit, successMessage) {
         const project = getProject();
-        const result = applyEdit(label, edit, { isErrorShownInline: true });
-        if (!result.ok) {
-          showMessage({ message: result.error.message, detail: result.error.detail, isError: true });
-        } else if (result.project !== project) {
-          haptics.playSelection();
-          if (successMessage !== undefined) showUndoMessage(successMessage);
-        }
+        const result = applyEdit(label, edit, { successMessage });
+        if (result.ok && result.project !== project) haptics.playSelection();
         return result;
       },
     };
@@ -68,5 +60,5 @@ export function useTaskActions(onMessage?: (content: ToastContent) => void): Tas
       openEditor: (taskId) => openProjectScreen(getProject().id, `task/${taskId}`),
       openProgress: (taskId) => openProjectScreen(getProject().id, `progress/${taskId}`),
     };
-  }, [openProject, createId, haptics, applyEdit, confirm, showMessage, format]);
+  }, [openProject, createId, haptics, applyEdit, confirm, showToast, format]);
 }
