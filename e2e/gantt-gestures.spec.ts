@@ -4,14 +4,14 @@ import { buildFiveYearProject } from '@test/builders/gantt-projects';
 
 import { DAY_WIDTHS } from '@/lib/gantt/time-scale';
 
-import { getBar, getRow, selectZoom } from './support/gantt';
+import { getBar, getRow, selectZoom, tapButton } from './support/gantt';
 import { openProject } from './support/open-app';
 import { connectTouchScreen, getCenter, type Point } from './support/touch';
 
 const PLAN = buildProject({ tasks: { Dig: 3, Pour: 2, Fence: 4, Garden: 90 }, dependencies: [['Dig', 'Pour']] });
 const LIST_WIDTH = 164;
 /** A drag counts from the point at which it is recognized, a few points after the touch. */
-const ACTIVATION_SLACK = 10;
+const ACTIVATION_DISTANCE = 10;
 
 async function dragBy(page: Page, start: Point, offset: Point, { isHeld = false } = {}) {
   const touch = await connectTouchScreen(page);
@@ -28,9 +28,14 @@ async function selectAtDayZoom(page: Page, taskName: string): Promise<void> {
   await page.getByTestId('bar-move-target').tap({ trial: true });
 }
 
+async function getBottom(locator: Locator): Promise<number> {
+  const { y, height } = (await locator.boundingBox())!;
+  return y + height;
+}
+
 const getLeft = async (locator: Locator) => (await locator.boundingBox())!.x;
 const getDragOffset = (dayCount: number) => ({
-  x: dayCount * DAY_WIDTHS.day + Math.sign(dayCount) * ACTIVATION_SLACK,
+  x: dayCount * DAY_WIDTHS.day + Math.sign(dayCount) * ACTIVATION_DISTANCE,
   y: 0,
 });
 
@@ -185,5 +190,17 @@ test('selecting a row at the bottom scrolls it clear of the action card', async 
   await row.tap({ position: { x: 80, y: 20 } });
 
   const cardTop = (await page.getByRole('button', { name: 'Edit Task 14' }).boundingBox())!.y;
-  await expect.poll(async () => (await row.boundingBox())!.y + 44).toBeLessThanOrEqual(cardTop);
+  await expect.poll(() => getBottom(row)).toBeLessThanOrEqual(cardTop);
+});
+
+test('the toast about an edit leaves the edited row uncovered', async ({ page }) => {
+  await openProject(page, buildFiveYearProject(2000), 'gantt');
+  await getRow(page, 'Task 14').tap({ position: { x: 80, y: 20 } });
+
+  await tapButton(page, 'More');
+  await tapButton(page, 'Duplicate');
+
+  await expect(page.getByRole('button', { name: 'Edit Task 14 copy' })).toBeVisible();
+  const toastTop = (await page.getByTestId('toast').boundingBox())!.y;
+  await expect.poll(() => getBottom(getRow(page, 'Task 14 copy'))).toBeLessThanOrEqual(toastTop);
 });

@@ -1,7 +1,6 @@
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/common/IconButton';
 import { Screen } from '@/components/common/Screen';
@@ -17,7 +16,6 @@ import { useFollowSelection } from '@/components/gantt/use-follow-selection';
 import { useGantt } from '@/components/gantt/use-gantt';
 import { useStableCallback } from '@/components/gantt/use-stable-callback';
 import { ProjectHeader } from '@/components/navigation/ProjectHeader';
-import { useIsPhoneLandscape } from '@/components/navigation/use-is-phone-landscape';
 import { TaskComposer } from '@/components/task-actions/TaskComposer';
 import { spacing } from '@/theme';
 
@@ -48,9 +46,6 @@ export function GanttScreen(): ReactNode {
   const { mode } = selection;
   const isComposing = mode.kind === 'compose';
   const leaveMode = useStableCallback(selection.leaveMode);
-  // Landscape hides the tab bar, which otherwise covers the bottom inset.
-  const { bottom } = useSafeAreaInsets();
-  const bottomInset = useIsPhoneLandscape() ? bottom : 0;
 
   useFollowSelection(gantt);
   useTaskIdParameter(selection.showTask);
@@ -77,7 +72,7 @@ export function GanttScreen(): ReactNode {
       return <NoTasksState onAddTask={isComposing ? undefined : startComposing} />;
     }
     if (rows.rowList.rows.length === 0) return <NoResultsState />;
-    return <GanttChart gantt={gantt} bottomInset={bottomInset} onDockHeightChange={setDockHeight} />;
+    return <GanttChart gantt={gantt} bottomInset={0} onDockHeightChange={setDockHeight} />;
   }
 
   return (
@@ -88,12 +83,9 @@ export function GanttScreen(): ReactNode {
         </View>
       )}
       {hasTasks && <QueryChips project={project} isSearchOpen={isSearchOpen} />}
-      {renderBody()}
+      <View style={styles.body}>{renderBody()}</View>
       {isComposing && (
-        <View
-          onLayout={({ nativeEvent }) => setComposerHeight(nativeEvent.layout.height)}
-          style={{ paddingBottom: bottomInset }}
-        >
+        <View onLayout={({ nativeEvent }) => setComposerHeight(nativeEvent.layout.height)}>
           <TaskComposer
             afterTaskId={mode.taskId}
             onAdded={(taskId) => selection.showTask(taskId, 'compose')}
@@ -107,4 +99,6 @@ export function GanttScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   toolbar: { marginTop: -spacing.xs, paddingBottom: spacing.xs },
+  // Under a keyboard the whole body gives way to the composer, its date header included.
+  body: { flex: 1, overflow: 'hidden' },
 });

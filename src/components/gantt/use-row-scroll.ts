@@ -6,6 +6,9 @@ import type { GanttRow } from '@/lib/gantt/rows';
 
 /** How far down the list a distant row lands, from 0 to 1. */
 const JUMP_POSITION = 0.25;
+/** The toast about an edit appears just above the docked card, where it must not cover the edited row. */
+const TOAST_CLEARANCE = 96;
+const MAX_CLEARANCE_RATIO = 0.25;
 
 /** The vertical position of the list of rows. */
 export interface RowScroll {
@@ -17,7 +20,7 @@ export interface RowScroll {
   /** Returns the y of a row's top edge in the list's frame. */
   getRowTop(rowIndex: number): number;
   scrollToTop(): void;
-  /** Scrolls as little as it can to show the row clear of the docked card, as soon as the list can scroll. */
+  /** Scrolls as little as it can to show the row clear of the docked card and a toast, as soon as the list can scroll. */
   revealRow(rowIndex: number): void;
 }
 
@@ -36,7 +39,8 @@ export function useRowScroll(rowHeight: number, dockHeight: number): RowScroll {
     pendingRowIndexRef.current = canScroll ? null : rowIndex;
     if (!canScroll) return;
     const y = getRowY(rowIndex);
-    const offset = clamp(getOffset(), y + rowHeight - visibleHeight, y);
+    const clearance = Math.min(TOAST_CLEARANCE, visibleHeight * MAX_CLEARANCE_RATIO);
+    const offset = clamp(getOffset(), y + rowHeight + clearance - visibleHeight, y);
     const distance = Math.abs(offset - getOffset());
     // Animating across a long plan would render every row on the way.
     if (distance > listHeight) void listRef.current?.scrollToIndex({ index: rowIndex, viewPosition: JUMP_POSITION });

@@ -58,6 +58,7 @@ export function QueryChips({ project, isSearchOpen }: QueryChipsProps): ReactNod
     <View style={styles.row}>
       <ScrollView
         horizontal
+        scrollsToTop={false}
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.chips}
