@@ -13,7 +13,7 @@ import { Header } from '../common/Header';
 import { Screen, ScreenScrollView } from '../common/Screen';
 import { useRecordEditor } from '../navigation/use-record-editor';
 import { DependencyForm } from './DependencyForm';
-import { getOppositeEnd, type LinkEnd } from './link-text';
+import { getOppositeEnd, LINK_END_FIELDS, type LinkEnd } from './link-text';
 import { TaskPickerPage } from './TaskPickerPage';
 
 interface DependencyEditorProps {
@@ -39,17 +39,17 @@ export function DependencyEditor({ initialDependency, isNew, onClosing }: Depend
   const hasChanges = result.ok ? result.project !== project : dependency !== initialDependency;
   const { applyAndClose } = useRecordEditor(hasChanges, onClosing);
 
-  function getNames({ predecessorId, successorId }: Dependency): string {
+  function describeEnds({ predecessorId, successorId }: Dependency): string {
     return `${getTask(project, predecessorId).name} to ${getTask(project, successorId).name}`;
   }
 
   function saveLink(): void {
-    const label = `${isNew ? 'link' : 'edit link'} ${getNames(dependency)}`;
+    const label = `${isNew ? 'link' : 'edit link'} ${describeEnds(dependency)}`;
     applyAndClose(label, createSaveEdit(dependency, isNew));
   }
 
   function removeLink(): void {
-    const names = getNames(initialDependency);
+    const names = describeEnds(initialDependency);
     applyAndClose(
       `unlink ${names}`,
       (savedProject) => removeDependency(savedProject, dependency.id),
@@ -65,11 +65,12 @@ export function DependencyEditor({ initialDependency, isNew, onClosing }: Depend
     return (
       <TaskPickerPage
         end={pickedEnd}
-        fixedTaskId={dependency[`${getOppositeEnd(pickedEnd)}Id`]}
+        fixedTaskId={dependency[LINK_END_FIELDS[getOppositeEnd(pickedEnd)]]}
         dependencyId={dependency.id}
         onCancel={() => setPickedEnd(null)}
         onPick={(taskId) => {
-          changeFields({ [`${pickedEnd}Id`]: taskId });
+          const pickedField = LINK_END_FIELDS[pickedEnd];
+          changeFields({ [pickedField]: taskId });
           setPickedEnd(null);
         }}
       />

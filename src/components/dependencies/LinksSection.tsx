@@ -9,7 +9,7 @@ import { ListRow } from '../common/ListRow';
 import { PagedRows } from '../common/PagedRows';
 import { SectionHeader } from '../common/SectionHeader';
 import { openProjectScreen } from '../navigation/project-routes';
-import { describeDependency, formatTaskTitle, getOppositeEnd, type LinkEnd } from './link-text';
+import { describeDependency, formatTaskTitle, getOppositeEnd, LINK_END_FIELDS, type LinkEnd } from './link-text';
 
 interface LinksSectionProps {
   taskId: string;
@@ -20,8 +20,8 @@ interface LinksSectionProps {
 /** A task's predecessors or successors, each of which opens its link. */
 export function LinksSection({ taskId, otherEnd }: LinksSectionProps): ReactNode {
   const project = useProject();
-  const ownField = `${getOppositeEnd(otherEnd)}Id` as const;
-  const otherField = `${otherEnd}Id` as const;
+  const ownField = LINK_END_FIELDS[getOppositeEnd(otherEnd)];
+  const otherField = LINK_END_FIELDS[otherEnd];
   const dependencies = useMemo(
     () =>
       project.dependencies

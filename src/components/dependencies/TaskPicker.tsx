@@ -20,10 +20,10 @@ import type { IconName } from '../common/Icon';
 import { ListRow } from '../common/ListRow';
 import { SearchField } from '../common/SearchField';
 import { goBack } from '../navigation/go-back';
-import { formatTaskTitle, getOppositeEnd, type LinkEnd } from './link-text';
+import { formatTaskTitle, getOppositeEnd, LINK_END_FIELDS, type LinkEnd } from './link-text';
 
 const TYPE_ICONS: Record<TaskType, IconName> = {
-  task: 'tablet-landscape-outline',
+  task: 'document-text-outline',
   milestone: 'flag-outline',
   summary: 'folder-outline',
 };
@@ -52,9 +52,9 @@ export function TaskPicker({ end, fixedTaskId, dependencyId, onPick }: TaskPicke
     return getSchedule(project).tasks.filter(({ index, task }) => matches[index] && task.id !== fixedTaskId);
   }, [project, searchText, today, fixedTaskId]);
   const linkedTaskIds = useMemo(() => {
-    const fixedField = `${getOppositeEnd(end)}Id` as const;
+    const fixedField = LINK_END_FIELDS[getOppositeEnd(end)];
     const links = project.dependencies.filter((link) => link[fixedField] === fixedTaskId && link.id !== dependencyId);
-    return new Set(links.map((link) => link[`${end}Id`]));
+    return new Set(links.map((link) => link[LINK_END_FIELDS[end]]));
   }, [project, end, fixedTaskId, dependencyId]);
 
   if (project.tasks.length < 2) {

@@ -5,6 +5,8 @@ import { formatDays } from '@/lib/text/quantities';
 
 export type LinkEnd = 'predecessor' | 'successor';
 
+export const LINK_END_FIELDS = { predecessor: 'predecessorId', successor: 'successorId' } as const;
+
 export function getOppositeEnd(end: LinkEnd): LinkEnd {
   return end === 'predecessor' ? 'successor' : 'predecessor';
 }
