@@ -1,64 +1,16 @@
 import { test } from '@playwright/test';
 import { buildProject } from '@test/builders/build-project';
-
-import { saveBaseline } from '@/lib/edits/baseline';
-import { setTaskDuration } from '@/lib/edits/task-dates';
+import { buildFiveYearProject } from '@test/builders/gantt-projects';
 
 import { getRow, tapButton } from '../../../e2e/support/gantt';
 import { openProject } from '../../../e2e/support/open-app';
 import { captureScreen } from '../capture';
+import { openFitOutProject } from '../fit-out-project';
 
-const TODAY = '2027-03-10';
 const LONG_NAME = 'Second fix of the mechanical, electrical and public health services on levels 3 to 7 基础施工';
-const BASE_PLAN = buildProject({
-  name: 'Harbour Street fit-out',
-  start: '2027-03-01',
-  tasks: {
-    'Strip-out': {
-      children: {
-        'Remove ceilings': {
-          durationDays: 2,
-          percentComplete: 100,
-          actualStart: '2027-03-01',
-          actualFinish: '2027-03-02',
-        },
-        'Clear partitions': 3,
-      },
-    },
-    Services: {
-      children: { Electrical: { name: 'Electrical first fix', durationDays: 3 }, Plumbing: 4, Inspection: 0 },
-    },
-    Interior: {
-      children: {
-        Plasterboard: 5,
-        Skim: 4,
-        Long: {
-          name: LONG_NAME,
-          durationDays: 1.5,
-          constraintType: 'SNET',
-          constraintDate: '2027-03-15',
-          deadline: '2027-03-26',
-          levelingDelayDays: 2,
-        },
-      },
-    },
-  },
-  dependencies: [
-    ['Remove ceilings', 'Clear partitions'],
-    ['Clear partitions', 'Electrical'],
-    ['Clear partitions', 'Plumbing'],
-    ['Electrical', 'Inspection'],
-    ['Inspection', 'Plasterboard'],
-    ['Plasterboard', 'Skim'],
-    ['Plumbing', 'Long', 'SS', 2],
-  ],
-  resources: { Dryliners: { stdRate: 3500, maxUnits: 2 } },
-  assignments: [['Plasterboard', 'Dryliners', { units: 2 }]],
-});
-const PLAN = setTaskDuration(saveBaseline(BASE_PLAN, BASE_PLAN.createdAt), 'Electrical', 5);
 
 test('task editor', async ({ page }) => {
-  await openProject(page, PLAN, 'task/Plasterboard', TODAY);
+  await openFitOutProject(page, 'task/Plasterboard');
   await tapButton(page, 'Increase duration');
   await captureScreen(page, 'editor');
   await page.getByText('Why?').tap();
@@ -73,31 +25,64 @@ test('task editor', async ({ page }) => {
   await captureScreen(page, 'editor-errors');
 });
 
-for (const taskId of ['Long', 'Services', 'Inspection', 'deleted']) {
+for (const taskId of ['Services', 'Inspection', 'deleted']) {
   test(`task editor of ${taskId}`, async ({ page }) => {
-    await openProject(page, PLAN, `task/${taskId}`, TODAY);
+    await openFitOutProject(page, `task/${taskId}`);
     await captureScreen(page, `editor-${taskId.toLowerCase()}`);
   });
 }
 
+test('a long name with every schedule field', async ({ page }) => {
+  const constraint = { constraintType: 'SNET', constraintDate: '2027-01-11' } as const;
+  const task = { name: LONG_NAME, durationDays: 1.5, ...constraint, deadline: '2027-01-22', levelingDelayDays: 2 };
+  await openProject(page, buildProject({ tasks: { Long: task } }), 'gantt?taskId=Long');
+  await captureScreen(page, 'card-long');
+  await tapButton(page, `Edit ${LONG_NAME}`);
+  await captureScreen(page, 'editor-long');
+  await page.getByRole('button', { name: /^Constraint,/ }).tap();
+  await captureScreen(page, 'editor-constraint');
+});
+
+test('editors with 2,000 tasks', async ({ page }) => {
+  await openProject(page, buildFiveYearProject(2000), 'task/Task 900');
+  await captureScreen(page, 'editor-large');
+  await tapButton(page, 'Add predecessor');
+  await captureScreen(page, 'link-picker-large');
+});
+
+test('editors and composer @wide', async ({ page }) => {
+  await openFitOutProject(page, 'gantt?taskId=Plasterboard');
+  await tapButton(page, 'Add below');
+  await captureScreen(page, 'composer');
+  await tapButton(page, 'Stop adding');
+  await getRow(page, 'Plasterboard').tap();
+  await tapButton(page, 'More');
+  await captureScreen(page, 'card-menu');
+  await tapButton(page, 'Close sheet');
+  await tapButton(page, 'Edit Plasterboard');
+  await captureScreen(page, 'editor');
+  await page.getByRole('button', { name: /^2.3 Inspection/ }).tap();
+  await captureScreen(page, 'link');
+});
+
 test('new link', async ({ page }) => {
-  await openProject(page, PLAN, 'dependency?successorId=Plasterboard', TODAY);
+  await openFitOutProject(page, 'dependency?successorId=Plasterboard');
   await captureScreen(page, 'link-picker');
   await page.getByRole('textbox').fill('roof');
   await captureScreen(page, 'link-picker-no-results');
   await page.getByRole('textbox').fill('skim');
-  await page.getByRole('button', { name: /^3.2 Skim/ }).tap();
+  await page.getByRole('button', { name: /^3.3 Skim/ }).tap();
   await captureScreen(page, 'link-loop');
 });
 
 test('saved link', async ({ page }) => {
-  await openProject(page, PLAN, 'dependency?dependencyId=Inspection-Plasterboard-FS', TODAY);
+  await openFitOutProject(page, 'dependency?dependencyId=Inspection-Plasterboard-FS');
   await tapButton(page, 'Increase lag');
   await captureScreen(page, 'link');
 });
 
 test('action card', async ({ page }) => {
-  await openProject(page, PLAN, 'gantt?taskId=Plasterboard', TODAY);
+  await openFitOutProject(page, 'gantt?taskId=Plasterboard');
   await captureScreen(page, 'card');
   await tapButton(page, 'More');
   await captureScreen(page, 'card-menu');
@@ -108,23 +93,25 @@ test('action card', async ({ page }) => {
 });
 
 test('indent confirmation and multi-select', async ({ page }) => {
-  await openProject(page, PLAN, 'gantt?taskId=Skim', TODAY);
+  await openFitOutProject(page, 'gantt?taskId=Skim and dry');
   await tapButton(page, 'Indent');
   await captureScreen(page, 'card-indent-confirmation');
   await tapButton(page, 'Cancel');
   await tapButton(page, 'More');
-  await tapButton(page, 'Select several');
+  await tapButton(page, 'Select several tasks');
   await getRow(page, 'Plasterboard').tap();
   await captureScreen(page, 'multi-select');
 });
 
 test('composer', async ({ page }) => {
-  await openProject(page, buildProject({ start: TODAY }), 'gantt', TODAY);
+  await openProject(page, buildProject(), 'gantt');
   await tapButton(page, 'Add task');
   await captureScreen(page, 'composer-empty');
   await page.getByRole('textbox').fill('Shell\n  Walls 4d\n  Roof 2d\nPaint 3d');
   await captureScreen(page, 'composer-paste');
   await tapButton(page, 'Add');
+  await tapButton(page, 'Indent');
+  await captureScreen(page, 'composer-indented');
   await page.getByRole('textbox').fill('Snagging 4000d');
   await tapButton(page, 'Add');
   await captureScreen(page, 'composer-error');

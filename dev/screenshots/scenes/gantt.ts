@@ -1,89 +1,12 @@
-import { expect, test, type Locator, type Page } from '@playwright/test';
+import { expect, test, type Locator } from '@playwright/test';
 import { buildProject } from '@test/builders/build-project';
 import { buildFiveYearProject } from '@test/builders/gantt-projects';
-
-import { toIsoDate } from '@/lib/calendar/epoch-day';
-import type { Project } from '@/lib/model/types';
-import { getSchedule } from '@/lib/schedule/calculate-schedule';
 
 import { getBar, getRow, selectZoom, tapButton } from '../../../e2e/support/gantt';
 import { openProject } from '../../../e2e/support/open-app';
 import { connectTouchScreen, getCenter } from '../../../e2e/support/touch';
 import { captureScreen } from '../capture';
-
-function buildFitOut(): Project {
-  const project = buildProject({
-    name: 'Harbour Street fit-out',
-    start: '2027-03-01',
-    statusDate: '2027-03-10',
-    tasks: {
-      'Strip-out': {
-        children: {
-          'Remove ceilings': {
-            durationDays: 2,
-            percentComplete: 100,
-            actualStart: '2027-03-01',
-            actualFinish: '2027-03-02',
-          },
-          'Clear partitions': {
-            durationDays: 3,
-            percentComplete: 100,
-            actualStart: '2027-03-03',
-            actualFinish: '2027-03-05',
-          },
-        },
-      },
-      Services: {
-        children: {
-          'Electrical first fix': { durationDays: 5, percentComplete: 60, actualStart: '2027-03-08' },
-          'Plumbing first fix': { durationDays: 4, percentComplete: 50, actualStart: '2027-03-08' },
-          Inspection: 0,
-        },
-      },
-      Interior: {
-        children: {
-          'Order joinery': { durationDays: 3, deadline: '2027-03-17' },
-          Plasterboard: 5,
-          'Skim and dry': 4,
-          'Floor screed': 3,
-          Decoration: 6,
-        },
-      },
-      Handover: { children: { 'Fit joinery': 4, Snagging: 3, 'Keys to the client': 0 } },
-    },
-    dependencies: [
-      ['Remove ceilings', 'Clear partitions'],
-      ['Clear partitions', 'Electrical first fix'],
-      ['Clear partitions', 'Plumbing first fix'],
-      ['Electrical first fix', 'Inspection'],
-      ['Inspection', 'Plasterboard'],
-      ['Plasterboard', 'Skim and dry'],
-      ['Plasterboard', 'Floor screed'],
-      ['Skim and dry', 'Decoration'],
-      ['Decoration', 'Fit joinery'],
-      ['Fit joinery', 'Snagging'],
-      ['Snagging', 'Keys to the client'],
-    ],
-    resources: { Electricians: {}, Plumbers: {}, Plasterers: {} },
-    assignments: [
-      ['Electrical first fix', 'Electricians'],
-      ['Plumbing first fix', 'Plumbers'],
-      ['Plasterboard', 'Plasterers'],
-      ['Skim and dry', 'Plasterers'],
-    ],
-  });
-  const leaves = getSchedule(project).tasks.filter(({ isSummary }) => !isSummary);
-  const tasks = leaves.map(({ task, startDay, finishDay, isCritical }) => ({
-    taskId: task.id,
-    start: toIsoDate(startDay - (isCritical ? 3 : 0)),
-    finish: toIsoDate(finishDay - (isCritical ? 3 : 0)),
-    durationDays: task.durationDays,
-    cost: 0,
-  }));
-  return { ...project, baseline: { savedAt: project.createdAt, tasks } };
-}
-
-const openFitOut = (page: Page) => openProject(page, buildFitOut(), 'gantt', '2027-03-10');
+import { openFitOutProject } from '../fit-out-project';
 
 /** A tap on a sheet that is still rising would scroll the page to reach it. */
 async function tapInSheet(control: Locator): Promise<void> {
@@ -93,7 +16,7 @@ async function tapInSheet(control: Locator): Promise<void> {
 
 for (const tag of ['', ' @wide']) {
   test(`zoom levels${tag}`, async ({ page }) => {
-    await openFitOut(page);
+    await openFitOutProject(page);
     await captureScreen(page, 'gantt-week');
     await getRow(page, 'Electrical first fix').tap({ position: { x: 80, y: 20 } });
     await captureScreen(page, 'gantt-selected');
@@ -106,8 +29,8 @@ for (const tag of ['', ' @wide']) {
 }
 
 test('drag', async ({ page }) => {
-  await openProject(page, buildFitOut(), 'gantt?taskId=Plasterboard', '2027-03-10');
-  await page.waitForTimeout(800);
+  await openFitOutProject(page, 'gantt?taskId=Plasterboard');
+  await page.getByTestId('bar-move-target').tap({ trial: true });
   const touch = await connectTouchScreen(page);
   const { x, y } = await getCenter(page.getByTestId('bar-move-target'));
   await touch.press({ x, y });
@@ -118,7 +41,7 @@ test('drag', async ({ page }) => {
 });
 
 test('link', async ({ page }) => {
-  await openFitOut(page);
+  await openFitOutProject(page);
   const touch = await connectTouchScreen(page);
   const { x, y } = await getCenter(getBar(page, 'Plumbing first fix'));
   await touch.press({ x, y });
@@ -128,7 +51,7 @@ test('link', async ({ page }) => {
 });
 
 test('view options', async ({ page }) => {
-  await openFitOut(page);
+  await openFitOutProject(page);
   await tapButton(page, 'View options');
   await captureScreen(page, 'gantt-view-options');
   await tapInSheet(page.getByTestId('List'));
@@ -141,7 +64,7 @@ test('view options', async ({ page }) => {
 });
 
 test('filter, group and search', async ({ page }) => {
-  await openFitOut(page);
+  await openFitOutProject(page);
   await tapButton(page, 'Filter');
   await tapInSheet(page.getByRole('checkbox', { name: 'Incomplete' }));
   await captureScreen(page, 'gantt-filter');
@@ -155,22 +78,9 @@ test('filter, group and search', async ({ page }) => {
   await captureScreen(page, 'gantt-no-results');
 });
 
-test('several selected', async ({ page }) => {
-  await openFitOut(page);
-  await tapButton(page, 'View options');
-  await tapInSheet(page.getByRole('button', { name: 'Select several tasks' }));
-  await getRow(page, 'Clear partitions').tap();
-  await getRow(page, 'Electrical first fix').tap();
-  await captureScreen(page, 'gantt-several-selected');
-});
-
 test('empty', async ({ page }) => {
   await openProject(page, buildProject({ name: 'Warehouse move' }), 'gantt');
   await captureScreen(page, 'gantt-empty');
-  await tapButton(page, 'Add task');
-  await page.getByLabel('New task').fill('Pack the archive 3d\nHire vans 1d\nMove in 2d');
-  await tapButton(page, 'Add');
-  await captureScreen(page, 'gantt-first-tasks');
 });
 
 test('link types and long names', async ({ page }) => {
