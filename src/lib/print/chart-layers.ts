@@ -3,7 +3,8 @@ import { getRowShapes, type Shape } from '../gantt/chart-geometry';
 import { getHeaderTicks, TICK_PADDING, type HeaderTicks } from '../gantt/header-ticks';
 import { SHAPE_PAINTS } from '../gantt/shape-paints';
 import { buildLinePath } from '../gantt/svg-path';
-import { getNonWorkingSpans, getStatusLineX, getX } from '../gantt/time-scale';
+import { getNonWorkingSpans, getStatusLineX, getX, type TimeWindow } from '../gantt/time-scale';
+import { memoizeByReference } from '../memoize';
 import { getSchedule } from '../schedule/calculate-schedule';
 import { getReferenceDate } from '../schedule/reference-date';
 import {
@@ -49,10 +50,17 @@ function buildHeaderTexts({ major, minor, isMinorCentered }: HeaderTicks, chartL
   ];
 }
 
+/** The pages of one time window share their ticks. */
+const getTickLookup = memoizeByReference(({ options }: PrintLayout) =>
+  memoizeByReference((timeWindow: TimeWindow) =>
+    getHeaderTicks(timeWindow, { ...options, fontSize: HEADER_FONT_SIZE }),
+  ),
+);
+
 function buildGridLayer(layout: PrintLayout, { timeWindow, rowIndexes, rowsBottom }: PageContent): SceneLayer {
-  const { project, options, chartLeft, pageWidth } = layout;
+  const { project, chartLeft, pageWidth } = layout;
   const chartRight = pageWidth - PAGE_MARGIN;
-  const ticks = getHeaderTicks(timeWindow, { ...options, fontSize: HEADER_FONT_SIZE });
+  const ticks = getTickLookup(layout)(timeWindow);
   const shadedDays = getNonWorkingSpans(getSchedule(project).workingTime, timeWindow).map(({ startDay, endDay }) =>
     createRect(
       chartLeft + getX(timeWindow, startDay),
