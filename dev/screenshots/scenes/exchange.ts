@@ -32,7 +32,10 @@ const IMPORTED_FILES = {
   },
   'import-date-order': { name: 'plan.csv', content: 'Name,Start,Duration\nDig,03/02/2027,1\nPour,04/02/2027,1' },
   'import-encoding': { name: 'plan.csv', content: Buffer.from('Name;Duration\nPrüfung;2\nÜbergabe;1', 'latin1') },
-  'import-name-column': { name: 'plan.csv', content: 'Duration,Scope,Area\n2,Dig footings,North wing\n3,Pour slab,South wing' },
+  'import-name-column': {
+    name: 'plan.csv',
+    content: 'Duration,Scope,Area\n2,Dig footings,North wing\n3,Pour slab,South wing',
+  },
   'import-unreadable': {
     name: 'plan.xml',
     content: '<Project xmlns="http://schemas.microsoft.com/project"><Tasks><Task>',
