@@ -9,6 +9,7 @@ import { MissingRecord } from '@/components/navigation/MissingRecord';
 import { useShowProjectTab } from '@/components/navigation/project-routes';
 import { useHeldProject } from '@/components/navigation/use-held-project';
 import { PROGRESS_TITLE, ProgressEditor } from '@/components/progress/ProgressEditor';
+import { getTaskAssignments } from '@/lib/model/assignment-index';
 import { findTaskIndex } from '@/lib/model/outline';
 import { getSchedule } from '@/lib/schedule/calculate-schedule';
 import { ProjectContext } from '@/state/project-context';
@@ -34,9 +35,11 @@ export function ProgressScreen(): ReactNode {
       </Screen>
     );
   }
+  // The Undo of a toast can change the saved records under the form, which then starts again from them.
+  const formKey = JSON.stringify([node.task, getTaskAssignments(project, taskId)]);
   return (
     <ProjectContext value={project}>
-      <ProgressEditor key={taskId} node={node} onClosing={holdProject} />
+      <ProgressEditor key={formKey} node={node} onClosing={holdProject} />
     </ProjectContext>
   );
 }

@@ -1,6 +1,6 @@
 import { buildProject } from '@test/builders/build-project';
 import { advanceTime, renderProject } from '@test/support/render-app';
-import { answerDialog, pickDate, press, typeText } from '@test/support/user-actions';
+import { answerDialog, pickDate, press, pressText, typeText } from '@test/support/user-actions';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { getTask } from '@/lib/model/outline';
@@ -141,6 +141,16 @@ test('a refused save names the cost at fault', async () => {
   await press('Save');
 
   expect(screen.getByText('Check the actual cost of Skip')).toBeOnTheScreen();
+});
+
+test('an Undo while the form is open shows the restored progress', async () => {
+  await renderProject(PROJECT, 'overview', { today: TODAY });
+  await press('Mark Dig done');
+  await press(/^Dig,/);
+
+  await pressText('Undo');
+
+  expect(screen.getByLabelText('Actual finish, Not finished')).toBeOnTheScreen();
 });
 
 test('closing with changes asks first', async () => {
