@@ -4,6 +4,7 @@ import { press, selectSegment, typeText } from '@test/support/user-actions';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { countLeveledTasks } from '@/lib/edits/leveling';
+import * as leveler from '@/lib/schedule/leveling/level-project';
 
 const LOAD_PATH = 'resources?view=load';
 
@@ -77,6 +78,17 @@ test('a running preview can be cancelled and started again', async () => {
   await press('Try again');
 
   expect(screen.getByLabelText('Apply leveling')).toBeOnTheScreen();
+});
+
+test('a preview that fails says so', async () => {
+  jest.spyOn(leveler, 'levelProject').mockImplementationOnce(function* () {
+    yield 0;
+    throw new RangeError('Array buffer allocation failed');
+  });
+
+  await renderProject(buildOverloadedProject(), 'leveling');
+
+  expect(screen.getByText('This plan could not be leveled')).toBeOnTheScreen();
 });
 
 test('a plan with no overload has nothing to level', async () => {

@@ -3,6 +3,7 @@ import { buildProject, type ProjectSpec } from '@test/builders/build-project';
 
 import { openProject } from '../../../e2e/support/open-app';
 import { captureScreen } from '../capture';
+import { tapButton } from '../tap-button';
 
 const TODAY = '2027-03-10';
 const LONG_NAME = 'Mechanical, electrical and plumbing commissioning engineers 机电调试工程师';
@@ -76,10 +77,6 @@ function createLargeSpec(taskCount: number): ProjectSpec {
 
 async function openPlan(page: Page, path: string, spec = FIT_OUT): Promise<void> {
   await openProject(page, buildProject(spec), path, TODAY);
-}
-
-async function tapButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name }).last().tap();
 }
 
 test('resource list', async ({ page }) => {

@@ -4,6 +4,7 @@ import { buildProject, type ProjectSpec, type TaskSpec } from '@test/builders/bu
 
 import { openProject } from '../../../e2e/support/open-app';
 import { captureScreen } from '../capture';
+import { tapButton } from '../tap-button';
 
 const TODAY = '2027-03-10';
 const LONG_NAME =
@@ -97,10 +98,6 @@ const LARGE_PLAN = buildProject({
     ]),
   ),
 });
-
-async function tapButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name }).last().tap();
-}
 
 async function scrollToEnd(page: Page): Promise<void> {
   await page.mouse.move(10, 300);
