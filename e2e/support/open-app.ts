@@ -11,7 +11,7 @@ interface OpenAppOptions {
 }
 
 /** Writes to the database of dev/stand-ins/browser-storage.ts, from a page on which the app is not running. */
-async function storeProjects(page: Page, projects: Project[]): Promise<void> {
+export async function storeProjects(page: Page, projects: Project[]): Promise<void> {
   await page.route('**/blank', (route) => route.fulfill({ contentType: 'text/html', body: '' }));
   await page.goto('/blank');
   await page.evaluate(
