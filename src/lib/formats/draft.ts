@@ -82,7 +82,7 @@ export interface FileWarning {
   code: string;
   /** The headline, with the count: "3 tasks had their own calendar". */
   message: string;
-  /** The consequence: "They now follow the project calendar". */
+  /** The consequence: "The project calendar applies instead". */
   detail: string;
   count: number;
   /** The affected tasks, resources or cells. */

@@ -10,7 +10,7 @@ const READER_WARNINGS = {
   'resource-calendar': MSPDI_WARNINGS['resource-calendar'],
   'custom-field': MSPDI_WARNINGS['custom-field'],
   'scheduled-from-finish': MSPDI_WARNINGS['scheduled-from-finish'],
-  'resource-details': describeCount('resource', 'listed with notes or contact details', 'Those were left out'),
+  'resource-details': describeCount('resource', 'listed with notes or contact details', 'Those details were left out'),
   'earlier-baseline': describeCount('earlier baseline', 'left out', 'The latest baseline is kept'),
   'recurring-task': describeCount('task', 'set to repeat', 'Each occurrence is now a task of its own'),
   'overridden-cost': describeCount(

@@ -10,12 +10,8 @@ function createText(singular: string, plural: string, detail: string): WarningTe
 }
 
 const DIFFERENCE_TEXTS = {
-  'task-added': createText(
-    'task is only in the file',
-    'tasks are only in the file',
-    'Add them by hand if you need them',
-  ),
-  'task-removed': createText('task is only on this phone', 'tasks are only on this phone', 'They stay as they are'),
+  'task-added': createText('task is only in the file', 'tasks are only in the file', 'Add by hand what you need'),
+  'task-removed': createText('task is only on this phone', 'tasks are only on this phone', 'Nothing is deleted'),
   duration: createText('duration differs', 'durations differ', 'Yours stay as they are'),
   task: createText(
     'task differs in other ways',

@@ -2,10 +2,9 @@ import { z } from 'zod';
 
 import { calendarSchema, currencySchema } from './record-schemas';
 
-export const APPEARANCES = ['system', 'light', 'dark'] as const;
+const APPEARANCES = ['system', 'light', 'dark'] as const;
 export const ZOOM_LEVELS = ['day', 'week', 'month'] as const;
 
-export type Appearance = (typeof APPEARANCES)[number];
 export type ZoomLevel = (typeof ZOOM_LEVELS)[number];
 
 export const settingsSchema = z.object({

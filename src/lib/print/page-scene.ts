@@ -37,7 +37,7 @@ export interface PageScene {
   layers: SceneLayer[];
 }
 
-export const HAIRLINE_WIDTH = 0.5;
+const HAIRLINE_WIDTH = 0.5;
 
 export function createRect(left: number, top: number, right: number, bottom: number, fill: PageColorName): ScenePath {
   return { path: buildRoundedRectPath({ left, top, right, bottom }, 0), fill };

@@ -112,13 +112,13 @@ export const FEATURE_LOSSES = {
     'Every working day gets the same length',
     ({ calendar }) => calendar.weekdayHours.length > 0,
   ),
-  holidays: describeOmission('holiday', 'They count as working days', ({ calendar }) => calendar.holidays),
-  'calendar-exceptions': describeOmission('special working day', 'They follow the normal week', ({ calendar }) =>
+  holidays: describeOmission('holiday', 'Each counts as a working day', ({ calendar }) => calendar.holidays),
+  'calendar-exceptions': describeOmission('special working day', 'The normal week applies instead', ({ calendar }) =>
     calendar.exceptions.map(({ date }) => date),
   ),
   'exception-hours': {
     getMessage: (count) => `Leaves out the hours of ${formatCount(count, 'special working day')}`,
-    detail: 'They become full working days',
+    detail: 'Each becomes a full working day',
     findSubjects: ({ calendar }) =>
       calendar.exceptions.filter(({ hours }) => hours !== calendar.hoursPerDay).map(({ date }) => date),
   },
@@ -132,12 +132,12 @@ export const FEATURE_LOSSES = {
   },
   'max-units': {
     getMessage: (count) => `Leaves out the availability of ${formatCount(count, 'resource')}`,
-    detail: 'They count as one full-time unit',
+    detail: 'Each counts as one full-time unit',
     findSubjects: findResources(({ type, maxUnits }) => type === 'work' && maxUnits !== 1),
   },
   'cost-per-use': {
     getMessage: (count) => `Leaves out the cost per use of ${formatCount(count, 'resource')}`,
-    detail: 'Their tasks cost less in the file',
+    detail: 'The plan costs less in the file',
     findSubjects: findResources(({ costPerUse }) => costPerUse > 0),
   },
   'actual-costs': describeOmission(

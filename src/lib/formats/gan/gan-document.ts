@@ -9,7 +9,7 @@ import { findDateRangeViolation, getSchedule } from '../../schedule/calculate-sc
 import { refuseViolation, translateScheduleError, UnreadableFileError } from '../unreadable-file-error';
 
 const FORMAT_NAME = 'ganttfold';
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 /** A `.gan` written by a later release. It is intact, so it must never be repaired or replaced. */
 export class NewerFormatError extends UnreadableFileError {

@@ -10,15 +10,19 @@ const ADJUSTMENT_WARNINGS = {
   'constraint-added': describeCount(
     'task',
     'held to the file’s start',
-    'They will not start earlier, and still follow their links when those slip',
+    'Such a task cannot start earlier, but still moves when its predecessors slip',
   ),
-  'fixed-date-added': describeCount('task', 'fixed on the file’s date', 'They will not move when their links do'),
+  'fixed-date-added': describeCount(
+    'task',
+    'fixed on the file’s date',
+    'Such a task does not move when its predecessors do',
+  ),
   'constraint-replaced': describeCount(
     'constraint',
     'replaced',
-    'They gave other dates than the file. “Finish no later than” became a deadline',
+    'The file has other dates. “Finish no later than” became a deadline',
   ),
-  'lag-reduced': describeCount('lag', 'reduced', 'The file has those tasks earlier than their links allow'),
+  'lag-reduced': describeCount('lag', 'reduced', 'The file has the task earlier than its link allows'),
 };
 
 type AdjustmentCode = keyof typeof ADJUSTMENT_WARNINGS;

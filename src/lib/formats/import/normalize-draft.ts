@@ -30,7 +30,7 @@ export interface NormalizedDraft {
 function listSummaryCostWarnings({ summaryCosts }: NormalizedResources, currency: string): FileWarning[] {
   const totalCost = summaryCosts.reduce((total, { cost }) => total + cost, 0);
   const amount = `${toMajorUnits(totalCost, currency).toFixed(getMinorDigits(currency))} ${currency}`;
-  const detail = `A summary takes its cost from its tasks, so they were left out, with ${amount} of cost`;
+  const detail = `A summary takes its cost from its tasks, so ${amount} of cost was left out`;
   const warnings = createWarningCollector({
     'summary-assignment': describeCount('assignment', 'on a summary', detail),
   });

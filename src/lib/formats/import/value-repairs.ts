@@ -26,7 +26,7 @@ export interface ValueRepairs {
 
 export const UNTITLED_NAME = 'Untitled';
 /** Stays a safe integer in minor units of every currency. */
-export const MAX_AMOUNT = 1e12;
+const MAX_AMOUNT = 1e12;
 
 /** The half of an emoji that cutting a name leaves behind. */
 const TRAILING_HIGH_SURROGATE = /[\ud800-\udbff]$/;

@@ -2,23 +2,23 @@ import type { Clock } from '../clock/clock-time';
 import { describeCount, type WarningCollector, type WarningText } from '../warning-collector';
 
 export const MSPDI_WARNINGS = {
-  'task-calendar': describeCount('task', 'on another calendar', 'They now follow the project calendar'),
-  'resource-calendar': describeCount('resource', 'on another calendar', 'They now follow the project calendar'),
-  'manual-task': describeCount('task', 'scheduled manually', 'They now follow their links and constraints'),
-  'inactive-task': describeCount('task', 'inactive', 'They now count like any other task'),
-  'external-task': describeCount('task', 'from another project', 'They no longer follow that project'),
-  'elapsed-duration': describeCount('duration', 'in elapsed time', 'They became the working time in the same span'),
+  'task-calendar': describeCount('task', 'on another calendar', 'The project calendar applies instead'),
+  'resource-calendar': describeCount('resource', 'on another calendar', 'The project calendar applies instead'),
+  'manual-task': describeCount('task', 'scheduled manually', 'Links and constraints now set the dates'),
+  'inactive-task': describeCount('task', 'inactive', 'Now counted like any other task'),
+  'external-task': describeCount('task', 'from another project', 'No longer updated from that project'),
+  'elapsed-duration': describeCount('duration', 'in elapsed time', 'Converted to the working time in the same span'),
   'actual-start-without-progress': describeCount(
     'task',
     'marked as started at 0%',
-    'They count as not started, because some programs mark every task that way',
+    'Counted as not started, because some programs mark every task that way',
   ),
   'extra-baseline': describeCount('task', 'in more than the main baseline', 'Baselines 1 to 10 were left out'),
   'custom-field': describeCount('task', 'using custom fields', 'Those values were left out'),
   'rate-table': describeCount('resource', 'paid at several rates', 'The standard rate is used throughout'),
   'uneven-work': describeCount(
     'assignment',
-    'not spread evenly over its task',
+    'not spread evenly',
     'Work and cost now come from the units and the task’s duration',
   ),
   'project-fixed-cost': {

@@ -39,7 +39,7 @@ export const PLANNER_CAPABILITIES: FormatCapabilities = {
   otherLosses: {
     'added-constraints': {
       getMessage: (count) => `Adds a start constraint to ${formatCount(count, 'task')}`,
-      detail: 'It keeps them on their dates in Planner',
+      detail: 'This keeps the dates in Planner',
       findSubjects: findTimedTasks('isConstraintAdded'),
     },
     'ignored-links': {
@@ -50,7 +50,7 @@ export const PLANNER_CAPABILITIES: FormatCapabilities = {
     'project-start': describeProjectStartLoss(getPlannerProjectStart),
     'cost-resources': {
       getMessage: (count) => `Leaves out ${formatCount(count, 'cost resource')}`,
-      detail: 'Their tasks cost less in the file',
+      detail: 'The plan costs less in the file',
       findSubjects: ({ resources }) => resources.filter(({ type }) => type === 'cost').map(({ name }) => name),
     },
     'material-units': {

@@ -8,7 +8,7 @@ const TABLE_WARNINGS = {
   },
   'missing-year': {
     getMessage: (count) => `${formatCount(count, 'date has', 'dates have')} no year`,
-    detail: 'Those dates were left out. Show the year in their cells, save the file and import it again',
+    detail: 'Left out. Show the year in each date cell, save the file and import it again',
   },
   'unknown-reference': {
     getMessage: (count) => `${formatCount(count, 'reference')} to a task or resource could not be followed`,
@@ -22,7 +22,7 @@ const TABLE_WARNINGS = {
     getMessage: (count) => `${formatCount(count, 'row has', 'rows have')} more cells than the header`,
     detail: 'A separator inside a value can have moved the values after it. Check those tasks',
   },
-  'skipped-row': describeCount('row', 'left out', 'They look like totals or remarks, not tasks'),
+  'skipped-row': describeCount('row', 'left out', 'Read as a total or a remark, not as a task'),
   'heading-row': describeCount('heading', 'found between the tasks', 'Each is now a summary of the tasks below it'),
   'other-sheet': describeCount('other sheet', 'left out', 'Tasks are imported from one sheet'),
   'percent-as-fraction': {
@@ -36,7 +36,7 @@ const TABLE_WARNINGS = {
   'working-day-added': describeCount(
     'non-working day',
     'made a working day',
-    'A task starts or finishes on each of them',
+    'A task starts or finishes on each such day',
   ),
 } satisfies Record<string, WarningText>;
 
