@@ -7,6 +7,7 @@ import { getDeviceLocale } from '@/services/device/locale';
 import type { ForegroundState, Services } from '@/services/types';
 
 import { setUpChartTouches } from './browser-chart-touches';
+import { preserveCoveredScreenLayout } from './browser-covered-screens';
 import { browserFilePicker, browserPdfPrinter, browserShareSheet, browserViewCapture } from './browser-files';
 import { createBrowserStorage } from './browser-storage';
 import { BrowserConfirmDialog } from './BrowserConfirmDialog';
@@ -29,6 +30,7 @@ export function createBrowserServices(): Services {
   // On a phone a multiline input grows with its text.
   document.head.insertAdjacentHTML('beforeend', '<style>textarea { field-sizing: content }</style>');
   setUpChartTouches();
+  preserveCoveredScreenLayout();
   return {
     storage: createBrowserStorage(),
     filePicker: browserFilePicker,
