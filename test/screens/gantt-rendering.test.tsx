@@ -12,10 +12,10 @@ import {
   startGesture,
 } from '@test/support/gantt';
 import { advanceTime } from '@test/support/render-app';
-import { press } from '@test/support/user-actions';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
-import { setTaskDuration } from '@/lib/edits/task-dates';
+import * as barPaths from '@/lib/gantt/bar-paths';
 import * as headerTicks from '@/lib/gantt/header-ticks';
 import * as rowText from '@/lib/gantt/row-text';
 
@@ -116,14 +116,21 @@ test('an edit renders each mounted row once, and no other', async () => {
   expect(listRowNames().length).toBeLessThan(40);
 });
 
-test('an edit renders no row while another tab is showing', async () => {
-  const { stores } = await renderGantt(buildFiveYearProject(50));
-  await press('Resources');
-  const listRenderedRows = recordRowRenders();
+test('an edit that moves the project finish renders the touch targets of only the bar that changed', async () => {
+  await renderGantt(buildProject({ tasks: { Dig: 5, Fence: 2, Paint: 2 } }));
+  // The touch targets of a bar call this once in each render.
+  const cutExtent = jest.spyOn(barPaths, 'cutExtent');
 
-  await act(async () =>
-    stores.openProject.getState().applyEdit('resize', (plan) => setTaskDuration(plan, 'Task 1', 9)),
-  );
+  await runAccessibilityAction(getRow('Dig'), 'One day longer');
 
-  expect(listRenderedRows()).toEqual([]);
+  expect(cutExtent).toHaveBeenCalledTimes(1);
+});
+
+test('a drag on the rows closes the keyboard', async () => {
+  await renderGantt(buildFiveYearProject(50));
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+  fireEvent(screen.getByTestId('gantt-rows'), 'scrollBeginDrag');
+
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
 });

@@ -7,7 +7,7 @@ import { useDisplayFormat } from '@/state/hooks';
 import { sizes } from '@/theme';
 
 import { createThemedStyles } from '../common/theme-context';
-import { ChartContext } from './chart/chart-context';
+import { ChartProvider } from './chart/chart-context';
 import { ChartBackdrop } from './chart/ChartBackdrop';
 import { ChartLines } from './chart/ChartLines';
 import { ColumnTitles } from './chart/ColumnTitles';
@@ -51,9 +51,12 @@ export function GanttChart({ gantt, bottomInset, onDockHeightChange }: GanttChar
   const { createLinkGesture, ...linkDrag } = useLinkDrag(gantt);
   const rowActions = useRowActions(gantt, isGliding);
   const scrollByPage = useStableCallback(viewport.scrollByPage);
+  const clearSelection = useStableCallback(() => {
+    if (selection.mode.kind === 'task' && !isGliding()) selection.leaveMode();
+  });
   const chart = useMemo(
-    () => ({ geometry, timeWindow, scrollDay, panes, rowActions, createDragGesture, createLinkGesture }),
-    [geometry, timeWindow, scrollDay, panes, rowActions, createDragGesture, createLinkGesture],
+    () => ({ timeWindow, scrollDay, panes, rowActions, createLinkGesture }),
+    [timeWindow, scrollDay, panes, rowActions, createLinkGesture],
   );
 
   // Each impact is a reschedule, so a fast drag in a large plan skips the days that it passes.
@@ -64,7 +67,7 @@ export function GanttChart({ gantt, bottomInset, onDockHeightChange }: GanttChar
   const hasBarNames = panes.listWidth === 0;
 
   return (
-    <ChartContext value={chart}>
+    <ChartProvider chart={chart} geometry={geometry} createDragGesture={createDragGesture}>
       <View style={styles.header}>
         <SplitPanes
           list={<ColumnTitles columns={panes.columns} />}
@@ -85,9 +88,7 @@ export function GanttChart({ gantt, bottomInset, onDockHeightChange }: GanttChar
           listRef={rowScroll.listRef}
           gesture={gesture}
           onLoadedChange={rowScroll.setIsListLoaded}
-          onPressOutside={() => {
-            if (selection.mode.kind === 'task' && !isGliding()) selection.leaveMode();
-          }}
+          onPressOutside={clearSelection}
         />
         {!hasBarNames && <ChartLines referenceDay={referenceDay} />}
         {drag && impact && <DraggedBar drag={drag} pointer={pointer} impact={impact} />}
@@ -101,7 +102,7 @@ export function GanttChart({ gantt, bottomInset, onDockHeightChange }: GanttChar
           {impact ? <ImpactNotice impact={impact} /> : <GanttDock gantt={gantt} />}
         </View>
       </View>
-    </ChartContext>
+    </ChartProvider>
   );
 }
 

@@ -1,15 +1,16 @@
-import { useMemo, type ReactNode } from 'react';
+import { memo, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import type { DragKind } from '@/lib/gantt/bar-drag';
 import { cutExtent, getBarExtent } from '@/lib/gantt/bar-paths';
+import { getRowMetrics } from '@/lib/gantt/row-metrics';
 import type { DaySpan } from '@/lib/gantt/time-scale';
-import type { Task } from '@/lib/model/types';
+import type { TaskType } from '@/lib/model/types';
 import { radii, sizes } from '@/theme';
 
 import { createThemedStyles } from '../../common/theme-context';
-import { useChart } from './chart-context';
+import { useChart, useDragGestureFactory } from './chart-context';
 
 const RING_GAP = 3;
 /** The part of the end handle's target that lies on the bar. */
@@ -22,7 +23,7 @@ interface DragTargetProps {
 }
 
 function DragTarget({ kind, style, children }: DragTargetProps): ReactNode {
-  const { createDragGesture } = useChart();
+  const createDragGesture = useDragGestureFactory();
   const gesture = useMemo(() => createDragGesture(kind), [createDragGesture, kind]);
   return (
     <GestureDetector gesture={gesture}>
@@ -34,21 +35,22 @@ function DragTarget({ kind, style, children }: DragTargetProps): ReactNode {
 }
 
 interface BarTargetsProps {
-  task: Task;
+  taskType: TaskType;
   span: DaySpan;
   rowIndex: number;
   isSelected: boolean;
 }
 
 /** The touch targets over a bar: a long press on any bar, and the move and resize handles of the selected one. */
-export function BarTargets({ task, span, rowIndex, isSelected }: BarTargetsProps): ReactNode {
+export const BarTargets = memo(function BarTargets(props: BarTargetsProps): ReactNode {
+  const { taskType, span, rowIndex, isSelected } = props;
   const styles = useStyles();
-  const { geometry, timeWindow, createLinkGesture } = useChart();
+  const { panes, timeWindow, createLinkGesture } = useChart();
   const linkGesture = useMemo(() => createLinkGesture(rowIndex), [createLinkGesture, rowIndex]);
 
-  const { metrics } = geometry;
-  const { left, right } = cutExtent(getBarExtent(task.type, span, timeWindow, metrics), timeWindow);
-  const isResizable = task.type === 'task';
+  const metrics = getRowMetrics(panes.rowHeight);
+  const { left, right } = cutExtent(getBarExtent(taskType, span, timeWindow, metrics), timeWindow);
+  const isResizable = taskType === 'task';
   // A short bar's target grows away from its end handle, or to both sides when it has none.
   const moveRight = isResizable ? right - HANDLE_OVERLAP : Math.max(right, (left + right + sizes.touchTarget) / 2);
   const moveLeft = Math.min(left, moveRight - sizes.touchTarget);
@@ -74,7 +76,7 @@ export function BarTargets({ task, span, rowIndex, isSelected }: BarTargetsProps
       </View>
     </GestureDetector>
   );
-}
+});
 
 const useStyles = createThemedStyles((colors) =>
   StyleSheet.create({

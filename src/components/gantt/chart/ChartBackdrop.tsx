@@ -8,7 +8,7 @@ import { useDisplayFormat, useSettings } from '@/state/hooks';
 import { typography } from '@/theme';
 
 import { createThemedStyles } from '../../common/theme-context';
-import { useChart } from './chart-context';
+import { useChart, useChartGeometry } from './chart-context';
 import { SplitPanes } from './SplitPanes';
 import { TimeLayer } from './TimeLayer';
 
@@ -17,7 +17,8 @@ export const ChartBackdrop = memo(function ChartBackdrop(): ReactNode {
   const styles = useStyles();
   const format = useDisplayFormat();
   const { weekStart } = useSettings();
-  const { geometry, timeWindow } = useChart();
+  const geometry = useChartGeometry();
+  const { timeWindow } = useChart();
   const spans = getNonWorkingSpans(getSchedule(geometry.project).workingTime, timeWindow);
   const ticks = getHeaderTicks(timeWindow, { weekStart, format, fontSize: typography.micro.fontSize });
   const hasGridLines = ticks.isMinorCentered || spans.length === 0;

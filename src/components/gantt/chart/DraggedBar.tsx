@@ -13,7 +13,7 @@ import { radii, spacing } from '@/theme';
 import { AppText } from '../../common/AppText';
 import { createThemedStyles } from '../../common/theme-context';
 import { getDraggedDays, type ActiveDrag, type BarDragControls } from '../gestures/use-bar-drag';
-import { useChart } from './chart-context';
+import { useChart, useChartGeometry } from './chart-context';
 import { SplitPanes } from './SplitPanes';
 import { TimeLayer } from './TimeLayer';
 
@@ -28,7 +28,8 @@ interface DraggedBarProps extends Pick<BarDragControls, 'pointer'> {
 /** Over the rows during a drag: the bar under the finger, an outline where it would land, and its new date. */
 export function DraggedBar({ drag, pointer, impact }: DraggedBarProps): ReactNode {
   const styles = useStyles();
-  const { geometry, timeWindow, scrollDay, panes } = useChart();
+  const geometry = useChartGeometry();
+  const { timeWindow, scrollDay, panes } = useChart();
   const { project, metrics } = geometry;
   const { dayWidth } = timeWindow;
   const { listWidth, chartWidth, width } = panes;

@@ -6,7 +6,7 @@ import { radii } from '@/theme';
 
 import { createThemedStyles } from '../../common/theme-context';
 import type { LinkDragControls } from '../gestures/use-link-drag';
-import { useChart } from './chart-context';
+import { useChart, useChartGeometry } from './chart-context';
 
 const LINE_LENGTH = 100;
 const LINE_THICKNESS = 2;
@@ -20,7 +20,8 @@ interface DraggedLinkProps extends Pick<LinkDragControls, 'pointer'> {
 /** Over the rows while a link is dragged: a line to the finger, and an outline on the row under it. */
 export function DraggedLink({ pointer, rowTop, rowIndex }: DraggedLinkProps): ReactNode {
   const styles = useStyles();
-  const { geometry, panes } = useChart();
+  const geometry = useChartGeometry();
+  const { panes } = useChart();
   const { rowHeight } = panes;
   const rowCount = geometry.rows.length;
 

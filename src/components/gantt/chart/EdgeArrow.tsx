@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
@@ -12,13 +12,13 @@ import { useChart } from './chart-context';
 interface EdgeArrowProps {
   span: DaySpan;
   isCritical: boolean;
-  onPress(): void;
 }
 
 /** Points at a bar that is out of view. Screen readers skip it, because selecting the row also shows the bar. */
-export function EdgeArrow({ span: { startDay, endDay }, isCritical, onPress }: EdgeArrowProps): ReactNode {
+export const EdgeArrow = memo(function EdgeArrow({ span, isCritical }: EdgeArrowProps): ReactNode {
   const styles = useStyles();
-  const { scrollDay, timeWindow, panes } = useChart();
+  const { scrollDay, timeWindow, panes, rowActions } = useChart();
+  const { startDay, endDay } = span;
   const { dayWidth } = timeWindow;
   const { width, dividerX } = panes;
 
@@ -37,7 +37,7 @@ export function EdgeArrow({ span: { startDay, endDay }, isCritical, onPress }: E
         testID="edge-arrow"
         accessible={false}
         tabIndex={-1}
-        onPress={onPress}
+        onPress={() => rowActions.revealSpan(span)}
         style={({ pressed }) => [styles.target, pressed && styles.pressed]}
       >
         <View style={styles.face}>
@@ -46,7 +46,7 @@ export function EdgeArrow({ span: { startDay, endDay }, isCritical, onPress }: E
       </Pressable>
     </Animated.View>
   );
-}
+});
 
 const useStyles = createThemedStyles((colors) =>
   StyleSheet.create({

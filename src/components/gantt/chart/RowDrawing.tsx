@@ -5,7 +5,7 @@ import Svg from 'react-native-svg';
 import { getBarShapes, getLinkShapes, type Shape } from '@/lib/gantt/chart-geometry';
 import { getWindowWidth } from '@/lib/gantt/time-scale';
 
-import { useChart } from './chart-context';
+import { useChart, useChartGeometry } from './chart-context';
 import { ShapePath } from './ShapePath';
 
 interface RowDrawingProps {
@@ -16,7 +16,8 @@ interface RowDrawingProps {
 
 /** One row's links and bar. It always has the same paths, so a recycled row mounts no native view. */
 export function RowDrawing({ rowIndex, selectedLinkPath }: RowDrawingProps): ReactNode {
-  const { geometry, timeWindow } = useChart();
+  const geometry = useChartGeometry();
+  const { timeWindow } = useChart();
   const row = geometry.rows[rowIndex];
   const shapes: Shape[] = [
     ...getLinkShapes(geometry, rowIndex, timeWindow),

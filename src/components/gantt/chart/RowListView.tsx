@@ -1,6 +1,6 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
-import { createContext, useCallback, useContext, useEffect, useMemo, type ReactNode, type Ref } from 'react';
-import { Pressable, ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
+import { createContext, memo, useCallback, useContext, useEffect, useMemo, type ReactNode, type Ref } from 'react';
+import { Keyboard, Pressable, ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
 import { GestureDetector, type ComposedGesture } from 'react-native-gesture-handler';
 
 import { getRowLinkPath } from '@/lib/gantt/chart-geometry';
@@ -8,12 +8,12 @@ import type { GanttRow } from '@/lib/gantt/rows';
 
 import type { RowScroll } from '../use-row-scroll';
 import type { Selection } from '../use-selection';
-import { useChart } from './chart-context';
+import { useChart, useChartGeometry } from './chart-context';
 import { GroupRowView } from './GroupRowView';
 import { TaskRowView } from './TaskRowView';
 
-/** Lets the last row scroll clear of the docked card. */
-const FOOTER_HEIGHT = 184;
+/** Lets the last row scroll clear of the docked card and of a toast above it. */
+const FOOTER_HEIGHT = 280;
 const NO_CONTENT_ANCHOR = { disabled: true };
 
 const ScrollGestureContext = createContext<ComposedGesture | null>(null);
@@ -39,9 +39,10 @@ interface RowListViewProps extends Pick<Selection, 'mode' | 'rowIndex'>, Pick<Ro
 }
 
 /** One virtualized list whose rows hold both panes, so that the two cannot drift apart. */
-export function RowListView(props: RowListViewProps): ReactNode {
+export const RowListView = memo(function RowListView(props: RowListViewProps): ReactNode {
   const { mode, rowIndex, listRef, gesture, onLoadedChange, onPressOutside } = props;
-  const { geometry, timeWindow } = useChart();
+  const geometry = useChartGeometry();
+  const { timeWindow } = useChart();
   const checkedTaskIds = mode.kind === 'multiple' ? mode.taskIds : null;
   const selectedRoutes = useMemo(
     () => geometry.routes.filter(({ fromRow, toRow }) => fromRow === rowIndex || toRow === rowIndex),
@@ -79,14 +80,14 @@ export function RowListView(props: RowListViewProps): ReactNode {
         renderScrollComponent={GestureScrollView}
         maintainVisibleContentPosition={NO_CONTENT_ANCHOR}
         keyboardShouldPersistTaps="handled"
-        keyboardDismissMode={mode.kind === 'compose' ? 'none' : 'on-drag'}
+        onScrollBeginDrag={mode.kind === 'compose' ? undefined : () => Keyboard.dismiss()}
         ListFooterComponent={
           <Pressable accessible={false} tabIndex={-1} onPress={onPressOutside} style={styles.footer} />
         }
       />
     </ScrollGestureContext>
   );
-}
+});
 
 const styles = StyleSheet.create({
   footer: { height: FOOTER_HEIGHT },

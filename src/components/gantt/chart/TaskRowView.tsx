@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { memo, useMemo, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { getBarSpan } from '@/lib/gantt/bar-spans';
@@ -12,7 +12,7 @@ import { Icon } from '../../common/Icon';
 import { createThemedStyles } from '../../common/theme-context';
 import { BarName } from './BarName';
 import { BarTargets } from './BarTargets';
-import { useChart } from './chart-context';
+import { useChart, useChartGeometry } from './chart-context';
 import { EdgeArrow } from './EdgeArrow';
 import { RowDrawing } from './RowDrawing';
 import { SplitPanes } from './SplitPanes';
@@ -39,12 +39,15 @@ export const TaskRowView = memo(function TaskRowView(props: TaskRowViewProps): R
   const styles = useStyles();
   const format = useDisplayFormat();
   const today = useToday();
-  const { geometry, panes, rowActions } = useChart();
+  const geometry = useChartGeometry();
+  const { panes, rowActions } = useChart();
   const { project } = geometry;
   const { listWidth, chartWidth, rowHeight, nameWidth } = panes;
   const { node, depth, isExpanded } = row;
 
-  const span = getBarSpan(getSchedule(project).workingTime, node);
+  const { startDay, endDay } = getBarSpan(getSchedule(project).workingTime, node);
+  // Each reschedule replaces `node`. A bar that has not moved keeps its span, so its targets and arrow do not render.
+  const span = useMemo(() => ({ startDay, endDay }), [startDay, endDay]);
   const indent = CHEVRON_WIDTH + Math.min(depth * LEVEL_INDENT, nameWidth * MAX_INDENT_SHARE);
 
   return (
@@ -73,12 +76,10 @@ export const TaskRowView = memo(function TaskRowView(props: TaskRowViewProps): R
             <>
               <TimeLayer>
                 <RowDrawing rowIndex={rowIndex} selectedLinkPath={selectedLinkPath} />
-                <BarTargets task={node.task} span={span} rowIndex={rowIndex} isSelected={isSelected} />
+                <BarTargets taskType={node.task.type} span={span} rowIndex={rowIndex} isSelected={isSelected} />
               </TimeLayer>
               {listWidth === 0 && <BarName task={node.task} span={span} isSelected={isSelected} />}
-              {chartWidth > 0 && (
-                <EdgeArrow span={span} isCritical={node.isCritical} onPress={() => rowActions.revealBar(row)} />
-              )}
+              {chartWidth > 0 && <EdgeArrow span={span} isCritical={node.isCritical} />}
             </>
           }
         />

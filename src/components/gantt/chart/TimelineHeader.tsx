@@ -11,7 +11,7 @@ import { MAX_COMPACT_FONT_SCALE, radii, typography } from '@/theme';
 
 import { AppText } from '../../common/AppText';
 import { createThemedStyles } from '../../common/theme-context';
-import { useChart } from './chart-context';
+import { useChart, useChartGeometry } from './chart-context';
 import { TickLabel } from './TickLabel';
 import { TimeLayer } from './TimeLayer';
 
@@ -28,7 +28,8 @@ export const TimelineHeader = memo(function TimelineHeader(props: TimelineHeader
   const styles = useStyles();
   const format = useDisplayFormat();
   const { weekStart } = useSettings();
-  const { geometry, timeWindow } = useChart();
+  const geometry = useChartGeometry();
+  const { timeWindow } = useChart();
   const fontSize = typography.micro.fontSize * Math.min(useWindowDimensions().fontScale, MAX_COMPACT_FONT_SCALE);
   const ticks = getHeaderTicks(timeWindow, { weekStart, format, fontSize });
 

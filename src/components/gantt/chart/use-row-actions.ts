@@ -1,9 +1,8 @@
 import { useMemo } from 'react';
 import { Keyboard, type AccessibilityActionInfo } from 'react-native';
 
-import { getBarSpans } from '@/lib/gantt/bar-spans';
 import type { GanttRow, TaskRow } from '@/lib/gantt/rows';
-import { getSchedule } from '@/lib/schedule/calculate-schedule';
+import type { DaySpan } from '@/lib/gantt/time-scale';
 import { useServices } from '@/services/services-context';
 
 import { useTaskActions } from '../../task-actions/use-task-actions';
@@ -15,7 +14,7 @@ export interface RowActions {
   pressRow(row: TaskRow): void;
   startMultiSelect(row: TaskRow): void;
   toggleRow(row: GanttRow): void;
-  revealBar(row: TaskRow): void;
+  revealSpan(span: DaySpan): void;
   /** `actionName` is from `listAccessibilityActions`. */
   runAccessibilityAction(row: TaskRow, actionName: string): void;
 }
@@ -38,7 +37,7 @@ export function listAccessibilityActions({ node, isExpanded }: TaskRow): Accessi
   ];
 }
 
-export function useRowActions({ project, rows, selection, viewport }: Gantt, isGliding: () => boolean): RowActions {
+export function useRowActions({ rows, selection, viewport }: Gantt, isGliding: () => boolean): RowActions {
   const actions = useTaskActions();
   const { haptics } = useServices();
 
@@ -53,9 +52,7 @@ export function useRowActions({ project, rows, selection, viewport }: Gantt, isG
     else selection.setMode({ kind: 'multiple', taskIds: [row.node.task.id] });
   });
   const toggleRow = useStableCallback(rows.toggleRow);
-  const revealBar = useStableCallback(({ node }: TaskRow) =>
-    viewport.revealSpan(getBarSpans(getSchedule(project))[node.index]),
-  );
+  const revealSpan = useStableCallback(viewport.revealSpan);
   const runAccessibilityAction = useStableCallback((row: TaskRow, actionName: string) => {
     const taskId = row.node.task.id;
     const handlers: Partial<Record<string, () => void>> = {
@@ -73,7 +70,7 @@ export function useRowActions({ project, rows, selection, viewport }: Gantt, isG
   });
 
   return useMemo(
-    () => ({ pressRow, startMultiSelect, toggleRow, revealBar, runAccessibilityAction }),
-    [pressRow, startMultiSelect, toggleRow, revealBar, runAccessibilityAction],
+    () => ({ pressRow, startMultiSelect, toggleRow, revealSpan, runAccessibilityAction }),
+    [pressRow, startMultiSelect, toggleRow, revealSpan, runAccessibilityAction],
   );
 }
