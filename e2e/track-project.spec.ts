@@ -1,7 +1,12 @@
 import { expect, test, type Page } from '@playwright/test';
+import { buildProject } from '@test/builders/build-project';
 
 import { getRow, tapButton } from './support/gantt';
-import { openApp } from './support/open-app';
+import { openApp, openProject } from './support/open-app';
+import { connectTouchScreen } from './support/touch';
+
+/** Chromium takes a finger that lifts while moving for a fling, and spends the next tap on stopping it. */
+const FINGER_REST_MS = 200;
 
 async function createProject(page: Page, name: string): Promise<void> {
   await tapButton(page, 'New project');
@@ -68,4 +73,21 @@ test('a new project that falls behind its baseline gets a red badge in the proje
   await tapButton(page, 'Back');
 
   await expect(page.getByRole('button', { name: /^Garden studio, Finishes Tue 19 Jan.*Off track/ })).toBeVisible();
+});
+
+test('dragging the slider records the percent', async ({ page }) => {
+  await openProject(page, buildProject({ tasks: { Dig: 10 } }), 'overview');
+  await page.getByRole('button', { name: /^Dig,/ }).tap();
+  const slider = page.getByRole('slider');
+  await expect(slider).toBeVisible();
+  const { x, y, width, height } = (await slider.boundingBox())!;
+  const touchScreen = await connectTouchScreen(page);
+
+  await touchScreen.press({ x: x + 10, y: y + height / 2 });
+  await touchScreen.moveTo({ x: x + width * 0.69, y: y + height / 2 });
+  await page.waitForTimeout(FINGER_REST_MS);
+  await touchScreen.release();
+  await tapButton(page, 'Save update');
+
+  await expect(page.getByRole('button', { name: /^Dig, .*70%/ })).toBeVisible();
 });

@@ -29,10 +29,17 @@ function holdLongPressTouches(): void {
   );
 }
 
-/** Leaves the browser only the vertical scroll of the Gantt rows. It would otherwise cancel each pan and pinch. */
+const GESTURE_STYLES = [
+  // The browser keeps only the vertical scroll of the Gantt rows. It would otherwise cancel each pan and pinch.
+  '[data-testid="gantt-rows"], [data-testid="gantt-rows"] * { touch-action: pan-y !important; }',
+  // A drag to the right, on a slider or a grid, would otherwise go back in the browser's history.
+  'html, body { overscroll-behavior-x: none; }',
+  '[role="slider"] { touch-action: none; }',
+];
+
 function limitBrowserGestures(): void {
   const style = document.createElement('style');
-  style.textContent = '[data-testid="gantt-rows"], [data-testid="gantt-rows"] * { touch-action: pan-y !important; }';
+  style.textContent = GESTURE_STYLES.join('\n');
   document.head.append(style);
 }
 
