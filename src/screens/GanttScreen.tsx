@@ -72,7 +72,7 @@ export function GanttScreen(): ReactNode {
       return <NoTasksState onAddTask={isComposing ? undefined : startComposing} />;
     }
     if (rows.rowList.rows.length === 0) return <NoResultsState />;
-    return <GanttChart gantt={gantt} bottomInset={0} onDockHeightChange={setDockHeight} />;
+    return <GanttChart gantt={gantt} onDockHeightChange={setDockHeight} />;
   }
 
   return (

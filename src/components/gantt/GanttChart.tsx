@@ -28,13 +28,11 @@ import { useStableCallback } from './use-stable-callback';
 
 interface GanttChartProps {
   gantt: Gantt;
-  /** The safe-area inset that the dock must stay above. */
-  bottomInset: number;
   onDockHeightChange(height: number): void;
 }
 
 /** The task list beside its bars, under a fixed date header. */
-export function GanttChart({ gantt, bottomInset, onDockHeightChange }: GanttChartProps): ReactNode {
+export function GanttChart({ gantt, onDockHeightChange }: GanttChartProps): ReactNode {
   const styles = useStyles();
   const format = useDisplayFormat();
   const { project, panes, rows, selection, viewport, rowScroll } = gantt;
@@ -95,10 +93,7 @@ export function GanttChart({ gantt, bottomInset, onDockHeightChange }: GanttChar
         {linkDrag.rowTop !== null && (
           <DraggedLink pointer={linkDrag.pointer} rowTop={linkDrag.rowTop} rowIndex={selection.rowIndex} />
         )}
-        <View
-          onLayout={({ nativeEvent }) => onDockHeightChange(nativeEvent.layout.height)}
-          style={[styles.dock, { paddingBottom: bottomInset }]}
-        >
+        <View onLayout={({ nativeEvent }) => onDockHeightChange(nativeEvent.layout.height)} style={styles.dock}>
           {impact ? <ImpactNotice impact={impact} /> : <GanttDock gantt={gantt} />}
         </View>
       </View>
