@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 
 import type { DaySpan } from '@/lib/gantt/time-scale';
 import { radii, sizes } from '@/theme';
@@ -22,12 +22,16 @@ export const EdgeArrow = memo(function EdgeArrow({ span, isCritical }: EdgeArrow
   const { dayWidth } = timeWindow;
   const { width, dividerX } = panes;
 
+  // The style follows the side and not the scroll position, so a pan updates only the arrows that change sides.
+  const barSide = useDerivedValue(() => {
+    if (endDay < scrollDay.get()) return 'left';
+    return (startDay - scrollDay.get()) * dayWidth > width - dividerX.get() ? 'right' : null;
+  });
   const positionStyle = useAnimatedStyle(() => {
-    const chartWidth = width - dividerX.get();
-    const isLeft = endDay < scrollDay.get();
-    const isRight = (startDay - scrollDay.get()) * dayWidth > chartWidth;
+    const isLeft = barSide.get() === 'left';
+    const isRight = barSide.get() === 'right';
     // An unneeded arrow waits beyond the right edge, where it cannot be pressed.
-    const translateX = isLeft ? 0 : chartWidth - (isRight ? sizes.touchTarget : 0);
+    const translateX = isLeft ? 0 : width - dividerX.get() - (isRight ? sizes.touchTarget : 0);
     return { opacity: isLeft || isRight ? 1 : 0, transform: [{ translateX }, { scaleX: isLeft ? -1 : 1 }] };
   });
 

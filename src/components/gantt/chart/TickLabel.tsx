@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 
 import { clamp } from '@/lib/clamp';
 import { TICK_PADDING, type HeaderTick } from '@/lib/gantt/header-ticks';
@@ -24,12 +24,17 @@ export const TickLabel = memo(function TickLabel({ tick, tier }: TickLabelProps)
   const labelX = timeWindow.startDay * dayWidth + x + inset;
   const maxShift = tier === 'major' ? width - labelWidth - inset : 0;
 
-  const visibilityStyle = useAnimatedStyle(() => {
+  // Null while out of view. The style follows this value, so a pan updates only the labels that shift, enter or leave.
+  const visibleShift = useDerivedValue(() => {
     const left = labelX - scrollDay.get() * dayWidth;
     const shift = clamp(2 * TICK_PADDING - left, 0, maxShift);
     const isInView = left + shift >= 0 && left + shift + labelWidth <= panesWidth - dividerX.get();
-    return { opacity: isInView ? 1 : 0, transform: [{ translateX: shift }] };
+    return isInView ? shift : null;
   });
+  const visibilityStyle = useAnimatedStyle(() => ({
+    opacity: visibleShift.get() === null ? 0 : 1,
+    transform: [{ translateX: visibleShift.get() ?? 0 }],
+  }));
 
   const isMajor = tier === 'major';
   const frameStyle = tier === 'centered' ? { left: x, width } : { left: x + inset, width: width - inset };
