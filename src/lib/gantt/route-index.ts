@@ -2,9 +2,11 @@ import { memoizeByValue } from '../memoize';
 import type { LinkRoute } from './link-routes';
 
 const BLOCK_ROW_COUNT = 32;
+/** A block is collected from its section's routes, which keeps printing every row from taking quadratic time. */
+const SECTION_ROW_COUNT = 32 * BLOCK_ROW_COUNT;
 
-function collectBlockRoutes(routes: readonly LinkRoute[], firstRow: number): LinkRoute[] {
-  const lastRow = firstRow + BLOCK_ROW_COUNT - 1;
+function collectBlockRoutes(routes: readonly LinkRoute[], firstRow: number, rowCount: number): LinkRoute[] {
+  const lastRow = firstRow + rowCount - 1;
   const blockRoutes: LinkRoute[] = [];
   const trunkKeys = new Set<number>();
   for (let index = 0; index < routes.length; index++) {
@@ -29,6 +31,11 @@ function collectBlockRoutes(routes: readonly LinkRoute[], firstRow: number): Lin
  * collected on first use, so a row never scans every link of the plan.
  */
 export function createRouteIndex(routes: readonly LinkRoute[]): (rowIndex: number) => LinkRoute[] {
-  const getBlockRoutes = memoizeByValue((firstRow: number) => collectBlockRoutes(routes, firstRow));
+  const getSectionRoutes = memoizeByValue((firstRow: number) =>
+    collectBlockRoutes(routes, firstRow, SECTION_ROW_COUNT),
+  );
+  const getBlockRoutes = memoizeByValue((firstRow: number) =>
+    collectBlockRoutes(getSectionRoutes(firstRow - (firstRow % SECTION_ROW_COUNT)), firstRow, BLOCK_ROW_COUNT),
+  );
   return (rowIndex) => getBlockRoutes(rowIndex - (rowIndex % BLOCK_ROW_COUNT));
 }
