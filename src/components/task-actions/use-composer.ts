@@ -1,4 +1,5 @@
 import { useMemo, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { createStore, useStore } from 'zustand';
 
 import { addTasks } from '@/lib/edits/add-tasks';
@@ -71,11 +72,10 @@ export function useComposer(afterTaskId: string | null, onAdded: (taskId: string
     if (newTasks.length === 0) return;
     const { anchor, isNested } = position;
     const options = { afterTaskId: anchor?.id ?? null, isNested, isLinkedToPrevious, createId };
-    const result = applyEdit(
-      `add ${newTasks.length === 1 ? newTasks[0].name : formatCount(newTasks.length, 'task')}`,
-      (currentProject) => addTasks(currentProject, newTasks, options),
-      { isErrorShownInline: true },
-    );
+    const description = newTasks.length === 1 ? newTasks[0].name : formatCount(newTasks.length, 'task');
+    const result = applyEdit(`add ${description}`, (currentProject) => addTasks(currentProject, newTasks, options), {
+      isErrorShownInline: true,
+    });
     if (!result.ok) {
       setError([result.error.message, result.error.detail].filter(Boolean).join(': '));
       return;
@@ -83,6 +83,7 @@ export function useComposer(afterTaskId: string | null, onAdded: (taskId: string
     const rootParentId = getTask(result.project, newTasks[0].id).parentId;
     const lastRootId = newTasks.findLast(({ id }) => getTask(result.project, id).parentId === rootParentId)!.id;
     haptics.playSelection();
+    AccessibilityInfo.announceForAccessibility(`Added ${description}`);
     setText('');
     setIsMilestone(false);
     position.setAnchor(lastRootId);
