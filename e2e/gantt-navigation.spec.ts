@@ -13,8 +13,15 @@ test('a link to a task far down a large plan shows its row and bar', async ({ pa
   await expect(getBar(page, 'Task 1900')).toBeInViewport({ ratio: 1 });
 });
 
-test('Go to today scrolls both axes to the work in progress', async ({ page }) => {
+test('a long plan opens on the work in progress', async ({ page }) => {
   await openProject(page, PLAN, 'gantt', '2029-07-04');
+
+  await expect(getBar(page, 'Task 1000')).toBeInViewport();
+});
+
+test('Go to today scrolls both axes to the work in progress', async ({ page }) => {
+  await openProject(page, PLAN, 'gantt?taskId=Task 1', '2029-07-04');
+  await expect(getBar(page, 'Task 1')).toBeInViewport();
 
   await tapButton(page, 'Go to today');
 

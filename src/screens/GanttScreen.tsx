@@ -1,5 +1,4 @@
-import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/common/IconButton';
@@ -14,6 +13,7 @@ import { QueryChips } from '@/components/gantt/toolbar/QueryChips';
 import { SearchHeader } from '@/components/gantt/toolbar/SearchHeader';
 import { useFollowSelection } from '@/components/gantt/use-follow-selection';
 import { useGantt } from '@/components/gantt/use-gantt';
+import { useRouteTask } from '@/components/gantt/use-route-task';
 import { useStableCallback } from '@/components/gantt/use-stable-callback';
 import { ProjectHeader } from '@/components/navigation/ProjectHeader';
 import { TaskComposer } from '@/components/task-actions/TaskComposer';
@@ -24,18 +24,6 @@ const INLINE_TOOLBAR_SCREEN_WIDTH = 640;
 const MAX_INLINE_TOOLBAR_WIDTH = 470;
 /** The header's own buttons and a short title. */
 const MIN_HEADER_WIDTH = 310;
-
-/** Calls `onShowTask` for the route's `taskId`, then clears it so that the same task can be asked for again. */
-function useTaskIdParameter(onShowTask: (taskId: string) => void): void {
-  const { taskId } = useLocalSearchParams<{ taskId?: string }>();
-  const isFocused = useIsFocused();
-  const showTask = useEffectEvent(onShowTask);
-  useEffect(() => {
-    if (!isFocused || !taskId) return;
-    showTask(taskId);
-    router.setParams({ taskId: undefined });
-  }, [isFocused, taskId]);
-}
 
 export function GanttScreen(): ReactNode {
   const [dockHeight, setDockHeight] = useState(0);
@@ -48,7 +36,7 @@ export function GanttScreen(): ReactNode {
   const leaveMode = useStableCallback(selection.leaveMode);
 
   useFollowSelection(gantt);
-  useTaskIdParameter(selection.showTask);
+  useRouteTask(gantt);
   useBackHandler(mode.kind === 'idle' ? undefined : leaveMode);
   useToastClearance(isComposing ? composerHeight : dockHeight);
 

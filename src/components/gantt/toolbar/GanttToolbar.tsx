@@ -2,12 +2,12 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { hasFilters } from '@/lib/gantt/row-query';
-import { findRowIndexAtDay } from '@/lib/gantt/rows';
 import { ZOOM_LEVELS, type ZoomLevel } from '@/lib/model/settings';
 import { spacing } from '@/theme';
 
 import { IconButton } from '../../common/IconButton';
 import { Segments } from '../../common/Segments';
+import { revealReferenceRow } from '../reveal-reference-row';
 import type { Gantt } from '../use-gantt';
 import { FilterSheet } from './FilterSheet';
 import { GroupSheet, SortSheet } from './OrderSheets';
@@ -28,15 +28,14 @@ interface GanttToolbarProps {
 }
 
 export function GanttToolbar({ gantt, width }: GanttToolbarProps): ReactNode {
-  const { project, rows, selection, viewport, rowScroll } = gantt;
+  const { project, rows, selection, viewport } = gantt;
   const { query } = rows;
   const [openSheet, setOpenSheet] = useState<'filter' | 'sort' | 'group' | 'view' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 
   function goToReferenceDay(): void {
     viewport.scrollToReferenceDay();
-    const rowIndex = findRowIndexAtDay(rows.rowList, viewport.referenceDay);
-    if (rowIndex !== null) rowScroll.revealRow(rowIndex);
+    revealReferenceRow(gantt);
   }
 
   const actions: ToolbarAction[] = [
