@@ -4,7 +4,7 @@ import { advanceTime } from '@test/support/render-app';
 import { answerDialog, press, typeText } from '@test/support/user-actions';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
-import { showProjectTab } from '@/components/navigation/project-routes';
+import { openProjectScreen } from '@/components/navigation/project-routes';
 import { darkColors, lightColors } from '@/theme';
 
 const PARALLEL_PATHS: ProjectSpec = {
@@ -124,7 +124,7 @@ describe('selection', () => {
     await press('Collapse Site');
     await act(async () => stores.ganttView.getState().updateQuery({ searchText: 'paint' }));
 
-    await act(async () => showProjectTab(OUTLINE.id, 'gantt', { taskId: 'Dig' }));
+    await act(async () => openProjectScreen(OUTLINE.id, 'gantt', { taskId: 'Dig' }));
     await advanceTime();
 
     expect(getRow('Dig')).toBeSelected();
