@@ -38,14 +38,14 @@ export function createProjectRepository(
   const findInMemory = (projectId: string): Project | null =>
     getUnsaved(projectId) ?? (lastSavedProject?.id === projectId ? lastSavedProject : null);
 
-  function save(project: Project): void {
+  function saveProject(project: Project): void {
     lastSavedProject = project;
     enqueue(project.id, project);
   }
 
   return {
     saveQueue,
-    save,
+    save: saveProject,
 
     async listSignatures() {
       const signatures = new Map<string, string | null>();
@@ -76,7 +76,7 @@ export function createProjectRepository(
       try {
         await documents.remove(projectId + EXTENSION);
       } catch (error) {
-        if (unsavedProject !== undefined) save(unsavedProject);
+        if (unsavedProject !== undefined) saveProject(unsavedProject);
         throw error;
       }
     },

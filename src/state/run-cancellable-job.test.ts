@@ -40,12 +40,12 @@ test('a cancel stops the job at the end of the slice', async () => {
 });
 
 test('rejects with the error that the job throws', async () => {
-  function* fail() {
+  function* runFailingJob() {
     yield 0;
     throw new Error('bad input');
   }
 
-  const outcome = runCancellableJob(fail()).result.catch((error) => error.message);
+  const outcome = runCancellableJob(runFailingJob()).result.catch((error) => error.message);
   await jest.runAllTimersAsync();
 
   expect(await outcome).toBe('bad input');

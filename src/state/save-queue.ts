@@ -44,7 +44,7 @@ export function createSaveQueue<Value>(write: (key: string, value: Value) => Pro
       }
     }
 
-    function flush(): Promise<void> {
+    function flushQueue(): Promise<void> {
       clearTimeout(timer);
       timer = undefined;
       return runExclusively(writeUnsavedValues);
@@ -54,7 +54,7 @@ export function createSaveQueue<Value>(write: (key: string, value: Value) => Pro
       failedKeys: [],
       enqueue(key, value) {
         unsavedValues.set(key, value);
-        timer ??= setTimeout(flush, SAVE_DELAY_MS);
+        timer ??= setTimeout(flushQueue, SAVE_DELAY_MS);
       },
       getUnsaved: (key) => unsavedValues.get(key),
       getUnsavedKeys: () => [...unsavedValues.keys()],
@@ -62,7 +62,7 @@ export function createSaveQueue<Value>(write: (key: string, value: Value) => Pro
         unsavedValues.delete(key);
         setFailed(key, false);
       },
-      flush,
+      flush: flushQueue,
     };
   });
 }

@@ -1,7 +1,7 @@
 import { act } from '@testing-library/react-native';
 import { createPickedFile } from '@test/fakes/create-fake-services';
 import { advanceTime, renderApp } from '@test/support/render-app';
-import { press, selectSegment } from '@test/support/user-actions';
+import { pressControl, selectSegment } from '@test/support/user-actions';
 import { router } from 'expo-router';
 
 const NETWORK_APIS = ['fetch', 'XMLHttpRequest', 'WebSocket'];
@@ -17,16 +17,16 @@ test('creating, viewing and sharing a project makes no network request', async (
   const sendRequest = mockNetwork();
   const app = await renderApp();
 
-  await press('Look around an example');
+  await pressControl('Look around an example');
   for (const path of PROJECT_PATHS) {
     act(() => router.navigate(`/project/id-1/${path}`));
     await advanceTime();
   }
   act(() => router.dismissTo('/'));
   await advanceTime();
-  await press(/^Actions for/);
-  await press('Share a copy');
-  await press('Settings');
+  await pressControl(/^Actions for/);
+  await pressControl('Share a copy');
+  await pressControl('Settings');
   await advanceTime(60_000);
 
   expect(app.services.shareSheet.sharedFiles).toHaveLength(1);
@@ -38,14 +38,14 @@ test('importing and exporting makes no network request', async () => {
   const { services } = await renderApp();
   services.filePicker.nextFile = createPickedFile('Depot.csv', 'Name,Duration\nSurvey,2');
 
-  await press('Import');
+  await pressControl('Import');
   await advanceTime(500);
-  await press('Create project');
-  await press('Project menu');
-  await press('Export');
-  await press('Share PDF');
+  await pressControl('Create project');
+  await pressControl('Project menu');
+  await pressControl('Export');
+  await pressControl('Share PDF');
   await selectSegment('Export as', 'Plan file');
-  await press('Share Ganttfold file');
+  await pressControl('Share Ganttfold file');
   await advanceTime(60_000);
 
   expect(services.shareSheet.sharedFiles.map(({ name }) => name)).toEqual(['Depot.pdf', 'Depot.gan']);

@@ -1,7 +1,7 @@
 import { buildProject } from '@test/builders/build-project';
 import { buildOverloadedProject } from '@test/builders/overloaded-project';
 import { renderProject } from '@test/support/render-app';
-import { press, selectSegment, typeText } from '@test/support/user-actions';
+import { pressControl, selectSegment, typeText } from '@test/support/user-actions';
 import { screen } from '@testing-library/react-native';
 
 const unassignedProject = buildProject({
@@ -20,10 +20,10 @@ test.each([
 ])('%s is assigned from the Task Editor with its %s', async (resourceName, fieldLabel, text, expectedRow) => {
   await renderProject(unassignedProject, 'task/Slab');
 
-  await press('Assign a resource');
-  await press(new RegExp(`^${resourceName},`));
+  await pressControl('Assign a resource');
+  await pressControl(new RegExp(`^${resourceName},`));
   await typeText(fieldLabel, text);
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByLabelText(expectedRow)).toBeOnTheScreen();
 });
@@ -34,7 +34,7 @@ test('a new resource and its assignment are one undo step', async () => {
   await typeText('Resource name', 'Rebar');
   await selectSegment('Resource type', 'Material');
   await typeText('Quantity', '40');
-  await press('Save');
+  await pressControl('Save');
 
   expect(getProject()).toMatchObject({ resources: [{ name: 'Rebar' }], assignments: [{ quantity: 40 }] });
   expect(stores.openProject.getState().undoLabel).toBe('assign Rebar to Slab');
@@ -54,7 +54,7 @@ test.each([
   const { getProject } = await renderProject(project, 'assignment?assignmentId=Wiring-Crew');
 
   await typeText('Actual cost', text);
-  await press('Save');
+  await pressControl('Save');
 
   expect(getProject().assignments[0].actualCost).toBe(expectedCost);
 });
@@ -63,7 +63,7 @@ test('negative units are refused at their field', async () => {
   await renderProject(buildOverloadedProject(), 'assignment?assignmentId=Wiring-Crew');
 
   await typeText('Units', '-1');
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByText('Units must be from 0 to 100,000')).toBeOnTheScreen();
 });
@@ -71,7 +71,7 @@ test('negative units are refused at their field', async () => {
 test('the editor warns of an overload before it is saved', async () => {
   await renderProject(buildOverloadedProject({ assignments: [['Wiring', 'Crew']] }), 'assignment?taskId=Alarms');
 
-  await press(/^Crew,/);
+  await pressControl(/^Crew,/);
 
   expect(screen.getByText('Overloaded on 2 days of this task')).toBeOnTheScreen();
 });
@@ -79,7 +79,7 @@ test('the editor warns of an overload before it is saved', async () => {
 test('an assignment can be removed', async () => {
   const { getProject } = await renderProject(buildOverloadedProject(), 'assignment?assignmentId=Wiring-Crew');
 
-  await press('Remove from task');
+  await pressControl('Remove from task');
 
   expect(getProject().assignments.map(({ taskId }) => taskId)).toEqual(['Alarms']);
 });

@@ -1,7 +1,7 @@
 import { buildBaselinedProject, buildEarnedValueProject } from '@test/builders/baselined-project';
 import { buildProject } from '@test/builders/build-project';
 import { renderProject } from '@test/support/render-app';
-import { answerDialog, pickDate, press } from '@test/support/user-actions';
+import { answerDialog, pickDate, pressControl } from '@test/support/user-actions';
 import { screen } from '@testing-library/react-native';
 
 const NO_BASELINE_TEXT = 'Save a baseline to see earned value';
@@ -15,7 +15,7 @@ test('acceptance check 7: the table shows PV 500, EV 400, SPI 0.80 and CPI 0.80,
   await renderProject(buildEarnedValueProject(40, 50_000), 'overview', { today: '2027-01-08' });
   expect(screen.getByText('Off track')).toBeOnTheScreen();
 
-  await press(/Open earned value$/);
+  await pressControl(/Open earned value$/);
 
   expect(screen.getByLabelText('Project: PV 500, EV 400, AC 500, SPI 0.80, CPI 0.80')).toBeOnTheScreen();
 });
@@ -23,7 +23,7 @@ test('acceptance check 7: the table shows PV 500, EV 400, SPI 0.80 and CPI 0.80,
 test('a row opens its exact budget and forecast cost', async () => {
   await renderProject(buildEarnedValueProject(40, 50_000), 'baseline');
 
-  await press(/^Project: PV/);
+  await pressControl(/^Project: PV/);
 
   expect(screen.getByText('US$1,000')).toBeOnTheScreen();
   expect(screen.getByText('US$1,250')).toBeOnTheScreen();
@@ -47,7 +47,7 @@ test('saving the first baseline replaces the no-baseline text with the table', a
   await renderProject(buildProject({ tasks: { A: 2 } }), 'baseline');
   expect(screen.getByText(NO_BASELINE_TEXT)).toBeOnTheScreen();
 
-  await press('Save baseline');
+  await pressControl('Save baseline');
 
   expect(screen.getByLabelText(/^Project: PV/)).toBeOnTheScreen();
 });
@@ -58,7 +58,7 @@ test.each([
 ])('answering %s to overwriting leaves the baseline durations %j', async (answer, expectedDurations) => {
   const app = await renderProject(CHANGED_PROJECT, 'baseline');
 
-  await press('Overwrite');
+  await pressControl('Overwrite');
   await answerDialog(answer);
 
   expect(listBaselineDurations(app.getProject())).toEqual(expectedDurations);
@@ -67,7 +67,7 @@ test.each([
 test('only the new tasks can be added to the baseline', async () => {
   const app = await renderProject(CHANGED_PROJECT, 'baseline');
 
-  await press(/^Add 1 new task/);
+  await pressControl(/^Add 1 new task/);
 
   expect(listBaselineDurations(app.getProject())).toEqual([2, 1]);
 });
@@ -75,7 +75,7 @@ test('only the new tasks can be added to the baseline', async () => {
 test('clearing the baseline brings back the no-baseline text', async () => {
   await renderProject(CHANGED_PROJECT, 'baseline');
 
-  await press('Clear baseline');
+  await pressControl('Clear baseline');
   await answerDialog('Clear');
 
   expect(screen.getByText(NO_BASELINE_TEXT)).toBeOnTheScreen();
@@ -84,7 +84,7 @@ test('clearing the baseline brings back the no-baseline text', async () => {
 test('an empty project closes the screen and leads to the Gantt tab', async () => {
   const app = await renderProject(buildProject(), 'baseline');
 
-  await press('Add tasks first');
+  await pressControl('Add tasks first');
 
   expect(app.getPathname()).toBe('/project/project-1/gantt');
   expect(screen.queryByText(NO_BASELINE_TEXT, { includeHiddenElements: true })).toBeNull();

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { buildProject } from '@test/builders/build-project';
 import { getLinkLines } from '@test/builders/task-queries';
 import { renderProject } from '@test/support/render-app';
-import { press, typeText } from '@test/support/user-actions';
+import { pressControl, typeText } from '@test/support/user-actions';
 
 const PLAN = buildProject({
   tasks: { Dig: 3, Pour: 2, Prüfung: 1, Shell: { children: { Walls: 2 } } },
@@ -13,11 +13,11 @@ const SEARCH_LABEL = 'Search by name or number';
 test('a successor is added with a type and a negative lag typed with a decimal comma', async () => {
   const app = await renderProject(PLAN, 'task/Pour');
 
-  await press('Add successor');
-  await press(/^3 Prüfung/);
-  await press(/^Start to start/);
+  await pressControl('Add successor');
+  await pressControl(/^3 Prüfung/);
+  await pressControl(/^Start to start/);
   await typeText('Lag', '-1,5');
-  await press('Save');
+  await pressControl('Save');
 
   expect(app.getProject().dependencies[1]).toMatchObject({
     predecessorId: 'Pour',
@@ -65,7 +65,7 @@ test('the picker mounts only a window of a large plan', async () => {
 test('a link into a summary offers only the types that lead to its start', async () => {
   await renderProject(PLAN, 'dependency?successorId=Shell');
 
-  await press(/^1 Dig/);
+  await pressControl(/^1 Dig/);
 
   expect(screen.getByLabelText(/^Finish to finish/)).toBeDisabled();
   expect(screen.getByLabelText(/^Start to start/)).toBeEnabled();
@@ -75,7 +75,7 @@ test('a lag out of range blocks the save at its field', async () => {
   const app = await renderProject(PLAN, 'dependency?dependencyId=Dig-Pour-FS');
 
   await typeText('Lag', '400');
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByText('Lag must be between −365 and 365 days')).toBeOnTheScreen();
   expect(app.getProject()).toEqual(PLAN);
@@ -84,10 +84,10 @@ test('a lag out of range blocks the save at its field', async () => {
 test('a saved link can take another predecessor', async () => {
   const app = await renderProject(PLAN, 'task/Pour');
 
-  await press(/^1 Dig, Finish to start/);
-  await press('1 Dig, Predecessor');
-  await press(/^3 Prüfung/);
-  await press('Save');
+  await pressControl(/^1 Dig, Finish to start/);
+  await pressControl('1 Dig, Predecessor');
+  await pressControl(/^3 Prüfung/);
+  await pressControl('Save');
 
   expect(getLinkLines(app.getProject())).toEqual(['Prüfung FS Pour']);
 });
@@ -95,8 +95,8 @@ test('a saved link can take another predecessor', async () => {
 test('a link is removed as a named undo step', async () => {
   const app = await renderProject(PLAN, 'task/Pour');
 
-  await press(/^1 Dig, Finish to start/);
-  await press('Remove link');
+  await pressControl(/^1 Dig, Finish to start/);
+  await pressControl('Remove link');
 
   expect(app.getProject().dependencies).toEqual([]);
   expect(app.stores.openProject.getState().undoLabel).toBe('unlink Dig to Pour');

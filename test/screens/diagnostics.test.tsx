@@ -1,6 +1,6 @@
 import { buildProject, type ProjectSpec } from '@test/builders/build-project';
 import { renderProject } from '@test/support/render-app';
-import { press, selectSegment } from '@test/support/user-actions';
+import { pressControl, selectSegment } from '@test/support/user-actions';
 import { screen } from '@testing-library/react-native';
 
 const OVERLOADED_PLAN: ProjectSpec = {
@@ -33,18 +33,18 @@ test('acceptance check 6: a resource on two overlapping tasks has a warning', as
 test('an overload opens its first day, with the tasks that cause it', async () => {
   await renderDiagnostics(OVERLOADED_PLAN);
 
-  await press(/^Warning: Crew/);
+  await pressControl(/^Warning: Crew/);
 
   expect(screen.getByText('Crew · Mon 4 Jan')).toBeOnTheScreen();
 });
 
 test('a task of an overload opens over Diagnostics', async () => {
   const app = await renderDiagnostics(OVERLOADED_PLAN);
-  await press(/^Warning: Crew/);
+  await pressControl(/^Warning: Crew/);
 
-  await press(/^B, /);
+  await pressControl(/^B, /);
   expect(app.getPathname()).toBe('/project/project-1/task/B');
-  await press('Close');
+  await pressControl('Close');
 
   expect(app.getPathname()).toBe('/project/project-1/diagnostics');
 });
@@ -62,7 +62,7 @@ test('errors are listed before warnings, and both are counted', async () => {
 test('an issue opens its task', async () => {
   const app = await renderDiagnostics(CONFLICTING_PLAN);
 
-  await press(/^Error: B/);
+  await pressControl(/^Error: B/);
 
   expect(app.getPathname()).toBe('/project/project-1/task/B');
 });
@@ -89,8 +89,8 @@ describe('schedule quality', () => {
     const app = await renderDiagnostics(CONFLICTING_PLAN);
     await selectSegment('Diagnostics view', 'Schedule quality');
 
-    await press(/^Hard constraints: 33.3%, at most 5%/);
-    await press(/^B, 3/);
+    await pressControl(/^Hard constraints: 33.3%, at most 5%/);
+    await pressControl(/^B, 3/);
 
     expect(app.getPathname()).toBe('/project/project-1/task/B');
   });

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { buildProject } from '@test/builders/build-project';
 import { createFakeServices, createPickedFile } from '@test/fakes/create-fake-services';
 import { advanceTime, renderProject } from '@test/support/render-app';
-import { pickDate, press, selectSegment } from '@test/support/user-actions';
+import { pickDate, pressControl, selectSegment } from '@test/support/user-actions';
 
 import { getResource } from '@/lib/model/assignment-index';
 import { getTask } from '@/lib/model/outline';
@@ -40,27 +40,27 @@ function describeContent(plan) {
 
 async function chooseFormat(label) {
   await selectSegment('Export as', 'Plan file');
-  await press(/^Format/);
-  await press(label);
+  await pressControl(/^Format/);
+  await pressControl(label);
 }
 
-async function share(label) {
-  await press(label);
+async function pressShare(label) {
+  await pressControl(label);
   await advanceTime(500);
 }
 
 test('acceptance check 10: an exported Microsoft Project file imports with equal tasks, links and assignments', async () => {
   const app = await renderProject(project, 'export');
   await chooseFormat('Microsoft Project XML');
-  await share('Share Microsoft Project XML file');
+  await pressShare('Share Microsoft Project XML file');
   const [{ name, bytes }] = app.services.shareSheet.sharedFiles;
-  await press('Back');
-  await press('Back');
+  await pressControl('Back');
+  await pressControl('Back');
 
   app.services.filePicker.nextFile = createPickedFile(name, bytes);
-  await press('Open file');
+  await pressControl('Open file');
   await advanceTime(500);
-  await press('Create project');
+  await pressControl('Create project');
 
   expect(app.getProject().id).not.toBe(project.id);
   expect(describeContent(app.getProject())).toEqual(describeContent(project));
@@ -68,10 +68,10 @@ test('acceptance check 10: an exported Microsoft Project file imports with equal
 
 test('acceptance check 11: the share sheet gets a PDF with the bars and the status line', async () => {
   const { services } = await renderProject(project, 'gantt', { settings: { defaultZoom: 'week' } });
-  await press('Project menu');
-  await press('Export');
+  await pressControl('Project menu');
+  await pressControl('Export');
 
-  await share('Share PDF');
+  await pressShare('Share PDF');
 
   const [{ html }] = services.pdfPrinter.printedDocuments;
   const barPattern = new RegExp(
@@ -88,7 +88,7 @@ test('acceptance check 11: the share sheet gets a PDF with the bars and the stat
 test('the PDF has light colours in the dark appearance', async () => {
   const { services } = await renderProject(project, 'export', { settings: { appearance: 'dark' } });
 
-  await share('Share PDF');
+  await pressShare('Share PDF');
 
   expect(services.pdfPrinter.printedDocuments[0].html).toContain(`fill="${lightColors.text}">Dig<`);
 });
@@ -97,7 +97,7 @@ test('a date range leaves out the tasks outside it', async () => {
   const { services } = await renderProject(project, 'export');
 
   await pickDate(/^From/, '2027-01-12');
-  await share('Share PDF');
+  await pressShare('Share PDF');
 
   expect(services.pdfPrinter.printedDocuments[0].html.match(/>(Dig|Pour|Cure)</g)).toEqual(['>Cure<']);
 });
@@ -115,7 +115,7 @@ test('an image is captured once its full-size view is laid out', async () => {
   const { services } = await renderProject(project, 'export');
   await selectSegment('Export as', 'Image');
 
-  await press('Share image');
+  await pressControl('Share image');
   fireEvent(screen.getByTestId('export-image'), 'layout');
   await advanceTime(500);
 
@@ -127,7 +127,7 @@ test('an image that is too large offers a PDF', async () => {
   await renderProject(buildProject({ tasks }), 'export');
   await selectSegment('Export as', 'Image');
 
-  await press('Make a PDF instead');
+  await pressControl('Make a PDF instead');
 
   expect(screen.getByLabelText('Share PDF')).toBeEnabled();
 });
@@ -146,7 +146,7 @@ test('a full disk is reported, and sharing can be tried again', async () => {
   await renderProject(project, 'export', { services });
   await selectSegment('Export as', 'Plan file');
 
-  await share('Share Ganttfold file');
+  await pressShare('Share Ganttfold file');
 
   expect(screen.getByText('The file could not be created')).toBeOnTheScreen();
   expect(screen.getByLabelText('Share Ganttfold file')).toBeEnabled();

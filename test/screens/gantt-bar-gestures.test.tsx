@@ -10,7 +10,7 @@ import {
   startGesture,
 } from '@test/support/gantt';
 import { advanceTime } from '@test/support/render-app';
-import { press } from '@test/support/user-actions';
+import { pressControl } from '@test/support/user-actions';
 import { screen } from '@testing-library/react-native';
 
 import { DAY_WIDTHS } from '@/lib/gantt/time-scale';
@@ -96,7 +96,7 @@ describe('dragging the selected bar', () => {
     const app = await renderSelected('Dig');
     await performGesture('bar-move', { translationX: DAY });
 
-    await press('Undo move Dig');
+    await pressControl('Undo move Dig');
 
     expect(getDates(app.getProject(), 'Dig')[0]).toBe('2027-01-04');
   });
@@ -155,7 +155,7 @@ describe('a long press on a bar', () => {
     const app = await renderGantt(buildProject(PLAN));
     await performGesture('bar-link-2', {});
 
-    await press('Cancel');
+    await pressControl('Cancel');
     await pressRow('Pour');
 
     expect(app.getProject().dependencies).toHaveLength(1);

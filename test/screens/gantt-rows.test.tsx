@@ -1,7 +1,7 @@
 import { buildProject, type ProjectSpec } from '@test/builders/build-project';
 import { getRow, getShapes, listRowNames, pressRow, renderGantt } from '@test/support/gantt';
 import { advanceTime } from '@test/support/render-app';
-import { answerDialog, press, typeText } from '@test/support/user-actions';
+import { answerDialog, pressControl, typeText } from '@test/support/user-actions';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import { openProjectScreen } from '@/components/navigation/project-routes';
@@ -103,7 +103,7 @@ describe('selection', () => {
   test('ends with Deselect', async () => {
     await renderGantt(OUTLINE, { taskId: 'Dig' });
 
-    await press('Deselect');
+    await pressControl('Deselect');
 
     expect(screen.queryByLabelText('Edit Dig')).toBeNull();
   });
@@ -111,8 +111,8 @@ describe('selection', () => {
   test('ends when the task is deleted', async () => {
     await renderGantt(OUTLINE, { taskId: 'Paint' });
 
-    await press('More');
-    await press(/^Delete/);
+    await pressControl('More');
+    await pressControl(/^Delete/);
     await answerDialog('Delete');
 
     expect(listRowNames()).toEqual(['Site', 'Dig', 'Fence', 'Pour']);
@@ -121,7 +121,7 @@ describe('selection', () => {
 
   test('from another screen shows a task that was collapsed away and filtered out', async () => {
     const { stores } = await renderGantt(OUTLINE);
-    await press('Collapse Site');
+    await pressControl('Collapse Site');
     await act(async () => stores.ganttView.getState().updateQuery({ searchText: 'paint' }));
 
     await act(async () => openProjectScreen(OUTLINE.id, 'gantt', { taskId: 'Dig' }));
@@ -132,9 +132,9 @@ describe('selection', () => {
 
   test('follows a task that is indented into a collapsed summary', async () => {
     await renderGantt(OUTLINE, { taskId: 'Pour' });
-    await press('Collapse Site');
+    await pressControl('Collapse Site');
 
-    await press('Indent');
+    await pressControl('Indent');
 
     expect(getRow('Pour')).toBeSelected();
   });
@@ -144,7 +144,7 @@ describe('selection', () => {
 
     fireEvent(getRow('Pour'), 'longPress', { nativeEvent: { pageX: 60 } });
     await pressRow('Paint');
-    await press('Link in order');
+    await pressControl('Link in order');
 
     expect(app.getProject().dependencies).toMatchObject([{ predecessorId: 'Pour', successorId: 'Paint' }]);
   });
@@ -154,26 +154,26 @@ describe('collapsing', () => {
   test('a summary hides its children', async () => {
     await renderGantt(OUTLINE);
 
-    await press('Collapse Site');
+    await pressControl('Collapse Site');
 
     expect(listRowNames()).toEqual(['Site', 'Pour', 'Paint']);
   });
 
   test('all is undone by Expand all', async () => {
     await renderGantt(OUTLINE);
-    await press('View options');
-    await press('Collapse all');
+    await pressControl('View options');
+    await pressControl('Collapse all');
     expect(listRowNames()).toHaveLength(3);
 
-    await press('View options');
-    await press('Expand all');
+    await pressControl('View options');
+    await pressControl('Expand all');
 
     expect(listRowNames()).toHaveLength(5);
   });
 
   test('is remembered after a restart', async () => {
     const { services, stores, unmount } = await renderGantt(OUTLINE);
-    await press('Collapse Site');
+    await pressControl('Collapse Site');
     await stores.flushSaves();
     unmount();
 
@@ -193,9 +193,9 @@ describe('an empty project', () => {
   test('shows its first task as a row while the composer stays open', async () => {
     await renderGantt(buildProject());
 
-    await press('Add task');
+    await pressControl('Add task');
     await typeText('New task', 'Pour slab 3d');
-    await press('Add');
+    await pressControl('Add');
 
     expect(listRowNames()).toEqual(['Pour slab']);
     expect(screen.getByLabelText('New task')).toBeOnTheScreen();

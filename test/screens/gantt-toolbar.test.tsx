@@ -1,6 +1,6 @@
 import { buildProject } from '@test/builders/build-project';
 import { listRowNames, renderGantt } from '@test/support/gantt';
-import { press, selectSegment, typeText } from '@test/support/user-actions';
+import { pressControl, selectSegment, typeText } from '@test/support/user-actions';
 import { screen } from '@testing-library/react-native';
 
 const PROJECT = buildProject({
@@ -18,14 +18,14 @@ const PROJECT = buildProject({
 const ALL_NAMES = ['Site', 'Dig', 'Fence', 'Prüfung', 'Keys'];
 
 async function searchTasks(text: string) {
-  await press('Search');
+  await pressControl('Search');
   await typeText('Search tasks', text);
 }
 
 async function chooseFilters(...labels: string[]) {
-  await press('Filter');
-  for (const label of labels) await press(label);
-  await press(/^Show \d/);
+  await pressControl('Filter');
+  for (const label of labels) await pressControl(label);
+  await pressControl(/^Show \d/);
 }
 
 test('search ignores case and accents', async () => {
@@ -40,7 +40,7 @@ test('a closed search stays in effect as a chip', async () => {
   await renderGantt(PROJECT);
   await searchTasks('fence');
 
-  await press('Done');
+  await pressControl('Done');
 
   expect(screen.getByLabelText('Remove “fence”')).toBeOnTheScreen();
 });
@@ -49,7 +49,7 @@ test('a search with no results offers the way back', async () => {
   await renderGantt(PROJECT);
   await searchTasks('scaffold');
 
-  await press('Show all tasks');
+  await pressControl('Show all tasks');
 
   expect(listRowNames()).toEqual(ALL_NAMES);
 });
@@ -66,7 +66,7 @@ test('a tap on a chip removes only its filter', async () => {
   await renderGantt(PROJECT);
   await chooseFilters('Critical', 'Crew');
 
-  await press('Remove Critical');
+  await pressControl('Remove Critical');
 
   expect(listRowNames()).toEqual(['Site', 'Dig', 'Fence']);
 });
@@ -75,7 +75,7 @@ test('Clear removes every chip', async () => {
   await renderGantt(PROJECT);
   await chooseFilters('Critical', 'Milestones');
 
-  await press('Clear');
+  await pressControl('Clear');
 
   expect(listRowNames()).toEqual(ALL_NAMES);
 });
@@ -83,18 +83,18 @@ test('Clear removes every chip', async () => {
 test('sorting by finish orders the tasks within their summary', async () => {
   await renderGantt(PROJECT);
 
-  await press('Sort');
-  await press('Finish');
+  await pressControl('Sort');
+  await pressControl('Finish');
 
   expect(listRowNames()).toEqual(['Site', 'Fence', 'Dig', 'Prüfung', 'Keys']);
 });
 
 test('a group has a heading that collapses it', async () => {
   await renderGantt(PROJECT);
-  await press('Group');
-  await press('Resource');
+  await pressControl('Group');
+  await pressControl('Resource');
 
-  await press('Crew, 2 tasks');
+  await pressControl('Crew, 2 tasks');
 
   expect(listRowNames()).toEqual(['Prüfung', 'Keys']);
 });
@@ -102,7 +102,7 @@ test('a group has a heading that collapses it', async () => {
 test('the View sheet moves the divider without a drag', async () => {
   await renderGantt(PROJECT);
 
-  await press('View options');
+  await pressControl('View options');
   await selectSegment('Panes', 'Chart');
 
   expect(screen.getByLabelText(/^Divider/)).toHaveAccessibilityValue({ text: 'Chart only' });
@@ -111,8 +111,8 @@ test('the View sheet moves the divider without a drag', async () => {
 test('a small phone reaches sorting through the View sheet', async () => {
   await renderGantt(PROJECT, { window: { width: 320, height: 568 } });
 
-  await press('View options');
-  await press('Sort');
+  await pressControl('View options');
+  await pressControl('Sort');
 
   expect(screen.getByText('Sort by')).toBeOnTheScreen();
 });

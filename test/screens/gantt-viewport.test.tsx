@@ -10,7 +10,7 @@ import {
   startGesture,
 } from '@test/support/gantt';
 import { advanceTime } from '@test/support/render-app';
-import { press, selectSegment } from '@test/support/user-actions';
+import { pressControl, selectSegment } from '@test/support/user-actions';
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { DAY_WIDTHS } from '@/lib/gantt/time-scale';
@@ -122,7 +122,7 @@ describe('zoom', () => {
   test('fits the whole project', async () => {
     await renderGantt(PROJECT, { window: { width: 500 } });
 
-    await press('Fit the project');
+    await pressControl('Fit the project');
 
     // The plan's 254 days fill the 290-point chart, less 20 points at each side.
     const dayWidth = 250 / 254;
@@ -134,7 +134,7 @@ test('Go to today returns from anywhere', async () => {
   await renderGantt(PROJECT, { today: '2027-02-10' });
   await performGesture('chart-pan', { translationX: -1000 });
 
-  await press('Go to today');
+  await pressControl('Go to today');
 
   expect(getDateAt(REFERENCE_X)).toBe('2027-02-10');
 });

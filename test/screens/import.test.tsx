@@ -3,7 +3,7 @@ import { buildProject } from '@test/builders/build-project';
 import { getDates } from '@test/builders/schedule-queries';
 import { createPickedFile } from '@test/fakes/create-fake-services';
 import { advanceTime, renderApp } from '@test/support/render-app';
-import { press } from '@test/support/user-actions';
+import { pressControl } from '@test/support/user-actions';
 
 import { serializeProject } from '@/lib/formats/gan/gan-document';
 
@@ -20,13 +20,13 @@ const MSPDI = `<Project xmlns="http://schemas.microsoft.com/project"><Name>Clini
 async function openPreview(file) {
   const app = await renderApp();
   app.services.filePicker.nextFile = file;
-  await press('Import');
+  await pressControl('Import');
   await advanceTime(500);
   return app;
 }
 
 async function createProject(app) {
-  await press('Create project');
+  await pressControl('Create project');
   await advanceTime();
   return app.getProject();
 }
@@ -54,7 +54,7 @@ describe('a Microsoft Project file', () => {
   test('a warning opens the names that it counts', async () => {
     await openPreview(file);
 
-    await press(/^1 link .*missing task/);
+    await pressControl(/^1 link .*missing task/);
 
     expect(screen.getByText(/Paint/)).toBeOnTheScreen();
   });
@@ -71,7 +71,7 @@ describe('a Microsoft Project file', () => {
   test('Recalculate drops the dates that nothing explains', async () => {
     const app = await openPreview(file);
 
-    await press(/^Recalculate/);
+    await pressControl(/^Recalculate/);
     const project = await createProject(app);
 
     expect(getDates(project, project.tasks[1].id)[0]).toBe('2027-01-04');
@@ -122,7 +122,7 @@ describe('a table', () => {
   test('an ambiguous date order is asked', async () => {
     const app = await openPreview(createPickedFile('plan.csv', 'Name,Start,Duration\nDig,03/02/2027,1'));
 
-    await press(/^Month first/);
+    await pressControl(/^Month first/);
     await advanceTime(500);
 
     expect((await createProject(app)).start).toBe('2027-03-02');
@@ -133,7 +133,7 @@ describe('a table', () => {
     const app = await openPreview(createPickedFile('plan.csv', bytes));
     await advanceTime(500);
 
-    await press('Western European (Windows), Prüfung');
+    await pressControl('Western European (Windows), Prüfung');
     await advanceTime(500);
 
     expect((await createProject(app)).tasks[0].name).toBe('Prüfung');
@@ -142,7 +142,7 @@ describe('a table', () => {
   test('the column of names is asked when no header names it', async () => {
     const app = await openPreview(createPickedFile('plan.csv', 'Duration,Thingy,Other\n2,Dig,North\n3,Pour,South'));
 
-    await press(/^Thingy/);
+    await pressControl(/^Thingy/);
     await advanceTime(500);
 
     expect((await createProject(app)).tasks.map(({ name }) => name)).toEqual(['Dig', 'Pour']);
@@ -151,8 +151,8 @@ describe('a table', () => {
   test('a column can be mapped to another field', async () => {
     const app = await openPreview(createPickedFile('plan.csv', 'Name,Thingy\nDig,4'));
 
-    await press('Column Thingy: Not imported');
-    await press('Duration');
+    await pressControl('Column Thingy: Not imported');
+    await pressControl('Duration');
     await advanceTime(500);
 
     expect((await createProject(app)).tasks[0].durationDays).toBe(4);
@@ -166,7 +166,7 @@ describe('a copy of a project that is on the phone', () => {
   async function openCopy() {
     const app = await renderApp({ projects: [localProject] });
     app.services.filePicker.nextFile = createPickedFile('plan.gan', serializeProject(returnedProject));
-    await press('Open file');
+    await pressControl('Open file');
     await advanceTime(500);
     return app;
   }
@@ -174,7 +174,7 @@ describe('a copy of a project that is on the phone', () => {
   test('Keep both adds a copy and leaves the original as it was', async () => {
     const app = await openCopy();
 
-    await press('Keep both');
+    await pressControl('Keep both');
 
     expect(app.getProject().name).toBe('Test plan copy');
     expect(app.services.storage.getText('project-1.gan')).toBe(serializeProject(localProject));
@@ -183,7 +183,7 @@ describe('a copy of a project that is on the phone', () => {
   test('Merge opens the review of its updates', async () => {
     await openCopy();
 
-    await press('Merge');
+    await pressControl('Merge');
     await advanceTime();
     await advanceTime(500);
 

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { buildProject } from '@test/builders/build-project';
 import { createPickedFile } from '@test/fakes/create-fake-services';
 import { advanceTime, renderProject } from '@test/support/render-app';
-import { answerDialog, press, typeText } from '@test/support/user-actions';
+import { answerDialog, pressControl, typeText } from '@test/support/user-actions';
 
 import { serializeProject } from '@/lib/formats/gan/gan-document';
 
@@ -30,10 +30,10 @@ test('a project created from a received file replaces the open one', async () =>
   const app = await renderProject(project, 'gantt');
   await receiveFile(app, otherPlan);
 
-  await press('Create project');
+  await pressControl('Create project');
   await advanceTime();
   expect(app.getProject().name).toBe('Depot');
-  await press('Back');
+  await pressControl('Back');
 
   expect(app.getPathname()).toBe('/');
 });
@@ -41,11 +41,11 @@ test('a project created from a received file replaces the open one', async () =>
 test('merging a received copy of the open project ends on its Overview, with Undo', async () => {
   const app = await renderProject(project, 'gantt');
   await receiveFile(app, returnedCopy);
-  await press('Merge');
+  await pressControl('Merge');
   await advanceTime(500);
   await advanceTime(500);
 
-  await press('Apply 1 update');
+  await pressControl('Apply 1 update');
 
   expect(app.getPathname()).toBe('/project/project-1/overview');
   expect(screen.getByText('Merged 1 update')).toBeOnTheScreen();
@@ -61,7 +61,7 @@ test('a received file does not cover an editor with unsaved changes', async () =
 test('a deferred file opens once the editor is saved', async () => {
   const app = await receiveFileWhileEditing();
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(app.getProject().tasks[0].notes).toBe('Unsaved');
   expect(app.getPathname()).toBe('/import');
@@ -70,7 +70,7 @@ test('a deferred file opens once the editor is saved', async () => {
 test('a deferred file opens once the changes are discarded', async () => {
   const app = await receiveFileWhileEditing();
 
-  await press('Close');
+  await pressControl('Close');
   await answerDialog('Discard');
 
   expect(app.getPathname()).toBe('/import');

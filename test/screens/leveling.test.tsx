@@ -1,6 +1,6 @@
 import { buildOverloadedProject } from '@test/builders/overloaded-project';
 import { advanceTime, renderProject } from '@test/support/render-app';
-import { press, selectSegment, typeText } from '@test/support/user-actions';
+import { pressControl, selectSegment, typeText } from '@test/support/user-actions';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { countLeveledTasks } from '@/lib/edits/leveling';
@@ -20,7 +20,7 @@ test('the preview shows the moved task and the new finish, and changes nothing',
 test('a cell’s fix is previewed for its resource', async () => {
   await renderProject(buildOverloadedProject(), `${LOAD_PATH}&resourceId=Crew&day=2027-01-04`);
 
-  await press('Preview a fix');
+  await pressControl('Preview a fix');
 
   expect(screen.getByLabelText('Resource, Crew')).toBeOnTheScreen();
 });
@@ -40,9 +40,9 @@ test('an overload that stays opens its resource, and the preview follows the edi
     'leveling?resourceId=Crew',
   );
 
-  await press(/^Crew, .* 2.0 of 1.0/);
+  await pressControl(/^Crew, .* 2.0 of 1.0/);
   await typeText('Max units', '2');
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByText('Nothing to level')).toBeOnTheScreen();
 });
@@ -51,11 +51,11 @@ test('applying removes the overload in one undo step', async () => {
   const project = buildOverloadedProject();
   const { getProject } = await renderProject(project, LOAD_PATH);
 
-  await press('Level');
+  await pressControl('Level');
   await advanceTime();
-  await press('Apply leveling');
+  await pressControl('Apply leveling');
   expect(screen.getByText('No one is overbooked')).toBeOnTheScreen();
-  await press('Undo level resources');
+  await pressControl('Undo level resources');
 
   expect(getProject().tasks).toEqual(project.tasks);
 });
@@ -64,7 +64,7 @@ test('leveling can be cleared', async () => {
   const project = buildOverloadedProject({ tasks: { Wiring: 3, Alarms: { durationDays: 2, levelingDelayDays: 3 } } });
   const { getProject } = await renderProject(project, LOAD_PATH);
 
-  await press('Clear leveling');
+  await pressControl('Clear leveling');
 
   expect(countLeveledTasks(getProject())).toBe(0);
 });
@@ -73,9 +73,9 @@ test('a running preview can be cancelled and started again', async () => {
   await renderProject(buildOverloadedProject(), LOAD_PATH);
 
   fireEvent.press(screen.getByLabelText('Level'));
-  await press('Cancel');
+  await pressControl('Cancel');
   expect(screen.getByText('Preview cancelled')).toBeOnTheScreen();
-  await press('Try again');
+  await pressControl('Try again');
 
   expect(screen.getByLabelText('Apply leveling')).toBeOnTheScreen();
 });

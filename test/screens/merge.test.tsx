@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { buildProject } from '@test/builders/build-project';
 import { createPickedFile } from '@test/fakes/create-fake-services';
 import { advanceTime, renderProject } from '@test/support/render-app';
-import { press } from '@test/support/user-actions';
+import { pressControl } from '@test/support/user-actions';
 
 import { serializeProject } from '@/lib/formats/gan/gan-document';
 
@@ -30,9 +30,9 @@ function openReview(returned, local = localProject) {
 async function chooseFile(file, local = localProject) {
   const app = await renderProject(local, 'overview');
   app.services.filePicker.nextFile = file;
-  await press('Project menu');
-  await press('Merge updates');
-  await press('Choose a file');
+  await pressControl('Project menu');
+  await pressControl('Merge updates');
+  await pressControl('Choose a file');
   await advanceTime(500);
   return app;
 }
@@ -48,7 +48,7 @@ test('the effect on the finish follows the ticks', async () => {
   await openReview(returnedProject);
   expect(screen.getByText('Project finishes 2 days later')).toBeOnTheScreen();
 
-  await press(/^1 Dig, Complete/);
+  await pressControl(/^1 Dig, Complete/);
 
   expect(screen.getByText('Project finish stays the same')).toBeOnTheScreen();
 });
@@ -56,18 +56,18 @@ test('the effect on the finish follows the ticks', async () => {
 test('only the ticked updates are applied', async () => {
   const app = await openReview(returnedProject);
 
-  await press('Apply 1 update');
+  await pressControl('Apply 1 update');
 
   expect(app.getProject().tasks).toEqual([returnedProject.tasks[0], localProject.tasks[1]]);
 });
 
 test('a merge is one undo step', async () => {
   const app = await openReview(returnedProject);
-  await press(/^2 Pour, Your note/);
-  await press('Apply 2 updates');
+  await pressControl(/^2 Pour, Your note/);
+  await pressControl('Apply 2 updates');
 
-  await press('Project menu');
-  await press('Undo merge updates');
+  await pressControl('Project menu');
+  await pressControl('Undo merge updates');
 
   expect(app.getProject()).toEqual(localProject);
 });
@@ -75,7 +75,7 @@ test('a merge is one undo step', async () => {
 test('Tick all selects every update of its section', async () => {
   await openReview(buildProject({ tasks: { Dig: { durationDays: 3, notes: 'Rock' }, Pour: 2 } }), twoNotesProject);
 
-  await press('Tick all');
+  await pressControl('Tick all');
 
   expect(screen.getByLabelText('Apply 2 updates')).toBeEnabled();
 });
@@ -101,7 +101,7 @@ test('a file of another project is refused', async () => {
 test('a table that import would ask about can be imported instead', async () => {
   await chooseFile(createPickedFile('plan.csv', 'Name,Start\nDig,03/02/2027'));
 
-  await press('Import it as a new project');
+  await pressControl('Import it as a new project');
   await advanceTime(500);
 
   expect(screen.getByText('Does the day or the month come first?')).toBeOnTheScreen();
@@ -110,7 +110,7 @@ test('a table that import would ask about can be imported instead', async () => 
 test('the copy to send out can be shared before a file is chosen', async () => {
   const { services } = await renderProject(localProject, 'merge');
 
-  await press('Share a copy');
+  await pressControl('Share a copy');
 
   expect(services.shareSheet.sharedFiles).toMatchObject([{ name: 'Test plan.gan' }]);
 });

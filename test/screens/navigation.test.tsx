@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { buildProject } from '@test/builders/build-project';
 import { renderApp, renderProject } from '@test/support/render-app';
-import { press } from '@test/support/user-actions';
+import { pressControl } from '@test/support/user-actions';
 
 const project = buildProject({ tasks: { A: 3 } });
 
 test('a tab opens its screen', async () => {
   const app = await renderProject(project, 'overview');
 
-  await press('Resources');
+  await pressControl('Resources');
 
   expect(app.getPathname()).toBe('/project/project-1/resources');
 });
@@ -16,7 +16,7 @@ test('a tab opens its screen', async () => {
 test('the project menu lists the project-wide screens', async () => {
   await renderProject(project, 'overview');
 
-  await press('Project menu');
+  await pressControl('Project menu');
 
   for (const label of ['Baseline and earned value', 'Export', 'Merge updates', 'Project settings']) {
     expect(screen.getAllByLabelText(label).length).toBeGreaterThan(0);
@@ -26,7 +26,7 @@ test('the project menu lists the project-wide screens', async () => {
 test('Back closes the project and shows the project list', async () => {
   const app = await renderProject(project, 'diagnostics');
 
-  await press('Back');
+  await pressControl('Back');
 
   expect(app.getPathname()).toBe('/');
   expect(app.stores.openProject.getState().status).toBe('closed');
@@ -35,7 +35,7 @@ test('Back closes the project and shows the project list', async () => {
 test('a tab shown from a screen over the tabs replaces that screen', async () => {
   const app = await renderProject(buildProject(), 'export');
 
-  await press('Add tasks');
+  await pressControl('Add tasks');
 
   expect(app.getPathname()).toBe('/project/project-1/gantt');
   expect(screen.queryByText('Export', { includeHiddenElements: true })).toBeNull();
@@ -50,7 +50,7 @@ test('a link to a deleted project says that it is gone', async () => {
 test('a link to no screen offers the way back', async () => {
   const app = await renderApp({ url: '/nowhere' });
 
-  await press('Back to projects');
+  await pressControl('Back to projects');
 
   expect(app.getPathname()).toBe('/');
 });

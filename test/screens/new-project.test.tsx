@@ -1,10 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { advanceTime, renderApp } from '@test/support/render-app';
-import { answerDialog, pickDate, press, typeText } from '@test/support/user-actions';
+import { answerDialog, pickDate, pressControl, typeText } from '@test/support/user-actions';
 
 async function openForm(options) {
   const app = await renderApp(options);
-  await press('New project');
+  await pressControl('New project');
   return app;
 }
 
@@ -12,9 +12,9 @@ test('creates and opens a project with the name, start date and preset', async (
   const app = await openForm();
   await typeText('Project name', '  Depot ');
   await pickDate(/^Start date/, '2027-02-01');
-  await press(/^Monday to Saturday/);
+  await pressControl(/^Monday to Saturday/);
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(app.getPathname()).toBe('/project/id-1/gantt');
   expect(app.getProject()).toMatchObject({
@@ -28,7 +28,7 @@ test('takes its currency and calendar from Settings', async () => {
   const app = await openForm({ settings: { currency: 'AED', workingDays: [0, 1, 2, 3, 4], hoursPerDay: 9 } });
   await typeText('Project name', 'Depot');
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(app.getProject()).toMatchObject({
     currency: 'AED',
@@ -39,7 +39,7 @@ test('takes its currency and calendar from Settings', async () => {
 test('a blank name is refused at its field', async () => {
   const app = await openForm();
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByText('Enter a name')).toBeOnTheScreen();
   expect(app.stores.projectList.getState().entries).toEqual([]);
@@ -61,7 +61,7 @@ test('closing asks before a typed name is lost', async () => {
   const app = await openForm();
   await typeText('Project name', 'Depot');
 
-  await press('Close');
+  await pressControl('Close');
   await answerDialog('Keep editing');
 
   expect(app.getPathname()).toBe('/new-project');

@@ -2,7 +2,7 @@ import { buildEarnedValueProject } from '@test/builders/baselined-project';
 import { buildProject, type ProjectSpec } from '@test/builders/build-project';
 import { getDates } from '@test/builders/schedule-queries';
 import { advanceTime, renderProject } from '@test/support/render-app';
-import { pickDate, press, pressText } from '@test/support/user-actions';
+import { pickDate, pressControl, pressText } from '@test/support/user-actions';
 import { act, screen } from '@testing-library/react-native';
 
 import { getTask } from '@/lib/model/outline';
@@ -55,7 +55,7 @@ test('a day with no work shows what starts next', async () => {
 test('a day whose work is all done shows what starts next', async () => {
   await renderOverview({ statusDate: TODAY, tasks: { Dig: 3, Pour: 2 }, dependencies: [['Dig', 'Pour']] });
 
-  await press('Mark Dig done');
+  await pressControl('Mark Dig done');
 
   expect(screen.getByRole('checkbox', { name: 'Mark Pour done' })).toBeOnTheScreen();
 });
@@ -63,7 +63,7 @@ test('a day whose work is all done shows what starts next', async () => {
 test('an empty project leads to the Gantt tab', async () => {
   const app = await renderOverview({});
 
-  await press('Add tasks');
+  await pressControl('Add tasks');
 
   expect(app.getPathname()).toBe('/project/project-1/gantt');
 });
@@ -71,8 +71,8 @@ test('an empty project leads to the Gantt tab', async () => {
 test('the resource filter narrows the lists', async () => {
   await renderOverview();
 
-  await press(/^Filter by resource/);
-  await press('Fencers');
+  await pressControl(/^Filter by resource/);
+  await pressControl('Fencers');
 
   expect(screen.getByText('Fence')).toBeOnTheScreen();
   expect(screen.queryByText('Dig')).toBeNull();
@@ -81,8 +81,8 @@ test('the resource filter narrows the lists', async () => {
 test('an empty list names the resource that it is narrowed to', async () => {
   await renderOverview();
 
-  await press(/^Filter by resource/);
-  await press('Diggers');
+  await pressControl(/^Filter by resource/);
+  await pressControl('Diggers');
 
   expect(screen.getByText('Nothing is late for Diggers')).toBeOnTheScreen();
 });
@@ -97,7 +97,7 @@ test('a long list of late tasks starts short, with the milestones under it', asy
 test('thousands of late tasks render only a window of rows', async () => {
   await renderOverview({ tasks: createOneDayTasks(2000) });
 
-  await press('Show all 2,000 late tasks');
+  await pressControl('Show all 2,000 late tasks');
 
   expect(screen.getAllByText('Was due Mon 4 Jan').length).toBeGreaterThan(8);
   expect(screen.getAllByText('Was due Mon 4 Jan').length).toBeLessThan(60);
@@ -107,7 +107,7 @@ test('beneath a screen that a link opened, it renders nothing until it is shown'
   await renderProject(buildProject(SITE_PLAN), 'baseline', { today: TODAY });
   expect(screen.queryByText('Dig', { includeHiddenElements: true })).toBeNull();
 
-  await press('Back');
+  await pressControl('Back');
 
   expect(screen.getByText('Dig')).toBeOnTheScreen();
 });
@@ -116,8 +116,8 @@ describe('marking a task done', () => {
   test('acceptance check 8: Mark done finishes it on the status date and reschedules its successors', async () => {
     const app = await renderOverview(SITE_PLAN, '2027-01-07');
 
-    await press(/^Dig,/);
-    await press('Mark done');
+    await pressControl(/^Dig,/);
+    await pressControl('Mark done');
 
     expect(getTask(app.getProject(), 'Dig')).toMatchObject({ percentComplete: 100, actualFinish: TODAY });
     expect(getDates(app.getProject(), 'Pour')).toEqual(['2027-01-07', '2027-01-08']);
@@ -127,7 +127,7 @@ describe('marking a task done', () => {
   test('the check control does it in one tap, and tells the effect on the finish', async () => {
     const app = await renderOverview();
 
-    await press('Mark Dig done');
+    await pressControl('Mark Dig done');
 
     expect(getTask(app.getProject(), 'Dig').actualFinish).toBe(TODAY);
     expect(screen.getByText('Project finishes 1 day earlier')).toBeOnTheScreen();
@@ -135,10 +135,10 @@ describe('marking a task done', () => {
 
   test.each([
     ['Undo', () => pressText('Undo')],
-    ['unchecking it straight away', () => press('Mark Dig done')],
+    ['unchecking it straight away', () => pressControl('Mark Dig done')],
   ])('%s restores the earlier percent', async (_description, revert) => {
     const app = await renderOverview();
-    await press('Mark Dig done');
+    await pressControl('Mark Dig done');
 
     await revert();
 
@@ -147,10 +147,10 @@ describe('marking a task done', () => {
 
   test('unchecking it after another check restores only its own percent', async () => {
     const app = await renderOverview();
-    await press('Mark Dig done');
-    await press('Mark Fence done');
+    await pressControl('Mark Dig done');
+    await pressControl('Mark Fence done');
 
-    await press('Mark Dig done');
+    await pressControl('Mark Dig done');
 
     expect(getTask(app.getProject(), 'Dig')).toMatchObject({ percentComplete: 40, actualFinish: null });
     expect(getTask(app.getProject(), 'Fence').percentComplete).toBe(100);
@@ -161,7 +161,7 @@ describe('marking a task done', () => {
       tasks: { Dig: { durationDays: 3, percentComplete: 100, actualStart: '2027-01-04', actualFinish: TODAY } },
     });
 
-    await press('Mark Dig done');
+    await pressControl('Mark Dig done');
 
     expect(app.getPathname()).toBe('/project/project-1/progress/Dig');
   });
@@ -205,7 +205,7 @@ describe('the status date', () => {
   test('can be chosen from the title', async () => {
     await renderOverview();
 
-    await press(/^Change status date/);
+    await pressControl(/^Change status date/);
     await pickDate('Choose a date', '2027-01-08');
 
     expect(screen.getByText('Fri 8 January')).toBeOnTheScreen();
@@ -214,7 +214,7 @@ describe('the status date', () => {
   test('in the past can be moved to today', async () => {
     const app = await renderOverview(SITE_PLAN, '2027-01-11');
 
-    await press('Move to today');
+    await pressControl('Move to today');
 
     expect(app.getProject().statusDate).toBe('2027-01-11');
     expect(screen.queryByLabelText('Move to today')).toBeNull();
@@ -223,7 +223,7 @@ describe('the status date', () => {
   test('is offered when overdue work lies in the past', async () => {
     const app = await renderOverview({ tasks: { Survey: 1 } });
 
-    await press('Set status date to today');
+    await pressControl('Set status date to today');
 
     expect(getDates(app.getProject(), 'Survey')).toEqual([TODAY, TODAY]);
   });
@@ -231,7 +231,7 @@ describe('the status date', () => {
   test('of an imported plan moves unfinished work only when asked', async () => {
     const app = await renderOverview({ ...SITE_PLAN, isStatusDateApplied: false });
 
-    await press('Reschedule unfinished work');
+    await pressControl('Reschedule unfinished work');
 
     expect(getDates(app.getProject(), 'Fence')[0]).toBe(TODAY);
     expect(screen.queryByLabelText('Reschedule unfinished work')).toBeNull();

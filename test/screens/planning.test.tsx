@@ -3,14 +3,14 @@ import { buildProject } from '@test/builders/build-project';
 import { getLinkLines } from '@test/builders/task-queries';
 import { getTaskRow, pressTaskRow, submitTaskText } from '@test/support/plan-actions';
 import { renderProject } from '@test/support/render-app';
-import { press, typeText } from '@test/support/user-actions';
+import { pressControl, typeText } from '@test/support/user-actions';
 
 const LOOP_MESSAGE = 'This link would create a loop';
 const LINKED_PLAN = buildProject({ tasks: { A: 3, B: 2 }, dependencies: [['A', 'B']] });
 
 async function openEditor(name) {
   await pressTaskRow(name);
-  await press(`Edit ${name}`);
+  await pressControl(`Edit ${name}`);
 }
 
 test.each([
@@ -18,18 +18,18 @@ test.each([
   ['2', /Mon 11 January to Tue 12 January, critical/],
 ])('acceptance check 2: B follows A with a lag of %s, and both are critical', async (lagText, expectedRow) => {
   await renderProject(buildProject(), 'gantt');
-  await press('Add task');
-  await press('Link to previous');
+  await pressControl('Add task');
+  await pressControl('Link to previous');
   await submitTaskText('A 3d');
   await submitTaskText('B 2d');
-  await press('Stop adding');
+  await pressControl('Stop adding');
 
   await openEditor('B');
-  await press('Add predecessor');
-  await press(/^1 A/);
+  await pressControl('Add predecessor');
+  await pressControl(/^1 A/);
   await typeText('Lag', lagText);
-  await press('Save');
-  await press('Close');
+  await pressControl('Save');
+  await pressControl('Close');
 
   expect(getTaskRow('A')).toHaveAccessibleName(/Mon 4 January to Wed 6 January, critical/);
   expect(getTaskRow('B')).toHaveAccessibleName(expectedRow);
@@ -39,10 +39,10 @@ test('acceptance check 3: a link that closes a loop is refused in the link edito
   const app = await renderProject(LINKED_PLAN, 'gantt');
 
   await openEditor('A');
-  await press('Add predecessor');
-  await press(/^2 B/);
+  await pressControl('Add predecessor');
+  await pressControl(/^2 B/);
   expect(screen.getByText(LOOP_MESSAGE)).toBeOnTheScreen();
-  await press('Save');
+  await pressControl('Save');
 
   expect(getLinkLines(app.getProject())).toEqual(['A FS B']);
   expect(app.getPathname()).toBe('/project/project-1/dependency');
@@ -52,7 +52,7 @@ test('acceptance check 3: a link that closes a loop is refused in the chart', as
   const app = await renderProject(LINKED_PLAN, 'gantt');
 
   await pressTaskRow('B');
-  await press('Link');
+  await pressControl('Link');
   await pressTaskRow('A');
 
   expect(screen.getByText(LOOP_MESSAGE)).toBeOnTheScreen();

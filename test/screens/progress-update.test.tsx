@@ -1,6 +1,6 @@
 import { buildProject } from '@test/builders/build-project';
 import { advanceTime, renderProject } from '@test/support/render-app';
-import { answerDialog, pickDate, press, pressText, typeText } from '@test/support/user-actions';
+import { answerDialog, pickDate, pressControl, pressText, typeText } from '@test/support/user-actions';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { getTask } from '@/lib/model/outline';
@@ -27,10 +27,10 @@ function renderProgress(taskId = 'Dig') {
 test('the step buttons change the percent by 5', async () => {
   const app = await renderProgress();
 
-  await press('Increase percent complete');
-  await press('Increase percent complete');
-  await press('Decrease percent complete');
-  await press('Save update');
+  await pressControl('Increase percent complete');
+  await pressControl('Increase percent complete');
+  await pressControl('Decrease percent complete');
+  await pressControl('Save update');
 
   expect(getTask(app.getProject(), 'Dig').percentComplete).toBe(45);
 });
@@ -58,7 +58,7 @@ test('typing 0 on the way to 0.5 days left does not start the task', async () =>
 
   await typeText('Days left', '0');
   await typeText('Days left', '0,5');
-  await press('Save');
+  await pressControl('Save');
 
   expect(getTask(app.getProject(), 'Survey')).toMatchObject({ durationDays: 0.5, actualStart: null });
 });
@@ -67,7 +67,7 @@ test.each(['-2', 'soon'])('%s days left is not saved', async (text) => {
   const app = await renderProgress();
 
   await typeText('Days left', text);
-  await press('Save');
+  await pressControl('Save');
 
   expect(app.getPathname()).toBe('/project/project-1/progress/Dig');
   expect(app.getProject()).toEqual(PROJECT);
@@ -76,8 +76,8 @@ test.each(['-2', 'soon'])('%s days left is not saved', async (text) => {
 test('Done as planned records the planned dates', async () => {
   const app = await renderProgress('Survey');
 
-  await press(/^Done as planned/);
-  await press('Save update');
+  await pressControl(/^Done as planned/);
+  await pressControl('Save update');
 
   expect(getTask(app.getProject(), 'Survey')).toMatchObject({ actualStart: '2027-01-04', actualFinish: '2027-01-04' });
 });
@@ -87,7 +87,7 @@ test('an actual finish before the actual start shows its error and blocks saving
 
   await pickDate(/^Actual finish/, '2027-01-01');
   expect(screen.getByText('Actual finish cannot be earlier than actual start')).toBeOnTheScreen();
-  await press('Save');
+  await pressControl('Save');
 
   expect(app.getProject()).toEqual(PROJECT);
 });
@@ -97,7 +97,7 @@ test('Mark done saves the costs and notes with it, as one undo step', async () =
 
   await typeText('Actual cost of Diggers', '1 250,50');
   await typeText('Notes', 'Rock at 2 m');
-  await press('Mark done');
+  await pressControl('Mark done');
 
   expect(getTask(app.getProject(), 'Dig')).toMatchObject({ percentComplete: 100, notes: 'Rock at 2 m' });
   expect(app.getProject().assignments.map(({ actualCost }) => actualCost)).toEqual([125_050, 12_050]);
@@ -111,7 +111,7 @@ test.each([
   const app = await renderProgress();
 
   await typeText('Actual cost of Skip', text);
-  await press('Save');
+  await pressControl('Save');
 
   expect(app.getProject().assignments[1].actualCost).toBe(expectedCost);
 });
@@ -121,7 +121,7 @@ test('an unreadable cost is refused, and the other changes stay in the form', as
   await typeText('Notes', 'Rock at 2 m');
 
   await typeText('Actual cost of Diggers', 'a lot');
-  await press('Mark done');
+  await pressControl('Mark done');
 
   expect(screen.getByText('Enter an amount, such as 1200')).toBeOnTheScreen();
   expect(screen.getByDisplayValue('Rock at 2 m')).toBeOnTheScreen();
@@ -138,15 +138,15 @@ test('a refused save names the cost at fault', async () => {
   await renderProgress();
 
   await typeText('Actual cost of Skip', '-5');
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByText('Check the actual cost of Skip')).toBeOnTheScreen();
 });
 
 test('an Undo while the form is open shows the restored progress', async () => {
   await renderProject(PROJECT, 'overview', { today: TODAY });
-  await press('Mark Dig done');
-  await press(/^Dig,/);
+  await pressControl('Mark Dig done');
+  await pressControl(/^Dig,/);
 
   await pressText('Undo');
 
@@ -157,7 +157,7 @@ test('closing with changes asks first', async () => {
   await renderProgress();
   await typeText('Notes', 'Rock at 2 m');
 
-  await press('Close');
+  await pressControl('Close');
   await answerDialog('Keep editing');
 
   expect(screen.getByDisplayValue('Rock at 2 m')).toBeOnTheScreen();
@@ -167,7 +167,7 @@ test('a milestone takes one actual date', async () => {
   const app = await renderProgress('Dug');
 
   await pickDate(/^Actual date/, '2027-01-05');
-  await press('Save');
+  await pressControl('Save');
 
   expect(getTask(app.getProject(), 'Dug')).toMatchObject({
     percentComplete: 100,

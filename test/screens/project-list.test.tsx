@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildProject } from '@test/builders/build-project';
 import { createFakeServices } from '@test/fakes/create-fake-services';
 import { advanceTime, renderApp } from '@test/support/render-app';
-import { answerDialog, press } from '@test/support/user-actions';
+import { answerDialog, pressControl } from '@test/support/user-actions';
 
 import { decodeText } from '@/lib/formats/text-codec';
 
@@ -27,7 +27,7 @@ test('acceptance check 1: a fresh install shows the empty state with New and Imp
 test('a cancelled pick does nothing', async () => {
   const app = await renderApp();
 
-  await press('Import');
+  await pressControl('Import');
 
   expect(app.getPathname()).toBe('/');
 });
@@ -59,17 +59,17 @@ test('health follows the date when the app returns to the foreground', async () 
 test('tapping a card opens Overview', async () => {
   const app = await renderApp({ projects: [project] });
 
-  await press(/^Depot/);
+  await pressControl(/^Depot/);
 
   expect(app.getPathname()).toBe('/project/project-1/overview');
 });
 
 test('the list shows a change after going back to it', async () => {
   const app = await renderApp({ projects: [project] });
-  await press(/^Depot/);
+  await pressControl(/^Depot/);
   act(() => void app.stores.openProject.getState().applyEdit('rename', (current) => ({ ...current, name: 'Yard' })));
 
-  await press('Back');
+  await pressControl('Back');
   await advanceTime();
 
   expect(screen.getByLabelText(/^Yard, Finishes/)).toBeOnTheScreen();
@@ -77,7 +77,7 @@ test('the list shows a change after going back to it', async () => {
 
 test('a double tap on Duplicate makes one copy', async () => {
   const app = await renderApp({ projects: [project] });
-  await press('Actions for Depot');
+  await pressControl('Actions for Depot');
 
   await doubleTap('Duplicate');
 
@@ -89,8 +89,8 @@ test.each([
   ['Cancel', true],
 ])('answering %s to the delete question', async (answer, isKept) => {
   const { services } = await renderApp({ projects: [project] });
-  await press('Actions for Depot');
-  await press('Delete');
+  await pressControl('Actions for Depot');
+  await pressControl('Delete');
 
   await answerDialog(answer);
 
@@ -105,8 +105,8 @@ test('a damaged file shows its reason and is shared as it is', async () => {
   services.storage.putText('broken.gan', '{"format":"gantt');
   await renderApp({ services });
 
-  await press('Unnamed project, Can’t be opened. It is damaged or incomplete.');
-  await press('Share the file');
+  await pressControl('Unnamed project, Can’t be opened. It is damaged or incomplete.');
+  await pressControl('Share the file');
 
   expect(decodeText(services.shareSheet.sharedFiles[0].bytes)).toBe('{"format":"gantt');
 });
@@ -117,7 +117,7 @@ test('a failed listing can be tried again', async () => {
   await renderApp({ services, projects: [project] });
   list.mockRestore();
 
-  await press('Try again');
+  await pressControl('Try again');
 
   expect(screen.getByText('Depot')).toBeOnTheScreen();
 });

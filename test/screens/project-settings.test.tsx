@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildProject } from '@test/builders/build-project';
 import { getDates } from '@test/builders/schedule-queries';
 import { renderProject } from '@test/support/render-app';
-import { pickDate, press, typeText } from '@test/support/user-actions';
+import { pickDate, pressControl, typeText } from '@test/support/user-actions';
 
 const project = buildProject({ tasks: { A: 6 }, resources: { Crew: { stdRate: 4250 } } });
 const getFinish = (app) => getDates(app.getProject(), 'A')[1];
@@ -11,7 +11,7 @@ test('several changes are saved as one undo step', async () => {
   const app = await renderProject(project, 'settings');
   await typeText('Project name', 'Depot');
   await pickDate(/^Start date/, '2027-02-01');
-  await press('Save');
+  await pressControl('Save');
   expect(app.getProject()).toMatchObject({ name: 'Depot', start: '2027-02-01' });
 
   act(() => app.stores.openProject.getState().undo());
@@ -22,49 +22,49 @@ test('several changes are saved as one undo step', async () => {
 test('the effect on the finish shows before saving', async () => {
   await renderProject(project, 'settings');
 
-  await press('Saturday');
+  await pressControl('Saturday');
 
   expect(screen.getByText(/^Finish moves from Mon,? 11 Jan to Sat,? 9 Jan$/)).toBeOnTheScreen();
 });
 
 test('a range of holidays delays the work', async () => {
   const app = await renderProject(project, 'settings');
-  await press('Add holidays');
+  await pressControl('Add holidays');
   await pickDate(/^First day/, '2027-01-05');
   await pickDate(/^Last day/, '2027-01-06');
-  await press('Add');
+  await pressControl('Add');
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(getFinish(app)).toBe('2027-01-13');
 });
 
 test('a reversed range is refused in the sheet', async () => {
   await renderProject(project, 'settings');
-  await press('Add holidays');
+  await pressControl('Add holidays');
   await pickDate(/^Last day/, '2027-01-01');
 
-  await press('Add');
+  await pressControl('Add');
 
   expect(screen.getByText('The last day cannot be before the first day')).toBeOnTheScreen();
 });
 
 test('an extra working day brings the finish forward', async () => {
   const app = await renderProject(project, 'settings');
-  await press('Add working days');
+  await pressControl('Add working days');
   await pickDate(/^First day/, '2027-01-09');
-  await press('Add');
+  await pressControl('Add');
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(getFinish(app)).toBe('2027-01-09');
 });
 
 test('a holiday can be removed', async () => {
   const app = await renderProject(buildProject({ calendar: { holidays: ['2027-01-05'] } }), 'settings');
-  await press(/^Remove Tue/);
+  await pressControl(/^Remove Tue/);
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(app.getProject().calendar.holidays).toEqual([]);
 });
@@ -74,16 +74,16 @@ test('a weekday can have its own hours', async () => {
   fireEvent(screen.getByLabelText('Hours differ by day'), 'valueChange', true);
   await typeText('Friday hours', '4,5');
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(app.getProject().calendar.weekdayHours).toEqual([{ weekday: 5, hours: 4.5 }]);
 });
 
 test('a change of currency says what happens to the amounts', async () => {
   await renderProject(project, 'settings');
-  await press(/^Currency/);
+  await pressControl(/^Currency/);
 
-  await press('Japanese yen, JPY');
+  await pressControl('Japanese yen, JPY');
 
   expect(screen.getByText(/no exchange rate is applied. 1 amount will be rounded/)).toBeOnTheScreen();
 });
@@ -92,7 +92,7 @@ test('invalid hours block the save', async () => {
   const app = await renderProject(project, 'settings');
   await typeText('Hours per day', 'lots');
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getAllByText('Enter a number of hours, such as 8')).not.toHaveLength(0);
   expect([app.getPathname(), app.getProject()]).toEqual(['/project/project-1/settings', project]);

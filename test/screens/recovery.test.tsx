@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { buildProject } from '@test/builders/build-project';
 import { advanceTime, renderApp } from '@test/support/render-app';
-import { press } from '@test/support/user-actions';
+import { pressControl } from '@test/support/user-actions';
 
 import { parseProject } from '@/lib/formats/gan/gan-document';
 import { decodeText } from '@/lib/formats/text-codec';
@@ -19,7 +19,7 @@ afterEach(() => console.error.mockRestore());
 
 async function crashAfterRename() {
   const app = await renderApp({ projects: [buildProject({ tasks: { A: 3 } })] });
-  await press(/^Test plan/);
+  await pressControl(/^Test plan/);
   act(() => void app.stores.openProject.getState().applyEdit('rename', (project) => ({ ...project, name: 'Depot' })));
   await advanceTime();
   return app;
@@ -28,7 +28,7 @@ async function crashAfterRename() {
 test('after a render error the project can be shared with its last change', async () => {
   const { services } = await crashAfterRename();
 
-  await press('Share Depot');
+  await pressControl('Share Depot');
 
   expect(parseProject(decodeText(services.shareSheet.sharedFiles[0].bytes)).name).toBe('Depot');
 });
@@ -36,7 +36,7 @@ test('after a render error the project can be shared with its last change', asyn
 test('Back to projects leaves the screen that failed', async () => {
   await crashAfterRename();
 
-  await press('Back to projects');
+  await pressControl('Back to projects');
   await advanceTime();
 
   expect(screen.getByText('1 plan on this phone')).toBeOnTheScreen();

@@ -1,7 +1,7 @@
 import { buildProject } from '@test/builders/build-project';
 import { buildOverloadedProject } from '@test/builders/overloaded-project';
 import { renderProject } from '@test/support/render-app';
-import { pickDate, press, selectSegment } from '@test/support/user-actions';
+import { pickDate, pressControl, selectSegment } from '@test/support/user-actions';
 import { screen } from '@testing-library/react-native';
 
 import { lightColors } from '@/theme';
@@ -39,7 +39,7 @@ describe('acceptance check 6: two overlapping tasks at 1.0 on a resource with ma
 test('a cell opens the tasks that contribute to it', async () => {
   await renderProject(buildOverloadedProject(), LOAD_PATH);
 
-  await press(OVERLOADED_CELL_LABEL);
+  await pressControl(OVERLOADED_CELL_LABEL);
 
   expect(screen.getByText('2.0 needed, 1.0 available')).toBeOnTheScreen();
   expect(screen.getByLabelText(/^Wiring, .* no float, 1.0$/)).toBeOnTheScreen();
@@ -50,7 +50,7 @@ test('a listed day far from the view is drawn and selected when tapped', async (
   await renderProject(buildOverloadedProject({ tasks: { Setup: 1, Wiring: IN_JUNE, Alarms: IN_JUNE } }), LOAD_PATH);
   expect(screen.queryByLabelText(OVERLOADED_CELL_LABEL)).toBeNull();
 
-  await press(/^Crew, .* · 2.0 of 1.0$/);
+  await pressControl(/^Crew, .* · 2.0 of 1.0$/);
 
   expect(screen.getAllByLabelText(OVERLOADED_CELL_LABEL, { includeHiddenElements: true })[0]).toBeSelected();
 });
@@ -58,7 +58,7 @@ test('a listed day far from the view is drawn and selected when tapped', async (
 test('a listed day opens the tasks that contribute to it', async () => {
   await renderProject(buildOverloadedProject(), LOAD_PATH);
 
-  await press(/^Crew, .* · 2.0 of 1.0$/);
+  await pressControl(/^Crew, .* · 2.0 of 1.0$/);
 
   expect(screen.getByText('Crew · Mon 4 Jan')).toBeOnTheScreen();
 });

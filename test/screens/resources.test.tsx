@@ -1,7 +1,7 @@
 import { buildProject } from '@test/builders/build-project';
 import { buildOverloadedProject } from '@test/builders/overloaded-project';
 import { advanceTime, renderProject } from '@test/support/render-app';
-import { answerDialog, press, pressText, selectSegment, typeText } from '@test/support/user-actions';
+import { answerDialog, pressControl, pressText, selectSegment, typeText } from '@test/support/user-actions';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 const FIELD_LABELS = ['Max units', 'Standard rate', 'Cost per use', 'Material label'];
@@ -25,9 +25,9 @@ describe('the resource list', () => {
   test('shows a resource added from the empty state', async () => {
     await renderProject(buildProject(), 'resources');
 
-    await press('Add resource');
+    await pressControl('Add resource');
     await typeText('Resource name', 'Crane');
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByLabelText(/^Crane, Work/)).toBeOnTheScreen();
   });
@@ -51,7 +51,7 @@ describe('the resource editor', () => {
 
     await typeText('Max units', '2,5');
     await typeText('Standard rate', '42,50');
-    await press('Save');
+    await pressControl('Save');
 
     expect(getProject().resources[0]).toMatchObject({ maxUnits: 2.5, stdRate: 4250 });
   });
@@ -60,7 +60,7 @@ describe('the resource editor', () => {
     await renderProject(buildOverloadedProject(), 'resource/Crew');
 
     await typeText('Standard rate', 'lots');
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByText('Enter an amount, such as 1200')).toBeOnTheScreen();
     expect(screen.getByLabelText('Standard rate')).toHaveDisplayValue('lots');
@@ -82,7 +82,7 @@ describe('the resource editor', () => {
     await renderProject(buildOverloadedProject(), 'resource/Crew');
 
     await typeText('Max units', '3');
-    await press('Close');
+    await pressControl('Close');
 
     expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
   });
@@ -96,7 +96,7 @@ describe('the resource editor', () => {
   test('says how many assignments a delete removes', async () => {
     await renderProject(buildOverloadedProject(), 'resource/Crew');
 
-    await press('Delete resource');
+    await pressControl('Delete resource');
 
     expect(screen.getByText('This also removes its 2 assignments. The tasks stay.')).toBeOnTheScreen();
   });
@@ -105,7 +105,7 @@ describe('the resource editor', () => {
     const project = buildOverloadedProject();
     const { getProject } = await renderProject(project, 'resource/Crew');
 
-    await press('Delete resource');
+    await pressControl('Delete resource');
     await answerDialog('Delete');
     expect(getProject()).toMatchObject({ resources: [], assignments: [] });
     await pressText('Undo');
@@ -129,10 +129,10 @@ describe('assigning a resource to several tasks', () => {
   test('adds the ticked tasks to the resource in one undo step', async () => {
     const app = await renderProject(project, 'resource/Crew');
 
-    await press('Assign to tasks');
-    await press(/Alarms/);
-    await press(/Painting/);
-    await press('Assign to 2 tasks');
+    await pressControl('Assign to tasks');
+    await pressControl(/Alarms/);
+    await pressControl(/Painting/);
+    await pressControl('Assign to 2 tasks');
 
     expect(screen.getByLabelText(/^Painting, .* 1 unit/)).toBeOnTheScreen();
     expect(app.stores.openProject.getState().undoLabel).toBe('assign Crew to 2 tasks');
@@ -147,10 +147,10 @@ describe('assigning a resource to several tasks', () => {
 
   test('keeps a ticked task that a search hides', async () => {
     await renderProject(project, 'assign-tasks?resourceId=Crew');
-    await press(/Alarms/);
+    await pressControl(/Alarms/);
 
     await typeText('Search by name or number', 'paint');
-    await press(/Painting/);
+    await pressControl(/Painting/);
 
     expect(screen.getByLabelText('Assign to 2 tasks')).toBeEnabled();
   });

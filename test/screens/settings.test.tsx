@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { renderApp } from '@test/support/render-app';
-import { press, selectSegment, typeText } from '@test/support/user-actions';
+import { pressControl, selectSegment, typeText } from '@test/support/user-actions';
 
 const openSettings = (options) => renderApp({ url: '/settings', ...options });
 const getSettings = (app) => app.stores.settings.getState().settings;
@@ -19,8 +19,8 @@ test.each([
   [/^Currency/, 'Euro, EUR', { currency: 'EUR' }],
 ])('%s set to %s survives a restart', async (row, choice, expectedSettings) => {
   const app = await openSettings();
-  await press(row);
-  await press(choice);
+  await pressControl(row);
+  await pressControl(choice);
   await app.stores.flushSaves();
   app.unmount();
 
@@ -29,10 +29,10 @@ test.each([
 
 test('a currency outside the list can be typed', async () => {
   const app = await openSettings();
-  await press(/^Currency/);
+  await pressControl(/^Currency/);
 
   await typeText('Search by name or code', 'pen');
-  await press('Other currency, PEN');
+  await pressControl('Other currency, PEN');
 
   expect(getSettings(app).currency).toBe('PEN');
 });
@@ -40,7 +40,7 @@ test('a currency outside the list can be typed', async () => {
 test('the last working day cannot be switched off', async () => {
   const app = await openSettings({ settings: { workingDays: [1] } });
 
-  await press('Monday');
+  await pressControl('Monday');
 
   expect(screen.getByText('Choose at least one working day')).toBeOnTheScreen();
   expect(getSettings(app).workingDays).toEqual([1]);

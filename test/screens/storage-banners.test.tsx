@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { buildProject } from '@test/builders/build-project';
 import { createFakeServices } from '@test/fakes/create-fake-services';
 import { advanceTime, renderApp, renderProject } from '@test/support/render-app';
-import { press, selectSegment, typeText } from '@test/support/user-actions';
+import { pressControl, selectSegment, typeText } from '@test/support/user-actions';
 
 import { parseProject, serializeProject } from '@/lib/formats/gan/gan-document';
 import { decodeText } from '@/lib/formats/text-codec';
@@ -14,7 +14,7 @@ async function renameOnFullDisk() {
   const { services } = await renderProject(project, 'settings');
   services.storage.isDiskFull = true;
   await typeText('Project name', 'Depot');
-  await press('Save');
+  await pressControl('Save');
   await advanceTime(SAVE_DELAY_MS);
   return services;
 }
@@ -24,7 +24,7 @@ test('Retry saves the change once there is space, and the banner goes', async ()
   expect(screen.getByText('Changes are not saved')).toBeOnTheScreen();
 
   storage.isDiskFull = false;
-  await press('Retry');
+  await pressControl('Retry');
 
   expect(parseProject(storage.getText('project-1.gan')).name).toBe('Depot');
   expect(screen.queryByText('Changes are not saved')).toBeNull();
@@ -33,7 +33,7 @@ test('Retry saves the change once there is space, and the banner goes', async ()
 test('a failed Retry says so', async () => {
   await renameOnFullDisk();
 
-  await press('Retry');
+  await pressControl('Retry');
 
   expect(screen.getByText(/^Still not saved/)).toBeOnTheScreen();
 });
@@ -41,7 +41,7 @@ test('a failed Retry says so', async () => {
 test('Share a copy shares the unsaved change', async () => {
   const { shareSheet } = await renameOnFullDisk();
 
-  await press('Share a copy');
+  await pressControl('Share a copy');
 
   const [{ name, bytes }] = shareSheet.sharedFiles;
   expect([name, parseProject(decodeText(bytes)).name]).toEqual(['Depot.gan', 'Depot']);
@@ -51,7 +51,7 @@ test('a copy that cannot be shared is reported', async () => {
   const { shareSheet } = await renameOnFullDisk();
   jest.spyOn(shareSheet, 'shareFile').mockRejectedValue(new Error('ENOSPC'));
 
-  await press('Share a copy');
+  await pressControl('Share a copy');
 
   expect(screen.getByText(/^The copy could not be shared/)).toBeOnTheScreen();
 });
@@ -73,7 +73,7 @@ test('a restored project is announced until the user dismisses the notice', asyn
   await renderApp({ services });
   expect(screen.getByText(/^The latest save of Test plan was damaged/)).toBeOnTheScreen();
 
-  await press('Got it');
+  await pressControl('Got it');
 
   expect(screen.queryByText('Restored from an earlier save')).toBeNull();
 });

@@ -4,7 +4,7 @@ import { getDates } from '@test/builders/schedule-queries';
 import { getLinkLines, getOutlineLines } from '@test/builders/task-queries';
 import { getTaskRow, pressTaskRow } from '@test/support/plan-actions';
 import { advanceTime, renderProject } from '@test/support/render-app';
-import { answerDialog, press } from '@test/support/user-actions';
+import { answerDialog, pressControl } from '@test/support/user-actions';
 
 import { sizes } from '@/theme';
 
@@ -18,8 +18,8 @@ async function selectTask(project, name) {
 
 async function runMenuAction(project, name, actionLabel) {
   const app = await selectTask(project, name);
-  await press('More');
-  await press(actionLabel);
+  await pressControl('More');
+  await pressControl(actionLabel);
   return app;
 }
 
@@ -33,9 +33,9 @@ describe('the outline', () => {
   test('outdent reverses indent', async () => {
     const app = await selectTask(PLAN, 'Gate');
 
-    await press('Indent');
+    await pressControl('Indent');
     expect(getOutlineLines(app.getProject())).toEqual(['Dig', 'Pour', 'Fence', '  Gate']);
-    await press('Outdent');
+    await pressControl('Outdent');
 
     expect(app.getProject().tasks).toEqual(PLAN.tasks);
   });
@@ -43,7 +43,7 @@ describe('the outline', () => {
   test('indenting under a predecessor removes their link, and says so', async () => {
     const app = await selectTask(PLAN, 'Pour');
 
-    await press('Indent');
+    await pressControl('Indent');
 
     expect(screen.getByText('Removed the link from Dig to Pour')).toBeOnTheScreen();
     expect(app.getProject().dependencies).toEqual([]);
@@ -58,7 +58,7 @@ describe('the outline', () => {
       'B',
     );
 
-    await press('Indent');
+    await pressControl('Indent');
     expect(screen.getByText(/loses its own resources/)).toBeOnTheScreen();
     await answerDialog(answer);
 
@@ -92,7 +92,7 @@ test('a toast moves to the top when a sheet opens under it', async () => {
   await runMenuAction(PLAN, 'Pour', 'Duplicate');
   expect(screen.getByTestId('toast')).not.toHaveStyle({ top: sizes.header });
 
-  await press('More');
+  await pressControl('More');
 
   expect(screen.getByTestId('toast')).toHaveStyle({ top: sizes.header });
 });
@@ -129,9 +129,9 @@ test.each([
   ['Duplicate', 'Undo duplicate Pour'],
 ])('“%s” is reverted by “%s”', async (actionLabel, undoLabel) => {
   const app = await runMenuAction(PLAN, 'Pour', actionLabel);
-  if (screen.queryByLabelText('Close sheet')) await press('Close sheet');
+  if (screen.queryByLabelText('Close sheet')) await pressControl('Close sheet');
 
-  await press(undoLabel);
+  await pressControl(undoLabel);
 
   expect(app.getProject()).toEqual(PLAN);
 });
@@ -146,7 +146,7 @@ describe('several selected tasks', () => {
   test('are linked in outline order', async () => {
     const app = await selectFenceAndGate();
 
-    await press('Link in order');
+    await pressControl('Link in order');
 
     expect(getLinkLines(app.getProject())).toEqual(['Dig FS Pour', 'Fence FS Gate']);
   });
@@ -154,7 +154,7 @@ describe('several selected tasks', () => {
   test('are indented as one undo step', async () => {
     const app = await selectFenceAndGate();
 
-    await press('Indent');
+    await pressControl('Indent');
 
     expect(getOutlineLines(app.getProject())).toEqual(['Dig', 'Pour', '  Fence', '  Gate']);
     expect(screen.getByLabelText('Undo indent 2 tasks')).toBeOnTheScreen();
@@ -163,7 +163,7 @@ describe('several selected tasks', () => {
   test('are deleted after one confirmation', async () => {
     const app = await selectFenceAndGate();
 
-    await press('Delete');
+    await pressControl('Delete');
     await answerDialog('Delete');
 
     expect(getOutlineLines(app.getProject())).toEqual(['Dig', 'Pour']);
@@ -181,7 +181,7 @@ describe('Why?', () => {
   test('selects the task of a tapped step', async () => {
     await runMenuAction(PLAN, 'Pour', 'Why these dates?');
 
-    await press('Dig. Starts with the project, Mon 4 Jan');
+    await pressControl('Dig. Starts with the project, Mon 4 Jan');
 
     expect(screen.getByLabelText('Edit Dig')).toBeOnTheScreen();
   });
@@ -191,7 +191,7 @@ describe('Why?', () => {
 
     fireEvent(screen.getByLabelText('Show only this chain'), 'valueChange', true);
     await advanceTime();
-    await press('Close sheet');
+    await pressControl('Close sheet');
 
     expect(getTaskRow('Dig')).toBeOnTheScreen();
     expect(screen.queryByTestId('task-row-Fence')).toBeNull();

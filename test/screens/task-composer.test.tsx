@@ -3,11 +3,11 @@ import { buildProject } from '@test/builders/build-project';
 import { getLinkLines, getOutlineLines } from '@test/builders/task-queries';
 import { pressTaskRow, submitTaskText } from '@test/support/plan-actions';
 import { renderProject } from '@test/support/render-app';
-import { press, typeText } from '@test/support/user-actions';
+import { pressControl, typeText } from '@test/support/user-actions';
 
 async function openComposer() {
   const app = await renderProject(buildProject(), 'gantt');
-  await press('Add task');
+  await pressControl('Add task');
   return app;
 }
 
@@ -47,7 +47,7 @@ test('a return key that arrives as text adds the task too', async () => {
 test('the Milestone toggle applies to one task', async () => {
   const app = await openComposer();
 
-  await press('Milestone');
+  await pressControl('Milestone');
   await submitTaskText('Permit');
   await submitTaskText('Dig');
 
@@ -59,7 +59,7 @@ test('pasted lines make an outline in one undo step', async () => {
 
   await submitTaskText('Shell\n\tWalls 4d\n\tRoof 2d\nPaint 1d\n');
   expect(getOutlineLines(app.getProject())).toEqual(['Shell', '  Walls', '  Roof', 'Paint']);
-  await press('Undo add 4 tasks');
+  await pressControl('Undo add 4 tasks');
 
   expect(app.getProject().tasks).toEqual([]);
 });
@@ -67,11 +67,11 @@ test('pasted lines make an outline in one undo step', async () => {
 test('Add below keeps adding at that row, also after an undo', async () => {
   const app = await renderProject(buildProject({ tasks: { Shell: { children: { Walls: 1, Roof: 1 } } } }), 'gantt');
   await pressTaskRow('Walls');
-  await press('Add below');
+  await pressControl('Add below');
 
   await submitTaskText('Windows');
   await submitTaskText('Typo');
-  await press('Undo add Typo');
+  await pressControl('Undo add Typo');
   await submitTaskText('Doors');
 
   expect(getOutlineLines(app.getProject())).toEqual(['Shell', '  Walls', '  Windows', '  Doors', '  Roof']);
@@ -90,8 +90,8 @@ test('typed text is still there after closing and reopening', async () => {
   await openComposer();
   await typeText('New task', 'Pour sl');
 
-  await press('Stop adding');
-  await press('Add task');
+  await pressControl('Stop adding');
+  await pressControl('Add task');
 
   expect(screen.getByLabelText('New task')).toHaveDisplayValue('Pour sl');
 });
@@ -129,10 +129,10 @@ describe('the level of the next task', () => {
     const app = await openComposer();
 
     await submitTaskText('Shell');
-    await press('Indent');
+    await pressControl('Indent');
     await submitTaskText('Walls');
     await submitTaskText('Roof');
-    await press('Outdent');
+    await pressControl('Outdent');
     await submitTaskText('Paint');
 
     expect(getOutlineLines(app.getProject())).toEqual(['Shell', '  Walls', '  Roof', 'Paint']);
@@ -141,9 +141,9 @@ describe('the level of the next task', () => {
 
   test('Indent after a summary continues its tasks', async () => {
     const app = await renderProject(PHASE_PLAN, 'gantt');
-    await press('Add task');
+    await pressControl('Add task');
 
-    await press('Indent');
+    await pressControl('Indent');
     await submitTaskText('Roof');
 
     expect(getLinkLines(app.getProject())).toEqual(['Walls FS Roof']);
@@ -153,8 +153,8 @@ describe('the level of the next task', () => {
     const app = await openComposer();
     await submitTaskText('Dig');
 
-    await press('Indent');
-    await press('Outdent');
+    await pressControl('Indent');
+    await pressControl('Outdent');
     await submitTaskText('Pour');
 
     expect(getOutlineLines(app.getProject())).toEqual(['Dig', 'Pour']);
@@ -164,7 +164,7 @@ describe('the level of the next task', () => {
     const project = buildProject({ tasks: { Dig: 1 }, resources: { Crew: {} }, assignments: [['Dig', 'Crew']] });
     await renderProject(project, 'gantt');
 
-    await press('Add task');
+    await pressControl('Add task');
 
     expect(screen.getByLabelText('Indent')).toBeDisabled();
   });

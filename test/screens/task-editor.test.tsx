@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildProject } from '@test/builders/build-project';
 import { getOutlineLines } from '@test/builders/task-queries';
 import { advanceTime, renderProject } from '@test/support/render-app';
-import { answerDialog, pickDate, press, pressText, selectSegment, typeText } from '@test/support/user-actions';
+import { answerDialog, pickDate, pressControl, pressText, selectSegment, typeText } from '@test/support/user-actions';
 
 import { openProjectScreen } from '@/components/navigation/project-routes';
 import { saveBaseline } from '@/lib/edits/baseline';
@@ -26,7 +26,7 @@ test('acceptance check 9: an actual finish before the actual start blocks the sa
 
   await pickDate(/^Actual start/, '2027-01-06');
   await pickDate(/^Actual finish/, '2027-01-05');
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByText('Actual finish cannot be earlier than actual start')).toBeOnTheScreen();
   expect(app.getPathname()).toBe('/project/project-1/task/Dig');
@@ -55,10 +55,10 @@ test('saving applies every field as one undo step and closes the editor', async 
   const app = await openEditor(LINKED_PLAN, 'Dig');
 
   await typeText('Name', ' Dig footings ');
-  await press('Increase duration');
+  await pressControl('Increase duration');
   await pickDate(/^Deadline/, '2027-01-15');
   await typeText('Notes', 'Call the surveyor');
-  await press('Save');
+  await pressControl('Save');
 
   expect(app.getProject().tasks[0]).toMatchObject({
     name: 'Dig footings',
@@ -79,7 +79,7 @@ test.each([
   const app = await openEditor(LINKED_PLAN, 'Dig');
 
   await typeText(label, text);
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   expect(screen.getByLabelText(label)).toHaveDisplayValue(text, { normalizer: (value) => value });
@@ -89,9 +89,9 @@ test.each([
 test('a new constraint starts on the task’s own date', async () => {
   const app = await openEditor(LINKED_PLAN, 'Pour');
 
-  await press(/^Constraint,/);
-  await press('Must finish on');
-  await press('Save');
+  await pressControl(/^Constraint,/);
+  await pressControl('Must finish on');
+  await pressControl('Save');
 
   expect(app.getProject().tasks[1]).toMatchObject({ constraintType: 'MFO', constraintDate: '2027-01-08' });
 });
@@ -100,9 +100,9 @@ test('a new finish constraint starts on the finish that an unsaved duration give
   const app = await openEditor(LINKED_PLAN, 'Pour');
   await typeText('Duration', '4d');
 
-  await press(/^Constraint,/);
-  await press('Must finish on');
-  await press('Save');
+  await pressControl(/^Constraint,/);
+  await pressControl('Must finish on');
+  await pressControl('Save');
 
   expect(app.getProject().tasks[1].constraintDate).toBe('2027-01-12');
 });
@@ -113,7 +113,7 @@ test('retyping 100% keeps the saved actual finish', async () => {
 
   await typeText('Complete', '10');
   await typeText('Complete', '100');
-  await press('Save');
+  await pressControl('Save');
 
   expect(app.getProject().tasks[0].actualFinish).toBe('2027-01-06');
 });
@@ -122,7 +122,7 @@ test('100% fills the actual dates from the status date', async () => {
   const app = await openEditor({ ...LINKED_PLAN, statusDate: '2027-01-07' }, 'Dig');
 
   await typeText('Complete', '100');
-  await press('Save');
+  await pressControl('Save');
 
   expect(app.getProject().tasks[0]).toMatchObject({ actualStart: '2027-01-04', actualFinish: '2027-01-07' });
 });
@@ -132,7 +132,7 @@ test('choosing Milestone removes the duration', async () => {
 
   await selectSegment('Type', 'Milestone');
   expect(screen.queryByLabelText('Duration')).toBeNull();
-  await press('Save');
+  await pressControl('Save');
 
   expect(app.getProject().tasks[1]).toMatchObject({ type: 'milestone', durationDays: 0 });
 });
@@ -160,7 +160,7 @@ test('a summary says why it cannot become a task', async () => {
 test('deleting a summary asks first, and deletes its children', async () => {
   const app = await openEditor(SUMMARY_PLAN, 'Shell');
 
-  await press('Delete summary');
+  await pressControl('Delete summary');
   expect(screen.getByText(/also deletes 2 tasks under it/)).toBeOnTheScreen();
   await answerDialog('Delete');
 
@@ -172,7 +172,7 @@ test('closing with changes asks before discarding them', async () => {
   await openEditor(LINKED_PLAN, 'Dig');
   await typeText('Notes', 'Call the surveyor');
 
-  await press('Close');
+  await pressControl('Close');
   await answerDialog('Keep editing');
 
   expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Call the surveyor');
@@ -182,9 +182,9 @@ test('unsaved fields survive adding a link', async () => {
   const app = await openEditor(LINKED_PLAN, 'Fence');
   await typeText('Name', 'Fence and gate');
 
-  await press('Add predecessor');
-  await press(/^2 Pour/);
-  await press('Save');
+  await pressControl('Add predecessor');
+  await pressControl(/^2 Pour/);
+  await pressControl('Save');
 
   expect(screen.getByText('Waits for Pour, which ends Fri 8 Jan')).toBeOnTheScreen();
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Fence and gate');
@@ -196,9 +196,9 @@ test('a step of Why? opens that task over the unsaved fields', async () => {
   await typeText('Name', 'Pour slab');
 
   await pressText('Why?');
-  await press('Dig. Starts with the project, Mon 4 Jan');
+  await pressControl('Dig. Starts with the project, Mon 4 Jan');
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Dig');
-  await press('Close');
+  await pressControl('Close');
 
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Pour slab');
 });

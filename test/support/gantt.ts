@@ -81,18 +81,18 @@ export async function startGesture(testId: string, startEvent: GestureEvent = {}
   const { handlerTag } = getByGestureTestId(testId);
   let event: GestureEvent = { translationX: 0, translationY: 0, velocityX: 0, scale: 1, absoluteX: 270, y: 22 };
 
-  async function emit(eventName: string, changes: GestureEvent, states: object): Promise<void> {
+  async function emitEvent(eventName: string, changes: GestureEvent, states: object): Promise<void> {
     event = { ...event, ...changes };
     await act(async () => DeviceEventEmitter.emit(eventName, { ...event, ...states, handlerTag }));
     await advanceTime();
   }
   const changeState = (oldState: State, state: State, changes: GestureEvent = {}) =>
-    emit('onGestureHandlerStateChange', changes, { oldState, state });
+    emitEvent('onGestureHandlerStateChange', changes, { oldState, state });
 
   await changeState(State.UNDETERMINED, State.BEGAN, startEvent);
   await changeState(State.BEGAN, State.ACTIVE);
   return {
-    move: (changes: GestureEvent) => emit('onGestureHandlerEvent', changes, { state: State.ACTIVE }),
+    move: (changes: GestureEvent) => emitEvent('onGestureHandlerEvent', changes, { state: State.ACTIVE }),
     release: (changes?: GestureEvent) => changeState(State.ACTIVE, State.END, changes),
     cancel: () => changeState(State.ACTIVE, State.CANCELLED),
   };

@@ -6,7 +6,7 @@ import { advanceTime } from './render-app';
 type Name = string | RegExp;
 
 /** Presses the control with this accessibility label; of several, the last, which is the one on top. */
-export async function press(label: Name): Promise<void> {
+export async function pressControl(label: Name): Promise<void> {
   fireEvent.press(screen.getAllByLabelText(label).at(-1)!);
   await advanceTime();
 }
@@ -23,7 +23,7 @@ export async function typeText(label: Name, text: string): Promise<void> {
 
 /** Opens the date row whose label matches `rowLabel` and picks `date`. */
 export async function pickDate(rowLabel: Name, date: string): Promise<void> {
-  await press(rowLabel);
+  await pressControl(rowLabel);
   await typeText('Date picker', date);
 }
 

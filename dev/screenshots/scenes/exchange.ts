@@ -1,4 +1,4 @@
-import { test, type Page } from '@playwright/test';
+import { test } from '@playwright/test';
 import { buildProject } from '@test/builders/build-project';
 import { buildExample } from '@test/builders/example-project';
 
@@ -10,6 +10,7 @@ import { runJobSync } from '@/lib/jobs/job';
 
 import { openApp, openProject, pickFile } from '../../../e2e/support/open-app';
 import { captureScreen } from '../capture';
+import { tapButton } from '../tap-button';
 
 const TODAY = '2027-03-10';
 const example = buildExample(TODAY);
@@ -41,10 +42,6 @@ const IMPORTED_FILES = {
     content: '<Project xmlns="http://schemas.microsoft.com/project"><Tasks><Task>',
   },
 };
-
-async function tapButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name }).last().tap();
-}
 
 for (const [sceneName, file] of Object.entries(IMPORTED_FILES)) {
   test(sceneName, async ({ page }) => {

@@ -16,14 +16,14 @@ export function useBaselineActions(): BaselineActions {
   const applyEdit = useApplyEdit();
   const confirm = useConfirm();
 
-  function save(): void {
+  function applyBaseline(): void {
     applyEdit('save the baseline', (project) => saveBaseline(project, clock.getTimestamp()), {
       successMessage: 'Baseline saved',
     });
   }
 
   return {
-    save,
+    save: applyBaseline,
     async overwrite() {
       const isConfirmed = await confirm({
         title: 'Overwrite the baseline?',
@@ -31,7 +31,7 @@ export function useBaselineActions(): BaselineActions {
         confirmLabel: 'Overwrite',
         isDestructive: true,
       });
-      if (isConfirmed) save();
+      if (isConfirmed) applyBaseline();
     },
     addNewTasks() {
       applyEdit('add tasks to the baseline', addNewTasksToBaseline, { successMessage: 'Added to the baseline' });

@@ -34,13 +34,13 @@ export function createOutlineActions(context: ActionContext): OutlineActions {
   const { getProject, applyEdit, confirm, showUndoMessage, createId } = context;
   const getNames = (taskIds: readonly string[]): string => describeTasks(getProject(), taskIds);
 
-  async function indent(taskIds: readonly string[]): Promise<boolean> {
+  async function confirmAndIndent(taskIds: readonly string[]): Promise<boolean> {
     const project = getProject();
-    const edit = (currentProject: Project): Project => indentTasks(currentProject, taskIds);
+    const indentSelection = (currentProject: Project): Project => indentTasks(currentProject, taskIds);
     const confirmation = canIndentTasks(project, taskIds) ? findIndentConfirmation(project, taskIds) : null;
     // An indent that would be refused anyway shows its refusal without a question first.
-    if (confirmation !== null && tryEdit(project, edit).ok && !(await confirm(confirmation))) return false;
-    if (!applyEdit(`indent ${getNames(taskIds)}`, edit).ok) return false;
+    if (confirmation !== null && tryEdit(project, indentSelection).ok && !(await confirm(confirmation))) return false;
+    if (!applyEdit(`indent ${getNames(taskIds)}`, indentSelection).ok) return false;
 
     const { parentLinks } = planIndent(project, taskIds);
     if (parentLinks.length > 0) {
@@ -50,7 +50,7 @@ export function createOutlineActions(context: ActionContext): OutlineActions {
   }
 
   return {
-    indent,
+    indent: confirmAndIndent,
     link(predecessorId, successorId) {
       const names = `${getNames([predecessorId])} to ${getNames([successorId])}`;
       const fields = { id: createId(), predecessorId, successorId };

@@ -61,7 +61,7 @@ export function useComposer(afterTaskId: string | null, onAdded: (taskId: string
     draftStore.setState((draft) => ({ textByProjectId: { ...draft.textByProjectId, [project.id]: nextText } }));
   }
 
-  function submit(): void {
+  function submitText(): void {
     // An autocorrection on return, or a double tap, changes the draft before the next render.
     const draftText = draftStore.getState().textByProjectId[project.id] ?? '';
     const newTasks = parseTaskLines(draftText, calendar, decimalSeparator).map((line) => ({
@@ -101,6 +101,6 @@ export function useComposer(afterTaskId: string | null, onAdded: (taskId: string
     isLinkedToPrevious,
     setIsLinkedToPrevious: (isLinked) => draftStore.setState({ isLinkedToPrevious: isLinked }),
     error,
-    submit,
+    submit: submitText,
   };
 }

@@ -30,13 +30,13 @@ export function getDragTarget(project: Project, { taskId, kind, dayDelta }: BarD
   if (dayDelta === 0) return null;
   const { tasks, workingTime } = getSchedule(project);
   const { startDay, finishDay, task } = tasks[getTaskIndex(project, taskId)];
-  const snap = (day: EpochDay): EpochDay => snapToWorkingDay(workingTime, clamp(day, MIN_DAY, MAX_DAY), dayDelta);
+  const snapDay = (day: EpochDay): EpochDay => snapToWorkingDay(workingTime, clamp(day, MIN_DAY, MAX_DAY), dayDelta);
 
   if (kind === 'move') {
-    const targetDay = snap(startDay + dayDelta);
+    const targetDay = snapDay(startDay + dayDelta);
     return targetDay === startDay ? null : { kind, date: toIsoDate(targetDay) };
   }
-  const addedDays = getWorkingDayDifference(workingTime, finishDay, snap(finishDay + dayDelta));
+  const addedDays = getWorkingDayDifference(workingTime, finishDay, snapDay(finishDay + dayDelta));
   const durationDays = Math.max(Math.min(1, task.durationDays), task.durationDays + addedDays);
   return durationDays === task.durationDays ? null : { kind, durationDays };
 }

@@ -1,15 +1,15 @@
 type Point = readonly [x: number, y: number];
 
-function round(value: number): number {
+function roundCoordinate(value: number): number {
   return Math.round(value * 100) / 100;
 }
 
 export function buildLinePath(fromX: number, fromY: number, toX: number, toY: number): string {
-  return `M${round(fromX)} ${round(fromY)}L${round(toX)} ${round(toY)}`;
+  return `M${roundCoordinate(fromX)} ${roundCoordinate(fromY)}L${roundCoordinate(toX)} ${roundCoordinate(toY)}`;
 }
 
 export function buildPolygonPath(points: readonly Point[]): string {
-  return `M${points.map(([x, y]) => `${round(x)} ${round(y)}`).join('L')}Z`;
+  return `M${points.map(([x, y]) => `${roundCoordinate(x)} ${roundCoordinate(y)}`).join('L')}Z`;
 }
 
 /** The radii shrink to fit a narrow or low rectangle. */
@@ -21,12 +21,12 @@ export function buildRoundedRectPath(
   const maxRadius = Math.min(right - left, bottom - top) / 2;
   const [startRadius, endRadius] = [Math.min(leftRadius, maxRadius), Math.min(rightRadius, maxRadius)];
   const buildCorner = (cornerX: number, cornerY: number, toX: number, toY: number): string =>
-    `Q${round(cornerX)} ${round(cornerY)} ${round(toX)} ${round(toY)}`;
+    `Q${roundCoordinate(cornerX)} ${roundCoordinate(cornerY)} ${roundCoordinate(toX)} ${roundCoordinate(toY)}`;
   return (
-    `M${round(left + startRadius)} ${round(top)}` +
-    `H${round(right - endRadius)}${buildCorner(right, top, right, top + endRadius)}` +
-    `V${round(bottom - endRadius)}${buildCorner(right, bottom, right - endRadius, bottom)}` +
-    `H${round(left + startRadius)}${buildCorner(left, bottom, left, bottom - startRadius)}` +
-    `V${round(top + startRadius)}${buildCorner(left, top, left + startRadius, top)}Z`
+    `M${roundCoordinate(left + startRadius)} ${roundCoordinate(top)}` +
+    `H${roundCoordinate(right - endRadius)}${buildCorner(right, top, right, top + endRadius)}` +
+    `V${roundCoordinate(bottom - endRadius)}${buildCorner(right, bottom, right - endRadius, bottom)}` +
+    `H${roundCoordinate(left + startRadius)}${buildCorner(left, bottom, left, bottom - startRadius)}` +
+    `V${roundCoordinate(top + startRadius)}${buildCorner(left, top, left + startRadius, top)}Z`
   );
 }

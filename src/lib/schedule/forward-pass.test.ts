@@ -1,7 +1,11 @@
 import { buildProject } from '@test/builders/build-project';
 import { getDates, getScheduledTask } from '@test/builders/schedule-queries';
 
-const constrain = (durationDays, constraintType, constraintDate) => ({ durationDays, constraintType, constraintDate });
+const createConstrained = (durationDays, constraintType, constraintDate) => ({
+  durationDays,
+  constraintType,
+  constraintDate,
+});
 
 describe('links', () => {
   test.each([
@@ -104,7 +108,7 @@ describe('constraints on a 2-day task that its link allows from Monday 11 Januar
     ['MFO', '2027-01-06', '2027-01-05'],
     ['MFO', '2027-01-15', '2027-01-14'],
   ])('%s %s starts it on %s', (type, date, expectedStart) => {
-    const project = buildProject({ tasks: { A: 5, B: constrain(2, type, date) }, dependencies: [['A', 'B']] });
+    const project = buildProject({ tasks: { A: 5, B: createConstrained(2, type, date) }, dependencies: [['A', 'B']] });
 
     expect(getDates(project, 'B')[0]).toBe(expectedStart);
   });
@@ -112,7 +116,7 @@ describe('constraints on a 2-day task that its link allows from Monday 11 Januar
 
 test('an ALAP task ends just before its successor', () => {
   const project = buildProject({
-    tasks: { A: 5, B: constrain(2, 'ALAP', null), C: 1 },
+    tasks: { A: 5, B: createConstrained(2, 'ALAP', null), C: 1 },
     dependencies: [
       ['A', 'C'],
       ['B', 'C'],
@@ -128,7 +132,7 @@ describe('a leveling delay of 3 days', () => {
     ['SNLT', '2027-01-06', '2027-01-06'],
     ['MSO', '2027-01-05', '2027-01-05'],
   ])('with %s %s starts the task on %s', (type, date, expectedStart) => {
-    const project = buildProject({ tasks: { A: { ...constrain(1, type, date), levelingDelayDays: 3 } } });
+    const project = buildProject({ tasks: { A: { ...createConstrained(1, type, date), levelingDelayDays: 3 } } });
 
     expect(getDates(project, 'A')[0]).toBe(expectedStart);
   });
@@ -157,13 +161,13 @@ describe('milestones', () => {
   });
 
   test.each(['SNET', 'MSO', 'FNET', 'MFO'])('one with %s is on the constraint date', (type) => {
-    const project = buildProject({ ...spec, tasks: { ...spec.tasks, M: constrain(0, type, '2027-01-11') } });
+    const project = buildProject({ ...spec, tasks: { ...spec.tasks, M: createConstrained(0, type, '2027-01-11') } });
 
     expect(getDates(project, 'M')).toEqual(['2027-01-11', '2027-01-11']);
   });
 
   test('an ALAP one with no successor is on the last day of the project', () => {
-    const project = buildProject({ tasks: { A: 5, M: constrain(0, 'ALAP', null) } });
+    const project = buildProject({ tasks: { A: 5, M: createConstrained(0, 'ALAP', null) } });
 
     expect(getDates(project, 'M')).toEqual(['2027-01-08', '2027-01-08']);
   });

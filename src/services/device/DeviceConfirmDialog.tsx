@@ -8,8 +8,8 @@ import type { ConfirmDialogProps } from '../types';
 export function DeviceConfirmDialog(props: ConfirmDialogProps): ReactElement {
   const { isVisible, title, message, confirmLabel, cancelLabel, isDestructive, colors, onConfirm, onCancel } = props;
   const [answer, setAnswer] = useState<'confirm' | 'cancel' | null>(null);
-  const confirm = (): void => setAnswer(answer ?? 'confirm');
-  const cancel = (): void => setAnswer(answer ?? 'cancel');
+  const confirmDialog = (): void => setAnswer(answer ?? 'confirm');
+  const cancelDialog = (): void => setAnswer(answer ?? 'cancel');
 
   function reportAnswer(): void {
     setAnswer(null);
@@ -26,21 +26,21 @@ export function DeviceConfirmDialog(props: ConfirmDialogProps): ReactElement {
     <Dialog.Container
       {...modalProps}
       visible={isVisible && answer === null}
-      onRequestClose={cancel}
-      onBackdropPress={cancel}
+      onRequestClose={cancelDialog}
+      onBackdropPress={cancelDialog}
       contentStyle={[styles.content, { backgroundColor: colors.surface }]}
       blurStyle={{ backgroundColor: colors.surface }}
       buttonSeparatorStyle={{ backgroundColor: colors.separator }}
     >
       <Dialog.Title style={{ color: colors.text }}>{title}</Dialog.Title>
       <Dialog.Description style={{ color: colors.textSecondary }}>{message}</Dialog.Description>
-      <Dialog.Button label={cancelLabel} color={colors.text} style={styles.buttonLabel} onPress={cancel} />
+      <Dialog.Button label={cancelLabel} color={colors.text} style={styles.buttonLabel} onPress={cancelDialog} />
       <Dialog.Button
         bold
         label={confirmLabel}
         color={isDestructive ? colors.red : colors.accent}
         style={styles.buttonLabel}
-        onPress={confirm}
+        onPress={confirmDialog}
       />
     </Dialog.Container>
   );

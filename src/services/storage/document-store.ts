@@ -60,7 +60,7 @@ export function createDocumentStore(storage: FileStorage): DocumentStore {
     return signatures;
   }
 
-  async function load<Value>(name: string, parse: Parser<Value>): Promise<LoadedDocument<Value> | null> {
+  async function loadDocument<Value>(name: string, parse: Parser<Value>): Promise<LoadedDocument<Value> | null> {
     let isDamaged = false;
     for (const suffix of VERSION_SUFFIXES) {
       const bytes = await storage.read(name + suffix);
@@ -88,7 +88,7 @@ export function createDocumentStore(storage: FileStorage): DocumentStore {
     return null;
   }
 
-  async function save(name: string, text: string): Promise<void> {
+  async function saveDocument(name: string, text: string): Promise<void> {
     // A leftover of the same size would hide a write that stored nothing.
     await storage.remove(name + TEMPORARY_SUFFIX);
     await storage.write(name + TEMPORARY_SUFFIX, encodeUtf8(text));
@@ -96,16 +96,16 @@ export function createDocumentStore(storage: FileStorage): DocumentStore {
     await storage.rename(name + TEMPORARY_SUFFIX, name);
   }
 
-  async function remove(name: string): Promise<void> {
+  async function removeDocument(name: string): Promise<void> {
     // The main file goes last, so an interrupted removal cannot bring an older version back.
     for (const suffix of [CORRUPT_SUFFIX, BACKUP_SUFFIX, TEMPORARY_SUFFIX, '']) await storage.remove(name + suffix);
   }
 
   return {
     listSignatures: () => runExclusively(listSignatures),
-    load: (name, parse) => runExclusively(() => load(name, parse)),
+    load: (name, parse) => runExclusively(() => loadDocument(name, parse)),
     readRawBytes: (name) => runExclusively(() => readRawBytes(name)),
-    save: (name, text) => runExclusively(() => save(name, text)),
-    remove: (name) => runExclusively(() => remove(name)),
+    save: (name, text) => runExclusively(() => saveDocument(name, text)),
+    remove: (name) => runExclusively(() => removeDocument(name)),
   };
 }

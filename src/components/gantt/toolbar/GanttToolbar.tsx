@@ -126,6 +126,6 @@ const styles = StyleSheet.create({
     paddingLeft: 10,
     paddingRight: 7,
   },
-  zoom: { flex: 1, maxWidth: 210, height: 36, marginRight: spacing.xs },
+  zoom: { flex: 1, maxWidth: 210, marginRight: spacing.xs },
   buttons: { flexDirection: 'row' },
 });

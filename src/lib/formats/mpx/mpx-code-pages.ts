@@ -41,9 +41,10 @@ function createCodePage(name: string, characters: string[]): CodePage {
     const baseLetter = character.normalize('NFD').replace(COMBINING_MARKS, '');
     substitutes.set(character, canEncode(baseLetter) ? baseLetter : '?');
   }
-  const substitute = (character: string) => substitutes.get(character) ?? character;
-  const encode = (text: string) => encodeStrictly(substitutes.size > 0 ? text.replace(NON_ASCII, substitute) : text);
-  return { name, substitutes, encode };
+  const substituteCharacter = (character: string) => substitutes.get(character) ?? character;
+  const encodeText = (text: string) =>
+    encodeStrictly(substitutes.size > 0 ? text.replace(NON_ASCII, substituteCharacter) : text);
+  return { name, substitutes, encode: encodeText };
 }
 
 /** Returns the code page that lacks the fewest characters of `text`; ANSI on a tie. */
