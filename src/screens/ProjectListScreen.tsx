@@ -17,6 +17,9 @@ import { useProjectList } from '@/state/hooks';
 import { useStores } from '@/state/stores-context';
 import { spacing } from '@/theme';
 
+/** In screens of cards. Each card draws a thumbnail, so the default of 21 would mount a long list whole. */
+const LIST_WINDOW_SIZE = 5;
+
 const openNewProject = (): void => router.navigate('/new-project');
 
 /** Refreshes the summaries when the list comes into view, and when the date changes while it is in view. */
@@ -44,6 +47,7 @@ export function ProjectListScreen(): ReactNode {
       return (
         <FlatList
           data={entries}
+          windowSize={LIST_WINDOW_SIZE}
           renderItem={({ item }) => <ProjectCard entry={item} onOpenMenu={setMenuProjectId} />}
           contentContainerStyle={styles.list}
         />

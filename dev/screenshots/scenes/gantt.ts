@@ -112,5 +112,6 @@ test('link types and long names', async ({ page }) => {
 
 test('2,000 tasks', async ({ page }) => {
   await openProject(page, buildFiveYearProject(2000), 'gantt?taskId=Task 900');
+  await expect(getRow(page, 'Task 900')).toBeInViewport();
   await captureScreen(page, 'gantt-large');
 });
