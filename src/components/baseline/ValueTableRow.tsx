@@ -3,6 +3,7 @@ import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { EarnedValue } from '@/lib/analysis/earned-value';
 import { formatIndex } from '@/lib/analysis/health';
+import { clamp } from '@/lib/clamp';
 import { formatCompactAmount } from '@/lib/text/compact-money';
 import { useDisplayFormat } from '@/state/hooks';
 import { sizes, spacing, type ColorName } from '@/theme';
@@ -82,7 +83,7 @@ export function ValueTableRow({ row: { name, level, earnedValue }, currency, onP
     ...[pv, ev, ac].map((amount) => ({ text: formatCompactAmount(amount, currency, format) })),
     ...[spi, cpi].map((index) => ({ text: formatIndex(index, format), color: getIndexColor(index) })),
   ];
-  const indent = spacing.sm * Math.min(MAX_INDENT_LEVEL, Math.max(0, level - 1));
+  const indent = spacing.sm * clamp(level - 1, 0, MAX_INDENT_LEVEL);
 
   return (
     <Pressable

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { getFirstCountedDay, getLoadContributions, getResourceLoads } from '@/lib/analysis/resource-load';
 import { findLoadSpan } from '@/lib/analysis/resource-load-spans';
+import { clamp } from '@/lib/clamp';
 import type { Project } from '@/lib/model/types';
 import { describeFloat } from '@/lib/schedule/explain/float-sentences';
 import type { ScheduledTask } from '@/lib/schedule/types';
@@ -64,7 +65,7 @@ export function LoadDaySheet({ cell: { resourceId, day }, onClose }: LoadDayShee
           </View>
         ) : undefined
       }
-      contentHeight={Math.min(Math.max(1, contributions.length), MAX_VISIBLE_ROW_COUNT) * TASK_ROW_HEIGHT}
+      contentHeight={clamp(contributions.length, 1, MAX_VISIBLE_ROW_COUNT) * TASK_ROW_HEIGHT}
       footer={
         isOverloaded &&
         !isPast && <Button label="Preview a fix" icon="git-compare-outline" variant="secondary" onPress={previewFix} />

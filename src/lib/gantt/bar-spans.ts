@@ -1,5 +1,6 @@
 import type { EpochDay } from '../calendar/epoch-day';
 import type { WorkingOffset, WorkingTime } from '../calendar/working-time';
+import { clamp } from '../clamp';
 import { memoizeByReference } from '../memoize';
 import type { Schedule, ScheduledTask } from '../schedule/types';
 import type { DaySpan } from './time-scale';
@@ -8,7 +9,7 @@ import type { DaySpan } from './time-scale';
 function getDayFraction(workingTime: WorkingTime, day: EpochDay, offset: WorkingOffset): number | null {
   const dayStartOffset = workingTime.getDayStartOffset(day);
   const dayMinutes = workingTime.getDayEndOffset(day) - dayStartOffset;
-  return dayMinutes === 0 ? null : Math.min(1, Math.max(0, (offset - dayStartOffset) / dayMinutes));
+  return dayMinutes === 0 ? null : clamp((offset - dayStartOffset) / dayMinutes, 0, 1);
 }
 
 /** Returns the time that a task's bar covers. A milestone's span is empty. */

@@ -58,6 +58,11 @@ export function isFinishConstraint(type: ConstraintType): boolean {
   return type === 'FNET' || type === 'FNLT' || type === 'MFO';
 }
 
+/** Returns whether the scheduler moves the task to its late start. */
+export function isUnstartedAlap({ constraintType, actualStart }: Task): boolean {
+  return constraintType === 'ALAP' && actualStart === null;
+}
+
 export function isLinkFromFinish(type: DependencyType): boolean {
   return type === 'FS' || type === 'FF';
 }

@@ -1,5 +1,6 @@
 import { MAX_DAY, MIN_DAY, toEpochDay } from '../calendar/epoch-day';
 import { memoizeByReference } from '../memoize';
+import { isUnstartedAlap } from '../model/records';
 import type { Project } from '../model/types';
 import { runBackwardPass } from './backward-pass';
 import { runForwardPass, type AlapTargets } from './forward-pass';
@@ -36,7 +37,7 @@ export function calculateSchedule(project: Project): Schedule {
   const network = buildNetwork(project);
   let extent = runPasses(project, network);
 
-  const alapNodes = network.tasks.filter(({ task }) => task.constraintType === 'ALAP' && task.actualStart === null);
+  const alapNodes = network.tasks.filter(({ task }) => isUnstartedAlap(task));
   if (alapNodes.length > 0) {
     const startOffsets = new Map(alapNodes.map((node) => [node, node.lateStartOffset]));
     extent = runPasses(project, network, { startOffsets, projectFinishOffset: extent.finishOffset });

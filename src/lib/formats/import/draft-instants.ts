@@ -1,5 +1,6 @@
 import { MAX_DAY, MIN_DAY, toEpochDay, toIsoDate, type EpochDay } from '../../calendar/epoch-day';
 import type { WorkingOffset, WorkingTime } from '../../calendar/working-time';
+import { clamp } from '../../clamp';
 import type { IsoDate } from '../../model/types';
 import type { DraftDate } from '../draft';
 
@@ -10,7 +11,7 @@ export interface Instant {
 }
 
 function getOffset(workingTime: WorkingTime, day: EpochDay, workedMinutes: number): WorkingOffset {
-  const minutes = Math.min(Math.max(Math.round(workedMinutes) || 0, 0), workingTime.getDayMinutes(day));
+  const minutes = clamp(Math.round(workedMinutes) || 0, 0, workingTime.getDayMinutes(day));
   return workingTime.getDayStartOffset(day) + minutes;
 }
 
@@ -39,5 +40,5 @@ export function isAtDayEnd(workingTime: WorkingTime, { day, offset }: Instant): 
 
 /** Formats `day`, which moving to a working day may have taken just past the supported years. */
 export function toSupportedDate(day: EpochDay): IsoDate {
-  return toIsoDate(Math.min(MAX_DAY, Math.max(MIN_DAY, day)));
+  return toIsoDate(clamp(day, MIN_DAY, MAX_DAY));
 }

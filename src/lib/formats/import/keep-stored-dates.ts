@@ -1,6 +1,7 @@
 import { getWorkingTime, type WorkingOffset } from '../../calendar/working-time';
 import { scaleProgress, type Job } from '../../jobs/job';
 import { getOutline, NO_PARENT } from '../../model/outline';
+import { isUnstartedAlap } from '../../model/records';
 import type { Project, Task } from '../../model/types';
 import { getStartCapOffset } from '../../schedule/bounds';
 import { runForwardStep, type AlapTargets } from '../../schedule/forward-pass';
@@ -40,10 +41,6 @@ function adjustSummaryBound(editor: NetworkEditor, step: Step, earliestOffset: W
   runForwardStep(network, step);
 }
 
-function isWaitingAlap({ constraintType, actualStart }: Task): boolean {
-  return constraintType === 'ALAP' && actualStart === null;
-}
-
 /** Adjusts `project` on the assumption that each ALAP task will end up on its stored start. */
 function adjustProject(project: Project, storedDates: StoredDates[]): Job<Project> {
   const earliestOffsets = getEarliestDescendantOffsets(project, storedDates);
@@ -51,7 +48,7 @@ function adjustProject(project: Project, storedDates: StoredDates[]): Job<Projec
     const { kind, node } = step;
     const stored = storedDates[node.index];
     const alapTargets: AlapTargets | undefined =
-      isWaitingAlap(node.task) && stored.start !== null
+      isUnstartedAlap(node.task) && stored.start !== null
         ? { startOffsets: new Map([[node, stored.start.offset]]), projectFinishOffset: NaN }
         : undefined;
     runForwardStep(editor.network, step, alapTargets);
@@ -72,13 +69,13 @@ export function* keepStoredDates(project: Project, storedDates: StoredDates[]): 
     yield from;
     const adjustedProject = yield* scaleProgress(adjustProject(sourceProject, storedDates), from, to);
     yield to;
-    const alapNodes = findDifferingNodes(adjustedProject, storedDates).filter(({ task }) => isWaitingAlap(task));
+    const alapNodes = findDifferingNodes(adjustedProject, storedDates).filter(({ task }) => isUnstartedAlap(task));
     if (alapNodes.length === 0 || round === MAX_ROUND_COUNT) return adjustedProject;
 
     // A late start is known only after the backward pass, so an ALAP task that missed its date is tried again as ASAP.
     const alapIndexes = new Set(alapNodes.map(({ index }) => index));
     const tasks = sourceProject.tasks.map((task, index): Task => {
-      const isReleased = alapIndexes.has(index) || (round === MAX_ROUND_COUNT - 1 && isWaitingAlap(task));
+      const isReleased = alapIndexes.has(index) || (round === MAX_ROUND_COUNT - 1 && isUnstartedAlap(task));
       return isReleased ? { ...task, constraintType: 'ASAP' } : task;
     });
     sourceProject = { ...sourceProject, tasks };

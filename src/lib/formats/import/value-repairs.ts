@@ -1,3 +1,4 @@
+import { clamp } from '../../clamp';
 import { LIMITS } from '../../model/limits';
 import { toMinorUnits } from '../../model/money';
 import type { IsoDate } from '../../model/types';
@@ -39,7 +40,7 @@ export function createValueRepairs(warnings: WarningCollector<RepairCode>, curre
   ): number {
     if (value >= min && value <= max) return value;
     warnings.add(code, subject);
-    return Math.min(max, Math.max(min, value || 0));
+    return clamp(value || 0, min, max);
   }
 
   return {

@@ -7,6 +7,7 @@ import {
   toIsoDate,
   type EpochDay,
 } from '../../calendar/epoch-day';
+import { clamp } from '../../clamp';
 import { getDateValidity } from '../date-validity';
 import { getChild, getNumber, getText, type XmlElement } from '../xml/xml-element';
 
@@ -16,7 +17,7 @@ const MONTH_ITEM = { day: 0, weekday: 1, weekendDay: 2, sunday: 3 };
 function getBoundDay(timePeriod: XmlElement | undefined, name: string): EpochDay | undefined {
   const date = getText(timePeriod, name)?.trim().slice(0, 10) ?? '';
   if (getDateValidity(date) === 'invalid') return undefined;
-  return Math.min(MAX_DAY + 1, Math.max(MIN_DAY - 1, toEpochDay(date)));
+  return clamp(toEpochDay(date), MIN_DAY - 1, MAX_DAY + 1);
 }
 
 function listDays(firstDay: EpochDay, lastDay: EpochDay): EpochDay[] {

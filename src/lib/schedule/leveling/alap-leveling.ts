@@ -1,7 +1,8 @@
 import type { WorkingOffset } from '../../calendar/working-time';
 import { setLevelingDelays } from '../../edits/leveling';
 import { scaleProgress, type Job } from '../../jobs/job';
-import type { Project, Task } from '../../model/types';
+import { isUnstartedAlap } from '../../model/records';
+import type { Project } from '../../model/types';
 import { buildActivityGraph } from './activity-graph';
 import { convertToDelays } from './leveling-delays';
 import { createCandidate, selectBetterCandidate, type Candidate, type LevelingGoal } from './leveling-goal';
@@ -20,15 +21,11 @@ const REMOVAL_BUDGET = 20_000;
 /** Larger than any working offset. */
 const LAST_PRIORITY = 2 ** 30;
 
-export function isOpenAlapTask({ constraintType, actualStart }: Task): boolean {
-  return constraintType === 'ALAP' && actualStart === null;
-}
-
 /** Puts ALAP tasks and all that follows them last, so that they give way and no other task is placed after them. */
 function getAlapLastPriorities(graph: ActivityGraph): number[] {
   const isLast: boolean[] = [];
   for (const { step, predecessors } of graph.activities) {
-    isLast.push(isOpenAlapTask(step.node.task) || predecessors.some(({ activityIndex }) => isLast[activityIndex]));
+    isLast.push(isUnstartedAlap(step.node.task) || predecessors.some(({ activityIndex }) => isLast[activityIndex]));
   }
   return getLatestFinishes(graph).map((priority, index) => (isLast[index] ? priority + LAST_PRIORITY : priority));
 }
@@ -64,8 +61,8 @@ function* removeNeedlessDelays(goal: LevelingGoal, base: Project, start: Candida
   const delayedIndexes = base.tasks
     .map((_, index) => index)
     .filter((index) => start.project.tasks[index].levelingDelayDays > base.tasks[index].levelingDelayDays);
-  const alapIndexes = delayedIndexes.filter((index) => isOpenAlapTask(base.tasks[index]));
-  const otherIndexes = delayedIndexes.filter((index) => !isOpenAlapTask(base.tasks[index]));
+  const alapIndexes = delayedIndexes.filter((index) => isUnstartedAlap(base.tasks[index]));
+  const otherIndexes = delayedIndexes.filter((index) => !isUnstartedAlap(base.tasks[index]));
   const singleIndexes = [...alapIndexes, ...otherIndexes].slice(0, REMOVAL_BUDGET / base.tasks.length);
   const trials = [alapIndexes, ...singleIndexes.map((index) => [index])];
 

@@ -1,11 +1,12 @@
 import { getOverloads, type Overload } from '../../analysis/resource-load';
 import { clearLeveling, countLeveledTasks } from '../../edits/leveling';
 import { scaleProgress, type Job } from '../../jobs/job';
+import { isUnstartedAlap } from '../../model/records';
 import type { Project } from '../../model/types';
 import { getSchedule } from '../calculate-schedule';
 import type { ScheduledTask } from '../types';
 import { buildActivityGraph } from './activity-graph';
-import { isOpenAlapTask, settleAlapTasks } from './alap-leveling';
+import { settleAlapTasks } from './alap-leveling';
 import { convertToDelays } from './leveling-delays';
 import { createCandidate, createLevelingGoal, selectBetterCandidate } from './leveling-goal';
 import type { Candidate, LevelingGoal } from './leveling-goal';
@@ -30,7 +31,7 @@ export interface LevelingResult {
 
 /** Levels `base` without moving any task earlier. */
 function* levelFrom(goal: LevelingGoal, base: Project): Job<Candidate> {
-  const hasAlapTasks = base.tasks.some(isOpenAlapTask);
+  const hasAlapTasks = base.tasks.some(isUnstartedAlap);
   const share = hasAlapTasks ? 0.6 : 1;
   yield 0;
   const graph = buildActivityGraph(base, goal.resources, goal.finishLimit);
