@@ -86,6 +86,7 @@ test('progress recorded on another phone comes back through a merge', async ({ p
   await tapButton(sitePage, 'Back');
   await tapButton(sitePage, 'Actions for Clinic extension');
   const returnedFile = await downloadFile(sitePage, 'Share a copy');
+  await sitePage.close();
 
   await page.goto('/');
   await pickFile(page, 'Open file', returnedFile);

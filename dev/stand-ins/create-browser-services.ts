@@ -9,6 +9,7 @@ import type { ForegroundState, Services } from '@/services/types';
 import { setUpChartTouches } from './browser-chart-touches';
 import { preserveCoveredScreenLayout } from './browser-covered-screens';
 import { browserFilePicker, browserPdfPrinter, browserShareSheet, browserViewCapture } from './browser-files';
+import { preventSheetContainerScroll } from './browser-sheet-clipping';
 import { createBrowserStorage } from './browser-storage';
 import { BrowserConfirmDialog } from './BrowserConfirmDialog';
 import { BrowserDatePicker } from './BrowserDatePicker';
@@ -31,6 +32,7 @@ export function createBrowserServices(): Services {
   document.head.insertAdjacentHTML('beforeend', '<style>textarea { field-sizing: content }</style>');
   setUpChartTouches();
   preserveCoveredScreenLayout();
+  preventSheetContainerScroll();
   return {
     storage: createBrowserStorage(),
     filePicker: browserFilePicker,
