@@ -3,13 +3,54 @@ const expoConfig = require('eslint-config-expo/flat');
 
 /** A layer may import only from the layers after it. */
 const LAYERS = ['app', 'screens', 'components', 'state', 'services', 'lib'];
+const LIB_LAYERS = [
+  'example',
+  'project-list',
+  'settings',
+  'print',
+  'gantt',
+  'merge',
+  'formats',
+  'leveling',
+  'edits',
+  'analysis',
+  'explain',
+  'schedule',
+  'text',
+  'calendar',
+  'model',
+  'jobs',
+];
+/** The pipelines, then one directory for each format, then the parts that formats share. */
+const FORMAT_LAYERS = [
+  'export',
+  'import',
+  'gan',
+  'mpp',
+  'mspdi',
+  'mpx',
+  'planner',
+  'ganttproject',
+  'xlsx',
+  'csv',
+  'shared',
+];
 const TEST_FILES = ['**/*.test.{ts,tsx}'];
 
-const layerZones = LAYERS.slice(1).map((layer, index) => ({
-  target: `./src/${layer}`,
-  from: LAYERS.slice(0, index + 1).map((outerLayer) => `./src/${outerLayer}`),
-  message: `Imports point one way: ${LAYERS.join(' -> ')}.`,
-}));
+/** Returns the zones that keep each of `layers`, under `directory`, from importing a layer before it. */
+function createLayerZones(directory, layers) {
+  return layers.slice(1).map((layer, index) => ({
+    target: `${directory}/${layer}`,
+    from: layers.slice(0, index + 1).map((outerLayer) => `${directory}/${outerLayer}`),
+    message: `Imports point one way: ${layers.join(' -> ')}.`,
+  }));
+}
+
+const layerZones = [
+  ...createLayerZones('./src', LAYERS),
+  ...createLayerZones('./src/lib', LIB_LAYERS),
+  ...createLayerZones('./src/lib/formats', FORMAT_LAYERS),
+];
 
 const HERMES_MESSAGE = 'Hermes does not implement this built-in.';
 const hermesProperties = [

@@ -2,9 +2,9 @@ import { parseArgs } from 'node:util';
 
 import dayjs from 'dayjs';
 
-import { isValidDate } from '../../src/lib/formats/date-validity';
+import { isValidDate } from '../../src/lib/formats/shared/date-validity';
 import type { DateMode } from '../../src/lib/formats/import/import-types';
-import type { ReadOptions } from '../../src/lib/formats/project-reader';
+import type { ReadOptions } from '../../src/lib/formats/shared/project-reader';
 import type { IsoDate } from '../../src/lib/model/types';
 
 export const USAGE = `Usage: npm run -s plan -- <command> [options]

@@ -5,10 +5,10 @@ import { basename } from 'node:path';
 import { EXPORT_FORMATS, findExportFormat } from '../../src/lib/formats/export/export-formats';
 import { checkFileSize } from '../../src/lib/formats/import/detect-format';
 import { importFile, type FileImportResult } from '../../src/lib/formats/import/import-file';
-import { UnreadableFileError } from '../../src/lib/formats/unreadable-file-error';
+import { UnreadableFileError } from '../../src/lib/formats/shared/unreadable-file-error';
 import { runJobSync } from '../../src/lib/jobs/job';
 import { createCalendar } from '../../src/lib/model/records';
-import { levelProject } from '../../src/lib/schedule/leveling/level-project';
+import { levelProject } from '../../src/lib/leveling/level-project';
 import { buildReport, formatWarning } from './build-report';
 import { parseArguments, USAGE, UsageError, type CliArguments } from './parse-arguments';
 

@@ -9,7 +9,7 @@ import { LevelingPage } from '@/components/leveling/LevelingPage';
 import { goBack } from '@/components/navigation/go-back';
 import { useHeldProject } from '@/components/navigation/use-held-project';
 import { getOverloads } from '@/lib/analysis/resource-load';
-import { DEFAULT_LEVELING_OPTIONS } from '@/lib/schedule/leveling/level-project';
+import { DEFAULT_LEVELING_OPTIONS } from '@/lib/leveling/level-project';
 import { ProjectContext } from '@/state/project-context';
 
 export function LevelingScreen(): ReactNode {

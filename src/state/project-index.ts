@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { parseJsonDocument } from '@/lib/formats/json-document';
+import { parseJsonDocument } from '@/lib/formats/shared/json-document';
 import { ZOOM_LEVELS } from '@/lib/model/settings';
 import { projectSummarySchema } from '@/lib/project-list/project-summary';
 import type { DocumentStore } from '@/services/storage/document-store';

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { UnreadableFileError } from '@/lib/formats/unreadable-file-error';
+import { UnreadableFileError } from '@/lib/formats/shared/unreadable-file-error';
 import type { Project } from '@/lib/model/types';
 import { getCopyName } from '@/lib/project-list/copy-name';
 import { summarizeProject, type ProjectSummary } from '@/lib/project-list/project-summary';

@@ -1,5 +1,5 @@
 import { parseProject, serializeProject } from '@/lib/formats/gan/gan-document';
-import { UnreadableFileError } from '@/lib/formats/unreadable-file-error';
+import { UnreadableFileError } from '@/lib/formats/shared/unreadable-file-error';
 import type { Project } from '@/lib/model/types';
 import type { DocumentStore } from '@/services/storage/document-store';
 

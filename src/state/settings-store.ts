@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { parseJsonDocument } from '@/lib/formats/json-document';
+import { parseJsonDocument } from '@/lib/formats/shared/json-document';
 import { createDefaultSettings, settingsSchema, type Settings } from '@/lib/model/settings';
 import type { DocumentStore } from '@/services/storage/document-store';
 import type { Services } from '@/services/types';

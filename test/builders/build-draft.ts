@@ -1,4 +1,4 @@
-import type { DraftDate, DraftLag, DraftTask, ProjectDraft } from '@/lib/formats/draft';
+import type { DraftDate, DraftLag, DraftTask, ProjectDraft } from '@/lib/formats/shared/draft';
 import { importDraft } from '@/lib/formats/import/import-draft';
 import type { DateMode } from '@/lib/formats/import/import-types';
 import { runJobSync } from '@/lib/jobs/job';

@@ -1,8 +1,8 @@
 import { toIsoDate } from '@/lib/calendar/epoch-day';
 import { importFile } from '@/lib/formats/import/import-file';
 import type { ImportOptions } from '@/lib/formats/import/import-types';
-import type { ProjectWriter } from '@/lib/formats/project-writer';
-import { encodeUtf8 } from '@/lib/formats/text-codec';
+import type { ProjectWriter } from '@/lib/formats/shared/project-writer';
+import { encodeUtf8 } from '@/lib/formats/shared/text-codec';
 import { runJobSync } from '@/lib/jobs/job';
 import { getOutline } from '@/lib/model/outline';
 import { createCalendar } from '@/lib/model/records';

@@ -1,7 +1,7 @@
 import { TextInput } from 'react-native';
 
 import { addDays } from '@/lib/calendar/epoch-day';
-import { encodeUtf8 } from '@/lib/formats/text-codec';
+import { encodeUtf8 } from '@/lib/formats/shared/text-codec';
 import type { IsoDate } from '@/lib/model/types';
 import type { DeviceLocale, OutgoingFile, PdfPrinter, PickedFile, Services } from '@/services/types';
 

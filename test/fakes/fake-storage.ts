@@ -1,5 +1,5 @@
 import { serializeProject } from '@/lib/formats/gan/gan-document';
-import { decodeText, encodeUtf8 } from '@/lib/formats/text-codec';
+import { decodeText, encodeUtf8 } from '@/lib/formats/shared/text-codec';
 import type { Project } from '@/lib/model/types';
 import type { FileStorage } from '@/services/types';
 

@@ -4,7 +4,7 @@ import { pressControl, selectSegment, typeText } from '@test/support/user-action
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { countLeveledTasks } from '@/lib/edits/leveling';
-import * as leveler from '@/lib/schedule/leveling/level-project';
+import * as leveler from '@/lib/leveling/level-project';
 
 const LOAD_PATH = 'resources?view=load';
 

@@ -4,7 +4,7 @@ import { createFakeServices } from '@test/fakes/create-fake-services';
 import { advanceTime, renderApp } from '@test/support/render-app';
 import { answerDialog, pressControl } from '@test/support/user-actions';
 
-import { decodeText } from '@/lib/formats/text-codec';
+import { decodeText } from '@/lib/formats/shared/text-codec';
 
 const project = buildProject({ name: 'Depot', tasks: { A: 3, Handover: 0 }, dependencies: [['A', 'Handover']] });
 const getEntries = (app) => app.stores.projectList.getState().entries;

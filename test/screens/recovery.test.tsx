@@ -4,7 +4,7 @@ import { advanceTime, renderApp } from '@test/support/render-app';
 import { pressControl } from '@test/support/user-actions';
 
 import { parseProject } from '@/lib/formats/gan/gan-document';
-import { decodeText } from '@/lib/formats/text-codec';
+import { decodeText } from '@/lib/formats/shared/text-codec';
 
 jest.mock('@/screens/OverviewScreen', () => ({
   OverviewScreen() {

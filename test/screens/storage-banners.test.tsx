@@ -5,7 +5,7 @@ import { advanceTime, renderApp, renderProject } from '@test/support/render-app'
 import { pressControl, selectSegment, typeText } from '@test/support/user-actions';
 
 import { parseProject, serializeProject } from '@/lib/formats/gan/gan-document';
-import { decodeText } from '@/lib/formats/text-codec';
+import { decodeText } from '@/lib/formats/shared/text-codec';
 import { SAVE_DELAY_MS } from '@/state/save-queue';
 
 const project = buildProject({ tasks: { A: 3 } });

@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactNode } from 'react';
 
 import { EXPORT_FORMATS } from '@/lib/formats/export/export-formats';
-import type { FormatId } from '@/lib/formats/format-labels';
+import type { FormatId } from '@/lib/formats/shared/format-labels';
 import { useProject } from '@/state/project-context';
 import { useJob } from '@/state/use-job';
 

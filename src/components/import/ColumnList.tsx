@@ -6,7 +6,7 @@ import {
   type ColumnMapping,
   type TableColumn,
   type TableField,
-} from '@/lib/formats/table/table-fields';
+} from '@/lib/formats/shared/table/table-fields';
 
 import { ListRow } from '../common/ListRow';
 import { MenuSheet } from '../common/MenuSheet';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import type { DateMode } from '@/lib/formats/import/import-types';
-import type { ReadOptions } from '@/lib/formats/project-reader';
+import type { ReadOptions } from '@/lib/formats/shared/project-reader';
 import { getSchedule } from '@/lib/schedule/calculate-schedule';
 import { useDisplayFormat } from '@/state/hooks';
 

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { toEpochDay } from '@/lib/calendar/epoch-day';
-import type { ReadOptions } from '@/lib/formats/project-reader';
-import { ColumnMappingError, DateOrderError } from '@/lib/formats/table/table-errors';
-import { EncodingError } from '@/lib/formats/text-codec';
+import type { ReadOptions } from '@/lib/formats/shared/project-reader';
+import { ColumnMappingError, DateOrderError } from '@/lib/formats/shared/table/table-errors';
+import { EncodingError } from '@/lib/formats/shared/text-codec';
 import { useDisplayFormat } from '@/state/hooks';
 
 import { Button } from '../common/Button';

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 
 import type { ImportedFile } from '@/lib/formats/import/detect-format';
 import type { FileImportResult } from '@/lib/formats/import/import-file';
-import type { DateOrder, ReadOptions } from '@/lib/formats/project-reader';
+import type { DateOrder, ReadOptions } from '@/lib/formats/shared/project-reader';
 
 import { ChoiceRow, type Choice } from '../common/ChoiceRow';
 import { ListRow } from '../common/ListRow';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import type { FileWarning } from '@/lib/formats/draft';
+import type { FileWarning } from '@/lib/formats/shared/draft';
 
 import { SectionHeader } from '../common/SectionHeader';
 import { DetailRow } from './DetailRow';

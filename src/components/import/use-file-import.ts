@@ -2,8 +2,8 @@ import { useEffect, useState } from 'react';
 
 import { checkFileSize, type ImportedFile } from '@/lib/formats/import/detect-format';
 import { importFile, type FileImportResult } from '@/lib/formats/import/import-file';
-import type { ReadOptions } from '@/lib/formats/project-reader';
-import { UnreadableFileError } from '@/lib/formats/unreadable-file-error';
+import type { ReadOptions } from '@/lib/formats/shared/project-reader';
+import { UnreadableFileError } from '@/lib/formats/shared/unreadable-file-error';
 import { createCalendar } from '@/lib/model/records';
 import { useServices } from '@/services/services-context';
 import type { PickedFile } from '@/services/types';

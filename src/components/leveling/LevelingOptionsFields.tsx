@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { countOverloadedDays, getResourceLoads } from '@/lib/analysis/resource-load';
-import type { LevelingMode, LevelingOptions } from '@/lib/schedule/leveling/types';
+import type { LevelingMode, LevelingOptions } from '@/lib/leveling/types';
 import { formatCount } from '@/lib/text/quantities';
 import { useProject } from '@/state/project-context';
 import { spacing } from '@/theme';

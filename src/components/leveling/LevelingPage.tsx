@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { setLevelingDelays } from '@/lib/edits/leveling';
-import type { LevelingResult } from '@/lib/schedule/leveling/level-project';
-import type { LevelingOptions } from '@/lib/schedule/leveling/types';
+import type { LevelingResult } from '@/lib/leveling/level-project';
+import type { LevelingOptions } from '@/lib/leveling/types';
 import { formatCount } from '@/lib/text/quantities';
 import { useProject } from '@/state/project-context';
 

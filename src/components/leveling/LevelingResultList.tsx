@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Overload } from '@/lib/analysis/resource-load';
 import { getWorkingTime } from '@/lib/calendar/working-time';
-import type { LevelingResult, TaskMove } from '@/lib/schedule/leveling/level-project';
-import { describeOverloadCause } from '@/lib/schedule/leveling/overload-cause';
-import type { LevelingOptions } from '@/lib/schedule/leveling/types';
+import type { LevelingResult, TaskMove } from '@/lib/leveling/level-project';
+import { describeOverloadCause } from '@/lib/leveling/overload-cause';
+import type { LevelingOptions } from '@/lib/leveling/types';
 import { formatShortDays } from '@/lib/text/quantities';
 import { useDisplayFormat } from '@/state/hooks';
 import { spacing } from '@/theme';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { getWorkingDayDifference } from '@/lib/analysis/baseline-variance';
 import { countOverloadedDays, getOverloads } from '@/lib/analysis/resource-load';
 import { getSchedule } from '@/lib/schedule/calculate-schedule';
-import type { LevelingResult } from '@/lib/schedule/leveling/level-project';
+import type { LevelingResult } from '@/lib/leveling/level-project';
 import { formatDays } from '@/lib/text/quantities';
 import { useDisplayFormat } from '@/state/hooks';
 import { useProject } from '@/state/project-context';

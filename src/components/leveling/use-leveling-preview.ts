@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 
 import type { Project } from '@/lib/model/types';
-import { levelProject, type LevelingResult } from '@/lib/schedule/leveling/level-project';
-import type { LevelingOptions } from '@/lib/schedule/leveling/types';
+import { levelProject, type LevelingResult } from '@/lib/leveling/level-project';
+import type { LevelingOptions } from '@/lib/leveling/types';
 import { CANCELLED } from '@/state/run-cancellable-job';
 import { useJob } from '@/state/use-job';
 

@@ -5,7 +5,7 @@ import { getFirstCountedDay, getLoadContributions, getResourceLoads } from '@/li
 import { findLoadSpan } from '@/lib/analysis/resource-load-spans';
 import { clamp } from '@/lib/clamp';
 import type { Project } from '@/lib/model/types';
-import { describeFloat } from '@/lib/schedule/explain/float-sentences';
+import { describeFloat } from '@/lib/explain/float-sentences';
 import type { ScheduledTask } from '@/lib/schedule/types';
 import type { DisplayFormat } from '@/lib/text/display-format';
 import { useDisplayFormat } from '@/state/hooks';

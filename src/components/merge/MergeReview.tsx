@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactNode } from 'react';
 
-import { applyUpdates } from '@/lib/edits/apply-updates';
+import { applyUpdates } from '@/lib/merge/apply-updates';
 import { tryEdit } from '@/lib/edits/try-edit';
 import { listStructuralDifferences } from '@/lib/merge/structural-differences';
 import { listUpdates, type Update } from '@/lib/merge/updates';

@@ -1,6 +1,6 @@
 import { getExportFileName } from '@/lib/formats/export/file-name';
 import { serializeProject } from '@/lib/formats/gan/gan-document';
-import { encodeUtf8 } from '@/lib/formats/text-codec';
+import { encodeUtf8 } from '@/lib/formats/shared/text-codec';
 import { useServices } from '@/services/services-context';
 import { useStores } from '@/state/stores-context';
 

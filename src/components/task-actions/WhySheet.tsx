@@ -4,9 +4,9 @@ import { StyleSheet, type ListRenderItemInfo } from 'react-native';
 
 import type { Project } from '@/lib/model/types';
 import { getSchedule } from '@/lib/schedule/calculate-schedule';
-import { getDriverChain, type DriverStep } from '@/lib/schedule/explain/driver-chain';
-import { describeDriverStep } from '@/lib/schedule/explain/driver-sentences';
-import { describeFloatMeaning } from '@/lib/schedule/explain/float-sentences';
+import { getDriverChain, type DriverStep } from '@/lib/explain/driver-chain';
+import { describeDriverStep } from '@/lib/explain/driver-sentences';
+import { describeFloatMeaning } from '@/lib/explain/float-sentences';
 import { formatDays } from '@/lib/text/quantities';
 import { useDisplayFormat } from '@/state/hooks';
 import { sizes, spacing } from '@/theme';

@@ -5,7 +5,7 @@ import { moveTaskToDate, setTaskDuration, stepDuration } from '@/lib/edits/task-
 import { getTask, getTaskIndex } from '@/lib/model/outline';
 import type { IsoDate, Project } from '@/lib/model/types';
 import { getSchedule } from '@/lib/schedule/calculate-schedule';
-import { describeReplacedConstraint, findMoveObstacle } from '@/lib/schedule/explain/move-outcome';
+import { describeReplacedConstraint, findMoveObstacle } from '@/lib/explain/move-outcome';
 import type { ScheduledTask } from '@/lib/schedule/types';
 import { formatDays } from '@/lib/text/quantities';
 

@@ -2,9 +2,9 @@ import { useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { describeFinishVariance, getFinishVarianceDays } from '@/lib/analysis/baseline-variance';
-import { getFirstDriverStep } from '@/lib/schedule/explain/driver-chain';
-import { describeDriverStep } from '@/lib/schedule/explain/driver-sentences';
-import { describeFloat } from '@/lib/schedule/explain/float-sentences';
+import { getFirstDriverStep } from '@/lib/explain/driver-chain';
+import { describeDriverStep } from '@/lib/explain/driver-sentences';
+import { describeFloat } from '@/lib/explain/float-sentences';
 import { useDisplayFormat } from '@/state/hooks';
 import { spacing } from '@/theme';
 

@@ -5,7 +5,7 @@ import fc from 'fast-check';
 import { runJobSync } from '../jobs/job';
 import { projectSchema } from '../model/project-schema';
 import { EXPORT_FORMATS } from './export/export-formats';
-import { UnreadableFileError } from './unreadable-file-error';
+import { UnreadableFileError } from './shared/unreadable-file-error';
 
 const FEATURE_NAMES = Object.keys(ALL_FEATURES) as (keyof RandomProjectFeatures)[];
 

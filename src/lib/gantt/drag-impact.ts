@@ -4,7 +4,7 @@ import { tryEdit } from '../edits/try-edit';
 import { getTaskIndex } from '../model/outline';
 import type { Project } from '../model/types';
 import { getSchedule } from '../schedule/calculate-schedule';
-import { describeReplacedConstraint, findMoveObstacle } from '../schedule/explain/move-outcome';
+import { describeReplacedConstraint, findMoveObstacle } from '../explain/move-outcome';
 import type { Schedule, ScheduledTask } from '../schedule/types';
 import type { DisplayFormat } from '../text/display-format';
 import { formatCount, formatShortDays } from '../text/quantities';

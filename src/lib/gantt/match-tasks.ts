@@ -4,7 +4,7 @@ import { getResourceAssignments } from '../model/assignment-index';
 import { getWbsCodes } from '../model/outline';
 import type { IsoDate, Project, Task } from '../model/types';
 import { getSchedule } from '../schedule/calculate-schedule';
-import { getDriverChainTaskIds } from '../schedule/explain/driver-chain';
+import { getDriverChainTaskIds } from '../explain/driver-chain';
 import type { ScheduledTask } from '../schedule/types';
 import { foldText } from '../text/fold-text';
 import { hasFilters, type RowQuery, type TaskFilter } from './row-query';

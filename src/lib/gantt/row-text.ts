@@ -2,7 +2,7 @@ import { getTaskStatuses } from '../analysis/task-status';
 import { getWbsCodes } from '../model/outline';
 import type { IsoDate, Project } from '../model/types';
 import { getSchedule } from '../schedule/calculate-schedule';
-import { describeFloat } from '../schedule/explain/float-sentences';
+import { describeFloat } from '../explain/float-sentences';
 import type { ScheduledTask } from '../schedule/types';
 import type { DisplayFormat } from '../text/display-format';
 import { formatDays, formatShortDays } from '../text/quantities';

@@ -2,7 +2,7 @@ import { buildProject } from '@test/builders/build-project';
 import fc from 'fast-check';
 
 import { addDays } from '../calendar/epoch-day';
-import { applyUpdates } from '../edits/apply-updates';
+import { applyUpdates } from './apply-updates';
 import { projectSchema } from '../model/project-schema';
 import { listStructuralDifferences } from './structural-differences';
 import { listUpdates } from './updates';

@@ -1,5 +1,5 @@
-import type { FileWarning } from '../formats/draft';
-import { createWarningCollector, type WarningCollector, type WarningText } from '../formats/warning-collector';
+import type { FileWarning } from '../formats/shared/draft';
+import { createWarningCollector, type WarningCollector, type WarningText } from '../formats/shared/warning-collector';
 import { getResource } from '../model/assignment-index';
 import { findTaskIndex, getTask } from '../model/outline';
 import type { Project, Task } from '../model/types';

@@ -1,4 +1,4 @@
-import { escapeText } from '../formats/xml/build-xml';
+import { escapeText } from '../formats/shared/xml/build-xml';
 import type { Job } from '../jobs/job';
 import { buildPage } from './build-page';
 import { getPathPaint, type PageColors, type PageScene, type ScenePath, type SceneText } from './page-scene';

@@ -1,6 +1,5 @@
 import { getWeekdayHours } from '../calendar/working-time';
-import type { DraftLag } from '../formats/draft';
-import { parseTimeUnit, type TimeUnit, type UnitLanguage } from '../formats/terms/time-units';
+import { parseTimeUnit, type TimeUnit, type UnitLanguage } from './time-units';
 import type { Calendar } from '../model/types';
 import { normalizeMinusSigns, parseNumber, type DecimalSeparator } from './parse-number';
 
@@ -17,7 +16,11 @@ export interface DurationStyle {
 }
 
 /** Working days, 24-hour days or a percentage. */
-export type TimeSpan = DraftLag;
+export interface TimeSpan {
+  /** `percent` is of the predecessor's duration; `elapsed-days` are 24-hour days. */
+  unit: 'days' | 'percent' | 'elapsed-days';
+  value: number;
+}
 
 const ELAPSED_DAYS: Record<TimeUnit, number> = {
   minute: 1 / 1440,

@@ -1,6 +1,6 @@
 import { NewerFormatError } from '@/lib/formats/gan/gan-document';
-import { decodeText, encodeUtf8 } from '@/lib/formats/text-codec';
-import { UnreadableFileError } from '@/lib/formats/unreadable-file-error';
+import { decodeText, encodeUtf8 } from '@/lib/formats/shared/text-codec';
+import { UnreadableFileError } from '@/lib/formats/shared/unreadable-file-error';
 
 import { createSerialExecutor } from '../serial-executor';
 import type { FileStorage } from '../types';

@@ -1,7 +1,7 @@
 import { toEpochDay } from '../../calendar/epoch-day';
 import type { Project } from '../../model/types';
 import { getSchedule } from '../../schedule/calculate-schedule';
-import { describeFloat } from '../../schedule/explain/float-sentences';
+import { describeFloat } from '../../explain/float-sentences';
 import type { Link, ScheduledTask } from '../../schedule/types';
 import type { DisplayFormat } from '../../text/display-format';
 import { CONSTRAINT_LABELS, DEPENDENCY_LABELS } from '../../text/labels';

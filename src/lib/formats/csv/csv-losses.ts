@@ -3,9 +3,9 @@ import { getTaskAssignments } from '../../model/assignment-index';
 import type { Project } from '../../model/types';
 import { getSchedule } from '../../schedule/calculate-schedule';
 import { formatCount } from '../../text/quantities';
-import { findTasks } from '../export/feature-losses';
-import type { FormatCapabilities } from '../export/list-losses';
-import { toResourceNameKey } from '../table/read-resources';
+import { findTasks } from '../shared/losses/feature-losses';
+import type { FormatCapabilities } from '../shared/losses/list-losses';
+import { toResourceNameKey } from '../shared/table/read-resources';
 
 function findRepeatedResourceNames({ resources }: Project): string[] {
   const nameKeys = new Set<string>();

@@ -1,14 +1,14 @@
 import Papa from 'papaparse';
 
 import { mapInBatches, scaleProgress, type Job } from '../../jobs/job';
-import type { ProjectReader } from '../project-reader';
-import { MAX_TITLE_ROW_COUNT, scoreHeader } from '../table/find-table';
-import { unguardFormula } from '../table/formula-guard';
-import { taskHeaderMatcher } from '../table/header-matchers';
-import { readSheets } from '../table/read-sheets';
-import { checkRowCount, isFilled, MAX_COLUMN_COUNT, SERIAL_EPOCH_DAY, type Row } from '../table/sheet';
-import { decodeText } from '../text-codec';
-import { UnreadableFileError } from '../unreadable-file-error';
+import type { ProjectReader } from '../shared/project-reader';
+import { MAX_TITLE_ROW_COUNT, scoreHeader } from '../shared/table/find-table';
+import { unguardFormula } from '../shared/table/formula-guard';
+import { taskHeaderMatcher } from '../shared/table/header-matchers';
+import { readSheets } from '../shared/table/read-sheets';
+import { checkRowCount, isFilled, MAX_COLUMN_COUNT, SERIAL_EPOCH_DAY, type Row } from '../shared/table/sheet';
+import { decodeText } from '../shared/text-codec';
+import { UnreadableFileError } from '../shared/unreadable-file-error';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 // Under a header of one cell, commas and semicolons belong to the names.

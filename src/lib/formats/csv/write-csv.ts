@@ -2,12 +2,12 @@ import Papa from 'papaparse';
 
 import { toIsoDate } from '../../calendar/epoch-day';
 import { mapInBatches, scaleProgress } from '../../jobs/job';
-import { listFormatLosses } from '../export/list-losses';
-import type { ProjectWriter } from '../project-writer';
-import { buildTaskTable } from '../table/build-task-table';
-import { guardFormula } from '../table/formula-guard';
-import { formatPercent, type OutputCell } from '../table/output-table';
-import { encodeUtf8 } from '../text-codec';
+import { listFormatLosses } from '../shared/losses/list-losses';
+import type { ProjectWriter } from '../shared/project-writer';
+import { buildTaskTable } from '../shared/table/build-task-table';
+import { guardFormula } from '../shared/table/formula-guard';
+import { formatPercent, type OutputCell } from '../shared/table/output-table';
+import { encodeUtf8 } from '../shared/text-codec';
 import { CSV_CAPABILITIES } from './csv-losses';
 
 // Without it, Excel reads UTF-8 in the system's code page.

@@ -1,11 +1,11 @@
 import { csvWriter } from '../csv/write-csv';
-import { FORMAT_LABELS, type FormatId } from '../format-labels';
+import { FORMAT_LABELS, type FormatId } from '../shared/format-labels';
 import { ganWriter } from '../gan/write-gan';
 import { ganttProjectWriter } from '../ganttproject/write-ganttproject';
 import { mpxWriter } from '../mpx/write-mpx';
 import { mspdiWriter } from '../mspdi/write-mspdi';
 import { plannerWriter } from '../planner/write-planner';
-import type { ProjectWriter } from '../project-writer';
+import type { ProjectWriter } from '../shared/project-writer';
 import { xlsxWriter } from '../xlsx/write-xlsx';
 
 export interface ExportFormat {

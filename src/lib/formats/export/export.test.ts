@@ -2,7 +2,7 @@ import { buildProject } from '@test/builders/build-project';
 
 import { findExportFormat } from './export-formats';
 import { getExportFileName } from './file-name';
-import { listFormatLosses } from './list-losses';
+import { listFormatLosses } from '../shared/losses/list-losses';
 
 describe('listFormatLosses', () => {
   const project = buildProject({

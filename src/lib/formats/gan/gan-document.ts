@@ -6,7 +6,7 @@ import { findCountViolation } from '../../model/project-limits';
 import { projectSchema } from '../../model/project-schema';
 import type { Project } from '../../model/types';
 import { findDateRangeViolation, getSchedule } from '../../schedule/calculate-schedule';
-import { refuseViolation, translateScheduleError, UnreadableFileError } from '../unreadable-file-error';
+import { refuseViolation, translateScheduleError, UnreadableFileError } from '../shared/unreadable-file-error';
 
 const FORMAT_NAME = 'ganttfold';
 const FORMAT_VERSION = 1;

@@ -1,5 +1,5 @@
-import type { ProjectWriter } from '../project-writer';
-import { encodeUtf8 } from '../text-codec';
+import type { ProjectWriter } from '../shared/project-writer';
+import { encodeUtf8 } from '../shared/text-codec';
 import { serializeProject } from './gan-document';
 
 export const ganWriter: ProjectWriter = {

@@ -1,11 +1,11 @@
 import { createCalendar } from '../../model/records';
 import type { Calendar, IsoDate } from '../../model/types';
-import { WEEKDAYS } from '../clock/clock-calendar';
-import { isValidDate } from '../date-validity';
-import type { ReaderWarnings } from '../reader-warnings';
-import type { XmlFields } from '../xml/build-xml';
-import { WEEKDAY_ATTRIBUTES } from '../xml/nested-tasks';
-import { getBoolean, getChild, getChildren, getNumber, getText, type XmlElement } from '../xml/xml-element';
+import { WEEKDAYS } from '../shared/clock/clock-calendar';
+import { isValidDate } from '../shared/date-validity';
+import type { ReaderWarnings } from '../shared/reader-warnings';
+import type { XmlFields } from '../shared/xml/build-xml';
+import { WEEKDAY_ATTRIBUTES } from '../shared/xml/nested-tasks';
+import { getBoolean, getChild, getChildren, getNumber, getText, type XmlElement } from '../shared/xml/xml-element';
 
 const HOLIDAY = 'HOLIDAY';
 const WORKING_DAY = 'WORKING_DAY';

@@ -3,9 +3,9 @@ import { getWorkingTime } from '../../calendar/working-time';
 import type { Project } from '../../model/types';
 import { getSchedule } from '../../schedule/calculate-schedule';
 import { formatCount } from '../../text/quantities';
-import { CURRENCY_LOSS, describeProjectStartLoss, FIXED_COST_LOSS } from '../export/desktop-losses';
-import { listTaskLinks } from '../export/file-links';
-import type { FormatCapabilities } from '../export/list-losses';
+import { CURRENCY_LOSS, describeProjectStartLoss, FIXED_COST_LOSS } from '../shared/losses/desktop-losses';
+import { listTaskLinks } from '../shared/file-links';
+import type { FormatCapabilities } from '../shared/losses/list-losses';
 import { listBaselineEntries } from './ganttproject-baseline';
 import { getDaySpans, getWholeDayLink } from './whole-day-spans';
 

@@ -3,12 +3,18 @@ import { getWorkingDays } from '../../calendar/working-days';
 import { mapInBatches, scaleProgress, type Job } from '../../jobs/job';
 import { LIMITS } from '../../model/limits';
 import type { Calendar, IsoDate } from '../../model/types';
-import type { DraftAssignment, DraftBaseline, DraftDependency, DraftResource, DraftTask } from '../draft';
-import type { ProjectReader } from '../project-reader';
-import { createReaderWarnings, type ReaderWarnings } from '../reader-warnings';
-import { parseDate } from '../terms/parse-date';
-import { getKey, hasCustomValue, listNestedTasks, parseNestedDocument, type NestedTask } from '../xml/nested-tasks';
-import { getBoolean, getChild, getChildren, getNumber, getText, type XmlElement } from '../xml/xml-element';
+import type { DraftAssignment, DraftBaseline, DraftDependency, DraftResource, DraftTask } from '../shared/draft';
+import type { ProjectReader } from '../shared/project-reader';
+import { createReaderWarnings, type ReaderWarnings } from '../shared/reader-warnings';
+import { parseDate } from '../shared/terms/parse-date';
+import {
+  getKey,
+  hasCustomValue,
+  listNestedTasks,
+  parseNestedDocument,
+  type NestedTask,
+} from '../shared/xml/nested-tasks';
+import { getBoolean, getChild, getChildren, getNumber, getText, type XmlElement } from '../shared/xml/xml-element';
 import { readGanttProjectCalendar } from './ganttproject-calendar';
 import { EARLIEST_START, LINK_TYPES } from './ganttproject-keywords';
 import { constrainClosingMilestones, redateStartedMilestones } from './started-milestones';

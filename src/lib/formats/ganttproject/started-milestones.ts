@@ -2,7 +2,7 @@ import { toEpochDay, toIsoDate } from '../../calendar/epoch-day';
 import { getWorkingDays } from '../../calendar/working-days';
 import { isLinkFromFinish } from '../../model/records';
 import type { Calendar, IsoDate } from '../../model/types';
-import type { DraftDependency, DraftTask } from '../draft';
+import type { DraftDependency, DraftTask } from '../shared/draft';
 
 /**
  * GanttProject dates a milestone that follows a finish on the next working day. The scheduler shows an open one on the

@@ -4,8 +4,8 @@ import { describeProject, reimportProject } from '@test/builders/file-exchange';
 
 import { getCosts } from '../../analysis/cost';
 import { runJobSync } from '../../jobs/job';
-import { listNestedTasks } from '../xml/nested-tasks';
-import { decodeXml, parseXml } from '../xml/parse-xml';
+import { listNestedTasks } from '../shared/xml/nested-tasks';
+import { decodeXml, parseXml } from '../shared/xml/parse-xml';
 import { ganttProjectWriter } from './write-ganttproject';
 
 function exportSpec(spec: ProjectSpec) {

@@ -1,10 +1,10 @@
 import { TextDecoder } from '@exodus/bytes/encoding.js';
 
 import { LIMITS } from '../../model/limits';
-import { peekText } from '../text-codec';
-import { UnreadableFileError } from '../unreadable-file-error';
-import { createDamagedXmlError } from '../xml/parse-xml';
-import type { FormatId } from '../format-labels';
+import { peekText } from '../shared/text-codec';
+import { UnreadableFileError } from '../shared/unreadable-file-error';
+import { createDamagedXmlError } from '../shared/xml/parse-xml';
+import type { FormatId } from '../shared/format-labels';
 
 export interface ImportedFile {
   name: string;

@@ -2,7 +2,7 @@ import { MAX_DAY, MIN_DAY, toEpochDay, toIsoDate, type EpochDay } from '../../ca
 import type { WorkingOffset, WorkingTime } from '../../calendar/working-time';
 import { clamp } from '../../clamp';
 import type { IsoDate } from '../../model/types';
-import type { DraftDate } from '../draft';
+import type { DraftDate } from '../shared/draft';
 
 /** A date of a file, resolved on the project calendar. */
 export interface Instant {

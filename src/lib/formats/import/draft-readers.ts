@@ -1,10 +1,10 @@
 import { readCsv } from '../csv/read-csv';
-import type { FormatId } from '../format-labels';
+import type { FormatId } from '../shared/format-labels';
 import { readGanttProject } from '../ganttproject/read-ganttproject';
 import { readMpx } from '../mpx/read-mpx';
 import { readMspdi } from '../mspdi/read-mspdi';
 import { readPlanner } from '../planner/read-planner';
-import type { ProjectReader } from '../project-reader';
+import type { ProjectReader } from '../shared/project-reader';
 import { readXlsx } from '../xlsx/read-xlsx';
 
 /** A native file needs no reader, because it holds a project rather than a draft. */

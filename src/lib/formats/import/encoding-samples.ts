@@ -1,7 +1,7 @@
 import { scaleProgress, type Job } from '../../jobs/job';
-import type { ProjectReader, ReadOptions } from '../project-reader';
-import { EncodingError } from '../text-codec';
-import { UnreadableFileError } from '../unreadable-file-error';
+import type { ProjectReader, ReadOptions } from '../shared/project-reader';
+import { EncodingError } from '../shared/text-codec';
+import { UnreadableFileError } from '../shared/unreadable-file-error';
 import { detectFormat, type ImportedFile } from './detect-format';
 import { DRAFT_READERS } from './draft-readers';
 

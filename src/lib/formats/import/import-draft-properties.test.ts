@@ -7,8 +7,8 @@ import { addDays, getWeekday, toEpochDay } from '../../calendar/epoch-day';
 import { runJobSync } from '../../jobs/job';
 import { projectSchema } from '../../model/project-schema';
 import { CONSTRAINT_TYPES, DEPENDENCY_TYPES, RESOURCE_TYPES } from '../../model/types';
-import type { ProjectDraft } from '../draft';
-import { UnreadableFileError } from '../unreadable-file-error';
+import type { ProjectDraft } from '../shared/draft';
+import { UnreadableFileError } from '../shared/unreadable-file-error';
 import { importDraft } from './import-draft';
 
 const SETTINGS = { seed: 6, numRuns: 400 };

@@ -6,7 +6,7 @@ import { LIMITS } from '../../model/limits';
 import { EXPORT_FORMATS } from '../export/export-formats';
 import { serializeProject } from '../gan/gan-document';
 import { mspdiWriter } from '../mspdi/write-mspdi';
-import { EncodingError } from '../text-codec';
+import { EncodingError } from '../shared/text-codec';
 import { listEncodingSamples } from './encoding-samples';
 
 const project = buildProject({ tasks: { A: 3, B: 2 }, dependencies: [['A', 'B']] });

@@ -1,8 +1,8 @@
 import { scaleProgress, type Job } from '../../jobs/job';
-import { FORMAT_LABELS, type FormatId } from '../format-labels';
+import { FORMAT_LABELS, type FormatId } from '../shared/format-labels';
 import { readProject } from '../gan/gan-document';
-import type { ProjectReader } from '../project-reader';
-import { decodeText } from '../text-codec';
+import type { ProjectReader } from '../shared/project-reader';
+import { decodeText } from '../shared/text-codec';
 import { detectFormat, type ImportedFile } from './detect-format';
 import { DRAFT_READERS } from './draft-readers';
 import { importDraft, listScheduleWarnings } from './import-draft';

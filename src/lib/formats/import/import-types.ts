@@ -1,8 +1,8 @@
 import type { EpochDay } from '../../calendar/epoch-day';
 import type { Calendar, IdGenerator, IsoDate, Project } from '../../model/types';
-import type { FileWarning } from '../draft';
-import type { ReadOptions } from '../project-reader';
-import type { TableSummary } from '../table/table-fields';
+import type { FileWarning } from '../shared/draft';
+import type { ReadOptions } from '../shared/project-reader';
+import type { TableSummary } from '../shared/table/table-fields';
 
 export interface ImportOptions extends ReadOptions {
   createId: IdGenerator;

@@ -1,8 +1,8 @@
 import { getTask } from '../../model/outline';
 import type { Project, Task } from '../../model/types';
 import { isFixedConstraint } from '../../schedule/bounds';
-import type { FileWarning } from '../draft';
-import { createWarningCollector, describeCount } from '../warning-collector';
+import type { FileWarning } from '../shared/draft';
+import { createWarningCollector, describeCount } from '../shared/warning-collector';
 
 const ADJUSTMENT_WARNINGS = {
   'duration-adjusted': describeCount('duration', 'taken from the dates', 'The file’s duration gave other dates'),

@@ -1,6 +1,6 @@
 import type { Calendar } from '../../model/types';
-import { WEEKDAYS } from '../clock/clock-calendar';
-import { isValidDate } from '../date-validity';
+import { WEEKDAYS } from '../shared/clock/clock-calendar';
+import { isValidDate } from '../shared/date-validity';
 import type { ValueRepairs } from './value-repairs';
 
 const HOURS_RANGE = { min: 0.25, max: 24 };

@@ -2,7 +2,7 @@ import { toEpochDay } from '../../calendar/epoch-day';
 import type { WorkingTime } from '../../calendar/working-time';
 import { isDatedConstraint, isFinishConstraint } from '../../model/records';
 import { SUMMARY_CONSTRAINT_TYPES, type ConstraintType, type Task, type TaskType } from '../../model/types';
-import type { DraftDate, DraftTask } from '../draft';
+import type { DraftDate, DraftTask } from '../shared/draft';
 import { isAtDayEnd, resolveFinish, resolvePoint, resolveStart, toSupportedDate } from './draft-instants';
 import type { ValueRepairs } from './value-repairs';
 

@@ -2,9 +2,9 @@ import { mapInBatches, type Job } from '../../jobs/job';
 import { LIMITS } from '../../model/limits';
 import { isLinkToFinish } from '../../model/records';
 import type { Dependency } from '../../model/types';
-import type { DraftDependency, DraftLag } from '../draft';
+import type { DraftDependency, DraftLag } from '../shared/draft';
 import type { NormalizationContext, NormalizedTasks } from './normalize-tasks';
-import type { RepairCode } from './repair-warnings';
+import type { RepairCode } from '../shared/repair-warnings';
 import type { NumberRange } from './value-repairs';
 
 export const LAG_RANGE: NumberRange = { min: -LIMITS.lagDays, max: LIMITS.lagDays, code: 'lag-out-of-range' };

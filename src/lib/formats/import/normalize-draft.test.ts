@@ -9,7 +9,7 @@ import { createImportOptions, listTaskRows, matchReason } from '@test/builders/f
 
 import { runJobSync } from '../../jobs/job';
 import { createCalendar } from '../../model/records';
-import type { ProjectDraft } from '../draft';
+import type { ProjectDraft } from '../shared/draft';
 import { importDraft } from './import-draft';
 
 const DAY_END = 480;

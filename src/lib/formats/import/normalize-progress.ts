@@ -1,6 +1,6 @@
 import type { WorkingTime } from '../../calendar/working-time';
 import type { Task } from '../../model/types';
-import type { DraftTask } from '../draft';
+import type { DraftTask } from '../shared/draft';
 import { resolveFinish, resolvePoint, resolveStart, toSupportedDate } from './draft-instants';
 import type { StoredDates } from './stored-dates';
 import type { ValueRepairs } from './value-repairs';

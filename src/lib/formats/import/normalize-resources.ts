@@ -2,7 +2,8 @@ import { calculateAssignmentCost } from '../../analysis/cost';
 import { mapInBatches, scaleProgress, type Job } from '../../jobs/job';
 import { createAssignment, createResource } from '../../model/records';
 import type { Assignment, Resource, Task } from '../../model/types';
-import type { DraftAssignment, DraftResource, ProjectDraft } from '../draft';
+import { FIXED_COST_NAME } from '../shared/losses/desktop-losses';
+import type { DraftAssignment, DraftResource, ProjectDraft } from '../shared/draft';
 import type { NormalizationContext, NormalizedTasks } from './normalize-tasks';
 
 export interface NormalizedResources {
@@ -16,7 +17,6 @@ const UNITS_RANGE = { min: 0, max: 100_000 };
 const QUANTITY_RANGE = { min: 0, max: 1e9 };
 
 /** The cost resource that carries the fixed costs of imported tasks. */
-export const FIXED_COST_NAME = 'Fixed cost';
 
 // The key cannot collide with one from a file, because no format can hold this character.
 const FIXED_COST_RESOURCE: DraftResource = { key: '\0', name: FIXED_COST_NAME, type: 'cost' };

@@ -4,7 +4,7 @@ import { mapInBatches, type Job } from '../../jobs/job';
 import { LIMITS } from '../../model/limits';
 import { createTask } from '../../model/records';
 import type { BaselineTask, IdGenerator, Task } from '../../model/types';
-import type { DraftDate, DraftTask } from '../draft';
+import type { DraftDate, DraftTask } from '../shared/draft';
 import { resolveFinish, resolveStart, toSupportedDate } from './draft-instants';
 import { normalizeConstraint } from './normalize-constraint';
 import { normalizeProgress } from './normalize-progress';

@@ -1,7 +1,7 @@
 import type { EpochDay } from '../../calendar/epoch-day';
 import type { WorkingTime } from '../../calendar/working-time';
 import type { ScheduledTask } from '../../schedule/types';
-import type { DraftTask } from '../draft';
+import type { DraftTask } from '../shared/draft';
 import { resolveFinish, resolvePoint, resolveStart, type Instant } from './draft-instants';
 
 /** The dates that the sender of a file saw for one task. Either can be missing. */

@@ -2,10 +2,10 @@ import { clamp } from '../../clamp';
 import { LIMITS } from '../../model/limits';
 import { toMinorUnits } from '../../model/money';
 import type { IsoDate } from '../../model/types';
-import { getDateValidity } from '../date-validity';
-import { UnreadableFileError } from '../unreadable-file-error';
-import type { WarningCollector } from '../warning-collector';
-import type { RepairCode } from './repair-warnings';
+import { getDateValidity } from '../shared/date-validity';
+import { UnreadableFileError } from '../shared/unreadable-file-error';
+import type { WarningCollector } from '../shared/warning-collector';
+import type { RepairCode } from '../shared/repair-warnings';
 
 export interface NumberRange {
   min: number;

@@ -1,7 +1,7 @@
 import { toMajorUnits, getMinorDigits } from '../../model/money';
-import { splitClockTime, type ClockTime } from '../clock/clock-time';
-import { formatDecimal } from '../export/format-decimal';
-import { removeControlCharacters } from '../text-codec';
+import { splitClockTime, type ClockTime } from '../shared/clock/clock-time';
+import { formatDecimal } from '../shared/format-decimal';
+import { removeControlCharacters } from '../shared/text-codec';
 import { LINE_BREAK } from './mpx-fields';
 
 /** A record to write: its number, then its values. */

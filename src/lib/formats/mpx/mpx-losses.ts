@@ -1,8 +1,8 @@
 import type { Project } from '../../model/types';
 import { formatCount } from '../../text/quantities';
-import { FIXED_COST_LOSS } from '../export/desktop-losses';
-import { FEATURE_LOSSES, findTasks } from '../export/feature-losses';
-import type { FormatCapabilities } from '../export/list-losses';
+import { FIXED_COST_LOSS } from '../shared/losses/desktop-losses';
+import { FEATURE_LOSSES, findTasks } from '../shared/losses/feature-losses';
+import type { FormatCapabilities } from '../shared/losses/list-losses';
 import { formatText } from './format-mpx-values';
 import { selectCodePage, type CodePage } from './mpx-code-pages';
 import { restoreLineBreaks } from './mpx-records';

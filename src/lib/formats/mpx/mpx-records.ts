@@ -2,9 +2,9 @@ import Papa from 'papaparse';
 
 import type { Job } from '../../jobs/job';
 import { findCountViolation } from '../../model/project-limits';
-import { normalizeTerm } from '../terms/term-index';
-import { decodeText, peekText } from '../text-codec';
-import { refuseViolation, UnreadableFileError } from '../unreadable-file-error';
+import { normalizeTerm } from '../../text/term-index';
+import { decodeText, peekText } from '../shared/text-codec';
+import { refuseViolation, UnreadableFileError } from '../shared/unreadable-file-error';
 import { ENCODING_LABELS } from './mpx-code-pages';
 import { LINE_BREAK, PROGRAM_NAME, RECORD } from './mpx-fields';
 

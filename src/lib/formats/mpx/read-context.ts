@@ -1,5 +1,5 @@
-import type { FileClock } from '../clock/file-clock';
-import type { ReaderWarnings } from '../reader-warnings';
+import type { FileClock } from '../shared/clock/file-clock';
+import type { ReaderWarnings } from '../shared/reader-warnings';
 import type { TaskField } from './mpx-fields';
 import type { FieldReader, MpxDocument } from './mpx-records';
 import type { ValueReaders } from './mpx-values';

@@ -1,8 +1,8 @@
 import { MAX_DAY, MIN_DAY, type EpochDay } from '../../calendar/epoch-day';
-import { createDayIntervals, normalizeIntervals, WEEKDAYS, type ClockInterval } from '../clock/clock-calendar';
-import { createFileClock, type FileClock } from '../clock/file-clock';
-import type { ReaderWarnings } from '../reader-warnings';
-import { UnreadableFileError } from '../unreadable-file-error';
+import { createDayIntervals, normalizeIntervals, WEEKDAYS, type ClockInterval } from '../shared/clock/clock-calendar';
+import { createFileClock, type FileClock } from '../shared/clock/file-clock';
+import type { ReaderWarnings } from '../shared/reader-warnings';
+import { UnreadableFileError } from '../shared/unreadable-file-error';
 import { RECORD } from './mpx-fields';
 import { findDetails, type MpxDocument, type MpxRecord } from './mpx-records';
 import type { ValueReaders } from './mpx-values';

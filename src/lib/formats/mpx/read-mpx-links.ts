@@ -1,5 +1,5 @@
-import type { DraftDependency } from '../draft';
-import { parsePredecessors } from '../terms/parse-predecessors';
+import type { DraftDependency } from '../shared/draft';
+import { parsePredecessors } from '../shared/terms/parse-predecessors';
 import type { TaskField } from './mpx-fields';
 import type { MpxRecord } from './mpx-records';
 import type { ReadContext } from './read-context';

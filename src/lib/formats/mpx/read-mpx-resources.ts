@@ -1,5 +1,5 @@
 import { mapInBatches, type Job } from '../../jobs/job';
-import type { DraftAssignment, DraftResource, DraftTask } from '../draft';
+import type { DraftAssignment, DraftResource, DraftTask } from '../shared/draft';
 import { RECORD, RESOURCE_FIELDS, type TaskField } from './mpx-fields';
 import { createFieldReader, findDetails, restoreLineBreaks, type MpxRecord } from './mpx-records';
 import type { ReadContext } from './read-context';

@@ -7,10 +7,10 @@ import { isFinishConstraint } from '../../model/records';
 import type { BaselineTask, ConstraintType, Project } from '../../model/types';
 import { getSchedule } from '../../schedule/calculate-schedule';
 import type { Link, ScheduledTask } from '../../schedule/types';
-import { MINUTES_PER_DAY } from '../clock/clock-calendar';
-import type { Clock, ClockTime } from '../clock/clock-time';
-import { formatDecimal } from '../export/format-decimal';
-import { formatPredecessor } from '../terms/format-predecessor';
+import { MINUTES_PER_DAY } from '../shared/clock/clock-calendar';
+import type { Clock, ClockTime } from '../shared/clock/clock-time';
+import { formatDecimal } from '../shared/format-decimal';
+import { formatPredecessor } from '../shared/terms/format-predecessor';
 import {
   formatBoolean,
   formatDateTime,

@@ -7,12 +7,12 @@ import { getMinorDigits } from '../../model/money';
 import type { IsoDate, Project, Resource } from '../../model/types';
 import { getSchedule } from '../../schedule/calculate-schedule';
 import { getDurationStyle } from '../../text/parse-duration';
-import { MINUTES_PER_DAY, type ClockCalendar, type ClockInterval } from '../clock/clock-calendar';
-import { createClock, type Clock } from '../clock/clock-time';
-import { listTaskLinks } from '../export/file-links';
-import { formatDecimal } from '../export/format-decimal';
-import { listFormatLosses } from '../export/list-losses';
-import type { ProjectWriter } from '../project-writer';
+import { MINUTES_PER_DAY, type ClockCalendar, type ClockInterval } from '../shared/clock/clock-calendar';
+import { createClock, type Clock } from '../shared/clock/clock-time';
+import { listTaskLinks } from '../shared/file-links';
+import { formatDecimal } from '../shared/format-decimal';
+import { listFormatLosses } from '../shared/losses/list-losses';
+import type { ProjectWriter } from '../shared/project-writer';
 import {
   formatDate,
   formatDateTime,

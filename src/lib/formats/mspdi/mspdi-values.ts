@@ -1,10 +1,10 @@
 import { toEpochDay } from '../../calendar/epoch-day';
 import { toMajorUnits } from '../../model/money';
 import type { ConstraintType, DependencyType } from '../../model/types';
-import { MINUTES_PER_DAY } from '../clock/clock-calendar';
-import { splitClockTime, type ClockTime } from '../clock/clock-time';
-import { isValidDate } from '../date-validity';
-import { getNumber, getText, type XmlElement } from '../xml/xml-element';
+import { MINUTES_PER_DAY } from '../shared/clock/clock-calendar';
+import { splitClockTime, type ClockTime } from '../shared/clock/clock-time';
+import { isValidDate } from '../shared/date-validity';
+import { getNumber, getText, type XmlElement } from '../shared/xml/xml-element';
 
 /** Indexed by the file's code. */
 export const CONSTRAINT_TYPE_CODES: ConstraintType[] = ['ASAP', 'ALAP', 'MSO', 'MFO', 'SNET', 'SNLT', 'FNET', 'FNLT'];

@@ -8,9 +8,9 @@ import {
   toClockCalendar,
   type ClockCalendar,
   type ClockInterval,
-} from '../clock/clock-calendar';
-import { UnreadableFileError } from '../unreadable-file-error';
-import { getBoolean, getChild, getChildren, getNumber, getText, type XmlElement } from '../xml/xml-element';
+} from '../shared/clock/clock-calendar';
+import { UnreadableFileError } from '../shared/unreadable-file-error';
+import { getBoolean, getChild, getChildren, getNumber, getText, type XmlElement } from '../shared/xml/xml-element';
 import { parseTimeOfDay } from './mspdi-values';
 import { listOccurrenceDays, listPeriodDays } from './recurrence';
 

@@ -1,6 +1,6 @@
 import { importContent, listTaskRows, matchReason } from '@test/builders/file-exchange';
 
-import { buildXmlDocument, type XmlFields } from '../xml/build-xml';
+import { buildXmlDocument, type XmlFields } from '../shared/xml/build-xml';
 
 function importPlan(tasks: XmlFields[], projectFields: XmlFields = {}) {
   const Task = tasks.map((task, index) => ({

@@ -1,6 +1,6 @@
 import type { ResourceType } from '../../model/types';
-import type { DraftAssignment, DraftResource, DraftTask } from '../draft';
-import { getBoolean, getChild, getChildren, getNumber, getText, type XmlElement } from '../xml/xml-element';
+import type { DraftAssignment, DraftResource, DraftTask } from '../shared/draft';
+import { getBoolean, getChild, getChildren, getNumber, getText, type XmlElement } from '../shared/xml/xml-element';
 import { getCost, getMinutes } from './mspdi-values';
 import type { ReadContext } from './read-context';
 

@@ -1,7 +1,7 @@
 import { isDatedConstraint, isFinishConstraint } from '../../model/records';
-import { MINUTES_PER_DAY } from '../clock/clock-calendar';
-import type { DraftBaseline, DraftDate, DraftDependency, DraftLag, DraftTask } from '../draft';
-import { getBoolean, getChildren, getNumber, getText, type XmlElement } from '../xml/xml-element';
+import { MINUTES_PER_DAY } from '../shared/clock/clock-calendar';
+import type { DraftBaseline, DraftDate, DraftDependency, DraftLag, DraftTask } from '../shared/draft';
+import { getBoolean, getChildren, getNumber, getText, type XmlElement } from '../shared/xml/xml-element';
 import {
   CONSTRAINT_TYPE_CODES,
   DEPENDENCY_TYPE_CODES,

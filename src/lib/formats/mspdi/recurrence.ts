@@ -8,8 +8,8 @@ import {
   type EpochDay,
 } from '../../calendar/epoch-day';
 import { clamp } from '../../clamp';
-import { getDateValidity } from '../date-validity';
-import { getChild, getNumber, getText, type XmlElement } from '../xml/xml-element';
+import { getDateValidity } from '../shared/date-validity';
+import { getChild, getNumber, getText, type XmlElement } from '../shared/xml/xml-element';
 
 const TYPE = { yearlyByDate: 2, yearlyByPosition: 3, monthlyByDate: 4, monthlyByPosition: 5, weekly: 6, weekdays: 8 };
 const MONTH_ITEM = { day: 0, weekday: 1, weekendDay: 2, sunday: 3 };

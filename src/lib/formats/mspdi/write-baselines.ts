@@ -1,6 +1,6 @@
 import { getBaselineSpans } from '../../analysis/baseline-variance';
 import { mapInBatches, type Job } from '../../jobs/job';
-import type { XmlFields } from '../xml/build-xml';
+import type { XmlFields } from '../shared/xml/build-xml';
 import { DURATION_FORMAT, formatCost, formatDateTime, formatDuration } from './mspdi-values';
 import type { WriteContext } from './write-context';
 

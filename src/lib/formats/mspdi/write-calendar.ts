@@ -1,7 +1,7 @@
 import type { EpochDay } from '../../calendar/epoch-day';
 import type { Job } from '../../jobs/job';
-import { MINUTES_PER_DAY, type ClockCalendar, type ClockInterval } from '../clock/clock-calendar';
-import { buildRecords, type XmlFields } from '../xml/build-xml';
+import { MINUTES_PER_DAY, type ClockCalendar, type ClockInterval } from '../shared/clock/clock-calendar';
+import { buildRecords, type XmlFields } from '../shared/xml/build-xml';
 import { formatDateTime, formatFlag, formatTimeOfDay } from './mspdi-values';
 import { PROJECT_CALENDAR_UID } from './write-context';
 

@@ -1,6 +1,6 @@
 import type { Project } from '../../model/types';
 import type { Schedule } from '../../schedule/types';
-import type { Clock } from '../clock/clock-time';
+import type { Clock } from '../shared/clock/clock-time';
 
 export interface WriteContext {
   project: Project;

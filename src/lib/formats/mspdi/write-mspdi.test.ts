@@ -5,8 +5,8 @@ import fc from 'fast-check';
 
 import { runJobSync } from '../../jobs/job';
 import type { Project } from '../../model/types';
-import { decodeXml, parseXml } from '../xml/parse-xml';
-import { getChild, getChildren } from '../xml/xml-element';
+import { decodeXml, parseXml } from '../shared/xml/parse-xml';
+import { getChild, getChildren } from '../shared/xml/xml-element';
 import { mspdiWriter } from './write-mspdi';
 
 function writeRecords(project: Project, name: string) {

@@ -1,6 +1,6 @@
 import { toEpochDay } from '../../calendar/epoch-day';
 import type { ScheduledTask } from '../../schedule/types';
-import type { Clock } from '../clock/clock-time';
+import type { Clock } from '../shared/clock/clock-time';
 import { formatDateTime, formatDuration } from './mspdi-values';
 
 /** The formatted dates that a task and its assignments share. */

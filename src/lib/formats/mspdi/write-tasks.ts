@@ -5,9 +5,9 @@ import { getOutline, getWbsCodes } from '../../model/outline';
 import { isFinishConstraint } from '../../model/records';
 import type { IsoDate } from '../../model/types';
 import type { Link, ScheduledTask } from '../../schedule/types';
-import type { Clock } from '../clock/clock-time';
-import { listTaskLinks } from '../export/file-links';
-import { buildRecords, type XmlFields } from '../xml/build-xml';
+import type { Clock } from '../shared/clock/clock-time';
+import { listTaskLinks } from '../shared/file-links';
+import { buildRecords, type XmlFields } from '../shared/xml/build-xml';
 import {
   CONSTRAINT_TYPE_CODES,
   DEPENDENCY_TYPE_CODES,

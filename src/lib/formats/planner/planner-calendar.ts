@@ -6,13 +6,13 @@ import {
   createDayIntervals,
   normalizeIntervals,
   type ClockInterval,
-} from '../clock/clock-calendar';
-import { getClockDay } from '../clock/clock-time';
-import { createFileClock, type FileClock } from '../clock/file-clock';
-import type { ReaderWarnings } from '../reader-warnings';
-import type { XmlFields } from '../xml/build-xml';
-import { WEEKDAY_ATTRIBUTES } from '../xml/nested-tasks';
-import { getChild, getChildren, getNumber, getText, type XmlElement } from '../xml/xml-element';
+} from '../shared/clock/clock-calendar';
+import { getClockDay } from '../shared/clock/clock-time';
+import { createFileClock, type FileClock } from '../shared/clock/file-clock';
+import type { ReaderWarnings } from '../shared/reader-warnings';
+import type { XmlFields } from '../shared/xml/build-xml';
+import { WEEKDAY_ATTRIBUTES } from '../shared/xml/nested-tasks';
+import { getChild, getChildren, getNumber, getText, type XmlElement } from '../shared/xml/xml-element';
 import { parsePlannerTime } from './planner-time';
 
 export const PROJECT_CALENDAR_ID = 1;

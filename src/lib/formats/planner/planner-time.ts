@@ -1,7 +1,7 @@
 import { toEpochDay } from '../../calendar/epoch-day';
-import { MINUTES_PER_DAY } from '../clock/clock-calendar';
-import { splitClockTime, type ClockTime } from '../clock/clock-time';
-import { getDateValidity } from '../date-validity';
+import { MINUTES_PER_DAY } from '../shared/clock/clock-calendar';
+import { splitClockTime, type ClockTime } from '../shared/clock/clock-time';
+import { getDateValidity } from '../shared/date-validity';
 
 // The `Z` notwithstanding, Planner shows these digits as they are in every time zone.
 const PLANNER_TIME = /^\s*(\d{4})-?(\d\d)-?(\d\d)(?:T(\d\d):?(\d\d):?(\d\d)?Z?)?\s*$/;

@@ -3,8 +3,8 @@ import type { Job } from '../../jobs/job';
 import type { IsoDate, Project } from '../../model/types';
 import { getSchedule } from '../../schedule/calculate-schedule';
 import type { Link, ScheduledTask } from '../../schedule/types';
-import { MINUTES_PER_DAY } from '../clock/clock-calendar';
-import { createClock, getClockDay, type Clock, type ClockTime } from '../clock/clock-time';
+import { MINUTES_PER_DAY } from '../shared/clock/clock-calendar';
+import { createClock, getClockDay, type Clock, type ClockTime } from '../shared/clock/clock-time';
 import type { PlannerConstraintType } from './planner-keywords';
 
 // Planner recalculates a file when it opens it, from the project start, the links and two kinds of constraint. This

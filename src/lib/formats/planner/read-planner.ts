@@ -2,15 +2,21 @@ import { toIsoDate } from '../../calendar/epoch-day';
 import { getWorkingTime } from '../../calendar/working-time';
 import { mapInBatches, scaleProgress } from '../../jobs/job';
 import { isLinkFromFinish } from '../../model/records';
-import { MINUTES_PER_DAY } from '../clock/clock-calendar';
-import { getClockDay, type ClockTime } from '../clock/clock-time';
-import type { FileClock } from '../clock/file-clock';
-import type { DraftAssignment, DraftDependency, DraftResource, DraftTask } from '../draft';
-import type { ProjectReader } from '../project-reader';
-import { createReaderWarnings, type ReaderWarnings } from '../reader-warnings';
-import { parseDependencyType } from '../terms/keywords';
-import { getKey, hasCustomValue, listNestedTasks, parseNestedDocument, type NestedTask } from '../xml/nested-tasks';
-import { getChild, getChildren, getNumber, getText, type XmlElement } from '../xml/xml-element';
+import { MINUTES_PER_DAY } from '../shared/clock/clock-calendar';
+import { getClockDay, type ClockTime } from '../shared/clock/clock-time';
+import type { FileClock } from '../shared/clock/file-clock';
+import type { DraftAssignment, DraftDependency, DraftResource, DraftTask } from '../shared/draft';
+import type { ProjectReader } from '../shared/project-reader';
+import { createReaderWarnings, type ReaderWarnings } from '../shared/reader-warnings';
+import { parseDependencyType } from '../shared/terms/keywords';
+import {
+  getKey,
+  hasCustomValue,
+  listNestedTasks,
+  parseNestedDocument,
+  type NestedTask,
+} from '../shared/xml/nested-tasks';
+import { getChild, getChildren, getNumber, getText, type XmlElement } from '../shared/xml/xml-element';
 import { readPlannerCalendar } from './planner-calendar';
 import { CONSTRAINT_NAMES, MATERIAL_RESOURCE, PLANNER_CONSTRAINT_TYPES } from './planner-keywords';
 import { parsePlannerTime } from './planner-time';

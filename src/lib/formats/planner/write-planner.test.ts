@@ -2,8 +2,8 @@ import { buildProject, type ProjectSpec } from '@test/builders/build-project';
 import { describeProject, reimportProject } from '@test/builders/file-exchange';
 
 import { runJobSync } from '../../jobs/job';
-import { listNestedTasks } from '../xml/nested-tasks';
-import { decodeXml, parseXml } from '../xml/parse-xml';
+import { listNestedTasks } from '../shared/xml/nested-tasks';
+import { decodeXml, parseXml } from '../shared/xml/parse-xml';
 import { plannerWriter } from './write-planner';
 
 function exportSpec(spec: ProjectSpec) {

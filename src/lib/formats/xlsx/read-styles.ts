@@ -1,4 +1,4 @@
-import { getChild, getChildren, getNumber, getText, type XmlElement } from '../xml/xml-element';
+import { getChild, getChildren, getNumber, getText, type XmlElement } from '../shared/xml/xml-element';
 
 export interface CellFormat {
   /** What a number in the cell means. */

@@ -1,11 +1,11 @@
 import { toEpochDay } from '../../calendar/epoch-day';
 import { scaleProgress, type Job } from '../../jobs/job';
-import { unguardFormula } from '../table/formula-guard';
-import { SERIAL_EPOCH_DAY, type Sheet } from '../table/sheet';
-import { UnreadableFileError } from '../unreadable-file-error';
-import { decodeXml, parseXml } from '../xml/parse-xml';
-import { mapRecords, splitRecords } from '../xml/split-records';
-import { getBoolean, getChild, getChildren, getText, type XmlElement } from '../xml/xml-element';
+import { unguardFormula } from '../shared/table/formula-guard';
+import { SERIAL_EPOCH_DAY, type Sheet } from '../shared/table/sheet';
+import { UnreadableFileError } from '../shared/unreadable-file-error';
+import { decodeXml, parseXml } from '../shared/xml/parse-xml';
+import { mapRecords, splitRecords } from '../shared/xml/split-records';
+import { getBoolean, getChild, getChildren, getText, type XmlElement } from '../shared/xml/xml-element';
 import { readCellFormats } from './read-styles';
 import { readRichText, readWorksheet, type WorkbookContext } from './read-worksheet';
 import { createDamagedWorkbookError, toPartKey, unzipParts, type PackageParts } from './unzip-parts';

@@ -1,10 +1,10 @@
 import type { EpochDay } from '../../calendar/epoch-day';
 import { scaleProgress, type Job } from '../../jobs/job';
-import { MINUTES_PER_DAY } from '../clock/clock-calendar';
-import { convertSerialDate } from '../table/cell-parsers';
-import { checkRowCount, isFilled, MAX_COLUMN_COUNT, type Cell, type Row } from '../table/sheet';
-import { mapRecords, splitRecords } from '../xml/split-records';
-import { getChild, getChildren, getNumber, getText, type XmlElement } from '../xml/xml-element';
+import { MINUTES_PER_DAY } from '../shared/clock/clock-calendar';
+import { convertSerialDate } from '../shared/table/cell-parsers';
+import { checkRowCount, isFilled, MAX_COLUMN_COUNT, type Cell, type Row } from '../shared/table/sheet';
+import { mapRecords, splitRecords } from '../shared/xml/split-records';
+import { getChild, getChildren, getNumber, getText, type XmlElement } from '../shared/xml/xml-element';
 import { unescapeCellText } from './cell-text';
 import type { CellFormat } from './read-styles';
 

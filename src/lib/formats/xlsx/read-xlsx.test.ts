@@ -6,7 +6,7 @@ import { importTable } from '@test/builders/table-import';
 import { buildBaselinedProject } from '@test/builders/baselined-project';
 import { runJobSync } from '../../jobs/job';
 import { projectSchema } from '../../model/project-schema';
-import { UnreadableFileError } from '../unreadable-file-error';
+import { UnreadableFileError } from '../shared/unreadable-file-error';
 import { xlsxWriter } from './write-xlsx';
 
 const STYLE = { builtInDate: 1, customDate: 2, percent: 3, indent: 4, hours: 5, daySuffix: 6 };

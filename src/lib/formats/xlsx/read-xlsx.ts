@@ -1,6 +1,6 @@
 import { scaleProgress } from '../../jobs/job';
-import type { ProjectReader } from '../project-reader';
-import { readSheets } from '../table/read-sheets';
+import type { ProjectReader } from '../shared/project-reader';
+import { readSheets } from '../shared/table/read-sheets';
 import { readWorkbook } from './read-workbook';
 
 export const readXlsx: ProjectReader = function* (bytes, options) {

@@ -2,7 +2,7 @@ import { Unzip, UnzipInflate, unzipSync, type UnzipFile } from 'fflate';
 
 import type { Job } from '../../jobs/job';
 import { LIMITS } from '../../model/limits';
-import { UnreadableFileError } from '../unreadable-file-error';
+import { UnreadableFileError } from '../shared/unreadable-file-error';
 
 /** The files of a package by their lower-case path, without a leading slash. */
 export type PackageParts = Map<string, Uint8Array>;

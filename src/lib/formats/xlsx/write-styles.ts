@@ -1,5 +1,5 @@
 import { getMinorDigits } from '../../model/money';
-import type { XmlFields } from '../xml/build-xml';
+import type { XmlFields } from '../shared/xml/build-xml';
 
 export const SPREADSHEET_NAMESPACE = 'http://schemas.openxmlformats.org/spreadsheetml/2006/main';
 

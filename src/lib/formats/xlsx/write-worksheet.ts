@@ -1,7 +1,7 @@
 import { mapInBatches, type Job } from '../../jobs/job';
-import type { OutputCell, OutputTable } from '../table/output-table';
-import { getColumnLetters, SERIAL_EPOCH_DAY } from '../table/sheet';
-import { buildXmlDocument, type XmlFields } from '../xml/build-xml';
+import type { OutputCell, OutputTable } from '../shared/table/output-table';
+import { getColumnLetters, SERIAL_EPOCH_DAY } from '../shared/table/sheet';
+import { buildXmlDocument, type XmlFields } from '../shared/xml/build-xml';
 import { SPREADSHEET_NAMESPACE, type CellStyle, type StyleTable } from './write-styles';
 
 /** What the sheets of one workbook share. `stringIndexes` grows as they are written. */

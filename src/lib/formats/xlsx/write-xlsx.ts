@@ -1,17 +1,17 @@
 import { scaleProgress, type Job } from '../../jobs/job';
 import type { Project } from '../../model/types';
 import { formatCount } from '../../text/quantities';
-import { listFormatLosses, type FormatCapabilities } from '../export/list-losses';
-import type { ProjectWriter } from '../project-writer';
+import { listFormatLosses, type FormatCapabilities } from '../shared/losses/list-losses';
+import type { ProjectWriter } from '../shared/project-writer';
 import {
   buildAssignmentTable,
   buildCalendarTable,
   buildResourceTable,
   buildSettingTable,
-} from '../table/build-project-tables';
-import { buildTaskTable, formatPredecessorLists } from '../table/build-task-table';
-import type { OutputTable } from '../table/output-table';
-import { buildRecords, buildXmlDocument } from '../xml/build-xml';
+} from '../shared/table/build-project-tables';
+import { buildTaskTable, formatPredecessorLists } from '../shared/table/build-task-table';
+import type { OutputTable } from '../shared/table/output-table';
+import { buildRecords, buildXmlDocument } from '../shared/xml/build-xml';
 import { escapeCellText, limitCellText, MAX_CELL_LENGTH } from './cell-text';
 import { createStyleTable, SPREADSHEET_NAMESPACE } from './write-styles';
 import { writeWorksheet, type SharedParts } from './write-worksheet';

@@ -1,0 +1,43 @@
+import { getTaskIndex } from '../model/outline';
+import type { Project } from '../model/types';
+import { getSchedule } from '../schedule/calculate-schedule';
+import { STATUS_DATE_DRIVER } from '../schedule/drivers';
+import type { Driver, Schedule, ScheduledTask } from '../schedule/types';
+
+/** One date of one task, and what sets it. */
+export interface DriverStep {
+  node: ScheduledTask;
+  isFinish: boolean;
+  driver: Driver;
+}
+
+export function createDriverStep(node: ScheduledTask, isFinish: boolean): DriverStep {
+  return { node, isFinish, driver: isFinish ? node.finishDriver : node.driver };
+}
+
+/** Returns the step that says most about a task: its finish when something else than its start sets that. */
+export function getFirstDriverStep(node: ScheduledTask): DriverStep {
+  return createDriverStep(node, node.finishDriver !== node.driver);
+}
+
+function findNextStep({ statusOffset }: Schedule, { node, isFinish, driver }: DriverStep): DriverStep | null {
+  if (driver.kind === 'link') return createDriverStep(driver.predecessor, driver.isFromFinish);
+  if (driver.kind === 'child') return createDriverStep(driver.child, isFinish);
+  if (driver.kind !== 'leveling') return null;
+  // A leveling delay counts from the date that the task would otherwise have.
+  return { node, isFinish: false, driver: statusOffset > node.boundOffset ? STATUS_DATE_DRIVER : node.boundDriver };
+}
+
+/** Returns the steps from a task back to the root cause of its dates. */
+export function getDriverChain(project: Project, taskId: string): DriverStep[] {
+  const schedule = getSchedule(project);
+  const steps: DriverStep[] = [];
+  let step: DriverStep | null = getFirstDriverStep(schedule.tasks[getTaskIndex(project, taskId)]);
+  for (; step !== null; step = findNextStep(schedule, step)) steps.push(step);
+  return steps;
+}
+
+/** Returns the IDs of the tasks in the driver chain of `taskId`, itself included. */
+export function getDriverChainTaskIds(project: Project, taskId: string): Set<string> {
+  return new Set(getDriverChain(project, taskId).map(({ node }) => node.task.id));
+}

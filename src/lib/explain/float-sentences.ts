@@ -1,0 +1,27 @@
+import type { Project } from '../model/types';
+import { formatDays } from '../text/quantities';
+import { getSchedule } from '../schedule/calculate-schedule';
+import type { ScheduledTask } from '../schedule/types';
+
+function formatMinutes(project: Project, minutes: number): string {
+  return formatDays(getSchedule(project).workingTime.toDays(Math.abs(minutes)));
+}
+
+/** Returns "no float", "3 days of float" or "2 days behind"; null for completed work. */
+export function describeFloat(project: Project, { totalFloatMinutes }: ScheduledTask): string | null {
+  if (totalFloatMinutes === null) return null;
+  if (totalFloatMinutes === 0) return 'no float';
+  return `${formatMinutes(project, totalFloatMinutes)} ${totalFloatMinutes > 0 ? 'of float' : 'behind'}`;
+}
+
+/** Says what a task's total and free float allow. */
+export function describeFloatMeaning(project: Project, { totalFloatMinutes, freeFloatMinutes }: ScheduledTask): string {
+  if (totalFloatMinutes === null || freeFloatMinutes === null) return 'Finished work has no float.';
+  if (totalFloatMinutes === 0) return 'Any delay moves the project finish or misses a date that you set.';
+  const totalText = formatMinutes(project, totalFloatMinutes);
+  if (totalFloatMinutes < 0) return `It must gain ${totalText} to meet a deadline or constraint.`;
+  if (freeFloatMinutes >= totalFloatMinutes) return `It can slip ${totalText} and no other task moves.`;
+  return freeFloatMinutes === 0
+    ? `It can slip ${totalText} before it is critical, but any delay moves the next task.`
+    : `It can slip ${totalText} before it is critical, and ${formatMinutes(project, freeFloatMinutes)} before the next task moves.`;
+}

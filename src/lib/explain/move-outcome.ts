@@ -1,0 +1,32 @@
+import { toEpochDay } from '../calendar/epoch-day';
+import { getTaskIndex } from '../model/outline';
+import type { Project, Task } from '../model/types';
+import type { DisplayFormat } from '../text/display-format';
+import { CONSTRAINT_LABELS } from '../text/labels';
+import { getSchedule } from '../schedule/calculate-schedule';
+import { createDriverStep } from './driver-chain';
+import { describeDriverStep } from './driver-sentences';
+
+/**
+ * Takes the result of `moveTaskToDate`, and returns a sentence on what keeps the task from starting on the chosen
+ * date (or the next working day). Returns null when the move took full effect.
+ */
+export function findMoveObstacle(movedProject: Project, taskId: string, format: DisplayFormat): string | null {
+  const { tasks, workingTime } = getSchedule(movedProject);
+  const movedNode = tasks[getTaskIndex(movedProject, taskId)];
+  const targetOffset = workingTime.getDayStartOffset(toEpochDay(movedNode.task.constraintDate!));
+  if (movedNode.startDay === workingTime.getStartDay(targetOffset)) return null;
+
+  let node = movedNode;
+  while (node.driver.kind === 'child') node = node.driver.child;
+  const sentence = describeDriverStep(movedProject, createDriverStep(node, false), format);
+  return node === movedNode ? sentence : `${node.task.name}: ${sentence}`;
+}
+
+/** Names the constraint that moving `task` to a date replaces, such as "Must start on Mon 8 Mar"; else null. */
+export function describeReplacedConstraint(task: Task, format: DisplayFormat): string | null {
+  const { constraintType, constraintDate } = task;
+  if (constraintType === 'ASAP' || constraintType === 'SNET') return null;
+  const label = CONSTRAINT_LABELS[constraintType];
+  return constraintDate === null ? label : `${label} ${format.formatDay(toEpochDay(constraintDate))}`;
+}

@@ -1,0 +1,76 @@
+import { MAX_DAY, MIN_DAY, toIsoDate, type EpochDay } from '../../../calendar/epoch-day';
+import { getMinorDigits } from '../../../model/money';
+import { parseTimeSpan, type DurationStyle, type TimeSpan } from '../../../text/parse-duration';
+import { parseNumber } from '../../../text/parse-number';
+import { MINUTES_PER_DAY } from '../clock/clock-calendar';
+import { formatDecimal } from '../format-decimal';
+import { parseDate, type DateFieldOrder, type ParsedDate } from '../terms/parse-date';
+import type { Cell } from './sheet';
+
+/** How one file writes its values. */
+export interface CellStyle extends DurationStyle {
+  dateOrder: DateFieldOrder;
+  currency?: string;
+}
+
+const SERIAL_DATE = /^\d{5}(?:[.,]\d+)?$/;
+const PERCENT_SIGN = /^%|%$/;
+// Spreadsheets show an empty or small number as a date around 1900, or in 1904.
+const LAST_PLACEHOLDER_DATE = '1904-12-31';
+
+/** Returns null for a number that is no date in the supported years. */
+export function convertSerialDate(serial: number, serialEpochDay: EpochDay): ParsedDate | null {
+  const minutes = Math.round(serial * MINUTES_PER_DAY);
+  const day = Math.floor(minutes / MINUTES_PER_DAY) + serialEpochDay;
+  return day >= MIN_DAY && day <= MAX_DAY ? { date: toIsoDate(day), minuteOfDay: minutes % MINUTES_PER_DAY } : null;
+}
+
+export function parseDateCell(cell: Cell, { dateOrder }: CellStyle, serialEpochDay: EpochDay): ParsedDate | null {
+  const text = String(cell);
+  if (SERIAL_DATE.test(text)) return convertSerialDate(Number(text.replace(',', '.')), serialEpochDay);
+  const parsedDate = parseDate(text, dateOrder);
+  return parsedDate !== null && parsedDate.date > LAST_PLACEHOLDER_DATE ? parsedDate : null;
+}
+
+export function parseDurationCell(cell: Cell, style: DurationStyle): TimeSpan | null {
+  const amount = parseNumberCell(cell, style);
+  const span =
+    amount === null
+      ? parseTimeSpan(String(cell), style)
+      : parseTimeSpan(formatDecimal(amount), { ...style, decimalSeparator: '.' });
+  return span !== null && span.unit !== 'percent' && span.value >= 0 ? span : null;
+}
+
+/** Parses a small number, in which a point or comma before three digits is still a decimal separator. */
+export function parseNumberCell(cell: Cell, { decimalSeparator }: DurationStyle): number | null {
+  if (typeof cell === 'number') return cell;
+  return parseNumber(cell, decimalSeparator ?? (cell.includes('.') ? '.' : undefined));
+}
+
+export function parseMoneyCell(cell: Cell, { decimalSeparator, currency = '' }: CellStyle): number | null {
+  if (typeof cell === 'number') return cell;
+  // In "1,200" and "1.200" the separator groups thousands, unless the currency has three decimals.
+  const isCommaDecimal = cell.includes('.') && getMinorDigits(currency) < 3;
+  return parseNumber(cell, decimalSeparator ?? (isCommaDecimal ? ',' : '.'));
+}
+
+/** Returns the number in "25%", or null when `cell` is anything else. */
+export function parsePercentCell(cell: Cell): number | null {
+  if (typeof cell === 'number' || !cell.includes('%')) return null;
+  return parseNumber(cell.replace(PERCENT_SIGN, ''), cell.includes(',') ? ',' : '.');
+}
+
+/** Parses the units of a work resource: "50%" and "0.5" are both 0.5. */
+export function parseUnitsCell(cell: Cell, style: DurationStyle): number | null {
+  const percent = parsePercentCell(cell);
+  return percent === null ? parseNumberCell(cell, style) : Number((percent / 100).toPrecision(12));
+}
+
+/** Parses "$400/day" as an amount per hour. With no unit, or another as in "12/kg", the amount stays as it is. */
+export function parseRateCell(cell: Cell, style: CellStyle): number | null {
+  if (typeof cell === 'number') return cell;
+  const [amountText, unitText] = cell.split('/');
+  const amount = parseMoneyCell(amountText, style);
+  const period = unitText === undefined ? null : parseTimeSpan(`1${unitText}`, style);
+  return amount !== null && period?.value ? amount / (period.value * style.hoursPerDay) : amount;
+}

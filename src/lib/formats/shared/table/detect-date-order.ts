@@ -1,0 +1,90 @@
+import { getWeekday, toEpochDay } from '../../../calendar/epoch-day';
+import { mapInBatches, type Job } from '../../../jobs/job';
+import type { IsoDate } from '../../../model/types';
+import { resolveDate, splitDate, type DateFieldOrder } from '../terms/parse-date';
+import { normalizeCharacters } from '../../../text/term-index';
+import { getFieldText, getHeader, type Table } from './sheet';
+import { DateOrderError, type DateOrderExample } from './table-errors';
+import type { TableField } from './table-fields';
+
+/** A date's text, and what it means in each order: null where it is no date or falls on another weekday than it names. */
+type Reading = { text: string } & Record<DateFieldOrder, IsoDate | null>;
+
+const DATE_FIELDS: TableField[] = [
+  'start',
+  'finish',
+  'actualStart',
+  'actualFinish',
+  'constraintDate',
+  'deadline',
+  'baselineStart',
+  'baselineFinish',
+];
+const FOUR_DIGITS_FIRST = /^\d{4}/;
+const DOTTED_DATE = /\d\.\s?\d+\.\s?\d/;
+const HEADER_PATTERNS: [DateFieldOrder, RegExp][] = [
+  ['ymd', /yy\W?mm\W?dd/i],
+  ['dmy', /(?:dd|tt|jj|gg)\W?mm\W?[yja]/i],
+  ['mdy', /mm\W?dd\W?y/i],
+];
+// An order wins against a few typing errors, but not in a file that mixes both.
+const MIN_MAJORITY_RATIO = 4;
+const MAX_PLAUSIBLE_YEAR_SPAN = 3;
+
+function readInEachOrder(text: string): Reading | null {
+  const fields = splitDate(text);
+  if (fields === null || fields.numbers[0].length === 4) return null;
+  function resolveInOrder(order: DateFieldOrder): IsoDate | null {
+    const date = resolveDate(fields!, order);
+    return date && (fields!.weekday === undefined || fields!.weekday === getWeekday(toEpochDay(date))) ? date : null;
+  }
+  return { text, dmy: resolveInOrder('dmy'), mdy: resolveInOrder('mdy'), ymd: resolveInOrder('ymd') };
+}
+
+function getYearSpan(readings: Reading[], order: DateFieldOrder): number {
+  const years = [...new Set(readings.map((reading) => Number(reading[order]?.slice(0, 4))))];
+  return Math.max(...years) - Math.min(...years);
+}
+
+/** Tells 27-01-04 from 27 January 2004: read with the day first, such dates scatter over many years. */
+function isYearFirst(readings: Reading[]): boolean {
+  if (readings.length === 0 || readings.some(({ ymd }) => ymd === null)) return false;
+  const isPlausible = (order: DateFieldOrder): boolean => getYearSpan(readings, order) <= MAX_PLAUSIBLE_YEAR_SPAN;
+  const hasDayAndMonthInEitherOrder = readings.every(({ dmy, mdy }) => dmy !== null && mdy !== null);
+  return (
+    !hasDayAndMonthInEitherOrder && getYearSpan(readings, 'ymd') <= 1 && !isPlausible('dmy') && !isPlausible('mdy')
+  );
+}
+
+function isAmbiguous(reading: Reading): reading is Reading & DateOrderExample {
+  return reading.dmy !== null && reading.mdy !== null && reading.dmy !== reading.mdy;
+}
+
+/** Settles the order of all dates in `table` from the evidence in it. Throws `DateOrderError` when there is none. */
+export function* detectDateOrder(table: Table<TableField>): Job<DateFieldOrder> {
+  const fields = DATE_FIELDS.filter((field) => field in table.columnIndexes);
+  const readingsByText = new Map<string, Reading | null>();
+  yield* mapInBatches(table.rows, (row) => {
+    for (const field of fields) {
+      const text = normalizeCharacters(getFieldText(table, row, field));
+      if (!FOUR_DIGITS_FIRST.test(text) && !readingsByText.has(text)) readingsByText.set(text, readInEachOrder(text));
+    }
+  });
+  const readings = [...readingsByText.values()].filter((reading) => reading !== null);
+  const headerText = fields.map((field) => getHeader(table, field)).join(' ');
+  const statedOrder = HEADER_PATTERNS.find(([, pattern]) => pattern.test(headerText))?.[0];
+  if (statedOrder === 'ymd' || isYearFirst(readings)) return 'ymd';
+
+  const dmyCount = readings.filter(({ dmy, mdy }) => dmy !== null && mdy === null).length;
+  const mdyCount = readings.filter(({ dmy, mdy }) => dmy === null && mdy !== null).length;
+  const majorityOrder = dmyCount >= mdyCount ? 'dmy' : 'mdy';
+  const [minorityCount, majorityCount] = [Math.min(dmyCount, mdyCount), Math.max(dmyCount, mdyCount)];
+  if (majorityCount > 0 && majorityCount >= minorityCount * MIN_MAJORITY_RATIO) return majorityOrder;
+  if (statedOrder !== undefined) return statedOrder;
+
+  const examples = readings.filter(isAmbiguous);
+  if (examples.length === 0) return majorityOrder;
+  // No locale writes the month first between points.
+  if (mdyCount === 0 && examples.every(({ text }) => DOTTED_DATE.test(text))) return 'dmy';
+  throw new DateOrderError(examples.slice(0, 3).map(({ text, dmy, mdy }) => ({ text, dmy, mdy })));
+}

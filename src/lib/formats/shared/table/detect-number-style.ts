@@ -1,0 +1,35 @@
+import type { DecimalSeparator } from '../../../text/parse-number';
+import { findCurrency } from '../currency-symbol';
+import { getCell, getHeader, type Table } from './sheet';
+import type { TableField } from './table-fields';
+
+const MONEY_FIELDS: TableField[] = ['cost', 'actualCost', 'baselineCost'];
+const NUMBER_FIELDS: TableField[] = ['duration', 'percentComplete', ...MONEY_FIELDS];
+const SAMPLE_ROW_COUNT = 500;
+// A separator cannot group thousands after a lone zero, or before anything but three digits.
+const DECIMAL_SEPARATOR = /(?:^|[^\d.,])0([.,])\d|\d([.,])(?:\d{1,2}|\d{4,})(?![\d.,])/;
+const CURRENCY_CODE = /\(([A-Z]{3})\)/;
+const CURRENCY_SYMBOL = /[A-Z]{0,2}\$|[£¥\u20a0-\u20bf]/;
+
+function sampleTexts(table: Table<TableField>, fields: TableField[]): string[] {
+  const rows = table.rows.slice(0, SAMPLE_ROW_COUNT);
+  const mappedFields = fields.filter((field) => field in table.columnIndexes);
+  const cells = mappedFields.flatMap((field) => rows.map((row) => getCell(table, row, field)));
+  return cells.filter((cell) => typeof cell === 'string');
+}
+
+/** Returns the separator of the first number in `table` that can be read in only one way. */
+export function detectDecimalSeparator(table: Table<TableField>): DecimalSeparator | undefined {
+  for (const text of sampleTexts(table, NUMBER_FIELDS)) {
+    const match = DECIMAL_SEPARATOR.exec(text);
+    if (match) return (match[1] ?? match[2]) === ',' ? ',' : '.';
+  }
+  return undefined;
+}
+
+/** Returns the ISO 4217 code that a header such as "Cost (EUR)" states, or that a currency symbol implies. */
+export function detectCurrency(table: Table<TableField>): string | undefined {
+  const headerText = [...MONEY_FIELDS, 'resourceRates' as const].map((field) => getHeader(table, field)).join(' ');
+  const text = headerText + sampleTexts(table, MONEY_FIELDS).join(' ');
+  return findCurrency(CURRENCY_CODE.exec(headerText)?.[1] ?? CURRENCY_SYMBOL.exec(text)?.[0]);
+}

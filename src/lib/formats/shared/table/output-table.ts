@@ -1,0 +1,67 @@
+import { toEpochDay, type EpochDay } from '../../../calendar/epoch-day';
+import { mapInBatches, scaleProgress, type Job } from '../../../jobs/job';
+import { toMajorUnits } from '../../../model/money';
+import type { IsoDate } from '../../../model/types';
+import { formatDecimal } from '../format-decimal';
+
+/** A date's value is an epoch day, a percentage's a fraction, and money's whole currency units. */
+export type OutputCell = string | number | { kind: 'date' | 'percent' | 'money'; value: number } | null;
+
+export interface OutputColumn<Item> {
+  header: string;
+  /** In characters. */
+  width: number;
+  /** Leaves the column out when no row has a value in it. */
+  isOptional?: boolean;
+  /** Shows the outline in a workbook. */
+  isIndented?: boolean;
+  getCell(item: Item, index: number): OutputCell;
+}
+
+export interface OutputTable {
+  name: string;
+  columns: Omit<OutputColumn<never>, 'getCell'>[];
+  rows: OutputCell[][];
+  /** By row: 1 for a top-level task. Omitted for a flat table. */
+  outlineLevels?: number[];
+}
+
+export const DATE_WIDTH = 14;
+
+/** Six decimals keep every duration exact to the minute. */
+export function roundCellNumber(value: number): number {
+  return Number.isInteger(value) ? value : Number(formatDecimal(value));
+}
+
+export function toDateCell(date: IsoDate | EpochDay | null | undefined): OutputCell {
+  if (date === null || date === undefined) return null;
+  return { kind: 'date', value: typeof date === 'string' ? toEpochDay(date) : date };
+}
+
+export function toMoneyCell(minorUnits: number | null | undefined, currency: string): OutputCell {
+  return minorUnits === null || minorUnits === undefined
+    ? null
+    : { kind: 'money', value: toMajorUnits(minorUnits, currency) };
+}
+
+export function formatPercent(fraction: number): string {
+  return `${formatDecimal(fraction * 100)}%`;
+}
+
+export function* buildOutputTable<Item>(
+  name: string,
+  columns: OutputColumn<Item>[],
+  items: readonly Item[],
+): Job<OutputTable> {
+  const isUsed = columns.map(({ isOptional }) => !isOptional);
+  const buildRow = (item: Item, index: number): OutputCell[] =>
+    columns.map((column, columnIndex) => {
+      const cell = column.getCell(item, index);
+      if (cell !== null) isUsed[columnIndex] = true;
+      return cell;
+    });
+  const filterUsedColumns = <Value>(values: Value[]): Value[] => values.filter((_, columnIndex) => isUsed[columnIndex]);
+  const fullRows = yield* scaleProgress(mapInBatches(items, buildRow), 0, 0.8);
+  const rows = yield* scaleProgress(mapInBatches(fullRows, filterUsedColumns), 0.8, 1);
+  return { name, columns: filterUsedColumns(columns), rows };
+}

@@ -1,0 +1,69 @@
+import { importTable } from '@test/builders/table-import';
+import { getCosts } from '../../../analysis/cost';
+import { getResource } from '../../../model/assignment-index';
+
+function listAssignments(lines: string[]) {
+  const { project } = importTable(lines);
+  return project.assignments.map((assignment) => ({ ...getResource(project, assignment.resourceId), ...assignment }));
+}
+
+test.each(['Ann;Bob[50%]', '"Ann, Bob[50 %]"', '"Ann\nBob [0.5]"'])('reads the resources %j', (cell) => {
+  expect(listAssignments(['Name,Resources', `Dig,${cell}`])).toMatchObject([
+    { name: 'Ann', units: 1 },
+    { name: 'Bob', units: 0.5 },
+  ]);
+});
+
+test('a comma is part of a name when semicolons separate the names', () => {
+  const { project } = importTable(['Name,Resources', 'Dig,"Smith, J.;Ann"', 'Pour,"Smith, J."']);
+
+  expect(project.resources.map(({ name }) => name)).toEqual(['Smith, J.', 'Ann']);
+});
+
+test('a name in another case is the same resource', () => {
+  expect(importTable(['Name,Owner', 'Dig,Ann', 'Pour,ANN']).project.resources).toHaveLength(1);
+});
+
+test('the amount in brackets gives the type of a resource', () => {
+  expect(listAssignments(['Name,Resources', 'Pour,Concrete[2.5 m³];Permit[$200]'])).toMatchObject([
+    { type: 'material', materialLabel: 'm³', quantity: 2.5 },
+    { type: 'cost', costAmount: 20_000 },
+  ]);
+});
+
+test('reads the loads and the daily rates of GanttProject', () => {
+  const lines = [
+    'ID,Name,Duration,Cost,Resources,Assignments',
+    '0,Dig,2,400,Ann,4:50.00',
+    '',
+    '',
+    'ID,Name,Default role,Standard rate',
+    '4,Ann,Developer,400',
+  ];
+
+  expect(listAssignments(lines)).toMatchObject([{ name: 'Ann', units: 0.5, stdRate: 5000 }]);
+});
+
+test.each([
+  ['"$1,200"', 120_000],
+  ['"1.200 €"', 120_000],
+  ['"1.200,50"', 120_050],
+])('reads the cost %s', (cell, expected) => {
+  expect(getCosts(importTable(['Name,Cost', `Dig,${cell}`]).project).projectCost).toBe(expected);
+});
+
+test('the part of a cost that no resource explains is a fixed cost', () => {
+  const assignments = listAssignments(['Name,Resources,Cost', 'Dig,Permit[$200],500']);
+
+  expect(assignments.map(({ costAmount }) => costAmount)).toEqual([20_000, 30_000]);
+});
+
+test('takes the currency from its symbol', () => {
+  expect(importTable(['Name,Cost', 'Dig,£5']).project.currency).toBe('GBP');
+});
+
+test('the cost of a summary is the total of its tasks, and no loss', () => {
+  const { project, getWarningSubjects } = importTable(['WBS,Name,Cost', '1,Site,30', '1.1,Dig,10', '1.2,Pour,20']);
+
+  expect([getCosts(project).projectCost, getWarningSubjects('summary-assignment')]).toEqual([3000, undefined]);
+});

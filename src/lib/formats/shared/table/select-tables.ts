@@ -1,0 +1,91 @@
+import type { Job } from '../../../jobs/job';
+import { createTermLookup } from '../../../text/term-index';
+import { UnreadableFileError } from '../unreadable-file-error';
+import { findTable, findTaskTable, getRowTexts, hasValues, MAX_TITLE_ROW_COUNT, scoreHeader } from './find-table';
+import {
+  assignmentHeaderMatcher,
+  calendarHeaderMatcher,
+  resourceHeaderMatcher,
+  settingHeaderMatcher,
+  taskHeaderMatcher,
+  type AssignmentField,
+  type ResourceField,
+} from './header-matchers';
+import type { HeaderMatcher } from './match-headers';
+import type { Row, Sheet, Table } from './sheet';
+import type { TableField } from './table-fields';
+import type { TableWarnings } from './table-warnings';
+
+export interface FileTables {
+  tasks: Table<TableField>;
+  resources: Table<ResourceField> | null;
+  assignments: Table<AssignmentField> | null;
+  settings: Table<'setting' | 'value'> | null;
+  calendar: Table<'day' | 'hours'> | null;
+}
+
+const findSheetRole = createTermLookup<keyof FileTables>([
+  ['tasks', 'Tasks, Task Table, Task Table1, Vorgänge, Aufgaben, Tâches, Tareas, Tarefas, Attività'],
+  ['resources', 'Resources, Resource Table, Ressourcen, Ressource Tabelle, Ressources, Recursos, Risorse'],
+  ['assignments', 'Assignments, Assignment Table, Zuordnungen, Zuordnung Tabelle, Affectations, Asignaciones'],
+  ['settings', 'Project'],
+  ['calendar', 'Calendar'],
+]);
+
+function isResourceHeader(row: Row): boolean {
+  const texts = getRowTexts(row);
+  if (hasValues(texts)) return false;
+  const { name, ...otherIndexes } = resourceHeaderMatcher.matchHeaders(texts);
+  const { start, finish, duration } = taskHeaderMatcher.matchHeaders(texts);
+  return name !== undefined && Object.keys(otherIndexes).length > 0 && (start ?? finish ?? duration) === undefined;
+}
+
+/** Cuts off the resource table that GanttProject writes below the tasks, after empty rows. */
+function* splitOffResources(table: Table<TableField>): Job<Pick<FileTables, 'tasks' | 'resources'>> {
+  const { sheet, rows } = table;
+  for (let index = 1; index < rows.length; index++) {
+    if (rows[index].number === rows[index - 1].number + 1) continue;
+    if (isResourceHeader(rows[index])) {
+      const resources = yield* findTable({ ...sheet, rows: rows.slice(index) }, resourceHeaderMatcher);
+      return { tasks: { ...table, rows: rows.slice(0, index) }, resources };
+    }
+    yield 0;
+  }
+  return { tasks: table, resources: null };
+}
+
+function scoreTaskTable({ sheet, headers, rows }: Table<TableField>): number {
+  if (rows.length === 0) return -1;
+  // Among sheets that look alike, the name and then the length tell the plan from its legend or instructions.
+  const nameScore = findSheetRole(sheet.name ?? '') === 'tasks' ? 1 : 0;
+  const headerScore = scoreHeader(headers, taskHeaderMatcher);
+  return headerScore + nameScore + (headerScore === 0 ? Math.min(rows.length / MAX_TITLE_ROW_COUNT, 1) / 2 : 0);
+}
+
+/** Finds the tasks, and the other tables that the file has. Throws `UnreadableFileError` when it has no rows. */
+export function* selectTables(allSheets: Sheet[], warnings: TableWarnings): Job<FileTables> {
+  const sheets = allSheets.filter(({ rows }) => rows.length > 0);
+  if (sheets.length === 0) throw new UnreadableFileError('It has no rows.');
+
+  function* findRoleTable<Field extends string>(role: keyof FileTables, matcher: HeaderMatcher<Field>) {
+    const sheet = sheets.find(({ name = '' }) => findSheetRole(name) === role);
+    return sheet && sheets.length > 1 ? yield* findTable(sheet, matcher) : null;
+  }
+  const resources = yield* findRoleTable('resources', resourceHeaderMatcher);
+  const assignments = yield* findRoleTable('assignments', assignmentHeaderMatcher);
+  const settings = yield* findRoleTable('settings', settingHeaderMatcher);
+  const calendar = yield* findRoleTable('calendar', calendarHeaderMatcher);
+
+  const usedSheets = [resources, assignments, settings, calendar].map((table) => table?.sheet);
+  const unusedSheets = sheets.filter((sheet) => !usedSheets.includes(sheet));
+  const candidates: Table<TableField>[] = [];
+  for (const sheet of unusedSheets.length > 0 ? unusedSheets : sheets) candidates.push(yield* findTaskTable(sheet));
+  const bestTable = candidates.reduce((best, table) => (scoreTaskTable(table) > scoreTaskTable(best) ? table : best));
+  for (const { sheet, columnIndexes } of candidates) {
+    const hasTasks = 'name' in columnIndexes && ('start' in columnIndexes || 'duration' in columnIndexes);
+    if (hasTasks && sheet !== bestTable.sheet) warnings.add('other-sheet', sheet.name);
+  }
+
+  const sections = yield* splitOffResources(bestTable);
+  return { tasks: sections.tasks, resources: resources ?? sections.resources, assignments, settings, calendar };
+}

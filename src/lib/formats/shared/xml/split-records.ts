@@ -1,0 +1,73 @@
+import type { Job } from '../../../jobs/job';
+import { createDamagedXmlError, createOversizedXmlError, parseRecords, parseXml } from './parse-xml';
+import type { XmlElement } from './xml-element';
+
+export interface SplitDocument<Name extends string> {
+  /** The root element without its records. */
+  root: XmlElement;
+  /** The unparsed markup of each record, so that a caller can check counts before it pays for `mapRecords`. */
+  records: Record<Name, string[]>;
+}
+
+/** The rows of a full Excel sheet, which can all be present for their formatting alone. */
+const MAX_RECORD_COUNT = 2 ** 20;
+
+const TERMINATORS: Record<string, string> = { '<!--': '-->', '<![CDATA[': ']]>' };
+
+function findEndIndex(text: string, terminator: string, fromIndex: number): number {
+  const index = text.indexOf(terminator, fromIndex);
+  if (index === -1) throw createDamagedXmlError();
+  return index + terminator.length;
+}
+
+/** Cuts the outermost elements named in `names` out of `text`, and parses what is left. */
+export function* splitRecords<Name extends string>(text: string, names: readonly Name[]): Job<SplitDocument<Name>> {
+  const records = Object.fromEntries(names.map((name) => [name, [] as string[]])) as Record<Name, string[]>;
+  const boundary = new RegExp(`<(?:!--|!\\[CDATA\\[|(/?)(?:\\w+:)?(${names.join('|')})(?=[\\s/>]))`, 'g');
+  const remainingParts: string[] = [];
+  let partIndex = 0;
+  let depth = 0;
+
+  for (let match = boundary.exec(text); match !== null; match = boundary.exec(text)) {
+    const [token, slash, name] = match;
+    const endIndex = findEndIndex(text, TERMINATORS[token] ?? '>', boundary.lastIndex);
+    boundary.lastIndex = endIndex;
+    if (name === undefined) continue;
+    if (depth === 0) {
+      remainingParts.push(text.slice(partIndex, match.index).trim());
+      partIndex = match.index;
+    }
+    if (slash === '/') depth--;
+    else if (text[endIndex - 2] !== '/') depth++;
+    if (depth !== 0) continue;
+    const recordCount = records[name as Name].push(text.slice(partIndex, endIndex));
+    if (recordCount > MAX_RECORD_COUNT) throw createOversizedXmlError();
+    partIndex = endIndex;
+    yield endIndex / text.length;
+  }
+  if (depth !== 0) throw createDamagedXmlError();
+  remainingParts.push(text.slice(partIndex));
+  return { root: parseXml(remainingParts.join('')), records };
+}
+
+/** Each call of the parser has a fixed cost, so small records share one. This much markup takes a few milliseconds. */
+const BATCH_LENGTH = 4096;
+
+/** Parses `records` a few at a time, so that only the results of `readRecord` stay in memory. */
+export function* mapRecords<Result>(
+  records: readonly string[],
+  readRecord: (record: XmlElement, index: number) => Result,
+): Job<Result[]> {
+  const results: Result[] = [];
+  while (results.length < records.length) {
+    let endIndex = results.length;
+    for (let length = 0; length < BATCH_LENGTH && endIndex < records.length; endIndex++) {
+      length += records[endIndex].length;
+    }
+    for (const element of parseRecords(records.slice(results.length, endIndex))) {
+      results.push(readRecord(element, results.length));
+    }
+    yield results.length / records.length;
+  }
+  return results;
+}

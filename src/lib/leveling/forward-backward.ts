@@ -1,0 +1,46 @@
+import type { WorkingOffset } from '../calendar/working-time';
+import { scaleProgress, type Job } from '../jobs/job';
+import { memoizeByReference } from '../memoize';
+import { generateSolution, type Solution } from './serial-generation';
+import type { Activity, ActivityGraph, Arc } from './types';
+
+function mirrorActivity(activities: Activity[], activity: Activity): Activity {
+  const { index, durationMinutes, releaseOffset, latestStartOffset } = activity;
+  const lastIndex = activities.length - 1;
+  const mirrorArc = ({ activityIndex, gapMinutes }: Arc, sign: number): Arc => ({
+    activityIndex: lastIndex - activityIndex,
+    gapMinutes: gapMinutes + sign * (activities[activityIndex].durationMinutes - durationMinutes),
+  });
+  const mirroredRelease = -(latestStartOffset + durationMinutes);
+  return {
+    index: lastIndex - index,
+    step: activity.step,
+    durationMinutes,
+    releaseOffset: mirroredRelease,
+    latestStartOffset: latestStartOffset === releaseOffset ? mirroredRelease : Infinity,
+    demands: activity.demands,
+    predecessors: activity.successors.map((arc) => mirrorArc(arc, 1)),
+    successors: activity.predecessors.map((arc) => mirrorArc(arc, -1)),
+  };
+}
+
+/**
+ * Reverses time, so that the forward scheme schedules backward. The result only supplies an order, so it may ignore
+ * release offsets and the calendar.
+ */
+const getMirroredGraph = memoizeByReference((graph: ActivityGraph): ActivityGraph => {
+  const activities = graph.activities.map((activity) => mirrorActivity(graph.activities, activity)).reverse();
+  return { ...graph, activities, countedFromOffset: -Infinity, hasPartialDays: false };
+});
+
+function mirrorStarts({ activities }: ActivityGraph, { startOffsets }: Solution): WorkingOffset[] {
+  return startOffsets.map((offset, index) => -(offset + activities[index].durationMinutes)).reverse();
+}
+
+/** Forward-backward improvement: packs `solution` against its finish, then against its start, which closes gaps. */
+export function* justifySolution(graph: ActivityGraph, solution: Solution): Job<Solution> {
+  const mirroredGraph = getMirroredGraph(graph);
+  const backwardJob = generateSolution(mirroredGraph, mirrorStarts(graph, solution), -solution.finishOffset);
+  const backwardSolution = yield* scaleProgress(backwardJob, 0, 0.5);
+  return yield* scaleProgress(generateSolution(graph, mirrorStarts(mirroredGraph, backwardSolution)), 0.5, 1);
+}

@@ -1,0 +1,85 @@
+import { scaleProgress, type Job } from '../jobs/job';
+import { createSeededRandom } from '../seeded-random';
+import { calculateLatestStarts } from './activity-graph';
+import { justifySolution } from './forward-backward';
+import { generateSolution, type Solution } from './serial-generation';
+import type { ActivityGraph } from './types';
+
+const SEED = 1;
+const MAX_SAMPLE_COUNT = 100;
+const SAMPLE_BUDGET = 500;
+/** The width of the random term in a sampled priority, in mean durations. */
+const NOISE_WIDTH = 5;
+
+/** Depends only on the plan's size, never on a clock, so that results repeat on every device. */
+function getSampleCount({ activities }: ActivityGraph): number {
+  return Math.min(MAX_SAMPLE_COUNT, Math.ceil(SAMPLE_BUDGET / Math.sqrt(activities.length)));
+}
+
+function compareOutcomes(first: Solution, second: Solution): number {
+  return first.excessWork - second.excessWork || first.finishOffset - second.finishOffset;
+}
+
+function selectBetter(first: Solution, second: Solution): Solution {
+  return (compareOutcomes(first, second) || first.movedCount - second.movedCount) <= 0 ? first : second;
+}
+
+export function getLatestFinishes({ activities, finishOffset }: ActivityGraph): number[] {
+  return calculateLatestStarts(activities, finishOffset).map(
+    (startOffset, index) => startOffset + activities[index].durationMinutes,
+  );
+}
+
+/** Latest finish gives short plans, the latest allowed start keeps constraints, and the current order moves least. */
+function getRulePriorities(graph: ActivityGraph): number[][] {
+  return [
+    getLatestFinishes(graph),
+    graph.activities.map(({ latestStartOffset }) => latestStartOffset),
+    graph.activities.map(({ releaseOffset }) => releaseOffset),
+  ];
+}
+
+function getMeanDuration({ activities }: ActivityGraph): number {
+  const loadedActivities = activities.filter(({ demands }) => demands.length > 0);
+  const totalMinutes = loadedActivities.reduce((total, { durationMinutes }) => total + durationMinutes, 0);
+  return totalMinutes / Math.max(1, loadedActivities.length);
+}
+
+/** Returns the order of `solution`, with the activities that found no free start moved forward. */
+function getSolutionPriorities({ activities }: ActivityGraph, { startOffsets, conflictIndexes }: Solution): number[] {
+  const priorities = startOffsets.map((offset, index) => offset + activities[index].durationMinutes / 2);
+  for (const index of conflictIndexes) {
+    priorities[index] = activities[index].releaseOffset - activities[index].durationMinutes;
+  }
+  return priorities;
+}
+
+function* runSample(graph: ActivityGraph, priorities: number[]): Job<Solution> {
+  const solution = yield* scaleProgress(generateSolution(graph, priorities), 0, 1 / 3);
+  return selectBetter(solution, yield* scaleProgress(justifySolution(graph, solution), 1 / 3, 1));
+}
+
+/**
+ * Returns the best solution found: least overload, then earliest finish, then fewest moved tasks. After the priority
+ * rules, the first samples perturb the latest finishes, and the others the order of the latest best solution.
+ */
+export function* searchSolution(graph: ActivityGraph): Job<Solution> {
+  const getRandom = createSeededRandom(SEED);
+  const noiseMinutes = NOISE_WIDTH * getMeanDuration(graph);
+  const addNoise = (priority: number): number => priority + getRandom() * noiseMinutes;
+  const rulePriorities = getRulePriorities(graph);
+  const sampleCount = getSampleCount(graph);
+
+  let best = yield* scaleProgress(runSample(graph, rulePriorities[0]), 0, 1 / sampleCount);
+  let current = best;
+  for (let index = 1; index < sampleCount; index++) {
+    const priorities =
+      rulePriorities[index] ??
+      (index < sampleCount / 3 ? rulePriorities[0] : getSolutionPriorities(graph, current)).map(addNoise);
+    const solution = yield* scaleProgress(runSample(graph, priorities), index / sampleCount, (index + 1) / sampleCount);
+    // Following an equally good solution lets the search cross a plateau.
+    if (compareOutcomes(solution, current) <= 0) current = solution;
+    best = selectBetter(best, solution);
+  }
+  return best;
+}
