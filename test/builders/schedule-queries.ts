@@ -1,3 +1,4 @@
+import { toDays } from '@/lib/calendar/durations';
 import { toIsoDate } from '@/lib/calendar/epoch-day';
 import { getTaskIndex } from '@/lib/model/outline';
 import type { Project } from '@/lib/model/types';
@@ -15,7 +16,6 @@ export function getDates(project: Project, taskId: string): [start: string, fini
 
 export function getFloatDays(project: Project, taskId: string): { total: number | null; free: number | null } {
   const { totalFloatMinutes, freeFloatMinutes } = getScheduledTask(project, taskId);
-  const convertToDays = (minutes: number | null) =>
-    minutes === null ? null : getSchedule(project).workingTime.toDays(minutes);
+  const convertToDays = (minutes: number | null) => (minutes === null ? null : toDays(project, minutes));
   return { total: convertToDays(totalFloatMinutes), free: convertToDays(freeFloatMinutes) };
 }

@@ -2,15 +2,15 @@ import dayjs, { type Dayjs } from 'dayjs';
 import utc from 'dayjs/plugin/utc';
 
 import { memoizeByValue } from '../memoize';
+import { MS_PER_DAY } from '../model/calendars';
 import { LIMITS } from '../model/limits';
-import type { IsoDate } from '../model/types';
+import type { IsoDate, StoredDate } from '../model/types';
 
 dayjs.extend(utc);
 
 /** Whole days since 1970-01-01. */
 export type EpochDay = number;
 
-export const MS_PER_DAY = 86_400_000;
 const EPOCH_WEEKDAY = 4;
 
 export function toDayjs(day: EpochDay): Dayjs {
@@ -21,7 +21,21 @@ export function fromDayjs(date: Dayjs): EpochDay {
   return Math.floor(date.valueOf() / MS_PER_DAY);
 }
 
-export const toEpochDay = memoizeByValue((date: IsoDate): EpochDay => fromDayjs(dayjs.utc(date)));
+const ISO_DATE_LENGTH = 10;
+
+export function hasTime(date: StoredDate): boolean {
+  return date.length > ISO_DATE_LENGTH;
+}
+
+export function removeTime(date: StoredDate): IsoDate {
+  return date.length > ISO_DATE_LENGTH ? date.slice(0, ISO_DATE_LENGTH) : date;
+}
+
+const parseIsoDate = memoizeByValue((date: IsoDate): EpochDay => fromDayjs(dayjs.utc(date)));
+
+export function toEpochDay(date: StoredDate): EpochDay {
+  return parseIsoDate(removeTime(date));
+}
 
 export const toIsoDate = memoizeByValue((day: EpochDay): IsoDate => toDayjs(day).toISOString().slice(0, 10));
 

@@ -1,7 +1,6 @@
 import { memoizeByReference } from '../memoize';
-import type { Calendar } from '../model/types';
-import type { EpochDay } from './epoch-day';
-import { getWorkingTime } from './working-time';
+import { getWeekday, type EpochDay } from './epoch-day';
+import { countAtMost, type WorkingTime } from './working-time';
 
 /** Numbers the working days of one calendar consecutively, whatever their hours. */
 export interface WorkingDays {
@@ -12,19 +11,33 @@ export interface WorkingDays {
   countDays(startDay: EpochDay, finishDay: EpochDay): number;
 }
 
-const ONE_MINUTE_IN_HOURS = 1 / 60;
+export const getWorkingDays = memoizeByReference(({ pattern: { week, dates } }: WorkingTime): WorkingDays => {
+  const isWeeklyWorkingDay = (day: EpochDay): boolean => week[getWeekday(day)].length > 0;
+  // Weeks start at epoch days that are multiples of 7.
+  const weeklyDays = [0, 1, 2, 3, 4, 5, 6].filter(isWeeklyWorkingDay);
+  const changedDays = [...dates.keys()]
+    .filter((day) => dates.get(day)!.length > 0 !== isWeeklyWorkingDay(day))
+    .sort((first, second) => first - second);
+  const addedDays = changedDays.filter((day) => !isWeeklyWorkingDay(day));
+  const removedDays = changedDays.filter(isWeeklyWorkingDay);
 
-export const getWorkingDays = memoizeByReference((calendar: Calendar): WorkingDays => {
-  // When every working day lasts one minute, a working offset is a working-day index.
-  const { getDayStartOffset, getStartDay } = getWorkingTime({
-    ...calendar,
-    hoursPerDay: ONE_MINUTE_IN_HOURS,
-    weekdayHours: [],
-    exceptions: calendar.exceptions.map(({ date }) => ({ date, hours: ONE_MINUTE_IN_HOURS })),
-  });
-  return {
-    getIndex: getDayStartOffset,
-    getDay: getStartDay,
-    countDays: (startDay, finishDay) => getDayStartOffset(finishDay + 1) - getDayStartOffset(startDay),
-  };
+  function getIndex(day: EpochDay): number {
+    const weekIndex = Math.floor(day / 7);
+    const weeklyIndex = weekIndex * weeklyDays.length + countAtMost(weeklyDays, day - weekIndex * 7 - 1);
+    return weeklyIndex + countAtMost(addedDays, day - 1) - countAtMost(removedDays, day - 1);
+  }
+
+  /** Searches for the last day whose index is at most `index`. */
+  function getDay(index: number): EpochDay {
+    let low = 7 * Math.floor((index - addedDays.length) / weeklyDays.length);
+    let high = 7 * Math.ceil((index + 1 + removedDays.length) / weeklyDays.length);
+    while (high - low > 1) {
+      const middle = Math.floor((low + high) / 2);
+      if (getIndex(middle) <= index) low = middle;
+      else high = middle;
+    }
+    return low;
+  }
+
+  return { getIndex, getDay, countDays: (startDay, finishDay) => getIndex(finishDay + 1) - getIndex(startDay) };
 });

@@ -1,91 +1,48 @@
 import { memoizeByReference } from '../memoize';
-import type { Calendar } from '../model/types';
-import { getWeekday, toEpochDay, type EpochDay } from './epoch-day';
+import { createDayIntervals, WEEKDAYS } from '../model/calendars';
+import type { EpochDay } from './epoch-day';
+import { getMidnight, getStartDay, type Instant } from './instant';
+import { buildSegments, getWeeklyOffset, getWeekTable, MINUTES_PER_WEEK, type WorkingOffset } from './time-tables';
+import { getDayIntervals, type WorkPattern } from './work-pattern';
 
-/** An instant, as whole working minutes since the start of 1970-01-01 on one calendar. */
-export type WorkingOffset = number;
+export type { WorkingOffset };
 
-/** Converts between days and working offsets on one calendar. */
-export interface WorkingTime {
-  minutesPerDay: number;
-  /** Converts a duration or lag to whole working minutes. */
-  toMinutes(days: number): number;
-  toDays(minutes: number): number;
+/** The three conversions that the rest of `WorkingTime` follows from. Infinities convert to themselves. */
+interface Conversions {
+  toOffset(instant: Instant): WorkingOffset;
+  /** Returns the latest instant at `offset`: in a break, when work resumes. */
+  getStartInstant(offset: WorkingOffset): Instant;
+  /** Returns the earliest instant at `offset`: in a break, when work stopped. */
+  getFinishInstant(offset: WorkingOffset): Instant;
+}
+
+/** Converts between days, instants and working offsets on one calendar. */
+export interface WorkingTime extends Conversions {
+  pattern: WorkPattern;
+  /** Counts the working minutes from `start` to `finish`; negative when `finish` is earlier. */
+  countMinutes(start: Instant, finish: Instant): number;
   /** Returns 0 for a non-working day. */
   getDayMinutes(day: EpochDay): number;
   getDayStartOffset(day: EpochDay): WorkingOffset;
   getDayEndOffset(day: EpochDay): WorkingOffset;
+  /** Returns when work starts on `day`; 08:00 on a non-working day. */
+  getDayStartInstant(day: EpochDay): Instant;
+  /** Returns when work ends on `day`; 17:00 on a non-working day. */
+  getDayEndInstant(day: EpochDay): Instant;
   /** Returns the day shown for a start at `offset`: on a day boundary, the next working day. */
   getStartDay(offset: WorkingOffset): EpochDay;
   /** Returns the day shown for a finish at `offset`: on a day boundary, the previous working day. */
   getFinishDay(offset: WorkingOffset): EpochDay;
+  /** Returns `day` if it is a working day, and otherwise the next one. */
+  roundDayUp(day: EpochDay): EpochDay;
+  /** Returns `day` if it is a working day, and otherwise the previous one. */
+  roundDayDown(day: EpochDay): EpochDay;
 }
 
-/** The weekly pattern alone. Its weeks start at epoch days that are multiples of 7. */
-interface WeekTable {
-  weekMinutes: number;
-  /** Working minutes from the start of the week to the start of each of its days, then to its end. */
-  dayOffsets: number[];
-}
-
-/** The dates that override the weekly pattern, in ascending order. */
-interface OverrideTable {
-  days: EpochDay[];
-  startOffsets: WorkingOffset[];
-  endOffsets: WorkingOffset[];
-  /** `shifts[count]` is the working time that the first `count` overrides add to the weekly pattern. */
-  shifts: number[];
-}
-
-function convertHoursToMinutes(hours: number): number {
-  return Math.round(hours * 60);
-}
-
-/** Returns the working hours of `weekday` in an ordinary week; 0 for a non-working weekday. */
-export function getWeekdayHours(calendar: Calendar, weekday: number): number {
-  if (!calendar.workingDays.includes(weekday)) return 0;
-  return calendar.weekdayHours.find((entry) => entry.weekday === weekday)?.hours ?? calendar.hoursPerDay;
-}
-
-function buildWeekTable(calendar: Calendar): WeekTable {
-  const dayOffsets = [0];
-  for (let day = 0; day < 7; day++) {
-    dayOffsets.push(dayOffsets[day] + convertHoursToMinutes(getWeekdayHours(calendar, getWeekday(day))));
-  }
-  return { weekMinutes: dayOffsets[7], dayOffsets };
-}
-
-function getWeeklyOffset({ weekMinutes, dayOffsets }: WeekTable, day: EpochDay): number {
-  const weekIndex = Math.floor(day / 7);
-  return weekIndex * weekMinutes + dayOffsets[day - weekIndex * 7];
-}
-
-function getWeeklyDay({ weekMinutes, dayOffsets }: WeekTable, weeklyOffset: number): EpochDay {
-  const weekIndex = Math.floor(weeklyOffset / weekMinutes);
-  const offsetInWeek = weeklyOffset - weekIndex * weekMinutes;
-  let dayInWeek = 0;
-  while (dayOffsets[dayInWeek + 1] <= offsetInWeek) dayInWeek++;
-  return weekIndex * 7 + dayInWeek;
-}
-
-function buildOverrideTable(calendar: Calendar, week: WeekTable): OverrideTable {
-  const minutesByDay = new Map<EpochDay, number>();
-  for (const date of calendar.holidays) minutesByDay.set(toEpochDay(date), 0);
-  for (const { date, hours } of calendar.exceptions) minutesByDay.set(toEpochDay(date), convertHoursToMinutes(hours));
-
-  const table: OverrideTable = { days: [], startOffsets: [], endOffsets: [], shifts: [0] };
-  for (const [day, minutes] of [...minutesByDay].sort(([first], [second]) => first - second)) {
-    const startOffset = getWeeklyOffset(week, day) + table.shifts[table.days.length];
-    table.days.push(day);
-    table.startOffsets.push(startOffset);
-    table.endOffsets.push(startOffset + minutes);
-    table.shifts.push(startOffset + minutes - getWeeklyOffset(week, day + 1));
-  }
-  return table;
-}
+const NOMINAL_INTERVALS = createDayIntervals(8);
 
 /** Returns how many of the ascending `values` are at most `limit`. */
-export function countAtMost(values: number[], limit: number): number {
+export function countAtMost(values: readonly number[], limit: number): number {
   let low = 0;
   let high = values.length;
   while (low < high) {
@@ -96,29 +53,78 @@ export function countAtMost(values: number[], limit: number): number {
   return low;
 }
 
-export const getWorkingTime = memoizeByReference((calendar: Calendar): WorkingTime => {
-  const week = buildWeekTable(calendar);
-  const { days, startOffsets, endOffsets, shifts } = buildOverrideTable(calendar, week);
-  const minutesPerDay = convertHoursToMinutes(calendar.hoursPerDay);
+function createConversions(pattern: WorkPattern): Conversions {
+  const weekTable = getWeekTable(pattern.week);
+  const { weekMinutes, idleMinutesByOffset } = weekTable;
+  const segments = buildSegments(pattern);
+  const startInstants = segments.map(({ startInstant }) => startInstant);
+  const startOffsets = segments.map(({ startOffset }) => startOffset);
+  // Consecutive conversions are usually close together, so the last segment is tried before a search.
+  let lastSegment = segments[0];
 
-  function getDayStartOffset(day: EpochDay): WorkingOffset {
-    return getWeeklyOffset(week, day) + shifts[countAtMost(days, day - 1)];
+  function toOffset(instant: Instant): WorkingOffset {
+    if (instant === Infinity || instant === -Infinity) return instant;
+    let segment = lastSegment;
+    if (instant < segment.startInstant || instant >= segment.endInstant) {
+      segment = lastSegment = segments[countAtMost(startInstants, instant) - 1];
+    }
+    if (segment.kind === 'weekly') return getWeeklyOffset(weekTable, instant) + segment.shift;
+    return segment.kind === 'idle' ? segment.startOffset : segment.startOffset + instant - segment.startInstant;
   }
 
-  function getStartDay(offset: WorkingOffset): EpochDay {
-    const overrideCount = countAtMost(startOffsets, offset);
-    const isInOverride = overrideCount > 0 && offset < endOffsets[overrideCount - 1];
-    return isInOverride ? days[overrideCount - 1] : getWeeklyDay(week, offset - shifts[overrideCount]);
+  function getStartInstant(offset: WorkingOffset): Instant {
+    if (offset === Infinity || offset === -Infinity) return offset;
+    let segment = lastSegment;
+    if (offset < segment.startOffset || offset >= segment.endOffset) {
+      segment = lastSegment = segments[countAtMost(startOffsets, offset) - 1];
+    }
+    if (segment.kind === 'working') return segment.startInstant + offset - segment.startOffset;
+    const weeklyOffset = offset - segment.shift;
+    const weekIndex = Math.floor(weeklyOffset / weekMinutes);
+    const offsetInWeek = weeklyOffset - weekIndex * weekMinutes;
+    return weekIndex * MINUTES_PER_WEEK + offsetInWeek + idleMinutesByOffset[offsetInWeek];
   }
 
+  return { toOffset, getStartInstant, getFinishInstant: (offset) => getStartInstant(offset - 1) + 1 };
+}
+
+function createWorkingTime(pattern: WorkPattern, conversions: Conversions): WorkingTime {
+  const { toOffset, getStartInstant, getFinishInstant } = conversions;
+  const getDayStartOffset = (day: EpochDay): WorkingOffset => toOffset(getMidnight(day));
+  function getShownIntervals(day: EpochDay): WorkPattern['week'][number] {
+    const intervals = getDayIntervals(pattern, day);
+    return intervals.length > 0 ? intervals : NOMINAL_INTERVALS;
+  }
   return {
-    minutesPerDay,
-    toMinutes: (dayCount) => Math.round(dayCount * minutesPerDay),
-    toDays: (minutes) => minutes / minutesPerDay,
+    toOffset,
+    getStartInstant,
+    getFinishInstant,
+    pattern,
+    countMinutes: (start, finish) => toOffset(finish) - toOffset(start),
     getDayMinutes: (day) => getDayStartOffset(day + 1) - getDayStartOffset(day),
     getDayStartOffset,
     getDayEndOffset: (day) => getDayStartOffset(day + 1),
-    getStartDay,
-    getFinishDay: (offset) => getStartDay(offset - 1),
+    getDayStartInstant: (day) => getMidnight(day) + getShownIntervals(day)[0].start,
+    getDayEndInstant(day) {
+      const intervals = getShownIntervals(day);
+      return getMidnight(day) + intervals[intervals.length - 1].end;
+    },
+    getStartDay: (offset) => getStartDay(getStartInstant(offset)),
+    getFinishDay: (offset) => getStartDay(getStartInstant(offset - 1)),
+    roundDayUp: (day) => getStartDay(getStartInstant(getDayStartOffset(day))),
+    roundDayDown: (day) => getStartDay(getStartInstant(getDayStartOffset(day + 1) - 1)),
   };
-});
+}
+
+/** `pattern` must have a working week. */
+export const getWorkingTime = memoizeByReference((pattern: WorkPattern): WorkingTime =>
+  createWorkingTime(pattern, createConversions(pattern)),
+);
+
+const getSameValue = (value: number): number => value;
+
+/** 24 hours a day, every day. Its offsets are instants. */
+export const ELAPSED_TIME = createWorkingTime(
+  { week: WEEKDAYS.map(() => createDayIntervals(24)), dates: new Map() },
+  { toOffset: getSameValue, getStartInstant: getSameValue, getFinishInstant: getSameValue },
+);

@@ -3,6 +3,11 @@ export const LIMITS = {
   taskCount: 20_000,
   dependencyCount: 100_000,
   resourceCount: 2_000,
+  calendarCount: 500,
+  /** The days that all calendar exceptions cover together. */
+  exceptionDayCount: 500_000,
+  baselineCount: 20,
+  customFieldCount: 200,
   cycleCount: 100,
   outlineDepth: 100,
   nameLength: 255,

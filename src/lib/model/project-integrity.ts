@@ -1,3 +1,4 @@
+import { listInheritedCalendars, WEEKDAYS } from './calendars';
 import { getOutline } from './outline';
 import { isLinkToFinish } from './records';
 import type { Project } from './types';
@@ -46,7 +47,50 @@ function findAssignmentViolation({ tasks, resources, assignments }: Project): st
   return hasDuplicates(assignments.map(({ id }) => id)) ? 'Two assignments have the same ID' : null;
 }
 
+function findCalendarViolation({ calendars, calendarId, tasks, resources }: Project): string | null {
+  const calendarIds = new Set(calendars.map(({ id }) => id));
+  if (calendarIds.size !== calendars.length) return 'Two calendars have the same ID';
+  for (const calendar of calendars) {
+    const inherited = listInheritedCalendars(calendars, calendar);
+    if (inherited === null) return `The calendar “${calendar.name}” is based on itself or on a missing calendar`;
+    const isWorkingDay = (weekday: number): boolean =>
+      (inherited.find(({ week }) => week[weekday] !== null)?.week[weekday]?.length ?? 0) > 0;
+    if (!WEEKDAYS.some(isWorkingDay)) return `The calendar “${calendar.name}” has no working day`;
+  }
+  const isMissing = (id: string | null): boolean => id !== null && !calendarIds.has(id);
+  const hasMissingCalendar =
+    isMissing(calendarId) ||
+    tasks.some((task) => isMissing(task.calendarId)) ||
+    resources.some(({ calendar }) => isMissing(calendar?.baseId ?? null));
+  return hasMissingCalendar ? 'A calendar is missing' : null;
+}
+
+function findBaselineViolation({ baselines, activeBaselineId }: Project): string | null {
+  const baselineIds = baselines.map(({ id }) => id);
+  if (hasDuplicates(baselineIds)) return 'Two baselines have the same ID';
+  const isValid = activeBaselineId === null ? baselines.length === 0 : baselineIds.includes(activeBaselineId);
+  return isValid ? null : 'The active baseline is missing';
+}
+
+function findCustomFieldViolation({ customFields, tasks }: Project): string | null {
+  const fieldIds = new Set(customFields.map(({ id }) => id));
+  if (fieldIds.size !== customFields.length) return 'Two custom fields have the same ID';
+  for (const { name, customValues } of tasks) {
+    for (const fieldId in customValues) {
+      if (!fieldIds.has(fieldId)) return `“${name}” has a value for a missing custom field`;
+    }
+  }
+  return null;
+}
+
 /** Checks the references between records, and returns the user's message for the first broken one, or null. */
 export function findIntegrityViolation(project: Project): string | null {
-  return findOutlineViolation(project) ?? findDependencyViolation(project) ?? findAssignmentViolation(project);
+  return (
+    findOutlineViolation(project) ??
+    findDependencyViolation(project) ??
+    findAssignmentViolation(project) ??
+    findCalendarViolation(project) ??
+    findBaselineViolation(project) ??
+    findCustomFieldViolation(project)
+  );
 }

@@ -1,6 +1,8 @@
+import { memoizeByReference } from '../memoize';
+import { MS_PER_DAY } from './calendars';
 import { LIMITS } from './limits';
 import { getOutline } from './outline';
-import type { Project } from './types';
+import type { CalendarRules, Project } from './types';
 
 interface RecordCounts {
   taskCount?: number;
@@ -20,11 +22,29 @@ export function findCountViolation({
   return null;
 }
 
+const countRuleDays = memoizeByReference(({ exceptions }: CalendarRules) =>
+  exceptions.reduce((count, { start, finish }) => count + 1 + (Date.parse(finish) - Date.parse(start)) / MS_PER_DAY, 0),
+);
+
+function countExceptionDays({ calendars, resources }: Project): number {
+  const allRules = [...calendars, ...resources.map(({ calendar }) => calendar)];
+  return allRules.reduce((count, rules) => count + (rules === null ? 0 : countRuleDays(rules)), 0);
+}
+
 /** Returns the user's message for the first size limit that `project` exceeds, or null. */
-export function findLimitViolation({ tasks, dependencies, resources }: Project): string | null {
+export function findLimitViolation(project: Project): string | null {
+  const { tasks, dependencies, resources, calendars, baselines, customFields } = project;
   const counts = { taskCount: tasks.length, dependencyCount: dependencies.length, resourceCount: resources.length };
   const countViolation = findCountViolation(counts);
   if (countViolation !== null) return countViolation;
+  if (calendars.length > LIMITS.calendarCount) return `A project can have up to ${LIMITS.calendarCount} calendars`;
+  if (baselines.length > LIMITS.baselineCount) return `A project can have up to ${LIMITS.baselineCount} baselines`;
+  if (customFields.length > LIMITS.customFieldCount) {
+    return `A project can have up to ${LIMITS.customFieldCount} custom fields`;
+  }
+  if (countExceptionDays(project) > LIMITS.exceptionDayCount) {
+    return 'A project can have up to 500,000 holidays and days off';
+  }
   const isTooDeep = getOutline(tasks).levels.some((level) => level > LIMITS.outlineDepth);
   return isTooDeep ? `An outline can be up to ${LIMITS.outlineDepth} levels deep` : null;
 }

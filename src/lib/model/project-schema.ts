@@ -7,7 +7,12 @@ import {
   baselineSchema,
   calendarSchema,
   currencySchema,
+  customFieldSchema,
   dateSchema,
+  hoursPerDaySchema,
+  minuteOfDaySchema,
+  scheduleOptionsSchema,
+  storedDateSchema,
   dependencySchema,
   idSchema,
   nameSchema,
@@ -22,13 +27,19 @@ export const projectFieldsSchema = z.object({
   id: idSchema,
   originId: idSchema,
   name: nameSchema,
-  start: dateSchema,
+  start: storedDateSchema,
+  finishBy: storedDateSchema.nullable(),
   statusDate: dateSchema.nullable(),
+  statusTime: minuteOfDaySchema,
   isStatusDateApplied: z.boolean(),
   currency: currencySchema,
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
-  calendar: calendarSchema,
+  hoursPerDay: hoursPerDaySchema,
+  calendarId: idSchema,
+  calendars: z.array(calendarSchema),
+  options: scheduleOptionsSchema,
+  customFields: z.array(customFieldSchema),
 });
 
 export const projectSchema = projectFieldsSchema
@@ -37,7 +48,8 @@ export const projectSchema = projectFieldsSchema
     dependencies: z.array(dependencySchema),
     resources: z.array(resourceSchema),
     assignments: z.array(assignmentSchema),
-    baseline: baselineSchema.nullable(),
+    baselines: z.array(baselineSchema),
+    activeBaselineId: idSchema.nullable(),
   })
   .check(({ value: project, issues }) => {
     const message = findLimitViolation(project) ?? findIntegrityViolation(project);

@@ -1,18 +1,26 @@
 import { z } from 'zod';
 
+import { memoizeByValue } from '../memoize';
+import { MINUTES_PER_DAY } from './calendars';
 import { LIMITS } from './limits';
-import { isDatedConstraint } from './records';
+import { ASSIGNMENT_DEFAULTS, DEPENDENCY_DEFAULTS, isDatedConstraint, TASK_DEFAULTS } from './records';
 import {
   CONSTRAINT_TYPES,
   DEPENDENCY_TYPES,
+  LAG_CALENDARS,
+  RATE_UNITS,
   RESOURCE_TYPES,
+  SPAN_KINDS,
   SUMMARY_CONSTRAINT_TYPES,
   TASK_TYPES,
   type Assignment,
   type Baseline,
   type Calendar,
+  type CustomField,
   type Dependency,
   type Resource,
+  type ScheduleOptions,
+  type StoredDate,
   type Task,
 } from './types';
 
@@ -33,19 +41,79 @@ export const dateSchema = z.iso
   .date('Enter a valid date')
   .refine((date) => date >= LIMITS.minDate && date <= LIMITS.maxDate, 'Dates must be from 1970 to 2199');
 
+const STORED_DATE = /^\d{4}-\d\d-\d\d(T(([01]\d|2[0-3]):[0-5]\d|24:00))?$/;
+// Tasks share few dates, and this is the slowest check of opening a plan.
+const isSupportedDate = memoizeByValue((date: string) => dateSchema.safeParse(date).success);
+export const storedDateSchema = z
+  .string('Enter a valid date')
+  .regex(STORED_DATE, { error: 'Enter a valid date', abort: true })
+  .refine((date) => isSupportedDate(date.slice(0, 10)), 'Dates must be from 1970 to 2199');
+
+/** A date with no time is not before any time on that date. */
+function isBefore(first: StoredDate, second: StoredDate): boolean {
+  return first < second.slice(0, first.length);
+}
+
+const externalIdSchema = z.string().min(1).max(LIMITS.nameLength).nullable();
+
 const MONEY_MESSAGE = 'Enter an amount of zero or more';
 const moneySchema = z.number(MONEY_MESSAGE).min(0, MONEY_MESSAGE).int('This amount is too large');
 const unitsSchema = createRangeSchema(0, 100_000, 'Units must be from 0 to 100,000');
-const weekdaySchema = z.int().min(0).max(6);
-const hoursSchema = createRangeSchema(0.25, 24, 'A working day must be from 0.25 to 24 hours');
+const signedMoneySchema = z.number('Enter an amount').int('This amount is too large');
+const durationSchema = createRangeSchema(
+  0,
+  LIMITS.durationDays,
+  `Duration must be from 0 to ${LIMITS.durationDays} days`,
+);
 
-export const calendarSchema = z.object({
-  workingDays: z.array(weekdaySchema).min(1, 'Choose at least one working day'),
-  hoursPerDay: hoursSchema,
-  weekdayHours: z.array(z.object({ weekday: weekdaySchema, hours: hoursSchema })),
-  holidays: z.array(dateSchema),
-  exceptions: z.array(z.object({ date: dateSchema, hours: hoursSchema })),
+export const workingDaysSchema = z.array(z.int().min(0).max(6)).min(1, 'Choose at least one working day');
+export const hoursPerDaySchema = createRangeSchema(0.25, 24, 'A working day must be from 0.25 to 24 hours');
+export const minuteOfDaySchema = z.int().min(0).max(MINUTES_PER_DAY);
+
+const intervalsSchema = z
+  .array(z.object({ start: minuteOfDaySchema, end: minuteOfDaySchema }))
+  .refine((intervals) => intervals.every(({ start, end }) => start < end), 'A shift must end after it starts')
+  .refine(
+    (intervals) => intervals.every(({ start }, index) => index === 0 || start >= intervals[index - 1].end),
+    'Shifts cannot overlap',
+  );
+
+const calendarRulesSchema = z.object({
+  baseId: idSchema.nullable(),
+  week: z.array(intervalsSchema.nullable()).length(7),
+  exceptions: z.array(
+    z
+      .object({
+        name: z.string().max(LIMITS.nameLength, `A name can have up to ${LIMITS.nameLength} characters`),
+        start: dateSchema,
+        finish: dateSchema,
+        intervals: intervalsSchema,
+      })
+      .refine(({ start, finish }) => start <= finish, {
+        path: ['finish'],
+        error: 'The last day cannot be before the first',
+      }),
+  ),
+  externalId: externalIdSchema,
+});
+
+export const calendarSchema = calendarRulesSchema.extend({
+  id: idSchema,
+  name: nameSchema,
 }) satisfies z.ZodType<Calendar>;
+
+export const scheduleOptionsSchema = z.object({
+  lagCalendar: z.enum(LAG_CALENDARS),
+  retainsLogic: z.boolean(),
+  constraintsOverrideLinks: z.boolean(),
+  alapFloat: z.enum(['total', 'free']),
+}) satisfies z.ZodType<ScheduleOptions>;
+
+export const customFieldSchema = z.object({
+  id: idSchema,
+  name: nameSchema,
+  externalId: externalIdSchema,
+}) satisfies z.ZodType<CustomField>;
 
 type IssueReporter = (field: keyof Task, message: string) => void;
 
@@ -55,6 +123,9 @@ function checkTaskType(task: Task, reportIssue: IssueReporter): void {
   if (task.durationDays !== 0) reportIssue('durationDays', 'A summary takes its duration from its tasks');
   if (task.actualStart !== null) reportIssue('percentComplete', 'A summary takes its progress from its tasks');
   if (task.levelingDelayDays !== 0) reportIssue('levelingDelayDays', 'A summary cannot have a leveling delay');
+  if (task.remainingWork !== null) reportIssue('remainingWork', 'A summary takes its progress from its tasks');
+  if (task.spanKind !== null) reportIssue('spanKind', 'A summary spans its tasks');
+  if (task.secondConstraint !== null) reportIssue('secondConstraint', 'A summary can have one constraint');
   if (!SUMMARY_CONSTRAINT_TYPES.includes(task.constraintType)) {
     reportIssue('constraintType', 'A summary cannot have this constraint');
   }
@@ -70,28 +141,52 @@ function checkTaskProgress({ percentComplete, actualStart, actualFinish }: Task,
     reportIssue('actualStart', 'Work with progress needs an actual start');
   if (actualFinish === null) {
     if (percentComplete === 100) reportIssue('actualFinish', 'Finished work needs an actual finish');
-  } else if (actualStart !== null && actualFinish < actualStart) {
+  } else if (actualStart !== null && isBefore(actualFinish, actualStart)) {
     reportIssue('actualFinish', 'Actual finish cannot be earlier than actual start');
   } else if (percentComplete !== 100) {
     reportIssue('actualFinish', 'An actual finish needs 100% complete');
   }
 }
 
+const percentSchema = createRangeSchema(0, 100, 'Percent complete must be from 0 to 100').int('Enter a whole percent');
+const datedConstraintSchema = z.object({
+  type: z.enum(CONSTRAINT_TYPES).refine(isDatedConstraint),
+  date: storedDateSchema,
+});
+const remainingWorkSchema = z.object({ days: durationSchema, from: storedDateSchema });
+const dateRangeSchema = z
+  .object({ start: storedDateSchema, finish: storedDateSchema })
+  .refine(({ start, finish }) => !isBefore(finish, start), 'The finish cannot be earlier than the start');
+
 export const taskSchema = z
   .object({
     id: idSchema,
-    parentId: idSchema.nullable(),
+    parentId: idSchema.nullable().default(TASK_DEFAULTS.parentId),
     name: nameSchema,
-    type: z.enum(TASK_TYPES),
-    durationDays: createRangeSchema(0, LIMITS.durationDays, `Duration must be from 0 to ${LIMITS.durationDays} days`),
-    constraintType: z.enum(CONSTRAINT_TYPES),
-    constraintDate: dateSchema.nullable(),
-    deadline: dateSchema.nullable(),
-    levelingDelayDays: z.number().min(0),
-    percentComplete: createRangeSchema(0, 100, 'Percent complete must be from 0 to 100').int('Enter a whole percent'),
-    actualStart: dateSchema.nullable(),
-    actualFinish: dateSchema.nullable(),
-    notes: z.string(),
+    type: z.enum(TASK_TYPES).default(TASK_DEFAULTS.type),
+    durationDays: durationSchema,
+    isElapsed: z.boolean().default(TASK_DEFAULTS.isElapsed),
+    isStartMilestone: z.boolean().default(TASK_DEFAULTS.isStartMilestone),
+    calendarId: idSchema.nullable().default(TASK_DEFAULTS.calendarId),
+    ignoresResourceCalendars: z.boolean().default(TASK_DEFAULTS.ignoresResourceCalendars),
+    constraintType: z.enum(CONSTRAINT_TYPES).default(TASK_DEFAULTS.constraintType),
+    constraintDate: storedDateSchema.nullable().default(TASK_DEFAULTS.constraintDate),
+    secondConstraint: datedConstraintSchema.nullable().default(TASK_DEFAULTS.secondConstraint),
+    deadline: storedDateSchema.nullable().default(TASK_DEFAULTS.deadline),
+    pinnedDates: dateRangeSchema.nullable().default(TASK_DEFAULTS.pinnedDates),
+    spanKind: z.enum(SPAN_KINDS).nullable().default(TASK_DEFAULTS.spanKind),
+    isActive: z.boolean().default(TASK_DEFAULTS.isActive),
+    levelingDelayDays: z.number().min(0).default(TASK_DEFAULTS.levelingDelayDays),
+    percentComplete: percentSchema.default(TASK_DEFAULTS.percentComplete),
+    actualStart: storedDateSchema.nullable().default(TASK_DEFAULTS.actualStart),
+    actualFinish: storedDateSchema.nullable().default(TASK_DEFAULTS.actualFinish),
+    remainingWork: remainingWorkSchema.nullable().default(TASK_DEFAULTS.remainingWork),
+    fixedCost: signedMoneySchema.default(TASK_DEFAULTS.fixedCost),
+    actualFixedCost: signedMoneySchema.nullable().default(TASK_DEFAULTS.actualFixedCost),
+    externalId: externalIdSchema.default(TASK_DEFAULTS.externalId),
+    code: nameSchema.nullable().default(TASK_DEFAULTS.code),
+    customValues: z.record(idSchema, z.string().min(1)).default(TASK_DEFAULTS.customValues),
+    notes: z.string().default(TASK_DEFAULTS.notes),
   })
   .check(({ value: task, issues }) => {
     const reportIssue: IssueReporter = (field, message) =>
@@ -105,12 +200,13 @@ export const dependencySchema = z.object({
   id: idSchema,
   predecessorId: idSchema,
   successorId: idSchema,
-  type: z.enum(DEPENDENCY_TYPES),
+  type: z.enum(DEPENDENCY_TYPES).default(DEPENDENCY_DEFAULTS.type),
   lagDays: createRangeSchema(
     -LIMITS.lagDays,
     LIMITS.lagDays,
     `Lag must be between −${LIMITS.lagDays} and ${LIMITS.lagDays} days`,
-  ),
+  ).default(DEPENDENCY_DEFAULTS.lagDays),
+  isElapsed: z.boolean().default(DEPENDENCY_DEFAULTS.isElapsed),
 }) satisfies z.ZodType<Dependency>;
 
 export const resourceSchema = z.object({
@@ -119,29 +215,41 @@ export const resourceSchema = z.object({
   type: z.enum(RESOURCE_TYPES),
   maxUnits: unitsSchema,
   stdRate: moneySchema,
+  rateUnit: z.enum(RATE_UNITS),
   costPerUse: moneySchema,
   materialLabel: nameSchema.nullable(),
+  calendar: calendarRulesSchema.nullable(),
+  managesOwnLabor: z.boolean(),
+  externalId: externalIdSchema,
 }) satisfies z.ZodType<Resource>;
 
 export const assignmentSchema = z.object({
   id: idSchema,
   taskId: idSchema,
   resourceId: idSchema,
-  units: unitsSchema,
-  quantity: createRangeSchema(0, 1e9, 'Quantity must be from 0 to 1,000,000,000'),
-  costAmount: moneySchema,
-  actualCost: moneySchema.nullable(),
+  units: unitsSchema.default(ASSIGNMENT_DEFAULTS.units),
+  workHours: createRangeSchema(0, 1e9, 'Work must be from 0 to 1,000,000,000 hours')
+    .nullable()
+    .default(ASSIGNMENT_DEFAULTS.workHours),
+  quantity: createRangeSchema(0, 1e9, 'Quantity must be from 0 to 1,000,000,000').default(ASSIGNMENT_DEFAULTS.quantity),
+  costAmount: moneySchema.default(ASSIGNMENT_DEFAULTS.costAmount),
+  actualCost: moneySchema.nullable().default(ASSIGNMENT_DEFAULTS.actualCost),
+  externalId: externalIdSchema.default(ASSIGNMENT_DEFAULTS.externalId),
 }) satisfies z.ZodType<Assignment>;
 
 export const baselineSchema = z.object({
+  id: idSchema,
+  name: nameSchema,
   savedAt: timestampSchema,
   tasks: z.array(
     z.object({
       taskId: idSchema,
-      start: dateSchema,
-      finish: dateSchema,
+      start: storedDateSchema,
+      finish: storedDateSchema,
       durationDays: z.number().min(0),
-      cost: moneySchema,
+      cost: signedMoneySchema,
+      deletedTaskName: nameSchema.optional(),
     }),
   ),
+  externalId: externalIdSchema,
 }) satisfies z.ZodType<Baseline>;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { calendarSchema, currencySchema } from './record-schemas';
+import { currencySchema, hoursPerDaySchema, workingDaysSchema } from './record-schemas';
 
 const APPEARANCES = ['system', 'light', 'dark'] as const;
 export const ZOOM_LEVELS = ['day', 'week', 'month'] as const;
@@ -14,8 +14,8 @@ export const settingsSchema = z.object({
   defaultZoom: z.enum(ZOOM_LEVELS),
   // These three are the defaults of new projects.
   currency: currencySchema,
-  workingDays: calendarSchema.shape.workingDays,
-  hoursPerDay: calendarSchema.shape.hoursPerDay,
+  workingDays: workingDaysSchema,
+  hoursPerDay: hoursPerDaySchema,
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

@@ -1,26 +1,74 @@
 /** A calendar date written `YYYY-MM-DD`. It has no time zone. */
 export type IsoDate = string;
 
+/**
+ * An `IsoDate`, optionally with a time: `2027-01-04T13:00`. Its date is always the day to show, so a finish at midnight
+ * is written `T24:00`.
+ */
+export type StoredDate = string;
+
 export const TASK_TYPES = ['task', 'milestone', 'summary'] as const;
 export const CONSTRAINT_TYPES = ['ASAP', 'ALAP', 'SNET', 'SNLT', 'FNET', 'FNLT', 'MSO', 'MFO'] as const;
 export const SUMMARY_CONSTRAINT_TYPES: readonly ConstraintType[] = ['ASAP', 'SNET', 'FNLT'];
+export const SPAN_KINDS = ['links', 'parent'] as const;
 export const DEPENDENCY_TYPES = ['FS', 'SS', 'FF', 'SF'] as const;
 export const RESOURCE_TYPES = ['work', 'material', 'cost'] as const;
+export const RATE_UNITS = ['hour', 'day'] as const;
+export const LAG_CALENDARS = ['successor', 'predecessor', 'project', 'elapsed'] as const;
 
 export type TaskType = (typeof TASK_TYPES)[number];
 export type ConstraintType = (typeof CONSTRAINT_TYPES)[number];
+export type SpanKind = (typeof SPAN_KINDS)[number];
 export type DependencyType = (typeof DEPENDENCY_TYPES)[number];
 export type ResourceType = (typeof RESOURCE_TYPES)[number];
+export type RateUnit = (typeof RATE_UNITS)[number];
+export type LagCalendar = (typeof LAG_CALENDARS)[number];
 
-export interface Calendar {
-  /** Weekday numbers; 0 is Sunday. */
-  workingDays: number[];
-  /** Converts days to working time, and is the length of each working day not listed in `weekdayHours`. */
-  hoursPerDay: number;
-  weekdayHours: { weekday: number; hours: number }[];
-  holidays: IsoDate[];
-  /** Dates with their own working hours. An exception overrides a holiday on the same date. */
-  exceptions: { date: IsoDate; hours: number }[];
+/** A working period, in minutes since midnight. A day's intervals are ascending and do not overlap. */
+export interface TimeInterval {
+  start: number;
+  end: number;
+}
+
+/** Days from `start` to `finish`, both included, that differ from the week. With no intervals they are days off. */
+export interface CalendarException {
+  /** Can be empty. */
+  name: string;
+  start: IsoDate;
+  finish: IsoDate;
+  intervals: TimeInterval[];
+}
+
+export interface CalendarRules {
+  /** The calendar that it inherits from. Null is none for a `Calendar`, and the project's for a resource. */
+  baseId: string | null;
+  /** Indexed by weekday; 0 is Sunday. Null inherits that weekday. */
+  week: (TimeInterval[] | null)[];
+  /** They override the base's. Where two overlap, the shorter applies, and of equal ones the later. */
+  exceptions: CalendarException[];
+  externalId: string | null;
+}
+
+export interface Calendar extends CalendarRules {
+  id: string;
+  name: string;
+}
+
+export interface DatedConstraint {
+  type: ConstraintType;
+  date: StoredDate;
+}
+
+export interface DateRange {
+  start: StoredDate;
+  finish: StoredDate;
+}
+
+export interface RemainingWork {
+  /** In the unit of the task's duration. */
+  days: number;
+  /** The work runs from this or the cutoff, whichever is later. A date alone means its start. */
+  from: StoredDate;
 }
 
 export interface Task {
@@ -31,13 +79,40 @@ export interface Task {
   type: TaskType;
   /** 0 for a milestone and for a summary, whose duration is derived. */
   durationDays: number;
+  /** Whether `durationDays` counts 24-hour days, on no calendar. */
+  isElapsed: boolean;
+  /** Whether a milestone lies at the next working start, rather than at the finish that drives it. */
+  isStartMilestone: boolean;
+  /** Null is the project's calendar. */
+  calendarId: string | null;
+  ignoresResourceCalendars: boolean;
   constraintType: ConstraintType;
-  constraintDate: IsoDate | null;
-  deadline: IsoDate | null;
+  constraintDate: StoredDate | null;
+  secondConstraint: DatedConstraint | null;
+  deadline: StoredDate | null;
+  /** Dates that links and constraints do not move. */
+  pinnedDates: DateRange | null;
+  /** What a level-of-effort task takes its dates from. Such a task drives nothing. */
+  spanKind: SpanKind | null;
+  /** False also makes a summary's descendants inactive. */
+  isActive: boolean;
+  /** Working days after the start that links and constraints allow. */
   levelingDelayDays: number;
   percentComplete: number;
-  actualStart: IsoDate | null;
-  actualFinish: IsoDate | null;
+  actualStart: StoredDate | null;
+  actualFinish: StoredDate | null;
+  /** Null when the remaining work follows from `percentComplete`. */
+  remainingWork: RemainingWork | null;
+  /** The task's own price, in minor units. A summary can have one. It is negative for a credit. */
+  fixedCost: number;
+  /** The money spent that belongs to no assignment. Null until entered; 0 is an entered value. */
+  actualFixedCost: number | null;
+  /** The identifier in the file that the task came from. */
+  externalId: string | null;
+  /** The code that people quote, such as an activity ID. */
+  code: string | null;
+  /** By `CustomField.id`. A field with no value has no entry. */
+  customValues: Record<string, string>;
   notes: string;
 }
 
@@ -47,6 +122,8 @@ export interface Dependency {
   successorId: string;
   type: DependencyType;
   lagDays: number;
+  /** Whether `lagDays` counts 24-hour days, on no calendar. */
+  isElapsed: boolean;
 }
 
 /** Money fields are integer minor units. */
@@ -55,10 +132,16 @@ export interface Resource {
   name: string;
   type: ResourceType;
   maxUnits: number;
-  /** Per hour for a work resource, per unit for a material. */
+  /** Per `rateUnit` for a work resource, per unit for a material. */
   stdRate: number;
+  rateUnit: RateUnit;
   costPerUse: number;
   materialLabel: string | null;
+  /** A work resource's week and days off. With null, it works whenever its task does. */
+  calendar: CalendarRules | null;
+  /** Such a resource is never overloaded. */
+  managesOwnLabor: boolean;
+  externalId: string | null;
 }
 
 /** The resource's type selects which of `units`, `quantity` and `costAmount` applies. */
@@ -67,24 +150,49 @@ export interface Assignment {
   taskId: string;
   resourceId: string;
   units: number;
+  /** The total work of a work resource, spread evenly. With null, it is `units` × the task's duration. */
+  workHours: number | null;
   quantity: number;
   costAmount: number;
   /** Null until entered; 0 is an entered value. */
   actualCost: number | null;
+  externalId: string | null;
 }
 
 export interface BaselineTask {
   taskId: string;
-  start: IsoDate;
-  finish: IsoDate;
+  start: StoredDate;
+  finish: StoredDate;
   durationDays: number;
+  /** The task's own cost, without its descendants'. */
   cost: number;
+  /** Set when the task is deleted. */
+  deletedTaskName?: string;
 }
 
 export interface Baseline {
+  id: string;
+  name: string;
   savedAt: string;
-  /** Tasks and milestones only; a summary's values are rolled up. The entry of a deleted task stays. */
+  /** Tasks, milestones, and summaries with a price; other values are rolled up. The entry of a deleted task stays. */
   tasks: BaselineTask[];
+  externalId: string | null;
+}
+
+export interface CustomField {
+  id: string;
+  name: string;
+  externalId: string | null;
+}
+
+export interface ScheduleOptions {
+  lagCalendar: LagCalendar;
+  /** Whether the remainder of work that started out of sequence waits for its predecessors. */
+  retainsLogic: boolean;
+  /** Whether SNLT and FNLT move a task before its links. Otherwise they only make float negative. */
+  constraintsOverrideLinks: boolean;
+  /** The float that an ALAP task uses up. */
+  alapFloat: 'total' | 'free';
 }
 
 /** Immutable: an edit returns a new object and shares every unchanged record and array. */
@@ -93,20 +201,31 @@ export interface Project {
   /** Shared by every copy of a plan. */
   originId: string;
   name: string;
-  start: IsoDate;
+  start: StoredDate;
+  /** A deadline on the whole project. */
+  finishBy: StoredDate | null;
   statusDate: IsoDate | null;
+  /** The cutoff within the status date, in minutes since midnight: `START_OF_DAY`, `END_OF_DAY` or an imported time. */
+  statusTime: number;
   /** False while an imported status date is kept without moving unfinished work. */
   isStatusDateApplied: boolean;
   currency: string;
   createdAt: string;
   updatedAt: string;
-  calendar: Calendar;
+  /** Converts days of duration, lag and float to working time, on every calendar. */
+  hoursPerDay: number;
+  calendarId: string;
+  calendars: Calendar[];
+  options: ScheduleOptions;
+  customFields: CustomField[];
   /** In outline order: each summary is followed directly by its descendants. */
   tasks: Task[];
   dependencies: Dependency[];
   resources: Resource[];
   assignments: Assignment[];
-  baseline: Baseline | null;
+  baselines: Baseline[];
+  /** Null exactly when there is no baseline. */
+  activeBaselineId: string | null;
 }
 
 /** Returns a new unique ID on each call. */

@@ -1,63 +1,112 @@
-import { toEpochDay, type EpochDay } from '../calendar/epoch-day';
+import { hasTime, toEpochDay } from '../calendar/epoch-day';
+import { toStartInstant } from '../calendar/instant';
 import type { WorkingOffset } from '../calendar/working-time';
-import { getLinkOffset } from './bounds';
-import { ACTUAL_DRIVER, STATUS_DATE_DRIVER } from './drivers';
-import type { Driver, Network, ScheduledTask } from './types';
+import { listDatedConstraints } from '../model/records';
+import type { StoredDate } from '../model/types';
+import { getConstraintInstant } from './constraint-bounds';
+import { ACTUAL_DRIVER, REMAINING_WORK_DRIVER, STATUS_DATE_DRIVER } from './drivers';
+import { getLinkInstant, getLinkOffset } from './link-bounds';
+import type { NodeNetwork, TaskNode } from './network';
+import { setFinishDate, setFinishOffset, setStartDate } from './node-dates';
+import { getFinishOffset, getWorkStartInstant } from './timing';
+import type { Driver } from './types';
 
-function fixMilestone({ workingTime }: Network, node: ScheduledTask, day: EpochDay): void {
-  const dayEndOffset = workingTime.getDayEndOffset(day);
-  const isWithinDay = node.startOffset >= workingTime.getDayStartOffset(day) && node.startOffset <= dayEndOffset;
-  if (!isWithinDay) node.startOffset = dayEndOffset;
-  node.finishOffset = node.startOffset;
-  node.startDay = day;
-  node.finishDay = day;
+/** An offset, with what sets it. */
+interface Bound {
+  offset: WorkingOffset;
+  driver: Driver;
 }
 
-function fixStart({ workingTime }: Network, node: ScheduledTask, day: EpochDay): void {
-  const dayStartOffset = workingTime.getDayStartOffset(day);
-  const isWithinDay = node.startOffset >= dayStartOffset && node.startOffset < workingTime.getDayEndOffset(day);
-  if (!isWithinDay) node.startOffset = dayStartOffset;
-  node.startDay = day;
-  node.finishOffset = node.startOffset + node.durationMinutes;
+function raiseBound(bound: Bound, offset: WorkingOffset, driver: Driver): void {
+  if (offset <= bound.offset) return;
+  bound.offset = offset;
+  bound.driver = driver;
 }
 
-function fixFinish({ workingTime }: Network, node: ScheduledTask, day: EpochDay): void {
-  const dayEndOffset = workingTime.getDayEndOffset(day);
-  const isWithinDay = node.finishOffset > workingTime.getDayStartOffset(day) && node.finishOffset <= dayEndOffset;
-  if (!isWithinDay) node.finishOffset = dayEndOffset;
-  node.finishDay = day;
+function isOnDate(day: number, date: StoredDate): boolean {
+  return !hasTime(date) && toEpochDay(date) === day;
 }
 
-function raiseFinish(node: ScheduledTask, offset: WorkingOffset, driver: Driver): void {
-  if (offset <= node.finishOffset) return;
-  node.finishOffset = offset;
-  node.finishDriver = driver;
-}
-
-function scheduleRemainingWork({ workingTime, statusOffset }: Network, node: ScheduledTask): void {
-  const { task } = node;
-  const remainingMinutes = Math.round((node.durationMinutes * (100 - task.percentComplete)) / 100);
-  raiseFinish(node, statusOffset + remainingMinutes, STATUS_DATE_DRIVER);
-  for (const link of node.incomingLinks) {
-    if (link.isToFinish) raiseFinish(node, getLinkOffset(link), link);
+/** Returns when the remaining work of a started task may run from. */
+function getResumeBound(network: NodeNetwork, node: TaskNode): Bound {
+  const { task, timing } = node;
+  const resume: Bound = { offset: node.startOffset, driver: ACTUAL_DRIVER };
+  raiseBound(resume, timing.axis.toOffset(network.cutoffInstant), STATUS_DATE_DRIVER);
+  if (task.remainingWork !== null) {
+    raiseBound(resume, timing.axis.toOffset(toStartInstant(task.remainingWork.from)), REMAINING_WORK_DRIVER);
   }
-  if (task.constraintType === 'FNET') {
-    const offset = workingTime.getDayEndOffset(toEpochDay(task.constraintDate!));
-    raiseFinish(node, offset, { kind: 'constraint', owner: node });
+  if (network.options.retainsLogic && task.pinnedDates === null) {
+    if (node.parent?.boundDriver.kind === 'link') {
+      raiseBound(resume, timing.axis.toOffset(node.parent.boundOffset), node.parent.boundDriver);
+    }
+    for (const link of network.graph.drivingLinks[node.index]) {
+      if (!link.isToFinish) raiseBound(resume, getLinkOffset(network, link, node), link);
+    }
   }
-  node.finishDay = workingTime.getFinishDay(node.finishOffset);
+  return resume;
 }
 
-/** Sets the dates of a started task. On entry, `node.startOffset` is the start that its links and constraint give. */
-export function applyActualDates(network: Network, node: ScheduledTask): void {
+function raiseToFinishBounds(network: NodeNetwork, node: TaskNode, finish: Bound): void {
+  for (const link of network.graph.drivingLinks[node.index]) {
+    if (link.isToFinish) raiseBound(finish, getLinkOffset(network, link, node), link);
+  }
+  for (const constraint of listDatedConstraints(node.task)) {
+    if (constraint.type !== 'FNET') continue;
+    const offset = node.timing.axis.toOffset(getConstraintInstant(node, constraint));
+    raiseBound(finish, offset, { kind: 'constraint', owner: node, constraint });
+  }
+}
+
+function scheduleRemainingWork(network: NodeNetwork, node: TaskNode): void {
+  const { task, timing } = node;
+  const resume = getResumeBound(network, node);
+  const remainderOffset = getFinishOffset(timing, resume.offset, node.remainingMinutes);
+  const finish: Bound = { offset: remainderOffset, driver: resume.driver };
+  if (task.remainingWork !== null) {
+    if (finish.driver === ACTUAL_DRIVER) finish.driver = REMAINING_WORK_DRIVER;
+  } else if (task.pinnedDates === null) {
+    const plannedOffset = getFinishOffset(timing, node.startOffset, node.durationMinutes);
+    if (plannedOffset >= remainderOffset) Object.assign(finish, { offset: plannedOffset, driver: ACTUAL_DRIVER });
+  } else {
+    setFinishDate(node, task.pinnedDates.finish);
+    // With no cutoff, nothing moves a pinned finish.
+    if (node.finishOffset >= remainderOffset || resume.driver === ACTUAL_DRIVER) {
+      node.finishDriver = { kind: 'pinned', owner: node };
+      node.resumeInstant = Math.min(node.finishInstant, getWorkStartInstant(timing, resume.offset));
+      return;
+    }
+  }
+  if (task.pinnedDates === null) raiseToFinishBounds(network, node, finish);
+  setFinishOffset(node, finish.offset);
+  node.finishDriver = finish.driver;
+  node.resumeInstant = Math.min(node.finishInstant, getWorkStartInstant(timing, resume.offset));
+}
+
+/** Sets the `resumeInstant` of completed work, which passes on the links of predecessors that are not finished. */
+export function retainLogicThroughCompletedWork(network: NodeNetwork, node: TaskNode): void {
+  node.resumeInstant = -Infinity;
+  if (!network.options.retainsLogic) return;
+  for (const link of network.graph.drivingLinks[node.index]) {
+    const { task, resumeInstant } = network.tasks[link.predecessorIndex];
+    const isPending = task.actualFinish === null || resumeInstant !== -Infinity;
+    if (isPending) node.resumeInstant = Math.max(node.resumeInstant, getLinkInstant(network, link));
+  }
+}
+
+/**
+ * Sets the dates of a started task. On entry, `node` has the start that it would have unstarted. An actual date with
+ * no time keeps the calculated time of day when that falls on it.
+ */
+export function applyActualDates(network: NodeNetwork, node: TaskNode): void {
   const { actualStart, actualFinish } = node.task;
   node.driver = ACTUAL_DRIVER;
-  node.finishDriver = ACTUAL_DRIVER;
-  if (node.durationMinutes === 0) {
-    fixMilestone(network, node, toEpochDay(actualFinish ?? actualStart!));
+  if (!isOnDate(node.startDay, actualStart!)) setStartDate(node, actualStart!);
+  if (actualFinish === null) {
+    scheduleRemainingWork(network, node);
     return;
   }
-  fixStart(network, node, toEpochDay(actualStart!));
-  if (actualFinish === null) scheduleRemainingWork(network, node);
-  else fixFinish(network, node, toEpochDay(actualFinish));
+  setFinishOffset(node, getFinishOffset(node.timing, node.startOffset, node.durationMinutes));
+  if (!isOnDate(node.finishDay, actualFinish)) setFinishDate(node, actualFinish);
+  node.finishDriver = ACTUAL_DRIVER;
+  retainLogicThroughCompletedWork(network, node);
 }

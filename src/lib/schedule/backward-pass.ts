@@ -1,137 +1,160 @@
-import type { WorkingOffset } from '../calendar/working-time';
-import { isFinishConstraint } from '../model/records';
-import { getDeadlineOffset, getStartCapOffset } from './bounds';
+import { getFinishDay, isMidnight, toFinishInstant, type Instant } from '../calendar/instant';
+import { isLowerBoundConstraint, listDatedConstraints } from '../model/records';
+import { getDeadlineInstant } from './constraint-bounds';
+import { collectLimits } from './late-limits';
+import type { NodeNetwork, TaskNode } from './network';
 import { rollUpFloat } from './roll-up';
-import type { Network, ScheduledTask } from './types';
+import { addWorkingMinutes, countWorkingMinutes, getFinishOffset, getStartOffset } from './timing';
 
-/** The latest instants for a task's two ends: `late` ones keep the project finish, `free` ones move no successor. */
-interface Limits {
-  lateStart: WorkingOffset;
-  lateFinish: WorkingOffset;
-  freeStart: WorkingOffset;
-  freeFinish: WorkingOffset;
-}
-
-interface BackwardPass {
-  network: Network;
-  projectFinishOffset: WorkingOffset;
-  /** By task index: how late a link into the task may reach. Infinity where an actual date overrides links. */
-  incomingLimits: Limits[];
-  /** By task index: what a summary's links, constraint and deadline impose on its descendants. */
-  inheritedLimits: Limits[];
-}
-
-const NO_LIMITS: Limits = { lateStart: Infinity, lateFinish: Infinity, freeStart: Infinity, freeFinish: Infinity };
-
-function inheritLimits({ inheritedLimits, projectFinishOffset }: BackwardPass, node: ScheduledTask): Limits {
-  const { parent } = node;
-  if (parent === null) {
-    return {
-      lateStart: Infinity,
-      lateFinish: projectFinishOffset,
-      freeStart: Infinity,
-      freeFinish: projectFinishOffset,
-    };
-  }
-  const inherited = inheritedLimits[parent.index];
-  // An SS or SF link out of a summary bounds only its earliest descendant.
-  const isEarliestChild = parent.driver.kind === 'child' && parent.driver.child === node;
-  return {
-    lateStart: isEarliestChild ? inherited.lateStart : Infinity,
-    lateFinish: inherited.lateFinish,
-    freeStart: isEarliestChild ? inherited.freeStart : Infinity,
-    freeFinish: inherited.freeFinish,
-  };
-}
-
-/** Returns the limits that the project finish, ancestors, successors, deadline and constraint put on `node`. */
-function collectLimits(pass: BackwardPass, node: ScheduledTask): Limits {
-  const { task, outgoingLinks } = node;
-  const limits = inheritLimits(pass, node);
-  for (let index = 0; index < outgoingLinks.length; index++) {
-    const { successor, isFromFinish, isToFinish, lagMinutes } = outgoingLinks[index];
-    const successorLimits = pass.incomingLimits[successor.index];
-    const lateOffset = (isToFinish ? successorLimits.lateFinish : successorLimits.lateStart) - lagMinutes;
-    const freeOffset = (isToFinish ? successorLimits.freeFinish : successorLimits.freeStart) - lagMinutes;
-    if (isFromFinish) {
-      if (lateOffset < limits.lateFinish) limits.lateFinish = lateOffset;
-      if (freeOffset < limits.freeFinish) limits.freeFinish = freeOffset;
-    } else {
-      if (lateOffset < limits.lateStart) limits.lateStart = lateOffset;
-      if (freeOffset < limits.freeStart) limits.freeStart = freeOffset;
-    }
-  }
-
-  const { workingTime } = pass.network;
-  if (task.deadline !== null) limits.lateFinish = Math.min(limits.lateFinish, getDeadlineOffset(workingTime, task));
-  if (task.constraintDate !== null) {
-    const capOffset = getStartCapOffset(workingTime, task, 0);
-    if (isFinishConstraint(task.constraintType)) limits.lateFinish = Math.min(limits.lateFinish, capOffset);
-    else limits.lateStart = Math.min(limits.lateStart, capOffset);
-  }
-  return limits;
-}
-
-function setFloat(node: ScheduledTask, limits: Limits): void {
-  let totalFloat = limits.lateFinish - node.finishOffset;
-  let freeFloat = limits.freeFinish - node.finishOffset;
-  // Delaying started work moves only its finish, so limits on its start do not apply.
-  if (node.task.actualStart === null) {
-    totalFloat = Math.min(totalFloat, limits.lateStart - node.startOffset);
-    freeFloat = Math.min(freeFloat, limits.freeStart - node.startOffset);
-    node.lateStartOffset = node.startOffset + totalFloat;
-  } else {
-    node.lateStartOffset = node.startOffset;
-  }
-  node.lateFinishOffset = node.finishOffset + totalFloat;
+function setFloat(node: TaskNode, totalFloat: number, freeFloat: number): void {
+  const cappedFreeFloat = freeFloat < totalFloat ? freeFloat : totalFloat;
   node.totalFloatMinutes = totalFloat;
-  node.freeFloatMinutes = freeFloat > 0 ? freeFloat : 0;
+  node.freeFloatMinutes = cappedFreeFloat > 0 ? cappedFreeFloat : 0;
   node.isCritical = totalFloat <= 0;
 }
 
-function getTaskIncomingLimits(node: ScheduledTask): Limits {
-  const isStarted = node.task.actualStart !== null;
-  if (isStarted && node.durationMinutes === 0) return NO_LIMITS;
-  // A leveling delay is added after the links, so it is not float for the predecessors.
-  const delayMinutes = node.levelingDelayMinutes;
-  return {
-    lateStart: isStarted ? Infinity : node.lateStartOffset - delayMinutes,
-    lateFinish: node.lateFinishOffset - delayMinutes,
-    freeStart: isStarted ? Infinity : node.startOffset - delayMinutes,
-    freeFinish: node.finishOffset - delayMinutes,
-  };
+function clearLimits(node: TaskNode): void {
+  node.lateStartLimit = node.lateFinishLimit = node.freeStartLimit = node.freeFinishLimit = Infinity;
 }
 
-function getSummaryIncomingLimits({ incomingLimits }: BackwardPass, { children }: ScheduledTask): Limits {
-  let { lateStart, freeStart } = NO_LIMITS;
-  for (let index = 0; index < children.length; index++) {
-    const limits = incomingLimits[children[index].index];
-    if (limits.lateStart < lateStart) lateStart = limits.lateStart;
-    if (limits.freeStart < freeStart) freeStart = limits.freeStart;
+/** Returns the earliest deadline or "no later than" date on a milestone, its ancestors and the project. */
+function getDueInstant({ finishByInstant }: NodeNetwork, milestone: TaskNode): Instant {
+  let dueInstant = finishByInstant;
+  for (let node: TaskNode | null = milestone; node !== null; node = node.parent) {
+    const { task } = node;
+    if (task.deadline !== null) dueInstant = Math.min(dueInstant, getDeadlineInstant(task));
+    if (task.pinnedDates !== null || (task.constraintDate === null && task.secondConstraint === null)) continue;
+    for (const { type, date } of listDatedConstraints(task)) {
+      const isHeld = node.driver.kind === 'constraint' && node.driver.constraint.type === type;
+      if (!isLowerBoundConstraint(type) && !isHeld) dueInstant = Math.min(dueInstant, toFinishInstant(date));
+    }
   }
-  return { lateStart, lateFinish: Infinity, freeStart, freeFinish: Infinity };
+  return dueInstant;
 }
 
-/** Sets the late dates and float of every task from the early dates. */
-export function runBackwardPass(network: Network, projectFinishOffset: WorkingOffset): void {
-  const { steps, tasks } = network;
-  const incomingLimits = new Array<Limits>(tasks.length).fill(NO_LIMITS);
-  const inheritedLimits = new Array<Limits>(tasks.length).fill(NO_LIMITS);
-  const pass = { network, projectFinishOffset, incomingLimits, inheritedLimits };
+/** A milestone at the start of a day moves by whole days, so it can go only to the start of the day that it is due. */
+function getDueDayFloat(network: NodeNetwork, milestone: TaskNode): number {
+  const { workingTime } = milestone.timing;
+  const dueInstant = getDueInstant(network, milestone);
+  if (dueInstant === Infinity || !isMidnight(dueInstant)) return Infinity;
+  if (milestone.startInstant !== workingTime.getDayStartInstant(milestone.startDay)) return Infinity;
+  const dueDay = getFinishDay(dueInstant);
+  const lastDay = milestone.startDay === dueDay ? dueDay : workingTime.roundDayDown(dueDay);
+  return workingTime.countMinutes(milestone.startInstant, workingTime.getDayStartInstant(lastDay));
+}
 
+/** Turns the limits on an unstarted task into its float, and into the limits on the links into it. */
+function passUnstartedWork(network: NodeNetwork, node: TaskNode): void {
+  const { timing, startOffset, finishOffset, lateFinishLimit, freeFinishLimit } = node;
+  const isOnOwnAxis = timing.axis === timing.workingTime;
+  const minutes = timing.assignmentTimes === null ? finishOffset - startOffset : node.remainingMinutes;
+  let lateStart = getStartOffset(timing, lateFinishLimit, minutes);
+  let freeStart = getStartOffset(timing, freeFinishLimit, minutes);
+  if (node.lateStartLimit < lateStart) lateStart = node.lateStartLimit;
+  if (node.freeStartLimit < freeStart) freeStart = node.freeStartLimit;
+
+  if (isOnOwnAxis) {
+    setFloat(node, lateStart - startOffset, freeStart - startOffset);
+  } else {
+    const { countMinutes } = timing.workingTime;
+    const dueFloat = minutes === 0 ? getDueDayFloat(network, node) : countMinutes(finishOffset, lateFinishLimit);
+    setFloat(node, Math.min(countMinutes(startOffset, lateStart), dueFloat), countMinutes(startOffset, freeStart));
+  }
+  node.lateStartOffset = lateStart;
+
+  let keptStart = startOffset;
+  if (node.task.constraintType === 'ALAP') {
+    const usesFreeFloat = network.options.alapFloat === 'free';
+    node.alapOffset = usesFreeFloat ? freeStart : lateStart;
+    // An ALAP predecessor can follow this task to where it is about to move.
+    if (usesFreeFloat && node.task.pinnedDates === null) keptStart = Math.max(startOffset, freeStart);
+  }
+  // A leveling delay is added after the links, so it is not float for the predecessors.
+  if (node.levelingDelayMinutes > 0) {
+    lateStart = addWorkingMinutes(timing, lateStart, -node.levelingDelayMinutes);
+    keptStart = addWorkingMinutes(timing, keptStart, -node.levelingDelayMinutes);
+  }
+  node.lateStartLimit = lateStart;
+  node.freeStartLimit = keptStart;
+  node.lateFinishLimit = getFinishOffset(timing, lateStart, minutes);
+  node.freeFinishLimit = getFinishOffset(timing, keptStart, minutes);
+}
+
+/** Delaying started work moves only its remainder, so limits on its start apply only under retained logic. */
+function passStartedWork({ options }: NodeNetwork, node: TaskNode): void {
+  const { timing, finishOffset } = node;
+  const resumeOffset = timing.axis.toOffset(node.resumeInstant);
+  let totalFloat = countWorkingMinutes(timing, finishOffset, node.lateFinishLimit);
+  if (options.retainsLogic && node.task.constraintDate === null) {
+    totalFloat = Math.min(totalFloat, countWorkingMinutes(timing, resumeOffset, node.lateStartLimit));
+  }
+  setFloat(node, totalFloat, countWorkingMinutes(timing, finishOffset, node.freeFinishLimit));
+  node.lateStartOffset = node.startOffset;
+  if (node.durationMinutes === 0) {
+    clearLimits(node);
+    return;
+  }
+  node.lateFinishLimit = addWorkingMinutes(timing, finishOffset, totalFloat);
+  node.freeFinishLimit = finishOffset;
+  const isRetained = options.retainsLogic && node.task.pinnedDates === null;
+  node.lateStartLimit = isRetained ? getStartOffset(timing, node.lateFinishLimit, node.remainingMinutes) : Infinity;
+  node.freeStartLimit = isRetained ? resumeOffset : Infinity;
+}
+
+/** Under retained logic, the limits of the successors of completed work reach its unfinished predecessors. */
+function passCompletedWork(network: NodeNetwork, node: TaskNode, projectFinishInstant: Instant): void {
+  node.lateStartOffset = node.startOffset;
+  if (node.resumeInstant === -Infinity) {
+    clearLimits(node);
+    return;
+  }
+  collectLimits(network, node, projectFinishInstant);
+  node.lateStartLimit = node.lateFinishLimit = Math.min(node.lateStartLimit, node.lateFinishLimit);
+  node.freeStartLimit = node.freeFinishLimit = Math.min(node.freeStartLimit, node.freeFinishLimit);
+}
+
+/** Sets the limits that a summary imposes on its descendants. Those that overrun a pinned finish keep zero float. */
+function enterSummary(network: NodeNetwork, summary: TaskNode, projectFinishInstant: Instant): void {
+  collectLimits(network, summary, projectFinishInstant);
+  if (summary.task.pinnedDates === null || summary.lateFinishLimit < summary.finishInstant) return;
+  for (const { finishInstant, index } of summary.children) {
+    if (network.graph.drivingFlags[index]) summary.lateFinishLimit = Math.max(summary.lateFinishLimit, finishInstant);
+  }
+}
+
+/** Sets a summary's float, and the limits on the links into it. */
+function leaveSummary({ graph }: NodeNetwork, summary: TaskNode): void {
+  const { children } = summary;
+  rollUpFloat(summary);
+  clearLimits(summary);
+  if (summary.task.pinnedDates !== null || !graph.hasSummaryLinks) return;
+  for (let index = 0; index < children.length; index++) {
+    const { timing, lateStartLimit, freeStartLimit } = children[index];
+    summary.lateStartLimit = Math.min(summary.lateStartLimit, timing.axis.getStartInstant(lateStartLimit));
+    summary.freeStartLimit = Math.min(summary.freeStartLimit, timing.axis.getStartInstant(freeStartLimit));
+  }
+}
+
+/** Sets the float of every task from the early dates. */
+export function runBackwardPass(network: NodeNetwork, projectFinishInstant: Instant): void {
+  const { tasks } = network;
+  const { steps, drivingFlags } = network.graph;
   for (let index = steps.length - 1; index >= 0; index--) {
-    const { kind, node } = steps[index];
-    if (kind === 'roll-up') {
-      inheritedLimits[node.index] = collectLimits(pass, node);
-    } else if (kind === 'bound') {
-      rollUpFloat(node);
-      incomingLimits[node.index] = getSummaryIncomingLimits(pass, node);
-    } else if (node.task.actualFinish === null) {
-      setFloat(node, collectLimits(pass, node));
-      incomingLimits[node.index] = getTaskIncomingLimits(node);
-    } else {
+    const { kind, taskIndex } = steps[index];
+    const node = tasks[taskIndex];
+    if (!drivingFlags[taskIndex]) {
       node.lateStartOffset = node.startOffset;
-      node.lateFinishOffset = node.finishOffset;
+      clearLimits(node);
+    } else if (kind === 'roll-up') {
+      enterSummary(network, node, projectFinishInstant);
+    } else if (kind === 'bound') {
+      leaveSummary(network, node);
+    } else if (node.task.actualFinish !== null) {
+      passCompletedWork(network, node, projectFinishInstant);
+    } else {
+      collectLimits(network, node, projectFinishInstant);
+      if (node.task.actualStart === null) passUnstartedWork(network, node);
+      else passStartedWork(network, node);
     }
   }
 }

@@ -1,48 +1,41 @@
-import { MAX_DAY, MIN_DAY, toEpochDay } from '../calendar/epoch-day';
+import { MAX_DAY, MIN_DAY } from '../calendar/epoch-day';
 import { memoizeByReference } from '../memoize';
 import { isUnstartedAlap } from '../model/records';
 import type { Project } from '../model/types';
 import { runBackwardPass } from './backward-pass';
-import { runForwardPass, type AlapTargets } from './forward-pass';
-import { buildNetwork } from './network';
+import { runForwardPass } from './forward-pass';
+import { getGraph } from './graph';
+import { buildNetwork, type NodeNetwork, type TaskNode } from './network';
 import { rollUpPercentComplete } from './percent-complete';
-import type { Network, Schedule } from './types';
+import { scheduleSpanningTasks } from './spanning-tasks';
+import type { Extent, Schedule } from './types';
 
-type Extent = Pick<Schedule, 'startDay' | 'finishDay' | 'finishOffset'>;
-
-function getExtent(project: Project, { tasks, projectStartOffset }: Network): Extent {
-  if (tasks.length === 0) {
-    const day = toEpochDay(project.start);
-    return { startDay: day, finishDay: day, finishOffset: projectStartOffset };
+/** Runs both passes and, when ALAP tasks then have late starts to take, both again. */
+function runPasses(network: NodeNetwork): Extent {
+  const alapNodes: TaskNode[] = [];
+  const { tasks } = network;
+  for (let index = 0; index < tasks.length; index++) {
+    if (tasks[index].task.constraintType === 'ALAP') alapNodes.push(tasks[index]);
   }
-  let { startDay, finishDay, finishOffset } = tasks[0];
-  for (let index = 1; index < tasks.length; index++) {
-    const node = tasks[index];
-    if (node.startDay < startDay) startDay = node.startDay;
-    if (node.finishDay > finishDay) finishDay = node.finishDay;
-    if (node.finishOffset > finishOffset) finishOffset = node.finishOffset;
+  let extent = runForwardPass(network);
+  runBackwardPass(network, extent.finishInstant);
+  if (alapNodes.some(({ task }) => isUnstartedAlap(task))) {
+    extent = runForwardPass(network);
+    runBackwardPass(network, extent.finishInstant);
   }
-  return { startDay, finishDay, finishOffset };
+  for (const node of alapNodes) node.alapOffset = -Infinity;
+  return extent;
 }
 
-function runPasses(project: Project, network: Network, alapTargets?: AlapTargets): Extent {
-  runForwardPass(network, alapTargets);
-  const extent = getExtent(project, network);
-  runBackwardPass(network, extent.finishOffset);
-  return extent;
+export function completeSchedule(network: NodeNetwork): Schedule {
+  const extent = runPasses(network);
+  scheduleSpanningTasks(network, extent);
+  return { ...network, ...extent, percentComplete: rollUpPercentComplete(network) };
 }
 
 /** Calculates the dates, float, critical path and roll-ups of a valid `project`. */
 export function calculateSchedule(project: Project): Schedule {
-  const network = buildNetwork(project);
-  let extent = runPasses(project, network);
-
-  const alapNodes = network.tasks.filter(({ task }) => isUnstartedAlap(task));
-  if (alapNodes.length > 0) {
-    const startOffsets = new Map(alapNodes.map((node) => [node, node.lateStartOffset]));
-    extent = runPasses(project, network, { startOffsets, projectFinishOffset: extent.finishOffset });
-  }
-  return { ...network, ...extent, percentComplete: rollUpPercentComplete(network.tasks) };
+  return completeSchedule(buildNetwork(project, getGraph(project)));
 }
 
 /** `calculateSchedule`, calculated once for each project object. */
@@ -56,6 +49,7 @@ export const getPlannedSchedule = memoizeByReference((project: Project): Schedul
 );
 
 /** Returns the user's message when a calculated date is outside the supported years, or null. */
-export function findDateRangeViolation({ startDay, finishDay }: Schedule): string | null {
-  return startDay < MIN_DAY || finishDay > MAX_DAY ? 'A plan’s dates must be from 1970 to 2199' : null;
+export function findDateRangeViolation({ tasks }: Schedule): string | null {
+  const isOutOfRange = tasks.some(({ startDay, finishDay }) => startDay < MIN_DAY || finishDay > MAX_DAY);
+  return isOutOfRange ? 'A plan’s dates must be from 1970 to 2199' : null;
 }

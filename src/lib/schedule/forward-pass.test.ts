@@ -58,7 +58,7 @@ describe('links', () => {
       ],
     });
 
-    expect(getScheduledTask(project, 'C').driver.predecessor.task.id).toBe('B');
+    expect(getScheduledTask(project, 'C').driver.dependency.predecessorId).toBe('B');
   });
 });
 

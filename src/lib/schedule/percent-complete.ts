@@ -1,4 +1,5 @@
-import type { ScheduledTask } from './types';
+import { toMinutes } from '../calendar/durations';
+import type { NodeNetwork } from './network';
 
 /** Sums over the leaf descendants of a summary, or over all leaves of the project. */
 interface ProgressTotals {
@@ -19,8 +20,9 @@ function getPercent({ leafCount, percentSum, durationMinutes, durationWeightedPe
   return Math.min(99, Math.round(mean));
 }
 
-/** Sets `percentComplete` on each summary of `nodes`, and returns the project's. */
-export function rollUpPercentComplete(nodes: ScheduledTask[]): number {
+/** Sets `percentComplete` on each summary of `network`, and returns the project's. Inactive tasks do not count. */
+export function rollUpPercentComplete(network: NodeNetwork): number {
+  const nodes = network.tasks;
   if (nodes.every((node) => node.percentComplete === 0)) return 0;
   const projectTotals = createTotals();
   const totalsByIndex = nodes.map((node) => (node.isSummary ? createTotals() : null));
@@ -29,10 +31,14 @@ export function rollUpPercentComplete(nodes: ScheduledTask[]): number {
     const ownTotals = totalsByIndex[index];
     const parentTotals = node.parent === null ? projectTotals : totalsByIndex[node.parent.index]!;
     if (ownTotals === null) {
+      if (!node.isActive) continue;
+      const { task } = node;
+      // An elapsed day weighs as much as a working day, and a spanning task repeats the time of others.
+      const weight = task.spanKind === null ? toMinutes(network, task.durationDays) : 0;
       parentTotals.leafCount += 1;
       parentTotals.percentSum += node.percentComplete;
-      parentTotals.durationMinutes += node.durationMinutes;
-      parentTotals.durationWeightedPercentSum += node.durationMinutes * node.percentComplete;
+      parentTotals.durationMinutes += weight;
+      parentTotals.durationWeightedPercentSum += weight * node.percentComplete;
     } else {
       node.percentComplete = getPercent(ownTotals);
       parentTotals.leafCount += ownTotals.leafCount;

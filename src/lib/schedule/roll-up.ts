@@ -1,5 +1,22 @@
 import { toEpochDay } from '../calendar/epoch-day';
+import { toStartInstant } from '../calendar/instant';
+import { applyLinkBounds } from './lower-bounds';
+import type { NodeNetwork, TaskNode } from './network';
+import { setFinishDate, setStartDate } from './node-dates';
 import type { ScheduledTask } from './types';
+
+/** Sets the bound that a summary passes to its descendants. A pinned summary passes on its own start. */
+export function setSummaryBound(network: NodeNetwork, summary: TaskNode): void {
+  const { constraintType, constraintDate, pinnedDates } = summary.task;
+  applyLinkBounds(network, summary, 0);
+  if (pinnedDates !== null) {
+    summary.boundOffset = toStartInstant(pinnedDates.start);
+    summary.boundDriver = { kind: 'pinned', owner: summary };
+  } else if (constraintType === 'SNET' && toStartInstant(constraintDate!) >= summary.boundOffset) {
+    summary.boundOffset = toStartInstant(constraintDate!);
+    summary.boundDriver = { kind: 'constraint', owner: summary, constraint: { type: 'SNET', date: constraintDate! } };
+  }
+}
 
 /** Returns false when only an actual date puts `milestone` on its day. */
 function isOnPlannedDay({ task, startDay }: ScheduledTask): boolean {
@@ -7,58 +24,83 @@ function isOnPlannedDay({ task, startDay }: ScheduledTask): boolean {
 }
 
 /**
- * A planned milestone at the start of a day, directly after the summary's last work, is at the instant where that work
- * finishes. The summary then shows the work's finish day, as any finish on a day boundary does.
+ * Returns whether `child` is a planned milestone at the start of a day, with no working time since `work` finished.
+ * The summary then shows the work's finish day, as any finish on a day boundary does.
  */
-function isMilestoneAtEndOfWork(child: ScheduledTask, latestChild: ScheduledTask): boolean {
-  const isPlannedMilestone = child.durationMinutes === 0 && isOnPlannedDay(child);
-  return isPlannedMilestone && latestChild.durationMinutes > 0 && child.finishOffset === latestChild.finishOffset;
+function isMilestoneAtEndOfWork(child: ScheduledTask, work: ScheduledTask): boolean {
+  if (child.durationMinutes !== 0 || !isOnPlannedDay(child)) return false;
+  const { workingTime } = child.timing;
+  const isAtWorkStart = workingTime.getStartInstant(workingTime.toOffset(work.finishInstant)) === child.finishInstant;
+  return isAtWorkStart && child.finishDay > work.finishDay;
 }
 
-/** Sets a summary's early dates from its children. */
-export function rollUpDates(summary: ScheduledTask): void {
-  const { children } = summary;
+function getFinishDayOf(children: readonly TaskNode[], latestChild: TaskNode): number {
+  if (latestChild.durationMinutes > 0) {
+    let { finishDay } = latestChild;
+    for (let index = 0; index < children.length; index++) {
+      const child = children[index];
+      if (child.finishDay > finishDay && !isMilestoneAtEndOfWork(child, latestChild)) finishDay = child.finishDay;
+    }
+    return finishDay;
+  }
+  const workChildren = children.filter(({ durationMinutes }) => durationMinutes > 0);
+  if (workChildren.length === 0) return children.reduce((day, { finishDay }) => Math.max(day, finishDay), -Infinity);
+  const latestWork = workChildren.reduce((latest, child) =>
+    child.finishInstant > latest.finishInstant ? child : latest,
+  );
+  return getFinishDayOf(children, latestWork);
+}
+
+/** Sets a summary's early dates from `children`. */
+export function rollUpDates(summary: TaskNode, children: readonly TaskNode[]): void {
   let earliestChild = children[0];
   let latestChild = children[0];
+  let { startDay } = earliestChild;
   for (let index = 1; index < children.length; index++) {
     const child = children[index];
-    if (child.startOffset < earliestChild.startOffset) earliestChild = child;
-    if (child.finishOffset > latestChild.finishOffset || isMilestoneAtEndOfWork(latestChild, child))
-      latestChild = child;
-  }
-  let { startDay, finishDay } = latestChild;
-  for (let index = 0; index < children.length; index++) {
-    const child = children[index];
+    if (child.startInstant < earliestChild.startInstant) earliestChild = child;
+    if (child.finishInstant > latestChild.finishInstant) latestChild = child;
     if (child.startDay < startDay) startDay = child.startDay;
-    if (child.finishDay > finishDay && !isMilestoneAtEndOfWork(child, latestChild)) finishDay = child.finishDay;
   }
-  summary.startOffset = earliestChild.startOffset;
-  summary.finishOffset = latestChild.finishOffset;
-  summary.durationMinutes = summary.finishOffset - summary.startOffset;
-  summary.startDay = startDay;
-  summary.finishDay = finishDay;
-  summary.driver = { kind: 'child', child: earliestChild };
-  summary.finishDriver = { kind: 'child', child: latestChild };
+  const { pinnedDates } = summary.task;
+  if (pinnedDates === null) {
+    summary.startInstant = summary.startOffset = earliestChild.startInstant;
+    summary.finishInstant = summary.finishOffset = latestChild.finishInstant;
+    summary.startDay = startDay;
+    summary.finishDay = getFinishDayOf(children, latestChild);
+    summary.driver = { kind: 'child', child: earliestChild };
+    summary.finishDriver = { kind: 'child', child: latestChild };
+  } else {
+    setStartDate(summary, pinnedDates.start);
+    setFinishDate(summary, pinnedDates.finish);
+    summary.driver = summary.finishDriver = { kind: 'pinned', owner: summary };
+  }
+  summary.resumeInstant = summary.startInstant;
+  summary.durationMinutes = summary.timing.workingTime.countMinutes(summary.startInstant, summary.finishInstant);
 }
 
-function getLesserFloat(first: number | null, second: number | null): number | null {
-  return first === null || (second !== null && second < first) ? second : first;
+/** Returns the children for which `flags` is true; all of them when it is for none. */
+export function selectChildren({ children }: TaskNode, flags: readonly boolean[]): readonly TaskNode[] {
+  for (let index = 0; index < children.length; index++) {
+    if (flags[children[index].index]) continue;
+    const flaggedChildren = children.filter((child) => flags[child.index]);
+    return flaggedChildren.length > 0 ? flaggedChildren : children;
+  }
+  return children;
 }
 
-/** Sets a summary's late dates and float from its children. */
-export function rollUpFloat(summary: ScheduledTask): void {
+/** Sets a summary's float from its children. */
+export function rollUpFloat(summary: TaskNode): void {
   const { children } = summary;
-  let { lateStartOffset, lateFinishOffset, totalFloatMinutes, freeFloatMinutes } = children[0];
-  for (let index = 1; index < children.length; index++) {
-    const child = children[index];
-    if (child.lateStartOffset < lateStartOffset) lateStartOffset = child.lateStartOffset;
-    if (child.lateFinishOffset > lateFinishOffset) lateFinishOffset = child.lateFinishOffset;
-    totalFloatMinutes = getLesserFloat(totalFloatMinutes, child.totalFloatMinutes);
-    freeFloatMinutes = getLesserFloat(freeFloatMinutes, child.freeFloatMinutes);
+  let totalFloat = Infinity;
+  let freeFloat = Infinity;
+  for (let index = 0; index < children.length; index++) {
+    const { totalFloatMinutes, freeFloatMinutes } = children[index];
+    if (totalFloatMinutes === null) continue;
+    if (totalFloatMinutes < totalFloat) totalFloat = totalFloatMinutes;
+    if (freeFloatMinutes! < freeFloat) freeFloat = freeFloatMinutes!;
   }
-  summary.lateStartOffset = lateStartOffset;
-  summary.lateFinishOffset = lateFinishOffset;
-  summary.totalFloatMinutes = totalFloatMinutes;
-  summary.freeFloatMinutes = freeFloatMinutes;
-  summary.isCritical = totalFloatMinutes !== null && totalFloatMinutes <= 0;
+  summary.totalFloatMinutes = totalFloat === Infinity ? null : totalFloat;
+  summary.freeFloatMinutes = totalFloat === Infinity ? null : freeFloat;
+  summary.isCritical = totalFloat <= 0;
 }

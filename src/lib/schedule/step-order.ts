@@ -1,5 +1,6 @@
 import { LIMITS } from '../model/limits';
-import type { Cycle, Link, ScheduledTask, Step } from './types';
+import { NO_PARENT, type Outline } from '../model/outline';
+import type { Cycle, Link, Step } from './types';
 
 /** Breaking a cycle takes time in proportion to its length, so their number is limited. Only a file can exceed it. */
 export class CycleLimitError extends Error {
@@ -9,57 +10,70 @@ export class CycleLimitError extends Error {
   }
 }
 
+/** By task index. */
+export interface LinkLists {
+  incomingLinks: Link[][];
+  outgoingLinks: Link[][];
+}
+
 /** A step with its state in the depth-first search. */
 interface Vertex extends Step {
   state: 'unvisited' | 'visiting' | 'sorted';
-  /** The prerequisite that the search is working on; those before it are sorted. */
-  prerequisiteIndex: number;
+  /** The prerequisite that the search is working on: a child's task index for a roll-up, and otherwise a link's index. */
+  cursor: number;
   /** The vertex that the search came from. These references form its stack. */
   dependent: Vertex | null;
 }
 
-/** By task index. Both lists hold the same vertex for a task that is not a summary. */
-interface Vertices {
+interface Search extends LinkLists, Pick<Outline, 'parentIndexes' | 'subtreeEndIndexes'> {
+  /** By task index. Both lists hold the same vertex for a task that is not a summary. */
   entries: Vertex[];
   exits: Vertex[];
-}
-
-function createVertex(kind: Step['kind'], node: ScheduledTask): Vertex {
-  return { state: 'unvisited', prerequisiteIndex: 0, dependent: null, kind, node };
 }
 
 /**
  * Advances `vertex` to its first prerequisite that is not sorted, and returns that, or null when none is left.
  * A roll-up waits for the children; any other step waits for its predecessors, then for its parent's bound.
  */
-function advanceToPrerequisite({ entries, exits }: Vertices, vertex: Vertex): Vertex | null {
-  const { children, incomingLinks, parent } = vertex.node;
-  const isRollUp = vertex.kind === 'roll-up';
-  const count = isRollUp ? children.length : incomingLinks.length;
-  for (let index = vertex.prerequisiteIndex; index < count; index++) {
-    const prerequisite = exits[(isRollUp ? children[index] : incomingLinks[index].predecessor).index];
+function advanceToPrerequisite(search: Search, vertex: Vertex): Vertex | null {
+  const { exits } = search;
+  const { taskIndex } = vertex;
+  if (vertex.kind === 'roll-up') {
+    const { subtreeEndIndexes } = search;
+    for (; vertex.cursor < subtreeEndIndexes[taskIndex]; vertex.cursor = subtreeEndIndexes[vertex.cursor]) {
+      if (exits[vertex.cursor].state !== 'sorted') return exits[vertex.cursor];
+    }
+    return null;
+  }
+  const links = search.incomingLinks[taskIndex];
+  const linkCount = links.length;
+  for (let index = vertex.cursor; index < linkCount; index++) {
+    const prerequisite = exits[links[index].predecessorIndex];
     if (prerequisite.state === 'sorted') continue;
-    vertex.prerequisiteIndex = index;
+    vertex.cursor = index;
     return prerequisite;
   }
-  vertex.prerequisiteIndex = count;
-  return isRollUp || parent === null || entries[parent.index].state === 'sorted' ? null : entries[parent.index];
+  vertex.cursor = linkCount;
+  const parentIndex = search.parentIndexes[taskIndex];
+  if (parentIndex === NO_PARENT) return null;
+  const parentBound = search.entries[parentIndex];
+  return parentBound.state === 'sorted' ? null : parentBound;
 }
 
-function getCurrentLink({ kind, node, prerequisiteIndex }: Vertex): Link | undefined {
-  return kind === 'roll-up' ? undefined : node.incomingLinks[prerequisiteIndex];
+function getCurrentLink({ incomingLinks }: Search, { kind, taskIndex, cursor }: Vertex): Link | undefined {
+  return kind === 'roll-up' ? undefined : incomingLinks[taskIndex][cursor];
 }
 
 function isGreaterLink(first: Link, second: Link): boolean {
-  return (first.predecessor.index - second.predecessor.index || first.successor.index - second.successor.index) > 0;
+  return (first.predecessorIndex - second.predecessorIndex || first.successorIndex - second.successorIndex) > 0;
 }
 
 /** Returns the vertex that waits on the greatest link of the loop from `top` down the stack to `loopStart`. */
-function findGreatestLinkVertex(top: Vertex, loopStart: Vertex): Vertex {
+function findGreatestLinkVertex(search: Search, top: Vertex, loopStart: Vertex): Vertex {
   let greatestVertex = top;
   let greatestLink: Link | undefined;
   for (let vertex = top; vertex !== loopStart.dependent; vertex = vertex.dependent!) {
-    const link = getCurrentLink(vertex);
+    const link = getCurrentLink(search, vertex);
     if (link === undefined || (greatestLink !== undefined && !isGreaterLink(link, greatestLink))) continue;
     greatestVertex = vertex;
     greatestLink = link;
@@ -67,66 +81,70 @@ function findGreatestLinkVertex(top: Vertex, loopStart: Vertex): Vertex {
   return greatestVertex;
 }
 
-/** Returns each task of the loop from `top` down the stack to `loopStart` once, beginning with `firstNode`. */
-function listLoopTaskIndexes(top: Vertex, loopStart: Vertex, firstNode: ScheduledTask): number[] {
-  const taskIndexes: number[] = [];
-  // Only a summary has two vertices.
-  const listedSummaries = new Set<ScheduledTask>();
-  for (let vertex = top; vertex !== loopStart.dependent; vertex = vertex.dependent!) {
-    const { node } = vertex;
-    if (node.isSummary) {
-      if (listedSummaries.has(node)) continue;
-      listedSummaries.add(node);
-    }
-    taskIndexes.push(node.index);
-  }
-  const firstPosition = taskIndexes.indexOf(firstNode.index);
+/** Returns each task of the loop from `top` down the stack to `loopStart` once, beginning with `firstIndex`. */
+function listLoopTaskIndexes(top: Vertex, loopStart: Vertex, firstIndex: number): number[] {
+  const indexSet = new Set<number>();
+  for (let vertex = top; vertex !== loopStart.dependent; vertex = vertex.dependent!) indexSet.add(vertex.taskIndex);
+  const taskIndexes = [...indexSet];
+  const firstPosition = taskIndexes.indexOf(firstIndex);
   return taskIndexes.slice(firstPosition).concat(taskIndexes.slice(0, firstPosition));
 }
 
 /** Removes the greatest link of the loop, and unwinds the stack to the vertex that waited on it. */
-function breakCycle(top: Vertex, loopStart: Vertex): { cycle: Cycle; newTop: Vertex } {
-  const newTop = findGreatestLinkVertex(top, loopStart);
+function breakCycle(search: Search, top: Vertex, loopStart: Vertex): { cycle: Cycle; newTop: Vertex } {
+  const newTop = findGreatestLinkVertex(search, top, loopStart);
   for (let vertex = top; vertex !== newTop; vertex = vertex.dependent!) vertex.state = 'unvisited';
 
-  const ignoredLink = getCurrentLink(newTop)!;
-  const { predecessor, successor } = ignoredLink;
-  successor.incomingLinks.splice(successor.incomingLinks.indexOf(ignoredLink), 1);
-  predecessor.outgoingLinks.splice(predecessor.outgoingLinks.indexOf(ignoredLink), 1);
-  return { cycle: { taskIndexes: listLoopTaskIndexes(top, loopStart, successor), ignoredLink }, newTop };
+  const ignoredLink = getCurrentLink(search, newTop)!;
+  const { predecessorIndex, successorIndex } = ignoredLink;
+  for (const links of [search.incomingLinks[successorIndex], search.outgoingLinks[predecessorIndex]]) {
+    links.splice(links.indexOf(ignoredLink), 1);
+  }
+  return { cycle: { taskIndexes: listLoopTaskIndexes(top, loopStart, successorIndex), ignoredLink }, newTop };
 }
 
-/** Sorts the steps of `nodes` into dependency order, and removes one link of each cycle from the nodes' link lists. */
-export function sortSteps(nodes: ScheduledTask[]): { steps: Step[]; cycles: Cycle[] } {
-  const entries = new Array<Vertex>(nodes.length);
-  const exits = new Array<Vertex>(nodes.length);
-  let stepCount = 0;
-  for (let index = 0; index < nodes.length; index++) {
-    const node = nodes[index];
-    entries[index] = createVertex(node.isSummary ? 'bound' : 'task', node);
-    exits[index] = node.isSummary ? createVertex('roll-up', node) : entries[index];
-    stepCount += node.isSummary ? 2 : 1;
+/** Sorts the steps of `outline` into dependency order, and removes one link of each cycle from `linkLists`. */
+export function sortSteps(outline: Outline, linkLists: LinkLists): { steps: Step[]; cycles: Cycle[] } {
+  const { parentIndexes, subtreeEndIndexes } = outline;
+  const taskCount = parentIndexes.length;
+  const entries = new Array<Vertex>(taskCount);
+  const exits = new Array<Vertex>(taskCount);
+  let stepCount = taskCount;
+  for (let taskIndex = 0; taskIndex < taskCount; taskIndex++) {
+    if (subtreeEndIndexes[taskIndex] === taskIndex + 1) {
+      entries[taskIndex] = exits[taskIndex] = {
+        kind: 'task',
+        state: 'unvisited',
+        dependent: null,
+        cursor: 0,
+        taskIndex,
+      };
+    } else {
+      entries[taskIndex] = { kind: 'bound', state: 'unvisited', dependent: null, cursor: 0, taskIndex };
+      exits[taskIndex] = { kind: 'roll-up', state: 'unvisited', dependent: null, cursor: taskIndex + 1, taskIndex };
+      stepCount++;
+    }
   }
-  const vertices = { entries, exits };
+  const search = { ...linkLists, parentIndexes, subtreeEndIndexes, entries, exits };
   const steps = new Array<Step>(stepCount);
   let sortedCount = 0;
   const cycles: Cycle[] = [];
 
   // Every earlier root is sorted, so a vertex that breakCycle unwinds is reached again from a later root.
-  for (let rootIndex = 0; rootIndex < exits.length; rootIndex++) {
+  for (let rootIndex = 0; rootIndex < taskCount; rootIndex++) {
     let top: Vertex | null = exits[rootIndex];
     if (top.state === 'sorted') continue;
     top.state = 'visiting';
     top.dependent = null;
     while (top !== null) {
-      const prerequisite = advanceToPrerequisite(vertices, top);
+      const prerequisite = advanceToPrerequisite(search, top);
       if (prerequisite === null) {
         top.state = 'sorted';
         steps[sortedCount++] = top;
         top = top.dependent;
       } else if (prerequisite.state === 'visiting') {
         if (cycles.length === LIMITS.cycleCount) throw new CycleLimitError();
-        const { cycle, newTop } = breakCycle(top, prerequisite);
+        const { cycle, newTop } = breakCycle(search, top, prerequisite);
         cycles.push(cycle);
         top = newTop;
       } else {

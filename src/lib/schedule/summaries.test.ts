@@ -73,11 +73,11 @@ describe('cycles', () => {
   });
 
   test('the link with the greatest outline indexes is ignored', () => {
-    expect(getSchedule(project).cycles.map(({ ignoredLink }) => ignoredLink.dependency.id)).toEqual(['C-A-FS']);
+    expect(getSchedule(project).graph.cycles.map(({ ignoredLink }) => ignoredLink.dependency.id)).toEqual(['C-A-FS']);
   });
 
   test('a cycle lists its tasks in dependency order', () => {
-    expect(getSchedule(project).cycles[0].taskIndexes).toEqual([0, 1, 2]);
+    expect(getSchedule(project).graph.cycles[0].taskIndexes).toEqual([0, 1, 2]);
   });
 
   test('the other links still hold', () => {
@@ -93,6 +93,6 @@ describe('cycles', () => {
       ],
     });
 
-    expect(getSchedule(nestedProject).cycles).toHaveLength(1);
+    expect(getSchedule(nestedProject).graph.cycles).toHaveLength(1);
   });
 });

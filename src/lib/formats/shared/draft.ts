@@ -1,49 +1,82 @@
-import type { Calendar, ConstraintType, DependencyType, IsoDate, ResourceType } from '../../model/types';
+import type {
+  Calendar,
+  CalendarRules,
+  ConstraintType,
+  CustomField,
+  DatedConstraint,
+  DependencyType,
+  RateUnit,
+  RemainingWork,
+  ResourceType,
+  ScheduleOptions,
+  SpanKind,
+  StoredDate,
+} from '../../model/types';
 import type { TimeSpan } from '../../text/parse-duration';
 import type { TableSummary } from './table/table-fields';
 
-/** A date as a file stores it. */
-export interface DraftDate {
-  date: IsoDate;
-  /**
-   * The working minutes of that day that lie before the stored time: 0 at or before the start of work, the day's
-   * length at or after its end. Omitted when the file has no time of day.
-   */
-  workedMinutes?: number;
-}
+// A date in a draft is `YYYY-MM-DD` or `YYYY-MM-DDTHH:MM`, as the file has it. Normalization turns a finish at 00:00
+// into the end of the day before. An omitted field is one that the file does not state.
 
-export interface DraftBaseline {
-  start: IsoDate;
-  finish: IsoDate;
+export interface DraftBaselineEntry {
+  /** The `key` of one of `ProjectDraft.baselines`. */
+  baselineKey: string;
+  start: StoredDate;
+  finish: StoredDate;
   durationDays?: number;
+  /** For a summary, the total with its descendants. */
   cost?: number;
 }
 
-/** An omitted field is one that the file does not state. */
+export interface DraftBaseline {
+  key: string;
+  name: string;
+  externalId?: string;
+  savedAt?: StoredDate;
+}
+
 export interface DraftTask {
   /** The file's own identifier, which dependencies and assignments refer to. */
   key: string;
   name: string;
   /** 1 for a top-level task. With the order of the tasks, it gives the outline. */
   outlineLevel: number;
+  /** Set only when the file's identifier is stable between its revisions, as a UID is and a row number is not. */
+  externalId?: string;
+  code?: string;
   isMilestone?: boolean;
-  /** Working days. When omitted, it comes from `start` and `finish`. */
+  isStartMilestone?: boolean;
+  /** Days of `ProjectDraft.hoursPerDay`, or of 24 hours with `isElapsed`. When omitted, it comes from the dates. */
   durationDays?: number;
+  isElapsed?: boolean;
+  /** The `id` of one of `ProjectDraft.calendars`. */
+  calendarId?: string;
+  ignoresResourceCalendars?: boolean;
   /** The dates that the sender saw. */
-  start?: DraftDate;
-  finish?: DraftDate;
+  start?: StoredDate;
+  finish?: StoredDate;
+  /** Pins the task to `start` and `finish`. */
+  isPinned?: boolean;
+  isActive?: boolean;
+  spanKind?: SpanKind;
   constraintType?: ConstraintType;
-  constraintDate?: DraftDate;
-  deadline?: DraftDate;
+  constraintDate?: StoredDate;
+  secondConstraint?: DatedConstraint;
+  deadline?: StoredDate;
   levelingDelayDays?: number;
   percentComplete?: number;
-  actualStart?: DraftDate;
-  actualFinish?: DraftDate;
+  actualStart?: StoredDate;
+  actualFinish?: StoredDate;
+  remainingWork?: RemainingWork;
   notes?: string;
   fixedCost?: number;
+  /** The total that the sender saw, with a summary's descendants. What rates do not explain becomes the price. */
+  totalCost?: number;
   /** The part of the task's actual cost that belongs to no assignment. */
   actualFixedCost?: number;
-  baseline?: DraftBaseline;
+  /** By the `id` of one of `ProjectDraft.customFields`. */
+  customValues?: Record<string, string>;
+  baselineEntries?: DraftBaselineEntry[];
 }
 
 export type DraftLag = TimeSpan;
@@ -58,17 +91,26 @@ export interface DraftDependency {
 export interface DraftResource {
   key: string;
   name: string;
+  externalId?: string;
   type?: ResourceType;
   maxUnits?: number;
+  /** Per `rateUnit`, by default an hour. */
   stdRate?: number;
+  rateUnit?: RateUnit;
   costPerUse?: number;
   materialLabel?: string;
+  /** Its `baseId` is the `id` of one of `ProjectDraft.calendars`, or null for the project's. */
+  calendar?: CalendarRules;
+  managesOwnLabor?: boolean;
 }
 
 export interface DraftAssignment {
   taskKey: string;
   resourceKey: string;
+  externalId?: string;
   units?: number;
+  /** Normalization keeps it only when it differs from units × duration. */
+  workHours?: number;
   quantity?: number;
   costAmount?: number;
   actualCost?: number;
@@ -77,9 +119,9 @@ export interface DraftAssignment {
 /** Something that an import skipped or changed, or that an export cannot hold. Its texts are written for users. */
 export interface FileWarning {
   code: string;
-  /** The headline, with the count: "3 tasks had their own calendar". */
+  /** The headline, with the count: "3 resources were paid at several rates". */
   message: string;
-  /** The consequence: "The project calendar applies instead". */
+  /** The consequence: "The standard rate is used throughout". */
   detail: string;
   count: number;
   /** The affected tasks, resources or cells. */
@@ -92,11 +134,22 @@ export interface FileWarning {
  */
 export interface ProjectDraft {
   name?: string;
-  start?: IsoDate;
-  statusDate?: IsoDate;
+  start?: StoredDate;
+  finishBy?: StoredDate;
+  /** With no time, it means the start of that day. `T24:00` is its end. */
+  statusDate?: StoredDate;
   /** An ISO 4217 code. */
   currency?: string;
-  calendar?: Calendar;
+  hoursPerDay?: number;
+  /** Each `id` is the file's own key. Normalization repairs intervals, missing bases and weeks with no work. */
+  calendars?: Calendar[];
+  /** By default, the first of `calendars`. */
+  calendarId?: string;
+  options?: Partial<ScheduleOptions>;
+  /** Each `id` is the file's own key. */
+  customFields?: CustomField[];
+  /** The first that has an entry becomes the active one. */
+  baselines?: DraftBaseline[];
   tasks: DraftTask[];
   dependencies: DraftDependency[];
   resources: DraftResource[];

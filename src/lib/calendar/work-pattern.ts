@@ -1,0 +1,57 @@
+import { WEEKDAYS } from '../model/calendars';
+import type { CalendarException, CalendarRules, TimeInterval } from '../model/types';
+import { getWeekday, toEpochDay, type EpochDay } from './epoch-day';
+
+/** A calendar with its inheritance and date ranges resolved. A non-working day has no intervals. */
+export interface WorkPattern {
+  /** Indexed by weekday; 0 is Sunday. */
+  readonly week: readonly (readonly TimeInterval[])[];
+  /** The days that override `week`. */
+  readonly dates: ReadonlyMap<EpochDay, readonly TimeInterval[]>;
+}
+
+const EMPTY_PATTERN: WorkPattern = { week: WEEKDAYS.map(() => []), dates: new Map() };
+
+export function getDayIntervals({ week, dates }: WorkPattern, day: EpochDay): readonly TimeInterval[] {
+  return dates.get(day) ?? week[getWeekday(day)];
+}
+
+export function hasWorkingWeek({ week }: WorkPattern): boolean {
+  return week.some((intervals) => intervals.length > 0);
+}
+
+function getLengthDays({ start, finish }: CalendarException): number {
+  return toEpochDay(finish) - toEpochDay(start);
+}
+
+/** Applies `rules` over `base`. It returns `base`, or shares its week, when they do not change that. */
+export function applyRules(rules: CalendarRules, base: WorkPattern = EMPTY_PATTERN): WorkPattern {
+  const inheritsWeek = rules.week.every((intervals) => intervals === null);
+  if (inheritsWeek && rules.exceptions.length === 0) return base;
+
+  const dates = new Map(base.dates);
+  const longestFirst = [...rules.exceptions].sort((first, second) => getLengthDays(second) - getLengthDays(first));
+  for (const { start, finish, intervals } of longestFirst) {
+    const finishDay = toEpochDay(finish);
+    for (let day = toEpochDay(start); day <= finishDay; day++) dates.set(day, intervals);
+  }
+  const week = inheritsWeek ? base.week : rules.week.map((intervals, weekday) => intervals ?? base.week[weekday]);
+  return { week, dates };
+}
+
+function intersectIntervals(first: readonly TimeInterval[], second: readonly TimeInterval[]): TimeInterval[] {
+  return first
+    .flatMap((outer) =>
+      second.map((inner) => ({ start: Math.max(outer.start, inner.start), end: Math.min(outer.end, inner.end) })),
+    )
+    .filter(({ start, end }) => start < end);
+}
+
+/** Returns the time at which both patterns work. */
+export function intersectPatterns(first: WorkPattern, second: WorkPattern): WorkPattern {
+  const dates = new Map<EpochDay, TimeInterval[]>();
+  for (const day of [...first.dates.keys(), ...second.dates.keys()]) {
+    dates.set(day, intersectIntervals(getDayIntervals(first, day), getDayIntervals(second, day)));
+  }
+  return { week: first.week.map((intervals, weekday) => intersectIntervals(intervals, second.week[weekday])), dates };
+}

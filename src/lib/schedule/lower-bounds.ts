@@ -1,0 +1,22 @@
+import { PROJECT_START_DRIVER } from './drivers';
+import { getLinkOffset } from './link-bounds';
+import type { NodeNetwork, TaskNode } from './network';
+import { getStartOffset } from './timing';
+
+/** Sets the bound of `node` from the project start, its ancestors and its links, for work lasting `minutes`. */
+export function applyLinkBounds(network: NodeNetwork, node: TaskNode, minutes: number): void {
+  const { parent, timing } = node;
+  let boundOffset = timing.axis.toOffset(parent === null ? network.projectStartInstant : parent.boundOffset);
+  let boundDriver = parent === null ? PROJECT_START_DRIVER : parent.boundDriver;
+  const links = network.graph.drivingLinks[node.index];
+  for (let index = 0; index < links.length; index++) {
+    const link = links[index];
+    const linkOffset = getLinkOffset(network, link, node);
+    const offset = link.isToFinish ? getStartOffset(timing, linkOffset, minutes) : linkOffset;
+    if (offset <= boundOffset) continue;
+    boundOffset = offset;
+    boundDriver = link;
+  }
+  node.boundOffset = boundOffset;
+  node.boundDriver = boundDriver;
+}

@@ -1,0 +1,85 @@
+import { toMinutes } from '../calendar/durations';
+import type { Instant } from '../calendar/instant';
+import type { Dependency, Project, Task } from '../model/types';
+import { completeSchedule } from './calculate-schedule';
+import { runForwardPass, runForwardStep } from './forward-pass';
+import { buildGraph, createLink } from './graph';
+import { buildNetwork, getRemainingMinutes } from './network';
+import { createTimingResolver } from './timing';
+import type { Extent, Link, Network, Schedule, Step } from './types';
+
+/** The fields that leave the graph as it is. */
+type TaskChanges = Partial<Omit<Task, 'id' | 'parentId' | 'isActive' | 'spanKind'>>;
+type LinkChanges = Partial<Pick<Dependency, 'type' | 'lagDays' | 'isElapsed'>>;
+
+/**
+ * A private copy of a project's network, for asking "what if". A change takes effect at the next calculation, and each
+ * calculation overwrites the tasks of `network` and of every schedule that this scenario returned.
+ */
+export interface Scenario {
+  readonly network: Network;
+  updateTask(taskIndex: number, changes: TaskChanges): void;
+  /** `link` must be one of `network.graph.incomingLinks`. */
+  updateLink(link: Link, changes: LinkChanges): void;
+  /**
+   * Sets the work left on a task that has a duration and is unstarted or has stored remaining work. It allocates
+   * nothing, and `toProject` does not see it.
+   */
+  setRemainingMinutes(taskIndex: number, minutes: number): void;
+  calculate(): Schedule;
+  /** Runs the forward pass alone, so ALAP tasks stay early and float is stale. */
+  calculateEarlyDates(): Extent;
+  /** Calculates one of `network.graph.steps`, after all those before it. An ALAP task moves to `alapStartInstant`. */
+  calculateStep(step: Step, alapStartInstant?: Instant): void;
+  /** Returns the project with the changes of `updateTask` and `updateLink`. */
+  toProject(): Project;
+}
+
+export function createScenario(project: Project): Scenario {
+  const network = buildNetwork(project, buildGraph(project));
+  const { tasks, graph } = network;
+  const resolveTiming = createTimingResolver(project);
+  const changedDependencies = new Map<string, Dependency>();
+
+  function updateTask(taskIndex: number, changes: TaskChanges): void {
+    const node = tasks[taskIndex];
+    const task = { ...node.task, ...changes };
+    const durationMinutes = toMinutes(project, task.durationDays, task.isElapsed);
+    const timing = resolveTiming(task, durationMinutes);
+    node.task = task;
+    node.timing = timing;
+    node.durationMinutes = durationMinutes;
+    node.remainingMinutes = getRemainingMinutes(project, task, durationMinutes);
+    node.percentComplete = task.percentComplete;
+  }
+
+  return {
+    network,
+    updateTask,
+    updateLink(link, changes) {
+      const dependency = { ...link.dependency, ...changes };
+      changedDependencies.set(dependency.id, dependency);
+      Object.assign(link, createLink(project, dependency, link.predecessorIndex, link.successorIndex));
+    },
+    setRemainingMinutes(taskIndex, minutes) {
+      tasks[taskIndex].remainingMinutes = minutes;
+    },
+    calculate() {
+      // The last calculation replaced their durations with their spans.
+      for (const taskIndex of graph.spanningIndexes) updateTask(taskIndex, {});
+      return completeSchedule(network);
+    },
+    calculateEarlyDates: () => runForwardPass(network),
+    calculateStep(step, alapStartInstant = -Infinity) {
+      const node = tasks[step.taskIndex];
+      node.alapOffset = node.timing.axis.toOffset(alapStartInstant);
+      runForwardStep(network, step);
+      node.alapOffset = -Infinity;
+    },
+    toProject: () => ({
+      ...project,
+      tasks: tasks.map(({ task }) => task),
+      dependencies: project.dependencies.map((dependency) => changedDependencies.get(dependency.id) ?? dependency),
+    }),
+  };
+}

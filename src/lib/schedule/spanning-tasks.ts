@@ -1,0 +1,75 @@
+import { getFinishDay, type Instant } from '../calendar/instant';
+import { SPAN_DRIVER } from './drivers';
+import { getLinkInstant, subtractLag } from './link-bounds';
+import type { NodeNetwork, TaskNode } from './network';
+import { setFinishInstant, setStartInstant } from './node-dates';
+import { rollUpDates, selectChildren } from './roll-up';
+import type { Extent } from './types';
+
+/** The instants that a spanning task covers: it runs from the earliest start to the latest finish. */
+interface SpanEnds {
+  starts: Instant[];
+  finishes: Instant[];
+}
+
+function listLinkEnds(network: NodeNetwork, node: TaskNode): SpanEnds {
+  const ends: SpanEnds = { starts: [], finishes: [] };
+  for (const link of network.graph.drivingLinks[node.index]) {
+    (link.isToFinish ? ends.finishes : ends.starts).push(getLinkInstant(network, link));
+  }
+  for (const link of node.outgoingLinks) {
+    if (!network.graph.drivingFlags[link.successorIndex]) continue;
+    const { startInstant, finishInstant } = network.tasks[link.successorIndex];
+    const instant = subtractLag(network, link, link.isToFinish ? finishInstant : startInstant);
+    (link.isFromFinish ? ends.finishes : ends.starts).push(instant);
+  }
+  return ends;
+}
+
+function listParentEnds({ graph }: NodeNetwork, { parent }: TaskNode, extent: Extent): SpanEnds {
+  if (parent !== null && !graph.drivingFlags[parent.index]) return { starts: [], finishes: [] };
+  const { startInstant, finishInstant } = parent ?? extent;
+  return { starts: [startInstant], finishes: [finishInstant] };
+}
+
+function setSpanDates(network: NodeNetwork, node: TaskNode, { starts, finishes }: SpanEnds): void {
+  const { workingTime } = node.timing;
+  const plannedMinutes = workingTime.countMinutes(node.startInstant, node.finishInstant);
+  if (node.task.actualStart === null && starts.length > 0) {
+    const start = Math.max(
+      network.cutoffInstant,
+      starts.reduce((first, second) => Math.min(first, second)),
+    );
+    setStartInstant(node, workingTime.getStartInstant(workingTime.toOffset(start)));
+    node.driver = SPAN_DRIVER;
+  }
+  const finishOffset =
+    finishes.length > 0
+      ? workingTime.toOffset(finishes.reduce((first, second) => Math.max(first, second), network.cutoffInstant))
+      : workingTime.toOffset(node.startInstant) + plannedMinutes;
+  const finish = workingTime.getFinishInstant(finishOffset);
+  setFinishInstant(node, finish, getFinishDay(finish));
+  node.finishDriver = SPAN_DRIVER;
+  node.resumeInstant = Math.min(node.finishInstant, Math.max(node.startInstant, network.cutoffInstant));
+  node.durationMinutes = workingTime.countMinutes(node.startInstant, node.finishInstant);
+  node.remainingMinutes = workingTime.countMinutes(node.resumeInstant, node.finishInstant);
+}
+
+/** Gives level-of-effort tasks their dates once all others have theirs, and widens their summaries to match. */
+export function scheduleSpanningTasks(network: NodeNetwork, extent: Extent): void {
+  const { tasks, graph } = network;
+  if (graph.spanningIndexes.length === 0) return;
+  const ancestors = new Set<TaskNode>();
+  for (const index of graph.spanningIndexes) {
+    const node = tasks[index];
+    const { actualFinish, pinnedDates, spanKind } = node.task;
+    if (actualFinish === null && pinnedDates === null) {
+      const ends = spanKind === 'links' ? listLinkEnds(network, node) : listParentEnds(network, node, extent);
+      setSpanDates(network, node, ends);
+    }
+    for (let ancestor = node.parent; ancestor !== null; ancestor = ancestor.parent) ancestors.add(ancestor);
+  }
+  for (const summary of [...ancestors].sort((first, second) => second.index - first.index)) {
+    rollUpDates(summary, selectChildren(summary, graph.activeFlags));
+  }
+}
