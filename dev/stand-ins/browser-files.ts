@@ -5,7 +5,11 @@ import type { FilePicker, PdfPrinter, PickedFile, ShareSheet, ViewCapture } from
 const DOWNLOAD_URL_LIFETIME_MS = 60_000;
 
 function toPickedFile(file: File): PickedFile {
-  return { name: file.name, byteCount: file.size, readBytes: async () => new Uint8Array(await file.arrayBuffer()) };
+  return {
+    name: file.name,
+    readByteCount: async () => file.size,
+    readBytes: async () => new Uint8Array(await file.arrayBuffer()),
+  };
 }
 
 export const browserFilePicker: FilePicker = {

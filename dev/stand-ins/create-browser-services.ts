@@ -35,6 +35,7 @@ export function createBrowserServices(): Services {
   preventSheetContainerScroll();
   return {
     storage: createBrowserStorage(),
+    backup: { kind: 'apple' },
     filePicker: browserFilePicker,
     incomingFiles: { subscribe: () => doNothing },
     shareSheet: browserShareSheet,

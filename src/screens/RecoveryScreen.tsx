@@ -6,6 +6,7 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { FieldError } from '@/components/common/FieldError';
 import { Screen } from '@/components/common/Screen';
 import { ThemeProvider } from '@/components/common/ThemeProvider';
+import { ConfirmProvider } from '@/components/feedback/ConfirmProvider';
 import { getEntryName } from '@/components/project-list/entry-name';
 import { SHARE_FAILURE_MESSAGE, useShareProject } from '@/components/storage/use-share-project';
 import type { Stores } from '@/state/stores';
@@ -18,8 +19,7 @@ function listProjectsToShare({ openProject, projectList }: Stores): { id: string
   return projectList.getState().entries.map((entry) => ({ id: entry.id, name: getEntryName(entry) }));
 }
 
-/** The root error boundary. It replaces the whole layout, so it can use only the services and the stores. */
-export function RecoveryScreen({ retry }: ErrorBoundaryProps): ReactNode {
+function RecoveryActions({ retry }: Pick<ErrorBoundaryProps, 'retry'>): ReactNode {
   const stores = useStores();
   const shareProject = useShareProject();
   // Read in the first render, before the failed screens unmount and close the project.
@@ -36,28 +36,37 @@ export function RecoveryScreen({ retry }: ErrorBoundaryProps): ReactNode {
   }
 
   return (
+    <Screen>
+      <EmptyState
+        icon="bandage-outline"
+        tone="amber"
+        title="Something went wrong"
+        message="This screen could not be shown. Your plans are still on this phone, and you can share a copy."
+      >
+        {/* The navigator lost its state when it unmounted, so a retry starts at Project List. */}
+        <Button label="Back to projects" onPress={retry} />
+        <FieldError message={shareError} />
+        {projects.map(({ id, name }) => (
+          <Button
+            key={id}
+            label={`Share ${name}`}
+            icon="share-outline"
+            variant="secondary"
+            onPress={() => shareCopy(id, name)}
+          />
+        ))}
+      </EmptyState>
+    </Screen>
+  );
+}
+
+/** The root error boundary. It replaces the whole layout, so it mounts the providers that it needs. */
+export function RecoveryScreen({ retry }: ErrorBoundaryProps): ReactNode {
+  return (
     <ThemeProvider>
-      <Screen>
-        <EmptyState
-          icon="bandage-outline"
-          tone="amber"
-          title="Something went wrong"
-          message="This screen could not be shown. Your plans are still on this phone, and you can share a copy."
-        >
-          {/* The navigator lost its state when it unmounted, so a retry starts at Project List. */}
-          <Button label="Back to projects" onPress={retry} />
-          <FieldError message={shareError} />
-          {projects.map(({ id, name }) => (
-            <Button
-              key={id}
-              label={`Share ${name}`}
-              icon="share-outline"
-              variant="secondary"
-              onPress={() => shareCopy(id, name)}
-            />
-          ))}
-        </EmptyState>
-      </Screen>
+      <ConfirmProvider>
+        <RecoveryActions retry={retry} />
+      </ConfirmProvider>
     </ThemeProvider>
   );
 }

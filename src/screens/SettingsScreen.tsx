@@ -9,6 +9,7 @@ import { SectionHeader } from '@/components/common/SectionHeader';
 import { Segments } from '@/components/common/Segments';
 import { CurrencyRow } from '@/components/settings/CurrencyRow';
 import { DefaultWorkingTime } from '@/components/settings/DefaultWorkingTime';
+import { BackupRow } from '@/components/storage/BackupRow';
 import { getSampleDay, listWeekdays } from '@/lib/settings/working-week';
 import { useServices } from '@/services/services-context';
 import { useDisplayFormat, useSettings } from '@/state/hooks';
@@ -70,6 +71,7 @@ export function SettingsScreen(): ReactNode {
 
         <SectionHeader title="About" />
         <ListRow icon="information-circle-outline" title="Version" value={appVersion} />
+        <BackupRow />
         <ListRow icon="lock-closed-outline" title="Privacy" subtitle={PRIVACY_TEXT} />
       </ScreenScrollView>
     </Screen>

@@ -26,10 +26,14 @@ export interface FileStorage {
   remove(name: string): Promise<void>;
 }
 
+/** The backup of the phone that the system makes for its user, as far as it holds this app's documents. */
+export type DeviceBackup =
+  { kind: 'apple' } | { kind: 'google'; quotaBytes: number; readByteCount(): Promise<number> } | { kind: 'none' };
+
 export interface PickedFile {
   name: string;
-  /** Null when the system does not report it. */
-  byteCount: number | null;
+  /** Resolves to null when the system does not report it. An Android mail provider can block the thread to answer. */
+  readByteCount(): Promise<number | null>;
   readBytes(): Promise<Uint8Array>;
 }
 
@@ -141,6 +145,7 @@ export interface ConfirmDialogProps {
 /** Everything that the app takes from the device. An entry point creates it once and hands it to `Root`. */
 export interface Services {
   storage: FileStorage;
+  backup: DeviceBackup;
   filePicker: FilePicker;
   incomingFiles: IncomingFiles;
   shareSheet: ShareSheet;

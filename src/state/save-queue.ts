@@ -27,8 +27,9 @@ export function createSaveQueue<Value>(write: (key: string, value: Value) => Pro
   return createStore<SaveQueueState<Value>>((set, get) => {
     function setFailed(key: string, hasFailed: boolean): void {
       const { failedKeys } = get();
-      if (failedKeys.includes(key) === hasFailed) return;
-      set({ failedKeys: hasFailed ? [...failedKeys, key] : failedKeys.filter((failedKey) => failedKey !== key) });
+      if (!hasFailed && !failedKeys.includes(key)) return;
+      // A repeated failure notifies too, because subscribers show the unsaved value, which may have changed.
+      set({ failedKeys: hasFailed ? [...new Set([...failedKeys, key])] : failedKeys.filter((other) => other !== key) });
     }
 
     async function writeUnsavedValues(): Promise<void> {

@@ -3,7 +3,7 @@ import { TextInput } from 'react-native';
 import { addDays } from '@/lib/calendar/epoch-day';
 import { encodeUtf8 } from '@/lib/formats/shared/text-codec';
 import type { IsoDate } from '@/lib/model/types';
-import type { DeviceLocale, OutgoingFile, PdfPrinter, PickedFile, Services } from '@/services/types';
+import type { DeviceBackup, DeviceLocale, OutgoingFile, PdfPrinter, PickedFile, Services } from '@/services/types';
 
 import { createSequentialIds } from '../builders/build-project';
 import { FakeConfirmDialog, FakeDatePicker } from './fake-dialogs';
@@ -11,7 +11,7 @@ import { createFakeStorage } from './fake-storage';
 
 export function createPickedFile(name: string, content: string | Uint8Array): PickedFile {
   const bytes = typeof content === 'string' ? encodeUtf8(content) : content;
-  return { name, byteCount: bytes.length, readBytes: async () => bytes };
+  return { name, readByteCount: async () => bytes.length, readBytes: async () => bytes };
 }
 
 function createEmitter<Value>() {
@@ -65,6 +65,7 @@ function createDefaultFakes() {
 
   return {
     storage: createFakeStorage(),
+    backup: { kind: 'apple' } as DeviceBackup,
     filePicker,
     incomingFiles: { subscribe: incomingFiles.subscribe, openFile: incomingFiles.emit },
     shareSheet: { sharedFiles, shareFile: async (file: OutgoingFile) => void sharedFiles.push(file) },

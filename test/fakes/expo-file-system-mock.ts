@@ -110,6 +110,10 @@ export class Directory extends Entry {
     return mockDisk.getUris().filter((uri) => uri.startsWith(`${this.uri}/`));
   }
 
+  get exists() {
+    return this.getDescendantUris().length > 0;
+  }
+
   create() {}
 
   list() {

@@ -104,10 +104,10 @@ describe('a Microsoft Project file', () => {
 test.each([
   ['truncated', createPickedFile('clinic.xml', MSPDI.slice(0, 300)), /incomplete|cut/i],
   ['empty', createPickedFile('clinic.xml', ''), /empty/],
-  ['oversized', { ...createPickedFile('clinic.xml', MSPDI), byteCount: 61 * 1024 * 1024 }, /60 MB/],
+  ['oversized', { ...createPickedFile('clinic.xml', MSPDI), readByteCount: async () => 61 * 1024 * 1024 }, /60 MB/],
   [
     'inaccessible',
-    { name: 'clinic.xml', byteCount: 1, readBytes: () => Promise.reject(new Error('EACCES')) },
+    { name: 'clinic.xml', readByteCount: async () => 1, readBytes: () => Promise.reject(new Error('EACCES')) },
     /could not open/,
   ],
 ])('a file that is %s is refused with its cause, and creates no project', async (_state, file, expectedCause) => {

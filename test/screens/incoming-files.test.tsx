@@ -75,3 +75,13 @@ test('a deferred file opens once the changes are discarded', async () => {
 
   expect(app.getPathname()).toBe('/import');
 });
+
+test('the import screen is shown before the size of a received file is read', async () => {
+  const app = await renderProject(project, 'gantt');
+  const readByteCount = jest.fn(otherPlan.readByteCount);
+
+  await act(async () => app.services.incomingFiles.openFile({ ...otherPlan, readByteCount }));
+
+  expect(screen.getByText('Reading Depot.csv')).toBeOnTheScreen();
+  expect(readByteCount).not.toHaveBeenCalled();
+});

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { createFakeServices } from '@test/fakes/create-fake-services';
 import { renderApp } from '@test/support/render-app';
 import { pressControl, selectSegment, typeText } from '@test/support/user-actions';
 
@@ -68,4 +69,24 @@ test('About shows the version', async () => {
   await openSettings();
 
   expect(screen.getByText('1.0.0')).toBeOnTheScreen();
+});
+
+describe('backup', () => {
+  const MEGABYTE = 1024 * 1024;
+  const createGoogleBackup = (byteCount) => ({
+    kind: 'google',
+    quotaBytes: 25 * MEGABYTE,
+    readByteCount: async () => byteCount,
+  });
+
+  test.each([
+    ['an iPhone', { kind: 'apple' }, /included when you back up this device to iCloud/],
+    ['Android at the quota', createGoogleBackup(25 * MEGABYTE), /^Up to 25 MB of plans .* screen lock/],
+    ['Android over the quota', createGoogleBackup(25 * MEGABYTE + 1), /^They take 26 MB, .* none past 25 MB/],
+    ['Android without encrypted backups', { kind: 'none' }, /^Your plans are in no backup/],
+  ])('is described for %s', async (_device, backup, expectedText) => {
+    await openSettings({ services: createFakeServices({ backup }) });
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
 });

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { buildProject } from '@test/builders/build-project';
 import { createFakeServices } from '@test/fakes/create-fake-services';
 import { advanceTime, renderApp, renderProject } from '@test/support/render-app';
@@ -19,6 +19,15 @@ async function renameOnFullDisk() {
   return services;
 }
 
+/** Opens Project List with one saved project, then fills the disk and adds a project for each of `names`. */
+async function failToSave(names) {
+  const app = await renderApp({ projects: [project] });
+  app.services.storage.isDiskFull = true;
+  for (const name of names)
+    await act(() => app.stores.projectList.getState().addProject({ ...project, id: name, name }));
+  return app;
+}
+
 test('Retry saves the change once there is space, and the banner goes', async () => {
   const { storage } = await renameOnFullDisk();
   expect(screen.getByText('Changes are not saved')).toBeOnTheScreen();
@@ -30,6 +39,16 @@ test('Retry saves the change once there is space, and the banner goes', async ()
   expect(screen.queryByText('Changes are not saved')).toBeNull();
 });
 
+test('Retry from the details ends on "Everything is saved"', async () => {
+  const { storage } = await renameOnFullDisk();
+  await pressControl(/^Changes are not saved/);
+
+  storage.isDiskFull = false;
+  await pressControl('Retry');
+
+  expect(screen.getByText('Everything is saved')).toBeOnTheScreen();
+});
+
 test('a failed Retry says so', async () => {
   await renameOnFullDisk();
 
@@ -38,10 +57,11 @@ test('a failed Retry says so', async () => {
   expect(screen.getByText(/^Still not saved/)).toBeOnTheScreen();
 });
 
-test('Share a copy shares the unsaved change', async () => {
+test('a shared copy holds the unsaved change', async () => {
   const { shareSheet } = await renameOnFullDisk();
 
-  await pressControl('Share a copy');
+  await pressControl(/^Changes are not saved/);
+  await pressControl('Share a copy of Depot');
 
   const [{ name, bytes }] = shareSheet.sharedFiles;
   expect([name, parseProject(decodeText(bytes)).name]).toEqual(['Depot.gan', 'Depot']);
@@ -51,7 +71,8 @@ test('a copy that cannot be shared is reported', async () => {
   const { shareSheet } = await renameOnFullDisk();
   jest.spyOn(shareSheet, 'shareFile').mockRejectedValue(new Error('ENOSPC'));
 
-  await pressControl('Share a copy');
+  await pressControl(/^Changes are not saved/);
+  await pressControl('Share a copy of Depot');
 
   expect(screen.getByText(/^The copy could not be shared/)).toBeOnTheScreen();
 });
@@ -63,7 +84,51 @@ test('a failed save of the settings shows the banner', async () => {
   await selectSegment('Appearance', 'Dark');
   await advanceTime(SAVE_DELAY_MS);
 
-  expect(screen.getByText('Settings are not saved')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Changes are not saved: Settings')).toBeOnTheScreen();
+});
+
+test('the banner follows a rename of the unsaved project', async () => {
+  const { stores } = await failToSave(['Depot']);
+
+  await act(() => stores.projectList.getState().addProject({ ...project, id: 'Depot', name: 'Yard' }));
+
+  expect(screen.getByLabelText('Changes are not saved: Yard')).toBeOnTheScreen();
+});
+
+describe('with two unsaved projects', () => {
+  test('the banner names both', async () => {
+    await failToSave(['Depot', 'Shed']);
+
+    expect(screen.getByLabelText('Changes are not saved: Depot and Shed')).toBeOnTheScreen();
+  });
+
+  test('Project List marks both, and not the saved one', async () => {
+    await failToSave(['Depot', 'Shed']);
+
+    const labels = screen.getAllByLabelText(/, Not saved$/).map((card) => card.props.accessibilityLabel);
+
+    expect(labels.map((label) => label.split(',')[0]).sort()).toEqual(['Depot', 'Shed']);
+  });
+
+  test('each can be shared', async () => {
+    const { services } = await failToSave(['Depot', 'Shed']);
+    await pressControl(/^Changes are not saved/);
+
+    await pressControl('Share a copy of Depot');
+    await pressControl('Share a copy of Shed');
+
+    expect(services.shareSheet.sharedFiles.map(({ name }) => name)).toEqual(['Depot.gan', 'Shed.gan']);
+  });
+});
+
+test('Duplicate on a full disk reports the copy as not saved', async () => {
+  await failToSave([]);
+  await pressControl('Actions for Test plan');
+
+  await pressControl('Duplicate');
+
+  expect(screen.getByText('Test plan copy is not saved')).toBeOnTheScreen();
+  expect(screen.queryByText(/^Created/)).toBeNull();
 });
 
 test('a restored project is announced until the user dismisses the notice', async () => {

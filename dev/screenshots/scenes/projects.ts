@@ -57,9 +57,26 @@ test('damaged file and full disk', async ({ page }) => {
   await page.evaluate((key) => localStorage.setItem(key, 'true'), DISK_FULL_KEY);
   await tapButton(page, /^Actions for Example/);
   await tapButton(page, 'Duplicate');
-  await tapButton(page, /^Example café refit copy/);
-  await captureScreen(page, 'save-failure');
+  await captureScreen(page, 'save-failure-duplicate');
 });
+
+for (const tag of ['', ' @wide']) {
+  test(`two unsaved projects${tag}`, async ({ page }) => {
+    await openApp(page, { projects: PROJECTS.slice(0, 2), today: TODAY });
+    await page.evaluate((key) => localStorage.setItem(key, 'true'), DISK_FULL_KEY);
+    for (const { name } of PROJECTS.slice(0, 2)) {
+      await page.getByRole('button', { name: `Actions for ${name}`, exact: true }).tap();
+      await tapButton(page, 'Duplicate');
+    }
+    await tapButton(page, /^Changes are not saved/);
+    await captureScreen(page, 'save-failure-details');
+    await tapButton(page, 'Close');
+    await tapButton(page, /^Example café refit copy/);
+    await captureScreen(page, 'save-failure');
+    await page.getByRole('tab', { name: 'Gantt' }).tap();
+    await captureScreen(page, 'save-failure-gantt');
+  });
+}
 
 test('project restored from its backup', async ({ page }) => {
   await openProject(page, EXAMPLE, 'settings', TODAY);
@@ -98,6 +115,8 @@ test('new project', async ({ page }) => {
 test('settings', async ({ page }) => {
   await openApp(page, { url: '/settings' });
   await captureScreen(page, 'settings');
+  await page.getByText('Privacy').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'settings-about');
   await tapButton(page, /^Currency/);
   await page.getByLabel('Search by name or code').waitFor();
   await captureScreen(page, 'settings-currency');

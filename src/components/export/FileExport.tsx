@@ -39,7 +39,9 @@ export function FileExport(): ReactNode {
       shareLabel={`Share ${format.label} file`}
       isDisabled={isExporting}
       progress={progress}
-      onShare={() => shareExport({ ...format, createBytes: () => runJob(format.writer.write(project)) })}
+      onShare={() =>
+        shareExport({ ...format, isPlanFile: true, createBytes: () => runJob(format.writer.write(project)) })
+      }
       onCancel={cancelJob}
     >
       <ChoiceRow

@@ -6,10 +6,13 @@ import { useProject } from '@/state/project-context';
 import { CANCELLED } from '@/state/run-cancellable-job';
 
 import { useToast } from '../feedback/ToastProvider';
+import { useSharePlanFile } from '../storage/use-share-plan-file';
 
 interface ExportRequest {
   extension: string;
   mimeType: string;
+  /** True for a format that the app also imports. */
+  isPlanFile?: boolean;
   createBytes(): Promise<Uint8Array | typeof CANCELLED>;
 }
 
@@ -17,13 +20,16 @@ interface ExportRequest {
 export function useShareExport(): { isExporting: boolean; shareExport(request: ExportRequest): Promise<void> } {
   const { name } = useProject();
   const { shareSheet } = useServices();
+  const sharePlanFile = useSharePlanFile();
   const showToast = useToast();
   const [isExporting, setIsExporting] = useState(false);
   const isExportingRef = useRef(false);
 
-  async function createAndShare({ extension, mimeType, createBytes }: ExportRequest): Promise<void> {
+  async function createAndShare({ extension, mimeType, isPlanFile, createBytes }: ExportRequest): Promise<void> {
     const bytes = await createBytes();
-    if (bytes !== CANCELLED) await shareSheet.shareFile({ name: getExportFileName(name, extension), mimeType, bytes });
+    if (bytes === CANCELLED) return;
+    const file = { name: getExportFileName(name, extension), mimeType, bytes };
+    await (isPlanFile ? sharePlanFile(file) : shareSheet.shareFile(file));
   }
 
   async function shareExport(request: ExportRequest): Promise<void> {

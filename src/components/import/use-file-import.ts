@@ -10,6 +10,7 @@ import type { PickedFile } from '@/services/types';
 import { CANCELLED } from '@/state/run-cancellable-job';
 import { useStores } from '@/state/stores-context';
 import { useJob } from '@/state/use-job';
+import { yieldToUi } from '@/state/yield-to-ui';
 
 export type ImportAttempt = { readOptions: ReadOptions } & (
   | { kind: 'read'; source: ImportedFile; result: FileImportResult }
@@ -25,7 +26,9 @@ interface FileImport {
 }
 
 async function loadFile(file: PickedFile): Promise<ImportedFile> {
-  checkFileSize(file.byteCount ?? 0);
+  // Reading the size can block the thread, so the screen paints first.
+  await yieldToUi();
+  checkFileSize((await file.readByteCount()) ?? 0);
   const bytes = await file.readBytes().catch(() => {
     throw new UnreadableFileError('The phone could not open it. Save it to this phone, then choose it again.');
   });

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import type { Project } from '@/lib/model/types';
 import type { ProjectEntry } from '@/state/project-list-store';
 import { getReadFailureReason } from '@/state/project-repository';
 import { useStores } from '@/state/stores-context';
@@ -12,21 +13,27 @@ import { getEntryName } from './entry-name';
 import { useExclusiveAction } from './use-exclusive-action';
 
 export function EntryMenu({ entry, onClose }: { entry: ProjectEntry; onClose(): void }): ReactNode {
-  const { projectList } = useStores();
+  const { projectList, projectSaves } = useStores();
   const confirm = useConfirm();
   const showToast = useToast();
   const shareProject = useShareProjectWithToast();
   const runExclusively = useExclusiveAction();
   const name = getEntryName(entry);
 
+  function reportCopy(copy: Project): void {
+    if (projectSaves.getState().failedKeys.includes(copy.id)) {
+      showToast({ message: `${copy.name} is not saved`, detail: 'Free up space, then tap Retry.', isError: true });
+    } else {
+      showToast({ message: `Created ${copy.name}` });
+    }
+  }
+
   function duplicateEntry(): Promise<void> {
     return projectList
       .getState()
       .duplicateProject(entry.id)
-      .then(
-        (copy) => showToast({ message: `Created ${copy.name}` }),
-        (error) =>
-          showToast({ message: 'The project could not be copied', detail: getReadFailureReason(error), isError: true }),
+      .then(reportCopy, (error) =>
+        showToast({ message: 'The project could not be copied', detail: getReadFailureReason(error), isError: true }),
       );
   }
 

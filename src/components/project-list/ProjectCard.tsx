@@ -8,14 +8,18 @@ import type { ProjectEntry } from '@/state/project-list-store';
 import { radii, spacing } from '@/theme';
 
 import { AppText } from '../common/AppText';
+import { Badge } from '../common/Badge';
 import { Icon } from '../common/Icon';
 import { ProgressBar } from '../common/ProgressBar';
 import { createThemedStyles } from '../common/theme-context';
 import { openProjectScreen } from '../navigation/project-routes';
 import { HealthBadge } from '../overview/HealthBadge';
+import { useHasSaveFailed } from '../storage/use-save-failures';
 import { EntryCard } from './EntryCard';
 import { getEntryName } from './entry-name';
 import { PlanThumbnail, THUMBNAIL_SIZE } from './PlanThumbnail';
+
+const UNSAVED_LABEL = 'Not saved';
 
 interface ProjectCardProps {
   entry: ProjectEntry;
@@ -25,6 +29,7 @@ interface ProjectCardProps {
 export function ProjectCard({ entry, onOpenMenu }: ProjectCardProps): ReactNode {
   const styles = useStyles();
   const format = useDisplayFormat();
+  const hasSaveFailed = useHasSaveFailed(entry.id);
   const openMenu = (): void => onOpenMenu(entry.id);
   const cardProps = {
     title: getEntryName(entry),
@@ -52,7 +57,7 @@ export function ProjectCard({ entry, onOpenMenu }: ProjectCardProps): ReactNode 
       {...cardProps}
       caption={describeSummary(entry.summary, format)}
       thumbnail={<PlanThumbnail bars={thumbnailBars} />}
-      accessibilityDetail={`${percentComplete}% complete, ${HEALTH_LABELS[health]}`}
+      accessibilityDetail={`${percentComplete}% complete, ${hasSaveFailed ? UNSAVED_LABEL : HEALTH_LABELS[health]}`}
     >
       <View style={styles.status}>
         <View style={styles.progress}>
@@ -62,7 +67,7 @@ export function ProjectCard({ entry, onOpenMenu }: ProjectCardProps): ReactNode 
           {`${percentComplete}%`}
         </AppText>
         <View style={styles.health}>
-          <HealthBadge level={health} />
+          {hasSaveFailed ? <Badge label={UNSAVED_LABEL} tone="red" icon="warning" /> : <HealthBadge level={health} />}
         </View>
       </View>
     </EntryCard>

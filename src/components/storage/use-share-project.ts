@@ -1,19 +1,19 @@
 import { getExportFileName } from '@/lib/formats/export/file-name';
 import { serializeProject } from '@/lib/formats/gan/gan-document';
 import { encodeUtf8 } from '@/lib/formats/shared/text-codec';
-import { useServices } from '@/services/services-context';
 import { useStores } from '@/state/stores-context';
 
 import { useToast } from '../feedback/ToastProvider';
+import { useSharePlanFile } from './use-share-plan-file';
 
 export const SHARE_FAILURE_MESSAGE = 'The copy could not be shared. Free up some space, then try again.';
 
 /**
  * Returns a function that shares a project's `.gan` with its unsaved changes, or an unreadable project's file as it is.
- * It resolves to whether the share sheet opened.
+ * It resolves to false when the file could not be read or written.
  */
 export function useShareProject(): (projectId: string, name: string) => Promise<boolean> {
-  const { shareSheet } = useServices();
+  const sharePlanFile = useSharePlanFile();
   const { projectList } = useStores();
 
   async function shareProject(projectId: string, name: string): Promise<boolean> {
@@ -23,7 +23,7 @@ export function useShareProject(): (projectId: string, name: string) => Promise<
       () => readRawBytes(projectId),
     );
     if (bytes === null) return false;
-    await shareSheet.shareFile({ name: getExportFileName(name, 'gan'), mimeType: 'application/octet-stream', bytes });
+    await sharePlanFile({ name: getExportFileName(name, 'gan'), mimeType: 'application/octet-stream', bytes });
     return true;
   }
 

@@ -29,3 +29,15 @@ test.each([
 ])('in %s, %s to %s without the year is "%s"', (locale, start, finish, expectedText) => {
   expect(createFormat(locale).formatDayRangeWithoutYear(toEpochDay(start), toEpochDay(finish))).toBe(expectedText);
 });
+
+test.each(['en-GB-u-ca-persian', 'en-GB-u-ca-buddhist', 'en-GB-u-ca-islamic'])('%s shows Gregorian dates', (locale) => {
+  const text = createFormat(locale).formatShortDayRange(toEpochDay('2026-03-10'), toEpochDay('2026-04-02'));
+
+  expect(text).toBe('10 Mar–2 Apr 2026');
+});
+
+test('th-TH, whose default calendar is Buddhist, shows the Gregorian year', () => {
+  expect(createFormat('th-TH').formatShortDayRange(toEpochDay('2026-03-10'), toEpochDay('2026-04-02'))).toContain(
+    '2026',
+  );
+});

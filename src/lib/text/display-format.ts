@@ -41,7 +41,8 @@ function createDayFormatter(locale: string, options: Intl.DateTimeFormatOptions)
   // Constructing and calling an Intl formatter are both slow on Hermes.
   let formatter: Intl.DateTimeFormat | undefined;
   return memoizeByValue((day: EpochDay) => {
-    formatter ??= new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' });
+    // The chart's months are Gregorian, whereas a locale's default calendar can be Persian or Buddhist.
+    formatter ??= new Intl.DateTimeFormat(locale, { ...options, calendar: 'gregory', timeZone: 'UTC' });
     return formatter.format(day * MS_PER_DAY);
   });
 }

@@ -1,5 +1,5 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Modal } from 'react-native';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
+import { Modal, Platform, StyleSheet, TouchableWithoutFeedback } from 'react-native';
 
 import { DeviceConfirmDialog } from './DeviceConfirmDialog';
 
@@ -49,3 +49,33 @@ test('Android back cancels', () => {
 
   expect(onCancel).toHaveBeenCalledTimes(1);
 });
+
+test('a tap on the backdrop cancels', () => {
+  const { onCancel } = renderDialog();
+
+  fireEvent.press(screen.UNSAFE_getByType(TouchableWithoutFeedback));
+  finishAnimations();
+
+  expect(onCancel).toHaveBeenCalledTimes(1);
+});
+
+if (Platform.OS === 'ios') {
+  test.each(['Keep', 'Delete'])('at the largest text, the label %s fits its 46-point button', (label) => {
+    const LINE_HEIGHT_RATIO = 1.2;
+    renderDialog();
+
+    const { style, maxFontSizeMultiplier, numberOfLines } = screen.getByText(label).props;
+    const { fontSize, paddingVertical = 0 } = StyleSheet.flatten(style);
+
+    const textHeight = numberOfLines * fontSize * maxFontSizeMultiplier * LINE_HEIGHT_RATIO;
+    expect(textHeight + 2 * paddingVertical).toBeLessThanOrEqual(46);
+  });
+} else {
+  test('the buttons wrap when large text makes them too wide for one row', () => {
+    renderDialog();
+
+    const wrappingRow = screen.root.find(({ props }) => StyleSheet.flatten(props.style)?.flexWrap === 'wrap');
+
+    expect(within(wrappingRow).getByText('Delete')).toBeOnTheScreen();
+  });
+}

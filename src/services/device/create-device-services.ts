@@ -6,6 +6,7 @@ import type { Services } from '../types';
 import { AndroidDatePicker } from './AndroidDatePicker';
 import { appVersion } from './app-version';
 import { appearance } from './appearance';
+import { getDeviceBackup } from './backup';
 import { clock } from './clock';
 import { DeviceConfirmDialog } from './DeviceConfirmDialog';
 import { createFilePicker } from './file-picker';
@@ -23,6 +24,7 @@ import { viewCapture } from './view-capture';
 export function createDeviceServices(): Services {
   return {
     storage: fileStorage,
+    backup: getDeviceBackup(),
     filePicker: createFilePicker(),
     incomingFiles,
     shareSheet: createShareSheet(),

@@ -1,5 +1,6 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 
 import { AndroidDatePicker } from './AndroidDatePicker';
 import { IosDatePicker } from './IosDatePicker';
@@ -55,6 +56,15 @@ describe('AndroidDatePicker', () => {
 
     expect(props.onDismiss).toHaveBeenCalled();
   });
+
+  test('reports a failure to open as a dismissal', () => {
+    const props = createProps();
+    render(<AndroidDatePicker {...props} />);
+
+    getOptions().onError(new Error('Tried to open a DatePicker dialog while not attached to an Activity'));
+
+    expect(props.onDismiss).toHaveBeenCalled();
+  });
 });
 
 describe('IosDatePicker', () => {
@@ -71,6 +81,23 @@ describe('IosDatePicker', () => {
     fireEvent.press(screen.getByText('Done'));
 
     expect(onSelect.mock.calls).toEqual([['2027-02-09']]);
+  });
+
+  test('Done without a change reports the initial date', () => {
+    const props = createProps();
+    render(<IosDatePicker {...props} />);
+
+    fireEvent.press(screen.getByText('Done'));
+
+    expect(props.onSelect.mock.calls).toEqual([['2027-01-04']]);
+  });
+
+  test('a request to close the modal dismisses', () => {
+    const { onDismiss } = renderAndChange();
+
+    fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+
+    expect(onDismiss).toHaveBeenCalled();
   });
 
   test('Cancel discards a change', () => {

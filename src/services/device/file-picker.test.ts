@@ -30,10 +30,17 @@ test('offers every file type, and asks for no cache copy', async () => {
   expect(getDocumentAsync).toHaveBeenCalledWith({ type: '*/*', copyToCacheDirectory: false });
 });
 
-test('returns the display name, and null for an unreported size', async () => {
-  mockPick(undefined);
+test.each([
+  [1, 1],
+  [0, 0],
+  [undefined, null],
+  [null, null],
+])('returns the display name, and for the size %s the byte count %s', async (size, expectedByteCount) => {
+  mockPick(size);
 
-  expect(await createFilePicker().pickFile()).toMatchObject({ name: 'Plan.xml', byteCount: null });
+  const file = await createFilePicker().pickFile();
+
+  expect([file.name, await file.readByteCount()]).toEqual(['Plan.xml', expectedByteCount]);
 });
 
 test('the bytes can be read twice', async () => {
@@ -54,7 +61,7 @@ test('a read deletes the copy that iOS made, and never the original on Android',
 test('the copy of a file over the limit is deleted unread', async () => {
   mockPick(LIMITS.fileBytes + 1);
 
-  await createFilePicker().pickFile();
+  await (await createFilePicker().pickFile()).readByteCount();
 
   expect(mockDisk.getUris()).toEqual(isIos ? [] : [PICKED_URI]);
 });
@@ -82,4 +89,13 @@ test('the picker opens again after a failure', async () => {
   await expect(picker.pickFile()).rejects.toThrow();
 
   expect(await picker.pickFile()).not.toBeNull();
+});
+
+test('a file that its provider no longer serves rejects on reading', async () => {
+  mockPick(1);
+  const file = await createFilePicker().pickFile();
+
+  mockDisk.reset();
+
+  await expect(file.readBytes()).rejects.toThrow('does not exist');
 });

@@ -10,11 +10,11 @@ export function createFilePicker(): FilePicker {
       if (isOpen) return null;
       isOpen = true;
       try {
-        // .gan, .mpx and .planner have no dependable MIME type. Without a copy, the size is known before any read.
+        // .gan, .xer and others have no dependable MIME type. Without a copy, the size is known before any read.
         const result = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: false });
         if (result.canceled) return null;
         const [{ uri, name, size }] = result.assets;
-        return createExternalFile(uri, name, size ?? null);
+        return createExternalFile(uri, name, () => size ?? null);
       } finally {
         isOpen = false;
       }

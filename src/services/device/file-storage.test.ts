@@ -49,3 +49,43 @@ test('a short write rejects', async () => {
 test('removing a missing file succeeds', async () => {
   await expect(fileStorage.remove('a.gan')).resolves.toBeUndefined();
 });
+
+describe('recovery copies', () => {
+  async function replaceCopy(name) {
+    await fileStorage.write('a.gan', Uint8Array.of(2));
+    await fileStorage.rename('a.gan', name);
+  }
+
+  test.each(['a.gan.bak', 'a.gan.corrupt'])('%s is stored in the recovery directory', async (name) => {
+    await replaceCopy(name);
+
+    expect(mockDisk.getUris()).toEqual([`${DOCUMENT_URI}/recovery/${name}`]);
+  });
+
+  test('are listed by name', async () => {
+    await replaceCopy('a.gan.bak');
+
+    expect(await fileStorage.list()).toMatchObject([{ name: 'a.gan.bak' }]);
+  });
+
+  test('one that release 1.0 stored beside its document is read', async () => {
+    mockDisk.putFile(`${DOCUMENT_URI}/a.gan.bak`, Uint8Array.of(1));
+
+    expect(await fileStorage.read('a.gan.bak')).toEqual(Uint8Array.of(1));
+  });
+
+  test('one that release 1.0 stored is gone after the next save', async () => {
+    mockDisk.putFile(`${DOCUMENT_URI}/a.gan.bak`, Uint8Array.of(1));
+
+    await replaceCopy('a.gan.bak');
+
+    expect(mockDisk.getUris()).toEqual([`${DOCUMENT_URI}/recovery/a.gan.bak`]);
+  });
+});
+
+test('renaming a missing file rejects and keeps the target', async () => {
+  await fileStorage.write('a.gan', Uint8Array.of(1));
+
+  await expect(fileStorage.rename('a.tmp', 'a.gan')).rejects.toThrow('does not exist');
+  expect(await fileStorage.exists('a.gan')).toBe(true);
+});

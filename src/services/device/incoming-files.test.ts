@@ -1,60 +1,114 @@
-import { getInitialURL } from 'expo-linking';
+import { addEventListener, clearInitialURL, getLinkingURL } from 'expo-linking';
 
-import { mockDisk } from '@test/fakes/expo-file-system-mock';
+import { File, mockDisk } from '@test/fakes/expo-file-system-mock';
 
-import { createIncomingFileReceiver } from './incoming-files';
+import { incomingFiles } from './incoming-files';
 
 jest.mock('expo-file-system', () => jest.requireActual('@test/fakes/expo-file-system-mock'));
-jest.mock('expo-linking', () => ({ getInitialURL: jest.fn() }));
+jest.mock('expo-linking', () => ({
+  addEventListener: jest.fn(),
+  clearInitialURL: jest.fn(),
+  getLinkingURL: jest.fn(),
+}));
 
 const FILE_URL = 'file:///documents/Inbox/50%25%20done.gan';
 
-async function subscribeTo(receiver) {
+const recordUrl = (url) => getLinkingURL.mockReturnValue(url);
+const emitUrlEvent = (url) => addEventListener.mock.lastCall[1]({ url });
+
+function subscribeToFiles() {
   const files = [];
-  receiver.subscribe((file) => files.push(file));
-  await getInitialURL();
+  incomingFiles.subscribe((file) => files.push(file));
   return files;
 }
 
 beforeEach(() => {
+  jest.restoreAllMocks();
   mockDisk.reset();
   mockDisk.putFile(FILE_URL, Uint8Array.of(7));
-  getInitialURL.mockResolvedValue(null);
+  recordUrl(null);
+  clearInitialURL.mockImplementation(() => recordUrl(null));
 });
 
-test('the launch file is delivered once when both the router and the system report it', async () => {
-  getInitialURL.mockResolvedValue(FILE_URL);
-  const receiver = createIncomingFileReceiver();
-  receiver.receiveUrl(FILE_URL, true);
+test('a file that arrived before the subscription is delivered', async () => {
+  recordUrl(FILE_URL);
 
-  expect(await subscribeTo(receiver)).toMatchObject([{ name: '50% done.gan', byteCount: 1 }]);
+  const [file] = subscribeToFiles();
+
+  expect([file.name, await file.readByteCount(), await file.readBytes()]).toEqual([
+    '50% done.gan',
+    1,
+    Uint8Array.of(7),
+  ]);
 });
 
-test('a launch file that the router dropped is delivered', async () => {
-  getInitialURL.mockResolvedValue(FILE_URL);
+test('a file is delivered once when its event follows the subscription', () => {
+  recordUrl(FILE_URL);
+  const files = subscribeToFiles();
 
-  const [file] = await subscribeTo(createIncomingFileReceiver());
+  emitUrlEvent(FILE_URL);
 
-  expect(await file.readBytes()).toEqual(Uint8Array.of(7));
+  expect(files).toHaveLength(1);
 });
 
-test('the same file can be opened again while the app runs', async () => {
-  getInitialURL.mockResolvedValue(FILE_URL);
-  const receiver = createIncomingFileReceiver();
-  const files = await subscribeTo(receiver);
+test('the same file can be opened again while the app runs', () => {
+  recordUrl(FILE_URL);
+  const files = subscribeToFiles();
 
-  receiver.receiveUrl(FILE_URL, false);
+  recordUrl(FILE_URL);
+  emitUrlEvent(FILE_URL);
 
   expect(files).toHaveLength(2);
+});
+
+test('a second activity receives its own launch file', () => {
+  recordUrl(FILE_URL);
+  subscribeToFiles();
+
+  recordUrl('content://storage/second.xml');
+
+  expect(subscribeToFiles()).toMatchObject([{ name: 'second.xml' }]);
+});
+
+test('a second activity without a file does not receive the earlier one', () => {
+  recordUrl(FILE_URL);
+  subscribeToFiles();
+
+  expect(subscribeToFiles()).toEqual([]);
+});
+
+test('a link to a screen is left to the router', () => {
+  recordUrl('ganttfold:///settings');
+
+  expect([subscribeToFiles(), getLinkingURL()]).toEqual([[], 'ganttfold:///settings']);
+});
+
+test('delivery does not read the size', () => {
+  const getSize = jest.spyOn(File.prototype, 'size', 'get');
+  recordUrl(FILE_URL);
+
+  subscribeToFiles();
+
+  expect(getSize).not.toHaveBeenCalled();
+});
+
+test('a provider that refuses to give the size reports null', async () => {
+  jest.spyOn(File.prototype, 'size', 'get').mockImplementation(() => {
+    throw new Error('Permission denial');
+  });
+  recordUrl(FILE_URL);
+
+  expect(await subscribeToFiles()[0].readByteCount()).toBeNull();
 });
 
 test.each([
   ['content://mail/attachments/412', 'Shared file'],
   ['content://storage/document/primary%3ADownload%2Fplan.xml', 'plan.xml'],
-  ['content://storage/document/primary%3Aplan.xml', 'plan.xml'],
-])('%s is named "%s" and has no known size', async (url, name) => {
-  const receiver = createIncomingFileReceiver();
-  receiver.receiveUrl(url, false);
+  ['content://storage/document/primary%3Aplan.mpp', 'plan.mpp'],
+])('%s is named "%s" and has no known size', async (url, expectedName) => {
+  recordUrl(url);
 
-  expect(await subscribeTo(receiver)).toMatchObject([{ name, byteCount: null }]);
+  const [file] = subscribeToFiles();
+
+  expect([file.name, await file.readByteCount()]).toEqual([expectedName, null]);
 });

@@ -36,3 +36,33 @@ test('rejects when printing never ends', async () => {
 
   await expect(printing).rejects.toThrow('timed out');
 });
+
+test('prints text at 100% whatever the system font size', async () => {
+  await pdfPrinter.printHtml(DOCUMENT);
+
+  expect(printToFileAsync.mock.lastCall[0].textZoom).toBe(100);
+});
+
+test('a failure to print rejects and cancels the timeout', async () => {
+  printToFileAsync.mockRejectedValue(new Error('An error occured while writing the PDF data'));
+  const timerCount = jest.getTimerCount();
+
+  await expect(pdfPrinter.printHtml(DOCUMENT)).rejects.toThrow('writing the PDF');
+  expect(jest.getTimerCount()).toBe(timerCount);
+});
+
+test('rejects when the printed file is missing', async () => {
+  mockDisk.reset();
+
+  await expect(pdfPrinter.printHtml(DOCUMENT)).rejects.toThrow('does not exist');
+});
+
+test('a file that is printed after the timeout is deleted', async () => {
+  const result = { uri: 'file:///cache/Print/8F21.pdf', numberOfPages: 1 };
+  printToFileAsync.mockReturnValue(new Promise((resolve) => setTimeout(resolve, PRINT_TIMEOUT_MS + 1, result)));
+  pdfPrinter.printHtml(DOCUMENT).catch(() => {});
+
+  await jest.advanceTimersByTimeAsync(PRINT_TIMEOUT_MS + 1);
+
+  expect(mockDisk.getUris()).toEqual([]);
+});

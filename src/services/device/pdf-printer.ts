@@ -19,6 +19,8 @@ export const pdfPrinter: PdfPrinter = {
       height: Math.round(pageHeight),
       margins: { top: 0, right: 0, bottom: 0, left: 0 },
       useMarkupFormatter: false,
+      // Android would otherwise scale the text by the system's font size, past the boxes laid out for it.
+      textZoom: 100,
     }).then(({ uri }) => readAndDeleteFile(uri));
     try {
       return await Promise.race([printing, timeout]);

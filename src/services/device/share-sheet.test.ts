@@ -56,3 +56,25 @@ test.each(['error', 'short-write'])('an incomplete file (%s) is never shared', a
   await expect(createShareSheet().shareFile(FILE)).rejects.toThrow();
   expect(shareAsync).not.toHaveBeenCalled();
 });
+
+test('resolves with no value, as the library does for both a share and a cancel', async () => {
+  shareAsync.mockResolvedValue(undefined);
+
+  await expect(createShareSheet().shareFile(FILE)).resolves.toBeUndefined();
+});
+
+test('a refusal by the system rejects', async () => {
+  shareAsync.mockRejectedValue(new Error('Another share request is being processed now.'));
+
+  await expect(createShareSheet().shareFile(FILE)).rejects.toThrow('Another share request');
+});
+
+test('the sheet opens again after a refusal', async () => {
+  const shareSheet = createShareSheet();
+  shareAsync.mockRejectedValueOnce(new Error('Failed to share the file'));
+  await shareSheet.shareFile(FILE).catch(() => {});
+
+  await shareSheet.shareFile(FILE);
+
+  expect(shareAsync).toHaveBeenCalledTimes(2);
+});

@@ -16,3 +16,15 @@ test.each(['/tmp/shot.png', 'file:///tmp/shot.png'])('reads and deletes the capt
   expect(await viewCapture.capturePng({ current: null })).toEqual(Uint8Array.of(7));
   expect(mockDisk.getUris()).toEqual([]);
 });
+
+test('a failed capture rejects', async () => {
+  captureRef.mockRejectedValue(new Error('Failed to capture view snapshot'));
+
+  await expect(viewCapture.capturePng({ current: null })).rejects.toThrow('Failed to capture');
+});
+
+test('rejects when the captured file is missing', async () => {
+  captureRef.mockResolvedValue('file:///tmp/evicted.png');
+
+  await expect(viewCapture.capturePng({ current: null })).rejects.toThrow('does not exist');
+});

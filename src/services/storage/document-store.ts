@@ -11,6 +11,11 @@ const CORRUPT_SUFFIX = '.corrupt';
 /** The files that can hold a document's content, in order of preference. */
 const VERSION_SUFFIXES = ['', TEMPORARY_SUFFIX, BACKUP_SUFFIX];
 
+/** True for a file that only recovery reads: the previous version of a document, or a damaged one. */
+export function isRecoveryCopy(fileName: string): boolean {
+  return fileName.endsWith(BACKUP_SUFFIX) || fileName.endsWith(CORRUPT_SUFFIX);
+}
+
 /** Throws `UnreadableFileError` when `text` is not a valid document. */
 type Parser<Value> = (text: string) => Value;
 

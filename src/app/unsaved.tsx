@@ -1,0 +1,1 @@
+export { UnsavedChangesScreen as default } from '@/screens/UnsavedChangesScreen';
