@@ -4,6 +4,8 @@ const libProject = {
   displayName: 'lib',
   testEnvironment: 'node',
   testMatch: ['<rootDir>/src/lib/**/*.test.ts', '<rootDir>/src/*.test.ts', '<rootDir>/dev/**/*.test.ts'],
+  // These need exported bundles; `npm run test:release` runs them.
+  testPathIgnorePatterns: ['<rootDir>/dev/release-checks/'],
   transformIgnorePatterns: ['/node_modules/(?!@exodus/bytes/)'],
   moduleNameMapper,
 };
