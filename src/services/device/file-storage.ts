@@ -4,7 +4,7 @@ import { isRecoveryCopy } from '../storage/document-store';
 import type { FileStorage, StoredFile } from '../types';
 
 /** Android's backup rules match directories and not suffixes; plugins/with-encrypted-backup.js excludes this one. */
-export const RECOVERY_DIRECTORY_NAME = 'recovery';
+const RECOVERY_DIRECTORY_NAME = 'recovery';
 
 const getRecoveryDirectory = (): Directory => new Directory(Paths.document, RECOVERY_DIRECTORY_NAME);
 
