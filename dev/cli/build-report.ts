@@ -83,6 +83,7 @@ export function buildReport(
       matchCount: dateReport.matchCount,
       adjustedCount: dateReport.adjustedCount,
       differingTasks: dateReport.differences.map(({ name }) => name),
+      uncertainTasks: dateReport.uncertainTaskNames,
     },
     diagnostics: listDiagnostics(project, today),
     earnedValue: getEarnedValue(project, today)?.project ?? null,

@@ -139,6 +139,23 @@ describe('a table', () => {
     expect((await createProject(app)).tasks[0].name).toBe('Prüfung');
   });
 
+  test('a guessed year is shown and can be changed', async () => {
+    const app = await openPreview(createPickedFile('plan.csv', 'Task,Start,End\nDig,1 Mar,3 Mar'));
+
+    await pressControl(/^Year/);
+    await pressControl('2028');
+    await advanceTime(500);
+
+    expect((await createProject(app)).start).toBe('2028-03-01');
+  });
+
+  test('guessed dates are not reported as matching', async () => {
+    await openPreview(createPickedFile('plan.csv', 'Task,Start,End\nDig,1 Mar,3 Mar'));
+
+    expect(screen.getByText('1 task has dates that were guessed or not read')).toBeOnTheScreen();
+    expect(screen.queryByText(/dates match/)).toBeNull();
+  });
+
   test('the column of names is asked when no header names it', async () => {
     const app = await openPreview(createPickedFile('plan.csv', 'Duration,Thingy,Other\n2,Dig,North\n3,Pour,South'));
 

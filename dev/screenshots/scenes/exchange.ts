@@ -31,6 +31,11 @@ const IMPORTED_FILES = {
     content:
       'Task;Start;End;After;Zone\nPack racking;2027-03-01;2027-03-05;;A\n基础施工;2027-03-15;2027-03-19;1;B\nSign off;soon;;7;B',
   },
+  'import-guesses': {
+    name: 'Kitchen.csv',
+    content:
+      'Task,Start,End,Who,Ordered\nStrip out,15 Mar,19 Mar,"Lee, Ann",1 Mar\nFirst fix,22 Mar,26 Mar,Smith & Sons,8 Mar',
+  },
   'import-date-order': { name: 'plan.csv', content: 'Name,Start,Duration\nDig,03/02/2027,1\nPour,04/02/2027,1' },
   'import-encoding': { name: 'plan.csv', content: Buffer.from('Name;Duration\nPrüfung;2\nÜbergabe;1', 'latin1') },
   'import-name-column': {

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import {
+  LIST_FIELDS,
   TABLE_FIELD_LABELS,
   TABLE_FIELDS,
   type ColumnMapping,
@@ -27,10 +28,11 @@ export function describeSamples({ samples }: TableColumn): string {
   return text.length > MAX_SAMPLE_LENGTH ? `${Array.from(text).slice(0, MAX_SAMPLE_LENGTH).join('')}…` : text;
 }
 
-/** Gives `field` to the column at `columnIndex` and takes it from any other; the rest stay as shown. */
+/** Gives `field` to the column at `columnIndex` and, unless it is a list, takes it from any other; the rest stay as shown. */
 function assignField(columns: readonly TableColumn[], columnIndex: number, field: TableField | null): ColumnMapping {
   const mapping: ColumnMapping = {};
-  for (const column of columns) mapping[column.index] = column.field === field ? null : column.field;
+  const isExclusive = field !== null && !LIST_FIELDS.includes(field);
+  for (const column of columns) mapping[column.index] = isExclusive && column.field === field ? null : column.field;
   return { ...mapping, [columnIndex]: field };
 }
 

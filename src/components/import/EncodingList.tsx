@@ -15,28 +15,28 @@ interface EncodingListProps {
   onSelect(encoding: string): void;
 }
 
-/** The encodings in which the file is valid text, each with task names as it would read them. */
+/** The encodings in which the file is valid text, each with a few values as it reads them. */
 export function EncodingList({ source, readOptions, onSelect }: EncodingListProps): ReactNode {
   const { progress, runJob } = useJob();
   const [samples, setSamples] = useState<EncodingSample[] | null>(null);
 
   useEffect(() => {
-    runJob(listEncodingSamples(source, readOptions)).then(
+    runJob(listEncodingSamples(source.bytes)).then(
       (result) => result !== CANCELLED && setSamples(result),
       () => setSamples([]),
     );
-  }, [source, readOptions, runJob]);
+  }, [source, runJob]);
 
   if (samples === null) return <LoadingState label="Trying each encoding" progress={progress ?? 0} />;
   if (samples.length === 0)
     return <ListRow title="No common encoding fits" subtitle="Save the file as UTF-8 and open it again" />;
-  return samples.map(({ encoding, label, taskNames }) => (
+  return samples.map(({ encoding, label, texts }) => (
     <ListRow
       key={encoding}
       role="radio"
       isChecked={encoding === readOptions.encoding}
       title={label}
-      subtitle={taskNames.join(' · ')}
+      subtitle={texts.join(' · ')}
       onPress={() => onSelect(encoding)}
     />
   ));

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { DateMode } from '@/lib/formats/import/import-types';
 import type { ReadOptions } from '@/lib/formats/shared/project-reader';
+import { GUESS_WARNING_CODES } from '@/lib/formats/shared/table/table-guesses';
 import { getSchedule } from '@/lib/schedule/calculate-schedule';
 import { useDisplayFormat } from '@/state/hooks';
 
@@ -11,6 +12,7 @@ import { ScreenScrollView } from '../common/Screen';
 import { SectionHeader } from '../common/SectionHeader';
 import { DateReportRow } from './DateReportRow';
 import { FileHeading } from './FileHeading';
+import { GuessRows } from './GuessRows';
 import { ProjectFigures } from './ProjectFigures';
 import { ReadOptionRows } from './ReadOptionRows';
 import type { ImportAttempt } from './use-file-import';
@@ -34,6 +36,8 @@ export function ImportPreview(props: ImportPreviewProps): ReactNode {
   const { source, result, readOptions } = attempt;
   const { project, dateReport, warnings } = result.outcomes[dateMode];
   const { formatDay } = useDisplayFormat();
+  const guesses = result.table?.guesses ?? [];
+  const guessCodes: string[] = guesses.map(({ name }) => GUESS_WARNING_CODES[name]);
   return (
     <ScreenScrollView>
       <FileHeading title={project.name} caption={`${source.name} · ${result.formatLabel}`} />
@@ -48,6 +52,7 @@ export function ImportPreview(props: ImportPreviewProps): ReactNode {
       ) : (
         <DateReportRow report={dateReport} />
       )}
+      <GuessRows guesses={guesses} onChange={onReadOptionsChange} />
       {result.doModesDiffer && (
         <>
           <SectionHeader title="Dates" />
@@ -63,7 +68,7 @@ export function ImportPreview(props: ImportPreviewProps): ReactNode {
           ))}
         </>
       )}
-      <WarningList title="Good to know" warnings={warnings} />
+      <WarningList title="Good to know" warnings={warnings.filter(({ code }) => !guessCodes.includes(code))} />
       <ReadOptionRows source={source} result={result} readOptions={readOptions} onChange={onReadOptionsChange} />
     </ScreenScrollView>
   );

@@ -81,6 +81,7 @@ export function useFileImport(file: PickedFile): FileImport {
     attempt,
     isReading: attempt?.readOptions !== readOptions,
     progress: progress ?? 0,
-    changeReadOptions: (changes) => setReadOptions({ ...readOptions, ...changes }),
+    // The other answers describe the columns and cells of one sheet.
+    changeReadOptions: (changes) => setReadOptions('sheetName' in changes ? changes : { ...readOptions, ...changes }),
   };
 }

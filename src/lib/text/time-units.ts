@@ -23,13 +23,18 @@ const findUnit = createTermLookup<TimeUnit>([
     'mo, mos, mon, mons, mth, mths, month, months, monat, monate, monaten, ms, mss, mois, mes, meses, mese, mesi',
   ],
   ['year', 'y, yr, yrs, year, years, jahr, jahre, a, an, ans, année, années, año, años, ano, anos, anno, anni'],
+  ['minute', 'minuut, м, мин, минут, минуты, 分, 分钟, 分鐘'],
+  ['hour', 'u, uur, uren, ч, час, часа, часов, часы, 時間, 小时, 小時, 工时, 个工时, 工時'],
+  ['day', 'dg, dag, dagen, werkdag, werkdagen, д, дн, день, дня, дней, дни, 日, 日間, 天, 工作日, 个工作日, 個工作日'],
+  ['week', 'weken, н, нед, неделя, недели, недель, 週, 週間, 周, 周工时'],
+  ['month', 'mnd, maand, maanden, мес, месяц, месяца, месяцев, か月, ヶ月, 月, 个月, 個月, 月工时'],
   ['percent', '%'],
 ]);
 
 const WORKING_AFFIX = /^(?:working|business)|(?:ouvres?|habil(?:es)?|laborables?|util|uteis|lavorativ[io])$/;
 const ELAPSED_WORD = /^(?:elapsed|calendar|kalender)|(?:ecoule?e?s?|calendaires?|naturales|(?:de)?corridos?)$/;
-// The one-letter marks: `ed` in English, `ft` in German, `tg` in Italian and `je` in French.
-const ELAPSED_MARKS = [ELAPSED_WORD, /^[eft]/, /e$/];
+// The one-letter marks: `ed` in English, `ft` in German, `tg` in Italian, `ад` in Russian and `je` in French.
+const ELAPSED_MARKS = [ELAPSED_WORD, /^[eftа]/, /e$/];
 
 function findUnitInLanguage(term: string, language?: UnitLanguage): TimeUnit | undefined {
   if (language === 'it' && term === 'm') return 'month';

@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 
 import { mapInBatches, scaleProgress, type Job } from '../../jobs/job';
-import type { ProjectReader } from '../shared/project-reader';
+import type { DraftReader } from '../shared/project-reader';
 import { MAX_TITLE_ROW_COUNT, scoreHeader } from '../shared/table/find-table';
 import { unguardFormula } from '../shared/table/formula-guard';
 import { taskHeaderMatcher } from '../shared/table/header-matchers';
@@ -31,7 +31,10 @@ function exceedsCount(text: string, searchText: string, maxCount: number): boole
   return true;
 }
 
-/** Picks the delimiter that gives the best header, and among equals the one that gives most rows the same width. */
+/**
+ * Picks the delimiter that gives the best header, and among equals the one that gives most rows the same width. Papa's
+ * own guess fails under a title row, splits a single column at its commas, and knows no delimiter with a space.
+ */
 function* detectDelimiter(text: string, newline: Newline): Job<string> {
   const sample = text.slice(0, SAMPLE_LENGTH);
   // A space after every delimiter is part of it, and so is one before a quote, which the parser would not accept.
@@ -85,7 +88,7 @@ function* parseRows(fileText: string): Job<Row[]> {
   return rows;
 }
 
-export const readCsv: ProjectReader = function* (bytes, options) {
+export const readCsv: DraftReader = function* (bytes, options) {
   const rows = yield* scaleProgress(parseRows(decodeText(bytes, options.encoding)), 0, 0.2);
   return yield* scaleProgress(readSheets([{ rows, serialEpochDay: SERIAL_EPOCH_DAY }], options), 0.2, 1);
 };

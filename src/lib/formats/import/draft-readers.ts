@@ -4,11 +4,11 @@ import { readGanttProject } from '../ganttproject/read-ganttproject';
 import { readMpx } from '../mpx/read-mpx';
 import { readMspdi } from '../mspdi/read-mspdi';
 import { readPlanner } from '../planner/read-planner';
-import type { ProjectReader } from '../shared/project-reader';
+import type { DraftReader } from '../shared/project-reader';
 import { readXlsx } from '../xlsx/read-xlsx';
 
 /** A native file needs no reader, because it holds a project rather than a draft. */
-export const DRAFT_READERS: Record<Exclude<FormatId, 'gan'>, ProjectReader> = {
+export const DRAFT_READERS: Record<Exclude<FormatId, 'gan'>, DraftReader> = {
   mspdi: readMspdi,
   mpx: readMpx,
   planner: readPlanner,

@@ -1,22 +1,19 @@
-import { scaleProgress, type Job } from '../../jobs/job';
-import type { ProjectReader, ReadOptions } from '../shared/project-reader';
-import { EncodingError } from '../shared/text-codec';
-import { UnreadableFileError } from '../shared/unreadable-file-error';
-import { detectFormat, type ImportedFile } from './detect-format';
-import { DRAFT_READERS } from './draft-readers';
+import type { Job } from '../../jobs/job';
+import { decodeText, EncodingError } from '../shared/text-codec';
 
 export interface EncodingSample {
   /** The value for `ReadOptions.encoding`. */
   encoding: string;
   label: string;
-  /** Up to three task names, those that depend on the encoding first. */
-  taskNames: string[];
+  /** The first few values of the file that depend on the encoding. */
+  texts: string[];
 }
 
 const COMMON_ENCODINGS = [
   { encoding: 'utf-8', label: 'Unicode (UTF-8)' },
   { encoding: 'windows-1252', label: 'Western European (Windows)' },
   { encoding: 'macintosh', label: 'Western European (Mac)' },
+  { encoding: 'cp850', label: 'Western European (DOS)' },
   { encoding: 'windows-1250', label: 'Central European' },
   { encoding: 'windows-1251', label: 'Cyrillic' },
   { encoding: 'windows-1253', label: 'Greek' },
@@ -30,35 +27,29 @@ const COMMON_ENCODINGS = [
 ];
 
 const SAMPLE_COUNT = 3;
+const SAMPLE_TEXT_LENGTH = 4096;
+const MAX_VALUE_LENGTH = 40;
 const NON_ASCII = /[^\x00-\x7f]/;
+// What ends a value in CSV, MPX, XER, XML and JSON.
+const VALUE_SEPARATOR = /[,;|"<>\t\r\n]/;
 
-/** Returns null when `bytes` are not valid in `options.encoding`. */
-function* readSampleNames(readDraft: ProjectReader, bytes: Uint8Array, options: ReadOptions): Job<string[] | null> {
-  try {
-    const names = (yield* readDraft(bytes, options)).tasks.map(({ name }) => name);
-    return [...new Set(names.filter((name) => NON_ASCII.test(name)).concat(names))].slice(0, SAMPLE_COUNT);
-  } catch (error) {
-    if (error instanceof EncodingError) return null;
-    // The import itself reports any other cause once the encoding is chosen.
-    if (error instanceof UnreadableFileError) return [];
-    throw error;
-  }
+function sampleValues(text: string): string[] {
+  const startIndex = Math.max(0, text.search(NON_ASCII) - MAX_VALUE_LENGTH);
+  const values = text.slice(startIndex, startIndex + SAMPLE_TEXT_LENGTH).split(VALUE_SEPARATOR);
+  const samples = values.filter((value) => NON_ASCII.test(value)).map((value) => value.trim());
+  return [...new Set(samples)].slice(0, SAMPLE_COUNT).map((value) => [...value].slice(0, MAX_VALUE_LENGTH).join(''));
 }
 
-/** Lists the common encodings in which `file` is valid text, each with task names as it would read them. */
-export function* listEncodingSamples(file: ImportedFile, options: ReadOptions = {}): Job<EncodingSample[]> {
-  const format = detectFormat(file);
-  if (format === 'gan') return COMMON_ENCODINGS.map((entry) => ({ ...entry, taskNames: [] }));
+/** Lists the common encodings in which `bytes` are valid text, each with a few values as it reads them. */
+export function* listEncodingSamples(bytes: Uint8Array): Job<EncodingSample[]> {
   const samples: EncodingSample[] = [];
   for (const [index, { encoding, label }] of COMMON_ENCODINGS.entries()) {
-    // Names do not depend on the date order, so any order avoids that question.
-    const job = readSampleNames(DRAFT_READERS[format], file.bytes, {
-      ...options,
-      dateOrder: options.dateOrder ?? 'dmy',
-      encoding,
-    });
-    const taskNames = yield* scaleProgress(job, index / COMMON_ENCODINGS.length, (index + 1) / COMMON_ENCODINGS.length);
-    if (taskNames !== null) samples.push({ encoding, label, taskNames });
+    yield index / COMMON_ENCODINGS.length;
+    try {
+      samples.push({ encoding, label, texts: sampleValues(decodeText(bytes, encoding)) });
+    } catch (error) {
+      if (!(error instanceof EncodingError)) throw error;
+    }
   }
   return samples;
 }

@@ -57,11 +57,11 @@ function* buildProjects({ project, storedDates }: NormalizedDraft): Job<{ keep: 
   };
 }
 
-function buildOutcome(normalized: NormalizedDraft, project: Project): ImportOutcome {
+function buildOutcome(draft: ProjectDraft, normalized: NormalizedDraft, project: Project): ImportOutcome {
   const { adjustedIds, warnings } = listAdjustments(normalized.project, project);
   return {
     project,
-    dateReport: buildDateReport(project, normalized.storedDates, adjustedIds),
+    dateReport: buildDateReport(project, normalized.storedDates, adjustedIds, draft.tasks),
     warnings: [...normalized.warnings, ...listScheduleWarnings(project), ...warnings],
   };
 }
@@ -71,7 +71,7 @@ function* buildResult(draft: ProjectDraft, options: ImportOptions): Job<ImportRe
   yield 0.5;
   const projects = yield* scaleProgress(buildProjects(normalized), 0.5, 0.95);
   refuseViolation(findDateRangeViolation(getSchedule(projects.keep)));
-  const keep = buildOutcome(normalized, projects.keep);
+  const keep = buildOutcome(draft, normalized, projects.keep);
   yield 0.95;
 
   const canRecalculate = findDateRangeViolation(getSchedule(projects.recalculate)) === null;
@@ -79,7 +79,7 @@ function* buildResult(draft: ProjectDraft, options: ImportOptions): Job<ImportRe
     listAdjustments(normalized.project, projects.keep).adjustedIds.size > 0 ||
     projects.keep.isStatusDateApplied !== projects.recalculate.isStatusDateApplied;
   const doModesDiffer = canRecalculate && isChanged;
-  const recalculate = doModesDiffer ? buildOutcome(normalized, projects.recalculate) : keep;
+  const recalculate = doModesDiffer ? buildOutcome(draft, normalized, projects.recalculate) : keep;
   return { outcomes: { keep, recalculate }, doModesDiffer, table: draft.table };
 }
 

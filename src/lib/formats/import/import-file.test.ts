@@ -79,9 +79,9 @@ describe('a file that is not in its stated encoding', () => {
   });
 
   test('has sample names for each encoding that can read it', () => {
-    const samples = runJobSync(listEncodingSamples({ name: 'plan.xml', bytes }));
+    const samples = runJobSync(listEncodingSamples(bytes));
 
-    expect(samples).toContainEqual({ encoding: 'windows-1251', label: 'Cyrillic', taskNames: ['План'] });
+    expect(samples).toContainEqual({ encoding: 'windows-1251', label: 'Cyrillic', texts: ['План'] });
     expect(samples.map(({ encoding }) => encoding)).not.toContain('utf-8');
   });
 

@@ -1,7 +1,7 @@
 import { scaleProgress, type Job } from '../../jobs/job';
 import { FORMAT_LABELS, type FormatId } from '../shared/format-labels';
 import { readProject } from '../gan/gan-document';
-import type { ProjectReader } from '../shared/project-reader';
+import type { DraftReader } from '../shared/project-reader';
 import { decodeText } from '../shared/text-codec';
 import { detectFormat, type ImportedFile } from './detect-format';
 import { DRAFT_READERS } from './draft-readers';
@@ -24,14 +24,14 @@ function* importNativeFile(bytes: Uint8Array, { createId, encoding }: ImportOpti
   yield 0.3;
   const storedProject = yield* scaleProgress(readProject(text), 0.3, 1);
   const project = { ...storedProject, id: createId() };
-  const dateReport = { matchCount: project.tasks.length, adjustedCount: 0, differences: [] };
+  const dateReport = { matchCount: project.tasks.length, adjustedCount: 0, differences: [], uncertainTaskNames: [] };
   const outcome = { project, dateReport, warnings: listScheduleWarnings(storedProject) };
   return { outcomes: { keep: outcome, recalculate: outcome }, doModesDiffer: false };
 }
 
 function* importForeignFile(
   { name, bytes }: ImportedFile,
-  readDraft: ProjectReader,
+  readDraft: DraftReader,
   options: ImportOptions,
 ): Job<ImportResult> {
   const draft = yield* scaleProgress(readDraft(bytes, options), 0, READING_SHARE);

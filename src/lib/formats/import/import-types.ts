@@ -27,13 +27,15 @@ export interface DateDifference {
   finishDay: EpochDay;
 }
 
-/** The three groups are disjoint, and cover the tasks for which the file stores a date. */
+/** The groups are disjoint, and cover the tasks for which the file stores a date. */
 export interface DateReport {
   /** Tasks that show the file's dates with no change of their own. */
   matchCount: number;
   /** Tasks that show the file's dates after a change to their duration, constraint or links. */
   adjustedCount: number;
   differences: DateDifference[];
+  /** The tasks whose dates the reader guessed at or could not read. */
+  uncertainTaskNames: string[];
 }
 
 /** What the user gets in one `DateMode`. */

@@ -35,7 +35,7 @@ test('only the first task of a late chain is adjusted', () => {
   });
 
   expect(tasks.B.constraintType).toBe('ASAP');
-  expect(dateReport).toEqual({ matchCount: 1, adjustedCount: 1, differences: [] });
+  expect(dateReport).toEqual({ matchCount: 1, adjustedCount: 1, differences: [], uncertainTaskNames: [] });
 });
 
 test('a start earlier than a link allows reduces that lag', () => {

@@ -1,13 +1,21 @@
 import { createMultibyteEncoder } from '@exodus/bytes/multi-byte.js';
 import { createSinglebyteEncoder } from '@exodus/bytes/single-byte.js';
 
-/** WHATWG labels by the name in an MPX file's first record. The decoder has none for 850 and 437. */
-export const ENCODING_LABELS: Record<string, string | undefined> = {
+/** The labels for `decodeText`, by the name in an MPX file's first record. */
+const ENCODING_LABELS: Record<string, string | undefined> = {
   ANSI: 'windows-1252',
   MAC: 'macintosh',
   RU: 'windows-1251',
   ZH: 'gbk',
+  850: 'cp850',
+  437: 'cp437',
 };
+
+/** A `codePageName` that MPX does not define is taken as a label itself, so an unknown one gives `EncodingError`. */
+export function getEncodingLabel(codePageName: string): string {
+  const name = codePageName.trim().toUpperCase() || 'ANSI';
+  return ENCODING_LABELS[name] ?? name;
+}
 
 export interface CodePage {
   name: string;

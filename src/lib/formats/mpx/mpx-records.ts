@@ -5,7 +5,7 @@ import { findCountViolation } from '../../model/project-limits';
 import { normalizeTerm } from '../../text/term-index';
 import { decodeText, peekText } from '../shared/text-codec';
 import { refuseViolation, UnreadableFileError } from '../shared/unreadable-file-error';
-import { ENCODING_LABELS } from './mpx-code-pages';
+import { getEncodingLabel } from './mpx-code-pages';
 import { LINE_BREAK, PROGRAM_NAME, RECORD } from './mpx-fields';
 
 /** A line of the file. */
@@ -85,7 +85,7 @@ export function* parseMpxDocument(bytes: Uint8Array, encoding?: string): Job<Mpx
   if (firstRecord === null) throw new UnreadableFileError('It does not begin like an MPX file.');
   const [, separator, firstValues] = firstRecord;
   const [programName = '', , codePage = ''] = splitRows(firstValues, separator)[0] ?? [];
-  const text = decodeText(bytes, encoding ?? ENCODING_LABELS[codePage.trim().toUpperCase() || 'ANSI']);
+  const text = decodeText(bytes, encoding ?? getEncodingLabel(codePage));
   yield 0.3;
   const rows = splitRows(text, separator);
   if (isTruncated(rows, programName === PROGRAM_NAME)) {

@@ -32,6 +32,8 @@ export interface DraftTask {
   /** The dates that the sender saw. */
   start?: DraftDate;
   finish?: DraftDate;
+  /** True when the reader guessed at `start` or `finish`, or could not read them. They never count as matching. */
+  areDatesUncertain?: boolean;
   constraintType?: ConstraintType;
   constraintDate?: DraftDate;
   deadline?: DraftDate;

@@ -1,11 +1,13 @@
 import type { Job } from '../../jobs/job';
+import type { Calendar, IsoDate } from '../../model/types';
 import type { ProjectDraft } from './draft';
 import type { ColumnMapping } from './table/table-fields';
+import type { TableGuesses } from './table/table-guesses';
 
 export type DateOrder = 'dmy' | 'mdy';
 
 /** The user's answers on the import screen. */
-export interface ReadOptions {
+export interface ReadOptions extends TableGuesses {
   /** A WHATWG encoding label. */
   encoding?: string;
   dateOrder?: DateOrder;
@@ -14,3 +16,12 @@ export interface ReadOptions {
 
 /** Throws `UnreadableFileError`, or one of its subclasses when an answer in `options` would let it continue. */
 export type ProjectReader = (bytes: Uint8Array, options: ReadOptions) => Job<ProjectDraft>;
+
+/** A table can leave out the year and the calendar, so its reader needs more than the user's answers. */
+export interface DraftReadOptions extends ReadOptions {
+  today: IsoDate;
+  defaultCalendar: Calendar;
+}
+
+/** Any reader, as the import calls it. */
+export type DraftReader = (bytes: Uint8Array, options: DraftReadOptions) => Job<ProjectDraft>;

@@ -1,4 +1,5 @@
 import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding.js';
+import { latin1toString } from '@exodus/bytes/single-byte.js';
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 
 import { UnreadableFileError } from './unreadable-file-error';
@@ -6,16 +7,28 @@ import { UnreadableFileError } from './unreadable-file-error';
 /** The file's text is not in the encoding tried. The user can choose another. */
 export class EncodingError extends UnreadableFileError {
   constructor(label: string) {
-    super(
-      `Its text encoding is the cause: it could not be read as ${label}. Choose the encoding that it was saved in.`,
-    );
+    super(`Its text is not ${label}, or the file is incomplete. Choose the encoding that it was saved in.`);
     this.name = 'EncodingError';
   }
 }
 
+/** The characters of bytes 128 to 255 in the two DOS code pages, which the WHATWG decoder does not have. */
+const DOS_CHARACTERS: Record<string, string | undefined> = {
+  cp437:
+    'ÇüéâäàåçêëèïîìÄÅÉæÆôöòûùÿÖÜ¢£¥₧ƒáíóúñÑªº¿⌐¬½¼¡«»░▒▓│┤╡╢╖╕╣║╗╝╜╛┐' +
+    '└┴┬├─┼╞╟╚╔╩╦╠═╬╧╨╤╥╙╘╒╓╫╪┘┌█▄▌▐▀αßΓπΣσµτΦΘΩδ∞φε∩≡±≥≤⌠⌡÷≈°∙·√ⁿ²■\u00a0',
+  cp850:
+    'ÇüéâäàåçêëèïîìÄÅÉæÆôöòûùÿÖÜø£Ø×ƒáíóúñÑªº¿®¬½¼¡«»░▒▓│┤ÁÂÀ©╣║╗╝¢¥┐' +
+    '└┴┬├─┼ãÃ╚╔╩╦╠═╬¤ðÐÊËÈıÍÎÏ┘┌█▄¦Ì▀ÓßÔÒõÕµþÞÚÛÙýÝ¯´\u00ad±‗¾¶§÷¸°¨·¹³²■\u00a0',
+};
+
 /** Decodes by the byte order mark, else by `label` (the user's choice, else what the format declares), else as UTF-8. */
 export function decodeText(bytes: Uint8Array, label = 'UTF-8'): string {
   const encoding = getBOMEncoding(bytes) ?? label;
+  const dosCharacters = DOS_CHARACTERS[encoding];
+  if (dosCharacters !== undefined) {
+    return latin1toString(bytes).replace(/[\x80-\xff]/g, (byte) => dosCharacters[byte.charCodeAt(0) - 0x80]);
+  }
   try {
     return new TextDecoder(encoding, { fatal: true }).decode(bytes);
   } catch {

@@ -4,9 +4,17 @@ export interface CellFormat {
   /** What a number in the cell means. */
   kind: 'number' | 'date' | 'time' | 'percent';
   indent: number;
+  /** The symbol or code of a currency format. */
+  currencySymbol?: string;
 }
 
 const LITERAL_PARTS = /"[^"]*"|[\\_*].|\[(?!h+\]|m+\])[^\]]*\]|general/gi;
+// "[$£-809]" names a symbol and a locale, and "[$-409]" only a locale.
+const CURRENCY_SYMBOL = /\[\$([^\]-]+)|"\s*([A-Z]{3}|R\$)\s*"|([£¥\u20a0-\u20bf]|(?<!\[)\$)/;
+
+function findCurrencySymbol(formatCode = ''): string | undefined {
+  return CURRENCY_SYMBOL.exec(formatCode)?.slice(1).find(Boolean);
+}
 
 function getBuiltInKind(formatId: number): CellFormat['kind'] {
   const isInRange = (min: number, max: number): boolean => formatId >= min && formatId <= max;
@@ -25,15 +33,17 @@ function getCustomKind(formatCode: string): CellFormat['kind'] {
 
 /** Returns the format of each cell style in `styles.xml`, by style index. */
 export function readCellFormats(styleSheet: XmlElement | undefined): CellFormat[] {
-  const kindsById = new Map(
+  const codesById = new Map(
     getChildren(getChild(styleSheet, 'numFmts'), 'numFmt').map((format) => [
       getNumber(format, '@numFmtId'),
-      getCustomKind(getText(format, '@formatCode') ?? ''),
+      getText(format, '@formatCode') ?? '',
     ]),
   );
   return getChildren(getChild(styleSheet, 'cellXfs'), 'xf').map((style) => {
     const formatId = getNumber(style, '@numFmtId') ?? 0;
     const indent = getNumber(getChild(style, 'alignment'), '@indent') ?? 0;
-    return { kind: kindsById.get(formatId) ?? getBuiltInKind(formatId), indent };
+    const formatCode = codesById.get(formatId);
+    const kind = formatCode === undefined ? getBuiltInKind(formatId) : getCustomKind(formatCode);
+    return { kind, indent, currencySymbol: findCurrencySymbol(formatCode) };
   });
 }

@@ -88,8 +88,8 @@ export function* readWorkbook(bytes: Uint8Array): Job<Sheet[]> {
   let progress = 0.2;
   for (const part of sheetParts) {
     const endProgress = progress + (0.8 * getSize(part)) / totalSize;
-    const rows = yield* scaleProgress(readWorksheet(readPartText(parts, part.path), context), progress, endProgress);
-    sheets.push({ name: part.name, rows, serialEpochDay: context.serialEpochDay });
+    const sheet = yield* scaleProgress(readWorksheet(readPartText(parts, part.path), context), progress, endProgress);
+    sheets.push({ ...sheet, name: part.name });
     progress = endProgress;
   }
   return sheets;

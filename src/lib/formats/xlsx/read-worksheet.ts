@@ -2,7 +2,15 @@ import type { EpochDay } from '../../calendar/epoch-day';
 import { scaleProgress, type Job } from '../../jobs/job';
 import { MINUTES_PER_DAY } from '../shared/clock/clock-calendar';
 import { convertSerialDate } from '../shared/table/cell-parsers';
-import { checkRowCount, isFilled, MAX_COLUMN_COUNT, type Cell, type Row } from '../shared/table/sheet';
+import {
+  checkRowCount,
+  isFilled,
+  MAX_COLUMN_COUNT,
+  type Cell,
+  type MergedCell,
+  type Row,
+  type Sheet,
+} from '../shared/table/sheet';
 import { mapRecords, splitRecords } from '../shared/xml/split-records';
 import { getChild, getChildren, getNumber, getText, type XmlElement } from '../shared/xml/xml-element';
 import { unescapeCellText } from './cell-text';
@@ -18,6 +26,7 @@ export interface WorkbookContext {
 const CELL_CONTENT = /<(?:\w+:)?(?:v|is|f)[\s>]/;
 // A chart that is drawn by colouring cells leaves hundreds of these in each row.
 const EMPTY_CELLS = /<c r="\w+" s="\d+"\/>/g;
+const CELL_RANGE = /^([A-Z]+)(\d+):[A-Z]+(\d+)$/;
 const COLUMN_LETTERS = /^[A-Z]+/;
 
 /** Reads a shared or inline string, which is plain text or a list of formatted runs. */
@@ -68,7 +77,8 @@ function readCell(cell: XmlElement, format: CellFormat | undefined, context: Wor
   return isNumber ? formatNumberCell(Number(text), format, context.serialEpochDay) : unescapeCellText(text);
 }
 
-function readRow(element: XmlElement, defaultNumber: number, context: WorkbookContext): Row {
+/** Also records the first currency format of each column in `currencySymbols`. */
+function readRow(element: XmlElement, defaultNumber: number, context: WorkbookContext, currencySymbols: string[]): Row {
   const row: Row = {
     number: getNumber(element, '@r') ?? defaultNumber,
     cells: [],
@@ -82,13 +92,23 @@ function readRow(element: XmlElement, defaultNumber: number, context: WorkbookCo
     if (cell === undefined) continue;
     row.cells[columnIndex] = cell;
     if (format?.indent) (row.indents ??= [])[columnIndex] = format.indent;
+    if (format?.currencySymbol) currencySymbols[columnIndex] ??= format.currencySymbol;
   }
   return row;
 }
 
-/** Returns the filled rows of a worksheet part. */
-export function* readWorksheet(xml: string, context: WorkbookContext): Job<Row[]> {
-  const { records } = yield* scaleProgress(splitRecords(xml, ['row']), 0, 0.1);
+function readMergedCells(worksheet: XmlElement): MergedCell[] {
+  return getChildren(getChild(worksheet, 'mergeCells'), 'mergeCell').flatMap((element) => {
+    const [, letters, firstRow, lastRow] = CELL_RANGE.exec(getText(element, '@ref') ?? '') ?? [];
+    const columnIndex = getColumnIndex(letters) ?? MAX_COLUMN_COUNT;
+    if (columnIndex >= MAX_COLUMN_COUNT || firstRow === lastRow) return [];
+    return { columnIndex, firstRowNumber: Number(firstRow), lastRowNumber: Number(lastRow) };
+  });
+}
+
+/** Returns the filled rows of a worksheet part, and what its formats say about them. */
+export function* readWorksheet(xml: string, context: WorkbookContext): Job<Sheet> {
+  const { root, records } = yield* scaleProgress(splitRecords(xml, ['row']), 0, 0.1);
   // Formatting a whole column leaves up to a million rows without content.
   const filledIndexes: number[] = [];
   const filledRecords: string[] = [];
@@ -98,6 +118,10 @@ export function* readWorksheet(xml: string, context: WorkbookContext): Job<Row[]
     checkRowCount(filledIndexes.push(index));
     filledRecords.push(records.row[index].replace(EMPTY_CELLS, ''));
   }
-  const rowJob = mapRecords(filledRecords, (element, index) => readRow(element, filledIndexes[index] + 1, context));
-  return (yield* scaleProgress(rowJob, 0.1, 1)).filter(({ cells }) => cells.some(isFilled));
+  const currencySymbols: string[] = [];
+  const rowJob = mapRecords(filledRecords, (element, index) =>
+    readRow(element, filledIndexes[index] + 1, context, currencySymbols),
+  );
+  const rows = (yield* scaleProgress(rowJob, 0.1, 1)).filter(({ cells }) => cells.some(isFilled));
+  return { rows, serialEpochDay: context.serialEpochDay, mergedCells: readMergedCells(root), currencySymbols };
 }

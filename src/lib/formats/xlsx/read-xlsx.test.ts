@@ -256,3 +256,34 @@ test('an intact archive with a mutated part gives a valid project or the typed e
 
   fc.assert(property, { seed: 4, numRuns: 60 });
 });
+
+test('imports the sheet that the user chose', () => {
+  const bytes = buildWorkbook({
+    North: [
+      ['Name', 'Duration'],
+      ['Dig', 1],
+    ],
+    South: [
+      ['Name', 'Duration'],
+      ['Pour', 1],
+    ],
+  });
+
+  expect(importTable(bytes, { sheetName: 'South' }).outline).toEqual(['Pour']);
+});
+
+test('names a sheet of relationships that it cannot read', () => {
+  const bytes = buildWorkbook({
+    Plan: [
+      ['Name', 'Duration'],
+      ['Dig', 1],
+      ['Pour', 1],
+    ],
+    Relationships: [
+      ['First', 'Then'],
+      ['Dig', 'Pour'],
+    ],
+  });
+
+  expect(importTable(bytes).getWarningSubjects('unused-link-sheet')).toEqual(['Relationships']);
+});

@@ -14,6 +14,11 @@ export interface CellStyle extends DurationStyle {
 }
 
 const SERIAL_DATE = /^\d{5}(?:[.,]\d+)?$/;
+// Unicode normalization turns "1½" into "11⁄2", so the numerator is one digit.
+const FRACTION = /^(?:(\d+)(?:\s+|(?=\d⁄)))?(\d)[/⁄](\d)(\D*)$/;
+const DURATION_RANGE = /^\d[\d.,]*\s*(?:[-–~]|to)\s*(\d[\d.,]*\D*)$/;
+// "£1.5k", "2 M€" and "12万"
+const AMOUNT_MULTIPLIER = /(\d)\s?(?:([kK千])|([mM])|万)(?![A-Za-zč])/;
 const PERCENT_SIGN = /^%|%$/;
 // Spreadsheets show an empty or small number as a date around 1900, or in 1904.
 const LAST_PLACEHOLDER_DATE = '1904-12-31';
@@ -32,7 +37,24 @@ export function parseDateCell(cell: Cell, { dateOrder }: CellStyle, serialEpochD
   return parsedDate !== null && parsedDate.date > LAST_PLACEHOLDER_DATE ? parsedDate : null;
 }
 
+/** Rewrites "1/2 day" as "0.5 day". Returns null for a text that starts with no such fraction. */
+function convertFraction(text: string): string | null {
+  const match = FRACTION.exec(text);
+  if (match === null) return null;
+  const [, whole = 0, numerator, denominator, unit] = match;
+  return Number(numerator) < Number(denominator)
+    ? formatDecimal(Number(whole) + Number(numerator) / Number(denominator)) + unit
+    : null;
+}
+
+/** Returns "3 days" for "2-3 days", or null for a text that is no range. */
+export function findRangeMaximum(cell: Cell): string | null {
+  return DURATION_RANGE.exec(String(cell))?.[1] ?? null;
+}
+
 export function parseDurationCell(cell: Cell, style: DurationStyle): TimeSpan | null {
+  const decimalText = convertFraction(String(cell));
+  if (decimalText !== null) return parseDurationCell(decimalText, { ...style, decimalSeparator: '.' });
   const amount = parseNumberCell(cell, style);
   const span =
     amount === null
@@ -47,8 +69,19 @@ export function parseNumberCell(cell: Cell, { decimalSeparator }: DurationStyle)
   return parseNumber(cell, decimalSeparator ?? (cell.includes('.') ? '.' : undefined));
 }
 
-export function parseMoneyCell(cell: Cell, { decimalSeparator, currency = '' }: CellStyle): number | null {
+export function scaleAmount(amount: number | null, factor: number): number | null {
+  return amount && Number((amount * factor).toPrecision(15));
+}
+
+export function parseMoneyCell(cell: Cell, style: CellStyle): number | null {
   if (typeof cell === 'number') return cell;
+  const multiplier = AMOUNT_MULTIPLIER.exec(cell);
+  if (multiplier !== null) {
+    const [, , thousand, million] = multiplier;
+    const factor = thousand ? 1e3 : million ? 1e6 : 1e4;
+    return scaleAmount(parseNumberCell(cell.replace(AMOUNT_MULTIPLIER, '$1'), style), factor);
+  }
+  const { decimalSeparator, currency = '' } = style;
   // In "1,200" and "1.200" the separator groups thousands, unless the currency has three decimals.
   const isCommaDecimal = cell.includes('.') && getMinorDigits(currency) < 3;
   return parseNumber(cell, decimalSeparator ?? (isCommaDecimal ? ',' : '.'));

@@ -1,13 +1,18 @@
 import { isEmptyValue } from '../terms/keywords';
-import { parseDate, type ParsedDate } from '../terms/parse-date';
+import type { DraftReadOptions } from '../project-reader';
+import type { ParsedDate } from '../terms/parse-date';
 import { normalizeCharacters } from '../../../text/term-index';
 import { parseDateCell, type CellStyle } from './cell-parsers';
 import { getCell, getCellText, getColumnLetters, type Cell, type Row, type Table } from './sheet';
+import { GUESS_WARNING_CODES, type TableGuess } from './table-guesses';
 import type { TableWarningCode, TableWarnings } from './table-warnings';
 
 export interface ReadContext {
   style: CellStyle;
   warnings: TableWarnings;
+  options: DraftReadOptions;
+  /** Grows with each doubtful reading. */
+  guesses: TableGuess[];
 }
 
 /** Receives a number, or trimmed text that is not empty. Returns null or undefined for a cell that it cannot read. */
@@ -22,15 +27,15 @@ export interface CellReader<Field extends string> {
 }
 
 const MAX_QUOTED_LENGTH = 40;
-const LEAP_YEAR = 2000;
 
 export function quoteCellText(text: string): string {
   return `“${text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text}”`;
 }
 
-function getDateWarningCode(text: string): TableWarningCode {
-  const withYear = `${text} ${LEAP_YEAR}`;
-  return (parseDate(withYear, 'dmy') ?? parseDate(withYear, 'mdy')) ? 'missing-year' : 'invalid-cell';
+/** Offers `guess` in the preview, and warns about it unless the user chose its value. */
+export function recordGuess({ guesses, warnings, options }: Omit<ReadContext, 'style'>, guess: TableGuess): void {
+  guesses.push(guess);
+  if (options[guess.name] === undefined) warnings.add(GUESS_WARNING_CODES[guess.name], guess.example);
 }
 
 export function createCellReader<Field extends string>(
@@ -47,17 +52,12 @@ export function createCellReader<Field extends string>(
     warnings.add(code, `${rowLabel}, column ${getColumnLetters(columnIndex)}${headerLabel}: ${quoteCellText(text)}`);
   }
 
-  function readCell<Value>(
-    row: Row,
-    field: Field,
-    parseCell: CellParser<Value>,
-    getWarningCode: (text: string) => TableWarningCode,
-  ): Value | undefined {
+  function readValue<Value>(row: Row, field: Field, parseCell: CellParser<Value>): Value | undefined {
     const cell = getCell(table, row, field);
     const text = getCellText(cell);
     if (text === '') return undefined;
     const value = parseCell(typeof cell === 'number' ? cell : normalizeCharacters(text), style) ?? undefined;
-    if (value === undefined && !isEmptyValue(text)) reportCell(getWarningCode(text), row, field, text);
+    if (value === undefined && !isEmptyValue(text)) reportCell('invalid-cell', row, field, text);
     return value;
   }
 
@@ -67,10 +67,9 @@ export function createCellReader<Field extends string>(
   }
 
   return {
-    readValue: (row, field, parseCell) => readCell(row, field, parseCell, () => 'invalid-cell'),
+    readValue,
     // A formula that refers to an empty cell gives 0.
-    readDate: (row, field) =>
-      getCell(table, row, field) === 0 ? undefined : readCell(row, field, parseCachedDate, getDateWarningCode),
+    readDate: (row, field) => (getCell(table, row, field) === 0 ? undefined : readValue(row, field, parseCachedDate)),
     reportCell,
   };
 }

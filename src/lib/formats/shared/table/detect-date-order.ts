@@ -1,27 +1,20 @@
 import { getWeekday, toEpochDay } from '../../../calendar/epoch-day';
 import { mapInBatches, type Job } from '../../../jobs/job';
 import type { IsoDate } from '../../../model/types';
-import { resolveDate, splitDate, type DateFieldOrder } from '../terms/parse-date';
+import { hasYear, resolveDate, resolveDateInYear, splitDate, type DateFieldOrder } from '../terms/parse-date';
+import { splitDateRange } from '../terms/split-date-range';
 import { normalizeCharacters } from '../../../text/term-index';
+import { getYear } from './select-year';
 import { getFieldText, getHeader, type Table } from './sheet';
 import { DateOrderError, type DateOrderExample } from './table-errors';
-import type { TableField } from './table-fields';
+import { DATE_FIELDS, type TableField } from './table-fields';
 
 /** A date's text, and what it means in each order: null where it is no date or falls on another weekday than it names. */
 type Reading = { text: string } & Record<DateFieldOrder, IsoDate | null>;
 
-const DATE_FIELDS: TableField[] = [
-  'start',
-  'finish',
-  'actualStart',
-  'actualFinish',
-  'constraintDate',
-  'deadline',
-  'baselineStart',
-  'baselineFinish',
-];
 const FOUR_DIGITS_FIRST = /^\d{4}/;
-const DOTTED_DATE = /\d\.\s?\d+\.\s?\d/;
+const DOTTED_DATE = /\d\.\s?\d/;
+const NAMED_MONTH_NUMBER = /月/;
 const HEADER_PATTERNS: [DateFieldOrder, RegExp][] = [
   ['ymd', /yy\W?mm\W?dd/i],
   ['dmy', /(?:dd|tt|jj|gg)\W?mm\W?[yja]/i],
@@ -31,9 +24,14 @@ const HEADER_PATTERNS: [DateFieldOrder, RegExp][] = [
 const MIN_MAJORITY_RATIO = 4;
 const MAX_PLAUSIBLE_YEAR_SPAN = 3;
 
-function readInEachOrder(text: string): Reading | null {
+function readInEachOrder(text: string, currentYear: number): Reading | null {
   const fields = splitDate(text);
   if (fields === null || fields.numbers[0].length === 4) return null;
+  if (!hasYear(fields)) {
+    const mdy = resolveDateInYear(fields, 'mdy', currentYear);
+    const dmy = NAMED_MONTH_NUMBER.test(text) ? null : resolveDateInYear(fields, 'dmy', currentYear);
+    return { text, dmy, mdy, ymd: null };
+  }
   function resolveInOrder(order: DateFieldOrder): IsoDate | null {
     const date = resolveDate(fields!, order);
     return date && (fields!.weekday === undefined || fields!.weekday === getWeekday(toEpochDay(date))) ? date : null;
@@ -61,16 +59,22 @@ function isAmbiguous(reading: Reading): reading is Reading & DateOrderExample {
 }
 
 /** Settles the order of all dates in `table` from the evidence in it. Throws `DateOrderError` when there is none. */
-export function* detectDateOrder(table: Table<TableField>): Job<DateFieldOrder> {
+export function* detectDateOrder(table: Table<TableField>, today: IsoDate): Job<DateFieldOrder> {
   const fields = DATE_FIELDS.filter((field) => field in table.columnIndexes);
-  const readingsByText = new Map<string, Reading | null>();
+  const readingsByText = new Map<string, (Reading | null)[]>();
+  const currentYear = getYear(today);
   yield* mapInBatches(table.rows, (row) => {
     for (const field of fields) {
       const text = normalizeCharacters(getFieldText(table, row, field));
-      if (!FOUR_DIGITS_FIRST.test(text) && !readingsByText.has(text)) readingsByText.set(text, readInEachOrder(text));
+      if (FOUR_DIGITS_FIRST.test(text) || readingsByText.has(text)) continue;
+      const dateTexts = splitDateRange(text) ?? [text];
+      readingsByText.set(
+        text,
+        dateTexts.map((dateText) => readInEachOrder(dateText, currentYear)),
+      );
     }
   });
-  const readings = [...readingsByText.values()].filter((reading) => reading !== null);
+  const readings = [...readingsByText.values()].flat().filter((reading) => reading !== null);
   const headerText = fields.map((field) => getHeader(table, field)).join(' ');
   const statedOrder = HEADER_PATTERNS.find(([, pattern]) => pattern.test(headerText))?.[0];
   if (statedOrder === 'ymd' || isYearFirst(readings)) return 'ymd';

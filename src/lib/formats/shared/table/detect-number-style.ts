@@ -8,7 +8,12 @@ const NUMBER_FIELDS: TableField[] = ['duration', 'percentComplete', ...MONEY_FIE
 const SAMPLE_ROW_COUNT = 500;
 // A separator cannot group thousands after a lone zero, or before anything but three digits.
 const DECIMAL_SEPARATOR = /(?:^|[^\d.,])0([.,])\d|\d([.,])(?:\d{1,2}|\d{4,})(?![\d.,])/;
-const CURRENCY_CODE = /\(([A-Z]{3})\)/;
+const CURRENCY_CODE = /\([kMT]? ?([A-Z]{3})\)|\b[kMT]?(EUR|USD|GBP|CHF)\b/;
+const HEADER_FACTORS: [RegExp, number][] = [
+  [/(?:^|[\s($€£])(?:k|T(?=€|EUR))(?:[$€£)]|\s?[A-Z]{3}|$)|\(K\)|K[$€£]|[$€£]K|\D000s?\b|[Tt]housand|Tsd|тыс|千/, 1e3],
+  [/[\s(]M(?:[$€£]|EUR|USD)|[$€£][mM]\b|[Mm]illion|Mio|млн|百万/, 1e6],
+  [/万|萬/, 1e4],
+];
 const CURRENCY_SYMBOL = /[A-Z]{0,2}\$|[£¥\u20a0-\u20bf]/;
 
 function sampleTexts(table: Table<TableField>, fields: TableField[]): string[] {
@@ -27,9 +32,18 @@ export function detectDecimalSeparator(table: Table<TableField>): DecimalSeparat
   return undefined;
 }
 
-/** Returns the ISO 4217 code that a header such as "Cost (EUR)" states, or that a currency symbol implies. */
+/** Returns 1000 for a header such as "Cost (k€)" or "Budget (£000)". */
+export function getMoneyFactor(header: string): number {
+  return HEADER_FACTORS.find(([pattern]) => pattern.test(header))?.[1] ?? 1;
+}
+
+/** Returns the ISO 4217 code that a header such as "Cost (EUR)" states, or that a symbol or a cell format implies. */
 export function detectCurrency(table: Table<TableField>): string | undefined {
   const headerText = [...MONEY_FIELDS, 'resourceRates' as const].map((field) => getHeader(table, field)).join(' ');
   const text = headerText + sampleTexts(table, MONEY_FIELDS).join(' ');
-  return findCurrency(CURRENCY_CODE.exec(headerText)?.[1] ?? CURRENCY_SYMBOL.exec(text)?.[0]);
+  const codeMatch = CURRENCY_CODE.exec(headerText);
+  const formatSymbols = MONEY_FIELDS.map((field) => table.sheet.currencySymbols?.[table.columnIndexes[field] ?? -1]);
+  return findCurrency(
+    codeMatch?.[1] ?? codeMatch?.[2] ?? CURRENCY_SYMBOL.exec(text)?.[0] ?? formatSymbols.find(Boolean),
+  );
 }

@@ -8,7 +8,7 @@ import type { TableField } from './table-fields';
 export const MAX_TITLE_ROW_COUNT = 40;
 const SAMPLE_ROW_COUNT = 20;
 const NUMBER_OR_DATE = /^[\d\s.,:/%-]+$/;
-const LETTER = /[a-z#%]/i;
+const LETTER = /[a-z#%№\u0370-\u1fff\u3040-\ud7ff]/i;
 
 export function getRowTexts({ cells }: Row): string[] {
   return Array.from(cells, getCellText);

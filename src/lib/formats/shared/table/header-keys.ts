@@ -6,7 +6,7 @@ const findConcept = createTermLookup([
   [
     '',
     `task, activity, vorgang, tâche, activité, tarea, actividad, tarefa, atividade, attività, in, en, em, on, by, s,
-     custom, field, working, business, total, nb`,
+     custom, field, working, business, total, nb, timeline`,
   ],
   ['date', 'date, datum, fecha, f, data'],
   [
@@ -40,7 +40,8 @@ const findConcept = createTermLookup([
   ['id', 'id, no, nr, number, #'],
 ] as const);
 
-const WORDS = /[a-z0-9ß°º]+|[%#]/g;
+// The ranges hold the letters of other scripts, without the symbols and emoji between them.
+const WORDS = /[a-z0-9ß°º\u0100-\u1fff\u3040-\ud7ff]+|[%#]/g;
 const STOP_WORDS = new Set('of the de del des du d la las los l da das do dos di della'.split(' '));
 const PLURAL_ENDING = /([a-z])s$/;
 const CONCEPT_WORDS = /[^\s.,:;_/'’()[\]?*%#-]+|[%#]/g;

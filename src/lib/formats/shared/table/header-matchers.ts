@@ -1,11 +1,31 @@
 import { createHeaderMatcher } from './match-headers';
 import { TASK_HEADER_TERMS } from './task-header-terms';
+import { TRANSLATED_HEADER_TERMS } from './translated-header-terms';
 
+export type LinkField = 'predecessor' | 'successor' | 'linkType' | 'lag';
 export type ResourceField = 'id' | 'name' | 'type' | 'maxUnits' | 'rate' | 'costPerUse' | 'materialLabel' | 'contact';
 export type AssignmentField =
   'taskId' | 'taskName' | 'resourceId' | 'resourceName' | 'units' | 'quantity' | 'cost' | 'actualCost';
 
-export const taskHeaderMatcher = createHeaderMatcher(TASK_HEADER_TERMS, { matchesConcepts: true });
+export const taskHeaderMatcher = createHeaderMatcher([...TASK_HEADER_TERMS, ...TRANSLATED_HEADER_TERMS], {
+  matchesConcepts: true,
+});
+
+export const linkHeaderMatcher = createHeaderMatcher<LinkField>([
+  [
+    'predecessor',
+    `Predecessor, Predecessor ID, Predecessor activity ID, Predecessor task, Pred, Depends on, From, From ID, From task,
+    Source, Vorgänger, Prédécesseur, Predecesora, Predecessora, Predecessore`,
+  ],
+  [
+    'successor',
+    `Successor, Successor ID, Successor activity ID, Successor task, Succ, To, To ID, To task, Target, Nachfolger,
+    Successeur, Sucesora, Sucessora, Successore`,
+  ],
+  ['successor', 'Task ID, Activity ID, Task, Activity, Task name, Activity name'],
+  ['linkType', 'Relationship type, Link type, Dependency type, Relationship, Type, Typ, Art, Tipo'],
+  ['lag', 'Lag, Lag time, Zeitabstand, Décalage, Posposición, Latência, Ritardo'],
+]);
 
 export const resourceHeaderMatcher = createHeaderMatcher<ResourceField>([
   ['id', 'ID, Resource ID, Nr, N°, #'],

@@ -90,12 +90,12 @@ test('the user can ignore a column', () => {
 
 test('a table with no name column asks for the mapping, with its columns', () => {
   const columns = [
-    { index: 0, header: 'Taak', samples: ['Graven'], field: null },
-    { index: 1, header: 'Duur', samples: ['2'], field: null },
+    { index: 0, header: 'Tehtävä', samples: ['Kaivuu'], field: null },
+    { index: 1, header: 'Kesto', samples: ['2'], field: null },
   ];
 
-  expect(() => importTable(['Planning', 'Taak;Duur', 'Graven;2'])).toThrow(
-    expect.objectContaining({ constructor: ColumnMappingError, table: { columns } }),
+  expect(() => importTable(['Planning', 'Tehtävä;Kesto', 'Kaivuu;2'])).toThrow(
+    expect.objectContaining({ constructor: ColumnMappingError, table: { columns, guesses: [] } }),
   );
 });
 

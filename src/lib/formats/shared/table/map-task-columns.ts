@@ -1,11 +1,19 @@
 import { isEmptyValue, parseBoolean, parseDependencyType } from '../terms/keywords';
 import { splitDate } from '../terms/parse-date';
+import { createTermLookup } from '../../../text/term-index';
 import { taskHeaderMatcher } from './header-matchers';
 import { getHeaderUnit } from './match-headers';
 import { isSubtaskHeader } from './select-task-rows';
-import { getColumnLetters, isFilled, sampleColumn, type Table } from './sheet';
+import { findColumnField, getCellText, getColumnLetters, isFilled, sampleColumn, type Table } from './sheet';
 import { ColumnMappingError } from './table-errors';
-import { TABLE_FIELDS, type ColumnMapping, type TableColumn, type TableField, type TableSummary } from './table-fields';
+import {
+  LIST_FIELDS,
+  TABLE_FIELDS,
+  type ColumnMapping,
+  type TableColumn,
+  type TableField,
+  type TableSummary,
+} from './table-fields';
 
 type ColumnIndexes = Table<TableField>['columnIndexes'];
 
@@ -22,6 +30,14 @@ const EFFORT_HEADER = /^(?:\w+ )?(?:hours|estimate|effort|stunden|aufwand|heures
 const DURATION_HEADER = /^d(?:ur|au)/i;
 const UNIT_LETTER = /[a-z]/i;
 const ANY_NAME_HEADER = /name|nom/i;
+const COLUMN_NUMBER = /\s*\d+$/;
+
+const findGroupHeader = createTermLookup([
+  [
+    true,
+    'Phase, Stage, Project phase, Group, Bauabschnitt, Étape, Fase, Etapa, Этап, Фаза, フェーズ, 大項目, 阶段, 階段',
+  ],
+]);
 
 function isName(text: string): boolean {
   return WORD.test(text) && !CODE.test(text) && splitDate(text) === null;
@@ -64,6 +80,8 @@ function detectColumns({ headers, rows }: Table<TableField>): ColumnIndexes {
     // A merged header can sit above an empty column, with the names in the next.
     if (field === 'name' && rows.length > 0 && headers[columnIndex + 1] !== '')
       return sampleColumn(sampleRows, columnIndex, 1).length > 0;
+    // TeamGantt writes an empty "Resources" beside the column of people.
+    if (field === 'resources') return sampleColumn(rows, columnIndex, 1).length > 0;
     const isValid = VALUE_TESTS[field];
     if (isValid === undefined) return true;
     const values = getValues(columnIndex);
@@ -103,6 +121,19 @@ function detectColumns({ headers, rows }: Table<TableField>): ColumnIndexes {
   return hasOtherNames ? { ...otherIndexes, id: nameIndex } : columnIndexes;
 }
 
+/** Returns a column such as "Phase" whose values form runs, in a table that shows no outline of its own. */
+function findGroupColumn({ headers, rows }: Table<TableField>, columnIndexes: ColumnIndexes): number | undefined {
+  const mappedIndexes = Object.values(columnIndexes);
+  const index = headers.findIndex((header, index) => findGroupHeader(header) && !mappedIndexes.includes(index));
+  const { name, outlineLevel, parent, wbs } = columnIndexes;
+  if (index < 0 || name === undefined || (outlineLevel ?? parent ?? wbs) !== undefined) return undefined;
+  if (new Set(rows.map(({ indents, groupDepth }) => `${indents?.[name] ?? 0} ${groupDepth ?? 0}`)).size > 1)
+    return undefined;
+  const values = rows.map(({ cells }) => getCellText(cells[index])).filter((text) => text !== '');
+  const runs = values.filter((text, valueIndex) => text !== values[valueIndex - 1]);
+  return runs.length < rows.length && new Set(runs).size === runs.length ? index : undefined;
+}
+
 function resolveOverlaps(columnIndexes: ColumnIndexes): ColumnIndexes {
   const { deadline, successors, ...resolvedIndexes } = columnIndexes;
   const { start, finish, duration, predecessors } = columnIndexes;
@@ -115,29 +146,50 @@ function resolveOverlaps(columnIndexes: ColumnIndexes): ColumnIndexes {
   };
 }
 
-function applyMapping(detectedIndexes: ColumnIndexes, mapping: ColumnMapping): ColumnIndexes {
-  const columnIndexes: ColumnIndexes = {};
+/** Returns the field of each column. A list field also gets the columns that repeat its header, numbered or not. */
+function listColumnFields({ headers }: Table<TableField>, columnIndexes: ColumnIndexes): ColumnMapping {
+  const fieldsByIndex: ColumnMapping = {};
+  for (const field of LIST_FIELDS) {
+    const fieldHeader = headers[columnIndexes[field] ?? -1]?.replace(COLUMN_NUMBER, '');
+    headers.forEach((header, index) => {
+      if (header.replace(COLUMN_NUMBER, '') === fieldHeader) fieldsByIndex[index] = field;
+    });
+  }
   for (const field of TABLE_FIELDS) {
-    const index = detectedIndexes[field];
-    if (index !== undefined && mapping[index] === undefined) columnIndexes[field] = index;
+    const index = columnIndexes[field];
+    if (index !== undefined) fieldsByIndex[index] = field;
   }
-  for (const [index, field] of Object.entries(mapping)) {
-    if (field) columnIndexes[field] = Number(index);
-  }
-  return columnIndexes;
+  return fieldsByIndex;
 }
 
-function summarizeTable({ sheet, headers, rows, columnIndexes }: Table<TableField>): TableSummary {
+function applyMapping(
+  table: Table<TableField>,
+  detectedFields: ColumnMapping,
+  mapping: ColumnMapping,
+): Table<TableField> {
+  const columnIndexes: ColumnIndexes = {};
+  const extraColumnIndexes: Table<TableField>['extraColumnIndexes'] = {};
+  const detectedEntries = Object.entries(detectedFields).filter(([index]) => !(index in mapping));
+  for (const [index, field] of [...detectedEntries, ...Object.entries(mapping)]) {
+    if (field === null) continue;
+    if (field in columnIndexes && LIST_FIELDS.includes(field)) (extraColumnIndexes[field] ??= []).push(Number(index));
+    else columnIndexes[field] = Number(index);
+  }
+  return { ...table, columnIndexes, extraColumnIndexes };
+}
+
+function summarizeTable(table: Table<TableField>): TableSummary {
+  const { sheet, headers, rows } = table;
   const sampleRows = rows.slice(0, SAMPLE_ROW_COUNT);
   const columnCount = Math.max(headers.length, ...sampleRows.map(({ cells }) => cells.length));
   const columns: TableColumn[] = [];
   for (let index = 0; index < columnCount; index++) {
-    const samples = sampleColumn(sampleRows, index, SHOWN_VALUE_COUNT);
-    const field = TABLE_FIELDS.find((candidate) => columnIndexes[candidate] === index) ?? null;
+    const samples = sampleColumn(rows, index, SHOWN_VALUE_COUNT);
+    const field = findColumnField(table, index);
     if (samples.length === 0 && field === null) continue;
     columns.push({ index, header: headers[index] || `Column ${getColumnLetters(index)}`, samples, field });
   }
-  return { sheetName: sheet.name, columns };
+  return { sheetName: sheet.name, columns, guesses: [] };
 }
 
 /** Settles the field of each column, with the user's `mapping` last. Throws `ColumnMappingError` without a name column. */
@@ -145,7 +197,9 @@ export function mapTaskColumns(
   foundTable: Table<TableField>,
   mapping: ColumnMapping = {},
 ): { table: Table<TableField>; summary: TableSummary } {
-  const table = { ...foundTable, columnIndexes: applyMapping(resolveOverlaps(detectColumns(foundTable)), mapping) };
+  const columnIndexes = resolveOverlaps(detectColumns(foundTable));
+  columnIndexes.group ??= findGroupColumn(foundTable, columnIndexes);
+  const table = applyMapping(foundTable, listColumnFields(foundTable, columnIndexes), mapping);
   const summary = summarizeTable(table);
   if (table.columnIndexes.name === undefined) throw new ColumnMappingError(summary);
   return { table, summary };

@@ -20,7 +20,10 @@ const BRACKETED_TEXT = /[([]([^)\]]*)[)\]]?/;
 const LAST_WORD = /[\s_,-]+(?:(?:in|en|em)[\s_]+)?([^\s_,-]+)$/i;
 const ELAPSED_HEADER = /elapsed|[ck]alend|naturales|corridos/i;
 const ITALIAN_HEADER = /durata/i;
+const NUMBERED_LINK_HEADER = /^((?:predecessor|successor|dependency)s?)\s*\d$/i;
 const ALTERNATIVE_SEPARATOR = /[/\n]/;
+const OTHER_SCRIPTS = /[\u0370-\u1fff\u3040-\ud7ff]+/g;
+const LATIN_WORD = /[a-z]{2}/i;
 
 /** Returns the unit that a header states, as in "Duration (hours)", "Durée en semaines" or "Weeks". */
 export function getHeaderUnit(header: string): TimeUnit | undefined {
@@ -37,14 +40,16 @@ export function getHeaderStyle(header: string): Partial<DurationStyle> {
   };
 }
 
-/** Returns `header` itself, then without its remark or unit, then each half of "Name / Title". */
+/** Returns `header` itself, then without its remark or unit, then each half of "Name / Title" or "开始 Start". */
 function listSpellings(header: string): string[] {
   if (namesVariant(BRACKETED_TEXT.exec(header)?.[1] ?? '')) return [header];
-  const bareHeader = header.replace(BRACKETED_TEXT, '').trim();
+  const bareHeader = header.replace(BRACKETED_TEXT, '').trim().replace(NUMBERED_LINK_HEADER, '$1');
   const lastWordMatch = LAST_WORD.exec(bareHeader);
   const hasUnit = lastWordMatch !== null && lastWordMatch[1].length > 1 && parseTimeUnit(lastWordMatch[1]) !== null;
   const headerWithoutUnit = hasUnit ? bareHeader.slice(0, lastWordMatch.index) : bareHeader;
-  return [...new Set([header, bareHeader, headerWithoutUnit, ...bareHeader.split(ALTERNATIVE_SEPARATOR)])];
+  const latinParts = [header.replace(OTHER_SCRIPTS, ' ')].filter((part) => LATIN_WORD.test(part));
+  const halves = [...bareHeader.split(ALTERNATIVE_SEPARATOR), ...latinParts];
+  return [...new Set([header, bareHeader, headerWithoutUnit, ...halves])];
 }
 
 function indexEntries(terms: HeaderTerms<string>, toKey: (header: string) => string): Map<string, number[]> {

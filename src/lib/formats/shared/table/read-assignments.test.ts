@@ -67,3 +67,22 @@ test('the cost of a summary is the total of its tasks, and no loss', () => {
 
   expect([getCosts(project).projectCost, getWarningSubjects('summary-assignment')]).toEqual([3000, undefined]);
 });
+
+test.each([
+  ['their parts occur elsewhere', ['Ann', 'Ann & Bob', 'Bob/Cai', 'Bob and Cai'], ['Ann', 'Bob', 'Cai']],
+  ['they name one firm', ['Smith & Sons', 'R&D', 'Ann'], ['Smith & Sons', 'R&D', 'Ann']],
+])('reads joined names when %s', (_, cells, expected) => {
+  expect(importTable(['Name,Who', ...cells.map((cell) => `A,${cell}`)]).resourceNames).toEqual(expected);
+});
+
+describe('a name that can have its surname first', () => {
+  const LINES = ['Name,Who', 'A,"Lee, Ann"'];
+
+  test('is offered as a guess', () => {
+    expect(importTable(LINES).table?.guesses).toMatchObject([{ name: 'splitsAtCommas', example: 'Lee, Ann' }]);
+  });
+
+  test('stays whole when the user says so', () => {
+    expect(importTable(LINES, { splitsAtCommas: false }).resourceNames).toEqual(['Lee, Ann']);
+  });
+});

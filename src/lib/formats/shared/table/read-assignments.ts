@@ -3,6 +3,7 @@ import type { DraftAssignment, DraftResource } from '../draft';
 import { isEmptyValue } from '../terms/keywords';
 import { parseMoneyCell, parseNumberCell, parseRateCell, parseUnitsCell, type CellStyle } from './cell-parsers';
 import { createCellReader, type ReadContext } from './cell-reader';
+import { detectNameSeparators } from './detect-name-separators';
 import type { AssignmentField } from './header-matchers';
 import { toResourceNameKey, type ResourceRegistry } from './read-resources';
 import { getTaskKey } from './read-tasks';
@@ -93,7 +94,11 @@ export function* readResourceColumns(
 ): Job<DraftAssignment[]> {
   const { style } = context;
   const { reportCell } = createCellReader(table, context);
-  const isCommaSeparated = !rows.some((row) => getFieldText(table, row, 'resources').includes(';'));
+  const texts = rows.map((row) => getFieldText(table, row, 'resources'));
+  const separators = detectNameSeparators(
+    texts.filter((text) => !registry.findByName(text)),
+    context,
+  );
   const toPairKey = (taskKey: string, name: string): string => `${taskKey} ${toResourceNameKey(name)}`;
   const knownPairs = new Set<string>();
   yield* mapInBatches(knownAssignments, ({ taskKey, resourceKey }) => {
@@ -103,7 +108,7 @@ export function* readResourceColumns(
   function readList(row: Row, field: TableField): ResourceListItem[] {
     const text = getFieldText(table, row, field);
     if (registry.findByName(text)) return [{ name: text }];
-    return isEmptyValue(text) ? [] : parseResourceList(text, isCommaSeparated);
+    return isEmptyValue(text) ? [] : parseResourceList(text, separators);
   }
 
   /** GanttProject lists `resource ID:load` pairs in the order of the names. */

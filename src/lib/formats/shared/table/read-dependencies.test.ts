@@ -67,3 +67,47 @@ test.each(['1-3', '1+2'])('%s, which can be a lag or several tasks, is reported'
 test.each(['1 & 2', '1 und 2', '1 et 2'])('%s is a list', (cell) => {
   expect(importTable(['Name,Predecessors', 'A,', 'B,', `C,${cell}`]).links).toEqual(['A FS C', 'B FS C']);
 });
+
+describe('numbers in a table with an empty row and no IDs', () => {
+  const LINES = [
+    'Name,Start,Finish,Predecessors',
+    'Survey,2027-01-04,2027-01-05,',
+    ',,,',
+    'Dig,2027-01-06,2027-01-07,1',
+    'Order,2027-01-06,2027-01-18,1',
+    'Inspect,2027-01-08,2027-01-11,3',
+  ];
+
+  test('follow the numbering that the dates confirm', () => {
+    expect(importTable(LINES).links).toContain('Dig FS Inspect');
+  });
+
+  test('follow the numbering that the user chose', () => {
+    expect(importTable(LINES, { linkNumbering: 'tasks' }).links[2]).toMatch(/^Order .* Inspect$/);
+  });
+});
+
+test.each([
+  ['an address', 'Dig (https://www.notion.so/Dig-1a2b?pvs=21), Grübe A (https://www.notion.so/2b3c)'],
+  ['a file path', `../T%20x/Dig%20${'a'.repeat(32)}.md, Gr%C3%BCbe%20A%20${'b'.repeat(32)}.md`],
+])('reads Notion pages given with %s', (_, cell) => {
+  expect(importTable(['Name,Blocked by', 'Dig,', 'Grübe A,', `Pour,"${cell}"`]).links).toEqual([
+    'Dig FS Pour',
+    'Grübe A FS Pour',
+  ]);
+});
+
+test('reads numbered predecessor columns together', () => {
+  expect(importTable(['Name,Predecessor 1,Predecessor 2', 'A,,', 'B,,', 'C,1,2']).links).toEqual(['A FS C', 'B FS C']);
+});
+
+test('reads the predecessor details of Primavera P6', () => {
+  const { links } = importTable([
+    'Activity ID,Name,Predecessor Details',
+    'A10,A,',
+    'A20,B,',
+    'A30,C,"A10: SS 2, A20: FF"',
+  ]);
+
+  expect(links).toEqual(['A SS2 C', 'B FF C']);
+});

@@ -8,54 +8,24 @@ import { normalizeCharacters } from '../../../text/term-index';
 import { refuseViolation } from '../unreadable-file-error';
 import { createCellReader, type ReadContext } from './cell-reader';
 import { getHeaderStyle } from './match-headers';
+import type { LinkField } from './header-matchers';
+import type { RowDates } from './read-row-dates';
+import { selectLinkIndex, type LinkListField } from './select-link-numbering';
 import { getTaskKey } from './read-tasks';
 import type { TaskRow } from './select-task-rows';
-import { getCell, getCellText, getHeader, type Table } from './sheet';
+import { getCell, getCellText, getFieldText, getHeader, type Table } from './sheet';
 import type { TableField } from './table-fields';
-import { findReferencedRows, selectNearestRow, type ReferenceIndex, type TaskReferences } from './task-references';
+import { findReferencedRows, removePageAddresses, selectNearestRow, type TaskReferences } from './task-references';
 
-type LinkField = 'predecessors' | 'successors';
-
-const SAMPLE_ROW_COUNT = 500;
-const USUAL_LINK_SCORE = 2;
-
-/** Scores `index` by the references that it resolves, counting double those that point the usual way. */
-function scoreIndex(index: ReferenceIndex, linksByRow: ParsedPredecessor[][], field: LinkField): number {
-  let score = 0;
-  linksByRow.slice(0, SAMPLE_ROW_COUNT).forEach((links, rowIndex) => {
-    for (const { reference } of links) {
-      const targetIndex = index.findRows(reference)?.[0];
-      if (targetIndex === undefined || targetIndex === rowIndex) continue;
-      score += targetIndex < rowIndex === (field === 'predecessors') ? USUAL_LINK_SCORE : 1;
-    }
-  });
-  return score;
+/** The rows that links can name. */
+interface LinkTargets {
+  rows: TaskRow[];
+  datesByRow: RowDates[];
+  references: TaskReferences;
 }
 
-/** Returns whether each number in `linksByRow` names another task in `index`. */
-function resolvesAllNumbers(index: ReferenceIndex, linksByRow: ParsedPredecessor[][]): boolean {
-  return linksByRow
-    .slice(0, SAMPLE_ROW_COUNT)
-    .every((links, rowIndex) =>
-      links.every(
-        ({ reference }) => !isNumericReference(reference) || (index.findRows(reference)?.[0] ?? rowIndex) !== rowIndex,
-      ),
-    );
-}
-
-/** "2" can be an ID, a WBS code or a row number, and a column uses one kind throughout. */
-function selectMainIndex(
-  { id, wbs, rowNumberings }: TaskReferences,
-  linksByRow: ParsedPredecessor[][],
-  field: LinkField,
-): ReferenceIndex {
-  const idScore = scoreIndex(id, linksByRow, field);
-  if (scoreIndex(wbs, linksByRow, field) > idScore) return wbs;
-  // One mistyped number must not shift every link, so another numbering has to explain more than a single link does.
-  const isBetter = (index: ReferenceIndex): boolean =>
-    resolvesAllNumbers(index, linksByRow) && scoreIndex(index, linksByRow, field) > idScore + USUAL_LINK_SCORE;
-  return resolvesAllNumbers(id, linksByRow) ? id : (rowNumberings.find(isBetter) ?? id);
-}
+// Primavera P6's "Predecessor Details": "A1000: SS 2".
+const LINK_DETAILS = /: (FS|SS|FF|SF) (-?)(?=\d)/g;
 
 /** Returns a function that completes the links of a row from its type and lag cells: one value for all, or one each. */
 function createLinkDetailReader(table: Table<TableField>, context: ReadContext) {
@@ -88,9 +58,8 @@ function createLinkDetailReader(table: Table<TableField>, context: ReadContext) 
 
 function* readLinkColumn(
   table: Table<TableField>,
-  field: LinkField,
-  rows: TaskRow[],
-  references: TaskReferences,
+  field: LinkListField,
+  { rows, datesByRow, references }: LinkTargets,
   context: ReadContext,
 ): Job<DraftDependency[]> {
   if (!(field in table.columnIndexes)) return [];
@@ -103,7 +72,10 @@ function* readLinkColumn(
   let linkCount = 0;
   const parseJob = mapInBatches(rows, (row) => {
     const cell = getCell(table, row, field);
-    const cellText = normalizeCharacters(getCellText(cell));
+    const cellText = removePageAddresses(normalizeCharacters(getCellText(cell))).replace(
+      LINK_DETAILS,
+      (_, type, sign) => type + (sign || '+'),
+    );
     if (cellText === '' || ((isEmptyValue(cellText) || cellText === '0') && !isKnown(cellText))) return [];
     // With a decimal comma, a spreadsheet stores the list "2,3" as the number 2.3.
     const text = typeof cell === 'number' && !isKnown(cellText) ? cellText.replace('.', ',') : cellText;
@@ -115,7 +87,7 @@ function* readLinkColumn(
   });
   const linksByRow = yield* scaleProgress(parseJob, 0, 0.7);
 
-  const mainIndex = selectMainIndex(references, linksByRow, field);
+  const mainIndex = selectLinkIndex(references, { field, linksByRow, datesByRow }, context);
   const findRows = (reference: string): number[] | undefined =>
     mainIndex.findRows(reference) ??
     (reference.includes('.') || !isNumericReference(reference)
@@ -139,17 +111,44 @@ function* readLinkColumn(
   return dependencies;
 }
 
-export function* readDependencies(
-  table: Table<TableField>,
-  rows: TaskRow[],
+/** Reads a sheet with one row for each link, such as Primavera P6's TASKPRED. */
+function* readLinkTable(
+  table: Table<LinkField>,
   references: TaskReferences,
   context: ReadContext,
 ): Job<DraftDependency[]> {
-  const fromPredecessors = yield* scaleProgress(
-    readLinkColumn(table, 'predecessors', rows, references, context),
-    0,
-    0.5,
-  );
-  const fromSuccessors = yield* scaleProgress(readLinkColumn(table, 'successors', rows, references, context), 0.5, 1);
-  return fromPredecessors.concat(fromSuccessors);
+  const { readValue, reportCell } = createCellReader(table, context);
+  const lagStyle = { ...context.style, ...getHeaderStyle(getHeader(table, 'lag')) };
+  refuseViolation(findCountViolation({ dependencyCount: table.rows.length }));
+
+  const dependencies: DraftDependency[] = [];
+  yield* mapInBatches(table.rows, (row) => {
+    const [predecessorKey, successorKey] = (['predecessor', 'successor'] as const).map((field) => {
+      const reference = getFieldText(table, row, field);
+      const rowIndexes = findReferencedRows(references, reference);
+      if (rowIndexes?.length !== 1)
+        reportCell(rowIndexes ? 'ambiguous-reference' : 'unknown-reference', row, field, reference);
+      return rowIndexes && getTaskKey(rowIndexes[0]);
+    });
+    if (predecessorKey === undefined || successorKey === undefined) return;
+    const type = readValue(row, 'linkType', (cell) => parseDependencyType(String(cell))) ?? 'FS';
+    const lag = readValue(row, 'lag', (cell) => parseTimeSpan(String(cell), lagStyle));
+    dependencies.push({ predecessorKey, successorKey, type, lag });
+  });
+  return dependencies;
+}
+
+/** Reads the links of `linkTable`, and those beside each task that join a pair of tasks that it does not. */
+export function* readDependencies(
+  table: Table<TableField>,
+  linkTable: Table<LinkField> | null,
+  targets: LinkTargets,
+  context: ReadContext,
+): Job<DraftDependency[]> {
+  const listed = linkTable ? yield* scaleProgress(readLinkTable(linkTable, targets.references, context), 0, 0.2) : [];
+  const fromPredecessors = yield* scaleProgress(readLinkColumn(table, 'predecessors', targets, context), 0.2, 0.8);
+  const fromSuccessors = yield* scaleProgress(readLinkColumn(table, 'successors', targets, context), 0.8, 1);
+  const toPairKey = ({ predecessorKey, successorKey }: DraftDependency): string => `${predecessorKey} ${successorKey}`;
+  const listedPairs = new Set(listed.map(toPairKey));
+  return listed.concat(fromPredecessors.concat(fromSuccessors).filter((link) => !listedPairs.has(toPairKey(link))));
 }

@@ -6,7 +6,7 @@ import { createCellReader, type ReadContext } from './cell-reader';
 import type { TaskRow } from './select-task-rows';
 import { getFieldText, type Table } from './sheet';
 import type { TableField } from './table-fields';
-import { findReferencedRows, selectNearestRow, type TaskReferences } from './task-references';
+import { findReferencedRows, removePageAddresses, selectNearestRow, type TaskReferences } from './task-references';
 
 /** A task's row and outline level. A list of them is in outline order. */
 export interface OutlineEntry {
@@ -86,7 +86,7 @@ function* findParents(
   if (rows.some((row) => getFieldText(table, row, 'outlineLevel') !== '')) return findParentsByDepth(levels);
 
   const namedParents = yield* mapInBatches(rows, (row, index) => {
-    const reference = getFieldText(table, row, 'parent');
+    const reference = removePageAddresses(getFieldText(table, row, 'parent'));
     if (isEmptyValue(reference)) return NO_PARENT;
     const rowIndexes = findReferencedRows(references, reference);
     if (!rowIndexes && reference !== '0') reader.reportCell('unknown-reference', row, 'parent', reference);

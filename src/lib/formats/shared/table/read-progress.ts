@@ -1,7 +1,9 @@
 import { parseBoolean } from '../terms/keywords';
 import { createTermLookup } from '../../../text/term-index';
 import { parseNumberCell, parsePercentCell } from './cell-parsers';
-import type { CellParser, CellReader, ReadContext } from './cell-reader';
+import { recordGuess, type CellParser, type CellReader, type ReadContext } from './cell-reader';
+import type { RowDates } from './read-row-dates';
+import type { TaskRow } from './select-task-rows';
 import { getCell, getCellText, getFieldText, type Row, type Table } from './sheet';
 import type { TableField } from './table-fields';
 
@@ -10,18 +12,38 @@ const findStatusPercent = createTermLookup([
     100,
     `Done, Complete, Completed, Finished, Closed, Erledigt, Abgeschlossen, Fertig, Terminé, Terminée, Achevé, Fait,
     Completado, Completada, Terminado, Terminada, Finalizado, Finalizada, Hecho, Concluído, Concluída, Feito,
-    Completato, Completata, Fatto`,
+    Completato, Completata, Fatto, Resolved, Voltooid, Gereed, Klaar, Завершено, Завершена, Выполнено, Готово, 完了, 完成,
+    已完成`,
   ],
-  [0, 'Not started, To do, Open, Planned, Offen, À faire, Pendiente, Não iniciado, Da fare'],
+  [
+    0,
+    `Not started, To do, Open, Planned, Offen, Nicht begonnen, À faire, Pendiente, Não iniciado, Da fare, Niet gestart,
+    Не начато, 未着手, 未开始, 未開始`,
+  ],
 ]);
 
+const findInProgressStatus = createTermLookup([
+  [
+    true,
+    `In progress, Started, Ongoing, Underway, Doing, Working on it, In review, WIP, In Arbeit, In Bearbeitung, Begonnen,
+    En cours, En curso, En progreso, En proceso, Em andamento, In corso, Bezig, In uitvoering, В работе, Выполняется,
+    進行中, 対応中, 作業中, 进行中`,
+  ],
+]);
+
+// Earned value's 50/50 rule, which Microsoft Planner applies to this status too.
+const IN_PROGRESS_PERCENT = 50;
+
 /** Returns 100 when the bare numbers of the progress column are fractions from 0 to 1, and 1 when they are percentages. */
-function detectPercentFactor(table: Table<TableField>, rows: Row[], { style, warnings }: ReadContext): number {
+function detectPercentFactor(table: Table<TableField>, rows: Row[], context: ReadContext): number {
+  const { style, options } = context;
   const cells = new Set(rows.map((row) => getCell(table, row, 'percentComplete') ?? ''));
   const values = [...cells].map((cell) => parseNumberCell(cell, style) ?? 0).filter((value) => value !== 0);
   if (values.length === 0 || values.some((value) => value > 1)) return 1;
-  if (values.every((value) => value === 1)) warnings.add('percent-as-fraction');
-  return 100;
+  if (values.some((value) => value !== 1)) return 100;
+  const isFraction = options.isProgressFraction ?? true;
+  recordGuess(context, { name: 'isProgressFraction', value: isFraction, choices: [true, false] });
+  return isFraction ? 100 : 1;
 }
 
 /** Returns a function that gives the percent complete of a row, from its progress or else from its status. */
@@ -30,7 +52,7 @@ export function createProgressReader(
   rows: Row[],
   reader: CellReader<TableField>,
   context: ReadContext,
-): (row: Row) => number | undefined {
+): (row: TaskRow, dates: RowDates) => number | undefined {
   const factor = detectPercentFactor(table, rows, context);
   const parseProgress: CellParser<number> = (cell, style) => {
     const percent = parsePercentCell(cell);
@@ -40,6 +62,17 @@ export function createProgressReader(
     const isDone = parseBoolean(getCellText(cell));
     return isDone === undefined ? findStatusPercent(getCellText(cell)) : Number(isDone) * 100;
   };
-  return (row) =>
-    reader.readValue(row, 'percentComplete', parseProgress) ?? findStatusPercent(getFieldText(table, row, 'status'));
+  return (row, { start, actualFinish }) => {
+    const progressText = getFieldText(table, row, 'percentComplete');
+    const statusText = getFieldText(table, row, 'status');
+    const isProgressAStatus = findInProgressStatus(progressText);
+    const percent = isProgressAStatus ? undefined : reader.readValue(row, 'percentComplete', parseProgress);
+    if (percent !== undefined || !(isProgressAStatus || findInProgressStatus(statusText))) {
+      return percent ?? findStatusPercent(statusText);
+    }
+    // Progress would make the planned start an actual one, which cannot lie after today.
+    if (actualFinish !== undefined || (start !== undefined && start.date > context.options.today)) return undefined;
+    context.warnings.add('status-as-percent', row.name);
+    return IN_PROGRESS_PERCENT;
+  };
 }

@@ -3,11 +3,14 @@ import { findCountViolation } from '../../../model/project-limits';
 import { createCalendar } from '../../../model/records';
 import { getDurationStyle } from '../../../text/parse-duration';
 import type { ProjectDraft } from '../draft';
-import type { ReadOptions } from '../project-reader';
+import type { DraftReadOptions } from '../project-reader';
 import { refuseViolation, UnreadableFileError } from '../unreadable-file-error';
 import type { ReadContext } from './cell-reader';
 import { detectDateOrder } from './detect-date-order';
 import { detectCurrency, detectDecimalSeparator } from './detect-number-style';
+import { fillMergedCells } from './fill-merged-cells';
+import { flattenSections } from './flatten-sections';
+import { inheritParentDates } from './inherit-parent-dates';
 import { inferCalendar } from './infer-calendar';
 import { mapTaskColumns } from './map-task-columns';
 import { readAssignmentTable, readResourceColumns } from './read-assignments';
@@ -15,6 +18,8 @@ import { readDependencies } from './read-dependencies';
 import { readOutline } from './read-outline';
 import { readProjectTables } from './read-project-tables';
 import { readResources } from './read-resources';
+import { readRowDates } from './read-row-dates';
+import { findRowsWithUnusedDates, reportUnusedColumns } from './report-unused-columns';
 import { findRowType, insertGroupSummaries, readTasks } from './read-tasks';
 import { selectTables } from './select-tables';
 import { selectTaskRows, type TaskRow } from './select-task-rows';
@@ -33,10 +38,12 @@ function hasProjectSummaryRow(table: Table<TableField>, rows: TaskRow[]): boolea
 }
 
 /** Maps the sheets of a workbook, or the one sheet of a CSV file, to a draft. */
-export function* readSheets(sheets: Sheet[], options: ReadOptions): Job<ProjectDraft> {
+export function* readSheets(sheets: Sheet[], options: DraftReadOptions): Job<ProjectDraft> {
   const warnings = createTableWarnings();
-  const tables = yield* selectTables(sheets, warnings);
-  const { table, summary } = mapTaskColumns(tables.tasks, options.columnMapping);
+  const baseContext: Omit<ReadContext, 'style'> = { warnings, options, guesses: [] };
+  const tables = yield* selectTables(sheets, baseContext);
+  const { table: mappedTable, summary } = mapTaskColumns(flattenSections(tables.tasks), options.columnMapping);
+  const table = fillMergedCells(mappedTable);
   const allRows = yield* scaleProgress(selectTaskRows(table, warnings), 0, 0.1);
   const hasSummaryRow = hasProjectSummaryRow(table, allRows);
   const rows = hasSummaryRow ? allRows.slice(1) : allRows;
@@ -44,17 +51,27 @@ export function* readSheets(sheets: Sheet[], options: ReadOptions): Job<ProjectD
   // An export of an empty project has no tasks either, but it has settings.
   if (rows.length === 0 && tables.settings === null) throw new UnreadableFileError('It has no tasks under its header.');
 
-  const dateOrder = options.dateOrder ?? (yield* scaleProgress(detectDateOrder({ ...table, rows }), 0.1, 0.2));
+  const dateOrder =
+    options.dateOrder ?? (yield* scaleProgress(detectDateOrder({ ...table, rows }, options.today), 0.1, 0.2));
   const fileStyle = { dateOrder, decimalSeparator: detectDecimalSeparator(table), currency: detectCurrency(table) };
   const standardStyle = { ...fileStyle, ...getDurationStyle(createCalendar()) };
-  const project = readProjectTables(tables, { style: standardStyle, warnings });
+  const project = readProjectTables(tables, { ...baseContext, style: standardStyle });
   const style = project.calendar ? { ...fileStyle, ...getDurationStyle(project.calendar) } : standardStyle;
-  const context: ReadContext = { style, warnings };
+  const context: ReadContext = { ...baseContext, style };
 
   const references = yield* scaleProgress(indexTaskReferences(table, rows), 0.2, 0.2);
   const outline = yield* scaleProgress(readOutline(table, rows, references, context), 0.3, 0.3);
-  const tasks = yield* scaleProgress(readTasks(table, rows, outline, context), 0.3, 0.6);
-  const dependencies = yield* scaleProgress(readDependencies(table, rows, references, context), 0.6, 0.8);
+  const statedDates = yield* scaleProgress(readRowDates(table, rows, context), 0.3, 0.4);
+  const unusedColumns = summary.columns.filter(({ field }) => field === null);
+  // An unused column of dates can be the start or the finish that the table otherwise lacks.
+  if (!statedDates.some(({ start }) => start) || !statedDates.some(({ finish }) => finish)) {
+    for (const rowIndex of findRowsWithUnusedDates(unusedColumns, rows)) statedDates[rowIndex].isUncertain = true;
+  }
+  const datesByRow = inheritParentDates(rows, statedDates, outline, warnings);
+  const tasks = yield* scaleProgress(readTasks(table, rows, datesByRow, outline, context), 0.4, 0.6);
+  const linkJob = readDependencies(table, tables.links, { rows, datesByRow, references }, context);
+  const dependencies = yield* scaleProgress(linkJob, 0.6, 0.8);
+  reportUnusedColumns(unusedColumns, { rows, references, outline, dependencies }, warnings);
   const registry = yield* scaleProgress(readResources(tables, context), 0.8, 0.8);
   const listed = yield* scaleProgress(readAssignmentTable(tables.assignments, references, registry, context), 0.8, 0.9);
   const named = yield* scaleProgress(readResourceColumns(table, rows, registry, listed, context), 0.9, 0.9);
@@ -67,12 +84,12 @@ export function* readSheets(sheets: Sheet[], options: ReadOptions): Job<ProjectD
     name: project.name ?? (isFirstRowTheProject ? allRows[0].name : undefined),
     currency: project.currency ?? style.currency,
     calendar,
-    tasks: insertGroupSummaries(table, rows, outline, tasks),
+    tasks: insertGroupSummaries(rows, outline, tasks),
     dependencies,
     resources: registry.resources,
     assignments: listed.concat(named),
     warnings: warnings.list(),
-    table: summary,
+    table: { ...summary, guesses: context.guesses },
   };
   deduplicateTaskCosts(draft);
   return draft;

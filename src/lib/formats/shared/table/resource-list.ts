@@ -1,4 +1,5 @@
 import { isEmptyValue } from '../terms/keywords';
+import type { TableGuesses } from './table-guesses';
 
 /** One item of a cell such as `Ann[50%]; Concrete[12 m³]; "Smith, J."`. */
 export interface ResourceListItem {
@@ -7,6 +8,10 @@ export interface ResourceListItem {
   amount?: string;
 }
 
+export type NameSeparators = Required<Pick<TableGuesses, 'splitsAtCommas' | 'splitsAtConjunctions'>>;
+
+// "R&D" and "A/V" are single names.
+const CONJUNCTION = /\s(?:&|\+|\/|and|und|et)\s|(?<=[^\s/]{2})\/(?=[^\s/]{2})|、/;
 // Stands in for a missing label, because a bare number in brackets means units of work.
 const DEFAULT_LABEL = 'units';
 const PLAIN_LABEL = /^[a-z][^,;"[\]\r\n]*$/i;
@@ -28,18 +33,32 @@ function unquoteListText(text: string): string {
 
 export function formatResourceList(items: ResourceListItem[]): string {
   const formatName = (name: string): string =>
-    SPECIAL_CHARACTERS.test(name) || isEmptyValue(name) ? quoteListText(name) : name;
+    SPECIAL_CHARACTERS.test(name) || CONJUNCTION.test(name) || isEmptyValue(name) ? quoteListText(name) : name;
   return items.map(({ name, amount }) => formatName(name) + (amount === undefined ? '' : `[${amount}]`)).join('; ');
 }
 
-/** Items are separated by semicolons or line breaks, and when `isCommaSeparated` by commas too. */
-export function parseResourceList(text: string, isCommaSeparated: boolean): ResourceListItem[] {
-  const items = (text.match(isCommaSeparated ? COMMA_ITEMS : SEMICOLON_ITEMS) ?? []).map((item) => item.trim());
+export function splitAtConjunctions(name: string): string[] {
+  return name
+    .split(CONJUNCTION)
+    .map((part) => part.trim())
+    .filter((part) => part !== '');
+}
+
+/** Items are separated by semicolons, line breaks and `separators`. A quoted name is never split. */
+export function parseResourceList(text: string, separators: NameSeparators): ResourceListItem[] {
+  const items = (text.match(separators.splitsAtCommas ? COMMA_ITEMS : SEMICOLON_ITEMS) ?? []).map((item) =>
+    item.trim(),
+  );
   return items
     .filter((item) => item !== '')
-    .map((item) => {
+    .flatMap((item) => {
       const match = NAME_AND_AMOUNT.exec(item);
-      return { name: unquoteListText(match?.[1].trim() ?? item), amount: match?.[2].trim() };
+      const nameText = match?.[1].trim() ?? item;
+      const names =
+        separators.splitsAtConjunctions && !QUOTED_TEXT.test(nameText)
+          ? splitAtConjunctions(nameText)
+          : [unquoteListText(nameText)];
+      return names.map((name) => ({ name, amount: match?.[2].trim() }));
     });
 }
 

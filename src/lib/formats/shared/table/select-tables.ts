@@ -1,23 +1,26 @@
 import type { Job } from '../../../jobs/job';
 import { createTermLookup } from '../../../text/term-index';
 import { UnreadableFileError } from '../unreadable-file-error';
+import type { ReadContext } from './cell-reader';
 import { findTable, findTaskTable, getRowTexts, hasValues, MAX_TITLE_ROW_COUNT, scoreHeader } from './find-table';
 import {
   assignmentHeaderMatcher,
   calendarHeaderMatcher,
+  linkHeaderMatcher,
   resourceHeaderMatcher,
   settingHeaderMatcher,
   taskHeaderMatcher,
   type AssignmentField,
+  type LinkField,
   type ResourceField,
 } from './header-matchers';
 import type { HeaderMatcher } from './match-headers';
 import type { Row, Sheet, Table } from './sheet';
 import type { TableField } from './table-fields';
-import type { TableWarnings } from './table-warnings';
 
 export interface FileTables {
   tasks: Table<TableField>;
+  links: Table<LinkField> | null;
   resources: Table<ResourceField> | null;
   assignments: Table<AssignmentField> | null;
   settings: Table<'setting' | 'value'> | null;
@@ -28,6 +31,7 @@ const findSheetRole = createTermLookup<keyof FileTables>([
   ['tasks', 'Tasks, Task Table, Task Table1, Vorgänge, Aufgaben, Tâches, Tareas, Tarefas, Attività'],
   ['resources', 'Resources, Resource Table, Ressourcen, Ressource Tabelle, Ressources, Recursos, Risorse'],
   ['assignments', 'Assignments, Assignment Table, Zuordnungen, Zuordnung Tabelle, Affectations, Asignaciones'],
+  ['links', 'TASKPRED, Relationships, Activity relationships, Links, Dependencies, Predecessors, Logic, Verknüpfungen'],
   ['settings', 'Project'],
   ['calendar', 'Calendar'],
 ]);
@@ -62,8 +66,43 @@ function scoreTaskTable({ sheet, headers, rows }: Table<TableField>): number {
   return headerScore + nameScore + (headerScore === 0 ? Math.min(rows.length / MAX_TITLE_ROW_COUNT, 1) / 2 : 0);
 }
 
+function hasSchedule({ columnIndexes: { start, finish, duration } }: Table<TableField>): boolean {
+  return (start ?? finish ?? duration) !== undefined;
+}
+
+function hasLinkColumns({ columnIndexes }: Table<TableField>): boolean {
+  return 'predecessors' in columnIndexes && 'successors' in columnIndexes;
+}
+
+/** Returns the table of the sheet that the user chose, or else the best one. `candidates` is not empty. */
+function selectTaskTable(candidates: Table<TableField>[], context: Omit<ReadContext, 'style'>): Table<TableField> {
+  const bestTable = candidates.reduce((best, table) => (scoreTaskTable(table) > scoreTaskTable(best) ? table : best));
+  const choices = candidates.filter(
+    (table) => table === bestTable || ('name' in table.columnIndexes && hasSchedule(table)),
+  );
+  const selectedTable = choices.find(({ sheet }) => sheet.name === context.options.sheetName) ?? bestTable;
+  if (choices.length > 1) {
+    const names = choices.map(({ sheet }) => sheet.name!);
+    const value = selectedTable.sheet.name!;
+    context.guesses.push({ name: 'sheetName', value, choices: names });
+    for (const name of names) if (name !== value) context.warnings.add('other-sheet', name);
+  }
+  return selectedTable;
+}
+
+/** Returns the first of `sheets` that lists links, and warns about the others. */
+function* selectLinkTable(sheets: Sheet[], { warnings }: Omit<ReadContext, 'style'>): Job<FileTables['links']> {
+  let linkTable: FileTables['links'] = null;
+  for (const sheet of sheets) {
+    const table: FileTables['links'] = linkTable ? null : yield* findTable(sheet, linkHeaderMatcher);
+    if (table && 'predecessor' in table.columnIndexes && 'successor' in table.columnIndexes) linkTable = table;
+    else warnings.add('unused-link-sheet', sheet.name);
+  }
+  return linkTable;
+}
+
 /** Finds the tasks, and the other tables that the file has. Throws `UnreadableFileError` when it has no rows. */
-export function* selectTables(allSheets: Sheet[], warnings: TableWarnings): Job<FileTables> {
+export function* selectTables(allSheets: Sheet[], context: Omit<ReadContext, 'style'>): Job<FileTables> {
   const sheets = allSheets.filter(({ rows }) => rows.length > 0);
   if (sheets.length === 0) throw new UnreadableFileError('It has no rows.');
 
@@ -80,12 +119,13 @@ export function* selectTables(allSheets: Sheet[], warnings: TableWarnings): Job<
   const unusedSheets = sheets.filter((sheet) => !usedSheets.includes(sheet));
   const candidates: Table<TableField>[] = [];
   for (const sheet of unusedSheets.length > 0 ? unusedSheets : sheets) candidates.push(yield* findTaskTable(sheet));
-  const bestTable = candidates.reduce((best, table) => (scoreTaskTable(table) > scoreTaskTable(best) ? table : best));
-  for (const { sheet, columnIndexes } of candidates) {
-    const hasTasks = 'name' in columnIndexes && ('start' in columnIndexes || 'duration' in columnIndexes);
-    if (hasTasks && sheet !== bestTable.sheet) warnings.add('other-sheet', sheet.name);
-  }
+  const isLinkSheet = (table: Table<TableField>): boolean =>
+    findSheetRole(table.sheet.name ?? '') === 'links' || (hasLinkColumns(table) && !hasSchedule(table));
+  const taskCandidates = candidates.filter((table) => !isLinkSheet(table));
+  const taskTable = selectTaskTable(taskCandidates.length > 0 ? taskCandidates : candidates, context);
+  const linkSheets = candidates.filter((table) => table !== taskTable && isLinkSheet(table)).map(({ sheet }) => sheet);
+  const links = yield* selectLinkTable(linkSheets, context);
 
-  const sections = yield* splitOffResources(bestTable);
-  return { tasks: sections.tasks, resources: resources ?? sections.resources, assignments, settings, calendar };
+  const sections = yield* splitOffResources(taskTable);
+  return { tasks: sections.tasks, links, resources: resources ?? sections.resources, assignments, settings, calendar };
 }

@@ -2,7 +2,8 @@ import { mapInBatches, type Job } from '../../../jobs/job';
 import { isEmptyValue } from '../terms/keywords';
 import { createTermLookup } from '../../../text/term-index';
 import { quoteCellText } from './cell-reader';
-import { getCellText, getFieldText, isFilled, type Row, type Table } from './sheet';
+import { isRepeatedHeader } from './flatten-sections';
+import { getCell, getCellText, getFieldText, isFilled, type Row, type Table } from './sheet';
 import type { TableField } from './table-fields';
 import type { TableWarnings } from './table-warnings';
 
@@ -14,11 +15,19 @@ export interface TaskRow extends Row {
   cellIndent: number;
   /** False for a row with no date, duration or link. */
   hasSchedule: boolean;
+  /** The last value of the group column up to this row, or else its `sectionName`. */
+  groupName?: string;
 }
 
 const TAB_WIDTH = 4;
+const MAX_INSTRUCTION_LENGTH = 120;
 const NUMBERING = /^[\d.,]*$/;
 const HORIZONTAL_RULE = /^[-=_*~`]{3,}$/;
+const LETTER = /[a-z\u00c0-\ud7ff]/i;
+const CODE_BEFORE_NAME = /^\S+\s{2,}/;
+// What templates write under their last row, such as "Insert new rows ABOVE this one".
+const INSTRUCTION =
+  /\b(?:insert|add)\b.*\b(?:rows?|tasks?)\b.*\b(?:(?:above|below) this|here)\b|zeilen.*(?:über|oberhalb)|lignes.*dessus|filas.*encima/i;
 const ZERO_OR_ERROR = /^(?:0|0:00|#.*)$/;
 const SCHEDULE_FIELDS: TableField[] = ['start', 'finish', 'duration', 'predecessors', 'successors'];
 
@@ -26,7 +35,8 @@ const findTotalLabel = createTermLookup([
   [
     true,
     `Total, Totals, Subtotal, Grand total, Project total, Total cost, Total duration, Total days, Sum, Summe, Gesamt,
-    Gesamtsumme, Zwischensumme, Insgesamt, Sous-total, Total général, Somme, Suma, Totales, Total geral, Soma, Totale`,
+    Gesamtsumme, Zwischensumme, Insgesamt, Sous-total, Total général, Somme, Suma, Totales, Total geral, Soma, Totale,
+    Totaal, Итого, Всего, 合計, 合计, 总计, 總計`,
   ],
 ]);
 
@@ -57,21 +67,34 @@ function hasValue(table: Table<TableField>, row: Row, field: TableField): boolea
   return !isEmptyValue(text) && !ZERO_OR_ERROR.test(text);
 }
 
+function getLeadingSpace(text: string): string {
+  return text.slice(0, text.length - text.trimStart().length);
+}
+
 function toTaskRow(table: Table<TableField>, nameColumns: number[], row: Row): TaskRow {
   const nameIndex = nameColumns.find((index) => !NUMBERING.test(getCellText(row.cells[index]))) ?? nameColumns[0];
   const text = String(row.cells[nameIndex] ?? '');
-  const leadingSpace = text.slice(0, text.length - text.trimStart().length);
+  // Primavera P6 indents its ID column, and writes the code and name of a WBS row there.
+  const idText = String(getCell(table, row, 'id') ?? '');
+  const codeText = LETTER.test(idText) ? idText : '';
+  const leadingSpace = getLeadingSpace(text) || getLeadingSpace(codeText);
   return {
     ...row,
-    name: text.trim(),
+    name: text.trim() || codeText.trim().replace(CODE_BEFORE_NAME, ''),
     leadingSpaceCount: leadingSpace.length + (leadingSpace.split('\t').length - 1) * (TAB_WIDTH - 1),
     cellIndent: nameIndex - nameColumns[0] + (row.indents?.[nameIndex] ?? 0),
     hasSchedule: SCHEDULE_FIELDS.some((field) => !isEmptyValue(getFieldText(table, row, field))),
   };
 }
 
-function isRepeatedHeader({ headers }: Table<TableField>, { cells }: Row): boolean {
-  return headers.length > 1 && headers.every((header, index) => header === getCellText(cells[index]));
+/** Recognizes a row with no name that repeats the start and finish of the rows above it, as monday.com's totals do. */
+function isDateRangeTotal(table: Table<TableField>, row: TaskRow, rowsAbove: TaskRow[], nextRow?: Row): boolean {
+  if (row.name !== '' || hasValue(table, row, 'id') || (nextRow && nextRow.sectionName === row.sectionName))
+    return false;
+  const repeatsCell = (field: TableField): boolean =>
+    hasValue(table, row, field) &&
+    rowsAbove.some((other) => getCell(table, other, field) === getCell(table, row, field));
+  return repeatsCell('start') && repeatsCell('finish');
 }
 
 function isTotalRow(table: Table<TableField>, row: TaskRow): boolean {
@@ -107,15 +130,23 @@ function findFooterIndex(rows: TaskRow[]): number {
 /** Returns the rows of `table` that are tasks. */
 export function* selectTaskRows(table: Table<TableField>, warnings: TableWarnings): Job<TaskRow[]> {
   const nameColumns = listNameColumns(table);
-  function reportSkippedRow({ number, cells }: Row): void {
-    warnings.add('skipped-row', `Row ${number}: ${quoteCellText(getCellText(cells.find(isFilled)))}`);
+  function reportSkippedRow({ number, cells, name }: TaskRow): void {
+    warnings.add('skipped-row', `Row ${number}: ${quoteCellText(name || getCellText(cells.find(isFilled)))}`);
   }
 
   const rows: TaskRow[] = [];
-  yield* mapInBatches(table.rows, (sheetRow) => {
+  let groupName = '';
+  yield* mapInBatches(table.rows, (sheetRow, index) => {
     const row = toTaskRow(table, nameColumns, sheetRow);
-    if (isTotalRow(table, row)) reportSkippedRow(row);
-    else if (!isUnusedRow(table, row) && !isRepeatedHeader(table, row)) rows.push(row);
+    if (isRepeatedHeader(table, row)) return;
+    const rowGroupName = getFieldText(table, row, 'group');
+    groupName = rowGroupName || groupName;
+    row.groupName = groupName || row.sectionName;
+    const isGroupHeading = row.name === '' && rowGroupName !== '';
+    const isInstruction = !row.hasSchedule && INSTRUCTION.test(row.name.slice(0, MAX_INSTRUCTION_LENGTH));
+    if (isInstruction || isTotalRow(table, row)) reportSkippedRow(row);
+    else if (isDateRangeTotal(table, row, rows, table.rows[index + 1])) reportSkippedRow(row);
+    else if (!isGroupHeading && !isUnusedRow(table, row)) rows.push(row);
     const isCsv = table.sheet.name === undefined;
     if (isCsv && table.headers.length > 0 && row.cells.slice(table.headers.length).some(isFilled)) {
       warnings.add('extra-cells', `Row ${row.number}: ${quoteCellText(row.name)}`);

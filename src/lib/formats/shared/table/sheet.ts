@@ -15,6 +15,15 @@ export interface Row {
   indents?: number[];
   /** The depth of a workbook's row grouping; 0 outside any group. */
   groupDepth?: number;
+  /** The heading above the nearest header, in a sheet that repeats its header for each group of rows. */
+  sectionName?: string;
+}
+
+/** A merged cell that covers several rows. */
+export interface MergedCell {
+  columnIndex: number;
+  firstRowNumber: number;
+  lastRowNumber: number;
 }
 
 export interface Sheet {
@@ -23,6 +32,9 @@ export interface Sheet {
   rows: Row[];
   /** The epoch day of serial date 0. */
   serialEpochDay: number;
+  mergedCells?: MergedCell[];
+  /** The currency symbol or code of a workbook's number formats, by column index. */
+  currencySymbols?: string[];
 }
 
 /** The rows under one header, and the index of the column that holds each field. */
@@ -31,6 +43,8 @@ export interface Table<Field extends string> {
   headers: string[];
   rows: Row[];
   columnIndexes: Partial<Record<Field, number>>;
+  /** The further columns of a field whose values are lists. */
+  extraColumnIndexes?: Partial<Record<Field, number[]>>;
 }
 
 export const SERIAL_EPOCH_DAY = toEpochDay('1899-12-30');
@@ -56,7 +70,11 @@ export function isFilled(cell: Cell | undefined): boolean {
 
 export function getCell<Field extends string>(table: Table<Field>, row: Row, field: Field): Cell | undefined {
   const columnIndex = table.columnIndexes[field];
-  return columnIndex === undefined ? undefined : row.cells[columnIndex];
+  if (columnIndex === undefined) return undefined;
+  const extraIndexes = table.extraColumnIndexes?.[field];
+  if (extraIndexes === undefined) return row.cells[columnIndex];
+  const cells = [columnIndex, ...extraIndexes].map((index) => row.cells[index]).filter(isFilled);
+  return cells.length > 1 ? cells.join(';') : cells[0];
 }
 
 export function getFieldText<Field extends string>(table: Table<Field>, row: Row, field: Field): string {
@@ -65,6 +83,15 @@ export function getFieldText<Field extends string>(table: Table<Field>, row: Row
 
 export function getHeader<Field extends string>(table: Table<Field>, field: Field): string {
   return table.headers[table.columnIndexes[field] ?? -1] ?? '';
+}
+
+/** Returns the field of the column at `columnIndex`, or null when it has none. */
+export function findColumnField<Field extends string>(table: Table<Field>, columnIndex: number): Field | null {
+  const { columnIndexes, extraColumnIndexes } = table;
+  const fields = Object.keys(columnIndexes) as Field[];
+  const hasColumn = (field: Field): boolean =>
+    columnIndexes[field] === columnIndex || !!extraColumnIndexes?.[field]?.includes(columnIndex);
+  return fields.find(hasColumn) ?? null;
 }
 
 /** Returns "A" for index 0 and "AA" for 26. */

@@ -1,7 +1,10 @@
+import type { TableGuess } from './table-guesses';
+
 /** The task fields that a column can hold, with the label of each, in the order in which the preview offers them. */
 export const TABLE_FIELD_LABELS = {
   name: 'Name',
   id: 'ID',
+  code: 'Code',
   wbs: 'WBS',
   outlineLevel: 'Outline level',
   parent: 'Parent task',
@@ -39,6 +42,23 @@ export type TableField = keyof typeof TABLE_FIELD_LABELS;
 
 export const TABLE_FIELDS = Object.keys(TABLE_FIELD_LABELS) as TableField[];
 
+/** `start` comes first, because the year of the others can depend on it. */
+export const DATE_FIELDS = [
+  'start',
+  'finish',
+  'actualStart',
+  'actualFinish',
+  'constraintDate',
+  'deadline',
+  'baselineStart',
+  'baselineFinish',
+] as const satisfies TableField[];
+
+export type DateField = (typeof DATE_FIELDS)[number];
+
+/** The fields that several columns can hold together, as in Jira's one column for each link. */
+export const LIST_FIELDS: readonly TableField[] = ['predecessors', 'successors'];
+
 /** The user's choices, by `TableColumn.index`; null ignores a column. A column without an entry keeps its detected field. */
 export type ColumnMapping = Record<number, TableField | null>;
 
@@ -49,7 +69,7 @@ export interface TableColumn {
   header: string;
   /** The first few values. */
   samples: string[];
-  /** Null when the column is not imported. No two columns have the same field. */
+  /** Null when the column is not imported. Only a field of `LIST_FIELDS` can have several columns. */
   field: TableField | null;
 }
 
@@ -58,4 +78,5 @@ export interface TableSummary {
   /** Omitted for CSV. */
   sheetName?: string;
   columns: TableColumn[];
+  guesses: TableGuess[];
 }

@@ -1,14 +1,38 @@
 import { formatCount } from '../../../text/quantities';
 import { createWarningCollector, describeCount, type WarningCollector, type WarningText } from '../warning-collector';
 
+const UNUSED_COLUMN_DETAIL = 'To use one, choose its field under Columns';
+
 const TABLE_WARNINGS = {
   'invalid-cell': {
     getMessage: (count) => `${formatCount(count, 'cell')} could not be read`,
     detail: 'The rest of each row was imported',
   },
-  'missing-year': {
-    getMessage: (count) => `${formatCount(count, 'date has', 'dates have')} no year`,
-    detail: 'Left out. Show the year in each date cell, save the file and import it again',
+  'year-guessed': {
+    getMessage: () => 'Dates with no year were given one',
+    detail: 'The first is the nearest to today, and the others follow in the order of the rows',
+  },
+  'duration-range': describeCount('duration', 'given as a range', 'The longer end is used'),
+  'dates-inherited': describeCount('subtask', 'without dates', 'Each takes the dates of its parent'),
+  'status-as-percent': describeCount('task', 'in progress with no percentage', 'Each is taken as 50% complete'),
+  'unused-date-column': describeCount('date column', 'not used for the schedule', UNUSED_COLUMN_DETAIL),
+  'unused-link-column': describeCount('link column', 'not used for the schedule', UNUSED_COLUMN_DETAIL),
+  'unused-link-sheet': describeCount(
+    'link sheet',
+    'not used',
+    'Its columns need the headers “Predecessor” and “Successor”',
+  ),
+  'link-numbering-guessed': {
+    getMessage: () => 'The numbers in the links could count tasks or rows',
+    detail: 'The file has no ID column, so the numbering that fits the links and dates best is used',
+  },
+  'names-split': {
+    getMessage: () => 'Commas were read as separating resources',
+    detail: 'A name with the surname first is now two resources',
+  },
+  'joined-names': {
+    getMessage: () => 'Names joined by “&”, “and” or “/” could be one resource or several',
+    detail: 'They are separated when the file also uses the parts elsewhere',
   },
   'unknown-reference': {
     getMessage: (count) => `${formatCount(count, 'reference')} to a task or resource could not be followed`,

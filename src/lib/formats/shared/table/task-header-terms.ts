@@ -28,19 +28,23 @@ export const TASK_HEADER_TERMS: HeaderTerms<TableField> = [
     `Outline number, Outline, Gliederungsnummer, Numéro hiérarchique, Número de esquema,
     Número da estrutura de tópicos, Numero struttura`,
   ],
-  ['id', 'ID, Task ID, Issue ID, Activity ID, ID tâche, ID tarea, ID tarefa, ID attività'],
+  ['id', 'ID, Task ID, Issue ID, Item ID, Activity ID, ID tâche, ID tarea, ID tarefa, ID attività'],
   [
     'id',
     `#, No, Nr, N°, Nº, Num, Number, Task #, Task no, Task number, Activity code, Sr no, S no, Row, Row ID, Line, Ref,
     Key, Issue key, Code, Pos, Lfd Nr, Nummer, Numéro, Código, Codice, Item`,
   ],
   ['id', 'Unique ID, UID'],
+  ['code', 'Code, Task code, Activity code, Issue key, Key'],
   [
     'outlineLevel',
     `Outline level, Level, WBS level, Indent, Indent level, Depth, Gliederungsebene, Ebene, Niveau hiérarchique, Niveau,
     Nivel de esquema, Nível da estrutura de tópicos, Nivel, Livello struttura, Livello`,
   ],
-  ['parent', 'Parent, Parent ID, Parent task, Parent task ID, Übergeordneter Vorgang, Tâche parente, Tarea padre'],
+  [
+    'parent',
+    'Parent, Parent ID, Parent task, Parent item, Parent task ID, Übergeordneter Vorgang, Tâche parente, Tarea padre',
+  ],
   [
     'linkType',
     `Link type, Dependency type, Relationship type, Relationship, Relation, Type, Verknüpfungsart, Anordnungsbeziehung, Typ,
@@ -87,15 +91,20 @@ export const TASK_HEADER_TERMS: HeaderTerms<TableField> = [
   ],
   ['finish', 'Due, Due date, Due on, Target date, Fällig, Fällig am, Fälligkeitsdatum, Vencimiento'],
   ['finish', 'Completion date, Planned completion, Planned completion date'],
-  ['start', 'Date, Datum, Fecha, Data'],
+  ['start', 'Date, Date range, Timeline, Timeframe, Period, When, Datum, Zeitraum, Période, Fecha, Periodo, Data'],
   [
     'predecessors',
     `Predecessors, Predecessor IDs, Vorg, Immediate predecessors, Predecessor tasks, Pred, Prerequisites, Dependencies,
     Dependency, Depends on, Depends, Blocked by, Vorgänger, Abhängigkeiten, Abhängig von, Prédécesseurs, Dépendances,
     Antécédents, Predecesoras, Predecesores, Antecesores, Dependencias, Depende de, Predecessoras, Predecessores,
-    Predecessori, Dipendenze`,
+    Predecessori, Dipendenze, Dependent on, Waiting on, Inward issue link (Blocks)`,
   ],
-  ['successors', 'Successors, Nachfolger, Successeurs, Sucesoras, Sucessoras, Successori'],
+  ['predecessors', 'After, Comes after, Follows, Preceded by, Predecessor details, Nach, Après, Después de, Dopo'],
+  [
+    'successors',
+    `Successors, Blocks, Blocking, Followed by, Outward issue link (Blocks), Successor details, Nachfolger, Successeurs,
+    Sucesoras, Sucessoras, Successori`,
+  ],
   [
     'percentComplete',
     `% complete, % completed, Percent complete, Percentage complete, Percent comp, Pct complete, Complete %, % done,
@@ -117,7 +126,7 @@ export const TASK_HEADER_TERMS: HeaderTerms<TableField> = [
   [
     'actualFinish',
     `Actual finish, Actual finish date, Actual end, Actual end date, Aktuelles Ende, Ist-Ende, Fin réelle, Fin real,
-    Término real, Fine effettiva, Completion date, Date completed, Completed at`,
+    Término real, Fine effettiva, Completion date, Date completed, Completed at, Resolved`,
   ],
   [
     'constraintType',
@@ -134,14 +143,14 @@ export const TASK_HEADER_TERMS: HeaderTerms<TableField> = [
   [
     'resources',
     `Resource names, Resources, Ressourcennamen, Ressourcen, Noms ressources, Ressources, Nombres de los recursos,
-    Recursos, Nomes dos recursos, Nomi risorse, Risorse, Risorsa, Assigned resources`,
+    Recursos, Nomes dos recursos, Nomi risorse, Risorse, Risorsa, Assigned resources, People assigned`,
   ],
   [
     'resources',
     `Assigned to, Assigned, Assignee, Owner, Task owner, Responsible, Lead, Task lead, Person, Who, Coordinator,
     Verantwortlich, Verantwortlicher, Zuständig, Bearbeiter, Responsable, Assigné à, Propriétaire de la tâche,
     Asignado a, Responsável, Atribuído a, Responsabile, Assegnato a,
-     Responsible person, Team member, Crew, Wer, Zuständigkeit, Qui, Encargado, Responsáveis, Chi`,
+     Responsible person, Team member, Crew, Wer, Zuständigkeit, Qui, Encargado, Responsáveis, Chi, People`,
   ],
   ['resourceLoads', 'Assignments'],
   ['resourceRates', 'Resource rates'],

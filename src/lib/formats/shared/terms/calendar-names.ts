@@ -14,15 +14,30 @@ export const parseMonthName = createTermLookup<number>([
   [10, 'oct, october, okt, oktober, octobre, octubre, out, outubro, ott, ottobre'],
   [11, 'nov, november, novembre, noviembre, novembro'],
   [12, 'dec, december, dez, dezember, décembre, dic, diciembre, dezembro, dicembre'],
+  [1, 'januari, янв, январь, января'],
+  [2, 'februari, фев, февр, февраль, февраля'],
+  [3, 'mrt, maart, мар, март, марта'],
+  [4, 'апр, апрель, апреля'],
+  [5, 'mei, май, мая'],
+  [6, 'июн, июнь, июня'],
+  [7, 'июл, июль, июля'],
+  [8, 'augustus, авг, август, августа'],
+  [9, 'сен, сент, сентябрь, сентября'],
+  [10, 'окт, октябрь, октября'],
+  [11, 'ноя, нояб, ноябрь, ноября'],
+  [12, 'дек, декабрь, декабря'],
 ]);
 
 /** Returns 0 for Sunday to 6 for Saturday. */
 export const parseWeekdayName = createTermLookup<number>([
-  [0, 'su, sun, sunday, so, sonntag, dim, dimanche, dom, domingo, domenica'],
-  [1, 'mo, mon, monday, montag, lun, lundi, lunes, seg, segunda, lunedì'],
-  [2, 'tu, tue, tues, tuesday, di, dienstag, mar, mardi, martes, ter, terça, martedì'],
-  [3, 'we, wed, wednesday, mi, mittwoch, mer, mercredi, mié, miércoles, qua, quarta, mercoledì'],
-  [4, 'th, thu, thur, thurs, thursday, do, donnerstag, jeu, jeudi, jue, jueves, qui, quinta, gio, giovedì'],
-  [5, 'fr, fri, friday, freitag, ven, vendredi, vie, viernes, sex, sexta, venerdì'],
-  [6, 'sa, sat, saturday, samstag, sam, samedi, sáb, sábado, sabato'],
+  [0, 'su, sun, sunday, so, sonntag, dim, dimanche, dom, domingo, domenica, zo, zondag, вс'],
+  [1, 'mo, mon, monday, montag, lun, lundi, lunes, seg, segunda, lunedì, ma, maandag, пн'],
+  [2, 'tu, tue, tues, tuesday, di, dienstag, mar, mardi, martes, ter, terça, martedì, dinsdag, вт'],
+  [3, 'we, wed, wednesday, mi, mittwoch, mer, mercredi, mié, miércoles, qua, quarta, mercoledì, wo, woensdag, ср'],
+  [
+    4,
+    'th, thu, thur, thurs, thursday, do, donnerstag, jeu, jeudi, jue, jueves, qui, quinta, gio, giovedì, donderdag, чт',
+  ],
+  [5, 'fr, fri, friday, freitag, ven, vendredi, vie, viernes, sex, sexta, venerdì, vr, vrijdag, пт'],
+  [6, 'sa, sat, saturday, samstag, sam, samedi, sáb, sábado, sabato, za, zaterdag, сб'],
 ]);

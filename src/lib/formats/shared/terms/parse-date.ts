@@ -11,8 +11,8 @@ export interface ParsedDate {
 }
 
 /** A date's text, split up before the order of its fields is known. */
-interface DateFields {
-  /** Three numbers, or two beside `month`. */
+export interface DateFields {
+  /** Three numbers, or two beside `month`. A date with no year has one fewer. */
   numbers: string[];
   /** From a month name; 1 is January. */
   month?: number;
@@ -28,9 +28,11 @@ const DOTTED_TIME = /(^|\s)(\d{1,2})\.(\d\d)(?:\.00)?(\s*[ap]m)?$/;
 const COMPACT_DATE = /^(\d{4})(\d\d)(\d\d)$/;
 const NUMBERS = /\d+/g;
 const ORDINAL_SUFFIX = /(\d)(?:st|nd|rd|th|er)\b/;
-const WORDS = /[a-z]+/g;
+const WORDS = /[a-zа-я]+/g;
+const BRACKETED_ZONE = /\((?:(?:gmt|utc)[\d:+-]*|[a-z]{1,4}t)\)/;
+const LEADING_MERIDIEM = /(?:(上午|午前)|下午|午後)\s*([\d:]+)/;
 // Primavera marks an actual date with a trailing "A".
-const FILLER_WORDS = new Set(['of', 'at', 'the', 'de', 'del', 'le', 'den', 'um', 'feira', 'a', 'as', 'las', 'ore']);
+const FILLER_WORDS = new Set('of at the de del le den um feira a as las ore г года'.split(' '));
 
 function convertToMinuteOfDay([, hourText, minuteText = '0', longMeridiem, shortMeridiem]: string[]): number | null {
   const meridiem = longMeridiem ?? shortMeridiem;
@@ -48,7 +50,9 @@ export function parseTimeOfDay(text: string): number | null {
 /** Splits the text of a date. A time zone is ignored: the date is the one that the sender read. */
 export function splitDate(text: string): DateFields | null {
   if (text.length > MAX_TEXT_LENGTH) return null;
-  let dateText = foldText(text.trim());
+  let dateText = foldText(text.trim())
+    .replace(BRACKETED_ZONE, '')
+    .replace(LEADING_MERIDIEM, (_, morning, time) => ` ${time} ${morning ? 'am' : 'pm'}`);
   if ((dateText.match(NUMBERS)?.length ?? 0) > 3) dateText = dateText.replace(DOTTED_TIME, '$1$2:$3$4');
   const timeMatch = TIME_WITH_ZONE.exec(dateText);
   const minuteOfDay = timeMatch ? convertToMinuteOfDay(timeMatch) : undefined;
@@ -59,9 +63,24 @@ export function splitDate(text: string): DateFields | null {
   const allWords = dateText.replace(ORDINAL_SUFFIX, '$1').match(WORDS) ?? [];
   const words = allWords.filter((word) => !FILLER_WORDS.has(word));
   // "mar" is both a month and a Tuesday, so only the count of numbers tells whether a word names the month.
-  const month = numbers.length === 2 ? parseMonthName(words.pop() ?? '') : undefined;
-  if (numbers.length !== (month === undefined ? 3 : 2) || words.length > 1) return null;
-  return { numbers, month, weekday: words.length > 0 ? parseWeekdayName(words[0]) : undefined, minuteOfDay };
+  const month = numbers.length < 3 ? parseMonthName(words[words.length - 1] ?? '') : undefined;
+  if (month !== undefined) words.pop();
+  const fieldCount = numbers.length + (month === undefined ? 0 : 1);
+  if (fieldCount < 2 || fieldCount > 3 || words.length > 1) return null;
+  const weekday = words.length > 0 ? parseWeekdayName(words[0]) : undefined;
+  // An unknown word is a weekday in another language only beside a full date, and never when it names a month.
+  if (words.length > 0 && weekday === undefined && (fieldCount < 3 || parseMonthName(words[0]))) return null;
+  const fields = { numbers, month, weekday, minuteOfDay };
+  return hasYear(fields) || numbers.every((number) => number.length <= 2) ? fields : null;
+}
+
+export function hasYear({ numbers, month }: DateFields): boolean {
+  return numbers.length === (month === undefined ? 3 : 2);
+}
+
+/** Resolves `fields`, which have no year, in `year`. In the order `ymd` the month comes before the day. */
+export function resolveDateInYear(fields: DateFields, order: DateFieldOrder, year: number): IsoDate | null {
+  return resolveDate({ ...fields, numbers: [...fields.numbers, String(year)] }, order === 'dmy' ? 'dmy' : 'mdy');
 }
 
 function getMonthLength(year: number, month: number): number {
@@ -78,7 +97,9 @@ function buildIsoDate(yearText: string, month: number, day: number): IsoDate | n
 }
 
 /** Returns null when `fields` are no date in `order`. A month name or a leading four-digit year overrides `order`. */
-export function resolveDate({ numbers, month }: DateFields, order: DateFieldOrder): IsoDate | null {
+export function resolveDate(fields: DateFields, order: DateFieldOrder): IsoDate | null {
+  if (!hasYear(fields)) return null;
+  const { numbers, month } = fields;
   const [first, second, third] = numbers;
   const isYearFirst = first.length === 4 || (order === 'ymd' && numbers[numbers.length - 1].length < 4);
   if (month !== undefined) {

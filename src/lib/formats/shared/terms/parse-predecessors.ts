@@ -28,7 +28,7 @@ const LAG_SUFFIX = /[+-]\s*[\d.,][^+-]*$/;
 const BARE_LAG = /^[+-]\s*\d+$/;
 // GanttProject writes a lag as an ISO 8601 period: `3-FS=P2D`, `11-FS>P-1D`.
 const PERIOD_SUFFIX = /[=>](-?)P(-?\d+D)$/;
-const TYPE_SUFFIX = /[\s:-]{0,3}([a-z]{2})$/i;
+const TYPE_SUFFIX = /[\s:-]{0,3}([a-zа-я]{2})$/i;
 
 export function isNumericReference(text: string): boolean {
   return NUMERIC_REFERENCE.test(text);

@@ -6,7 +6,6 @@ import { UnreadableFileError } from '../unreadable-file-error';
 import { ATTRIBUTE_PREFIX, getChild, getChildren, type XmlElement } from './xml-element';
 import { ENTITY_DECODER } from './xml-entities';
 
-const MAX_ASCII_BYTE = 0x7f;
 const DECLARED_ENCODING = /^\s*<\?xml[^>]*\sencoding\s*=\s*["']([^"']+)["']/;
 
 /** Leaves room for formats that nest their tasks, so that an outline past its limit is refused by that limit's name. */
@@ -32,9 +31,6 @@ const parser = new XMLParser({
 
 /** Decodes by the byte order mark, else by the user's `encoding`, else by the XML declaration, else as UTF-8. */
 export function decodeXml(bytes: Uint8Array, encoding?: string): string {
-  // A file that was cut inside a character would otherwise be reported as having another encoding.
-  const isCutInCharacter = bytes[bytes.length - 1] > MAX_ASCII_BYTE;
-  if (isCutInCharacter) throw createDamagedXmlError();
   return decodeText(bytes, encoding ?? DECLARED_ENCODING.exec(peekText(bytes))?.[1]).trimStart();
 }
 
