@@ -11,9 +11,10 @@ import {
   type Row,
   type Sheet,
 } from '../shared/table/sheet';
-import { mapRecords, splitRecords } from '../shared/xml/split-records';
+import { splitRecords } from '../shared/xml/split-records';
 import { getChild, getChildren, getNumber, getText, type XmlElement } from '../shared/xml/xml-element';
 import { unescapeCellText } from './cell-text';
+import { mapRows } from './parse-rows';
 import type { CellFormat } from './read-styles';
 
 /** What the cells of every sheet refer to. */
@@ -119,7 +120,7 @@ export function* readWorksheet(xml: string, context: WorkbookContext): Job<Sheet
     filledRecords.push(records.row[index].replace(EMPTY_CELLS, ''));
   }
   const currencySymbols: string[] = [];
-  const rowJob = mapRecords(filledRecords, (element, index) =>
+  const rowJob = mapRows(filledRecords, (element, index) =>
     readRow(element, filledIndexes[index] + 1, context, currencySymbols),
   );
   const rows = (yield* scaleProgress(rowJob, 0.1, 1)).filter(({ cells }) => cells.some(isFilled));
