@@ -12,7 +12,13 @@ test('the worklets of libraries are not listed', () => {
 });
 
 test('a name that the plugin did not capture is unbound', () => {
-  expect(listUnboundNames('function usePanTs1(x=MARGIN){return Math.abs(x);}')).toEqual(['usePanTs1 uses MARGIN']);
+  expect(listUnboundNames('function usePanTs1(x){return Math.abs(x+MARGIN);}')).toEqual(['usePanTs1 uses MARGIN']);
+});
+
+test('a captured name is unbound in a default parameter', () => {
+  const code = 'function usePanTs1(x=MARGIN){const{MARGIN}=this.__closure;return x;}';
+
+  expect(listUnboundNames(code)).toEqual(['usePanTs1 uses MARGIN']);
 });
 
 test.each([

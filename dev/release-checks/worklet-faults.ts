@@ -48,7 +48,8 @@ export function listUnboundNames(code: string): string[] {
   traverse(parseWorklet(code), {
     Identifier(path: NodePath<types.Identifier>) {
       const { name } = path.node;
-      if (!path.scope.hasBinding(name) && !BOUND_NAMES.has(name) && path.isReferencedIdentifier()) names.add(name);
+      // Unlike `hasBinding`, `getBinding` hides the body's captured names from a default parameter, as the engine does.
+      if (!path.scope.getBinding(name) && !BOUND_NAMES.has(name) && path.isReferencedIdentifier()) names.add(name);
     },
   });
   return [...names].map((name) => `${getWorkletName(code)} uses ${name}`);
