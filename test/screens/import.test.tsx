@@ -104,10 +104,10 @@ describe('a Microsoft Project file', () => {
 test.each([
   ['truncated', createPickedFile('clinic.xml', MSPDI.slice(0, 300)), /incomplete|cut/i],
   ['empty', createPickedFile('clinic.xml', ''), /empty/],
-  ['oversized', { ...createPickedFile('clinic.xml', MSPDI), byteCount: 61 * 1024 * 1024 }, /60 MB/],
+  ['oversized', { ...createPickedFile('clinic.xml', MSPDI), readByteCount: async () => 61 * 1024 * 1024 }, /60 MB/],
   [
     'inaccessible',
-    { name: 'clinic.xml', byteCount: 1, readBytes: () => Promise.reject(new Error('EACCES')) },
+    { name: 'clinic.xml', readByteCount: async () => 1, readBytes: () => Promise.reject(new Error('EACCES')) },
     /could not open/,
   ],
 ])('a file that is %s is refused with its cause, and creates no project', async (_state, file, expectedCause) => {
@@ -137,6 +137,23 @@ describe('a table', () => {
     await advanceTime(500);
 
     expect((await createProject(app)).tasks[0].name).toBe('Prüfung');
+  });
+
+  test('a guessed year is shown and can be changed', async () => {
+    const app = await openPreview(createPickedFile('plan.csv', 'Task,Start,End\nDig,1 Mar,3 Mar'));
+
+    await pressControl(/^Year/);
+    await pressControl('2028');
+    await advanceTime(500);
+
+    expect((await createProject(app)).start).toBe('2028-03-01');
+  });
+
+  test('guessed dates are not reported as matching', async () => {
+    await openPreview(createPickedFile('plan.csv', 'Task,Start,End\nDig,1 Mar,3 Mar'));
+
+    expect(screen.getByText('1 task has dates that were guessed or not read')).toBeOnTheScreen();
+    expect(screen.queryByText(/dates match/)).toBeNull();
   });
 
   test('the column of names is asked when no header names it', async () => {

@@ -10,6 +10,7 @@ import type { PickedFile } from '@/services/types';
 import { CANCELLED } from '@/state/run-cancellable-job';
 import { useStores } from '@/state/stores-context';
 import { useJob } from '@/state/use-job';
+import { yieldToUi } from '@/state/yield-to-ui';
 
 export type ImportAttempt = { readOptions: ReadOptions } & (
   | { kind: 'read'; source: ImportedFile; result: FileImportResult }
@@ -25,7 +26,9 @@ interface FileImport {
 }
 
 async function loadFile(file: PickedFile): Promise<ImportedFile> {
-  checkFileSize(file.byteCount ?? 0);
+  // Reading the size can block the thread, so the screen paints first.
+  await yieldToUi();
+  checkFileSize((await file.readByteCount()) ?? 0);
   const bytes = await file.readBytes().catch(() => {
     throw new UnreadableFileError('The phone could not open it. Save it to this phone, then choose it again.');
   });
@@ -78,6 +81,7 @@ export function useFileImport(file: PickedFile): FileImport {
     attempt,
     isReading: attempt?.readOptions !== readOptions,
     progress: progress ?? 0,
-    changeReadOptions: (changes) => setReadOptions({ ...readOptions, ...changes }),
+    // The other answers describe the columns and cells of one sheet.
+    changeReadOptions: (changes) => setReadOptions('sheetName' in changes ? changes : { ...readOptions, ...changes }),
   };
 }

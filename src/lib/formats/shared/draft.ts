@@ -55,6 +55,8 @@ export interface DraftTask {
   /** The dates that the sender saw. */
   start?: StoredDate;
   finish?: StoredDate;
+  /** True when the reader guessed at `start` or `finish`, or could not read them. They never count as matching. */
+  areDatesUncertain?: boolean;
   /** Pins the task to `start` and `finish`. */
   isPinned?: boolean;
   isActive?: boolean;
