@@ -1,4 +1,4 @@
-import { parseProject, serializeProject } from '@/lib/formats/gan/gan-document';
+import { parseDocument, serializeProject } from '@/lib/formats/gan/gan-document';
 import { UnreadableFileError } from '@/lib/formats/shared/unreadable-file-error';
 import type { Project } from '@/lib/model/types';
 import type { DocumentStore } from '@/services/storage/document-store';
@@ -59,10 +59,11 @@ export function createProjectRepository(
     async read(projectId) {
       const projectInMemory = findInMemory(projectId);
       if (projectInMemory !== null) return projectInMemory;
-      const document = await documents.load(projectId + EXTENSION, parseProject);
+      const document = await documents.load(projectId + EXTENSION, parseDocument, ({ wasMigrated }) => wasMigrated);
       if (document === null) return null;
       // The file name decides the ID, so that a renamed file cannot overwrite another project.
-      const project = document.value.id === projectId ? document.value : { ...document.value, id: projectId };
+      const stored = document.value.project;
+      const project = stored.id === projectId ? stored : { ...stored, id: projectId };
       if (document.wasRecovered) onRecovered(project);
       return project;
     },

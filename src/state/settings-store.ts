@@ -1,7 +1,9 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { parseJsonDocument } from '@/lib/formats/shared/json-document';
+import { describeSchemaIssue, parseJsonDocument } from '@/lib/formats/shared/json-document';
+import { getCurrentVersion, migrateContent, type Migration } from '@/lib/formats/shared/migrations';
+import { UnreadableFileError } from '@/lib/formats/shared/unreadable-file-error';
 import { createDefaultSettings, settingsSchema, type Settings } from '@/lib/model/settings';
 import type { DocumentStore } from '@/services/storage/document-store';
 import type { Services } from '@/services/types';
@@ -9,8 +11,15 @@ import type { Services } from '@/services/types';
 import { createSaveQueue, type SaveQueue } from './save-queue';
 
 const FILE_NAME = 'settings.json';
-const FORMAT_VERSION = 1;
-const settingsFileSchema = z.object({ settings: settingsSchema });
+const MIGRATIONS: Migration[] = [];
+const envelopeSchema = z.object({ formatVersion: z.unknown(), settings: z.unknown() });
+
+function parseSettings(text: string): Settings {
+  const { formatVersion, settings } = parseJsonDocument(text, envelopeSchema);
+  const result = settingsSchema.safeParse(migrateContent(settings, formatVersion, MIGRATIONS));
+  if (!result.success) throw new UnreadableFileError(describeSchemaIssue(result.error));
+  return result.data;
+}
 
 export interface SettingsState {
   isLoaded: boolean;
@@ -27,7 +36,7 @@ interface SettingsStoreParts {
 
 export function createSettingsStore({ locale, appearance }: Services, documents: DocumentStore): SettingsStoreParts {
   const saveQueue = createSaveQueue<Settings>((name, settings) =>
-    documents.save(name, JSON.stringify({ formatVersion: FORMAT_VERSION, settings })),
+    documents.save(name, JSON.stringify({ formatVersion: getCurrentVersion(MIGRATIONS), settings })),
   );
   let changesBeforeLoad: Partial<Settings> | null = null;
 
@@ -45,9 +54,7 @@ export function createSettingsStore({ locale, appearance }: Services, documents:
 
   async function loadSettings(): Promise<void> {
     // Unreadable settings must not keep the user from their plans, so the defaults apply.
-    const document = await documents
-      .load(FILE_NAME, (text) => parseJsonDocument(text, settingsFileSchema).settings)
-      .catch(() => null);
+    const document = await documents.load(FILE_NAME, parseSettings).catch(() => null);
     const settings = { ...store.getState().settings, ...document?.value, ...changesBeforeLoad };
     appearance.setPreference(settings.appearance);
     store.setState({ isLoaded: true, settings });

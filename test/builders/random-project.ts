@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 
 import { addDays } from '@/lib/calendar/epoch-day';
+import { createCalendar, createRulesFromDayLengths } from '@/lib/model/calendars';
 import { projectSchema } from '@/lib/model/project-schema';
-import { createCalendar, createTask, isDatedConstraint, isLinkToFinish } from '@/lib/model/records';
+import { createDependency, createTask, isDatedConstraint, isLinkToFinish } from '@/lib/model/records';
 import {
   CONSTRAINT_TYPES,
   DEPENDENCY_TYPES,
@@ -14,9 +15,10 @@ import {
 import { createSeededRandom } from '@/lib/seeded-random';
 
 import { buildProject } from './build-project';
+import { addRandomDetails, type RandomDetailFeatures } from './random-details';
 
 /** Each feature is off by default, which gives a flat plan of whole-day tasks with FS links. */
-export interface RandomProjectFeatures {
+export interface RandomProjectFeatures extends RandomDetailFeatures {
   maxTaskCount?: number;
   hasOutline?: boolean;
   hasMilestones?: boolean;
@@ -37,6 +39,20 @@ export const ALL_FEATURES: RandomProjectFeatures = {
   hasConstraints: true,
   hasProgress: true,
   hasCustomCalendar: true,
+};
+
+/** `ALL_FEATURES` is a plan on one calendar with no resources. This adds all else that the model holds. */
+export const FULL_MODEL_FEATURES: RandomProjectFeatures = {
+  ...ALL_FEATURES,
+  hasTaskCalendars: true,
+  hasResources: true,
+  hasElapsedTime: true,
+  hasPinnedTasks: true,
+  hasInactiveTasks: true,
+  hasSpanningTasks: true,
+  hasRemainingWork: true,
+  hasScheduleOptions: true,
+  hasDescriptiveFields: true,
 };
 
 const START = '2027-01-04';
@@ -88,25 +104,28 @@ export function buildRandomProject(seed: number, features: RandomProjectFeatures
       if (isSummary && isLinkToFinish(type)) continue;
       const lagDays = isPicked(features.hasLags, 0.3) ? pickInteger(-2, 4) : 0;
       const id = `link-${dependencies.length}`;
-      dependencies.push({ id, predecessorId: predecessor.id, successorId: task.id, type, lagDays });
+      dependencies.push(createDependency({ id, predecessorId: predecessor.id, successorId: task.id, type, lagDays }));
     }
     tasks.push(task);
     if (isSummary) openSummaries.push(task);
   }
 
   const calendar = isPicked(features.hasCustomCalendar, 0.7)
-    ? createCalendar({
-        workingDays: pickItem([
-          [1, 2, 3, 4, 5],
-          [1, 2, 3, 4, 5, 6],
-        ]),
-        weekdayHours: isPicked(features.hasFractions, 0.3) ? [{ weekday: 5, hours: 4 }] : [],
-        holidays: [pickItem(['2027-01-06', '2027-01-18']), '2027-02-01'],
-        exceptions: [{ date: '2027-01-17', hours: 8 }],
-      })
+    ? createCalendar(
+        createRulesFromDayLengths({
+          workingDays: pickItem([
+            [1, 2, 3, 4, 5],
+            [1, 2, 3, 4, 5, 6],
+          ]),
+          weekdayHours: isPicked(features.hasFractions, 0.3) ? [{ weekday: 5, hours: 4 }] : [],
+          holidays: [pickItem(['2027-01-06', '2027-01-18']), '2027-02-01'],
+          exceptions: [{ date: '2027-01-17', hours: 8 }],
+        }),
+      )
     : createCalendar();
   const statusDate = isPicked(features.hasProgress, 0.5) ? pickDate() : null;
-  return projectSchema.parse({ ...buildProject({ start: START, statusDate }), calendar, tasks, dependencies });
+  const project = { ...buildProject({ start: START, statusDate }), calendars: [calendar], tasks, dependencies };
+  return projectSchema.parse(addRandomDetails(project, getRandom, features));
 }
 
 export function createProjectArbitrary(features: RandomProjectFeatures = {}): fc.Arbitrary<Project> {

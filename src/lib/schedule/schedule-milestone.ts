@@ -125,5 +125,5 @@ export function scheduleMilestone(network: NodeNetwork, node: TaskNode): void {
   const isBeforeCutoff =
     node.startInstant < cutoffInstant || (node.startInstant === cutoffInstant && isMidnight(cutoffInstant));
   if (isBeforeCutoff) moveToWorkStart(node, cutoffInstant, STATUS_DATE_DRIVER);
-  if (node.alapOffset > node.startInstant) applyAlap(node);
+  if (node.alapOffset > node.startInstant && task.pinnedDates === null) applyAlap(node);
 }

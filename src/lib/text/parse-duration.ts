@@ -1,6 +1,8 @@
-import { getWeekdayHours } from '../calendar/working-time';
+import { toDays } from '../calendar/durations';
+import { getCalendarTime } from '../calendar/project-calendars';
+import { countIntervalMinutes } from '../model/calendars';
+import type { Project } from '../model/types';
 import { parseTimeUnit, type TimeUnit, type UnitLanguage } from './time-units';
-import type { Calendar } from '../model/types';
 import { normalizeMinusSigns, parseNumber, type DecimalSeparator } from './parse-number';
 
 /** How one file or form writes durations. */
@@ -37,9 +39,12 @@ const ESTIMATE_MARK = /\s*\?$/;
 const HOURS_AND_MINUTES = /^(\d+)[:h]([0-5]\d)(?::00)?$/;
 const AMOUNT_AND_UNIT = /^([.,]?\d(?:[.,'’\s]?\d)*)([^\d+-]*)/;
 
-export function getDurationStyle(calendar: Calendar): DurationStyle {
-  const weekHours = [0, 1, 2, 3, 4, 5, 6].reduce((sum, weekday) => sum + getWeekdayHours(calendar, weekday), 0);
-  return { hoursPerDay: calendar.hoursPerDay, daysPerWeek: weekHours / calendar.hoursPerDay };
+export type ProjectTime = Pick<Project, 'hoursPerDay' | 'calendars' | 'calendarId'>;
+
+/** A week is the working time of one on the calendar `calendarId`; by default, on the project's. */
+export function getDurationStyle(project: ProjectTime, calendarId: string | null = null): DurationStyle {
+  const weekMinutes = countIntervalMinutes(getCalendarTime(project, calendarId).pattern.week.flat());
+  return { hoursPerDay: project.hoursPerDay, daysPerWeek: toDays(project, weekMinutes) };
 }
 
 function convertToWorkingDays(amount: number, unit: TimeUnit, { hoursPerDay, daysPerWeek }: DurationStyle): number {
@@ -80,12 +85,12 @@ export function parseTimeSpan(text: string, style: DurationStyle): TimeSpan | nu
   return signedText.startsWith('-') ? { unit: span.unit, value: 0 - span.value } : span;
 }
 
-/** Parses a typed duration or lag as working days on `calendar`. Returns null for other text. */
+/** Parses a typed duration or lag as working days on the project's calendar. Returns null for other text. */
 export function parseDurationDays(
   text: string,
-  calendar: Calendar,
+  project: ProjectTime,
   decimalSeparator?: DecimalSeparator,
 ): number | null {
-  const span = parseTimeSpan(text, { ...getDurationStyle(calendar), decimalSeparator });
+  const span = parseTimeSpan(text, { ...getDurationStyle(project), decimalSeparator });
   return span?.unit === 'days' ? span.value : null;
 }

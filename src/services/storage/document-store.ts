@@ -1,4 +1,4 @@
-import { NewerFormatError } from '@/lib/formats/gan/gan-document';
+import { IntactFileError } from '@/lib/formats/shared/migrations';
 import { decodeText, encodeUtf8 } from '@/lib/formats/shared/text-codec';
 import { UnreadableFileError } from '@/lib/formats/shared/unreadable-file-error';
 
@@ -8,12 +8,15 @@ import type { FileStorage } from '../types';
 const TEMPORARY_SUFFIX = '.tmp';
 const BACKUP_SUFFIX = '.bak';
 const CORRUPT_SUFFIX = '.corrupt';
+/** The document as an earlier release saved it, kept from its first save in the current format until its removal. */
+const ORIGINAL_SUFFIX = '.original';
+const COPY_SUFFIXES = [BACKUP_SUFFIX, CORRUPT_SUFFIX, ORIGINAL_SUFFIX];
 /** The files that can hold a document's content, in order of preference. */
-const VERSION_SUFFIXES = ['', TEMPORARY_SUFFIX, BACKUP_SUFFIX];
+const VERSION_SUFFIXES = ['', TEMPORARY_SUFFIX, BACKUP_SUFFIX, ORIGINAL_SUFFIX];
 
-/** True for a file that only recovery reads: the previous version of a document, or a damaged one. */
+/** True for a file that only recovery reads: an earlier version of a document, or a damaged one. */
 export function isRecoveryCopy(fileName: string): boolean {
-  return fileName.endsWith(BACKUP_SUFFIX) || fileName.endsWith(CORRUPT_SUFFIX);
+  return COPY_SUFFIXES.some((suffix) => fileName.endsWith(suffix));
 }
 
 /** Throws `UnreadableFileError` when `text` is not a valid document. */
@@ -29,20 +32,27 @@ interface LoadedDocument<Value> {
 export interface DocumentStore {
   /** Maps each document's name to a signature that changes when it is saved, or to null when it needs recovery. */
   listSignatures(): Promise<Map<string, string | null>>;
-  /** Resolves to null when there is no such document. Rejects with `UnreadableFileError` when no version is valid. */
-  load<Value>(name: string, parse: Parser<Value>): Promise<LoadedDocument<Value> | null>;
+  /**
+   * Resolves to null when there is no such document. Rejects with `UnreadableFileError` when no version is valid.
+   * When `isMigrated` is true for the value, the next save keeps the file as a copy.
+   */
+  load<Value>(
+    name: string,
+    parse: Parser<Value>,
+    isMigrated?: (value: Value) => boolean,
+  ): Promise<LoadedDocument<Value> | null>;
   /** Returns the preferred version's bytes without validating them. */
   readRawBytes(name: string): Promise<Uint8Array | null>;
   save(name: string, text: string): Promise<void>;
   remove(name: string): Promise<void>;
 }
 
-/** Returns null when `bytes` are damaged. A newer format is intact, so its error propagates and stops recovery. */
+/** Returns null when `bytes` are damaged. The error of an intact file propagates and stops recovery. */
 function parseVersion<Value>(bytes: Uint8Array, parse: Parser<Value>): Value | null {
   try {
     return parse(decodeText(bytes));
   } catch (error) {
-    if (error instanceof UnreadableFileError && !(error instanceof NewerFormatError)) return null;
+    if (error instanceof UnreadableFileError && !(error instanceof IntactFileError)) return null;
     throw error;
   }
 }
@@ -50,11 +60,12 @@ function parseVersion<Value>(bytes: Uint8Array, parse: Parser<Value>): Value | n
 export function createDocumentStore(storage: FileStorage): DocumentStore {
   // A load that ran between the steps of a save would mistake it for a crash.
   const runExclusively = createSerialExecutor();
+  const migratedNames = new Set<string>();
 
   async function listSignatures(): Promise<Map<string, string | null>> {
     const signatures = new Map<string, string | null>();
     for (const { name, byteCount, modifiedAt } of await storage.list()) {
-      const suffix = [TEMPORARY_SUFFIX, BACKUP_SUFFIX, CORRUPT_SUFFIX].find((ending) => name.endsWith(ending));
+      const suffix = [TEMPORARY_SUFFIX, ...COPY_SUFFIXES].find((ending) => name.endsWith(ending));
       if (suffix === undefined) {
         signatures.set(name, `${byteCount}:${modifiedAt}`);
       } else if (suffix !== CORRUPT_SUFFIX) {
@@ -65,7 +76,11 @@ export function createDocumentStore(storage: FileStorage): DocumentStore {
     return signatures;
   }
 
-  async function loadDocument<Value>(name: string, parse: Parser<Value>): Promise<LoadedDocument<Value> | null> {
+  async function loadDocument<Value>(
+    name: string,
+    parse: Parser<Value>,
+    isMigrated?: (value: Value) => boolean,
+  ): Promise<LoadedDocument<Value> | null> {
     let isDamaged = false;
     for (const suffix of VERSION_SUFFIXES) {
       const bytes = await storage.read(name + suffix);
@@ -78,7 +93,8 @@ export function createDocumentStore(storage: FileStorage): DocumentStore {
       }
       if (isDamaged) await storage.rename(name, name + CORRUPT_SUFFIX);
       if (suffix !== '') await storage.rename(name + suffix, name);
-      return { value, wasRecovered: isDamaged || suffix === BACKUP_SUFFIX };
+      if (isMigrated?.(value)) migratedNames.add(name);
+      return { value, wasRecovered: isDamaged || COPY_SUFFIXES.includes(suffix) };
     }
     if (isDamaged) throw new UnreadableFileError('It is damaged or incomplete.');
     await storage.remove(name + TEMPORARY_SUFFIX);
@@ -97,18 +113,28 @@ export function createDocumentStore(storage: FileStorage): DocumentStore {
     // A leftover of the same size would hide a write that stored nothing.
     await storage.remove(name + TEMPORARY_SUFFIX);
     await storage.write(name + TEMPORARY_SUFFIX, encodeUtf8(text));
-    if (await storage.exists(name)) await storage.rename(name, name + BACKUP_SUFFIX);
+    if (migratedNames.has(name)) {
+      // Recovery prefers the backup, which is older than the original.
+      await storage.remove(name + BACKUP_SUFFIX);
+      await storage.rename(name, name + ORIGINAL_SUFFIX);
+      migratedNames.delete(name);
+    } else if (await storage.exists(name)) {
+      await storage.rename(name, name + BACKUP_SUFFIX);
+    }
     await storage.rename(name + TEMPORARY_SUFFIX, name);
   }
 
   async function removeDocument(name: string): Promise<void> {
     // The main file goes last, so an interrupted removal cannot bring an older version back.
-    for (const suffix of [CORRUPT_SUFFIX, BACKUP_SUFFIX, TEMPORARY_SUFFIX, '']) await storage.remove(name + suffix);
+    for (const suffix of [CORRUPT_SUFFIX, ORIGINAL_SUFFIX, BACKUP_SUFFIX, TEMPORARY_SUFFIX, '']) {
+      await storage.remove(name + suffix);
+    }
+    migratedNames.delete(name);
   }
 
   return {
     listSignatures: () => runExclusively(listSignatures),
-    load: (name, parse) => runExclusively(() => loadDocument(name, parse)),
+    load: (name, parse, isMigrated) => runExclusively(() => loadDocument(name, parse, isMigrated)),
     readRawBytes: (name) => runExclusively(() => readRawBytes(name)),
     save: (name, text) => runExclusively(() => saveDocument(name, text)),
     remove: (name) => runExclusively(() => removeDocument(name)),

@@ -4,23 +4,58 @@ import { runJobSync, type Job } from '../../jobs/job';
 import { memoizeByReference } from '../../memoize';
 import { findCountViolation } from '../../model/project-limits';
 import { projectSchema } from '../../model/project-schema';
+import { ASSIGNMENT_DEFAULTS, DEPENDENCY_DEFAULTS, TASK_DEFAULTS } from '../../model/records';
 import type { Project } from '../../model/types';
 import { findDateRangeViolation, getSchedule } from '../../schedule/calculate-schedule';
+import { describeSchemaIssue } from '../shared/json-document';
+import { getCurrentVersion, migrateContent, MigrationError } from '../shared/migrations';
 import { refuseViolation, translateScheduleError, UnreadableFileError } from '../shared/unreadable-file-error';
+import { migrateVersion1 } from './migrate-version-1';
 
 const FORMAT_NAME = 'ganttfold';
-const FORMAT_VERSION = 1;
+const MIGRATIONS = [migrateVersion1];
+const FORMAT_VERSION = getCurrentVersion(MIGRATIONS);
 
-/** A `.gan` written by a later release. It is intact, so it must never be repaired or replaced. */
-export class NewerFormatError extends UnreadableFileError {
-  constructor() {
-    super('It was saved by a newer version of Ganttfold. Update the app to open it.');
-    this.name = 'NewerFormatError';
-  }
+export interface GanDocument {
+  project: Project;
+  /** Whether the file is in an earlier format version. */
+  wasMigrated: boolean;
 }
 
+function isEmptyObject(value: unknown): boolean {
+  return typeof value === 'object' && value !== null && Object.keys(value).length === 0;
+}
+
+/** Returns a function that copies records without the fields that have their `defaults`. An edit changes few records. */
+function createCompactor<Record extends object>(defaults: Partial<Record>): (records: Record[]) => Partial<Record>[] {
+  const compactRecord = memoizeByReference((record: Record) => {
+    const compacted: Partial<Record> = {};
+    for (const key in record) {
+      const value = record[key];
+      const isDefault =
+        value === defaults[key] || (typeof value === 'object' && isEmptyObject(defaults[key]) && isEmptyObject(value));
+      if (!isDefault) compacted[key] = value;
+    }
+    return compacted;
+  });
+  return memoizeByReference((records: Record[]) => records.map(compactRecord));
+}
+
+const compactTasks = createCompactor<Project['tasks'][number]>(TASK_DEFAULTS);
+const compactDependencies = createCompactor<Project['dependencies'][number]>(DEPENDENCY_DEFAULTS);
+const compactAssignments = createCompactor<Project['assignments'][number]>(ASSIGNMENT_DEFAULTS);
+
 export function serializeProject(project: Project): string {
-  return JSON.stringify({ format: FORMAT_NAME, formatVersion: FORMAT_VERSION, project });
+  return JSON.stringify({
+    format: FORMAT_NAME,
+    formatVersion: FORMAT_VERSION,
+    project: {
+      ...project,
+      tasks: compactTasks(project.tasks),
+      dependencies: compactDependencies(project.dependencies),
+      assignments: compactAssignments(project.assignments),
+    },
+  });
 }
 
 function parseJson(text: string): { format?: unknown; formatVersion?: unknown; project?: Partial<Project> } | null {
@@ -37,28 +72,21 @@ function parseJson(text: string): { format?: unknown; formatVersion?: unknown; p
  */
 const getCompiledSchema = memoizeByReference((schema: typeof projectSchema) => z.compile(schema));
 
-/** Parses, validates and schedules a `.gan` document. Throws `UnreadableFileError`. */
-export function* readProject(text: string): Job<Project> {
+function* readDocument(text: string): Job<GanDocument> {
   const document = parseJson(text);
   yield 0.4;
-  if (document?.format !== FORMAT_NAME || typeof document.formatVersion !== 'number') {
-    throw new UnreadableFileError('It is not a Ganttfold plan.');
-  }
-  if (document.formatVersion > FORMAT_VERSION) throw new NewerFormatError();
+  if (document?.format !== FORMAT_NAME) throw new UnreadableFileError('It is not a Ganttfold plan.');
+  const wasMigrated = document.formatVersion !== FORMAT_VERSION;
 
-  // The schema checks these too, but only after it has validated every record.
+  // The schema checks these too, but only after it has validated every record. A later release may allow more.
   const { tasks, dependencies, resources } = document.project ?? {};
-  refuseViolation(
-    findCountViolation({
-      taskCount: tasks?.length,
-      dependencyCount: dependencies?.length,
-      resourceCount: resources?.length,
-    }),
-  );
-  const result = getCompiledSchema(projectSchema).safeParse(document.project);
+  const counts = { taskCount: tasks?.length, dependencyCount: dependencies?.length, resourceCount: resources?.length };
+  if (Number(document.formatVersion) <= FORMAT_VERSION) refuseViolation(findCountViolation(counts));
+
+  const content = migrateContent(document.project, document.formatVersion, MIGRATIONS);
+  const result = getCompiledSchema(projectSchema).safeParse(content);
   if (!result.success) {
-    const { message, path } = result.error.issues[0];
-    throw new UnreadableFileError(path.length > 0 ? `${message} (at ${path.join('.')}).` : `${message}.`);
+    throw wasMigrated ? new MigrationError(result.error) : new UnreadableFileError(describeSchemaIssue(result.error));
   }
   yield 0.8;
   try {
@@ -66,10 +94,19 @@ export function* readProject(text: string): Job<Project> {
   } catch (error) {
     throw translateScheduleError(error);
   }
-  return result.data;
+  return { project: result.data, wasMigrated };
+}
+
+/** Parses, migrates, validates and schedules a `.gan` document. Throws `UnreadableFileError`. */
+export function* readProject(text: string): Job<Project> {
+  return (yield* readDocument(text)).project;
+}
+
+export function parseDocument(text: string): GanDocument {
+  return runJobSync(readDocument(text));
 }
 
 /** `readProject` without pausing. */
 export function parseProject(text: string): Project {
-  return runJobSync(readProject(text));
+  return parseDocument(text).project;
 }
