@@ -1,14 +1,18 @@
-import { getWorkingTime } from '../calendar/working-time';
+import { getMinutesPerDay } from '../calendar/durations';
 import { memoizeByReference } from '../memoize';
 import { getResource } from '../model/assignment-index';
-import { getOutline, getTask, NO_PARENT } from '../model/outline';
+import { getOutline, getTaskIndex, sumSubtrees } from '../model/outline';
 import type { Assignment, Project, Resource } from '../model/types';
+import { getGraph } from '../schedule/graph';
+import { calculateWorkMinutes, getWorkDurationMinutes } from './work';
 
-/** In integer minor units. */
+/** In integer minor units. An inactive task costs nothing. */
 export interface Costs {
-  /** By task index. A summary holds the total of its descendants. */
+  /** By task index: the task's price and assignments, without its descendants'. */
+  ownCosts: number[];
+  /** By task index. A summary holds its price and the total of its descendants. */
   taskCosts: number[];
-  /** By resource ID. A resource with no assignment has no entry. */
+  /** By resource ID. A resource with no active assignment has no entry. */
   resourceCosts: Map<string, number>;
   projectCost: number;
 }
@@ -20,11 +24,19 @@ function roundToMinorUnits(amount: number): number {
   return Number.isInteger(amount) ? amount : Math.round(amount * ROUNDING_CORRECTION);
 }
 
-/** Returns the cost, in minor units, of `assignment` on a task that lasts `durationMinutes`. */
-export function calculateAssignmentCost(resource: Resource, assignment: Assignment, durationMinutes: number): number {
+/** Returns the cost, in minor units, of `assignment` for a `getWorkDurationMinutes` of `durationMinutes`. */
+export function calculateAssignmentCost(
+  project: Pick<Project, 'hoursPerDay'>,
+  resource: Resource,
+  assignment: Assignment,
+  durationMinutes: number,
+): number {
   switch (resource.type) {
-    case 'work':
-      return roundToMinorUnits((durationMinutes * resource.stdRate * assignment.units) / 60) + resource.costPerUse;
+    case 'work': {
+      const rateMinutes = resource.rateUnit === 'day' ? getMinutesPerDay(project) : 60;
+      const workMinutes = calculateWorkMinutes(assignment, durationMinutes);
+      return roundToMinorUnits((workMinutes * resource.stdRate) / rateMinutes) + resource.costPerUse;
+    }
     case 'material':
       return roundToMinorUnits(assignment.quantity * resource.stdRate);
     case 'cost':
@@ -32,29 +44,27 @@ export function calculateAssignmentCost(resource: Resource, assignment: Assignme
   }
 }
 
+/** Returns the cost of `assignment`, whether or not its task is active. */
 export function getAssignmentCost(project: Project, assignment: Assignment): number {
-  const durationMinutes = getWorkingTime(project.calendar).toMinutes(getTask(project, assignment.taskId).durationDays);
-  return calculateAssignmentCost(getResource(project, assignment.resourceId), assignment, durationMinutes);
+  const durationMinutes = getWorkDurationMinutes(project, getTaskIndex(project, assignment.taskId));
+  return calculateAssignmentCost(project, getResource(project, assignment.resourceId), assignment, durationMinutes);
 }
 
 export const getCosts = memoizeByReference((project: Project): Costs => {
   const { tasks, assignments } = project;
-  const { indexById, parentIndexes } = getOutline(tasks);
-  const { toMinutes } = getWorkingTime(project.calendar);
-  const taskCosts = new Array<number>(tasks.length).fill(0);
+  const { indexById } = getOutline(tasks);
+  const { activeFlags } = getGraph(project);
+  const ownCosts = tasks.map(({ fixedCost }, index) => (activeFlags[index] ? fixedCost : 0));
   const resourceCosts = new Map<string, number>();
-  let projectCost = 0;
 
   for (const assignment of assignments) {
     const taskIndex = indexById.get(assignment.taskId)!;
+    if (!activeFlags[taskIndex]) continue;
     const resource = getResource(project, assignment.resourceId);
-    const cost = calculateAssignmentCost(resource, assignment, toMinutes(tasks[taskIndex].durationDays));
-    taskCosts[taskIndex] += cost;
+    const cost = calculateAssignmentCost(project, resource, assignment, getWorkDurationMinutes(project, taskIndex));
+    ownCosts[taskIndex] += cost;
     resourceCosts.set(resource.id, (resourceCosts.get(resource.id) ?? 0) + cost);
-    projectCost += cost;
   }
-  for (let index = tasks.length - 1; index > 0; index--) {
-    if (parentIndexes[index] !== NO_PARENT) taskCosts[parentIndexes[index]] += taskCosts[index];
-  }
-  return { taskCosts, resourceCosts, projectCost };
+  const projectCost = ownCosts.reduce((total, cost) => total + cost, 0);
+  return { ownCosts, taskCosts: sumSubtrees(tasks, ownCosts), resourceCosts, projectCost };
 });

@@ -1,12 +1,17 @@
-import { toEpochDay, type EpochDay } from '../calendar/epoch-day';
-import { getWorkingDays, type WorkingDays } from '../calendar/working-days';
-import { memoizeByReference } from '../memoize';
+import type { EpochDay } from '../calendar/epoch-day';
+import { getFinishDay, getMidnight, getStartDay, type Instant } from '../calendar/instant';
+import { getCalendarTime } from '../calendar/project-calendars';
+import { getWorkingDays } from '../calendar/working-days';
 import { getResource, getResourceAssignments } from '../model/assignment-index';
 import { getOutline, getTaskIndex } from '../model/outline';
-import type { Assignment, Project, Resource } from '../model/types';
+import type { Assignment, IsoDate, Project, Resource } from '../model/types';
 import { getSchedule } from '../schedule/calculate-schedule';
+import { getCutoffInstant } from '../schedule/reference-date';
 import type { ScheduledTask } from '../schedule/types';
-import { buildLoadSpans, createDayLookup, toScaledUnits, type LoadChange, type LoadSpan } from './resource-load-spans';
+import type { DisplayFormat } from '../text/display-format';
+import { memoizeByReferenceDate } from './memoize-by-reference-date';
+import { buildLoadSpans, clipLoadSpan, toScaledUnits, type LoadSpan } from './resource-load-spans';
+import { listWorkPeriods, type WorkPeriod } from './work';
 
 /** Consecutive working days on which one resource is overloaded. */
 export interface Overload {
@@ -20,115 +25,155 @@ export interface Overload {
 
 export interface ResourceLoad {
   resource: Resource;
-  /** In date order, before the status date too. */
+  /** In date order, before the cutoff too. */
   spans: LoadSpan[];
-  /** From the status date on. Only these count for diagnostics, health and leveling. */
+  /** Of unfinished work from the cutoff on. Only these count for diagnostics, health and leveling. */
   overloads: Overload[];
 }
 
 export interface LoadContribution {
   assignment: Assignment;
   node: ScheduledTask;
-  /** The assignment's units times the share of the day that the task occupies. */
+  /** The assignment's units times the share of the day that it occupies. */
   units: number;
 }
 
-function collectLoadChanges(project: Project, resource: Resource): LoadChange[] {
-  const { tasks } = getSchedule(project);
-  const { indexById } = getOutline(project.tasks);
-  const changes: LoadChange[] = [];
-  for (const { taskId, units } of getResourceAssignments(project, resource.id)) {
-    const { startOffset, finishOffset } = tasks[indexById.get(taskId)!];
-    if (finishOffset <= startOffset) continue;
-    const scaledUnits = toScaledUnits(units);
-    changes.push({ offset: startOffset, scaledUnits }, { offset: finishOffset, scaledUnits: -scaledUnits });
-  }
-  return changes.sort((first, second) => first.offset - second.offset);
+/** Returns the units above which the work resource `resource` is overloaded. */
+export function getCapacityUnits({ managesOwnLabor, maxUnits }: Resource): number {
+  return managesOwnLabor ? Infinity : maxUnits;
 }
 
-function collectOverloads(
-  resource: Resource,
-  spans: LoadSpan[],
-  workingDays: WorkingDays,
-  firstDay: EpochDay,
-): Overload[] {
-  const overloads: Overload[] = [];
-  let nextDayIndex = -Infinity;
-  for (const { startDay: spanStartDay, finishDay, units, isOverloaded } of spans) {
-    if (!isOverloaded || finishDay < firstDay) continue;
-    const startDay = Math.max(spanStartDay, firstDay);
-    const startIndex = workingDays.getIndex(startDay);
-    if (startIndex !== nextDayIndex) overloads.push({ resource, startDay, finishDay, dayCount: 0, peakUnits: 0 });
-    nextDayIndex = workingDays.getIndex(finishDay + 1);
+function listResourcePeriods(project: Project, resource: Resource, cutoffInstant: Instant): WorkPeriod[] {
+  const { tasks } = getSchedule(project);
+  const { indexById } = getOutline(project.tasks);
+  return getResourceAssignments(project, resource.id).flatMap((assignment) =>
+    listWorkPeriods(project, assignment, tasks[indexById.get(assignment.taskId)!], cutoffInstant),
+  );
+}
 
-    const overload = overloads[overloads.length - 1];
+function listCountedSpans(project: Project, resource: Resource, cutoffInstant: Instant): LoadSpan[] {
+  if (resource.type !== 'work' || resource.managesOwnLabor) return [];
+  return buildLoadSpans(listResourcePeriods(project, resource, cutoffInstant), resource.maxUnits, cutoffInstant);
+}
+
+function collectOverloads(resource: Resource, spans: readonly LoadSpan[]): Overload[] {
+  const overloads: Overload[] = [];
+  let overload: Overload | null = null;
+  for (const { startDay, finishDay, workingTime, units, isOverloaded } of spans) {
+    if (!isOverloaded) {
+      overload = null;
+      continue;
+    }
+    const { countDays } = getWorkingDays(workingTime);
+    if (overload === null || (startDay > overload.finishDay + 1 && countDays(overload.finishDay + 1, startDay) > 1)) {
+      overload = { resource, startDay, finishDay, dayCount: 0, peakUnits: 0 };
+      overloads.push(overload);
+    }
     overload.finishDay = finishDay;
-    overload.dayCount += nextDayIndex - startIndex;
+    overload.dayCount += startDay === finishDay ? 1 : countDays(startDay, finishDay);
     overload.peakUnits = Math.max(overload.peakUnits, units);
   }
   return overloads;
 }
 
-/** Returns the first working day on which an overload counts; -Infinity when there is no status date. */
-export function getFirstCountedDay({ calendar, statusDate }: Project): EpochDay {
-  const workingDays = getWorkingDays(calendar);
-  return statusDate === null ? -Infinity : workingDays.getDay(workingDays.getIndex(toEpochDay(statusDate)));
+/** Returns the first day on which an overload counts: the cutoff's, or the next when the work of that day is over. */
+export function getFirstCountedDay(project: Project, today: IsoDate): EpochDay {
+  const cutoffInstant = getCutoffInstant(project, today);
+  const day = getStartDay(cutoffInstant);
+  return cutoffInstant < getCalendarTime(project).getDayEndInstant(day) ? day : day + 1;
 }
 
-/** Returns the load of each work resource, in the order of `project.resources`. */
-export const getResourceLoads = memoizeByReference((project: Project): ResourceLoad[] => {
-  const getDayBounds = createDayLookup(getSchedule(project).workingTime);
-  const workingDays = getWorkingDays(project.calendar);
-  const firstDay = getFirstCountedDay(project);
-  return project.resources
-    .filter(({ type }) => type === 'work')
-    .map((resource) => {
-      const spans = buildLoadSpans(getDayBounds, collectLoadChanges(project, resource), resource.maxUnits);
-      return { resource, spans, overloads: collectOverloads(resource, spans, workingDays, firstDay) };
-    });
+/** Parallel to `project.resources`. */
+const getOverloadLists = memoizeByReferenceDate((project, referenceDate): Overload[][] => {
+  const cutoffInstant = getCutoffInstant(project, referenceDate);
+  return project.resources.map((resource) =>
+    collectOverloads(resource, listCountedSpans(project, resource, cutoffInstant)),
+  );
 });
 
-/** Returns the overloads of every resource from the status date on, earliest first. */
-export const getOverloads = memoizeByReference((project: Project): Overload[] =>
-  getResourceLoads(project)
-    .flatMap(({ overloads }) => overloads)
+/** Returns the load of each work resource, in the order of `project.resources`. */
+export const getResourceLoads = memoizeByReferenceDate((project, referenceDate): ResourceLoad[] => {
+  const cutoffInstant = getCutoffInstant(project, referenceDate);
+  const overloadLists = getOverloadLists(project, referenceDate);
+  return project.resources.flatMap((resource, index) => {
+    if (resource.type !== 'work') return [];
+    const spans = buildLoadSpans(listResourcePeriods(project, resource, cutoffInstant), getCapacityUnits(resource));
+    return { resource, spans, overloads: overloadLists[index] };
+  });
+});
+
+/** Returns the overloads of every resource from the cutoff on, earliest first. */
+export const getOverloads = memoizeByReferenceDate((project, referenceDate): Overload[] =>
+  getOverloadLists(project, referenceDate)
+    .flat()
     .sort((first, second) => first.startDay - second.startDay),
 );
 
-export function countOverloadedResources(project: Project): number {
-  return getResourceLoads(project).filter(({ overloads }) => overloads.length > 0).length;
+export function listOverloadedResources(project: Project, today: IsoDate): Resource[] {
+  const overloadLists = getOverloadLists(project, today);
+  return project.resources.filter((_resource, index) => overloadLists[index].length > 0);
 }
 
 export function countOverloadedDays(overloads: readonly Overload[]): number {
   return overloads.reduce((total, { dayCount }) => total + dayCount, 0);
 }
 
-/** Returns the overloads of the resource of `assignment`, cut to the days of its task. */
-export function getTaskOverloads(project: Project, { taskId, resourceId }: Assignment): Overload[] {
-  const { tasks, workingTime } = getSchedule(project);
-  const { startOffset, finishOffset } = tasks[getTaskIndex(project, taskId)];
-  const resource = getResource(project, resourceId);
-  if (resource.type !== 'work' || finishOffset <= startOffset) return [];
+/** Returns the overloads of the resource of `assignment`, cut to the days of its unfinished work. */
+export function getTaskOverloads(project: Project, assignment: Assignment, today: IsoDate): Overload[] {
+  const cutoffInstant = getCutoffInstant(project, today);
+  const node = getSchedule(project).tasks[getTaskIndex(project, assignment.taskId)];
+  const period = listWorkPeriods(project, assignment, node, cutoffInstant).at(-1);
+  if (period === undefined || period.finishInstant <= cutoffInstant) return [];
 
-  const firstDay = Math.max(workingTime.getStartDay(startOffset), getFirstCountedDay(project));
-  const lastDay = workingTime.getFinishDay(finishOffset);
-  const spans = buildLoadSpans(createDayLookup(workingTime), collectLoadChanges(project, resource), resource.maxUnits)
-    .filter(({ startDay }) => startDay <= lastDay)
-    .map((span) => ({ ...span, finishDay: Math.min(span.finishDay, lastDay) }));
-  return collectOverloads(resource, spans, getWorkingDays(project.calendar), firstDay);
+  const resource = getResource(project, assignment.resourceId);
+  const spans = listCountedSpans(project, resource, cutoffInstant).flatMap(
+    (span) => clipLoadSpan(span, getStartDay(period.startInstant), getFinishDay(period.finishInstant)) ?? [],
+  );
+  return collectOverloads(resource, spans);
+}
+
+function getDayUnits({ startInstant, finishInstant, workingTime, units }: WorkPeriod, day: EpochDay): number {
+  const start = Math.max(startInstant, getMidnight(day));
+  const finish = Math.min(finishInstant, getMidnight(day + 1));
+  const minutes = finish > start ? workingTime.countMinutes(start, finish) : 0;
+  return minutes === 0 ? 0 : (units * minutes) / workingTime.getDayMinutes(day);
 }
 
 /** Returns the tasks that load the work resource `resourceId` on `day`, largest share first. */
-export function getLoadContributions(project: Project, resourceId: string, day: EpochDay): LoadContribution[] {
-  const { tasks, workingTime } = getSchedule(project);
-  const dayStartOffset = workingTime.getDayStartOffset(day);
-  const dayEndOffset = workingTime.getDayEndOffset(day);
+export function getLoadContributions(
+  project: Project,
+  resourceId: string,
+  day: EpochDay,
+  today: IsoDate,
+): LoadContribution[] {
+  const { tasks } = getSchedule(project);
+  const cutoffInstant = getCutoffInstant(project, today);
   const contributions: LoadContribution[] = [];
   for (const assignment of getResourceAssignments(project, resourceId)) {
     const node = tasks[getTaskIndex(project, assignment.taskId)];
-    const minutes = Math.min(node.finishOffset, dayEndOffset) - Math.max(node.startOffset, dayStartOffset);
-    if (minutes <= 0 || assignment.units === 0) continue;
-    contributions.push({ assignment, node, units: (assignment.units * minutes) / (dayEndOffset - dayStartOffset) });
+    if (day < node.startDay || day > node.finishDay) continue;
+    const periods = listWorkPeriods(project, assignment, node, cutoffInstant);
+    const units = periods.reduce((total, period) => total + getDayUnits(period, day), 0);
+    if (units > 0) contributions.push({ assignment, node, units });
   }
   return contributions.sort((first, second) => second.units - first.units || first.node.index - second.node.index);
+}
+
+const MAX_LOAD_FRACTION_DIGITS = 4;
+
+/** Formats a load and its capacity with one decimal, or with as many as it takes to show an overload: "1.004". */
+export function formatLoad(
+  units: number,
+  maxUnits: number,
+  format: DisplayFormat,
+): { needed: string; available: string } {
+  const isOverloaded = toScaledUnits(units) > toScaledUnits(maxUnits);
+  const isExact = (value: number, digits: number): boolean => Number(value.toFixed(digits)) === value;
+  let digits = isExact(maxUnits, 1) ? 1 : 2;
+  while (isOverloaded && digits < MAX_LOAD_FRACTION_DIGITS && units.toFixed(digits) === maxUnits.toFixed(digits)) {
+    digits++;
+  }
+  // An excess too small for the last digit is rounded up to it.
+  const shownUnits = isOverloaded ? Math.max(units, maxUnits + 10 ** -digits) : units;
+  return { needed: format.formatNumber(shownUnits, digits), available: format.formatNumber(maxUnits, digits) };
 }

@@ -60,6 +60,16 @@ export function getAncestorIndexes({ parentIndexes }: Outline, taskIndex: number
   return ancestorIndexes;
 }
 
+/** Takes each task's own value, by task index, and returns each one's total with its descendants'. */
+export function sumSubtrees(tasks: readonly Task[], ownValues: readonly number[]): number[] {
+  const { parentIndexes } = getOutline(tasks);
+  const totals = ownValues.slice();
+  for (let index = tasks.length - 1; index > 0; index--) {
+    if (parentIndexes[index] !== NO_PARENT) totals[parentIndexes[index]] += totals[index];
+  }
+  return totals;
+}
+
 export function findTaskIndex(project: Project, taskId: string): number | undefined {
   return getOutline(project.tasks).indexById.get(taskId);
 }
