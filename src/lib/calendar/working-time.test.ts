@@ -1,8 +1,12 @@
 import fc from 'fast-check';
 
-import { createCalendar } from '../model/records';
+import { createRulesFromDayLengths } from '../model/calendars';
 import { getWeekday, toEpochDay, toIsoDate } from './epoch-day';
+import { applyRules } from './work-pattern';
+import { getWorkingDays } from './working-days';
 import { getWorkingTime } from './working-time';
+
+const createWorkingTime = (dayLengths) => getWorkingTime(applyRules(createRulesFromDayLengths(dayLengths)));
 
 const FIRST_DAY = toEpochDay('2027-01-04');
 const dateArbitrary = fc.integer({ min: 0, max: 40 }).map((dayCount) => toIsoDate(FIRST_DAY + dayCount));
@@ -14,7 +18,7 @@ const calendarArbitrary = fc
       selector: ({ date }) => date,
     }),
   })
-  .map((fields) => createCalendar({ ...fields, weekdayHours: [{ weekday: 5, hours: 4.5 }] }));
+  .map((fields) => ({ ...fields, weekdayHours: [{ weekday: 5, hours: 4.5 }] }));
 const dayArbitrary = fc.integer({ min: FIRST_DAY - 5, max: FIRST_DAY + 45 });
 
 function getExpectedHours({ workingDays, holidays, exceptions }, day) {
@@ -27,7 +31,7 @@ function getExpectedHours({ workingDays, holidays, exceptions }, day) {
 test('a day lasts its exception hours, else nothing on a holiday, else its weekday hours', () => {
   fc.assert(
     fc.property(calendarArbitrary, dayArbitrary, (calendar, day) => {
-      expect(getWorkingTime(calendar).getDayMinutes(day)).toBe(getExpectedHours(calendar, day) * 60);
+      expect(createWorkingTime(calendar).getDayMinutes(day)).toBe(getExpectedHours(calendar, day) * 60);
     }),
     { seed: 1, numRuns: 1000 },
   );
@@ -37,10 +41,36 @@ test('both ends of a working day convert back to that day', () => {
   fc.assert(
     fc.property(calendarArbitrary, dayArbitrary, (calendar, day) => {
       fc.pre(getExpectedHours(calendar, day) > 0);
-      const workingTime = getWorkingTime(calendar);
+      const workingTime = createWorkingTime(calendar);
       expect(workingTime.getStartDay(workingTime.getDayStartOffset(day))).toBe(day);
       expect(workingTime.getFinishDay(workingTime.getDayEndOffset(day))).toBe(day);
     }),
     { seed: 1, numRuns: 1000 },
   );
+});
+
+test('the index of a working day converts back to that day', () => {
+  fc.assert(
+    fc.property(calendarArbitrary, dayArbitrary, (calendar, day) => {
+      fc.pre(getExpectedHours(calendar, day) > 0);
+      const { getIndex, getDay } = getWorkingDays(createWorkingTime(calendar));
+      expect([getDay(getIndex(day)), getIndex(day + 1)]).toEqual([day, getIndex(day) + 1]);
+    }),
+    { seed: 1, numRuns: 1000 },
+  );
+});
+
+test.each([
+  ['before', (holiday, workingDay) => [workingDay, holiday]],
+  ['after', (holiday, workingDay) => [holiday, workingDay]],
+])('a working day listed %s a longer holiday overrides it', (_position, orderExceptions) => {
+  const holiday = { name: '', start: '2027-01-12', finish: '2027-01-14', intervals: [] };
+  const workingDay = { name: '', start: '2027-01-13', finish: '2027-01-13', intervals: [{ start: 480, end: 720 }] };
+  const rules = { ...createRulesFromDayLengths(), exceptions: orderExceptions(holiday, workingDay) };
+
+  const { getDayMinutes } = getWorkingTime(applyRules(rules));
+
+  expect(['2027-01-12', '2027-01-13', '2027-01-14'].map((date) => getDayMinutes(toEpochDay(date)))).toEqual([
+    0, 240, 0,
+  ]);
 });

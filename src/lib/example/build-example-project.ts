@@ -1,9 +1,20 @@
 import { toEpochDay, toIsoDate } from '../calendar/epoch-day';
+import { getCalendarTime } from '../calendar/project-calendars';
 import { getWorkingDays } from '../calendar/working-days';
 import { saveBaseline } from '../edits/baseline';
+import { createCalendar } from '../model/calendars';
 import { toMinorUnits } from '../model/money';
-import { createAssignment, createCalendar, createProject, createResource, createTask } from '../model/records';
-import type { Assignment, Dependency, IdGenerator, IsoDate, Project, Resource, Task } from '../model/types';
+import { createAssignment, createDependency, createProject, createResource, createTask } from '../model/records';
+import type {
+  Assignment,
+  CalendarException,
+  Dependency,
+  IdGenerator,
+  IsoDate,
+  Project,
+  Resource,
+  Task,
+} from '../model/types';
 import { getSchedule } from '../schedule/calculate-schedule';
 import {
   ELAPSED_DAY_COUNT,
@@ -45,7 +56,7 @@ function buildDependencies([name, , predecessors]: ExampleTask): Dependency[] {
   return predecessors.map((link) => {
     const [predecessorName, type, lagDays] = typeof link === 'string' ? ([link, 'FS', 0] as const) : link;
     const [predecessorId, successorId] = [toId(predecessorName), toId(name)];
-    return { id: `${predecessorId}--${successorId}`, predecessorId, successorId, type, lagDays };
+    return createDependency({ id: `${predecessorId}--${successorId}`, predecessorId, successorId, type, lagDays });
   });
 }
 
@@ -67,9 +78,18 @@ function buildAssignments([name, , , amounts = {}]: ExampleTask, currency: strin
   });
 }
 
+/** Returns the holidays of the winters before and after `today`. */
+function listHolidays(today: IsoDate): CalendarException[] {
+  const currentYear = Number(today.slice(0, 4));
+  return [currentYear - 1, currentYear].flatMap((year) => [
+    { name: 'Christmas', start: `${year}-12-25`, finish: `${year}-12-26`, intervals: [] },
+    { name: 'New Year’s Day', start: `${year + 1}-01-01`, finish: `${year + 1}-01-01`, intervals: [] },
+  ]);
+}
+
 /** Records the work before `today` as done when it was scheduled. */
 function recordProgress(project: Project, today: IsoDate): Project {
-  const { countDays } = getWorkingDays(project.calendar);
+  const { countDays } = getWorkingDays(getCalendarTime(project));
   const yesterday = toEpochDay(today) - 1;
   const tasks = getSchedule(project).tasks.map(({ task, isSummary, startDay, finishDay }): Task => {
     if (isSummary || startDay > yesterday) return task;
@@ -85,8 +105,8 @@ function recordProgress(project: Project, today: IsoDate): Project {
 
 /** Builds a café fit-out that is in its fourth week on `today`, a day behind its baseline, with one overload to fix. */
 export function buildExampleProject({ today, currency, createdAt, createId }: ExampleOptions): Project {
-  const calendar = createCalendar();
-  const { getIndex, getDay } = getWorkingDays(calendar);
+  const calendar = createCalendar({ exceptions: listHolidays(today) });
+  const { getIndex, getDay } = getWorkingDays(getCalendarTime({ calendars: [calendar], calendarId: calendar.id }));
   const start = toIsoDate(getDay(getIndex(toEpochDay(today)) - ELAPSED_DAY_COUNT));
   const exampleTasks = Object.values(EXAMPLE_PHASES).flat();
 
@@ -96,7 +116,7 @@ export function buildExampleProject({ today, currency, createdAt, createId }: Ex
     start,
     currency,
     createdAt,
-    calendar,
+    calendars: [calendar],
     tasks: buildTasks(),
     dependencies: exampleTasks.flatMap(buildDependencies),
     resources: buildResources(currency),

@@ -14,13 +14,14 @@ function getDayFraction(workingTime: WorkingTime, day: EpochDay, offset: Working
 
 /** Returns the time that a task's bar covers. A milestone's span is empty. */
 export function getBarSpan(workingTime: WorkingTime, node: ScheduledTask): DaySpan {
-  const startFraction = getDayFraction(workingTime, node.startDay, node.startOffset);
+  const startFraction = getDayFraction(workingTime, node.startDay, workingTime.toOffset(node.startInstant));
   if (node.task.type === 'milestone') {
     const day = node.startDay + (startFraction ?? 0.5);
     return { startDay: day, endDay: day };
   }
   const startDay = node.startDay + (startFraction ?? 0);
-  const endDay = node.finishDay + (getDayFraction(workingTime, node.finishDay, node.finishOffset) ?? 1);
+  const endDay =
+    node.finishDay + (getDayFraction(workingTime, node.finishDay, workingTime.toOffset(node.finishInstant)) ?? 1);
   return { startDay, endDay: Math.max(startDay, endDay) };
 }
 

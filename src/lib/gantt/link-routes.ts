@@ -24,10 +24,18 @@ interface RouteContext {
   spans: readonly DaySpan[];
   dayWidth: number;
   metrics: RowMetrics;
+  tasks: Schedule['tasks'];
 }
 
-function routeLink(link: Link, fromRow: number, toRow: number, { spans, dayWidth, metrics }: RouteContext): LinkRoute {
-  const { predecessor, successor, isFromFinish, isToFinish } = link;
+function routeLink(
+  link: Link,
+  fromRow: number,
+  toRow: number,
+  { tasks, spans, dayWidth, metrics }: RouteContext,
+): LinkRoute {
+  const { isFromFinish, isToFinish } = link;
+  const predecessor = tasks[link.predecessorIndex];
+  const successor = tasks[link.successorIndex];
   const { linkStubLength, arrowLength, halfHeights } = metrics;
   const fromSpan = spans[predecessor.index];
   const toSpan = spans[successor.index];
@@ -61,15 +69,15 @@ export function routeLinks(
   dayWidth: number,
   metrics: RowMetrics,
 ): LinkRoute[] {
-  const context = { spans: getBarSpans(schedule), dayWidth, metrics };
+  const context = { tasks: schedule.tasks, spans: getBarSpans(schedule), dayWidth, metrics };
   const routes: LinkRoute[] = [];
   function addRoute(link: Link): void {
-    const fromRow = rowIndexes[link.predecessor.index];
-    const toRow = rowIndexes[link.successor.index];
+    const fromRow = rowIndexes[link.predecessorIndex];
+    const toRow = rowIndexes[link.successorIndex];
     if (fromRow === NO_ROW || toRow === NO_ROW || fromRow === toRow) return;
     routes.push(routeLink(link, fromRow, toRow, context));
   }
   for (const node of schedule.tasks) node.outgoingLinks.forEach(addRoute);
-  for (const { ignoredLink } of schedule.cycles) addRoute(ignoredLink);
+  for (const { ignoredLink } of schedule.graph.cycles) addRoute(ignoredLink);
   return routes;
 }

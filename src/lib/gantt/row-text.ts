@@ -1,7 +1,7 @@
 import { getTaskStatuses } from '../analysis/task-status';
+import { toDays } from '../calendar/durations';
 import { getWbsCodes } from '../model/outline';
 import type { IsoDate, Project } from '../model/types';
-import { getSchedule } from '../schedule/calculate-schedule';
 import { describeFloat } from '../explain/float-sentences';
 import type { ScheduledTask } from '../schedule/types';
 import type { DisplayFormat } from '../text/display-format';
@@ -25,18 +25,17 @@ function formatCellDays(days: number): string {
 }
 
 export function getCellText(project: Project, node: ScheduledTask, column: ColumnKey, format: DisplayFormat): string {
-  const { toDays } = getSchedule(project).workingTime;
   switch (column) {
     case 'wbs':
       return getWbsCodes(project.tasks)[node.index];
     case 'duration':
-      return formatCellDays(toDays(node.durationMinutes));
+      return formatCellDays(toDays(project, node.durationMinutes, node.task.isElapsed));
     case 'start':
       return format.formatShortDay(node.startDay);
     case 'finish':
       return format.formatShortDay(node.finishDay);
     case 'float':
-      return node.totalFloatMinutes === null ? '—' : formatCellDays(toDays(node.totalFloatMinutes));
+      return node.totalFloatMinutes === null ? '—' : formatCellDays(toDays(project, node.totalFloatMinutes));
     case 'progress':
       return `${node.percentComplete}%`;
   }
@@ -56,7 +55,7 @@ export function describeRow(project: Project, node: ScheduledTask, format: Displ
   const parts = [
     name,
     `${type} ${getCellText(project, node, 'wbs', format)}`,
-    type !== 'milestone' && formatDays(getSchedule(project).workingTime.toDays(node.durationMinutes)),
+    type !== 'milestone' && formatDays(toDays(project, node.durationMinutes, node.task.isElapsed)),
     dates.join(' to '),
     node.percentComplete > 0 && `${node.percentComplete}% complete`,
     getTaskStatuses(project, today)[node.index] === 'late' && 'late',

@@ -29,7 +29,7 @@ function listLegendEntries({
     { label: 'Milestone', kind: 'milestone', path: buildBar('milestone') },
   ];
   const offCenterY = metrics.halfHeights.task * 1.5;
-  if (project.baseline !== null) {
+  if (project.activeBaselineId !== null) {
     const path = buildBaselinePath({ startDay: 0, finishDay: 1 }, SYMBOL_WINDOW, metrics);
     entries.push({ label: 'Baseline', kind: 'baseline', path, shiftY: -offCenterY });
   }

@@ -2,6 +2,8 @@ import { buildProject } from '@test/builders/build-project';
 import { getDates } from '@test/builders/schedule-queries';
 
 import { toIsoDate } from '../calendar/epoch-day';
+import { END_OF_DAY } from '../model/calendars';
+import { DEFAULT_SCHEDULE_OPTIONS } from '../model/records';
 import { getPlannedSchedule } from './calculate-schedule';
 
 const createStarted = (durationDays, actualStart, percentComplete = 50) => ({
@@ -86,4 +88,55 @@ test.each([
   });
 
   expect(getDates(project, 'B')[0]).toBe(expectedStart);
+});
+
+test('a status date at the end of its day starts unstarted work on the next', () => {
+  const project = buildProject({ statusDate: '2027-01-07', statusTime: END_OF_DAY, tasks: { A: 1 } });
+
+  expect(getDates(project, 'A')[0]).toBe('2027-01-08');
+});
+
+test.each([
+  ['2027-01-06', '2027-01-08'],
+  ['2027-01-13', '2027-01-15'],
+  ['2027-01-04', '2027-01-07'],
+])('with the status date on 5 January, 3 days left from %s end on %s', (from, expectedFinish) => {
+  const task = { ...createStarted(10, '2027-01-04'), remainingWork: { days: 3, from } };
+
+  expect(getDates(buildProject({ statusDate: '2027-01-05', tasks: { A: task } }), 'A')[1]).toBe(expectedFinish);
+});
+
+test.each([null, '2027-01-06', '2027-01-11'])(
+  'a leveling delay counts from the links with status date %s',
+  (statusDate) => {
+    const project = buildProject({ statusDate, tasks: { A: { levelingDelayDays: 7 } } });
+
+    expect(getDates(project, 'A')[0]).toBe('2027-01-13');
+  },
+);
+
+describe('under retained logic', () => {
+  const spec = { options: { ...DEFAULT_SCHEDULE_OPTIONS, retainsLogic: true }, statusDate: '2027-01-06' };
+
+  test('the remainder of work started out of sequence waits for its predecessor', () => {
+    const tasks = { A: 3, B: createStarted(2, '2027-01-04') };
+
+    expect(getDates(buildProject({ ...spec, tasks, dependencies: [['A', 'B']] }), 'B')[1]).toBe('2027-01-11');
+  });
+
+  test('an unfinished predecessor holds work back through a completed one', () => {
+    const tasks = { A: 3, B: createDone(1, '2027-01-04', '2027-01-04'), C: 1 };
+    const dependencies = [
+      ['A', 'B'],
+      ['B', 'C'],
+    ];
+
+    expect(getDates(buildProject({ ...spec, tasks, dependencies }), 'C')[0]).toBe('2027-01-11');
+  });
+
+  test('the unexpired part of an SS lag runs from the predecessor’s restart', () => {
+    const tasks = { A: { ...createStarted(9, '2027-01-04'), remainingWork: { days: 5, from: '2027-01-11' } }, B: 1 };
+
+    expect(getDates(buildProject({ ...spec, tasks, dependencies: [['A', 'B', 'SS', 3]] }), 'B')[0]).toBe('2027-01-12');
+  });
 });

@@ -1,5 +1,6 @@
-import { MS_PER_DAY, toEpochDay, toIsoDate, type EpochDay } from '../calendar/epoch-day';
+import { toEpochDay, toIsoDate, type EpochDay } from '../calendar/epoch-day';
 import { memoizeByValue } from '../memoize';
+import { MS_PER_DAY } from '../model/calendars';
 import { getMinorDigits, toMajorUnits } from '../model/money';
 import type { IsoDate } from '../model/types';
 

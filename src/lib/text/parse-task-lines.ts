@@ -1,5 +1,4 @@
-import type { Calendar } from '../model/types';
-import { parseDurationDays } from './parse-duration';
+import { parseDurationDays, type ProjectTime } from './parse-duration';
 import type { DecimalSeparator } from './parse-number';
 
 export interface TaskLine {
@@ -40,9 +39,9 @@ function parseLine(line: string, parseDuration: (text: string) => number | null)
 }
 
 /** Parses typed or pasted text such as "Pour slab 3d" into one task for each line that is not blank. */
-export function parseTaskLines(text: string, calendar: Calendar, decimalSeparator?: DecimalSeparator): TaskLine[] {
+export function parseTaskLines(text: string, project: ProjectTime, decimalSeparator?: DecimalSeparator): TaskLine[] {
   const parseDuration = (durationText: string): number | null =>
-    parseDurationDays(durationText, calendar, decimalSeparator);
+    parseDurationDays(durationText, project, decimalSeparator);
   return text
     .split(LINE_BREAK)
     .filter((line) => line.trim() !== '')
