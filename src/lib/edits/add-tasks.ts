@@ -1,9 +1,8 @@
 import { getOutline, getTaskIndex } from '../model/outline';
 import { findCountViolation } from '../model/project-limits';
 import { taskSchema } from '../model/record-schemas';
-import { createTask } from '../model/records';
+import { createDependency, createTask } from '../model/records';
 import type { Dependency, IdGenerator, Project, Task } from '../model/types';
-import { createDependency } from './dependencies';
 import { EditError, validateRecord } from './edit-error';
 import { getIndentLosses, indentTasks } from './indent-tasks';
 

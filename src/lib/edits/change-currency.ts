@@ -1,26 +1,50 @@
 import { toMajorUnits, toMinorUnits } from '../model/money';
-import type { Project } from '../model/types';
+import type { Assignment, BaselineTask, Project, Resource, Task } from '../model/types';
 import { formatCount } from '../text/quantities';
+import { mapBaselineEntries } from './baseline-entries';
 import { EditError } from './edit-error';
 
-function mapAmounts(project: Project, mapAmount: (minorUnits: number) => number): Project {
-  const { resources, assignments, baseline } = project;
+type AmountMapper = (minorUnits: number) => number;
+
+/** Says of every numeric field of `Item` whether it is money. */
+type MoneyFlags<Item> = {
+  [Field in keyof Item as NonNullable<Item[Field]> extends number ? Field : never]-?: boolean;
+};
+
+const TASK_MONEY_FLAGS: MoneyFlags<Task> = {
+  fixedCost: true,
+  actualFixedCost: true,
+  durationDays: false,
+  levelingDelayDays: false,
+  percentComplete: false,
+};
+const RESOURCE_MONEY_FLAGS: MoneyFlags<Resource> = { stdRate: true, costPerUse: true, maxUnits: false };
+const ASSIGNMENT_MONEY_FLAGS: MoneyFlags<Assignment> = {
+  costAmount: true,
+  actualCost: true,
+  units: false,
+  workHours: false,
+  quantity: false,
+};
+const BASELINE_MONEY_FLAGS: MoneyFlags<BaselineTask> = { cost: true, durationDays: false };
+
+function mapRecordAmounts<Item>(records: Item[], flags: MoneyFlags<Item>, mapAmount: AmountMapper): Item[] {
+  const moneyFields = Object.entries(flags).flatMap(([field, isMoney]) => (isMoney ? [field as keyof Item] : []));
+  return records.map((record) =>
+    moneyFields.reduce((mapped, field) => {
+      const amount = record[field];
+      return typeof amount === 'number' && amount !== 0 ? { ...mapped, [field]: mapAmount(amount) } : mapped;
+    }, record),
+  );
+}
+
+function mapAmounts(project: Project, mapAmount: AmountMapper): Project {
   return {
     ...project,
-    resources: resources.map((resource) => ({
-      ...resource,
-      stdRate: mapAmount(resource.stdRate),
-      costPerUse: mapAmount(resource.costPerUse),
-    })),
-    assignments: assignments.map((assignment) => ({
-      ...assignment,
-      costAmount: mapAmount(assignment.costAmount),
-      actualCost: assignment.actualCost === null ? null : mapAmount(assignment.actualCost),
-    })),
-    baseline: baseline && {
-      ...baseline,
-      tasks: baseline.tasks.map((entry) => ({ ...entry, cost: mapAmount(entry.cost) })),
-    },
+    tasks: mapRecordAmounts(project.tasks, TASK_MONEY_FLAGS, mapAmount),
+    resources: mapRecordAmounts(project.resources, RESOURCE_MONEY_FLAGS, mapAmount),
+    assignments: mapRecordAmounts(project.assignments, ASSIGNMENT_MONEY_FLAGS, mapAmount),
+    baselines: mapBaselineEntries(project, (entries) => mapRecordAmounts(entries, BASELINE_MONEY_FLAGS, mapAmount)),
   };
 }
 

@@ -1,4 +1,6 @@
-import type { Project } from '../model/types';
+import { getTask } from '../model/outline';
+import type { BaselineTask, Project } from '../model/types';
+import { mapBaselineEntries } from './baseline-entries';
 import { getSubtreeTaskIds } from './selection';
 import { convertEmptySummaries } from './summary-conversion';
 
@@ -6,6 +8,8 @@ import { convertEmptySummaries } from './summary-conversion';
 export function deleteTasks(project: Project, taskIds: readonly string[]): Project {
   const deletedIds = getSubtreeTaskIds(project, taskIds);
   if (deletedIds.size === 0) return project;
+  const addDeletedName = (entry: BaselineTask): BaselineTask =>
+    deletedIds.has(entry.taskId) ? { ...entry, deletedTaskName: getTask(project, entry.taskId).name } : entry;
   return {
     ...project,
     tasks: convertEmptySummaries(project.tasks.filter(({ id }) => !deletedIds.has(id))),
@@ -13,5 +17,6 @@ export function deleteTasks(project: Project, taskIds: readonly string[]): Proje
       ({ predecessorId, successorId }) => !deletedIds.has(predecessorId) && !deletedIds.has(successorId),
     ),
     assignments: project.assignments.filter(({ taskId }) => !deletedIds.has(taskId)),
+    baselines: mapBaselineEntries(project, (entries) => entries.map(addDeletedName)),
   };
 }

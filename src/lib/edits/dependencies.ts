@@ -1,19 +1,15 @@
 import { getTask } from '../model/outline';
 import { dependencySchema } from '../model/record-schemas';
-import { isLinkToFinish } from '../model/records';
+import { createDependency, isLinkToFinish } from '../model/records';
 import type { Dependency, IdGenerator, Project } from '../model/types';
 import { EditError, validateRecord } from './edit-error';
 import { refuseLoopingLink, refuseNewLoop } from './loop-guard';
+import { upsertRecord } from './save-record';
 import { getSelectionRootIndexes } from './selection';
 
 type DependencyEnds = Pick<Dependency, 'predecessorId' | 'successorId'>;
 
 export type DependencyFields = Omit<Dependency, 'id'>;
-
-/** Returns a link that is finish to start with no lag, unless `fields` says otherwise. */
-export function createDependency(fields: Pick<Dependency, 'id'> & DependencyEnds & Partial<Dependency>): Dependency {
-  return { type: 'FS', lagDays: 0, ...fields };
-}
 
 function hasSameEnds(first: DependencyEnds, second: DependencyEnds): boolean {
   return first.predecessorId === second.predecessorId && first.successorId === second.successorId;
@@ -27,33 +23,32 @@ function validateDependency(project: Project, dependency: Dependency): Dependenc
   return validateRecord(dependencySchema, dependency);
 }
 
-/** Desktop schedulers hold one link for each pair of tasks, so a second one would not survive an export. */
-function refuseSecondLink(project: Project, ends: DependencyEnds): void {
-  const predecessor = getTask(project, ends.predecessorId);
-  const successor = getTask(project, ends.successorId);
-  if (!project.dependencies.some((dependency) => hasSameEnds(dependency, ends))) return;
-  throw new EditError('These tasks are already linked', { detail: `${predecessor.name} → ${successor.name}` });
+function refuseDuplicateLink(project: Project, link: Dependency): void {
+  const predecessor = getTask(project, link.predecessorId);
+  const successor = getTask(project, link.successorId);
+  const isDuplicate = (other: Dependency): boolean => other.type === link.type && hasSameEnds(other, link);
+  if (!project.dependencies.some(isDuplicate)) return;
+  throw new EditError('These tasks are already linked', {
+    detail: `${predecessor.name} → ${successor.name}. A second link needs another type.`,
+  });
 }
 
 export function addDependency(project: Project, fields: Parameters<typeof createDependency>[0]): Project {
-  refuseSecondLink(project, fields);
   const dependency = validateDependency(project, createDependency(fields));
+  refuseDuplicateLink(project, dependency);
   return refuseLoopingLink({ ...project, dependencies: [...project.dependencies, dependency] }, dependency);
 }
 
 export function updateDependency(project: Project, dependencyId: string, changes: Partial<DependencyFields>): Project {
-  const index = project.dependencies.findIndex(({ id }) => id === dependencyId);
-  if (index === -1) throw new RangeError(`dependencyId ${dependencyId} is not in project ${project.id}`);
-  const current = project.dependencies[index];
+  const current = project.dependencies.find(({ id }) => id === dependencyId);
+  if (current === undefined) throw new RangeError(`dependencyId ${dependencyId} is not in project ${project.id}`);
   const dependency = validateDependency(project, { ...current, ...changes });
-  const areEndsKept = hasSameEnds(current, dependency);
-  if (areEndsKept && dependency.type === current.type && dependency.lagDays === current.lagDays) return project;
+  const dependencies = upsertRecord(project.dependencies, dependency);
+  if (dependencies === project.dependencies) return project;
 
-  const dependencies = project.dependencies.slice();
-  dependencies[index] = dependency;
-  if (areEndsKept) return { ...project, dependencies };
-  refuseSecondLink(project, dependency);
-  return refuseLoopingLink({ ...project, dependencies }, dependency);
+  const areEndsKept = hasSameEnds(current, dependency);
+  if (!areEndsKept || dependency.type !== current.type) refuseDuplicateLink(project, dependency);
+  return areEndsKept ? { ...project, dependencies } : refuseLoopingLink({ ...project, dependencies }, dependency);
 }
 
 export function removeDependency(project: Project, dependencyId: string): Project {

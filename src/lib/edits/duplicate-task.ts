@@ -4,7 +4,17 @@ import type { IdGenerator, Project, Task } from '../model/types';
 import { getSchedule } from '../schedule/calculate-schedule';
 
 const COPY_SUFFIX = ' copy';
-const UNSTARTED_FIELDS = { percentComplete: 0, actualStart: null, actualFinish: null, levelingDelayDays: 0 };
+const RESET_FIELDS = {
+  percentComplete: 0,
+  actualStart: null,
+  actualFinish: null,
+  remainingWork: null,
+  progressBeforeDone: null,
+  actualFixedCost: null,
+  levelingDelayDays: 0,
+  externalId: null,
+  code: null,
+} satisfies Partial<Task>;
 
 function getCopyName({ name }: Task): string {
   return name.length + COPY_SUFFIX.length <= LIMITS.nameLength ? name + COPY_SUFFIX : name;
@@ -12,7 +22,8 @@ function getCopyName({ name }: Task): string {
 
 /**
  * Inserts a copy of a task and its descendants after them, with their assignments and the links among them.
- * The copy is new work, so it has no progress, actual cost or leveling delay. Its root takes the ID `copyId`.
+ * The copy is new work, so it has no progress, actual cost, leveling delay, code or external ID. Its root
+ * takes the ID `copyId`.
  */
 export function duplicateTask(project: Project, taskId: string, copyId: string, createId: IdGenerator): Project {
   const rootIndex = getTaskIndex(project, taskId);
@@ -22,12 +33,14 @@ export function duplicateTask(project: Project, taskId: string, copyId: string, 
 
   const copiedTasks = subtree.map((task) => ({
     ...task,
-    ...UNSTARTED_FIELDS,
+    ...RESET_FIELDS,
     id: copyIds.get(task.id)!,
     ...(task.id === taskId ? { name: getCopyName(task) } : { parentId: copyIds.get(task.parentId!)! }),
   }));
   // Leaving out the links that break imported cycles keeps the copy from repeating those cycles.
-  const ignoredDependencies = new Set(getSchedule(project).cycles.map(({ ignoredLink }) => ignoredLink.dependency));
+  const ignoredDependencies = new Set(
+    getSchedule(project).graph.cycles.map(({ ignoredLink }) => ignoredLink.dependency),
+  );
   const copiedDependencies = project.dependencies
     .filter(({ predecessorId, successorId }) => copyIds.has(predecessorId) && copyIds.has(successorId))
     .filter((dependency) => !ignoredDependencies.has(dependency))
@@ -44,6 +57,7 @@ export function duplicateTask(project: Project, taskId: string, copyId: string, 
       id: createId(),
       taskId: copyIds.get(assignment.taskId)!,
       actualCost: null,
+      externalId: null,
     }));
 
   return {

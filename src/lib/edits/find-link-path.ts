@@ -19,9 +19,11 @@ function getPathIndexes(lastVertex: PathVertex): number[] {
  * Returns the task indexes of the shortest path from the start of `fromIndex` to the finish of `toIndex`, or null.
  * It follows the outline and every link, also those that the scheduler ignores to break a cycle.
  */
-export function findLinkPath({ tasks, cycles }: Schedule, fromIndex: number, toIndex: number): number[] | null {
-  const successors = tasks.map(({ outgoingLinks }) => outgoingLinks.map(({ successor }) => successor));
-  for (const { ignoredLink } of cycles) successors[ignoredLink.predecessor.index].push(ignoredLink.successor);
+export function findLinkPath({ tasks, graph }: Schedule, fromIndex: number, toIndex: number): number[] | null {
+  const successors = tasks.map(({ outgoingLinks }) => outgoingLinks.map(({ successorIndex }) => tasks[successorIndex]));
+  for (const { ignoredLink } of graph.cycles) {
+    successors[ignoredLink.predecessorIndex].push(tasks[ignoredLink.successorIndex]);
+  }
 
   const queue: PathVertex[] = [];
   const visitedStarts = new Set<ScheduledTask>();

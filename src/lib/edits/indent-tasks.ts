@@ -1,5 +1,6 @@
 import { getOutline } from '../model/outline';
 import type { Dependency, Project, Task } from '../model/types';
+import { mapBaselineEntries } from './baseline-entries';
 import { EditError } from './edit-error';
 import { refuseNewLoop } from './loop-guard';
 import { getSelectionRootIndexes } from './selection';
@@ -58,6 +59,10 @@ export function planIndent(project: Project, taskIds: readonly string[]): Indent
   };
 }
 
+function losesConstraint(task: Task): boolean {
+  return !canSummaryHoldConstraint(task) || task.secondConstraint !== null || task.pinnedDates !== null;
+}
+
 /** Returns what `newSummaries` would lose. The user confirms an indent that loses anything. */
 export function getIndentLosses(
   project: Project,
@@ -68,8 +73,10 @@ export function getIndentLosses(
   const losses: IndentLoss[] = [];
   if (project.assignments.some(({ taskId }) => summaryIds.has(taskId))) losses.push('assignments');
   if (newSummaries.some(({ actualStart }) => actualStart !== null)) losses.push('progress');
-  if (project.baseline?.tasks.some(({ taskId }) => summaryIds.has(taskId))) losses.push('baseline');
-  if (!newSummaries.every(canSummaryHoldConstraint)) losses.push('constraint');
+  if (project.baselines.some(({ tasks }) => tasks.some(({ taskId }) => summaryIds.has(taskId)))) {
+    losses.push('baseline');
+  }
+  if (newSummaries.some(losesConstraint)) losses.push('constraint');
   if (project.dependencies.some((link) => isLinkIntoFinishOf(link, summaryIds) && !removedLinks.has(link))) {
     losses.push('finish-links');
   }
@@ -82,7 +89,6 @@ export function indentTasks(project: Project, taskIds: readonly string[]): Proje
   if (parentIds.size === 0) return project;
   const summaryIds = new Set(newSummaries.map(({ id }) => id));
   const removedLinks = new Set(parentLinks);
-  const { baseline } = project;
   return refuseNewLoop(project, {
     ...project,
     tasks: project.tasks.map((task) => {
@@ -94,6 +100,6 @@ export function indentTasks(project: Project, taskIds: readonly string[]): Proje
       (link) => !removedLinks.has(link) && !isLinkIntoFinishOf(link, summaryIds),
     ),
     assignments: project.assignments.filter(({ taskId }) => !summaryIds.has(taskId)),
-    baseline: baseline && { ...baseline, tasks: baseline.tasks.filter(({ taskId }) => !summaryIds.has(taskId)) },
+    baselines: mapBaselineEntries(project, (entries) => entries.filter(({ taskId }) => !summaryIds.has(taskId))),
   });
 }

@@ -1,14 +1,14 @@
 import { getTaskIndex } from '../model/outline';
 import type { Dependency, Project } from '../model/types';
 import { getSchedule } from '../schedule/calculate-schedule';
-import { buildNetwork } from '../schedule/network';
+import { buildGraph } from '../schedule/graph';
 import type { Cycle } from '../schedule/types';
 import { EditError } from './edit-error';
 import { findLinkPath } from './find-link-path';
 
 const MAX_LISTED_TASK_COUNT = 8;
 
-function createLoopError({ tasks }: Project, taskIndexes: number[]): EditError {
+function createLoopError({ tasks }: Project, taskIndexes: readonly number[]): EditError {
   const names = taskIndexes.slice(0, MAX_LISTED_TASK_COUNT).map((index) => tasks[index].name);
   const omittedCount = taskIndexes.length - names.length;
   const detail = [...names, ...(omittedCount > 0 ? [`${omittedCount} more`] : []), names[0]].join(' → ');
@@ -17,9 +17,9 @@ function createLoopError({ tasks }: Project, taskIndexes: number[]): EditError {
 
 /** An imported plan can already hold cycles, so this looks only for one that `editedProject` adds. */
 function findNewCycle(project: Project, editedProject: Project): Cycle | undefined {
-  const { cycles } = getSchedule(editedProject);
+  const { cycles } = getSchedule(editedProject).graph;
   if (cycles.length === 0) return undefined;
-  const knownCycles = getSchedule(project).cycles;
+  const knownCycles = getSchedule(project).graph.cycles;
   if (knownCycles.length === 0) return cycles[0];
 
   const ignoredDependencies = new Set(knownCycles.map(({ ignoredLink }) => ignoredLink.dependency));
@@ -27,7 +27,7 @@ function findNewCycle(project: Project, editedProject: Project): Cycle | undefin
     return cycles.find(({ ignoredLink }) => !ignoredDependencies.has(ignoredLink.dependency));
   }
   const dependencies = editedProject.dependencies.filter((dependency) => !ignoredDependencies.has(dependency));
-  return buildNetwork({ ...editedProject, dependencies }).cycles[0];
+  return buildGraph({ ...editedProject, dependencies }).cycles[0];
 }
 
 /** Returns `editedProject`, or throws an `EditError` that lists the tasks of the loop that it adds to `project`. */
@@ -40,7 +40,7 @@ export function refuseNewLoop(project: Project, editedProject: Project): Project
 /** Returns `editedProject`, or throws an `EditError` when its new `dependency` lies on a loop. */
 export function refuseLoopingLink(editedProject: Project, { predecessorId, successorId }: Dependency): Project {
   const schedule = getSchedule(editedProject);
-  if (schedule.cycles.length === 0) return editedProject;
+  if (schedule.graph.cycles.length === 0) return editedProject;
   const path = findLinkPath(
     schedule,
     getTaskIndex(editedProject, successorId),

@@ -1,51 +1,18 @@
 import { getResource, getTaskAssignments } from '../model/assignment-index';
-import { getTask } from '../model/outline';
-import type { Assignment, Project } from '../model/types';
-import { formatAmountField, parseAmountField, type AmountNotation } from './amount-fields';
+import type { Assignment, IsoDate, Project } from '../model/types';
+import { parseAmountField, type AmountNotation } from './amount-fields';
 import { setActualCost } from './assignments';
 import { EditError } from './edit-error';
-import { applyProgressChange, getProgressFields, type ProgressContext, type ProgressFields } from './progress';
+import { getProgressContext, saveProgressDraft } from './progress';
+import type { ProgressDraft } from './progress-draft';
 import { replaceTaskFields } from './replace-task';
 
-/** The unsaved progress of one task. */
-export interface ProgressDraft {
-  fields: ProgressFields;
-  /**
-   * Entered since the last other change; NaN for unreadable text. It is kept apart from `fields`, so that the "0" on
-   * the way to "0.5" does not leave the task started.
-   */
-  daysLeft: number | null;
-}
-
+/** What the user has changed in the progress editor. Untouched fields are absent, and keep their saved values. */
 export interface ProgressForm {
   draft: ProgressDraft;
   /** By assignment ID. Blank text means that no cost is entered. */
-  costTexts: Record<string, string>;
-  notes: string;
-}
-
-export function createProgressForm(project: Project, taskId: string, notation: AmountNotation): ProgressForm {
-  const task = getTask(project, taskId);
-  const costTexts: Record<string, string> = {};
-  for (const { id, actualCost } of getTaskAssignments(project, taskId)) {
-    costTexts[id] = formatAmountField(actualCost, 'optional-money', notation);
-  }
-  return { draft: { fields: getProgressFields(task), daysLeft: null }, costTexts, notes: task.notes };
-}
-
-/** Returns the draft's fields with its days left applied, when those are valid. */
-export function resolveDraftFields({ fields, daysLeft }: ProgressDraft, context: ProgressContext): ProgressFields {
-  return daysLeft !== null && daysLeft >= 0
-    ? applyProgressChange(fields, { kind: 'days-left', daysLeft }, context)
-    : fields;
-}
-
-export function saveProgressDraft(project: Project, draft: ProgressDraft, context: ProgressContext): Project {
-  if (draft.daysLeft !== null && !(draft.daysLeft >= 0)) {
-    const message = 'Days left must be 0 or more';
-    throw new EditError(message, { fieldErrors: { durationDays: message } });
-  }
-  return replaceTaskFields(project, context.plannedNode.task.id, resolveDraftFields(draft, context));
+  costTexts: Partial<Record<string, string>>;
+  notes?: string;
 }
 
 function saveCostText(project: Project, assignment: Assignment, text: string, notation: AmountNotation): Project {
@@ -61,17 +28,18 @@ function saveCostText(project: Project, assignment: Assignment, text: string, no
   }
 }
 
-/** Saves the whole form. The error of an actual cost is keyed by its assignment's ID. */
+/** The error of an actual cost is keyed by its assignment's ID. */
 export function saveProgressForm(
   project: Project,
-  form: ProgressForm,
-  context: ProgressContext,
+  taskId: string,
+  { draft, costTexts, notes }: ProgressForm,
+  today: IsoDate,
   notation: AmountNotation,
 ): Project {
-  const taskId = context.plannedNode.task.id;
-  let editedProject = saveProgressDraft(project, form.draft, context);
+  let editedProject = saveProgressDraft(draft, getProgressContext(project, taskId, today));
   for (const assignment of getTaskAssignments(project, taskId)) {
-    editedProject = saveCostText(editedProject, assignment, form.costTexts[assignment.id], notation);
+    const text = costTexts[assignment.id];
+    if (text !== undefined) editedProject = saveCostText(editedProject, assignment, text, notation);
   }
-  return replaceTaskFields(editedProject, taskId, { notes: form.notes });
+  return notes === undefined ? editedProject : replaceTaskFields(editedProject, taskId, { notes });
 }

@@ -1,35 +1,47 @@
-import { getEarlierDate, getLaterDate, toEpochDay, toIsoDate } from '../calendar/epoch-day';
-import type { WorkingTime } from '../calendar/working-time';
+import { toMinutes } from '../calendar/durations';
+import { getEarlierDate, getLaterDate, hasTime, removeTime, toEpochDay, toIsoDate } from '../calendar/epoch-day';
+import { toStartInstant, toStoredDate, type Instant } from '../calendar/instant';
 import { clamp } from '../clamp';
-import { getTaskIndex } from '../model/outline';
-import type { IsoDate, Project, Task } from '../model/types';
-import { getPlannedSchedule } from '../schedule/calculate-schedule';
-import { getReferenceDate } from '../schedule/reference-date';
+import { getTask, getTaskIndex } from '../model/outline';
+import { LIMITS } from '../model/limits';
+import type { IsoDate, Project, RemainingWork, StoredDate, Task, UnfinishedProgress } from '../model/types';
+import { getPlannedSchedule, getSchedule } from '../schedule/calculate-schedule';
+import { countTaskMinutes, getDaysLeft } from '../schedule/days-left';
+import { getCutoffInstant, getReferenceDate } from '../schedule/reference-date';
 import type { ScheduledTask } from '../schedule/types';
+import { EditError } from './edit-error';
+import { addProgressEntry, type ProgressDraft, type ProgressEntry } from './progress-draft';
 import { replaceTaskFields } from './replace-task';
 
 export const PERCENT_STEP = 5;
 
-/** The fields that the progress rules read and write. A `durationDays` of 0 has a milestone's single actual date. */
-export type ProgressFields = Pick<Task, 'durationDays' | 'percentComplete' | 'actualStart' | 'actualFinish'>;
+export type ProgressFields = UnfinishedProgress & Pick<Task, 'actualFinish' | 'progressBeforeDone'>;
 
-export type ProgressChange =
-  | { kind: 'percent'; percentComplete: number }
-  | { kind: 'actual-start' | 'actual-finish'; date: IsoDate | null }
-  | { kind: 'days-left'; daysLeft: number }
-  | { kind: 'done' | 'done-as-planned' };
+export type ProgressChange = ProgressEntry | { kind: 'done-as-planned' };
 
 export interface ProgressContext {
+  project: Project;
   referenceDate: IsoDate;
-  workingTime: WorkingTime;
-  /** The saved task, with the dates that it would have with no status date. */
+  cutoff: Instant;
+  /** The task before the draft, with the dates that it would have with no status date. */
   plannedNode: ScheduledTask;
 }
 
+const UNSTARTED: ProgressFields = {
+  percentComplete: 0,
+  actualStart: null,
+  actualFinish: null,
+  remainingWork: null,
+  progressBeforeDone: null,
+};
+
 export function getProgressContext(project: Project, taskId: string, today: IsoDate): ProgressContext {
-  const { workingTime, tasks } = getPlannedSchedule(project);
-  const plannedNode = tasks[getTaskIndex(project, taskId)];
-  return { referenceDate: getReferenceDate(project, today), workingTime, plannedNode };
+  return {
+    project,
+    referenceDate: getReferenceDate(project, today),
+    cutoff: getCutoffInstant(project, today),
+    plannedNode: getPlannedSchedule(project).tasks[getTaskIndex(project, taskId)],
+  };
 }
 
 /** Returns the next multiple of `PERCENT_STEP` in `direction`, so that an imported 33 steps to 35 or 30. */
@@ -38,117 +50,143 @@ export function getSteppedPercent(percentComplete: number, direction: -1 | 1): n
   return clamp((roundToStep(percentComplete / PERCENT_STEP) + direction) * PERCENT_STEP, 0, 100);
 }
 
-export function getProgressFields(fields: ProgressFields): ProgressFields {
-  const { durationDays, percentComplete, actualStart, actualFinish } = fields;
-  return { durationDays, percentComplete, actualStart, actualFinish };
+/** Returns the share of the work that is behind it, from `savedPercent` to 99. */
+export function suggestPercent(savedPercent: number, workedMinutes: number, remainingMinutes: number): number {
+  if (workedMinutes === 0) return savedPercent;
+  return clamp(Math.round((100 * workedMinutes) / (workedMinutes + remainingMinutes)), savedPercent, 99);
+}
+
+/** Returns the progress of `task` or, when it is finished, the progress that it had before. */
+export function getUnfinishedProgress(task: Task): UnfinishedProgress {
+  const { percentComplete, actualStart, remainingWork } = task;
+  if (task.actualFinish === null) return { percentComplete, actualStart, remainingWork };
+  if (task.durationDays === 0) return { percentComplete: 0, actualStart: null, remainingWork: null };
+  return task.progressBeforeDone ?? { percentComplete: 100 - PERCENT_STEP, actualStart, remainingWork: null };
 }
 
 function getDefaultStart({ plannedNode, referenceDate }: ProgressContext): IsoDate {
   return getEarlierDate(toIsoDate(plannedNode.startDay), referenceDate);
 }
 
-function clearProgress(fields: ProgressFields): ProgressFields {
-  return { ...fields, percentComplete: 0, actualStart: null, actualFinish: null };
+/** Returns the planned dates, capped at the reference date. A saved actual start stays. */
+export function getPlannedActualDates(context: ProgressContext): { actualStart: StoredDate; actualFinish: IsoDate } {
+  const { plannedNode, referenceDate } = context;
+  const actualStart = plannedNode.task.actualStart ?? getDefaultStart(context);
+  const cappedFinish = getEarlierDate(toIsoDate(plannedNode.finishDay), referenceDate);
+  return { actualStart, actualFinish: getLaterDate(cappedFinish, removeTime(actualStart)) };
 }
 
-function setFinished(fields: ProgressFields, actualFinish: IsoDate, context: ProgressContext): ProgressFields {
-  const actualStart =
-    fields.durationDays === 0
-      ? actualFinish
-      : (fields.actualStart ?? getEarlierDate(getDefaultStart(context), actualFinish));
-  return { ...fields, percentComplete: 100, actualStart, actualFinish };
+export function addProgressChange(
+  draft: ProgressDraft,
+  change: ProgressChange,
+  context: ProgressContext,
+): ProgressDraft {
+  if (change.kind === 'done-as-planned') return { ...draft, ...getPlannedActualDates(context), isFinished: true };
+  const isMilestoneDate = change.kind === 'actual-start' && context.plannedNode.task.durationDays === 0;
+  return addProgressEntry(draft, isMilestoneDate ? { kind: 'actual-finish', date: change.date } : change);
 }
 
-function setPercent(fields: ProgressFields, percentComplete: number, context: ProgressContext): ProgressFields {
+function getEnteredStart(draft: ProgressDraft, task: Task): StoredDate | null {
+  return draft.actualStart === undefined ? task.actualStart : draft.actualStart;
+}
+
+function resolveFinished(draft: ProgressDraft, context: ProgressContext): ProgressFields {
+  const { task } = context.plannedNode;
+  const enteredStart = getEnteredStart(draft, task);
   const defaultStart = getDefaultStart(context);
-  const actualStart = fields.actualStart ?? defaultStart;
-  if (percentComplete === 100) {
-    return setFinished(fields, fields.actualFinish ?? getLaterDate(context.referenceDate, actualStart), context);
+  const actualFinish =
+    draft.actualFinish ??
+    task.actualFinish ??
+    getLaterDate(context.referenceDate, removeTime(enteredStart ?? defaultStart));
+  return {
+    percentComplete: 100,
+    actualStart:
+      task.durationDays === 0 ? actualFinish : (enteredStart ?? getEarlierDate(defaultStart, removeTime(actualFinish))),
+    actualFinish,
+    remainingWork: null,
+    progressBeforeDone: task.actualFinish === null ? getUnfinishedProgress(task) : task.progressBeforeDone,
+  };
+}
+
+function countWorkedMinutes(actualStart: StoredDate, { plannedNode, cutoff }: ProgressContext): number {
+  const keepsPlannedTime = !hasTime(actualStart) && toEpochDay(actualStart) === plannedNode.startDay;
+  return countTaskMinutes(
+    plannedNode,
+    keepsPlannedTime ? plannedNode.startInstant : toStartInstant(actualStart),
+    cutoff,
+  );
+}
+
+function resolveUnfinished(draft: ProgressDraft, context: ProgressContext): ProgressFields {
+  const { task } = context.plannedNode;
+  if (task.durationDays === 0) return UNSTARTED;
+  const saved = draft.actualStart === null ? UNSTARTED : getUnfinishedProgress(task);
+  const enteredStart = getEnteredStart(draft, task);
+  let percentComplete = saved.percentComplete;
+  if (draft.percentComplete !== undefined && draft.percentComplete !== 100) {
+    percentComplete = draft.percentComplete;
+  } else if (draft.daysLeft !== undefined && draft.daysLeft > 0 && enteredStart !== null) {
+    const remainingMinutes = toMinutes(context.project, draft.daysLeft, task.isElapsed);
+    percentComplete = suggestPercent(percentComplete, countWorkedMinutes(enteredStart, context), remainingMinutes);
   }
-  if (percentComplete !== 0) return { ...fields, percentComplete, actualStart, actualFinish: null };
-
-  // An actualStart that only an unsaved percent filled in is removed with that percent.
-  const isStartImplied = context.plannedNode.task.actualStart === null && actualStart === defaultStart;
-  if (isStartImplied || fields.durationDays === 0) return clearProgress(fields);
-  return { ...fields, percentComplete, actualFinish: null };
-}
-
-function setActualStart(fields: ProgressFields, date: IsoDate | null, context: ProgressContext): ProgressFields {
-  if (date === null) return clearProgress(fields);
-  return fields.durationDays === 0 ? setFinished(fields, date, context) : { ...fields, actualStart: date };
-}
-
-function setActualFinish(fields: ProgressFields, date: IsoDate | null, context: ProgressContext): ProgressFields {
-  if (date !== null) return setFinished(fields, date, context);
-  if (fields.actualFinish === null) return fields;
-  if (fields.durationDays === 0) return clearProgress(fields);
-  const savedPercent = context.plannedNode.task.percentComplete;
-  return setPercent(fields, savedPercent < 100 ? savedPercent : 100 - PERCENT_STEP, context);
-}
-
-/** Returns the working time from `actualStart` to the start of the reference date, where remaining work resumes. */
-function getElapsedDays({ actualStart }: ProgressFields, context: ProgressContext): number {
-  if (actualStart === null) return 0;
-  const { workingTime, plannedNode, referenceDate } = context;
-  const startDay = toEpochDay(actualStart);
-  const startOffset =
-    startDay === plannedNode.startDay ? plannedNode.startOffset : workingTime.getDayStartOffset(startDay);
-  return workingTime.toDays(Math.max(0, workingTime.getDayStartOffset(toEpochDay(referenceDate)) - startOffset));
-}
-
-/** Rounds up, because a percent rounded down leaves extra remaining work that spills into one more day. */
-function getElapsedPercent(elapsedDays: number, durationDays: number): number {
-  return Math.min(99, Math.ceil((elapsedDays * 100) / durationDays));
-}
-
-function setDaysLeft(fields: ProgressFields, daysLeft: number, context: ProgressContext): ProgressFields {
-  if (daysLeft === 0) return setPercent(fields, 100, context);
-  const elapsedDays = getElapsedDays(fields, context);
-  const durationDays = elapsedDays + daysLeft;
-  return { ...fields, durationDays, percentComplete: getElapsedPercent(elapsedDays, durationDays), actualFinish: null };
-}
-
-/** Returns the remaining work in days. After a `days-left` change it returns that change's `daysLeft`. */
-export function getDaysLeft(fields: ProgressFields, context: ProgressContext): number {
-  const { durationDays, percentComplete } = fields;
-  const elapsedDays = getElapsedDays(fields, context);
-  const isOnPace = elapsedDays < durationDays && percentComplete === getElapsedPercent(elapsedDays, durationDays);
-  return isOnPace ? durationDays - elapsedDays : (durationDays * (100 - percentComplete)) / 100;
-}
-
-function setDoneAsPlanned(fields: ProgressFields, context: ProgressContext): ProgressFields {
-  const actualFinish = getEarlierDate(toIsoDate(context.plannedNode.finishDay), context.referenceDate);
-  return setFinished({ ...fields, actualStart: getDefaultStart(context) }, actualFinish, context);
+  const actualStart = enteredStart ?? (percentComplete > 0 ? getDefaultStart(context) : null);
+  return { ...UNSTARTED, percentComplete, actualStart, remainingWork: saved.remainingWork };
 }
 
 /**
- * Returns `fields` after `change`, with the dependent fields filled in or cleared. It does not validate, so a form can
- * hold an `actualFinish` before its `actualStart` and show the error.
+ * Returns the percent and actual dates that `draft` gives, with the saved remaining work. It does not validate, so a
+ * form can show an `actualFinish` before its `actualStart` beside the error.
  */
-export function applyProgressChange(
-  fields: ProgressFields,
-  change: ProgressChange,
-  context: ProgressContext,
-): ProgressFields {
-  const ownFields = getProgressFields(fields);
-  switch (change.kind) {
-    case 'percent':
-      return setPercent(ownFields, change.percentComplete, context);
-    case 'actual-start':
-      return setActualStart(ownFields, change.date, context);
-    case 'actual-finish':
-      return setActualFinish(ownFields, change.date, context);
-    case 'days-left':
-      return setDaysLeft(ownFields, change.daysLeft, context);
-    case 'done':
-      return setPercent(ownFields, 100, context);
-    case 'done-as-planned':
-      return setDoneAsPlanned(ownFields, context);
+export function resolveProgressDraft(draft: ProgressDraft, context: ProgressContext): ProgressFields {
+  const { task } = context.plannedNode;
+  if (Object.keys(draft).length === 0) return task;
+  const isFinished = draft.isFinished ?? task.actualFinish !== null;
+  return isFinished ? resolveFinished(draft, context) : resolveUnfinished(draft, context);
+}
+
+/** Returns when paused work resumes, or null when no working time lies between the cutoff and the remaining work. */
+export function getStoppedUntil(remainingWork: RemainingWork | null, context: ProgressContext): StoredDate | null {
+  if (remainingWork === null) return null;
+  const pauseMinutes = countTaskMinutes(context.plannedNode, context.cutoff, toStartInstant(remainingWork.from));
+  return pauseMinutes > 0 ? remainingWork.from : null;
+}
+
+function validateRemainingWork({ daysLeft = 0, stoppedUntil }: ProgressDraft, { cutoff }: ProgressContext): void {
+  if (!(daysLeft >= 0 && daysLeft <= LIMITS.durationDays)) {
+    const message = `Days left must be from 0 to ${LIMITS.durationDays}`;
+    throw new EditError(message, { fieldErrors: { daysLeft: message } });
   }
+  if (stoppedUntil && toStartInstant(stoppedUntil) < cutoff) {
+    const message = 'Choose a day that is still to come';
+    throw new EditError(message, { fieldErrors: { stoppedUntil: message } });
+  }
+}
+
+/** Returns the project of `context` with `draft` applied to its task. */
+export function saveProgressDraft(draft: ProgressDraft, context: ProgressContext): Project {
+  const { task, index } = context.plannedNode;
+  const fields = resolveProgressDraft(draft, context);
+  const project = replaceTaskFields(context.project, task.id, fields);
+  const isWorkEntered = Boolean(draft.stoppedUntil) || (draft.daysLeft !== undefined && draft.daysLeft !== 0);
+  const isPauseCleared = draft.stoppedUntil === null && getStoppedUntil(fields.remainingWork, context) !== null;
+  if (fields.actualFinish !== null || !(isWorkEntered || isPauseCleared)) return project;
+
+  validateRemainingWork(draft, context);
+  const stoppedUntil =
+    draft.stoppedUntil === undefined ? getStoppedUntil(fields.remainingWork, context) : draft.stoppedUntil;
+  const days = draft.daysLeft || getDaysLeft(project, getSchedule(project).tasks[index], context.cutoff);
+  return replaceTaskFields(project, task.id, {
+    remainingWork: { days, from: stoppedUntil ?? toStoredDate(context.cutoff) },
+  });
 }
 
 /** Applies one `change` to the saved progress of a task or milestone. */
 export function changeProgress(project: Project, taskId: string, change: ProgressChange, today: IsoDate): Project {
   const context = getProgressContext(project, taskId, today);
-  return replaceTaskFields(project, taskId, applyProgressChange(context.plannedNode.task, change, context));
+  return saveProgressDraft(addProgressChange({}, change, context), context);
+}
+
+/** Returns a finished task to the progress that it had before it was marked done. */
+export function reopenTask(project: Project, taskId: string): Project {
+  return replaceTaskFields(project, taskId, { ...UNSTARTED, ...getUnfinishedProgress(getTask(project, taskId)) });
 }

@@ -1,13 +1,13 @@
 import { getCosts } from '../analysis/cost';
 import type { Project } from '../model/types';
+import { hasChangedFields } from './changed-fields';
 import { EditError } from './edit-error';
 
 /** Replaces the record with the same ID, or appends `record`. Returns `records` itself when no field differs. */
 export function upsertRecord<Item extends { id: string }>(records: Item[], record: Item): Item[] {
   const savedRecord = records.find(({ id }) => id === record.id);
   if (savedRecord === undefined) return [...records, record];
-  const fields = Object.keys(record) as (keyof Item)[];
-  if (fields.every((field) => record[field] === savedRecord[field])) return records;
+  if (!hasChangedFields(savedRecord, record)) return records;
   return records.map((item) => (item === savedRecord ? record : item));
 }
 

@@ -1,29 +1,44 @@
 import { getTask } from '../model/outline';
-import type { IsoDate, Project } from '../model/types';
+import type { IsoDate, Project, Task } from '../model/types';
 import { EditError } from './edit-error';
+import { movePinnedDates } from './pinned-dates';
 import { replaceTaskFields } from './replace-task';
+import { changeTaskFields } from './task-duration';
+
+function refuseSpanningTask({ name, spanKind }: Task): void {
+  if (spanKind === null) return;
+  throw new EditError(`${name} takes its dates from other tasks`, { detail: 'Move those, or edit this task.' });
+}
 
 /**
- * Sets a start-no-earlier-than constraint on `date` in place of any other, and clears the leveling delay.
- * Links can still hold the task later; `findMoveObstacle` explains that.
+ * Moves the dates of a pinned task. Any other task gets a start-no-earlier-than constraint on `date` in place of its
+ * own, and loses its leveling delay. Links can still hold it later; `findMoveObstacle` explains that.
  */
 export function moveTaskToDate(project: Project, taskId: string, date: IsoDate): Project {
-  const { name, actualStart, actualFinish } = getTask(project, taskId);
+  const task = getTask(project, taskId);
+  const { name, actualStart, actualFinish, pinnedDates } = task;
   if (actualStart !== null) {
     throw new EditError(`${name} has already ${actualFinish === null ? 'started' : 'finished'}`, {
       detail: 'Change its actual dates to move it.',
     });
   }
-  return replaceTaskFields(project, taskId, { constraintType: 'SNET', constraintDate: date, levelingDelayDays: 0 });
+  refuseSpanningTask(task);
+  const remainingWork = task.remainingWork && { ...task.remainingWork, from: date };
+  const changes: Partial<Task> =
+    pinnedDates === null
+      ? { constraintType: 'SNET', constraintDate: date, levelingDelayDays: 0 }
+      : { pinnedDates: movePinnedDates(project, task, pinnedDates, date) };
+  return replaceTaskFields(project, taskId, { ...changes, remainingWork });
 }
 
 /** Sets the duration of a task whose bar would follow it: not a summary, a milestone or finished work. */
 export function setTaskDuration(project: Project, taskId: string, durationDays: number): Project {
-  const { name, actualFinish } = getTask(project, taskId);
-  if (actualFinish !== null) {
-    throw new EditError(`${name} has already finished`, { detail: 'Change its actual dates to resize it.' });
+  const task = getTask(project, taskId);
+  if (task.actualFinish !== null) {
+    throw new EditError(`${task.name} has already finished`, { detail: 'Change its actual dates to resize it.' });
   }
-  return replaceTaskFields(project, taskId, { durationDays });
+  refuseSpanningTask(task);
+  return changeTaskFields(project, taskId, { durationDays });
 }
 
 /** Adds `dayCount` days to a duration. Stepping down stops at one day, so a task never vanishes from the chart. */

@@ -1,20 +1,18 @@
 import { getTask, getTaskIndex } from '../model/outline';
-import { createTask } from '../model/records';
 import type { IdGenerator, Project, Task } from '../model/types';
+import { mapBaselineEntries } from './baseline-entries';
 import { EditError } from './edit-error';
 import { replaceTaskFields } from './replace-task';
-import { canSummaryHoldConstraint, convertToSummary, isLinkIntoFinishOf } from './summary-conversion';
+import { isLinkIntoFinishOf, splitTask } from './summary-conversion';
+import { changeTaskFields } from './task-duration';
 
 export type TaskChanges = Partial<Omit<Task, 'id' | 'parentId'>>;
 
 /** Makes a task a summary over a new first child, which takes everything that a summary cannot hold. */
 function splitIntoSummary(project: Project, taskId: string, childId: string): Project {
   const taskIndex = getTaskIndex(project, taskId);
-  const task = project.tasks[taskIndex];
-  const constraint = canSummaryHoldConstraint(task) ? ({ constraintType: 'ASAP', constraintDate: null } as const) : {};
-  const child = createTask({ ...task, ...constraint, id: childId, parentId: taskId, deadline: null, notes: '' });
   const tasks = project.tasks.slice();
-  tasks.splice(taskIndex, 1, convertToSummary(task), child);
+  tasks.splice(taskIndex, 1, ...splitTask(tasks[taskIndex], childId));
 
   const summaryIds = new Set([taskId]);
   const moveToChild = <Entry extends { taskId: string }>(entry: Entry): Entry =>
@@ -26,7 +24,7 @@ function splitIntoSummary(project: Project, taskId: string, childId: string): Pr
       isLinkIntoFinishOf(dependency, summaryIds) ? { ...dependency, successorId: childId } : dependency,
     ),
     assignments: project.assignments.map(moveToChild),
-    baseline: project.baseline && { ...project.baseline, tasks: project.baseline.tasks.map(moveToChild) },
+    baselines: mapBaselineEntries(project, (entries) => entries.map(moveToChild)),
   };
 }
 
@@ -35,7 +33,8 @@ function getLeafFields(
   task: Task,
   { type = task.type, durationDays }: TaskChanges,
 ): Pick<Task, 'type' | 'durationDays'> {
-  const isMilestone = type === 'summary' ? task.type === 'milestone' && !durationDays : type === 'milestone';
+  const isMilestone =
+    durationDays === 0 || (type === 'summary' ? task.type === 'milestone' && !durationDays : type === 'milestone');
   if (isMilestone) return { type: 'milestone', durationDays: 0 };
   return { type: 'task', durationDays: durationDays ?? (task.type === 'milestone' ? 1 : task.durationDays) };
 }
@@ -53,6 +52,6 @@ export function updateTask(project: Project, taskId: string, changes: TaskChange
   const { actualFinish } = { ...task, ...changes };
   // A milestone has one actual date.
   if (fields.type === 'milestone' && task.type === 'task' && actualFinish !== null) fields.actualStart = actualFinish;
-  const editedProject = replaceTaskFields(project, taskId, fields);
+  const editedProject = changeTaskFields(project, taskId, fields);
   return changes.type === 'summary' ? splitIntoSummary(editedProject, taskId, createId()) : editedProject;
 }

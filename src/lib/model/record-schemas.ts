@@ -154,6 +154,11 @@ const datedConstraintSchema = z.object({
   date: storedDateSchema,
 });
 const remainingWorkSchema = z.object({ days: durationSchema, from: storedDateSchema });
+const unfinishedProgressSchema = z.object({
+  percentComplete: z.int().min(0).max(99),
+  actualStart: storedDateSchema.nullable(),
+  remainingWork: remainingWorkSchema.nullable(),
+});
 const dateRangeSchema = z
   .object({ start: storedDateSchema, finish: storedDateSchema })
   .refine(({ start, finish }) => !isBefore(finish, start), 'The finish cannot be earlier than the start');
@@ -181,6 +186,7 @@ export const taskSchema = z
     actualStart: storedDateSchema.nullable().default(TASK_DEFAULTS.actualStart),
     actualFinish: storedDateSchema.nullable().default(TASK_DEFAULTS.actualFinish),
     remainingWork: remainingWorkSchema.nullable().default(TASK_DEFAULTS.remainingWork),
+    progressBeforeDone: unfinishedProgressSchema.nullable().default(TASK_DEFAULTS.progressBeforeDone),
     fixedCost: signedMoneySchema.default(TASK_DEFAULTS.fixedCost),
     actualFixedCost: signedMoneySchema.nullable().default(TASK_DEFAULTS.actualFixedCost),
     externalId: externalIdSchema.default(TASK_DEFAULTS.externalId),

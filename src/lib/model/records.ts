@@ -33,6 +33,7 @@ export const TASK_DEFAULTS: Omit<Task, 'id' | 'name' | 'durationDays'> = {
   actualStart: null,
   actualFinish: null,
   remainingWork: null,
+  progressBeforeDone: null,
   fixedCost: 0,
   actualFixedCost: null,
   externalId: null,

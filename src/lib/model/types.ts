@@ -71,6 +71,8 @@ export interface RemainingWork {
   from: StoredDate;
 }
 
+export type UnfinishedProgress = Pick<Task, 'percentComplete' | 'actualStart' | 'remainingWork'>;
+
 export interface Task {
   id: string;
   parentId: string | null;
@@ -103,6 +105,8 @@ export interface Task {
   actualFinish: StoredDate | null;
   /** Null when the remaining work follows from `percentComplete`. */
   remainingWork: RemainingWork | null;
+  /** What unticking a finished task restores. Nothing else reads it, and only a `.gan` holds it. */
+  progressBeforeDone: UnfinishedProgress | null;
   /** The task's own price, in minor units. A summary can have one. It is negative for a credit. */
   fixedCost: number;
   /** The money spent that belongs to no assignment. Null until entered; 0 is an entered value. */

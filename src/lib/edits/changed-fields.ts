@@ -1,0 +1,20 @@
+/** Compares plain data by value. */
+export function isEqualValue(first: unknown, second: unknown): boolean {
+  if (Object.is(first, second)) return true;
+  if (typeof first !== 'object' || typeof second !== 'object' || first === null || second === null) return false;
+  const entries = Object.entries(first);
+  return (
+    entries.length === Object.keys(second).length &&
+    entries.every(([key, value]) => isEqualValue(value, (second as Record<string, unknown>)[key]))
+  );
+}
+
+/** Returns the entries of `values` that differ from those of `original`. */
+export function pickChangedFields<Fields extends object>(original: Fields, values: Partial<Fields>): Partial<Fields> {
+  const entries = Object.entries(values).filter(([key, value]) => !isEqualValue(value, original[key as keyof Fields]));
+  return Object.fromEntries(entries) as Partial<Fields>;
+}
+
+export function hasChangedFields<Fields extends object>(original: Fields, values: Partial<Fields>): boolean {
+  return Object.keys(pickChangedFields(original, values)).length > 0;
+}

@@ -1,0 +1,42 @@
+import { toDays } from '../calendar/durations';
+import { toStoredDate, type Instant } from '../calendar/instant';
+import type { Project, Task } from '../model/types';
+import { getSchedule } from '../schedule/calculate-schedule';
+import { countTaskMinutes } from '../schedule/days-left';
+import type { ScheduledTask } from '../schedule/types';
+import { getUnfinishedProgress, suggestPercent } from './progress';
+
+function recordTask(project: Project, node: ScheduledTask, cutoff: Instant): Task {
+  const { task, startInstant, finishInstant } = node;
+  if (node.isSummary || !node.isActive || task.actualFinish !== null) return task;
+  const actualStart = task.actualStart ?? toStoredDate(startInstant, node.startDay);
+  if (finishInstant <= cutoff) {
+    const actualFinish = toStoredDate(finishInstant, node.finishDay);
+    const progressBeforeDone = getUnfinishedProgress(task);
+    return { ...task, percentComplete: 100, actualStart, actualFinish, remainingWork: null, progressBeforeDone };
+  }
+  if (node.resumeInstant >= cutoff) return task;
+
+  const remainingMinutes = countTaskMinutes(node, cutoff, finishInstant);
+  return {
+    ...task,
+    actualStart,
+    percentComplete: suggestPercent(
+      task.percentComplete,
+      countTaskMinutes(node, startInstant, cutoff),
+      remainingMinutes,
+    ),
+    remainingWork: { days: toDays(project, remainingMinutes, task.isElapsed), from: toStoredDate(cutoff) },
+  };
+}
+
+/**
+ * Records the work that the schedule of `project` puts before `cutoff`, with its times of day: on every task, or only
+ * on `taskIds`. Call it before moving the status date to `cutoff`, which would push that work later.
+ */
+export function recordAsPlanned(project: Project, cutoff: Instant, taskIds?: ReadonlySet<string>): Project {
+  const tasks = getSchedule(project).tasks.map((node) =>
+    taskIds === undefined || taskIds.has(node.task.id) ? recordTask(project, node, cutoff) : node.task,
+  );
+  return tasks.every((task, index) => task === project.tasks[index]) ? project : { ...project, tasks };
+}

@@ -1,0 +1,39 @@
+import { getTask } from '../model/outline';
+import type { Assignment, Project, RemainingWork, Task } from '../model/types';
+import { resizePinnedDates } from './pinned-dates';
+import { replaceTaskFields } from './replace-task';
+
+function scaleWork({ assignments }: Project, taskId: string, factor: number): Assignment[] {
+  return assignments.map((assignment) =>
+    assignment.taskId === taskId && assignment.workHours !== null
+      ? { ...assignment, workHours: assignment.workHours * factor }
+      : assignment,
+  );
+}
+
+function extendRemainingWork({ remainingWork, durationDays }: Task, addedDays: number): RemainingWork | null {
+  if (remainingWork === null || durationDays === 0 || remainingWork.days + addedDays <= 0) return null;
+  return { ...remainingWork, days: remainingWork.days + addedDays };
+}
+
+/**
+ * `replaceTaskFields` for a task or milestone that the user edits: its pinned finish, stored remaining work and
+ * assignment work follow a change of its duration.
+ */
+export function changeTaskFields(project: Project, taskId: string, changes: Partial<Omit<Task, 'id'>>): Project {
+  const savedTask = getTask(project, taskId);
+  let editedProject = replaceTaskFields(project, taskId, changes);
+  const task = getTask(editedProject, taskId);
+  const addedDays = task.durationDays - savedTask.durationDays;
+  const isRetimed =
+    addedDays !== 0 || task.isElapsed !== savedTask.isElapsed || task.calendarId !== savedTask.calendarId;
+  if (isRetimed && task.pinnedDates !== null) {
+    const pinnedDates = resizePinnedDates(editedProject, task, task.pinnedDates.start);
+    editedProject = replaceTaskFields(editedProject, taskId, { pinnedDates });
+  }
+  if (addedDays === 0) return editedProject;
+
+  editedProject = replaceTaskFields(editedProject, taskId, { remainingWork: extendRemainingWork(task, addedDays) });
+  if (task.durationDays === 0 || savedTask.durationDays === 0) return editedProject;
+  return { ...editedProject, assignments: scaleWork(project, taskId, task.durationDays / savedTask.durationDays) };
+}
