@@ -7,7 +7,7 @@ import { checkFileSize } from '../../src/lib/formats/import/detect-format';
 import { importFile, type FileImportResult } from '../../src/lib/formats/import/import-file';
 import { UnreadableFileError } from '../../src/lib/formats/shared/unreadable-file-error';
 import { runJobSync } from '../../src/lib/jobs/job';
-import { createCalendar } from '../../src/lib/model/records';
+import { createCalendar } from '../../src/lib/model/calendars';
 import { levelProject } from '../../src/lib/leveling/level-project';
 import { buildReport, formatWarning } from './build-report';
 import { parseArguments, USAGE, UsageError, type CliArguments } from './parse-arguments';

@@ -1,9 +1,9 @@
-import type { DraftDate, DraftLag, DraftTask, ProjectDraft } from '@/lib/formats/shared/draft';
+import type { DraftLag, DraftTask, ProjectDraft } from '@/lib/formats/shared/draft';
 import { importDraft } from '@/lib/formats/import/import-draft';
 import type { DateMode } from '@/lib/formats/import/import-types';
 import { runJobSync } from '@/lib/jobs/job';
 import { projectSchema } from '@/lib/model/project-schema';
-import type { DependencyType } from '@/lib/model/types';
+import type { DependencyType, StoredDate } from '@/lib/model/types';
 
 import { createImportOptions, listTaskRows } from './file-exchange';
 
@@ -13,9 +13,10 @@ export interface DraftSpec extends Partial<Omit<ProjectDraft, 'tasks' | 'depende
   dependencies?: [predecessorKey: string, successorKey: string, type?: DependencyType, lag?: DraftLag][];
 }
 
-/** Returns a day of January 2027, whose 4th is a Monday. */
-export function getJanuaryDate(dayOfMonth: number, workedMinutes?: number): DraftDate {
-  return { date: `2027-01-${String(dayOfMonth).padStart(2, '0')}`, workedMinutes };
+/** Returns a day of January 2027, whose 4th is a Monday. `time` is `HH:MM`. */
+export function getJanuaryDate(dayOfMonth: number, time?: string): StoredDate {
+  const date = `2027-01-${String(dayOfMonth).padStart(2, '0')}`;
+  return time === undefined ? date : `${date}T${time}`;
 }
 
 export function getJanuarySpan(startDay: number, finishDay: number): Partial<DraftTask> {

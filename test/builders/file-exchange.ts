@@ -1,11 +1,11 @@
-import { toIsoDate } from '@/lib/calendar/epoch-day';
+import { removeTime, toIsoDate } from '@/lib/calendar/epoch-day';
 import { importFile } from '@/lib/formats/import/import-file';
 import type { ImportOptions } from '@/lib/formats/import/import-types';
 import type { ProjectWriter } from '@/lib/formats/shared/project-writer';
 import { encodeUtf8 } from '@/lib/formats/shared/text-codec';
 import { runJobSync } from '@/lib/jobs/job';
+import { createCalendar } from '@/lib/model/calendars';
 import { getOutline } from '@/lib/model/outline';
-import { createCalendar } from '@/lib/model/records';
 import type { Project } from '@/lib/model/types';
 import { getSchedule } from '@/lib/schedule/calculate-schedule';
 
@@ -43,21 +43,37 @@ export function listTaskRows(project: Project) {
   }));
 }
 
-/** Replaces each ID by the name of its record, because an import generates new ones. */
-export function describeProject({ tasks, dependencies, resources, assignments, baseline, ...project }: Project) {
-  const names = new Map([...tasks, ...resources].map(({ id, name }) => [id, name]));
-  const replaceIds = (records: object[]) =>
-    records
-      .map((record) =>
-        Object.entries(record)
-          .sort()
-          .map(([key, value]) => `${key} ${/^id$|Id$/.test(key) ? names.get(value) : value}`)
-          .join(', '),
-      )
-      .sort();
-  const { name, start, statusDate, currency, calendar } = project;
-  const lists = [tasks, dependencies, resources, assignments, baseline?.tasks ?? []].map(replaceIds);
-  return { name, start, statusDate, currency, calendar, lists };
+const DATE_TIME = /^(\d{4}-\d\d-\d\d)T[\d:.Z]+$/;
+
+/**
+ * Returns the values of a project in a form that two copies share: each ID is replaced by the name of its record,
+ * because an import generates new ones, and external IDs and the times that a file adds to dates are left out.
+ */
+export function describeProject(project: Project) {
+  const { tasks, dependencies, resources, assignments, calendars, customFields, baselines } = project;
+  const names = new Map([...tasks, ...resources, ...calendars, ...customFields].map(({ id, name }) => [id, name]));
+  function describeValue(key: string, value: unknown): unknown {
+    if (typeof value === 'string') return /^id$|Id$/.test(key) ? names.get(value) : value.replace(DATE_TIME, '$1');
+    if (Array.isArray(value)) return value.map((item) => describeValue('', item));
+    if (typeof value !== 'object' || value === null) return value;
+    const entries = Object.entries(value).filter(([name]) => name !== 'externalId');
+    return Object.fromEntries(
+      entries.map(([name, item]) => [names.get(name) ?? name, describeValue(name, item)]).sort(),
+    );
+  }
+  const describeRecords = (records: object[]) =>
+    records.map((record) => JSON.stringify(describeValue('', record))).sort();
+  const { name, start, statusDate, currency, hoursPerDay } = project;
+  const lists = [tasks, dependencies, resources, assignments, baselines.flatMap((baseline) => baseline.tasks)];
+  return {
+    name,
+    start: removeTime(start),
+    statusDate,
+    currency,
+    hoursPerDay,
+    calendars: describeRecords(calendars),
+    lists: lists.map(describeRecords),
+  };
 }
 
 /** Matches an `UnreadableFileError` by the cause that the user reads. */

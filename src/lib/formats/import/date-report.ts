@@ -1,26 +1,25 @@
-import type { Project } from '../../model/types';
-import { getSchedule } from '../../schedule/calculate-schedule';
-import type { ScheduledTask } from '../../schedule/types';
+import { toEpochDay, type EpochDay } from '../../calendar/epoch-day';
+import { findDifferingNodes } from '../../edits/keep-dates/keep-dates';
+import type { TargetDates } from '../../edits/keep-dates/target-dates';
+import type { Project, StoredDate } from '../../model/types';
 import type { DraftTask } from '../shared/draft';
 import type { DateReport } from './import-types';
-import { showsStoredDates, type StoredDates } from './stored-dates';
 
-export function findDifferingNodes(project: Project, storedDates: StoredDates[]): ScheduledTask[] {
-  const { tasks, workingTime } = getSchedule(project);
-  return tasks.filter((node) => !showsStoredDates(workingTime, node, storedDates[node.index]));
+function toStoredDay(date: StoredDate | null): EpochDay | null {
+  return date === null ? null : toEpochDay(date);
 }
 
 export function buildDateReport(
   project: Project,
-  storedDates: StoredDates[],
+  storedDates: TargetDates[],
   adjustedIds: Set<string>,
   draftTasks: DraftTask[],
 ): DateReport {
   const differences = findDifferingNodes(project, storedDates).map(({ task, index, startDay, finishDay }) => ({
     taskId: task.id,
     name: task.name,
-    storedStartDay: storedDates[index].start?.day ?? null,
-    storedFinishDay: storedDates[index].finish?.day ?? null,
+    storedStartDay: toStoredDay(storedDates[index].start),
+    storedFinishDay: toStoredDay(storedDates[index].finish),
     startDay,
     finishDay,
   }));

@@ -1,3 +1,5 @@
+import { findDifferingNodes, keepDates } from '../../edits/keep-dates/keep-dates';
+import type { TargetDates } from '../../edits/keep-dates/target-dates';
 import { scaleProgress, type Job } from '../../jobs/job';
 import type { Project } from '../../model/types';
 import { findDateRangeViolation, getSchedule } from '../../schedule/calculate-schedule';
@@ -5,12 +7,10 @@ import { formatCount } from '../../text/quantities';
 import type { FileWarning, ProjectDraft } from '../shared/draft';
 import { refuseViolation, translateScheduleError } from '../shared/unreadable-file-error';
 import { createWarningCollector, type WarningText } from '../shared/warning-collector';
-import { buildDateReport, findDifferingNodes } from './date-report';
+import { buildDateReport } from './date-report';
 import type { ImportOptions, ImportOutcome, ImportResult } from './import-types';
-import { keepStoredDates } from './keep-stored-dates';
 import { listAdjustments } from './list-adjustments';
 import { normalizeDraft, type NormalizedDraft } from './normalize-draft';
-import type { StoredDates } from './stored-dates';
 
 const SCHEDULE_WARNINGS = {
   'dependency-cycle': {
@@ -25,15 +25,15 @@ const SCHEDULE_WARNINGS = {
 
 export function listScheduleWarnings(project: Project): FileWarning[] {
   const warnings = createWarningCollector(SCHEDULE_WARNINGS);
-  for (const { ignoredLink } of getSchedule(project).cycles) {
-    warnings.add('dependency-cycle', ignoredLink.successor.task.name);
+  for (const { ignoredLink } of getSchedule(project).graph.cycles) {
+    warnings.add('dependency-cycle', project.tasks[ignoredLink.successorIndex].name);
   }
   if (!project.isStatusDateApplied) warnings.add('status-date-not-applied');
   return warnings.list();
 }
 
 /** Returns `applied` unless its status date takes a task off the stored dates that it shows in `unapplied`. */
-function* selectStatusDateUse(applied: Project, unapplied: Project, storedDates: StoredDates[]): Job<Project> {
+function* selectStatusDateUse(applied: Project, unapplied: Project, storedDates: TargetDates[]): Job<Project> {
   yield 0;
   const appliedNodes = findDifferingNodes(applied, storedDates);
   if (appliedNodes.length === 0) return applied;
@@ -45,10 +45,10 @@ function* selectStatusDateUse(applied: Project, unapplied: Project, storedDates:
 /** Returns the project of each mode. */
 function* buildProjects({ project, storedDates }: NormalizedDraft): Job<{ keep: Project; recalculate: Project }> {
   const applied = { ...project, isStatusDateApplied: true };
-  const keptApplied = yield* scaleProgress(keepStoredDates(applied, storedDates), 0, 0.4);
+  const keptApplied = yield* scaleProgress(keepDates(applied, storedDates, { canPin: true }), 0, 0.4);
   if (project.statusDate === null || keptApplied === applied) return { keep: keptApplied, recalculate: applied };
 
-  const keptUnapplied = yield* scaleProgress(keepStoredDates(project, storedDates), 0.4, 0.8);
+  const keptUnapplied = yield* scaleProgress(keepDates(project, storedDates, { canPin: true }), 0.4, 0.8);
   // A plan that agrees without the status date gains no adjustment for the sake of applying it.
   if (keptUnapplied === project) return { keep: project, recalculate: project };
   return {

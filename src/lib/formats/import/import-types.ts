@@ -12,6 +12,7 @@ export interface ImportOptions extends ReadOptions {
   timestamp: string;
   /** Used when the file states none. */
   defaultCurrency: string;
+  /** Used when the file has no calendar. Its longest day then gives the hours per day. */
   defaultCalendar: Calendar;
 }
 

@@ -1,11 +1,16 @@
 import { getTask } from '../../model/outline';
+import { isFixedConstraint } from '../../model/records';
 import type { Project, Task } from '../../model/types';
-import { isFixedConstraint } from '../../schedule/bounds';
 import type { FileWarning } from '../shared/draft';
 import { createWarningCollector, describeCount } from '../shared/warning-collector';
 
 const ADJUSTMENT_WARNINGS = {
   'duration-adjusted': describeCount('duration', 'taken from the dates', 'The file’s duration gave other dates'),
+  'remaining-work-adjusted': describeCount(
+    'started task',
+    'given the file’s finish',
+    'The work that is left now ends there. The duration and cost are unchanged',
+  ),
   'leveling-delay-adjusted': describeCount('leveling delay', 'changed', 'The file’s delay gave other dates'),
   'constraint-added': describeCount(
     'task',
@@ -22,6 +27,11 @@ const ADJUSTMENT_WARNINGS = {
     'replaced',
     'The file has other dates. “Finish no later than” became a deadline',
   ),
+  'task-pinned': describeCount(
+    'task',
+    'pinned to the file’s dates',
+    'The calendar and links cannot give those dates. Such a task moves only when you move or unpin it',
+  ),
   'lag-reduced': describeCount('lag', 'reduced', 'The file has the task earlier than its link allows'),
 };
 
@@ -35,6 +45,9 @@ export interface Adjustments {
 function listTaskAdjustments(original: Task, adjusted: Task): AdjustmentCode[] {
   const codes: AdjustmentCode[] = [];
   if (adjusted.durationDays !== original.durationDays) codes.push('duration-adjusted');
+  if (adjusted.remainingWork !== original.remainingWork) codes.push('remaining-work-adjusted');
+  if (adjusted.pinnedDates !== original.pinnedDates) codes.push('task-pinned');
+  if (adjusted.secondConstraint !== original.secondConstraint) codes.push('constraint-replaced');
   if (adjusted.levelingDelayDays !== original.levelingDelayDays) codes.push('leveling-delay-adjusted');
   if (adjusted.constraintType === original.constraintType && adjusted.constraintDate === original.constraintDate) {
     return codes;

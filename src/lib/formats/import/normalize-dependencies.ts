@@ -2,17 +2,17 @@ import { mapInBatches, type Job } from '../../jobs/job';
 import { LIMITS } from '../../model/limits';
 import { isLinkToFinish } from '../../model/records';
 import type { Dependency } from '../../model/types';
-import type { DraftDependency, DraftLag } from '../shared/draft';
-import type { NormalizationContext, NormalizedTasks } from './normalize-tasks';
+import type { DraftDependency } from '../shared/draft';
 import type { RepairCode } from '../shared/repair-warnings';
+import type { NormalizationContext, NormalizedTasks } from './normalize-tasks';
 import type { NumberRange } from './value-repairs';
 
 export const LAG_RANGE: NumberRange = { min: -LIMITS.lagDays, max: LIMITS.lagDays, code: 'lag-out-of-range' };
 
 export interface NormalizedDependencies {
   dependencies: Dependency[];
-  /** By dependency ID: the percent and elapsed lags, whose working days depend on the predecessor's dates. */
-  relativeLags: Map<string, DraftLag>;
+  /** By dependency ID: the lags that are a percentage of the predecessor's duration. */
+  lagPercents: Map<string, number>;
 }
 
 export function* normalizeDependencies(
@@ -20,7 +20,7 @@ export function* normalizeDependencies(
   { tasks, indexByKey }: NormalizedTasks,
   { repairs, createId }: NormalizationContext,
 ): Job<NormalizedDependencies> {
-  const relativeLags = new Map<string, DraftLag>();
+  const lagPercents = new Map<string, number>();
   const linkKeys = new Set<string>();
 
   function dropLink(code: RepairCode, subject: string | undefined): null {
@@ -43,9 +43,10 @@ export function* normalizeDependencies(
     linkKeys.add(linkKey);
 
     const id = createId();
-    if (lag?.value && lag.unit !== 'days') relativeLags.set(id, lag);
-    const lagDays = lag?.unit === 'days' ? repairs.repairNumber(lag.value, LAG_RANGE, successor.name) : 0;
-    return { id, predecessorId: tasks[predecessorIndex].id, successorId: successor.id, type, lagDays };
+    if (lag?.value && lag.unit === 'percent') lagPercents.set(id, lag.value);
+    const lagDays = lag?.unit === 'percent' ? 0 : repairs.repairNumber(lag?.value ?? 0, LAG_RANGE, successor.name);
+    const isElapsed = lag?.unit === 'elapsed-days' && lagDays !== 0;
+    return { id, predecessorId: tasks[predecessorIndex].id, successorId: successor.id, type, lagDays, isElapsed };
   });
-  return { dependencies: results.filter((dependency) => dependency !== null), relativeLags };
+  return { dependencies: results.filter((dependency) => dependency !== null), lagPercents };
 }

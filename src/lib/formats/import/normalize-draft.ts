@@ -1,41 +1,54 @@
-import { getWorkingTime } from '../../calendar/working-time';
+import { removeTime } from '../../calendar/epoch-day';
+import { toStartInstant } from '../../calendar/instant';
+import type { TargetDates } from '../../edits/keep-dates/target-dates';
 import { scaleProgress, type Job } from '../../jobs/job';
-import { getMinorDigits, toMajorUnits } from '../../model/money';
+import { LIMITS } from '../../model/limits';
 import { findCountViolation, findLimitViolation } from '../../model/project-limits';
 import { currencySchema } from '../../model/record-schemas';
-import { createProject } from '../../model/records';
-import type { Project } from '../../model/types';
+import { createProject, DEFAULT_SCHEDULE_OPTIONS } from '../../model/records';
+import type { CustomField, IdGenerator, Project, StoredDate } from '../../model/types';
 import type { FileWarning, ProjectDraft } from '../shared/draft';
-import { refuseViolation } from '../shared/unreadable-file-error';
-import { createWarningCollector, describeCount } from '../shared/warning-collector';
-import type { ImportOptions } from './import-types';
-import { normalizeCalendar } from './normalize-calendar';
-import { normalizeDependencies } from './normalize-dependencies';
-import { normalizeResources, type NormalizedResources } from './normalize-resources';
-import { normalizeTasks } from './normalize-tasks';
-import { findProjectStart } from './project-start';
 import { REPAIR_WARNINGS } from '../shared/repair-warnings';
+import { refuseViolation } from '../shared/unreadable-file-error';
+import { createWarningCollector } from '../shared/warning-collector';
+import type { ImportOptions } from './import-types';
+import { normalizeBaselines } from './normalize-baselines';
+import { normalizeCalendars } from './normalize-calendars';
+import { normalizeDependencies } from './normalize-dependencies';
+import { normalizeResources } from './normalize-resources';
+import { normalizeTasks } from './normalize-tasks';
+import { priceUnexplainedCosts } from './prices';
+import { findProjectStart } from './project-start';
 import { resolveCalculatedValues } from './resolve-calculated-values';
-import type { StoredDates } from './stored-dates';
-import { createValueRepairs, UNTITLED_NAME } from './value-repairs';
+import { createValueRepairs, toShortText, UNTITLED_NAME, type ValueRepairs } from './value-repairs';
 
 export interface NormalizedDraft {
   /** Valid, with the file's own durations, links and constraints. Its status date is not applied. */
   project: Project;
   /** By task index. */
-  storedDates: StoredDates[];
+  storedDates: TargetDates[];
   warnings: FileWarning[];
 }
 
-function listSummaryCostWarnings({ summaryCosts }: NormalizedResources, currency: string): FileWarning[] {
-  const totalCost = summaryCosts.reduce((total, { cost }) => total + cost, 0);
-  const amount = `${toMajorUnits(totalCost, currency).toFixed(getMinorDigits(currency))} ${currency}`;
-  const detail = `A summary takes its cost from its tasks, so ${amount} of cost was left out`;
-  const warnings = createWarningCollector({
-    'summary-assignment': describeCount('assignment', 'on a summary', detail),
-  });
-  for (const { name } of summaryCosts) warnings.add('summary-assignment', name);
-  return warnings.list();
+/** Returns the fields by the `id` that the draft gives them. */
+function normalizeCustomFields(
+  draftFields: CustomField[],
+  repairs: ValueRepairs,
+  createId: IdGenerator,
+): Map<string, CustomField> {
+  const fieldByKey = new Map<string, CustomField>();
+  for (const { id: key, name: draftName, externalId } of draftFields) {
+    const name = repairs.repairName(draftName);
+    if (fieldByKey.size === LIMITS.customFieldCount) repairs.warnings.add('extra-custom-field', name);
+    else if (!fieldByKey.has(key)) fieldByKey.set(key, { id: createId(), name, externalId: toShortText(externalId) });
+  }
+  return fieldByKey;
+}
+
+function splitStatusDate(date: StoredDate | undefined): Partial<Pick<Project, 'statusDate' | 'statusTime'>> {
+  if (date === undefined) return {};
+  const statusDate = removeTime(date);
+  return { statusDate, statusTime: toStartInstant(date) - toStartInstant(statusDate) };
 }
 
 /** Builds a valid project from `draft`, and reports each repair. Throws `UnreadableFileError` past a limit. */
@@ -47,42 +60,60 @@ export function* normalizeDraft(draft: ProjectDraft, options: ImportOptions): Jo
       resourceCount: draft.resources.length,
     }),
   );
-  const { createId, timestamp, defaultCalendar, defaultCurrency } = options;
+  const { createId, timestamp, defaultCurrency } = options;
   const warnings = createWarningCollector(REPAIR_WARNINGS);
   const currencyResult = currencySchema.safeParse(draft.currency?.trim().toUpperCase() || defaultCurrency);
   if (!currencyResult.success) warnings.add('invalid-currency');
   const currency = currencyResult.data ?? defaultCurrency;
   const repairs = createValueRepairs(warnings, currency);
-  const calendar = normalizeCalendar(draft.calendar ?? defaultCalendar, defaultCalendar, repairs);
-  const context = { repairs, workingTime: getWorkingTime(calendar), createId };
-
-  const normalizedTasks = yield* scaleProgress(normalizeTasks(draft.tasks, context), 0, 0.4);
-  const { tasks, storedDates, baselineTasks } = normalizedTasks;
-  const dependencyJob = normalizeDependencies(draft.dependencies, normalizedTasks, context);
-  const { dependencies, relativeLags } = yield* scaleProgress(dependencyJob, 0.4, 0.6);
-  const normalizedResources = yield* scaleProgress(normalizeResources(draft, normalizedTasks, context), 0.6, 0.8);
-
   const name = repairs.repairName(draft.name?.trim() || UNTITLED_NAME);
-  const unresolvedProject = createProject({
+  const calendars = normalizeCalendars(draft, options, repairs);
+  const customFieldByKey = normalizeCustomFields(draft.customFields ?? [], repairs, createId);
+  const emptyProject = createProject({
     id: createId(),
     name,
-    start: findProjectStart(repairs.repairDate(draft.start, name), normalizedTasks, context) ?? options.today,
-    statusDate: repairs.repairDate(draft.statusDate, name) ?? null,
+    start: options.today,
+    finishBy: repairs.repairFinishDate(draft.finishBy, name) ?? null,
+    ...splitStatusDate(repairs.repairDate(draft.statusDate, name)),
     isStatusDateApplied: false,
     currency,
     createdAt: timestamp,
-    calendar,
+    hoursPerDay: calendars.hoursPerDay,
+    calendarId: calendars.calendarId,
+    calendars: calendars.calendars,
+    options: { ...DEFAULT_SCHEDULE_OPTIONS, ...draft.options },
+    customFields: [...customFieldByKey.values()],
+  });
+  // The calendars must be within their limits before any time is converted on them.
+  refuseViolation(findLimitViolation(emptyProject));
+
+  const customFieldIdByKey = new Map([...customFieldByKey].map(([key, { id }]) => [key, id]));
+  const context = { repairs, calendars, customFieldIdByKey, createId };
+  const normalizedTasks = yield* scaleProgress(normalizeTasks(draft.tasks, context), 0, 0.4);
+  const dependencyJob = normalizeDependencies(draft.dependencies, normalizedTasks, context);
+  const { dependencies, lagPercents } = yield* scaleProgress(dependencyJob, 0.4, 0.55);
+  const resourceJob = normalizeResources(draft, normalizedTasks, context);
+  const { tasks, resources, assignments } = yield* scaleProgress(resourceJob, 0.55, 0.7);
+  const baselines = yield* scaleProgress(normalizeBaselines(draft, tasks, timestamp, context), 0.7, 0.8);
+  const unresolvedProject: Project = {
+    ...emptyProject,
+    start: findProjectStart(repairs.repairDate(draft.start, name), normalizedTasks, context) ?? options.today,
     tasks,
     dependencies,
-    resources: normalizedResources.resources,
-    assignments: normalizedResources.assignments,
-    baseline: baselineTasks.length > 0 ? { savedAt: timestamp, tasks: baselineTasks } : null,
-  });
+    resources,
+    assignments,
+    baselines,
+    activeBaselineId: baselines[0]?.id ?? null,
+  };
   refuseViolation(findLimitViolation(unresolvedProject));
-  const resolveJob = resolveCalculatedValues(unresolvedProject, relativeLags, storedDates, repairs);
+  const resolvedProject = yield* scaleProgress(
+    resolveCalculatedValues(unresolvedProject, lagPercents, repairs),
+    0.8,
+    1,
+  );
   return {
-    project: yield* scaleProgress(resolveJob, 0.8, 1),
-    storedDates,
-    warnings: [...draft.warnings, ...warnings.list(), ...listSummaryCostWarnings(normalizedResources, currency)],
+    project: priceUnexplainedCosts(resolvedProject, draft.tasks, repairs),
+    storedDates: normalizedTasks.storedDates,
+    warnings: [...draft.warnings, ...warnings.list()],
   };
 }

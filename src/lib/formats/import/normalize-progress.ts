@@ -1,11 +1,14 @@
-import type { WorkingTime } from '../../calendar/working-time';
-import type { Task } from '../../model/types';
+import { removeTime } from '../../calendar/epoch-day';
+import type { TargetDates } from '../../edits/keep-dates/target-dates';
+import { LIMITS } from '../../model/limits';
+import type { RemainingWork, Task } from '../../model/types';
 import type { DraftTask } from '../shared/draft';
-import { resolveFinish, resolvePoint, resolveStart, toSupportedDate } from './draft-instants';
-import type { StoredDates } from './stored-dates';
-import type { ValueRepairs } from './value-repairs';
+import { isReversed } from './draft-dates';
+import type { NumberRange, ValueRepairs } from './value-repairs';
 
-type Progress = Pick<Task, 'percentComplete' | 'actualStart' | 'actualFinish'>;
+type Progress = Pick<Task, 'percentComplete' | 'actualStart' | 'actualFinish' | 'remainingWork'>;
+
+export const DURATION_RANGE: NumberRange = { min: 0, max: LIMITS.durationDays, code: 'duration-out-of-range' };
 
 function normalizePercent({ name, percentComplete, actualFinish }: DraftTask, repairs: ValueRepairs): number {
   const percent = repairs.repairNumber(percentComplete ?? 0, { min: 0, max: 100 }, name);
@@ -14,33 +17,27 @@ function normalizePercent({ name, percentComplete, actualFinish }: DraftTask, re
   return 100;
 }
 
+function normalizeRemainingWork({ name, remainingWork }: DraftTask, repairs: ValueRepairs): RemainingWork | null {
+  const from = repairs.repairDate(remainingWork?.from, name);
+  return from === undefined ? null : { days: repairs.repairNumber(remainingWork!.days, DURATION_RANGE, name), from };
+}
+
 /**
  * Takes the actual dates that progress needs from the stored dates. Where the file has neither they stay null,
  * for `resolveCalculatedValues` to fill.
  */
-export function normalizeProgress(
-  task: DraftTask,
-  stored: StoredDates,
-  isPoint: boolean,
-  workingTime: WorkingTime,
-  repairs: ValueRepairs,
-): Progress {
+export function normalizeProgress(task: DraftTask, stored: TargetDates, repairs: ValueRepairs): Progress {
   const percentComplete = normalizePercent(task, repairs);
-  const actualStart = task.actualStart && (isPoint ? resolvePoint : resolveStart)(workingTime, task.actualStart);
-  const actualFinish = task.actualFinish && (isPoint ? resolvePoint : resolveFinish)(workingTime, task.actualFinish);
-  let startDay = (actualStart ?? (percentComplete > 0 ? stored.start : null))?.day;
-  let finishDay = (actualFinish ?? (percentComplete === 100 ? stored.finish : null))?.day;
+  let actualStart = task.actualStart ?? (percentComplete > 0 ? stored.start : null);
+  let actualFinish = task.actualFinish ?? (percentComplete === 100 ? stored.finish : null);
 
-  if (startDay !== undefined && finishDay !== undefined && finishDay < startDay) {
-    if (task.actualStart && task.actualFinish && task.actualFinish.date < task.actualStart.date) {
+  if (actualStart !== null && actualFinish !== null && isReversed(actualStart, actualFinish)) {
+    if (task.actualStart && task.actualFinish && removeTime(actualFinish) < removeTime(actualStart)) {
       repairs.warnings.add('finish-before-start', task.name);
     }
-    if (actualStart === undefined) startDay = finishDay;
-    else finishDay = startDay;
+    if (task.actualStart === undefined) actualStart = actualFinish;
+    else actualFinish = actualStart;
   }
-  return {
-    percentComplete,
-    actualStart: startDay === undefined ? null : toSupportedDate(startDay),
-    actualFinish: finishDay === undefined ? null : toSupportedDate(finishDay),
-  };
+  const remainingWork = percentComplete === 100 ? null : normalizeRemainingWork(task, repairs);
+  return { percentComplete, actualStart, actualFinish, remainingWork };
 }

@@ -1,65 +1,66 @@
 import { calculateAssignmentCost } from '../../analysis/cost';
+import { toMinutes } from '../../calendar/durations';
+import { getCalendarTime } from '../../calendar/project-calendars';
 import { mapInBatches, scaleProgress, type Job } from '../../jobs/job';
 import { createAssignment, createResource } from '../../model/records';
 import type { Assignment, Resource, Task } from '../../model/types';
-import { FIXED_COST_NAME } from '../shared/losses/desktop-losses';
 import type { DraftAssignment, DraftResource, ProjectDraft } from '../shared/draft';
+import { countSpanMinutes } from './draft-dates';
+import { normalizeRules } from './normalize-calendars';
 import type { NormalizationContext, NormalizedTasks } from './normalize-tasks';
+import { toShortText } from './value-repairs';
 
 export interface NormalizedResources {
   resources: Resource[];
   assignments: Assignment[];
-  /** The assignments and fixed costs that the file has on summaries, which cannot hold them. */
-  summaryCosts: { name: string; cost: number }[];
+  /** The tasks, with the cost of each assignment that the file has on a summary added to that summary's price. */
+  tasks: Task[];
 }
 
 const UNITS_RANGE = { min: 0, max: 100_000 };
 const QUANTITY_RANGE = { min: 0, max: 1e9 };
 
-/** The cost resource that carries the fixed costs of imported tasks. */
-
-// The key cannot collide with one from a file, because no format can hold this character.
-const FIXED_COST_RESOURCE: DraftResource = { key: '\0', name: FIXED_COST_NAME, type: 'cost' };
-
-function normalizeResource(resource: DraftResource, { repairs, createId }: NormalizationContext): Resource {
+function normalizeResource(resource: DraftResource, { repairs, calendars, createId }: NormalizationContext): Resource {
   const name = repairs.repairName(resource.name);
+  const type = resource.type ?? 'work';
   return createResource({
     id: createId(),
     name,
-    type: resource.type ?? 'work',
+    type,
     maxUnits: repairs.repairNumber(resource.maxUnits ?? 1, UNITS_RANGE, name),
     stdRate: repairs.repairMoney(resource.stdRate, name),
+    rateUnit: resource.rateUnit ?? 'hour',
     costPerUse: repairs.repairMoney(resource.costPerUse, name),
-    materialLabel: resource.materialLabel?.trim() ? repairs.repairName(resource.materialLabel) : null,
+    materialLabel: toShortText(resource.materialLabel),
+    calendar: resource.calendar && type === 'work' ? normalizeRules(resource.calendar, calendars.idByKey) : null,
+    managesOwnLabor: resource.managesOwnLabor ?? false,
+    externalId: toShortText(resource.externalId),
   });
 }
 
 function normalizeAssignment(
-  { units = 1, quantity = 0, costAmount, actualCost }: DraftAssignment,
-  { id: taskId, name }: Task,
-  { id: resourceId }: Resource,
-  { repairs, createId }: NormalizationContext,
+  { units = 1, workHours, quantity = 0, costAmount, actualCost, externalId }: DraftAssignment,
+  task: Task,
+  resource: Resource,
+  { repairs, calendars, createId }: NormalizationContext,
 ): Assignment {
+  const { name } = task;
+  const evenMinutes = units * toMinutes(calendars, task.durationDays);
+  // Files round work to a second or a minute.
+  const isEven =
+    workHours === undefined ||
+    (!task.spanKind && task.type !== 'summary' && Math.abs(workHours * 60 - evenMinutes) < 1);
   return createAssignment({
     id: createId(),
-    taskId,
-    resourceId,
+    taskId: task.id,
+    resourceId: resource.id,
     units: repairs.repairNumber(units, UNITS_RANGE, name),
+    workHours: isEven || resource.type !== 'work' ? null : repairs.repairNumber(workHours, QUANTITY_RANGE, name),
     quantity: repairs.repairNumber(quantity, QUANTITY_RANGE, name),
     costAmount: repairs.repairMoney(costAmount, name),
     actualCost: actualCost === undefined ? null : repairs.repairMoney(actualCost, name),
+    externalId: toShortText(externalId),
   });
-}
-
-function listFixedCostAssignments({ tasks }: ProjectDraft): DraftAssignment[] {
-  return tasks
-    .filter(({ fixedCost, actualFixedCost }) => fixedCost || actualFixedCost)
-    .map(({ key, fixedCost, actualFixedCost }) => ({
-      taskKey: key,
-      resourceKey: FIXED_COST_RESOURCE.key,
-      costAmount: fixedCost,
-      actualCost: actualFixedCost,
-    }));
 }
 
 function addAmounts(first: number | undefined, second: number | undefined): number | undefined {
@@ -81,6 +82,7 @@ function mergeAssignments(assignments: DraftAssignment[]): { merged: DraftAssign
         : {
             ...earlier,
             units: (earlier.units ?? 1) + (assignment.units ?? 1),
+            workHours: addAmounts(earlier.workHours, assignment.workHours),
             quantity: addAmounts(earlier.quantity, assignment.quantity),
             costAmount: addAmounts(earlier.costAmount, assignment.costAmount),
             actualCost: addAmounts(earlier.actualCost, assignment.actualCost),
@@ -90,9 +92,14 @@ function mergeAssignments(assignments: DraftAssignment[]): { merged: DraftAssign
   return { merged: [...assignmentByPair.values()], repeated };
 }
 
+function addToPrice(summary: Task, cost: number, actualCost: number | null): Task {
+  const actualFixedCost = actualCost === null ? summary.actualFixedCost : (summary.actualFixedCost ?? 0) + actualCost;
+  return { ...summary, fixedCost: summary.fixedCost + cost, actualFixedCost };
+}
+
 export function* normalizeResources(
   draft: ProjectDraft,
-  { tasks, storedDates, indexByKey }: NormalizedTasks,
+  { tasks: unpricedTasks, storedDates, indexByKey }: NormalizedTasks,
   context: NormalizationContext,
 ): Job<NormalizedResources> {
   const { warnings } = context.repairs;
@@ -104,13 +111,11 @@ export function* normalizeResources(
     return resource;
   });
   const resources = yield* scaleProgress(resourceJob, 0, 0.2);
-  const fixedCostResource = normalizeResource(FIXED_COST_RESOURCE, context);
-  resourceByKey.set(FIXED_COST_RESOURCE.key, fixedCostResource);
 
-  const { merged, repeated } = mergeAssignments(draft.assignments.concat(listFixedCostAssignments(draft)));
+  const { merged, repeated } = mergeAssignments(draft.assignments);
   for (const { resourceKey } of repeated) warnings.add('duplicate-assignment', resourceByKey.get(resourceKey)?.name);
 
-  const summaryCosts: NormalizedResources['summaryCosts'] = [];
+  const tasks = [...unpricedTasks];
   const assignmentJob = mapInBatches(merged, (draftAssignment) => {
     const taskIndex = indexByKey.get(draftAssignment.taskKey);
     const resource = resourceByKey.get(draftAssignment.resourceKey);
@@ -122,11 +127,15 @@ export function* normalizeResources(
     const assignment = normalizeAssignment(draftAssignment, task, resource, context);
     if (task.type !== 'summary') return assignment;
     const { start, finish } = storedDates[taskIndex];
-    const durationMinutes = start !== null && finish !== null ? finish.offset - start.offset : 0;
-    summaryCosts.push({ name: task.name, cost: calculateAssignmentCost(resource, assignment, durationMinutes) });
+    const minutes = start && finish ? countSpanMinutes(getCalendarTime(context.calendars), start, finish) : 0;
+    tasks[taskIndex] = addToPrice(
+      task,
+      calculateAssignmentCost(context.calendars, resource, assignment, minutes),
+      assignment.actualCost,
+    );
+    warnings.add('summary-assignment', task.name);
     return null;
   });
   const assignments = (yield* scaleProgress(assignmentJob, 0.2, 1)).filter((assignment) => assignment !== null);
-  if (assignments.some(({ resourceId }) => resourceId === fixedCostResource.id)) resources.push(fixedCostResource);
-  return { resources, assignments, summaryCosts };
+  return { resources, assignments, tasks };
 }

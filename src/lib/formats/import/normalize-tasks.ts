@@ -1,100 +1,129 @@
-import { MAX_DAY } from '../../calendar/epoch-day';
-import type { WorkingTime } from '../../calendar/working-time';
+import { toDays } from '../../calendar/durations';
+import { MAX_DAY, removeTime } from '../../calendar/epoch-day';
+import { getCalendarTime } from '../../calendar/project-calendars';
+import { ELAPSED_TIME } from '../../calendar/working-time';
+import type { TargetDates } from '../../edits/keep-dates/target-dates';
 import { mapInBatches, type Job } from '../../jobs/job';
-import { LIMITS } from '../../model/limits';
-import { createTask } from '../../model/records';
-import type { BaselineTask, IdGenerator, Task } from '../../model/types';
-import type { DraftDate, DraftTask } from '../shared/draft';
-import { resolveFinish, resolveStart, toSupportedDate } from './draft-instants';
-import { normalizeConstraint } from './normalize-constraint';
-import { normalizeProgress } from './normalize-progress';
-import { isPointInTime, resolveStoredDates, type StoredDates } from './stored-dates';
-import type { NumberRange, ValueRepairs } from './value-repairs';
+import { createTask, TASK_DEFAULTS } from '../../model/records';
+import type { DateRange, IdGenerator, Task } from '../../model/types';
+import type { DraftTask } from '../shared/draft';
+import { countSpanMinutes, isPointInTime, isReversed } from './draft-dates';
+import type { NormalizedCalendars } from './normalize-calendars';
+import { normalizeConstraints } from './normalize-constraint';
+import { DURATION_RANGE, normalizeProgress } from './normalize-progress';
+import { toShortText, type NumberRange, type ValueRepairs } from './value-repairs';
 
 export interface NormalizationContext {
   repairs: ValueRepairs;
-  workingTime: WorkingTime;
+  calendars: NormalizedCalendars;
+  /** By the `id` that the draft gives a custom field. */
+  customFieldIdByKey: Map<string, string>;
   createId: IdGenerator;
 }
 
-/** The lists are parallel to the draft's tasks, except `baselineTasks`. */
+/** The lists are parallel to the draft's tasks. */
 export interface NormalizedTasks {
   tasks: Task[];
-  storedDates: StoredDates[];
-  baselineTasks: BaselineTask[];
+  /** The dates that the sender of the file saw. */
+  storedDates: TargetDates[];
   indexByKey: Map<string, number>;
 }
 
-const DURATION_RANGE: NumberRange = { min: 0, max: LIMITS.durationDays, code: 'duration-out-of-range' };
-const DAY_COUNT_RANGE: NumberRange = { min: 0, max: MAX_DAY };
+export const DAY_COUNT_RANGE: NumberRange = { min: 0, max: MAX_DAY };
 
 /** Returns `task` with a valid name and valid dates. */
 function repairDraftTask(task: DraftTask, repairs: ValueRepairs): DraftTask {
   const name = repairs.repairName(task.name);
-  const repairDate = (date?: DraftDate): DraftDate | undefined =>
-    repairs.repairDate(date?.date, name) === undefined ? undefined : date;
-  const start = repairDate(task.start);
-  const finish = repairDate(task.finish);
-  const isReversed = start !== undefined && finish !== undefined && finish.date < start.date;
+  const start = repairs.repairDate(task.start, name);
+  const finish = repairs.repairFinishDate(task.finish, name, start);
+  const hasReversedDates = start !== undefined && finish !== undefined && isReversed(start, finish);
   // Formats that store the last day of a task put that of a milestone before its start.
-  if (isReversed && !isPointInTime(task)) repairs.warnings.add('finish-before-start', name);
+  if (hasReversedDates && !isPointInTime(task) && removeTime(finish) < removeTime(start)) {
+    repairs.warnings.add('finish-before-start', name);
+  }
+  const actualStart = repairs.repairDate(task.actualStart, name);
   return {
     ...task,
     name,
     start,
-    finish: isReversed ? undefined : finish,
-    constraintDate: repairDate(task.constraintDate),
-    deadline: repairDate(task.deadline),
-    actualStart: repairDate(task.actualStart),
-    actualFinish: repairDate(task.actualFinish),
+    finish: hasReversedDates ? undefined : finish,
+    deadline: repairs.repairFinishDate(task.deadline, name),
+    actualStart,
+    actualFinish: repairs.repairFinishDate(task.actualFinish, name, actualStart),
   };
 }
 
-function getDurationDays(task: DraftTask, { start, finish }: StoredDates, context: NormalizationContext): number {
-  const storedMinutes = start !== null && finish !== null ? finish.offset - start.offset : 0;
-  const defaultDays = isPointInTime(task) ? 0 : context.workingTime.toDays(storedMinutes) || 1;
-  return context.repairs.repairNumber(task.durationDays ?? defaultDays, DURATION_RANGE, task.name);
+function getStoredDates(task: DraftTask, isSummary: boolean): TargetDates {
+  const { start = null, finish = null } = task;
+  // A file can give a summary any duration, also 0.
+  return !isSummary && isPointInTime(task) ? { start: start ?? finish, finish: start ?? finish } : { start, finish };
 }
 
-function normalizeLeafFields(task: DraftTask, stored: StoredDates, context: NormalizationContext): Partial<Task> {
-  const { repairs, workingTime } = context;
-  const durationDays = getDurationDays(task, stored, context);
+function resolveCalendarId(
+  { name, calendarId }: DraftTask,
+  { calendars, repairs }: NormalizationContext,
+): string | null {
+  if (calendarId === undefined) return null;
+  const id = calendars.idByKey.get(calendarId);
+  if (id === undefined) repairs.warnings.add('missing-calendar', name);
+  return id ?? null;
+}
+
+function getDurationDays(task: DraftTask, calendarId: string | null, context: NormalizationContext): number {
+  const { calendars, repairs } = context;
+  const { name, start, finish, isElapsed } = task;
+  if (task.durationDays !== undefined) return repairs.repairNumber(task.durationDays, DURATION_RANGE, name);
+  if (isPointInTime(task)) return 0;
+  const workingTime = isElapsed ? ELAPSED_TIME : getCalendarTime(calendars, calendarId);
+  const minutes = start !== undefined && finish !== undefined ? countSpanMinutes(workingTime, start, finish) : 0;
+  return repairs.repairNumber(toDays(calendars, minutes, isElapsed) || 1, DURATION_RANGE, name);
+}
+
+function normalizeLeafFields(
+  task: DraftTask,
+  stored: TargetDates,
+  calendarId: string | null,
+  context: NormalizationContext,
+): Partial<Task> {
+  const { repairs } = context;
+  const durationDays = getDurationDays(task, calendarId, context);
   if (task.isMilestone && durationDays > 0) repairs.warnings.add('milestone-with-duration', task.name);
   return {
     type: durationDays === 0 && task.isMilestone !== false ? 'milestone' : 'task',
     durationDays,
+    isElapsed: task.isElapsed === true && durationDays > 0,
+    isStartMilestone: task.isStartMilestone === true && durationDays === 0,
+    ignoresResourceCalendars: task.ignoresResourceCalendars === true,
+    spanKind: task.spanKind ?? null,
     levelingDelayDays: repairs.repairNumber(task.levelingDelayDays ?? 0, DAY_COUNT_RANGE, task.name),
-    ...normalizeProgress(task, stored, durationDays === 0, workingTime, repairs),
+    ...normalizeProgress(task, stored, repairs),
   };
 }
 
-function normalizeBaseline({ name, baseline }: DraftTask, task: Task, context: NormalizationContext): BaselineTask[] {
-  const { repairs, workingTime } = context;
-  if (baseline === undefined || task.type === 'summary') return [];
-  const start = repairs.repairDate(baseline.start, name);
-  const finish = repairs.repairDate(baseline.finish, name);
-  if (start === undefined || finish === undefined) return [];
-  if (finish < start) {
-    repairs.warnings.add('invalid-date', name);
-    return [];
+/** A pinned task that lacks a date is left to the adjustments that keep stored dates. */
+function getPinnedDates({ isPinned }: DraftTask, { start, finish }: TargetDates): DateRange | null {
+  return isPinned && start !== null && finish !== null ? { start, finish } : null;
+}
+
+function normalizeCustomValues({ customValues }: DraftTask, context: NormalizationContext): Task['customValues'] {
+  if (customValues === undefined) return TASK_DEFAULTS.customValues;
+  const values: Task['customValues'] = {};
+  for (const [key, text] of Object.entries(customValues)) {
+    const id = context.customFieldIdByKey.get(key);
+    if (id !== undefined && text.trim() !== '') values[id] = text;
   }
-  const spanMinutes =
-    resolveFinish(workingTime, { date: finish }).offset - resolveStart(workingTime, { date: start }).offset;
-  const spanDays = task.type === 'milestone' && start === finish ? 0 : workingTime.toDays(spanMinutes);
-  const durationDays = repairs.repairNumber(baseline.durationDays ?? spanDays, DAY_COUNT_RANGE, name);
-  return [{ taskId: task.id, start, finish, durationDays, cost: repairs.repairMoney(baseline.cost, name) }];
+  return values;
 }
 
 export function* normalizeTasks(draftTasks: DraftTask[], context: NormalizationContext): Job<NormalizedTasks> {
-  const { repairs, workingTime, createId } = context;
-  const storedDates: StoredDates[] = [];
-  const baselineTasks: BaselineTask[] = [];
+  const { repairs, createId } = context;
+  const storedDates: TargetDates[] = [];
   const indexByKey = new Map<string, number>();
   const openSummaries: { id: string; outlineLevel: number }[] = [];
 
   const tasks = yield* mapInBatches(draftTasks, (unrepairedTask, index) => {
     const draftTask = repairDraftTask(unrepairedTask, repairs);
-    const { key, name, outlineLevel, deadline } = draftTask;
+    const { key, name, outlineLevel, actualFixedCost } = draftTask;
     if (indexByKey.has(key)) repairs.warnings.add('duplicate-id', name);
     else indexByKey.set(key, index);
 
@@ -106,20 +135,28 @@ export function* normalizeTasks(draftTasks: DraftTask[], context: NormalizationC
     if (parent !== undefined && outlineLevel > parent.outlineLevel + 1) repairs.warnings.add('outline-gap', name);
 
     const isSummary = draftTasks[index + 1]?.outlineLevel > outlineLevel;
-    // A file can give a summary any duration, also 0.
-    const stored = resolveStoredDates(workingTime, isSummary ? { ...draftTask, durationDays: 1 } : draftTask);
+    const stored = getStoredDates(draftTask, isSummary);
+    const calendarId = resolveCalendarId(draftTask, context);
     const task = createTask({
       id: createId(),
       parentId: parent?.id ?? null,
       name,
+      calendarId,
+      deadline: draftTask.deadline ?? null,
+      pinnedDates: getPinnedDates(draftTask, stored),
+      isActive: draftTask.isActive ?? true,
+      fixedCost: repairs.repairSignedMoney(draftTask.fixedCost, name),
+      actualFixedCost: actualFixedCost === undefined ? null : repairs.repairSignedMoney(actualFixedCost, name),
+      externalId: toShortText(draftTask.externalId),
+      code: toShortText(draftTask.code),
+      customValues: normalizeCustomValues(draftTask, context),
       notes: draftTask.notes ?? '',
-      deadline: deadline === undefined ? null : toSupportedDate(resolveFinish(workingTime, deadline).day),
-      ...(isSummary ? { type: 'summary' } : normalizeLeafFields(draftTask, stored, context)),
+      ...normalizeConstraints(draftTask, isSummary, repairs),
+      ...(isSummary ? { type: 'summary' } : normalizeLeafFields(draftTask, stored, calendarId, context)),
     });
     if (isSummary) openSummaries.push({ id: task.id, outlineLevel });
     storedDates.push(stored);
-    baselineTasks.push(...normalizeBaseline(draftTask, task, context));
-    return { ...task, ...normalizeConstraint(draftTask, task.type, workingTime, repairs) };
+    return task;
   });
-  return { tasks, storedDates, baselineTasks, indexByKey };
+  return { tasks, storedDates, indexByKey };
 }

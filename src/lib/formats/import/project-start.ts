@@ -1,44 +1,51 @@
-import { toEpochDay, type EpochDay } from '../../calendar/epoch-day';
-import type { WorkingOffset, WorkingTime } from '../../calendar/working-time';
-import type { IsoDate, Task } from '../../model/types';
-import { toSupportedDate } from './draft-instants';
+import { toMinutes } from '../../calendar/durations';
+import { getEarlierDate, removeTime, toEpochDay } from '../../calendar/epoch-day';
+import { toFinishInstant } from '../../calendar/instant';
+import { getCalendarTime } from '../../calendar/project-calendars';
+import type { TargetDates } from '../../edits/keep-dates/target-dates';
+import type { IsoDate, StoredDate, Task } from '../../model/types';
+import { toSupportedDate } from './draft-dates';
+import type { NormalizedCalendars } from './normalize-calendars';
 import type { NormalizationContext, NormalizedTasks } from './normalize-tasks';
-import type { StoredDates } from './stored-dates';
 
-/** Returns the stored start day or, for a task with only a finish, the day from which its duration reaches that. */
-function findStartDay(workingTime: WorkingTime, task: Task, { start, finish }: StoredDates): EpochDay | undefined {
-  if (start !== null || finish === null) return start?.day;
-  return Math.min(finish.day, workingTime.getStartDay(finish.offset - workingTime.toMinutes(task.durationDays)));
+/** Returns the stored start or, for a task with only a finish, the day from which its duration reaches that. */
+function findStartDate(calendars: NormalizedCalendars, task: Task, { start, finish }: TargetDates): StoredDate | null {
+  if (start !== null || finish === null) return start ?? task.actualStart;
+  const workingTime = getCalendarTime(calendars, task.calendarId);
+  const startOffset = workingTime.toOffset(toFinishInstant(finish)) - toMinutes(calendars, task.durationDays);
+  return toSupportedDate(Math.min(toEpochDay(finish), workingTime.getStartDay(startOffset)));
 }
 
-function findEarliestDate({ tasks, storedDates }: NormalizedTasks, workingTime: WorkingTime): IsoDate | undefined {
+function findEarliestDate(
+  { tasks, storedDates }: NormalizedTasks,
+  calendars: NormalizedCalendars,
+): IsoDate | undefined {
   let earliestDate: IsoDate | undefined;
   tasks.forEach((task, index) => {
-    const startDay = findStartDay(workingTime, task, storedDates[index]);
-    const date = startDay === undefined ? task.actualStart : toSupportedDate(startDay);
-    if (date !== null && (earliestDate === undefined || date < earliestDate)) earliestDate = date;
+    const date = findStartDate(calendars, task, storedDates[index]);
+    if (date !== null) earliestDate = getEarlierDate(removeTime(date), earliestDate ?? date);
   });
   return earliestDate;
 }
 
-/** Returns whether a project start at `startOffset` would keep most tasks from their stored dates. */
-function isAfterMostTasks(startOffset: WorkingOffset, { tasks, storedDates }: NormalizedTasks): boolean {
-  const delayedTasks = tasks.filter(({ type, actualStart, constraintType }, index) => {
-    const isMovable = type !== 'summary' && actualStart === null && ['ASAP', 'SNET'].includes(constraintType);
-    return isMovable && (storedDates[index].start?.offset ?? Infinity) < startOffset;
+/** Returns whether a project start on `startDate` would keep most tasks from their stored dates. */
+function isAfterMostTasks(startDate: IsoDate, { tasks, storedDates }: NormalizedTasks): boolean {
+  const delayedTasks = tasks.filter(({ type, actualStart, pinnedDates, constraintType }, index) => {
+    const isMovable = actualStart === null && pinnedDates === null && ['ASAP', 'SNET'].includes(constraintType);
+    return type !== 'summary' && isMovable && (storedDates[index].start ?? startDate) < startDate;
   });
   return delayedTasks.length > tasks.filter(({ type }) => type !== 'summary').length / 2;
 }
 
 /** Returns the file's `statedStart`, or the earliest date of a task when that is missing or stale. */
 export function findProjectStart(
-  statedStart: IsoDate | undefined,
+  statedStart: StoredDate | undefined,
   normalizedTasks: NormalizedTasks,
-  { workingTime, repairs }: NormalizationContext,
-): IsoDate | undefined {
+  { calendars, repairs }: NormalizationContext,
+): StoredDate | undefined {
   if (statedStart !== undefined) {
-    if (!isAfterMostTasks(workingTime.getDayStartOffset(toEpochDay(statedStart)), normalizedTasks)) return statedStart;
+    if (!isAfterMostTasks(removeTime(statedStart), normalizedTasks)) return statedStart;
     repairs.warnings.add('project-start-moved');
   }
-  return findEarliestDate(normalizedTasks, workingTime);
+  return findEarliestDate(normalizedTasks, calendars);
 }

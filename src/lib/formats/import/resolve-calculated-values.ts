@@ -1,66 +1,62 @@
-import { getEarlierDate, getLaterDate, toEpochDay } from '../../calendar/epoch-day';
-import type { Job } from '../../jobs/job';
+import { toDays } from '../../calendar/durations';
+import { getEarlierDate, getLaterDate, removeTime } from '../../calendar/epoch-day';
+import { toFinishInstant } from '../../calendar/instant';
+import { mapInBatches, type Job } from '../../jobs/job';
 import type { Project, Task } from '../../model/types';
-import { runForwardStep } from '../../schedule/forward-pass';
-import type { Link, ScheduledTask } from '../../schedule/types';
-import { MINUTES_PER_DAY } from '../shared/clock/clock-calendar';
-import { createClock, type Clock } from '../shared/clock/clock-time';
-import type { DraftLag } from '../shared/draft';
-import { toSupportedDate } from './draft-instants';
+import { createScenario, type Scenario } from '../../schedule/scenario';
+import type { ScheduledTask } from '../../schedule/types';
+import { toSupportedDate } from './draft-dates';
 import { LAG_RANGE } from './normalize-dependencies';
-import { rewriteProject, type NetworkEditor } from './rewrite-project';
-import type { StoredDates } from './stored-dates';
 import type { ValueRepairs } from './value-repairs';
-
-function getLagMinutes(clock: Clock, link: Link, lag: DraftLag, stored: StoredDates): number {
-  const { predecessor, isFromFinish } = link;
-  if (lag.unit === 'percent') return Math.round((predecessor.durationMinutes * lag.value) / 100);
-  const from = isFromFinish
-    ? (stored.finish ?? { day: predecessor.finishDay, offset: predecessor.finishOffset })
-    : (stored.start ?? { day: predecessor.startDay, offset: predecessor.startOffset });
-  const fromTime = (isFromFinish ? clock.getFinishTime : clock.getStartTime)(from.offset, from.day);
-  return clock.toOffset(fromTime + Math.round(lag.value * MINUTES_PER_DAY)) - from.offset;
-}
 
 function lacksActualDate({ percentComplete, actualStart, actualFinish }: Task): boolean {
   return (percentComplete > 0 && actualStart === null) || (percentComplete === 100 && actualFinish === null);
 }
 
 /** Takes the missing actual dates from the dates that the task has with only its known actual start. */
-function fillActualDates({ network, updateTask }: NetworkEditor, node: ScheduledTask): void {
+function fillActualDates(scenario: Scenario, node: ScheduledTask): void {
   const { percentComplete, actualFinish } = node.task;
-  const { workingTime } = network;
+  const { workingTime } = node.timing;
   let actualStart = node.task.actualStart ?? toSupportedDate(node.startDay);
   if (actualFinish !== null && node.task.actualStart === null) {
-    const startOffset = workingTime.getDayEndOffset(toEpochDay(actualFinish)) - node.durationMinutes;
-    actualStart = getEarlierDate(actualFinish, toSupportedDate(workingTime.getStartDay(startOffset)));
+    const startOffset = workingTime.toOffset(toFinishInstant(actualFinish)) - node.durationMinutes;
+    actualStart = getEarlierDate(removeTime(actualFinish), toSupportedDate(workingTime.getStartDay(startOffset)));
   }
-  const calculatedFinish = percentComplete === 100 ? getLaterDate(actualStart, toSupportedDate(node.finishDay)) : null;
-  updateTask(node, { actualStart, actualFinish: actualFinish ?? calculatedFinish });
+  const calculatedFinish = getLaterDate(removeTime(actualStart), toSupportedDate(node.finishDay));
+  scenario.updateTask(node.index, {
+    actualStart,
+    actualFinish: actualFinish ?? (percentComplete === 100 ? calculatedFinish : null),
+  });
 }
 
-/** Sets the values that need calculated dates: percent and elapsed lags, and the actual dates of undated progress. */
+/** Sets the values that need calculated dates: percent lags, and the actual dates of undated progress. */
 export function* resolveCalculatedValues(
   project: Project,
-  relativeLags: Map<string, DraftLag>,
-  storedDates: StoredDates[],
+  lagPercents: Map<string, number>,
   repairs: ValueRepairs,
 ): Job<Project> {
-  if (relativeLags.size === 0 && !project.tasks.some(lacksActualDate)) return project;
-  const clock = createClock(project.calendar);
-  return yield* rewriteProject(project, (editor, step) => {
-    const { network } = editor;
-    const { node, kind } = step;
-    for (const link of kind === 'roll-up' ? [] : node.incomingLinks) {
-      const lag = relativeLags.get(link.dependency.id);
-      if (lag === undefined) continue;
-      const lagMinutes = getLagMinutes(clock, link, lag, storedDates[link.predecessor.index]);
-      editor.setLagDays(link, repairs.repairNumber(network.workingTime.toDays(lagMinutes), LAG_RANGE, node.task.name));
-      if (lag.unit === 'elapsed-days') repairs.warnings.add('elapsed-lag', node.task.name);
+  if (lagPercents.size === 0 && !project.tasks.some(lacksActualDate)) return project;
+  const scenario = createScenario(project);
+  const { tasks, graph } = scenario.network;
+  yield* mapInBatches(graph.steps, (step) => {
+    const node = tasks[step.taskIndex];
+    for (const link of step.kind === 'roll-up' ? [] : node.incomingLinks) {
+      const percent = lagPercents.get(link.dependency.id);
+      if (percent === undefined) continue;
+      const { durationMinutes, task } = tasks[link.predecessorIndex];
+      const lagDays = toDays(project, Math.round((durationMinutes * percent) / 100), task.isElapsed);
+      scenario.updateLink(link, {
+        lagDays: repairs.repairNumber(lagDays, LAG_RANGE, node.task.name),
+        isElapsed: task.isElapsed,
+      });
     }
-    runForwardStep(network, step);
-    if (!lacksActualDate(node.task)) return;
-    fillActualDates(editor, node);
-    runForwardStep(network, step);
+    const { percentComplete, actualFinish } = node.task;
+    if (!lacksActualDate(node.task)) return scenario.calculateStep(step);
+    scenario.updateTask(node.index, { percentComplete: 0, actualFinish: null });
+    scenario.calculateStep(step);
+    scenario.updateTask(node.index, { percentComplete, actualFinish });
+    fillActualDates(scenario, node);
+    scenario.calculateStep(step);
   });
+  return scenario.toProject();
 }

@@ -1,7 +1,8 @@
+import { addDays, hasTime, removeTime } from '../../calendar/epoch-day';
 import { clamp } from '../../clamp';
 import { LIMITS } from '../../model/limits';
 import { toMinorUnits } from '../../model/money';
-import type { IsoDate } from '../../model/types';
+import type { StoredDate } from '../../model/types';
 import { getDateValidity } from '../shared/date-validity';
 import { UnreadableFileError } from '../shared/unreadable-file-error';
 import type { WarningCollector } from '../shared/warning-collector';
@@ -19,10 +20,14 @@ export interface ValueRepairs {
   warnings: WarningCollector<RepairCode>;
   repairName(name: string | undefined): string;
   /** Returns undefined for a date that does not exist. Throws `UnreadableFileError` outside the supported years. */
-  repairDate(date: IsoDate | undefined, subject: string): IsoDate | undefined;
+  repairDate(date: StoredDate | undefined, subject: string): StoredDate | undefined;
+  /** `repairDate`, with 00:00 as the end of the day before unless `start` is the same instant. */
+  repairFinishDate(date: StoredDate | undefined, subject: string, start?: StoredDate): StoredDate | undefined;
   repairNumber(value: number, range: NumberRange, subject: string): number;
   /** Converts whole currency units to minor units. */
   repairMoney(amount: number | undefined, subject: string): number;
+  /** `repairMoney` for an amount that can be negative. */
+  repairSignedMoney(amount: number | undefined, subject: string): number;
 }
 
 export const UNTITLED_NAME = 'Untitled';
@@ -31,6 +36,16 @@ const MAX_AMOUNT = 1e12;
 
 /** The half of an emoji that cutting a name leaves behind. */
 const TRAILING_HIGH_SURROGATE = /[\ud800-\udbff]$/;
+
+const TIME_SUFFIX = /^T(([01]\d|2[0-3]):[0-5]\d|24:00)$/;
+
+/** Returns `text` trimmed and cut to the length of a name, or null when it is blank. */
+export function toShortText(text: string | null | undefined): string | null {
+  if (!text) return null;
+  const trimmed = text.trim();
+  if (trimmed.length <= LIMITS.nameLength) return trimmed || null;
+  return trimmed.slice(0, LIMITS.nameLength).replace(TRAILING_HIGH_SURROGATE, '');
+}
 
 export function createValueRepairs(warnings: WarningCollector<RepairCode>, currency: string): ValueRepairs {
   function repairNumber(
@@ -43,23 +58,35 @@ export function createValueRepairs(warnings: WarningCollector<RepairCode>, curre
     return clamp(value || 0, min, max);
   }
 
+  function repairDate(date: StoredDate | undefined, subject: string): StoredDate | undefined {
+    if (date === undefined) return undefined;
+    const day = removeTime(date);
+    const validity = getDateValidity(day);
+    if (validity === 'valid') return hasTime(date) && !TIME_SUFFIX.test(date.slice(day.length)) ? day : date;
+    if (validity === 'out-of-range') {
+      throw new UnreadableFileError(`Dates must be from 1970 to 2199, but “${subject}” has ${day}.`);
+    }
+    warnings.add('invalid-date', subject);
+    return undefined;
+  }
+
   return {
     warnings,
     repairNumber,
     repairName(text = '') {
-      const name = text.trim().slice(0, LIMITS.nameLength).replace(TRAILING_HIGH_SURROGATE, '');
-      if (name === '') warnings.add('missing-name');
+      const name = toShortText(text);
+      if (name === null) warnings.add('missing-name');
       else if (name.length < text.trim().length) warnings.add('long-name', name);
-      return name || UNTITLED_NAME;
+      return name ?? UNTITLED_NAME;
     },
-    repairDate(date, subject) {
-      if (date === undefined || getDateValidity(date) === 'valid') return date;
-      if (getDateValidity(date) === 'out-of-range') {
-        throw new UnreadableFileError(`Dates must be from 1970 to 2199, but “${subject}” has ${date}.`);
-      }
-      warnings.add('invalid-date', subject);
-      return undefined;
+    repairDate,
+    repairFinishDate(text, subject, start) {
+      const date = repairDate(text, subject);
+      const isMidnight = date?.endsWith('T00:00') && date !== start && removeTime(date) > LIMITS.minDate;
+      return isMidnight ? `${addDays(date!, -1)}T24:00` : date;
     },
+    repairSignedMoney: (amount, subject) =>
+      amount ? toMinorUnits(repairNumber(amount, { min: -MAX_AMOUNT, max: MAX_AMOUNT }, subject), currency) || 0 : 0,
     repairMoney: (amount, subject) =>
       amount ? toMinorUnits(repairNumber(amount, { min: 0, max: MAX_AMOUNT }, subject), currency) : 0,
   };

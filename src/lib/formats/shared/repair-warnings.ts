@@ -19,11 +19,14 @@ export const REPAIR_WARNINGS = {
   'self-link': describeCount('task', 'linked to itself', 'Left out of the project'),
   'duplicate-link': describeCount('link', 'listed twice', 'The first of each was kept'),
   'summary-finish-link': describeCount('link', 'pointing to the finish of a summary', 'Left out of the project'),
-  'elapsed-lag': describeCount('lag', 'in elapsed time', 'Converted to the working time in the same span'),
+  'summary-assignment': describeCount('assignment', 'on a summary', 'The cost is kept as the summary’s price'),
+  'missing-calendar': describeCount('calendar', 'missing', 'The project calendar applies instead'),
+  'extra-baseline': describeCount('baseline', 'left out', `A project can have ${LIMITS.baselineCount} baselines`),
+  'extra-custom-field': describeCount('custom field', 'left out', `A project can have ${LIMITS.customFieldCount}`),
   'missing-assignment-target': describeCount('assignment', 'missing a task or resource', 'Left out of the project'),
   'duplicate-assignment': describeCount('assignment', 'listed twice', 'The amounts were added together'),
   'no-working-days': {
-    getMessage: () => 'The calendar had no working weekday',
+    getMessage: (count) => `${count === 1 ? 'A calendar' : `${count} calendars`} had no working weekday`,
     detail: 'Your default working days are used',
   },
   'project-start-moved': {

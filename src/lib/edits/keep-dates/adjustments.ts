@@ -1,0 +1,199 @@
+import { toDays } from '../../calendar/durations';
+import { getEarlierDate, hasTime, toEpochDay, toIsoDate } from '../../calendar/epoch-day';
+import { getStartDay, toStoredDate, type Instant } from '../../calendar/instant';
+import { ELAPSED_TIME } from '../../calendar/working-time';
+import { LIMITS } from '../../model/limits';
+import type { ConstraintType, StoredDate } from '../../model/types';
+import { getLagTime, getLinkOffset } from '../../schedule/link-bounds';
+import type { Scenario } from '../../schedule/scenario';
+import { getFinishOffset, getStartOffset, getWorkStartInstant } from '../../schedule/timing';
+import type { ScheduledTask } from '../../schedule/types';
+import {
+  getTargetFinishInstant,
+  getTargetStartInstant,
+  showsTargetFinish,
+  showsTargetStart,
+  type TargetDates,
+} from './target-dates';
+
+/** One change to a task that does not show `target`. It does nothing where it cannot help. */
+type Adjustment = (scenario: Scenario, node: ScheduledTask, target: TargetDates) => void;
+
+/** Returns the latest start from which `minutes` of work on `node` end by `finish`. */
+function subtractWork({ timing }: ScheduledTask, finish: Instant, minutes: number): Instant {
+  return getWorkStartInstant(timing, getStartOffset(timing, timing.axis.toOffset(finish), minutes));
+}
+
+/** Returns the most work on `node` that fits between two instants. */
+function countWorkMinutes({ task, timing }: ScheduledTask, start: Instant, finish: Instant): number {
+  const times = task.isElapsed ? [ELAPSED_TIME] : (timing.assignmentTimes ?? [timing.workingTime]);
+  return Math.min(...times.map((time) => time.countMinutes(start, finish)));
+}
+
+/** Returns when `node` should start. A date with no time keeps the calculated time when that falls on it. */
+function getRequiredStart(node: ScheduledTask, target: TargetDates): Instant {
+  const { start, finish } = target;
+  if (node.task.actualStart !== null) return node.startInstant;
+  if (start === null) return subtractWork(node, getTargetFinishInstant(node, finish!), node.durationMinutes);
+  return !hasTime(start) && showsTargetStart(node, target) ? node.startInstant : getTargetStartInstant(node, start);
+}
+
+/** Returns a negative number when `node` starts on a day before its target, and a positive one when after. */
+function compareStartDay(node: ScheduledTask, target: TargetDates): number {
+  if (node.task.actualStart !== null || (target.start !== null && showsTargetStart(node, target))) return 0;
+  return node.startDay - getStartDay(getRequiredStart(node, target));
+}
+
+/** Gives an unstarted task the duration that takes it from `start` to its target finish. */
+function fitDuration(scenario: Scenario, node: ScheduledTask, target: TargetDates, start: Instant): void {
+  const { task, timing, durationMinutes } = node;
+  if (target.start === null || target.finish === null || task.actualStart !== null) return;
+  if (durationMinutes === 0 && target.start === target.finish) return;
+  const finishOffset = getFinishOffset(timing, timing.axis.toOffset(start), node.remainingMinutes);
+  const finishDay = timing.axis.getFinishDay(finishOffset);
+  if (durationMinutes > 0 && finishDay === toEpochDay(target.finish)) return;
+  const minutes = countWorkMinutes(node, start, getTargetFinishInstant(node, target.finish));
+  if (minutes <= 0) return;
+  const days = Math.min(LIMITS.durationDays, toDays(scenario.network, minutes, task.isElapsed));
+  const { remainingWork } = task;
+  scenario.updateTask(
+    node.index,
+    remainingWork === null ? { type: 'task', durationDays: days } : { remainingWork: { ...remainingWork, days } },
+  );
+}
+
+/** Reduces the lag of each link that does not let `node` run from `start` to `finish`. */
+export function reduceLags(scenario: Scenario, node: ScheduledTask, start: Instant, finish: Instant): void {
+  const { network } = scenario;
+  const drivingLinks = network.graph.drivingLinks[node.index];
+  for (const link of node.incomingLinks) {
+    // An actual start already overrides the links to the start.
+    if (!drivingLinks.includes(link) || (node.task.actualStart !== null && !link.isToFinish)) continue;
+    const instant = link.isToFinish ? finish : start;
+    if (getLinkOffset(network, link, node) <= node.timing.axis.toOffset(instant)) continue;
+    const { startInstant, finishInstant } = network.tasks[link.predecessorIndex];
+    const lagMinutes = getLagTime(network, link).countMinutes(
+      link.isFromFinish ? finishInstant : startInstant,
+      instant,
+    );
+    const lagDays = toDays(network, lagMinutes, link.isElapsed);
+    if (lagDays >= -LIMITS.lagDays && lagMinutes < link.lagMinutes) scenario.updateLink(link, { lagDays });
+  }
+}
+
+/** Replaces the constraint of `node`. A replaced FNLT becomes the deadline. */
+export function replaceConstraint(
+  scenario: Scenario,
+  { task, index }: ScheduledTask,
+  constraintType: ConstraintType,
+  constraintDate: StoredDate | null,
+): void {
+  const deadline =
+    task.constraintType === 'FNLT'
+      ? getEarlierDate(task.constraintDate!, task.deadline ?? task.constraintDate!)
+      : task.deadline;
+  scenario.updateTask(index, { constraintType, constraintDate, deadline });
+}
+
+/** Returns the target start, with a time only when that is not the start of the day's work. */
+function getStartConstraintDate(node: ScheduledTask, target: TargetDates): StoredDate {
+  const start = getRequiredStart(node, target);
+  const day = target.start === null ? getStartDay(start) : toEpochDay(target.start);
+  return start === node.timing.workingTime.getDayStartInstant(day) ? toIsoDate(day) : toStoredDate(start, day);
+}
+
+const moveMilestoneToWorkStart: Adjustment = (scenario, node, target) => {
+  if (node.durationMinutes > 0 || compareStartDay(node, target) >= 0) return;
+  const { workingTime } = node.timing;
+  const workStartDay = workingTime.getStartDay(workingTime.toOffset(node.startInstant));
+  if (workStartDay === getStartDay(getRequiredStart(node, target))) {
+    scenario.updateTask(node.index, { isStartMilestone: true });
+  }
+};
+
+const takeTargetDuration: Adjustment = (scenario, node, target) => {
+  if (target.start !== null) fitDuration(scenario, node, target, getTargetStartInstant(node, target.start));
+};
+
+/** Makes started work end on its target finish, and leaves its duration alone. */
+const fitRemainingWork: Adjustment = (scenario, node, target) => {
+  const { task, remainingMinutes, startInstant } = node;
+  if (task.actualStart === null || target.finish === null || showsTargetFinish(node, target)) return;
+  const finish = getTargetFinishInstant(node, target.finish);
+  const earliestResume = Math.max(startInstant, scenario.network.cutoffInstant);
+  const minutes = Math.min(remainingMinutes, countWorkMinutes(node, earliestResume, finish));
+  if (minutes <= 0) return;
+  const days = toDays(scenario.network, minutes, task.isElapsed);
+  scenario.updateTask(node.index, { remainingWork: { days, from: toStoredDate(subtractWork(node, finish, minutes)) } });
+};
+
+const refitLevelingDelay: Adjustment = (scenario, node, target) => {
+  if (node.levelingDelayMinutes === 0) return;
+  const missingMinutes = node.timing.workingTime.countMinutes(node.startInstant, getRequiredStart(node, target));
+  const delayMinutes = Math.max(0, node.levelingDelayMinutes + missingMinutes);
+  scenario.updateTask(node.index, { levelingDelayDays: toDays(scenario.network, delayMinutes) });
+};
+
+const dropOverridingConstraint: Adjustment = (scenario, node, target) => {
+  const { finishDriver, task } = node;
+  if (finishDriver.kind !== 'constraint' || finishDriver.owner !== node) return;
+  if (task.actualStart === null && compareStartDay(node, target) <= 0) return;
+  if (finishDriver.constraint === task.secondConstraint) scenario.updateTask(node.index, { secondConstraint: null });
+  else replaceConstraint(scenario, node, 'ASAP', null);
+};
+
+const delayStart: Adjustment = (scenario, node, target) => {
+  if (compareStartDay(node, target) < 0)
+    replaceConstraint(scenario, node, 'SNET', getStartConstraintDate(node, target));
+};
+
+const advanceStart: Adjustment = (scenario, node, target) => {
+  const { timing } = node;
+  const start = getRequiredStart(node, target);
+  const finish =
+    target.finish === null
+      ? timing.axis.getFinishInstant(getFinishOffset(timing, timing.axis.toOffset(start), node.durationMinutes))
+      : getTargetFinishInstant(node, target.finish);
+  // A milestone whose date has no time may lie anywhere in that day.
+  const isWholeDay = node.durationMinutes === 0 && target.finish !== null && !hasTime(target.finish);
+  reduceLags(scenario, node, isWholeDay ? finish : start, finish);
+};
+
+const applyFixedStart: Adjustment = (scenario, node, target) => {
+  const isAfterCutoff = getRequiredStart(node, target) >= scenario.network.cutoffInstant;
+  if (isAfterCutoff && compareStartDay(node, target) > 0) {
+    replaceConstraint(scenario, node, 'MSO', getStartConstraintDate(node, target));
+  }
+};
+
+// A task can start on its target day at another time than the one that `takeTargetDuration` counted from.
+const stretchToTargetFinish: Adjustment = (scenario, node, target) => {
+  if (compareStartDay(node, target) === 0) fitDuration(scenario, node, target, node.startInstant);
+};
+
+/** From the change that keeps most of the plan's logic to the one that keeps least. */
+export const ADJUSTMENTS: Adjustment[] = [
+  moveMilestoneToWorkStart,
+  takeTargetDuration,
+  refitLevelingDelay,
+  dropOverridingConstraint,
+  fitRemainingWork,
+  delayStart,
+  advanceStart,
+  applyFixedStart,
+  stretchToTargetFinish,
+  // Stretching a task that a link holds by its finish moves its start earlier instead.
+  delayStart,
+  stretchToTargetFinish,
+];
+
+/** Returns the range from the target start to the target finish, with the duration of `node` supplying a missing end. */
+export function getPinnedDates(node: ScheduledTask, target: TargetDates): { start: StoredDate; finish: StoredDate } {
+  const { timing, durationMinutes } = node;
+  const startInstant = getRequiredStart(node, target);
+  const start = target.start ?? (durationMinutes === 0 ? target.finish! : toStoredDate(startInstant));
+  if (target.finish !== null || durationMinutes === 0) return { start, finish: target.finish ?? start };
+  const finishOffset = getFinishOffset(timing, timing.axis.toOffset(startInstant), durationMinutes);
+  const finish = toStoredDate(timing.axis.getFinishInstant(finishOffset), timing.axis.getFinishDay(finishOffset));
+  return { start, finish };
+}

@@ -1,0 +1,34 @@
+import { toStoredDate } from '../../calendar/instant';
+import { runJobSync } from '../../jobs/job';
+import type { Project } from '../../model/types';
+import { getPlannedSchedule } from '../../schedule/calculate-schedule';
+import type { ScheduledTask } from '../../schedule/types';
+import { keepDates } from './keep-dates';
+import { NO_TARGET_DATES, type TargetDates } from './target-dates';
+
+function getShownDates({ startInstant, startDay, finishInstant, finishDay }: ScheduledTask): TargetDates {
+  return { start: toStoredDate(startInstant, startDay), finish: toStoredDate(finishInstant, finishDay) };
+}
+
+/**
+ * Removes the pins of `taskIds`, by default of every task, and keeps their dates by durations, constraints and lags.
+ * A task on a non-working day moves to the next working time, and a summary takes its dates from its tasks again.
+ */
+export function unpinTasks(project: Project, taskIds?: readonly string[]): Project {
+  const selectedIds = taskIds === undefined ? null : new Set(taskIds);
+  const unpinnedFlags = project.tasks.map(
+    ({ id, pinnedDates }) => pinnedDates !== null && (selectedIds?.has(id) ?? true),
+  );
+  if (!unpinnedFlags.includes(true)) return project;
+
+  // The status date moves unfinished work with or without a pin, so it must not become a constraint.
+  const keptFlags: boolean[] = [];
+  const targets = getPlannedSchedule(project).tasks.map((node) => {
+    // The tasks under a pinned summary start from its date.
+    keptFlags.push(unpinnedFlags[node.index] || (node.parent !== null && keptFlags[node.parent.index]));
+    return keptFlags[node.index] && !node.isSummary ? getShownDates(node) : NO_TARGET_DATES;
+  });
+  const tasks = project.tasks.map((task, index) => (unpinnedFlags[index] ? { ...task, pinnedDates: null } : task));
+  const adjusted = runJobSync(keepDates({ ...project, tasks, statusDate: null }, targets, { canPin: false }));
+  return { ...adjusted, statusDate: project.statusDate };
+}
