@@ -43,11 +43,13 @@ export const dateSchema = z.iso
 
 const STORED_DATE = /^\d{4}-\d\d-\d\d(T(([01]\d|2[0-3]):[0-5]\d|24:00))?$/;
 // Tasks share few dates, and this is the slowest check of opening a plan.
-const isSupportedDate = memoizeByValue((date: string) => dateSchema.safeParse(date).success);
+const listDateIssues = memoizeByValue((date: string) => dateSchema.safeParse(date).error?.issues ?? []);
 export const storedDateSchema = z
   .string('Enter a valid date')
   .regex(STORED_DATE, { error: 'Enter a valid date', abort: true })
-  .refine((date) => isSupportedDate(date.slice(0, 10)), 'Dates must be from 1970 to 2199');
+  .refine((date) => listDateIssues(date.slice(0, 10)).length === 0, {
+    error: ({ input }) => listDateIssues(String(input).slice(0, 10))[0].message,
+  });
 
 /** A date with no time is not before any time on that date. */
 function isBefore(first: StoredDate, second: StoredDate): boolean {

@@ -4,7 +4,7 @@ import { getDeadlineInstant } from './constraint-bounds';
 import { collectLimits } from './late-limits';
 import type { NodeNetwork, TaskNode } from './network';
 import { rollUpFloat } from './roll-up';
-import { addWorkingMinutes, countWorkingMinutes, getFinishOffset, getStartOffset } from './timing';
+import { addWorkingMinutes, countWorkingMinutes, getFinishLimit, getStartOffset } from './timing';
 
 function setFloat(node: TaskNode, totalFloat: number, freeFloat: number): void {
   const cappedFreeFloat = freeFloat < totalFloat ? freeFloat : totalFloat;
@@ -76,8 +76,8 @@ function passUnstartedWork(network: NodeNetwork, node: TaskNode): void {
   }
   node.lateStartLimit = lateStart;
   node.freeStartLimit = keptStart;
-  node.lateFinishLimit = getFinishOffset(timing, lateStart, minutes);
-  node.freeFinishLimit = getFinishOffset(timing, keptStart, minutes);
+  node.lateFinishLimit = getFinishLimit(timing, lateStart, minutes);
+  node.freeFinishLimit = getFinishLimit(timing, keptStart, minutes);
 }
 
 /** Delaying started work moves only its remainder, so limits on its start apply only under retained logic. */

@@ -78,6 +78,13 @@ export function getFinishOffset(timing: Timing, startOffset: WorkingOffset, minu
   return finish;
 }
 
+/** Returns the latest instant that an FF or SF link can reach and still let `minutes` of work begin at `startOffset`. */
+export function getFinishLimit(timing: Timing, startOffset: WorkingOffset, minutes: number): WorkingOffset {
+  const times = timing.assignmentTimes;
+  if (times === null) return startOffset + minutes;
+  return Math.max(...times.map((time) => time.getStartInstant(time.toOffset(startOffset) + minutes)));
+}
+
 /** Returns the latest start from which `minutes` of work end by `finishOffset`. */
 export function getStartOffset(timing: Timing, finishOffset: WorkingOffset, minutes: number): WorkingOffset {
   const times = timing.assignmentTimes;

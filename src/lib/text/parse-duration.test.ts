@@ -1,4 +1,5 @@
-import { createCalendar } from '../model/records';
+import { buildProject } from '@test/builders/build-project';
+
 import { parseDurationDays, parseTimeSpan } from './parse-duration';
 
 const STYLE = { hoursPerDay: 8, daysPerWeek: 5 };
@@ -25,20 +26,20 @@ test.each([
   ['2g', 2],
   ['5 working days', 5],
 ])('parses %j as %d working days', (text, expected) => {
-  expect(parseDurationDays(text, createCalendar())).toBe(expected);
+  expect(parseDurationDays(text, buildProject())).toBe(expected);
 });
 
 test.each(['', 'd', 'soon', '3 apples', '1 2', '2d 3', '2-3d', '2ed', '50%', '1,000d'])(
   'returns null for %j',
   (text) => {
-    expect(parseDurationDays(text, createCalendar())).toBeNull();
+    expect(parseDurationDays(text, buildProject())).toBeNull();
   },
 );
 
 test('hours and weeks follow the calendar', () => {
-  const calendar = createCalendar({ workingDays: [1, 2, 3, 4, 5, 6], hoursPerDay: 10 });
+  const project = buildProject({ calendar: { workingDays: [1, 2, 3, 4, 5, 6], hoursPerDay: 10 } });
 
-  expect(parseDurationDays('1w 5h', calendar)).toBe(6.5);
+  expect(parseDurationDays('1w 5h', project)).toBe(6.5);
 });
 
 test.each([

@@ -1,7 +1,8 @@
-import { createCalendar } from '../model/records';
+import { buildProject } from '@test/builders/build-project';
+
 import { parseTaskLines } from './parse-task-lines';
 
-const calendar = createCalendar();
+const project = buildProject();
 
 test.each([
   ['Pour slab 3d', 'Pour slab', 3],
@@ -20,13 +21,13 @@ test.each([
   ['3d', '3d', null],
   ['3d printing', '3d printing', null],
 ])('%j is the task %j with the duration %j', (text, name, durationDays) => {
-  expect(parseTaskLines(text, calendar)).toMatchObject([{ name, durationDays }]);
+  expect(parseTaskLines(text, project)).toMatchObject([{ name, durationDays }]);
 });
 
 test('any kind of line break separates tasks, and blank lines are skipped', () => {
-  expect(parseTaskLines('A\r\n\r\nB\rC\n  \n', calendar).map(({ name }) => name)).toEqual(['A', 'B', 'C']);
+  expect(parseTaskLines('A\r\n\r\nB\rC\n  \n', project).map(({ name }) => name)).toEqual(['A', 'B', 'C']);
 });
 
 test('a tab indents as far as four spaces', () => {
-  expect(parseTaskLines('A\n\tB\n    C\n\t\tD', calendar).map(({ depth }) => depth)).toEqual([0, 4, 4, 8]);
+  expect(parseTaskLines('A\n\tB\n    C\n\t\tD', project).map(({ depth }) => depth)).toEqual([0, 4, 4, 8]);
 });

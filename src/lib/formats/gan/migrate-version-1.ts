@@ -15,9 +15,11 @@ import {
   taskSchema,
   workingDaysSchema,
 } from '../../model/record-schemas';
-import { createProject, createResource } from '../../model/records';
+import { createProject, createResource, isUnstartedAlap } from '../../model/records';
 import type { Project } from '../../model/types';
+import { calculateSchedule } from '../../schedule/calculate-schedule';
 import { createScenario } from '../../schedule/scenario';
+import type { Schedule } from '../../schedule/types';
 import { describeSchemaIssue } from '../shared/json-document';
 import { refuseViolation, UnreadableFileError } from '../shared/unreadable-file-error';
 
@@ -55,21 +57,21 @@ const version1Schema = projectFieldsSchema
  * Version 1 added a leveling delay after the status date, and ignored it on started work. Version 2 counts it from the
  * links and constraints, so it grows by the time that the status date added.
  */
-function rebaseLevelingDelays(project: Project): Project {
-  if (project.tasks.every(({ levelingDelayDays }) => levelingDelayDays === 0)) return project;
+function rebaseLevelingDelays(project: Project, alapSchedule?: Schedule): Project {
   const scenario = createScenario(project);
   const { tasks, graph, workingTime, cutoffInstant } = scenario.network;
   for (const step of graph.steps) {
     const node = tasks[step.taskIndex];
     const { levelingDelayDays, actualStart } = node.task;
-    scenario.calculateStep(step);
+    const alapStart = isUnstartedAlap(node.task) ? alapSchedule?.tasks[node.index].startInstant : undefined;
+    scenario.calculateStep(step, alapStart);
     if (levelingDelayDays === 0) continue;
     const boundInstant = node.timing.axis.getStartInstant(node.boundOffset);
     const addedMinutes = Math.max(0, workingTime.countMinutes(boundInstant, cutoffInstant));
     if (actualStart === null && addedMinutes === 0) continue;
     const delayMinutes = actualStart === null ? toMinutes(project, levelingDelayDays) + addedMinutes : 0;
     scenario.updateTask(node.index, { levelingDelayDays: toDays(project, delayMinutes) });
-    scenario.calculateStep(step);
+    scenario.calculateStep(step, alapStart);
   }
   return scenario.toProject();
 }
@@ -86,5 +88,7 @@ export function migrateVersion1(content: unknown): Project {
     baselines: baseline === null ? [] : [{ id: 'baseline', name: 'Baseline', externalId: null, ...baseline }],
   });
   refuseViolation(findLimitViolation(project) ?? findIntegrityViolation(project));
-  return rebaseLevelingDelays(project);
+  if (project.tasks.every(({ levelingDelayDays }) => levelingDelayDays === 0)) return project;
+  // The first round finds where the ALAP tasks end up, which the delays after them count from.
+  return rebaseLevelingDelays(project, calculateSchedule(rebaseLevelingDelays(project)));
 }
