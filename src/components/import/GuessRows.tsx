@@ -40,7 +40,7 @@ function describeGuess(guess: TableGuess): GuessDescription {
       return {
         icon: 'calendar-outline',
         title: 'Year',
-        subtitle: `“${guess.example}” has none. Later rows follow on`,
+        subtitle: `For “${guess.example}” and the dates after it`,
         choices: guess.choices.map((value) => ({ value, label: String(value) })),
       };
     case 'linkNumbering':

@@ -14,7 +14,6 @@ type Reading = { text: string } & Record<DateFieldOrder, IsoDate | null>;
 
 const FOUR_DIGITS_FIRST = /^\d{4}/;
 const DOTTED_DATE = /\d\.\s?\d/;
-const NAMED_MONTH_NUMBER = /月/;
 const HEADER_PATTERNS: [DateFieldOrder, RegExp][] = [
   ['ymd', /yy\W?mm\W?dd/i],
   ['dmy', /(?:dd|tt|jj|gg)\W?mm\W?[yja]/i],
@@ -29,7 +28,7 @@ function readInEachOrder(text: string, currentYear: number): Reading | null {
   if (fields === null || fields.numbers[0].length === 4) return null;
   if (!hasYear(fields)) {
     const mdy = resolveDateInYear(fields, 'mdy', currentYear);
-    const dmy = NAMED_MONTH_NUMBER.test(text) ? null : resolveDateInYear(fields, 'dmy', currentYear);
+    const dmy = resolveDateInYear(fields, 'dmy', currentYear);
     return { text, dmy, mdy, ymd: null };
   }
   function resolveInOrder(order: DateFieldOrder): IsoDate | null {

@@ -21,6 +21,7 @@ const LAST_WORD = /[\s_,-]+(?:(?:in|en|em)[\s_]+)?([^\s_,-]+)$/i;
 const ELAPSED_HEADER = /elapsed|[ck]alend|naturales|corridos/i;
 const ITALIAN_HEADER = /durata/i;
 const NUMBERED_LINK_HEADER = /^((?:predecessor|successor|dependency)s?)\s*\d$/i;
+const MONEY_UNIT = /\s(?:in )?(?:[kKMT]? ?(?:[$€£]|EUR|USD|GBP|CHF)|thousands|millions)$/;
 const ALTERNATIVE_SEPARATOR = /[/\n]/;
 const OTHER_SCRIPTS = /[\u0370-\u1fff\u3040-\ud7ff]+/g;
 const LATIN_WORD = /[a-z]{2}/i;
@@ -43,7 +44,11 @@ export function getHeaderStyle(header: string): Partial<DurationStyle> {
 /** Returns `header` itself, then without its remark or unit, then each half of "Name / Title" or "开始 Start". */
 function listSpellings(header: string): string[] {
   if (namesVariant(BRACKETED_TEXT.exec(header)?.[1] ?? '')) return [header];
-  const bareHeader = header.replace(BRACKETED_TEXT, '').trim().replace(NUMBERED_LINK_HEADER, '$1');
+  const bareHeader = header
+    .replace(BRACKETED_TEXT, '')
+    .trim()
+    .replace(NUMBERED_LINK_HEADER, '$1')
+    .replace(MONEY_UNIT, '');
   const lastWordMatch = LAST_WORD.exec(bareHeader);
   const hasUnit = lastWordMatch !== null && lastWordMatch[1].length > 1 && parseTimeUnit(lastWordMatch[1]) !== null;
   const headerWithoutUnit = hasUnit ? bareHeader.slice(0, lastWordMatch.index) : bareHeader;

@@ -10,7 +10,9 @@ describe('a range in one cell', () => {
     '4.-8.1.2027',
     '04.01.2027-08.01.2027',
     '2027-01-04 to 2027-01-08',
-    '2027/1/4〜2027/1/8',
+    'Mon 4 - Fri 8 Jan 2027',
+    '2027/1/4〜1/8',
+    '2027年1月4日～1月8日',
     'January 4, 2027 → January 8, 2027',
     'January 4, 2027 9:00 AM (GMT+1) → January 8, 2027 5:00 PM (GMT+1)',
   ])('%s gives the start and the finish', (cell) => {

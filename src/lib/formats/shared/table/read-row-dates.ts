@@ -26,6 +26,7 @@ interface CellDate {
 
 // Primavera P6 writes "04-Jan-27 A" for an actual date.
 const ACTUAL_MARK = /\d\s?A$/;
+const LEADING_YEAR = /^\d{4}/;
 const ACTUAL_FIELDS: Partial<Record<DateField, DateField>> = { start: 'actualStart', finish: 'actualFinish' };
 const YEAR_CHOICE_OFFSETS = [-3, -2, -1, 0, 1, 2];
 // A row can start this long before the row above it, or before every row above it, and still be in the same year.
@@ -47,7 +48,7 @@ function parseCellDates(text: string, serialEpochDay: number, { style }: ReadCon
   if (first === null || last === null) return null;
   if (last === undefined) return [first];
   // One year serves both ends of a range.
-  const { dateOrder } = style;
+  const dateOrder = LEADING_YEAR.test(text) ? 'ymd' : style.dateOrder;
   const dates = [
     first.fields && last.date
       ? toCellDate(selectPreviousDate(first.fields, dateOrder, last.date.date), first.fields)

@@ -106,6 +106,7 @@ test('a range of durations gives its maximum, with a warning', () => {
 
 test.each([
   ['Cost (k€)', '5.5', 'EUR', 5500],
+  ['Cost in k€', '12', 'EUR', 12_000],
   ['Kosten (TEUR)', '12', 'EUR', 12_000],
   ['Budget (£000)', '12', 'GBP', 12_000],
   ['Cost ($M)', '1.2', 'USD', 1_200_000],

@@ -44,7 +44,7 @@ export const TRANSLATED_HEADER_TERMS: HeaderTerms<TableField> = [
   [
     'percentComplete',
     `% voltooid, Percentage voltooid, Voortgang, % завершения, % выполнения, Процент завершения, Прогресс, 達成率,
-    進捗率, 進捗, 完成百分比, 完成率, 进度, 進度`,
+    進捗率, 進捗, 完成百分比, 完成率, 完成%, 完成进度, 进度%, 進捗%, 进度, 進度`,
   ],
   ['status', 'Статус, Состояние, ステータス, 状態, 状況, 状态, 狀態'],
   ['actualStart', 'Werkelijke begindatum, Фактическое начало, 実績開始日, 实际开始时间, 实际开始, 實際開始時間'],

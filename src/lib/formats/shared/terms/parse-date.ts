@@ -30,6 +30,7 @@ const NUMBERS = /\d+/g;
 const ORDINAL_SUFFIX = /(\d)(?:st|nd|rd|th|er)\b/;
 const WORDS = /[a-zа-я]+/g;
 const BRACKETED_ZONE = /\((?:(?:gmt|utc)[\d:+-]*|[a-z]{1,4}t)\)/;
+const EAST_ASIAN_MONTH = /^\d+月/;
 const LEADING_MERIDIEM = /(?:(上午|午前)|下午|午後)\s*([\d:]+)/;
 // Primavera marks an actual date with a trailing "A".
 const FILLER_WORDS = new Set('of at the de del le den um feira a as las ore г года'.split(' '));
@@ -60,6 +61,8 @@ export function splitDate(text: string): DateFields | null {
   if (timeMatch) dateText = dateText.replace(timeMatch[0], ' ').trim();
 
   const numbers = dateText.replace(COMPACT_DATE, '$1-$2-$3').match(NUMBERS) ?? [];
+  if (numbers.length === 2 && EAST_ASIAN_MONTH.test(dateText))
+    return { numbers: [numbers[1]], month: Number(numbers[0]), minuteOfDay };
   const allWords = dateText.replace(ORDINAL_SUFFIX, '$1').match(WORDS) ?? [];
   const words = allWords.filter((word) => !FILLER_WORDS.has(word));
   // "mar" is both a month and a Tuesday, so only the count of numbers tells whether a word names the month.

@@ -1,11 +1,16 @@
+import { parseMonthName } from './calendar-names';
 import { splitDate } from './parse-date';
 
 const MAX_TEXT_LENGTH = 160;
 const DAY = /(\d{1,2})(?:st|nd|rd|th|\.)?/.source;
 const MONTH_NAME = /[a-zà-ÿа-я]{3,}\.?/.source;
 const SEPARATOR = /\s*(?:→|->|[–—~〜-])\s*|\s(?:to|until|through|bis|au|al|a|tot|t\/m)\s/.source;
-// "4-8 Jan 2027" and "4.-8.1.2027"
-const DAYS_FIRST = new RegExp(`^${DAY}(?:${SEPARATOR})${DAY}(\\s*(?:de )?${MONTH_NAME}.*|\\.\\d{1,2}\\.\\d*)$`, 'i');
+const WEEKDAY = /(?:[a-z]{2,9}\.?,? )?/.source;
+// "4-8 Jan 2027", "Mon 4 - Fri 8 Jan" and "4.-8.1.2027"
+const DAYS_FIRST = new RegExp(
+  `^${WEEKDAY}${DAY}(?:${SEPARATOR})${WEEKDAY}${DAY}(\\s*(?:de )?${MONTH_NAME}.*|\\.\\d{1,2}\\.\\d*)$`,
+  'i',
+);
 // "Jan 11-22, 2027"
 const MONTH_FIRST = new RegExp(`^(${MONTH_NAME})\\s*${DAY}(?:${SEPARATOR})${DAY}(,?\\s+\\d{4})?$`, 'i');
 const TRAILING_TIME = /\s\d{1,2}:\d\d.*$/;
@@ -16,7 +21,9 @@ const HYPHENATED_DATE = /^(?:\w+ )?\w+-\w+-\d+(?:$|[\sT*])/;
 
 function listCandidates(text: string): [string, string][] {
   const daysFirst = DAYS_FIRST.exec(text);
-  if (daysFirst) return [[daysFirst[1] + daysFirst[3], daysFirst[2] + daysFirst[3]]];
+  // In "Jan 4 - Feb 8" the words are months.
+  if (daysFirst && !parseMonthName(text.split(' ')[0]))
+    return [[daysFirst[1] + daysFirst[3], daysFirst[2] + daysFirst[3]]];
   const monthFirst = MONTH_FIRST.exec(text);
   if (monthFirst) {
     const [, month, firstDay, lastDay, year = ''] = monthFirst;
