@@ -171,13 +171,13 @@ test('dragging the divider to the right shows columns', async ({ page }) => {
 
   await dragBy(page, await getCenter(page.getByLabel(/^Divider/)), { x: 200, y: 0 });
 
-  await expect(page.getByText('Float', { exact: true })).toBeVisible();
+  await expect(page.getByText('Days', { exact: true })).toBeVisible();
 });
 
-test('an edge arrow jumps to its bar', async ({ page }) => {
+test('the date of a bar out of view jumps to it', async ({ page }) => {
   await openProject(page, buildProject({ tasks: { Dig: 90, Pour: 2 }, dependencies: [['Dig', 'Pour']] }), 'gantt');
 
-  await getRow(page, 'Pour').getByTestId('edge-arrow').tap();
+  await page.getByTestId('edge-date-Pour').tap();
 
   await expect(getBar(page, 'Pour')).toBeInViewport();
   expect(await getLeft(getBar(page, 'Pour'))).toBeGreaterThan(LIST_WIDTH);
@@ -185,22 +185,22 @@ test('an edge arrow jumps to its bar', async ({ page }) => {
 
 test('selecting a row at the bottom scrolls it clear of the action card', async ({ page }) => {
   await openProject(page, buildFiveYearProject(2000), 'gantt');
-  const row = getRow(page, 'Task 14');
+  const row = getRow(page, 'Task 13');
 
   await row.tap({ position: { x: 80, y: 20 } });
 
-  const cardTop = (await page.getByRole('button', { name: 'Edit Task 14' }).boundingBox())!.y;
+  const cardTop = (await page.getByRole('button', { name: 'Edit Task 13' }).boundingBox())!.y;
   await expect.poll(() => getBottom(row)).toBeLessThanOrEqual(cardTop);
 });
 
 test('the toast about an edit leaves the edited row uncovered', async ({ page }) => {
   await openProject(page, buildFiveYearProject(2000), 'gantt');
-  await getRow(page, 'Task 14').tap({ position: { x: 80, y: 20 } });
+  await getRow(page, 'Task 13').tap({ position: { x: 80, y: 20 } });
 
   await tapButton(page, 'More');
   await tapButton(page, 'Duplicate');
 
-  await expect(page.getByRole('button', { name: 'Edit Task 14 copy' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Edit Task 13 copy' })).toBeVisible();
   const toastTop = (await page.getByTestId('toast').boundingBox())!.y;
-  await expect.poll(() => getBottom(getRow(page, 'Task 14 copy'))).toBeLessThanOrEqual(toastTop);
+  await expect.poll(() => getBottom(getRow(page, 'Task 13 copy'))).toBeLessThanOrEqual(toastTop);
 });

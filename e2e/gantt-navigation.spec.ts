@@ -38,11 +38,11 @@ test('a search from far down the list shows its first match', async ({ page }) =
   await expect(getRow(page, 'Task 77')).toBeInViewport();
 });
 
-test('turning to landscape shows columns and hides the tab bar', async ({ page }) => {
+test('turning to landscape shows nine rows and hides the tab bar', async ({ page }) => {
   await openProject(page, PLAN, 'gantt');
 
   await page.setViewportSize({ width: 844, height: 390 });
 
-  await expect(page.getByText('Float', { exact: true })).toBeVisible();
+  await expect(getRow(page, 'Task 9')).toBeInViewport({ ratio: 1 });
   await expect(page.getByRole('tablist')).toBeHidden();
 });

@@ -12,8 +12,8 @@ function holdLongPressTouches(): void {
   document.addEventListener(
     'touchstart',
     ({ target, timeStamp }) => {
-      const isOnBar = target instanceof Element && target.closest('[data-testid="bar-target"]') !== null;
-      pressStartTime = isOnBar ? timeStamp : null;
+      const isOnRows = target instanceof Element && target.closest('[data-testid="gantt-rows"]') !== null;
+      pressStartTime = isOnRows ? timeStamp : null;
       isHeld = false;
     },
     options,

@@ -6,7 +6,7 @@ export function getRow(page: Page, taskName: string): Locator {
 
 /** Returns the drawn shape of a task, summary or milestone. */
 export function getBar(page: Page, taskName: string): Locator {
-  return getRow(page, taskName).getByTestId(/^shape-(.*task|summary|.*milestone)$/i);
+  return page.getByTestId(`row-drawing-${taskName}`).getByTestId(/^shape-(.*task|summary|.*milestone)$/i);
 }
 
 export async function tapButton(page: Page, name: string): Promise<void> {

@@ -6,11 +6,14 @@ import { Screen } from '@/components/common/Screen';
 import { UndoButtons } from '@/components/common/UndoButtons';
 import { useBackHandler } from '@/components/common/use-back-handler';
 import { useToastClearance } from '@/components/feedback/ToastProvider';
+import { ColorLegend } from '@/components/gantt/ColorLegend';
 import { GanttChart } from '@/components/gantt/GanttChart';
 import { NoResultsState, NoTasksState } from '@/components/gantt/GanttEmptyStates';
+import { OverviewStrip } from '@/components/gantt/OverviewStrip';
 import { GanttToolbar } from '@/components/gantt/toolbar/GanttToolbar';
 import { QueryChips } from '@/components/gantt/toolbar/QueryChips';
 import { SearchHeader } from '@/components/gantt/toolbar/SearchHeader';
+import { useFollowBars } from '@/components/gantt/use-follow-bars';
 import { useFollowSelection } from '@/components/gantt/use-follow-selection';
 import { useGantt } from '@/components/gantt/use-gantt';
 import { useRouteTask } from '@/components/gantt/use-route-task';
@@ -21,26 +24,30 @@ import { spacing } from '@/theme';
 
 /** From this width the toolbar shares the header's row, which leaves more height for tasks. */
 const INLINE_TOOLBAR_SCREEN_WIDTH = 640;
-const MAX_INLINE_TOOLBAR_WIDTH = 470;
+const MAX_INLINE_TOOLBAR_WIDTH = 410;
 /** The header's own buttons and a short title. */
 const MIN_HEADER_WIDTH = 310;
 
 export function GanttScreen(): ReactNode {
   const [dockHeight, setDockHeight] = useState(0);
   const [composerHeight, setComposerHeight] = useState(0);
+  const [footerHeight, setFooterHeight] = useState(0);
   const [isSearchOpen, setIsSearchOpen] = useState(false);
   const gantt = useGantt(dockHeight);
-  const { project, panes, rows, selection } = gantt;
+  const { project, panes, rows, barColors, selection } = gantt;
   const { mode } = selection;
   const isComposing = mode.kind === 'compose';
   const leaveMode = useStableCallback(selection.leaveMode);
 
+  useFollowBars(gantt);
   useFollowSelection(gantt);
   useRouteTask(gantt);
   useBackHandler(mode.kind === 'idle' ? undefined : leaveMode);
-  useToastClearance(isComposing ? composerHeight : dockHeight);
+  useToastClearance(isComposing ? composerHeight : dockHeight + footerHeight);
 
   const hasTasks = project.tasks.length > 0;
+  // The keyboard needs the footer's height.
+  const hasFooter = rows.rowList.rows.length > 0 && !isComposing && !isSearchOpen;
   const isToolbarInline = panes.width >= INLINE_TOOLBAR_SCREEN_WIDTH;
   const header = isSearchOpen ? (
     <SearchHeader onClose={() => setIsSearchOpen(false)} />
@@ -72,6 +79,10 @@ export function GanttScreen(): ReactNode {
       )}
       {hasTasks && <QueryChips project={project} isSearchOpen={isSearchOpen} />}
       <View style={styles.body}>{renderBody()}</View>
+      <View onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
+        {hasFooter && barColors !== null && panes.chartWidth > 0 && <ColorLegend entries={barColors.legend} />}
+        {hasFooter && !panes.isShort && <OverviewStrip gantt={gantt} />}
+      </View>
       {isComposing && (
         <View onLayout={({ nativeEvent }) => setComposerHeight(nativeEvent.layout.height)}>
           <TaskComposer

@@ -1,24 +1,46 @@
+import { shallow } from 'zustand/vanilla/shallow';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { DEFAULT_CHART_DISPLAY, type ChartDisplay } from '@/lib/gantt/chart-display';
 import { DEFAULT_ROW_QUERY, removeStaleConditions, type RowQuery } from '@/lib/gantt/row-query';
 
 import type { OpenProjectState } from './open-project-store';
 
+/** How the chart and its exports show the open project. It is stored in the project index, and is not undone. */
 export interface GanttViewState {
-  /** Applies to the open project, and is not saved. The chart and its exports show the rows that it selects. */
+  /** The search text and the chain last only while the project is open. */
   query: RowQuery;
+  display: ChartDisplay;
   updateQuery(changes: Partial<RowQuery>): void;
+  updateDisplay(changes: Partial<ChartDisplay>): void;
 }
 
 export function createGanttViewStore(openProject: StoreApi<OpenProjectState>): StoreApi<GanttViewState> {
-  const store = createStore<GanttViewState>((set) => ({
+  const store = createStore<GanttViewState>((set, get) => ({
     query: DEFAULT_ROW_QUERY,
-    updateQuery: (changes) => set(({ query }) => ({ query: { ...query, ...changes } })),
+    display: DEFAULT_CHART_DISPLAY,
+    updateQuery(changes) {
+      set({ query: { ...get().query, ...changes } });
+      const { searchText, chainTaskId, ...storedQuery } = get().query;
+      const { view, updateView } = openProject.getState();
+      if (!shallow(storedQuery, view.query)) updateView({ query: storedQuery });
+    },
+    updateDisplay(changes) {
+      set({ display: { ...get().display, ...changes } });
+      openProject.getState().updateView({ display: get().display });
+    },
   }));
 
-  openProject.subscribe(({ projectId, project }, previous) => {
-    if (projectId !== previous.projectId) store.setState({ query: DEFAULT_ROW_QUERY });
-    else if (project !== null) store.setState(({ query }) => ({ query: removeStaleConditions(query, project) }));
+  openProject.subscribe(({ project, view }, previous) => {
+    if (project === previous.project) return;
+    if (project === null) {
+      store.setState({ query: DEFAULT_ROW_QUERY, display: DEFAULT_CHART_DISPLAY });
+    } else if (previous.project === null) {
+      const query = removeStaleConditions({ ...DEFAULT_ROW_QUERY, ...view.query }, project);
+      store.setState({ query, display: view.display ?? DEFAULT_CHART_DISPLAY });
+    } else {
+      store.setState(({ query }) => ({ query: removeStaleConditions(query, project) }));
+    }
   });
   return store;
 }

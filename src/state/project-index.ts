@@ -1,6 +1,8 @@
 import { z } from 'zod';
 
 import { parseJsonDocument } from '@/lib/formats/shared/json-document';
+import { chartDisplaySchema } from '@/lib/gantt/chart-display';
+import { storedQuerySchema } from '@/lib/gantt/row-query';
 import { ZOOM_LEVELS } from '@/lib/model/settings';
 import { projectSummarySchema } from '@/lib/project-list/project-summary';
 import type { DocumentStore } from '@/services/storage/document-store';
@@ -9,7 +11,12 @@ import { createSaveQueue } from './save-queue';
 
 const FILE_NAME = 'index.json';
 
-const projectViewSchema = z.object({ zoom: z.enum(ZOOM_LEVELS), collapsedTaskIds: z.array(z.string()) });
+const projectViewSchema = z.object({
+  zoom: z.enum(ZOOM_LEVELS),
+  collapsedTaskIds: z.array(z.string()),
+  query: storedQuerySchema.optional().catch(undefined),
+  display: chartDisplaySchema.optional().catch(undefined),
+});
 const indexRecordSchema = z.object({
   // A summary in another release's shape is dropped and rebuilt; the view is kept.
   summary: projectSummarySchema.optional().catch(undefined),

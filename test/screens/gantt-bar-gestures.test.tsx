@@ -128,7 +128,7 @@ describe('a long press on a bar', () => {
   test('links it to the row that the finger is dragged to', async () => {
     const app = await renderGantt(buildProject(PLAN));
 
-    await performGesture('bar-link-2', { translationY: -ROW_HEIGHT });
+    await performGesture('bar-link', { translationY: -ROW_HEIGHT }, { y: 2.5 * ROW_HEIGHT });
 
     expect(app.getProject().dependencies[1]).toMatchObject(FENCE_TO_POUR);
   });
@@ -136,7 +136,7 @@ describe('a long press on a bar', () => {
   test('links it to the row that is tapped after lifting', async () => {
     const app = await renderGantt(buildProject(PLAN));
 
-    await performGesture('bar-link-2', {});
+    await performGesture('bar-link', {}, { y: 2.5 * ROW_HEIGHT });
     await pressRow('Pour');
 
     expect(app.getProject().dependencies[1]).toMatchObject(FENCE_TO_POUR);
@@ -145,7 +145,7 @@ describe('a long press on a bar', () => {
   test('refuses a loop and waits for another row', async () => {
     await renderGantt(buildProject(PLAN));
 
-    await performGesture('bar-link-1', { translationY: -ROW_HEIGHT });
+    await performGesture('bar-link', { translationY: -ROW_HEIGHT }, { y: 1.5 * ROW_HEIGHT });
 
     expect(screen.getByText('This link would create a loop')).toBeOnTheScreen();
     expect(screen.getByText('Link from Pour')).toBeOnTheScreen();
@@ -153,7 +153,7 @@ describe('a long press on a bar', () => {
 
   test('links nothing after Cancel', async () => {
     const app = await renderGantt(buildProject(PLAN));
-    await performGesture('bar-link-2', {});
+    await performGesture('bar-link', {}, { y: 2.5 * ROW_HEIGHT });
 
     await pressControl('Cancel');
     await pressRow('Pour');

@@ -4,23 +4,29 @@ import {
   getDateAt,
   getRow,
   getShapes,
+  HIDDEN,
   listRowNames,
   performGesture,
   pressRow,
   renderGantt,
   runAccessibilityAction,
+  scrollToRow,
   startGesture,
 } from '@test/support/gantt';
 import { advanceTime } from '@test/support/render-app';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { pressControl } from '@test/support/user-actions';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
 
-import * as barPaths from '@/lib/gantt/bar-paths';
+import * as fitText from '@/lib/gantt/fit-text';
 import * as headerTicks from '@/lib/gantt/header-ticks';
 import * as rowText from '@/lib/gantt/row-text';
+import * as shapePaints from '@/lib/gantt/shape-paints';
 
 // The stock mock runs no animation or reaction, and these tests depend on both.
 jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
+// Jest does not compile the sheet's worklets, which the real Reanimated requires.
+jest.mock('@gorhom/bottom-sheet', () => ({ ...jest.requireActual('@gorhom/bottom-sheet/mock'), __esModule: true }));
 
 const PIXEL_RATIO = 3;
 /** iOS draws nothing above this width in pixels. */
@@ -37,15 +43,54 @@ function recordRowRenders(): () => string[] {
 
 afterEach(() => jest.restoreAllMocks());
 
-test('2,000 and 20,000 tasks mount the same number of elements', async () => {
-  const elementCounts = [];
+const countNativeViews = (): number => screen.root.findAll(({ type }) => typeof type === 'string').length;
+const buildParallelTasks = (count: number) =>
+  Object.fromEntries(Array.from({ length: count }, (_, index) => [`T${index}`, 2]));
+
+test('2,000 and 20,000 tasks mount the same number of native views', async () => {
+  const viewCounts = [];
   for (const taskCount of [2000, 20_000]) {
-    const { unmount } = await renderGantt(buildFiveYearProject(taskCount), DAY_ZOOM);
-    elementCounts.push(screen.root.findAll(({ type }) => typeof type === 'string').length);
+    const { unmount } = await renderGantt(buildProject({ tasks: buildParallelTasks(taskCount) }), DAY_ZOOM);
+    viewCounts.push(countNativeViews());
     unmount();
   }
 
-  expect(elementCounts[1]).toBe(elementCounts[0]);
+  expect(viewCounts[1]).toBe(viewCounts[0]);
+});
+
+test('a row with a bar has six native views', async () => {
+  const viewCounts = [];
+  for (const taskCount of [10, 20]) {
+    const { unmount } = await renderGantt(buildProject({ tasks: buildParallelTasks(taskCount) }));
+    viewCounts.push(countNativeViews());
+    unmount();
+  }
+
+  // The touch target, name and caption, and the Svg with its group and one path.
+  expect((viewCounts[1] - viewCounts[0]) / 10).toBe(6);
+});
+
+test.each([
+  ['the work in progress', { today: '2029-07-04' }, 'Task 1000'],
+  ['a linked task', { taskId: 'Task 1900' }, 'Task 1900'],
+])('opening on %s never renders the first row', async (_name, options, expectedRowName) => {
+  const listRenderedRows = recordRowRenders();
+
+  await renderGantt(buildFiveYearProject(2000), options);
+
+  expect(listRenderedRows()).toContain(expectedRowName);
+  expect(listRenderedRows()).not.toContain('Task 1');
+});
+
+test('a scroll renders only the rows that it mounts', async () => {
+  await renderGantt(buildProject({ tasks: buildParallelTasks(200) }));
+  const previousNames = listRowNames();
+  const listRenderedRows = recordRowRenders();
+
+  await scrollToRow(3);
+
+  expect(listRenderedRows()).toHaveLength(3);
+  expect(listRenderedRows()).toEqual(listRowNames().filter((name) => !previousNames.includes(name)));
 });
 
 test.each([
@@ -54,7 +99,7 @@ test.each([
 ])('with %d tasks over five years in %s, no Svg is too large to draw', async (taskCount, _name, window) => {
   await renderGantt(buildFiveYearProject(taskCount), { ...DAY_ZOOM, window });
 
-  const sizes = screen.getAllByTestId('row-drawing', { includeHiddenElements: true }).map(({ props }) => props);
+  const sizes = screen.getAllByTestId(/^row-drawing/, HIDDEN).map(({ props }) => props);
 
   expect(Math.max(...sizes.map(({ width }) => width * PIXEL_RATIO))).toBeLessThan(MAX_SVG_PIXEL_WIDTH);
   expect(Math.max(...sizes.map(({ width, height }) => 4 * width * height * PIXEL_RATIO ** 2))).toBeLessThan(
@@ -62,20 +107,39 @@ test.each([
   );
 });
 
-test('a link draws through the viewport when both of its ends are off screen', async () => {
-  const tasks = Object.fromEntries(Array.from({ length: 200 }, (_, index) => [`T${index}`, 2]));
-  await renderGantt(buildProject({ tasks, dependencies: [['T0', 'T199']] }));
+describe('a link between rows 200 apart', () => {
+  const project = buildProject({ tasks: buildParallelTasks(200), dependencies: [['T0', 'T199']] });
 
-  fireEvent.scroll(screen.getByTestId('gantt-rows'), { nativeEvent: { contentOffset: { x: 0, y: 4400 } } });
-  await advanceTime(500);
+  test('is not drawn through the rows between them', async () => {
+    await renderGantt(project);
 
-  expect(listRowNames().filter((name) => name === 'T0' || name === 'T199')).toEqual([]);
-  expect(getShapes('T105')).toHaveProperty('criticalLink');
+    await scrollToRow(100);
+
+    expect(Object.keys(getShapes('T105'))).toEqual(['task']);
+  });
+
+  test('is drawn with "Links: All"', async () => {
+    await renderGantt(project);
+    await pressControl('View options');
+    await pressControl('Links: All');
+    await pressControl('Close sheet');
+
+    await scrollToRow(100);
+
+    expect(getShapes('T105')).toHaveProperty('criticalLink');
+  });
+
+  test('is drawn for the selected task', async () => {
+    await renderGantt(project, { taskId: 'T0' });
+
+    await scrollToRow(100);
+
+    expect(getShapes('T105')).toHaveProperty('selectedLink');
+  });
 });
 
 test('changing the selection renders only the two rows that change', async () => {
-  const tasks = Object.fromEntries(Array.from({ length: 200 }, (_, index) => [`T${index}`, 2]));
-  await renderGantt(buildProject({ tasks }), { taskId: 'T1' });
+  await renderGantt(buildProject({ tasks: buildParallelTasks(200) }), { taskId: 'T1' });
   const listRenderedRows = recordRowRenders();
 
   await pressRow('T4');
@@ -83,7 +147,7 @@ test('changing the selection renders only the two rows that change', async () =>
   expect(listRenderedRows().sort()).toEqual(['T1', 'T4']);
 });
 
-test('a pan inside the drawn window renders nothing', async () => {
+test('a pan inside the drawn window renders no row and no header', async () => {
   await renderGantt(buildFiveYearProject(2000));
   const listRenderedRows = recordRowRenders();
   const getHeaderTicks = jest.spyOn(headerTicks, 'getHeaderTicks');
@@ -95,6 +159,17 @@ test('a pan inside the drawn window renders nothing', async () => {
   expect(getHeaderTicks).not.toHaveBeenCalled();
 });
 
+test('a pan beyond the drawn window renders the header, and still no row', async () => {
+  await renderGantt(buildFiveYearProject(2000));
+  const listRenderedRows = recordRowRenders();
+  const getHeaderTicks = jest.spyOn(headerTicks, 'getHeaderTicks');
+
+  await performGesture('chart-pan', { translationX: -600 });
+
+  expect(getHeaderTicks).toHaveBeenCalled();
+  expect(listRenderedRows()).toEqual([]);
+});
+
 test('dragging a bar renders no row before the finger lifts', async () => {
   await renderGantt(buildFiveYearProject(2000), { taskId: 'Task 2' });
   const listRenderedRows = recordRowRenders();
@@ -104,6 +179,11 @@ test('dragging a bar renders no row before the finger lifts', async () => {
 
   expect(screen.getByText(/tasks? moves?/)).toBeOnTheScreen();
   expect(listRenderedRows()).toEqual([]);
+
+  await drag.release();
+  await advanceTime();
+
+  expect(listRenderedRows()).toContain('Task 2');
 });
 
 test('an edit renders each mounted row once, and no other', async () => {
@@ -116,14 +196,29 @@ test('an edit renders each mounted row once, and no other', async () => {
   expect(listRowNames().length).toBeLessThan(40);
 });
 
-test('an edit that moves the project finish renders the touch targets of only the bar that changed', async () => {
+test('an edit repaints only the bar that changed', async () => {
   await renderGantt(buildProject({ tasks: { Dig: 5, Fence: 2, Paint: 2 } }));
-  // The touch targets of a bar call this once in each render.
-  const cutExtent = jest.spyOn(barPaths, 'cutExtent');
+  // A drawing calls this once for each shape in each render.
+  const getShapePaint = jest.spyOn(shapePaints, 'getShapePaint');
 
   await runAccessibilityAction(getRow('Dig'), 'One day longer');
 
-  expect(cutExtent).toHaveBeenCalledTimes(1);
+  expect(getShapePaint.mock.calls.map(([kind]) => kind)).toEqual(['criticalTask']);
+});
+
+test('an edit renders only the name that changed', async () => {
+  const app = await renderGantt(buildProject({ tasks: { Dig: 5, Fence: 2, Paint: 2 } }));
+  // A name calls this once in each render.
+  const shortenMiddle = jest.spyOn(fitText, 'shortenMiddle');
+
+  await act(async () => {
+    app.stores.openProject.getState().applyEdit('rename Fence', (project) => ({
+      ...project,
+      tasks: project.tasks.map((task) => (task.id === 'Fence' ? { ...task, name: 'Wall' } : task)),
+    }));
+  });
+
+  expect(shortenMiddle.mock.calls.map(([name]) => name)).toEqual(['Wall']);
 });
 
 test('a drag on the rows closes the keyboard', async () => {

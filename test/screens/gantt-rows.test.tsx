@@ -1,5 +1,5 @@
 import { buildProject, type ProjectSpec } from '@test/builders/build-project';
-import { getRow, getShapes, listRowNames, pressRow, renderGantt } from '@test/support/gantt';
+import { getRow, getShapes, HIDDEN, listRowNames, pressMenuAction, pressRow, renderGantt } from '@test/support/gantt';
 import { advanceTime } from '@test/support/render-app';
 import { answerDialog, pressControl, typeText } from '@test/support/user-actions';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
@@ -63,10 +63,10 @@ describe('a row', () => {
     expect(within(getRow('Dig')).getByText(/^1\.1 · 3d · (4–6 Jan|Jan 4–6)$/)).toBeOnTheScreen();
   });
 
-  test('has a float column in landscape', async () => {
-    await renderGantt(buildProject(PARALLEL_PATHS), { window: LANDSCAPE });
+  test('is low enough in landscape for nine to show', async () => {
+    await renderGantt(OUTLINE, { window: LANDSCAPE });
 
-    expect(within(getRow('C')).getByText('3d')).toBeOnTheScreen();
+    expect(getRow('Dig')).toHaveStyle({ height: 32 });
   });
 
   test('reads as one sentence', async () => {
@@ -78,7 +78,7 @@ describe('a row', () => {
   test('grows with 200% text', async () => {
     await renderGantt(OUTLINE, { window: { fontScale: 2 } });
 
-    expect(within(getRow('Dig')).getByTestId('row-drawing', { includeHiddenElements: true })).toHaveProp('height', 76);
+    expect(screen.getByTestId('row-drawing-Dig', HIDDEN)).toHaveProp('height', 82);
   });
 });
 
@@ -134,7 +134,7 @@ describe('selection', () => {
     await renderGantt(OUTLINE, { taskId: 'Pour' });
     await pressControl('Collapse Site');
 
-    await pressControl('Indent');
+    await pressMenuAction('Indent');
 
     expect(getRow('Pour')).toBeSelected();
   });
@@ -151,6 +151,12 @@ describe('selection', () => {
 });
 
 describe('collapsing', () => {
+  async function showToLevel(label: string | RegExp) {
+    await pressControl('View options');
+    await pressControl('Show to level');
+    await pressControl(label);
+  }
+
   test('a summary hides its children', async () => {
     await renderGantt(OUTLINE);
 
@@ -159,16 +165,23 @@ describe('collapsing', () => {
     expect(listRowNames()).toEqual(['Site', 'Pour', 'Paint']);
   });
 
-  test('all is undone by Expand all', async () => {
+  test('to the first level is undone by All levels', async () => {
     await renderGantt(OUTLINE);
-    await pressControl('View options');
-    await pressControl('Collapse all');
+    await showToLevel('Level 1');
     expect(listRowNames()).toHaveLength(3);
 
-    await pressControl('View options');
-    await pressControl('Expand all');
+    await showToLevel('All levels');
 
     expect(listRowNames()).toHaveLength(5);
+  });
+
+  test('to the first level of a plan under one summary leaves its phases', async () => {
+    const phases = { Site: { children: { Dig: 1 } }, Roof: { children: { Tile: 1 } } };
+    await renderGantt(buildProject({ tasks: { House: { children: phases } } }));
+
+    await showToLevel(/^Level/);
+
+    expect(listRowNames()).toEqual(['House', 'Site', 'Roof']);
   });
 
   test('is remembered after a restart', async () => {

@@ -57,14 +57,14 @@ test('a search with no results offers the way back', async () => {
 test('filters combine, and keep ancestors as context', async () => {
   await renderGantt(PROJECT);
 
-  await chooseFilters('Critical', 'Crew');
+  await chooseFilters('Critical', 'Resource, Any', 'Crew', 'Done');
 
   expect(listRowNames()).toEqual(['Site', 'Dig']);
 });
 
 test('a tap on a chip removes only its filter', async () => {
   await renderGantt(PROJECT);
-  await chooseFilters('Critical', 'Crew');
+  await chooseFilters('Critical', 'Resource, Any', 'Crew', 'Done');
 
   await pressControl('Remove Critical');
 
@@ -83,16 +83,14 @@ test('Clear removes every chip', async () => {
 test('sorting by finish orders the tasks within their summary', async () => {
   await renderGantt(PROJECT);
 
-  await pressControl('Sort');
-  await pressControl('Finish');
+  await chooseFilters('Sort by Finish');
 
   expect(listRowNames()).toEqual(['Site', 'Fence', 'Dig', 'Prüfung', 'Keys']);
 });
 
 test('a group has a heading that collapses it', async () => {
   await renderGantt(PROJECT);
-  await pressControl('Group');
-  await pressControl('Resource');
+  await chooseFilters('Group by Resource');
 
   await pressControl('Crew, 2 tasks');
 
@@ -106,13 +104,4 @@ test('the View sheet moves the divider without a drag', async () => {
   await selectSegment('Panes', 'Chart');
 
   expect(screen.getByLabelText(/^Divider/)).toHaveAccessibilityValue({ text: 'Chart only' });
-});
-
-test('a small phone reaches sorting through the View sheet', async () => {
-  await renderGantt(PROJECT, { window: { width: 320, height: 568 } });
-
-  await pressControl('View options');
-  await pressControl('Sort');
-
-  expect(screen.getByText('Sort by')).toBeOnTheScreen();
 });

@@ -2,6 +2,7 @@ import { buildProject } from '@test/builders/build-project';
 import {
   getDateAt,
   getRow,
+  HIDDEN,
   LIST_WIDTH,
   performGesture,
   pressRow,
@@ -17,6 +18,8 @@ import { DAY_WIDTHS } from '@/lib/gantt/time-scale';
 
 // The stock mock runs no animation or reaction, and these tests depend on both.
 jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
+// Jest does not compile the sheet's worklets, which the real Reanimated requires.
+jest.mock('@gorhom/bottom-sheet', () => ({ ...jest.requireActual('@gorhom/bottom-sheet/mock'), __esModule: true }));
 
 const PROJECT = buildProject({
   tasks: { Design: 60, Build: 120, Launch: 2 },
@@ -28,7 +31,6 @@ const PROJECT = buildProject({
 /** The x in the chart of the first day of a bar that was scrolled to, and of the reference date. */
 const START_X = 21;
 const REFERENCE_X = 75;
-const HIDDEN = { includeHiddenElements: true };
 
 describe('the chart opens', () => {
   test('at today', async () => {
@@ -122,11 +124,12 @@ describe('zoom', () => {
   test('fits the whole project', async () => {
     await renderGantt(PROJECT, { window: { width: 500 } });
 
+    await pressControl('View options');
     await pressControl('Fit the project');
 
-    // The plan's 254 days fill the 290-point chart, less 20 points at each side.
-    const dayWidth = 250 / 254;
-    expect([getDateAt(20.1, dayWidth), getDateAt(269.9, dayWidth)]).toEqual(['2027-01-04', '2027-09-14']);
+    // The plan's 254 days fill the 333-point chart, less 20 points at each side.
+    const dayWidth = 293 / 254;
+    expect([getDateAt(20.1, dayWidth), getDateAt(312.9, dayWidth)]).toEqual(['2027-01-04', '2027-09-14']);
   });
 });
 
@@ -139,10 +142,10 @@ test('Go to today returns from anywhere', async () => {
   expect(getDateAt(REFERENCE_X)).toBe('2027-02-10');
 });
 
-test('an edge arrow jumps to its bar without selecting it', async () => {
+test('the date of a bar out of view jumps to its bar without selecting it', async () => {
   await renderGantt(PROJECT);
 
-  fireEvent.press(within(getRow('Build')).getByTestId('edge-arrow', HIDDEN));
+  fireEvent.press(screen.getByText(/^(29 Mar|Mar 29) ›$/, HIDDEN));
   await advanceTime();
 
   expect(getDateAt(START_X)).toBe('2027-03-29');
@@ -163,7 +166,7 @@ describe('the divider', () => {
 
     await performGesture('divider-pan', { translationX: 200 });
 
-    expect(screen.getByText('Float', HIDDEN)).toBeOnTheScreen();
+    expect(screen.getByText('Days', HIDDEN)).toBeOnTheScreen();
   });
 
   test('dragged to the left puts names beside the bars', async () => {

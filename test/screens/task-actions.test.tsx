@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { buildProject } from '@test/builders/build-project';
 import { getDates } from '@test/builders/schedule-queries';
 import { getLinkLines, getOutlineLines } from '@test/builders/task-queries';
+import { pressMenuAction } from '@test/support/gantt';
 import { getTaskRow, pressTaskRow } from '@test/support/plan-actions';
 import { advanceTime, renderProject } from '@test/support/render-app';
 import { answerDialog, pressControl } from '@test/support/user-actions';
@@ -33,9 +34,9 @@ describe('the outline', () => {
   test('outdent reverses indent', async () => {
     const app = await selectTask(PLAN, 'Gate');
 
-    await pressControl('Indent');
+    await pressMenuAction('Indent');
     expect(getOutlineLines(app.getProject())).toEqual(['Dig', 'Pour', 'Fence', '  Gate']);
-    await pressControl('Outdent');
+    await pressMenuAction('Outdent');
 
     expect(app.getProject().tasks).toEqual(PLAN.tasks);
   });
@@ -43,7 +44,7 @@ describe('the outline', () => {
   test('indenting under a predecessor removes their link, and says so', async () => {
     const app = await selectTask(PLAN, 'Pour');
 
-    await pressControl('Indent');
+    await pressMenuAction('Indent');
 
     expect(screen.getByText('Removed the link from Dig to Pour')).toBeOnTheScreen();
     expect(app.getProject().dependencies).toEqual([]);
@@ -58,7 +59,7 @@ describe('the outline', () => {
       'B',
     );
 
-    await pressControl('Indent');
+    await pressMenuAction('Indent');
     expect(screen.getByText(/loses its own resources/)).toBeOnTheScreen();
     await answerDialog(answer);
 

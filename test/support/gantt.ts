@@ -12,6 +12,7 @@ import { DAY_WIDTHS } from '@/lib/gantt/time-scale';
 import type { Project } from '@/lib/model/types';
 
 import { advanceTime, renderProject, type RenderedApp } from './render-app';
+import { pressControl } from './user-actions';
 
 type RenderOptions = Parameters<typeof renderProject>[2];
 type GestureEvent = Record<string, number>;
@@ -23,9 +24,10 @@ interface GanttOptions extends NonNullable<RenderOptions> {
 
 /** On the default 390-point window. */
 export const LIST_WIDTH = 164;
-export const ROW_HEIGHT = 44;
+export const ROW_HEIGHT = 46;
 const LIST_HEIGHT = 600;
 const SETTLE_MS = 600;
+export const HIDDEN = { includeHiddenElements: true };
 
 /** Opens the Gantt tab on a phone in portrait, on Monday 2027-01-04. */
 export async function renderGantt(project: Project, options: GanttOptions = {}): Promise<RenderedApp> {
@@ -56,6 +58,19 @@ export async function pressRow(taskName: string): Promise<void> {
   await advanceTime(SETTLE_MS);
 }
 
+/** Scrolls the list so that `rowIndex` is at the top, as the user does. */
+export async function scrollToRow(rowIndex: number): Promise<void> {
+  const contentOffset = { x: 0, y: rowIndex * ROW_HEIGHT };
+  fireEvent.scroll(screen.getByTestId('gantt-rows'), { nativeEvent: { contentOffset } });
+  await advanceTime(SETTLE_MS);
+}
+
+/** Runs an action of the selected task's More menu. */
+export async function pressMenuAction(label: string | RegExp): Promise<void> {
+  await pressControl('More');
+  await pressControl(label);
+}
+
 export async function runAccessibilityAction(element: ReturnType<typeof getRow>, label: string): Promise<void> {
   const { name } = element.props.accessibilityActions.find((action: { label: string }) => action.label === label);
   fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName: name } });
@@ -63,10 +78,12 @@ export async function runAccessibilityAction(element: ReturnType<typeof getRow>,
 }
 
 /** Returns the props of the paths that a row draws, by shape kind. */
-export function getShapes(taskName: string): Record<string, { d: string; stroke: string; strokeWidth: number }> {
-  const paths = within(getRow(taskName)).UNSAFE_getAllByType(Path);
-  const drawnPaths = paths.filter(({ props }) => props.d !== '');
-  return Object.fromEntries(drawnPaths.map(({ props }) => [props.testID.replace('shape-', ''), props]));
+export function getShapes(
+  taskName: string,
+): Record<string, { d: string; fill: string; stroke: string; strokeWidth: number }> {
+  const drawing = screen.queryByTestId(`row-drawing-${taskName}`, HIDDEN);
+  const paths = drawing === null ? [] : within(drawing).UNSAFE_getAllByType(Path);
+  return Object.fromEntries(paths.map(({ props }) => [props.testID.replace('shape-', ''), props]));
 }
 
 /** Returns the date at `x` points from the chart's left edge. It needs the real Reanimated. */
@@ -99,8 +116,8 @@ export async function startGesture(testId: string, startEvent: GestureEvent = {}
 }
 
 /** Starts a gesture, moves once and releases. */
-export async function performGesture(testId: string, changes: GestureEvent): Promise<void> {
-  const gesture = await startGesture(testId);
+export async function performGesture(testId: string, changes: GestureEvent, startEvent?: GestureEvent): Promise<void> {
+  const gesture = await startGesture(testId, startEvent);
   await gesture.move(changes);
   await gesture.release();
   await advanceTime(SETTLE_MS);

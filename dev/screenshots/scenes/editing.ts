@@ -94,6 +94,7 @@ test('action card', async ({ page }) => {
 
 test('indent confirmation and multi-select', async ({ page }) => {
   await openFitOutProject(page, 'gantt?taskId=Skim and dry');
+  await tapButton(page, 'More');
   await tapButton(page, 'Indent');
   await captureScreen(page, 'card-indent-confirmation');
   await tapButton(page, 'Cancel');

@@ -1,20 +1,22 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { toEpochDay, toIsoDate } from '@/lib/calendar/epoch-day';
+import { selectColumns } from '@/lib/gantt/columns';
+import { getWindowRange } from '@/lib/gantt/date-window';
 import { describeView } from '@/lib/print/describe-view';
 import type { PrintLayout } from '@/lib/print/print-layout';
 import { getSchedule } from '@/lib/schedule/calculate-schedule';
-import { getReferenceDate } from '@/lib/schedule/reference-date';
 import { formatCount } from '@/lib/text/quantities';
 import { useOpenProject } from '@/state/hooks';
 import { spacing } from '@/theme';
 
 import { Chip } from '../common/Chip';
 import { ChoiceRow } from '../common/ChoiceRow';
-import { DateRow } from '../common/DateRow';
 import { ListRow } from '../common/ListRow';
 import { SwitchRow } from '../common/SwitchRow';
+import { ColumnsSheet } from '../gantt/ColumnsSheet';
+import { DayRangeRows } from '../gantt/DayRangeRows';
+import { useGanttView } from '../gantt/use-gantt-view';
 import type { ChartExport } from './use-chart-export';
 
 interface ChartOptionRowsProps extends ChartExport {
@@ -22,18 +24,20 @@ interface ChartOptionRowsProps extends ChartExport {
 }
 
 export function ChartOptionRows({ layout, choices, updateChoices }: ChartOptionRowsProps): ReactNode {
-  const { project, options, geometry } = layout;
+  const { project, options, geometry, referenceDay } = layout;
   const { firstDay, lastDay } = choices.range;
   const zoom = useOpenProject((state) => state.view.zoom);
   const { startDay, finishDay } = getSchedule(project);
-  const referenceDay = toEpochDay(getReferenceDate(project, options.today));
+  const { updateDisplay } = useGanttView();
+  const [isChoosingColumns, setIsChoosingColumns] = useState(false);
+  const columnLabels = selectColumns(options.columnKeys).map(({ label }) => label);
   const presets = [
     { label: 'Whole plan', range: { firstDay: startDay, lastDay: finishDay } },
-    { label: 'Next 3 weeks', range: { firstDay: referenceDay, lastDay: referenceDay + 20 } },
-    { label: 'Next 12 weeks', range: { firstDay: referenceDay, lastDay: referenceDay + 83 } },
+    { label: 'Next 3 weeks', range: getWindowRange({ weekCount: 3 }, referenceDay) },
+    { label: 'Next 12 weeks', range: getWindowRange({ weekCount: 12 }, referenceDay) },
   ];
   const viewPhrases = [
-    ...describeView(project, options.query),
+    ...describeView(project, options.query, options.format),
     ...(options.collapsedTaskIds.length > 0 ? ['Some rows collapsed'] : []),
   ];
 
@@ -49,22 +53,7 @@ export function ChartOptionRows({ layout, choices, updateChoices }: ChartOptionR
           />
         ))}
       </View>
-      <DateRow
-        icon="calendar-outline"
-        title="From"
-        value={toIsoDate(firstDay)}
-        onChange={(date) =>
-          updateChoices({ range: { firstDay: toEpochDay(date), lastDay: Math.max(lastDay, toEpochDay(date)) } })
-        }
-      />
-      <DateRow
-        icon="flag-outline"
-        title="To"
-        value={toIsoDate(lastDay)}
-        onChange={(date) =>
-          updateChoices({ range: { firstDay: Math.min(firstDay, toEpochDay(date)), lastDay: toEpochDay(date) } })
-        }
-      />
+      <DayRangeRows range={choices.range} onChange={(range) => updateChoices({ range })} />
       <SwitchRow
         icon="cut-outline"
         title="Only tasks in these dates"
@@ -72,6 +61,20 @@ export function ChartOptionRows({ layout, choices, updateChoices }: ChartOptionR
         isOn={choices.isLimitedToRange}
         onChange={(isLimitedToRange) => updateChoices({ isLimitedToRange })}
       />
+      <ListRow
+        icon="grid-outline"
+        title="Columns"
+        subtitle={['Task', ...columnLabels].join(', ')}
+        hasChevron
+        onPress={() => setIsChoosingColumns(true)}
+      />
+      {isChoosingColumns && (
+        <ColumnsSheet
+          columnKeys={options.columnKeys}
+          onChange={(printColumnKeys) => updateDisplay({ printColumnKeys })}
+          onClose={() => setIsChoosingColumns(false)}
+        />
+      )}
       <ChoiceRow
         icon="resize-outline"
         title="Scale"

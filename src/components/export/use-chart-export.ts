@@ -1,14 +1,14 @@
 import { useMemo, useState } from 'react';
-import { useStore } from 'zustand';
 
+import type { DayRange } from '@/lib/gantt/date-window';
 import { buildPrintLayout, type PaperName, type PrintLayout } from '@/lib/print/print-layout';
-import type { DayRange } from '@/lib/print/rows-in-range';
 import { getSchedule } from '@/lib/schedule/calculate-schedule';
 import { getDefaultPaper } from '@/lib/settings/default-paper';
 import { useServices } from '@/services/services-context';
 import { useDisplayFormat, useOpenProject, useSettings, useToday } from '@/state/hooks';
 import { useProject } from '@/state/project-context';
-import { useStores } from '@/state/stores-context';
+
+import { useGanttView } from '../gantt/use-gantt-view';
 
 export interface ChartExportChoices {
   paper: PaperName;
@@ -35,13 +35,13 @@ export function useChartExport(): ChartExport {
   return { choices, updateChoices: (changes) => setChoices({ ...choices, ...changes }) };
 }
 
-/** Lays out the current Gantt view, with its filter, grouping, collapsed rows and zoom. */
+/** Lays out the current Gantt view, with its filter, grouping, collapsed rows, colours and zoom. */
 export function usePrintLayout(
   { isFitted, range, isLimitedToRange }: ChartExportChoices,
   paper: PaperName | 'image',
 ): PrintLayout {
   const project = useProject();
-  const query = useStore(useStores().ganttView, (state) => state.query);
+  const { query, display } = useGanttView();
   const { zoom, collapsedTaskIds } = useOpenProject((state) => state.view);
   const { weekStart } = useSettings();
   const today = useToday();
@@ -57,8 +57,23 @@ export function usePrintLayout(
         collapsedTaskIds,
         today,
         weekStart,
+        colorMode: display.colorMode,
+        columnKeys: display.printColumnKeys,
         format,
       }),
-    [project, paper, isFitted, zoom, range, isLimitedToRange, query, collapsedTaskIds, today, weekStart, format],
+    [
+      project,
+      paper,
+      isFitted,
+      zoom,
+      range,
+      isLimitedToRange,
+      query,
+      display,
+      collapsedTaskIds,
+      today,
+      weekStart,
+      format,
+    ],
   );
 }

@@ -3,19 +3,20 @@ import { StyleSheet, View } from 'react-native';
 
 import { buildChartGeometry } from '@/lib/gantt/chart-geometry';
 import { getDragImpact } from '@/lib/gantt/drag-impact';
+import { isNearbyRoute } from '@/lib/gantt/link-routes';
 import { useDisplayFormat } from '@/state/hooks';
 import { sizes } from '@/theme';
 
 import { createThemedStyles } from '../common/theme-context';
 import { ChartProvider } from './chart/chart-context';
-import { ChartBackdrop } from './chart/ChartBackdrop';
-import { ChartLines } from './chart/ChartLines';
 import { ColumnTitles } from './chart/ColumnTitles';
 import { DividerHandle } from './chart/DividerHandle';
 import { DraggedBar } from './chart/DraggedBar';
 import { DraggedLink } from './chart/DraggedLink';
+import { NonWorkingDays } from './chart/NonWorkingDays';
 import { RowListView } from './chart/RowListView';
 import { SplitPanes } from './chart/SplitPanes';
+import { StickyHeader } from './chart/StickyHeader';
 import { TimelineHeader } from './chart/TimelineHeader';
 import { useRowActions } from './chart/use-row-actions';
 import { GanttDock } from './GanttDock';
@@ -24,7 +25,11 @@ import { useChartGestures } from './gestures/use-chart-gestures';
 import { useLinkDrag } from './gestures/use-link-drag';
 import { ImpactNotice } from './ImpactNotice';
 import type { Gantt } from './use-gantt';
+import { useGanttView } from './use-gantt-view';
 import { useStableCallback } from './use-stable-callback';
+
+/** A narrower name column has no room for the sticky header. */
+const MIN_INLINE_PATH_WIDTH = 180;
 
 interface GanttChartProps {
   gantt: Gantt;
@@ -35,60 +40,81 @@ interface GanttChartProps {
 export function GanttChart({ gantt, onDockHeightChange }: GanttChartProps): ReactNode {
   const styles = useStyles();
   const format = useDisplayFormat();
-  const { project, panes, rows, selection, viewport, rowScroll } = gantt;
+  const { project, panes, rows, barColors, selection, viewport, rowScroll } = gantt;
   const { timeWindow, scrollDay, referenceDay } = viewport;
   const { dayWidth } = timeWindow;
-  const { rowHeight } = panes;
+  const { linkMode } = useGanttView().display;
   const geometry = useMemo(
-    () => buildChartGeometry(project, rows.rowList, { dayWidth, rowHeight }),
-    [project, rows.rowList, dayWidth, rowHeight],
+    () =>
+      buildChartGeometry(project, rows.rowList, {
+        dayWidth,
+        rowFrame: panes,
+        barColors,
+        isRouteDrawn: (route) => (linkMode === 'nearby' ? isNearbyRoute(route, panes.chartWidth) : linkMode === 'all'),
+      }),
+    [project, rows.rowList, dayWidth, panes, barColors, linkMode],
   );
 
   const { gesture, pan, isGliding } = useChartGestures(viewport, panes.listWidth);
   const { drag, pointer, createDragGesture } = useBarDrag(gantt, pan);
-  const { createLinkGesture, ...linkDrag } = useLinkDrag(gantt);
+  const { linkGesture, ...linkDrag } = useLinkDrag(gantt);
   const rowActions = useRowActions(gantt, isGliding);
   const scrollByPage = useStableCallback(viewport.scrollByPage);
   const clearSelection = useStableCallback(() => {
     if (selection.mode.kind === 'task' && !isGliding()) selection.leaveMode();
   });
-  const chart = useMemo(
-    () => ({ timeWindow, scrollDay, panes, rowActions, createLinkGesture }),
-    [timeWindow, scrollDay, panes, rowActions, createLinkGesture],
-  );
+  const chart = useMemo(() => ({ timeWindow, scrollDay, panes }), [timeWindow, scrollDay, panes]);
 
   // Each impact is a reschedule, so a fast drag in a large plan skips the days that it passes.
   const deferredDrag = useDeferredValue(drag);
   const impactDrag = drag && (deferredDrag ?? drag);
   const impact = useMemo(() => impactDrag && getDragImpact(project, impactDrag, format), [project, impactDrag, format]);
-  // The status line runs over the bars, except where it would strike through their names.
-  const hasBarNames = panes.listWidth === 0;
+
+  const hasHeadings = rows.rowList.rows.some((row) => row.kind === 'group' || row.depth > 0);
+  // Where height is scarce, the sticky header shares the row of the dates.
+  const isPathInline = panes.isShort && !panes.hasNameTier && panes.nameWidth >= MIN_INLINE_PATH_WIDTH;
 
   return (
     <ChartProvider chart={chart} geometry={geometry} createDragGesture={createDragGesture}>
       <View style={styles.header}>
         <SplitPanes
-          list={<ColumnTitles columns={panes.columns} />}
-          chart={<TimelineHeader referenceDay={referenceDay} onScrollByPage={scrollByPage} />}
+          list={
+            <ColumnTitles columns={panes.columns}>
+              {hasHeadings && isPathInline && (
+                <StickyHeader gantt={gantt} width={panes.nameWidth} style={styles.inlinePath} />
+              )}
+            </ColumnTitles>
+          }
+          chart={
+            <TimelineHeader
+              referenceDay={referenceDay}
+              hasStatusDate={project.statusDate !== null}
+              onScrollByPage={scrollByPage}
+            />
+          }
         />
         <DividerHandle panes={panes} />
       </View>
+      {hasHeadings && !isPathInline && <StickyHeader gantt={gantt} width={panes.width} style={styles.path} />}
       <View
         testID="gantt-body"
         onLayout={({ nativeEvent }) => rowScroll.setListHeight(nativeEvent.layout.height)}
         style={styles.body}
       >
-        <ChartBackdrop />
-        {hasBarNames && <ChartLines referenceDay={referenceDay} />}
         <RowListView
           mode={selection.mode}
           rowIndex={selection.rowIndex}
-          listRef={rowScroll.listRef}
-          gesture={gesture}
-          onLoadedChange={rowScroll.setIsListLoaded}
+          scrollViewRef={rowScroll.scrollViewRef}
+          position={rowScroll.position}
+          visibleRowCount={rowScroll.visibleRowCount}
+          contentHeight={rowScroll.contentHeight}
+          referenceDay={referenceDay}
+          rowActions={rowActions}
+          scrollGesture={gesture}
+          linkGesture={linkGesture}
           onPressOutside={clearSelection}
         />
-        {!hasBarNames && <ChartLines referenceDay={referenceDay} />}
+        <NonWorkingDays />
         {drag && impact && <DraggedBar drag={drag} pointer={pointer} impact={impact} />}
         {linkDrag.rowTop !== null && (
           <DraggedLink pointer={linkDrag.pointer} rowTop={linkDrag.rowTop} rowIndex={selection.rowIndex} />
@@ -106,10 +132,16 @@ const useStyles = createThemedStyles((colors) =>
     header: {
       height: sizes.touchTarget,
       overflow: 'hidden',
-      borderTopWidth: StyleSheet.hairlineWidth,
       borderBottomWidth: StyleSheet.hairlineWidth,
       borderColor: colors.separator,
     },
+    path: {
+      height: 28,
+      borderBottomWidth: StyleSheet.hairlineWidth,
+      borderColor: colors.separator,
+      backgroundColor: colors.canvas,
+    },
+    inlinePath: { flex: 1, alignSelf: 'stretch' },
     body: { flex: 1, overflow: 'hidden', backgroundColor: colors.surface },
     dock: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'box-none' },
   }),

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 
+import { DEFAULT_ROW_QUERY, isOutlineOrder, NO_CONDITIONS } from '@/lib/gantt/row-query';
 import { getTask } from '@/lib/model/outline';
 import { radii, spacing } from '@/theme';
 
@@ -11,12 +12,12 @@ import { MultiSelectBar } from '../task-actions/MultiSelectBar';
 import { TaskActionCard } from '../task-actions/TaskActionCard';
 import { DockNotice } from './DockNotice';
 import type { Gantt } from './use-gantt';
-import { useRowQuery } from './use-row-query';
+import { useGanttView } from './use-gantt-view';
 
 /** The controls of the current mode, which float over the bottom of the chart. */
 export function GanttDock({ gantt: { project, selection } }: { gantt: Gantt }): ReactNode {
   const styles = useStyles();
-  const { query, updateQuery } = useRowQuery();
+  const { query, updateQuery } = useGanttView();
   const { mode, setMode, showTask, leaveMode } = selection;
 
   switch (mode.kind) {
@@ -54,8 +55,18 @@ export function GanttDock({ gantt: { project, selection } }: { gantt: Gantt }): 
           onAddBelow={() => setMode({ ...mode, kind: 'compose' })}
           onStartLink={() => setMode({ ...mode, kind: 'link' })}
           onStartMultiSelect={() => setMode({ kind: 'multiple', taskIds: [mode.taskId] })}
-          isChainShown={query.chainTaskId !== null}
-          onShowChainChange={(isShown) => updateQuery({ chainTaskId: isShown ? mode.taskId : null })}
+          isJustAdded={selection.addedTaskIds.includes(mode.taskId)}
+          isChainShown={query.chainTaskId === mode.taskId}
+          onShowChainChange={(isShown) =>
+            updateQuery(isShown ? { ...NO_CONDITIONS, chainTaskId: mode.taskId } : { chainTaskId: null })
+          }
+          isFocused={query.focusTaskId === mode.taskId}
+          onFocusChange={(isFocused) => updateQuery({ focusTaskId: isFocused ? mode.taskId : null })}
+          onShowOutline={
+            isOutlineOrder(query)
+              ? undefined
+              : () => updateQuery({ ...DEFAULT_ROW_QUERY, focusTaskId: query.focusTaskId })
+          }
         />
       );
   }

@@ -4,7 +4,7 @@ import { NO_CONDITIONS } from '@/lib/gantt/row-query';
 
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
-import { useRowQuery } from './use-row-query';
+import { useGanttView } from './use-gantt-view';
 
 /** `onAddTask` is left out while the composer is already open. */
 export function NoTasksState({ onAddTask }: { onAddTask?(): void }): ReactNode {
@@ -20,7 +20,7 @@ export function NoTasksState({ onAddTask }: { onAddTask?(): void }): ReactNode {
 }
 
 export function NoResultsState(): ReactNode {
-  const { updateQuery } = useRowQuery();
+  const { updateQuery } = useGanttView();
   return (
     <EmptyState icon="search-outline" title="No tasks match" message="Try other words, or fewer filters.">
       <Button label="Show all tasks" variant="secondary" onPress={() => updateQuery(NO_CONDITIONS)} />

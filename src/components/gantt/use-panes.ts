@@ -1,17 +1,27 @@
-import { useLayoutEffect, useMemo, useState } from 'react';
+import { useLayoutEffect, useMemo } from 'react';
 import { PixelRatio, useWindowDimensions } from 'react-native';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { toIsoDate } from '@/lib/calendar/epoch-day';
+import { selectColumns } from '@/lib/gantt/columns';
 import { getPaneLayout, type PaneLayout } from '@/lib/gantt/pane-layout';
 import type { Project } from '@/lib/model/types';
 import { getSchedule } from '@/lib/schedule/calculate-schedule';
 import { useToday } from '@/state/hooks';
 
+import { useGanttView } from './use-gantt-view';
+
+/** The height of the bars above and below the rows. */
+const CHROME_HEIGHTS = { regular: 280, short: 96 };
+
 export interface Panes extends PaneLayout {
   /** Of both panes together. */
   width: number;
+  /** `chartWidth`, except that a hidden chart keeps a usable position for when it returns. */
+  viewportWidth: number;
+  /** Stands for the height of the rows until it is measured. */
+  estimatedListHeight: number;
   /** The x of the list's left edge in the window. */
   windowX: number;
   /** Follows the finger while the divider is dragged; otherwise equals `listWidth`. */
@@ -24,18 +34,20 @@ export function usePanes(project: Project): Panes {
   const { width: windowWidth, height: windowHeight, fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const width = windowWidth - insets.left - insets.right;
+  const height = windowHeight - insets.top - insets.bottom;
+  const { display, updateDisplay } = useGanttView();
 
   // A split that suits portrait rarely suits landscape.
-  const orientation = windowWidth > windowHeight ? 'landscape' : 'portrait';
-  const [listFractions, setListFractions] = useState<{ portrait?: number | null; landscape?: number | null }>({});
-  const listFraction = listFractions[orientation] ?? null;
+  const fractionKey = windowWidth > windowHeight ? 'landscapeListFraction' : 'portraitListFraction';
+  const listFraction = display[fractionKey];
+  const columns = useMemo(() => selectColumns(display.columnKeys), [display.columnKeys]);
 
   const { startDay, finishDay } = getSchedule(project);
   const currentYear = useToday().slice(0, 4);
   const hasLongDates = [startDay, finishDay].some((day) => !toIsoDate(day).startsWith(currentYear));
   const layout = useMemo(
-    () => getPaneLayout({ width, listFraction, fontScale, hasLongDates }),
-    [width, listFraction, fontScale, hasLongDates],
+    () => getPaneLayout({ width, height, listFraction, fontScale, columns, hasLongDates }),
+    [width, height, listFraction, fontScale, columns, hasLongDates],
   );
 
   const dividerX = useSharedValue(layout.listWidth);
@@ -47,10 +59,12 @@ export function usePanes(project: Project): Panes {
       // Rows of a fractional pixel height would differ in size, and show seams in the links that cross them.
       rowHeight: PixelRatio.roundToNearestPixel(layout.rowHeight),
       width,
+      viewportWidth: layout.chartWidth === 0 ? width / 2 : layout.chartWidth,
+      estimatedListHeight: height - CHROME_HEIGHTS[layout.isShort ? 'short' : 'regular'],
       windowX: insets.left,
       dividerX,
-      setListFraction: (fraction) => setListFractions((fractions) => ({ ...fractions, [orientation]: fraction })),
+      setListFraction: (fraction) => updateDisplay({ [fractionKey]: fraction }),
     }),
-    [layout, width, insets.left, dividerX, orientation],
+    [layout, width, height, insets.left, dividerX, fractionKey, updateDisplay],
   );
 }

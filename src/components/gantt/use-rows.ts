@@ -1,5 +1,6 @@
 import { useDeferredValue, useMemo } from 'react';
 
+import { listSummaryIdsFromLevel } from '@/lib/gantt/outline-levels';
 import { NO_CONDITIONS, removeStaleConditions, type RowQuery } from '@/lib/gantt/row-query';
 import { buildRows, findRowIndex, NO_ROW, type GanttRow, type RowList } from '@/lib/gantt/rows';
 import { findTaskIndex, getAncestorIndexes, getOutline } from '@/lib/model/outline';
@@ -8,14 +9,16 @@ import { toggleItem } from '@/lib/toggle-item';
 import { useOpenProject, useToday } from '@/state/hooks';
 import { useStores } from '@/state/stores-context';
 
-import { useRowQuery } from './use-row-query';
+import { useGanttView } from './use-gantt-view';
 
 export interface Rows {
   rowList: RowList;
   /** The query that `rowList` was built from. It trails the stored one while the user types. */
   query: RowQuery;
   toggleRow(row: GanttRow): void;
-  setAllExpanded(isExpanded: boolean): void;
+  /** Collapses the summaries at `level` and deeper, and expands the others. */
+  showToLevel(level: number): void;
+  setGroupsExpanded(isExpanded: boolean): void;
   expandAncestors(taskId: string): void;
   /** Gives the task a row, by expanding its ancestors and dropping whatever in the query hides it. */
   unhideTask(taskId: string): void;
@@ -24,7 +27,7 @@ export interface Rows {
 export function useRows(project: Project): Rows {
   const { openProject } = useStores();
   const today = useToday();
-  const { query: storedQuery, updateQuery } = useRowQuery();
+  const { query: storedQuery, updateQuery } = useGanttView();
   const query = useDeferredValue(storedQuery);
   const collapsedTaskIds = useOpenProject((state) => state.view.collapsedTaskIds);
   const updateView = useOpenProject((state) => state.updateView);
@@ -61,15 +64,14 @@ export function useRows(project: Project): Rows {
     else updateView({ collapsedTaskIds: toggleItem(collapsedTaskIds, row.node.task.id) });
   }
 
-  function setAllExpanded(isExpanded: boolean): void {
-    if (query.grouping === 'none') {
-      const summaryIds = project.tasks.filter(({ type }) => type === 'summary').map(({ id }) => id);
-      updateView({ collapsedTaskIds: isExpanded ? [] : summaryIds });
-    } else {
-      const groupKeys = rowList.rows.filter(({ kind }) => kind === 'group').map(({ key }) => key);
-      updateQuery({ collapsedGroupKeys: isExpanded ? [] : groupKeys });
-    }
+  function showToLevel(level: number): void {
+    updateView({ collapsedTaskIds: listSummaryIdsFromLevel(project.tasks, level) });
   }
 
-  return { rowList, query, toggleRow, setAllExpanded, expandAncestors, unhideTask };
+  function setGroupsExpanded(isExpanded: boolean): void {
+    const groupKeys = rowList.rows.filter(({ kind }) => kind === 'group').map(({ key }) => key);
+    updateQuery({ collapsedGroupKeys: isExpanded ? [] : groupKeys });
+  }
+
+  return { rowList, query, toggleRow, showToLevel, setGroupsExpanded, expandAncestors, unhideTask };
 }

@@ -27,8 +27,10 @@ export interface Selection {
   rowIndex: number;
   /** The bar of that row; null when there is none. */
   span: DaySpan | null;
+  /** The tasks that the composer has added since another task was last tapped. */
+  addedTaskIds: readonly string[];
   setMode(mode: Mode): void;
-  /** Selects the task even when it is collapsed away or filtered out. */
+  /** Selects the task even when it is collapsed away or filtered out. `compose` is for a task that was just added. */
   showTask(taskId: string, kind?: 'task' | 'compose'): void;
   pressRow(row: TaskRow): void;
   /** Steps back: from linking to the task’s card, and from any other mode to no selection. */
@@ -43,18 +45,30 @@ function findModeRowIndex(mode: Mode, project: Project, rowList: RowList): numbe
   return taskIndex === undefined ? NO_ROW : findRowIndex(rowList, taskIndex);
 }
 
-function resolveMode(mode: Mode, project: Project, rowIndex: number): Mode {
+function isTaskListed(project: Project, rowList: RowList, taskId: string): boolean {
+  const taskIndex = findTaskIndex(project, taskId);
+  return taskIndex !== undefined && rowList.rowIndexes[taskIndex] !== NO_ROW;
+}
+
+function resolveMode(mode: Mode, project: Project, rowList: RowList, rowIndex: number): Mode {
   // A card must describe a row on screen. A link may start from one that a search for its successor has hidden.
   if (mode.kind === 'task' && rowIndex === NO_ROW) return IDLE_MODE;
   if (mode.kind === 'link' && findTaskIndex(project, mode.taskId) === undefined) return IDLE_MODE;
-  return mode.kind === 'multiple' && project.tasks.length === 0 ? IDLE_MODE : mode;
+  if (mode.kind !== 'multiple') return mode;
+  if (project.tasks.length === 0) return IDLE_MODE;
+  // No action reaches a task that the query hides. It is selected again when the query shows it.
+  return { ...mode, taskIds: mode.taskIds.filter((taskId) => isTaskListed(project, rowList, taskId)) };
 }
 
 export function useSelection(project: Project, { rowList, unhideTask, expandAncestors }: Rows): Selection {
   const actions = useTaskActions();
   const [chosenMode, setMode] = useState(IDLE_MODE);
+  const [addedTaskIds, setAddedTaskIds] = useState<readonly string[]>([]);
   const rowIndex = useMemo(() => findModeRowIndex(chosenMode, project, rowList), [chosenMode, project, rowList]);
-  const mode = resolveMode(chosenMode, project, rowIndex);
+  const mode = useMemo(
+    () => resolveMode(chosenMode, project, rowList, rowIndex),
+    [chosenMode, project, rowList, rowIndex],
+  );
   const row: GanttRow | undefined = rowList.rows[rowIndex];
 
   // An indent can move the selected task into a collapsed summary.
@@ -65,8 +79,9 @@ export function useSelection(project: Project, { rowList, unhideTask, expandAnce
 
   function pressRow({ key: rowKey, node }: TaskRow): void {
     const taskId = node.task.id;
-    if (mode.kind === 'multiple') {
-      setMode({ ...mode, taskIds: toggleItem(mode.taskIds, taskId) });
+    if (!addedTaskIds.includes(taskId) && addedTaskIds.length > 0) setAddedTaskIds([]);
+    if (chosenMode.kind === 'multiple') {
+      setMode({ ...chosenMode, taskIds: toggleItem(chosenMode.taskIds, taskId) });
     } else if (mode.kind === 'link') {
       // A refused link keeps the mode, so that another successor can be chosen.
       if (taskId !== mode.taskId && actions.link(mode.taskId, taskId)) setMode({ kind: 'task', taskId, rowKey });
@@ -81,10 +96,12 @@ export function useSelection(project: Project, { rowList, unhideTask, expandAnce
     mode,
     rowIndex,
     span: row?.kind === 'task' ? getBarSpans(getSchedule(project))[row.node.index] : null,
+    addedTaskIds,
     setMode,
     pressRow,
     showTask(taskId, kind = 'task') {
       unhideTask(taskId);
+      if (kind === 'compose') setAddedTaskIds((taskIds) => [...taskIds, taskId]);
       setMode({ kind, taskId });
     },
     leaveMode: () => setMode(mode.kind === 'link' ? { ...mode, kind: 'task' } : IDLE_MODE),

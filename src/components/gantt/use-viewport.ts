@@ -9,13 +9,13 @@ import {
   findNextZoom,
   getDefaultFocalX,
   getFitDayWidth,
-  getInitialScrollDay,
   getScheduleSpan,
   getScrollBounds,
   getScrollDayForDate,
   getScrollDayForStart,
   getScrollDayToReveal,
   getTimeWindow,
+  getVisibleSpan,
   getWindowMargin,
 } from '@/lib/gantt/viewport';
 import type { ZoomLevel } from '@/lib/model/settings';
@@ -43,12 +43,16 @@ export interface ChartViewport {
   /** Keeps the date at `focalX` in the chart where it is. */
   stepZoom(direction: 'in' | 'out', focalX: number): void;
   fitProject(): void;
-  scrollToReferenceDay(): void;
+  getVisibleSpan(): DaySpan;
+  /** Puts `day` a third of the way across, and returns the span that is then visible. */
+  scrollToDate(day: number, isAnimated: boolean): DaySpan;
+  /** Puts `day` near the left edge. */
+  scrollToStartDay(day: number): void;
   scrollByPage(direction: 1 | -1): void;
   revealSpan(span: DaySpan): void;
 }
 
-export function useViewport(project: Project, panes: Panes): ChartViewport {
+export function useViewport(project: Project, panes: Panes, initialScrollDay: number): ChartViewport {
   const { haptics } = useServices();
   const storedZoom = useOpenProject((state) => state.view.zoom);
   const updateView = useOpenProject((state) => state.updateView);
@@ -57,14 +61,13 @@ export function useViewport(project: Project, panes: Panes): ChartViewport {
 
   const [fitDayWidth, setFitDayWidth] = useState<number | null>(null);
   const dayWidth = fitDayWidth ?? DAY_WIDTHS[storedZoom];
-  // A hidden chart keeps a usable position for when it returns.
-  const width = panes.chartWidth === 0 ? panes.width / 2 : panes.chartWidth;
+  const width = panes.viewportWidth;
   const viewport = useMemo(() => ({ width, dayWidth }), [width, dayWidth]);
   const margin = getWindowMargin(panes.width);
   const [minScrollDay, maxScrollDay] = getScrollBounds(span, referenceDay, viewport);
 
   // The window is drawn around the anchor. After a jump, the scroll position follows once that window is drawn.
-  const [anchor, setAnchor] = useState({ day: getInitialScrollDay(span, referenceDay, viewport), isJump: false });
+  const [anchor, setAnchor] = useState({ day: initialScrollDay, isJump: false });
   const timeWindow = useMemo(() => getTimeWindow(anchor.day, viewport, margin), [anchor.day, viewport, margin]);
   const scrollDay = useSharedValue(anchor.day);
   const anchorDay = useSharedValue(anchor.day);
@@ -85,9 +88,10 @@ export function useViewport(project: Project, panes: Panes): ChartViewport {
     [dayWidth, margin],
   );
 
-  function scrollToDay(day: number): void {
+  function scrollToDay(day: number, isAnimated = true): void {
     const distance = Math.abs(day - scrollDay.get()) * dayWidth;
-    if (distance > margin) setAnchor({ day, isJump: true });
+    if (distance > (isAnimated ? margin : margin / 2)) setAnchor({ day, isJump: true });
+    else if (!isAnimated) scrollDay.set(day);
     else if (distance > 0) scrollDay.set(withTiming(day, { duration: motion.enter, easing: Easing.out(Easing.cubic) }));
   }
 
@@ -122,7 +126,13 @@ export function useViewport(project: Project, panes: Panes): ChartViewport {
       setFitDayWidth(nextDayWidth);
       setAnchor({ day: getScrollDayForStart(span, nextDayWidth), isJump: true });
     },
-    scrollToReferenceDay: () => scrollToDay(getScrollDayForDate(referenceDay, viewport)),
+    getVisibleSpan: () => getVisibleSpan(scrollDay.get(), viewport),
+    scrollToDate(day, isAnimated) {
+      const targetDay = getScrollDayForDate(day, viewport);
+      scrollToDay(targetDay, isAnimated);
+      return getVisibleSpan(targetDay, viewport);
+    },
+    scrollToStartDay: (startDay) => scrollToDay(getScrollDayForStart({ startDay }, dayWidth)),
     scrollByPage: (direction) =>
       scrollToDay(clamp(scrollDay.get() + (direction * width) / dayWidth, minScrollDay, maxScrollDay)),
     revealSpan: (barSpan) => scrollToDay(getScrollDayToReveal(barSpan, scrollDay.get(), viewport)),

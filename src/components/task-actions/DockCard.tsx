@@ -11,17 +11,18 @@ import { createThemedStyles } from '../common/theme-context';
 export interface DockCardProps {
   /** Adds a close button on the card's corner. */
   onDeselect?(): void;
+  isWide?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** A card that floats over the bottom of the chart. */
-export function DockCard({ onDeselect, style, children }: DockCardProps): ReactNode {
+export function DockCard({ onDeselect, isWide, style, children }: DockCardProps): ReactNode {
   const styles = useStyles();
   return (
     <Animated.View
       entering={FadeIn.duration(motion.enter)}
-      style={[styles.frame, onDeselect && styles.frameWithButton]}
+      style={[styles.frame, isWide && styles.wideFrame, onDeselect && styles.frameWithButton]}
     >
       <Card variant="floating" style={style}>
         {children}
@@ -45,6 +46,7 @@ export function DockCard({ onDeselect, style, children }: DockCardProps): ReactN
 const useStyles = createThemedStyles((colors) =>
   StyleSheet.create({
     frame: { width: '100%', maxWidth: 480, alignSelf: 'center', padding: 10, pointerEvents: 'box-none' },
+    wideFrame: { maxWidth: 820 },
     // The button's whole target stays inside the frame.
     frameWithButton: { paddingTop: spacing.xl },
     deselectButton: {

@@ -7,14 +7,18 @@ import { sizes } from '@/theme';
 
 import { ListRow } from '../common/ListRow';
 import { Sheet } from '../common/Sheet';
+import type { ActionButtonProps } from './ActionButton';
 import { countStepRows, TaskStepRows } from './TaskStepRows';
 import { useTaskActions } from './use-task-actions';
 
-/** Why, Duplicate, Select several and Delete. */
-const FIXED_ROW_COUNT = 4;
+/** Why, Outdent, Indent, Duplicate, Select several and Delete. */
+const FIXED_ROW_COUNT = 6;
 
 interface TaskMenuProps {
   node: ScheduledTask;
+  /** Outdent and Indent. */
+  outlineActions: ActionButtonProps[];
+  onShowOutline?(): void;
   onShowWhy(): void;
   onSelectTask(taskId: string | null): void;
   onStartMultiSelect(): void;
@@ -22,7 +26,8 @@ interface TaskMenuProps {
 }
 
 /** The rest of a task's actions. The paired buttons keep the sheet open, so that they can be tapped repeatedly. */
-export function TaskMenu({ node, onShowWhy, onSelectTask, onStartMultiSelect, onClose }: TaskMenuProps): ReactNode {
+export function TaskMenu(props: TaskMenuProps): ReactNode {
+  const { node, outlineActions, onShowOutline, onShowWhy, onSelectTask, onStartMultiSelect, onClose } = props;
   const project = useProject();
   const format = useDisplayFormat();
   const actions = useTaskActions();
@@ -51,7 +56,10 @@ export function TaskMenu({ node, onShowWhy, onSelectTask, onStartMultiSelect, on
           onPress={closeAndRun(() => actions.openProgress(id))}
         />
       )}
-      <TaskStepRows project={project} node={node} />
+      <TaskStepRows project={project} node={node} onShowOutline={onShowOutline} />
+      {outlineActions.map(({ label, icon, isDisabled, onPress }) => (
+        <ListRow key={label} title={label} icon={icon} isDisabled={isDisabled} onPress={closeAndRun(onPress)} />
+      ))}
       <ListRow
         title="Duplicate"
         icon="copy-outline"

@@ -34,8 +34,15 @@ export function countStepRows(task: Task): number {
   return 1 + Number(canMove(task)) + Number(canResize(task));
 }
 
+interface TaskStepRowsProps {
+  project: Project;
+  node: ScheduledTask;
+  /** Given while a sort, grouping or filter would hide a change of order. It replaces the Order buttons. */
+  onShowOutline?(): void;
+}
+
 /** Buttons that move, resize and reorder a task one step at a time. */
-export function TaskStepRows({ project, node }: { project: Project; node: ScheduledTask }): ReactNode {
+export function TaskStepRows({ project, node, onShowOutline }: TaskStepRowsProps): ReactNode {
   const { task } = node;
   const format = useDisplayFormat();
   const actions = useTaskActions();
@@ -69,17 +76,27 @@ export function TaskStepRows({ project, node }: { project: Project; node: Schedu
           ]}
         />
       )}
-      <StepRow
-        title="Order"
-        icon="list-outline"
-        value={getWbsCodes(project.tasks)[node.index]}
-        buttons={(['up', 'down'] as const).map((direction) => ({
-          icon: `arrow-${direction}`,
-          label: `Move ${direction}`,
-          isDisabled: !canReorderTask(project, task.id, direction),
-          onPress: () => actions.reorder(task.id, direction),
-        }))}
-      />
+      {onShowOutline ? (
+        <ListRow
+          title="Order"
+          subtitle="Show the whole outline to reorder"
+          icon="list-outline"
+          hasChevron
+          onPress={onShowOutline}
+        />
+      ) : (
+        <StepRow
+          title="Order"
+          icon="list-outline"
+          value={getWbsCodes(project.tasks)[node.index]}
+          buttons={(['up', 'down'] as const).map((direction) => ({
+            icon: `arrow-${direction}`,
+            label: `Move ${direction}`,
+            isDisabled: !canReorderTask(project, task.id, direction),
+            onPress: () => actions.reorder(task.id, direction),
+          }))}
+        />
+      )}
     </>
   );
 }

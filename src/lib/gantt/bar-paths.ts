@@ -39,7 +39,7 @@ function buildDiamondPath(centerX: number, centerY: number, radius: number): str
 function buildBracketPath({ left, right }: Extent, { centerY, halfHeights }: RowMetrics): string {
   const top = centerY - halfHeights.summary;
   const bottom = centerY + halfHeights.summary * 0.7;
-  const tipSize = halfHeights.summary * 1.7;
+  const tipSize = halfHeights.summary * 2.6;
   const tipWidth = Math.min(tipSize, (right - left) / 2);
   return buildPolygonPath([
     [left, top],
@@ -84,16 +84,16 @@ export function buildBaselinePath(baseline: BaselineSpan, timeWindow: TimeWindow
   const cut = cutExtent(getBarExtent('task', span, timeWindow, metrics), timeWindow);
   if (cut.left === cut.right) return '';
   const thickness = metrics.halfHeights.task / 3;
-  const top = metrics.centerY + metrics.halfHeights.task + thickness;
+  const top = metrics.centerY + metrics.halfHeights.task + thickness / 2;
   return buildRoundedRectPath({ ...cut, top, bottom: top + thickness }, thickness / 2);
 }
 
-/** Returns a marker that points down at the end of `deadlineDay`, above the bar. */
+/** Returns a marker that points down at the end of `deadlineDay`, from the top edge of the bar. */
 export function buildDeadlinePath(deadlineDay: EpochDay, timeWindow: TimeWindow, metrics: RowMetrics): string {
   if (deadlineDay < timeWindow.startDay || deadlineDay >= timeWindow.endDay) return '';
   const x = getX(timeWindow, deadlineDay + 1);
-  const size = metrics.halfHeights.task / 2;
-  const tipY = metrics.centerY - metrics.halfHeights.task - size / 3;
+  const size = metrics.halfHeights.task * 0.6;
+  const tipY = metrics.centerY - metrics.halfHeights.task + size;
   return buildPolygonPath([
     [x - size, tipY - size * 1.5],
     [x + size, tipY - size * 1.5],

@@ -2,6 +2,7 @@ import { getTaskStatuses, TASK_STATUS_LABELS, TASK_STATUSES } from '../analysis/
 import { getTaskAssignments } from '../model/assignment-index';
 import type { IsoDate, Project } from '../model/types';
 import type { ScheduledTask } from '../schedule/types';
+import { getPhaseIds } from './outline-levels';
 import type { Grouping } from './row-query';
 
 interface TaskGroup {
@@ -16,9 +17,13 @@ interface GroupingRule {
   getGroupIds(node: ScheduledTask): string[];
 }
 
-const REMAINDER_ID = '';
+/** The group of the tasks that have no value. */
+export const REMAINDER_ID = '';
 
-function getGroupingRule(project: Project, grouping: Exclude<Grouping, 'none'>, today: IsoDate): GroupingRule {
+/** What tasks can be grouped or coloured by. */
+type GroupKey = Exclude<Grouping, 'none'> | 'phase';
+
+function getGroupingRule(project: Project, grouping: GroupKey, today: IsoDate): GroupingRule {
   switch (grouping) {
     case 'resource':
       return {
@@ -33,6 +38,16 @@ function getGroupingRule(project: Project, grouping: Exclude<Grouping, 'none'>, 
         headings: [...project.tasks.filter(({ type }) => type === 'summary'), { id: REMAINDER_ID, name: 'No summary' }],
         getGroupIds: (node) => [node.task.parentId ?? REMAINDER_ID],
       };
+    case 'phase': {
+      const phaseIds = getPhaseIds(project.tasks);
+      return {
+        headings: [
+          ...project.tasks.filter(({ id }, index) => phaseIds[index] === id),
+          { id: REMAINDER_ID, name: 'No phase' },
+        ],
+        getGroupIds: (node) => [phaseIds[node.index] ?? REMAINDER_ID],
+      };
+    }
     case 'status': {
       const statuses = getTaskStatuses(project, today);
       return {
@@ -47,7 +62,7 @@ function getGroupingRule(project: Project, grouping: Exclude<Grouping, 'none'>, 
 export function groupTasks(
   project: Project,
   nodes: readonly ScheduledTask[],
-  grouping: Exclude<Grouping, 'none'>,
+  grouping: GroupKey,
   today: IsoDate,
 ): TaskGroup[] {
   const { headings, getGroupIds } = getGroupingRule(project, grouping, today);

@@ -53,14 +53,14 @@ export function buildLinkPath(
 
   function addArrival({ fromRow, toRow, trunkX, approachX, toX }: LinkRoute): void {
     const directionY = toRow > fromRow ? 1 : -1;
-    const edgeY = centerY - directionY * centerY;
+    const edgeY = directionY === 1 ? 0 : rowHeight;
     if (toX === approachX) {
       const tipY = centerY - directionY * (halfHeights[row.type] + ARROW_GAP);
       addVertical(toX, edgeY, tipY - directionY * arrowLength);
       addArrowhead(toX, tipY, 0, directionY);
       return;
     }
-    const laneY = edgeY + (directionY * rowHeight) / 12;
+    const laneY = edgeY + (directionY * arrowLength) / 2;
     const directionX = toX > approachX ? 1 : -1;
     const tipX = toX - directionX * ARROW_GAP;
     addVertical(trunkX, edgeY, laneY);

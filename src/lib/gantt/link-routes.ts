@@ -36,17 +36,23 @@ function routeLink(link: Link, fromRow: number, toRow: number, { spans, dayWidth
   const isDriver = successor.driver === link || successor.finishDriver === link || successor.boundDriver === link;
   const isCritical = isDriver && predecessor.isCritical && successor.isCritical;
 
-  if (isFromFinish && !isToFinish) {
-    const dropX = toEndX + Math.min(linkStubLength, ((toSpan.endDay - toSpan.startDay) * dayWidth) / 2);
-    if (dropX >= fromX) return { link, fromRow, toRow, fromX, trunkX: dropX, approachX: dropX, toX: dropX, isCritical };
-  }
-
   const fromSide = isFromFinish ? 1 : -1;
   const toSide = isToFinish ? 1 : -1;
   const exitX =
     fromX + fromSide * (linkStubLength + (predecessor.task.type === 'milestone' ? halfHeights.milestone : 0));
   const toX = toEndX + toSide * (successor.task.type === 'milestone' ? halfHeights.milestone : 0);
   const entryX = toX + toSide * (linkStubLength + arrowLength);
+
+  if (isFromFinish && !isToFinish) {
+    // The link turns down just after its predecessor, or from under it, which leaves that row free for its label.
+    const turnX = Math.min(exitX, entryX);
+    if (toEndX >= fromX && turnX >= fromSpan.startDay * dayWidth) {
+      return { link, fromRow, toRow, fromX, trunkX: turnX, approachX: turnX, toX, isCritical };
+    }
+    const dropX = toEndX + Math.min(linkStubLength, ((toSpan.endDay - toSpan.startDay) * dayWidth) / 2);
+    if (dropX >= fromX) return { link, fromRow, toRow, fromX, trunkX: dropX, approachX: dropX, toX: dropX, isCritical };
+  }
+
   // One vertical line serves when it can be clear of both ends. Otherwise the link doubles back.
   const canUseEntry = (entryX - exitX) * fromSide >= 0;
   const trunkX = canUseEntry ? entryX : exitX;
@@ -72,4 +78,12 @@ export function routeLinks(
   for (const node of schedule.tasks) node.outgoingLinks.forEach(addRoute);
   for (const { ignoredLink } of schedule.cycles) addRoute(ignoredLink);
   return routes;
+}
+
+/** Fewer than the rows of any screen, so that a nearby link has an end in view wherever it is drawn. */
+const MAX_NEARBY_ROW_DISTANCE = 5;
+
+/** Returns whether `route` is too short, on both axes, to cross a chart `chartWidth` wide without an end in it. */
+export function isNearbyRoute({ fromRow, toRow, fromX, toX }: LinkRoute, chartWidth: number): boolean {
+  return Math.abs(toRow - fromRow) <= MAX_NEARBY_ROW_DISTANCE && Math.abs(toX - fromX) <= chartWidth;
 }

@@ -1,22 +1,45 @@
+import { DEFAULT_CHART_DISPLAY } from './chart-display';
+import { COLUMN_KEYS, selectColumns } from './columns';
 import { getPaneLayout, snapListFraction, type PaneOptions } from './pane-layout';
 
-const PHONE: PaneOptions = { width: 390, listFraction: null, fontScale: 1, hasLongDates: false };
+const PHONE: PaneOptions = {
+  width: 390,
+  height: 844,
+  listFraction: null,
+  fontScale: 1,
+  columns: selectColumns(DEFAULT_CHART_DISPLAY.columnKeys),
+  hasLongDates: false,
+};
+const LANDSCAPE = { width: 750, height: 390 };
 
-test.each<[string, Partial<PaneOptions>, string]>([
-  ['a phone in portrait', {}, ''],
-  ['the list alone on a small phone', { width: 320, listFraction: 1 }, 'duration start finish float'],
-  ['a small phone in landscape', { width: 568 }, 'duration start finish float'],
-  ['landscape with years in the dates', { width: 750, hasLongDates: true }, 'duration start finish float'],
-  ['a tablet', { width: 1194 }, 'wbs duration start finish float progress'],
-  ['landscape at 200% text', { width: 750, fontScale: 2 }, ''],
-])('the columns of %s', (_name, options, expectedColumns) => {
-  const { columns } = getPaneLayout({ ...PHONE, ...options });
+test.each<[string, Partial<PaneOptions>, string, boolean]>([
+  ['a phone in portrait', {}, '', true],
+  ['the list alone', { listFraction: 1 }, 'duration start finish', false],
+  ['the list alone on a small phone', { width: 320, listFraction: 1 }, 'duration start finish', true],
+  [
+    'the list alone with every column',
+    { listFraction: 1, columns: selectColumns(COLUMN_KEYS) },
+    'wbs duration start finish float progress',
+    true,
+  ],
+  ['a phone in landscape', LANDSCAPE, '', false],
+  ['a tablet', { width: 1194 }, 'duration start finish', false],
+])('the columns and name tier of %s', (_name, options, expectedColumns, expectedHasNameTier) => {
+  const { columns, hasNameTier } = getPaneLayout({ ...PHONE, ...options });
 
-  expect(columns.map(({ key }) => key).join(' ')).toBe(expectedColumns);
+  expect([columns.map(({ key }) => key).join(' '), hasNameTier]).toEqual([expectedColumns, expectedHasNameTier]);
+});
+
+test('in portrait the name has the full width', () => {
+  expect(getPaneLayout(PHONE).nameWidth).toBe(390);
+});
+
+test('in landscape the chart has two thirds of the width', () => {
+  expect(getPaneLayout({ ...PHONE, ...LANDSCAPE }).chartWidth).toBe(500);
 });
 
 test('a row grows to hold two lines of 200% text', () => {
-  expect(getPaneLayout({ ...PHONE, fontScale: 2 }).rowHeight).toBe(76);
+  expect(getPaneLayout({ ...PHONE, fontScale: 2 }).rowHeight).toBe(82);
 });
 
 test.each([

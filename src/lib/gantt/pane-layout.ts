@@ -1,82 +1,110 @@
-import { clamp } from '../clamp';
-import type { ColumnKey } from './row-text';
+import type { ColumnDefinition } from './columns';
+import type { RowFrame } from './row-metrics';
 
-export interface Column {
-  key: ColumnKey;
-  width: number;
-}
-
-/** How the width of the screen is shared between the task list and the chart. */
-export interface PaneLayout {
+/** How the screen is shared between the task list and the chart, and a row between its texts and its bar. */
+export interface PaneLayout extends RowFrame {
   listWidth: number;
   chartWidth: number;
-  rowHeight: number;
-  /** The part of the list that the columns leave. */
+  /** True when the name has an upper tier of its own, across both panes. */
+  hasNameTier: boolean;
+  /** From the left edge to the end of the name's room. */
   nameWidth: number;
   /** Empty when the list is too narrow for columns and shows a caption under each name. */
-  columns: Column[];
+  columns: ColumnDefinition[];
+  /** True on a phone in landscape, where rows are lower and the overview strip is omitted. */
+  isShort: boolean;
+  fontScale: number;
+  nameFontSize: number;
+  nameLineHeight: number;
+  /** The space above a row's first line of text. */
+  textTop: number;
 }
 
 export interface PaneOptions {
   width: number;
+  height: number;
   /** From 0 (chart only) to 1 (list only); null for the default at this width. */
   listFraction: number | null;
   fontScale: number;
+  /** The columns that the user chose. */
+  columns: readonly ColumnDefinition[];
   /** True when dates are written with their year. */
   hasLongDates: boolean;
 }
 
 /** Tablets, and phones in landscape, are at least this wide. */
 const WIDE_LAYOUT_WIDTH = 560;
-
-const COLUMN_ORDER: ColumnKey[] = ['wbs', 'duration', 'start', 'finish', 'float', 'progress'];
-const REQUIRED_COLUMNS: ColumnKey[] = ['duration', 'start', 'finish', 'float'];
-const OPTIONAL_COLUMNS: ColumnKey[] = ['wbs', 'progress'];
-const MIN_NAME_WIDTH = 110;
-const PREFERRED_NAME_WIDTH = 190;
+const MAX_SHORT_HEIGHT = 480;
+/** A name needs this much room to share its line with columns. */
+const MIN_NAME_WIDTH = 190;
 const MIN_PANE_WIDTH = 96;
-const MAX_DEFAULT_LIST_FRACTION = 0.62;
+const MAX_DEFAULT_LIST_FRACTION = 0.58;
+const YEAR_WIDTH = 18;
+/** The room left of the columns of a lower tier. */
+const COLUMNS_INSET = 24;
+/** Rows that are taller to hold large text keep bars of an ordinary size. */
+const MAX_BAR_SCALE = 1.3;
 
-function getColumnWidth(key: ColumnKey, { fontScale, hasLongDates }: PaneOptions): number {
-  const dateWidth = hasLongDates ? 88 : 56;
-  const widths = { wbs: 70, duration: 48, start: dateWidth, finish: dateWidth, float: 50, progress: 46 };
-  return Math.ceil(widths[key] * fontScale);
+/** In points at the default text size. `lowerTierHeight` holds the caption or the bar. */
+const ROW_SIZES = {
+  regular: { nameFontSize: 14, nameLineHeight: 18, lowerTierHeight: 18, textTop: 5, bottomPadding: 5, barHeight: 15 },
+  short: { nameFontSize: 13, nameLineHeight: 16, lowerTierHeight: 13, textTop: 1, bottomPadding: 2, barHeight: 13 },
+};
+
+function scaleColumns({ columns, fontScale, hasLongDates }: PaneOptions): ColumnDefinition[] {
+  return columns.map((column) => {
+    const hasYear = hasLongDates && (column.key === 'start' || column.key === 'finish');
+    return { ...column, width: Math.ceil((column.width + (hasYear ? YEAR_WIDTH : 0)) * fontScale) };
+  });
 }
 
-function sumColumnWidths(keys: readonly ColumnKey[], options: PaneOptions): number {
-  return keys.reduce((sum, key) => sum + getColumnWidth(key, options), 0);
+function sumWidths(columns: readonly ColumnDefinition[]): number {
+  return columns.reduce((sum, { width }) => sum + width, 0);
 }
 
-function selectColumns(listWidth: number, options: PaneOptions): Column[] {
-  if (listWidth - sumColumnWidths(REQUIRED_COLUMNS, options) < MIN_NAME_WIDTH) return [];
-  const keys = [...REQUIRED_COLUMNS];
-  for (const key of OPTIONAL_COLUMNS) {
-    if (listWidth - sumColumnWidths([...keys, key], options) >= PREFERRED_NAME_WIDTH) keys.push(key);
-  }
-  return COLUMN_ORDER.filter((key) => keys.includes(key)).map((key) => ({ key, width: getColumnWidth(key, options) }));
+function getDefaultListWidth({ width, fontScale, hasLongDates }: PaneOptions): number {
+  const captionWidth = (hasLongDates ? 196 : 164) * Math.max(1, fontScale);
+  return Math.min(width * MAX_DEFAULT_LIST_FRACTION, Math.max(captionWidth, width / 3));
 }
 
-function getDefaultListWidth(options: PaneOptions): number {
+/** Puts the columns beside the name when both fit, else under it when the list is the wider pane, else omits them. */
+function arrangeList(
+  listWidth: number,
+  options: PaneOptions,
+): Pick<PaneLayout, 'columns' | 'hasNameTier' | 'nameWidth'> {
   const { width, fontScale } = options;
-  const maxWidth = width * MAX_DEFAULT_LIST_FRACTION;
-  const requiredWidth = sumColumnWidths(REQUIRED_COLUMNS, options);
-  if (width < WIDE_LAYOUT_WIDTH || requiredWidth + MIN_NAME_WIDTH > maxWidth) {
-    return Math.min(maxWidth, Math.max(width * 0.42, 150) * Math.max(1, fontScale));
+  const columns = scaleColumns(options);
+  const nameWidth = listWidth - sumWidths(columns);
+  if (columns.length > 0 && nameWidth >= MIN_NAME_WIDTH * fontScale) return { columns, hasNameTier: false, nameWidth };
+  if (listWidth > width * MAX_DEFAULT_LIST_FRACTION + 1) {
+    while (sumWidths(columns) > listWidth - COLUMNS_INSET) columns.pop();
+    return { columns, hasNameTier: true, nameWidth: width };
   }
-  const fullWidth = sumColumnWidths(COLUMN_ORDER, options) + PREFERRED_NAME_WIDTH + 40;
-  return Math.min(maxWidth, clamp(width * 0.45, requiredWidth + PREFERRED_NAME_WIDTH - 20, fullWidth));
+  const hasNameTier = width < WIDE_LAYOUT_WIDTH || listWidth < MIN_NAME_WIDTH * fontScale;
+  return { columns: [], hasNameTier, nameWidth: hasNameTier ? width : listWidth };
 }
 
 export function getPaneLayout(options: PaneOptions): PaneLayout {
-  const { width, listFraction, fontScale } = options;
+  const { width, height, listFraction, fontScale } = options;
   const listWidth = Math.round(listFraction === null ? getDefaultListWidth(options) : width * listFraction);
-  const columns = selectColumns(listWidth, options);
+  const list = arrangeList(listWidth, options);
+  const isShort = height <= MAX_SHORT_HEIGHT && width > height;
+  const { nameFontSize, nameLineHeight, lowerTierHeight, textTop, bottomPadding, barHeight } =
+    ROW_SIZES[isShort ? 'short' : 'regular'];
+  const tierScale = Math.max(1, fontScale);
+  const rowHeight = textTop + Math.ceil((nameLineHeight + lowerTierHeight) * tierScale) + bottomPadding;
   return {
+    ...list,
     listWidth,
     chartWidth: Math.max(0, width - listWidth),
-    rowHeight: Math.max(44, Math.ceil(32 * fontScale) + 12),
-    nameWidth: columns.reduce((remainder, column) => remainder - column.width, listWidth),
-    columns,
+    isShort,
+    fontScale,
+    nameFontSize,
+    nameLineHeight,
+    textTop,
+    rowHeight,
+    centerY: list.hasNameTier ? rowHeight - bottomPadding - (lowerTierHeight * tierScale) / 2 : rowHeight / 2,
+    barHeight: barHeight * Math.min(tierScale, MAX_BAR_SCALE),
   };
 }
 

@@ -1,9 +1,14 @@
 import type { TaskType } from '../model/types';
 
-/** The sizes of what a row draws, in points from its top. They scale with the row height. */
-export interface RowMetrics {
+/** Where a row draws its bar, in points from its top. */
+export interface RowFrame {
   rowHeight: number;
   centerY: number;
+  barHeight: number;
+}
+
+/** The sizes of what a row draws. They scale with the bar height. */
+export interface RowMetrics extends RowFrame {
   /** Half the height of the shape, by task type. */
   halfHeights: Record<TaskType, number>;
   cornerRadius: number;
@@ -13,19 +18,18 @@ export interface RowMetrics {
   linkStubLength: number;
 }
 
-const REFERENCE_ROW_HEIGHT = 44;
-/** Rows that are taller to hold large text keep bars of an ordinary size. */
-const MAX_SHAPE_SCALE = 1.25;
+const REFERENCE_BAR_HEIGHT = 18;
 
-export function getRowMetrics(rowHeight: number): RowMetrics {
-  const scale = Math.min(MAX_SHAPE_SCALE, rowHeight / REFERENCE_ROW_HEIGHT);
+export function getRowMetrics({ rowHeight, centerY, barHeight }: RowFrame): RowMetrics {
+  const scale = barHeight / REFERENCE_BAR_HEIGHT;
   return {
     rowHeight,
-    centerY: rowHeight / 2,
-    halfHeights: { task: 9 * scale, milestone: 8 * scale, summary: 3 * scale },
-    cornerRadius: 4 * scale,
-    minBarWidth: 3 * scale,
+    centerY,
+    barHeight,
+    halfHeights: { task: 9 * scale, milestone: 9 * scale, summary: 2 * scale },
+    cornerRadius: 5 * scale,
+    minBarWidth: 4 * scale,
     arrowLength: Math.max(2.5, 4.5 * scale),
-    linkStubLength: Math.max(3, 6 * scale),
+    linkStubLength: Math.max(2.5, 5 * scale),
   };
 }

@@ -1,9 +1,12 @@
+import { z } from 'zod';
+
 import { findResource } from '../model/assignment-index';
 import { findTaskIndex } from '../model/outline';
 import type { Project } from '../model/types';
+import { dateWindowSchema } from './date-window';
 
 export const TASK_FILTERS = ['critical', 'late', 'milestone', 'incomplete'] as const;
-export const SORT_KEYS = ['wbs', 'start', 'finish', 'float'] as const;
+export const SORT_KEYS = ['wbs', 'start', 'finish', 'duration', 'float'] as const;
 export const GROUPINGS = ['none', 'resource', 'summary', 'status'] as const;
 
 export type TaskFilter = (typeof TASK_FILTERS)[number];
@@ -21,31 +24,42 @@ export const SORT_KEY_LABELS: Record<SortKey, string> = {
   wbs: 'WBS',
   start: 'Start',
   finish: 'Finish',
+  duration: 'Duration',
   float: 'Float',
 };
 
 export const GROUPING_LABELS: Record<Grouping, string> = {
-  none: 'No grouping',
+  none: 'None',
   resource: 'Resource',
   summary: 'Summary',
   status: 'Status',
 };
 
-/** Selects and orders the rows of a chart. A task must meet every condition. */
-export interface RowQuery {
-  searchText: string;
-  filters: readonly TaskFilter[];
+/** The part of a query that is stored. Each field has its own fallback, so one invalid value keeps the others. */
+export const storedQuerySchema = z.object({
+  filters: z.array(z.enum(TASK_FILTERS)).readonly().catch([]),
   /** A task matches when it has any of these resources. Empty for no condition. */
-  resourceIds: readonly string[];
+  resourceIds: z.array(z.string()).readonly().catch([]),
+  dateWindow: dateWindowSchema.nullable().catch(null),
+  /** Shows only this summary and its descendants. */
+  focusTaskId: z.string().nullable().catch(null),
+  sortKey: z.enum(SORT_KEYS).catch('wbs'),
+  grouping: z.enum(GROUPINGS).catch('none'),
+  collapsedGroupKeys: z.array(z.string()).readonly().catch([]),
+});
+
+/** Selects and orders the rows of a chart. A task must meet every condition. */
+export interface RowQuery extends z.infer<typeof storedQuerySchema> {
+  searchText: string;
   /** Shows only this task and the chain of tasks that drive its dates. */
   chainTaskId: string | null;
-  sortKey: SortKey;
-  grouping: Grouping;
-  collapsedGroupKeys: readonly string[];
 }
 
+/** The conditions of the Filter sheet, at the values that hide no task. */
+export const NO_FILTERS = { filters: [], resourceIds: [], dateWindow: null, focusTaskId: null } as const;
+
 /** The fields of a query that hides no task. */
-export const NO_CONDITIONS = { searchText: '', filters: [], resourceIds: [], chainTaskId: null } as const;
+export const NO_CONDITIONS = { ...NO_FILTERS, searchText: '', chainTaskId: null } as const;
 
 export const DEFAULT_ROW_QUERY: RowQuery = {
   ...NO_CONDITIONS,
@@ -54,19 +68,35 @@ export const DEFAULT_ROW_QUERY: RowQuery = {
   collapsedGroupKeys: [],
 };
 
+/** Returns whether `query` has a condition that only tasks and milestones can meet. */
 export function hasFilters(query: RowQuery): boolean {
-  return query.filters.length > 0 || query.resourceIds.length > 0;
+  return query.filters.length > 0 || query.resourceIds.length > 0 || query.dateWindow !== null;
 }
 
-/** Returns whether `query` can leave tasks out. */
+/** Returns whether `query` can leave out some children of a summary. A focus keeps or hides whole subtrees. */
 export function hasConditions(query: RowQuery): boolean {
   return hasFilters(query) || query.searchText.trim() !== '' || query.chainTaskId !== null;
 }
 
-/** Returns `query` without the resources and the task that `project` no longer has; the same object when it has all. */
+/** Returns whether `query` differs from the default in anything that the Filter sheet sets. */
+export function hasSheetChoices(query: RowQuery): boolean {
+  return hasFilters(query) || query.focusTaskId !== null || query.sortKey !== 'wbs' || query.grouping !== 'none';
+}
+
+/** Returns whether adjacent rows are adjacent in the outline, which makes a change of order visible. */
+export function isOutlineOrder(query: RowQuery): boolean {
+  return query.sortKey === 'wbs' && query.grouping === 'none' && !hasConditions(query);
+}
+
+/** Returns `query` without the references that `project` no longer resolves; the same object when it resolves all. */
 export function removeStaleConditions(query: RowQuery, project: Project): RowQuery {
+  const { chainTaskId, focusTaskId } = query;
+  const changes: Partial<RowQuery> = {};
   const resourceIds = query.resourceIds.filter((resourceId) => findResource(project, resourceId) !== undefined);
-  const isChainStale = query.chainTaskId !== null && findTaskIndex(project, query.chainTaskId) === undefined;
-  if (resourceIds.length === query.resourceIds.length && !isChainStale) return query;
-  return { ...query, resourceIds, chainTaskId: isChainStale ? null : query.chainTaskId };
+  if (resourceIds.length < query.resourceIds.length) changes.resourceIds = resourceIds;
+  if (chainTaskId !== null && findTaskIndex(project, chainTaskId) === undefined) changes.chainTaskId = null;
+  if (focusTaskId !== null && project.tasks[findTaskIndex(project, focusTaskId) ?? -1]?.type !== 'summary') {
+    changes.focusTaskId = null;
+  }
+  return Object.keys(changes).length === 0 ? query : { ...query, ...changes };
 }

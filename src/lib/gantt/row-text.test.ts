@@ -2,7 +2,8 @@ import { buildProject } from '@test/builders/build-project';
 import { getScheduledTask } from '@test/builders/schedule-queries';
 
 import { createDisplayFormat } from '../text/display-format';
-import { describeRow, getCellText, getRowCaption } from './row-text';
+import { getCellText } from './columns';
+import { describeRow, getBarLabel, getRowCaption } from './row-text';
 
 const FORMAT = createDisplayFormat('en-US', '2027-01-04');
 
@@ -19,7 +20,38 @@ test.each([
 test('the caption of a milestone has no duration', () => {
   const project = buildProject({ tasks: { Keys: 0 } });
 
-  expect(getRowCaption(project, getScheduledTask(project, 'Keys'), FORMAT)).toBe('1 · Jan 4');
+  expect(getRowCaption(project, getScheduledTask(project, 'Keys'), FORMAT, { fontSize: 11, maxWidth: 200 })).toBe(
+    '1 · Jan 4',
+  );
+});
+
+test.each([
+  [200, '1.1.1 · 5d · Jan 3–Jan 7, ’00'],
+  [142, '…1 · 5d · Jan 3–Jan 7, ’00'],
+  [60, 'Jan 3–Jan 7, ’00'],
+])('a caption in %d points keeps its dates and year: "%s"', (maxWidth, expectedCaption) => {
+  const project = buildProject({ start: '2000-01-03', tasks: { A: { children: { B: { children: { C: 5 } } } } } });
+
+  const caption = getRowCaption(project, getScheduledTask(project, 'C'), FORMAT, { fontSize: 11, maxWidth });
+
+  expect(caption).toBe(expectedCaption);
+});
+
+test('a bar’s label names one resource and counts the others', () => {
+  const names = ['Crew', 'Crane', 'Pump', 'Skip'];
+  const project = buildProject({
+    tasks: { A: 1 },
+    resources: Object.fromEntries(names.map((name) => [name, {}])),
+    assignments: names.map((name) => ['A', name]),
+  });
+
+  expect(getBarLabel(project, getScheduledTask(project, 'A'))).toBe('Crew +3');
+});
+
+test.each(['variance', 'cost', 'resources'] as const)('the %s cell is empty when it does not apply', (column) => {
+  const project = buildProject({ tasks: { A: 1 } });
+
+  expect(getCellText(project, getScheduledTask(project, 'A'), column, FORMAT)).toBe('');
 });
 
 test('the sentence for late work gives its progress and says that it is late', () => {

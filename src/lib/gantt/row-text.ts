@@ -1,52 +1,41 @@
 import { getTaskStatuses } from '../analysis/task-status';
-import { getWbsCodes } from '../model/outline';
 import type { IsoDate, Project } from '../model/types';
 import { getSchedule } from '../schedule/calculate-schedule';
 import { describeFloat } from '../explain/float-sentences';
 import type { ScheduledTask } from '../schedule/types';
 import type { DisplayFormat } from '../text/display-format';
-import { formatDays, formatShortDays } from '../text/quantities';
+import { formatDays } from '../text/quantities';
+import { getCellText, listResourceNames } from './columns';
+import { estimateTextWidth } from './text-width';
 
-export type ColumnKey = 'wbs' | 'duration' | 'start' | 'finish' | 'float' | 'progress';
-
-export const COLUMN_TITLES: Record<ColumnKey, string> = {
-  wbs: 'WBS',
-  duration: 'Days',
-  start: 'Start',
-  finish: 'Finish',
-  float: 'Float',
-  progress: 'Done',
-};
-
-/** A cell holds about three digits, so larger values lose decimals. */
-function formatCellDays(days: number): string {
-  const precision = Math.abs(days) >= 100 ? 1 : Math.abs(days) >= 10 ? 10 : 100;
-  return formatShortDays(Math.round(days * precision) / precision);
+/** Returns `dateText` with "2027" written as "’27". */
+export function abbreviateYears(dateText: string): string {
+  return dateText.replace(/\b\d\d(\d\d)\b/g, '’$1');
 }
 
-export function getCellText(project: Project, node: ScheduledTask, column: ColumnKey, format: DisplayFormat): string {
-  const { toDays } = getSchedule(project).workingTime;
-  switch (column) {
-    case 'wbs':
-      return getWbsCodes(project.tasks)[node.index];
-    case 'duration':
-      return formatCellDays(toDays(node.durationMinutes));
-    case 'start':
-      return format.formatShortDay(node.startDay);
-    case 'finish':
-      return format.formatShortDay(node.finishDay);
-    case 'float':
-      return node.totalFloatMinutes === null ? '—' : formatCellDays(toDays(node.totalFloatMinutes));
-    case 'progress':
-      return `${node.percentComplete}%`;
-  }
+/**
+ * Returns "2.1 · 5d · 8–12 Mar"; a milestone has no duration. Where that is wider than `maxWidth`, the WBS code is
+ * reduced to its last number, then it and the duration are omitted, so that the dates are never cut.
+ */
+export function getRowCaption(
+  project: Project,
+  node: ScheduledTask,
+  format: DisplayFormat,
+  { fontSize, maxWidth }: { fontSize: number; maxWidth: number },
+): string {
+  const wbsCode = getCellText(project, node, 'wbs', format);
+  const duration = node.task.type === 'milestone' ? '' : getCellText(project, node, 'duration', format);
+  const dates = abbreviateYears(format.formatShortDayRange(node.startDay, node.finishDay));
+  const captions = [wbsCode, wbsCode.replace(/.*\./, '…'), ''].map((code) =>
+    [code, duration, dates].filter(Boolean).join(' · '),
+  );
+  return captions.find((caption) => estimateTextWidth(caption, fontSize) <= maxWidth) ?? dates;
 }
 
-/** Returns "2.1 · 5d · 8–12 Mar". A milestone has no duration, and the year is left to the chart's header. */
-export function getRowCaption(project: Project, node: ScheduledTask, format: DisplayFormat): string {
-  const columns: ColumnKey[] = node.task.type === 'milestone' ? ['wbs'] : ['wbs', 'duration'];
-  const cells = columns.map((column) => getCellText(project, node, column, format));
-  return [...cells, format.formatDayRangeWithoutYear(node.startDay, node.finishDay)].join(' · ');
+/** Returns the text beside a bar: "Crew", or "Crew +2" with more resources. Empty for a task with none. */
+export function getBarLabel(project: Project, node: ScheduledTask): string {
+  const [firstName = '', ...otherNames] = listResourceNames(project, node.task.id);
+  return otherNames.length === 0 ? firstName : `${firstName} +${otherNames.length}`;
 }
 
 /** Returns all that a row shows as one sentence, for a screen reader. */
@@ -58,6 +47,7 @@ export function describeRow(project: Project, node: ScheduledTask, format: Displ
     `${type} ${getCellText(project, node, 'wbs', format)}`,
     type !== 'milestone' && formatDays(getSchedule(project).workingTime.toDays(node.durationMinutes)),
     dates.join(' to '),
+    getCellText(project, node, 'resources', format),
     node.percentComplete > 0 && `${node.percentComplete}% complete`,
     getTaskStatuses(project, today)[node.index] === 'late' && 'late',
     node.isCritical && 'critical',

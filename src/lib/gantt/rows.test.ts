@@ -3,7 +3,7 @@ import { buildProject } from '@test/builders/build-project';
 import { toEpochDay } from '../calendar/epoch-day';
 import type { Project } from '../model/types';
 import { DEFAULT_ROW_QUERY, removeStaleConditions, type RowQuery } from './row-query';
-import { buildRows, findRowIndex, findRowIndexAtDay, NO_ROW } from './rows';
+import { buildRows, findRowIndex, NO_ROW } from './rows';
 
 const PROJECT = buildProject({
   statusDate: '2027-01-07',
@@ -105,12 +105,41 @@ test('sorting by start orders top-level tasks too', () => {
 });
 
 test.each([
-  ['2026-12-01', 1],
-  ['2027-01-12', 2],
-  ['2027-01-22', 4],
-  ['2027-06-01', null],
-])('the first work on or after %s is in row %s', (date, expectedRowIndex) => {
-  expect(findRowIndexAtDay(buildRowList({}), toEpochDay(date))).toBe(expectedRowIndex);
+  ['a phase shows its tasks', 'site', 'Site Survey Dig Fence'],
+  ['a task hides its siblings', 'fence', 'Site Fence'],
+])('a search for the name of %s', (_name, searchText, expectedRows) => {
+  expect(listRows({ searchText })).toBe(expectedRows);
+});
+
+test('a word in the summary around the whole plan does not match every task', () => {
+  const project = buildProject({ tasks: { 'New office': { children: { 'Site office': 1, Dig: 1 } } } });
+
+  expect(listRows({ searchText: 'office' }, [], project)).toBe('New office Site office');
+});
+
+describe('a focus on a phase', () => {
+  test('shows that phase alone', () => {
+    expect(listRows({ focusTaskId: 'Site' })).toBe('Site Survey Dig Fence');
+  });
+
+  test('limits the groups too', () => {
+    expect(listRows({ focusTaskId: 'Site', grouping: 'resource' })).not.toContain('Prüfung');
+  });
+
+  test('is dropped when the phase is no longer a summary', () => {
+    expect(removeStaleConditions({ ...DEFAULT_ROW_QUERY, focusTaskId: 'Fence' }, PROJECT).focusTaskId).toBeNull();
+  });
+});
+
+test.each([
+  ['the next week', { weekCount: 1 }, 'Site Dig Fence'],
+  ['fixed days', { firstDay: toEpochDay('2027-01-22'), lastDay: toEpochDay('2027-01-22') }, 'Prüfung'],
+])('a date window of %s shows the work in it', (_name, dateWindow, expectedRows) => {
+  expect(listRows({ dateWindow })).toBe(expectedRows);
+});
+
+test('sorting by duration puts the longest sibling first', () => {
+  expect(listRows({ sortKey: 'duration', focusTaskId: 'Site' })).toBe('Site Dig Fence Survey');
 });
 
 test('a task under two resources has two row keys', () => {

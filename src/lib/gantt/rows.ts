@@ -1,5 +1,4 @@
-import type { EpochDay } from '../calendar/epoch-day';
-import { getOutline } from '../model/outline';
+import { getOutline, getTaskIndex } from '../model/outline';
 import type { IsoDate, Project } from '../model/types';
 import { getSchedule } from '../schedule/calculate-schedule';
 import type { ScheduledTask } from '../schedule/types';
@@ -17,6 +16,8 @@ export interface TaskRow {
   node: ScheduledTask;
   /** 0 for an unindented row. */
   depth: number;
+  /** The row of its summary or group; `NO_ROW` for a row that has neither. */
+  parentRowIndex: number;
   /** Null when the row cannot be collapsed: it has no children, or the query decides which of them show. */
   isExpanded: boolean | null;
   /** True for a summary that shows only because a descendant matches the query. */
@@ -73,14 +74,20 @@ function buildOutlineRows(project: Project, { query, collapsedTaskIds, today }: 
     }
   }
 
-  pushSiblings(nodes.filter(({ parent }) => parent === null));
+  const roots =
+    query.focusTaskId === null
+      ? nodes.filter(({ parent }) => parent === null)
+      : [nodes[getTaskIndex(project, query.focusTaskId)]];
+  pushSiblings(roots);
   for (let node = stack.pop(); node !== undefined; node = stack.pop()) {
-    const { index, task } = node;
+    const { index, task, parent } = node;
     const isExpanded = node.isSummary && canCollapse ? !collapsedIds.has(task.id) : null;
     rowIndexes[index] = rows.length;
     if (isExpanded === false) rowIndexes.fill(rows.length, index, subtreeEndIndexes[index]);
     else if (node.isSummary) pushSiblings(node.children);
-    rows.push({ kind: 'task', key: task.id, node, depth: levels[index] - 1, isExpanded, isContext: !matches[index] });
+    const depth = levels[index] - levels[roots[0].index];
+    const parentRowIndex = parent === null ? NO_ROW : rowIndexes[parent.index];
+    rows.push({ kind: 'task', key: task.id, node, depth, parentRowIndex, isExpanded, isContext: !matches[index] });
   }
   return { rows, rowIndexes };
 }
@@ -98,12 +105,13 @@ export function buildRows(project: Project, options: RowOptions): RowList {
   for (const { id, title, nodes } of groupTasks(project, sortTasks(leaves, query.sortKey), query.grouping, today)) {
     const groupKey = `${query.grouping}:${id}`;
     const isExpanded = !collapsedKeys.has(groupKey);
+    const parentRowIndex = rows.length;
     rows.push({ kind: 'group', key: groupKey, title, taskCount: nodes.length, isExpanded });
     if (!isExpanded) continue;
     for (const node of nodes) {
       if (rowIndexes[node.index] === NO_ROW) rowIndexes[node.index] = rows.length;
       const key = `${groupKey}:${node.task.id}`;
-      rows.push({ kind: 'task', key, node, depth: 0, isExpanded: null, isContext: false });
+      rows.push({ kind: 'task', key, node, depth: 0, parentRowIndex, isExpanded: null, isContext: false });
     }
   }
   return { rows, rowIndexes };
@@ -115,14 +123,19 @@ export function findRowIndex({ rows, rowIndexes }: RowList, taskIndex: number): 
   return row?.kind === 'task' && row.node.index === taskIndex ? rowIndexes[taskIndex] : NO_ROW;
 }
 
-/** Returns the first row with work on `day`, else the first with work after it; null when all work ends before it. */
-export function findRowIndexAtDay({ rows }: RowList, day: EpochDay): number | null {
-  let laterRowIndex: number | null = null;
-  for (let index = 0; index < rows.length; index++) {
-    const row = rows[index];
-    if (row.kind === 'group' || (row.node.isSummary && row.isExpanded !== false) || row.node.finishDay < day) continue;
-    if (row.node.startDay <= day) return index;
-    laterRowIndex ??= index;
+export function getRowName(row: GanttRow): string {
+  return row.kind === 'task' ? row.node.task.name : row.title;
+}
+
+/** Returns the rows of the summaries or the group above a row, outermost first. */
+export function listAncestorRowIndexes(rows: readonly GanttRow[], rowIndex: number): number[] {
+  const rowIndexes: number[] = [];
+  for (
+    let row = rows[rowIndex];
+    row?.kind === 'task' && row.parentRowIndex !== NO_ROW;
+    row = rows[row.parentRowIndex]
+  ) {
+    rowIndexes.unshift(row.parentRowIndex);
   }
-  return laterRowIndex;
+  return rowIndexes;
 }

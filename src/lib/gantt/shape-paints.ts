@@ -1,5 +1,11 @@
+/** The palette of "Colour by". The last entry is for every value that has no colour of its own. */
+export const SERIES_NAMES = ['blue', 'ochre', 'violet', 'teal', 'olive', 'pink', 'brown', 'indigo', 'grey'] as const;
+
+export type SeriesName = (typeof SERIES_NAMES)[number];
+
 /** The theme colours that a chart uses. */
 export type ChartColorName =
+  | `${SeriesName}Series${'Done' | 'Remaining'}`
   | 'text'
   | 'textSecondary'
   | 'accent'
@@ -12,9 +18,9 @@ export type ChartColorName =
   | 'criticalRemaining';
 
 interface ShapePaint {
-  fill: ChartColorName;
+  fill: ChartColorName | null;
   stroke: ChartColorName;
-  /** At a row height of 44 points; 0 for no outline. */
+  /** On screen; 0 for no outline. */
   strokeWidth: number;
 }
 
@@ -23,16 +29,17 @@ function createSolidPaint(color: ChartColorName, strokeWidth = 0): ShapePaint {
 }
 
 /** Critical shapes have a heavier outline, so that colour is not their only sign. */
-export const SHAPE_PAINTS = {
-  link: createSolidPaint('link', 1.1),
-  criticalLink: createSolidPaint('criticalDone', 1.25),
-  selectedLink: createSolidPaint('text', 1.75),
+const SHAPE_PAINTS = {
+  link: createSolidPaint('link', 0.9),
+  criticalLink: createSolidPaint('criticalDone', 1),
+  selectedLink: createSolidPaint('text', 1.5),
   baseline: createSolidPaint('baseline'),
   task: { fill: 'taskRemaining', stroke: 'taskDone', strokeWidth: 1 },
   criticalTask: { fill: 'criticalRemaining', stroke: 'criticalDone', strokeWidth: 1.75 },
+  criticalOutline: { fill: null, stroke: 'criticalDone', strokeWidth: 1.75 },
   progress: createSolidPaint('taskDone'),
   criticalProgress: createSolidPaint('criticalDone'),
-  summary: createSolidPaint('text'),
+  summary: createSolidPaint('textSecondary'),
   milestone: createSolidPaint('text'),
   criticalMilestone: createSolidPaint('criticalDone', 1.75),
   completedMilestone: createSolidPaint('taskDone'),
@@ -41,3 +48,11 @@ export const SHAPE_PAINTS = {
 } satisfies Record<string, ShapePaint>;
 
 export type ShapeKind = keyof typeof SHAPE_PAINTS;
+
+/** Returns the colours of a shape. `series` replaces those of an ordinary task's bar and progress. */
+export function getShapePaint(kind: ShapeKind, series?: SeriesName): ShapePaint {
+  const paint = SHAPE_PAINTS[kind];
+  if (series === undefined) return paint;
+  const doneColor = `${series}SeriesDone` as const;
+  return { ...paint, fill: kind === 'task' ? `${series}SeriesRemaining` : doneColor, stroke: doneColor };
+}

@@ -4,6 +4,8 @@ import type { SortKey } from './row-query';
 const SORT_VALUES: Record<Exclude<SortKey, 'wbs'>, (node: ScheduledTask) => number> = {
   start: (node) => node.startDay,
   finish: (node) => node.finishDay,
+  // The longest task goes first.
+  duration: (node) => -node.durationMinutes,
   // Completed work has no float, and goes last.
   float: (node) => node.totalFloatMinutes ?? Number.MAX_SAFE_INTEGER,
 };

@@ -6,7 +6,7 @@ import type { ZoomLevel } from '../model/settings';
 export const DAY_WIDTHS: Record<ZoomLevel, number> = { day: 32, week: 8, month: 2.4 };
 
 /** Below this day width, shaded weekends would read as a pattern of stripes. */
-const MIN_SHADED_DAY_WIDTH = 4;
+export const MIN_SHADED_DAY_WIDTH = 4;
 
 /** A range of time. Its ends are epoch days, and a fraction is a part of a day's working time. */
 export interface DaySpan {

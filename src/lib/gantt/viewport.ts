@@ -5,7 +5,7 @@ import type { Schedule } from '../schedule/types';
 import { DAY_WIDTHS, type DaySpan, type TimeWindow } from './time-scale';
 
 /** The visible part of the chart. Its position is a scroll day: the fractional epoch day at its left edge. */
-interface Viewport {
+export interface Viewport {
   width: number;
   dayWidth: number;
 }
@@ -23,6 +23,10 @@ export function getWindowMargin(screenWidth: number): number {
 export function getTimeWindow(scrollDay: number, { width, dayWidth }: Viewport, margin: number): TimeWindow {
   const startDay = Math.floor(scrollDay - margin / dayWidth);
   return { startDay, endDay: startDay + Math.ceil((width + 2 * margin) / dayWidth) + 1, dayWidth };
+}
+
+export function getVisibleSpan(scrollDay: number, { width, dayWidth }: Viewport): DaySpan {
+  return { startDay: scrollDay, endDay: scrollDay + width / dayWidth };
 }
 
 export function getScheduleSpan({ startDay, finishDay }: Schedule): DaySpan {
@@ -45,7 +49,7 @@ export function getScrollDayForDate(day: EpochDay, { width, dayWidth }: Viewport
   return day + 0.5 - width / 3 / dayWidth;
 }
 
-export function getScrollDayForStart(span: DaySpan, dayWidth: number): number {
+export function getScrollDayForStart(span: Pick<DaySpan, 'startDay'>, dayWidth: number): number {
   return span.startDay - EDGE_PADDING / dayWidth;
 }
 

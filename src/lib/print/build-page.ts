@@ -1,5 +1,6 @@
 import { buildChartLayers } from './chart-layers';
 import { buildFooterLayer } from './footer-layer';
+import { buildLabelLayer } from './label-layer';
 import type { PageScene } from './page-scene';
 import { getPageContent, type PrintLayout } from './print-layout';
 import { buildTableLayer } from './table-layer';
@@ -12,6 +13,7 @@ export function buildPage(layout: PrintLayout, pageIndex: number): PageScene {
     height: layout.pageHeight,
     layers: [
       ...buildChartLayers(layout, content),
+      buildLabelLayer(layout, content),
       buildTableLayer(layout, content),
       buildTitleLayer(layout),
       buildFooterLayer(layout, pageIndex),

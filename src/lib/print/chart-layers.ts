@@ -1,12 +1,10 @@
-import { toEpochDay } from '../calendar/epoch-day';
 import { getRowShapes, type Shape } from '../gantt/chart-geometry';
 import { getHeaderTicks, TICK_PADDING, type HeaderTicks } from '../gantt/header-ticks';
-import { SHAPE_PAINTS } from '../gantt/shape-paints';
+import { getShapePaint } from '../gantt/shape-paints';
 import { buildLinePath } from '../gantt/svg-path';
 import { getNonWorkingSpans, getStatusLineX, getX, type TimeWindow } from '../gantt/time-scale';
 import { memoizeByReference } from '../memoize';
 import { getSchedule } from '../schedule/calculate-schedule';
-import { getReferenceDate } from '../schedule/reference-date';
 import {
   createHairlines,
   createRect,
@@ -15,15 +13,15 @@ import {
   type ScenePath,
   type SceneText,
 } from './page-scene';
-import { getRowTop, HEADER_TOP, PAGE_MARGIN, ROWS_TOP, type PageContent, type PrintLayout } from './print-layout';
+import { HEADER_TOP, PAGE_MARGIN, ROWS_TOP, type PageContent, type PrintLayout } from './print-layout';
 
 const HEADER_FONT_SIZE = 7;
 const STROKE_SCALE = 0.5;
 export const STATUS_LINE_WIDTH = 1;
 
-export function paintShape({ kind, path }: Shape, origin: { x: number; y: number }): ScenePath {
-  const { fill, stroke, strokeWidth } = SHAPE_PAINTS[kind];
-  return { path, origin, fill, stroke, strokeWidth: strokeWidth * STROKE_SCALE };
+export function paintShape({ kind, path, series }: Shape, origin: { x: number; y: number }): ScenePath {
+  const { fill, stroke, strokeWidth } = getShapePaint(kind, series);
+  return { path, origin, fill: fill ?? undefined, stroke, strokeWidth: strokeWidth * STROKE_SCALE };
 }
 
 function buildHeaderTexts({ major, minor, isMinorCentered }: HeaderTicks, chartLeft: number): SceneText[] {
@@ -57,7 +55,7 @@ const getTickLookup = memoizeByReference(({ options }: PrintLayout) =>
   ),
 );
 
-function buildGridLayer(layout: PrintLayout, { timeWindow, rowIndexes, rowsBottom }: PageContent): SceneLayer {
+function buildGridLayer(layout: PrintLayout, { timeWindow, pageRows, rowsBottom }: PageContent): SceneLayer {
   const { project, chartLeft, pageWidth } = layout;
   const chartRight = pageWidth - PAGE_MARGIN;
   const ticks = getTickLookup(layout)(timeWindow);
@@ -75,9 +73,7 @@ function buildGridLayer(layout: PrintLayout, { timeWindow, rowIndexes, rowsBotto
     ...(shadedDays.length > 0 ? [] : ticks.minor).map(({ x }) =>
       buildLinePath(chartLeft + x, ROWS_TOP, chartLeft + x, rowsBottom),
     ),
-    ...rowIndexes.map((_rowIndex, position) =>
-      buildLinePath(chartLeft, getRowTop(position), chartRight, getRowTop(position)),
-    ),
+    ...pageRows.map(({ top }) => buildLinePath(chartLeft, top, chartRight, top)),
   ]);
   return {
     paths: [createRect(chartLeft, HEADER_TOP, chartRight, ROWS_TOP, 'surfaceMuted'), ...shadedDays, gridLines],
@@ -86,10 +82,9 @@ function buildGridLayer(layout: PrintLayout, { timeWindow, rowIndexes, rowsBotto
 }
 
 function buildStatusLine(
-  { project, options, chartLeft }: PrintLayout,
+  { referenceDay, chartLeft }: PrintLayout,
   { timeWindow, rowsBottom }: PageContent,
 ): ScenePath[] {
-  const referenceDay = toEpochDay(getReferenceDate(project, options.today));
   if (referenceDay < timeWindow.startDay || referenceDay >= timeWindow.endDay) return [];
   const x = chartLeft + getStatusLineX(timeWindow, referenceDay);
   return [{ path: buildLinePath(x, ROWS_TOP, x, rowsBottom), stroke: 'accent', strokeWidth: STATUS_LINE_WIDTH }];
@@ -97,10 +92,11 @@ function buildStatusLine(
 
 /** Returns the date header, grid, bars, links and status line. Bars overdraw the chart's sides. */
 export function buildChartLayers(layout: PrintLayout, content: PageContent): SceneLayer[] {
-  const shapePaths = content.rowIndexes.flatMap((rowIndex, position) =>
-    getRowShapes(layout.geometry, rowIndex, content.timeWindow)
-      .filter(({ path }) => path !== '')
-      .map((shape) => paintShape(shape, { x: layout.chartLeft, y: getRowTop(position) })),
-  );
+  const { geometry, chartLeft } = layout;
+  const shapePaths = content.pageRows.flatMap(({ rowIndex, top, height }) => {
+    const metrics = { ...geometry.metrics, rowHeight: height, centerY: height / 2 };
+    const shapes = getRowShapes({ ...geometry, metrics }, rowIndex, content.timeWindow);
+    return shapes.map((shape) => paintShape(shape, { x: chartLeft, y: top }));
+  });
   return [buildGridLayer(layout, content), { paths: [...shapePaths, ...buildStatusLine(layout, content)], texts: [] }];
 }

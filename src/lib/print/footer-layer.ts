@@ -1,5 +1,6 @@
 import { buildBarPath, buildBaselinePath, buildDeadlinePath, buildProgressPath } from '../gantt/bar-paths';
 import type { Shape } from '../gantt/chart-geometry';
+import { shortenMiddle } from '../gantt/fit-text';
 import { buildLinePath } from '../gantt/svg-path';
 import { estimateTextWidth } from '../gantt/text-width';
 import type { TaskType } from '../model/types';
@@ -8,23 +9,36 @@ import { getTextBaseline, type SceneLayer } from './page-scene';
 import { PAGE_MARGIN, ROW_HEIGHT, type PrintLayout } from './print-layout';
 
 const FONT_SIZE = 7;
-const SYMBOL_WIDTH = 18;
+const SYMBOL_WIDTH = 14;
 const LABEL_GAP = 5;
 const ENTRY_GAP = 10;
+const LEGEND_LINE_HEIGHT = 13;
 
 /** The legend draws its symbols with the chart's own functions, in a window of two days. */
 const SYMBOL_WINDOW = { startDay: 0, endDay: 2, dayWidth: SYMBOL_WIDTH / 2 };
 const SYMBOL_EXTENT = { left: 0, right: SYMBOL_WIDTH };
 
-function listLegendEntries({
-  project,
-  geometry: { metrics },
-}: PrintLayout): (Shape & { label: string; shiftY?: number })[] {
+interface LegendSymbol extends Shape {
+  label: string;
+  shiftY?: number;
+}
+
+function listColorSymbols({ geometry: { metrics, barColors } }: PrintLayout): LegendSymbol[] {
+  const path = buildBarPath('task', SYMBOL_EXTENT, SYMBOL_WINDOW, metrics);
+  return (barColors?.legend ?? []).map((entry) => ({ ...entry, kind: 'task', path }));
+}
+
+function listShapeSymbols({ project, geometry: { metrics, barColors } }: PrintLayout): LegendSymbol[] {
   const buildBar = (type: TaskType): string => buildBarPath(type, SYMBOL_EXTENT, SYMBOL_WINDOW, metrics);
-  const entries: ReturnType<typeof listLegendEntries> = [
+  const taskSymbols: LegendSymbol[] = [
     { label: 'Task', kind: 'task', path: buildBar('task') },
     { label: 'Critical', kind: 'criticalTask', path: buildBar('task') },
-    { label: 'Done', kind: 'progress', path: buildProgressPath(SYMBOL_EXTENT, 100, SYMBOL_WINDOW, metrics) },
+  ];
+  const outlineSymbol: LegendSymbol = { label: 'Critical', kind: 'criticalOutline', path: buildBar('task') };
+  const donePath = buildProgressPath(SYMBOL_EXTENT, 100, SYMBOL_WINDOW, metrics);
+  const entries: LegendSymbol[] = [
+    ...(barColors === null ? taskSymbols : [outlineSymbol]),
+    { label: 'Done', kind: 'progress', path: donePath, series: barColors === null ? undefined : 'grey' },
     { label: 'Summary', kind: 'summary', path: buildBar('summary') },
     { label: 'Milestone', kind: 'milestone', path: buildBar('milestone') },
   ];
@@ -35,7 +49,7 @@ function listLegendEntries({
   }
   if (project.tasks.some(({ deadline }) => deadline !== null)) {
     const path = buildDeadlinePath(0, SYMBOL_WINDOW, metrics);
-    entries.push({ label: 'Deadline', kind: 'deadline', path, shiftY: offCenterY });
+    entries.push({ label: 'Deadline', kind: 'deadline', path, shiftY: metrics.halfHeights.task });
   }
   return entries;
 }
@@ -51,12 +65,21 @@ export function buildFooterLayer(layout: PrintLayout, pageIndex: number): SceneL
   } as const;
   const layer: SceneLayer = { paths: [], texts: [] };
 
-  let x = PAGE_MARGIN;
-  for (const entry of listLegendEntries(layout)) {
-    layer.paths.push(paintShape(entry, { x, y: top + (entry.shiftY ?? 0) }));
-    layer.texts.push({ ...textStyle, text: entry.label, x: x + SYMBOL_WIDTH + LABEL_GAP });
-    x += SYMBOL_WIDTH + LABEL_GAP + estimateTextWidth(entry.label, FONT_SIZE) + ENTRY_GAP;
+  /** Returns the x after the last symbol. */
+  function addSymbols(symbols: readonly LegendSymbol[], offsetY: number): number {
+    const maxLabelWidth = (pageWidth - 2 * PAGE_MARGIN) / symbols.length - SYMBOL_WIDTH - LABEL_GAP - ENTRY_GAP;
+    let symbolX = PAGE_MARGIN;
+    for (const symbol of symbols) {
+      const text = shortenMiddle(symbol.label, FONT_SIZE, maxLabelWidth);
+      layer.paths.push(paintShape(symbol, { x: symbolX, y: top + offsetY + (symbol.shiftY ?? 0) }));
+      layer.texts.push({ ...textStyle, text, x: symbolX + SYMBOL_WIDTH + LABEL_GAP, y: textStyle.y + offsetY });
+      symbolX += SYMBOL_WIDTH + LABEL_GAP + estimateTextWidth(text, FONT_SIZE) + ENTRY_GAP;
+    }
+    return symbolX;
   }
+
+  addSymbols(listColorSymbols(layout), -LEGEND_LINE_HEIGHT);
+  const x = addSymbols(listShapeSymbols(layout), 0);
   const statusLinePath = buildLinePath(x + LABEL_GAP, top + 3, x + LABEL_GAP, top + ROW_HEIGHT - 3);
   layer.paths.push({ path: statusLinePath, stroke: 'accent', strokeWidth: STATUS_LINE_WIDTH });
   layer.texts.push({ ...textStyle, text: project.statusDate === null ? 'Today' : 'Status date', x: x + 2 * LABEL_GAP });

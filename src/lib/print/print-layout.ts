@@ -1,12 +1,17 @@
+import { toEpochDay, type EpochDay } from '../calendar/epoch-day';
+import { getBarColors } from '../gantt/bar-colors';
+import type { ColorMode } from '../gantt/chart-display';
 import { buildChartGeometry, type ChartGeometry } from '../gantt/chart-geometry';
+import type { DayRange } from '../gantt/date-window';
 import type { RowQuery } from '../gantt/row-query';
-import { buildRows } from '../gantt/rows';
+import { buildRows, type GanttRow } from '../gantt/rows';
 import { DAY_WIDTHS, type TimeWindow } from '../gantt/time-scale';
 import type { ZoomLevel } from '../model/settings';
 import type { IsoDate, Project } from '../model/types';
+import { getReferenceDate } from '../schedule/reference-date';
 import type { DisplayFormat } from '../text/display-format';
-import { selectRowsInRange, type DayRange } from './rows-in-range';
-import { layOutColumns, type TableColumn } from './table-columns';
+import { selectRowsInRange } from './rows-in-range';
+import { getCellLines, layOutColumns, type TableColumn, type TableOptions } from './table-columns';
 
 /** Landscape, in points. */
 export const PAPER_SIZES = {
@@ -18,10 +23,16 @@ export const PAPER_SIZES = {
 export type PaperName = keyof typeof PAPER_SIZES;
 
 export const PAGE_MARGIN = 28;
+/** Of a row with one line of text. */
 export const ROW_HEIGHT = 17;
+export const LINE_HEIGHT = 9;
+const ROW_FRAME = { rowHeight: ROW_HEIGHT, centerY: ROW_HEIGHT / 2, barHeight: 7.5 };
 export const HEADER_TOP = PAGE_MARGIN + 38;
 export const ROWS_TOP = HEADER_TOP + 28;
-const FOOTER_HEIGHT = 46;
+/** Holds two lines of legend. */
+const FOOTER_HEIGHT = 52;
+/** With more columns than leave this much, the page is wider than the paper and is scaled down to it. */
+const MIN_CHART_WIDTH = 160;
 /** A drawing as tall as the paper can spill onto a blank page. */
 const PAPER_SLACK = 6;
 /** Paper is read at a smaller scale than a phone. */
@@ -29,7 +40,7 @@ const PRINT_ZOOM_SCALE = 0.6;
 /** The share of the range added at each end, so that a milestone on its first or last day shows whole. */
 const RANGE_PADDING_SHARE = 0.012;
 
-export interface PrintOptions {
+export interface PrintOptions extends TableOptions {
   /** `image` is one page that grows to hold everything. */
   paper: PaperName | 'image';
   /** `fit` scales the range to one page width. */
@@ -40,7 +51,14 @@ export interface PrintOptions {
   collapsedTaskIds: readonly string[];
   today: IsoDate;
   weekStart: number;
-  format: DisplayFormat;
+  colorMode: ColorMode;
+}
+
+/** A row's position on its page. */
+export interface PageRow {
+  rowIndex: number;
+  top: number;
+  height: number;
 }
 
 export interface PrintLayout {
@@ -51,7 +69,9 @@ export interface PrintLayout {
   columns: TableColumn[];
   chartLeft: number;
   geometry: ChartGeometry;
-  rowsPerPage: number;
+  referenceDay: EpochDay;
+  /** One for each page down. */
+  rowPages: PageRow[][];
   /** One for each page across. */
   timeWindows: TimeWindow[];
   pageCount: number;
@@ -60,7 +80,7 @@ export interface PrintLayout {
 /** The part of the chart on one page. Pages run across, then down. */
 export interface PageContent {
   timeWindow: TimeWindow;
-  rowIndexes: number[];
+  pageRows: PageRow[];
   rowsBottom: number;
 }
 
@@ -80,44 +100,62 @@ function splitRange({ range, zoom, paper }: PrintOptions, chartWidth: number): T
   }));
 }
 
+function getRowHeight(project: Project, row: GanttRow, columns: readonly TableColumn[], format: DisplayFormat): number {
+  let lineCount = 1;
+  for (const column of columns) {
+    if (!column.isNumeric) lineCount = Math.max(lineCount, getCellLines(project, row, column, format).length);
+  }
+  return ROW_HEIGHT + (lineCount - 1) * LINE_HEIGHT;
+}
+
+function paginateRows(rowHeights: readonly number[], maxBottom: number): PageRow[][] {
+  const pages: PageRow[][] = [];
+  let top = ROWS_TOP;
+  rowHeights.forEach((height, rowIndex) => {
+    if (rowIndex === 0 || top + height > maxBottom) {
+      pages.push([]);
+      top = ROWS_TOP;
+    }
+    pages[pages.length - 1].push({ rowIndex, top, height });
+    top += height;
+  });
+  return pages;
+}
+
+function getRowsBottom(pageRows: readonly PageRow[] = []): number {
+  return pageRows.reduce((bottom, { height }) => bottom + height, ROWS_TOP);
+}
+
 export function buildPrintLayout(project: Project, options: PrintOptions): PrintLayout {
   const isImage = options.paper === 'image';
   const paper = PAPER_SIZES[options.paper === 'image' ? 'A4' : options.paper];
+  const referenceDay = toEpochDay(getReferenceDate(project, options.today));
   const allRows = buildRows(project, options);
-  const rowList = options.isLimitedToRange ? selectRowsInRange(allRows, options.range) : allRows;
-  const rowCount = rowList.rows.length;
+  const rowList = options.isLimitedToRange ? selectRowsInRange(allRows, options.range, referenceDay) : allRows;
 
-  const columns = layOutColumns(project, rowList.rows, paper.width, options.format);
+  const columns = layOutColumns(project, rowList.rows, paper.width, options);
   const chartLeft = columns.reduce((x, column) => x + column.width, PAGE_MARGIN);
-  const timeWindows = splitRange(options, paper.width - PAGE_MARGIN - chartLeft);
+  const timeWindows = splitRange(options, Math.max(MIN_CHART_WIDTH, paper.width - PAGE_MARGIN - chartLeft));
   const { startDay, endDay, dayWidth } = timeWindows[0];
-  const pageHeight = isImage ? ROWS_TOP + rowCount * ROW_HEIGHT + FOOTER_HEIGHT : paper.height - PAPER_SLACK;
-  const rowsPerPage = Math.max(1, Math.floor((pageHeight - ROWS_TOP - FOOTER_HEIGHT) / ROW_HEIGHT));
+  const rowHeights = rowList.rows.map((row) => getRowHeight(project, row, columns, options.format));
+  const rowPages = paginateRows(rowHeights, isImage ? Infinity : paper.height - PAPER_SLACK - FOOTER_HEIGHT);
+  const barColors = getBarColors(project, options.colorMode, options.today);
   return {
     project,
     options,
     pageWidth: Math.round(chartLeft + (endDay - startDay) * dayWidth + PAGE_MARGIN),
-    pageHeight,
+    pageHeight: isImage ? getRowsBottom(rowPages[0]) + FOOTER_HEIGHT : paper.height - PAPER_SLACK,
     columns,
     chartLeft,
-    geometry: buildChartGeometry(project, rowList, { dayWidth, rowHeight: ROW_HEIGHT }),
-    rowsPerPage,
+    geometry: buildChartGeometry(project, rowList, { dayWidth, rowFrame: ROW_FRAME, barColors }),
+    referenceDay,
+    rowPages,
     timeWindows,
-    pageCount: Math.ceil(rowCount / rowsPerPage) * timeWindows.length,
+    pageCount: rowPages.length * timeWindows.length,
   };
 }
 
-export function getPageContent({ timeWindows, rowsPerPage, geometry }: PrintLayout, pageIndex: number): PageContent {
-  const firstRowIndex = Math.floor(pageIndex / timeWindows.length) * rowsPerPage;
-  const rowCount = Math.min(rowsPerPage, geometry.rows.length - firstRowIndex);
-  return {
-    timeWindow: timeWindows[pageIndex % timeWindows.length],
-    rowIndexes: Array.from({ length: rowCount }, (_value, index) => firstRowIndex + index),
-    rowsBottom: ROWS_TOP + rowCount * ROW_HEIGHT,
-  };
-}
-
-/** Returns the top of the page's row number `position`, counted from 0. */
-export function getRowTop(position: number): number {
-  return ROWS_TOP + position * ROW_HEIGHT;
+export function getPageContent({ timeWindows, rowPages }: PrintLayout, pageIndex: number): PageContent {
+  const pageRows = rowPages[Math.floor(pageIndex / timeWindows.length)];
+  return { timeWindow: timeWindows[pageIndex % timeWindows.length], pageRows, rowsBottom: getRowsBottom(pageRows) };
 }

@@ -3,16 +3,17 @@ import { buildProject } from '@test/builders/build-project';
 import { lightColors } from '@/theme';
 
 import { toEpochDay } from '../calendar/epoch-day';
+import { DEFAULT_CHART_DISPLAY } from '../gantt/chart-display';
+import { COLUMN_KEYS } from '../gantt/columns';
 import { DEFAULT_ROW_QUERY } from '../gantt/row-query';
+import { getRowName } from '../gantt/rows';
 import { runJobSync } from '../jobs/job';
 import { getSchedule } from '../schedule/calculate-schedule';
 import { createDisplayFormat } from '../text/display-format';
 import { buildPrintHtml } from './build-html';
 import { buildPage } from './build-page';
-import { fitText } from './fit-text';
-import { buildPrintLayout, PAPER_SIZES } from './print-layout';
+import { buildPrintLayout, PAPER_SIZES, ROW_HEIGHT } from './print-layout';
 import { getImageScale } from './print-limits';
-import { getRowName } from './table-columns';
 
 function buildChain(taskCount, lastName = `T${taskCount}`) {
   const ids = Array.from({ length: taskCount }, (_value, index) => `T${index + 1}`);
@@ -33,6 +34,8 @@ function layOut(project, options = {}) {
     collapsedTaskIds: [],
     today: '2027-01-06',
     weekStart: 1,
+    colorMode: 'critical',
+    columnKeys: DEFAULT_CHART_DISPLAY.printColumnKeys,
     format: createDisplayFormat('en-GB', '2027-01-06'),
     ...options,
   });
@@ -140,6 +143,61 @@ test('an image whose text would be too small has no scale', () => {
   expect(getImageScale(layOut(buildChain(300), { paper: 'image' }))).toBeNull();
 });
 
-test('a long name is cut between characters, never inside one', () => {
-  expect(fitText('🏗'.repeat(50), 10, 75)).toMatch(/^(🏗)+…$/u);
+describe('a name of 255 characters', () => {
+  const name = 'Submit shop drawings and order long lead items '.repeat(6).slice(0, 255).trim();
+
+  test.each([
+    ['the default columns', DEFAULT_CHART_DISPLAY.printColumnKeys],
+    ['every column', COLUMN_KEYS],
+  ])('is printed whole beside %s', (_name, columnKeys) => {
+    const texts = listTexts(buildPage(layOut(buildChain(1, name), { columnKeys }), 0));
+
+    expect(texts.join(' ')).toContain(name);
+  });
+
+  test('makes only its own row taller', () => {
+    const [[firstRow, secondRow]] = layOut(buildChain(2, name)).rowPages;
+
+    expect(firstRow.height).toBe(ROW_HEIGHT);
+    expect(secondRow.height).toBeGreaterThan(2 * ROW_HEIGHT);
+  });
+});
+
+describe('a plan with resources', () => {
+  const project = buildProject({
+    tasks: { Dig: 5, Fence: 1 },
+    resources: { Crew: {} },
+    assignments: [['Fence', 'Crew']],
+  });
+
+  test('has the chosen columns', () => {
+    const { columns } = layOut(project, { columnKeys: ['resources', 'cost'] });
+
+    expect(columns.map(({ title }) => title)).toEqual(['Task', 'Cost', 'Resources']);
+  });
+
+  test('labels a bar with its resource', () => {
+    expect(listTexts(buildPage(layOut(project), 0))).toContain('Crew');
+  });
+
+  test('has the colours and legend of "Colour by"', () => {
+    const page = buildPage(layOut(project, { colorMode: 'resource' }), 0);
+
+    expect(page.layers[1].paths.map(({ fill }) => fill)).toContain('blueSeriesRemaining');
+    expect(listTexts(page)).toContain('Unassigned');
+  });
+});
+
+describe('a look-ahead from today', () => {
+  const done = { durationDays: 1, percentComplete: 100, actualStart: '2027-01-04', actualFinish: '2027-01-04' };
+  const project = buildProject({ tasks: { Done: done, Overdue: 2, Current: 30 } });
+  const options = { today: '2027-02-01', range: createRange('2027-02-01', '2027-02-21') };
+
+  test('includes overdue unfinished work', () => {
+    expect(listRowNames(layOut(project, options))).toEqual(['Overdue', 'Current']);
+  });
+
+  test('gives the date of overdue work in place of its bar', () => {
+    expect(listTexts(buildPage(layOut(project, options), 0))).toContain('‹ Overdue since 5 Jan 2027');
+  });
 });

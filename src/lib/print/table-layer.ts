@@ -1,21 +1,20 @@
-import type { GanttRow } from '../gantt/rows';
+import { fitText } from '../gantt/fit-text';
 import { buildLinePath } from '../gantt/svg-path';
-import { fitText } from './fit-text';
 import { createHairlines, createRect, getTextBaseline, type SceneLayer, type SceneText } from './page-scene';
 import {
-  getRowTop,
   HEADER_TOP,
+  LINE_HEIGHT,
   PAGE_MARGIN,
-  ROW_HEIGHT,
   ROWS_TOP,
   type PageContent,
+  type PageRow,
   type PrintLayout,
 } from './print-layout';
 import {
   CELL_PADDING,
+  getCellLines,
   getIndentWidth,
-  getPrintedCellText,
-  getRowName,
+  isBoldRow,
   TABLE_FONT_SIZE,
   type TableColumn,
 } from './table-columns';
@@ -23,7 +22,7 @@ import {
 function createCell(column: TableColumn, text: string, centerY: number, indentWidth = 0): SceneText {
   const left = PAGE_MARGIN + column.x;
   return {
-    text: column.isNumeric ? text : fitText(text, TABLE_FONT_SIZE, column.width - indentWidth - 2 * CELL_PADDING),
+    text,
     x: column.isNumeric ? left + column.width - CELL_PADDING : left + indentWidth + CELL_PADDING,
     y: getTextBaseline(centerY, TABLE_FONT_SIZE),
     fontSize: TABLE_FONT_SIZE,
@@ -32,18 +31,22 @@ function createCell(column: TableColumn, text: string, centerY: number, indentWi
   };
 }
 
-function buildRowTexts({ project, columns, options }: PrintLayout, row: GanttRow, centerY: number): SceneText[] {
-  const isBold = row.kind === 'group' || row.node.isSummary;
+function buildRowTexts({ project, columns, options, geometry }: PrintLayout, pageRow: PageRow): SceneText[] {
+  const row = geometry.rows[pageRow.rowIndex];
   return columns.flatMap((column) => {
-    if (column.key === 'name') return { ...createCell(column, getRowName(row), centerY, getIndentWidth(row)), isBold };
-    if (row.kind === 'group') return [];
-    return createCell(column, getPrintedCellText(project, row.node, column.key, options.format), centerY);
+    const isName = column.key === 'name';
+    const lines = getCellLines(project, row, column, options.format);
+    const firstCenterY = pageRow.top + (pageRow.height - (lines.length - 1) * LINE_HEIGHT) / 2;
+    return lines.map((line, index) => ({
+      ...createCell(column, line, firstCenterY + index * LINE_HEIGHT, isName ? getIndentWidth(row) : 0),
+      isBold: isName && isBoldRow(row),
+    }));
   });
 }
 
 /** Returns the task columns and the frame. Their opaque background hides what the chart overdraws at its sides. */
-export function buildTableLayer(layout: PrintLayout, { rowIndexes, rowsBottom }: PageContent): SceneLayer {
-  const { columns, chartLeft, pageWidth, geometry } = layout;
+export function buildTableLayer(layout: PrintLayout, { pageRows, rowsBottom }: PageContent): SceneLayer {
+  const { columns, chartLeft, pageWidth } = layout;
   const chartRight = pageWidth - PAGE_MARGIN;
   const headerCenterY = (HEADER_TOP + ROWS_TOP) / 2;
   return {
@@ -52,22 +55,18 @@ export function buildTableLayer(layout: PrintLayout, { rowIndexes, rowsBottom }:
       createRect(chartRight, HEADER_TOP, pageWidth, rowsBottom, 'surface'),
       createRect(PAGE_MARGIN, HEADER_TOP, chartLeft, ROWS_TOP, 'surfaceMuted'),
       createHairlines([
-        ...rowIndexes.map((_rowIndex, position) =>
-          buildLinePath(PAGE_MARGIN, getRowTop(position), chartLeft, getRowTop(position)),
-        ),
+        ...pageRows.map(({ top }) => buildLinePath(PAGE_MARGIN, top, chartLeft, top)),
         ...[PAGE_MARGIN, chartLeft, chartRight].map((x) => buildLinePath(x, HEADER_TOP, x, rowsBottom)),
         ...[HEADER_TOP, rowsBottom].map((y) => buildLinePath(PAGE_MARGIN, y, chartRight, y)),
       ]),
     ],
     texts: [
       ...columns.map((column): SceneText => ({
-        ...createCell(column, column.title, headerCenterY),
+        ...createCell(column, fitText(column.title, TABLE_FONT_SIZE, column.width - CELL_PADDING), headerCenterY),
         color: 'text',
         isBold: true,
       })),
-      ...rowIndexes.flatMap((rowIndex, position) =>
-        buildRowTexts(layout, geometry.rows[rowIndex], getRowTop(position) + ROW_HEIGHT / 2),
-      ),
+      ...pageRows.flatMap((pageRow) => buildRowTexts(layout, pageRow)),
     ],
   };
 }

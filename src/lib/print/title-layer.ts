@@ -1,7 +1,7 @@
 import { toEpochDay } from '../calendar/epoch-day';
 import { getSchedule } from '../schedule/calculate-schedule';
 import { describeView } from './describe-view';
-import { fitText } from './fit-text';
+import { fitText } from '../gantt/fit-text';
 import type { SceneLayer } from './page-scene';
 import { PAGE_MARGIN, type PrintLayout } from './print-layout';
 
@@ -15,7 +15,7 @@ export function buildTitleLayer({ project, options, pageWidth }: PrintLayout): S
   const { range, query, today, format } = options;
   const { finishDay, percentComplete } = getSchedule(project);
   const rangeText = `${format.formatDayWithYear(range.firstDay)} – ${format.formatDayWithYear(range.lastDay)}`;
-  const caption = [rangeText, ...describeView(project, query)].join(' · ');
+  const caption = [rangeText, ...describeView(project, query, format)].join(' · ');
   const referenceText = format.formatDayWithYear(toEpochDay(project.statusDate ?? today));
 
   const maxWidth = pageWidth - 2 * PAGE_MARGIN - FINISH_BLOCK_WIDTH;

@@ -22,7 +22,7 @@ export function DraggedLink({ pointer, rowTop, rowIndex }: DraggedLinkProps): Re
   const styles = useStyles();
   const geometry = useChartGeometry();
   const { panes } = useChart();
-  const { rowHeight } = panes;
+  const { rowHeight, centerY: startY } = panes;
   const rowCount = geometry.rows.length;
 
   const targetStyle = useAnimatedStyle(() => {
@@ -32,7 +32,6 @@ export function DraggedLink({ pointer, rowTop, rowIndex }: DraggedLinkProps): Re
   });
   const lineStyle = useAnimatedStyle(() => {
     const { startX, x, y } = pointer.get();
-    const startY = rowHeight / 2;
     return {
       transform: [
         { translateX: (startX + x - LINE_LENGTH) / 2 },

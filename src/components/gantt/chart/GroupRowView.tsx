@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 
 import type { GroupRow } from '@/lib/gantt/rows';
 import { formatCount } from '@/lib/text/quantities';
@@ -8,22 +8,19 @@ import { spacing } from '@/theme';
 import { AppText } from '../../common/AppText';
 import { Icon } from '../../common/Icon';
 import { createThemedStyles } from '../../common/theme-context';
-import { useChart } from './chart-context';
-import { RowDrawing } from './RowDrawing';
-import { SplitPanes } from './SplitPanes';
-import { TimeLayer } from './TimeLayer';
+import type { Panes } from '../use-panes';
+import type { RowActions } from './use-row-actions';
 
 interface GroupRowViewProps {
   row: GroupRow;
-  rowIndex: number;
-  selectedLinkPath: string;
+  panes: Panes;
+  rowActions: RowActions;
+  top: number;
 }
 
-/** The heading of a group. Links between groups pass through it. */
-export const GroupRowView = memo(function GroupRowView(props: GroupRowViewProps): ReactNode {
-  const { row, rowIndex, selectedLinkPath } = props;
+/** The heading of a group. Links between groups pass behind it. */
+export const GroupRowView = memo(function GroupRowView({ row, panes, rowActions, top }: GroupRowViewProps): ReactNode {
   const styles = useStyles();
-  const { panes, rowActions } = useChart();
   const countText = formatCount(row.taskCount, 'task');
   return (
     <Pressable
@@ -31,41 +28,33 @@ export const GroupRowView = memo(function GroupRowView(props: GroupRowViewProps)
       aria-label={`${row.title}, ${countText}`}
       aria-expanded={row.isExpanded}
       onPress={() => rowActions.toggleRow(row)}
-      style={({ pressed }) => [styles.row, { height: panes.rowHeight }, pressed && styles.pressed]}
+      style={({ pressed }) => [styles.row, { top, height: panes.rowHeight }, pressed && styles.pressed]}
     >
-      <SplitPanes
-        chart={
-          <TimeLayer>
-            <RowDrawing rowIndex={rowIndex} selectedLinkPath={selectedLinkPath} />
-          </TimeLayer>
-        }
-      />
-      <View style={styles.heading}>
-        <Icon name={row.isExpanded ? 'chevron-down' : 'chevron-forward'} size={14} color="textSecondary" />
-        <AppText variant="captionStrong" numberOfLines={1} style={styles.title}>
-          {row.title}
-        </AppText>
-        <AppText variant="caption" color="textSecondary" numberOfLines={1}>
-          {countText}
-        </AppText>
-      </View>
+      <Icon name={row.isExpanded ? 'chevron-down' : 'chevron-forward'} size={14} color="textSecondary" />
+      <AppText variant="captionStrong" numberOfLines={1} ellipsizeMode="middle" style={styles.title}>
+        {row.title}
+      </AppText>
+      <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+        {countText}
+      </AppText>
     </Pressable>
   );
 });
 
 const useStyles = createThemedStyles((colors) =>
   StyleSheet.create({
-    row: { alignItems: 'flex-start', justifyContent: 'center', backgroundColor: colors.surfaceMuted },
-    heading: {
-      maxWidth: '100%',
+    row: {
+      position: 'absolute',
+      left: 0,
+      right: 0,
       flexDirection: 'row',
       alignItems: 'center',
-      gap: 3,
+      gap: spacing.xs,
       paddingLeft: 6,
       paddingRight: spacing.sm,
       backgroundColor: colors.surfaceMuted,
     },
-    title: { flexShrink: 1, marginRight: spacing.xs, fontWeight: '700' },
+    title: { flexShrink: 1, marginRight: spacing.xs, fontSize: 14, fontWeight: '700' },
     pressed: { opacity: 0.6 },
   }),
 );

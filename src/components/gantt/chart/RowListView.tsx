@@ -1,94 +1,145 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
-import { createContext, memo, useCallback, useContext, useEffect, useMemo, type ReactNode, type Ref } from 'react';
-import { Keyboard, Pressable, ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
-import { GestureDetector, type ComposedGesture } from 'react-native-gesture-handler';
+import { memo, useDeferredValue, useState, type ReactNode } from 'react';
+import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { GestureDetector, type ComposedGesture, type PanGesture } from 'react-native-gesture-handler';
+import { useStore } from 'zustand';
 
-import { getRowLinkPath } from '@/lib/gantt/chart-geometry';
-import type { GanttRow } from '@/lib/gantt/rows';
+import type { EpochDay } from '@/lib/calendar/epoch-day';
+import { clamp } from '@/lib/clamp';
+import { getBaseDepth, getIndentLevel } from '@/lib/gantt/row-window';
 
+import { createThemedStyles } from '../../common/theme-context';
 import type { RowScroll } from '../use-row-scroll';
 import type { Selection } from '../use-selection';
+import { BarLayer } from './BarLayer';
 import { useChart, useChartGeometry } from './chart-context';
+import { EdgeDates } from './EdgeDates';
 import { GroupRowView } from './GroupRowView';
 import { TaskRowView } from './TaskRowView';
+import { useDebouncedScrollDay } from './use-debounced-scroll-day';
+import type { RowActions } from './use-row-actions';
 
-/** Lets the last row scroll clear of the docked card and of a toast above it. */
-const FOOTER_HEIGHT = 280;
-const NO_CONTENT_ANCHOR = { disabled: true };
+/** The mounted rows change in steps of this many. */
+const BLOCK_ROW_COUNT = 3;
+/** The rows mounted beyond each end of the list's frame, so that a scroll reveals finished rows. */
+const OVERSCAN_ROW_COUNT = 6;
 
-const ScrollGestureContext = createContext<ComposedGesture | null>(null);
-
-/** The gestures attach to the scroll view itself, so that its native scroll is one of them. */
-function GestureScrollView(props: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactNode {
-  const gesture = useContext(ScrollGestureContext)!;
-  return (
-    <GestureDetector gesture={gesture}>
-      <ScrollView scrollEventThrottle={16} {...props} />
-    </GestureDetector>
-  );
-}
-
-const getRowKey = (row: GanttRow): string => row.key;
-const getRowKind = (row: GanttRow): string => row.kind;
-
-interface RowListViewProps extends Pick<Selection, 'mode' | 'rowIndex'>, Pick<RowScroll, 'listRef'> {
-  gesture: ComposedGesture;
-  onLoadedChange(isLoaded: boolean): void;
+interface RowListViewProps
+  extends
+    Pick<Selection, 'mode' | 'rowIndex'>,
+    Pick<RowScroll, 'scrollViewRef' | 'position' | 'visibleRowCount' | 'contentHeight'> {
+  referenceDay: EpochDay;
+  rowActions: RowActions;
+  /** Attaches to the scroll view itself, so that its native scroll is one of the gestures. */
+  scrollGesture: ComposedGesture;
+  linkGesture: PanGesture;
   /** Called for a tap under the last row. */
   onPressOutside(): void;
 }
 
-/** One virtualized list whose rows hold both panes, so that the two cannot drift apart. */
+/**
+ * One scroll view holds both panes, so that they cannot drift apart. Rows have a fixed height, so the mounted ones
+ * follow from the offset with no measuring, and all their bars share one translated layer under the texts.
+ */
 export const RowListView = memo(function RowListView(props: RowListViewProps): ReactNode {
-  const { mode, rowIndex, listRef, gesture, onLoadedChange, onPressOutside } = props;
-  const geometry = useChartGeometry();
-  const { timeWindow } = useChart();
-  const checkedTaskIds = mode.kind === 'multiple' ? mode.taskIds : null;
-  const selectedRoutes = useMemo(
-    () => geometry.routes.filter(({ fromRow, toRow }) => fromRow === rowIndex || toRow === rowIndex),
-    [geometry, rowIndex],
-  );
-  useEffect(() => () => onLoadedChange(false), [onLoadedChange]);
+  const { mode, rowIndex: selectedRowIndex, scrollViewRef, position, visibleRowCount, contentHeight } = props;
+  const { referenceDay, rowActions, scrollGesture, linkGesture, onPressOutside } = props;
+  const styles = useStyles();
+  const { project, rows } = useChartGeometry();
+  const { panes, scrollDay } = useChart();
+  const { rowHeight } = panes;
+  const debouncedScrollDay = useDebouncedScrollDay(scrollDay);
+  const [initialOffset] = useState(() => ({ x: 0, y: position.getState().offset }));
 
-  const renderRow = useCallback(
-    ({ item: row, index }: ListRenderItemInfo<GanttRow>) => {
-      const linkPath = selectedRoutes.length === 0 ? '' : getRowLinkPath(geometry, selectedRoutes, index, timeWindow);
-      if (row.kind === 'group') return <GroupRowView row={row} rowIndex={index} selectedLinkPath={linkPath} />;
-      return (
-        <TaskRowView
-          row={row}
-          rowIndex={index}
-          isSelected={index === rowIndex}
-          isChecked={checkedTaskIds?.includes(row.node.task.id) ?? null}
-          selectedLinkPath={linkPath}
-        />
-      );
-    },
-    [geometry, timeWindow, selectedRoutes, rowIndex, checkedTaskIds],
+  const maxTopIndex = Math.max(0, rows.length - visibleRowCount);
+  const blockIndex = useStore(position, ({ offset }) =>
+    Math.floor(clamp(offset / rowHeight, 0, maxTopIndex) / BLOCK_ROW_COUNT),
   );
+  const baseDepth = useStore(position, ({ offset }) => getBaseDepth(rows[Math.round(offset / rowHeight)]));
+  // The first frame has only the rows in view.
+  const overscanRowCount = useDeferredValue(OVERSCAN_ROW_COUNT, 0);
+  const startIndex = Math.max(0, blockIndex * BLOCK_ROW_COUNT - overscanRowCount);
+  const endIndex = Math.min(rows.length, (blockIndex + 1) * BLOCK_ROW_COUNT + visibleRowCount + 1 + overscanRowCount);
+  const rowIndexes = Array.from({ length: endIndex - startIndex }, (_value, index) => startIndex + index);
+
+  function isRowChecked(rowIndex: number): boolean | null {
+    const row = rows[rowIndex];
+    return mode.kind === 'multiple' && row.kind === 'task' ? mode.taskIds.includes(row.node.task.id) : null;
+  }
+  const highlightedRowIndexes = rowIndexes.filter((index) => index === selectedRowIndex || isRowChecked(index));
+
+  function renderRow(rowIndex: number): ReactNode {
+    const row = rows[rowIndex];
+    const rowProps = { panes, rowActions, top: rowIndex * rowHeight };
+    if (row.kind === 'group') return <GroupRowView key={row.key} row={row} {...rowProps} />;
+    return (
+      <TaskRowView
+        key={row.key}
+        project={project}
+        row={row}
+        indentLevel={getIndentLevel(row.depth, baseDepth)}
+        isSelected={rowIndex === selectedRowIndex}
+        isChecked={isRowChecked(rowIndex)}
+        {...rowProps}
+      />
+    );
+  }
 
   return (
-    <ScrollGestureContext value={gesture}>
-      <FlashList
-        ref={listRef}
+    <GestureDetector gesture={scrollGesture}>
+      <ScrollView
+        ref={scrollViewRef}
         testID="gantt-rows"
-        data={geometry.rows}
-        keyExtractor={getRowKey}
-        getItemType={getRowKind}
-        renderItem={renderRow}
-        onLoad={() => onLoadedChange(true)}
-        renderScrollComponent={GestureScrollView}
-        maintainVisibleContentPosition={NO_CONTENT_ANCHOR}
+        contentOffset={initialOffset}
+        scrollEventThrottle={16}
         keyboardShouldPersistTaps="handled"
-        onScrollBeginDrag={mode.kind === 'compose' ? undefined : () => Keyboard.dismiss()}
-        ListFooterComponent={
-          <Pressable accessible={false} tabIndex={-1} onPress={onPressOutside} style={styles.footer} />
-        }
-      />
-    </ScrollGestureContext>
+        // An offset that was set before the scroll view had a size has not taken effect.
+        onLayout={() => scrollViewRef.current?.scrollTo({ y: position.getState().offset, animated: false })}
+        onScroll={({ nativeEvent }) => position.setState({ offset: Math.max(0, nativeEvent.contentOffset.y) })}
+        onScrollBeginDrag={() => {
+          position.setState({ isDragging: true });
+          if (mode.kind !== 'compose') Keyboard.dismiss();
+        }}
+        onScrollEndDrag={() => position.setState({ isDragging: false })}
+      >
+        <GestureDetector gesture={linkGesture}>
+          <View collapsable={false} style={{ height: contentHeight }}>
+            {highlightedRowIndexes.map((index) => (
+              <View key={index} style={[styles.highlight, { top: index * rowHeight, height: rowHeight }]} />
+            ))}
+            {panes.chartWidth > 0 && (
+              <BarLayer
+                rowIndexes={rowIndexes}
+                selectedRowIndex={selectedRowIndex}
+                highlightedRowIndexes={highlightedRowIndexes}
+                referenceDay={referenceDay}
+                scrollDay={debouncedScrollDay}
+              />
+            )}
+            {rowIndexes.map(renderRow)}
+            <Pressable
+              accessible={false}
+              tabIndex={-1}
+              onPress={onPressOutside}
+              style={[styles.footer, { top: rows.length * rowHeight }]}
+            />
+            {panes.chartWidth > 0 && (
+              <EdgeDates
+                rowIndexes={rowIndexes}
+                highlightedRowIndexes={highlightedRowIndexes}
+                debouncedScrollDay={debouncedScrollDay}
+                onPress={rowActions.revealSpan}
+              />
+            )}
+          </View>
+        </GestureDetector>
+      </ScrollView>
+    </GestureDetector>
   );
 });
 
-const styles = StyleSheet.create({
-  footer: { height: FOOTER_HEIGHT },
-});
+const useStyles = createThemedStyles((colors) =>
+  StyleSheet.create({
+    highlight: { position: 'absolute', left: 0, right: 0, backgroundColor: colors.accentTint },
+    footer: { position: 'absolute', left: 0, right: 0, bottom: 0 },
+  }),
+);

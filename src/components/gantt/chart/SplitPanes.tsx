@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { useChart } from './chart-context';
@@ -7,15 +7,16 @@ import { useChart } from './chart-context';
 interface SplitPanesProps {
   list?: ReactNode;
   chart: ReactNode;
-  style?: StyleProp<ViewStyle>;
+  /** Hides the panes from touches and from screen readers. */
+  isDecorative?: boolean;
 }
 
 /** Fills its parent with the two panes, which meet at the divider and clip their content. */
-export function SplitPanes({ list, chart, style }: SplitPanesProps): ReactNode {
+export function SplitPanes({ list, chart, isDecorative }: SplitPanesProps): ReactNode {
   const { dividerX } = useChart().panes;
   const listStyle = useAnimatedStyle(() => ({ width: dividerX.get() }));
   return (
-    <View style={[styles.panes, style]}>
+    <View aria-hidden={isDecorative} style={[styles.panes, isDecorative && styles.decorative]}>
       <Animated.View style={[styles.list, listStyle]}>{list}</Animated.View>
       <View style={styles.chart}>{chart}</View>
     </View>
@@ -24,6 +25,7 @@ export function SplitPanes({ list, chart, style }: SplitPanesProps): ReactNode {
 
 const styles = StyleSheet.create({
   panes: { position: 'absolute', inset: 0, flexDirection: 'row' },
+  decorative: { pointerEvents: 'none' },
   list: { overflow: 'hidden' },
   chart: { flex: 1, overflow: 'hidden' },
 });

@@ -1,58 +1,56 @@
-import { memo, useMemo, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { getBarSpan } from '@/lib/gantt/bar-spans';
+import { getBarSpans } from '@/lib/gantt/bar-spans';
 import { describeRow } from '@/lib/gantt/row-text';
 import type { TaskRow } from '@/lib/gantt/rows';
+import type { Project } from '@/lib/model/types';
 import { getSchedule } from '@/lib/schedule/calculate-schedule';
 import { useDisplayFormat, useToday } from '@/state/hooks';
 import { sizes } from '@/theme';
 
 import { Icon } from '../../common/Icon';
 import { createThemedStyles } from '../../common/theme-context';
-import { BarName } from './BarName';
-import { BarTargets } from './BarTargets';
-import { useChart, useChartGeometry } from './chart-context';
-import { EdgeArrow } from './EdgeArrow';
-import { RowDrawing } from './RowDrawing';
-import { SplitPanes } from './SplitPanes';
-import { TaskCells } from './TaskCells';
-import { TimeLayer } from './TimeLayer';
-import { listAccessibilityActions } from './use-row-actions';
+import type { Panes } from '../use-panes';
+import { BarHandles } from './BarHandles';
+import { RowDetails } from './RowDetails';
+import { RowName } from './RowName';
+import { listAccessibilityActions, type RowActions } from './use-row-actions';
 
-const CHEVRON_WIDTH = 23;
-const LEVEL_INDENT = 9;
-/** The share of the name's column that a deep outline may take for its indent. */
-const MAX_INDENT_SHARE = 0.22;
+const CHEVRON_WIDTH = 24;
+const CHEVRON_SIZE = 14;
+const CHECKBOX_WIDTH = 26;
+const LEVEL_INDENT = 8;
 
 interface TaskRowViewProps {
+  project: Project;
   row: TaskRow;
-  rowIndex: number;
+  panes: Panes;
+  rowActions: RowActions;
+  top: number;
+  indentLevel: number;
   isSelected: boolean;
   /** Null except while several tasks are being selected. */
   isChecked: boolean | null;
-  selectedLinkPath: string;
 }
 
+/** A task's touch target and texts. Its bar is in `BarLayer`, so a row has no animated view and no gesture of its own. */
 export const TaskRowView = memo(function TaskRowView(props: TaskRowViewProps): ReactNode {
-  const { row, rowIndex, isSelected, isChecked, selectedLinkPath } = props;
+  const { project, row, panes, rowActions, top, indentLevel, isSelected, isChecked } = props;
   const styles = useStyles();
   const format = useDisplayFormat();
   const today = useToday();
-  const geometry = useChartGeometry();
-  const { panes, rowActions } = useChart();
-  const { project } = geometry;
-  const { listWidth, chartWidth, rowHeight, nameWidth } = panes;
-  const { node, depth, isExpanded } = row;
-
-  const { startDay, endDay } = getBarSpan(getSchedule(project).workingTime, node);
-  // Each reschedule replaces `node`. A bar that has not moved keeps its span, so its targets and arrow do not render.
-  const span = useMemo(() => ({ startDay, endDay }), [startDay, endDay]);
-  const indent = CHEVRON_WIDTH + Math.min(depth * LEVEL_INDENT, nameWidth * MAX_INDENT_SHARE);
+  const { listWidth, chartWidth, rowHeight, textTop, nameLineHeight, fontScale } = panes;
+  const { node, isExpanded, isContext } = row;
+  const span = getBarSpans(getSchedule(project))[node.index];
+  const indent = indentLevel * LEVEL_INDENT;
+  const left = CHEVRON_WIDTH + indent + (isChecked === null ? 0 : CHECKBOX_WIDTH);
+  const isNameCentered = !panes.hasNameTier && panes.columns.length > 0;
+  const nameCenterY = isNameCentered ? rowHeight / 2 : textTop + (nameLineHeight * fontScale) / 2;
+  const isNameOnBar = listWidth === 0 && !node.isSummary && isChecked === null;
 
   return (
-    <View style={[{ height: rowHeight }, (isSelected || isChecked) && styles.selected]}>
-      <View style={styles.separator} />
+    <>
       <Pressable
         testID={`task-row-${node.task.name}`}
         role={isChecked === null ? 'button' : 'checkbox'}
@@ -68,55 +66,59 @@ export const TaskRowView = memo(function TaskRowView(props: TaskRowViewProps): R
         }}
         // A touch that starts a scroll must not flash the row.
         unstable_pressDelay={60}
-        style={({ pressed }) => [styles.target, pressed && styles.pressed]}
+        style={({ pressed }) => [styles.row, { top, height: rowHeight }, pressed && styles.pressed]}
       >
-        <SplitPanes
-          list={<TaskCells project={project} row={row} layout={panes} indent={indent} isChecked={isChecked} />}
-          chart={
-            <>
-              <TimeLayer>
-                <RowDrawing rowIndex={rowIndex} selectedLinkPath={selectedLinkPath} />
-                <BarTargets taskType={node.task.type} span={span} rowIndex={rowIndex} isSelected={isSelected} />
-              </TimeLayer>
-              {listWidth === 0 && <BarName task={node.task} span={span} isSelected={isSelected} />}
-              {chartWidth > 0 && <EdgeArrow span={span} isCritical={node.isCritical} />}
-            </>
-          }
+        {isChecked !== null && (
+          <View style={[styles.checkbox, { left: left - CHECKBOX_WIDTH }]}>
+            <Icon
+              name={isChecked ? 'checkmark-circle' : 'ellipse-outline'}
+              size={20}
+              color={isChecked ? 'accent' : 'textSecondary'}
+            />
+          </View>
+        )}
+        <RowName
+          name={node.task.name}
+          panes={panes}
+          left={left}
+          isBold={node.isSummary}
+          isMuted={isContext || (node.percentComplete === 100 && !node.isSummary)}
+          isHighlighted={isSelected || isChecked === true}
+          barStartDay={isNameOnBar ? span.startDay : null}
         />
+        {listWidth > 0 && <RowDetails project={project} node={node} panes={panes} left={left} />}
+        {isSelected && chartWidth > 0 && <BarHandles taskType={node.task.type} span={span} />}
       </Pressable>
-      {isExpanded !== null && listWidth > 0 && (
+      {isExpanded !== null && (
         <Pressable
           role="button"
           aria-label={`${isExpanded ? 'Collapse' : 'Expand'} ${node.task.name}`}
           onPress={() => rowActions.toggleRow(row)}
           style={({ pressed }) => [
             styles.chevron,
-            { width: Math.max(sizes.touchTarget, indent), paddingLeft: indent - CHEVRON_WIDTH + 6 },
-            pressed && styles.pressedChevron,
+            { top, height: rowHeight, paddingLeft: indent + 6, paddingTop: nameCenterY - CHEVRON_SIZE / 2 },
+            { width: isChecked === null ? Math.max(sizes.touchTarget, left) : left - CHECKBOX_WIDTH },
+            pressed && styles.pressed,
           ]}
         >
-          <Icon name={isExpanded ? 'chevron-down' : 'chevron-forward'} size={14} color="textSecondary" />
+          <Icon name={isExpanded ? 'chevron-down' : 'chevron-forward'} size={CHEVRON_SIZE} color="textSecondary" />
         </Pressable>
       )}
-    </View>
+    </>
   );
 });
 
 const useStyles = createThemedStyles((colors) =>
   StyleSheet.create({
-    target: { flex: 1 },
-    selected: { backgroundColor: colors.accentTint },
-    pressed: { backgroundColor: colors.pressed },
-    separator: {
+    row: {
       position: 'absolute',
       left: 0,
       right: 0,
-      bottom: 0,
-      height: StyleSheet.hairlineWidth,
-      backgroundColor: colors.separator,
-      opacity: 0.55,
+      borderBottomWidth: StyleSheet.hairlineWidth,
+      borderColor: colors.gridLine,
     },
-    chevron: { position: 'absolute', top: 0, bottom: 0, left: 0, justifyContent: 'center' },
-    pressedChevron: { opacity: 0.4 },
+    pressed: { opacity: 0.45 },
+    checkbox: { position: 'absolute', top: 0, bottom: 0, justifyContent: 'center' },
+    chevron: { position: 'absolute', left: 0 },
   }),
 );

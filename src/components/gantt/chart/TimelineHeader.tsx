@@ -11,29 +11,28 @@ import { MAX_COMPACT_FONT_SCALE, radii, typography } from '@/theme';
 
 import { AppText } from '../../common/AppText';
 import { createThemedStyles } from '../../common/theme-context';
-import { useChart, useChartGeometry } from './chart-context';
-import { TickLabel } from './TickLabel';
+import { useChart } from './chart-context';
+import { MajorTickLabel, MinorTickLabel } from './TickLabel';
 import { TimeLayer } from './TimeLayer';
 
-const PILL_PADDING = 6;
+const PILL_PADDING = 10;
 
 interface TimelineHeaderProps {
   referenceDay: EpochDay;
+  hasStatusDate: boolean;
   onScrollByPage(direction: 1 | -1): void;
 }
 
 /** The dates over the chart, with the label of the status line. */
 export const TimelineHeader = memo(function TimelineHeader(props: TimelineHeaderProps): ReactNode {
-  const { referenceDay, onScrollByPage } = props;
+  const { referenceDay, hasStatusDate, onScrollByPage } = props;
   const styles = useStyles();
   const format = useDisplayFormat();
   const { weekStart } = useSettings();
-  const geometry = useChartGeometry();
   const { timeWindow } = useChart();
   const fontSize = typography.micro.fontSize * Math.min(useWindowDimensions().fontScale, MAX_COMPACT_FONT_SCALE);
   const ticks = getHeaderTicks(timeWindow, { weekStart, format, fontSize });
 
-  const hasStatusDate = geometry.project.statusDate !== null;
   const pillText = hasStatusDate ? `${getDayOfMonth(referenceDay)}` : 'Today';
   const pillWidth = estimateTextWidth(pillText.padEnd(2, '0'), fontSize) + PILL_PADDING;
   const pillLeft = getStatusLineX(timeWindow, referenceDay) - pillWidth / 2;
@@ -53,10 +52,10 @@ export const TimelineHeader = memo(function TimelineHeader(props: TimelineHeader
     >
       <TimeLayer>
         {ticks.major.map((tick) => (
-          <TickLabel key={tick.startDay} tick={tick} tier="major" />
+          <MajorTickLabel key={tick.startDay} {...tick} />
         ))}
         {minorTicks.map((tick) => (
-          <TickLabel key={tick.startDay} tick={tick} tier={ticks.isMinorCentered ? 'centered' : 'minor'} />
+          <MinorTickLabel key={tick.startDay} {...tick} isCentered={ticks.isMinorCentered} />
         ))}
         <View style={[styles.pillFrame, { left: pillLeft, width: pillWidth }]}>
           <View style={styles.pill}>
@@ -73,7 +72,7 @@ export const TimelineHeader = memo(function TimelineHeader(props: TimelineHeader
 const useStyles = createThemedStyles((colors) =>
   StyleSheet.create({
     header: { flex: 1 },
-    pillFrame: { position: 'absolute', bottom: 2, height: '50%', justifyContent: 'center' },
+    pillFrame: { position: 'absolute', bottom: 2.5 },
     pill: { alignItems: 'center', paddingVertical: 1.5, borderRadius: radii.full, backgroundColor: colors.accent },
   }),
 );

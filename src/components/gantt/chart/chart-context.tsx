@@ -5,17 +5,13 @@ import type { ChartGeometry } from '@/lib/gantt/chart-geometry';
 import type { TimeWindow } from '@/lib/gantt/time-scale';
 
 import type { BarDragControls } from '../gestures/use-bar-drag';
-import type { LinkDragControls } from '../gestures/use-link-drag';
 import type { Panes } from '../use-panes';
-import type { RowActions } from './use-row-actions';
 
 /** What every part of the chart shares. Any change renders all of them, so no edit or selection changes it. */
 interface Chart {
   timeWindow: TimeWindow;
   scrollDay: SharedValue<number>;
   panes: Panes;
-  rowActions: RowActions;
-  createLinkGesture: LinkDragControls['createLinkGesture'];
 }
 
 type DragGestureFactory = BarDragControls['createDragGesture'];

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -12,6 +12,7 @@ export const LONG_PRESS_MS = 400;
 
 /** The finger's state, on the UI thread. Each x is from the list's left edge, and each y from the pressed row's top. */
 export interface LinkPointer {
+  rowIndex: number;
   startX: number;
   startY: number;
   x: number;
@@ -22,45 +23,51 @@ export interface LinkDragControls {
   /** The y of the pressed row in the list's frame while the finger is down; otherwise null. */
   rowTop: number | null;
   pointer: SharedValue<LinkPointer>;
-  /** Returns the long press that starts a link from the bar of a row. */
-  createLinkGesture(rowIndex: number): PanGesture;
+  /** The long press that starts a link. It attaches to the content of the list, and covers its chart pane. */
+  linkGesture: PanGesture;
 }
 
 interface LinkOptions {
   pointer: SharedValue<LinkPointer>;
   windowX: number;
+  listWidth: number;
+  rowHeight: number;
   onStart(rowIndex: number): void;
   /** `y` is null when the system cancels the gesture. */
   onEnd(rowIndex: number, y: number | null): void;
 }
 
-function createLinkDrag(rowIndex: number, { pointer, windowX, onStart, onEnd }: LinkOptions): PanGesture {
+function createLinkDrag({ pointer, windowX, listWidth, rowHeight, onStart, onEnd }: LinkOptions): PanGesture {
   return Gesture.Pan()
-    .withTestId(`bar-link-${rowIndex}`)
+    .withTestId('bar-link')
+    .hitSlop({ left: -listWidth })
     .maxPointers(1)
     .activateAfterLongPress(LONG_PRESS_MS)
     .onStart(({ absoluteX, y }) => {
       'worklet';
-      pointer.set({ startX: absoluteX - windowX, startY: y, x: absoluteX - windowX, y });
+      const rowIndex = Math.floor(y / rowHeight);
+      const startX = absoluteX - windowX;
+      const startY = y - rowIndex * rowHeight;
+      pointer.set({ rowIndex, startX, startY, x: startX, y: startY });
       scheduleOnRN(onStart, rowIndex);
     })
     .onUpdate(({ translationX, translationY }) => {
       'worklet';
-      const { startX, startY } = pointer.get();
-      pointer.set({ startX, startY, x: startX + translationX, y: startY + translationY });
+      const { rowIndex, startX, startY } = pointer.get();
+      pointer.set({ rowIndex, startX, startY, x: startX + translationX, y: startY + translationY });
     })
     .onEnd((_event, isCompleted) => {
       'worklet';
-      scheduleOnRN(onEnd, rowIndex, isCompleted ? pointer.get().y : null);
+      scheduleOnRN(onEnd, pointer.get().rowIndex, isCompleted ? pointer.get().y : null);
     });
 }
 
-/** A long press on a bar starts a link. Lifting over another row completes it; lifting elsewhere waits for a tap. */
+/** A long press on a row's part of the chart starts a link. Lifting over another row completes it; lifting elsewhere waits for a tap. */
 export function useLinkDrag({ panes, rows, selection, rowScroll }: Gantt): LinkDragControls {
   const { haptics } = useServices();
   const [rowTop, setRowTop] = useState<number | null>(null);
-  const pointer = useSharedValue<LinkPointer>({ startX: 0, startY: 0, x: 0, y: 0 });
-  const { windowX, rowHeight } = panes;
+  const pointer = useSharedValue<LinkPointer>({ rowIndex: 0, startX: 0, startY: 0, x: 0, y: 0 });
+  const { windowX, listWidth, rowHeight } = panes;
 
   const onStart = useStableCallback((rowIndex: number) => {
     const row = rows.rowList.rows[rowIndex];
@@ -72,15 +79,15 @@ export function useLinkDrag({ panes, rows, selection, rowScroll }: Gantt): LinkD
 
   const onEnd = useStableCallback((rowIndex: number, y: number | null) => {
     setRowTop(null);
-    if (y === null || selection.mode.kind !== 'link') return;
+    if (y === null || rowTop === null || selection.mode.kind !== 'link') return;
     const listY = rowScroll.getRowTop(rowIndex) + y;
     const row = rows.rowList.rows[rowIndex + Math.floor(y / rowHeight)];
     if (row?.kind === 'task' && listY >= 0 && listY <= rowScroll.visibleHeight) selection.pressRow(row);
   });
 
-  const createLinkGesture = useCallback(
-    (rowIndex: number) => createLinkDrag(rowIndex, { pointer, windowX, onStart, onEnd }),
-    [pointer, windowX, onStart, onEnd],
+  const linkGesture = useMemo(
+    () => createLinkDrag({ pointer, windowX, listWidth, rowHeight, onStart, onEnd }),
+    [pointer, windowX, listWidth, rowHeight, onStart, onEnd],
   );
-  return { rowTop, pointer, createLinkGesture };
+  return { rowTop, pointer, linkGesture };
 }

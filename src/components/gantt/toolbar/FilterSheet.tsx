@@ -1,92 +1,127 @@
-import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { matchTasks } from '@/lib/gantt/match-tasks';
-import { hasFilters, TASK_FILTER_LABELS, TASK_FILTERS, type TaskFilter } from '@/lib/gantt/row-query';
-import type { Project, Resource } from '@/lib/model/types';
-import { formatCount } from '@/lib/text/quantities';
+import {
+  GROUPING_LABELS,
+  GROUPINGS,
+  hasSheetChoices,
+  NO_FILTERS,
+  SORT_KEY_LABELS,
+  SORT_KEYS,
+  TASK_FILTER_LABELS,
+  TASK_FILTERS,
+} from '@/lib/gantt/row-query';
+import type { Project } from '@/lib/model/types';
+import { formatCount, formatNameList } from '@/lib/text/quantities';
 import { toggleItem } from '@/lib/toggle-item';
 import { useToday } from '@/state/hooks';
 import { sizes } from '@/theme';
 
 import { Button } from '../../common/Button';
-import type { IconName } from '../../common/Icon';
+import { Chip } from '../../common/Chip';
 import { ListRow } from '../../common/ListRow';
-import { SectionHeader } from '../../common/SectionHeader';
 import { Sheet } from '../../common/Sheet';
-import { useRowQuery } from '../use-row-query';
+import { ChecklistSheet } from '../ChecklistSheet';
+import { useGanttView } from '../use-gantt-view';
+import { CHIP_SECTION_HEIGHT, ChipSection } from './ChipSection';
+import { DateWindowSection } from './DateWindowSection';
+import { listValueFilters, type ValueFilter } from './list-value-filters';
 
-const SECTION_HEADER_HEIGHT = 46;
-const FILTER_ICONS: Record<TaskFilter, IconName> = {
-  critical: 'flash-outline',
-  late: 'time-outline',
-  milestone: 'flag-outline',
-  incomplete: 'ellipse-outline',
-};
+const CHIP_SECTION_COUNT = 4;
+
+function describeChoice({ items, checkedIds }: ValueFilter): string {
+  const names = items.filter(({ id }) => checkedIds.includes(id)).map(({ name }) => name);
+  return names.length === 0 ? 'Any' : formatNameList(names, 1);
+}
 
 interface FilterSheetProps {
   project: Project;
   onClose(): void;
 }
 
-/** Each choice applies at once, and the button counts the tasks that are left. */
+/** Filters, sorts and groups the rows. Each choice applies at once, and the button counts the tasks that are left. */
 export function FilterSheet({ project, onClose }: FilterSheetProps): ReactNode {
   const today = useToday();
-  const { query, updateQuery } = useRowQuery();
-  const { resources } = project;
+  const { query, updateQuery } = useGanttView();
+  const [openFilterKey, setOpenFilterKey] = useState<string | null>(null);
+  const valueFilters = listValueFilters(project, query);
+  const openFilter = valueFilters.find(({ key }) => key === openFilterKey);
   const matchCount = matchTasks(project, query, today).filter(Boolean).length;
-  const hasResources = resources.length > 0;
+  const resetQuery = (): void => updateQuery({ ...NO_FILTERS, sortKey: 'wbs', grouping: 'none' });
 
-  const filterRows = (
-    <>
-      {TASK_FILTERS.map((filter) => (
-        <ListRow
-          key={filter}
-          role="checkbox"
-          icon={FILTER_ICONS[filter]}
-          title={TASK_FILTER_LABELS[filter]}
-          isChecked={query.filters.includes(filter)}
-          onPress={() => updateQuery({ filters: toggleItem(query.filters, filter) })}
-        />
-      ))}
-      {hasResources && <SectionHeader title="Resource" />}
-    </>
-  );
+  if (openFilter !== undefined) {
+    const { title, role, items, checkedIds, getToggleChanges } = openFilter;
+    return (
+      <ChecklistSheet
+        title={title}
+        role={role}
+        items={items}
+        checkedIds={checkedIds}
+        onToggle={(id) => {
+          updateQuery(getToggleChanges(id));
+          if (role === 'radio') setOpenFilterKey(null);
+        }}
+        onClose={() => setOpenFilterKey(null)}
+      />
+    );
+  }
 
   return (
     <Sheet
       title="Filter"
-      accessory={
-        hasFilters(query) ? (
-          <Button label="Reset" variant="plain" onPress={() => updateQuery({ filters: [], resourceIds: [] })} />
-        ) : undefined
-      }
-      contentHeight={
-        (TASK_FILTERS.length + resources.length) * (sizes.row + 1) + (hasResources ? SECTION_HEADER_HEIGHT : 0)
-      }
+      accessory={hasSheetChoices(query) ? <Button label="Reset" variant="plain" onPress={resetQuery} /> : undefined}
+      contentHeight={CHIP_SECTION_COUNT * CHIP_SECTION_HEIGHT + (valueFilters.length + 1) * (sizes.row + 1)}
       footer={
         <Button
           label={matchCount === 0 ? 'No tasks match' : `Show ${formatCount(matchCount, 'task')}`}
           onPress={onClose}
         />
       }
-      hasOwnScroll
       onClose={onClose}
     >
-      <BottomSheetFlatList
-        data={resources}
-        extraData={query.resourceIds}
-        keyExtractor={({ id }: Resource) => id}
-        ListHeaderComponent={filterRows}
-        renderItem={({ item: { id, name } }: { item: Resource }) => (
-          <ListRow
-            role="checkbox"
-            title={name}
-            isChecked={query.resourceIds.includes(id)}
-            onPress={() => updateQuery({ resourceIds: toggleItem(query.resourceIds, id) })}
+      <ChipSection title="Only">
+        {TASK_FILTERS.map((filter) => (
+          <Chip
+            key={filter}
+            label={TASK_FILTER_LABELS[filter]}
+            isSelected={query.filters.includes(filter)}
+            onPress={() => updateQuery({ filters: toggleItem(query.filters, filter) })}
           />
-        )}
-      />
+        ))}
+      </ChipSection>
+      <DateWindowSection project={project} />
+      <ChipSection title="Sort by">
+        {SORT_KEYS.map((sortKey) => (
+          <Chip
+            key={sortKey}
+            label={SORT_KEY_LABELS[sortKey]}
+            accessibilityLabel={`Sort by ${SORT_KEY_LABELS[sortKey]}`}
+            isSelected={sortKey === query.sortKey}
+            onPress={() => updateQuery({ sortKey })}
+          />
+        ))}
+      </ChipSection>
+      <ChipSection title="Group by">
+        {GROUPINGS.map((grouping) => (
+          <Chip
+            key={grouping}
+            label={GROUPING_LABELS[grouping]}
+            accessibilityLabel={`Group by ${GROUPING_LABELS[grouping]}`}
+            isSelected={grouping === query.grouping}
+            onPress={() => updateQuery({ grouping })}
+          />
+        ))}
+      </ChipSection>
+      {valueFilters.map((filter) => (
+        <ListRow
+          key={filter.key}
+          icon={filter.icon}
+          title={filter.title}
+          value={describeChoice(filter)}
+          hasChevron
+          onPress={() => setOpenFilterKey(filter.key)}
+        />
+      ))}
     </Sheet>
   );
 }

@@ -1,25 +1,52 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
-import { hasFilters } from '@/lib/gantt/row-query';
+import { hasSheetChoices } from '@/lib/gantt/row-query';
 import { ZOOM_LEVELS, type ZoomLevel } from '@/lib/model/settings';
-import { spacing } from '@/theme';
+import { MAX_COMPACT_FONT_SCALE, sizes, spacing } from '@/theme';
 
-import { IconButton } from '../../common/IconButton';
+import { AppText } from '../../common/AppText';
 import { Segments } from '../../common/Segments';
-import { revealReferenceRow } from '../reveal-reference-row';
+import { createThemedStyles } from '../../common/theme-context';
+import { showWorkOnDay } from '../chart-navigation';
 import type { Gantt } from '../use-gantt';
 import { FilterSheet } from './FilterSheet';
-import { GroupSheet, SortSheet } from './OrderSheets';
-import { ViewSheet, type ViewAction } from './ViewSheet';
+import { ViewSheet } from './ViewSheet';
 
 const ZOOM_LABELS: Record<ZoomLevel, string> = { day: 'Day', week: 'Week', month: 'Month' };
 const ZOOM_OPTIONS = ZOOM_LEVELS.map((value) => ({ value, label: ZOOM_LABELS[value] }));
+/** At the default text size. With less room, the buttons wrap under the zoom control. */
+const MIN_ZOOM_WIDTH = 138;
+const MIN_PADDED_TOOLBAR_WIDTH = 370;
 
-interface ToolbarAction extends ViewAction {
-  /** In a narrower toolbar, the action is in the View sheet. */
-  minWidth: number;
+interface ToolbarButtonProps {
+  label: string;
+  accessibilityLabel?: string;
   isActive?: boolean;
+  isPadded: boolean;
+  onPress(): void;
+}
+
+function ToolbarButton({ label, accessibilityLabel, isActive, isPadded, onPress }: ToolbarButtonProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Pressable
+      role="button"
+      aria-label={accessibilityLabel ?? label}
+      aria-selected={isActive}
+      onPress={() => onPress()}
+      style={({ pressed }) => [
+        styles.button,
+        isPadded && styles.padded,
+        isActive && styles.active,
+        pressed && styles.pressed,
+      ]}
+    >
+      <AppText variant="captionStrong" color={isActive ? 'accent' : 'text'} numberOfLines={1} isCompact>
+        {label}
+      </AppText>
+    </Pressable>
+  );
 }
 
 interface GanttToolbarProps {
@@ -28,104 +55,69 @@ interface GanttToolbarProps {
 }
 
 export function GanttToolbar({ gantt, width }: GanttToolbarProps): ReactNode {
-  const { project, rows, selection, viewport } = gantt;
+  const styles = useStyles();
+  const { project, panes, rows, selection, viewport } = gantt;
   const { query } = rows;
-  const [openSheet, setOpenSheet] = useState<'filter' | 'sort' | 'group' | 'view' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'filter' | 'view' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
-
-  function goToReferenceDay(): void {
-    viewport.scrollToReferenceDay();
-    revealReferenceRow(gantt);
-  }
-
-  const actions: ToolbarAction[] = [
-    {
-      label: 'Filter',
-      icon: 'funnel-outline',
-      minWidth: 0,
-      isActive: hasFilters(query),
-      onPress: () => setOpenSheet('filter'),
-    },
-    {
-      label: 'Sort',
-      icon: 'swap-vertical-outline',
-      minWidth: 350,
-      isActive: query.sortKey !== 'wbs',
-      onPress: () => setOpenSheet('sort'),
-    },
-    {
-      label: 'Group',
-      icon: 'layers-outline',
-      minWidth: 390,
-      isActive: query.grouping !== 'none',
-      onPress: () => setOpenSheet('group'),
-    },
-    {
-      label: project.statusDate === null ? 'Go to today' : 'Go to the status date',
-      icon: 'locate-outline',
-      minWidth: 0,
-      onPress: goToReferenceDay,
-    },
-    {
-      label: 'Fit the project',
-      icon: 'scan-outline',
-      minWidth: 440,
-      isActive: viewport.zoom === null,
-      onPress: viewport.fitProject,
-    },
-  ];
+  const textScale = Math.min(panes.fontScale, MAX_COMPACT_FONT_SCALE);
+  const isPadded = width >= MIN_PADDED_TOOLBAR_WIDTH * textScale;
 
   return (
-    <View style={[styles.toolbar, { width }]}>
+    <View style={[styles.toolbar, isPadded && styles.paddedToolbar, { width }]}>
       <Segments<ZoomLevel | null>
         label="Zoom"
         options={ZOOM_OPTIONS}
         value={viewport.zoom}
         onChange={(zoom) => zoom !== null && viewport.setZoom(zoom, selection.span)}
-        style={styles.zoom}
+        style={[styles.zoom, { flexBasis: MIN_ZOOM_WIDTH * textScale }]}
       />
-      <View style={styles.buttons}>
-        {actions
-          .filter(({ minWidth }) => minWidth <= width)
-          .map(({ label, icon, isActive, onPress }) => (
-            <IconButton
-              key={label}
-              variant="outlined"
-              icon={icon}
-              label={label}
-              isActive={isActive}
-              onPress={onPress}
-            />
-          ))}
-        <IconButton
-          variant="outlined"
-          icon="options-outline"
-          label="View options"
+      <View style={[styles.buttons, isPadded && styles.paddedButtons]}>
+        <ToolbarButton
+          label="Filter"
+          isActive={hasSheetChoices(query)}
+          isPadded={isPadded}
+          onPress={() => setOpenSheet('filter')}
+        />
+        <ToolbarButton
+          label="View"
+          accessibilityLabel="View options"
+          isPadded={isPadded}
           onPress={() => setOpenSheet('view')}
+        />
+        <ToolbarButton
+          label="Today"
+          accessibilityLabel={project.statusDate === null ? 'Go to today' : 'Go to the status date'}
+          isPadded={isPadded}
+          onPress={() => showWorkOnDay(gantt, viewport.referenceDay)}
         />
       </View>
       {openSheet === 'filter' && <FilterSheet project={project} onClose={closeSheet} />}
-      {openSheet === 'sort' && <SortSheet onClose={closeSheet} />}
-      {openSheet === 'group' && <GroupSheet onClose={closeSheet} />}
-      {openSheet === 'view' && (
-        <ViewSheet
-          gantt={gantt}
-          overflowActions={actions.filter(({ minWidth }) => minWidth > width)}
-          onClose={closeSheet}
-        />
-      )}
+      {openSheet === 'view' && <ViewSheet gantt={gantt} onClose={closeSheet} />}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  toolbar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    paddingLeft: 10,
-    paddingRight: 7,
-  },
-  zoom: { flex: 1, maxWidth: 210, marginRight: spacing.xs },
-  buttons: { flexDirection: 'row' },
-});
+const useStyles = createThemedStyles((colors) =>
+  StyleSheet.create({
+    toolbar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs, paddingHorizontal: 6 },
+    paddedToolbar: { gap: 6, paddingHorizontal: spacing.md },
+    zoom: { flexGrow: 20 },
+    buttons: { flexGrow: 1, flexDirection: 'row', gap: spacing.xs },
+    paddedButtons: { gap: 6 },
+    button: {
+      flexGrow: 1,
+      minWidth: sizes.touchTarget,
+      height: sizes.touchTarget,
+      alignItems: 'center',
+      justifyContent: 'center',
+      paddingHorizontal: 6,
+      borderRadius: 10,
+      borderWidth: 1,
+      borderColor: colors.separator,
+    },
+    padded: { paddingHorizontal: 11 },
+    active: { borderColor: colors.accentTint, backgroundColor: colors.accentTint },
+    pressed: { opacity: 0.6 },
+  }),
+);

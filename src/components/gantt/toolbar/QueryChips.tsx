@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { describeDateWindow } from '@/lib/gantt/date-window';
 import {
   DEFAULT_ROW_QUERY,
   GROUPING_LABELS,
@@ -12,12 +13,14 @@ import {
 import { getResource } from '@/lib/model/assignment-index';
 import { getTask } from '@/lib/model/outline';
 import type { Project } from '@/lib/model/types';
+import type { DisplayFormat } from '@/lib/text/display-format';
 import { toggleItem } from '@/lib/toggle-item';
+import { useDisplayFormat } from '@/state/hooks';
 import { spacing } from '@/theme';
 
 import { Button } from '../../common/Button';
 import { Chip } from '../../common/Chip';
-import { useRowQuery } from '../use-row-query';
+import { useGanttView } from '../use-gantt-view';
 
 interface QueryChip {
   label: string;
@@ -25,13 +28,15 @@ interface QueryChip {
   removal: Partial<RowQuery>;
 }
 
-function listChips(project: Project, query: RowQuery): QueryChip[] {
-  const { searchText, filters, resourceIds, chainTaskId, sortKey, grouping } = query;
+function listChips(project: Project, query: RowQuery, format: DisplayFormat): QueryChip[] {
+  const { searchText, filters, resourceIds, dateWindow, focusTaskId, chainTaskId, sortKey, grouping } = query;
   const chips: QueryChip[] = [];
   if (searchText.trim() !== '') chips.push({ label: `“${searchText.trim()}”`, removal: { searchText: '' } });
   if (chainTaskId !== null) {
     chips.push({ label: `Chain of ${getTask(project, chainTaskId).name}`, removal: { chainTaskId: null } });
   }
+  if (focusTaskId !== null) chips.push({ label: getTask(project, focusTaskId).name, removal: { focusTaskId: null } });
+  if (dateWindow !== null) chips.push({ label: describeDateWindow(dateWindow, format), removal: { dateWindow: null } });
   for (const filter of filters) {
     chips.push({ label: TASK_FILTER_LABELS[filter], removal: { filters: toggleItem(filters, filter) } });
   }
@@ -51,8 +56,10 @@ interface QueryChipsProps {
 
 /** Shows each part of the query that is in effect. A tap removes it. */
 export function QueryChips({ project, isSearchOpen }: QueryChipsProps): ReactNode {
-  const { query, updateQuery } = useRowQuery();
-  const chips = listChips(project, removeStaleConditions(isSearchOpen ? { ...query, searchText: '' } : query, project));
+  const { query, updateQuery } = useGanttView();
+  const format = useDisplayFormat();
+  const chipQuery = removeStaleConditions(isSearchOpen ? { ...query, searchText: '' } : query, project);
+  const chips = listChips(project, chipQuery, format);
   if (chips.length === 0) return null;
   return (
     <View style={styles.row}>

@@ -6,11 +6,11 @@ import { sizes, spacing } from '@/theme';
 import { Button } from '../../common/Button';
 import { SearchField } from '../../common/SearchField';
 import { useBackHandler } from '../../common/use-back-handler';
-import { useRowQuery } from '../use-row-query';
+import { useGanttView } from '../use-gantt-view';
 
 /** Replaces the project header while the user types a search. Closing it keeps the search, as a chip. */
 export function SearchHeader({ onClose }: { onClose(): void }): ReactNode {
-  const { query, updateQuery } = useRowQuery();
+  const { query, updateQuery } = useGanttView();
   useBackHandler(onClose);
   return (
     <View style={styles.header}>

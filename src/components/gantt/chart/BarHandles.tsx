@@ -1,4 +1,4 @@
-import { memo, useMemo, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
@@ -11,8 +11,11 @@ import { radii, sizes } from '@/theme';
 
 import { createThemedStyles } from '../../common/theme-context';
 import { useChart, useDragGestureFactory } from './chart-context';
+import { SplitPanes } from './SplitPanes';
+import { TimeLayer } from './TimeLayer';
 
-const RING_GAP = 3;
+const HANDLE_SIZE = 13;
+const RING_GAP = 2.5;
 /** The part of the end handle's target that lies on the bar. */
 const HANDLE_OVERLAP = 4;
 
@@ -34,21 +37,16 @@ function DragTarget({ kind, style, children }: DragTargetProps): ReactNode {
   );
 }
 
-interface BarTargetsProps {
+interface BarHandlesProps {
   taskType: TaskType;
   span: DaySpan;
-  rowIndex: number;
-  isSelected: boolean;
 }
 
-/** The touch targets over a bar: a long press on any bar, and the move and resize handles of the selected one. */
-export const BarTargets = memo(function BarTargets(props: BarTargetsProps): ReactNode {
-  const { taskType, span, rowIndex, isSelected } = props;
+/** Over the selected bar: a ring, and the touch targets that move and resize it. */
+export function BarHandles({ taskType, span }: BarHandlesProps): ReactNode {
   const styles = useStyles();
-  const { panes, timeWindow, createLinkGesture } = useChart();
-  const linkGesture = useMemo(() => createLinkGesture(rowIndex), [createLinkGesture, rowIndex]);
-
-  const metrics = getRowMetrics(panes.rowHeight);
+  const { panes, timeWindow } = useChart();
+  const metrics = getRowMetrics(panes);
   const { left, right } = cutExtent(getBarExtent(taskType, span, timeWindow, metrics), timeWindow);
   const isResizable = taskType === 'task';
   // A short bar's target grows away from its end handle, or to both sides when it has none.
@@ -64,29 +62,33 @@ export const BarTargets = memo(function BarTargets(props: BarTargetsProps): Reac
   const width = moveRight - moveLeft + (isResizable ? sizes.touchTarget : 0);
 
   return (
-    <GestureDetector gesture={linkGesture}>
-      <View testID="bar-target" collapsable={false} style={[styles.targets, { left: moveLeft, width }]}>
-        {isSelected && <View style={[styles.ring, ringStyle]} />}
-        {isSelected && <DragTarget kind="move" style={styles.moveTarget} />}
-        {isSelected && isResizable && (
-          <DragTarget kind="resize" style={styles.resizeTarget}>
-            <View style={styles.handle} />
-          </DragTarget>
-        )}
-      </View>
-    </GestureDetector>
+    <SplitPanes
+      chart={
+        <TimeLayer>
+          <View style={[styles.targets, { left: moveLeft, width }]}>
+            <View style={[styles.ring, ringStyle]} />
+            <DragTarget kind="move" style={styles.moveTarget} />
+            {isResizable && (
+              <DragTarget kind="resize" style={styles.resizeTarget}>
+                <View style={[styles.handle, { top: metrics.centerY - HANDLE_SIZE / 2 }]} />
+              </DragTarget>
+            )}
+          </View>
+        </TimeLayer>
+      }
+    />
   );
-});
+}
 
 const useStyles = createThemedStyles((colors) =>
   StyleSheet.create({
     targets: { position: 'absolute', top: 0, bottom: 0, flexDirection: 'row' },
     ring: { position: 'absolute', borderRadius: 7, borderWidth: 1.5, borderColor: colors.accent },
     moveTarget: { flex: 1 },
-    resizeTarget: { width: sizes.touchTarget, justifyContent: 'center' },
+    resizeTarget: { width: sizes.touchTarget },
     handle: {
-      width: 12,
-      height: 12,
+      width: HANDLE_SIZE,
+      height: HANDLE_SIZE,
       marginLeft: HANDLE_OVERLAP - 2,
       borderRadius: radii.full,
       borderWidth: 2.5,

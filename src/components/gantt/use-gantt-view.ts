@@ -3,6 +3,6 @@ import { useStore } from 'zustand';
 import type { GanttViewState } from '@/state/gantt-view-store';
 import { useStores } from '@/state/stores-context';
 
-export function useRowQuery(): GanttViewState {
+export function useGanttView(): GanttViewState {
   return useStore(useStores().ganttView);
 }

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+
+import { listColumns, type ColumnKey } from '@/lib/gantt/columns';
+import { toggleItem } from '@/lib/toggle-item';
+
+import { ChecklistSheet } from './ChecklistSheet';
+
+interface ColumnsSheetProps {
+  columnKeys: readonly ColumnKey[];
+  /** The chosen columns that the list has no room for. */
+  hiddenColumnKeys?: readonly ColumnKey[];
+  onChange(columnKeys: ColumnKey[]): void;
+  onClose(): void;
+}
+
+/** Chooses the columns of the list, or of a printed chart. */
+export function ColumnsSheet({ columnKeys, hiddenColumnKeys = [], onChange, onClose }: ColumnsSheetProps): ReactNode {
+  const items = listColumns().map(({ key, label }) => ({
+    id: key,
+    name: label,
+    subtitle: hiddenColumnKeys.includes(key) ? 'No room: turn the phone, or show fewer columns' : undefined,
+  }));
+  return (
+    <ChecklistSheet
+      title="Columns"
+      items={items}
+      checkedIds={columnKeys}
+      onToggle={(key) => onChange(toggleItem(columnKeys, key))}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,85 @@
+import { useMemo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { EpochDay } from '@/lib/calendar/epoch-day';
+import { getBarSpans } from '@/lib/gantt/bar-spans';
+import { getRowLinkPath } from '@/lib/gantt/chart-geometry';
+import { getStatusLineX } from '@/lib/gantt/time-scale';
+import { getSchedule } from '@/lib/schedule/calculate-schedule';
+
+import { createThemedStyles } from '../../common/theme-context';
+import { BarLabel } from './BarLabel';
+import { useChart, useChartGeometry } from './chart-context';
+import { GridLines } from './GridLines';
+import { RowDrawing } from './RowDrawing';
+import { SplitPanes } from './SplitPanes';
+import { TimeLayer } from './TimeLayer';
+
+const STATUS_LINE_WIDTH = 1.5;
+
+interface BarLayerProps {
+  rowIndexes: readonly number[];
+  selectedRowIndex: number;
+  highlightedRowIndexes: readonly number[];
+  referenceDay: EpochDay;
+  /** The day at the chart's left edge when it was last at rest. */
+  scrollDay: number;
+}
+
+/** Under the texts of the rows, back to front: grid lines, links and bars, the status line, and the bars' labels. */
+export function BarLayer(props: BarLayerProps): ReactNode {
+  const { rowIndexes, selectedRowIndex, highlightedRowIndexes, referenceDay, scrollDay } = props;
+  const styles = useStyles();
+  const geometry = useChartGeometry();
+  const { timeWindow } = useChart();
+  const { project, rows, routes } = geometry;
+  const selectedRoutes = useMemo(
+    () => routes.filter(({ fromRow, toRow }) => fromRow === selectedRowIndex || toRow === selectedRowIndex),
+    [routes, selectedRowIndex],
+  );
+
+  function renderLabel(rowIndex: number): ReactNode {
+    const row = rows[rowIndex];
+    // A bar before the left edge has its date there instead.
+    if (row.kind === 'group' || getBarSpans(getSchedule(project))[row.node.index].endDay < scrollDay) return null;
+    return (
+      <BarLabel
+        key={row.key}
+        node={row.node}
+        rowIndex={rowIndex}
+        isSelected={rowIndex === selectedRowIndex}
+        isHighlighted={highlightedRowIndexes.includes(rowIndex)}
+      />
+    );
+  }
+
+  return (
+    <SplitPanes
+      isDecorative
+      list={<View style={styles.divider} />}
+      chart={
+        <TimeLayer>
+          <GridLines />
+          {rowIndexes.map((rowIndex) => (
+            <RowDrawing
+              key={rows[rowIndex].key}
+              rowIndex={rowIndex}
+              selectedLinkPath={getRowLinkPath(geometry, selectedRoutes, rowIndex, timeWindow)}
+            />
+          ))}
+          <View
+            style={[styles.statusLine, { left: getStatusLineX(timeWindow, referenceDay) - STATUS_LINE_WIDTH / 2 }]}
+          />
+          {rowIndexes.map(renderLabel)}
+        </TimeLayer>
+      }
+    />
+  );
+}
+
+const useStyles = createThemedStyles((colors) =>
+  StyleSheet.create({
+    divider: { flex: 1, alignSelf: 'flex-end', width: StyleSheet.hairlineWidth, backgroundColor: colors.gridLine },
+    statusLine: { position: 'absolute', top: 0, bottom: 0, width: STATUS_LINE_WIDTH, backgroundColor: colors.accent },
+  }),
+);

@@ -1,0 +1,40 @@
+import { useEffect, useEffectEvent, useRef } from 'react';
+
+import { NO_ROW } from '@/lib/gantt/rows';
+
+import { panToVisibleBars, showRowsFrom } from './chart-navigation';
+import type { Gantt } from './use-gantt';
+
+/** A scroll has ended when it sends no event for this long. */
+const SCROLL_END_DELAY_MS = 180;
+
+/** Pans the chart to the bars of the visible rows when a scroll or a new query leaves none of them in view. */
+export function useFollowBars(gantt: Gantt): void {
+  const { rows, selection } = gantt;
+  const { position } = gantt.rowScroll;
+  const panToBars = useEffectEvent(() => panToVisibleBars(gantt));
+
+  useEffect(() => {
+    let timeout: ReturnType<typeof setTimeout> | undefined;
+    const unsubscribe = position.subscribe(({ offset, requestedOffset, isDragging }) => {
+      clearTimeout(timeout);
+      // A scroll that the app requested comes with its own position in time.
+      const isUserScroll = Math.abs(offset - requestedOffset) > 1;
+      if (isUserScroll && !isDragging) timeout = setTimeout(() => panToBars(), SCROLL_END_DELAY_MS);
+    });
+    return () => {
+      unsubscribe();
+      clearTimeout(timeout);
+    };
+  }, [position]);
+
+  const showFirstRows = useEffectEvent(() => {
+    if (selection.rowIndex === NO_ROW) showRowsFrom(gantt, 0);
+  });
+  const queryKey = JSON.stringify({ ...rows.query, collapsedGroupKeys: null });
+  const shownQueryKeyRef = useRef(queryKey);
+  useEffect(() => {
+    if (queryKey !== shownQueryKeyRef.current) showFirstRows();
+    shownQueryKeyRef.current = queryKey;
+  }, [queryKey]);
+}
