@@ -79,7 +79,8 @@ function buildFitOutProject(): Project {
     durationDays: task.durationDays,
     cost: 0,
   }));
-  return { ...project, baseline: { savedAt: project.createdAt, tasks } };
+  const baseline = { id: 'baseline', name: 'Baseline', savedAt: project.createdAt, tasks, externalId: null };
+  return { ...project, baselines: [baseline], activeBaselineId: baseline.id };
 }
 
 /** Starts the app on the plan's status date. `path` is relative to the project. */

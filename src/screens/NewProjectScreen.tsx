@@ -9,8 +9,9 @@ import { SectionHeader } from '@/components/common/SectionHeader';
 import { TextField } from '@/components/common/TextField';
 import { getProjectHref } from '@/components/navigation/project-routes';
 import { useDiscardGuard } from '@/components/navigation/use-discard-guard';
+import { createCalendar, createRulesFromDayLengths } from '@/lib/model/calendars';
 import { dateSchema, nameSchema } from '@/lib/model/record-schemas';
-import { createCalendar, createProject } from '@/lib/model/records';
+import { createProject } from '@/lib/model/records';
 import { describeWorkingDays, listCalendarPresets } from '@/lib/settings/working-week';
 import { formatCount } from '@/lib/text/quantities';
 import { useServices } from '@/services/services-context';
@@ -39,7 +40,8 @@ export function NewProjectScreen(): ReactNode {
       start,
       currency,
       createdAt: clock.getTimestamp(),
-      calendar: createCalendar({ workingDays: presets[presetIndex], hoursPerDay }),
+      hoursPerDay,
+      calendars: [createCalendar(createRulesFromDayLengths({ workingDays: presets[presetIndex], hoursPerDay }))],
     });
     void projectList.getState().addProject(project);
     // An empty project has nothing to overview, so it opens where tasks are added.

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 
 import { DateRow } from '@/components/common/DateRow';
 import { Header } from '@/components/common/Header';
@@ -6,14 +6,15 @@ import { Screen, ScreenScrollView } from '@/components/common/Screen';
 import { SectionHeader } from '@/components/common/SectionHeader';
 import { TextField } from '@/components/common/TextField';
 import { useApplyEdit } from '@/components/feedback/use-apply-edit';
-import { useDiscardGuard } from '@/components/navigation/use-discard-guard';
+import { useFormFields } from '@/components/navigation/use-form-fields';
+import { useRecordEditor } from '@/components/navigation/use-record-editor';
 import { CurrencyRow } from '@/components/settings/CurrencyRow';
 import { FinishPreview } from '@/components/settings/FinishPreview';
 import { SpecialDaysSection } from '@/components/settings/SpecialDaysSection';
 import { WeekdayPicker } from '@/components/settings/WeekdayPicker';
 import { WorkingHoursFields } from '@/components/settings/WorkingHoursFields';
 import { describeCurrencyChange } from '@/lib/edits/change-currency';
-import type { FieldErrors } from '@/lib/edits/edit-error';
+import type { Edit } from '@/lib/edits/try-edit';
 import {
   applyProjectSettings,
   createProjectSettingsForm,
@@ -27,26 +28,20 @@ export function ProjectSettingsScreen(): ReactNode {
   const project = useProject();
   const applyEdit = useApplyEdit();
   const { decimalSeparator } = useServices().locale;
-  const [initialForm] = useState(() => createProjectSettingsForm(project, decimalSeparator));
-  const [form, setForm] = useState(initialForm);
-  const [fieldErrors, setFieldErrors] = useState<FieldErrors>({});
-  const hasChanges = JSON.stringify(form) !== JSON.stringify(initialForm);
-  const closeEditor = useDiscardGuard(hasChanges);
+  const savedForm = useMemo(() => createProjectSettingsForm(project, decimalSeparator), [project, decimalSeparator]);
+  const { values: form, hasChanges, changeFields } = useFormFields(savedForm);
+  const { fieldErrors, clearErrors, saveAndClose } = useRecordEditor(hasChanges);
   const { currency, specialDays, workingDays } = form;
 
   function updateForm(changes: Partial<ProjectSettingsForm>): void {
-    setForm({ ...form, ...changes });
-    setFieldErrors({});
+    changeFields(changes);
+    clearErrors();
   }
 
   function saveSettings(): void {
-    if (!hasChanges) return closeEditor();
+    const edit: Edit = (current) => (hasChanges ? applyProjectSettings(current, form) : current);
     // A refusal also shows as a toast, because its field may be scrolled out of view.
-    const result = applyEdit('change project settings', (current) => applyProjectSettings(current, form), {
-      successMessage: 'Project settings changed',
-    });
-    if (result.ok) closeEditor();
-    else setFieldErrors(result.error.fieldErrors);
+    saveAndClose(() => applyEdit('change project settings', edit, { successMessage: 'Project settings changed' }));
   }
 
   return (

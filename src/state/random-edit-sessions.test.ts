@@ -70,7 +70,7 @@ test('the project stays valid, and serializing then parsing it is the identity',
 });
 
 test('the project stays acyclic', () => {
-  expect(steps.filter(({ project }) => calculateSchedule(project).cycles.length > 0)).toEqual([]);
+  expect(steps.filter(({ project }) => calculateSchedule(project).graph.cycles.length > 0)).toEqual([]);
 });
 
 test('undo and redo restore each version exactly, and a refused edit changes nothing', () => {

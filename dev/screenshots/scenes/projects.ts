@@ -2,6 +2,7 @@ import { test, type Page } from '@playwright/test';
 import { buildProject } from '@test/builders/build-project';
 import { buildExample } from '@test/builders/example-project';
 
+import { createRulesFromDayLengths } from '@/lib/model/calendars';
 import { openApp, openProject } from '../../../e2e/support/open-app';
 import { DISK_FULL_KEY } from '../../stand-ins/browser-storage';
 import { captureScreen } from '../capture';
@@ -123,12 +124,11 @@ test('settings', async ({ page }) => {
 });
 
 test('project settings', async ({ page }) => {
-  const calendar = {
-    ...EXAMPLE.calendar,
+  const rules = createRulesFromDayLengths({
     holidays: ['2027-03-26', '2027-03-27', '2027-03-28', '2027-03-29', '2027-05-03'],
     exceptions: [{ date: '2027-03-20', hours: 5 }],
-  };
-  await openProject(page, { ...EXAMPLE, calendar }, 'settings', TODAY);
+  });
+  await openProject(page, { ...EXAMPLE, calendars: [{ ...EXAMPLE.calendars[0], ...rules }] }, 'settings', TODAY);
   await captureScreen(page, 'project-settings');
   await page.getByLabel('Hours differ by day').last().tap();
   await page.getByLabel('Friday hours').fill('5');

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
-import { toEpochDay } from '@/lib/calendar/epoch-day';
-import type { IsoDate } from '@/lib/model/types';
+import { removeTime, toEpochDay } from '@/lib/calendar/epoch-day';
+import type { IsoDate, StoredDate } from '@/lib/model/types';
 import { useDisplayFormat, useToday } from '@/state/hooks';
 
 import { DatePicker } from './DatePicker';
@@ -9,8 +9,9 @@ import { IconButton } from './IconButton';
 import { ListRow, type ListRowProps } from './ListRow';
 
 interface DateRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'error' | 'isDisabled'> {
-  value: IsoDate | null;
-  onChange(date: IsoDate): void;
+  value: StoredDate | null;
+  /** Picking the day of `value` again keeps its time. */
+  onChange(date: StoredDate): void;
   /** Adds a clear button while a date is set. */
   onClear?(): void;
   /** Shown while no date is set. */
@@ -47,8 +48,8 @@ export function DateRow({
       {isPicking && (
         <DatePicker
           title={rowProps.title}
-          value={value ?? initialDate ?? today}
-          onSelect={onChange}
+          value={removeTime(value ?? initialDate ?? today)}
+          onSelect={(date) => onChange(value !== null && removeTime(value) === date ? value : date)}
           onClose={() => setIsPicking(false)}
         />
       )}

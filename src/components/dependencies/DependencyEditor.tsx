@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { addDependency, removeDependency, updateDependency, type DependencyFields } from '@/lib/edits/dependencies';
+import { addDependency, removeDependency, updateDependency } from '@/lib/edits/dependencies';
 import { tryEdit, type Edit } from '@/lib/edits/try-edit';
 import { getTask } from '@/lib/model/outline';
 import type { Dependency } from '@/lib/model/types';
@@ -11,6 +11,7 @@ import { spacing } from '@/theme';
 import { Button } from '../common/Button';
 import { Header } from '../common/Header';
 import { Screen, ScreenScrollView } from '../common/Screen';
+import { useFormFields } from '../navigation/use-form-fields';
 import { useRecordEditor } from '../navigation/use-record-editor';
 import { DependencyForm } from './DependencyForm';
 import { getOppositeEnd, LINK_END_FIELDS, type LinkEnd } from './link-text';
@@ -31,12 +32,12 @@ function createSaveEdit(dependency: Dependency, isNew: boolean): Edit {
 
 export function DependencyEditor({ initialDependency, isNew, onClosing }: DependencyEditorProps): ReactNode {
   const project = useProject();
-  const [dependency, setDependency] = useState(initialDependency);
+  const { values: dependency, hasChanges: hasEditedFields, changeFields } = useFormFields(initialDependency);
   const [pickedEnd, setPickedEnd] = useState<LinkEnd | null>(null);
 
   const result = useMemo(() => tryEdit(project, createSaveEdit(dependency, isNew)), [project, dependency, isNew]);
   // A new link that is refused as it was picked holds nothing worth a question.
-  const hasChanges = result.ok ? result.project !== project : dependency !== initialDependency;
+  const hasChanges = result.ok ? result.project !== project : hasEditedFields;
   const { applyAndClose } = useRecordEditor(hasChanges, onClosing);
 
   function describeEnds({ predecessorId, successorId }: Dependency): string {
@@ -55,10 +56,6 @@ export function DependencyEditor({ initialDependency, isNew, onClosing }: Depend
       (savedProject) => removeDependency(savedProject, dependency.id),
       `Removed the link from ${names}`,
     );
-  }
-
-  function changeFields(changes: Partial<DependencyFields>): void {
-    setDependency((current) => ({ ...current, ...changes }));
   }
 
   if (pickedEnd !== null) {

@@ -19,6 +19,7 @@ import { FieldError } from '../common/FieldError';
 import { ListRow } from '../common/ListRow';
 import { Notice } from '../common/Notice';
 import { SectionHeader } from '../common/SectionHeader';
+import { SwitchRow } from '../common/SwitchRow';
 import { FinishChangeNote } from './FinishChangeNote';
 import { formatTaskTitle, type LinkEnd } from './link-text';
 import { LinkTypeDiagram } from './LinkTypeDiagram';
@@ -82,12 +83,21 @@ export function DependencyForm({ fields, result, onChange, onChooseTask }: Depen
         title="Lag"
         subtitle={fields.lagDays < 0 ? 'Overlap' : undefined}
         icon="time-outline"
-        calendar={project.calendar}
+        isElapsed={fields.isElapsed}
         days={fields.lagDays}
         getSteppedDays={(days, direction) => days + direction}
         error={fieldErrors.lagDays}
-        onChange={(lagDays) => onChange({ lagDays })}
+        onChange={(lagDays, isElapsed) => onChange({ lagDays, isElapsed })}
       />
+      {(fields.lagDays !== 0 || fields.isElapsed) && (
+        <SwitchRow
+          title="Calendar days"
+          subtitle="Weekends and holidays count too"
+          icon="calendar-outline"
+          isOn={fields.isElapsed}
+          onChange={(isElapsed) => onChange({ isElapsed })}
+        />
+      )}
       <SectionHeader title="Type" />
       <FieldError message={fieldErrors.type} style={styles.typeError} />
       {DEPENDENCY_TYPES.map((type) => {

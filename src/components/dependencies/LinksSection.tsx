@@ -29,7 +29,7 @@ export function LinksSection({ taskId, otherEnd }: LinksSectionProps): ReactNode
         .sort((first, second) => getTaskIndex(project, first[otherField]) - getTaskIndex(project, second[otherField])),
     [project, taskId, ownField, otherField],
   );
-  const { cycles } = getSchedule(project);
+  const { cycles } = getSchedule(project).graph;
 
   return (
     <>
@@ -40,7 +40,7 @@ export function LinksSection({ taskId, otherEnd }: LinksSectionProps): ReactNode
           <ListRow
             key={dependency.id}
             title={formatTaskTitle(project, dependency[otherField])}
-            subtitle={describeDependency(dependency)}
+            subtitle={describeDependency(project, dependency)}
             icon="link-outline"
             accessory={
               cycles.some(({ ignoredLink }) => ignoredLink.dependency === dependency) && (

@@ -1,7 +1,7 @@
 import { getTaskIndex, getWbsCodes } from '@/lib/model/outline';
 import type { Dependency, Project } from '@/lib/model/types';
+import { formatDuration } from '@/lib/text/format-duration';
 import { DEPENDENCY_LABELS } from '@/lib/text/labels';
-import { formatDays } from '@/lib/text/quantities';
 
 export type LinkEnd = 'predecessor' | 'successor';
 
@@ -18,6 +18,6 @@ export function formatTaskTitle(project: Project, taskId: string): string {
 }
 
 /** Returns "Finish to start · no lag". */
-export function describeDependency({ type, lagDays }: Dependency): string {
-  return `${DEPENDENCY_LABELS[type]} · ${lagDays === 0 ? 'no lag' : `lag ${formatDays(lagDays)}`}`;
+export function describeDependency(project: Project, { type, lagDays, isElapsed }: Dependency): string {
+  return `${DEPENDENCY_LABELS[type]} · ${lagDays === 0 ? 'no lag' : `lag ${formatDuration(project, lagDays, isElapsed)}`}`;
 }

@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import type { FieldErrors } from '@/lib/edits/edit-error';
-import type { Edit } from '@/lib/edits/try-edit';
+import type { Edit, EditResult } from '@/lib/edits/try-edit';
 import { useServices } from '@/services/services-context';
 
 import { useToast } from '../feedback/ToastProvider';
@@ -12,13 +12,16 @@ import { useDiscardGuard } from './use-discard-guard';
 interface RecordEditor {
   /** From the last refused edit. */
   fieldErrors: FieldErrors;
-  clearErrors(fields: string[]): void;
+  /** Clears the errors of `fields`; by default, all. */
+  clearErrors(fields?: string[]): void;
   /** Applies `edit` and leaves the screen, once; or shows why the edit was refused. */
   applyAndClose(label: string, edit: Edit, successMessage?: string): void;
+  /** The same, for a `save` that applies its edit and shows its own toasts. */
+  saveAndClose(save: () => EditResult): void;
 }
 
 /** The saving side of an editor screen. `onClosing` is called when the screen starts to close. */
-export function useRecordEditor(hasChanges: boolean, onClosing: () => void): RecordEditor {
+export function useRecordEditor(hasChanges: boolean, onClosing?: () => void): RecordEditor {
   const { haptics } = useServices();
   const applyEdit = useApplyEdit();
   const showToast = useToast();
@@ -26,27 +29,36 @@ export function useRecordEditor(hasChanges: boolean, onClosing: () => void): Rec
   const [fieldErrors, setFieldErrors] = useState<FieldErrors>({});
   const isClosingRef = useRef(false);
 
+  function saveAndClose(save: () => EditResult): void {
+    if (isClosingRef.current) return;
+    Keyboard.dismiss();
+    const result = save();
+    if (!result.ok) {
+      setFieldErrors(result.error.fieldErrors);
+      return;
+    }
+    isClosingRef.current = true;
+    haptics.playSuccess();
+    onClosing?.();
+    leaveEditor();
+  }
+
   return {
     fieldErrors,
+    saveAndClose,
     clearErrors(fields) {
       setFieldErrors((errors) =>
-        Object.fromEntries(Object.entries(errors).filter(([field]) => !fields.includes(field))),
+        Object.fromEntries(Object.entries(errors).filter(([field]) => fields !== undefined && !fields.includes(field))),
       );
     },
     applyAndClose(label, edit, successMessage) {
-      if (isClosingRef.current) return;
-      Keyboard.dismiss();
-      const result = applyEdit(label, edit, { successMessage, isErrorShownInline: true });
-      if (result.ok) {
-        isClosingRef.current = true;
-        haptics.playSuccess();
-        onClosing();
-        leaveEditor();
-        return;
-      }
-      const { message, detail, fieldErrors: errors } = result.error;
-      setFieldErrors(errors);
-      if (Object.keys(errors).length === 0) showToast({ message, detail, isError: true });
+      saveAndClose(() => {
+        const result = applyEdit(label, edit, { successMessage, isErrorShownInline: true });
+        if (!result.ok && Object.keys(result.error.fieldErrors).length === 0) {
+          showToast({ message: result.error.message, detail: result.error.detail, isError: true });
+        }
+        return result;
+      });
     },
   };
 }

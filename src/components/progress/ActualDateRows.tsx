@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { getEarlierDate, toIsoDate } from '@/lib/calendar/epoch-day';
 import type { FieldErrors } from '@/lib/edits/edit-error';
 import type { ProgressChange, ProgressFields } from '@/lib/edits/progress';
-import type { IsoDate } from '@/lib/model/types';
+import type { StoredDate } from '@/lib/model/types';
 import { getReferenceDate } from '@/lib/schedule/reference-date';
 import type { ScheduledTask } from '@/lib/schedule/types';
 import { useToday } from '@/state/hooks';
@@ -25,7 +25,7 @@ export function ActualDateRows({ node, fields, fieldErrors, isMilestone, onChang
   const referenceDate = getReferenceDate(useProject(), useToday());
   const startProps = {
     initialDate: getEarlierDate(toIsoDate(node.startDay), referenceDate),
-    onChange: (date: IsoDate) => onChange({ kind: 'actual-start', date }),
+    onChange: (date: StoredDate) => onChange({ kind: 'actual-start', date }),
     onClear: () => onChange({ kind: 'actual-start', date: null }),
   };
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { toEpochDay } from '@/lib/calendar/epoch-day';
-import { applyProgressChange } from '@/lib/edits/progress';
+import { getPlannedActualDates } from '@/lib/edits/progress';
 import { useDisplayFormat } from '@/state/hooks';
 
 import { ListRow } from '../common/ListRow';
@@ -9,15 +9,15 @@ import type { ProgressFormState } from './use-progress-form';
 
 /** Fills in the planned dates as the actual ones. It is offered until the task is saved as done. */
 export function DoneAsPlannedRow({ form }: { form: ProgressFormState }): ReactNode {
-  const { fields, context, changeProgress } = form;
+  const { context, changeProgress } = form;
   const { formatDayRange } = useDisplayFormat();
   if (context.plannedNode.task.actualFinish !== null) return null;
-  const { actualStart, actualFinish } = applyProgressChange(fields, { kind: 'done-as-planned' }, context);
+  const { actualStart, actualFinish } = getPlannedActualDates(context);
   return (
     <ListRow
       title="Done as planned"
       titleColor="accent"
-      subtitle={formatDayRange(toEpochDay(actualStart!), toEpochDay(actualFinish!))}
+      subtitle={formatDayRange(toEpochDay(actualStart), toEpochDay(actualFinish))}
       icon="calendar-outline"
       onPress={() => changeProgress({ kind: 'done-as-planned' })}
     />

@@ -1,9 +1,7 @@
-import { useRef, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import type { ProgressChange } from '@/lib/edits/progress';
 import type { ScheduledTask } from '@/lib/schedule/types';
-import { useServices } from '@/services/services-context';
 import { spacing } from '@/theme';
 
 import { Button } from '../common/Button';
@@ -11,7 +9,6 @@ import { Header } from '../common/Header';
 import { Screen, ScreenScrollView } from '../common/Screen';
 import { SectionHeader } from '../common/SectionHeader';
 import { TextField } from '../common/TextField';
-import { useDiscardGuard } from '../navigation/use-discard-guard';
 import { ActualCostFields } from './ActualCostFields';
 import { MilestoneProgressFields } from './MilestoneProgressFields';
 import { ProgressHeading } from './ProgressHeading';
@@ -29,19 +26,8 @@ interface ProgressEditorProps {
 
 export function ProgressEditor({ node, onClosing }: ProgressEditorProps): ReactNode {
   const { task } = node;
-  const { haptics } = useServices();
-  const form = useProgressForm(task);
-  const leaveEditor = useDiscardGuard(form.hasChanges);
-  const isSavedRef = useRef(false);
-
-  function saveAndClose(finalChange?: ProgressChange): void {
-    Keyboard.dismiss();
-    if (isSavedRef.current || !form.save(finalChange)) return;
-    isSavedRef.current = true;
-    haptics.playSuccess();
-    onClosing();
-    leaveEditor();
-  }
+  const form = useProgressForm(task, onClosing);
+  const saveProgress = (): void => form.saveProgress();
 
   // Save is repeated down here, where the thumb of the hand that holds the phone reaches it.
   const canMarkDone = form.fields.percentComplete < 100;
@@ -52,20 +38,20 @@ export function ProgressEditor({ node, onClosing }: ProgressEditorProps): ReactN
           label="Mark done"
           icon={form.hasChanges ? undefined : 'checkmark-circle'}
           variant={form.hasChanges ? 'secondary' : 'primary'}
-          onPress={() => saveAndClose({ kind: 'done' })}
+          onPress={() => form.saveProgress({ kind: 'done' })}
           style={styles.button}
         />
       )}
-      {form.hasChanges && <Button label="Save update" onPress={saveAndClose} style={styles.button} />}
+      {form.hasChanges && <Button label="Save update" onPress={saveProgress} style={styles.button} />}
     </View>
   );
 
   return (
-    <Screen header={<Header title={PROGRESS_TITLE} leaveButton="close" onSave={saveAndClose} />} footer={footer}>
+    <Screen header={<Header title={PROGRESS_TITLE} leaveButton="close" onSave={saveProgress} />} footer={footer}>
       <ScreenScrollView>
         <ProgressHeading node={node} />
         {task.durationDays === 0 ? <MilestoneProgressFields form={form} /> : <TaskProgressFields form={form} />}
-        <ActualCostFields taskId={task.id} form={form} />
+        <ActualCostFields task={task} form={form} />
         <SectionHeader title="Notes" />
         <TextField
           label="Notes"

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { formatDays } from '@/lib/text/quantities';
-import { useProject } from '@/state/project-context';
+import { addDays } from '@/lib/calendar/epoch-day';
+import { formatDuration } from '@/lib/text/format-duration';
 
+import { DateRow } from '../common/DateRow';
 import { DaysRow } from '../common/DaysRow';
 import { ActualDateRows } from './ActualDateRows';
 import { DoneAsPlannedRow } from './DoneAsPlannedRow';
@@ -15,8 +16,9 @@ function getSteppedDaysLeft(daysLeft: number, direction: -1 | 1): number {
 }
 
 export function TaskProgressFields({ form }: { form: ProgressFormState }): ReactNode {
-  const { calendar } = useProject();
   const { fields, fieldErrors, context, changeProgress } = form;
+  const { task } = context.plannedNode;
+  const isRunning = fields.actualStart !== null && fields.actualFinish === null;
   return (
     <>
       <PercentControl
@@ -25,16 +27,15 @@ export function TaskProgressFields({ form }: { form: ProgressFormState }): React
       />
       <FinishEffect preview={form.preview} />
       <DaysRow
-        // Any other progress change replaces the text that was typed here.
-        key={JSON.stringify(form.draft.fields)}
         title="Days left"
-        subtitle={`of ${formatDays(fields.durationDays)}`}
+        subtitle={`of ${formatDuration(context.project, task.durationDays, task.isElapsed)}`}
         icon="hourglass-outline"
-        calendar={calendar}
+        isElapsed={task.isElapsed}
+        calendarId={task.calendarId}
         days={form.daysLeft}
-        error={fieldErrors.durationDays}
+        error={fieldErrors.daysLeft}
         getSteppedDays={getSteppedDaysLeft}
-        onChange={form.changeDaysLeft}
+        onChange={(daysLeft) => changeProgress({ kind: 'days-left', daysLeft })}
       />
       <ActualDateRows
         node={context.plannedNode}
@@ -43,6 +44,18 @@ export function TaskProgressFields({ form }: { form: ProgressFormState }): React
         isMilestone={false}
         onChange={changeProgress}
       />
+      {(isRunning || (form.stoppedUntil !== null && fields.actualFinish === null)) && (
+        <DateRow
+          title="Stopped until"
+          icon="pause-outline"
+          placeholder="Not stopped"
+          value={form.stoppedUntil}
+          initialDate={addDays(context.referenceDate, 1)}
+          error={fieldErrors.stoppedUntil}
+          onChange={(date) => changeProgress({ kind: 'stopped-until', date })}
+          onClear={() => changeProgress({ kind: 'stopped-until', date: null })}
+        />
+      )}
       <DoneAsPlannedRow form={form} />
     </>
   );

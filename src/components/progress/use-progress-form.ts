@@ -1,96 +1,108 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 
-import type { EditError, FieldErrors } from '@/lib/edits/edit-error';
+import type { FieldErrors } from '@/lib/edits/edit-error';
 import {
-  applyProgressChange,
-  getDaysLeft,
+  addProgressChange,
   getProgressContext,
+  getStoppedUntil,
+  resolveProgressDraft,
+  saveProgressDraft,
   type ProgressChange,
   type ProgressContext,
   type ProgressFields,
 } from '@/lib/edits/progress';
-import {
-  createProgressForm,
-  resolveDraftFields,
-  saveProgressDraft,
-  saveProgressForm,
-  type ProgressDraft,
-  type ProgressForm,
-} from '@/lib/edits/progress-form';
+import type { ProgressDraft } from '@/lib/edits/progress-draft';
+import { formatActualCosts, saveProgressForm, type ProgressForm } from '@/lib/edits/progress-form';
 import { tryEdit, type EditResult } from '@/lib/edits/try-edit';
-import type { Task } from '@/lib/model/types';
+import type { StoredDate, Task } from '@/lib/model/types';
+import { getSchedule } from '@/lib/schedule/calculate-schedule';
+import { getDaysLeft } from '@/lib/schedule/days-left';
 import { useToday } from '@/state/hooks';
 import { useProject } from '@/state/project-context';
 
+import { useFormFields } from '../navigation/use-form-fields';
+import { useRecordEditor } from '../navigation/use-record-editor';
 import { useApplyTrackingEdit } from '../overview/use-apply-tracking-edit';
 import { useAmountNotation } from '../resources/use-amount-notation';
 
-export interface ProgressFormState extends ProgressForm {
+const EMPTY_DRAFT: ProgressDraft = {};
+
+export interface ProgressFormState {
   context: ProgressContext;
   fields: ProgressFields;
   daysLeft: number;
+  stoppedUntil: StoredDate | null;
+  /** Keyed as in `ProgressForm`. */
+  costTexts: Record<string, string>;
+  notes: string;
   /** The plan as the unsaved progress would leave it. */
   preview: EditResult;
-  /** Keyed by task field or, for an actual cost, by assignment ID. */
+  /** Keyed by the field of the draft or, for an actual cost, as `costTexts` is. */
   fieldErrors: FieldErrors;
   hasChanges: boolean;
   changeProgress(change: ProgressChange): void;
-  changeDaysLeft(daysLeft: number): void;
-  changeCostText(assignmentId: string, text: string): void;
+  changeCostText(key: string, text: string): void;
   changeNotes(notes: string): void;
-  /** Saves the form, after `finalChange` when one is given. Returns whether it was accepted. */
-  save(finalChange?: ProgressChange): boolean;
+  /** Saves the form, after `finalChange` when one is given, and closes the editor. */
+  saveProgress(finalChange?: ProgressChange): void;
 }
 
-export function useProgressForm(task: Task): ProgressFormState {
+/** `onClosing` is called when the editor starts to close. */
+export function useProgressForm(task: Task, onClosing: () => void): ProgressFormState {
   const project = useProject();
   const today = useToday();
   const notation = useAmountNotation();
   const applyTrackingEdit = useApplyTrackingEdit();
-  const [initialForm] = useState(() => createProgressForm(project, task.id, notation));
-  const [form, setForm] = useState(initialForm);
-  const [saveError, setSaveError] = useState<EditError | null>(null);
+  const costs = useFormFields(formatActualCosts(project, task.id, notation));
+  const { values, changes, changeFields } = useFormFields({ draft: EMPTY_DRAFT, notes: task.notes });
+  const { draft, notes } = values;
 
   const context = useMemo(() => getProgressContext(project, task.id, today), [project, task.id, today]);
-  const fields = resolveDraftFields(form.draft, context);
   // Deferred, so that the slider does not wait for a large plan to be rescheduled at each step.
-  const previewDraft = useDeferredValue(form.draft);
+  const previewDraft = useDeferredValue(draft);
   const preview = useMemo(
-    () => tryEdit(project, () => saveProgressDraft(project, previewDraft, context)),
+    () => tryEdit(project, () => saveProgressDraft(previewDraft, context)),
     [project, previewDraft, context],
   );
-
-  function updateForm(changes: Partial<ProgressForm>): void {
-    setSaveError(null);
-    setForm((currentForm) => ({ ...currentForm, ...changes }));
-  }
-
-  function createDraft(change: ProgressChange): ProgressDraft {
-    return { fields: applyProgressChange(fields, change, context), daysLeft: null };
-  }
+  const previewProject = preview.ok ? preview.project : project;
+  const previewNode = getSchedule(previewProject).tasks[context.plannedNode.index];
+  const fields = resolveProgressDraft(draft, context);
+  const isFinished = fields.actualFinish !== null;
+  const hasChanges = !preview.ok || previewProject !== project || costs.hasChanges || notes !== task.notes;
+  const { fieldErrors, clearErrors, saveAndClose } = useRecordEditor(hasChanges, onClosing);
+  const enteredDaysLeft = draft.daysLeft === 0 ? undefined : draft.daysLeft;
 
   return {
-    ...form,
     context,
     fields,
-    daysLeft: form.draft.daysLeft ?? getDaysLeft(fields, context),
+    daysLeft: isFinished ? 0 : (enteredDaysLeft ?? getDaysLeft(project, previewNode, context.cutoff)),
+    stoppedUntil:
+      draft.stoppedUntil === undefined ? getStoppedUntil(fields.remainingWork, context) : draft.stoppedUntil,
+    costTexts: costs.values,
+    notes,
     preview,
-    fieldErrors: { ...saveError?.fieldErrors, ...(preview.ok ? {} : preview.error.fieldErrors) },
-    hasChanges: JSON.stringify(form) !== JSON.stringify(initialForm),
-    changeProgress: (change) => updateForm({ draft: createDraft(change) }),
-    changeDaysLeft: (daysLeft) => updateForm({ draft: { fields: form.draft.fields, daysLeft } }),
-    changeCostText: (assignmentId, text) => updateForm({ costTexts: { ...form.costTexts, [assignmentId]: text } }),
-    changeNotes: (notes) => updateForm({ notes }),
-    save(finalChange) {
-      const draft = finalChange === undefined ? form.draft : createDraft(finalChange);
-      const isNewlyDone = task.percentComplete < 100 && resolveDraftFields(draft, context).percentComplete === 100;
-      const result = applyTrackingEdit(
-        `update ${task.name}`,
-        (savedProject) => saveProgressForm(savedProject, { ...form, draft }, context, notation),
-        `${task.name} ${isNewlyDone ? 'is done' : 'updated'}`,
+    fieldErrors: { ...fieldErrors, ...(preview.ok ? {} : preview.error.fieldErrors) },
+    hasChanges,
+    changeProgress(change) {
+      clearErrors();
+      changeFields({ draft: addProgressChange(draft, change, context) });
+    },
+    changeCostText(key, text) {
+      clearErrors([key]);
+      costs.changeFields({ [key]: text });
+    },
+    changeNotes: (newNotes) => changeFields({ notes: newNotes }),
+    saveProgress(finalChange) {
+      const finalDraft = finalChange === undefined ? draft : addProgressChange(draft, finalChange, context);
+      const form: ProgressForm = { draft: finalDraft, costTexts: costs.changes, notes: changes.notes };
+      const isNewlyDone = task.actualFinish === null && finalDraft.isFinished === true;
+      saveAndClose(() =>
+        applyTrackingEdit(
+          `update ${task.name}`,
+          (savedProject) => saveProgressForm(savedProject, task.id, form, today, notation),
+          `${task.name} ${isNewlyDone ? 'is done' : 'updated'}`,
+        ),
       );
-      setSaveError(result.ok ? null : result.error);
-      return result.ok;
     },
   };
 }

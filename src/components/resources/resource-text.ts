@@ -1,7 +1,6 @@
-import { getWorkingTime } from '@/lib/calendar/working-time';
+import { getWorkMinutes } from '@/lib/analysis/work';
 import { getResource } from '@/lib/model/assignment-index';
-import { getTask } from '@/lib/model/outline';
-import type { Assignment, Project, Resource, ResourceType } from '@/lib/model/types';
+import type { Assignment, Project, RateUnit, Resource, ResourceType } from '@/lib/model/types';
 import type { DisplayFormat } from '@/lib/text/display-format';
 
 import type { IconName } from '../common/Icon';
@@ -14,6 +13,8 @@ export const RESOURCE_TYPE_ICONS: Record<ResourceType, IconName> = {
   cost: 'cash-outline',
 };
 
+const RATE_SUFFIXES: Record<RateUnit, string> = { hour: '/h', day: '/day' };
+
 /** Returns "2.0" or "0.25": one decimal, or two where the second is needed. */
 export function formatUnits(units: number, format: DisplayFormat): string {
   return format.formatNumber(units, Math.round(units * 100) % 10 === 0 ? 1 : 2);
@@ -21,12 +22,12 @@ export function formatUnits(units: number, format: DisplayFormat): string {
 
 /** Returns "Work · max 2.0 · £45/h" or "Material · sheets · £8.50 each". */
 export function describeResource(resource: Resource, currency: string, format: DisplayFormat): string {
-  const { type, maxUnits, stdRate, materialLabel } = resource;
+  const { type, maxUnits, stdRate, rateUnit, materialLabel } = resource;
   const parts = [RESOURCE_TYPE_LABELS[type]];
   if (type === 'work') parts.push(`max ${formatUnits(maxUnits, format)}`);
   if (type === 'material' && materialLabel !== null) parts.push(materialLabel);
   if (type !== 'cost' && stdRate > 0)
-    parts.push(format.formatMoney(stdRate, currency) + (type === 'work' ? '/h' : ' each'));
+    parts.push(format.formatMoney(stdRate, currency) + (type === 'work' ? RATE_SUFFIXES[rateUnit] : ' each'));
   return parts.join(' · ');
 }
 
@@ -38,7 +39,6 @@ export function describeAssignment(project: Project, assignment: Assignment, for
     const quantity = format.formatNumber(assignment.quantity);
     return materialLabel === null ? `Quantity ${quantity}` : `${quantity} ${materialLabel}`;
   }
-  const minutes = getWorkingTime(project.calendar).toMinutes(getTask(project, assignment.taskId).durationDays);
   const units = `${format.formatNumber(assignment.units)} ${assignment.units === 1 ? 'unit' : 'units'}`;
-  return `${units} · ${format.formatNumber((minutes * assignment.units) / 60)} h`;
+  return `${units} · ${format.formatNumber(getWorkMinutes(project, assignment) / 60)} h`;
 }

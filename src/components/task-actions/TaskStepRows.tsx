@@ -5,7 +5,7 @@ import { canReorderTask } from '@/lib/edits/reorder-task';
 import { getWbsCodes } from '@/lib/model/outline';
 import type { Project, Task } from '@/lib/model/types';
 import type { ScheduledTask } from '@/lib/schedule/types';
-import { formatDays } from '@/lib/text/quantities';
+import { formatDuration } from '@/lib/text/format-duration';
 import { useDisplayFormat } from '@/state/hooks';
 
 import type { IconName } from '../common/Icon';
@@ -22,12 +22,12 @@ function StepRow({ buttons, ...rowProps }: StepRowProps): ReactNode {
   return <ListRow {...rowProps} trailingControl={<View style={styles.buttons}>{controls}</View>} />;
 }
 
-function canMove({ actualStart }: Task): boolean {
-  return actualStart === null;
+function canMove({ actualStart, spanKind }: Task): boolean {
+  return actualStart === null && spanKind === null;
 }
 
-function canResize({ type, actualFinish }: Task): boolean {
-  return type === 'task' && actualFinish === null;
+function canResize({ type, actualFinish, spanKind }: Task): boolean {
+  return type === 'task' && actualFinish === null && spanKind === null;
 }
 
 export function countStepRows(task: Task): number {
@@ -57,7 +57,7 @@ export function TaskStepRows({ project, node }: { project: Project; node: Schedu
         <StepRow
           title="Duration"
           icon="hourglass-outline"
-          value={formatDays(task.durationDays)}
+          value={formatDuration(project, task.durationDays, task.isElapsed)}
           buttons={[
             {
               icon: 'remove',

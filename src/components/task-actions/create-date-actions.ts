@@ -1,5 +1,6 @@
 import { toIsoDate } from '@/lib/calendar/epoch-day';
 import { getWorkingDays } from '@/lib/calendar/working-days';
+import { ELAPSED_TIME } from '@/lib/calendar/working-time';
 import { EditError } from '@/lib/edits/edit-error';
 import { moveTaskToDate, setTaskDuration, stepDuration } from '@/lib/edits/task-dates';
 import { getTask, getTaskIndex } from '@/lib/model/outline';
@@ -7,7 +8,7 @@ import type { IsoDate, Project } from '@/lib/model/types';
 import { getSchedule } from '@/lib/schedule/calculate-schedule';
 import { describeReplacedConstraint, findMoveObstacle } from '@/lib/explain/move-outcome';
 import type { ScheduledTask } from '@/lib/schedule/types';
-import { formatDays } from '@/lib/text/quantities';
+import { formatDuration } from '@/lib/text/format-duration';
 
 import type { ActionContext } from './action-context';
 
@@ -27,13 +28,13 @@ function getNode(project: Project, taskId: string): ScheduledTask {
 export function createDateActions({ getProject, applyEdit, showUndoMessage, format }: ActionContext): DateActions {
   function moveToDate(taskId: string, date: IsoDate): boolean {
     const savedProject = getProject();
-    const { task, startOffset, startDay } = getNode(savedProject, taskId);
+    const { task, startInstant, startDay } = getNode(savedProject, taskId);
     const result = applyEdit(`move ${task.name}`, (project) => {
       const movedProject = moveTaskToDate(project, taskId, date);
       const obstacle = findMoveObstacle(movedProject, taskId, format);
       const movedNode = getNode(movedProject, taskId);
       // A move that changes no date must not leave a constraint behind.
-      if (obstacle !== null && movedNode.startOffset === startOffset && movedNode.startDay === startDay) {
+      if (obstacle !== null && movedNode.startInstant === startInstant && movedNode.startDay === startDay) {
         throw new EditError(`${task.name} cannot move there`, { detail: obstacle });
       }
       return movedProject;
@@ -52,8 +53,8 @@ export function createDateActions({ getProject, applyEdit, showUndoMessage, form
   }
 
   function setDuration(taskId: string, durationDays: number): boolean {
-    const { name } = getTask(getProject(), taskId);
-    const successMessage = `${name} now takes ${formatDays(durationDays)}`;
+    const { name, isElapsed } = getTask(getProject(), taskId);
+    const successMessage = `${name} now takes ${formatDuration(getProject(), durationDays, isElapsed)}`;
     return applyEdit(`resize ${name}`, (project) => setTaskDuration(project, taskId, durationDays), successMessage).ok;
   }
 
@@ -62,8 +63,9 @@ export function createDateActions({ getProject, applyEdit, showUndoMessage, form
     setDuration,
     moveByDays(taskId, dayCount) {
       const project = getProject();
-      const { getDay, getIndex } = getWorkingDays(project.calendar);
-      return moveToDate(taskId, toIsoDate(getDay(getIndex(getNode(project, taskId).startDay) + dayCount)));
+      const { task, timing, startDay } = getNode(project, taskId);
+      const { getDay, getIndex } = getWorkingDays(task.isElapsed ? ELAPSED_TIME : timing.workingTime);
+      return moveToDate(taskId, toIsoDate(getDay(getIndex(startDay) + dayCount)));
     },
     resizeByDays: (taskId, dayCount) =>
       setDuration(taskId, stepDuration(getTask(getProject(), taskId).durationDays, dayCount)),

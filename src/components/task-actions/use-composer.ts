@@ -51,9 +51,8 @@ export function useComposer(afterTaskId: string | null, onAdded: (taskId: string
   const position = useComposerPosition(project, afterTaskId);
 
   const text = textByProjectId[project.id] ?? '';
-  const { calendar } = project;
   const { decimalSeparator } = locale;
-  const lines = useMemo(() => parseTaskLines(text, calendar, decimalSeparator), [text, calendar, decimalSeparator]);
+  const lines = useMemo(() => parseTaskLines(text, project, decimalSeparator), [text, project, decimalSeparator]);
   const defaultDurationDays = isMilestone ? 0 : 1;
 
   function setText(nextText: string): void {
@@ -64,7 +63,7 @@ export function useComposer(afterTaskId: string | null, onAdded: (taskId: string
   function submitText(): void {
     // An autocorrection on return, or a double tap, changes the draft before the next render.
     const draftText = draftStore.getState().textByProjectId[project.id] ?? '';
-    const newTasks = parseTaskLines(draftText, calendar, decimalSeparator).map((line) => ({
+    const newTasks = parseTaskLines(draftText, project, decimalSeparator).map((line) => ({
       ...line,
       id: createId(),
       durationDays: line.durationDays ?? defaultDurationDays,

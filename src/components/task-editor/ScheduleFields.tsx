@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 
+import { toDays } from '@/lib/calendar/durations';
 import { toIsoDate } from '@/lib/calendar/epoch-day';
 import { stepDuration } from '@/lib/edits/task-dates';
 import { isDatedConstraint, isFinishConstraint } from '@/lib/model/records';
 import { CONSTRAINT_TYPES, SUMMARY_CONSTRAINT_TYPES, type ConstraintType } from '@/lib/model/types';
-import { getSchedule } from '@/lib/schedule/calculate-schedule';
 import type { ScheduledTask } from '@/lib/schedule/types';
+import { formatLength } from '@/lib/text/format-duration';
 import { CONSTRAINT_LABELS } from '@/lib/text/labels';
-import { formatDays } from '@/lib/text/quantities';
 import { useProject } from '@/state/project-context';
 
 import { ChoiceRow } from '../common/ChoiceRow';
@@ -47,18 +47,19 @@ export function ScheduleFields({ node, form }: ScheduleFieldsProps): ReactNode {
           title="Duration"
           subtitle="From its tasks"
           icon="hourglass-outline"
-          value={formatDays(getSchedule(project).workingTime.toDays(node.durationMinutes))}
+          value={formatLength(project, toDays(project, node.durationMinutes))}
         />
       )}
       {!node.isSummary && !isMilestone && (
         <DaysRow
           title="Duration"
           icon="hourglass-outline"
-          calendar={project.calendar}
+          isElapsed={values.isElapsed}
+          calendarId={values.calendarId}
           days={values.durationDays}
           getSteppedDays={stepDuration}
           error={fieldErrors.durationDays}
-          onChange={(durationDays) => changeSchedule({ durationDays })}
+          onChange={(durationDays, isElapsed) => changeSchedule({ durationDays, isElapsed })}
         />
       )}
       <ChoiceRow
@@ -91,7 +92,7 @@ export function ScheduleFields({ node, form }: ScheduleFieldsProps): ReactNode {
         <ListRow
           title="Leveling delay"
           icon="time-outline"
-          value={formatDays(values.levelingDelayDays)}
+          value={formatLength(project, values.levelingDelayDays)}
           trailingControl={
             <IconButton
               icon="close-circle-outline"

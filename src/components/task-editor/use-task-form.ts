@@ -2,7 +2,15 @@ import { useMemo, useState } from 'react';
 
 import { deleteTasks } from '@/lib/edits/delete-tasks';
 import type { FieldErrors } from '@/lib/edits/edit-error';
-import { applyProgressChange, getProgressContext, type ProgressChange } from '@/lib/edits/progress';
+import {
+  addProgressChange,
+  getProgressContext,
+  resolveProgressDraft,
+  saveProgressDraft,
+  type ProgressChange,
+  type ProgressContext,
+} from '@/lib/edits/progress';
+import type { ProgressDraft } from '@/lib/edits/progress-draft';
 import { tryEdit } from '@/lib/edits/try-edit';
 import { updateTask, type TaskChanges } from '@/lib/edits/update-task';
 import { getTaskIndex } from '@/lib/model/outline';
@@ -15,6 +23,7 @@ import { useToday } from '@/state/hooks';
 import { useProject } from '@/state/project-context';
 
 import { useConfirm } from '../feedback/ConfirmProvider';
+import { useFormFields } from '../navigation/use-form-fields';
 import { useRecordEditor } from '../navigation/use-record-editor';
 import { getDeleteConfirmation } from '../task-actions/outline-confirmations';
 
@@ -47,51 +56,55 @@ export function useTaskForm(task: Task, onClosing: () => void): TaskForm {
   const { createId } = useServices();
   const confirm = useConfirm();
   // Text is kept apart so that typing a name or a note does not reschedule the plan.
-  const [textChanges, setTextChanges] = useState<TextChanges>({});
-  const [scheduleChanges, setScheduleChanges] = useState<ScheduleChanges>({});
+  const text = useFormFields<TextChanges>(task);
+  const { changes: scheduleChanges, changeFields: changeSchedule } = useFormFields<ScheduleChanges>(task);
+  const [draft, setDraft] = useState<ProgressDraft>({});
+  const hasDraft = Object.keys(draft).length > 0;
+  const isBecomingSummary = scheduleChanges.type === 'summary' && task.type !== 'summary';
 
-  const result = useMemo(
+  const fieldsResult = useMemo(
     () =>
       tryEdit(project, (savedProject) => updateTask(savedProject, task.id, scheduleChanges, () => PREVIEW_CHILD_ID)),
     [project, task.id, scheduleChanges],
   );
-  const values = { ...task, ...textChanges, ...scheduleChanges };
-  const isBecomingSummary = values.type === 'summary' && task.type !== 'summary';
-  const previewProject = result.ok ? result.project : project;
-  const previewTaskId = result.ok && isBecomingSummary ? PREVIEW_CHILD_ID : task.id;
-  const previewNode = getSchedule(previewProject).tasks[getTaskIndex(previewProject, previewTaskId)];
+  const leafId = fieldsResult.ok && isBecomingSummary ? PREVIEW_CHILD_ID : task.id;
+  const fieldsProject = fieldsResult.ok ? fieldsResult.project : project;
+  const result = useMemo(
+    () =>
+      fieldsResult.ok && hasDraft
+        ? tryEdit(fieldsResult.project, (edited) => saveProgressDraft(draft, getProgressContext(edited, leafId, today)))
+        : fieldsResult,
+    [fieldsResult, hasDraft, draft, leafId, today],
+  );
+  const getContext = (): ProgressContext => getProgressContext(fieldsProject, leafId, today);
+  const progressFields = hasDraft ? resolveProgressDraft(draft, getContext()) : {};
+  const values = { ...task, ...text.changes, ...scheduleChanges, ...progressFields };
+  const previewProject = result.ok ? result.project : fieldsProject;
+  const previewNode = getSchedule(previewProject).tasks[getTaskIndex(previewProject, leafId)];
   const isNameValid = nameSchema.safeParse(values.name.trim()).success;
   const scheduleErrors = result.ok ? {} : result.error.fieldErrors;
-  const hasChanges =
-    values.name !== task.name || values.notes !== task.notes || !result.ok || result.project !== project;
+  const hasChanges = text.hasChanges || !result.ok || result.project !== project;
   const { fieldErrors: saveErrors, applyAndClose } = useRecordEditor(hasChanges, onClosing);
-
-  function changeSchedule(changes: ScheduleChanges): void {
-    setScheduleChanges((currentChanges) => ({ ...currentChanges, ...changes }));
-  }
 
   return {
     values,
     changeSchedule,
-    changeText(changes) {
-      setTextChanges((currentChanges) => ({ ...currentChanges, ...changes }));
-    },
-    changeProgress(change) {
-      const fields = { ...values, durationDays: values.type === 'milestone' ? 0 : values.durationDays };
-      // Retyping "100" passes through "1" and "10", which clear actualFinish; the saved date must survive that.
-      if (change.kind === 'percent' && fields.actualFinish === null) fields.actualFinish = task.actualFinish;
-      const context = getProgressContext(project, task.id, today);
-      const { percentComplete, actualStart, actualFinish } = applyProgressChange(fields, change, context);
-      changeSchedule({ percentComplete, actualStart, actualFinish });
-    },
+    changeText: text.changeFields,
+    changeProgress: (change) => setDraft(addProgressChange(draft, change, getContext())),
     preview: { project: previewProject, node: previewNode, isValid: result.ok },
     fieldErrors: { ...scheduleErrors, name: isNameValid ? undefined : saveErrors.name },
     formError: result.ok || Object.keys(scheduleErrors).length > 0 ? undefined : result.error.message,
     saveErrors,
     saveTask() {
-      const name = textChanges.name?.trim() ?? task.name;
-      const changes = { ...textChanges, ...scheduleChanges, name };
-      applyAndClose(`edit ${name}`, (savedProject) => updateTask(savedProject, task.id, changes, createId));
+      const name = values.name.trim();
+      const changes = { ...text.changes, ...scheduleChanges, name };
+      applyAndClose(`edit ${name}`, (savedProject) => {
+        const savedLeafId = isBecomingSummary ? createId() : task.id;
+        const editedProject = updateTask(savedProject, task.id, changes, () => savedLeafId);
+        return hasDraft
+          ? saveProgressDraft(draft, getProgressContext(editedProject, savedLeafId, today))
+          : editedProject;
+      });
     },
     async deleteTask() {
       if (!(await confirm(getDeleteConfirmation(project, [task.id])))) return;

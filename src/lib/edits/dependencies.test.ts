@@ -155,6 +155,6 @@ describe('in a plan imported with a cycle', () => {
   });
 
   test('removing a link of the cycle ends it', () => {
-    expect(getSchedule(removeDependency(project, 'A-B-FS')).cycles).toEqual([]);
+    expect(getSchedule(removeDependency(project, 'A-B-FS')).graph.cycles).toEqual([]);
   });
 });

@@ -50,5 +50,5 @@ test('a copy does not repeat an imported cycle', () => {
     ],
   });
 
-  expect(getSchedule(copyTask(project, 'S')).cycles).toHaveLength(1);
+  expect(getSchedule(copyTask(project, 'S')).graph.cycles).toHaveLength(1);
 });

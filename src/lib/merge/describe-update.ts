@@ -1,7 +1,8 @@
 import { toEpochDay } from '../calendar/epoch-day';
 import { getResource } from '../model/assignment-index';
-import type { IsoDate, Project } from '../model/types';
+import type { Project, RemainingWork, StoredDate } from '../model/types';
 import type { DisplayFormat } from '../text/display-format';
+import { formatDays } from '../text/quantities';
 import type { Update } from './updates';
 
 const NO_VALUE = 'None';
@@ -38,11 +39,15 @@ export function describeUpdate(project: Project, update: Update, format: Display
   }
 
   const { task, fields } = update;
-  const formatDate = (date: IsoDate): string => format.formatDay(toEpochDay(date));
+  const formatDate = (date: StoredDate): string => format.formatDay(toEpochDay(date));
+  const formatWork = ({ days, from }: RemainingWork): string => `${formatDays(days)} from ${formatDate(from)}`;
+  const formatCost = (cost: number): string => format.formatMoney(cost, project.currency);
   return [
     ...describeChange('Complete', task.percentComplete, fields.percentComplete, (percent) => `${percent}%`),
     ...describeChange('Actual start', task.actualStart, fields.actualStart, formatDate),
     ...describeChange('Actual finish', task.actualFinish, fields.actualFinish, formatDate),
+    ...describeChange('Days left', task.remainingWork, fields.remainingWork, formatWork),
+    ...describeChange('Actual cost', task.actualFixedCost, fields.actualFixedCost, formatCost),
     ...describeNotes(task.notes, fields.notes),
   ];
 }

@@ -1,9 +1,18 @@
+import { isEqualValue } from '../edits/changed-fields';
 import type { FileWarning } from '../formats/shared/draft';
 import { createWarningCollector, type WarningCollector, type WarningText } from '../formats/shared/warning-collector';
 import { getResource } from '../model/assignment-index';
 import { findTaskIndex, getTask } from '../model/outline';
-import type { Project, Task } from '../model/types';
+import type { Project } from '../model/types';
 import { formatCount, formatDays } from '../text/quantities';
+import {
+  ASSIGNMENT_FIELD_ROLES,
+  DEPENDENCY_FIELD_ROLES,
+  listComparedValues,
+  PROJECT_FIELD_SUBJECTS,
+  RESOURCE_FIELD_ROLES,
+  TASK_FIELD_ROLES,
+} from './field-roles';
 
 function createText(singular: string, plural: string, detail: string): WarningText {
   return { getMessage: (count) => formatCount(count, singular, plural), detail };
@@ -16,7 +25,7 @@ const DIFFERENCE_TEXTS = {
   task: createText(
     'task differs in other ways',
     'tasks differ in other ways',
-    'Name, type, summary, constraint, deadline or leveling',
+    'Such as the name, summary, constraint, calendar or price',
   ),
   link: createText('link differs', 'links differ', 'Yours stay as they are'),
   resource: createText('resource differs', 'resources differ', 'Yours stay as they are'),
@@ -25,16 +34,6 @@ const DIFFERENCE_TEXTS = {
 };
 
 type Collector = WarningCollector<keyof typeof DIFFERENCE_TEXTS>;
-
-const OTHER_TASK_FIELDS: (keyof Task)[] = [
-  'name',
-  'type',
-  'parentId',
-  'constraintType',
-  'constraintDate',
-  'deadline',
-  'levelingDelayDays',
-];
 
 function compareTasks(local: Project, returned: Project, collector: Collector): void {
   for (const { id, name } of returned.tasks) {
@@ -50,43 +49,44 @@ function compareTasks(local: Project, returned: Project, collector: Collector): 
       const values = `${formatDays(task.durationDays)} here, ${formatDays(returnedTask.durationDays)} in the file`;
       collector.add('duration', `${task.name}: ${values}`);
     }
-    if (OTHER_TASK_FIELDS.some((field) => task[field] !== returnedTask[field])) collector.add('task', task.name);
+    if (!isEqualValue(listComparedValues(task, TASK_FIELD_ROLES), listComparedValues(returnedTask, TASK_FIELD_ROLES))) {
+      collector.add('task', task.name);
+    }
   }
 }
 
 /** What identifies a record across copies, what to call it, and the values to compare. */
 type Signature = [key: string, subject: string, values: unknown];
 
+function listSettingSignatures(project: Project): Signature[] {
+  const valuesBySubject = new Map<string, unknown[]>();
+  for (const [field, subject] of Object.entries(PROJECT_FIELD_SUBJECTS)) {
+    if (subject === null) continue;
+    valuesBySubject.set(subject, [...(valuesBySubject.get(subject) ?? []), project[field as keyof Project]]);
+  }
+  return [...valuesBySubject].map(([subject, values]) => [subject, subject, values]);
+}
+
 const SIGNATURE_LISTERS = {
   link: (project) =>
-    project.dependencies.map(({ predecessorId, successorId, type, lagDays }) => [
-      `${predecessorId} ${successorId} ${type}`,
-      `${getTask(project, predecessorId).name} → ${getTask(project, successorId).name}`,
-      lagDays,
+    project.dependencies.map((link) => [
+      `${link.predecessorId} ${link.successorId} ${link.type}`,
+      `${getTask(project, link.predecessorId).name} → ${getTask(project, link.successorId).name}`,
+      listComparedValues(link, DEPENDENCY_FIELD_ROLES),
     ]),
   resource: (project) =>
-    project.resources.map(({ id, name, type, maxUnits, stdRate, costPerUse }) => [
-      id,
-      name,
-      [name, type, maxUnits, stdRate, costPerUse],
+    project.resources.map((resource) => [
+      resource.id,
+      resource.name,
+      listComparedValues(resource, RESOURCE_FIELD_ROLES),
     ]),
   assignment: (project) =>
-    project.assignments.map(({ taskId, resourceId, units, quantity, costAmount }) => [
-      `${taskId} ${resourceId}`,
-      `${getResource(project, resourceId).name} on ${getTask(project, taskId).name}`,
-      [units, quantity, costAmount],
+    project.assignments.map((assignment) => [
+      `${assignment.taskId} ${assignment.resourceId}`,
+      `${getResource(project, assignment.resourceId).name} on ${getTask(project, assignment.taskId).name}`,
+      listComparedValues(assignment, ASSIGNMENT_FIELD_ROLES),
     ]),
-  setting: ({ start, statusDate, currency, calendar, baseline }) => [
-    ['start', 'Project start', start],
-    ['statusDate', 'Status date', statusDate],
-    ['currency', 'Currency, so actual costs are not compared', currency],
-    [
-      'calendar',
-      'Calendar',
-      [calendar.workingDays, calendar.hoursPerDay, calendar.weekdayHours, calendar.holidays, calendar.exceptions],
-    ],
-    ['baseline', 'Baseline', baseline?.savedAt],
-  ],
+  setting: listSettingSignatures,
 } satisfies Record<string, (project: Project) => Signature[]>;
 
 /** Returns the subjects of the signatures that only one list has, or whose values differ. */
@@ -96,7 +96,7 @@ function listDifferingSubjects(localSignatures: Signature[], returnedSignatures:
     const [key, , values] = signature;
     const localSignature = unmatchedByKey.get(key);
     if (localSignature === undefined) unmatchedByKey.set(key, signature);
-    else if (JSON.stringify(localSignature[2]) === JSON.stringify(values)) unmatchedByKey.delete(key);
+    else if (isEqualValue(localSignature[2], values)) unmatchedByKey.delete(key);
   }
   return [...unmatchedByKey.values()].map(([, subject]) => subject);
 }

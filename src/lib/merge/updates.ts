@@ -1,8 +1,11 @@
+import { toFinishInstant, toStartInstant } from '../calendar/instant';
+import { isEqualValue } from '../edits/changed-fields';
 import { getTaskAssignments } from '../model/assignment-index';
 import { findTaskIndex } from '../model/outline';
 import type { Assignment, Project, Task } from '../model/types';
+import type { TaskUpdateField } from './field-roles';
 
-export type TaskUpdateFields = Partial<Pick<Task, 'percentComplete' | 'actualStart' | 'actualFinish' | 'notes'>>;
+export type TaskUpdateFields = Partial<Pick<Task, TaskUpdateField>>;
 
 /** One difference that the user can take from a returned copy. Any selection of updates gives a valid project. */
 export type Update = {
@@ -16,30 +19,44 @@ export type Update = {
   | { kind: 'actual-cost'; assignment: Assignment; actualCost: number | null }
 );
 
-type UpdateField = keyof TaskUpdateFields;
-
-function overwritesLocalValue(local: Task, returned: Task, field: UpdateField): boolean {
+function overwritesLocalValue(local: Task, returned: Task, field: TaskUpdateField): boolean {
   if (field === 'percentComplete') return returned.percentComplete < local.percentComplete;
+  if (field === 'remainingWork') {
+    if (local.remainingWork === null || returned.actualFinish !== null) return false;
+    return returned.remainingWork === null || returned.remainingWork.from <= local.remainingWork.from;
+  }
   return local[field] !== null && local[field] !== '';
 }
 
 function canCombine({ actualStart }: Task, { actualFinish }: Task): boolean {
-  return actualStart !== null && (actualFinish === null || actualFinish >= actualStart);
+  return actualStart !== null && (actualFinish === null || toFinishInstant(actualFinish) > toStartInstant(actualStart));
 }
 
-/** Returns the fields that must be taken together. The actual start stands alone when either one fits either finish. */
-function listFieldGroups(local: Task, returned: Task): UpdateField[][] {
+/** Fields with the same group must be taken together; null is not compared. */
+function getFieldGroups(
+  local: Task,
+  returned: Task,
+  areCostsComparable: boolean,
+): Record<TaskUpdateField, string | null> {
+  // A summary's progress is derived, so progress does not compare across a change of type.
+  const progress = local.type === returned.type ? 'progress' : null;
   const isStartIndependent = local.durationDays > 0 && canCombine(local, returned) && canCombine(returned, local);
-  return isStartIndependent
-    ? [['percentComplete', 'actualFinish'], ['actualStart'], ['notes']]
-    : [['percentComplete', 'actualStart', 'actualFinish'], ['notes']];
+  return {
+    percentComplete: progress,
+    actualStart: progress && (isStartIndependent ? 'start' : progress),
+    actualFinish: progress,
+    remainingWork: progress,
+    actualFixedCost: areCostsComparable ? 'cost' : null,
+    notes: 'notes',
+  };
 }
 
-function listTaskUpdates(local: Task, returned: Task): Update[] {
-  // A summary's progress is derived, so only notes compare across a change of type.
-  const fieldGroups: UpdateField[][] = local.type === returned.type ? listFieldGroups(local, returned) : [['notes']];
-  return fieldGroups
-    .map((fields) => fields.filter((field) => local[field] !== returned[field]))
+function listTaskUpdates(local: Task, returned: Task, areCostsComparable: boolean): Update[] {
+  const groups = getFieldGroups(local, returned, areCostsComparable);
+  const comparedFields = (Object.keys(groups) as TaskUpdateField[]).filter((field) => groups[field] !== null);
+  return [...new Set(Object.values(groups))]
+    .map((group) => comparedFields.filter((field) => groups[field] === group))
+    .map((fields) => fields.filter((field) => !isEqualValue(local[field], returned[field])))
     .filter((fields) => fields.length > 0)
     .map((fields) => ({
       kind: 'task',
@@ -67,6 +84,6 @@ export function listUpdates(local: Project, returned: Project): Update[] {
     const returnedIndex = findTaskIndex(returned, task.id);
     if (returnedIndex === undefined) return [];
     const costUpdates = areCostsComparable ? listCostUpdates(local, returned, task) : [];
-    return [...listTaskUpdates(task, returned.tasks[returnedIndex]), ...costUpdates];
+    return [...listTaskUpdates(task, returned.tasks[returnedIndex], areCostsComparable), ...costUpdates];
   });
 }

@@ -2,6 +2,8 @@ import { buildProject } from '@test/builders/build-project';
 import { getDates } from '@test/builders/schedule-queries';
 
 import { getCosts } from '../analysis/cost';
+import { toEpochDay } from '../calendar/epoch-day';
+import { getCalendarTime } from '../calendar/project-calendars';
 import { tryEdit } from '../edits/try-edit';
 import { applyProjectSettings, createProjectSettingsForm } from './project-settings-form';
 
@@ -13,6 +15,7 @@ const project = buildProject({
 });
 const applyChanges = (changes) =>
   applyProjectSettings(project, { ...createProjectSettingsForm(project, ','), ...changes });
+const getHours = (changedProject, date) => getCalendarTime(changedProject).getDayMinutes(toEpochDay(date)) / 60;
 
 test('an untouched form gives the same project', () => {
   expect(applyChanges({})).toEqual(project);
@@ -30,12 +33,12 @@ describe('with fewer hours per day', () => {
   });
 
   test('a full extra day stays full, and a short weekday keeps its hours', () => {
-    expect(changedProject.calendar).toMatchObject({ exceptions: [{ hours: 6 }], weekdayHours: [{ hours: 4.5 }] });
+    expect([getHours(changedProject, '2027-01-16'), getHours(changedProject, '2027-01-15')]).toEqual([6, 4.5]);
   });
 });
 
 test('a weekday that is switched off loses its hours', () => {
-  expect(applyChanges({ workingDays: [1, 2, 3, 4] }).calendar.weekdayHours).toEqual([]);
+  expect(getHours(applyChanges({ workingDays: [1, 2, 3, 4] }), '2027-01-15')).toBe(0);
 });
 
 test.each([
@@ -47,4 +50,13 @@ test.each([
   const result = tryEdit(project, () => applyChanges(changes));
 
   expect(Object.keys(result.error.fieldErrors)).toEqual([field]);
+});
+
+test('imported shifts and holiday names survive a change of another setting', () => {
+  const week = project.calendars[0].week.map(() => [{ start: 360, end: 840 }]);
+  const exceptions = [{ name: 'Easter', start: '2027-03-26', finish: '2027-03-29', intervals: [] }];
+  const importedProject = { ...project, calendars: [{ ...project.calendars[0], week, exceptions }] };
+  const form = { ...createProjectSettingsForm(importedProject, '.'), name: 'Renamed' };
+
+  expect(applyProjectSettings(importedProject, form).calendars).toEqual(importedProject.calendars);
 });

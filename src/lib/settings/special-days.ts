@@ -1,6 +1,8 @@
 import { getWeekday, toEpochDay, toIsoDate } from '../calendar/epoch-day';
+import { applyRules } from '../calendar/work-pattern';
 import { EditError } from '../edits/edit-error';
-import type { IsoDate } from '../model/types';
+import { countIntervalMinutes, createDayIntervals } from '../model/calendars';
+import type { CalendarException, CalendarRules, IsoDate } from '../model/types';
 
 const MAX_RANGE_DAY_COUNT = 366;
 
@@ -19,6 +21,51 @@ export interface SpecialDays {
 /** Consecutive dates with equal hours. */
 export interface SpecialDayRun extends DateRange {
   hours: number | null;
+}
+
+function getHoursByDate(rules: CalendarRules): Map<IsoDate, number> {
+  const entries = [...applyRules(rules).dates];
+  return new Map(entries.map(([day, intervals]) => [toIsoDate(day), countIntervalMinutes(intervals) / 60]));
+}
+
+export function readSpecialDays(rules: CalendarRules, hoursPerDay: number): SpecialDays {
+  const days = [...getHoursByDate(rules)].map(([date, hours]) => ({ date, hours }));
+  return {
+    holidays: days
+      .filter(({ hours }) => hours === 0)
+      .map(({ date }) => date)
+      .sort(),
+    extraDays: days
+      .filter(({ hours }) => hours > 0)
+      .map(({ date, hours }) => ({ date, hours: hours === hoursPerDay ? null : hours })),
+  };
+}
+
+/** Returns the exceptions that give `days`. Those of `rules` stay, with their names, wherever their hours do. */
+export function writeSpecialDays(rules: CalendarRules, days: SpecialDays, hoursPerDay: number): CalendarException[] {
+  const savedHours = getHoursByDate(rules);
+  const newHours = new Map([
+    ...days.holidays.map((date) => [date, 0] as const),
+    ...days.extraDays.map(({ date, hours }) => [date, hours ?? hoursPerDay] as const),
+  ]);
+  const changedDates = [...savedHours.keys()].filter((date) => savedHours.get(date) !== newHours.get(date));
+  const savedIntervals = applyRules(rules).dates;
+  const keptExceptions = rules.exceptions.flatMap((exception) => {
+    const range = { firstDate: exception.start, lastDate: exception.finish };
+    if (changedDates.every((date) => isOutside(date, range))) return [exception];
+    return [...newHours.keys()]
+      .filter((date) => !isOutside(date, range) && savedHours.get(date) === newHours.get(date))
+      .map((date) => ({
+        ...exception,
+        start: date,
+        finish: date,
+        intervals: [...savedIntervals.get(toEpochDay(date))!],
+      }));
+  });
+  const addedExceptions = [...newHours]
+    .filter(([date, hours]) => savedHours.get(date) !== hours)
+    .map(([date, hours]) => ({ name: '', start: date, finish: date, intervals: createDayIntervals(hours) }));
+  return [...keptExceptions, ...addedExceptions];
 }
 
 function listDates({ firstDate, lastDate }: DateRange): IsoDate[] {

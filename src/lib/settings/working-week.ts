@@ -1,5 +1,5 @@
 import type { EpochDay } from '../calendar/epoch-day';
-import { calendarSchema } from '../model/record-schemas';
+import { hoursPerDaySchema } from '../model/record-schemas';
 import type { DisplayFormat } from '../text/display-format';
 import { parseTimeSpan } from '../text/parse-duration';
 import type { DecimalSeparator } from '../text/parse-number';
@@ -48,7 +48,7 @@ export type ParsedHours = { hours: number; error?: undefined } | { hours?: undef
 export function parseWorkingHours(text: string): ParsedHours {
   const span = parseTimeSpan(text, { hoursPerDay: 24, daysPerWeek: 7, defaultUnit: 'hour' });
   if (span?.unit !== 'days') return { error: 'Enter a number of hours, such as 8' };
-  const result = calendarSchema.shape.hoursPerDay.safeParse(Math.round(span.value * 24 * 60) / 60);
+  const result = hoursPerDaySchema.safeParse(Math.round(span.value * 24 * 60) / 60);
   return result.success ? { hours: result.data } : { error: result.error.issues[0].message };
 }
 

@@ -1,0 +1,27 @@
+import { getMinutesPerDay, toMinutes } from '../calendar/durations';
+import { formatCount, formatDays } from './quantities';
+
+type DayLength = Parameters<typeof toMinutes>[0];
+
+/** Returns a length that reads back to the same minute: "2.5 days", "1 hour", "20 min" or "2d 1h". */
+export function formatLength(dayLength: DayLength, days: number, isElapsed = false): string {
+  const minutesPerDay = getMinutesPerDay(dayLength, isElapsed);
+  const minutes = Math.abs(toMinutes(dayLength, days, isElapsed));
+  const isPartDay = minutes > 0 && minutes < minutesPerDay;
+  if (!isPartDay && (minutes * 20) % minutesPerDay === 0) return formatDays(days);
+
+  const sign = days < 0 ? '−' : '';
+  if (minutes < 60) return `${sign}${minutes} min`;
+  if (isPartDay && minutes % 60 === 0) return `${sign}${formatCount(minutes / 60, 'hour')}`;
+  const partMinutes = minutes % minutesPerDay;
+  const amounts = { d: Math.floor(minutes / minutesPerDay), h: Math.floor(partMinutes / 60), min: partMinutes % 60 };
+  const terms = Object.entries(amounts).flatMap(([unit, amount]) => (amount > 0 ? [`${amount}${unit}`] : []));
+  return sign + terms.join(' ');
+}
+
+/** `formatLength`, which also says when the time is elapsed: "3 calendar days" or "12 hours on the clock". */
+export function formatDuration(dayLength: DayLength, days: number, isElapsed = false): string {
+  const length = formatLength(dayLength, days, isElapsed);
+  if (!isElapsed) return length;
+  return length.includes(' day') ? length.replace(' day', ' calendar day') : `${length} on the clock`;
+}
