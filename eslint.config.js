@@ -26,6 +26,7 @@ const FORMAT_LAYERS = [
   'export',
   'import',
   'gan',
+  'primavera',
   'mpp',
   'mspdi',
   'mpx',

@@ -15,12 +15,10 @@ const REFUSALS = {
   mpp: 'It is a Microsoft Project .mpp file. In Project, choose File, Save As, then “XML Format (*.xml)”, and open that file here.',
   xls: 'It is in an old Excel format. In Excel, choose File, Save As, then “Excel Workbook (*.xlsx)”, and open that file here.',
   encrypted: 'It is protected by a password. Save a copy without the password, and open that file here.',
-  primavera:
-    'It is a Primavera P6 file (.xer or P6 XML). In P6, choose File, Export, then “Microsoft Project XML”, and open that file here.',
   pod: 'It is a ProjectLibre .pod file. In ProjectLibre, choose File, Save As, then “MS Project XML (*.xml)”, and open that file here.',
   empty: 'It is empty. Ask for the file to be sent again.',
   unknown:
-    'It is not a plan that Ganttfold can open. Export the plan as Microsoft Project XML, MPX, Planner, GanttProject, Excel (.xlsx) or CSV.',
+    'It is not a plan that Ganttfold can open. Export the plan as Microsoft Project XML, Primavera XER or XML, MPX, Planner, GanttProject, Excel (.xlsx) or CSV.',
 };
 
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
@@ -65,7 +63,7 @@ function detectXmlFormat(text: string): FormatId {
   const [, rootName, attributes] = startTag;
   if (rootName === 'Project') return 'mspdi';
   if (rootName === 'project') return attributes.includes('mrproject-version') ? 'planner' : 'ganttproject';
-  if (rootName === 'APIBusinessObjects') refuseFile('primavera');
+  if (rootName === 'APIBusinessObjects') return 'p6xml';
   refuseFile(rootName === 'Workbook' ? 'xls' : 'unknown');
 }
 
@@ -84,7 +82,7 @@ export function detectFormat(file: ImportedFile): FormatId {
 
   const text = peekText(bytes).trimStart();
   if (text === '') refuseFile('empty');
-  if (text.startsWith('ERMHDR')) refuseFile('primavera');
+  if (text.startsWith('ERMHDR')) return 'xer';
   if (TABLE_EXTENSION.test(file.name) && TABLE_TITLE.test(text)) return 'csv';
   if (text.startsWith('<')) return detectXmlFormat(text);
   if (text.startsWith('{')) return 'gan';

@@ -4,12 +4,16 @@ import { readGanttProject } from '../ganttproject/read-ganttproject';
 import { readMpx } from '../mpx/read-mpx';
 import { readMspdi } from '../mspdi/read-mspdi';
 import { readPlanner } from '../planner/read-planner';
+import { readP6Xml } from '../primavera/read-p6-xml';
+import { readXer } from '../primavera/read-xer';
 import type { DraftReader } from '../shared/project-reader';
 import { readXlsx } from '../xlsx/read-xlsx';
 
 /** A native file needs no reader, because it holds a project rather than a draft. */
 export const DRAFT_READERS: Record<Exclude<FormatId, 'gan'>, DraftReader> = {
   mspdi: readMspdi,
+  xer: readXer,
+  p6xml: readP6Xml,
   mpx: readMpx,
   planner: readPlanner,
   ganttproject: readGanttProject,

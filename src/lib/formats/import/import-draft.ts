@@ -80,7 +80,12 @@ function* buildResult(draft: ProjectDraft, options: ImportOptions): Job<ImportRe
     projects.keep.isStatusDateApplied !== projects.recalculate.isStatusDateApplied;
   const doModesDiffer = canRecalculate && isChanged;
   const recalculate = doModesDiffer ? buildOutcome(draft, normalized, projects.recalculate) : keep;
-  return { outcomes: { keep, recalculate }, doModesDiffer, table: draft.table };
+  return {
+    outcomes: { keep, recalculate },
+    doModesDiffer,
+    table: draft.table,
+    projectSelection: draft.projectSelection,
+  };
 }
 
 /** Turns what a reader found into a valid project for each date mode. Throws `UnreadableFileError` past a limit. */

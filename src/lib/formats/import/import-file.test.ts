@@ -54,7 +54,7 @@ test.each([
   ['an .mpp file', buildCompoundFile('Props14'), /\.mpp.*Save As.*XML/],
   ['an .xls file', buildCompoundFile('Workbook'), /Save As.*\.xlsx/],
   ['an encrypted workbook', buildCompoundFile('EncryptedPackage'), /password/],
-  ['an .xer file', 'ERMHDR\t18.8', /Primavera.*Export/],
+  ['a truncated .xer file', 'ERMHDR\t18.8', /incomplete/],
   ['a .pod file', Uint8Array.of(0xac, 0xed, 0, 5), /ProjectLibre.*Save As/],
   ['an empty file', '', /empty/],
   ['a blank file', '\ufeff \r\n', /empty/],

@@ -48,6 +48,6 @@ export function* importFile(file: ImportedFile, options: ImportOptions): Job<Fil
     format === 'gan'
       ? yield* importNativeFile(file.bytes, options)
       : yield* importForeignFile(file, DRAFT_READERS[format], options);
-  const canChooseEncoding = format === 'csv' || format === 'mpx' || options.encoding !== undefined;
+  const canChooseEncoding = ['csv', 'mpx', 'xer'].includes(format) || options.encoding !== undefined;
   return { ...result, format, formatLabel: FORMAT_LABELS[format], canChooseEncoding };
 }

@@ -1,6 +1,6 @@
 import type { EpochDay } from '../../calendar/epoch-day';
 import type { Calendar, IdGenerator, IsoDate, Project } from '../../model/types';
-import type { FileWarning } from '../shared/draft';
+import type { FileWarning, ProjectSelection } from '../shared/draft';
 import type { ReadOptions } from '../shared/project-reader';
 import type { TableSummary } from '../shared/table/table-fields';
 
@@ -51,4 +51,5 @@ export interface ImportResult {
   /** False when both modes give the same project, so that there is nothing to choose. */
   doModesDiffer: boolean;
   table?: TableSummary;
+  projectSelection?: ProjectSelection;
 }

@@ -130,6 +130,21 @@ export interface FileWarning {
   subjects: string[];
 }
 
+/** One of the projects of a file. */
+export interface ProjectChoice {
+  /** The value for `ReadOptions.projectKey`. */
+  key: string;
+  name: string;
+  code: string | undefined;
+  taskCount: number;
+}
+
+export interface ProjectSelection {
+  /** The project that was read. */
+  key: string;
+  choices: ProjectChoice[];
+}
+
 /**
  * What a reader found in a file, unvalidated: shared normalization repairs it and builds the project.
  * Money is in whole currency units, not minor units.
@@ -159,4 +174,6 @@ export interface ProjectDraft {
   warnings: FileWarning[];
   /** How the columns of a CSV or xlsx file were read. */
   table?: TableSummary;
+  /** Set by the formats whose files can hold several projects. */
+  projectSelection?: ProjectSelection;
 }

@@ -1,6 +1,8 @@
 export const FORMAT_LABELS = {
   gan: 'Ganttfold',
   mspdi: 'Microsoft Project XML',
+  xer: 'Primavera XER',
+  p6xml: 'Primavera P6 XML',
   mpx: 'MPX',
   planner: 'Planner',
   ganttproject: 'GanttProject',

@@ -10,6 +10,10 @@ export type DateOrder = 'dmy' | 'mdy';
 export interface ReadOptions extends TableGuesses {
   /** A WHATWG encoding label. */
   encoding?: string;
+  /** The phone's BCP 47 language, which suggests the encoding of a format that declares none. */
+  languageTag?: string;
+  /** The project to read from a file that holds several. */
+  projectKey?: string;
   dateOrder?: DateOrder;
   columnMapping?: ColumnMapping;
 }

@@ -1,0 +1,106 @@
+import { scaleProgress, type Job } from '../../jobs/job';
+import { memoizeByValue } from '../../memoize';
+import { findCurrency } from '../shared/currency-symbol';
+import type { ProjectDraft } from '../shared/draft';
+import type { ReadOptions } from '../shared/project-reader';
+import { decodeXml } from '../shared/xml/parse-xml';
+import { mapRecords, splitRecords } from '../shared/xml/split-records';
+import { getChild, getChildren, getText, type XmlElement } from '../shared/xml/xml-element';
+import { buildDraft } from './build-draft';
+import {
+  bindFields,
+  createEmptyRecords,
+  readRecord,
+  RECORD_KINDS,
+  type P6File,
+  type P6Record,
+  type P6Records,
+  type RecordKind,
+} from './p6-records';
+import { P6_SCHEMA } from './p6-schema';
+import { createP6Warnings, type P6Warnings } from './p6-warnings';
+import { readXmlWorkTimes } from './xml-calendar';
+
+interface ReadContext {
+  records: P6Records;
+  calendarElements: Map<string | undefined, XmlElement>;
+  warnings: P6Warnings;
+}
+
+/** The kinds whose elements are children of an `Activity`. */
+const ACTIVITY_CHILD_KINDS = ['activityCodes', 'userFieldValues'] as const;
+/** The kinds whose elements are children of the root or of a project. */
+const LISTED_KINDS = RECORD_KINDS.filter((kind) => !['projects', ...ACTIVITY_CHILD_KINDS].includes(kind));
+/** These are cut out unread: they can be large, or hold elements with the names of records. */
+const SKIPPED_NAMES = ['ProjectList', 'ExternalProject', 'ActivityPeriodActual', 'ResourceAssignmentPeriodActual'];
+const RECORD_NAMES = [...LISTED_KINDS.map((kind) => P6_SCHEMA[kind].element), ...SKIPPED_NAMES];
+
+const getElementFields = memoizeByValue((kind: RecordKind) => bindFields(kind, ([, , element]) => element));
+
+function readElement<Kind extends RecordKind>(kind: Kind, element: XmlElement, warnings: P6Warnings): P6Record<Kind> {
+  return readRecord<Kind, string>(getElementFields(kind), (name) => getText(element, name), warnings);
+}
+
+function addRecord(context: ReadContext, kind: RecordKind, element: XmlElement, projectId: string | undefined): void {
+  const { records, warnings } = context;
+  const id = getText(element, 'ObjectId')?.trim();
+  records[kind].push({ projectId, ...readElement(kind, element, warnings) } as P6Record<typeof kind>);
+  if (kind === 'calendars') context.calendarElements.set(id, element);
+  if (kind !== 'activities') return;
+  for (const childKind of ACTIVITY_CHILD_KINDS) {
+    for (const child of getChildren(element, P6_SCHEMA[childKind].element)) {
+      records[childKind].push({ ...readElement(childKind, child, warnings), activityId: id });
+    }
+  }
+}
+
+function countCharacters(markups: readonly string[]): number {
+  return markups.reduce((count, markup) => count + markup.length, 0);
+}
+
+/** Parses the records that were cut out of the root or, with `projectId`, out of that project. */
+function* addRecords(context: ReadContext, markupsByName: Record<string, string[]>, projectId?: string): Job<void> {
+  const totalLength = countCharacters(LISTED_KINDS.flatMap((kind) => markupsByName[P6_SCHEMA[kind].element]));
+  let progress = 0;
+  for (const kind of LISTED_KINDS) {
+    const markups = markupsByName[P6_SCHEMA[kind].element];
+    if (markups.length === 0) continue;
+    const job = mapRecords(markups, (element) => addRecord(context, kind, element, projectId));
+    const startProgress = progress;
+    progress += countCharacters(markups) / totalLength;
+    yield* scaleProgress(job, startProgress, Math.min(1, progress));
+  }
+}
+
+function* addProject(context: ReadContext, markup: string): Job<void> {
+  const { root, records } = yield* scaleProgress(splitRecords(markup, RECORD_NAMES), 0, 0.05);
+  const project = readElement('projects', root, context.warnings);
+  context.records.projects.push(project);
+  yield* scaleProgress(addRecords(context, records, project.id), 0.05, 1);
+}
+
+function* readFile(text: string, warnings: P6Warnings): Job<P6File> {
+  const context: ReadContext = { records: createEmptyRecords(), calendarElements: new Map(), warnings };
+  const splitJob = splitRecords(text, ['Project', 'BaselineProject', ...RECORD_NAMES]);
+  const { root, records } = yield* scaleProgress(splitJob, 0, 0.05);
+  yield* scaleProgress(addRecords(context, records), 0.05, 0.1);
+
+  let progress = 0.1;
+  for (const markup of [...records.Project, ...records.BaselineProject]) {
+    const startProgress = progress;
+    progress += (0.9 * markup.length) / text.length;
+    yield* scaleProgress(addProject(context, markup), startProgress, progress);
+  }
+  const currency = getChild(getChild(root, 'DisplayCurrency') ?? root, 'Currency');
+  return {
+    ...context.records,
+    currency: findCurrency(getText(currency, 'Id')),
+    readWorkTimes: ({ id }) => readXmlWorkTimes(context.calendarElements.get(id)),
+  };
+}
+
+export function* readP6Xml(bytes: Uint8Array, options: ReadOptions): Job<ProjectDraft> {
+  const warnings = createP6Warnings();
+  const file = yield* scaleProgress(readFile(decodeXml(bytes, options.encoding), warnings), 0, 0.95);
+  return yield* scaleProgress(buildDraft(file, options.projectKey, warnings), 0.95, 1);
+}
