@@ -5,7 +5,7 @@ import { DependencyEditor } from '@/components/dependencies/DependencyEditor';
 import { TaskPickerPage } from '@/components/dependencies/TaskPickerPage';
 import { MissingRecord } from '@/components/navigation/MissingRecord';
 import { useHeldProject } from '@/components/navigation/use-held-project';
-import { createDependency } from '@/lib/edits/dependencies';
+import { createDependency } from '@/lib/model/records';
 import { findTaskIndex } from '@/lib/model/outline';
 import type { Dependency } from '@/lib/model/types';
 import { useServices } from '@/services/services-context';

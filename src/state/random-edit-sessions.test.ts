@@ -1,5 +1,5 @@
 import { createRandomEditPicker, RANDOM_EDIT_LABELS } from '@test/builders/random-edits';
-import { ALL_FEATURES, buildRandomProject } from '@test/builders/random-project';
+import { FULL_MODEL_FEATURES, buildRandomProject } from '@test/builders/random-project';
 import { createFakeServices } from '@test/fakes/create-fake-services';
 
 import { parseProject, serializeProject } from '@/lib/formats/gan/gan-document';
@@ -14,7 +14,7 @@ const STEP_COUNT = 80;
 /** Runs random edits, undos and redos on the real store, beside a list of the versions that it should hold. */
 async function runRandomSession(seed) {
   const services = createFakeServices();
-  const initialProject = buildRandomProject(seed, { ...ALL_FEATURES, maxTaskCount: 12 });
+  const initialProject = buildRandomProject(seed, { ...FULL_MODEL_FEATURES, maxTaskCount: 12 });
   services.storage.putProject(initialProject);
   const stores = createStores(services);
   const { getState } = stores.openProject;

@@ -110,6 +110,7 @@ const RANDOM_EDITS: Record<string, (project: Project, inputs: RandomInputs) => P
       { kind: 'percent', percentComplete: pickItem([0, 40, 100, 120]) },
       { kind: pickItem(['actual-start', 'actual-finish'] as const), date: pickItem([null, pickDate()]) },
       { kind: 'days-left', daysLeft: pickItem([0, 2]) },
+      { kind: 'stopped-until', date: pickItem([null, pickDate()]) },
       { kind: pickItem(['done', 'done-as-planned'] as const) },
     ]);
     return changeProgress(project, pickId(project.tasks), change, pickDate());

@@ -18,11 +18,11 @@ test.each([
   ['JPY', [43, 10, 120, 130, 500]],
   ['KWD', [42_500, 10_000, 120_000, 130_000, 500_000]],
 ])('every amount keeps its figure in %s', (currency, expectedAmounts) => {
-  const { resources, assignments, baseline } = changeCurrency(project, currency);
+  const { resources, assignments, baselines } = changeCurrency(project, currency);
 
   const [{ stdRate, costPerUse }] = resources;
   const [{ costAmount, actualCost }] = assignments;
-  expect([stdRate, costPerUse, costAmount, actualCost, baseline.tasks[0].cost]).toEqual(expectedAmounts);
+  expect([stdRate, costPerUse, costAmount, actualCost, baselines[0].tasks[0].cost]).toEqual(expectedAmounts);
 });
 
 test('an actual cost that was never entered stays empty', () => {
@@ -38,4 +38,10 @@ test('an amount that would overflow is refused', () => {
 test('rounding is mentioned only when it happens', () => {
   expect(describeCurrencyChange(project, 'JPY')).toContain('1 amount will be rounded');
   expect(describeCurrencyChange(project, 'EUR')).not.toContain('rounded');
+});
+
+test('a price and its actual cost keep their figures', () => {
+  const pricedProject = buildProject({ tasks: { A: { fixedCost: 50_000, actualFixedCost: 20_000 } } });
+
+  expect(changeCurrency(pricedProject, 'JPY').tasks[0]).toMatchObject({ fixedCost: 500, actualFixedCost: 200 });
 });

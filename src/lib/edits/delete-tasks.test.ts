@@ -1,7 +1,6 @@
 import { buildProject } from '@test/builders/build-project';
 import { getLinkLines, getOutlineLines } from '@test/builders/task-queries';
 
-import { saveBaseline } from './baseline';
 import { deleteTasks } from './delete-tasks';
 
 const project = buildProject({
@@ -26,8 +25,9 @@ test('a summary whose last child is deleted becomes a one-day task', () => {
   expect(deleteTasks(project, ['A']).tasks[0]).toMatchObject({ id: 'S', type: 'task', durationDays: 1 });
 });
 
-test('a deleted task keeps its baseline entry', () => {
-  const baselinedProject = saveBaseline(project, '2027-01-01T09:00:00.000Z');
+test('a deleted task keeps its baseline entry, which takes its name', () => {
+  const entry = { taskId: 'A', start: '2027-01-04', finish: '2027-01-05', durationDays: 2, cost: 0 };
+  const baselinedProject = buildProject({ tasks: { A: { name: 'Dig' } }, baseline: { tasks: [entry] } });
 
-  expect(deleteTasks(baselinedProject, ['A']).baseline).toBe(baselinedProject.baseline);
+  expect(deleteTasks(baselinedProject, ['A']).baselines[0].tasks).toEqual([{ ...entry, deletedTaskName: 'Dig' }]);
 });

@@ -54,10 +54,22 @@ test.each([
   expect(getRefusal(project, edit).message).toBe(LOOP_MESSAGE);
 });
 
-test('a second link between the same tasks is refused', () => {
+test('a second link of the same type between two tasks is refused', () => {
   const project = buildProject({ tasks: { A: 1, B: 1 }, dependencies: [['A', 'B']] });
 
-  expect(getRefusal(project, createLinkEdit('A', 'B', { type: 'SS' })).message).toBe('These tasks are already linked');
+  expect(getRefusal(project, createLinkEdit('A', 'B')).message).toBe('These tasks are already linked');
+});
+
+test('two links of different types can join one pair', () => {
+  const project = buildProject({ tasks: { A: 1, B: 1 }, dependencies: [['A', 'B', 'SS']] });
+
+  expect(createLinkEdit('A', 'B', { type: 'FF' })(project).dependencies).toHaveLength(2);
+});
+
+test('a link cannot take the type of the other link of its pair', () => {
+  const project = buildProject({ tasks: { A: 1, B: 1 }, dependencies: [['A', 'B', 'SS'], ['A', 'B', 'FF']] });
+
+  expect(() => updateDependency(project, 'A-B-FF', { type: 'SS' })).toThrow('already linked');
 });
 
 test.each(['FF', 'SF'])('an %s link into a summary is refused at its type', (type) => {

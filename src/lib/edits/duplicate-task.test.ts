@@ -52,3 +52,17 @@ test('a copy does not repeat an imported cycle', () => {
 
   expect(getSchedule(copyTask(project, 'S')).graph.cycles).toHaveLength(1);
 });
+
+test('a copy has no external ID, code, remaining work or money spent', () => {
+  const remainingWork = { days: 1, from: '2027-01-05' };
+  const project = buildProject({
+    tasks: { A: { externalId: '7', code: 'A100', remainingWork, actualFixedCost: 900 } },
+    resources: { Crew: {} },
+    assignments: [['A', 'Crew', { externalId: '8' }]],
+  });
+
+  const { tasks, assignments } = copyTask(project, 'A');
+
+  expect(tasks[1]).toMatchObject({ externalId: null, code: null, remainingWork: null, actualFixedCost: null });
+  expect(assignments[1].externalId).toBeNull();
+});

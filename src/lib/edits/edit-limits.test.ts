@@ -2,9 +2,9 @@ import { buildProject, createSequentialIds } from '@test/builders/build-project'
 import { getRefusal } from '@test/builders/edit-results';
 
 import { LIMITS } from '../model/limits';
-import { createResource, createTask } from '../model/records';
+import { createDependency, createResource, createTask } from '../model/records';
 import { addTasks } from './add-tasks';
-import { addDependency, createDependency } from './dependencies';
+import { addDependency } from './dependencies';
 import { duplicateTask } from './duplicate-task';
 import { indentTasks } from './indent-tasks';
 import { saveResource } from './resources';

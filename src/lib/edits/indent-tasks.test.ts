@@ -55,6 +55,6 @@ describe.each([
     const editedProject = indentTasks(project, ['B']);
 
     expect(projectSchema.safeParse(editedProject).error).toBeUndefined();
-    expect(editedProject.baseline?.tasks.find(({ taskId }) => taskId === 'A')).toBeUndefined();
+    expect(editedProject.baselines[0]?.tasks.find(({ taskId }) => taskId === 'A')).toBeUndefined();
   });
 });

@@ -37,3 +37,41 @@ test.each([
 ])('stepping %d days by %d gives %d', (durationDays, dayCount, expected) => {
   expect(stepDuration(durationDays, dayCount)).toBe(expected);
 });
+
+describe('a pinned task', () => {
+  const pinnedDates = { start: '2027-01-04', finish: '2027-01-06' };
+  const project = buildProject({ tasks: { A: { durationDays: 3, pinnedDates } } });
+
+  test('moves its pinned dates over a weekend, and gets no constraint', () => {
+    expect(moveTaskToDate(project, 'A', '2027-01-07').tasks[0]).toMatchObject({
+      pinnedDates: { start: '2027-01-07', finish: '2027-01-11' },
+      constraintType: 'ASAP',
+    });
+  });
+
+  test.each([
+    [6, '2027-01-11'],
+    [1.5, '2027-01-05T12:00'],
+  ])('resized to %d days finishes on %s', (durationDays, finish) => {
+    expect(setTaskDuration(project, 'A', durationDays).tasks[0].pinnedDates).toEqual({ start: '2027-01-04', finish });
+  });
+
+  test('that is a summary keeps its working time when it moves', () => {
+    const summaryProject = buildProject({ tasks: { S: { pinnedDates, children: { A: 1 } } } });
+
+    expect(moveTaskToDate(summaryProject, 'S', '2027-01-07').tasks[0].pinnedDates.finish).toBe('2027-01-11');
+  });
+});
+
+test('assignment work scales with the duration', () => {
+  const project = buildProject({ tasks: { A: 4 }, resources: { Crew: {} }, assignments: [['A', 'Crew', { workHours: 10 }]] });
+
+  expect(setTaskDuration(project, 'A', 6).assignments[0].workHours).toBe(15);
+});
+
+test('days added to a duration are added to its stored remaining work', () => {
+  const remainingWork = { days: 1, from: '2027-01-06' };
+  const project = buildProject({ tasks: { A: { durationDays: 3, actualStart: '2027-01-04', remainingWork } } });
+
+  expect(setTaskDuration(project, 'A', 5).tasks[0].remainingWork.days).toBe(3);
+});

@@ -10,6 +10,7 @@ const changeTask = (project, changes) => updateTask(project, 'A', changes, () =>
 test.each([
   [3, { type: 'milestone', durationDays: 4 }, { type: 'milestone', durationDays: 0 }],
   [0, { type: 'milestone', durationDays: 4 }, { type: 'milestone', durationDays: 0 }],
+  [3, { durationDays: 0 }, { type: 'milestone', durationDays: 0 }],
   [0, { type: 'task' }, { type: 'task', durationDays: 1 }],
   [0, { type: 'task', durationDays: 4 }, { type: 'task', durationDays: 4 }],
 ])('a task of %d days changed by %j becomes %j', (durationDays, changes, expected) => {
@@ -73,7 +74,7 @@ describe('choosing the type Summary', () => {
 
   test('gives the assignments and the baseline entry to the child', () => {
     expect(editedProject.assignments[0].taskId).toBe('child');
-    expect(editedProject.baseline.tasks.map(({ taskId }) => taskId)).toEqual(['P', 'Q', 'child', 'B']);
+    expect(editedProject.baselines[0].tasks.map(({ taskId }) => taskId)).toEqual(['P', 'Q', 'child', 'B']);
   });
 
   test('moves only the links into its finish to the child', () => {
@@ -84,4 +85,21 @@ describe('choosing the type Summary', () => {
     expect(getDates(editedProject, 'A')).toEqual(getDates(project, 'A'));
     expect(getDates(editedProject, 'B')).toEqual(getDates(project, 'B'));
   });
+});
+
+test('"Must start on" the date that a milestone shows moves nothing', () => {
+  const project = buildProject({ tasks: { P: 3, A: 0, S: 2 }, dependencies: [['P', 'A'], ['A', 'S']] });
+
+  const editedProject = changeTask(project, { constraintType: 'MSO', constraintDate: getDates(project, 'A')[0] });
+
+  expect(getDates(editedProject, 'S')).toEqual(getDates(project, 'S'));
+});
+
+test('a task that becomes a summary keeps its identity, and its child takes the work', () => {
+  const identity = { externalId: '17', code: 'A100' };
+  const work = { durationDays: 3, isElapsed: true, fixedCost: 500 };
+
+  const { tasks } = changeTask(buildProject({ tasks: { A: { ...identity, ...work } } }), { type: 'summary' });
+
+  expect(tasks).toMatchObject([{ ...identity, fixedCost: 0 }, { ...work, externalId: null, code: null }]);
 });
