@@ -77,7 +77,6 @@ export function TaskPicker({ end, fixedTaskId, dependencyId, onPick }: TaskPicke
         subtitle={[format.formatShortDayRange(startDay, finishDay), parent?.task.name].filter(Boolean).join(' · ')}
         icon={TYPE_ICONS[task.type]}
         accessory={isLinked && <Badge label="Linked" tone="neutral" icon="link-outline" />}
-        isDisabled={isLinked}
         onPress={() => onPick(task.id)}
       />
     );

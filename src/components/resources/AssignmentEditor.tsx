@@ -1,6 +1,5 @@
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { shallow } from 'zustand/shallow';
 
 import { createAssignmentForm, parseAssignmentForm, type AssignmentForm } from '@/lib/edits/assignment-form';
 import { deleteAssignment, saveAssignment } from '@/lib/edits/assignments';
@@ -19,6 +18,7 @@ import { Button } from '../common/Button';
 import { Header } from '../common/Header';
 import { Screen, ScreenScrollView } from '../common/Screen';
 import { SectionHeader } from '../common/SectionHeader';
+import { useFormFields } from '../navigation/use-form-fields';
 import { useRecordEditor } from '../navigation/use-record-editor';
 import { AssignmentFields } from './AssignmentFields';
 import { AssignmentOutcome } from './AssignmentOutcome';
@@ -42,12 +42,15 @@ export function AssignmentEditor({ assignment, resource, onClosing }: Assignment
   const isNewResource = findResource(project, resource.id) === undefined;
   const taskName = getTask(project, assignment.taskId).name;
 
-  const [initialForm] = useState<AssignmentForm & ResourceForm>(() => ({
-    ...createAssignmentForm(assignment, notation),
-    ...createResourceForm(resource, notation),
-  }));
-  const [form, setForm] = useState(initialForm);
-  const { fieldErrors, clearErrors, applyAndClose } = useRecordEditor(!shallow(form, initialForm), onClosing);
+  const savedForm = useMemo<AssignmentForm & ResourceForm>(
+    () => ({
+      ...createAssignmentForm(assignment, notation),
+      ...createResourceForm(resource, notation),
+    }),
+    [assignment, resource, notation],
+  );
+  const { values: form, hasChanges, changeFields } = useFormFields(savedForm);
+  const { fieldErrors, clearErrors, applyAndClose } = useRecordEditor(hasChanges, onClosing);
 
   const saveEdit = useMemo<Edit>(
     () => (savedProject) =>
@@ -61,7 +64,7 @@ export function AssignmentEditor({ assignment, resource, onClosing }: Assignment
   const preview = useMemo(() => tryEdit(project, previewEdit), [project, previewEdit]);
 
   function changeForm(changes: Partial<typeof form>): void {
-    setForm((current) => ({ ...current, ...changes }));
+    changeFields(changes);
     clearErrors(Object.keys(changes));
   }
 

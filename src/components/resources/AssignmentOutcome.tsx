@@ -5,7 +5,7 @@ import { getAssignmentCost } from '@/lib/analysis/cost';
 import { countOverloadedDays, getTaskOverloads } from '@/lib/analysis/resource-load';
 import type { Project } from '@/lib/model/types';
 import { formatCount } from '@/lib/text/quantities';
-import { useDisplayFormat } from '@/state/hooks';
+import { useDisplayFormat, useToday } from '@/state/hooks';
 import { spacing } from '@/theme';
 
 import { AppText } from '../common/AppText';
@@ -22,8 +22,9 @@ interface AssignmentOutcomeProps {
 /** The cost of an assignment, and a warning when its resource is overloaded during the task. */
 export function AssignmentOutcome({ project, assignmentId }: AssignmentOutcomeProps): ReactNode {
   const format = useDisplayFormat();
+  const today = useToday();
   const assignment = project.assignments.find(({ id }) => id === assignmentId)!;
-  const overloads = getTaskOverloads(project, assignment);
+  const overloads = getTaskOverloads(project, assignment, today);
   return (
     <View style={styles.outcome}>
       <Card accessible style={styles.card}>

@@ -1,6 +1,5 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { shallow } from 'zustand/shallow';
 
 import { createResourceForm, parseResourceForm, type ResourceForm } from '@/lib/edits/resource-form';
 import { deleteResource, saveResource } from '@/lib/edits/resources';
@@ -15,6 +14,7 @@ import { Header } from '../common/Header';
 import { Notice } from '../common/Notice';
 import { Screen, ScreenScrollView } from '../common/Screen';
 import { useConfirm } from '../feedback/ConfirmProvider';
+import { useFormFields } from '../navigation/use-form-fields';
 import { useRecordEditor } from '../navigation/use-record-editor';
 import { ResourceFields } from './ResourceFields';
 import { ResourceTasks } from './ResourceTasks';
@@ -33,13 +33,12 @@ export function ResourceEditor({ resource, isNew, onClosing }: ResourceEditorPro
   const project = useProject();
   const confirm = useConfirm();
   const notation = useAmountNotation();
-  const savedForm = createResourceForm(resource, notation);
-  const [form, setForm] = useState(savedForm);
-  const { fieldErrors, clearErrors, applyAndClose } = useRecordEditor(!shallow(form, savedForm), onClosing);
+  const { values: form, hasChanges, changeFields } = useFormFields(createResourceForm(resource, notation));
+  const { fieldErrors, clearErrors, applyAndClose } = useRecordEditor(hasChanges, onClosing);
   const assignmentCount = getResourceAssignments(project, resource.id).length;
 
   function changeForm(changes: Partial<ResourceForm>): void {
-    setForm((current) => ({ ...current, ...changes }));
+    changeFields(changes);
     clearErrors(Object.keys(changes));
   }
 

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { getCosts } from '@/lib/analysis/cost';
 import { getOverloads } from '@/lib/analysis/resource-load';
 import type { Resource } from '@/lib/model/types';
-import { useDisplayFormat } from '@/state/hooks';
+import { useDisplayFormat, useToday } from '@/state/hooks';
 import { useProject } from '@/state/project-context';
 import { spacing } from '@/theme';
 
@@ -51,7 +51,11 @@ export function ResourceList(): ReactNode {
   const project = useProject();
   const format = useDisplayFormat();
   const { searchText, setSearchText, matches } = useResourceSearch(project.resources);
-  const overloadedIds = useMemo(() => new Set(getOverloads(project).map(({ resource }) => resource.id)), [project]);
+  const today = useToday();
+  const overloadedIds = useMemo(
+    () => new Set(getOverloads(project, today).map(({ resource }) => resource.id)),
+    [project, today],
+  );
   const addResource = (): void => openNewResource(project.id);
 
   if (project.resources.length === 0) {

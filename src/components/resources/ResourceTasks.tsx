@@ -21,7 +21,7 @@ export function ResourceTasks({ resourceId }: { resourceId: string }): ReactNode
     const { tasks } = getSchedule(project);
     return getResourceAssignments(project, resourceId)
       .map((assignment) => ({ assignment, node: tasks[getTaskIndex(project, assignment.taskId)] }))
-      .sort((first, second) => first.node.startOffset - second.node.startOffset);
+      .sort((first, second) => first.node.startInstant - second.node.startInstant);
   }, [project, resourceId]);
   const totalCost = getCosts(project).resourceCosts.get(resourceId) ?? 0;
   const costText = totalCost > 0 ? ` · ${format.formatMoney(totalCost, project.currency)}` : '';
