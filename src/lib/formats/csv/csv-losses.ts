@@ -1,11 +1,14 @@
-import { toEpochDay } from '../../calendar/epoch-day';
 import { getTaskAssignments } from '../../model/assignment-index';
-import type { Project } from '../../model/types';
-import { getSchedule } from '../../schedule/calculate-schedule';
+import { getCalendar } from '../../model/calendars';
+import type { Project, Task } from '../../model/types';
 import { formatCount } from '../../text/quantities';
-import { findTasks } from '../shared/losses/feature-losses';
+import { findTasks } from '../shared/losses/describe-loss';
+import { FEATURE_LOSSES } from '../shared/losses/field-features';
 import type { FormatCapabilities } from '../shared/losses/list-losses';
 import { toResourceNameKey } from '../shared/table/read-resources';
+import { TABLE_CAPABILITIES } from '../shared/table/table-losses';
+
+const KEEPS_DATES = 'The tasks keep their dates and costs, but their durations can change';
 
 function findRepeatedResourceNames({ resources }: Project): string[] {
   const nameKeys = new Set<string>();
@@ -14,43 +17,34 @@ function findRepeatedResourceNames({ resources }: Project): string[] {
     .map(({ name }) => name);
 }
 
-/** An import gives a task's actual cost to its first assignment. */
-function findSplitActualCosts(project: Project): string[] {
-  const hasSplitCost = (taskId: string): boolean =>
-    getTaskAssignments(project, taskId).some(({ actualCost }, index) => index > 0 && actualCost !== null);
-  return project.tasks.filter(({ id }) => hasSplitCost(id)).map(({ name }) => name);
+/** An import gives a task's actual cost, less its actual price, to its first assignment. */
+function hasSplitActualCost({ id, actualFixedCost }: Task, project: Project): boolean {
+  return getTaskAssignments(project, id).some(({ actualCost }, index) =>
+    index > 0 ? actualCost !== null : actualCost === 0 && actualFixedCost !== null,
+  );
 }
 
-/** An import starts the project with its first task. */
-function findLostProjectStart(project: Project): string[] {
-  const { startDay, workingTime } = getSchedule(project);
-  const isLost = workingTime.getDayStartOffset(startDay) !== workingTime.getDayStartOffset(toEpochDay(project.start));
-  return isLost ? [project.name] : [];
+function hasNullCharacters({ name, notes, code, customValues }: Task): boolean {
+  return [name, notes, code, ...Object.values(customValues)].join('').includes('\0');
 }
 
 export const CSV_CAPABILITIES: FormatCapabilities = {
-  unsupportedFeatures: [
-    'status-date',
-    'working-days',
-    'hours-per-day',
-    'weekday-hours',
-    'holidays',
-    'calendar-exceptions',
-    'unassigned-resources',
-    'max-units',
-    'cost-per-use',
-    'deleted-baseline-tasks',
-  ],
+  supportedFeatures: TABLE_CAPABILITIES.supportedFeatures,
   otherLosses: {
-    'project-start': {
-      getMessage: () => 'Leaves out the project start',
-      detail: 'The project starts with its first task when the file is opened',
-      findSubjects: findLostProjectStart,
+    ...TABLE_CAPABILITIES.otherLosses,
+    'task-calendars': { ...FEATURE_LOSSES['task-calendars'], detail: KEEPS_DATES },
+    'resource-calendars': { ...FEATURE_LOSSES['resource-calendars'], detail: KEEPS_DATES },
+    'exception-names': {
+      ...FEATURE_LOSSES['exception-names'],
+      findSubjects: (project) =>
+        getCalendar(project, project.calendarId).baseId === null
+          ? []
+          : FEATURE_LOSSES['exception-names'].findSubjects(project),
     },
     'null-characters': {
       getMessage: (count) => `Removes invisible null characters from ${formatCount(count, 'task')}`,
       detail: 'The visible text is kept',
-      findSubjects: findTasks(({ name, notes }) => name.includes('\0') || notes.includes('\0')),
+      findSubjects: findTasks(hasNullCharacters),
     },
     'repeated-resource-names': {
       getMessage: (count) => `Merges ${formatCount(count, 'resource')} into another with the same name`,
@@ -60,7 +54,7 @@ export const CSV_CAPABILITIES: FormatCapabilities = {
     'actual-cost-split': {
       getMessage: (count) => `Adds up the actual costs of ${formatCount(count, 'task')}`,
       detail: 'Each task keeps its total, but not the share of each resource',
-      findSubjects: findSplitActualCosts,
+      findSubjects: findTasks(hasSplitActualCost),
     },
   },
 };

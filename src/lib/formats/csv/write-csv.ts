@@ -1,14 +1,17 @@
 import Papa from 'papaparse';
 
 import { toIsoDate } from '../../calendar/epoch-day';
+import { toStoredDate } from '../../calendar/instant';
 import { mapInBatches, scaleProgress } from '../../jobs/job';
 import { listFormatLosses } from '../shared/losses/list-losses';
 import type { ProjectWriter } from '../shared/project-writer';
 import { buildTaskTable } from '../shared/table/build-task-table';
 import { guardFormula } from '../shared/table/formula-guard';
 import { formatPercent, type OutputCell } from '../shared/table/output-table';
+import { appendSettingColumns } from '../shared/table/setting-columns';
 import { encodeUtf8 } from '../shared/text-codec';
 import { CSV_CAPABILITIES } from './csv-losses';
+import { listCsvSettings } from './list-csv-settings';
 
 // Without it, Excel reads UTF-8 in the system's code page.
 const BYTE_ORDER_MARK = '\ufeff';
@@ -22,6 +25,7 @@ function formatCell(cell: OutputCell): string {
   if (typeof cell === 'string') return guardFormula(cell.replace(NULL_CHARACTERS, ''));
   if (typeof cell === 'number') return String(cell);
   if (cell.kind === 'date') return toIsoDate(cell.value);
+  if (cell.kind === 'time') return toStoredDate(cell.value).replace('T', ' ');
   return cell.kind === 'percent' ? formatPercent(cell.value) : String(cell.value);
 }
 
@@ -32,7 +36,8 @@ function formatRow(cells: OutputCell[]): string {
 export const csvWriter: ProjectWriter = {
   listLosses: (project) => listFormatLosses(project, CSV_CAPABILITIES),
   *write(project) {
-    const { columns, rows } = yield* scaleProgress(buildTaskTable(project, { hasRatesColumn: true }), 0, 0.4);
+    const taskTable = yield* scaleProgress(buildTaskTable(project, { isOnlyTable: true }), 0, 0.4);
+    const { columns, rows } = appendSettingColumns(taskTable, listCsvSettings(project));
     const lines = yield* scaleProgress(mapInBatches(rows, formatRow), 0.4, 1);
     return encodeUtf8(BYTE_ORDER_MARK + formatRow(columns.map(({ header }) => header)) + lines.join(''));
   },

@@ -1,6 +1,6 @@
 import type { EpochDay } from '../../calendar/epoch-day';
 import { scaleProgress, type Job } from '../../jobs/job';
-import { MINUTES_PER_DAY } from '../shared/clock/clock-calendar';
+import { MINUTES_PER_DAY } from '../../model/calendars';
 import { convertSerialDate } from '../shared/table/cell-parsers';
 import {
   checkRowCount,

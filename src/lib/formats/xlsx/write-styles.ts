@@ -4,7 +4,7 @@ import type { XmlFields } from '../shared/xml/build-xml';
 export const SPREADSHEET_NAMESPACE = 'http://schemas.openxmlformats.org/spreadsheetml/2006/main';
 
 export interface CellStyle {
-  kind: 'header' | 'text' | 'number' | 'date' | 'percent' | 'money';
+  kind: 'header' | 'text' | 'number' | 'date' | 'time' | 'percent' | 'money';
   isBold: boolean;
   indent: number;
   isLeftAligned: boolean;
@@ -18,8 +18,17 @@ export interface StyleTable {
 
 const MONEY_FORMAT_ID = 165;
 const DATE_FORMAT_ID = 164;
+const TIME_FORMAT_ID = 166;
 // 49 is the text format, under which even an edited cell is never taken for a formula or a date.
-const FORMAT_IDS = { header: 49, text: 49, number: 0, date: DATE_FORMAT_ID, percent: 9, money: MONEY_FORMAT_ID };
+const FORMAT_IDS = {
+  header: 49,
+  text: 49,
+  number: 0,
+  date: DATE_FORMAT_ID,
+  time: TIME_FORMAT_ID,
+  percent: 9,
+  money: MONEY_FORMAT_ID,
+};
 const HEADER_FILL_ID = 2;
 const HEADER_FILL_COLOR = 'FFE8ECF2';
 
@@ -67,6 +76,7 @@ export function createStyleTable(currency: string): StyleTable {
       '@xmlns': SPREADSHEET_NAMESPACE,
       numFmts: buildList('numFmt', [
         { '@numFmtId': DATE_FORMAT_ID, '@formatCode': 'yyyy\\-mm\\-dd' },
+        { '@numFmtId': TIME_FORMAT_ID, '@formatCode': 'yyyy\\-mm\\-dd\\ hh:mm' },
         { '@numFmtId': MONEY_FORMAT_ID, '@formatCode': decimals ? `#,##0.${decimals}` : '#,##0' },
       ]),
       fonts: buildList('font', [font, { b: '', ...font }]),

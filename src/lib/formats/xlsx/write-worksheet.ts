@@ -1,4 +1,5 @@
 import { mapInBatches, type Job } from '../../jobs/job';
+import { MINUTES_PER_DAY } from '../../model/calendars';
 import type { OutputCell, OutputTable } from '../shared/table/output-table';
 import { getColumnLetters, SERIAL_EPOCH_DAY } from '../shared/table/sheet';
 import { buildXmlDocument, type XmlFields } from '../shared/xml/build-xml';
@@ -22,7 +23,10 @@ function getCellKind(cell: NonNullable<OutputCell>): CellStyle['kind'] {
 
 function getStoredValue(cell: NonNullable<OutputCell>, { stringIndexes }: SharedParts): number {
   if (typeof cell === 'number') return cell;
-  if (typeof cell === 'object') return cell.kind === 'date' ? cell.value - SERIAL_EPOCH_DAY : cell.value;
+  if (typeof cell === 'object') {
+    if (cell.kind === 'time') return cell.value / MINUTES_PER_DAY - SERIAL_EPOCH_DAY;
+    return cell.kind === 'date' ? cell.value - SERIAL_EPOCH_DAY : cell.value;
+  }
   if (!stringIndexes.has(cell)) stringIndexes.set(cell, stringIndexes.size);
   return stringIndexes.get(cell)!;
 }

@@ -3,14 +3,13 @@ import type { Project } from '../../model/types';
 import { formatCount } from '../../text/quantities';
 import { listFormatLosses, type FormatCapabilities } from '../shared/losses/list-losses';
 import type { ProjectWriter } from '../shared/project-writer';
-import {
-  buildAssignmentTable,
-  buildCalendarTable,
-  buildResourceTable,
-  buildSettingTable,
-} from '../shared/table/build-project-tables';
+import { buildCalendarTable, getCalendarNames } from '../shared/table/build-calendar-table';
+import { buildAssignmentTable, buildResourceTable } from '../shared/table/build-project-tables';
 import { buildTaskTable, formatPredecessorLists } from '../shared/table/build-task-table';
-import type { OutputTable } from '../shared/table/output-table';
+import { listOptionalSettings } from '../shared/table/list-settings';
+import { toDateCell, type OutputTable } from '../shared/table/output-table';
+import { SETTING_LABELS } from '../shared/table/setting-columns';
+import { TABLE_CAPABILITIES } from '../shared/table/table-losses';
 import { buildRecords, buildXmlDocument } from '../shared/xml/build-xml';
 import { escapeCellText, limitCellText, MAX_CELL_LENGTH } from './cell-text';
 import { createStyleTable, SPREADSHEET_NAMESPACE } from './write-styles';
@@ -31,13 +30,27 @@ const CONTENT_TYPE_PREFIX = 'application/vnd.openxmlformats-officedocument.sprea
 function findOverlongTasks(project: Project): string[] {
   const predecessorLists = formatPredecessorLists(project);
   return project.tasks
-    .filter(({ notes }, index) => Math.max(notes.length, predecessorLists[index].length) > MAX_CELL_LENGTH)
+    .filter(({ notes, customValues }, index) =>
+      [notes, predecessorLists[index], ...Object.values(customValues)].some(({ length }) => length > MAX_CELL_LENGTH),
+    )
     .map(({ name }) => name);
 }
 
 const XLSX_CAPABILITIES: FormatCapabilities = {
-  unsupportedFeatures: ['deleted-baseline-tasks'],
+  supportedFeatures: [
+    ...TABLE_CAPABILITIES.supportedFeatures,
+    'other-calendars',
+    'calendar-bases',
+    'task-calendars',
+    'resource-calendars',
+    'unassigned-resources',
+    'max-units',
+    'cost-per-use',
+    'own-labor',
+    'resource-ids',
+  ],
   otherLosses: {
+    ...TABLE_CAPABILITIES.otherLosses,
     'long-cells': {
       getMessage: (count) => `Shortens the notes or links of ${formatCount(count, 'task')}`,
       detail: 'A cell holds up to 32,767 characters',
@@ -45,6 +58,24 @@ const XLSX_CAPABILITIES: FormatCapabilities = {
     },
   },
 };
+
+function buildSettingTable(project: Project): OutputTable {
+  return {
+    name: 'Project',
+    columns: [
+      { header: 'Setting', width: 26 },
+      { header: 'Value', width: 44 },
+    ],
+    rows: [
+      [SETTING_LABELS.name, project.name],
+      [SETTING_LABELS.start, toDateCell(project.start)],
+      [SETTING_LABELS.currency, project.currency],
+      [SETTING_LABELS.hoursPerDay, project.hoursPerDay],
+      [SETTING_LABELS.calendarName, getCalendarNames(project).get(project.calendarId)!],
+      ...listOptionalSettings(project),
+    ],
+  };
+}
 
 function buildRelationships(targets: { path: string; type: string }[]): Uint8Array {
   const Relationship = targets.map(({ path, type }, index) => ({
@@ -109,11 +140,11 @@ export const xlsxWriter: ProjectWriter = {
   listLosses: (project) => listFormatLosses(project, XLSX_CAPABILITIES),
   *write(project) {
     const tables = [
-      yield* scaleProgress(buildTaskTable(project, { hasRatesColumn: false }), 0, 0.1),
+      yield* scaleProgress(buildTaskTable(project, { isOnlyTable: false }), 0, 0.1),
       yield* scaleProgress(buildResourceTable(project), 0.1, 0.11),
       yield* scaleProgress(buildAssignmentTable(project), 0.11, 0.15),
       buildSettingTable(project),
-      buildCalendarTable(project),
+      yield* scaleProgress(buildCalendarTable(project), 0.15, 0.15),
     ];
     const parts = yield* scaleProgress(writeParts(tables, project.currency), 0.15, 0.5);
     const files: Record<string, Uint8Array> = {

@@ -1,21 +1,12 @@
 import { getAssignmentCost } from '../../../analysis/cost';
-import { getWeekdayHours } from '../../../calendar/working-time';
 import type { Job } from '../../../jobs/job';
 import { getResource } from '../../../model/assignment-index';
 import { getTask, getTaskIndex } from '../../../model/outline';
-import type { Assignment, Project, Resource, ResourceType } from '../../../model/types';
-import {
-  buildOutputTable,
-  toDateCell,
-  toMoneyCell,
-  type OutputCell,
-  type OutputColumn,
-  type OutputTable,
-} from './output-table';
-import { SETTING_LABELS } from './read-project-tables';
+import type { Assignment, Project, RateUnit, Resource, ResourceType } from '../../../model/types';
+import { buildOutputTable, toFlagCell, toMoneyCell, type OutputColumn, type OutputTable } from './output-table';
 
 const TYPE_LABELS: Record<ResourceType, string> = { work: 'Work', material: 'Material', cost: 'Cost' };
-const WEEKDAY_LABELS = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];
+const RATE_UNIT_LABELS: Record<RateUnit, string> = { hour: 'Hour', day: 'Day' };
 
 export function buildResourceTable({ resources, currency }: Project): Job<OutputTable> {
   const columns: OutputColumn<Resource>[] = [
@@ -28,8 +19,20 @@ export function buildResourceTable({ resources, currency }: Project): Job<Output
       getCell: ({ type, maxUnits }) => (type === 'work' ? { kind: 'percent', value: maxUnits } : null),
     },
     { header: `Standard Rate (${currency})`, width: 16, getCell: ({ stdRate }) => toMoneyCell(stdRate, currency) },
+    {
+      header: 'Rate Per',
+      width: 10,
+      getCell: ({ type, rateUnit }) => (type === 'work' ? RATE_UNIT_LABELS[rateUnit] : null),
+    },
     { header: `Cost Per Use (${currency})`, width: 16, getCell: ({ costPerUse }) => toMoneyCell(costPerUse, currency) },
     { header: 'Material Label', width: 16, getCell: ({ materialLabel }) => materialLabel },
+    {
+      header: 'Manages Own Labour',
+      width: 14,
+      isOptional: true,
+      getCell: ({ managesOwnLabor }) => toFlagCell(managesOwnLabor),
+    },
+    { header: 'External ID', width: 12, isOptional: true, getCell: ({ externalId }) => externalId },
   ];
   return buildOutputTable('Resources', columns, resources);
 }
@@ -49,6 +52,7 @@ export function buildAssignmentTable(project: Project): Job<OutputTable> {
       width: 10,
       getCell: (item) => (hasType(item, 'work') ? { kind: 'percent', value: item.units } : null),
     },
+    { header: 'Work (hours)', width: 11, isOptional: true, getCell: ({ workHours }) => workHours },
     { header: 'Quantity', width: 11, getCell: (item) => (hasType(item, 'material') ? item.quantity : null) },
     {
       header: `Cost (${currency})`,
@@ -58,40 +62,4 @@ export function buildAssignmentTable(project: Project): Job<OutputTable> {
     { header: `Actual Cost (${currency})`, width: 14, getCell: ({ actualCost }) => toMoneyCell(actualCost, currency) },
   ];
   return buildOutputTable('Assignments', columns, assignments);
-}
-
-export function buildSettingTable({ name, start, statusDate, currency, calendar }: Project): OutputTable {
-  return {
-    name: 'Project',
-    columns: [
-      { header: 'Setting', width: 16 },
-      { header: 'Value', width: 44 },
-    ],
-    rows: [
-      [SETTING_LABELS.name, name],
-      [SETTING_LABELS.start, toDateCell(start)],
-      [SETTING_LABELS.statusDate, toDateCell(statusDate)],
-      [SETTING_LABELS.currency, currency],
-      [SETTING_LABELS.hoursPerDay, calendar.hoursPerDay],
-    ],
-  };
-}
-
-/** Lists the week from Monday, then the holidays with 0 hours, then the dates with their own hours. */
-export function buildCalendarTable({ calendar }: Project): OutputTable {
-  return {
-    name: 'Calendar',
-    columns: [
-      { header: 'Weekday or Date', width: 18 },
-      { header: 'Working Hours', width: 16 },
-    ],
-    rows: [
-      ...[1, 2, 3, 4, 5, 6, 0].map((weekday): OutputCell[] => [
-        WEEKDAY_LABELS[weekday],
-        getWeekdayHours(calendar, weekday),
-      ]),
-      ...calendar.holidays.map((date) => [toDateCell(date), 0]),
-      ...calendar.exceptions.map(({ date, hours }) => [toDateCell(date), hours]),
-    ],
-  };
 }

@@ -2,8 +2,10 @@ import { MAX_DAY, MIN_DAY, toIsoDate, type EpochDay } from '../../../calendar/ep
 import { getMinorDigits } from '../../../model/money';
 import { parseTimeSpan, type DurationStyle, type TimeSpan } from '../../../text/parse-duration';
 import { parseNumber } from '../../../text/parse-number';
-import { MINUTES_PER_DAY } from '../clock/clock-calendar';
+import { MINUTES_PER_DAY } from '../../../model/calendars';
+import type { DraftResource } from '../draft';
 import { formatDecimal } from '../format-decimal';
+import { parseBoolean } from '../terms/keywords';
 import { parseDate, type DateFieldOrder, type ParsedDate } from '../terms/parse-date';
 import type { Cell } from './sheet';
 
@@ -11,6 +13,8 @@ import type { Cell } from './sheet';
 export interface CellStyle extends DurationStyle {
   dateOrder: DateFieldOrder;
   currency?: string;
+  /** Whether the file states its working times, so that a time of day needs no adjusting to assumed ones. */
+  hasWorkingTimes?: boolean;
 }
 
 const SERIAL_DATE = /^\d{5}(?:[.,]\d+)?$/;
@@ -99,11 +103,24 @@ export function parseUnitsCell(cell: Cell, style: DurationStyle): number | null 
   return percent === null ? parseNumberCell(cell, style) : Number((percent / 100).toPrecision(12));
 }
 
-/** Parses "$400/day" as an amount per hour. With no unit, or another as in "12/kg", the amount stays as it is. */
-export function parseRateCell(cell: Cell, style: CellStyle): number | null {
-  if (typeof cell === 'number') return cell;
+export function parseBooleanCell(cell: Cell): boolean | undefined {
+  return parseBoolean(String(cell));
+}
+
+/** Parses an amount of work, such as "12" or "2 days", as hours. */
+export function parseWorkCell(cell: Cell, style: DurationStyle): number | null {
+  const span = parseDurationCell(cell, { ...style, defaultUnit: 'hour' });
+  return span?.unit === 'days' ? scaleAmount(span.value, style.hoursPerDay) : null;
+}
+
+/** Parses "$400/day" as a daily rate, and other periods as hourly. With another unit, as in "12/kg", it has no period. */
+export function parseRateCell(cell: Cell, style: CellStyle): Pick<DraftResource, 'stdRate' | 'rateUnit'> | null {
+  if (typeof cell === 'number') return { stdRate: cell };
   const [amountText, unitText] = cell.split('/');
   const amount = parseMoneyCell(amountText, style);
-  const period = unitText === undefined ? null : parseTimeSpan(`1${unitText}`, style);
-  return amount !== null && period?.value ? amount / (period.value * style.hoursPerDay) : amount;
+  const periodDays = unitText === undefined ? undefined : parseTimeSpan(`1${unitText}`, style)?.value;
+  if (amount === null) return null;
+  if (!periodDays) return { stdRate: amount };
+  if (periodDays === 1) return { stdRate: amount, rateUnit: 'day' };
+  return { stdRate: amount / (periodDays * style.hoursPerDay), rateUnit: 'hour' };
 }

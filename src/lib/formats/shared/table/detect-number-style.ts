@@ -3,7 +3,7 @@ import { findCurrency } from '../currency-symbol';
 import { getCell, getHeader, type Table } from './sheet';
 import type { TableField } from './table-fields';
 
-const MONEY_FIELDS: TableField[] = ['cost', 'actualCost', 'baselineCost'];
+const MONEY_FIELDS: TableField[] = ['cost', 'actualCost', 'price', 'actualPrice', 'baselineCost'];
 const NUMBER_FIELDS: TableField[] = ['duration', 'percentComplete', ...MONEY_FIELDS];
 const SAMPLE_ROW_COUNT = 500;
 // A separator cannot group thousands after a lone zero, or before anything but three digits.

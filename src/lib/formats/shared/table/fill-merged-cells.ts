@@ -2,7 +2,7 @@ import { findColumnField, type Cell, type MergedCell, type Table } from './sheet
 import type { TableField } from './table-fields';
 
 // An amount that covers several rows is their total, and repeating it would multiply it.
-const TOTAL_FIELDS: (TableField | null)[] = ['cost', 'actualCost', 'baselineCost'];
+const TOTAL_FIELDS: (TableField | null)[] = ['cost', 'actualCost', 'price', 'actualPrice', 'baselineCost'];
 
 /** Repeats each merged cell under the header in every filled row that it covers. */
 export function fillMergedCells(table: Table<TableField>): Table<TableField> {

@@ -3,9 +3,21 @@ import { TASK_HEADER_TERMS } from './task-header-terms';
 import { TRANSLATED_HEADER_TERMS } from './translated-header-terms';
 
 export type LinkField = 'predecessor' | 'successor' | 'linkType' | 'lag';
-export type ResourceField = 'id' | 'name' | 'type' | 'maxUnits' | 'rate' | 'costPerUse' | 'materialLabel' | 'contact';
+export type ResourceField =
+  | 'id'
+  | 'externalId'
+  | 'name'
+  | 'type'
+  | 'maxUnits'
+  | 'rate'
+  | 'rateUnit'
+  | 'costPerUse'
+  | 'materialLabel'
+  | 'managesOwnLabor'
+  | 'contact';
 export type AssignmentField =
-  'taskId' | 'taskName' | 'resourceId' | 'resourceName' | 'units' | 'quantity' | 'cost' | 'actualCost';
+  'taskId' | 'taskName' | 'resourceId' | 'resourceName' | 'units' | 'work' | 'quantity' | 'cost' | 'actualCost';
+export type CalendarField = 'calendar' | 'resourceId' | 'base' | 'day' | 'lastDay' | 'hours' | 'times' | 'name';
 
 export const taskHeaderMatcher = createHeaderMatcher([...TASK_HEADER_TERMS, ...TRANSLATED_HEADER_TERMS], {
   matchesConcepts: true,
@@ -35,6 +47,9 @@ export const resourceHeaderMatcher = createHeaderMatcher<ResourceField>([
   ['rate', 'Standard rate, Std rate, Rate, Hourly rate, Standardsatz, Taux standard, Tasa estándar, Taxa padrão'],
   ['costPerUse', 'Cost per use, Cost/use, Kosten pro Einsatz, Coût par utilisation, Costo por uso, Custo por uso'],
   ['materialLabel', 'Material label, Unit, Materialbeschriftung, Étiquette matériau, Etiqueta de material'],
+  ['rateUnit', 'Rate per'],
+  ['managesOwnLabor', 'Manages own labour'],
+  ['externalId', 'External ID, Unique ID'],
   // Not imported, but it marks the header of a table of people.
   ['contact', 'E-mail, Mail, Phone, Default role, Courriel, Téléphone, Rôle par défaut, Teléfono, Telefon, Telefone'],
 ]);
@@ -48,6 +63,7 @@ export const assignmentHeaderMatcher = createHeaderMatcher<AssignmentField>([
     'Resource name, Resource, Ressourcenname, Nom de la ressource, Nombre del recurso, Nome do recurso, Nome risorsa',
   ],
   ['units', 'Units, Einheiten, Unités, Unidades, Unità'],
+  ['work', 'Work, Scheduled work'],
   ['quantity', 'Quantity'],
   ['cost', 'Cost, Kosten, Coût, Costo, Custo'],
   ['actualCost', 'Actual cost'],
@@ -58,7 +74,13 @@ export const settingHeaderMatcher = createHeaderMatcher([
   ['value', 'Value'],
 ]);
 
-export const calendarHeaderMatcher = createHeaderMatcher([
+export const calendarHeaderMatcher = createHeaderMatcher<CalendarField>([
+  ['calendar', 'Calendar'],
+  ['resourceId', 'Resource ID'],
+  ['base', 'Based on'],
   ['day', 'Weekday or date'],
+  ['lastDay', 'Until'],
   ['hours', 'Working hours'],
+  ['times', 'Working times'],
+  ['name', 'Name'],
 ]);

@@ -1,6 +1,6 @@
-import { isEmptyValue, parseBoolean, parseDependencyType } from '../terms/keywords';
+import { isEmptyValue, parseBoolean, parseDependencyType, parsePinnedText } from '../terms/keywords';
 import { splitDate } from '../terms/parse-date';
-import { createTermLookup } from '../../../text/term-index';
+import { findCustomColumns, isGroupHeader } from './custom-columns';
 import { taskHeaderMatcher } from './header-matchers';
 import { getHeaderUnit } from './match-headers';
 import { isSubtaskHeader } from './select-task-rows';
@@ -30,14 +30,10 @@ const EFFORT_HEADER = /^(?:\w+ )?(?:hours|estimate|effort|stunden|aufwand|heures
 const DURATION_HEADER = /^d(?:ur|au)/i;
 const UNIT_LETTER = /[a-z]/i;
 const ANY_NAME_HEADER = /name|nom/i;
+// Headers match without the word "task", but a bare "Price" is a cost, and a bare "Calendar" is defined nowhere.
+const EXPORT_FIELDS: TableField[] = ['calendar', 'price', 'actualPrice'];
+const TASK_WORD = /task/i;
 const COLUMN_NUMBER = /\s*\d+$/;
-
-const findGroupHeader = createTermLookup([
-  [
-    true,
-    'Phase, Stage, Project phase, Group, Bauabschnitt, Étape, Fase, Etapa, Этап, Фаза, フェーズ, 大項目, 阶段, 階段',
-  ],
-]);
 
 function isName(text: string): boolean {
   return WORD.test(text) && !CODE.test(text) && splitDate(text) === null;
@@ -46,6 +42,8 @@ function isName(text: string): boolean {
 /** What most values must look like in a column whose header has other meanings too, as "Level" has. */
 const VALUE_TESTS: Partial<Record<TableField, (text: string) => boolean>> = {
   outlineLevel: (text) => WHOLE_NUMBER.test(text),
+  pinned: (text) => parsePinnedText(text) !== undefined,
+  active: (text) => parseBoolean(text) !== undefined,
   milestone: (text) => parseBoolean(text) !== undefined,
   linkType: (text) => parseDependencyType(text.split(/[;,]/)[0]) !== undefined,
 };
@@ -77,6 +75,7 @@ function detectColumns({ headers, rows }: Table<TableField>): ColumnIndexes {
     if (PERIOD_HEADER.test(header)) return false;
     if (field === 'duration' && EFFORT_HEADER.test(header) && !DURATION_HEADER.test(header))
       return isEffortTheDuration(columnIndex);
+    if (EXPORT_FIELDS.includes(field) && !TASK_WORD.test(header)) return false;
     // A merged header can sit above an empty column, with the names in the next.
     if (field === 'name' && rows.length > 0 && headers[columnIndex + 1] !== '')
       return sampleColumn(sampleRows, columnIndex, 1).length > 0;
@@ -124,7 +123,7 @@ function detectColumns({ headers, rows }: Table<TableField>): ColumnIndexes {
 /** Returns a column such as "Phase" whose values form runs, in a table that shows no outline of its own. */
 function findGroupColumn({ headers, rows }: Table<TableField>, columnIndexes: ColumnIndexes): number | undefined {
   const mappedIndexes = Object.values(columnIndexes);
-  const index = headers.findIndex((header, index) => findGroupHeader(header) && !mappedIndexes.includes(index));
+  const index = headers.findIndex((header, index) => isGroupHeader(header) && !mappedIndexes.includes(index));
   const { name, outlineLevel, parent, wbs } = columnIndexes;
   if (index < 0 || name === undefined || (outlineLevel ?? parent ?? wbs) !== undefined) return undefined;
   if (new Set(rows.map(({ indents, groupDepth }) => `${indents?.[name] ?? 0} ${groupDepth ?? 0}`)).size > 1)
@@ -147,7 +146,8 @@ function resolveOverlaps(columnIndexes: ColumnIndexes): ColumnIndexes {
 }
 
 /** Returns the field of each column. A list field also gets the columns that repeat its header, numbered or not. */
-function listColumnFields({ headers }: Table<TableField>, columnIndexes: ColumnIndexes): ColumnMapping {
+function listColumnFields(table: Table<TableField>, columnIndexes: ColumnIndexes): ColumnMapping {
+  const { headers } = table;
   const fieldsByIndex: ColumnMapping = {};
   for (const field of LIST_FIELDS) {
     const fieldHeader = headers[columnIndexes[field] ?? -1]?.replace(COLUMN_NUMBER, '');
@@ -159,6 +159,7 @@ function listColumnFields({ headers }: Table<TableField>, columnIndexes: ColumnI
     const index = columnIndexes[field];
     if (index !== undefined) fieldsByIndex[index] = field;
   }
+  for (const index of findCustomColumns(table)) fieldsByIndex[index] ??= 'customField';
   return fieldsByIndex;
 }
 

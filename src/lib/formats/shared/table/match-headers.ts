@@ -15,6 +15,9 @@ export interface HeaderMatcher<Field extends string> {
   ): Partial<Record<Field, number>>;
 }
 
+/** Marks the column of a custom field whose name an import would take for something else. */
+export const CUSTOM_PREFIX = 'Custom: ';
+
 const MAX_HEADER_LENGTH = 60;
 const BRACKETED_TEXT = /[([]([^)\]]*)[)\]]?/;
 const LAST_WORD = /[\s_,-]+(?:(?:in|en|em)[\s_]+)?([^\s_,-]+)$/i;
@@ -77,7 +80,7 @@ export function createHeaderMatcher<Field extends string>(
 
   /** A closer match has a lower `rank`: "Duration" wins over "Total duration" and "Duration (hours)". */
   function findEntries(header: string): { entryIndex: number; rank: number }[] {
-    if (header === '' || header.length > MAX_HEADER_LENGTH) return [];
+    if (header === '' || header.length > MAX_HEADER_LENGTH || header.startsWith(CUSTOM_PREFIX)) return [];
     let rank = 0;
     for (const spelling of listSpellings(normalizeCharacters(header))) {
       for (const [index, toKey] of keyFunctions.entries()) {

@@ -1,11 +1,12 @@
 import { toEpochDay, type EpochDay } from '../../../calendar/epoch-day';
+import { isMidnight, toStartInstant } from '../../../calendar/instant';
 import { mapInBatches, scaleProgress, type Job } from '../../../jobs/job';
 import { toMajorUnits } from '../../../model/money';
-import type { IsoDate } from '../../../model/types';
+import type { StoredDate } from '../../../model/types';
 import { formatDecimal } from '../format-decimal';
 
-/** A date's value is an epoch day, a percentage's a fraction, and money's whole currency units. */
-export type OutputCell = string | number | { kind: 'date' | 'percent' | 'money'; value: number } | null;
+/** A date's value is an epoch day, a time's an instant, a percentage's a fraction, and money's whole currency units. */
+export type OutputCell = string | number | { kind: 'date' | 'time' | 'percent' | 'money'; value: number } | null;
 
 export interface OutputColumn<Item> {
   header: string;
@@ -26,16 +27,25 @@ export interface OutputTable {
   outlineLevels?: number[];
 }
 
-export const DATE_WIDTH = 14;
+export const DATE_WIDTH = 18;
 
 /** Six decimals keep every duration exact to the minute. */
 export function roundCellNumber(value: number): number {
   return Number.isInteger(value) ? value : Number(formatDecimal(value));
 }
 
-export function toDateCell(date: IsoDate | EpochDay | null | undefined): OutputCell {
+export function toDateCell(date: StoredDate | EpochDay | null | undefined): OutputCell {
   if (date === null || date === undefined) return null;
-  return { kind: 'date', value: typeof date === 'string' ? toEpochDay(date) : date };
+  if (typeof date === 'number') return { kind: 'date', value: date };
+  // A spreadsheet would show this time as the start of the next day.
+  if (date.endsWith('T24:00')) return date.replace('T', ' ');
+  const instant = toStartInstant(date);
+  return isMidnight(instant) ? { kind: 'date', value: toEpochDay(date) } : { kind: 'time', value: instant };
+}
+
+/** Leaves the cell empty for false, so that a column which no row sets can be left out. */
+export function toFlagCell(isSet: boolean): OutputCell {
+  return isSet ? 'Yes' : null;
 }
 
 export function toMoneyCell(minorUnits: number | null | undefined, currency: string): OutputCell {

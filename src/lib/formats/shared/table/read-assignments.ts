@@ -1,7 +1,14 @@
 import { mapInBatches, type Job } from '../../../jobs/job';
 import type { DraftAssignment, DraftResource } from '../draft';
 import { isEmptyValue } from '../terms/keywords';
-import { parseMoneyCell, parseNumberCell, parseRateCell, parseUnitsCell, type CellStyle } from './cell-parsers';
+import {
+  parseMoneyCell,
+  parseNumberCell,
+  parseRateCell,
+  parseUnitsCell,
+  parseWorkCell,
+  type CellStyle,
+} from './cell-parsers';
 import { createCellReader, type ReadContext } from './cell-reader';
 import { detectNameSeparators } from './detect-name-separators';
 import type { AssignmentField } from './header-matchers';
@@ -76,6 +83,7 @@ export function* readAssignmentTable(
       taskKey: getTaskKey(rowIndex),
       resourceKey: key,
       units: type === 'material' ? undefined : units,
+      workHours: (type ?? 'work') === 'work' ? readValue(row, 'work', parseWorkCell) : undefined,
       quantity: type === 'material' ? (readValue(row, 'quantity', parseNumberCell) ?? units) : undefined,
       costAmount: type === 'cost' ? readValue(row, 'cost', parseMoneyCell) : undefined,
       actualCost: readValue(row, 'actualCost', parseMoneyCell),
@@ -123,18 +131,28 @@ export function* readResourceColumns(
   yield* mapInBatches(rows, (row, rowIndex) => {
     const taskKey = getTaskKey(rowIndex);
     const loads = readLoads(row);
+    const workItems = readList(row, 'resourceWork');
     readList(row, 'resources').forEach(({ name, amount: amountText }, itemIndex) => {
       if (knownPairs.has(toPairKey(taskKey, name))) return;
       const typedAmount = amountText === undefined ? undefined : parseTypedAmount(amountText, style);
       if (typedAmount === null) reportCell('invalid-cell', row, 'resources', amountText!);
       const { key } = registry.findByName(name) ?? registry.addResource({ name, ...typedAmount?.resourceFields });
-      assignments.push({ taskKey, resourceKey: key, units: loads[itemIndex], ...typedAmount?.amount });
+      const workText = workItems.find((item) => item.name === name)?.amount;
+      const workHours = workText === undefined ? undefined : parseWorkCell(workText, style);
+      if (workHours === null) reportCell('invalid-cell', row, 'resourceWork', workText!);
+      assignments.push({
+        taskKey,
+        resourceKey: key,
+        units: loads[itemIndex],
+        workHours: workHours ?? undefined,
+        ...typedAmount?.amount,
+      });
     });
     for (const { name, amount = '' } of readList(row, 'resourceRates')) {
       const resource = registry.findByName(name);
       const rate = parseRateCell(amount, style);
       if (resource === undefined || rate === null) reportCell('invalid-cell', row, 'resourceRates', name);
-      else resource.stdRate ??= rate;
+      else if (resource.stdRate === undefined) Object.assign(resource, rate);
     }
   });
   return assignments;

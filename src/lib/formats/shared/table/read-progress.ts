@@ -46,13 +46,13 @@ function detectPercentFactor(table: Table<TableField>, rows: Row[], context: Rea
   return isFraction ? 100 : 1;
 }
 
-/** Returns a function that gives the percent complete of a row, from its progress or else from its status. */
+/** Returns a function that gives the percent complete of a row, from its progress, or else its remaining duration or status. */
 export function createProgressReader(
   table: Table<TableField>,
   rows: Row[],
   reader: CellReader<TableField>,
   context: ReadContext,
-): (row: TaskRow, dates: RowDates) => number | undefined {
+): (row: TaskRow, dates: RowDates, remainingFraction?: number) => number | undefined {
   const factor = detectPercentFactor(table, rows, context);
   const parseProgress: CellParser<number> = (cell, style) => {
     const percent = parsePercentCell(cell);
@@ -62,16 +62,20 @@ export function createProgressReader(
     const isDone = parseBoolean(getCellText(cell));
     return isDone === undefined ? findStatusPercent(getCellText(cell)) : Number(isDone) * 100;
   };
-  return (row, { start, actualFinish }) => {
-    const progressText = getFieldText(table, row, 'percentComplete');
+  return (row, { start, actualStart, actualFinish }, remainingFraction) => {
     const statusText = getFieldText(table, row, 'status');
-    const isProgressAStatus = findInProgressStatus(progressText);
+    const isProgressAStatus = findInProgressStatus(getFieldText(table, row, 'percentComplete'));
     const percent = isProgressAStatus ? undefined : reader.readValue(row, 'percentComplete', parseProgress);
-    if (percent !== undefined || !(isProgressAStatus || findInProgressStatus(statusText))) {
-      return percent ?? findStatusPercent(statusText);
-    }
+    if (percent !== undefined) return percent;
+    const statusPercent = findStatusPercent(statusText);
+    if (statusPercent !== undefined || actualFinish !== undefined) return statusPercent;
+
+    const isInProgress = isProgressAStatus || findInProgressStatus(statusText);
     // Progress would make the planned start an actual one, which cannot lie after today.
-    if (actualFinish !== undefined || (start !== undefined && start.date > context.options.today)) return undefined;
+    const isStarted = actualStart !== undefined || (isInProgress && (start?.date ?? '') <= context.options.today);
+    if (!isStarted) return undefined;
+    if (remainingFraction !== undefined && remainingFraction < 1) return (1 - remainingFraction) * 100;
+    if (!isInProgress) return undefined;
     context.warnings.add('status-as-percent', row.name);
     return IN_PROGRESS_PERCENT;
   };

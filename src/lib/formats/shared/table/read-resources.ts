@@ -1,13 +1,13 @@
 import { mapInBatches, type Job } from '../../../jobs/job';
 import { findCountViolation } from '../../../model/project-limits';
-import type { ResourceType } from '../../../model/types';
+import type { CalendarRules, RateUnit, ResourceType } from '../../../model/types';
 import type { DraftResource } from '../draft';
 import { createTermLookup, normalizeCharacters } from '../../../text/term-index';
 import { refuseViolation } from '../unreadable-file-error';
-import { parseMoneyCell, parseRateCell, parseUnitsCell, type CellStyle } from './cell-parsers';
+import { parseBooleanCell, parseMoneyCell, parseRateCell, parseUnitsCell } from './cell-parsers';
 import { createCellReader, type ReadContext } from './cell-reader';
 import type { FileTables } from './select-tables';
-import { getFieldText, type Cell } from './sheet';
+import { getFieldText } from './sheet';
 
 /** The resources of a file. It grows when an assignment names one that no table lists. */
 export interface ResourceRegistry {
@@ -22,6 +22,11 @@ const NAME_NOISE = /\s+|\.$/g;
 const findResourceType = createTermLookup<ResourceType>([
   ['material', 'Material, Matériel, Matériau, Materiale'],
   ['cost', 'Cost, Kosten, Coût, Costo, Custo'],
+]);
+
+const findRateUnit = createTermLookup<RateUnit>([
+  ['hour', 'Hour'],
+  ['day', 'Day'],
 ]);
 
 /** Two names with the same key are one resource. */
@@ -48,29 +53,36 @@ function createResourceRegistry(): ResourceRegistry {
   };
 }
 
-export function* readResources({ resources: table, tasks }: FileTables, context: ReadContext): Job<ResourceRegistry> {
+export function* readResources(
+  { resources: table, tasks }: FileTables,
+  rulesByResourceId: Map<string, CalendarRules>,
+  context: ReadContext,
+): Job<ResourceRegistry> {
   const registry = createResourceRegistry();
   if (table === null) return registry;
   const { readValue } = createCellReader(table, context);
   // GanttProject, which writes its resources below its tasks, states a rate per day.
-  const hasDailyRates = table.sheet.name === tasks.sheet.name;
-  function parseRate(cell: Cell, style: CellStyle): number | null {
-    const rate = parseRateCell(cell, style);
-    return rate !== null && hasDailyRates && !String(cell).includes('/') ? rate / style.hoursPerDay : rate;
-  }
+  const defaultRateUnit: RateUnit = table.sheet.name === tasks.sheet.name ? 'day' : 'hour';
 
   yield* mapInBatches(table.rows, (row) => {
     const name = getFieldText(table, row, 'name');
     if (name === '') return;
+    const id = getFieldText(table, row, 'id');
+    const rate = readValue(row, 'rate', parseRateCell);
+    const rateUnit = readValue(row, 'rateUnit', (cell) => findRateUnit(String(cell)));
     const fields = {
       name,
       type: findResourceType(getFieldText(table, row, 'type')) ?? 'work',
       maxUnits: readValue(row, 'maxUnits', parseUnitsCell),
-      stdRate: readValue(row, 'rate', parseRate),
+      stdRate: rate?.stdRate,
+      rateUnit: rate?.rateUnit ?? rateUnit ?? defaultRateUnit,
       costPerUse: readValue(row, 'costPerUse', parseMoneyCell),
       materialLabel: getFieldText(table, row, 'materialLabel'),
+      calendar: rulesByResourceId.get(id),
+      managesOwnLabor: readValue(row, 'managesOwnLabor', parseBooleanCell),
+      externalId: getFieldText(table, row, 'externalId') || undefined,
     };
-    registry.addResource(fields, getFieldText(table, row, 'id'));
+    registry.addResource(fields, id);
   });
   return registry;
 }

@@ -1,11 +1,11 @@
 import { scaleProgress, type Job } from '../../../jobs/job';
 import { findCountViolation } from '../../../model/project-limits';
-import { createCalendar } from '../../../model/records';
-import { getDurationStyle } from '../../../text/parse-duration';
 import type { ProjectDraft } from '../draft';
 import type { DraftReadOptions } from '../project-reader';
 import { refuseViolation, UnreadableFileError } from '../unreadable-file-error';
 import type { ReadContext } from './cell-reader';
+import { createCustomColumnReader } from './custom-columns';
+import { detectDurationStyle, listWorkingWeekdays } from './detect-duration-style';
 import { detectDateOrder } from './detect-date-order';
 import { detectCurrency, detectDecimalSeparator } from './detect-number-style';
 import { fillMergedCells } from './fill-merged-cells';
@@ -16,14 +16,16 @@ import { mapTaskColumns } from './map-task-columns';
 import { readAssignmentTable, readResourceColumns } from './read-assignments';
 import { readDependencies } from './read-dependencies';
 import { readOutline } from './read-outline';
-import { readProjectTables } from './read-project-tables';
+import { readCalendarTable } from './read-calendar-table';
+import { readSettings } from './read-settings';
+import { readTaskCosts } from './read-task-costs';
 import { readResources } from './read-resources';
 import { readRowDates } from './read-row-dates';
 import { findRowsWithUnusedDates, reportUnusedColumns } from './report-unused-columns';
-import { findRowType, insertGroupSummaries, readTasks } from './read-tasks';
+import { BASELINE_KEY, findRowType, insertGroupSummaries, readTasks } from './read-tasks';
 import { selectTables } from './select-tables';
 import { selectTaskRows, type TaskRow } from './select-task-rows';
-import { deduplicateTaskCosts } from './deduplicate-task-costs';
+import { DEFAULT_BASELINE_NAME } from './setting-columns';
 import { getFieldText, type Sheet, type Table } from './sheet';
 import type { TableField } from './table-fields';
 import { createTableWarnings } from './table-warnings';
@@ -54,43 +56,59 @@ export function* readSheets(sheets: Sheet[], options: DraftReadOptions): Job<Pro
   const dateOrder =
     options.dateOrder ?? (yield* scaleProgress(detectDateOrder({ ...table, rows }, options.today), 0.1, 0.2));
   const fileStyle = { dateOrder, decimalSeparator: detectDecimalSeparator(table), currency: detectCurrency(table) };
-  const standardStyle = { ...fileStyle, ...getDurationStyle(createCalendar()) };
-  const project = readProjectTables(tables, { ...baseContext, style: standardStyle });
-  const style = project.calendar ? { ...fileStyle, ...getDurationStyle(project.calendar) } : standardStyle;
+  const { defaultCalendar } = options;
+  const hasRates = tables.resources !== null || 'resourceRates' in table.columnIndexes;
+  const settingContext = {
+    ...baseContext,
+    style: { ...fileStyle, ...detectDurationStyle({}, defaultCalendar, hasRates) },
+  };
+  const { baselineName = DEFAULT_BASELINE_NAME, ...settings } = readSettings(tables.settings, settingContext);
+  const calendarSheet = yield* scaleProgress(readCalendarTable(tables.calendar, settingContext), 0.2, 0.2);
+  const calendars = settings.calendars ?? calendarSheet.calendars;
+  const durationStyle = detectDurationStyle({ ...settings, calendars }, defaultCalendar, hasRates);
+  const style = { ...fileStyle, ...durationStyle, hasWorkingTimes: calendars.length > 0 };
   const context: ReadContext = { ...baseContext, style };
 
   const references = yield* scaleProgress(indexTaskReferences(table, rows), 0.2, 0.2);
   const outline = yield* scaleProgress(readOutline(table, rows, references, context), 0.3, 0.3);
   const statedDates = yield* scaleProgress(readRowDates(table, rows, context), 0.3, 0.4);
-  const unusedColumns = summary.columns.filter(({ field }) => field === null);
+  const unusedColumns = summary.columns.filter(({ field }) => field === null || field === 'customField');
   // An unused column of dates can be the start or the finish that the table otherwise lacks.
   if (!statedDates.some(({ start }) => start) || !statedDates.some(({ finish }) => finish)) {
     for (const rowIndex of findRowsWithUnusedDates(unusedColumns, rows)) statedDates[rowIndex].isUncertain = true;
   }
   const datesByRow = inheritParentDates(rows, statedDates, outline, warnings);
-  const tasks = yield* scaleProgress(readTasks(table, rows, datesByRow, outline, context), 0.4, 0.6);
+  const { customFields, readCustomValues } = createCustomColumnReader(summary.columns);
+  const taskJob = readTasks(table, { rows, datesByRow, outline, calendars, readCustomValues }, context);
+  const tasks = yield* scaleProgress(taskJob, 0.4, 0.6);
   const linkJob = readDependencies(table, tables.links, { rows, datesByRow, references }, context);
   const dependencies = yield* scaleProgress(linkJob, 0.6, 0.8);
   reportUnusedColumns(unusedColumns, { rows, references, outline, dependencies }, warnings);
-  const registry = yield* scaleProgress(readResources(tables, context), 0.8, 0.8);
+  const registry = yield* scaleProgress(readResources(tables, calendarSheet.rulesByResourceId, context), 0.8, 0.8);
   const listed = yield* scaleProgress(readAssignmentTable(tables.assignments, references, registry, context), 0.8, 0.9);
   const named = yield* scaleProgress(readResourceColumns(table, rows, registry, listed, context), 0.9, 0.9);
-  const calendar = project.calendar ?? (yield* scaleProgress(inferCalendar(tasks, warnings), 0.95, 0.95));
+  const assignments = listed.concat(named);
+  yield* scaleProgress(readTaskCosts(table, rows, { tasks, assignments }, context), 0.9, 0.95);
+  if (calendars.length === 0) {
+    const calendarJob = inferCalendar(tasks, listWorkingWeekdays(defaultCalendar), style.hoursPerDay, warnings);
+    calendars.push(yield* scaleProgress(calendarJob, 0.95, 1));
+  }
 
   const isFirstRowTheProject =
     hasSummaryRow || findRowType(rows[0] ? getFieldText(table, rows[0], 'type') : '') === 'project';
-  const draft: ProjectDraft = {
-    ...project,
-    name: project.name ?? (isFirstRowTheProject ? allRows[0].name : undefined),
-    currency: project.currency ?? style.currency,
-    calendar,
+  return {
+    ...settings,
+    name: settings.name ?? (isFirstRowTheProject ? allRows[0].name : undefined),
+    currency: settings.currency ?? style.currency,
+    hoursPerDay: style.hoursPerDay,
+    calendars,
+    customFields,
+    baselines: [{ key: BASELINE_KEY, name: baselineName }],
     tasks: insertGroupSummaries(rows, outline, tasks),
     dependencies,
     resources: registry.resources,
-    assignments: listed.concat(named),
+    assignments,
     warnings: warnings.list(),
     table: { ...summary, guesses: context.guesses },
   };
-  deduplicateTaskCosts(draft);
-  return draft;
 }

@@ -1,23 +1,42 @@
 import { mapInBatches, type Job } from '../../../jobs/job';
+import type { Calendar, ConstraintType } from '../../../model/types';
 import type { TimeSpan } from '../../../text/parse-duration';
-import type { DraftBaseline, DraftTask } from '../draft';
-import { parseBoolean, parseConstraintType } from '../terms/keywords';
 import { createTermLookup } from '../../../text/term-index';
-import { findRangeMaximum, parseDurationCell, parseMoneyCell, scaleAmount } from './cell-parsers';
-import { createCellReader, type CellParser, type ReadContext } from './cell-reader';
-import { getMoneyFactor } from './detect-number-style';
+import type { DraftBaselineEntry, DraftTask } from '../draft';
+import { isEmptyValue, parseConstraintType, parsePinnedText } from '../terms/keywords';
+import { findRangeMaximum, parseBooleanCell, parseDurationCell } from './cell-parsers';
+import { createCellReader, type ReadContext } from './cell-reader';
 import { getHeaderStyle } from './match-headers';
 import type { OutlineEntry } from './read-outline';
 import { createProgressReader } from './read-progress';
 import type { RowDates } from './read-row-dates';
+import { createMoneyReader } from './read-task-costs';
 import { getTaskTiming, toDraftDate } from './read-task-timing';
 import type { TaskRow } from './select-task-rows';
-import { getCell, getCellText, getFieldText, getHeader, isFilled, type Cell, type Row, type Table } from './sheet';
+import { getCell, getFieldText, getHeader, isFilled, type Cell, type Row, type Table } from './sheet';
 import type { TableField } from './table-fields';
 
+/** What the other readers found for the task rows. */
+interface TaskSources {
+  rows: TaskRow[];
+  datesByRow: RowDates[];
+  outline: OutlineEntry[];
+  calendars: Calendar[];
+  readCustomValues(row: Row): Record<string, string>;
+}
+
+export const BASELINE_KEY = 'baseline';
+
+// An ID such as "A1010" is a code, and a long number comes from a database. A short one only numbers the rows.
+const CODE_ID = /^[a-z][\w.-]*\d[\w.-]*/i;
+const DATABASE_ID = /^\d{5,}$/;
+
 export const findRowType = createTermLookup([
-  ['milestone', 'Milestone, Start milestone, Finish milestone, Meilenstein, Jalon, Hito, Marco, Cardine'],
+  ['milestone', 'Milestone, Finish milestone, Meilenstein, Jalon, Hito, Marco, Cardine'],
+  ['start-milestone', 'Start milestone'],
   ['task', 'Task'],
+  ['links', 'Level of effort, Hammock'],
+  ['parent', 'WBS summary'],
   ['project', 'Project'],
 ] as const);
 
@@ -36,29 +55,20 @@ function createDurationParser(table: Table<TableField>, field: TableField, { sty
   };
 }
 
-function createMoneyParser(table: Table<TableField>, field: TableField): CellParser<number> {
-  const factor = getMoneyFactor(getHeader(table, field));
-  return (cell, style) => scaleAmount(parseMoneyCell(cell, style), factor);
-}
-
-/** Returns a task for each entry of `outline`. `fixedCost` and `actualFixedCost` still hold the whole of its costs. */
-export function* readTasks(
-  table: Table<TableField>,
-  rows: TaskRow[],
-  datesByRow: RowDates[],
-  outline: OutlineEntry[],
-  context: ReadContext,
-): Job<DraftTask[]> {
+/** Returns a task for each entry of `outline`, without its costs. */
+export function* readTasks(table: Table<TableField>, sources: TaskSources, context: ReadContext): Job<DraftTask[]> {
+  const { rows, datesByRow, outline, calendars, readCustomValues } = sources;
   const { style } = context;
   const reader = createCellReader(table, context);
   const { readValue, reportCell } = reader;
   const readProgress = createProgressReader(table, rows, reader, context);
+  const readBaselineCost = createMoneyReader(table, 'baselineCost', context);
   const parseDuration = createDurationParser(table, 'duration', context);
+  const parseRemainingDuration = createDurationParser(table, 'remainingDuration', context);
   const parseLevelingDelay = createDurationParser(table, 'levelingDelay', context);
   const parseBaselineDuration = createDurationParser(table, 'baselineDuration', context);
-  const parseCost = createMoneyParser(table, 'cost');
-  const parseActualCost = createMoneyParser(table, 'actualCost');
-  const parseBaselineCost = createMoneyParser(table, 'baselineCost');
+  const countsWholeDays = getHeaderStyle(getHeader(table, 'duration')).isElapsedByDefault ?? false;
+  const calendarIds = new Set(calendars.map(({ id }) => id));
 
   function readDuration(row: Row): TimeSpan | undefined {
     const duration = readValue(row, 'duration', parseDuration);
@@ -67,49 +77,86 @@ export function* readTasks(
     return duration;
   }
 
-  function readBaseline(row: Row, dates: RowDates): DraftBaseline | undefined {
-    const start = dates.baselineStart?.date;
-    const finish = dates.baselineFinish?.date;
-    if (start === undefined || finish === undefined) return undefined;
-    const durationDays = readValue(row, 'baselineDuration', parseBaselineDuration)?.value;
-    return { start, finish, durationDays, cost: readValue(row, 'baselineCost', parseBaselineCost) };
+  function readIdentifiers(row: Row): Pick<DraftTask, 'code' | 'externalId'> {
+    const id = getFieldText(table, row, 'id');
+    return {
+      code: getFieldText(table, row, 'code') || CODE_ID.exec(id)?.[0],
+      externalId: getFieldText(table, row, 'externalId') || DATABASE_ID.exec(id)?.[0],
+    };
   }
 
-  function readIsMilestone(row: Row): boolean | undefined {
+  function readKind(row: Row): Pick<DraftTask, 'isMilestone' | 'isStartMilestone' | 'spanKind'> {
     const rowType = findRowType(getFieldText(table, row, 'type'));
-    if (readValue(row, 'milestone', (cell) => parseBoolean(getCellText(cell))) || rowType === 'milestone') return true;
-    return rowType === 'task' ? false : undefined;
+    if (readValue(row, 'milestone', parseBooleanCell) || rowType === 'milestone') return { isMilestone: true };
+    if (rowType === 'start-milestone') return { isMilestone: true, isStartMilestone: true };
+    if (rowType === 'links' || rowType === 'parent') return { isMilestone: false, spanKind: rowType };
+    return { isMilestone: rowType === 'task' ? false : undefined };
+  }
+
+  function readCalendarId(row: Row): string | undefined {
+    const name = getFieldText(table, row, 'calendar');
+    if (calendarIds.has(name)) return name;
+    if (!isEmptyValue(name)) reportCell('unknown-calendar', row, 'calendar', name);
+    return undefined;
+  }
+
+  function readConstraints(
+    row: Row,
+    dates: RowDates,
+  ): Pick<DraftTask, 'constraintType' | 'constraintDate' | 'secondConstraint'> {
+    const readType = (field: TableField): ConstraintType | undefined =>
+      readValue(row, field, (cell) => parseConstraintType(String(cell)));
+    const constraintDate = toDraftDate(dates.constraintDate, style);
+    const type = readType('secondConstraintType');
+    const date = toDraftDate(dates.secondConstraintDate, style);
+    return {
+      constraintType: readType('constraintType') ?? (constraintDate === undefined ? undefined : 'SNET'),
+      constraintDate,
+      secondConstraint: type === undefined || date === undefined ? undefined : { type, date },
+    };
+  }
+
+  function readBaselineEntries(row: Row, dates: RowDates): DraftBaselineEntry[] | undefined {
+    const start = toDraftDate(dates.baselineStart, style);
+    const finish = toDraftDate(dates.baselineFinish, style);
+    if (start === undefined || finish === undefined) return undefined;
+    const durationDays = readValue(row, 'baselineDuration', parseBaselineDuration)?.value;
+    return [{ baselineKey: BASELINE_KEY, start, finish, durationDays, cost: readBaselineCost(row) }];
   }
 
   return yield* mapInBatches(outline, ({ rowIndex, level }, index): DraftTask => {
     const row = rows[rowIndex];
     const dates = datesByRow[rowIndex];
-    const { start, finish, durationDays } = getTaskTiming(dates.start, dates.finish, readDuration(row), style);
+    const isSummary = outline[index + 1]?.level > level;
+    const timing = getTaskTiming(dates, readDuration(row), countsWholeDays, style);
     for (const field of dates.invalidFields) reportCell('invalid-cell', row, field, getFieldText(table, row, field));
-    const constraintType = readValue(row, 'constraintType', (cell) => parseConstraintType(getCellText(cell)));
-    const constraintDate = toDraftDate(dates.constraintDate, style);
-    const deadline = dates.deadline?.date;
+    const remainingDays = readValue(row, 'remainingDuration', parseRemainingDuration)?.value;
+    const from = toDraftDate(dates.remainingFrom, style);
+    const remainingFraction =
+      remainingDays !== undefined && timing.durationDays ? remainingDays / timing.durationDays : undefined;
     const notes = getCell(table, row, 'notes');
     return {
       key: getTaskKey(rowIndex),
       name: row.name,
       outlineLevel: level,
-      isMilestone: readIsMilestone(row),
-      start,
-      finish,
+      ...readIdentifiers(row),
+      ...readKind(row),
+      ...timing,
+      ...readConstraints(row, dates),
       areDatesUncertain: dates.isUncertain,
-      durationDays,
-      constraintType: constraintType ?? (constraintDate && 'SNET'),
-      constraintDate,
-      deadline: deadline === undefined ? undefined : { date: deadline },
+      isPinned: readValue(row, 'pinned', (cell) => parsePinnedText(String(cell))),
+      isActive: readValue(row, 'active', parseBooleanCell),
+      calendarId: readCalendarId(row),
+      ignoresResourceCalendars: readValue(row, 'ignoresResourceCalendars', parseBooleanCell),
+      deadline: toDraftDate(dates.deadline, style),
       levelingDelayDays: readValue(row, 'levelingDelay', parseLevelingDelay)?.value,
-      percentComplete: outline[index + 1]?.level > level ? undefined : readProgress(row, dates),
+      percentComplete: isSummary ? undefined : readProgress(row, dates, remainingFraction),
       actualStart: toDraftDate(dates.actualStart, style),
       actualFinish: toDraftDate(dates.actualFinish, style),
+      remainingWork: remainingDays === undefined || from === undefined ? undefined : { days: remainingDays, from },
       notes: isFilled(notes) ? String(notes) : undefined,
-      fixedCost: readValue(row, 'cost', parseCost),
-      actualFixedCost: readValue(row, 'actualCost', parseActualCost),
-      baseline: readBaseline(row, dates),
+      customValues: readCustomValues(row),
+      baselineEntries: readBaselineEntries(row, dates),
     };
   });
 }

@@ -11,10 +11,12 @@ import {
   settingHeaderMatcher,
   taskHeaderMatcher,
   type AssignmentField,
+  type CalendarField,
   type LinkField,
   type ResourceField,
 } from './header-matchers';
 import type { HeaderMatcher } from './match-headers';
+import { splitOffSettings, type SettingTable } from './setting-columns';
 import type { Row, Sheet, Table } from './sheet';
 import type { TableField } from './table-fields';
 
@@ -23,8 +25,8 @@ export interface FileTables {
   links: Table<LinkField> | null;
   resources: Table<ResourceField> | null;
   assignments: Table<AssignmentField> | null;
-  settings: Table<'setting' | 'value'> | null;
-  calendar: Table<'day' | 'hours'> | null;
+  settings: SettingTable | null;
+  calendar: Table<CalendarField> | null;
 }
 
 const findSheetRole = createTermLookup<keyof FileTables>([
@@ -127,5 +129,13 @@ export function* selectTables(allSheets: Sheet[], context: Omit<ReadContext, 'st
   const links = yield* selectLinkTable(linkSheets, context);
 
   const sections = yield* splitOffResources(taskTable);
-  return { tasks: sections.tasks, links, resources: resources ?? sections.resources, assignments, settings, calendar };
+  const columns = splitOffSettings(sections.tasks);
+  return {
+    tasks: columns.tasks,
+    links,
+    resources: resources ?? sections.resources,
+    assignments,
+    settings: settings ?? columns.settings,
+    calendar,
+  };
 }

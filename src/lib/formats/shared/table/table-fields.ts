@@ -5,6 +5,7 @@ export const TABLE_FIELD_LABELS = {
   name: 'Name',
   id: 'ID',
   code: 'Code',
+  externalId: 'Unique ID',
   wbs: 'WBS',
   outlineLevel: 'Outline level',
   parent: 'Parent task',
@@ -14,6 +15,10 @@ export const TABLE_FIELD_LABELS = {
   duration: 'Duration',
   start: 'Start',
   finish: 'Finish',
+  pinned: 'Pinned',
+  active: 'Active',
+  calendar: 'Calendar',
+  ignoresResourceCalendars: 'Ignore resource calendars',
   predecessors: 'Predecessors',
   successors: 'Successors',
   linkType: 'Link type',
@@ -22,20 +27,28 @@ export const TABLE_FIELD_LABELS = {
   status: 'Status',
   actualStart: 'Actual start',
   actualFinish: 'Actual finish',
+  remainingDuration: 'Remaining duration',
+  remainingFrom: 'Remaining from',
   constraintType: 'Constraint type',
   constraintDate: 'Constraint date',
+  secondConstraintType: 'Second constraint type',
+  secondConstraintDate: 'Second constraint date',
   deadline: 'Deadline',
   levelingDelay: 'Leveling delay',
   resources: 'Resources',
   resourceLoads: 'Resource loads',
   resourceRates: 'Resource rates',
+  resourceWork: 'Resource work',
   cost: 'Cost',
   actualCost: 'Actual cost',
+  price: 'Price',
+  actualPrice: 'Actual price',
   baselineStart: 'Baseline start',
   baselineFinish: 'Baseline finish',
   baselineDuration: 'Baseline duration',
   baselineCost: 'Baseline cost',
   notes: 'Notes',
+  customField: 'Custom field',
 } as const;
 
 export type TableField = keyof typeof TABLE_FIELD_LABELS;
@@ -48,7 +61,9 @@ export const DATE_FIELDS = [
   'finish',
   'actualStart',
   'actualFinish',
+  'remainingFrom',
   'constraintDate',
+  'secondConstraintDate',
   'deadline',
   'baselineStart',
   'baselineFinish',
@@ -56,8 +71,8 @@ export const DATE_FIELDS = [
 
 export type DateField = (typeof DATE_FIELDS)[number];
 
-/** The fields that several columns can hold together, as in Jira's one column for each link. */
-export const LIST_FIELDS: readonly TableField[] = ['predecessors', 'successors'];
+/** The fields that several columns can have. Jira, for one, writes a column for each link. */
+export const LIST_FIELDS: readonly TableField[] = ['predecessors', 'successors', 'customField'];
 
 /** The user's choices, by `TableColumn.index`; null ignores a column. A column without an entry keeps its detected field. */
 export type ColumnMapping = Record<number, TableField | null>;

@@ -38,6 +38,11 @@ const TABLE_WARNINGS = {
     getMessage: (count) => `${formatCount(count, 'reference')} to a task or resource could not be followed`,
     detail: 'No row of the file matches, so they were left out',
   },
+  'unknown-calendar': describeCount(
+    'task',
+    'given a calendar that the file lacks',
+    'The project calendar applies instead',
+  ),
   'ambiguous-reference': {
     getMessage: (count) => `${formatCount(count, 'link')} could mean several tasks`,
     detail: 'Each goes to the nearest such task above it, or else to the first',
@@ -55,7 +60,7 @@ const TABLE_WARNINGS = {
   },
   'working-week-inferred': {
     getMessage: () => 'The working week was taken from the dates',
-    detail: 'The tasks do not follow Monday to Friday. You can change it in the project’s calendar',
+    detail: 'The tasks do not follow your usual week. You can change it in the project’s calendar',
   },
   'working-day-added': describeCount(
     'non-working day',

@@ -35,6 +35,7 @@ export const TASK_HEADER_TERMS: HeaderTerms<TableField> = [
     Key, Issue key, Code, Pos, Lfd Nr, Nummer, Numéro, Código, Codice, Item`,
   ],
   ['id', 'Unique ID, UID'],
+  ['externalId', 'External ID, Unique ID, UID, GUID'],
   ['code', 'Code, Task code, Activity code, Issue key, Key'],
   [
     'outlineLevel',
@@ -117,6 +118,14 @@ export const TASK_HEADER_TERMS: HeaderTerms<TableField> = [
     `Progress, Completion, Complete, Completed, Done, Percent, %, Fortschritt, Fertigstellung, Erledigt, Avancée,
     Avancement, Progression, Progression de la tâche, Progreso, Avance, Progresso, Avanzamento, Completamento`,
   ],
+  ['remainingDuration', 'Remaining duration, Remaining days, Days left'],
+  ['remainingFrom', 'Remaining from'],
+  ['pinned', 'Pinned, Task mode'],
+  ['active', 'Active'],
+  ['calendar', 'Task calendar'],
+  ['ignoresResourceCalendars', 'Ignore resource calendars'],
+  ['secondConstraintType', 'Second constraint type, Secondary constraint'],
+  ['secondConstraintDate', 'Second constraint date, Secondary constraint date'],
   ['status', 'Status, State, Statut, État, Estado, Situação, Stato'],
   [
     'actualStart',
@@ -130,12 +139,12 @@ export const TASK_HEADER_TERMS: HeaderTerms<TableField> = [
   ],
   [
     'constraintType',
-    `Constraint type, Constraint, Einschränkungsart, Type de contrainte, Tipo de restricción, Tipo de restrição,
+    `Constraint type, Constraint, Primary constraint, Einschränkungsart, Type de contrainte, Tipo de restricción, Tipo de restrição,
     Tipo di vincolo`,
   ],
   [
     'constraintDate',
-    `Constraint date, Start after, Earliest begin, Einschränkungstermin, Date de contrainte, Fecha de restricción,
+    `Constraint date, Primary constraint date, Start after, Earliest begin, Einschränkungstermin, Date de contrainte, Fecha de restricción,
     Data da restrição, Data vincolo`,
   ],
   ['deadline', 'Deadline, End before, Due date, Stichtag, Frist, Échéance, Fecha límite, Data limite, Prazo, Scadenza'],
@@ -154,11 +163,14 @@ export const TASK_HEADER_TERMS: HeaderTerms<TableField> = [
   ],
   ['resourceLoads', 'Assignments'],
   ['resourceRates', 'Resource rates'],
+  ['resourceWork', 'Resource work'],
+  ['price', 'Task price'],
+  ['actualPrice', 'Actual task price'],
   [
     'cost',
     'Cost, Total cost, Total task cost, Kosten, Gesamtkosten, Coût, Coût total, Costo, Coste, Costo total, Custo, Costi',
   ],
-  ['cost', 'Task cost, Fixed cost, Budget, Planned cost, Estimated cost, Presupuesto, Orçamento'],
+  ['cost', 'Task cost, Fixed cost, Price, Budget, Planned cost, Estimated cost, Presupuesto, Orçamento'],
   ['actualCost', 'Actual cost, Aktuelle Kosten, Ist-Kosten, Coût réel, Costo real, Custo real, Costo effettivo'],
   [
     'baselineStart',

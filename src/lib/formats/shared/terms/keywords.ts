@@ -62,6 +62,16 @@ export const parseBoolean = createTermLookup<boolean>([
   [false, 'no, n, false, 0, nein, falsch, non, faux, falso, não, nej, nee, нет, いいえ, 否'],
 ]);
 
+const findTaskMode = createTermLookup([
+  [true, 'Manually scheduled, Manual'],
+  [false, 'Auto scheduled, Auto'],
+]);
+
+/** Parses a flag, or Microsoft Project's task mode. */
+export function parsePinnedText(text: string): boolean | undefined {
+  return parseBoolean(text) ?? findTaskMode(text);
+}
+
 const findEmptyMarker = createTermLookup([[true, 'NA, NV, NC, ND, NOD, NB, НД, none, null, NaN, NaT, TBD, TBC, –, —']]);
 
 /** Returns true for blank text and for the words that stand for no value: `NA`, `N/A`, `NV`, `-` and so on. */
