@@ -1,7 +1,7 @@
 import { getCosts } from '../../../analysis/cost';
 import { getResource, getTaskAssignments } from '../../../model/assignment-index';
 import { toMajorUnits } from '../../../model/money';
-import { getOutline, NO_PARENT } from '../../../model/outline';
+import { sumSubtrees } from '../../../model/outline';
 import { getActiveBaseline } from '../../../model/records';
 import type { Assignment, Project, Resource } from '../../../model/types';
 import type { ScheduledTask } from '../../../schedule/types';
@@ -112,11 +112,10 @@ export function listBaselineColumns(project: Project): TaskColumn[] {
   const entriesByTaskId = new Map(baseline.tasks.map((entry) => [entry.taskId, entry]));
   const findEntry = ({ task }: ScheduledTask) => entriesByTaskId.get(task.id);
 
-  const { parentIndexes } = getOutline(tasks);
-  const totalCosts = tasks.map(({ id }) => entriesByTaskId.get(id)?.cost ?? 0);
-  for (let index = tasks.length - 1; index > 0; index--) {
-    if (parentIndexes[index] !== NO_PARENT) totalCosts[parentIndexes[index]] += totalCosts[index];
-  }
+  const totalCosts = sumSubtrees(
+    tasks,
+    tasks.map(({ id }) => entriesByTaskId.get(id)?.cost ?? 0),
+  );
   return [
     { header: 'Baseline Start', width: DATE_WIDTH, getCell: (node) => toDateCell(findEntry(node)?.start) },
     { header: 'Baseline Finish', width: DATE_WIDTH, getCell: (node) => toDateCell(findEntry(node)?.finish) },

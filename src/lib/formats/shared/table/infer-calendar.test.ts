@@ -1,13 +1,15 @@
 import { importTable } from '@test/builders/table-import';
 
+import { createCalendar, createRulesFromDayLengths } from '../../../model/calendars';
+import { listWorkingWeekdays } from './detect-duration-style';
+
 test('a task on a Saturday keeps its date, and only that day becomes a working day', () => {
   const { project, dates } = importTable(['Name,Start,End', 'A,2027-01-04,2027-01-09', 'B,2027-01-11,2027-01-19']);
 
   expect(dates).toEqual(['2027-01-04 2027-01-09', '2027-01-11 2027-01-19']);
-  expect(project.calendar).toMatchObject({
-    workingDays: [1, 2, 3, 4, 5],
-    exceptions: [{ date: '2027-01-09', hours: 8 }],
-  });
+  expect(project.calendars[0]).toMatchObject(
+    createRulesFromDayLengths({ exceptions: [{ date: '2027-01-09', hours: 8 }] }),
+  );
 });
 
 test.each([
@@ -30,7 +32,9 @@ test.each([
     [0, 1, 2, 3, 4],
   ],
 ])('finds the working week %s from the dates and durations', (_, rows, workingDays) => {
-  expect(importTable(['Name,Start,End,Duration', ...rows]).project.calendar.workingDays).toEqual(workingDays);
+  expect(listWorkingWeekdays(importTable(['Name,Start,End,Duration', ...rows]).project.calendars[0])).toEqual(
+    workingDays,
+  );
 });
 
 test('a holiday inside a task does not change the working week', () => {
@@ -40,11 +44,31 @@ test('a holiday inside a task does not change the working week', () => {
     'B,2027-01-04,2027-01-12,6',
   ]);
 
-  expect(project.calendar.workingDays).toEqual([1, 2, 3, 4, 5]);
+  expect(listWorkingWeekdays(project.calendars[0])).toEqual([1, 2, 3, 4, 5]);
 });
 
 test('an actual date on a weekend adds no working day', () => {
   const { project } = importTable(['Name,Start,Actual start,Duration', 'A,2027-01-09,2027-01-09,3']);
 
-  expect(project.calendar.exceptions).toEqual([]);
+  expect(project.calendars[0].exceptions).toEqual([]);
+});
+
+describe('with Settings at Monday to Saturday and 10 hours', () => {
+  const defaultCalendar = createCalendar(
+    createRulesFromDayLengths({ workingDays: [1, 2, 3, 4, 5, 6], hoursPerDay: 10 }),
+  );
+
+  test('hours count on that day', () => {
+    expect(importTable(['Task,Hours', 'Dig,10', 'Pour,20'], { defaultCalendar }).durations).toEqual([1, 2]);
+  });
+
+  test('an undated table works on that week', () => {
+    expect(importTable(['Task,Days', 'Dig,6'], { defaultCalendar }).dates).toEqual(['2027-01-04 2027-01-09']);
+  });
+
+  test('dates that fit Monday to Friday keep their durations', () => {
+    const lines = ['Task,Start,End,Days', 'Dig,2027-01-04,2027-01-15,10'];
+
+    expect(importTable(lines, { defaultCalendar }).durations).toEqual([10]);
+  });
 });

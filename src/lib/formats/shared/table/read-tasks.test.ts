@@ -135,3 +135,19 @@ test('the user can read a progress of 1 as 1%', () => {
 
   expect(project.tasks[0].percentComplete).toBe(1);
 });
+
+test('an activity ID becomes the code', () => {
+  expect(importTable(['Activity ID,Name', 'A1010,Dig']).project.tasks[0].code).toBe('A1010');
+});
+
+test('a started task takes its progress from its remaining duration', () => {
+  const { project } = importTable(['Name,Duration,Remaining Duration,Start', 'Dig,10,4,04-Jan-27 A']);
+
+  expect(project.tasks[0].percentComplete).toBe(60);
+});
+
+test('a manually scheduled task is pinned', () => {
+  const { project } = importTable(['Name,Task Mode,Start,Finish', 'Dig,Manually Scheduled,2027-01-04,2027-01-05']);
+
+  expect(project.tasks[0].pinnedDates).toEqual({ start: '2027-01-04', finish: '2027-01-05' });
+});
