@@ -16,7 +16,7 @@ export function ProjectFigures({ project }: { project: Project }): ReactNode {
   const phrases = [
     formatDayRange(startDay, finishDay),
     percentComplete > 0 && `${percentComplete}%\u00a0complete`,
-    project.baseline !== null && 'baseline\u00a0included',
+    project.baselines.length > 0 && 'baseline\u00a0included',
   ];
   return (
     <Card style={styles.card}>

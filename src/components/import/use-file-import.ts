@@ -4,7 +4,7 @@ import { checkFileSize, type ImportedFile } from '@/lib/formats/import/detect-fo
 import { importFile, type FileImportResult } from '@/lib/formats/import/import-file';
 import type { ReadOptions } from '@/lib/formats/shared/project-reader';
 import { UnreadableFileError } from '@/lib/formats/shared/unreadable-file-error';
-import { createCalendar } from '@/lib/model/records';
+import { createCalendar, createRulesFromDayLengths } from '@/lib/model/calendars';
 import { useServices } from '@/services/services-context';
 import type { PickedFile } from '@/services/types';
 import { CANCELLED } from '@/state/run-cancellable-job';
@@ -63,7 +63,7 @@ export function useFileImport(file: PickedFile): FileImport {
           today: clock.getToday(),
           timestamp: clock.getTimestamp(),
           defaultCurrency: currency,
-          defaultCalendar: createCalendar({ workingDays, hoursPerDay }),
+          defaultCalendar: createCalendar(createRulesFromDayLengths({ workingDays, hoursPerDay })),
         }),
       );
       if (isCurrent && result !== CANCELLED) setAttempt({ kind: 'read', readOptions, source, result });

@@ -112,7 +112,7 @@ test.each([
   ['a formula', `<c s="1"><f>Z1+1</f><v>${MONDAY_SERIAL}</v></c>`],
   ['the ISO type', '<c t="d"><v>2027-01-04T00:00:00</v></c>'],
 ])('reads a date with %s', (_, cell) => {
-  expect(importCell('Deadline', cell).project.tasks[0].deadline).toBe('2027-01-04');
+  expect(importCell('Deadline', cell).project.tasks[0].deadline).toBe('2027-01-04T08:00');
 });
 
 test.each([buildStyledCell(MONDAY_SERIAL - 1462, STYLE.builtInDate), MONDAY_SERIAL - 1462])(
@@ -202,7 +202,7 @@ test('joins the three tables of a Microsoft Project export map', () => {
   );
 
   expect(project).toMatchObject({
-    resources: [{ name: 'Ann', maxUnits: 2, stdRate: 5000 }],
+    resources: [{ name: 'Ann', maxUnits: 2, stdRate: 40_000, rateUnit: 'day' }],
     assignments: [{ units: 0.5 }],
   });
 });

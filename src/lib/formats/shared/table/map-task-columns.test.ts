@@ -32,8 +32,12 @@ test.each([
 });
 
 test.each([
-  ['the first of two equal headers', ['Name,Duration,Duration', 'Dig,2,9'], ['name', 'duration', null]],
-  ['an exact header over one with a unit', ['Name,Duration hours,Duration', 'Dig,16,2d'], ['name', null, 'duration']],
+  ['the first of two equal headers', ['Name,Duration,Duration', 'Dig,2,9'], ['name', 'duration', 'customField']],
+  [
+    'an exact header over one with a unit',
+    ['Name,Duration hours,Duration', 'Dig,16,2d'],
+    ['name', 'customField', 'duration'],
+  ],
   ['a description as the name', ['Description,Duration', 'Dig,2'], ['name', 'duration']],
   ['a description beside a name as notes', ['Description,Task', 'By hand,Dig'], ['notes', 'name']],
   ['activity letters as IDs', ['Activity,Description', 'A,Dig', 'B,Pour'], ['id', 'name']],
@@ -42,15 +46,19 @@ test.each([
     ['Name,Start (actual),Start (planned)', 'Dig,2027-01-05,2027-01-04'],
     ['name', 'actualStart', 'start'],
   ],
-  ['no remaining duration', ['Name,Duration (remaining)', 'Dig,2'], ['name', null]],
-  ['no variance of a date', ['Name,Start variance', 'Dig,2'], ['name', null]],
+  [
+    'a remaining duration apart from the duration',
+    ['Name,Duration (remaining)', 'Dig,2'],
+    ['name', 'remainingDuration'],
+  ],
+  ['no variance of a date', ['Name,Start variance', 'Dig,2'], ['name', 'customField']],
   ['hours as the duration', ['Name,Hours', 'Dig,16'], ['name', 'duration']],
-  ['no hours beside a finish', ['Name,Finish,Hours', 'Dig,2027-01-08,16'], ['name', 'finish', null]],
-  ['no estimate without a unit', ['Name,Estimate', 'Dig,500'], ['name', null]],
-  ['a listed header over a composed one', ['Name,Final,End', 'Dig,x,2027-01-05'], ['name', null, 'finish']],
-  ['no weekday letter', ['Name,T,F', 'Dig,x,x'], ['name', null, null]],
-  ['no level of risk', ['Name,Level', 'Dig,High'], ['name', null]],
-  ['no week number', ['Name,Week', 'Dig,14'], ['name', null]],
+  ['no hours beside a finish', ['Name,Finish,Hours', 'Dig,2027-01-08,16'], ['name', 'finish', 'customField']],
+  ['no estimate without a unit', ['Name,Estimate', 'Dig,500'], ['name', 'customField']],
+  ['a listed header over a composed one', ['Name,Final,End', 'Dig,x,2027-01-05'], ['name', 'customField', 'finish']],
+  ['no weekday letter', ['Name,T,F', 'Dig,x,x'], ['name', 'customField', 'customField']],
+  ['no level of risk', ['Name,Level', 'Dig,High'], ['name', 'customField']],
+  ['no week number', ['Name,Week', 'Dig,14'], ['name', 'customField']],
   ['names under an empty header', [',Start,End', 'Dig,2027-01-04,2027-01-05'], ['name', 'start', 'finish']],
   ['a lone deadline as the finish', ['Name,Start,Deadline', 'Dig,2027-01-04,2027-01-05'], ['name', 'start', 'finish']],
   [
@@ -73,8 +81,8 @@ test('describes each column for the preview', () => {
 
   expect(table!.columns).toEqual([
     { index: 0, header: 'Task', samples: ['Dig', 'Pour', 'Cure'], field: 'name' },
-    { index: 1, header: 'Colour', samples: ['red', 'blue'], field: null },
-    { index: 2, header: 'Column C', samples: ['x'], field: null },
+    { index: 1, header: 'Colour', samples: ['red', 'blue'], field: 'customField' },
+    { index: 2, header: 'Column C', samples: ['x'], field: 'customField' },
   ]);
 });
 

@@ -21,7 +21,7 @@ import { readSettings } from './read-settings';
 import { readTaskCosts } from './read-task-costs';
 import { readResources } from './read-resources';
 import { readRowDates } from './read-row-dates';
-import { findRowsWithUnusedDates, reportUnusedColumns } from './report-unused-columns';
+import { findRowsWithUnusedDates, isUnusedColumn, reportUnusedColumns } from './report-unused-columns';
 import { BASELINE_KEY, findRowType, insertGroupSummaries, readTasks } from './read-tasks';
 import { selectTables } from './select-tables';
 import { selectTaskRows, type TaskRow } from './select-task-rows';
@@ -72,7 +72,7 @@ export function* readSheets(sheets: Sheet[], options: DraftReadOptions): Job<Pro
   const references = yield* scaleProgress(indexTaskReferences(table, rows), 0.2, 0.2);
   const outline = yield* scaleProgress(readOutline(table, rows, references, context), 0.3, 0.3);
   const statedDates = yield* scaleProgress(readRowDates(table, rows, context), 0.3, 0.4);
-  const unusedColumns = summary.columns.filter(({ field }) => field === null || field === 'customField');
+  const unusedColumns = summary.columns.filter(isUnusedColumn);
   // An unused column of dates can be the start or the finish that the table otherwise lacks.
   if (!statedDates.some(({ start }) => start) || !statedDates.some(({ finish }) => finish)) {
     for (const rowIndex of findRowsWithUnusedDates(unusedColumns, rows)) statedDates[rowIndex].isUncertain = true;

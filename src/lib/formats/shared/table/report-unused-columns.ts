@@ -4,6 +4,7 @@ import { splitDate } from '../terms/parse-date';
 import { isNumericReference } from '../terms/parse-predecessors';
 import { splitDateRange } from '../terms/split-date-range';
 import { taskHeaderMatcher } from './header-matchers';
+import { CUSTOM_PREFIX } from './match-headers';
 import type { OutlineEntry } from './read-outline';
 import type { TaskRow } from './select-task-rows';
 import { getCellText, isFilled, sampleColumn } from './sheet';
@@ -67,6 +68,11 @@ function hasUnusedLinks(
     hasUnusedLink ||= targets.some((indexes) => indexes?.every((target) => !areRelated(rowIndex, target)));
   });
   return hasUnusedLink && (isLinkHeader || referringCount > cellCount / 2);
+}
+
+/** Returns whether `column` gives no part of the schedule, and is not marked as a custom field either. */
+export function isUnusedColumn({ field, header }: TableColumn): boolean {
+  return field === null || (field === 'customField' && !header.startsWith(CUSTOM_PREFIX));
 }
 
 interface ImportedRows {
