@@ -1,7 +1,7 @@
 import { addDays } from '@/lib/calendar/epoch-day';
 import { addTasks } from '@/lib/edits/add-tasks';
 import { deleteAssignment, saveAssignment, setActualCost } from '@/lib/edits/assignments';
-import { addNewTasksToBaseline, clearBaseline, saveBaseline } from '@/lib/edits/baseline';
+import { addNewTasksToBaseline, deleteBaseline, saveBaseline } from '@/lib/edits/baseline';
 import { deleteTasks } from '@/lib/edits/delete-tasks';
 import { addDependency, linkTasksInSequence, removeDependency, updateDependency } from '@/lib/edits/dependencies';
 import { duplicateTask } from '@/lib/edits/duplicate-task';
@@ -116,9 +116,10 @@ const RANDOM_EDITS: Record<string, (project: Project, inputs: RandomInputs) => P
     return changeProgress(project, pickId(project.tasks), change, pickDate());
   },
   'set status date': (project, { pickItem, pickDate }) => setStatusDate(project, pickItem([null, pickDate()])),
-  'save baseline': (project) => saveBaseline(project, project.createdAt),
+  'save baseline': (project, { createId }) => saveBaseline(project, { id: createId(), savedAt: project.createdAt }),
   'extend baseline': addNewTasksToBaseline,
-  'clear baseline': clearBaseline,
+  'delete baseline': (project) =>
+    project.activeBaselineId === null ? project : deleteBaseline(project, project.activeBaselineId),
   'save resource'(project, { createId, pickItem }) {
     const id = pickItem([createId(), ...project.resources.map((resource) => resource.id)]);
     return saveResource(

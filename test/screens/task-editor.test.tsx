@@ -41,7 +41,7 @@ test('the editor shows the dates, their cause and the float', async () => {
 });
 
 test('an unsaved duration shows its dates, baseline variance and effect on the finish', async () => {
-  const app = await openEditor(saveBaseline(LINKED_PLAN, LINKED_PLAN.createdAt), 'Pour');
+  const app = await openEditor(saveBaseline(LINKED_PLAN, { id: 'baseline', savedAt: LINKED_PLAN.createdAt }), 'Pour');
 
   await typeText('Duration', '1W');
 

@@ -1,4 +1,4 @@
-import type { EpochDay } from '../calendar/epoch-day';
+import { toEpochDay, type EpochDay } from '../calendar/epoch-day';
 import { getResource, getTaskAssignments } from '../model/assignment-index';
 import type { Project } from '../model/types';
 import type { ScheduledTask } from '../schedule/types';
@@ -22,6 +22,9 @@ export function describeTiming(node: ScheduledTask, referenceDay: EpochDay, form
   const { task, startDay, finishDay } = node;
   if (task.actualFinish !== null) return 'Done';
   if (startDay > referenceDay) return `Starts ${format.formatDay(startDay)}`;
+  // Work that runs from the end of the reference day resumes on the next, which is no pause.
+  const resumeDay = task.remainingWork === null ? referenceDay : toEpochDay(task.remainingWork.from);
+  if (resumeDay > referenceDay + 1) return `Stopped until ${format.formatDay(resumeDay)}`;
   if (finishDay === referenceDay) return 'Due today';
   if (startDay === referenceDay && task.actualStart === null) return 'Starts today';
   return `Until ${format.formatDay(finishDay)}`;
@@ -29,7 +32,7 @@ export function describeTiming(node: ScheduledTask, referenceDay: EpochDay, form
 
 export function describeLateness({ node, cause, dueDay }: LateTask, format: DisplayFormat): string {
   if (cause === 'overdue') return `Was due ${format.formatDay(dueDay)}`;
-  return `Ends ${format.formatDay(node.finishDay)}, deadline ${format.formatDay(dueDay)}`;
+  return `Ends ${format.formatDay(node.finishDay)}, ${cause} ${format.formatDay(dueDay)}`;
 }
 
 /** Returns "today", "tomorrow" or "in 12 days". */

@@ -1,5 +1,6 @@
 import { buildProject } from '@test/builders/build-project';
 
+import { END_OF_DAY } from '../model/calendars';
 import { filterAgenda, getAgenda, listNextNodes } from './agenda';
 
 const TODAY = '2027-01-11';
@@ -49,4 +50,23 @@ test('the next tasks are those that start soonest after the reference date', () 
   const project = buildProject({ tasks: { A: 1, B: 1, C: 3 }, dependencies: [['A', 'B']] });
 
   expect(listIds(listNextNodes(getAgenda(project, '2027-01-01')))).toEqual(['A', 'C']);
+});
+
+test('a task that the end of the status date has moved stays on that day’s list', () => {
+  const project = buildProject({ statusDate: '2027-01-04', statusTime: END_OF_DAY, tasks: { A: 2 } });
+
+  expect(listIds(getAgenda(project, TODAY).activeNodes)).toEqual(['A']);
+});
+
+test('finished work is listed only on the day that it finished', () => {
+  const createDoneTask = (actualFinish) => ({ percentComplete: 100, actualStart: '2027-01-04', actualFinish });
+  const project = buildProject({ tasks: { Today: createDoneTask(TODAY), Later: createDoneTask('2027-01-12') } });
+
+  expect(listIds(getAgenda(project, TODAY).activeNodes)).toEqual(['Today']);
+});
+
+test('an inactive task is in no list', () => {
+  const project = buildProject({ tasks: { Past: { isActive: false }, Now: { durationDays: 9, isActive: false } } });
+
+  expect(Object.values(getAgenda(project, TODAY)).flat()).toEqual([]);
 });

@@ -1,8 +1,8 @@
-import { toIsoDate } from '../calendar/epoch-day';
+import { toEpochDay, type EpochDay } from '../calendar/epoch-day';
 import { getResourceAssignments } from '../model/assignment-index';
 import type { Project } from '../model/types';
-import { getSchedule } from '../schedule/calculate-schedule';
-import type { ScheduledTask } from '../schedule/types';
+import { getPlannedSchedule, getSchedule } from '../schedule/calculate-schedule';
+import type { Extent, ScheduledTask } from '../schedule/types';
 import { getWorkingDayDifference } from './baseline-variance';
 import { memoizeByReferenceDate } from './memoize-by-reference-date';
 import { getLatenesses, type Lateness } from './task-status';
@@ -17,9 +17,9 @@ export interface LateTask extends Lateness {
 
 /** The tasks and milestones that need attention on the reference date. */
 export interface Agenda {
-  /** Those whose dates include the reference date, in outline order, finished ones too. */
+  /** In outline order: those whose scheduled or planned dates include the reference date, or that finished on it. */
   activeNodes: ScheduledTask[];
-  /** Overdue ones, then those that will miss their deadline; each group earliest first. */
+  /** Overdue ones, then those that are forecast late; each group earliest first. */
   lateTasks: LateTask[];
   /** Unfinished milestones in the next `MILESTONE_WINDOW_DAYS` days, earliest first. */
   milestoneNodes: ScheduledTask[];
@@ -28,23 +28,34 @@ export interface Agenda {
 }
 
 function compareLateTasks(first: LateTask, second: LateTask): number {
-  if (first.cause !== second.cause) return first.cause === 'overdue' ? -1 : 1;
+  if ((first.cause === 'overdue') !== (second.cause === 'overdue')) return first.cause === 'overdue' ? -1 : 1;
   return first.dueDay - second.dueDay;
 }
 
-export const getAgenda = memoizeByReferenceDate((project, referenceDay): Agenda => {
-  const { tasks, workingTime } = getSchedule(project);
-  const latenesses = getLatenesses(project, toIsoDate(referenceDay));
+function includesDay({ startDay, finishDay }: Extent, day: EpochDay): boolean {
+  return startDay <= day && day <= finishDay;
+}
+
+/** The status date moves unfinished work past itself, so the dates that the work would have without it count too. */
+function isActiveOn(project: Project, node: ScheduledTask, day: EpochDay): boolean {
+  if (node.percentComplete === 100) return node.finishDay === day;
+  return includesDay(node, day) || includesDay(getPlannedSchedule(project).tasks[node.index], day);
+}
+
+export const getAgenda = memoizeByReferenceDate((project, referenceDate): Agenda => {
+  const { tasks } = getSchedule(project);
+  const referenceDay = toEpochDay(referenceDate);
+  const latenesses = getLatenesses(project, referenceDate);
   const agenda: Agenda = { activeNodes: [], lateTasks: [], milestoneNodes: [], futureNodes: [] };
   for (const node of tasks) {
-    if (node.isSummary) continue;
-    const { startDay, finishDay } = node;
-    if (startDay <= referenceDay && referenceDay <= finishDay) agenda.activeNodes.push(node);
+    if (node.isSummary || !node.isActive) continue;
+    const { startDay, finishDay, timing } = node;
+    if (isActiveOn(project, node, referenceDay)) agenda.activeNodes.push(node);
 
     const lateness = latenesses[node.index];
     if (lateness !== null) {
       const { cause, dueDay } = lateness;
-      const delayDays = getWorkingDayDifference(workingTime, dueDay, Math.max(finishDay, referenceDay));
+      const delayDays = getWorkingDayDifference(timing.calendarTime, dueDay, Math.max(finishDay, referenceDay));
       agenda.lateTasks.push({ node, cause, dueDay, delayDays });
     }
     if (node.percentComplete === 100 || startDay < referenceDay) continue;

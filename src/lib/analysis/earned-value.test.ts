@@ -2,6 +2,7 @@ import { buildBaselinedProject, buildEarnedValueProject } from '@test/builders/b
 import { buildProject, type ProjectSpec } from '@test/builders/build-project';
 
 import { toIsoDate } from '../calendar/epoch-day';
+import { END_OF_DAY } from '../model/calendars';
 import { getEarnedValue } from './earned-value';
 import { getPlannedValueCurve } from './planned-value';
 
@@ -45,7 +46,7 @@ describe('planned value', () => {
     ['through yesterday when there is no status date', null, 400],
     ['up to the baseline cost', '2027-03-01', 1000],
   ])('accrues %s', (_description, statusDate, expectedValue) => {
-    const project = buildBaselinedProject({ statusDate, tasks: { A: 10 }, ...assignFees('A') });
+    const project = buildBaselinedProject({ statusDate, statusTime: END_OF_DAY, tasks: { A: 10 }, ...assignFees('A') });
 
     expect(getEarnedValue(project, TODAY).project.pv).toBe(expectedValue);
   });
@@ -56,6 +57,7 @@ describe('planned value', () => {
   ])('of a milestone on Friday is, on %s, %d', (statusDate, expectedValue) => {
     const project = buildBaselinedProject({
       statusDate,
+      statusTime: END_OF_DAY,
       tasks: { A: 5, M: 0 },
       dependencies: [['A', 'M']],
       ...assignFees('M'),
@@ -66,13 +68,63 @@ describe('planned value', () => {
 
   test('of a deleted task stays in the project row only', () => {
     const project = buildBaselinedProject(
-      { statusDate: TODAY, tasks: { S: { children: { A: 10 } } }, ...assignFees('A') },
+      { statusDate: TODAY, statusTime: END_OF_DAY, tasks: { S: { children: { A: 10 } } }, ...assignFees('A') },
       { tasks: { S: { children: { A: 10, B: 10 } } }, ...assignFees('A', 'B') },
     );
 
     const report = getEarnedValue(project, TODAY);
 
     expect([report.project.pv, report.summaries[0].earnedValue.pv]).toEqual([1000, 500]);
+  });
+
+  test('accrues over the hours of part-day work', () => {
+    const project = buildBaselinedProject({
+      statusDate: '2027-01-04',
+      statusTime: END_OF_DAY,
+      tasks: { Inspect: 0.5, Pour: 2 },
+      dependencies: [['Inspect', 'Pour']],
+      resources: { Crew: { stdRate: 100 } },
+      assignments: [
+        ['Inspect', 'Crew'],
+        ['Pour', 'Crew'],
+      ],
+    });
+
+    expect(getEarnedValue(project, TODAY).project.pv).toBe(800);
+  });
+
+  test('accrues on the task’s own calendar', () => {
+    const project = buildBaselinedProject({
+      calendars: { Daily: { workingDays: [0, 1, 2, 3, 4, 5, 6] } },
+      tasks: { A: { durationDays: 10, calendarId: 'Daily' } },
+      ...assignFees('A'),
+    });
+
+    expect(getEarnedValue(project, '2027-01-11').project.pv).toBe(700);
+  });
+
+  test('of a summary’s price follows its tasks across a gap', () => {
+    const project = buildBaselinedProject({
+      tasks: { S: { fixedCost: 1000, children: { A: 1, B: 3 } } },
+      dependencies: [['A', 'B', 'FS', 10]],
+    });
+
+    expect(getEarnedValue(project, TODAY).project).toMatchObject({ bac: 1000, pv: 250 });
+  });
+
+  test('leaves out a task that became inactive', () => {
+    const project = buildBaselinedProject(
+      { tasks: { A: { isActive: false } }, ...assignFees('A') },
+      { tasks: { A: 1 } },
+    );
+
+    expect(getEarnedValue(project, TODAY).project).toMatchObject({ bac: 0, pv: 0 });
+  });
+
+  test('of each deleted task is listed', () => {
+    const project = buildBaselinedProject({ tasks: { A: 1 } }, { tasks: { A: 1, B: 10 }, ...assignFees('B') });
+
+    expect(getEarnedValue(project, TODAY).deletedTasks).toMatchObject([{ entry: { taskId: 'B' }, pv: 400 }]);
   });
 
   test('on the curve equals the table’s at every sampled day of a long plan', () => {
@@ -108,6 +160,14 @@ describe('actual cost', () => {
     expect(getEarnedValue(project, TODAY).project.ac).toBe(1200);
   });
 
+  test('includes the money spent on a summary’s price', () => {
+    const project = buildBaselinedProject({
+      tasks: { S: { fixedCost: 900, actualFixedCost: 300, children: { A: 1 } } },
+    });
+
+    expect(getEarnedValue(project, TODAY).project.ac).toBe(300);
+  });
+
   test('of 0 is an entered value', () => {
     expect(getEarnedValue(buildEarnedValueProject(40, 0), TODAY).project.ac).toBe(0);
   });
@@ -132,4 +192,10 @@ test('each summary totals its descendants, in outline order', () => {
     { taskIndex: 0, earnedValue: { ev: 1000 } },
     { taskIndex: 2, earnedValue: { ev: 500 } },
   ]);
+});
+
+test('the rounding of a whole percent does not lower SPI', () => {
+  const tasks = { A: { durationDays: 3, percentComplete: 33, actualStart: '2027-01-04' } };
+
+  expect(getEarnedValue(buildBaselinedProject({ tasks, ...assignFees('A') }), '2027-01-05').project.spi).toBe(1);
 });

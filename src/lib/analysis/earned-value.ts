@@ -1,10 +1,12 @@
-import type { EpochDay } from '../calendar/epoch-day';
-import { getWorkingTime } from '../calendar/working-time';
-import { getOutline, NO_PARENT } from '../model/outline';
-import type { IsoDate, Project } from '../model/types';
+import { getTaskAssignments } from '../model/assignment-index';
+import { sumSubtrees } from '../model/outline';
+import type { BaselineTask, IsoDate, Project } from '../model/types';
+import { getSchedule } from '../schedule/calculate-schedule';
+import { getCutoffInstant } from '../schedule/reference-date';
+import type { ScheduledTask } from '../schedule/types';
 import { getCosts } from './cost';
 import { memoizeByReferenceDate } from './memoize-by-reference-date';
-import { getAccruals, getAccruedCost, getCutoffDay } from './planned-value';
+import { getAccruals, getCostShares, getPlannedFraction, isPercentAsPlanned } from './planned-value';
 
 /** Money is in minor units. */
 interface Totals {
@@ -27,18 +29,23 @@ export interface EarnedValue extends Totals {
   forecastCost: number;
 }
 
-export interface EarnedValueReport {
-  project: EarnedValue;
-  /** In outline order. */
-  summaries: { taskIndex: number; earnedValue: EarnedValue }[];
+export interface DeletedTask {
+  entry: BaselineTask;
+  /** The planned value that it holds in the project's row. */
+  pv: number;
 }
 
-function createTotals(): Totals {
-  return { bac: 0, pv: 0, ev: 0, ac: 0 };
+export interface EarnedValueReport {
+  project: EarnedValue;
+  /** The project's SPI without its deleted tasks, which health rates. */
+  ratedSpi: number | null;
+  /** The active ones, in outline order. */
+  summaries: { taskIndex: number; earnedValue: EarnedValue }[];
+  deletedTasks: DeletedTask[];
 }
 
 function deriveIndicators(totals: Totals): EarnedValue {
-  const { bac } = totals;
+  const bac = Math.round(totals.bac);
   const pv = Math.round(totals.pv);
   const ev = Math.round(totals.ev);
   const ac = Math.round(totals.ac);
@@ -47,52 +54,69 @@ function deriveIndicators(totals: Totals): EarnedValue {
   return { bac, pv, ev, ac, spi: pv === 0 ? null : ev / pv, cpi, forecastCost };
 }
 
-/** Returns the actual cost by task index: the entered amounts or, for a task with none, percent × current cost. */
-function listActualCosts(project: Project): number[] {
-  const { indexById } = getOutline(project.tasks);
-  const enteredCosts = new Map<number, number>();
-  for (const { taskId, actualCost } of project.assignments) {
-    if (actualCost === null) continue;
-    const index = indexById.get(taskId)!;
-    enteredCosts.set(index, (enteredCosts.get(index) ?? 0) + actualCost);
+/** Returns a task's own actual cost: the entered amounts or, when it has none, percent × its current cost. */
+function getActualCost(project: Project, { task, index, isActive, percentComplete }: ScheduledTask): number {
+  if (!isActive) return 0;
+  let enteredCost = task.actualFixedCost;
+  for (const { actualCost } of getTaskAssignments(project, task.id)) {
+    if (actualCost !== null) enteredCost = (enteredCost ?? 0) + actualCost;
   }
-  const { taskCosts } = getCosts(project);
-  return project.tasks.map((task, index) => enteredCosts.get(index) ?? (taskCosts[index] * task.percentComplete) / 100);
+  return enteredCost ?? (getCosts(project).ownCosts[index] * percentComplete) / 100;
 }
 
-function calculateReport(project: Project, referenceDay: EpochDay): EarnedValueReport {
-  const { tasks } = project;
-  const { indexById, parentIndexes } = getOutline(tasks);
-  const cutoffDay = getCutoffDay(project, referenceDay);
-  const cutoffOffset = getWorkingTime(project.calendar).getDayEndOffset(cutoffDay);
-  const projectTotals = createTotals();
-  const taskTotals = listActualCosts(project).map((ac): Totals => ({ bac: 0, pv: 0, ev: 0, ac }));
-
-  for (const accrual of getAccruals(project)) {
-    const index = indexById.get(accrual.taskId);
-    // A deleted task keeps its budget and planned value in the project row.
-    const totals = index === undefined ? projectTotals : taskTotals[index];
-    totals.bac += accrual.cost;
-    totals.pv += getAccruedCost(accrual, cutoffDay, cutoffOffset);
-    if (index !== undefined) totals.ev += (accrual.cost * tasks[index].percentComplete) / 100;
-  }
-
-  const summaries: EarnedValueReport['summaries'] = [];
-  for (let taskIndex = tasks.length - 1; taskIndex >= 0; taskIndex--) {
-    const totals = taskTotals[taskIndex];
-    const parentTotals = parentIndexes[taskIndex] === NO_PARENT ? projectTotals : taskTotals[parentIndexes[taskIndex]];
-    parentTotals.bac += totals.bac;
-    parentTotals.pv += totals.pv;
-    parentTotals.ev += totals.ev;
-    parentTotals.ac += totals.ac;
-    if (tasks[taskIndex].type === 'summary') summaries.push({ taskIndex, earnedValue: deriveIndicators(totals) });
-  }
-  return { project: deriveIndicators(projectTotals), summaries: summaries.reverse() };
+function sumValues(values: readonly number[]): number {
+  return values.reduce((total, value) => total + value, 0);
 }
 
-const getReport = memoizeByReferenceDate(calculateReport);
+const getReport = memoizeByReferenceDate((project, referenceDate): EarnedValueReport => {
+  const { tasks: nodes } = getSchedule(project);
+  const cutoffInstant = getCutoffInstant(project, referenceDate);
+  const actualCosts = nodes.map((node) => getActualCost(project, node));
+  const budgets = new Array<number>(nodes.length).fill(0);
+  const plannedValues = budgets.slice();
+  const earnedValues = budgets.slice();
+  for (const { accrual, owner, cost } of getCostShares(project)) {
+    const { node } = accrual;
+    if (owner === null || node === null) continue;
+    const fraction = getPlannedFraction(accrual, cutoffInstant);
+    budgets[owner.index] += cost;
+    plannedValues[owner.index] += cost * fraction;
+    earnedValues[owner.index] += cost * (isPercentAsPlanned(node, fraction) ? fraction : node.percentComplete / 100);
+  }
+  const deletedTasks = getAccruals(project)
+    .filter(({ node }) => node === null)
+    .map((accrual) => ({
+      entry: accrual.entry,
+      pv: Math.round(accrual.entry.cost * getPlannedFraction(accrual, cutoffInstant)),
+    }));
+
+  const columns = [budgets, plannedValues, earnedValues, actualCosts];
+  const [bac, pv, ev, ac] = columns.map(sumValues);
+  const [taskBacs, taskPvs, taskEvs, taskAcs] = columns.map((values) => sumSubtrees(project.tasks, values));
+  return {
+    project: deriveIndicators({
+      bac: bac + sumValues(deletedTasks.map(({ entry }) => entry.cost)),
+      pv: pv + sumValues(deletedTasks.map((deletedTask) => deletedTask.pv)),
+      ev,
+      ac,
+    }),
+    ratedSpi: deriveIndicators({ bac, pv, ev, ac }).spi,
+    summaries: nodes
+      .filter(({ isSummary, isActive }) => isSummary && isActive)
+      .map(({ index }) => ({
+        taskIndex: index,
+        earnedValue: deriveIndicators({
+          bac: taskBacs[index],
+          pv: taskPvs[index],
+          ev: taskEvs[index],
+          ac: taskAcs[index],
+        }),
+      })),
+    deletedTasks,
+  };
+});
 
 /** Returns the earned value of the project and of each summary; null when there is no baseline. */
 export function getEarnedValue(project: Project, today: IsoDate): EarnedValueReport | null {
-  return project.baseline === null ? null : getReport(project, today);
+  return project.activeBaselineId === null ? null : getReport(project, today);
 }

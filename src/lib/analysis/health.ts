@@ -1,22 +1,39 @@
 import type { IsoDate, Project } from '../model/types';
+import { getSchedule } from '../schedule/calculate-schedule';
+import { getCutoffInstant } from '../schedule/reference-date';
+import type { ScheduledTask } from '../schedule/types';
 import type { DisplayFormat } from '../text/display-format';
-import { formatCount } from '../text/quantities';
+import { formatCount, formatDays } from '../text/quantities';
+import { getFinishVarianceDays, getProjectFinishVarianceDays } from './baseline-variance';
 import { getEarnedValue } from './earned-value';
-import { getResourceLoads } from './resource-load';
+import { getProgressReport, type PlannedProgress } from './planned-progress';
+import { listOverloadedResources } from './resource-load';
 import { roundWithinRating } from './round-within-rating';
-import { getLatenesses } from './task-status';
+import { findFinishLateness, getLatenesses, type Lateness } from './task-status';
 
 export const HEALTH_LEVELS = ['green', 'amber', 'red'] as const;
 
 export type HealthLevel = (typeof HEALTH_LEVELS)[number];
 
-export const HEALTH_LABELS: Record<HealthLevel, string> = { green: 'On track', amber: 'At risk', red: 'Off track' };
+const HEALTH_LABELS: Record<HealthLevel, string> = { green: 'On track', amber: 'At risk', red: 'Off track' };
+
+export function getHealthLabel(level: HealthLevel, isFinished: boolean): string {
+  return isFinished ? 'Finished' : HEALTH_LABELS[level];
+}
+
+type RecordsKind = 'late-milestones' | 'slipping-milestones' | 'late-tasks' | 'overloads';
 
 export type HealthReason =
-  { kind: 'late-milestones' | 'overloads'; records: { id: string; name: string }[] } | { kind: 'low-spi'; spi: number };
+  | { kind: RecordsKind; records: { id: string; name: string }[] }
+  | { kind: 'late-finish'; lateness: Lateness }
+  | { kind: 'finish-slip'; slipDays: number }
+  | { kind: 'low-spi'; spi: number }
+  | { kind: 'low-progress'; progress: PlannedProgress };
 
 export interface Health {
+  /** Green for a finished project. */
   level: HealthLevel;
+  isFinished: boolean;
   /** The worst cause of `level`; null when it is green. */
   reason: HealthReason | null;
 }
@@ -35,32 +52,112 @@ export function formatIndex(index: number | null, format: DisplayFormat): string
   return index === null ? '—' : format.formatNumber(roundWithinRating(index, 2, getIndexLevel), 2);
 }
 
-export function getHealth(project: Project, today: IsoDate): Health {
-  const milestones = project.tasks.filter(
-    ({ type }, index) => type === 'milestone' && getLatenesses(project, today)[index] !== null,
-  );
-  if (milestones.length > 0) return { level: 'red', reason: { kind: 'late-milestones', records: milestones } };
-
-  const spi = getEarnedValue(project, today)?.project.spi ?? null;
-  if (spi !== null && spi < AMBER_INDEX_LIMIT) return { level: getIndexLevel(spi), reason: { kind: 'low-spi', spi } };
-
-  const resources = getResourceLoads(project)
-    .filter(({ overloads }) => overloads.length > 0)
-    .map(({ resource }) => resource);
-  if (resources.length > 0) return { level: 'amber', reason: { kind: 'overloads', records: resources } };
-  return { level: 'green', reason: null };
+function createHealth(level: HealthLevel, reason: HealthReason | null): Health {
+  return { level, isFinished: false, reason };
 }
 
-export function describeHealth({ reason }: Health, format: DisplayFormat): string {
-  if (reason === null) return 'No late milestones or overloads';
-  if (reason.kind === 'low-spi') return `Less work is done than planned: SPI is ${formatIndex(reason.spi, format)}`;
-  const names = reason.records.map(({ name }) => name);
-  if (reason.kind === 'overloads') {
-    return names.length === 1
-      ? `Too much work for ${names[0]}`
-      : `${formatCount(names.length, 'resource')} are overloaded`;
+function findRecordsReason(kind: RecordsKind, records: { id: string; name: string }[]): HealthReason | null {
+  return records.length > 0 ? { kind, records } : null;
+}
+
+function findTasksReason(
+  project: Project,
+  kind: RecordsKind,
+  isListed: (node: ScheduledTask) => boolean,
+): HealthReason | null {
+  const nodes = getSchedule(project).tasks.filter(isListed);
+  return findRecordsReason(
+    kind,
+    nodes.map(({ task }) => task),
+  );
+}
+
+/** Rates the work done against the baseline: by SPI or, with no planned value, by percent. Null when it keeps up. */
+function rateProgress(project: Project, today: IsoDate): Health | null {
+  const report = getEarnedValue(project, today);
+  if (report === null) return null;
+  const spi = report.ratedSpi;
+  if (spi !== null) return spi < AMBER_INDEX_LIMIT ? createHealth(getIndexLevel(spi), { kind: 'low-spi', spi }) : null;
+  const progress = getProgressReport(project, today).project;
+  if (progress.donePercent >= progress.plannedPercent) return null;
+  return createHealth(getIndexLevel(progress.donePercent / progress.plannedPercent), {
+    kind: 'low-progress',
+    progress,
+  });
+}
+
+function findFinishSlip(project: Project): HealthReason | null {
+  const slipDays = getProjectFinishVarianceDays(project) ?? 0;
+  return slipDays > 0 ? { kind: 'finish-slip', slipDays } : null;
+}
+
+function findLateFinish(project: Project, today: IsoDate): HealthReason | null {
+  const lateness = findFinishLateness(project, getCutoffInstant(project, today));
+  if (lateness === null) return null;
+  return lateness.cause === 'baseline' ? findFinishSlip(project) : { kind: 'late-finish', lateness };
+}
+
+export function getHealth(project: Project, today: IsoDate): Health {
+  const { tasks, percentComplete } = getSchedule(project);
+  if (percentComplete === 100) return { level: 'green', isFinished: true, reason: null };
+  if (!tasks.some(({ isActive }) => isActive)) return createHealth('green', null);
+
+  const latenesses = getLatenesses(project, today);
+  const isLateMilestone = ({ task, index }: ScheduledTask): boolean =>
+    task.type === 'milestone' && latenesses[index] !== null;
+  const isSlippingMilestone = ({ task, index }: ScheduledTask): boolean =>
+    task.type === 'milestone' && task.percentComplete < 100 && (getFinishVarianceDays(project, index) ?? 0) > 0;
+  // An overdue summary only repeats its tasks.
+  const isLateTask = ({ isSummary, index }: ScheduledTask): boolean =>
+    isSummary ? latenesses[index]?.cause === 'deadline' : latenesses[index] !== null;
+  const progressHealth = rateProgress(project, today);
+
+  const redReason =
+    findTasksReason(project, 'late-milestones', isLateMilestone) ??
+    (progressHealth?.level === 'red' ? progressHealth.reason : findLateFinish(project, today));
+  if (redReason !== null) return createHealth('red', redReason);
+
+  const amberReason =
+    progressHealth?.reason ??
+    findFinishSlip(project) ??
+    findTasksReason(project, 'slipping-milestones', isSlippingMilestone) ??
+    findTasksReason(project, 'late-tasks', isLateTask) ??
+    findRecordsReason('overloads', listOverloadedResources(project, today));
+  return createHealth(amberReason === null ? 'green' : 'amber', amberReason);
+}
+
+/** For each kind, the sentence for one record, and the noun and predicate for several. */
+const RECORD_SENTENCES: Record<RecordsKind, [describeOne: (name: string) => string, noun: string, predicate: string]> =
+  {
+    'late-milestones': [(name) => `The milestone ${name} is late`, 'milestone', 'are late'],
+    'slipping-milestones': [
+      (name) => `The milestone ${name} is behind the baseline`,
+      'milestone',
+      'are behind the baseline',
+    ],
+    'late-tasks': [(name) => `${name} is late`, 'task', 'are late'],
+    overloads: [(name) => `Too much work for ${name}`, 'resource', 'are overloaded'],
+  };
+
+export function describeHealth({ reason, isFinished }: Health, format: DisplayFormat): string {
+  if (reason === null) return isFinished ? 'All work is done' : 'Nothing is late or overloaded';
+  switch (reason.kind) {
+    case 'low-spi':
+      return `Less work is done than planned: SPI is ${formatIndex(reason.spi, format)}`;
+    case 'low-progress':
+      return `${reason.progress.donePercent}% is done, and ${reason.progress.plannedPercent}% was planned by now`;
+    case 'finish-slip':
+      return `The finish is ${formatDays(reason.slipDays)} behind the baseline`;
+    case 'late-finish': {
+      const day = format.formatDay(reason.lateness.dueDay);
+      return reason.lateness.cause === 'overdue'
+        ? `The project was due ${day}`
+        : `The project will not finish by ${day}`;
+    }
+    default: {
+      const [describeOne, noun, predicate] = RECORD_SENTENCES[reason.kind];
+      const { records } = reason;
+      return records.length === 1 ? describeOne(records[0].name) : `${formatCount(records.length, noun)} ${predicate}`;
+    }
   }
-  return names.length === 1
-    ? `The milestone ${names[0]} is late`
-    : `${formatCount(names.length, 'milestone')} are late`;
 }

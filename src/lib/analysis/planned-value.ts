@@ -1,17 +1,32 @@
-import { toEpochDay, type EpochDay } from '../calendar/epoch-day';
-import { getWorkingTime, type WorkingOffset } from '../calendar/working-time';
+import type { EpochDay } from '../calendar/epoch-day';
+import { getMidnight, type Instant } from '../calendar/instant';
+import { ELAPSED_TIME, type WorkingTime } from '../calendar/working-time';
 import { memoizeByReference } from '../memoize';
-import type { Project } from '../model/types';
-import { getProjectBaselineSpan } from './baseline-variance';
+import { getOutline } from '../model/outline';
+import { getActiveBaseline } from '../model/records';
+import type { BaselineTask, Project } from '../model/types';
+import { getSchedule } from '../schedule/calculate-schedule';
+import type { Extent, ScheduledTask } from '../schedule/types';
+import { getEntrySpan, mergeSpans } from './baseline-variance';
+import { isDueBy } from './due-dates';
 
-/** The baseline cost of one task, and the working time over which it accrues. */
+/** A baseline entry, and the working time over which its work is planned. */
 export interface Accrual {
-  taskId: string;
+  entry: BaselineTask;
+  /** Null for a deleted task. */
+  node: ScheduledTask | null;
+  span: Extent;
+  workingTime: WorkingTime;
+  /** 0 for a milestone, which accrues all at once. */
+  spanMinutes: number;
+}
+
+/** A part of the baseline cost, which is planned and earned with the work of `accrual`. */
+export interface CostShare {
+  accrual: Accrual;
+  /** The task that the cost belongs to: that of `accrual`, or a summary above it. */
+  owner: ScheduledTask | null;
   cost: number;
-  startDay: EpochDay;
-  finishDay: EpochDay;
-  startOffset: WorkingOffset;
-  finishOffset: WorkingOffset;
 }
 
 export interface CurvePoint {
@@ -21,60 +36,84 @@ export interface CurvePoint {
 }
 
 const MAX_CURVE_SEGMENT_COUNT = 120;
+/** Too small to show beside any duration, but gives a group of only milestones their plain mean. */
+const MIN_WEIGHT = 1e-9;
 
-/** Returns the last day whose work is due: the status date or, when none is set, the day before `referenceDay`. */
-export function getCutoffDay({ statusDate }: Project, referenceDay: EpochDay): EpochDay {
-  return statusDate === null ? referenceDay - 1 : referenceDay;
+/** Returns how much a task counts in a percentage of several. A spanning task repeats the time of others. */
+export function getProgressWeight({ task, isActive, isSummary }: ScheduledTask): number {
+  if (isSummary || !isActive) return 0;
+  return Math.max(MIN_WEIGHT, task.spanKind === null ? task.durationDays : 0);
 }
 
-/** Returns an accrual for each baseline entry that has a cost, deleted tasks included. */
-export const getAccruals = memoizeByReference(({ baseline, calendar }: Project): Accrual[] => {
-  const workingTime = getWorkingTime(calendar);
+/** Returns an accrual for each entry of the active baseline, with deleted tasks and without inactive ones. */
+export const getAccruals = memoizeByReference((project: Project): Accrual[] => {
+  const schedule = getSchedule(project);
+  const { indexById } = getOutline(project.tasks);
   const accruals: Accrual[] = [];
-  for (const { taskId, cost, start, finish } of baseline?.tasks ?? []) {
-    if (cost === 0) continue;
-    const startDay = toEpochDay(start);
-    const finishDay = toEpochDay(finish);
-    const startOffset = workingTime.getDayStartOffset(startDay);
-    accruals.push({
-      taskId,
-      cost,
-      startDay,
-      finishDay,
-      startOffset,
-      finishOffset: workingTime.getDayEndOffset(finishDay),
-    });
+  for (const entry of getActiveBaseline(project)?.tasks ?? []) {
+    const index = indexById.get(entry.taskId);
+    const node = index === undefined ? null : schedule.tasks[index];
+    if (node?.isActive === false) continue;
+    const span = getEntrySpan(entry);
+    const workingTime = node?.task.isElapsed ? ELAPSED_TIME : (node?.timing ?? schedule).workingTime;
+    const isMilestone = entry.durationDays === 0 && span.startDay === span.finishDay;
+    const spanMinutes = isMilestone ? 0 : workingTime.countMinutes(span.startInstant, span.finishInstant);
+    accruals.push({ entry, node, span, workingTime, spanMinutes });
   }
   return accruals;
 });
 
-/** Returns the unrounded cost that has accrued through the end of `day`, which is at `dayEndOffset`. */
-export function getAccruedCost(accrual: Accrual, day: EpochDay, dayEndOffset: WorkingOffset): number {
-  const { cost, finishDay, startOffset, finishOffset } = accrual;
-  if (day >= finishDay) return cost;
-  return dayEndOffset <= startOffset ? 0 : (cost * (dayEndOffset - startOffset)) / (finishOffset - startOffset);
+/** Returns the part of the work of `accrual`, from 0 to 1, that is planned before `instant`. */
+export function getPlannedFraction({ span, workingTime, spanMinutes }: Accrual, instant: Instant): number {
+  if (isDueBy(span, instant)) return 1;
+  if (spanMinutes <= 0 || instant <= span.startInstant) return 0;
+  return workingTime.countMinutes(span.startInstant, instant) / spanMinutes;
 }
+
+/** Divides the baseline cost. A summary's price follows its tasks, as its percent complete does. */
+export const getCostShares = memoizeByReference((project: Project): CostShare[] => {
+  const accruals = getAccruals(project);
+  const { subtreeEndIndexes } = getOutline(project.tasks);
+  const leafAccruals = new Array<Accrual | null>(project.tasks.length).fill(null);
+  for (const accrual of accruals) {
+    if (accrual.node?.isSummary === false) leafAccruals[accrual.node.index] = accrual;
+  }
+
+  const shares: CostShare[] = [];
+  for (const accrual of accruals) {
+    const { entry, node: owner } = accrual;
+    if (entry.cost === 0) continue;
+    const descendants = owner?.isSummary
+      ? leafAccruals.slice(owner.index, subtreeEndIndexes[owner.index]).filter((leaf) => leaf !== null)
+      : [];
+    if (descendants.length === 0) shares.push({ accrual, owner, cost: entry.cost });
+    const totalWeight = descendants.reduce((total, { node }) => total + getProgressWeight(node!), 0);
+    for (const leaf of descendants) {
+      shares.push({ accrual: leaf, owner, cost: (entry.cost * getProgressWeight(leaf.node!)) / totalWeight });
+    }
+  }
+  return shares;
+});
 
 /** Samples the cumulative planned value, from the day before the baseline starts to the day that it finishes. */
 export const getPlannedValueCurve = memoizeByReference((project: Project): CurvePoint[] => {
-  const span = getProjectBaselineSpan(project);
+  const span = getAccruals(project).reduce<Extent | null>((merged, accrual) => mergeSpans(merged, accrual.span), null);
   if (span === null) return [];
   const firstDay = span.startDay - 1;
   const stepDays = Math.max(1, Math.ceil((span.finishDay - firstDay) / MAX_CURVE_SEGMENT_COUNT));
   const days: EpochDay[] = [];
   for (let day = firstDay; day < span.finishDay; day += stepDays) days.push(day);
   days.push(span.finishDay);
-  const dayEndOffsets = days.map(getWorkingTime(project.calendar).getDayEndOffset);
 
-  // Each accrual visits only the samples that it spans, and adds what accrues since the sample before.
+  // Each share visits only the samples that it spans, and adds what accrues since the sample before.
   const increments = new Array<number>(days.length).fill(0);
-  for (const accrual of getAccruals(project)) {
-    let accruedCost = 0;
-    let index = Math.floor((accrual.startDay - firstDay) / stepDays);
-    for (; index < days.length && accruedCost < accrual.cost; index++) {
-      const previousCost = accruedCost;
-      accruedCost = getAccruedCost(accrual, days[index], dayEndOffsets[index]);
-      increments[index] += accruedCost - previousCost;
+  for (const { accrual, cost } of getCostShares(project)) {
+    let fraction = 0;
+    let index = Math.floor((accrual.span.startDay - firstDay) / stepDays);
+    for (; index < days.length && fraction < 1; index++) {
+      const previousFraction = fraction;
+      fraction = getPlannedFraction(accrual, getMidnight(days[index] + 1));
+      increments[index] += cost * (fraction - previousFraction);
     }
   }
   let total = 0;
@@ -83,3 +122,9 @@ export const getPlannedValueCurve = memoizeByReference((project: Project): Curve
     return { day, plannedValue: Math.round(total) };
   });
 });
+
+/** Returns whether the whole percent of `node`, which is under way, is `plannedFraction` but for its rounding. */
+export function isPercentAsPlanned({ task }: ScheduledTask, plannedFraction: number): boolean {
+  const isUnderWay = task.actualStart !== null && task.actualFinish === null && plannedFraction < 1;
+  return isUnderWay && Math.abs(task.percentComplete - plannedFraction * 100) < 0.999;
+}

@@ -1,6 +1,7 @@
 import { buildBaselinedProject } from '@test/builders/baselined-project';
 import { buildProject } from '@test/builders/build-project';
 
+import { END_OF_DAY, START_OF_DAY } from '../model/calendars';
 import { getTaskStatuses } from './task-status';
 
 const STARTED = { percentComplete: 50, actualStart: '2027-01-04' };
@@ -40,4 +41,13 @@ test('a summary is in progress once any descendant has started', () => {
   });
 
   expect(getTaskStatuses(project, '2027-01-04')[0]).toBe('in-progress');
+});
+
+test.each([
+  [START_OF_DAY, 'in-progress'],
+  [END_OF_DAY, 'late'],
+])('with the cutoff at minute %d of its last day, an unfinished task is %s', (statusTime, expectedStatus) => {
+  const project = buildProject({ statusDate: '2027-01-06', statusTime, tasks: { A: { durationDays: 3, ...STARTED } } });
+
+  expect(getTaskStatuses(project, '2027-01-06')).toEqual([expectedStatus]);
 });

@@ -1,8 +1,16 @@
 import { toEpochDay, type EpochDay } from '../calendar/epoch-day';
+import type { Instant } from '../calendar/instant';
 import type { Project } from '../model/types';
 import { getPlannedSchedule, getSchedule } from '../schedule/calculate-schedule';
+import { getCutoffInstant } from '../schedule/reference-date';
 import type { ScheduledTask } from '../schedule/types';
-import { getBaselineSpans } from './baseline-variance';
+import {
+  getBaselineSpans,
+  getFinishVarianceDays,
+  getProjectBaselineSpan,
+  getProjectFinishVarianceDays,
+} from './baseline-variance';
+import { isDueBy, isFinishAfter } from './due-dates';
 import { memoizeByReferenceDate } from './memoize-by-reference-date';
 
 /** In the order in which groups of tasks are listed. */
@@ -17,39 +25,63 @@ export const TASK_STATUS_LABELS: Record<TaskStatus, string> = {
   done: 'Done',
 };
 
+/** A milestone or the project finish that is forecast more working days than this after the baseline is late. */
+const MAX_SLIP_DAYS = 5;
+
 export interface Lateness {
-  /** `overdue` when `dueDay` is before the reference date; `deadline` when the finish is after the deadline `dueDay`. */
-  cause: 'overdue' | 'deadline';
+  /**
+   * `overdue` when it was due by the cutoff, on `dueDay`. `deadline` when the finish is after the deadline `dueDay`.
+   * `baseline` when it is more than `MAX_SLIP_DAYS` after the baseline finish `dueDay`.
+   */
+  cause: 'overdue' | 'deadline' | 'baseline';
   dueDay: EpochDay;
 }
 
-function findLateness(project: Project, node: ScheduledTask, referenceDay: EpochDay): Lateness | null {
-  if (node.percentComplete === 100) return null;
-  const dueDay = (getBaselineSpans(project)[node.index] ?? getPlannedSchedule(project).tasks[node.index]).finishDay;
-  if (dueDay < referenceDay) return { cause: 'overdue', dueDay };
-  if (node.task.deadline === null) return null;
-  const deadlineDay = toEpochDay(node.task.deadline);
-  return node.finishDay > deadlineDay ? { cause: 'deadline', dueDay: deadlineDay } : null;
+function findLateness(project: Project, node: ScheduledTask, cutoffInstant: Instant): Lateness | null {
+  const { task, index } = node;
+  if (node.percentComplete === 100 || !node.isActive) return null;
+  const span = getBaselineSpans(project)[index] ?? getPlannedSchedule(project).tasks[index];
+  // A spanning task ends when other work does, so only that work can be overdue.
+  if (task.spanKind === null && isDueBy(span, cutoffInstant)) return { cause: 'overdue', dueDay: span.finishDay };
+  if (task.deadline !== null && isFinishAfter(node, task.deadline)) {
+    return { cause: 'deadline', dueDay: toEpochDay(task.deadline) };
+  }
+  const hasSlipped = task.type === 'milestone' && (getFinishVarianceDays(project, index) ?? 0) > MAX_SLIP_DAYS;
+  return hasSlipped ? { cause: 'baseline', dueDay: span.finishDay } : null;
 }
 
 /** Returns why each task is late, by task index; null for one that is not. A summary uses its rolled-up dates. */
-export const getLatenesses = memoizeByReferenceDate((project, referenceDay): (Lateness | null)[] =>
-  getSchedule(project).tasks.map((node) => findLateness(project, node, referenceDay)),
-);
+export const getLatenesses = memoizeByReferenceDate((project, referenceDate): (Lateness | null)[] => {
+  const cutoffInstant = getCutoffInstant(project, referenceDate);
+  return getSchedule(project).tasks.map((node) => findLateness(project, node, cutoffInstant));
+});
+
+/** Returns why the finish of an unfinished project is late, or null. Its deadline is "Finish by". */
+export function findFinishLateness(project: Project, cutoffInstant: Instant): Lateness | null {
+  const { finishBy } = project;
+  if (finishBy !== null && isFinishAfter(getSchedule(project), finishBy)) {
+    return { cause: 'deadline', dueDay: toEpochDay(finishBy) };
+  }
+  const span = getProjectBaselineSpan(project) ?? getPlannedSchedule(project);
+  if ((getProjectFinishVarianceDays(project) ?? 0) > MAX_SLIP_DAYS)
+    return { cause: 'baseline', dueDay: span.finishDay };
+  return isDueBy(span, cutoffInstant) ? { cause: 'overdue', dueDay: span.finishDay } : null;
+}
 
 /** Returns the status of each task, by task index. */
-export const getTaskStatuses = memoizeByReferenceDate((project, referenceDay): TaskStatus[] => {
+export const getTaskStatuses = memoizeByReferenceDate((project, referenceDate): TaskStatus[] => {
   const { tasks } = getSchedule(project);
+  const latenesses = getLatenesses(project, referenceDate);
   // Filled first, because Hermes takes quadratic time to write an empty array from its end.
   const statuses = new Array<TaskStatus>(tasks.length).fill('not-started');
   const hasStartedChild = new Array<boolean>(tasks.length).fill(false);
   for (let index = tasks.length - 1; index >= 0; index--) {
     const node = tasks[index];
     const isStarted = node.task.actualStart !== null || hasStartedChild[index];
-    if (isStarted && node.parent !== null) hasStartedChild[node.parent.index] = true;
+    if (isStarted && node.isActive && node.parent !== null) hasStartedChild[node.parent.index] = true;
 
     if (node.percentComplete === 100) statuses[index] = 'done';
-    else if (findLateness(project, node, referenceDay) !== null) statuses[index] = 'late';
+    else if (latenesses[index] !== null) statuses[index] = 'late';
     else if (isStarted) statuses[index] = 'in-progress';
   }
   return statuses;

@@ -1,29 +1,84 @@
-import { BASELINE_TIMESTAMP, buildBaselinedProject } from '@test/builders/baselined-project';
+import { addBaseline, BASELINE_TIMESTAMP, buildBaselinedProject } from '@test/builders/baselined-project';
 import { buildProject } from '@test/builders/build-project';
 
-import { addNewTasksToBaseline, clearBaseline, saveBaseline } from './baseline';
+import { LIMITS } from '../model/limits';
+import { activateBaseline, addNewTasksToBaseline, deleteBaseline, overwriteBaseline, renameBaseline } from './baseline';
 
-test('a baseline holds the dates and cost of each task, and no summaries', () => {
+const TWO_BASELINES = addBaseline(buildBaselinedProject({ tasks: { A: 4 } }, { tasks: { A: 2 } }), 'baseline-2');
+
+test('a baseline holds the instants and cost of each task', () => {
   const project = buildProject({
-    tasks: { S: { children: { A: 2 } } },
+    tasks: { S: { children: { A: 1.5 } } },
     resources: { Crew: { stdRate: 1000 } },
     assignments: [['A', 'Crew']],
   });
 
-  expect(saveBaseline(project, BASELINE_TIMESTAMP).baseline).toEqual({
-    savedAt: BASELINE_TIMESTAMP,
-    tasks: [{ taskId: 'A', start: '2027-01-04', finish: '2027-01-05', durationDays: 2, cost: 16_000 }],
-  });
+  expect(addBaseline(project).baselines[0].tasks).toEqual([
+    { taskId: 'A', start: '2027-01-04T08:00', finish: '2027-01-05T12:00', durationDays: 1.5, cost: 12_000 },
+  ]);
+});
+
+test('a summary’s entry holds only its own price', () => {
+  const project = buildProject({ tasks: { S: { fixedCost: 5, children: { A: { fixedCost: 7 } } } } });
+
+  expect(addBaseline(project).baselines[0].tasks.map(({ cost }) => cost)).toEqual([5, 7]);
+});
+
+test('an inactive task has no entry', () => {
+  expect(addBaseline(buildProject({ tasks: { A: 1, B: { isActive: false } } })).baselines[0].tasks).toHaveLength(1);
 });
 
 test('a plan with no tasks cannot be baselined', () => {
-  expect(() => saveBaseline(buildProject(), BASELINE_TIMESTAMP)).toThrow('Add tasks before saving a baseline');
+  expect(() => addBaseline(buildProject())).toThrow('Add tasks before saving a baseline');
+});
+
+test('a new baseline is active and takes the next free name', () => {
+  expect(TWO_BASELINES).toMatchObject({
+    activeBaselineId: 'baseline-2',
+    baselines: [{ name: 'Baseline' }, { name: 'Baseline 2' }],
+  });
+});
+
+test('a baseline over the limit is refused', () => {
+  let project = buildProject({ tasks: { A: 1 } });
+  for (let index = 0; index < LIMITS.baselineCount; index++) project = addBaseline(project, `id-${index}`);
+
+  expect(() => addBaseline(project)).toThrow('A project can have up to 20 baselines');
+});
+
+test('overwriting replaces the entries and keeps the name', () => {
+  expect(overwriteBaseline(TWO_BASELINES, 'baseline-1', BASELINE_TIMESTAMP).baselines[0]).toMatchObject({
+    name: 'Baseline',
+    tasks: [{ durationDays: 4 }],
+  });
+});
+
+test('renaming changes only that baseline', () => {
+  const { baselines } = renameBaseline(TWO_BASELINES, 'baseline-1', 'Contract');
+
+  expect(baselines.map(({ name }) => name)).toEqual(['Contract', 'Baseline 2']);
+});
+
+test('the name of another baseline is refused', () => {
+  expect(() => renameBaseline(TWO_BASELINES, 'baseline-1', 'Baseline 2')).toThrow('Another baseline has this name');
+});
+
+test('deleting the active baseline activates another', () => {
+  const project = activateBaseline(TWO_BASELINES, 'baseline-1');
+
+  expect(deleteBaseline(project, 'baseline-1').activeBaselineId).toBe('baseline-2');
+});
+
+test('deleting the only baseline leaves none active', () => {
+  const project = deleteBaseline(buildBaselinedProject({ tasks: { A: 2 } }), 'baseline-1');
+
+  expect(project).toMatchObject({ baselines: [], activeBaselineId: null });
 });
 
 test('adding new tasks leaves the earlier entries as they were saved', () => {
   const project = buildBaselinedProject({ tasks: { A: 4, B: 1 } }, { tasks: { A: 2 } });
 
-  expect(addNewTasksToBaseline(project).baseline.tasks).toMatchObject([
+  expect(addNewTasksToBaseline(project).baselines[0].tasks).toMatchObject([
     { taskId: 'A', durationDays: 2 },
     { taskId: 'B', durationDays: 1 },
   ]);
@@ -33,8 +88,4 @@ test('adding new tasks returns the same project when there are none', () => {
   const project = buildBaselinedProject({ tasks: { A: 2 } });
 
   expect(addNewTasksToBaseline(project)).toBe(project);
-});
-
-test('clearing removes the baseline', () => {
-  expect(clearBaseline(buildBaselinedProject({ tasks: { A: 2 } })).baseline).toBeNull();
 });

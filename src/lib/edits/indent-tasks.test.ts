@@ -43,7 +43,10 @@ test('a new summary keeps the fields that a summary can hold', () => {
 describe.each([
   ['assignments', buildProject({ tasks: { A: 1, B: 1 }, resources: { R: {} }, assignments: [['A', 'R']] })],
   ['progress', buildProject({ tasks: { A: { percentComplete: 50, actualStart: '2027-01-04' }, B: 1 } })],
-  ['baseline', saveBaseline(buildProject({ tasks: { A: 1, B: 1 } }), '2027-01-01T09:00:00.000Z')],
+  [
+    'baseline',
+    saveBaseline(buildProject({ tasks: { A: 1, B: 1 } }), { id: 'baseline', savedAt: '2027-01-01T09:00:00.000Z' }),
+  ],
   ['constraint', buildProject({ tasks: { A: { constraintType: 'MSO', constraintDate: '2027-01-05' }, B: 1 } })],
   ['finish-links', buildProject({ tasks: { P: 1, A: 1, B: 1 }, dependencies: [['P', 'A', 'FF']] })],
 ])('indenting under a task with %s', (loss, project) => {

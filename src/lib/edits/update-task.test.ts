@@ -58,7 +58,7 @@ describe('choosing the type Summary', () => {
       resources: { R: {} },
       assignments: [['A', 'R']],
     }),
-    '2027-01-01T09:00:00.000Z',
+    { id: 'baseline', savedAt: '2027-01-01T09:00:00.000Z' },
   );
   const editedProject = changeTask(project, { type: 'summary' });
 
@@ -88,7 +88,13 @@ describe('choosing the type Summary', () => {
 });
 
 test('"Must start on" the date that a milestone shows moves nothing', () => {
-  const project = buildProject({ tasks: { P: 3, A: 0, S: 2 }, dependencies: [['P', 'A'], ['A', 'S']] });
+  const project = buildProject({
+    tasks: { P: 3, A: 0, S: 2 },
+    dependencies: [
+      ['P', 'A'],
+      ['A', 'S'],
+    ],
+  });
 
   const editedProject = changeTask(project, { constraintType: 'MSO', constraintDate: getDates(project, 'A')[0] });
 
@@ -101,5 +107,8 @@ test('a task that becomes a summary keeps its identity, and its child takes the 
 
   const { tasks } = changeTask(buildProject({ tasks: { A: { ...identity, ...work } } }), { type: 'summary' });
 
-  expect(tasks).toMatchObject([{ ...identity, fixedCost: 0 }, { ...work, externalId: null, code: null }]);
+  expect(tasks).toMatchObject([
+    { ...identity, fixedCost: 0 },
+    { ...work, externalId: null, code: null },
+  ]);
 });

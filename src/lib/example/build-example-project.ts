@@ -125,5 +125,5 @@ export function buildExampleProject({ today, currency, createdAt, createId }: Ex
   const tasks = plan.tasks.map((task) =>
     task.name === OVERRUN_TASK_NAME ? { ...task, durationDays: task.durationDays + 1 } : task,
   );
-  return recordProgress({ ...saveBaseline(plan, `${start}T12:00:00.000Z`), tasks }, today);
+  return recordProgress({ ...saveBaseline(plan, { id: 'baseline', savedAt: `${start}T12:00:00.000Z` }), tasks }, today);
 }

@@ -1,5 +1,5 @@
 import { buildProject } from '@test/builders/build-project';
-import { ALL_FEATURES, buildRandomProject } from '@test/builders/random-project';
+import { buildRandomProject, FULL_MODEL_FEATURES } from '@test/builders/random-project';
 
 import { createDisplayFormat } from '../text/display-format';
 import { getDriverChain } from './driver-chain';
@@ -60,6 +60,9 @@ test.each([
     { percentComplete: 100, actualStart: '2027-01-04', actualFinish: '2027-01-05' },
     'Started Mon 4 Jan and finished Tue 5 Jan',
   ],
+  [{ pinnedDates: { start: '2027-01-13', finish: '2027-01-13' } }, 'Pinned to Wed 13 Jan, so links do not move it'],
+  [{ actualStart: '2027-01-04', remainingWork: { days: 2, from: '2027-01-18' } }, 'Has 2 days left, from Mon 18 Jan'],
+  [{ spanKind: 'parent' }, 'Spans the whole project'],
 ])('%j is a root cause', (fields, expectedSentence) => {
   const project = buildProject({ statusDate: '2027-01-11', tasks: { A: fields, Long: 20 } });
 
@@ -88,9 +91,35 @@ test('a leveling delay is followed by the driver that it counts from', () => {
   ]);
 });
 
+test('a link that bypasses an inactive task names it', () => {
+  const project = buildProject({
+    tasks: { A: 1, B: { isActive: false }, C: 1 },
+    dependencies: [
+      ['A', 'B'],
+      ['B', 'C', 'FS', 3],
+    ],
+  });
+
+  expect(explainTask(project, 'C')[0]).toBe('C: Waits for A, which ends Mon 4 Jan, because B is inactive');
+});
+
+test('an elapsed lag reads as calendar days', () => {
+  const project = buildProject({ tasks: { A: 1, B: 1 }, dependencies: [['A', 'B', 'FS', 3, { isElapsed: true }]] });
+
+  expect(explainTask(project, 'B')[0]).toBe('B: Waits for A, which ends Mon 4 Jan, plus 3 calendar days');
+});
+
+test('a pinned summary is named for the task that it holds back', () => {
+  const pinnedDates = { start: '2027-01-13', finish: '2027-01-15' };
+
+  expect(explainTask(buildProject({ tasks: { S: { pinnedDates, children: { A: 1 } } } }), 'A')).toEqual([
+    'A: Its summary S is pinned to start Wed 13 Jan',
+  ]);
+});
+
 test('every chain of a random plan ends at a root cause', () => {
   for (let seed = 0; seed < 100; seed++) {
-    const project = buildRandomProject(seed, ALL_FEATURES);
+    const project = buildRandomProject(seed, FULL_MODEL_FEATURES);
     const rootKinds = project.tasks.map(({ id }) => getDriverChain(project, id).at(-1).driver.kind);
 
     expect(rootKinds.filter((kind) => ['link', 'child', 'leveling'].includes(kind))).toEqual([]);

@@ -1,7 +1,6 @@
 import { getTaskIndex } from '../model/outline';
 import type { Project } from '../model/types';
 import { getSchedule } from '../schedule/calculate-schedule';
-import { STATUS_DATE_DRIVER } from '../schedule/drivers';
 import type { Driver, Schedule, ScheduledTask } from '../schedule/types';
 
 /** One date of one task, and what sets it. */
@@ -20,12 +19,12 @@ export function getFirstDriverStep(node: ScheduledTask): DriverStep {
   return createDriverStep(node, node.finishDriver !== node.driver);
 }
 
-function findNextStep({ statusOffset }: Schedule, { node, isFinish, driver }: DriverStep): DriverStep | null {
-  if (driver.kind === 'link') return createDriverStep(driver.predecessor, driver.isFromFinish);
+function findNextStep({ tasks }: Schedule, { node, isFinish, driver }: DriverStep): DriverStep | null {
+  if (driver.kind === 'link') return createDriverStep(tasks[driver.predecessorIndex], driver.isFromFinish);
   if (driver.kind === 'child') return createDriverStep(driver.child, isFinish);
   if (driver.kind !== 'leveling') return null;
   // A leveling delay counts from the date that the task would otherwise have.
-  return { node, isFinish: false, driver: statusOffset > node.boundOffset ? STATUS_DATE_DRIVER : node.boundDriver };
+  return { node, isFinish: false, driver: node.boundDriver };
 }
 
 /** Returns the steps from a task back to the root cause of its dates. */

@@ -1,5 +1,9 @@
+import { toDays } from '../calendar/durations';
 import { toEpochDay } from '../calendar/epoch-day';
-import type { ConstraintType, Project, Task } from '../model/types';
+import { getStartDay } from '../calendar/instant';
+import { END_OF_DAY } from '../model/calendars';
+import { getTask } from '../model/outline';
+import type { ConstraintType, DatedConstraint, Project } from '../model/types';
 import type { DisplayFormat } from '../text/display-format';
 import { formatDays } from '../text/quantities';
 import { getSchedule } from '../schedule/calculate-schedule';
@@ -24,30 +28,60 @@ function formatSentence(node: ScheduledTask, owner: ScheduledTask, phrase: strin
   return sentence[0].toUpperCase() + sentence.slice(1);
 }
 
-function getConstraintPhrase({ constraintType, constraintDate }: Task, format: DisplayFormat): string {
-  const phrase = CONSTRAINT_PHRASES[constraintType];
-  return constraintDate === null ? phrase : `${phrase} ${format.formatDay(toEpochDay(constraintDate))}`;
+/** Returns "3 days" or, when `isElapsed`, "3 calendar days". */
+function formatSpan(days: number, isElapsed: boolean): string {
+  return isElapsed ? formatDays(days).replace('day', 'calendar day') : formatDays(days);
 }
 
-function getLinkPhrase({ dependency, predecessor, isFromFinish, isToFinish }: Link, format: DisplayFormat): string {
-  const { lagDays } = dependency;
-  const isDone = (isFromFinish ? predecessor.task.actualFinish : predecessor.task.actualStart) !== null;
+function getConstraintPhrase({ type, date }: DatedConstraint, format: DisplayFormat): string {
+  return `${CONSTRAINT_PHRASES[type]} ${format.formatDay(toEpochDay(date))}`;
+}
+
+function getPinPhrase(node: ScheduledTask, owner: ScheduledTask, format: DisplayFormat): string {
+  if (owner !== node) return `is pinned to start ${format.formatDay(owner.startDay)}`;
+  return `is pinned to ${format.formatDayRange(node.startDay, node.finishDay)}, so links do not move it`;
+}
+
+/** Returns the lag that `link` applies: none where it bypasses an inactive task. */
+function getLagDays({ lagMinutes, dependency }: Link): number {
+  return lagMinutes === 0 ? 0 : dependency.lagDays;
+}
+
+function getLinkPhrase(project: Project, link: Link, format: DisplayFormat): string {
+  const { dependency, isFromFinish, isToFinish, isElapsed } = link;
+  const { task, startDay, finishDay } = getSchedule(project).tasks[link.predecessorIndex];
+  const lagDays = getLagDays(link);
+  const isDone = (isFromFinish ? task.actualFinish : task.actualStart) !== null;
   const predecessorVerb = (isFromFinish ? 'end' : 'start') + (isDone ? 'ed' : 's');
-  const day = format.formatDay(isFromFinish ? predecessor.finishDay : predecessor.startDay);
-  const subject = `${predecessor.task.name}, which ${predecessorVerb} ${day}`;
-  const lag = lagDays === 0 ? '' : `, ${lagDays > 0 ? 'plus' : 'less'} ${formatDays(Math.abs(lagDays))}`;
-  return `${isToFinish ? 'cannot end before' : 'waits for'} ${subject}${lag}`;
+  const subject = `${task.name}, which ${predecessorVerb} ${format.formatDay(isFromFinish ? finishDay : startDay)}`;
+  const lag = lagDays === 0 ? '' : `, ${lagDays > 0 ? 'plus' : 'less'} ${formatSpan(Math.abs(lagDays), isElapsed)}`;
+  const linkedTask = getTask(project, dependency.predecessorId);
+  const bypass = linkedTask.id === task.id ? '' : `, because ${linkedTask.name} is inactive`;
+  return `${isToFinish ? 'cannot end before' : 'waits for'} ${subject}${lag}${bypass}`;
 }
 
-function describeLinkBriefly({ dependency, predecessor, isFromFinish, isToFinish }: Link): string {
-  const { name } = predecessor.task;
+function describeLinkBriefly({ tasks }: Project, link: Link): string {
+  const { isFromFinish, isToFinish } = link;
+  const { name } = tasks[link.predecessorIndex];
   const verb = isToFinish ? 'Ends' : 'Starts';
   const event = `${name} ${isFromFinish ? 'ends' : 'starts'}`;
-  const { lagDays, type } = dependency;
-  if (lagDays < 0) return `${verb} ${formatDays(-lagDays)} before ${event}`;
-  if (lagDays > 0) return `${verb} ${formatDays(lagDays)} after ${type === 'FS' ? name : event}`;
-  if (type === 'FS') return `Starts after ${name}`;
-  return type === 'SF' ? `Ends when ${event}` : `${verb} with ${name}`;
+  const lagDays = getLagDays(link);
+  const lag = formatSpan(Math.abs(lagDays), link.isElapsed);
+  const isFinishToStart = isFromFinish && !isToFinish;
+  if (lagDays < 0) return `${verb} ${lag} before ${event}`;
+  if (lagDays > 0) return `${verb} ${lag} after ${isFinishToStart ? name : event}`;
+  if (isFinishToStart) return `Starts after ${name}`;
+  return isFromFinish === isToFinish ? `${verb} with ${name}` : `Ends when ${event}`;
+}
+
+function describeRemainingWork({ task, resumeInstant }: ScheduledTask, format: DisplayFormat): string {
+  const days = formatSpan(task.remainingWork!.days, task.isElapsed);
+  return `Has ${days} left, from ${format.formatDay(getStartDay(resumeInstant))}`;
+}
+
+function describeSpan({ task, parent }: ScheduledTask): string {
+  if (task.spanKind === 'links') return 'Spans the tasks that it is linked to';
+  return parent === null ? 'Spans the whole project' : `Spans its summary ${parent.task.name}`;
 }
 
 function describeActualDates({ node, isFinish }: DriverStep, format: DisplayFormat): string {
@@ -55,7 +89,9 @@ function describeActualDates({ node, isFinish }: DriverStep, format: DisplayForm
   if (node.task.actualFinish !== null && (isFinish || node.durationMinutes === 0)) return `Finished ${finishText}`;
   const startSentence = `Started ${format.formatDay(node.startDay)}`;
   if (node.task.actualFinish !== null) return `${startSentence} and finished ${finishText}`;
-  return isFinish ? `${startSentence} and takes ${formatDays(node.task.durationDays)}` : startSentence;
+  return isFinish
+    ? `${startSentence} and takes ${formatSpan(node.task.durationDays, node.task.isElapsed)}`
+    : startSentence;
 }
 
 /** Returns a sentence such as "Waits for Inspection, which ends Fri 12 Mar". */
@@ -63,21 +99,31 @@ export function describeDriverStep(project: Project, step: DriverStep, format: D
   const { node, isFinish, driver } = step;
   switch (driver.kind) {
     case 'link':
-      return formatSentence(node, driver.successor, getLinkPhrase(driver, format));
+      return formatSentence(
+        node,
+        getSchedule(project).tasks[driver.successorIndex],
+        getLinkPhrase(project, driver, format),
+      );
     case 'constraint':
-      return formatSentence(node, driver.owner, getConstraintPhrase(driver.owner.task, format));
+      return formatSentence(node, driver.owner, getConstraintPhrase(driver.constraint, format));
+    case 'pinned':
+      return formatSentence(node, driver.owner, getPinPhrase(node, driver.owner, format));
+    case 'remaining-work':
+      return describeRemainingWork(node, format);
+    case 'span':
+      return describeSpan(node);
     case 'child':
       return `${isFinish ? 'Ends with its last' : 'Starts with its first'} task, ${driver.child.task.name}`;
     case 'project-start':
       return `Starts with the project, ${format.formatDay(toEpochDay(project.start))}`;
     case 'status-date': {
-      const statusText = `the status date, ${format.formatDay(toEpochDay(project.statusDate!))}`;
+      const statusText = `${project.statusTime === END_OF_DAY ? 'the end of ' : ''}the status date, ${format.formatDay(toEpochDay(project.statusDate!))}`;
       return node.task.actualStart === null
         ? `Has not started, so it waits for ${statusText}`
         : `Its remaining work continues from ${statusText}`;
     }
     case 'leveling':
-      return `Delayed ${formatDays(getSchedule(project).workingTime.toDays(node.levelingDelayMinutes))} by leveling`;
+      return `Delayed ${formatDays(toDays(project, node.levelingDelayMinutes))} by leveling`;
     case 'alap':
       return formatSentence(node, node, CONSTRAINT_PHRASES.ALAP);
     case 'actual':
@@ -90,9 +136,11 @@ export function describeDriverStepBriefly(project: Project, step: DriverStep, fo
   const { node, isFinish, driver } = step;
   switch (driver.kind) {
     case 'link':
-      return describeLinkBriefly(driver);
+      return describeLinkBriefly(project, driver);
     case 'child':
       return `${isFinish ? 'Ends' : 'Starts'} with ${driver.child.task.name}`;
+    case 'pinned':
+      return driver.owner === node ? 'Pinned to its dates' : `Starts with ${driver.owner.task.name}`;
     case 'project-start':
       return 'Starts with the project';
     case 'status-date':

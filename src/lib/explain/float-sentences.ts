@@ -1,13 +1,13 @@
+import { toDays } from '../calendar/durations';
 import type { Project } from '../model/types';
 import { formatDays } from '../text/quantities';
-import { getSchedule } from '../schedule/calculate-schedule';
 import type { ScheduledTask } from '../schedule/types';
 
 function formatMinutes(project: Project, minutes: number): string {
-  return formatDays(getSchedule(project).workingTime.toDays(Math.abs(minutes)));
+  return formatDays(toDays(project, Math.abs(minutes)));
 }
 
-/** Returns "no float", "3 days of float" or "2 days behind"; null for completed work. */
+/** Returns "no float", "3 days of float" or "2 days behind"; null for work that has none. */
 export function describeFloat(project: Project, { totalFloatMinutes }: ScheduledTask): string | null {
   if (totalFloatMinutes === null) return null;
   if (totalFloatMinutes === 0) return 'no float';
@@ -15,7 +15,10 @@ export function describeFloat(project: Project, { totalFloatMinutes }: Scheduled
 }
 
 /** Says what a task's total and free float allow. */
-export function describeFloatMeaning(project: Project, { totalFloatMinutes, freeFloatMinutes }: ScheduledTask): string {
+export function describeFloatMeaning(project: Project, node: ScheduledTask): string {
+  const { totalFloatMinutes, freeFloatMinutes } = node;
+  if (!node.isActive) return 'An inactive task moves nothing, so it has no float.';
+  if (totalFloatMinutes === null && node.percentComplete < 100) return 'It follows other tasks, so it has no float.';
   if (totalFloatMinutes === null || freeFloatMinutes === null) return 'Finished work has no float.';
   if (totalFloatMinutes === 0) return 'Any delay moves the project finish or misses a date that you set.';
   const totalText = formatMinutes(project, totalFloatMinutes);

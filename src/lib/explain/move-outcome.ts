@@ -12,10 +12,11 @@ import { describeDriverStep } from './driver-sentences';
  * date (or the next working day). Returns null when the move took full effect.
  */
 export function findMoveObstacle(movedProject: Project, taskId: string, format: DisplayFormat): string | null {
-  const { tasks, workingTime } = getSchedule(movedProject);
-  const movedNode = tasks[getTaskIndex(movedProject, taskId)];
-  const targetOffset = workingTime.getDayStartOffset(toEpochDay(movedNode.task.constraintDate!));
-  if (movedNode.startDay === workingTime.getStartDay(targetOffset)) return null;
+  const movedNode = getSchedule(movedProject).tasks[getTaskIndex(movedProject, taskId)];
+  const { task, timing, driver, startDay } = movedNode;
+  const targetDay = toEpochDay(task.pinnedDates?.start ?? task.constraintDate!);
+  const isOwnDate = (driver.kind === 'constraint' || driver.kind === 'pinned') && driver.owner === movedNode;
+  if (isOwnDate || startDay === targetDay || startDay === timing.workingTime.roundDayUp(targetDay)) return null;
 
   let node = movedNode;
   while (node.driver.kind === 'child') node = node.driver.child;

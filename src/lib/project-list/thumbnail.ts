@@ -10,8 +10,8 @@ export interface ThumbnailBar {
 }
 
 /** Splits the tasks into a few runs in outline order, and returns one bar for each. */
-export function getThumbnailBars({ tasks, startDay, finishDay }: Schedule): ThumbnailBar[] {
-  const leaves = tasks.filter(({ isSummary }) => !isSummary);
+export function getThumbnailBars({ tasks, graph, startDay, finishDay }: Schedule): ThumbnailBar[] {
+  const leaves = tasks.filter(({ isSummary, index }) => !isSummary && graph.drivingFlags[index]);
   const barCount = Math.min(MAX_THUMBNAIL_BAR_COUNT, leaves.length);
   const getRunStart = (barIndex: number): number => Math.floor((barIndex * leaves.length) / barCount);
   const toFraction = (day: number): number => Math.round(((day - startDay) / (finishDay + 1 - startDay)) * 100) / 100;

@@ -1,7 +1,9 @@
 import { hasTime, toEpochDay } from '../calendar/epoch-day';
 import { getMidnight, toFinishInstant, toStartInstant, type Instant } from '../calendar/instant';
+import type { WorkingOffset } from '../calendar/working-time';
 import { isFinishConstraint } from '../model/records';
 import type { DatedConstraint, Task } from '../model/types';
+import { getStartOffset } from './timing';
 import type { ScheduledTask } from './types';
 
 /**
@@ -18,6 +20,16 @@ export function getConstraintInstant(node: ScheduledTask, { type, date }: DatedC
   if (isForward && !isFinish && assignmentTimes !== null) return getMidnight(day);
   if (!node.task.isElapsed) day = isForward ? workingTime.roundDayUp(day) : workingTime.roundDayDown(day);
   return isFinish ? workingTime.getDayEndInstant(day) : workingTime.getDayStartInstant(day);
+}
+
+/** Returns the start that puts work lasting `minutes` exactly on `constraint`. */
+export function getConstraintStartOffset(
+  node: ScheduledTask,
+  constraint: DatedConstraint,
+  minutes: number,
+): WorkingOffset {
+  const offset = node.timing.axis.toOffset(getConstraintInstant(node, constraint));
+  return isFinishConstraint(constraint.type) ? getStartOffset(node.timing, offset, minutes) : offset;
 }
 
 /** Returns the latest instant that meets the task's deadline, or Infinity when it has none. */

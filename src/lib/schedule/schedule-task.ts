@@ -1,16 +1,16 @@
 import { toMinutes } from '../calendar/durations';
 import { getStartDay, isMidnight, toStartInstant, type Instant } from '../calendar/instant';
 import type { WorkingOffset } from '../calendar/working-time';
-import { isFinishConstraint, isFixedConstraint, isLowerBoundConstraint, listDatedConstraints } from '../model/records';
-import type { DatedConstraint, DateRange } from '../model/types';
+import { isFixedConstraint, isLowerBoundConstraint, listDatedConstraints } from '../model/records';
+import type { DateRange } from '../model/types';
 import { applyActualDates } from './actual-dates';
-import { getConstraintInstant } from './constraint-bounds';
+import { getConstraintStartOffset } from './constraint-bounds';
 import { ALAP_DRIVER, LEVELING_DRIVER, REMAINING_WORK_DRIVER, STATUS_DATE_DRIVER } from './drivers';
 import { applyLinkBounds } from './lower-bounds';
 import type { NodeNetwork, TaskNode } from './network';
 import { setFinishDate, setFinishOffset, setStartDate, setStartOffset } from './node-dates';
-import { addWorkingMinutes, countWorkingMinutes, getFinishOffset, getStartOffset } from './timing';
-import type { Driver, ScheduledTask } from './types';
+import { addWorkingMinutes, countWorkingMinutes, getFinishOffset } from './timing';
+import type { Driver } from './types';
 
 // Until `setStartOffset` runs, these functions change only `startOffset` and `driver`.
 
@@ -27,16 +27,6 @@ function toDateOffset({ task, timing }: TaskNode, instant: Instant): WorkingOffs
 
 function raiseStartToDate(node: TaskNode, instant: Instant, driver: Driver): void {
   if (node.timing.axis.toOffset(instant) > node.startOffset) moveStart(node, toDateOffset(node, instant), driver);
-}
-
-/** Returns the start that puts work lasting `minutes` exactly on `constraint`. */
-export function getConstraintStartOffset(
-  node: ScheduledTask,
-  constraint: DatedConstraint,
-  minutes: number,
-): WorkingOffset {
-  const offset = node.timing.axis.toOffset(getConstraintInstant(node, constraint));
-  return isFinishConstraint(constraint.type) ? getStartOffset(node.timing, offset, minutes) : offset;
 }
 
 /** Applies the dated constraints, and returns the latest start that they allow. */

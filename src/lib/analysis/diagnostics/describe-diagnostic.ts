@@ -1,11 +1,10 @@
 import { toEpochDay } from '../../calendar/epoch-day';
 import type { Project } from '../../model/types';
-import { getSchedule } from '../../schedule/calculate-schedule';
-import type { Cycle, ScheduledTask } from '../../schedule/types';
+import type { Cycle, Link, ScheduledTask } from '../../schedule/types';
 import type { DisplayFormat } from '../../text/display-format';
 import { CONSTRAINT_LABELS } from '../../text/labels';
 import { formatDays, formatNameList } from '../../text/quantities';
-import type { Overload } from '../resource-load';
+import { formatLoad, type Overload } from '../resource-load';
 import type { ConstraintConflict, Diagnostic } from './types';
 
 export interface DiagnosticText {
@@ -21,20 +20,27 @@ function describeCycle(project: Project, { taskIndexes, ignoredLink }: Cycle): s
     taskIndexes.map((index) => project.tasks[index].name),
     MAX_CYCLE_NAME_COUNT,
   );
-  const { predecessor, successor } = ignoredLink;
-  return `The links of ${names} form a loop, so the one from ${predecessor.task.name} to ${successor.task.name} is ignored`;
+  const predecessor = project.tasks[ignoredLink.predecessorIndex];
+  const successor = project.tasks[ignoredLink.successorIndex];
+  return `The links of ${names} form a loop, so the one from ${predecessor.name} to ${successor.name} is ignored`;
 }
 
-function describeCause({ cause, node }: ConstraintConflict, overrun: string): string {
+function describeCause(project: Project, { cause, node }: ConstraintConflict, overrun: string): string {
   switch (cause.kind) {
     case 'link':
-      return `${cause.predecessor.task.name} ${cause.isFromFinish ? 'ends' : 'starts'} ${overrun} too late`;
+      return `${project.tasks[cause.predecessorIndex].name} ${cause.isFromFinish ? 'ends' : 'starts'} ${overrun} too late`;
     case 'child':
       return `${cause.child.task.name} ends ${overrun} too late`;
     case 'constraint': {
       const constraint = cause.owner === node ? 'its constraint' : `the constraint on ${cause.owner.task.name}`;
       return `${constraint} makes it ${overrun} late`;
     }
+    case 'pinned':
+      return `the pin on ${cause.owner === node ? 'it' : cause.owner.task.name} makes it ${overrun} late`;
+    case 'remaining-work':
+      return `the work left makes it ${overrun} late`;
+    case 'span':
+      return `the tasks that it spans make it ${overrun} late`;
     case 'project-start':
       return `the project starts ${overrun} too late for it`;
     case 'status-date':
@@ -49,16 +55,22 @@ function describeCause({ cause, node }: ConstraintConflict, overrun: string): st
 }
 
 function describeConflict(project: Project, conflict: ConstraintConflict, format: DisplayFormat): string {
-  const { constraintType, constraintDate, deadline } = conflict.node.task;
-  const [label, date] =
-    conflict.limit === 'deadline' ? ['The deadline is', deadline] : [CONSTRAINT_LABELS[constraintType], constraintDate];
-  const overrunDays = Math.max(MIN_SHOWN_DAYS, getSchedule(project).workingTime.toDays(conflict.overrunMinutes));
-  return `${label} ${format.formatDay(toEpochDay(date!))}, but ${describeCause(conflict, formatDays(overrunDays))}`;
+  const { limit, node, overrunDays } = conflict;
+  const day = format.formatDay(toEpochDay(limit.date));
+  const overrun = formatDays(Math.max(MIN_SHOWN_DAYS, overrunDays));
+  if (limit.type === 'finish-by') return `Finish by ${day}, but ${node.task.name} ends ${overrun} too late`;
+  const label = limit.type === 'deadline' ? 'The deadline is' : CONSTRAINT_LABELS[limit.type];
+  return `${label} ${day}, but ${describeCause(project, conflict, overrun)}`;
+}
+
+function describeBrokenLink({ tasks }: Project, { predecessorIndex, isToFinish }: Link): string {
+  return `Pinned to ${isToFinish ? 'end' : 'start'} earlier than its link from ${tasks[predecessorIndex].name} allows`;
 }
 
 function describeOverload(overload: Overload, format: DisplayFormat): DiagnosticText {
   const { resource, startDay, finishDay, peakUnits } = overload;
-  const units = `${format.formatNumber(peakUnits)} needed, ${format.formatNumber(resource.maxUnits)} available`;
+  const { needed, available } = formatLoad(peakUnits, resource.maxUnits, format);
+  const units = `${needed} needed, ${available} available`;
   return { title: `${resource.name} overloaded`, detail: `${format.formatDayRange(startDay, finishDay)} · ${units}` };
 }
 
@@ -70,12 +82,20 @@ function describeFutureActual(project: Project, { task }: ScheduledTask, format:
 
 export function describeDiagnostic(project: Project, diagnostic: Diagnostic, format: DisplayFormat): DiagnosticText {
   if (diagnostic.code === 'resource-overload') return describeOverload(diagnostic.overload, format);
-  const title = diagnostic.node.task.name;
+  const isFinishBy = diagnostic.code === 'constraint-conflict' && diagnostic.limit.type === 'finish-by';
+  const title = isFinishBy ? 'Project finish' : diagnostic.node.task.name;
   switch (diagnostic.code) {
     case 'dependency-cycle':
       return { title, detail: describeCycle(project, diagnostic.cycle) };
     case 'constraint-conflict':
       return { title, detail: describeConflict(project, diagnostic, format) };
+    case 'pin-breaks-link':
+      return { title, detail: describeBrokenLink(project, diagnostic.link) };
+    case 'no-shared-time':
+      return {
+        title,
+        detail: `Its calendar shares no working time with ${diagnostic.resource.name}, so the task’s calendar is used`,
+      };
     case 'actual-after-status-date':
       return { title, detail: describeFutureActual(project, diagnostic.node, format) };
     case 'unlinked-task':

@@ -2,6 +2,7 @@ import { buildProject, type ProjectSpec } from '@test/builders/build-project';
 import { ALL_FEATURES, createProjectArbitrary } from '@test/builders/random-project';
 import fc from 'fast-check';
 
+import { createDerivedRules, createRulesFromDayLengths } from '../../model/calendars';
 import { getSchedule } from '../../schedule/calculate-schedule';
 import { createDisplayFormat } from '../../text/display-format';
 import { describeDiagnostic } from './describe-diagnostic';
@@ -91,11 +92,40 @@ describe('constraint conflicts', () => {
       { tasks: { S: { deadline: '2027-01-05', children: { A: 1, B: 3 } } } },
       'S: The deadline is Tue 5 Jan, but B ends 1 day too late',
     ],
+    [
+      'the constraint of a milestone that is dragged past its deadline',
+      { tasks: { M: createConstrainedTask('SNET', '2027-01-21', { durationDays: 0, deadline: '2027-01-20' }) } },
+      'M: The deadline is Wed 20 Jan, but its constraint makes it 1 day late',
+    ],
+    [
+      'the predecessor of a task that must start by a Saturday',
+      {
+        start: '2027-01-11',
+        tasks: { P: 5, X: createConstrainedTask('SNLT', '2027-01-16', { durationDays: 3 }) },
+        dependencies: [['P', 'X']],
+      },
+      'X: Start no later than Sat 16 Jan, but P ends 1 day too late',
+    ],
+    [
+      'the predecessor of a milestone',
+      {
+        tasks: { A: 5, M: createConstrainedTask('MFO', '2027-01-06', { durationDays: 0 }) },
+        dependencies: [['A', 'M']],
+      },
+      'M: Must finish on Wed 6 Jan, but A ends 2 days too late',
+    ],
+    [
+      'the last task of a project that misses “Finish by”',
+      { finishBy: '2027-01-06', tasks: { A: 5, B: 1 } },
+      'Project finish: Finish by Wed 6 Jan, but A ends 2 days too late',
+    ],
   ])('one conflict names %s as its cause', (_description, spec, expectedMessage) => {
     expect(listMessages(spec, 'constraint-conflict')).toEqual([expectedMessage]);
   });
 
   test.each([
+    ['the deadline of an inactive task', { durationDays: 5, deadline: '2027-01-04', isActive: false }],
+    ['a milestone on the day of its constraint', createConstrainedTask('FNLT', '2027-01-04', { durationDays: 0 })],
     ['a constraint that is met exactly', createConstrainedTask('FNLT', '2027-01-05')],
     ['a start constraint on started work', createConstrainedTask('MSO', '2027-01-04', { actualStart: '2027-01-06' })],
     [
@@ -118,6 +148,7 @@ describe('constraint conflicts', () => {
 
 test('consecutive overloaded days are one warning', () => {
   const spec: ProjectSpec = {
+    start: TODAY,
     tasks: { A: 2, B: 3 },
     resources: { Crew: {} },
     assignments: [
@@ -127,7 +158,7 @@ test('consecutive overloaded days are one warning', () => {
   };
 
   expect(listMessages(spec, 'resource-overload')).toEqual([
-    'Crew overloaded: Mon 4 – Tue 5 Jan · 2 needed, 1 available',
+    'Crew overloaded: Wed 6 – Thu 7 Jan · 2.0 needed, 1.0 available',
   ]);
 });
 
@@ -154,4 +185,35 @@ test('the error count leaves out warnings', () => {
 
   expect(getDiagnostics(project, TODAY).map(({ severity }) => severity)).toEqual(['error', 'warning', 'warning']);
   expect(countDiagnosticErrors(project)).toBe(1);
+});
+
+test('the only active task of a plan is not reported as unlinked', () => {
+  expect(listMessages({ tasks: { A: 1, B: { isActive: false } } }, 'unlinked-task')).toEqual([]);
+});
+
+test.each([
+  ['2027-01-08', ['B: Pinned to start earlier than its link from A allows']],
+  ['2027-01-11', []],
+])('a task pinned to %s after a predecessor that ends on 8 January gives %j', (date, expectedMessages) => {
+  const spec: ProjectSpec = {
+    tasks: { A: 5, B: { pinnedDates: { start: date, finish: date } } },
+    dependencies: [['A', 'B']],
+  };
+
+  expect(listMessages(spec, 'pin-breaks-link')).toEqual(expectedMessages);
+  expect(countDiagnosticErrors(buildProject(spec))).toBe(0);
+});
+
+test('calendars that share no time are a warning', () => {
+  const spec: ProjectSpec = {
+    tasks: { A: { calendarId: 'standard' } },
+    resources: {
+      Sam: { calendar: createDerivedRules({ week: createRulesFromDayLengths({ workingDays: [6] }).week }) },
+    },
+    assignments: [['A', 'Sam']],
+  };
+
+  expect(listMessages(spec, 'no-shared-time')).toEqual([
+    'A: Its calendar shares no working time with Sam, so the task’s calendar is used',
+  ]);
 });

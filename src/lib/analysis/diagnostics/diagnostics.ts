@@ -1,42 +1,101 @@
 import { toEpochDay, type EpochDay } from '../../calendar/epoch-day';
+import { sharesWorkingTime } from '../../calendar/project-calendars';
+import { getResource, getTaskAssignments } from '../../model/assignment-index';
 import type { Project, Task } from '../../model/types';
 import { getSchedule } from '../../schedule/calculate-schedule';
+import { getLinkInstant } from '../../schedule/link-bounds';
+import type { Link, Schedule, ScheduledTask } from '../../schedule/types';
 import { getLinkCoverage } from '../link-coverage';
 import { memoizeByReferenceDate } from '../memoize-by-reference-date';
 import { getOverloads } from '../resource-load';
 import { getConstraintConflicts } from './constraint-conflicts';
 import type { Diagnostic } from './types';
 
+/** Compares by day, because progress is recorded on the reference date whether the cutoff is its start or its end. */
 export function hasActualAfter({ actualStart, actualFinish }: Task, day: EpochDay): boolean {
   const latestActual = actualFinish ?? actualStart;
   return latestActual !== null && toEpochDay(latestActual) > day;
 }
 
-/** Returns the errors, then the warnings. */
-export const getDiagnostics = memoizeByReferenceDate((project, referenceDay): Diagnostic[] => {
-  const schedule = getSchedule(project);
+function listCycleErrors({ tasks, graph }: Schedule): Diagnostic[] {
+  return graph.cycles
+    .filter(
+      ({ ignoredLink }) => tasks[ignoredLink.predecessorIndex].isActive && tasks[ignoredLink.successorIndex].isActive,
+    )
+    .map((cycle) => ({
+      code: 'dependency-cycle',
+      severity: 'error',
+      node: tasks[cycle.ignoredLink.successorIndex],
+      cycle,
+    }));
+}
+
+/** Returns the links into a pinned `node`, or into its summaries, that its dates do not wait for. */
+function listBrokenLinks(schedule: Schedule, node: ScheduledTask): Link[] {
+  const inheritedDriver = node.parent?.boundDriver;
+  const ownLinks = schedule.graph.drivingLinks[node.index];
+  const links = inheritedDriver?.kind === 'link' ? [...ownLinks, inheritedDriver] : ownLinks;
+  return links.filter((link) => {
+    if (!link.isToFinish && node.task.actualStart !== null) return false;
+    const instant = link.isToFinish ? node.finishInstant : node.startInstant;
+    return node.timing.workingTime.countMinutes(instant, getLinkInstant(schedule, link)) > 0;
+  });
+}
+
+function listPinWarnings(schedule: Schedule, nodes: ScheduledTask[]): Diagnostic[] {
+  return nodes
+    .filter((node) => node.task.pinnedDates !== null && node.percentComplete < 100)
+    .flatMap((node) =>
+      listBrokenLinks(schedule, node).map((link) => ({ code: 'pin-breaks-link', severity: 'warning', node, link })),
+    );
+}
+
+function listCalendarWarnings(project: Project, nodes: ScheduledTask[]): Diagnostic[] {
+  if (project.resources.every(({ calendar }) => calendar === null)) return [];
+  const warnings: Diagnostic[] = [];
+  for (const node of nodes) {
+    const { task } = node;
+    if (node.percentComplete === 100 || node.durationMinutes === 0 || task.isElapsed) continue;
+    for (const { resourceId } of getTaskAssignments(project, task.id)) {
+      const resource = getResource(project, resourceId);
+      if (sharesWorkingTime(project, task, resource)) continue;
+      warnings.push({ code: 'no-shared-time', severity: 'warning', node, resource });
+    }
+  }
+  return warnings;
+}
+
+function listUnlinkedWarnings(schedule: Schedule, nodes: ScheduledTask[]): Diagnostic[] {
+  const linkableNodes = nodes.filter(({ isSummary, task }) => !isSummary && task.spanKind !== 'parent');
+  if (linkableNodes.length < 2) return [];
   const { hasPredecessor, hasSuccessor } = getLinkCoverage(schedule);
-  const diagnostics: Diagnostic[] = [];
-  for (const cycle of schedule.cycles) {
-    diagnostics.push({ code: 'dependency-cycle', severity: 'error', node: cycle.ignoredLink.successor, cycle });
-  }
-  for (const conflict of getConstraintConflicts(schedule)) diagnostics.push(conflict);
-  for (const overload of getOverloads(project)) {
-    diagnostics.push({ code: 'resource-overload', severity: 'warning', overload });
-  }
-  for (const node of schedule.tasks) {
-    if (!hasActualAfter(node.task, referenceDay)) continue;
-    diagnostics.push({ code: 'actual-after-status-date', severity: 'warning', node });
-  }
-  for (const node of schedule.tasks) {
-    if (node.isSummary || hasPredecessor[node.index] || hasSuccessor[node.index]) continue;
-    diagnostics.push({ code: 'unlinked-task', severity: 'warning', node });
-  }
-  return diagnostics;
+  return linkableNodes
+    .filter(({ index }) => !hasPredecessor[index] && !hasSuccessor[index])
+    .map((node) => ({ code: 'unlinked-task', severity: 'warning', node }));
+}
+
+/** Returns the errors, then the warnings. Inactive tasks have none. */
+export const getDiagnostics = memoizeByReferenceDate((project, referenceDate): Diagnostic[] => {
+  const schedule = getSchedule(project);
+  const referenceDay = toEpochDay(referenceDate);
+  const nodes = schedule.tasks.filter(({ isActive }) => isActive);
+  return listCycleErrors(schedule).concat(
+    getConstraintConflicts(project),
+    getOverloads(project, referenceDate).map((overload) => ({
+      code: 'resource-overload',
+      severity: 'warning',
+      overload,
+    })),
+    listPinWarnings(schedule, nodes),
+    listCalendarWarnings(project, nodes),
+    nodes
+      .filter(({ task }) => hasActualAfter(task, referenceDay))
+      .map((node) => ({ code: 'actual-after-status-date', severity: 'warning', node })),
+    listUnlinkedWarnings(schedule, nodes),
+  );
 });
 
 /** Counts the errors of `getDiagnostics` without finding its warnings, which need the resource load. */
 export function countDiagnosticErrors(project: Project): number {
-  const schedule = getSchedule(project);
-  return schedule.cycles.length + getConstraintConflicts(schedule).length;
+  return listCycleErrors(getSchedule(project)).length + getConstraintConflicts(project).length;
 }

@@ -1,13 +1,16 @@
-import type { Cycle, Driver, ScheduledTask } from '../../schedule/types';
+import type { DatedConstraint, Resource, StoredDate } from '../../model/types';
+import type { Cycle, Driver, Link, ScheduledTask } from '../../schedule/types';
 import type { Overload } from '../resource-load';
+
+export type DateLimit = DatedConstraint | { type: 'deadline' | 'finish-by'; date: StoredDate };
 
 export interface ConstraintConflict {
   code: 'constraint-conflict';
   severity: 'error';
   node: ScheduledTask;
-  /** Which of the task's two date limits cannot be met. */
-  limit: 'constraint' | 'deadline';
-  overrunMinutes: number;
+  /** The date that cannot be met. For `finish-by`, `node` is the task that ends last. */
+  limit: DateLimit;
+  overrunDays: number;
   cause: Driver;
 }
 
@@ -16,4 +19,6 @@ export type Diagnostic =
   | ConstraintConflict
   | { code: 'dependency-cycle'; severity: 'error'; node: ScheduledTask; cycle: Cycle }
   | { code: 'resource-overload'; severity: 'warning'; overload: Overload }
+  | { code: 'pin-breaks-link'; severity: 'warning'; node: ScheduledTask; link: Link }
+  | { code: 'no-shared-time'; severity: 'warning'; node: ScheduledTask; resource: Resource }
   | { code: 'actual-after-status-date' | 'unlinked-task'; severity: 'warning'; node: ScheduledTask };

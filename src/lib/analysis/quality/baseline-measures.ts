@@ -1,18 +1,18 @@
 import type { ScheduledTask } from '../../schedule/types';
 import { getBaselineSpans } from '../baseline-variance';
-import { getCutoffDay } from '../planned-value';
+import { isDueBy } from '../due-dates';
 import type { Measurement, NotApplicable, QualityScope } from './types';
 
 function measureDueTasks(
-  { project, schedule, referenceDay }: QualityScope,
+  { project, schedule, cutoffInstant }: QualityScope,
   measure: (dueNodes: ScheduledTask[]) => Measurement,
 ): Measurement | NotApplicable {
-  if (project.baseline === null) return { reason: 'Save a baseline to run this check' };
+  if (project.activeBaselineId === null) return { reason: 'Save a baseline to run this check' };
   const spans = getBaselineSpans(project);
-  const cutoffDay = getCutoffDay(project, referenceDay);
-  const dueNodes = schedule.tasks.filter(
-    ({ index, isSummary }) => !isSummary && (spans[index]?.finishDay ?? Infinity) <= cutoffDay,
-  );
+  const dueNodes = schedule.tasks.filter(({ index, isSummary }) => {
+    const span = spans[index];
+    return !isSummary && schedule.graph.drivingFlags[index] && span !== null && isDueBy(span, cutoffInstant);
+  });
   return dueNodes.length === 0 ? { reason: 'No task in the baseline is due yet' } : measure(dueNodes);
 }
 
@@ -28,7 +28,10 @@ export function measureMissedFinishes(scope: QualityScope): Measurement | NotApp
 
 export function measureBaselineExecution(scope: QualityScope): Measurement | NotApplicable {
   return measureDueTasks(scope, (dueNodes) => {
-    const finishedCount = scope.project.tasks.filter(({ actualFinish }) => actualFinish !== null).length;
+    const { tasks, graph } = scope.schedule;
+    const finishedCount = tasks.filter(
+      ({ task, index }) => graph.drivingFlags[index] && task.actualFinish !== null,
+    ).length;
     return { value: finishedCount / dueNodes.length, nodes: dueNodes.filter((node) => node.percentComplete < 100) };
   });
 }

@@ -8,6 +8,7 @@ import { CONSTRAINT_LABELS, DEPENDENCY_LABELS } from '../../text/labels';
 import { formatDays, formatNameList } from '../../text/quantities';
 import { getBaselineSpans } from '../baseline-variance';
 import { getLinkCoverage } from '../link-coverage';
+import { findHardConstraint } from './task-measures';
 
 function describeMissingLinks(project: Project, { index }: ScheduledTask): string {
   const { hasPredecessor, hasSuccessor } = getLinkCoverage(getSchedule(project));
@@ -15,16 +16,27 @@ function describeMissingLinks(project: Project, { index }: ScheduledTask): strin
   return hasSuccessor[index] ? 'No predecessor' : 'No links';
 }
 
-function describeLags(links: Link[]): string {
+function describeLags({ tasks }: Project, links: Link[]): string {
   return formatNameList(
-    links.map(({ dependency, predecessor }) => `${formatDays(dependency.lagDays)} after ${predecessor.task.name}`),
+    links.map(
+      ({ dependency, predecessorIndex }) => `${formatDays(dependency.lagDays)} after ${tasks[predecessorIndex].name}`,
+    ),
   );
 }
 
-function describeLinkTypes(links: Link[]): string {
+function describeLinkTypes({ tasks }: Project, links: Link[]): string {
   return formatNameList(
-    links.map(({ dependency, predecessor }) => `${DEPENDENCY_LABELS[dependency.type]} from ${predecessor.task.name}`),
+    links.map(
+      ({ dependency, predecessorIndex }) =>
+        `${DEPENDENCY_LABELS[dependency.type]} from ${tasks[predecessorIndex].name}`,
+    ),
   );
+}
+
+function describeHardConstraint({ task, startDay, finishDay }: ScheduledTask, format: DisplayFormat): string {
+  if (task.pinnedDates !== null) return `Pinned to ${format.formatShortDayRange(startDay, finishDay)}`;
+  const { type, date } = findHardConstraint(task)!;
+  return `${CONSTRAINT_LABELS[type]} ${format.formatShortDay(toEpochDay(date))}`;
 }
 
 /** Says what makes `node` count against the quality check `checkId`, or else gives its dates. */
@@ -34,13 +46,22 @@ export function describeFinding(project: Project, checkId: string, node: Schedul
     case 'missing-links':
       return describeMissingLinks(project, node);
     case 'leads':
-      return describeLags(incomingLinks.filter(({ lagMinutes }) => lagMinutes < 0));
+      return describeLags(
+        project,
+        incomingLinks.filter(({ lagMinutes }) => lagMinutes < 0),
+      );
     case 'lags':
-      return describeLags(incomingLinks.filter(({ lagMinutes }) => lagMinutes > 0));
+      return describeLags(
+        project,
+        incomingLinks.filter(({ lagMinutes }) => lagMinutes > 0),
+      );
     case 'finish-to-start-links':
-      return describeLinkTypes(incomingLinks.filter(({ dependency }) => dependency.type !== 'FS'));
+      return describeLinkTypes(
+        project,
+        incomingLinks.filter(({ dependency }) => dependency.type !== 'FS'),
+      );
     case 'hard-constraints':
-      return `${CONSTRAINT_LABELS[task.constraintType]} ${format.formatShortDay(toEpochDay(task.constraintDate!))}`;
+      return describeHardConstraint(node, format);
     case 'high-float':
     case 'negative-float':
       return describeFloat(project, node)!;

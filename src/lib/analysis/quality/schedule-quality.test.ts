@@ -1,6 +1,7 @@
 import { buildBaselinedProject } from '@test/builders/baselined-project';
 import { buildProject, type ProjectSpec, type TaskSpec } from '@test/builders/build-project';
 
+import { END_OF_DAY } from '../../model/calendars';
 import { createDisplayFormat } from '../../text/display-format';
 import { formatQualityValue, getScheduleQuality } from './schedule-quality';
 
@@ -128,11 +129,36 @@ test('finished tasks are not counted', () => {
   expect(getResult(project, 'long-durations')).toEqual(['passed', 0, '']);
 });
 
+test('an inactive task counts for no check', () => {
+  const project = buildProject(createChain({ E: { durationDays: 60, isActive: false } }));
+
+  expect(getScheduleQuality(project, TODAY).map(({ status }) => status)).not.toContain('failed');
+});
+
+test('a pinned task counts as a hard constraint', () => {
+  const project = buildProject(createChain({ D: { pinnedDates: { start: '2027-02-01', finish: '2027-02-01' } } }));
+
+  expect(getResult(project, 'hard-constraints')).toEqual(['failed', 25, 'D']);
+});
+
+test.each<[string, ProjectSpec]>([
+  ['stored remaining work', createChain({ A: { actualStart: TODAY, remainingWork: { days: 3, from: TODAY } } })],
+  [
+    'a second calendar',
+    createChain(
+      { B: { durationDays: 2, calendarId: 'Six' } },
+      { calendars: { Six: { workingDays: [1, 2, 3, 4, 5, 6] } } },
+    ),
+  ],
+])('the critical path test passes on a chain with %s', (_description, spec) => {
+  expect(getResult(buildProject(spec), 'critical-path-test')).toEqual(['passed', 1, '']);
+});
+
 describe('against a baseline', () => {
   const project = buildBaselinedProject(
     createChain(
       { A: createDoneTask(TODAY, '2027-01-05'), B: createDoneTask('2027-01-06', '2027-01-08') },
-      { statusDate: '2027-01-13' },
+      { statusDate: '2027-01-13', statusTime: END_OF_DAY },
     ),
     createChain(),
   );
@@ -140,7 +166,7 @@ describe('against a baseline', () => {
   test.each([
     ['missed-finishes', 75, 'BCD'],
     ['baseline-execution', 0.5, 'CD'],
-    ['critical-path-length', 0.25, 'CD'],
+    ['critical-path-length', 0, 'CD'],
   ])('%s fails with its value and tasks', (checkId, expectedValue, expectedTaskIds) => {
     expect(getResult(project, checkId)).toEqual(['failed', expectedValue, expectedTaskIds]);
   });

@@ -1,4 +1,6 @@
+import { toEpochDay } from '../../calendar/epoch-day';
 import { getSchedule } from '../../schedule/calculate-schedule';
+import { getCutoffInstant } from '../../schedule/reference-date';
 import type { Link } from '../../schedule/types';
 import type { DisplayFormat } from '../../text/display-format';
 import { memoizeByReferenceDate } from '../memoize-by-reference-date';
@@ -17,16 +19,19 @@ function runCheck(check: QualityCheck, scope: QualityScope): QualityResult {
 }
 
 /** Runs every check in `QUALITY_CHECKS`. Returns no results when the plan has no unfinished work. */
-export const getScheduleQuality = memoizeByReferenceDate((project, referenceDay): QualityResult[] => {
+export const getScheduleQuality = memoizeByReferenceDate((project, referenceDate): QualityResult[] => {
   const schedule = getSchedule(project);
-  const openNodes = schedule.tasks.filter((node) => !node.isSummary && node.percentComplete < 100);
+  const { drivingFlags } = schedule.graph;
+  const unfinishedNodes = schedule.tasks.filter((node) => drivingFlags[node.index] && node.percentComplete < 100);
+  const openNodes = unfinishedNodes.filter(({ isSummary }) => !isSummary);
   if (openNodes.length === 0) return [];
 
   const openLinks: Link[] = [];
-  for (const { percentComplete, incomingLinks } of schedule.tasks) {
-    if (percentComplete < 100) incomingLinks.forEach((link) => openLinks.push(link));
+  for (const { incomingLinks } of unfinishedNodes) {
+    for (const link of incomingLinks) if (drivingFlags[link.predecessorIndex]) openLinks.push(link);
   }
-  const scope = { project, schedule, referenceDay, openNodes, openLinks };
+  const cutoffInstant = getCutoffInstant(project, referenceDate);
+  const scope = { project, schedule, referenceDay: toEpochDay(referenceDate), cutoffInstant, openNodes, openLinks };
   return QUALITY_CHECKS.map((check) => runCheck(check, scope));
 });
 

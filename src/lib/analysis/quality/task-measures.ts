@@ -1,7 +1,10 @@
+import { toMinutes } from '../../calendar/durations';
 import { getTaskAssignments } from '../../model/assignment-index';
-import { isLowerBoundConstraint } from '../../schedule/bounds';
+import { isLowerBoundConstraint, listDatedConstraints } from '../../model/records';
+import type { DatedConstraint, Task } from '../../model/types';
 import type { ScheduledTask } from '../../schedule/types';
 import { hasActualAfter } from '../diagnostics/diagnostics';
+import { isDueBy } from '../due-dates';
 import { getLinkCoverage } from '../link-coverage';
 import type { Measurement, NotApplicable, QualityScope } from './types';
 
@@ -13,16 +16,19 @@ function measurePercent({ openNodes }: QualityScope, isFlagged: (node: Scheduled
   return { value: (nodes.length * 100) / openNodes.length, nodes };
 }
 
-function measureCount(candidates: ScheduledTask[], isFlagged: (node: ScheduledTask) => boolean): Measurement {
+function measureCount(candidates: readonly ScheduledTask[], isFlagged: (node: ScheduledTask) => boolean): Measurement {
   const nodes = candidates.filter(isFlagged);
   return { value: nodes.length, nodes };
 }
 
 /** One task may begin the plan with no predecessor, and one may end it with no successor. */
 export function measureMissingLinks(scope: QualityScope): Measurement {
-  const { tasks, startDay, finishDay } = scope.schedule;
+  const { tasks, graph, startDay, finishDay } = scope.schedule;
   const { hasPredecessor, hasSuccessor } = getLinkCoverage(scope.schedule);
-  const firstNode = tasks.find((node) => !node.isSummary && node.startDay === startDay && !hasPredecessor[node.index]);
+  const firstNode = tasks.find(
+    (node) =>
+      !node.isSummary && graph.drivingFlags[node.index] && node.startDay === startDay && !hasPredecessor[node.index],
+  );
   const lastNode = scope.openNodes.filter((node) => node.finishDay === finishDay && !hasSuccessor[node.index]).pop();
   return measurePercent(
     scope,
@@ -30,15 +36,16 @@ export function measureMissingLinks(scope: QualityScope): Measurement {
   );
 }
 
+export function findHardConstraint(task: Task): DatedConstraint | undefined {
+  return listDatedConstraints(task).find(({ type }) => !isLowerBoundConstraint(type));
+}
+
 export function measureHardConstraints(scope: QualityScope): Measurement {
-  return measurePercent(
-    scope,
-    ({ task }) => task.constraintDate !== null && !isLowerBoundConstraint(task.constraintType),
-  );
+  return measurePercent(scope, ({ task }) => task.pinnedDates !== null || findHardConstraint(task) !== undefined);
 }
 
 export function measureHighFloat(scope: QualityScope): Measurement {
-  const limitMinutes = scope.schedule.workingTime.toMinutes(LONG_SPAN_DAYS);
+  const limitMinutes = toMinutes(scope.schedule, LONG_SPAN_DAYS);
   return measurePercent(scope, (node) => node.totalFloatMinutes! > limitMinutes);
 }
 
@@ -51,14 +58,15 @@ export function measureLongDurations(scope: QualityScope): Measurement {
 }
 
 /** Finished tasks count too, because only they can have an actual finish in the future. */
-export function measureInvalidDates({ schedule, referenceDay }: QualityScope): Measurement {
-  const { workingTime, tasks } = schedule;
-  const referenceOffset = workingTime.getDayStartOffset(referenceDay);
-  return measureCount(tasks, ({ task, isSummary, startOffset, finishOffset }) => {
-    if (isSummary) return false;
+export function measureInvalidDates({ schedule, referenceDay, cutoffInstant }: QualityScope): Measurement {
+  return measureCount(schedule.tasks, (node) => {
+    const { task, timing } = node;
+    if (node.isSummary || !schedule.graph.drivingFlags[node.index]) return false;
     if (hasActualAfter(task, referenceDay)) return true;
-    if (task.actualStart === null) return startOffset < referenceOffset;
-    return task.actualFinish === null && finishOffset <= referenceOffset;
+    if (task.actualFinish !== null) return false;
+    const hasMissedStart =
+      task.actualStart === null && timing.workingTime.countMinutes(node.startInstant, cutoffInstant) > 0;
+    return hasMissedStart || isDueBy(node, cutoffInstant);
   });
 }
 

@@ -1,4 +1,5 @@
 import type { EpochDay } from '../../calendar/epoch-day';
+import type { Instant } from '../../calendar/instant';
 import type { Project } from '../../model/types';
 import type { Link, Schedule, ScheduledTask } from '../../schedule/types';
 
@@ -7,9 +8,10 @@ export interface QualityScope {
   project: Project;
   schedule: Schedule;
   referenceDay: EpochDay;
-  /** The unfinished tasks and milestones. */
+  cutoffInstant: Instant;
+  /** The unfinished tasks and milestones, without inactive and spanning ones. */
   openNodes: ScheduledTask[];
-  /** The links into unfinished work. */
+  /** The links into unfinished work, without those of inactive and spanning tasks. */
   openLinks: Link[];
 }
 
