@@ -1,14 +1,15 @@
 import { hasTime, toEpochDay } from '../calendar/epoch-day';
-import { toStartInstant } from '../calendar/instant';
+import { getStartDay, toStartInstant } from '../calendar/instant';
 import type { WorkingOffset } from '../calendar/working-time';
 import { listDatedConstraints } from '../model/records';
 import type { StoredDate } from '../model/types';
 import { getConstraintInstant } from './constraint-bounds';
 import { ACTUAL_DRIVER, REMAINING_WORK_DRIVER, STATUS_DATE_DRIVER } from './drivers';
 import { getLinkInstant, getLinkOffset } from './link-bounds';
+import { holdFinishToLinks } from './lower-bounds';
 import type { NodeNetwork, TaskNode } from './network';
-import { setFinishDate, setFinishOffset, setStartDate } from './node-dates';
-import { getFinishOffset, getWorkStartInstant } from './timing';
+import { setFinishDate, setFinishInstant, setFinishOffset, setStartDate } from './node-dates';
+import { getFinishOffset, getStartOffset, getWorkStartInstant } from './timing';
 import type { Driver } from './types';
 
 /** An offset, with what sets it. */
@@ -79,7 +80,16 @@ function scheduleRemainingWork(network: NodeNetwork, node: TaskNode): void {
   if (task.pinnedDates === null) raiseToFinishBounds(network, node, finish);
   setFinishOffset(node, finish.offset);
   node.finishDriver = finish.driver;
-  node.resumeInstant = Math.min(node.finishInstant, getWorkStartInstant(timing, resume.offset));
+  if (network.options.retainsLogic && task.remainingWork !== null && finish.offset > remainderOffset) {
+    // The remainder runs without a gap, so what delays its finish delays its start.
+    resume.offset = getStartOffset(timing, finish.offset, node.remainingMinutes);
+  }
+  const resumeInstant = getWorkStartInstant(timing, resume.offset);
+  if (!network.options.constraintsOverrideLinks) {
+    if (task.remainingWork?.days === 0) setFinishInstant(node, resumeInstant, getStartDay(resumeInstant));
+    holdFinishToLinks(network, node);
+  }
+  node.resumeInstant = Math.min(node.finishInstant, resumeInstant);
 }
 
 /** Sets the `resumeInstant` of completed work, which passes on the links of predecessors that are not finished. */

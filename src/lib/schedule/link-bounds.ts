@@ -1,3 +1,4 @@
+import { hasTime } from '../calendar/epoch-day';
 import type { Instant } from '../calendar/instant';
 import { ELAPSED_TIME, type WorkingOffset, type WorkingTime } from '../calendar/working-time';
 import type { Link, Network, ScheduledTask } from './types';
@@ -39,6 +40,16 @@ function getSourceInstant({ tasks }: Network, link: Link): Instant {
   return link.isFromFinish ? predecessor.finishInstant : predecessor.startInstant;
 }
 
+/**
+ * P6 counts an actual date after its data date as the data date. That holds for the dates that it wrote, which have a
+ * time. A date that the user picks delays successors, whatever the status date.
+ */
+function getRetainedSourceInstant(network: Network, link: Link): Instant {
+  const { actualFinish } = network.tasks[link.predecessorIndex].task;
+  const isCapped = actualFinish !== null && hasTime(actualFinish) && network.cutoffInstant !== -Infinity;
+  return Math.min(getSourceInstant(network, link), isCapped ? network.cutoffInstant : Infinity);
+}
+
 /** Returns the part of the lag of a retained link that has not run by the cutoff. */
 function getUnexpiredLag(network: Network, link: Link): number {
   const expiredMinutes = getLagTime(network, link).countMinutes(getSourceInstant(network, link), network.cutoffInstant);
@@ -47,8 +58,8 @@ function getUnexpiredLag(network: Network, link: Link): number {
 
 /** Returns the instant before which `link` does not let its successor start or, for FF and SF, finish. */
 export function getLinkInstant(network: Network, link: Link): Instant {
-  const instant = addLag(network, link, getSourceInstant(network, link), link.lagMinutes);
-  if (!isRetained(network, link)) return instant;
+  if (!isRetained(network, link)) return addLag(network, link, getSourceInstant(network, link), link.lagMinutes);
+  const instant = addLag(network, link, getRetainedSourceInstant(network, link), link.lagMinutes);
   const { resumeInstant } = network.tasks[link.predecessorIndex];
   return Math.max(instant, addLag(network, link, resumeInstant, getUnexpiredLag(network, link)));
 }

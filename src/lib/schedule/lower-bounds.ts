@@ -1,6 +1,8 @@
+import { getStartDay } from '../calendar/instant';
 import { PROJECT_START_DRIVER } from './drivers';
-import { getLinkOffset } from './link-bounds';
+import { getLinkInstant, getLinkOffset } from './link-bounds';
 import type { NodeNetwork, TaskNode } from './network';
+import { setFinishInstant } from './node-dates';
 import { getStartOffset } from './timing';
 
 /** Sets the bound of `node` from the project start, its ancestors and its links, for work lasting `minutes`. */
@@ -19,4 +21,19 @@ export function applyLinkBounds(network: NodeNetwork, node: TaskNode, minutes: n
   }
   node.boundOffset = boundOffset;
   node.boundDriver = boundDriver;
+}
+
+/**
+ * Where links always win, no work finishes before an FF or SF link allows, even by non-working time alone. When such a
+ * link ends in the break after the work, the finish is the end of that break.
+ */
+export function holdFinishToLinks(network: NodeNetwork, node: TaskNode): void {
+  const links = network.graph.drivingLinks[node.index];
+  for (let index = 0; index < links.length; index++) {
+    const link = links[index];
+    if (!link.isToFinish || getLinkOffset(network, link, node) !== node.finishOffset) continue;
+    if (getLinkInstant(network, link) <= node.finishInstant) continue;
+    const instant = node.timing.axis.getStartInstant(node.finishOffset);
+    setFinishInstant(node, instant, getStartDay(instant));
+  }
 }

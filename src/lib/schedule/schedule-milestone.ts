@@ -47,6 +47,10 @@ function moveToConstraint(node: TaskNode, constraint: DatedConstraint): void {
     return;
   }
   const instant = getConstraintInstant(node, constraint);
+  if (node.task.isStartMilestone && type === 'SNET') {
+    moveToWorkStart(node, instant, driver);
+    return;
+  }
   const roundedDay = isFinishConstraint(type) ? getFinishDay(instant) : getStartDay(instant);
   setMilestone(node, instant, hasTime(date) ? toEpochDay(date) : roundedDay, driver);
 }

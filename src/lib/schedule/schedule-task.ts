@@ -6,7 +6,7 @@ import type { DateRange } from '../model/types';
 import { applyActualDates } from './actual-dates';
 import { getConstraintStartOffset } from './constraint-bounds';
 import { ALAP_DRIVER, LEVELING_DRIVER, REMAINING_WORK_DRIVER, STATUS_DATE_DRIVER } from './drivers';
-import { applyLinkBounds } from './lower-bounds';
+import { applyLinkBounds, holdFinishToLinks } from './lower-bounds';
 import type { NodeNetwork, TaskNode } from './network';
 import { setFinishDate, setFinishOffset, setStartDate, setStartOffset } from './node-dates';
 import { addWorkingMinutes, countWorkingMinutes, getFinishOffset } from './timing';
@@ -120,4 +120,5 @@ export function scheduleTask(network: NodeNetwork, node: TaskNode): void {
   applyCutoff(network, node);
   if (node.alapOffset > node.startOffset) moveStart(node, node.alapOffset, ALAP_DRIVER);
   finishUnstartedWork(node);
+  if (!network.options.constraintsOverrideLinks) holdFinishToLinks(network, node);
 }
