@@ -1,4 +1,4 @@
-import { countIntervalMinutes, createCalendar, normalizeIntervals } from '../../model/calendars';
+import { countIntervalMinutes, normalizeIntervals, WEEKDAYS } from '../../model/calendars';
 import { LIMITS } from '../../model/limits';
 import type { Calendar } from '../../model/types';
 import { UnreadableFileError } from '../shared/unreadable-file-error';
@@ -6,6 +6,8 @@ import { groupBy, indexById, type P6Activity, type P6File } from './p6-records';
 
 const TIME_OF_DAY = /^\s*(\d\d?):(\d\d)/;
 const DEFAULT_HOURS_PER_DAY = 8;
+/** What P6 works on a calendar that has no week, even one with a base: Monday to Friday, 08:00 to 16:00. */
+const DEFAULT_WEEK = WEEKDAYS.map((weekday) => (weekday >= 1 && weekday <= 5 ? [{ start: 8 * 60, end: 16 * 60 }] : []));
 
 export function parseMinuteOfDay(text = ''): number | undefined {
   const match = TIME_OF_DAY.exec(text);
@@ -30,11 +32,8 @@ export function readCalendars(file: P6File, usedIds: readonly (string | undefine
       if (inheritedIds.has(id)) throw new UnreadableFileError(`Its calendar “${name}” is based on itself.`);
       if (calendars.has(id)) break;
       inheritedIds.add(id);
-      const workTimes = file.readWorkTimes(record);
-      const base = records.get(baseId);
-      // P6 works a calendar that has neither a week nor a base from Monday to Friday.
-      const week = base === undefined && workTimes.week.includes(null) ? createCalendar().week : workTimes.week;
-      calendars.set(id, { ...workTimes, id, name, week, baseId: base?.id ?? null, externalId: null });
+      const { week = DEFAULT_WEEK, exceptions } = file.readWorkTimes(record);
+      calendars.set(id, { id, name, week, exceptions, baseId: records.get(baseId)?.id ?? null, externalId: null });
       if (calendars.size > LIMITS.calendarCount) {
         throw new UnreadableFileError(`A project can have up to ${LIMITS.calendarCount} calendars.`);
       }

@@ -47,9 +47,9 @@ export function readConstraints(
   ];
   const delayingCount = bounds.filter(({ type }) => isFixedConstraint(type) || isLowerBoundConstraint(type)).length;
   if (delayingCount + Number(isAlap) > 1) bounds = bounds.flatMap(splitFixedConstraint);
-  if (external.earlyStart !== undefined && activity.actualStart === undefined) {
-    bounds.push({ type: 'SNET', date: external.earlyStart });
-  }
+  if (external.earlyStart !== undefined) bounds.push({ type: 'SNET', date: external.earlyStart });
+  // P6 lets no constraint delay work that has started.
+  if (activity.actualStart !== undefined) bounds = bounds.filter(({ type }) => type !== 'FNET');
   if (bounds.length === 0) return { constraintType: isAlap ? 'ALAP' : undefined, deadline: external.lateFinish };
 
   const constraints = mergeConstraints(bounds);

@@ -1,4 +1,4 @@
-import type { CalendarRules, StoredDate } from '../../model/types';
+import type { CalendarException, StoredDate, TimeInterval } from '../../model/types';
 import { P6_SCHEMA, type FieldSchema, type FieldValues } from './p6-schema';
 import type { P6Warnings } from './p6-warnings';
 
@@ -16,8 +16,11 @@ export type P6Records = { [Kind in RecordKind]: P6Record<Kind>[] };
 export type P6Project = P6Record<'projects'>;
 export type P6Activity = P6Record<'activities'>;
 
-/** The days of a calendar. `week` is all null when the file gives none. */
-export type P6WorkTimes = Pick<CalendarRules, 'week' | 'exceptions'>;
+export interface P6WorkTimes {
+  /** Indexed by weekday; 0 is Sunday. Undefined when the file gives none. */
+  week: TimeInterval[][] | undefined;
+  exceptions: CalendarException[];
+}
 
 /** What a reader hands to the mapping: the records of every project in the file. */
 export interface P6File extends P6Records {

@@ -64,7 +64,7 @@ export function readXerWorkTimes({ name = '', data = '' }: P6Record<'calendars'>
   if (root === undefined && text !== '') throw createDamagedXerError(`Its calendar “${name}” is damaged`);
   const days = findChild(root, 'DaysOfWeek');
   return {
-    week: WEEKDAYS.map((weekday) => (days === undefined ? null : readShifts(findChild(days, String(weekday + 1))))),
+    week: days && WEEKDAYS.map((weekday) => readShifts(findChild(days, String(weekday + 1)))),
     exceptions: (findChild(root, 'Exceptions')?.children ?? []).flatMap(readException),
   };
 }

@@ -23,10 +23,9 @@ function readException(element: XmlElement): CalendarException[] {
 
 export function readXmlWorkTimes(calendar: XmlElement | undefined): P6WorkTimes {
   const days = getChildren(getChild(calendar, 'StandardWorkWeek'), 'StandardWorkHours');
+  const findDay = (name: string): XmlElement | undefined => days.find((day) => getText(day, 'DayOfWeek') === name);
   return {
-    week: DAY_NAMES.map((name) =>
-      days.length === 0 ? null : readShifts(days.find((day) => getText(day, 'DayOfWeek')?.trim() === name)),
-    ),
+    week: days.length === 0 ? undefined : DAY_NAMES.map((name) => readShifts(findDay(name))),
     exceptions: getChildren(getChild(calendar, 'HolidayOrExceptions'), 'HolidayOrException').flatMap(readException),
   };
 }
