@@ -1,14 +1,10 @@
 import { getTaskAssignments } from '../../model/assignment-index';
-import { getCalendar } from '../../model/calendars';
 import type { Project, Task } from '../../model/types';
 import { formatCount } from '../../text/quantities';
 import { findTasks } from '../shared/losses/describe-loss';
-import { FEATURE_LOSSES } from '../shared/losses/field-features';
 import type { FormatCapabilities } from '../shared/losses/list-losses';
 import { toResourceNameKey } from '../shared/table/read-resources';
 import { TABLE_CAPABILITIES } from '../shared/table/table-losses';
-
-const KEEPS_DATES = 'The tasks keep their dates and costs, but their durations can change';
 
 function findRepeatedResourceNames({ resources }: Project): string[] {
   const nameKeys = new Set<string>();
@@ -32,15 +28,6 @@ export const CSV_CAPABILITIES: FormatCapabilities = {
   supportedFeatures: TABLE_CAPABILITIES.supportedFeatures,
   otherLosses: {
     ...TABLE_CAPABILITIES.otherLosses,
-    'task-calendars': { ...FEATURE_LOSSES['task-calendars'], detail: KEEPS_DATES },
-    'resource-calendars': { ...FEATURE_LOSSES['resource-calendars'], detail: KEEPS_DATES },
-    'exception-names': {
-      ...FEATURE_LOSSES['exception-names'],
-      findSubjects: (project) =>
-        getCalendar(project, project.calendarId).baseId === null
-          ? []
-          : FEATURE_LOSSES['exception-names'].findSubjects(project),
-    },
     'null-characters': {
       getMessage: (count) => `Removes invisible null characters from ${formatCount(count, 'task')}`,
       detail: 'The visible text is kept',

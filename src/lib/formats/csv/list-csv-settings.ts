@@ -1,29 +1,29 @@
-import { hasTime, toIsoDate } from '../../calendar/epoch-day';
-import { getCalendarTime } from '../../calendar/project-calendars';
-import { createCalendar, getCalendar } from '../../model/calendars';
+import { hasTime } from '../../calendar/epoch-day';
+import { createCalendar } from '../../model/calendars';
 import { getActiveBaseline, listDatedConstraints } from '../../model/records';
 import type { CalendarRules, Project, StoredDate } from '../../model/types';
 import { getSchedule } from '../../schedule/calculate-schedule';
 import { FEATURE_LOSSES } from '../shared/losses/field-features';
+import { getCalendarNames } from '../shared/table/build-calendar-table';
 import { listOptionalSettings } from '../shared/table/list-settings';
 import { toDateCell } from '../shared/table/output-table';
 import { SETTING_LABELS, type Setting } from '../shared/table/setting-columns';
-import { formatWorkingTime } from '../shared/table/working-time-text';
+import { formatWorkingTime, type FileCalendars } from '../shared/table/working-time-text';
 
 const STANDARD_TIME = /T(?:08|17):00$/;
 
-/** Returns the project's calendar, with what it inherits written out. */
-function getIndependentRules(project: Project): CalendarRules {
-  const calendar = getCalendar(project, project.calendarId);
-  if (calendar.baseId === null) return calendar;
-  const { week, dates } = getCalendarTime(project).pattern;
-  const exceptions = [...dates].map(([day, intervals]) => ({
-    name: '',
-    start: toIsoDate(day),
-    finish: toIsoDate(day),
-    intervals: [...intervals],
-  }));
-  return { ...calendar, baseId: null, week: week.map((intervals) => [...intervals]), exceptions };
+function toFileCalendars(project: Pick<Project, 'calendars' | 'resources'>): FileCalendars {
+  const namesById = getCalendarNames(project);
+  const nameBase = <Rules extends CalendarRules>(rules: Rules): Rules => ({
+    ...rules,
+    baseId: namesById.get(rules.baseId ?? '') ?? null,
+  });
+  return {
+    calendars: project.calendars.map((calendar) => ({ ...nameBase(calendar), name: namesById.get(calendar.id)! })),
+    rulesByResource: new Map(
+      project.resources.flatMap(({ name, calendar }) => (calendar ? [[name, nameBase(calendar)]] : [])),
+    ),
+  };
 }
 
 function listStoredDates(project: Project): (StoredDate | null | undefined)[] {
@@ -53,8 +53,18 @@ export function listCsvSettings(project: Project): Setting[] {
     FEATURE_LOSSES[feature].findSubjects(project).length > 0;
   if (isUsed('project-start')) settings.push([SETTING_LABELS.start, toDateCell(project.start)]);
   if (isUsed('hours-per-day')) settings.push([SETTING_LABELS.hoursPerDay, project.hoursPerDay]);
-  const workingTime = formatWorkingTime(getIndependentRules(project));
-  if (workingTime !== formatWorkingTime(createCalendar()) || isUsed('hours-per-day') || needsStatedCalendar(project)) {
+  if (project.calendars[0].id !== project.calendarId) {
+    settings.push([SETTING_LABELS.calendarName, getCalendarNames(project).get(project.calendarId)!]);
+  }
+  const workingTime = formatWorkingTime(toFileCalendars(project));
+  const isStandard =
+    workingTime === formatWorkingTime(toFileCalendars({ calendars: [createCalendar()], resources: [] }));
+  if (
+    !isStandard ||
+    project.tasks.some(({ calendarId }) => calendarId !== null) ||
+    isUsed('hours-per-day') ||
+    needsStatedCalendar(project)
+  ) {
     settings.push([SETTING_LABELS.workingTime, workingTime]);
   }
   return settings;

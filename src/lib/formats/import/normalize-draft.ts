@@ -11,6 +11,7 @@ import type { FileWarning, ProjectDraft } from '../shared/draft';
 import { REPAIR_WARNINGS } from '../shared/repair-warnings';
 import { refuseViolation } from '../shared/unreadable-file-error';
 import { createWarningCollector } from '../shared/warning-collector';
+import { backdateProgress } from './backdate-progress';
 import type { ImportOptions } from './import-types';
 import { normalizeBaselines } from './normalize-baselines';
 import { normalizeCalendars } from './normalize-calendars';
@@ -95,9 +96,10 @@ export function* normalizeDraft(draft: ProjectDraft, options: ImportOptions): Jo
   const resourceJob = normalizeResources(draft, normalizedTasks, context);
   const { tasks, resources, assignments } = yield* scaleProgress(resourceJob, 0.55, 0.7);
   const baselines = yield* scaleProgress(normalizeBaselines(draft, tasks, timestamp, context), 0.7, 0.8);
+  const start = findProjectStart(repairs.repairDate(draft.start, name), normalizedTasks, context);
   const unresolvedProject: Project = {
     ...emptyProject,
-    start: findProjectStart(repairs.repairDate(draft.start, name), normalizedTasks, context) ?? options.today,
+    start: start ?? options.today,
     tasks,
     dependencies,
     resources,
@@ -111,8 +113,9 @@ export function* normalizeDraft(draft: ProjectDraft, options: ImportOptions): Jo
     0.8,
     1,
   );
+  const backdatedProject = backdateProgress(resolvedProject, tasks, options.today, start === undefined);
   return {
-    project: priceUnexplainedCosts(resolvedProject, draft.tasks, repairs),
+    project: priceUnexplainedCosts(backdatedProject, draft.tasks, repairs),
     storedDates: normalizedTasks.storedDates,
     warnings: [...draft.warnings, ...warnings.list()],
   };

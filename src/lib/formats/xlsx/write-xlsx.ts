@@ -39,10 +39,6 @@ function findOverlongTasks(project: Project): string[] {
 const XLSX_CAPABILITIES: FormatCapabilities = {
   supportedFeatures: [
     ...TABLE_CAPABILITIES.supportedFeatures,
-    'other-calendars',
-    'calendar-bases',
-    'task-calendars',
-    'resource-calendars',
     'unassigned-resources',
     'max-units',
     'cost-per-use',

@@ -18,7 +18,7 @@ interface RuleRow extends RuleOwner {
 }
 
 /** Returns a distinct name for each calendar, by its ID, because a table refers to a calendar by name. */
-export function getCalendarNames({ calendars }: Project): Map<string, string> {
+export function getCalendarNames({ calendars }: Pick<Project, 'calendars'>): Map<string, string> {
   const usedNames = new Set<string>();
   return new Map(
     calendars.map(({ id, name }) => {

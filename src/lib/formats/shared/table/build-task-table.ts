@@ -125,9 +125,9 @@ const CONSTRAINT_AND_PROGRESS_COLUMNS: TaskColumn[] = [
   { header: 'Ignore Resource Calendars', width: 16, getCell: ({ task }) => toFlagCell(task.ignoresResourceCalendars) },
 ];
 
-function listCalendarColumns(project: Project): TaskColumn[] {
+function createCalendarColumn(project: Project): TaskColumn {
   const namesById = getCalendarNames(project);
-  return [{ header: 'Task Calendar', width: 20, getCell: ({ task }) => namesById.get(task.calendarId ?? '') ?? null }];
+  return { header: 'Task Calendar', width: 20, getCell: ({ task }) => namesById.get(task.calendarId ?? '') ?? null };
 }
 
 /** A field with no values keeps its column, under a header that an import knows for one. */
@@ -140,13 +140,13 @@ function listCustomColumns({ customFields, tasks }: Project): TaskColumn[] {
   }));
 }
 
-/** Returns one row for each task. `isOnlyTable` is for a file with no tables of resources and calendars. */
+/** Returns one row for each task. `isOnlyTable` is for a file with no tables of resources and assignments. */
 export function* buildTaskTable(project: Project, { isOnlyTable }: { isOnlyTable: boolean }): Job<OutputTable> {
   const { tasks } = getSchedule(project);
   yield 0;
   const optionalColumns: TaskColumn[] = [
     ...CONSTRAINT_AND_PROGRESS_COLUMNS,
-    ...(isOnlyTable ? [] : listCalendarColumns(project)),
+    createCalendarColumn(project),
     ...listResourceColumns(project, isOnlyTable),
     ...listCostColumns(project),
     ...listBaselineColumns(project),

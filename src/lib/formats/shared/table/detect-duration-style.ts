@@ -1,7 +1,7 @@
 import { countIntervalMinutes, WEEKDAYS } from '../../../model/calendars';
 import type { Calendar } from '../../../model/types';
 import type { DurationStyle } from '../../../text/parse-duration';
-import type { FileSettings } from './read-settings';
+import type { ProjectDraft } from '../draft';
 
 const STANDARD_HOURS_PER_DAY = 8;
 
@@ -19,7 +19,11 @@ export function listWorkingWeekdays(calendar: Calendar): number[] {
  * `hasRates`, a day is 8 hours, so that costs do not depend on the phone's settings.
  */
 export function detectDurationStyle(
-  { hoursPerDay: statedHours, calendars = [], calendarId }: FileSettings,
+  {
+    hoursPerDay: statedHours,
+    calendars = [],
+    calendarId,
+  }: Pick<ProjectDraft, 'hoursPerDay' | 'calendars' | 'calendarId'>,
   defaultCalendar: Calendar,
   hasRates: boolean,
 ): DurationStyle {

@@ -56,7 +56,7 @@ test.each([
   ['no hours beside a finish', ['Name,Finish,Hours', 'Dig,2027-01-08,16'], ['name', 'finish', 'customField']],
   ['no estimate without a unit', ['Name,Estimate', 'Dig,500'], ['name', 'customField']],
   ['a listed header over a composed one', ['Name,Final,End', 'Dig,x,2027-01-05'], ['name', 'customField', 'finish']],
-  ['no weekday letter', ['Name,T,F', 'Dig,x,x'], ['name', 'customField', 'customField']],
+  ['no weekday letter', ['Name,T,F', 'Dig,x,x'], ['name', null, null]],
   ['no level of risk', ['Name,Level', 'Dig,High'], ['name', 'customField']],
   ['no week number', ['Name,Week', 'Dig,14'], ['name', 'customField']],
   ['names under an empty header', [',Start,End', 'Dig,2027-01-04,2027-01-05'], ['name', 'start', 'finish']],
@@ -82,7 +82,7 @@ test('describes each column for the preview', () => {
   expect(table!.columns).toEqual([
     { index: 0, header: 'Task', samples: ['Dig', 'Pour', 'Cure'], field: 'name' },
     { index: 1, header: 'Colour', samples: ['red', 'blue'], field: 'customField' },
-    { index: 2, header: 'Column C', samples: ['x'], field: 'customField' },
+    { index: 2, header: 'Column C', samples: ['x'], field: null },
   ]);
 });
 
@@ -98,8 +98,8 @@ test('the user can ignore a column', () => {
 
 test('a table with no name column asks for the mapping, with its columns', () => {
   const columns = [
-    { index: 0, header: 'Tehtävä', samples: ['Kaivuu'], field: null },
-    { index: 1, header: 'Kesto', samples: ['2'], field: null },
+    { index: 0, header: 'Tehtävä', samples: ['Kaivuu'], field: 'customField' },
+    { index: 1, header: 'Kesto', samples: ['2'], field: 'customField' },
   ];
 
   expect(() => importTable(['Planning', 'Tehtävä;Kesto', 'Kaivuu;2'])).toThrow(

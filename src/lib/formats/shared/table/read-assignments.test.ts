@@ -41,7 +41,7 @@ test('reads the loads and the daily rates of GanttProject', () => {
     '4,Ann,Developer,400',
   ];
 
-  expect(listAssignments(lines)).toMatchObject([{ name: 'Ann', units: 0.5, stdRate: 5000 }]);
+  expect(listAssignments(lines)).toMatchObject([{ name: 'Ann', units: 0.5, stdRate: 40_000, rateUnit: 'day' }]);
 });
 
 test.each([
@@ -52,10 +52,14 @@ test.each([
   expect(getCosts(importTable(['Name,Cost', `Dig,${cell}`]).project).projectCost).toBe(expected);
 });
 
-test('the part of a cost that no resource explains is a fixed cost', () => {
-  const assignments = listAssignments(['Name,Resources,Cost', 'Dig,Permit[$200],500']);
+test('the part of a cost that no resource explains is the price', () => {
+  expect(importTable(['Name,Resources,Cost', 'Dig,Permit[$200],500']).project.tasks[0].fixedCost).toBe(30_000);
+});
 
-  expect(assignments.map(({ costAmount }) => costAmount)).toEqual([20_000, 30_000]);
+test('beside a price column, a stale total changes no price', () => {
+  const lines = ['Name,Days,Resources,Resource Rates,Cost,Task Price', 'Dig,2,Ann,Ann[10],80,'];
+
+  expect(getCosts(importTable(lines).project).projectCost).toBe(16_000);
 });
 
 test('takes the currency from its symbol', () => {

@@ -6,29 +6,23 @@ import { parseNumberCell } from './cell-parsers';
 import { createCellReader, type ReadContext } from './cell-reader';
 import type { CalendarField } from './header-matchers';
 import { getFieldText, type Row, type Table } from './sheet';
-import { parseIntervals } from './working-time-text';
-
-export interface FileCalendars {
-  /** Each `id` is the calendar's name. */
-  calendars: Calendar[];
-  rulesByResourceId: Map<string, CalendarRules>;
-}
+import { parseIntervals, type FileCalendars } from './working-time-text';
 
 const MAX_HOURS = 24;
 
 /** Reads the Calendar sheet of an exported workbook. A row that names no calendar or resource is the project's. */
 export function* readCalendarTable(table: Table<CalendarField> | null, context: ReadContext): Job<FileCalendars> {
   const calendarsByName = new Map<string, Calendar>();
-  const rulesByResourceId = new Map<string, CalendarRules>();
-  if (table === null) return { calendars: [], rulesByResourceId };
+  const rulesByResource = new Map<string, CalendarRules>();
+  if (table === null) return { calendars: [], rulesByResource };
   const { readValue, readDate } = createCellReader(table, context);
   const getText = (row: Row, field: CalendarField): string => getFieldText(table, row, field);
 
   function getRules(row: Row): CalendarRules {
     const resourceId = getText(row, 'resourceId');
     if (resourceId !== '') {
-      if (!rulesByResourceId.has(resourceId)) rulesByResourceId.set(resourceId, createDerivedRules());
-      return rulesByResourceId.get(resourceId)!;
+      if (!rulesByResource.has(resourceId)) rulesByResource.set(resourceId, createDerivedRules());
+      return rulesByResource.get(resourceId)!;
     }
     const name = getText(row, 'calendar') || (calendarsByName.keys().next().value ?? createCalendar().name);
     if (!calendarsByName.has(name)) calendarsByName.set(name, { ...createDerivedRules(), id: name, name });
@@ -55,5 +49,5 @@ export function* readCalendarTable(table: Table<CalendarField> | null, context: 
     const finish = readDate(row, 'lastDay')?.date ?? start;
     rules.exceptions.push({ name: getText(row, 'name'), start, finish, intervals: intervals ?? [] });
   });
-  return { calendars: [...calendarsByName.values()], rulesByResourceId };
+  return { calendars: [...calendarsByName.values()], rulesByResource };
 }

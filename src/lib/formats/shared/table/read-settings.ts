@@ -1,4 +1,3 @@
-import { createCalendar } from '../../../model/calendars';
 import { LAG_CALENDARS, type ScheduleOptions, type StoredDate } from '../../../model/types';
 import { normalizeTerm } from '../../../text/term-index';
 import type { ProjectDraft } from '../draft';
@@ -7,14 +6,14 @@ import { createCellReader, type CellParser, type ReadContext } from './cell-read
 import { formatParsedDate } from './read-task-timing';
 import { SETTING_LABELS, type SettingTable } from './setting-columns';
 import { getFieldText, type Cell, type Row } from './sheet';
-import { parseWorkingTime } from './working-time-text';
+import { parseWorkingTime, type FileCalendars } from './working-time-text';
 
 type SettingName = keyof typeof SETTING_LABELS;
 
-export type FileSettings = Pick<
+type FileSettings = Pick<
   ProjectDraft,
-  'name' | 'start' | 'finishBy' | 'statusDate' | 'currency' | 'hoursPerDay' | 'calendars' | 'calendarId' | 'options'
-> & { baselineName?: string };
+  'name' | 'start' | 'finishBy' | 'statusDate' | 'currency' | 'hoursPerDay' | 'calendarId' | 'options'
+> & { baselineName?: string; workingTime?: FileCalendars };
 
 const MISSING_ROW: Row = { number: 0, cells: [] };
 
@@ -42,7 +41,6 @@ export function readSettings(table: SettingTable | null, context: ReadContext): 
     constraintsOverrideLinks: readValue('constraintsOverrideLinks', parseBooleanCell),
     alapFloat: readValue('alapFloat', createChoiceParser(['total', 'free'] as const)),
   };
-  const rules = readValue('workingTime', () => parseWorkingTime(readText('workingTime')!));
   return {
     name: readText('name'),
     start: readDate('start'),
@@ -53,7 +51,7 @@ export function readSettings(table: SettingTable | null, context: ReadContext): 
       const hours = parseNumberCell(cell, style);
       return hours !== null && hours > 0 && hours <= 24 ? hours : null;
     }),
-    calendars: rules && [createCalendar(rules)],
+    workingTime: readValue('workingTime', () => parseWorkingTime(readText('workingTime')!)),
     calendarId: readText('calendarName'),
     options: Object.fromEntries(Object.entries(options).filter(([, value]) => value !== undefined)),
     baselineName: readText('baselineName'),

@@ -62,9 +62,13 @@ export function* readSheets(sheets: Sheet[], options: DraftReadOptions): Job<Pro
     ...baseContext,
     style: { ...fileStyle, ...detectDurationStyle({}, defaultCalendar, hasRates) },
   };
-  const { baselineName = DEFAULT_BASELINE_NAME, ...settings } = readSettings(tables.settings, settingContext);
+  const {
+    baselineName = DEFAULT_BASELINE_NAME,
+    workingTime,
+    ...settings
+  } = readSettings(tables.settings, settingContext);
   const calendarSheet = yield* scaleProgress(readCalendarTable(tables.calendar, settingContext), 0.2, 0.2);
-  const calendars = settings.calendars ?? calendarSheet.calendars;
+  const calendars = (workingTime ?? calendarSheet).calendars;
   const durationStyle = detectDurationStyle({ ...settings, calendars }, defaultCalendar, hasRates);
   const style = { ...fileStyle, ...durationStyle, hasWorkingTimes: calendars.length > 0 };
   const context: ReadContext = { ...baseContext, style };
@@ -84,10 +88,11 @@ export function* readSheets(sheets: Sheet[], options: DraftReadOptions): Job<Pro
   const linkJob = readDependencies(table, tables.links, { rows, datesByRow, references }, context);
   const dependencies = yield* scaleProgress(linkJob, 0.6, 0.8);
   reportUnusedColumns(unusedColumns, { rows, references, outline, dependencies }, warnings);
-  const registry = yield* scaleProgress(readResources(tables, calendarSheet.rulesByResourceId, context), 0.8, 0.8);
+  const registry = yield* scaleProgress(readResources(tables, calendarSheet.rulesByResource, context), 0.8, 0.8);
   const listed = yield* scaleProgress(readAssignmentTable(tables.assignments, references, registry, context), 0.8, 0.9);
   const named = yield* scaleProgress(readResourceColumns(table, rows, registry, listed, context), 0.9, 0.9);
   const assignments = listed.concat(named);
+  for (const resource of registry.resources) resource.calendar ??= workingTime?.rulesByResource.get(resource.name);
   yield* scaleProgress(readTaskCosts(table, rows, { tasks, assignments }, context), 0.9, 0.95);
   if (calendars.length === 0) {
     const calendarJob = inferCalendar(tasks, listWorkingWeekdays(defaultCalendar), style.hoursPerDay, warnings);
