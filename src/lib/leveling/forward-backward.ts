@@ -1,8 +1,8 @@
 import type { WorkingOffset } from '../calendar/working-time';
 import { scaleProgress, type Job } from '../jobs/job';
 import { memoizeByReference } from '../memoize';
-import { generateSolution, type Solution } from './serial-generation';
-import type { Activity, ActivityGraph, Arc } from './types';
+import { generateSolution } from './serial-generation';
+import type { Activity, ActivityGraph, Arc, Solution } from './types';
 
 function mirrorActivity(activities: Activity[], activity: Activity): Activity {
   const { index, durationMinutes, releaseOffset, latestStartOffset } = activity;
@@ -15,8 +15,11 @@ function mirrorActivity(activities: Activity[], activity: Activity): Activity {
   return {
     index: lastIndex - index,
     step: activity.step,
+    node: activity.node,
     durationMinutes,
+    releaseInstant: activity.releaseInstant,
     releaseOffset: mirroredRelease,
+    latestStartInstant: activity.latestStartInstant,
     latestStartOffset: latestStartOffset === releaseOffset ? mirroredRelease : Infinity,
     demands: activity.demands,
     predecessors: activity.successors.map((arc) => mirrorArc(arc, 1)),
@@ -26,11 +29,11 @@ function mirrorActivity(activities: Activity[], activity: Activity): Activity {
 
 /**
  * Reverses time, so that the forward scheme schedules backward. The result only supplies an order, so it may ignore
- * release offsets and the calendar.
+ * release offsets and calendars, and its instants are not mirrored.
  */
 const getMirroredGraph = memoizeByReference((graph: ActivityGraph): ActivityGraph => {
   const activities = graph.activities.map((activity) => mirrorActivity(graph.activities, activity)).reverse();
-  return { ...graph, activities, countedFromOffset: -Infinity, hasPartialDays: false };
+  return { ...graph, activities, cutoffOffset: -Infinity, isSingleCalendar: true, hasPartialDays: false };
 });
 
 function mirrorStarts({ activities }: ActivityGraph, { startOffsets }: Solution): WorkingOffset[] {

@@ -1,74 +1,88 @@
-import type { WorkingOffset } from '../calendar/working-time';
+import type { Instant } from '../calendar/instant';
 import { setLevelingDelays } from '../edits/leveling';
 import { mapInBatches, scaleProgress, type Job } from '../jobs/job';
+import { isUnstartedAlap } from '../model/records';
 import type { Project } from '../model/types';
-import { runForwardStep } from '../schedule/forward-pass';
-import { buildNetwork } from '../schedule/network';
-import type { Network } from '../schedule/types';
-import { bookActivity, createResourceUsage, findFreeStart, measureExcess, type ResourceUsage } from './resource-usage';
+import { getSchedule } from '../schedule/calculate-schedule';
+import { createScenario, type Scenario } from '../schedule/scenario';
+import { bookAtInstant, createClockUsage, findFreeInstant, measureExcessAtInstant } from './clock-usage';
+import type { ClockUsage } from './clock-usage';
+import { isDelayable } from './latest-starts';
+import { calculateEarliestStart, delayToInstant } from './scenario-steps';
 import type { Activity, ActivityGraph } from './types';
 
 const MAX_PASS_COUNT = 5;
 
-/** Moves a booked activity from `startOffset` back towards `earliestOffset`, as far as that adds no overload. */
-function shiftEarlier(
-  usage: ResourceUsage,
-  activity: Activity,
-  startOffset: WorkingOffset,
-  earliestOffset: WorkingOffset,
-): WorkingOffset {
-  bookActivity(usage, activity, startOffset, -1);
-  const isDelayUseful = measureExcess(usage, activity, startOffset) < measureExcess(usage, activity, earliestOffset);
-  const offset = isDelayUseful ? Math.min(startOffset, findFreeStart(usage, activity, earliestOffset)) : earliestOffset;
-  bookActivity(usage, activity, offset);
-  return offset;
-}
-
-/** Runs the scheduler's step for `activity` with the delay that it needs, and returns the start that it gets. */
-function applyDelay(network: Network, usage: ResourceUsage, activity: Activity, target: WorkingOffset): WorkingOffset {
-  const step = network.steps[activity.index];
-  const { kind, node } = step;
-  runForwardStep(network, step);
-  if (kind !== 'task' || node.task.actualStart !== null) return target;
-  // Such a milestone follows the finish by itself, and a delay would show it on the next day.
-  if (node.task.constraintType === 'ALAP' && node.durationMinutes === 0 && node.outgoingLinks.length === 0)
-    return target;
-
-  const undelayedOffset = node.startOffset - node.levelingDelayMinutes;
-  const earliestOffset = Math.max(undelayedOffset, activity.releaseOffset);
-  const startOffset = target === earliestOffset ? target : shiftEarlier(usage, activity, target, earliestOffset);
-  if (startOffset !== node.startOffset) {
-    const levelingDelayDays = network.workingTime.toDays(Math.max(0, startOffset - undelayedOffset));
-    node.task = { ...node.task, levelingDelayDays };
-    runForwardStep(network, step);
-  }
-  return startOffset;
-}
-
-/**
- * Returns `project` with the leveling delays that make the scheduler's forward pass give `startOffsets`, less any part
- * of a delay that removes no overload.
- */
-export function* convertToDelays(project: Project, graph: ActivityGraph, startOffsets: WorkingOffset[]): Job<Project> {
-  const network = buildNetwork(project);
-  const usage = createResourceUsage(graph);
-  const bookingJob = mapInBatches(graph.activities, (activity, index) =>
-    bookActivity(usage, activity, startOffsets[index]),
-  );
-  yield* scaleProgress(bookingJob, 0, 0);
-
-  // One task's return to an earlier start can make room for another's.
-  let targets = startOffsets;
-  for (let passIndex = 0; passIndex < MAX_PASS_COUNT; passIndex++) {
-    const previousTargets = targets;
-    const passJob = mapInBatches(graph.activities, (activity, index) =>
-      applyDelay(network, usage, activity, previousTargets[index]),
-    );
-    targets = yield* scaleProgress(passJob, passIndex / MAX_PASS_COUNT, (passIndex + 1) / MAX_PASS_COUNT);
-    if (targets.every((offset, index) => offset === previousTargets[index])) break;
-  }
+function copyDelays(project: Project, { network }: Scenario): Project {
   return setLevelingDelays(
     project,
     network.tasks.map(({ task }) => task.levelingDelayDays),
   );
+}
+
+/** Returns the first start of the unbooked `activity` that adds no more overload than `target` does. */
+function findNeededStart(usage: ClockUsage, activity: Activity, target: Instant, earliestInstant: Instant): Instant {
+  const isDelayUseful =
+    target > earliestInstant &&
+    measureExcessAtInstant(usage, activity, target) < measureExcessAtInstant(usage, activity, earliestInstant);
+  return isDelayUseful ? Math.min(target, findFreeInstant(usage, activity, earliestInstant)) : earliestInstant;
+}
+
+/** Runs the scheduler's step for `activity`, booked at `target`, with the delay that it needs. Returns its start. */
+function applyDelay({ scenario }: ActivityGraph, usage: ClockUsage, activity: Activity, target: Instant): Instant {
+  const { step, node } = activity;
+  if (!isDelayable(scenario.network, node)) return target;
+  const earliestInstant = calculateEarliestStart(scenario, activity);
+  if (step.kind !== 'task') return target;
+  // Such a milestone follows the finish by itself, and a delay would show it on the next day.
+  if (isUnstartedAlap(node.task) && node.durationMinutes === 0 && node.outgoingLinks.length === 0) return target;
+  if (target === earliestInstant && delayToInstant(scenario, step, target) === target) return target;
+
+  bookAtInstant(usage, activity, target, -1);
+  const startInstant = delayToInstant(scenario, step, findNeededStart(usage, activity, target, earliestInstant));
+  bookAtInstant(usage, activity, startInstant);
+  return startInstant;
+}
+
+/**
+ * Returns the project of `graph` with the leveling delays that make the scheduler's forward pass give `startInstants`,
+ * less any part of a delay that removes no overload.
+ */
+export function* convertToDelays(graph: ActivityGraph, startInstants: Instant[]): Job<Project> {
+  const usage = createClockUsage(graph);
+  const bookingJob = mapInBatches(graph.activities, (activity, index) =>
+    bookAtInstant(usage, activity, startInstants[index]),
+  );
+  yield* scaleProgress(bookingJob, 0, 0);
+
+  // One task's return to an earlier start can make room for another's.
+  let targets = startInstants;
+  for (let passIndex = 0; passIndex < MAX_PASS_COUNT; passIndex++) {
+    const previousTargets = targets;
+    const passJob = mapInBatches(graph.activities, (activity, index) =>
+      applyDelay(graph, usage, activity, previousTargets[index]),
+    );
+    targets = yield* scaleProgress(passJob, passIndex / MAX_PASS_COUNT, (passIndex + 1) / MAX_PASS_COUNT);
+    const isStable = graph.activities.every(
+      ({ demands }, index) => demands.length === 0 || targets[index] === previousTargets[index],
+    );
+    if (isStable) break;
+  }
+  return copyDelays(graph.project, graph.scenario);
+}
+
+/** Returns `project` with only the delays that keep unstarted work from moving to before `cutoffInstant`. */
+export function resetDelays(project: Project, cutoffInstant: Instant): Project {
+  const schedule = getSchedule(project);
+  const scenario = createScenario(project);
+  for (const step of schedule.graph.steps) {
+    const node = schedule.tasks[step.taskIndex];
+    const canReset = step.kind === 'task' && isDelayable(schedule, node);
+    if (canReset && node.task.levelingDelayDays > 0) scenario.updateTask(node.index, { levelingDelayDays: 0 });
+    scenario.calculateStep(step);
+    if (!canReset || isUnstartedAlap(node.task)) continue;
+    const minInstant = Math.min(node.startInstant, cutoffInstant);
+    if (scenario.network.tasks[node.index].startInstant < minInstant) delayToInstant(scenario, step, minInstant);
+  }
+  return copyDelays(project, scenario);
 }

@@ -1,73 +1,132 @@
-import { getFirstCountedDay, getResourceLoads } from '../analysis/resource-load';
+import { listCountedSpans, listOverloadedResources } from '../analysis/resource-load';
 import { toScaledUnits } from '../analysis/resource-load-spans';
-import type { WorkingOffset } from '../calendar/working-time';
-import type { Project, Resource } from '../model/types';
+import { getLoadUnits } from '../analysis/work';
+import type { Instant } from '../calendar/instant';
+import { getWorkingDays } from '../calendar/working-days';
+import { getResourceAssignments } from '../model/assignment-index';
+import type { IsoDate, Project, Resource } from '../model/types';
 import { findDateRangeViolation, getSchedule } from '../schedule/calculate-schedule';
-import type { Schedule } from '../schedule/types';
+import { getCutoffInstant } from '../schedule/reference-date';
+import type { Schedule, ScheduledTask } from '../schedule/types';
 import type { LevelingOptions } from './types';
+
+/** The overloads of one resource from the cutoff on. */
+interface OverloadTotals {
+  excessWork: number;
+  dayCount: number;
+  /** In scaled units; 0 with no overload. */
+  peakLoad: number;
+}
 
 /** What every candidate plan is measured against. */
 export interface LevelingGoal {
   original: Project;
+  cutoffInstant: Instant;
   resources: Resource[];
+  /** Parallel to `resources`. */
+  originalTotals: OverloadTotals[];
+  /** The resources whose tasks must keep their dates. */
+  fixedResources: Resource[];
   /** Infinity when the finish may move. */
-  finishLimit: WorkingOffset;
+  finishLimit: Instant;
 }
 
 /** A plan with other delays, measured by scheduling it in full. */
 export interface Candidate {
   project: Project;
-  /** Infinity for a plan that moves started work or ends too late. */
+  /** Infinity for a plan that moves started work, moves work into the past or ends too late. */
   excessWork: number;
   /** Never before the original finish: an earlier finish is no reason to move a task. */
-  finishOffset: WorkingOffset;
+  finishInstant: Instant;
   movedCount: number;
+  /** The resources with a higher peak or more overloaded days than in the original. */
+  worsenedResources: Resource[];
+}
+
+export interface TaskMove {
+  before: ScheduledTask;
+  after: ScheduledTask;
+}
+
+function measureOverloads(project: Project, resource: Resource, cutoffInstant: Instant): OverloadTotals {
+  const totals = { excessWork: 0, dayCount: 0, peakLoad: 0 };
+  for (const span of listCountedSpans(project, resource, cutoffInstant)) {
+    if (!span.isOverloaded) continue;
+    const { startDay, finishDay, units, workingTime } = span;
+    const minutes = workingTime.getDayEndOffset(finishDay) - workingTime.getDayStartOffset(startDay);
+    totals.excessWork += toScaledUnits((units - resource.maxUnits) * minutes);
+    totals.dayCount += getWorkingDays(workingTime).countDays(startDay, finishDay);
+    totals.peakLoad = Math.max(totals.peakLoad, toScaledUnits(units));
+  }
+  return totals;
 }
 
 /** Leveling one resource also protects those that have no overload, so that the fix does not give them one. */
-export function createLevelingGoal(original: Project, { mode, resourceId }: LevelingOptions): LevelingGoal {
-  const resources = getResourceLoads(original)
-    .filter(({ resource, overloads }) => resourceId === null || resource.id === resourceId || overloads.length === 0)
-    .map(({ resource }) => resource);
-  return { original, resources, finishLimit: mode === 'within-float' ? getSchedule(original).finishOffset : Infinity };
-}
-
-function measureExcessWork(project: Project, resources: Resource[]): number {
-  const { getDayStartOffset, getDayEndOffset } = getSchedule(project).workingTime;
-  const firstDay = getFirstCountedDay(project);
-  const leveledResources = new Set(resources);
-  let excessWork = 0;
-  for (const { resource, spans } of getResourceLoads(project)) {
-    if (!leveledResources.has(resource)) continue;
-    for (const { startDay, finishDay, units, isOverloaded } of spans) {
-      if (!isOverloaded || finishDay < firstDay) continue;
-      const minutes = getDayEndOffset(finishDay) - getDayStartOffset(Math.max(startDay, firstDay));
-      excessWork += toScaledUnits((units - resource.maxUnits) * minutes);
-    }
-  }
-  return excessWork;
-}
-
-function isAllowed({ original, finishLimit }: LevelingGoal, schedule: Schedule): boolean {
-  const { tasks: originalNodes, finishDay } = getSchedule(original);
-  if (schedule.finishOffset > finishLimit || (finishLimit !== Infinity && schedule.finishDay > finishDay)) return false;
-  const isStartedWorkMoved = schedule.tasks.some(
-    (node, index) => node.task.actualStart !== null && node.finishDay !== originalNodes[index].finishDay,
+export function createLevelingGoal(original: Project, today: IsoDate, options: LevelingOptions): LevelingGoal {
+  const { mode, resourceId } = options;
+  const ignoredResources = new Set(
+    resourceId === null ? [] : listOverloadedResources(original, today).filter(({ id }) => id !== resourceId),
   );
-  return !isStartedWorkMoved && findDateRangeViolation(schedule) === null;
+  const resources = original.resources.filter((resource) => resource.type === 'work' && !ignoredResources.has(resource));
+  const cutoffInstant = getCutoffInstant(original, today);
+  return {
+    original,
+    cutoffInstant,
+    resources,
+    originalTotals: resources.map((resource) => measureOverloads(original, resource, cutoffInstant)),
+    fixedResources: [],
+    finishLimit: mode === 'within-float' ? getSchedule(original).finishInstant : Infinity,
+  };
+}
+
+/** Returns the active tasks and milestones that have another start in `project`, in outline order. */
+export function listMoves(original: Project, project: Project): TaskMove[] {
+  const { tasks } = getSchedule(project);
+  return getSchedule(original)
+    .tasks.filter((before) => !before.isSummary && before.isActive)
+    .filter((before) => before.startInstant !== tasks[before.index].startInstant)
+    .map((before) => ({ before, after: tasks[before.index] }));
+}
+
+function isAllowed(goal: LevelingGoal, schedule: Schedule, moves: TaskMove[]): boolean {
+  const { original, finishLimit, cutoffInstant } = goal;
+  const { tasks: originalNodes, finishDay } = getSchedule(original);
+  if (finishLimit !== Infinity && (schedule.finishInstant > finishLimit || schedule.finishDay > finishDay)) return false;
+  const isStartedWorkMoved = schedule.tasks.some(
+    ({ task, index, finishDay: day }) =>
+      task.actualStart !== null && schedule.graph.drivingFlags[index] && day !== originalNodes[index].finishDay,
+  );
+  const isMovedIntoPast = moves.some(
+    ({ before, after }) => after.startInstant < Math.min(before.startInstant, cutoffInstant),
+  );
+  return !isStartedWorkMoved && !isMovedIntoPast && findDateRangeViolation(schedule) === null;
+}
+
+/** Assignments that each exceed the capacity alone take more days apart than together, and still belong apart. */
+function isWorse(project: Project, resource: Resource, before: OverloadTotals, after: OverloadTotals): boolean {
+  if (after.peakLoad > before.peakLoad) return true;
+  return (
+    after.dayCount > before.dayCount &&
+    getResourceAssignments(project, resource.id).every((assignment) => getLoadUnits(project, assignment) <= resource.maxUnits)
+  );
 }
 
 export function createCandidate(goal: LevelingGoal, project: Project): Candidate {
+  const { original, resources, originalTotals, cutoffInstant } = goal;
   const schedule = getSchedule(project);
-  const originalSchedule = getSchedule(goal.original);
-  const movedNodes = schedule.tasks.filter(
-    ({ isSummary, startOffset }, index) => !isSummary && startOffset !== originalSchedule.tasks[index].startOffset,
-  );
+  const moves = listMoves(original, project);
+  const totals =
+    project === original
+      ? originalTotals
+      : resources.map((resource) => measureOverloads(project, resource, cutoffInstant));
   return {
     project,
-    excessWork: isAllowed(goal, schedule) ? measureExcessWork(project, goal.resources) : Infinity,
-    finishOffset: Math.max(schedule.finishOffset, originalSchedule.finishOffset),
-    movedCount: movedNodes.length,
+    excessWork: isAllowed(goal, schedule, moves) ? totals.reduce((sum, { excessWork }) => sum + excessWork, 0) : Infinity,
+    finishInstant: Math.max(schedule.finishInstant, getSchedule(original).finishInstant),
+    movedCount: moves.length,
+    worsenedResources: resources.filter((resource, index) =>
+      isWorse(project, resource, originalTotals[index], totals[index]),
+    ),
   };
 }
 
@@ -75,7 +134,7 @@ export function createCandidate(goal: LevelingGoal, project: Project): Candidate
 export function selectBetterCandidate(first: Candidate, second: Candidate): Candidate {
   const difference =
     first.excessWork - second.excessWork ||
-    first.finishOffset - second.finishOffset ||
+    first.finishInstant - second.finishInstant ||
     first.movedCount - second.movedCount;
   return difference <= 0 ? first : second;
 }

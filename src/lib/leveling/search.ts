@@ -1,9 +1,8 @@
 import { scaleProgress, type Job } from '../jobs/job';
 import { createSeededRandom } from '../seeded-random';
-import { calculateLatestStarts } from './activity-graph';
 import { justifySolution } from './forward-backward';
-import { generateSolution, type Solution } from './serial-generation';
-import type { ActivityGraph } from './types';
+import { generateSolution } from './serial-generation';
+import type { ActivityGraph, Solution } from './types';
 
 const SEED = 1;
 const MAX_SAMPLE_COUNT = 100;
@@ -12,8 +11,8 @@ const SAMPLE_BUDGET = 500;
 const NOISE_WIDTH = 5;
 
 /** Depends only on the plan's size, never on a clock, so that results repeat on every device. */
-function getSampleCount({ activities }: ActivityGraph): number {
-  return Math.min(MAX_SAMPLE_COUNT, Math.ceil(SAMPLE_BUDGET / Math.sqrt(activities.length)));
+function getSampleCount({ scenario }: ActivityGraph): number {
+  return Math.min(MAX_SAMPLE_COUNT, Math.ceil(SAMPLE_BUDGET / Math.sqrt(scenario.network.graph.steps.length)));
 }
 
 function compareOutcomes(first: Solution, second: Solution): number {
@@ -24,10 +23,18 @@ function selectBetter(first: Solution, second: Solution): Solution {
   return (compareOutcomes(first, second) || first.movedCount - second.movedCount) <= 0 ? first : second;
 }
 
+/** Returns the latest finish of each activity that keeps the limits of all later ones and the present project finish. */
 export function getLatestFinishes({ activities, finishOffset }: ActivityGraph): number[] {
-  return calculateLatestStarts(activities, finishOffset).map(
-    (startOffset, index) => startOffset + activities[index].durationMinutes,
-  );
+  const latestStarts = new Array<number>(activities.length).fill(Infinity);
+  for (let index = activities.length - 1; index >= 0; index--) {
+    const { durationMinutes, releaseOffset, latestStartOffset, successors } = activities[index];
+    let limit = Math.min(latestStartOffset, finishOffset - durationMinutes);
+    for (const { activityIndex, gapMinutes } of successors) {
+      limit = Math.min(limit, latestStarts[activityIndex] - gapMinutes);
+    }
+    latestStarts[index] = Math.max(limit, releaseOffset);
+  }
+  return latestStarts.map((startOffset, index) => startOffset + activities[index].durationMinutes);
 }
 
 /** Latest finish gives short plans, the latest allowed start keeps constraints, and the current order moves least. */
