@@ -1,4 +1,4 @@
-import { createAssignment, createProject, createResource, createTask } from '@/lib/model/records';
+import { createAssignment, createDependency, createProject, createResource, createTask } from '@/lib/model/records';
 import type { Project } from '@/lib/model/types';
 
 /** Returns the rows of numbers between the line that starts with `heading` and the next line of asterisks. */
@@ -26,13 +26,9 @@ export function readInstance(text: string): Project {
       createTask({ id: `${job}`, name: `Job ${job}`, type: durationDays === 0 ? 'milestone' : 'task', durationDays }),
     ),
     dependencies: readTable(text, 'PRECEDENCE RELATIONS').flatMap(([job, , , ...successors]) =>
-      successors.map((successor) => ({
-        id: `${job}-${successor}`,
-        predecessorId: `${job}`,
-        successorId: `${successor}`,
-        type: 'FS' as const,
-        lagDays: 0,
-      })),
+      successors.map((successor) =>
+        createDependency({ id: `${job}-${successor}`, predecessorId: `${job}`, successorId: `${successor}` }),
+      ),
     ),
     resources: capacities.map((maxUnits, index) => createResource({ id: `R${index}`, name: `R${index}`, maxUnits })),
     assignments: requests.flatMap(([job, , , ...demands]) =>

@@ -51,7 +51,8 @@ function listResourcePeriods(project: Project, resource: Resource, cutoffInstant
   );
 }
 
-function listCountedSpans(project: Project, resource: Resource, cutoffInstant: Instant): LoadSpan[] {
+/** Returns the load of `resource` that can be an overload: that of unfinished work from `cutoffInstant` on. */
+export function listCountedSpans(project: Project, resource: Resource, cutoffInstant: Instant): LoadSpan[] {
   if (resource.type !== 'work' || resource.managesOwnLabor) return [];
   return buildLoadSpans(listResourcePeriods(project, resource, cutoffInstant), resource.maxUnits, cutoffInstant);
 }

@@ -129,7 +129,9 @@ function hasPartialDays(schedule: Schedule, activities: Activity[], cutoffOffset
   const isPartial = (minutes: number): boolean => minutes % minutesPerDay !== 0;
   const { week, dates } = schedule.workingTime.pattern;
   return (
-    [...week, ...dates.values()].map(countIntervalMinutes).some((minutes) => minutes > 0 && minutes !== minutesPerDay) ||
+    [...week, ...dates.values()]
+      .map(countIntervalMinutes)
+      .some((minutes) => minutes > 0 && minutes !== minutesPerDay) ||
     isPartial(cutoffOffset) ||
     activities.some(
       ({ releaseOffset, durationMinutes, successors }) =>

@@ -12,7 +12,8 @@ export function createClockScheduler(graph: ActivityGraph, solution: Solution): 
   const { activities, scenario, workingTime } = graph;
   const usage = createClockUsage(graph);
   for (const activity of activities) {
-    if (activity.latestStartInstant === activity.releaseInstant) bookAtInstant(usage, activity, activity.releaseInstant);
+    if (activity.latestStartInstant === activity.releaseInstant)
+      bookAtInstant(usage, activity, activity.releaseInstant);
   }
   const startInstants = activities.map(({ releaseInstant }) => releaseInstant);
   solution.startInstants = startInstants;

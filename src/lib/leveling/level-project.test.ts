@@ -1,15 +1,23 @@
 import { buildProject, type ProjectSpec } from '@test/builders/build-project';
 import { getDates, getScheduledTask } from '@test/builders/schedule-queries';
 
+import { toStartInstant } from '../calendar/instant';
 import { clearLeveling } from '../edits/leveling';
+import { recordAsPlanned } from '../edits/record-as-planned';
 import { runJobSync } from '../jobs/job';
+import { createDerivedRules, START_OF_DAY } from '../model/calendars';
 import type { Project } from '../model/types';
-import { DEFAULT_LEVELING_OPTIONS, levelProject } from './level-project';
+import { DEFAULT_LEVELING_OPTIONS, levelProject, removeObsoleteDelays } from './level-project';
 import { describeOverloadCause } from './overload-cause';
 import type { LevelingOptions } from './types';
 
+const START = '2027-01-04';
 const WITHIN_FLOAT = { mode: 'within-float' } as const;
-const STARTED = { actualStart: '2027-01-04', percentComplete: 10 };
+const STARTED = { actualStart: START, percentComplete: 10 };
+const PINNED = { start: START, finish: '2027-01-06' };
+const DAYS_OFF = createDerivedRules({
+  exceptions: [{ name: 'Leave', start: '2027-01-05', finish: '2027-01-08', intervals: [] }],
+});
 
 /** By default, tasks A and B both need all of the resource R. */
 function buildSharedProject(spec: ProjectSpec): Project {
@@ -20,14 +28,16 @@ function buildSharedProject(spec: ProjectSpec): Project {
   return buildProject({ resources: { R: {} }, assignments, ...spec });
 }
 
-function runLeveling(project: Project, changes: Partial<LevelingOptions> = {}) {
+function runLeveling(project: Project, changes: Partial<LevelingOptions> = {}, today = START) {
   const options = { ...DEFAULT_LEVELING_OPTIONS, ...changes };
-  const result = runJobSync(levelProject(project, options));
+  const result = runJobSync(levelProject(project, today, options));
   const delayedTasks = result.project.tasks.filter(({ levelingDelayDays }) => levelingDelayDays > 0);
   return {
     ...result,
     delays: Object.fromEntries(delayedTasks.map(({ id, levelingDelayDays }) => [id, levelingDelayDays])),
-    causes: result.remainingOverloads.map((overload) => describeOverloadCause(result.project, overload, options)),
+    causes: result.remainingOverloads.map((overload) =>
+      describeOverloadCause(result.project, today, overload, options),
+    ),
   };
 }
 
@@ -58,9 +68,45 @@ describe('the task that is delayed', () => {
       { B: 4.5 },
     ],
     [
-      'is delayed from the status date',
-      { tasks: { A: { durationDays: 10, ...STARTED }, B: 2 }, statusDate: '2027-01-06' },
-      { B: 9 },
+      'counts its delay from its links, not from the status date',
+      { tasks: { A: { durationDays: 10, ...STARTED }, B: 2 }, statusDate: '2027-01-06', statusTime: START_OF_DAY },
+      { B: 11 },
+    ],
+    ['is not pinned', { tasks: { A: 2, B: { durationDays: 3, pinnedDates: PINNED } } }, { A: 3 }],
+    [
+      'does not break a link into a pinned task',
+      {
+        tasks: { A: 2, B: 3, C: { pinnedDates: { start: '2027-01-07', finish: '2027-01-07' } } },
+        dependencies: [['B', 'C']],
+      },
+      { A: 3 },
+    ],
+    ['is not under a pinned summary', { tasks: { A: 2, S: { pinnedDates: PINNED, children: { B: 3 } } } }, { A: 3 }],
+    [
+      'has no successor with a deadline behind an inactive task',
+      {
+        tasks: { A: 2, B: 3, C: { isActive: false }, D: { deadline: '2027-01-07' }, E: 9 },
+        dependencies: [
+          ['B', 'C'],
+          ['C', 'D'],
+        ],
+      },
+      { A: 3 },
+    ],
+    [
+      'waits for stored remaining work',
+      { tasks: { A: { durationDays: 2, ...STARTED, remainingWork: { days: 4, from: START } }, B: 2 } },
+      { B: 4 },
+    ],
+    [
+      'waits for an elapsed duration, which runs through the weekend',
+      { tasks: { A: { durationDays: 7, isElapsed: true, ...STARTED }, B: 2 } },
+      { B: 5 },
+    ],
+    [
+      'counts its delay on the calendar of its resource',
+      { tasks: { A: { durationDays: 3, ...STARTED }, B: 2 }, resources: { R: { calendar: DAYS_OFF } } },
+      { B: 3 },
     ],
   ])('%s', (_, spec, expectedDelays) => {
     const { delays, remainingOverloads } = runLeveling(buildSharedProject(spec));
@@ -79,6 +125,30 @@ describe('nothing moves', () => {
       { tasks: { A: 2, B: 2 }, statusDate: '2027-01-11', isStatusDateApplied: false },
     ],
     ['for a resource with no capacity', { tasks: { A: 2, B: 2 }, resources: { R: { maxUnits: 0 } } }],
+    [
+      'for a resource that manages its own labour',
+      { tasks: { A: 2, B: 2 }, resources: { R: { managesOwnLabor: true } } },
+    ],
+    ['for an inactive task', { tasks: { A: 2, B: { durationDays: 2, isActive: false } } }],
+    [
+      'for completed work',
+      { tasks: { A: 2, B: { durationDays: 2, actualStart: START, actualFinish: '2027-01-05', percentComplete: 100 } } },
+    ],
+    [
+      'for a task that fits in a pause',
+      { tasks: { A: { durationDays: 5, ...STARTED, remainingWork: { days: 4, from: '2027-01-11' } }, B: 3 } },
+    ],
+    [
+      'for assignments whose hours fit',
+      {
+        tasks: { A: 2, B: 2 },
+        assignments: [
+          ['A', 'R', { workHours: 4 }],
+          ['B', 'R', { workHours: 12 }],
+        ],
+      },
+    ],
+    ['when a delay would miss "Finish by"', { tasks: { A: 2, B: 2 }, finishBy: '2027-01-06' }],
   ])('%s', (_, spec) => {
     const project = buildSharedProject(spec);
 
@@ -96,6 +166,8 @@ describe('a remaining overload is named', () => {
     [{ A: STARTED, B: STARTED }, {}, 'Work has started on A and B'],
     [{ A: FIXED, B: FIXED }, {}, 'A constraint fixes the dates of A and B'],
     [{ A: DUE, B: DUE }, {}, 'Moving A and B would run into a constraint, a deadline or started work'],
+    [{ A: { pinnedDates: PINNED }, B: { pinnedDates: PINNED } }, {}, 'The dates of A and B are pinned'],
+    [{ A: { spanKind: 'parent' }, B: 2 }, {}, 'A runs for as long as the tasks that it spans'],
     [{ A: LATE, B: LATE }, {}, 'A is set to run as late as possible'],
   ])('case %#', (tasks, options, expectedCause) => {
     expect(runLeveling(buildSharedProject({ tasks }), options)).toMatchObject({ moves: [], causes: [expectedCause] });
@@ -194,10 +266,160 @@ describe('leveling one resource', () => {
   });
 });
 
+function assignAll(...taskIds: string[]): ProjectSpec['assignments'] {
+  return taskIds.map((taskId) => [taskId, 'R']);
+}
+
+describe('within float', () => {
+  const tasks = { Roof: 5, A: 4, B: 3, C: 2 };
+
+  test('a resource does not get more overloaded days', () => {
+    const project = buildSharedProject({ tasks, assignments: assignAll('A', 'B', 'C') });
+
+    expect(runLeveling(project, WITHIN_FLOAT).project).toBe(project);
+  });
+
+  test('a resource that cannot be improved does not stop the leveling of another', () => {
+    const project = buildProject({
+      tasks: { ...tasks, D: 2, E: 2 },
+      resources: { R: {}, Other: {} },
+      assignments: [...assignAll('A', 'B', 'C')!, ['D', 'Other'], ['E', 'Other']],
+    });
+
+    const { remainingOverloads } = runLeveling(project, WITHIN_FLOAT);
+
+    expect(remainingOverloads).toMatchObject([{ resource: { id: 'R' }, dayCount: 3 }]);
+  });
+});
+
+describe('on several calendars', () => {
+  const calendars = {
+    weekends: { workingDays: [0, 6] },
+    daily: { workingDays: [0, 1, 2, 3, 4, 5, 6] },
+  } as ProjectSpec['calendars'];
+
+  test('a task on an every-day calendar starts on the Saturday after a weekday task', () => {
+    const tasks = { A: { durationDays: 5, ...STARTED }, B: { durationDays: 2, calendarId: 'daily' } };
+
+    const { project } = runLeveling(buildSharedProject({ tasks, calendars }));
+
+    expect(getDates(project, 'B')).toEqual(['2027-01-09', '2027-01-10']);
+  });
+
+  test('weekend work stays in the middle of weekday work', () => {
+    const tasks = { A: { durationDays: 10, ...STARTED }, B: { durationDays: 2, calendarId: 'weekends' }, C: 1 };
+
+    const { delays } = runLeveling(buildSharedProject({ tasks, calendars, assignments: assignAll('A', 'B', 'C') }));
+
+    expect(delays).toEqual({ C: 10 });
+  });
+
+  test('a resource is free once its own assignment ends, though the task waits for another’s days off', () => {
+    const project = buildProject({
+      tasks: { A: { durationDays: 2, ...STARTED }, B: 2 },
+      resources: { R: {}, Away: { calendar: DAYS_OFF } },
+      assignments: [...assignAll('A', 'B')!, ['A', 'Away']],
+    });
+
+    expect(getDates(runLeveling(project).project, 'B')).toEqual(['2027-01-06', '2027-01-07']);
+  });
+
+  test('an elapsed lag leaves its predecessor the float of the weekend', () => {
+    const tasks = { A: { durationDays: 2, ...STARTED }, B: 3, C: { deadline: '2027-01-11' } };
+    const project = buildSharedProject({ tasks, dependencies: [['B', 'C', 'FS', 2, { isElapsed: true }]] });
+
+    expect(runLeveling(project).delays).toEqual({ B: 2 });
+  });
+});
+
+describe('a spanning task', () => {
+  const dependencies: ProjectSpec['dependencies'] = [
+    ['A', 'Supervise', 'SS'],
+    ['A', 'Supervise', 'FF'],
+  ];
+
+  test('is avoided by a task that it does not span', () => {
+    const tasks = { A: 3, Supervise: { spanKind: 'links' }, B: 2 } as const;
+
+    const { delays } = runLeveling(
+      buildSharedProject({ tasks, dependencies, assignments: assignAll('Supervise', 'B') }),
+    );
+
+    expect(delays).toEqual({ B: 3 });
+  });
+
+  test('leaves the tasks that it spans the rest of the capacity', () => {
+    const project = buildSharedProject({
+      tasks: { A: 3, B: 2, Supervise: { spanKind: 'parent' } },
+      resources: { R: { maxUnits: 2 } },
+      assignments: assignAll('A', 'B', 'Supervise'),
+    });
+
+    expect(runLeveling(project).remainingOverloads).toEqual([]);
+  });
+});
+
+describe('the cutoff', () => {
+  test.each(['2027-01-18', '2027-01-19', '2027-01-20'])('on %s does not add a delay again', (statusDate) => {
+    const plan = buildSharedProject({
+      start: '2027-01-11',
+      tasks: { Wiring: 5, Test: 2, Alarms: 3 },
+      dependencies: [['Wiring', 'Test']],
+      assignments: assignAll('Wiring', 'Test', 'Alarms'),
+    });
+    const { project } = runLeveling(plan, {}, '2027-01-11');
+
+    const updated = { ...recordAsPlanned(project, toStartInstant(statusDate)), statusDate, statusTime: START_OF_DAY };
+
+    expect(getDates(updated, 'Alarms')).toEqual(['2027-01-20', '2027-01-22']);
+  });
+
+  test('is today when no status date is set', () => {
+    const project = buildSharedProject({ tasks: { A: 2, B: 2 } });
+
+    expect(runLeveling(project, {}, '2027-01-06').project).toBe(project);
+  });
+
+  test('stops replaced delays from moving work into the past', () => {
+    const delayed = { durationDays: 2, levelingDelayDays: 10 };
+
+    const { project } = runLeveling(buildSharedProject({ tasks: { A: delayed, B: delayed } }), {}, '2027-01-13');
+
+    expect([getDates(project, 'A')[0], getDates(project, 'B')[0]].sort()).toEqual(['2027-01-13', '2027-01-15']);
+  });
+});
+
+describe('obsolete delays', () => {
+  const tasks = { A: 2, B: { durationDays: 2, levelingDelayDays: 2 }, C: { durationDays: 2, levelingDelayDays: 4 } };
+  const assignments = assignAll('A', 'B', 'C');
+  const listDelays = (project: Project, today = START) =>
+    runJobSync(removeObsoleteDelays(project, today)).tasks.map(({ levelingDelayDays }) => levelingDelayDays);
+
+  test('are none while each prevents an overload', () => {
+    const project = buildSharedProject({ tasks, assignments });
+
+    expect(runJobSync(removeObsoleteDelays(project, START))).toBe(project);
+  });
+
+  test('are all delays once the resource is deleted', () => {
+    expect(listDelays(buildProject({ tasks }))).toEqual([0, 0, 0]);
+  });
+
+  test('are the part that raised units make needless', () => {
+    expect(listDelays(buildSharedProject({ tasks, assignments, resources: { R: { maxUnits: 2 } } }))).toEqual([
+      0, 0, 2,
+    ]);
+  });
+
+  test('exclude the part that keeps work out of the past', () => {
+    expect(listDelays(buildProject({ tasks }), '2027-01-07')).toEqual([0, 2, 3]);
+  });
+});
+
 test('progress only rises, from 0 to 1', () => {
   const tasks = { A: 2, B: { durationDays: 2, levelingDelayDays: 1 }, C: { constraintType: 'ALAP' } } as const;
 
-  const progressValues = [0, ...levelProject(buildSharedProject({ tasks })), 1].map((value) =>
+  const progressValues = [0, ...levelProject(buildSharedProject({ tasks }), START), 1].map((value) =>
     Number(value.toFixed(9)),
   );
 

@@ -48,7 +48,9 @@ function* levelFrom(goal: LevelingGoal, base: Project): Job<Candidate> {
   yield share;
   const searched = createCandidate(goal, project);
   if (!needsReview) return searched;
-  const repaired = hasAlapTasks ? yield* scaleProgress(repairAlapOverloads(goal, base, searched), share, 0.85) : searched;
+  const repaired = hasAlapTasks
+    ? yield* scaleProgress(repairAlapOverloads(goal, base, searched), share, 0.85)
+    : searched;
   return yield* scaleProgress(removeRedundantDelays(goal, base, repaired), 0.85, 1);
 }
 

@@ -67,7 +67,9 @@ export function createLevelingGoal(original: Project, today: IsoDate, options: L
   const ignoredResources = new Set(
     resourceId === null ? [] : listOverloadedResources(original, today).filter(({ id }) => id !== resourceId),
   );
-  const resources = original.resources.filter((resource) => resource.type === 'work' && !ignoredResources.has(resource));
+  const resources = original.resources.filter(
+    (resource) => resource.type === 'work' && !ignoredResources.has(resource),
+  );
   const cutoffInstant = getCutoffInstant(original, today);
   return {
     original,
@@ -91,7 +93,8 @@ export function listMoves(original: Project, project: Project): TaskMove[] {
 function isAllowed(goal: LevelingGoal, schedule: Schedule, moves: TaskMove[]): boolean {
   const { original, finishLimit, cutoffInstant } = goal;
   const { tasks: originalNodes, finishDay } = getSchedule(original);
-  if (finishLimit !== Infinity && (schedule.finishInstant > finishLimit || schedule.finishDay > finishDay)) return false;
+  if (finishLimit !== Infinity && (schedule.finishInstant > finishLimit || schedule.finishDay > finishDay))
+    return false;
   const isStartedWorkMoved = schedule.tasks.some(
     ({ task, index, finishDay: day }) =>
       task.actualStart !== null && schedule.graph.drivingFlags[index] && day !== originalNodes[index].finishDay,
@@ -107,7 +110,9 @@ function isWorse(project: Project, resource: Resource, before: OverloadTotals, a
   if (after.peakLoad > before.peakLoad) return true;
   return (
     after.dayCount > before.dayCount &&
-    getResourceAssignments(project, resource.id).every((assignment) => getLoadUnits(project, assignment) <= resource.maxUnits)
+    getResourceAssignments(project, resource.id).every(
+      (assignment) => getLoadUnits(project, assignment) <= resource.maxUnits,
+    )
   );
 }
 
@@ -121,7 +126,9 @@ export function createCandidate(goal: LevelingGoal, project: Project): Candidate
       : resources.map((resource) => measureOverloads(project, resource, cutoffInstant));
   return {
     project,
-    excessWork: isAllowed(goal, schedule, moves) ? totals.reduce((sum, { excessWork }) => sum + excessWork, 0) : Infinity,
+    excessWork: isAllowed(goal, schedule, moves)
+      ? totals.reduce((sum, { excessWork }) => sum + excessWork, 0)
+      : Infinity,
     finishInstant: Math.max(schedule.finishInstant, getSchedule(original).finishInstant),
     movedCount: moves.length,
     worsenedResources: resources.filter((resource, index) =>

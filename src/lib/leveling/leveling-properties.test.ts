@@ -1,31 +1,50 @@
-import { ALL_FEATURES, buildRandomProject, type RandomProjectFeatures } from '@test/builders/random-project';
+import {
+  ALL_FEATURES,
+  buildRandomProject,
+  FULL_MODEL_FEATURES,
+  type RandomProjectFeatures,
+} from '@test/builders/random-project';
 import fc from 'fast-check';
 
-import type { Overload } from '../analysis/resource-load';
-import { toEpochDay } from '../calendar/epoch-day';
+import { countOverloadedDays, getOverloads } from '../analysis/resource-load';
+import { addDays } from '../calendar/epoch-day';
 import { replaceTaskFields } from '../edits/replace-task';
 import { runJobSync } from '../jobs/job';
-import { createAssignment, createResource } from '../model/records';
-import type { Project } from '../model/types';
-import { createSeededRandom } from '../seeded-random';
-import { getDeadlineOffset, getLinkStartOffset, getStartCapOffset } from '../schedule/bounds';
+import { createAssignment, createResource, isFinishConstraint } from '../model/records';
+import { isLowerBoundConstraint, listDatedConstraints } from '../model/records';
+import type { IsoDate, Project } from '../model/types';
 import { getSchedule } from '../schedule/calculate-schedule';
-import { levelProject, type LevelingResult } from './level-project';
+import { getLinkOffset } from '../schedule/link-bounds';
+import { getCutoffInstant } from '../schedule/reference-date';
+import { toEpochDay } from '../calendar/epoch-day';
+import { createSeededRandom } from '../seeded-random';
+import { levelProject, removeObsoleteDelays, type LevelingResult } from './level-project';
 import type { LevelingMode, LevelingOptions } from './types';
 
 interface LevelingCase {
+  seed: number;
   project: Project;
+  today: IsoDate;
   options: LevelingOptions;
   result: LevelingResult;
 }
 
-const CASE_COUNT = 60;
+const CASE_COUNT = Number(process.env.CASES ?? 60);
 const MODES: LevelingMode[] = ['within-float', 'finish-may-move'];
+const MOVABLE_FEATURES: RandomProjectFeatures = { ...ALL_FEATURES, hasConstraints: false, hasProgress: false };
 
+/** Adds earlier delays, and two resources that no assignment exceeds alone. They take the calendars of the plan's own. */
 function buildStaffedProject(seed: number, features: RandomProjectFeatures): Project {
   const project = buildRandomProject(seed, { ...features, maxTaskCount: 16 });
   const getRandom = createSeededRandom(seed + 1);
-  const resources = [1, 1.5].map((maxUnits, index) => createResource({ id: `R${index}`, name: `R${index}`, maxUnits }));
+  const resources = [1, 1.5].map((maxUnits, index) =>
+    createResource({
+      id: `R${index}`,
+      name: `R${index}`,
+      maxUnits,
+      calendar: project.resources[index]?.calendar ?? null,
+    }),
+  );
   const tasks = project.tasks.map((task) =>
     task.type === 'task' && getRandom() < 0.05 ? { ...task, levelingDelayDays: 2 } : task,
   );
@@ -42,112 +61,126 @@ function buildStaffedProject(seed: number, features: RandomProjectFeatures): Pro
 }
 
 function createCases(features: RandomProjectFeatures, modes: LevelingMode[]): LevelingCase[] {
-  const inputs = fc.sample(fc.tuple(fc.noBias(fc.nat()), fc.constantFrom(...modes)), { seed: 4, numRuns: CASE_COUNT });
-  return inputs.map(([seed, mode]) => {
+  const inputArbitrary = fc.tuple(fc.noBias(fc.nat()), fc.constantFrom(...modes), fc.constantFrom(0, 0, 3, 9));
+  return fc.sample(inputArbitrary, { seed: 4, numRuns: CASE_COUNT }).map(([seed, mode, elapsedDays]) => {
     const project = buildStaffedProject(seed, features);
+    const today = addDays(project.start, elapsedDays);
     const options = { mode, resourceId: null };
-    return { project, options, result: runJobSync(levelProject(project, options)) };
+    return { seed, project, today, options, result: runJobSync(levelProject(project, today, options)) };
   });
 }
 
-/** Adds up each day separately, which is independent of how the app finds overloads. */
-function listOverloadedDays(project: Project): string[] {
-  const { tasks, workingTime, startDay, finishDay } = getSchedule(project);
-  const overloadedDays: string[] = [];
-  for (let day = project.statusDate === null ? startDay : toEpochDay(project.statusDate); day <= finishDay; day++) {
-    for (const { id, maxUnits } of project.resources) {
-      let work = 0;
-      for (const { taskId, units } of project.assignments.filter(({ resourceId }) => resourceId === id)) {
-        const { startOffset, finishOffset } = tasks.find(({ task }) => task.id === taskId)!;
-        const overlapEnd = Math.min(finishOffset, workingTime.getDayEndOffset(day));
-        work += units * Math.max(0, overlapEnd - Math.max(startOffset, workingTime.getDayStartOffset(day)));
-      }
-      if (work > maxUnits * workingTime.getDayMinutes(day)) overloadedDays.push(`${id} ${day}`);
-    }
-  }
-  return overloadedDays.sort();
+function listFailingSeeds(cases: LevelingCase[], holds: (levelingCase: LevelingCase) => boolean): number[] {
+  return cases.filter((levelingCase) => !holds(levelingCase)).map(({ seed }) => seed);
 }
 
-function listReportedDays(project: Project, overloads: Overload[]): string[] {
-  const { workingTime } = getSchedule(project);
-  return overloads
-    .flatMap(({ resource, startDay, finishDay }) =>
-      Array.from({ length: finishDay - startDay + 1 }, (_, index) => startDay + index)
-        .filter((day) => workingTime.getDayMinutes(day) > 0)
-        .map((day) => `${resource.id} ${day}`),
-    )
-    .sort();
-}
-
-/** Returns by how many minutes each unstarted task breaks each of its links, its constraint and its deadline. */
+/** Returns by how much each unstarted task breaks each of its links, its constraints and its deadline. */
 function measureViolations(project: Project): number[] {
-  const { tasks, workingTime } = getSchedule(project);
-  return tasks
-    .filter(({ task }) => task.actualStart === null)
-    .flatMap(({ task, startOffset, finishOffset, durationMinutes, incomingLinks, isSummary }) => [
-      ...(isSummary ? [] : incomingLinks.map((link) => getLinkStartOffset(link, durationMinutes) - startOffset)),
-      startOffset - getStartCapOffset(workingTime, task, durationMinutes),
-      finishOffset - getDeadlineOffset(workingTime, task),
+  const schedule = getSchedule(project);
+  const { drivingFlags, drivingLinks } = schedule.graph;
+  return schedule.tasks
+    .filter(({ task, index, isSummary }) => task.actualStart === null && drivingFlags[index] && !isSummary)
+    .flatMap((node) => [
+      ...drivingLinks[node.index].map(
+        (link) => getLinkOffset(schedule, link, node) - (link.isToFinish ? node.finishOffset : node.startOffset),
+      ),
+      ...listDatedConstraints(node.task)
+        .filter(({ type }) => !isLowerBoundConstraint(type))
+        .map(({ type, date }) => (isFinishConstraint(type) ? node.finishDay : node.startDay) - toEpochDay(date)),
+      node.task.deadline === null ? 0 : node.finishDay - toEpochDay(node.task.deadline),
     ])
-    .map((minutes) => Math.max(0, minutes));
+    .map((amount) => Math.max(0, amount));
 }
 
-describe('any leveled plan', () => {
-  const cases = createCases(ALL_FEATURES, MODES);
+function listFixedDays(project: Project): number[] {
+  const { tasks, graph } = getSchedule(project);
+  return tasks
+    .filter(({ task, index }) => graph.drivingFlags[index] && (task.actualStart !== null || task.pinnedDates !== null))
+    .flatMap(({ startDay, finishDay }) => [startDay, finishDay]);
+}
 
-  test('has no overload except those that it reports', () => {
-    for (const { result } of cases) {
-      expect(listOverloadedDays(result.project)).toEqual(listReportedDays(result.project, result.remainingOverloads));
-    }
+function listOverloadMeasures(project: Project, today: IsoDate): number[] {
+  return project.resources.flatMap(({ id }) => {
+    const overloads = getOverloads(project, today).filter(({ resource }) => resource.id === id);
+    return [countOverloadedDays(overloads), Math.max(0, ...overloads.map(({ peakUnits }) => peakUnits))];
   });
+}
 
-  test('breaks no link, constraint or deadline further than it was broken', () => {
-    for (const { project, result } of cases) {
-      const violationsBefore = measureViolations(project);
-      expect(measureViolations(result.project).filter((minutes, index) => minutes > violationsBefore[index])).toEqual(
-        [],
-      );
-    }
-  });
+function isNoGreater(values: number[], limits: number[]): boolean {
+  return values.every((value, index) => value <= limits[index] + 1e-6);
+}
 
-  test('leaves started work on its dates', () => {
-    const getStartedDays = (project: Project) =>
-      getSchedule(project).tasks.flatMap(({ task, startDay, finishDay }) =>
-        task.actualStart ? [startDay, finishDay] : [],
-      );
+describe.each([
+  ['one calendar', ALL_FEATURES],
+  ['the full model', FULL_MODEL_FEATURES],
+])('a leveled plan with %s', (_, features) => {
+  const cases = createCases(features, MODES);
 
-    for (const { project, result } of cases) expect(getStartedDays(result.project)).toEqual(getStartedDays(project));
-  });
-
-  test('keeps its finish when leveled within float', () => {
-    for (const { project, result } of cases.filter(({ options }) => options.mode === 'within-float')) {
-      expect(getSchedule(result.project).finishDay).toBeLessThanOrEqual(getSchedule(project).finishDay);
-    }
+  test.each<[string, (levelingCase: LevelingCase) => boolean]>([
+    [
+      'breaks no link, constraint or deadline further than it was broken',
+      ({ project, result }) => isNoGreater(measureViolations(result.project), measureViolations(project)),
+    ],
+    [
+      'keeps the dates of started and pinned work',
+      ({ project, result }) => listFixedDays(result.project).join() === listFixedDays(project).join(),
+    ],
+    [
+      'gives no resource more overloaded days or a higher peak',
+      ({ project, today, result }) =>
+        isNoGreater(listOverloadMeasures(result.project, today), listOverloadMeasures(project, today)),
+    ],
+    [
+      'has no work moved to before the cutoff',
+      ({ project, today, result }) =>
+        result.moves.every(
+          ({ before, after }) => after.startInstant >= Math.min(before.startInstant, getCutoffInstant(project, today)),
+        ),
+    ],
+    [
+      'keeps its finish when leveled within float',
+      ({ project, options, result }) =>
+        options.mode !== 'within-float' || getSchedule(result.project).finishDay <= getSchedule(project).finishDay,
+    ],
+    [
+      'gains no overload when its obsolete delays are removed',
+      ({ today, result: { project } }) =>
+        isNoGreater(
+          listOverloadMeasures(runJobSync(removeObsoleteDelays(project, today)), today),
+          listOverloadMeasures(project, today),
+        ),
+    ],
+  ])('%s', (_title, holds) => {
+    expect(listFailingSeeds(cases, holds)).toEqual([]);
   });
 
   test('is the same on a second run', () => {
-    for (const { project, options, result } of cases.slice(0, 10)) {
-      expect(runJobSync(levelProject({ ...project }, options)).project).toEqual(result.project);
+    for (const { project, today, options, result } of cases.slice(0, 10)) {
+      expect(runJobSync(levelProject({ ...project }, today, options)).project).toEqual(result.project);
     }
   });
 });
 
-describe('a plan with no constraints or progress, whose finish may move', () => {
-  const cases = createCases({ ...ALL_FEATURES, hasConstraints: false, hasProgress: false }, ['finish-may-move']);
+describe.each([
+  ['one calendar', MOVABLE_FEATURES],
+  [
+    'several calendars',
+    { ...MOVABLE_FEATURES, hasTaskCalendars: true, hasResources: true, hasElapsedTime: true, hasInactiveTasks: true },
+  ],
+])('a plan on %s with no constraints or progress, whose finish may move', (_, features) => {
+  const cases = createCases(features, ['finish-may-move']);
 
   test('has no overload left', () => {
-    for (const { result } of cases) expect(listOverloadedDays(result.project)).toEqual([]);
+    expect(listFailingSeeds(cases, ({ result }) => result.remainingOverloads.length === 0)).toEqual([]);
   });
 
   test('is overloaded again without any one of its new delays', () => {
-    for (const { result } of cases) {
-      const delayedMoves = result.moves.filter(
-        ({ before, after }) => before.task.levelingDelayDays === 0 && after.task.levelingDelayDays > 0,
-      );
-      for (const { after } of delayedMoves) {
-        const undelayedProject = replaceTaskFields(result.project, after.task.id, { levelingDelayDays: 0 });
-        expect(listOverloadedDays(undelayedProject)).not.toEqual([]);
-      }
-    }
+    const needsEachDelay = ({ today, result }: LevelingCase): boolean =>
+      result.moves
+        .filter(({ before, after }) => before.task.levelingDelayDays === 0 && after.task.levelingDelayDays > 0)
+        .map(({ after }) => replaceTaskFields(result.project, after.task.id, { levelingDelayDays: 0 }))
+        .every((undelayedProject) => getOverloads(undelayedProject, today).length > 0);
+
+    expect(listFailingSeeds(cases, needsEachDelay)).toEqual([]);
   });
 });

@@ -46,7 +46,9 @@ export function describeOverloadCause(
     ({ task }) => !listDatedConstraints(task).some(({ type }) => isFixedConstraint(type)),
   );
   if (flexibleNodes.length === 0) return `A constraint fixes the dates of ${formatTaskNames(unpinnedNodes)}`;
-  const alapNode = flexibleNodes.map((node) => findAlapDriver(getSchedule(project), node)).find((node) => node !== null);
+  const alapNode = flexibleNodes
+    .map((node) => findAlapDriver(getSchedule(project), node))
+    .find((node) => node !== null);
   if (alapNode !== undefined) return `${alapNode.task.name} is set to run as late as possible`;
   return options.mode === 'within-float'
     ? `Not enough float to move ${formatTaskNames(flexibleNodes)}`

@@ -52,7 +52,9 @@ export function getStartInstants({ activities, workingTime }: ActivityGraph, sol
   return (
     solution.startInstants ??
     solution.startOffsets.map((offset, index) =>
-      offset === activities[index].releaseOffset ? activities[index].releaseInstant : workingTime.getStartInstant(offset),
+      offset === activities[index].releaseOffset
+        ? activities[index].releaseInstant
+        : workingTime.getStartInstant(offset),
     )
   );
 }
