@@ -49,7 +49,9 @@ function runReport(cliArguments: CliArguments): CliResult {
   const { format, outcomes } = importPath(cliArguments);
   const outcome = outcomes[cliArguments.dateMode];
   const project =
-    cliArguments.command === 'level' ? runJobSync(levelProject(outcome.project)).project : outcome.project;
+    cliArguments.command === 'level'
+      ? runJobSync(levelProject(outcome.project, cliArguments.today)).project
+      : outcome.project;
   const report = buildReport(format, { ...outcome, project }, cliArguments.today);
   return { exitCode: 0, stdout: JSON.stringify(report, null, 2), stderr: '' };
 }

@@ -10,12 +10,13 @@ import { goBack } from '@/components/navigation/go-back';
 import { useHeldProject } from '@/components/navigation/use-held-project';
 import { getOverloads } from '@/lib/analysis/resource-load';
 import { DEFAULT_LEVELING_OPTIONS } from '@/lib/leveling/level-project';
+import { useToday } from '@/state/hooks';
 import { ProjectContext } from '@/state/project-context';
 
 export function LevelingScreen(): ReactNode {
   const { resourceId } = useLocalSearchParams<{ resourceId?: string }>();
   const [project, holdProject] = useHeldProject();
-  const overloads = getOverloads(project);
+  const overloads = getOverloads(project, useToday());
   const [chosenOptions, setChosenOptions] = useState({ ...DEFAULT_LEVELING_OPTIONS, resourceId: resourceId ?? null });
   // An edit made from the preview can fix or delete the chosen resource.
   const options = useMemo(

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { countOverloadedDays, getResourceLoads } from '@/lib/analysis/resource-load';
 import type { LevelingMode, LevelingOptions } from '@/lib/leveling/types';
 import { formatCount } from '@/lib/text/quantities';
+import { useToday } from '@/state/hooks';
 import { useProject } from '@/state/project-context';
 import { spacing } from '@/theme';
 
@@ -23,7 +24,7 @@ interface LevelingOptionsFieldsProps {
 }
 
 export function LevelingOptionsFields({ options, onChange }: LevelingOptionsFieldsProps): ReactNode {
-  const resourceChoices = getResourceLoads(useProject())
+  const resourceChoices = getResourceLoads(useProject(), useToday())
     .filter(({ overloads }) => overloads.length > 0)
     .filter(({ resource }, index) => index < MAX_CHOICE_COUNT || resource.id === options.resourceId)
     .map(({ resource, overloads }) => ({

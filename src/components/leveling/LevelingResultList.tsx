@@ -3,12 +3,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Overload } from '@/lib/analysis/resource-load';
-import { getWorkingTime } from '@/lib/calendar/working-time';
-import type { LevelingResult, TaskMove } from '@/lib/leveling/level-project';
+import { toDays } from '@/lib/calendar/durations';
+import type { LevelingResult } from '@/lib/leveling/level-project';
+import type { TaskMove } from '@/lib/leveling/leveling-goal';
 import { describeOverloadCause } from '@/lib/leveling/overload-cause';
 import type { LevelingOptions } from '@/lib/leveling/types';
 import { formatShortDays } from '@/lib/text/quantities';
-import { useDisplayFormat } from '@/state/hooks';
+import { useDisplayFormat, useToday } from '@/state/hooks';
 import { spacing } from '@/theme';
 
 import { ListRow } from '../common/ListRow';
@@ -35,11 +36,12 @@ interface LevelingResultListProps {
 /** The outcome, the overloads that stay with their causes, and every task that would move. */
 export function LevelingResultList({ result, options }: LevelingResultListProps): ReactNode {
   const format = useDisplayFormat();
+  const today = useToday();
   const { project, moves, remainingOverloads } = result;
   const getRank = ({ resource }: Overload): number => (resource.id === options.resourceId ? 0 : 1);
 
   function renderMove({ item: { before, after } }: { item: TaskMove }): ReactElement {
-    const shiftDays = getWorkingTime(project.calendar).toDays(after.startOffset - before.startOffset);
+    const shiftDays = toDays(project, after.timing.workingTime.countMinutes(before.startInstant, after.startInstant));
     const isDelayed = after.task.levelingDelayDays > before.task.levelingDelayDays;
     const dates = [before, after].map(({ startDay, finishDay }) => format.formatShortDayRange(startDay, finishDay));
     return (
@@ -69,7 +71,7 @@ export function LevelingResultList({ result, options }: LevelingResultListProps)
           <ListRow
             key={getOverloadKey(overload)}
             title={overload.resource.name}
-            subtitle={`${describeOverload(overload, format)}\n${describeOverloadCause(project, overload, options)}`}
+            subtitle={`${describeOverload(overload, format)}\n${describeOverloadCause(project, today, overload, options)}`}
             icon="alert-circle"
             iconColor="red"
             hasChevron

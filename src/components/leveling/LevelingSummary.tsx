@@ -6,7 +6,7 @@ import { countOverloadedDays, getOverloads } from '@/lib/analysis/resource-load'
 import { getSchedule } from '@/lib/schedule/calculate-schedule';
 import type { LevelingResult } from '@/lib/leveling/level-project';
 import { formatDays } from '@/lib/text/quantities';
-import { useDisplayFormat } from '@/state/hooks';
+import { useDisplayFormat, useToday } from '@/state/hooks';
 import { useProject } from '@/state/project-context';
 import { spacing } from '@/theme';
 
@@ -18,12 +18,13 @@ import { MetricRow } from '../common/MetricRow';
 /** The new finish and the overloaded days before and after leveling. */
 export function LevelingSummary({ result }: { result: LevelingResult }): ReactNode {
   const project = useProject();
+  const today = useToday();
   const { formatDay, formatNumber } = useDisplayFormat();
   const { workingTime, finishDay } = getSchedule(result.project);
   const changeDays = getWorkingDayDifference(workingTime, getSchedule(project).finishDay, finishDay);
   const changeText = `${formatDays(Math.abs(changeDays))} ${changeDays > 0 ? 'later' : 'earlier'}`;
   const remainingCount = countOverloadedDays(result.remainingOverloads);
-  const removedCount = Math.max(0, countOverloadedDays(getOverloads(project)) - remainingCount);
+  const removedCount = Math.max(0, countOverloadedDays(getOverloads(project, today)) - remainingCount);
 
   return (
     <Card style={styles.card}>

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import type { Project } from '@/lib/model/types';
 import { levelProject, type LevelingResult } from '@/lib/leveling/level-project';
 import type { LevelingOptions } from '@/lib/leveling/types';
+import { useToday } from '@/state/hooks';
 import { CANCELLED } from '@/state/run-cancellable-job';
 import { useJob } from '@/state/use-job';
 
@@ -20,19 +21,20 @@ interface FinishedRun {
 /** Levels `project` without applying the result, and again whenever it or `options` changes. */
 export function useLevelingPreview(project: Project, options: LevelingOptions): LevelingPreview {
   const { progress, runJob, cancelJob } = useJob();
+  const today = useToday();
   const [run, setRun] = useState<FinishedRun | null>(null);
   const outcome = run?.project === project && run.options === options ? run.outcome : null;
 
   useEffect(() => {
     if (outcome !== null) return undefined;
-    runJob(levelProject(project, options)).then(
+    runJob(levelProject(project, today, options)).then(
       (result) => {
         if (result !== CANCELLED) setRun({ project, options, outcome: result });
       },
       () => setRun({ project, options, outcome: 'failed' }),
     );
     return cancelJob;
-  }, [project, options, outcome, runJob, cancelJob]);
+  }, [project, today, options, outcome, runJob, cancelJob]);
 
   if (outcome === null) {
     return {

@@ -8,7 +8,7 @@ import type { Project } from '@/lib/model/types';
 import { describeFloat } from '@/lib/explain/float-sentences';
 import type { ScheduledTask } from '@/lib/schedule/types';
 import type { DisplayFormat } from '@/lib/text/display-format';
-import { useDisplayFormat } from '@/state/hooks';
+import { useDisplayFormat, useToday } from '@/state/hooks';
 import { useProject } from '@/state/project-context';
 import { spacing } from '@/theme';
 
@@ -40,13 +40,14 @@ function describeTask(project: Project, node: ScheduledTask, format: DisplayForm
 export function LoadDaySheet({ cell: { resourceId, day }, onClose }: LoadDaySheetProps): ReactNode {
   const project = useProject();
   const format = useDisplayFormat();
-  const load = getResourceLoads(project).find(({ resource }) => resource.id === resourceId);
+  const today = useToday();
+  const load = getResourceLoads(project, today).find(({ resource }) => resource.id === resourceId);
   if (load === undefined) return null;
 
   const { resource, spans } = load;
-  const contributions = getLoadContributions(project, resource.id, day);
+  const contributions = getLoadContributions(project, resource.id, day, today);
   const { units, isOverloaded } = findLoadSpan(spans, day) ?? { units: 0, isOverloaded: false };
-  const isPast = day < getFirstCountedDay(project);
+  const isPast = day < getFirstCountedDay(project, today);
   const loadText = `${formatUnits(units, format)} needed, ${formatUnits(resource.maxUnits, format)} available`;
 
   function previewFix(): void {

@@ -29,8 +29,9 @@ interface LoadGridProps {
 /** Work resources by working days, with fixed names and dates. Only the rows and columns near the view are drawn. */
 export function LoadGrid({ width, height, selectedCell, onPressCell }: LoadGridProps): ReactNode {
   const project = useProject();
-  const loads = getResourceLoads(project);
-  const referenceDay = toEpochDay(getReferenceDate(project, useToday()));
+  const today = useToday();
+  const loads = getResourceLoads(project, today);
+  const referenceDay = toEpochDay(getReferenceDate(project, today));
   const visibleCount = getVisibleColumnCount(width - spacing.sm);
   const loadColumns = useLoadColumns(project, selectedCell?.day ?? referenceDay, visibleCount);
   const { columns, scrollColumn, maxScrollColumn } = loadColumns;

@@ -4,7 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getOverloads, getResourceLoads } from '@/lib/analysis/resource-load';
 import { countLeveledTasks } from '@/lib/edits/leveling';
-import type { Project } from '@/lib/model/types';
+import type { IsoDate, Project } from '@/lib/model/types';
+import { useToday } from '@/state/hooks';
 import { useProject } from '@/state/project-context';
 
 import { Button } from '../common/Button';
@@ -24,14 +25,14 @@ const LIST_HEADER_HEIGHT = 64;
 const LIST_ROW_HEIGHT = 61;
 
 /** Returns the height of a grid above the list: the space that the list does not need, or all of its rows. */
-function getStackedGridHeight(project: Project, viewHeight: number, fontScale: number): number {
-  const listRowCount = Math.max(1, getOverloads(project).length) + (countLeveledTasks(project) > 0 ? 1 : 0);
+function getStackedGridHeight(project: Project, today: IsoDate, viewHeight: number, fontScale: number): number {
+  const listRowCount = Math.max(1, getOverloads(project, today).length) + (countLeveledTasks(project) > 0 ? 1 : 0);
   const listHeight = Math.min(
     (LIST_HEADER_HEIGHT + listRowCount * LIST_ROW_HEIGHT) * fontScale,
     viewHeight * MAX_LIST_SHARE,
   );
   const fittingRowCount = (viewHeight - listHeight - DATE_HEADER_HEIGHT) / ROW_HEIGHT;
-  const rowCount = getResourceLoads(project).length;
+  const rowCount = getResourceLoads(project, today).length;
   // A row that is cut in half shows that the grid scrolls.
   const visibleRowCount = rowCount <= fittingRowCount ? rowCount : Math.max(1, Math.floor(fittingRowCount - 0.5)) + 0.5;
   return DATE_HEADER_HEIGHT + Math.min(rowCount, visibleRowCount) * ROW_HEIGHT;
@@ -46,12 +47,13 @@ interface LoadViewProps {
 /** The load grid with the list of overloads: under it in portrait, beside it in landscape. */
 export function LoadView({ openCell, onOpenCell }: LoadViewProps): ReactNode {
   const project = useProject();
+  const today = useToday();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
   const [measuredHeight, setMeasuredHeight] = useState<number | null>(null);
 
-  if (getResourceLoads(project).length === 0) {
+  if (getResourceLoads(project, today).length === 0) {
     return (
       <EmptyState
         icon="grid-outline"
@@ -74,7 +76,7 @@ export function LoadView({ openCell, onOpenCell }: LoadViewProps): ReactNode {
     >
       <LoadGrid
         width={isSideBySide ? width - SIDE_LIST_WIDTH : width}
-        height={isSideBySide ? height : getStackedGridHeight(project, height, window.fontScale)}
+        height={isSideBySide ? height : getStackedGridHeight(project, today, height, window.fontScale)}
         selectedCell={openCell}
         onPressCell={onOpenCell}
       />

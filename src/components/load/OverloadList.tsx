@@ -3,8 +3,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { countOverloadedDays, getOverloads, getResourceLoads, type Overload } from '@/lib/analysis/resource-load';
-import type { Project } from '@/lib/model/types';
-import { useDisplayFormat } from '@/state/hooks';
+import type { IsoDate, Project } from '@/lib/model/types';
+import { useDisplayFormat, useToday } from '@/state/hooks';
 import { useProject } from '@/state/project-context';
 import { sizes, spacing } from '@/theme';
 
@@ -17,9 +17,11 @@ import { openProjectScreen } from '../navigation/project-routes';
 import type { CellAddress } from './grid-layout';
 import { describeOverload, getOverloadKey } from './overload-text';
 
-function describeNoOverloads(project: Project): string {
+function describeNoOverloads(project: Project, today: IsoDate): string {
   if (project.assignments.length === 0) return 'Open a task and choose Assign a resource to see its load here';
-  const hasPastOverloads = getResourceLoads(project).some(({ spans }) => spans.some((span) => span.isOverloaded));
+  const hasPastOverloads = getResourceLoads(project, today).some(({ spans }) =>
+    spans.some((span) => span.isOverloaded),
+  );
   return hasPastOverloads ? 'The shaded days are before the status date' : 'Every resource is within its max units';
 }
 
@@ -27,8 +29,9 @@ function describeNoOverloads(project: Project): string {
 export function OverloadList({ onSelect }: { onSelect(cell: CellAddress): void }): ReactNode {
   const project = useProject();
   const format = useDisplayFormat();
+  const today = useToday();
   const isLargeText = useIsLargeText();
-  const overloads = getOverloads(project);
+  const overloads = getOverloads(project, today);
 
   const renderRow = ({ item }: { item: Overload }): ReactElement => (
     <ListRow
@@ -71,7 +74,7 @@ export function OverloadList({ onSelect }: { onSelect(cell: CellAddress): void }
         ListEmptyComponent={
           <ListRow
             title="No one is overbooked"
-            subtitle={describeNoOverloads(project)}
+            subtitle={describeNoOverloads(project, today)}
             icon="checkmark-circle"
             iconColor="green"
           />

@@ -28,8 +28,8 @@ export interface LoadColumns {
 
 /** Opens on `initialDay`, or on the plan's start when that day is outside the plan. */
 export function useLoadColumns(project: Project, initialDay: EpochDay, visibleCount: number): LoadColumns {
-  const { startDay, finishDay } = getSchedule(project);
-  const workingDays = getWorkingDays(project.calendar);
+  const { startDay, finishDay, workingTime } = getSchedule(project);
+  const workingDays = getWorkingDays(workingTime);
   const firstIndex = workingDays.getIndex(startDay);
   const planDayCount = workingDays.countDays(startDay, finishDay);
   const columnCount = Math.max(visibleCount, planDayCount);

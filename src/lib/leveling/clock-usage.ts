@@ -18,6 +18,11 @@ export function createClockUsage({ cutoffInstant, resourceCalendarCount }: Activ
   return { cutoffInstant, profiles: Array.from({ length: resourceCalendarCount }, createUsageProfile) };
 }
 
+/** Returns whether the excess measured for `activity` can be too high, since it includes work on other calendars. */
+export function hasOverlappingCalendars({ demands }: Activity): boolean {
+  return demands.some(({ calendar }) => calendar.overlappingCalendars.length > 0);
+}
+
 /** Returns where `demand` ends on its calendar. An elapsed duration covers the working time that it falls on. */
 function getDemandFinish({ node, releaseInstant }: Activity, demand: Demand, startInstant: Instant): WorkingOffset {
   const { toOffset } = demand.calendar.workingTime;

@@ -6,6 +6,7 @@ import type { IsoDate, Project } from '../model/types';
 import { getSchedule } from '../schedule/calculate-schedule';
 import { buildActivityGraph } from './activity-graph';
 import { repairAlapOverloads } from './alap-leveling';
+import { hasOverlappingCalendars } from './clock-usage';
 import { convertToDelays, resetDelays } from './leveling-delays';
 import { createCandidate, createLevelingGoal, listMoves, selectBetterCandidate } from './leveling-goal';
 import type { Candidate, LevelingGoal, TaskMove } from './leveling-goal';
@@ -30,10 +31,7 @@ export interface LevelingResult {
 
 /** Returns whether the search can book more load than the resource has: on two of its calendars, or by a spanning task. */
 function canOverestimateLoad({ activities }: ActivityGraph): boolean {
-  return activities.some(
-    ({ node, demands }) =>
-      node.task.spanKind !== null || demands.some(({ calendar }) => calendar.overlappingCalendars.length > 0),
-  );
+  return activities.some((activity) => activity.node.task.spanKind !== null || hasOverlappingCalendars(activity));
 }
 
 /** Levels `base` without moving any task earlier. */

@@ -5,8 +5,14 @@ import { isUnstartedAlap } from '../model/records';
 import type { Project } from '../model/types';
 import { getSchedule } from '../schedule/calculate-schedule';
 import { createScenario, type Scenario } from '../schedule/scenario';
-import { bookAtInstant, createClockUsage, findFreeInstant, measureExcessAtInstant } from './clock-usage';
-import type { ClockUsage } from './clock-usage';
+import {
+  bookAtInstant,
+  createClockUsage,
+  findFreeInstant,
+  hasOverlappingCalendars,
+  measureExcessAtInstant,
+  type ClockUsage,
+} from './clock-usage';
 import { isDelayable } from './latest-starts';
 import { calculateEarliestStart, delayToInstant } from './scenario-steps';
 import type { Activity, ActivityGraph } from './types';
@@ -22,8 +28,9 @@ function copyDelays(project: Project, { network }: Scenario): Project {
 
 /** Returns the first start of the unbooked `activity` that adds no more overload than `target` does. */
 function findNeededStart(usage: ClockUsage, activity: Activity, target: Instant, earliestInstant: Instant): Instant {
+  if (target <= earliestInstant) return earliestInstant;
   const isDelayUseful =
-    target > earliestInstant &&
+    hasOverlappingCalendars(activity) ||
     measureExcessAtInstant(usage, activity, target) < measureExcessAtInstant(usage, activity, earliestInstant);
   return isDelayUseful ? Math.min(target, findFreeInstant(usage, activity, earliestInstant)) : earliestInstant;
 }

@@ -7,16 +7,20 @@ import {
 import fc from 'fast-check';
 
 import { countOverloadedDays, getOverloads } from '../analysis/resource-load';
-import { addDays } from '../calendar/epoch-day';
+import { addDays, toEpochDay } from '../calendar/epoch-day';
 import { replaceTaskFields } from '../edits/replace-task';
 import { runJobSync } from '../jobs/job';
-import { createAssignment, createResource, isFinishConstraint } from '../model/records';
-import { isLowerBoundConstraint, listDatedConstraints } from '../model/records';
+import {
+  createAssignment,
+  createResource,
+  isFinishConstraint,
+  isLowerBoundConstraint,
+  listDatedConstraints,
+} from '../model/records';
 import type { IsoDate, Project } from '../model/types';
 import { getSchedule } from '../schedule/calculate-schedule';
 import { getLinkOffset } from '../schedule/link-bounds';
 import { getCutoffInstant } from '../schedule/reference-date';
-import { toEpochDay } from '../calendar/epoch-day';
 import { createSeededRandom } from '../seeded-random';
 import { levelProject, removeObsoleteDelays, type LevelingResult } from './level-project';
 import type { LevelingMode, LevelingOptions } from './types';
@@ -29,7 +33,7 @@ interface LevelingCase {
   result: LevelingResult;
 }
 
-const CASE_COUNT = Number(process.env.CASES ?? 60);
+const CASE_COUNT = 60;
 const MODES: LevelingMode[] = ['within-float', 'finish-may-move'];
 const MOVABLE_FEATURES: RandomProjectFeatures = { ...ALL_FEATURES, hasConstraints: false, hasProgress: false };
 
