@@ -2,7 +2,7 @@ import type { CustomField, Task } from '../../../model/types';
 import { createTermLookup } from '../../../text/term-index';
 import { splitDate } from '../terms/parse-date';
 import { taskHeaderMatcher } from './header-matchers';
-import { CUSTOM_PREFIX } from './match-headers';
+import { CUSTOM_PREFIX, MAX_HEADER_LENGTH } from './match-headers';
 import { isSubtaskHeader } from './select-task-rows';
 import { isFilled, sampleColumn, type Row, type Table } from './sheet';
 import type { TableColumn, TableField } from './table-fields';
@@ -31,9 +31,11 @@ export function isGroupHeader(header: string): boolean {
   return findGroupHeader(header) ?? false;
 }
 
-/** Returns false for a calculated column, and for a day of a chart that is drawn in cells. */
+/** Returns false for a calculated column, for instructions, and for a day of a chart that is drawn in cells. */
 function isCustomHeader(header: string): boolean {
   const isChartHeader = NUMBER_OR_LETTER.test(header) || splitDate(header) !== null;
+  // Templates keep sentences for screen readers in a hidden column.
+  if (header.length > MAX_HEADER_LENGTH) return false;
   const { successors } = taskHeaderMatcher.matchHeaders([header]);
   return !isChartHeader && !findDerivedHeader(header) && !isSubtaskHeader(header) && successors === undefined;
 }

@@ -18,7 +18,7 @@ export interface HeaderMatcher<Field extends string> {
 /** Marks the column of a custom field whose name an import would take for something else. */
 export const CUSTOM_PREFIX = 'Custom: ';
 
-const MAX_HEADER_LENGTH = 60;
+export const MAX_HEADER_LENGTH = 60;
 const BRACKETED_TEXT = /[([]([^)\]]*)[)\]]?/;
 const LAST_WORD = /[\s_,-]+(?:(?:in|en|em)[\s_]+)?([^\s_,-]+)$/i;
 const ELAPSED_HEADER = /elapsed|[ck]alend|naturales|corridos/i;
