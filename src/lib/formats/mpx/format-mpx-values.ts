@@ -1,5 +1,8 @@
+import { toIsoDate } from '../../calendar/epoch-day';
+import { formatMinuteOfDay, getStartDay, type Instant } from '../../calendar/instant';
+import { MINUTES_PER_DAY } from '../../model/calendars';
 import { toMajorUnits, getMinorDigits } from '../../model/money';
-import { splitClockTime, type ClockTime } from '../shared/clock/clock-time';
+import type { IsoDate } from '../../model/types';
 import { formatDecimal } from '../shared/format-decimal';
 import { removeControlCharacters } from '../shared/text-codec';
 import { LINE_BREAK } from './mpx-fields';
@@ -15,22 +18,20 @@ export function formatText(text: string): string {
   return removeControlCharacters(text).split(LINE_BREAK).join('').replace(LINE_ENDS, LINE_BREAK);
 }
 
-export function formatDate(time: ClockTime): string {
-  const { year, month, day } = splitClockTime(time);
-  return `${day}/${month}/${year}`;
+export function formatDate(date: IsoDate): string {
+  return `${date.slice(8, 10)}/${date.slice(5, 7)}/${date.slice(0, 4)}`;
 }
 
-export function formatTimeOfDay(time: ClockTime): string {
-  const { hour, minute } = splitClockTime(time);
-  return `${hour}:${minute}`;
+export function formatTimeOfDay(instant: Instant): string {
+  return formatMinuteOfDay(instant % MINUTES_PER_DAY);
 }
 
-export function formatDateTime(time: ClockTime): string {
-  return `${formatDate(time)} ${formatTimeOfDay(time)}`;
+export function formatDateTime(instant: Instant): string {
+  return `${formatDate(toIsoDate(getStartDay(instant)))} ${formatTimeOfDay(instant)}`;
 }
 
-export function formatDuration(days: number): string {
-  return `${formatDecimal(days)}d`;
+export function formatDuration(days: number, isElapsed = false): string {
+  return `${formatDecimal(days)}${isElapsed ? 'ed' : 'd'}`;
 }
 
 export function formatWork(minutes: number): string {

@@ -1,5 +1,6 @@
 /** The number that starts each kind of record. */
 export const RECORD = {
+  comment: 0,
   currency: 10,
   defaults: 11,
   dateFormat: 12,
@@ -45,6 +46,7 @@ export const TASK_FIELDS = {
   'Fixed Cost': 35,
   Duration: 40,
   'Baseline Duration': 41,
+  'Remaining Duration': 43,
   '% Complete': 44,
   Start: 50,
   Finish: 51,
@@ -69,7 +71,9 @@ export const TASK_FIELDS = {
   'Total Slack': 94,
   'Unique ID': 98,
   'Outline Number': 99,
+  Flag10: 119,
   Summary: 120,
+  Resume: 151,
 } as const;
 
 export const RESOURCE_FIELDS = {
@@ -93,5 +97,16 @@ export const LINE_BREAK = '\x7f';
 /** Named in the first record of the files that this app writes. */
 export const PROGRAM_NAME = 'Ganttfold';
 
-/** The `Text1` of a task whose constraint was written only to keep it behind the status date. */
+/** In this app's files, it marks a constraint that was written only to keep the task behind the status date. */
+export const STATUS_DATE_FLAG: TaskField = 'Flag10';
+
+/** Version 1 of this app marked such a constraint with this `Text1`. */
 export const STATUS_DATE_MARK = 'Moved to the status date';
+
+/** The flags of a weekday in a calendar record. */
+export const DAY_FLAG = { nonWorking: '0', working: '1', inherited: '2' } as const;
+
+/** The most working periods that a record holds for one day. */
+export const MAX_INTERVAL_COUNT = 3;
+
+export const MIN_UNIQUE_ID = 1;

@@ -1,5 +1,6 @@
-import { toEpochDay } from '../../calendar/epoch-day';
+import { formatMinuteOfDay } from '../../calendar/instant';
 import { memoizeByValue } from '../../memoize';
+import type { RateUnit, StoredDate } from '../../model/types';
 import { parseTimeSpan, type DurationStyle, type TimeSpan } from '../../text/parse-duration';
 import { parseNumber, type DecimalSeparator } from '../../text/parse-number';
 import { findCurrency } from '../shared/currency-symbol';
@@ -12,10 +13,9 @@ import type { TimeUnit, UnitLanguage } from '../../text/time-units';
 import { RECORD, type TaskField } from './mpx-fields';
 import type { FieldReader, MpxDocument } from './mpx-records';
 
-export interface MpxDate {
-  day: number;
-  /** Omitted when the file has no time of day. */
-  minuteOfDay?: number;
+export interface Rate {
+  stdRate: number;
+  rateUnit: RateUnit;
 }
 
 /** Returns undefined for an empty value, and for one that cannot be read, which it reports under `subject`. */
@@ -29,9 +29,10 @@ export interface ValueReaders {
   readNumber: ValueReader<number>;
   /** Reads `0.5` or `50%` as 0.5. */
   readUnits: ValueReader<number>;
-  readHourlyRate: ValueReader<number>;
+  /** A rate for a day or longer becomes daily, and any other hourly. */
+  readRate: ValueReader<Rate>;
   readTimeSpan: ValueReader<TimeSpan>;
-  readDate: ValueReader<MpxDate>;
+  readDate: ValueReader<StoredDate>;
   readTimeOfDay: ValueReader<number>;
 }
 
@@ -120,16 +121,21 @@ export function createValueReaders(
       const amount = parseAmount(text);
       return amount !== null && text.endsWith('%') ? amount / 100 : amount;
     }),
-    readHourlyRate: createReader((text) => {
+    readRate: createReader((text): Rate | null => {
       const [amountText, unit = 'h'] = text.replace(symbol, '').split('/');
       const amount = parseAmount(amountText);
       const period = parseTimeSpan(`1${unit}`, style);
-      return amount === null || period?.unit !== 'days' ? null : amount / (period.value * style.hoursPerDay);
+      if (amount === null || period?.unit !== 'days') return null;
+      const dailyRate = amount / period.value;
+      return period.value >= 1
+        ? { stdRate: dailyRate, rateUnit: 'day' }
+        : { stdRate: dailyRate / style.hoursPerDay, rateUnit: 'hour' };
     }),
     readTimeSpan: createReader((text) => parseTimeSpan(text, style)),
     readDate: createReader((text) => {
       const parsed = parseDate(translateMeridiem(text), dateOrder);
-      return parsed && { day: toEpochDay(parsed.date), minuteOfDay: parsed.minuteOfDay };
+      if (parsed?.minuteOfDay === undefined) return parsed?.date ?? null;
+      return `${parsed.date}T${formatMinuteOfDay(parsed.minuteOfDay)}`;
     }),
     readTimeOfDay: createReader((text) => parseTimeOfDay(translateMeridiem(text))),
   };

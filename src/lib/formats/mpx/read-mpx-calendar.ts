@@ -1,70 +1,74 @@
-import { MAX_DAY, MIN_DAY, type EpochDay } from '../../calendar/epoch-day';
-import { createDayIntervals, normalizeIntervals, WEEKDAYS, type ClockInterval } from '../shared/clock/clock-calendar';
-import { createFileClock, type FileClock } from '../shared/clock/file-clock';
-import type { ReaderWarnings } from '../shared/reader-warnings';
-import { UnreadableFileError } from '../shared/unreadable-file-error';
-import { RECORD } from './mpx-fields';
-import { findDetails, type MpxDocument, type MpxRecord } from './mpx-records';
-import type { ValueReaders } from './mpx-values';
+import { removeTime } from '../../calendar/epoch-day';
+import { createCalendar, createDayIntervals, createDerivedRules, WEEKDAYS } from '../../model/calendars';
+import type { Calendar, CalendarException, CalendarRules, TimeInterval } from '../../model/types';
+import { DAY_FLAG, RECORD } from './mpx-fields';
+import { findDetails, restoreLineBreaks, type MpxRecord } from './mpx-records';
+import type { ReadContext } from './read-context';
 
 const SUBJECT = 'Calendar';
 const STANDARD_HOURS = 8;
-const STANDARD_CALENDAR: MpxRecord = {
-  number: RECORD.calendar,
-  values: ['Standard', '0', '1', '1', '1', '1', '1', '0'],
-  details: [],
-};
-
-export function findProjectCalendar(document: MpxDocument): MpxRecord {
-  const calendars = document.listRecords(RECORD.calendar);
-  const name = document.getValues(RECORD.project)[3] || STANDARD_CALENDAR.values[0];
-  return calendars.find(({ values }) => values[0] === name) ?? calendars[0] ?? STANDARD_CALENDAR;
-}
+const STANDARD_CALENDAR = createCalendar({ id: 'Standard' });
 
 /** Reads pairs of times. A working day that lists none has the standard hours. */
-function readWorkingIntervals(times: MpxRecord['values'], { readTimeOfDay }: ValueReaders): ClockInterval[] {
-  const intervals: ClockInterval[] = [];
+function readWorkingIntervals(times: MpxRecord['values'], { readTimeOfDay }: ReadContext): TimeInterval[] {
+  const intervals: TimeInterval[] = [];
   for (let index = 0; index < times.length; index += 2) {
     const start = readTimeOfDay(times[index], SUBJECT);
     const end = readTimeOfDay(times[index + 1], SUBJECT);
     if (start !== undefined && end !== undefined) intervals.push({ start, end });
   }
-  return intervals.length > 0 ? normalizeIntervals(intervals) : createDayIntervals(STANDARD_HOURS);
+  return intervals.length > 0 ? intervals : createDayIntervals(STANDARD_HOURS);
 }
 
-function readWeek(calendar: MpxRecord, readers: ValueReaders): ClockInterval[][] {
-  const hoursRecords = findDetails(calendar, RECORD.calendarHours);
+/** `values` are those of the calendar's record: a name, then a flag for each weekday. */
+function readWeek(values: MpxRecord['values'], hoursRecords: MpxRecord[], context: ReadContext): CalendarRules['week'] {
   return WEEKDAYS.map((weekday) => {
-    const ownFlag = calendar.values[weekday + 1]?.trim();
-    const flag = ownFlag === '0' || ownFlag === '1' ? ownFlag : STANDARD_CALENDAR.values[weekday + 1];
-    const hours = hoursRecords.find(({ values }) => Number(values[0]) === weekday + 1);
-    return flag === '1' ? readWorkingIntervals(hours?.values.slice(1) ?? [], readers) : [];
+    const flag = values[weekday + 1]?.trim();
+    if (flag !== DAY_FLAG.working) return flag === DAY_FLAG.nonWorking ? [] : null;
+    const hours = hoursRecords.find((record) => Number(record.values[0]) === weekday + 1);
+    return readWorkingIntervals(hours?.values.slice(1) ?? [], context);
   });
 }
 
-function readExceptions(calendar: MpxRecord, readers: ValueReaders): Map<EpochDay, ClockInterval[]> {
-  const dateIntervals = new Map<EpochDay, ClockInterval[]>();
-  let dayCount = 0;
-  for (const { values } of findDetails(calendar, RECORD.calendarException)) {
-    const [fromText, toText, workingFlag, ...times] = values;
-    const fromDay = readers.readDate(fromText, SUBJECT)?.day;
-    if (fromDay === undefined) continue;
-    const toDay = Math.min(readers.readDate(toText, SUBJECT)?.day ?? fromDay, MAX_DAY);
-    const intervals = Number(workingFlag) === 1 ? readWorkingIntervals(times, readers) : [];
-    for (let day = Math.max(fromDay, MIN_DAY); day <= toDay; day++) {
-      if (++dayCount > MAX_DAY)
-        throw new UnreadableFileError('Its calendar lists more days than lie from 1970 to 2199.');
-      dateIntervals.set(day, intervals);
-    }
-  }
-  return dateIntervals;
+function readExceptions(records: MpxRecord[], context: ReadContext): CalendarException[] {
+  return records.flatMap(({ values: [fromText, toText, flag, ...times] }) => {
+    const start = context.readDate(fromText, SUBJECT);
+    if (start === undefined) return [];
+    const finish = context.readDate(toText, SUBJECT) ?? start;
+    const intervals = flag?.trim() === DAY_FLAG.working ? readWorkingIntervals(times, context) : [];
+    return { name: '', start: removeTime(start), finish: removeTime(finish), intervals };
+  });
 }
 
-export function readMpxCalendar(document: MpxDocument, readers: ValueReaders, warnings: ReaderWarnings): FileClock {
-  const calendar = findProjectCalendar(document);
-  const clockCalendar = {
-    weekdayIntervals: readWeek(calendar, readers),
-    dateIntervals: readExceptions(calendar, readers),
-  };
-  return createFileClock(clockCalendar, readers.style.hoursPerDay, warnings);
+function readCalendar(record: MpxRecord, context: ReadContext): Calendar {
+  const id = record.values[0] || STANDARD_CALENDAR.id;
+  const week = readWeek(record.values, findDetails(record, RECORD.calendarHours), context);
+  return createCalendar({
+    id,
+    name: restoreLineBreaks(id),
+    week: week.map((intervals, weekday) => intervals ?? STANDARD_CALENDAR.week[weekday]),
+    exceptions: readExceptions(findDetails(record, RECORD.calendarException), context),
+  });
+}
+
+/** Returns the calendars with the project's first. The ID of each is its name in the file. */
+export function readMpxCalendars(context: ReadContext): Calendar[] {
+  const calendars = context.document.listRecords(RECORD.calendar).map((record) => readCalendar(record, context));
+  const projectId = context.document.getValues(RECORD.project)[3] || STANDARD_CALENDAR.id;
+  const projectCalendar = calendars.find(({ id }) => id === projectId) ?? calendars[0] ?? STANDARD_CALENDAR;
+  return [projectCalendar, ...calendars.filter((calendar) => calendar !== projectCalendar)];
+}
+
+/** Returns undefined for a resource that works on the project's calendar, which is the first of `calendars`. */
+export function readResourceCalendar(
+  resource: MpxRecord,
+  calendars: Calendar[],
+  context: ReadContext,
+): CalendarRules | undefined {
+  const values = findDetails(resource, RECORD.resourceCalendar)[0]?.values ?? [];
+  const baseId = calendars.slice(1).find(({ id }) => id === values[0])?.id ?? null;
+  const week = readWeek(values, findDetails(resource, RECORD.resourceHours), context);
+  const exceptions = readExceptions(findDetails(resource, RECORD.resourceException), context);
+  const isInherited = baseId === null && exceptions.length === 0 && week.every((intervals) => intervals === null);
+  return isInherited ? undefined : createDerivedRules({ baseId, week, exceptions });
 }

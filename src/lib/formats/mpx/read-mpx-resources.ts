@@ -1,9 +1,10 @@
 import { mapInBatches, type Job } from '../../jobs/job';
+import type { Calendar } from '../../model/types';
 import type { DraftAssignment, DraftResource, DraftTask } from '../shared/draft';
-import { RECORD, RESOURCE_FIELDS, type TaskField } from './mpx-fields';
+import { RECORD, RESOURCE_FIELDS } from './mpx-fields';
 import { createFieldReader, findDetails, restoreLineBreaks, type MpxRecord } from './mpx-records';
 import type { ReadContext } from './read-context';
-import { findProjectCalendar } from './read-mpx-calendar';
+import { readResourceCalendar } from './read-mpx-calendar';
 
 export interface ResourceTable {
   resources: DraftResource[];
@@ -12,46 +13,39 @@ export interface ResourceTable {
   byName: Map<string, DraftResource>;
 }
 
-export interface TaskCosts extends Pick<DraftTask, 'fixedCost' | 'actualFixedCost'> {
+export interface TaskCosts extends Pick<DraftTask, 'fixedCost' | 'totalCost' | 'actualFixedCost'> {
   assignments: DraftAssignment[];
 }
 
 // Positions in an assignment record.
-const ASSIGNMENT = { resourceId: 0, units: 1, cost: 6, actualCost: 8, resourceUniqueId: 12 };
-const INHERITED_DAY = '2';
+const ASSIGNMENT = { resourceId: 0, units: 1, work: 2, cost: 6, actualCost: 8, resourceUniqueId: 12 };
+const COST_FIELDS = ['Fixed Cost', 'Cost', 'Actual Cost'] as const;
 const NAME_WITH_UNITS = /^(.*)\[([^\]]*)\]$/;
 // Other programs round each stored amount separately, so a smaller remainder is no cost of its own.
 const COST_TOLERANCE = 0.05;
 const OWN_COST_TOLERANCE = 0.0001;
 
-function hasOwnWorkingTime(resource: MpxRecord, projectCalendarName: string | undefined): boolean {
-  return resource.details.some(({ number, values: [baseName, ...flags] }) =>
-    number === RECORD.resourceCalendar
-      ? (!!baseName && baseName !== projectCalendarName) || flags.some((flag) => flag && flag !== INHERITED_DAY)
-      : number !== RECORD.resourceNotes && flags.length > 0,
-  );
-}
-
-export function* readResourceTable({ document, warnings, ...readers }: ReadContext): Job<ResourceTable> {
+export function* readResourceTable(context: ReadContext, calendars: Calendar[]): Job<ResourceTable> {
+  const { document, warnings, ...readers } = context;
   const numbers = document.getValues(RECORD.resourceFieldNumbers);
   const getField = createFieldReader(RESOURCE_FIELDS, numbers, document.getValues(RECORD.resourceFieldNames));
-  const calendarName = findProjectCalendar(document).values[0];
   const table: ResourceTable = { resources: [], byId: new Map(), byUniqueId: new Map(), byName: new Map() };
 
   yield* mapInBatches(document.listRecords(RECORD.resource), (record, index) => {
     const key = getField(record, 'ID').trim() || String(index + 1);
     const name = restoreLineBreaks(getField(record, 'Name'));
     if (key === '0') return;
-    if (hasOwnWorkingTime(record, calendarName)) warnings.add('resource-calendar', name);
     if (getField(record, 'Email Address') || findDetails(record, RECORD.resourceNotes).length > 0) {
       warnings.add('resource-details', name);
     }
     const resource: DraftResource = {
       key,
       name,
+      externalId: getField(record, 'Unique ID').trim() || undefined,
       maxUnits: readers.readUnits(getField(record, 'Max Units'), name),
-      stdRate: readers.readHourlyRate(getField(record, 'Standard Rate'), name),
+      ...readers.readRate(getField(record, 'Standard Rate'), name),
       costPerUse: readers.readNumber(getField(record, 'Cost Per Use'), name),
+      calendar: readResourceCalendar(record, calendars, context),
     };
     table.resources.push(resource);
     table.byId.set(key, resource);
@@ -85,7 +79,7 @@ function readNamedAssignments(
   });
 }
 
-/** Reads a task's assignments. The part of its cost that no resource's rates explain becomes its fixed cost. */
+/** Reads a task's assignments and costs. What an assignment of a resource with no rate costs becomes a fixed cost. */
 export function readTaskCosts(
   record: MpxRecord,
   task: DraftTask,
@@ -93,11 +87,9 @@ export function readTaskCosts(
   table: ResourceTable,
   context: ReadContext,
 ): TaskCosts {
-  const { getField, readNumber, readUnits, isOwnFile } = context;
+  const { getField, readNumber, readUnits, readTimeSpan, style, isOwnFile } = context;
   const details = findDetails(record, RECORD.assignment);
   const assignments = details.length === 0 ? readNamedAssignments(record, task, table, context) : [];
-  // NaN once an assignment states no cost.
-  let ratedCost = assignments.length === 0 ? 0 : NaN;
   let unratedCost = 0;
   let assignedActualCost = 0;
 
@@ -106,26 +98,31 @@ export function readTaskCosts(
     const resource = table.byUniqueId.get(values[ASSIGNMENT.resourceUniqueId]?.trim() ?? '') ?? table.byId.get(id);
     // A placeholder that carries the progress of an unassigned task.
     if (resource === undefined && Number(id) <= 0) continue;
-    const cost = readNumber(values[ASSIGNMENT.cost], task.name);
-    if (resource?.stdRate || resource?.costPerUse) ratedCost += cost ?? NaN;
-    else unratedCost += cost ?? 0;
+    if (!resource?.stdRate && !resource?.costPerUse) unratedCost += readNumber(values[ASSIGNMENT.cost], task.name) ?? 0;
+    const work = readTimeSpan(values[ASSIGNMENT.work], task.name);
     const actualCost = readNumber(values[ASSIGNMENT.actualCost], task.name);
     assignedActualCost += actualCost ?? 0;
     assignments.push({
       taskKey: task.key,
       resourceKey: resource?.key ?? id,
       units: readUnits(values[ASSIGNMENT.units], task.name),
+      workHours: work?.unit === 'days' && (work.value > 0 || isOwnFile) ? work.value * style.hoursPerDay : undefined,
       // Other programs write 0 where nothing was entered.
       actualCost: isOwnFile ? actualCost : actualCost || undefined,
     });
   }
 
-  const statedFixedCost = readNumber(getField(record, 'Fixed Cost'), task.name);
-  if (isSummary) return { assignments, fixedCost: statedFixedCost };
-  const readRemainder = (field: TaskField, assignedAmount: number): number | undefined => {
-    const remainder = (readNumber(getField(record, field), task.name) ?? 0) - assignedAmount;
-    return remainder > (isOwnFile ? OWN_COST_TOLERANCE : COST_TOLERANCE) ? remainder : undefined;
+  const [fixedCost = 0, totalCost, actualCost] = COST_FIELDS.map((field) => readNumber(getField(record, field), task.name));
+  const actualRemainder = (actualCost ?? 0) - assignedActualCost;
+  if (isOwnFile) {
+    const isEntered = actualCost !== undefined && assignments.every((assignment) => assignment.actualCost === undefined);
+    const hasActualFixedCost = isEntered || Math.abs(actualRemainder) > OWN_COST_TOLERANCE;
+    return { assignments, fixedCost, actualFixedCost: hasActualFixedCost ? actualRemainder : undefined };
+  }
+  return {
+    assignments,
+    fixedCost: fixedCost + unratedCost,
+    totalCost: totalCost || undefined,
+    actualFixedCost: !isSummary && actualRemainder > COST_TOLERANCE ? actualRemainder : undefined,
   };
-  const fixedCost = (statedFixedCost ?? readRemainder('Cost', ratedCost + unratedCost) ?? 0) + unratedCost;
-  return { assignments, fixedCost, actualFixedCost: readRemainder('Actual Cost', assignedActualCost) };
 }

@@ -1,20 +1,18 @@
-import { toIsoDate } from '../../calendar/epoch-day';
+import { removeTime } from '../../calendar/epoch-day';
 import { mapInBatches, scaleProgress } from '../../jobs/job';
-import { isLinkFromFinish } from '../../model/records';
-import type { IsoDate } from '../../model/types';
-import { MINUTES_PER_DAY } from '../shared/clock/clock-calendar';
+import type { CustomField, StoredDate } from '../../model/types';
 import type { DraftAssignment, DraftDependency, DraftTask } from '../shared/draft';
 import type { ProjectReader } from '../shared/project-reader';
 import { createReaderWarnings } from '../shared/reader-warnings';
 import { UnreadableFileError } from '../shared/unreadable-file-error';
-import { PROGRAM_NAME, RECORD, TASK_FIELDS, type TaskField } from './mpx-fields';
+import { CUSTOM_TEXT_FIELDS, PROGRAM_NAME, RECORD, TASK_FIELDS, type TaskField } from './mpx-fields';
 import { createFieldReader, parseMpxDocument, restoreLineBreaks, type MpxRecord } from './mpx-records';
 import { createValueReaders } from './mpx-values';
 import type { ReadContext } from './read-context';
-import { readMpxCalendar } from './read-mpx-calendar';
+import { readMpxCalendars } from './read-mpx-calendar';
 import { createLinkReader } from './read-mpx-links';
 import { readResourceTable, readTaskCosts } from './read-mpx-resources';
-import { readMpxTask } from './read-mpx-task';
+import { BASELINE_KEY, readMpxTask } from './read-mpx-task';
 
 const CONTENT_FIELDS: TaskField[] = ['Name', 'Duration', 'Start', 'Finish'];
 
@@ -33,11 +31,29 @@ function listTaskRecords({ document, getField }: ReadContext): { records: MpxRec
   return { records, keys };
 }
 
-/** Without a time of day, a milestone that follows a finish is at the end of its day. */
-function getMilestoneDates({ key, durationDays, start }: DraftTask, links: DraftDependency[]): Partial<DraftTask> {
-  if (durationDays !== 0 || start === undefined || start.workedMinutes !== undefined) return {};
-  const followsFinish = links.some(({ successorKey, type }) => successorKey === key && isLinkFromFinish(type));
-  return followsFinish ? { start: { date: start.date, workedMinutes: MINUTES_PER_DAY } } : {};
+/** Lists the text fields that a task uses. This app's files give their names in comment records. */
+function listCustomFields(tasks: DraftTask[], { document, isOwnFile }: ReadContext): CustomField[] {
+  const comments = isOwnFile ? document.listRecords(RECORD.comment) : [];
+  return CUSTOM_TEXT_FIELDS.flatMap((id) => {
+    const name = comments.find(({ values }) => values[0] === id)?.values[1];
+    const isUsed = name !== undefined || tasks.some(({ customValues }) => customValues?.[id] !== undefined);
+    return isUsed ? { id, name: restoreLineBreaks(name ?? id), externalId: null } : [];
+  });
+}
+
+/** Returns a function that gives each task in turn the WBS code that follows from the outline. */
+function createWbsCounter(): (outlineLevel: number) => string {
+  const counts: number[] = [];
+  return (outlineLevel) => {
+    const index = Math.max(0, Math.min(Math.floor(outlineLevel) - 1, counts.length));
+    counts.splice(index, counts.length, (counts[index] ?? 0) + 1);
+    return counts.join('.');
+  };
+}
+
+/** The last minute of a day stands for its end, which MPX cannot write. */
+function toStatusDate(date: StoredDate | undefined): StoredDate | undefined {
+  return date?.endsWith('T23:59') ? `${removeTime(date)}T24:00` : date;
 }
 
 export const readMpx: ProjectReader = function* (bytes, { encoding, dateOrder }) {
@@ -49,10 +65,10 @@ export const readMpx: ProjectReader = function* (bytes, { encoding, dateOrder })
   const getField = createFieldReader(TASK_FIELDS, fieldNumbers, fieldNames);
   const warnings = createReaderWarnings();
   const readers = createValueReaders(document, getField, dateOrder, warnings);
-  const fileClock = readMpxCalendar(document, readers, warnings);
   const isOwnFile = document.programName === PROGRAM_NAME;
-  const context: ReadContext = { ...readers, ...fileClock, document, getField, warnings, isOwnFile };
-  const resourceTable = yield* scaleProgress(readResourceTable(context), 0.2, 0.3);
+  const context: ReadContext = { ...readers, document, getField, warnings, isOwnFile };
+  const calendars = readMpxCalendars(context);
+  const resourceTable = yield* scaleProgress(readResourceTable(context, calendars), 0.2, 0.3);
 
   const { records, keys } = listTaskRecords(context);
   yield 0.3;
@@ -61,34 +77,28 @@ export const readMpx: ProjectReader = function* (bytes, { encoding, dateOrder })
   const readLinks = createLinkReader(records, keys, context);
   const dependencies: DraftDependency[] = [];
   const assignments: DraftAssignment[] = [];
+  const getNextWbsCode = createWbsCounter();
   const completeTask = (task: DraftTask, index: number): DraftTask => {
     const isSummary = tasksWithoutCosts[index + 1]?.outlineLevel > task.outlineLevel;
-    const costs = readTaskCosts(records[index], task, isSummary, resourceTable, context);
-    for (const assignment of costs.assignments) assignments.push(assignment);
-    const links = readLinks(index);
-    for (const dependency of links) dependencies.push(dependency);
-    return {
-      ...task,
-      ...getMilestoneDates(task, links),
-      fixedCost: costs.fixedCost,
-      actualFixedCost: costs.actualFixedCost,
-    };
+    const { assignments: taskAssignments, ...costs } = readTaskCosts(records[index], task, isSummary, resourceTable, context);
+    for (const assignment of taskAssignments) assignments.push(assignment);
+    for (const dependency of readLinks(index)) dependencies.push(dependency);
+    return { ...task, ...costs, code: task.code === getNextWbsCode(task.outlineLevel) ? undefined : task.code };
   };
   const tasks = yield* scaleProgress(mapInBatches(tasksWithoutCosts, completeTask), 0.7, 1);
 
   const [title = '', , , , startText, , scheduleFrom, currentDateText] = document.getValues(RECORD.project);
   if (Number(scheduleFrom) === 1) warnings.add('scheduled-from-finish');
-  const readProjectDate = (text?: string): IsoDate | undefined => {
-    const date = readers.readDate(text, 'Project');
-    return date && toIsoDate(date.day);
-  };
   return {
     name: restoreLineBreaks(title),
-    start: readProjectDate(startText),
+    start: readers.readDate(startText, 'Project'),
     // In other programs' files, the current date is merely the day on which the file was saved.
-    statusDate: isOwnFile ? readProjectDate(currentDateText) : undefined,
+    statusDate: isOwnFile ? toStatusDate(readers.readDate(currentDateText, 'Project')) : undefined,
     currency: readers.currency,
-    calendar: fileClock.calendar,
+    hoursPerDay: readers.style.hoursPerDay,
+    calendars,
+    customFields: listCustomFields(tasks, context),
+    baselines: [{ key: BASELINE_KEY, name: 'Baseline' }],
     tasks,
     dependencies,
     resources: resourceTable.resources,

@@ -1,14 +1,25 @@
 import { getBaselineSpans } from '../../analysis/baseline-variance';
-import { calculateAssignmentCost } from '../../analysis/cost';
-import { toEpochDay } from '../../calendar/epoch-day';
-import { getResource, getTaskAssignments } from '../../model/assignment-index';
+import { getAssignmentCost } from '../../analysis/cost';
+import { getWorkMinutes } from '../../analysis/work';
+import { toDays, toMinutes } from '../../calendar/durations';
+import { hasTime, toEpochDay } from '../../calendar/epoch-day';
+import { toStartInstant } from '../../calendar/instant';
+import { getTaskAssignments } from '../../model/assignment-index';
 import { getOutline, getWbsCodes } from '../../model/outline';
-import { isFinishConstraint } from '../../model/records';
-import type { BaselineTask, ConstraintType, Project } from '../../model/types';
+import { getActiveBaseline } from '../../model/records';
+import type { BaselineTask, ConstraintType, CustomField, Project, StoredDate } from '../../model/types';
 import { getSchedule } from '../../schedule/calculate-schedule';
 import type { Link, ScheduledTask } from '../../schedule/types';
-import { MINUTES_PER_DAY } from '../shared/clock/clock-calendar';
-import type { Clock, ClockTime } from '../shared/clock/clock-time';
+import { getFileCosts } from '../shared/file-costs';
+import { assignFileIds } from '../shared/file-ids';
+import { listTaskLinks } from '../shared/file-links';
+import {
+  countSpanMinutes,
+  getWrittenConstraint,
+  getWrittenFinish,
+  getWrittenStart,
+  listFileTimes,
+} from '../shared/file-timing';
 import { formatDecimal } from '../shared/format-decimal';
 import { formatPredecessor } from '../shared/terms/format-predecessor';
 import {
@@ -21,22 +32,26 @@ import {
   SEPARATOR,
   type MpxRow,
 } from './format-mpx-values';
-import { RECORD, STATUS_DATE_MARK, type TaskField } from './mpx-fields';
+import { CUSTOM_TEXT_FIELDS, MIN_UNIQUE_ID, RECORD, STATUS_DATE_FLAG, type TaskField } from './mpx-fields';
 
-export interface WriteContext {
+/** The file's IDs of each work resource, by resource ID. */
+type ResourceIds = Map<string, { id: number; uniqueId: number }>;
+
+interface WriteContext {
   project: Project;
-  clock: Clock;
+  /** The columns of the task table. */
+  fields: TaskField[];
+  textFields: { field: TaskField; customField: CustomField }[];
   /** Incoming, by task index. */
-  links: Link[][];
-  taskCosts: number[];
+  links: (readonly Link[])[];
+  uniqueIds: number[];
   baselinesByTaskId: Map<string, BaselineTask>;
-  /** The file's ID of each work resource. */
-  resourceIds: Map<string, number>;
+  resourceIds: ResourceIds;
 }
 
 type TaskValues = Partial<Record<TaskField, string | number>>;
 
-export const WRITTEN_TASK_FIELDS: TaskField[] = [
+const WRITTEN_TASK_FIELDS: TaskField[] = [
   'ID',
   'Unique ID',
   'Name',
@@ -57,6 +72,8 @@ export const WRITTEN_TASK_FIELDS: TaskField[] = [
   '% Complete',
   'Actual Start',
   'Actual Finish',
+  'Remaining Duration',
+  'Resume',
   'Work',
   'Cost',
   'Fixed Cost',
@@ -65,7 +82,7 @@ export const WRITTEN_TASK_FIELDS: TaskField[] = [
   'Baseline Finish',
   'Baseline Duration',
   'Baseline Cost',
-  'Text1',
+  STATUS_DATE_FLAG,
 ];
 
 const CONSTRAINT_NAMES: Record<ConstraintType, string> = {
@@ -79,47 +96,97 @@ const CONSTRAINT_NAMES: Record<ConstraintType, string> = {
   MFO: 'Must Finish On',
 };
 
-/** Formats the start or the end of the working time of `day`. */
-function formatDayBoundary(clock: Clock, day: number, isEnd: boolean): string {
-  return formatDateTime(isEnd ? clock.getFinishTime(Infinity, day) : clock.getStartTime(-Infinity, day));
+export function createWriteContext(project: Project, resourceIds: ResourceIds): WriteContext {
+  const textFields = project.customFields
+    .slice(0, CUSTOM_TEXT_FIELDS.length)
+    .map((customField, index) => ({ field: CUSTOM_TEXT_FIELDS[index], customField }));
+  return {
+    project,
+    fields: [...WRITTEN_TASK_FIELDS, ...textFields.map(({ field }) => field)],
+    textFields,
+    links: listTaskLinks(getSchedule(project), 'successor'),
+    uniqueIds: assignFileIds(project.tasks, MIN_UNIQUE_ID),
+    baselinesByTaskId: new Map(getActiveBaseline(project)?.tasks.map((saved) => [saved.taskId, saved])),
+    resourceIds,
+  };
 }
 
-function getConstraintValues({ clock }: WriteContext, { task, driver }: ScheduledTask, start: ClockTime): TaskValues {
-  // MPX has no rule that moves work behind the status date, so other programs need a constraint in its place.
-  if (driver.kind === 'status-date' && task.constraintType === 'ASAP') {
-    return {
-      'Constraint Type': CONSTRAINT_NAMES.SNET,
-      'Constraint Date': formatDateTime(start),
-      Text1: STATUS_DATE_MARK,
-    };
+/** A `date` with no time is written at the start or the end of the working time of its day. */
+function formatStoredDate({ timing: { workingTime } }: ScheduledTask, date: StoredDate, isEnd: boolean): string {
+  if (hasTime(date)) return formatDateTime(toStartInstant(date));
+  return formatDateTime((isEnd ? workingTime.getDayEndInstant : workingTime.getDayStartInstant)(toEpochDay(date)));
+}
+
+/** A task that MPX would put on other calendars, or not stretch, gets the duration that gives it the same dates. */
+function getDurationDays(project: Project, node: ScheduledTask): number {
+  const { durationDays, isElapsed, calendarId, ignoresResourceCalendars, spanKind, pinnedDates } = node.task;
+  if (node.isSummary) return toDays(project, node.durationMinutes);
+  const isHeld = calendarId === null && !ignoresResourceCalendars && spanKind === null && pinnedDates === null;
+  if (isHeld || isElapsed || node.task.type === 'milestone') return durationDays;
+  return toDays(project, countSpanMinutes(listFileTimes(project, node.task), node));
+}
+
+/** Where a rule that MPX lacks sets the start, other programs need a constraint in its place. */
+function getConstraintValues(node: ScheduledTask): TaskValues {
+  const { task, driver, isSummary } = node;
+  const start = formatDateTime(getWrittenStart(node));
+  if (!isSummary && (driver.kind === 'span' || (task.pinnedDates !== null && task.actualStart === null))) {
+    return { 'Constraint Type': CONSTRAINT_NAMES.MSO, 'Constraint Date': start };
   }
-  const { constraintType, constraintDate } = task;
+  if (driver.kind === 'status-date' && task.constraintType === 'ASAP') {
+    return { 'Constraint Type': CONSTRAINT_NAMES.SNET, 'Constraint Date': start, [STATUS_DATE_FLAG]: formatBoolean(true) };
+  }
+  const { constraintType: type, constraintDate: date } = task;
   return {
-    'Constraint Type': CONSTRAINT_NAMES[constraintType],
-    'Constraint Date':
-      constraintDate === null
-        ? undefined
-        : formatDayBoundary(clock, toEpochDay(constraintDate), isFinishConstraint(constraintType)),
+    'Constraint Type': CONSTRAINT_NAMES[type],
+    'Constraint Date': date === null ? undefined : formatDateTime(getWrittenConstraint(node, { type, date })),
   };
 }
 
 /** A leveling delay is stored as the elapsed time that ends at the task's start. */
-function formatDelay({ project, clock }: WriteContext, node: ScheduledTask, start: ClockTime): string | undefined {
-  const delayMinutes = getSchedule(project).workingTime.toMinutes(node.task.levelingDelayDays);
+function formatDelay(project: Project, { task, startInstant }: ScheduledTask): string | undefined {
+  const delayMinutes = toMinutes(project, task.levelingDelayDays);
   if (delayMinutes === 0) return undefined;
-  return `${formatDecimal((start - clock.getStartTime(clock.toOffset(start) - delayMinutes)) / MINUTES_PER_DAY)}ed`;
+  const { toOffset, getStartInstant } = getSchedule(project).workingTime;
+  const elapsedMinutes = startInstant - getStartInstant(toOffset(startInstant) - delayMinutes);
+  return formatDuration(toDays(project, elapsedMinutes, true), true);
 }
 
-function getBaselineValues({ project, clock, baselinesByTaskId }: WriteContext, node: ScheduledTask): TaskValues {
-  const span = getBaselineSpans(project)[node.index];
-  if (span === null) return {};
-  const saved = node.isSummary ? undefined : baselinesByTaskId.get(node.task.id);
+function getRemainingWorkValues(node: ScheduledTask): TaskValues {
+  const { remainingWork, isElapsed } = node.task;
+  if (remainingWork === null) return {};
   return {
-    'Baseline Start': formatDayBoundary(clock, span.startDay, false),
-    'Baseline Finish': formatDayBoundary(clock, span.finishDay, saved?.durationDays !== 0),
-    'Baseline Duration': saved && formatDuration(saved.durationDays),
-    'Baseline Cost': saved && formatMoney(saved.cost, project.currency),
+    'Remaining Duration': formatDuration(remainingWork.days, isElapsed),
+    Resume: formatStoredDate(node, remainingWork.from, false),
   };
+}
+
+function getBaselineValues({ project, baselinesByTaskId }: WriteContext, node: ScheduledTask): TaskValues {
+  if (node.isSummary) {
+    const span = getBaselineSpans(project)[node.index];
+    const { getDayStartInstant, getDayEndInstant } = node.timing.workingTime;
+    const saved = baselinesByTaskId.get(node.task.id);
+    return span === null
+      ? {}
+      : {
+          'Baseline Start': formatDateTime(getDayStartInstant(span.startDay)),
+          'Baseline Finish': formatDateTime(getDayEndInstant(span.finishDay)),
+          'Baseline Cost': saved && formatMoney(sumBaselineCosts(project, baselinesByTaskId, node), project.currency),
+        };
+  }
+  const saved = baselinesByTaskId.get(node.task.id);
+  if (saved === undefined) return {};
+  return {
+    'Baseline Start': formatStoredDate(node, saved.start, false),
+    'Baseline Finish': formatStoredDate(node, saved.finish, saved.durationDays !== 0),
+    'Baseline Duration': formatDuration(saved.durationDays),
+    'Baseline Cost': formatMoney(saved.cost, project.currency),
+  };
+}
+
+function sumBaselineCosts({ tasks }: Project, entries: Map<string, BaselineTask>, { index }: ScheduledTask): number {
+  const subtree = tasks.slice(index, getOutline(tasks).subtreeEndIndexes[index]);
+  return subtree.reduce((total, { id }) => total + (entries.get(id)?.cost ?? 0), 0);
 }
 
 /** Returns the assignment records of work resources. What other resources cost becomes the task's fixed cost. */
@@ -132,36 +199,35 @@ function buildAssignments(
   const formatAmount = (amount: number | null) => (amount === null ? undefined : formatMoney(amount, project.currency));
   const rows: MpxRow[] = [];
   let workMinutes = 0;
-  let fixedCost = 0;
-  let totalActualCost: number | null = null;
+  let { fixedCost, actualFixedCost: totalActualCost } = node.task;
   for (const assignment of getTaskAssignments(project, node.task.id)) {
     const { resourceId, units, actualCost } = assignment;
-    const cost = calculateAssignmentCost(getResource(project, resourceId), assignment, node.durationMinutes);
+    const cost = getAssignmentCost(project, assignment);
     if (actualCost !== null) totalActualCost = (totalActualCost ?? 0) + actualCost;
-    const id = resourceIds.get(resourceId);
-    if (id === undefined) {
+    const ids = resourceIds.get(resourceId);
+    if (ids === undefined) {
       fixedCost += cost;
       continue;
     }
-    const minutes = node.durationMinutes * units;
+    const minutes = getWorkMinutes(project, assignment);
     workMinutes += minutes;
     const work = [formatWork(minutes), undefined, formatWork((minutes * node.percentComplete) / 100), undefined];
     const costs = [formatAmount(cost), undefined, formatAmount(actualCost)];
     rows.push([
       RECORD.assignment,
-      id,
+      ids.id,
       formatDecimal(units),
       ...work,
       ...costs,
       dates.Start,
       dates.Finish,
       undefined,
-      id,
+      ids.uniqueId,
     ]);
   }
   const values = {
     Work: node.isSummary ? undefined : formatWork(workMinutes),
-    Cost: formatAmount(context.taskCosts[node.index]),
+    Cost: formatAmount(getFileCosts(project)[node.index]),
     'Fixed Cost': formatAmount(fixedCost),
     'Actual Cost': formatAmount(totalActualCost),
   };
@@ -170,35 +236,35 @@ function buildAssignments(
 
 /** Returns the task's record, followed by those of its notes and assignments. */
 export function buildTaskRows(context: WriteContext, node: ScheduledTask): MpxRow[] {
-  const { project, clock, links } = context;
+  const { project, links } = context;
   const { index, task, isSummary, totalFloatMinutes } = node;
-  const { toDays } = getSchedule(project).workingTime;
-  const { start, finish } = clock.getTaskTimes(node);
-  const dates = { Start: formatDateTime(start), Finish: formatDateTime(finish) };
+  const dates = { Start: formatDateTime(getWrittenStart(node)), Finish: formatDateTime(getWrittenFinish(node)) };
   const assignments = buildAssignments(context, node, dates);
   const values: TaskValues = {
     ID: index + 1,
-    'Unique ID': index + 1,
+    'Unique ID': context.uniqueIds[index],
     Name: formatText(task.name),
-    WBS: getWbsCodes(project.tasks)[index],
+    WBS: task.code === null ? getWbsCodes(project.tasks)[index] : formatText(task.code),
     'Outline Level': getOutline(project.tasks).levels[index],
     Summary: formatBoolean(isSummary),
     Milestone: formatBoolean(task.type === 'milestone'),
     // A fixed duration keeps other programs from deriving it from the assigned work.
     Fixed: formatBoolean(true),
-    Duration: formatDuration(isSummary ? toDays(node.durationMinutes) : task.durationDays),
+    Duration: formatDuration(getDurationDays(project, node), task.isElapsed),
     ...dates,
     Predecessors: links[index].map(formatPredecessor).join(SEPARATOR),
-    ...getConstraintValues(context, node, start),
-    Delay: formatDelay(context, node, start),
-    'Total Slack': formatDuration(toDays(totalFloatMinutes ?? 0)),
+    ...getConstraintValues(node),
+    Delay: formatDelay(project, node),
+    'Total Slack': formatDuration(toDays(project, totalFloatMinutes ?? 0)),
     Critical: formatBoolean(node.isCritical),
     '% Complete': `${node.percentComplete}%`,
     'Actual Start': task.actualStart === null ? undefined : dates.Start,
     'Actual Finish': task.actualFinish === null ? undefined : dates.Finish,
+    ...getRemainingWorkValues(node),
     ...assignments.values,
     ...getBaselineValues(context, node),
   };
+  for (const { field, customField } of context.textFields) values[field] = formatText(task.customValues[customField.id] ?? '');
   const notesRows = task.notes === '' ? [] : [[RECORD.taskNotes, formatText(task.notes)]];
-  return [[RECORD.task, ...WRITTEN_TASK_FIELDS.map((field) => values[field])], ...notesRows, ...assignments.rows];
+  return [[RECORD.task, ...context.fields.map((field) => values[field])], ...notesRows, ...assignments.rows];
 }

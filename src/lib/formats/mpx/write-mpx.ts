@@ -1,33 +1,31 @@
 import Papa from 'papaparse';
 
-import { getCosts } from '../../analysis/cost';
-import { toEpochDay } from '../../calendar/epoch-day';
+import { hasTime, toEpochDay } from '../../calendar/epoch-day';
+import { getMidnight, toStartInstant } from '../../calendar/instant';
 import { mapInBatches, scaleProgress, type Job } from '../../jobs/job';
+import { END_OF_DAY } from '../../model/calendars';
 import { getMinorDigits } from '../../model/money';
-import type { IsoDate, Project, Resource } from '../../model/types';
+import type { Project, Resource } from '../../model/types';
 import { getSchedule } from '../../schedule/calculate-schedule';
 import { getDurationStyle } from '../../text/parse-duration';
-import { MINUTES_PER_DAY, type ClockCalendar, type ClockInterval } from '../shared/clock/clock-calendar';
-import { createClock, type Clock } from '../shared/clock/clock-time';
-import { listTaskLinks } from '../shared/file-links';
+import { assignFileIds } from '../shared/file-ids';
 import { formatDecimal } from '../shared/format-decimal';
 import { listFormatLosses } from '../shared/losses/list-losses';
 import type { ProjectWriter } from '../shared/project-writer';
+import { formatDateTime, formatMoney, formatText, SEPARATOR, type MpxRow } from './format-mpx-values';
 import {
-  formatDate,
-  formatDateTime,
-  formatMoney,
-  formatText,
-  formatTimeOfDay,
-  SEPARATOR,
-  type MpxRow,
-} from './format-mpx-values';
-import { PROGRAM_NAME, RECORD, RESOURCE_FIELDS, TASK_FIELDS, type ResourceField } from './mpx-fields';
+  MIN_UNIQUE_ID,
+  PROGRAM_NAME,
+  RECORD,
+  RESOURCE_FIELDS,
+  TASK_FIELDS,
+  type ResourceField,
+} from './mpx-fields';
 import { MPX_CAPABILITIES, selectProjectCodePage } from './mpx-losses';
-import { buildTaskRows, WRITTEN_TASK_FIELDS, type WriteContext } from './write-mpx-task';
+import { buildCalendarRows, buildResourceCalendarRows, getCalendarNames } from './write-mpx-calendar';
+import { buildTaskRows, createWriteContext } from './write-mpx-task';
 
 const LINE_END = '\r\n';
-const CALENDAR_NAME = 'Standard';
 const WRITTEN_RESOURCE_FIELDS: ResourceField[] = [
   'ID',
   'Unique ID',
@@ -51,8 +49,9 @@ function formatRows(rows: MpxRow[]): string {
   return Papa.unparse(rows, { delimiter: SEPARATOR, newline: LINE_END }) + LINE_END;
 }
 
-function buildSettingsRows({ currency, calendar }: Project): MpxRow[] {
-  const { hoursPerDay, daysPerWeek } = getDurationStyle(calendar);
+function buildSettingsRows(project: Project): MpxRow[] {
+  const { currency } = project;
+  const { hoursPerDay, daysPerWeek } = getDurationStyle(project);
   const hours = [hoursPerDay, hoursPerDay * daysPerWeek].map(formatDecimal);
   return [
     [RECORD.currency, currency, SYMBOL_BEFORE_WITH_SPACE, getMinorDigits(currency), ',', '.'],
@@ -72,70 +71,58 @@ function buildSettingsRows({ currency, calendar }: Project): MpxRow[] {
   ];
 }
 
-function buildCalendarRows({ weekdayIntervals, dateIntervals }: ClockCalendar): MpxRow[] {
-  const getWorkingFlag = (intervals: ClockInterval[]) => (intervals.length > 0 ? 1 : 0);
-  const formatIntervals = (intervals: ClockInterval[]) =>
-    intervals.flatMap(({ start, end }) => [formatTimeOfDay(start), formatTimeOfDay(end)]);
-  return [
-    [RECORD.calendar, CALENDAR_NAME, ...weekdayIntervals.map(getWorkingFlag)],
-    ...weekdayIntervals.map((intervals, weekday) => [RECORD.calendarHours, weekday + 1, ...formatIntervals(intervals)]),
-    ...[...dateIntervals]
-      .sort(([firstDay], [secondDay]) => firstDay - secondDay)
-      .map(([day, intervals]) => {
-        const date = formatDate(day * MINUTES_PER_DAY);
-        return [RECORD.calendarException, date, date, getWorkingFlag(intervals), ...formatIntervals(intervals)];
-      }),
-  ];
-}
-
-function buildProjectRow(project: Project, clock: Clock): MpxRow {
-  const { finishOffset, finishDay } = getSchedule(project);
-  const formatDayStart = (date: IsoDate) => formatDateTime(clock.getStartTime(-Infinity, toEpochDay(date)));
+function buildProjectRow(project: Project): MpxRow {
+  const { name, calendarId, start, statusDate, statusTime } = project;
+  const { finishInstant, workingTime } = getSchedule(project);
   return [
     RECORD.project,
-    formatText(project.name),
+    formatText(name),
     undefined,
     undefined,
-    CALENDAR_NAME,
-    formatDayStart(project.start),
-    formatDateTime(clock.getFinishTime(finishOffset, finishDay)),
+    getCalendarNames(project.calendars).get(calendarId),
+    formatDateTime(hasTime(start) ? toStartInstant(start) : workingTime.getDayStartInstant(toEpochDay(start))),
+    formatDateTime(finishInstant),
     SCHEDULE_FROM_START,
-    project.statusDate === null ? undefined : formatDayStart(project.statusDate),
+    statusDate === null
+      ? undefined
+      : formatDateTime(getMidnight(toEpochDay(statusDate)) + Math.min(statusTime, END_OF_DAY - 1)),
   ];
 }
 
-function buildResourceRow({ name, maxUnits, stdRate, costPerUse }: Resource, id: number, currency: string): MpxRow {
-  const rate = `${formatMoney(stdRate, currency)}/h`;
-  return [RECORD.resource, id, id, formatText(name), formatDecimal(maxUnits), rate, formatMoney(costPerUse, currency)];
+function buildResourceRows(project: Project, resource: Resource, id: number, uniqueId: number): MpxRow[] {
+  const { name, maxUnits, stdRate, rateUnit, costPerUse, calendar } = resource;
+  const rate = `${formatMoney(stdRate, project.currency)}/${rateUnit === 'day' ? 'd' : 'h'}`;
+  const costs = [rate, formatMoney(costPerUse, project.currency)];
+  return [
+    [RECORD.resource, id, uniqueId, formatText(name), formatDecimal(maxUnits), ...costs],
+    ...buildResourceCalendarRows(project, calendar),
+  ];
 }
 
 function* writeMpx(project: Project): Job<Uint8Array> {
   const schedule = getSchedule(project);
   yield 0;
   const codePage = selectProjectCodePage(project);
-  const { taskCosts } = getCosts(project);
   yield 0.02;
-  const clock = createClock(project.calendar);
   const resources = project.resources.filter(({ type }) => type === 'work');
-  const context: WriteContext = {
+  const uniqueIds = assignFileIds(resources, MIN_UNIQUE_ID);
+  const context = createWriteContext(
     project,
-    clock,
-    links: listTaskLinks(schedule, 'successor'),
-    taskCosts,
-    baselinesByTaskId: new Map(project.baseline?.tasks.map((saved) => [saved.taskId, saved])),
-    resourceIds: new Map(resources.map(({ id }, index) => [id, index + 1])),
-  };
+    new Map(resources.map(({ id }, index) => [id, { id: index + 1, uniqueId: uniqueIds[index] }])),
+  );
   yield 0.05;
   const header = formatRows([
     ['MPX', PROGRAM_NAME, '4.0', codePage.name],
+    // MPX has no names for text fields.
+    ...context.textFields.map(({ field, customField }) => [RECORD.comment, field, formatText(customField.name)]),
     ...buildSettingsRows(project),
-    ...buildCalendarRows(clock.clockCalendar),
-    buildProjectRow(project, clock),
+    ...buildCalendarRows(project),
+    buildProjectRow(project),
     [RECORD.resourceFieldNames, ...WRITTEN_RESOURCE_FIELDS],
     [RECORD.resourceFieldNumbers, ...WRITTEN_RESOURCE_FIELDS.map((field) => RESOURCE_FIELDS[field])],
-    ...resources.map((resource, index) => buildResourceRow(resource, index + 1, project.currency)),
-    [RECORD.taskFieldNames, ...WRITTEN_TASK_FIELDS],
-    [RECORD.taskFieldNumbers, ...WRITTEN_TASK_FIELDS.map((field) => TASK_FIELDS[field])],
+    ...resources.flatMap((resource, index) => buildResourceRows(project, resource, index + 1, uniqueIds[index])),
+    [RECORD.taskFieldNames, ...context.fields],
+    [RECORD.taskFieldNumbers, ...context.fields.map((field) => TASK_FIELDS[field])],
   ]);
   yield 0.1;
   const taskJob = mapInBatches(schedule.tasks, (node) => formatRows(buildTaskRows(context, node)));

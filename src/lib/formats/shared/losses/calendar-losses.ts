@@ -7,6 +7,7 @@ import {
 } from '../../../model/calendars';
 import type { CalendarException, Project, TimeInterval } from '../../../model/types';
 import { formatCount } from '../../../text/quantities';
+import { getIntervalsKey } from '../day-runs';
 import { describeOmission, describePartOmission, describeSetting, type FeatureLoss } from './describe-loss';
 
 type DayIntervals = readonly TimeInterval[];
@@ -20,8 +21,7 @@ function isFullDay({ hoursPerDay }: Project, intervals: DayIntervals): boolean {
 }
 
 function hasCustomTimes(intervals: DayIntervals): boolean {
-  const formatIntervals = (day: DayIntervals): string => day.map(({ start, end }) => `${start}-${end}`).join();
-  return formatIntervals(intervals) !== formatIntervals(createDayIntervals(countIntervalMinutes(intervals) / 60));
+  return getIntervalsKey(intervals) !== getIntervalsKey(createDayIntervals(countIntervalMinutes(intervals) / 60));
 }
 
 /** Names the affected exceptions of the project's calendar, with those that it inherits. */

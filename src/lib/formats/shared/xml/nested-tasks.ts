@@ -1,43 +1,82 @@
-import { mapInBatches, type Job } from '../../../jobs/job';
+import { mapInBatches, scaleProgress, type Job } from '../../../jobs/job';
 import { findCountViolation } from '../../../model/project-limits';
 import type { ScheduledTask } from '../../../schedule/types';
 import { refuseViolation } from '../unreadable-file-error';
 import { buildElement, type XmlFields } from './build-xml';
-import { decodeXml, parseXml } from './parse-xml';
-import { getChild, getChildren, getText, TEXT_KEY, type XmlElement } from './xml-element';
+import { createDamagedXmlError, decodeXml } from './parse-xml';
+import { createTagScanner, mapRecords, splitRecords, type SplitDocument } from './split-records';
+import { getText, TEXT_KEY, type XmlElement } from './xml-element';
 
 // Planner and GanttProject both store the outline as `task` elements nested under `project/tasks`.
 
 export interface NestedTask {
+  /** Without the tasks inside it. */
   element: XmlElement;
   outlineLevel: number;
   isSummary: boolean;
+}
+
+export interface NestedDocument<Name extends string> extends SplitDocument<Name> {
+  /** In outline order. */
+  tasks: NestedTask[];
+}
+
+interface TaskMarkup extends Omit<NestedTask, 'element'> {
+  markup: string;
 }
 
 /** The attributes of `default-week`, from Sunday. */
 export const WEEKDAY_ATTRIBUTES = ['@sun', '@mon', '@tue', '@wed', '@thu', '@fri', '@sat'];
 
 const END_TAG = '</task>';
-const DEFAULT_VALUES = [undefined, '0', 'false'];
 
 /** Returns the ID that `attribute` holds, as a draft key. */
 export function getKey(element: XmlElement, attribute = '@id'): string {
   return getText(element, attribute)?.trim() ?? '';
 }
 
-/** Both programs write a custom field on every task, with its default where nothing was entered. */
-export function hasCustomValue(properties: XmlElement[]): boolean {
-  return properties.some((property) => !DEFAULT_VALUES.includes(getText(property, '@value')));
-}
-
 function countElements(text: string, name: string): number {
   return text.match(new RegExp(`<${name}\\s`, 'g'))?.length ?? 0;
 }
 
-/** Returns the root element. A file with too many records is refused before it is parsed. */
-export function* parseNestedDocument(bytes: Uint8Array, linkName: string, encoding?: string): Job<XmlElement> {
+/** Cuts each task out of its parent, so that no call of the parser gets the whole outline. */
+function* splitTasks(text: string): Job<{ tasks: TaskMarkup[]; remainingText: string }> {
+  const findNextTag = createTagScanner(text, ['task']);
+  const document: TaskMarkup = { markup: '', outlineLevel: 0, isSummary: false };
+  const tasks: TaskMarkup[] = [];
+  const openTasks = [document];
+  let partIndex = 0;
+  for (let tag = findNextTag(); tag !== null; tag = findNextTag()) {
+    if (tag.kind !== 'end') {
+      const parent = openTasks[openTasks.length - 1];
+      parent.markup += text.slice(partIndex, tag.startIndex).trim();
+      parent.isSummary = true;
+      partIndex = tag.startIndex;
+      const task = { markup: '', outlineLevel: openTasks.length, isSummary: false };
+      tasks.push(task);
+      openTasks.push(task);
+    }
+    if (tag.kind !== 'start') {
+      if (openTasks.length === 1) throw createDamagedXmlError();
+      openTasks.pop()!.markup += text.slice(partIndex, tag.endIndex);
+      partIndex = tag.endIndex;
+      yield partIndex / text.length;
+    }
+  }
+  if (openTasks.length > 1) throw createDamagedXmlError();
+  return { tasks, remainingText: document.markup + text.slice(partIndex) };
+}
+
+/**
+ * Parses the tasks and the root, and leaves the elements in `recordNames` unparsed, as `splitRecords` does. A file with
+ * too many records is refused before it is parsed.
+ */
+export function* parseNestedDocument<Name extends string>(
+  bytes: Uint8Array,
+  { linkName, recordNames, encoding }: { linkName: string; recordNames: readonly Name[]; encoding?: string },
+): Job<NestedDocument<Name>> {
   const text = decodeXml(bytes, encoding);
-  yield 0.1;
+  yield 0.05;
   refuseViolation(
     findCountViolation({
       taskCount: countElements(text, 'task'),
@@ -45,27 +84,13 @@ export function* parseNestedDocument(bytes: Uint8Array, linkName: string, encodi
       resourceCount: countElements(text, 'resource'),
     }),
   );
-  yield 0.2;
-  const root = parseXml(text);
-  yield 1;
-  return root;
-}
-
-/** Returns the tasks of `root` in outline order. */
-export function listNestedTasks(root: XmlElement): NestedTask[] {
-  const tasks: NestedTask[] = [];
-  const pendingTasks: NestedTask[] = [];
-  function pushChildren(parent: XmlElement | undefined, outlineLevel: number): void {
-    for (const element of getChildren(parent, 'task').reverse()) {
-      pendingTasks.push({ element, outlineLevel, isSummary: element.task !== undefined });
-    }
-  }
-  pushChildren(getChild(root, 'tasks'), 1);
-  for (let task = pendingTasks.pop(); task !== undefined; task = pendingTasks.pop()) {
-    tasks.push(task);
-    pushChildren(task.element, task.outlineLevel + 1);
-  }
-  return tasks;
+  const { tasks, remainingText } = yield* scaleProgress(splitTasks(text), 0.05, 0.15);
+  const document = yield* scaleProgress(splitRecords(remainingText, recordNames), 0.15, 0.25);
+  const taskJob = mapRecords(
+    tasks.map(({ markup }) => markup),
+    (element, index) => ({ element, outlineLevel: tasks[index].outlineLevel, isSummary: tasks[index].isSummary }),
+  );
+  return { ...document, tasks: yield* scaleProgress(taskJob, 0.25, 1) };
 }
 
 /** Returns how many summaries end with the task or milestone `leaf`. */

@@ -20,25 +20,51 @@ function findEndIndex(text: string, terminator: string, fromIndex: number): numb
   return index + terminator.length;
 }
 
+// The attributes of a tag, whose values can hold a `>`, and its end.
+const TAG_END = /[^>"']*(?:(?:"[^"]*"|'[^']*')[^>"']*)*>/y;
+
+export interface Tag {
+  name: string;
+  kind: 'start' | 'end' | 'empty';
+  startIndex: number;
+  endIndex: number;
+}
+
+/** Returns a function that finds the next tag of an element in `names`, outside comments and CDATA; null at the end. */
+export function createTagScanner(text: string, names: readonly string[]): () => Tag | null {
+  const boundary = new RegExp(`<(?:!--|!\\[CDATA\\[|(/?)(?:\\w+:)?(${names.join('|')})(?=[\\s/>]))`, 'g');
+  return () => {
+    for (let match = boundary.exec(text); match !== null; match = boundary.exec(text)) {
+      const [token, slash, name] = match;
+      if (name === undefined) {
+        boundary.lastIndex = findEndIndex(text, TERMINATORS[token], boundary.lastIndex);
+        continue;
+      }
+      TAG_END.lastIndex = boundary.lastIndex;
+      if (!TAG_END.test(text)) throw createDamagedXmlError();
+      const endIndex = (boundary.lastIndex = TAG_END.lastIndex);
+      const openingKind = text[endIndex - 2] === '/' ? 'empty' : 'start';
+      return { name, kind: slash === '/' ? 'end' : openingKind, startIndex: match.index, endIndex };
+    }
+    return null;
+  };
+}
+
 /** Cuts the outermost elements named in `names` out of `text`, and parses what is left. */
 export function* splitRecords<Name extends string>(text: string, names: readonly Name[]): Job<SplitDocument<Name>> {
   const records = Object.fromEntries(names.map((name) => [name, [] as string[]])) as Record<Name, string[]>;
-  const boundary = new RegExp(`<(?:!--|!\\[CDATA\\[|(/?)(?:\\w+:)?(${names.join('|')})(?=[\\s/>]))`, 'g');
+  const findNextTag = createTagScanner(text, names);
   const remainingParts: string[] = [];
   let partIndex = 0;
   let depth = 0;
-
-  for (let match = boundary.exec(text); match !== null; match = boundary.exec(text)) {
-    const [token, slash, name] = match;
-    const endIndex = findEndIndex(text, TERMINATORS[token] ?? '>', boundary.lastIndex);
-    boundary.lastIndex = endIndex;
-    if (name === undefined) continue;
+  for (let tag = findNextTag(); tag !== null; tag = findNextTag()) {
+    const { name, kind, startIndex, endIndex } = tag;
     if (depth === 0) {
-      remainingParts.push(text.slice(partIndex, match.index).trim());
-      partIndex = match.index;
+      remainingParts.push(text.slice(partIndex, startIndex).trim());
+      partIndex = startIndex;
     }
-    if (slash === '/') depth--;
-    else if (text[endIndex - 2] !== '/') depth++;
+    if (kind === 'end') depth--;
+    else if (kind === 'start') depth++;
     if (depth !== 0) continue;
     const recordCount = records[name as Name].push(text.slice(partIndex, endIndex));
     if (recordCount > MAX_RECORD_COUNT) throw createOversizedXmlError();

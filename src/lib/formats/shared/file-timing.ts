@@ -1,0 +1,48 @@
+import { hasTime, toEpochDay } from '../../calendar/epoch-day';
+import { getMidnight, toStartInstant, type Instant } from '../../calendar/instant';
+import { getAssignmentTime, getCalendarTime } from '../../calendar/project-calendars';
+import type { WorkingTime } from '../../calendar/working-time';
+import { getResource, getTaskAssignments } from '../../model/assignment-index';
+import { isFinishConstraint } from '../../model/records';
+import type { DatedConstraint, Project, Task } from '../../model/types';
+import { getConstraintInstant } from '../../schedule/constraint-bounds';
+import type { ScheduledTask } from '../../schedule/types';
+
+// MPX and Planner have calendars for resources but none for tasks, and write every date with a time.
+
+/** Returns the calendars that `task` works on in such a file: those of its work resources, or else the project's. */
+export function listFileTimes(project: Project, task: Task): WorkingTime[] {
+  const fileTask = { ...task, calendarId: null, ignoresResourceCalendars: false };
+  const times = getTaskAssignments(project, task.id)
+    .map(({ resourceId }) => getResource(project, resourceId))
+    .filter(({ type }) => type === 'work')
+    .map((resource) => getAssignmentTime(project, fileTask, resource));
+  return times.length > 0 ? times : [getCalendarTime(project)];
+}
+
+/** Returns the duration that takes `node` from its start to its finish on `times`. */
+export function countSpanMinutes(times: readonly WorkingTime[], node: ScheduledTask): number {
+  const spans = times.map(({ countMinutes }) => countMinutes(node.startInstant, node.finishInstant));
+  // Dates that enclose no working time would otherwise turn the task into a milestone.
+  return Math.min(...spans) || node.durationMinutes;
+}
+
+/** Returns the start of `node`. A milestone at the midnight that ends its day is a minute earlier, to stay on that day. */
+export function getWrittenStart({ startInstant, startDay }: ScheduledTask): Instant {
+  return Math.min(startInstant, getMidnight(startDay + 1) - 1);
+}
+
+export function getWrittenFinish(node: ScheduledTask): Instant {
+  return node.finishInstant === node.startInstant ? getWrittenStart(node) : node.finishInstant;
+}
+
+/** Returns a time on the constraint's own date at which it has the same effect on `node` as the date alone. */
+export function getWrittenConstraint(node: ScheduledTask, constraint: DatedConstraint): Instant {
+  const { type, date } = constraint;
+  if (hasTime(date)) return toStartInstant(date);
+  const day = toEpochDay(date);
+  if (node.durationMinutes === 0 && node.startDay === day) return getWrittenStart(node);
+  const { workingTime, assignmentTimes } = node.timing;
+  if (assignmentTimes !== null) return getConstraintInstant(node, constraint);
+  return isFinishConstraint(type) ? workingTime.getDayEndInstant(day) : workingTime.getDayStartInstant(day);
+}
