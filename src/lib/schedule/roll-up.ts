@@ -20,7 +20,8 @@ export function setSummaryBound(network: NodeNetwork, summary: TaskNode): void {
 
 /** Returns false when only an actual date puts `milestone` on its day. */
 function isOnPlannedDay({ task, startDay }: ScheduledTask): boolean {
-  return task.actualStart === null || (task.constraintType === 'SNET' && toEpochDay(task.constraintDate!) === startDay);
+  if (task.actualStart === null || task.isStartMilestone) return true;
+  return task.constraintType === 'SNET' && toEpochDay(task.constraintDate!) === startDay;
 }
 
 /**

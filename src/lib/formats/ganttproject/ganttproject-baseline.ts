@@ -1,7 +1,8 @@
 import { toEpochDay } from '../../calendar/epoch-day';
 import { getWorkingDays } from '../../calendar/working-days';
 import { getOutline } from '../../model/outline';
-import type { BaselineTask, Project } from '../../model/types';
+import type { Baseline, BaselineTask, Project } from '../../model/types';
+import { getFileTime } from './whole-day-spans';
 
 export interface BaselineEntry {
   saved: BaselineTask;
@@ -10,12 +11,12 @@ export interface BaselineEntry {
   dayCount: number;
 }
 
-/** Returns the baseline of each task that still exists. */
-export function listBaselineEntries({ baseline, tasks, calendar }: Project): BaselineEntry[] {
-  const { indexById } = getOutline(tasks);
-  const { countDays } = getWorkingDays(calendar);
-  return (baseline?.tasks ?? [])
-    .filter(({ taskId }) => indexById.has(taskId))
+/** Returns the entries of `baseline` for the tasks and milestones that still exist. */
+export function listBaselineEntries(project: Project, baseline: Baseline): BaselineEntry[] {
+  const { indexById } = getOutline(project.tasks);
+  const { countDays } = getWorkingDays(getFileTime(project));
+  return baseline.tasks
+    .filter(({ taskId }) => indexById.has(taskId) && project.tasks[indexById.get(taskId)!].type !== 'summary')
     .map((saved) => ({
       saved,
       taskIndex: indexById.get(saved.taskId)!,

@@ -1,13 +1,18 @@
 import { toEpochDay, toIsoDate } from '../../calendar/epoch-day';
-import { getWorkingTime } from '../../calendar/working-time';
-import type { Project } from '../../model/types';
+import { getResource, getTaskAssignments } from '../../model/assignment-index';
+import type { Project, Resource } from '../../model/types';
 import { getSchedule } from '../../schedule/calculate-schedule';
+import type { ScheduledTask } from '../../schedule/types';
 import { formatCount } from '../../text/quantities';
-import { CURRENCY_LOSS, describeProjectStartLoss, FIXED_COST_LOSS } from '../shared/losses/desktop-losses';
+import { findReplacedIds } from '../shared/file-ids';
 import { listTaskLinks } from '../shared/file-links';
-import type { FormatCapabilities } from '../shared/losses/list-losses';
+import { describePartOmission, findResources } from '../shared/losses/describe-loss';
+import { FEATURE_LOSSES } from '../shared/losses/field-features';
+import { describeConstraintLoss, type FormatCapabilities } from '../shared/losses/list-losses';
 import { listBaselineEntries } from './ganttproject-baseline';
-import { getDaySpans, getWholeDayLink } from './whole-day-spans';
+import { MIN_FILE_ID } from './ganttproject-keywords';
+import { coversDayOff, listVacations } from './ganttproject-vacations';
+import { getDaySpans, getFileTime, getWholeDayLink, listAddedWorkingDays } from './whole-day-spans';
 
 function findChangedDurations(project: Project): string[] {
   const spans = getDaySpans(project);
@@ -19,16 +24,16 @@ function findChangedDurations(project: Project): string[] {
 }
 
 function findChangedLags(project: Project): string[] {
-  const spans = getDaySpans(project);
   return listTaskLinks(getSchedule(project), 'successor')
     .flat()
-    .filter((link) => getWholeDayLink(spans, link).lagDays !== link.dependency.lagDays)
-    .map(({ successor }) => successor.task.name);
+    .filter((link) => getWholeDayLink(project, link).lagDays !== link.dependency.lagDays)
+    .map(({ successorIndex }) => project.tasks[successorIndex].name);
 }
 
 function findChangedBaselines(project: Project): string[] {
-  const { getDayMinutes } = getWorkingTime(project.calendar);
-  return listBaselineEntries(project)
+  const { getDayMinutes } = getFileTime(project);
+  return project.baselines
+    .flatMap((baseline) => listBaselineEntries(project, baseline))
     .filter(
       ({ saved, dayCount }) =>
         saved.durationDays !== dayCount || (dayCount > 0 && getDayMinutes(toEpochDay(saved.finish)) === 0),
@@ -36,25 +41,37 @@ function findChangedBaselines(project: Project): string[] {
     .map(({ taskIndex }) => project.tasks[taskIndex].name);
 }
 
+function hasOwnWorkingHours({ calendar }: Resource, { calendarId }: Project): boolean {
+  if (calendar === null) return false;
+  const { baseId, week, exceptions } = calendar;
+  const hasOwnWeek = (baseId ?? calendarId) !== calendarId || week.some((intervals) => intervals !== null);
+  return hasOwnWeek || exceptions.some(({ intervals }) => intervals.length > 0);
+}
+
+/** An import lets a task ignore resource calendars exactly when it runs through a day off. */
+function isIgnoringLost(project: Project, { task, startDay, finishDay }: ScheduledTask): boolean {
+  if (!task.ignoresResourceCalendars) return false;
+  const vacations = getTaskAssignments(project, task.id).flatMap(({ resourceId }) =>
+    listVacations(getResource(project, resourceId)),
+  );
+  return !coversDayOff(vacations, toIsoDate(startDay), toIsoDate(finishDay));
+}
+
 export const GANTTPROJECT_CAPABILITIES: FormatCapabilities = {
-  constraintTypes: ['SNET'],
-  unsupportedFeatures: [
-    'summary-constraints',
-    'deadlines',
-    'leveling-delays',
-    'actual-dates',
-    'status-date',
-    'baseline-costs',
-    'deleted-baseline-tasks',
-    'hours-per-day',
-    'weekday-hours',
-    'exception-hours',
-    'max-units',
-    'cost-per-use',
-    'actual-costs',
-    'control-characters',
+  supportedFeatures: [
+    'start-milestones',
+    'fixed-costs',
+    'custom-fields',
+    'baseline',
+    'other-baselines',
+    'working-days',
+    'holidays',
+    'calendar-exceptions',
+    'exception-names',
+    'unassigned-resources',
   ],
   otherLosses: {
+    constraints: describeConstraintLoss(['SNET']),
     'whole-day-durations': {
       getMessage: (count) => `Changes ${formatCount(count, 'duration')} to the whole days that the task covers`,
       detail: 'The tasks keep their dates, work and cost',
@@ -70,8 +87,44 @@ export const GANTTPROJECT_CAPABILITIES: FormatCapabilities = {
       detail: 'Its start dates are kept',
       findSubjects: findChangedBaselines,
     },
-    'project-start': describeProjectStartLoss((project) => toIsoDate(getSchedule(project).startDay)),
-    'fixed-costs': FIXED_COST_LOSS,
-    currency: CURRENCY_LOSS,
+    'added-working-days': {
+      getMessage: (count) => `Makes ${formatCount(count, 'day off', 'days off')} a working day`,
+      detail: 'GanttProject would move the tasks that start or finish then',
+      findSubjects: (project) => listAddedWorkingDays(project).map(toIsoDate),
+    },
+    'resource-calendars': describePartOmission(
+      'the working hours',
+      'resource',
+      'Days off are kept',
+      findResources(hasOwnWorkingHours),
+    ),
+    'ignored-resource-calendars': {
+      ...FEATURE_LOSSES['ignored-resource-calendars'],
+      findSubjects: (project) =>
+        getSchedule(project)
+          .tasks.filter((node) => isIgnoringLost(project, node))
+          .map(({ task }) => task.name),
+    },
+    'daily-rates': {
+      getMessage: (count) => `Changes ${formatCount(count, 'hourly rate')} to daily`,
+      detail: 'The tasks keep their cost',
+      findSubjects: findResources(
+        ({ type, rateUnit, stdRate }) => type === 'work' && rateUnit === 'hour' && stdRate > 0,
+      ),
+    },
+    'cost-per-use': { ...FEATURE_LOSSES['cost-per-use'], detail: 'The cost is kept in the price of each task' },
+    'assignment-work': {
+      ...FEATURE_LOSSES['assignment-work'],
+      detail: 'Each becomes the load that gives the same work',
+    },
+    'task-ids': { ...FEATURE_LOSSES['task-ids'], findSubjects: ({ tasks }) => findReplacedIds(tasks, MIN_FILE_ID) },
+    'resource-ids': {
+      ...FEATURE_LOSSES['resource-ids'],
+      findSubjects: ({ resources }) =>
+        findReplacedIds(
+          resources.filter(({ type }) => type === 'work'),
+          MIN_FILE_ID,
+        ),
+    },
   },
 };

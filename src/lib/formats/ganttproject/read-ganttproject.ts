@@ -1,30 +1,34 @@
 import { MAX_DAY, toEpochDay, toIsoDate } from '../../calendar/epoch-day';
-import { getWorkingDays } from '../../calendar/working-days';
+import { getWorkingDays, type WorkingDays } from '../../calendar/working-days';
 import { mapInBatches, scaleProgress, type Job } from '../../jobs/job';
 import { LIMITS } from '../../model/limits';
-import type { Calendar, IsoDate } from '../../model/types';
-import type { DraftAssignment, DraftBaseline, DraftDependency, DraftResource, DraftTask } from '../shared/draft';
+import type { CustomField, IsoDate } from '../../model/types';
+import type {
+  DraftAssignment,
+  DraftBaseline,
+  DraftBaselineEntry,
+  DraftDependency,
+  DraftResource,
+  DraftTask,
+} from '../shared/draft';
+import { createDraftTime } from '../shared/draft-time';
 import type { ProjectReader } from '../shared/project-reader';
 import { createReaderWarnings, type ReaderWarnings } from '../shared/reader-warnings';
 import { parseDate } from '../shared/terms/parse-date';
-import {
-  getKey,
-  hasCustomValue,
-  listNestedTasks,
-  parseNestedDocument,
-  type NestedTask,
-} from '../shared/xml/nested-tasks';
+import { getKey, parseNestedDocument, type NestedTask } from '../shared/xml/nested-tasks';
+import { mapRecords, splitRecords } from '../shared/xml/split-records';
 import { getBoolean, getChild, getChildren, getNumber, getText, type XmlElement } from '../shared/xml/xml-element';
 import { readGanttProjectCalendar } from './ganttproject-calendar';
-import { EARLIEST_START, LINK_TYPES } from './ganttproject-keywords';
-import { constrainClosingMilestones, redateStartedMilestones } from './started-milestones';
+import { EARLIEST_START, HOURS_PER_DAY, LINK_TYPES, MILESTONE_DATE } from './ganttproject-keywords';
+import { coversDayOff, toDaysOffCalendar, type Vacation } from './ganttproject-vacations';
 
 interface ReadContext {
-  calendar: Calendar;
-  warnings: ReaderWarnings;
-  baselineEntriesByKey: Map<string, XmlElement>;
-  /** What each task's resources cost for one day. */
-  dailyCostsByKey: Map<string, number>;
+  workingDays: WorkingDays;
+  baselineEntriesByKey: Map<string, DraftBaselineEntry[]>;
+  /** The days off of each task's resources. */
+  vacationsByKey: Map<string, Vacation[]>;
+  /** The value of each custom property on a task that has none of its own. */
+  defaultValues: [string, string][];
 }
 
 /** The start and length of a task or baseline entry. */
@@ -36,7 +40,7 @@ interface Span {
 // Yearly holidays are listed this far past the last start, for the work that follows it and for delays.
 const EXTRA_YEAR_COUNT = 2;
 const MIN_WORKING_DAYS_PER_YEAR = 200;
-const COST_TOLERANCE = 0.005;
+const RECORD_NAMES = ['resource', 'allocation', 'previous-tasks'] as const;
 const INDENTED_START = /^ *\r?\n {8}/;
 
 function readDate(element: XmlElement, attribute: string): IsoDate | undefined {
@@ -49,10 +53,9 @@ function readSpan(element: XmlElement): Span {
   return { start: readDate(element, '@start'), durationDays };
 }
 
-function findFinish({ start, durationDays }: Span, calendar: Calendar): IsoDate | undefined {
+function findFinish({ start, durationDays }: Span, workingDays: WorkingDays): IsoDate | undefined {
   if (start === undefined || durationDays === undefined || durationDays < 0) return undefined;
   if (durationDays === 0) return start;
-  const workingDays = getWorkingDays(calendar);
   const finishIndex = workingDays.getIndex(toEpochDay(start)) + Math.ceil(durationDays) - 1;
   return finishIndex > workingDays.getIndex(MAX_DAY) ? undefined : toIsoDate(workingDays.getDay(finishIndex));
 }
@@ -76,51 +79,50 @@ function readNotes(element: XmlElement): string {
   return INDENTED_START.test(notes) ? notes.trim() : notes;
 }
 
-function readBaseline(entry: XmlElement | undefined, calendar: Calendar): DraftBaseline | undefined {
-  if (entry === undefined) return undefined;
-  const span = readSpan(entry);
-  const finish = findFinish(span, calendar);
-  return finish === undefined ? undefined : { start: span.start!, finish, durationDays: span.durationDays };
+function readCustomValues(element: XmlElement, { defaultValues }: ReadContext): Record<string, string> {
+  const ownValues = getChildren(element, 'customproperty').map((property): [string, string] => [
+    getKey(property, '@taskproperty-id'),
+    getText(property, '@value') ?? '',
+  ]);
+  return Object.fromEntries([...defaultValues, ...ownValues]);
 }
 
-/** A cost entered by hand replaces the cost of the task's resources, so only the part above that is a fixed cost. */
-function readFixedCost(element: XmlElement, durationDays: number, context: ReadContext): number | undefined {
-  const manualCost = getNumber(element, '@cost-manual-value');
-  if (manualCost === undefined || getBoolean(element, '@cost-calculated') !== false) return undefined;
-  const fixedCost = manualCost - durationDays * (context.dailyCostsByKey.get(getKey(element)) ?? 0);
-  if (fixedCost < -COST_TOLERANCE) context.warnings.add('overridden-cost', getText(element, '@name'));
-  return fixedCost > COST_TOLERANCE ? fixedCost : undefined;
+/** A cost entered by hand replaces the cost of the task's resources and descendants. */
+function readTotalCost(element: XmlElement): number | undefined {
+  return getBoolean(element, '@cost-calculated') === false ? getNumber(element, '@cost-manual-value') : undefined;
 }
 
 function readTask({ element, outlineLevel, isSummary }: NestedTask, span: Span, context: ReadContext): DraftTask {
-  const { calendar, warnings, baselineEntriesByKey } = context;
   const key = getKey(element);
-  const name = getText(element, '@name') ?? '';
-  if (hasCustomValue(getChildren(element, 'customproperty'))) warnings.add('custom-field', name);
-  const finish = findFinish(span, calendar);
-  const isMilestone = !isSummary && span.durationDays === 0;
-  // A milestone is at the start of its day.
-  const workedMinutes = isMilestone ? 0 : undefined;
+  const finish = findFinish(span, context.workingDays);
   const task: DraftTask = {
     key,
-    name,
+    name: getText(element, '@name') ?? '',
     outlineLevel,
+    externalId: key,
     notes: readNotes(element),
-    start: span.start === undefined ? undefined : { date: span.start, workedMinutes },
-    finish: finish === undefined ? undefined : { date: finish, workedMinutes },
-    fixedCost: readFixedCost(element, span.durationDays ?? 0, context),
+    start: span.start,
+    finish,
+    totalCost: readTotalCost(element),
+    customValues: readCustomValues(element, context),
   };
   if (isSummary) return task;
 
   const hasEarliestStart = getNumber(element, '@thirdDate-constraint') === EARLIEST_START;
   const earliestStart = hasEarliestStart ? readDate(element, '@thirdDate') : undefined;
+  const isMilestone = span.durationDays === 0;
+  const ownDate = isMilestone ? readDate(element, MILESTONE_DATE) : undefined;
+  const vacations = context.vacationsByKey.get(key) ?? [];
   return {
     ...task,
-    ...(earliestStart && { constraintType: 'SNET', constraintDate: { date: earliestStart } }),
+    ...(ownDate && { start: ownDate, finish: ownDate }),
+    ...(earliestStart && { constraintType: 'SNET', constraintDate: earliestStart }),
     isMilestone,
+    isStartMilestone: isMilestone && ownDate === undefined,
+    ignoresResourceCalendars: !isMilestone && finish !== undefined && coversDayOff(vacations, span.start!, finish),
     durationDays: span.durationDays,
     percentComplete: getNumber(element, '@complete'),
-    baseline: readBaseline(baselineEntriesByKey.get(key), calendar),
+    baselineEntries: context.baselineEntriesByKey.get(key),
   };
 }
 
@@ -133,71 +135,123 @@ function readDependency(link: XmlElement, predecessor: XmlElement): DraftDepende
   };
 }
 
-function readResources(root: XmlElement, { hoursPerDay }: Calendar, warnings: ReaderWarnings): DraftResource[] {
-  const vacations = getChildren(getChild(root, 'vacations'), 'vacation');
-  const absentKeys = new Set(vacations.map((vacation) => getKey(vacation, '@resourceid')));
-  return getChildren(getChild(root, 'resources'), 'resource').map((element) => {
-    const key = getKey(element);
-    const name = getText(element, '@name') ?? '';
-    if (absentKeys.has(key)) warnings.add('resource-calendar', name);
-    if (getText(element, '@contacts') ?? getText(element, '@phone')) warnings.add('resource-details', name);
-    const dailyRate = getNumber(getChild(element, 'rate'), '@value') ?? 0;
-    return { key, name, stdRate: dailyRate / hoursPerDay };
-  });
+function addToGroup<Item>(groups: Map<string, Item[]>, key: string, item: Item): void {
+  const group = groups.get(key);
+  if (group === undefined) groups.set(key, [item]);
+  else group.push(item);
 }
 
-function readAssignments(root: XmlElement): Job<DraftAssignment[]> {
-  return mapInBatches(getChildren(getChild(root, 'allocations'), 'allocation'), (element) => ({
+/** Returns the days off by resource key. A vacation's `end` is the day after it. */
+function readVacations(root: XmlElement): Map<string, Vacation[]> {
+  const vacationsByKey = new Map<string, Vacation[]>();
+  for (const element of getChildren(getChild(root, 'vacations'), 'vacation')) {
+    const [start, end] = [readDate(element, '@start'), readDate(element, '@end')];
+    if (start === undefined || end === undefined) continue;
+    const finish = end > start ? toIsoDate(toEpochDay(end) - 1) : start;
+    addToGroup(vacationsByKey, getKey(element, '@resourceid'), { start, finish });
+  }
+  return vacationsByKey;
+}
+
+function readResource(element: XmlElement, vacations: Vacation[] | undefined, warnings: ReaderWarnings): DraftResource {
+  const key = getKey(element);
+  const name = getText(element, '@name') ?? '';
+  if (getText(element, '@contacts') ?? getText(element, '@phone') ?? getChild(element, 'custom-property')) {
+    warnings.add('resource-details', name);
+  }
+  const stdRate = getNumber(getChild(element, 'rate'), '@value');
+  const rate = stdRate ? { stdRate, rateUnit: 'day' as const } : {};
+  return { key, name, externalId: key, ...rate, calendar: vacations && toDaysOffCalendar(vacations) };
+}
+
+function readAllocation(element: XmlElement): DraftAssignment {
+  return {
     taskKey: getKey(element, '@task-id'),
     resourceKey: getKey(element, '@resource-id'),
     units: (getNumber(element, '@load') ?? 100) / 100,
-  }));
+  };
 }
 
-function sumDailyCosts(
-  assignments: DraftAssignment[],
-  resources: DraftResource[],
-  calendar: Calendar,
-): Map<string, number> {
-  const ratesByKey = new Map(resources.map(({ key, stdRate }) => [key, stdRate]));
-  const dailyCosts = new Map<string, number>();
-  for (const { taskKey, resourceKey, units = 1 } of assignments) {
-    const dailyCost = (ratesByKey.get(resourceKey) ?? 0) * calendar.hoursPerDay * units;
-    dailyCosts.set(taskKey, (dailyCosts.get(taskKey) ?? 0) + dailyCost);
+/** Returns the baselines with the latest first, and their entries by task key. */
+function* readBaselines(
+  records: string[],
+  workingDays: WorkingDays,
+): Job<{ baselines: DraftBaseline[]; entriesByKey: Map<string, DraftBaselineEntry[]> }> {
+  const baselines: DraftBaseline[] = [];
+  const entriesByKey = new Map<string, DraftBaselineEntry[]>();
+  function* readBaseline(markup: string, baselineKey: string): Job<void> {
+    const baseline = yield* scaleProgress(splitRecords(markup, ['previous-task']), 0, 0.2);
+    baselines.unshift({ key: baselineKey, name: getText(baseline.root, '@name') ?? '' });
+    const entryJob = mapRecords(baseline.records['previous-task'], (entry) => {
+      const span = readSpan(entry);
+      const finish = findFinish(span, workingDays);
+      if (finish === undefined) return;
+      addToGroup(entriesByKey, getKey(entry), { baselineKey, ...span, start: span.start!, finish });
+    });
+    yield* scaleProgress(entryJob, 0.2, 1);
   }
-  return dailyCosts;
+  for (const [index, markup] of records.entries()) {
+    yield* scaleProgress(readBaseline(markup, String(index)), index / records.length, (index + 1) / records.length);
+  }
+  return { baselines, entriesByKey };
 }
 
-function indexLatestBaseline(root: XmlElement, warnings: ReaderWarnings): Map<string, XmlElement> {
-  const baselines = getChildren(getChild(root, 'previous'), 'previous-tasks');
-  const entries = getChildren(baselines.pop(), 'previous-task');
-  for (const baseline of baselines) warnings.add('earlier-baseline', getText(baseline, '@name'));
-  return new Map(entries.map((entry) => [getKey(entry), entry]));
+function listCustomProperties(root: XmlElement): XmlElement[] {
+  const properties = getChildren(getChild(getChild(root, 'tasks'), 'taskproperties'), 'taskproperty');
+  return properties.filter((property) => getText(property, '@type') === 'custom');
+}
+
+function toCustomField(property: XmlElement): CustomField {
+  return { id: getKey(property), name: getText(property, '@name') ?? '', externalId: null };
 }
 
 export const readGanttProject: ProjectReader = function* (bytes, { encoding }) {
-  const root = yield* scaleProgress(parseNestedDocument(bytes, 'depend', encoding), 0, 0.7);
+  const documentJob = parseNestedDocument(bytes, { linkName: 'depend', recordNames: RECORD_NAMES, encoding });
+  const { root, records, tasks: nestedTasks } = yield* scaleProgress(documentJob, 0, 0.55);
   const warnings = createReaderWarnings();
-  const nestedTasks = listNestedTasks(root);
   const spanJob = mapInBatches(nestedTasks, ({ element }) => readSpan(element));
-  const spans = yield* scaleProgress(spanJob, 0.7, 0.8);
-  const calendar = readGanttProjectCalendar(root, listPlanYears(spans), warnings);
-  const resources = readResources(root, calendar, warnings);
-  const assignments = yield* scaleProgress(readAssignments(root), 0.8, 0.85);
+  const spans = yield* scaleProgress(spanJob, 0.55, 0.6);
+  const calendar = readGanttProjectCalendar(root, listPlanYears(spans));
+  const workingDays = getWorkingDays(createDraftTime([calendar]));
 
+  const vacations = readVacations(root);
+  const resourceJob = mapRecords(records.resource, (element) =>
+    readResource(element, vacations.get(getKey(element)), warnings),
+  );
+  const resources = yield* scaleProgress(resourceJob, 0.6, 0.62);
+  const assignments = yield* scaleProgress(mapRecords(records.allocation, readAllocation), 0.62, 0.72);
+  const vacationsByKey = new Map<string, Vacation[]>();
+  for (const { taskKey, resourceKey } of assignments) {
+    for (const vacation of vacations.get(resourceKey) ?? []) addToGroup(vacationsByKey, taskKey, vacation);
+  }
+  const { baselines, entriesByKey } = yield* scaleProgress(
+    readBaselines(records['previous-tasks'], workingDays),
+    0.72,
+    0.85,
+  );
+
+  const properties = listCustomProperties(root);
   const context: ReadContext = {
-    calendar,
-    warnings,
-    baselineEntriesByKey: indexLatestBaseline(root, warnings),
-    dailyCostsByKey: sumDailyCosts(assignments, resources, calendar),
+    workingDays,
+    baselineEntriesByKey: entriesByKey,
+    vacationsByKey,
+    defaultValues: properties.map((property) => [getKey(property), getText(property, '@defaultvalue') ?? '']),
   };
   const dependencies: DraftDependency[] = [];
   const readTaskAndLinks = (task: NestedTask, index: number): DraftTask => {
     for (const link of getChildren(task.element, 'depend')) dependencies.push(readDependency(link, task.element));
     return readTask(task, spans[index], context);
   };
-  const storedTasks = yield* scaleProgress(mapInBatches(nestedTasks, readTaskAndLinks), 0.85, 1);
-  const tasks = constrainClosingMilestones(redateStartedMilestones(storedTasks, dependencies, calendar));
-  const name = getText(root, '@name');
-  return { name, calendar, tasks, dependencies, resources, assignments, warnings: warnings.list() };
+  return {
+    name: getText(root, '@name'),
+    hoursPerDay: HOURS_PER_DAY,
+    calendars: [calendar],
+    customFields: properties.map(toCustomField),
+    baselines,
+    tasks: yield* scaleProgress(mapInBatches(nestedTasks, readTaskAndLinks), 0.85, 1),
+    dependencies,
+    resources,
+    assignments,
+    warnings: warnings.list(),
+  };
 };

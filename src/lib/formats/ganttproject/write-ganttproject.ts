@@ -1,109 +1,158 @@
-import { getCosts } from '../../analysis/cost';
-import { toIsoDate } from '../../calendar/epoch-day';
-import { getWorkingDays } from '../../calendar/working-days';
+import { getWorkMinutes } from '../../analysis/work';
+import { toDays } from '../../calendar/durations';
+import { addDays, getEarlierDate, removeTime, toIsoDate } from '../../calendar/epoch-day';
 import { scaleProgress, type Job } from '../../jobs/job';
 import { getResource, getTaskAssignments } from '../../model/assignment-index';
 import { toMajorUnits } from '../../model/money';
 import { getTaskIndex } from '../../model/outline';
-import type { Assignment, Project, Resource } from '../../model/types';
+import type { Assignment, Baseline, Project, Resource, Task } from '../../model/types';
 import { getSchedule } from '../../schedule/calculate-schedule';
 import type { Link, ScheduledTask } from '../../schedule/types';
-import { formatDecimal } from '../shared/format-decimal';
+import { getFileCosts, getOwnFileCost } from '../shared/file-costs';
+import { assignFileIds } from '../shared/file-ids';
 import { listTaskLinks } from '../shared/file-links';
+import { formatDecimal } from '../shared/format-decimal';
 import { listFormatLosses } from '../shared/losses/list-losses';
 import type { ProjectWriter } from '../shared/project-writer';
-import { buildRecords, buildXmlDocument, type XmlFields } from '../shared/xml/build-xml';
+import { buildElement, buildRecords, buildXmlDocument, type XmlFields } from '../shared/xml/build-xml';
 import { buildNestedTasks } from '../shared/xml/nested-tasks';
 import { listBaselineEntries } from './ganttproject-baseline';
 import { buildGanttProjectCalendars } from './ganttproject-calendar';
-import { EARLIEST_START, LINK_TYPES } from './ganttproject-keywords';
+import { EARLIEST_START, LINK_TYPES, MILESTONE_DATE, MIN_FILE_ID } from './ganttproject-keywords';
 import { GANTTPROJECT_CAPABILITIES } from './ganttproject-losses';
-import { getDaySpans, getWholeDayLink, isMilestoneDayAmbiguous, type DaySpan } from './whole-day-spans';
+import { listVacations } from './ganttproject-vacations';
+import { getDaySpans, getFileTime, getWholeDayLink } from './whole-day-spans';
+
+interface WriteContext {
+  project: Project;
+  /** The file's ID of each task, by task index. */
+  taskIds: number[];
+  /** The file's ID of each work resource, by resource ID. */
+  resourceIds: Map<string, number>;
+}
 
 const FORMAT_VERSION = '3.2.3200';
 const DEFAULT_ROLE = 'Default:0';
 const MARKUP_PATHS = ['project.tasks', 'project.resources', 'project.allocations', 'project.previous'];
 
-function buildLink(spans: DaySpan[], link: Link): XmlFields {
-  const { lagDays, isDriving } = getWholeDayLink(spans, link);
+const BASELINE_END_TAG = '</previous-tasks>';
+
+function buildLink({ project, taskIds }: WriteContext, link: Link): XmlFields {
+  const { lagDays, isDriving } = getWholeDayLink(project, link);
   return {
-    '@id': link.successor.index,
+    '@id': taskIds[link.successorIndex],
     '@type': LINK_TYPES.indexOf(link.dependency.type) + 1,
     '@difference': lagDays,
     // A strong link pulls its successor, and every task in a summary, to the earliest date that it allows.
-    '@hardness': isDriving && !link.successor.isSummary ? 'Strong' : 'Rubber',
+    '@hardness': isDriving && project.tasks[link.successorIndex].type !== 'summary' ? 'Strong' : 'Rubber',
   };
 }
 
-function buildEarliestStart(project: Project, node: ScheduledTask): XmlFields {
-  const ownDate = node.task.constraintType === 'SNET' && !node.isSummary ? node.task.constraintDate : null;
-  const isOwnDateDriving = ownDate !== null && node.driver.kind === 'constraint' && node.driver.owner === node;
-  const date = !isOwnDateDriving && isMilestoneDayAmbiguous(project, node) ? toIsoDate(node.startDay) : ownDate;
-  return date === null ? {} : { '@thirdDate': date, '@thirdDate-constraint': EARLIEST_START };
+/** An earliest start that something else overrides would move the task in GanttProject. */
+function buildEarliestStart({ task, isSummary, startDay }: ScheduledTask): XmlFields {
+  if (isSummary || task.constraintType !== 'SNET') return {};
+  const date = getEarlierDate(removeTime(task.constraintDate!), toIsoDate(startDay));
+  return { '@thirdDate': date, '@thirdDate-constraint': EARLIEST_START };
 }
 
-/** Enters the cost by hand where daily rate × load × days would not give it. */
-function buildCost(project: Project, node: ScheduledTask): XmlFields {
-  const cost = getCosts(project).taskCosts[node.index];
-  if (node.isSummary || cost === 0) return {};
-  const hasOnlyRates = getTaskAssignments(project, node.task.id).every(({ resourceId }) => {
-    const { type, costPerUse } = getResource(project, resourceId);
-    return type === 'work' && costPerUse === 0;
-  });
-  if (hasOnlyRates) return {};
-  return { '@cost-manual-value': toMajorUnits(cost, project.currency), '@cost-calculated': 'false' };
+function countDays(project: Project, taskIndex: number): number {
+  const { startIndex, endIndex } = getDaySpans(project)[taskIndex];
+  return endIndex - startIndex;
 }
 
-/** A summary is written up to the finish day that the app shows, which a milestone on that day does not cover. */
-function countDays(project: Project, node: ScheduledTask): number {
-  const { startIndex, endIndex } = getDaySpans(project)[node.index];
-  if (!node.isSummary || endIndex === startIndex) return endIndex - startIndex;
-  return Math.max(endIndex, getWorkingDays(project.calendar).getIndex(node.finishDay + 1)) - startIndex;
-}
-
-function buildTask(project: Project, node: ScheduledTask, links: Link[]): XmlFields {
-  const spans = getDaySpans(project);
-  const dayCount = countDays(project, node);
-  return {
-    '@id': node.index,
-    '@name': node.task.name,
-    '@meeting': String(!node.isSummary && dayCount === 0),
-    '@start': toIsoDate(spans[node.index].startDay),
-    '@duration': dayCount,
-    '@complete': node.percentComplete,
-    ...buildEarliestStart(project, node),
-    '@expand': 'true',
-    ...buildCost(project, node),
-    notes: node.task.notes || undefined,
-    depend: links.map((link) => buildLink(spans, link)),
-  };
-}
-
-function buildResource({ calendar, currency }: Project, { name, stdRate }: Resource, id: number): XmlFields {
-  const dailyRate = formatDecimal(toMajorUnits(stdRate, currency) * calendar.hoursPerDay);
-  return {
-    '@id': id,
-    '@name': name,
-    '@function': DEFAULT_ROLE,
-    '@contacts': '',
-    '@phone': '',
-    rate: stdRate > 0 ? { '@name': 'standard', '@value': dailyRate } : undefined,
-  };
+/** In minor units. */
+function getDailyRate({ hoursPerDay }: Project, { stdRate, rateUnit }: Resource): number {
+  return rateUnit === 'day' ? stdRate : Math.round(stdRate * hoursPerDay);
 }
 
 /** Spreads the work over the whole days that the task is written with, so that its total and its cost stay the same. */
-function getLoad(project: Project, { taskId, units }: Assignment): number {
-  const { tasks, workingTime } = getSchedule(project);
-  const node = tasks[getTaskIndex(project, taskId)];
-  const writtenMinutes = workingTime.toMinutes(countDays(project, node));
-  return writtenMinutes === 0 ? units : (units * node.durationMinutes) / writtenMinutes;
+function getLoad(project: Project, assignment: Assignment): number {
+  const dayCount = countDays(project, getTaskIndex(project, assignment.taskId));
+  return dayCount === 0 ? assignment.units : toDays(project, getWorkMinutes(project, assignment)) / dayCount;
 }
 
-function buildAllocations(project: Project, resources: Resource[]): Job<string> {
-  const resourceIds = new Map(resources.map(({ id }, index) => [id, index]));
+/** Enters the cost by hand where daily rate × load × days would not give it. */
+function buildCost(project: Project, { task, index }: ScheduledTask): XmlFields {
+  const ratedCost = getTaskAssignments(project, task.id).reduce((cost, assignment) => {
+    const resource = getResource(project, assignment.resourceId);
+    const dailyCost = resource.type === 'work' ? getDailyRate(project, resource) * getLoad(project, assignment) : 0;
+    return cost + Math.round(dailyCost * countDays(project, index));
+  }, 0);
+  if (ratedCost === getOwnFileCost(project, task)) return {};
+  return {
+    '@cost-manual-value': toMajorUnits(getFileCosts(project)[index], project.currency),
+    '@cost-calculated': 'false',
+  };
+}
+
+function getPropertyId(fieldIndex: number): string {
+  return `tpc${fieldIndex}`;
+}
+
+function buildCustomProperties({ customFields }: Project, { customValues }: Task): XmlFields[] {
+  return customFields
+    .map(({ id }, index) => ({ '@taskproperty-id': getPropertyId(index), '@value': customValues[id] }))
+    .filter((property) => property['@value'] !== undefined);
+}
+
+function buildPropertyDefinitions({ customFields }: Project): string {
+  return buildElement('taskproperties', {
+    taskproperty: customFields.map(({ name }, index) => ({
+      '@id': getPropertyId(index),
+      '@name': name,
+      '@type': 'custom',
+      '@valuetype': 'text',
+    })),
+  });
+}
+
+function buildTask(context: WriteContext, node: ScheduledTask, links: readonly Link[]): XmlFields {
+  const { project, taskIds } = context;
+  const { task, index } = node;
+  const dayCount = countDays(project, index);
+  const isMilestone = !node.isSummary && dayCount === 0;
+  return {
+    '@id': taskIds[index],
+    '@name': task.name,
+    '@meeting': String(isMilestone),
+    '@start': toIsoDate(getDaySpans(project)[index].startDay),
+    '@duration': dayCount,
+    '@complete': node.percentComplete,
+    ...buildEarliestStart(node),
+    '@expand': 'true',
+    ...buildCost(project, node),
+    [MILESTONE_DATE]: isMilestone && !task.isStartMilestone ? toIsoDate(node.startDay) : undefined,
+    notes: task.notes || undefined,
+    depend: links.map((link) => buildLink(context, link)),
+    customproperty: buildCustomProperties(project, task),
+  };
+}
+
+function buildResource({ project, resourceIds }: WriteContext, resource: Resource): XmlFields {
+  const dailyRate = toMajorUnits(getDailyRate(project, resource), project.currency);
+  return {
+    '@id': resourceIds.get(resource.id),
+    '@name': resource.name,
+    '@function': DEFAULT_ROLE,
+    '@contacts': '',
+    '@phone': '',
+    rate: dailyRate > 0 ? { '@name': 'standard', '@value': dailyRate } : undefined,
+  };
+}
+
+/** A vacation's `end` is the day after it. */
+function buildVacations({ resourceIds }: WriteContext, resource: Resource): XmlFields[] {
+  return listVacations(resource).map(({ start, finish }) => ({
+    '@start': start,
+    '@end': addDays(finish, 1),
+    '@resourceid': resourceIds.get(resource.id),
+  }));
+}
+
+function buildAllocations({ project, taskIds, resourceIds }: WriteContext): Job<string> {
   const assignments = project.assignments.filter(({ resourceId }) => resourceIds.has(resourceId));
   return buildRecords('allocation', assignments, (assignment) => ({
-    '@task-id': getTaskIndex(project, assignment.taskId),
+    '@task-id': taskIds[getTaskIndex(project, assignment.taskId)],
     '@resource-id': resourceIds.get(assignment.resourceId),
     '@function': DEFAULT_ROLE,
     '@responsible': 'false',
@@ -111,30 +160,52 @@ function buildAllocations(project: Project, resources: Resource[]): Job<string> 
   }));
 }
 
-function* buildBaseline(project: Project): Job<string> {
-  if (project.baseline === null) return '';
-  const entries = yield* buildRecords('previous-task', listBaselineEntries(project), (entry) => ({
-    '@id': entry.taskIndex,
-    '@start': entry.saved.start,
+function* buildBaseline({ project, taskIds }: WriteContext, baseline: Baseline): Job<string> {
+  const entries = yield* buildRecords('previous-task', listBaselineEntries(project, baseline), (entry) => ({
+    '@id': taskIds[entry.taskIndex],
+    '@start': removeTime(entry.saved.start),
     '@duration': entry.dayCount,
     '@meeting': String(entry.dayCount === 0),
     '@super': 'false',
   }));
-  return `<previous-tasks name="Baseline">${entries}</previous-tasks>`;
+  // The text makes the builder write an end tag, which moves behind the entries.
+  const element = buildElement('previous-tasks', { '@name': baseline.name, '#text': ' ' });
+  return element.slice(0, -BASELINE_END_TAG.length) + entries + BASELINE_END_TAG;
+}
+
+/** The active baseline is written last, as the latest. */
+function* buildBaselines(context: WriteContext): Job<string> {
+  const { baselines, activeBaselineId } = context.project;
+  const isActive = ({ id }: Baseline): boolean => id === activeBaselineId;
+  const ordered = [...baselines].sort((first, second) => Number(isActive(first)) - Number(isActive(second)));
+  let markup = '';
+  for (const [index, baseline] of ordered.entries()) {
+    markup += yield* scaleProgress(
+      buildBaseline(context, baseline),
+      index / ordered.length,
+      (index + 1) / ordered.length,
+    );
+  }
+  return markup;
 }
 
 function* writeGanttProject(project: Project): Job<Uint8Array> {
   const schedule = getSchedule(project);
   yield 0;
-  const links = listTaskLinks(schedule, 'predecessor');
-  const taskJob = buildNestedTasks(schedule.tasks, (node) => buildTask(project, node, links[node.index]));
-  const tasks = yield* scaleProgress(taskJob, 0, 0.6);
   const workResources = project.resources.filter(({ type }) => type === 'work');
-  const resourceJob = buildRecords('resource', workResources, (resource, id) => buildResource(project, resource, id));
+  const resourceIds = assignFileIds(workResources, MIN_FILE_ID);
+  const context: WriteContext = {
+    project,
+    taskIds: assignFileIds(project.tasks, MIN_FILE_ID),
+    resourceIds: new Map(workResources.map(({ id }, index) => [id, resourceIds[index]])),
+  };
+  const links = listTaskLinks(schedule, 'predecessor');
+  const taskJob = buildNestedTasks(schedule.tasks, (node) => buildTask(context, node, links[node.index]));
+  const tasks = yield* scaleProgress(taskJob, 0, 0.6);
+  const resourceJob = buildRecords('resource', workResources, (resource) => buildResource(context, resource));
   const resources = yield* scaleProgress(resourceJob, 0.6, 0.65);
-  const allocations = yield* scaleProgress(buildAllocations(project, workResources), 0.65, 0.8);
-  const previous = yield* scaleProgress(buildBaseline(project), 0.8, 1);
-
+  const allocations = yield* scaleProgress(buildAllocations(context), 0.65, 0.8);
+  const previous = yield* scaleProgress(buildBaselines(context), 0.8, 1);
   const root: XmlFields = {
     '@name': project.name,
     '@company': '',
@@ -146,11 +217,11 @@ function* writeGanttProject(project: Project): Job<Uint8Array> {
     '@version': FORMAT_VERSION,
     '@locale': 'en',
     description: '',
-    calendars: buildGanttProjectCalendars(project.calendar),
-    tasks: { '@empty-milestones': 'true', '#text': `<taskproperties/>\n${tasks}` },
+    calendars: buildGanttProjectCalendars(project, getFileTime(project).pattern),
+    tasks: { '@empty-milestones': 'true', '#text': `${buildPropertyDefinitions(project)}\n${tasks}` },
     resources,
     allocations,
-    vacations: '',
+    vacations: { vacation: workResources.flatMap((resource) => buildVacations(context, resource)) },
     previous,
     roles: { '@roleset-name': 'Default' },
   };

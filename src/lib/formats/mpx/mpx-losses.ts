@@ -18,7 +18,10 @@ function listUserTexts({ name, tasks, resources, calendars, customFields }: Proj
   return [
     { name, text: name },
     ...tasks.map((task) => ({ name: task.name, text: joinTaskTexts(task) })),
-    ...[...resources.filter(({ type }) => type === 'work'), ...calendars, ...customFields].map((record) => ({ name: record.name, text: record.name })),
+    ...[...resources.filter(({ type }) => type === 'work'), ...calendars, ...customFields].map((record) => ({
+      name: record.name,
+      text: record.name,
+    })),
   ];
 }
 
@@ -42,11 +45,38 @@ function hasTooManyShifts({ week, exceptions }: CalendarRules): boolean {
 
 export const MPX_CAPABILITIES: FormatCapabilities = {
   supportedFeatures: [
-    'constraints', 'summary-constraints', 'times-of-day', 'elapsed-durations', 'leveling-delays', 'actual-dates',
-    'remaining-work', 'fixed-costs', 'actual-fixed-costs', 'task-codes', 'elapsed-lags', 'parallel-links',
-    'project-start', 'status-date', 'status-time', 'currency', 'baseline', 'baseline-costs',
-    'other-calendars', 'working-days', 'hours-per-day', 'weekday-hours', 'holidays', 'calendar-exceptions', 'exception-hours',
-    'unassigned-resources', 'max-units', 'daily-rates', 'cost-per-use', 'resource-calendars', 'assignment-work', 'actual-costs',
+    'constraints',
+    'summary-constraints',
+    'times-of-day',
+    'elapsed-durations',
+    'leveling-delays',
+    'actual-dates',
+    'remaining-work',
+    'fixed-costs',
+    'actual-fixed-costs',
+    'task-codes',
+    'elapsed-lags',
+    'parallel-links',
+    'project-start',
+    'status-date',
+    'status-time',
+    'currency',
+    'baseline',
+    'baseline-costs',
+    'other-calendars',
+    'working-days',
+    'hours-per-day',
+    'weekday-hours',
+    'holidays',
+    'calendar-exceptions',
+    'exception-hours',
+    'unassigned-resources',
+    'max-units',
+    'daily-rates',
+    'cost-per-use',
+    'resource-calendars',
+    'assignment-work',
+    'actual-costs',
   ],
   otherLosses: {
     'replaced-characters': {
@@ -61,13 +91,24 @@ export const MPX_CAPABILITIES: FormatCapabilities = {
     'custom-fields': describeOmission('custom field', 'MPX has room for ten', ({ customFields }) =>
       customFields.slice(CUSTOM_TEXT_FIELDS.length).map(({ name }) => name),
     ),
-    shifts: describePartOmission('some breaks', 'calendar', 'A day has up to three shifts. Its hours are kept', ({ calendars, resources }) =>
-      [...calendars.filter(hasTooManyShifts), ...resources.filter(({ calendar }) => calendar && hasTooManyShifts(calendar))].map(({ name }) => name),
+    shifts: describePartOmission(
+      'some breaks',
+      'calendar',
+      'A day has up to three shifts. Its hours are kept',
+      ({ calendars, resources }) =>
+        [
+          ...calendars.filter(hasTooManyShifts),
+          ...resources.filter(({ calendar }) => calendar && hasTooManyShifts(calendar)),
+        ].map(({ name }) => name),
     ),
     'task-ids': { ...FEATURE_LOSSES['task-ids'], findSubjects: ({ tasks }) => findReplacedIds(tasks, MIN_UNIQUE_ID) },
     'resource-ids': {
       ...FEATURE_LOSSES['resource-ids'],
-      findSubjects: ({ resources }) => findReplacedIds(resources.filter(({ type }) => type === 'work'), MIN_UNIQUE_ID),
+      findSubjects: ({ resources }) =>
+        findReplacedIds(
+          resources.filter(({ type }) => type === 'work'),
+          MIN_UNIQUE_ID,
+        ),
     },
   },
 };

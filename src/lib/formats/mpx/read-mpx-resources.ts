@@ -112,10 +112,13 @@ export function readTaskCosts(
     });
   }
 
-  const [fixedCost = 0, totalCost, actualCost] = COST_FIELDS.map((field) => readNumber(getField(record, field), task.name));
+  const [fixedCost = 0, totalCost, actualCost] = COST_FIELDS.map((field) =>
+    readNumber(getField(record, field), task.name),
+  );
   const actualRemainder = (actualCost ?? 0) - assignedActualCost;
   if (isOwnFile) {
-    const isEntered = actualCost !== undefined && assignments.every((assignment) => assignment.actualCost === undefined);
+    const isEntered =
+      actualCost !== undefined && assignments.every((assignment) => assignment.actualCost === undefined);
     const hasActualFixedCost = isEntered || Math.abs(actualRemainder) > OWN_COST_TOLERANCE;
     return { assignments, fixedCost, actualFixedCost: hasActualFixedCost ? actualRemainder : undefined };
   }

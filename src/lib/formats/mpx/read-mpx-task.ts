@@ -23,7 +23,11 @@ function getDays(span: TimeSpan | undefined): number | undefined {
 }
 
 /** Returns a leveling delay in working days. An elapsed one ends at the task's `start`. */
-function toDelayDays(delay: TimeSpan | undefined, start: StoredDate | undefined, context: TaskReadContext): number | undefined {
+function toDelayDays(
+  delay: TimeSpan | undefined,
+  start: StoredDate | undefined,
+  context: TaskReadContext,
+): number | undefined {
   if (delay?.unit !== 'elapsed-days' || start === undefined || Math.abs(delay.value) > MAX_DAY) return getDays(delay);
   const { workingTime, style } = context;
   const instant = hasTime(start) ? toStartInstant(start) : workingTime.getDayStartInstant(toEpochDay(start));

@@ -2,6 +2,7 @@ import { removeTime } from '../../calendar/epoch-day';
 import { mapInBatches, scaleProgress } from '../../jobs/job';
 import type { CustomField, StoredDate } from '../../model/types';
 import type { DraftAssignment, DraftDependency, DraftTask } from '../shared/draft';
+import { createDraftTime } from '../shared/draft-time';
 import type { ProjectReader } from '../shared/project-reader';
 import { createReaderWarnings } from '../shared/reader-warnings';
 import { UnreadableFileError } from '../shared/unreadable-file-error';
@@ -72,7 +73,8 @@ export const readMpx: ProjectReader = function* (bytes, { encoding, dateOrder })
 
   const { records, keys } = listTaskRecords(context);
   yield 0.3;
-  const taskJob = mapInBatches(records, (record, index) => readMpxTask(record, keys[index], context));
+  const taskContext = { ...context, workingTime: createDraftTime([calendars[0]]) };
+  const taskJob = mapInBatches(records, (record, index) => readMpxTask(record, keys[index], taskContext));
   const tasksWithoutCosts = yield* scaleProgress(taskJob, 0.3, 0.7);
   const readLinks = createLinkReader(records, keys, context);
   const dependencies: DraftDependency[] = [];
@@ -80,7 +82,13 @@ export const readMpx: ProjectReader = function* (bytes, { encoding, dateOrder })
   const getNextWbsCode = createWbsCounter();
   const completeTask = (task: DraftTask, index: number): DraftTask => {
     const isSummary = tasksWithoutCosts[index + 1]?.outlineLevel > task.outlineLevel;
-    const { assignments: taskAssignments, ...costs } = readTaskCosts(records[index], task, isSummary, resourceTable, context);
+    const { assignments: taskAssignments, ...costs } = readTaskCosts(
+      records[index],
+      task,
+      isSummary,
+      resourceTable,
+      context,
+    );
     for (const assignment of taskAssignments) assignments.push(assignment);
     for (const dependency of readLinks(index)) dependencies.push(dependency);
     return { ...task, ...costs, code: task.code === getNextWbsCode(task.outlineLevel) ? undefined : task.code };

@@ -134,7 +134,11 @@ function getConstraintValues(node: ScheduledTask): TaskValues {
     return { 'Constraint Type': CONSTRAINT_NAMES.MSO, 'Constraint Date': start };
   }
   if (driver.kind === 'status-date' && task.constraintType === 'ASAP') {
-    return { 'Constraint Type': CONSTRAINT_NAMES.SNET, 'Constraint Date': start, [STATUS_DATE_FLAG]: formatBoolean(true) };
+    return {
+      'Constraint Type': CONSTRAINT_NAMES.SNET,
+      'Constraint Date': start,
+      [STATUS_DATE_FLAG]: formatBoolean(true),
+    };
   }
   const { constraintType: type, constraintDate: date } = task;
   return {
@@ -264,7 +268,8 @@ export function buildTaskRows(context: WriteContext, node: ScheduledTask): MpxRo
     ...assignments.values,
     ...getBaselineValues(context, node),
   };
-  for (const { field, customField } of context.textFields) values[field] = formatText(task.customValues[customField.id] ?? '');
+  for (const { field, customField } of context.textFields)
+    values[field] = formatText(task.customValues[customField.id] ?? '');
   const notesRows = task.notes === '' ? [] : [[RECORD.taskNotes, formatText(task.notes)]];
   return [[RECORD.task, ...context.fields.map((field) => values[field])], ...notesRows, ...assignments.rows];
 }

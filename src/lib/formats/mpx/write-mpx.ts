@@ -13,14 +13,7 @@ import { formatDecimal } from '../shared/format-decimal';
 import { listFormatLosses } from '../shared/losses/list-losses';
 import type { ProjectWriter } from '../shared/project-writer';
 import { formatDateTime, formatMoney, formatText, SEPARATOR, type MpxRow } from './format-mpx-values';
-import {
-  MIN_UNIQUE_ID,
-  PROGRAM_NAME,
-  RECORD,
-  RESOURCE_FIELDS,
-  TASK_FIELDS,
-  type ResourceField,
-} from './mpx-fields';
+import { MIN_UNIQUE_ID, PROGRAM_NAME, RECORD, RESOURCE_FIELDS, TASK_FIELDS, type ResourceField } from './mpx-fields';
 import { MPX_CAPABILITIES, selectProjectCodePage } from './mpx-losses';
 import { buildCalendarRows, buildResourceCalendarRows, getCalendarNames } from './write-mpx-calendar';
 import { buildTaskRows, createWriteContext } from './write-mpx-task';

@@ -11,3 +11,9 @@ export const PLANNER_CONSTRAINT_TYPES = Object.keys(CONSTRAINT_NAMES) as Planner
 
 export const WORK_RESOURCE = 1;
 export const MATERIAL_RESOURCE = 2;
+
+/** The IDs of the built-in day types. A file's own types follow them. */
+export const DAY_TYPE = { working: 0, nonWorking: 1, inherited: 2 } as const;
+
+/** The name of the task property that holds the part of a task's cost which its allocations do not give. */
+export const PRICE_PROPERTY = 'ganttfold-price';

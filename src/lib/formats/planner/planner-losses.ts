@@ -1,71 +1,127 @@
 import { runJobSync } from '../../jobs/job';
 import { memoizeByReference } from '../../memoize';
+import { toMinutes } from '../../calendar/durations';
 import type { Project } from '../../model/types';
+import { getSchedule } from '../../schedule/calculate-schedule';
 import { formatCount } from '../../text/quantities';
-import { CURRENCY_LOSS, describeProjectStartLoss } from '../shared/losses/desktop-losses';
-import type { FeatureLoss } from '../shared/losses/feature-losses';
-import type { FormatCapabilities } from '../shared/losses/list-losses';
-import { listAllocations } from './planner-allocations';
+import { listTaskLinks } from '../shared/file-links';
+import { describeOmission, describeSetting, findResources, type FeatureLoss } from '../shared/losses/describe-loss';
+import { FEATURE_LOSSES } from '../shared/losses/field-features';
+import { describeConstraintLoss, type FormatCapabilities } from '../shared/losses/list-losses';
+import { calculateEffort } from './planner-effort';
 import { PLANNER_CONSTRAINT_TYPES } from './planner-keywords';
-import { calculatePlannerTiming, getPlannerProjectStart } from './planner-timing';
+import {
+  calculatePlannerTiming,
+  getElapsedLagMinutes,
+  getPlannerProjectStart,
+  getProjectStartInstant,
+} from './planner-timing';
 
-const getTaskTimings = memoizeByReference((project: Project) => runJobSync(calculatePlannerTiming(project)).tasks);
+const getTiming = memoizeByReference((project: Project) => runJobSync(calculatePlannerTiming(project)));
 
-function findTimedTasks(flag: 'isConstraintAdded' | 'hasIgnoredLinks'): FeatureLoss['findSubjects'] {
-  return (project) =>
-    project.tasks.filter((_task, index) => getTaskTimings(project)[index][flag]).map(({ name }) => name);
+const getEfforts = memoizeByReference((project: Project) =>
+  getSchedule(project).tasks.map((node) =>
+    calculateEffort(project, node, getTiming(project).tasks[node.index].durationMinutes),
+  ),
+);
+
+function findTasksByIndex(
+  isAffected: (project: Project, index: number) => boolean | undefined,
+): FeatureLoss['findSubjects'] {
+  return (project) => project.tasks.filter((_task, index) => isAffected(project, index)).map(({ name }) => name);
 }
 
-function findRoundedAllocations(project: Project): string[] {
-  return project.tasks
-    .filter(({ id }) => listAllocations(project, id).some(({ amount, percent }) => percent / 100 !== amount))
-    .map(({ name }) => name);
+function hasChangedDuration(project: Project, index: number): boolean {
+  const { type, durationDays, isElapsed } = project.tasks[index];
+  const { durationMinutes } = getTiming(project).tasks[index];
+  return type === 'task' && !isElapsed && durationMinutes !== toMinutes(project, durationDays);
+}
+
+function hasChangedUnits(project: Project, index: number): boolean {
+  return getEfforts(project)[index].allocations.some(
+    ({ assignment, resource, percent }) =>
+      percent / 100 !== (resource.type === 'material' ? assignment.quantity : assignment.units),
+  );
+}
+
+function findChangedLags(project: Project): string[] {
+  return listTaskLinks(getSchedule(project), 'successor')
+    .flat()
+    .filter(
+      (link) =>
+        link.lagMinutes !== 0 &&
+        (!link.isElapsed || getElapsedLagMinutes(getTiming(project), link) !== link.lagMinutes),
+    )
+    .map(({ successorIndex }) => project.tasks[successorIndex].name);
 }
 
 export const PLANNER_CAPABILITIES: FormatCapabilities = {
-  constraintTypes: PLANNER_CONSTRAINT_TYPES,
-  unsupportedFeatures: [
-    'summary-constraints',
-    'deadlines',
-    'leveling-delays',
-    'actual-dates',
-    'status-date',
-    'baseline',
-    'max-units',
-    'cost-per-use',
-    'actual-costs',
-    'control-characters',
+  supportedFeatures: [
+    'times-of-day',
+    'elapsed-lags',
+    'custom-fields',
+    'other-calendars',
+    'calendar-bases',
+    'working-days',
+    'hours-per-day',
+    'weekday-hours',
+    'shifts',
+    'holidays',
+    'calendar-exceptions',
+    'exception-hours',
+    'unassigned-resources',
+    'resource-calendars',
   ],
   otherLosses: {
+    constraints: describeConstraintLoss(PLANNER_CONSTRAINT_TYPES),
+    'parallel-links': {
+      getMessage: (count) => `Planner will drop ${formatCount(count, 'second link')} between two tasks`,
+      detail: 'The tasks keep their dates',
+      findSubjects: FEATURE_LOSSES['parallel-links'].findSubjects,
+    },
+    'changed-durations': {
+      getMessage: (count) =>
+        `Changes ${formatCount(count, 'duration')} to the time from the task’s start to its finish`,
+      detail: 'The tasks keep their dates, work and cost',
+      findSubjects: findTasksByIndex(hasChangedDuration),
+    },
+    'changed-lags': {
+      getMessage: (count) => `Changes ${formatCount(count, 'lag')} to the calendar time between the tasks`,
+      detail: 'The tasks keep their dates',
+      findSubjects: findChangedLags,
+    },
     'added-constraints': {
       getMessage: (count) => `Adds a start constraint to ${formatCount(count, 'task')}`,
       detail: 'This keeps the dates in Planner',
-      findSubjects: findTimedTasks('isConstraintAdded'),
+      findSubjects: findTasksByIndex((project, index) => getTiming(project).tasks[index].isConstraintAdded),
     },
     'ignored-links': {
       getMessage: (count) => `Planner will drop the links to the finish of ${formatCount(count, 'task')}`,
       detail: 'It cannot combine them with other links or constraints. The tasks keep their dates',
-      findSubjects: findTimedTasks('hasIgnoredLinks'),
+      findSubjects: findTasksByIndex((project, index) => getTiming(project).tasks[index].hasIgnoredLinks),
     },
-    'project-start': describeProjectStartLoss(getPlannerProjectStart),
-    'cost-resources': {
-      getMessage: (count) => `Leaves out ${formatCount(count, 'cost resource')}`,
-      detail: 'The plan costs less in the file',
-      findSubjects: ({ resources }) => resources.filter(({ type }) => type === 'cost').map(({ name }) => name),
+    'project-start': describeSetting(
+      'Starts the project with its first task',
+      'The tasks keep their dates',
+      (project) => getPlannerProjectStart(project) !== getProjectStartInstant(project),
+    ),
+    'fixed-costs': {
+      getMessage: (count) => `Writes part of the cost of ${formatCount(count, 'task')} in a field “Price”`,
+      detail: 'Planner does not add it to its own totals. Ganttfold does',
+      findSubjects: findTasksByIndex((project, index) => getEfforts(project)[index].price !== 0),
     },
-    'material-units': {
-      getMessage: (count) => `Leaves out the unit of ${formatCount(count, 'material')}`,
-      detail: 'Planner charges a material by the hour, so its cost differs there',
-      findSubjects: ({ resources }) =>
-        resources
-          .filter(({ type, materialLabel, stdRate }) => type === 'material' && (materialLabel !== null || stdRate > 0))
-          .map(({ name }) => name),
+    'cost-per-use': { ...FEATURE_LOSSES['cost-per-use'], detail: 'The cost is kept in the price of each task' },
+    'material-resources': describeOmission(
+      'material unit',
+      'Planner charges a material by the hour, so its cost differs there',
+      findResources(
+        ({ type, materialLabel, stdRate }) => type === 'material' && (materialLabel !== null || stdRate > 0),
+      ),
+    ),
+    'assignment-work': {
+      getMessage: (count) => `Changes the assigned units of ${formatCount(count, 'task')}`,
+      detail: 'Planner stores whole percentages of the task’s duration',
+      findSubjects: findTasksByIndex(hasChangedUnits),
     },
-    'rounded-units': {
-      getMessage: (count) => `Rounds the assigned units of ${formatCount(count, 'task')}`,
-      detail: 'Planner stores whole percentages',
-      findSubjects: findRoundedAllocations,
-    },
-    currency: CURRENCY_LOSS,
   },
 };

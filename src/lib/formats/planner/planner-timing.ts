@@ -1,10 +1,19 @@
-import { toEpochDay, toIsoDate } from '../../calendar/epoch-day';
+import { hasTime, toEpochDay } from '../../calendar/epoch-day';
+import { getStartDay, toStartInstant, type Instant } from '../../calendar/instant';
+import type { WorkingTime } from '../../calendar/working-time';
 import type { Job } from '../../jobs/job';
-import type { IsoDate, Project } from '../../model/types';
+import { MINUTES_PER_DAY } from '../../model/calendars';
+import type { Project } from '../../model/types';
 import { getSchedule } from '../../schedule/calculate-schedule';
-import type { Link, ScheduledTask } from '../../schedule/types';
-import { MINUTES_PER_DAY } from '../shared/clock/clock-calendar';
-import { createClock, getClockDay, type Clock, type ClockTime } from '../shared/clock/clock-time';
+import { getLagTime } from '../../schedule/link-bounds';
+import type { Link, Schedule, ScheduledTask } from '../../schedule/types';
+import {
+  countSpanMinutes,
+  getWrittenConstraint,
+  getWrittenFinish,
+  getWrittenStart,
+  listFileTimes,
+} from '../shared/file-timing';
 import type { PlannerConstraintType } from './planner-keywords';
 
 // Planner recalculates a file when it opens it, from the project start, the links and two kinds of constraint. This
@@ -12,14 +21,14 @@ import type { PlannerConstraintType } from './planner-keywords';
 
 export interface PlannerConstraint {
   type: PlannerConstraintType;
-  time: ClockTime;
+  time: Instant;
 }
 
 export interface TaskTiming {
   /** The earliest allowed instant, which Planner counts SS and SF lags from. */
-  start: ClockTime;
-  workStart: ClockTime;
-  end: ClockTime;
+  start: Instant;
+  workStart: Instant;
+  end: Instant;
   durationMinutes: number;
   constraint?: PlannerConstraint;
   /** True when `constraint` is not the task's own. */
@@ -29,55 +38,71 @@ export interface TaskTiming {
 }
 
 export interface PlannerTiming {
-  clock: Clock;
-  projectStart: ClockTime;
+  schedule: Schedule;
+  projectStart: Instant;
   /** By task index. */
   tasks: TaskTiming[];
 }
 
 const STEPS_PER_YIELD = 50;
 
+export function getProjectStartInstant(project: Project): Instant {
+  const { start } = project;
+  return hasTime(start)
+    ? toStartInstant(start)
+    : getSchedule(project).workingTime.getDayStartInstant(toEpochDay(start));
+}
+
 /** Planner starts nothing before the project start, so that must not follow the first task. */
-export function getPlannerProjectStart(project: Project): IsoDate {
-  return toIsoDate(Math.min(toEpochDay(project.start), getSchedule(project).startDay));
+export function getPlannerProjectStart(project: Project): Instant {
+  const starts = getSchedule(project).tasks.map(getWrittenStart);
+  return starts.reduce((first, second) => Math.min(first, second), getProjectStartInstant(project));
 }
 
-function getDayStartTime(clock: Clock, date: IsoDate): ClockTime {
-  return clock.getStartTime(-Infinity, toEpochDay(date));
+function getLinkOrigin({ tasks }: PlannerTiming, { predecessorIndex, isFromFinish }: Link): Instant {
+  return isFromFinish ? tasks[predecessorIndex].end : tasks[predecessorIndex].start;
 }
 
-function getLinkOrigin({ tasks }: PlannerTiming, { predecessor, isFromFinish }: Link): ClockTime {
-  return isFromFinish ? tasks[predecessor.index].end : tasks[predecessor.index].start;
-}
-
-/** Returns the elapsed minutes that hold the link's working lag: whole days, where those end in the right break. */
+/** Returns the elapsed minutes that hold the link's lag: whole days, where those end in the right break. */
 export function getElapsedLagMinutes(timing: PlannerTiming, link: Link): number {
-  if (link.lagMinutes === 0) return 0;
-  const { clock } = timing;
+  const { lagMinutes, isFromFinish } = link;
+  if (lagMinutes === 0) return 0;
+  const { schedule } = timing;
   const origin = getLinkOrigin(timing, link);
-  const offset = clock.toOffset(origin) + link.lagMinutes;
-  const shortestLag = clock.getFinishTime(offset) - origin;
-  const longestLag = clock.getStartTime(offset) - origin;
-  const lag = link.isFromFinish
+  const predecessor = schedule.tasks[link.predecessorIndex];
+  const source = isFromFinish ? predecessor.finishInstant : predecessor.startInstant;
+  if (link.isElapsed && schedule.workingTime.countMinutes(origin + lagMinutes, source + lagMinutes) === 0) {
+    return lagMinutes;
+  }
+  const lagTime = getLagTime(schedule, link);
+  const offset = lagTime.toOffset(source) + lagMinutes;
+  const shortestLag = lagTime.getFinishInstant(offset) - origin;
+  const longestLag = lagTime.getStartInstant(offset) - origin;
+  const lag = isFromFinish
     ? Math.ceil(shortestLag / MINUTES_PER_DAY) * MINUTES_PER_DAY
     : Math.floor(longestLag / MINUTES_PER_DAY) * MINUTES_PER_DAY;
-  if (lag >= shortestLag && lag <= longestLag) return lag;
-  return link.isFromFinish ? shortestLag : longestLag;
+  const isMilestone = schedule.tasks[link.successorIndex].durationMinutes === 0;
+  if (!isMilestone && lag >= shortestLag && lag <= longestLag) return lag;
+  return isFromFinish ? shortestLag : longestLag;
 }
 
 /** Returns the earliest start that `links` allow a task lasting `durationMinutes`; -Infinity when there are none. */
-function getLinkedStart(timing: PlannerTiming, links: Link[], durationMinutes: number): ClockTime {
-  const { clock } = timing;
+function getLinkedStart(
+  timing: PlannerTiming,
+  links: readonly Link[],
+  durationMinutes: number,
+  { toOffset, getStartInstant }: WorkingTime,
+): Instant {
   let start = -Infinity;
   for (const link of links) {
     const time = getLinkOrigin(timing, link) + getElapsedLagMinutes(timing, link);
     const isBeforeFinish = link.isToFinish && durationMinutes > 0;
-    start = Math.max(start, isBeforeFinish ? clock.getStartTime(clock.toOffset(time) - durationMinutes) : time);
+    start = Math.max(start, isBeforeFinish ? getStartInstant(toOffset(time) - durationMinutes) : time);
   }
   return start;
 }
 
-function getInheritedStart({ projectStart, tasks }: PlannerTiming, { parent }: ScheduledTask): ClockTime {
+function getInheritedStart({ projectStart, tasks }: PlannerTiming, { parent }: ScheduledTask): Instant {
   // Until its roll-up, a summary's `start` is the bound that it passes on.
   return parent === null ? projectStart : tasks[parent.index].start;
 }
@@ -92,41 +117,44 @@ function isFinishLinkFollowed({ incomingLinks, driver, task }: ScheduledTask): b
   return isOnlyDriver && (link.isFromFinish || link.lagMinutes === 0);
 }
 
-function getOwnConstraint(clock: Clock, { task }: ScheduledTask): PlannerConstraint | undefined {
-  const type = task.constraintType;
-  return type === 'SNET' || type === 'MSO' ? { type, time: getDayStartTime(clock, task.constraintDate!) } : undefined;
+function getOwnConstraint(node: ScheduledTask): PlannerConstraint | undefined {
+  const { constraintType: type, constraintDate: date } = node.task;
+  if (type !== 'SNET' && type !== 'MSO') return undefined;
+  return { type, time: getWrittenConstraint(node, { type, date: date! }) };
 }
 
-/** A milestone on a day boundary could be shown on either day. Returns true when Planner can tell which. */
-function isDayReproduced(node: ScheduledTask, start: ClockTime, constraint?: PlannerConstraint): boolean {
-  const { driver } = node;
-  if (node.durationMinutes > 0 || getClockDay(start) === node.startDay) return true;
-  if (driver.kind === 'constraint') return driver.owner === node && constraint !== undefined;
-  return driver.kind === 'link' || driver.kind === 'project-start';
+/** Returns whether a task that may start at `start` gets the start that `node` has. */
+function isStartReproduced(node: ScheduledTask, times: WorkingTime[], start: Instant): boolean {
+  const workStart = getWrittenStart(node);
+  if (times.some(({ countMinutes }) => countMinutes(start, workStart) !== 0)) return false;
+  return node.durationMinutes === 0 ? getStartDay(start) === node.startDay : start <= workStart;
 }
 
-function calculateTaskTiming(timing: PlannerTiming, node: ScheduledTask): TaskTiming {
-  const { clock } = timing;
-  const { start: workStart, finish: end } = clock.getTaskTimes(node);
-  // Actual dates that enclose no working time would otherwise turn the task into a milestone.
-  const durationMinutes = node.finishOffset - node.startOffset || node.durationMinutes;
+function calculateTaskTiming(project: Project, timing: PlannerTiming, node: ScheduledTask): TaskTiming {
+  const [workStart, end] = [getWrittenStart(node), getWrittenFinish(node)];
+  const times = listFileTimes(project, node.task);
+  const durationMinutes = countSpanMinutes(times, node);
   const inheritedStart = getInheritedStart(timing, node);
   const { incomingLinks } = node;
   const followedLinks = isFinishLinkFollowed(node) ? incomingLinks : incomingLinks.filter((link) => !link.isToFinish);
-  const constraint = getOwnConstraint(clock, node);
+  const constraint = getOwnConstraint(node);
   const start =
     constraint?.type === 'MSO'
       ? constraint.time
-      : Math.max(inheritedStart, getLinkedStart(timing, followedLinks, durationMinutes), constraint?.time ?? -Infinity);
+      : Math.max(
+          inheritedStart,
+          getLinkedStart(timing, followedLinks, durationMinutes, times[0]),
+          constraint?.time ?? -Infinity,
+        );
   const hasIgnoredLinks = followedLinks.length < incomingLinks.length;
   // With nothing else on the task, Planner would keep one of those links and misplace the task by it.
   const isMisplaced = hasIgnoredLinks && followedLinks.length === 0 && constraint === undefined;
 
-  if (!isMisplaced && clock.toOffset(start) === node.startOffset && isDayReproduced(node, start, constraint)) {
-    const shownStart = durationMinutes === 0 ? workStart : Math.min(start, workStart);
+  if (!isMisplaced && isStartReproduced(node, times, start)) {
+    const shownStart = durationMinutes === 0 ? workStart : start;
     return { start: shownStart, workStart, end, durationMinutes, constraint, hasIgnoredLinks };
   }
-  const linkedStart = Math.max(inheritedStart, getLinkedStart(timing, incomingLinks, durationMinutes));
+  const linkedStart = Math.max(inheritedStart, getLinkedStart(timing, incomingLinks, durationMinutes, times[0]));
   const addedConstraint: PlannerConstraint = { type: workStart >= linkedStart ? 'SNET' : 'MSO', time: workStart };
   return {
     start: workStart,
@@ -150,17 +178,25 @@ function calculateSummaryTiming({ tasks }: PlannerTiming, { children, durationMi
 }
 
 export function* calculatePlannerTiming(project: Project): Job<PlannerTiming> {
-  const { steps, tasks } = getSchedule(project);
-  const clock = createClock(project.calendar);
-  const projectStart = getDayStartTime(clock, getPlannerProjectStart(project));
-  const timing: PlannerTiming = { clock, projectStart, tasks: new Array(tasks.length) };
+  const schedule = getSchedule(project);
+  const {
+    tasks,
+    graph: { steps },
+    workingTime,
+  } = schedule;
+  const projectStart = getPlannerProjectStart(project);
+  const timing: PlannerTiming = { schedule, projectStart, tasks: new Array(tasks.length) };
   for (let index = 0; index < steps.length; index++) {
     if (index % STEPS_PER_YIELD === 0) yield index / steps.length;
-    const { kind, node } = steps[index];
+    const { kind, taskIndex } = steps[index];
+    const node = tasks[taskIndex];
     if (kind === 'task') {
-      timing.tasks[node.index] = calculateTaskTiming(timing, node);
+      timing.tasks[node.index] = calculateTaskTiming(project, timing, node);
     } else if (kind === 'bound') {
-      const start = Math.max(getInheritedStart(timing, node), getLinkedStart(timing, node.incomingLinks, 0));
+      const start = Math.max(
+        getInheritedStart(timing, node),
+        getLinkedStart(timing, node.incomingLinks, 0, workingTime),
+      );
       timing.tasks[node.index] = { start, workStart: start, end: start, durationMinutes: 0 };
     } else {
       timing.tasks[node.index] = calculateSummaryTiming(timing, node);

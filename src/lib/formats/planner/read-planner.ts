@@ -1,38 +1,41 @@
+import { toDays } from '../../calendar/durations';
 import { toIsoDate } from '../../calendar/epoch-day';
-import { getWorkingTime } from '../../calendar/working-time';
+import { getStartDay, isMidnight, toStoredDate, type Instant } from '../../calendar/instant';
+import type { WorkingTime } from '../../calendar/working-time';
 import { mapInBatches, scaleProgress } from '../../jobs/job';
+import { listInheritedCalendars } from '../../model/calendars';
 import { isLinkFromFinish } from '../../model/records';
-import { MINUTES_PER_DAY } from '../shared/clock/clock-calendar';
-import { getClockDay, type ClockTime } from '../shared/clock/clock-time';
-import type { FileClock } from '../shared/clock/file-clock';
-import type { DraftAssignment, DraftDependency, DraftResource, DraftTask } from '../shared/draft';
+import type { CustomField, StoredDate } from '../../model/types';
+import type { DraftAssignment, DraftDependency, DraftTask } from '../shared/draft';
+import { createDraftTime } from '../shared/draft-time';
 import type { ProjectReader } from '../shared/project-reader';
-import { createReaderWarnings, type ReaderWarnings } from '../shared/reader-warnings';
+import { createReaderWarnings } from '../shared/reader-warnings';
 import { parseDependencyType } from '../shared/terms/keywords';
-import {
-  getKey,
-  hasCustomValue,
-  listNestedTasks,
-  parseNestedDocument,
-  type NestedTask,
-} from '../shared/xml/nested-tasks';
+import { getKey, parseNestedDocument, type NestedTask } from '../shared/xml/nested-tasks';
+import { mapRecords } from '../shared/xml/split-records';
 import { getChild, getChildren, getNumber, getText, type XmlElement } from '../shared/xml/xml-element';
-import { readPlannerCalendar } from './planner-calendar';
-import { CONSTRAINT_NAMES, MATERIAL_RESOURCE, PLANNER_CONSTRAINT_TYPES } from './planner-keywords';
+import { CONSTRAINT_NAMES, PLANNER_CONSTRAINT_TYPES, PRICE_PROPERTY } from './planner-keywords';
 import { parsePlannerTime } from './planner-time';
+import { readPlannerCalendars } from './read-planner-calendars';
+import { readPlannerResources } from './read-planner-resources';
 
-interface ReadContext extends FileClock {
-  warnings: ReaderWarnings;
+interface ReadContext {
+  hoursPerDay: number;
+  /** The project's calendar. */
+  workingTime: WorkingTime;
   elementsByKey: Map<string, XmlElement>;
-  /** The sum of each task's allocations; 1 is full time. */
-  unitsByKey: Map<string, number>;
+  assignmentsByKey: Map<string, DraftAssignment[]>;
+  /** The task properties that hold numbers. Planner writes 0 for one that was never entered. */
+  numericProperties: Set<string>;
 }
 
-// A century. A longer lag is out of range for the importer, and could not be converted to a date.
-const MAX_LAG_MINUTES = 36_500 * MINUTES_PER_DAY;
-
-function readTime(element: XmlElement | undefined, attribute: string): ClockTime | undefined {
+function readTime(element: XmlElement | undefined, attribute: string): Instant | undefined {
   return parsePlannerTime(getText(element, attribute));
+}
+
+/** Planner stores a date that the user picked as its midnight. */
+function toPickedDate(instant: Instant): StoredDate {
+  return isMidnight(instant) ? toIsoDate(getStartDay(instant)) : toStoredDate(instant);
 }
 
 function readSeconds(element: XmlElement, attribute: string): number | undefined {
@@ -40,50 +43,85 @@ function readSeconds(element: XmlElement, attribute: string): number | undefined
   return seconds !== undefined && seconds >= 0 ? seconds : undefined;
 }
 
-function readDurationDays(element: XmlElement, { calendar, unitsByKey }: ReadContext): number | undefined {
+function sumUnits(assignments: DraftAssignment[]): number {
+  return assignments.reduce((sum, { units, quantity }) => sum + (units ?? quantity ?? 0), 0);
+}
+
+function isFixedDuration(element: XmlElement): boolean {
+  return getText(element, '@scheduling') === 'fixed-duration';
+}
+
+function readDurationDays(element: XmlElement, context: ReadContext): number | undefined {
   const work = readSeconds(element, '@work');
-  const duration = readSeconds(element, '@duration');
   const seconds =
-    getText(element, '@scheduling') === 'fixed-duration' || work === undefined
-      ? (duration ?? work)
-      : work / (unitsByKey.get(getKey(element)) || 1);
-  return seconds === undefined ? undefined : getWorkingTime(calendar).toDays(Math.round(seconds / 60));
+    isFixedDuration(element) || work === undefined
+      ? (readSeconds(element, '@duration') ?? work)
+      : work / (sumUnits(context.assignmentsByKey.get(getKey(element)) ?? []) || 1);
+  return seconds === undefined ? undefined : toDays(context, Math.round(seconds / 60));
 }
 
-function readDates(element: XmlElement, isMilestone: boolean, { clock }: ReadContext): Partial<DraftTask> {
-  const earliestStart = readTime(element, '@start');
-  if (earliestStart === undefined) return {};
-  if (isMilestone) return { start: clock.toDraftDate(earliestStart), finish: clock.toDraftDate(earliestStart) };
-  const start = readTime(element, '@work-start') ?? clock.getStartTime(clock.toOffset(earliestStart));
+/** Shares the work of a fixed-duration task among its work resources, by their units. */
+function addWorkHours(element: XmlElement, assignments: DraftAssignment[]): DraftAssignment[] {
+  const work = readSeconds(element, '@work');
+  const totalUnits = sumUnits(assignments.filter(({ units }) => units !== undefined));
+  if (!isFixedDuration(element) || !work || totalUnits <= 0) return assignments;
+  return assignments.map((assignment) =>
+    assignment.units === undefined
+      ? assignment
+      : { ...assignment, workHours: ((assignment.units / totalUnits) * work) / 3600 },
+  );
+}
+
+/** Old files have no `work-start`, only the earliest allowed instant. */
+function readWorkStart(element: XmlElement | undefined, { workingTime }: ReadContext): Instant | undefined {
+  const start = readTime(element, '@start');
+  if (start === undefined || getText(element, '@type') === 'milestone') return start;
+  return readTime(element, '@work-start') ?? workingTime.getStartInstant(workingTime.toOffset(start));
+}
+
+function readDates(element: XmlElement, isMilestone: boolean, context: ReadContext): Partial<DraftTask> {
+  const start = readWorkStart(element, context);
+  if (start === undefined) return {};
+  if (isMilestone) return { start: toPickedDate(start), finish: toPickedDate(start) };
   const finish = readTime(element, '@end');
-  return { start: clock.toDraftDate(start), finish: finish === undefined ? undefined : clock.toDraftFinish(finish) };
+  return { start: toStoredDate(start), finish: finish === undefined ? undefined : toStoredDate(finish) };
 }
 
-function readConstraint(element: XmlElement, { clock }: ReadContext): Partial<DraftTask> {
+function readConstraint(element: XmlElement): Partial<DraftTask> {
   const constraint = getChild(element, 'constraint');
   const name = getText(constraint, '@type');
   const constraintType = PLANNER_CONSTRAINT_TYPES.find((type) => CONSTRAINT_NAMES[type] === name);
   const time = readTime(constraint, '@time');
-  return constraintType && time !== undefined ? { constraintType, constraintDate: clock.toDraftDate(time) } : {};
+  return constraintType && time !== undefined ? { constraintType, constraintDate: toPickedDate(time) } : {};
+}
+
+function readProperties(element: XmlElement, { numericProperties }: ReadContext): Partial<DraftTask> {
+  const values: [string, string][] = [];
+  let fixedCost: number | undefined;
+  for (const property of getChildren(getChild(element, 'properties'), 'property')) {
+    const name = getKey(property, '@name');
+    const value = getText(property, '@value');
+    if (name === PRICE_PROPERTY) fixedCost = getNumber(property, '@value');
+    else if (value !== undefined && !(numericProperties.has(name) && Number(value) === 0)) values.push([name, value]);
+  }
+  return { fixedCost, customValues: Object.fromEntries(values) };
 }
 
 function readTask({ element, outlineLevel, isSummary }: NestedTask, context: ReadContext): DraftTask {
-  const name = getText(element, '@name') ?? '';
   const isMilestone = !isSummary && getText(element, '@type') === 'milestone';
-  const properties = getChildren(getChild(element, 'properties'), 'property');
-  if (hasCustomValue(properties)) context.warnings.add('custom-field', name);
   const task: DraftTask = {
     key: getKey(element),
-    name,
+    name: getText(element, '@name') ?? '',
     outlineLevel,
     notes: getText(element, '@note'),
     ...readDates(element, isMilestone, context),
+    ...readProperties(element, context),
   };
   // Planner keeps a constraint on a task that has become a summary, but no longer applies it.
   if (isSummary) return task;
   return {
     ...task,
-    ...readConstraint(element, context),
+    ...readConstraint(element),
     isMilestone,
     durationDays: isMilestone ? 0 : readDurationDays(element, context),
     percentComplete: getNumber(element, '@percent-complete'),
@@ -91,69 +129,99 @@ function readTask({ element, outlineLevel, isSummary }: NestedTask, context: Rea
 }
 
 /**
- * A lag is elapsed time from the predecessor's `end`, or from its `start`, which can lie days before the start that the
- * draft holds. So it is converted here, with the file's times of day.
+ * Planner counts a lag from a start from the earliest allowed instant, which can lie days before the work starts.
+ * Where that gives another date, the lag is shortened by the difference.
  */
+function convertStartLag(lagMinutes: number, predecessor: XmlElement | undefined, context: ReadContext): number {
+  const start = readTime(predecessor, '@start');
+  const workStart = readWorkStart(predecessor, context);
+  if (start === undefined || workStart === undefined || lagMinutes === 0) return lagMinutes;
+  const isSameDate = context.workingTime.countMinutes(start + lagMinutes, workStart + lagMinutes) === 0;
+  return isSameDate ? lagMinutes : lagMinutes - (workStart - start);
+}
+
 function readDependency(link: XmlElement, successor: XmlElement, context: ReadContext): DraftDependency {
-  const { calendar, clock, elementsByKey, warnings } = context;
   const predecessorKey = getKey(link, '@predecessor-id');
   const type = parseDependencyType(getText(link, '@type') ?? '') ?? 'FS';
   const dependency = { predecessorKey, successorKey: getKey(successor), type };
-  const elapsedMinutes = Math.round((getNumber(link, '@lag') ?? 0) / 60);
-  if (elapsedMinutes === 0) return dependency;
-
-  const origin = readTime(elementsByKey.get(predecessorKey), isLinkFromFinish(type) ? '@end' : '@start');
-  if (origin === undefined || Math.abs(elapsedMinutes) > MAX_LAG_MINUTES) {
-    return { ...dependency, lag: { unit: 'elapsed-days', value: elapsedMinutes / MINUTES_PER_DAY } };
-  }
-  warnings.add('elapsed-lag', getText(successor, '@name'));
-  const workingMinutes = clock.toOffset(origin + elapsedMinutes) - clock.toOffset(origin);
-  return { ...dependency, lag: { unit: 'days', value: getWorkingTime(calendar).toDays(workingMinutes) } };
+  const fileMinutes = Math.round((getNumber(link, '@lag') ?? 0) / 60);
+  const minutes = isLinkFromFinish(type)
+    ? fileMinutes
+    : convertStartLag(fileMinutes, context.elementsByKey.get(predecessorKey), context);
+  if (minutes === 0) return dependency;
+  return { ...dependency, lag: { unit: 'elapsed-days', value: toDays(context, minutes, true) } };
 }
 
-function readResource(element: XmlElement, root: XmlElement, warnings: ReaderWarnings): DraftResource {
-  const name = getText(element, '@name') ?? '';
-  const calendarId = getNumber(element, '@calendar');
-  if (calendarId && calendarId !== getNumber(root, '@calendar')) warnings.add('resource-calendar', name);
-  if (getText(element, '@email') ?? getText(element, '@note')) warnings.add('resource-details', name);
-  const type = getNumber(element, '@type') === MATERIAL_RESOURCE ? 'material' : 'work';
-  return { key: getKey(element), name, type, stdRate: getNumber(element, '@std-rate') };
+function listTaskProperties(root: XmlElement): XmlElement[] {
+  return getChildren(root, 'properties')
+    .flatMap((properties) => getChildren(properties, 'property'))
+    .filter((property) => getText(property, '@owner') === 'task' && getKey(property, '@name') !== PRICE_PROPERTY);
+}
+
+function toCustomField(property: XmlElement): CustomField {
+  const id = getKey(property, '@name');
+  return { id, name: getText(property, '@label') ?? id, externalId: null };
 }
 
 export const readPlanner: ProjectReader = function* (bytes, { encoding }) {
-  const root = yield* scaleProgress(parseNestedDocument(bytes, 'predecessor', encoding), 0, 0.7);
+  const recordNames = ['resource', 'allocation'] as const;
+  const documentJob = parseNestedDocument(bytes, { linkName: 'predecessor', recordNames, encoding });
+  const { root, records, tasks: nestedTasks } = yield* scaleProgress(documentJob, 0, 0.6);
   const warnings = createReaderWarnings();
-  const { calendar, clock } = readPlannerCalendar(root, warnings);
-  const resources = getChildren(getChild(root, 'resources'), 'resource').map((element) =>
-    readResource(element, root, warnings),
+  const fileCalendars = readPlannerCalendars(root);
+  const resourceElements = yield* scaleProgress(
+    mapRecords(records.resource, (element) => element),
+    0.6,
+    0.65,
   );
+  const { resources, calendars } = readPlannerResources(
+    resourceElements,
+    fileCalendars.map(({ calendar }) => calendar),
+    warnings,
+  );
+
   const materialKeys = new Set(resources.filter(({ type }) => type === 'material').map(({ key }) => key));
-
-  const unitsByKey = new Map<string, number>();
-  const readAllocation = (element: XmlElement): DraftAssignment => {
-    const taskKey = getKey(element, '@task-id');
-    const resourceKey = getKey(element, '@resource-id');
+  const assignmentsByKey = new Map<string, DraftAssignment[]>();
+  const readAllocation = (element: XmlElement): void => {
+    const keys = { taskKey: getKey(element, '@task-id'), resourceKey: getKey(element, '@resource-id') };
     const units = (getNumber(element, '@units') ?? 100) / 100;
-    unitsByKey.set(taskKey, (unitsByKey.get(taskKey) ?? 0) + units);
-    return materialKeys.has(resourceKey) ? { taskKey, resourceKey, quantity: units } : { taskKey, resourceKey, units };
+    if (!assignmentsByKey.has(keys.taskKey)) assignmentsByKey.set(keys.taskKey, []);
+    const amount = materialKeys.has(keys.resourceKey) ? { quantity: units } : { units };
+    assignmentsByKey.get(keys.taskKey)!.push({ ...keys, ...amount });
   };
-  const allocations = getChildren(getChild(root, 'allocations'), 'allocation');
-  const assignments = yield* scaleProgress(mapInBatches(allocations, readAllocation), 0.7, 0.75);
+  yield* scaleProgress(mapRecords(records.allocation, readAllocation), 0.65, 0.75);
 
-  const nestedTasks = listNestedTasks(root);
-  const elementsByKey = new Map(nestedTasks.map(({ element }) => [getKey(element), element]));
-  const context: ReadContext = { calendar, clock, warnings, elementsByKey, unitsByKey };
+  const properties = listTaskProperties(root);
+  const numericProperties = properties.filter((property) => ['int', 'float'].includes(getKey(property, '@type')));
+  const context: ReadContext = {
+    hoursPerDay: fileCalendars[0].hoursPerDay,
+    workingTime: createDraftTime(listInheritedCalendars(calendars, calendars[0]) ?? [calendars[0]]),
+    elementsByKey: new Map(nestedTasks.map(({ element }) => [getKey(element), element])),
+    assignmentsByKey,
+    numericProperties: new Set(numericProperties.map((property) => getKey(property, '@name'))),
+  };
   const dependencies: DraftDependency[] = [];
   const readTaskAndLinks = (task: NestedTask): DraftTask => {
-    for (const link of getChildren(getChild(task.element, 'predecessors'), 'predecessor')) {
-      dependencies.push(readDependency(link, task.element, context));
+    const { element } = task;
+    for (const link of getChildren(getChild(element, 'predecessors'), 'predecessor')) {
+      dependencies.push(readDependency(link, element, context));
     }
+    assignmentsByKey.set(getKey(element), addWorkHours(element, assignmentsByKey.get(getKey(element)) ?? []));
     return readTask(task, context);
   };
   const tasks = yield* scaleProgress(mapInBatches(nestedTasks, readTaskAndLinks), 0.75, 1);
 
-  const startTime = readTime(root, '@project-start');
-  const start = startTime === undefined ? undefined : toIsoDate(getClockDay(startTime));
-  const name = getText(root, '@name');
-  return { name, start, calendar, tasks, dependencies, resources, assignments, warnings: warnings.list() };
+  const start = readTime(root, '@project-start');
+  return {
+    name: getText(root, '@name'),
+    start: start === undefined ? undefined : toPickedDate(start),
+    hoursPerDay: context.hoursPerDay,
+    calendars,
+    customFields: properties.map(toCustomField),
+    tasks,
+    dependencies,
+    resources,
+    assignments: [...assignmentsByKey.values()].flat(),
+    warnings: warnings.list(),
+  };
 };

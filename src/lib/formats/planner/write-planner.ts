@@ -1,6 +1,6 @@
 import { mapInBatches, scaleProgress, type Job } from '../../jobs/job';
 import { toMajorUnits } from '../../model/money';
-import type { Project, Resource } from '../../model/types';
+import type { Project, Resource, Task } from '../../model/types';
 import { getSchedule } from '../../schedule/calculate-schedule';
 import type { Link, ScheduledTask } from '../../schedule/types';
 import { listTaskLinks } from '../shared/file-links';
@@ -8,38 +8,54 @@ import { listFormatLosses } from '../shared/losses/list-losses';
 import type { ProjectWriter } from '../shared/project-writer';
 import { buildRecords, buildXmlDocument, type XmlFields } from '../shared/xml/build-xml';
 import { buildNestedTasks } from '../shared/xml/nested-tasks';
-import { listAllocations, type Allocation } from './planner-allocations';
-import { buildPlannerCalendars, PROJECT_CALENDAR_ID } from './planner-calendar';
-import { CONSTRAINT_NAMES, MATERIAL_RESOURCE, WORK_RESOURCE } from './planner-keywords';
+import { calculateEffort, getPlannerRate, type Effort } from './planner-effort';
+import { CONSTRAINT_NAMES, MATERIAL_RESOURCE, PRICE_PROPERTY, WORK_RESOURCE } from './planner-keywords';
 import { PLANNER_CAPABILITIES } from './planner-losses';
 import { formatPlannerTime } from './planner-time';
 import { calculatePlannerTiming, getElapsedLagMinutes, type PlannerTiming } from './planner-timing';
+import { buildPlannerCalendars } from './write-planner-calendars';
 
-/**
- * Planner divides fixed work by the units of all allocations, and shares fixed-duration work equally among them.
- * Fixed work therefore keeps unequal units, but only a fixed duration can ignore materials and idle resources.
- */
-function buildEffort(durationMinutes: number, allocations: Allocation[]): XmlFields {
-  const seconds = durationMinutes * 60;
-  const workPercent = allocations.reduce((sum, { isMaterial, percent }) => sum + (isMaterial ? 0 : percent), 0);
-  const isFixedDuration = allocations.length > 0 && (workPercent === 0 || allocations.some((item) => item.isMaterial));
-  return {
-    '@work': Math.round((seconds * (workPercent || 100)) / 100),
-    '@duration': seconds,
-    '@scheduling': isFixedDuration ? 'fixed-duration' : 'fixed-work',
-  };
+/** A property's name can hold only ASCII letters, digits and hyphens, so the field's name is its label. */
+function getPropertyName(fieldIndex: number): string {
+  return `field-${fieldIndex + 1}`;
+}
+
+function buildPropertyDefinitions({ customFields }: Project, hasPrices: boolean): XmlFields[] {
+  const definitions = customFields.map(({ name }, index) => [getPropertyName(index), 'text', name]);
+  if (hasPrices) definitions.push([PRICE_PROPERTY, 'float', 'Price']);
+  return definitions.map(([name, type, label]) => ({
+    '@name': name,
+    '@type': type,
+    '@owner': 'task',
+    '@label': label,
+    '@description': '',
+  }));
+}
+
+function buildProperties({ customFields, currency }: Project, task: Task, price: number): XmlFields | undefined {
+  const properties: XmlFields[] = customFields
+    .map(({ id }, index) => ({ '@name': getPropertyName(index), '@value': task.customValues[id] }))
+    .filter((property) => property['@value'] !== undefined);
+  if (price !== 0) properties.push({ '@name': PRICE_PROPERTY, '@value': toMajorUnits(price, currency) });
+  return properties.length > 0 ? { property: properties } : undefined;
 }
 
 function buildPredecessor(timing: PlannerTiming, link: Link): XmlFields {
   return {
     '@id': 1,
-    '@predecessor-id': link.predecessor.index + 1,
+    '@predecessor-id': link.predecessorIndex + 1,
     '@type': link.dependency.type,
     '@lag': getElapsedLagMinutes(timing, link) * 60 || undefined,
   };
 }
 
-function buildTask(timing: PlannerTiming, node: ScheduledTask, links: Link[], allocations: Allocation[]): XmlFields {
+function buildTask(
+  project: Project,
+  timing: PlannerTiming,
+  node: ScheduledTask,
+  links: readonly Link[],
+  effort: Effort,
+): XmlFields {
   const { start, workStart, end, durationMinutes, constraint } = timing.tasks[node.index];
   // Planner adds links from the last to the first, and would keep a link to the finish that it adds first.
   const orderedLinks = [...links].sort((first, second) => Number(second.isToFinish) - Number(first.isToFinish));
@@ -53,7 +69,10 @@ function buildTask(timing: PlannerTiming, node: ScheduledTask, links: Link[], al
     '@percent-complete': node.percentComplete,
     '@priority': 0,
     '@type': durationMinutes === 0 && !node.isSummary ? 'milestone' : 'normal',
-    ...buildEffort(durationMinutes, allocations),
+    '@work': effort.workSeconds,
+    '@duration': durationMinutes * 60,
+    '@scheduling': effort.isFixedDuration ? 'fixed-duration' : 'fixed-work',
+    properties: buildProperties(project, node.task, effort.price),
     constraint: constraint && {
       '@type': CONSTRAINT_NAMES[constraint.type],
       '@time': formatPlannerTime(constraint.time),
@@ -63,7 +82,8 @@ function buildTask(timing: PlannerTiming, node: ScheduledTask, links: Link[], al
   };
 }
 
-function buildResource({ name, type, stdRate }: Resource, id: number, currency: string): XmlFields {
+function buildResource(project: Project, resource: Resource, id: number, calendarId?: number): XmlFields {
+  const { name, type } = resource;
   return {
     '@id': id,
     '@name': name,
@@ -72,7 +92,8 @@ function buildResource({ name, type, stdRate }: Resource, id: number, currency: 
     '@units': 0,
     '@email': '',
     '@note': '',
-    '@std-rate': toMajorUnits(stdRate, currency),
+    '@std-rate': toMajorUnits(getPlannerRate(project, resource), project.currency),
+    '@calendar': calendarId,
   };
 }
 
@@ -80,21 +101,24 @@ function* writePlanner(project: Project): Job<Uint8Array> {
   const timing = yield* scaleProgress(calculatePlannerTiming(project), 0, 0.1);
   const schedule = getSchedule(project);
   const links = listTaskLinks(schedule, 'successor');
-  const allocationJob = mapInBatches(project.tasks, ({ id }) => listAllocations(project, id));
-  const allocationsByTask = yield* scaleProgress(allocationJob, 0.1, 0.15);
+  const effortJob = mapInBatches(schedule.tasks, (node) =>
+    calculateEffort(project, node, timing.tasks[node.index].durationMinutes),
+  );
+  const efforts = yield* scaleProgress(effortJob, 0.1, 0.15);
   const taskJob = buildNestedTasks(schedule.tasks, (node) =>
-    buildTask(timing, node, links[node.index], allocationsByTask[node.index]),
+    buildTask(project, timing, node, links[node.index], efforts[node.index]),
   );
   const tasks = yield* scaleProgress(taskJob, 0.15, 0.75);
 
+  const calendars = buildPlannerCalendars(project);
   const writtenResources = project.resources.filter(({ type }) => type !== 'cost');
   const resourceIds = new Map(writtenResources.map(({ id }, index) => [id, index + 1]));
   const resourceJob = buildRecords('resource', writtenResources, (resource, index) =>
-    buildResource(resource, index + 1, project.currency),
+    buildResource(project, resource, index + 1, calendars.resourceCalendarIds.get(resource.id)),
   );
   const resources = yield* scaleProgress(resourceJob, 0.75, 0.8);
-  const allocationFields = allocationsByTask.flatMap((taskAllocations, index) =>
-    taskAllocations.map(({ assignment, percent }) => ({
+  const allocationFields = efforts.flatMap((effort, index) =>
+    effort.allocations.map(({ assignment, percent }) => ({
       '@task-id': index + 1,
       '@resource-id': resourceIds.get(assignment.resourceId),
       '@units': percent,
@@ -113,10 +137,15 @@ function* writePlanner(project: Project): Job<Uint8Array> {
     '@phase': '',
     '@project-start': formatPlannerTime(timing.projectStart),
     '@mrproject-version': 2,
-    '@calendar': PROJECT_CALENDAR_ID,
-    properties: '',
+    '@calendar': calendars.projectCalendarId,
+    properties: {
+      property: buildPropertyDefinitions(
+        project,
+        efforts.some(({ price }) => price !== 0),
+      ),
+    },
     phases: '',
-    calendars: buildPlannerCalendars(project.calendar),
+    calendars: calendars.fields,
     tasks,
     'resource-groups': '',
     resources,
