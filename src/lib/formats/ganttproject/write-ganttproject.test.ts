@@ -4,30 +4,33 @@ import { describeProject, reimportProject } from '@test/builders/file-exchange';
 
 import { getCosts } from '../../analysis/cost';
 import { runJobSync } from '../../jobs/job';
-import { listNestedTasks } from '../shared/xml/nested-tasks';
-import { decodeXml, parseXml } from '../shared/xml/parse-xml';
+import { createDerivedRules } from '../../model/calendars';
+import { parseNestedDocument } from '../shared/xml/nested-tasks';
 import { ganttProjectWriter } from './write-ganttproject';
 
 function exportSpec(spec: ProjectSpec) {
   const project = buildProject(spec);
-  const root = parseXml(decodeXml(runJobSync(ganttProjectWriter.write(project))));
+  const bytes = runJobSync(ganttProjectWriter.write(project));
+  const { root, tasks } = runJobSync(parseNestedDocument(bytes, { linkName: 'depend', recordNames: [] }));
   return {
-    tasks: listNestedTasks(root).map(({ element }) => element),
+    root,
+    tasks: tasks.map(({ element }) => element),
     lossCodes: ganttProjectWriter.listLosses(project).map(({ code }) => code),
   };
 }
 
-test('a plan with every feature that GanttProject holds comes back whole', () => {
+test('a plan with every feature that GanttProject holds round-trips without loss', () => {
   const project = buildBaselinedProject({
     name: 'Hall <east> & "west"',
     calendar: {
       workingDays: [0, 1, 2, 3, 4],
       holidays: ['2027-01-18'],
-      exceptions: [{ date: '2027-01-16', hours: 8 }],
+      exceptions: [{ date: '2027-01-23', hours: 8 }],
     },
+    customFields: [{ id: 'zone', name: 'Zone & level', externalId: null }],
     tasks: {
       S: { notes: 'Phase', children: { T: { children: { A: 2 } }, B: { durationDays: 3, notes: ' 基础\r\n]]> ' } } },
-      C: { durationDays: 2, constraintType: 'SNET', constraintDate: '2027-01-20' },
+      C: { durationDays: 2, constraintType: 'SNET', constraintDate: '2027-01-20', customValues: { zone: 'North' } },
       M: 0,
     },
     dependencies: [
@@ -35,7 +38,7 @@ test('a plan with every feature that GanttProject holds comes back whole', () =>
       ['S', 'C', 'SS', 4],
       ['C', 'M', 'FF', -1],
     ],
-    resources: { Ann: {} },
+    resources: { Ann: { calendar: createDerivedRules({ exceptions: [{ name: '', start: '2027-02-01', finish: '2027-02-05', intervals: [] }] }) } },
     assignments: [['A', 'Ann', { units: 0.355 }]],
   });
 
@@ -47,6 +50,13 @@ test('a milestone after a finish is dated the next working day', () => {
   const { tasks } = exportSpec({ tasks: { A: 5, M: 0 }, dependencies: [['A', 'M']] });
 
   expect(tasks[1]).toMatchObject({ '@meeting': 'true', '@start': '2027-01-11', '@duration': '0' });
+});
+
+test('a day off on which a task finishes becomes a working day', () => {
+  const { root, lossCodes } = exportSpec({ tasks: { A: { actualStart: '2027-01-04', actualFinish: '2027-01-09', percentComplete: 100 } } });
+
+  expect(root.calendars).toMatchObject({ date: { '@month': '1', '@date': '9', '@type': 'WORKING_DAY' } });
+  expect(lossCodes).toContain('added-working-days');
 });
 
 test('two half days in a row stay on one day', () => {

@@ -1,5 +1,6 @@
 import { importContent, listTaskRows, matchReason } from '@test/builders/file-exchange';
 
+import { createCalendar, getCalendar } from '../../model/calendars';
 import type { ImportOptions } from '../import/import-types';
 
 const HEADER = ['MPX,Scheduler,4.0,ANSI', '10,$,1,2,",",.', '11,2,0,1,8.00,40.00', '12,1,1,480,/,:,am,pm'];
@@ -145,11 +146,36 @@ describe('tasks and links', () => {
     ]);
   });
 
-  test('an elapsed duration becomes the working time in it', () => {
+  test('an elapsed duration stays elapsed', () => {
     const { tasks, warningCodes } = importLines([...HEADER, '61,1,40,50', '70,Cure,7ed,04/01/27']);
 
-    expect(tasks[0].durationDays).toBe(5);
-    expect(warningCodes).toEqual(['elapsed-duration']);
+    expect(tasks[0]).toMatchObject({ durationDays: 7, isElapsed: true });
+    expect(warningCodes).toEqual([]);
+  });
+
+  test('a WBS code is kept only where it differs from the outline number', () => {
+    const { tasks } = importLines([...HEADER, '61,1,3,2', '70,S,1,1', '70,A,2,1.1', '70,B,2,GW-20']);
+
+    expect(tasks.map(({ code }) => code)).toEqual([null, null, 'GW-20']);
+  });
+
+  test('the unique ID is the external ID', () => {
+    expect(importLines([...HEADER, '61,90,98,1', '70,1,17,A']).tasks[0].externalId).toBe('17');
+  });
+
+  test('a text field that a task uses is a custom field', () => {
+    const { project, tasks } = importLines([...HEADER, '61,1,4,6', '70,A,,North']);
+
+    expect(project.customFields).toMatchObject([{ name: 'Text3' }]);
+    expect(Object.values(tasks[0].customValues)).toEqual(['North']);
+  });
+
+  test('the status-date constraint of a version 1 export is removed', () => {
+    const row = '70,A,Start No Earlier Than,12/01/27,Moved to the status date';
+
+    const { tasks } = importLines(['MPX,Ganttfold,4.0,ANSI', ...HEADER.slice(1), '61,1,91,68,4', row, '']);
+
+    expect(tasks[0]).toMatchObject({ constraintType: 'ASAP', customValues: {} });
   });
 
   test('a milestone after a finish keeps a date that its link does not allow', () => {
@@ -173,25 +199,25 @@ describe('calendar', () => {
       '61,1',
     ]);
 
-    expect(project.calendar).toEqual({
-      workingDays: [1, 2, 3, 4, 5],
-      hoursPerDay: 8,
-      weekdayHours: [{ weekday: 5, hours: 5 }],
-      holidays: ['2027-01-06', '2027-01-07'],
-      exceptions: [{ date: '2027-01-10', hours: 24 }],
-    });
+    const { name, week, exceptions } = getCalendar(project, project.calendarId);
+    expect(name).toBe('Site');
+    expect(week.slice(5)).toEqual([[{ start: 480, end: 780 }], []]);
+    expect(exceptions).toMatchObject([
+      { start: '2027-01-06', finish: '2027-01-07', intervals: [] },
+      { start: '2027-01-10', finish: '2027-01-10', intervals: [{ start: 0, end: 1440 }] },
+    ]);
   });
 
   test('a week with no working day becomes Monday to Friday', () => {
     const { project, warningCodes } = importLines([...HEADER, '20,Standard,0,0,0,0,0,0,0', '61,1', '70,A']);
 
-    expect(project.calendar.workingDays).toEqual([1, 2, 3, 4, 5]);
+    expect(project.calendars[0].week).toEqual(createCalendar().week);
     expect(warningCodes).toEqual(['no-working-days']);
   });
 });
 
 describe('resources and costs', () => {
-  test('rates become hourly, in the file’s currency and number format', () => {
+  test('a daily rate is read in the file’s currency and number format', () => {
     const { project } = importLines([
       ...SEMICOLON_HEADER,
       '41;40;1;41;42;44',
@@ -201,14 +227,15 @@ describe('resources and costs', () => {
     ]);
 
     expect(project.currency).toBe('EUR');
-    expect(project.resources).toMatchObject([{ name: 'Crew', maxUnits: 2.5, stdRate: 15_000, costPerUse: 3000 }]);
+    expect(project.resources).toMatchObject([{ name: 'Crew', maxUnits: 2.5, stdRate: 120_000, rateUnit: 'day', costPerUse: 3000 }]);
   });
 
-  test('a resource with its own days off is reported', () => {
+  test('only a resource with its own days off gets a calendar', () => {
     const lines = ['41,40,1', '50,1,Ann', '55,Standard,2,2,2,2,2,2,2', '50,2,Bob', '57,05/01/27,05/01/27,0', '61,1'];
 
-    expect(importLines([...HEADER, ...lines]).warnings).toMatchObject([
-      { code: 'resource-calendar', subjects: ['Bob'] },
+    expect(importLines([...HEADER, ...lines]).project.resources).toMatchObject([
+      { calendar: null },
+      { calendar: { baseId: null, exceptions: [{ start: '2027-01-05', finish: '2027-01-05', intervals: [] }] } },
     ]);
   });
 
@@ -222,10 +249,8 @@ describe('resources and costs', () => {
       '75,1,0.5,4h,,,,$40.00,,$25.00',
     ]);
 
-    expect(project.assignments).toMatchObject([
-      { units: 0.5, actualCost: 2500 },
-      { costAmount: 50_000, actualCost: 10_000 },
-    ]);
+    expect(project.assignments).toMatchObject([{ units: 0.5, actualCost: 2500 }]);
+    expect(project.tasks).toMatchObject([{ fixedCost: 50_000, actualFixedCost: 10_000 }]);
   });
 
   test('resource names on a task stand in for assignment records', () => {

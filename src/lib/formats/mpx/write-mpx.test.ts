@@ -4,6 +4,7 @@ import { describeProject, reimportProject } from '@test/builders/file-exchange';
 
 import { getCosts } from '../../analysis/cost';
 import { runJobSync } from '../../jobs/job';
+import { createDerivedRules } from '../../model/calendars';
 import type { Project } from '../../model/types';
 import { mpxWriter } from './write-mpx';
 
@@ -13,33 +14,37 @@ function writeLines(project: Project) {
     .split('\r\n');
 }
 
-test('a plan with every feature that MPX holds comes back whole', () => {
+test('a plan with every feature that MPX holds round-trips without loss', () => {
   const project = buildBaselinedProject({
     name: 'Hall, "east"',
     currency: 'KWD',
     statusDate: '2027-01-12',
     calendar: { hoursPerDay: 7.5, weekdayHours: [{ weekday: 5, hours: 4 }], holidays: ['2027-01-18'] },
+    calendars: { Nights: { workingDays: [0, 6], hoursPerDay: 12 } },
+    customFields: [{ id: 'zone', name: 'Zone', externalId: null }],
     tasks: {
       S: {
         constraintType: 'FNLT',
         constraintDate: '2027-02-26',
         children: {
           A: { durationDays: 2, percentComplete: 100, actualStart: '2027-01-04', actualFinish: '2027-01-05' },
-          B: { durationDays: 3.5, notes: ' Prüfung\n=1+1 ' },
+          B: { durationDays: 3.5, notes: ' Prüfung\n=1+1 ', fixedCost: 5001, actualFixedCost: 7 },
         },
       },
-      C: { durationDays: 2, levelingDelayDays: 3 },
+      C: { durationDays: 2, levelingDelayDays: 3, code: 'GW-20', customValues: { zone: 'North' } },
+      D: { durationDays: 3, isElapsed: true },
       M: { durationDays: 0, constraintType: 'MFO', constraintDate: '2027-02-03' },
     },
     dependencies: [
       ['A', 'B'],
       ['S', 'C', 'SS', 8.5],
       ['C', 'M', 'FF', -1],
+      ['A', 'D', 'FS', 9, { isElapsed: true }],
     ],
-    resources: { Crew: { maxUnits: 2.5, stdRate: 4551, costPerUse: 1001 }, 'Fixed cost': { type: 'cost' } },
+    resources: { Crew: { maxUnits: 2.5, stdRate: 4551, costPerUse: 1001 }, Guard: { stdRate: 90_000, rateUnit: 'day', calendar: createDerivedRules({ baseId: 'Nights', exceptions: [{ name: '', start: '2027-01-16', finish: '2027-01-24', intervals: [] }] }) } },
     assignments: [
       ['A', 'Crew', { units: 0.35, actualCost: 0 }],
-      ['B', 'Fixed cost', { costAmount: 5001, actualCost: 7 }],
+      ['B', 'Guard', { workHours: 5 }],
     ],
   });
 
@@ -57,6 +62,24 @@ test('work that the status date moved is held there for other programs', () => {
   );
 });
 
+test('unique IDs are kept, and a new task is numbered after them', () => {
+  const project = buildProject({ tasks: { A: 1, B: { externalId: '17' }, C: { externalId: '4' } } });
+
+  const { tasks } = reimportProject(project, mpxWriter).project;
+
+  expect(tasks.map(({ externalId }) => externalId)).toEqual(['18', '17', '4']);
+});
+
+test('a task on its own calendar gets the duration that keeps its dates', () => {
+  const project = buildProject({
+    calendars: { Daily: { workingDays: [0, 1, 2, 3, 4, 5, 6] } },
+    tasks: { A: { durationDays: 9, calendarId: 'Daily' } },
+  });
+
+  expect(reimportProject(project, mpxWriter).project.tasks[0].durationDays).toBe(7);
+  expect(mpxWriter.listLosses(project)).toMatchObject([{ code: 'task-calendars', subjects: ['A'] }]);
+});
+
 test('materials and cost resources are reported, and their cost stays on the task', () => {
   const project = buildProject({
     tasks: { A: 1 },
@@ -67,7 +90,7 @@ test('materials and cost resources are reported, and their cost stays on the tas
     ],
   });
 
-  expect(mpxWriter.listLosses(project)).toMatchObject([{ code: 'fixed-costs', subjects: ['Sand', 'Permit'] }]);
+  expect(mpxWriter.listLosses(project)).toMatchObject([{ code: 'material-resources', subjects: ['Sand'] }, { code: 'cost-resources', subjects: ['Permit'] }]);
   expect(getCosts(reimportProject(project, mpxWriter).project).taskCosts).toEqual([1500]);
 });
 

@@ -39,19 +39,15 @@ test('without a work start, a start after working hours is on the next working d
   expect(listTaskRows(project)).toMatchObject([{ start: '2027-01-11', finish: '2027-01-11' }]);
 });
 
-test.each([
-  ['FS', 3, 1],
-  ['FS', 2, 0],
-  ['SS', 3, 1],
-])('an %s lag of %i calendar days from Friday evening is %i working days', (type, elapsedDays, lagDays) => {
+test.each(['FS', 'SS'])('an %s lag is in calendar days', (type) => {
   const { project, warnings } = importBody(`<tasks>
     <task id="1" name="A" type="milestone" start="20270108T170000Z" end="20270108T170000Z"/>
     <task id="2" name="B" work="28800"><predecessors>
-      <predecessor id="1" predecessor-id="1" type="${type}" lag="${elapsedDays * 86_400}"/>
+      <predecessor id="1" predecessor-id="1" type="${type}" lag="259200"/>
     </predecessors></task></tasks>`);
 
-  expect(project.dependencies).toMatchObject([{ type, lagDays }]);
-  expect(warnings[0]).toMatchObject({ code: 'elapsed-lag', subjects: ['B'] });
+  expect(project.dependencies).toMatchObject([{ type, lagDays: 3, isElapsed: true }]);
+  expect(warnings).toEqual([]);
 });
 
 test('a constraint applies to a task but not to a summary', () => {
@@ -77,13 +73,14 @@ test('a derived calendar inherits what it does not override', () => {
     2,
   );
 
-  expect(project.calendar).toEqual({
-    workingDays: [2, 3, 4, 5, 6],
-    hoursPerDay: 7.5,
-    weekdayHours: [{ weekday: 6, hours: 4 }],
-    holidays: ['2027-01-06'],
-    exceptions: [{ date: '2027-01-10', hours: 7.5 }],
+  const [site, base] = project.calendars;
+  expect(project).toMatchObject({ calendarId: site.id, hoursPerDay: 7.5 });
+  expect(site).toMatchObject({
+    baseId: base.id,
+    week: [null, [], null, null, null, null, [{ start: 1200, end: 1440 }]],
+    exceptions: [{ start: '2027-01-10', intervals: [{ start: 540, end: 990 }] }],
   });
+  expect(base.exceptions).toMatchObject([{ start: '2027-01-06', intervals: [] }]);
 });
 
 test('the allocation of a material is its quantity', () => {
@@ -95,12 +92,35 @@ test('the allocation of a material is its quantity', () => {
   expect(project.assignments).toMatchObject([{ quantity: 3 }]);
 });
 
-test('resource calendars, contact details and custom fields are reported', () => {
-  const { warnings } =
-    importBody(`<tasks><task id="1" name="A"><properties><property name="Zone" value="North"/></properties></task></tasks>
-    <resources><resource id="1" name="Ann" type="1" calendar="2" note="Part time"/></resources>`);
+test('a resource works on the calendar that it names', () => {
+  const { project } = importBody(`<calendars><calendar id="1" name="Default"/><calendar id="2" name="Site"/></calendars>
+    <resources><resource id="1" name="Ann" type="1" calendar="2"/></resources>`);
 
-  expect(warnings.map(({ code }) => code)).toEqual(['resource-calendar', 'resource-details', 'custom-field']);
+  expect(project.resources[0].calendar?.baseId).toBe(project.calendars[1].id);
+});
+
+test('a task property is a custom field, named by its label', () => {
+  const { project, tasks } = importBody(`<properties><property name="zone" type="text" owner="task" label="Zone"/></properties>
+    <tasks><task id="1" name="A"><properties><property name="zone" value="North"/></properties></task></tasks>`);
+
+  expect(project.customFields).toMatchObject([{ name: 'Zone' }]);
+  expect(Object.values(tasks[0].customValues)).toEqual(['North']);
+});
+
+test('the notes of a resource are reported', () => {
+  const { warnings } = importBody('<resources><resource id="1" name="Ann" type="1" note="Part time"/></resources>');
+
+  expect(warnings).toMatchObject([{ code: 'resource-details', subjects: ['Ann'] }]);
+});
+
+test('a task tag in a comment, and a > in a name, do not change the outline', () => {
+  const { tasks } = importBody('<tasks><!-- <task id="9"> --><task id="1" name="A > B"/><task id="2" name="C"/></tasks>');
+
+  expect(tasks).toMatchObject([{ name: 'A > B', type: 'task' }, { name: 'C' }]);
+});
+
+test.each(['<task id="1">', '</task>'])('the unbalanced tag %s is refused', (tag) => {
+  expect(() => importBody(`<tasks>${tag}</tasks>`)).toThrow(matchReason(/damaged/));
 });
 
 test('too many tasks are refused by the name of the limit', () => {
