@@ -2,8 +2,11 @@
 export function memoizeByReference<Key extends object, Value>(compute: (key: Key) => Value): (key: Key) => Value {
   const cache = new WeakMap<Key, Value>();
   return (key) => {
-    if (!cache.has(key)) cache.set(key, compute(key));
-    return cache.get(key) as Value;
+    const cachedValue = cache.get(key);
+    if (cachedValue !== undefined || cache.has(key)) return cachedValue as Value;
+    const value = compute(key);
+    cache.set(key, value);
+    return value;
   };
 }
 

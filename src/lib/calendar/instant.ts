@@ -5,6 +5,9 @@ import { hasTime, toEpochDay, toIsoDate, type EpochDay } from './epoch-day';
 /** A wall-clock time, as whole minutes since the start of 1970-01-01. It has no time zone. */
 export type Instant = number;
 
+// Hermes looks `Math` up on every use, and the passes call these functions for each task.
+const { floor } = Math;
+
 export function getMidnight(day: EpochDay): Instant {
   return day * MINUTES_PER_DAY;
 }
@@ -15,12 +18,12 @@ export function isMidnight(instant: Instant): boolean {
 
 /** Returns the day shown for a start at `instant`. */
 export function getStartDay(instant: Instant): EpochDay {
-  return Math.floor(instant / MINUTES_PER_DAY);
+  return floor(instant / MINUTES_PER_DAY);
 }
 
 /** Returns the day shown for a finish at `instant`: midnight is the end of the day before. */
 export function getFinishDay(instant: Instant): EpochDay {
-  return Math.floor((instant - 1) / MINUTES_PER_DAY);
+  return floor((instant - 1) / MINUTES_PER_DAY);
 }
 
 /** Returns the time of `date` or, when it has none, the midnight that starts it. */

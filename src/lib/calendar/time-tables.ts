@@ -7,6 +7,8 @@ import type { WorkPattern } from './work-pattern';
 /** Working minutes since the start of 1970-01-01 on one calendar. Offsets of different calendars do not compare. */
 export type WorkingOffset = number;
 
+const { floor } = Math;
+
 export const MINUTES_PER_WEEK = 7 * MINUTES_PER_DAY;
 
 /** The weekly pattern alone. Its weeks start at epoch days that are multiples of 7. */
@@ -47,48 +49,57 @@ export const getWeekTable = memoizeByReference((week: WorkPattern['week']): Week
 });
 
 export function getWeeklyOffset(table: WeekTable, instant: Instant): WorkingOffset {
-  const weekIndex = Math.floor(instant / MINUTES_PER_WEEK);
+  const weekIndex = floor(instant / MINUTES_PER_WEEK);
   const minute = instant - weekIndex * MINUTES_PER_WEEK;
   const intervalIndex = table.intervalIndexByMinute[minute];
   const workedMinutes = minute - table.intervalStarts[intervalIndex];
   return weekIndex * table.weekMinutes + table.intervalOffsets[intervalIndex] + (workedMinutes > 0 ? workedMinutes : 0);
 }
 
-/** A stretch of the timeline that follows the week, works throughout, or does not work. */
-export interface Segment {
-  kind: 'weekly' | 'working' | 'idle';
-  startInstant: Instant;
-  endInstant: Instant;
-  startOffset: WorkingOffset;
-  endOffset: WorkingOffset;
+/** All time, divided into consecutive segments. Each list is by segment. */
+interface Segments {
+  /** Whether the segment follows the week, works throughout, or does not work. */
+  kinds: ('weekly' | 'working' | 'idle')[];
+  /** Where the segment starts. A last entry of Infinity ends the last segment. */
+  instants: Instant[];
+  offsets: WorkingOffset[];
   /** For a weekly segment, the working time that the dates before it add to the weekly pattern. */
-  shift: number;
+  shifts: number[];
 }
 
-/** Divides all time into consecutive segments. */
-export function buildSegments({ week, dates }: WorkPattern): Segment[] {
+export function buildSegments({ week, dates }: WorkPattern): Segments {
   const table = getWeekTable(week);
-  const segments: Segment[] = [];
-  let startInstant = -Infinity;
-  let startOffset = -Infinity;
+  const kinds: Segments['kinds'] = [];
+  const instants = [-Infinity];
+  const offsets = [-Infinity];
+  const shifts: number[] = [];
+  let count = 0;
   let shift = 0;
-  function addSegment(kind: Segment['kind'], endInstant: Instant, endOffset: WorkingOffset): void {
-    if (endInstant === startInstant) return;
-    segments.push({ kind, startInstant, endInstant, startOffset, endOffset, shift });
-    startInstant = endInstant;
-    startOffset = endOffset;
+  function extendTo(kind: Segments['kinds'][number], instant: Instant, offset: WorkingOffset): void {
+    if (instant === instants[count]) return;
+    if (count === 0 || kinds[count - 1] !== kind) {
+      kinds[count] = kind;
+      shifts[count++] = shift;
+    }
+    instants[count] = instant;
+    offsets[count] = offset;
   }
 
-  for (const day of Int32Array.from(dates.keys()).sort()) {
-    const midnight = getMidnight(day);
-    addSegment('weekly', midnight, getWeeklyOffset(table, midnight) + shift);
-    for (const { start, end } of dates.get(day)!) {
-      addSegment('idle', midnight + start, startOffset);
-      addSegment('working', midnight + end, startOffset + end - start);
+  const days: number[] = [];
+  dates.forEach((_intervals, day) => days.push(day));
+  const sortedDays = new Int32Array(days).sort();
+  for (let dayIndex = 0; dayIndex < days.length; dayIndex++) {
+    const midnight = getMidnight(sortedDays[dayIndex]);
+    const intervals = dates.get(sortedDays[dayIndex])!;
+    extendTo('weekly', midnight, getWeeklyOffset(table, midnight) + shift);
+    for (let index = 0; index < intervals.length; index++) {
+      const { start, end } = intervals[index];
+      extendTo('idle', midnight + start, offsets[count]);
+      extendTo('working', midnight + end, offsets[count] + end - start);
     }
-    addSegment('idle', midnight + MINUTES_PER_DAY, startOffset);
-    shift = startOffset - getWeeklyOffset(table, startInstant);
+    extendTo('idle', midnight + MINUTES_PER_DAY, offsets[count]);
+    shift = offsets[count] - getWeeklyOffset(table, instants[count]);
   }
-  addSegment('weekly', Infinity, Infinity);
-  return segments;
+  extendTo('weekly', Infinity, Infinity);
+  return { kinds, instants, offsets, shifts };
 }

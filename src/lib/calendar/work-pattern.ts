@@ -1,3 +1,4 @@
+import { memoizeByReference } from '../memoize';
 import { WEEKDAYS } from '../model/calendars';
 import type { CalendarException, CalendarRules, TimeInterval } from '../model/types';
 import { getWeekday, toEpochDay, type EpochDay } from './epoch-day';
@@ -29,7 +30,8 @@ export function applyRules(rules: CalendarRules, base: WorkPattern = EMPTY_PATTE
   const inheritsWeek = rules.week.every((intervals) => intervals === null);
   if (inheritsWeek && rules.exceptions.length === 0) return base;
 
-  const dates = new Map(base.dates);
+  const dates = new Map<EpochDay, readonly TimeInterval[]>();
+  base.dates.forEach((intervals, day) => dates.set(day, intervals));
   const longestFirst = [...rules.exceptions].sort((first, second) => getLengthDays(second) - getLengthDays(first));
   for (const { start, finish, intervals } of longestFirst) {
     const finishDay = toEpochDay(finish);
@@ -47,11 +49,21 @@ function intersectIntervals(first: readonly TimeInterval[], second: readonly Tim
     .filter(({ start, end }) => start < end);
 }
 
+// Resources that differ only in their days off share a week, and so share its intersection and its tables.
+const getWeekIntersector = memoizeByReference((first: WorkPattern['week']) =>
+  memoizeByReference((second: WorkPattern['week']) =>
+    first.map((intervals, weekday) => intersectIntervals(intervals, second[weekday])),
+  ),
+);
+
 /** Returns the time at which both patterns work. */
 export function intersectPatterns(first: WorkPattern, second: WorkPattern): WorkPattern {
-  const dates = new Map<EpochDay, TimeInterval[]>();
-  for (const day of [...first.dates.keys(), ...second.dates.keys()]) {
-    dates.set(day, intersectIntervals(getDayIntervals(first, day), getDayIntervals(second, day)));
-  }
-  return { week: first.week.map((intervals, weekday) => intersectIntervals(intervals, second.week[weekday])), dates };
+  const dates = new Map<EpochDay, readonly TimeInterval[]>();
+  first.dates.forEach((intervals, day) => {
+    dates.set(day, intervals.length === 0 ? intervals : intersectIntervals(intervals, getDayIntervals(second, day)));
+  });
+  second.dates.forEach((intervals, day) => {
+    if (!dates.has(day)) dates.set(day, intersectIntervals(intervals, first.week[getWeekday(day)]));
+  });
+  return { week: getWeekIntersector(first.week)(second.week), dates };
 }

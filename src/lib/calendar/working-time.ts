@@ -39,6 +39,9 @@ export interface WorkingTime extends Conversions {
   roundDayDown(day: EpochDay): EpochDay;
 }
 
+// Hermes looks a global up on every use.
+const { floor } = Math;
+const { isFinite } = Number;
 const NOMINAL_INTERVALS = createDayIntervals(8);
 
 /** Returns how many of the ascending `values` are at most `limit`. */
@@ -56,31 +59,34 @@ export function countAtMost(values: readonly number[], limit: number): number {
 function createConversions(pattern: WorkPattern): Conversions {
   const weekTable = getWeekTable(pattern.week);
   const { weekMinutes, idleMinutesByOffset } = weekTable;
-  const segments = buildSegments(pattern);
-  const startInstants = segments.map(({ startInstant }) => startInstant);
-  const startOffsets = segments.map(({ startOffset }) => startOffset);
+  const { kinds, instants, offsets, shifts } = buildSegments(pattern);
   // Consecutive conversions are usually close together, so the last segment is tried before a search.
-  let lastSegment = segments[0];
+  let index = 0;
+  // Sibling tasks convert the same bound in turn.
+  let lastInstant = Infinity;
+  let lastOffset = Infinity;
 
   function toOffset(instant: Instant): WorkingOffset {
-    if (instant === Infinity || instant === -Infinity) return instant;
-    let segment = lastSegment;
-    if (instant < segment.startInstant || instant >= segment.endInstant) {
-      segment = lastSegment = segments[countAtMost(startInstants, instant) - 1];
+    if (instant === lastInstant) return lastOffset;
+    if (!(instant > instants[index] && instant < instants[index + 1])) {
+      if (!isFinite(instant)) return instant;
+      index = countAtMost(instants, instant) - 1;
     }
-    if (segment.kind === 'weekly') return getWeeklyOffset(weekTable, instant) + segment.shift;
-    return segment.kind === 'idle' ? segment.startOffset : segment.startOffset + instant - segment.startInstant;
+    const kind = kinds[index];
+    lastInstant = instant;
+    if (kind === 'weekly') lastOffset = getWeeklyOffset(weekTable, instant) + shifts[index];
+    else lastOffset = kind === 'idle' ? offsets[index] : offsets[index] + instant - instants[index];
+    return lastOffset;
   }
 
   function getStartInstant(offset: WorkingOffset): Instant {
-    if (offset === Infinity || offset === -Infinity) return offset;
-    let segment = lastSegment;
-    if (offset < segment.startOffset || offset >= segment.endOffset) {
-      segment = lastSegment = segments[countAtMost(startOffsets, offset) - 1];
+    if (!(offset > offsets[index] && offset < offsets[index + 1])) {
+      if (!isFinite(offset)) return offset;
+      index = countAtMost(offsets, offset) - 1;
     }
-    if (segment.kind === 'working') return segment.startInstant + offset - segment.startOffset;
-    const weeklyOffset = offset - segment.shift;
-    const weekIndex = Math.floor(weeklyOffset / weekMinutes);
+    if (kinds[index] === 'working') return instants[index] + offset - offsets[index];
+    const weeklyOffset = offset - shifts[index];
+    const weekIndex = floor(weeklyOffset / weekMinutes);
     const offsetInWeek = weeklyOffset - weekIndex * weekMinutes;
     return weekIndex * MINUTES_PER_WEEK + offsetInWeek + idleMinutesByOffset[offsetInWeek];
   }

@@ -22,7 +22,9 @@ export const getOutline = memoizeByReference((tasks: readonly Task[]): Outline =
   const subtreeEndIndexes = new Array<number>(tasks.length);
   for (let index = 0; index < tasks.length; index++) {
     const { id, parentId } = tasks[index];
-    const parentIndex = parentId === null ? NO_PARENT : (indexById.get(parentId) ?? NO_PARENT);
+    // The parent is the previous task or one of its ancestors, and comparing IDs is faster than hashing one.
+    let parentIndex = parentId === null ? NO_PARENT : index - 1;
+    while (parentIndex !== NO_PARENT && tasks[parentIndex].id !== parentId) parentIndex = parentIndexes[parentIndex];
     indexById.set(id, index);
     parentIndexes[index] = parentIndex;
     levels[index] = parentIndex === NO_PARENT ? 1 : levels[parentIndex] + 1;

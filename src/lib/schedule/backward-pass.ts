@@ -47,9 +47,10 @@ function getDueDayFloat(network: NodeNetwork, milestone: TaskNode): number {
 function passUnstartedWork(network: NodeNetwork, node: TaskNode): void {
   const { timing, startOffset, finishOffset, lateFinishLimit, freeFinishLimit } = node;
   const isOnOwnAxis = timing.axis === timing.workingTime;
-  const minutes = timing.assignmentTimes === null ? finishOffset - startOffset : node.remainingMinutes;
-  let lateStart = getStartOffset(timing, lateFinishLimit, minutes);
-  let freeStart = getStartOffset(timing, freeFinishLimit, minutes);
+  const hasOneCalendar = timing.assignmentTimes === null;
+  const minutes = hasOneCalendar ? finishOffset - startOffset : node.remainingMinutes;
+  let lateStart = hasOneCalendar ? lateFinishLimit - minutes : getStartOffset(timing, lateFinishLimit, minutes);
+  let freeStart = hasOneCalendar ? freeFinishLimit - minutes : getStartOffset(timing, freeFinishLimit, minutes);
   if (node.lateStartLimit < lateStart) lateStart = node.lateStartLimit;
   if (node.freeStartLimit < freeStart) freeStart = node.freeStartLimit;
 
@@ -76,8 +77,8 @@ function passUnstartedWork(network: NodeNetwork, node: TaskNode): void {
   }
   node.lateStartLimit = lateStart;
   node.freeStartLimit = keptStart;
-  node.lateFinishLimit = getFinishLimit(timing, lateStart, minutes);
-  node.freeFinishLimit = getFinishLimit(timing, keptStart, minutes);
+  node.lateFinishLimit = hasOneCalendar ? lateStart + minutes : getFinishLimit(timing, lateStart, minutes);
+  node.freeFinishLimit = hasOneCalendar ? keptStart + minutes : getFinishLimit(timing, keptStart, minutes);
 }
 
 /** Delaying started work moves only its remainder, so limits on its start apply only under retained logic. */
@@ -128,15 +129,16 @@ function leaveSummary({ graph }: NodeNetwork, summary: TaskNode): void {
   rollUpFloat(summary);
   clearLimits(summary);
   if (summary.task.pinnedDates !== null || !graph.hasSummaryLinks) return;
-  for (let index = 0; index < children.length; index++) {
+  for (let index = 0, count = children.length; index < count; index++) {
     const { timing, lateStartLimit, freeStartLimit } = children[index];
     summary.lateStartLimit = Math.min(summary.lateStartLimit, timing.axis.getStartInstant(lateStartLimit));
     summary.freeStartLimit = Math.min(summary.freeStartLimit, timing.axis.getStartInstant(freeStartLimit));
   }
 }
 
-/** Sets the float of every task from the early dates. */
-export function runBackwardPass(network: NodeNetwork, projectFinishInstant: Instant): void {
+/** Sets the float of every task from the early dates, and returns the tasks that it gave an `alapOffset`. */
+export function runBackwardPass(network: NodeNetwork, projectFinishInstant: Instant): TaskNode[] {
+  const alapNodes: TaskNode[] = [];
   const { tasks } = network;
   const { steps, drivingFlags } = network.graph;
   for (let index = steps.length - 1; index >= 0; index--) {
@@ -155,6 +157,8 @@ export function runBackwardPass(network: NodeNetwork, projectFinishInstant: Inst
       collectLimits(network, node, projectFinishInstant);
       if (node.task.actualStart === null) passUnstartedWork(network, node);
       else passStartedWork(network, node);
+      if (node.alapOffset !== null) alapNodes.push(node);
     }
   }
+  return alapNodes;
 }

@@ -1,29 +1,22 @@
 import { MAX_DAY, MIN_DAY } from '../calendar/epoch-day';
 import { memoizeByReference } from '../memoize';
-import { isUnstartedAlap } from '../model/records';
 import type { Project } from '../model/types';
 import { runBackwardPass } from './backward-pass';
 import { runForwardPass } from './forward-pass';
 import { getGraph } from './graph';
-import { buildNetwork, type NodeNetwork, type TaskNode } from './network';
+import { buildNetwork, type NodeNetwork } from './network';
 import { rollUpPercentComplete } from './percent-complete';
 import { scheduleSpanningTasks } from './spanning-tasks';
 import type { Extent, Schedule } from './types';
 
 /** Runs both passes and, when ALAP tasks then have late starts to take, both again. */
 function runPasses(network: NodeNetwork): Extent {
-  const alapNodes: TaskNode[] = [];
-  const { tasks } = network;
-  for (let index = 0; index < tasks.length; index++) {
-    if (tasks[index].task.constraintType === 'ALAP') alapNodes.push(tasks[index]);
-  }
   let extent = runForwardPass(network);
+  const alapNodes = runBackwardPass(network, extent.finishInstant);
+  if (alapNodes.length === 0) return extent;
+  extent = runForwardPass(network);
   runBackwardPass(network, extent.finishInstant);
-  if (alapNodes.some(({ task }) => isUnstartedAlap(task))) {
-    extent = runForwardPass(network);
-    runBackwardPass(network, extent.finishInstant);
-  }
-  for (const node of alapNodes) node.alapOffset = -Infinity;
+  for (const node of alapNodes) node.alapOffset = null;
   return extent;
 }
 
@@ -49,7 +42,11 @@ export const getPlannedSchedule = memoizeByReference((project: Project): Schedul
 );
 
 /** Returns the user's message when a calculated date is outside the supported years, or null. */
-export function findDateRangeViolation({ tasks }: Schedule): string | null {
-  const isOutOfRange = tasks.some(({ startDay, finishDay }) => startDay < MIN_DAY || finishDay > MAX_DAY);
+export function findDateRangeViolation(schedule: Schedule): string | null {
+  const isOutside = (extent: Extent): boolean => extent.startDay < MIN_DAY || extent.finishDay > MAX_DAY;
+  // The schedule's extent leaves out inactive and spanning tasks.
+  const isOutOfRange = schedule.graph.drivingFlags.includes(false)
+    ? schedule.tasks.some(isOutside)
+    : isOutside(schedule);
   return isOutOfRange ? 'A plan’s dates must be from 1970 to 2199' : null;
 }

@@ -38,10 +38,17 @@ function listBypassLinks(link: Link, { incomingLinks }: LinkLists, activeFlags: 
   return bypassLinks;
 }
 
+function isEveryTaskDriving(tasks: readonly Task[]): boolean {
+  for (let index = 0, count = tasks.length; index < count; index++) {
+    if (!tasks[index].isActive || tasks[index].spanKind !== null) return false;
+  }
+  return true;
+}
+
 /** Selects the links that the passes follow. `linkLists` must have no cycle. */
 export function selectDrivingLinks(tasks: readonly Task[], outline: Outline, linkLists: LinkLists): DrivingLinks {
   const { incomingLinks, outgoingLinks } = linkLists;
-  if (tasks.every((task) => task.isActive && task.spanKind === null)) {
+  if (isEveryTaskDriving(tasks)) {
     const flags = new Array<boolean>(tasks.length).fill(true);
     return {
       drivingLinks: incomingLinks,

@@ -19,7 +19,7 @@ function getExtent({ tasks, graph: { drivingFlags }, projectStartInstant }: Node
   let finishInstant = -Infinity;
   let startDay = Infinity;
   let finishDay = -Infinity;
-  for (let index = 0; index < tasks.length; index++) {
+  for (let index = 0, count = tasks.length; index < count; index++) {
     if (!drivingFlags[index]) continue;
     const node = tasks[index];
     if (node.startInstant < startInstant) startInstant = node.startInstant;
@@ -34,6 +34,6 @@ function getExtent({ tasks, graph: { drivingFlags }, projectStartInstant }: Node
 
 export function runForwardPass(network: NodeNetwork): Extent {
   const { steps } = network.graph;
-  for (let index = 0; index < steps.length; index++) runForwardStep(network, steps[index]);
+  for (let index = 0, count = steps.length; index < count; index++) runForwardStep(network, steps[index]);
   return getExtent(network);
 }

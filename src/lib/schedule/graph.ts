@@ -1,65 +1,96 @@
-import { toMinutes } from '../calendar/durations';
+import { getMinutesPerDay } from '../calendar/durations';
+import { MINUTES_PER_DAY } from '../model/calendars';
 import { getOutline } from '../model/outline';
 import { isLinkFromFinish, isLinkToFinish } from '../model/records';
 import type { Dependency, Project, Task } from '../model/types';
 import { selectDrivingLinks } from './driving-links';
-import { sortSteps, type LinkLists } from './step-order';
+import { listOutlineSteps, sortSteps, type LinkLists } from './step-order';
 import type { Graph, Link } from './types';
 
 export function createLink(
-  project: Project,
   dependency: Dependency,
   predecessorIndex: number,
   successorIndex: number,
+  minutesPerDay: number,
 ): Link {
   const { type, lagDays, isElapsed } = dependency;
-  return {
+  // Hermes copies a literal of constants in one step, and assigns to a field much faster than it adds one.
+  const link: { -readonly [Key in keyof Link]: Link[Key] } = {
     kind: 'link',
-    dependency,
-    predecessorIndex,
-    successorIndex,
-    lagMinutes: lagDays === 0 ? 0 : toMinutes(project, lagDays, isElapsed),
-    isElapsed,
-    isFromFinish: type === 'FS' || isLinkFromFinish(type),
-    isToFinish: type !== 'FS' && isLinkToFinish(type),
+    lagMinutes: 0,
+    isElapsed: false,
+    isFromFinish: true,
+    isToFinish: false,
+    dependency: null!,
+    predecessorIndex: 0,
+    successorIndex: 0,
   };
+  link.dependency = dependency;
+  link.predecessorIndex = predecessorIndex;
+  link.successorIndex = successorIndex;
+  if (type !== 'FS') {
+    link.isFromFinish = isLinkFromFinish(type);
+    link.isToFinish = isLinkToFinish(type);
+  }
+  if (lagDays !== 0) {
+    link.lagMinutes = Math.round(lagDays * (isElapsed ? MINUTES_PER_DAY : minutesPerDay));
+    link.isElapsed = isElapsed;
+  }
+  return link;
 }
 
-function buildLinkLists(project: Project): LinkLists {
+const NO_LINKS: Link[] = [];
+
+interface Links extends LinkLists, Pick<Graph, 'hasSummaryLinks'> {
+  /** Whether every link leads to a task below its predecessor and that one's descendants. */
+  isInOutlineOrder: boolean;
+}
+
+function buildLinks(project: Project): Links {
   const { tasks, dependencies } = project;
-  const { indexById } = getOutline(tasks);
-  const incomingLinks = new Array<Link[]>(tasks.length);
-  const outgoingLinks = new Array<Link[]>(tasks.length);
-  for (let index = 0; index < tasks.length; index++) {
-    incomingLinks[index] = [];
-    outgoingLinks[index] = [];
-  }
-  for (let index = 0; index < dependencies.length; index++) {
+  const { indexById, subtreeEndIndexes } = getOutline(tasks);
+  const minutesPerDay = getMinutesPerDay(project);
+  const taskCount = tasks.length;
+  const incomingLinks = new Array<Link[]>(taskCount).fill(NO_LINKS);
+  const outgoingLinks = incomingLinks.slice();
+  let isInOutlineOrder = true;
+  let hasSummaryLinks = false;
+  let successorId = '';
+  let successorIndex = 0;
+  for (let index = 0, count = dependencies.length; index < count; index++) {
     const dependency = dependencies[index];
+    // The links into a task are usually consecutive, and comparing IDs is faster than hashing one.
+    if (dependency.successorId !== successorId) {
+      successorId = dependency.successorId;
+      successorIndex = indexById.get(successorId)!;
+      if (subtreeEndIndexes[successorIndex] > successorIndex + 1) hasSummaryLinks = true;
+    }
     const predecessorIndex = indexById.get(dependency.predecessorId)!;
-    const successorIndex = indexById.get(dependency.successorId)!;
-    outgoingLinks[predecessorIndex].push(createLink(project, dependency, predecessorIndex, successorIndex));
+    if (successorIndex < subtreeEndIndexes[predecessorIndex]) isInOutlineOrder = false;
+    const link = createLink(dependency, predecessorIndex, successorIndex, minutesPerDay);
+    const links = outgoingLinks[predecessorIndex];
+    if (links === NO_LINKS) outgoingLinks[predecessorIndex] = [link];
+    else links[links.length] = link;
   }
   // Filling the incoming lists in outline order makes drivers and cycles independent of the order of the links.
-  for (let index = 0; index < tasks.length; index++) {
+  for (let index = 0; index < taskCount; index++) {
     const links = outgoingLinks[index];
-    for (let linkIndex = 0; linkIndex < links.length; linkIndex++) {
+    for (let linkIndex = 0, count = links.length; linkIndex < count; linkIndex++) {
       const link = links[linkIndex];
-      incomingLinks[link.successorIndex].push(link);
+      const successorLinks = incomingLinks[link.successorIndex];
+      if (successorLinks === NO_LINKS) incomingLinks[link.successorIndex] = [link];
+      else successorLinks[successorLinks.length] = link;
     }
   }
-  return { incomingLinks, outgoingLinks };
+  return { incomingLinks, outgoingLinks, hasSummaryLinks, isInOutlineOrder };
 }
 
 /** Builds the graph of a valid `project`. Throws `CycleLimitError`. */
 export function buildGraph(project: Project): Graph {
   const outline = getOutline(project.tasks);
-  const linkLists = buildLinkLists(project);
-  const stepOrder = sortSteps(outline, linkLists);
-  const hasSummaryLinks = linkLists.incomingLinks.some(
-    (links, index) => links.length > 0 && project.tasks[index].type === 'summary',
-  );
-  return { ...stepOrder, ...linkLists, hasSummaryLinks, ...selectDrivingLinks(project.tasks, outline, linkLists) };
+  const { isInOutlineOrder, ...links } = buildLinks(project);
+  const stepOrder = isInOutlineOrder ? { steps: listOutlineSteps(outline), cycles: [] } : sortSteps(outline, links);
+  return { ...stepOrder, ...links, ...selectDrivingLinks(project.tasks, outline, links) };
 }
 
 function hasSameStructure(first: readonly Task[], second: readonly Task[]): boolean {

@@ -26,22 +26,19 @@ function inheritLimits(network: NodeNetwork, node: TaskNode, projectFinishInstan
   }
 }
 
-/** Converts a `limit` of the successor of `link` to one for its predecessor. */
-function convertLimit(network: NodeNetwork, link: Link, limit: WorkingOffset): WorkingOffset {
-  if (limit === Infinity) return Infinity;
-  const successor = network.tasks[link.successorIndex];
+/** Returns the latest instant that `link` can leave from and keep the `limit` of its `successor`. */
+function getLatestSourceInstant(network: NodeNetwork, link: Link, successor: TaskNode, limit: WorkingOffset): Instant {
   // A link that a pinned task breaks is a warning, not negative float.
-  const isPinned = successor.task.pinnedDates !== null;
-  const offset = isPinned ? Math.max(limit, getLinkOffset(network, link, successor)) : limit;
-  const instant = subtractLag(network, link, successor.timing.axis.getStartInstant(offset));
-  return network.tasks[link.predecessorIndex].timing.axis.toOffset(instant);
+  const offset = successor.task.pinnedDates === null ? limit : Math.max(limit, getLinkOffset(network, link, successor));
+  const instant = successor.timing.axis.getStartInstant(offset);
+  return link.lagMinutes === 0 ? instant : subtractLag(network, link, instant);
 }
 
 function applySuccessorLimits(network: NodeNetwork, node: TaskNode): void {
   const { tasks } = network;
   const { timing } = node;
   const links = network.graph.drivenLinks[node.index];
-  for (let index = 0; index < links.length; index++) {
+  for (let index = 0, count = links.length; index < count; index++) {
     const link = links[index];
     const successor = tasks[link.successorIndex];
     let lateLimit = link.isToFinish ? successor.lateFinishLimit : successor.lateStartLimit;
@@ -51,8 +48,10 @@ function applySuccessorLimits(network: NodeNetwork, node: TaskNode): void {
       freeLimit -= link.lagMinutes;
     } else {
       const isSameLimit = freeLimit === lateLimit;
-      lateLimit = convertLimit(network, link, lateLimit);
-      freeLimit = isSameLimit ? lateLimit : convertLimit(network, link, freeLimit);
+      lateLimit = timing.axis.toOffset(getLatestSourceInstant(network, link, successor, lateLimit));
+      freeLimit = isSameLimit
+        ? lateLimit
+        : timing.axis.toOffset(getLatestSourceInstant(network, link, successor, freeLimit));
     }
     if (link.isFromFinish) {
       if (lateLimit < node.lateFinishLimit) node.lateFinishLimit = lateLimit;

@@ -70,6 +70,9 @@ export function getLinkOffset(network: Network, link: Link, { timing }: Schedule
   if (predecessor.timing === timing && timing.isLagOnAxis && !link.isElapsed) {
     return (link.isFromFinish ? predecessor.finishOffset : predecessor.startOffset) + link.lagMinutes;
   }
+  if (link.lagMinutes === 0 && !network.options.retainsLogic) {
+    return timing.axis.toOffset(link.isFromFinish ? predecessor.finishInstant : predecessor.startInstant);
+  }
   return timing.axis.toOffset(getLinkInstant(network, link));
 }
 

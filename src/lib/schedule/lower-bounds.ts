@@ -11,7 +11,7 @@ export function applyLinkBounds(network: NodeNetwork, node: TaskNode, minutes: n
   let boundOffset = timing.axis.toOffset(parent === null ? network.projectStartInstant : parent.boundOffset);
   let boundDriver = parent === null ? PROJECT_START_DRIVER : parent.boundDriver;
   const links = network.graph.drivingLinks[node.index];
-  for (let index = 0; index < links.length; index++) {
+  for (let index = 0, count = links.length; index < count; index++) {
     const link = links[index];
     const linkOffset = getLinkOffset(network, link, node);
     const offset = link.isToFinish ? getStartOffset(timing, linkOffset, minutes) : linkOffset;

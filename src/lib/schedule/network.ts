@@ -5,7 +5,6 @@ import type { WorkingOffset } from '../calendar/working-time';
 import { MINUTES_PER_DAY } from '../model/calendars';
 import { getOutline, NO_PARENT } from '../model/outline';
 import type { Project, Task } from '../model/types';
-import { PROJECT_START_DRIVER } from './drivers';
 import { getStatusInstant } from './reference-date';
 import { createTimingResolver } from './timing';
 import type { Graph, Network, ScheduledTask } from './types';
@@ -16,8 +15,8 @@ export type TaskNode = {
 } & {
   parent: TaskNode | null;
   children: TaskNode[];
-  /** The start that an ALAP task takes in the second forward pass; otherwise -Infinity. */
-  alapOffset: WorkingOffset;
+  /** The start that an ALAP task takes in the second forward pass; otherwise null. */
+  alapOffset: WorkingOffset | null;
   /**
    * How late a link into the task may reach: `late` limits keep the project finish, and `free` ones move no successor.
    * Between its two steps, a summary holds here what it imposes on its descendants.
@@ -38,57 +37,79 @@ export function getRemainingMinutes(project: Project, task: Task, durationMinute
   return Math.round((durationMinutes * (100 - task.percentComplete)) / 100);
 }
 
+/** Hermes copies a literal of constants in one step, and assigns to a field much faster than it adds one. */
+function createBlankNode(): TaskNode {
+  return {
+    index: 0,
+    task: null!,
+    parent: null,
+    children: null!,
+    isSummary: false,
+    isActive: true,
+    incomingLinks: null!,
+    outgoingLinks: null!,
+    timing: null!,
+    durationMinutes: 0,
+    remainingMinutes: 0,
+    percentComplete: 0,
+    startInstant: 0,
+    finishInstant: 0,
+    resumeInstant: 0,
+    startDay: 0,
+    finishDay: 0,
+    driver: null!,
+    finishDriver: null!,
+    boundDriver: null!,
+    startOffset: 0,
+    finishOffset: 0,
+    boundOffset: 0,
+    alapOffset: null,
+    lateStartOffset: 0,
+    lateStartLimit: 0,
+    lateFinishLimit: 0,
+    freeStartLimit: 0,
+    freeFinishLimit: 0,
+    levelingDelayMinutes: 0,
+    totalFloatMinutes: null,
+    freeFloatMinutes: null,
+    isCritical: false,
+  };
+}
+
 function createNodes(project: Project, { incomingLinks, outgoingLinks, activeFlags }: Graph): TaskNode[] {
   const { tasks } = project;
+  const { round } = Math;
   const { parentIndexes } = getOutline(tasks);
   const resolveTiming = createTimingResolver(project);
   const minutesPerDay = getMinutesPerDay(project);
   const nodes = new Array<TaskNode>(tasks.length);
-  for (let index = 0; index < tasks.length; index++) {
+  for (let index = 0, count = tasks.length; index < count; index++) {
     const task = tasks[index];
-    const { percentComplete } = task;
-    const parent = parentIndexes[index] === NO_PARENT ? null : nodes[parentIndexes[index]];
-    const isSummary = task.type === 'summary';
-    const durationMinutes = Math.round(task.durationDays * (task.isElapsed ? MINUTES_PER_DAY : minutesPerDay));
-    const isAllRemaining = percentComplete === 0 && task.remainingWork === null;
-    // Hermes copies a literal's leading constant fields in one step, so those come first.
-    const node: TaskNode = {
-      startInstant: 0,
-      finishInstant: 0,
-      resumeInstant: 0,
-      startDay: 0,
-      finishDay: 0,
-      startOffset: 0,
-      finishOffset: 0,
-      boundOffset: 0,
-      lateStartOffset: 0,
-      lateStartLimit: 0,
-      lateFinishLimit: 0,
-      freeStartLimit: 0,
-      freeFinishLimit: 0,
-      levelingDelayMinutes: 0,
-      totalFloatMinutes: null,
-      freeFloatMinutes: null,
-      isCritical: false,
-      alapOffset: -Infinity,
-      driver: PROJECT_START_DRIVER,
-      finishDriver: PROJECT_START_DRIVER,
-      boundDriver: PROJECT_START_DRIVER,
-      index,
-      task,
-      parent,
-      children: isSummary ? [] : NO_CHILDREN,
-      isSummary,
-      isActive: activeFlags[index],
-      incomingLinks: incomingLinks[index],
-      outgoingLinks: outgoingLinks[index],
-      timing: resolveTiming(task, durationMinutes),
-      durationMinutes,
-      remainingMinutes: isAllRemaining ? durationMinutes : getRemainingMinutes(project, task, durationMinutes),
-      percentComplete,
-    };
-    if (parent !== null) parent.children.push(node);
+    const node = createBlankNode();
     nodes[index] = node;
+    node.index = index;
+    node.task = task;
+    node.children = NO_CHILDREN;
+    node.isActive = activeFlags[index];
+    node.incomingLinks = incomingLinks[index];
+    node.outgoingLinks = outgoingLinks[index];
+    if (task.type === 'summary') {
+      node.isSummary = true;
+      node.timing = resolveTiming(task, index, 0);
+    } else {
+      const durationMinutes = round(task.durationDays * (task.isElapsed ? MINUTES_PER_DAY : minutesPerDay));
+      const isAllRemaining = task.percentComplete === 0 && task.remainingWork === null;
+      node.timing = resolveTiming(task, index, durationMinutes);
+      node.durationMinutes = durationMinutes;
+      node.remainingMinutes = isAllRemaining ? durationMinutes : getRemainingMinutes(project, task, durationMinutes);
+      node.percentComplete = task.percentComplete;
+    }
+    const parentIndex = parentIndexes[index];
+    if (parentIndex === NO_PARENT) continue;
+    const parent = nodes[parentIndex];
+    node.parent = parent;
+    if (parentIndex === index - 1) parent.children = [node];
+    else parent.children.push(node);
   }
   return nodes;
 }

@@ -1,4 +1,4 @@
-import { toMinutes } from '../calendar/durations';
+import { getMinutesPerDay } from '../calendar/durations';
 import type { NodeNetwork } from './network';
 
 /** Sums over the leaf descendants of a summary, or over all leaves of the project. */
@@ -23,18 +23,21 @@ function getPercent({ leafCount, percentSum, durationMinutes, durationWeightedPe
 /** Sets `percentComplete` on each summary of `network`, and returns the project's. Inactive tasks do not count. */
 export function rollUpPercentComplete(network: NodeNetwork): number {
   const nodes = network.tasks;
-  if (nodes.every((node) => node.percentComplete === 0)) return 0;
+  let firstIndex = 0;
+  while (firstIndex < nodes.length && nodes[firstIndex].percentComplete === 0) firstIndex++;
+  if (firstIndex === nodes.length) return 0;
+  const minutesPerDay = getMinutesPerDay(network);
   const projectTotals = createTotals();
-  const totalsByIndex = nodes.map((node) => (node.isSummary ? createTotals() : null));
+  const totalsByIndex = new Array<ProgressTotals | null>(nodes.length).fill(null);
   for (let index = nodes.length - 1; index >= 0; index--) {
     const node = nodes[index];
+    if (!node.isActive) continue;
     const ownTotals = totalsByIndex[index];
-    const parentTotals = node.parent === null ? projectTotals : totalsByIndex[node.parent.index]!;
+    const parentTotals = node.parent === null ? projectTotals : (totalsByIndex[node.parent.index] ??= createTotals());
     if (ownTotals === null) {
-      if (!node.isActive) continue;
       const { task } = node;
       // An elapsed day weighs as much as a working day, and a spanning task repeats the time of others.
-      const weight = task.spanKind === null ? toMinutes(network, task.durationDays) : 0;
+      const weight = task.spanKind === null ? Math.round(task.durationDays * minutesPerDay) : 0;
       parentTotals.leafCount += 1;
       parentTotals.percentSum += node.percentComplete;
       parentTotals.durationMinutes += weight;

@@ -38,7 +38,7 @@ function isMilestoneAtEndOfWork(child: ScheduledTask, work: ScheduledTask): bool
 function getFinishDayOf(children: readonly TaskNode[], latestChild: TaskNode): number {
   if (latestChild.durationMinutes > 0) {
     let { finishDay } = latestChild;
-    for (let index = 0; index < children.length; index++) {
+    for (let index = 0, count = children.length; index < count; index++) {
       const child = children[index];
       if (child.finishDay > finishDay && !isMilestoneAtEndOfWork(child, latestChild)) finishDay = child.finishDay;
     }
@@ -57,7 +57,7 @@ export function rollUpDates(summary: TaskNode, children: readonly TaskNode[]): v
   let earliestChild = children[0];
   let latestChild = children[0];
   let { startDay } = earliestChild;
-  for (let index = 1; index < children.length; index++) {
+  for (let index = 1, count = children.length; index < count; index++) {
     const child = children[index];
     if (child.startInstant < earliestChild.startInstant) earliestChild = child;
     if (child.finishInstant > latestChild.finishInstant) latestChild = child;
@@ -82,7 +82,7 @@ export function rollUpDates(summary: TaskNode, children: readonly TaskNode[]): v
 
 /** Returns the children for which `flags` is true; all of them when it is for none. */
 export function selectChildren({ children }: TaskNode, flags: readonly boolean[]): readonly TaskNode[] {
-  for (let index = 0; index < children.length; index++) {
+  for (let index = 0, count = children.length; index < count; index++) {
     if (flags[children[index].index]) continue;
     const flaggedChildren = children.filter((child) => flags[child.index]);
     return flaggedChildren.length > 0 ? flaggedChildren : children;
@@ -95,7 +95,7 @@ export function rollUpFloat(summary: TaskNode): void {
   const { children } = summary;
   let totalFloat = Infinity;
   let freeFloat = Infinity;
-  for (let index = 0; index < children.length; index++) {
+  for (let index = 0, count = children.length; index < count; index++) {
     const { totalFloatMinutes, freeFloatMinutes } = children[index];
     if (totalFloatMinutes === null) continue;
     if (totalFloatMinutes < totalFloat) totalFloat = totalFloatMinutes;

@@ -1,4 +1,4 @@
-import { toMinutes } from '../calendar/durations';
+import { getMinutesPerDay, toMinutes } from '../calendar/durations';
 import type { Instant } from '../calendar/instant';
 import type { Dependency, Project, Task } from '../model/types';
 import { completeSchedule } from './calculate-schedule';
@@ -45,7 +45,7 @@ export function createScenario(project: Project): Scenario {
     const node = tasks[taskIndex];
     const task = { ...node.task, ...changes };
     const durationMinutes = toMinutes(project, task.durationDays, task.isElapsed);
-    const timing = resolveTiming(task, durationMinutes);
+    const timing = resolveTiming(task, taskIndex, durationMinutes);
     node.task = task;
     node.timing = timing;
     node.durationMinutes = durationMinutes;
@@ -59,7 +59,10 @@ export function createScenario(project: Project): Scenario {
     updateLink(link, changes) {
       const dependency = { ...link.dependency, ...changes };
       changedDependencies.set(dependency.id, dependency);
-      Object.assign(link, createLink(project, dependency, link.predecessorIndex, link.successorIndex));
+      Object.assign(
+        link,
+        createLink(dependency, link.predecessorIndex, link.successorIndex, getMinutesPerDay(project)),
+      );
     },
     setRemainingMinutes(taskIndex, minutes) {
       tasks[taskIndex].remainingMinutes = minutes;
@@ -70,11 +73,11 @@ export function createScenario(project: Project): Scenario {
       return completeSchedule(network);
     },
     calculateEarlyDates: () => runForwardPass(network),
-    calculateStep(step, alapStartInstant = -Infinity) {
+    calculateStep(step, alapStartInstant) {
       const node = tasks[step.taskIndex];
-      node.alapOffset = node.timing.axis.toOffset(alapStartInstant);
+      if (alapStartInstant !== undefined) node.alapOffset = node.timing.axis.toOffset(alapStartInstant);
       runForwardStep(network, step);
-      node.alapOffset = -Infinity;
+      node.alapOffset = null;
     },
     toProject: () => ({
       ...project,

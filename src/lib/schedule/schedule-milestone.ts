@@ -90,11 +90,11 @@ function applyActualDate(node: TaskNode, date: StoredDate): void {
 }
 
 /** A late date outside working time, such as the midnight of a deadline, becomes the last end of work before it. */
-function applyAlap(node: TaskNode): void {
+function applyAlap(node: TaskNode, lateInstant: Instant): void {
   const { workingTime } = node.timing;
-  const offset = workingTime.toOffset(node.alapOffset);
-  const isWorkStart = workingTime.getStartInstant(offset) === node.alapOffset && !isMidnight(node.alapOffset);
-  const instant = isWorkStart ? node.alapOffset : workingTime.getFinishInstant(offset);
+  const offset = workingTime.toOffset(lateInstant);
+  const isWorkStart = workingTime.getStartInstant(offset) === lateInstant && !isMidnight(lateInstant);
+  const instant = isWorkStart ? lateInstant : workingTime.getFinishInstant(offset);
   if (instant > node.startInstant) setMilestone(node, instant, getFinishDay(instant), ALAP_DRIVER);
 }
 
@@ -129,5 +129,5 @@ export function scheduleMilestone(network: NodeNetwork, node: TaskNode): void {
   const isBeforeCutoff =
     node.startInstant < cutoffInstant || (node.startInstant === cutoffInstant && isMidnight(cutoffInstant));
   if (isBeforeCutoff) moveToWorkStart(node, cutoffInstant, STATUS_DATE_DRIVER);
-  if (node.alapOffset > node.startInstant && task.pinnedDates === null) applyAlap(node);
+  if (node.alapOffset !== null && task.pinnedDates === null) applyAlap(node, node.alapOffset);
 }

@@ -118,7 +118,7 @@ export function scheduleTask(network: NodeNetwork, node: TaskNode): void {
     return;
   }
   applyCutoff(network, node);
-  if (node.alapOffset > node.startOffset) moveStart(node, node.alapOffset, ALAP_DRIVER);
+  if (node.alapOffset !== null && node.alapOffset > node.startOffset) moveStart(node, node.alapOffset, ALAP_DRIVER);
   finishUnstartedWork(node);
   if (!network.options.constraintsOverrideLinks) holdFinishToLinks(network, node);
 }

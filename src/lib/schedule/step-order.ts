@@ -103,6 +103,27 @@ function breakCycle(search: Search, top: Vertex, loopStart: Vertex): { cycle: Cy
   return { cycle: { taskIndexes: listLoopTaskIndexes(top, loopStart, successorIndex), ignoredLink }, newTop };
 }
 
+/** Returns the steps in outline order, with each roll-up after its summary's last descendant. */
+export function listOutlineSteps({ parentIndexes, subtreeEndIndexes }: Outline): Step[] {
+  const steps = new Array<Step>(2 * parentIndexes.length);
+  let stepCount = 0;
+  for (let taskIndex = 0, count = parentIndexes.length; taskIndex < count; taskIndex++) {
+    const nextIndex = taskIndex + 1;
+    if (subtreeEndIndexes[taskIndex] > nextIndex) {
+      steps[stepCount++] = { kind: 'bound', taskIndex };
+      continue;
+    }
+    steps[stepCount++] = { kind: 'task', taskIndex };
+    let ancestorIndex = parentIndexes[taskIndex];
+    while (ancestorIndex !== NO_PARENT && subtreeEndIndexes[ancestorIndex] === nextIndex) {
+      steps[stepCount++] = { kind: 'roll-up', taskIndex: ancestorIndex };
+      ancestorIndex = parentIndexes[ancestorIndex];
+    }
+  }
+  steps.length = stepCount;
+  return steps;
+}
+
 /** Sorts the steps of `outline` into dependency order, and removes one link of each cycle from `linkLists`. */
 export function sortSteps(outline: Outline, linkLists: LinkLists): { steps: Step[]; cycles: Cycle[] } {
   const { parentIndexes, subtreeEndIndexes } = outline;

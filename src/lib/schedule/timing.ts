@@ -2,8 +2,8 @@ import type { Instant } from '../calendar/instant';
 import { getAssignmentTime, getCalendarTime } from '../calendar/project-calendars';
 import { ELAPSED_TIME, type WorkingOffset, type WorkingTime } from '../calendar/working-time';
 import { memoizeByReference } from '../memoize';
-import { getResource, getTaskAssignments } from '../model/assignment-index';
-import type { Project, Task } from '../model/types';
+import { getOutline } from '../model/outline';
+import type { Project, Resource, Task } from '../model/types';
 import type { Timing } from './types';
 
 /** The shared timings of the tasks on one calendar. */
@@ -15,52 +15,78 @@ interface CalendarTimings {
   getAssignmentTiming(workingTime: WorkingTime): Timing;
 }
 
+function createTiming(
+  calendarTime: WorkingTime,
+  workingTime: WorkingTime,
+  axis: WorkingTime,
+  assignmentTimes: WorkingTime[] | null = null,
+): Timing {
+  return { calendarTime, workingTime, assignmentTimes, axis, isLagOnAxis: false };
+}
+
 function createCalendarTimings(project: Project, calendarTime: WorkingTime): CalendarTimings {
   const { lagCalendar } = project.options;
   const isLagOnAxis = lagCalendar === 'project' ? calendarTime === getCalendarTime(project) : lagCalendar !== 'elapsed';
-  const createTiming = (workingTime: WorkingTime, axis: WorkingTime): Timing => ({
-    calendarTime,
-    workingTime,
-    assignmentTimes: null,
-    axis,
-    isLagOnAxis: false,
-  });
   return {
-    ordinary: { ...createTiming(calendarTime, calendarTime), isLagOnAxis },
-    retained: createTiming(calendarTime, calendarTime),
-    elapsed: createTiming(calendarTime, ELAPSED_TIME),
-    getAssignmentTiming: memoizeByReference((workingTime: WorkingTime) => createTiming(workingTime, workingTime)),
+    ordinary: { ...createTiming(calendarTime, calendarTime, calendarTime), isLagOnAxis },
+    retained: createTiming(calendarTime, calendarTime, calendarTime),
+    elapsed: createTiming(calendarTime, calendarTime, ELAPSED_TIME),
+    getAssignmentTiming: memoizeByReference((workingTime: WorkingTime) =>
+      createTiming(calendarTime, workingTime, workingTime),
+    ),
   };
 }
 
-/** Returns the distinct calendars of the work resources on `task`. */
-function listAssignmentTimes(project: Project, task: Task): WorkingTime[] {
-  const times: WorkingTime[] = [];
-  const assignments = getTaskAssignments(project, task.id);
-  for (let index = 0; index < assignments.length; index++) {
-    const resource = getResource(project, assignments[index].resourceId);
+/** Returns, by task index, the work resources assigned to each task; an empty list when no resource has a calendar. */
+function listWorkResources({ tasks, resources, assignments }: Project): (Resource[] | undefined)[] {
+  if (resources.every(({ calendar }) => calendar === null)) return [];
+  const { indexById } = getOutline(tasks);
+  const resourcesById = new Map(resources.map((resource) => [resource.id, resource]));
+  const taskResources = new Array<Resource[] | undefined>(tasks.length).fill(undefined);
+  for (let index = 0, count = assignments.length; index < count; index++) {
+    const resource = resourcesById.get(assignments[index].resourceId)!;
     if (resource.type !== 'work') continue;
-    const time = getAssignmentTime(project, task, resource);
-    if (!times.includes(time)) times.push(time);
+    const taskIndex = indexById.get(assignments[index].taskId)!;
+    taskResources[taskIndex] = taskResources[taskIndex]?.concat(resource) ?? [resource];
+  }
+  return taskResources;
+}
+
+/** Returns the distinct calendars on which `resources` work on `task`, whose own is `calendarTime`. */
+function listAssignmentTimes(
+  project: Project,
+  task: Task,
+  calendarTime: WorkingTime,
+  resources: Resource[],
+): WorkingTime[] {
+  const times: WorkingTime[] = [];
+  for (let index = 0, count = resources.length; index < count; index++) {
+    const time = resources[index].calendar === null ? calendarTime : getAssignmentTime(project, task, resources[index]);
+    if (index === 0 || !times.includes(time)) times.push(time);
   }
   return times;
 }
 
 /** Returns a function that gives each task of `project` its timing. */
-export function createTimingResolver(project: Project): (task: Task, durationMinutes: number) => Timing {
+export function createTimingResolver(
+  project: Project,
+): (task: Task, taskIndex: number, durationMinutes: number) => Timing {
   const getTimings = memoizeByReference((time: WorkingTime) => createCalendarTimings(project, time));
   const timingsById = new Map(project.calendars.map(({ id }) => [id, getTimings(getCalendarTime(project, id))]));
   const projectTimings = timingsById.get(project.calendarId)!;
-  const hasResourceCalendars = project.resources.some(({ calendar }) => calendar !== null);
+  const taskResources = listWorkResources(project);
+  const hasResourceCalendars = taskResources.length > 0;
   const { retainsLogic } = project.options;
 
-  return (task, durationMinutes) => {
+  return (task, taskIndex, durationMinutes) => {
     const timings = task.calendarId === null ? projectTimings : timingsById.get(task.calendarId)!;
     if (durationMinutes === 0 || task.isElapsed) return timings.elapsed;
-    if (hasResourceCalendars && !task.ignoresResourceCalendars) {
-      const times = listAssignmentTimes(project, task);
-      if (times.length > 1) return { ...timings.elapsed, assignmentTimes: times };
-      if (times.length === 1 && times[0] !== timings.ordinary.axis) return timings.getAssignmentTiming(times[0]);
+    const resources = hasResourceCalendars && !task.ignoresResourceCalendars ? taskResources[taskIndex] : undefined;
+    if (resources !== undefined && (resources.length > 1 || resources[0].calendar !== null)) {
+      const { calendarTime } = timings.ordinary;
+      const times = listAssignmentTimes(project, task, calendarTime, resources);
+      if (times.length > 1) return createTiming(calendarTime, calendarTime, ELAPSED_TIME, times);
+      if (times[0] !== calendarTime) return timings.getAssignmentTiming(times[0]);
     }
     return retainsLogic && task.actualStart !== null ? timings.retained : timings.ordinary;
   };
@@ -71,7 +97,7 @@ export function getFinishOffset(timing: Timing, startOffset: WorkingOffset, minu
   const times = timing.assignmentTimes;
   if (times === null) return startOffset + minutes;
   let finish = startOffset;
-  for (let index = 0; index < times.length; index++) {
+  for (let index = 0, count = times.length; index < count; index++) {
     const instant = times[index].getFinishInstant(times[index].toOffset(startOffset) + minutes);
     if (instant > finish) finish = instant;
   }
@@ -82,7 +108,12 @@ export function getFinishOffset(timing: Timing, startOffset: WorkingOffset, minu
 export function getFinishLimit(timing: Timing, startOffset: WorkingOffset, minutes: number): WorkingOffset {
   const times = timing.assignmentTimes;
   if (times === null) return startOffset + minutes;
-  return Math.max(...times.map((time) => time.getStartInstant(time.toOffset(startOffset) + minutes)));
+  let limit = startOffset;
+  for (let index = 0, count = times.length; index < count; index++) {
+    const instant = times[index].getStartInstant(times[index].toOffset(startOffset) + minutes);
+    if (instant > limit) limit = instant;
+  }
+  return limit;
 }
 
 /** Returns the latest start from which `minutes` of work end by `finishOffset`. */
@@ -90,7 +121,7 @@ export function getStartOffset(timing: Timing, finishOffset: WorkingOffset, minu
   const times = timing.assignmentTimes;
   if (times === null) return finishOffset - minutes;
   let start = Infinity;
-  for (let index = 0; index < times.length; index++) {
+  for (let index = 0, count = times.length; index < count; index++) {
     const instant = times[index].getStartInstant(times[index].toOffset(finishOffset) - minutes);
     if (instant < start) start = instant;
   }
