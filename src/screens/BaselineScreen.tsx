@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 
-import { EarnedValueList } from '@/components/baseline/EarnedValueList';
+import { BaselineReport } from '@/components/baseline/BaselineReport';
 import { StatusDateRow } from '@/components/baseline/StatusDateRow';
 import { useBaselineActions } from '@/components/baseline/use-baseline-actions';
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Header } from '@/components/common/Header';
-import { IconButton } from '@/components/common/IconButton';
 import { Screen } from '@/components/common/Screen';
 import { useShowProjectTab } from '@/components/navigation/project-routes';
 import { getEarnedValue } from '@/lib/analysis/earned-value';
+import { getActiveBaseline } from '@/lib/model/records';
 import { useToday } from '@/state/hooks';
 import { useProject } from '@/state/project-context';
 
@@ -19,17 +19,13 @@ export function BaselineScreen(): ReactNode {
   const project = useProject();
   const report = getEarnedValue(project, useToday());
   const showProjectTab = useShowProjectTab();
-  const { save, clear } = useBaselineActions();
+  const { saveBaseline } = useBaselineActions();
+  const baseline = getActiveBaseline(project);
 
-  if (project.baseline !== null && report !== null) {
-    const header = (
-      <Header title={TITLE}>
-        <IconButton icon="trash-outline" label="Clear baseline" color="textSecondary" onPress={clear} />
-      </Header>
-    );
+  if (baseline !== null && report !== null) {
     return (
-      <Screen header={header}>
-        <EarnedValueList report={report} baselineSavedAt={project.baseline.savedAt} />
+      <Screen header={<Header title={TITLE} />}>
+        <BaselineReport baseline={baseline} report={report} />
       </Screen>
     );
   }
@@ -42,7 +38,7 @@ export function BaselineScreen(): ReactNode {
         message="A baseline keeps the plan’s dates and costs as they are now, so that you can measure progress against them."
       >
         {project.tasks.length > 0 ? (
-          <Button label="Save baseline" icon="bookmark" onPress={save} />
+          <Button label="Save baseline" icon="bookmark" onPress={() => saveBaseline()} />
         ) : (
           <Button label="Add tasks first" icon="add" onPress={() => showProjectTab(project.id, 'gantt')} />
         )}

@@ -1,15 +1,23 @@
-import { buildBaselinedProject, buildEarnedValueProject } from '@test/builders/baselined-project';
+import { addBaseline, buildBaselinedProject, buildEarnedValueProject } from '@test/builders/baselined-project';
 import { buildProject } from '@test/builders/build-project';
 import { renderProject } from '@test/support/render-app';
-import { answerDialog, pickDate, pressControl } from '@test/support/user-actions';
-import { screen } from '@testing-library/react-native';
+import { answerDialog, pickDate, pressControl, typeText } from '@test/support/user-actions';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { deleteTasks } from '@/lib/edits/delete-tasks';
 
 const NO_BASELINE_TEXT = 'Save a baseline to see earned value';
 
 /** A was baselined at 2 days and now takes 4; B was added later. */
 const CHANGED_PROJECT = buildBaselinedProject({ tasks: { A: 4, B: 1 } }, { tasks: { A: 2 } });
 
-const listBaselineDurations = (project) => project.baseline.tasks.map(({ durationDays }) => durationDays);
+const listBaselineDurations = (project) => project.baselines[0].tasks.map(({ durationDays }) => durationDays);
+
+async function chooseBaselineAction(label: string): Promise<void> {
+  await pressControl(/^Baselines:/);
+  await pressControl('Actions for Baseline');
+  await pressControl(label);
+}
 
 test('acceptance check 7: the table shows PV 500, EV 400, SPI 0.80 and CPI 0.80, and health is red', async () => {
   await renderProject(buildEarnedValueProject(40, 50_000), 'overview', { today: '2027-01-08' });
@@ -30,7 +38,10 @@ test('a row opens its exact budget and forecast cost', async () => {
 });
 
 test('a summary has its own row, with a dash for an index whose denominator is 0', async () => {
-  await renderProject(buildBaselinedProject({ tasks: { Site: { children: { A: 2 } } } }), 'baseline');
+  await renderProject(
+    buildBaselinedProject({ tasks: { Site: { children: { A: 2 } }, B: { fixedCost: 100 } } }),
+    'baseline',
+  );
 
   expect(screen.getByLabelText('Site: PV 0, EV 0, AC 0, SPI —, CPI —')).toBeOnTheScreen();
 });
@@ -49,7 +60,7 @@ test('saving the first baseline replaces the no-baseline text with the table', a
 
   await pressControl('Save baseline');
 
-  expect(screen.getByLabelText(/^Project: PV/)).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^Project: Done/)).toBeOnTheScreen();
 });
 
 test.each([
@@ -58,7 +69,7 @@ test.each([
 ])('answering %s to overwriting leaves the baseline durations %j', async (answer, expectedDurations) => {
   const app = await renderProject(CHANGED_PROJECT, 'baseline');
 
-  await pressControl('Overwrite');
+  await chooseBaselineAction('Overwrite');
   await answerDialog(answer);
 
   expect(listBaselineDurations(app.getProject())).toEqual(expectedDurations);
@@ -72,11 +83,11 @@ test('only the new tasks can be added to the baseline', async () => {
   expect(listBaselineDurations(app.getProject())).toEqual([2, 1]);
 });
 
-test('clearing the baseline brings back the no-baseline text', async () => {
+test('deleting the only baseline brings back the no-baseline text', async () => {
   await renderProject(CHANGED_PROJECT, 'baseline');
 
-  await pressControl('Clear baseline');
-  await answerDialog('Clear');
+  await chooseBaselineAction('Delete');
+  await answerDialog('Delete');
 
   expect(screen.getByText(NO_BASELINE_TEXT)).toBeOnTheScreen();
 });
@@ -88,4 +99,70 @@ test('an empty project closes the screen and leads to the Gantt tab', async () =
 
   expect(app.getPathname()).toBe('/project/project-1/gantt');
   expect(screen.queryByText(NO_BASELINE_TEXT, { includeHiddenElements: true })).toBeNull();
+});
+
+test('switching to the start of the status date leaves that day out of the planned value', async () => {
+  await renderProject(buildEarnedValueProject(40), 'baseline');
+
+  await fireEvent(screen.getByLabelText('Count that day’s work as due'), 'valueChange', false);
+
+  expect(screen.getByLabelText(/^Project: PV 400,/)).toBeOnTheScreen();
+});
+
+test('a baseline with no costs shows percentages and date variances', async () => {
+  await renderProject(CHANGED_PROJECT, 'baseline', { today: '2027-01-05' });
+
+  expect(screen.getByLabelText('Planned by now: 40%')).toBeOnTheScreen();
+  expect(screen.getByLabelText('A: Done 0%, Planned 50%, Finish +2d')).toBeOnTheScreen();
+});
+
+test('a deleted task is listed with its planned value', async () => {
+  const project = buildBaselinedProject({ tasks: { A: 1, Survey: { fixedCost: 25_000 } } });
+
+  await renderProject(deleteTasks(project, ['Survey']), 'baseline', { today: '2027-01-05' });
+
+  expect(screen.getByText('Survey')).toBeOnTheScreen();
+  expect(screen.getByText('PV US$250')).toBeOnTheScreen();
+});
+
+describe('named baselines', () => {
+  test('a new baseline takes the typed name and becomes active', async () => {
+    await renderProject(CHANGED_PROJECT, 'baseline');
+
+    await pressControl(/^Baselines:/);
+    await pressControl('New baseline');
+    await typeText('Name', 'After the flood');
+    await pressControl('Save');
+
+    expect(screen.getByLabelText(/^Baselines: After the flood/)).toBeOnTheScreen();
+  });
+
+  test('choosing another baseline measures against it', async () => {
+    await renderProject(addBaseline(CHANGED_PROJECT, 'baseline-2'), 'baseline');
+
+    await pressControl(/^Baselines:/);
+    await pressControl(/^Baseline, Saved/);
+
+    expect(screen.getByText(/^2 days after baseline/)).toBeOnTheScreen();
+  });
+
+  test('a baseline can be renamed', async () => {
+    const app = await renderProject(CHANGED_PROJECT, 'baseline');
+
+    await chooseBaselineAction('Rename');
+    await typeText('Name', 'Contract');
+    await pressControl('Save');
+
+    expect(app.getProject().baselines[0].name).toBe('Contract');
+  });
+
+  test('a name that is taken shows an error at the field', async () => {
+    await renderProject(addBaseline(CHANGED_PROJECT, 'baseline-2'), 'baseline');
+
+    await chooseBaselineAction('Rename');
+    await typeText('Name', 'Baseline 2');
+    await pressControl('Save');
+
+    expect(screen.getByText('Another baseline has this name')).toBeOnTheScreen();
+  });
 });

@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
 
 import {
@@ -6,42 +5,29 @@ import {
   getProjectBaselineSpan,
   getProjectFinishVarianceDays,
 } from '@/lib/analysis/baseline-variance';
-import { toEpochDay } from '@/lib/calendar/epoch-day';
 import { listUnbaselinedTasks } from '@/lib/edits/baseline';
+import type { Baseline } from '@/lib/model/types';
 import { getSchedule } from '@/lib/schedule/calculate-schedule';
 import { formatCount } from '@/lib/text/quantities';
 import { useDisplayFormat } from '@/state/hooks';
 import { useProject } from '@/state/project-context';
 
-import { Button } from '../common/Button';
 import { ListRow } from '../common/ListRow';
+import { ActiveBaselineRow } from './ActiveBaselineRow';
 import { useBaselineActions } from './use-baseline-actions';
 
-interface BaselineRowsProps {
-  savedAt: string;
-  /** Budget at completion, in minor units. */
-  bac: number;
-}
-
-/** The saved baseline with its actions, and the finish against it. */
-export function BaselineRows({ savedAt, bac }: BaselineRowsProps): ReactNode {
+/** The active baseline, and the finish against it. */
+export function BaselineRows({ baseline }: { baseline: Baseline }): ReactNode {
   const project = useProject();
-  const { formatDay, formatShortDay, formatMoney } = useDisplayFormat();
-  const { overwrite, addNewTasks } = useBaselineActions();
-  const savedLocalDay = toEpochDay(dayjs(savedAt).format('YYYY-MM-DD'));
-  const budgetText = bac === 0 ? '' : ` · budget ${formatMoney(bac, project.currency)}`;
+  const { formatDay, formatShortDay } = useDisplayFormat();
+  const { addNewTasks } = useBaselineActions();
   const newTaskCount = listUnbaselinedTasks(project).length;
   const span = getProjectBaselineSpan(project);
   const varianceDays = getProjectFinishVarianceDays(project);
 
   return (
     <>
-      <ListRow
-        title="Baseline"
-        subtitle={`Saved ${formatShortDay(savedLocalDay)}${budgetText}`}
-        icon="bookmark-outline"
-        trailingControl={<Button label="Overwrite" variant="plain" onPress={overwrite} />}
-      />
+      <ActiveBaselineRow baseline={baseline} />
       {newTaskCount > 0 && (
         <ListRow
           title={`Add ${formatCount(newTaskCount, 'new task')} to the baseline`}

@@ -4,10 +4,11 @@ import Svg, { Circle, Line, Path, Rect } from 'react-native-svg';
 
 import type { EarnedValue } from '@/lib/analysis/earned-value';
 import { listGridValues } from '@/lib/analysis/grid-values';
-import { getCutoffDay, getPlannedValueCurve } from '@/lib/analysis/planned-value';
-import { toEpochDay, type EpochDay } from '@/lib/calendar/epoch-day';
+import { getPlannedValueCurve } from '@/lib/analysis/planned-value';
+import type { EpochDay } from '@/lib/calendar/epoch-day';
+import { getFinishDay } from '@/lib/calendar/instant';
 import { clamp } from '@/lib/clamp';
-import { getReferenceDate } from '@/lib/schedule/reference-date';
+import { getCutoffInstant } from '@/lib/schedule/reference-date';
 import { formatCompactMoney } from '@/lib/text/compact-money';
 import { useDisplayFormat, useToday } from '@/state/hooks';
 import { useProject } from '@/state/project-context';
@@ -66,22 +67,24 @@ export function ValueChart({ earnedValue: { bac, pv, ev, ac } }: { earnedValue: 
   const project = useProject();
   const colors = useColors();
   const format = useDisplayFormat();
-  const referenceDay = toEpochDay(getReferenceDate(project, useToday()));
+  const cutoffDay = getFinishDay(getCutoffInstant(project, useToday()));
   const [width, setWidth] = useState(0);
 
   const curve = getPlannedValueCurve(project);
   const firstDay = curve[0].day;
   const lastDay = curve[curve.length - 1].day;
-  const maxValue = Math.max(bac, ac);
+  // A credit can bring the budget down from an earlier peak.
+  const maxValue = Math.max(bac, ev, ac, ...curve.map(({ plannedValue }) => plannedValue));
   const gridValues = listGridValues(maxValue);
   const formatValue = (value: number): string => formatCompactMoney(value, project.currency, format);
   const getX = (day: EpochDay): number =>
     PLOT_INSET + ((day - firstDay) / (lastDay - firstDay)) * (width - 2 * PLOT_INSET);
-  const getY = (value: number): number => PLOT_INSET + (1 - value / maxValue) * (CHART_HEIGHT - 2 * PLOT_INSET);
+  const getY = (value: number): number =>
+    PLOT_INSET + (1 - Math.max(0, value) / maxValue) * (CHART_HEIGHT - 2 * PLOT_INSET);
 
   const linePath = `M${curve.map(({ day, plannedValue }) => `${getX(day)} ${getY(plannedValue)}`).join('L')}`;
   // The curve is flat outside the baseline, so a date there is drawn at the nearer end.
-  const markerX = getX(clamp(getCutoffDay(project, referenceDay), firstDay, lastDay));
+  const markerX = getX(clamp(cutoffDay, firstDay, lastDay));
   const outline = { stroke: colors.surface, strokeWidth: 1.5 };
 
   return (

@@ -1,22 +1,23 @@
 import type { ReactNode } from 'react';
 
+import type { EarnedValue } from '@/lib/analysis/earned-value';
 import { formatIndex } from '@/lib/analysis/health';
 import { useDisplayFormat } from '@/state/hooks';
 
 import { ListRow } from '../common/ListRow';
 import { Sheet } from '../common/Sheet';
-import type { ValueRow } from './ValueTableRow';
 
 const ROW_HEIGHT = 61;
 
 interface ValueDetailSheetProps {
-  row: ValueRow;
+  name: string;
+  earnedValue: EarnedValue;
   currency: string;
   onClose(): void;
 }
 
 /** The exact figures of one table row, each with its meaning. */
-export function ValueDetailSheet({ row: { name, earnedValue }, currency, onClose }: ValueDetailSheetProps): ReactNode {
+export function ValueDetailSheet({ name, earnedValue, currency, onClose }: ValueDetailSheetProps): ReactNode {
   const format = useDisplayFormat();
   const { pv, ev, ac, spi, cpi, bac, forecastCost } = earnedValue;
   const formatAmount = (minorUnits: number): string => format.formatMoney(minorUnits, currency);

@@ -9,7 +9,6 @@ import { useProject } from '@/state/project-context';
 import { spacing } from '@/theme';
 
 import { MetricRow, type MetricValue } from '../common/MetricRow';
-import { Notice } from '../common/Notice';
 import { ValueChart } from './ValueChart';
 
 const INDEX_WORDS = {
@@ -17,11 +16,11 @@ const INDEX_WORDS = {
   CPI: { below: 'over', at: 'on budget', above: 'under' },
 };
 
-/** The project's indices, forecast cost and value chart. */
+/** The project's indices, forecast cost and value chart. The baseline must have a cost. */
 export function ValueSummary({ earnedValue }: { earnedValue: EarnedValue }): ReactNode {
   const { currency } = useProject();
   const format = useDisplayFormat();
-  const { bac, spi, cpi, forecastCost } = earnedValue;
+  const { spi, cpi, forecastCost } = earnedValue;
 
   function createIndexMetric(name: keyof typeof INDEX_WORDS, index: number | null): MetricValue {
     const value = formatIndex(index, format);
@@ -31,18 +30,6 @@ export function ValueSummary({ earnedValue }: { earnedValue: EarnedValue }): Rea
     return { label: `${name} · ${word}`, value, color: getIndexLevel(index) };
   }
 
-  if (bac === 0) {
-    return (
-      <View style={styles.notice}>
-        <Notice
-          tone="neutral"
-          icon="information-circle-outline"
-          title="This baseline has no costs"
-          message="Earned value is measured in money. Assign resources that have rates, then overwrite the baseline."
-        />
-      </View>
-    );
-  }
   const forecast = { label: 'Forecast cost', value: formatCompactMoney(forecastCost, currency, format) };
   return (
     <>
@@ -55,6 +42,5 @@ export function ValueSummary({ earnedValue }: { earnedValue: EarnedValue }): Rea
 }
 
 const styles = StyleSheet.create({
-  notice: { paddingTop: spacing.md },
   metrics: { padding: spacing.lg },
 });

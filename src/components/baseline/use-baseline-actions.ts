@@ -1,49 +1,77 @@
-import { addNewTasksToBaseline, clearBaseline, saveBaseline } from '@/lib/edits/baseline';
+import {
+  activateBaseline,
+  addNewTasksToBaseline,
+  deleteBaseline,
+  overwriteBaseline,
+  renameBaseline,
+  saveBaseline,
+} from '@/lib/edits/baseline';
+import type { EditResult } from '@/lib/edits/try-edit';
+import type { Baseline } from '@/lib/model/types';
 import { useServices } from '@/services/services-context';
 
 import { useConfirm } from '../feedback/ConfirmProvider';
 import { useApplyEdit } from '../feedback/use-apply-edit';
 
+/** An action that takes a name leaves it to the caller to show a refusal. */
 interface BaselineActions {
-  save(): void;
-  overwrite(): Promise<void>;
+  saveBaseline(name?: string): EditResult;
+  renameBaseline(baseline: Baseline, name: string): EditResult;
+  activateBaseline(baseline: Baseline): void;
+  overwriteBaseline(baseline: Baseline): Promise<void>;
+  deleteBaseline(baseline: Baseline): Promise<void>;
   addNewTasks(): void;
-  clear(): Promise<void>;
 }
 
 export function useBaselineActions(): BaselineActions {
-  const { clock } = useServices();
+  const { clock, createId } = useServices();
   const applyEdit = useApplyEdit();
   const confirm = useConfirm();
 
-  function applyBaseline(): void {
-    applyEdit('save the baseline', (project) => saveBaseline(project, clock.getTimestamp()), {
-      successMessage: 'Baseline saved',
-    });
-  }
-
   return {
-    save: applyBaseline,
-    async overwrite() {
+    saveBaseline(name) {
+      const fields = { id: createId(), savedAt: clock.getTimestamp(), name };
+      return applyEdit('save the baseline', (project) => saveBaseline(project, fields), {
+        successMessage: 'Baseline saved',
+        isErrorShownInline: name !== undefined,
+      });
+    },
+    renameBaseline({ id }, name) {
+      return applyEdit('rename the baseline', (project) => renameBaseline(project, id, name), {
+        isErrorShownInline: true,
+      });
+    },
+    activateBaseline({ id, name }) {
+      applyEdit('change the active baseline', (project) => activateBaseline(project, id), {
+        successMessage: `Measuring against ${name}`,
+      });
+    },
+    async overwriteBaseline({ id, name }) {
       const isConfirmed = await confirm({
-        title: 'Overwrite the baseline?',
+        title: `Overwrite “${name}”?`,
         message: 'The current dates and costs replace the saved ones, so the delays so far no longer show.',
         confirmLabel: 'Overwrite',
         isDestructive: true,
       });
-      if (isConfirmed) applyBaseline();
+      if (!isConfirmed) return;
+      applyEdit('overwrite the baseline', (project) => overwriteBaseline(project, id, clock.getTimestamp()), {
+        successMessage: 'Baseline saved',
+      });
+    },
+    async deleteBaseline({ id, name }) {
+      const isConfirmed = await confirm({
+        title: `Delete “${name}”?`,
+        message: 'Its saved dates and costs go with it. Your tasks and their progress stay.',
+        confirmLabel: 'Delete',
+        isDestructive: true,
+      });
+      if (!isConfirmed) return;
+      applyEdit('delete the baseline', (project) => deleteBaseline(project, id), {
+        successMessage: 'Baseline deleted',
+      });
     },
     addNewTasks() {
       applyEdit('add tasks to the baseline', addNewTasksToBaseline, { successMessage: 'Added to the baseline' });
-    },
-    async clear() {
-      const isConfirmed = await confirm({
-        title: 'Clear the baseline?',
-        message: 'Earned value and the baseline bars go with it. Your tasks and their progress stay.',
-        confirmLabel: 'Clear',
-        isDestructive: true,
-      });
-      if (isConfirmed) applyEdit('clear the baseline', clearBaseline, { successMessage: 'Baseline cleared' });
     },
   };
 }

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { describeDiagnostic } from '@/lib/analysis/diagnostics/describe-diagnostic';
 import type { Diagnostic } from '@/lib/analysis/diagnostics/types';
 import { getLoadContributions, type Overload } from '@/lib/analysis/resource-load';
-import type { Project } from '@/lib/model/types';
+import type { IsoDate, Project } from '@/lib/model/types';
 import { formatNameList } from '@/lib/text/quantities';
-import { useDisplayFormat } from '@/state/hooks';
+import { useDisplayFormat, useToday } from '@/state/hooks';
 import { useProject } from '@/state/project-context';
 
 import type { IconName } from '../common/Icon';
@@ -15,6 +15,8 @@ const ICONS: Record<Diagnostic['code'], IconName> = {
   'dependency-cycle': 'sync-circle',
   'constraint-conflict': 'close-circle',
   'resource-overload': 'people',
+  'pin-breaks-link': 'pin',
+  'no-shared-time': 'time',
   'actual-after-status-date': 'calendar',
   'unlinked-task': 'unlink',
 };
@@ -22,17 +24,18 @@ const ICONS: Record<Diagnostic['code'], IconName> = {
 const MAX_TASK_NAME_COUNT = 2;
 
 /** Names the largest tasks on the overload's first day. */
-function describeOverloadTasks(project: Project, { resource, startDay }: Overload): string {
-  const names = getLoadContributions(project, resource.id, startDay).map(({ node }) => node.task.name);
+function describeOverloadTasks(project: Project, { resource, startDay }: Overload, today: IsoDate): string {
+  const names = getLoadContributions(project, resource.id, startDay, today).map(({ node }) => node.task.name);
   return formatNameList(names, MAX_TASK_NAME_COUNT);
 }
 
 export function IssueRow({ diagnostic, onPress }: { diagnostic: Diagnostic; onPress(): void }): ReactNode {
   const project = useProject();
+  const today = useToday();
   const { title, detail } = describeDiagnostic(project, diagnostic, useDisplayFormat());
   const subtitle =
     diagnostic.code === 'resource-overload'
-      ? `${detail}, for ${describeOverloadTasks(project, diagnostic.overload)}`
+      ? `${detail}, for ${describeOverloadTasks(project, diagnostic.overload, today)}`
       : detail;
   const isError = diagnostic.severity === 'error';
   return (

@@ -32,8 +32,9 @@ export function HealthReasonLink(): ReactNode {
 
   const openCause = (): void => {
     if (reason.kind === 'overloads') showProjectTab(project.id, 'resources', { view: 'load' });
-    else if (reason.kind === 'late-milestones') showProjectTab(project.id, 'gantt', { taskId: reason.records[0].id });
-    else openProjectScreen(project.id, 'baseline');
+    else if ('records' in reason) showProjectTab(project.id, 'gantt', { taskId: reason.records[0].id });
+    else if (reason.kind !== 'late-finish') openProjectScreen(project.id, 'baseline');
+    else showProjectTab(project.id, reason.lateness.cause === 'deadline' ? 'diagnostics' : 'gantt');
   };
   return (
     <Pressable

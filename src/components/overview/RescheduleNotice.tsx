@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { START_OF_DAY } from '@/lib/model/calendars';
 import { useToday } from '@/state/hooks';
 
 import { Button } from '../common/Button';
@@ -17,7 +18,7 @@ export function RescheduleNotice(): ReactNode {
       title="The finish leaves out these delays"
       message="A status date moves overdue work to that day."
     >
-      <Button label="Set status date to today" variant="plain" onPress={() => setStatusDate(today)} />
+      <Button label="Set status date to today" variant="plain" onPress={() => setStatusDate(today, START_OF_DAY)} />
     </Notice>
   );
 }

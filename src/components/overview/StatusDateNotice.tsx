@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { toEpochDay } from '@/lib/calendar/epoch-day';
+import { toStartInstant } from '@/lib/calendar/instant';
 import { rescheduleUnfinishedWork } from '@/lib/edits/status-date';
+import { START_OF_DAY } from '@/lib/model/calendars';
 import { formatCount } from '@/lib/text/quantities';
 import { useToday } from '@/state/hooks';
 import { useProject } from '@/state/project-context';
@@ -13,25 +15,29 @@ import { useSetStatusDate } from './use-set-status-date';
 
 /** Offers to move a status date that is in the past, and to apply an imported one. */
 export function StatusDateNotice(): ReactNode {
-  const { statusDate, isStatusDateApplied } = useProject();
+  const { statusDate, statusTime, isStatusDateApplied } = useProject();
   const today = useToday();
   const setStatusDate = useSetStatusDate();
   const applyTrackingEdit = useApplyTrackingEdit();
   if (statusDate === null) return null;
   const ageDays = toEpochDay(today) - toEpochDay(statusDate);
-  if (isStatusDateApplied && ageDays <= 0) return null;
+  // The end of yesterday is the start of today.
+  const isCurrent = toStartInstant(statusDate) + statusTime >= toStartInstant(today);
+  if (isStatusDateApplied && isCurrent) return null;
 
   const ageText = ageDays === 1 ? 'yesterday' : `${formatCount(ageDays, 'day')} ago`;
   return (
     <Notice
       tone="amber"
       icon="calendar-outline"
-      title={ageDays > 0 ? `The status date was ${ageText}` : 'The file’s dates are kept'}
+      title={isCurrent ? 'The file’s dates are kept' : `The status date was ${ageText}`}
       message={
         isStatusDateApplied ? undefined : 'As in the imported file, some unfinished work lies before the status date.'
       }
     >
-      {ageDays > 0 && <Button label="Move to today" variant="plain" onPress={() => setStatusDate(today)} />}
+      {!isCurrent && (
+        <Button label="Move to today" variant="plain" onPress={() => setStatusDate(today, START_OF_DAY)} />
+      )}
       {!isStatusDateApplied && (
         <Button
           label="Reschedule unfinished work"

@@ -3,7 +3,9 @@ import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { getHealth } from '@/lib/analysis/health';
 import { toEpochDay } from '@/lib/calendar/epoch-day';
+import { END_OF_DAY, START_OF_DAY } from '@/lib/model/calendars';
 import { getReferenceDate } from '@/lib/schedule/reference-date';
+import { describeStatusTime } from '@/lib/text/labels';
 import { useDisplayFormat, useToday } from '@/state/hooks';
 import { useProject } from '@/state/project-context';
 import { spacing } from '@/theme';
@@ -27,7 +29,8 @@ export function StatusDateTitle(): ReactNode {
   const setStatusDate = useSetStatusDate();
   const [overlay, setOverlay] = useState<'menu' | 'picker' | null>(null);
   const { width } = useWindowDimensions();
-  const { statusDate } = project;
+  const { statusDate, statusTime } = project;
+  const { level, isFinished } = getHealth(project, today);
   const referenceDate = getReferenceDate(project, today);
   const referenceDay = toEpochDay(referenceDate);
   const longTitle = formatLongDay(referenceDay);
@@ -39,12 +42,28 @@ export function StatusDateTitle(): ReactNode {
       label: statusDate === null ? 'Set to today' : 'Move to today',
       icon: 'today-outline',
       isDisabled: statusDate === today,
-      onPress: () => setStatusDate(today),
+      onPress: () => setStatusDate(today, START_OF_DAY),
     },
     { label: 'Choose a date', icon: 'calendar-outline', onPress: () => setOverlay('picker') },
   ];
   if (statusDate !== null) {
-    menuItems.push({ label: 'Clear status date', icon: 'close-circle-outline', onPress: () => setStatusDate(null) });
+    menuItems.push(
+      {
+        label: 'Start of day',
+        subtitle: 'This day’s work is still to do',
+        icon: 'sunny-outline',
+        isChecked: statusTime === START_OF_DAY,
+        onPress: () => setStatusDate(statusDate, START_OF_DAY),
+      },
+      {
+        label: 'End of day',
+        subtitle: 'This day’s work should be done',
+        icon: 'moon-outline',
+        isChecked: statusTime === END_OF_DAY,
+        onPress: () => setStatusDate(statusDate, END_OF_DAY),
+      },
+      { label: 'Clear status date', icon: 'close-circle-outline', onPress: () => setStatusDate(null) },
+    );
   }
 
   return (
@@ -60,16 +79,16 @@ export function StatusDateTitle(): ReactNode {
         </AppText>
         <View style={styles.caption}>
           <AppText variant="caption" color="textSecondary">
-            {statusDate === null ? 'Today · no status date' : 'Status date'}
+            {statusDate === null ? 'Today · no status date' : `Status date · ${describeStatusTime(statusTime)}`}
           </AppText>
           <Icon name="chevron-down" size={14} color="textSecondary" />
         </View>
       </Pressable>
-      <HealthBadge level={getHealth(project, today).level} />
+      <HealthBadge level={level} isFinished={isFinished} />
       {overlay === 'menu' && (
         <MenuSheet
           title="Status date"
-          subtitle="Unfinished work moves to this day"
+          subtitle="Progress is measured here, and unfinished work follows it"
           items={menuItems}
           onClose={() => setOverlay(null)}
         />
@@ -78,7 +97,7 @@ export function StatusDateTitle(): ReactNode {
         <DatePicker
           title="Status date"
           value={referenceDate}
-          onSelect={setStatusDate}
+          onSelect={(date) => setStatusDate(date)}
           onClose={() => setOverlay(null)}
         />
       )}

@@ -4,13 +4,14 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { describeFinishVariance, getProjectFinishVarianceDays } from '@/lib/analysis/baseline-variance';
 import { getEarnedValue } from '@/lib/analysis/earned-value';
 import { formatIndex } from '@/lib/analysis/health';
-import { countOverloadedResources } from '@/lib/analysis/resource-load';
+import { getProgressReport } from '@/lib/analysis/planned-progress';
+import { listOverloadedResources } from '@/lib/analysis/resource-load';
 import { getSchedule } from '@/lib/schedule/calculate-schedule';
 import { useDisplayFormat, useToday } from '@/state/hooks';
 import { useProject } from '@/state/project-context';
 import { sizes, spacing, type ColorName } from '@/theme';
 
-import { getIndexColor } from '../baseline/index-color';
+import { getIndexColor } from '../baseline/report-figures';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { MetricRow, type MetricValue } from '../common/MetricRow';
@@ -54,8 +55,11 @@ export function SummaryCard(): ReactNode {
   const showProjectTab = useShowProjectTab();
   const { finishDay, percentComplete } = getSchedule(project);
   const varianceDays = getProjectFinishVarianceDays(project);
-  const { spi = null, cpi = null } = getEarnedValue(project, today)?.project ?? {};
-  const overloadedCount = countOverloadedResources(project);
+  const report = getEarnedValue(project, today);
+  const { spi = null, cpi = null } = report?.project ?? {};
+  const plannedPercent =
+    report === null || percentComplete === 100 ? null : getProgressReport(project, today).project.plannedPercent;
+  const overloadedCount = listOverloadedResources(project, today).length;
 
   return (
     <Card style={styles.card}>
@@ -70,11 +74,19 @@ export function SummaryCard(): ReactNode {
           <ProgressBar label="Project progress" percent={percentComplete} />
         </View>
         <AppText variant="captionStrong" color="textSecondary" hasTabularDigits>{`${percentComplete}%`}</AppText>
+        {plannedPercent !== null && (
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            hasTabularDigits
+            isCompact
+          >{`${plannedPercent}% planned`}</AppText>
+        )}
       </View>
       <View style={styles.row}>
         <MetricLink
           metrics={[
-            { label: 'SPI', value: formatIndex(spi, format), color: getIndexColor(spi) },
+            { label: 'SPI', value: formatIndex(spi, format), color: getIndexColor(report?.ratedSpi ?? null) },
             { label: 'CPI', value: formatIndex(cpi, format), color: getIndexColor(cpi) },
           ]}
           destination="earned value"

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { HEALTH_LABELS } from '@/lib/analysis/health';
+import { getHealthLabel } from '@/lib/analysis/health';
 import { describeSummary } from '@/lib/project-list/project-summary';
 import { useDisplayFormat } from '@/state/hooks';
 import type { ProjectEntry } from '@/state/project-list-store';
@@ -52,12 +52,13 @@ export function ProjectCard({ entry, onOpenMenu }: ProjectCardProps): ReactNode 
   }
 
   const { percentComplete, health, thumbnailBars } = entry.summary;
+  const isFinished = percentComplete === 100;
   return (
     <EntryCard
       {...cardProps}
       caption={describeSummary(entry.summary, format)}
       thumbnail={<PlanThumbnail bars={thumbnailBars} />}
-      accessibilityDetail={`${percentComplete}% complete, ${hasSaveFailed ? UNSAVED_LABEL : HEALTH_LABELS[health]}`}
+      accessibilityDetail={`${percentComplete}% complete, ${hasSaveFailed ? UNSAVED_LABEL : getHealthLabel(health, isFinished)}`}
     >
       <View style={styles.status}>
         <View style={styles.progress}>
@@ -67,7 +68,11 @@ export function ProjectCard({ entry, onOpenMenu }: ProjectCardProps): ReactNode 
           {`${percentComplete}%`}
         </AppText>
         <View style={styles.health}>
-          {hasSaveFailed ? <Badge label={UNSAVED_LABEL} tone="red" icon="warning" /> : <HealthBadge level={health} />}
+          {hasSaveFailed ? (
+            <Badge label={UNSAVED_LABEL} tone="red" icon="warning" />
+          ) : (
+            <HealthBadge level={health} isFinished={isFinished} />
+          )}
         </View>
       </View>
     </EntryCard>

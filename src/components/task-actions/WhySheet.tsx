@@ -3,7 +3,8 @@ import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, type ListRenderItemInfo } from 'react-native';
 
 import type { Project } from '@/lib/model/types';
-import { getSchedule } from '@/lib/schedule/calculate-schedule';
+import { toDays } from '@/lib/calendar/durations';
+import { listCalendarSentences } from '@/lib/explain/calendar-sentences';
 import { getDriverChain, type DriverStep } from '@/lib/explain/driver-chain';
 import { describeDriverStep } from '@/lib/explain/driver-sentences';
 import { describeFloatMeaning } from '@/lib/explain/float-sentences';
@@ -36,9 +37,8 @@ export function WhySheet({ project, taskId, chainSwitch, onSelectTask, onClose }
   const format = useDisplayFormat();
   const steps = useMemo(() => getDriverChain(project, taskId), [project, taskId]);
   const { node } = steps[0];
-  const { workingTime } = getSchedule(project);
   const formatFloat = (minutes: number | null): string =>
-    minutes === null ? '—' : formatDays(workingTime.toDays(minutes));
+    minutes === null ? '—' : formatDays(toDays(project, minutes));
 
   const header = (
     <>
@@ -63,10 +63,13 @@ export function WhySheet({ project, taskId, chainSwitch, onSelectTask, onClose }
 
   function renderStep({ item: step, index }: ListRenderItemInfo<DriverStep>): ReactElement {
     const { id, name } = step.node.task;
+    // A leveled task has two steps, and its calendars are named in the first.
+    const isRepeated = steps[index - 1]?.node === step.node;
+    const calendarSentences = isRepeated ? [] : listCalendarSentences(project, step.node, format);
     return (
       <DriverStepRow
         name={name}
-        sentence={describeDriverStep(project, step, format)}
+        sentence={[describeDriverStep(project, step, format), ...calendarSentences].join('. ')}
         isCritical={step.node.isCritical}
         isFirst={index === 0}
         isLast={index === steps.length - 1}

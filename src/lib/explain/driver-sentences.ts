@@ -5,7 +5,7 @@ import { END_OF_DAY } from '../model/calendars';
 import { getTask } from '../model/outline';
 import type { ConstraintType, DatedConstraint, Project } from '../model/types';
 import type { DisplayFormat } from '../text/display-format';
-import { formatDays } from '../text/quantities';
+import { formatDuration } from '../text/format-duration';
 import { getSchedule } from '../schedule/calculate-schedule';
 import type { Link, ScheduledTask } from '../schedule/types';
 import type { DriverStep } from './driver-chain';
@@ -26,11 +26,6 @@ function formatSentence(node: ScheduledTask, owner: ScheduledTask, phrase: strin
   if (owner !== node) return `Its summary ${owner.task.name} ${phrase}`;
   const sentence = phrase.startsWith('is ') ? phrase.slice('is '.length) : phrase;
   return sentence[0].toUpperCase() + sentence.slice(1);
-}
-
-/** Returns "3 days" or, when `isElapsed`, "3 calendar days". */
-function formatSpan(days: number, isElapsed: boolean): string {
-  return isElapsed ? formatDays(days).replace('day', 'calendar day') : formatDays(days);
 }
 
 function getConstraintPhrase({ type, date }: DatedConstraint, format: DisplayFormat): string {
@@ -54,19 +49,20 @@ function getLinkPhrase(project: Project, link: Link, format: DisplayFormat): str
   const isDone = (isFromFinish ? task.actualFinish : task.actualStart) !== null;
   const predecessorVerb = (isFromFinish ? 'end' : 'start') + (isDone ? 'ed' : 's');
   const subject = `${task.name}, which ${predecessorVerb} ${format.formatDay(isFromFinish ? finishDay : startDay)}`;
-  const lag = lagDays === 0 ? '' : `, ${lagDays > 0 ? 'plus' : 'less'} ${formatSpan(Math.abs(lagDays), isElapsed)}`;
+  const lag =
+    lagDays === 0 ? '' : `, ${lagDays > 0 ? 'plus' : 'less'} ${formatDuration(project, Math.abs(lagDays), isElapsed)}`;
   const linkedTask = getTask(project, dependency.predecessorId);
   const bypass = linkedTask.id === task.id ? '' : `, because ${linkedTask.name} is inactive`;
   return `${isToFinish ? 'cannot end before' : 'waits for'} ${subject}${lag}${bypass}`;
 }
 
-function describeLinkBriefly({ tasks }: Project, link: Link): string {
+function describeLinkBriefly(project: Project, link: Link): string {
   const { isFromFinish, isToFinish } = link;
-  const { name } = tasks[link.predecessorIndex];
+  const { name } = project.tasks[link.predecessorIndex];
   const verb = isToFinish ? 'Ends' : 'Starts';
   const event = `${name} ${isFromFinish ? 'ends' : 'starts'}`;
   const lagDays = getLagDays(link);
-  const lag = formatSpan(Math.abs(lagDays), link.isElapsed);
+  const lag = formatDuration(project, Math.abs(lagDays), link.isElapsed);
   const isFinishToStart = isFromFinish && !isToFinish;
   if (lagDays < 0) return `${verb} ${lag} before ${event}`;
   if (lagDays > 0) return `${verb} ${lag} after ${isFinishToStart ? name : event}`;
@@ -74,8 +70,12 @@ function describeLinkBriefly({ tasks }: Project, link: Link): string {
   return isFromFinish === isToFinish ? `${verb} with ${name}` : `Ends when ${event}`;
 }
 
-function describeRemainingWork({ task, resumeInstant }: ScheduledTask, format: DisplayFormat): string {
-  const days = formatSpan(task.remainingWork!.days, task.isElapsed);
+function describeRemainingWork(
+  project: Project,
+  { task, resumeInstant }: ScheduledTask,
+  format: DisplayFormat,
+): string {
+  const days = formatDuration(project, task.remainingWork!.days, task.isElapsed);
   return `Has ${days} left, from ${format.formatDay(getStartDay(resumeInstant))}`;
 }
 
@@ -84,13 +84,13 @@ function describeSpan({ task, parent }: ScheduledTask): string {
   return parent === null ? 'Spans the whole project' : `Spans its summary ${parent.task.name}`;
 }
 
-function describeActualDates({ node, isFinish }: DriverStep, format: DisplayFormat): string {
+function describeActualDates(project: Project, { node, isFinish }: DriverStep, format: DisplayFormat): string {
   const finishText = format.formatDay(node.finishDay);
   if (node.task.actualFinish !== null && (isFinish || node.durationMinutes === 0)) return `Finished ${finishText}`;
   const startSentence = `Started ${format.formatDay(node.startDay)}`;
   if (node.task.actualFinish !== null) return `${startSentence} and finished ${finishText}`;
   return isFinish
-    ? `${startSentence} and takes ${formatSpan(node.task.durationDays, node.task.isElapsed)}`
+    ? `${startSentence} and takes ${formatDuration(project, node.task.durationDays, node.task.isElapsed)}`
     : startSentence;
 }
 
@@ -109,7 +109,7 @@ export function describeDriverStep(project: Project, step: DriverStep, format: D
     case 'pinned':
       return formatSentence(node, driver.owner, getPinPhrase(node, driver.owner, format));
     case 'remaining-work':
-      return describeRemainingWork(node, format);
+      return describeRemainingWork(project, node, format);
     case 'span':
       return describeSpan(node);
     case 'child':
@@ -123,11 +123,11 @@ export function describeDriverStep(project: Project, step: DriverStep, format: D
         : `Its remaining work continues from ${statusText}`;
     }
     case 'leveling':
-      return `Delayed ${formatDays(toDays(project, node.levelingDelayMinutes))} by leveling`;
+      return `Delayed ${formatDuration(project, toDays(project, node.levelingDelayMinutes))} by leveling`;
     case 'alap':
       return formatSentence(node, node, CONSTRAINT_PHRASES.ALAP);
     case 'actual':
-      return describeActualDates(step, format);
+      return describeActualDates(project, step, format);
   }
 }
 
@@ -146,7 +146,7 @@ export function describeDriverStepBriefly(project: Project, step: DriverStep, fo
     case 'status-date':
       return node.task.actualStart === null ? 'Waits for the status date' : 'Continues from the status date';
     case 'actual':
-      return describeActualDates({ ...step, isFinish: node.task.actualFinish !== null }, format);
+      return describeActualDates(project, { ...step, isFinish: node.task.actualFinish !== null }, format);
     default:
       return describeDriverStep(project, step, format);
   }

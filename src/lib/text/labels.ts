@@ -1,3 +1,5 @@
+import { formatMinuteOfDay } from '../calendar/instant';
+import { END_OF_DAY, START_OF_DAY } from '../model/calendars';
 import type { ConstraintType, DependencyType } from '../model/types';
 
 export const CONSTRAINT_LABELS: Record<ConstraintType, string> = {
@@ -17,3 +19,9 @@ export const DEPENDENCY_LABELS: Record<DependencyType, string> = {
   FF: 'Finish to finish',
   SF: 'Start to finish',
 };
+
+/** Returns "start of day", "end of day" or an imported time such as "13:00". */
+export function describeStatusTime(statusTime: number): string {
+  if (statusTime === START_OF_DAY) return 'start of day';
+  return statusTime === END_OF_DAY ? 'end of day' : formatMinuteOfDay(statusTime);
+}
