@@ -3,20 +3,41 @@ import { describeDiagnostic } from '../../src/lib/analysis/diagnostics/describe-
 import { getDiagnostics } from '../../src/lib/analysis/diagnostics/diagnostics';
 import { getEarnedValue } from '../../src/lib/analysis/earned-value';
 import { getHealth } from '../../src/lib/analysis/health';
-import { toIsoDate } from '../../src/lib/calendar/epoch-day';
+import { toDays } from '../../src/lib/calendar/durations';
+import { removeTime, toIsoDate } from '../../src/lib/calendar/epoch-day';
 import type { FileWarning } from '../../src/lib/formats/shared/draft';
 import type { FormatId } from '../../src/lib/formats/shared/format-labels';
 import type { ImportOutcome } from '../../src/lib/formats/import/import-types';
+import { getCalendar } from '../../src/lib/model/calendars';
 import { getOutline, getTaskIndex } from '../../src/lib/model/outline';
-import type { IsoDate, Project } from '../../src/lib/model/types';
+import type { IsoDate, Project, StoredDate, Task } from '../../src/lib/model/types';
 import { getSchedule } from '../../src/lib/schedule/calculate-schedule';
+import type { ScheduledTask } from '../../src/lib/schedule/types';
 import { createDisplayFormat } from '../../src/lib/text/display-format';
 
 // Fixed, so that the output is the same on every machine.
 const LOCALE = 'en-GB';
 
+function formatDate(date: StoredDate | null): IsoDate | null {
+  return date === null ? null : removeTime(date);
+}
+
+function getRemainingDays(project: Project, node: ScheduledTask): number {
+  const { task, durationMinutes, percentComplete } = node;
+  const isDerived = node.isSummary || task.spanKind !== null;
+  return isDerived
+    ? toDays(project, (durationMinutes * (100 - percentComplete)) / 100)
+    : toDays(project, node.remainingMinutes, task.isElapsed);
+}
+
+function getCustomFields({ customFields }: Project, { customValues }: Task): Record<string, string> {
+  return Object.fromEntries(
+    customFields.filter(({ id }) => id in customValues).map(({ id, name }) => [name, customValues[id]]),
+  );
+}
+
 function listTasks(project: Project): object[] {
-  const { tasks, workingTime } = getSchedule(project);
+  const { tasks } = getSchedule(project);
   const { levels } = getOutline(project.tasks);
   const { taskCosts } = getCosts(project);
   return tasks.map(({ task, index, totalFloatMinutes, ...node }) => ({
@@ -25,18 +46,25 @@ function listTasks(project: Project): object[] {
     isSummary: node.isSummary,
     start: toIsoDate(node.startDay),
     finish: toIsoDate(node.finishDay),
-    durationDays: workingTime.toDays(node.durationMinutes),
+    durationDays: toDays(project, node.durationMinutes, task.isElapsed && task.spanKind === null),
     percentComplete: node.percentComplete,
-    totalFloatDays: totalFloatMinutes === null ? null : workingTime.toDays(totalFloatMinutes),
+    totalFloatDays: totalFloatMinutes === null ? null : toDays(project, totalFloatMinutes),
     critical: node.isCritical,
     notes: task.notes,
     constraintType: task.constraintType,
-    constraintDate: task.constraintDate,
-    deadline: task.deadline,
-    actualStart: task.actualStart,
-    actualFinish: task.actualFinish,
+    constraintDate: formatDate(task.constraintDate),
+    deadline: formatDate(task.deadline),
+    actualStart: formatDate(task.actualStart),
+    actualFinish: formatDate(task.actualFinish),
     levelingDelayDays: task.levelingDelayDays,
     cost: taskCosts[index],
+    code: task.code,
+    externalId: task.externalId,
+    calendar: task.calendarId === null ? null : getCalendar(project, task.calendarId).name,
+    remainingDays: getRemainingDays(project, tasks[index]),
+    isPinned: task.pinnedDates !== null,
+    isActive: node.isActive,
+    customFields: getCustomFields(project, task),
   }));
 }
 
@@ -61,6 +89,7 @@ export function buildReport(
   const { startDay, finishDay } = getSchedule(project);
   return {
     format,
+    currency: project.currency,
     start: toIsoDate(startDay),
     finish: toIsoDate(finishDay),
     taskCount: project.tasks.length,

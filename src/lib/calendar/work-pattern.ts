@@ -25,6 +25,11 @@ function getLengthDays({ start, finish }: CalendarException): number {
   return toEpochDay(finish) - toEpochDay(start);
 }
 
+/** Returns `exceptions` in the order in which each overrides those before it. */
+export function sortLongestFirst(exceptions: readonly CalendarException[]): CalendarException[] {
+  return [...exceptions].sort((first, second) => getLengthDays(second) - getLengthDays(first));
+}
+
 /** Applies `rules` over `base`. It returns `base`, or shares its week, when they do not change that. */
 export function applyRules(rules: CalendarRules, base: WorkPattern = EMPTY_PATTERN): WorkPattern {
   const inheritsWeek = rules.week.every((intervals) => intervals === null);
@@ -32,8 +37,7 @@ export function applyRules(rules: CalendarRules, base: WorkPattern = EMPTY_PATTE
 
   const dates = new Map<EpochDay, readonly TimeInterval[]>();
   base.dates.forEach((intervals, day) => dates.set(day, intervals));
-  const longestFirst = [...rules.exceptions].sort((first, second) => getLengthDays(second) - getLengthDays(first));
-  for (const { start, finish, intervals } of longestFirst) {
+  for (const { start, finish, intervals } of sortLongestFirst(rules.exceptions)) {
     const finishDay = toEpochDay(finish);
     for (let day = toEpochDay(start); day <= finishDay; day++) dates.set(day, intervals);
   }

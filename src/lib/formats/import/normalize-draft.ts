@@ -108,15 +108,14 @@ export function* normalizeDraft(draft: ProjectDraft, options: ImportOptions): Jo
     activeBaselineId: baselines[0]?.id ?? null,
   };
   refuseViolation(findLimitViolation(unresolvedProject));
-  const resolvedProject = yield* scaleProgress(
-    resolveCalculatedValues(unresolvedProject, lagPercents, repairs),
-    0.8,
-    1,
-  );
+  const { storedDates } = normalizedTasks;
+  const elapsedDelays = draft.tasks.map((task) => task.elapsedLevelingDelayMinutes ?? 0);
+  const resolveJob = resolveCalculatedValues(unresolvedProject, { lagPercents, elapsedDelays, storedDates }, repairs);
+  const resolvedProject = yield* scaleProgress(resolveJob, 0.8, 1);
   const backdatedProject = backdateProgress(resolvedProject, tasks, options.today, start === undefined);
   return {
     project: priceUnexplainedCosts(backdatedProject, draft.tasks, repairs),
-    storedDates: normalizedTasks.storedDates,
+    storedDates,
     warnings: [...draft.warnings, ...warnings.list()],
   };
 }

@@ -28,22 +28,48 @@ export function subtractDescendantTotals(
   return ownAmounts;
 }
 
-/** Changes the price of each task with a `totalCost` by the part of that total that the project does not explain. */
+function sumActualCosts(project: Project, { id, actualFixedCost }: Task): number {
+  return getTaskAssignments(project, id).reduce(
+    (total, { actualCost }) => total + (actualCost ?? 0),
+    actualFixedCost ?? 0,
+  );
+}
+
+/** Returns, by task index, the minor units by which each of `totals` exceeds what `ownCosts` add up to. */
+function listUnexplainedCosts(
+  project: Project,
+  totals: (number | undefined)[],
+  ownCosts: number[],
+  repairs: ValueRepairs,
+): number[] {
+  const { tasks, currency } = project;
+  const calculatedAmounts = ownCosts.map((cost) => toMajorUnits(cost, currency));
+  return subtractDescendantTotals(tasks, totals, calculatedAmounts).map((amount, index) => {
+    if (amount === undefined) return 0;
+    const difference = repairs.repairSignedMoney(amount, tasks[index].name) - ownCosts[index];
+    // The cost of each assignment is rounded on its own.
+    return Math.abs(difference) <= getTaskAssignments(project, tasks[index].id).length / 2 ? 0 : difference;
+  });
+}
+
+/** Adds to each task's price and actual price the parts of the file's totals that the project does not explain. */
 export function priceUnexplainedCosts(project: Project, draftTasks: DraftTask[], repairs: ValueRepairs): Project {
-  const totals = draftTasks.map(({ totalCost }) => totalCost);
-  if (totals.every((total) => total === undefined)) return project;
-  const { ownCosts } = getCosts(project);
+  if (draftTasks.every(({ totalCost, totalActualCost }) => (totalCost ?? totalActualCost) === undefined))
+    return project;
   const { activeFlags } = getGraph(project);
-  const calculatedAmounts = ownCosts.map((cost) => toMajorUnits(cost, project.currency));
-  const ownAmounts = subtractDescendantTotals(project.tasks, totals, calculatedAmounts);
+  // An inactive task counts for no cost, so nothing can be compared with its total.
+  const totals = draftTasks.map(({ totalCost }, index) => (activeFlags[index] ? totalCost : undefined));
+  const costs = listUnexplainedCosts(project, totals, getCosts(project).ownCosts, repairs);
+  // A program that calculates no actual costs writes 0.
+  const actualTotals = draftTasks.map(({ totalActualCost }) => totalActualCost || undefined);
+  const ownActualCosts = project.tasks.map((task) => sumActualCosts(project, task));
+  const actualCosts = listUnexplainedCosts(project, actualTotals, ownActualCosts, repairs);
 
   const tasks = project.tasks.map((task, index) => {
-    // An inactive task counts for no cost, so nothing can be compared with its total.
-    if (ownAmounts[index] === undefined || !activeFlags[index]) return task;
-    const difference = repairs.repairSignedMoney(ownAmounts[index], task.name) - ownCosts[index];
-    // The cost of each assignment is rounded on its own.
-    const roundingLimit = getTaskAssignments(project, task.id).length / 2;
-    return Math.abs(difference) <= roundingLimit ? task : { ...task, fixedCost: task.fixedCost + difference };
+    if (costs[index] === 0 && actualCosts[index] === 0) return task;
+    const actualFixedCost =
+      actualCosts[index] === 0 ? task.actualFixedCost : (task.actualFixedCost ?? 0) + actualCosts[index];
+    return { ...task, fixedCost: task.fixedCost + costs[index], actualFixedCost };
   });
   return { ...project, tasks };
 }

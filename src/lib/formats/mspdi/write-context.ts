@@ -1,16 +1,38 @@
-import type { Project } from '../../model/types';
+import type { CustomField, Project } from '../../model/types';
+import { getSchedule } from '../../schedule/calculate-schedule';
 import type { Schedule } from '../../schedule/types';
-import type { Clock } from '../shared/clock/clock-time';
+import type { TaskField } from '../shared/microsoft-project/custom-fields';
+import { assignTaskFields, assignUids } from './assign-ids';
 
 export interface WriteContext {
   project: Project;
   schedule: Schedule;
-  clock: Clock;
+  /** By task index. */
+  taskUids: number[];
+  /** By resource ID. */
+  resourceUids: Map<string, number>;
+  /** By the ID of a calendar. */
+  calendarUids: Map<string, number>;
+  /** By the ID of a resource that has a calendar. */
+  resourceCalendarUids: Map<string, number>;
+  taskFields: Map<CustomField, TaskField>;
 }
 
-export const PROJECT_CALENDAR_UID = 1;
+function mapIds(records: readonly { id: string }[], uids: number[]): Map<string, number> {
+  return new Map(records.map(({ id }, index) => [id, uids[index]]));
+}
 
-/** UID 0 is reserved for the project row and the unassigned resource. */
-export function getUid(index: number): number {
-  return index + 1;
+export function createWriteContext(project: Project): WriteContext {
+  const { tasks, resources, calendars } = project;
+  const calendarOwners = resources.filter(({ calendar }) => calendar !== null);
+  const calendarUids = assignUids([...calendars, ...calendarOwners.map(({ calendar }) => calendar)]);
+  return {
+    project,
+    schedule: getSchedule(project),
+    taskUids: assignUids(tasks),
+    resourceUids: mapIds(resources, assignUids(resources)),
+    calendarUids: mapIds(calendars, calendarUids),
+    resourceCalendarUids: mapIds(calendarOwners, calendarUids.slice(calendars.length)),
+    taskFields: assignTaskFields(project),
+  };
 }

@@ -1,71 +1,89 @@
+import { getMinutesPerDay } from '../../calendar/durations';
+import { toEpochDay } from '../../calendar/epoch-day';
 import { scaleProgress, type Job } from '../../jobs/job';
+import { countIntervalMinutes } from '../../model/calendars';
 import { getMinorDigits } from '../../model/money';
 import type { Project } from '../../model/types';
-import { getSchedule } from '../../schedule/calculate-schedule';
-import { countWorkedMinutes, createDayIntervals } from '../shared/clock/clock-calendar';
-import { createClock } from '../shared/clock/clock-time';
-import { listFormatLosses } from '../shared/losses/list-losses';
+import { getStatusInstant } from '../../schedule/reference-date';
+import { DURATION_FORMAT } from '../shared/microsoft-project/codes';
 import type { ProjectWriter } from '../shared/project-writer';
-import { buildXmlDocument, type XmlFields } from '../shared/xml/build-xml';
-import { DURATION_FORMAT, formatDateTime, formatFlag, formatTimeOfDay } from './mspdi-values';
-import { buildCalendarFields } from './write-calendar';
-import { PROJECT_CALENDAR_UID, type WriteContext } from './write-context';
-import { buildAssignments, buildResources } from './write-resources';
-import { buildTasks, FIXED_DURATION_TYPE, formatDayStart } from './write-tasks';
+import type { XmlFields } from '../shared/xml/build-xml';
+import { encodeElement, joinXmlDocument } from '../shared/xml/encode-xml';
+import { listMspdiLosses } from './mspdi-losses';
+import { formatFlag, formatInstant, formatInstantOnDay, formatTimeOfDay } from './mspdi-values';
+import { encodeCalendars } from './write-calendars';
+import { createWriteContext, type WriteContext } from './write-context';
+import { resolveStartInstant } from './write-dates';
+import { encodeAssignments, encodeResources } from './write-resources';
+import { encodeTasks, FIXED_DURATION_TYPE } from './write-tasks';
 
 /** Project 2010, the first version with the `Active` and `Manual` elements. */
 const SAVE_VERSION = 14;
-const MARKUP_PATHS = [
-  'Project.Calendars.Calendar.Exceptions',
-  'Project.Tasks',
-  'Project.Resources',
-  'Project.Assignments',
-];
 
-function getProjectFields({ project, schedule, clock }: WriteContext): XmlFields {
-  const { name, currency, calendar, assignments } = project;
-  const dayIntervals = createDayIntervals(calendar.hoursPerDay);
-  const { weekdayIntervals } = clock.clockCalendar;
+/** A start with no time is that of the day's work, unless a task on another calendar starts earlier on that day. */
+function formatProjectStart({ project, schedule }: WriteContext): string {
+  const startInstant = resolveStartInstant(schedule.workingTime, project.start);
+  const earlierInstants = schedule.tasks
+    .filter(({ startDay, driver }) => startDay === toEpochDay(project.start) && driver.kind === 'project-start')
+    .map((node) => node.startInstant);
+  return formatInstant(earlierInstants.reduce((earliest, instant) => Math.min(earliest, instant), startInstant));
+}
+
+function getCustomFieldDefinitions({ taskFields }: WriteContext): XmlFields | undefined {
+  const definitions = [...taskFields].map(([{ name: alias }, { fieldId, name }]) => ({
+    FieldID: fieldId,
+    FieldName: name,
+    Alias: alias === name ? undefined : alias,
+  }));
+  return definitions.length > 0 ? { ExtendedAttribute: definitions } : undefined;
+}
+
+function getProjectFields(context: WriteContext): XmlFields {
+  const { project, schedule, calendarUids } = context;
+  const { name, currency, assignments, tasks, statusDate } = project;
+  const workingDays = schedule.workingTime.pattern.week.filter((intervals) => intervals.length > 0);
+  const [dayIntervals] = workingDays;
+  const hasActualCosts =
+    assignments.some(({ actualCost }) => actualCost !== null) ||
+    tasks.some(({ actualFixedCost }) => actualFixedCost !== null);
   return {
     '@xmlns': 'http://schemas.microsoft.com/project',
     SaveVersion: SAVE_VERSION,
     Name: name,
     Title: name,
     ScheduleFromStart: 1,
-    StartDate: formatDayStart(clock, project.start),
-    FinishDate: formatDateTime(clock.getFinishTime(schedule.finishOffset, schedule.finishDay)),
+    StartDate: formatProjectStart(context),
+    FinishDate: formatInstant(schedule.finishInstant),
     CurrencyDigits: Math.min(2, getMinorDigits(currency)),
     CurrencySymbol: currency,
     CurrencyCode: currency,
-    CalendarUID: PROJECT_CALENDAR_UID,
+    CalendarUID: calendarUids.get(project.calendarId),
     DefaultStartTime: formatTimeOfDay(dayIntervals[0].start),
     DefaultFinishTime: formatTimeOfDay(dayIntervals[dayIntervals.length - 1].end),
-    MinutesPerDay: schedule.workingTime.minutesPerDay,
-    MinutesPerWeek: weekdayIntervals.reduce((total, intervals) => total + countWorkedMinutes(intervals), 0),
-    DaysPerMonth: 4 * calendar.workingDays.length,
+    MinutesPerDay: getMinutesPerDay(project),
+    MinutesPerWeek: countIntervalMinutes(workingDays.flat()),
+    DaysPerMonth: 4 * workingDays.length,
     DefaultTaskType: FIXED_DURATION_TYPE,
     DurationFormat: DURATION_FORMAT.days,
-    EditableActualCosts: formatFlag(assignments.some(({ actualCost }) => actualCost !== null)),
+    EditableActualCosts: formatFlag(hasActualCosts),
     HonorConstraints: 1,
     SplitsInProgressTasks: 1,
-    StatusDate: formatDayStart(clock, project.statusDate),
+    StatusDate:
+      statusDate === null ? undefined : formatInstantOnDay(getStatusInstant(project)!, toEpochDay(statusDate)),
+    ExtendedAttributes: getCustomFieldDefinitions(context),
   };
 }
 
 function* writeMspdi(project: Project): Job<Uint8Array> {
-  const context = { project, schedule: getSchedule(project), clock: createClock(project.calendar) };
-  const fields = {
-    ...getProjectFields(context),
-    Calendars: { Calendar: yield* scaleProgress(buildCalendarFields(context.clock.clockCalendar), 0, 0.05) },
-    Tasks: yield* scaleProgress(buildTasks(context), 0.05, 0.6),
-    Resources: yield* scaleProgress(buildResources(context), 0.6, 0.65),
-    Assignments: yield* scaleProgress(buildAssignments(context), 0.65, 1),
-  };
-  return buildXmlDocument({ Project: fields }, MARKUP_PATHS);
+  const context = createWriteContext(project);
+  yield 0;
+  const sections = [
+    encodeElement('Calendars', {}, yield* scaleProgress(encodeCalendars(context), 0, 0.05)),
+    encodeElement('Tasks', {}, yield* scaleProgress(encodeTasks(context), 0.05, 0.6)),
+    encodeElement('Resources', {}, yield* scaleProgress(encodeResources(context), 0.6, 0.65)),
+    encodeElement('Assignments', {}, yield* scaleProgress(encodeAssignments(context), 0.65, 1)),
+  ];
+  return joinXmlDocument(encodeElement('Project', getProjectFields(context), sections.flat()));
 }
 
-export const mspdiWriter: ProjectWriter = {
-  listLosses: (project) =>
-    listFormatLosses(project, { unsupportedFeatures: ['deleted-baseline-tasks', 'control-characters'] }),
-  write: writeMspdi,
-};
+export const mspdiWriter: ProjectWriter = { listLosses: listMspdiLosses, write: writeMspdi };

@@ -1,29 +1,43 @@
-import { calculateAssignmentCost } from '../../analysis/cost';
+import { getAssignmentCost } from '../../analysis/cost';
+import { getWorkDurationMinutes, getWorkMinutes } from '../../analysis/work';
 import type { Job } from '../../jobs/job';
-import { getTaskAssignments } from '../../model/assignment-index';
+import { getResource, getTaskAssignments } from '../../model/assignment-index';
 import { toMajorUnits } from '../../model/money';
-import type { Assignment, ResourceType } from '../../model/types';
+import type { Assignment, Project, Resource } from '../../model/types';
 import type { ScheduledTask } from '../../schedule/types';
 import { formatDecimal } from '../shared/format-decimal';
-import { buildRecords, type XmlFields } from '../shared/xml/build-xml';
-import { formatCost, formatDuration, formatFlag, UNASSIGNED_RESOURCE_UID } from './mspdi-values';
-import { getUid, type WriteContext } from './write-context';
-import { formatProgress, formatTaskDates } from './write-progress';
+import { RATE_FORMAT } from '../shared/microsoft-project/codes';
+import { formatIsoDuration } from '../shared/microsoft-project/iso-duration';
+import type { XmlFields } from '../shared/xml/build-xml';
+import { encodeRecords, type XmlChunks } from '../shared/xml/encode-xml';
+import { assignUids } from './assign-ids';
+import { formatCost, formatFlag } from './mspdi-values';
+import type { WriteContext } from './write-context';
+import { formatTaskDates } from './write-dates';
 
-const RATE_FORMAT = { perHour: 2, perUnit: 8 };
+const UNASSIGNED_RESOURCE_UID = -65535;
 
-export function buildResources({ project: { resources, currency } }: WriteContext): Job<string> {
-  return buildRecords('Resource', resources, ({ name, type, materialLabel, maxUnits, stdRate, costPerUse }, index) => ({
-    UID: getUid(index),
-    ID: getUid(index),
-    Name: name,
-    Type: formatFlag(type === 'work'),
-    MaterialLabel: materialLabel ?? undefined,
-    MaxUnits: type === 'work' ? formatDecimal(maxUnits) : undefined,
-    StandardRate: toMajorUnits(stdRate, currency),
-    StandardRateFormat: type === 'material' ? RATE_FORMAT.perUnit : RATE_FORMAT.perHour,
-    CostPerUse: formatCost(costPerUse, currency),
-    IsCostResource: formatFlag(type === 'cost'),
+/** The rate of a work resource is stored per hour, whatever unit it is shown in. */
+function getRateFields({ currency, hoursPerDay }: Project, { type, stdRate, rateUnit }: Resource): XmlFields {
+  const rate = toMajorUnits(stdRate, currency);
+  if (type === 'material') return { StandardRate: rate, StandardRateFormat: RATE_FORMAT.perUnit };
+  return type === 'work' && rateUnit === 'day'
+    ? { StandardRate: formatDecimal(rate / hoursPerDay), StandardRateFormat: RATE_FORMAT.perDay }
+    : { StandardRate: rate, StandardRateFormat: RATE_FORMAT.perHour };
+}
+
+export function encodeResources({ project, resourceUids, resourceCalendarUids }: WriteContext): Job<XmlChunks> {
+  return encodeRecords('Resource', project.resources, (resource, index) => ({
+    UID: resourceUids.get(resource.id),
+    ID: index + 1,
+    Name: resource.name,
+    Type: formatFlag(resource.type === 'work'),
+    MaterialLabel: resource.materialLabel ?? undefined,
+    MaxUnits: resource.type === 'work' ? formatDecimal(resource.maxUnits) : undefined,
+    ...getRateFields(project, resource),
+    CostPerUse: formatCost(resource.costPerUse, project.currency),
+    CalendarUID: resourceCalendarUids.get(resource.id),
+    IsCostResource: formatFlag(resource.type === 'cost'),
   }));
 }
 
@@ -33,48 +47,43 @@ interface AssignmentRow {
   assignment: Assignment | null;
 }
 
-function getAmounts(
-  type: ResourceType,
-  assignment: Assignment | null,
-  node: ScheduledTask,
-): [units: number, workMinutes: number] {
-  if (assignment === null) return [1, node.durationMinutes];
+function getAmounts(project: Project, { node, assignment }: AssignmentRow): [units: number, workMinutes: number] {
+  if (assignment === null) return [1, getWorkDurationMinutes(project, node.index)];
+  const { type } = getResource(project, assignment.resourceId);
   if (type === 'material') return [assignment.quantity, assignment.quantity * 60];
-  return type === 'work' ? [assignment.units, assignment.units * node.durationMinutes] : [1, 0];
+  return [type === 'work' ? assignment.units : 1, getWorkMinutes(project, assignment)];
 }
 
-export function buildAssignments({ project, schedule, clock }: WriteContext): Job<string> {
-  const { resources, currency } = project;
-  const resourceIndexById = new Map(resources.map(({ id }, index) => [id, index]));
+export function encodeAssignments({ project, schedule, taskUids, resourceUids }: WriteContext): Job<XmlChunks> {
+  const { currency } = project;
   const rows = schedule.tasks.flatMap((node): AssignmentRow[] => {
     const assignments = getTaskAssignments(project, node.task.id);
     if (assignments.length > 0 || node.isSummary) return assignments.map((assignment) => ({ node, assignment }));
     return [{ node, assignment: null }];
   });
+  const uids = assignUids(rows.map(({ assignment }) => assignment));
 
-  return buildRecords('Assignment', rows, ({ node, assignment }, index): XmlFields => {
-    const resourceIndex = assignment === null ? -1 : resourceIndexById.get(assignment.resourceId)!;
-    const resource = resources[resourceIndex];
-    const [units, workMinutes] = getAmounts(assignment === null ? 'work' : resource.type, assignment, node);
-    const cost = assignment === null ? 0 : calculateAssignmentCost(resource, assignment, node.durationMinutes);
+  return encodeRecords('Assignment', rows, (row, index): XmlFields => {
+    const { node, assignment } = row;
+    const [units, workMinutes] = getAmounts(project, row);
+    const actualMinutes = (workMinutes * node.percentComplete) / 100;
     const actualCost = assignment?.actualCost ?? null;
-    const dates = formatTaskDates(clock, node);
-    const progress = formatProgress(workMinutes, node.percentComplete);
+    const dates = formatTaskDates(node);
     return {
-      UID: getUid(index),
-      TaskUID: getUid(node.index),
-      ResourceUID: assignment === null ? UNASSIGNED_RESOURCE_UID : getUid(resourceIndex),
+      UID: uids[index],
+      TaskUID: taskUids[node.index],
+      ResourceUID: assignment === null ? UNASSIGNED_RESOURCE_UID : resourceUids.get(assignment.resourceId),
       PercentWorkComplete: node.percentComplete,
       ActualCost: actualCost === null ? undefined : formatCost(actualCost, currency),
       ActualFinish: dates.actualFinish,
       ActualStart: dates.actualStart,
-      ActualWork: progress.actual,
-      Cost: formatCost(cost, currency),
+      ActualWork: formatIsoDuration(actualMinutes),
+      Cost: formatCost(assignment === null ? 0 : getAssignmentCost(project, assignment), currency),
       Finish: dates.finish,
-      RemainingWork: progress.remaining,
+      RemainingWork: formatIsoDuration(workMinutes - actualMinutes),
       Start: dates.start,
       Units: formatDecimal(units),
-      Work: formatDuration(workMinutes),
+      Work: formatIsoDuration(workMinutes),
     };
   });
 }

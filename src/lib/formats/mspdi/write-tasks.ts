@@ -1,86 +1,126 @@
 import { getCosts } from '../../analysis/cost';
-import { toEpochDay } from '../../calendar/epoch-day';
+import { getWorkMinutes } from '../../analysis/work';
+import { getMinutesPerDay, toMinutes } from '../../calendar/durations';
 import { scaleProgress, type Job } from '../../jobs/job';
+import { getResource, getTaskAssignments } from '../../model/assignment-index';
 import { getOutline, getWbsCodes } from '../../model/outline';
-import { isFinishConstraint } from '../../model/records';
-import type { IsoDate } from '../../model/types';
+import type { Project, Task } from '../../model/types';
 import type { Link, ScheduledTask } from '../../schedule/types';
-import type { Clock } from '../shared/clock/clock-time';
 import { listTaskLinks } from '../shared/file-links';
-import { buildRecords, type XmlFields } from '../shared/xml/build-xml';
-import {
-  CONSTRAINT_TYPE_CODES,
-  DEPENDENCY_TYPE_CODES,
-  DURATION_FORMAT,
-  formatCost,
-  formatDateTime,
-  formatDuration,
-  formatFlag,
-  TENTHS_PER_MINUTE,
-} from './mspdi-values';
+import { CONSTRAINT_TYPE_CODES, DEPENDENCY_TYPE_CODES, DURATION_FORMAT } from '../shared/microsoft-project/codes';
+import { formatIsoDuration } from '../shared/microsoft-project/iso-duration';
+import type { XmlFields } from '../shared/xml/build-xml';
+import { encodeRecords, type XmlChunks } from '../shared/xml/encode-xml';
+import { formatCost, formatFlag, TENTHS_PER_MINUTE } from './mspdi-values';
 import { buildBaselineFields } from './write-baselines';
-import { getUid, type WriteContext } from './write-context';
-import { formatProgress, formatSplit, formatTaskDates } from './write-progress';
+import type { WriteContext } from './write-context';
+import { formatConstraintDate, formatDeadline, formatSplit, formatTaskDates } from './write-dates';
 
 /** Durations here never follow the assignments, which is Project's "fixed duration" without "effort driven". */
 export const FIXED_DURATION_TYPE = 1;
+const NO_CALENDAR_UID = -1;
 
-export function formatDayStart(clock: Clock, date: IsoDate | null): string | undefined {
-  return date === null ? undefined : formatDateTime(clock.getStartTime(-Infinity, toEpochDay(date)));
+function getDurationFormat(isElapsed: boolean): number {
+  return isElapsed ? DURATION_FORMAT.elapsedDays : DURATION_FORMAT.days;
 }
 
-function formatDayEnd(clock: Clock, date: IsoDate | null): string | undefined {
-  return date === null ? undefined : formatDateTime(clock.getFinishTime(Infinity, toEpochDay(date)));
-}
-
-function getLinkFields({ predecessor, dependency, lagMinutes }: Link): XmlFields {
+function getLinkFields({ taskUids }: WriteContext, link: Link): XmlFields {
   return {
-    PredecessorUID: getUid(predecessor.index),
-    Type: DEPENDENCY_TYPE_CODES.indexOf(dependency.type),
-    LinkLag: lagMinutes * TENTHS_PER_MINUTE,
-    LagFormat: DURATION_FORMAT.days,
+    PredecessorUID: taskUids[link.predecessorIndex],
+    Type: DEPENDENCY_TYPE_CODES.indexOf(link.dependency.type),
+    LinkLag: link.lagMinutes * TENTHS_PER_MINUTE,
+    LagFormat: getDurationFormat(link.isElapsed),
   };
 }
 
 /** Project measures the delay in elapsed time. */
-function getLevelingFields(clock: Clock, node: ScheduledTask): XmlFields {
-  if (node.levelingDelayMinutes === 0) return {};
-  const undelayedTime = clock.getStartTime(node.startOffset - node.levelingDelayMinutes);
+function getLevelingFields(
+  project: Project,
+  { task, timing: { workingTime }, startInstant }: ScheduledTask,
+): XmlFields {
+  if (task.levelingDelayDays === 0) return {};
+  const undelayedOffset = workingTime.toOffset(startInstant) - toMinutes(project, task.levelingDelayDays);
   return {
-    LevelingDelay: (clock.getTaskTimes(node).start - undelayedTime) * TENTHS_PER_MINUTE,
+    LevelingDelay: (startInstant - workingTime.getStartInstant(undelayedOffset)) * TENTHS_PER_MINUTE,
     LevelingDelayFormat: DURATION_FORMAT.elapsedDays,
   };
 }
 
-/** Returns the markup of the tasks. The schema fixes the order of their fields. */
-export function* buildTasks(context: WriteContext): Job<string> {
-  const { project, schedule, clock } = context;
+/** Project gives every resource a calendar, so it must be told to ignore those of resources that have none here. */
+function ignoresResourceCalendars(project: Project, task: Task): boolean {
+  if (task.ignoresResourceCalendars || task.calendarId === null) return task.ignoresResourceCalendars;
+  const resources = getTaskAssignments(project, task.id).map(({ resourceId }) => getResource(project, resourceId));
+  const workResources = resources.filter(({ type }) => type === 'work');
+  return workResources.length > 0 && workResources.every(({ calendar }) => calendar === null);
+}
+
+function getCalendarUid({ project, calendarUids }: WriteContext, task: Task): number {
+  // Project ignores resource calendars only for a task that has a calendar.
+  const calendarId = task.calendarId ?? (task.ignoresResourceCalendars ? project.calendarId : null);
+  return calendarId === null ? NO_CALENDAR_UID : calendarUids.get(calendarId)!;
+}
+
+function getCustomValueFields({ project, taskFields }: WriteContext, { customValues }: Task): XmlFields[] {
+  return [...taskFields].flatMap(([{ id }, { fieldId, codec }]) => {
+    const text = customValues[id];
+    return text === undefined ? [] : [{ FieldID: fieldId, Value: codec.toValue(text, getMinutesPerDay(project)) }];
+  });
+}
+
+/** Sums `getAmount` over each task and its active descendants, by task index. */
+function sumActiveSubtrees({ schedule: { tasks } }: WriteContext, getAmount: (task: Task) => number): number[] {
+  const totals = tasks.map(({ task }) => getAmount(task));
+  for (let index = tasks.length - 1; index >= 0; index--) {
+    const { parent, task } = tasks[index];
+    if (parent !== null && task.isActive) totals[parent.index] += totals[index];
+  }
+  return totals;
+}
+
+/** The schema fixes the order of a task's fields. */
+export function* encodeTasks(context: WriteContext): Job<XmlChunks> {
+  const { project, schedule, taskUids } = context;
+  const { currency } = project;
   const baselines = yield* scaleProgress(buildBaselineFields(context), 0, 0.05);
   const { taskCosts } = getCosts(project);
+  const actualCosts = sumActiveSubtrees(context, ({ id, actualFixedCost }) =>
+    getTaskAssignments(project, id).reduce((total, { actualCost }) => total + (actualCost ?? 0), actualFixedCost ?? 0),
+  );
+  yield 0.05;
+  const workMinutes = sumActiveSubtrees(context, ({ id }) =>
+    getTaskAssignments(project, id).reduce((total, assignment) => total + getWorkMinutes(project, assignment), 0),
+  );
   const { levels } = getOutline(project.tasks);
   const wbsCodes = getWbsCodes(project.tasks);
   const links = listTaskLinks(schedule, 'successor');
+  yield 0.05;
 
-  const taskJob = buildRecords('Task', schedule.tasks, (node, index) => {
+  const taskJob = encodeRecords('Task', schedule.tasks, (node, index) => {
     const { task, durationMinutes, percentComplete } = node;
-    const dates = formatTaskDates(clock, node);
-    const progress = formatProgress(durationMinutes, percentComplete);
-    const formatConstraintDate = isFinishConstraint(task.constraintType) ? formatDayEnd : formatDayStart;
+    const dates = formatTaskDates(node);
+    const duration = formatIsoDuration(durationMinutes);
+    const isPinned = task.pinnedDates !== null;
+    const hasOwnProgress = task.actualStart !== null && task.spanKind === null;
+    const remainingMinutes = hasOwnProgress ? node.remainingMinutes : (durationMinutes * (100 - percentComplete)) / 100;
     return {
-      UID: getUid(index),
-      ID: getUid(index),
+      UID: taskUids[index],
+      ID: index + 1,
       Name: task.name,
-      Active: 1,
-      Manual: 0,
+      Active: formatFlag(task.isActive),
+      Manual: formatFlag(isPinned),
       Type: FIXED_DURATION_TYPE,
-      WBS: wbsCodes[index],
+      WBS: task.code ?? wbsCodes[index],
       OutlineNumber: wbsCodes[index],
       OutlineLevel: levels[index],
       Start: dates.start,
       Finish: dates.finish,
-      Duration: formatDuration(durationMinutes),
-      DurationFormat: DURATION_FORMAT.days,
-      ...formatSplit(clock, node, dates),
+      Duration: duration,
+      ManualStart: isPinned ? dates.start : undefined,
+      ManualFinish: isPinned ? dates.finish : undefined,
+      ManualDuration: isPinned ? duration : undefined,
+      DurationFormat: getDurationFormat(task.isElapsed && task.spanKind === null),
+      Work: workMinutes[index] > 0 ? formatIsoDuration(workMinutes[index]) : undefined,
+      ...formatSplit(node, dates),
       EffortDriven: 0,
       Estimated: 0,
       Milestone: formatFlag(task.type === 'milestone'),
@@ -88,18 +128,23 @@ export function* buildTasks(context: WriteContext): Job<string> {
       Critical: formatFlag(node.isCritical),
       FreeSlack: (node.freeFloatMinutes ?? 0) * TENTHS_PER_MINUTE,
       TotalSlack: (node.totalFloatMinutes ?? 0) * TENTHS_PER_MINUTE,
+      FixedCost: task.fixedCost === 0 ? undefined : formatCost(task.fixedCost, currency),
       PercentComplete: percentComplete,
-      Cost: formatCost(taskCosts[index], project.currency),
+      Cost: formatCost(taskCosts[index], currency),
       ActualStart: dates.actualStart,
       ActualFinish: dates.actualFinish,
-      ActualDuration: progress.actual,
-      RemainingDuration: progress.remaining,
+      ActualDuration: formatIsoDuration(Math.max(0, durationMinutes - remainingMinutes)),
+      ActualCost: actualCosts[index] === 0 ? undefined : formatCost(actualCosts[index], currency),
+      RemainingDuration: formatIsoDuration(remainingMinutes),
       ConstraintType: CONSTRAINT_TYPE_CODES.indexOf(task.constraintType),
-      ConstraintDate: formatConstraintDate(clock, task.constraintDate),
-      Deadline: formatDayEnd(clock, task.deadline),
-      ...getLevelingFields(clock, node),
+      CalendarUID: getCalendarUid(context, task),
+      ConstraintDate: formatConstraintDate(node),
+      Deadline: formatDeadline(node),
+      ...getLevelingFields(project, node),
+      IgnoreResourceCalendar: ignoresResourceCalendars(project, task) ? 1 : undefined,
       Notes: task.notes || undefined,
-      PredecessorLink: links[index].map(getLinkFields),
+      PredecessorLink: links[index].map((link) => getLinkFields(context, link)),
+      ExtendedAttribute: getCustomValueFields(context, task),
       Baseline: baselines[index],
     };
   });

@@ -66,9 +66,12 @@ export interface DraftTask {
   secondConstraint?: DatedConstraint;
   deadline?: StoredDate;
   levelingDelayDays?: number;
+  /** The delay as the clock time that precedes `start`, in place of `levelingDelayDays`. */
+  elapsedLevelingDelayMinutes?: number;
   percentComplete?: number;
   actualStart?: StoredDate;
   actualFinish?: StoredDate;
+  /** Normalization drops it from a started task whose percent gives the same remainder and finish. */
   remainingWork?: RemainingWork;
   notes?: string;
   fixedCost?: number;
@@ -76,6 +79,8 @@ export interface DraftTask {
   totalCost?: number;
   /** The part of the task's actual cost that belongs to no assignment. */
   actualFixedCost?: number;
+  /** As `totalCost`, for the money spent. What no assignment explains becomes `actualFixedCost`. */
+  totalActualCost?: number;
   /** By the `id` of one of `ProjectDraft.customFields`. */
   customValues?: Record<string, string>;
   baselineEntries?: DraftBaselineEntry[];

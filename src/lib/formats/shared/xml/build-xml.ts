@@ -10,7 +10,7 @@ export interface XmlFields {
   [name: string]: string | number | undefined | XmlFields | (XmlFields | string | number)[];
 }
 
-const DECLARATION = '<?xml version="1.0" encoding="UTF-8"?>\n';
+export const DECLARATION = '<?xml version="1.0" encoding="UTF-8"?>\n';
 const ESCAPES: Record<string, string> = {
   '&': '&amp;',
   '<': '&lt;',

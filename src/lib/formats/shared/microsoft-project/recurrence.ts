@@ -2,21 +2,22 @@ import {
   getWeekday,
   MAX_DAY,
   MIN_DAY,
-  MS_PER_DAY,
+  removeTime,
   toEpochDay,
   toIsoDate,
   type EpochDay,
-} from '../../calendar/epoch-day';
-import { clamp } from '../../clamp';
-import { getDateValidity } from '../shared/date-validity';
-import { getChild, getNumber, getText, type XmlElement } from '../shared/xml/xml-element';
+} from '../../../calendar/epoch-day';
+import { clamp } from '../../../clamp';
+import { MS_PER_DAY } from '../../../model/calendars';
+import type { StoredDate } from '../../../model/types';
+import { getDateValidity } from '../date-validity';
+import type { PeriodRecord, RecurrenceRecord } from './records';
 
 const TYPE = { yearlyByDate: 2, yearlyByPosition: 3, monthlyByDate: 4, monthlyByPosition: 5, weekly: 6, weekdays: 8 };
 const MONTH_ITEM = { day: 0, weekday: 1, weekendDay: 2, sunday: 3 };
 
-function getBoundDay(timePeriod: XmlElement | undefined, name: string): EpochDay | undefined {
-  const date = getText(timePeriod, name)?.trim().slice(0, 10) ?? '';
-  if (getDateValidity(date) === 'invalid') return undefined;
+function getBoundDay(date: StoredDate | undefined): EpochDay | undefined {
+  if (date === undefined || getDateValidity(removeTime(date)) === 'invalid') return undefined;
   return clamp(toEpochDay(date), MIN_DAY - 1, MAX_DAY + 1);
 }
 
@@ -26,11 +27,10 @@ function listDays(firstDay: EpochDay, lastDay: EpochDay): EpochDay[] {
   return days;
 }
 
-/** Returns the days of the `TimePeriod` of `element`, both ends included. */
-export function listPeriodDays(element: XmlElement): EpochDay[] {
-  const timePeriod = getChild(element, 'TimePeriod');
-  const firstDay = getBoundDay(timePeriod, 'FromDate');
-  return firstDay === undefined ? [] : listDays(firstDay, getBoundDay(timePeriod, 'ToDate') ?? firstDay);
+/** Returns the days of a period, both ends included. */
+export function listPeriodDays({ fromDate, toDate }: PeriodRecord): EpochDay[] {
+  const firstDay = getBoundDay(fromDate);
+  return firstDay === undefined ? [] : listDays(firstDay, getBoundDay(toDate) ?? firstDay);
 }
 
 function isWeekend(day: EpochDay): boolean {
@@ -52,44 +52,47 @@ function getMonthStartDay(monthNumber: number): EpochDay {
   return Date.UTC(Math.floor(monthNumber / 12), monthNumber % 12) / MS_PER_DAY;
 }
 
-function getDayInMonth(exception: XmlElement, monthNumber: number, isByPosition: boolean): EpochDay {
+function getDayInMonth(recurrence: RecurrenceRecord, monthNumber: number, isByPosition: boolean): EpochDay {
   const monthDays = listDays(getMonthStartDay(monthNumber), getMonthStartDay(monthNumber + 1) - 1);
-  const monthItem = getNumber(exception, 'MonthItem') ?? MONTH_ITEM.day;
+  const monthItem = recurrence.monthItem ?? MONTH_ITEM.day;
   const candidates = isByPosition ? monthDays.filter((day) => isMonthItem(day, monthItem)) : monthDays;
-  const position = getNumber(exception, 'MonthPosition') ?? 0;
+  const position = recurrence.monthPosition ?? 0;
   // Position 4 is "last", and a date that a month lacks falls on its last day.
   const positionIndex = position === 4 ? Infinity : position;
-  const index = isByPosition ? positionIndex : (getNumber(exception, 'MonthDay') ?? 1) - 1;
+  const index = isByPosition ? positionIndex : (recurrence.monthDay ?? 1) - 1;
   return candidates[Math.min(index, candidates.length - 1)];
 }
 
-function listMonthlyDays(exception: XmlElement, type: number, period: number, periodDays: EpochDay[]): EpochDay[] {
+function listMonthlyDays(
+  recurrence: RecurrenceRecord,
+  type: number,
+  period: number,
+  periodDays: EpochDay[],
+): EpochDay[] {
   const [firstDay, lastDay] = [periodDays[0], periodDays[periodDays.length - 1]];
   const isYearly = type === TYPE.yearlyByDate || type === TYPE.yearlyByPosition;
   const isByPosition = type === TYPE.yearlyByPosition || type === TYPE.monthlyByPosition;
   const firstMonth = getMonthNumber(firstDay);
   const days: EpochDay[] = [];
   for (let month = firstMonth; month <= getMonthNumber(lastDay); month++) {
-    const isIncluded = isYearly
-      ? month % 12 === (getNumber(exception, 'Month') ?? 0)
-      : (month - firstMonth) % period === 0;
-    if (isIncluded) days.push(getDayInMonth(exception, month, isByPosition));
+    const isIncluded = isYearly ? month % 12 === (recurrence.month ?? 0) : (month - firstMonth) % period === 0;
+    if (isIncluded) days.push(getDayInMonth(recurrence, month, isByPosition));
   }
   return days.filter((day) => day >= firstDay && day <= lastDay);
 }
 
-/** Returns the days among `periodDays`, those of its `TimePeriod`, on which a calendar `Exception` occurs. */
-export function listOccurrenceDays(exception: XmlElement, periodDays: EpochDay[]): EpochDay[] {
+/** Returns the days among `periodDays` on which a calendar exception with `recurrence` occurs. */
+export function listOccurrenceDays(recurrence: RecurrenceRecord, periodDays: EpochDay[]): EpochDay[] {
   if (periodDays.length === 0) return [];
-  const type = getNumber(exception, 'Type') ?? 1;
-  const period = getNumber(exception, 'Period') || 1;
+  const type = recurrence.type ?? 1;
+  const period = recurrence.period || 1;
   if (type >= TYPE.yearlyByDate && type <= TYPE.monthlyByPosition) {
-    return listMonthlyDays(exception, type, period, periodDays);
+    return listMonthlyDays(recurrence, type, period, periodDays);
   }
   if (type === TYPE.weekdays) return periodDays.filter((day) => !isWeekend(day));
   if (type !== TYPE.weekly) return periodDays.filter((_, index) => index % period === 0);
 
-  const weekdayBits = getNumber(exception, 'DaysOfWeek') ?? 0;
+  const weekdayBits = recurrence.weekdayBits ?? 0;
   const firstSunday = periodDays[0] - getWeekday(periodDays[0]);
   return periodDays.filter(
     (day) => (weekdayBits & (1 << getWeekday(day))) !== 0 && Math.floor((day - firstSunday) / 7) % period === 0,

@@ -1,0 +1,67 @@
+import type { Baseline, CustomField, Project } from '../../model/types';
+import { LAST_BASELINE_NUMBER } from '../shared/microsoft-project/codes';
+import { findTaskField, TEXT_FIELDS, type TaskField } from '../shared/microsoft-project/custom-fields';
+
+interface IdentifiedRecord {
+  externalId: string | null;
+}
+
+/** A UID is a 32-bit integer; this leaves room for new ones. 0 is the project row and the unassigned resource. */
+const UID_TEXT = /^[1-9]\d{0,8}$/;
+
+/** Returns a UID for each of `records`: its external ID where that is one, and otherwise one above all of those. */
+export function assignUids(records: readonly (IdentifiedRecord | null)[]): number[] {
+  const keptUids = new Set<number>();
+  let lastUid = 0;
+  const uids = records.map((record) => {
+    const uid = UID_TEXT.test(record?.externalId ?? '') ? Number(record!.externalId) : null;
+    if (uid === null || keptUids.has(uid)) return null;
+    keptUids.add(uid);
+    lastUid = Math.max(lastUid, uid);
+    return uid;
+  });
+  return uids.map((uid) => uid ?? ++lastUid);
+}
+
+/** Gives each item the slot that `findOwnSlot` names if that is free, and otherwise one of `spareSlots`, if any is. */
+function assignSlots<Item, Slot>(
+  items: readonly Item[],
+  findOwnSlot: (item: Item) => Slot | undefined,
+  spareSlots: readonly Slot[],
+): Map<Item, Slot> {
+  const itemBySlot = new Map<Slot, Item>();
+  const unassignedItems = items.filter((item) => {
+    const slot = findOwnSlot(item);
+    if (slot === undefined || itemBySlot.has(slot)) return true;
+    itemBySlot.set(slot, item);
+    return false;
+  });
+  const freeSlots = spareSlots.filter((slot) => !itemBySlot.has(slot));
+  unassignedItems.slice(0, freeSlots.length).forEach((item, index) => itemBySlot.set(freeSlots[index], item));
+  return new Map([...itemBySlot].map(([slot, item]) => [item, slot]));
+}
+
+const BASELINE_NUMBERS = Array.from({ length: LAST_BASELINE_NUMBER + 1 }, (_, number) => number);
+
+/** An imported baseline keeps its number. Of the others, the active one gets the lowest that is free. */
+export function assignBaselineNumbers({ baselines, activeBaselineId }: Project): Map<Baseline, number> {
+  const isActive = ({ id }: Baseline): boolean => id === activeBaselineId;
+  return assignSlots(
+    [...baselines.filter(isActive), ...baselines.filter((baseline) => !isActive(baseline))],
+    ({ externalId }) => BASELINE_NUMBERS.find((number) => String(number) === externalId),
+    BASELINE_NUMBERS,
+  );
+}
+
+/** An imported field stays Project's field while that can hold all of its values. Any other becomes a text field. */
+export function assignTaskFields({ customFields, tasks, hoursPerDay }: Project): Map<CustomField, TaskField> {
+  function findOwnField({ id, externalId }: CustomField): TaskField | undefined {
+    const field = findTaskField(Number(externalId));
+    const canHoldValues = tasks.every(
+      ({ customValues }) =>
+        customValues[id] === undefined || field?.codec.toValue(customValues[id], hoursPerDay * 60) !== undefined,
+    );
+    return canHoldValues ? field : undefined;
+  }
+  return assignSlots(customFields, findOwnField, TEXT_FIELDS);
+}

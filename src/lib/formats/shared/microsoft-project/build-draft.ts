@@ -1,0 +1,71 @@
+import { scaleProgress, type Job } from '../../../jobs/job';
+import type { CustomField, StoredDate } from '../../../model/types';
+import { findCurrency } from '../currency-symbol';
+import type { DraftBaseline, DraftTask, ProjectDraft } from '../draft';
+import { createWarningCollector } from '../warning-collector';
+import { buildCalendars } from './build-calendars';
+import { buildResources } from './build-resources';
+import { buildTasks } from './build-tasks';
+import { resolveMinutesPerDay } from './codes';
+import { findTaskField } from './custom-fields';
+import type { ProjectRecords } from './records';
+import { MICROSOFT_PROJECT_WARNINGS } from './warnings';
+
+function selectProjectName({ title, name }: ProjectRecords): string | undefined {
+  // A name that the program gave says less than the name of the file.
+  return [title, name?.replace(/\.(xml|mpp)$/i, '')].find((text) => text?.trim() && !/^project\d*$/i.test(text));
+}
+
+/** Lists the task fields that the author named or that hold a value. */
+function listCustomFields({ customFields }: ProjectRecords, tasks: DraftTask[]): CustomField[] {
+  const definitionById = new Map(customFields.map((definition) => [String(definition.fieldId), definition]));
+  const usedIds = new Set(tasks.flatMap(({ customValues }) => Object.keys(customValues ?? {})));
+  const definedIds = customFields
+    .filter(({ fieldId, alias }) => usedIds.has(String(fieldId)) || (alias && findTaskField(fieldId) !== undefined))
+    .map(({ fieldId }) => String(fieldId));
+  return [...new Set([...definedIds, ...usedIds])].map((id) => {
+    const definition = definitionById.get(id);
+    const name = definition?.alias ?? definition?.name ?? findTaskField(Number(id))?.name ?? `Field ${id}`;
+    return { id, name, externalId: id };
+  });
+}
+
+function listBaselines(tasks: DraftTask[]): DraftBaseline[] {
+  const keys = new Set<string>();
+  for (const { baselineEntries = [] } of tasks) for (const { baselineKey } of baselineEntries) keys.add(baselineKey);
+  return [...keys]
+    .sort((first, second) => Number(first) - Number(second))
+    .map((key) => ({ key, name: key === '0' ? 'Baseline' : `Baseline ${key}`, externalId: key }));
+}
+
+/** Project cannot store 24:00, so the last minute stands for the end of the day. */
+function getStatusDate({ statusDate }: ProjectRecords): StoredDate | undefined {
+  return statusDate?.replace('T23:59', 'T24:00');
+}
+
+/** Gives the records of a Microsoft Project file their meaning. Throws `UnreadableFileError` past a limit. */
+export function* buildDraft(records: ProjectRecords): Job<ProjectDraft> {
+  const minutesPerDay = resolveMinutesPerDay(records.minutesPerDay);
+  const warnings = createWarningCollector(MICROSOFT_PROJECT_WARNINGS);
+  if (records.isScheduledFromStart === false) warnings.add('scheduled-from-finish');
+  const calendars = yield* scaleProgress(buildCalendars(records, minutesPerDay / 60), 0, 0.2);
+  const context = { minutesPerDay, calendars, warnings };
+  const { tasks, dependencies } = yield* scaleProgress(buildTasks(records, context), 0.2, 0.7);
+  const { resources, assignments } = yield* scaleProgress(buildResources(records, context), 0.7, 1);
+  return {
+    name: selectProjectName(records),
+    start: records.start,
+    statusDate: getStatusDate(records),
+    currency: records.currencyCode ?? findCurrency(records.currencySymbol),
+    hoursPerDay: minutesPerDay / 60,
+    calendars: calendars.calendars,
+    calendarId: calendars.calendarId,
+    customFields: listCustomFields(records, tasks),
+    baselines: listBaselines(tasks),
+    tasks,
+    dependencies,
+    resources,
+    assignments,
+    warnings: warnings.list(),
+  };
+}

@@ -1,0 +1,27 @@
+import { MINUTES_PER_DAY } from '../../../model/calendars';
+import type { ConstraintType, DependencyType, ResourceType } from '../../../model/types';
+
+// Each list is indexed by Microsoft Project's code.
+export const CONSTRAINT_TYPE_CODES: ConstraintType[] = ['ASAP', 'ALAP', 'MSO', 'MFO', 'SNET', 'SNLT', 'FNET', 'FNLT'];
+export const DEPENDENCY_TYPE_CODES: DependencyType[] = ['FF', 'FS', 'SF', 'SS'];
+export const RESOURCE_TYPE_CODES: ResourceType[] = ['material', 'work', 'cost'];
+
+export const DURATION_FORMAT = { days: 7, elapsedDays: 8, percent: 19, elapsedPercent: 20 };
+export const RATE_FORMAT = { perHour: 2, perDay: 3, perUnit: 8 };
+export const LAST_BASELINE_NUMBER = 10;
+
+const ESTIMATED_FLAG = 32;
+const ELAPSED_FORMATS = [4, 6, 8, 10, 12];
+const DEFAULT_MINUTES_PER_DAY = 480;
+
+/** Returns what a duration or lag in `format` counts. */
+export function getFormatUnit(format: number = DURATION_FORMAT.days): 'working' | 'elapsed' | 'percent' {
+  const code = format % ESTIMATED_FLAG;
+  if (code === DURATION_FORMAT.percent || code === DURATION_FORMAT.elapsedPercent) return 'percent';
+  return ELAPSED_FORMATS.includes(code) ? 'elapsed' : 'working';
+}
+
+/** Returns `minutesPerDay`, or Project's default when it is missing or cannot be a day. */
+export function resolveMinutesPerDay(minutesPerDay = 0): number {
+  return minutesPerDay >= 15 && minutesPerDay <= MINUTES_PER_DAY ? minutesPerDay : DEFAULT_MINUTES_PER_DAY;
+}
