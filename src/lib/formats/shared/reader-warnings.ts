@@ -1,13 +1,7 @@
-import { REPAIR_WARNINGS } from './repair-warnings';
 import { createWarningCollector, describeCount, type WarningCollector } from './warning-collector';
 
 /** What the readers of desktop formats skip or change. */
 export const READER_WARNINGS = {
-  'no-working-days': { ...REPAIR_WARNINGS['no-working-days'], detail: 'It now works Monday to Friday' },
-  'elapsed-lag': REPAIR_WARNINGS['elapsed-lag'],
-  'elapsed-duration': describeCount('duration', 'in elapsed time', 'Converted to the working time in the same span'),
-  'resource-calendar': describeCount('resource', 'on another calendar', 'The project calendar applies instead'),
-  'custom-field': describeCount('task', 'using custom fields', 'Those values were left out'),
   'scheduled-from-finish': {
     getMessage: (): string => 'The plan was scheduled from its finish date',
     detail: 'It is now scheduled from its start date',
