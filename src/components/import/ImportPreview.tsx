@@ -13,6 +13,7 @@ import { SectionHeader } from '../common/SectionHeader';
 import { DateReportRow } from './DateReportRow';
 import { FileHeading } from './FileHeading';
 import { GuessRows } from './GuessRows';
+import { ProjectChoiceRow } from './ProjectChoiceRow';
 import { ProjectFigures } from './ProjectFigures';
 import { ReadOptionRows } from './ReadOptionRows';
 import type { ImportAttempt } from './use-file-import';
@@ -42,6 +43,7 @@ export function ImportPreview(props: ImportPreviewProps): ReactNode {
     <ScreenScrollView>
       <FileHeading title={project.name} caption={`${source.name} · ${result.formatLabel}`} />
       <ProjectFigures project={project} />
+      <ProjectChoiceRow selection={result.projectSelection} onChange={onReadOptionsChange} />
       {hasLocalCopy ? (
         <Notice
           tone="green"

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import type { ImportedFile } from '@/lib/formats/import/detect-format';
+import { selectSampleNames } from '@/lib/formats/import/encoding-samples';
 import type { FileImportResult } from '@/lib/formats/import/import-file';
 import type { DateOrder, ReadOptions } from '@/lib/formats/shared/project-reader';
 
@@ -23,6 +24,14 @@ interface ReadOptionRowsProps {
   result: FileImportResult;
   readOptions: ReadOptions;
   onChange(changes: ReadOptions): void;
+}
+
+/** XER declares no encoding and is never refused for one, so only its names can show a wrong guess. */
+function describeEncodingRow({ format, outcomes }: FileImportResult): string {
+  if (format !== 'xer') return 'Change it if accents or other scripts look wrong';
+  const { tasks, resources } = outcomes.keep.project;
+  const names = selectSampleNames([...tasks, ...resources].map(({ name }) => name));
+  return `Change it if these look wrong: ${names.join(' · ')}`;
 }
 
 /** The parts of the preview that change how the file is read. */
@@ -52,7 +61,7 @@ export function ReadOptionRows({ source, result, readOptions, onChange }: ReadOp
         <ListRow
           icon="language-outline"
           title="Text encoding"
-          subtitle="Change it if accents or other scripts look wrong"
+          subtitle={describeEncodingRow(result)}
           hasChevron
           onPress={() => setIsChoosingEncoding(true)}
         />

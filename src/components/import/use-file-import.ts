@@ -42,7 +42,7 @@ function toUnreadableFileError(error: unknown): UnreadableFileError {
 
 /** Reads `file` in the background, and again whenever the user changes how it is read. */
 export function useFileImport(file: PickedFile): FileImport {
-  const { clock, createId } = useServices();
+  const { clock, createId, locale } = useServices();
   const { settings } = useStores();
   const { progress, runJob } = useJob();
   const [readOptions, setReadOptions] = useState<ReadOptions>({});
@@ -59,6 +59,7 @@ export function useFileImport(file: PickedFile): FileImport {
       const result = await runJob(
         importFile(source, {
           ...readOptions,
+          languageTag: locale.languageTag,
           createId,
           today: clock.getToday(),
           timestamp: clock.getTimestamp(),
@@ -75,7 +76,7 @@ export function useFileImport(file: PickedFile): FileImport {
     return () => {
       isCurrent = false;
     };
-  }, [file, readOptions, runJob, clock, createId, settings]);
+  }, [file, readOptions, runJob, clock, createId, locale, settings]);
 
   return {
     attempt,

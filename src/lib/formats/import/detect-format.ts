@@ -1,6 +1,7 @@
 import { TextDecoder } from '@exodus/bytes/encoding.js';
 
 import { LIMITS } from '../../model/limits';
+import { isXer } from '../primavera/xer-encoding';
 import { peekText } from '../shared/text-codec';
 import { UnreadableFileError } from '../shared/unreadable-file-error';
 import { createDamagedXmlError } from '../shared/xml/parse-xml';
@@ -82,7 +83,7 @@ export function detectFormat(file: ImportedFile): FormatId {
 
   const text = peekText(bytes).trimStart();
   if (text === '') refuseFile('empty');
-  if (text.startsWith('ERMHDR')) return 'xer';
+  if (isXer(bytes)) return 'xer';
   if (TABLE_EXTENSION.test(file.name) && TABLE_TITLE.test(text)) return 'csv';
   if (text.startsWith('<')) return detectXmlFormat(text);
   if (text.startsWith('{')) return 'gan';

@@ -1,6 +1,7 @@
-import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding.js';
+import { getBOMEncoding } from '@exodus/bytes/encoding.js';
 
 import type { Job } from '../../jobs/job';
+import { decodeText, peekText } from '../shared/text-codec';
 import { createP6Warnings } from './p6-warnings';
 import { parseXerTables } from './xer-tables';
 
@@ -31,7 +32,11 @@ export function getWindowsEncoding(languageTag = 'en'): string {
  * symbols is often invalid in the encoding that suits the names.
  */
 export function decodeXer(bytes: Uint8Array, encoding: string): string {
-  return new TextDecoder(getBOMEncoding(bytes) ?? encoding).decode(bytes);
+  return decodeText(bytes, encoding, { fatal: false });
+}
+
+export function isXer(bytes: Uint8Array): boolean {
+  return peekText(bytes).trimStart().startsWith('ERMHDR');
 }
 
 /** Returns the undecoded names of the activities, WBS nodes and resources, one to a line. */

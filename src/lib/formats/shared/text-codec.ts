@@ -22,15 +22,18 @@ const DOS_CHARACTERS: Record<string, string | undefined> = {
     '└┴┬├─┼ãÃ╚╔╩╦╠═╬¤ðÐÊËÈıÍÎÏ┘┌█▄¦Ì▀ÓßÔÒõÕµþÞÚÛÙýÝ¯´\u00ad±‗¾¶§÷¸°¨·¹³²■\u00a0',
 };
 
-/** Decodes by the byte order mark, else by `label` (the user's choice, else what the format declares), else as UTF-8. */
-export function decodeText(bytes: Uint8Array, label = 'UTF-8'): string {
+/**
+ * Decodes by the byte order mark, else by `label` (the user's choice, else what the format declares), else as UTF-8.
+ * With `fatal` false, invalid bytes become U+FFFD instead of an `EncodingError`.
+ */
+export function decodeText(bytes: Uint8Array, label = 'UTF-8', { fatal } = { fatal: true }): string {
   const encoding = getBOMEncoding(bytes) ?? label;
   const dosCharacters = DOS_CHARACTERS[encoding];
   if (dosCharacters !== undefined) {
     return latin1toString(bytes).replace(/[\x80-\xff]/g, (byte) => dosCharacters[byte.charCodeAt(0) - 0x80]);
   }
   try {
-    return new TextDecoder(encoding, { fatal: true }).decode(bytes);
+    return new TextDecoder(encoding, { fatal }).decode(bytes);
   } catch {
     throw new EncodingError(encoding);
   }
