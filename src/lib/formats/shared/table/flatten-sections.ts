@@ -5,6 +5,10 @@ import type { TableField } from './table-fields';
 
 const SUBITEM_HEADER = /^(?:subitems|unterelemente|sous-éléments|subelementos)$/i;
 
+export function isSubitemHeader(header: string): boolean {
+  return SUBITEM_HEADER.test(header);
+}
+
 export function isRepeatedHeader({ headers }: Table<TableField>, { cells }: Row): boolean {
   return headers.length > 1 && headers.every((header, index) => header === getCellText(cells[index]));
 }
@@ -52,10 +56,10 @@ export function flattenSections(table: Table<TableField>): Table<TableField> {
   let subitemColumns: number[] | undefined;
   const rows = nameSections(table).flatMap((row) => {
     if (isFilled(row.cells[0])) {
-      const isSubitemHeader =
-        SUBITEM_HEADER.test(getCellText(row.cells[0])) && taskHeaderMatcher.isKnownHeader(getCellText(row.cells[1]));
-      subitemColumns = isSubitemHeader ? alignColumns(table, headers, getRowTexts(row)) : undefined;
-      return isSubitemHeader ? [] : row;
+      const isHeader =
+        isSubitemHeader(getCellText(row.cells[0])) && taskHeaderMatcher.isKnownHeader(getCellText(row.cells[1]));
+      subitemColumns = isHeader ? alignColumns(table, headers, getRowTexts(row)) : undefined;
+      return isHeader ? [] : row;
     }
     if (subitemColumns === undefined || !isFilled(row.cells[1])) return row;
     const cells: (Cell | undefined)[] = [];

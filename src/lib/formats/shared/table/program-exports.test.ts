@@ -63,3 +63,10 @@ test('takes the currency from the format of the cost cells', () => {
 test('a header in another script is not matched by its percent sign', () => {
   expect(importFixture('non-latin-header-percent.csv').project.tasks[0].percentComplete).toBe(0);
 });
+
+test.each([
+  ['notion.csv', 1, '2027-01-11 2027-01-29'],
+  ['monday-subitems.xlsx', 2, '2027-01-11 2027-01-22'],
+])('a parent in %s keeps the dates that its subtasks do not fill', (fileName, index, expected) => {
+  expect(importFixture(fileName).dates[index]).toBe(expected);
+});

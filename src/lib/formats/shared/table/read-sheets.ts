@@ -13,6 +13,7 @@ import { flattenSections } from './flatten-sections';
 import { inheritParentDates } from './inherit-parent-dates';
 import { inferCalendar } from './infer-calendar';
 import { mapTaskColumns } from './map-task-columns';
+import { pinParentItems } from './pin-parent-items';
 import { readAssignmentTable, readResourceColumns } from './read-assignments';
 import { readDependencies } from './read-dependencies';
 import { readOutline } from './read-outline';
@@ -85,6 +86,7 @@ export function* readSheets(sheets: Sheet[], options: DraftReadOptions): Job<Pro
   const { customFields, readCustomValues } = createCustomColumnReader(summary.columns);
   const taskJob = readTasks(table, { rows, datesByRow, outline, calendars, readCustomValues }, context);
   const tasks = yield* scaleProgress(taskJob, 0.4, 0.6);
+  pinParentItems(table, tasks, warnings);
   const linkJob = readDependencies(table, tables.links, { rows, datesByRow, references }, context);
   const dependencies = yield* scaleProgress(linkJob, 0.6, 0.8);
   reportUnusedColumns(unusedColumns, { rows, references, outline, dependencies }, warnings);

@@ -14,6 +14,7 @@ const TABLE_WARNINGS = {
   },
   'duration-range': describeCount('duration', 'given as a range', 'The longer end is used'),
   'dates-inherited': describeCount('subtask', 'without dates', 'Each takes the dates of its parent'),
+  'parent-pinned': describeCount('parent task', 'pinned', 'The subtasks of each cover only a part of its dates'),
   'status-as-percent': describeCount('task', 'in progress with no percentage', 'Each is taken as 50% complete'),
   'unused-date-column': describeCount('date column', 'not used for the schedule', UNUSED_COLUMN_DETAIL),
   'unused-link-column': describeCount('link column', 'not used for the schedule', UNUSED_COLUMN_DETAIL),
