@@ -4,13 +4,14 @@ import { buildProject, type ProjectSpec } from '@test/builders/build-project';
 import { listTaskRows, reimportProject } from '@test/builders/file-exchange';
 import { FULL_MODEL_FEATURES, createProjectArbitrary, type RandomProjectFeatures } from '@test/builders/random-project';
 import { getCosts } from '../../../analysis/cost';
-import { toFinishInstant, toStartInstant } from '../../../calendar/instant';
+import { toStartInstant } from '../../../calendar/instant';
 import { getCalendarTime } from '../../../calendar/project-calendars';
 import { saveBaseline } from '../../../edits/baseline';
 import { getResource, getTaskAssignments } from '../../../model/assignment-index';
 import { getTaskIndex } from '../../../model/outline';
 import { createAssignment, createResource, getActiveBaseline } from '../../../model/records';
 import { RATE_UNITS, RESOURCE_TYPES, type CalendarRules, type Project } from '../../../model/types';
+import { getSchedule } from '../../../schedule/calculate-schedule';
 import { csvWriter } from '../../csv/write-csv';
 import { xlsxWriter } from '../../xlsx/write-xlsx';
 
@@ -103,7 +104,8 @@ function createPlanArbitrary(features: RandomProjectFeatures) {
       resources: [...project.resources, ...resources],
       assignments: [...project.assignments, ...assignments],
     };
-    return saveBaseline(plan, { id: 'baseline', savedAt: project.createdAt });
+    const hasActiveTasks = getSchedule(plan).tasks.some(({ isActive }) => isActive);
+    return hasActiveTasks ? saveBaseline(plan, { id: 'baseline', savedAt: project.createdAt }) : plan;
   });
 }
 
@@ -150,8 +152,9 @@ function describeContent(project: Project) {
     baseline: getActiveBaseline(project)?.tasks.map((entry) => ({
       ...entry,
       taskId: toIndex(entry.taskId),
-      start: toStartInstant(entry.start),
-      finish: toFinishInstant(entry.finish),
+      // A table does not tell midnight from no time of day.
+      start: entry.start.replace('T00:00', ''),
+      finish: entry.finish.replace('T00:00', ''),
     })),
   };
 }
