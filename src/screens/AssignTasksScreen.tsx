@@ -14,7 +14,7 @@ export function AssignTasksScreen(): ReactNode {
   if (resource === undefined) return <MissingRecord noun="resource" />;
   return (
     <ProjectContext value={project}>
-      <AssignTasksPage resource={resource} onClosing={holdProject} />
+      <AssignTasksPage resourceId={resource.id} onClosing={holdProject} />
     </ProjectContext>
   );
 }

@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { MissingRecord } from '@/components/navigation/MissingRecord';
+import { usePendingProject } from '@/components/navigation/pending-edits';
 import { useHeldProject } from '@/components/navigation/use-held-project';
 import { AssignmentEditor } from '@/components/resources/AssignmentEditor';
 import { ResourcePickerPage } from '@/components/resources/ResourcePickerPage';
@@ -34,6 +35,7 @@ export function AssignmentScreen(): ReactNode {
   const { assignmentId, taskId } = useLocalSearchParams<AssignmentParams>();
   const { createId } = useServices();
   const [project, holdProject] = useHeldProject();
+  const pendingProject = usePendingProject(project);
   // With no resource to pick, the screen opens on a new one.
   const [newRecords, setNewRecords] = useState(() =>
     taskId !== undefined && project.resources.length === 0
@@ -52,9 +54,11 @@ export function AssignmentScreen(): ReactNode {
   }
   if (taskId === undefined) return <MissingRecord noun="assignment" />;
   return (
-    <ResourcePickerPage
-      taskId={taskId}
-      onPick={(resource) => setNewRecords(createNewRecords(createId(), taskId, resource))}
-    />
+    <ProjectContext value={pendingProject}>
+      <ResourcePickerPage
+        taskId={taskId}
+        onPick={(resource) => setNewRecords(createNewRecords(createId(), taskId, resource))}
+      />
+    </ProjectContext>
   );
 }

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { Edit } from '@/lib/edits/try-edit';
 import type { Unsubscribe } from '@/services/types';
 
 export interface UnsavedEditorsState {
@@ -7,6 +8,10 @@ export interface UnsavedEditorsState {
   editorCount: number;
   /** Counts one editor until the returned function is called. */
   addEditor(): Unsubscribe;
+  /** What saving the open editors would do, for the previews of the editors opened from them. */
+  pendingEdits: Edit[];
+  /** Lists `edit` until the returned function is called. */
+  addPendingEdit(edit: Edit): Unsubscribe;
 }
 
 export function createUnsavedEditorsStore(): StoreApi<UnsavedEditorsState> {
@@ -15,6 +20,11 @@ export function createUnsavedEditorsStore(): StoreApi<UnsavedEditorsState> {
     addEditor() {
       set({ editorCount: get().editorCount + 1 });
       return () => set({ editorCount: get().editorCount - 1 });
+    },
+    pendingEdits: [],
+    addPendingEdit(edit) {
+      set({ pendingEdits: [...get().pendingEdits, edit] });
+      return () => set({ pendingEdits: get().pendingEdits.filter((other) => other !== edit) });
     },
   }));
 }

@@ -1,6 +1,9 @@
 import { useState, type ReactNode } from 'react';
 
 import { removeTime, toEpochDay } from '@/lib/calendar/epoch-day';
+import { getMidnight, toStartInstant } from '@/lib/calendar/instant';
+import { isMidDay } from '@/lib/calendar/visible-times';
+import type { WorkingTime } from '@/lib/calendar/working-time';
 import type { IsoDate, StoredDate } from '@/lib/model/types';
 import { useDisplayFormat, useToday } from '@/state/hooks';
 
@@ -18,6 +21,8 @@ interface DateRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon' 
   placeholder?: string;
   /** The date that the picker opens on while none is set; today by default. */
   initialDate?: IsoDate;
+  /** With it, a time of `value` that divides its working day is shown too. */
+  workingTime?: WorkingTime;
 }
 
 export function DateRow({
@@ -26,17 +31,26 @@ export function DateRow({
   onClear,
   placeholder = 'None',
   initialDate,
+  workingTime,
   ...rowProps
 }: DateRowProps): ReactNode {
-  const { formatDay } = useDisplayFormat();
+  const { formatDay, formatTime } = useDisplayFormat();
   const today = useToday();
   const [isPicking, setIsPicking] = useState(false);
   const clearLabel = `Clear ${rowProps.title.toLowerCase()}`;
+
+  function formatDate(date: StoredDate): string {
+    const day = toEpochDay(date);
+    const instant = toStartInstant(date);
+    const isTimeShown = workingTime !== undefined && isMidDay(workingTime, instant, day);
+    return isTimeShown ? `${formatDay(day)}, ${formatTime(instant - getMidnight(day))}` : formatDay(day);
+  }
+
   return (
     <>
       <ListRow
         {...rowProps}
-        value={value === null ? placeholder : formatDay(toEpochDay(value))}
+        value={value === null ? placeholder : formatDate(value)}
         onPress={() => setIsPicking(true)}
         trailingControl={
           onClear &&

@@ -9,6 +9,8 @@ export interface FormFields<Fields> {
   changes: Partial<Fields>;
   hasChanges: boolean;
   changeFields(changes: Partial<Fields>): void;
+  /** Returns `field` to its saved value. */
+  resetField(field: keyof Fields): void;
 }
 
 /**
@@ -23,5 +25,12 @@ export function useFormFields<Fields extends object>(savedFields: Fields): FormF
     changes,
     hasChanges: hasChangedFields(savedFields, changes),
     changeFields: (newChanges) => setChanges((currentChanges) => ({ ...currentChanges, ...newChanges })),
+    resetField(field) {
+      setChanges((currentChanges) => {
+        const keptChanges = { ...currentChanges };
+        delete keptChanges[field];
+        return keptChanges;
+      });
+    },
   };
 }

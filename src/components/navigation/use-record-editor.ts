@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import type { FieldErrors } from '@/lib/edits/edit-error';
+import type { EditError, FieldErrors } from '@/lib/edits/edit-error';
 import type { Edit, EditResult } from '@/lib/edits/try-edit';
 import { useServices } from '@/services/services-context';
 
@@ -10,8 +10,10 @@ import { useApplyEdit } from '../feedback/use-apply-edit';
 import { useDiscardGuard } from './use-discard-guard';
 
 interface RecordEditor {
-  /** From the last refused edit. */
+  /** From the last refused edit, less those that were cleared. */
   fieldErrors: FieldErrors;
+  /** The error of the last refused edit; a new object for each. */
+  refusal: EditError | null;
   /** Clears the errors of `fields`; by default, all. */
   clearErrors(fields?: string[]): void;
   /** Applies `edit` and leaves the screen, once; or shows why the edit was refused. */
@@ -27,6 +29,7 @@ export function useRecordEditor(hasChanges: boolean, onClosing?: () => void): Re
   const showToast = useToast();
   const leaveEditor = useDiscardGuard(hasChanges);
   const [fieldErrors, setFieldErrors] = useState<FieldErrors>({});
+  const [refusal, setRefusal] = useState<EditError | null>(null);
   const isClosingRef = useRef(false);
 
   function saveAndClose(save: () => EditResult): void {
@@ -35,6 +38,7 @@ export function useRecordEditor(hasChanges: boolean, onClosing?: () => void): Re
     const result = save();
     if (!result.ok) {
       setFieldErrors(result.error.fieldErrors);
+      setRefusal(result.error);
       return;
     }
     isClosingRef.current = true;
@@ -45,6 +49,7 @@ export function useRecordEditor(hasChanges: boolean, onClosing?: () => void): Re
 
   return {
     fieldErrors,
+    refusal,
     saveAndClose,
     clearErrors(fields) {
       setFieldErrors((errors) =>

@@ -12,6 +12,7 @@ import { spacing } from '@/theme';
 import { SectionHeader } from '../common/SectionHeader';
 import { buildAgendaItems } from './agenda-items';
 import { AgendaRow } from './AgendaRow';
+import { PinnedNotice } from './PinnedNotice';
 import { ResourceFilter } from './ResourceFilter';
 import { StatusDateNotice } from './StatusDateNotice';
 import { StatusDateTitle } from './StatusDateTitle';
@@ -55,6 +56,7 @@ export function AgendaList(): ReactNode {
           <StatusDateTitle />
           <StatusDateNotice />
           <SummaryCard />
+          <PinnedNotice />
           <View style={styles.todayHeading}>
             <SectionHeader title="Today" detail={format.formatNumber(agenda.activeNodes.length)} />
             {project.resources.length > 0 && (

@@ -23,7 +23,9 @@ interface ActualDateRowsProps {
 /** The actual start and finish of a task, or the one actual date of a milestone. */
 export function ActualDateRows({ node, fields, fieldErrors, isMilestone, onChange }: ActualDateRowsProps): ReactNode {
   const referenceDate = getReferenceDate(useProject(), useToday());
+  const { workingTime } = node.timing;
   const startProps = {
+    workingTime,
     initialDate: getEarlierDate(toIsoDate(node.startDay), referenceDate),
     onChange: (date: StoredDate) => onChange({ kind: 'actual-start', date }),
     onClear: () => onChange({ kind: 'actual-start', date: null }),
@@ -57,6 +59,7 @@ export function ActualDateRows({ node, fields, fieldErrors, isMilestone, onChang
         placeholder="Not finished"
         value={fields.actualFinish}
         initialDate={referenceDate}
+        workingTime={workingTime}
         error={fieldErrors.actualFinish}
         onChange={(date) => onChange({ kind: 'actual-finish', date })}
         onClear={() => onChange({ kind: 'actual-finish', date: null })}

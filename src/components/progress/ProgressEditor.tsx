@@ -6,9 +6,8 @@ import { spacing } from '@/theme';
 
 import { Button } from '../common/Button';
 import { Header } from '../common/Header';
+import { NotesSection } from '../common/NotesSection';
 import { Screen, ScreenScrollView } from '../common/Screen';
-import { SectionHeader } from '../common/SectionHeader';
-import { TextField } from '../common/TextField';
 import { ActualCostFields } from './ActualCostFields';
 import { MilestoneProgressFields } from './MilestoneProgressFields';
 import { ProgressHeading } from './ProgressHeading';
@@ -52,14 +51,10 @@ export function ProgressEditor({ node, onClosing }: ProgressEditorProps): ReactN
         <ProgressHeading node={node} />
         {task.durationDays === 0 ? <MilestoneProgressFields form={form} /> : <TaskProgressFields form={form} />}
         <ActualCostFields task={task} form={form} />
-        <SectionHeader title="Notes" />
-        <TextField
-          label="Notes"
-          isLabelHidden
-          multiline
+        <NotesSection
+          notes={form.notes}
           placeholder="What was done, and what is in the way"
-          value={form.notes}
-          onChangeText={form.changeNotes}
+          onChange={form.changeNotes}
         />
       </ScreenScrollView>
     </Screen>

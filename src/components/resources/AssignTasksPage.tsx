@@ -6,8 +6,8 @@ import { describeWorkers } from '@/lib/analysis/agenda-text';
 import { assignToTasks } from '@/lib/edits/assignments';
 import { matchTasks } from '@/lib/gantt/match-tasks';
 import { DEFAULT_ROW_QUERY } from '@/lib/gantt/row-query';
-import { getTaskAssignments } from '@/lib/model/assignment-index';
-import type { Resource, ResourceType } from '@/lib/model/types';
+import { getResource, getTaskAssignments } from '@/lib/model/assignment-index';
+import type { ResourceType } from '@/lib/model/types';
 import { getSchedule } from '@/lib/schedule/calculate-schedule';
 import type { ScheduledTask } from '@/lib/schedule/types';
 import { formatCount } from '@/lib/text/quantities';
@@ -23,6 +23,7 @@ import { ListRow } from '../common/ListRow';
 import { Screen } from '../common/Screen';
 import { SearchField } from '../common/SearchField';
 import { formatTaskTitle } from '../dependencies/link-text';
+import { usePendingProject } from '../navigation/pending-edits';
 import { useRecordEditor } from '../navigation/use-record-editor';
 import { NoTasksState } from '../overview/NoTasksState';
 
@@ -33,14 +34,15 @@ const HINTS: Record<ResourceType, string> = {
 };
 
 interface AssignTasksPageProps {
-  resource: Resource;
+  resourceId: string;
   /** Called when the page starts to close. */
   onClosing(): void;
 }
 
 /** Assigns one resource to any number of tasks, in one undo step. */
-export function AssignTasksPage({ resource, onClosing }: AssignTasksPageProps): ReactNode {
+export function AssignTasksPage({ resourceId, onClosing }: AssignTasksPageProps): ReactNode {
   const project = useProject();
+  const resource = getResource(usePendingProject(project), resourceId);
   const today = useToday();
   const { formatShortDayRange } = useDisplayFormat();
   const { createId } = useServices();
@@ -62,13 +64,13 @@ export function AssignTasksPage({ resource, onClosing }: AssignTasksPageProps): 
   function saveAssignments(): void {
     applyAndClose(
       `assign ${resource.name} to ${countText}`,
-      (savedProject) => assignToTasks(savedProject, resource.id, checkedTaskIds, createId),
+      (savedProject) => assignToTasks(savedProject, resource, checkedTaskIds, createId),
       `Assigned ${resource.name} to ${countText}`,
     );
   }
 
   function renderRow({ item: { task, startDay, finishDay } }: { item: ScheduledTask }): ReactElement {
-    const isAssigned = getTaskAssignments(project, task.id).some(({ resourceId }) => resourceId === resource.id);
+    const isAssigned = getTaskAssignments(project, task.id).some((assignment) => assignment.resourceId === resourceId);
     const staffText = isAssigned ? 'Already assigned' : describeWorkers(project, task.id);
     return (
       <ListRow

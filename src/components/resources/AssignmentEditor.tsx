@@ -18,6 +18,7 @@ import { Button } from '../common/Button';
 import { Header } from '../common/Header';
 import { Screen, ScreenScrollView } from '../common/Screen';
 import { SectionHeader } from '../common/SectionHeader';
+import { usePendingProject } from '../navigation/pending-edits';
 import { useFormFields } from '../navigation/use-form-fields';
 import { useRecordEditor } from '../navigation/use-record-editor';
 import { AssignmentFields } from './AssignmentFields';
@@ -62,6 +63,7 @@ export function AssignmentEditor({ assignment, resource, onClosing }: Assignment
   );
   const previewEdit = useDeferredValue(saveEdit);
   const preview = useMemo(() => tryEdit(project, previewEdit), [project, previewEdit]);
+  const previewProject = usePendingProject(preview.ok ? preview.project : project);
 
   function changeForm(changes: Partial<typeof form>): void {
     changeFields(changes);
@@ -92,13 +94,13 @@ export function AssignmentEditor({ assignment, resource, onClosing }: Assignment
           <View accessible style={styles.heading}>
             <AppText variant="heading">{resource.name}</AppText>
             <AppText variant="caption" color="textSecondary">
-              {describeResource(resource, project.currency, format)}
+              {describeResource(findResource(previewProject, resource.id) ?? resource, project.currency, format)}
             </AppText>
           </View>
         )}
         <SectionHeader title={`On ${taskName}`} />
         <AssignmentFields form={form} errors={fieldErrors} onChange={changeForm} />
-        {preview.ok && <AssignmentOutcome project={preview.project} assignmentId={assignment.id} />}
+        {preview.ok && <AssignmentOutcome project={previewProject} assignmentId={assignment.id} />}
         {!isNew && (
           <Button
             label="Remove from task"

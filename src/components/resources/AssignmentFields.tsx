@@ -13,7 +13,7 @@ interface AssignmentFieldsProps {
   onChange(changes: Partial<AssignmentForm>): void;
 }
 
-/** The units, quantity or amount that the resource's type calls for, and the actual cost. */
+/** The units and work, quantity or amount that the resource's type calls for, and the actual cost. */
 export function AssignmentFields({ form, errors, onChange }: AssignmentFieldsProps): ReactNode {
   const { currency } = useProject();
   const { type, materialLabel } = form;
@@ -27,7 +27,22 @@ export function AssignmentFields({ form, errors, onChange }: AssignmentFieldsPro
   return (
     <>
       {type === 'work' && (
-        <InputRow label="Units" subtitle="1 is full time" icon="people-outline" {...bindField('units')} />
+        <>
+          <InputRow
+            label="Units"
+            subtitle={form.workHours.trim() === '' ? '1 is full time' : 'Unused while Work is set'}
+            icon="people-outline"
+            {...bindField('units')}
+          />
+          <InputRow
+            label="Work"
+            subtitle="In total, spread evenly"
+            icon="time-outline"
+            unit="h"
+            placeholder="From units"
+            {...bindField('workHours')}
+          />
+        </>
       )}
       {type === 'material' && (
         <InputRow label="Quantity" icon="layers-outline" unit={materialLabel} {...bindField('quantity')} />

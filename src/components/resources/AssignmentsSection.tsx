@@ -37,22 +37,29 @@ export function AssignmentsSection({ taskId }: { taskId: string }): ReactNode {
   const project = useProject();
   const { formatMoney } = useDisplayFormat();
   const taskIndex = getTaskIndex(project, taskId);
-  const cost = getCosts(project).taskCosts[taskIndex];
-  const costText = formatMoney(cost, project.currency);
 
   if (project.tasks[taskIndex].type === 'summary') {
+    const { fixedCost } = project.tasks[taskIndex];
+    const costText = formatMoney(getCosts(project).taskCosts[taskIndex], project.currency);
     return (
       <>
         <SectionHeader title="Resources" />
-        <ListRow title="Cost" subtitle="From the resources of its tasks" icon="cash-outline" value={costText} />
+        <ListRow
+          title="Cost"
+          subtitle={fixedCost === 0 ? 'From its tasks' : 'From its tasks and its price'}
+          icon="cash-outline"
+          value={costText}
+        />
       </>
     );
   }
+  const assignments = getTaskAssignments(project, taskId);
+  const cost = assignments.reduce((total, assignment) => total + getAssignmentCost(project, assignment), 0);
   return (
     <>
-      <SectionHeader title="Resources" detail={cost > 0 ? costText : undefined} />
+      <SectionHeader title="Resources" detail={cost > 0 ? formatMoney(cost, project.currency) : undefined} />
       <PagedRows
-        items={getTaskAssignments(project, taskId)}
+        items={assignments}
         renderRow={(assignment) => <AssignmentRow key={assignment.id} assignment={assignment} />}
       />
       <ListRow

@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { createResourceForm, parseResourceForm, type ResourceForm } from '@/lib/edits/resource-form';
 import { deleteResource, saveResource } from '@/lib/edits/resources';
+import type { Edit } from '@/lib/edits/try-edit';
 import { getResourceAssignments } from '@/lib/model/assignment-index';
 import type { Resource, ResourceType } from '@/lib/model/types';
 import { formatCount } from '@/lib/text/quantities';
@@ -14,6 +15,7 @@ import { Header } from '../common/Header';
 import { Notice } from '../common/Notice';
 import { Screen, ScreenScrollView } from '../common/Screen';
 import { useConfirm } from '../feedback/ConfirmProvider';
+import { useSharePendingEdit } from '../navigation/pending-edits';
 import { useFormFields } from '../navigation/use-form-fields';
 import { useRecordEditor } from '../navigation/use-record-editor';
 import { ResourceFields } from './ResourceFields';
@@ -33,7 +35,13 @@ export function ResourceEditor({ resource, isNew, onClosing }: ResourceEditorPro
   const project = useProject();
   const confirm = useConfirm();
   const notation = useAmountNotation();
-  const { values: form, hasChanges, changeFields } = useFormFields(createResourceForm(resource, notation));
+  const savedForm = useMemo(() => createResourceForm(resource, notation), [resource, notation]);
+  const { values: form, hasChanges, changeFields } = useFormFields(savedForm);
+  const saveEdit = useMemo<Edit>(
+    () => (savedProject) => saveResource(savedProject, parseResourceForm(resource, form, notation)),
+    [resource, form, notation],
+  );
+  useSharePendingEdit(hasChanges && !isNew ? saveEdit : null);
   const { fieldErrors, clearErrors, applyAndClose } = useRecordEditor(hasChanges, onClosing);
   const assignmentCount = getResourceAssignments(project, resource.id).length;
 
@@ -43,9 +51,7 @@ export function ResourceEditor({ resource, isNew, onClosing }: ResourceEditorPro
   }
 
   function saveForm(): void {
-    applyAndClose(`${isNew ? 'add' : 'edit'} ${form.name.trim()}`, (savedProject) =>
-      saveResource(savedProject, parseResourceForm(resource, form, notation)),
-    );
+    applyAndClose(`${isNew ? 'add' : 'edit'} ${form.name.trim()}`, saveEdit);
   }
 
   async function confirmDelete(): Promise<void> {

@@ -1,4 +1,4 @@
-import { getWorkMinutes } from '@/lib/analysis/work';
+import { getLoadUnits, getWorkMinutes } from '@/lib/analysis/work';
 import { getResource } from '@/lib/model/assignment-index';
 import type { Assignment, Project, RateUnit, Resource, ResourceType } from '@/lib/model/types';
 import type { DisplayFormat } from '@/lib/text/display-format';
@@ -39,6 +39,7 @@ export function describeAssignment(project: Project, assignment: Assignment, for
     const quantity = format.formatNumber(assignment.quantity);
     return materialLabel === null ? `Quantity ${quantity}` : `${quantity} ${materialLabel}`;
   }
-  const units = `${format.formatNumber(assignment.units)} ${assignment.units === 1 ? 'unit' : 'units'}`;
+  const loadUnits = getLoadUnits(project, assignment);
+  const units = `${format.formatNumber(loadUnits)} ${loadUnits === 1 ? 'unit' : 'units'}`;
   return `${units} · ${format.formatNumber(getWorkMinutes(project, assignment) / 60)} h`;
 }

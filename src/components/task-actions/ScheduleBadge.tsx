@@ -4,8 +4,9 @@ import type { ScheduledTask } from '@/lib/schedule/types';
 
 import { Badge } from '../common/Badge';
 
-/** Marks critical and finished work. Other tasks have no badge. */
+/** Marks inactive, critical and finished work. Other tasks have no badge. */
 export function ScheduleBadge({ node }: { node: ScheduledTask }): ReactNode {
+  if (!node.isActive) return <Badge label="Inactive" tone="neutral" icon="eye-off-outline" />;
   if (node.isCritical) return <Badge label="Critical" tone="red" />;
   return node.percentComplete === 100 && <Badge label="Done" tone="green" icon="checkmark" />;
 }

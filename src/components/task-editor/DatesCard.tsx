@@ -6,42 +6,37 @@ import { getFirstDriverStep } from '@/lib/explain/driver-chain';
 import { describeDriverStep } from '@/lib/explain/driver-sentences';
 import { describeFloat } from '@/lib/explain/float-sentences';
 import { useDisplayFormat } from '@/state/hooks';
-import { spacing } from '@/theme';
+import { sizes, spacing } from '@/theme';
 
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { ScheduleBadge } from '../task-actions/ScheduleBadge';
 import { useTaskActions } from '../task-actions/use-task-actions';
 import { WhySheet } from '../task-actions/WhySheet';
-import type { TaskForm } from './use-task-form';
+import { TaskDateCells } from './TaskDateCells';
+import type { ScheduleForm } from './use-schedule-form';
 
 /** The dates that the unsaved fields would give, with their cause, float and baseline variance. */
-export function DatesCard({ preview }: Pick<TaskForm, 'preview'>): ReactNode {
-  const { project, node, isValid } = preview;
+export function DatesCard({ form }: { form: ScheduleForm }): ReactNode {
+  const { project, node, isValid } = form.preview;
   const format = useDisplayFormat();
   const actions = useTaskActions();
   const [isWhyOpen, setIsWhyOpen] = useState(false);
 
-  const dates = format.formatDayRange(node.startDay, node.finishDay);
   const sentence = describeDriverStep(project, getFirstDriverStep(node), format);
   const floatText = node.totalFloatMinutes === 0 ? 'No float' : describeFloat(project, node);
   const varianceDays = getFinishVarianceDays(project, node.index);
 
   return (
     <>
-      <Pressable
-        role="button"
-        accessibilityHint="Explains these dates"
-        onPress={() => setIsWhyOpen(true)}
-        style={({ pressed }) => [styles.target, (pressed || !isValid) && styles.dimmed]}
-      >
-        <Card style={styles.card}>
-          <View style={styles.row}>
-            <AppText variant="bodyStrong" style={styles.text}>
-              {dates}
-            </AppText>
-            <ScheduleBadge node={node} />
-          </View>
+      <Card style={[styles.card, !isValid && styles.dimmed]}>
+        <TaskDateCells form={form} />
+        <Pressable
+          role="button"
+          accessibilityHint="Explains these dates"
+          onPress={() => setIsWhyOpen(true)}
+          style={({ pressed }) => [styles.explanation, pressed && styles.dimmed]}
+        >
           <View style={styles.row}>
             <AppText variant="caption" color="textSecondary" style={styles.text}>
               {sentence}
@@ -50,8 +45,8 @@ export function DatesCard({ preview }: Pick<TaskForm, 'preview'>): ReactNode {
               Why?
             </AppText>
           </View>
-          {(floatText !== null || varianceDays !== null) && (
-            <AppText variant="caption" color="textSecondary">
+          <View style={styles.row}>
+            <AppText variant="caption" color="textSecondary" style={styles.text}>
               {floatText}
               {floatText !== null && varianceDays !== null && ' · '}
               {varianceDays !== null && (
@@ -60,9 +55,10 @@ export function DatesCard({ preview }: Pick<TaskForm, 'preview'>): ReactNode {
                 </AppText>
               )}
             </AppText>
-          )}
-        </Card>
-      </Pressable>
+            <ScheduleBadge node={node} />
+          </View>
+        </Pressable>
+      </Card>
       {isWhyOpen && (
         <WhySheet
           project={project}
@@ -76,9 +72,21 @@ export function DatesCard({ preview }: Pick<TaskForm, 'preview'>): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  target: { marginHorizontal: spacing.lg, marginTop: spacing.md, marginBottom: spacing.xs },
-  card: { gap: 0, paddingVertical: spacing.md },
-  row: { minHeight: 24, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  card: {
+    gap: 0,
+    marginHorizontal: spacing.lg,
+    marginTop: spacing.md,
+    marginBottom: spacing.xs,
+    padding: spacing.xs,
+  },
+  explanation: {
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    gap: 2,
+    paddingHorizontal: 10,
+    paddingVertical: spacing.sm,
+  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1 },
   dimmed: { opacity: 0.6 },
 });

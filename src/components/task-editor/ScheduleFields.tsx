@@ -4,7 +4,7 @@ import { toDays } from '@/lib/calendar/durations';
 import { toIsoDate } from '@/lib/calendar/epoch-day';
 import { stepDuration } from '@/lib/edits/task-dates';
 import { isDatedConstraint, isFinishConstraint } from '@/lib/model/records';
-import { CONSTRAINT_TYPES, SUMMARY_CONSTRAINT_TYPES, type ConstraintType } from '@/lib/model/types';
+import { CONSTRAINT_TYPES, SUMMARY_CONSTRAINT_TYPES, type ConstraintType, type Task } from '@/lib/model/types';
 import type { ScheduledTask } from '@/lib/schedule/types';
 import { formatLength } from '@/lib/text/format-duration';
 import { CONSTRAINT_LABELS } from '@/lib/text/labels';
@@ -23,14 +23,22 @@ interface ScheduleFieldsProps {
   form: TaskForm;
 }
 
+function describeDurationField({ durationDays, isElapsed }: Task): string | undefined {
+  if (durationDays === 0) return 'Saves as a milestone';
+  return isElapsed ? 'Calendar days' : undefined;
+}
+
 export function ScheduleFields({ node, form }: ScheduleFieldsProps): ReactNode {
   const { values, fieldErrors, changeSchedule } = form;
-  const { startDay, finishDay } = form.preview.node;
+  const { startDay, finishDay, durationMinutes, timing } = form.preview.node;
+  const { secondConstraint } = values;
   const project = useProject();
   const constraintTypes = node.isSummary ? SUMMARY_CONSTRAINT_TYPES : CONSTRAINT_TYPES;
   const isMilestone =
     values.type === 'milestone' ||
     (values.type === 'summary' && node.task.type === 'milestone' && values.durationDays === 0);
+
+  const isDurationDerived = node.isSummary || values.spanKind !== null;
 
   function changeConstraintType(constraintType: ConstraintType): void {
     // A new constraint starts on the task's own date, so choosing it moves nothing.
@@ -42,18 +50,19 @@ export function ScheduleFields({ node, form }: ScheduleFieldsProps): ReactNode {
 
   return (
     <>
-      {node.isSummary && (
+      {isDurationDerived && (
         <ListRow
           title="Duration"
-          subtitle="From its tasks"
+          subtitle={node.isSummary ? 'From its tasks' : 'From the work that it spans'}
           icon="hourglass-outline"
-          value={formatLength(project, toDays(project, node.durationMinutes))}
+          value={formatLength(project, toDays(project, durationMinutes))}
         />
       )}
-      {!node.isSummary && !isMilestone && (
+      {!isDurationDerived && !isMilestone && (
         <DaysRow
           title="Duration"
           icon="hourglass-outline"
+          subtitle={describeDurationField(values)}
           isElapsed={values.isElapsed}
           calendarId={values.calendarId}
           days={values.durationDays}
@@ -75,14 +84,28 @@ export function ScheduleFields({ node, form }: ScheduleFieldsProps): ReactNode {
           title="Constraint date"
           icon="calendar-outline"
           value={values.constraintDate}
+          workingTime={timing.workingTime}
           error={fieldErrors.constraintDate}
           onChange={(constraintDate) => changeSchedule({ constraintDate })}
+        />
+      )}
+      {secondConstraint !== null && (
+        <DateRow
+          title={CONSTRAINT_LABELS[secondConstraint.type]}
+          subtitle="Second constraint"
+          icon="lock-closed-outline"
+          value={secondConstraint.date}
+          workingTime={timing.workingTime}
+          error={fieldErrors.date}
+          onChange={(date) => changeSchedule({ secondConstraint: { ...secondConstraint, date } })}
+          onClear={() => changeSchedule({ secondConstraint: null })}
         />
       )}
       <DateRow
         title="Deadline"
         icon="flag-outline"
         value={values.deadline}
+        workingTime={timing.workingTime}
         initialDate={toIsoDate(finishDay)}
         error={fieldErrors.deadline}
         onChange={(deadline) => changeSchedule({ deadline })}

@@ -4,26 +4,34 @@ import { StyleSheet, View, type ScrollView } from 'react-native';
 import { getWbsCodes } from '@/lib/model/outline';
 import { getSchedule } from '@/lib/schedule/calculate-schedule';
 import type { ScheduledTask } from '@/lib/schedule/types';
-import { useProject } from '@/state/project-context';
+import { ProjectContext, useProject } from '@/state/project-context';
 import { spacing } from '@/theme';
 
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { FieldError } from '../common/FieldError';
 import { Header } from '../common/Header';
+import { NotesSection } from '../common/NotesSection';
 import { Screen, ScreenScrollView } from '../common/Screen';
-import { SectionHeader } from '../common/SectionHeader';
-import { TextField } from '../common/TextField';
 import { FinishChangeNote } from '../dependencies/FinishChangeNote';
 import { LinksSection } from '../dependencies/LinksSection';
 import { AssignmentsSection } from '../resources/AssignmentsSection';
 import { DatesCard } from './DatesCard';
+import { OptionalFields } from './OptionalFields';
 import { ProgressSection } from './ProgressSection';
 import { ScheduleFields } from './ScheduleFields';
 import { TaskHeading } from './TaskHeading';
 import { useTaskForm } from './use-task-form';
 
-const PROGRESS_FIELDS = ['percentComplete', 'actualStart', 'actualFinish'];
+/** Where a refused save scrolls to. Other fields are at the top. */
+const SECTIONS_BY_FIELD: Partial<Record<string, 'options' | 'progress'>> = {
+  fixedCost: 'options',
+  actualFixedCost: 'options',
+  code: 'options',
+  percentComplete: 'progress',
+  actualStart: 'progress',
+  actualFinish: 'progress',
+};
 
 interface TaskEditorProps {
   node: ScheduledTask;
@@ -35,15 +43,16 @@ export function TaskEditor({ node, onClosing }: TaskEditorProps): ReactNode {
   const { task } = node;
   const project = useProject();
   const form = useTaskForm(task, onClosing);
-  const { preview, saveErrors } = form;
+  const { preview, refusal } = form;
   const scrollRef = useRef<ScrollView>(null);
-  const progressTopRef = useRef(0);
+  const sectionTopsRef = useRef({ options: 0, progress: 0 });
 
   useEffect(() => {
-    const [firstField] = Object.keys(saveErrors);
+    const [firstField] = Object.keys(refusal?.fieldErrors ?? {});
     if (firstField === undefined) return;
-    scrollRef.current?.scrollTo({ y: PROGRESS_FIELDS.includes(firstField) ? progressTopRef.current : 0 });
-  }, [saveErrors]);
+    const section = SECTIONS_BY_FIELD[firstField];
+    scrollRef.current?.scrollTo({ y: section === undefined ? 0 : sectionTopsRef.current[section] });
+  }, [refusal]);
 
   const title = `Task ${getWbsCodes(project.tasks)[node.index]}`;
   const isFinishMoved = getSchedule(preview.project).finishDay !== getSchedule(project).finishDay;
@@ -61,27 +70,32 @@ export function TaskEditor({ node, onClosing }: TaskEditorProps): ReactNode {
     >
       <ScreenScrollView ref={scrollRef}>
         <TaskHeading savedTask={task} form={form} />
-        <DatesCard preview={preview} />
+        <DatesCard form={form} />
         <FieldError message={form.formError} style={styles.formError} />
         <ScheduleFields node={node} form={form} />
-        <LinksSection taskId={task.id} otherEnd="predecessor" />
-        <LinksSection taskId={task.id} otherEnd="successor" />
-        <AssignmentsSection taskId={task.id} />
         <View
           onLayout={({ nativeEvent }) => {
-            progressTopRef.current = nativeEvent.layout.y;
+            sectionTopsRef.current.options = nativeEvent.layout.y;
+          }}
+        >
+          <OptionalFields savedTask={task} form={form} />
+        </View>
+        <LinksSection taskId={task.id} otherEnd="predecessor" />
+        <LinksSection taskId={task.id} otherEnd="successor" />
+        <ProjectContext value={preview.node.task.id === task.id ? preview.project : project}>
+          <AssignmentsSection taskId={task.id} />
+        </ProjectContext>
+        <View
+          onLayout={({ nativeEvent }) => {
+            sectionTopsRef.current.progress = nativeEvent.layout.y;
           }}
         >
           <ProgressSection node={node} form={form} />
         </View>
-        <SectionHeader title="Notes" />
-        <TextField
-          label="Notes"
-          isLabelHidden
-          multiline
+        <NotesSection
+          notes={form.texts.notes}
           placeholder="Anything to remember about this task"
-          value={form.values.notes}
-          onChangeText={(notes) => form.changeText({ notes })}
+          onChange={(notes) => form.changeText({ notes })}
         />
         <Button
           label={`Delete ${task.type}`}

@@ -24,7 +24,7 @@ interface TaskHeadingProps {
 
 /** The task's name and type. */
 export function TaskHeading({ savedTask, form }: TaskHeadingProps): ReactNode {
-  const { values, fieldErrors, changeText, changeSchedule } = form;
+  const { values, texts, fieldErrors, changeText, changeSchedule } = form;
 
   function changeType(type: TaskType): void {
     const needsDuration = type === 'task' && savedTask.type === 'milestone' && values.durationDays === 0;
@@ -37,7 +37,7 @@ export function TaskHeading({ savedTask, form }: TaskHeadingProps): ReactNode {
         label="Name"
         placeholder="Task name"
         variant="heading"
-        value={values.name}
+        value={texts.name}
         onChangeText={(name) => changeText({ name: name.replace(LINE_BREAKS, ' ') })}
         multiline
         submitBehavior="blurAndSubmit"

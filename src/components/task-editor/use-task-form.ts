@@ -1,50 +1,26 @@
-import { useMemo, useState } from 'react';
-
 import { deleteTasks } from '@/lib/edits/delete-tasks';
-import type { FieldErrors } from '@/lib/edits/edit-error';
-import {
-  addProgressChange,
-  getProgressContext,
-  resolveProgressDraft,
-  saveProgressDraft,
-  type ProgressChange,
-  type ProgressContext,
-} from '@/lib/edits/progress';
-import type { ProgressDraft } from '@/lib/edits/progress-draft';
-import { tryEdit } from '@/lib/edits/try-edit';
-import { updateTask, type TaskChanges } from '@/lib/edits/update-task';
-import { getTaskIndex } from '@/lib/model/outline';
-import { nameSchema } from '@/lib/model/record-schemas';
-import type { Project, Task } from '@/lib/model/types';
-import { getSchedule } from '@/lib/schedule/calculate-schedule';
-import type { ScheduledTask } from '@/lib/schedule/types';
-import { useServices } from '@/services/services-context';
-import { useToday } from '@/state/hooks';
+import type { EditError } from '@/lib/edits/edit-error';
+import { replaceTaskFields } from '@/lib/edits/replace-task';
+import { validateTotalCost } from '@/lib/edits/save-record';
+import { formatTaskTexts, parseCustomTexts, parseTaskTexts, type TaskTexts } from '@/lib/edits/task-texts';
+import type { Task } from '@/lib/model/types';
 import { useProject } from '@/state/project-context';
 
 import { useConfirm } from '../feedback/ConfirmProvider';
 import { useFormFields } from '../navigation/use-form-fields';
 import { useRecordEditor } from '../navigation/use-record-editor';
+import { useAmountNotation } from '../resources/use-amount-notation';
 import { getDeleteConfirmation } from '../task-actions/outline-confirmations';
+import { useScheduleForm, type ScheduleForm } from './use-schedule-form';
 
-const PREVIEW_CHILD_ID = 'preview-child';
-
-type TextChanges = Pick<TaskChanges, 'name' | 'notes'>;
-type ScheduleChanges = Omit<TaskChanges, keyof TextChanges>;
-
-export interface TaskForm {
-  /** The saved task with the unsaved changes over it. */
-  values: Task;
-  changeText(changes: TextChanges): void;
-  changeSchedule(changes: ScheduleChanges): void;
-  changeProgress(change: ProgressChange): void;
-  /** The project and the task in it that the unsaved fields would give; the saved ones while a field is invalid. */
-  preview: { project: Project; node: ScheduledTask; isValid: boolean };
-  fieldErrors: FieldErrors;
-  /** A refusal that belongs to no field, such as a date past the last supported year. */
-  formError: string | undefined;
-  /** The errors of the latest refused save; a new object for each. */
-  saveErrors: FieldErrors;
+/** Typed text is kept apart from the schedule's fields, so that typing a name or a note does not reschedule the plan. */
+export interface TaskForm extends ScheduleForm {
+  texts: TaskTexts;
+  changeText(changes: Partial<TaskTexts>): void;
+  customTexts: Task['customValues'];
+  changeCustomTexts(changes: Task['customValues']): void;
+  /** The error of the latest refused save; a new object for each. */
+  refusal: EditError | null;
   saveTask(): void;
   deleteTask(): Promise<void>;
 }
@@ -52,58 +28,33 @@ export interface TaskForm {
 /** `onClosing` is called when the editor starts to close, after a save or a delete. */
 export function useTaskForm(task: Task, onClosing: () => void): TaskForm {
   const project = useProject();
-  const today = useToday();
-  const { createId } = useServices();
+  const notation = useAmountNotation();
   const confirm = useConfirm();
-  // Text is kept apart so that typing a name or a note does not reschedule the plan.
-  const text = useFormFields<TextChanges>(task);
-  const { changes: scheduleChanges, changeFields: changeSchedule } = useFormFields<ScheduleChanges>(task);
-  const [draft, setDraft] = useState<ProgressDraft>({});
-  const hasDraft = Object.keys(draft).length > 0;
-  const isBecomingSummary = scheduleChanges.type === 'summary' && task.type !== 'summary';
-
-  const fieldsResult = useMemo(
-    () =>
-      tryEdit(project, (savedProject) => updateTask(savedProject, task.id, scheduleChanges, () => PREVIEW_CHILD_ID)),
-    [project, task.id, scheduleChanges],
-  );
-  const leafId = fieldsResult.ok && isBecomingSummary ? PREVIEW_CHILD_ID : task.id;
-  const fieldsProject = fieldsResult.ok ? fieldsResult.project : project;
-  const result = useMemo(
-    () =>
-      fieldsResult.ok && hasDraft
-        ? tryEdit(fieldsResult.project, (edited) => saveProgressDraft(draft, getProgressContext(edited, leafId, today)))
-        : fieldsResult,
-    [fieldsResult, hasDraft, draft, leafId, today],
-  );
-  const getContext = (): ProgressContext => getProgressContext(fieldsProject, leafId, today);
-  const progressFields = hasDraft ? resolveProgressDraft(draft, getContext()) : {};
-  const values = { ...task, ...text.changes, ...scheduleChanges, ...progressFields };
-  const previewProject = result.ok ? result.project : fieldsProject;
-  const previewNode = getSchedule(previewProject).tasks[getTaskIndex(previewProject, leafId)];
-  const isNameValid = nameSchema.safeParse(values.name.trim()).success;
-  const scheduleErrors = result.ok ? {} : result.error.fieldErrors;
-  const hasChanges = text.hasChanges || !result.ok || result.project !== project;
-  const { fieldErrors: saveErrors, applyAndClose } = useRecordEditor(hasChanges, onClosing);
+  const schedule = useScheduleForm(task);
+  const texts = useFormFields(formatTaskTexts(task, notation));
+  const customTexts = useFormFields(task.customValues);
+  const hasChanges = schedule.hasChanges || texts.hasChanges || customTexts.hasChanges;
+  const { fieldErrors: saveErrors, refusal, clearErrors, applyAndClose } = useRecordEditor(hasChanges, onClosing);
+  const textErrors = Object.fromEntries(Object.entries(saveErrors).filter(([field]) => field in texts.values));
 
   return {
-    values,
-    changeSchedule,
-    changeText: text.changeFields,
-    changeProgress: (change) => setDraft(addProgressChange(draft, change, getContext())),
-    preview: { project: previewProject, node: previewNode, isValid: result.ok },
-    fieldErrors: { ...scheduleErrors, name: isNameValid ? undefined : saveErrors.name },
-    formError: result.ok || Object.keys(scheduleErrors).length > 0 ? undefined : result.error.message,
-    saveErrors,
+    ...schedule,
+    texts: texts.values,
+    changeText(changes) {
+      texts.changeFields(changes);
+      clearErrors(Object.keys(changes));
+    },
+    customTexts: customTexts.values,
+    changeCustomTexts: customTexts.changeFields,
+    fieldErrors: { ...schedule.fieldErrors, ...textErrors },
+    refusal,
     saveTask() {
-      const name = values.name.trim();
-      const changes = { ...text.changes, ...scheduleChanges, name };
-      applyAndClose(`edit ${name}`, (savedProject) => {
-        const savedLeafId = isBecomingSummary ? createId() : task.id;
-        const editedProject = updateTask(savedProject, task.id, changes, () => savedLeafId);
-        return hasDraft
-          ? saveProgressDraft(draft, getProgressContext(editedProject, savedLeafId, today))
-          : editedProject;
+      applyAndClose(`edit ${texts.values.name.trim()}`, (savedProject) => {
+        const editedProject = replaceTaskFields(savedProject, task.id, {
+          ...parseTaskTexts(task, texts.changes, notation),
+          customValues: parseCustomTexts(savedProject, task, customTexts.changes),
+        });
+        return validateTotalCost(schedule.saveEdit(editedProject));
       });
     },
     async deleteTask() {

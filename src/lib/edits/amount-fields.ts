@@ -9,8 +9,8 @@ export interface AmountNotation {
   decimalSeparator: DecimalSeparator;
 }
 
-/** An empty `money` field is zero, and an empty `optional-money` field is null. */
-export type AmountKind = 'units' | 'quantity' | 'money' | 'optional-money';
+/** An empty `money` field is zero, and an empty `optional-money` or `optional-hours` field is null. */
+export type AmountKind = 'units' | 'quantity' | 'money' | 'optional-money' | 'optional-hours';
 
 type ParsedAmount = { value: number | null } | { error: string };
 
@@ -38,6 +38,7 @@ export function parseAmountField(text: string, kind: AmountKind, notation: Amoun
   if (kind === 'money' || kind === 'optional-money') {
     return text.trim() === '' ? { value: kind === 'money' ? 0 : null } : parseMoneyField(text, notation);
   }
+  if (kind === 'optional-hours' && text.trim() === '') return { value: null };
   const isPercent = kind === 'units' && PERCENT_SUFFIX.test(text);
   const value = parseNumber(isPercent ? text.replace(PERCENT_SUFFIX, '') : text, notation.decimalSeparator);
   if (value === null) return { error: `Enter a number, such as 2 or 0${notation.decimalSeparator}5` };

@@ -1,5 +1,6 @@
 import { buildProject } from '@test/builders/build-project';
 
+import { getResource } from '../model/assignment-index';
 import { createAssignment } from '../model/records';
 import { assignToTasks, deleteAssignment, saveAssignment, setActualCost } from './assignments';
 
@@ -29,7 +30,9 @@ test('a part-time resource is assigned to several tasks at its max units', () =>
   const unstaffedProject = buildProject({ tasks: { A: 2, B: 1 }, resources: { Crew: { maxUnits: 0.5 } } });
   const ids = ['first', 'second'];
 
-  const { assignments } = assignToTasks(unstaffedProject, 'Crew', ['A', 'B'], () => ids.shift()!);
+  const { assignments } = assignToTasks(unstaffedProject, getResource(unstaffedProject, 'Crew'), ['A', 'B'], () =>
+    ids.shift()!,
+  );
 
   expect(assignments).toMatchObject([
     { taskId: 'A', units: 0.5 },
@@ -38,7 +41,9 @@ test('a part-time resource is assigned to several tasks at its max units', () =>
 });
 
 test('several tasks are refused when one of them is a summary', () => {
-  expect(() => assignToTasks(project, 'Crew', ['B', 'S'], () => 'new')).toThrow('A summary takes no assignments');
+  expect(() => assignToTasks(project, getResource(project, 'Crew'), ['B', 'S'], () => 'new')).toThrow(
+    'A summary takes no assignments',
+  );
 });
 
 test('an actual cost of zero is an entered value', () => {

@@ -33,12 +33,11 @@ export function createDefaultAssignment(id: string, taskId: string, resource: Re
 /** Gives each of `taskIds` the default assignment of one resource. */
 export function assignToTasks(
   project: Project,
-  resourceId: string,
+  resource: Resource,
   taskIds: readonly string[],
   createId: () => string,
 ): Project {
   if (taskIds.length === 0) return project;
-  const resource = getResource(project, resourceId);
   const assignments = taskIds.map((taskId) => createDefaultAssignment(createId(), taskId, resource));
   for (const assignment of assignments) validateTarget(project, assignment);
   return validateTotalCost({ ...project, assignments: project.assignments.concat(assignments) });

@@ -4,7 +4,7 @@ import { getFinishDay, toFinishInstant, toStartInstant, toStoredDate } from '../
 import type { WorkingOffset } from '../calendar/working-time';
 import type { DateRange, IsoDate, Project, StoredDate, Task } from '../model/types';
 import { createTimingResolver, getFinishOffset } from '../schedule/timing';
-import type { Timing } from '../schedule/types';
+import type { ScheduledTask, Timing } from '../schedule/types';
 
 /** Passes a duration of one minute, so that a summary gets its calendar as its axis too. */
 function getWorkTiming(project: Project, task: Task): Timing {
@@ -35,4 +35,14 @@ export function movePinnedDates(project: Project, task: Task, range: DateRange, 
   const timing = getWorkTiming(project, task);
   const minutes = timing.axis.toOffset(toFinishInstant(range.finish)) - toStartOffset(timing, range.start);
   return createRange(timing, date, minutes);
+}
+
+/** Returns the dates that pin `node` where it is. They have a time only where a date alone would move it. */
+export function getPinnedDates({ timing, startDay, finishDay, startInstant, finishInstant }: ScheduledTask): DateRange {
+  const isDayStart = startInstant === timing.workingTime.getDayStartInstant(startDay);
+  const isDayEnd = finishInstant === timing.workingTime.getDayEndInstant(finishDay);
+  return {
+    start: isDayStart ? toIsoDate(startDay) : toStoredDate(startInstant, startDay),
+    finish: isDayEnd ? toIsoDate(finishDay) : toStoredDate(finishInstant, finishDay),
+  };
 }

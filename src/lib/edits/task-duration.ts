@@ -26,7 +26,10 @@ export function changeTaskFields(project: Project, taskId: string, changes: Part
   const task = getTask(editedProject, taskId);
   const addedDays = task.durationDays - savedTask.durationDays;
   const isRetimed =
-    addedDays !== 0 || task.isElapsed !== savedTask.isElapsed || task.calendarId !== savedTask.calendarId;
+    addedDays !== 0 ||
+    task.isElapsed !== savedTask.isElapsed ||
+    task.calendarId !== savedTask.calendarId ||
+    task.pinnedDates?.start !== savedTask.pinnedDates?.start;
   if (isRetimed && task.pinnedDates !== null) {
     const pinnedDates = resizePinnedDates(editedProject, task, task.pinnedDates.start);
     editedProject = replaceTaskFields(editedProject, taskId, { pinnedDates });

@@ -1,6 +1,6 @@
 import { toEpochDay, toIsoDate, type EpochDay } from '../calendar/epoch-day';
 import { memoizeByValue } from '../memoize';
-import { MS_PER_DAY } from '../model/calendars';
+import { MINUTES_PER_DAY, MS_PER_DAY } from '../model/calendars';
 import { getMinorDigits, toMajorUnits } from '../model/money';
 import type { IsoDate } from '../model/types';
 
@@ -32,6 +32,8 @@ export interface DisplayFormat {
   formatNarrowWeekday: DayFormatter;
   /** "Wednesday" */
   formatLongWeekday: DayFormatter;
+  /** "13:00" or "1:00 PM", from minutes since midnight. The end of the day is "midnight". */
+  formatTime(minuteOfDay: number): string;
   /** With exactly `fractionDigits` decimals, or by default with up to two. */
   formatNumber(value: number, fractionDigits?: number): string;
   /** "£1,850" or "£12.50": decimals only when the amount has them. */
@@ -46,6 +48,13 @@ function createDayFormatter(locale: string, options: Intl.DateTimeFormatOptions)
     formatter ??= new Intl.DateTimeFormat(locale, { ...options, calendar: 'gregory', timeZone: 'UTC' });
     return formatter.format(day * MS_PER_DAY);
   });
+}
+
+function createTimeFormatter(locale: string): DisplayFormat['formatTime'] {
+  const formatFraction = createDayFormatter(locale, { hour: 'numeric', minute: '2-digit' });
+  // The added half minute keeps the rounding of a fraction of a day from showing the minute before.
+  return (minuteOfDay) =>
+    minuteOfDay === MINUTES_PER_DAY ? 'midnight' : formatFraction((minuteOfDay + 0.5) / MINUTES_PER_DAY);
 }
 
 function createNumberFormats(locale: string): Pick<DisplayFormat, 'formatNumber' | 'formatMoney'> {
@@ -131,6 +140,7 @@ export function createDisplayFormat(locale: string, today: IsoDate): DisplayForm
     formatShortWeekday,
     formatNarrowWeekday: createDayFormatter(locale, { weekday: 'narrow' }),
     formatLongWeekday: createDayFormatter(locale, { weekday: 'long' }),
+    formatTime: createTimeFormatter(locale),
     ...createNumberFormats(locale),
   };
 }

@@ -1,0 +1,120 @@
+import { useState, type ReactNode } from 'react';
+
+import type { TaskTexts } from '@/lib/edits/task-texts';
+import type { Task } from '@/lib/model/types';
+import { useProject } from '@/state/project-context';
+
+import { Icon } from '../common/Icon';
+import { InputRow } from '../common/InputRow';
+import { ListRow } from '../common/ListRow';
+import { SwitchRow } from '../common/SwitchRow';
+import { CustomFieldsSection } from '../custom-fields/CustomFieldsSection';
+import { PinRow } from './PinRow';
+import type { TaskForm } from './use-task-form';
+import { WorksOnRow } from './WorksOnRow';
+
+interface OptionalFieldsProps {
+  savedTask: Task;
+  form: TaskForm;
+}
+
+/** The fields that most tasks leave unused. Those in use always show, and "More options" adds the rest. */
+export function OptionalFields({ savedTask, form }: OptionalFieldsProps): ReactNode {
+  const { values, texts, fieldErrors, changeSchedule } = form;
+  const { calendars, currency, resources } = useProject();
+  const [isExpanded, setIsExpanded] = useState(false);
+  // A row that was in use stays after it is switched off, so that it does not vanish from under the thumb.
+  const [openedTask] = useState(savedTask);
+  const isInUse = (isSet: (task: Task) => boolean): boolean => [openedTask, values].some(isSet);
+  const bindText = (field: keyof TaskTexts) => ({
+    value: texts[field],
+    error: fieldErrors[field],
+    onChangeText: (text: string) => form.changeText({ [field]: text }),
+  });
+
+  const isTask = values.type === 'task';
+  const hasResourceCalendars = resources.some(({ calendar }) => calendar !== null);
+  const hasActualCost = isInUse(({ actualFixedCost }) => actualFixedCost !== null) || texts.actualFixedCost !== '';
+  const hasPrice = isInUse(({ fixedCost }) => fixedCost !== 0) || texts.fixedCost !== '' || hasActualCost;
+
+  return (
+    <>
+      {(isExpanded ||
+        (isTask && calendars.length > 1) ||
+        isInUse((task) => task.isElapsed || task.calendarId !== null)) && <WorksOnRow form={form} />}
+      {isTask && hasResourceCalendars && (isExpanded || isInUse((task) => task.ignoresResourceCalendars)) && (
+        <SwitchRow
+          title="Ignores days off"
+          subtitle="Its resources’ calendars do not move it"
+          icon="people-outline"
+          isOn={values.ignoresResourceCalendars}
+          onChange={(ignoresResourceCalendars) => changeSchedule({ ignoresResourceCalendars })}
+        />
+      )}
+      {(isExpanded || hasPrice) && (
+        <InputRow
+          label="Price"
+          subtitle="A fixed cost"
+          icon="pricetag-outline"
+          unit={currency}
+          placeholder="0"
+          keyboardType="decimal-pad"
+          {...bindText('fixedCost')}
+        />
+      )}
+      {hasPrice && (
+        <InputRow
+          label="Actual cost"
+          subtitle="Spent so far"
+          icon="wallet-outline"
+          unit={currency}
+          placeholder="Not set"
+          keyboardType="decimal-pad"
+          {...bindText('actualFixedCost')}
+        />
+      )}
+      {((isExpanded && values.actualStart === null) || isInUse((task) => task.pinnedDates !== null)) && (
+        <PinRow savedTask={savedTask} form={form} />
+      )}
+      {((isExpanded && isTask) || isInUse((task) => task.spanKind !== null)) && (
+        <SwitchRow
+          title={openedTask.spanKind === 'parent' ? 'Spans its summary' : 'Spans its links'}
+          subtitle="Lasts as long as other work, like site hire"
+          icon="swap-horizontal-outline"
+          isOn={values.spanKind !== null}
+          onChange={(isOn) => changeSchedule({ spanKind: isOn ? (openedTask.spanKind ?? 'links') : null })}
+        />
+      )}
+      {(isExpanded || isInUse((task) => !task.isActive)) && (
+        <SwitchRow
+          title="Inactive"
+          subtitle="Kept, but left out of dates and cost"
+          icon="eye-off-outline"
+          isOn={!values.isActive}
+          onChange={(isInactive) => changeSchedule({ isActive: !isInactive })}
+        />
+      )}
+      {(isExpanded || isInUse((task) => task.code !== null)) && (
+        <InputRow
+          label="Code"
+          icon="barcode-outline"
+          placeholder="None"
+          autoCapitalize="characters"
+          autoCorrect={false}
+          {...bindText('code')}
+        />
+      )}
+      {!isExpanded && (
+        <ListRow
+          title="More options"
+          titleColor="textSecondary"
+          icon="options-outline"
+          accessibilityHint="Shows calendar, price, pin, code and custom fields"
+          accessory={<Icon name="chevron-down" size={17} color="textSecondary" />}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
+      <CustomFieldsSection texts={form.customTexts} isExpanded={isExpanded} onChange={form.changeCustomTexts} />
+    </>
+  );
+}

@@ -1,0 +1,21 @@
+import { fitWindow, getWindowFrom, getWindowUntil, readWindow, WINDOW_LENGTH } from './text-window';
+
+test('a window does not split an emoji', () => {
+  const text = `${'a'.repeat(WINDOW_LENGTH - 1)}😀b`;
+
+  expect(readWindow(text, getWindowFrom(text, 0))).toBe('a'.repeat(WINDOW_LENGTH - 1));
+});
+
+test('the previous window ends where the current one starts', () => {
+  expect(readWindow('abcdef', getWindowUntil('abcdef', 4))).toBe('abcd');
+});
+
+test('a long paste is cut to one window', () => {
+  const text = 'a'.repeat(1_000_000);
+
+  expect(readWindow(text, fitWindow(text, { headLength: 0, tailLength: 0 }))).toHaveLength(WINDOW_LENGTH);
+});
+
+test('a window outside a shortened text returns to its start', () => {
+  expect(readWindow('abc', fitWindow('abc', { headLength: 5000, tailLength: 10 }))).toBe('abc');
+});
