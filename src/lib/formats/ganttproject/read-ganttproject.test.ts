@@ -150,7 +150,9 @@ test('every baseline is kept, and the latest is active', () => {
       <previous-tasks name="Contract"><previous-task id="0" start="2027-01-08" duration="2"/></previous-tasks></previous>`,
   );
 
-  expect(getActiveBaseline(project)?.tasks).toMatchObject([{ start: '2027-01-08', finish: '2027-01-11', durationDays: 2 }]);
+  expect(getActiveBaseline(project)?.tasks).toMatchObject([
+    { start: '2027-01-08', finish: '2027-01-11', durationDays: 2 },
+  ]);
   expect(project.baselines.map(({ name }) => name)).toEqual(['Contract', 'Bid']);
 });
 

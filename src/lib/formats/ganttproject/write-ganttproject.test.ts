@@ -11,7 +11,7 @@ import { ganttProjectWriter } from './write-ganttproject';
 function exportSpec(spec: ProjectSpec) {
   const project = buildProject(spec);
   const bytes = runJobSync(ganttProjectWriter.write(project));
-  const { root, tasks } = runJobSync(parseNestedDocument(bytes, { linkName: 'depend', recordNames: [] }));
+  const { root, tasks } = runJobSync(parseNestedDocument(bytes, { linkName: 'depend', recordNames: ['resource'] }));
   return {
     root,
     tasks: tasks.map(({ element }) => element),
@@ -38,7 +38,13 @@ test('a plan with every feature that GanttProject holds round-trips without loss
       ['S', 'C', 'SS', 4],
       ['C', 'M', 'FF', -1],
     ],
-    resources: { Ann: { calendar: createDerivedRules({ exceptions: [{ name: '', start: '2027-02-01', finish: '2027-02-05', intervals: [] }] }) } },
+    resources: {
+      Ann: {
+        calendar: createDerivedRules({
+          exceptions: [{ name: '', start: '2027-02-01', finish: '2027-02-05', intervals: [] }],
+        }),
+      },
+    },
     assignments: [['A', 'Ann', { units: 0.355 }]],
   });
 
@@ -53,7 +59,9 @@ test('a milestone after a finish is dated the next working day', () => {
 });
 
 test('a day off on which a task finishes becomes a working day', () => {
-  const { root, lossCodes } = exportSpec({ tasks: { A: { actualStart: '2027-01-04', actualFinish: '2027-01-09', percentComplete: 100 } } });
+  const { root, lossCodes } = exportSpec({
+    tasks: { A: { actualStart: '2027-01-04', actualFinish: '2027-01-09', percentComplete: 100 } },
+  });
 
   expect(root.calendars).toMatchObject({ date: { '@month': '1', '@date': '9', '@type': 'WORKING_DAY' } });
   expect(lossCodes).toContain('added-working-days');

@@ -227,7 +227,9 @@ describe('resources and costs', () => {
     ]);
 
     expect(project.currency).toBe('EUR');
-    expect(project.resources).toMatchObject([{ name: 'Crew', maxUnits: 2.5, stdRate: 120_000, rateUnit: 'day', costPerUse: 3000 }]);
+    expect(project.resources).toMatchObject([
+      { name: 'Crew', maxUnits: 2.5, stdRate: 120_000, rateUnit: 'day', costPerUse: 3000 },
+    ]);
   });
 
   test('only a resource with its own days off gets a calendar', () => {

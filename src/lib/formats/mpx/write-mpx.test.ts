@@ -41,7 +41,17 @@ test('a plan with every feature that MPX holds round-trips without loss', () => 
       ['C', 'M', 'FF', -1],
       ['A', 'D', 'FS', 9, { isElapsed: true }],
     ],
-    resources: { Crew: { maxUnits: 2.5, stdRate: 4551, costPerUse: 1001 }, Guard: { stdRate: 90_000, rateUnit: 'day', calendar: createDerivedRules({ baseId: 'Nights', exceptions: [{ name: '', start: '2027-01-16', finish: '2027-01-24', intervals: [] }] }) } },
+    resources: {
+      Crew: { maxUnits: 2.5, stdRate: 4551, costPerUse: 1001 },
+      Guard: {
+        stdRate: 90_000,
+        rateUnit: 'day',
+        calendar: createDerivedRules({
+          baseId: 'Nights',
+          exceptions: [{ name: '', start: '2027-01-16', finish: '2027-01-24', intervals: [] }],
+        }),
+      },
+    },
     assignments: [
       ['A', 'Crew', { units: 0.35, actualCost: 0 }],
       ['B', 'Guard', { workHours: 5 }],
@@ -90,7 +100,10 @@ test('materials and cost resources are reported, and their cost stays on the tas
     ],
   });
 
-  expect(mpxWriter.listLosses(project)).toMatchObject([{ code: 'material-resources', subjects: ['Sand'] }, { code: 'cost-resources', subjects: ['Permit'] }]);
+  expect(mpxWriter.listLosses(project)).toMatchObject([
+    { code: 'material-resources', subjects: ['Sand'] },
+    { code: 'cost-resources', subjects: ['Permit'] },
+  ]);
   expect(getCosts(reimportProject(project, mpxWriter).project).taskCosts).toEqual([1500]);
 });
 

@@ -10,7 +10,9 @@ import { plannerWriter } from './write-planner';
 function exportSpec(spec: ProjectSpec) {
   const project = buildProject(spec);
   const bytes = runJobSync(plannerWriter.write(project));
-  const { root, tasks } = runJobSync(parseNestedDocument(bytes, { linkName: 'predecessor', recordNames: [] }));
+  const { root, tasks } = runJobSync(
+    parseNestedDocument(bytes, { linkName: 'predecessor', recordNames: ['resource'] }),
+  );
   return {
     root,
     tasks: tasks.map(({ element }) => element),
@@ -38,7 +40,15 @@ test('a plan with every feature that Planner holds round-trips without loss', ()
       ['S', 'C', 'SS', 4, { isElapsed: true }],
       ['C', 'M', 'FF', -1, { isElapsed: true }],
     ],
-    resources: { Ann: { calendar: createDerivedRules({ exceptions: [{ name: '', start: '2027-02-01', finish: '2027-02-05', intervals: [] }] }) }, Bob: {}, Sand: { type: 'material' } },
+    resources: {
+      Ann: {
+        calendar: createDerivedRules({
+          exceptions: [{ name: '', start: '2027-02-01', finish: '2027-02-05', intervals: [] }],
+        }),
+      },
+      Bob: {},
+      Sand: { type: 'material' },
+    },
     assignments: [
       ['A', 'Ann', { units: 0.35 }],
       ['A', 'Bob'],

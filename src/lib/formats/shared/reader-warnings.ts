@@ -7,13 +7,7 @@ export const READER_WARNINGS = {
     detail: 'It is now scheduled from its start date',
   },
   'resource-details': describeCount('resource', 'listed with notes or contact details', 'Those details were left out'),
-  'earlier-baseline': describeCount('earlier baseline', 'left out', 'The latest baseline is kept'),
   'recurring-task': describeCount('task', 'set to repeat', 'Each occurrence is now a task of its own'),
-  'overridden-cost': describeCount(
-    'task',
-    'given a cost below that of its resources',
-    'The cost now comes from the resource rates',
-  ),
   'unreadable-value': describeCount('value', 'unreadable', 'Those values were left out'),
 };
 

@@ -20,7 +20,7 @@ export type ProjectFeature = keyof typeof FEATURE_LOSSES;
 
 /** Every format holds the field. */
 const ALWAYS_WRITTEN: [] = [];
-/** The field is an identifier, a timestamp or a label that no date, cost or task text depends on. */
+/** The field is an identifier, a timestamp, a label or undo state that no date, cost or task text depends on. */
 const BOOKKEEPING: [] = [];
 
 /** For each field of `Model`, the features whose checks report its loss. */
@@ -76,6 +76,7 @@ const TASK_FIELDS: FieldFeatures<Task> = {
   actualStart: ['actual-dates'],
   actualFinish: ['actual-dates'],
   remainingWork: ['remaining-work'],
+  progressBeforeDone: BOOKKEEPING,
   fixedCost: ['fixed-costs'],
   actualFixedCost: ['actual-fixed-costs'],
   externalId: ['task-ids'],
