@@ -2,13 +2,14 @@ import { toMinutes } from '../calendar/durations';
 import { hasTime, toEpochDay, toIsoDate } from '../calendar/epoch-day';
 import { getFinishDay, toFinishInstant, toStartInstant, toStoredDate } from '../calendar/instant';
 import type { WorkingOffset } from '../calendar/working-time';
+import { getTaskIndex } from '../model/outline';
 import type { DateRange, IsoDate, Project, StoredDate, Task } from '../model/types';
 import { createTimingResolver, getFinishOffset } from '../schedule/timing';
 import type { ScheduledTask, Timing } from '../schedule/types';
 
 /** Passes a duration of one minute, so that a summary gets its calendar as its axis too. */
 function getWorkTiming(project: Project, task: Task): Timing {
-  return createTimingResolver(project)(task, 1);
+  return createTimingResolver(project)(task, getTaskIndex(project, task.id), 1);
 }
 
 function toStartOffset({ axis, workingTime }: Timing, start: StoredDate): WorkingOffset {
