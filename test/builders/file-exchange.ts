@@ -54,6 +54,7 @@ export function describeProject(project: Project) {
   const names = new Map([...tasks, ...resources, ...calendars, ...customFields].map(({ id, name }) => [id, name]));
   function describeValue(key: string, value: unknown): unknown {
     if (typeof value === 'string') return /^id$|Id$/.test(key) ? names.get(value) : value.replace(DATE_TIME, '$1');
+    if (key === 'exceptions') return describeRecords(value as object[]);
     if (Array.isArray(value)) return value.map((item) => describeValue('', item));
     if (typeof value !== 'object' || value === null) return value;
     const entries = Object.entries(value).filter(([name]) => name !== 'externalId');
@@ -61,8 +62,9 @@ export function describeProject(project: Project) {
       entries.map(([name, item]) => [names.get(name) ?? name, describeValue(name, item)]).sort(),
     );
   }
-  const describeRecords = (records: object[]) =>
-    records.map((record) => JSON.stringify(describeValue('', record))).sort();
+  function describeRecords(records: object[]): string[] {
+    return records.map((record) => JSON.stringify(describeValue('', record))).sort();
+  }
   const { name, start, statusDate, currency, hoursPerDay } = project;
   const lists = [tasks, dependencies, resources, assignments, baselines.flatMap((baseline) => baseline.tasks)];
   return {

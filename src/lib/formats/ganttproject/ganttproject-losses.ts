@@ -6,6 +6,7 @@ import type { ScheduledTask } from '../../schedule/types';
 import { formatCount } from '../../text/quantities';
 import { findReplacedIds } from '../shared/file-ids';
 import { listTaskLinks } from '../shared/file-links';
+import { listExceptionNames } from '../shared/losses/calendar-losses';
 import { describePartOmission, findResources } from '../shared/losses/describe-loss';
 import { FEATURE_LOSSES } from '../shared/losses/field-features';
 import { describeConstraintLoss, type FormatCapabilities } from '../shared/losses/list-losses';
@@ -67,7 +68,6 @@ export const GANTTPROJECT_CAPABILITIES: FormatCapabilities = {
     'working-days',
     'holidays',
     'calendar-exceptions',
-    'exception-names',
     'unassigned-resources',
   ],
   otherLosses: {
@@ -104,6 +104,10 @@ export const GANTTPROJECT_CAPABILITIES: FormatCapabilities = {
         getSchedule(project)
           .tasks.filter((node) => isIgnoringLost(project, node))
           .map(({ task }) => task.name),
+    },
+    'exception-names': {
+      ...FEATURE_LOSSES['exception-names'],
+      findSubjects: ({ resources }) => listExceptionNames(resources.map(({ calendar }) => calendar)),
     },
     'daily-rates': {
       getMessage: (count) => `Changes ${formatCount(count, 'hourly rate')} to daily`,

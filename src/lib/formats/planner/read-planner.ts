@@ -60,15 +60,16 @@ function readDurationDays(element: XmlElement, context: ReadContext): number | u
   return seconds === undefined ? undefined : toDays(context, Math.round(seconds / 60));
 }
 
-/** Shares the work of a fixed-duration task among its work resources, by their units. */
-function addWorkHours(element: XmlElement, assignments: DraftAssignment[]): DraftAssignment[] {
-  const work = readSeconds(element, '@work');
+/** The units of a fixed-duration task are rounded to whole percentages, so they are scaled to give its work. */
+function scaleUnitsToWork(element: XmlElement, assignments: DraftAssignment[]): DraftAssignment[] {
+  const [work, duration] = [readSeconds(element, '@work'), readSeconds(element, '@duration')];
   const totalUnits = sumUnits(assignments.filter(({ units }) => units !== undefined));
-  if (!isFixedDuration(element) || !work || totalUnits <= 0) return assignments;
+  if (!isFixedDuration(element) || !work || !duration || totalUnits <= 0) return assignments;
+  const allocatedWork = duration * totalUnits;
+  if (Math.round(allocatedWork) === work) return assignments;
+  const factor = work / allocatedWork;
   return assignments.map((assignment) =>
-    assignment.units === undefined
-      ? assignment
-      : { ...assignment, workHours: ((assignment.units / totalUnits) * work) / 3600 },
+    assignment.units === undefined ? assignment : { ...assignment, units: assignment.units * factor },
   );
 }
 
@@ -206,7 +207,7 @@ export const readPlanner: ProjectReader = function* (bytes, { encoding }) {
     for (const link of getChildren(getChild(element, 'predecessors'), 'predecessor')) {
       dependencies.push(readDependency(link, element, context));
     }
-    assignmentsByKey.set(getKey(element), addWorkHours(element, assignmentsByKey.get(getKey(element)) ?? []));
+    assignmentsByKey.set(getKey(element), scaleUnitsToWork(element, assignmentsByKey.get(getKey(element)) ?? []));
     return readTask(task, context);
   };
   const tasks = yield* scaleProgress(mapInBatches(nestedTasks, readTaskAndLinks), 0.75, 1);

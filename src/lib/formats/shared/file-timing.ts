@@ -1,9 +1,8 @@
 import { hasTime, toEpochDay } from '../../calendar/epoch-day';
-import { getMidnight, toStartInstant, type Instant } from '../../calendar/instant';
+import { getMidnight, type Instant } from '../../calendar/instant';
 import { getAssignmentTime, getCalendarTime } from '../../calendar/project-calendars';
 import type { WorkingTime } from '../../calendar/working-time';
 import { getResource, getTaskAssignments } from '../../model/assignment-index';
-import { isFinishConstraint } from '../../model/records';
 import type { DatedConstraint, Project, Task } from '../../model/types';
 import { getConstraintInstant } from '../../schedule/constraint-bounds';
 import type { ScheduledTask } from '../../schedule/types';
@@ -36,13 +35,9 @@ export function getWrittenFinish(node: ScheduledTask): Instant {
   return node.finishInstant === node.startInstant ? getWrittenStart(node) : node.finishInstant;
 }
 
-/** Returns a time on the constraint's own date at which it has the same effect on `node` as the date alone. */
+/** Returns the instant at which `constraint` has the same effect on `node` as its date alone. */
 export function getWrittenConstraint(node: ScheduledTask, constraint: DatedConstraint): Instant {
-  const { type, date } = constraint;
-  if (hasTime(date)) return toStartInstant(date);
-  const day = toEpochDay(date);
-  if (node.durationMinutes === 0 && node.startDay === day) return getWrittenStart(node);
-  const { workingTime, assignmentTimes } = node.timing;
-  if (assignmentTimes !== null) return getConstraintInstant(node, constraint);
-  return isFinishConstraint(type) ? workingTime.getDayEndInstant(day) : workingTime.getDayStartInstant(day);
+  const { date } = constraint;
+  if (!hasTime(date) && node.durationMinutes === 0 && node.startDay === toEpochDay(date)) return getWrittenStart(node);
+  return getConstraintInstant(node, constraint);
 }

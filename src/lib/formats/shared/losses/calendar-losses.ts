@@ -5,7 +5,7 @@ import {
   listInheritedCalendars,
   getCalendar,
 } from '../../../model/calendars';
-import type { CalendarException, Project, TimeInterval } from '../../../model/types';
+import type { CalendarException, CalendarRules, Project, TimeInterval } from '../../../model/types';
 import { formatCount } from '../../../text/quantities';
 import { getIntervalsKey } from '../day-runs';
 import { describeOmission, describePartOmission, describeSetting, type FeatureLoss } from './describe-loss';
@@ -35,7 +35,11 @@ function findExceptions(
       .map(({ name, start, finish }) => name || (start === finish ? start : `${start} to ${finish}`));
 }
 
-/** The checks of the fields of `Calendar`. All but `other-calendars` concern the project's own calendar. */
+export function listExceptionNames(calendars: (CalendarRules | null)[]): string[] {
+  return calendars.flatMap((rules) => rules?.exceptions.map(({ name }) => name) ?? []).filter((name) => name !== '');
+}
+
+/** The checks of the fields of `Calendar`. Those of the week, the hours and the dates concern the project's calendar. */
 export const CALENDAR_LOSSES = {
   'other-calendars': describeOmission('calendar', 'Only the project calendar is kept', ({ calendars, calendarId }) =>
     calendars.filter(({ id }) => id !== calendarId).map(({ name }) => name),
@@ -83,6 +87,6 @@ export const CALENDAR_LOSSES = {
     'the name',
     'holiday',
     'The dates are kept',
-    findExceptions(({ name }) => name !== ''),
+    ({ calendars, resources }) => listExceptionNames([...calendars, ...resources.map(({ calendar }) => calendar)]),
   ),
 } satisfies Record<string, FeatureLoss>;
