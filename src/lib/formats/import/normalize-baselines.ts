@@ -17,9 +17,10 @@ function normalizeEntry(
   { repairs, calendars }: NormalizationContext,
 ): BaselineTask | null {
   const { name } = task;
-  const cost = repairs.repairSignedMoney(ownCost, name);
+  const statedCost = repairs.repairSignedMoney(ownCost, name);
   // A summary that costs less than its tasks, with no credit of its own, was saved before some of them.
-  if (task.type === 'summary' && (cost === 0 || (cost < 0 && task.fixedCost >= 0))) return null;
+  const cost = task.type === 'summary' && task.fixedCost >= 0 ? Math.max(0, statedCost) : statedCost;
+  if (task.type === 'summary' && cost === 0 && task.pinnedDates === null) return null;
   const start = repairs.repairDate(entry.start, name);
   const finish = repairs.repairFinishDate(entry.finish, name, start);
   if (start === undefined || finish === undefined) return null;

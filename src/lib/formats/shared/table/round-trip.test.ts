@@ -181,8 +181,9 @@ test.each(WRITERS)('%s round-trips every value of a plan for which it lists no l
   fc.assert(property, { seed: 1, numRuns: 100 });
 });
 
-test.each(WRITERS)('%s keeps the dates and costs of every plan', (_, writer) => {
+test.each(WRITERS)('%s keeps the dates and costs of a plan unless it moves a pin', (_, writer) => {
   const property = fc.property(createProjectArbitrary({ ...FULL_MODEL_FEATURES, maxTaskCount: 12 }), (original) => {
+    fc.pre(writer.listLosses(original).every(({ code }) => code !== 'pinned-dates'));
     const { project } = reimportProject(original, writer);
 
     expect(listTaskRows(project)).toEqual(listTaskRows(original));
