@@ -2,6 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { advanceTime, renderApp } from '@test/support/render-app';
 import { answerDialog, pickDate, pressControl, typeText } from '@test/support/user-actions';
 
+import { createRulesFromDayLengths } from '@/lib/model/calendars';
+
 async function openForm(options) {
   const app = await renderApp(options);
   await pressControl('New project');
@@ -20,7 +22,7 @@ test('creates and opens a project with the name, start date and preset', async (
   expect(app.getProject()).toMatchObject({
     name: 'Depot',
     start: '2027-02-01',
-    calendar: { workingDays: [1, 2, 3, 4, 5, 6] },
+    calendars: [createRulesFromDayLengths({ workingDays: [1, 2, 3, 4, 5, 6] })],
   });
 });
 
@@ -32,7 +34,8 @@ test('takes its currency and calendar from Settings', async () => {
 
   expect(app.getProject()).toMatchObject({
     currency: 'AED',
-    calendar: { workingDays: [0, 1, 2, 3, 4], hoursPerDay: 9 },
+    hoursPerDay: 9,
+    calendars: [createRulesFromDayLengths({ workingDays: [0, 1, 2, 3, 4], hoursPerDay: 9 })],
   });
 });
 

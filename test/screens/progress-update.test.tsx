@@ -60,7 +60,7 @@ test('typing 0 on the way to 0.5 days left does not start the task', async () =>
   await typeText('Days left', '0,5');
   await pressControl('Save');
 
-  expect(getTask(app.getProject(), 'Survey')).toMatchObject({ durationDays: 0.5, actualStart: null });
+  expect(getTask(app.getProject(), 'Survey')).toMatchObject({ remainingWork: { days: 0.5 }, actualStart: null });
 });
 
 test.each(['-2', 'soon'])('%s days left is not saved', async (text) => {

@@ -4,6 +4,8 @@ import { getDates } from '@test/builders/schedule-queries';
 import { renderProject } from '@test/support/render-app';
 import { pickDate, pressControl, typeText } from '@test/support/user-actions';
 
+import { createDayIntervals } from '@/lib/model/calendars';
+
 const project = buildProject({ tasks: { A: 6 }, resources: { Crew: { stdRate: 4250 } } });
 const getFinish = (app) => getDates(app.getProject(), 'A')[1];
 
@@ -66,7 +68,7 @@ test('a holiday can be removed', async () => {
 
   await pressControl('Save');
 
-  expect(app.getProject().calendar.holidays).toEqual([]);
+  expect(app.getProject().calendars[0].exceptions).toEqual([]);
 });
 
 test('a weekday can have its own hours', async () => {
@@ -76,7 +78,7 @@ test('a weekday can have its own hours', async () => {
 
   await pressControl('Save');
 
-  expect(app.getProject().calendar.weekdayHours).toEqual([{ weekday: 5, hours: 4.5 }]);
+  expect(app.getProject().calendars[0].week[5]).toEqual(createDayIntervals(4.5));
 });
 
 test('a change of currency says what happens to the amounts', async () => {
