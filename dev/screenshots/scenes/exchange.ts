@@ -1,6 +1,7 @@
 import { test } from '@playwright/test';
 import { buildProject } from '@test/builders/build-project';
 import { buildExample } from '@test/builders/example-project';
+import { buildProjectRow, buildTaskRow, buildXer } from '@test/builders/primavera-files';
 
 import { changeProgress } from '@/lib/edits/progress';
 import { replaceTaskFields } from '@/lib/edits/replace-task';
@@ -35,6 +36,14 @@ const IMPORTED_FILES = {
     name: 'Kitchen.csv',
     content:
       'Task,Start,End,Who,Ordered\nStrip out,15 Mar,19 Mar,"Lee, Ann",1 Mar\nFirst fix,22 Mar,26 Mar,Smith & Sons,8 Mar',
+  },
+  'import-primavera': {
+    name: 'Depot update 4.xer',
+    content: buildXer({
+      PROJECT: [buildProjectRow(1), buildProjectRow(2)],
+      TASK: [buildTaskRow(1), buildTaskRow(2), buildTaskRow(3, { proj_id: 2 })],
+      TASKPRED: [{ task_id: 1, pred_task_id: 3, pred_type: 'PR_FS' }],
+    }),
   },
   'import-date-order': { name: 'plan.csv', content: 'Name,Start,Duration\nDig,03/02/2027,1\nPour,04/02/2027,1' },
   'import-encoding': { name: 'plan.csv', content: Buffer.from('Name;Duration\nPrüfung;2\nÜbergabe;1', 'latin1') },

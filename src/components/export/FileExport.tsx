@@ -1,7 +1,6 @@
 import { useMemo, useState, type ReactNode } from 'react';
 
-import { EXPORT_FORMATS } from '@/lib/formats/export/export-formats';
-import type { FormatId } from '@/lib/formats/shared/format-labels';
+import { EXPORT_FORMATS, type ExportFormatId } from '@/lib/formats/export/export-formats';
 import { useProject } from '@/state/project-context';
 import { useJob } from '@/state/use-job';
 
@@ -11,7 +10,7 @@ import { WarningList } from '../import/WarningList';
 import { ExportFrame } from './ExportFrame';
 import { useShareExport } from './use-share-export';
 
-const FORMAT_PURPOSES: Record<FormatId, string> = {
+const FORMAT_PURPOSES: Record<ExportFormatId, string> = {
   gan: 'For another phone, merging or a backup',
   mspdi: 'For Microsoft Project and ProjectLibre',
   mpx: 'For older planning tools',

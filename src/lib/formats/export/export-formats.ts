@@ -8,8 +8,11 @@ import { plannerWriter } from '../planner/write-planner';
 import type { ProjectWriter } from '../shared/project-writer';
 import { xlsxWriter } from '../xlsx/write-xlsx';
 
+/** The formats that are written as well as read. */
+export type ExportFormatId = Exclude<FormatId, 'xer' | 'p6xml'>;
+
 export interface ExportFormat {
-  id: FormatId;
+  id: ExportFormatId;
   label: string;
   /** Without the leading dot. */
   extension: string;
@@ -17,7 +20,7 @@ export interface ExportFormat {
   writer: ProjectWriter;
 }
 
-function defineFormat(id: FormatId, extension: string, mimeType: string, writer: ProjectWriter): ExportFormat {
+function defineFormat(id: ExportFormatId, extension: string, mimeType: string, writer: ProjectWriter): ExportFormat {
   return { id, label: FORMAT_LABELS[id], extension, mimeType, writer };
 }
 

@@ -114,6 +114,12 @@ test.each([
   expect(readTask({ ...STARTED, ...fields }).percentComplete).toBe(percentComplete);
 });
 
+test('started work that was never scheduled is not held to its planned finish', () => {
+  const TASK = [buildTaskRow(1, { ...STARTED, target_end_date: '2027-01-08 17:00' })];
+
+  expect(listTaskRows(importContent(buildXer({ TASK })).outcomes.keep.project)[0].finish).toBe('2027-01-05');
+});
+
 test('suspended work resumes on its resume date', () => {
   const { remainingWork } = readTask({ ...STARTED, resume_date: '2027-02-01 08:00' });
 

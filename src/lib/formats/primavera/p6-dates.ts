@@ -22,7 +22,8 @@ function createMilestoneDates(actualDate: StoredDate | undefined, forecastDate: 
 export function getStoredDates(activity: P6Activity): StoredDates {
   const { actualStart, actualFinish } = activity;
   const forecastStart = activity.earlyStart ?? activity.plannedStart;
-  const forecastFinish = activity.earlyFinish ?? activity.plannedFinish;
+  // The planned finish of started work takes no account of its progress.
+  const forecastFinish = activity.earlyFinish ?? (actualStart === undefined ? activity.plannedFinish : undefined);
   switch (parseActivityType(activity.type)) {
     case 'start-milestone':
       return createMilestoneDates(actualStart ?? actualFinish, forecastStart ?? forecastFinish);
