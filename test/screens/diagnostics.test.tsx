@@ -26,7 +26,7 @@ test('acceptance check 6: a resource on two overlapping tasks has a warning', as
   await renderDiagnostics(OVERLOADED_PLAN);
 
   expect(
-    screen.getByLabelText('Warning: Crew overloaded, Mon 4 – Tue 5 Jan · 2 needed, 1 available, for A and B'),
+    screen.getByLabelText('Warning: Crew overloaded, Mon 4 – Tue 5 Jan · 2.0 needed, 1.0 available, for A and B'),
   ).toBeOnTheScreen();
 });
 

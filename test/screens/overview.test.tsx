@@ -172,7 +172,7 @@ describe('health', () => {
     [44, 'Off track', 'Less work is done than planned: SPI is 0.88'],
     [45, 'At risk', 'Less work is done than planned: SPI is 0.90'],
     [49, 'At risk', 'Less work is done than planned: SPI is 0.98'],
-    [50, 'On track', 'No late milestones or overloads'],
+    [50, 'On track', 'Nothing is late or overloaded'],
   ])('%d percent done when half is planned is %s', async (percentComplete, expectedLabel, expectedReason) => {
     await renderProject(buildEarnedValueProject(percentComplete), 'overview');
 

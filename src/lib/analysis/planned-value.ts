@@ -1,11 +1,11 @@
 import type { EpochDay } from '../calendar/epoch-day';
 import { getMidnight, type Instant } from '../calendar/instant';
-import { ELAPSED_TIME, type WorkingTime } from '../calendar/working-time';
 import { memoizeByReference } from '../memoize';
 import { getOutline } from '../model/outline';
 import { getActiveBaseline } from '../model/records';
 import type { BaselineTask, Project } from '../model/types';
 import { getSchedule } from '../schedule/calculate-schedule';
+import { countTaskMinutes } from '../schedule/days-left';
 import type { Extent, ScheduledTask } from '../schedule/types';
 import { getEntrySpan, mergeSpans } from './baseline-variance';
 import { isDueBy } from './due-dates';
@@ -16,9 +16,8 @@ export interface Accrual {
   /** Null for a deleted task. */
   node: ScheduledTask | null;
   span: Extent;
-  workingTime: WorkingTime;
-  /** 0 for a milestone, which accrues all at once. */
-  spanMinutes: number;
+  /** Counts the minutes of its work between two instants. Null for a milestone, which accrues all at once. */
+  countMinutes: ((start: Instant, finish: Instant) => number) | null;
 }
 
 /** A part of the baseline cost, which is planned and earned with the work of `accrual`. */
@@ -35,6 +34,9 @@ export interface CurvePoint {
   plannedValue: number;
 }
 
+const MAX_UNFINISHED_PERCENT = 99;
+/** Up to, but not, a whole point: people round 66.7 to 66 as well as to 67. */
+const MAX_ROUNDING_PERCENT = 0.99;
 const MAX_CURVE_SEGMENT_COUNT = 120;
 /** Too small to show beside any duration, but gives a group of only milestones their plain mean. */
 const MIN_WEIGHT = 1e-9;
@@ -55,19 +57,23 @@ export const getAccruals = memoizeByReference((project: Project): Accrual[] => {
     const node = index === undefined ? null : schedule.tasks[index];
     if (node?.isActive === false) continue;
     const span = getEntrySpan(entry);
-    const workingTime = node?.task.isElapsed ? ELAPSED_TIME : (node?.timing ?? schedule).workingTime;
     const isMilestone = entry.durationDays === 0 && span.startDay === span.finishDay;
-    const spanMinutes = isMilestone ? 0 : workingTime.countMinutes(span.startInstant, span.finishInstant);
-    accruals.push({ entry, node, span, workingTime, spanMinutes });
+    // The same count as "Days left" uses, so that work on plan earns exactly its planned value.
+    const countMinutes =
+      node !== null && node.task.durationDays > 0
+        ? (start: Instant, finish: Instant) => countTaskMinutes(node, start, finish)
+        : (node?.timing ?? schedule).workingTime.countMinutes;
+    accruals.push({ entry, node, span, countMinutes: isMilestone ? null : countMinutes });
   }
   return accruals;
 });
 
 /** Returns the part of the work of `accrual`, from 0 to 1, that is planned before `instant`. */
-export function getPlannedFraction({ span, workingTime, spanMinutes }: Accrual, instant: Instant): number {
+export function getPlannedFraction({ span, countMinutes }: Accrual, instant: Instant): number {
   if (isDueBy(span, instant)) return 1;
-  if (spanMinutes <= 0 || instant <= span.startInstant) return 0;
-  return workingTime.countMinutes(span.startInstant, instant) / spanMinutes;
+  if (countMinutes === null || instant <= span.startInstant) return 0;
+  const pastMinutes = countMinutes(span.startInstant, instant);
+  return pastMinutes === 0 ? 0 : pastMinutes / (pastMinutes + countMinutes(instant, span.finishInstant));
 }
 
 /** Divides the baseline cost. A summary's price follows its tasks, as its percent complete does. */
@@ -125,6 +131,9 @@ export const getPlannedValueCurve = memoizeByReference((project: Project): Curve
 
 /** Returns whether the whole percent of `node`, which is under way, is `plannedFraction` but for its rounding. */
 export function isPercentAsPlanned({ task }: ScheduledTask, plannedFraction: number): boolean {
-  const isUnderWay = task.actualStart !== null && task.actualFinish === null && plannedFraction < 1;
-  return isUnderWay && Math.abs(task.percentComplete - plannedFraction * 100) < 0.999;
+  if (task.actualStart === null || task.actualFinish !== null) return false;
+  if (plannedFraction === 1) return task.remainingWork?.days === 0;
+  return (
+    Math.abs(task.percentComplete - Math.min(MAX_UNFINISHED_PERCENT, plannedFraction * 100)) <= MAX_ROUNDING_PERCENT
+  );
 }
