@@ -1,6 +1,8 @@
 import { test, type Page } from '@playwright/test';
-import { buildBaselinedProject } from '@test/builders/baselined-project';
+import { addBaseline, buildBaselinedProject } from '@test/builders/baselined-project';
 import { buildProject, type ProjectSpec, type TaskSpec } from '@test/builders/build-project';
+
+import { deleteTasks } from '@/lib/edits/delete-tasks';
 
 import { openProject } from '../../../e2e/support/open-app';
 import { captureScreen } from '../capture';
@@ -87,6 +89,12 @@ function createFitOutSpec(hasProgress: boolean): ProjectSpec {
 
 const FIT_OUT = buildBaselinedProject(createFitOutSpec(true), createFitOutSpec(false));
 
+const NO_RATES = { resources: {}, assignments: [] };
+const NO_RATES_PLAN = buildBaselinedProject(
+  { ...createFitOutSpec(true), ...NO_RATES },
+  { ...createFitOutSpec(false), ...NO_RATES },
+);
+
 const LARGE_PLAN = buildProject({
   name: LONG_NAME,
   statusDate: '2027-02-01',
@@ -140,6 +148,22 @@ test('baseline', async ({ page }) => {
   await captureScreen(page, 'baseline-detail');
 });
 
+test('baseline-list', async ({ page }) => {
+  await openProject(page, addBaseline(FIT_OUT, 'baseline-2'), 'baseline', TODAY);
+  await tapButton(page, /^Baselines:/);
+  await captureScreen(page, 'baseline-list');
+  await tapButton(page, 'Actions for Baseline 2');
+  await captureScreen(page, 'baseline-actions');
+  await tapButton(page, 'Rename');
+  await captureScreen(page, 'baseline-rename');
+});
+
+test('baseline-deleted-tasks', async ({ page }) => {
+  await openProject(page, deleteTasks(FIT_OUT, ['Services']), 'baseline', TODAY);
+  await scrollToEnd(page);
+  await captureScreen(page, 'baseline-deleted-tasks');
+});
+
 test('diagnostics', async ({ page }) => {
   await openProject(page, FIT_OUT, 'diagnostics', TODAY);
   await captureScreen(page, 'diagnostics');
@@ -173,7 +197,9 @@ const STATES = {
   'progress-deleted': [FIT_OUT, 'progress/deleted'],
   'baseline-empty': [buildProject(), 'baseline'],
   'baseline-none': [LARGE_PLAN, 'baseline'],
-  'baseline-no-costs': [buildBaselinedProject({ tasks: { A: 2, B: 3 } }, { tasks: { A: 2 } }), 'baseline'],
+  'baseline-no-costs': [NO_RATES_PLAN, 'baseline'],
+  'overview-no-costs': [NO_RATES_PLAN, 'overview'],
+  'overview-finished': [buildProject({ tasks: { Survey: createDoneTask(3, '2027-03-08', TODAY) } }), 'overview'],
   'diagnostics-empty': [buildProject(), 'diagnostics'],
   'diagnostics-clear': [buildProject({ tasks: { A: 2, B: 3 }, dependencies: [['A', 'B']] }), 'diagnostics'],
   'diagnostics-large': [LARGE_PLAN, 'diagnostics'],
