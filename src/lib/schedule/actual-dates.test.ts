@@ -140,3 +140,14 @@ describe('under retained logic', () => {
     expect(getDates(buildProject({ ...spec, tasks, dependencies: [['A', 'B', 'SS', 3]] }), 'B')[0]).toBe('2027-01-12');
   });
 });
+
+test('stored remaining work that fills a pin keeps its finish on a non-working day', () => {
+  const pinnedDates = { start: '2027-01-04', finish: '2027-01-09' };
+  const remainingWork = { days: 3, from: '2027-01-06' };
+
+  const project = buildProject({
+    tasks: { A: { durationDays: 5, pinnedDates, actualStart: '2027-01-04', remainingWork } },
+  });
+
+  expect(getDates(project, 'A')).toEqual(['2027-01-04', '2027-01-09']);
+});

@@ -58,24 +58,32 @@ function raiseToFinishBounds(network: NodeNetwork, node: TaskNode, finish: Bound
   }
 }
 
+/** `node` must have its pinned finish. Its remaining work would end at `remainderOffset`. */
+function keepsPinnedFinish(node: TaskNode, resume: Bound, remainderOffset: WorkingOffset): boolean {
+  // Stored work that fills the time up to a finish on a day off leaves that finish where it is.
+  if (node.task.remainingWork !== null) return node.finishOffset === remainderOffset;
+  // With no cutoff, nothing moves a pinned finish.
+  return node.finishOffset >= remainderOffset || resume.driver === ACTUAL_DRIVER;
+}
+
 function scheduleRemainingWork(network: NodeNetwork, node: TaskNode): void {
   const { task, timing } = node;
   const resume = getResumeBound(network, node);
   const remainderOffset = getFinishOffset(timing, resume.offset, node.remainingMinutes);
   const finish: Bound = { offset: remainderOffset, driver: resume.driver };
+  if (task.pinnedDates !== null) {
+    setFinishDate(node, task.pinnedDates.finish);
+    if (keepsPinnedFinish(node, resume, remainderOffset)) {
+      node.finishDriver = { kind: 'pinned', owner: node };
+      node.resumeInstant = Math.min(node.finishInstant, getWorkStartInstant(timing, resume.offset));
+      return;
+    }
+  }
   if (task.remainingWork !== null) {
     if (finish.driver === ACTUAL_DRIVER) finish.driver = REMAINING_WORK_DRIVER;
   } else if (task.pinnedDates === null) {
     const plannedOffset = getFinishOffset(timing, node.startOffset, node.durationMinutes);
     if (plannedOffset >= remainderOffset) Object.assign(finish, { offset: plannedOffset, driver: ACTUAL_DRIVER });
-  } else {
-    setFinishDate(node, task.pinnedDates.finish);
-    // With no cutoff, nothing moves a pinned finish.
-    if (node.finishOffset >= remainderOffset || resume.driver === ACTUAL_DRIVER) {
-      node.finishDriver = { kind: 'pinned', owner: node };
-      node.resumeInstant = Math.min(node.finishInstant, getWorkStartInstant(timing, resume.offset));
-      return;
-    }
   }
   if (task.pinnedDates === null) raiseToFinishBounds(network, node, finish);
   setFinishOffset(node, finish.offset);
