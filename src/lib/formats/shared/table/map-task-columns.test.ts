@@ -129,3 +129,7 @@ test.each([
 test('a table with two columns that could hold the names asks for the mapping', () => {
   expect(() => importTable(['Duration,Trade,Zone', '2,Dig,North', '3,Pour,South'])).toThrow(ColumnMappingError);
 });
+
+test('skips a total whose label is in the ID column', () => {
+  expect(importTable(['ID,Name,Days', '1,Dig,2', 'Total,,2']).outline).toEqual(['Dig']);
+});

@@ -123,8 +123,10 @@ function describeContent(project: Project) {
     costs: getCosts(project).taskCosts,
     calendars: project.calendars.map(describeRules),
     customFields: project.customFields.map(({ name }) => name),
-    tasks: project.tasks.map((task) => ({
+    tasks: getSchedule(project).tasks.map(({ task, remainingMinutes }) => ({
       ...task,
+      // An import drops stored remaining work that the percent implies.
+      remainingWork: remainingMinutes,
       id: null,
       parentId: null,
       calendarId: getCalendarName(task.calendarId),

@@ -101,7 +101,9 @@ function isTotalRow(table: Table<TableField>, row: TaskRow): boolean {
   const label = getCellText(row.cells.find(isFilled));
   // A task that is really called "Total" has an ID or a link.
   const isNamedTask =
-    row.name !== '' && (['id', 'wbs', 'predecessors'] as const).some((field) => hasValue(table, row, field));
+    row.name !== '' &&
+    row.name !== getFieldText(table, row, 'id') &&
+    (['id', 'wbs', 'predecessors'] as const).some((field) => hasValue(table, row, field));
   if (isNamedTask) return false;
   return !!findTotalLabel(row.name === '' ? label : row.name);
 }
