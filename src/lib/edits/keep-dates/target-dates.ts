@@ -27,8 +27,8 @@ function isSameWorkingTime(node: ScheduledTask, date: StoredDate, target: Instan
   if (node.task.isElapsed || workingTime.countMinutes(target, shown) !== 0) return false;
   // A summary takes its days from its children, and any of those that differs is reported itself.
   if (node.isSummary) return true;
-  const canMoveToWorkStart = node.durationMinutes === 0 && target > shown;
-  return !canMoveToWorkStart && workingTime.getDayMinutes(toEpochDay(date)) > 0;
+  const isMilestoneAtOrAfterTarget = node.durationMinutes === 0 && target <= shown;
+  return isMilestoneAtOrAfterTarget && workingTime.getDayMinutes(toEpochDay(date)) > 0;
 }
 
 function isOnDay(date: StoredDate, day: EpochDay): boolean {

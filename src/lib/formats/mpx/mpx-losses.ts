@@ -1,6 +1,7 @@
-import type { CalendarRules, Project, Task } from '../../model/types';
+import { CONSTRAINT_TYPES, type CalendarRules, type Project, type Task } from '../../model/types';
 import { formatCount } from '../../text/quantities';
 import { findReplacedIds } from '../shared/file-ids';
+import { describeRoundedConstraints } from '../shared/file-timing';
 import { describeOmission, describePartOmission, findTasks } from '../shared/losses/describe-loss';
 import { FEATURE_LOSSES } from '../shared/losses/field-features';
 import type { FormatCapabilities } from '../shared/losses/list-losses';
@@ -8,6 +9,7 @@ import { formatText } from './format-mpx-values';
 import { selectCodePage, type CodePage } from './mpx-code-pages';
 import { CUSTOM_TEXT_FIELDS, MAX_INTERVAL_COUNT, MIN_UNIQUE_ID } from './mpx-fields';
 import { restoreLineBreaks } from './mpx-records';
+import { keepsDuration } from './write-mpx-task';
 
 function joinTaskTexts({ name, notes, code, customValues }: Task): string {
   return [name, notes, code, ...Object.values(customValues)].join('');
@@ -51,7 +53,6 @@ export const MPX_CAPABILITIES: FormatCapabilities = {
     'elapsed-durations',
     'leveling-delays',
     'actual-dates',
-    'remaining-work',
     'fixed-costs',
     'actual-fixed-costs',
     'task-codes',
@@ -87,6 +88,11 @@ export const MPX_CAPABILITIES: FormatCapabilities = {
     'control-characters': {
       ...FEATURE_LOSSES['control-characters'],
       findSubjects: findTasks((task) => restoreLineBreaks(formatText(joinTaskTexts(task))) !== joinTaskTexts(task)),
+    },
+    'rounded-constraints': describeRoundedConstraints(CONSTRAINT_TYPES),
+    'remaining-work': {
+      ...FEATURE_LOSSES['remaining-work'],
+      findSubjects: findTasks((task) => task.remainingWork !== null && !keepsDuration(task)),
     },
     'custom-fields': describeOmission('custom field', 'MPX has room for ten', ({ customFields }) =>
       customFields.slice(CUSTOM_TEXT_FIELDS.length).map(({ name }) => name),

@@ -7,7 +7,7 @@ import { toStartInstant } from '../../calendar/instant';
 import { getTaskAssignments } from '../../model/assignment-index';
 import { getOutline, getWbsCodes } from '../../model/outline';
 import { getActiveBaseline } from '../../model/records';
-import type { BaselineTask, ConstraintType, CustomField, Project, StoredDate } from '../../model/types';
+import type { BaselineTask, ConstraintType, CustomField, Project, StoredDate, Task } from '../../model/types';
 import { getSchedule } from '../../schedule/calculate-schedule';
 import type { Link, ScheduledTask } from '../../schedule/types';
 import { getFileCosts } from '../shared/file-costs';
@@ -117,12 +117,18 @@ function formatStoredDate({ timing: { workingTime } }: ScheduledTask, date: Stor
   return formatDateTime((isEnd ? workingTime.getDayEndInstant : workingTime.getDayStartInstant)(toEpochDay(date)));
 }
 
-/** A task that MPX would put on other calendars, or not stretch, gets the duration that gives it the same dates. */
+/** Returns false for a task that MPX would put on other calendars, or whose dates do not follow from its duration. */
+export function keepsDuration(task: Task): boolean {
+  if (task.isElapsed || task.type === 'milestone') return true;
+  return (
+    task.calendarId === null && !task.ignoresResourceCalendars && task.spanKind === null && task.pinnedDates === null
+  );
+}
+
+/** Returns the task's own duration, or else the one that gives it the same dates. */
 function getDurationDays(project: Project, node: ScheduledTask): number {
-  const { durationDays, isElapsed, calendarId, ignoresResourceCalendars, spanKind, pinnedDates } = node.task;
   if (node.isSummary) return toDays(project, node.durationMinutes);
-  const isHeld = calendarId === null && !ignoresResourceCalendars && spanKind === null && pinnedDates === null;
-  if (isHeld || isElapsed || node.task.type === 'milestone') return durationDays;
+  if (keepsDuration(node.task)) return node.task.durationDays;
   return toDays(project, countSpanMinutes(listFileTimes(project, node.task), node));
 }
 
@@ -158,7 +164,7 @@ function formatDelay(project: Project, { task, startInstant }: ScheduledTask): s
 
 function getRemainingWorkValues(node: ScheduledTask): TaskValues {
   const { remainingWork, isElapsed } = node.task;
-  if (remainingWork === null) return {};
+  if (remainingWork === null || !keepsDuration(node.task)) return {};
   return {
     'Remaining Duration': formatDuration(remainingWork.days, isElapsed),
     Resume: formatStoredDate(node, remainingWork.from, false),

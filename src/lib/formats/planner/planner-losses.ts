@@ -5,6 +5,7 @@ import type { Project } from '../../model/types';
 import { getSchedule } from '../../schedule/calculate-schedule';
 import { formatCount } from '../../text/quantities';
 import { listTaskLinks } from '../shared/file-links';
+import { describeRoundedConstraints } from '../shared/file-timing';
 import { describeOmission, describeSetting, findResources, type FeatureLoss } from '../shared/losses/describe-loss';
 import { FEATURE_LOSSES } from '../shared/losses/field-features';
 import { describeConstraintLoss, type FormatCapabilities } from '../shared/losses/list-losses';
@@ -74,6 +75,7 @@ export const PLANNER_CAPABILITIES: FormatCapabilities = {
   ],
   otherLosses: {
     constraints: describeConstraintLoss(PLANNER_CONSTRAINT_TYPES),
+    'rounded-constraints': describeRoundedConstraints(PLANNER_CONSTRAINT_TYPES),
     'parallel-links': {
       getMessage: (count) => `Planner will drop ${formatCount(count, 'second link')} between two tasks`,
       detail: 'The tasks keep their dates',

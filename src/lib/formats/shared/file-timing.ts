@@ -1,11 +1,14 @@
 import { hasTime, toEpochDay } from '../../calendar/epoch-day';
-import { getMidnight, type Instant } from '../../calendar/instant';
+import { getFinishDay, getMidnight, getStartDay, type Instant } from '../../calendar/instant';
 import { getAssignmentTime, getCalendarTime } from '../../calendar/project-calendars';
 import type { WorkingTime } from '../../calendar/working-time';
 import { getResource, getTaskAssignments } from '../../model/assignment-index';
-import type { DatedConstraint, Project, Task } from '../../model/types';
+import type { ConstraintType, DatedConstraint, Project, Task } from '../../model/types';
+import { getSchedule } from '../../schedule/calculate-schedule';
 import { getConstraintInstant } from '../../schedule/constraint-bounds';
 import type { ScheduledTask } from '../../schedule/types';
+import { formatCount } from '../../text/quantities';
+import type { FeatureLoss } from './losses/describe-loss';
 
 // MPX and Planner have calendars for resources but none for tasks, and write every date with a time.
 
@@ -37,7 +40,31 @@ export function getWrittenFinish(node: ScheduledTask): Instant {
 
 /** Returns the instant at which `constraint` has the same effect on `node` as its date alone. */
 export function getWrittenConstraint(node: ScheduledTask, constraint: DatedConstraint): Instant {
-  const { date } = constraint;
-  if (!hasTime(date) && node.durationMinutes === 0 && node.startDay === toEpochDay(date)) return getWrittenStart(node);
-  return getConstraintInstant(node, constraint);
+  const { type, date } = constraint;
+  if (hasTime(date)) return getConstraintInstant(node, constraint);
+  const day = toEpochDay(date);
+  if (node.durationMinutes === 0)
+    return node.startDay === day ? getWrittenStart(node) : getConstraintInstant(node, constraint);
+  // Work cannot start on a day off, so an earliest start there needs no rounding.
+  const { workingTime } = node.timing;
+  const isDayOff = workingTime.getDayMinutes(day) === 0 && node.timing.axis === workingTime;
+  return type === 'SNET' && isDayOff ? workingTime.getDayStartInstant(day) : getConstraintInstant(node, constraint);
+}
+
+/** Describes the constraints of `types` that `getWrittenConstraint` moves to another date. */
+export function describeRoundedConstraints(types: readonly ConstraintType[]): FeatureLoss {
+  function isRounded(node: ScheduledTask): boolean {
+    const { constraintType: type, constraintDate: date } = node.task;
+    if (date === null || hasTime(date) || !types.includes(type)) return false;
+    const instant = getWrittenConstraint(node, { type, date });
+    return getStartDay(instant) !== toEpochDay(date) && getFinishDay(instant) !== toEpochDay(date);
+  }
+  return {
+    getMessage: (count) => `Moves ${formatCount(count, 'constraint')} from a day off to a working day`,
+    detail: 'The tasks keep their dates',
+    findSubjects: (project) =>
+      getSchedule(project)
+        .tasks.filter(isRounded)
+        .map(({ task }) => task.name),
+  };
 }
