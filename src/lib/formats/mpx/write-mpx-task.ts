@@ -167,7 +167,7 @@ function getRemainingWorkValues(node: ScheduledTask): TaskValues {
   if (remainingWork === null || !keepsDuration(node.task)) return {};
   return {
     'Remaining Duration': formatDuration(remainingWork.days, isElapsed),
-    Resume: formatStoredDate(node, remainingWork.from, false),
+    Resume: formatDateTime(toStartInstant(remainingWork.from)),
   };
 }
 
