@@ -1,10 +1,10 @@
 import { parseBoolean } from '../terms/keywords';
-import { createTermLookup } from '../../../text/term-index';
+import { createTermLookup, normalizeCharacters } from '../../../text/term-index';
 import { parseNumberCell, parsePercentCell } from './cell-parsers';
 import { recordGuess, type CellParser, type CellReader, type ReadContext } from './cell-reader';
 import type { RowDates } from './read-row-dates';
 import type { TaskRow } from './select-task-rows';
-import { getCell, getCellText, getFieldText, type Row, type Table } from './sheet';
+import { getCellText, getFieldText, type Row, type Table } from './sheet';
 import type { TableField } from './table-fields';
 
 const findStatusPercent = createTermLookup([
@@ -37,7 +37,7 @@ const IN_PROGRESS_PERCENT = 50;
 /** Returns 100 when the bare numbers of the progress column are fractions from 0 to 1, and 1 when they are percentages. */
 function detectPercentFactor(table: Table<TableField>, rows: Row[], context: ReadContext): number {
   const { style, options } = context;
-  const cells = new Set(rows.map((row) => getCell(table, row, 'percentComplete') ?? ''));
+  const cells = new Set(rows.map((row) => normalizeCharacters(getFieldText(table, row, 'percentComplete'))));
   const values = [...cells].map((cell) => parseNumberCell(cell, style) ?? 0).filter((value) => value !== 0);
   if (values.length === 0 || values.some((value) => value > 1)) return 1;
   if (values.some((value) => value !== 1)) return 100;

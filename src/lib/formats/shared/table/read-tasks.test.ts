@@ -43,6 +43,7 @@ test.each([
   ['percentages', ['50%', '1 %', '100%'], [50, 1, 100]],
   ['numbers up to 100', ['50', '1', '100'], [50, 1, 100]],
   ['fractions', ['0,5', '0', '1'], [50, 0, 100]],
+  ['full-width fractions', ['０．５', '０', '１'], [50, 0, 100]],
   ['words', ['Done', 'no', 'Not started'], [100, 0, 0]],
 ])('reads progress as %s', (_, cells, expected) => {
   const { project } = importTable(['Name;Progress', ...cells.map((cell) => `A;${cell}`)]);
