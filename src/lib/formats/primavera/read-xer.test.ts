@@ -103,6 +103,7 @@ test.each([
   ['no %E', SAMPLE_XER.replace('%E', ''), /incomplete/],
   ['a table with no %F', SAMPLE_XER.replace(/%F\ttask_id\tproj_id.*\r\n/, ''), /column names/],
   ['a table with no %T', SAMPLE_XER.replace('%T\tTASKPRED\r\n', ''), /lost its name/],
+  ['too many tables', SAMPLE_XER.replace('%E', `${'%T\tX\r\n'.repeat(1000)}%E`), /far more data/],
   ['no activities', buildXer({ TASK: [] }), /no activities/],
   ['cut calendar data', SAMPLE_XER.replace('(0||Exceptions', ''), /calendar “Standard” is damaged/],
   ['a loop of calendars', buildXer({ CALENDAR: [{ ...STANDARD_CALENDAR_ROW, base_clndr_id: 10 }] }), /based on itself/],

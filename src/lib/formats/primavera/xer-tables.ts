@@ -27,8 +27,10 @@ interface OpenTable {
 
 const KINDS_BY_TABLE = new Map(RECORD_KINDS.map((kind) => [P6_SCHEMA[kind].table as string, kind]));
 const MAX_RECORD_COUNT = 1_000_000;
-/** Far more than any table has. It bounds the memory that one line can take. */
+// These are far above what P6 writes. They bound the time and memory that a damaged file can take.
+const MAX_TABLE_COUNT = 1000;
 const MAX_COLUMN_COUNT = 1000;
+const MAX_LINE_LENGTH = 8_000_000;
 const LINES_PER_STEP = 100;
 
 export function createDamagedXerError(cause: string): UnreadableFileError {
@@ -42,6 +44,7 @@ function findLineEnd(text: string, startIndex: number): number {
     index = text.indexOf('\n%', index + 2);
   }
   if (index === -1) throw createDamagedXerError('It is incomplete: the end of the file is missing');
+  if (index - startIndex > MAX_LINE_LENGTH) throw createOversizedXmlError();
   return index;
 }
 
@@ -69,6 +72,7 @@ export function* parseXerTables(text: string, warnings: P6Warnings): Job<XerTabl
   let endIndex = findLineEnd(text, 0);
   const header = splitLine(text.slice(0, Math.min(endIndex, text.indexOf('\n'))));
   let table: OpenTable | undefined;
+  let tableCount = 0;
   let recordCount = 0;
 
   for (let lineCount = 1; text[endIndex + 2] !== 'E'; lineCount++) {
@@ -78,6 +82,7 @@ export function* parseXerTables(text: string, warnings: P6Warnings): Job<XerTabl
     const marker = text[startIndex + 1];
     const values = splitLine(text.slice(startIndex, endIndex));
     if (marker === 'T') {
+      if (++tableCount > MAX_TABLE_COUNT) throw createOversizedXmlError();
       table = { name: values[1]?.trim(), fields: null };
     } else if (table === undefined || (marker === 'F') !== (table.fields === null)) {
       throw createDamagedXerError('It is damaged: a table has lost its name or its column names');
