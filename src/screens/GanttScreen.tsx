@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/common/IconButton';
@@ -45,9 +45,11 @@ export function GanttScreen(): ReactNode {
   useBackHandler(mode.kind === 'idle' ? undefined : leaveMode);
   useToastClearance(isComposing ? composerHeight : dockHeight + footerHeight);
 
+  // The chart mounts after the first frame, in a render that yields to touches.
+  const isChartMounted = useDeferredValue(true, false);
   const hasTasks = project.tasks.length > 0;
   // The keyboard needs the footer's height.
-  const hasFooter = rows.rowList.rows.length > 0 && !isComposing && !isSearchOpen;
+  const hasFooter = isChartMounted && rows.rowList.rows.length > 0 && !isComposing && !isSearchOpen;
   const isToolbarInline = panes.width >= INLINE_TOOLBAR_SCREEN_WIDTH;
   const header = isSearchOpen ? (
     <SearchHeader onClose={() => setIsSearchOpen(false)} />
@@ -67,7 +69,7 @@ export function GanttScreen(): ReactNode {
       return <NoTasksState onAddTask={isComposing ? undefined : startComposing} />;
     }
     if (rows.rowList.rows.length === 0) return <NoResultsState />;
-    return <GanttChart gantt={gantt} onDockHeightChange={setDockHeight} />;
+    return isChartMounted && <GanttChart gantt={gantt} onDockHeightChange={setDockHeight} />;
   }
 
   return (

@@ -25,7 +25,7 @@ import { useChartGestures } from './gestures/use-chart-gestures';
 import { useLinkDrag } from './gestures/use-link-drag';
 import { ImpactNotice } from './ImpactNotice';
 import type { Gantt } from './use-gantt';
-import { useGanttView } from './use-gantt-view';
+import { useChartDisplay } from './use-gantt-view';
 import { useStableCallback } from './use-stable-callback';
 
 /** A narrower name column has no room for the sticky header. */
@@ -43,16 +43,22 @@ export function GanttChart({ gantt, onDockHeightChange }: GanttChartProps): Reac
   const { project, panes, rows, barColors, selection, viewport, rowScroll } = gantt;
   const { timeWindow, scrollDay, referenceDay } = viewport;
   const { dayWidth } = timeWindow;
-  const { linkMode } = useGanttView().display;
+  const { linkMode } = useChartDisplay();
+  // The rows follow an edit or a selection in a render that yields to touches, after the card and the toast.
+  const { mode, rowIndex } = selection;
+  const { rowList } = rows;
+  const shown = useDeferredValue(
+    useMemo(() => ({ project, rowList, barColors, mode, rowIndex }), [project, rowList, barColors, mode, rowIndex]),
+  );
   const geometry = useMemo(
     () =>
-      buildChartGeometry(project, rows.rowList, {
+      buildChartGeometry(shown.project, shown.rowList, {
         dayWidth,
         rowFrame: panes,
-        barColors,
+        barColors: shown.barColors,
         isRouteDrawn: (route) => (linkMode === 'nearby' ? isNearbyRoute(route, panes.chartWidth) : linkMode === 'all'),
       }),
-    [project, rows.rowList, dayWidth, panes, barColors, linkMode],
+    [shown.project, shown.rowList, dayWidth, panes, shown.barColors, linkMode],
   );
 
   const { gesture, pan, isGliding } = useChartGestures(viewport, panes.listWidth);
@@ -70,7 +76,7 @@ export function GanttChart({ gantt, onDockHeightChange }: GanttChartProps): Reac
   const impactDrag = drag && (deferredDrag ?? drag);
   const impact = useMemo(() => impactDrag && getDragImpact(project, impactDrag, format), [project, impactDrag, format]);
 
-  const hasHeadings = rows.rowList.rows.some((row) => row.kind === 'group' || row.depth > 0);
+  const hasHeadings = rowList.rows.some((row) => row.kind === 'group' || row.depth > 0);
   // Where height is scarce, the sticky header shares the row of the dates.
   const isPathInline = panes.isShort && !panes.hasNameTier && panes.nameWidth >= MIN_INLINE_PATH_WIDTH;
 
@@ -102,8 +108,8 @@ export function GanttChart({ gantt, onDockHeightChange }: GanttChartProps): Reac
         style={styles.body}
       >
         <RowListView
-          mode={selection.mode}
-          rowIndex={selection.rowIndex}
+          mode={shown.mode}
+          rowIndex={shown.rowIndex}
           scrollViewRef={rowScroll.scrollViewRef}
           position={rowScroll.position}
           visibleRowCount={rowScroll.visibleRowCount}

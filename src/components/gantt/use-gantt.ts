@@ -5,7 +5,7 @@ import type { Project } from '@/lib/model/types';
 import { useToday } from '@/state/hooks';
 import { useProject } from '@/state/project-context';
 
-import { useGanttView } from './use-gantt-view';
+import { useChartDisplay } from './use-gantt-view';
 import { useOpeningPosition } from './use-opening-position';
 import { usePanes, type Panes } from './use-panes';
 import { useRowScroll, type RowScroll } from './use-row-scroll';
@@ -28,7 +28,7 @@ export interface Gantt {
 export function useGantt(dockHeight: number): Gantt {
   const project = useProject();
   const today = useToday();
-  const { colorMode } = useGanttView().display;
+  const { colorMode } = useChartDisplay();
   const panes = usePanes(project);
   const rows = useRows(project);
   const barColors = useMemo(() => getBarColors(project, colorMode, today), [project, colorMode, today]);

@@ -9,8 +9,9 @@ import { getPaneLayout, type PaneLayout } from '@/lib/gantt/pane-layout';
 import type { Project } from '@/lib/model/types';
 import { getSchedule } from '@/lib/schedule/calculate-schedule';
 import { useToday } from '@/state/hooks';
+import { useStores } from '@/state/stores-context';
 
-import { useGanttView } from './use-gantt-view';
+import { useChartDisplay } from './use-gantt-view';
 
 /** The height of the bars above and below the rows. */
 const CHROME_HEIGHTS = { regular: 280, short: 96 };
@@ -35,7 +36,8 @@ export function usePanes(project: Project): Panes {
   const insets = useSafeAreaInsets();
   const width = windowWidth - insets.left - insets.right;
   const height = windowHeight - insets.top - insets.bottom;
-  const { display, updateDisplay } = useGanttView();
+  const { ganttView } = useStores();
+  const display = useChartDisplay();
 
   // A split that suits portrait rarely suits landscape.
   const fractionKey = windowWidth > windowHeight ? 'landscapeListFraction' : 'portraitListFraction';
@@ -63,8 +65,8 @@ export function usePanes(project: Project): Panes {
       estimatedListHeight: height - CHROME_HEIGHTS[layout.isShort ? 'short' : 'regular'],
       windowX: insets.left,
       dividerX,
-      setListFraction: (fraction) => updateDisplay({ [fractionKey]: fraction }),
+      setListFraction: (fraction) => ganttView.getState().updateDisplay({ [fractionKey]: fraction }),
     }),
-    [layout, width, height, insets.left, dividerX, fractionKey, updateDisplay],
+    [layout, width, height, insets.left, dividerX, fractionKey, ganttView],
   );
 }

@@ -25,7 +25,7 @@ export interface Rows {
 }
 
 export function useRows(project: Project): Rows {
-  const { openProject } = useStores();
+  const { openProject, ganttView } = useStores();
   const today = useToday();
   const { query: storedQuery, updateQuery } = useGanttView();
   const query = useDeferredValue(storedQuery);
@@ -52,15 +52,16 @@ export function useRows(project: Project): Rows {
     const taskIndex = findTaskIndex(latestProject, taskId);
     if (taskIndex === undefined) return;
     expandAncestors(taskId);
-    const latestQuery = removeStaleConditions(storedQuery, latestProject);
+    const latestQuery = removeStaleConditions(ganttView.getState().query, latestProject);
     const expandedRows = buildRows(latestProject, { query: latestQuery, collapsedTaskIds: [], today });
     if (findRowIndex(expandedRows, taskIndex) !== NO_ROW) return;
-    const grouping = latestProject.tasks[taskIndex].type === 'summary' ? 'none' : storedQuery.grouping;
+    const grouping = latestProject.tasks[taskIndex].type === 'summary' ? 'none' : latestQuery.grouping;
     updateQuery({ ...NO_CONDITIONS, grouping, collapsedGroupKeys: [] });
   }
 
   function toggleRow(row: GanttRow): void {
-    if (row.kind === 'group') updateQuery({ collapsedGroupKeys: toggleItem(storedQuery.collapsedGroupKeys, row.key) });
+    if (row.kind === 'group')
+      updateQuery({ collapsedGroupKeys: toggleItem(ganttView.getState().query.collapsedGroupKeys, row.key) });
     else updateView({ collapsedTaskIds: toggleItem(collapsedTaskIds, row.node.task.id) });
   }
 

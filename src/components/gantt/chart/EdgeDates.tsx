@@ -1,6 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { getBarSpans } from '@/lib/gantt/bar-spans';
 import { abbreviateYears } from '@/lib/gantt/row-text';
@@ -58,7 +57,9 @@ const EdgeDate = memo(function EdgeDate(props: EdgeDateProps): ReactNode {
 interface EdgeDatesProps {
   rowIndexes: readonly number[];
   highlightedRowIndexes: readonly number[];
-  debouncedScrollDay: number;
+  /** The day at the chart's left edge when it was last at rest. */
+  scrollDay: number;
+  isMoving: boolean;
   onPress(span: DaySpan): void;
 }
 
@@ -69,25 +70,23 @@ interface EdgeDatesProps {
 export function EdgeDates({
   rowIndexes,
   highlightedRowIndexes,
-  debouncedScrollDay,
+  scrollDay,
+  isMoving,
   onPress,
 }: EdgeDatesProps): ReactNode {
   const format = useDisplayFormat();
   const { project, rows } = useChartGeometry();
-  const { panes, timeWindow, scrollDay } = useChart();
+  const { panes, timeWindow } = useChart();
   const { dayWidth } = timeWindow;
   const spans = getBarSpans(getSchedule(project));
-  const visibilityStyle = useAnimatedStyle(() => ({
-    opacity: Math.abs(scrollDay.get() - debouncedScrollDay) * dayWidth < MIN_VISIBLE_WIDTH ? 1 : 0,
-  }));
 
   function renderDate(rowIndex: number): ReactNode {
     const row = rows[rowIndex];
     if (row.kind === 'group') return null;
     const { node } = row;
     const span = spans[node.index];
-    const isBefore = span.endDay < debouncedScrollDay;
-    const isAfter = (span.startDay - debouncedScrollDay) * dayWidth > panes.chartWidth - MIN_VISIBLE_WIDTH;
+    const isBefore = span.endDay < scrollDay;
+    const isAfter = (span.startDay - scrollDay) * dayWidth > panes.chartWidth - MIN_VISIBLE_WIDTH;
     if (!isBefore && !isAfter) return null;
     const date = abbreviateYears(format.formatShortDay(isBefore ? node.finishDay : node.startDay));
     return (
@@ -105,14 +104,15 @@ export function EdgeDates({
   }
 
   return (
-    <Animated.View aria-hidden style={[styles.layer, { left: panes.listWidth }, visibilityStyle]}>
+    <View aria-hidden style={[styles.layer, { left: panes.listWidth }, isMoving && styles.hidden]}>
       {rowIndexes.map(renderDate)}
-    </Animated.View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   layer: { position: 'absolute', top: 0, bottom: 0, right: 0, pointerEvents: 'box-none' },
+  hidden: { opacity: 0, pointerEvents: 'none' },
   target: { position: 'absolute', minWidth: sizes.touchTarget, paddingHorizontal: spacing.xs },
   left: { left: 0, alignItems: 'flex-start' },
   right: { right: 0, alignItems: 'flex-end' },

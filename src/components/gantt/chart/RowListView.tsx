@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector, type ComposedGesture, type PanGesture } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
@@ -21,7 +21,7 @@ import type { RowActions } from './use-row-actions';
 /** The mounted rows change in steps of this many. */
 const BLOCK_ROW_COUNT = 3;
 /** The rows mounted beyond each end of the list's frame, so that a scroll reveals finished rows. */
-const OVERSCAN_ROW_COUNT = 6;
+const OVERSCAN_ROW_COUNT = 4;
 
 interface RowListViewProps
   extends
@@ -47,7 +47,7 @@ export const RowListView = memo(function RowListView(props: RowListViewProps): R
   const { project, rows } = useChartGeometry();
   const { panes, scrollDay } = useChart();
   const { rowHeight } = panes;
-  const debouncedScrollDay = useDebouncedScrollDay(scrollDay);
+  const { day: restingScrollDay, isMoving } = useDebouncedScrollDay(scrollDay);
   const [initialOffset] = useState(() => ({ x: 0, y: position.getState().offset }));
 
   const maxTopIndex = Math.max(0, rows.length - visibleRowCount);
@@ -55,10 +55,8 @@ export const RowListView = memo(function RowListView(props: RowListViewProps): R
     Math.floor(clamp(offset / rowHeight, 0, maxTopIndex) / BLOCK_ROW_COUNT),
   );
   const baseDepth = useStore(position, ({ offset }) => getBaseDepth(rows[Math.round(offset / rowHeight)]));
-  // The first frame has only the rows in view.
-  const overscanRowCount = useDeferredValue(OVERSCAN_ROW_COUNT, 0);
-  const startIndex = Math.max(0, blockIndex * BLOCK_ROW_COUNT - overscanRowCount);
-  const endIndex = Math.min(rows.length, (blockIndex + 1) * BLOCK_ROW_COUNT + visibleRowCount + 1 + overscanRowCount);
+  const startIndex = Math.max(0, blockIndex * BLOCK_ROW_COUNT - OVERSCAN_ROW_COUNT);
+  const endIndex = Math.min(rows.length, (blockIndex + 1) * BLOCK_ROW_COUNT + visibleRowCount + 1 + OVERSCAN_ROW_COUNT);
   const rowIndexes = Array.from({ length: endIndex - startIndex }, (_value, index) => startIndex + index);
 
   function isRowChecked(rowIndex: number): boolean | null {
@@ -112,7 +110,7 @@ export const RowListView = memo(function RowListView(props: RowListViewProps): R
                 selectedRowIndex={selectedRowIndex}
                 highlightedRowIndexes={highlightedRowIndexes}
                 referenceDay={referenceDay}
-                scrollDay={debouncedScrollDay}
+                scrollDay={restingScrollDay}
               />
             )}
             {rowIndexes.map(renderRow)}
@@ -126,7 +124,8 @@ export const RowListView = memo(function RowListView(props: RowListViewProps): R
               <EdgeDates
                 rowIndexes={rowIndexes}
                 highlightedRowIndexes={highlightedRowIndexes}
-                debouncedScrollDay={debouncedScrollDay}
+                scrollDay={restingScrollDay}
+                isMoving={isMoving}
                 onPress={rowActions.revealSpan}
               />
             )}

@@ -29,7 +29,8 @@ interface StickyHeaderProps {
 export function StickyHeader({ gantt, width, style }: StickyHeaderProps): ReactNode {
   const { panes, rowScroll } = gantt;
   const { rows } = gantt.rows.rowList;
-  const { query, updateQuery } = useGanttView();
+  const { query } = gantt.rows;
+  const { updateQuery } = useGanttView();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const topRowIndex = useTopRowIndex(rowScroll.position, panes.rowHeight, rows.length);
   const ancestorIndexes = listAncestorRowIndexes(rows, topRowIndex);

@@ -6,18 +6,26 @@ import { useStableCallback } from '../use-stable-callback';
 
 const DEBOUNCE_MS = 90;
 
-/** Returns `scrollDay` debounced: a pan renders the caller once, after it ends. */
-export function useDebouncedScrollDay(scrollDay: SharedValue<number>): number {
-  const [debouncedDay, setDebouncedDay] = useState(() => scrollDay.get());
+interface DebouncedScrollDay {
+  /** The value at which `scrollDay` was last at rest. */
+  day: number;
+  isMoving: boolean;
+}
+
+/** Follows `scrollDay` in React's state. A pan renders the caller when it starts and when it ends. */
+export function useDebouncedScrollDay(scrollDay: SharedValue<number>): DebouncedScrollDay {
+  const [state, setState] = useState(() => ({ day: scrollDay.get(), isMoving: false }));
   const timeoutRef = useRef<ReturnType<typeof setTimeout>>(undefined);
   const restartTimeout = useStableCallback((day: number) => {
+    if (!state.isMoving && day === state.day) return;
+    if (!state.isMoving) setState({ day: state.day, isMoving: true });
     clearTimeout(timeoutRef.current);
-    timeoutRef.current = setTimeout(() => setDebouncedDay(day), DEBOUNCE_MS);
+    timeoutRef.current = setTimeout(() => setState({ day, isMoving: false }), DEBOUNCE_MS);
   });
   useAnimatedReaction(
     () => scrollDay.get(),
     (day) => scheduleOnRN(restartTimeout, day),
   );
   useEffect(() => () => clearTimeout(timeoutRef.current), []);
-  return debouncedDay;
+  return state;
 }
