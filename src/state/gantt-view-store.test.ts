@@ -11,7 +11,7 @@ async function openFilteredProject() {
   const stores = createStores(services);
   await stores.openProject.getState().open('project-1');
   stores.ganttView.getState().updateQuery({ resourceIds: ['Crew'], sortKey: 'float' });
-  return stores;
+  return { ...stores, services };
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -30,4 +30,40 @@ test('deleting a resource removes only its filter', async () => {
   openProject.getState().applyEdit('delete Crew', (project) => ({ ...project, resources: [] }));
 
   expect(ganttView.getState().query).toMatchObject({ resourceIds: [], sortKey: 'float' });
+});
+
+describe('after a restart', () => {
+  async function restartApp({ services, flushSaves }: Awaited<ReturnType<typeof openFilteredProject>>) {
+    await flushSaves();
+    const stores = createStores(services);
+    await stores.openProject.getState().open('project-1');
+    return stores.ganttView.getState();
+  }
+
+  test('the project has its filters and its display', async () => {
+    const stores = await openFilteredProject();
+    stores.ganttView.getState().updateDisplay({ colorMode: 'resource', columnKeys: ['cost'] });
+
+    const { query, display } = await restartApp(stores);
+
+    expect(query).toMatchObject({ resourceIds: ['Crew'], sortKey: 'float' });
+    expect(display).toMatchObject({ colorMode: 'resource', columnKeys: ['cost'] });
+  });
+
+  test('the search is empty', async () => {
+    const stores = await openFilteredProject();
+    stores.ganttView.getState().updateQuery({ searchText: 'dig' });
+
+    expect((await restartApp(stores)).query.searchText).toBe('');
+  });
+});
+
+test('a change of view is not an edit of the plan', async () => {
+  const { openProject, ganttView } = await openFilteredProject();
+  const { project } = openProject.getState();
+
+  ganttView.getState().updateDisplay({ linkMode: 'all' });
+
+  expect(openProject.getState().project).toBe(project);
+  expect(openProject.getState().undoLabel).toBeNull();
 });

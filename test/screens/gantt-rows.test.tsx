@@ -1,8 +1,20 @@
 import { buildProject, type ProjectSpec } from '@test/builders/build-project';
-import { getRow, getShapes, HIDDEN, listRowNames, pressMenuAction, pressRow, renderGantt } from '@test/support/gantt';
+import {
+  getRow,
+  getShapes,
+  HIDDEN,
+  LIST_HEIGHT,
+  listRowNames,
+  pressMenuAction,
+  pressRow,
+  renderGantt,
+  ROW_HEIGHT,
+  scrollToRow,
+} from '@test/support/gantt';
 import { advanceTime } from '@test/support/render-app';
 import { answerDialog, pressControl, typeText } from '@test/support/user-actions';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import { openProjectScreen } from '@/components/navigation/project-routes';
 import { darkColors, lightColors } from '@/theme';
@@ -67,6 +79,19 @@ describe('a row', () => {
     await renderGantt(OUTLINE, { window: LANDSCAPE });
 
     expect(getRow('Dig')).toHaveStyle({ height: 32 });
+  });
+
+  test('has a long name shortened in the middle', async () => {
+    const name = 'Submit shop drawings and order the long lead items - roofing';
+    await renderGantt(buildProject({ tasks: { [name]: 1 } }));
+
+    expect(within(getRow(name)).getByText(/^Submit shop.*….* roofing$/)).toBeOnTheScreen();
+  });
+
+  test('of an inactive task is struck through', async () => {
+    await renderGantt(buildProject({ tasks: { Dig: { isActive: false }, Pour: 1 } }));
+
+    expect(within(getRow('Dig')).getByText('Dig')).toHaveStyle({ textDecorationLine: 'line-through' });
   });
 
   test('reads as one sentence', async () => {
@@ -147,6 +172,76 @@ describe('selection', () => {
     await pressControl('Link in order');
 
     expect(app.getProject().dependencies).toMatchObject([{ predecessorId: 'Pour', successorId: 'Paint' }]);
+  });
+});
+
+describe('the task card', () => {
+  test('opens Progress', async () => {
+    const app = await renderGantt(OUTLINE, { taskId: 'Pour' });
+
+    await pressControl('Progress');
+
+    expect(app.getPathname()).toMatch(/progress\/Pour$/);
+  });
+
+  test('has Indent only for a task that was just added', async () => {
+    await renderGantt(OUTLINE, { taskId: 'Paint' });
+    expect(screen.queryByLabelText('Indent')).toBeNull();
+    await pressControl('Add below');
+    await typeText('New task', 'Snag');
+    await pressControl('Add');
+    await pressControl('Stop adding');
+
+    await pressRow('Snag');
+
+    expect(screen.getByLabelText('Indent')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Progress')).toBeNull();
+  });
+
+  test('does not cover the last row, however tall it is', async () => {
+    const cardHeight = 320;
+    const tasks = Object.fromEntries(Array.from({ length: 40 }, (_value, index) => [`T${index}`, 1]));
+    await renderGantt(buildProject({ tasks }), { taskId: 'T39' });
+    const scrollTo = jest.mocked(ScrollView.prototype.scrollTo);
+
+    fireEvent(screen.getByTestId('gantt-dock'), 'layout', { nativeEvent: { layout: { height: cardHeight } } });
+    await advanceTime();
+
+    const [{ y: offset }] = scrollTo.mock.lastCall;
+    expect(40 * ROW_HEIGHT - offset).toBeLessThanOrEqual(LIST_HEIGHT - cardHeight);
+  });
+});
+
+describe('in an outline five levels deep', () => {
+  const leaves = Object.fromEntries(Array.from({ length: 60 }, (_value, index) => [`T${index}`, 1]));
+  const project = buildProject({
+    tasks: { Site: { children: { East: { children: { Block: { children: { Floor: { children: leaves } } } } } } } },
+  });
+
+  test('the sticky header names the summaries above the first visible row', async () => {
+    await renderGantt(project);
+
+    await scrollToRow(30);
+
+    expect(screen.getByTestId('sticky-header')).toHaveTextContent('Site › East › Block › Floor');
+  });
+
+  test('a task has the indent of one level', async () => {
+    await renderGantt(project);
+
+    await scrollToRow(30);
+
+    expect(within(getRow('T30')).getByText(/ · 1d · /)).toHaveStyle({ left: 32 });
+  });
+
+  test('the sticky header goes to a chosen summary', async () => {
+    await renderGantt(project);
+    await scrollToRow(30);
+
+    await pressControl('In Site, East, Block, Floor');
+    await pressControl('Block');
+
+    expect(screen.getByTestId('sticky-header')).toHaveTextContent('Site › East › Block');
   });
 });
 

@@ -1,7 +1,10 @@
 import { buildProject } from '@test/builders/build-project';
-import { listRowNames, renderGantt } from '@test/support/gantt';
-import { pressControl, selectSegment, typeText } from '@test/support/user-actions';
-import { screen } from '@testing-library/react-native';
+import { getRow, getShapes, HIDDEN, listRowNames, pressMenuAction, pressRow, renderGantt } from '@test/support/gantt';
+import { advanceTime } from '@test/support/render-app';
+import { answerDialog, pickDate, pressControl, selectSegment, typeText } from '@test/support/user-actions';
+import { fireEvent, screen, within } from '@testing-library/react-native';
+
+import { lightColors } from '@/theme';
 
 const PROJECT = buildProject({
   tasks: { Site: { children: { Dig: 5, Fence: 1 } }, Prüfung: 2, Keys: 0 },
@@ -104,4 +107,168 @@ test('the View sheet moves the divider without a drag', async () => {
   await selectSegment('Panes', 'Chart');
 
   expect(screen.getByLabelText(/^Divider/)).toHaveAccessibilityValue({ text: 'Chart only' });
+});
+
+async function chooseView(...labels: string[]) {
+  await pressControl('View options');
+  for (const label of labels) await pressControl(label);
+}
+
+test('a date window of one week hides later work', async () => {
+  await renderGantt(PROJECT);
+
+  await chooseFilters('Next 1 week');
+
+  expect(listRowNames()).toEqual(['Site', 'Dig', 'Fence']);
+});
+
+test('a date window can have chosen dates', async () => {
+  await renderGantt(PROJECT);
+  await pressControl('Filter');
+  await pressControl('Choose dates');
+
+  await pickDate(/^From/, '2027-01-11');
+  await pressControl(/^Show \d/);
+
+  expect(listRowNames()).toEqual(['Prüfung', 'Keys']);
+});
+
+describe('a focus on a phase', () => {
+  test('is chosen in the Filter sheet', async () => {
+    await renderGantt(PROJECT);
+
+    await chooseFilters('Phase, Any', 'Site, 1');
+
+    expect(listRowNames()).toEqual(['Site', 'Dig', 'Fence']);
+  });
+
+  test('is chosen on the phase’s card', async () => {
+    await renderGantt(PROJECT, { taskId: 'Site' });
+
+    await pressControl('Focus');
+
+    expect(listRowNames()).toEqual(['Site', 'Dig', 'Fence']);
+  });
+});
+
+describe('Colour by Resource', () => {
+  test('keeps a red outline on a critical bar', async () => {
+    await renderGantt(PROJECT);
+
+    await chooseView('Colour by Resource', 'Close sheet');
+
+    expect(getShapes('Dig')).toMatchObject({
+      task: { fill: lightColors.blueSeriesRemaining },
+      criticalOutline: { stroke: lightColors.criticalDone },
+    });
+  });
+
+  test('shows a legend', async () => {
+    await renderGantt(PROJECT);
+
+    await chooseView('Colour by Resource', 'Close sheet');
+
+    expect(screen.getByTestId('color-legend')).toHaveTextContent('CrewUnassignedCritical');
+  });
+});
+
+test('"Links: None" leaves only the bar in a row that a link crosses', async () => {
+  await renderGantt(PROJECT);
+  expect(getShapes('Fence')).toHaveProperty('criticalLink');
+
+  await chooseView('Links: None', 'Close sheet');
+
+  expect(Object.keys(getShapes('Fence'))).toEqual(['task']);
+});
+
+test('choosing a column shows the list with that column', async () => {
+  await renderGantt(PROJECT);
+
+  await chooseView('Columns', 'Resources', 'Done');
+
+  expect(within(getRow('Dig')).getByText('Crew')).toBeOnTheScreen();
+});
+
+test('a bar carries the name of its resource', async () => {
+  await renderGantt(PROJECT);
+
+  expect(screen.getAllByText('Crew', HIDDEN)).toHaveLength(2);
+});
+
+describe('Show only this chain', () => {
+  async function showChain() {
+    await pressControl('Why?');
+    fireEvent(screen.getByLabelText('Show only this chain'), 'valueChange', true);
+    await advanceTime();
+    await pressControl('Close sheet');
+  }
+
+  test('ends the search', async () => {
+    await renderGantt(PROJECT);
+    await searchTasks('keys');
+    await pressRow('Keys');
+
+    await showChain();
+
+    expect(listRowNames()).toEqual(['Site', 'Dig', 'Prüfung', 'Keys']);
+  });
+
+  test('is off for another task', async () => {
+    await renderGantt(PROJECT, { taskId: 'Keys' });
+    await showChain();
+
+    await pressRow('Prüfung');
+    await pressControl('Why?');
+
+    expect(screen.getByLabelText('Show only this chain')).toHaveProp('value', false);
+  });
+});
+
+describe('a selection of two tasks, one of which a search hides', () => {
+  async function selectAndSearch() {
+    const app = await renderGantt(PROJECT);
+    await chooseView('Select several tasks');
+    await pressRow('Fence');
+    await pressRow('Keys');
+    await searchTasks('keys');
+    return app;
+  }
+
+  test('deletes only the task that is shown', async () => {
+    const app = await selectAndSearch();
+
+    await pressControl('Delete');
+    await answerDialog('Delete');
+
+    expect(app.getProject().tasks.map(({ name }) => name)).toEqual(['Site', 'Dig', 'Fence', 'Prüfung']);
+  });
+
+  test('is whole again when the search ends', async () => {
+    await selectAndSearch();
+
+    await pressControl('Clear search');
+
+    expect(screen.getByText('2 tasks selected')).toBeOnTheScreen();
+  });
+});
+
+test('with a sort on, Order first returns to the outline, where a move shows', async () => {
+  await renderGantt(PROJECT, { taskId: 'Fence' });
+  await chooseFilters('Sort by Duration');
+
+  await pressMenuAction('Order, Show the whole outline to reorder');
+  await pressControl('Move up');
+  await pressControl('Close sheet');
+
+  expect(listRowNames().slice(1, 3)).toEqual(['Fence', 'Dig']);
+});
+
+test('a custom field can filter the rows', async () => {
+  const tasks = { Dig: { customValues: { zone: 'East' } }, Pour: { customValues: { zone: 'West' } } };
+  await renderGantt(buildProject({ tasks, customFields: [{ id: 'zone', name: 'Zone', externalId: null }] }));
+
+  await chooseFilters('Zone, Any', 'West', 'Done');
+
+  expect(listRowNames()).toEqual(['Pour']);
+  expect(screen.getByLabelText('Remove Zone: West')).toBeOnTheScreen();
 });

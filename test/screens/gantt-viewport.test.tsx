@@ -1,17 +1,20 @@
 import { buildProject } from '@test/builders/build-project';
+import { buildFiveYearProject } from '@test/builders/gantt-projects';
 import {
   getDateAt,
   getRow,
   HIDDEN,
   LIST_WIDTH,
+  listRowNames,
   performGesture,
   pressRow,
   renderGantt,
   runAccessibilityAction,
+  scrollToRow,
   startGesture,
 } from '@test/support/gantt';
 import { advanceTime } from '@test/support/render-app';
-import { pressControl, selectSegment } from '@test/support/user-actions';
+import { pickDate, pressControl, selectSegment } from '@test/support/user-actions';
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { DAY_WIDTHS } from '@/lib/gantt/time-scale';
@@ -184,4 +187,80 @@ describe('the divider', () => {
 
     expect(screen.getByLabelText(/^Divider/)).toHaveAccessibilityValue({ text: 'List only' });
   });
+});
+
+describe('in a five-year plan', () => {
+  const project = buildFiveYearProject(2000);
+  /** The middle of the overview strip's track, at which Task 1000 starts. */
+  const MIDDLE_X = 137;
+  /** A third of the chart, which is narrower beside dates that have a year. */
+  const DATE_X = 65;
+
+  test('a drag on the overview strip moves the dates and the rows', async () => {
+    await renderGantt(project);
+
+    await performGesture('overview-pan', { x: MIDDLE_X });
+
+    expect(getDateAt(DATE_X)).toMatch(/^2029-07/);
+    expect(listRowNames()).toContain('Task 1000');
+  });
+
+  test('the overview strip has a screen-reader action', async () => {
+    await renderGantt(project);
+
+    await runAccessibilityAction(screen.getByLabelText(/^Plan overview/), 'Go to later work');
+
+    expect(listRowNames()).toContain('Task 210');
+  });
+
+  test('Go to date is the button for the overview strip', async () => {
+    await renderGantt(project);
+    await pressControl('View options');
+
+    await pickDate('Go to date', '2029-07-04');
+
+    expect(getDateAt(DATE_X)).toBe('2029-07-04');
+    expect(listRowNames()).toContain('Task 1000');
+  });
+
+  test('the project finish goes to the last work', async () => {
+    await renderGantt(project);
+
+    await pressControl(/^Go to the project finish/);
+
+    expect(listRowNames()).toContain('Task 2000');
+  });
+
+  test('a scroll that ends with no bar in view pans to the bars', async () => {
+    await renderGantt(project);
+
+    await scrollToRow(1000);
+
+    expect(getDateAt(START_X)).toMatch(/^2029-07/);
+  });
+
+  test('a scroll that ends with a bar in view keeps the dates', async () => {
+    await renderGantt(project);
+
+    await scrollToRow(10);
+
+    expect(getDateAt(START_X)).toBe('2027-01-04');
+  });
+
+  test('the dates stay while the finger is still on the rows', async () => {
+    await renderGantt(project);
+    fireEvent(screen.getByTestId('gantt-rows'), 'scrollBeginDrag');
+
+    await scrollToRow(1000);
+
+    expect(getDateAt(START_X)).toBe('2027-01-04');
+  });
+});
+
+test('the overview strip gives the finish against the baseline', async () => {
+  const tasks = [{ taskId: 'Dig', start: '2027-01-04', finish: '2027-01-05', durationDays: 2, cost: 0 }];
+
+  await renderGantt(buildProject({ tasks: { Dig: 5 }, baseline: { tasks } }));
+
+  expect(screen.getByLabelText(/^Go to the project finish, .*2027, 3 days late$/)).toBeOnTheScreen();
 });

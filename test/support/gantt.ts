@@ -25,7 +25,7 @@ interface GanttOptions extends NonNullable<RenderOptions> {
 /** On the default 390-point window. */
 export const LIST_WIDTH = 164;
 export const ROW_HEIGHT = 46;
-const LIST_HEIGHT = 600;
+export const LIST_HEIGHT = 600;
 const SETTLE_MS = 600;
 export const HIDDEN = { includeHiddenElements: true };
 

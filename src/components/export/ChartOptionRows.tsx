@@ -30,7 +30,7 @@ export function ChartOptionRows({ layout, choices, updateChoices }: ChartOptionR
   const { startDay, finishDay } = getSchedule(project);
   const { updateDisplay } = useGanttView();
   const [isChoosingColumns, setIsChoosingColumns] = useState(false);
-  const columnLabels = selectColumns(options.columnKeys).map(({ label }) => label);
+  const columnLabels = selectColumns(project.customFields, options.columnKeys).map(({ label }) => label);
   const presets = [
     { label: 'Whole plan', range: { firstDay: startDay, lastDay: finishDay } },
     { label: 'Next 3 weeks', range: getWindowRange({ weekCount: 3 }, referenceDay) },
@@ -70,6 +70,7 @@ export function ChartOptionRows({ layout, choices, updateChoices }: ChartOptionR
       />
       {isChoosingColumns && (
         <ColumnsSheet
+          project={project}
           columnKeys={options.columnKeys}
           onChange={(printColumnKeys) => updateDisplay({ printColumnKeys })}
           onClose={() => setIsChoosingColumns(false)}

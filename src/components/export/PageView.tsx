@@ -21,13 +21,14 @@ export function PageView({ page, scale }: PageViewProps): ReactNode {
           {paths.map((scenePath, index) => (
             <Path key={index} d={scenePath.path} {...getPathPaint(scenePath, lightColors)} />
           ))}
-          {texts.map(({ text, x, y, fontSize, color, isBold, anchor }, index) => (
+          {texts.map(({ text, x, y, fontSize, color, isBold, isStruck, anchor }, index) => (
             <Text
               key={index}
               x={x}
               y={y}
               fontSize={fontSize}
               fontWeight={isBold ? '600' : '400'}
+              textDecoration={isStruck ? 'line-through' : undefined}
               textAnchor={anchor}
               fill={lightColors[color]}
             >

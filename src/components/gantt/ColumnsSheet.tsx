@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 
 import { listColumns, type ColumnKey } from '@/lib/gantt/columns';
+import type { Project } from '@/lib/model/types';
 import { toggleItem } from '@/lib/toggle-item';
 
 import { ChecklistSheet } from './ChecklistSheet';
 
 interface ColumnsSheetProps {
+  project: Project;
   columnKeys: readonly ColumnKey[];
   /** The chosen columns that the list has no room for. */
   hiddenColumnKeys?: readonly ColumnKey[];
@@ -14,8 +16,14 @@ interface ColumnsSheetProps {
 }
 
 /** Chooses the columns of the list, or of a printed chart. */
-export function ColumnsSheet({ columnKeys, hiddenColumnKeys = [], onChange, onClose }: ColumnsSheetProps): ReactNode {
-  const items = listColumns().map(({ key, label }) => ({
+export function ColumnsSheet({
+  project,
+  columnKeys,
+  hiddenColumnKeys = [],
+  onChange,
+  onClose,
+}: ColumnsSheetProps): ReactNode {
+  const items = listColumns(project, columnKeys).map(({ key, label }) => ({
     id: key,
     name: label,
     subtitle: hiddenColumnKeys.includes(key) ? 'No room: turn the phone, or show fewer columns' : undefined,

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { buildChartGeometry } from '@/lib/gantt/chart-geometry';
 import { getDragImpact } from '@/lib/gantt/drag-impact';
 import { isNearbyRoute } from '@/lib/gantt/link-routes';
-import { useDisplayFormat } from '@/state/hooks';
+import { useDisplayFormat, useToday } from '@/state/hooks';
 import { sizes } from '@/theme';
 
 import { createThemedStyles } from '../common/theme-context';
@@ -40,8 +40,9 @@ interface GanttChartProps {
 export function GanttChart({ gantt, onDockHeightChange }: GanttChartProps): ReactNode {
   const styles = useStyles();
   const format = useDisplayFormat();
+  const today = useToday();
   const { project, panes, rows, barColors, selection, viewport, rowScroll } = gantt;
-  const { timeWindow, scrollDay, referenceDay } = viewport;
+  const { timeWindow, scrollDay, referenceDay, statusLineDay } = viewport;
   const { dayWidth } = timeWindow;
   const { linkMode } = useChartDisplay();
   // The rows follow an edit or a selection in a render that yields to touches, after the card and the toast.
@@ -55,10 +56,11 @@ export function GanttChart({ gantt, onDockHeightChange }: GanttChartProps): Reac
       buildChartGeometry(shown.project, shown.rowList, {
         dayWidth,
         rowFrame: panes,
+        today,
         barColors: shown.barColors,
         isRouteDrawn: (route) => (linkMode === 'nearby' ? isNearbyRoute(route, panes.chartWidth) : linkMode === 'all'),
       }),
-    [shown.project, shown.rowList, dayWidth, panes, shown.barColors, linkMode],
+    [shown.project, shown.rowList, dayWidth, panes, today, shown.barColors, linkMode],
   );
 
   const { gesture, pan, isGliding } = useChartGestures(viewport, panes.listWidth);
@@ -94,6 +96,7 @@ export function GanttChart({ gantt, onDockHeightChange }: GanttChartProps): Reac
           chart={
             <TimelineHeader
               referenceDay={referenceDay}
+              statusLineDay={statusLineDay}
               hasStatusDate={project.statusDate !== null}
               onScrollByPage={scrollByPage}
             />
@@ -114,7 +117,7 @@ export function GanttChart({ gantt, onDockHeightChange }: GanttChartProps): Reac
           position={rowScroll.position}
           visibleRowCount={rowScroll.visibleRowCount}
           contentHeight={rowScroll.contentHeight}
-          referenceDay={referenceDay}
+          statusLineDay={statusLineDay}
           rowActions={rowActions}
           scrollGesture={gesture}
           linkGesture={linkGesture}
@@ -125,7 +128,11 @@ export function GanttChart({ gantt, onDockHeightChange }: GanttChartProps): Reac
         {linkDrag.rowTop !== null && (
           <DraggedLink pointer={linkDrag.pointer} rowTop={linkDrag.rowTop} rowIndex={selection.rowIndex} />
         )}
-        <View onLayout={({ nativeEvent }) => onDockHeightChange(nativeEvent.layout.height)} style={styles.dock}>
+        <View
+          testID="gantt-dock"
+          onLayout={({ nativeEvent }) => onDockHeightChange(nativeEvent.layout.height)}
+          style={styles.dock}
+        >
           {impact ? <ImpactNotice impact={impact} /> : <GanttDock gantt={gantt} />}
         </View>
       </View>

@@ -69,7 +69,7 @@ export function OverviewStrip({ gantt }: { gantt: Gantt }): ReactNode {
   const styles = useStyles();
   const format = useDisplayFormat();
   const { project, panes, viewport } = gantt;
-  const { scrollDay, referenceDay } = viewport;
+  const { scrollDay, statusLineDay } = viewport;
   const schedule = getSchedule(project);
   const { startDay, endDay } = getScheduleSpan(schedule);
   const finishWidth = FINISH_WIDTH * Math.min(panes.fontScale, MAX_COMPACT_FONT_SCALE);
@@ -114,8 +114,8 @@ export function OverviewStrip({ gantt }: { gantt: Gantt }): ReactNode {
         >
           <View style={styles.track}>
             <PlanDrawing schedule={schedule} width={planWidth} />
-            {referenceDay >= startDay && referenceDay < endDay && (
-              <View style={[styles.statusLine, { left: TRACK_PADDING + (referenceDay + 0.5 - startDay) * dayWidth }]} />
+            {statusLineDay >= startDay && statusLineDay <= endDay && (
+              <View style={[styles.statusLine, { left: TRACK_PADDING + (statusLineDay - startDay) * dayWidth }]} />
             )}
             <Animated.View style={[styles.frame, { width: frameWidth }, frameStyle]} />
           </View>

@@ -42,7 +42,10 @@ export function usePanes(project: Project): Panes {
   // A split that suits portrait rarely suits landscape.
   const fractionKey = windowWidth > windowHeight ? 'landscapeListFraction' : 'portraitListFraction';
   const listFraction = display[fractionKey];
-  const columns = useMemo(() => selectColumns(display.columnKeys), [display.columnKeys]);
+  const columns = useMemo(
+    () => selectColumns(project.customFields, display.columnKeys),
+    [project.customFields, display.columnKeys],
+  );
 
   const { startDay, finishDay } = getSchedule(project);
   const currentYear = useToday().slice(0, 4);

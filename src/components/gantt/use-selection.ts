@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 
-import { getBarSpans } from '@/lib/gantt/bar-spans';
+import { getTaskSpan } from '@/lib/gantt/bar-spans';
 import { findRowIndex, NO_ROW, type GanttRow, type RowList, type TaskRow } from '@/lib/gantt/rows';
 import type { DaySpan } from '@/lib/gantt/time-scale';
 import { findTaskIndex } from '@/lib/model/outline';
@@ -95,7 +95,7 @@ export function useSelection(project: Project, { rowList, unhideTask, expandAnce
   return {
     mode,
     rowIndex,
-    span: row?.kind === 'task' ? getBarSpans(getSchedule(project))[row.node.index] : null,
+    span: row?.kind === 'task' ? getTaskSpan(getSchedule(project), row.node.index) : null,
     addedTaskIds,
     setMode,
     pressRow,

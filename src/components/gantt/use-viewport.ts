@@ -4,6 +4,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { toEpochDay, type EpochDay } from '@/lib/calendar/epoch-day';
 import { clamp } from '@/lib/clamp';
+import { getStatusLineDay } from '@/lib/gantt/bar-spans';
 import { DAY_WIDTHS, type DaySpan, type TimeWindow } from '@/lib/gantt/time-scale';
 import {
   findNextZoom,
@@ -36,6 +37,8 @@ export interface ChartViewport {
   maxScrollDay: number;
   timeWindow: TimeWindow;
   referenceDay: EpochDay;
+  /** The cutoff instant, as a fractional epoch day. */
+  statusLineDay: number;
   /** Null while the project is fitted to the screen. */
   zoom: ZoomLevel | null;
   /** Keeps the selected bar, the reference date or the plan's start where it is, whichever is first in view. */
@@ -56,7 +59,9 @@ export function useViewport(project: Project, panes: Panes, initialScrollDay: nu
   const { haptics } = useServices();
   const storedZoom = useOpenProject((state) => state.view.zoom);
   const updateView = useOpenProject((state) => state.updateView);
-  const referenceDay = toEpochDay(getReferenceDate(project, useToday()));
+  const today = useToday();
+  const referenceDay = toEpochDay(getReferenceDate(project, today));
+  const statusLineDay = getStatusLineDay(project, today);
   const span = getScheduleSpan(getSchedule(project));
 
   const [fitDayWidth, setFitDayWidth] = useState<number | null>(null);
@@ -108,9 +113,10 @@ export function useViewport(project: Project, panes: Panes, initialScrollDay: nu
     maxScrollDay,
     timeWindow,
     referenceDay,
+    statusLineDay,
     zoom: fitDayWidth === null ? storedZoom : null,
     setZoom(zoom, selectedSpan) {
-      const days = [...(selectedSpan === null ? [] : [selectedSpan.startDay]), referenceDay + 0.5, span.startDay];
+      const days = [...(selectedSpan === null ? [] : [selectedSpan.startDay]), statusLineDay, span.startDay];
       // Zooming out spends no more room on the time before the plan than is spent now.
       const minDay = Math.min(scrollDay.get(), getScrollDayForStart(span, DAY_WIDTHS[zoom]));
       zoomAround(zoom, getDefaultFocalX(days, scrollDay.get(), viewport), minDay);

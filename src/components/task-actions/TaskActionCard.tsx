@@ -2,13 +2,13 @@ import { useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { canIndentTasks } from '@/lib/edits/indent-tasks';
-import { getBarLabel } from '@/lib/gantt/row-text';
+import { describeBarState, getBarLabel } from '@/lib/gantt/row-text';
 import { findTaskIndex } from '@/lib/model/outline';
 import { getSchedule } from '@/lib/schedule/calculate-schedule';
 import { getFirstDriverStep } from '@/lib/explain/driver-chain';
 import { describeDriverStepBriefly } from '@/lib/explain/driver-sentences';
 import { describeFloat } from '@/lib/explain/float-sentences';
-import { useDisplayFormat } from '@/state/hooks';
+import { useDisplayFormat, useToday } from '@/state/hooks';
 import { useProject } from '@/state/project-context';
 import { spacing } from '@/theme';
 
@@ -43,6 +43,7 @@ export function TaskActionCard(props: TaskActionCardProps): ReactNode {
   const { isJustAdded, isFocused, onFocusChange, onShowOutline } = props;
   const project = useProject();
   const format = useDisplayFormat();
+  const today = useToday();
   const actions = useTaskActions();
   const [openSheet, setOpenSheet] = useState<'menu' | 'why' | null>(null);
 
@@ -52,6 +53,7 @@ export function TaskActionCard(props: TaskActionCardProps): ReactNode {
   const { name } = node.task;
   const facts = [
     format.formatShortDayRange(node.startDay, node.finishDay),
+    describeBarState(project, node, format, today),
     node.percentComplete > 0 && `${node.percentComplete}%`,
     getBarLabel(project, node),
   ]

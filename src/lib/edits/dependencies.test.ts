@@ -67,7 +67,13 @@ test('two links of different types can join one pair', () => {
 });
 
 test('a link cannot take the type of the other link of its pair', () => {
-  const project = buildProject({ tasks: { A: 1, B: 1 }, dependencies: [['A', 'B', 'SS'], ['A', 'B', 'FF']] });
+  const project = buildProject({
+    tasks: { A: 1, B: 1 },
+    dependencies: [
+      ['A', 'B', 'SS'],
+      ['A', 'B', 'FF'],
+    ],
+  });
 
   expect(() => updateDependency(project, 'A-B-FF', { type: 'SS' })).toThrow('already linked');
 });

@@ -64,7 +64,11 @@ describe('a pinned task', () => {
 });
 
 test('assignment work scales with the duration', () => {
-  const project = buildProject({ tasks: { A: 4 }, resources: { Crew: {} }, assignments: [['A', 'Crew', { workHours: 10 }]] });
+  const project = buildProject({
+    tasks: { A: 4 },
+    resources: { Crew: {} },
+    assignments: [['A', 'Crew', { workHours: 10 }]],
+  });
 
   expect(setTaskDuration(project, 'A', 6).assignments[0].workHours).toBe(15);
 });

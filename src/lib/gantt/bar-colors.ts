@@ -3,6 +3,7 @@ import { getSchedule } from '../schedule/calculate-schedule';
 import type { ColorMode } from './chart-display';
 import { groupTasks, REMAINDER_ID } from './group-tasks';
 import { SERIES_NAMES, type SeriesName } from './shape-paints';
+import { findTaskField, isFieldKey } from './task-fields';
 
 const OTHER_SERIES = 'grey';
 const MAX_NAMED_SERIES_COUNT = SERIES_NAMES.length - 1;
@@ -13,18 +14,20 @@ export interface LegendEntry {
 }
 
 export interface BarColors {
-  /** By task index. It has no entry for a summary or a milestone. */
+  /** By task index. It has no entry for a summary, a milestone or an inactive task. */
   taskSeries: (SeriesName | undefined)[];
   legend: LegendEntry[];
 }
 
 /**
  * Gives the values with the most tasks a colour each, and the others one shared grey, so that no colour has two
- * meanings. A task with several values takes the first. Returns null for the colours of the critical path.
+ * meanings. A task with several values takes the first. Returns null for the colours of the critical path,
+ * which also stand in for a deleted field.
  */
 export function getBarColors(project: Project, colorMode: ColorMode, today: IsoDate): BarColors | null {
-  if (colorMode === 'critical') return null;
-  const nodes = getSchedule(project).tasks.filter(({ task }) => task.type === 'task');
+  if (colorMode === 'critical' || (isFieldKey(colorMode) && findTaskField(project, colorMode) === undefined))
+    return null;
+  const nodes = getSchedule(project).tasks.filter(({ task, isActive }) => task.type === 'task' && isActive);
   const groups = groupTasks(project, nodes, colorMode, today);
   const largestGroups = groups
     .filter(({ id }) => id !== REMAINDER_ID)

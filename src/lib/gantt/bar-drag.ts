@@ -1,6 +1,6 @@
 import { getWorkingDayDifference } from '../analysis/baseline-variance';
 import { MAX_DAY, MIN_DAY, toIsoDate, type EpochDay } from '../calendar/epoch-day';
-import type { WorkingTime } from '../calendar/working-time';
+import { ELAPSED_TIME, type WorkingTime } from '../calendar/working-time';
 import { clamp } from '../clamp';
 import { getTaskIndex } from '../model/outline';
 import type { IsoDate, Project } from '../model/types';
@@ -19,17 +19,17 @@ type DragTarget = { kind: 'move'; date: IsoDate } | { kind: 'resize'; durationDa
 
 /** Returns the working day nearest to `day`; on a tie, the one in the direction of `dayDelta`. */
 function snapToWorkingDay(workingTime: WorkingTime, day: EpochDay, dayDelta: number): EpochDay {
-  const nextDay = workingTime.getStartDay(workingTime.getDayStartOffset(day));
-  const previousDay = workingTime.getFinishDay(workingTime.getDayEndOffset(day));
-  const advantage = day - previousDay - (nextDay - day);
-  return advantage > 0 || (advantage === 0 && dayDelta > 0) ? nextDay : previousDay;
+  const nextDay = workingTime.roundDayUp(day);
+  const previousDay = workingTime.roundDayDown(day);
+  const distanceDifferenceDays = day - previousDay - (nextDay - day);
+  return distanceDifferenceDays > 0 || (distanceDifferenceDays === 0 && dayDelta > 0) ? nextDay : previousDay;
 }
 
 /** Returns the start date or duration that releasing `drag` asks for; null when it asks for no change. */
 export function getDragTarget(project: Project, { taskId, kind, dayDelta }: BarDrag): DragTarget | null {
   if (dayDelta === 0) return null;
-  const { tasks, workingTime } = getSchedule(project);
-  const { startDay, finishDay, task } = tasks[getTaskIndex(project, taskId)];
+  const { startDay, finishDay, task, timing } = getSchedule(project).tasks[getTaskIndex(project, taskId)];
+  const workingTime = task.isElapsed ? ELAPSED_TIME : timing.workingTime;
   const snapDay = (day: EpochDay): EpochDay => snapToWorkingDay(workingTime, clamp(day, MIN_DAY, MAX_DAY), dayDelta);
 
   if (kind === 'move') {

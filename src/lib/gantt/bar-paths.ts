@@ -1,4 +1,3 @@
-import type { BaselineSpan } from '../analysis/baseline-variance';
 import type { EpochDay } from '../calendar/epoch-day';
 import { clamp } from '../clamp';
 import type { TaskType } from '../model/types';
@@ -79,13 +78,51 @@ export function buildProgressPath(
 }
 
 /** Returns the thin bar under a task's own. */
-export function buildBaselinePath(baseline: BaselineSpan, timeWindow: TimeWindow, metrics: RowMetrics): string {
-  const span = { startDay: baseline.startDay, endDay: baseline.finishDay + 1 };
-  const cut = cutExtent(getBarExtent('task', span, timeWindow, metrics), timeWindow);
+export function buildBaselinePath(extent: Extent, timeWindow: TimeWindow, metrics: RowMetrics): string {
+  const cut = cutExtent(extent, timeWindow);
   if (cut.left === cut.right) return '';
   const thickness = metrics.halfHeights.task / 3;
   const top = metrics.centerY + metrics.halfHeights.task + thickness / 2;
   return buildRoundedRectPath({ ...cut, top, bottom: top + thickness }, thickness / 2);
+}
+
+/** Returns the metrics of the lower bar of a task that spans its links. */
+export function getSpanningMetrics(metrics: RowMetrics): RowMetrics {
+  return { ...metrics, halfHeights: { ...metrics.halfHeights, task: metrics.halfHeights.task * 0.4 } };
+}
+
+/** Returns a post at each end of a pinned bar. */
+export function buildPinPath({ left, right }: Extent, timeWindow: TimeWindow, metrics: RowMetrics): string {
+  const { centerY, halfHeights, barHeight } = metrics;
+  const halfWidth = barHeight / 12;
+  const [top, bottom] = [centerY - halfHeights.task - halfWidth, centerY + halfHeights.task + halfWidth];
+  return [left, right]
+    .filter((x) => x >= 0 && x <= getWindowWidth(timeWindow))
+    .map((x) => buildRoundedRectPath({ left: x - halfWidth, right: x + halfWidth, top, bottom }, halfWidth))
+    .join('');
+}
+
+/** Returns the thin line that joins the two parts of a paused bar. */
+export function buildPausePath(gap: Extent, timeWindow: TimeWindow, { centerY, barHeight }: RowMetrics): string {
+  const cut = cutExtent(gap, timeWindow);
+  const halfHeight = barHeight / 28;
+  if (cut.left === cut.right) return '';
+  return buildRoundedRectPath({ ...cut, top: centerY - halfHeight, bottom: centerY + halfHeight }, 0);
+}
+
+/** Returns the hollow that `span` makes inside `bar`: all of its height, or for `partial` the upper half. */
+export function buildDaysOffPath(
+  span: DaySpan,
+  coverage: 'full' | 'partial',
+  bar: Extent,
+  timeWindow: TimeWindow,
+  { centerY, halfHeights, barHeight }: RowMetrics,
+): string {
+  const inset = barHeight / 16;
+  const left = Math.max(getX(timeWindow, span.startDay), bar.left + inset);
+  const right = Math.min(getX(timeWindow, span.endDay), bar.right - inset);
+  const bottom = coverage === 'full' ? centerY + halfHeights.task - inset : centerY;
+  return right <= left ? '' : buildRoundedRectPath({ left, right, top: centerY - halfHeights.task + inset, bottom }, 0);
 }
 
 /** Returns a marker that points down at the end of `deadlineDay`, from the top edge of the bar. */

@@ -1,31 +1,42 @@
-import type { EpochDay } from '../calendar/epoch-day';
-import type { WorkingOffset, WorkingTime } from '../calendar/working-time';
+import { getMidnight, getStartDay, type Instant } from '../calendar/instant';
+import type { WorkingTime } from '../calendar/working-time';
 import { clamp } from '../clamp';
 import { memoizeByReference } from '../memoize';
-import type { Schedule, ScheduledTask } from '../schedule/types';
+import type { IsoDate, Project } from '../model/types';
+import { getSchedule } from '../schedule/calculate-schedule';
+import { getCutoffInstant } from '../schedule/reference-date';
+import type { Extent, Schedule } from '../schedule/types';
 import type { DaySpan } from './time-scale';
 
-/** Returns how much of `day` has passed at `offset`, from 0 to 1; null for a non-working day. */
-function getDayFraction(workingTime: WorkingTime, day: EpochDay, offset: WorkingOffset): number | null {
-  const dayStartOffset = workingTime.getDayStartOffset(day);
-  const dayMinutes = workingTime.getDayEndOffset(day) - dayStartOffset;
-  return dayMinutes === 0 ? null : clamp((offset - dayStartOffset) / dayMinutes, 0, 1);
+/**
+ * Returns the position of `instant` on the time axis, as a fractional epoch day. A day's column stands for its working
+ * time on `workingTime`, the project's calendar, so that every row has the same axis whatever its own calendar.
+ */
+export function toChartDay(workingTime: WorkingTime, instant: Instant): number {
+  const day = getStartDay(instant);
+  const dayMinutes = workingTime.getDayMinutes(day);
+  if (dayMinutes > 0) return day + workingTime.countMinutes(getMidnight(day), instant) / dayMinutes;
+  const startInstant = workingTime.getDayStartInstant(day);
+  return day + clamp((instant - startInstant) / (workingTime.getDayEndInstant(day) - startInstant), 0, 1);
 }
 
-/** Returns the time that a task's bar covers. A milestone's span is empty. */
-export function getBarSpan(workingTime: WorkingTime, node: ScheduledTask): DaySpan {
-  const startFraction = getDayFraction(workingTime, node.startDay, workingTime.toOffset(node.startInstant));
-  if (node.task.type === 'milestone') {
-    const day = node.startDay + (startFraction ?? 0.5);
-    return { startDay: day, endDay: day };
-  }
-  const startDay = node.startDay + (startFraction ?? 0);
-  const endDay =
-    node.finishDay + (getDayFraction(workingTime, node.finishDay, workingTime.toOffset(node.finishInstant)) ?? 1);
-  return { startDay, endDay: Math.max(startDay, endDay) };
+/** Returns the time that the bar of a task, or of its baseline, covers. A milestone's span is empty. */
+export function getBarSpan(workingTime: WorkingTime, { startInstant, finishInstant }: Extent): DaySpan {
+  const startDay = toChartDay(workingTime, startInstant);
+  const endDay = Math.max(startDay, toChartDay(workingTime, finishInstant));
+  if (endDay > startDay || finishInstant <= startInstant) return { startDay, endDay };
+  // Work that lies wholly outside the project's hours, such as a night shift, is drawn by the clock.
+  return { startDay: startInstant / getMidnight(1), endDay: finishInstant / getMidnight(1) };
 }
 
-/** `getBarSpan` of every task, by task index. */
-export const getBarSpans = memoizeByReference(({ tasks, workingTime }: Schedule): DaySpan[] =>
-  tasks.map((node) => getBarSpan(workingTime, node)),
-);
+const getSpanLookup = memoizeByReference(({ tasks }: Schedule) => new Array<DaySpan | undefined>(tasks.length));
+
+/** `getBarSpan` of a task, calculated on first use: a screen shows few of a large plan's bars. */
+export function getTaskSpan(schedule: Schedule, taskIndex: number): DaySpan {
+  return (getSpanLookup(schedule)[taskIndex] ??= getBarSpan(schedule.workingTime, schedule.tasks[taskIndex]));
+}
+
+/** Returns the position of the status line: the cutoff instant. */
+export function getStatusLineDay(project: Project, today: IsoDate): number {
+  return toChartDay(getSchedule(project).workingTime, getCutoffInstant(project, today));
+}

@@ -1,14 +1,16 @@
 import { z } from 'zod';
 
-import { COLUMN_KEYS } from './columns';
+import { columnKeySchema } from './columns';
+import { fieldKeySchema, type FieldKey } from './task-fields';
 
 export const COLOR_MODES = ['critical', 'resource', 'phase'] as const;
 export const LINK_MODES = ['nearby', 'all', 'none'] as const;
 
-export type ColorMode = (typeof COLOR_MODES)[number];
+type BuiltInColorMode = (typeof COLOR_MODES)[number];
+export type ColorMode = BuiltInColorMode | FieldKey;
 export type LinkMode = (typeof LINK_MODES)[number];
 
-export const COLOR_MODE_LABELS: Record<ColorMode, string> = {
+export const COLOR_MODE_LABELS: Record<BuiltInColorMode, string> = {
   critical: 'Critical path',
   resource: 'Resource',
   phase: 'Phase',
@@ -16,13 +18,13 @@ export const COLOR_MODE_LABELS: Record<ColorMode, string> = {
 
 export const LINK_MODE_LABELS: Record<LinkMode, string> = { nearby: 'Nearby', all: 'All', none: 'None' };
 
-const columnKeysSchema = z.array(z.enum(COLUMN_KEYS)).readonly();
+const columnKeysSchema = z.array(columnKeySchema).readonly();
 /** From 0 (chart only) to 1 (list only); null for the default split. */
 const listFractionSchema = z.number().min(0).max(1).nullable().catch(null);
 
 /** Each field has its own fallback, so one invalid stored value keeps the others. */
 export const chartDisplaySchema = z.object({
-  colorMode: z.enum(COLOR_MODES).catch('critical'),
+  colorMode: z.union([z.enum(COLOR_MODES), fieldKeySchema]).catch('critical'),
   linkMode: z.enum(LINK_MODES).catch('nearby'),
   columnKeys: columnKeysSchema.catch(['duration', 'start', 'finish']),
   printColumnKeys: columnKeysSchema.catch(['wbs', 'duration', 'start', 'finish', 'progress']),

@@ -1,13 +1,12 @@
 import fc from 'fast-check';
 
 import { buildProject, type ProjectSpec } from '@test/builders/build-project';
-import { ALL_FEATURES, createProjectArbitrary } from '@test/builders/random-project';
+import { FULL_MODEL_FEATURES, createProjectArbitrary } from '@test/builders/random-project';
 
 import { toEpochDay } from '../calendar/epoch-day';
-import { getWorkingTime } from '../calendar/working-time';
 import type { Project } from '../model/types';
 import { getSchedule } from '../schedule/calculate-schedule';
-import { getBarSpans } from './bar-spans';
+import { getStatusLineDay, getTaskSpan } from './bar-spans';
 import { buildChartGeometry, getRowLinkPath, getRowShapes } from './chart-geometry';
 import { isNearbyRoute } from './link-routes';
 import { DEFAULT_ROW_QUERY } from './row-query';
@@ -22,7 +21,11 @@ const ROW_FRAME = { rowHeight: ROW_HEIGHT, centerY: 30, barHeight: 18 };
 
 function buildGeometry(project: Project, collapsedTaskIds: string[] = []) {
   const rowList = buildRows(project, { query: DEFAULT_ROW_QUERY, collapsedTaskIds, today: '2027-01-04' });
-  return buildChartGeometry(project, rowList, { dayWidth: TIME_WINDOW.dayWidth, rowFrame: ROW_FRAME });
+  return buildChartGeometry(project, rowList, {
+    dayWidth: TIME_WINDOW.dayWidth,
+    rowFrame: ROW_FRAME,
+    today: '2027-01-04',
+  });
 }
 
 function getDrawnKinds(spec: ProjectSpec, rowIndex: number) {
@@ -31,7 +34,7 @@ function getDrawnKinds(spec: ProjectSpec, rowIndex: number) {
 }
 
 function getSpan(spec: ProjectSpec, taskIndex: number) {
-  const { startDay, endDay } = getBarSpans(getSchedule(buildProject(spec)))[taskIndex];
+  const { startDay, endDay } = getTaskSpan(getSchedule(buildProject(spec)), taskIndex);
   return [startDay - MONDAY, endDay - MONDAY];
 }
 
@@ -68,6 +71,12 @@ describe('bars', () => {
     ],
     ['a deadline', { A: { deadline: '2027-01-08' }, B: 5 }, ['task', 'deadline']],
     ['a missed deadline', { A: { durationDays: 5, deadline: '2027-01-05' } }, ['criticalTask', 'missedDeadline']],
+    ['an inactive task as an outline', { A: { isActive: false }, B: 1 }, ['inactive']],
+    [
+      'posts on a pinned task',
+      { A: { pinnedDates: { start: '2027-01-05', finish: '2027-01-05' } }, B: 5 },
+      ['task', 'pin'],
+    ],
     ['nothing outside the window', { A: { constraintType: 'SNET', constraintDate: '2028-01-03' } }, []],
   ])('a row draws %s', (_name, tasks, expectedKinds) => {
     expect(getDrawnKinds({ tasks }, 0)).toEqual(expectedKinds);
@@ -85,6 +94,107 @@ describe('bars', () => {
 
     const coordinates = shapes.flatMap(({ path }) => path.match(/[\d.]+/g) ?? []).map(Number);
     expect(Math.max(...coordinates)).toBeLessThan(720);
+  });
+});
+
+describe('calendars and progress on a bar', () => {
+  /** Returns the days from Monday that each subpath of a shape covers, in the first row. */
+  function listDayRanges(spec: ProjectSpec, kind: string) {
+    const shape = getRowShapes(buildGeometry(buildProject(spec)), 0, TIME_WINDOW).find((item) => item.kind === kind);
+    return (shape?.path.split('Z').filter(Boolean) ?? []).map((subpath) => {
+      const xs = [...subpath.matchAll(/[MHQ]([-\d.]+)/g)].map((match) => (Number(match[1]) - MONDAY_X) / 10);
+      return [Math.min(...xs), Math.max(...xs)];
+    });
+  }
+  const createLeave = (start: string, finish: string) => ({
+    baseId: null,
+    week: Array(7).fill(null),
+    exceptions: [{ name: '', start, finish, intervals: [] }],
+    externalId: null,
+  });
+
+  test('a pause is a gap from the cutoff to the day on which work resumes', () => {
+    const remainingWork = { days: 2, from: '2027-01-12' };
+    const tasks = { A: { durationDays: 4, percentComplete: 50, actualStart: '2027-01-04', remainingWork } };
+
+    expect(listDayRanges({ tasks, statusDate: '2027-01-05', statusTime: 1440 }, 'criticalTask')).toEqual([
+      [0, 2],
+      [8, 10],
+    ]);
+  });
+
+  test('work that resumes on the next working day has no gap', () => {
+    const remainingWork = { days: 2, from: '2027-01-11' };
+    const tasks = { A: { durationDays: 7, percentComplete: 70, actualStart: '2027-01-04', remainingWork } };
+
+    expect(listDayRanges({ tasks, statusDate: '2027-01-08', statusTime: 1440 }, 'criticalTask')).toEqual([[0, 9]]);
+  });
+
+  test('a holiday of the task’s own calendar is hollow, and the project’s weekend is not', () => {
+    const spec = {
+      calendars: { Site: { holidays: ['2027-01-06'] } },
+      tasks: { A: { durationDays: 7, calendarId: 'Site' } },
+    };
+
+    expect(listDayRanges(spec, 'daysOff')).toEqual([[2, 3]]);
+  });
+
+  test.each([
+    ['its only resource', ['Ann']],
+    ['one of two resources', ['Ann', 'Bo']],
+  ])('the days off of %s are hollow', (_name, resourceIds) => {
+    const resources = { Ann: { calendar: createLeave('2027-01-05', '2027-01-06') }, Bo: {} };
+    const assignments = resourceIds.map((resourceId): [string, string] => ['A', resourceId]);
+
+    expect(listDayRanges({ tasks: { A: 3 }, resources, assignments }, 'daysOff')).toEqual([[1, 3]]);
+  });
+
+  test('a task that spans its links has a lower bar', () => {
+    const getHeight = (spanKind: 'links' | null): number => {
+      const geometry = buildGeometry(buildProject({ tasks: { A: { spanKind }, B: 5 } }));
+      const [{ path }] = getRowShapes(geometry, 0, TIME_WINDOW);
+      return 2 * (ROW_FRAME.centerY - Number(/^M[\d.]+ ([\d.]+)/.exec(path)![1]));
+    };
+
+    expect(getHeight('links')).toBeLessThan(getHeight(null) / 2);
+  });
+
+  test('an elapsed duration runs through the weekend', () => {
+    expect(getSpan({ start: '2027-01-08', tasks: { A: { durationDays: 3, isElapsed: true } } }, 0)).toEqual([4, 7]);
+  });
+
+  test.each([
+    ['the end of the status date', { statusDate: '2027-01-05', statusTime: 1440 }, 2],
+    ['the start of the status date', { statusDate: '2027-01-05', statusTime: 0 }, 1],
+    ['an imported time', { statusDate: '2027-01-05', statusTime: 720 }, 1.5],
+    ['the start of today with no status date', {}, 3],
+  ])('the status line is at %s', (_name, spec, expectedDay) => {
+    expect(getStatusLineDay(buildProject(spec), '2027-01-07') - MONDAY).toBe(expectedDay);
+  });
+
+  test('the baseline bar is that of the active baseline', () => {
+    const createBaseline = (id: string, day: string) => ({
+      id,
+      name: id,
+      savedAt: '2027-01-01T09:00:00.000Z',
+      externalId: null,
+      tasks: [{ taskId: 'A', start: day, finish: day, durationDays: 1, cost: 0 }],
+    });
+    const baselines = [createBaseline('Tender', '2027-01-04'), createBaseline('Contract', '2027-01-07')];
+
+    expect(listDayRanges({ tasks: { A: 1 }, baselines, activeBaselineId: 'Contract' }, 'baseline')).toEqual([[3, 4]]);
+  });
+
+  test('no shape of a random plan has an invalid coordinate', () => {
+    fc.assert(
+      fc.property(createProjectArbitrary(FULL_MODEL_FEATURES), (project) => {
+        const geometry = buildGeometry(project);
+        const shapes = geometry.rows.flatMap((_, index) => getRowShapes(geometry, index, TIME_WINDOW));
+
+        expect(shapes.map(({ path }) => path).join('')).not.toMatch(/NaN|Infinity/);
+      }),
+      { seed: 1, numRuns: 100 },
+    );
   });
 });
 
@@ -160,7 +270,7 @@ describe('links', () => {
 
   test('every line that leaves the bottom of a row enters the top of the next', () => {
     fc.assert(
-      fc.property(createProjectArbitrary({ ...ALL_FEATURES, maxTaskCount: 80 }), (project) => {
+      fc.property(createProjectArbitrary({ ...FULL_MODEL_FEATURES, maxTaskCount: 80 }), (project) => {
         const geometry = buildGeometry(project);
         const paths = geometry.rows.map((_, index) => getRowLinkPath(geometry, geometry.routes, index, TIME_WINDOW));
 
@@ -173,7 +283,7 @@ describe('links', () => {
 });
 
 test('a holiday joins the weekend next to it', () => {
-  const workingTime = getWorkingTime(buildProject({ calendar: { holidays: ['2027-01-08'] } }).calendar);
+  const workingTime = getSchedule(buildProject({ calendar: { holidays: ['2027-01-08'] } })).workingTime;
 
   const spans = getNonWorkingSpans(workingTime, { startDay: MONDAY, endDay: MONDAY + 8, dayWidth: 8 });
 

@@ -1,15 +1,19 @@
+import { z } from 'zod';
+
 import { getFinishVarianceDays } from '../analysis/baseline-variance';
 import { getCosts } from '../analysis/cost';
+import { toDays } from '../calendar/durations';
 import { getResource, getTaskAssignments } from '../model/assignment-index';
 import { getWbsCodes } from '../model/outline';
-import type { Project } from '../model/types';
-import { getSchedule } from '../schedule/calculate-schedule';
+import type { CustomField, Project } from '../model/types';
 import type { ScheduledTask } from '../schedule/types';
 import type { DisplayFormat } from '../text/display-format';
 import { formatShortDays } from '../text/quantities';
+import { customFieldKeySchema, findTaskField, getFieldValue, isFieldKey, toFieldKey } from './task-fields';
 
 export const COLUMN_KEYS = [
   'wbs',
+  'code',
   'duration',
   'start',
   'finish',
@@ -20,7 +24,9 @@ export const COLUMN_KEYS = [
   'resources',
 ] as const;
 
-export type ColumnKey = (typeof COLUMN_KEYS)[number];
+export const columnKeySchema = z.union([z.enum(COLUMN_KEYS), customFieldKeySchema]);
+
+export type ColumnKey = z.infer<typeof columnKeySchema>;
 
 export interface ColumnDefinition {
   key: ColumnKey;
@@ -36,6 +42,7 @@ export interface ColumnDefinition {
 
 const COLUMNS: ColumnDefinition[] = [
   { key: 'wbs', title: 'WBS', label: 'WBS', width: 70, isNumeric: false },
+  { key: 'code', title: 'Code', label: 'Code', width: 92, isNumeric: false },
   { key: 'duration', title: 'Days', label: 'Duration', width: 46, isNumeric: true },
   { key: 'start', title: 'Start', label: 'Start', width: 56, isNumeric: true },
   { key: 'finish', title: 'Finish', label: 'Finish', width: 56, isNumeric: true },
@@ -46,13 +53,34 @@ const COLUMNS: ColumnDefinition[] = [
   { key: 'resources', title: 'Resources', label: 'Resources', width: 124, isNumeric: false },
 ];
 
-/** Returns the columns that can be chosen, in display order. */
-export function listColumns(): ColumnDefinition[] {
-  return COLUMNS;
+const FIELD_COLUMN_WIDTH = 104;
+
+function listAllColumns(customFields: readonly CustomField[]): ColumnDefinition[] {
+  const fieldColumns = customFields.map(({ id, name }) => ({
+    key: toFieldKey(id),
+    title: name,
+    label: name,
+    width: FIELD_COLUMN_WIDTH,
+    isNumeric: false,
+  }));
+  return [...COLUMNS, ...fieldColumns];
 }
 
-export function selectColumns(columnKeys: readonly ColumnKey[]): ColumnDefinition[] {
-  return listColumns().filter(({ key }) => columnKeys.includes(key));
+/** Returns the columns to offer: `chosenKeys`, and the others except a code or custom field that no task has. */
+export function listColumns(project: Project, chosenKeys: readonly ColumnKey[]): ColumnDefinition[] {
+  function hasValues(key: ColumnKey): boolean {
+    if (key === 'code') return project.tasks.some(({ code }) => code !== null);
+    return !isFieldKey(key) || findTaskField(project, key) !== undefined;
+  }
+  return listAllColumns(project.customFields).filter(({ key }) => chosenKeys.includes(key) || hasValues(key));
+}
+
+/** Returns the columns of `columnKeys` in display order, without that of a deleted field. */
+export function selectColumns(
+  customFields: readonly CustomField[],
+  columnKeys: readonly ColumnKey[],
+): ColumnDefinition[] {
+  return listAllColumns(customFields).filter(({ key }) => columnKeys.includes(key));
 }
 
 /** A cell holds about three digits, so larger values lose decimals. */
@@ -61,24 +89,35 @@ function formatCellDays(days: number): string {
   return formatShortDays(Math.round(days * precision) / precision);
 }
 
+export function hasElapsedDuration({ task }: ScheduledTask): boolean {
+  return task.isElapsed && task.type === 'task' && task.spanKind === null;
+}
+
+/** In calendar days for an elapsed duration, and otherwise in working days. */
+export function getDurationDays(project: Project, node: ScheduledTask): number {
+  return toDays(project, node.durationMinutes, hasElapsedDuration(node));
+}
+
 export function listResourceNames(project: Project, taskId: string): string[] {
   return getTaskAssignments(project, taskId).map(({ resourceId }) => getResource(project, resourceId).name);
 }
 
 /** Returns an empty string for a value that does not apply to `node`. */
 export function getCellText(project: Project, node: ScheduledTask, column: ColumnKey, format: DisplayFormat): string {
-  const { toDays } = getSchedule(project).workingTime;
+  const { task } = node;
   switch (column) {
     case 'wbs':
       return getWbsCodes(project.tasks)[node.index];
+    case 'code':
+      return task.code ?? '';
     case 'duration':
-      return formatCellDays(toDays(node.durationMinutes));
+      return formatCellDays(getDurationDays(project, node)).replace(/d$/, hasElapsedDuration(node) ? 'ed' : 'd');
     case 'start':
       return format.formatShortDay(node.startDay);
     case 'finish':
       return format.formatShortDay(node.finishDay);
     case 'float':
-      return node.totalFloatMinutes === null ? '' : formatCellDays(toDays(node.totalFloatMinutes));
+      return node.totalFloatMinutes === null ? '' : formatCellDays(toDays(project, node.totalFloatMinutes));
     case 'progress':
       return `${node.percentComplete}%`;
     case 'variance': {
@@ -90,6 +129,8 @@ export function getCellText(project: Project, node: ScheduledTask, column: Colum
       return cost === 0 ? '' : format.formatMoney(cost, project.currency);
     }
     case 'resources':
-      return listResourceNames(project, node.task.id).join(', ');
+      return listResourceNames(project, task.id).join(', ');
+    default:
+      return getFieldValue(task, column);
   }
 }

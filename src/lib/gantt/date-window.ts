@@ -31,5 +31,5 @@ export function describeDateWindow(dateWindow: DateWindow, format: DisplayFormat
 /** Returns whether `node` has work in `range`. A range that contains `referenceDay` also has all overdue work. */
 export function isTaskInRange(node: ScheduledTask, { firstDay, lastDay }: DayRange, referenceDay: EpochDay): boolean {
   if (node.finishDay >= firstDay) return node.startDay <= lastDay;
-  return node.percentComplete < 100 && referenceDay >= firstDay && referenceDay <= lastDay;
+  return node.isActive && node.percentComplete < 100 && referenceDay >= firstDay && referenceDay <= lastDay;
 }

@@ -26,9 +26,9 @@ export interface DragImpact {
 
 function countMovedTasks(before: Schedule, after: Schedule): number {
   return after.tasks.filter(
-    ({ index, isSummary, startOffset, finishOffset }) =>
+    ({ index, isSummary, startInstant, finishInstant }) =>
       !isSummary &&
-      (startOffset !== before.tasks[index].startOffset || finishOffset !== before.tasks[index].finishOffset),
+      (startInstant !== before.tasks[index].startInstant || finishInstant !== before.tasks[index].finishInstant),
   ).length;
 }
 

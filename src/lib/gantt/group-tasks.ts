@@ -4,6 +4,7 @@ import type { IsoDate, Project } from '../model/types';
 import type { ScheduledTask } from '../schedule/types';
 import { getPhaseIds } from './outline-levels';
 import type { Grouping } from './row-query';
+import { getFieldValue, listFieldValues } from './task-fields';
 
 interface TaskGroup {
   id: string;
@@ -55,6 +56,14 @@ function getGroupingRule(project: Project, grouping: GroupKey, today: IsoDate): 
         getGroupIds: (node) => [statuses[node.index]],
       };
     }
+    default:
+      return {
+        headings: [
+          ...listFieldValues(project.tasks, grouping).map((value) => ({ id: value, name: value })),
+          { id: REMAINDER_ID, name: 'Not set' },
+        ],
+        getGroupIds: (node) => [getFieldValue(node.task, grouping)],
+      };
   }
 }
 

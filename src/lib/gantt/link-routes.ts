@@ -1,8 +1,7 @@
 import type { Link, Schedule } from '../schedule/types';
-import { getBarSpans } from './bar-spans';
+import { getTaskSpan } from './bar-spans';
 import type { RowMetrics } from './row-metrics';
 import { NO_ROW } from './rows';
-import type { DaySpan } from './time-scale';
 
 /**
  * The path of one link. It leaves the predecessor at `fromX`, runs along the row to `trunkX`, crosses the rows in
@@ -21,24 +20,23 @@ export interface LinkRoute {
 }
 
 interface RouteContext {
-  spans: readonly DaySpan[];
   dayWidth: number;
   metrics: RowMetrics;
-  tasks: Schedule['tasks'];
+  schedule: Schedule;
 }
 
 function routeLink(
   link: Link,
   fromRow: number,
   toRow: number,
-  { tasks, spans, dayWidth, metrics }: RouteContext,
+  { schedule, dayWidth, metrics }: RouteContext,
 ): LinkRoute {
   const { isFromFinish, isToFinish } = link;
-  const predecessor = tasks[link.predecessorIndex];
-  const successor = tasks[link.successorIndex];
+  const predecessor = schedule.tasks[link.predecessorIndex];
+  const successor = schedule.tasks[link.successorIndex];
   const { linkStubLength, arrowLength, halfHeights } = metrics;
-  const fromSpan = spans[predecessor.index];
-  const toSpan = spans[successor.index];
+  const fromSpan = getTaskSpan(schedule, predecessor.index);
+  const toSpan = getTaskSpan(schedule, successor.index);
   const fromX = (isFromFinish ? fromSpan.endDay : fromSpan.startDay) * dayWidth;
   const toEndX = (isToFinish ? toSpan.endDay : toSpan.startDay) * dayWidth;
   const isDriver = successor.driver === link || successor.finishDriver === link || successor.boundDriver === link;
@@ -75,7 +73,7 @@ export function routeLinks(
   dayWidth: number,
   metrics: RowMetrics,
 ): LinkRoute[] {
-  const context = { tasks: schedule.tasks, spans: getBarSpans(schedule), dayWidth, metrics };
+  const context = { schedule, dayWidth, metrics };
   const routes: LinkRoute[] = [];
   function addRoute(link: Link): void {
     const fromRow = rowIndexes[link.predecessorIndex];

@@ -11,26 +11,31 @@ import type { ScheduledTask } from '../schedule/types';
 import { foldText } from '../text/fold-text';
 import { getWindowRange, isTaskInRange, type DateWindow } from './date-window';
 import { countWrapperSummaries } from './outline-levels';
-import { hasFilters, type RowQuery, type TaskFilter } from './row-query';
+import { hasFilters, type FieldValue, type RowQuery, type TaskFilter } from './row-query';
+import { getFieldValue, type FieldKey } from './task-fields';
 
 type TaskPredicate = (node: ScheduledTask) => boolean;
 
-const getSearchTexts = memoizeByReference((tasks: readonly Task[]): string[] =>
-  tasks.map(({ name, notes }) => foldText(notes === '' ? name : `${name} ${notes}`)),
+// An edit keeps the objects of the other tasks, and so their folded texts.
+const getSearchText = memoizeByReference(({ name, code, customValues, notes }: Task): string =>
+  foldText([name, code ?? '', ...Object.values(customValues), notes].join(' ')),
 );
 
 /**
- * Each word must occur in the name or notes, or be the WBS code of the task or of an ancestor. The descendants of a
- * matching summary match too. A summary around the whole plan passes its match on only when nothing inside it matches.
+ * Each word must occur in the name, code, custom fields or notes, or be the WBS code of the task or of an ancestor.
+ * The descendants of a matching summary match too. A summary around the whole plan passes its match on only when
+ * nothing inside it matches.
  */
 function createSearchPredicate({ tasks }: Project, searchText: string): TaskPredicate {
   const words = foldText(searchText).trim().split(/\s+/);
   const wbsCodes = getWbsCodes(tasks);
   const wbsPrefixes = words.map((word) => (word.endsWith('.') ? word : `${word}.`));
-  const matches = getSearchTexts(tasks).map((text, index) =>
+  const matches = tasks.map((task, index) =>
     words.every(
       (word, wordIndex) =>
-        text.includes(word) || wbsCodes[index] === word || wbsCodes[index].startsWith(wbsPrefixes[wordIndex]),
+        getSearchText(task).includes(word) ||
+        wbsCodes[index] === word ||
+        wbsCodes[index].startsWith(wbsPrefixes[wordIndex]),
     ),
   );
   const wrapperCount = countWrapperSummaries(tasks);
@@ -48,7 +53,7 @@ function createFilterPredicate(project: Project, filter: TaskFilter, today: IsoD
     case 'milestone':
       return (node) => node.task.type === 'milestone';
     case 'incomplete':
-      return (node) => node.percentComplete < 100;
+      return (node) => node.isActive && node.percentComplete < 100;
     case 'late': {
       const statuses = getTaskStatuses(project, today);
       return (node) => statuses[node.index] === 'late';
@@ -60,6 +65,11 @@ function createResourcePredicate(project: Project, resourceIds: readonly string[
   const assignments = resourceIds.flatMap((resourceId) => getResourceAssignments(project, resourceId));
   const taskIds = new Set(assignments.map(({ taskId }) => taskId));
   return (node) => taskIds.has(node.task.id);
+}
+
+function createFieldPredicate(fieldValues: readonly FieldValue[], fieldKey: FieldKey): TaskPredicate {
+  const values = new Set(fieldValues.filter(({ key }) => key === fieldKey).map(({ value }) => value));
+  return (node) => values.has(getFieldValue(node.task, fieldKey));
 }
 
 function createChainPredicate(project: Project, taskId: string): TaskPredicate {
@@ -84,6 +94,9 @@ export function matchTasks(project: Project, query: RowQuery, today: IsoDate): b
   const predicates = query.filters.map((filter) => createFilterPredicate(project, filter, today));
   if (hasFilters(query)) predicates.push((node) => !node.isSummary);
   if (query.resourceIds.length > 0) predicates.push(createResourcePredicate(project, query.resourceIds));
+  for (const fieldKey of new Set(query.fieldValues.map(({ key }) => key))) {
+    predicates.push(createFieldPredicate(query.fieldValues, fieldKey));
+  }
   if (query.dateWindow !== null) predicates.push(createDatePredicate(project, query.dateWindow, today));
   if (query.focusTaskId !== null) predicates.push(createFocusPredicate(project, query.focusTaskId));
   if (query.searchText.trim() !== '') predicates.push(createSearchPredicate(project, query.searchText));

@@ -1,3 +1,4 @@
+import { clamp } from '../clamp';
 import type { Schedule } from '../schedule/types';
 import { buildRoundedRectPath } from './svg-path';
 import { getScheduleSpan } from './viewport';
@@ -32,7 +33,7 @@ function buildLanesPath(lanes: readonly Uint8Array[], height: number): string {
 
 /** Draws the span of `schedule` in `width` × `height` points. */
 export function buildOverviewPaths(schedule: Schedule, width: number, height: number): OverviewPaths {
-  const nodes = schedule.tasks.filter(({ isSummary }) => !isSummary);
+  const nodes = schedule.tasks.filter(({ isSummary, isActive }) => !isSummary && isActive);
   const { startDay, endDay } = getScheduleSpan(schedule);
   const cellCount = Math.max(1, Math.floor(width));
   const dayWidth = cellCount / (endDay - startDay);
@@ -42,7 +43,8 @@ export function buildOverviewPaths(schedule: Schedule, width: number, height: nu
 
   nodes.forEach((node, index) => {
     const cells = (node.isCritical ? criticalLanes : taskLanes)[Math.floor((index * laneCount) / nodes.length)];
-    const right = Math.min(cellCount, Math.ceil((node.finishDay + 1 - startDay) * dayWidth));
+    // A task that spans its links can lie outside the span of the schedule.
+    const right = clamp(Math.ceil((node.finishDay + 1 - startDay) * dayWidth), 0, cellCount);
     cells.fill(1, Math.max(0, Math.floor((node.startDay - startDay) * dayWidth)), right);
   });
   return { taskPath: buildLanesPath(taskLanes, height), criticalPath: buildLanesPath(criticalLanes, height) };

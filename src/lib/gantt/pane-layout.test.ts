@@ -7,7 +7,7 @@ const PHONE: PaneOptions = {
   height: 844,
   listFraction: null,
   fontScale: 1,
-  columns: selectColumns(DEFAULT_CHART_DISPLAY.columnKeys),
+  columns: selectColumns([], DEFAULT_CHART_DISPLAY.columnKeys),
   hasLongDates: false,
 };
 const LANDSCAPE = { width: 750, height: 390 };
@@ -18,8 +18,8 @@ test.each<[string, Partial<PaneOptions>, string, boolean]>([
   ['the list alone on a small phone', { width: 320, listFraction: 1 }, 'duration start finish', true],
   [
     'the list alone with every column',
-    { listFraction: 1, columns: selectColumns(COLUMN_KEYS) },
-    'wbs duration start finish float progress',
+    { listFraction: 1, columns: selectColumns([], COLUMN_KEYS) },
+    'wbs code duration start finish',
     true,
   ],
   ['a phone in landscape', LANDSCAPE, '', false],

@@ -1,11 +1,13 @@
 import { getTaskStatuses } from '../analysis/task-status';
+import { getStartDay } from '../calendar/instant';
 import type { IsoDate, Project } from '../model/types';
-import { getSchedule } from '../schedule/calculate-schedule';
 import { describeFloat } from '../explain/float-sentences';
+import { getCutoffInstant } from '../schedule/reference-date';
 import type { ScheduledTask } from '../schedule/types';
 import type { DisplayFormat } from '../text/display-format';
-import { formatDays } from '../text/quantities';
-import { getCellText, listResourceNames } from './columns';
+import { formatDuration } from '../text/format-duration';
+import { isPaused } from './bar-gaps';
+import { getCellText, getDurationDays, hasElapsedDuration, listResourceNames } from './columns';
 import { estimateTextWidth } from './text-width';
 
 /** Returns `dateText` with "2027" written as "’27". */
@@ -14,8 +16,9 @@ export function abbreviateYears(dateText: string): string {
 }
 
 /**
- * Returns "2.1 · 5d · 8–12 Mar"; a milestone has no duration. Where that is wider than `maxWidth`, the WBS code is
- * reduced to its last number, then it and the duration are omitted, so that the dates are never cut.
+ * Returns "2.1 · 5d · 8–12 Mar". A task's own code replaces its WBS code, and a milestone has no duration. Where that
+ * is wider than `maxWidth`, the code is reduced to its last part, then it and the duration are omitted, so that the
+ * dates are never cut.
  */
 export function getRowCaption(
   project: Project,
@@ -23,11 +26,11 @@ export function getRowCaption(
   format: DisplayFormat,
   { fontSize, maxWidth }: { fontSize: number; maxWidth: number },
 ): string {
-  const wbsCode = getCellText(project, node, 'wbs', format);
+  const code = node.task.code ?? getCellText(project, node, 'wbs', format);
   const duration = node.task.type === 'milestone' ? '' : getCellText(project, node, 'duration', format);
   const dates = abbreviateYears(format.formatShortDayRange(node.startDay, node.finishDay));
-  const captions = [wbsCode, wbsCode.replace(/.*\./, '…'), ''].map((code) =>
-    [code, duration, dates].filter(Boolean).join(' · '),
+  const captions = [code, code.replace(/.*[.-]/, '…'), ''].map((codeText) =>
+    [codeText, duration, dates].filter(Boolean).join(' · '),
   );
   return captions.find((caption) => estimateTextWidth(caption, fontSize) <= maxWidth) ?? dates;
 }
@@ -38,15 +41,32 @@ export function getBarLabel(project: Project, node: ScheduledTask): string {
   return otherNames.length === 0 ? firstName : `${firstName} +${otherNames.length}`;
 }
 
+/** Returns, in the user's words, why a bar is not drawn as an ordinary one; null when it is. */
+export function describeBarState(
+  project: Project,
+  node: ScheduledTask,
+  format: DisplayFormat,
+  today: IsoDate,
+): string | null {
+  if (!node.isActive) return 'Inactive';
+  if (isPaused(node, getCutoffInstant(project, today))) {
+    return `Stopped until ${format.formatShortDay(getStartDay(node.resumeInstant))}`;
+  }
+  if (node.task.pinnedDates !== null) return 'Pinned';
+  if (node.task.spanKind === null) return null;
+  return node.task.spanKind === 'links' ? 'Spans its links' : 'Spans its phase';
+}
+
 /** Returns all that a row shows as one sentence, for a screen reader. */
 export function describeRow(project: Project, node: ScheduledTask, format: DisplayFormat, today: IsoDate): string {
   const { name, type } = node.task;
   const dates = [...new Set([node.startDay, node.finishDay])].map(format.formatLongDay);
   const parts = [
     name,
-    `${type} ${getCellText(project, node, 'wbs', format)}`,
-    type !== 'milestone' && formatDays(getSchedule(project).workingTime.toDays(node.durationMinutes)),
+    `${type} ${node.task.code ?? getCellText(project, node, 'wbs', format)}`,
+    type !== 'milestone' && formatDuration(project, getDurationDays(project, node), hasElapsedDuration(node)),
     dates.join(' to '),
+    describeBarState(project, node, format, today),
     getCellText(project, node, 'resources', format),
     node.percentComplete > 0 && `${node.percentComplete}% complete`,
     getTaskStatuses(project, today)[node.index] === 'late' && 'late',

@@ -68,7 +68,7 @@ function buildOutlineRows(project: Project, { query, collapsedTaskIds, today }: 
   const rowIndexes = new Int32Array(nodes.length).fill(NO_ROW);
   const stack: ScheduledTask[] = [];
   function pushSiblings(siblings: readonly ScheduledTask[]): void {
-    const sortedSiblings = sortTasks(siblings, query.sortKey);
+    const sortedSiblings = sortTasks(project, siblings, query.sortKey);
     for (let index = sortedSiblings.length - 1; index >= 0; index--) {
       if (isIncluded[sortedSiblings[index].index]) stack.push(sortedSiblings[index]);
     }
@@ -102,7 +102,12 @@ export function buildRows(project: Project, options: RowOptions): RowList {
   const collapsedKeys = new Set(query.collapsedGroupKeys);
   const rows: GanttRow[] = [];
   const rowIndexes = new Int32Array(project.tasks.length).fill(NO_ROW);
-  for (const { id, title, nodes } of groupTasks(project, sortTasks(leaves, query.sortKey), query.grouping, today)) {
+  for (const { id, title, nodes } of groupTasks(
+    project,
+    sortTasks(project, leaves, query.sortKey),
+    query.grouping,
+    today,
+  )) {
     const groupKey = `${query.grouping}:${id}`;
     const isExpanded = !collapsedKeys.has(groupKey);
     const parentRowIndex = rows.length;

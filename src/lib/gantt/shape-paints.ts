@@ -6,6 +6,7 @@ export type SeriesName = (typeof SERIES_NAMES)[number];
 /** The theme colours that a chart uses. */
 export type ChartColorName =
   | `${SeriesName}Series${'Done' | 'Remaining'}`
+  | 'surface'
   | 'text'
   | 'textSecondary'
   | 'accent'
@@ -39,6 +40,10 @@ const SHAPE_PAINTS = {
   criticalOutline: { fill: null, stroke: 'criticalDone', strokeWidth: 1.75 },
   progress: createSolidPaint('taskDone'),
   criticalProgress: createSolidPaint('criticalDone'),
+  pause: createSolidPaint('textSecondary'),
+  daysOff: createSolidPaint('surface'),
+  pin: createSolidPaint('text'),
+  inactive: { fill: 'surface', stroke: 'baseline', strokeWidth: 1 },
   summary: createSolidPaint('textSecondary'),
   milestone: createSolidPaint('text'),
   criticalMilestone: createSolidPaint('criticalDone', 1.75),
@@ -48,6 +53,13 @@ const SHAPE_PAINTS = {
 } satisfies Record<string, ShapePaint>;
 
 export type ShapeKind = keyof typeof SHAPE_PAINTS;
+
+/** An SVG path in the coordinates of its row and window. */
+export interface Shape {
+  kind: ShapeKind;
+  path: string;
+  series?: SeriesName;
+}
 
 /** Returns the colours of a shape. `series` replaces those of an ordinary task's bar and progress. */
 export function getShapePaint(kind: ShapeKind, series?: SeriesName): ShapePaint {

@@ -28,20 +28,20 @@ export function getWindowWidth(timeWindow: TimeWindow): number {
   return getX(timeWindow, timeWindow.endDay);
 }
 
-/** Returns the x of the status line, which runs through the middle of `referenceDay`. */
-export function getStatusLineX(timeWindow: TimeWindow, referenceDay: EpochDay): number {
-  return getX(timeWindow, referenceDay + 0.5);
+/** Returns each run of consecutive whole days of `span` that `isIncluded` accepts. */
+export function listDayRuns({ startDay, endDay }: DaySpan, isIncluded: (day: EpochDay) => boolean): DaySpan[] {
+  const runs: DaySpan[] = [];
+  for (let day = startDay; day < endDay; day++) {
+    if (!isIncluded(day)) continue;
+    const lastRun = runs[runs.length - 1];
+    if (lastRun?.endDay === day) lastRun.endDay++;
+    else runs.push({ startDay: day, endDay: day + 1 });
+  }
+  return runs;
 }
 
 /** Returns each run of non-working days to shade in `timeWindow`. */
 export function getNonWorkingSpans(workingTime: WorkingTime, timeWindow: TimeWindow): DaySpan[] {
-  const spans: DaySpan[] = [];
-  if (timeWindow.dayWidth < MIN_SHADED_DAY_WIDTH) return spans;
-  for (let day = timeWindow.startDay; day < timeWindow.endDay; day++) {
-    if (workingTime.getDayMinutes(day) > 0) continue;
-    const lastSpan = spans[spans.length - 1];
-    if (lastSpan?.endDay === day) lastSpan.endDay++;
-    else spans.push({ startDay: day, endDay: day + 1 });
-  }
-  return spans;
+  if (timeWindow.dayWidth < MIN_SHADED_DAY_WIDTH) return [];
+  return listDayRuns(timeWindow, (day) => workingTime.getDayMinutes(day) === 0);
 }

@@ -21,11 +21,12 @@ function formatPath(scenePath: ScenePath, colors: PageColors): string {
   return `<path d="${scenePath.path}"${transformAttribute} fill="${fill}"${strokeAttributes}/>`;
 }
 
-function formatText({ text, x, y, fontSize, color, isBold, anchor }: SceneText, colors: PageColors): string {
+function formatText({ text, x, y, fontSize, color, isBold, isStruck, anchor }: SceneText, colors: PageColors): string {
   const position = `x="${x.toFixed(2)}" y="${y.toFixed(2)}"`;
   const font = `font-size="${fontSize}"${isBold ? ' font-weight="600"' : ''}`;
+  const decoration = isStruck ? ' text-decoration="line-through"' : '';
   const anchorAttribute = anchor === undefined ? '' : ` text-anchor="${anchor}"`;
-  return `<text ${position} ${font}${anchorAttribute} fill="${colors[color]}">${escapeText(text)}</text>`;
+  return `<text ${position} ${font}${decoration}${anchorAttribute} fill="${colors[color]}">${escapeText(text)}</text>`;
 }
 
 function formatPage({ width, height, layers }: PageScene, colors: PageColors): string {

@@ -1,8 +1,9 @@
-import { getRowShapes, type Shape } from '../gantt/chart-geometry';
+import { getStatusLineDay } from '../gantt/bar-spans';
+import { getRowShapes } from '../gantt/chart-geometry';
 import { getHeaderTicks, TICK_PADDING, type HeaderTicks } from '../gantt/header-ticks';
-import { getShapePaint } from '../gantt/shape-paints';
+import { getShapePaint, type Shape } from '../gantt/shape-paints';
 import { buildLinePath } from '../gantt/svg-path';
-import { getNonWorkingSpans, getStatusLineX, getX, type TimeWindow } from '../gantt/time-scale';
+import { getNonWorkingSpans, getX, type TimeWindow } from '../gantt/time-scale';
 import { memoizeByReference } from '../memoize';
 import { getSchedule } from '../schedule/calculate-schedule';
 import {
@@ -82,11 +83,12 @@ function buildGridLayer(layout: PrintLayout, { timeWindow, pageRows, rowsBottom 
 }
 
 function buildStatusLine(
-  { referenceDay, chartLeft }: PrintLayout,
+  { project, options, chartLeft }: PrintLayout,
   { timeWindow, rowsBottom }: PageContent,
 ): ScenePath[] {
-  if (referenceDay < timeWindow.startDay || referenceDay >= timeWindow.endDay) return [];
-  const x = chartLeft + getStatusLineX(timeWindow, referenceDay);
+  const day = getStatusLineDay(project, options.today);
+  if (day < timeWindow.startDay || day > timeWindow.endDay) return [];
+  const x = chartLeft + getX(timeWindow, day);
   return [{ path: buildLinePath(x, ROWS_TOP, x, rowsBottom), stroke: 'accent', strokeWidth: STATUS_LINE_WIDTH }];
 }
 

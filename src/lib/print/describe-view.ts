@@ -1,5 +1,11 @@
 import { describeDateWindow } from '../gantt/date-window';
-import { GROUPING_LABELS, SORT_KEY_LABELS, TASK_FILTER_LABELS, type RowQuery } from '../gantt/row-query';
+import {
+  describeFieldValue,
+  getGroupingLabel,
+  SORT_KEY_LABELS,
+  TASK_FILTER_LABELS,
+  type RowQuery,
+} from '../gantt/row-query';
 import { findResource } from '../model/assignment-index';
 import { getTask } from '../model/outline';
 import type { Project } from '../model/types';
@@ -13,9 +19,10 @@ export function describeView(project: Project, query: RowQuery, format: DisplayF
     ...query.filters.map((filter) => TASK_FILTER_LABELS[filter]),
     query.dateWindow !== null && describeDateWindow(query.dateWindow, format),
     ...query.resourceIds.map((resourceId) => findResource(project, resourceId)?.name),
+    ...query.fieldValues.map((fieldValue) => describeFieldValue(project, fieldValue)),
     searchText !== '' && `Matching “${searchText}”`,
     query.chainTaskId !== null && `What drives ${getTask(project, query.chainTaskId).name}`,
-    query.grouping !== 'none' && `Grouped by ${GROUPING_LABELS[query.grouping].toLowerCase()}`,
+    query.grouping !== 'none' && `Grouped by ${getGroupingLabel(project, query.grouping).toLowerCase()}`,
     query.sortKey !== 'wbs' && `Sorted by ${SORT_KEY_LABELS[query.sortKey].toLowerCase()}`,
   ].filter((phrase) => typeof phrase === 'string');
 }

@@ -1,8 +1,16 @@
-import { buildBarPath, buildBaselinePath, buildDeadlinePath, buildProgressPath } from '../gantt/bar-paths';
-import type { Shape } from '../gantt/chart-geometry';
+import {
+  buildBarPath,
+  buildBaselinePath,
+  buildDeadlinePath,
+  buildPinPath,
+  buildProgressPath,
+  getSpanningMetrics,
+} from '../gantt/bar-paths';
 import { shortenMiddle } from '../gantt/fit-text';
+import type { Shape } from '../gantt/shape-paints';
 import { buildLinePath } from '../gantt/svg-path';
 import { estimateTextWidth } from '../gantt/text-width';
+import { getActiveBaseline } from '../model/records';
 import type { TaskType } from '../model/types';
 import { paintShape, STATUS_LINE_WIDTH } from './chart-layers';
 import { getTextBaseline, type SceneLayer } from './page-scene';
@@ -12,6 +20,7 @@ const FONT_SIZE = 7;
 const SYMBOL_WIDTH = 14;
 const LABEL_GAP = 5;
 const ENTRY_GAP = 10;
+const MAX_SHAPE_LABEL_WIDTH = 80;
 const LEGEND_LINE_HEIGHT = 13;
 
 /** The legend draws its symbols with the chart's own functions, in a window of two days. */
@@ -42,10 +51,20 @@ function listShapeSymbols({ project, geometry: { metrics, barColors } }: PrintLa
     { label: 'Summary', kind: 'summary', path: buildBar('summary') },
     { label: 'Milestone', kind: 'milestone', path: buildBar('milestone') },
   ];
-  const offCenterY = metrics.halfHeights.task * 1.5;
-  if (project.activeBaselineId !== null) {
-    const path = buildBaselinePath({ startDay: 0, finishDay: 1 }, SYMBOL_WINDOW, metrics);
-    entries.push({ label: 'Baseline', kind: 'baseline', path, shiftY: -offCenterY });
+  const baseline = getActiveBaseline(project);
+  if (baseline !== null) {
+    const path = buildBaselinePath(SYMBOL_EXTENT, SYMBOL_WINDOW, metrics);
+    entries.push({ label: baseline.name, kind: 'baseline', path, shiftY: -metrics.halfHeights.task * 1.3 });
+  }
+  if (project.tasks.some(({ pinnedDates }) => pinnedDates !== null)) {
+    entries.push({ label: 'Pinned', kind: 'pin', path: buildPinPath(SYMBOL_EXTENT, SYMBOL_WINDOW, metrics) });
+  }
+  if (project.tasks.some(({ spanKind }) => spanKind !== null)) {
+    const path = buildBarPath('task', SYMBOL_EXTENT, SYMBOL_WINDOW, getSpanningMetrics(metrics));
+    entries.push({ label: 'Spans its links', kind: 'task', path });
+  }
+  if (project.tasks.some(({ isActive }) => !isActive)) {
+    entries.push({ label: 'Inactive', kind: 'inactive', path: buildBar('task') });
   }
   if (project.tasks.some(({ deadline }) => deadline !== null)) {
     const path = buildDeadlinePath(0, SYMBOL_WINDOW, metrics);
@@ -66,8 +85,7 @@ export function buildFooterLayer(layout: PrintLayout, pageIndex: number): SceneL
   const layer: SceneLayer = { paths: [], texts: [] };
 
   /** Returns the x after the last symbol. */
-  function addSymbols(symbols: readonly LegendSymbol[], offsetY: number): number {
-    const maxLabelWidth = (pageWidth - 2 * PAGE_MARGIN) / symbols.length - SYMBOL_WIDTH - LABEL_GAP - ENTRY_GAP;
+  function addSymbols(symbols: readonly LegendSymbol[], offsetY: number, maxLabelWidth: number): number {
     let symbolX = PAGE_MARGIN;
     for (const symbol of symbols) {
       const text = shortenMiddle(symbol.label, FONT_SIZE, maxLabelWidth);
@@ -78,8 +96,10 @@ export function buildFooterLayer(layout: PrintLayout, pageIndex: number): SceneL
     return symbolX;
   }
 
-  addSymbols(listColorSymbols(layout), -LEGEND_LINE_HEIGHT);
-  const x = addSymbols(listShapeSymbols(layout), 0);
+  const colorSymbols = listColorSymbols(layout);
+  const colorEntryWidth = (pageWidth - 2 * PAGE_MARGIN) / colorSymbols.length;
+  addSymbols(colorSymbols, -LEGEND_LINE_HEIGHT, colorEntryWidth - SYMBOL_WIDTH - LABEL_GAP - ENTRY_GAP);
+  const x = addSymbols(listShapeSymbols(layout), 0, MAX_SHAPE_LABEL_WIDTH);
   const statusLinePath = buildLinePath(x + LABEL_GAP, top + 3, x + LABEL_GAP, top + ROW_HEIGHT - 3);
   layer.paths.push({ path: statusLinePath, stroke: 'accent', strokeWidth: STATUS_LINE_WIDTH });
   layer.texts.push({ ...textStyle, text: project.statusDate === null ? 'Today' : 'Status date', x: x + 2 * LABEL_GAP });

@@ -1,6 +1,6 @@
-import { getOccupiedExtent } from '../gantt/chart-geometry';
 import { fitText } from '../gantt/fit-text';
 import { getBarLabel } from '../gantt/row-text';
+import { getOccupiedExtent } from '../gantt/task-shapes';
 import { estimateTextWidth } from '../gantt/text-width';
 import { getWindowWidth, type TimeWindow } from '../gantt/time-scale';
 import type { ScheduledTask } from '../schedule/types';
@@ -16,7 +16,7 @@ type Label = Pick<SceneText, 'text' | 'x' | 'color'>;
 /** Returns the resources after the bar, else before it; or the date of overdue work whose bar is before the range. */
 function findLabel(layout: PrintLayout, node: ScheduledTask, timeWindow: TimeWindow): Label | null {
   const { project, options, geometry, timeWindows, referenceDay } = layout;
-  const isOverdue = node.percentComplete < 100 && node.finishDay < referenceDay;
+  const isOverdue = node.isActive && node.percentComplete < 100 && node.finishDay < referenceDay;
   if (isOverdue && timeWindow === timeWindows[0] && node.finishDay < timeWindow.startDay) {
     const text = `‹ Overdue since ${options.format.formatDayWithYear(node.finishDay)}`;
     return { text, x: EDGE_PADDING, color: 'red' };

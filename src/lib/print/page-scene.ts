@@ -1,7 +1,7 @@
 import { buildRoundedRectPath } from '../gantt/svg-path';
 import type { ChartColorName } from '../gantt/shape-paints';
 
-export type PageColorName = ChartColorName | 'surface' | 'surfaceMuted' | 'nonWorkingDay' | 'separator' | 'onAccent';
+export type PageColorName = ChartColorName | 'surfaceMuted' | 'nonWorkingDay' | 'separator' | 'onAccent';
 export type PageColors = Record<PageColorName, string>;
 
 export interface ScenePath {
@@ -21,6 +21,7 @@ export interface SceneText {
   fontSize: number;
   color: PageColorName;
   isBold?: boolean;
+  isStruck?: boolean;
   anchor?: 'start' | 'middle' | 'end';
 }
 

@@ -147,7 +147,7 @@ export function buildPrintLayout(project: Project, options: PrintOptions): Print
     pageHeight: isImage ? getRowsBottom(rowPages[0]) + FOOTER_HEIGHT : paper.height - PAPER_SLACK,
     columns,
     chartLeft,
-    geometry: buildChartGeometry(project, rowList, { dayWidth, rowFrame: ROW_FRAME, barColors }),
+    geometry: buildChartGeometry(project, rowList, { dayWidth, rowFrame: ROW_FRAME, today: options.today, barColors }),
     referenceDay,
     rowPages,
     timeWindows,

@@ -188,6 +188,20 @@ describe('a plan with resources', () => {
   });
 });
 
+test('an inactive task is struck through in the HTML', () => {
+  const project = buildProject({ tasks: { Dig: { isActive: false }, Pour: 1 } });
+
+  const html = runJobSync(buildPrintHtml(layOut(project), lightColors));
+
+  expect([...html.matchAll(/line-through[^>]*>(\w+)/g)].map(([, name]) => name)).toEqual(['Dig']);
+});
+
+test('the legend names the active baseline', () => {
+  const project = buildProject({ tasks: { Dig: 1 }, baseline: { name: 'Contract' } });
+
+  expect(listTexts(buildPage(layOut(project), 0))).toContain('Contract');
+});
+
 describe('a look-ahead from today', () => {
   const done = { durationDays: 1, percentComplete: 100, actualStart: '2027-01-04', actualFinish: '2027-01-04' };
   const project = buildProject({ tasks: { Done: done, Overdue: 2, Current: 30 } });

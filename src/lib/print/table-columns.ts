@@ -102,11 +102,11 @@ export function layOutColumns(
     MIN_NAME_WIDTH,
   );
   const nameWidth = Math.min(longestNameWidth, pageWidth * MAX_NAME_SHARE);
-  const columns: Omit<TableColumn, 'x'>[] = selectColumns(columnKeys).map((column) => ({
+  const columns: Omit<TableColumn, 'x'>[] = selectColumns(project.customFields, columnKeys).map((column) => ({
     ...column,
     width: getContentWidth(project, rows, column, format),
   }));
-  columns.splice(Number(columnKeys.includes('wbs')), 0, {
+  columns.splice(columnKeys.filter((key) => key === 'wbs' || key === 'code').length, 0, {
     key: 'name',
     title: 'Task',
     width: nameWidth,

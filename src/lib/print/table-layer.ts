@@ -40,6 +40,7 @@ function buildRowTexts({ project, columns, options, geometry }: PrintLayout, pag
     return lines.map((line, index) => ({
       ...createCell(column, line, firstCenterY + index * LINE_HEIGHT, isName ? getIndentWidth(row) : 0),
       isBold: isName && isBoldRow(row),
+      isStruck: isName && row.kind === 'task' && !row.node.isActive,
     }));
   });
 }

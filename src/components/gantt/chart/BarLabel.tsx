@@ -1,9 +1,9 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { getOccupiedExtent } from '@/lib/gantt/chart-geometry';
 import { fitText } from '@/lib/gantt/fit-text';
 import { getBarLabel } from '@/lib/gantt/row-text';
+import { getOccupiedExtent } from '@/lib/gantt/task-shapes';
 import { estimateTextWidth } from '@/lib/gantt/text-width';
 import { getWindowWidth } from '@/lib/gantt/time-scale';
 import type { ScheduledTask } from '@/lib/schedule/types';

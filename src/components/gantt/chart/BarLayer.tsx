@@ -1,10 +1,9 @@
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { EpochDay } from '@/lib/calendar/epoch-day';
-import { getBarSpans } from '@/lib/gantt/bar-spans';
+import { getTaskSpan } from '@/lib/gantt/bar-spans';
 import { getRowLinkPath } from '@/lib/gantt/chart-geometry';
-import { getStatusLineX } from '@/lib/gantt/time-scale';
+import { getX } from '@/lib/gantt/time-scale';
 import { getSchedule } from '@/lib/schedule/calculate-schedule';
 
 import { createThemedStyles } from '../../common/theme-context';
@@ -21,14 +20,14 @@ interface BarLayerProps {
   rowIndexes: readonly number[];
   selectedRowIndex: number;
   highlightedRowIndexes: readonly number[];
-  referenceDay: EpochDay;
+  statusLineDay: number;
   /** The day at the chart's left edge when it was last at rest. */
   scrollDay: number;
 }
 
 /** Under the texts of the rows, back to front: grid lines, links and bars, the status line, and the bars' labels. */
 export function BarLayer(props: BarLayerProps): ReactNode {
-  const { rowIndexes, selectedRowIndex, highlightedRowIndexes, referenceDay, scrollDay } = props;
+  const { rowIndexes, selectedRowIndex, highlightedRowIndexes, statusLineDay, scrollDay } = props;
   const styles = useStyles();
   const geometry = useChartGeometry();
   const { timeWindow } = useChart();
@@ -41,7 +40,7 @@ export function BarLayer(props: BarLayerProps): ReactNode {
   function renderLabel(rowIndex: number): ReactNode {
     const row = rows[rowIndex];
     // A bar before the left edge has its date there instead.
-    if (row.kind === 'group' || getBarSpans(getSchedule(project))[row.node.index].endDay < scrollDay) return null;
+    if (row.kind === 'group' || getTaskSpan(getSchedule(project), row.node.index).endDay < scrollDay) return null;
     return (
       <BarLabel
         key={row.key}
@@ -67,9 +66,7 @@ export function BarLayer(props: BarLayerProps): ReactNode {
               selectedLinkPath={getRowLinkPath(geometry, selectedRoutes, rowIndex, timeWindow)}
             />
           ))}
-          <View
-            style={[styles.statusLine, { left: getStatusLineX(timeWindow, referenceDay) - STATUS_LINE_WIDTH / 2 }]}
-          />
+          <View style={[styles.statusLine, { left: getX(timeWindow, statusLineDay) - STATUS_LINE_WIDTH / 2 }]} />
           {rowIndexes.map(renderLabel)}
         </TimeLayer>
       }

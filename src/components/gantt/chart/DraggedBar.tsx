@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanima
 
 import { clamp } from '@/lib/clamp';
 import { cutExtent, getBarExtent } from '@/lib/gantt/bar-paths';
-import { getBarSpans } from '@/lib/gantt/bar-spans';
+import { getTaskSpan } from '@/lib/gantt/bar-spans';
 import type { DragImpact } from '@/lib/gantt/drag-impact';
 import { getTaskIndex } from '@/lib/model/outline';
 import { getSchedule } from '@/lib/schedule/calculate-schedule';
@@ -25,7 +25,7 @@ interface DraggedBarProps extends Pick<BarDragControls, 'pointer'> {
   impact: DragImpact;
 }
 
-/** Over the rows during a drag: the bar under the finger, an outline where it would land, and its new date. */
+/** Over the rows during a drag: the bar under the finger, an outline where it would be dropped, and its new date. */
 export function DraggedBar({ drag, pointer, impact }: DraggedBarProps): ReactNode {
   const styles = useStyles();
   const geometry = useChartGeometry();
@@ -36,7 +36,7 @@ export function DraggedBar({ drag, pointer, impact }: DraggedBarProps): ReactNod
   const schedule = getSchedule(project);
   const node = schedule.tasks[getTaskIndex(project, drag.taskId)];
   const { type } = node.task;
-  const { startDay, endDay } = getBarSpans(schedule)[node.index];
+  const { startDay, endDay } = getTaskSpan(schedule, node.index);
   const isMove = drag.kind === 'move';
   const overhang = type === 'milestone' ? metrics.halfHeights.milestone : 0;
 
@@ -57,7 +57,7 @@ export function DraggedBar({ drag, pointer, impact }: DraggedBarProps): ReactNod
     return { opacity: tooltipWidth.get() > 0 ? 1 : 0, transform: [{ translateX }] };
   });
 
-  const landing = cutExtent(getBarExtent(type, impact.span, timeWindow, metrics), timeWindow);
+  const dropExtent = cutExtent(getBarExtent(type, impact.span, timeWindow, metrics), timeWindow);
   const frame = { top: drag.rowTop + metrics.centerY - metrics.halfHeights.task, height: 2 * metrics.halfHeights.task };
   const isTooltipAbove = drag.rowTop >= TOOLTIP_HEIGHT;
   const tooltipTop = isTooltipAbove ? drag.rowTop - TOOLTIP_HEIGHT + spacing.xs : drag.rowTop + metrics.rowHeight;
@@ -68,7 +68,13 @@ export function DraggedBar({ drag, pointer, impact }: DraggedBarProps): ReactNod
         chart={
           <>
             <TimeLayer>
-              <View style={[styles.landing, frame, { left: landing.left, width: landing.right - landing.left }]} />
+              <View
+                style={[
+                  styles.dropOutline,
+                  frame,
+                  { left: dropExtent.left, width: dropExtent.right - dropExtent.left },
+                ]}
+              />
             </TimeLayer>
             <Animated.View
               style={[
@@ -97,7 +103,7 @@ export function DraggedBar({ drag, pointer, impact }: DraggedBarProps): ReactNod
 const useStyles = createThemedStyles((colors) =>
   StyleSheet.create({
     overlay: { position: 'absolute', inset: 0, pointerEvents: 'none' },
-    landing: {
+    dropOutline: {
       position: 'absolute',
       borderRadius: 4,
       borderWidth: 1.5,

@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { getBarSpans } from '@/lib/gantt/bar-spans';
+import { getTaskSpan } from '@/lib/gantt/bar-spans';
 import { abbreviateYears } from '@/lib/gantt/row-text';
 import type { DaySpan } from '@/lib/gantt/time-scale';
 import { getSchedule } from '@/lib/schedule/calculate-schedule';
@@ -78,13 +78,13 @@ export function EdgeDates({
   const { project, rows } = useChartGeometry();
   const { panes, timeWindow } = useChart();
   const { dayWidth } = timeWindow;
-  const spans = getBarSpans(getSchedule(project));
+  const schedule = getSchedule(project);
 
   function renderDate(rowIndex: number): ReactNode {
     const row = rows[rowIndex];
     if (row.kind === 'group') return null;
     const { node } = row;
-    const span = spans[node.index];
+    const span = getTaskSpan(schedule, node.index);
     const isBefore = span.endDay < scrollDay;
     const isAfter = (span.startDay - scrollDay) * dayWidth > panes.chartWidth - MIN_VISIBLE_WIDTH;
     if (!isBefore && !isAfter) return null;

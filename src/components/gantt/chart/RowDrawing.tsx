@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { getRowShapes, type Shape } from '@/lib/gantt/chart-geometry';
+import { getRowShapes } from '@/lib/gantt/chart-geometry';
 import { getRowName } from '@/lib/gantt/rows';
-import { getShapePaint } from '@/lib/gantt/shape-paints';
+import { getShapePaint, type Shape } from '@/lib/gantt/shape-paints';
 import { getWindowWidth } from '@/lib/gantt/time-scale';
 
 import { useColors } from '../../common/theme-context';

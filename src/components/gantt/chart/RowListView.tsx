@@ -3,7 +3,6 @@ import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native'
 import { GestureDetector, type ComposedGesture, type PanGesture } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 
-import type { EpochDay } from '@/lib/calendar/epoch-day';
 import { clamp } from '@/lib/clamp';
 import { getBaseDepth, getIndentLevel } from '@/lib/gantt/row-window';
 
@@ -27,7 +26,7 @@ interface RowListViewProps
   extends
     Pick<Selection, 'mode' | 'rowIndex'>,
     Pick<RowScroll, 'scrollViewRef' | 'position' | 'visibleRowCount' | 'contentHeight'> {
-  referenceDay: EpochDay;
+  statusLineDay: number;
   rowActions: RowActions;
   /** Attaches to the scroll view itself, so that its native scroll is one of the gestures. */
   scrollGesture: ComposedGesture;
@@ -42,7 +41,7 @@ interface RowListViewProps
  */
 export const RowListView = memo(function RowListView(props: RowListViewProps): ReactNode {
   const { mode, rowIndex: selectedRowIndex, scrollViewRef, position, visibleRowCount, contentHeight } = props;
-  const { referenceDay, rowActions, scrollGesture, linkGesture, onPressOutside } = props;
+  const { statusLineDay, rowActions, scrollGesture, linkGesture, onPressOutside } = props;
   const styles = useStyles();
   const { project, rows } = useChartGeometry();
   const { panes, scrollDay } = useChart();
@@ -109,7 +108,7 @@ export const RowListView = memo(function RowListView(props: RowListViewProps): R
                 rowIndexes={rowIndexes}
                 selectedRowIndex={selectedRowIndex}
                 highlightedRowIndexes={highlightedRowIndexes}
-                referenceDay={referenceDay}
+                statusLineDay={statusLineDay}
                 scrollDay={restingScrollDay}
               />
             )}

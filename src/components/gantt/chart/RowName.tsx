@@ -43,6 +43,7 @@ interface RowNameProps {
   left: number;
   isBold: boolean;
   isMuted: boolean;
+  isStruck: boolean;
   isHighlighted: boolean;
   /** Makes the name follow the bar that starts on this day, in place of `left`. */
   barStartDay: number | null;
@@ -50,7 +51,7 @@ interface RowNameProps {
 
 /** A task's name, on a background that hides the lines behind it. Beside columns it may take two lines. */
 export const RowName = memo(function RowName(props: RowNameProps): ReactNode {
-  const { name, panes, left, isBold, isMuted, isHighlighted, barStartDay } = props;
+  const { name, panes, left, isBold, isMuted, isStruck, isHighlighted, barStartDay } = props;
   const colors = useColors();
   const { nameWidth, nameFontSize, nameLineHeight, fontScale, textTop, rowHeight } = panes;
   const fontSize = nameFontSize * fontScale * (isBold ? BOLD_WIDTH_SCALE : 1);
@@ -74,7 +75,7 @@ export const RowName = memo(function RowName(props: RowNameProps): ReactNode {
       color={isMuted ? 'textSecondary' : 'text'}
       numberOfLines={lineCount}
       ellipsizeMode={lineCount === 1 ? 'middle' : 'tail'}
-      style={[styles.name, style]}
+      style={[styles.name, style, isStruck && styles.struck]}
     >
       {text}
     </AppText>
@@ -89,5 +90,6 @@ export const RowName = memo(function RowName(props: RowNameProps): ReactNode {
 
 const styles = StyleSheet.create({
   name: { position: 'absolute', paddingHorizontal: PADDING },
+  struck: { textDecorationLine: 'line-through' },
   follower: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
 });

@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { getBarSpans } from '@/lib/gantt/bar-spans';
+import { getTaskSpan } from '@/lib/gantt/bar-spans';
 import { describeRow } from '@/lib/gantt/row-text';
 import type { TaskRow } from '@/lib/gantt/rows';
 import type { Project } from '@/lib/model/types';
@@ -42,7 +42,7 @@ export const TaskRowView = memo(function TaskRowView(props: TaskRowViewProps): R
   const today = useToday();
   const { listWidth, chartWidth, rowHeight, textTop, nameLineHeight, fontScale } = panes;
   const { node, isExpanded, isContext } = row;
-  const span = getBarSpans(getSchedule(project))[node.index];
+  const span = getTaskSpan(getSchedule(project), node.index);
   const indent = indentLevel * LEVEL_INDENT;
   const left = CHEVRON_WIDTH + indent + (isChecked === null ? 0 : CHECKBOX_WIDTH);
   const isNameCentered = !panes.hasNameTier && panes.columns.length > 0;
@@ -82,7 +82,8 @@ export const TaskRowView = memo(function TaskRowView(props: TaskRowViewProps): R
           panes={panes}
           left={left}
           isBold={node.isSummary}
-          isMuted={isContext || (node.percentComplete === 100 && !node.isSummary)}
+          isStruck={!node.isActive}
+          isMuted={isContext || !node.isActive || (node.percentComplete === 100 && !node.isSummary)}
           isHighlighted={isSelected || isChecked === true}
           barStartDay={isNameOnBar ? span.startDay : null}
         />

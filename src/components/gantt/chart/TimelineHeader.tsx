@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { EpochDay } from '@/lib/calendar/epoch-day';
 import { avoidMarker, getHeaderTicks } from '@/lib/gantt/header-ticks';
 import { estimateTextWidth } from '@/lib/gantt/text-width';
-import { getStatusLineX } from '@/lib/gantt/time-scale';
+import { getX } from '@/lib/gantt/time-scale';
 import { getDayOfMonth } from '@/lib/text/display-format';
 import { useDisplayFormat, useSettings } from '@/state/hooks';
 import { MAX_COMPACT_FONT_SCALE, radii, typography } from '@/theme';
@@ -19,13 +19,14 @@ const PILL_PADDING = 10;
 
 interface TimelineHeaderProps {
   referenceDay: EpochDay;
+  statusLineDay: number;
   hasStatusDate: boolean;
   onScrollByPage(direction: 1 | -1): void;
 }
 
 /** The dates over the chart, with the label of the status line. */
 export const TimelineHeader = memo(function TimelineHeader(props: TimelineHeaderProps): ReactNode {
-  const { referenceDay, hasStatusDate, onScrollByPage } = props;
+  const { referenceDay, statusLineDay, hasStatusDate, onScrollByPage } = props;
   const styles = useStyles();
   const format = useDisplayFormat();
   const { weekStart } = useSettings();
@@ -33,9 +34,11 @@ export const TimelineHeader = memo(function TimelineHeader(props: TimelineHeader
   const fontSize = typography.micro.fontSize * Math.min(useWindowDimensions().fontScale, MAX_COMPACT_FONT_SCALE);
   const ticks = getHeaderTicks(timeWindow, { weekStart, format, fontSize });
 
-  const pillText = hasStatusDate ? `${getDayOfMonth(referenceDay)}` : 'Today';
+  // Where each day has a column, the pill replaces that day's label. Otherwise it is the head of the status line.
+  const pillDay = ticks.isMinorCentered ? referenceDay + 0.5 : statusLineDay;
+  const pillText = hasStatusDate || ticks.isMinorCentered ? `${getDayOfMonth(referenceDay)}` : 'Today';
   const pillWidth = estimateTextWidth(pillText.padEnd(2, '0'), fontSize) + PILL_PADDING;
-  const pillLeft = getStatusLineX(timeWindow, referenceDay) - pillWidth / 2;
+  const pillLeft = getX(timeWindow, pillDay) - pillWidth / 2;
   const minorTicks = avoidMarker(ticks, { left: pillLeft, right: pillLeft + pillWidth }, timeWindow.dayWidth);
 
   return (

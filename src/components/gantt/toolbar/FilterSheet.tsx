@@ -25,6 +25,7 @@ import { ChecklistSheet } from '../ChecklistSheet';
 import { useGanttView } from '../use-gantt-view';
 import { CHIP_SECTION_HEIGHT, ChipSection } from './ChipSection';
 import { DateWindowSection } from './DateWindowSection';
+import { FieldChips } from './FieldChips';
 import { listValueFilters, type ValueFilter } from './list-value-filters';
 
 const CHIP_SECTION_COUNT = 4;
@@ -111,6 +112,12 @@ export function FilterSheet({ project, onClose }: FilterSheetProps): ReactNode {
             onPress={() => updateQuery({ grouping })}
           />
         ))}
+        <FieldChips
+          project={project}
+          labelPrefix="Group by"
+          selectedKey={query.grouping}
+          onSelect={(grouping) => updateQuery({ grouping })}
+        />
       </ChipSection>
       {valueFilters.map((filter) => (
         <ListRow

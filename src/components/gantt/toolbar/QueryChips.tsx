@@ -4,10 +4,12 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { describeDateWindow } from '@/lib/gantt/date-window';
 import {
   DEFAULT_ROW_QUERY,
-  GROUPING_LABELS,
+  describeFieldValue,
+  getGroupingLabel,
   removeStaleConditions,
   SORT_KEY_LABELS,
   TASK_FILTER_LABELS,
+  toggleFieldValue,
   type RowQuery,
 } from '@/lib/gantt/row-query';
 import { getResource } from '@/lib/model/assignment-index';
@@ -43,8 +45,13 @@ function listChips(project: Project, query: RowQuery, format: DisplayFormat): Qu
   for (const id of resourceIds) {
     chips.push({ label: getResource(project, id).name, removal: { resourceIds: toggleItem(resourceIds, id) } });
   }
+  for (const fieldValue of query.fieldValues) {
+    const removal = { fieldValues: toggleFieldValue(query, fieldValue) };
+    chips.push({ label: describeFieldValue(project, fieldValue), removal });
+  }
   if (sortKey !== 'wbs') chips.push({ label: `Sort: ${SORT_KEY_LABELS[sortKey]}`, removal: { sortKey: 'wbs' } });
-  if (grouping !== 'none') chips.push({ label: `Group: ${GROUPING_LABELS[grouping]}`, removal: { grouping: 'none' } });
+  if (grouping !== 'none')
+    chips.push({ label: `Group: ${getGroupingLabel(project, grouping)}`, removal: { grouping: 'none' } });
   return chips;
 }
 

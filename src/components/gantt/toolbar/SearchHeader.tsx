@@ -17,7 +17,7 @@ export function SearchHeader({ onClose }: { onClose(): void }): ReactNode {
       <View style={styles.field}>
         <SearchField
           label="Search tasks"
-          placeholder="Name, WBS or notes"
+          placeholder="Name, WBS, code or notes"
           value={query.searchText}
           onChangeText={(searchText) => updateQuery({ searchText })}
           onSubmitEditing={onClose}

@@ -17,6 +17,7 @@ import { ColumnsSheet } from '../ColumnsSheet';
 import type { Gantt } from '../use-gantt';
 import { useGanttView } from '../use-gantt-view';
 import { CHIP_SECTION_HEIGHT, ChipSection } from './ChipSection';
+import { FieldChips } from './FieldChips';
 import { LevelSheet } from './LevelSheet';
 
 /** Each value is a list fraction. */
@@ -41,11 +42,10 @@ export function ViewSheet({ gantt, onClose }: ViewSheetProps): ReactNode {
 
   if (page === 'levels') return <LevelSheet gantt={gantt} onClose={onClose} />;
   if (page === 'date') {
-    const { startDay, endDay } = viewport.getVisibleSpan();
     return (
       <DatePicker
         title="Go to date"
-        value={toIsoDate(Math.floor((startDay + endDay) / 2))}
+        value={toIsoDate(viewport.referenceDay)}
         onSelect={(date) => showWorkOnDay(gantt, toEpochDay(date))}
         onClose={onClose}
       />
@@ -54,6 +54,7 @@ export function ViewSheet({ gantt, onClose }: ViewSheetProps): ReactNode {
   if (page === 'columns') {
     return (
       <ColumnsSheet
+        project={project}
         columnKeys={display.columnKeys}
         hiddenColumnKeys={display.columnKeys.filter((key) => panes.columns.every((column) => column.key !== key))}
         onChange={(columnKeys) => updateDisplay({ columnKeys })}
@@ -134,6 +135,12 @@ export function ViewSheet({ gantt, onClose }: ViewSheetProps): ReactNode {
             onPress={() => updateDisplay({ colorMode })}
           />
         ))}
+        <FieldChips
+          project={project}
+          labelPrefix="Colour by"
+          selectedKey={display.colorMode}
+          onSelect={(colorMode) => updateDisplay({ colorMode })}
+        />
       </ChipSection>
       <ChipSection title="Links">
         {LINK_MODES.map((linkMode) => (

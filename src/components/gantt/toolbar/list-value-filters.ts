@@ -1,4 +1,5 @@
-import type { RowQuery } from '@/lib/gantt/row-query';
+import { toggleFieldValue, type RowQuery } from '@/lib/gantt/row-query';
+import { listFieldValues, listTaskFields } from '@/lib/gantt/task-fields';
 import { getWbsCodes } from '@/lib/model/outline';
 import type { Project } from '@/lib/model/types';
 import { toggleItem } from '@/lib/toggle-item';
@@ -19,7 +20,8 @@ export interface ValueFilter {
 }
 
 /** Returns the filters for which `project` has values. */
-export function listValueFilters({ tasks, resources }: Project, query: RowQuery): ValueFilter[] {
+export function listValueFilters(project: Project, query: RowQuery): ValueFilter[] {
+  const { tasks, resources } = project;
   const wbsCodes = getWbsCodes(tasks);
   const filters: ValueFilter[] = [
     {
@@ -42,6 +44,15 @@ export function listValueFilters({ tasks, resources }: Project, query: RowQuery)
       checkedIds: query.resourceIds,
       getToggleChanges: (id) => ({ resourceIds: toggleItem(query.resourceIds, id) }),
     },
+    ...listTaskFields(project).map(({ key, name }): ValueFilter => ({
+      key,
+      title: name,
+      icon: 'pricetag-outline',
+      role: 'checkbox',
+      items: listFieldValues(tasks, key).map((value) => ({ id: value, name: value })),
+      checkedIds: query.fieldValues.filter((fieldValue) => fieldValue.key === key).map(({ value }) => value),
+      getToggleChanges: (value) => ({ fieldValues: toggleFieldValue(query, { key, value }) }),
+    })),
   ];
   return filters.filter(({ items }) => items.length > 0);
 }

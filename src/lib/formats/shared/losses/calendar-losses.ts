@@ -83,10 +83,7 @@ export const CALENDAR_LOSSES = {
     'Each becomes a full working day',
     findExceptions(({ intervals }, project) => intervals.length > 0 && !isFullDay(project, intervals)),
   ),
-  'exception-names': describePartOmission(
-    'the name',
-    'holiday',
-    'The dates are kept',
-    ({ calendars, resources }) => listExceptionNames([...calendars, ...resources.map(({ calendar }) => calendar)]),
+  'exception-names': describePartOmission('the name', 'holiday', 'The dates are kept', ({ calendars, resources }) =>
+    listExceptionNames([...calendars, ...resources.map(({ calendar }) => calendar)]),
   ),
 } satisfies Record<string, FeatureLoss>;
