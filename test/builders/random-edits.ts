@@ -1,21 +1,26 @@
 import { addDays } from '@/lib/calendar/epoch-day';
+import { toStartInstant } from '@/lib/calendar/instant';
 import { addTasks } from '@/lib/edits/add-tasks';
 import { deleteAssignment, saveAssignment, setActualCost } from '@/lib/edits/assignments';
 import { addNewTasksToBaseline, deleteBaseline, saveBaseline } from '@/lib/edits/baseline';
+import { deleteCustomField, saveCustomField } from '@/lib/edits/custom-fields';
 import { deleteTasks } from '@/lib/edits/delete-tasks';
 import { addDependency, linkTasksInSequence, removeDependency, updateDependency } from '@/lib/edits/dependencies';
 import { duplicateTask } from '@/lib/edits/duplicate-task';
 import { EditError } from '@/lib/edits/edit-error';
 import { indentTasks } from '@/lib/edits/indent-tasks';
+import { unpinTasks } from '@/lib/edits/keep-dates/unpin-tasks';
 import { clearLeveling, setLevelingDelays } from '@/lib/edits/leveling';
 import { outdentTasks } from '@/lib/edits/outdent-tasks';
-import { changeProgress, type ProgressChange } from '@/lib/edits/progress';
+import { getPinnedDates } from '@/lib/edits/pinned-dates';
+import { changeProgress, reopenTask, type ProgressChange } from '@/lib/edits/progress';
+import { recordAsPlanned } from '@/lib/edits/record-as-planned';
 import { reorderTask } from '@/lib/edits/reorder-task';
 import { deleteResource, saveResource } from '@/lib/edits/resources';
 import { setStatusDate } from '@/lib/edits/status-date';
 import { moveTaskToDate, setTaskDuration } from '@/lib/edits/task-dates';
 import type { Edit } from '@/lib/edits/try-edit';
-import { updateTask } from '@/lib/edits/update-task';
+import { updateTask, type TaskChanges } from '@/lib/edits/update-task';
 import { createAssignment, createResource, isDatedConstraint } from '@/lib/model/records';
 import {
   CONSTRAINT_TYPES,
@@ -25,6 +30,7 @@ import {
   type IdGenerator,
   type Project,
 } from '@/lib/model/types';
+import { getSchedule } from '@/lib/schedule/calculate-schedule';
 
 interface RandomInputs {
   createId: IdGenerator;
@@ -83,6 +89,25 @@ const RANDOM_EDITS: Record<string, (project: Project, inputs: RandomInputs) => P
   move: (project, { pickId, pickDate }) => moveTaskToDate(project, pickId(project.tasks), pickDate()),
   resize: (project, { pickId, pickItem }) =>
     setTaskDuration(project, pickId(project.tasks), pickItem([-1, 0, 0.25, 7])),
+  'set options'(project, { createId, pickId, pickItem }) {
+    const changes = pickItem<TaskChanges>([
+      { isActive: pickItem([true, false]) },
+      { spanKind: pickItem(['links', null] as const) },
+      { isElapsed: pickItem([true, false]), calendarId: pickId(project.calendars) },
+      { fixedCost: 12_000, code: createId() },
+    ]);
+    return updateTask(project, pickId(project.tasks), changes, createId);
+  },
+  pin(project, { createId, pickItem }) {
+    const node = pickItem(getSchedule(project).tasks);
+    return updateTask(project, node.task.id, { pinnedDates: getPinnedDates(node) }, createId);
+  },
+  unpin: (project, { pickTaskIds }) => unpinTasks(project, pickTaskIds(project)),
+  reopen: (project, { pickId }) => reopenTask(project, pickId(project.tasks)),
+  'record as planned': (project, { pickDate }) => recordAsPlanned(project, toStartInstant(pickDate())),
+  'add custom field': (project, { createId }) =>
+    saveCustomField(project, { id: createId(), name: createId(), externalId: null }),
+  'delete custom field': (project, { pickId }) => deleteCustomField(project, pickId(project.customFields)),
   delete: (project, { pickTaskIds }) => deleteTasks(project, pickTaskIds(project)),
   duplicate: (project, { createId, pickId }) => duplicateTask(project, pickId(project.tasks), createId(), createId),
   indent: (project, { pickTaskIds }) => indentTasks(project, pickTaskIds(project)),

@@ -60,7 +60,7 @@ test('task fields: more options', async ({ page }) => {
   await tapButton(page, 'Rename or delete Area');
   await captureScreen(page, 'fields-definition');
   await tapButton(page, 'Close sheet');
-  await tapButton(page, /^Works on/);
+  await page.getByRole('button', { name: /^Works on/ }).tap();
   await captureScreen(page, 'fields-works-on');
 });
 

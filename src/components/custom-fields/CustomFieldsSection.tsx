@@ -13,6 +13,9 @@ import { SectionHeader } from '../common/SectionHeader';
 import { TextField } from '../common/TextField';
 import { CustomFieldSheet } from './CustomFieldSheet';
 
+/** An imported task can have dozens of values, which would push its links out of view. */
+const COLLAPSED_ROW_COUNT = 3;
+
 interface CustomFieldsSectionProps {
   texts: Task['customValues'];
   /** Adds the fields with no value, and the controls that change the definitions. */
@@ -56,7 +59,12 @@ export function CustomFieldsSection({ texts, isExpanded, onChange }: CustomField
   return (
     <>
       <SectionHeader title="Custom fields" />
-      <PagedRows items={shownFields} renderRow={renderField} />
+      <PagedRows
+        key={String(isExpanded)}
+        items={shownFields}
+        initialRowCount={isExpanded ? undefined : COLLAPSED_ROW_COUNT}
+        renderRow={renderField}
+      />
       {isExpanded && (
         <ListRow
           title="Add a custom field"

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { unpinTasks } from '@/lib/edits/keep-dates/unpin-tasks';
 import { formatCount } from '@/lib/text/quantities';
 import { useProject } from '@/state/project-context';
+import { spacing } from '@/theme';
 
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
@@ -15,17 +17,24 @@ export function PinnedNotice(): ReactNode {
   if (!pinnedTasks.some(({ externalId, actualStart }) => externalId !== null && actualStart === null)) return null;
   const countText = formatCount(pinnedTasks.length, 'task');
   return (
-    <Notice
-      tone="neutral"
-      icon="pin-outline"
-      title={formatCount(pinnedTasks.length, 'task is pinned', 'tasks are pinned')}
-      message="A pinned task does not move with its links. Unpinning keeps today’s dates."
-    >
-      <Button
-        label="Unpin all"
-        variant="plain"
-        onPress={() => applyTrackingEdit('unpin all', unpinTasks, `Unpinned ${countText}`)}
-      />
-    </Notice>
+    <View style={styles.notice}>
+      {' '}
+      <Notice
+        tone="neutral"
+        icon="pin-outline"
+        title={formatCount(pinnedTasks.length, 'task is pinned', 'tasks are pinned')}
+        message="Links do not move pinned work. Unpinning keeps its dates."
+      >
+        <Button
+          label="Unpin all"
+          variant="plain"
+          onPress={() => applyTrackingEdit('unpin all', unpinTasks, `Unpinned ${countText}`)}
+        />
+      </Notice>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  notice: { marginTop: spacing.sm },
+});

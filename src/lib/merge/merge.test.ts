@@ -114,3 +114,13 @@ test('structural differences are listed by kind, with their subjects', () => {
 test('progress is not a structural difference', () => {
   expect(listStructuralDifferences(buildCopy(), buildCopy(createStarted(50), 100))).toEqual([]);
 });
+
+test('remaining work and the actual cost of a price are merged', () => {
+  const task = { durationDays: 5, percentComplete: 40, actualStart: '2027-01-04' };
+  const news = { remainingWork: { days: 6, from: '2027-01-06' }, actualFixedCost: 900 };
+  const local = buildProject({ tasks: { A: task } });
+
+  const merged = applyUpdates(local, listUpdates(local, buildProject({ tasks: { A: { ...task, ...news } } })));
+
+  expect(merged.tasks[0]).toMatchObject(news);
+});

@@ -41,3 +41,11 @@ test('th-TH, whose default calendar is Buddhist, shows the Gregorian year', () =
     '2026',
   );
 });
+
+test.each([
+  ['en-GB', 13 * 60 + 7, /^13:07$/],
+  ['en-US', 13 * 60, /^1:00\sPM$/],
+  ['en-GB', 1440, /^midnight$/],
+])('in %s, minute %d of the day matches %s', (locale, minuteOfDay, expectedPattern) => {
+  expect(createFormat(locale).formatTime(minuteOfDay)).toMatch(expectedPattern);
+});
