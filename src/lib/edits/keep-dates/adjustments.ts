@@ -1,6 +1,7 @@
 import { toDays } from '../../calendar/durations';
 import { getEarlierDate, hasTime, toEpochDay, toIsoDate } from '../../calendar/epoch-day';
 import { getStartDay, toStoredDate, type Instant } from '../../calendar/instant';
+import { resolveFinishInstant, resolveStartInstant } from '../../calendar/stored-dates';
 import { ELAPSED_TIME } from '../../calendar/working-time';
 import { LIMITS } from '../../model/limits';
 import type { ConstraintType, StoredDate } from '../../model/types';
@@ -8,13 +9,7 @@ import { getLagTime, getLinkOffset } from '../../schedule/link-bounds';
 import type { Scenario } from '../../schedule/scenario';
 import { getFinishOffset, getStartOffset, getWorkStartInstant } from '../../schedule/timing';
 import type { ScheduledTask } from '../../schedule/types';
-import {
-  getTargetFinishInstant,
-  getTargetStartInstant,
-  showsTargetFinish,
-  showsTargetStart,
-  type TargetDates,
-} from './target-dates';
+import { showsTargetFinish, showsTargetStart, type TargetDates } from './target-dates';
 
 /** One change to a task that does not show `target`. It does nothing where it cannot help. */
 type Adjustment = (scenario: Scenario, node: ScheduledTask, target: TargetDates) => void;
@@ -34,8 +29,11 @@ function countWorkMinutes({ task, timing }: ScheduledTask, start: Instant, finis
 function getRequiredStart(node: ScheduledTask, target: TargetDates): Instant {
   const { start, finish } = target;
   if (node.task.actualStart !== null) return node.startInstant;
-  if (start === null) return subtractWork(node, getTargetFinishInstant(node, finish!), node.durationMinutes);
-  return !hasTime(start) && showsTargetStart(node, target) ? node.startInstant : getTargetStartInstant(node, start);
+  if (start === null)
+    return subtractWork(node, resolveFinishInstant(node.timing.workingTime, finish!), node.durationMinutes);
+  return !hasTime(start) && showsTargetStart(node, target)
+    ? node.startInstant
+    : resolveStartInstant(node.timing.workingTime, start);
 }
 
 /** Returns a negative number when `node` starts on a day before its target, and a positive one when after. */
@@ -52,7 +50,7 @@ function fitDuration(scenario: Scenario, node: ScheduledTask, target: TargetDate
   const finishOffset = getFinishOffset(timing, timing.axis.toOffset(start), node.remainingMinutes);
   const finishDay = timing.axis.getFinishDay(finishOffset);
   if (durationMinutes > 0 && finishDay === toEpochDay(target.finish)) return;
-  const minutes = countWorkMinutes(node, start, getTargetFinishInstant(node, target.finish));
+  const minutes = countWorkMinutes(node, start, resolveFinishInstant(node.timing.workingTime, target.finish));
   if (minutes <= 0) return;
   const days = Math.min(LIMITS.durationDays, toDays(scenario.network, minutes, task.isElapsed));
   const { remainingWork } = task;
@@ -112,14 +110,15 @@ const moveMilestoneToWorkStart: Adjustment = (scenario, node, target) => {
 };
 
 const takeTargetDuration: Adjustment = (scenario, node, target) => {
-  if (target.start !== null) fitDuration(scenario, node, target, getTargetStartInstant(node, target.start));
+  if (target.start !== null)
+    fitDuration(scenario, node, target, resolveStartInstant(node.timing.workingTime, target.start));
 };
 
 /** Makes started work end on its target finish, and leaves its duration alone. */
 const fitRemainingWork: Adjustment = (scenario, node, target) => {
   const { task, remainingMinutes, startInstant } = node;
   if (task.actualStart === null || target.finish === null || showsTargetFinish(node, target)) return;
-  const finish = getTargetFinishInstant(node, target.finish);
+  const finish = resolveFinishInstant(node.timing.workingTime, target.finish);
   const earliestResume = Math.max(startInstant, scenario.network.cutoffInstant);
   const minutes = Math.min(remainingMinutes, countWorkMinutes(node, earliestResume, finish));
   if (minutes <= 0) return;
@@ -153,7 +152,7 @@ const advanceStart: Adjustment = (scenario, node, target) => {
   const finish =
     target.finish === null
       ? timing.axis.getFinishInstant(getFinishOffset(timing, timing.axis.toOffset(start), node.durationMinutes))
-      : getTargetFinishInstant(node, target.finish);
+      : resolveFinishInstant(node.timing.workingTime, target.finish);
   // A milestone whose date has no time may lie anywhere in that day.
   const isWholeDay = node.durationMinutes === 0 && target.finish !== null && !hasTime(target.finish);
   reduceLags(scenario, node, isWholeDay ? finish : start, finish);

@@ -1,6 +1,7 @@
 import { getWorkMinutes } from '../../analysis/work';
 import { getEarlierDate } from '../../calendar/epoch-day';
 import { toStartInstant, type Instant } from '../../calendar/instant';
+import { resolveStartInstant } from '../../calendar/stored-dates';
 import { mapInBatches, scaleProgress, type Job } from '../../jobs/job';
 import { getResource } from '../../model/assignment-index';
 import { getOutline, NO_PARENT } from '../../model/outline';
@@ -10,7 +11,7 @@ import { getSchedule } from '../../schedule/calculate-schedule';
 import { createScenario, type Scenario } from '../../schedule/scenario';
 import type { ScheduledTask, Step } from '../../schedule/types';
 import { ADJUSTMENTS, getPinnedDates, reduceLags, replaceConstraint } from './adjustments';
-import { getTargetStartInstant, showsTargetDates, type TargetDates } from './target-dates';
+import { showsTargetDates, type TargetDates } from './target-dates';
 
 export interface KeepDatesOptions {
   /** Whether a task that no adjustment brings to its dates is pinned to them. */
@@ -42,7 +43,7 @@ function listEarliestStarts({ tasks }: Project, targets: TargetDates[]): (Stored
 function adjustSummaryBound(scenario: Scenario, step: Step, earliestStart: StoredDate): void {
   const node = scenario.network.tasks[step.taskIndex];
   const { workingTime } = node.timing;
-  const start = getTargetStartInstant(node, earliestStart);
+  const start = resolveStartInstant(node.timing.workingTime, earliestStart);
   const isTooLate = (): boolean =>
     workingTime.getStartDay(workingTime.toOffset(node.boundOffset)) >
     workingTime.getStartDay(workingTime.toOffset(start));
@@ -66,7 +67,9 @@ function adjustTask(scenario: Scenario, step: Step, target: TargetDates, { canPi
   const originalTask = node.task;
   function calculateTask(): boolean {
     const isAlap = isUnstartedAlap(node.task) && target.start !== null;
-    const alapStart: Instant | undefined = isAlap ? getTargetStartInstant(node, target.start!) : undefined;
+    const alapStart: Instant | undefined = isAlap
+      ? resolveStartInstant(node.timing.workingTime, target.start!)
+      : undefined;
     scenario.calculateStep(step, alapStart);
     return showsTargetDates(node, target);
   }

@@ -1,5 +1,6 @@
-import { hasTime, toEpochDay, type EpochDay } from '../../calendar/epoch-day';
-import { toFinishInstant, toStartInstant, type Instant } from '../../calendar/instant';
+import { toEpochDay } from '../../calendar/epoch-day';
+import type { Instant } from '../../calendar/instant';
+import { resolveFinishInstant, resolveStartInstant } from '../../calendar/stored-dates';
 import type { StoredDate } from '../../model/types';
 import type { ScheduledTask } from '../../schedule/types';
 
@@ -11,39 +12,22 @@ export interface TargetDates {
 
 export const NO_TARGET_DATES: TargetDates = { start: null, finish: null };
 
-/** A `date` with no time is the start of that day's work on the calendar of `node`. */
-export function getTargetStartInstant({ timing }: ScheduledTask, date: StoredDate): Instant {
-  return hasTime(date) ? toStartInstant(date) : timing.workingTime.getDayStartInstant(toEpochDay(date));
-}
-
-/** A `date` with no time is the end of that day's work on the calendar of `node`. */
-export function getTargetFinishInstant({ timing }: ScheduledTask, date: StoredDate): Instant {
-  return hasTime(date) ? toFinishInstant(date) : timing.workingTime.getDayEndInstant(toEpochDay(date));
-}
-
-/** Returns whether `date` names the shown end of `node` from the other side of a break, as Friday 17:00 does Monday. */
-function isSameWorkingTime(node: ScheduledTask, date: StoredDate, target: Instant, shown: Instant): boolean {
-  const { workingTime } = node.timing;
-  if (node.task.isElapsed || workingTime.countMinutes(target, shown) !== 0) return false;
-  // A summary takes its days from its children, and any of those that differs is reported itself.
-  if (node.isSummary) return true;
-  const isMilestoneAtOrAfterTarget = node.durationMinutes === 0 && target <= shown;
-  return isMilestoneAtOrAfterTarget && workingTime.getDayMinutes(toEpochDay(date)) > 0;
-}
-
-function isOnDay(date: StoredDate, day: EpochDay): boolean {
-  return toEpochDay(date) === day;
+/**
+ * Returns whether `node` is a summary with no working time between two instants, such as Friday 17:00 and Monday 08:00.
+ * It takes its days from its children, and any of those that differs is reported itself.
+ */
+function isSameSummaryTime({ isSummary, timing }: ScheduledTask, target: Instant, shown: Instant): boolean {
+  return isSummary && timing.workingTime.countMinutes(target, shown) === 0;
 }
 
 export function showsTargetStart(node: ScheduledTask, { start }: TargetDates): boolean {
-  if (start === null || isOnDay(start, node.startDay)) return true;
-  return isSameWorkingTime(node, start, getTargetStartInstant(node, start), node.startInstant);
+  if (start === null || toEpochDay(start) === node.startDay) return true;
+  return isSameSummaryTime(node, resolveStartInstant(node.timing.workingTime, start), node.startInstant);
 }
 
-export function showsTargetFinish(node: ScheduledTask, { start, finish }: TargetDates): boolean {
-  if (finish === null || isOnDay(finish, node.finishDay)) return true;
-  if (node.durationMinutes === 0 && start === finish) return showsTargetStart(node, { start, finish });
-  return isSameWorkingTime(node, finish, getTargetFinishInstant(node, finish), node.finishInstant);
+export function showsTargetFinish(node: ScheduledTask, { finish }: TargetDates): boolean {
+  if (finish === null || toEpochDay(finish) === node.finishDay) return true;
+  return isSameSummaryTime(node, resolveFinishInstant(node.timing.workingTime, finish), node.finishInstant);
 }
 
 export function showsTargetDates(node: ScheduledTask, target: TargetDates): boolean {

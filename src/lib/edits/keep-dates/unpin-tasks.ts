@@ -1,13 +1,22 @@
-import { toStoredDate } from '../../calendar/instant';
+import { getFinishDay, toStoredDate } from '../../calendar/instant';
 import { runJobSync } from '../../jobs/job';
 import type { Project } from '../../model/types';
 import { getPlannedSchedule } from '../../schedule/calculate-schedule';
+import { getWorkStartInstant } from '../../schedule/timing';
 import type { ScheduledTask } from '../../schedule/types';
 import { keepDates } from './keep-dates';
 import { NO_TARGET_DATES, type TargetDates } from './target-dates';
 
-function getShownDates({ startInstant, startDay, finishInstant, finishDay }: ScheduledTask): TargetDates {
-  return { start: toStoredDate(startInstant, startDay), finish: toStoredDate(finishInstant, finishDay) };
+/** Returns the dates of `node` within its working time, which are all that it can have without a pin. */
+function getWorkingDates(node: ScheduledTask): TargetDates {
+  const { timing, startOffset, finishOffset, durationMinutes } = node;
+  if (durationMinutes === 0) {
+    const date = toStoredDate(node.startInstant, node.startDay);
+    return { start: date, finish: date };
+  }
+  const start = getWorkStartInstant(timing, startOffset);
+  const finish = timing.axis.getFinishInstant(finishOffset);
+  return { start: toStoredDate(start), finish: finish > start ? toStoredDate(finish, getFinishDay(finish)) : null };
 }
 
 /**
@@ -26,7 +35,7 @@ export function unpinTasks(project: Project, taskIds?: readonly string[]): Proje
   const targets = getPlannedSchedule(project).tasks.map((node) => {
     // The tasks under a pinned summary start from its date.
     keptFlags.push(unpinnedFlags[node.index] || (node.parent !== null && keptFlags[node.parent.index]));
-    return keptFlags[node.index] && !node.isSummary ? getShownDates(node) : NO_TARGET_DATES;
+    return keptFlags[node.index] && !node.isSummary ? getWorkingDates(node) : NO_TARGET_DATES;
   });
   const tasks = project.tasks.map((task, index) => (unpinnedFlags[index] ? { ...task, pinnedDates: null } : task));
   const adjusted = runJobSync(keepDates({ ...project, tasks, statusDate: null }, targets, { canPin: false }));

@@ -3,7 +3,8 @@ import { createImportOptions, listTaskRows } from '@test/builders/file-exchange'
 import { ALL_FEATURES, createProjectArbitrary } from '@test/builders/random-project';
 import fc from 'fast-check';
 
-import { addDays, getWeekday, toEpochDay } from '../../calendar/epoch-day';
+import { getCosts } from '../../analysis/cost';
+import { addDays } from '../../calendar/epoch-day';
 import { runJobSync } from '../../jobs/job';
 import { projectSchema } from '../../model/project-schema';
 import { CONSTRAINT_TYPES, DEPENDENCY_TYPES, RESOURCE_TYPES } from '../../model/types';
@@ -18,7 +19,8 @@ const key = fc.nat(6).map(String);
 const amount = fc.constantFrom(0, 0.5, 1, 3, 50, 99.9, 100, -1, 1e30, NaN);
 const validDate = fc.nat(30).map((dayCount) => addDays('2027-01-01', dayCount));
 const date = fc.oneof({ arbitrary: validDate, weight: 9 }, { arbitrary: fc.constantFrom('2027-02-30', ''), weight: 1 });
-const draftDate = makeOptional(fc.record({ date, workedMinutes: makeOptional(fc.constantFrom(0, 240, 480, 900)) }));
+const time = fc.constantFrom('', 'T00:00', 'T08:00', 'T13:00', 'T17:00', 'T24:00', 'T25:00');
+const draftDate = makeOptional(fc.tuple(date, time).map((parts) => parts.join('')));
 
 const arbitraryTask = fc.record({
   key,
@@ -36,11 +38,28 @@ const arbitraryTask = fc.record({
   actualStart: draftDate,
   actualFinish: draftDate,
   fixedCost: makeOptional(amount),
-  baseline: makeOptional(fc.record({ start: date, finish: date, durationDays: makeOptional(amount), cost: amount })),
+  totalCost: makeOptional(amount),
+  totalActualCost: makeOptional(amount),
+  isElapsed: makeOptional(fc.boolean()),
+  isPinned: makeOptional(fc.boolean()),
+  isActive: makeOptional(fc.boolean()),
+  elapsedLevelingDelayMinutes: makeOptional(amount),
+  remainingWork: makeOptional(fc.record({ days: amount, from: date })),
+  baselineEntries: fc.array(
+    fc.record({
+      baselineKey: fc.constant('0'),
+      start: date,
+      finish: date,
+      durationDays: makeOptional(amount),
+      cost: amount,
+    }),
+    { maxLength: 1 },
+  ),
 });
 
 const arbitraryDraft: fc.Arbitrary<ProjectDraft> = fc.record({
   statusDate: makeOptional(date),
+  baselines: fc.constant([{ key: '0', name: 'Baseline' }]),
   tasks: fc.array(arbitraryTask),
   dependencies: fc.array(
     fc.record({
@@ -54,7 +73,14 @@ const arbitraryDraft: fc.Arbitrary<ProjectDraft> = fc.record({
     fc.record({ key, name: key, type: fc.constantFrom(...RESOURCE_TYPES), stdRate: amount, maxUnits: amount }),
   ),
   assignments: fc.array(
-    fc.record({ taskKey: key, resourceKey: key, units: amount, quantity: amount, actualCost: amount }),
+    fc.record({
+      taskKey: key,
+      resourceKey: key,
+      units: amount,
+      workHours: amount,
+      quantity: amount,
+      actualCost: amount,
+    }),
   ),
   warnings: fc.constant([]),
 });
@@ -74,27 +100,15 @@ test('any draft gives a valid project in both modes, or the typed error', () => 
   );
 });
 
-test('any working days can be kept, whatever the links, durations and constraints say', () => {
-  const workingDate = validDate.filter((day) => getWeekday(toEpochDay(day)) % 6 !== 0);
-  const spans = fc.array(fc.tuple(workingDate, workingDate), { minLength: 25, maxLength: 25 });
-  const projects = createProjectArbitrary({
-    ...ALL_FEATURES,
-    hasProgress: false,
-    hasCustomCalendar: false,
-    hasMilestones: false,
-  });
+test('any dates are kept at the same cost, whatever the links, durations and constraints say', () => {
+  const spans = fc.array(fc.tuple(validDate, validDate), { minLength: 25, maxLength: 25 });
+  const projects = createProjectArbitrary({ ...ALL_FEATURES, hasProgress: false });
   fc.assert(
     fc.property(projects, spans, (project, datePairs) => {
       const rows = listTaskRows(project);
       const tasks = project.tasks.map(({ id, name, type, durationDays, constraintType, constraintDate }, index) => {
-        const [start, finish] = [...datePairs[index]].sort().map((day) => ({ date: day }));
-        const fields = {
-          durationDays,
-          start,
-          finish,
-          constraintType,
-          constraintDate: { date: constraintDate ?? '2027-01-04' },
-        };
+        const [start, finish] = [...datePairs[index]].sort();
+        const fields = { durationDays, start, finish, constraintType, constraintDate: constraintDate ?? '2027-01-04' };
         return { key: id, name, outlineLevel: rows[index].level, ...(type === 'summary' ? {} : fields) };
       });
       const dependencies = project.dependencies.map(({ predecessorId, successorId, type }) => ({
@@ -102,10 +116,17 @@ test('any working days can be kept, whatever the links, durations and constraint
         successorKey: successorId,
         type,
       }));
+      const draft = {
+        ...buildDraft({ calendars: project.calendars, resources: [{ key: 'R', name: 'R', stdRate: 12.5 }] }),
+        tasks,
+        dependencies,
+        assignments: tasks.map((task) => ({ taskKey: task.key, resourceKey: 'R' })),
+      };
 
-      const { outcomes } = runJobSync(importDraft({ ...buildDraft({}), tasks, dependencies }, createImportOptions()));
+      const { keep, recalculate } = runJobSync(importDraft(draft, createImportOptions())).outcomes;
 
-      expect(outcomes.keep.dateReport.differences).toEqual([]);
+      expect(keep.dateReport.differences).toEqual([]);
+      expect(getCosts(keep.project).taskCosts).toEqual(getCosts(recalculate.project).taskCosts);
     }),
     SETTINGS,
   );

@@ -7,12 +7,11 @@ import {
 } from '@test/builders/build-draft';
 import { createImportOptions, listTaskRows, matchReason } from '@test/builders/file-exchange';
 
+import { getCosts } from '../../analysis/cost';
 import { runJobSync } from '../../jobs/job';
-import { createCalendar } from '../../model/records';
+import { createCalendar, createDerivedRules, createRulesFromDayLengths } from '../../model/calendars';
 import type { ProjectDraft } from '../shared/draft';
 import { importDraft } from './import-draft';
-
-const DAY_END = 480;
 
 describe('repairs', () => {
   test.each<[string, DraftSpec]>([
@@ -20,7 +19,7 @@ describe('repairs', () => {
     ['long-name', { tasks: { A: { name: 'a'.repeat(300) } } }],
     ['duplicate-id', { tasks: { A: {}, B: { key: 'A' } } }],
     ['outline-gap', { tasks: { A: {}, B: { outlineLevel: 3 } } }],
-    ['invalid-date', { tasks: { A: { start: { date: '2027-02-30' } } } }],
+    ['invalid-date', { tasks: { A: { start: '2027-02-30' } } }],
     ['finish-before-start', { tasks: { A: getJanuarySpan(6, 4) } }],
     ['finish-before-start', { tasks: { A: { actualStart: getJanuaryDate(6), actualFinish: getJanuaryDate(4) } } }],
     ['duration-out-of-range', { tasks: { A: { durationDays: 4000 } } }],
@@ -35,7 +34,8 @@ describe('repairs', () => {
     ['summary-finish-link', { tasks: { A: {}, S: {}, B: { outlineLevel: 2 } }, dependencies: [['A', 'S', 'FF']] }],
     ['lag-out-of-range', { tasks: { A: {}, B: {} }, dependencies: [['A', 'B', 'FS', { unit: 'days', value: 999 }]] }],
     ['missing-assignment-target', { tasks: { A: {} }, assignments: [{ taskKey: 'A', resourceKey: 'X' }] }],
-    ['no-working-days', { calendar: createCalendar({ workingDays: [] }) }],
+    ['no-working-days', { calendars: [createCalendar(createRulesFromDayLengths({ workingDays: [] }))] }],
+    ['missing-calendar', { tasks: { A: { calendarId: 'X' } } }],
     ['invalid-currency', { currency: '$' }],
   ])('gives a valid project and the warning %s', (code, spec) => {
     expect(importDraftSpec(spec).warningCodes).toContain(code);
@@ -101,65 +101,142 @@ describe('missing values', () => {
 });
 
 describe('times of day', () => {
-  test('a start constraint at the end of Friday belongs to Monday', () => {
-    const { tasks } = importDraftSpec({
-      tasks: { A: { constraintType: 'SNET', constraintDate: getJanuaryDate(8, DAY_END) } },
-    });
+  test('a constraint keeps its time', () => {
+    const constraintDate = getJanuaryDate(8, '13:00');
 
-    expect(tasks.A.constraintDate).toBe('2027-01-11');
+    expect(importDraftSpec({ tasks: { A: { constraintType: 'SNET', constraintDate } } }).tasks.A).toMatchObject({
+      constraintDate,
+    });
   });
 
-  test('a milestone takes the finish-type constraint at the end of a day', () => {
+  test('a finish at midnight is the end of the day before', () => {
     const { tasks } = importDraftSpec({
-      tasks: { M: { durationDays: 0, constraintType: 'MSO', constraintDate: getJanuaryDate(8, DAY_END) } },
+      tasks: { A: { actualStart: getJanuaryDate(4), actualFinish: getJanuaryDate(9, '00:00') } },
     });
 
-    expect(tasks.M).toMatchObject({ constraintType: 'MFO', constraintDate: '2027-01-08' });
+    expect(tasks.A.actualFinish).toBe('2027-01-08T24:00');
   });
 
-  test('an actual finish at the start of Monday belongs to Friday', () => {
-    const { tasks } = importDraftSpec({
-      tasks: { A: { actualStart: getJanuaryDate(4), actualFinish: getJanuaryDate(11, 0) } },
-    });
+  test('the time of the status date becomes the cutoff', () => {
+    const { project } = importDraftSpec({ statusDate: getJanuaryDate(8, '17:00') });
 
-    expect(tasks.A.actualFinish).toBe('2027-01-08');
+    expect(project).toMatchObject({ statusDate: '2027-01-08', statusTime: 17 * 60 });
+  });
+});
+
+describe('calendars', () => {
+  test('a loop of bases is broken', () => {
+    const calendars = [
+      createCalendar({ id: 'a', baseId: 'b' }),
+      createCalendar({ id: 'b', ...createDerivedRules({ baseId: 'a' }) }),
+    ];
+
+    const [first, second] = importDraftSpec({ calendars }).project.calendars;
+
+    expect([first.baseId, second.baseId]).toEqual([null, first.id]);
+  });
+
+  test('the longest day gives the hours per day that a file does not state', () => {
+    const calendars = [
+      createCalendar(createRulesFromDayLengths({ hoursPerDay: 10, weekdayHours: [{ weekday: 5, hours: 4 }] })),
+    ];
+
+    expect(importDraftSpec({ calendars }).project.hoursPerDay).toBe(10);
   });
 });
 
 describe('lags', () => {
   test.each([
-    ['percent', 50, 2.5],
-    ['percent', -20, -1],
-    ['elapsed-days', 2, 0],
-    ['elapsed-days', 7, 5],
-    ['elapsed-days', -1, -1],
-  ] as const)('a lag in %s of %d after a five-day task becomes %d working days', (unit, value, expected) => {
+    ['percent', 50, { lagDays: 2.5, isElapsed: false }],
+    ['percent', -20, { lagDays: -1, isElapsed: false }],
+    ['elapsed-days', 2, { lagDays: 2, isElapsed: true }],
+  ] as const)('a lag in %s of %d after a five-day task becomes %j', (unit, value, expected) => {
     const { project } = importDraftSpec({
       tasks: { A: { durationDays: 5 }, B: {} },
       dependencies: [['A', 'B', 'FS', { unit, value }]],
     });
 
-    expect(project.dependencies[0].lagDays).toBe(expected);
+    expect(project.dependencies[0]).toMatchObject(expected);
+  });
+});
+
+describe('remaining work', () => {
+  const importStartedTask = (days: number, from: string) =>
+    importDraftSpec({
+      tasks: { A: { durationDays: 4, percentComplete: 50, actualStart: '2027-01-04', remainingWork: { days, from } } },
+    }).tasks.A;
+
+  test('is dropped when the percent implies it', () => {
+    expect(importStartedTask(2, '2027-01-06').remainingWork).toBeNull();
+  });
+
+  test('is kept after a pause', () => {
+    expect(importStartedTask(2, '2027-01-11').remainingWork).toEqual({ days: 2, from: '2027-01-11' });
   });
 });
 
 describe('costs', () => {
-  test('a fixed cost becomes an assignment of a cost resource', () => {
-    const { project } = importDraftSpec({ tasks: { A: { fixedCost: 120.5, actualFixedCost: 20 } } });
+  const CREW = { resources: [{ key: 'R', name: 'R', stdRate: 10 }] };
 
-    expect(project.resources).toMatchObject([{ name: 'Fixed cost', type: 'cost' }]);
-    expect(project.assignments).toMatchObject([{ costAmount: 12050, actualCost: 2000 }]);
+  test('a fixed cost becomes the price', () => {
+    const { tasks } = importDraftSpec({ tasks: { A: { fixedCost: 120.5, actualFixedCost: 20 } } });
+
+    expect(tasks.A).toMatchObject({ fixedCost: 12050, actualFixedCost: 2000 });
   });
 
-  test('costs on a summary are dropped with their amount', () => {
-    const { project, warnings } = importDraftSpec({
+  test('an assignment on a summary is added to its price', () => {
+    const { project, tasks } = importDraftSpec({
+      ...CREW,
       tasks: { S: { ...getJanuarySpan(4, 4), fixedCost: 100 }, A: { outlineLevel: 2 } },
-      resources: [{ key: 'R', name: 'R', stdRate: 10 }],
       assignments: [{ taskKey: 'S', resourceKey: 'R' }],
     });
 
-    expect(project.assignments).toEqual([]);
-    expect(warnings[0].detail).toContain('180.00 USD');
+    expect([project.assignments, tasks.S.fixedCost]).toEqual([[], 18000]);
+  });
+
+  test('the totals that rates do not explain become prices', () => {
+    const { project } = importDraftSpec({
+      ...CREW,
+      tasks: { S: { totalCost: 250 }, A: { outlineLevel: 2, totalCost: 100 }, B: { outlineLevel: 2, fixedCost: 30 } },
+      assignments: [{ taskKey: 'A', resourceKey: 'R' }],
+    });
+
+    expect(project.tasks.map(({ fixedCost }) => fixedCost)).toEqual([12000, 2000, 3000]);
+    expect(getCosts(project).projectCost).toBe(25000);
+  });
+
+  test('the actual cost that no assignment explains becomes the actual price', () => {
+    const { tasks } = importDraftSpec({
+      ...CREW,
+      tasks: { A: { totalActualCost: 70 } },
+      assignments: [{ taskKey: 'A', resourceKey: 'R', actualCost: 50 }],
+    });
+
+    expect(tasks.A.actualFixedCost).toBe(2000);
+  });
+
+  test.each([
+    [8, null],
+    [3, 3],
+  ])('%d hours of work on a one-day task are stored as %j', (workHours, expected) => {
+    const { project } = importDraftSpec({
+      ...CREW,
+      tasks: { A: {} },
+      assignments: [{ taskKey: 'A', resourceKey: 'R', workHours }],
+    });
+
+    expect(project.assignments[0].workHours).toBe(expected);
+  });
+
+  test('the baseline of a summary holds only its own cost', () => {
+    const getEntries = (cost: number) => [{ baselineKey: 'b', start: '2027-01-04', finish: '2027-01-04', cost }];
+
+    const { project } = importDraftSpec({
+      baselines: [{ key: 'b', name: 'Tender' }],
+      tasks: { S: { baselineEntries: getEntries(100) }, A: { outlineLevel: 2, baselineEntries: getEntries(80) } },
+    });
+
+    expect(project.baselines[0].tasks.map(({ cost }) => cost)).toEqual([2000, 8000]);
   });
 
   test('a repeated assignment is added to the first', () => {

@@ -2,26 +2,8 @@ import type { Baseline, CustomField, Project } from '../../model/types';
 import { LAST_BASELINE_NUMBER } from '../shared/microsoft-project/codes';
 import { findTaskField, TEXT_FIELDS, type TaskField } from '../shared/microsoft-project/custom-fields';
 
-interface IdentifiedRecord {
-  externalId: string | null;
-}
-
-/** A UID is a 32-bit integer; this leaves room for new ones. 0 is the project row and the unassigned resource. */
-const UID_TEXT = /^[1-9]\d{0,8}$/;
-
-/** Returns a UID for each of `records`: its external ID where that is one, and otherwise one above all of those. */
-export function assignUids(records: readonly (IdentifiedRecord | null)[]): number[] {
-  const keptUids = new Set<number>();
-  let lastUid = 0;
-  const uids = records.map((record) => {
-    const uid = UID_TEXT.test(record?.externalId ?? '') ? Number(record!.externalId) : null;
-    if (uid === null || keptUids.has(uid)) return null;
-    keptUids.add(uid);
-    lastUid = Math.max(lastUid, uid);
-    return uid;
-  });
-  return uids.map((uid) => uid ?? ++lastUid);
-}
+/** UID 0 is reserved for the project row and the unassigned resource. */
+export const FIRST_UID = 1;
 
 /** Gives each item the slot that `findOwnSlot` names if that is free, and otherwise one of `spareSlots`, if any is. */
 function assignSlots<Item, Slot>(

@@ -1,17 +1,10 @@
 import type { Project } from '../../model/types';
 import type { FileWarning } from '../shared/draft';
+import { findReplacedIds } from '../shared/file-ids';
 import { describeOmission, describeSetting, findTasks } from '../shared/losses/describe-loss';
 import { FEATURE_LOSSES } from '../shared/losses/field-features';
 import { listFormatLosses, type FormatCapabilities } from '../shared/losses/list-losses';
-import { assignBaselineNumbers, assignTaskFields, assignUids } from './assign-ids';
-
-/** Names the records whose external ID cannot be a UID. */
-function findRenumbered(records: { name: string; externalId: string | null }[]): string[] {
-  const uids = assignUids(records);
-  return records
-    .filter(({ externalId }, index) => externalId !== null && externalId !== String(uids[index]))
-    .map(({ name }) => name);
-}
+import { assignBaselineNumbers, assignTaskFields, FIRST_UID } from './assign-ids';
 
 function findOmitted<Item extends { name: string }>(items: Item[], slotByItem: Map<Item, unknown>): string[] {
   return items.filter((item) => !slotByItem.has(item)).map(({ name }) => name);
@@ -71,8 +64,11 @@ const CAPABILITIES: FormatCapabilities = {
       detail: 'Microsoft Project holds them only for a task that has started',
       findSubjects: findTasks(({ remainingWork, actualStart }) => remainingWork !== null && actualStart === null),
     },
-    'task-ids': { ...FEATURE_LOSSES['task-ids'], findSubjects: ({ tasks }) => findRenumbered(tasks) },
-    'resource-ids': { ...FEATURE_LOSSES['resource-ids'], findSubjects: ({ resources }) => findRenumbered(resources) },
+    'task-ids': { ...FEATURE_LOSSES['task-ids'], findSubjects: ({ tasks }) => findReplacedIds(tasks, FIRST_UID) },
+    'resource-ids': {
+      ...FEATURE_LOSSES['resource-ids'],
+      findSubjects: ({ resources }) => findReplacedIds(resources, FIRST_UID),
+    },
     'custom-fields': describeOmission('custom field', 'Microsoft Project has 30 text fields', (project) =>
       findOmitted(project.customFields, assignTaskFields(project)),
     ),

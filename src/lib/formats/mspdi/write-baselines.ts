@@ -1,6 +1,7 @@
 import { toMinutes } from '../../calendar/durations';
 import { toEpochDay } from '../../calendar/epoch-day';
 import type { Instant } from '../../calendar/instant';
+import { resolveFinishInstant, resolveStartInstant } from '../../calendar/stored-dates';
 import { mapInBatches, scaleProgress, type Job } from '../../jobs/job';
 import type { Baseline, BaselineTask } from '../../model/types';
 import type { ScheduledTask } from '../../schedule/types';
@@ -10,7 +11,6 @@ import type { XmlFields } from '../shared/xml/build-xml';
 import { assignBaselineNumbers } from './assign-ids';
 import { formatCost, formatInstant, formatInstantOnDay } from './mspdi-values';
 import type { WriteContext } from './write-context';
-import { resolveFinishInstant, resolveStartInstant } from './write-dates';
 
 /** The baseline of a task with its descendants. */
 interface BaselineTotal {

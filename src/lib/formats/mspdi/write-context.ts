@@ -1,8 +1,9 @@
 import type { CustomField, Project } from '../../model/types';
 import { getSchedule } from '../../schedule/calculate-schedule';
 import type { Schedule } from '../../schedule/types';
+import { assignFileIds } from '../shared/file-ids';
 import type { TaskField } from '../shared/microsoft-project/custom-fields';
-import { assignTaskFields, assignUids } from './assign-ids';
+import { assignTaskFields, FIRST_UID } from './assign-ids';
 
 export interface WriteContext {
   project: Project;
@@ -25,12 +26,12 @@ function mapIds(records: readonly { id: string }[], uids: number[]): Map<string,
 export function createWriteContext(project: Project): WriteContext {
   const { tasks, resources, calendars } = project;
   const calendarOwners = resources.filter(({ calendar }) => calendar !== null);
-  const calendarUids = assignUids([...calendars, ...calendarOwners.map(({ calendar }) => calendar)]);
+  const calendarUids = assignFileIds([...calendars, ...calendarOwners.map(({ calendar }) => calendar!)], FIRST_UID);
   return {
     project,
     schedule: getSchedule(project),
-    taskUids: assignUids(tasks),
-    resourceUids: mapIds(resources, assignUids(resources)),
+    taskUids: assignFileIds(tasks, FIRST_UID),
+    resourceUids: mapIds(resources, assignFileIds(resources, FIRST_UID)),
     calendarUids: mapIds(calendars, calendarUids),
     resourceCalendarUids: mapIds(calendarOwners, calendarUids.slice(calendars.length)),
     taskFields: assignTaskFields(project),

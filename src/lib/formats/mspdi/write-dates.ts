@@ -1,11 +1,12 @@
 import { hasTime, toEpochDay } from '../../calendar/epoch-day';
-import { toStartInstant, type Instant } from '../../calendar/instant';
-import { ELAPSED_TIME, type WorkingTime } from '../../calendar/working-time';
+import { toStartInstant } from '../../calendar/instant';
+import { resolveFinishInstant, resolveStartInstant } from '../../calendar/stored-dates';
+import { ELAPSED_TIME } from '../../calendar/working-time';
 import { isFinishConstraint } from '../../model/records';
-import type { StoredDate } from '../../model/types';
 import { getConstraintInstant } from '../../schedule/constraint-bounds';
 import { getStartOffset, getWorkStartInstant } from '../../schedule/timing';
 import type { ScheduledTask } from '../../schedule/types';
+import { getWrittenConstraint, getWrittenFinish, getWrittenStart } from '../shared/file-timing';
 import { formatInstant, formatInstantOnDay } from './mspdi-values';
 
 /** The formatted dates that a task and its assignments share. */
@@ -16,20 +17,10 @@ export interface TaskDates {
   actualFinish: string | undefined;
 }
 
-/** A `date` with no time is the start of that day's work. */
-export function resolveStartInstant(workingTime: WorkingTime, date: StoredDate): Instant {
-  return hasTime(date) ? toStartInstant(date) : workingTime.getDayStartInstant(toEpochDay(date));
-}
-
-/** A `date` with no time is the end of that day's work. */
-export function resolveFinishInstant(workingTime: WorkingTime, date: StoredDate): Instant {
-  return hasTime(date) ? toStartInstant(date) : workingTime.getDayEndInstant(toEpochDay(date));
-}
-
 export function formatTaskDates(node: ScheduledTask): TaskDates {
-  const { task, percentComplete, startInstant, finishInstant, startDay, timing } = node;
-  const start = formatInstantOnDay(startInstant, startDay);
-  const finish = finishInstant === startInstant ? start : formatInstant(finishInstant);
+  const { task, percentComplete, startDay, timing } = node;
+  const start = formatInstant(getWrittenStart(node));
+  const finish = formatInstant(getWrittenFinish(node));
   // Only a milestone can have started on another day than the one that it shows.
   const actualStart =
     task.actualStart === null || toEpochDay(task.actualStart) === startDay
@@ -43,16 +34,14 @@ export function formatTaskDates(node: ScheduledTask): TaskDates {
   };
 }
 
-/** A date with no time is written as the instant at which the scheduler applies it. */
 export function formatConstraintDate(node: ScheduledTask): string | undefined {
   const { constraintType: type, constraintDate: date } = node.task;
   if (date === null) return undefined;
   const day = toEpochDay(date);
-  // A milestone meets such a date anywhere in its day.
-  const isMet = !hasTime(date) && !node.isSummary && node.durationMinutes === 0 && node.startDay === day;
-  if (isMet) return formatInstantOnDay(node.startInstant, day);
-  const instant = getConstraintInstant(node, { type, date });
-  return hasTime(date) && !isFinishConstraint(type) ? formatInstantOnDay(instant, day) : formatInstant(instant);
+  if (hasTime(date) && !isFinishConstraint(type)) return formatInstantOnDay(toStartInstant(date), day);
+  // No time on a non-working day has the effect of these constraints there, so they take the day that they round to.
+  const isRounded = node.durationMinutes === 0 ? node.startDay !== day : type === 'SNLT' || type === 'FNET';
+  return formatInstant((isRounded ? getConstraintInstant : getWrittenConstraint)(node, { type, date }));
 }
 
 export function formatDeadline({

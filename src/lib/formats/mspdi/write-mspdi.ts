@@ -1,5 +1,6 @@
 import { getMinutesPerDay } from '../../calendar/durations';
 import { toEpochDay } from '../../calendar/epoch-day';
+import { resolveStartInstant } from '../../calendar/stored-dates';
 import { scaleProgress, type Job } from '../../jobs/job';
 import { countIntervalMinutes } from '../../model/calendars';
 import { getMinorDigits } from '../../model/money';
@@ -13,7 +14,6 @@ import { listMspdiLosses } from './mspdi-losses';
 import { formatFlag, formatInstant, formatInstantOnDay, formatTimeOfDay } from './mspdi-values';
 import { encodeCalendars } from './write-calendars';
 import { createWriteContext, type WriteContext } from './write-context';
-import { resolveStartInstant } from './write-dates';
 import { encodeAssignments, encodeResources } from './write-resources';
 import { encodeTasks, FIXED_DURATION_TYPE } from './write-tasks';
 

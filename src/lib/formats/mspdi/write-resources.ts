@@ -5,12 +5,13 @@ import { getResource, getTaskAssignments } from '../../model/assignment-index';
 import { toMajorUnits } from '../../model/money';
 import type { Assignment, Project, Resource } from '../../model/types';
 import type { ScheduledTask } from '../../schedule/types';
+import { assignFileIds } from '../shared/file-ids';
 import { formatDecimal } from '../shared/format-decimal';
 import { RATE_FORMAT } from '../shared/microsoft-project/codes';
 import { formatIsoDuration } from '../shared/microsoft-project/iso-duration';
 import type { XmlFields } from '../shared/xml/build-xml';
 import { encodeRecords, type XmlChunks } from '../shared/xml/encode-xml';
-import { assignUids } from './assign-ids';
+import { FIRST_UID } from './assign-ids';
 import { formatCost, formatFlag } from './mspdi-values';
 import type { WriteContext } from './write-context';
 import { formatTaskDates } from './write-dates';
@@ -61,7 +62,10 @@ export function encodeAssignments({ project, schedule, taskUids, resourceUids }:
     if (assignments.length > 0 || node.isSummary) return assignments.map((assignment) => ({ node, assignment }));
     return [{ node, assignment: null }];
   });
-  const uids = assignUids(rows.map(({ assignment }) => assignment));
+  const uids = assignFileIds(
+    rows.map(({ assignment }) => assignment ?? { externalId: null }),
+    FIRST_UID,
+  );
 
   return encodeRecords('Assignment', rows, (row, index): XmlFields => {
     const { node, assignment } = row;

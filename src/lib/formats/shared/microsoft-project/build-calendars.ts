@@ -2,6 +2,7 @@ import { getWeekday, toIsoDate, type EpochDay } from '../../../calendar/epoch-da
 import { mapInBatches, type Job } from '../../../jobs/job';
 import { createDerivedRules, createDayIntervals, createRulesFromDayLengths, WEEKDAYS } from '../../../model/calendars';
 import type { Calendar, CalendarException, CalendarRules, TimeInterval } from '../../../model/types';
+import { getIntervalsKey } from '../day-runs';
 import { UnreadableFileError } from '../unreadable-file-error';
 import type { CalendarRecord, PeriodRecord, ProjectRecords, WeekRecord } from './records';
 import { listOccurrenceDays, listPeriodDays } from './recurrence';
@@ -76,11 +77,10 @@ function buildWorkWeeks(
 ): CalendarException[] {
   return record.workWeeks.flatMap((workWeek) => {
     const week = getWeek(workWeek, context);
-    const timeKeys = week.map((intervals, weekday) =>
-      intervals === null || JSON.stringify(intervals) === JSON.stringify(ownWeek[weekday])
-        ? null
-        : JSON.stringify(intervals),
-    );
+    const ownKeys = ownWeek.map((intervals) => intervals && getIntervalsKey(intervals));
+    const timeKeys = week
+      .map((intervals) => intervals && getIntervalsKey(intervals))
+      .map((timeKey, weekday) => (timeKey === ownKeys[weekday] ? null : timeKey));
     const days = context.readPeriodDays(workWeek).filter((day) => !exceptionDays.has(day));
     return timeKeys.flatMap((timeKey, weekday) => {
       if (timeKey === null || timeKeys.indexOf(timeKey) < weekday) return [];

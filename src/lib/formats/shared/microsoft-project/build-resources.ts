@@ -1,7 +1,7 @@
 import { mapInBatches, type Job } from '../../../jobs/job';
 import type { DraftAssignment, DraftResource, ProjectDraft } from '../draft';
 import type { BuildContext } from './build-tasks';
-import { RATE_FORMAT, RESOURCE_TYPE_CODES } from './codes';
+import { getFormatUnit, RATE_FORMAT, RESOURCE_TYPE_CODES } from './codes';
 import type { AssignmentRecord, ProjectRecords, ResourceRecord } from './records';
 
 /** The relative difference that rounding in the file can explain. */
@@ -53,6 +53,9 @@ export function* buildResources(
   const typeByKey = new Map(resources.map(({ key, type }) => [key, type]));
   // Programs that calculate no work write 0 for every assignment.
   const hasWork = records.assignments.some(({ workMinutes }) => workMinutes);
+  // The work of a task whose duration is "in percent" follows from that wrong duration.
+  const faultyTasks = records.tasks.filter(({ durationFormat }) => getFormatUnit(durationFormat) === 'percent');
+  const faultyUids = new Set(faultyTasks.map(({ uid }) => uid));
 
   const assignmentRows = records.assignments.filter(
     ({ resourceUid }) => isResourceUid(resourceUid) && !placeholderUids.has(resourceUid),
@@ -64,7 +67,7 @@ export function* buildResources(
     const type = typeByKey.get(resourceKey);
     if (type === 'cost') return { taskKey, resourceKey, externalId, actualCost, costAmount: record.cost };
     if (type === 'material') return { taskKey, resourceKey, externalId, actualCost, quantity: getQuantity(record) };
-    const workHours = hasWork && workMinutes !== undefined ? workMinutes / 60 : undefined;
+    const workHours = hasWork && !faultyUids.has(taskKey) && workMinutes !== undefined ? workMinutes / 60 : undefined;
     return { taskKey, resourceKey, externalId, actualCost, units, workHours };
   });
   return { resources, assignments };

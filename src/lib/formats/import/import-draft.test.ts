@@ -1,9 +1,10 @@
 import { getJanuaryDate, getJanuarySpan, importDraftSpec, type DraftSpec } from '@test/builders/build-draft';
 
+import { getCosts } from '../../analysis/cost';
 import { toEpochDay } from '../../calendar/epoch-day';
 
-const getPoint = (dayOfMonth: number, workedMinutes?: number) => {
-  const date = getJanuaryDate(dayOfMonth, workedMinutes);
+const getPoint = (dayOfMonth: number, time?: string) => {
+  const date = getJanuaryDate(dayOfMonth, time);
   return { durationDays: 0, start: date, finish: date };
 };
 
@@ -69,7 +70,7 @@ test('a task held by its finish is stretched without moving its start to another
   const { dateReport } = importDraftSpec({
     tasks: {
       A: getJanuarySpan(4, 6),
-      B: { durationDays: 1, start: getJanuaryDate(6, 240), finish: getJanuaryDate(7, 240) },
+      B: { durationDays: 1, start: getJanuaryDate(6, '13:00'), finish: getJanuaryDate(7, '13:00') },
     },
     dependencies: [['A', 'B', 'FF']],
   });
@@ -86,14 +87,47 @@ test('a replaced FNLT becomes the deadline', () => {
   expect(warningCodes).toEqual(['constraint-replaced']);
 });
 
-test('a milestone at the same instant under another label gains no constraint', () => {
+test('a milestone on the morning after its predecessor becomes a start milestone, with no constraint', () => {
   const result = importDraftSpec({ tasks: { A: getJanuarySpan(4, 8), M: getPoint(11) }, dependencies: [['A', 'M']] });
 
   expect(result).toMatchObject({ doModesDiffer: false, dateReport: { matchCount: 2 } });
+  expect(result.tasks.M).toMatchObject({ isStartMilestone: true, constraintType: 'ASAP' });
 });
 
-test('a late milestone at the end of its day gets FNET', () => {
-  expect(importDraftSpec({ tasks: { M: getPoint(8, 480) } }).tasks.M.constraintType).toBe('FNET');
+test('a late milestone is held to its time of day', () => {
+  expect(importDraftSpec({ tasks: { M: getPoint(8, '17:00') } }).tasks.M).toMatchObject({
+    constraintType: 'SNET',
+    constraintDate: '2027-01-08T17:00',
+  });
+});
+
+test('a stretched task keeps its work and cost', () => {
+  const { project } = importDraftSpec({
+    tasks: { A: { ...getJanuarySpan(4, 8), durationDays: 2 } },
+    resources: [{ key: 'R', name: 'R', stdRate: 10 }],
+    assignments: [{ taskKey: 'A', resourceKey: 'R' }],
+  });
+
+  expect([project.assignments[0].workHours, getCosts(project).projectCost]).toEqual([16, 16000]);
+});
+
+test('a started task with a later finish keeps its duration, and its remaining work ends there', () => {
+  const { tasks, dates } = importDraftSpec({
+    tasks: { A: { ...getJanuarySpan(4, 15), durationDays: 4, percentComplete: 50 } },
+  });
+
+  expect(tasks.A).toMatchObject({ durationDays: 4, remainingWork: { days: 2, from: '2027-01-14T08:00' } });
+  expect(dates.A).toEqual(['2027-01-04', '2027-01-15']);
+});
+
+test('a task that starts on a non-working day is pinned, with no other change', () => {
+  const { project, tasks, warningCodes } = importDraftSpec({
+    tasks: { A: getJanuarySpan(4, 12), B: getJanuarySpan(9, 12) },
+    dependencies: [['A', 'B']],
+  });
+
+  expect(tasks.B).toMatchObject({ pinnedDates: { start: '2027-01-09', finish: '2027-01-12' }, constraintType: 'ASAP' });
+  expect([project.dependencies[0].lagDays, warningCodes]).toEqual([0, ['task-pinned']]);
 });
 
 describe('an ALAP task', () => {
@@ -132,7 +166,7 @@ describe('the status date', () => {
 });
 
 test('a task that cannot show its dates is listed with both', () => {
-  const { dateReport } = importDraftSpec({ tasks: { A: getJanuarySpan(9, 12) } });
+  const { dateReport } = importDraftSpec({ tasks: { A: { ...getJanuarySpan(9, 12), actualStart: '2027-01-11' } } });
 
   expect(dateReport.differences).toMatchObject([
     { name: 'A', storedStartDay: toEpochDay('2027-01-09'), startDay: toEpochDay('2027-01-11') },
@@ -143,4 +177,10 @@ test('recalculating uses only links, durations and the file’s constraints', ()
   const result = importDraftSpec({ tasks: { A: getJanuarySpan(11, 12) } }, 'recalculate');
 
   expect(result).toMatchObject({ doModesDiffer: true, dates: { A: ['2027-01-04', '2027-01-05'] }, warnings: [] });
+});
+
+test('recalculating honours the file’s pins', () => {
+  const { dates } = importDraftSpec({ tasks: { A: { ...getJanuarySpan(10, 12), isPinned: true } } }, 'recalculate');
+
+  expect(dates.A).toEqual(['2027-01-10', '2027-01-12']);
 });
