@@ -1,10 +1,10 @@
 import { toDays } from '../../calendar/durations';
 import { getEarlierDate, hasTime, toEpochDay, toIsoDate } from '../../calendar/epoch-day';
-import { getStartDay, toStoredDate, type Instant } from '../../calendar/instant';
+import { getStartDay, toFinishInstant, toStartInstant, toStoredDate, type Instant } from '../../calendar/instant';
 import { resolveFinishInstant, resolveStartInstant } from '../../calendar/stored-dates';
 import { ELAPSED_TIME } from '../../calendar/working-time';
 import { LIMITS } from '../../model/limits';
-import type { ConstraintType, StoredDate } from '../../model/types';
+import type { ConstraintType, DateRange, StoredDate } from '../../model/types';
 import { getLagTime, getLinkOffset } from '../../schedule/link-bounds';
 import type { Scenario } from '../../schedule/scenario';
 import { getFinishOffset, getStartOffset, getWorkStartInstant } from '../../schedule/timing';
@@ -187,7 +187,7 @@ export const ADJUSTMENTS: Adjustment[] = [
 ];
 
 /** Returns the range from the target start to the target finish, with the duration of `node` supplying a missing end. */
-export function getPinnedDates(node: ScheduledTask, target: TargetDates): { start: StoredDate; finish: StoredDate } {
+function getPinnedDates(node: ScheduledTask, target: TargetDates): DateRange {
   const { timing, durationMinutes } = node;
   const startInstant = getRequiredStart(node, target);
   const start = target.start ?? (durationMinutes === 0 ? target.finish! : toStoredDate(startInstant));
@@ -195,4 +195,14 @@ export function getPinnedDates(node: ScheduledTask, target: TargetDates): { star
   const finishOffset = getFinishOffset(timing, timing.axis.toOffset(startInstant), durationMinutes);
   const finish = toStoredDate(timing.axis.getFinishInstant(finishOffset), timing.axis.getFinishDay(finishOffset));
   return { start, finish };
+}
+
+/** Pins `node` to `target`. A milestone becomes a task when `target` spans several days. */
+export function pinTask(scenario: Scenario, node: ScheduledTask, target: TargetDates): void {
+  const pinnedDates = getPinnedDates(node, target);
+  scenario.updateTask(node.index, { pinnedDates, remainingWork: null });
+  if (node.durationMinutes > 0 || toEpochDay(pinnedDates.start) === toEpochDay(pinnedDates.finish)) return;
+  const minutes = countWorkMinutes(node, toStartInstant(pinnedDates.start), toFinishInstant(pinnedDates.finish));
+  const durationDays = Math.min(LIMITS.durationDays, toDays(scenario.network, minutes) || 1);
+  scenario.updateTask(node.index, { type: 'task', durationDays });
 }

@@ -10,7 +10,7 @@ import type { Project, StoredDate, Task } from '../../model/types';
 import { getSchedule } from '../../schedule/calculate-schedule';
 import { createScenario, type Scenario } from '../../schedule/scenario';
 import type { ScheduledTask, Step } from '../../schedule/types';
-import { ADJUSTMENTS, getPinnedDates, reduceLags, replaceConstraint } from './adjustments';
+import { ADJUSTMENTS, pinTask, reduceLags, replaceConstraint } from './adjustments';
 import { showsTargetDates, type TargetDates } from './target-dates';
 
 export interface KeepDatesOptions {
@@ -85,7 +85,7 @@ function adjustTask(scenario: Scenario, step: Step, target: TargetDates, { canPi
   // A pin needs none of the adjustments.
   scenario.updateTask(node.index, originalTask);
   node.incomingLinks.forEach((link, index) => scenario.updateLink(link, { lagDays: originalLags[index] }));
-  scenario.updateTask(node.index, { pinnedDates: getPinnedDates(node, target) });
+  pinTask(scenario, node, target);
   if (calculateTask()) return;
   scenario.updateTask(node.index, originalTask);
   calculateTask();

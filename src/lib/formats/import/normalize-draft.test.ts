@@ -92,11 +92,12 @@ describe('missing values', () => {
 
   test('without stored dates, actual dates come from the schedule', () => {
     const { tasks } = importDraftSpec({
+      start: '2026-12-07',
       tasks: { A: { durationDays: 2, percentComplete: 100 }, B: { durationDays: 2, percentComplete: 50 } },
       dependencies: [['A', 'B']],
     });
 
-    expect([tasks.A.actualFinish, tasks.B.actualStart]).toEqual(['2027-01-05', '2027-01-06']);
+    expect([tasks.A.actualFinish, tasks.B.actualStart]).toEqual(['2026-12-08', '2026-12-09']);
   });
 });
 

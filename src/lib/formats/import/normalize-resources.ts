@@ -8,7 +8,7 @@ import type { DraftAssignment, DraftResource, ProjectDraft } from '../shared/dra
 import { countSpanMinutes } from './draft-dates';
 import { normalizeRules } from './normalize-calendars';
 import type { NormalizationContext, NormalizedTasks } from './normalize-tasks';
-import { toShortText } from './value-repairs';
+import { toShortText, type ValueRepairs } from './value-repairs';
 
 export interface NormalizedResources {
   resources: Resource[];
@@ -92,9 +92,13 @@ function mergeAssignments(assignments: DraftAssignment[]): { merged: DraftAssign
   return { merged: [...assignmentByPair.values()], repeated };
 }
 
-function addToPrice(summary: Task, cost: number, actualCost: number | null): Task {
-  const actualFixedCost = actualCost === null ? summary.actualFixedCost : (summary.actualFixedCost ?? 0) + actualCost;
-  return { ...summary, fixedCost: summary.fixedCost + cost, actualFixedCost };
+function addToPrice(summary: Task, cost: number, actualCost: number | null, { repairPrice }: ValueRepairs): Task {
+  const { name, fixedCost, actualFixedCost } = summary;
+  return {
+    ...summary,
+    fixedCost: repairPrice(fixedCost + cost, name),
+    actualFixedCost: actualCost === null ? actualFixedCost : repairPrice((actualFixedCost ?? 0) + actualCost, name),
+  };
 }
 
 export function* normalizeResources(
@@ -128,11 +132,8 @@ export function* normalizeResources(
     if (task.type !== 'summary') return assignment;
     const { start, finish } = storedDates[taskIndex];
     const minutes = start && finish ? countSpanMinutes(getCalendarTime(context.calendars), start, finish) : 0;
-    tasks[taskIndex] = addToPrice(
-      task,
-      calculateAssignmentCost(context.calendars, resource, assignment, minutes),
-      assignment.actualCost,
-    );
+    const cost = calculateAssignmentCost(context.calendars, resource, assignment, minutes);
+    tasks[taskIndex] = addToPrice(task, cost, assignment.actualCost, context.repairs);
     warnings.add('summary-assignment', task.name);
     return null;
   });

@@ -68,8 +68,10 @@ export function priceUnexplainedCosts(project: Project, draftTasks: DraftTask[],
   const tasks = project.tasks.map((task, index) => {
     if (costs[index] === 0 && actualCosts[index] === 0) return task;
     const actualFixedCost =
-      actualCosts[index] === 0 ? task.actualFixedCost : (task.actualFixedCost ?? 0) + actualCosts[index];
-    return { ...task, fixedCost: task.fixedCost + costs[index], actualFixedCost };
+      actualCosts[index] === 0
+        ? task.actualFixedCost
+        : repairs.repairPrice((task.actualFixedCost ?? 0) + actualCosts[index], task.name);
+    return { ...task, fixedCost: repairs.repairPrice(task.fixedCost + costs[index], task.name), actualFixedCost };
   });
   return { ...project, tasks };
 }

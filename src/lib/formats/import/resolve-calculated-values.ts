@@ -69,14 +69,18 @@ function resolveLevelingDelay(scenario: Scenario, node: ScheduledTask, values: U
   scenario.updateTask(node.index, { levelingDelayDays: toDays(scenario.network, minutes) });
 }
 
-/** Removes stored remaining work that says no more than the percent does, so that the task follows later edits. */
-function dropImpliedRemainingWork(scenario: Scenario, step: Step, node: ScheduledTask): void {
+/**
+ * Removes stored remaining work that says no more than the percent does, so that the task follows later edits, or that
+ * would take a pinned task off its finish.
+ */
+function dropRedundantRemainingWork(scenario: Scenario, step: Step, node: ScheduledTask): void {
   scenario.calculateStep(step);
   const { task, remainingMinutes, finishInstant } = node;
   scenario.updateTask(node.index, { remainingWork: null });
   scenario.calculateStep(step);
   const isImplied = node.finishInstant === finishInstant && Math.abs(node.remainingMinutes - remainingMinutes) <= 1;
-  if (!isImplied) scenario.updateTask(node.index, { remainingWork: task.remainingWork });
+  const movesPinnedFinish = task.pinnedDates !== null && node.finishInstant !== finishInstant;
+  if (!isImplied && !movesPinnedFinish) scenario.updateTask(node.index, { remainingWork: task.remainingWork });
 }
 
 function hasStartedRemainingWork({ actualStart, remainingWork }: Task): boolean {
@@ -101,7 +105,7 @@ export function* resolveCalculatedValues(
     if (step.kind !== 'roll-up') resolvePercentLags(scenario, node, values, repairs);
     if (step.kind === 'task') resolveLevelingDelay(scenario, node, values);
     if (lacksActualDate(node.task)) fillActualDates(scenario, step, node);
-    if (hasStartedRemainingWork(node.task)) dropImpliedRemainingWork(scenario, step, node);
+    if (hasStartedRemainingWork(node.task)) dropRedundantRemainingWork(scenario, step, node);
     scenario.calculateStep(step);
   });
   return scenario.toProject();

@@ -28,6 +28,8 @@ export interface ValueRepairs {
   repairMoney(amount: number | undefined, subject: string): number;
   /** `repairMoney` for an amount that can be negative. */
   repairSignedMoney(amount: number | undefined, subject: string): number;
+  /** Limits a calculated price, in minor units, to the range of `repairSignedMoney`. */
+  repairPrice(minorUnits: number, subject: string): number;
 }
 
 export const UNTITLED_NAME = 'Untitled';
@@ -70,6 +72,7 @@ export function createValueRepairs(warnings: WarningCollector<RepairCode>, curre
     return undefined;
   }
 
+  const maxPrice = toMinorUnits(MAX_AMOUNT, currency);
   return {
     warnings,
     repairNumber,
@@ -87,6 +90,7 @@ export function createValueRepairs(warnings: WarningCollector<RepairCode>, curre
     },
     repairSignedMoney: (amount, subject) =>
       amount ? toMinorUnits(repairNumber(amount, { min: -MAX_AMOUNT, max: MAX_AMOUNT }, subject), currency) || 0 : 0,
+    repairPrice: (minorUnits, subject) => repairNumber(minorUnits, { min: -maxPrice, max: maxPrice }, subject),
     repairMoney: (amount, subject) =>
       amount ? toMinorUnits(repairNumber(amount, { min: 0, max: MAX_AMOUNT }, subject), currency) : 0,
   };

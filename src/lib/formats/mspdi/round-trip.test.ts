@@ -6,6 +6,7 @@ import { getCosts } from '../../analysis/cost';
 import { getWorkMinutes } from '../../analysis/work';
 import { removeTime } from '../../calendar/epoch-day';
 import { getCalendarTime, getResourcePattern } from '../../calendar/project-calendars';
+import type { WorkPattern } from '../../calendar/work-pattern';
 import { getCalendar } from '../../model/calendars';
 import { getTaskIndex } from '../../model/outline';
 import type { Project, Task } from '../../model/types';
@@ -18,6 +19,10 @@ function mapTasks(getValue: (task: Task, project: Project) => unknown) {
   return (project: Project) => project.tasks.map((task) => getValue(task, project));
 }
 
+function describePattern({ week, dates }: WorkPattern) {
+  return { week, dates: Object.fromEntries(dates) };
+}
+
 /** The losses after which an import has to adjust tasks to keep their dates. */
 const SCHEDULING_LOSSES = ['schedule-options', 'second-constraints', 'spanning-tasks', 'start-milestones', 'finish-by'];
 
@@ -27,10 +32,15 @@ const VALUES: [name: string, getValue: (project: Project) => unknown, lossCodes:
   ['costs', (project) => getCosts(project).taskCosts, []],
   ['work', (project) => project.assignments.map((assignment) => getWorkMinutes(project, assignment)), []],
   ['status date', ({ statusDate, statusTime }) => statusDate && [statusDate, statusTime], []],
-  ['calendars', (project) => project.calendars.map(({ id, name }) => [name, getCalendarTime(project, id).pattern]), []],
+  [
+    'calendars',
+    (project) => project.calendars.map(({ id, name }) => [name, describePattern(getCalendarTime(project, id).pattern)]),
+    [],
+  ],
   [
     'resources',
-    (project) => project.resources.map((item) => [item.name, item.stdRate, getResourcePattern(project, item)]),
+    (project) =>
+      project.resources.map((item) => [item.name, item.stdRate, describePattern(getResourcePattern(project, item))]),
     [],
   ],
   ['identifiers', mapTasks(({ externalId, code }) => [externalId, code]), []],

@@ -1,5 +1,5 @@
 import { hasTime, toEpochDay } from '../../calendar/epoch-day';
-import { toStartInstant } from '../../calendar/instant';
+import { getMidnight, getStartDay, toStartInstant, type Instant } from '../../calendar/instant';
 import { resolveFinishInstant, resolveStartInstant } from '../../calendar/stored-dates';
 import { ELAPSED_TIME } from '../../calendar/working-time';
 import { isFinishConstraint } from '../../model/records';
@@ -17,10 +17,25 @@ export interface TaskDates {
   actualFinish: string | undefined;
 }
 
+/**
+ * Returns `start`, or the earlier start on the same day of one of `nodes`. A date with no time lets work on any
+ * calendar start from its midnight, so the time that is written for it must not hold that work back.
+ */
+export function findEarliestStartOnDay(start: Instant, nodes: readonly ScheduledTask[]): Instant {
+  const day = getStartDay(start);
+  return nodes.reduce(
+    (earliest, node) => (node.startDay === day ? Math.min(earliest, node.startInstant) : earliest),
+    start,
+  );
+}
+
 export function formatTaskDates(node: ScheduledTask): TaskDates {
   const { task, percentComplete, startDay, timing } = node;
-  const start = formatInstant(getWrittenStart(node));
-  const finish = formatInstant(getWrittenFinish(node));
+  const start = formatInstant(findEarliestStartOnDay(getWrittenStart(node), node.children));
+  // A finish that a link holds at the first instant of a day must not read as the end of the day before.
+  const firstFinish =
+    node.finishInstant > node.startInstant && !node.isSummary ? getMidnight(node.finishDay) + 1 : -Infinity;
+  const finish = formatInstant(Math.max(getWrittenFinish(node), firstFinish));
   // Only a milestone can have started on another day than the one that it shows.
   const actualStart =
     task.actualStart === null || toEpochDay(task.actualStart) === startDay
@@ -39,6 +54,9 @@ export function formatConstraintDate(node: ScheduledTask): string | undefined {
   if (date === null) return undefined;
   const day = toEpochDay(date);
   if (hasTime(date) && !isFinishConstraint(type)) return formatInstantOnDay(toStartInstant(date), day);
+  if (node.isSummary && type === 'SNET') {
+    return formatInstant(findEarliestStartOnDay(getWrittenConstraint(node, { type, date }), node.children));
+  }
   // No time on a non-working day has the effect of these constraints there, so they take the day that they round to.
   const isRounded = node.durationMinutes === 0 ? node.startDay !== day : type === 'SNLT' || type === 'FNET';
   return formatInstant((isRounded ? getConstraintInstant : getWrittenConstraint)(node, { type, date }));

@@ -1,5 +1,5 @@
 import { getMinutesPerDay } from '../../calendar/durations';
-import { toEpochDay } from '../../calendar/epoch-day';
+import { hasTime, toEpochDay } from '../../calendar/epoch-day';
 import { resolveStartInstant } from '../../calendar/stored-dates';
 import { scaleProgress, type Job } from '../../jobs/job';
 import { countIntervalMinutes } from '../../model/calendars';
@@ -14,19 +14,16 @@ import { listMspdiLosses } from './mspdi-losses';
 import { formatFlag, formatInstant, formatInstantOnDay, formatTimeOfDay } from './mspdi-values';
 import { encodeCalendars } from './write-calendars';
 import { createWriteContext, type WriteContext } from './write-context';
+import { findEarliestStartOnDay } from './write-dates';
 import { encodeAssignments, encodeResources } from './write-resources';
 import { encodeTasks, FIXED_DURATION_TYPE } from './write-tasks';
 
 /** Project 2010, the first version with the `Active` and `Manual` elements. */
 const SAVE_VERSION = 14;
 
-/** A start with no time is that of the day's work, unless a task on another calendar starts earlier on that day. */
 function formatProjectStart({ project, schedule }: WriteContext): string {
-  const startInstant = resolveStartInstant(schedule.workingTime, project.start);
-  const earlierInstants = schedule.tasks
-    .filter(({ startDay, driver }) => startDay === toEpochDay(project.start) && driver.kind === 'project-start')
-    .map((node) => node.startInstant);
-  return formatInstant(earlierInstants.reduce((earliest, instant) => Math.min(earliest, instant), startInstant));
+  const start = resolveStartInstant(schedule.workingTime, project.start);
+  return formatInstant(hasTime(project.start) ? start : findEarliestStartOnDay(start, schedule.tasks));
 }
 
 function getCustomFieldDefinitions({ taskFields }: WriteContext): XmlFields | undefined {

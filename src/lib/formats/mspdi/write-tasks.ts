@@ -100,7 +100,7 @@ export function* encodeTasks(context: WriteContext): Job<XmlChunks> {
     const dates = formatTaskDates(node);
     const duration = formatIsoDuration(durationMinutes);
     const isPinned = task.pinnedDates !== null;
-    const hasOwnProgress = task.actualStart !== null && task.spanKind === null;
+    const hasOwnProgress = task.actualStart !== null;
     const remainingMinutes = hasOwnProgress ? node.remainingMinutes : (durationMinutes * (100 - percentComplete)) / 100;
     return {
       UID: taskUids[index],

@@ -1,12 +1,12 @@
 import { scaleProgress, type Job } from '../../../jobs/job';
-import type { CustomField, StoredDate } from '../../../model/types';
+import type { CustomField } from '../../../model/types';
 import { findCurrency } from '../currency-symbol';
 import type { DraftBaseline, DraftTask, ProjectDraft } from '../draft';
 import { createWarningCollector } from '../warning-collector';
 import { buildCalendars } from './build-calendars';
 import { buildResources } from './build-resources';
 import { buildTasks } from './build-tasks';
-import { resolveMinutesPerDay } from './codes';
+import { resolveLastMinute, resolveMinutesPerDay } from './codes';
 import { findTaskField } from './custom-fields';
 import type { ProjectRecords } from './records';
 import { MICROSOFT_PROJECT_WARNINGS } from './warnings';
@@ -38,11 +38,6 @@ function listBaselines(tasks: DraftTask[]): DraftBaseline[] {
     .map((key) => ({ key, name: key === '0' ? 'Baseline' : `Baseline ${key}`, externalId: key }));
 }
 
-/** Project cannot store 24:00, so the last minute stands for the end of the day. */
-function getStatusDate({ statusDate }: ProjectRecords): StoredDate | undefined {
-  return statusDate?.replace('T23:59', 'T24:00');
-}
-
 /** Gives the records of a Microsoft Project file their meaning. Throws `UnreadableFileError` past a limit. */
 export function* buildDraft(records: ProjectRecords): Job<ProjectDraft> {
   const minutesPerDay = resolveMinutesPerDay(records.minutesPerDay);
@@ -55,7 +50,7 @@ export function* buildDraft(records: ProjectRecords): Job<ProjectDraft> {
   return {
     name: selectProjectName(records),
     start: records.start,
-    statusDate: getStatusDate(records),
+    statusDate: resolveLastMinute(records.statusDate),
     currency: records.currencyCode ?? findCurrency(records.currencySymbol),
     hoursPerDay: minutesPerDay / 60,
     calendars: calendars.calendars,

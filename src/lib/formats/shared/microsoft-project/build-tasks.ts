@@ -3,7 +3,7 @@ import { MINUTES_PER_DAY } from '../../../model/calendars';
 import { isDatedConstraint } from '../../../model/records';
 import type { DraftBaselineEntry, DraftDependency, DraftLag, DraftTask } from '../draft';
 import type { DraftCalendars } from './build-calendars';
-import { CONSTRAINT_TYPE_CODES, DEPENDENCY_TYPE_CODES, getFormatUnit } from './codes';
+import { CONSTRAINT_TYPE_CODES, DEPENDENCY_TYPE_CODES, getFormatUnit, resolveLastMinute } from './codes';
 import { findTaskField } from './custom-fields';
 import type { BaselineRecord, LinkRecord, ProjectRecords, TaskRecord } from './records';
 import type { MicrosoftProjectWarnings } from './warnings';
@@ -93,6 +93,19 @@ function createOutlineNumberer(): (outlineLevel: number) => string {
   };
 }
 
+/** Returns a milestone with the dates that lie at the end of their day written as such, and any other task as it is. */
+function resolveMilestoneDates(record: TaskRecord): TaskRecord {
+  if (record.durationMinutes !== 0) return record;
+  return {
+    ...record,
+    start: resolveLastMinute(record.start),
+    finish: resolveLastMinute(record.finish),
+    constraintDate: resolveLastMinute(record.constraintDate),
+    actualStart: resolveLastMinute(record.actualStart),
+    actualFinish: resolveLastMinute(record.actualFinish),
+  };
+}
+
 function buildTask(record: TaskRecord, key: string, context: BuildContext): DraftTask {
   const { name = '', start, finish } = record;
   const constraintType = CONSTRAINT_TYPE_CODES[record.constraintType ?? 0] ?? 'ASAP';
@@ -143,7 +156,7 @@ export function* buildTasks(
       return;
     }
     if (isBlankRow(record)) return;
-    const task = buildTask(record, record.uid ?? `row ${index}`, context);
+    const task = buildTask(resolveMilestoneDates(record), record.uid ?? `row ${index}`, context);
     if (record.wbs !== getOutlineNumber(task.outlineLevel)) task.code = record.wbs;
     if (!hasTotalCosts) task.totalCost = undefined;
     tasks.push(task);

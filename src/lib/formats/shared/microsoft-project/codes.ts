@@ -1,5 +1,5 @@
 import { MINUTES_PER_DAY } from '../../../model/calendars';
-import type { ConstraintType, DependencyType, ResourceType } from '../../../model/types';
+import type { ConstraintType, DependencyType, ResourceType, StoredDate } from '../../../model/types';
 
 // Each list is indexed by Microsoft Project's code.
 export const CONSTRAINT_TYPE_CODES: ConstraintType[] = ['ASAP', 'ALAP', 'MSO', 'MFO', 'SNET', 'SNLT', 'FNET', 'FNLT'];
@@ -19,6 +19,11 @@ export function getFormatUnit(format: number = DURATION_FORMAT.days): 'working' 
   const code = format % ESTIMATED_FLAG;
   if (code === DURATION_FORMAT.percent || code === DURATION_FORMAT.elapsedPercent) return 'percent';
   return ELAPSED_FORMATS.includes(code) ? 'elapsed' : 'working';
+}
+
+/** Project cannot store 24:00 on its own day, so where the day matters its last minute stands for that. */
+export function resolveLastMinute(date: StoredDate | undefined): StoredDate | undefined {
+  return date?.replace('T23:59', 'T24:00');
 }
 
 /** Returns `minutesPerDay`, or Project's default when it is missing or cannot be a day. */
