@@ -4,7 +4,7 @@ import { getMinutesPerDay, toMinutes } from '../../calendar/durations';
 import { scaleProgress, type Job } from '../../jobs/job';
 import { getResource, getTaskAssignments } from '../../model/assignment-index';
 import { getOutline, getWbsCodes } from '../../model/outline';
-import type { Project, Task } from '../../model/types';
+import type { Project, Resource, Task } from '../../model/types';
 import type { Link, ScheduledTask } from '../../schedule/types';
 import { listTaskLinks } from '../shared/file-links';
 import { CONSTRAINT_TYPE_CODES, DEPENDENCY_TYPE_CODES, DURATION_FORMAT } from '../shared/microsoft-project/codes';
@@ -46,17 +46,23 @@ function getLevelingFields(
   };
 }
 
+function listWorkResources(project: Project, { id }: Task): Resource[] {
+  const resources = getTaskAssignments(project, id).map(({ resourceId }) => getResource(project, resourceId));
+  return resources.filter(({ type }) => type === 'work');
+}
+
 /** Project gives every resource a calendar, so it must be told to ignore those of resources that have none here. */
 function ignoresResourceCalendars(project: Project, task: Task): boolean {
   if (task.ignoresResourceCalendars || task.calendarId === null) return task.ignoresResourceCalendars;
-  const resources = getTaskAssignments(project, task.id).map(({ resourceId }) => getResource(project, resourceId));
-  const workResources = resources.filter(({ type }) => type === 'work');
-  return workResources.length > 0 && workResources.every(({ calendar }) => calendar === null);
+  const resources = listWorkResources(project, task);
+  return resources.length > 0 && resources.every(({ calendar }) => calendar === null);
 }
 
 function getCalendarUid({ project, calendarUids }: WriteContext, task: Task): number {
   // Project ignores resource calendars only for a task that has a calendar.
-  const calendarId = task.calendarId ?? (task.ignoresResourceCalendars ? project.calendarId : null);
+  const needsCalendar =
+    task.ignoresResourceCalendars && listWorkResources(project, task).some(({ calendar }) => calendar !== null);
+  const calendarId = task.calendarId ?? (needsCalendar ? project.calendarId : null);
   return calendarId === null ? NO_CALENDAR_UID : calendarUids.get(calendarId)!;
 }
 

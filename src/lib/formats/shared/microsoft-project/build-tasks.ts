@@ -109,7 +109,6 @@ function resolveMilestoneDates(record: TaskRecord): TaskRecord {
 function buildTask(record: TaskRecord, key: string, context: BuildContext): DraftTask {
   const { name = '', start, finish } = record;
   const constraintType = CONSTRAINT_TYPE_CODES[record.constraintType ?? 0] ?? 'ASAP';
-  const calendarId = context.calendars.findCalendarId(record.calendarUid);
   if (record.isExternal) context.warnings.add('external-task', name);
   return {
     key,
@@ -119,9 +118,8 @@ function buildTask(record: TaskRecord, key: string, context: BuildContext): Draf
     isMilestone: record.isMilestone,
     durationDays: getDurationDays(record, context),
     isElapsed: getFormatUnit(record.durationFormat) === 'elapsed',
-    calendarId,
-    // Project applies this only to a task that has a calendar.
-    ignoresResourceCalendars: calendarId !== undefined && record.ignoresResourceCalendar,
+    calendarId: context.calendars.findCalendarId(record.calendarUid),
+    ignoresResourceCalendars: record.ignoresResourceCalendar,
     start,
     finish,
     isPinned: record.isManual,
