@@ -40,6 +40,32 @@ test('inspect prints the scheduled plan', () => {
   });
 });
 
+test('inspect prints the details of each task', () => {
+  const path = writeProject({
+    calendars: { Weekends: { workingDays: [0, 6] } },
+    customFields: [{ id: 'zone', name: 'Zone', externalId: null }],
+    tasks: {
+      A: { durationDays: 3, isElapsed: true, code: 'A100', externalId: '7', customValues: { zone: 'North' } },
+      B: { calendarId: 'Weekends', isActive: false, pinnedDates: { start: '2027-01-09', finish: '2027-01-09' } },
+    },
+  });
+
+  expect(readReport('inspect', path)).toMatchObject({
+    currency: 'USD',
+    tasks: [
+      {
+        durationDays: 3,
+        remainingDays: 3,
+        code: 'A100',
+        externalId: '7',
+        calendar: null,
+        customFields: { Zone: 'North' },
+      },
+      { calendar: 'Weekends', isPinned: true, isActive: false },
+    ],
+  });
+});
+
 test('--recalculate drops the stored dates', () => {
   const path = writeInput(
     '<Project><StartDate>2027-01-04</StartDate><Tasks><Task><Name>A</Name><Start>2027-01-12</Start></Task></Tasks></Project>',

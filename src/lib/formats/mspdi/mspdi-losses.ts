@@ -1,6 +1,7 @@
-import type { Project } from '../../model/types';
+import { CONSTRAINT_TYPES, type Project } from '../../model/types';
 import type { FileWarning } from '../shared/draft';
 import { findReplacedIds } from '../shared/file-ids';
+import { describeRoundedConstraints } from '../shared/file-timing';
 import { describeOmission, describeSetting, findTasks } from '../shared/losses/describe-loss';
 import { FEATURE_LOSSES } from '../shared/losses/field-features';
 import { listFormatLosses, type FormatCapabilities } from '../shared/losses/list-losses';
@@ -64,6 +65,7 @@ const CAPABILITIES: FormatCapabilities = {
       detail: 'Microsoft Project holds them only for a task that has started',
       findSubjects: findTasks(({ remainingWork, actualStart }) => remainingWork !== null && actualStart === null),
     },
+    'rounded-constraints': describeRoundedConstraints(CONSTRAINT_TYPES),
     'task-ids': { ...FEATURE_LOSSES['task-ids'], findSubjects: ({ tasks }) => findReplacedIds(tasks, FIRST_UID) },
     'resource-ids': {
       ...FEATURE_LOSSES['resource-ids'],

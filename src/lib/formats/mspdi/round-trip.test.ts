@@ -78,6 +78,11 @@ const VALUES: [name: string, getValue: (project: Project) => unknown, lossCodes:
     SCHEDULING_LOSSES,
   ],
   [
+    'constraint dates',
+    mapTasks(({ constraintDate }) => constraintDate && removeTime(constraintDate)),
+    [...SCHEDULING_LOSSES, 'rounded-constraints'],
+  ],
+  [
     'links',
     (project) =>
       project.dependencies

@@ -1,9 +1,8 @@
 import { hasTime, toEpochDay } from '../../calendar/epoch-day';
-import { getMidnight, getStartDay, toStartInstant, type Instant } from '../../calendar/instant';
+import { getMidnight, getStartDay, type Instant } from '../../calendar/instant';
 import { resolveFinishInstant, resolveStartInstant } from '../../calendar/stored-dates';
 import { ELAPSED_TIME } from '../../calendar/working-time';
 import { isFinishConstraint } from '../../model/records';
-import { getConstraintInstant } from '../../schedule/constraint-bounds';
 import { getStartOffset, getWorkStartInstant } from '../../schedule/timing';
 import type { ScheduledTask } from '../../schedule/types';
 import { getWrittenConstraint, getWrittenFinish, getWrittenStart } from '../shared/file-timing';
@@ -52,14 +51,10 @@ export function formatTaskDates(node: ScheduledTask): TaskDates {
 export function formatConstraintDate(node: ScheduledTask): string | undefined {
   const { constraintType: type, constraintDate: date } = node.task;
   if (date === null) return undefined;
-  const day = toEpochDay(date);
-  if (hasTime(date) && !isFinishConstraint(type)) return formatInstantOnDay(toStartInstant(date), day);
-  if (node.isSummary && type === 'SNET') {
-    return formatInstant(findEarliestStartOnDay(getWrittenConstraint(node, { type, date }), node.children));
-  }
-  // No time on a non-working day has the effect of these constraints there, so they take the day that they round to.
-  const isRounded = node.durationMinutes === 0 ? node.startDay !== day : type === 'SNLT' || type === 'FNET';
-  return formatInstant((isRounded ? getConstraintInstant : getWrittenConstraint)(node, { type, date }));
+  const instant = getWrittenConstraint(node, { type, date });
+  if (hasTime(date))
+    return isFinishConstraint(type) ? formatInstant(instant) : formatInstantOnDay(instant, toEpochDay(date));
+  return formatInstant(type === 'SNET' ? findEarliestStartOnDay(instant, node.children) : instant);
 }
 
 export function formatDeadline({

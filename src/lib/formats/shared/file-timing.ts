@@ -3,6 +3,7 @@ import { getFinishDay, getMidnight, getStartDay, type Instant } from '../../cale
 import { getAssignmentTime, getCalendarTime } from '../../calendar/project-calendars';
 import type { WorkingTime } from '../../calendar/working-time';
 import { getResource, getTaskAssignments } from '../../model/assignment-index';
+import { isFinishConstraint } from '../../model/records';
 import type { ConstraintType, DatedConstraint, Project, Task } from '../../model/types';
 import { getSchedule } from '../../schedule/calculate-schedule';
 import { getConstraintInstant } from '../../schedule/constraint-bounds';
@@ -57,7 +58,8 @@ export function describeRoundedConstraints(types: readonly ConstraintType[]): Fe
     const { constraintType: type, constraintDate: date } = node.task;
     if (date === null || hasTime(date) || !types.includes(type)) return false;
     const instant = getWrittenConstraint(node, { type, date });
-    return getStartDay(instant) !== toEpochDay(date) && getFinishDay(instant) !== toEpochDay(date);
+    const day = toEpochDay(date);
+    return getStartDay(instant) !== day && !(isFinishConstraint(type) && getFinishDay(instant) === day);
   }
   return {
     getMessage: (count) => `Moves ${formatCount(count, 'constraint')} from a day off to a working day`,
