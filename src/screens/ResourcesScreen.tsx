@@ -1,13 +1,15 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { MenuItem } from '@/components/common/MenuSheet';
 import { Screen } from '@/components/common/Screen';
 import { Segments } from '@/components/common/Segments';
 import { UndoButtons } from '@/components/common/UndoButtons';
+import { ObsoleteDelaysRow } from '@/components/leveling/ObsoleteDelaysRow';
 import { useClearLeveling } from '@/components/leveling/use-clear-leveling';
 import type { CellAddress } from '@/components/load/grid-layout';
+import type { LoadViewOptions } from '@/components/load/LoadToolbar';
 import { LoadView } from '@/components/load/LoadView';
 import { ProjectHeader } from '@/components/navigation/ProjectHeader';
 import { useIsPhoneLandscape } from '@/components/navigation/use-is-phone-landscape';
@@ -35,7 +37,11 @@ export function ResourcesScreen(): ReactNode {
   const project = useProject();
   const clearLeveling = useClearLeveling();
   const isPhoneLandscape = useIsPhoneLandscape();
-  const isLoad = view === 'load';
+  const [loadOptions, setLoadOptions] = useState<LoadViewOptions>({ unit: 'day', hidesIdle: false });
+  // The tab bar navigates with no parameters, so a `view` of undefined keeps the previous one.
+  const [currentView, setCurrentView] = useState(view);
+  if (view !== undefined && view !== currentView) setCurrentView(view);
+  const isLoad = currentView === 'load';
   const openCell = useMemo(() => {
     const { data: date } = dateSchema.safeParse(day);
     return resourceId === undefined || date === undefined ? null : { resourceId, day: toEpochDay(date) };
@@ -64,7 +70,12 @@ export function ResourcesScreen(): ReactNode {
   return (
     <Screen isTab isFullWidth={isLoad} header={header}>
       {!isPhoneLandscape && viewControl}
-      {isLoad ? <LoadView openCell={openCell} onOpenCell={setOpenCell} /> : <ResourceList />}
+      <ObsoleteDelaysRow />
+      {isLoad ? (
+        <LoadView options={loadOptions} onChangeOptions={setLoadOptions} openCell={openCell} onOpenCell={setOpenCell} />
+      ) : (
+        <ResourceList />
+      )}
     </Screen>
   );
 }

@@ -16,7 +16,7 @@ import { ListRow } from '../common/ListRow';
 import { Notice } from '../common/Notice';
 import { PagedRows } from '../common/PagedRows';
 import { SectionHeader } from '../common/SectionHeader';
-import { describeOverload, getOverloadKey } from '../load/overload-text';
+import { describeOverload, getOverloadKey } from '../load/load-text';
 import { openProjectScreen } from '../navigation/project-routes';
 import { LevelingSummary } from './LevelingSummary';
 

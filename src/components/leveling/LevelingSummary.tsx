@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getWorkingDayDifference } from '@/lib/analysis/baseline-variance';
-import { countOverloadedDays, getOverloads } from '@/lib/analysis/resource-load';
+import { countOverloadedDays, getOverloads, type Overload } from '@/lib/analysis/resource-load';
 import { getSchedule } from '@/lib/schedule/calculate-schedule';
 import type { LevelingResult } from '@/lib/leveling/level-project';
 import { formatDays } from '@/lib/text/quantities';
@@ -13,18 +13,31 @@ import { spacing } from '@/theme';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import { Card } from '../common/Card';
-import { MetricRow } from '../common/MetricRow';
+import { MetricRow, type MetricValue } from '../common/MetricRow';
+import { formatUnits } from '../resources/resource-text';
 
-/** The new finish and the overloaded days before and after leveling. */
+/** Returns the most units by which any resource exceeds its max on one day. */
+function getPeakExcess(overloads: Overload[]): number {
+  return overloads.reduce((peak, { peakUnits, resource }) => Math.max(peak, peakUnits - resource.maxUnits), 0);
+}
+
+/** Green is for a figure that leveling takes to zero, and red for one that it raises. */
+function describeChange(label: string, [before, after]: number[], formatValue: (value: number) => string): MetricValue {
+  const color = after > before ? 'red' : after === 0 ? 'green' : undefined;
+  return { label, value: `${formatValue(before)} → ${formatValue(after)}`, color };
+}
+
+/** The new finish, and the overloaded days and peak before and after leveling. */
 export function LevelingSummary({ result }: { result: LevelingResult }): ReactNode {
   const project = useProject();
   const today = useToday();
-  const { formatDay, formatNumber } = useDisplayFormat();
+  const format = useDisplayFormat();
   const { workingTime, finishDay } = getSchedule(result.project);
   const changeDays = getWorkingDayDifference(workingTime, getSchedule(project).finishDay, finishDay);
   const changeText = `${formatDays(Math.abs(changeDays))} ${changeDays > 0 ? 'later' : 'earlier'}`;
-  const remainingCount = countOverloadedDays(result.remainingOverloads);
-  const removedCount = Math.max(0, countOverloadedDays(getOverloads(project, today)) - remainingCount);
+  const overloadLists = [getOverloads(project, today), result.remainingOverloads];
+  const formatExcess = (units: number): string =>
+    units === 0 ? format.formatNumber(0) : `+${formatUnits(units, format)}`;
 
   return (
     <Card style={styles.card}>
@@ -33,7 +46,7 @@ export function LevelingSummary({ result }: { result: LevelingResult }): ReactNo
           <AppText variant="caption" color="textSecondary">
             Project finish
           </AppText>
-          <AppText variant="heading">{formatDay(finishDay)}</AppText>
+          <AppText variant="heading">{format.formatDay(finishDay)}</AppText>
         </View>
         <Badge
           label={changeDays === 0 ? 'Unchanged' : changeText}
@@ -43,12 +56,8 @@ export function LevelingSummary({ result }: { result: LevelingResult }): ReactNo
       </View>
       <MetricRow
         metrics={[
-          { label: 'Overloaded days fixed', value: formatNumber(removedCount), color: 'green' },
-          {
-            label: 'Still overloaded',
-            value: formatNumber(remainingCount),
-            color: remainingCount > 0 ? 'red' : undefined,
-          },
+          describeChange('Overloaded days', overloadLists.map(countOverloadedDays), format.formatNumber),
+          describeChange('Peak overload', overloadLists.map(getPeakExcess), formatExcess),
         ]}
       />
     </Card>

@@ -11,8 +11,9 @@ import { spacing } from '@/theme';
 import { AppText } from '../common/AppText';
 import { DatePicker } from '../common/DatePicker';
 import { Icon } from '../common/Icon';
+import { useColors } from '../common/theme-context';
 import { ColumnTrack } from './ColumnTrack';
-import { COLUMN_WIDTH, DATE_HEADER_HEIGHT, type Column } from './grid-layout';
+import { COLUMN_WIDTH, DATE_HEADER_HEIGHT, includesDay, type Column } from './grid-layout';
 import type { LoadColumns } from './use-load-columns';
 
 interface LoadDateHeaderProps {
@@ -23,7 +24,7 @@ interface LoadDateHeaderProps {
 
 /** Names the month of the first visible column, and opens a picker to go to any date. */
 function MonthButton({ loadColumns }: Pick<LoadDateHeaderProps, 'loadColumns'>): ReactNode {
-  const { scrollColumn, initialColumn, getColumnDay, revealDay } = loadColumns;
+  const { scrollColumn, initialColumn, getColumnRange, revealDay } = loadColumns;
   const { formatShortMonth } = useDisplayFormat();
   const [column, setColumn] = useState(initialColumn);
   const [isPicking, setIsPicking] = useState(false);
@@ -34,7 +35,7 @@ function MonthButton({ loadColumns }: Pick<LoadDateHeaderProps, 'loadColumns'>):
     },
   );
 
-  const day = getColumnDay(column);
+  const day = getColumnRange(column).startDay;
   const monthText = `${formatShortMonth(day)} ${toIsoDate(day).slice(0, 4)}`;
   return (
     <>
@@ -63,24 +64,30 @@ function MonthButton({ loadColumns }: Pick<LoadDateHeaderProps, 'loadColumns'>):
 
 export function LoadDateHeader({ loadColumns, trackWidth, referenceDay }: LoadDateHeaderProps): ReactNode {
   const { columns, scrollColumn } = loadColumns;
-  const { formatNarrowWeekday, formatShortMonth } = useDisplayFormat();
+  const colors = useColors();
+  const { formatShortWeekday, formatShortMonth } = useDisplayFormat();
 
-  function renderDate({ day }: Column, index: number): ReactNode {
-    const dayOfMonth = getDayOfMonth(day);
-    const isMonthStart = index > 0 && dayOfMonth < getDayOfMonth(columns[index - 1].day);
-    const isReferenceDay = day === referenceDay;
+  function renderDate(column: Column, index: number): ReactNode {
+    const { startDay, finishDay } = column;
+    const dayOfMonth = getDayOfMonth(startDay);
+    const isMonthStart = index > 0 && dayOfMonth < getDayOfMonth(columns[index - 1].startDay);
+    const isCurrent = includesDay(column, referenceDay);
+    const color = isCurrent ? 'accent' : 'textSecondary';
     return (
-      <AppText
-        key={day}
-        variant={isReferenceDay || isMonthStart ? 'captionStrong' : 'caption'}
-        color={isReferenceDay ? 'accent' : 'textSecondary'}
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        isCompact
-        style={styles.date}
-      >
-        {`${isMonthStart ? formatShortMonth(day) : formatNarrowWeekday(day)} ${dayOfMonth}`}
-      </AppText>
+      <View key={startDay} accessible style={styles.date}>
+        <AppText
+          variant={isCurrent || isMonthStart ? 'microStrong' : 'micro'}
+          color={color}
+          numberOfLines={1}
+          isCompact
+        >
+          {isMonthStart || finishDay > startDay ? formatShortMonth(startDay) : formatShortWeekday(startDay)}
+        </AppText>
+        <AppText variant="captionStrong" color={isCurrent ? 'accent' : 'text'} isCompact>
+          {dayOfMonth}
+        </AppText>
+        {isCurrent && <View style={[styles.currentMark, { backgroundColor: colors.accent }]} />}
+      </View>
     );
   }
 
@@ -95,6 +102,7 @@ export function LoadDateHeader({ loadColumns, trackWidth, referenceDay }: LoadDa
 const styles = StyleSheet.create({
   header: { height: DATE_HEADER_HEIGHT, flexDirection: 'row', paddingRight: spacing.sm },
   month: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 2, paddingLeft: spacing.lg },
-  date: { width: COLUMN_WIDTH, textAlign: 'center' },
+  date: { width: COLUMN_WIDTH, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },
+  currentMark: { position: 'absolute', bottom: 2, width: 16, height: 2, borderRadius: 1 },
   pressed: { opacity: 0.6 },
 });

@@ -1,42 +1,66 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useEffect, useEffectEvent, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { getResourceLoads, type ResourceLoad } from '@/lib/analysis/resource-load';
-import { toEpochDay } from '@/lib/calendar/epoch-day';
+import { toEpochDay, type EpochDay } from '@/lib/calendar/epoch-day';
 import { clamp } from '@/lib/clamp';
 import { getReferenceDate } from '@/lib/schedule/reference-date';
 import { useToday } from '@/state/hooks';
 import { useProject } from '@/state/project-context';
 import { spacing } from '@/theme';
 
+import { ListRow } from '../common/ListRow';
 import { useDayPan } from '../common/use-day-pan';
 import { openProjectScreen } from '../navigation/project-routes';
-import { COLUMN_WIDTH, DATE_HEADER_HEIGHT, getVisibleColumnCount, ROW_HEIGHT, type CellAddress } from './grid-layout';
+import { hasLoadInRange } from './cell-load';
+import type { ColumnScale } from './column-scale';
+import { COLUMN_WIDTH, getVisibleColumnCount, ROW_HEIGHT, type CellAddress } from './grid-layout';
 import { LoadDateHeader } from './LoadDateHeader';
 import { LoadRow } from './LoadRow';
 import { useLoadColumns } from './use-load-columns';
+import { useRestingColumn } from './use-resting-column';
 
 interface LoadGridProps {
   width: number;
-  height: number;
+  scale: ColumnScale;
+  /** The day to open on; by default, the reference date. */
+  initialDay: EpochDay | null;
+  hidesIdle: boolean;
   /** Outlined, and scrolled into view whenever it is a new object. */
   selectedCell: CellAddress | null;
   onPressCell(cell: CellAddress): void;
+  /** Called after a pan with the `initialDay` that would restore the position. */
+  onScrollEnd(day: EpochDay): void;
 }
 
-/** Work resources by working days, with fixed names and dates. Only the rows and columns near the view are drawn. */
-export function LoadGrid({ width, height, selectedCell, onPressCell }: LoadGridProps): ReactNode {
+/** Work resources by days or weeks, with fixed names and dates. Only the rows and columns near the view are drawn. */
+export function LoadGrid(props: LoadGridProps): ReactNode {
+  const { width, scale, initialDay, hidesIdle, selectedCell, onPressCell, onScrollEnd } = props;
   const project = useProject();
   const today = useToday();
-  const loads = getResourceLoads(project, today);
   const referenceDay = toEpochDay(getReferenceDate(project, today));
   const visibleCount = getVisibleColumnCount(width - spacing.sm);
-  const loadColumns = useLoadColumns(project, selectedCell?.day ?? referenceDay, visibleCount);
-  const { columns, scrollColumn, maxScrollColumn } = loadColumns;
+  const loadColumns = useLoadColumns(project, scale, selectedCell?.day ?? initialDay ?? referenceDay, visibleCount);
+  const { columns, scrollColumn, initialColumn, maxScrollColumn, getColumnRange, getFocusDay } = loadColumns;
   const trackWidth = visibleCount * COLUMN_WIDTH;
   const listRef = useRef<FlashListRef<ResourceLoad>>(null);
+
+  const restingColumn = Math.min(useRestingColumn(loadColumns), maxScrollColumn);
+  const reportScrollEnd = useEffectEvent(() => onScrollEnd(getFocusDay(restingColumn)));
+  useEffect(() => {
+    if (restingColumn !== initialColumn) reportScrollEnd();
+  }, [restingColumn, initialColumn]);
+
+  const { startDay } = getColumnRange(restingColumn);
+  const { finishDay } = getColumnRange(restingColumn + visibleCount - 1);
+  const selectedId = selectedCell?.resourceId;
+  const loads = useMemo(() => {
+    const allLoads = getResourceLoads(project, today);
+    if (!hidesIdle) return allLoads;
+    return allLoads.filter((load) => load.resource.id === selectedId || hasLoadInRange(load, { startDay, finishDay }));
+  }, [project, today, hidesIdle, selectedId, startDay, finishDay]);
 
   const { pan, isGliding } = useDayPan({
     scrollDay: scrollColumn,
@@ -48,10 +72,10 @@ export function LoadGrid({ width, height, selectedCell, onPressCell }: LoadGridP
 
   function revealSelectedRow(): void {
     const list = listRef.current;
-    const rowIndex = loads.findIndex(({ resource }) => resource.id === selectedCell?.resourceId);
+    const rowIndex = loads.findIndex(({ resource }) => resource.id === selectedId);
     if (list === null || rowIndex < 0) return;
     const top = rowIndex * ROW_HEIGHT;
-    const offset = clamp(list.getAbsoluteLastScrollOffset(), top + ROW_HEIGHT - (height - DATE_HEADER_HEIGHT), top);
+    const offset = clamp(list.getAbsoluteLastScrollOffset(), top + ROW_HEIGHT - list.getWindowSize().height, top);
     list.scrollToOffset({ offset, animated: false });
   }
 
@@ -85,7 +109,7 @@ export function LoadGrid({ width, height, selectedCell, onPressCell }: LoadGridP
 
   return (
     <GestureDetector gesture={pan} touchAction="pan-y">
-      <View collapsable={false} style={{ width, height }}>
+      <View collapsable={false} style={[styles.grid, { width }]}>
         <LoadDateHeader loadColumns={loadColumns} trackWidth={trackWidth} referenceDay={referenceDay} />
         <FlashList
           ref={listRef}
@@ -95,9 +119,16 @@ export function LoadGrid({ width, height, selectedCell, onPressCell }: LoadGridP
           drawDistance={2 * ROW_HEIGHT}
           alwaysBounceVertical={false}
           maintainVisibleContentPosition={{ disabled: true }}
+          ListEmptyComponent={
+            <ListRow title="No one works on these dates" subtitle="Swipe to other dates, or turn off Hide idle" />
+          }
           onLoad={revealSelectedRow}
         />
       </View>
     </GestureDetector>
   );
 }
+
+const styles = StyleSheet.create({
+  grid: { flex: 1 },
+});

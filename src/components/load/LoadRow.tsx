@@ -2,18 +2,19 @@ import { memo, type ReactNode } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
-import type { ResourceLoad } from '@/lib/analysis/resource-load';
-import { findLoadSpan } from '@/lib/analysis/resource-load-spans';
+import { getFirstCountedDay, type ResourceLoad } from '@/lib/analysis/resource-load';
 import type { EpochDay } from '@/lib/calendar/epoch-day';
-import { useDisplayFormat } from '@/state/hooks';
+import { useDisplayFormat, useToday } from '@/state/hooks';
+import { useProject } from '@/state/project-context';
 import { spacing } from '@/theme';
 
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { createThemedStyles } from '../common/theme-context';
 import { formatUnits } from '../resources/resource-text';
+import { measureCell } from './cell-load';
 import { ColumnTrack } from './ColumnTrack';
-import { ROW_HEIGHT, type CellAddress, type Column } from './grid-layout';
+import { includesDay, ROW_HEIGHT, type CellAddress, type Column } from './grid-layout';
 import { LoadCell } from './LoadCell';
 
 interface LoadRowProps {
@@ -28,26 +29,26 @@ interface LoadRowProps {
 
 export const LoadRow = memo(function LoadRow(props: LoadRowProps): ReactNode {
   const { load, columns, scrollColumn, trackWidth, selectedDay, onPressCell, onPressName } = props;
-  const { resource, spans, overloads } = load;
+  const { resource, overloads } = load;
+  const project = useProject();
+  const format = useDisplayFormat();
   const styles = useStyles();
   // Two lines of larger text do not fit the fixed row height.
   const nameLineCount = useWindowDimensions().fontScale > 1 ? 1 : 2;
-  const maxText = `max ${formatUnits(resource.maxUnits, useDisplayFormat())}`;
+  const maxText = resource.managesOwnLabor ? 'own labour' : `max ${formatUnits(resource.maxUnits, format)}`;
+  const firstCountedDay = getFirstCountedDay(project, useToday());
 
-  function renderCell({ day }: Column): ReactNode {
-    const span = findLoadSpan(spans, day);
-    return (
-      <LoadCell
-        key={day}
-        resource={resource}
-        day={day}
-        units={span?.units ?? 0}
-        isOverloaded={span?.isOverloaded ?? false}
-        isSelected={day === selectedDay}
-        onPress={onPressCell}
-      />
-    );
-  }
+  const renderCell = (column: Column): ReactNode => (
+    <LoadCell
+      key={column.startDay}
+      resource={resource}
+      startDay={column.startDay}
+      finishDay={column.finishDay}
+      {...measureCell(project, load, column, firstCountedDay)}
+      isSelected={selectedDay !== null && includesDay(column, selectedDay)}
+      onPress={onPressCell}
+    />
+  );
 
   return (
     <View style={styles.row}>
@@ -57,14 +58,14 @@ export const LoadRow = memo(function LoadRow(props: LoadRowProps): ReactNode {
         onPress={() => onPressName(resource.id)}
         style={({ pressed }) => [styles.name, pressed && styles.pressed]}
       >
-        <AppText variant="label" numberOfLines={nameLineCount} style={styles.nameText} isCompact>
+        <AppText variant="captionStrong" numberOfLines={nameLineCount} style={styles.nameText} isCompact>
           {resource.name}
         </AppText>
         <View style={styles.caption}>
-          <AppText variant="caption" color="textSecondary" numberOfLines={1} isCompact>
+          <AppText variant="micro" color="textSecondary" numberOfLines={1} isCompact>
             {maxText}
           </AppText>
-          {overloads.length > 0 && <Icon name="alert-circle" size={14} color="red" />}
+          {overloads.length > 0 && <Icon name="alert-circle" size={12} color="red" />}
         </View>
       </Pressable>
       <ColumnTrack columns={columns} scrollColumn={scrollColumn} width={trackWidth} renderCell={renderCell} />
@@ -77,7 +78,7 @@ const useStyles = createThemedStyles((colors) =>
   StyleSheet.create({
     row: { height: ROW_HEIGHT, flexDirection: 'row', paddingRight: spacing.sm },
     name: { flex: 1, justifyContent: 'center', paddingLeft: spacing.lg, paddingRight: spacing.xs },
-    nameText: { fontSize: 15, lineHeight: 17 },
+    nameText: { lineHeight: 15 },
     caption: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
     separator: {
       position: 'absolute',

@@ -1,89 +1,117 @@
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getOverloads, getResourceLoads } from '@/lib/analysis/resource-load';
-import { countLeveledTasks } from '@/lib/edits/leveling';
-import type { IsoDate, Project } from '@/lib/model/types';
-import { useToday } from '@/state/hooks';
+import type { EpochDay } from '@/lib/calendar/epoch-day';
+import { useSettings, useToday } from '@/state/hooks';
 import { useProject } from '@/state/project-context';
+import { sizes } from '@/theme';
 
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { createThemedStyles } from '../common/theme-context';
+import { LeveledTasksRow } from '../leveling/LeveledTasksRow';
 import { openNewResource } from '../resources/resource-routes';
+import { createDayScale, createWeekScale } from './column-scale';
 import { DATE_HEADER_HEIGHT, ROW_HEIGHT, type CellAddress } from './grid-layout';
-import { LoadDaySheet } from './LoadDaySheet';
+import { LoadCellSheet } from './LoadCellSheet';
 import { LoadGrid } from './LoadGrid';
+import { LoadToolbar, type LoadViewOptions } from './LoadToolbar';
 import { OverloadList } from './OverloadList';
 
 const MIN_SIDE_BY_SIDE_WIDTH = 640;
 const SIDE_LIST_WIDTH = 330;
-/** Of the height, when the list is under the grid. */
-const MAX_LIST_SHARE = 0.38;
-const LIST_HEADER_HEIGHT = 64;
-const LIST_ROW_HEIGHT = 61;
-
-/** Returns the height of a grid above the list: the space that the list does not need, or all of its rows. */
-function getStackedGridHeight(project: Project, today: IsoDate, viewHeight: number, fontScale: number): number {
-  const listRowCount = Math.max(1, getOverloads(project, today).length) + (countLeveledTasks(project) > 0 ? 1 : 0);
-  const listHeight = Math.min(
-    (LIST_HEADER_HEIGHT + listRowCount * LIST_ROW_HEIGHT) * fontScale,
-    viewHeight * MAX_LIST_SHARE,
-  );
-  const fittingRowCount = (viewHeight - listHeight - DATE_HEADER_HEIGHT) / ROW_HEIGHT;
-  const rowCount = getResourceLoads(project, today).length;
-  // A row that is cut in half shows that the grid scrolls.
-  const visibleRowCount = rowCount <= fittingRowCount ? rowCount : Math.max(1, Math.floor(fittingRowCount - 0.5)) + 0.5;
-  return DATE_HEADER_HEIGHT + Math.min(rowCount, visibleRowCount) * ROW_HEIGHT;
-}
+/** The list's header and two of its rows. With less room under the whole grid, the list is collapsible. */
+const MIN_LIST_HEIGHT = 178;
 
 interface LoadViewProps {
+  options: LoadViewOptions;
+  onChangeOptions(options: LoadViewOptions): void;
   /** The cell whose sheet is open. */
   openCell: CellAddress | null;
   onOpenCell(cell: CellAddress | null): void;
 }
 
 /** The load grid with the list of overloads: under it in portrait, beside it in landscape. */
-export function LoadView({ openCell, onOpenCell }: LoadViewProps): ReactNode {
+export function LoadView({ options, onChangeOptions, openCell, onOpenCell }: LoadViewProps): ReactNode {
   const project = useProject();
   const today = useToday();
+  const { weekStart } = useSettings();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
   const [measuredHeight, setMeasuredHeight] = useState<number | null>(null);
+  const [isListExpanded, setIsListExpanded] = useState(false);
+  const [focusDay, setFocusDay] = useState<EpochDay | null>(null);
+  const { unit, hidesIdle } = options;
+  const loads = getResourceLoads(project, today);
+  const scale = useMemo(
+    () => (unit === 'day' ? createDayScale(project, loads) : createWeekScale(weekStart)),
+    [unit, project, loads, weekStart],
+  );
 
-  if (getResourceLoads(project, today).length === 0) {
+  if (loads.length === 0) {
     return (
-      <EmptyState
-        icon="grid-outline"
-        title="No load to show yet"
-        message="Add a work resource and assign it to tasks to see how busy it is each day."
-      >
-        <Button label="Add resource" icon="add" onPress={() => openNewResource(project.id)} />
-      </EmptyState>
+      <>
+        <EmptyState
+          icon="grid-outline"
+          title="No load to show yet"
+          message="Add a work resource and assign it to tasks to see how busy it is each day."
+        >
+          <Button label="Add resource" icon="add" onPress={() => openNewResource(project.id)} />
+        </EmptyState>
+        <LeveledTasksRow />
+      </>
     );
   }
 
   const width = window.width - insets.left - insets.right;
-  const height = measuredHeight ?? window.height;
   const isSideBySide = width >= MIN_SIDE_BY_SIDE_WIDTH && window.width > window.height;
+  const gridHeight = DATE_HEADER_HEIGHT + loads.length * ROW_HEIGHT;
+  const freeHeight = (measuredHeight ?? window.height) - sizes.touchTarget - gridHeight;
+  const hasRoomForList = isSideBySide || freeHeight >= MIN_LIST_HEIGHT * window.fontScale;
+  const isListOpen = hasRoomForList || (isListExpanded && getOverloads(project, today).length > 0);
+  const stackedGridStyle = hasRoomForList ? { height: gridHeight } : styles.fill;
+  const toolbar = <LoadToolbar options={options} canHideIdle={loads.length > 1} onChange={onChangeOptions} />;
 
   return (
     <View
       style={[styles.fill, isSideBySide && styles.sideBySide]}
       onLayout={({ nativeEvent }) => setMeasuredHeight(nativeEvent.layout.height)}
     >
-      <LoadGrid
-        width={isSideBySide ? width - SIDE_LIST_WIDTH : width}
-        height={isSideBySide ? height : getStackedGridHeight(project, today, height, window.fontScale)}
-        selectedCell={openCell}
-        onPressCell={onOpenCell}
-      />
-      <View style={[styles.fill, isSideBySide && styles.sideList]}>
-        <OverloadList onSelect={onOpenCell} />
+      {!isSideBySide && toolbar}
+      <View style={!isSideBySide && stackedGridStyle}>
+        <LoadGrid
+          key={unit}
+          width={isSideBySide ? width - SIDE_LIST_WIDTH : width}
+          scale={scale}
+          initialDay={focusDay}
+          hidesIdle={hidesIdle}
+          selectedCell={openCell}
+          onPressCell={onOpenCell}
+          onScrollEnd={setFocusDay}
+        />
       </View>
-      {openCell !== null && <LoadDaySheet cell={openCell} onClose={() => onOpenCell(null)} />}
+      <View style={[isListOpen && styles.fill, isSideBySide && styles.sideList, !hasRoomForList && styles.dockedList]}>
+        {isSideBySide && toolbar}
+        <OverloadList
+          isOpen={isListOpen}
+          onToggle={hasRoomForList ? undefined : () => setIsListExpanded(!isListExpanded)}
+          onSelect={onOpenCell}
+        />
+      </View>
+      {openCell !== null && (
+        <LoadCellSheet
+          resourceId={openCell.resourceId}
+          range={
+            unit === 'week'
+              ? scale.getRange(scale.getIndex(openCell.day))
+              : { startDay: openCell.day, finishDay: openCell.day }
+          }
+          onClose={() => onOpenCell(null)}
+        />
+      )}
     </View>
   );
 }
@@ -93,5 +121,6 @@ const useStyles = createThemedStyles((colors) =>
     fill: { flex: 1, overflow: 'hidden' },
     sideBySide: { flexDirection: 'row' },
     sideList: { borderLeftWidth: StyleSheet.hairlineWidth, borderLeftColor: colors.separator },
+    dockedList: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.separator },
   }),
 );

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 
 import { countOverloadedDays, getOverloads, getResourceLoads, type Overload } from '@/lib/analysis/resource-load';
 import type { IsoDate, Project } from '@/lib/model/types';
@@ -8,30 +8,96 @@ import { useDisplayFormat, useToday } from '@/state/hooks';
 import { useProject } from '@/state/project-context';
 import { sizes, spacing } from '@/theme';
 
+import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
+import { Icon } from '../common/Icon';
 import { ListRow } from '../common/ListRow';
-import { SectionHeader } from '../common/SectionHeader';
 import { useIsLargeText } from '../common/use-is-large-text';
 import { LeveledTasksRow } from '../leveling/LeveledTasksRow';
 import { openProjectScreen } from '../navigation/project-routes';
 import type { CellAddress } from './grid-layout';
-import { describeOverload, getOverloadKey } from './overload-text';
+import { describeOverload, describePast, getOverloadKey } from './load-text';
+
+/** The most that the rows for a plan with no overload take from the grid. */
+const MAX_DOCKED_HEIGHT = 150;
+
+interface OverloadListProps {
+  /** When false, only the header shows. */
+  isOpen: boolean;
+  /** Makes the header a button that opens and closes the list. */
+  onToggle?(): void;
+  onSelect(cell: CellAddress): void;
+}
 
 function describeNoOverloads(project: Project, today: IsoDate): string {
   if (project.assignments.length === 0) return 'Open a task and choose Assign a resource to see its load here';
   const hasPastOverloads = getResourceLoads(project, today).some(({ spans }) =>
     spans.some((span) => span.isOverloaded),
   );
-  return hasPastOverloads ? 'The shaded days are before the status date' : 'Every resource is within its max units';
+  return hasPastOverloads ? `The shaded days are ${describePast(project)}` : 'Every resource is within its max units';
 }
 
-/** The overloaded days of every resource, with the way into leveling. */
-export function OverloadList({ onSelect }: { onSelect(cell: CellAddress): void }): ReactNode {
+function OverloadHeader({ isOpen, onToggle }: Omit<OverloadListProps, 'onSelect'>): ReactNode {
+  const project = useProject();
+  const countText = useDisplayFormat().formatNumber(countOverloadedDays(getOverloads(project, useToday())));
+  const title = (
+    <AppText role={onToggle ? undefined : 'heading'} variant="bodyStrong" style={styles.titleText} isCompact>
+      Overloaded days{'  '}
+      <AppText color="textSecondary" isCompact>
+        {countText}
+      </AppText>
+    </AppText>
+  );
+  return (
+    <View style={styles.header}>
+      {onToggle ? (
+        <Pressable
+          role="button"
+          aria-label={`Overloaded days, ${countText}`}
+          aria-expanded={isOpen}
+          onPress={() => onToggle()}
+          style={({ pressed }) => [styles.title, pressed && styles.pressed]}
+        >
+          {title}
+          <Icon name={isOpen ? 'chevron-down' : 'chevron-up'} size={17} color="textSecondary" />
+        </Pressable>
+      ) : (
+        <View style={styles.title}>{title}</View>
+      )}
+      <Button
+        label="Level"
+        icon="git-compare-outline"
+        variant="secondary"
+        onPress={() => openProjectScreen(project.id, 'leveling')}
+        style={styles.levelButton}
+      />
+    </View>
+  );
+}
+
+/** The overloaded days of every resource, with the button that opens leveling. */
+export function OverloadList({ isOpen, onToggle, onSelect }: OverloadListProps): ReactNode {
   const project = useProject();
   const format = useDisplayFormat();
   const today = useToday();
   const isLargeText = useIsLargeText();
   const overloads = getOverloads(project, today);
+  if (overloads.length === 0) {
+    return (
+      <ScrollView style={!isOpen && styles.docked} alwaysBounceVertical={false}>
+        <ListRow
+          title="No one is overbooked"
+          subtitle={describeNoOverloads(project, today)}
+          icon="checkmark-circle"
+          iconColor="green"
+        />
+        <LeveledTasksRow />
+      </ScrollView>
+    );
+  }
+
+  const header = <OverloadHeader isOpen={isOpen} onToggle={onToggle} />;
+  if (!isOpen) return header;
 
   const renderRow = ({ item }: { item: Overload }): ReactElement => (
     <ListRow
@@ -43,24 +109,6 @@ export function OverloadList({ onSelect }: { onSelect(cell: CellAddress): void }
       onPress={() => onSelect({ resourceId: item.resource.id, day: item.startDay })}
     />
   );
-
-  const header = (
-    <View style={styles.header}>
-      <View style={styles.fill}>
-        <SectionHeader title="Overloaded days" detail={format.formatNumber(countOverloadedDays(overloads))} />
-      </View>
-      {overloads.length > 0 && (
-        <Button
-          label="Level"
-          icon="git-compare-outline"
-          variant="secondary"
-          onPress={() => openProjectScreen(project.id, 'leveling')}
-          style={styles.levelButton}
-        />
-      )}
-    </View>
-  );
-
   // With large text a fixed header would leave no room for the rows.
   return (
     <View style={styles.fill}>
@@ -71,14 +119,6 @@ export function OverloadList({ onSelect }: { onSelect(cell: CellAddress): void }
         renderItem={renderRow}
         keyExtractor={getOverloadKey}
         maintainVisibleContentPosition={{ disabled: true }}
-        ListEmptyComponent={
-          <ListRow
-            title="No one is overbooked"
-            subtitle={describeNoOverloads(project, today)}
-            icon="checkmark-circle"
-            iconColor="green"
-          />
-        }
         ListFooterComponent={<LeveledTasksRow />}
       />
     </View>
@@ -87,11 +127,18 @@ export function OverloadList({ onSelect }: { onSelect(cell: CellAddress): void }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  header: { flexDirection: 'row', alignItems: 'center', paddingBottom: spacing.xs },
-  levelButton: {
+  docked: { flexGrow: 0, maxHeight: MAX_DOCKED_HEIGHT },
+  header: { flexDirection: 'row', alignItems: 'center', paddingVertical: 6 },
+  title: {
+    flex: 1,
     minHeight: sizes.touchTarget,
-    marginTop: spacing.md,
-    marginRight: spacing.md,
-    paddingHorizontal: spacing.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
   },
+  titleText: { flexShrink: 1 },
+  levelButton: { minHeight: sizes.touchTarget, marginRight: spacing.md, paddingHorizontal: spacing.md },
+  pressed: { opacity: 0.6 },
 });

@@ -1,18 +1,23 @@
 import type { EpochDay } from '@/lib/calendar/epoch-day';
 
-export const COLUMN_WIDTH = 50;
-export const ROW_HEIGHT = 62;
+export const COLUMN_WIDTH = 48;
+export const ROW_HEIGHT = 48;
 export const DATE_HEADER_HEIGHT = 44;
 
-/** One resource on one working day. */
+/** One resource on one day. In the week view it stands for that day's week. */
 export interface CellAddress {
   resourceId: string;
   day: EpochDay;
 }
 
-/** A drawn column. The grid has one for each working day. */
-export interface Column {
-  day: EpochDay;
+/** The days of one column, both included. */
+export interface DayRange {
+  startDay: EpochDay;
+  finishDay: EpochDay;
+}
+
+/** A drawn column. */
+export interface Column extends DayRange {
   x: number;
 }
 
@@ -23,4 +28,8 @@ const MAX_NAME_WIDTH = 200;
 export function getVisibleColumnCount(gridWidth: number): number {
   const nameWidth = Math.min(MAX_NAME_WIDTH, gridWidth * NAME_WIDTH_SHARE);
   return Math.max(1, Math.floor((gridWidth - nameWidth) / COLUMN_WIDTH));
+}
+
+export function includesDay({ startDay, finishDay }: DayRange, day: EpochDay): boolean {
+  return startDay <= day && day <= finishDay;
 }

@@ -3,41 +3,47 @@ import { useAnimatedReaction, useSharedValue, withTiming, type SharedValue } fro
 import { scheduleOnRN } from 'react-native-worklets';
 
 import type { EpochDay } from '@/lib/calendar/epoch-day';
-import { getWorkingDays } from '@/lib/calendar/working-days';
 import { clamp } from '@/lib/clamp';
 import type { Project } from '@/lib/model/types';
 import { getSchedule } from '@/lib/schedule/calculate-schedule';
 import { motion } from '@/theme';
 
-import { COLUMN_WIDTH, type Column } from './grid-layout';
+import type { ColumnScale } from './column-scale';
+import { COLUMN_WIDTH, type Column, type DayRange } from './grid-layout';
 
 /** The columns drawn on each side of the visible ones. */
 const MARGIN_COUNT = 8;
 
 /** The horizontal position of the grid. Panning changes only `scrollColumn` until it nears the end of `columns`. */
 export interface LoadColumns {
-  /** The fractional column at the left edge; 0 is the plan's first working day. */
+  /** The fractional column at the left edge; 0 is the plan's first. */
   scrollColumn: SharedValue<number>;
   maxScrollColumn: number;
   initialColumn: number;
   columns: Column[];
-  getColumnDay(column: number): EpochDay;
+  getColumnRange(column: number): DayRange;
+  /** Returns the `initialDay` that puts `column` at the left edge. */
+  getFocusDay(column: number): EpochDay;
   /** Scrolls to `day` unless it is in view. */
   revealDay(day: EpochDay): void;
 }
 
 /** Opens on `initialDay`, or on the plan's start when that day is outside the plan. */
-export function useLoadColumns(project: Project, initialDay: EpochDay, visibleCount: number): LoadColumns {
-  const { startDay, finishDay, workingTime } = getSchedule(project);
-  const workingDays = getWorkingDays(workingTime);
-  const firstIndex = workingDays.getIndex(startDay);
-  const planDayCount = workingDays.countDays(startDay, finishDay);
-  const columnCount = Math.max(visibleCount, planDayCount);
+export function useLoadColumns(
+  project: Project,
+  scale: ColumnScale,
+  initialDay: EpochDay,
+  visibleCount: number,
+): LoadColumns {
+  const { startDay, finishDay } = getSchedule(project);
+  const firstIndex = scale.getIndex(startDay);
+  const leadCount = Math.floor(visibleCount / 3);
+  const columnCount = Math.max(visibleCount, scale.getIndex(finishDay) - firstIndex + 1);
   const maxScrollColumn = columnCount - visibleCount;
 
   const getScrollColumn = useCallback(
-    (day: EpochDay) => clamp(workingDays.getIndex(day) - firstIndex - Math.floor(visibleCount / 3), 0, maxScrollColumn),
-    [workingDays, firstIndex, visibleCount, maxScrollColumn],
+    (day: EpochDay) => clamp(scale.getIndex(day) - firstIndex - leadCount, 0, maxScrollColumn),
+    [scale, firstIndex, leadCount, maxScrollColumn],
   );
   const [initialColumn] = useState(initialDay > finishDay ? 0 : getScrollColumn(initialDay));
   const scrollColumn = useSharedValue(initialColumn);
@@ -61,14 +67,14 @@ export function useLoadColumns(project: Project, initialDay: EpochDay, visibleCo
     const firstColumn = clamp(anchor - MARGIN_COUNT, 0, maxScrollColumn);
     const endColumn = Math.min(columnCount, anchor + visibleCount + MARGIN_COUNT);
     return Array.from({ length: endColumn - firstColumn }, (_, index) => ({
-      day: workingDays.getDay(firstIndex + firstColumn + index),
+      ...scale.getRange(firstIndex + firstColumn + index),
       x: (firstColumn + index) * COLUMN_WIDTH,
     }));
-  }, [anchor, columnCount, maxScrollColumn, visibleCount, workingDays, firstIndex]);
+  }, [anchor, columnCount, maxScrollColumn, visibleCount, scale, firstIndex]);
 
   function revealDay(day: EpochDay): void {
     const currentColumn = scrollColumn.get();
-    const visibleColumn = workingDays.getIndex(day) - firstIndex - currentColumn;
+    const visibleColumn = scale.getIndex(day) - firstIndex - currentColumn;
     if (visibleColumn >= 0 && visibleColumn <= visibleCount - 1) return;
     const column = getScrollColumn(day);
     // Animating across a long plan would draw every column on the way.
@@ -78,6 +84,7 @@ export function useLoadColumns(project: Project, initialDay: EpochDay, visibleCo
     setAnchor(column);
   }
 
-  const getColumnDay = (column: number): EpochDay => workingDays.getDay(firstIndex + column);
-  return { scrollColumn, maxScrollColumn, initialColumn, columns, getColumnDay, revealDay };
+  const getColumnRange = (column: number): DayRange => scale.getRange(firstIndex + column);
+  const getFocusDay = (column: number): EpochDay => Math.min(finishDay, getColumnRange(column + leadCount).startDay);
+  return { scrollColumn, maxScrollColumn, initialColumn, columns, getColumnRange, getFocusDay, revealDay };
 }
