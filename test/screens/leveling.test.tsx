@@ -17,6 +17,13 @@ test('the preview shows the moved task and the new finish, and changes nothing',
   expect(countLeveledTasks(getProject())).toBe(0);
 });
 
+test('the summary gives the overloaded days and the peak, before and after', async () => {
+  await renderProject(buildOverloadedProject(), 'leveling');
+
+  expect(screen.getByLabelText('Overloaded days: 2 → 0')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Peak overload: +1.0 → 0')).toBeOnTheScreen();
+});
+
 test('a cell’s fix is previewed for its resource', async () => {
   await renderProject(buildOverloadedProject(), `${LOAD_PATH}&resourceId=Crew&day=2027-01-04`);
 
@@ -69,6 +76,37 @@ test('leveling can be cleared', async () => {
   expect(countLeveledTasks(getProject())).toBe(0);
 });
 
+describe('after leveling', () => {
+  const tasks = { Wiring: 3, Alarms: { durationDays: 2, levelingDelayDays: 3 } };
+
+  test('delays that prevent an overload are not offered for clearing', async () => {
+    await renderProject(buildOverloadedProject({ tasks }), 'resources');
+    await advanceTime();
+
+    expect(screen.queryByText('Unneeded delays')).toBeNull();
+  });
+
+  test('raising the units offers to clear the delays', async () => {
+    const { getProject } = await renderProject(buildOverloadedProject({ tasks }), 'resources');
+    await pressControl(/^Crew, Work/);
+    await typeText('Max units', '2');
+    await pressControl('Save');
+    await advanceTime();
+
+    await pressControl('Clear them');
+
+    expect(countLeveledTasks(getProject())).toBe(0);
+  });
+
+  test('with the last resource deleted, Load offers to clear the delays', async () => {
+    await renderProject(buildOverloadedProject({ tasks, resources: {}, assignments: [] }), LOAD_PATH);
+    await advanceTime();
+
+    expect(screen.getByText('1 task can start earlier')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Clear leveling')).toBeOnTheScreen();
+  });
+});
+
 test('a running preview can be cancelled and started again', async () => {
   await renderProject(buildOverloadedProject(), LOAD_PATH);
 
@@ -80,7 +118,7 @@ test('a running preview can be cancelled and started again', async () => {
   expect(screen.getByLabelText('Apply leveling')).toBeOnTheScreen();
 });
 
-test('a preview that fails says so', async () => {
+test('a preview that fails shows an error', async () => {
   jest.spyOn(leveler, 'levelProject').mockImplementationOnce(function* () {
     yield 0;
     throw new RangeError('Array buffer allocation failed');

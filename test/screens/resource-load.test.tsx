@@ -1,9 +1,10 @@
 import { buildProject } from '@test/builders/build-project';
 import { buildOverloadedProject } from '@test/builders/overloaded-project';
-import { renderProject } from '@test/support/render-app';
+import { advanceTime, renderProject } from '@test/support/render-app';
 import { pickDate, pressControl, selectSegment } from '@test/support/user-actions';
 import { screen } from '@testing-library/react-native';
 
+import { createDerivedRules } from '@/lib/model/calendars';
 import { lightColors } from '@/theme';
 
 const LOAD_PATH = 'resources?view=load';
@@ -82,6 +83,130 @@ test('an overload before the status date is shaded but not listed', async () => 
 
   expect(screen.getAllByLabelText(OVERLOADED_CELL_LABEL)).toHaveLength(2);
   expect(screen.getByText('The shaded days are before the status date')).toBeOnTheScreen();
+});
+
+test('with no status date, an overload before today is shaded lightly and not listed', async () => {
+  await renderProject(buildOverloadedProject({ start: '2026-12-28' }), LOAD_PATH);
+
+  expect(screen.getAllByLabelText(OVERLOADED_CELL_LABEL)[0]).toHaveStyle({ backgroundColor: lightColors.redTint });
+  expect(screen.getByText('The shaded days are in the past')).toBeOnTheScreen();
+});
+
+test('a slight overload shows the digits that make it one', async () => {
+  await renderProject(buildOverloadedProject({ assignments: [['Wiring', 'Crew', { units: 1.004 }]] }), LOAD_PATH);
+
+  await pressControl(/^Crew, Mon 4 Jan, 1.004 of/);
+
+  expect(screen.getByText('1.004 needed, 1.000 available')).toBeOnTheScreen();
+});
+
+test('a resource that manages its own labour has load but no overload', async () => {
+  await renderProject(buildOverloadedProject({ resources: { Crew: { managesOwnLabor: true } } }), LOAD_PATH);
+
+  expect(screen.getByLabelText('Crew, Mon 4 Jan, 2.0')).toHaveStyle({ backgroundColor: lightColors.accentTint });
+});
+
+test('Load is still shown after a visit to another tab', async () => {
+  await renderProject(buildOverloadedProject(), 'resources');
+  await selectSegment('View', 'Load');
+
+  await pressControl('Overview');
+  await pressControl('Resources');
+
+  expect(screen.getByLabelText('Level')).toBeOnTheScreen();
+});
+
+test('a day off shows in its cell, and its sheet gives its name', async () => {
+  const exceptions = [{ name: 'Training', start: '2027-01-05', finish: '2027-01-05', intervals: [] }];
+  const resources = { Crew: { calendar: createDerivedRules({ exceptions }) } };
+  await renderProject(buildOverloadedProject({ resources }), LOAD_PATH);
+
+  await pressControl('Crew, Tue 5 Jan, day off');
+
+  expect(screen.getByLabelText('Day off, Training')).toBeOnTheScreen();
+});
+
+test('work on a task’s own calendar gets weekend columns', async () => {
+  const project = buildOverloadedProject({
+    calendars: { weekends: { workingDays: [0, 6] } },
+    tasks: { Wiring: 3, Alarms: { durationDays: 2, calendarId: 'weekends' } },
+  });
+
+  await renderProject(project, LOAD_PATH);
+
+  expect(screen.getByLabelText('Crew, Sat 9 Jan, 1.0 of 1.0')).toBeOnTheScreen();
+});
+
+describe('the week view', () => {
+  test('gives each week its hours and its peak', async () => {
+    await renderProject(buildOverloadedProject(), LOAD_PATH);
+
+    await pressControl('Weeks');
+
+    expect(screen.getByLabelText(/^Crew, .*, 40 h, peak 2.0 of 1.0, overloaded$/)).toBeOnTheScreen();
+  });
+
+  test('opens the tasks of the whole week', async () => {
+    await renderProject(buildOverloadedProject({ dependencies: [['Wiring', 'Alarms']] }), LOAD_PATH);
+    await pressControl('Weeks');
+
+    await pressControl(/peak 1.0 of 1.0$/);
+
+    expect(screen.getAllByLabelText(/^(Wiring|Alarms), /)).toHaveLength(2);
+  });
+
+  test('opens on the dates that were in view', async () => {
+    const later = { ...IN_JUNE, constraintDate: '2029-06-04' };
+    await renderProject(buildOverloadedProject({ tasks: { Setup: 1, Wiring: later, Alarms: later } }), LOAD_PATH);
+    await pickDate(/go to date$/, '2029-06-04');
+    await advanceTime();
+
+    await pressControl('Weeks');
+
+    expect(screen.getByLabelText(/peak 2.0 of 1.0, overloaded$/)).toBeOnTheScreen();
+  });
+});
+
+describe('hiding idle resources', () => {
+  const project = buildOverloadedProject({
+    tasks: { Wiring: 3, Painting: IN_JUNE },
+    resources: { Crew: {}, Painter: {} },
+    assignments: [
+      ['Wiring', 'Crew'],
+      ['Painting', 'Painter'],
+    ],
+  });
+  const listRowLabels = () => screen.getAllByLabelText(/, max 1.0$/).map(({ props }) => props.accessibilityLabel);
+
+  test('leaves those with work on the days in view', async () => {
+    await renderProject(project, LOAD_PATH);
+
+    await pressControl('Hide idle resources');
+
+    expect(listRowLabels()).toEqual(['Crew, max 1.0']);
+  });
+
+  test('follows the view to other dates', async () => {
+    await renderProject(project, LOAD_PATH);
+    await pressControl('Hide idle resources');
+
+    await pickDate(/go to date$/, '2027-06-07');
+    await advanceTime();
+
+    expect(listRowLabels()).toEqual(['Painter, max 1.0']);
+  });
+});
+
+test('with more resources than fit, the list of overloads opens on request', async () => {
+  const resources = Object.fromEntries(
+    ['Crew', ...Array.from({ length: 40 }, (_, index) => `R${index}`)].map((id) => [id, {}]),
+  );
+  await renderProject(buildOverloadedProject({ resources }), LOAD_PATH);
+  expect(screen.queryByLabelText(/ · 2.0 of 1.0$/)).toBeNull();
+
+  await pressControl('Overloaded days, 2');
+
+  expect(screen.getByLabelText(/ · 2.0 of 1.0$/)).toBeOnTheScreen();
 });
 
 test('of 500 resources over ten years, only the cells near the view are drawn', async () => {

@@ -1,6 +1,8 @@
 import { expect, test, type Page } from '@playwright/test';
 import { buildProject, type ProjectSpec } from '@test/builders/build-project';
 
+import { createDerivedRules } from '@/lib/model/calendars';
+
 import { openProject } from '../../../e2e/support/open-app';
 import { captureScreen } from '../capture';
 import { tapButton } from '../tap-button';
@@ -138,6 +140,8 @@ for (const suffix of ['', ' @wide']) {
     await openPlan(page, 'resources', createLargeSpec(2000));
     await captureScreen(page, 'resources-large');
     await page.getByText('Load', { exact: true }).tap();
+    await captureScreen(page, 'load-large-collapsed');
+    if (suffix === '') await tapButton(page, /^Overloaded days/);
     await tapButton(page, /^Crew \d+, .* · /);
     await captureScreen(page, 'load-large-sheet');
     await page.getByLabel('Dismiss').tap({ position: { x: 10, y: 10 } });
@@ -147,6 +151,29 @@ for (const suffix of ['', ' @wide']) {
     await captureScreen(page, 'leveling-large');
   });
 }
+
+test('load with days off, by day and by week', async ({ page }) => {
+  const exceptions = [{ name: 'Training', start: '2027-03-09', finish: '2027-03-10', intervals: [] }];
+  await openPlan(page, 'resources?view=load', {
+    ...FIT_OUT,
+    calendar: { holidays: ['2027-03-12'] },
+    resources: { ...FIT_OUT.resources, Plumbers: { calendar: createDerivedRules({ exceptions }) } },
+  });
+  await captureScreen(page, 'load-days-off');
+  await tapButton(page, 'Hide idle resources');
+  await captureScreen(page, 'load-hide-idle');
+  await tapButton(page, 'Weeks');
+  await captureScreen(page, 'load-weeks');
+  await tapButton(page, /^Plumbers, .* 2 days off/);
+  await captureScreen(page, 'load-week-sheet');
+});
+
+test('unneeded delays', async ({ page }) => {
+  const boiler = { name: 'Boiler', durationDays: 3, levelingDelayDays: 8 };
+  await openPlan(page, 'resources', { ...FIT_OUT, tasks: { ...FIT_OUT.tasks, boiler } });
+  await page.getByText('Unneeded delays').waitFor();
+  await captureScreen(page, 'resources-unneeded-delays');
+});
 
 test('leveling that cannot help', async ({ page }) => {
   await openPlan(page, 'leveling?resourceId=Plumbers');

@@ -10,7 +10,7 @@ import { spacing } from '@/theme';
 import { EmptyState } from '../common/EmptyState';
 import { SectionHeader } from '../common/SectionHeader';
 import type { CellAddress } from '../load/grid-layout';
-import { LoadDaySheet } from '../load/LoadDaySheet';
+import { LoadCellSheet } from '../load/LoadCellSheet';
 import { openProjectScreen } from '../navigation/project-routes';
 import { IssueRow } from './IssueRow';
 
@@ -63,7 +63,7 @@ export function IssueList({ diagnostics }: { diagnostics: Diagnostic[] }): React
           contentContainerStyle={styles.content}
         />
       )}
-      {openCell !== null && <LoadDaySheet cell={openCell} onClose={() => setOpenCell(null)} />}
+      {openCell !== null && <LoadCellSheet cell={openCell} onClose={() => setOpenCell(null)} />}
     </>
   );
 }

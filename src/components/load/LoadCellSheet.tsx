@@ -23,7 +23,7 @@ import { Sheet } from '../common/Sheet';
 import { openProjectScreen } from '../navigation/project-routes';
 import { formatUnits } from '../resources/resource-text';
 import { measureCell, type CellLoad } from './cell-load';
-import type { DayRange } from './grid-layout';
+import type { CellAddress, DayRange } from './grid-layout';
 import { describePast, formatColumnDays, formatHours } from './load-text';
 
 const TASK_ROW_HEIGHT = 61;
@@ -32,8 +32,9 @@ const MAX_VISIBLE_ROW_COUNT = 5.5;
 const MIN_SHOWN_EXCESS = 0.005;
 
 interface LoadCellSheetProps {
-  resourceId: string;
-  range: DayRange;
+  cell: CellAddress;
+  /** The week of `cell`, in the week view. */
+  week?: DayRange;
   onClose(): void;
 }
 
@@ -87,8 +88,8 @@ function describeDaysOff({ calendar }: Resource, { startDay, finishDay }: DayRan
   return [...new Set(exceptions.map(({ name }) => name))].filter(Boolean).join(', ');
 }
 
-/** The tasks that load one resource on one day or in one week. It is empty when `resourceId` names no work resource. */
-export function LoadCellSheet({ resourceId, range, onClose }: LoadCellSheetProps): ReactNode {
+/** The tasks that load one resource on one day or in one week. It is empty when `cell` names no work resource. */
+export function LoadCellSheet({ cell: { resourceId, day }, week, onClose }: LoadCellSheetProps): ReactNode {
   const project = useProject();
   const format = useDisplayFormat();
   const today = useToday();
@@ -96,7 +97,8 @@ export function LoadCellSheet({ resourceId, range, onClose }: LoadCellSheetProps
   if (load === undefined) return null;
 
   const { resource } = load;
-  const isWeek = range.finishDay > range.startDay;
+  const range = week ?? { startDay: day, finishDay: day };
+  const isWeek = week !== undefined;
   const cell = measureCell(project, load, range, getFirstCountedDay(project, today));
   const contributions = listPeakContributions(project, resourceId, range, today);
   const excessUnits = cell.peakUnits - resource.maxUnits;

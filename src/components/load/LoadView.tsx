@@ -103,12 +103,8 @@ export function LoadView({ options, onChangeOptions, openCell, onOpenCell }: Loa
       </View>
       {openCell !== null && (
         <LoadCellSheet
-          resourceId={openCell.resourceId}
-          range={
-            unit === 'week'
-              ? scale.getRange(scale.getIndex(openCell.day))
-              : { startDay: openCell.day, finishDay: openCell.day }
-          }
+          cell={openCell}
+          week={unit === 'week' ? scale.getRange(scale.getIndex(openCell.day)) : undefined}
           onClose={() => onOpenCell(null)}
         />
       )}

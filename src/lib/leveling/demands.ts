@@ -16,14 +16,14 @@ export interface ProjectDemands {
   resourceCalendarCount: number;
 }
 
-function sharesWeeklyTime(first: WorkingTime, second: WorkingTime): boolean {
-  const [firstWeek, secondWeek] = [first, second].map(({ pattern }) => ({ week: pattern.week, dates: new Map() }));
-  return hasWorkingWeek(intersectPatterns(firstWeek, secondWeek));
+function hasCommonTime(first: WorkingTime, second: WorkingTime): boolean {
+  const intersection = intersectPatterns(first.pattern, second.pattern);
+  return hasWorkingWeek(intersection) || [...intersection.dates.values()].some(({ length }) => length > 0);
 }
 
 /** Adds `workingTime` to the `calendars` of one resource. */
 function addCalendar(calendars: ResourceCalendar[], workingTime: WorkingTime, index: number): ResourceCalendar {
-  const overlappingCalendars = calendars.filter((other) => sharesWeeklyTime(other.workingTime, workingTime));
+  const overlappingCalendars = calendars.filter((other) => hasCommonTime(other.workingTime, workingTime));
   const calendar = { index, workingTime, overlappingCalendars };
   for (const other of overlappingCalendars) other.overlappingCalendars.push(calendar);
   calendars.push(calendar);

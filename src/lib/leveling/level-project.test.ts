@@ -314,6 +314,15 @@ describe('on several calendars', () => {
     expect(delays).toEqual({ C: 10 });
   });
 
+  test('weekend work avoids weekday work on a Saturday that is made a working day', () => {
+    const tasks = { A: { durationDays: 6, ...STARTED }, B: { durationDays: 1, calendarId: 'weekends' } };
+    const calendar = { exceptions: [{ date: '2027-01-09', hours: 8 }] };
+
+    const { project } = runLeveling(buildSharedProject({ tasks, calendar, calendars }));
+
+    expect(getDates(project, 'B')).toEqual(['2027-01-10', '2027-01-10']);
+  });
+
   test('a resource is free once its own assignment ends, though the task waits for another’s days off', () => {
     const project = buildProject({
       tasks: { A: { durationDays: 2, ...STARTED }, B: 2 },

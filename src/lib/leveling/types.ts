@@ -17,7 +17,7 @@ export interface ResourceCalendar {
   /** Unique among the calendars of all resources. */
   index: number;
   workingTime: WorkingTime;
-  /** The resource's other calendars that share weekly working time with this one. */
+  /** The resource's other calendars that share working time with this one. */
   overlappingCalendars: ResourceCalendar[];
 }
 
