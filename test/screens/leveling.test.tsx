@@ -81,7 +81,7 @@ describe('after leveling', () => {
 
   test('delays that prevent an overload are not offered for clearing', async () => {
     await renderProject(buildOverloadedProject({ tasks }), 'resources');
-    await advanceTime();
+    await advanceTime(500);
 
     expect(screen.queryByText('Unneeded delays')).toBeNull();
   });
@@ -91,7 +91,7 @@ describe('after leveling', () => {
     await pressControl(/^Crew, Work/);
     await typeText('Max units', '2');
     await pressControl('Save');
-    await advanceTime();
+    await advanceTime(500);
 
     await pressControl('Clear them');
 
@@ -100,7 +100,7 @@ describe('after leveling', () => {
 
   test('with the last resource deleted, Load offers to clear the delays', async () => {
     await renderProject(buildOverloadedProject({ tasks, resources: {}, assignments: [] }), LOAD_PATH);
-    await advanceTime();
+    await advanceTime(500);
 
     expect(screen.getByText('1 task can start earlier')).toBeOnTheScreen();
     expect(screen.getByLabelText('Clear leveling')).toBeOnTheScreen();

@@ -159,7 +159,7 @@ describe('the week view', () => {
     const later = { ...IN_JUNE, constraintDate: '2029-06-04' };
     await renderProject(buildOverloadedProject({ tasks: { Setup: 1, Wiring: later, Alarms: later } }), LOAD_PATH);
     await pickDate(/go to date$/, '2029-06-04');
-    await advanceTime();
+    await advanceTime(500);
 
     await pressControl('Weeks');
 
@@ -191,7 +191,7 @@ describe('hiding idle resources', () => {
     await pressControl('Hide idle resources');
 
     await pickDate(/go to date$/, '2027-06-07');
-    await advanceTime();
+    await advanceTime(500);
 
     expect(listRowLabels()).toEqual(['Painter, max 1.0']);
   });

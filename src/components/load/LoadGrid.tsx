@@ -47,14 +47,15 @@ export function LoadGrid(props: LoadGridProps): ReactNode {
   const trackWidth = visibleCount * COLUMN_WIDTH;
   const listRef = useRef<FlashListRef<ResourceLoad>>(null);
 
-  const restingColumn = Math.min(useRestingColumn(loadColumns), maxScrollColumn);
-  const reportScrollEnd = useEffectEvent(() => onScrollEnd(getFocusDay(restingColumn)));
+  const restingColumn = useRestingColumn(scrollColumn);
+  const reportScrollEnd = useEffectEvent((column: number) => onScrollEnd(getFocusDay(column)));
   useEffect(() => {
-    if (restingColumn !== initialColumn) reportScrollEnd();
-  }, [restingColumn, initialColumn]);
+    if (restingColumn !== null) reportScrollEnd(restingColumn);
+  }, [restingColumn]);
 
-  const { startDay } = getColumnRange(restingColumn);
-  const { finishDay } = getColumnRange(restingColumn + visibleCount - 1);
+  const firstColumn = Math.min(restingColumn ?? initialColumn, maxScrollColumn);
+  const { startDay } = getColumnRange(firstColumn);
+  const { finishDay } = getColumnRange(firstColumn + visibleCount - 1);
   const selectedId = selectedCell?.resourceId;
   const loads = useMemo(() => {
     const allLoads = getResourceLoads(project, today);

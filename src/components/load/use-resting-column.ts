@@ -1,14 +1,12 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { useAnimatedReaction } from 'react-native-reanimated';
+import { useAnimatedReaction, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-
-import type { LoadColumns } from './use-load-columns';
 
 const DEBOUNCE_MS = 250;
 
-/** Returns the column at the left edge, debounced so that a pan renders nothing until it has stopped. */
-export function useRestingColumn({ scrollColumn, initialColumn }: LoadColumns): number {
-  const [restingColumn, setRestingColumn] = useState(initialColumn);
+/** Returns `scrollColumn` rounded and debounced, so that a pan renders nothing until it stops; null until it changes. */
+export function useRestingColumn(scrollColumn: SharedValue<number>): number | null {
+  const [restingColumn, setRestingColumn] = useState<number | null>(null);
   const timerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
   const restartTimer = useCallback((column: number) => {
     clearTimeout(timerRef.current);

@@ -105,14 +105,14 @@ function isAllowed(goal: LevelingGoal, schedule: Schedule, moves: TaskMove[]): b
   return !isStartedWorkMoved && !isMovedIntoPast && findDateRangeViolation(schedule) === null;
 }
 
-/** Assignments that each exceed the capacity alone take more days apart than together, and still belong apart. */
-function isWorse(project: Project, resource: Resource, before: OverloadTotals, after: OverloadTotals): boolean {
-  if (after.peakLoad > before.peakLoad) return true;
+/**
+ * Assignments that each exceed the capacity alone take more overloaded days in sequence than in parallel. When the finish
+ * may move, the lower peak is worth that.
+ */
+function mayGainDays({ original, finishLimit }: LevelingGoal, { id, maxUnits }: Resource): boolean {
   return (
-    after.dayCount > before.dayCount &&
-    getResourceAssignments(project, resource.id).every(
-      (assignment) => getLoadUnits(project, assignment) <= resource.maxUnits,
-    )
+    finishLimit === Infinity &&
+    getResourceAssignments(original, id).some((assignment) => getLoadUnits(original, assignment) > maxUnits)
   );
 }
 
@@ -131,8 +131,10 @@ export function createCandidate(goal: LevelingGoal, project: Project): Candidate
       : Infinity,
     finishInstant: Math.max(schedule.finishInstant, getSchedule(original).finishInstant),
     movedCount: moves.length,
-    worsenedResources: resources.filter((resource, index) =>
-      isWorse(project, resource, originalTotals[index], totals[index]),
+    worsenedResources: resources.filter(
+      (resource, index) =>
+        totals[index].peakLoad > originalTotals[index].peakLoad ||
+        (totals[index].dayCount > originalTotals[index].dayCount && !mayGainDays(goal, resource)),
     ),
   };
 }
