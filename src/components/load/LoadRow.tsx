@@ -78,7 +78,7 @@ const useStyles = createThemedStyles((colors) =>
   StyleSheet.create({
     row: { height: ROW_HEIGHT, flexDirection: 'row', paddingRight: spacing.sm },
     name: { flex: 1, justifyContent: 'center', paddingLeft: spacing.lg, paddingRight: spacing.xs },
-    nameText: { lineHeight: 15 },
+    nameText: { lineHeight: 15, fontWeight: '500' },
     caption: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
     separator: {
       position: 'absolute',

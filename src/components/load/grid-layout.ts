@@ -1,7 +1,7 @@
 import type { EpochDay } from '@/lib/calendar/epoch-day';
 
 export const COLUMN_WIDTH = 48;
-export const ROW_HEIGHT = 48;
+export const ROW_HEIGHT = 52;
 export const DATE_HEADER_HEIGHT = 44;
 
 /** One resource on one day. In the week view it stands for that day's week. */
