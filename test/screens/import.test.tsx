@@ -168,7 +168,7 @@ describe('a table', () => {
   test('a column can be mapped to another field', async () => {
     const app = await openPreview(createPickedFile('plan.csv', 'Name,Thingy\nDig,4'));
 
-    await pressControl('Column Thingy: Not imported');
+    await pressControl('Column Thingy: Custom field');
     await pressControl('Duration');
     await advanceTime(500);
 
