@@ -1,8 +1,9 @@
 import type { EpochDay } from '../calendar/epoch-day';
 import { getDayIntervals } from '../calendar/work-pattern';
 import type { WorkingOffset, WorkingTime } from '../calendar/working-time';
-import { memoizeByReference, memoizeByValue } from '../memoize';
+import { memoizeByReference } from '../memoize';
 import { countIntervalMinutes, normalizeIntervals } from '../model/calendars';
+import type { TimeInterval } from '../model/types';
 import type { WorkPeriod } from './work';
 
 /** Divisible by 3, so that thirds add up exactly, as decimal fractions do. */
@@ -13,11 +14,8 @@ export function toScaledUnits(units: number): number {
   return Math.round(units * UNIT_SCALE);
 }
 
-/** The offset at which a work period begins (positive) or ends (negative). */
-interface LoadChange {
-  offset: WorkingOffset;
-  scaledUnits: number;
-}
+/** By offset, the scaled units that the work periods which begin there add, less those of the ones that end there. */
+type LoadChanges = Map<WorkingOffset, number>;
 
 /** Consecutive working days of `workingTime` with the same load, which is above zero. */
 export interface LoadSpan {
@@ -28,29 +26,12 @@ export interface LoadSpan {
   isOverloaded: boolean;
 }
 
-/** The working day that holds an offset, with its working neighbours. */
-interface DayBounds {
-  day: EpochDay;
-  startOffset: WorkingOffset;
-  endOffset: WorkingOffset;
-  previousDay: EpochDay;
-  nextDay: EpochDay;
-}
-
-/** Resources share their days, so one cache for each calendar saves most of the calendar arithmetic. */
-const getDayLookup = memoizeByReference(
-  ({ getStartDay, getFinishDay, getDayStartOffset, getDayEndOffset }: WorkingTime) =>
-    memoizeByValue((offset: WorkingOffset): DayBounds => {
-      const day = getStartDay(offset);
-      const startOffset = getDayStartOffset(day);
-      const endOffset = getDayEndOffset(day);
-      return { day, startOffset, endOffset, previousDay: getFinishDay(startOffset), nextDay: getStartDay(endOffset) };
-    }),
-);
-
-/** Adds up `changes`, sorted by offset. The cost depends on the number of changes, not on the number of days. */
-function buildCalendarSpans(workingTime: WorkingTime, changes: LoadChange[], capacity: number): LoadSpan[] {
-  const getDayBounds = getDayLookup(workingTime);
+/** Adds up `changes`. The cost depends on the number of changes, not on the number of days. */
+function buildCalendarSpans(workingTime: WorkingTime, changes: LoadChanges, capacity: number): LoadSpan[] {
+  const { getStartDay, getFinishDay, getDayStartOffset } = workingTime;
+  // On Hermes, a typed array sorts several times faster than an array with a comparator.
+  const offsets = new Float64Array([...changes.keys()]).sort();
+  const offsetCount = offsets.length;
   const spans: LoadSpan[] = [];
   function addSpan(startDay: EpochDay, finishDay: EpochDay, load: number): void {
     if (load <= 0) return;
@@ -61,43 +42,60 @@ function buildCalendarSpans(workingTime: WorkingTime, changes: LoadChange[], cap
   let load = 0;
   let runStartDay = -Infinity;
   let index = 0;
-  while (index < changes.length) {
-    const { offset } = changes[index];
-    const { day, startOffset, endOffset, previousDay, nextDay } = getDayBounds(offset);
-    if (load > 0 && day > runStartDay) addSpan(runStartDay, previousDay, load);
+  while (index < offsetCount) {
+    const offset = offsets[index];
+    const day = getStartDay(offset);
+    const startOffset = getDayStartOffset(day);
+    if (load > 0 && day > runStartDay) addSpan(runStartDay, getFinishDay(startOffset), load);
 
     if (offset === startOffset) {
-      for (; index < changes.length && changes[index].offset === offset; index++) load += changes[index].scaledUnits;
+      load += changes.get(offset)!;
+      index++;
       runStartDay = day;
       continue;
     }
+    const endOffset = getDayStartOffset(day + 1);
     let dayWork = load * (endOffset - startOffset);
-    for (; index < changes.length && changes[index].offset < endOffset; index++) {
-      dayWork += changes[index].scaledUnits * (endOffset - changes[index].offset);
-      load += changes[index].scaledUnits;
+    for (; index < offsetCount && offsets[index] < endOffset; index++) {
+      const change = changes.get(offsets[index])!;
+      dayWork += change * (endOffset - offsets[index]);
+      load += change;
     }
     addSpan(day, day, dayWork / (endOffset - startOffset));
-    runStartDay = nextDay;
+    if (load > 0) runStartDay = getStartDay(endOffset);
   }
   return spans;
 }
+
+type DayIntervals = readonly TimeInterval[];
+
+const countDayMinutes = memoizeByReference((intervals: DayIntervals) => countIntervalMinutes(intervals));
+
+const getUnionBuilder = memoizeByReference((first: DayIntervals) =>
+  memoizeByReference((second: DayIntervals): DayIntervals => normalizeIntervals([...first, ...second])),
+);
 
 /**
  * Returns the load of `day` from `spans` on different calendars: their work over the time that any of them works, so
  * that a day shift and a night shift do not collide. It is never less than the load on one of the calendars.
  */
 function mergeDay(spans: readonly LoadSpan[], day: EpochDay, capacity: number): LoadSpan | null {
-  const workingSpans = spans.filter(({ workingTime }) => getDayIntervals(workingTime.pattern, day).length > 0);
-  if (workingSpans.length === 0) return null;
-  const dayIntervals = workingSpans.map(({ workingTime }) => getDayIntervals(workingTime.pattern, day));
+  let workingTime: WorkingTime | null = null;
+  let allIntervals: DayIntervals = [];
   let workMinutes = 0;
   let peakUnits = 0;
-  workingSpans.forEach(({ units }, index) => {
-    workMinutes += units * countIntervalMinutes(dayIntervals[index]);
-    peakUnits = Math.max(peakUnits, units);
-  });
-  const units = Math.max(peakUnits, workMinutes / countIntervalMinutes(normalizeIntervals(dayIntervals.flat())));
-  const { workingTime } = workingSpans[0];
+  for (let index = 0; index < spans.length; index++) {
+    const span = spans[index];
+    const intervals = getDayIntervals(span.workingTime.pattern, day);
+    if (intervals.length === 0) continue;
+    if (workingTime === null) allIntervals = intervals;
+    else if (intervals !== allIntervals) allIntervals = getUnionBuilder(allIntervals)(intervals);
+    workingTime = span.workingTime;
+    workMinutes += span.units * countDayMinutes(intervals);
+    if (span.units > peakUnits) peakUnits = span.units;
+  }
+  if (workingTime === null) return null;
+  const units = Math.max(peakUnits, workMinutes / countDayMinutes(allIntervals));
   return { startDay: day, finishDay: day, workingTime, units, isOverloaded: toScaledUnits(units) > capacity };
 }
 
@@ -131,23 +129,23 @@ function mergeCalendarSpans(spans: readonly LoadSpan[], capacity: number): LoadS
 
 /** Returns the daily load that the parts of `periods` after `fromInstant` add up to, in date order. */
 export function buildLoadSpans(periods: readonly WorkPeriod[], maxUnits: number, fromInstant = -Infinity): LoadSpan[] {
-  const changesByTime = new Map<WorkingTime, LoadChange[]>();
-  for (const { startInstant, finishInstant, workingTime, units } of periods) {
+  const changesByTime = new Map<WorkingTime, LoadChanges>();
+  for (let index = 0; index < periods.length; index++) {
+    const { startInstant, finishInstant, workingTime, units } = periods[index];
     if (finishInstant <= fromInstant) continue;
+    const changes: LoadChanges = changesByTime.get(workingTime) ?? new Map();
+    if (changes.size === 0) changesByTime.set(workingTime, changes);
     const scaledUnits = toScaledUnits(units);
-    const changes = changesByTime.get(workingTime) ?? [];
-    if (changes.length === 0) changesByTime.set(workingTime, changes);
-    changes.push(
-      { offset: workingTime.toOffset(Math.max(startInstant, fromInstant)), scaledUnits },
-      { offset: workingTime.toOffset(finishInstant), scaledUnits: -scaledUnits },
-    );
+    const startOffset = workingTime.toOffset(startInstant > fromInstant ? startInstant : fromInstant);
+    const finishOffset = workingTime.toOffset(finishInstant);
+    changes.set(startOffset, (changes.get(startOffset) ?? 0) + scaledUnits);
+    changes.set(finishOffset, (changes.get(finishOffset) ?? 0) - scaledUnits);
   }
 
   const capacity = toScaledUnits(maxUnits);
-  const spanLists = [...changesByTime].map(([workingTime, changes]) => {
-    changes.sort((first, second) => first.offset - second.offset);
-    return buildCalendarSpans(workingTime, changes, capacity);
-  });
+  const spanLists = [...changesByTime].map(([workingTime, changes]) =>
+    buildCalendarSpans(workingTime, changes, capacity),
+  );
   if (spanLists.length === 1) return spanLists[0];
   const spans = spanLists.flat().sort((first, second) => first.startDay - second.startDay);
   return mergeCalendarSpans(spans, capacity);

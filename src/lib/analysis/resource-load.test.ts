@@ -1,4 +1,6 @@
 import { buildProject, type ProjectSpec } from '@test/builders/build-project';
+import { createProjectArbitrary, FULL_MODEL_FEATURES } from '@test/builders/random-project';
+import fc from 'fast-check';
 
 import { toEpochDay, toIsoDate } from '../calendar/epoch-day';
 import { createDerivedRules } from '../model/calendars';
@@ -6,6 +8,7 @@ import type { Project } from '../model/types';
 import { createDisplayFormat } from '../text/display-format';
 import {
   formatLoad,
+  getFirstCountedDay,
   getLoadContributions,
   getOverloads,
   getResourceLoads,
@@ -210,4 +213,22 @@ test.each([
   [0.5, 0.25, '0.50', '0.25'],
 ])('a load of %f against %f reads %s against %s', (units, maxUnits, needed, available) => {
   expect(formatLoad(units, maxUnits, createDisplayFormat('en-GB', TODAY))).toEqual({ needed, available });
+});
+
+test('the overloaded days of a random plan are the overloaded days of its load', () => {
+  const property = fc.property(createProjectArbitrary(FULL_MODEL_FEATURES), (project) => {
+    const firstDay = getFirstCountedDay(project, TODAY);
+    for (const { spans, overloads } of getResourceLoads(project, TODAY)) {
+      const days = Array.from({ length: 200 }, (_item, index) => firstDay + 1 + index).filter((day) =>
+        findLoadSpan(spans, day),
+      );
+      const countedDays = days.filter((day) =>
+        overloads.some(({ startDay, finishDay }) => startDay <= day && day <= finishDay),
+      );
+
+      expect(countedDays).toEqual(days.filter((day) => findLoadSpan(spans, day)!.isOverloaded));
+    }
+  });
+
+  fc.assert(property, { seed: 1, numRuns: 200 });
 });

@@ -46,9 +46,14 @@ export function getCapacityUnits({ managesOwnLabor, maxUnits }: Resource): numbe
 function listResourcePeriods(project: Project, resource: Resource, cutoffInstant: Instant): WorkPeriod[] {
   const { tasks } = getSchedule(project);
   const { indexById } = getOutline(project.tasks);
-  return getResourceAssignments(project, resource.id).flatMap((assignment) =>
-    listWorkPeriods(project, assignment, tasks[indexById.get(assignment.taskId)!], cutoffInstant),
-  );
+  const assignments = getResourceAssignments(project, resource.id);
+  const periods: WorkPeriod[] = [];
+  for (let index = 0; index < assignments.length; index++) {
+    const node = tasks[indexById.get(assignments[index].taskId)!];
+    const ownPeriods = listWorkPeriods(project, assignments[index], node, cutoffInstant);
+    for (let ownIndex = 0; ownIndex < ownPeriods.length; ownIndex++) periods.push(ownPeriods[ownIndex]);
+  }
+  return periods;
 }
 
 /** Returns the load of `resource` that can be an overload: that of unfinished work from `cutoffInstant` on. */
@@ -60,7 +65,8 @@ export function listCountedSpans(project: Project, resource: Resource, cutoffIns
 function collectOverloads(resource: Resource, spans: readonly LoadSpan[]): Overload[] {
   const overloads: Overload[] = [];
   let overload: Overload | null = null;
-  for (const { startDay, finishDay, workingTime, units, isOverloaded } of spans) {
+  for (let index = 0; index < spans.length; index++) {
+    const { startDay, finishDay, workingTime, units, isOverloaded } = spans[index];
     if (!isOverloaded) {
       overload = null;
       continue;
@@ -84,12 +90,30 @@ export function getFirstCountedDay(project: Project, today: IsoDate): EpochDay {
   return cutoffInstant < getCalendarTime(project).getDayEndInstant(day) ? day : day + 1;
 }
 
+/** Leaves out the periods within `maxUnits` that share no day with another. They cannot overload, and are the most. */
+function removeIsolatedPeriods(periods: readonly WorkPeriod[], maxUnits: number): WorkPeriod[] {
+  const sortedPeriods = periods.slice().sort((first, second) => first.startInstant - second.startInstant);
+  const keptPeriods: WorkPeriod[] = [];
+  let lastBusyDay = -Infinity;
+  for (let index = 0; index < sortedPeriods.length; index++) {
+    const period = sortedPeriods[index];
+    const finishDay = getFinishDay(period.finishInstant);
+    const nextStartDay = getStartDay(sortedPeriods[index + 1]?.startInstant ?? Infinity);
+    const isIsolated = lastBusyDay < getStartDay(period.startInstant) && finishDay < nextStartDay;
+    if (!isIsolated || period.units > maxUnits) keptPeriods.push(period);
+    if (finishDay > lastBusyDay) lastBusyDay = finishDay;
+  }
+  return keptPeriods;
+}
+
 /** Parallel to `project.resources`. */
 const getOverloadLists = memoizeByReferenceDate((project, referenceDate): Overload[][] => {
   const cutoffInstant = getCutoffInstant(project, referenceDate);
-  return project.resources.map((resource) =>
-    collectOverloads(resource, listCountedSpans(project, resource, cutoffInstant)),
-  );
+  return project.resources.map((resource) => {
+    if (resource.type !== 'work' || resource.managesOwnLabor) return [];
+    const periods = removeIsolatedPeriods(listResourcePeriods(project, resource, cutoffInstant), resource.maxUnits);
+    return collectOverloads(resource, buildLoadSpans(periods, resource.maxUnits, cutoffInstant));
+  });
 });
 
 /** Returns the load of each work resource, in the order of `project.resources`. */

@@ -71,10 +71,14 @@ export function listWorkPeriods(
   node: ScheduledTask,
   cutoffInstant: Instant,
 ): WorkPeriod[] {
-  const { task, startInstant, resumeInstant } = node;
+  const { task, timing, startInstant, resumeInstant } = node;
   const units = getLoadUnits(project, assignment);
   if (!node.isActive || units === 0) return [];
-  const workingTime = getAssignmentTime(project, task, getResource(project, assignment.resourceId));
+  // The scheduler has resolved the calendar of most tasks already.
+  const workingTime =
+    timing.axis === timing.workingTime
+      ? timing.axis
+      : getAssignmentTime(project, task, getResource(project, assignment.resourceId));
   const isFinished = task.actualFinish !== null;
   const periods: WorkPeriod[] = [];
 

@@ -1,6 +1,8 @@
 import { toEpochDay, type EpochDay } from '../../calendar/epoch-day';
-import { sharesWorkingTime } from '../../calendar/project-calendars';
-import { getResource, getTaskAssignments } from '../../model/assignment-index';
+import { getResourcePattern, sharesWorkingTime } from '../../calendar/project-calendars';
+import { hasWorkingWeek } from '../../calendar/work-pattern';
+import { getResourceAssignments } from '../../model/assignment-index';
+import { getOutline } from '../../model/outline';
 import type { Project, Task } from '../../model/types';
 import { getSchedule } from '../../schedule/calculate-schedule';
 import { getLinkInstant } from '../../schedule/link-bounds';
@@ -50,15 +52,16 @@ function listPinWarnings(schedule: Schedule, nodes: ScheduledTask[]): Diagnostic
     );
 }
 
-function listCalendarWarnings(project: Project, nodes: ScheduledTask[]): Diagnostic[] {
-  if (project.resources.every(({ calendar }) => calendar === null)) return [];
+function listCalendarWarnings(project: Project, { tasks }: Schedule): Diagnostic[] {
   const warnings: Diagnostic[] = [];
-  for (const node of nodes) {
-    const { task } = node;
-    if (node.percentComplete === 100 || node.durationMinutes === 0 || task.isElapsed) continue;
-    for (const { resourceId } of getTaskAssignments(project, task.id)) {
-      const resource = getResource(project, resourceId);
-      if (sharesWorkingTime(project, task, resource)) continue;
+  const { indexById } = getOutline(project.tasks);
+  for (const resource of project.resources.filter(({ calendar }) => calendar !== null)) {
+    const worksEveryWeek = hasWorkingWeek(getResourcePattern(project, resource));
+    for (const { taskId } of getResourceAssignments(project, resource.id)) {
+      const node = tasks[indexById.get(taskId)!];
+      if (worksEveryWeek && node.task.calendarId === null) continue;
+      if (!node.isActive || node.percentComplete === 100 || node.durationMinutes === 0 || node.task.isElapsed) continue;
+      if (sharesWorkingTime(project, node.task, resource)) continue;
       warnings.push({ code: 'no-shared-time', severity: 'warning', node, resource });
     }
   }
@@ -87,7 +90,7 @@ export const getDiagnostics = memoizeByReferenceDate((project, referenceDate): D
       overload,
     })),
     listPinWarnings(schedule, nodes),
-    listCalendarWarnings(project, nodes),
+    listCalendarWarnings(project, schedule),
     nodes
       .filter(({ task }) => hasActualAfter(task, referenceDay))
       .map((node) => ({ code: 'actual-after-status-date', severity: 'warning', node })),
