@@ -13,7 +13,7 @@ import { SectionHeader } from '../common/SectionHeader';
 import { TextField } from '../common/TextField';
 import { CustomFieldSheet } from './CustomFieldSheet';
 
-/** An imported task can have dozens of values, which would push its links out of view. */
+/** An imported task can have dozens of values, which would push its notes out of view. */
 const COLLAPSED_ROW_COUNT = 3;
 
 interface CustomFieldsSectionProps {
@@ -60,7 +60,6 @@ export function CustomFieldsSection({ texts, isExpanded, onChange }: CustomField
     <>
       <SectionHeader title="Custom fields" />
       <PagedRows
-        key={String(isExpanded)}
         items={shownFields}
         initialRowCount={isExpanded ? undefined : COLLAPSED_ROW_COUNT}
         renderRow={renderField}

@@ -8,7 +8,7 @@ import { listCalendarSentences } from '@/lib/explain/calendar-sentences';
 import { getDriverChain, type DriverStep } from '@/lib/explain/driver-chain';
 import { describeDriverStep } from '@/lib/explain/driver-sentences';
 import { describeFloatMeaning } from '@/lib/explain/float-sentences';
-import { formatDays } from '@/lib/text/quantities';
+import { formatLength } from '@/lib/text/format-duration';
 import { useDisplayFormat } from '@/state/hooks';
 import { sizes, spacing } from '@/theme';
 
@@ -38,7 +38,7 @@ export function WhySheet({ project, taskId, chainSwitch, onSelectTask, onClose }
   const steps = useMemo(() => getDriverChain(project, taskId), [project, taskId]);
   const { node } = steps[0];
   const formatFloat = (minutes: number | null): string =>
-    minutes === null ? '—' : formatDays(toDays(project, minutes));
+    minutes === null ? '—' : formatLength(project, toDays(project, minutes));
 
   const header = (
     <>

@@ -8,7 +8,6 @@ import { Icon } from '../common/Icon';
 import { InputRow } from '../common/InputRow';
 import { ListRow } from '../common/ListRow';
 import { SwitchRow } from '../common/SwitchRow';
-import { CustomFieldsSection } from '../custom-fields/CustomFieldsSection';
 import { PinRow } from './PinRow';
 import type { TaskForm } from './use-task-form';
 import { WorksOnRow } from './WorksOnRow';
@@ -16,13 +15,14 @@ import { WorksOnRow } from './WorksOnRow';
 interface OptionalFieldsProps {
   savedTask: Task;
   form: TaskForm;
+  isExpanded: boolean;
+  onExpand(): void;
 }
 
 /** The fields that most tasks leave unused. Those in use always show, and "More options" adds the rest. */
-export function OptionalFields({ savedTask, form }: OptionalFieldsProps): ReactNode {
+export function OptionalFields({ savedTask, form, isExpanded, onExpand }: OptionalFieldsProps): ReactNode {
   const { values, texts, fieldErrors, changeSchedule } = form;
   const { calendars, currency, resources } = useProject();
-  const [isExpanded, setIsExpanded] = useState(false);
   // A row that was in use stays after it is switched off, so that it does not vanish from under the thumb.
   const [openedTask] = useState(savedTask);
   const isInUse = (isSet: (task: Task) => boolean): boolean => [openedTask, values].some(isSet);
@@ -111,10 +111,9 @@ export function OptionalFields({ savedTask, form }: OptionalFieldsProps): ReactN
           icon="options-outline"
           accessibilityHint="Shows calendar, price, pin, code and custom fields"
           accessory={<Icon name="chevron-down" size={17} color="textSecondary" />}
-          onPress={() => setIsExpanded(true)}
+          onPress={onExpand}
         />
       )}
-      <CustomFieldsSection texts={form.customTexts} isExpanded={isExpanded} onChange={form.changeCustomTexts} />
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 
 import { getWbsCodes } from '@/lib/model/outline';
@@ -13,6 +13,7 @@ import { FieldError } from '../common/FieldError';
 import { Header } from '../common/Header';
 import { NotesSection } from '../common/NotesSection';
 import { Screen, ScreenScrollView } from '../common/Screen';
+import { CustomFieldsSection } from '../custom-fields/CustomFieldsSection';
 import { FinishChangeNote } from '../dependencies/FinishChangeNote';
 import { LinksSection } from '../dependencies/LinksSection';
 import { AssignmentsSection } from '../resources/AssignmentsSection';
@@ -44,6 +45,7 @@ export function TaskEditor({ node, onClosing }: TaskEditorProps): ReactNode {
   const project = useProject();
   const form = useTaskForm(task, onClosing);
   const { preview, refusal } = form;
+  const [isExpanded, setIsExpanded] = useState(false);
   const scrollRef = useRef<ScrollView>(null);
   const sectionTopsRef = useRef({ options: 0, progress: 0 });
 
@@ -56,6 +58,10 @@ export function TaskEditor({ node, onClosing }: TaskEditorProps): ReactNode {
 
   const title = `Task ${getWbsCodes(project.tasks)[node.index]}`;
   const isFinishMoved = getSchedule(preview.project).finishDay !== getSchedule(project).finishDay;
+  // Imported values follow the links and progress, which matter more, until "More options" asks for them.
+  const customFields = (
+    <CustomFieldsSection texts={form.customTexts} isExpanded={isExpanded} onChange={form.changeCustomTexts} />
+  );
   return (
     <Screen
       header={<Header title={title} leaveButton="close" onSave={form.saveTask} />}
@@ -78,8 +84,9 @@ export function TaskEditor({ node, onClosing }: TaskEditorProps): ReactNode {
             sectionTopsRef.current.options = nativeEvent.layout.y;
           }}
         >
-          <OptionalFields savedTask={task} form={form} />
+          <OptionalFields savedTask={task} form={form} isExpanded={isExpanded} onExpand={() => setIsExpanded(true)} />
         </View>
+        {isExpanded && customFields}
         <LinksSection taskId={task.id} otherEnd="predecessor" />
         <LinksSection taskId={task.id} otherEnd="successor" />
         <ProjectContext value={preview.node.task.id === task.id ? preview.project : project}>
@@ -92,6 +99,7 @@ export function TaskEditor({ node, onClosing }: TaskEditorProps): ReactNode {
         >
           <ProgressSection node={node} form={form} />
         </View>
+        {!isExpanded && customFields}
         <NotesSection
           notes={form.texts.notes}
           placeholder="Anything to remember about this task"

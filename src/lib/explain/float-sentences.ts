@@ -1,10 +1,10 @@
 import { toDays } from '../calendar/durations';
 import type { Project } from '../model/types';
-import { formatDays } from '../text/quantities';
+import { formatLength } from '../text/format-duration';
 import type { ScheduledTask } from '../schedule/types';
 
 function formatMinutes(project: Project, minutes: number): string {
-  return formatDays(toDays(project, Math.abs(minutes)));
+  return formatLength(project, toDays(project, Math.abs(minutes)));
 }
 
 /** Returns "no float", "3 days of float" or "2 days behind"; null for work that has none. */
