@@ -24,7 +24,7 @@ test('the user can choose the smaller of two projects', async () => {
   await openPreview(buildXer({ PROJECT: [buildProjectRow(1), buildProjectRow(2)], TASK }));
 
   await pressControl(/One of 2 in this file/);
-  await pressControl(/Depot · 1 task/);
+  await pressControl('P1');
   await advanceTime(500);
 
   expect(screen.getByLabelText('Tasks: 1')).toBeOnTheScreen();
