@@ -27,7 +27,7 @@ export function buildTaskRow(id: number, fields: Row = {}): Row {
 /** Returns a `PROJECT` row that starts on Monday 2027-01-04. */
 export function buildProjectRow(id: number, fields: Row = {}): Row {
   const dates = { plan_start_date: '2027-01-04 00:00', last_recalc_date: '2027-01-04 00:00' };
-  return { proj_id: id, proj_short_name: `P${id}`, clndr_id: 10, ...dates, ...fields };
+  return { proj_id: id, proj_short_name: `P${id}`, clndr_id: 10, export_flag: 'Y', ...dates, ...fields };
 }
 
 export const STANDARD_CALENDAR_ROW: Row = {

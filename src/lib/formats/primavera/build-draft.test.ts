@@ -54,7 +54,7 @@ test('orders activities by ID before child nodes by sequence, and drops empty no
 
 describe('a file with several projects', () => {
   const content = buildXer({
-    PROJECT: [buildProjectRow(1), buildProjectRow(2), buildProjectRow(3, { export_flag: 'N' })],
+    PROJECT: [buildProjectRow(1), buildProjectRow(2), buildProjectRow(3, { export_flag: '' })],
     TASK: [1, 2, 2, 3, 3, 3].map((proj_id, index) => buildTaskRow(index, { proj_id })),
   });
 

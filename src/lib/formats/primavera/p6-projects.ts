@@ -33,7 +33,12 @@ export function selectOpenablePlans(plans: readonly P6Plan[]): P6Plan[] {
       'It is a Primavera file with no activities. Ask for an export of the project, not only of its resources.',
     );
   }
-  const exportedPlans = plans.filter(({ project }) => project.exportFlag !== 'N' && !project.originalProjectId);
+  // Some XER files have no export flags.
+  const hasExportFlags = plans.some(({ project }) => project.exportFlag === 'Y');
+  const exportedPlans = plans.filter(({ project: { exportFlag, externalFlag, originalProjectId } }) => {
+    const isStub = externalFlag === 'true' || (hasExportFlags && exportFlag !== 'Y');
+    return !isStub && originalProjectId === undefined;
+  });
   return exportedPlans.length > 0 ? exportedPlans : [...plans];
 }
 

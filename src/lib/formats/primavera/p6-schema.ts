@@ -31,6 +31,7 @@ export const P6_SCHEMA = {
       criticalFloatHours: ['number', 'critical_drtn_hr_cnt', 'CriticalActivityFloatLimit'],
       criticalPathType: ['text', 'critical_path_type', 'CriticalActivityPathType'],
       exportFlag: ['text', 'export_flag', null],
+      externalFlag: ['text', null, '@external'],
       baselineProjectId: ['text', 'sum_base_proj_id', 'CurrentBaselineProjectObjectId'],
       originalProjectId: ['text', 'orig_proj_id', 'OriginalProjectObjectId'],
     },

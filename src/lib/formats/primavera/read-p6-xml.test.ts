@@ -41,6 +41,16 @@ test('reads a baseline project as a baseline, not as a project to choose', () =>
   expect(outcomes.keep.project.baselines).toMatchObject([{ name: 'Plan 2', tasks: [{ start: '2027-01-11T08:00' }] }]);
 });
 
+test('offers no stub of a linked project', () => {
+  const stub = buildProjectElement('Project', 2, {}, buildXmlActivity(2)).replace(
+    '<Project>',
+    '<Project external="true">',
+  );
+  const content = buildP6Xml(buildProjectElement('Project', 1, {}, buildXmlActivity(1)) + stub);
+
+  expect(importContent(content).projectSelection.choices).toMatchObject([{ key: '1' }]);
+});
+
 test('holds the stored start of an activity whose predecessor is not in the file', () => {
   const link = buildXmlRelationship(7, 1, { PredecessorProjectObjectId: 3, Type: 'Finish to Start' });
   const content = buildP6Xml(buildProjectElement('Project', 1, {}, buildXmlActivity(1, PLANNED_DATES) + link));
