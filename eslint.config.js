@@ -12,6 +12,7 @@ const LIB_LAYERS = [
   'merge',
   'formats',
   'leveling',
+  'forecast',
   'edits',
   'analysis',
   'explain',

@@ -25,6 +25,8 @@ export function ProjectMenu({ leadingItems, onClose }: ProjectMenuProps): ReactN
       icon: 'trending-up-outline',
       onPress: () => openProjectScreen(id, 'baseline'),
     },
+    { label: 'Recover time', icon: 'play-forward-outline', onPress: () => openProjectScreen(id, 'recover') },
+    { label: 'Finish confidence', icon: 'stats-chart-outline', onPress: () => openProjectScreen(id, 'confidence') },
     { label: 'Export', icon: 'share-outline', onPress: () => openProjectScreen(id, 'export') },
     { label: 'Merge updates', icon: 'git-merge-outline', onPress: () => openProjectScreen(id, 'merge') },
     { label: 'Project settings', icon: 'options-outline', onPress: () => openProjectScreen(id, 'settings') },

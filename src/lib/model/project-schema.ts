@@ -20,7 +20,7 @@ import {
   taskSchema,
   timestampSchema,
 } from './record-schemas';
-import type { Project } from './types';
+import { DURATION_CERTAINTIES, type Project } from './types';
 
 /** The project's own fields, without its record lists. */
 export const projectFieldsSchema = z.object({
@@ -39,6 +39,7 @@ export const projectFieldsSchema = z.object({
   calendarId: idSchema,
   calendars: z.array(calendarSchema),
   options: scheduleOptionsSchema,
+  durationCertainty: z.enum(DURATION_CERTAINTIES).default('typical'),
   customFields: z.array(customFieldSchema),
 });
 

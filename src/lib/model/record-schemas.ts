@@ -161,6 +161,9 @@ const unfinishedProgressSchema = z.object({
   actualStart: storedDateSchema.nullable(),
   remainingWork: remainingWorkSchema.nullable(),
 });
+const durationRangeSchema = z
+  .object({ bestDays: durationSchema, worstDays: durationSchema })
+  .refine(({ bestDays, worstDays }) => bestDays <= worstDays, 'The worst case cannot be shorter than the best');
 const dateRangeSchema = z
   .object({ start: storedDateSchema, finish: storedDateSchema })
   .refine(({ start, finish }) => !isBefore(finish, start), 'The finish cannot be earlier than the start');
@@ -173,6 +176,7 @@ export const taskSchema = z
     type: z.enum(TASK_TYPES).default(TASK_DEFAULTS.type),
     durationDays: durationSchema,
     isElapsed: z.boolean().default(TASK_DEFAULTS.isElapsed),
+    durationRange: durationRangeSchema.nullable().default(TASK_DEFAULTS.durationRange),
     isStartMilestone: z.boolean().default(TASK_DEFAULTS.isStartMilestone),
     calendarId: idSchema.nullable().default(TASK_DEFAULTS.calendarId),
     ignoresResourceCalendars: z.boolean().default(TASK_DEFAULTS.ignoresResourceCalendars),

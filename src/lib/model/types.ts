@@ -14,6 +14,7 @@ export const SPAN_KINDS = ['links', 'parent'] as const;
 export const DEPENDENCY_TYPES = ['FS', 'SS', 'FF', 'SF'] as const;
 export const RESOURCE_TYPES = ['work', 'material', 'cost'] as const;
 export const RATE_UNITS = ['hour', 'day'] as const;
+export const DURATION_CERTAINTIES = ['firm', 'typical', 'rough'] as const;
 export const LAG_CALENDARS = ['successor', 'predecessor', 'project', 'elapsed'] as const;
 
 export type TaskType = (typeof TASK_TYPES)[number];
@@ -22,6 +23,7 @@ export type SpanKind = (typeof SPAN_KINDS)[number];
 export type DependencyType = (typeof DEPENDENCY_TYPES)[number];
 export type ResourceType = (typeof RESOURCE_TYPES)[number];
 export type RateUnit = (typeof RATE_UNITS)[number];
+export type DurationCertainty = (typeof DURATION_CERTAINTIES)[number];
 export type LagCalendar = (typeof LAG_CALENDARS)[number];
 
 /** A working period, in minutes since midnight. A day's intervals are ascending and do not overlap. */
@@ -83,6 +85,8 @@ export interface Task {
   durationDays: number;
   /** Whether `durationDays` counts 24-hour days, on no calendar. */
   isElapsed: boolean;
+  /** The task's own best and worst case, in the unit of its duration, for Finish confidence. */
+  durationRange: { bestDays: number; worstDays: number } | null;
   /** Whether a milestone lies at the next working start, rather than at the finish that drives it. */
   isStartMilestone: boolean;
   /** Null is the project's calendar. */
@@ -221,6 +225,8 @@ export interface Project {
   calendarId: string;
   calendars: Calendar[];
   options: ScheduleOptions;
+  /** How far Finish confidence varies the tasks that have no range of their own. */
+  durationCertainty: DurationCertainty;
   customFields: CustomField[];
   /** In outline order: each summary is followed directly by its descendants. */
   tasks: Task[];

@@ -1,7 +1,7 @@
 import { getFinishDay, isMidnight, toFinishInstant, type Instant } from '../calendar/instant';
 import { isLowerBoundConstraint, listDatedConstraints } from '../model/records';
 import { getDeadlineInstant } from './constraint-bounds';
-import { collectLimits } from './late-limits';
+import { applySuccessorLimits, collectLimits } from './late-limits';
 import type { NodeNetwork, TaskNode } from './network';
 import { rollUpFloat } from './roll-up';
 import { addWorkingMinutes, countWorkingMinutes, getFinishLimit, getStartOffset } from './timing';
@@ -47,10 +47,10 @@ function getDueDayFloat(network: NodeNetwork, milestone: TaskNode): number {
 function passUnstartedWork(network: NodeNetwork, node: TaskNode): void {
   const { timing, startOffset, finishOffset, lateFinishLimit, freeFinishLimit } = node;
   const isOnOwnAxis = timing.axis === timing.workingTime;
-  const hasOneCalendar = timing.assignmentTimes === null;
-  const minutes = hasOneCalendar ? finishOffset - startOffset : node.remainingMinutes;
-  let lateStart = hasOneCalendar ? lateFinishLimit - minutes : getStartOffset(timing, lateFinishLimit, minutes);
-  let freeStart = hasOneCalendar ? freeFinishLimit - minutes : getStartOffset(timing, freeFinishLimit, minutes);
+  const hasFixedLength = timing.assignmentTimes === null || node.task.pinnedDates !== null;
+  const minutes = hasFixedLength ? finishOffset - startOffset : node.remainingMinutes;
+  let lateStart = hasFixedLength ? lateFinishLimit - minutes : getStartOffset(timing, lateFinishLimit, minutes);
+  let freeStart = hasFixedLength ? freeFinishLimit - minutes : getStartOffset(timing, freeFinishLimit, minutes);
   if (node.lateStartLimit < lateStart) lateStart = node.lateStartLimit;
   if (node.freeStartLimit < freeStart) freeStart = node.freeStartLimit;
 
@@ -77,8 +77,8 @@ function passUnstartedWork(network: NodeNetwork, node: TaskNode): void {
   }
   node.lateStartLimit = lateStart;
   node.freeStartLimit = keptStart;
-  node.lateFinishLimit = hasOneCalendar ? lateStart + minutes : getFinishLimit(timing, lateStart, minutes);
-  node.freeFinishLimit = hasOneCalendar ? keptStart + minutes : getFinishLimit(timing, keptStart, minutes);
+  node.lateFinishLimit = hasFixedLength ? lateStart + minutes : getFinishLimit(timing, lateStart, minutes);
+  node.freeFinishLimit = hasFixedLength ? keptStart + minutes : getFinishLimit(timing, keptStart, minutes);
 }
 
 /** Delaying started work moves only its remainder, so limits on its start apply only under retained logic. */
@@ -103,13 +103,11 @@ function passStartedWork({ options }: NodeNetwork, node: TaskNode): void {
 }
 
 /** Under retained logic, the limits of the successors of completed work reach its unfinished predecessors. */
-function passCompletedWork(network: NodeNetwork, node: TaskNode, projectFinishInstant: Instant): void {
+function passCompletedWork(network: NodeNetwork, node: TaskNode): void {
   node.lateStartOffset = node.startOffset;
-  if (node.resumeInstant === -Infinity) {
-    clearLimits(node);
-    return;
-  }
-  collectLimits(network, node, projectFinishInstant);
+  clearLimits(node);
+  if (node.resumeInstant === -Infinity) return;
+  applySuccessorLimits(network, node);
   node.lateStartLimit = node.lateFinishLimit = Math.min(node.lateStartLimit, node.lateFinishLimit);
   node.freeStartLimit = node.freeFinishLimit = Math.min(node.freeStartLimit, node.freeFinishLimit);
 }
@@ -130,7 +128,8 @@ function leaveSummary({ graph }: NodeNetwork, summary: TaskNode): void {
   clearLimits(summary);
   if (summary.task.pinnedDates !== null || !graph.hasSummaryLinks) return;
   for (let index = 0, count = children.length; index < count; index++) {
-    const { timing, lateStartLimit, freeStartLimit } = children[index];
+    const { task, timing, lateStartLimit, freeStartLimit } = children[index];
+    if (task.pinnedDates !== null) continue;
     summary.lateStartLimit = Math.min(summary.lateStartLimit, timing.axis.getStartInstant(lateStartLimit));
     summary.freeStartLimit = Math.min(summary.freeStartLimit, timing.axis.getStartInstant(freeStartLimit));
   }
@@ -152,7 +151,7 @@ export function runBackwardPass(network: NodeNetwork, projectFinishInstant: Inst
     } else if (kind === 'bound') {
       leaveSummary(network, node);
     } else if (node.task.actualFinish !== null) {
-      passCompletedWork(network, node, projectFinishInstant);
+      passCompletedWork(network, node);
     } else {
       collectLimits(network, node, projectFinishInstant);
       if (node.task.actualStart === null) passUnstartedWork(network, node);

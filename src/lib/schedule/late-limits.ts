@@ -20,7 +20,7 @@ function inheritLimits(network: NodeNetwork, node: TaskNode, projectFinishInstan
   node.lateFinishLimit = toOffset(lateFinishLimit);
   node.freeFinishLimit = freeFinishLimit === lateFinishLimit ? node.lateFinishLimit : toOffset(freeFinishLimit);
   // An SS or SF link out of a summary bounds only its earliest descendant.
-  if (driver.kind === 'child' && driver.child === node) {
+  if (driver.kind === 'child' && driver.child === node && node.task.actualStart === null) {
     node.lateStartLimit = toOffset(parent.lateStartLimit);
     node.freeStartLimit = toOffset(parent.freeStartLimit);
   }
@@ -34,7 +34,7 @@ function getLatestSourceInstant(network: NodeNetwork, link: Link, successor: Tas
   return link.lagMinutes === 0 ? instant : subtractLag(network, link, instant);
 }
 
-function applySuccessorLimits(network: NodeNetwork, node: TaskNode): void {
+export function applySuccessorLimits(network: NodeNetwork, node: TaskNode): void {
   const { tasks } = network;
   const { timing } = node;
   const links = network.graph.drivenLinks[node.index];

@@ -54,6 +54,12 @@ export const TASK_LOSSES = {
     detail: 'The tasks keep their dates',
     findSubjects: findTasks(({ isElapsed, durationDays }) => isElapsed && durationDays > 0),
   },
+  'duration-ranges': describePartOmission(
+    'the best and worst case',
+    'task',
+    'They affect only Finish confidence',
+    findTasks(({ durationRange }) => durationRange !== null),
+  ),
   'start-milestones': {
     getMessage: (count) => `Changes ${formatCount(count, 'start milestone')} to the ordinary kind`,
     detail: 'Each can move to the day on which the work before it ends',

@@ -1,0 +1,1 @@
+export { ConfidenceScreen as default } from '@/screens/ConfidenceScreen';

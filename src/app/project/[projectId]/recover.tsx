@@ -1,0 +1,1 @@
+export { RecoverTimeScreen as default } from '@/screens/RecoverTimeScreen';

@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+
+import { listOpenMilestones } from '@/lib/forecast/target-dates';
+import { useDisplayFormat } from '@/state/hooks';
+import { useProject } from '@/state/project-context';
+
+import { ChoiceRow } from '../common/ChoiceRow';
+
+interface MilestoneChoiceRowProps {
+  /** Null is the project finish. */
+  milestoneId: string | null;
+  onChange(milestoneId: string | null): void;
+}
+
+/** Chooses the date that a forecast is about. A plan with no open milestone has no choice to show. */
+export function MilestoneChoiceRow({ milestoneId, onChange }: MilestoneChoiceRowProps): ReactNode {
+  const format = useDisplayFormat();
+  const milestones = listOpenMilestones(useProject());
+  if (milestones.length === 0) return null;
+  const choices = [
+    { value: null, label: 'Project finish' },
+    ...milestones.map(({ task, finishDay }) => ({
+      value: task.id,
+      label: task.name,
+      subtitle: format.formatDay(finishDay),
+    })),
+  ];
+  return <ChoiceRow title="For" icon="flag-outline" choices={choices} value={milestoneId} onChange={onChange} />;
+}

@@ -1,0 +1,112 @@
+import { getSlipDays } from '../analysis/baseline-variance';
+import type { EpochDay } from '../calendar/epoch-day';
+import { getCalendarTime } from '../calendar/project-calendars';
+import type { Job } from '../jobs/job';
+import { getTaskIndex } from '../model/outline';
+import type { IsoDate, Project } from '../model/types';
+import type { ScheduledTask } from '../schedule/types';
+import { isFinishDriver, type MilestoneIndex } from './driving-tasks';
+import { createCutTrial, getMaxCutDays, type CutTrial, type DurationCut } from './duration-cuts';
+
+export const OPTION_PAGE_SIZE = 8;
+
+export interface RecoveryQuery {
+  milestoneIndex: MilestoneIndex;
+  /** The cuts made so far, in the order in which they were made. */
+  cuts: readonly DurationCut[];
+  today: IsoDate;
+  /** The search stops when it has found this many tasks that gain time. */
+  maxOptionCount: number;
+}
+
+export interface RecoveryOption {
+  taskIndex: number;
+  /** The most working days that shortening this task further, and no other, gains. */
+  gainDays: number;
+  /** A task of the path that holds the date once this one has given all that it can; null when no other does. */
+  nextTaskIndex: number | null;
+}
+
+export interface RecoveryOptions {
+  /** Parallel to `cuts`: what each gains after those before it. */
+  cutGainDays: number[];
+  /** The greatest gain first. */
+  gainingOptions: RecoveryOption[];
+  /** Tasks on the driving path that gain nothing unless the path of `nextTaskIndex` is cut too. */
+  parallelOptions: RecoveryOption[];
+  /** Whether the search stopped with tasks left to try. */
+  hasMore: boolean;
+}
+
+/** With an FF link or a finish constraint, a deeper cut can start `node` later, so a smaller one may gain more. */
+function findEarliestFinish(trial: CutTrial, node: ScheduledTask, maxCutDays: number): EpochDay {
+  const firstCutDays = trial.getCutDays(node.index) + 1;
+  trial.setCutDays(node.index, maxCutDays);
+  let earliestDay = trial.calculateFinishDay();
+  const driver = node.driver.kind === 'leveling' ? node.boundDriver : node.driver;
+  if (!isFinishDriver(driver) && !trial.hasAlapTasks) return earliestDay;
+
+  const hasStartSuccessor = node.parent !== null || node.outgoingLinks.some(({ isFromFinish }) => !isFromFinish);
+  if (!hasStartSuccessor) return earliestDay;
+  let bestCutDays = maxCutDays;
+  for (let cutDays = firstCutDays; cutDays < maxCutDays; cutDays++) {
+    trial.setCutDays(node.index, cutDays);
+    const finishDay = trial.calculateFinishDay();
+    if (finishDay >= earliestDay) continue;
+    earliestDay = finishDay;
+    bestCutDays = cutDays;
+  }
+  trial.setCutDays(node.index, bestCutDays);
+  return trial.calculateFinishDay();
+}
+
+/** Lists the tasks whose shortening gains time, trying the longest first. Every gain is measured by rescheduling. */
+export function* listRecoveryOptions(project: Project, query: RecoveryQuery): Job<RecoveryOptions> {
+  const { milestoneIndex, cuts, today, maxOptionCount } = query;
+  const workingTime = getCalendarTime(project);
+  const trial = createCutTrial(project, milestoneIndex, today);
+  let finishDay = trial.calculateFinishDay();
+  const cutGainDays: number[] = [];
+  for (const { taskId, days } of cuts) {
+    yield 0;
+    const previousDay = finishDay;
+    trial.setCutDays(getTaskIndex(project, taskId), days);
+    finishDay = trial.calculateFinishDay();
+    cutGainDays.push(getSlipDays(workingTime, finishDay, previousDay));
+  }
+
+  const drivingTasks = trial.listDrivingTasks();
+  const drivingTaskSet = new Set(drivingTasks);
+  let candidates = drivingTasks
+    .map((node) => ({ node, spareDays: getMaxCutDays(project, node.index, today) - trial.getCutDays(node.index) }))
+    .filter(({ spareDays }) => spareDays > 0)
+    .sort((first, second) => second.spareDays - first.spareDays || first.node.index - second.node.index);
+  const gainingOptions: RecoveryOption[] = [];
+  const parallelOptions: RecoveryOption[] = [];
+
+  while (candidates.length > 0 && gainingOptions.length < maxOptionCount) {
+    yield gainingOptions.length / maxOptionCount;
+    const { node, spareDays } = candidates.shift()!;
+    const cutDays = trial.getCutDays(node.index);
+    const gainDays = getSlipDays(workingTime, findEarliestFinish(trial, node, cutDays + spareDays), finishDay);
+    const nextPath = trial.listDrivingTasks();
+    const isBypassed = !nextPath.includes(node);
+    const nextTaskIndex = isBypassed ? (nextPath.find((other) => !drivingTaskSet.has(other))?.index ?? null) : null;
+    trial.setCutDays(node.index, cutDays);
+
+    if (gainDays > 0) {
+      gainingOptions.push({ taskIndex: node.index, gainDays, nextTaskIndex });
+    } else if (nextTaskIndex !== null) {
+      parallelOptions.push({ taskIndex: node.index, gainDays: 0, nextTaskIndex });
+      if (gainDays < 0 || trial.hasAlapTasks || isFinishDriver(node.driver)) continue;
+      // The other path holds the date whatever happens off it, so those tasks need no trial.
+      const nextPathSet = new Set(nextPath);
+      for (const other of candidates) {
+        if (!nextPathSet.has(other.node)) parallelOptions.push({ taskIndex: other.node.index, gainDays: 0, nextTaskIndex });
+      }
+      candidates = candidates.filter((other) => nextPathSet.has(other.node));
+    }
+  }
+  gainingOptions.sort((first, second) => second.gainDays - first.gainDays);
+  return { cutGainDays, gainingOptions, parallelOptions, hasMore: candidates.length > 0 };
+}

@@ -1,0 +1,106 @@
+import { buildProject } from '@test/builders/build-project';
+import { createProjectArbitrary, FULL_MODEL_FEATURES } from '@test/builders/random-project';
+import fc from 'fast-check';
+
+import { toEpochDay } from '../calendar/epoch-day';
+import { getCalendarTime } from '../calendar/project-calendars';
+import { runJobSync } from '../jobs/job';
+import { simulateFinish } from './simulate-finish';
+import { buildHistogram, getQuantileDay } from './simulation-summary';
+import { getFinishDay, listOpenMilestones } from './target-dates';
+
+const TODAY = '2027-01-04';
+const EVERY_DAY = { workingDays: [0, 1, 2, 3, 4, 5, 6] };
+/** With a planned length of 1, the chance of at most x is 1 − (2 − x)². */
+const UP_TO_DOUBLE = { low: 1, high: 2 };
+
+const simulate = (project, options = {}) =>
+  runJobSync(simulateFinish(project, { milestoneIndex: null, today: TODAY, ...options }));
+
+/** Returns the days of work at the 50% and 80% quantiles. */
+function getQuantileLengths(spec, options) {
+  const simulation = simulate(buildProject({ calendar: EVERY_DAY, ...spec }), { runCount: 4000, ...options });
+  return [0.5, 0.8].map((probability) => getQuantileDay(simulation, probability) - toEpochDay(TODAY) + 1);
+}
+
+function expectLengthsNear(lengths, expectedLengths, toleranceDays) {
+  lengths.forEach((length, index) => expect(Math.abs(length - expectedLengths[index])).toBeLessThanOrEqual(toleranceDays));
+}
+
+test('one task has the quantiles of its triangular distribution', () => {
+  // Typical is 90 to 130 days: 130 − √((1 − p) × 40 × 30).
+  expectLengthsNear(getQuantileLengths({ tasks: { A: 100 } }), [105.5, 114.5], 1.5);
+});
+
+test('a task’s own best and worst case replace the project’s range', () => {
+  const tasks = { A: { durationDays: 100, durationRange: { bestDays: 100, worstDays: 200 } } };
+
+  expectLengthsNear(getQuantileLengths({ tasks }), [129.3, 155.3], 2.5);
+});
+
+describe('a chain of 25 tasks of 20 days', () => {
+  const names = Array.from({ length: 25 }, (_value, index) => `T${index}`);
+  const spec = {
+    tasks: Object.fromEntries(names.map((name) => [name, 20])),
+    dependencies: names.slice(1).map((name, index) => [names[index], name]),
+  };
+
+  test('with independent draws has the quantiles of a normal sum', () => {
+    // The mean is 500 × 4/3, and the standard deviation 20 × √(25/18) = 23.6.
+    expectLengthsNear(getQuantileLengths(spec, { defaultRange: UP_TO_DOUBLE, sharedProbability: 0 }), [666.7, 686.5], 3);
+  });
+
+  test('with one shared draw has the quantiles of a single task', () => {
+    expectLengthsNear(getQuantileLengths(spec, { defaultRange: UP_TO_DOUBLE, sharedProbability: 1 }), [646.4, 776.4], 10);
+  });
+
+  test('by default promises less than independent draws do', () => {
+    expect(getQuantileLengths(spec, { defaultRange: UP_TO_DOUBLE })[1]).toBeGreaterThan(730);
+  });
+});
+
+test('two independent parallel tasks have the quantiles of their maximum', () => {
+  // The chance of at most x is (1 − (2 − x)²)², so x = 2 − √(1 − √p).
+  const options = { defaultRange: UP_TO_DOUBLE, sharedProbability: 0 };
+
+  expectLengthsNear(getQuantileLengths({ tasks: { A: 100, B: 100 } }, options), [145.9, 167.5], 2.5);
+});
+
+test('a much shorter parallel task is never critical', () => {
+  expect(simulate(buildProject({ tasks: { Long: 20, Short: 5 } })).criticalCounts).toEqual([1000, 0]);
+});
+
+test('only the days left of started work vary', () => {
+  const tasks = { A: { durationDays: 100, percentComplete: 90, actualStart: '2027-01-04' } };
+
+  const { finishDays } = simulate(buildProject({ calendar: EVERY_DAY, tasks, statusDate: '2027-04-04' }));
+
+  expect(finishDays.at(-1) - finishDays[0]).toBeLessThanOrEqual(4);
+});
+
+test('zero ranges give the planned date', () => {
+  fc.assert(
+    fc.property(createProjectArbitrary(FULL_MODEL_FEATURES), fc.boolean(), (project, isMilestone) => {
+      const milestoneIndex = isMilestone ? (listOpenMilestones(project).at(-1)?.index ?? null) : null;
+
+      const { finishDays } = simulate(project, { milestoneIndex, runCount: 2, defaultRange: { low: 1, high: 1 } });
+
+      expect(finishDays).toEqual([0, 1].map(() => getFinishDay(project, milestoneIndex)));
+    }),
+    { seed: 16, numRuns: 300 },
+  );
+});
+
+test('the same plan gives the same answer twice', () => {
+  const project = buildProject({ tasks: { A: 10, B: 9 } });
+
+  expect(simulate({ ...project })).toEqual(simulate(project));
+});
+
+test('the histogram counts every run once', () => {
+  const project = buildProject({ tasks: { Cure: { durationDays: 200, isElapsed: true } } });
+
+  const bins = buildHistogram(simulate(project), getCalendarTime(project));
+
+  expect(bins.reduce((total, { runCount }) => total + runCount, 0)).toBe(1000);
+});
