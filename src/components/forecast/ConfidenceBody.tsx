@@ -52,7 +52,11 @@ export function ConfidenceBody({ milestoneIndex, children }: ConfidenceBodyProps
           <AppText variant="caption" color="textSecondary" style={styles.fill}>
             {`${isRunning ? 'So far from' : 'Stopped after'} ${format.formatNumber(runCount)} of ${format.formatNumber(RUN_COUNT)} runs`}
           </AppText>
-          <Button label={isRunning ? 'Stop' : 'Run again'} variant="plain" onPress={isRunning ? stopRuns : restartRuns} />
+          <Button
+            label={isRunning ? 'Stop' : 'Run again'}
+            variant="plain"
+            onPress={isRunning ? stopRuns : restartRuns}
+          />
         </View>
       )}
       {children}

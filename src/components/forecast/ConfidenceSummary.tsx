@@ -41,7 +41,8 @@ export function ConfidenceSummary({ simulation, milestoneIndex }: ConfidenceSumm
     createMetric('Planned', plannedDay),
     { label: 'Even chance', value: format.formatShortDay(getQuantileDay(simulation, 0.5)) },
   ];
-  if (dueDay !== undefined) metrics.push({ ...createMetric('Due', dueDay), color: dueDay < likelyDay ? 'amber' : 'green' });
+  if (dueDay !== undefined)
+    metrics.push({ ...createMetric('Due', dueDay), color: dueDay < likelyDay ? 'amber' : 'green' });
 
   return (
     <View style={styles.summary}>

@@ -31,7 +31,13 @@ function replaceCut(cuts: readonly DurationCut[], cut: DurationCut): DurationCut
   return allCuts.filter(({ days }) => days > 0);
 }
 
-export function RecoveryBody({ milestoneIndex, cuts, cutProject, onChangeCuts, children }: RecoveryBodyProps): ReactNode {
+export function RecoveryBody({
+  milestoneIndex,
+  cuts,
+  cutProject,
+  onChangeCuts,
+  children,
+}: RecoveryBodyProps): ReactNode {
   const project = useProject();
   const [chosenDay, setChosenDay] = useState<EpochDay | null>(null);
   const [suggestionCount, setSuggestionCount] = useState(0);

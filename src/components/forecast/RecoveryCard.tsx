@@ -39,7 +39,9 @@ export function RecoveryCard(props: RecoveryCardProps): ReactNode {
   function describeProgress(): string {
     if (targetDay === null) return 'Shorten tasks below, or choose a date to aim for';
     if (!isBehind) return 'The plan already meets this target';
-    return isReached ? 'This reaches the target' : `${formatDays(getSlipDays(workingTime, targetDay, finishDay))} to go`;
+    return isReached
+      ? 'This reaches the target'
+      : `${formatDays(getSlipDays(workingTime, targetDay, finishDay))} to go`;
   }
 
   return (

@@ -8,6 +8,7 @@ import { Icon } from '../common/Icon';
 import { InputRow } from '../common/InputRow';
 import { ListRow } from '../common/ListRow';
 import { SwitchRow } from '../common/SwitchRow';
+import { DurationRangeRows } from './DurationRangeRows';
 import { PinRow } from './PinRow';
 import type { TaskForm } from './use-task-form';
 import { WorksOnRow } from './WorksOnRow';
@@ -94,6 +95,7 @@ export function OptionalFields({ savedTask, form, isExpanded, onExpand }: Option
           onChange={(isInactive) => changeSchedule({ isActive: !isInactive })}
         />
       )}
+      {isTask && (isExpanded || isInUse((task) => task.durationRange !== null)) && <DurationRangeRows form={form} />}
       {(isExpanded || isInUse((task) => task.code !== null)) && (
         <InputRow
           label="Code"

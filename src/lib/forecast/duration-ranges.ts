@@ -1,3 +1,4 @@
+import { LIMITS } from '../model/limits';
 import type { DurationCertainty, Project, Task } from '../model/types';
 import { formatCount } from '../text/quantities';
 
@@ -18,6 +19,13 @@ export function getDurationRange({ durationRange, durationDays }: Task, defaultR
   if (durationRange === null) return defaultRange;
   const { bestDays, worstDays } = durationRange;
   return { low: Math.min(1, bestDays / durationDays), high: Math.max(1, worstDays / durationDays) };
+}
+
+/** Returns the project's range for `durationDays` in whole days, as the start of a task's own. */
+export function createDurationRange({ durationCertainty }: Project, durationDays: number): Task['durationRange'] {
+  const { low, high } = CERTAINTY_RANGES[durationCertainty];
+  const bestDays = Math.min(durationDays, Math.round(durationDays * low));
+  return { bestDays, worstDays: Math.min(LIMITS.durationDays, Math.ceil(durationDays * high)) };
 }
 
 /** Returns "10% shorter to 30% longer · 2 tasks have their own range". */

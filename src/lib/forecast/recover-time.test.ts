@@ -16,7 +16,9 @@ const TODAY = '2027-01-04';
 const RUN_OPTIONS = { seed: 16, numRuns: 300 };
 
 const listOptions = (project, query = {}) =>
-  runJobSync(listRecoveryOptions(project, { milestoneIndex: null, cuts: [], today: TODAY, maxOptionCount: 99, ...query }));
+  runJobSync(
+    listRecoveryOptions(project, { milestoneIndex: null, cuts: [], today: TODAY, maxOptionCount: 99, ...query }),
+  );
 const suggest = (project, date) => runJobSync(suggestCuts(project, null, toEpochDay(date), TODAY));
 
 /** Tries every cut of the task, and reschedules the whole project for each. */
@@ -45,7 +47,9 @@ test('a task gives days until another path takes over', () => {
 });
 
 test('a task with an equally long parallel path names that path', () => {
-  expect(listOptions(buildProject(PARALLEL_PATHS)).parallelOptions).toEqual([{ taskIndex: 0, gainDays: 0, nextTaskIndex: 1 }]);
+  expect(listOptions(buildProject(PARALLEL_PATHS)).parallelOptions).toEqual([
+    { taskIndex: 0, gainDays: 0, nextTaskIndex: 1 },
+  ]);
 });
 
 test('the second of two parallel cuts gets the gain', () => {
@@ -67,14 +71,20 @@ test('a cut of started work changes its days left and not its duration', () => {
 
 test('every task’s gain equals that of a brute-force reschedule', () => {
   fc.assert(
-    fc.property(createProjectArbitrary({ ...FULL_MODEL_FEATURES, maxTaskCount: 15 }), fc.boolean(), (project, isMilestone) => {
-      const milestoneIndex = isMilestone ? (listOpenMilestones(project).at(-1)?.index ?? null) : null;
+    fc.property(
+      createProjectArbitrary({ ...FULL_MODEL_FEATURES, maxTaskCount: 15 }),
+      fc.boolean(),
+      (project, isMilestone) => {
+        const milestoneIndex = isMilestone ? (listOpenMilestones(project).at(-1)?.index ?? null) : null;
 
-      const { gainingOptions } = listOptions(project, { milestoneIndex });
+        const { gainingOptions } = listOptions(project, { milestoneIndex });
 
-      const gains = project.tasks.map((_task, index) => gainingOptions.find(({ taskIndex }) => taskIndex === index)?.gainDays ?? 0);
-      expect(gains).toEqual(project.tasks.map((_task, index) => getBruteForceGain(project, index, milestoneIndex)));
-    }),
+        const gains = project.tasks.map(
+          (_task, index) => gainingOptions.find(({ taskIndex }) => taskIndex === index)?.gainDays ?? 0,
+        );
+        expect(gains).toEqual(project.tasks.map((_task, index) => getBruteForceGain(project, index, milestoneIndex)));
+      },
+    ),
     RUN_OPTIONS,
   );
 });

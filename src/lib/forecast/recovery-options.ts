@@ -102,7 +102,8 @@ export function* listRecoveryOptions(project: Project, query: RecoveryQuery): Jo
       // The other path holds the date whatever happens off it, so those tasks need no trial.
       const nextPathSet = new Set(nextPath);
       for (const other of candidates) {
-        if (!nextPathSet.has(other.node)) parallelOptions.push({ taskIndex: other.node.index, gainDays: 0, nextTaskIndex });
+        if (!nextPathSet.has(other.node))
+          parallelOptions.push({ taskIndex: other.node.index, gainDays: 0, nextTaskIndex });
       }
       candidates = candidates.filter((other) => nextPathSet.has(other.node));
     }

@@ -24,7 +24,9 @@ function getQuantileLengths(spec, options) {
 }
 
 function expectLengthsNear(lengths, expectedLengths, toleranceDays) {
-  lengths.forEach((length, index) => expect(Math.abs(length - expectedLengths[index])).toBeLessThanOrEqual(toleranceDays));
+  lengths.forEach((length, index) =>
+    expect(Math.abs(length - expectedLengths[index])).toBeLessThanOrEqual(toleranceDays),
+  );
 }
 
 test('one task has the quantiles of its triangular distribution', () => {
@@ -47,11 +49,19 @@ describe('a chain of 25 tasks of 20 days', () => {
 
   test('with independent draws has the quantiles of a normal sum', () => {
     // The mean is 500 × 4/3, and the standard deviation 20 × √(25/18) = 23.6.
-    expectLengthsNear(getQuantileLengths(spec, { defaultRange: UP_TO_DOUBLE, sharedProbability: 0 }), [666.7, 686.5], 3);
+    expectLengthsNear(
+      getQuantileLengths(spec, { defaultRange: UP_TO_DOUBLE, sharedProbability: 0 }),
+      [666.7, 686.5],
+      3,
+    );
   });
 
   test('with one shared draw has the quantiles of a single task', () => {
-    expectLengthsNear(getQuantileLengths(spec, { defaultRange: UP_TO_DOUBLE, sharedProbability: 1 }), [646.4, 776.4], 10);
+    expectLengthsNear(
+      getQuantileLengths(spec, { defaultRange: UP_TO_DOUBLE, sharedProbability: 1 }),
+      [646.4, 776.4],
+      10,
+    );
   });
 
   test('by default promises less than independent draws do', () => {

@@ -42,12 +42,18 @@ interface VaryingTask {
 }
 
 /** Gives started and pinned work stored remaining work in `scenario`, because only that can vary there. */
-function listVaryingTasks(project: Project, scenario: Scenario, defaultRange: DurationRange, today: IsoDate): VaryingTask[] {
+function listVaryingTasks(
+  project: Project,
+  scenario: Scenario,
+  defaultRange: DurationRange,
+  today: IsoDate,
+): VaryingTask[] {
   const { tasks, graph } = getSchedule(project);
   const varyingTasks: VaryingTask[] = [];
   for (const node of tasks) {
     const { task, index: taskIndex } = node;
-    if (node.isSummary || node.durationMinutes === 0 || task.actualFinish !== null || !graph.drivingFlags[taskIndex]) continue;
+    if (node.isSummary || node.durationMinutes === 0 || task.actualFinish !== null || !graph.drivingFlags[taskIndex])
+      continue;
     const range = getDurationRange(task, defaultRange);
     if (range.low === range.high) continue;
     let minutes = node.remainingMinutes;
@@ -99,7 +105,8 @@ export function* simulateFinish(
       const draw = getRandom();
       let factor = sharedFactor;
       // The part of `draw` above `sharedProbability` is itself uniform.
-      if (draw >= sharedProbability) factor = getRangeQuantile(range, (draw - sharedProbability) / (1 - sharedProbability));
+      if (draw >= sharedProbability)
+        factor = getRangeQuantile(range, (draw - sharedProbability) / (1 - sharedProbability));
       else if (!hasDefaultRange) factor = getRangeQuantile(range, sharedDraw);
       setRemainingMinutes(taskIndex, round(minutes * factor));
     }

@@ -36,7 +36,8 @@ export function getFinishDay(project: Project, milestoneIndex: MilestoneIndex): 
 /** Returns "Finish by" or the milestone's deadline, then its date in the active baseline, as far as they exist. */
 export function listTargetDates(project: Project, milestoneIndex: MilestoneIndex): TargetDate[] {
   const dueDate = milestoneIndex === null ? project.finishBy : project.tasks[milestoneIndex].deadline;
-  const baselineSpan = milestoneIndex === null ? getProjectBaselineSpan(project) : getBaselineSpans(project)[milestoneIndex];
+  const baselineSpan =
+    milestoneIndex === null ? getProjectBaselineSpan(project) : getBaselineSpans(project)[milestoneIndex];
   const targets: TargetDate[] = [];
   if (dueDate !== null) targets.push({ kind: 'due', day: toEpochDay(dueDate) });
   if (baselineSpan !== null) targets.push({ kind: 'baseline', day: baselineSpan.finishDay });
