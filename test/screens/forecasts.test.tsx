@@ -3,7 +3,7 @@ import { buildProject } from '@test/builders/build-project';
 import { getDates } from '@test/builders/schedule-queries';
 import { advanceTime, renderProject } from '@test/support/render-app';
 import { pickDate, pressControl, pressText, selectSegment, typeText } from '@test/support/user-actions';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { replaceTaskFields } from '@/lib/edits/replace-task';
 import { getTask } from '@/lib/model/outline';
@@ -101,7 +101,7 @@ describe('Finish confidence', () => {
   test('the editor stores a task’s own range', async () => {
     const { getProject } = await renderProject(ONE_TASK, 'task/Build');
     await pressControl('More options');
-    await pressControl(/^Best and worst case/);
+    fireEvent(screen.getByLabelText(/^Best and worst case/), 'valueChange', true);
 
     await typeText('Worst case', '40');
     await pressControl('Save');
