@@ -32,11 +32,13 @@ function readBaseline(element: XmlElement, { minutesPerDay }: TaskContext): Base
 }
 
 function readCustomValues(element: XmlElement, { lookupValues }: TaskContext): CustomValueRecord[] {
-  return [...getChildren(element, 'ExtendedAttribute'), ...getChildren(element, 'OutlineCode')].flatMap((attribute) => {
-    const fieldId = getNumber(attribute, 'FieldID');
-    const value = getText(attribute, 'Value') ?? lookupValues.get(getText(attribute, 'ValueID'));
-    return fieldId === undefined || value === undefined ? [] : [{ fieldId, value }];
-  });
+  return getChildren(element, 'ExtendedAttribute')
+    .concat(getChildren(element, 'OutlineCode'))
+    .flatMap((attribute) => {
+      const fieldId = getNumber(attribute, 'FieldID');
+      const value = getText(attribute, 'Value') ?? lookupValues.get(getText(attribute, 'ValueID'));
+      return fieldId === undefined || value === undefined ? [] : [{ fieldId, value }];
+    });
 }
 
 function readOutlineNumberLevel(element: XmlElement): number | undefined {

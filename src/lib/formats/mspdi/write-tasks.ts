@@ -18,7 +18,6 @@ import { formatConstraintDate, formatDeadline, formatSplit, formatTaskDates } fr
 
 /** Durations here never follow the assignments, which is Project's "fixed duration" without "effort driven". */
 export const FIXED_DURATION_TYPE = 1;
-const NO_CALENDAR_UID = -1;
 
 function getDurationFormat(isElapsed: boolean): number {
   return isElapsed ? DURATION_FORMAT.elapsedDays : DURATION_FORMAT.days;
@@ -58,12 +57,12 @@ function ignoresResourceCalendars(project: Project, task: Task): boolean {
   return resources.length > 0 && resources.every(({ calendar }) => calendar === null);
 }
 
-function getCalendarUid({ project, calendarUids }: WriteContext, task: Task): number {
+function getCalendarUid({ project, calendarUids }: WriteContext, task: Task): number | undefined {
   // Project ignores resource calendars only for a task that has a calendar.
   const needsCalendar =
     task.ignoresResourceCalendars && listWorkResources(project, task).some(({ calendar }) => calendar !== null);
   const calendarId = task.calendarId ?? (needsCalendar ? project.calendarId : null);
-  return calendarId === null ? NO_CALENDAR_UID : calendarUids.get(calendarId)!;
+  return calendarId === null ? undefined : calendarUids.get(calendarId);
 }
 
 function getCustomValueFields({ project, taskFields }: WriteContext, { customValues }: Task): XmlFields[] {
