@@ -5,6 +5,7 @@ import { advanceTime, renderProject } from '@test/support/render-app';
 import { pickDate, pressControl, pressText } from '@test/support/user-actions';
 import { act, screen } from '@testing-library/react-native';
 
+import { END_OF_DAY, START_OF_DAY } from '@/lib/model/calendars';
 import { getTask } from '@/lib/model/outline';
 
 const TODAY = '2027-01-06';
@@ -246,4 +247,45 @@ describe('the status date', () => {
 
     expect(screen.getByText('Mon 11 January')).toBeOnTheScreen();
   });
+});
+
+describe('the cutoff within the status date', () => {
+  test('“Set to today” means the start of today', async () => {
+    const app = await renderOverview({ tasks: { Dig: 5 } });
+
+    await pressControl(/^Change status date/);
+    await pressControl('Set to today');
+
+    expect(app.getProject()).toMatchObject({ statusDate: TODAY, statusTime: START_OF_DAY });
+  });
+
+  test('a picked date means its end', async () => {
+    const app = await renderOverview();
+
+    await pressControl(/^Change status date/);
+    await pickDate('Choose a date', '2027-01-05');
+
+    expect(app.getProject()).toMatchObject({ statusDate: '2027-01-05', statusTime: END_OF_DAY });
+  });
+
+  test('the menu switches to the end of the day', async () => {
+    await renderOverview();
+
+    await pressControl(/^Change status date/);
+    await pressControl('End of day');
+
+    expect(screen.getByText('Status date · end of day')).toBeOnTheScreen();
+  });
+
+  test('the end of yesterday is not reported as out of date', async () => {
+    await renderOverview({ ...SITE_PLAN, statusDate: '2027-01-05', statusTime: END_OF_DAY });
+
+    expect(screen.queryByText(/^The status date was/)).toBeNull();
+  });
+});
+
+test('a plan with all work done reads Finished', async () => {
+  await renderOverview({ tasks: { Dig: { percentComplete: 100, actualStart: '2027-01-04', actualFinish: TODAY } } });
+
+  expect(screen.getByText('Finished')).toBeOnTheScreen();
 });

@@ -49,9 +49,7 @@ export function ActiveBaselineRow({ baseline: activeBaseline }: { baseline: Base
       {overlay?.kind === 'list' && (
         <Sheet
           title="Baselines"
-          subtitle={
-            isFull ? `A project can have up to ${LIMITS.baselineCount}` : 'Progress is measured against the ticked one'
-          }
+          subtitle={isFull ? `A project can have up to ${LIMITS.baselineCount}` : 'Tap one to measure against it'}
           contentHeight={baselines.length * ROW_HEIGHT}
           footer={
             <Button label="New baseline" icon="add" isDisabled={isFull} onPress={() => setOverlay({ kind: 'new' })} />

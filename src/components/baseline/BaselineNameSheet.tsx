@@ -7,7 +7,7 @@ import { Button } from '../common/Button';
 import { Sheet } from '../common/Sheet';
 import { TextField } from '../common/TextField';
 
-const CONTENT_HEIGHT = 116;
+const CONTENT_HEIGHT = 104;
 
 interface BaselineNameSheetProps {
   title: string;

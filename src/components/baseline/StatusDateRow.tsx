@@ -16,9 +16,7 @@ export function StatusDateRow(): ReactNode {
     <>
       <DateRow
         title="Status date"
-        subtitle={
-          statusDate === null ? 'Measured at the start of today' : `Measured at ${describeStatusTime(statusTime)}`
-        }
+        subtitle={statusDate === null ? 'At the start of today' : `At ${describeStatusTime(statusTime)}`}
         icon="calendar-outline"
         value={statusDate}
         placeholder="Not set"

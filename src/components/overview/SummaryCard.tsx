@@ -80,7 +80,7 @@ export function SummaryCard(): ReactNode {
             color="textSecondary"
             hasTabularDigits
             isCompact
-          >{`${plannedPercent}% planned`}</AppText>
+          >{`(plan: ${plannedPercent}%)`}</AppText>
         )}
       </View>
       <View style={styles.row}>

@@ -31,3 +31,12 @@ test('only work resources are named', () => {
 
   expect(describeWorkers(project, 'A')).toBe('Crew and Crane');
 });
+
+test('a paused task says until when it is stopped', () => {
+  const remainingWork = { days: 2, from: '2027-01-18' };
+  const project = buildProject({ tasks: { A: { durationDays: 5, actualStart: '2027-01-04', remainingWork } } });
+
+  expect(describeTiming(getScheduledTask(project, 'A'), toEpochDay('2027-01-06'), FORMAT)).toBe(
+    'Stopped until Mon 18 Jan',
+  );
+});

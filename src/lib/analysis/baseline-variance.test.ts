@@ -64,3 +64,12 @@ test('a pinned summary is on its baseline when that is saved', () => {
 
   expect([getFinishVarianceDays(project, 0), getProjectFinishVarianceDays(project)]).toEqual([0, 0]);
 });
+
+test('a summary that ends with a start milestone is on its baseline when that is saved', () => {
+  const project = buildBaselinedProject({
+    tasks: { S: { children: { A: 5, M: { durationDays: 0, isStartMilestone: true } } } },
+    dependencies: [['A', 'M']],
+  });
+
+  expect(getFinishVarianceDays(project, 0)).toBe(0);
+});

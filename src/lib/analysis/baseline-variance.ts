@@ -89,8 +89,11 @@ export function getSlipDays(workingTime: WorkingTime, fromDay: EpochDay, toDay: 
 /** Returns the working days by which a task finishes after its baseline; null when it has none or is inactive. */
 export function getFinishVarianceDays(project: Project, taskIndex: number): number | null {
   const span = getBaselineSpans(project)[taskIndex];
-  const { isActive, timing, finishDay } = getSchedule(project).tasks[taskIndex];
-  return span === null || !isActive ? null : getSlipDays(timing.calendarTime, span.finishDay, finishDay);
+  const { isActive, isSummary, timing, finishInstant, finishDay } = getSchedule(project).tasks[taskIndex];
+  if (span === null || !isActive) return null;
+  // A summary that ends with a start-of-day milestone shows the day before it, which is no variance.
+  if (isSummary && finishInstant === span.finishInstant) return 0;
+  return getSlipDays(timing.calendarTime, span.finishDay, finishDay);
 }
 
 export function getProjectFinishVarianceDays(project: Project): number | null {

@@ -125,3 +125,11 @@ test('every chain of a random plan ends at a root cause', () => {
     expect(rootKinds.filter((kind) => ['link', 'child', 'leveling'].includes(kind))).toEqual([]);
   }
 });
+
+test('every step of a random plan has a complete sentence', () => {
+  for (let seed = 0; seed < 100; seed++) {
+    const project = buildRandomProject(seed, FULL_MODEL_FEATURES);
+
+    expect(project.tasks.flatMap(({ id }) => explainTask(project, id)).join()).not.toMatch(/undefined|null|NaN/);
+  }
+});
