@@ -9,12 +9,7 @@ export function isEqualValue(first: unknown, second: unknown): boolean {
   );
 }
 
-/** Returns the entries of `values` that differ from those of `original`. */
-export function pickChangedFields<Fields extends object>(original: Fields, values: Partial<Fields>): Partial<Fields> {
-  const entries = Object.entries(values).filter(([key, value]) => !isEqualValue(value, original[key as keyof Fields]));
-  return Object.fromEntries(entries) as Partial<Fields>;
-}
-
+/** Returns whether any entry of `values` differs from that of `original`. */
 export function hasChangedFields<Fields extends object>(original: Fields, values: Partial<Fields>): boolean {
-  return Object.keys(pickChangedFields(original, values)).length > 0;
+  return Object.entries(values).some(([key, value]) => !isEqualValue(value, original[key as keyof Fields]));
 }
