@@ -85,10 +85,11 @@ function scheduleRemainingWork(network: NodeNetwork, node: TaskNode): void {
     const plannedOffset = getFinishOffset(timing, node.startOffset, node.durationMinutes);
     if (plannedOffset >= remainderOffset) Object.assign(finish, { offset: plannedOffset, driver: ACTUAL_DRIVER });
   }
+  const workEndOffset = finish.offset;
   if (task.pinnedDates === null) raiseToFinishBounds(network, node, finish);
   setFinishOffset(node, finish.offset);
   node.finishDriver = finish.driver;
-  if (network.options.retainsLogic && task.remainingWork !== null && finish.offset > remainderOffset) {
+  if (network.options.retainsLogic && finish.offset > workEndOffset) {
     // The remainder runs without a gap, so what delays its finish delays its start.
     resume.offset = getStartOffset(timing, finish.offset, node.remainingMinutes);
   }

@@ -46,8 +46,10 @@ test('started work with nothing remaining finishes at the first working time aft
   expect(getDates(project, 'A')).toEqual(['2027-01-04', '2027-01-11']);
 });
 
-test('an FF link delays the restart of started work, which its SS successor follows', () => {
-  const remainingWork = { days: 1, from: '2027-01-05' };
+test.each([
+  ['stored', { days: 1, from: '2027-01-05' }],
+  ['derived', null],
+])('an FF link delays the restart of %s remaining work, which its SS successor follows', (_, remainingWork) => {
   const project = buildProject({
     options,
     statusDate: '2027-01-05',
