@@ -57,7 +57,7 @@ function listResourcePeriods(project: Project, resource: Resource, cutoffInstant
 }
 
 /** Returns the load of `resource` that can be an overload: that of unfinished work from `cutoffInstant` on. */
-export function listCountedSpans(project: Project, resource: Resource, cutoffInstant: Instant): LoadSpan[] {
+function listCountedSpans(project: Project, resource: Resource, cutoffInstant: Instant): LoadSpan[] {
   if (resource.type !== 'work' || resource.managesOwnLabor) return [];
   return buildLoadSpans(listResourcePeriods(project, resource, cutoffInstant), resource.maxUnits, cutoffInstant);
 }
@@ -106,15 +106,20 @@ function removeIsolatedPeriods(periods: readonly WorkPeriod[], maxUnits: number)
   return keptPeriods;
 }
 
-/** Parallel to `project.resources`. */
-const getOverloadLists = memoizeByReferenceDate((project, referenceDate): Overload[][] => {
+/** Returns spans that include every overloaded day from the cutoff on. Parallel to `project.resources`. */
+export const getCountedSpanLists = memoizeByReferenceDate((project, referenceDate): LoadSpan[][] => {
   const cutoffInstant = getCutoffInstant(project, referenceDate);
   return project.resources.map((resource) => {
     if (resource.type !== 'work' || resource.managesOwnLabor) return [];
     const periods = removeIsolatedPeriods(listResourcePeriods(project, resource, cutoffInstant), resource.maxUnits);
-    return collectOverloads(resource, buildLoadSpans(periods, resource.maxUnits, cutoffInstant));
+    return buildLoadSpans(periods, resource.maxUnits, cutoffInstant);
   });
 });
+
+/** Parallel to `project.resources`. */
+const getOverloadLists = memoizeByReferenceDate((project, referenceDate): Overload[][] =>
+  getCountedSpanLists(project, referenceDate).map((spans, index) => collectOverloads(project.resources[index], spans)),
+);
 
 /** Returns the load of each work resource, in the order of `project.resources`. */
 export const getResourceLoads = memoizeByReferenceDate((project, referenceDate): ResourceLoad[] => {

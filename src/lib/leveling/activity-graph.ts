@@ -2,6 +2,7 @@ import { getMinutesPerDay } from '../calendar/durations';
 import { MAX_DAY } from '../calendar/epoch-day';
 import { getMidnight, type Instant } from '../calendar/instant';
 import type { WorkingOffset } from '../calendar/working-time';
+import type { Job } from '../jobs/job';
 import { getResourceAssignments } from '../model/assignment-index';
 import { countIntervalMinutes } from '../model/calendars';
 import { getTaskIndex } from '../model/outline';
@@ -148,21 +149,25 @@ function listAssignedTaskIndexes(project: Project, resources: Resource[]): Set<n
 }
 
 /** Reduces the schedule of `project` to the problem of reaching `goal` without ending after `finishLimit`. */
-export function buildActivityGraph(
+export function* buildActivityGraph(
   goal: LevelingGoal,
   project: Project,
   finishLimit: Instant = goal.finishLimit,
-): ActivityGraph {
+): Job<ActivityGraph> {
   const { resources, fixedResources, cutoffInstant } = goal;
   const schedule = getSchedule(project);
   const { workingTime } = schedule;
+  yield 0;
   const fixedIndexes = listAssignedTaskIndexes(project, fixedResources);
   const latestDates = calculateLatestDates(schedule, Math.min(finishLimit, getMidnight(MAX_DAY + 1)), fixedIndexes);
+  yield 0.2;
   const { demandLists, resourceCalendarCount } = collectDemands(project, resources, cutoffInstant);
+  yield 0.4;
   const activities = createActivities(schedule, latestDates, demandLists);
   const isSingleCalendar = activities.every((activity) => isOnProjectCalendar(schedule, activity));
   connectActivities(schedule, activities, isSingleCalendar);
   convertSpanningDemands(activities);
+  yield 0.7;
 
   const scenario = createScenario(project);
   scenario.calculateEarlyDates();

@@ -29,7 +29,7 @@ function getAlapLastPriorities(graph: ActivityGraph): number[] {
 
 function* runRound(goal: LevelingGoal, project: Project, finishLimit: Instant): Job<Candidate> {
   yield 0;
-  const graph = buildActivityGraph(goal, project, finishLimit);
+  const graph = yield* scaleProgress(buildActivityGraph(goal, project, finishLimit), 0, 0);
   const solution = yield* scaleProgress(generateSolution(graph, getAlapLastPriorities(graph)), 0, 0.5);
   const leveledProject = yield* scaleProgress(convertToDelays(graph, getStartInstants(graph, solution)), 0.5, 1);
   yield 1;

@@ -19,6 +19,8 @@ export const DEFAULT_LEVELING_OPTIONS: LevelingOptions = { mode: 'finish-may-mov
 
 /** The progress at which each attempt of `levelWithoutWorsening` starts and ends. Most plans need only the first. */
 const ATTEMPT_BOUNDS = [0, 0.85, 0.92, 0.97, 1];
+/** On a larger plan, `removeRedundantDelays` could test too few of the delays to be worth its time. */
+const MAX_REVIEWED_TASK_COUNT = 500;
 
 export interface LevelingResult {
   /** Differs from the input only in `levelingDelayDays`, and is the same object when no delay helps. */
@@ -37,9 +39,9 @@ function canOverestimateLoad({ activities }: ActivityGraph): boolean {
 /** Levels `base` without moving any task earlier. */
 function* levelFrom(goal: LevelingGoal, base: Project): Job<Candidate> {
   yield 0;
-  const graph = buildActivityGraph(goal, base);
+  const graph = yield* scaleProgress(buildActivityGraph(goal, base), 0, 0);
   const hasAlapTasks = base.tasks.some(isUnstartedAlap);
-  const needsReview = hasAlapTasks || canOverestimateLoad(graph);
+  const needsReview = hasAlapTasks || (base.tasks.length <= MAX_REVIEWED_TASK_COUNT && canOverestimateLoad(graph));
   const share = needsReview ? 0.6 : 1;
   const solution = yield* scaleProgress(searchSolution(graph), 0, 0.9 * share);
   const project = yield* scaleProgress(convertToDelays(graph, getStartInstants(graph, solution)), 0.9 * share, share);
@@ -109,7 +111,7 @@ export function* removeObsoleteDelays(project: Project, today: IsoDate): Job<Pro
   yield 0.1;
   const base = resetDelays(project, goal.cutoffInstant);
   yield 0.2;
-  const graph = buildActivityGraph(goal, base);
+  const graph = yield* scaleProgress(buildActivityGraph(goal, base), 0.2, 0.3);
   const { tasks } = getSchedule(project);
   const startInstants = graph.activities.map(({ node }) => tasks[node.index].resumeInstant);
   const trimmed = yield* scaleProgress(convertToDelays(graph, startInstants), 0.3, 0.9);

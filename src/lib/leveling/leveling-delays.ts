@@ -29,10 +29,12 @@ function copyDelays(project: Project, { network }: Scenario): Project {
 /** Returns the first start of the unbooked `activity` that adds no more overload than `target` does. */
 function findNeededStart(usage: ClockUsage, activity: Activity, target: Instant, earliestInstant: Instant): Instant {
   if (target <= earliestInstant) return earliestInstant;
+  const freeInstant = findFreeInstant(usage, activity, earliestInstant);
+  if (freeInstant <= target) return freeInstant;
   const isDelayUseful =
     hasOverlappingCalendars(activity) ||
     measureExcessAtInstant(usage, activity, target) < measureExcessAtInstant(usage, activity, earliestInstant);
-  return isDelayUseful ? Math.min(target, findFreeInstant(usage, activity, earliestInstant)) : earliestInstant;
+  return isDelayUseful ? target : earliestInstant;
 }
 
 /** Runs the scheduler's step for `activity`, booked at `target`, with the delay that it needs. Returns its start. */

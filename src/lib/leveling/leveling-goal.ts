@@ -1,5 +1,5 @@
-import { listCountedSpans, listOverloadedResources } from '../analysis/resource-load';
-import { toScaledUnits } from '../analysis/resource-load-spans';
+import { getCountedSpanLists, listOverloadedResources } from '../analysis/resource-load';
+import { toScaledUnits, type LoadSpan } from '../analysis/resource-load-spans';
 import { getLoadUnits } from '../analysis/work';
 import type { Instant } from '../calendar/instant';
 import { getWorkingDays } from '../calendar/working-days';
@@ -21,6 +21,7 @@ interface OverloadTotals {
 /** What every candidate plan is measured against. */
 export interface LevelingGoal {
   original: Project;
+  today: IsoDate;
   cutoffInstant: Instant;
   resources: Resource[];
   /** Parallel to `resources`. */
@@ -48,9 +49,9 @@ export interface TaskMove {
   after: ScheduledTask;
 }
 
-function measureOverloads(project: Project, resource: Resource, cutoffInstant: Instant): OverloadTotals {
+function sumOverloads(resource: Resource, spans: LoadSpan[]): OverloadTotals {
   const totals = { excessWork: 0, dayCount: 0, peakLoad: 0 };
-  for (const span of listCountedSpans(project, resource, cutoffInstant)) {
+  for (const span of spans) {
     if (!span.isOverloaded) continue;
     const { startDay, finishDay, units, workingTime } = span;
     const minutes = workingTime.getDayEndOffset(finishDay) - workingTime.getDayStartOffset(startDay);
@@ -59,6 +60,15 @@ function measureOverloads(project: Project, resource: Resource, cutoffInstant: I
     totals.peakLoad = Math.max(totals.peakLoad, toScaledUnits(units));
   }
   return totals;
+}
+
+/** Returns the totals of `resources`, which must be in the order of `project.resources`. */
+function measureOverloads(project: Project, today: IsoDate, resources: Resource[]): OverloadTotals[] {
+  const spanLists = getCountedSpanLists(project, today);
+  const measuredResources = new Set(resources);
+  return project.resources.flatMap((resource, index) =>
+    measuredResources.has(resource) ? sumOverloads(resource, spanLists[index]) : [],
+  );
 }
 
 /** Leveling one resource also protects those that have no overload, so that the fix does not give them one. */
@@ -70,12 +80,12 @@ export function createLevelingGoal(original: Project, today: IsoDate, options: L
   const resources = original.resources.filter(
     (resource) => resource.type === 'work' && !ignoredResources.has(resource),
   );
-  const cutoffInstant = getCutoffInstant(original, today);
   return {
     original,
-    cutoffInstant,
+    today,
+    cutoffInstant: getCutoffInstant(original, today),
     resources,
-    originalTotals: resources.map((resource) => measureOverloads(original, resource, cutoffInstant)),
+    originalTotals: measureOverloads(original, today, resources),
     fixedResources: [],
     finishLimit: mode === 'within-float' ? getSchedule(original).finishInstant : Infinity,
   };
@@ -117,13 +127,10 @@ function mayGainDays({ original, finishLimit }: LevelingGoal, { id, maxUnits }: 
 }
 
 export function createCandidate(goal: LevelingGoal, project: Project): Candidate {
-  const { original, resources, originalTotals, cutoffInstant } = goal;
+  const { original, resources, originalTotals, today } = goal;
   const schedule = getSchedule(project);
   const moves = listMoves(original, project);
-  const totals =
-    project === original
-      ? originalTotals
-      : resources.map((resource) => measureOverloads(project, resource, cutoffInstant));
+  const totals = measureOverloads(project, today, resources);
   return {
     project,
     excessWork: isAllowed(goal, schedule, moves)

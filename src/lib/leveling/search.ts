@@ -7,12 +7,15 @@ import type { ActivityGraph, Solution } from './types';
 const SEED = 1;
 const MAX_SAMPLE_COUNT = 100;
 const SAMPLE_BUDGET = 500;
+/** A sample on several calendars runs the scheduler's steps, which takes about five times as long. */
+const CLOCK_SAMPLE_BUDGET = 250;
 /** The width of the random term in a sampled priority, in mean durations. */
 const NOISE_WIDTH = 5;
 
-/** Depends only on the plan's size, never on a clock, so that results repeat on every device. */
-function getSampleCount({ scenario }: ActivityGraph): number {
-  return Math.min(MAX_SAMPLE_COUNT, Math.ceil(SAMPLE_BUDGET / Math.sqrt(scenario.network.graph.steps.length)));
+/** Depends only on the plan, never on a clock, so that results repeat on every device. */
+function getSampleCount({ scenario, isSingleCalendar }: ActivityGraph): number {
+  const budget = isSingleCalendar ? SAMPLE_BUDGET : CLOCK_SAMPLE_BUDGET;
+  return Math.min(MAX_SAMPLE_COUNT, Math.ceil(budget / Math.sqrt(scenario.network.graph.steps.length)));
 }
 
 function compareOutcomes(first: Solution, second: Solution): number {
