@@ -182,7 +182,7 @@ export function* buildActivityGraph(
     cutoffInstant,
     cutoffOffset,
     isSingleCalendar,
-    hasPartialDays: hasPartialDays(schedule, activities, cutoffOffset),
+    hasPartialDays: !isSingleCalendar || hasPartialDays(schedule, activities, cutoffOffset),
     finishOffset: workingTime.toOffset(schedule.finishInstant),
   };
 }

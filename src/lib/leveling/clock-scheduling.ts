@@ -1,7 +1,7 @@
 import type { Instant } from '../calendar/instant';
 import { bookAtInstant, createClockUsage, findFreeInstant, measureExcessAtInstant } from './clock-usage';
 import { isDelayable } from './latest-starts';
-import { calculateEarliestStart, delayToInstant } from './scenario-steps';
+import { calculateEarliestStart, moveActivity } from './scenario-steps';
 import type { Activity, ActivityGraph, Solution } from './types';
 
 /**
@@ -19,11 +19,11 @@ export function createClockScheduler(graph: ActivityGraph, solution: Solution): 
   solution.startInstants = startInstants;
 
   function scheduleTask(activity: Activity, earliestInstant: Instant): Instant {
-    const { index, step, releaseInstant, latestStartInstant } = activity;
-    if (latestStartInstant === releaseInstant) return delayToInstant(scenario, step, releaseInstant);
+    const { index, releaseInstant, latestStartInstant } = activity;
+    if (latestStartInstant === releaseInstant) return moveActivity(scenario, activity, releaseInstant);
     const freeInstant = findFreeInstant(usage, activity, earliestInstant);
     const isFree = freeInstant <= latestStartInstant;
-    const startInstant = delayToInstant(scenario, step, isFree ? freeInstant : earliestInstant);
+    const startInstant = moveActivity(scenario, activity, isFree ? freeInstant : earliestInstant);
     if (!isFree) {
       solution.conflictIndexes.push(index);
       solution.excessWork += measureExcessAtInstant(usage, activity, startInstant);

@@ -10,12 +10,13 @@ import type { UsageProfile } from './usage-profile';
  */
 export interface ClockUsage {
   cutoffInstant: Instant;
+  hasPartialDays: boolean;
   /** By `ResourceCalendar.index`. */
   profiles: UsageProfile[];
 }
 
-export function createClockUsage({ cutoffInstant, resourceCalendarCount }: ActivityGraph): ClockUsage {
-  return { cutoffInstant, profiles: Array.from({ length: resourceCalendarCount }, createUsageProfile) };
+export function createClockUsage({ cutoffInstant, hasPartialDays, resourceCalendarCount }: ActivityGraph): ClockUsage {
+  return { cutoffInstant, hasPartialDays, profiles: Array.from({ length: resourceCalendarCount }, createUsageProfile) };
 }
 
 /** Returns whether the excess measured for `activity` can be too high, since it includes work on other calendars. */
@@ -34,14 +35,16 @@ function getDemandFinish({ node, releaseInstant }: Activity, demand: Demand, sta
 /** Books the demands of `activity` at `startInstant`, or with a `sign` of -1 cancels that booking. */
 export function bookAtInstant(usage: ClockUsage, activity: Activity, startInstant: Instant, sign: 1 | -1 = 1): void {
   const countedInstant = Math.max(startInstant, usage.cutoffInstant);
-  for (const demand of activity.demands) {
+  for (let demandIndex = 0; demandIndex < activity.demands.length; demandIndex++) {
+    const demand = activity.demands[demandIndex];
     const { index, workingTime, overlappingCalendars } = demand.calendar;
     const startOffset = workingTime.toOffset(countedInstant);
     const finishOffset = getDemandFinish(activity, demand, startInstant);
     if (finishOffset <= startOffset) continue;
     addUsage(usage.profiles[index], startOffset, finishOffset, sign * demand.units);
 
-    for (const other of overlappingCalendars) {
+    for (let otherIndex = 0; otherIndex < overlappingCalendars.length; otherIndex++) {
+      const other = overlappingCalendars[otherIndex];
       const otherStart = other.workingTime.toOffset(workingTime.getStartInstant(startOffset));
       const otherFinish = other.workingTime.toOffset(workingTime.getFinishInstant(finishOffset));
       if (otherFinish > otherStart) addUsage(usage.profiles[other.index], otherStart, otherFinish, sign * demand.units);
@@ -52,7 +55,8 @@ export function bookAtInstant(usage: ClockUsage, activity: Activity, startInstan
 /** Returns the work over daily capacity that booking `activity` at `startInstant` would add. */
 export function measureExcessAtInstant(usage: ClockUsage, activity: Activity, startInstant: Instant): number {
   let excessWork = 0;
-  for (const demand of activity.demands) {
+  for (let demandIndex = 0; demandIndex < activity.demands.length; demandIndex++) {
+    const demand = activity.demands[demandIndex];
     const { index, workingTime } = demand.calendar;
     const startOffset = workingTime.toOffset(Math.max(startInstant, usage.cutoffInstant));
     const finishOffset = getDemandFinish(activity, demand, startInstant);
@@ -65,7 +69,8 @@ export function measureExcessAtInstant(usage: ClockUsage, activity: Activity, st
 /** Returns the first instant from `startInstant` on at which each demand, taken alone, is available throughout. */
 function skipUnavailableTime({ profiles }: ClockUsage, activity: Activity, startInstant: Instant): Instant {
   let instant = startInstant;
-  for (const demand of activity.demands) {
+  for (let demandIndex = 0; demandIndex < activity.demands.length; demandIndex++) {
+    const demand = activity.demands[demandIndex];
     const { index, workingTime } = demand.calendar;
     const offset = workingTime.toOffset(instant);
     const minutes = getDemandFinish(activity, demand, instant) - offset;
@@ -80,7 +85,8 @@ function skipUnavailableTime({ profiles }: ClockUsage, activity: Activity, start
  * may stay side by side; but a delayed task starts only when its resources are really free.
  */
 export function findFreeInstant(usage: ClockUsage, activity: Activity, earliestInstant: Instant): Instant {
-  if (measureExcessAtInstant(usage, activity, earliestInstant) === 0) return earliestInstant;
+  const { hasPartialDays } = usage;
+  if (hasPartialDays && measureExcessAtInstant(usage, activity, earliestInstant) === 0) return earliestInstant;
   // A delay is at least one minute of this calendar, and ends in its working time.
   const { toOffset, getStartInstant } = activity.node.timing.workingTime;
   const minOffset = toOffset(earliestInstant) + 1;
@@ -90,7 +96,7 @@ export function findFreeInstant(usage: ClockUsage, activity: Activity, earliestI
   for (;;) {
     const availableInstant = skipUnavailableTime(usage, activity, startInstant);
     if (availableInstant > startInstant) startInstant = roundUp(availableInstant);
-    else if (measureExcessAtInstant(usage, activity, startInstant) === 0) return startInstant;
+    else if (!hasPartialDays || measureExcessAtInstant(usage, activity, startInstant) === 0) return startInstant;
     else startInstant = roundUp(getMidnight(getStartDay(startInstant) + 1));
   }
 }

@@ -65,7 +65,9 @@ function getLinkLimit(schedule: Schedule, { starts, finishes }: LatestDates, lin
 function applyLimits(schedule: Schedule, dates: LatestDates, node: ScheduledTask): void {
   const { starts, finishes } = dates;
   const { index, task } = node;
-  for (const link of schedule.graph.drivenLinks[index]) {
+  const links = schedule.graph.drivenLinks[index];
+  for (let linkIndex = 0; linkIndex < links.length; linkIndex++) {
+    const link = links[linkIndex];
     const limits = link.isFromFinish ? finishes : starts;
     const limitedIndex = link.isFromFinish ? index : getEarliestLeaf(schedule, node).index;
     // No delay moves the start of a pinned summary.
@@ -73,6 +75,7 @@ function applyLimits(schedule: Schedule, dates: LatestDates, node: ScheduledTask
     limits[limitedIndex] = Math.min(limits[limitedIndex], getLinkLimit(schedule, dates, link));
   }
   finishes[index] = Math.min(finishes[index], getDeadlineInstant(task));
+  if (task.constraintDate === null && task.secondConstraint === null) return;
   for (const constraint of listDatedConstraints(task)) {
     const { type, date } = constraint;
     if (isLowerBoundConstraint(type)) continue;

@@ -14,7 +14,7 @@ import {
   type ClockUsage,
 } from './clock-usage';
 import { isDelayable } from './latest-starts';
-import { calculateEarliestStart, delayToInstant } from './scenario-steps';
+import { calculateEarliestStart, delayToInstant, moveActivity } from './scenario-steps';
 import type { Activity, ActivityGraph } from './types';
 
 const MAX_PASS_COUNT = 5;
@@ -45,10 +45,10 @@ function applyDelay({ scenario }: ActivityGraph, usage: ClockUsage, activity: Ac
   if (step.kind !== 'task') return target;
   // Such a milestone follows the finish by itself, and a delay would show it on the next day.
   if (isUnstartedAlap(node.task) && node.durationMinutes === 0 && node.outgoingLinks.length === 0) return target;
-  if (target === earliestInstant && delayToInstant(scenario, step, target) === target) return target;
+  if (target === earliestInstant && moveActivity(scenario, activity, target) === target) return target;
 
   bookAtInstant(usage, activity, target, -1);
-  const startInstant = delayToInstant(scenario, step, findNeededStart(usage, activity, target, earliestInstant));
+  const startInstant = moveActivity(scenario, activity, findNeededStart(usage, activity, target, earliestInstant));
   bookAtInstant(usage, activity, startInstant);
   return startInstant;
 }

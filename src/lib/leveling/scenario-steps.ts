@@ -5,9 +5,11 @@ import { getWorkStartInstant } from '../schedule/timing';
 import type { ScheduledTask, Step } from '../schedule/types';
 import type { Activity } from './types';
 
-function calculateWithDelay(scenario: Scenario, step: Step, levelingDelayDays: number): ScheduledTask {
+/** `step` must be calculated already. */
+function changeDelay(scenario: Scenario, step: Step, levelingDelayDays: number): ScheduledTask {
   const node = scenario.network.tasks[step.taskIndex];
-  if (node.task.levelingDelayDays !== levelingDelayDays) scenario.updateTask(step.taskIndex, { levelingDelayDays });
+  if (node.task.levelingDelayDays === levelingDelayDays) return node;
+  scenario.updateTask(step.taskIndex, { levelingDelayDays });
   scenario.calculateStep(step);
   return node;
 }
@@ -18,8 +20,9 @@ function getUndelayedStart({ timing, boundOffset, startInstant }: ScheduledTask)
 }
 
 /** Calculates the step of `activity` after those of its predecessors, and returns the earliest start that it may take. */
-export function calculateEarliestStart(scenario: Scenario, { step, node, releaseInstant }: Activity): Instant {
-  return Math.max(releaseInstant, getUndelayedStart(calculateWithDelay(scenario, step, node.task.levelingDelayDays)));
+export function calculateEarliestStart(scenario: Scenario, { step, releaseInstant }: Activity): Instant {
+  scenario.calculateStep(step);
+  return Math.max(releaseInstant, getUndelayedStart(scenario.network.tasks[step.taskIndex]));
 }
 
 /** Gives the task of the calculated `step` the delay that starts it at `startInstant`, and returns its new start. */
@@ -31,5 +34,12 @@ export function delayToInstant(scenario: Scenario, step: Step, startInstant: Ins
   // Work that would start outside the working time of its delay needs a delay above zero to reach that time.
   const minMinutes = node.durationMinutes === 0 ? 0 : 1;
   const delayMinutes = startInstant > getUndelayedStart(node) ? Math.max(minMinutes, minutes) : 0;
-  return calculateWithDelay(scenario, step, toDays(scenario.network, delayMinutes)).startInstant;
+  return changeDelay(scenario, step, toDays(scenario.network, delayMinutes)).startInstant;
+}
+
+/** `delayToInstant` for a calculated activity. One that returns to its release keeps its original delay if it can. */
+export function moveActivity(scenario: Scenario, activity: Activity, startInstant: Instant): Instant {
+  const { step, node, releaseInstant } = activity;
+  if (startInstant === releaseInstant) changeDelay(scenario, step, node.task.levelingDelayDays);
+  return delayToInstant(scenario, step, startInstant);
 }

@@ -6,6 +6,9 @@ import { createOffsetScheduler } from './offset-scheduling';
 import type { Activity, ActivityGraph, Solution } from './types';
 
 const BATCH_SIZE = 64;
+/** Keys are rounded to 1 / `KEY_SCALE` minutes and capped, which keeps a packed entry an exact integer. */
+const KEY_SCALE = 64;
+const MAX_KEY = 2 ** 31;
 
 /** Orders the activities by ascending priority value. A predecessor inherits the urgency of its successors. */
 function sortByPriority(activities: Activity[], priorities: number[]): Activity[] {
@@ -17,9 +20,16 @@ function sortByPriority(activities: Activity[], priorities: number[]): Activity[
       if (successorKey < keys[index]) keys[index] = successorKey;
     }
   }
-  return activities
-    .slice()
-    .sort((first, second) => keys[first.index] - keys[second.index] || first.index - second.index);
+  // Hermes sorts a typed array several times faster than it calls a comparator, so each entry packs a key and an index.
+  const count = activities.length;
+  const entries = new Float64Array(count);
+  for (let index = 0; index < count; index++) {
+    entries[index] = Math.round(Math.min(keys[index], MAX_KEY) * KEY_SCALE) * count + index;
+  }
+  entries.sort();
+  const order = new Array<Activity>(count);
+  for (let index = 0; index < count; index++) order[index] = activities[((entries[index] % count) + count) % count];
+  return order;
 }
 
 /**
