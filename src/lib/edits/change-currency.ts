@@ -1,5 +1,5 @@
 import { toMajorUnits, toMinorUnits } from '../model/money';
-import type { Assignment, BaselineTask, Project, Resource, Task } from '../model/types';
+import type { Assignment, BaselineTask, HistoryRecord, Project, Resource, Task } from '../model/types';
 import { formatCount } from '../text/quantities';
 import { mapBaselineEntries } from './baseline-entries';
 import { EditError } from './edit-error';
@@ -27,6 +27,7 @@ const ASSIGNMENT_MONEY_FLAGS: MoneyFlags<Assignment> = {
   quantity: false,
 };
 const BASELINE_MONEY_FLAGS: MoneyFlags<BaselineTask> = { cost: true, durationDays: false };
+const HISTORY_MONEY_FLAGS: MoneyFlags<HistoryRecord> = { pv: true, ev: true, ac: true, percentComplete: false };
 
 function mapRecordAmounts<Item>(records: Item[], flags: MoneyFlags<Item>, mapAmount: AmountMapper): Item[] {
   const moneyFields = Object.entries(flags).flatMap(([field, isMoney]) => (isMoney ? [field as keyof Item] : []));
@@ -45,6 +46,7 @@ function mapAmounts(project: Project, mapAmount: AmountMapper): Project {
     resources: mapRecordAmounts(project.resources, RESOURCE_MONEY_FLAGS, mapAmount),
     assignments: mapRecordAmounts(project.assignments, ASSIGNMENT_MONEY_FLAGS, mapAmount),
     baselines: mapBaselineEntries(project, (entries) => mapRecordAmounts(entries, BASELINE_MONEY_FLAGS, mapAmount)),
+    history: mapRecordAmounts(project.history, HISTORY_MONEY_FLAGS, mapAmount),
   };
 }
 

@@ -4,7 +4,7 @@ import { mapBaselineEntries } from './baseline-entries';
 import { getSubtreeTaskIds } from './selection';
 import { convertEmptySummaries } from './summary-conversion';
 
-/** Deletes the tasks with their descendants, links and assignments. Baseline entries stay, to keep planned value. */
+/** Deletes the tasks with their descendants, links and assignments. Baseline and log entries stay, under its name. */
 export function deleteTasks(project: Project, taskIds: readonly string[]): Project {
   const deletedIds = getSubtreeTaskIds(project, taskIds);
   if (deletedIds.size === 0) return project;
@@ -18,5 +18,10 @@ export function deleteTasks(project: Project, taskIds: readonly string[]): Proje
     ),
     assignments: project.assignments.filter(({ taskId }) => !deletedIds.has(taskId)),
     baselines: mapBaselineEntries(project, (entries) => entries.map(addDeletedName)),
+    log: project.log.map((entry) =>
+      entry.taskId !== null && deletedIds.has(entry.taskId)
+        ? { ...entry, taskName: getTask(project, entry.taskId).name }
+        : entry,
+    ),
   };
 }

@@ -102,6 +102,8 @@ export const PROJECT_FIELD_SUBJECTS: Record<keyof Project, string | null> = {
   assignments: null,
   baselines: 'Baseline',
   activeBaselineId: 'Baseline',
+  log: null,
+  history: null,
 };
 
 /** Returns the values of the fields of `record` whose role is `difference`. */

@@ -83,6 +83,10 @@ function findCustomFieldViolation({ customFields, tasks }: Project): string | nu
   return null;
 }
 
+function findLogViolation({ log }: Project): string | null {
+  return hasDuplicates(log.map(({ id }) => id)) ? 'Two log entries have the same ID' : null;
+}
+
 /** Checks the references between records, and returns the user's message for the first broken one, or null. */
 export function findIntegrityViolation(project: Project): string | null {
   return (
@@ -91,6 +95,7 @@ export function findIntegrityViolation(project: Project): string | null {
     findAssignmentViolation(project) ??
     findCalendarViolation(project) ??
     findBaselineViolation(project) ??
-    findCustomFieldViolation(project)
+    findCustomFieldViolation(project) ??
+    findLogViolation(project)
   );
 }

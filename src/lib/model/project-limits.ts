@@ -42,6 +42,10 @@ export function findLimitViolation(project: Project): string | null {
   if (customFields.length > LIMITS.customFieldCount) {
     return `A project can have up to ${LIMITS.customFieldCount} custom fields`;
   }
+  if (project.log.length > LIMITS.logEntryCount) return 'The log can have up to 10,000 entries';
+  if (project.history.length > LIMITS.historyRecordCount) {
+    return `The history can have up to ${LIMITS.historyRecordCount} updates`;
+  }
   if (countExceptionDays(project) > LIMITS.exceptionDayCount) {
     return 'A project can have up to 500,000 holidays and days off';
   }

@@ -9,7 +9,9 @@ import {
   currencySchema,
   customFieldSchema,
   dateSchema,
+  historyRecordSchema,
   hoursPerDaySchema,
+  logEntrySchema,
   minuteOfDaySchema,
   scheduleOptionsSchema,
   storedDateSchema,
@@ -51,6 +53,8 @@ export const projectSchema = projectFieldsSchema
     assignments: z.array(assignmentSchema),
     baselines: z.array(baselineSchema),
     activeBaselineId: idSchema.nullable(),
+    log: z.array(logEntrySchema).default([]),
+    history: z.array(historyRecordSchema).default([]),
   })
   .check(({ value: project, issues }) => {
     const message = findLimitViolation(project) ?? findIntegrityViolation(project);

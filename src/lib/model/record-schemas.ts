@@ -6,6 +6,7 @@ import { LIMITS } from './limits';
 import { ASSIGNMENT_DEFAULTS, DEPENDENCY_DEFAULTS, isDatedConstraint, TASK_DEFAULTS } from './records';
 import {
   CONSTRAINT_TYPES,
+  DELAY_REASONS,
   DEPENDENCY_TYPES,
   LAG_CALENDARS,
   RATE_UNITS,
@@ -18,6 +19,8 @@ import {
   type Calendar,
   type CustomField,
   type Dependency,
+  type HistoryRecord,
+  type LogEntry,
   type Resource,
   type ScheduleOptions,
   type StoredDate,
@@ -265,3 +268,27 @@ export const baselineSchema = z.object({
   ),
   externalId: externalIdSchema,
 }) satisfies z.ZodType<Baseline>;
+
+const lostDaysSchema = createRangeSchema(0, 100_000, 'Enter a number of days, zero or more');
+
+export const logEntrySchema = z.object({
+  id: idSchema,
+  date: dateSchema,
+  taskId: idSchema.nullable(),
+  taskName: nameSchema.nullable(),
+  reason: z.enum(DELAY_REASONS).nullable(),
+  note: z.string(),
+  taskLostDays: lostDaysSchema,
+  projectLostDays: lostDaysSchema,
+  updatedAt: timestampSchema,
+}) satisfies z.ZodType<LogEntry>;
+
+export const historyRecordSchema = z.object({
+  statusDate: dateSchema,
+  finish: dateSchema,
+  milestoneDates: z.record(idSchema, storedDateSchema),
+  percentComplete: z.number().min(0).max(100),
+  pv: z.number(),
+  ev: z.number(),
+  ac: z.number(),
+}) satisfies z.ZodType<HistoryRecord>;

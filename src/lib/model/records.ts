@@ -120,6 +120,8 @@ export function createProject(
     assignments: [],
     baselines,
     activeBaselineId: baselines[0]?.id ?? null,
+    log: [],
+    history: [],
     ...fields,
   };
 }

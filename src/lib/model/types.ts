@@ -16,6 +16,7 @@ export const RESOURCE_TYPES = ['work', 'material', 'cost'] as const;
 export const RATE_UNITS = ['hour', 'day'] as const;
 export const DURATION_CERTAINTIES = ['firm', 'typical', 'rough'] as const;
 export const LAG_CALENDARS = ['successor', 'predecessor', 'project', 'elapsed'] as const;
+export const DELAY_REASONS = ['weather', 'materials', 'labor', 'design', 'client', 'other'] as const;
 
 export type TaskType = (typeof TASK_TYPES)[number];
 export type ConstraintType = (typeof CONSTRAINT_TYPES)[number];
@@ -24,6 +25,7 @@ export type DependencyType = (typeof DEPENDENCY_TYPES)[number];
 export type ResourceType = (typeof RESOURCE_TYPES)[number];
 export type RateUnit = (typeof RATE_UNITS)[number];
 export type DurationCertainty = (typeof DURATION_CERTAINTIES)[number];
+export type DelayReason = (typeof DELAY_REASONS)[number];
 export type LagCalendar = (typeof LAG_CALENDARS)[number];
 
 /** A working period, in minutes since midnight. A day's intervals are ascending and do not overlap. */
@@ -193,6 +195,35 @@ export interface CustomField {
   externalId: string | null;
 }
 
+/** A dated note on a task or on the project, with the working days that it cost. */
+export interface LogEntry {
+  id: string;
+  date: IsoDate;
+  /** Null for the project. The entry stays when its task is deleted. */
+  taskId: string | null;
+  /** The name to show once the task is deleted. */
+  taskName: string | null;
+  reason: DelayReason | null;
+  note: string;
+  taskLostDays: number;
+  projectLostDays: number;
+  /** Decides between two copies of the entry in a merge. */
+  updatedAt: string;
+}
+
+/** The state of the plan after a saved update. */
+export interface HistoryRecord {
+  statusDate: IsoDate;
+  finish: IsoDate;
+  /** By task ID, for up to `LIMITS.historyMilestoneCount` milestones. */
+  milestoneDates: Record<string, IsoDate>;
+  percentComplete: number;
+  /** In minor units. All three are 0 with no baseline. */
+  pv: number;
+  ev: number;
+  ac: number;
+}
+
 export interface ScheduleOptions {
   lagCalendar: LagCalendar;
   /** Whether the remainder of work that started out of sequence waits for its predecessors. */
@@ -236,6 +267,10 @@ export interface Project {
   baselines: Baseline[];
   /** Null exactly when there is no baseline. */
   activeBaselineId: string | null;
+  /** In the order of entry. */
+  log: LogEntry[];
+  /** Ascending, with one record for a status date. */
+  history: HistoryRecord[];
 }
 
 /** Returns a new unique ID on each call. */

@@ -53,6 +53,8 @@ const PROJECT_FIELDS: FieldFeatures<Project> = {
   assignments: ALWAYS_WRITTEN,
   baselines: ['baseline', 'other-baselines'],
   activeBaselineId: ['other-baselines'],
+  log: ['log'],
+  history: ['history'],
 };
 
 const TASK_FIELDS: FieldFeatures<Task> = {

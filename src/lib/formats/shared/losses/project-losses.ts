@@ -86,4 +86,10 @@ export const PROJECT_LOSSES = {
     'The planned value of the project can be lower',
     findDeletedBaselineTasks,
   ),
+  log: describeSetting('Leaves out the log', 'The Log screen exports it for Excel', ({ log }) => log.length > 0),
+  history: describeSetting(
+    'Leaves out the history of updates',
+    'The trend charts need it',
+    ({ history }) => history.length > 0,
+  ),
 } satisfies Record<string, FeatureLoss>;
