@@ -24,10 +24,11 @@ export function NewProjectScreen(): ReactNode {
   const { currency, workingDays, hoursPerDay } = useSettings();
   const format = useDisplayFormat();
   const [name, setName] = useState('');
-  const [start, setStart] = useState(useToday());
+  const today = useToday();
+  const [start, setStart] = useState(today);
   const [presetIndex, setPresetIndex] = useState(0);
   const [hasTriedToSave, setHasTriedToSave] = useState(false);
-  const closeEditor = useDiscardGuard(name.trim() !== '');
+  const closeEditor = useDiscardGuard(name.trim() !== '' || start !== today || presetIndex !== 0);
 
   const presets = listCalendarPresets(workingDays);
   const nameError = nameSchema.safeParse(name.trim()).error?.issues[0].message;

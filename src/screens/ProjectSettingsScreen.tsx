@@ -1,26 +1,30 @@
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 
 import { DateRow } from '@/components/common/DateRow';
 import { Header } from '@/components/common/Header';
+import { InputRow } from '@/components/common/InputRow';
 import { Screen, ScreenScrollView } from '@/components/common/Screen';
 import { SectionHeader } from '@/components/common/SectionHeader';
 import { TextField } from '@/components/common/TextField';
 import { useApplyEdit } from '@/components/feedback/use-apply-edit';
 import { useFormFields } from '@/components/navigation/use-form-fields';
 import { useRecordEditor } from '@/components/navigation/use-record-editor';
+import { CalendarFields } from '@/components/settings/CalendarFields';
+import { CalendarList } from '@/components/settings/CalendarList';
+import { CalendarPage } from '@/components/settings/CalendarPage';
 import { CurrencyRow } from '@/components/settings/CurrencyRow';
-import { FinishPreview } from '@/components/settings/FinishPreview';
-import { SpecialDaysSection } from '@/components/settings/SpecialDaysSection';
-import { WeekdayPicker } from '@/components/settings/WeekdayPicker';
-import { WorkingHoursFields } from '@/components/settings/WorkingHoursFields';
+import { ScheduleOptionRows } from '@/components/settings/ScheduleOptionRows';
+import { SettingsPreview } from '@/components/settings/SettingsPreview';
+import { toIsoDate } from '@/lib/calendar/epoch-day';
 import { describeCurrencyChange } from '@/lib/edits/change-currency';
 import type { Edit } from '@/lib/edits/try-edit';
+import { getSchedule } from '@/lib/schedule/calculate-schedule';
 import {
   applyProjectSettings,
   createProjectSettingsForm,
   type ProjectSettingsForm,
 } from '@/lib/settings/project-settings-form';
-import { addExtraDays, addHolidays, groupIntoRuns, removeExtraDays, removeHolidays } from '@/lib/settings/special-days';
+import { parseWorkingHours } from '@/lib/settings/working-week';
 import { useServices } from '@/services/services-context';
 import { useProject } from '@/state/project-context';
 
@@ -31,10 +35,13 @@ export function ProjectSettingsScreen(): ReactNode {
   const savedForm = useMemo(() => createProjectSettingsForm(project, decimalSeparator), [project, decimalSeparator]);
   const { values: form, hasChanges, changeFields } = useFormFields(savedForm);
   const { fieldErrors, clearErrors, saveAndClose } = useRecordEditor(hasChanges);
-  const { currency, specialDays, workingDays } = form;
+  const [openCalendarId, setOpenCalendarId] = useState<string | null>(null);
+  const { currency, calendars, calendarId } = form;
+  const hoursPerDay = parseWorkingHours(form.hoursPerDayText).hours ?? project.hoursPerDay;
 
   function updateForm(changes: Partial<ProjectSettingsForm>): void {
-    changeFields(changes);
+    // The two are saved together, so that an undo cannot remove the calendar that the form names.
+    changeFields('calendarId' in changes || 'calendars' in changes ? { calendars, calendarId, ...changes } : changes);
     clearErrors();
   }
 
@@ -44,10 +51,22 @@ export function ProjectSettingsScreen(): ReactNode {
     saveAndClose(() => applyEdit('change project settings', edit, { successMessage: 'Project settings changed' }));
   }
 
+  const openCalendar = calendars.find(({ id }) => id === openCalendarId);
+  if (openCalendar !== undefined) {
+    return (
+      <CalendarPage
+        form={form}
+        calendar={openCalendar}
+        hoursPerDay={hoursPerDay}
+        onChange={updateForm}
+        onClose={() => setOpenCalendarId(null)}
+      />
+    );
+  }
   return (
     <Screen
       header={<Header title="Project settings" leaveButton="close" onSave={saveSettings} />}
-      footer={<FinishPreview project={project} form={form} />}
+      footer={<SettingsPreview form={form} />}
     >
       <ScreenScrollView>
         <TextField
@@ -64,6 +83,16 @@ export function ProjectSettingsScreen(): ReactNode {
           error={fieldErrors.start}
           onChange={(start) => updateForm({ start })}
         />
+        <DateRow
+          icon="alarm-outline"
+          title="Finish by"
+          placeholder="No date"
+          initialDate={toIsoDate(getSchedule(project).finishDay)}
+          value={form.finishBy}
+          error={fieldErrors.finishBy}
+          onChange={(finishBy) => updateForm({ finishBy })}
+          onClear={() => updateForm({ finishBy: null })}
+        />
         <CurrencyRow
           value={currency}
           subtitle={describeCurrencyChange(project, currency)}
@@ -72,25 +101,34 @@ export function ProjectSettingsScreen(): ReactNode {
         />
 
         <SectionHeader title="Working time" />
-        <WeekdayPicker
-          workingDays={workingDays}
-          error={fieldErrors.workingDays}
-          onChange={(newWorkingDays) => updateForm({ workingDays: newWorkingDays })}
+        <CalendarFields
+          key={calendarId}
+          calendar={calendars.find(({ id }) => id === calendarId)!}
+          hoursPerDay={hoursPerDay}
+          fieldErrors={fieldErrors}
+          onChange={(changed) =>
+            updateForm({ calendars: calendars.map((other) => (other.id === calendarId ? changed : other)) })
+          }
+        >
+          <InputRow
+            icon="time-outline"
+            label="Hours per day"
+            unit="h"
+            inputMode="decimal"
+            value={form.hoursPerDayText}
+            error={fieldErrors.hoursPerDay}
+            onChangeText={(hoursPerDayText) => updateForm({ hoursPerDayText })}
+          />
+        </CalendarFields>
+        <CalendarList
+          form={form}
+          onAdd={(calendar) => {
+            updateForm({ calendars: [...calendars, calendar] });
+            setOpenCalendarId(calendar.id);
+          }}
+          onOpen={setOpenCalendarId}
         />
-        <WorkingHoursFields form={form} fieldErrors={fieldErrors} onChange={updateForm} />
-
-        <SpecialDaysSection
-          kind="holidays"
-          runs={groupIntoRuns(specialDays.holidays.map((date) => ({ date, hours: null })))}
-          onAdd={(range) => updateForm({ specialDays: addHolidays(specialDays, range) })}
-          onRemove={(range) => updateForm({ specialDays: removeHolidays(specialDays, range) })}
-        />
-        <SpecialDaysSection
-          kind="extraDays"
-          runs={groupIntoRuns(specialDays.extraDays)}
-          onAdd={(range, hours) => updateForm({ specialDays: addExtraDays(specialDays, range, hours, workingDays) })}
-          onRemove={(range) => updateForm({ specialDays: removeExtraDays(specialDays, range) })}
-        />
+        <ScheduleOptionRows options={form.options} onChange={(options) => updateForm({ options })} />
       </ScreenScrollView>
     </Screen>
   );

@@ -69,3 +69,13 @@ test('closing asks before a typed name is lost', async () => {
 
   expect(app.getPathname()).toBe('/new-project');
 });
+
+test('closing asks before a chosen week is lost', async () => {
+  const app = await openForm();
+  await pressControl(/^Every day/);
+
+  await pressControl('Close');
+  await answerDialog('Keep editing');
+
+  expect(app.getPathname()).toBe('/new-project');
+});

@@ -99,3 +99,100 @@ test('invalid hours block the save', async () => {
   expect(screen.getAllByText('Enter a number of hours, such as 8')).not.toHaveLength(0);
   expect([app.getPathname(), app.getProject()]).toEqual(['/project/project-1/settings', project]);
 });
+
+test('removing a working day inside a range of holidays makes it a holiday again', async () => {
+  const app = await renderProject(project, 'settings');
+  await pressControl('Add holidays');
+  await pickDate(/^First day/, '2027-01-05');
+  await pickDate(/^Last day/, '2027-01-07');
+  await pressControl('Add');
+  await pressControl('Add working days');
+  await pickDate(/^First day/, '2027-01-06');
+  await pressControl('Add');
+
+  await pressControl(/^Remove Wed/);
+  await pressControl('Save');
+
+  expect(getFinish(app)).toBe('2027-01-14');
+});
+
+test('a change of the hours per day previews the cost', async () => {
+  const staffedProject = buildProject({
+    tasks: { A: 5 },
+    resources: { Crew: { stdRate: 1000 } },
+    assignments: [['A', 'Crew']],
+  });
+  await renderProject(staffedProject, 'settings');
+
+  await typeText('Hours per day', '10');
+
+  expect(screen.getByText(/^Cost goes from \D+400 to \D+500$/)).toBeOnTheScreen();
+});
+
+test('a country’s public holidays are added with their names', async () => {
+  const app = await renderProject(project, 'settings');
+  await pressControl('Add public holidays');
+  await typeText('Search countries and regions', 'scotland');
+
+  await pressControl('United Kingdom: Scotland');
+  await pressControl('Save');
+
+  expect(app.getProject().calendars[0].exceptions).toContainEqual({
+    name: 'Good Friday',
+    start: '2027-03-26',
+    finish: '2027-03-26',
+    intervals: [],
+  });
+});
+
+describe('a six-day calendar', () => {
+  async function addSixDayCalendar() {
+    const app = await renderProject(
+      buildProject({ calendar: { holidays: ['2027-01-05'] }, tasks: { A: 5 } }),
+      'settings',
+    );
+    await pressControl(/^Add a calendar/);
+    await pressControl(/^Six days/);
+    return app;
+  }
+
+  test('can be the project’s, and keeps its holidays', async () => {
+    const app = await addSixDayCalendar();
+
+    await pressControl('Use for the whole project');
+    await pressControl('Back');
+    await pressControl('Save');
+
+    expect(getFinish(app)).toBe('2027-01-09');
+  });
+
+  test('stays open while its name is empty', async () => {
+    await addSixDayCalendar();
+    await typeText('Calendar name', ' ');
+
+    await pressControl('Back');
+
+    expect(screen.getByText('Enter a name')).toBeOnTheScreen();
+  });
+});
+
+test('a calendar that a task works on cannot be deleted', async () => {
+  await renderProject(
+    buildProject({ calendars: { Nights: {} }, tasks: { Pour: { calendarId: 'Nights' } } }),
+    'settings',
+  );
+
+  await pressControl(/^Nights/);
+
+  expect(screen.getByLabelText('Delete calendar')).toBeDisabled();
+  expect(screen.getByText('Used by Pour')).toBeOnTheScreen();
+});
+
+test('“Finish by” is saved', async () => {
+  const app = await renderProject(project, 'settings');
+  await pickDate(/^Finish by/, '2027-02-26');
+
+  await pressControl('Save');
+
+  expect(app.getProject().finishBy).toBe('2027-02-26');
+});

@@ -135,6 +135,5 @@ test('project settings', async ({ page }) => {
   await page.getByRole('button', { name: 'Add working days' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'project-settings-calendar');
   await tapButton(page, 'Add working days');
-  await page.getByRole('button', { name: 'Add', exact: true }).tap();
   await captureScreen(page, 'project-settings-add-days');
 });

@@ -1,11 +1,14 @@
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { hasChangedFields } from '@/lib/edits/changed-fields';
 import { createResourceForm, parseResourceForm, type ResourceForm } from '@/lib/edits/resource-form';
 import { deleteResource, saveResource } from '@/lib/edits/resources';
 import type { Edit } from '@/lib/edits/try-edit';
 import { getResourceAssignments } from '@/lib/model/assignment-index';
 import type { Resource, ResourceType } from '@/lib/model/types';
+import type { RulesForm } from '@/lib/settings/calendar-form';
+import { createResourceCalendarForm, parseResourceCalendarForm } from '@/lib/settings/resource-calendar-form';
 import { formatCount } from '@/lib/text/quantities';
 import { useProject } from '@/state/project-context';
 import { spacing } from '@/theme';
@@ -18,6 +21,7 @@ import { useConfirm } from '../feedback/ConfirmProvider';
 import { useSharePendingEdit } from '../navigation/pending-edits';
 import { useFormFields } from '../navigation/use-form-fields';
 import { useRecordEditor } from '../navigation/use-record-editor';
+import { ResourceCalendarFields } from './ResourceCalendarFields';
 import { ResourceFields } from './ResourceFields';
 import { ResourceTasks } from './ResourceTasks';
 import { useAmountNotation } from './use-amount-notation';
@@ -36,10 +40,17 @@ export function ResourceEditor({ resource, isNew, onClosing }: ResourceEditorPro
   const confirm = useConfirm();
   const notation = useAmountNotation();
   const savedForm = useMemo(() => createResourceForm(resource, notation), [resource, notation]);
-  const { values: form, hasChanges, changeFields } = useFormFields(savedForm);
+  const { values: form, hasChanges: hasFieldChanges, changeFields } = useFormFields(savedForm);
+  const [calendarForm, setCalendarForm] = useState<RulesForm | null>(null);
+  const savedCalendarForm = createResourceCalendarForm(project, resource.calendar, notation.decimalSeparator);
+  const hasChanges = hasFieldChanges || (calendarForm !== null && hasChangedFields(savedCalendarForm, calendarForm));
   const saveEdit = useMemo<Edit>(
-    () => (savedProject) => saveResource(savedProject, parseResourceForm(resource, form, notation)),
-    [resource, form, notation],
+    () => (savedProject) => {
+      const calendar =
+        calendarForm === null ? resource.calendar : parseResourceCalendarForm(savedProject, calendarForm);
+      return saveResource(savedProject, { ...parseResourceForm(resource, form, notation), calendar });
+    },
+    [resource, form, calendarForm, notation],
   );
   useSharePendingEdit(hasChanges && !isNew ? saveEdit : null);
   const { fieldErrors, clearErrors, applyAndClose } = useRecordEditor(hasChanges, onClosing);
@@ -73,6 +84,18 @@ export function ResourceEditor({ resource, isNew, onClosing }: ResourceEditorPro
     <Screen header={<Header title={isNew ? 'New resource' : 'Resource'} leaveButton="close" onSave={saveForm} />}>
       <ScreenScrollView>
         <ResourceFields form={form} errors={fieldErrors} onChange={changeForm} />
+        {form.type === 'work' && (
+          <ResourceCalendarFields
+            calendar={calendarForm ?? savedCalendarForm}
+            managesOwnLabor={form.managesOwnLabor}
+            fieldErrors={fieldErrors}
+            onChangeCalendar={(calendar) => {
+              setCalendarForm(calendar);
+              clearErrors();
+            }}
+            onChangeManagesOwnLabor={(managesOwnLabor) => changeForm({ managesOwnLabor })}
+          />
+        )}
         {form.type !== resource.type && assignmentCount > 0 && (
           <Notice
             tone="amber"

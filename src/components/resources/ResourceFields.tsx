@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { FieldErrors } from '@/lib/edits/edit-error';
 import type { ResourceForm } from '@/lib/edits/resource-form';
-import { RESOURCE_TYPES, type ResourceType } from '@/lib/model/types';
+import { RATE_UNITS, RESOURCE_TYPES, type ResourceType } from '@/lib/model/types';
 import { useProject } from '@/state/project-context';
 import { spacing } from '@/theme';
 
@@ -14,6 +14,7 @@ import { TextField } from '../common/TextField';
 import { RESOURCE_TYPE_LABELS } from './resource-text';
 
 const TYPE_OPTIONS = RESOURCE_TYPES.map((value) => ({ value, label: RESOURCE_TYPE_LABELS[value] }));
+const RATE_OPTIONS = RATE_UNITS.map((value) => ({ value, label: `Per ${value}` }));
 const TYPE_HINTS: Record<ResourceType, { example: string; meaning: string }> = {
   work: { example: 'Electricians', meaning: 'People or equipment, with a limit on each day' },
   material: { example: 'Concrete', meaning: 'Something that is used up, priced by quantity' },
@@ -29,7 +30,7 @@ interface ResourceFieldsProps {
 /** A resource's name and type, and the fields of that type. */
 export function ResourceFields({ form, errors, onChange }: ResourceFieldsProps): ReactNode {
   const { currency } = useProject();
-  const bindField = (field: Exclude<keyof ResourceForm, 'type'>) => ({
+  const bindField = (field: Exclude<keyof ResourceForm, 'type' | 'rateUnit' | 'managesOwnLabor'>) => ({
     value: form[field],
     error: errors[field],
     onChangeText: (text: string) => onChange({ [field]: text }),
@@ -78,10 +79,19 @@ export function ResourceFields({ form, errors, onChange }: ResourceFieldsProps):
       {form.type !== 'cost' && (
         <InputRow
           label="Standard rate"
-          subtitle={form.type === 'work' ? 'Per hour' : 'Per unit'}
+          subtitle={form.type === 'work' ? `Per ${form.rateUnit}` : 'Per unit'}
           icon="cash-outline"
           {...moneyProps}
           {...bindField('stdRate')}
+        />
+      )}
+      {form.type === 'work' && form.stdRate !== '' && (
+        <Segments
+          label="Rate per"
+          options={RATE_OPTIONS}
+          value={form.rateUnit}
+          onChange={(rateUnit) => onChange({ rateUnit })}
+          style={styles.rateUnit}
         />
       )}
       {form.type === 'work' && (
@@ -98,5 +108,6 @@ export function ResourceFields({ form, errors, onChange }: ResourceFieldsProps):
 }
 
 const styles = StyleSheet.create({
+  rateUnit: { marginHorizontal: spacing.lg, marginVertical: spacing.sm },
   type: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
 });

@@ -1,4 +1,6 @@
 import { buildProject } from '@test/builders/build-project';
+import { createProjectArbitrary, FULL_MODEL_FEATURES } from '@test/builders/random-project';
+import fc from 'fast-check';
 import { getDates } from '@test/builders/schedule-queries';
 
 import { getCosts } from '../analysis/cost';
@@ -15,6 +17,10 @@ const project = buildProject({
 });
 const applyChanges = (changes) =>
   applyProjectSettings(project, { ...createProjectSettingsForm(project, ','), ...changes });
+const changeWeek = (changes) => {
+  const [calendar] = createProjectSettingsForm(project, ',').calendars;
+  return { calendars: [{ ...calendar, week: { ...calendar.week, ...changes } }] };
+};
 const getHours = (changedProject, date) => getCalendarTime(changedProject).getDayMinutes(toEpochDay(date)) / 60;
 
 test('an untouched form gives the same project', () => {
@@ -38,14 +44,14 @@ describe('with fewer hours per day', () => {
 });
 
 test('a weekday that is switched off loses its hours', () => {
-  expect(getHours(applyChanges({ workingDays: [1, 2, 3, 4] }), '2027-01-15')).toBe(0);
+  expect(getHours(applyChanges(changeWeek({ workingDays: [1, 2, 3, 4] })), '2027-01-15')).toBe(0);
 });
 
 test.each([
   ['name', { name: '  ' }],
-  ['workingDays', { workingDays: [] }],
+  ['workingDays', changeWeek({ workingDays: [] })],
   ['hoursPerDay', { hoursPerDayText: '25' }],
-  ['weekdayHours.1', { weekdayHoursTexts: ['', 'x', '', '', '', '', ''] }],
+  ['dayTexts.1', changeWeek({ dayTexts: ['', 'x', '', '', '', '', ''] })],
 ])('an invalid %s is reported at its field', (field, changes) => {
   const result = tryEdit(project, () => applyChanges(changes));
 
@@ -59,4 +65,25 @@ test('imported shifts and holiday names survive a change of another setting', ()
   const form = { ...createProjectSettingsForm(importedProject, '.'), name: 'Renamed' };
 
   expect(applyProjectSettings(importedProject, form).calendars).toEqual(importedProject.calendars);
+});
+
+test('a night shift continues on the next day', () => {
+  const changedProject = applyChanges(
+    changeWeek({ workingDays: [5], dayTexts: ['', '', '', '', '', '22:00-06:00', ''] }),
+  );
+
+  expect([getHours(changedProject, '2027-01-08'), getHours(changedProject, '2027-01-09')]).toEqual([2, 6]);
+});
+
+test('an untouched form keeps the working time of any calendars', () => {
+  fc.assert(
+    fc.property(createProjectArbitrary(FULL_MODEL_FEATURES), (plan) => {
+      const listPatterns = (version) => version.calendars.map(({ id }) => getCalendarTime(version, id).pattern);
+
+      expect(listPatterns(applyProjectSettings(plan, createProjectSettingsForm(plan, '.')))).toEqual(
+        listPatterns(plan),
+      );
+    }),
+    { seed: 11, numRuns: 30 },
+  );
 });

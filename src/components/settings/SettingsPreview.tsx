@@ -1,0 +1,51 @@
+import { useMemo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { getCosts } from '@/lib/analysis/cost';
+import { tryEdit } from '@/lib/edits/try-edit';
+import { getSchedule } from '@/lib/schedule/calculate-schedule';
+import { applyProjectSettings, type ProjectSettingsForm } from '@/lib/settings/project-settings-form';
+import { useDisplayFormat } from '@/state/hooks';
+import { useProject } from '@/state/project-context';
+
+import { AppText } from '../common/AppText';
+
+/** Says what the unsaved settings would do to the finish and the cost. It gives dates, as calendars count days differently. */
+export function SettingsPreview({ form }: { form: ProjectSettingsForm }): ReactNode {
+  const project = useProject();
+  const { formatDay, formatMoney } = useDisplayFormat();
+  const { start, finishBy, calendarId, calendars, options, hoursPerDayText } = form;
+  // The name and currency are left out, so that typing a name does not reschedule a large plan.
+  const result = useMemo(() => {
+    const { name, currency } = project;
+    const scheduleForm = { name, currency, start, finishBy, calendarId, calendars, options, hoursPerDayText };
+    return tryEdit(project, (current) => applyProjectSettings(current, scheduleForm));
+  }, [project, start, finishBy, calendarId, calendars, options, hoursPerDayText]);
+
+  if (project.tasks.length === 0) return null;
+  const changedProject = result.ok ? result.project : project;
+  const [savedDay, finishDay] = [project, changedProject].map((version) => getSchedule(version).finishDay);
+  const [savedCost, cost] = [project, changedProject].map((version) => getCosts(version).projectCost);
+  return (
+    <>
+      {finishDay === savedDay ? (
+        <AppText variant="caption" color="textSecondary" isCompact style={styles.text}>
+          {`Project finishes ${formatDay(savedDay)}`}
+        </AppText>
+      ) : (
+        <AppText variant="captionStrong" color={finishDay > savedDay ? 'amber' : 'green'} isCompact style={styles.text}>
+          {`Finish moves from ${formatDay(savedDay)} to ${formatDay(finishDay)}`}
+        </AppText>
+      )}
+      {cost !== savedCost && (
+        <AppText variant="captionStrong" color={cost > savedCost ? 'amber' : 'green'} isCompact style={styles.text}>
+          {`Cost goes from ${formatMoney(savedCost, project.currency)} to ${formatMoney(cost, project.currency)}`}
+        </AppText>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { textAlign: 'center' },
+});
