@@ -1,0 +1,79 @@
+import type { EpochDay } from '../../calendar/epoch-day';
+import { getResource, getTaskAssignments } from '../../model/assignment-index';
+import { findTaskIndex } from '../../model/outline';
+import type { Project, Resource } from '../../model/types';
+import { getSchedule } from '../../schedule/calculate-schedule';
+import type { ScheduledTask } from '../../schedule/types';
+import { getSlipDays } from '../baseline-variance';
+import { listLosses, type Loss } from './losses';
+
+/** An active task or milestone whose shown start or finish day changes. */
+export interface TaskMove {
+  before: ScheduledTask;
+  after: ScheduledTask;
+}
+
+export interface AffectedResource {
+  resource: Resource;
+  moves: TaskMove[];
+}
+
+/** What an edit loses and moves. Every confirmation, toast and preview takes its facts from this. */
+export interface EditImpact {
+  before: Project;
+  after: Project;
+  losses: Loss[];
+  /** In outline order, milestones included. */
+  moves: TaskMove[];
+  previousFinishDay: EpochDay;
+  finishDay: EpochDay;
+  /** In working days of the project before the edit; negative when it finishes earlier. */
+  finishDelayDays: number;
+}
+
+function listMoves(before: Project, after: Project): TaskMove[] {
+  const previousNodes = getSchedule(before).tasks;
+  const moves: TaskMove[] = [];
+  for (const node of getSchedule(after).tasks) {
+    if (node.isSummary || !node.isActive) continue;
+    const { id } = node.task;
+    // Most edits keep the order of the tasks, and comparing an ID is faster than hashing it.
+    const previousIndex = before.tasks[node.index]?.id === id ? node.index : findTaskIndex(before, id);
+    if (previousIndex === undefined) continue;
+    const previous = previousNodes[previousIndex];
+    if (previous.startDay !== node.startDay || previous.finishDay !== node.finishDay) {
+      moves.push({ before: previous, after: node });
+    }
+  }
+  return moves;
+}
+
+/** Compares a project before and after an edit. Records are matched by ID. */
+export function getEditImpact(before: Project, after: Project): EditImpact {
+  const { workingTime, finishDay: previousFinishDay } = getSchedule(before);
+  const { finishDay } = getSchedule(after);
+  return {
+    before,
+    after,
+    losses: listLosses(before, after),
+    moves: listMoves(before, after),
+    previousFinishDay,
+    finishDay,
+    finishDelayDays: getSlipDays(workingTime, previousFinishDay, finishDay),
+  };
+}
+
+/** Returns the resources assigned to the tasks that move, in the order of their first such task. */
+export function listAffectedResources({ after, moves }: EditImpact): AffectedResource[] {
+  const movesByResourceId = new Map<string, TaskMove[]>();
+  for (const move of moves) {
+    for (const { resourceId } of getTaskAssignments(after, move.after.task.id)) {
+      if (!movesByResourceId.has(resourceId)) movesByResourceId.set(resourceId, []);
+      movesByResourceId.get(resourceId)!.push(move);
+    }
+  }
+  return [...movesByResourceId].map(([id, resourceMoves]) => ({
+    resource: getResource(after, id),
+    moves: resourceMoves,
+  }));
+}
