@@ -1,13 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { buildPrintHtml } from '@/lib/print/build-html';
+import { createChartDocument } from '@/lib/print/build-page';
 import { PAPER_SIZES, type PaperName } from '@/lib/print/print-layout';
 import { MAX_PDF_PAGE_COUNT } from '@/lib/print/print-limits';
 import { formatCount } from '@/lib/text/quantities';
-import { useServices } from '@/services/services-context';
-import { CANCELLED } from '@/state/run-cancellable-job';
-import { useJob } from '@/state/use-job';
-import { lightColors } from '@/theme';
 
 import { ChoiceRow } from '../common/ChoiceRow';
 import { Notice } from '../common/Notice';
@@ -16,30 +12,23 @@ import { ExportFrame } from './ExportFrame';
 import { NoRowsNotice } from './NoRowsNotice';
 import { PdfPreview } from './PdfPreview';
 import { usePrintLayout, type ChartExport } from './use-chart-export';
-import { useShareExport } from './use-share-export';
+import { useSharePdf } from './use-share-pdf';
 
 const PAPER_CHOICES = (Object.keys(PAPER_SIZES) as PaperName[]).map((paper) => ({ value: paper, label: paper }));
 
 export function PdfExport({ choices, updateChoices }: ChartExport): ReactNode {
-  const { pdfPrinter } = useServices();
-  const { progress, runJob, cancelJob } = useJob();
-  const { isExporting, shareExport } = useShareExport();
+  const { isExporting, progress, sharePdf, cancelPdf } = useSharePdf();
   const layout = usePrintLayout(choices, choices.paper);
+  const document = createChartDocument(layout, choices.paper);
   const isTooLong = layout.pageCount > MAX_PDF_PAGE_COUNT;
-
-  async function createBytes(): Promise<Uint8Array | typeof CANCELLED> {
-    const html = await runJob(buildPrintHtml(layout, lightColors));
-    const { width, height } = PAPER_SIZES[choices.paper];
-    return html === CANCELLED ? CANCELLED : pdfPrinter.printHtml({ html, pageWidth: width, pageHeight: height });
-  }
 
   return (
     <ExportFrame
       shareLabel={isExporting ? 'Preparing the PDF' : 'Share PDF'}
       isDisabled={isExporting || isTooLong || layout.pageCount === 0}
       progress={progress}
-      onShare={() => shareExport({ extension: 'pdf', mimeType: 'application/pdf', createBytes })}
-      onCancel={cancelJob}
+      onShare={() => sharePdf(document)}
+      onCancel={cancelPdf}
     >
       {isTooLong && (
         <Notice
@@ -49,7 +38,7 @@ export function PdfExport({ choices, updateChoices }: ChartExport): ReactNode {
           message={`A PDF can have up to ${MAX_PDF_PAGE_COUNT}. Choose fewer dates, A3 paper or Fit to width, or filter or collapse rows in the Gantt tab.`}
         />
       )}
-      {layout.pageCount === 0 ? <NoRowsNotice /> : <PdfPreview layout={layout} />}
+      {layout.pageCount === 0 ? <NoRowsNotice /> : <PdfPreview document={document} />}
       <ChartOptionRows layout={layout} choices={choices} updateChoices={updateChoices} />
       <ChoiceRow
         icon="document-outline"

@@ -1,23 +1,22 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { buildPage } from '@/lib/print/build-page';
-import type { PrintLayout } from '@/lib/print/print-layout';
+import type { PagedDocument } from '@/lib/print/page-scene';
 import { spacing } from '@/theme';
 
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
 import { PagePreview } from './PagePreview';
 
-/** One page at a time. `layout` must have at least one. */
-export function PdfPreview({ layout }: { layout: PrintLayout }): ReactNode {
-  const { pageCount } = layout;
+/** One page at a time. `document` must have at least one. */
+export function PdfPreview({ document }: { document: PagedDocument }): ReactNode {
+  const { pageCount, buildPage } = document;
   const [chosenIndex, setChosenIndex] = useState(0);
   const pageIndex = Math.min(chosenIndex, pageCount - 1);
   const pageLabel = `Page ${pageIndex + 1} of ${pageCount}`;
   return (
     <>
-      <PagePreview label={`Preview of ${pageLabel.toLowerCase()}`} page={buildPage(layout, pageIndex)} />
+      <PagePreview label={`Preview of ${pageLabel.toLowerCase()}`} page={buildPage(pageIndex)} />
       <View style={styles.pager}>
         <IconButton
           icon="chevron-back"

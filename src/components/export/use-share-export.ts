@@ -9,6 +9,8 @@ import { useToast } from '../feedback/ToastProvider';
 import { useSharePlanFile } from '../storage/use-share-plan-file';
 
 interface ExportRequest {
+  /** The file's name without its extension. By default, the project's name. */
+  baseName?: string;
   extension: string;
   mimeType: string;
   /** True for a format that the app also imports. */
@@ -25,10 +27,11 @@ export function useShareExport(): { isExporting: boolean; shareExport(request: E
   const [isExporting, setIsExporting] = useState(false);
   const isExportingRef = useRef(false);
 
-  async function createAndShare({ extension, mimeType, isPlanFile, createBytes }: ExportRequest): Promise<void> {
+  async function createAndShare(request: ExportRequest): Promise<void> {
+    const { baseName = name, extension, mimeType, isPlanFile, createBytes } = request;
     const bytes = await createBytes();
     if (bytes === CANCELLED) return;
-    const file = { name: getExportFileName(name, extension), mimeType, bytes };
+    const file = { name: getExportFileName(baseName, extension), mimeType, bytes };
     await (isPlanFile ? sharePlanFile(file) : shareSheet.shareFile(file));
   }
 

@@ -1,8 +1,13 @@
 import { escapeText } from '../formats/shared/xml/build-xml';
 import type { Job } from '../jobs/job';
-import { buildPage } from './build-page';
-import { getPathPaint, type PageColors, type PageScene, type ScenePath, type SceneText } from './page-scene';
-import type { PrintLayout } from './print-layout';
+import {
+  getPathPaint,
+  type PageColors,
+  type PagedDocument,
+  type PageScene,
+  type ScenePath,
+  type SceneText,
+} from './page-scene';
 
 // The margins are drawn inside each SVG, because the two platforms take them from different settings.
 const STYLE_SHEET = `
@@ -39,12 +44,12 @@ function formatPage({ width, height, layers }: PageScene, colors: PageColors): s
 }
 
 /** Returns an HTML document with one SVG on each page, for the device to print to PDF. */
-export function* buildPrintHtml(layout: PrintLayout, colors: PageColors): Job<string> {
+export function* buildPrintHtml({ title, pageCount, buildPage }: PagedDocument, colors: PageColors): Job<string> {
   const pages: string[] = [];
-  while (pages.length < layout.pageCount) {
-    pages.push(formatPage(buildPage(layout, pages.length), colors));
-    yield pages.length / layout.pageCount;
+  while (pages.length < pageCount) {
+    pages.push(formatPage(buildPage(pages.length), colors));
+    yield pages.length / pageCount;
   }
-  const head = `<meta charset="utf-8"><title>${escapeText(layout.project.name)}</title><style>${STYLE_SHEET}</style>`;
+  const head = `<meta charset="utf-8"><title>${escapeText(title)}</title><style>${STYLE_SHEET}</style>`;
   return `<!DOCTYPE html><html><head>${head}</head><body>${pages.join('\n')}</body></html>`;
 }

@@ -1,7 +1,16 @@
 import { buildRoundedRectPath } from '../gantt/svg-path';
 import type { ChartColorName } from '../gantt/shape-paints';
 
-export type PageColorName = ChartColorName | 'surfaceMuted' | 'nonWorkingDay' | 'separator' | 'onAccent';
+type StatusColorName = 'green' | 'amber' | 'red';
+
+export type PageColorName =
+  | ChartColorName
+  | StatusColorName
+  | `${StatusColorName}Tint`
+  | 'surfaceMuted'
+  | 'nonWorkingDay'
+  | 'separator'
+  | 'onAccent';
 export type PageColors = Record<PageColorName, string>;
 
 export interface ScenePath {
@@ -36,6 +45,15 @@ export interface PageScene {
   width: number;
   height: number;
   layers: SceneLayer[];
+}
+
+/** Pages that are built one at a time, when they are shown or printed. */
+export interface PagedDocument {
+  title: string;
+  /** In points. */
+  paperSize: { width: number; height: number };
+  pageCount: number;
+  buildPage(pageIndex: number): PageScene;
 }
 
 const HAIRLINE_WIDTH = 0.5;

@@ -34,7 +34,7 @@ const FOOTER_HEIGHT = 52;
 /** With more columns than leave this much, the page is wider than the paper and is scaled down to it. */
 const MIN_CHART_WIDTH = 160;
 /** A drawing as tall as the paper can spill onto a blank page. */
-const PAPER_SLACK = 6;
+export const PAPER_SLACK = 6;
 /** Paper is read at a smaller scale than a phone. */
 const PRINT_ZOOM_SCALE = 0.6;
 /** The share of the range added at each end, so that a milestone on its first or last day shows whole. */

@@ -11,7 +11,7 @@ import { runJobSync } from '../jobs/job';
 import { getSchedule } from '../schedule/calculate-schedule';
 import { createDisplayFormat } from '../text/display-format';
 import { buildPrintHtml } from './build-html';
-import { buildPage } from './build-page';
+import { buildPage, createChartDocument } from './build-page';
 import { buildPrintLayout, PAPER_SIZES, ROW_HEIGHT } from './print-layout';
 import { getImageScale } from './print-limits';
 
@@ -126,7 +126,7 @@ test.each(Object.keys(PAPER_SIZES))('a page has the width of %s paper and is sho
 test('markup in a name stays text in the HTML', () => {
   const project = { ...buildChain(1, '<b>&\u0001'), name: '</title><script>' };
 
-  const html = runJobSync(buildPrintHtml(layOut(project), lightColors));
+  const html = runJobSync(buildPrintHtml(createChartDocument(layOut(project), 'A4'), lightColors));
 
   expect(html).toContain('&lt;b&gt;&amp;');
   expect(html).not.toMatch(/<b>|<script>|\u0001/);
@@ -191,7 +191,7 @@ describe('a plan with resources', () => {
 test('an inactive task is struck through in the HTML', () => {
   const project = buildProject({ tasks: { Dig: { isActive: false }, Pour: 1 } });
 
-  const html = runJobSync(buildPrintHtml(layOut(project), lightColors));
+  const html = runJobSync(buildPrintHtml(createChartDocument(layOut(project), 'A4'), lightColors));
 
   expect([...html.matchAll(/line-through[^>]*>(\w+)/g)].map(([, name]) => name)).toEqual(['Dig']);
 });
