@@ -45,6 +45,14 @@ describe('Recover time', () => {
     expect(getDates(getProject(), 'Handover')[1]).toBe('2027-02-02');
   });
 
+  test('a suggested task is listed once', async () => {
+    await renderProject(LATE_PLAN, 'recover');
+
+    await pressControl('Suggest');
+
+    expect(screen.getAllByLabelText('Shorten Steel')).toHaveLength(1);
+  });
+
   test('a plan with no baseline aims for a picked date', async () => {
     await renderProject(PLAN, 'recover');
 

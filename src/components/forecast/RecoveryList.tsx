@@ -23,7 +23,7 @@ interface RecoveryListProps {
 
 /** Returns `order` followed by the items of `indexes` that it lacks; `order` itself when there are none. */
 function extendOrder(order: number[], indexes: number[]): number[] {
-  const newIndexes = indexes.filter((index) => !order.includes(index));
+  const newIndexes = [...new Set(indexes)].filter((index) => !order.includes(index));
   return newIndexes.length === 0 ? order : [...order, ...newIndexes];
 }
 

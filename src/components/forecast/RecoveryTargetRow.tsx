@@ -30,7 +30,6 @@ export function RecoveryTargetRow(props: RecoveryTargetRowProps): ReactNode {
         title="Aiming for"
         icon="locate-outline"
         value={chosenTarget === undefined ? dayText : `${labels[chosenTarget.kind]} · ${dayText}`}
-        hasChevron
         onPress={() => setOpenChooser(targets.length > 0 ? 'menu' : 'date')}
       />
       {openChooser === 'menu' && (

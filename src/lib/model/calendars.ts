@@ -3,7 +3,7 @@ import type { Calendar, CalendarRules, IsoDate, Project, TimeInterval } from './
 export const MINUTES_PER_DAY = 1440;
 export const MS_PER_DAY = 86_400_000;
 export const START_OF_DAY = 0;
-export const END_OF_DAY = MINUTES_PER_DAY;
+export const END_OF_DAY = 24 * 60;
 export const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 
 const WORK_START = 8 * 60;

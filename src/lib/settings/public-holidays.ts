@@ -1,9 +1,10 @@
-// The rules and their calculations are about 3 MB of code, so import this module only with `import()`.
+// The rules and their calculations are over 2 MB of code, so import this module only with `import()`.
 import Holidays from 'date-holidays';
 
 import { addDays } from '../calendar/epoch-day';
 import { MS_PER_DAY } from '../model/calendars';
 import type { CalendarException } from '../model/types';
+import { foldText } from '../text/fold-text';
 
 const LANGUAGE = 'en';
 
@@ -16,7 +17,6 @@ export interface HolidayRegion {
 
 export function listHolidayRegions(): HolidayRegion[] {
   const holidays = new Holidays();
-  const collator = new Intl.Collator(LANGUAGE);
   return Object.entries(holidays.getCountries(LANGUAGE))
     .flatMap(([countryCode, countryName]) => [
       { countryCode, name: countryName },
@@ -26,7 +26,9 @@ export function listHolidayRegions(): HolidayRegion[] {
         name: `${countryName}: ${stateName}`,
       })),
     ])
-    .sort((first, second) => collator.compare(first.name, second.name));
+    .map((region) => ({ region, sortKey: foldText(region.name) }))
+    .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1))
+    .map(({ region }) => region);
 }
 
 /** Returns the public holidays of `year` that last whole days. */
