@@ -73,7 +73,7 @@ export function ImportScreen(): ReactNode {
       <EmptyState
         icon="folder-open-outline"
         title="Bring in a plan"
-        message="From Microsoft Project, Primavera P6, GanttProject, Planner, a spreadsheet or Ganttfold."
+        message="From Microsoft Project (.mpp), Primavera P6 (.xer), GanttProject, Planner, a spreadsheet or Ganttfold."
       >
         <Button label="Choose a file" onPress={pickAndImport} />
       </EmptyState>

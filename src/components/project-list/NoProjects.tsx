@@ -65,7 +65,8 @@ export function NoProjects({ onNewProject, onImport }: NoProjectsProps): ReactNo
           No projects yet
         </AppText>
         <AppText color="textSecondary" style={styles.text}>
-          Start a plan, or bring one in from Microsoft Project, Primavera P6, GanttProject, Planner or a spreadsheet.
+          Start a plan, or bring one in from Microsoft Project (.mpp), Primavera P6 (.xer), GanttProject, Planner or a
+          spreadsheet.
         </AppText>
       </View>
       <Button label="New project" icon="add" onPress={onNewProject} />

@@ -9,7 +9,7 @@ import type { ProjectWriter } from '../shared/project-writer';
 import { xlsxWriter } from '../xlsx/write-xlsx';
 
 /** The formats that are written as well as read. */
-export type ExportFormatId = Exclude<FormatId, 'xer' | 'p6xml'>;
+export type ExportFormatId = Exclude<FormatId, 'mpp' | 'xer' | 'p6xml'>;
 
 export interface ExportFormat {
   id: ExportFormatId;

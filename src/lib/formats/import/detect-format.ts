@@ -13,13 +13,12 @@ export interface ImportedFile {
 }
 
 const REFUSALS = {
-  mpp: 'It is a Microsoft Project .mpp file. In Project, choose File, Save As, then “XML Format (*.xml)”, and open that file here.',
   xls: 'It is in an old Excel format. In Excel, choose File, Save As, then “Excel Workbook (*.xlsx)”, and open that file here.',
   encrypted: 'It is protected by a password. Save a copy without the password, and open that file here.',
   pod: 'It is a ProjectLibre .pod file. In ProjectLibre, choose File, Save As, then “MS Project XML (*.xml)”, and open that file here.',
   empty: 'It is empty. Ask for the file to be sent again.',
   unknown:
-    'It is not a plan that Ganttfold can open. Export the plan as Microsoft Project XML, Primavera XER or XML, MPX, Planner, GanttProject, Excel (.xlsx) or CSV.',
+    'It is not a plan that Ganttfold can open. Export the plan as Microsoft Project .mpp or XML, Primavera XER or XML, MPX, Planner, GanttProject, Excel (.xlsx) or CSV.',
 };
 
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
@@ -51,11 +50,12 @@ function peekStreamNames(bytes: Uint8Array): string {
   return new TextDecoder('utf-16le').decode(bytes.subarray(startIndex, startIndex + 4096));
 }
 
-function refuseCompoundFile({ name, bytes }: ImportedFile): never {
+function detectCompoundFormat({ name, bytes }: ImportedFile): FormatId {
   const streamNames = peekStreamNames(bytes);
   if (/EncryptedPackage|DataSpaces/.test(streamNames)) refuseFile('encrypted');
   if (/Workbook|Book\0/.test(streamNames) || /\.xls$/i.test(name)) refuseFile('xls');
-  refuseFile(/WordDocument|PowerPoint/.test(streamNames) ? 'unknown' : 'mpp');
+  if (/WordDocument|PowerPoint/.test(streamNames)) refuseFile('unknown');
+  return 'mpp';
 }
 
 function detectXmlFormat(text: string): FormatId {
@@ -78,7 +78,7 @@ export function detectFormat(file: ImportedFile): FormatId {
   const { bytes } = file;
   checkFileSize(bytes.length);
   if (hasSignature(bytes, ZIP_SIGNATURE)) return 'xlsx';
-  if (hasSignature(bytes, COMPOUND_FILE_SIGNATURE)) refuseCompoundFile(file);
+  if (hasSignature(bytes, COMPOUND_FILE_SIGNATURE)) return detectCompoundFormat(file);
   if (hasSignature(bytes, JAVA_STREAM_SIGNATURE)) refuseFile('pod');
 
   const text = peekText(bytes).trimStart();

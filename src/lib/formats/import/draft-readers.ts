@@ -1,6 +1,7 @@
 import { readCsv } from '../csv/read-csv';
 import type { FormatId } from '../shared/format-labels';
 import { readGanttProject } from '../ganttproject/read-ganttproject';
+import { readMpp } from '../mpp/read-mpp';
 import { readMpx } from '../mpx/read-mpx';
 import { readMspdi } from '../mspdi/read-mspdi';
 import { readPlanner } from '../planner/read-planner';
@@ -11,6 +12,7 @@ import { readXlsx } from '../xlsx/read-xlsx';
 
 /** A native file needs no reader, because it holds a project rather than a draft. */
 export const DRAFT_READERS: Record<Exclude<FormatId, 'gan'>, DraftReader> = {
+  mpp: readMpp,
   mspdi: readMspdi,
   xer: readXer,
   p6xml: readP6Xml,

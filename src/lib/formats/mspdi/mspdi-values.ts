@@ -5,9 +5,6 @@ import { toMajorUnits } from '../../model/money';
 import type { StoredDate } from '../../model/types';
 import { getNumber, getText, type XmlElement } from '../shared/xml/xml-element';
 
-/** Lags, slack and delays are stored in tenths of a minute. */
-export const TENTHS_PER_MINUTE = 10;
-
 const TIME_OF_DAY = /(\d\d?):(\d\d)/;
 // What writers store for "no date": Project's own text, and the zero dates of Java and .NET.
 const EMPTY_DATE = /^(NA$|1970-01-01|1969-12-31|0001-01-01)/;

@@ -1,8 +1,8 @@
-import { getFormatUnit } from '../shared/microsoft-project/codes';
+import { TENTHS_PER_MINUTE, toLag } from '../shared/microsoft-project/codes';
 import { parseIsoDuration } from '../shared/microsoft-project/iso-duration';
 import type { BaselineRecord, CustomValueRecord, LinkRecord, TaskRecord } from '../shared/microsoft-project/records';
 import { getBoolean, getChildren, getNumber, getText, type XmlElement } from '../shared/xml/xml-element';
-import { getCost, getDate, TENTHS_PER_MINUTE } from './mspdi-values';
+import { getCost, getDate } from './mspdi-values';
 
 export interface TaskContext {
   minutesPerDay: number;
@@ -15,7 +15,7 @@ function readLinks(element: XmlElement): LinkRecord[] {
     const predecessorUid = getText(link, 'PredecessorUID')?.trim();
     if (!predecessorUid) return [];
     const lagFormat = getNumber(link, 'LagFormat');
-    const lag = (getNumber(link, 'LinkLag') ?? 0) / (getFormatUnit(lagFormat) === 'percent' ? 1 : TENTHS_PER_MINUTE);
+    const lag = toLag(getNumber(link, 'LinkLag'), lagFormat);
     return [{ predecessorUid, type: getNumber(link, 'Type'), lag, lagFormat }];
   });
 }

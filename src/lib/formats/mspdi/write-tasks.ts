@@ -7,11 +7,16 @@ import { getOutline, getWbsCodes } from '../../model/outline';
 import type { Project, Resource, Task } from '../../model/types';
 import type { Link, ScheduledTask } from '../../schedule/types';
 import { listTaskLinks } from '../shared/file-links';
-import { CONSTRAINT_TYPE_CODES, DEPENDENCY_TYPE_CODES, DURATION_FORMAT } from '../shared/microsoft-project/codes';
+import {
+  CONSTRAINT_TYPE_CODES,
+  DEPENDENCY_TYPE_CODES,
+  DURATION_FORMAT,
+  TENTHS_PER_MINUTE,
+} from '../shared/microsoft-project/codes';
 import { formatIsoDuration } from '../shared/microsoft-project/iso-duration';
 import type { XmlFields } from '../shared/xml/build-xml';
 import { encodeRecords, type XmlChunks } from '../shared/xml/encode-xml';
-import { formatCost, formatFlag, TENTHS_PER_MINUTE } from './mspdi-values';
+import { formatCost, formatFlag } from './mspdi-values';
 import { buildBaselineFields } from './write-baselines';
 import type { WriteContext } from './write-context';
 import { formatConstraintDate, formatDeadline, formatSplit, formatTaskDates } from './write-dates';

@@ -1,5 +1,6 @@
 export const FORMAT_LABELS = {
   gan: 'Ganttfold',
+  mpp: 'Microsoft Project',
   mspdi: 'Microsoft Project XML',
   xer: 'Primavera XER',
   p6xml: 'Primavera P6 XML',

@@ -28,6 +28,8 @@ function buildLag({ lag = 0, lagFormat }: LinkRecord, { minutesPerDay }: BuildCo
 /** Returns undefined where the duration must come from the dates. */
 function getDurationDays(record: TaskRecord | BaselineRecord, { minutesPerDay }: BuildContext): number | undefined {
   const { durationMinutes, start, finish } = record;
+  // A milestone whose actual dates lie days apart took that long.
+  if (durationMinutes === 0 && 'actualFinish' in record && record.actualFinish && start !== finish) return undefined;
   if (!durationMinutes) return durationMinutes;
   const unit = getFormatUnit(record.durationFormat);
   // A duration "in percent" is a ProjectLibre fault that comes with a wrong value.

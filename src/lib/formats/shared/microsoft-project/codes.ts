@@ -9,6 +9,8 @@ export const RESOURCE_TYPE_CODES: ResourceType[] = ['material', 'work', 'cost'];
 export const DURATION_FORMAT = { days: 7, elapsedDays: 8, percent: 19, elapsedPercent: 20 };
 export const RATE_FORMAT = { perHour: 2, perDay: 3, perUnit: 8 };
 export const LAST_BASELINE_NUMBER = 10;
+/** Lags, slack and delays are stored in tenths of a minute. */
+export const TENTHS_PER_MINUTE = 10;
 
 const ESTIMATED_FLAG = 32;
 const ELAPSED_FORMATS = [4, 6, 8, 10, 12];
@@ -19,6 +21,11 @@ export function getFormatUnit(format: number = DURATION_FORMAT.days): 'working' 
   const code = format % ESTIMATED_FLAG;
   if (code === DURATION_FORMAT.percent || code === DURATION_FORMAT.elapsedPercent) return 'percent';
   return ELAPSED_FORMATS.includes(code) ? 'elapsed' : 'working';
+}
+
+/** Returns a stored lag as minutes or, when `lagFormat` says so, as a percentage. */
+export function toLag(storedLag: number | undefined, lagFormat: number | undefined): number {
+  return (storedLag ?? 0) / (getFormatUnit(lagFormat) === 'percent' ? 1 : TENTHS_PER_MINUTE);
 }
 
 /** Project cannot store 24:00 on its own day, so where the day matters its last minute stands for that. */

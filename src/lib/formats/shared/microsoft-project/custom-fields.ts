@@ -23,7 +23,7 @@ const FLAG_VALUES = new Map([
   ['No', '0'],
 ]);
 
-function roundNumber(value: number): string {
+export function roundNumber(value: number): string {
   return String(Number(value.toFixed(4)));
 }
 
@@ -56,7 +56,7 @@ const DURATION_CODEC: ValueCodec = {
 };
 
 /** The ID of a task field is this plus its index. */
-const TASK_FIELD_BASE = 0x0b400000;
+export const TASK_FIELD_BASE = 0x0b400000;
 
 /** Each run is the index of its first field, its number of fields, and the step between their indexes. */
 function listFields(
@@ -70,7 +70,7 @@ function listFields(
 }
 
 // prettier-ignore
-export const TEXT_FIELDS = listFields('Text', TEXT_CODEC, [[51, 5, 3], [67, 5], [317, 20]]);
+export const TEXT_FIELDS = listFields('Text', TEXT_CODEC, [[51, 5, 3], [66, 5], [317, 20]]);
 
 // prettier-ignore
 const TASK_FIELDS = [
