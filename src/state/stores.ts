@@ -5,6 +5,7 @@ import type { Project } from '@/lib/model/types';
 import { createDocumentStore } from '@/services/storage/document-store';
 import type { Services } from '@/services/types';
 
+import { createComposerStore, type ComposerState } from './composer-store';
 import { createGanttViewStore, type GanttViewState } from './gantt-view-store';
 import { createOpenProjectStore, type OpenProjectState } from './open-project-store';
 import { createProjectIndex } from './project-index';
@@ -22,6 +23,7 @@ export interface Stores {
   projectList: StoreApi<ProjectListState>;
   openProject: StoreApi<OpenProjectState>;
   ganttView: StoreApi<GanttViewState>;
+  composer: StoreApi<ComposerState>;
   recovery: StoreApi<RecoveryState>;
   unsavedEditors: StoreApi<UnsavedEditorsState>;
   projectSaves: SaveQueue<Project>;
@@ -59,6 +61,7 @@ export function createStores(services: Services): Stores {
     projectList,
     openProject,
     ganttView: createGanttViewStore(openProject),
+    composer: createComposerStore(),
     recovery,
     unsavedEditors: createUnsavedEditorsStore(),
     projectSaves: repository.saveQueue,

@@ -169,3 +169,70 @@ describe('the level of the next task', () => {
     expect(screen.getByLabelText('Indent')).toBeDisabled();
   });
 });
+
+describe('the chips of a line', () => {
+  test('give the task its calendar days, resource and price', async () => {
+    const app = await openComposer();
+
+    await submitTaskText('Cure 3ed @Ann $250');
+
+    expect(app.getProject()).toMatchObject({
+      tasks: [{ name: 'Cure', durationDays: 3, isElapsed: true, fixedCost: 25_000 }],
+      resources: [{ name: 'Ann' }],
+      assignments: [{ units: 1 }],
+    });
+  });
+
+  test('show an hour as "1 hour"', async () => {
+    await openComposer();
+
+    await typeText('New task', 'Inspect 1h');
+
+    expect(screen.getByLabelText('1 hour. Keep “1h” in the name instead')).toBeOnTheScreen();
+  });
+
+  test.each(['Model in 3D', 'Fit bulb 60W'])('can be declined, which keeps the name %j whole', async (name) => {
+    const app = await openComposer();
+    await typeText('New task', name);
+
+    await pressControl(/in the name instead$/);
+    await pressControl('Add');
+
+    expect(app.getProject().tasks).toMatchObject([{ name, durationDays: 1 }]);
+  });
+
+  test('are accepted again for the next task', async () => {
+    const app = await openComposer();
+    await typeText('New task', 'Model in 3d');
+    await pressControl(/in the name instead$/);
+    await pressControl('Add');
+
+    await submitTaskText('Print 3d');
+
+    expect(app.getProject().tasks[1]).toMatchObject({ name: 'Print', durationDays: 3 });
+  });
+});
+
+describe('Insert between', () => {
+  const CHAIN_PLAN = buildProject({ tasks: { Pour: 1, Walls: 1 }, dependencies: [['Pour', 'Walls']] });
+
+  test('makes the successor follow each task that is added', async () => {
+    const app = await renderProject(CHAIN_PLAN, 'gantt');
+    await pressTaskRow('Pour');
+    await pressControl('Add below');
+
+    await pressControl('Insert between');
+    await submitTaskText('Cure 3ed');
+    await submitTaskText('Strike');
+
+    expect(getLinkLines(app.getProject())).toEqual(['Strike FS Walls', 'Pour FS Cure', 'Cure FS Strike']);
+  });
+
+  test('is not offered at the end of a chain', async () => {
+    await renderProject(CHAIN_PLAN, 'gantt');
+
+    await pressControl('Add task');
+
+    expect(screen.queryByLabelText('Insert between')).toBeNull();
+  });
+});

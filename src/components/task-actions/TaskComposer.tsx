@@ -1,20 +1,21 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { TaskLine } from '@/lib/text/parse-task-lines';
-import { formatCount, formatDays } from '@/lib/text/quantities';
+import type { Project } from '@/lib/model/types';
+import { formatDuration } from '@/lib/text/format-duration';
+import { formatCount } from '@/lib/text/quantities';
+import { useProject } from '@/state/project-context';
 import { radii, sizes, spacing } from '@/theme';
 
 import { AppText } from '../common/AppText';
 import { AppTextInput } from '../common/AppTextInput';
-import { Chip } from '../common/Chip';
 import { FieldError } from '../common/FieldError';
 import { IconButton } from '../common/IconButton';
 import { createThemedStyles } from '../common/theme-context';
 import { useIsPhoneLandscape } from '../navigation/use-is-phone-landscape';
 import { ActionButton } from './ActionButton';
-import { useComposer } from './use-composer';
-import type { ComposerPosition } from './use-composer-position';
+import { DetailChips, OptionChips } from './ComposerChips';
+import { useComposer, type Composer } from './use-composer';
 
 interface TaskComposerProps {
   /** Null adds at the end of the plan. Each further task follows the one before it. */
@@ -23,25 +24,29 @@ interface TaskComposerProps {
   onClose(): void;
 }
 
-function describeLines(lines: TaskLine[], defaultDurationDays: number): string {
+function describeLines(project: Project, { lines, defaultDurationDays }: Composer): string {
   if (lines.length > 1) return formatCount(lines.length, 'task');
   const durationDays = lines[0]?.durationDays ?? defaultDurationDays;
   if (durationDays === 0) return 'Milestone';
-  return lines.length === 0 ? 'New task' : formatDays(durationDays);
+  return lines.length === 0 ? 'New task' : formatDuration(project, durationDays, lines[0].isElapsed);
 }
 
-function describePosition({ anchor, isNested }: ComposerPosition, isLinkedToPrevious: boolean): string {
+function describePosition({ position, isLinkedToPrevious, isInsertedBetween, successorNames }: Composer): string {
+  const { anchor, isNested } = position;
   if (anchor === undefined) return 'first in the plan';
   if (isNested) return `inside ${anchor.name}`;
-  return `${isLinkedToPrevious ? 'starts after' : 'below'} ${anchor.name}`;
+  if (!isInsertedBetween) return `${isLinkedToPrevious ? 'starts after' : 'below'} ${anchor.name}`;
+  const successors = successorNames.length === 1 ? successorNames[0] : formatCount(successorNames.length, 'task');
+  return `between ${anchor.name} and ${successors}`;
 }
 
 /** Adds a task for each typed or pasted line. The keyboard stays open for the next one. */
 export function TaskComposer({ afterTaskId, onAdded, onClose }: TaskComposerProps): ReactNode {
   const styles = useStyles();
+  const project = useProject();
   const isPhoneLandscape = useIsPhoneLandscape();
   const composer = useComposer(afterTaskId, onAdded);
-  const { text, lines, defaultDurationDays, position, isMilestone, isLinkedToPrevious, error, submit } = composer;
+  const { text, lines, position, isMilestone, error, submit } = composer;
 
   function handleChangeText(nextText: string): void {
     // Some keyboards send the return key of a multi-line input as text instead of as a submit event.
@@ -49,35 +54,18 @@ export function TaskComposer({ afterTaskId, onAdded, onClose }: TaskComposerProp
     else composer.setText(nextText);
   }
 
-  const chips = (
-    <View style={styles.chips}>
-      <Chip
-        label="Link to previous"
-        icon={isLinkedToPrevious ? 'checkmark' : 'link-outline'}
-        isSelected={isLinkedToPrevious}
-        onPress={() => composer.setIsLinkedToPrevious(!isLinkedToPrevious)}
-      />
-      <Chip
-        label="Milestone"
-        icon={isMilestone ? 'checkmark' : 'flag-outline'}
-        isSelected={isMilestone}
-        onPress={() => composer.setIsMilestone(!isMilestone)}
-      />
-    </View>
-  );
-
   return (
     <View style={styles.dock}>
       <View style={styles.column}>
         <View style={styles.heading}>
           <AppText variant="caption" color="textSecondary" numberOfLines={2} isCompact style={styles.caption}>
             <AppText variant="captionStrong" color="accent" isCompact>
-              {describeLines(lines, defaultDurationDays)}
+              {describeLines(project, composer)}
             </AppText>
-            {` · ${describePosition(position, isLinkedToPrevious)}`}
+            {` · ${describePosition(composer)}`}
           </AppText>
           {/* Above a landscape keyboard there is room for two rows only. */}
-          {isPhoneLandscape && chips}
+          {isPhoneLandscape && <OptionChips composer={composer} />}
           <View style={styles.levelButtons}>
             <ActionButton
               label="Outdent"
@@ -94,11 +82,12 @@ export function TaskComposer({ afterTaskId, onAdded, onClose }: TaskComposerProp
           </View>
           <IconButton icon="close" label="Stop adding" color="textSecondary" onPress={onClose} />
         </View>
+        {!isPhoneLandscape && <DetailChips composer={composer} />}
         <View style={[styles.row, isPhoneLandscape && styles.lastRow]}>
           {/* Only a multi-line input keeps the line breaks of pasted text. */}
           <AppTextInput
             label="New task"
-            placeholder={isMilestone ? 'Milestone name' : 'Task name, or “Pour slab 3d”'}
+            placeholder={isMilestone ? 'Milestone name' : 'Name, or “Pour slab 3d @Ann”'}
             value={text}
             onChangeText={handleChangeText}
             onSubmitEditing={submit}
@@ -109,10 +98,15 @@ export function TaskComposer({ afterTaskId, onAdded, onClose }: TaskComposerProp
             disableFullscreenUI
             style={[styles.input, isPhoneLandscape && styles.shortInput, error !== undefined && styles.invalid]}
           />
+          {isPhoneLandscape && (
+            <View style={styles.sideDetails}>
+              <DetailChips composer={composer} />
+            </View>
+          )}
           <IconButton icon="arrow-up" label="Add" variant="filled" isDisabled={lines.length === 0} onPress={submit} />
         </View>
         <FieldError message={error} style={styles.error} />
-        {!isPhoneLandscape && chips}
+        {!isPhoneLandscape && <OptionChips composer={composer} />}
       </View>
     </View>
   );
@@ -135,7 +129,7 @@ const useStyles = createThemedStyles((colors) =>
       paddingRight: spacing.sm,
     },
     heading: { flexDirection: 'row', alignItems: 'center' },
-    caption: { flex: 1, marginLeft: spacing.xs },
+    caption: { flex: 1, minWidth: 110, marginLeft: spacing.xs },
     levelButtons: { width: 108, flexDirection: 'row' },
     row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.xs },
     input: {
@@ -154,6 +148,6 @@ const useStyles = createThemedStyles((colors) =>
     lastRow: { marginBottom: spacing.xs },
     invalid: { borderColor: colors.red },
     error: { marginTop: spacing.xs },
-    chips: { flexDirection: 'row', gap: 6 },
+    sideDetails: { maxWidth: '50%' },
   }),
 );

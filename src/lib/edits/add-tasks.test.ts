@@ -55,3 +55,35 @@ describe('nested tasks', () => {
     expect(getLinkLines(editedProject)).toEqual(['Y FS Z']);
   });
 });
+
+describe('inserting between', () => {
+  const chainProject = buildProject({
+    tasks: { Pour: 1, Walls: 1, Photos: 1 },
+    dependencies: [
+      ['Pour', 'Walls', 'FS', 2],
+      ['Pour', 'Photos', 'SS'],
+    ],
+  });
+  const options = { ...createOptions('Pour', true), isInsertedBetween: true };
+  const { dependencies } = addTasks(chainProject, [createNewTask('Cure'), createNewTask('Strike')], options);
+
+  test('makes the successor follow the last new task with its lag', () => {
+    expect(dependencies[0]).toMatchObject({ predecessorId: 'Strike', successorId: 'Walls', lagDays: 2 });
+  });
+
+  test('leaves a link of another type on the anchor', () => {
+    expect(dependencies[1]).toBe(chainProject.dependencies[1]);
+  });
+});
+
+test('the resource of a new summary is assigned to its tasks', () => {
+  const newTasks = [{ ...createNewTask('Phase'), resourceNames: ['Ann'] }, createNewTask('X', 1), createNewTask('Y')];
+
+  expect(addTasks(project, newTasks, createOptions(null)).assignments).toMatchObject([{ taskId: 'X' }]);
+});
+
+test('two spellings of a new resource create it once', () => {
+  const newTasks = ['Ann', 'ann'].map((name) => ({ ...createNewTask(name), resourceNames: [name] }));
+
+  expect(addTasks(project, newTasks, createOptions(null)).resources).toMatchObject([{ name: 'Ann' }]);
+});

@@ -3,8 +3,10 @@ import { findCountViolation } from '../model/project-limits';
 import { taskSchema } from '../model/record-schemas';
 import { createDependency, createTask } from '../model/records';
 import type { Dependency, IdGenerator, Project, Task } from '../model/types';
+import { assignNamedResource } from './bulk-edits';
 import { EditError, validateRecord } from './edit-error';
 import { getIndentLosses, indentTasks } from './indent-tasks';
+import { validateTotalCost } from './save-record';
 
 export interface NewTask {
   id: string;
@@ -13,6 +15,11 @@ export interface NewTask {
   durationDays: number;
   /** A task goes under the nearest earlier new task with a smaller depth. The default is 0. */
   depth?: number;
+  isElapsed?: boolean;
+  /** In minor units. */
+  fixedCost?: number;
+  /** A name that no resource has creates one. A summary's resources go to the tasks under it. */
+  resourceNames?: readonly string[];
 }
 
 export interface AddTasksOptions {
@@ -22,6 +29,8 @@ export interface AddTasksOptions {
   isNested?: boolean;
   /** Links each new task or milestone to the one before it, finish to start. */
   isLinkedToPrevious: boolean;
+  /** With `isLinkedToPrevious`, the links of `listChainLinks` start from the last new task instead. */
+  isInsertedBetween?: boolean;
   createId: IdGenerator;
 }
 
@@ -36,15 +45,25 @@ export function canNestUnder(project: Project, task: Task): boolean {
   return getIndentLosses(project, { newSummaries: [task], parentLinks: [] }).length === 0;
 }
 
+/** Returns the finish-to-start links from `task`, which a task added after it can be inserted into. */
+export function listChainLinks({ dependencies }: Project, task: Task): Dependency[] {
+  return dependencies.filter(({ predecessorId, type }) => predecessorId === task.id && type === 'FS');
+}
+
 function createOutline(newTasks: readonly NewTask[], rootParentId: string | null): Task[] {
   const ancestors: { id: string; depth: number }[] = [];
-  return newTasks.map(({ id, name, durationDays, depth = 0 }, index) => {
+  return newTasks.map(({ id, name, durationDays, depth = 0, isElapsed = false, fixedCost = 0 }, index) => {
     while (ancestors.length > 0 && ancestors[ancestors.length - 1].depth >= depth) ancestors.pop();
     const parentId = ancestors[ancestors.length - 1]?.id ?? rootParentId;
     ancestors.push({ id, depth });
     const isSummary = (newTasks[index + 1]?.depth ?? 0) > depth;
-    const leafFields = { type: durationDays === 0 ? 'milestone' : 'task', durationDays } as const;
-    const task = createTask({ id, name: name.trim(), parentId, ...(isSummary ? { type: 'summary' } : leafFields) });
+    const leafFields = {
+      type: durationDays === 0 ? 'milestone' : 'task',
+      durationDays,
+      isElapsed: isElapsed && durationDays > 0,
+    } as const;
+    const typeFields = isSummary ? ({ type: 'summary' } as const) : leafFields;
+    const task = createTask({ id, name: name.trim(), parentId, fixedCost, ...typeFields });
     return validateRecord(taskSchema, task);
   });
 }
@@ -55,6 +74,22 @@ function createChain(predecessor: Task | undefined, addedTasks: Task[], createId
   return chain
     .slice(1)
     .map((task, index) => createDependency({ id: createId(), predecessorId: chain[index].id, successorId: task.id }));
+}
+
+/** Returns the project's links, with the chain links of `anchor` starting from the last leaf of `addedTasks`. */
+function moveChainLinks(project: Project, anchor: Task, addedTasks: Task[]): Dependency[] {
+  const chainLinks = new Set(listChainLinks(project, anchor));
+  const predecessorId = addedTasks[addedTasks.length - 1].id;
+  return project.dependencies.map((link) => (chainLinks.has(link) ? { ...link, predecessorId } : link));
+}
+
+function assignResources(project: Project, newTasks: readonly NewTask[], createId: IdGenerator): Project {
+  let editedProject = project;
+  for (const resourceName of new Set(newTasks.flatMap(({ resourceNames = [] }) => resourceNames))) {
+    const taskIds = newTasks.filter(({ resourceNames }) => resourceNames?.includes(resourceName)).map(({ id }) => id);
+    editedProject = assignNamedResource(editedProject, taskIds, resourceName, createId);
+  }
+  return validateTotalCost(editedProject);
 }
 
 export function addTasks(project: Project, newTasks: readonly NewTask[], options: AddTasksOptions): Project {
@@ -69,13 +104,16 @@ export function addTasks(project: Project, newTasks: readonly NewTask[], options
   const addedTasks = createOutline(newTasks, anchor?.parentId ?? null);
   // A summary cannot be linked to its own tasks.
   const predecessor = options.isNested ? undefined : anchor;
+  const savedLinks =
+    options.isInsertedBetween && predecessor ? moveChainLinks(project, predecessor, addedTasks) : project.dependencies;
   const editedProject = {
     ...project,
     tasks: project.tasks.slice(0, insertIndex).concat(addedTasks, project.tasks.slice(insertIndex)),
     dependencies: options.isLinkedToPrevious
-      ? project.dependencies.concat(createChain(predecessor, addedTasks, options.createId))
+      ? savedLinks.concat(createChain(predecessor, addedTasks, options.createId))
       : project.dependencies,
   };
   const addedIds = addedTasks.map(({ id }) => id);
-  return options.isNested ? indentTasks(editedProject, addedIds) : editedProject;
+  const nestedProject = options.isNested ? indentTasks(editedProject, addedIds) : editedProject;
+  return assignResources(nestedProject, newTasks, options.createId);
 }

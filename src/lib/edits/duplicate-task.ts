@@ -1,10 +1,11 @@
 import { LIMITS } from '../model/limits';
 import { getOutline, getTaskIndex } from '../model/outline';
-import type { IdGenerator, Project, Task } from '../model/types';
+import type { Assignment, IdGenerator, Project, Task } from '../model/types';
 import { getSchedule } from '../schedule/calculate-schedule';
 
 const COPY_SUFFIX = ' copy';
-const RESET_FIELDS = {
+/** The values that a copy of a task starts with. */
+export const NEW_WORK_FIELDS = {
   percentComplete: 0,
   actualStart: null,
   actualFinish: null,
@@ -20,6 +21,10 @@ function getCopyName({ name }: Task): string {
   return name.length + COPY_SUFFIX.length <= LIMITS.nameLength ? name + COPY_SUFFIX : name;
 }
 
+export function copyAssignment(assignment: Assignment, id: string, taskId: string): Assignment {
+  return { ...assignment, id, taskId, actualCost: null, externalId: null };
+}
+
 /**
  * Inserts a copy of a task and its descendants after them, with their assignments and the links among them.
  * The copy is new work, so it has no progress, actual cost, leveling delay, code or external ID. Its root
@@ -33,7 +38,7 @@ export function duplicateTask(project: Project, taskId: string, copyId: string, 
 
   const copiedTasks = subtree.map((task) => ({
     ...task,
-    ...RESET_FIELDS,
+    ...NEW_WORK_FIELDS,
     id: copyIds.get(task.id)!,
     ...(task.id === taskId ? { name: getCopyName(task) } : { parentId: copyIds.get(task.parentId!)! }),
   }));
@@ -52,13 +57,7 @@ export function duplicateTask(project: Project, taskId: string, copyId: string, 
     }));
   const copiedAssignments = project.assignments
     .filter((assignment) => copyIds.has(assignment.taskId))
-    .map((assignment) => ({
-      ...assignment,
-      id: createId(),
-      taskId: copyIds.get(assignment.taskId)!,
-      actualCost: null,
-      externalId: null,
-    }));
+    .map((assignment) => copyAssignment(assignment, createId(), copyIds.get(assignment.taskId)!));
 
   return {
     ...project,

@@ -8,7 +8,7 @@ import { createRouteIndex } from './route-index';
 import { getRowMetrics, type RowFrame } from './row-metrics';
 import type { GanttRow, RowList } from './rows';
 import type { Shape } from './shape-paints';
-import { getTaskShapes, type BarContext } from './task-shapes';
+import { getOccurrenceShapes, getTaskShapes, type BarContext } from './task-shapes';
 import type { TimeWindow } from './time-scale';
 
 /** What the rows of one chart share, at one day width and row height. */
@@ -68,6 +68,12 @@ function getLinkShapes(geometry: ChartGeometry, rowIndex: number, timeWindow: Ti
   });
 }
 
+function getBarShapes(geometry: ChartGeometry, row: GanttRow, timeWindow: TimeWindow): Shape[] {
+  if (row.kind === 'group') return [];
+  const isCollapsedSeries = row.node.task.isRecurring && row.isExpanded === false;
+  return (isCollapsedSeries ? getOccurrenceShapes : getTaskShapes)(geometry, row.node, timeWindow);
+}
+
 /** Returns all that a row draws, back to front. `timeWindow` must have the day width of `geometry`. */
 export function getRowShapes(
   geometry: ChartGeometry,
@@ -79,7 +85,7 @@ export function getRowShapes(
   const shapes: Shape[] = [
     ...getLinkShapes(geometry, rowIndex, timeWindow),
     { kind: 'selectedLink', path: selectedLinkPath },
-    ...(row.kind === 'task' ? getTaskShapes(geometry, row.node, timeWindow) : []),
+    ...getBarShapes(geometry, row, timeWindow),
   ];
   return shapes.filter(({ path }) => path !== '');
 }

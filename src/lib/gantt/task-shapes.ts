@@ -120,6 +120,19 @@ export function getTaskShapes(context: BarContext, node: ScheduledTask, timeWind
   ];
 }
 
+/** Returns the bars of the children of `summary` for one row, merged into one shape for each kind and series. */
+export function getOccurrenceShapes(context: BarContext, summary: ScheduledTask, timeWindow: TimeWindow): Shape[] {
+  const layers = new Map<string, { zIndex: number; shape: Shape }>();
+  for (const node of summary.children) {
+    if (node.finishDay < timeWindow.startDay - 1 || node.startDay > timeWindow.endDay) continue;
+    getTaskShapes(context, node, timeWindow).forEach((shape, zIndex) => {
+      const key = `${shape.kind}:${shape.series}`;
+      layers.set(key, { zIndex, shape: { ...shape, path: (layers.get(key)?.shape.path ?? '') + shape.path } });
+    });
+  }
+  return [...layers.values()].sort((first, second) => first.zIndex - second.zIndex).map(({ shape }) => shape);
+}
+
 /** Returns the x range that a task's bar and its links occupy, and its deadline when a label would cover that. */
 export function getOccupiedExtent(
   context: BarContext,

@@ -23,6 +23,7 @@ export const TASK_FIELD_ROLES = {
   deadline: 'difference',
   pinnedDates: 'difference',
   spanKind: 'difference',
+  isRecurring: 'ignored',
   isActive: 'difference',
   levelingDelayDays: 'difference',
   percentComplete: 'update',

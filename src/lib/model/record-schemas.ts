@@ -189,6 +189,7 @@ export const taskSchema = z
     deadline: storedDateSchema.nullable().default(TASK_DEFAULTS.deadline),
     pinnedDates: dateRangeSchema.nullable().default(TASK_DEFAULTS.pinnedDates),
     spanKind: z.enum(SPAN_KINDS).nullable().default(TASK_DEFAULTS.spanKind),
+    isRecurring: z.boolean().default(TASK_DEFAULTS.isRecurring),
     isActive: z.boolean().default(TASK_DEFAULTS.isActive),
     levelingDelayDays: z.number().min(0).default(TASK_DEFAULTS.levelingDelayDays),
     percentComplete: percentSchema.default(TASK_DEFAULTS.percentComplete),

@@ -28,6 +28,7 @@ export const TASK_DEFAULTS: Omit<Task, 'id' | 'name' | 'durationDays'> = {
   deadline: null,
   pinnedDates: null,
   spanKind: null,
+  isRecurring: false,
   isActive: true,
   levelingDelayDays: 0,
   percentComplete: 0,

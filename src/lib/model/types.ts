@@ -102,6 +102,8 @@ export interface Task {
   pinnedDates: DateRange | null;
   /** What a level-of-effort task takes its dates from. Such a task drives nothing. */
   spanKind: SpanKind | null;
+  /** Whether a summary's children are occurrences of one task, which its collapsed row draws instead of a bracket. */
+  isRecurring: boolean;
   /** False also makes a summary's descendants inactive. */
   isActive: boolean;
   /** Working days after the start that links and constraints allow. */

@@ -2,7 +2,7 @@ import { buildProject } from '@test/builders/build-project';
 
 import { toMinutes } from '../calendar/durations';
 import { formatDuration, formatLength } from './format-duration';
-import { parseDurationDays } from './parse-duration';
+import { getDurationStyle, parseTimeSpan } from './parse-duration';
 
 const project = buildProject();
 
@@ -21,7 +21,7 @@ test.each([
 
 test('every length up to three days parses back to the same minute', () => {
   for (let minutes = -1440; minutes <= 1440; minutes++) {
-    const days = parseDurationDays(formatLength(project, minutes / 480), project);
+    const days = parseTimeSpan(formatLength(project, minutes / 480), getDurationStyle(project))?.value;
 
     expect(toMinutes(project, days)).toBeCloseTo(minutes);
   }

@@ -1,6 +1,12 @@
 import { buildProject } from '@test/builders/build-project';
 
-import { parseDurationDays, parseTimeSpan } from './parse-duration';
+import type { Project } from '../model/types';
+import { getDurationStyle, parseTimeSpan } from './parse-duration';
+
+function parseDurationDays(text: string, project: Project): number | null {
+  const span = parseTimeSpan(text, getDurationStyle(project));
+  return span?.unit === 'days' ? span.value : null;
+}
 
 const STYLE = { hoursPerDay: 8, daysPerWeek: 5 };
 

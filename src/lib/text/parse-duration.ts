@@ -39,7 +39,7 @@ const ESTIMATE_MARK = /\s*\?$/;
 const HOURS_AND_MINUTES = /^(\d+)[:h]([0-5]\d)(?::00)?$/;
 const AMOUNT_AND_UNIT = /^([.,]?\d(?:[.,'’\s]?\d)*)([^\d+-]*)/;
 
-export type ProjectTime = Pick<Project, 'hoursPerDay' | 'calendars' | 'calendarId'>;
+type ProjectTime = Pick<Project, 'hoursPerDay' | 'calendars' | 'calendarId'>;
 
 /** A week is the working time of one on the calendar `calendarId`; by default, on the project's. */
 export function getDurationStyle(project: ProjectTime, calendarId: string | null = null): DurationStyle {
@@ -83,14 +83,4 @@ export function parseTimeSpan(text: string, style: DurationStyle): TimeSpan | nu
     remainingText = remainingText.slice(match[0].length);
   } while (remainingText !== '');
   return signedText.startsWith('-') ? { unit: span.unit, value: 0 - span.value } : span;
-}
-
-/** Parses a typed duration or lag as working days on the project's calendar. Returns null for other text. */
-export function parseDurationDays(
-  text: string,
-  project: ProjectTime,
-  decimalSeparator?: DecimalSeparator,
-): number | null {
-  const span = parseTimeSpan(text, { ...getDurationStyle(project), decimalSeparator });
-  return span?.unit === 'days' ? span.value : null;
 }

@@ -31,3 +31,60 @@ test('any kind of line break separates tasks, and blank lines are skipped', () =
 test('a tab indents as far as four spaces', () => {
   expect(parseTaskLines('A\n\tB\n    C\n\t\tD', project).map(({ depth }) => depth)).toEqual([0, 4, 4, 8]);
 });
+
+describe('details after the name', () => {
+  const staffedProject = buildProject({ resources: { 'Ann Lee': {}, Crew: {}, 'Crew 2': {}, José: {} } });
+  const parseLine = (text: string, declinedTexts: string[] = []) =>
+    parseTaskLines(text, staffedProject, { decimalSeparator: '.', currencySymbol: 'US$', declinedTexts })[0];
+
+  test.each(['Pour 3d @Crew $1,200', 'Pour $1,200 3d @Crew', 'Pour, @crew, 1200 USD, 3d', 'Pour @Crew US$1200\t3'])(
+    '%j has a duration, a resource and a price',
+    (text) => {
+      expect(parseLine(text)).toMatchObject({
+        name: 'Pour',
+        durationDays: 3,
+        resourceNames: ['Crew'],
+        fixedCost: 120_000,
+      });
+    },
+  );
+
+  test.each(['Cure 3ed', 'Cure 3 edays', 'Cure 3 calendar days', 'Cure 72eh'])('%j is three elapsed days', (text) => {
+    expect(parseLine(text)).toMatchObject({ name: 'Cure', durationDays: 3, isElapsed: true });
+  });
+
+  test.each([
+    ['Pour @Ann', 'Pour', ['Ann Lee']],
+    ['Pour @jose', 'Pour', ['José']],
+    ['Pour @Crew 2', 'Pour', ['Crew 2']],
+    ['Pour @Crew 3', 'Pour', ['Crew 3']],
+    ['Pour @Ann Kim', 'Pour', ['Ann Kim']],
+    ['Pour @Concrete gang 2d', 'Pour', ['Concrete gang']],
+    ['Pour @Ann Lee @Crew', 'Pour', ['Ann Lee', 'Crew']],
+    ['Order @Ann doors', 'Order doors', ['Ann Lee']],
+  ])('%j is the task %j with the resources %j', (text, name, resourceNames) => {
+    expect(parseLine(text)).toMatchObject({ name, resourceNames });
+  });
+
+  test.each(['Mail ann@example.com', 'Meet @ noon', 'Meet @9am', 'Import tiles €500', 'Buy 500', '$500'])(
+    '%j has no details',
+    (text) => {
+      expect(parseLine(text)).toMatchObject({ name: text, details: [] });
+    },
+  );
+
+  test.each([
+    ['Model in 3D 2d', 'Model in 3D', 2],
+    ['Fit bulb 60W 2h', 'Fit bulb 60W', 0.25],
+  ])('only the last duration of %j counts', (text, name, durationDays) => {
+    expect(parseLine(text)).toMatchObject({ name, durationDays });
+  });
+
+  test('a declined detail stays in the name while the others apply', () => {
+    expect(parseLine('Model in 3D @Crew', ['3D'])).toMatchObject({
+      name: 'Model in 3D',
+      durationDays: null,
+      resourceNames: ['Crew'],
+    });
+  });
+});

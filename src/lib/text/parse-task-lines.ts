@@ -1,49 +1,82 @@
-import { parseDurationDays, type ProjectTime } from './parse-duration';
-import type { DecimalSeparator } from './parse-number';
+import type { Project } from '../model/types';
+import { createDetailFinder, type DetailFinder, type DetailStyle, type TaskDetail } from './task-details';
 
 export interface TaskLine {
   name: string;
-  /** Null when the line gives no duration. */
-  durationDays: number | null;
   /** The width of the line's indentation. */
   depth: number;
+  /** Null when the line gives no duration. */
+  durationDays: number | null;
+  isElapsed: boolean;
+  /** In minor units; 0 when the line gives no price. */
+  fixedCost: number;
+  resourceNames: string[];
+  /** All that was recognized in the line, in its order. The fields above leave out the declined ones. */
+  details: TaskDetail[];
+}
+
+interface LineOptions extends DetailStyle {
+  /** The `text` of each detail that stays in the name. */
+  declinedTexts?: readonly string[];
 }
 
 const TAB_WIDTH = 4;
+const MAX_DETAIL_COUNT = 20;
 const LINE_BREAK = /\r\n|[\r\n\u2028\u2029]/;
 const TABS = /\t/g;
 const WHITESPACE = /\s+/g;
 const BULLET = /^(?:[-*+•◦▪‣–] )?(?:\[[ xX]?\] )?/;
-// Only days, hours and weeks count here: the "5m" of "Lay pipe 5m" and the "3" of "Level 3" belong to the name.
-const TRAILING_DURATION = /(?: (?:\d*[.,])?\d+ ?(?:d|days?|h|hrs?|hours?|w|wks?|weeks?)){1,3}$/i;
 const TRAILING_SEPARATOR = / ?[,;:–-]$/;
 
 function normalizeName(text: string): string {
   return text.replace(WHITESPACE, ' ').trim().replace(BULLET, '');
 }
 
-function parseLine(line: string, parseDuration: (text: string) => number | null): TaskLine {
-  const depth = line.slice(0, line.length - line.trimStart().length).replace(TABS, ' '.repeat(TAB_WIDTH)).length;
-  const content = line.trim();
-
-  // Rows copied from a spreadsheet hold the duration in a cell of its own, where a bare number means days.
+/** Takes details from the end of `content` until it meets other text, a second duration or a second price. */
+function splitDetails(
+  content: string,
+  finder: DetailFinder,
+  declinedTexts: readonly string[],
+): Pick<TaskLine, 'name' | 'details'> {
   const tabIndex = content.lastIndexOf('\t');
-  const cellDays = tabIndex === -1 ? null : parseDuration(content.slice(tabIndex));
-  if (cellDays !== null) return { name: normalizeName(content.slice(0, tabIndex)), durationDays: cellDays, depth };
+  const cellDetail = tabIndex === -1 ? null : finder.parseDurationCell(content.slice(tabIndex).trim());
+  const details = cellDetail === null ? [] : [cellDetail];
+  let head = normalizeName(cellDetail === null ? content : content.slice(0, tabIndex));
+  const nameSuffixes = details.map(({ text }) => text).filter((text) => declinedTexts.includes(text));
 
-  const name = normalizeName(content);
-  const match = TRAILING_DURATION.exec(name);
-  const durationDays = match && parseDuration(match[0]);
-  if (match === null || durationDays === null) return { name, durationDays: null, depth };
-  return { name: name.slice(0, match.index).replace(TRAILING_SEPARATOR, ''), durationDays, depth };
+  while (details.length < MAX_DETAIL_COUNT) {
+    const match = finder.findLastDetail(head);
+    if (match === null) break;
+    const { detail, textBefore, textAfter } = match;
+    if (detail.kind !== 'resource' && details.some(({ kind }) => kind === detail.kind)) break;
+    const isDeclined = declinedTexts.includes(detail.text);
+    details.unshift(detail);
+    nameSuffixes.unshift(isDeclined ? detail.text : '', textAfter);
+    head = textBefore.replace(TRAILING_SEPARATOR, '');
+  }
+  return { name: [head, ...nameSuffixes].filter(Boolean).join(' '), details };
 }
 
-/** Parses typed or pasted text such as "Pour slab 3d" into one task for each line that is not blank. */
-export function parseTaskLines(text: string, project: ProjectTime, decimalSeparator?: DecimalSeparator): TaskLine[] {
-  const parseDuration = (durationText: string): number | null =>
-    parseDurationDays(durationText, project, decimalSeparator);
+function parseLine(line: string, finder: DetailFinder, declinedTexts: readonly string[]): TaskLine {
+  const { name, details } = splitDetails(line.trim(), finder, declinedTexts);
+  const acceptedDetails = details.filter(({ text }) => !declinedTexts.includes(text));
+  const duration = acceptedDetails.find((detail) => detail.kind === 'duration');
+  return {
+    name,
+    depth: line.slice(0, line.length - line.trimStart().length).replace(TABS, ' '.repeat(TAB_WIDTH)).length,
+    durationDays: duration?.days ?? null,
+    isElapsed: duration?.isElapsed ?? false,
+    fixedCost: acceptedDetails.find((detail) => detail.kind === 'price')?.amount ?? 0,
+    resourceNames: acceptedDetails.filter((detail) => detail.kind === 'resource').map((detail) => detail.name),
+    details,
+  };
+}
+
+/** Parses typed or pasted text such as "Pour slab 3d @Ann $900" into one task for each line that is not blank. */
+export function parseTaskLines(text: string, project: Project, options: LineOptions = {}): TaskLine[] {
+  const finder = createDetailFinder(project, options);
   return text
     .split(LINE_BREAK)
     .filter((line) => line.trim() !== '')
-    .map((line) => parseLine(line, parseDuration));
+    .map((line) => parseLine(line, finder, options.declinedTexts ?? []));
 }

@@ -39,7 +39,7 @@ const ShapeList = memo(function ShapeList({ shapes, top, ...svgProps }: ShapeLis
         const { fill, stroke, strokeWidth } = getShapePaint(kind, series);
         return (
           <Path
-            key={kind}
+            key={`${kind}:${series}`}
             testID={`shape-${kind}`}
             d={path}
             fill={fill === null ? 'none' : colors[fill]}

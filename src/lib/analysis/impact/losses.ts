@@ -35,6 +35,7 @@ const LOSS_KINDS_BY_FIELD: Record<DefaultedField, FieldLossKind | null> = {
   isElapsed: null,
   durationRange: 'range',
   isStartMilestone: null,
+  isRecurring: null,
   calendarId: 'calendar',
   ignoresResourceCalendars: null,
   constraintType: null,

@@ -74,6 +74,7 @@ const TASK_FIELDS: FieldFeatures<Task> = {
   deadline: ['deadlines'],
   pinnedDates: ['pinned-dates'],
   spanKind: ['spanning-tasks'],
+  isRecurring: BOOKKEEPING,
   isActive: ['inactive-tasks'],
   levelingDelayDays: ['leveling-delays'],
   percentComplete: ALWAYS_WRITTEN,
