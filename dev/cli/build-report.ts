@@ -12,6 +12,7 @@ import { getCalendar } from '../../src/lib/model/calendars';
 import { getOutline, getTaskIndex } from '../../src/lib/model/outline';
 import type { IsoDate, Project, StoredDate, Task } from '../../src/lib/model/types';
 import { getSchedule } from '../../src/lib/schedule/calculate-schedule';
+import { getLateDates } from '../../src/lib/schedule/late-dates';
 import type { ScheduledTask } from '../../src/lib/schedule/types';
 import { createDisplayFormat } from '../../src/lib/text/display-format';
 
@@ -38,6 +39,7 @@ function getCustomFields({ customFields }: Project, { customValues }: Task): Rec
 
 function listTasks(project: Project): object[] {
   const { tasks } = getSchedule(project);
+  const lateDates = getLateDates(getSchedule(project));
   const { levels } = getOutline(project.tasks);
   const { taskCosts } = getCosts(project);
   return tasks.map(({ task, index, totalFloatMinutes, ...node }) => ({
@@ -46,6 +48,8 @@ function listTasks(project: Project): object[] {
     isSummary: node.isSummary,
     start: toIsoDate(node.startDay),
     finish: toIsoDate(node.finishDay),
+    lateStart: toIsoDate(lateDates[index].startDay),
+    lateFinish: toIsoDate(lateDates[index].finishDay),
     durationDays: toDays(project, node.durationMinutes, task.isElapsed && task.spanKind === null),
     percentComplete: node.percentComplete,
     totalFloatDays: totalFloatMinutes === null ? null : toDays(project, totalFloatMinutes),

@@ -49,7 +49,7 @@ describe.each(TAB_ANALYSES)('$tab', ({ tab, otherTab, spyOnAnalysis }) => {
 
   test('computes nothing for an edit while a screen covers it', async () => {
     const app = await renderProject(PLAN, tab.toLowerCase());
-    await act(async () => openProjectScreen(PLAN.id, 'settings'));
+    await act(async () => openProjectScreen(PLAN.id, 'merge'));
     const analysis = spyOnAnalysis();
 
     await lengthenTask(app);

@@ -38,7 +38,7 @@ describe.each(WEEK)('on %s', (today) => {
   });
 
   test('only the electricians are overloaded', () => {
-    const overloadedLoads = getResourceLoads(project).filter(({ overloads }) => overloads.length > 0);
+    const overloadedLoads = getResourceLoads(project, today).filter(({ overloads }) => overloads.length > 0);
 
     expect(overloadedLoads.map(({ resource }) => resource.name)).toEqual(['Electricians']);
   });

@@ -1,7 +1,9 @@
 import { buildProject } from '@test/builders/build-project';
 import { getFloatDays } from '@test/builders/schedule-queries';
 
+import { toIsoDate } from '../calendar/epoch-day';
 import { getSchedule } from './calculate-schedule';
+import { getLateDates } from './late-dates';
 
 const listCriticalIds = (project) =>
   getSchedule(project)
@@ -91,4 +93,17 @@ test('an SS link out of a summary bounds only its earliest descendant', () => {
   });
 
   expect([getFloatDays(project, 'A').total, getFloatDays(project, 'B').total]).toEqual([0, 8]);
+});
+
+test('late dates are the early dates plus the float, rolled up for a summary', () => {
+  const project = buildProject({ tasks: { S: { children: { A: 2 } }, Long: 10 } });
+
+  const lateDates = getLateDates(getSchedule(project)).map(({ startDay, finishDay }) =>
+    [startDay, finishDay].map(toIsoDate),
+  );
+
+  expect(lateDates.slice(0, 2)).toEqual([
+    ['2027-01-14', '2027-01-15'],
+    ['2027-01-14', '2027-01-15'],
+  ]);
 });
