@@ -21,6 +21,7 @@ import {
 
 import { getCosts } from '../../analysis/cost';
 import type { Project } from '../../model/types';
+import { readMpp } from './read-mpp';
 
 function importMpp(content: MppContent): Project {
   return importContent(buildMpp(content)).outcomes.recalculate.project;
@@ -153,6 +154,21 @@ describe('a task', () => {
 
     expect(importTask(dates).baselines).toMatchObject([{ name, tasks: [{ start: '2027-01-05T08:00' }] }]);
   });
+});
+
+test('an inserted project is reported', () => {
+  const tasks = [buildMppTask(1, 'Fit-out', { 458: encodeIntegers(0x800000) })];
+
+  expect(importContent(buildMpp({ tasks })).outcomes.keep.warnings).toMatchObject([{ code: 'external-task' }]);
+});
+
+test('progress rises in many steps, at each of which the import can be cancelled', () => {
+  const tasks = Array.from({ length: 500 }, (_, index) => buildMppTask(index + 1, 'Dig'));
+
+  const progressValues = [...readMpp(buildMpp({ tasks }))];
+
+  expect(new Set(progressValues).size).toBeGreaterThan(20);
+  expect(progressValues).toEqual(progressValues.slice().sort((first, second) => first - second));
 });
 
 test('a percent lag is that share of the predecessor', () => {
