@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactNode } from 'react';
 
-import { applyUpdates } from '@/lib/merge/apply-updates';
+import { mergeCopy } from '@/lib/merge/apply-updates';
 import { tryEdit } from '@/lib/edits/try-edit';
 import { listStructuralDifferences } from '@/lib/merge/structural-differences';
 import { listUpdates, type Update } from '@/lib/merge/updates';
@@ -33,8 +33,8 @@ export function MergeReview({ header, fileName, returnedProject }: MergeReviewPr
   const differences = useMemo(() => listStructuralDifferences(project, returnedProject), [project, returnedProject]);
   const [selectedUpdates, setSelectedUpdates] = useState(() => new Set(updates.filter(({ isSafe }) => isSafe)));
   const preview = useMemo(
-    () => tryEdit(project, () => applyUpdates(project, [...selectedUpdates])),
-    [project, selectedUpdates],
+    () => tryEdit(project, () => mergeCopy(project, returnedProject, [...selectedUpdates])),
+    [project, returnedProject, selectedUpdates],
   );
   const countText = formatCount(selectedUpdates.size, 'update');
 
@@ -49,7 +49,7 @@ export function MergeReview({ header, fileName, returnedProject }: MergeReviewPr
 
   function mergeUpdates(): void {
     closeScreen(() => {
-      applyEdit('merge updates', (current) => applyUpdates(current, [...selectedUpdates]), {
+      applyEdit('merge updates', (current) => mergeCopy(current, returnedProject, [...selectedUpdates]), {
         successMessage: `Merged ${countText}`,
       });
       goBack();

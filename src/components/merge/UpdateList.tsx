@@ -33,7 +33,7 @@ function createSectionItems(title: string, updates: Update[]): (Section | Update
   return updates.length === 0 ? [] : [{ kind: 'section', key: title, title, updates }, ...updates];
 }
 
-/** The updates of a returned copy, with those that would overwrite something in a section of their own. */
+/** The updates of a returned copy, with those that both copies changed in a section of their own. */
 export function UpdateList(props: UpdateListProps): ReactNode {
   const { project, updates, selectedUpdates, header, footer, onSelectionChange } = props;
   const format = useDisplayFormat();
@@ -41,7 +41,7 @@ export function UpdateList(props: UpdateListProps): ReactNode {
   const overwritingUpdates = updates.filter(({ isSafe }) => !isSafe);
   const items = [
     ...createSectionItems('New in the file', safeUpdates),
-    ...createSectionItems('Would replace yours', overwritingUpdates),
+    ...createSectionItems('Changed in both', overwritingUpdates),
   ];
 
   function renderSection(section: Section): ReactElement {
@@ -90,7 +90,7 @@ export function UpdateList(props: UpdateListProps): ReactNode {
           icon="checkmark-circle"
           iconColor="green"
           title="Nothing to merge"
-          subtitle="Progress, actual costs and notes are the same in both"
+          subtitle="The file has no progress, actual costs or notes that are new to you"
         />
       }
       ListFooterComponent={footer}

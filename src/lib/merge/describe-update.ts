@@ -2,8 +2,9 @@ import { toEpochDay } from '../calendar/epoch-day';
 import { getResource } from '../model/assignment-index';
 import type { Project, RemainingWork, StoredDate } from '../model/types';
 import type { DisplayFormat } from '../text/display-format';
-import { formatDays } from '../text/quantities';
-import type { Update } from './updates';
+import { formatDuration } from '../text/format-duration';
+import { getDifferenceExcerpts } from '../text/text-window';
+import type { UpdateValues } from './updates';
 
 const NO_VALUE = 'None';
 
@@ -21,15 +22,13 @@ function describeChange<Value>(
 /** Notes can be long, so each version gets its own line. */
 function describeNotes(localNotes: string, returnedNotes: string | undefined): string[] {
   if (returnedNotes === undefined) return [];
-  if (localNotes === '') return [`New note: “${returnedNotes}”`];
-  return [
-    `Your note: “${localNotes}”`,
-    returnedNotes === '' ? 'Cleared in the file' : `In the file: “${returnedNotes}”`,
-  ];
+  const [localText, returnedText] = getDifferenceExcerpts(localNotes, returnedNotes);
+  if (localNotes === '') return [`New note: “${returnedText}”`];
+  return [`Your note: “${localText}”`, returnedNotes === '' ? 'Cleared in the file' : `In the file: “${returnedText}”`];
 }
 
 /** Returns the lines that show the local and the returned value of each field of `update`. */
-export function describeUpdate(project: Project, update: Update, format: DisplayFormat): string[] {
+export function describeUpdate(project: Project, update: UpdateValues, format: DisplayFormat): string[] {
   if (update.kind === 'actual-cost') {
     const { assignment, actualCost } = update;
     const label = `Actual cost of ${getResource(project, assignment.resourceId).name}`;
@@ -40,7 +39,8 @@ export function describeUpdate(project: Project, update: Update, format: Display
 
   const { task, fields } = update;
   const formatDate = (date: StoredDate): string => format.formatDay(toEpochDay(date));
-  const formatWork = ({ days, from }: RemainingWork): string => `${formatDays(days)} from ${formatDate(from)}`;
+  const formatWork = ({ days, from }: RemainingWork): string =>
+    `${formatDuration(project, days, task.isElapsed)} from ${formatDate(from)}`;
   const formatCost = (cost: number): string => format.formatMoney(cost, project.currency);
   return [
     ...describeChange('Complete', task.percentComplete, fields.percentComplete, (percent) => `${percent}%`),

@@ -2,7 +2,7 @@ import { buildProject } from '@test/builders/build-project';
 import fc from 'fast-check';
 
 import { addDays } from '../calendar/epoch-day';
-import { applyUpdates } from './apply-updates';
+import { mergeCopy } from './apply-updates';
 import { projectSchema } from '../model/project-schema';
 import { listStructuralDifferences } from './structural-differences';
 import { listUpdates } from './updates';
@@ -51,9 +51,10 @@ test('costs in another currency are not offered', () => {
 
 test('a higher percent can be taken without the other actual start', () => {
   const local = buildCopy(createStarted(20));
-  const safeUpdates = listUpdates(local, buildCopy(createStarted(60, '2027-01-05'))).filter(({ isSafe }) => isSafe);
+  const returned = buildCopy(createStarted(60, '2027-01-05'));
+  const safeUpdates = listUpdates(local, returned).filter(({ isSafe }) => isSafe);
 
-  expect(applyUpdates(local, safeUpdates).tasks[0]).toMatchObject(createStarted(60));
+  expect(mergeCopy(local, returned, safeUpdates).tasks[0]).toMatchObject(createStarted(60));
 });
 
 describe('for any two copies', () => {
@@ -78,7 +79,7 @@ describe('for any two copies', () => {
     fc.assert(
       fc.property(copyArbitrary, copyArbitrary, fc.nat(15), (local, returned, mask) => {
         const updates = listUpdates(local, returned).filter((_update, index) => mask & (1 << index));
-        return projectSchema.safeParse(applyUpdates(local, updates)).success;
+        return projectSchema.safeParse(mergeCopy(local, returned, updates)).success;
       }),
       { seed: 5, numRuns: 500 },
     );
@@ -87,7 +88,7 @@ describe('for any two copies', () => {
   test('all updates together give the returned copy', () => {
     fc.assert(
       fc.property(copyArbitrary, copyArbitrary, (local, returned) => {
-        expect(applyUpdates(local, listUpdates(local, returned))).toEqual(returned);
+        expect(mergeCopy(local, returned, listUpdates(local, returned))).toEqual(returned);
       }),
       { seed: 5 },
     );
@@ -119,8 +120,9 @@ test('remaining work and the actual cost of a price are merged', () => {
   const task = { durationDays: 5, percentComplete: 40, actualStart: '2027-01-04' };
   const news = { remainingWork: { days: 6, from: '2027-01-06' }, actualFixedCost: 900 };
   const local = buildProject({ tasks: { A: task } });
+  const returned = buildProject({ tasks: { A: { ...task, ...news } } });
 
-  const merged = applyUpdates(local, listUpdates(local, buildProject({ tasks: { A: { ...task, ...news } } })));
+  const merged = mergeCopy(local, returned, listUpdates(local, returned));
 
   expect(merged.tasks[0]).toMatchObject(news);
 });

@@ -1,18 +1,9 @@
-import { isEqualValue } from '../edits/changed-fields';
+import { describeTaskDuration, getChangeTitle } from '../compare/describe-change';
+import { listPlanChanges, type PlanChange } from '../compare/plan-changes';
 import type { FileWarning } from '../formats/shared/draft';
-import { createWarningCollector, type WarningCollector, type WarningText } from '../formats/shared/warning-collector';
-import { getResource } from '../model/assignment-index';
-import { findTaskIndex, getTask } from '../model/outline';
+import { createWarningCollector, type WarningText } from '../formats/shared/warning-collector';
 import type { Project } from '../model/types';
-import { formatCount, formatDays } from '../text/quantities';
-import {
-  ASSIGNMENT_FIELD_ROLES,
-  DEPENDENCY_FIELD_ROLES,
-  listComparedValues,
-  PROJECT_FIELD_SUBJECTS,
-  RESOURCE_FIELD_ROLES,
-  TASK_FIELD_ROLES,
-} from './field-roles';
+import { formatCount } from '../text/quantities';
 
 function createText(singular: string, plural: string, detail: string): WarningText {
   return { getMessage: (count) => formatCount(count, singular, plural), detail };
@@ -33,82 +24,37 @@ const DIFFERENCE_TEXTS = {
   setting: createText('project setting differs', 'project settings differ', 'Yours stay as they are'),
 };
 
-type Collector = WarningCollector<keyof typeof DIFFERENCE_TEXTS>;
-
-function compareTasks(local: Project, returned: Project, collector: Collector): void {
-  for (const { id, name } of returned.tasks) {
-    if (findTaskIndex(local, id) === undefined) collector.add('task-added', name);
-  }
-  for (const task of local.tasks) {
-    if (findTaskIndex(returned, task.id) === undefined) {
-      collector.add('task-removed', task.name);
-      continue;
-    }
-    const returnedTask = getTask(returned, task.id);
-    if (task.durationDays !== returnedTask.durationDays) {
-      const values = `${formatDays(task.durationDays)} here, ${formatDays(returnedTask.durationDays)} in the file`;
-      collector.add('duration', `${task.name}: ${values}`);
-    }
-    if (!isEqualValue(listComparedValues(task, TASK_FIELD_ROLES), listComparedValues(returnedTask, TASK_FIELD_ROLES))) {
-      collector.add('task', task.name);
-    }
-  }
-}
-
-/** What identifies a record across copies, what to call it, and the values to compare. */
-type Signature = [key: string, subject: string, values: unknown];
-
-function listSettingSignatures(project: Project): Signature[] {
-  const valuesBySubject = new Map<string, unknown[]>();
-  for (const [field, subject] of Object.entries(PROJECT_FIELD_SUBJECTS)) {
-    if (subject === null) continue;
-    valuesBySubject.set(subject, [...(valuesBySubject.get(subject) ?? []), project[field as keyof Project]]);
-  }
-  return [...valuesBySubject].map(([subject, values]) => [subject, subject, values]);
-}
-
-const SIGNATURE_LISTERS = {
-  link: (project) =>
-    project.dependencies.map((link) => [
-      `${link.predecessorId} ${link.successorId} ${link.type}`,
-      `${getTask(project, link.predecessorId).name} → ${getTask(project, link.successorId).name}`,
-      listComparedValues(link, DEPENDENCY_FIELD_ROLES),
-    ]),
-  resource: (project) =>
-    project.resources.map((resource) => [
-      resource.id,
-      resource.name,
-      listComparedValues(resource, RESOURCE_FIELD_ROLES),
-    ]),
-  assignment: (project) =>
-    project.assignments.map((assignment) => [
-      `${assignment.taskId} ${assignment.resourceId}`,
-      `${getResource(project, assignment.resourceId).name} on ${getTask(project, assignment.taskId).name}`,
-      listComparedValues(assignment, ASSIGNMENT_FIELD_ROLES),
-    ]),
-  setting: listSettingSignatures,
-} satisfies Record<string, (project: Project) => Signature[]>;
-
-/** Returns the subjects of the signatures that only one list has, or whose values differ. */
-function listDifferingSubjects(localSignatures: Signature[], returnedSignatures: Signature[]): string[] {
-  const unmatchedByKey = new Map(localSignatures.map((signature) => [signature[0], signature]));
-  for (const signature of returnedSignatures) {
-    const [key, , values] = signature;
-    const localSignature = unmatchedByKey.get(key);
-    if (localSignature === undefined) unmatchedByKey.set(key, signature);
-    else if (isEqualValue(localSignature[2], values)) unmatchedByKey.delete(key);
-  }
-  return [...unmatchedByKey.values()].map(([, subject]) => subject);
-}
+const CODES_BY_KIND: Record<PlanChange['kind'], keyof typeof DIFFERENCE_TEXTS> = {
+  added: 'task-added',
+  removed: 'task-removed',
+  duration: 'duration',
+  renamed: 'task',
+  constraint: 'task',
+  'task-calendar': 'task',
+  task: 'task',
+  link: 'link',
+  resource: 'resource',
+  assignment: 'assignment',
+  calendar: 'setting',
+  setting: 'setting',
+};
 
 /** Lists the differences that a merge reports and does not apply. */
 export function listStructuralDifferences(local: Project, returned: Project): FileWarning[] {
   const collector = createWarningCollector(DIFFERENCE_TEXTS);
-  compareTasks(local, returned, collector);
-  for (const code of ['link', 'resource', 'assignment', 'setting'] as const) {
-    const listSignatures = SIGNATURE_LISTERS[code];
-    for (const subject of listDifferingSubjects(listSignatures(local), listSignatures(returned)))
-      collector.add(code, subject);
+  const reportedTaskIds = new Set<string>();
+  for (const change of listPlanChanges(local, returned)) {
+    const code = CODES_BY_KIND[change.kind];
+    if (change.kind === 'duration') {
+      const values = `${describeTaskDuration(local, change.before)} here, ${describeTaskDuration(returned, change.after)} in the file`;
+      collector.add(code, `${change.before.name}: ${values}`);
+    } else if ('fields' in change) {
+      if (!reportedTaskIds.has(change.before.id)) collector.add(code, change.before.name);
+      reportedTaskIds.add(change.before.id);
+    } else {
+      const isCurrency = change.kind === 'setting' && change.subject === 'Currency';
+      collector.add(code, isCurrency ? 'Currency, so actual costs are not compared' : getChangeTitle(change));
+    }
   }
   return collector.list();
 }

@@ -1,23 +1,34 @@
 import { toFinishInstant, toStartInstant } from '../calendar/instant';
+import type { TaskFieldWithRole } from '../compare/field-roles';
 import { isEqualValue } from '../edits/changed-fields';
 import { getTaskAssignments } from '../model/assignment-index';
+import {
+  getAssignmentStampKey,
+  getTaskStampKey,
+  hasEqualSubject,
+  STAMPED_FIELDS,
+  type StampSubject,
+} from '../model/change-stamps';
 import { findTaskIndex } from '../model/outline';
 import type { Assignment, Project, Task } from '../model/types';
-import type { TaskUpdateField } from './field-roles';
+import { findAuthorship, type Authorship } from './authorship';
 
+type TaskUpdateField = TaskFieldWithRole<'update'>;
 export type TaskUpdateFields = Partial<Pick<Task, TaskUpdateField>>;
 
-/** One difference that the user can take from a returned copy. Any selection of updates gives a valid project. */
-export type Update = {
-  key: string;
-  /** The local task. */
-  task: Task;
-  /** False when taking it would lower progress, or replace or clear something recorded locally. */
-  isSafe: boolean;
-} & (
+/** The values that a file has for the local `task`, where they differ. */
+export type UpdateValues = { task: Task } & (
   | { kind: 'task'; fields: TaskUpdateFields }
   | { kind: 'actual-cost'; assignment: Assignment; actualCost: number | null }
 );
+
+/** One difference that the user can take from a returned copy. Any selection of updates gives a valid project. */
+export type Update = UpdateValues & {
+  key: string;
+  stampKeys: string[];
+  /** True when only the sender changed it or, where the author is unknown, when it overwrites nothing. */
+  isSafe: boolean;
+};
 
 function overwritesLocalValue(local: Task, returned: Task, field: TaskUpdateField): boolean {
   if (field === 'percentComplete') return returned.percentComplete < local.percentComplete;
@@ -32,58 +43,71 @@ function canCombine({ actualStart }: Task, { actualFinish }: Task): boolean {
   return actualStart !== null && (actualFinish === null || toFinishInstant(actualFinish) > toStartInstant(actualStart));
 }
 
-/** Fields with the same group must be taken together; null is not compared. */
-function getFieldGroups(
-  local: Task,
-  returned: Task,
-  areCostsComparable: boolean,
-): Record<TaskUpdateField, string | null> {
+/** Returns the subjects that compare, in groups that must be taken together. */
+function listSubjectGroups(local: Task, returned: Task, areCostsComparable: boolean): StampSubject[][] {
+  const otherGroups: StampSubject[][] = areCostsComparable ? [['cost'], ['notes']] : [['notes']];
   // A summary's progress is derived, so progress does not compare across a change of type.
-  const progress = local.type === returned.type ? 'progress' : null;
+  if (local.type !== returned.type) return otherGroups;
   const isStartIndependent = local.durationDays > 0 && canCombine(local, returned) && canCombine(returned, local);
-  return {
-    percentComplete: progress,
-    actualStart: progress && (isStartIndependent ? 'start' : progress),
-    actualFinish: progress,
-    remainingWork: progress,
-    actualFixedCost: areCostsComparable ? 'cost' : null,
-    notes: 'notes',
-  };
+  return isStartIndependent ? [['progress'], ['start'], ...otherGroups] : [['progress', 'start'], ...otherGroups];
 }
 
-function listTaskUpdates(local: Task, returned: Task, areCostsComparable: boolean): Update[] {
-  const groups = getFieldGroups(local, returned, areCostsComparable);
-  const comparedFields = (Object.keys(groups) as TaskUpdateField[]).filter((field) => groups[field] !== null);
-  return [...new Set(Object.values(groups))]
-    .map((group) => comparedFields.filter((field) => groups[field] === group))
-    .map((fields) => fields.filter((field) => !isEqualValue(local[field], returned[field])))
-    .filter((fields) => fields.length > 0)
-    .map((fields) => ({
-      kind: 'task',
-      key: `${local.id} ${fields[0]}`,
-      task: local,
-      fields: Object.fromEntries(fields.map((field) => [field, returned[field]])),
-      isSafe: !fields.some((field) => overwritesLocalValue(local, returned, field)),
-    }));
+/** Returns the fields of `subjects` in which `returned` differs from `local`. */
+export function pickDifferingFields(local: Task, returned: Task, subjects: StampSubject[]): TaskUpdateFields {
+  const fields = subjects.flatMap((subject): readonly TaskUpdateField[] => STAMPED_FIELDS[subject]);
+  return Object.fromEntries(
+    fields.filter((field) => !isEqualValue(local[field], returned[field])).map((field) => [field, returned[field]]),
+  );
+}
+
+/** Returns the update of `values`, or none when the sender did not change them. */
+function createUpdates(
+  values: UpdateValues,
+  stampKeys: string[],
+  authorship: Authorship,
+  isOverwrite: boolean,
+): Update[] {
+  if (authorship === 'local') return [];
+  const isSafe = authorship === 'unknown' ? !isOverwrite : authorship === 'returned';
+  return [{ ...values, key: stampKeys[0], stampKeys, isSafe }];
+}
+
+function listTaskUpdates(local: Project, returned: Project, task: Task, returnedTask: Task): Update[] {
+  return listSubjectGroups(task, returnedTask, local.currency === returned.currency).flatMap((group) => {
+    const subjects = group.filter((subject) => !hasEqualSubject(task, returnedTask, subject));
+    if (subjects.length === 0) return [];
+    const fields = pickDifferingFields(task, returnedTask, subjects);
+    const stampKeys = subjects.map((subject) => getTaskStampKey(task.id, subject));
+    const isOverwrite = (Object.keys(fields) as TaskUpdateField[]).some((field) =>
+      overwritesLocalValue(task, returnedTask, field),
+    );
+    return createUpdates(
+      { kind: 'task', task, fields },
+      stampKeys,
+      findAuthorship(local, returned, stampKeys),
+      isOverwrite,
+    );
+  });
 }
 
 function listCostUpdates(local: Project, returned: Project, task: Task): Update[] {
   const returnedAssignments = getTaskAssignments(returned, task.id);
-  return getTaskAssignments(local, task.id).flatMap((assignment): Update[] => {
+  return getTaskAssignments(local, task.id).flatMap((assignment) => {
     const match = returnedAssignments.find(({ resourceId }) => resourceId === assignment.resourceId);
     if (match === undefined || match.actualCost === assignment.actualCost) return [];
-    const isSafe = assignment.actualCost === null;
-    return [{ kind: 'actual-cost', key: assignment.id, task, assignment, actualCost: match.actualCost, isSafe }];
+    const stampKeys = [getAssignmentStampKey(assignment)];
+    const values = { kind: 'actual-cost', task, assignment, actualCost: match.actualCost } as const;
+    return createUpdates(values, stampKeys, findAuthorship(local, returned, stampKeys), assignment.actualCost !== null);
   });
 }
 
-/** Lists, in outline order, where `returned` differs from `local` in progress, actual cost and notes. */
+/** Lists, in outline order, the progress, actual costs and notes that the sender of `returned` may have changed. */
 export function listUpdates(local: Project, returned: Project): Update[] {
   const areCostsComparable = local.currency === returned.currency;
   return local.tasks.flatMap((task) => {
     const returnedIndex = findTaskIndex(returned, task.id);
     if (returnedIndex === undefined) return [];
     const costUpdates = areCostsComparable ? listCostUpdates(local, returned, task) : [];
-    return [...listTaskUpdates(task, returned.tasks[returnedIndex], areCostsComparable), ...costUpdates];
+    return [...listTaskUpdates(local, returned, task, returned.tasks[returnedIndex]), ...costUpdates];
   });
 }

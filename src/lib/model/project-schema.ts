@@ -28,6 +28,7 @@ import { DURATION_CERTAINTIES, type Project } from './types';
 export const projectFieldsSchema = z.object({
   id: idSchema,
   originId: idSchema,
+  changeStamps: z.record(z.string(), z.record(z.string(), z.number())).default({}),
   name: nameSchema,
   start: storedDateSchema,
   finishBy: storedDateSchema.nullable(),

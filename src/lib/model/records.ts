@@ -104,6 +104,7 @@ export function createProject(
   const { calendars = [createCalendar()], baselines = [] } = fields;
   return {
     originId: fields.id,
+    changeStamps: {},
     finishBy: null,
     statusDate: null,
     statusTime: START_OF_DAY,

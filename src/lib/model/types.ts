@@ -236,11 +236,16 @@ export interface ScheduleOptions {
   alapFloat: 'total' | 'free';
 }
 
+/** For each copy of the plan that changed a value, by `Project.id`, the version of its latest change. */
+export type VersionVector = Record<string, number>;
+
 /** Immutable: an edit returns a new object and shares every unchanged record and array. */
 export interface Project {
   id: string;
   /** Shared by every copy of a plan. */
   originId: string;
+  /** Who changed each value that Merge exchanges, by the keys of `change-stamps.ts`. */
+  changeStamps: Record<string, VersionVector>;
   name: string;
   start: StoredDate;
   /** A deadline on the whole project. */

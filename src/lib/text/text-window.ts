@@ -35,3 +35,19 @@ export function readWindow(text: string, { headLength, tailLength }: TextWindow)
 export function replaceWindow(text: string, { headLength, tailLength }: TextWindow, part: string): string {
   return text.slice(0, headLength) + part + text.slice(text.length - tailLength);
 }
+
+const EXCERPT_LENGTH = 160;
+const EXCERPT_CONTEXT_LENGTH = 40;
+
+/** Returns a short, single-line part of each text, from just before their first difference. */
+export function getDifferenceExcerpts(first: string, second: string): string[] {
+  let commonLength = 0;
+  while (commonLength < first.length && first[commonLength] === second[commonLength]) commonLength++;
+  const isShort = Math.max(first.length, second.length) <= EXCERPT_LENGTH;
+  const startIndex = isShort ? 0 : toBoundary(first, commonLength - EXCERPT_CONTEXT_LENGTH);
+  return [first, second].map((text) => {
+    const endIndex = toBoundary(text, startIndex + EXCERPT_LENGTH);
+    const excerpt = text.slice(startIndex, endIndex).replace(/\s+/g, ' ');
+    return `${startIndex > 0 ? '…' : ''}${excerpt}${endIndex < text.length ? '…' : ''}`;
+  });
+}

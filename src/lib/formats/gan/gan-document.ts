@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { runJobSync, type Job } from '../../jobs/job';
 import { memoizeByReference } from '../../memoize';
+import { stampVersion1Values } from '../../model/change-stamps';
 import { findCountViolation } from '../../model/project-limits';
 import { projectSchema } from '../../model/project-schema';
 import { ASSIGNMENT_DEFAULTS, DEPENDENCY_DEFAULTS, TASK_DEFAULTS } from '../../model/records';
@@ -88,13 +89,14 @@ function* readDocument(text: string): Job<GanDocument> {
   if (!result.success) {
     throw wasMigrated ? new MigrationError(result.error) : new UnreadableFileError(describeSchemaIssue(result.error));
   }
+  const project = document.formatVersion === 1 ? stampVersion1Values(result.data) : result.data;
   yield 0.8;
   try {
-    refuseViolation(findDateRangeViolation(getSchedule(result.data)));
+    refuseViolation(findDateRangeViolation(getSchedule(project)));
   } catch (error) {
     throw translateScheduleError(error);
   }
-  return { project: result.data, wasMigrated };
+  return { project, wasMigrated };
 }
 
 /** Parses, migrates, validates and schedules a `.gan` document. Throws `UnreadableFileError`. */

@@ -32,6 +32,7 @@ type FieldFeatures<Model> = Record<keyof Model, readonly ProjectFeature[]>;
 const PROJECT_FIELDS: FieldFeatures<Project> = {
   id: BOOKKEEPING,
   originId: BOOKKEEPING,
+  changeStamps: BOOKKEEPING,
   name: ALWAYS_WRITTEN,
   start: ['project-start'],
   finishBy: ['finish-by'],

@@ -1,27 +1,27 @@
 import type { Assignment, Dependency, Project, Resource, Task } from '../model/types';
 
 /**
- * What a merge does with a field that differs. An `update` is offered to the user. A `difference` is reported and not
- * applied. A `separate` field identifies its record, or has a comparison of its own.
+ * How a field compares. An `update` is a record of work, which Merge exchanges and a revision keeps. A `separate` field
+ * identifies its record, or has a comparison of its own. The other roles are the kind of plan change that is listed.
  */
-type FieldRole = 'update' | 'difference' | 'separate' | 'ignored';
+type FieldRole = 'update' | 'separate' | 'ignored' | 'renamed' | 'constraint' | 'difference';
 
 export const TASK_FIELD_ROLES = {
   id: 'separate',
   parentId: 'difference',
-  name: 'difference',
+  name: 'renamed',
   type: 'difference',
   durationDays: 'separate',
-  isElapsed: 'difference',
+  isElapsed: 'separate',
   durationRange: 'difference',
   isStartMilestone: 'difference',
-  calendarId: 'difference',
+  calendarId: 'separate',
   ignoresResourceCalendars: 'difference',
-  constraintType: 'difference',
-  constraintDate: 'difference',
-  secondConstraint: 'difference',
-  deadline: 'difference',
-  pinnedDates: 'difference',
+  constraintType: 'constraint',
+  constraintDate: 'constraint',
+  secondConstraint: 'constraint',
+  deadline: 'constraint',
+  pinnedDates: 'constraint',
   spanKind: 'difference',
   isRecurring: 'ignored',
   isActive: 'difference',
@@ -39,8 +39,8 @@ export const TASK_FIELD_ROLES = {
   notes: 'update',
 } as const satisfies Record<keyof Task, FieldRole>;
 
-export type TaskUpdateField = {
-  [Field in keyof Task]: (typeof TASK_FIELD_ROLES)[Field] extends 'update' ? Field : never;
+export type TaskFieldWithRole<Role extends FieldRole> = {
+  [Field in keyof Task]: (typeof TASK_FIELD_ROLES)[Field] extends Role ? Field : never;
 }[keyof Task];
 
 export const DEPENDENCY_FIELD_ROLES: Record<keyof Dependency, FieldRole> = {
@@ -61,7 +61,7 @@ export const RESOURCE_FIELD_ROLES: Record<keyof Resource, FieldRole> = {
   rateUnit: 'difference',
   costPerUse: 'difference',
   materialLabel: 'difference',
-  calendar: 'difference',
+  calendar: 'separate',
   managesOwnLabor: 'difference',
   externalId: 'ignored',
 };
@@ -82,18 +82,19 @@ export const ASSIGNMENT_FIELD_ROLES: Record<keyof Assignment, FieldRole> = {
 export const PROJECT_FIELD_SUBJECTS: Record<keyof Project, string | null> = {
   id: null,
   originId: null,
+  changeStamps: null,
   name: null,
   start: 'Project start',
   finishBy: 'Finish by',
   statusDate: 'Status date',
   statusTime: 'Status date',
   isStatusDateApplied: null,
-  currency: 'Currency, so actual costs are not compared',
+  currency: 'Currency',
   createdAt: null,
   updatedAt: null,
-  hoursPerDay: 'Calendar',
-  calendarId: 'Calendar',
-  calendars: 'Calendar',
+  hoursPerDay: 'Hours per day',
+  calendarId: null,
+  calendars: null,
   options: 'Scheduling options',
   durationCertainty: null,
   customFields: 'Custom fields',
@@ -107,9 +108,6 @@ export const PROJECT_FIELD_SUBJECTS: Record<keyof Project, string | null> = {
   history: null,
 };
 
-/** Returns the values of the fields of `record` whose role is `difference`. */
-export function listComparedValues<Item>(record: Item, roles: Record<keyof Item, FieldRole>): unknown[] {
-  return (Object.keys(roles) as (keyof Item)[])
-    .filter((field) => roles[field] === 'difference')
-    .map((field) => record[field]);
+export function listFieldsWithRole<Field extends string>(roles: Record<Field, FieldRole>, role: FieldRole): Field[] {
+  return (Object.keys(roles) as Field[]).filter((field) => roles[field] === role);
 }

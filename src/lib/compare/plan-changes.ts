@@ -1,0 +1,208 @@
+import { toMinutes } from '../calendar/durations';
+import { getCalendarTime, getResourcePattern } from '../calendar/project-calendars';
+import type { WorkPattern } from '../calendar/work-pattern';
+import { isEqualValue } from '../edits/changed-fields';
+import { getResource } from '../model/assignment-index';
+import { getCalendar } from '../model/calendars';
+import { getOutline, getTask } from '../model/outline';
+import type { Assignment, Dependency, Project, Resource, Task } from '../model/types';
+import {
+  ASSIGNMENT_FIELD_ROLES,
+  DEPENDENCY_FIELD_ROLES,
+  listFieldsWithRole,
+  PROJECT_FIELD_SUBJECTS,
+  RESOURCE_FIELD_ROLES,
+  TASK_FIELD_ROLES,
+} from './field-roles';
+
+export type TaskEdit = {
+  [Kind in TaskEditKind]: { kind: Kind; before: Task; after: Task; fields: (keyof Task)[] };
+}[TaskEditKind];
+type TaskEditKind = 'duration' | 'renamed' | 'constraint' | 'task-calendar' | 'task';
+type RecordKind = 'resource' | 'assignment' | 'calendar' | 'setting';
+
+/** One difference between two plans. The links and assignments of an added or removed task are part of that change. */
+export type PlanChange =
+  | { kind: 'added'; after: Task }
+  | { kind: 'removed'; before: Task }
+  | TaskEdit
+  | { kind: 'link'; subject: string; before: Dependency | null; after: Dependency | null }
+  | { kind: RecordKind; subject: string; state: 'added' | 'removed' | 'changed' };
+
+const TASK_FIELDS_BY_KIND = [
+  ['renamed', listFieldsWithRole(TASK_FIELD_ROLES, 'renamed')],
+  ['constraint', listFieldsWithRole(TASK_FIELD_ROLES, 'constraint')],
+  ['task', listFieldsWithRole(TASK_FIELD_ROLES, 'difference')],
+] as const;
+const LINK_FIELDS = listFieldsWithRole(DEPENDENCY_FIELD_ROLES, 'difference');
+const RESOURCE_FIELDS = listFieldsWithRole(RESOURCE_FIELD_ROLES, 'difference');
+const ASSIGNMENT_FIELDS = listFieldsWithRole(ASSIGNMENT_FIELD_ROLES, 'difference');
+
+function listDifferingFields<Item>(before: Item, after: Item, fields: readonly (keyof Item)[]): (keyof Item)[] {
+  return fields.filter((field) => before[field] !== after[field] && !isEqualValue(before[field], after[field]));
+}
+
+/** Returns null for a task on the project's calendar. */
+export function getTaskCalendarName(project: Project, { calendarId }: Task): string | null {
+  return calendarId === null || calendarId === project.calendarId ? null : getCalendar(project, calendarId).name;
+}
+
+function hasEqualDuration(project: Project, before: Task, after: Task): boolean {
+  if (before.isElapsed !== after.isElapsed) return false;
+  // Files round a fraction of a day in different ways.
+  return (
+    before.durationDays === after.durationDays ||
+    toMinutes(project, before.durationDays, before.isElapsed) ===
+      toMinutes(project, after.durationDays, after.isElapsed)
+  );
+}
+
+function listTaskChanges(beforeProject: Project, afterProject: Project): PlanChange[] {
+  const beforeIndexes = getOutline(beforeProject.tasks).indexById;
+  const afterIndexes = getOutline(afterProject.tasks).indexById;
+  const changes: PlanChange[] = [];
+  for (const after of afterProject.tasks) {
+    const beforeIndex = beforeIndexes.get(after.id);
+    if (beforeIndex === undefined) {
+      changes.push({ kind: 'added', after });
+      continue;
+    }
+    const before = beforeProject.tasks[beforeIndex];
+    if (!hasEqualDuration(afterProject, before, after))
+      changes.push({ kind: 'duration', before, after, fields: ['durationDays'] });
+    if (getTaskCalendarName(beforeProject, before) !== getTaskCalendarName(afterProject, after)) {
+      changes.push({ kind: 'task-calendar', before, after, fields: ['calendarId'] });
+    }
+    for (const [kind, comparedFields] of TASK_FIELDS_BY_KIND) {
+      const fields = listDifferingFields(before, after, comparedFields);
+      if (fields.length > 0) changes.push({ kind, before, after, fields });
+    }
+  }
+  for (const before of beforeProject.tasks) if (!afterIndexes.has(before.id)) changes.push({ kind: 'removed', before });
+  return changes;
+}
+
+type Pair<Item> = [before: Item | null, after: Item | null];
+
+/** Pairs the records that have the same key, and returns the pairs that differ or lack a side. */
+function listDifferingPairs<Item>(
+  beforeItems: readonly Item[],
+  afterItems: readonly Item[],
+  getKey: (item: Item) => string,
+  isEqual: (before: Item, after: Item) => boolean,
+): Pair<Item>[] {
+  const unpairedByKey = new Map<string, Item[]>();
+  for (const item of beforeItems) {
+    const key = getKey(item);
+    if (!unpairedByKey.get(key)?.push(item)) unpairedByKey.set(key, [item]);
+  }
+  const pairs: Pair<Item>[] = [];
+  for (const after of afterItems) {
+    const before = unpairedByKey.get(getKey(after))?.shift() ?? null;
+    if (before === null || !isEqual(before, after)) pairs.push([before, after]);
+  }
+  unpairedByKey.forEach((items) => items.forEach((before) => pairs.push([before, null])));
+  return pairs;
+}
+
+function toRecordChanges<Item>(
+  kind: RecordKind,
+  pairs: Pair<Item>[],
+  getSubject: (item: Item, isRemoved: boolean) => string,
+): PlanChange[] {
+  return pairs.map(([before, after]) => ({
+    kind,
+    subject: getSubject((after ?? before)!, after === null),
+    state: before === null ? 'added' : after === null ? 'removed' : 'changed',
+  }));
+}
+
+function isInBoth(before: Project, after: Project, taskId: string): boolean {
+  return getOutline(before.tasks).indexById.has(taskId) && getOutline(after.tasks).indexById.has(taskId);
+}
+
+function listLinkChanges(before: Project, after: Project): PlanChange[] {
+  const getEnds = ({ predecessorId, successorId }: Dependency): string => `${predecessorId} ${successorId}`;
+  const isEqual = (first: Dependency, second: Dependency): boolean =>
+    listDifferingFields(first, second, LINK_FIELDS).length === 0;
+  const typedPairs = listDifferingPairs(
+    before.dependencies,
+    after.dependencies,
+    (link) => `${getEnds(link)} ${link.type}`,
+    isEqual,
+  );
+  // Pairing again without the type turns a removal and an addition between the same tasks into one change.
+  const [beforeLinks, afterLinks] = [0, 1].map((side) => typedPairs.flatMap((pair) => pair[side] ?? []));
+  return listDifferingPairs(beforeLinks, afterLinks, getEnds, () => false).flatMap(([beforeLink, afterLink]) => {
+    const taskIds = [(afterLink ?? beforeLink)!.predecessorId, (afterLink ?? beforeLink)!.successorId];
+    if (!taskIds.every((taskId) => isInBoth(before, after, taskId))) return [];
+    const subject = taskIds.map((taskId) => getTask(after, taskId).name).join(' → ');
+    return [{ kind: 'link', subject, before: beforeLink, after: afterLink }];
+  });
+}
+
+function hasEqualPattern(first: WorkPattern, second: WorkPattern): boolean {
+  if (first === second) return true;
+  return (
+    isEqualValue(first.week, second.week) &&
+    isEqualValue(Object.fromEntries(first.dates), Object.fromEntries(second.dates))
+  );
+}
+
+/** Compares the working time of the project's calendar, and of each other one that both plans have. */
+function listCalendarChanges(before: Project, after: Project): PlanChange[] {
+  return after.calendars.flatMap(({ id, name }): PlanChange[] => {
+    const isProjectCalendar = id === after.calendarId;
+    const beforeId = isProjectCalendar ? before.calendarId : before.calendars.find((other) => other.name === name)?.id;
+    if (beforeId === undefined) return [];
+    if (hasEqualPattern(getCalendarTime(before, beforeId).pattern, getCalendarTime(after, id).pattern)) return [];
+    return [{ kind: 'calendar', subject: isProjectCalendar ? 'Project calendar' : name, state: 'changed' }];
+  });
+}
+
+function listResourceChanges(before: Project, after: Project): PlanChange[] {
+  const isEqual = (first: Resource, second: Resource): boolean =>
+    listDifferingFields(first, second, RESOURCE_FIELDS).length === 0 &&
+    ((first.calendar === null && second.calendar === null) ||
+      hasEqualPattern(getResourcePattern(before, first), getResourcePattern(after, second)));
+  return toRecordChanges(
+    'resource',
+    listDifferingPairs(before.resources, after.resources, ({ id }) => id, isEqual),
+    ({ name }) => name,
+  );
+}
+
+function listAssignmentChanges(before: Project, after: Project): PlanChange[] {
+  const pairs = listDifferingPairs<Assignment>(
+    before.assignments,
+    after.assignments,
+    ({ taskId, resourceId }) => `${taskId} ${resourceId}`,
+    (first, second) => listDifferingFields(first, second, ASSIGNMENT_FIELDS).length === 0,
+  ).filter(([first, second]) => isInBoth(before, after, (second ?? first)!.taskId));
+  return toRecordChanges(
+    'assignment',
+    pairs,
+    ({ taskId, resourceId }, isRemoved) =>
+      `${getResource(isRemoved ? before : after, resourceId).name} on ${getTask(after, taskId).name}`,
+  );
+}
+
+function listSettingChanges(before: Project, after: Project): PlanChange[] {
+  const fields = (Object.keys(PROJECT_FIELD_SUBJECTS) as (keyof Project)[]).filter(
+    (field) => PROJECT_FIELD_SUBJECTS[field] !== null,
+  );
+  const subjects = new Set(listDifferingFields(before, after, fields).map((field) => PROJECT_FIELD_SUBJECTS[field]!));
+  return [...subjects].map((subject) => ({ kind: 'setting', subject, state: 'changed' }));
+}
+
+/** Lists how the plan of `after` differs from that of `before`, apart from progress. Records correspond by ID. */
+export function listPlanChanges(before: Project, after: Project): PlanChange[] {
+  return [
+    listTaskChanges,
+    listLinkChanges,
+    listCalendarChanges,
+    listResourceChanges,
+    listAssignmentChanges,
+    listSettingChanges,
+  ].flatMap((listChanges) => listChanges(before, after));
+}

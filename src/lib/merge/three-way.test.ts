@@ -1,0 +1,139 @@
+import { buildProject } from '@test/builders/build-project';
+import fc from 'fast-check';
+
+import { parseProject, serializeProject } from '../formats/gan/gan-document';
+import { stampChanges, stampVersion1Values } from '../model/change-stamps';
+import type { Project, Task } from '../model/types';
+import { getSchedule } from '../schedule/calculate-schedule';
+import { mergeCopy } from './apply-updates';
+import { listUpdates } from './updates';
+
+const plan = buildProject({
+  tasks: { A: { durationDays: 5, percentComplete: 20, actualStart: '2027-01-04' } },
+  resources: { Crew: {} },
+  assignments: [['A', 'Crew']],
+});
+
+function importCopy(project: Project, id: string): Project {
+  return { ...parseProject(serializeProject(project)), id };
+}
+
+function editTask(project: Project, fields: Partial<Task>): Project {
+  return stampChanges(project, { ...project, tasks: [{ ...project.tasks[0], ...fields }] });
+}
+
+function listTicks(local: Project, sender: Project): boolean[] {
+  return listUpdates(local, importCopy(sender, 'file')).map(({ isSafe }) => isSafe);
+}
+
+function mergeTicked(local: Project, sender: Project): Project {
+  const file = importCopy(sender, 'file');
+  return mergeCopy(
+    local,
+    file,
+    listUpdates(local, file).filter(({ isSafe }) => isSafe),
+  );
+}
+
+const site = importCopy(plan, 'site');
+
+test('a value that the sender did not change is not offered after a local correction', () => {
+  expect(listTicks(editTask(plan, { percentComplete: 10 }), site)).toEqual([]);
+});
+
+test('a lower percent that only the sender entered is ticked', () => {
+  expect(listTicks(plan, editTask(site, { percentComplete: 10 }))).toEqual([true]);
+});
+
+test('a value that both changed is unticked', () => {
+  expect(listTicks(editTask(plan, { percentComplete: 30 }), editTask(site, { percentComplete: 60 }))).toEqual([false]);
+});
+
+test('days left from the sender move the finish and leave the percent', () => {
+  const merged = mergeTicked(plan, editTask(site, { remainingWork: { days: 9, from: '2027-01-05' } }));
+
+  expect(merged.tasks[0].percentComplete).toBe(20);
+  expect(getSchedule(merged).finishDay - getSchedule(plan).finishDay).toBe(7);
+});
+
+test('an actual cost that the sender replaces in a second round is ticked', () => {
+  const setCost = (project: Project, actualCost: number): Project =>
+    stampChanges(project, { ...project, assignments: [{ ...project.assignments[0], actualCost }] });
+  const firstRound = setCost(site, 100);
+
+  expect(listTicks(mergeTicked(plan, firstRound), setCost(firstRound, 250))).toEqual([true]);
+});
+
+test('a declined update is not offered again', () => {
+  const sender = editTask(site, { notes: 'Rock' });
+
+  expect(listTicks(mergeCopy(plan, sender, []), sender)).toEqual([]);
+});
+
+test('an older file offers nothing after a newer one', () => {
+  const older = editTask(site, { notes: 'Clay' });
+
+  expect(listTicks(mergeTicked(plan, editTask(older, { notes: 'Rock' })), older)).toEqual([]);
+});
+
+test('a change that was shared and then undone is not offered', () => {
+  expect(listTicks(plan, importCopy(editTask(plan, { notes: 'Undone' }), 'site'))).toEqual([]);
+});
+
+describe('a copy in format version 1', () => {
+  const local = stampVersion1Values(plan);
+  const buildSender = (fields: Partial<Task>): Project =>
+    stampVersion1Values({ ...site, tasks: [{ ...site.tasks[0], ...fields }] });
+
+  test.each([
+    [{ percentComplete: 60 }, true],
+    [{ percentComplete: 10 }, false],
+    [{ notes: 'Rock' }, true],
+  ])('with %j is ticked: %s', (fields, isTicked) => {
+    expect(listTicks(local, buildSender(fields))).toEqual([isTicked]);
+  });
+
+  test('does not tick a value that was corrected locally', () => {
+    expect(listTicks(editTask(local, { percentComplete: 10 }), buildSender({}))).toEqual([false]);
+  });
+
+  test('does not offer to clear a local note', () => {
+    expect(listTicks(editTask(local, { notes: 'Mine' }), buildSender({}))).toEqual([]);
+  });
+});
+
+test('over any rounds among a planner and two senders, an update follows from the edits that each has seen', () => {
+  const stepArbitrary = fc.record({
+    action: fc.constantFrom('edit', 'accept', 'decline'),
+    index: fc.nat(2),
+    offset: fc.constantFrom(1, 2),
+  });
+  fc.assert(
+    fc.property(fc.array(stepArbitrary, { minLength: 8, maxLength: 25 }), (steps) => {
+      const copies = [plan, site, importCopy(plan, 'second site')].map((project) => ({
+        project,
+        seenSteps: new Set<number>(),
+      }));
+      steps.forEach(({ action, index, offset }, stepIndex) => {
+        const [local, sender] = [copies[index], copies[(index + offset) % 3]];
+        if (action === 'edit') {
+          local.project = editTask(local.project, { notes: `Note ${stepIndex}` });
+          local.seenSteps.add(stepIndex);
+          return;
+        }
+        const hasUnseenStep = (first: typeof local, second: typeof local): boolean =>
+          [...first.seenSteps].some((step) => !second.seenSteps.has(step));
+        const isOffered =
+          hasUnseenStep(sender, local) && local.project.tasks[0].notes !== sender.project.tasks[0].notes;
+        const updates = listUpdates(local.project, sender.project);
+
+        expect(updates.map(({ isSafe }) => isSafe)).toEqual(isOffered ? [!hasUnseenStep(local, sender)] : []);
+
+        local.project = mergeCopy(local.project, sender.project, action === 'accept' ? updates : []);
+        local.seenSteps = new Set([...local.seenSteps, ...sender.seenSteps]);
+        if (isOffered && action === 'decline') local.seenSteps.add(stepIndex);
+      });
+    }),
+    { seed: 12, numRuns: 300 },
+  );
+});
