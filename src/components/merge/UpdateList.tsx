@@ -2,9 +2,8 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { describeUpdate } from '@/lib/merge/describe-update';
+import { describeUpdate, getUpdateTitle } from '@/lib/merge/describe-update';
 import type { Update } from '@/lib/merge/updates';
-import { getTaskIndex, getWbsCodes } from '@/lib/model/outline';
 import type { Project } from '@/lib/model/types';
 import { useDisplayFormat } from '@/state/hooks';
 import { spacing } from '@/theme';
@@ -65,12 +64,11 @@ export function UpdateList(props: UpdateListProps): ReactNode {
 
   function renderUpdate(update: Update): ReactElement {
     const isSelected = selectedUpdates.has(update);
-    const wbsCode = getWbsCodes(project.tasks)[getTaskIndex(project, update.task.id)];
     return (
       <ListRow
         role="checkbox"
         isChecked={isSelected}
-        title={`${wbsCode} ${update.task.name}`}
+        title={getUpdateTitle(project, update)}
         subtitle={describeUpdate(project, update, format).join('\n')}
         onPress={() => onSelectionChange([update], !isSelected)}
       />
@@ -90,7 +88,7 @@ export function UpdateList(props: UpdateListProps): ReactNode {
           icon="checkmark-circle"
           iconColor="green"
           title="Nothing to merge"
-          subtitle="The file has no progress, actual costs or notes that are new to you"
+          subtitle="The file has no progress, actual costs, notes or log entries that are new to you"
         />
       }
       ListFooterComponent={footer}

@@ -10,6 +10,7 @@ import { findTaskIndex } from '../model/outline';
 import { taskSchema } from '../model/record-schemas';
 import type { Project } from '../model/types';
 import { joinVectors } from './authorship';
+import { mergeLogEntries } from './merge-log';
 import { listUpdates, type TaskUpdateFields, type Update } from './updates';
 
 function applyUpdates(project: Project, updates: readonly Update[]): Project {
@@ -18,10 +19,12 @@ function applyUpdates(project: Project, updates: readonly Update[]): Project {
   const costsByAssignmentId = new Map<string, number | null>();
   for (const update of updates) {
     if (update.kind === 'actual-cost') costsByAssignmentId.set(update.assignment.id, update.actualCost);
-    else fieldsByTaskId.set(update.task.id, { ...fieldsByTaskId.get(update.task.id), ...update.fields });
+    else if (update.kind === 'task')
+      fieldsByTaskId.set(update.task.id, { ...fieldsByTaskId.get(update.task.id), ...update.fields });
   }
+  const entries = updates.flatMap((update) => (update.kind === 'log' ? [update.entry] : []));
   return {
-    ...project,
+    ...mergeLogEntries(project, entries),
     tasks: project.tasks.map((task) => {
       const fields = fieldsByTaskId.get(task.id);
       return fields === undefined ? task : validateRecord(taskSchema, { ...task, ...fields });

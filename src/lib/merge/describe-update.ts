@@ -1,8 +1,11 @@
+import { getEntrySubject, getReasonLabel } from '../analysis/delay-log';
 import { toEpochDay } from '../calendar/epoch-day';
 import { getResource } from '../model/assignment-index';
-import type { Project, RemainingWork, StoredDate } from '../model/types';
+import { getTaskIndex, getWbsCodes } from '../model/outline';
+import type { LogEntry, Project, RemainingWork, StoredDate } from '../model/types';
 import type { DisplayFormat } from '../text/display-format';
 import { formatDuration } from '../text/format-duration';
+import { formatDays } from '../text/quantities';
 import { getDifferenceExcerpts } from '../text/text-window';
 import type { UpdateValues } from './updates';
 
@@ -27,8 +30,22 @@ function describeNotes(localNotes: string, returnedNotes: string | undefined): s
   return [`Your note: “${localText}”`, returnedNotes === '' ? 'Cleared in the file' : `In the file: “${returnedText}”`];
 }
 
+function describeLogEntry({ log }: Project, entry: LogEntry, format: DisplayFormat): string[] {
+  const parts = [`Log, ${format.formatDay(toEpochDay(entry.date))}`];
+  if (entry.reason !== null) parts.push(getReasonLabel(entry.reason));
+  if (entry.taskLostDays > 0) parts.push(`${formatDays(entry.taskLostDays)} lost`);
+  const localNote = log.find(({ id }) => id === entry.id)?.note ?? '';
+  return [parts.join(' · '), ...describeNotes(localNote, entry.note === localNote ? undefined : entry.note)];
+}
+
+export function getUpdateTitle(project: Project, update: UpdateValues): string {
+  if (update.kind === 'log') return getEntrySubject(project, update.entry);
+  return `${getWbsCodes(project.tasks)[getTaskIndex(project, update.task.id)]} ${update.task.name}`;
+}
+
 /** Returns the lines that show the local and the returned value of each field of `update`. */
 export function describeUpdate(project: Project, update: UpdateValues, format: DisplayFormat): string[] {
+  if (update.kind === 'log') return describeLogEntry(project, update.entry, format);
   if (update.kind === 'actual-cost') {
     const { assignment, actualCost } = update;
     const label = `Actual cost of ${getResource(project, assignment.resourceId).name}`;

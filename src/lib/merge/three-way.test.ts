@@ -1,4 +1,4 @@
-import { buildProject } from '@test/builders/build-project';
+import { buildLogEntry, buildProject } from '@test/builders/build-project';
 import fc from 'fast-check';
 
 import { parseProject, serializeProject } from '../formats/gan/gan-document';
@@ -78,6 +78,20 @@ test('an older file offers nothing after a newer one', () => {
 
 test('a change that was shared and then undone is not offered', () => {
   expect(listTicks(plan, importCopy(editTask(plan, { notes: 'Undone' }), 'site'))).toEqual([]);
+});
+
+describe('a log entry of the sender', () => {
+  const sender = stampChanges(site, { ...site, log: [buildLogEntry({ note: 'Rain' })] });
+
+  test('is merged', () => {
+    expect(mergeTicked(plan, sender).log).toEqual(sender.log);
+  });
+
+  test('is not offered again after it was deleted locally', () => {
+    const merged = mergeTicked(plan, sender);
+
+    expect(listTicks(stampChanges(merged, { ...merged, log: [] }), sender)).toEqual([]);
+  });
 });
 
 describe('a copy in format version 1', () => {

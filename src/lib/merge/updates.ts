@@ -4,23 +4,27 @@ import { isEqualValue } from '../edits/changed-fields';
 import { getTaskAssignments } from '../model/assignment-index';
 import {
   getAssignmentStampKey,
+  getLogStampKey,
   getTaskStampKey,
   hasEqualSubject,
   STAMPED_FIELDS,
   type StampSubject,
 } from '../model/change-stamps';
 import { findTaskIndex } from '../model/outline';
-import type { Assignment, Project, Task } from '../model/types';
+import type { Assignment, LogEntry, Project, Task } from '../model/types';
 import { findAuthorship, type Authorship } from './authorship';
+import { listIncomingLogEntries } from './merge-log';
 
 type TaskUpdateField = TaskFieldWithRole<'update'>;
 export type TaskUpdateFields = Partial<Pick<Task, TaskUpdateField>>;
 
 /** The values that a file has for the local `task`, where they differ. */
-export type UpdateValues = { task: Task } & (
+type TaskUpdateValues = { task: Task } & (
   | { kind: 'task'; fields: TaskUpdateFields }
   | { kind: 'actual-cost'; assignment: Assignment; actualCost: number | null }
 );
+
+export type UpdateValues = TaskUpdateValues | { kind: 'log'; entry: LogEntry };
 
 /** One difference that the user can take from a returned copy. Any selection of updates gives a valid project. */
 export type Update = UpdateValues & {
@@ -101,13 +105,21 @@ function listCostUpdates(local: Project, returned: Project, task: Task): Update[
   });
 }
 
-/** Lists, in outline order, the progress, actual costs and notes that the sender of `returned` may have changed. */
+function listLogUpdates(local: Project, returned: Project): Update[] {
+  return listIncomingLogEntries(local, returned).flatMap((entry) => {
+    const stampKeys = [getLogStampKey(entry)];
+    return createUpdates({ kind: 'log', entry }, stampKeys, findAuthorship(local, returned, stampKeys), false);
+  });
+}
+
+/** Lists the progress, actual costs and notes, in outline order, then the log entries, that the sender of `returned` may have changed. */
 export function listUpdates(local: Project, returned: Project): Update[] {
   const areCostsComparable = local.currency === returned.currency;
-  return local.tasks.flatMap((task) => {
+  const taskUpdates = local.tasks.flatMap((task) => {
     const returnedIndex = findTaskIndex(returned, task.id);
     if (returnedIndex === undefined) return [];
     const costUpdates = areCostsComparable ? listCostUpdates(local, returned, task) : [];
     return [...listTaskUpdates(local, returned, task, returned.tasks[returnedIndex]), ...costUpdates];
   });
+  return [...taskUpdates, ...listLogUpdates(local, returned)];
 }

@@ -1,6 +1,6 @@
 import { getOutline } from './outline';
 import { TASK_DEFAULTS } from './records';
-import type { Assignment, Project, Task, VersionVector } from './types';
+import type { Assignment, LogEntry, Project, Task, VersionVector } from './types';
 
 /** The task fields that Merge exchanges, by the subject whose one stamp covers them. */
 export const STAMPED_FIELDS = {
@@ -21,6 +21,10 @@ export function getTaskStampKey(taskId: string, subject: StampSubject): string {
 
 export function getAssignmentStampKey({ taskId, resourceId }: Assignment): string {
   return `${taskId} cost ${resourceId}`;
+}
+
+export function getLogStampKey({ id }: LogEntry): string {
+  return `${id} log`;
 }
 
 export function hasEqualSubject(first: Partial<Task>, second: Partial<Task>, subject: StampSubject): boolean {
@@ -56,6 +60,16 @@ function listChangedAssignmentKeys(originalAssignments: Assignment[], assignment
     .map(getAssignmentStampKey);
 }
 
+/** Includes deleted entries, so that a merge does not restore them. */
+function listChangedLogKeys(originalLog: LogEntry[], log: LogEntry[]): string[] {
+  if (originalLog === log) return [];
+  const listMissingEntries = (entries: LogEntry[], others: LogEntry[]): LogEntry[] => {
+    const editTimesById = new Map(others.map(({ id, updatedAt }) => [id, updatedAt]));
+    return entries.filter(({ id, updatedAt }) => editTimesById.get(id) !== updatedAt);
+  };
+  return [...listMissingEntries(log, originalLog), ...listMissingEntries(originalLog, log)].map(getLogStampKey);
+}
+
 /**
  * Records that `authorId` changed the values with `keys`. A version is at least `project.updatedAt` in milliseconds,
  * so an edit after an undo does not reuse the version of the undone one.
@@ -77,6 +91,7 @@ export function stampChanges(original: Project, edited: Project, authorId = edit
   const keys = [
     ...listChangedTaskKeys(original.tasks, edited.tasks),
     ...listChangedAssignmentKeys(original.assignments, edited.assignments),
+    ...listChangedLogKeys(original.log, edited.log),
   ];
   return addStamps(edited, keys, authorId);
 }
