@@ -60,13 +60,12 @@ function hasEqualDuration(project: Project, before: Task, after: Task): boolean 
 function listTaskChanges(beforeProject: Project, afterProject: Project): PlanChange[] {
   const beforeIndexes = getOutline(beforeProject.tasks).indexById;
   const afterIndexes = getOutline(afterProject.tasks).indexById;
-  const changes: PlanChange[] = [];
+  const changes = afterProject.tasks
+    .filter(({ id }) => !beforeIndexes.has(id))
+    .map((after): PlanChange => ({ kind: 'added', after }));
   for (const after of afterProject.tasks) {
     const beforeIndex = beforeIndexes.get(after.id);
-    if (beforeIndex === undefined) {
-      changes.push({ kind: 'added', after });
-      continue;
-    }
+    if (beforeIndex === undefined) continue;
     const before = beforeProject.tasks[beforeIndex];
     if (!hasEqualDuration(afterProject, before, after))
       changes.push({ kind: 'duration', before, after, fields: ['durationDays'] });

@@ -1,4 +1,5 @@
-import { buildLogEntry, buildProject } from '@test/builders/build-project';
+import { buildProject } from '@test/builders/build-project';
+import { buildLogEntry } from '@test/builders/log-entry';
 import fc from 'fast-check';
 
 import { parseProject, serializeProject } from '../formats/gan/gan-document';
