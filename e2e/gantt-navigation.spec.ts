@@ -81,6 +81,7 @@ test('a swipe down the rows pans to their bars when it ends', async ({ page }) =
     dependencies: names.slice(1).map((name, index) => [names[index], name]),
   });
   await openProject(page, project, 'gantt');
+  await expect(getBar(page, 'T0')).toBeInViewport();
   const touch = await connectTouchScreen(page);
 
   await touch.press({ x: 80, y: 650 });

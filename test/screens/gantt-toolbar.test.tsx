@@ -39,6 +39,31 @@ test('search ignores case and accents', async () => {
   expect(listRowNames()).toEqual(['Prüfung']);
 });
 
+describe('keys typed in quick succession', () => {
+  async function typeQuickly() {
+    await renderGantt(PROJECT);
+    await searchTasks('e');
+    await typeText('Search tasks', 'ey');
+  }
+
+  test('change the rows when typing pauses', async () => {
+    await typeQuickly();
+    expect(listRowNames()).toContain('Fence');
+
+    await advanceTime(300);
+
+    expect(listRowNames()).toEqual(['Keys']);
+  });
+
+  test('are kept when the search is closed at once', async () => {
+    await typeQuickly();
+
+    await pressControl('Done');
+
+    expect(screen.getByLabelText('Remove “ey”')).toBeOnTheScreen();
+  });
+});
+
 test('a closed search stays in effect as a chip', async () => {
   await renderGantt(PROJECT);
   await searchTasks('fence');

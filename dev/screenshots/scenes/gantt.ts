@@ -54,28 +54,59 @@ test('view options', async ({ page }) => {
   await openFitOutProject(page);
   await tapButton(page, 'View options');
   await captureScreen(page, 'gantt-view-options');
-  await tapInSheet(page.getByTestId('List'));
+  await tapInSheet(page.getByRole('button', { name: 'Columns' }));
+  await captureScreen(page, 'gantt-columns');
+  await tapButton(page, 'Done');
   await captureScreen(page, 'gantt-list-only');
   await tapButton(page, 'View options');
+  await tapInSheet(page.getByRole('button', { name: 'Colour by Resource' }));
   await tapInSheet(page.getByTestId('Chart'));
-  await tapButton(page, 'View options');
-  await tapInSheet(page.getByRole('button', { name: 'Fit the project' }));
   await captureScreen(page, 'gantt-chart-only');
 });
 
 test('filter, group and search', async ({ page }) => {
   await openFitOutProject(page);
   await tapButton(page, 'Filter');
-  await tapInSheet(page.getByRole('checkbox', { name: 'Incomplete' }));
+  await tapInSheet(page.getByRole('button', { name: 'Incomplete' }));
+  await tapInSheet(page.getByRole('button', { name: 'Choose dates' }));
   await captureScreen(page, 'gantt-filter');
+  await tapButton(page, 'Group by Resource');
   await page.getByRole('button', { name: /^Show \d+/ }).tap();
-  if (page.viewportSize()!.width < 390) await tapButton(page, 'View options');
-  await tapInSheet(page.getByRole('button', { name: 'Group', exact: true }));
-  await tapInSheet(page.getByRole('radio', { name: 'Resource' }));
   await captureScreen(page, 'gantt-grouped');
   await tapButton(page, 'Search');
   await page.getByLabel('Search tasks').fill('scaffold');
   await captureScreen(page, 'gantt-no-results');
+});
+
+test('kinds of bar', async ({ page }) => {
+  const leave = { name: 'Leave', start: '2027-01-13', finish: '2027-01-15', intervals: [] };
+  const calendar = { baseId: null, week: new Array<null>(7).fill(null), exceptions: [leave], externalId: null };
+  const remainingWork = { days: 4, from: '2027-01-19' };
+  const project = buildProject({
+    name: 'Kinds of bar',
+    statusDate: '2027-01-11',
+    tasks: {
+      'Stopped for a delivery': { durationDays: 8, percentComplete: 50, actualStart: '2027-01-04', remainingWork },
+      'Its only worker is away': 7,
+      'One of two is away': 7,
+      'Pinned inspection': { durationDays: 3, pinnedDates: { start: '2027-01-18', finish: '2027-01-20' } },
+      'Optional canopy': { durationDays: 5, isActive: false },
+      'Concrete cures': { durationDays: 7, isElapsed: true, deadline: '2027-01-20' },
+      Supervision: { spanKind: 'links' },
+    },
+    dependencies: [
+      ['Concrete cures', 'Supervision', 'SS'],
+      ['Pinned inspection', 'Supervision', 'FF'],
+    ],
+    resources: { Joiner: { calendar }, Labourer: {} },
+    assignments: [
+      ['Its only worker is away', 'Joiner'],
+      ['One of two is away', 'Joiner'],
+      ['One of two is away', 'Labourer'],
+    ],
+  });
+  await openProject(page, project, 'gantt', '2027-01-11');
+  await captureScreen(page, 'gantt-bar-kinds');
 });
 
 test('empty', async ({ page }) => {

@@ -18,6 +18,8 @@ export interface PaneLayout extends RowFrame {
   nameLineHeight: number;
   /** The space above a row's first line of text. */
   textTop: number;
+  /** The y of the caption under the name. */
+  captionTop: number;
 }
 
 export interface PaneOptions {
@@ -36,9 +38,12 @@ export interface PaneOptions {
 const WIDE_LAYOUT_WIDTH = 560;
 const MAX_SHORT_HEIGHT = 480;
 /** A name needs this much room to share its line with columns. */
-const MIN_NAME_WIDTH = 190;
+const MIN_NAME_WIDTH = 230;
+/** In a narrower list, a name needs the upper tier of both panes. */
+const MIN_CAPTIONED_LIST_WIDTH = 190;
 const MIN_PANE_WIDTH = 96;
 const MAX_DEFAULT_LIST_FRACTION = 0.58;
+const CAPTION_LINE_HEIGHT = 14;
 const YEAR_WIDTH = 18;
 /** The room left of the columns of a lower tier. */
 const COLUMNS_INSET = 24;
@@ -80,7 +85,7 @@ function arrangeList(
     while (sumWidths(columns) > listWidth - COLUMNS_INSET) columns.pop();
     return { columns, hasNameTier: true, nameWidth: width };
   }
-  const hasNameTier = width < WIDE_LAYOUT_WIDTH || listWidth < MIN_NAME_WIDTH * fontScale;
+  const hasNameTier = width < WIDE_LAYOUT_WIDTH || listWidth < MIN_CAPTIONED_LIST_WIDTH * fontScale;
   return { columns: [], hasNameTier, nameWidth: hasNameTier ? width : listWidth };
 }
 
@@ -102,6 +107,7 @@ export function getPaneLayout(options: PaneOptions): PaneLayout {
     nameFontSize,
     nameLineHeight,
     textTop,
+    captionTop: textTop + (nameLineHeight + (lowerTierHeight - CAPTION_LINE_HEIGHT) / 2) * tierScale,
     rowHeight,
     centerY: list.hasNameTier ? rowHeight - bottomPadding - (lowerTierHeight * tierScale) / 2 : rowHeight / 2,
     barHeight: barHeight * Math.min(tierScale, MAX_BAR_SCALE),

@@ -20,21 +20,21 @@ test.each([
 test('the caption of a milestone has no duration', () => {
   const project = buildProject({ tasks: { Keys: 0 } });
 
-  expect(getRowCaption(project, getScheduledTask(project, 'Keys'), FORMAT, { fontSize: 11, maxWidth: 200 })).toBe(
+  expect(getRowCaption(project, getScheduledTask(project, 'Keys'), FORMAT, { fontSize: 11, maxWidth: 200 }).text).toBe(
     '1 · Jan 4',
   );
 });
 
 test.each([
-  [200, '1.1.1 · 5d · Jan 3–Jan 7, ’00'],
-  [142, '…1 · 5d · Jan 3–Jan 7, ’00'],
-  [60, 'Jan 3–Jan 7, ’00'],
-])('a caption in %d points keeps its dates and year: "%s"', (maxWidth, expectedCaption) => {
+  [200, '1.1.1 · 5d · Jan 3–Jan 7, ’00', ''],
+  [142, '5d · Jan 3–Jan 7, ’00', '1.1.1'],
+  [60, 'Jan 3–Jan 7, ’00', '1.1.1'],
+])('a caption in %d points keeps its dates and year: "%s"', (maxWidth, text, omittedCode) => {
   const project = buildProject({ start: '2000-01-03', tasks: { A: { children: { B: { children: { C: 5 } } } } } });
 
   const caption = getRowCaption(project, getScheduledTask(project, 'C'), FORMAT, { fontSize: 11, maxWidth });
 
-  expect(caption).toBe(expectedCaption);
+  expect(caption).toEqual({ text, omittedCode });
 });
 
 test('a bar’s label names one resource and counts the others', () => {

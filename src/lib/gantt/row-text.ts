@@ -1,5 +1,6 @@
 import { getTaskStatuses } from '../analysis/task-status';
 import { getStartDay } from '../calendar/instant';
+import { getWbsCodes } from '../model/outline';
 import type { IsoDate, Project } from '../model/types';
 import { describeFloat } from '../explain/float-sentences';
 import { getCutoffInstant } from '../schedule/reference-date';
@@ -15,24 +16,34 @@ export function abbreviateYears(dateText: string): string {
   return dateText.replace(/\b\d\d(\d\d)\b/g, '’$1');
 }
 
+interface RowCaption {
+  text: string;
+  /** The task's code when `text` has no room for it; otherwise empty. */
+  omittedCode: string;
+}
+
+/** Returns the task's own code, or else its WBS code. */
+function getRowCode(project: Project, { task, index }: ScheduledTask): string {
+  return task.code ?? getWbsCodes(project.tasks)[index];
+}
+
 /**
- * Returns "2.1 · 5d · 8–12 Mar". A task's own code replaces its WBS code, and a milestone has no duration. Where that
- * is wider than `maxWidth`, the code is reduced to its last part, then it and the duration are omitted, so that the
- * dates are never cut.
+ * Returns "2.1 · 5d · 8–12 Mar"; a milestone has no duration. Where that is wider than `maxWidth`, the code and then
+ * the duration are omitted, so that the dates are never cut.
  */
 export function getRowCaption(
   project: Project,
   node: ScheduledTask,
   format: DisplayFormat,
   { fontSize, maxWidth }: { fontSize: number; maxWidth: number },
-): string {
-  const code = node.task.code ?? getCellText(project, node, 'wbs', format);
-  const duration = node.task.type === 'milestone' ? '' : getCellText(project, node, 'duration', format);
+): RowCaption {
+  const code = getRowCode(project, node);
   const dates = abbreviateYears(format.formatShortDayRange(node.startDay, node.finishDay));
-  const captions = [code, code.replace(/.*[.-]/, '…'), ''].map((codeText) =>
-    [codeText, duration, dates].filter(Boolean).join(' · '),
-  );
-  return captions.find((caption) => estimateTextWidth(caption, fontSize) <= maxWidth) ?? dates;
+  const shortText =
+    node.task.type === 'milestone' ? dates : `${getCellText(project, node, 'duration', format)} · ${dates}`;
+  const fullText = `${code} · ${shortText}`;
+  if (estimateTextWidth(fullText, fontSize) <= maxWidth) return { text: fullText, omittedCode: '' };
+  return { text: estimateTextWidth(shortText, fontSize) <= maxWidth ? shortText : dates, omittedCode: code };
 }
 
 /** Returns the text beside a bar: "Crew", or "Crew +2" with more resources. Empty for a task with none. */
@@ -63,7 +74,7 @@ export function describeRow(project: Project, node: ScheduledTask, format: Displ
   const dates = [...new Set([node.startDay, node.finishDay])].map(format.formatLongDay);
   const parts = [
     name,
-    `${type} ${node.task.code ?? getCellText(project, node, 'wbs', format)}`,
+    `${type} ${getRowCode(project, node)}`,
     type !== 'milestone' && formatDuration(project, getDurationDays(project, node), hasElapsedDuration(node)),
     dates.join(' to '),
     describeBarState(project, node, format, today),

@@ -88,7 +88,7 @@ test('a field’s cell has its value', () => {
 test('a task’s code replaces its WBS code in the caption', () => {
   const caption = getRowCaption(PROJECT, getScheduledTask(PROJECT, 'Dig'), FORMAT, { fontSize: 11, maxWidth: 200 });
 
-  expect(caption).toBe('CIV-010 · 1d · 4 Jan');
+  expect(caption.text).toBe('CIV-010 · 1d · 4 Jan');
 });
 
 describe('Colour by', () => {

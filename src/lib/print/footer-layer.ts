@@ -7,21 +7,21 @@ import {
   getSpanningMetrics,
 } from '../gantt/bar-paths';
 import { shortenMiddle } from '../gantt/fit-text';
-import type { Shape } from '../gantt/shape-paints';
+import { SERIES_NAMES, type Shape } from '../gantt/shape-paints';
 import { buildLinePath } from '../gantt/svg-path';
 import { estimateTextWidth } from '../gantt/text-width';
 import { getActiveBaseline } from '../model/records';
 import type { TaskType } from '../model/types';
 import { paintShape, STATUS_LINE_WIDTH } from './chart-layers';
 import { getTextBaseline, type SceneLayer } from './page-scene';
-import { PAGE_MARGIN, ROW_HEIGHT, type PrintLayout } from './print-layout';
+import { COLOR_LEGEND_LINE_COUNT, LEGEND_LINE_HEIGHT, PAGE_MARGIN, ROW_HEIGHT, type PrintLayout } from './print-layout';
 
 const FONT_SIZE = 7;
 const SYMBOL_WIDTH = 14;
 const LABEL_GAP = 5;
 const ENTRY_GAP = 10;
+const COLORS_PER_LINE = Math.ceil(SERIES_NAMES.length / COLOR_LEGEND_LINE_COUNT);
 const MAX_SHAPE_LABEL_WIDTH = 80;
-const LEGEND_LINE_HEIGHT = 13;
 
 /** The legend draws its symbols with the chart's own functions, in a window of two days. */
 const SYMBOL_WINDOW = { startDay: 0, endDay: 2, dayWidth: SYMBOL_WIDTH / 2 };
@@ -97,8 +97,12 @@ export function buildFooterLayer(layout: PrintLayout, pageIndex: number): SceneL
   }
 
   const colorSymbols = listColorSymbols(layout);
-  const colorEntryWidth = (pageWidth - 2 * PAGE_MARGIN) / colorSymbols.length;
-  addSymbols(colorSymbols, -LEGEND_LINE_HEIGHT, colorEntryWidth - SYMBOL_WIDTH - LABEL_GAP - ENTRY_GAP);
+  const maxColorLabelWidth = (pageWidth - 2 * PAGE_MARGIN) / COLORS_PER_LINE - SYMBOL_WIDTH - LABEL_GAP - ENTRY_GAP;
+  const colorLineCount = Math.ceil(colorSymbols.length / COLORS_PER_LINE);
+  for (let line = 0; line < colorLineCount; line++) {
+    const lineSymbols = colorSymbols.slice(line * COLORS_PER_LINE, (line + 1) * COLORS_PER_LINE);
+    addSymbols(lineSymbols, (line - colorLineCount) * LEGEND_LINE_HEIGHT, maxColorLabelWidth);
+  }
   const x = addSymbols(listShapeSymbols(layout), 0, MAX_SHAPE_LABEL_WIDTH);
   const statusLinePath = buildLinePath(x + LABEL_GAP, top + 3, x + LABEL_GAP, top + ROW_HEIGHT - 3);
   layer.paths.push({ path: statusLinePath, stroke: 'accent', strokeWidth: STATUS_LINE_WIDTH });

@@ -29,8 +29,10 @@ export const LINE_HEIGHT = 9;
 const ROW_FRAME = { rowHeight: ROW_HEIGHT, centerY: ROW_HEIGHT / 2, barHeight: 7.5 };
 export const HEADER_TOP = PAGE_MARGIN + 38;
 export const ROWS_TOP = HEADER_TOP + 28;
-/** Holds two lines of legend. */
-const FOOTER_HEIGHT = 52;
+const FOOTER_HEIGHT = 46;
+/** The legend of "Colour by" has up to two lines above the footer's own. */
+export const COLOR_LEGEND_LINE_COUNT = 2;
+export const LEGEND_LINE_HEIGHT = 12;
 /** With more columns than leave this much, the page is wider than the paper and is scaled down to it. */
 const MIN_CHART_WIDTH = 160;
 /** A drawing as tall as the paper can spill onto a blank page. */
@@ -138,13 +140,14 @@ export function buildPrintLayout(project: Project, options: PrintOptions): Print
   const timeWindows = splitRange(options, Math.max(MIN_CHART_WIDTH, paper.width - PAGE_MARGIN - chartLeft));
   const { startDay, endDay, dayWidth } = timeWindows[0];
   const rowHeights = rowList.rows.map((row) => getRowHeight(project, row, columns, options.format));
-  const rowPages = paginateRows(rowHeights, isImage ? Infinity : paper.height - PAPER_SLACK - FOOTER_HEIGHT);
   const barColors = getBarColors(project, options.colorMode, options.today);
+  const footerHeight = FOOTER_HEIGHT + (barColors === null ? 0 : COLOR_LEGEND_LINE_COUNT * LEGEND_LINE_HEIGHT);
+  const rowPages = paginateRows(rowHeights, isImage ? Infinity : paper.height - PAPER_SLACK - footerHeight);
   return {
     project,
     options,
     pageWidth: Math.round(chartLeft + (endDay - startDay) * dayWidth + PAGE_MARGIN),
-    pageHeight: isImage ? getRowsBottom(rowPages[0]) + FOOTER_HEIGHT : paper.height - PAPER_SLACK,
+    pageHeight: isImage ? getRowsBottom(rowPages[0]) + footerHeight : paper.height - PAPER_SLACK,
     columns,
     chartLeft,
     geometry: buildChartGeometry(project, rowList, { dayWidth, rowFrame: ROW_FRAME, today: options.today, barColors }),

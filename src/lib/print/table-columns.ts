@@ -14,9 +14,9 @@ const INDENT_WIDTH = 7;
 const MAX_INDENT_DEPTH = 8;
 const MIN_NAME_WIDTH = 110;
 const MIN_COLUMN_WIDTH = 24;
-const MAX_TEXT_COLUMN_WIDTH = 96;
+const MAX_TEXT_COLUMN_WIDTH = 132;
 /** Shares of the page width. */
-const MAX_NAME_SHARE = 0.25;
+const MAX_NAME_SHARE = 0.29;
 const MAX_TABLE_SHARE = 0.7;
 /** Enough for a name of the maximum length in the narrowest name column. */
 const MAX_LINE_COUNT = 12;

@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { clamp } from '@/lib/clamp';
-import { shortenMiddle } from '@/lib/gantt/fit-text';
+import { shortenMiddle, wrapText } from '@/lib/gantt/fit-text';
 import { BOLD_WIDTH_SCALE, estimateTextWidth } from '@/lib/gantt/text-width';
-import { spacing } from '@/theme';
+import { spacing, typography } from '@/theme';
 
 import { AppText } from '../../common/AppText';
 import { useColors } from '../../common/theme-context';
@@ -39,6 +39,8 @@ function BarFollower({ startDay, contentWidth, children }: BarFollowerProps): Re
 
 interface RowNameProps {
   name: string;
+  /** Follows the name where both fit. */
+  code: string;
   panes: Panes;
   left: number;
   isBold: boolean;
@@ -51,15 +53,18 @@ interface RowNameProps {
 
 /** A task's name, on a background that hides the lines behind it. Beside columns it may take two lines. */
 export const RowName = memo(function RowName(props: RowNameProps): ReactNode {
-  const { name, panes, left, isBold, isMuted, isStruck, isHighlighted, barStartDay } = props;
+  const { name, code, panes, left, isBold, isMuted, isStruck, isHighlighted, barStartDay } = props;
   const colors = useColors();
   const { nameWidth, nameFontSize, nameLineHeight, fontScale, textTop, rowHeight } = panes;
   const fontSize = nameFontSize * fontScale * (isBold ? BOLD_WIDTH_SCALE : 1);
   const maxWidth = nameWidth - left - spacing.xs;
   const canWrap = !panes.hasNameTier && panes.columns.length > 0;
-  const lineCount = canWrap && estimateTextWidth(name, fontSize) > maxWidth ? 2 : 1;
-  // Breaking at a space leaves part of the first line unused.
-  const text = shortenMiddle(name, fontSize, lineCount === 1 ? maxWidth : maxWidth * 1.8);
+  const lines = canWrap ? wrapText(name, fontSize, maxWidth, 2) : [shortenMiddle(name, fontSize, maxWidth)];
+  const lineCount = lines.length;
+  const text = lines.join('\n');
+  const codeText = `  ${code}`;
+  const codeWidth = estimateTextWidth(codeText, typography.micro.fontSize * fontScale);
+  const hasCode = code !== '' && estimateTextWidth(name, fontSize) + codeWidth <= maxWidth;
 
   const style = {
     left: (barStartDay === null ? left : 0) - PADDING,
@@ -78,6 +83,11 @@ export const RowName = memo(function RowName(props: RowNameProps): ReactNode {
       style={[styles.name, style, isStruck && styles.struck]}
     >
       {text}
+      {hasCode && (
+        <AppText variant="micro" color="textSecondary" style={{ lineHeight: nameLineHeight }}>
+          {codeText}
+        </AppText>
+      )}
     </AppText>
   );
   if (barStartDay === null) return nameText;

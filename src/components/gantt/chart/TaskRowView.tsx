@@ -2,18 +2,19 @@ import { memo, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { getTaskSpan } from '@/lib/gantt/bar-spans';
-import { describeRow } from '@/lib/gantt/row-text';
+import { describeRow, getRowCaption } from '@/lib/gantt/row-text';
 import type { TaskRow } from '@/lib/gantt/rows';
 import type { Project } from '@/lib/model/types';
 import { getSchedule } from '@/lib/schedule/calculate-schedule';
 import { useDisplayFormat, useToday } from '@/state/hooks';
-import { sizes } from '@/theme';
+import { sizes, typography } from '@/theme';
 
+import { AppText } from '../../common/AppText';
 import { Icon } from '../../common/Icon';
 import { createThemedStyles } from '../../common/theme-context';
 import type { Panes } from '../use-panes';
 import { BarHandles } from './BarHandles';
-import { RowDetails } from './RowDetails';
+import { RowCells } from './RowCells';
 import { RowName } from './RowName';
 import { listAccessibilityActions, type RowActions } from './use-row-actions';
 
@@ -48,6 +49,8 @@ export const TaskRowView = memo(function TaskRowView(props: TaskRowViewProps): R
   const isNameCentered = !panes.hasNameTier && panes.columns.length > 0;
   const nameCenterY = isNameCentered ? rowHeight / 2 : textTop + (nameLineHeight * fontScale) / 2;
   const isNameOnBar = listWidth === 0 && !node.isSummary && isChecked === null;
+  const captionFit = { fontSize: typography.micro.fontSize * fontScale, maxWidth: listWidth - left };
+  const caption = listWidth > 0 && panes.columns.length === 0 ? getRowCaption(project, node, format, captionFit) : null;
 
   return (
     <>
@@ -66,7 +69,11 @@ export const TaskRowView = memo(function TaskRowView(props: TaskRowViewProps): R
         }}
         // A touch that starts a scroll must not flash the row.
         unstable_pressDelay={60}
-        style={({ pressed }) => [styles.row, { top, height: rowHeight }, pressed && styles.pressed]}
+        style={({ pressed }) => [
+          styles.row,
+          { top, height: rowHeight },
+          pressed && (isSelected ? styles.pressedSelection : styles.pressed),
+        ]}
       >
         {isChecked !== null && (
           <View style={[styles.checkbox, { left: left - CHECKBOX_WIDTH }]}>
@@ -79,6 +86,7 @@ export const TaskRowView = memo(function TaskRowView(props: TaskRowViewProps): R
         )}
         <RowName
           name={node.task.name}
+          code={caption?.omittedCode ?? ''}
           panes={panes}
           left={left}
           isBold={node.isSummary}
@@ -87,7 +95,17 @@ export const TaskRowView = memo(function TaskRowView(props: TaskRowViewProps): R
           isHighlighted={isSelected || isChecked === true}
           barStartDay={isNameOnBar ? span.startDay : null}
         />
-        {listWidth > 0 && <RowDetails project={project} node={node} panes={panes} left={left} />}
+        {caption !== null && (
+          <AppText
+            variant="micro"
+            color="textSecondary"
+            numberOfLines={1}
+            style={[styles.caption, { left, top: panes.captionTop, maxWidth: captionFit.maxWidth }]}
+          >
+            {caption.text}
+          </AppText>
+        )}
+        {panes.columns.length > 0 && <RowCells project={project} node={node} panes={panes} />}
         {isSelected && chartWidth > 0 && <BarHandles taskType={node.task.type} span={span} />}
       </Pressable>
       {isExpanded !== null && (
@@ -119,6 +137,9 @@ const useStyles = createThemedStyles((colors) =>
       borderColor: colors.gridLine,
     },
     pressed: { opacity: 0.45 },
+    // The selected row is pressed for as long as its bar is dragged, and must stay readable.
+    pressedSelection: { opacity: 0.85 },
+    caption: { position: 'absolute' },
     checkbox: { position: 'absolute', top: 0, bottom: 0, justifyContent: 'center' },
     chevron: { position: 'absolute', left: 0 },
   }),

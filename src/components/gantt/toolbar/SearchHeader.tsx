@@ -6,11 +6,11 @@ import { sizes, spacing } from '@/theme';
 import { Button } from '../../common/Button';
 import { SearchField } from '../../common/SearchField';
 import { useBackHandler } from '../../common/use-back-handler';
-import { useGanttView } from '../use-gantt-view';
+import { useSearchText } from './use-search-text';
 
 /** Replaces the project header while the user types a search. Closing it keeps the search, as a chip. */
 export function SearchHeader({ onClose }: { onClose(): void }): ReactNode {
-  const { query, updateQuery } = useGanttView();
+  const [searchText, changeSearchText] = useSearchText();
   useBackHandler(onClose);
   return (
     <View style={styles.header}>
@@ -18,8 +18,8 @@ export function SearchHeader({ onClose }: { onClose(): void }): ReactNode {
         <SearchField
           label="Search tasks"
           placeholder="Name, WBS, code or notes"
-          value={query.searchText}
-          onChangeText={(searchText) => updateQuery({ searchText })}
+          value={searchText}
+          onChangeText={changeSearchText}
           onSubmitEditing={onClose}
           autoFocus
         />
