@@ -1,4 +1,4 @@
-import { memo, useMemo, type ReactNode } from 'react';
+import { memo, useDeferredValue, useMemo, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, type ComposedGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
@@ -68,7 +68,9 @@ const PlanDrawing = memo(function PlanDrawing({ schedule, width }: { schedule: S
 export function OverviewStrip({ gantt }: { gantt: Gantt }): ReactNode {
   const styles = useStyles();
   const format = useDisplayFormat();
-  const { project, panes, viewport } = gantt;
+  const { panes, viewport } = gantt;
+  // Its drawing and the variance each read every task, which an edit need not wait for.
+  const project = useDeferredValue(gantt.project);
   const { scrollDay, statusLineDay } = viewport;
   const schedule = getSchedule(project);
   const { startDay, endDay } = getScheduleSpan(schedule);
