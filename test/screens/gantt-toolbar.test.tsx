@@ -3,6 +3,7 @@ import { getRow, getShapes, HIDDEN, listRowNames, pressMenuAction, pressRow, ren
 import { advanceTime } from '@test/support/render-app';
 import { answerDialog, pickDate, pressControl, selectSegment, typeText } from '@test/support/user-actions';
 import { fireEvent, screen, within } from '@testing-library/react-native';
+import { Switch } from 'react-native';
 
 import { lightColors } from '@/theme';
 
@@ -245,7 +246,7 @@ describe('Show only this chain', () => {
     await pressRow('Prüfung');
     await pressControl('Why?');
 
-    expect(screen.getByLabelText('Show only this chain')).toHaveProp('value', false);
+    expect(screen.UNSAFE_getByType(Switch).props.value).toBe(false);
   });
 });
 
