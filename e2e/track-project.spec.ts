@@ -72,7 +72,7 @@ test('a new project that falls behind its baseline gets a red badge in the proje
   await expect(page.getByRole('button', { name: /^SPI 0.80/ })).toBeVisible();
   await tapButton(page, 'Back');
 
-  await expect(page.getByRole('button', { name: /^Garden studio, Finishes Tue 19 Jan.*Off track/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Garden studio, Finishes Wed 20 Jan.*Off track/ })).toBeVisible();
 });
 
 test('dragging the slider records the percent', async ({ page }) => {
