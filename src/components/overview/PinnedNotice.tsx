@@ -18,7 +18,6 @@ export function PinnedNotice(): ReactNode {
   const countText = formatCount(pinnedTasks.length, 'task');
   return (
     <View style={styles.notice}>
-      {' '}
       <Notice
         tone="neutral"
         icon="pin-outline"
