@@ -1,13 +1,12 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Header } from '@/components/common/Header';
 import { Screen } from '@/components/common/Screen';
 import { MilestoneChoiceRow } from '@/components/forecast/MilestoneChoiceRow';
 import { NothingToForecast } from '@/components/forecast/NothingToForecast';
 import { RecoveryBody } from '@/components/forecast/RecoveryBody';
+import { ImpactPreview } from '@/components/impact/ImpactPreview';
 import { useRecordEditor } from '@/components/navigation/use-record-editor';
 import { applyCuts, type DurationCut } from '@/lib/forecast/duration-cuts';
 import { findOpenMilestoneIndex, hasUnfinishedWork } from '@/lib/forecast/target-dates';
@@ -40,9 +39,7 @@ export function RecoverTimeScreen(): ReactNode {
       footer={
         cuts.length > 0 && (
           <>
-            <AppText variant="caption" color="textSecondary" isCompact style={styles.note}>
-              Nothing changes until you apply
-            </AppText>
+            <ImpactPreview project={project} editedProject={cutProject} note="not applied yet" />
             <Button label={`Apply ${formatCount(cuts.length, 'change')}`} icon="checkmark" onPress={saveCuts} />
           </>
         )
@@ -65,5 +62,3 @@ export function RecoverTimeScreen(): ReactNode {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ note: { textAlign: 'center' } });

@@ -2,6 +2,7 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import type { Settings } from '@/lib/model/settings';
 import type { Project } from '@/lib/model/types';
+import { setQuantityLocale } from '@/lib/text/quantities';
 import { createDocumentStore } from '@/services/storage/document-store';
 import type { Services } from '@/services/types';
 
@@ -34,6 +35,7 @@ export interface Stores {
 
 /** Creates the app's state, and starts loading the settings and the project list. */
 export function createStores(services: Services): Stores {
+  setQuantityLocale(services.locale);
   const documents = createDocumentStore(services.storage);
   const settings = createSettingsStore(services, documents);
   const recovery = createRecoveryStore();

@@ -3,6 +3,7 @@ import { toStartInstant } from '@/lib/calendar/instant';
 import { addTasks } from '@/lib/edits/add-tasks';
 import { deleteAssignment, saveAssignment, setActualCost } from '@/lib/edits/assignments';
 import { addNewTasksToBaseline, deleteBaseline, saveBaseline } from '@/lib/edits/baseline';
+import { deleteAndCloseChains } from '@/lib/edits/close-chains';
 import { deleteCustomField, saveCustomField } from '@/lib/edits/custom-fields';
 import { deleteTasks } from '@/lib/edits/delete-tasks';
 import { addDependency, linkTasksInSequence, removeDependency, updateDependency } from '@/lib/edits/dependencies';
@@ -109,9 +110,11 @@ const RANDOM_EDITS: Record<string, (project: Project, inputs: RandomInputs) => P
     saveCustomField(project, { id: createId(), name: createId(), externalId: null }),
   'delete custom field': (project, { pickId }) => deleteCustomField(project, pickId(project.customFields)),
   delete: (project, { pickTaskIds }) => deleteTasks(project, pickTaskIds(project)),
+  'delete and close chains': (project, { createId, pickTaskIds }) =>
+    deleteAndCloseChains(project, pickTaskIds(project), createId),
   duplicate: (project, { createId, pickId }) => duplicateTask(project, pickId(project.tasks), createId(), createId),
   indent: (project, { pickTaskIds }) => indentTasks(project, pickTaskIds(project)),
-  outdent: (project, { pickTaskIds }) => outdentTasks(project, pickTaskIds(project)),
+  outdent: (project, { createId, pickTaskIds }) => outdentTasks(project, pickTaskIds(project), createId),
   reorder: (project, { pickId, pickItem }) =>
     reorderTask(project, pickId(project.tasks), pickItem(['up', 'down'] as const)),
   link: (project, { createId, pickId, pickItem }) =>

@@ -15,6 +15,8 @@ interface DaysRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon' 
   days: number;
   /** Whether `days` are 24-hour days. */
   isElapsed: boolean;
+  /** Set when `onChange` can change the unit. Otherwise "3ed" is refused for working days. */
+  canBecomeElapsed?: boolean;
   /** The calendar whose week "1w" means; by default, the project's. */
   calendarId?: string | null;
   /** `isElapsed` turns true for text such as "3ed". */
@@ -27,6 +29,7 @@ interface DaysRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon' 
 export function DaysRow({
   days,
   isElapsed,
+  canBecomeElapsed,
   calendarId,
   onChange,
   getSteppedDays,
@@ -35,19 +38,22 @@ export function DaysRow({
 }: DaysRowProps): ReactNode {
   const project = useProject();
   const { decimalSeparator } = useServices().locale;
-  const [typed, setTyped] = useState<{ text: string; days: number } | null>(null);
+  const [typed, setTyped] = useState<{ text: string; days: number; isWrongUnit: boolean } | null>(null);
   // A change of `days` by another control replaces the typed text.
   const typedText = typed !== null && Object.is(typed.days, days) ? typed.text : null;
   const [isFocused, setIsFocused] = useState(false);
   const isUnreadable = Number.isNaN(days);
-  const unreadableError = isFocused ? undefined : 'Enter a length such as 3d, 4h or 2w';
+  const syntaxError = isFocused ? undefined : 'Enter a length such as 3d, 4h or 2w';
+  const unreadableError = typed?.isWrongUnit ? 'This task counts working days, not calendar days' : syntaxError;
 
   function changeText(text: string): void {
     const style = isElapsed ? ELAPSED_STYLE : getDurationStyle(project, calendarId);
     const span = parseTimeSpan(text, { ...style, decimalSeparator });
-    const typedDays = span === null || span.unit === 'percent' ? NaN : span.value;
-    setTyped({ text, days: typedDays });
-    onChange(typedDays, isElapsed || span?.unit === 'elapsed-days');
+    const isTypedElapsed = isElapsed || span?.unit === 'elapsed-days';
+    const isWrongUnit = isTypedElapsed && !isElapsed && !canBecomeElapsed;
+    const typedDays = span === null || span.unit === 'percent' || isWrongUnit ? NaN : span.value;
+    setTyped({ text, days: typedDays, isWrongUnit });
+    onChange(typedDays, isTypedElapsed);
   }
 
   return (

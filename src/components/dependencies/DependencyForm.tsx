@@ -20,7 +20,7 @@ import { ListRow } from '../common/ListRow';
 import { Notice } from '../common/Notice';
 import { SectionHeader } from '../common/SectionHeader';
 import { SwitchRow } from '../common/SwitchRow';
-import { FinishChangeNote } from './FinishChangeNote';
+import { ImpactPreview } from '../impact/ImpactPreview';
 import { formatTaskTitle, type LinkEnd } from './link-text';
 import { LinkTypeDiagram } from './LinkTypeDiagram';
 
@@ -47,12 +47,12 @@ function Outcome({ fields, result }: Pick<DependencyFormProps, 'fields' | 'resul
   const editedProject = result.ok ? result.project : project;
   const { task, startDay, finishDay } = getSchedule(editedProject).tasks[getTaskIndex(project, fields.successorId)];
   return (
-    <Card accessible style={[styles.outcome, !result.ok && styles.dimmed]}>
+    <Card style={[styles.outcome, !result.ok && styles.dimmed]}>
       <AppText variant="caption" color="textSecondary" numberOfLines={2}>
         {`With this link, ${task.name} is on`}
       </AppText>
       <AppText variant="bodyStrong">{format.formatDayRange(startDay, finishDay)}</AppText>
-      <FinishChangeNote project={project} editedProject={editedProject} />
+      <ImpactPreview project={project} editedProject={editedProject} />
     </Card>
   );
 }
@@ -84,6 +84,7 @@ export function DependencyForm({ fields, result, onChange, onChooseTask }: Depen
         subtitle={fields.lagDays < 0 ? 'Overlap' : undefined}
         icon="time-outline"
         isElapsed={fields.isElapsed}
+        canBecomeElapsed
         days={fields.lagDays}
         getSteppedDays={(days, direction) => days + direction}
         error={fieldErrors.lagDays}

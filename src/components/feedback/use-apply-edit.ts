@@ -1,5 +1,7 @@
 import { useCallback } from 'react';
 
+import { summarizeMoves } from '@/lib/analysis/impact/describe-impact';
+import { getEditImpact } from '@/lib/analysis/impact/edit-impact';
 import type { Edit, EditResult } from '@/lib/edits/try-edit';
 import { useServices } from '@/services/services-context';
 import { useStores } from '@/state/stores-context';
@@ -9,6 +11,7 @@ import { useToast } from './ToastProvider';
 interface ApplyEditOptions {
   /** Shown with an Undo button once the edit has changed the project. */
   successMessage?: string;
+  /** By default, what the edit moved. */
   successDetail?: string;
   /** Set by a form, which shows a refusal at its fields instead of in a toast. */
   isErrorShownInline?: boolean;
@@ -30,8 +33,9 @@ export function useApplyEdit(): ApplyEdit {
         haptics.playWarning();
         if (!isErrorShownInline)
           showToast({ message: result.error.message, detail: result.error.detail, isError: true });
-      } else if (successMessage !== undefined && result.project !== project) {
-        showToast({ message: successMessage, detail: successDetail, action: { label: 'Undo', onPress: undo } });
+      } else if (successMessage !== undefined && project !== null && result.project !== project) {
+        const detail = successDetail ?? summarizeMoves(getEditImpact(project, result.project)) ?? undefined;
+        showToast({ message: successMessage, detail, action: { label: 'Undo', onPress: undo } });
       }
       return result;
     },

@@ -22,18 +22,29 @@ export const IMPACT_PREVIEW_HEIGHT = 44;
 interface ImpactPreviewProps {
   project: Project;
   editedProject: Project;
+  /** Replaces the change of the finish and its date, for an edit after which days are counted differently. */
+  title?: string;
+  /** One more fact, after the tasks that move. */
+  note?: string;
   style?: StyleProp<ViewStyle>;
 }
 
 /** Shows what an unsaved edit does to the finish and how many tasks move. Pressing it lists them. */
-export function ImpactPreview({ project, editedProject, style }: ImpactPreviewProps): ReactNode {
+export function ImpactPreview({
+  project,
+  editedProject,
+  title: customTitle,
+  note,
+  style,
+}: ImpactPreviewProps): ReactNode {
   const { formatDay } = useDisplayFormat();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const impact = getEditImpact(project, editedProject);
   const { icon, color } = APPEARANCES[getFinishOutcome(impact)];
   const hasMoves = impact.moves.length > 0;
-  const title = describeFinish(impact);
-  const detail = `${formatDay(impact.finishDay)} · ${describeMoves(impact)}`;
+  const title = customTitle ?? describeFinish(impact);
+  const facts = [customTitle === undefined && formatDay(impact.finishDay), describeMoves(impact), note];
+  const detail = facts.filter(Boolean).join(' · ');
 
   const content = (
     <>

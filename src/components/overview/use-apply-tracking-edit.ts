@@ -1,6 +1,6 @@
-import { describeFinishChange } from '@/lib/analysis/finish-change';
+import { describeFinish } from '@/lib/analysis/impact/describe-impact';
+import { getEditImpact } from '@/lib/analysis/impact/edit-impact';
 import type { Edit, EditResult } from '@/lib/edits/try-edit';
-import { getSchedule } from '@/lib/schedule/calculate-schedule';
 import { useStores } from '@/state/stores-context';
 
 import { useToast } from '../feedback/ToastProvider';
@@ -18,8 +18,8 @@ export function useApplyTrackingEdit(): ApplyTrackingEdit {
     const { project, undo } = openProject.getState();
     const result = applyEdit(label, edit);
     if (project !== null && result.ok && result.project !== project) {
-      const { title } = describeFinishChange(getSchedule(project), result.schedule);
-      showToast({ message, detail: title, action: { label: 'Undo', onPress: undo } });
+      const detail = describeFinish(getEditImpact(project, result.project));
+      showToast({ message, detail, action: { label: 'Undo', onPress: undo } });
     }
     return result;
   };

@@ -10,6 +10,7 @@ import type { Resource, ResourceType } from '@/lib/model/types';
 import type { RulesForm } from '@/lib/settings/calendar-form';
 import { createResourceCalendarForm, parseResourceCalendarForm } from '@/lib/settings/resource-calendar-form';
 import { formatCount } from '@/lib/text/quantities';
+import { useDisplayFormat } from '@/state/hooks';
 import { useProject } from '@/state/project-context';
 import { spacing } from '@/theme';
 
@@ -22,6 +23,7 @@ import { useSharePendingEdit } from '../navigation/pending-edits';
 import { useFormFields } from '../navigation/use-form-fields';
 import { useRecordEditor } from '../navigation/use-record-editor';
 import { ResourceCalendarFields } from './ResourceCalendarFields';
+import { getDeleteResourceConfirmation } from './delete-confirmation';
 import { ResourceFields } from './ResourceFields';
 import { ResourceTasks } from './ResourceTasks';
 import { useAmountNotation } from './use-amount-notation';
@@ -38,6 +40,7 @@ interface ResourceEditorProps {
 export function ResourceEditor({ resource, isNew, onClosing }: ResourceEditorProps): ReactNode {
   const project = useProject();
   const confirm = useConfirm();
+  const format = useDisplayFormat();
   const notation = useAmountNotation();
   const savedForm = useMemo(() => createResourceForm(resource, notation), [resource, notation]);
   const { values: form, hasChanges: hasFieldChanges, changeFields } = useFormFields(savedForm);
@@ -66,16 +69,7 @@ export function ResourceEditor({ resource, isNew, onClosing }: ResourceEditorPro
   }
 
   async function confirmDelete(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: `Delete ${resource.name}?`,
-      message:
-        assignmentCount === 0
-          ? 'It is not assigned to any task.'
-          : `This also removes its ${formatCount(assignmentCount, 'assignment')}. The tasks stay.`,
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
+    if (!(await confirm(getDeleteResourceConfirmation(project, resource, format)))) return;
     const { id, name } = resource;
     applyAndClose(`delete ${name}`, (savedProject) => deleteResource(savedProject, id), `Deleted ${name}`);
   }

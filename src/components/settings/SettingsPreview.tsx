@@ -2,13 +2,14 @@ import { useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { getCosts } from '@/lib/analysis/cost';
+import { getEditImpact } from '@/lib/analysis/impact/edit-impact';
 import { tryEdit } from '@/lib/edits/try-edit';
-import { getSchedule } from '@/lib/schedule/calculate-schedule';
 import { applyProjectSettings, type ProjectSettingsForm } from '@/lib/settings/project-settings-form';
 import { useDisplayFormat } from '@/state/hooks';
 import { useProject } from '@/state/project-context';
 
 import { AppText } from '../common/AppText';
+import { ImpactPreview } from '../impact/ImpactPreview';
 
 /** Says what the unsaved settings would do to the finish and the cost. It gives dates, as calendars count days differently. */
 export function SettingsPreview({ form }: { form: ProjectSettingsForm }): ReactNode {
@@ -24,19 +25,19 @@ export function SettingsPreview({ form }: { form: ProjectSettingsForm }): ReactN
 
   if (project.tasks.length === 0) return null;
   const changedProject = result.ok ? result.project : project;
-  const [savedDay, finishDay] = [project, changedProject].map((version) => getSchedule(version).finishDay);
+  const { previousFinishDay, finishDay } = getEditImpact(project, changedProject);
   const [savedCost, cost] = [project, changedProject].map((version) => getCosts(version).projectCost);
   return (
     <>
-      {finishDay === savedDay ? (
-        <AppText variant="caption" color="textSecondary" isCompact style={styles.text}>
-          {`Project finishes ${formatDay(savedDay)}`}
-        </AppText>
-      ) : (
-        <AppText variant="captionStrong" color={finishDay > savedDay ? 'amber' : 'green'} isCompact style={styles.text}>
-          {`Finish moves from ${formatDay(savedDay)} to ${formatDay(finishDay)}`}
-        </AppText>
-      )}
+      <ImpactPreview
+        project={project}
+        editedProject={changedProject}
+        title={
+          finishDay === previousFinishDay
+            ? `Project finishes ${formatDay(finishDay)}`
+            : `Finish moves from ${formatDay(previousFinishDay)} to ${formatDay(finishDay)}`
+        }
+      />
       {cost !== savedCost && (
         <AppText variant="captionStrong" color={cost > savedCost ? 'amber' : 'green'} isCompact style={styles.text}>
           {`Cost goes from ${formatMoney(savedCost, project.currency)} to ${formatMoney(cost, project.currency)}`}
@@ -47,5 +48,6 @@ export function SettingsPreview({ form }: { form: ProjectSettingsForm }): ReactN
 }
 
 const styles = StyleSheet.create({
-  text: { textAlign: 'center' },
+  // In line with the preview's text, after its icon.
+  text: { marginLeft: 28 },
 });

@@ -12,6 +12,8 @@ export interface ActionContext {
   applyEdit(label: string, edit: Edit, successMessage?: string): EditResult;
   confirm(confirmation: Confirmation): Promise<boolean>;
   showUndoMessage(message: string, detail?: string): void;
+  /** Returns whether the chart's rows are the outline: not sorted, grouped, searched or filtered. */
+  isOutlineShown(): boolean;
   createId: IdGenerator;
   format: DisplayFormat;
 }

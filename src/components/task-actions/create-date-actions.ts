@@ -1,14 +1,17 @@
+import { summarizeMoves } from '@/lib/analysis/impact/describe-impact';
+import { describeLosses } from '@/lib/analysis/impact/describe-losses';
+import { getEditImpact } from '@/lib/analysis/impact/edit-impact';
 import { toIsoDate } from '@/lib/calendar/epoch-day';
 import { getWorkingDays } from '@/lib/calendar/working-days';
 import { ELAPSED_TIME } from '@/lib/calendar/working-time';
-import { EditError } from '@/lib/edits/edit-error';
-import { moveTaskToDate, setTaskDuration, stepDuration } from '@/lib/edits/task-dates';
+import { planTaskMove } from '@/lib/edits/plan-task-move';
+import { setTaskDuration, stepDuration } from '@/lib/edits/task-dates';
 import { getTask, getTaskIndex } from '@/lib/model/outline';
 import type { IsoDate, Project } from '@/lib/model/types';
 import { getSchedule } from '@/lib/schedule/calculate-schedule';
-import { describeReplacedConstraint, findMoveObstacle } from '@/lib/explain/move-outcome';
 import type { ScheduledTask } from '@/lib/schedule/types';
 import { formatDuration } from '@/lib/text/format-duration';
+import { joinSentences } from '@/lib/text/quantities';
 
 import type { ActionContext } from './action-context';
 
@@ -28,27 +31,22 @@ function getNode(project: Project, taskId: string): ScheduledTask {
 export function createDateActions({ getProject, applyEdit, showUndoMessage, format }: ActionContext): DateActions {
   function moveToDate(taskId: string, date: IsoDate): boolean {
     const savedProject = getProject();
-    const { task, startInstant, startDay } = getNode(savedProject, taskId);
-    const result = applyEdit(`move ${task.name}`, (project) => {
-      const movedProject = moveTaskToDate(project, taskId, date);
-      const obstacle = findMoveObstacle(movedProject, taskId, format);
-      const movedNode = getNode(movedProject, taskId);
-      // A move that changes no date must not leave a constraint behind.
-      if (obstacle !== null && movedNode.startInstant === startInstant && movedNode.startDay === startDay) {
-        throw new EditError(`${task.name} cannot move there`, { detail: obstacle });
-      }
-      return movedProject;
+    const { name } = getTask(savedProject, taskId);
+    let obstacle: string | null = null;
+    const result = applyEdit(`move ${name}`, (project) => {
+      const move = planTaskMove(project, taskId, date, format);
+      obstacle = move.obstacle;
+      return move.project;
     });
     // An Undo button after a move that changed nothing would revert an earlier edit.
     if (!result.ok || result.project === savedProject) return false;
 
-    const replacedConstraint = describeReplacedConstraint(task, format);
-    const details = [
-      findMoveObstacle(result.project, taskId, format),
-      replacedConstraint && `This replaces “${replacedConstraint}”`,
-    ];
-    const message = `Moved ${task.name} to ${format.formatDay(getNode(result.project, taskId).startDay)}`;
-    showUndoMessage(message, details.filter(Boolean).join('. '));
+    const impact = getEditImpact(savedProject, result.project);
+    const losses = describeLosses(impact, format);
+    showUndoMessage(
+      `Moved ${name} to ${format.formatDay(getNode(result.project, taskId).startDay)}`,
+      joinSentences([obstacle, losses && `This replaces ${losses}`, summarizeMoves(impact)]),
+    );
     return true;
   }
 

@@ -1,16 +1,17 @@
-import { deleteTasks } from '@/lib/edits/delete-tasks';
+import { summarizeMoves } from '@/lib/analysis/impact/describe-impact';
+import { describeLosses } from '@/lib/analysis/impact/describe-losses';
+import { getEditImpact } from '@/lib/analysis/impact/edit-impact';
 import { addDependency, linkTasksInSequence } from '@/lib/edits/dependencies';
 import { duplicateTask } from '@/lib/edits/duplicate-task';
-import { canIndentTasks, indentTasks, planIndent } from '@/lib/edits/indent-tasks';
+import { indentTasks, isEnteredLoss } from '@/lib/edits/indent-tasks';
 import { outdentTasks } from '@/lib/edits/outdent-tasks';
 import { reorderTask, type ReorderDirection } from '@/lib/edits/reorder-task';
-import { tryEdit } from '@/lib/edits/try-edit';
-import { getTask } from '@/lib/model/outline';
-import type { Dependency, Project } from '@/lib/model/types';
-import { formatCount } from '@/lib/text/quantities';
+import { tryEdit, type Edit } from '@/lib/edits/try-edit';
+import type { Project } from '@/lib/model/types';
+import { joinSentences } from '@/lib/text/quantities';
 
 import type { ActionContext } from './action-context';
-import { describeTasks, findIndentConfirmation, getDeleteConfirmation } from './outline-confirmations';
+import { confirmDeletion, describeTasks, findIndentConfirmation } from './outline-confirmations';
 
 /** Each action returns whether it was applied, except `duplicate`, which returns the copy's ID or null. */
 export interface OutlineActions {
@@ -24,29 +25,34 @@ export interface OutlineActions {
   remove(taskIds: readonly string[], onConfirmed?: () => void): Promise<boolean>;
 }
 
-function describeRemovedLinks(project: Project, links: Dependency[]): string {
-  if (links.length > 1) return `Removed ${formatCount(links.length, 'link')}`;
-  const { predecessorId, successorId } = links[0];
-  return `Removed the link from ${getTask(project, predecessorId).name} to ${getTask(project, successorId).name}`;
-}
-
 export function createOutlineActions(context: ActionContext): OutlineActions {
-  const { getProject, applyEdit, confirm, showUndoMessage, createId } = context;
+  const { getProject, applyEdit, confirm, showUndoMessage, isOutlineShown, createId, format } = context;
   const getNames = (taskIds: readonly string[]): string => describeTasks(getProject(), taskIds);
+
+  /** The new rows show the edit itself, so there is a toast only when it also loses or moves something. */
+  function applyOutlineEdit(label: string, edit: Edit, message: string): boolean {
+    const project = getProject();
+    const result = applyEdit(label, edit);
+    if (!result.ok) return false;
+    const impact = getEditImpact(project, result.project);
+    const losses = describeLosses({ ...impact, losses: impact.losses.filter(isEnteredLoss) }, format);
+    const detail = joinSentences([losses && `Removed ${losses}`, summarizeMoves(impact)]);
+    if (detail !== '') showUndoMessage(message, detail);
+    return true;
+  }
 
   async function confirmAndIndent(taskIds: readonly string[]): Promise<boolean> {
     const project = getProject();
+    const names = getNames(taskIds);
     const indentSelection = (currentProject: Project): Project => indentTasks(currentProject, taskIds);
-    const confirmation = canIndentTasks(project, taskIds) ? findIndentConfirmation(project, taskIds) : null;
+    const preview = tryEdit(project, indentSelection);
     // An indent that would be refused anyway shows its refusal without a question first.
-    if (confirmation !== null && tryEdit(project, indentSelection).ok && !(await confirm(confirmation))) return false;
-    if (!applyEdit(`indent ${getNames(taskIds)}`, indentSelection).ok) return false;
-
-    const { parentLinks } = planIndent(project, taskIds);
-    if (parentLinks.length > 0) {
-      showUndoMessage(describeRemovedLinks(project, parentLinks), 'A summary cannot be linked to its own tasks.');
+    if (preview.ok) {
+      const impact = getEditImpact(project, preview.project);
+      const confirmation = findIndentConfirmation(impact, taskIds, isOutlineShown(), format);
+      if (confirmation !== null && !(await confirm(confirmation))) return false;
     }
-    return true;
+    return applyOutlineEdit(`indent ${names}`, indentSelection, `Indented ${names}`);
   }
 
   return {
@@ -64,7 +70,11 @@ export function createOutlineActions(context: ActionContext): OutlineActions {
         `Linked ${names} in order`,
       ).ok;
     },
-    outdent: (taskIds) => applyEdit(`outdent ${getNames(taskIds)}`, (project) => outdentTasks(project, taskIds)).ok,
+    outdent(taskIds) {
+      const names = getNames(taskIds);
+      const outdentSelection: Edit = (project) => outdentTasks(project, taskIds, createId);
+      return applyOutlineEdit(`outdent ${names}`, outdentSelection, `Outdented ${names}`);
+    },
     reorder: (taskId, direction) =>
       applyEdit(`move ${getNames([taskId])} ${direction}`, (project) => reorderTask(project, taskId, direction)).ok,
     duplicate(taskId) {
@@ -79,9 +89,10 @@ export function createOutlineActions(context: ActionContext): OutlineActions {
     },
     async remove(taskIds, onConfirmed) {
       const names = getNames(taskIds);
-      if (!(await confirm(getDeleteConfirmation(getProject(), taskIds)))) return false;
+      const deletion = await confirmDeletion(getProject(), taskIds, context);
+      if (deletion === null) return false;
       onConfirmed?.();
-      return applyEdit(`delete ${names}`, (project) => deleteTasks(project, taskIds), `Deleted ${names}`).ok;
+      return applyEdit(`delete ${names}`, deletion, `Deleted ${names}`).ok;
     },
   };
 }

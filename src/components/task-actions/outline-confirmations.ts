@@ -1,49 +1,119 @@
-import { getIndentLosses, planIndent, type IndentLoss } from '@/lib/edits/indent-tasks';
-import { getSubtreeTaskIds } from '@/lib/edits/selection';
+import { summarizeMoves } from '@/lib/analysis/impact/describe-impact';
+import { describeKeptSpending, describeLosses } from '@/lib/analysis/impact/describe-losses';
+import { getEditImpact, type EditImpact } from '@/lib/analysis/impact/edit-impact';
+import { deleteAndCloseChains } from '@/lib/edits/close-chains';
+import { deleteTasks } from '@/lib/edits/delete-tasks';
+import { findNewParents, isEnteredLoss } from '@/lib/edits/indent-tasks';
+import { tryEdit, type Edit } from '@/lib/edits/try-edit';
 import { getTask } from '@/lib/model/outline';
-import type { Project } from '@/lib/model/types';
-import { formatCount, formatNameList } from '@/lib/text/quantities';
+import type { Dependency, Project } from '@/lib/model/types';
+import type { DisplayFormat } from '@/lib/text/display-format';
+import { formatCount, formatNameList, joinSentences } from '@/lib/text/quantities';
 
 import type { Confirmation } from '../feedback/ConfirmProvider';
-
-const LOSS_LABELS: Record<IndentLoss, string> = {
-  assignments: 'resources',
-  progress: 'progress',
-  baseline: 'baseline',
-  constraint: 'constraint',
-  'finish-links': 'links to its finish',
-};
+import type { ActionContext } from './action-context';
 
 /** Returns the task's name, or "3 tasks" for several. */
 export function describeTasks(project: Project, taskIds: readonly string[]): string {
   return taskIds.length === 1 ? getTask(project, taskIds[0]).name : formatCount(taskIds.length, 'task');
 }
 
-/** Returns the question to ask before an indent, or null when it loses nothing. */
-export function findIndentConfirmation(project: Project, taskIds: readonly string[]): Confirmation | null {
-  const plan = planIndent(project, taskIds);
-  const losses = getIndentLosses(project, plan).map((loss) => LOSS_LABELS[loss]);
-  if (losses.length === 0) return null;
-  const names = formatNameList(plan.newSummaries.map(({ name }) => name));
-  const isSingle = plan.newSummaries.length === 1;
+/**
+ * Returns the question to ask before an indent. It is null when the new parent is the row above, and nothing is lost
+ * but the links from that parent, which the toast names.
+ */
+export function findIndentConfirmation(
+  impact: EditImpact,
+  taskIds: readonly string[],
+  isOutlineShown: boolean,
+  format: DisplayFormat,
+): Confirmation | null {
+  const { before } = impact;
+  const parents = [...new Set(findNewParents(before, taskIds)!.values())];
+  const losses = impact.losses.filter(isEnteredLoss);
+  const isDestructive = losses.some(
+    (loss) => loss.kind !== 'link' || parents.every(({ id }) => id !== loss.dependency.predecessorId),
+  );
+  if (isOutlineShown && !isDestructive) return null;
+
+  const parentNames = formatNameList(parents.map(({ name }) => name));
+  const newSummaryNames = parents.filter(({ type }) => type !== 'summary').map(({ name }) => name);
+  const conversion = newSummaryNames.length === 1 ? 'becomes a summary' : 'become summaries';
+  const lossText = describeLosses({ before, losses }, format);
   return {
-    title: `Make ${names} ${isSingle ? 'a summary' : 'summaries'}?`,
-    message: `A summary takes its work from the tasks under it, so it loses its own ${formatNameList(losses, losses.length)}.`,
+    title: `Put ${describeTasks(before, taskIds)} under ${parentNames}?`,
+    message: joinSentences([
+      !isOutlineShown && `In the outline, ${parentNames} ${parents.length === 1 ? 'comes' : 'come'} just before`,
+      newSummaryNames.length > 0 && `${formatNameList(newSummaryNames)} ${conversion}`,
+      lossText && `This removes ${lossText}`,
+      describeKeptSpending(impact, format),
+      summarizeMoves(impact),
+    ]),
     confirmLabel: 'Indent',
+    isDestructive,
+  };
+}
+
+/** With `isFinal` false, a second question follows, and that one says what moves. */
+function getDeleteConfirmation(
+  impact: EditImpact,
+  taskIds: readonly string[],
+  isFinal: boolean,
+  format: DisplayFormat,
+): Confirmation {
+  const { before } = impact;
+  // The title names the selected tasks, and the duration of a deleted task goes without saying.
+  const losses = impact.losses.filter(
+    ({ kind, task }) => kind !== 'duration' && !(kind === 'task' && taskIds.includes(task.id)),
+  );
+  const lossText = describeLosses({ before, losses }, format);
+  return {
+    title: `Delete ${describeTasks(before, taskIds)}?`,
+    message: joinSentences([
+      lossText === null ? 'Nothing else is deleted' : `This also deletes ${lossText}`,
+      isFinal && summarizeMoves(impact),
+    ]),
+    confirmLabel: 'Delete',
     isDestructive: true,
   };
 }
 
-export function getDeleteConfirmation(project: Project, taskIds: readonly string[]): Confirmation {
-  const descendantCount = getSubtreeTaskIds(project, taskIds).size - taskIds.length;
-  const isSingle = taskIds.length === 1;
+function getCloseChainConfirmation(
+  openImpact: EditImpact,
+  closedImpact: EditImpact,
+  links: Dependency[],
+): Confirmation {
+  const getName = (taskId: string): string => getTask(closedImpact.after, taskId).name;
+  const linkNames = links.map(
+    ({ predecessorId, successorId }) => `${getName(predecessorId)} to ${getName(successorId)}`,
+  );
+  const describeOutcome = (impact: EditImpact): string => summarizeMoves(impact) ?? 'Nothing moves';
   return {
-    title: `Delete ${describeTasks(project, taskIds)}?`,
-    message:
-      descendantCount > 0
-        ? `This also deletes ${formatCount(descendantCount, 'task')} under ${isSingle ? 'it' : 'them'}, with their links and assignments.`
-        : `${isSingle ? 'Its' : 'Their'} links and assignments are deleted too.`,
-    confirmLabel: 'Delete',
-    isDestructive: true,
+    title: 'Close the chain?',
+    message: [
+      `Link ${formatNameList(linkNames)}: ${describeOutcome(closedImpact)}.`,
+      `Leave unlinked: ${describeOutcome(openImpact)}.`,
+    ].join('\n\n'),
+    confirmLabel: 'Link',
+    cancelLabel: 'Leave unlinked',
   };
+}
+
+/** Asks whether to delete the tasks, then whether to close a chain that they were in. Returns null for a refusal. */
+export async function confirmDeletion(
+  project: Project,
+  taskIds: readonly string[],
+  { confirm, createId, format }: Pick<ActionContext, 'confirm' | 'createId' | 'format'>,
+): Promise<Edit | null> {
+  const deleteOnly: Edit = (currentProject) => deleteTasks(currentProject, taskIds);
+  const deleteAndClose: Edit = (currentProject) => deleteAndCloseChains(currentProject, taskIds, createId);
+  const openImpact = getEditImpact(project, deleteOnly(project));
+  const closed = tryEdit(project, deleteAndClose);
+  const addedLinks = closed.ok ? closed.project.dependencies.slice(openImpact.after.dependencies.length) : [];
+  const canCloseChain = closed.ok && addedLinks.length > 0;
+
+  if (!(await confirm(getDeleteConfirmation(openImpact, taskIds, !canCloseChain, format)))) return null;
+  if (!canCloseChain) return deleteOnly;
+  const confirmation = getCloseChainConfirmation(openImpact, getEditImpact(project, closed.project), addedLinks);
+  return (await confirm(confirmation)) ? deleteAndClose : deleteOnly;
 }

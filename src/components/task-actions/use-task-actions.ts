@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 
+import { isOutlineOrder } from '@/lib/gantt/row-query';
 import type { Project } from '@/lib/model/types';
 import { useServices } from '@/services/services-context';
 import { useDisplayFormat } from '@/state/hooks';
@@ -23,7 +24,7 @@ export interface TaskActions extends DateActions, OutlineActions {
  * haptic and message. The object keeps its identity when the project changes.
  */
 export function useTaskActions(): TaskActions {
-  const { openProject } = useStores();
+  const { openProject, ganttView } = useStores();
   const { createId, haptics } = useServices();
   const applyEdit = useApplyEdit();
   const confirm = useConfirm();
@@ -47,6 +48,7 @@ export function useTaskActions(): TaskActions {
       createId,
       format,
       showUndoMessage,
+      isOutlineShown: () => isOutlineOrder(ganttView.getState().query),
       applyEdit(label, edit, successMessage) {
         const project = getProject();
         const result = applyEdit(label, edit, { successMessage });
@@ -60,5 +62,5 @@ export function useTaskActions(): TaskActions {
       openEditor: (taskId) => openProjectScreen(getProject().id, `task/${taskId}`),
       openProgress: (taskId) => openProjectScreen(getProject().id, `progress/${taskId}`),
     };
-  }, [openProject, createId, haptics, applyEdit, confirm, showToast, format]);
+  }, [openProject, ganttView, createId, haptics, applyEdit, confirm, showToast, format]);
 }

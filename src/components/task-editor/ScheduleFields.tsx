@@ -68,6 +68,7 @@ export function ScheduleFields({ node, form }: ScheduleFieldsProps): ReactNode {
           days={values.durationDays}
           getSteppedDays={stepDuration}
           error={fieldErrors.durationDays}
+          canBecomeElapsed
           onChange={(durationDays, isElapsed) => changeSchedule({ durationDays, isElapsed })}
         />
       )}

@@ -1,8 +1,8 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 
+import { getEditImpact } from '@/lib/analysis/impact/edit-impact';
 import { getWbsCodes } from '@/lib/model/outline';
-import { getSchedule } from '@/lib/schedule/calculate-schedule';
 import type { ScheduledTask } from '@/lib/schedule/types';
 import { ProjectContext, useProject } from '@/state/project-context';
 import { spacing } from '@/theme';
@@ -14,8 +14,8 @@ import { Header } from '../common/Header';
 import { NotesSection } from '../common/NotesSection';
 import { Screen, ScreenScrollView } from '../common/Screen';
 import { CustomFieldsSection } from '../custom-fields/CustomFieldsSection';
-import { FinishChangeNote } from '../dependencies/FinishChangeNote';
 import { LinksSection } from '../dependencies/LinksSection';
+import { ImpactPreview } from '../impact/ImpactPreview';
 import { AssignmentsSection } from '../resources/AssignmentsSection';
 import { DatesCard } from './DatesCard';
 import { OptionalFields } from './OptionalFields';
@@ -57,7 +57,9 @@ export function TaskEditor({ node, onClosing }: TaskEditorProps): ReactNode {
   }, [refusal]);
 
   const title = `Task ${getWbsCodes(project.tasks)[node.index]}`;
-  const isFinishMoved = getSchedule(preview.project).finishDay !== getSchedule(project).finishDay;
+  const { finishDelayDays, moves } = getEditImpact(project, preview.project);
+  // The dates card already shows how this task moves.
+  const hasWiderImpact = finishDelayDays !== 0 || moves.some(({ after }) => after.task.id !== task.id);
   // Imported values follow the links and progress, which matter more, until "More options" asks for them.
   const customFields = (
     <CustomFieldsSection texts={form.customTexts} isExpanded={isExpanded} onChange={form.changeCustomTexts} />
@@ -67,9 +69,9 @@ export function TaskEditor({ node, onClosing }: TaskEditorProps): ReactNode {
       header={<Header title={title} leaveButton="close" onSave={form.saveTask} />}
       // In the footer it stays in view for every field, and moves no control from under the thumb when it appears.
       footer={
-        isFinishMoved && (
+        hasWiderImpact && (
           <Card>
-            <FinishChangeNote project={project} editedProject={preview.project} />
+            <ImpactPreview project={project} editedProject={preview.project} />
           </Card>
         )
       }

@@ -1,16 +1,17 @@
-import { deleteTasks } from '@/lib/edits/delete-tasks';
 import type { EditError } from '@/lib/edits/edit-error';
 import { replaceTaskFields } from '@/lib/edits/replace-task';
 import { validateTotalCost } from '@/lib/edits/save-record';
 import { formatTaskTexts, parseCustomTexts, parseTaskTexts, type TaskTexts } from '@/lib/edits/task-texts';
 import type { Task } from '@/lib/model/types';
+import { useServices } from '@/services/services-context';
+import { useDisplayFormat } from '@/state/hooks';
 import { useProject } from '@/state/project-context';
 
 import { useConfirm } from '../feedback/ConfirmProvider';
 import { useFormFields } from '../navigation/use-form-fields';
 import { useRecordEditor } from '../navigation/use-record-editor';
 import { useAmountNotation } from '../resources/use-amount-notation';
-import { getDeleteConfirmation } from '../task-actions/outline-confirmations';
+import { confirmDeletion } from '../task-actions/outline-confirmations';
 import { useScheduleForm, type ScheduleForm } from './use-schedule-form';
 
 /** Typed text is kept apart from the schedule's fields, so that typing a name or a note does not reschedule the plan. */
@@ -30,6 +31,8 @@ export function useTaskForm(task: Task, onClosing: () => void): TaskForm {
   const project = useProject();
   const notation = useAmountNotation();
   const confirm = useConfirm();
+  const format = useDisplayFormat();
+  const { createId } = useServices();
   const schedule = useScheduleForm(task);
   const texts = useFormFields(formatTaskTexts(task, notation));
   const customTexts = useFormFields(task.customValues);
@@ -58,12 +61,8 @@ export function useTaskForm(task: Task, onClosing: () => void): TaskForm {
       });
     },
     async deleteTask() {
-      if (!(await confirm(getDeleteConfirmation(project, [task.id])))) return;
-      applyAndClose(
-        `delete ${task.name}`,
-        (savedProject) => deleteTasks(savedProject, [task.id]),
-        `Deleted ${task.name}`,
-      );
+      const deletion = await confirmDeletion(project, [task.id], { confirm, createId, format });
+      if (deletion !== null) applyAndClose(`delete ${task.name}`, deletion, `Deleted ${task.name}`);
     },
   };
 }

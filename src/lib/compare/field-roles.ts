@@ -31,6 +31,7 @@ export const TASK_FIELD_ROLES = {
   actualFinish: 'update',
   remainingWork: 'update',
   progressBeforeDone: 'ignored',
+  durationBeforeSummary: 'ignored',
   fixedCost: 'difference',
   actualFixedCost: 'update',
   externalId: 'ignored',

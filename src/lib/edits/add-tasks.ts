@@ -5,7 +5,7 @@ import { createDependency, createTask } from '../model/records';
 import type { Dependency, IdGenerator, Project, Task } from '../model/types';
 import { assignNamedResource } from './bulk-edits';
 import { EditError, validateRecord } from './edit-error';
-import { getIndentLosses, indentTasks } from './indent-tasks';
+import { canBecomeSummary, indentTasks } from './indent-tasks';
 import { validateTotalCost } from './save-record';
 
 export interface NewTask {
@@ -40,9 +40,9 @@ export function findAnchorTask(project: Project, afterTaskId: string | null): Ta
   return project.tasks.findLast(({ parentId }) => parentId === null);
 }
 
-/** Returns whether `task` can become the summary of new tasks and lose nothing but its duration. */
+/** Returns whether `task` can become the summary of new tasks and lose nothing that the user entered. */
 export function canNestUnder(project: Project, task: Task): boolean {
-  return getIndentLosses(project, { newSummaries: [task], parentLinks: [] }).length === 0;
+  return canBecomeSummary(project, task);
 }
 
 /** Returns the finish-to-start links from `task`, which a task added after it can be inserted into. */

@@ -1,5 +1,5 @@
 import { getResource, getTaskAssignments } from '../model/assignment-index';
-import { getTask } from '../model/outline';
+import { getTask, getTaskIndex } from '../model/outline';
 import { assignmentSchema } from '../model/record-schemas';
 import { createAssignment } from '../model/records';
 import type { Assignment, Project, Resource } from '../model/types';
@@ -50,9 +50,21 @@ export function saveAssignment(project: Project, assignment: Assignment): Projec
   return assignments === project.assignments ? project : validateTotalCost({ ...project, assignments });
 }
 
+/** Removes the assignments that match. Their actual cost stays, as the actual cost of their tasks. */
+export function removeAssignments(project: Project, isRemoved: (assignment: Assignment) => boolean): Project {
+  const removedAssignments = project.assignments.filter(isRemoved);
+  if (removedAssignments.length === 0) return project;
+  const tasks = project.tasks.slice();
+  for (const { taskId, actualCost } of removedAssignments) {
+    if (actualCost === null) continue;
+    const index = getTaskIndex(project, taskId);
+    tasks[index] = { ...tasks[index], actualFixedCost: (tasks[index].actualFixedCost ?? 0) + actualCost };
+  }
+  return { ...project, tasks, assignments: project.assignments.filter((assignment) => !isRemoved(assignment)) };
+}
+
 export function deleteAssignment(project: Project, assignmentId: string): Project {
-  const assignments = project.assignments.filter(({ id }) => id !== assignmentId);
-  return assignments.length === project.assignments.length ? project : { ...project, assignments };
+  return removeAssignments(project, ({ id }) => id === assignmentId);
 }
 
 /** Sets the actual cost of one assignment, in minor units. Null returns it to "not entered". */

@@ -11,6 +11,24 @@ type DependencyEnds = Pick<Dependency, 'predecessorId' | 'successorId'>;
 
 export type DependencyFields = Omit<Dependency, 'id'>;
 
+/** Two links with the same key are duplicates. */
+export function getLinkKey({ predecessorId, successorId, type }: DependencyEnds & Pick<Dependency, 'type'>): string {
+  return [predecessorId, successorId, type].join('\n');
+}
+
+/** Adds those of `links` that repeat no other link. The caller ensures that they close no loop. */
+export function addMissingLinks(project: Project, links: readonly DependencyFields[], createId: IdGenerator): Project {
+  if (links.length === 0) return project;
+  const linkKeys = new Set(project.dependencies.map(getLinkKey));
+  const addedLinks: Dependency[] = [];
+  for (const link of links) {
+    if (linkKeys.has(getLinkKey(link))) continue;
+    linkKeys.add(getLinkKey(link));
+    addedLinks.push({ ...link, id: createId() });
+  }
+  return addedLinks.length === 0 ? project : { ...project, dependencies: project.dependencies.concat(addedLinks) };
+}
+
 function hasSameEnds(first: DependencyEnds, second: DependencyEnds): boolean {
   return first.predecessorId === second.predecessorId && first.successorId === second.successorId;
 }

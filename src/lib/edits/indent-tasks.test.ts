@@ -2,9 +2,10 @@ import { buildProject } from '@test/builders/build-project';
 import { getRefusal } from '@test/builders/edit-results';
 import { getLinkLines, getOutlineLines } from '@test/builders/task-queries';
 
+import { listLosses } from '../analysis/impact/losses';
 import { projectSchema } from '../model/project-schema';
 import { saveBaseline } from './baseline';
-import { getIndentLosses, indentTasks, planIndent } from './indent-tasks';
+import { indentTasks } from './indent-tasks';
 
 test('selected tasks go under the sibling above them, with their descendants', () => {
   const project = buildProject({ tasks: { A: 3, B: 1, S: { children: { C: 1 } }, D: 1, E: 1 } });
@@ -37,21 +38,48 @@ test('a new summary keeps the fields that a summary can hold', () => {
   const project = buildProject({ tasks: { A: { durationDays: 3, ...fields }, B: 1 } });
 
   expect(indentTasks(project, ['B']).tasks[0]).toMatchObject({ type: 'summary', durationDays: 0, ...fields });
-  expect(getIndentLosses(project, planIndent(project, ['B']))).toEqual([]);
+});
+
+test('a task that follows a summary joins it, after its last task', () => {
+  const project = buildProject({ tasks: { S: { children: { A: 1, B: 1 } }, C: 1 }, dependencies: [['S', 'C']] });
+
+  expect(getLinkLines(indentTasks(project, ['C']))).toEqual(['B FS C']);
+});
+
+test('a task that already follows the last task of the summary gets no second link', () => {
+  const project = buildProject({
+    tasks: { S: { children: { A: 1 } }, C: 1 },
+    dependencies: [
+      ['S', 'C'],
+      ['A', 'C'],
+    ],
+  });
+
+  expect(getLinkLines(indentTasks(project, ['C']))).toEqual(['A FS C']);
+});
+
+test('a new summary keeps the actual cost of its assignments', () => {
+  const project = buildProject({
+    tasks: { A: { actualFixedCost: 500 }, B: 1 },
+    resources: { R: {} },
+    assignments: [['A', 'R', { actualCost: 12_000 }]],
+  });
+
+  expect(indentTasks(project, ['B']).tasks[0].actualFixedCost).toBe(12_500);
 });
 
 describe.each([
-  ['assignments', buildProject({ tasks: { A: 1, B: 1 }, resources: { R: {} }, assignments: [['A', 'R']] })],
+  ['assignment', buildProject({ tasks: { A: 1, B: 1 }, resources: { R: {} }, assignments: [['A', 'R']] })],
   ['progress', buildProject({ tasks: { A: { percentComplete: 50, actualStart: '2027-01-04' }, B: 1 } })],
   [
     'baseline',
     saveBaseline(buildProject({ tasks: { A: 1, B: 1 } }), { id: 'baseline', savedAt: '2027-01-01T09:00:00.000Z' }),
   ],
   ['constraint', buildProject({ tasks: { A: { constraintType: 'MSO', constraintDate: '2027-01-05' }, B: 1 } })],
-  ['finish-links', buildProject({ tasks: { P: 1, A: 1, B: 1 }, dependencies: [['P', 'A', 'FF']] })],
+  ['link', buildProject({ tasks: { P: 1, A: 1, B: 1 }, dependencies: [['P', 'A', 'FF']] })],
 ])('indenting under a task with %s', (loss, project) => {
   test('reports the loss', () => {
-    expect(getIndentLosses(project, planIndent(project, ['B']))).toEqual([loss]);
+    expect(listLosses(project, indentTasks(project, ['B'])).map(({ kind }) => kind)).toEqual(['duration', loss]);
   });
 
   test('leaves a valid project in which the summary no longer has it', () => {

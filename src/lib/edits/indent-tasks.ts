@@ -1,25 +1,17 @@
-import { getOutline } from '../model/outline';
+import { listLosses, type Loss } from '../analysis/impact/losses';
+import { getOutline, getTaskIndex } from '../model/outline';
+import { isLinkFromFinish } from '../model/records';
 import type { Dependency, Project, Task } from '../model/types';
+import { removeAssignments } from './assignments';
 import { mapBaselineEntries } from './baseline-entries';
+import { getLinkKey } from './dependencies';
 import { EditError } from './edit-error';
 import { refuseNewLoop } from './loop-guard';
-import { getSelectionRootIndexes } from './selection';
-import { canSummaryHoldConstraint, convertToSummary, isLinkIntoFinishOf } from './summary-conversion';
-
-/** What a task can lose, besides its duration, when indenting makes it a summary. */
-export type IndentLoss = 'assignments' | 'progress' | 'baseline' | 'constraint' | 'finish-links';
-
-export interface IndentPlan {
-  /** The new parent of each indented task, by task ID. */
-  parentIds: Map<string, string>;
-  /** The tasks and milestones that become summaries. */
-  newSummaries: Task[];
-  /** The links between a new summary and its new children, which the indent removes. */
-  parentLinks: Dependency[];
-}
+import { getSelectionRootIndexes, getSubtreeTaskIds } from './selection';
+import { convertToSummary, hasDefaultDuration, isLinkIntoFinishOf } from './summary-conversion';
 
 /** Maps each selected task to its nearest earlier sibling that is not selected. Returns null if one has none. */
-function findNewParents(project: Project, taskIds: readonly string[]): Map<string, Task> | null {
+export function findNewParents(project: Project, taskIds: readonly string[]): Map<string, Task> | null {
   const rootIndexes = new Set(getSelectionRootIndexes(project, taskIds));
   const { parentIndexes } = getOutline(project.tasks);
   const latestChildByParentIndex = new Map<number, Task>();
@@ -40,66 +32,70 @@ export function canIndentTasks(project: Project, taskIds: readonly string[]): bo
   return taskIds.length > 0 && findNewParents(project, taskIds) !== null;
 }
 
-/** Returns what indenting `taskIds` would change. Throws `EditError` when one of them has no sibling above it. */
-export function planIndent(project: Project, taskIds: readonly string[]): IndentPlan {
-  const newParents = findNewParents(project, taskIds);
-  if (newParents === null) throw new EditError('There is no task above to indent under');
-
-  const isNewSummaryOf = (parentId: string, childId: string): boolean => {
-    const parent = newParents.get(childId);
-    return parent?.id === parentId && parent.type !== 'summary';
-  };
+/** Returns `project` with the tasks `summaryIds` as summaries, and without what a summary cannot hold. */
+function convertToSummaries(project: Project, summaryIds: ReadonlySet<string>): Project {
+  if (summaryIds.size === 0) return project;
+  const { tasks, assignments } = removeAssignments(project, ({ taskId }) => summaryIds.has(taskId));
   return {
-    parentIds: new Map([...newParents].map(([taskId, parent]) => [taskId, parent.id])),
-    newSummaries: [...new Set(newParents.values())].filter(({ type }) => type !== 'summary'),
-    parentLinks: project.dependencies.filter(
-      ({ predecessorId, successorId }) =>
-        isNewSummaryOf(predecessorId, successorId) || isNewSummaryOf(successorId, predecessorId),
-    ),
+    ...project,
+    tasks: tasks.map((task) => (summaryIds.has(task.id) ? convertToSummary(task) : task)),
+    dependencies: project.dependencies.filter((link) => !isLinkIntoFinishOf(link, summaryIds)),
+    assignments,
+    baselines: mapBaselineEntries(project, (entries) => entries.filter(({ taskId }) => !summaryIds.has(taskId))),
   };
 }
 
-function losesConstraint(task: Task): boolean {
-  return !canSummaryHoldConstraint(task) || task.secondConstraint !== null || task.pinnedDates !== null;
+/** Returns whether `loss` is of a value that the user entered, and not of the duration that a task gets by default. */
+export function isEnteredLoss({ kind, task }: Loss): boolean {
+  return kind !== 'duration' || !hasDefaultDuration(task);
 }
 
-/** Returns what `newSummaries` would lose. The user confirms an indent that loses anything. */
-export function getIndentLosses(
-  project: Project,
-  { newSummaries, parentLinks }: Omit<IndentPlan, 'parentIds'>,
-): IndentLoss[] {
-  const summaryIds = new Set(newSummaries.map(({ id }) => id));
-  const removedLinks = new Set(parentLinks);
-  const losses: IndentLoss[] = [];
-  if (project.assignments.some(({ taskId }) => summaryIds.has(taskId))) losses.push('assignments');
-  if (newSummaries.some(({ actualStart }) => actualStart !== null)) losses.push('progress');
-  if (project.baselines.some(({ tasks }) => tasks.some(({ taskId }) => summaryIds.has(taskId)))) {
-    losses.push('baseline');
+/** Returns whether `task` can become a summary and lose nothing that the user entered. */
+export function canBecomeSummary(project: Project, task: Task): boolean {
+  if (task.type === 'summary') return true;
+  return !listLosses(project, convertToSummaries(project, new Set([task.id]))).some(isEnteredLoss);
+}
+
+/** Returns the child that takes over `link` from `summary`: its last for a link from the finish, otherwise its first. */
+function findLinkedChild(project: Project, summary: Task, link: Dependency): Task | undefined {
+  const index = getTaskIndex(project, summary.id);
+  const descendants = project.tasks.slice(index + 1, getOutline(project.tasks).subtreeEndIndexes[index]);
+  return isLinkFromFinish(link.type) ? descendants.findLast(({ parentId }) => parentId === summary.id) : descendants[0];
+}
+
+/**
+ * A summary cannot be linked to its own tasks. A link from a new parent therefore moves to one of the children that the
+ * parent had; with no such child, and in the other direction, the link is removed.
+ */
+function detachParentLinks(project: Project, newParents: ReadonlyMap<string, Task>): Dependency[] {
+  const newAncestors = new Map<string, Task>();
+  for (const [rootId, parent] of newParents) {
+    for (const taskId of getSubtreeTaskIds(project, [rootId])) newAncestors.set(taskId, parent);
   }
-  if (newSummaries.some(losesConstraint)) losses.push('constraint');
-  if (project.dependencies.some((link) => isLinkIntoFinishOf(link, summaryIds) && !removedLinks.has(link))) {
-    losses.push('finish-links');
-  }
-  return losses;
+  const linkKeys = new Set(project.dependencies.map(getLinkKey));
+  return project.dependencies.flatMap((link) => {
+    if (newAncestors.get(link.predecessorId)?.id === link.successorId) return [];
+    const parent = newAncestors.get(link.successorId);
+    if (parent?.id !== link.predecessorId) return [link];
+    const child = findLinkedChild(project, parent, link);
+    if (child === undefined) return [];
+    const movedLink = { ...link, predecessorId: child.id };
+    return linkKeys.has(getLinkKey(movedLink)) ? [] : [movedLink];
+  });
 }
 
 /** Makes each selected task the last child of the sibling above it. */
 export function indentTasks(project: Project, taskIds: readonly string[]): Project {
-  const { parentIds, newSummaries, parentLinks } = planIndent(project, taskIds);
-  if (parentIds.size === 0) return project;
-  const summaryIds = new Set(newSummaries.map(({ id }) => id));
-  const removedLinks = new Set(parentLinks);
-  return refuseNewLoop(project, {
-    ...project,
-    tasks: project.tasks.map((task) => {
-      const parentId = parentIds.get(task.id);
-      if (parentId !== undefined) return { ...task, parentId };
-      return summaryIds.has(task.id) ? convertToSummary(task) : task;
-    }),
-    dependencies: project.dependencies.filter(
-      (link) => !removedLinks.has(link) && !isLinkIntoFinishOf(link, summaryIds),
-    ),
-    assignments: project.assignments.filter(({ taskId }) => !summaryIds.has(taskId)),
-    baselines: mapBaselineEntries(project, (entries) => entries.filter(({ taskId }) => !summaryIds.has(taskId))),
+  const newParents = findNewParents(project, taskIds);
+  if (newParents === null) throw new EditError('There is no task above to indent under');
+  if (newParents.size === 0) return project;
+
+  const summaryIds = new Set([...newParents.values()].filter(({ type }) => type !== 'summary').map(({ id }) => id));
+  const dependencies = detachParentLinks(project, newParents);
+  const editedProject = convertToSummaries({ ...project, dependencies }, summaryIds);
+  const tasks = editedProject.tasks.map((task) => {
+    const parent = newParents.get(task.id);
+    return parent === undefined ? task : { ...task, parentId: parent.id };
   });
+  return refuseNewLoop(project, { ...editedProject, tasks });
 }

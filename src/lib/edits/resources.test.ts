@@ -39,3 +39,13 @@ test.each([
 test('deleting a resource removes only its assignments', () => {
   expect(deleteResource(project, 'Crew')).toMatchObject({ resources: [crane], assignments: [{ resourceId: 'Crane' }] });
 });
+
+test('deleting a resource keeps its actual cost on the task', () => {
+  const spentProject = buildProject({
+    tasks: { A: 2 },
+    resources: { Crew: {} },
+    assignments: [['A', 'Crew', { actualCost: 12_000 }]],
+  });
+
+  expect(deleteResource(spentProject, 'Crew').tasks[0].actualFixedCost).toBe(12_000);
+});

@@ -1,5 +1,6 @@
 import { resourceSchema } from '../model/record-schemas';
 import type { Project, Resource } from '../model/types';
+import { removeAssignments } from './assignments';
 import { EditError, validateRecord } from './edit-error';
 import { upsertRecord, validateTotalCost } from './save-record';
 
@@ -20,10 +21,9 @@ export function saveResource(project: Project, resource: Resource): Project {
   return resources === project.resources ? project : validateTotalCost({ ...project, resources });
 }
 
-/** Deletes a resource with its assignments. */
+/** Deletes a resource with its assignments. Their actual cost stays on their tasks. */
 export function deleteResource(project: Project, resourceId: string): Project {
   const resources = project.resources.filter(({ id }) => id !== resourceId);
   if (resources.length === project.resources.length) return project;
-  const assignments = project.assignments.filter((assignment) => assignment.resourceId !== resourceId);
-  return { ...project, resources, assignments };
+  return { ...removeAssignments(project, (assignment) => assignment.resourceId === resourceId), resources };
 }

@@ -1,8 +1,7 @@
 import { toEpochDay } from '../calendar/epoch-day';
 import { getTaskIndex } from '../model/outline';
-import type { Project, Task } from '../model/types';
+import type { Project } from '../model/types';
 import type { DisplayFormat } from '../text/display-format';
-import { CONSTRAINT_LABELS } from '../text/labels';
 import { getSchedule } from '../schedule/calculate-schedule';
 import { createDriverStep } from './driver-chain';
 import { describeDriverStep } from './driver-sentences';
@@ -22,12 +21,4 @@ export function findMoveObstacle(movedProject: Project, taskId: string, format: 
   while (node.driver.kind === 'child') node = node.driver.child;
   const sentence = describeDriverStep(movedProject, createDriverStep(node, false), format);
   return node === movedNode ? sentence : `${node.task.name}: ${sentence}`;
-}
-
-/** Names the constraint that moving `task` to a date replaces, such as "Must start on Mon 8 Mar"; else null. */
-export function describeReplacedConstraint(task: Task, format: DisplayFormat): string | null {
-  const { constraintType, constraintDate } = task;
-  if (constraintType === 'ASAP' || constraintType === 'SNET') return null;
-  const label = CONSTRAINT_LABELS[constraintType];
-  return constraintDate === null ? label : `${label} ${format.formatDay(toEpochDay(constraintDate))}`;
 }

@@ -75,3 +75,23 @@ test('a move names the constraint that it replaces', () => {
 
   expect(getImpact({ taskId: 'A', kind: 'move', dayDelta: 1 }, { tasks }).detail).toContain('Must start on');
 });
+
+test('a move that a predecessor stops short gives its real result', () => {
+  const tasks = { A: 3, B: { durationDays: 2, constraintType: 'SNET', constraintDate: '2027-01-11' } } as const;
+
+  expect(getImpact({ taskId: 'B', kind: 'move', dayDelta: -6 }, { ...CHAIN, tasks })).toMatchObject({
+    barLabel: 'Thu, Jan 7',
+    title: 'Project finishes 2 days earlier',
+    detail: 'Fri, Jan 8 · 1 task moves · Waits for A, which ends Wed, Jan 6',
+  });
+});
+
+test('a milestone that moves by one day counts as moved', () => {
+  const spec: ProjectSpec = { tasks: { A: 2, M: 0, C: 5 }, dependencies: [['A', 'M']] };
+
+  expect(getImpact({ taskId: 'M', kind: 'move', dayDelta: 1 }, spec).detail).toBe('Fri, Jan 8 · 1 task moves');
+});
+
+test('a duration of an hour is labelled in hours', () => {
+  expect(getImpact({ taskId: 'A', kind: 'resize', dayDelta: 0 }, { tasks: { A: 0.125 } }).barLabel).toMatch(/^1 hour/);
+});

@@ -197,6 +197,10 @@ export const taskSchema = z
     actualFinish: storedDateSchema.nullable().default(TASK_DEFAULTS.actualFinish),
     remainingWork: remainingWorkSchema.nullable().default(TASK_DEFAULTS.remainingWork),
     progressBeforeDone: unfinishedProgressSchema.nullable().default(TASK_DEFAULTS.progressBeforeDone),
+    durationBeforeSummary: z
+      .object({ durationDays: durationSchema, isElapsed: z.boolean() })
+      .nullable()
+      .default(TASK_DEFAULTS.durationBeforeSummary),
     fixedCost: signedMoneySchema.default(TASK_DEFAULTS.fixedCost),
     actualFixedCost: signedMoneySchema.nullable().default(TASK_DEFAULTS.actualFixedCost),
     externalId: externalIdSchema.default(TASK_DEFAULTS.externalId),

@@ -36,6 +36,7 @@ export const TASK_DEFAULTS: Omit<Task, 'id' | 'name' | 'durationDays'> = {
   actualFinish: null,
   remainingWork: null,
   progressBeforeDone: null,
+  durationBeforeSummary: null,
   fixedCost: 0,
   actualFixedCost: null,
   externalId: null,

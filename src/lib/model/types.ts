@@ -115,6 +115,8 @@ export interface Task {
   remainingWork: RemainingWork | null;
   /** What unticking a finished task restores. Nothing else reads it, and only a `.gan` holds it. */
   progressBeforeDone: UnfinishedProgress | null;
+  /** What a summary takes again when its last child leaves; null is one day. Only a `.gan` holds it. */
+  durationBeforeSummary: Pick<Task, 'durationDays' | 'isElapsed'> | null;
   /** The task's own price, in minor units. A summary can have one. It is negative for a credit. */
   fixedCost: number;
   /** The money spent that belongs to no assignment. Null until entered; 0 is an entered value. */

@@ -1,5 +1,5 @@
 import { getMinutesPerDay, toMinutes } from '../calendar/durations';
-import { formatCount, formatDays } from './quantities';
+import { formatCount, formatDays, formatShortDays } from './quantities';
 
 type DayLength = Parameters<typeof toMinutes>[0];
 
@@ -17,6 +17,12 @@ export function formatLength(dayLength: DayLength, days: number, isElapsed = fal
   const amounts = { d: Math.floor(minutes / minutesPerDay), h: Math.floor(partMinutes / 60), min: partMinutes % 60 };
   const terms = Object.entries(amounts).flatMap(([unit, amount]) => (amount > 0 ? [`${amount}${unit}`] : []));
   return sign + terms.join(' ');
+}
+
+/** `formatLength`, with days abbreviated: "2.5d" or "1 hour". */
+export function formatShortLength(dayLength: DayLength, days: number, isElapsed = false): string {
+  const length = formatLength(dayLength, days, isElapsed);
+  return length === formatDays(days) ? formatShortDays(days) : length;
 }
 
 /** `formatLength`, which also says when the time is elapsed: "3 calendar days" or "12 hours on the clock". */

@@ -1,9 +1,11 @@
+import { toDays } from '../../calendar/durations';
 import { toEpochDay } from '../../calendar/epoch-day';
 import type { Project } from '../../model/types';
 import type { Cycle, Link, ScheduledTask } from '../../schedule/types';
 import type { DisplayFormat } from '../../text/display-format';
+import { formatLength } from '../../text/format-duration';
 import { CONSTRAINT_LABELS } from '../../text/labels';
-import { formatDays, formatNameList } from '../../text/quantities';
+import { formatNameList } from '../../text/quantities';
 import { formatLoad, type Overload } from '../resource-load';
 import type { ConstraintConflict, Diagnostic } from './types';
 
@@ -13,7 +15,6 @@ export interface DiagnosticText {
 }
 
 const MAX_CYCLE_NAME_COUNT = 8;
-const MIN_SHOWN_DAYS = 0.01;
 
 function describeCycle(project: Project, { taskIndexes, ignoredLink }: Cycle): string {
   const names = formatNameList(
@@ -57,7 +58,7 @@ function describeCause(project: Project, { cause, node }: ConstraintConflict, ov
 function describeConflict(project: Project, conflict: ConstraintConflict, format: DisplayFormat): string {
   const { limit, node, overrunDays } = conflict;
   const day = format.formatDay(toEpochDay(limit.date));
-  const overrun = formatDays(Math.max(MIN_SHOWN_DAYS, overrunDays));
+  const overrun = formatLength(project, Math.max(toDays(project, 1), overrunDays));
   if (limit.type === 'finish-by') return `Finish by ${day}, but ${node.task.name} ends ${overrun} too late`;
   const label = limit.type === 'deadline' ? 'The deadline is' : CONSTRAINT_LABELS[limit.type];
   return `${label} ${day}, but ${describeCause(project, conflict, overrun)}`;

@@ -1,11 +1,11 @@
 import { toEpochDay } from '../../calendar/epoch-day';
 import { getResource } from '../../model/assignment-index';
-import { getTask } from '../../model/outline';
+import { findTaskIndex, getTask } from '../../model/outline';
 import type { ConstraintType, Project, StoredDate } from '../../model/types';
 import type { DisplayFormat } from '../../text/display-format';
 import { formatDuration } from '../../text/format-duration';
 import { CONSTRAINT_LABELS } from '../../text/labels';
-import { formatCount } from '../../text/quantities';
+import { formatCount, formatNameList } from '../../text/quantities';
 import type { EditImpact } from './edit-impact';
 import type { Loss } from './losses';
 
@@ -33,7 +33,7 @@ const LOSS_NOUNS: Record<Loss['kind'], string> = {
 };
 
 /** Returns "Must start on Mon 8 Mar" or "As late as possible". */
-export function describeConstraint(type: ConstraintType, date: StoredDate | null, format: DisplayFormat): string {
+function describeConstraint(type: ConstraintType, date: StoredDate | null, format: DisplayFormat): string {
   return date === null ? CONSTRAINT_LABELS[type] : `${CONSTRAINT_LABELS[type]} ${format.formatDay(toEpochDay(date))}`;
 }
 
@@ -72,12 +72,26 @@ function describeLossGroup(project: Project, losses: Loss[], format: DisplayForm
 }
 
 /** Returns one phrase for each kind of loss: "the duration of 5 days", "£120 spent", "2 links". */
-export function describeLosses(
-  { before, losses }: Pick<EditImpact, 'before' | 'losses'>,
-  format: DisplayFormat,
-): string[] {
+function listLossPhrases({ before, losses }: Pick<EditImpact, 'before' | 'losses'>, format: DisplayFormat): string[] {
   return Object.keys(LOSS_NOUNS).flatMap((kind) => {
     const group = losses.filter((loss) => loss.kind === kind);
     return group.length === 0 ? [] : [describeLossGroup(before, group, format)];
   });
+}
+
+/** Names every kind of loss, as in "the duration of 5 days, £120 spent and 2 links". Null when there is none. */
+export function describeLosses(impact: Pick<EditImpact, 'before' | 'losses'>, format: DisplayFormat): string | null {
+  const phrases = listLossPhrases(impact, format);
+  return phrases.length === 0 ? null : formatNameList(phrases, phrases.length);
+}
+
+/** Returns a sentence on the actual cost of removed assignments whose tasks remain; null when there is none. */
+export function describeKeptSpending({ after, losses }: EditImpact, format: DisplayFormat): string | null {
+  const keptAmounts = losses.flatMap((loss) =>
+    loss.kind === 'assignment' && findTaskIndex(after, loss.task.id) !== undefined
+      ? [loss.assignment.actualCost ?? 0]
+      : [],
+  );
+  const amount = keptAmounts.reduce((total, keptAmount) => total + keptAmount, 0);
+  return amount === 0 ? null : `The ${format.formatMoney(amount, after.currency)} spent stays as actual cost`;
 }

@@ -51,6 +51,7 @@ const LOSS_KINDS_BY_FIELD: Record<DefaultedField, FieldLossKind | null> = {
   actualFinish: 'progress',
   remainingWork: 'progress',
   progressBeforeDone: null,
+  durationBeforeSummary: null,
   fixedCost: 'price',
   actualFixedCost: null,
   externalId: null,

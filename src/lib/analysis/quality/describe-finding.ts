@@ -4,8 +4,9 @@ import { getSchedule } from '../../schedule/calculate-schedule';
 import { describeFloat } from '../../explain/float-sentences';
 import type { Link, ScheduledTask } from '../../schedule/types';
 import type { DisplayFormat } from '../../text/display-format';
+import { formatDuration } from '../../text/format-duration';
 import { CONSTRAINT_LABELS, DEPENDENCY_LABELS } from '../../text/labels';
-import { formatDays, formatNameList } from '../../text/quantities';
+import { formatNameList } from '../../text/quantities';
 import { getBaselineSpans } from '../baseline-variance';
 import { getLinkCoverage } from '../link-coverage';
 import { findHardConstraint } from './task-measures';
@@ -16,10 +17,11 @@ function describeMissingLinks(project: Project, { index }: ScheduledTask): strin
   return hasSuccessor[index] ? 'No predecessor' : 'No links';
 }
 
-function describeLags({ tasks }: Project, links: Link[]): string {
+function describeLags(project: Project, links: Link[]): string {
   return formatNameList(
     links.map(
-      ({ dependency, predecessorIndex }) => `${formatDays(dependency.lagDays)} after ${tasks[predecessorIndex].name}`,
+      ({ dependency, predecessorIndex }) =>
+        `${formatDuration(project, dependency.lagDays, dependency.isElapsed)} after ${project.tasks[predecessorIndex].name}`,
     ),
   );
 }
@@ -66,7 +68,7 @@ export function describeFinding(project: Project, checkId: string, node: Schedul
     case 'negative-float':
       return describeFloat(project, node)!;
     case 'long-durations':
-      return formatDays(task.durationDays);
+      return formatDuration(project, task.durationDays, task.isElapsed);
     case 'missed-finishes':
     case 'baseline-execution': {
       const outcome = task.actualFinish === null ? 'not finished' : `finished ${format.formatShortDay(finishDay)}`;

@@ -83,6 +83,7 @@ const TASK_FIELDS: FieldFeatures<Task> = {
   actualFinish: ['actual-dates'],
   remainingWork: ['remaining-work'],
   progressBeforeDone: BOOKKEEPING,
+  durationBeforeSummary: BOOKKEEPING,
   fixedCost: ['fixed-costs'],
   actualFixedCost: ['actual-fixed-costs'],
   externalId: ['task-ids'],

@@ -1,0 +1,30 @@
+import { summarizeMoves } from '@/lib/analysis/impact/describe-impact';
+import { describeKeptSpending } from '@/lib/analysis/impact/describe-losses';
+import { getEditImpact } from '@/lib/analysis/impact/edit-impact';
+import { deleteResource } from '@/lib/edits/resources';
+import type { Project, Resource } from '@/lib/model/types';
+import type { DisplayFormat } from '@/lib/text/display-format';
+import { formatCount, joinSentences } from '@/lib/text/quantities';
+
+import type { Confirmation } from '../feedback/ConfirmProvider';
+
+export function getDeleteResourceConfirmation(
+  project: Project,
+  resource: Resource,
+  format: DisplayFormat,
+): Confirmation {
+  const impact = getEditImpact(project, deleteResource(project, resource.id));
+  const assignmentCount = impact.losses.filter(({ kind }) => kind === 'assignment').length;
+  return {
+    title: `Delete ${resource.name}?`,
+    message: joinSentences([
+      assignmentCount === 0
+        ? 'It is not assigned to any task'
+        : `This also removes its ${formatCount(assignmentCount, 'assignment')}. The tasks stay`,
+      describeKeptSpending(impact, format),
+      summarizeMoves(impact),
+    ]),
+    confirmLabel: 'Delete',
+    isDestructive: true,
+  };
+}

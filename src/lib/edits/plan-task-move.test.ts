@@ -1,0 +1,27 @@
+import { buildProject } from '@test/builders/build-project';
+import { getRefusal } from '@test/builders/edit-results';
+
+import { createDisplayFormat } from '../text/display-format';
+import { planTaskMove } from './plan-task-move';
+
+const format = createDisplayFormat('en-GB', '2027-01-04');
+const project = buildProject({
+  tasks: { A: 5, B: { constraintType: 'SNET', constraintDate: '2027-01-14' }, C: 1 },
+  dependencies: [
+    ['A', 'B'],
+    ['A', 'C'],
+  ],
+});
+
+test('a move past a predecessor stores the date that the task reaches', () => {
+  const move = planTaskMove(project, 'B', '2027-01-06', format);
+
+  expect(move.project.tasks[1].constraintDate).toBe('2027-01-11');
+  expect(move.obstacle).toBe('Waits for A, which ends Fri 8 Jan');
+});
+
+test('a task that cannot move at all is refused', () => {
+  const error = getRefusal(project, () => planTaskMove(project, 'C', '2027-01-06', format).project);
+
+  expect(error.message).toBe('C cannot move there');
+});
