@@ -62,15 +62,17 @@ function getDeleteConfirmation(
   format: DisplayFormat,
 ): Confirmation {
   const { before } = impact;
-  // The title names the selected tasks, and the duration of a deleted task goes without saying.
-  const losses = impact.losses.filter(
-    ({ kind, task }) => kind !== 'duration' && !(kind === 'task' && taskIds.includes(task.id)),
-  );
-  const lossText = describeLosses({ before, losses }, format);
+  const descendantCount = impact.losses.filter(({ kind }) => kind === 'task').length - taskIds.length;
+  // The duration of a deleted task is implied by the task itself.
+  const losses = impact.losses.filter(({ kind }) => kind !== 'task' && kind !== 'duration');
+  const deletedParts = [
+    descendantCount > 0 && `${formatCount(descendantCount, 'task')} under ${taskIds.length === 1 ? 'it' : 'them'}`,
+    describeLosses({ before, losses }, format),
+  ].filter(Boolean);
   return {
     title: `Delete ${describeTasks(before, taskIds)}?`,
     message: joinSentences([
-      lossText === null ? 'Nothing else is deleted' : `This also deletes ${lossText}`,
+      deletedParts.length === 0 ? 'Nothing else is deleted' : `This also deletes ${deletedParts.join(', with ')}`,
       isFinal && summarizeMoves(impact),
     ]),
     confirmLabel: 'Delete',

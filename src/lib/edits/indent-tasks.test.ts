@@ -58,6 +58,18 @@ test('a task that already follows the last task of the summary gets no second li
   expect(getLinkLines(indentTasks(project, ['C']))).toEqual(['A FS C']);
 });
 
+test('an indent that would make a summary wait for its own successor is refused', () => {
+  const project = buildProject({
+    tasks: { S: { children: { A: 1 } }, B: 1, C: 1 },
+    dependencies: [
+      ['S', 'C'],
+      ['C', 'B'],
+    ],
+  });
+
+  expect(getRefusal(project, () => indentTasks(project, ['B'])).message).toBe('This link would create a loop');
+});
+
 test('a new summary keeps the actual cost of its assignments', () => {
   const project = buildProject({
     tasks: { A: { actualFixedCost: 500 }, B: 1 },
