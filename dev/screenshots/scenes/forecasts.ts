@@ -20,7 +20,7 @@ test('recover time', async ({ page }) => {
   await page.getByText('Where time can be gained').waitFor();
   await captureScreen(page, 'recover');
   await tapButton(page, 'Suggest');
-  await page.getByText('Nothing changes until you apply').waitFor();
+  await page.getByText(/not applied yet/).waitFor();
   await captureScreen(page, 'recover-suggested');
 });
 

@@ -1,0 +1,40 @@
+import { test } from '@playwright/test';
+
+import { buildExampleProject } from '@/lib/example/build-example-project';
+
+import { tapButton } from '../../../e2e/support/gantt';
+import { openProject } from '../../../e2e/support/open-app';
+import { captureScreen } from '../capture';
+import { FIT_OUT } from '../fit-out-project';
+
+const TODAY = '2027-03-10';
+const EXAMPLE = buildExampleProject({
+  today: TODAY,
+  currency: 'GBP',
+  createdAt: `${TODAY}T09:00:00.000Z`,
+  createId: () => 'example',
+});
+
+test('impact of a recovery', async ({ page }) => {
+  await openProject(page, EXAMPLE, 'recover', TODAY);
+  await page.getByText('Where time can be gained').waitFor();
+  await tapButton(page, 'Suggest');
+  await page.getByText(/tasks move/).waitFor();
+  await captureScreen(page, 'impact-preview');
+  await page.getByText(/tasks move/).click();
+  await page.getByRole('heading', { name: 'Milestones' }).waitFor();
+  await captureScreen(page, 'impact-sheet');
+});
+
+test('impact of progress', async ({ page }) => {
+  const task = EXAMPLE.tasks.find(({ actualStart, actualFinish }) => actualStart !== null && actualFinish === null)!;
+  await openProject(page, EXAMPLE, `progress/${task.id}`, TODAY);
+  await page.getByRole('textbox', { name: 'Days left' }).fill('9');
+  await captureScreen(page, 'impact-progress');
+});
+
+test('impact of a delete', async ({ page }) => {
+  await openProject(page, FIT_OUT, 'task/Services', TODAY);
+  await page.getByRole('button', { name: /^Delete (task|summary)/ }).click();
+  await captureScreen(page, 'impact-delete');
+});
