@@ -3,7 +3,6 @@ import { useState, type ReactNode } from 'react';
 
 import { MissingRecord } from '@/components/navigation/MissingRecord';
 import { usePendingProject } from '@/components/navigation/pending-edits';
-import { useHeldProject } from '@/components/navigation/use-held-project';
 import { AssignmentEditor } from '@/components/resources/AssignmentEditor';
 import { ResourcePickerPage } from '@/components/resources/ResourcePickerPage';
 import { createDefaultAssignment } from '@/lib/edits/assignments';
@@ -12,7 +11,7 @@ import { findTaskIndex } from '@/lib/model/outline';
 import { createResource } from '@/lib/model/records';
 import type { Assignment, Project, Resource } from '@/lib/model/types';
 import { useServices } from '@/services/services-context';
-import { ProjectContext } from '@/state/project-context';
+import { ProjectContext, useProject } from '@/state/project-context';
 
 /** One parameter is set: the assignment to edit, or the task of a new one. */
 type AssignmentParams = Partial<Record<'assignmentId' | 'taskId', string>>;
@@ -34,7 +33,7 @@ function createNewRecords(id: string, taskId: string, resource: Resource): Edite
 export function AssignmentScreen(): ReactNode {
   const { assignmentId, taskId } = useLocalSearchParams<AssignmentParams>();
   const { createId } = useServices();
-  const [project, holdProject] = useHeldProject();
+  const project = useProject();
   const pendingProject = usePendingProject(project);
   // With no resource to pick, the screen opens on a new one.
   const [newRecords, setNewRecords] = useState(() =>
@@ -46,11 +45,7 @@ export function AssignmentScreen(): ReactNode {
   if (taskId !== undefined && findTaskIndex(project, taskId) === undefined) return <MissingRecord noun="task" />;
   const records = newRecords ?? findSavedRecords(project, assignmentId);
   if (records !== null) {
-    return (
-      <ProjectContext value={project}>
-        <AssignmentEditor {...records} onClosing={holdProject} />
-      </ProjectContext>
-    );
+    return <AssignmentEditor {...records} />;
   }
   if (taskId === undefined) return <MissingRecord noun="assignment" />;
   return (

@@ -4,12 +4,11 @@ import { useState, type ReactNode } from 'react';
 import { DependencyEditor } from '@/components/dependencies/DependencyEditor';
 import { TaskPickerPage } from '@/components/dependencies/TaskPickerPage';
 import { MissingRecord } from '@/components/navigation/MissingRecord';
-import { useHeldProject } from '@/components/navigation/use-held-project';
 import { findTaskIndex } from '@/lib/model/outline';
 import { createDependency } from '@/lib/model/records';
 import type { Dependency } from '@/lib/model/types';
 import { useServices } from '@/services/services-context';
-import { ProjectContext } from '@/state/project-context';
+import { useProject } from '@/state/project-context';
 
 /** One parameter is set: the link to edit, or the known end of a new link. */
 type DependencyParams = Partial<Record<'dependencyId' | 'predecessorId' | 'successorId', string>>;
@@ -17,7 +16,7 @@ type DependencyParams = Partial<Record<'dependencyId' | 'predecessorId' | 'succe
 export function DependencyScreen(): ReactNode {
   const { dependencyId, predecessorId, successorId } = useLocalSearchParams<DependencyParams>();
   const { createId } = useServices();
-  const [project, holdProject] = useHeldProject();
+  const project = useProject();
   const [newDependency, setNewDependency] = useState<Dependency | null>(null);
 
   const dependency = newDependency ?? project.dependencies.find(({ id }) => id === dependencyId);
@@ -25,11 +24,7 @@ export function DependencyScreen(): ReactNode {
   if (taskIds.some((id) => id !== undefined && findTaskIndex(project, id) === undefined))
     return <MissingRecord noun="task" />;
   if (dependency !== undefined) {
-    return (
-      <ProjectContext value={project}>
-        <DependencyEditor initialDependency={dependency} isNew={dependency === newDependency} onClosing={holdProject} />
-      </ProjectContext>
-    );
+    return <DependencyEditor initialDependency={dependency} isNew={dependency === newDependency} />;
   }
 
   const fixedTaskId = successorId ?? predecessorId;

@@ -7,15 +7,14 @@ import { Header } from '@/components/common/Header';
 import { Screen } from '@/components/common/Screen';
 import { LevelingPage } from '@/components/leveling/LevelingPage';
 import { goBack } from '@/components/navigation/go-back';
-import { useHeldProject } from '@/components/navigation/use-held-project';
 import { getOverloads } from '@/lib/analysis/resource-load';
 import { DEFAULT_LEVELING_OPTIONS } from '@/lib/leveling/level-project';
 import { useToday } from '@/state/hooks';
-import { ProjectContext } from '@/state/project-context';
+import { useProject } from '@/state/project-context';
 
 export function LevelingScreen(): ReactNode {
   const { resourceId } = useLocalSearchParams<{ resourceId?: string }>();
-  const [project, holdProject] = useHeldProject();
+  const project = useProject();
   const overloads = getOverloads(project, useToday());
   const [chosenOptions, setChosenOptions] = useState({ ...DEFAULT_LEVELING_OPTIONS, resourceId: resourceId ?? null });
   // An edit made from the preview can fix or delete the chosen resource.
@@ -36,9 +35,5 @@ export function LevelingScreen(): ReactNode {
       </Screen>
     );
   }
-  return (
-    <ProjectContext value={project}>
-      <LevelingPage options={options} onChangeOptions={setChosenOptions} onClosing={holdProject} />
-    </ProjectContext>
-  );
+  return <LevelingPage options={options} onChangeOptions={setChosenOptions} />;
 }

@@ -7,16 +7,15 @@ import { Header } from '@/components/common/Header';
 import { Screen } from '@/components/common/Screen';
 import { MissingRecord } from '@/components/navigation/MissingRecord';
 import { useShowProjectTab } from '@/components/navigation/project-routes';
-import { useHeldProject } from '@/components/navigation/use-held-project';
 import { PROGRESS_TITLE, ProgressEditor } from '@/components/progress/ProgressEditor';
 import { getTaskAssignments } from '@/lib/model/assignment-index';
 import { findTaskIndex } from '@/lib/model/outline';
 import { getSchedule } from '@/lib/schedule/calculate-schedule';
-import { ProjectContext } from '@/state/project-context';
+import { useProject } from '@/state/project-context';
 
 export function ProgressScreen(): ReactNode {
   const { taskId } = useLocalSearchParams<{ taskId: string }>();
-  const [project, holdProject] = useHeldProject();
+  const project = useProject();
   const showProjectTab = useShowProjectTab();
   const taskIndex = findTaskIndex(project, taskId);
   if (taskIndex === undefined) return <MissingRecord noun="task" />;
@@ -37,9 +36,5 @@ export function ProgressScreen(): ReactNode {
   }
   // The Undo of a toast can change the saved records under the form, which then starts again from them.
   const formKey = JSON.stringify([node.task, getTaskAssignments(project, taskId)]);
-  return (
-    <ProjectContext value={project}>
-      <ProgressEditor key={formKey} node={node} onClosing={holdProject} />
-    </ProjectContext>
-  );
+  return <ProgressEditor key={formKey} node={node} />;
 }

@@ -2,27 +2,22 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { MissingRecord } from '@/components/navigation/MissingRecord';
-import { useHeldProject } from '@/components/navigation/use-held-project';
 import { ResourceEditor } from '@/components/resources/ResourceEditor';
 import { NEW_RESOURCE_ID } from '@/components/resources/resource-routes';
 import { findResource } from '@/lib/model/assignment-index';
 import { createResource } from '@/lib/model/records';
 import { useServices } from '@/services/services-context';
-import { ProjectContext } from '@/state/project-context';
+import { useProject } from '@/state/project-context';
 
 export function ResourceEditorScreen(): ReactNode {
   const { resourceId } = useLocalSearchParams<{ resourceId: string }>();
   const { createId } = useServices();
-  const [project, holdProject] = useHeldProject();
+  const project = useProject();
   const [newResource] = useState(() =>
     resourceId === NEW_RESOURCE_ID ? createResource({ id: createId(), name: '' }) : null,
   );
 
   const resource = newResource ?? findResource(project, resourceId);
   if (resource === undefined) return <MissingRecord noun="resource" />;
-  return (
-    <ProjectContext value={project}>
-      <ResourceEditor key={resource.id} resource={resource} isNew={newResource !== null} onClosing={holdProject} />
-    </ProjectContext>
-  );
+  return <ResourceEditor key={resource.id} resource={resource} isNew={newResource !== null} />;
 }

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { UnreadableFileError } from '@/lib/formats/shared/unreadable-file-error';
 import type { Project } from '@/lib/model/types';
-import { getCopyName } from '@/lib/project-list/copy-name';
+import { getCopyName } from '@/lib/text/copy-name';
 import { summarizeProject, type ProjectSummary } from '@/lib/project-list/project-summary';
 import { createSerialExecutor } from '@/services/serial-executor';
 import type { Services } from '@/services/types';

@@ -21,8 +21,6 @@ interface DependencyEditorProps {
   /** A saved link, or a new one whose ends have just been chosen. */
   initialDependency: Dependency;
   isNew: boolean;
-  /** Called when the editor starts to close. */
-  onClosing(): void;
 }
 
 function createSaveEdit(dependency: Dependency, isNew: boolean): Edit {
@@ -30,7 +28,7 @@ function createSaveEdit(dependency: Dependency, isNew: boolean): Edit {
     isNew ? addDependency(project, dependency) : updateDependency(project, dependency.id, dependency);
 }
 
-export function DependencyEditor({ initialDependency, isNew, onClosing }: DependencyEditorProps): ReactNode {
+export function DependencyEditor({ initialDependency, isNew }: DependencyEditorProps): ReactNode {
   const project = useProject();
   const { values: dependency, hasChanges: hasEditedFields, changeFields } = useFormFields(initialDependency);
   const [pickedEnd, setPickedEnd] = useState<LinkEnd | null>(null);
@@ -38,7 +36,7 @@ export function DependencyEditor({ initialDependency, isNew, onClosing }: Depend
   const result = useMemo(() => tryEdit(project, createSaveEdit(dependency, isNew)), [project, dependency, isNew]);
   // A new link that is refused as it was picked holds nothing worth a question.
   const hasChanges = result.ok ? result.project !== project : hasEditedFields;
-  const { applyAndClose } = useRecordEditor(hasChanges, onClosing);
+  const { applyAndClose } = useRecordEditor(hasChanges);
 
   function describeEnds({ predecessorId, successorId }: Dependency): string {
     return `${getTask(project, predecessorId).name} to ${getTask(project, successorId).name}`;

@@ -1,7 +1,7 @@
 import { useRef, useState, type ReactNode } from 'react';
 
 import type { Project } from '@/lib/model/types';
-import { getCopyName } from '@/lib/project-list/copy-name';
+import { getCopyName } from '@/lib/text/copy-name';
 import { useServices } from '@/services/services-context';
 import type { ProjectEntry } from '@/state/project-list-store';
 import { useStores } from '@/state/stores-context';

@@ -19,8 +19,6 @@ import { useLevelingPreview, type LevelingPreview } from './use-leveling-preview
 interface LevelingPageProps {
   options: LevelingOptions;
   onChangeOptions(options: LevelingOptions): void;
-  /** Called when the page starts to close. */
-  onClosing(): void;
 }
 
 function PreviewBody({ preview, options }: { preview: LevelingPreview; options: LevelingOptions }): ReactNode {
@@ -41,9 +39,9 @@ function PreviewBody({ preview, options }: { preview: LevelingPreview; options: 
   );
 }
 
-export function LevelingPage({ options, onChangeOptions, onClosing }: LevelingPageProps): ReactNode {
+export function LevelingPage({ options, onChangeOptions }: LevelingPageProps): ReactNode {
   const preview = useLevelingPreview(useProject(), options);
-  const { applyAndClose } = useRecordEditor(false, onClosing);
+  const { applyAndClose } = useRecordEditor(false);
 
   function applyResult({ project, moves }: LevelingResult): void {
     const delayDays = project.tasks.map(({ levelingDelayDays }) => levelingDelayDays);

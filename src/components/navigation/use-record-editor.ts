@@ -7,6 +7,7 @@ import { useServices } from '@/services/services-context';
 
 import { useToast } from '../feedback/ToastProvider';
 import { useApplyEdit } from '../feedback/use-apply-edit';
+import { useFreezeProjectSnapshot } from './ProjectProvider';
 import { useDiscardGuard } from './use-discard-guard';
 
 interface RecordEditor {
@@ -22,12 +23,13 @@ interface RecordEditor {
   saveAndClose(save: () => EditResult): void;
 }
 
-/** The saving side of an editor screen. `onClosing` is called when the screen starts to close. */
-export function useRecordEditor(hasChanges: boolean, onClosing?: () => void): RecordEditor {
+/** The saving side of an editor screen. */
+export function useRecordEditor(hasChanges: boolean): RecordEditor {
   const { haptics } = useServices();
   const applyEdit = useApplyEdit();
   const showToast = useToast();
   const leaveEditor = useDiscardGuard(hasChanges);
+  const freezeProjectSnapshot = useFreezeProjectSnapshot();
   const [fieldErrors, setFieldErrors] = useState<FieldErrors>({});
   const [refusal, setRefusal] = useState<EditError | null>(null);
   const isClosingRef = useRef(false);
@@ -43,7 +45,7 @@ export function useRecordEditor(hasChanges: boolean, onClosing?: () => void): Re
     }
     isClosingRef.current = true;
     haptics.playSuccess();
-    onClosing?.();
+    freezeProjectSnapshot();
     leaveEditor();
   }
 

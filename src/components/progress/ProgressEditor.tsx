@@ -19,13 +19,11 @@ export const PROGRESS_TITLE = 'Update progress';
 interface ProgressEditorProps {
   /** A task or milestone. */
   node: ScheduledTask;
-  /** Called after a save, when the editor starts to close. */
-  onClosing(): void;
 }
 
-export function ProgressEditor({ node, onClosing }: ProgressEditorProps): ReactNode {
+export function ProgressEditor({ node }: ProgressEditorProps): ReactNode {
   const { task } = node;
-  const form = useProgressForm(task, onClosing);
+  const form = useProgressForm(task);
   const saveProgress = (): void => form.saveProgress();
 
   // Save is repeated down here, where the thumb of the hand that holds the phone reaches it.

@@ -47,8 +47,7 @@ export interface ProgressFormState {
   saveProgress(finalChange?: ProgressChange): void;
 }
 
-/** `onClosing` is called when the editor starts to close. */
-export function useProgressForm(task: Task, onClosing: () => void): ProgressFormState {
+export function useProgressForm(task: Task): ProgressFormState {
   const project = useProject();
   const today = useToday();
   const notation = useAmountNotation();
@@ -69,7 +68,7 @@ export function useProgressForm(task: Task, onClosing: () => void): ProgressForm
   const fields = resolveProgressDraft(draft, context);
   const isFinished = fields.actualFinish !== null;
   const hasChanges = !preview.ok || previewProject !== project || costs.hasChanges || notes !== task.notes;
-  const { fieldErrors, clearErrors, saveAndClose } = useRecordEditor(hasChanges, onClosing);
+  const { fieldErrors, clearErrors, saveAndClose } = useRecordEditor(hasChanges);
   const enteredDaysLeft = draft.daysLeft === 0 ? undefined : draft.daysLeft;
 
   return {

@@ -35,12 +35,10 @@ const HINTS: Record<ResourceType, string> = {
 
 interface AssignTasksPageProps {
   resourceId: string;
-  /** Called when the page starts to close. */
-  onClosing(): void;
 }
 
 /** Assigns one resource to any number of tasks, in one undo step. */
-export function AssignTasksPage({ resourceId, onClosing }: AssignTasksPageProps): ReactNode {
+export function AssignTasksPage({ resourceId }: AssignTasksPageProps): ReactNode {
   const project = useProject();
   const resource = getResource(usePendingProject(project), resourceId);
   const today = useToday();
@@ -49,7 +47,7 @@ export function AssignTasksPage({ resourceId, onClosing }: AssignTasksPageProps)
   const [checkedTaskIds, setCheckedTaskIds] = useState<string[]>([]);
   const [typedText, setTypedText] = useState('');
   const searchText = useDeferredValue(typedText).trim();
-  const { applyAndClose } = useRecordEditor(checkedTaskIds.length > 0, onClosing);
+  const { applyAndClose } = useRecordEditor(checkedTaskIds.length > 0);
   const countText = formatCount(checkedTaskIds.length, 'task');
 
   const nodes = useMemo(() => {

@@ -31,11 +31,9 @@ interface AssignmentEditorProps {
   assignment: Assignment;
   /** One that is not in the project yet is edited here too, and saved in the same undo step. */
   resource: Resource;
-  /** Called when the editor starts to close. */
-  onClosing(): void;
 }
 
-export function AssignmentEditor({ assignment, resource, onClosing }: AssignmentEditorProps): ReactNode {
+export function AssignmentEditor({ assignment, resource }: AssignmentEditorProps): ReactNode {
   const project = useProject();
   const format = useDisplayFormat();
   const notation = useAmountNotation();
@@ -51,7 +49,7 @@ export function AssignmentEditor({ assignment, resource, onClosing }: Assignment
     [assignment, resource, notation],
   );
   const { values: form, hasChanges, changeFields } = useFormFields(savedForm);
-  const { fieldErrors, clearErrors, applyAndClose } = useRecordEditor(hasChanges, onClosing);
+  const { fieldErrors, clearErrors, applyAndClose } = useRecordEditor(hasChanges);
 
   const saveEdit = useMemo<Edit>(
     () => (savedProject) =>

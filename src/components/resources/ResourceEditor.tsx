@@ -33,11 +33,9 @@ const COST_BASIS_LABELS: Record<ResourceType, string> = { work: 'units', materia
 interface ResourceEditorProps {
   resource: Resource;
   isNew: boolean;
-  /** Called when the editor starts to close. */
-  onClosing(): void;
 }
 
-export function ResourceEditor({ resource, isNew, onClosing }: ResourceEditorProps): ReactNode {
+export function ResourceEditor({ resource, isNew }: ResourceEditorProps): ReactNode {
   const project = useProject();
   const confirm = useConfirm();
   const format = useDisplayFormat();
@@ -56,7 +54,7 @@ export function ResourceEditor({ resource, isNew, onClosing }: ResourceEditorPro
     [resource, form, calendarForm, notation],
   );
   useSharePendingEdit(hasChanges && !isNew ? saveEdit : null);
-  const { fieldErrors, clearErrors, applyAndClose } = useRecordEditor(hasChanges, onClosing);
+  const { fieldErrors, clearErrors, applyAndClose } = useRecordEditor(hasChanges);
   const assignmentCount = getResourceAssignments(project, resource.id).length;
 
   function changeForm(changes: Partial<ResourceForm>): void {

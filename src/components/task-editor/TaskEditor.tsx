@@ -36,14 +36,12 @@ const SECTIONS_BY_FIELD: Partial<Record<string, 'options' | 'progress'>> = {
 
 interface TaskEditorProps {
   node: ScheduledTask;
-  /** Called when the editor starts to close. */
-  onClosing(): void;
 }
 
-export function TaskEditor({ node, onClosing }: TaskEditorProps): ReactNode {
+export function TaskEditor({ node }: TaskEditorProps): ReactNode {
   const { task } = node;
   const project = useProject();
-  const form = useTaskForm(task, onClosing);
+  const form = useTaskForm(task);
   const { preview, refusal } = form;
   const [isExpanded, setIsExpanded] = useState(false);
   const scrollRef = useRef<ScrollView>(null);

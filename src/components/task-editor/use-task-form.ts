@@ -26,8 +26,7 @@ export interface TaskForm extends ScheduleForm {
   deleteTask(): Promise<void>;
 }
 
-/** `onClosing` is called when the editor starts to close, after a save or a delete. */
-export function useTaskForm(task: Task, onClosing: () => void): TaskForm {
+export function useTaskForm(task: Task): TaskForm {
   const project = useProject();
   const notation = useAmountNotation();
   const confirm = useConfirm();
@@ -37,7 +36,7 @@ export function useTaskForm(task: Task, onClosing: () => void): TaskForm {
   const texts = useFormFields(formatTaskTexts(task, notation));
   const customTexts = useFormFields(task.customValues);
   const hasChanges = schedule.hasChanges || texts.hasChanges || customTexts.hasChanges;
-  const { fieldErrors: saveErrors, refusal, clearErrors, applyAndClose } = useRecordEditor(hasChanges, onClosing);
+  const { fieldErrors: saveErrors, refusal, clearErrors, applyAndClose } = useRecordEditor(hasChanges);
   const textErrors = Object.fromEntries(Object.entries(saveErrors).filter(([field]) => field in texts.values));
 
   return {

@@ -1,9 +1,8 @@
-import { LIMITS } from '../model/limits';
 import { getOutline, getTaskIndex } from '../model/outline';
 import type { Assignment, IdGenerator, Project, Task } from '../model/types';
 import { getSchedule } from '../schedule/calculate-schedule';
+import { getCopyName } from '../text/copy-name';
 
-const COPY_SUFFIX = ' copy';
 /** The values that a copy of a task starts with. */
 export const NEW_WORK_FIELDS = {
   percentComplete: 0,
@@ -16,10 +15,6 @@ export const NEW_WORK_FIELDS = {
   externalId: null,
   code: null,
 } satisfies Partial<Task>;
-
-function getCopyName({ name }: Task): string {
-  return name.length + COPY_SUFFIX.length <= LIMITS.nameLength ? name + COPY_SUFFIX : name;
-}
 
 export function copyAssignment(assignment: Assignment, id: string, taskId: string): Assignment {
   return { ...assignment, id, taskId, actualCost: null, externalId: null };
@@ -34,13 +29,16 @@ export function duplicateTask(project: Project, taskId: string, copyId: string, 
   const rootIndex = getTaskIndex(project, taskId);
   const endIndex = getOutline(project.tasks).subtreeEndIndexes[rootIndex];
   const subtree = project.tasks.slice(rootIndex, endIndex);
+  const siblingNames = project.tasks.filter(({ parentId }) => parentId === subtree[0].parentId).map(({ name }) => name);
   const copyIds = new Map(subtree.map(({ id }) => [id, id === taskId ? copyId : createId()]));
 
   const copiedTasks = subtree.map((task) => ({
     ...task,
     ...NEW_WORK_FIELDS,
     id: copyIds.get(task.id)!,
-    ...(task.id === taskId ? { name: getCopyName(task) } : { parentId: copyIds.get(task.parentId!)! }),
+    ...(task.id === taskId
+      ? { name: getCopyName(task.name, siblingNames) }
+      : { parentId: copyIds.get(task.parentId!)! }),
   }));
   // Leaving out the links that break imported cycles keeps the copy from repeating those cycles.
   const ignoredDependencies = new Set(

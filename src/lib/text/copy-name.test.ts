@@ -1,4 +1,4 @@
-import { getCopyName } from './copy-name';
+import { getCopyName } from '../text/copy-name';
 
 test.each([
   ['Depot', ['Depot'], 'Depot copy'],
