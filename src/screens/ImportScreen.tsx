@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
+import { BackupRestore } from '@/components/backup/BackupRestore';
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Header } from '@/components/common/Header';
@@ -11,6 +12,7 @@ import { ImportPreview } from '@/components/import/ImportPreview';
 import { ImportRefusal } from '@/components/import/ImportRefusal';
 import { useFileImport } from '@/components/import/use-file-import';
 import { goBack } from '@/components/navigation/go-back';
+import { BackupFileError } from '@/lib/formats/gan/backup-file';
 import type { DateMode } from '@/lib/formats/import/import-types';
 import type { PickedFile } from '@/services/types';
 import { useProjectList } from '@/state/hooks';
@@ -31,6 +33,8 @@ function FileImport({ file }: { file: PickedFile }): ReactNode {
     );
   }
   if (attempt.kind === 'refused') {
+    if (attempt.error instanceof BackupFileError && attempt.source !== null)
+      return <BackupRestore file={attempt.source} />;
     return (
       <Screen header={header}>
         <ImportRefusal

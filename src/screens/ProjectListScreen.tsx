@@ -1,6 +1,6 @@
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useState, type ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
@@ -11,14 +11,11 @@ import { Screen } from '@/components/common/Screen';
 import { usePickAndImport } from '@/components/import/ImportFileProvider';
 import { EntryMenu } from '@/components/project-list/EntryMenu';
 import { NoProjects } from '@/components/project-list/NoProjects';
-import { ProjectCard } from '@/components/project-list/ProjectCard';
+import { ProjectCards } from '@/components/project-list/ProjectCards';
 import { formatCount } from '@/lib/text/quantities';
 import { useProjectList } from '@/state/hooks';
 import { useStores } from '@/state/stores-context';
 import { spacing } from '@/theme';
-
-/** In screens of cards. Each card draws a thumbnail, so the default of 21 would mount a long list whole. */
-const LIST_WINDOW_SIZE = 5;
 
 const openNewProject = (): void => router.navigate('/new-project');
 
@@ -43,16 +40,7 @@ export function ProjectListScreen(): ReactNode {
   useRefreshWhileFocused();
 
   function renderContent(): ReactNode {
-    if (hasProjects) {
-      return (
-        <FlatList
-          data={entries}
-          windowSize={LIST_WINDOW_SIZE}
-          renderItem={({ item }) => <ProjectCard entry={item} onOpenMenu={setMenuProjectId} />}
-          contentContainerStyle={styles.list}
-        />
-      );
-    }
+    if (hasProjects) return <ProjectCards onOpenMenu={setMenuProjectId} />;
     if (status === 'loading') return <LoadingState label="Loading projects" />;
     if (status === 'ready') return <NoProjects onNewProject={openNewProject} onImport={pickAndImport} />;
     return (
@@ -91,5 +79,4 @@ const styles = StyleSheet.create({
   title: { paddingTop: spacing.lg },
   // The negative margin lines the last icon, not its touch target, up with the cards.
   buttons: { flexDirection: 'row', marginRight: -10 },
-  list: { gap: 10, paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.sm },
 });

@@ -7,9 +7,9 @@ import { FieldError } from '@/components/common/FieldError';
 import { Screen } from '@/components/common/Screen';
 import { ThemeProvider } from '@/components/common/ThemeProvider';
 import { ConfirmProvider } from '@/components/feedback/ConfirmProvider';
-import { getEntryName } from '@/components/project-list/entry-name';
 import { SHARE_FAILURE_MESSAGE, useShareProject } from '@/components/storage/use-share-project';
 import type { Stores } from '@/state/stores';
+import { getEntryName } from '@/state/project-list-store';
 import { useStores } from '@/state/stores-context';
 
 /** Returns the open project or, when the error came from another screen, all of them. */

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { BackupActionRows } from '@/components/backup/BackupActionRows';
 import { ChoiceRow } from '@/components/common/ChoiceRow';
 import { Header } from '@/components/common/Header';
 import { ListRow } from '@/components/common/ListRow';
@@ -69,9 +70,12 @@ export function SettingsScreen(): ReactNode {
         <CurrencyRow value={settings.currency} onChange={(currency) => update({ currency })} />
         <DefaultWorkingTime />
 
+        <SectionHeader title="Your plans" />
+        <BackupActionRows />
+        <BackupRow />
+
         <SectionHeader title="About" />
         <ListRow icon="information-circle-outline" title="Version" value={appVersion} />
-        <BackupRow />
         <ListRow icon="lock-closed-outline" title="Privacy" subtitle={PRIVACY_TEXT} />
       </ScreenScrollView>
     </Screen>

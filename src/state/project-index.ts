@@ -23,6 +23,7 @@ const indexRecordSchema = z.object({
   /** The file signature and the date for which `summary` was calculated. Absent when it is known to be stale. */
   cacheKey: z.string().optional(),
   view: projectViewSchema.optional(),
+  isArchived: z.boolean().optional(),
 });
 const indexSchema = z.record(z.string(), indexRecordSchema);
 
@@ -30,7 +31,7 @@ const indexSchema = z.record(z.string(), indexRecordSchema);
 export type ProjectView = z.infer<typeof projectViewSchema>;
 type IndexRecord = z.infer<typeof indexRecordSchema>;
 
-/** A cache beside the project files. Losing it costs only the views and the time to rebuild it. */
+/** A cache beside the project files. Losing it costs only the views, the archive flags and the time to rebuild it. */
 export interface ProjectIndex {
   loaded: Promise<void>;
   get(projectId: string): IndexRecord;

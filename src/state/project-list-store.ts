@@ -17,14 +17,24 @@ export type ProjectEntry =
   | { kind: 'ready'; id: string; summary: ProjectSummary }
   | { kind: 'unreadable'; id: string; lastKnownName: string | null; reason: string };
 
+export function getEntryName(entry: ProjectEntry): string {
+  if (entry.kind === 'ready') return entry.summary.name;
+  return entry.kind === 'loading' ? 'Project' : (entry.lastKnownName ?? 'Unnamed project');
+}
+
 export interface ProjectListState {
   status: 'loading' | 'ready' | 'failed';
   /** The most recently changed project comes first. */
   entries: ProjectEntry[];
+  /** The IDs of the `entries` that are archived. */
+  archivedIds: string[];
   /** Lists the files, then recalculates stale summaries one at a time. It never rejects. */
   refresh(): Promise<void>;
   /** `project.id` must be new. When the write fails, the project stays in memory and the save queue reports it. */
   addProject(project: Project): Promise<void>;
+  /** As `addProject`, but overwrites any project with that ID. */
+  restoreProject(project: Project, isArchived: boolean): Promise<void>;
+  setArchived(projectId: string, isArchived: boolean): void;
   /** Resolves to the copy. */
   duplicateProject(projectId: string): Promise<Project>;
   deleteProject(projectId: string): Promise<void>;
@@ -65,9 +75,15 @@ export function createProjectListStore(dependencies: Dependencies): StoreApi<Pro
       putEntry({ kind: 'ready', id: project.id, summary });
     }
 
+    function setArchived(projectId: string, isArchived: boolean): void {
+      index.update(projectId, { isArchived });
+      const otherIds = get().archivedIds.filter((id) => id !== projectId);
+      set({ archivedIds: isArchived ? [...otherIds, projectId] : otherIds });
+    }
+
     function removeEntry(id: string): void {
       index.remove(id);
-      set({ entries: getOtherEntries(id) });
+      set({ entries: getOtherEntries(id), archivedIds: get().archivedIds.filter((otherId) => otherId !== id) });
     }
 
     async function refreshEntry(id: string, cacheKey: string | undefined): Promise<void> {
@@ -91,7 +107,11 @@ export function createProjectListStore(dependencies: Dependencies): StoreApi<Pro
           const { summary } = index.get(id);
           return summary === undefined ? { kind: 'loading', id } : { kind: 'ready', id, summary };
         });
-      set({ status: 'ready', entries: newEntries.length === 0 ? entries : sortEntries([...entries, ...newEntries]) });
+      set({
+        status: 'ready',
+        archivedIds: ids.filter((id) => index.get(id).isArchived),
+        entries: newEntries.length === 0 ? entries : sortEntries([...entries, ...newEntries]),
+      });
     }
 
     async function refreshEntries(): Promise<void> {
@@ -123,14 +143,24 @@ export function createProjectListStore(dependencies: Dependencies): StoreApi<Pro
     return {
       status: 'loading',
       entries: [],
+      archivedIds: [],
       refresh: () => runExclusively(refreshEntries).catch(() => set({ status: 'failed' })),
       addProject,
+      setArchived,
       readProject,
       readRawBytes: repository.readRawBytes,
 
+      async restoreProject(project, isArchived) {
+        // An open session would save its own version over the restored one.
+        if (openProject.getState().projectId === project.id) openProject.getState().close();
+        deletedIds.delete(project.id);
+        setArchived(project.id, isArchived);
+        await addProject(project);
+      },
+
       async duplicateProject(projectId) {
         const original = await readProject(projectId);
-        const names = get().entries.flatMap((entry) => (entry.kind === 'ready' ? [entry.summary.name] : []));
+        const names = get().entries.map(getEntryName);
         const name = getCopyName(original.name, names);
         const timestamp = clock.getTimestamp();
         const copy = { ...original, id: createId(), name, createdAt: timestamp, updatedAt: timestamp };

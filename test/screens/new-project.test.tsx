@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { buildProject } from '@test/builders/build-project';
 import { advanceTime, renderApp } from '@test/support/render-app';
 import { answerDialog, pickDate, pressControl, typeText } from '@test/support/user-actions';
 
@@ -78,4 +79,44 @@ test('closing asks before a chosen week is lost', async () => {
   await answerDialog('Keep editing');
 
   expect(app.getPathname()).toBe('/new-project');
+});
+
+const source = buildProject({
+  name: 'Depot',
+  tasks: { A: { durationDays: 3, percentComplete: 50, actualStart: '2027-01-04', deadline: '2027-01-08' } },
+});
+
+test('Start from a project creates an unstarted copy at the new start date', async () => {
+  const app = await openForm({ projects: [source] });
+  await typeText('Project name', 'Yard');
+  await pickDate(/^Start date/, '2027-02-01');
+  await pressControl(/^Start from a project/);
+  await pressControl(/^Depot/);
+
+  await pressControl('Save');
+
+  expect(app.getProject()).toMatchObject({
+    name: 'Yard',
+    originId: 'id-1',
+    tasks: [{ percentComplete: 0, deadline: '2027-02-05' }],
+  });
+});
+
+test('the menu of a card preselects its project as the source', async () => {
+  await renderApp({ projects: [source] });
+
+  await pressControl('Actions for Depot');
+  await pressControl('Start a new project from this');
+
+  expect(screen.getByLabelText(/^Start from a project.*Depot/)).toBeOnTheScreen();
+});
+
+test('an unreadable source shows an error', async () => {
+  const app = await renderApp({ projects: [source], url: `/new-project?sourceId=${source.id}` });
+  app.services.storage.putText(`${source.id}.gan`, '{');
+  await typeText('Project name', 'Yard');
+
+  await pressControl('Save');
+
+  expect(screen.getByText('The project could not be copied')).toBeOnTheScreen();
 });

@@ -40,10 +40,14 @@ test('a double tap on the example opens one example', async () => {
   expect([app.getPathname(), getEntries(app).length]).toEqual(['/project/id-1/overview', 1]);
 });
 
-test('a card shows the finish, task count, percent and health', async () => {
+test('a card shows the finish, task count, percent, health and next milestone', async () => {
   await renderApp({ projects: [project] });
 
-  expect(screen.getByLabelText(/^Depot, Finishes Wed,? 6 Jan · 2 tasks, 0% complete, On track$/)).toBeOnTheScreen();
+  expect(
+    screen.getByLabelText(
+      /^Depot, Finishes Wed,? 6 Jan · 2 tasks, 0% complete, On track, next milestone Handover, 6 Jan$/,
+    ),
+  ).toBeOnTheScreen();
 });
 
 test('health follows the date when the app returns to the foreground', async () => {
@@ -120,4 +124,35 @@ test('a failed listing can be tried again', async () => {
   await pressControl('Try again');
 
   expect(screen.getByText('Depot')).toBeOnTheScreen();
+});
+
+test('a card shows the days late', async () => {
+  await renderApp({ projects: [{ ...project, finishBy: '2027-01-04' }] });
+
+  expect(screen.getByText('2 days late')).toBeOnTheScreen();
+});
+
+test('an archived project stays hidden after a restart', async () => {
+  const app = await renderApp({ projects: [project] });
+  await pressControl('Actions for Depot');
+  await pressControl('Archive');
+  await act(() => app.stores.flushSaves());
+  app.unmount();
+
+  await renderApp({ services: app.services });
+
+  expect(screen.queryByLabelText(/^Depot/)).toBeNull();
+  expect(screen.getByLabelText('Archived, 1')).toBeOnTheScreen();
+});
+
+test('Unarchive returns a project to the active list', async () => {
+  const app = await renderApp({ projects: [project] });
+  act(() => app.stores.projectList.getState().setArchived(project.id, true));
+  await pressControl('Archived, 1');
+
+  await pressControl('Actions for Depot');
+  await pressControl('Unarchive');
+
+  expect(screen.queryByText('Archived')).toBeNull();
+  expect(screen.getByLabelText(/^Depot/)).toBeOnTheScreen();
 });

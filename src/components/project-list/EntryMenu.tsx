@@ -1,7 +1,9 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import type { Project } from '@/lib/model/types';
-import type { ProjectEntry } from '@/state/project-list-store';
+import { useProjectList } from '@/state/hooks';
+import { getEntryName, type ProjectEntry } from '@/state/project-list-store';
 import { getReadFailureReason } from '@/state/project-repository';
 import { useStores } from '@/state/stores-context';
 
@@ -9,7 +11,6 @@ import { MenuSheet, type MenuItem } from '../common/MenuSheet';
 import { useConfirm } from '../feedback/ConfirmProvider';
 import { useToast } from '../feedback/ToastProvider';
 import { useShareProjectWithToast } from '../storage/use-share-project';
-import { getEntryName } from './entry-name';
 import { useExclusiveAction } from './use-exclusive-action';
 
 export function EntryMenu({ entry, onClose }: { entry: ProjectEntry; onClose(): void }): ReactNode {
@@ -18,6 +19,7 @@ export function EntryMenu({ entry, onClose }: { entry: ProjectEntry; onClose(): 
   const showToast = useToast();
   const shareProject = useShareProjectWithToast();
   const runExclusively = useExclusiveAction();
+  const isArchived = useProjectList((state) => state.archivedIds.includes(entry.id));
   const name = getEntryName(entry);
 
   function reportCopy(copy: Project): void {
@@ -51,16 +53,40 @@ export function EntryMenu({ entry, onClose }: { entry: ProjectEntry; onClose(): 
       .catch(() => showToast({ message: 'The project could not be deleted. Try again.', isError: true }));
   }
 
+  function archiveEntry(): void {
+    const { setArchived } = projectList.getState();
+    setArchived(entry.id, true);
+    showToast({ message: `Archived ${name}`, action: { label: 'Undo', onPress: () => setArchived(entry.id, false) } });
+  }
+
   const isUnreadable = entry.kind === 'unreadable';
+  const retryItem: MenuItem = {
+    label: 'Try again',
+    icon: 'refresh-outline',
+    onPress: () => projectList.getState().refresh(),
+  };
+  const copyItems: MenuItem[] = [
+    { label: 'Duplicate', icon: 'copy-outline', onPress: () => runExclusively(duplicateEntry) },
+    {
+      label: 'Start a new project from this',
+      icon: 'add-circle-outline',
+      onPress: () => router.navigate({ pathname: '/new-project', params: { sourceId: entry.id } }),
+    },
+  ];
   const items: MenuItem[] = [
-    isUnreadable
-      ? { label: 'Try again', icon: 'refresh-outline', onPress: () => projectList.getState().refresh() }
-      : { label: 'Duplicate', icon: 'copy-outline', onPress: () => runExclusively(duplicateEntry) },
+    ...(isUnreadable ? [retryItem] : copyItems),
     {
       label: isUnreadable ? 'Share the file' : 'Share a copy',
       icon: 'share-outline',
       onPress: () => runExclusively(() => shareProject(entry.id, name)),
     },
+    isArchived
+      ? {
+          label: 'Unarchive',
+          icon: 'arrow-undo-outline',
+          onPress: () => projectList.getState().setArchived(entry.id, false),
+        }
+      : { label: 'Archive', icon: 'archive-outline', onPress: archiveEntry },
     { label: 'Delete', icon: 'trash-outline', isDestructive: true, onPress: () => runExclusively(confirmAndDelete) },
   ];
   return <MenuSheet title={name} subtitle={isUnreadable ? entry.reason : undefined} items={items} onClose={onClose} />;

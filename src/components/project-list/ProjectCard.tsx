@@ -3,8 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { getHealthLabel } from '@/lib/analysis/health';
 import { describeSummary } from '@/lib/project-list/project-summary';
+import { formatDays } from '@/lib/text/quantities';
 import { useDisplayFormat } from '@/state/hooks';
-import type { ProjectEntry } from '@/state/project-list-store';
+import { getEntryName, type ProjectEntry } from '@/state/project-list-store';
 import { radii, spacing } from '@/theme';
 
 import { AppText } from '../common/AppText';
@@ -16,7 +17,6 @@ import { openProjectScreen } from '../navigation/project-routes';
 import { HealthBadge } from '../overview/HealthBadge';
 import { useHasSaveFailed } from '../storage/use-save-failures';
 import { EntryCard } from './EntryCard';
-import { getEntryName } from './entry-name';
 import { PlanThumbnail, THUMBNAIL_SIZE } from './PlanThumbnail';
 
 const UNSAVED_LABEL = 'Not saved';
@@ -51,14 +51,21 @@ export function ProjectCard({ entry, onOpenMenu }: ProjectCardProps): ReactNode 
     );
   }
 
-  const { percentComplete, health, thumbnailBars } = entry.summary;
+  const { percentComplete, health, lateDays, nextMilestone, thumbnailBars } = entry.summary;
   const isFinished = percentComplete === 100;
+  const lateText = lateDays > 0 ? `${formatDays(lateDays)} late` : null;
+  const accessibilityDetails = [
+    `${percentComplete}% complete`,
+    hasSaveFailed ? UNSAVED_LABEL : getHealthLabel(health, isFinished),
+    lateText,
+    nextMilestone && `next milestone ${nextMilestone.name}, ${format.formatShortDay(nextMilestone.day)}`,
+  ];
   return (
     <EntryCard
       {...cardProps}
       caption={describeSummary(entry.summary, format)}
       thumbnail={<PlanThumbnail bars={thumbnailBars} />}
-      accessibilityDetail={`${percentComplete}% complete, ${hasSaveFailed ? UNSAVED_LABEL : getHealthLabel(health, isFinished)}`}
+      accessibilityDetail={accessibilityDetails.filter(Boolean).join(', ')}
     >
       <View style={styles.status}>
         <View style={styles.progress}>
@@ -75,6 +82,26 @@ export function ProjectCard({ entry, onOpenMenu }: ProjectCardProps): ReactNode 
           )}
         </View>
       </View>
+      {(nextMilestone !== null || lateText !== null) && (
+        <View style={styles.outlook}>
+          {nextMilestone !== null && (
+            <View style={styles.milestone}>
+              <View style={styles.diamond} />
+              <AppText variant="caption" numberOfLines={1} isCompact style={styles.milestoneName}>
+                {nextMilestone.name}
+              </AppText>
+              <AppText variant="caption" color="textSecondary" isCompact>
+                {format.formatShortDay(nextMilestone.day)}
+              </AppText>
+            </View>
+          )}
+          {lateText !== null && (
+            <AppText variant="captionStrong" color={health === 'red' ? 'red' : 'amber'} isCompact>
+              {lateText}
+            </AppText>
+          )}
+        </View>
+      )}
     </EntryCard>
   );
 }
@@ -86,6 +113,10 @@ const useStyles = createThemedStyles((colors) =>
     // The minimum widths give the bars of all cards one length.
     percent: { minWidth: 40 },
     health: { minWidth: 100, alignItems: 'flex-end' },
+    outlook: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: spacing.md },
+    milestone: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+    milestoneName: { flexShrink: 1 },
+    diamond: { width: 8, height: 8, marginLeft: 2, backgroundColor: colors.text, transform: [{ rotate: '45deg' }] },
     warning: {
       ...THUMBNAIL_SIZE,
       alignItems: 'center',

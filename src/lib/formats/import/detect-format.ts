@@ -1,6 +1,7 @@
 import { TextDecoder } from '@exodus/bytes/encoding.js';
 
 import { LIMITS } from '../../model/limits';
+import { BackupFileError, hasBackupSignature } from '../gan/backup-file';
 import { isXer } from '../primavera/xer-encoding';
 import { peekText } from '../shared/text-codec';
 import { UnreadableFileError } from '../shared/unreadable-file-error';
@@ -83,6 +84,7 @@ export function detectFormat(file: ImportedFile): FormatId {
 
   const text = peekText(bytes).trimStart();
   if (text === '') refuseFile('empty');
+  if (hasBackupSignature(text)) throw new BackupFileError();
   if (isXer(bytes)) return 'xer';
   if (TABLE_EXTENSION.test(file.name) && TABLE_TITLE.test(text)) return 'csv';
   if (text.startsWith('<')) return detectXmlFormat(text);
