@@ -8,8 +8,8 @@ import { Screen } from '@/components/common/Screen';
 import { ThemeProvider } from '@/components/common/ThemeProvider';
 import { ConfirmProvider } from '@/components/feedback/ConfirmProvider';
 import { SHARE_FAILURE_MESSAGE, useShareProject } from '@/components/storage/use-share-project';
-import type { Stores } from '@/state/stores';
 import { getEntryName } from '@/state/project-list-store';
+import type { Stores } from '@/state/stores';
 import { useStores } from '@/state/stores-context';
 
 /** Returns the open project or, when the error came from another screen, all of them. */

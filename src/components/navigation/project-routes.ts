@@ -5,25 +5,42 @@ import { goToProjectList } from './go-back';
 const PROJECT_TABS = ['overview', 'gantt', 'resources', 'diagnostics'] as const;
 
 type ProjectTab = (typeof PROJECT_TABS)[number];
+/** The routes under `src/app/project/[projectId]`. */
+type ProjectPath =
+  | ProjectTab
+  | 'assign-tasks'
+  | 'assignment'
+  | 'baseline'
+  | 'confidence'
+  | 'dependency'
+  | 'export'
+  | 'leveling'
+  | 'merge'
+  | 'recover'
+  | 'settings'
+  | `progress/${string}`
+  | `resource/${string}`
+  | `task/${string}`;
 type RouteParams = Record<string, string | number | undefined>;
 
 function isProjectTab(routeName: string | undefined): boolean {
   return PROJECT_TABS.some((tab) => tab === routeName);
 }
 
-/** `path` is relative to the project, as in `gantt` or `task/${taskId}`. */
-export function getProjectHref(projectId: string, path: string, params: RouteParams = {}): Href {
-  const definedParams = Object.fromEntries(Object.entries(params).filter(([, value]) => value !== undefined));
-  return { pathname: `/project/${projectId}/${path}`, params: definedParams } as Href;
+export function getProjectHref(projectId: string, path: ProjectPath, params: RouteParams = {}): Href {
+  const query = Object.entries(params)
+    .flatMap(([key, value]) => (value === undefined ? [] : [`${key}=${encodeURIComponent(value)}`]))
+    .join('&');
+  return query === '' ? `/project/${projectId}/${path}` : `/project/${projectId}/${path}?${query}`;
 }
 
 /** Opens a screen of the project over the current one. A double tap opens it once. */
-export function openProjectScreen(projectId: string, path: string, params?: RouteParams): void {
+export function openProjectScreen(projectId: string, path: ProjectPath, params?: RouteParams): void {
   router.navigate(getProjectHref(projectId, path, params));
 }
 
 /** Closes every screen but Project List, then opens a screen of the project, over its tabs unless it is one. */
-export function switchToProject(projectId: string, path: string, params?: RouteParams): void {
+export function switchToProject(projectId: string, path: ProjectPath, params?: RouteParams): void {
   goToProjectList();
   // The anchor is the tabs. Loading it under a tab would show the first tab instead.
   router.navigate(getProjectHref(projectId, path, params), { withAnchor: !isProjectTab(path) });
