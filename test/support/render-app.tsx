@@ -40,7 +40,8 @@ export async function renderApp(options: RenderOptions = {}): Promise<RenderedAp
   if (today !== undefined) services.clock.setToday(today);
   projects.forEach(services.storage.putProject);
   const stores = createStores(services);
-  await jest.advanceTimersByTimeAsync(0);
+  // `renderRouter` discards pending timers, and the first refresh waits 1 ms for each project.
+  await jest.advanceTimersByTimeAsync(projects.length);
   if (settings !== undefined) stores.settings.getState().update(settings);
 
   function Providers({ children }: { children: ReactNode }) {

@@ -86,6 +86,7 @@ const TASK_RULES: CopyRules<Task> = {
   pinnedDates: shiftRange,
   spanKind: 'keep',
   isActive: 'keep',
+  isRecurring: 'keep',
   levelingDelayDays: 'keep',
   percentComplete: () => 0,
   actualStart: () => null,
@@ -138,6 +139,7 @@ const ASSIGNMENT_RULES: CopyRules<Assignment> = {
 const PROJECT_RULES: CopyRules<Project> = {
   id: (_, { id }) => id,
   originId: (_, { id }) => id,
+  changeStamps: () => ({}),
   name: (_, { name }) => name,
   start: (_, { start }) => start,
   finishBy: shiftOptionalDate,
