@@ -90,7 +90,7 @@ export function ProjectCard({ entry, onOpenMenu }: ProjectCardProps): ReactNode 
               <AppText variant="caption" numberOfLines={1} isCompact style={styles.milestoneName}>
                 {nextMilestone.name}
               </AppText>
-              <AppText variant="caption" color="textSecondary" isCompact>
+              <AppText variant="caption" color="textSecondary" isCompact style={styles.milestoneDay}>
                 {format.formatShortDay(nextMilestone.day)}
               </AppText>
             </View>
@@ -116,6 +116,7 @@ const useStyles = createThemedStyles((colors) =>
     outlook: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: spacing.md },
     milestone: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
     milestoneName: { flexShrink: 1 },
+    milestoneDay: { flexShrink: 0 },
     diamond: { width: 8, height: 8, marginLeft: 2, backgroundColor: colors.text, transform: [{ rotate: '45deg' }] },
     warning: {
       ...THUMBNAIL_SIZE,

@@ -87,6 +87,7 @@ const TASK_RULES: CopyRules<Task> = {
   spanKind: 'keep',
   isActive: 'keep',
   isRecurring: 'keep',
+  durationBeforeSummary: 'keep',
   levelingDelayDays: 'keep',
   percentComplete: () => 0,
   actualStart: () => null,
