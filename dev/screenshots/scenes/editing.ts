@@ -108,7 +108,7 @@ test('composer', async ({ page }) => {
   await openProject(page, buildProject(), 'gantt');
   await tapButton(page, 'Add task');
   await captureScreen(page, 'composer-empty');
-  await page.getByRole('textbox').fill('Shell\n  Walls 4d\n  Roof 2d\nPaint 3d');
+  await page.getByRole('textbox').fill('Shell\n  Walls 4d\n  Roof 2d\nFinishes');
   await captureScreen(page, 'composer-paste');
   await tapButton(page, 'Add');
   await tapButton(page, 'Indent');

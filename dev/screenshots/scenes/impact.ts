@@ -5,7 +5,6 @@ import { buildExampleProject } from '@/lib/example/build-example-project';
 import { tapButton } from '../../../e2e/support/gantt';
 import { openProject } from '../../../e2e/support/open-app';
 import { captureScreen } from '../capture';
-import { FIT_OUT } from '../fit-out-project';
 
 const TODAY = '2027-03-10';
 const EXAMPLE = buildExampleProject({
@@ -14,6 +13,10 @@ const EXAMPLE = buildExampleProject({
   createdAt: `${TODAY}T09:00:00.000Z`,
   createId: () => 'example',
 });
+
+const RUNNING_TASK = EXAMPLE.tasks.find(
+  ({ actualStart, actualFinish }) => actualStart !== null && actualFinish === null,
+)!;
 
 test('impact of a recovery', async ({ page }) => {
   await openProject(page, EXAMPLE, 'recover', TODAY);
@@ -27,14 +30,15 @@ test('impact of a recovery', async ({ page }) => {
 });
 
 test('impact of progress', async ({ page }) => {
-  const task = EXAMPLE.tasks.find(({ actualStart, actualFinish }) => actualStart !== null && actualFinish === null)!;
-  await openProject(page, EXAMPLE, `progress/${task.id}`, TODAY);
+  await openProject(page, EXAMPLE, `progress/${RUNNING_TASK.id}`, TODAY);
   await page.getByRole('textbox', { name: 'Days left' }).fill('9');
   await captureScreen(page, 'impact-progress');
 });
 
 test('impact of a delete', async ({ page }) => {
-  await openProject(page, FIT_OUT, 'task/Services', TODAY);
-  await page.getByRole('button', { name: /^Delete (task|summary)/ }).click();
+  await openProject(page, EXAMPLE, `task/${RUNNING_TASK.id}`, TODAY);
+  await page.getByRole('button', { name: 'Delete task' }).click();
   await captureScreen(page, 'impact-delete');
+  await tapButton(page, 'Delete');
+  await captureScreen(page, 'impact-close-chain');
 });
