@@ -27,6 +27,7 @@ describe('the text', () => {
 
   test.each([
     ['line feeds alone', SAMPLE_XER.replaceAll('\r\n', '\n')],
+    ['carriage returns alone', SAMPLE_XER.replaceAll('\r\n', '\r')],
     ['blank lines', SAMPLE_XER.replaceAll('\r\n', '\r\n\r\n')],
     ['no final line break', SAMPLE_XER.trimEnd()],
     ['padding after its end', `${SAMPLE_XER}\x1a\0\0`],

@@ -29,10 +29,10 @@ export function getWindowsEncoding(languageTag = 'en'): string {
 
 /**
  * Decodes by the byte order mark, else by `encoding`. Invalid bytes are replaced, not refused: the table of currency
- * symbols is often invalid in the encoding that suits the names.
+ * symbols is often invalid in the encoding that suits the names. A carriage return alone becomes a line feed.
  */
 export function decodeXer(bytes: Uint8Array, encoding: string): string {
-  return decodeText(bytes, encoding, { fatal: false });
+  return decodeText(bytes, encoding, { fatal: false }).replace(/\r(?!\n)/g, '\n');
 }
 
 export function isXer(bytes: Uint8Array): boolean {
