@@ -80,6 +80,12 @@ describe.each([
     );
   });
 
+  test('a round trip keeps a finish at the midnight that starts its day', () => {
+    const project = buildRandomProject(822, { ...FULL_MODEL_FEATURES, maxTaskCount: 10 });
+
+    expect(listLeafRows(reimportProject(project, writer).project)).toEqual(listLeafRows(project));
+  });
+
   test('a round trip keeps the cost of every active task, whatever else is lost', () => {
     fc.assert(
       fc.property(fullProject, (project) => {

@@ -93,11 +93,13 @@ export function replaceConstraint(
   scenario.updateTask(index, { constraintType, constraintDate, deadline });
 }
 
-/** Returns the target start, with a time only when that is not the start of the day's work. */
+/** Returns the target start, with a time unless that is the start of the day's work. A date alone rounds off a day off. */
 function getStartConstraintDate(node: ScheduledTask, target: TargetDates): StoredDate {
   const start = getRequiredStart(node, target);
   const day = target.start === null ? getStartDay(start) : toEpochDay(target.start);
-  return start === node.timing.workingTime.getDayStartInstant(day) ? toIsoDate(day) : toStoredDate(start, day);
+  const { workingTime } = node.timing;
+  const isWorkStart = workingTime.getDayMinutes(day) > 0 && start === workingTime.getDayStartInstant(day);
+  return isWorkStart ? toIsoDate(day) : toStoredDate(start, day);
 }
 
 const moveMilestoneToWorkStart: Adjustment = (scenario, node, target) => {

@@ -117,6 +117,14 @@ function keepAssignmentWork(original: Project, adjusted: Project): Project {
   return { ...adjusted, assignments };
 }
 
+/** Returns the indexes of the ALAP tasks that miss their target, or that drive a successor which misses its own. */
+function findDifferingAlapIndexes(project: Project, targets: TargetDates[]): Set<number> {
+  const indexes = findDifferingNodes(project, targets).map(({ task, index, driver }) =>
+    driver.kind === 'link' && !isUnstartedAlap(task) ? driver.predecessorIndex : index,
+  );
+  return new Set(indexes.filter((index) => isUnstartedAlap(project.tasks[index])));
+}
+
 // Releasing one ALAP task can move another, and each round costs a schedule.
 const MAX_ROUND_COUNT = 4;
 
@@ -130,11 +138,10 @@ export function* keepDates(project: Project, targets: TargetDates[], options: Ke
     const adjustJob = adjustProject(sourceProject, targets, options);
     const adjustedProject = keepAssignmentWork(project, yield* scaleProgress(adjustJob, from, to));
     yield to;
-    const alapNodes = findDifferingNodes(adjustedProject, targets).filter(({ task }) => isUnstartedAlap(task));
-    if (alapNodes.length === 0 || round === MAX_ROUND_COUNT) return adjustedProject;
+    const alapIndexes = findDifferingAlapIndexes(adjustedProject, targets);
+    if (alapIndexes.size === 0 || round === MAX_ROUND_COUNT) return adjustedProject;
 
     // A late start is known only after the backward pass, so an ALAP task that missed its date is tried again as ASAP.
-    const alapIndexes = new Set(alapNodes.map(({ index }) => index));
     const tasks = sourceProject.tasks.map((task, index): Task => {
       const isReleased = alapIndexes.has(index) || (round === MAX_ROUND_COUNT - 1 && isUnstartedAlap(task));
       return isReleased ? { ...task, constraintType: 'ASAP' } : task;

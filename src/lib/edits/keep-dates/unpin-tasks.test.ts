@@ -32,6 +32,12 @@ test('a task pinned on a Sunday starts on Monday', () => {
   expect(listTaskRows(unpinTasks(project))).toMatchObject([{ start: '2027-01-11', finish: '2027-01-12' }]);
 });
 
+test('a milestone pinned on a Saturday stays there', () => {
+  const project = buildProject({ tasks: { A: { durationDays: 0, ...getPin('09', '09') } } });
+
+  expect(listTaskRows(unpinTasks(project))).toMatchObject([{ start: '2027-01-09', finish: '2027-01-09' }]);
+});
+
 test('the tasks under a pinned summary keep their dates', () => {
   const project = buildProject({ tasks: { S: { ...getPin('11', '12'), children: { A: 2 } } } });
 

@@ -21,7 +21,7 @@ function getWorkingDates(node: ScheduledTask): TargetDates {
 
 /**
  * Removes the pins of `taskIds`, by default of every task, and keeps their dates by durations, constraints and lags.
- * A task on a non-working day moves to the next working time, and a summary takes its dates from its tasks again.
+ * A task with a duration shrinks to its working time, and a summary takes its dates from its tasks again.
  */
 export function unpinTasks(project: Project, taskIds?: readonly string[]): Project {
   const selectedIds = taskIds === undefined ? null : new Set(taskIds);

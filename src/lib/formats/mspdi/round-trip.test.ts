@@ -1,5 +1,5 @@
 import { listTaskRows, reimportProject } from '@test/builders/file-exchange';
-import { createProjectArbitrary, FULL_MODEL_FEATURES } from '@test/builders/random-project';
+import { buildRandomProject, createProjectArbitrary, FULL_MODEL_FEATURES } from '@test/builders/random-project';
 import fc from 'fast-check';
 
 import { getCosts } from '../../analysis/cost';
@@ -109,4 +109,10 @@ test.each([
     }),
     SETTINGS,
   );
+});
+
+test('a successor keeps its start when Project would put its ALAP predecessor later on the same day', () => {
+  const project = buildRandomProject(392, { ...FULL_MODEL_FEATURES, maxTaskCount: 10 });
+
+  expect(listTaskRows(reimportProject(project, mspdiWriter).project)).toEqual(listTaskRows(project));
 });

@@ -35,8 +35,10 @@ export function getWrittenStart({ startInstant, startDay }: ScheduledTask): Inst
   return Math.min(startInstant, getMidnight(startDay + 1) - 1);
 }
 
+/** Returns the finish of `node`. One at the midnight that starts its day is a minute later, to stay on that day. */
 export function getWrittenFinish(node: ScheduledTask): Instant {
-  return node.finishInstant === node.startInstant ? getWrittenStart(node) : node.finishInstant;
+  if (node.finishInstant === node.startInstant) return getWrittenStart(node);
+  return Math.max(node.finishInstant, getMidnight(node.finishDay) + 1);
 }
 
 /** Returns the instant at which `constraint` has the same effect on `node` as its date alone. */
