@@ -18,7 +18,7 @@ import { normalizeCalendars } from './normalize-calendars';
 import { normalizeDependencies } from './normalize-dependencies';
 import { normalizeResources } from './normalize-resources';
 import { normalizeTasks } from './normalize-tasks';
-import { priceUnexplainedCosts } from './prices';
+import { priceProjectCost, priceUnexplainedCosts } from './prices';
 import { findProjectStart } from './project-start';
 import { resolveCalculatedValues } from './resolve-calculated-values';
 import { createValueRepairs, toShortText, UNTITLED_NAME, type ValueRepairs } from './value-repairs';
@@ -113,8 +113,9 @@ export function* normalizeDraft(draft: ProjectDraft, options: ImportOptions): Jo
   const resolveJob = resolveCalculatedValues(unresolvedProject, { lagPercents, elapsedDelays, storedDates }, repairs);
   const resolvedProject = yield* scaleProgress(resolveJob, 0.8, 1);
   const backdatedProject = backdateProgress(resolvedProject, tasks, options.today, start === undefined);
+  const pricedProject = priceUnexplainedCosts(backdatedProject, draft.tasks, repairs);
   return {
-    project: priceUnexplainedCosts(backdatedProject, draft.tasks, repairs),
+    project: priceProjectCost(pricedProject, draft.fixedCost, repairs),
     storedDates,
     warnings: [...draft.warnings, ...warnings.list()],
   };

@@ -3,6 +3,7 @@ import { getTaskAssignments } from '../../model/assignment-index';
 import { toMajorUnits } from '../../model/money';
 import { getOutline, NO_PARENT } from '../../model/outline';
 import type { Project, Task } from '../../model/types';
+import { getSchedule } from '../../schedule/calculate-schedule';
 import { getGraph } from '../../schedule/graph';
 import type { DraftTask } from '../shared/draft';
 import type { ValueRepairs } from './value-repairs';
@@ -73,5 +74,22 @@ export function priceUnexplainedCosts(project: Project, draftTasks: DraftTask[],
         : repairs.repairPrice((task.actualFixedCost ?? 0) + actualCosts[index], task.name);
     return { ...task, fixedCost: repairs.repairPrice(task.fixedCost + costs[index], task.name), actualFixedCost };
   });
+  return { ...project, tasks };
+}
+
+/** Adds `amount`, a cost of the whole project, to the price of the top-level task that accrues it over the longest time. */
+export function priceProjectCost(project: Project, amount: number | undefined, repairs: ValueRepairs): Project {
+  if (!amount) return project;
+  const longestNode = getSchedule(project)
+    .tasks.filter(({ parent, isActive }) => parent === null && isActive)
+    .sort((first, second) => second.finishDay - second.startDay - (first.finishDay - first.startDay))
+    .at(0);
+  if (longestNode === undefined) return project;
+  const { name, fixedCost } = longestNode.task;
+  repairs.warnings.add('project-fixed-cost', name);
+  const price = repairs.repairPrice(fixedCost + repairs.repairSignedMoney(amount, name), name);
+  const tasks = project.tasks.map((task, index) =>
+    index === longestNode.index ? { ...task, fixedCost: price } : task,
+  );
   return { ...project, tasks };
 }

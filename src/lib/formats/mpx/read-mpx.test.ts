@@ -114,6 +114,12 @@ describe('languages', () => {
 });
 
 describe('tasks and links', () => {
+  test('a fixed cost on the project row becomes a price', () => {
+    const { project } = importLines([...HEADER, '61,90,1,3,35', '70,0,Plan,0,500', '70,1,A,1']);
+
+    expect(project.tasks[0].fixedCost).toBe(50_000);
+  });
+
   test('the project row and blank rows are no tasks', () => {
     const { project } = importLines([...HEADER, '61,90,1,3', '70,0,Plan,0', '70,1,S,1', '70,2', '70,3,A,2']);
 

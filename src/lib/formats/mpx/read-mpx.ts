@@ -17,14 +17,21 @@ import { BASELINE_KEY, readMpxTask } from './read-mpx-task';
 
 const CONTENT_FIELDS: TaskField[] = ['Name', 'Duration', 'Start', 'Finish'];
 
-/** Returns the task records and their IDs, without blank rows and the row that stands for the whole project. */
-function listTaskRecords({ document, getField }: ReadContext): { records: MpxRecord[]; keys: string[] } {
+/** Returns the row that stands for the whole project, or null when the file has none. */
+function findProjectRecord({ document, getField }: ReadContext): MpxRecord | null {
   const allRecords = document.listRecords(RECORD.task);
   const topRecords = allRecords.filter((record) => parseInt(getField(record, 'Outline Level'), 10) === 0);
-  const projectRecord = topRecords.length === 1 && topRecords[0] === allRecords[0] ? allRecords[0] : null;
+  return topRecords.length === 1 && topRecords[0] === allRecords[0] ? allRecords[0] : null;
+}
+
+/** Returns the task records and their IDs, without blank rows and `projectRecord`. */
+function listTaskRecords(
+  { document, getField }: ReadContext,
+  projectRecord: MpxRecord | null,
+): { records: MpxRecord[]; keys: string[] } {
   const records: MpxRecord[] = [];
   const keys: string[] = [];
-  allRecords.forEach((record, index) => {
+  document.listRecords(RECORD.task).forEach((record, index) => {
     if (record === projectRecord || CONTENT_FIELDS.every((field) => getField(record, field) === '')) return;
     records.push(record);
     keys.push(getField(record, 'ID').trim() || String(projectRecord === null ? index + 1 : index));
@@ -71,7 +78,8 @@ export const readMpx: ProjectReader = function* (bytes, { encoding, dateOrder })
   const calendars = readMpxCalendars(context);
   const resourceTable = yield* scaleProgress(readResourceTable(context, calendars), 0.2, 0.3);
 
-  const { records, keys } = listTaskRecords(context);
+  const projectRecord = findProjectRecord(context);
+  const { records, keys } = listTaskRecords(context, projectRecord);
   yield 0.3;
   const taskContext = { ...context, workingTime: createDraftTime([calendars[0]]) };
   const taskJob = mapInBatches(records, (record, index) => readMpxTask(record, keys[index], taskContext));
@@ -103,6 +111,8 @@ export const readMpx: ProjectReader = function* (bytes, { encoding, dateOrder })
     // In other programs' files, the current date is merely the day on which the file was saved.
     statusDate: isOwnFile ? toStatusDate(readers.readDate(currentDateText, 'Project')) : undefined,
     currency: readers.currency,
+    fixedCost:
+      projectRecord === null ? undefined : readers.readNumber(getField(projectRecord, 'Fixed Cost'), 'Project'),
     hoursPerDay: readers.style.hoursPerDay,
     calendars,
     customFields: listCustomFields(tasks, context),

@@ -37,6 +37,16 @@ describe('tasks', () => {
     expect(rows.map(({ name }) => name)).toEqual(['T3']);
   });
 
+  test('a fixed cost on the project row joins the price of the longest top-level task', () => {
+    const { tasks } = importPlan([
+      { UID: 0, OutlineLevel: 0, FixedCost: 50_000, Cost: 50_700 },
+      {},
+      { Duration: 'PT24H0M0S', FixedCost: 700, Cost: 700 },
+    ]);
+
+    expect(tasks.map(({ fixedCost }) => fixedCost)).toEqual([0, 50_700]);
+  });
+
   test('days are counted in the file’s minutes per day', () => {
     expect(importPlan([{ Duration: 'PT15H0M0S' }], { MinutesPerDay: 450 }).tasks[0].durationDays).toBe(2);
   });

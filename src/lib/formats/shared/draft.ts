@@ -162,6 +162,8 @@ export interface ProjectDraft {
   statusDate?: StoredDate;
   /** An ISO 4217 code. */
   currency?: string;
+  /** The fixed cost of the row that stands for the whole project. */
+  fixedCost?: number;
   hoursPerDay?: number;
   /** Each `id` is the file's own key. Normalization repairs intervals, missing bases and weeks with no work. */
   calendars?: Calendar[];

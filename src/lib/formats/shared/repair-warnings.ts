@@ -33,6 +33,10 @@ export const REPAIR_WARNINGS = {
     getMessage: () => 'Most tasks lie before the project’s start date',
     detail: 'The project now starts with its first task',
   },
+  'project-fixed-cost': {
+    getMessage: () => 'The project as a whole had a fixed cost',
+    detail: 'It is kept in the price of the longest top-level task',
+  },
   'invalid-currency': {
     getMessage: () => 'The currency was not recognized',
     detail: 'Amounts are shown in your default currency',

@@ -5,7 +5,7 @@ import type { DraftBaseline, DraftTask, ProjectDraft } from '../draft';
 import { createWarningCollector } from '../warning-collector';
 import { buildCalendars } from './build-calendars';
 import { buildResources } from './build-resources';
-import { buildTasks } from './build-tasks';
+import { buildTasks, isProjectRow } from './build-tasks';
 import { resolveLastMinute, resolveMinutesPerDay } from './codes';
 import { findTaskField } from './custom-fields';
 import type { ProjectRecords } from './records';
@@ -52,6 +52,7 @@ export function* buildDraft(records: ProjectRecords): Job<ProjectDraft> {
     start: records.start,
     statusDate: resolveLastMinute(records.statusDate),
     currency: records.currencyCode ?? findCurrency(records.currencySymbol),
+    fixedCost: records.tasks.find(isProjectRow)?.fixedCost,
     hoursPerDay: minutesPerDay / 60,
     calendars: calendars.calendars,
     calendarId: calendars.calendarId,

@@ -72,7 +72,7 @@ function buildCustomValues({ customValues }: TaskRecord, { minutesPerDay }: Buil
 }
 
 /** Returns whether `record` is the row that stands for the whole project. */
-function isProjectRow({ uid, id, outlineLevel, isSummary }: TaskRecord, index: number): boolean {
+export function isProjectRow({ uid, id, outlineLevel, isSummary }: TaskRecord, index: number): boolean {
   const hasZeroId = uid === '0' || id === 0;
   if (outlineLevel === undefined) return hasZeroId && isSummary === true;
   return outlineLevel === 0 && (hasZeroId || (index === 0 && isSummary === true));
@@ -151,11 +151,7 @@ export function* buildTasks(
   const hasTotalCosts = records.tasks.some(({ cost }) => cost);
 
   yield* mapInBatches(records.tasks, (record, index) => {
-    if (isProjectRow(record, index)) {
-      if (record.fixedCost) context.warnings.add('project-fixed-cost');
-      return;
-    }
-    if (isBlankRow(record)) return;
+    if (isProjectRow(record, index) || isBlankRow(record)) return;
     const task = buildTask(resolveMilestoneDates(record), record.uid ?? `row ${index}`, context);
     if (record.wbs !== getOutlineNumber(task.outlineLevel)) task.code = record.wbs;
     if (!hasTotalCosts) task.totalCost = undefined;

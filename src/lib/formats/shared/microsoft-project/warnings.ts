@@ -13,10 +13,6 @@ export const MICROSOFT_PROJECT_WARNINGS = {
     'paid at several rates',
     'The standard rate is used, and each task’s price makes up the difference',
   ),
-  'project-fixed-cost': {
-    getMessage: () => 'The project as a whole had a fixed cost',
-    detail: 'It was left out. Add it to the price of a task or a summary',
-  },
   'scheduled-from-finish': READER_WARNINGS['scheduled-from-finish'],
 } satisfies Record<string, WarningText>;
 
