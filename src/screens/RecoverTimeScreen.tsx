@@ -1,6 +1,8 @@
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
 import { Header } from '@/components/common/Header';
 import { Screen } from '@/components/common/Screen';
 import { MilestoneChoiceRow } from '@/components/forecast/MilestoneChoiceRow';
@@ -14,6 +16,7 @@ import type { Project } from '@/lib/model/types';
 import { formatCount } from '@/lib/text/quantities';
 import { useToday } from '@/state/hooks';
 import { useProject } from '@/state/project-context';
+import { spacing } from '@/theme';
 
 const NO_CUTS: DurationCut[] = [];
 
@@ -39,7 +42,9 @@ export function RecoverTimeScreen(): ReactNode {
       footer={
         cuts.length > 0 && (
           <>
-            <ImpactPreview project={project} editedProject={cutProject} note="not applied yet" />
+            <Card style={styles.preview}>
+              <ImpactPreview project={project} editedProject={cutProject} />
+            </Card>
             <Button label={`Apply ${formatCount(cuts.length, 'change')}`} icon="checkmark" onPress={saveCuts} />
           </>
         )
@@ -62,3 +67,5 @@ export function RecoverTimeScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ preview: { paddingVertical: spacing.xs } });

@@ -20,7 +20,7 @@ test('recover time', async ({ page }) => {
   await page.getByText('Where time can be gained').waitFor();
   await captureScreen(page, 'recover');
   await tapButton(page, 'Suggest');
-  await page.getByText(/not applied yet/).waitFor();
+  await page.getByText(/tasks move/).waitFor();
   await captureScreen(page, 'recover-suggested');
 });
 
@@ -38,4 +38,33 @@ test('nothing to recover', async ({ page }) => {
   await openProject(page, buildProject({ tasks }), 'recover');
   await page.getByText('No task can gain time').waitFor();
   await captureScreen(page, 'recover-held');
+});
+
+const RUNNING_TASK = EXAMPLE.tasks.find(
+  ({ actualStart, actualFinish }) => actualStart !== null && actualFinish === null,
+)!;
+
+test('impact of a recovery', async ({ page }) => {
+  await openProject(page, EXAMPLE, 'recover', TODAY);
+  await page.getByText('Where time can be gained').waitFor();
+  await tapButton(page, 'Suggest');
+  await page.getByText(/tasks move/).waitFor();
+  await captureScreen(page, 'impact-preview');
+  await page.getByText(/tasks move/).click();
+  await page.getByRole('heading', { name: 'Milestones' }).waitFor();
+  await captureScreen(page, 'impact-sheet');
+});
+
+test('impact of progress', async ({ page }) => {
+  await openProject(page, EXAMPLE, `progress/${RUNNING_TASK.id}`, TODAY);
+  await page.getByRole('textbox', { name: 'Days left' }).fill('9');
+  await captureScreen(page, 'impact-progress');
+});
+
+test('impact of a delete', async ({ page }) => {
+  await openProject(page, EXAMPLE, `task/${RUNNING_TASK.id}`, TODAY);
+  await page.getByRole('button', { name: 'Delete task' }).click();
+  await captureScreen(page, 'impact-delete');
+  await tapButton(page, 'Delete');
+  await captureScreen(page, 'impact-close-chain');
 });

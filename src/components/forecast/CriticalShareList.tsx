@@ -4,8 +4,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import type { Simulation } from '@/lib/forecast/simulate-finish';
 import { formatProbability, listCriticalShares } from '@/lib/forecast/simulation-summary';
 import type { Task } from '@/lib/model/types';
-import { formatDays } from '@/lib/text/quantities';
-import { useDisplayFormat } from '@/state/hooks';
+import { formatLength } from '@/lib/text/format-duration';
 import { useProject } from '@/state/project-context';
 import { sizes, spacing } from '@/theme';
 
@@ -18,8 +17,7 @@ import { openProjectScreen } from '../navigation/project-routes';
 
 function CriticalShareRow({ task, share }: { task: Task; share: number }): ReactNode {
   const styles = useStyles();
-  const format = useDisplayFormat();
-  const { id: projectId } = useProject();
+  const project = useProject();
   const { id, name, durationRange } = task;
   const shareText = `critical in ${formatProbability(share)} of runs`;
   return (
@@ -27,7 +25,7 @@ function CriticalShareRow({ task, share }: { task: Task; share: number }): React
       role="button"
       aria-label={`${name}, ${shareText}`}
       accessibilityHint="Opens the task, where it can have its own best and worst case"
-      onPress={() => openProjectScreen(projectId, `task/${id}`)}
+      onPress={() => openProjectScreen(project.id, `task/${id}`)}
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >
       <View style={styles.texts}>
@@ -40,7 +38,7 @@ function CriticalShareRow({ task, share }: { task: Task; share: number }): React
       </View>
       {durationRange !== null && (
         <AppText variant="caption" color="textSecondary">
-          {`Its own range: ${format.formatNumber(durationRange.bestDays)} to ${formatDays(durationRange.worstDays)}`}
+          {`Its own range: ${formatLength(project, durationRange.bestDays, task.isElapsed)} to ${formatLength(project, durationRange.worstDays, task.isElapsed)}`}
         </AppText>
       )}
       <ProgressBar label={shareText} percent={100 * share} />

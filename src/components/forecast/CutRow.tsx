@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getMaxCutDays, getUncutDays } from '@/lib/forecast/duration-cuts';
-import { formatShortDays } from '@/lib/text/quantities';
+import { formatShortLength } from '@/lib/text/format-duration';
 import { useToday } from '@/state/hooks';
 import { useProject } from '@/state/project-context';
 import { sizes } from '@/theme';
@@ -37,7 +37,7 @@ export function CutRow({ taskIndex, cutDays, subtitle, onChange }: CutRowProps):
             onPress={() => onChange(cutDays + 1)}
           />
           <AppText variant="bodyStrong" hasTabularDigits isCompact style={styles.days}>
-            {formatShortDays(getUncutDays(project, taskIndex, today) - cutDays)}
+            {formatShortLength(project, getUncutDays(project, taskIndex, today) - cutDays)}
           </AppText>
           <IconButton
             icon="add"

@@ -84,7 +84,7 @@ export function ImpactPreview({
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: IMPACT_PREVIEW_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  row: { minHeight: IMPACT_PREVIEW_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1 },
   pressed: { opacity: 0.6 },
 });

@@ -8,7 +8,7 @@ import type { LevelingResult } from '@/lib/leveling/level-project';
 import type { TaskMove } from '@/lib/leveling/leveling-goal';
 import { describeOverloadCause } from '@/lib/leveling/overload-cause';
 import type { LevelingOptions } from '@/lib/leveling/types';
-import { formatShortDays } from '@/lib/text/quantities';
+import { formatShortLength } from '@/lib/text/format-duration';
 import { useDisplayFormat, useToday } from '@/state/hooks';
 import { spacing } from '@/theme';
 
@@ -48,7 +48,7 @@ export function LevelingResultList({ result, options }: LevelingResultListProps)
       <ListRow
         title={after.task.name}
         subtitle={`${dates.join(' → ')}${isDelayed || shiftDays < 0 ? '' : ' · follows a link'}`}
-        value={`${shiftDays > 0 ? '+' : ''}${formatShortDays(shiftDays)}`}
+        value={`${shiftDays > 0 ? '+' : ''}${formatShortLength(project, shiftDays)}`}
       />
     );
   }

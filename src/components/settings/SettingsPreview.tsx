@@ -49,5 +49,5 @@ export function SettingsPreview({ form }: { form: ProjectSettingsForm }): ReactN
 
 const styles = StyleSheet.create({
   // In line with the preview's text, after its icon.
-  text: { marginLeft: 28 },
+  text: { marginLeft: 32 },
 });

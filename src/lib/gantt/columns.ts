@@ -8,7 +8,7 @@ import { getWbsCodes } from '../model/outline';
 import type { CustomField, Project } from '../model/types';
 import type { ScheduledTask } from '../schedule/types';
 import type { DisplayFormat } from '../text/display-format';
-import { formatShortDays } from '../text/quantities';
+import { formatShortLength } from '../text/format-duration';
 import { customFieldKeySchema, findTaskField, getFieldValue, isFieldKey, toFieldKey } from './task-fields';
 
 export const COLUMN_KEYS = [
@@ -84,9 +84,10 @@ export function selectColumns(
 }
 
 /** A cell holds about three digits, so larger values lose decimals. */
-function formatCellDays(days: number): string {
+function formatCellDays(project: Project, days: number, isElapsed = false): string {
+  if (Math.abs(days) < 1) return formatShortLength(project, days, isElapsed);
   const precision = Math.abs(days) >= 100 ? 1 : Math.abs(days) >= 10 ? 10 : 100;
-  return formatShortDays(Math.round(days * precision) / precision);
+  return formatShortLength(project, Math.round(days * precision) / precision);
 }
 
 export function hasElapsedDuration({ task }: ScheduledTask): boolean {
@@ -110,19 +111,22 @@ export function getCellText(project: Project, node: ScheduledTask, column: Colum
       return getWbsCodes(project.tasks)[node.index];
     case 'code':
       return task.code ?? '';
-    case 'duration':
-      return formatCellDays(getDurationDays(project, node)).replace(/d$/, hasElapsedDuration(node) ? 'ed' : 'd');
+    case 'duration': {
+      const isElapsed = hasElapsedDuration(node);
+      const text = formatCellDays(project, getDurationDays(project, node), isElapsed);
+      return isElapsed ? text.replace(/[a-z]+$/, 'e$&') : text;
+    }
     case 'start':
       return format.formatShortDay(node.startDay);
     case 'finish':
       return format.formatShortDay(node.finishDay);
     case 'float':
-      return node.totalFloatMinutes === null ? '' : formatCellDays(toDays(project, node.totalFloatMinutes));
+      return node.totalFloatMinutes === null ? '' : formatCellDays(project, toDays(project, node.totalFloatMinutes));
     case 'progress':
       return `${node.percentComplete}%`;
     case 'variance': {
       const varianceDays = getFinishVarianceDays(project, node.index);
-      return varianceDays === null ? '' : `${varianceDays > 0 ? '+' : ''}${formatCellDays(varianceDays)}`;
+      return varianceDays === null ? '' : `${varianceDays > 0 ? '+' : ''}${formatCellDays(project, varianceDays)}`;
     }
     case 'cost': {
       const cost = getCosts(project).taskCosts[node.index];

@@ -93,5 +93,5 @@ test('a milestone that moves by one day counts as moved', () => {
 });
 
 test('a duration of an hour is labelled in hours', () => {
-  expect(getImpact({ taskId: 'A', kind: 'resize', dayDelta: 0 }, { tasks: { A: 0.125 } }).barLabel).toMatch(/^1 hour/);
+  expect(getImpact({ taskId: 'A', kind: 'resize', dayDelta: 0 }, { tasks: { A: 0.125 } }).barLabel).toMatch(/^1h /);
 });

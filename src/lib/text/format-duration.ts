@@ -1,5 +1,5 @@
 import { getMinutesPerDay, toMinutes } from '../calendar/durations';
-import { formatCount, formatDays, formatShortDays } from './quantities';
+import { formatCount, formatDays, formatDecimal, formatShortDays } from './quantities';
 
 type DayLength = Parameters<typeof toMinutes>[0];
 
@@ -19,10 +19,11 @@ export function formatLength(dayLength: DayLength, days: number, isElapsed = fal
   return sign + terms.join(' ');
 }
 
-/** `formatLength`, with days abbreviated: "2.5d" or "1 hour". */
+/** For narrow spaces: "2.5d" or, under a day, "1h", "1.5h" or "20min". */
 export function formatShortLength(dayLength: DayLength, days: number, isElapsed = false): string {
-  const length = formatLength(dayLength, days, isElapsed);
-  return length === formatDays(days) ? formatShortDays(days) : length;
+  const minutes = toMinutes(dayLength, days, isElapsed);
+  if (minutes === 0 || Math.abs(days) >= 1) return formatShortDays(days);
+  return Math.abs(minutes) < 60 ? `${formatDecimal(minutes)}min` : `${formatDecimal(minutes / 60)}h`;
 }
 
 /** `formatLength`, which also says when the time is elapsed: "3 calendar days" or "12 hours on the clock". */

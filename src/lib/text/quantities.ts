@@ -18,7 +18,7 @@ export function setQuantityLocale(deviceLocale: QuantityLocale): void {
 }
 
 /** Rounds to hundredths. It calls no Intl formatter, which is slow on Hermes. */
-function formatDecimal(value: number): string {
+export function formatDecimal(value: number): string {
   return String(Math.round(value * 100) / 100)
     .replace('.', locale.decimalSeparator)
     .replace('-', '−');
