@@ -58,7 +58,8 @@ export function GanttChart({ gantt, onDockHeightChange }: GanttChartProps): Reac
         rowFrame: panes,
         today,
         barColors: shown.barColors,
-        isRouteDrawn: (route) => (linkMode === 'nearby' ? isNearbyRoute(route, panes.chartWidth) : linkMode === 'all'),
+        isRouteDrawn: (route) =>
+          linkMode === 'nearby' ? isNearbyRoute(route, shown.rowList.rows, panes.chartWidth) : linkMode === 'all',
       }),
     [shown.project, shown.rowList, dayWidth, panes, today, shown.barColors, linkMode],
   );

@@ -226,9 +226,16 @@ describe('links', () => {
     ['a date more than a screen later', 'T1', 30, false],
   ] as const)('whether a link to %s is nearby', (_name, successorId, lagDays, isNearby) => {
     const tasks = Object.fromEntries(Array.from({ length: 10 }, (_, index) => [`T${index}`, 2]));
-    const { routes } = buildGeometry(buildProject({ tasks, dependencies: [['T0', successorId, 'FS', lagDays]] }));
+    const { routes, rows } = buildGeometry(buildProject({ tasks, dependencies: [['T0', successorId, 'FS', lagDays]] }));
 
-    expect(isNearbyRoute(routes[0], 226)).toBe(isNearby);
+    expect(isNearbyRoute(routes[0], rows, 226)).toBe(isNearby);
+  });
+
+  test('a link from a collapsed task is not nearby', () => {
+    const project = buildProject({ tasks: { S: { children: { A: 1 } }, B: 1 }, dependencies: [['A', 'B']] });
+    const { routes, rows } = buildGeometry(project, ['S']);
+
+    expect(isNearbyRoute(routes[0], rows, 226)).toBe(false);
   });
 
   test('a link from a collapsed task leaves its summary at the date of the task', () => {

@@ -1,7 +1,7 @@
 import type { Link, Schedule } from '../schedule/types';
 import { getTaskSpan } from './bar-spans';
 import type { RowMetrics } from './row-metrics';
-import { NO_ROW } from './rows';
+import { NO_ROW, type GanttRow } from './rows';
 
 /**
  * The path of one link. It leaves the predecessor at `fromX`, runs along the row to `trunkX`, crosses the rows in
@@ -89,7 +89,16 @@ export function routeLinks(
 /** Fewer than the rows of any screen, so that a nearby link has an end in view wherever it is drawn. */
 const MAX_NEARBY_ROW_DISTANCE = 5;
 
-/** Returns whether `route` is too short, on both axes, to cross a chart `chartWidth` wide without an end in it. */
-export function isNearbyRoute({ fromRow, toRow, fromX, toX }: LinkRoute, chartWidth: number): boolean {
+function isOwnRow(row: GanttRow, taskIndex: number): boolean {
+  return row.kind === 'task' && row.node.index === taskIndex;
+}
+
+/**
+ * Returns whether `route` joins two tasks that have rows of their own, and is too short on both axes to cross a chart
+ * `chartWidth` wide without an end in it.
+ */
+export function isNearbyRoute(route: LinkRoute, rows: readonly GanttRow[], chartWidth: number): boolean {
+  const { link, fromRow, toRow, fromX, toX } = route;
+  if (!isOwnRow(rows[fromRow], link.predecessorIndex) || !isOwnRow(rows[toRow], link.successorIndex)) return false;
   return Math.abs(toRow - fromRow) <= MAX_NEARBY_ROW_DISTANCE && Math.abs(toX - fromX) <= chartWidth;
 }

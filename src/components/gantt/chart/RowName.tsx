@@ -62,7 +62,7 @@ export const RowName = memo(function RowName(props: RowNameProps): ReactNode {
   const lines = canWrap ? wrapText(name, fontSize, maxWidth, 2) : [shortenMiddle(name, fontSize, maxWidth)];
   const lineCount = lines.length;
   const text = lines.join('\n');
-  const codeText = `  ${code}`;
+  const codeText = ` · ${code}`;
   const codeWidth = estimateTextWidth(codeText, typography.micro.fontSize * fontScale);
   const hasCode = code !== '' && estimateTextWidth(name, fontSize) + codeWidth <= maxWidth;
 
