@@ -6,6 +6,6 @@ export function createSeededRandom(seed: number): () => number {
     state ^= state << 13;
     state ^= state >>> 17;
     state ^= state << 5;
-    return (state >>> 0) / 2 ** 32;
+    return (state >>> 0) / 0x1_0000_0000;
   };
 }

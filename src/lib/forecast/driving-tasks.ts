@@ -34,11 +34,14 @@ export function listDrivingTasks({ tasks, graph, options }: Network, target: Sch
   const drivingTasks: ScheduledTask[] = [];
   // An end is twice the task's index for its start, and one more for its finish.
   const pendingEnds = [2 * target.index + 1];
+  let pendingCount = 1;
   const visitedEnds = new Uint8Array(2 * tasks.length);
-  const followLink = (link: Link): number => pendingEnds.push(2 * link.predecessorIndex + (link.isFromFinish ? 1 : 0));
+  function followLink(link: Link): void {
+    pendingEnds[pendingCount++] = 2 * link.predecessorIndex + (link.isFromFinish ? 1 : 0);
+  }
 
-  while (pendingEnds.length > 0) {
-    const end = pendingEnds.pop()!;
+  while (pendingCount > 0) {
+    const end = pendingEnds[--pendingCount];
     if (visitedEnds[end] === 1) continue;
     visitedEnds[end] = 1;
     const node = tasks[end >> 1];
@@ -47,7 +50,8 @@ export function listDrivingTasks({ tasks, graph, options }: Network, target: Sch
     const driver = ownDriver.kind === 'leveling' ? node.boundDriver : ownDriver;
     if (driver.kind === 'child') {
       // Any child can become the earliest.
-      for (const { index } of isFinish ? [driver.child] : node.children) pendingEnds.push(2 * index + (end & 1));
+      for (const { index } of isFinish ? [driver.child] : node.children)
+        pendingEnds[pendingCount++] = 2 * index + (end & 1);
       continue;
     }
     if (driver.kind === 'link') followLink(driver);

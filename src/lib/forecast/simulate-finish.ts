@@ -118,7 +118,9 @@ export function* simulateFinish(
     const extent = isMovedByAlap ? scenario.calculate() : scenario.calculateEarlyDates();
     const finishTask = findFinishTask(network, milestoneIndex);
     finishDays.push((finishTask ?? extent).finishDay);
-    if (finishTask !== null) listDrivingTasks(network, finishTask).forEach(({ index }) => criticalCounts[index]++);
+    const drivingTasks = finishTask === null ? [] : listDrivingTasks(network, finishTask);
+    for (let index = 0, count = drivingTasks.length; index < count; index++)
+      criticalCounts[drivingTasks[index].index]++;
     onRun?.(getSimulation);
   }
   return getSimulation();

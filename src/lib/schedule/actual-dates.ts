@@ -32,7 +32,7 @@ function isOnDate(day: number, date: StoredDate): boolean {
 function getResumeBound(network: NodeNetwork, node: TaskNode): Bound {
   const { task, timing } = node;
   const resume: Bound = { offset: node.startOffset, driver: ACTUAL_DRIVER };
-  raiseBound(resume, timing.axis.toOffset(network.cutoffInstant), STATUS_DATE_DRIVER);
+  raiseBound(resume, timing.cutoffOffset, STATUS_DATE_DRIVER);
   if (task.remainingWork !== null) {
     raiseBound(resume, timing.axis.toOffset(toStartInstant(task.remainingWork.from)), REMAINING_WORK_DRIVER);
   }

@@ -32,8 +32,9 @@ function getExtent({ tasks, graph: { drivingFlags }, projectStartInstant }: Node
   return { startInstant: projectStartInstant, finishInstant: projectStartInstant, startDay: day, finishDay: day };
 }
 
-export function runForwardPass(network: NodeNetwork): Extent {
+/** The steps before `firstStepIndex` must have their early dates already. */
+export function runForwardPass(network: NodeNetwork, firstStepIndex = 0): Extent {
   const { steps } = network.graph;
-  for (let index = 0, count = steps.length; index < count; index++) runForwardStep(network, steps[index]);
+  for (let index = firstStepIndex, count = steps.length; index < count; index++) runForwardStep(network, steps[index]);
   return getExtent(network);
 }

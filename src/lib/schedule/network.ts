@@ -5,7 +5,7 @@ import type { WorkingOffset } from '../calendar/working-time';
 import { MINUTES_PER_DAY } from '../model/calendars';
 import { getOutline, NO_PARENT } from '../model/outline';
 import type { Project, Task } from '../model/types';
-import { getStatusInstant } from './reference-date';
+import { getAppliedCutoff } from './reference-date';
 import { createTimingResolver } from './timing';
 import type { Graph, Network, ScheduledTask } from './types';
 
@@ -124,6 +124,6 @@ export function buildNetwork(project: Project, graph: Graph): NodeNetwork {
     options: project.options,
     projectStartInstant: toStartInstant(project.start),
     finishByInstant: project.finishBy === null ? Infinity : toFinishInstant(project.finishBy),
-    cutoffInstant: (project.isStatusDateApplied ? getStatusInstant(project) : null) ?? -Infinity,
+    cutoffInstant: getAppliedCutoff(project),
   };
 }

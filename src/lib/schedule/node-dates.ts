@@ -1,10 +1,13 @@
 import { hasTime, toEpochDay, type EpochDay } from '../calendar/epoch-day';
 import { getFinishDay, getStartDay, toStartInstant, type Instant } from '../calendar/instant';
 import type { WorkingOffset } from '../calendar/working-time';
+import { MINUTES_PER_DAY } from '../model/calendars';
 import type { StoredDate } from '../model/types';
 import type { TaskNode } from './network';
-import { getWorkStartInstant } from './timing';
+import { getFinishOffset, getWorkStartInstant } from './timing';
 import type { Driver } from './types';
+
+const { floor } = Math;
 
 // The passes set a date only through these functions, which keep its instant, offset and day in step.
 
@@ -39,6 +42,25 @@ export function setFinishOffset(node: TaskNode, offset: WorkingOffset): void {
   node.finishInstant = instant;
   node.finishOffset = offset;
   node.finishDay = getFinishDay(instant);
+}
+
+/** `setStartOffset`, then `setFinishOffset` after `minutes` of work. The passes spend most of their time here. */
+export function setWorkDates(node: TaskNode, startOffset: WorkingOffset, minutes: number): void {
+  const { timing } = node;
+  if (timing.assignmentTimes !== null || minutes === 0) {
+    setStartOffset(node, startOffset);
+    setFinishOffset(node, getFinishOffset(timing, node.startOffset, minutes));
+    return;
+  }
+  const { getStartInstant } = timing.axis;
+  const startInstant = getStartInstant(startOffset);
+  const lastWorkingMinute = getStartInstant(startOffset + minutes - 1);
+  node.startOffset = startOffset;
+  node.startInstant = startInstant;
+  node.startDay = floor(startInstant / MINUTES_PER_DAY);
+  node.finishOffset = startOffset + minutes;
+  node.finishInstant = lastWorkingMinute + 1;
+  node.finishDay = floor(lastWorkingMinute / MINUTES_PER_DAY);
 }
 
 /** A `date` with no time is the start of work on that day. */

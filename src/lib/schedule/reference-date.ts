@@ -11,6 +11,11 @@ export function getStatusInstant({ statusDate, statusTime }: Project): Instant |
   return statusDate === null ? null : toStartInstant(statusDate) + statusTime;
 }
 
+/** Returns the instant that unfinished work is moved after; -Infinity when no status date is applied. */
+export function getAppliedCutoff(project: Project): Instant {
+  return (project.isStatusDateApplied ? getStatusInstant(project) : null) ?? -Infinity;
+}
+
 /** Returns the instant that every report measures up to: the status date's, or else the start of `today`. */
 export function getCutoffInstant(project: Project, today: IsoDate): Instant {
   return getStatusInstant(project) ?? toStartInstant(today);

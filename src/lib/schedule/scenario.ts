@@ -40,6 +40,12 @@ export function createScenario(project: Project): Scenario {
   const { tasks, graph } = network;
   const resolveTiming = createTimingResolver(project);
   const changedDependencies = new Map<string, Dependency>();
+  const entryStepIndexes = new Array<number>(tasks.length).fill(0);
+  graph.steps.forEach(({ kind, taskIndex }, stepIndex) => {
+    if (kind !== 'roll-up') entryStepIndexes[taskIndex] = stepIndex;
+  });
+  // The steps before this one hold the early dates of the current fields, so `calculateEarlyDates` can skip them.
+  let firstStaleStep = 0;
 
   function updateTask(taskIndex: number, changes: TaskChanges): void {
     const node = tasks[taskIndex];
@@ -51,6 +57,7 @@ export function createScenario(project: Project): Scenario {
     node.durationMinutes = durationMinutes;
     node.remainingMinutes = getRemainingMinutes(project, task, durationMinutes);
     node.percentComplete = task.percentComplete;
+    firstStaleStep = Math.min(firstStaleStep, entryStepIndexes[taskIndex]);
   }
 
   return {
@@ -59,6 +66,7 @@ export function createScenario(project: Project): Scenario {
     updateLink(link, changes) {
       const dependency = { ...link.dependency, ...changes };
       changedDependencies.set(dependency.id, dependency);
+      firstStaleStep = 0;
       Object.assign(
         link,
         createLink(dependency, link.predecessorIndex, link.successorIndex, getMinutesPerDay(project)),
@@ -66,15 +74,22 @@ export function createScenario(project: Project): Scenario {
     },
     setRemainingMinutes(taskIndex, minutes) {
       tasks[taskIndex].remainingMinutes = minutes;
+      if (entryStepIndexes[taskIndex] < firstStaleStep) firstStaleStep = entryStepIndexes[taskIndex];
     },
     calculate() {
       // The last calculation replaced their durations with their spans.
       for (const taskIndex of graph.spanningIndexes) updateTask(taskIndex, {});
+      firstStaleStep = 0;
       return completeSchedule(network);
     },
-    calculateEarlyDates: () => runForwardPass(network),
+    calculateEarlyDates() {
+      const extent = runForwardPass(network, firstStaleStep);
+      firstStaleStep = graph.steps.length;
+      return extent;
+    },
     calculateStep(step, alapStartInstant) {
       const node = tasks[step.taskIndex];
+      firstStaleStep = 0;
       if (alapStartInstant !== undefined) node.alapOffset = node.timing.axis.toOffset(alapStartInstant);
       runForwardStep(network, step);
       node.alapOffset = null;

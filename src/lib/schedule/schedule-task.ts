@@ -8,9 +8,11 @@ import { getConstraintStartOffset } from './constraint-bounds';
 import { ALAP_DRIVER, LEVELING_DRIVER, REMAINING_WORK_DRIVER, STATUS_DATE_DRIVER } from './drivers';
 import { applyLinkBounds, holdFinishToLinks } from './lower-bounds';
 import type { NodeNetwork, TaskNode } from './network';
-import { setFinishDate, setFinishOffset, setStartDate, setStartOffset } from './node-dates';
+import { setFinishDate, setStartDate, setStartOffset, setWorkDates } from './node-dates';
 import { addWorkingMinutes, countWorkingMinutes, getFinishOffset } from './timing';
 import type { Driver } from './types';
+
+const NO_CAP = Infinity;
 
 // Until `setStartOffset` runs, these functions change only `startOffset` and `driver`.
 
@@ -40,7 +42,7 @@ function applyConstraints({ options }: NodeNetwork, node: TaskNode, minutes: num
   node.boundOffset = node.startOffset;
   node.boundDriver = node.driver;
 
-  let capOffset = Infinity;
+  let capOffset = NO_CAP;
   for (const constraint of constraints) {
     if (isLowerBoundConstraint(constraint.type)) continue;
     const offset = getConstraintStartOffset(node, constraint, minutes);
@@ -63,15 +65,15 @@ function applyLevelingDelay(network: NodeNetwork, node: TaskNode, capOffset: Wor
 }
 
 function finishUnstartedWork(node: TaskNode): void {
-  setStartOffset(node, node.startOffset);
-  setFinishOffset(node, getFinishOffset(node.timing, node.startOffset, node.remainingMinutes));
+  setWorkDates(node, node.startOffset, node.remainingMinutes);
   node.resumeInstant = node.startInstant;
   node.finishDriver = node.driver;
 }
 
 function applyCutoff({ cutoffInstant }: NodeNetwork, node: TaskNode): void {
   const { remainingWork } = node.task;
-  if (cutoffInstant !== -Infinity) raiseStartToDate(node, cutoffInstant, STATUS_DATE_DRIVER);
+  if (node.timing.cutoffOffset > node.startOffset)
+    moveStart(node, toDateOffset(node, cutoffInstant), STATUS_DATE_DRIVER);
   if (remainingWork !== null) raiseStartToDate(node, toStartInstant(remainingWork.from), REMAINING_WORK_DRIVER);
 }
 
@@ -105,7 +107,7 @@ export function scheduleTask(network: NodeNetwork, node: TaskNode): void {
   node.driver = node.boundDriver;
 
   const isConstrained = task.constraintDate !== null || task.secondConstraint !== null;
-  const capOffset = isConstrained ? applyConstraints(network, node, minutes) : Infinity;
+  const capOffset = isConstrained ? applyConstraints(network, node, minutes) : NO_CAP;
   if (task.pinnedDates !== null) {
     schedulePinnedTask(network, node, task.pinnedDates);
     return;
@@ -117,7 +119,7 @@ export function scheduleTask(network: NodeNetwork, node: TaskNode): void {
     applyActualDates(network, node);
     return;
   }
-  applyCutoff(network, node);
+  if (node.timing.cutoffOffset > node.startOffset || task.remainingWork !== null) applyCutoff(network, node);
   if (node.alapOffset !== null && node.alapOffset > node.startOffset) moveStart(node, node.alapOffset, ALAP_DRIVER);
   finishUnstartedWork(node);
   if (!network.options.constraintsOverrideLinks) holdFinishToLinks(network, node);

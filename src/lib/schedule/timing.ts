@@ -4,6 +4,7 @@ import { ELAPSED_TIME, type WorkingOffset, type WorkingTime } from '../calendar/
 import { memoizeByReference } from '../memoize';
 import { getOutline } from '../model/outline';
 import type { Project, Resource, Task } from '../model/types';
+import { getAppliedCutoff } from './reference-date';
 import type { Timing } from './types';
 
 /** The shared timings of the tasks on one calendar. */
@@ -16,23 +17,32 @@ interface CalendarTimings {
 }
 
 function createTiming(
+  cutoffInstant: Instant,
   calendarTime: WorkingTime,
   workingTime: WorkingTime,
   axis: WorkingTime,
   assignmentTimes: WorkingTime[] | null = null,
 ): Timing {
-  return { calendarTime, workingTime, assignmentTimes, axis, isLagOnAxis: false };
+  return {
+    calendarTime,
+    workingTime,
+    assignmentTimes,
+    axis,
+    isLagOnAxis: false,
+    cutoffOffset: axis.toOffset(cutoffInstant),
+  };
 }
 
 function createCalendarTimings(project: Project, calendarTime: WorkingTime): CalendarTimings {
   const { lagCalendar } = project.options;
+  const cutoffInstant = getAppliedCutoff(project);
   const isLagOnAxis = lagCalendar === 'project' ? calendarTime === getCalendarTime(project) : lagCalendar !== 'elapsed';
   return {
-    ordinary: { ...createTiming(calendarTime, calendarTime, calendarTime), isLagOnAxis },
-    retained: createTiming(calendarTime, calendarTime, calendarTime),
-    elapsed: createTiming(calendarTime, calendarTime, ELAPSED_TIME),
+    ordinary: { ...createTiming(cutoffInstant, calendarTime, calendarTime, calendarTime), isLagOnAxis },
+    retained: createTiming(cutoffInstant, calendarTime, calendarTime, calendarTime),
+    elapsed: createTiming(cutoffInstant, calendarTime, calendarTime, ELAPSED_TIME),
     getAssignmentTiming: memoizeByReference((workingTime: WorkingTime) =>
-      createTiming(calendarTime, workingTime, workingTime),
+      createTiming(cutoffInstant, calendarTime, workingTime, workingTime),
     ),
   };
 }
@@ -77,6 +87,7 @@ export function createTimingResolver(
   const taskResources = listWorkResources(project);
   const hasResourceCalendars = taskResources.length > 0;
   const { retainsLogic } = project.options;
+  const cutoffInstant = getAppliedCutoff(project);
 
   return (task, taskIndex, durationMinutes) => {
     const timings = task.calendarId === null ? projectTimings : timingsById.get(task.calendarId)!;
@@ -85,7 +96,7 @@ export function createTimingResolver(
     if (resources !== undefined && (resources.length > 1 || resources[0].calendar !== null)) {
       const { calendarTime } = timings.ordinary;
       const times = listAssignmentTimes(project, task, calendarTime, resources);
-      if (times.length > 1) return createTiming(calendarTime, calendarTime, ELAPSED_TIME, times);
+      if (times.length > 1) return createTiming(cutoffInstant, calendarTime, calendarTime, ELAPSED_TIME, times);
       if (times[0] !== calendarTime) return timings.getAssignmentTiming(times[0]);
     }
     return retainsLogic && task.actualStart !== null ? timings.retained : timings.ordinary;

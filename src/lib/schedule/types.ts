@@ -42,6 +42,8 @@ export interface Timing {
   readonly axis: WorkingTime;
   /** Whether a link between two tasks with this timing can add its lag to their offsets, with no conversion. */
   readonly isLagOnAxis: boolean;
+  /** `Network.cutoffInstant` on `axis`. */
+  readonly cutoffOffset: WorkingOffset;
 }
 
 /** A task with its links and calculated values. */
