@@ -7,6 +7,7 @@ const LIB_LAYERS = [
   'example',
   'project-list',
   'settings',
+  'reports',
   'print',
   'gantt',
   'revision',

@@ -37,6 +37,8 @@ export const browserShareSheet: ShareSheet = {
     link.click();
     setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_URL_LIFETIME_MS);
   },
+  shareText: (text) =>
+    browserShareSheet.shareFile({ name: 'Message.txt', mimeType: 'text/plain', bytes: new TextEncoder().encode(text) }),
 };
 
 /** A page cannot produce PDF bytes, so this opens the print dialog, which offers "Save as PDF", and returns none. */

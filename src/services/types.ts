@@ -56,6 +56,8 @@ export interface OutgoingFile {
 export interface ShareSheet {
   /** Resolves alike whether the user shares or cancels. */
   shareFile(file: OutgoingFile): Promise<void>;
+  /** Offers `text` as the body of a message, not as an attachment. */
+  shareText(text: string): Promise<void>;
 }
 
 export interface PdfPrinter {

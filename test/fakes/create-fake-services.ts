@@ -48,6 +48,7 @@ function createFakeClock() {
 function createDefaultFakes() {
   const incomingFiles = createEmitter<PickedFile>();
   const foreground = createEmitter<boolean>();
+  const sharedTexts: string[] = [];
   const sharedFiles: OutgoingFile[] = [];
   const printedDocuments: Parameters<PdfPrinter['printHtml']>[0][] = [];
   const playedEffects: string[] = [];
@@ -68,7 +69,12 @@ function createDefaultFakes() {
     backup: { kind: 'apple' } as DeviceBackup,
     filePicker,
     incomingFiles: { subscribe: incomingFiles.subscribe, openFile: incomingFiles.emit },
-    shareSheet: { sharedFiles, shareFile: async (file: OutgoingFile) => void sharedFiles.push(file) },
+    shareSheet: {
+      sharedFiles,
+      sharedTexts,
+      shareText: async (text: string) => void sharedTexts.push(text),
+      shareFile: async (file: OutgoingFile) => void sharedFiles.push(file),
+    },
     pdfPrinter: {
       printedDocuments,
       async printHtml(document: (typeof printedDocuments)[number]) {

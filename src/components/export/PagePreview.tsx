@@ -12,15 +12,17 @@ const MIN_ASPECT_RATIO = 1.2;
 interface PagePreviewProps {
   label: string;
   page: PageScene;
+  /** The frame is at least this many times as wide as it is high, and a taller page is scaled down to it. */
+  minAspectRatio?: number;
   /** Shown over the page, cut to the frame. */
   children?: ReactNode;
 }
 
 /** A whole page, scaled to fit the width of the screen. */
-export function PagePreview({ label, page, children }: PagePreviewProps): ReactNode {
+export function PagePreview({ label, page, minAspectRatio = MIN_ASPECT_RATIO, children }: PagePreviewProps): ReactNode {
   const styles = useStyles();
   const [frameWidth, setFrameWidth] = useState(0);
-  const aspectRatio = Math.max(MIN_ASPECT_RATIO, page.width / page.height);
+  const aspectRatio = Math.max(minAspectRatio, page.width / page.height);
   return (
     <View
       accessible

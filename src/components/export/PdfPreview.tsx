@@ -16,7 +16,7 @@ export function PdfPreview({ document }: { document: PagedDocument }): ReactNode
   const pageLabel = `Page ${pageIndex + 1} of ${pageCount}`;
   return (
     <>
-      <PagePreview label={`Preview of ${pageLabel.toLowerCase()}`} page={buildPage(pageIndex)} />
+      <PagePreview label={`Preview of ${pageLabel.toLowerCase()}`} page={buildPage(pageIndex)} minAspectRatio={0} />
       <View style={styles.pager}>
         <IconButton
           icon="chevron-back"

@@ -20,6 +20,8 @@ export function ProjectMenu({ leadingItems, onClose }: ProjectMenuProps): ReactN
 
   const items: MenuItem[] = [
     ...leadingItems,
+    { label: 'Look-ahead', icon: 'calendar-outline', onPress: () => openProjectScreen(id, 'look-ahead') },
+    { label: 'Weekly report', icon: 'document-text-outline', onPress: () => openProjectScreen(id, 'report') },
     {
       label: 'Baseline and earned value',
       icon: 'trending-up-outline',

@@ -16,10 +16,12 @@ import { spacing } from '@/theme';
 
 import { Button } from '../common/Button';
 import { Header } from '../common/Header';
+import { ListRow } from '../common/ListRow';
 import { Notice } from '../common/Notice';
 import { Screen, ScreenScrollView } from '../common/Screen';
 import { useConfirm } from '../feedback/ConfirmProvider';
 import { useSharePendingEdit } from '../navigation/pending-edits';
+import { openProjectScreen } from '../navigation/project-routes';
 import { useFormFields } from '../navigation/use-form-fields';
 import { useRecordEditor } from '../navigation/use-record-editor';
 import { ResourceCalendarFields } from './ResourceCalendarFields';
@@ -75,6 +77,15 @@ export function ResourceEditor({ resource, isNew }: ResourceEditorProps): ReactN
   return (
     <Screen header={<Header title={isNew ? 'New resource' : 'Resource'} leaveButton="close" onSave={saveForm} />}>
       <ScreenScrollView>
+        {assignmentCount > 0 && resource.type !== 'cost' && (
+          <ListRow
+            icon="calendar-outline"
+            title="Look-ahead"
+            subtitle="The coming weeks, ready to send"
+            hasChevron
+            onPress={() => openProjectScreen(project.id, 'look-ahead', { resourceId: resource.id })}
+          />
+        )}
         <ResourceFields form={form} errors={fieldErrors} onChange={changeForm} />
         {form.type === 'work' && (
           <ResourceCalendarFields

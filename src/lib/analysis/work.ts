@@ -52,7 +52,7 @@ export function getLoadUnits(project: Project, assignment: Assignment): number {
 }
 
 /** Among several calendars, an assignment that is not the last to finish ends after its own remaining work. */
-function getAssignmentFinish(node: ScheduledTask, workingTime: WorkingTime): Instant {
+export function getAssignmentFinish(node: ScheduledTask, workingTime: WorkingTime): Instant {
   const { task, timing, startInstant, resumeInstant, finishInstant } = node;
   if (timing.assignmentTimes === null || task.spanKind !== null || task.pinnedDates !== null) return finishInstant;
   const { toOffset, getFinishInstant } = workingTime;

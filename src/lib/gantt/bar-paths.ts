@@ -2,7 +2,7 @@ import type { EpochDay } from '../calendar/epoch-day';
 import { clamp } from '../clamp';
 import type { TaskType } from '../model/types';
 import type { RowMetrics } from './row-metrics';
-import { buildPolygonPath, buildRoundedRectPath } from './svg-path';
+import { buildDiamondPath, buildPolygonPath, buildRoundedRectPath } from './svg-path';
 import { getWindowWidth, getX, type DaySpan, type TimeWindow } from './time-scale';
 
 /** A shape is cut this far outside the window, so that its cut end and outline do not show. */
@@ -24,15 +24,6 @@ export function getBarExtent(type: TaskType, span: DaySpan, timeWindow: TimeWind
 export function cutExtent({ left, right }: Extent, timeWindow: TimeWindow): Extent {
   const maxX = getWindowWidth(timeWindow) + OVERDRAW;
   return { left: clamp(left, -OVERDRAW, maxX), right: clamp(right, -OVERDRAW, maxX) };
-}
-
-function buildDiamondPath(centerX: number, centerY: number, radius: number): string {
-  return buildPolygonPath([
-    [centerX, centerY - radius],
-    [centerX + radius, centerY],
-    [centerX, centerY + radius],
-    [centerX - radius, centerY],
-  ]);
 }
 
 function buildBracketPath({ left, right }: Extent, { centerY, halfHeights }: RowMetrics): string {

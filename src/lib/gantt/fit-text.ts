@@ -4,7 +4,7 @@ const ELLIPSIS = '…';
 /** The share of a shortened line that is kept for the end of the text. */
 const TAIL_WIDTH_SHARE = 0.4;
 
-function collapseWhitespace(text: string): string {
+export function collapseWhitespace(text: string): string {
   return text.replace(/\s+/g, ' ').trim();
 }
 

@@ -12,6 +12,15 @@ export function buildPolygonPath(points: readonly Point[]): string {
   return `M${points.map(([x, y]) => `${roundCoordinate(x)} ${roundCoordinate(y)}`).join('L')}Z`;
 }
 
+export function buildDiamondPath(centerX: number, centerY: number, radius: number): string {
+  return buildPolygonPath([
+    [centerX, centerY - radius],
+    [centerX + radius, centerY],
+    [centerX, centerY + radius],
+    [centerX - radius, centerY],
+  ]);
+}
+
 /** The radii shrink to fit a narrow or low rectangle. */
 export function buildRoundedRectPath(
   { left, top, right, bottom }: { left: number; top: number; right: number; bottom: number },

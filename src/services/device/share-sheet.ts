@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
 
 import type { ShareSheet } from '../types';
 import { writeFileCompletely } from './file-storage';
@@ -28,6 +29,9 @@ export function createShareSheet(): ShareSheet {
       } finally {
         isOpen = false;
       }
+    },
+    async shareText(text) {
+      await Share.share({ message: text });
     },
   };
 }

@@ -15,7 +15,7 @@ export interface DocumentColumn {
   isRightAligned?: boolean;
 }
 
-export type DocumentCell = string | (TextStyle & { text: string });
+export type DocumentCell = string | (TextStyle & { text: string; maxLineCount?: number });
 
 function listColumnWidths(frame: DocumentFrame, columns: readonly DocumentColumn[]): number[] {
   const usedWidth = columns.reduce((total, { width = 0 }) => total + width + COLUMN_GAP, -COLUMN_GAP);
@@ -33,7 +33,7 @@ export function createRowBlock(
   const boxes = cells.map((cell, index) =>
     typeof cell === 'string'
       ? createTextBox(cell, {}, widths[index], MAX_CELL_LINE_COUNT)
-      : createTextBox(cell.text, cell, widths[index], MAX_CELL_LINE_COUNT),
+      : createTextBox(cell.text, cell, widths[index], cell.maxLineCount ?? MAX_CELL_LINE_COUNT),
   );
   const height = Math.max(...boxes.map((box) => box.height)) + 2 * ROW_PADDING;
 

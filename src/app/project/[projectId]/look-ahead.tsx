@@ -1,0 +1,1 @@
+export { LookAheadScreen as default } from '@/screens/LookAheadScreen';

@@ -1,0 +1,1 @@
+export { WeeklyReportScreen as default } from '@/screens/WeeklyReportScreen';

@@ -1,0 +1,145 @@
+import { getBaselineSpans } from '../../analysis/baseline-variance';
+import { fitText } from '../../gantt/fit-text';
+import { getHeaderTicks, TICK_PADDING, type HeaderTick } from '../../gantt/header-ticks';
+import { buildDiamondPath, buildLinePath, buildRoundedRectPath } from '../../gantt/svg-path';
+import { getX, type TimeWindow } from '../../gantt/time-scale';
+import type { DocumentBlock, DocumentFrame } from '../../print/document/paginate';
+import {
+  createHairlines,
+  getTextBaseline,
+  type SceneLayer,
+  type ScenePath,
+  type SceneText,
+} from '../../print/page-scene';
+import type { Extent, ScheduledTask } from '../../schedule/types';
+import type { DisplayFormat } from '../../text/display-format';
+import type { WeeklyReport } from './weekly-report';
+
+const NAME_WIDTH = 150;
+const FIGURES_WIDTH = 92;
+const PERCENT_WIDTH = 30;
+const HEADER_HEIGHT = 22;
+const ROW_HEIGHT = 16;
+const BAR_HEIGHT = 7;
+const BASELINE_HEIGHT = 2;
+const MIN_BAR_WIDTH = 1.5;
+const FONT_SIZE = 8;
+const TICK_FONT_SIZE = 6.5;
+/** The share of the plan's length that is added at each end, so that a milestone there shows whole. */
+const PADDING_SHARE = 0.02;
+
+interface Chart {
+  frame: DocumentFrame;
+  left: number;
+  timeWindow: TimeWindow;
+  format: DisplayFormat;
+}
+
+function createTimeWindow(extents: readonly Extent[], width: number): TimeWindow {
+  const firstDay = Math.min(...extents.map(({ startDay }) => startDay));
+  const dayCount = Math.max(...extents.map(({ finishDay }) => finishDay)) + 1 - firstDay;
+  const paddingDayCount = Math.ceil(dayCount * PADDING_SHARE);
+  return {
+    startDay: firstDay - paddingDayCount,
+    endDay: firstDay + dayCount + paddingDayCount,
+    dayWidth: width / (dayCount + 2 * paddingDayCount),
+  };
+}
+
+function getChartX({ left, timeWindow }: Chart, day: number): number {
+  return left + getX(timeWindow, day);
+}
+
+function buildBar(chart: Chart, { startDay, finishDay }: Extent, top: number, height: number, share = 1): string {
+  const left = getChartX(chart, startDay);
+  const width = Math.max(MIN_BAR_WIDTH, getChartX(chart, finishDay + 1) - left);
+  return buildRoundedRectPath({ left, right: left + width * share, top, bottom: top + height }, 1.5);
+}
+
+function buildRowPaths(chart: Chart, node: ScheduledTask, baselineSpan: Extent | null, top: number): ScenePath[] {
+  const barTop = top + (ROW_HEIGHT - BAR_HEIGHT) / 2 - 1;
+  const paths: ScenePath[] = [];
+  if (baselineSpan !== null) {
+    paths.push({ path: buildBar(chart, baselineSpan, barTop + BAR_HEIGHT + 1, BASELINE_HEIGHT), fill: 'baseline' });
+  }
+  if (node.task.type === 'milestone') {
+    const path = buildDiamondPath(
+      getChartX(chart, node.finishDay + 0.5),
+      barTop + BAR_HEIGHT / 2,
+      BAR_HEIGHT / 2 + 0.5,
+    );
+    return [...paths, { path, fill: 'text' }];
+  }
+  return [
+    ...paths,
+    { path: buildBar(chart, node, barTop, BAR_HEIGHT), fill: 'taskRemaining' },
+    { path: buildBar(chart, node, barTop, BAR_HEIGHT, node.percentComplete / 100), fill: 'taskDone' },
+  ];
+}
+
+function buildRowTexts(
+  { frame, format }: Chart,
+  { task, finishDay, percentComplete }: ScheduledTask,
+  top: number,
+): SceneText[] {
+  const style = { y: getTextBaseline(top + ROW_HEIGHT / 2, FONT_SIZE), fontSize: FONT_SIZE, color: 'text' } as const;
+  return [
+    { ...style, x: frame.left, text: fitText(task.name, FONT_SIZE, NAME_WIDTH - 4) },
+    { ...style, x: frame.right - PERCENT_WIDTH, anchor: 'end', text: format.formatShortDay(finishDay) },
+    { ...style, x: frame.right, anchor: 'end', text: `${percentComplete}%` },
+  ];
+}
+
+function buildAxisLayer(chart: Chart, top: number, bottom: number, weekStart: number): SceneLayer {
+  const { frame, left, timeWindow, format } = chart;
+  const { major, minor } = getHeaderTicks(timeWindow, { weekStart, format, fontSize: TICK_FONT_SIZE });
+  const rowsTop = top + HEADER_HEIGHT;
+  const style = { y: rowsTop - 4, fontSize: TICK_FONT_SIZE, color: 'textSecondary' } as const;
+  const buildLabel = ({ x, label }: HeaderTick): SceneText => ({ ...style, x: left + x + TICK_PADDING, text: label });
+  return {
+    paths: [
+      createHairlines([
+        buildLinePath(frame.left, rowsTop, frame.right, rowsTop),
+        buildLinePath(frame.left, bottom, frame.right, bottom),
+        ...minor.map(({ x }) => buildLinePath(left + x, rowsTop - 9, left + x, bottom)),
+      ]),
+    ],
+    texts: [
+      ...major.map((tick) => ({ ...buildLabel(tick), y: rowsTop - 13, isBold: true })),
+      ...minor.map(buildLabel),
+      { ...style, x: frame.right - PERCENT_WIDTH, anchor: 'end', isBold: true, text: 'Finish' },
+      { ...style, x: frame.right, anchor: 'end', isBold: true, text: 'Done' },
+    ],
+  };
+}
+
+/** Draws one bar for each of `nodes`, which must not be empty, over its baseline, and a line at the report's date. */
+export function createPhaseChartBlock(
+  frame: DocumentFrame,
+  report: WeeklyReport,
+  nodes: readonly ScheduledTask[],
+  format: DisplayFormat,
+): DocumentBlock {
+  const baselineSpans = getBaselineSpans(report.project);
+  const extents = [...nodes, ...nodes.flatMap(({ index }) => baselineSpans[index] ?? [])];
+  const timeWindow = createTimeWindow(extents, frame.width - NAME_WIDTH - FIGURES_WIDTH);
+  const chart: Chart = { frame, left: frame.left + NAME_WIDTH, timeWindow, format };
+  const height = HEADER_HEIGHT + nodes.length * ROW_HEIGHT;
+
+  function buildLayer(top: number): SceneLayer {
+    const { paths, texts } = buildAxisLayer(chart, top, top + height, report.options.weekStart);
+    nodes.forEach((node, rowIndex) => {
+      const rowTop = top + HEADER_HEIGHT + rowIndex * ROW_HEIGHT;
+      paths.push(...buildRowPaths(chart, node, baselineSpans[node.index], rowTop));
+      texts.push(...buildRowTexts(chart, node, rowTop));
+    });
+    const statusDay = report.period.lastDay + 1;
+    if (statusDay >= timeWindow.startDay && statusDay <= timeWindow.endDay) {
+      const x = getChartX(chart, statusDay);
+      paths.push({ path: buildLinePath(x, top + HEADER_HEIGHT, x, top + height), stroke: 'accent', strokeWidth: 1 });
+    }
+    return { paths, texts };
+  }
+
+  return { height, isKeptWithNext: true, buildLayer };
+}

@@ -1,0 +1,98 @@
+import type { EpochDay } from '../../calendar/epoch-day';
+import { buildDiamondPath, buildLinePath } from '../../gantt/svg-path';
+import type { DocumentBlock, DocumentFrame } from '../../print/document/paginate';
+import {
+  createHairlines,
+  getTextBaseline,
+  type SceneLayer,
+  type ScenePath,
+  type SceneText,
+} from '../../print/page-scene';
+import type { DisplayFormat } from '../../text/display-format';
+import type { WeeklyReport } from './weekly-report';
+
+const HEIGHT = 80;
+const PLOT_TOP = 10;
+const PLOT_HEIGHT = 52;
+const AXIS_WIDTH = 58;
+const RIGHT_PADDING = 24;
+const FONT_SIZE = 7;
+const MIN_DATE_SPACING = 54;
+const MARKER_RADIUS = 2.5;
+/** Keeps a movement of one day from filling the chart. */
+const MIN_DAY_COUNT = 10;
+
+/** Returns the `values` whose positions are at least `minSpacing` apart. Earlier ones take precedence. */
+function selectSpacedValues(
+  values: readonly EpochDay[],
+  getPosition: (day: EpochDay) => number,
+  minSpacing: number,
+): EpochDay[] {
+  const selectedValues: EpochDay[] = [];
+  for (const value of values) {
+    const isClear = selectedValues.every((other) => Math.abs(getPosition(other) - getPosition(value)) >= minSpacing);
+    if (isClear) selectedValues.push(value);
+  }
+  return selectedValues;
+}
+
+/** Draws the forecast finish at each update, later dates higher. `report` must have at least two forecasts. */
+export function createTrendChartBlock(
+  frame: DocumentFrame,
+  { forecasts, baselineFinishDay }: WeeklyReport,
+  format: DisplayFormat,
+): DocumentBlock {
+  const [firstForecast, lastForecast] = [forecasts[0], forecasts[forecasts.length - 1]];
+  const keyDays = [baselineFinishDay ?? firstForecast.finishDay, lastForecast.finishDay];
+  const finishDays = [...keyDays, ...forecasts.map(({ finishDay }) => finishDay)];
+  const [minDay, maxDay] = [Math.min(...finishDays), Math.max(...finishDays)];
+  const dayHeight = PLOT_HEIGHT / Math.max(MIN_DAY_COUNT, maxDay - minDay);
+  const left = frame.left + AXIS_WIDTH;
+  const dayWidth = (frame.right - RIGHT_PADDING - left) / (lastForecast.statusDay - firstForecast.statusDay);
+  const getX = (statusDay: EpochDay): number => left + (statusDay - firstForecast.statusDay) * dayWidth;
+
+  function buildLayer(top: number): SceneLayer {
+    const getY = (day: EpochDay): number =>
+      top + PLOT_TOP + PLOT_HEIGHT / 2 - (day - (minDay + maxDay) / 2) * dayHeight;
+    const axisDays = selectSpacedValues([...keyDays, maxDay, minDay, ...finishDays], getY, FONT_SIZE + 3);
+    const statusDays = selectSpacedValues(
+      forecasts.map(({ statusDay }) => statusDay).reverse(),
+      getX,
+      MIN_DATE_SPACING,
+    );
+    const points = forecasts.map(({ statusDay, finishDay }) => ({ x: getX(statusDay), y: getY(finishDay) }));
+    const style = { fontSize: FONT_SIZE, color: 'textSecondary' } as const;
+
+    const paths: ScenePath[] = [
+      createHairlines(axisDays.map((day) => buildLinePath(left, getY(day), frame.right, getY(day)))),
+    ];
+    const texts: SceneText[] = [
+      ...axisDays.map((day) => ({
+        ...style,
+        x: frame.left,
+        y: getTextBaseline(getY(day), FONT_SIZE),
+        text: format.formatShortDay(day),
+      })),
+      ...statusDays.map((day): SceneText => ({
+        ...style,
+        x: getX(day),
+        y: top + HEIGHT - 2,
+        anchor: 'middle',
+        text: format.formatShortDay(day),
+      })),
+    ];
+    if (baselineFinishDay !== null) {
+      const y = getY(baselineFinishDay);
+      paths.push({ path: buildLinePath(left, y, frame.right, y), stroke: 'baseline', strokeWidth: 1 });
+      texts.push({ ...style, x: frame.right, y: y + FONT_SIZE + 2, anchor: 'end', text: 'Baseline' });
+    }
+    const segments = points.slice(1).map(({ x, y }, index) => buildLinePath(points[index].x, points[index].y, x, y));
+    paths.push(
+      { path: segments.join(''), stroke: 'accent', strokeWidth: 1.5 },
+      { path: points.map(({ x, y }) => buildDiamondPath(x, y, MARKER_RADIUS)).join(''), fill: 'accent' },
+    );
+    return { paths, texts };
+  }
+
+  return { height: HEIGHT, buildLayer };
+}
