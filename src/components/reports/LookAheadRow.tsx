@@ -29,13 +29,13 @@ export function LookAheadRow({ lookAhead, node, cellWidth }: LookAheadRowProps):
   return (
     <Pressable
       role="button"
-      aria-label={`${task.name}, ${details}, ${describeStatus(row)}${isCritical ? ', critical' : ''}`}
+      aria-label={`${row.name}, ${details}, ${describeStatus(row)}${isCritical ? ', critical' : ''}`}
       onPress={() => openProjectScreen(lookAhead.project.id, `task/${task.id}`)}
       style={({ pressed }) => pressed && styles.pressed}
     >
       <View style={styles.content}>
-        <AppText variant="label" numberOfLines={2}>
-          {task.name}
+        <AppText variant="label" numberOfLines={3}>
+          {row.name}
         </AppText>
         <AppText variant="caption" color="textSecondary" numberOfLines={4} style={styles.caption}>
           {`${details} · `}

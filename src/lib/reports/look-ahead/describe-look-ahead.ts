@@ -2,6 +2,7 @@ import { describeWorkers } from '../../analysis/agenda-text';
 import type { ScheduledTask } from '../../schedule/types';
 import type { DisplayFormat } from '../../text/display-format';
 import { formatCount, formatNameList } from '../../text/quantities';
+import { getDistinctName } from '../distinct-name';
 import { joinDetails, joinParagraphs } from '../plain-text';
 import { isOverdue, listUpcomingNodes } from '../upcoming-work';
 import { getWorkRange, listDaysOff, type LookAhead } from './look-ahead';
@@ -12,6 +13,7 @@ const MAX_MESSAGE_TASK_COUNT = 100;
 const DEFAULT_MAX_NAME_COUNT = 4;
 
 export interface RowDescription {
+  name: string;
   dates: string;
   /** Empty in a worker's own look-ahead. */
   workers: string;
@@ -28,6 +30,7 @@ export function describeRow(
   const { project, worker, cutoffInstant } = lookAhead;
   const { firstDay, lastDay } = getWorkRange(lookAhead, node);
   return {
+    name: getDistinctName(project, node.index),
     dates: format.formatDayRange(firstDay, lastDay),
     workers: worker === null ? describeWorkers(project, node.task.id) : '',
     isOverdue: isOverdue(project, node, cutoffInstant),
@@ -70,7 +73,7 @@ export function writeLookAheadText(lookAhead: LookAhead, format: DisplayFormat):
   const { nodes } = lookAhead;
   const paragraphs = nodes.slice(0, MAX_MESSAGE_TASK_COUNT).map((node) => {
     const row = describeRow(lookAhead, node, format);
-    return [node.task.name, joinDetails([row.dates, row.workers]), describeStatus(row)];
+    return [row.name, joinDetails([row.dates, row.workers]), describeStatus(row)];
   });
   const omittedCount = nodes.length - paragraphs.length;
   if (omittedCount > 0) paragraphs.push([`And ${formatCount(omittedCount, 'more task')}, which the PDF lists.`]);

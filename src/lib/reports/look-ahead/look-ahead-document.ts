@@ -23,6 +23,7 @@ import { listDayKinds, type LookAhead } from './look-ahead';
 const MAX_GRID_WIDTH = 315;
 const MAX_CELL_WIDTH = 26;
 const CELL_HEIGHT = 10;
+const MAX_LINE_COUNT = 6;
 const CELL_TOP = 3.5;
 /** Holds the weeks and the day numbers, above the row of column titles. */
 const WEEK_HEADER_HEIGHT = 14;
@@ -100,9 +101,14 @@ function createTaskBlock(grid: Grid, lookAhead: LookAhead, node: ScheduledTask, 
   const row = describeRow(lookAhead, node, format);
   const readinessColor = row.readiness.isReady ? 'green' : 'textSecondary';
   const { height, buildLayer } = createRowBlock(grid.frame, grid.columns, [
-    { text: node.task.name, isBold: true, fontSize: 8.5 },
-    { text: joinDetails([row.dates, row.workers]), fontSize: 8 },
-    { text: describeStatus(row), color: row.isOverdue ? 'red' : readinessColor, fontSize: 8, maxLineCount: 6 },
+    { text: row.name, isBold: true, fontSize: 8.5, maxLineCount: MAX_LINE_COUNT },
+    { text: joinDetails([row.dates, row.workers]), fontSize: 8, maxLineCount: MAX_LINE_COUNT },
+    {
+      text: describeStatus(row),
+      color: row.isOverdue ? 'red' : readinessColor,
+      fontSize: 8,
+      maxLineCount: MAX_LINE_COUNT,
+    },
   ]);
   return {
     height,

@@ -3,6 +3,7 @@ import { getSchedule } from '../../schedule/calculate-schedule';
 import type { Link, ScheduledTask } from '../../schedule/types';
 import { formatDuration } from '../../text/format-duration';
 import { formatNameList } from '../../text/quantities';
+import { getDistinctName } from '../distinct-name';
 import type { LookAhead } from './look-ahead';
 
 export interface Readiness {
@@ -46,10 +47,11 @@ function isOwnWork({ worker, isInScope }: LookAhead, { predecessor }: OpenLink):
 
 function describeLinks(lookAhead: LookAhead, openLinks: readonly OpenLink[], maxNameCount: number): string {
   const names = openLinks.map((openLink) => {
-    const { id, name } = openLink.predecessor.task;
+    const { task, index } = openLink.predecessor;
+    const name = getDistinctName(lookAhead.project, index);
     const prefix = openLink.link.isFromFinish ? '' : 'the start of ';
     if (isOwnWork(lookAhead, openLink)) return `${prefix}your ${name}`;
-    const workers = describeWorkers(lookAhead.project, id);
+    const workers = describeWorkers(lookAhead.project, task.id);
     return workers === '' ? prefix + name : `${prefix}${name} (${workers})`;
   });
   return formatNameList(names, maxNameCount);
@@ -59,7 +61,7 @@ function describeLinks(lookAhead: LookAhead, openLinks: readonly OpenLink[], max
 function describePendingLag({ project, range }: LookAhead, { driver, startDay }: ScheduledTask): string | null {
   if (driver.kind !== 'link' || driver.isToFinish || driver.lagMinutes <= 0 || startDay <= range.firstDay) return null;
   const lagText = formatDuration(project, driver.dependency.lagDays, driver.isElapsed);
-  return `Waits ${lagText} after ${driver.isFromFinish ? '' : 'the start of '}${project.tasks[driver.predecessorIndex].name}`;
+  return `Waits ${lagText} after ${driver.isFromFinish ? '' : 'the start of '}${getDistinctName(project, driver.predecessorIndex)}`;
 }
 
 /** Names up to `maxNameCount` of the tasks that `node` waits for. */

@@ -32,7 +32,7 @@ function listEventProperties(
     ['dtstart', {}, 'date', toIsoDate(firstDay)],
     // The end is exclusive.
     ['dtend', {}, 'date', toIsoDate(lastDay + 1)],
-    ['summary', {}, 'text', toPlainLine(node.task.name)],
+    ['summary', {}, 'text', toPlainLine(row.name)],
     ['description', {}, 'text', joinParagraphs([descriptionLines])],
     ['transp', {}, 'text', 'TRANSPARENT'],
   ];

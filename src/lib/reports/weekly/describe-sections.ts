@@ -3,12 +3,14 @@ import { getCosts } from '../../analysis/cost';
 import { getEntrySubject, getReasonLabel } from '../../analysis/delay-log';
 import { getEarnedValue } from '../../analysis/earned-value';
 import { toEpochDay } from '../../calendar/epoch-day';
+import { findTaskIndex } from '../../model/outline';
+import type { LogEntry, Project } from '../../model/types';
 import type { DocumentColumn } from '../../print/document/table-blocks';
-import type { LogEntry } from '../../model/types';
 import { getCutoffInstant } from '../../schedule/reference-date';
 import type { ScheduledTask } from '../../schedule/types';
 import type { DisplayFormat } from '../../text/display-format';
 import { formatCount, formatDays } from '../../text/quantities';
+import { getDistinctName } from '../distinct-name';
 import { isOverdue } from '../upcoming-work';
 import type { WeeklyReport } from './weekly-report';
 
@@ -39,12 +41,6 @@ function listCountNotes(itemCount: number, maxRowCount: number, noun: string, em
   return itemCount > maxRowCount ? [`And ${formatCount(itemCount - maxRowCount, `more ${noun}`)}.`] : [];
 }
 
-/** Adds the summary's name where a name repeats in the plan, as "Pour slab" does on every floor. */
-function getQualifiedName({ task, parent }: ScheduledTask, { project }: WeeklyReport): string {
-  const isRepeated = project.tasks.some((other) => other.name === task.name && other !== task);
-  return isRepeated && parent !== null ? `${task.name} (${parent.task.name})` : task.name;
-}
-
 function describeSlip(slipDays: number | null, laterText: string, earlierText: string, sameText: string): string {
   if (slipDays === null) return '';
   return slipDays === 0 ? sameText : `${formatDays(Math.abs(slipDays))} ${slipDays > 0 ? laterText : earlierText}`;
@@ -59,7 +55,10 @@ function describeMilestones({ report, format, maxRowCount }: SectionContext): Re
 
   function describeMilestone(node: ScheduledTask): string[] {
     const dateText = format.formatDay(node.finishDay);
-    const cells = [getQualifiedName(node, report), node.percentComplete === 100 ? `Reached ${dateText}` : dateText];
+    const cells = [
+      getDistinctName(project, node.index),
+      node.percentComplete === 100 ? `Reached ${dateText}` : dateText,
+    ];
     if (baselineFinishDay !== null) {
       cells.push(describeSlip(getFinishVarianceDays(project, node.index), 'behind', 'ahead', 'On time'));
     }
@@ -81,13 +80,13 @@ function describeMilestones({ report, format, maxRowCount }: SectionContext): Re
 }
 
 function describeDoneWork({ report, format, maxRowCount }: SectionContext): ReportSection {
-  const { doneNodes } = report;
+  const { project, doneNodes } = report;
   return {
     title: 'Done in this period',
     columns: [{ title: 'Task' }, { title: 'Finished', width: 108 }],
     rows: doneNodes
       .slice(-maxRowCount)
-      .map((node) => [getQualifiedName(node, report), format.formatDay(node.finishDay)]),
+      .map((node) => [getDistinctName(project, node.index), format.formatDay(node.finishDay)]),
     notes: listCountNotes(doneNodes.length, maxRowCount, 'task', 'No task finished in this period.'),
   };
 }
@@ -105,12 +104,17 @@ function describeNextWork({ report, format, maxRowCount }: SectionContext): Repo
     title: `Next period, ${format.formatShortDayRange(nextPeriod.firstDay, nextPeriod.lastDay)}`,
     columns: [{ title: 'Task' }, { title: 'Dates', width: 120 }, { title: 'Progress', width: 108 }],
     rows: selectNodes(nextNodes, maxRowCount).map((node) => [
-      getQualifiedName(node, report),
+      getDistinctName(project, node.index),
       format.formatShortDayRange(node.startDay, node.finishDay),
       describeProgress(node),
     ]),
     notes: listCountNotes(nextNodes.length, maxRowCount, 'task', 'No work is planned in these dates.'),
   };
+}
+
+function describeSubject(project: Project, entry: LogEntry): string {
+  const taskIndex = entry.taskId === null ? undefined : findTaskIndex(project, entry.taskId);
+  return taskIndex === undefined ? getEntrySubject(project, entry) : getDistinctName(project, taskIndex);
 }
 
 function describeLostDays({ taskLostDays, projectLostDays }: LogEntry): string {
@@ -131,7 +135,7 @@ function describeDelays({ report, maxRowCount }: SectionContext): ReportSection 
     rows: delays
       .slice(0, maxRowCount)
       .map((entry) => [
-        getEntrySubject(project, entry),
+        describeSubject(project, entry),
         [getReasonLabel(entry.reason), entry.note.trim()].filter((part) => part !== '').join(': '),
         describeLostDays(entry),
       ]),

@@ -19,9 +19,19 @@ import { createSummaryBlock } from './summary-card';
 import { createTrendChartBlock } from './trend-chart';
 import type { WeeklyReport } from './weekly-report';
 
+interface TableLimits {
+  maxRowCount: number;
+  maxLineCount: number;
+}
+
 const MAX_PAGE_COUNT = 2;
-/** The lists are shortened through these lengths until the report fits its pages. */
-const ROW_COUNTS = [12, 9, 6, 3];
+/** The first of these at which the report fits its pages applies. */
+const TABLE_LIMITS: TableLimits[] = [
+  { maxRowCount: 12, maxLineCount: 3 },
+  { maxRowCount: 8, maxLineCount: 3 },
+  { maxRowCount: 5, maxLineCount: 2 },
+  { maxRowCount: 3, maxLineCount: 1 },
+];
 const NOTE_STYLE: TextStyle = { fontSize: 8, color: 'textSecondary' };
 
 function createProseBlocks(frame: DocumentFrame, title: string, text: string | null): DocumentBlock[] {
@@ -32,8 +42,7 @@ function createPhaseBlocks(frame: DocumentFrame, report: WeeklyReport, format: D
   const { nodes, omittedCount } = selectPhases(getSchedule(report.project));
   if (nodes.length === 0) return [];
   const sentences = ['The dark part of a bar is done, and the green line is the date of this report.'];
-  if (report.baselineFinishDay !== null)
-    sentences.push('Grey is the baseline, the plan that progress is measured against.');
+  if (report.baselineFinishDay !== null) sentences.push('Grey is the baseline: the original plan.');
   if (omittedCount > 0) sentences.push(`Not shown: ${formatCount(omittedCount, 'more row')}.`);
   return [
     createHeadingBlock(frame, 'The plan'),
@@ -50,10 +59,15 @@ function createTrendBlocks(frame: DocumentFrame, report: WeeklyReport, format: D
   ];
 }
 
-function createSectionBlocks(frame: DocumentFrame, { title, columns, rows, notes }: ReportSection): DocumentBlock[] {
+function createSectionBlocks(
+  frame: DocumentFrame,
+  { title, columns, rows, notes }: ReportSection,
+  maxLineCount: number,
+): DocumentBlock[] {
+  const cellRows = rows.map((texts) => texts.map((text) => ({ text, maxLineCount })));
   const blocks = [
     createHeadingBlock(frame, title),
-    ...(rows.length === 0 ? [] : createTableBlocks(frame, columns, rows)),
+    ...(rows.length === 0 ? [] : createTableBlocks(frame, columns, cellRows)),
     ...notes.flatMap((note) => createParagraphBlocks(frame, note, NOTE_STYLE)),
   ];
   // A section is short, so it moves to the next page whole.
@@ -72,16 +86,16 @@ export function buildReportDocument(report: WeeklyReport, paper: PaperName, form
     ...createTrendBlocks(frame, report, format),
   ];
 
-  function paginateReport(maxRowCount: number): PagedDocument {
+  function paginateReport({ maxRowCount, maxLineCount }: TableLimits): PagedDocument {
     const sectionBlocks = describeSections(report, format, maxRowCount).flatMap((section) =>
-      createSectionBlocks(frame, section),
+      createSectionBlocks(frame, section, maxLineCount),
     );
     return paginateBlocks(frame, getReportTitle(report, format), [...leadingBlocks, ...sectionBlocks]);
   }
 
-  let document = paginateReport(ROW_COUNTS[0]);
-  for (const maxRowCount of ROW_COUNTS.slice(1)) {
-    if (document.pageCount > MAX_PAGE_COUNT) document = paginateReport(maxRowCount);
+  let document = paginateReport(TABLE_LIMITS[0]);
+  for (const limits of TABLE_LIMITS.slice(1)) {
+    if (document.pageCount > MAX_PAGE_COUNT) document = paginateReport(limits);
   }
   return document;
 }

@@ -89,7 +89,11 @@ export function buildWeeklyReport(project: Project, options: ReportOptions): Wee
     plannedPercent: baselineFinishDay === null ? null : getProgressReport(project, today).project.plannedPercent,
     baselineFinishDay,
     milestoneNodes: sortByFinish(currentNodes.filter(({ task }) => task.type === 'milestone')),
-    doneNodes: sortByFinish(currentNodes.filter((node) => node.task.type === 'task' && node.percentComplete === 100)),
+    doneNodes: sortByFinish(
+      currentNodes.filter(
+        (node) => node.task.type === 'task' && node.percentComplete === 100 && node.finishDay <= period.lastDay,
+      ),
+    ),
     nextNodes: listUpcomingNodes(project, nextPeriod).filter(({ task }) => task.type === 'task'),
     delays: delaysToDate
       .filter(({ date }) => toEpochDay(date) >= period.firstDay)

@@ -1,0 +1,40 @@
+import { test } from '@playwright/test';
+
+import { buildExampleProject } from '@/lib/example/build-example-project';
+import { getResourceAssignments } from '@/lib/model/assignment-index';
+
+import { tapButton } from '../../../e2e/support/gantt';
+import { openProject } from '../../../e2e/support/open-app';
+import { captureScreen } from '../capture';
+
+const TODAY = '2027-03-10';
+const EXAMPLE = buildExampleProject({
+  today: TODAY,
+  currency: 'GBP',
+  createdAt: `${TODAY}T09:00:00.000Z`,
+  createId: () => 'example',
+});
+
+test('look-ahead', async ({ page }) => {
+  await openProject(page, EXAMPLE, 'look-ahead', TODAY);
+  await page.getByText('Send as text').waitFor();
+  await captureScreen(page, 'look-ahead');
+  await page.getByText('6 weeks').tap();
+  await captureScreen(page, 'look-ahead-6-weeks');
+  await tapButton(page, 'Look ahead for All work');
+  await captureScreen(page, 'look-ahead-scopes');
+});
+
+test('look-ahead of a resource', async ({ page }) => {
+  const resource = EXAMPLE.resources.find(({ id }) => getResourceAssignments(EXAMPLE, id).length > 2)!;
+  await openProject(page, EXAMPLE, `resource/${resource.id}`, TODAY);
+  await page.getByText('Look-ahead').tap();
+  await page.getByText('1 week', { exact: true }).tap();
+  await captureScreen(page, 'look-ahead-resource');
+});
+
+test('weekly report', async ({ page }) => {
+  await openProject(page, EXAMPLE, 'report', TODAY);
+  await page.getByText('Send as text').waitFor();
+  await captureScreen(page, 'report');
+});
