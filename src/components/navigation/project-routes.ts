@@ -15,8 +15,10 @@ type ProjectPath =
   | 'dependency'
   | 'export'
   | 'leveling'
+  | 'look-ahead'
   | 'merge'
   | 'recover'
+  | 'report'
   | 'settings'
   | `progress/${string}`
   | `resource/${string}`
