@@ -16,6 +16,7 @@ const LIB_LAYERS = [
   'formats',
   'leveling',
   'forecast',
+  'update',
   'edits',
   'analysis',
   'explain',

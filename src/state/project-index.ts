@@ -5,6 +5,7 @@ import { chartDisplaySchema } from '@/lib/gantt/chart-display';
 import { storedQuerySchema } from '@/lib/gantt/row-query';
 import { ZOOM_LEVELS } from '@/lib/model/settings';
 import { projectSummarySchema } from '@/lib/project-list/project-summary';
+import { updateDraftSchema } from '@/lib/update/update-draft';
 import type { DocumentStore } from '@/services/storage/document-store';
 
 import { createSaveQueue } from './save-queue';
@@ -16,6 +17,8 @@ const projectViewSchema = z.object({
   collapsedTaskIds: z.array(z.string()),
   query: storedQuerySchema.optional().catch(undefined),
   display: chartDisplaySchema.optional().catch(undefined),
+  updateDraft: updateDraftSchema.optional().catch(undefined),
+  isPinnedNoticeDismissed: z.boolean().optional(),
 });
 const indexRecordSchema = z.object({
   // A summary in another release's shape is dropped and rebuilt; the view is kept.
@@ -31,7 +34,7 @@ const indexSchema = z.record(z.string(), indexRecordSchema);
 export type ProjectView = z.infer<typeof projectViewSchema>;
 type IndexRecord = z.infer<typeof indexRecordSchema>;
 
-/** A cache beside the project files. Losing it costs only the views, the archive flags and the time to rebuild it. */
+/** A cache beside the project files. Losing it costs only the views, unsaved updates and archive flags. */
 export interface ProjectIndex {
   loaded: Promise<void>;
   get(projectId: string): IndexRecord;

@@ -6,7 +6,7 @@ import { countTaskMinutes } from '../schedule/days-left';
 import type { ScheduledTask } from '../schedule/types';
 import { getUnfinishedProgress, suggestPercent } from './progress';
 
-function recordTask(project: Project, node: ScheduledTask, cutoff: Instant): Task {
+export function recordTaskAsPlanned(project: Project, node: ScheduledTask, cutoff: Instant): Task {
   const { task, startInstant, finishInstant } = node;
   if (node.isSummary || !node.isActive || task.actualFinish !== null) return task;
   const actualStart = task.actualStart ?? toStoredDate(startInstant, node.startDay);
@@ -36,7 +36,7 @@ function recordTask(project: Project, node: ScheduledTask, cutoff: Instant): Tas
  */
 export function recordAsPlanned(project: Project, cutoff: Instant, taskIds?: ReadonlySet<string>): Project {
   const tasks = getSchedule(project).tasks.map((node) =>
-    taskIds === undefined || taskIds.has(node.task.id) ? recordTask(project, node, cutoff) : node.task,
+    taskIds === undefined || taskIds.has(node.task.id) ? recordTaskAsPlanned(project, node, cutoff) : node.task,
   );
   return tasks.every((task, index) => task === project.tasks[index]) ? project : { ...project, tasks };
 }

@@ -132,6 +132,18 @@ function* writeParts(tables: OutputTable[], currency: string): Job<WorkbookPart[
   ];
 }
 
+export function* writeWorkbook(tables: OutputTable[], currency: string): Job<Uint8Array> {
+  const parts = yield* scaleProgress(writeParts(tables, currency), 0, 0.4);
+  const files: Record<string, Uint8Array> = {
+    '[Content_Types].xml': buildContentTypes(parts),
+    '_rels/.rels': buildRelationships([{ path: 'xl/workbook.xml', type: 'officeDocument' }]),
+    'xl/workbook.xml': buildWorkbook(tables),
+    'xl/_rels/workbook.xml.rels': buildRelationships(parts),
+  };
+  for (const { path, bytes } of parts) files[`xl/${path}`] = bytes;
+  return yield* scaleProgress(zipParts(files), 0.4, 1);
+}
+
 export const xlsxWriter: ProjectWriter = {
   listLosses: (project) => listFormatLosses(project, XLSX_CAPABILITIES),
   *write(project) {
@@ -142,14 +154,6 @@ export const xlsxWriter: ProjectWriter = {
       buildSettingTable(project),
       yield* scaleProgress(buildCalendarTable(project), 0.15, 0.15),
     ];
-    const parts = yield* scaleProgress(writeParts(tables, project.currency), 0.15, 0.5);
-    const files: Record<string, Uint8Array> = {
-      '[Content_Types].xml': buildContentTypes(parts),
-      '_rels/.rels': buildRelationships([{ path: 'xl/workbook.xml', type: 'officeDocument' }]),
-      'xl/workbook.xml': buildWorkbook(tables),
-      'xl/_rels/workbook.xml.rels': buildRelationships(parts),
-    };
-    for (const { path, bytes } of parts) files[`xl/${path}`] = bytes;
-    return yield* scaleProgress(zipParts(files), 0.5, 1);
+    return yield* scaleProgress(writeWorkbook(tables, project.currency), 0.15, 1);
   },
 };

@@ -1,0 +1,57 @@
+import { getActiveBaseline } from '../model/records';
+import type { LogEntry, Project } from '../model/types';
+import { getSchedule } from '../schedule/calculate-schedule';
+import type { Driver, Schedule, ScheduledTask } from '../schedule/types';
+import { formatDays } from '../text/quantities';
+import { getFinishVarianceDays, getProjectFinishVarianceDays } from './baseline-variance';
+import { DELAY_REASON_LABELS, getEntrySubject } from './delay-log';
+
+/** Returns the tasks and milestones whose dates set the project finish, first to last. */
+export function listFinishDrivers({ tasks, graph, finishInstant }: Schedule): ScheduledTask[] {
+  const chain = new Set<ScheduledTask>();
+  let node = tasks.find((task) => graph.drivingFlags[task.index] && task.finishInstant === finishInstant);
+  let isFromFinish = true;
+  while (node !== undefined && !chain.has(node)) {
+    if (!node.isSummary) chain.add(node);
+    const driver: Driver = isFromFinish ? node.finishDriver : node.driver;
+    if (driver.kind === 'link') isFromFinish = driver.isFromFinish;
+    if (driver.kind === 'child') node = driver.child;
+    else node = driver.kind === 'link' ? tasks[driver.predecessorIndex] : undefined;
+  }
+  return [...chain].reverse();
+}
+
+export interface FinishCause {
+  text: string;
+  /** The task that is behind; null when the cause is a log entry. */
+  taskId: string | null;
+}
+
+/** Returns the entry since the active baseline that cost the project most; of equal ones, the last. */
+function findCostliestEntry(project: Project): LogEntry | null {
+  const baselineTimestamp = getActiveBaseline(project)?.savedAt ?? '';
+  return project.log
+    .filter(({ projectLostDays, updatedAt }) => projectLostDays > 0 && updatedAt >= baselineTimestamp)
+    .reduce<LogEntry | null>(
+      (worst, entry) => (entry.projectLostDays >= (worst?.projectLostDays ?? 0) ? entry : worst),
+      null,
+    );
+}
+
+/** Says why the finish has slipped: from the log, or else by the first task behind its baseline on the driving path. */
+export function findFinishCause(project: Project): FinishCause | null {
+  const varianceDays = getProjectFinishVarianceDays(project);
+  if (varianceDays !== null && varianceDays <= 0) return null;
+  const entry = findCostliestEntry(project);
+  if (entry !== null) {
+    const slipDays = entry.taskId === null ? entry.projectLostDays : entry.taskLostDays || entry.projectLostDays;
+    const reasonText = entry.reason === null ? '' : `: ${DELAY_REASON_LABELS[entry.reason]}`;
+    return { text: `${getEntrySubject(project, entry)} slipped ${formatDays(slipDays)}${reasonText}`, taskId: null };
+  }
+  if (varianceDays === null) return null;
+  for (const { task, index } of listFinishDrivers(getSchedule(project))) {
+    const slipDays = getFinishVarianceDays(project, index) ?? 0;
+    if (slipDays > 0) return { text: `${task.name} slipped ${formatDays(slipDays)}`, taskId: task.id };
+  }
+  return null;
+}

@@ -1,0 +1,105 @@
+import { toDays, toMinutes } from '../calendar/durations';
+import { toIsoDate } from '../calendar/epoch-day';
+import { getFinishDay, toStoredDate, type Instant } from '../calendar/instant';
+import { getWorkingDays } from '../calendar/working-days';
+import { validateRecord } from '../edits/edit-error';
+import { getUnfinishedProgress, suggestPercent } from '../edits/progress';
+import { recordAsPlanned, recordTaskAsPlanned } from '../edits/record-as-planned';
+import { setStatusDate } from '../edits/status-date';
+import { getTaskAssignments } from '../model/assignment-index';
+import { getTask } from '../model/outline';
+import { taskSchema } from '../model/record-schemas';
+import type { Assignment, Project, Task } from '../model/types';
+import { getSchedule } from '../schedule/calculate-schedule';
+import { countTaskMinutes } from '../schedule/days-left';
+import type { ScheduledTask } from '../schedule/types';
+import type { ResolvedAnswer } from './default-answers';
+import { getDraftCutoff, type Answer, type UpdateDraft } from './update-draft';
+
+/** Returns the days that the plan leaves after `cutoff`, or 1 for a task that should have finished. */
+export function getInitialDaysLeft(project: Project, node: ScheduledTask, cutoff: Instant): number {
+  const minutes = countTaskMinutes(node, Math.max(cutoff, node.resumeInstant), node.finishInstant);
+  return toDays(project, minutes, node.task.isElapsed) || 1;
+}
+
+/** With no days left, the task finished on its last working day before `cutoff`. */
+function recordDaysLeft(project: Project, node: ScheduledTask, daysLeft: number, cutoff: Instant): Task {
+  const { task, startInstant, startDay } = node;
+  const actualStart = task.actualStart ?? toStoredDate(startInstant, startDay);
+  if (daysLeft === 0) {
+    const workingDays = getWorkingDays(node.timing.workingTime);
+    const lastDay = workingDays.getDay(workingDays.getIndex(getFinishDay(cutoff) + 1) - 1);
+    const actualFinish = toIsoDate(Math.max(startDay, lastDay));
+    const progressBeforeDone = getUnfinishedProgress(task);
+    return { ...task, percentComplete: 100, actualStart, actualFinish, remainingWork: null, progressBeforeDone };
+  }
+  const workedMinutes = countTaskMinutes(node, startInstant, cutoff);
+  return {
+    ...task,
+    actualStart,
+    percentComplete: suggestPercent(task.percentComplete, workedMinutes, toMinutes(project, daysLeft, task.isElapsed)),
+    remainingWork: { days: daysLeft, from: toStoredDate(cutoff) },
+  };
+}
+
+function applyAnswer(project: Project, node: ScheduledTask, answer: Answer, cutoff: Instant): Task {
+  switch (answer.kind) {
+    case 'as-planned':
+      return recordTaskAsPlanned(project, node, cutoff);
+    case 'no-progress':
+      return node.task;
+    case 'days-left':
+      return validateRecord(taskSchema, recordDaysLeft(project, node, answer.daysLeft, cutoff));
+    case 'form':
+      return validateRecord(taskSchema, { ...node.task, ...answer.fields });
+  }
+}
+
+function applyActualCosts(assignments: Assignment[], answers: Map<number, ResolvedAnswer>): Assignment[] {
+  const costsById = new Map<string, number | null>();
+  for (const { answer } of answers.values()) {
+    if (answer.kind === 'form') Object.entries(answer.actualCosts).forEach(([id, cost]) => costsById.set(id, cost));
+  }
+  if (costsById.size === 0) return assignments;
+  return assignments.map((assignment) => {
+    const actualCost = costsById.get(assignment.id);
+    return actualCost === undefined ? assignment : { ...assignment, actualCost };
+  });
+}
+
+/** Records `answers`, which are by task index, and moves the status date to that of `draft`. */
+export function applyAnswers(project: Project, answers: Map<number, ResolvedAnswer>, draft: UpdateDraft): Project {
+  const cutoff = getDraftCutoff(draft);
+  const { tasks: nodes, graph } = getSchedule(project);
+  const tasks = project.tasks.slice();
+  for (const [index, { answer }] of answers) tasks[index] = applyAnswer(project, nodes[index], answer, cutoff);
+  const assignments = applyActualCosts(project.assignments, answers);
+  const updatedProject = setStatusDate({ ...project, tasks, assignments }, draft.statusDate, draft.statusTime);
+  if (graph.spanningIndexes.length === 0) return updatedProject;
+  // A spanning task takes its dates from the work that has just been recorded.
+  return recordAsPlanned(updatedProject, cutoff, new Set(graph.spanningIndexes.map((index) => tasks[index].id)));
+}
+
+/** Returns the answer that gives a task of `project` the progress, costs and notes that it has in `editedProject`. */
+export function createFormAnswer(project: Project, editedProject: Project, taskId: string): Answer {
+  const savedTask = getTask(project, taskId);
+  const { percentComplete, actualStart, actualFinish, remainingWork, progressBeforeDone, actualFixedCost, notes } =
+    getTask(editedProject, taskId);
+  const savedCosts = new Map(getTaskAssignments(project, taskId).map(({ id, actualCost }) => [id, actualCost]));
+  const changedAssignments = getTaskAssignments(editedProject, taskId).filter(
+    ({ id, actualCost }) => actualCost !== savedCosts.get(id),
+  );
+  return {
+    kind: 'form',
+    fields: {
+      percentComplete,
+      actualStart,
+      actualFinish,
+      remainingWork,
+      progressBeforeDone,
+      ...(actualFixedCost !== savedTask.actualFixedCost && { actualFixedCost }),
+      ...(notes !== savedTask.notes && { notes }),
+    },
+    actualCosts: Object.fromEntries(changedAssignments.map(({ id, actualCost }) => [id, actualCost])),
+  };
+}

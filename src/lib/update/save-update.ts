@@ -1,0 +1,72 @@
+import { getSlipDays } from '../analysis/baseline-variance';
+import { listFinishDrivers } from '../analysis/finish-cause';
+import type { IdGenerator, LogEntry, Project } from '../model/types';
+import { getSchedule } from '../schedule/calculate-schedule';
+import type { Schedule, ScheduledTask } from '../schedule/types';
+import { applyAnswers } from './apply-answers';
+import { resolveAnswers } from './default-answers';
+import { recordHistory } from './record-history';
+import { getDraftCutoff, NO_EXPLANATION, type Answer, type UpdateDraft } from './update-draft';
+
+export interface UpdateStamp {
+  createId: IdGenerator;
+  timestamp: string;
+}
+
+/** Returns `project` with the progress and status date of `draft`, and without its log entries and history record. */
+export function previewUpdate(project: Project, draft: UpdateDraft): Project {
+  return applyAnswers(project, resolveAnswers(getSchedule(project), draft.answers, getDraftCutoff(draft)), draft);
+}
+
+/** Returns the working days, on its own calendar, by which `node` finishes later in `updatedSchedule`. */
+export function getTaskSlipDays(node: ScheduledTask, updatedSchedule: Schedule): number {
+  return getSlipDays(node.timing.workingTime, node.finishDay, updatedSchedule.tasks[node.index].finishDay);
+}
+
+/** Returns whether the user's `answer` reports a delay, for which the log gets an entry. */
+export function isDelayAnswer(answer: Answer | undefined, slipDays: number): boolean {
+  return answer !== undefined && answer.kind !== 'as-planned' && slipDays > 0;
+}
+
+/**
+ * Delays that run side by side do not add up, so the project's lost days all go to one task: the first of
+ * `delayedNodes` on the path that sets the new finish or, with none on it, the one that slipped most.
+ */
+function findFinishDelayer(delayedNodes: ScheduledTask[], after: Schedule): ScheduledTask {
+  const nodesByIndex = new Map(delayedNodes.map((node) => [node.index, node]));
+  const driver = listFinishDrivers(after).find(({ index }) => nodesByIndex.has(index));
+  if (driver !== undefined) return nodesByIndex.get(driver.index)!;
+  return delayedNodes.reduce((worst, node) =>
+    getTaskSlipDays(node, after) > getTaskSlipDays(worst, after) ? node : worst,
+  );
+}
+
+function createDelayEntries(before: Schedule, after: Schedule, draft: UpdateDraft, stamp: UpdateStamp): LogEntry[] {
+  const delayedNodes = before.tasks.filter(
+    (node) => node.task.id in draft.answers && isDelayAnswer(draft.answers[node.task.id], getTaskSlipDays(node, after)),
+  );
+  if (delayedNodes.length === 0) return [];
+  const projectLostDays = Math.max(0, getSlipDays(before.workingTime, before.finishDay, after.finishDay));
+  const finishDelayer = findFinishDelayer(delayedNodes, after);
+  return delayedNodes.map((node) => {
+    const { reason, note } = draft.explanations[node.task.id] ?? NO_EXPLANATION;
+    return {
+      id: stamp.createId(),
+      date: draft.statusDate,
+      taskId: node.task.id,
+      taskName: node.task.name,
+      reason,
+      note: note.trim(),
+      taskLostDays: getTaskSlipDays(node, after),
+      projectLostDays: node === finishDelayer ? projectLostDays : 0,
+      updatedAt: stamp.timestamp,
+    };
+  });
+}
+
+/** Records the progress of `draft`, moves the status date, logs the delays and adds a history record. */
+export function saveUpdate(project: Project, draft: UpdateDraft, stamp: UpdateStamp): Project {
+  const updatedProject = previewUpdate(project, draft);
+  const entries = createDelayEntries(getSchedule(project), getSchedule(updatedProject), draft, stamp);
+  return { ...recordHistory(updatedProject, draft.statusDate), log: [...project.log, ...entries] };
+}

@@ -1,0 +1,79 @@
+import { z } from 'zod';
+
+import { toStartInstant, type Instant } from '../calendar/instant';
+import { START_OF_DAY } from '../model/calendars';
+import { dateSchema, minuteOfDaySchema, storedDateSchema } from '../model/record-schemas';
+import { DELAY_REASONS, type IsoDate, type Project } from '../model/types';
+import { getStatusInstant } from '../schedule/reference-date';
+
+const unfinishedProgressSchema = z.object({
+  percentComplete: z.number(),
+  actualStart: storedDateSchema.nullable(),
+  remainingWork: z.object({ days: z.number(), from: storedDateSchema }).nullable(),
+});
+
+const answerSchema = z.discriminatedUnion('kind', [
+  /** `no-progress` is "Not started" for a task that had not started. */
+  z.object({ kind: z.enum(['as-planned', 'no-progress']) }),
+  z.object({ kind: z.literal('days-left'), daysLeft: z.number() }),
+  /** The result of the full progress form. Notes and costs are present only when it changed them. */
+  z.object({
+    kind: z.literal('form'),
+    fields: unfinishedProgressSchema.extend({
+      actualFinish: storedDateSchema.nullable(),
+      progressBeforeDone: unfinishedProgressSchema.nullable(),
+      actualFixedCost: z.number().nullable().optional(),
+      notes: z.string().optional(),
+    }),
+    /** By assignment ID. */
+    actualCosts: z.record(z.string(), z.number().nullable()),
+  }),
+]);
+
+const explanationSchema = z.object({ reason: z.enum(DELAY_REASONS).nullable(), note: z.string() });
+
+export const updateDraftSchema = z.object({
+  /** The project's status instant when the draft began. The draft applies only while the project has that one. */
+  baseInstant: z.number().nullable(),
+  statusDate: dateSchema,
+  statusTime: minuteOfDaySchema,
+  /** By task ID, as is `explanations`. */
+  answers: z.record(z.string(), answerSchema),
+  explanations: z.record(z.string(), explanationSchema),
+  /** Whether the user has accepted the default answer of every task that has none. */
+  isRestAsPlanned: z.boolean(),
+});
+
+export type Answer = z.infer<typeof answerSchema>;
+export type DelayExplanation = z.infer<typeof explanationSchema>;
+/** An update that is not saved yet. It is stored beside the project, so that it survives a restart. */
+export type UpdateDraft = z.infer<typeof updateDraftSchema>;
+
+export const NO_EXPLANATION: DelayExplanation = { reason: null, note: '' };
+
+export function getDraftCutoff({ statusDate, statusTime }: Pick<UpdateDraft, 'statusDate' | 'statusTime'>): Instant {
+  return toStartInstant(statusDate) + statusTime;
+}
+
+/** Returns an empty update to the start of `today`, or to the status date when that is later. */
+export function createUpdateDraft(project: Project, today: IsoDate): UpdateDraft {
+  const baseInstant = getStatusInstant(project);
+  const isStatusDateAhead = baseInstant !== null && baseInstant > toStartInstant(today);
+  return {
+    baseInstant,
+    statusDate: isStatusDateAhead ? project.statusDate! : today,
+    statusTime: isStatusDateAhead ? project.statusTime : START_OF_DAY,
+    answers: {},
+    explanations: {},
+    isRestAsPlanned: false,
+  };
+}
+
+/** Returns `storedDraft` while it applies to `project`, and otherwise an empty one. */
+export function resolveUpdateDraft(
+  project: Project,
+  storedDraft: UpdateDraft | undefined,
+  today: IsoDate,
+): UpdateDraft {
+  return storedDraft?.baseInstant === getStatusInstant(project) ? storedDraft : createUpdateDraft(project, today);
+}
