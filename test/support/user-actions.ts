@@ -33,9 +33,14 @@ export async function answerDialog(buttonLabel: string): Promise<void> {
 }
 
 /** `controlLabel` is the `label` of a `Segments`, which is native on iOS and a row of buttons on Android. */
-export async function selectSegment(controlLabel: string, segmentLabel: string): Promise<void> {
+export async function selectSegment(
+  controlLabel: string,
+  segmentLabel: string,
+  containerTestId?: string,
+): Promise<void> {
+  const container = containerTestId === undefined ? screen : within(screen.getByTestId(containerTestId));
   if (Platform.OS === 'android') {
-    fireEvent.press(screen.getByTestId(segmentLabel));
+    fireEvent.press(container.getByTestId(segmentLabel));
   } else {
     const control = screen.getByTestId(controlLabel);
     const nativeEvent = { selectedSegmentIndex: control.props.values.indexOf(segmentLabel), value: segmentLabel };

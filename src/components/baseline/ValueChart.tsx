@@ -1,28 +1,26 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Line, Path, Rect } from 'react-native-svg';
+import { Circle, Line, Path, Rect } from 'react-native-svg';
 
 import type { EarnedValue } from '@/lib/analysis/earned-value';
 import { listGridValues } from '@/lib/analysis/grid-values';
 import { getPlannedValueCurve } from '@/lib/analysis/planned-value';
-import type { EpochDay } from '@/lib/calendar/epoch-day';
+import { toEpochDay } from '@/lib/calendar/epoch-day';
 import { getFinishDay } from '@/lib/calendar/instant';
 import { clamp } from '@/lib/clamp';
-import { getCutoffInstant } from '@/lib/schedule/reference-date';
+import { getCutoffInstant, getReferenceDate } from '@/lib/schedule/reference-date';
 import { formatCompactMoney } from '@/lib/text/compact-money';
 import { useDisplayFormat, useToday } from '@/state/hooks';
 import { useProject } from '@/state/project-context';
-import { radii, spacing, typography, type ColorName } from '@/theme';
+import { radii, spacing, type ColorName } from '@/theme';
 
 import { AppText } from '../common/AppText';
 import { useColors } from '../common/theme-context';
+import { LINE_PROPS, LineChartFrame, type ChartScale } from './LineChartFrame';
 
-const CHART_HEIGHT = 176;
 const CIRCLE_RADIUS = 5;
 /** Larger than the circle, so that both show when the two values are equal. */
 const SQUARE_SIZE = 14;
-/** Keeps a marker at the edge of the plot inside the drawing. */
-const PLOT_INSET = 8;
 
 interface LegendEntryProps {
   label: string;
@@ -48,92 +46,75 @@ function LegendEntry({ label, value, color, shape }: LegendEntryProps): ReactNod
   );
 }
 
-function AxisLabel({ text, top }: { text: string; top?: number }): ReactNode {
-  return (
-    <AppText
-      variant="micro"
-      color="textSecondary"
-      numberOfLines={1}
-      isCompact
-      style={top !== undefined && [styles.gridLabel, { top }]}
-    >
-      {text}
-    </AppText>
-  );
-}
-
-/** The planned-value curve, with the earned value and actual cost at the status date. The baseline must have a cost. */
+/** The planned-value curve, and the earned value and actual cost of each update. The baseline must have a cost. */
 export function ValueChart({ earnedValue: { bac, pv, ev, ac } }: { earnedValue: EarnedValue }): ReactNode {
   const project = useProject();
   const colors = useColors();
   const format = useDisplayFormat();
-  const cutoffDay = getFinishDay(getCutoffInstant(project, useToday()));
-  const [width, setWidth] = useState(0);
+  const today = useToday();
+  const cutoffDay = getFinishDay(getCutoffInstant(project, today));
 
   const curve = getPlannedValueCurve(project);
   const firstDay = curve[0].day;
-  const lastDay = curve[curve.length - 1].day;
+  // An update on a day with no baseline value yet, as before the baseline was saved, has nothing to draw.
+  const records = project.history.filter(
+    (record) => record.statusDate < getReferenceDate(project, today) && record.pv > 0,
+  );
+  const lastDay = Math.max(curve[curve.length - 1].day, records.length > 0 ? cutoffDay : -Infinity);
   // A credit can bring the budget down from an earlier peak.
-  const maxValue = Math.max(bac, ev, ac, ...curve.map(({ plannedValue }) => plannedValue));
-  const gridValues = listGridValues(maxValue);
+  const maxValue = Math.max(
+    bac,
+    ev,
+    ac,
+    ...curve.map(({ plannedValue }) => plannedValue),
+    ...records.map((record) => Math.max(record.ev, record.ac)),
+  );
   const formatValue = (value: number): string => formatCompactMoney(value, project.currency, format);
-  const getX = (day: EpochDay): number =>
-    PLOT_INSET + ((day - firstDay) / (lastDay - firstDay)) * (width - 2 * PLOT_INSET);
-  const getY = (value: number): number =>
-    PLOT_INSET + (1 - Math.max(0, value) / maxValue) * (CHART_HEIGHT - 2 * PLOT_INSET);
-
-  const linePath = `M${curve.map(({ day, plannedValue }) => `${getX(day)} ${getY(plannedValue)}`).join('L')}`;
   // The curve is flat outside the baseline, so a date there is drawn at the nearer end.
-  const markerX = getX(clamp(cutoffDay, firstDay, lastDay));
-  const outline = { stroke: colors.surface, strokeWidth: 1.5 };
+  const toPoint = (day: number, value: number): [number, number] => [clamp(day, firstDay, lastDay), Math.max(0, value)];
+
+  function renderPlot({ getX, getY, getPath }: ChartScale): ReactNode {
+    const plannedPath = getPath([
+      ...curve.map(({ day, plannedValue }) => toPoint(day, plannedValue)),
+      toPoint(lastDay, bac),
+    ]);
+    const getHistoryPath = (field: 'ev' | 'ac', currentValue: number): string =>
+      getPath([
+        ...records.map((record) => toPoint(toEpochDay(record.statusDate), record[field])),
+        toPoint(cutoffDay, currentValue),
+      ]);
+    const markerX = getX(clamp(cutoffDay, firstDay, lastDay));
+    const outline = { stroke: colors.surface, strokeWidth: 1.5 };
+    return (
+      <>
+        <Path d={`${plannedPath}V${getY(0)}Z`} fill={colors.accent} fillOpacity={0.1} />
+        <Path d={plannedPath} stroke={colors.accent} {...LINE_PROPS} />
+        <Line x1={markerX} x2={markerX} y1={0} y2={getY(0)} stroke={colors.accent} strokeDasharray="3 3" />
+        <Path d={getHistoryPath('ac', ac)} stroke={colors.amber} {...LINE_PROPS} strokeWidth={4} />
+        <Path d={getHistoryPath('ev', ev)} stroke={colors.taskDone} {...LINE_PROPS} />
+        <Rect
+          x={markerX - SQUARE_SIZE / 2}
+          y={getY(Math.max(0, ac)) - SQUARE_SIZE / 2}
+          width={SQUARE_SIZE}
+          height={SQUARE_SIZE}
+          fill={colors.amber}
+          {...outline}
+        />
+        <Circle cx={markerX} cy={getY(Math.max(0, ev))} r={CIRCLE_RADIUS} fill={colors.taskDone} {...outline} />
+      </>
+    );
+  }
 
   return (
     <View style={styles.chart}>
-      <View aria-hidden style={styles.row}>
-        <View>
-          {/* The labels are positioned absolutely, so these copies give the axis its width. */}
-          <View style={styles.axisSpacer}>
-            {gridValues.map((value) => (
-              <AxisLabel key={value} text={formatValue(value)} />
-            ))}
-          </View>
-          {gridValues.map((value) => (
-            <AxisLabel key={value} text={formatValue(value)} top={getY(value) - typography.micro.lineHeight / 2} />
-          ))}
-        </View>
-        <View style={styles.fill}>
-          <View style={styles.plot} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-            {width > 0 && (
-              <Svg width={width} height={CHART_HEIGHT}>
-                <Path d={`${linePath}V${getY(0)}Z`} fill={colors.accentTint} />
-                <Path d={gridValues.map((value) => `M0 ${getY(value)}H${width}`).join('')} stroke={colors.separator} />
-                <Path
-                  d={linePath}
-                  fill="none"
-                  stroke={colors.accent}
-                  strokeWidth={2.5}
-                  strokeLinejoin="round"
-                  strokeLinecap="round"
-                />
-                <Line x1={markerX} x2={markerX} y1={0} y2={getY(0)} stroke={colors.accent} strokeDasharray="3 3" />
-                <Rect
-                  x={markerX - SQUARE_SIZE / 2}
-                  y={getY(ac) - SQUARE_SIZE / 2}
-                  width={SQUARE_SIZE}
-                  height={SQUARE_SIZE}
-                  fill={colors.amber}
-                  {...outline}
-                />
-                <Circle cx={markerX} cy={getY(ev)} r={CIRCLE_RADIUS} fill={colors.taskDone} {...outline} />
-              </Svg>
-            )}
-          </View>
-          <View style={styles.dates}>
-            <AxisLabel text={format.formatShortDay(firstDay + 1)} />
-            <AxisLabel text={format.formatShortDay(lastDay)} />
-          </View>
-        </View>
-      </View>
+      <LineChartFrame
+        xRange={[firstDay, lastDay]}
+        yRange={[0, maxValue]}
+        xLabels={[firstDay + 1, lastDay].map(format.formatShortDay)}
+        gridValues={listGridValues(maxValue)}
+        formatGridValue={formatValue}
+        renderPlot={renderPlot}
+      />
       <View style={styles.legend}>
         <LegendEntry label="Planned" value={formatValue(pv)} color="accent" shape="line" />
         <LegendEntry label="Earned" value={formatValue(ev)} color="taskDone" shape="circle" />
@@ -145,12 +126,7 @@ export function ValueChart({ earnedValue: { bac, pv, ev, ac } }: { earnedValue: 
 
 const styles = StyleSheet.create({
   chart: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
-  row: { flexDirection: 'row' },
   fill: { flex: 1 },
-  axisSpacer: { paddingRight: spacing.sm, opacity: 0 },
-  gridLabel: { position: 'absolute' },
-  plot: { height: CHART_HEIGHT, overflow: 'hidden' },
-  dates: { flexDirection: 'row', justifyContent: 'space-between' },
   legend: { flexDirection: 'row', gap: spacing.sm, marginTop: spacing.md },
   legendLabel: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   line: { width: 12, height: 3, borderRadius: radii.full },

@@ -2,24 +2,33 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { filterAgenda, getAgenda } from '@/lib/analysis/agenda';
+import { filterAgenda, getAgenda, getPeriodLastDay, type AgendaPeriod } from '@/lib/analysis/agenda';
 import { toEpochDay } from '@/lib/calendar/epoch-day';
 import { findResource } from '@/lib/model/assignment-index';
-import { useDisplayFormat, useToday } from '@/state/hooks';
+import { getReferenceDate } from '@/lib/schedule/reference-date';
+import { useDisplayFormat, useSettings, useToday } from '@/state/hooks';
 import { useProject } from '@/state/project-context';
 import { spacing } from '@/theme';
 
-import { SectionHeader } from '../common/SectionHeader';
+import { Segments } from '../common/Segments';
 import { buildAgendaItems } from './agenda-items';
 import { AgendaRow } from './AgendaRow';
+import { FinishHeading } from './FinishHeading';
 import { PinnedNotice } from './PinnedNotice';
 import { ResourceFilter } from './ResourceFilter';
 import { StatusDateNotice } from './StatusDateNotice';
 import { StatusDateTitle } from './StatusDateTitle';
 import { SummaryCard } from './SummaryCard';
 import { useToggleDone } from './use-toggle-done';
+import { WeeklyActions } from './WeeklyActions';
 
-/** The body of the Overview: the project's figures, then today's tasks, late tasks and milestones. */
+const PERIOD_OPTIONS: { value: AgendaPeriod; label: string }[] = [
+  { value: 'today', label: 'Today' },
+  { value: 'week', label: 'This week' },
+  { value: 'three-weeks', label: '3 weeks' },
+];
+
+/** The body of the Overview: the project's figures, then the tasks of a period, late tasks and milestones. */
 export function AgendaList(): ReactNode {
   const project = useProject();
   const today = useToday();
@@ -27,6 +36,8 @@ export function AgendaList(): ReactNode {
   const toggleDone = useToggleDone(project.id);
   const [resourceId, setResourceId] = useState<string | null>(null);
   const [isLateExpanded, setIsLateExpanded] = useState(false);
+  const [period, setPeriod] = useState<AgendaPeriod>('today');
+  const lastDay = getPeriodLastDay(period, toEpochDay(getReferenceDate(project, today)), useSettings().weekStart);
   const resource = resourceId === null ? undefined : findResource(project, resourceId);
 
   const agenda = useMemo(() => {
@@ -37,8 +48,8 @@ export function AgendaList(): ReactNode {
   const todayDay = toEpochDay(today);
   const canReschedule = project.statusDate === null && agenda.lateTasks.some(({ node }) => node.finishDay < todayDay);
   const items = useMemo(
-    () => buildAgendaItems(agenda, { resourceName: resource?.name, canReschedule, isLateExpanded, format }),
-    [agenda, resource, canReschedule, isLateExpanded, format],
+    () => buildAgendaItems(agenda, { resource, period, lastDay, canReschedule, isLateExpanded, format }),
+    [agenda, resource, period, lastDay, canReschedule, isLateExpanded, format],
   );
 
   return (
@@ -53,18 +64,24 @@ export function AgendaList(): ReactNode {
       contentContainerStyle={styles.content}
       ListHeaderComponent={
         <>
-          <StatusDateTitle />
-          <StatusDateNotice />
+          <FinishHeading />
           <SummaryCard />
+          <WeeklyActions />
+          <StatusDateNotice />
           <PinnedNotice />
-          <View style={styles.todayHeading}>
-            <SectionHeader title="Today" detail={format.formatNumber(agenda.activeNodes.length)} />
+          <View style={styles.listHeading}>
+            <StatusDateTitle />
             {project.resources.length > 0 && (
-              <View style={styles.filter}>
-                <ResourceFilter resources={project.resources} selectedResource={resource} onSelect={setResourceId} />
-              </View>
+              <ResourceFilter resources={project.resources} selectedResource={resource} onSelect={setResourceId} />
             )}
           </View>
+          <Segments
+            label="Period"
+            options={PERIOD_OPTIONS}
+            value={period}
+            onChange={setPeriod}
+            style={styles.periods}
+          />
         </>
       }
     />
@@ -73,11 +90,13 @@ export function AgendaList(): ReactNode {
 
 const styles = StyleSheet.create({
   content: { paddingBottom: spacing.xl },
-  todayHeading: {
+  listHeading: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    paddingRight: spacing.lg,
+    columnGap: spacing.sm,
+    paddingHorizontal: spacing.lg,
   },
-  filter: { flexShrink: 1, flexDirection: 'row', paddingTop: spacing.md },
+  periods: { marginHorizontal: spacing.lg, marginVertical: spacing.xs },
 });

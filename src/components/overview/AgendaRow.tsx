@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { describeDaysAhead, describeLateness, describeTiming, describeWorkers } from '@/lib/analysis/agenda-text';
+import { describeEntry, listTaskEntries } from '@/lib/analysis/delay-log';
 import { toEpochDay } from '@/lib/calendar/epoch-day';
 import type { Task } from '@/lib/model/types';
 import { getReferenceDate } from '@/lib/schedule/reference-date';
@@ -13,13 +14,13 @@ import { sizes, spacing } from '@/theme';
 
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
-import { Icon } from '../common/Icon';
 import { ListRow } from '../common/ListRow';
 import { SectionHeader } from '../common/SectionHeader';
 import { openProjectScreen } from '../navigation/project-routes';
 import type { AgendaItem } from './agenda-items';
 import { DoneCheck } from './DoneCheck';
 import { MilestoneIcon } from './MilestoneIcon';
+import { OverviewLinks } from './OverviewLinks';
 import { RescheduleNotice } from './RescheduleNotice';
 
 interface AgendaRowProps {
@@ -49,6 +50,8 @@ export function AgendaRow({ item, onToggleDone, onExpandLate }: AgendaRowProps):
       );
     case 'reschedule':
       return <RescheduleNotice />;
+    case 'links':
+      return <OverviewLinks resourceId={item.resourceId} />;
     case 'show-all-late':
       return <ListRow title={item.title} titleColor="accent" icon="chevron-down" onPress={onExpandLate} />;
     case 'task': {
@@ -88,17 +91,16 @@ export function AgendaRow({ item, onToggleDone, onExpandLate }: AgendaRowProps):
       );
     }
     case 'late': {
-      const { node, cause, delayDays } = item.lateTask;
-      const subtitle = describeLateness(item.lateTask, format);
+      const { node, delayDays } = item.lateTask;
+      const explanation = listTaskEntries(project, node.task.id).map(describeEntry).find(Boolean) ?? '';
+      const subtitle = joinParts([describeLateness(item.lateTask, format), explanation], ' · ');
       const delayText = delayDays > 0 ? `+${formatDays(delayDays)}` : 'Late';
       return (
         <ListRow
           title={node.task.name}
           subtitle={subtitle}
           leadingControl={
-            <View style={styles.icon}>
-              <Icon name={cause === 'overdue' ? 'time-outline' : 'flag-outline'} size={24} color="red" />
-            </View>
+            <DoneCheck taskName={node.task.name} isDone={false} onPress={() => onToggleDone(node.task)} />
           }
           accessory={<Badge label={delayText} tone="red" />}
           accessibilityLabel={[node.task.name, subtitle, delayText].join(', ')}

@@ -3,7 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { unpinTasks } from '@/lib/edits/keep-dates/unpin-tasks';
 import { formatCount } from '@/lib/text/quantities';
+import { useOpenProject } from '@/state/hooks';
 import { useProject } from '@/state/project-context';
+import { useStores } from '@/state/stores-context';
 import { spacing } from '@/theme';
 
 import { Button } from '../common/Button';
@@ -14,6 +16,9 @@ import { useApplyTrackingEdit } from './use-apply-tracking-edit';
 export function PinnedNotice(): ReactNode {
   const pinnedTasks = useProject().tasks.filter(({ pinnedDates }) => pinnedDates !== null);
   const applyTrackingEdit = useApplyTrackingEdit();
+  const { openProject } = useStores();
+  const isDismissed = useOpenProject((state) => state.view.isPinnedNoticeDismissed);
+  if (isDismissed) return null;
   if (!pinnedTasks.some(({ externalId, actualStart }) => externalId !== null && actualStart === null)) return null;
   const countText = formatCount(pinnedTasks.length, 'task');
   return (
@@ -28,6 +33,11 @@ export function PinnedNotice(): ReactNode {
           label="Unpin all"
           variant="plain"
           onPress={() => applyTrackingEdit('unpin all', unpinTasks, `Unpinned ${countText}`)}
+        />
+        <Button
+          label="Keep pinned"
+          variant="plain"
+          onPress={() => openProject.getState().updateView({ isPinnedNoticeDismissed: true })}
         />
       </Notice>
     </View>

@@ -1,41 +1,30 @@
 import { useState, type ReactNode } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
-import { getHealth } from '@/lib/analysis/health';
 import { toEpochDay } from '@/lib/calendar/epoch-day';
 import { END_OF_DAY, START_OF_DAY } from '@/lib/model/calendars';
 import { getReferenceDate } from '@/lib/schedule/reference-date';
 import { describeStatusTime } from '@/lib/text/labels';
 import { useDisplayFormat, useToday } from '@/state/hooks';
 import { useProject } from '@/state/project-context';
-import { spacing } from '@/theme';
+import { sizes, spacing } from '@/theme';
 
 import { AppText } from '../common/AppText';
 import { DatePicker } from '../common/DatePicker';
 import { Icon } from '../common/Icon';
 import { MenuSheet, type MenuItem } from '../common/MenuSheet';
-import { HealthBadge } from './HealthBadge';
 import { useSetStatusDate } from './use-set-status-date';
 
-/** The width that the page margins and the health badge take from the title's line. */
-const RESERVED_WIDTH = 140;
-const TITLE_CHARACTER_WIDTH = 17;
-
-/** The reference date as the page title, which opens the status date menu, and the project's health. */
+/** The reference date, which heads the lists and opens the status date menu. */
 export function StatusDateTitle(): ReactNode {
   const project = useProject();
   const today = useToday();
-  const { formatDay, formatLongDay } = useDisplayFormat();
+  const { formatLongDay } = useDisplayFormat();
   const setStatusDate = useSetStatusDate();
   const [overlay, setOverlay] = useState<'menu' | 'picker' | null>(null);
-  const { width } = useWindowDimensions();
   const { statusDate, statusTime } = project;
-  const { level, isFinished } = getHealth(project, today);
   const referenceDate = getReferenceDate(project, today);
-  const referenceDay = toEpochDay(referenceDate);
-  const longTitle = formatLongDay(referenceDay);
-  const hasRoomForLongTitle = longTitle.length * TITLE_CHARACTER_WIDTH <= width - RESERVED_WIDTH;
-  const title = hasRoomForLongTitle ? longTitle : formatDay(referenceDay);
+  const title = formatLongDay(toEpochDay(referenceDate));
 
   const menuItems: MenuItem[] = [
     {
@@ -67,14 +56,14 @@ export function StatusDateTitle(): ReactNode {
   }
 
   return (
-    <View style={styles.row}>
+    <>
       <Pressable
         role="button"
         aria-label={`Change status date, ${statusDate === null ? 'not set' : title}`}
         onPress={() => setOverlay('menu')}
         style={({ pressed }) => [styles.texts, pressed && styles.pressed]}
       >
-        <AppText variant="title" isCompact>
+        <AppText variant="subheading" isCompact>
           {title}
         </AppText>
         <View style={styles.caption}>
@@ -84,7 +73,6 @@ export function StatusDateTitle(): ReactNode {
           <Icon name="chevron-down" size={14} color="textSecondary" />
         </View>
       </Pressable>
-      <HealthBadge level={level} isFinished={isFinished} />
       {overlay === 'menu' && (
         <MenuSheet
           title="Status date"
@@ -101,21 +89,12 @@ export function StatusDateTitle(): ReactNode {
           onClose={() => setOverlay(null)}
         />
       )}
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.sm,
-  },
-  texts: { flexShrink: 1 },
+  texts: { flexShrink: 1, minHeight: sizes.row, justifyContent: 'center' },
   caption: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   pressed: { opacity: 0.6 },
 });

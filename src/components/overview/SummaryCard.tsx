@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { describeFinishVariance, getProjectFinishVarianceDays } from '@/lib/analysis/baseline-variance';
 import { getEarnedValue } from '@/lib/analysis/earned-value';
 import { formatIndex } from '@/lib/analysis/health';
 import { getProgressReport } from '@/lib/analysis/planned-progress';
@@ -9,7 +8,7 @@ import { listOverloadedResources } from '@/lib/analysis/resource-load';
 import { getSchedule } from '@/lib/schedule/calculate-schedule';
 import { useDisplayFormat, useToday } from '@/state/hooks';
 import { useProject } from '@/state/project-context';
-import { sizes, spacing, type ColorName } from '@/theme';
+import { sizes, spacing } from '@/theme';
 
 import { getIndexColor } from '../baseline/report-figures';
 import { AppText } from '../common/AppText';
@@ -17,7 +16,7 @@ import { Card } from '../common/Card';
 import { MetricRow, type MetricValue } from '../common/MetricRow';
 import { ProgressBar } from '../common/ProgressBar';
 import { openProjectScreen, useShowProjectTab } from '../navigation/project-routes';
-import { HealthReasonLink } from './HealthReasonLink';
+import { CauseLinks } from './CauseLinks';
 
 interface MetricLinkProps {
   metrics: MetricValue[];
@@ -42,19 +41,13 @@ function MetricLink({ metrics, destination, onPress }: MetricLinkProps): ReactNo
   );
 }
 
-function getVarianceColor(varianceDays: number | null): ColorName {
-  if (varianceDays === null) return 'textSecondary';
-  return varianceDays > 0 ? 'amber' : 'green';
-}
-
-/** The project's finish, progress and indicators, and the reason for its health. */
+/** The project's progress and indicators, and the causes of its variance and health. */
 export function SummaryCard(): ReactNode {
   const project = useProject();
   const today = useToday();
   const format = useDisplayFormat();
   const showProjectTab = useShowProjectTab();
-  const { finishDay, percentComplete } = getSchedule(project);
-  const varianceDays = getProjectFinishVarianceDays(project);
+  const { percentComplete } = getSchedule(project);
   const report = getEarnedValue(project, today);
   const { spi = null, cpi = null } = report?.project ?? {};
   const plannedPercent =
@@ -63,25 +56,14 @@ export function SummaryCard(): ReactNode {
 
   return (
     <Card style={styles.card}>
-      <View style={styles.finish}>
-        <AppText variant="label">{`${percentComplete === 100 ? 'Finished' : 'Finishes'} ${format.formatDay(finishDay)}`}</AppText>
-        <AppText variant="captionStrong" color={getVarianceColor(varianceDays)}>
-          {varianceDays === null ? 'No baseline' : describeFinishVariance(varianceDays)}
-        </AppText>
-      </View>
       <View style={styles.row}>
         <View style={styles.fill}>
-          <ProgressBar label="Project progress" percent={percentComplete} />
+          <ProgressBar label="Project progress" percent={percentComplete} markerPercent={plannedPercent} />
         </View>
-        <AppText variant="captionStrong" color="textSecondary" hasTabularDigits>{`${percentComplete}%`}</AppText>
-        {plannedPercent !== null && (
-          <AppText
-            variant="caption"
-            color="textSecondary"
-            hasTabularDigits
-            isCompact
-          >{`(plan: ${plannedPercent}%)`}</AppText>
-        )}
+        <AppText variant="caption" color="textSecondary" hasTabularDigits isCompact>
+          <AppText variant="captionStrong" isCompact>{`${percentComplete}%`}</AppText>
+          {plannedPercent === null ? ' done' : ` done · ${plannedPercent}% planned`}
+        </AppText>
       </View>
       <View style={styles.row}>
         <MetricLink
@@ -104,20 +86,13 @@ export function SummaryCard(): ReactNode {
           onPress={() => showProjectTab(project.id, 'resources', { view: 'load' })}
         />
       </View>
-      <HealthReasonLink />
+      <CauseLinks />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { marginHorizontal: spacing.lg, marginTop: spacing.sm, paddingBottom: 0 },
-  finish: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-  },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   fill: { flex: 1 },
   link: { minHeight: sizes.touchTarget },

@@ -1,10 +1,25 @@
-import { listNextNodes, MILESTONE_WINDOW_DAYS, type Agenda, type LateTask } from '@/lib/analysis/agenda';
+import {
+  listNextNodes,
+  listNodesThrough,
+  MILESTONE_WINDOW_DAYS,
+  type Agenda,
+  type AgendaPeriod,
+  type LateTask,
+} from '@/lib/analysis/agenda';
+import type { EpochDay } from '@/lib/calendar/epoch-day';
+import type { Resource } from '@/lib/model/types';
 import type { ScheduledTask } from '@/lib/schedule/types';
 import type { DisplayFormat } from '@/lib/text/display-format';
 import { formatCount } from '@/lib/text/quantities';
 
 /** More late tasks than this are collapsed, so that the milestones under them stay within reach. */
 const MAX_COLLAPSED_LATE_COUNT = 8;
+
+const PERIOD_PHRASES: Record<AgendaPeriod, string> = {
+  today: 'on this day',
+  week: 'this week',
+  'three-weeks': 'in the next 3 weeks',
+};
 
 /** One row of the Overview's list, below the heading of today's tasks. */
 export type AgendaItem = { key: string } & (
@@ -14,11 +29,15 @@ export type AgendaItem = { key: string } & (
   | { kind: 'late'; lateTask: LateTask }
   | { kind: 'show-all-late'; title: string }
   | { kind: 'reschedule' }
+  | { kind: 'links'; resourceId: string | undefined }
 );
 
 interface AgendaItemOptions {
   /** The resource that `agenda` is narrowed to. */
-  resourceName: string | undefined;
+  resource: Resource | undefined;
+  period: AgendaPeriod;
+  /** The last day of `period`. */
+  lastDay: EpochDay;
   /** Heads the late tasks with the offer to set a status date. */
   canReschedule: boolean;
   isLateExpanded: boolean;
@@ -33,9 +52,9 @@ function addPlaceholder(items: AgendaItem[], text: string): AgendaItem[] {
   return items.length > 0 ? items : [{ key: text, kind: 'placeholder', text }];
 }
 
-function buildNextItems(agenda: Agenda): AgendaItem[] {
-  const isDayDone = agenda.activeNodes.every(({ percentComplete }) => percentComplete === 100);
-  const items = isDayDone ? listNextNodes(agenda).map(createTaskItem) : [];
+function buildNextItems(agenda: Agenda, listedNodes: ScheduledTask[]): AgendaItem[] {
+  const isPeriodDone = listedNodes.every(({ percentComplete }) => percentComplete === 100);
+  const items = isPeriodDone ? listNextNodes(agenda).map(createTaskItem) : [];
   return items.length > 0 ? [{ key: 'next', kind: 'heading', title: 'Up next' }, ...items] : [];
 }
 
@@ -58,8 +77,9 @@ function buildLateItems({ lateTasks }: Agenda, options: AgendaItemOptions): Agen
 }
 
 export function buildAgendaItems(agenda: Agenda, options: AgendaItemOptions): AgendaItem[] {
-  const { resourceName, format } = options;
-  const scopeText = resourceName === undefined ? '' : ` for ${resourceName}`;
+  const { resource, period, lastDay, format } = options;
+  const scopeText = resource === undefined ? '' : ` for ${resource.name}`;
+  const nodes = listNodesThrough(agenda, lastDay);
   const milestoneItems = agenda.milestoneNodes.map((node): AgendaItem => ({
     key: `milestone-${node.task.id}`,
     kind: 'milestone',
@@ -67,12 +87,13 @@ export function buildAgendaItems(agenda: Agenda, options: AgendaItemOptions): Ag
   }));
 
   const sections: AgendaItem[][] = [
-    addPlaceholder(agenda.activeNodes.map(createTaskItem), `No work is planned${scopeText} on this day`),
-    buildNextItems(agenda),
+    addPlaceholder(nodes.map(createTaskItem), `No work is planned${scopeText} ${PERIOD_PHRASES[period]}`),
+    buildNextItems(agenda, nodes),
     [{ key: 'late', kind: 'heading', title: 'Late', detail: format.formatNumber(agenda.lateTasks.length) }],
     addPlaceholder(buildLateItems(agenda, options), `Nothing is late${scopeText}`),
     [{ key: 'milestones', kind: 'heading', title: 'Milestones', detail: `next ${MILESTONE_WINDOW_DAYS} days` }],
     addPlaceholder(milestoneItems, `No milestones are coming up${scopeText}`),
+    [{ key: 'links', kind: 'links', resourceId: resource?.id }],
   ];
   return sections.flat();
 }

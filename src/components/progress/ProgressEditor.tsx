@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { Edit, EditResult } from '@/lib/edits/try-edit';
 import type { ScheduledTask } from '@/lib/schedule/types';
 import { spacing } from '@/theme';
 
@@ -8,6 +9,7 @@ import { Button } from '../common/Button';
 import { Header } from '../common/Header';
 import { NotesSection } from '../common/NotesSection';
 import { Screen, ScreenScrollView } from '../common/Screen';
+import { TaskLogSection } from '../log/TaskLogSection';
 import { ActualCostFields } from './ActualCostFields';
 import { MilestoneProgressFields } from './MilestoneProgressFields';
 import { ProgressHeading } from './ProgressHeading';
@@ -19,11 +21,13 @@ export const PROGRESS_TITLE = 'Update progress';
 interface ProgressEditorProps {
   /** A task or milestone. */
   node: ScheduledTask;
+  /** Receives the form's edit, in place of the open project. */
+  onSave?(edit: Edit): EditResult;
 }
 
-export function ProgressEditor({ node }: ProgressEditorProps): ReactNode {
+export function ProgressEditor({ node, onSave }: ProgressEditorProps): ReactNode {
   const { task } = node;
-  const form = useProgressForm(task);
+  const form = useProgressForm(task, onSave);
   const saveProgress = (): void => form.saveProgress();
 
   // Save is repeated down here, where the thumb of the hand that holds the phone reaches it.
@@ -39,7 +43,13 @@ export function ProgressEditor({ node }: ProgressEditorProps): ReactNode {
           style={styles.button}
         />
       )}
-      {form.hasChanges && <Button label="Save update" onPress={saveProgress} style={styles.button} />}
+      {form.hasChanges && (
+        <Button
+          label={onSave === undefined ? 'Save update' : 'Use this answer'}
+          onPress={saveProgress}
+          style={styles.button}
+        />
+      )}
     </View>
   );
 
@@ -54,6 +64,7 @@ export function ProgressEditor({ node }: ProgressEditorProps): ReactNode {
           placeholder="What was done, and what is in the way"
           onChange={form.changeNotes}
         />
+        {onSave === undefined && <TaskLogSection taskId={task.id} />}
       </ScreenScrollView>
     </Screen>
   );

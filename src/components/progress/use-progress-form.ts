@@ -13,7 +13,7 @@ import {
 } from '@/lib/edits/progress';
 import type { ProgressDraft } from '@/lib/edits/progress-draft';
 import { formatActualCosts, saveProgressForm, type ProgressForm } from '@/lib/edits/progress-form';
-import { tryEdit, type EditResult } from '@/lib/edits/try-edit';
+import { tryEdit, type Edit, type EditResult } from '@/lib/edits/try-edit';
 import type { StoredDate, Task } from '@/lib/model/types';
 import { getSchedule } from '@/lib/schedule/calculate-schedule';
 import { getDaysLeft } from '@/lib/schedule/days-left';
@@ -47,7 +47,11 @@ export interface ProgressFormState {
   saveProgress(finalChange?: ProgressChange): void;
 }
 
-export function useProgressForm(task: Task): ProgressFormState {
+/** `onSave` receives the edit, in place of the open project. */
+export function useProgressForm(
+  task: Task,
+  onSave?: (edit: Edit) => EditResult,
+): ProgressFormState {
   const project = useProject();
   const today = useToday();
   const notation = useAmountNotation();
@@ -95,13 +99,9 @@ export function useProgressForm(task: Task): ProgressFormState {
       const finalDraft = finalChange === undefined ? draft : addProgressChange(draft, finalChange, context);
       const form: ProgressForm = { draft: finalDraft, costTexts: costs.changes, notes: changes.notes };
       const isNewlyDone = task.actualFinish === null && finalDraft.isFinished === true;
-      saveAndClose(() =>
-        applyTrackingEdit(
-          `update ${task.name}`,
-          (savedProject) => saveProgressForm(savedProject, task.id, form, today, notation),
-          `${task.name} ${isNewlyDone ? 'is done' : 'updated'}`,
-        ),
-      );
+      const edit: Edit = (savedProject) => saveProgressForm(savedProject, task.id, form, today, notation);
+      const message = `${task.name} ${isNewlyDone ? 'is done' : 'updated'}`;
+      saveAndClose(() => onSave?.(edit) ?? applyTrackingEdit(`update ${task.name}`, edit, message));
     },
   };
 }

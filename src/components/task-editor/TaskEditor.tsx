@@ -16,6 +16,7 @@ import { Screen, ScreenScrollView } from '../common/Screen';
 import { CustomFieldsSection } from '../custom-fields/CustomFieldsSection';
 import { LinksSection } from '../dependencies/LinksSection';
 import { ImpactPreview } from '../impact/ImpactPreview';
+import { TaskLogSection } from '../log/TaskLogSection';
 import { AssignmentsSection } from '../resources/AssignmentsSection';
 import { DatesCard } from './DatesCard';
 import { OptionalFields } from './OptionalFields';
@@ -105,6 +106,7 @@ export function TaskEditor({ node }: TaskEditorProps): ReactNode {
           placeholder="Anything to remember about this task"
           onChange={(notes) => form.changeText({ notes })}
         />
+        <TaskLogSection taskId={task.id} />
         <Button
           label={`Delete ${task.type}`}
           icon="trash-outline"

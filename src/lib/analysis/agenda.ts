@@ -1,4 +1,4 @@
-import { toEpochDay, type EpochDay } from '../calendar/epoch-day';
+import { getWeekday, toEpochDay, type EpochDay } from '../calendar/epoch-day';
 import { getResourceAssignments } from '../model/assignment-index';
 import type { Project } from '../model/types';
 import { getPlannedSchedule, getSchedule } from '../schedule/calculate-schedule';
@@ -8,6 +8,8 @@ import { memoizeByReferenceDate } from './memoize-by-reference-date';
 import { getLatenesses, type Lateness } from './task-status';
 
 export const MILESTONE_WINDOW_DAYS = 14;
+
+export type AgendaPeriod = 'today' | 'week' | 'three-weeks';
 
 export interface LateTask extends Lateness {
   node: ScheduledTask;
@@ -86,4 +88,19 @@ export function filterAgenda(project: Project, agenda: Agenda, resourceId: strin
 export function listNextNodes({ futureNodes }: Agenda): ScheduledTask[] {
   const nextDay = futureNodes.reduce((earliestDay, { startDay }) => Math.min(earliestDay, startDay), Infinity);
   return futureNodes.filter(({ startDay }) => startDay === nextDay);
+}
+
+/** Returns the active tasks, then those that start by `lastDay`, earliest first. */
+export function listNodesThrough({ activeNodes, futureNodes }: Agenda, lastDay: EpochDay): ScheduledTask[] {
+  const activeNodeSet = new Set(activeNodes);
+  const comingNodes = futureNodes.filter((node) => node.startDay <= lastDay && !activeNodeSet.has(node));
+  return activeNodes.concat(
+    comingNodes.sort((first, second) => first.startDay - second.startDay || first.index - second.index),
+  );
+}
+
+/** Returns the last day that `period` covers from `referenceDay`. `weekStart` is a weekday; 0 is Sunday. */
+export function getPeriodLastDay(period: AgendaPeriod, referenceDay: EpochDay, weekStart: number): EpochDay {
+  if (period === 'today') return referenceDay;
+  return referenceDay + (period === 'week' ? (weekStart + 6 - getWeekday(referenceDay)) % 7 : 20);
 }

@@ -63,3 +63,11 @@ export function listReasonTotals(entries: readonly LogEntry[]): ReasonTotal[] {
       (first, second) => second.projectLostDays - first.projectLostDays || second.taskLostDays - first.taskLostDays,
     );
 }
+
+const MAX_NOTE_PREVIEW_LENGTH = 200;
+
+/** Returns "Weather: Frost on Wednesday", or whichever of the two `entry` has. A long note is shortened. */
+export function describeEntry({ reason, note }: LogEntry): string {
+  const noteText = note.length > MAX_NOTE_PREVIEW_LENGTH ? `${note.slice(0, MAX_NOTE_PREVIEW_LENGTH)}…` : note;
+  return [reason && DELAY_REASON_LABELS[reason], noteText].filter(Boolean).join(': ');
+}

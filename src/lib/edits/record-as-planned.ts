@@ -3,8 +3,16 @@ import { toStoredDate, type Instant } from '../calendar/instant';
 import type { Project, Task } from '../model/types';
 import { getSchedule } from '../schedule/calculate-schedule';
 import { countTaskMinutes } from '../schedule/days-left';
+import { getFinishOffset } from '../schedule/timing';
 import type { ScheduledTask } from '../schedule/types';
 import { getUnfinishedProgress, suggestPercent } from './progress';
+
+/** Assignments on different calendars have different amounts of work left, which one stored figure cannot always hold. */
+function isFinishLostByStoring(node: ScheduledTask, cutoff: Instant, remainingMinutes: number): boolean {
+  const { task, timing, finishInstant } = node;
+  if (timing.assignmentTimes === null || task.remainingWork !== null) return false;
+  return getFinishOffset(timing, cutoff, remainingMinutes) < finishInstant;
+}
 
 export function recordTaskAsPlanned(project: Project, node: ScheduledTask, cutoff: Instant): Task {
   const { task, startInstant, finishInstant } = node;
@@ -18,14 +26,17 @@ export function recordTaskAsPlanned(project: Project, node: ScheduledTask, cutof
   if (node.resumeInstant >= cutoff) return task;
 
   const remainingMinutes = countTaskMinutes(node, cutoff, finishInstant);
+  const workedMinutes = countTaskMinutes(node, startInstant, cutoff);
+  const percentComplete = suggestPercent(task.percentComplete, workedMinutes, remainingMinutes);
+  if (isFinishLostByStoring(node, cutoff, remainingMinutes)) {
+    // With a percent that leaves no more than `remainingMinutes`, the task's duration keeps the finish.
+    const minPercent = Math.ceil(100 * (1 - remainingMinutes / node.durationMinutes));
+    return { ...task, actualStart, percentComplete: Math.min(99, Math.max(percentComplete, minPercent)) };
+  }
   return {
     ...task,
     actualStart,
-    percentComplete: suggestPercent(
-      task.percentComplete,
-      countTaskMinutes(node, startInstant, cutoff),
-      remainingMinutes,
-    ),
+    percentComplete,
     remainingWork: { days: toDays(project, remainingMinutes, task.isElapsed), from: toStoredDate(cutoff) },
   };
 }

@@ -4,7 +4,7 @@ import { getLinkInstant, subtractLag } from './link-bounds';
 import type { NodeNetwork, TaskNode } from './network';
 import { setFinishInstant, setStartInstant } from './node-dates';
 import { rollUpDates, selectChildren } from './roll-up';
-import type { Extent } from './types';
+import type { Extent, Network, Schedule, ScheduledTask } from './types';
 
 /** The instants that a spanning task covers: it runs from the earliest start to the latest finish. */
 interface SpanEnds {
@@ -12,7 +12,7 @@ interface SpanEnds {
   finishes: Instant[];
 }
 
-function listLinkEnds(network: NodeNetwork, node: TaskNode): SpanEnds {
+function listLinkEnds(network: Network, node: ScheduledTask): SpanEnds {
   const ends: SpanEnds = { starts: [], finishes: [] };
   for (const link of network.graph.drivingLinks[node.index]) {
     (link.isToFinish ? ends.finishes : ends.starts).push(getLinkInstant(network, link));
@@ -26,10 +26,19 @@ function listLinkEnds(network: NodeNetwork, node: TaskNode): SpanEnds {
   return ends;
 }
 
-function listParentEnds({ graph }: NodeNetwork, { parent }: TaskNode, extent: Extent): SpanEnds {
+function listParentEnds({ graph }: Network, { parent }: ScheduledTask, extent: Extent): SpanEnds {
   if (parent !== null && !graph.drivingFlags[parent.index]) return { starts: [], finishes: [] };
   const { startInstant, finishInstant } = parent ?? extent;
   return { starts: [startInstant], finishes: [finishInstant] };
+}
+
+function listSpanEnds(network: Network, node: ScheduledTask, extent: Extent): SpanEnds {
+  return node.task.spanKind === 'links' ? listLinkEnds(network, node) : listParentEnds(network, node, extent);
+}
+
+/** Returns whether other work sets the finish of the spanning task `node`. Otherwise its pin or its duration does. */
+export function isFinishSpanned(schedule: Schedule, node: ScheduledTask): boolean {
+  return node.task.pinnedDates === null && listSpanEnds(schedule, node, schedule).finishes.length > 0;
 }
 
 function setSpanDates(network: NodeNetwork, node: TaskNode, { starts, finishes }: SpanEnds): void {
@@ -62,11 +71,8 @@ export function scheduleSpanningTasks(network: NodeNetwork, extent: Extent): voi
   const ancestors = new Set<TaskNode>();
   for (const index of graph.spanningIndexes) {
     const node = tasks[index];
-    const { actualFinish, pinnedDates, spanKind } = node.task;
-    if (actualFinish === null && pinnedDates === null) {
-      const ends = spanKind === 'links' ? listLinkEnds(network, node) : listParentEnds(network, node, extent);
-      setSpanDates(network, node, ends);
-    }
+    const { actualFinish, pinnedDates } = node.task;
+    if (actualFinish === null && pinnedDates === null) setSpanDates(network, node, listSpanEnds(network, node, extent));
     for (let ancestor = node.parent; ancestor !== null; ancestor = ancestor.parent) ancestors.add(ancestor);
   }
   for (const summary of [...ancestors].sort((first, second) => second.index - first.index)) {

@@ -4,7 +4,7 @@ import { getFinishDay, toStoredDate, type Instant } from '../calendar/instant';
 import { getWorkingDays } from '../calendar/working-days';
 import { validateRecord } from '../edits/edit-error';
 import { getUnfinishedProgress, suggestPercent } from '../edits/progress';
-import { recordAsPlanned, recordTaskAsPlanned } from '../edits/record-as-planned';
+import { recordTaskAsPlanned } from '../edits/record-as-planned';
 import { setStatusDate } from '../edits/status-date';
 import { getTaskAssignments } from '../model/assignment-index';
 import { getTask } from '../model/outline';
@@ -12,9 +12,10 @@ import { taskSchema } from '../model/record-schemas';
 import type { Assignment, Project, Task } from '../model/types';
 import { getSchedule } from '../schedule/calculate-schedule';
 import { countTaskMinutes } from '../schedule/days-left';
+import { isFinishSpanned } from '../schedule/spanning-tasks';
 import type { ScheduledTask } from '../schedule/types';
 import type { ResolvedAnswer } from './default-answers';
-import { getDraftCutoff, type Answer, type UpdateDraft } from './update-draft';
+import { getDraftCutoff, type Answer, type UpdateDate } from './update-draft';
 
 /** Returns the days that the plan leaves after `cutoff`, or 1 for a task that should have finished. */
 export function getInitialDaysLeft(project: Project, node: ScheduledTask, cutoff: Instant): number {
@@ -67,17 +68,32 @@ function applyActualCosts(assignments: Assignment[], answers: Map<number, Resolv
   });
 }
 
-/** Records `answers`, which are by task index, and moves the status date to that of `draft`. */
-export function applyAnswers(project: Project, answers: Map<number, ResolvedAnswer>, draft: UpdateDraft): Project {
-  const cutoff = getDraftCutoff(draft);
+/** Records each spanning task as planned, with the later start or finish that the work around it now gives it. */
+function recordSpanningTasks(project: Project, updatedProject: Project, cutoff: Instant): Project {
+  const { tasks: nodes, graph } = getSchedule(project);
+  const updatedSchedule = getSchedule(updatedProject);
+  const tasks = updatedProject.tasks.slice();
+  for (const index of graph.spanningIndexes) {
+    const node = nodes[index];
+    const updatedNode = updatedSchedule.tasks[index];
+    const hasWorkUntil = (instant: Instant): boolean => node.timing.workingTime.countMinutes(cutoff, instant) > 0;
+    const isExtended = isFinishSpanned(updatedSchedule, updatedNode) && hasWorkUntil(updatedNode.finishInstant);
+    const { finishInstant, finishDay } = isExtended ? updatedNode : node;
+    if (hasWorkUntil(updatedNode.startInstant)) continue;
+    tasks[index] = recordTaskAsPlanned(project, { ...node, finishInstant, finishDay }, cutoff);
+  }
+  return { ...updatedProject, tasks };
+}
+
+/** Records `answers`, which are by task index, and moves the status date to `date`. */
+export function applyAnswers(project: Project, answers: Map<number, ResolvedAnswer>, date: UpdateDate): Project {
+  const cutoff = getDraftCutoff(date);
   const { tasks: nodes, graph } = getSchedule(project);
   const tasks = project.tasks.slice();
   for (const [index, { answer }] of answers) tasks[index] = applyAnswer(project, nodes[index], answer, cutoff);
   const assignments = applyActualCosts(project.assignments, answers);
-  const updatedProject = setStatusDate({ ...project, tasks, assignments }, draft.statusDate, draft.statusTime);
-  if (graph.spanningIndexes.length === 0) return updatedProject;
-  // A spanning task takes its dates from the work that has just been recorded.
-  return recordAsPlanned(updatedProject, cutoff, new Set(graph.spanningIndexes.map((index) => tasks[index].id)));
+  const updatedProject = setStatusDate({ ...project, tasks, assignments }, date.statusDate, date.statusTime);
+  return graph.spanningIndexes.length === 0 ? updatedProject : recordSpanningTasks(project, updatedProject, cutoff);
 }
 
 /** Returns the answer that gives a task of `project` the progress, costs and notes that it has in `editedProject`. */

@@ -5,6 +5,7 @@ import { getSchedule } from '../schedule/calculate-schedule';
 import type { Schedule, ScheduledTask } from '../schedule/types';
 import { applyAnswers } from './apply-answers';
 import { resolveAnswers } from './default-answers';
+import { isDue } from './due-tasks';
 import { recordHistory } from './record-history';
 import { getDraftCutoff, NO_EXPLANATION, type Answer, type UpdateDraft } from './update-draft';
 
@@ -42,9 +43,10 @@ function findFinishDelayer(delayedNodes: ScheduledTask[], after: Schedule): Sche
 }
 
 function createDelayEntries(before: Schedule, after: Schedule, draft: UpdateDraft, stamp: UpdateStamp): LogEntry[] {
-  const delayedNodes = before.tasks.filter(
-    (node) => node.task.id in draft.answers && isDelayAnswer(draft.answers[node.task.id], getTaskSlipDays(node, after)),
-  );
+  const cutoff = getDraftCutoff(draft);
+  const delayedNodes = before.tasks
+    .filter((node) => node.task.id in draft.answers && isDue(node, cutoff))
+    .filter((node) => isDelayAnswer(draft.answers[node.task.id], getTaskSlipDays(node, after)));
   if (delayedNodes.length === 0) return [];
   const projectLostDays = Math.max(0, getSlipDays(before.workingTime, before.finishDay, after.finishDay));
   const finishDelayer = findFinishDelayer(delayedNodes, after);

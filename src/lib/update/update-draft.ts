@@ -48,10 +48,11 @@ export type Answer = z.infer<typeof answerSchema>;
 export type DelayExplanation = z.infer<typeof explanationSchema>;
 /** An update that is not saved yet. It is stored beside the project, so that it survives a restart. */
 export type UpdateDraft = z.infer<typeof updateDraftSchema>;
+export type UpdateDate = Pick<UpdateDraft, 'statusDate' | 'statusTime'>;
 
 export const NO_EXPLANATION: DelayExplanation = { reason: null, note: '' };
 
-export function getDraftCutoff({ statusDate, statusTime }: Pick<UpdateDraft, 'statusDate' | 'statusTime'>): Instant {
+export function getDraftCutoff({ statusDate, statusTime }: UpdateDate): Instant {
   return toStartInstant(statusDate) + statusTime;
 }
 
