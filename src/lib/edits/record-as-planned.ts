@@ -30,7 +30,7 @@ export function recordTaskAsPlanned(project: Project, node: ScheduledTask, cutof
   const percentComplete = suggestPercent(task.percentComplete, workedMinutes, remainingMinutes);
   if (isFinishLostByStoring(node, cutoff, remainingMinutes)) {
     // With a percent that leaves no more than `remainingMinutes`, the task's duration keeps the finish.
-    const minPercent = Math.ceil(100 * (1 - remainingMinutes / node.durationMinutes));
+    const minPercent = Math.ceil((100 * (node.durationMinutes - remainingMinutes)) / node.durationMinutes);
     return { ...task, actualStart, percentComplete: Math.min(99, Math.max(percentComplete, minPercent)) };
   }
   return {

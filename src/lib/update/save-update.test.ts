@@ -1,0 +1,136 @@
+import { addBaseline } from '@test/builders/baselined-project';
+import { buildProject } from '@test/builders/build-project';
+import { buildRandomProject, FULL_MODEL_FEATURES } from '@test/builders/random-project';
+import { getDates } from '@test/builders/schedule-queries';
+import { buildSiteProject, SIX_DAY_WEEK } from '@test/builders/site-project';
+import fc from 'fast-check';
+
+import { findFinishCause } from '../analysis/finish-cause';
+import { listTrendSeries } from '../analysis/finish-trend';
+import { addDays, toIsoDate } from '../calendar/epoch-day';
+import { LIMITS } from '../model/limits';
+import { getTask } from '../model/outline';
+import type { Project } from '../model/types';
+import { getSchedule } from '../schedule/calculate-schedule';
+import { saveUpdate } from './save-update';
+import { createUpdateDraft, type UpdateDraft } from './update-draft';
+
+function updateProject(project: Project, today: string, answers: UpdateDraft['answers'] = {}): Project {
+  let idCount = project.log.length;
+  const stamp = { createId: () => `entry-${idCount++}`, timestamp: `${today}T09:00:00.000Z` };
+  return saveUpdate(project, { ...createUpdateDraft(project, today), answers }, stamp);
+}
+
+test('a week that went to plan keeps the finish of a random plan', () => {
+  fc.assert(
+    fc.property(fc.nat(), fc.integer({ min: 1, max: 30 }), (seed, dayCount) => {
+      // Under retained logic, a lag expires as the status date moves, as it does in P6.
+      const features = { ...FULL_MODEL_FEATURES, maxTaskCount: 8 };
+      const project = buildRandomProject(seed, features);
+      fc.pre(!project.options.retainsLogic);
+      const today = addDays(project.statusDate ?? toIsoDate(getSchedule(project).startDay), dayCount);
+
+      expect(getSchedule(updateProject(project, today)).finishDay).toBe(getSchedule(project).finishDay);
+    }),
+    { seed: 1, numRuns: 300 },
+  );
+});
+
+test('work as planned on two resource calendars keeps its finish', () => {
+  const project = buildProject({
+    tasks: { Walls: 20 },
+    resources: { Bricklayers: { calendar: SIX_DAY_WEEK }, Labourers: {} },
+    assignments: [
+      ['Walls', 'Bricklayers'],
+      ['Walls', 'Labourers'],
+    ],
+  });
+
+  expect(getDates(updateProject(project, '2027-01-13'), 'Walls')).toEqual(['2027-01-04', '2027-01-29']);
+});
+
+test('no days left finishes a task on its last working day', () => {
+  const project = updateProject(buildSiteProject(), '2027-01-18', { Walls: { kind: 'days-left', daysLeft: 0 } });
+
+  expect(getTask(project, 'Walls').actualFinish).toBe('2027-01-16');
+});
+
+test('parallel delays cost the project once, on the task that sets the finish', () => {
+  const project = buildProject({ tasks: { Short: 5, Long: 5 } });
+
+  const { log } = updateProject(project, '2027-01-11', {
+    Short: { kind: 'days-left', daysLeft: 1 },
+    Long: { kind: 'days-left', daysLeft: 3 },
+  });
+
+  expect(log).toMatchObject([
+    { taskId: 'Short', taskLostDays: 1, projectLostDays: 0 },
+    { taskId: 'Long', taskLostDays: 3, projectLostDays: 3 },
+  ]);
+});
+
+test('a task that finishes with a delayed one stays open', () => {
+  const project = buildProject({ tasks: { Lay: 4, Test: 4 }, dependencies: [['Lay', 'Test', 'FF']] });
+
+  const updated = updateProject(project, '2027-01-11', { Lay: { kind: 'days-left', daysLeft: 3 } });
+
+  expect(getDates(updated, 'Test')).toEqual(['2027-01-04', '2027-01-13']);
+});
+
+test('a delay blocks work through links between summaries', () => {
+  const project = buildProject({
+    tasks: { First: { children: { Dig: 2 } }, Second: { children: { Pour: 2 } } },
+    dependencies: [['First', 'Second']],
+  });
+
+  const updated = updateProject(project, '2027-01-11', { Dig: { kind: 'no-progress' } });
+
+  expect(getDates(updated, 'Pour')).toEqual(['2027-01-13', '2027-01-14']);
+});
+
+test.each([
+  ['finishes with the work that it spans', {}, '2027-01-07T17:00'],
+  ['stays open while that work is delayed', { Dig: { kind: 'days-left', daysLeft: 2 } }, null],
+] as const)('a level of effort %s', (_description, answers, expectedFinish) => {
+  const project = buildProject({ tasks: { Dig: 4, Supervise: { spanKind: 'parent' } } });
+
+  expect(getTask(updateProject(project, '2027-01-11', answers), 'Supervise').actualFinish).toBe(expectedFinish);
+});
+
+test('a second update to one date replaces its history record', () => {
+  const project = updateProject(buildSiteProject(), '2027-01-11');
+
+  const { history } = updateProject(project, '2027-01-11', { Walls: { kind: 'days-left', daysLeft: 17 } });
+
+  expect(history).toMatchObject([{ finish: '2027-02-05', milestoneDates: { Handover: '2027-02-05' } }]);
+});
+
+test('a full history keeps its first and latest records', () => {
+  let project = buildSiteProject();
+  for (let day = 0; day <= LIMITS.historyRecordCount; day++)
+    project = updateProject(project, addDays('2027-01-05', day));
+
+  expect(project.history).toHaveLength(LIMITS.historyRecordCount);
+  expect([project.history[0].statusDate, project.history.at(-1)!.statusDate]).toEqual(['2027-01-05', '2027-07-24']);
+});
+
+test('the trend measures the finish and each milestone against the baseline', () => {
+  const project = updateProject(buildSiteProject(), '2027-01-11', { Dig: { kind: 'no-progress' } });
+
+  expect(listTrendSeries(project)).toMatchObject([
+    { name: 'Project finish', slipDays: 5 },
+    { name: 'Handover', slipDays: 5 },
+  ]);
+});
+
+test('a new baseline ends the log’s account of the variance', () => {
+  const project = updateProject(buildSiteProject(), '2027-01-11', { Dig: { kind: 'no-progress' } });
+
+  expect(findFinishCause(addBaseline(project, 'second'))).toBeNull();
+});
+
+test('with no log, the cause is the first driving task that slipped', () => {
+  const project = updateProject(buildSiteProject(), '2027-01-11', { Dig: { kind: 'days-left', daysLeft: 2 } });
+
+  expect(findFinishCause({ ...project, log: [] })).toEqual({ text: 'Dig slipped 2 days', taskId: 'Dig' });
+});
