@@ -128,7 +128,9 @@ test('answers survive a restart', async () => {
   await advanceTime(500);
   unmount();
 
-  await renderApp({ services, url: '/project/project-1/update' });
+  await renderApp({ services });
+  await pressControl(/^Test plan,/);
+  await pressControl('Update · 2 due');
 
   expect(screen.getByText('2 days left')).toBeOnTheScreen();
 });
