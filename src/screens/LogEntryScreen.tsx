@@ -3,15 +3,15 @@ import { useState, type ReactNode } from 'react';
 
 import { LogEntryEditor } from '@/components/log/LogEntryEditor';
 import { MissingRecord } from '@/components/navigation/MissingRecord';
-import { useHeldProject } from '@/components/navigation/use-held-project';
 import type { LogEntry } from '@/lib/model/types';
 import { useServices } from '@/services/services-context';
 import { useToday } from '@/state/hooks';
+import { useProject } from '@/state/project-context';
 
 /** Edits the entry `entryId` or, without one, adds an entry on the task `taskId` or on the project. */
 export function LogEntryScreen(): ReactNode {
   const { entryId, taskId } = useLocalSearchParams<{ entryId?: string; taskId?: string }>();
-  const [project, holdProject] = useHeldProject();
+  const project = useProject();
   const { createId, clock } = useServices();
   const today = useToday();
   const [newEntry] = useState((): LogEntry => {
@@ -30,5 +30,5 @@ export function LogEntryScreen(): ReactNode {
   });
   const entry = entryId === undefined ? newEntry : project.log.find(({ id }) => id === entryId);
   if (entry === undefined) return <MissingRecord noun="entry" />;
-  return <LogEntryEditor entry={entry} isNew={entryId === undefined} onClosing={holdProject} />;
+  return <LogEntryEditor entry={entry} isNew={entryId === undefined} />;
 }

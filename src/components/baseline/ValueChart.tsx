@@ -90,8 +90,8 @@ export function ValueChart({ earnedValue: { bac, pv, ev, ac } }: { earnedValue: 
         <Path d={`${plannedPath}V${getY(0)}Z`} fill={colors.accent} fillOpacity={0.1} />
         <Path d={plannedPath} stroke={colors.accent} {...LINE_PROPS} />
         <Line x1={markerX} x2={markerX} y1={0} y2={getY(0)} stroke={colors.accent} strokeDasharray="3 3" />
-        <Path d={getHistoryPath('ac', ac)} stroke={colors.amber} {...LINE_PROPS} strokeWidth={4} />
         <Path d={getHistoryPath('ev', ev)} stroke={colors.taskDone} {...LINE_PROPS} />
+        <Path d={getHistoryPath('ac', ac)} stroke={colors.amber} {...LINE_PROPS} strokeDasharray="2 6" />
         <Rect
           x={markerX - SQUARE_SIZE / 2}
           y={getY(Math.max(0, ac)) - SQUARE_SIZE / 2}

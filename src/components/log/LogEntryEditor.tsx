@@ -23,15 +23,13 @@ import { ReasonChips } from './ReasonChips';
 interface LogEntryEditorProps {
   entry: LogEntry;
   isNew: boolean;
-  /** Called when the editor starts to close. */
-  onClosing(): void;
 }
 
-export function LogEntryEditor({ entry, isNew, onClosing }: LogEntryEditorProps): ReactNode {
+export function LogEntryEditor({ entry, isNew }: LogEntryEditorProps): ReactNode {
   const subject = getEntrySubject(useProject(), entry);
   const { clock } = useServices();
   const { values, hasChanges, changeFields } = useFormFields(entry);
-  const { fieldErrors, clearErrors, applyAndClose } = useRecordEditor(hasChanges, onClosing);
+  const { fieldErrors, clearErrors, applyAndClose } = useRecordEditor(hasChanges);
 
   function changeEntry(changes: Partial<LogEntry>): void {
     clearErrors();

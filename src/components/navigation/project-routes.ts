@@ -14,15 +14,20 @@ type ProjectPath =
   | 'confidence'
   | 'dependency'
   | 'export'
+  | 'history'
   | 'leveling'
+  | 'log'
+  | 'log-entry'
   | 'look-ahead'
   | 'merge'
   | 'recover'
   | 'report'
   | 'settings'
+  | 'update'
   | `progress/${string}`
   | `resource/${string}`
-  | `task/${string}`;
+  | `task/${string}`
+  | `update-task/${string}`;
 type RouteParams = Record<string, string | number | undefined>;
 
 function isProjectTab(routeName: string | undefined): boolean {

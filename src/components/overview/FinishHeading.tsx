@@ -10,12 +10,12 @@ import { useProject } from '@/state/project-context';
 import { spacing, type ColorName } from '@/theme';
 
 import { AppText } from '../common/AppText';
-import { Icon, type IconName } from '../common/Icon';
+import { Icon } from '../common/Icon';
 import { MenuSheet } from '../common/MenuSheet';
 import { openProjectScreen } from '../navigation/project-routes';
 import { HealthBadge } from './HealthBadge';
 
-const DESTINATIONS: { label: string; subtitle: string; icon: IconName; path: string }[] = [
+const DESTINATIONS = [
   { label: 'Recover time', subtitle: 'Where days can be gained', icon: 'play-forward-outline', path: 'recover' },
   { label: 'Finish confidence', subtitle: 'How likely this date is', icon: 'stats-chart-outline', path: 'confidence' },
   { label: 'History', subtitle: 'How the finish has moved', icon: 'analytics-outline', path: 'history' },
@@ -25,7 +25,7 @@ const DESTINATIONS: { label: string; subtitle: string; icon: IconName; path: str
     icon: 'trending-up-outline',
     path: 'baseline',
   },
-];
+] as const;
 
 function getVarianceColor(varianceDays: number | null): ColorName {
   if (varianceDays === null) return 'textSecondary';

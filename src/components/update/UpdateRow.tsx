@@ -3,6 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { describeWorkers } from '@/lib/analysis/agenda-text';
 import type { Task } from '@/lib/model/types';
+import { getDistinctName } from '@/lib/reports/distinct-name';
 import type { Schedule, ScheduledTask } from '@/lib/schedule/types';
 import { getInitialDaysLeft } from '@/lib/update/apply-answers';
 import type { ResolvedAnswer } from '@/lib/update/default-answers';
@@ -44,6 +45,7 @@ export function UpdateRow({ node, resolvedAnswer, updatedSchedule, draft, onChan
   const project = useProject();
   const format = useDisplayFormat();
   const { task, index, startDay, finishDay, isCritical } = node;
+  const name = getDistinctName(project, index);
   const { answer } = resolvedAnswer;
   const isAnswered = draft.isRestAsPlanned || task.id in draft.answers;
   const slipDays = getTaskSlipDays(node, updatedSchedule);
@@ -62,14 +64,14 @@ export function UpdateRow({ node, resolvedAnswer, updatedSchedule, draft, onChan
     <View testID={`Update of ${task.name}`} style={styles.row}>
       <Pressable
         role="button"
-        aria-label={`${task.name}, ${subtitle}${isCritical ? ', critical' : ''}`}
+        aria-label={`${name}, ${subtitle}${isCritical ? ', critical' : ''}`}
         accessibilityHint="Opens the full progress form"
         onPress={() => openProjectScreen(project.id, `update-task/${task.id}`)}
         style={({ pressed }) => [styles.heading, pressed && styles.pressed]}
       >
         <View style={styles.texts}>
           <AppText variant="label" numberOfLines={3}>
-            {task.name}
+            {name}
           </AppText>
           <AppText variant="caption" color="textSecondary">
             {subtitle}

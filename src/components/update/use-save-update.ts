@@ -10,15 +10,17 @@ import { useStores } from '@/state/stores-context';
 
 import { useConfirm } from '../feedback/ConfirmProvider';
 import { goBack } from '../navigation/go-back';
+import { useFreezeProjectSnapshot } from '../navigation/ProjectProvider';
 import { useApplyTrackingEdit } from '../overview/use-apply-tracking-edit';
 
-/** Returns a function that saves `draft` as one undo step, calls `onClosing`, and leaves the screen. */
-export function useSaveUpdate(draft: UpdateDraft, unansweredCount: number, onClosing: () => void): () => Promise<void> {
+/** Returns a function that saves `draft` as one undo step, and leaves the screen. */
+export function useSaveUpdate(draft: UpdateDraft, unansweredCount: number): () => Promise<void> {
   const { clock, createId, haptics } = useServices();
   const { openProject } = useStores();
   const { formatDay } = useDisplayFormat();
   const confirm = useConfirm();
   const applyTrackingEdit = useApplyTrackingEdit();
+  const freezeProjectSnapshot = useFreezeProjectSnapshot();
   const isClosingRef = useRef(false);
 
   function confirmUnanswered(): Promise<boolean> {
@@ -42,7 +44,7 @@ export function useSaveUpdate(draft: UpdateDraft, unansweredCount: number, onClo
     // A draft stops applying when the status date moves, and applies again after Undo, which so keeps the answers.
     if (getDraftCutoff(draft) === draft.baseInstant) openProject.getState().updateView({ updateDraft: undefined });
     haptics.playSuccess();
-    onClosing();
+    freezeProjectSnapshot();
     goBack();
   };
 }

@@ -3,7 +3,7 @@ import type { Project } from '../model/types';
 import { getSchedule } from '../schedule/calculate-schedule';
 import { getBaselineSpans, getProjectBaselineSpan, getSlipDays } from './baseline-variance';
 
-export interface TrendPoint {
+interface TrendPoint {
   statusDay: EpochDay;
   /** The date that the update on `statusDay` forecast. */
   forecastDay: EpochDay;

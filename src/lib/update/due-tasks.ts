@@ -5,9 +5,9 @@ import type { ScheduledTask } from '../schedule/types';
 
 /** A spanning task follows other work, so it needs no answer. */
 export function isDue(node: ScheduledTask, cutoff: Instant): boolean {
-  const { actualStart, actualFinish, spanKind } = node.task;
+  const { actualFinish, spanKind } = node.task;
   if (node.isSummary || !node.isActive || actualFinish !== null || spanKind !== null) return false;
-  return actualStart !== null || node.startInstant < cutoff || node.finishInstant <= cutoff;
+  return node.startInstant < cutoff || node.finishInstant <= cutoff;
 }
 
 /** Returns the unfinished tasks and milestones that are due or running by `cutoff`, earliest start first. */
