@@ -49,3 +49,9 @@ test.each([
 ])('in %s, minute %d of the day matches %s', (locale, minuteOfDay, expectedPattern) => {
   expect(createFormat(locale).formatTime(minuteOfDay)).toMatch(expectedPattern);
 });
+
+test('a range from the current year into the next shows both years', () => {
+  const text = createFormat('en-GB').formatShortDayRange(toEpochDay('2027-08-17'), toEpochDay('2028-03-13'));
+
+  expect(text).toBe('17 Aug 2027–13 Mar 2028');
+});

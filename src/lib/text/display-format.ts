@@ -98,6 +98,7 @@ export function createDisplayFormat(locale: string, today: IsoDate): DisplayForm
   const formatDay = createRelativeFormatter({ weekday: 'short', day: 'numeric', month: 'short' });
   const formatShortDay = createRelativeFormatter({ day: 'numeric', month: 'short' });
   const formatDayAndMonth = createDayFormatter(locale, { day: 'numeric', month: 'short' });
+  const formatDayWithYear = createDayFormatter(locale, { day: 'numeric', month: 'short', year: 'numeric' });
   const formatShortWeekday = createDayFormatter(locale, { weekday: 'short' });
 
   // Hermes has no formatRange, so a sample date shows on which side of the month this locale writes the day.
@@ -117,7 +118,7 @@ export function createDisplayFormat(locale: string, today: IsoDate): DisplayForm
     formatDay,
     formatShortDay,
     formatLongDay: createRelativeFormatter({ weekday: 'short', day: 'numeric', month: 'long' }),
-    formatDayWithYear: createDayFormatter(locale, { day: 'numeric', month: 'short', year: 'numeric' }),
+    formatDayWithYear,
     formatDayRange(startDay, finishDay) {
       if (startDay === finishDay) return formatDay(startDay);
       const canOmitMonth = isDayFirst && isSameMonth(startDay, finishDay);
@@ -132,7 +133,9 @@ export function createDisplayFormat(locale: string, today: IsoDate): DisplayForm
       if (isDayFirst && isSameMonth(startDay, finishDay))
         return `${getDayOfMonth(startDay)}–${formatShortDay(finishDay)}`;
       const isSameYear = toIsoDate(startDay).slice(0, 4) === toIsoDate(finishDay).slice(0, 4);
-      return `${isSameYear ? formatDayAndMonth(startDay) : formatShortDay(startDay)}–${formatShortDay(finishDay)}`;
+      // A year on the finish alone would read as the start's year too.
+      const formatStart = isSameYear ? formatDayAndMonth : formatDayWithYear;
+      return `${formatStart(startDay)}–${formatShortDay(finishDay)}`;
     },
     formatDayRangeWithoutYear,
     formatMonthWithYear: createDayFormatter(locale, { month: 'long', year: 'numeric' }),
