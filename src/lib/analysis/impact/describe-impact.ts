@@ -5,7 +5,7 @@ import type { EditImpact, TaskMove } from './edit-impact';
 
 export type FinishOutcome = 'later' | 'earlier' | 'unchanged';
 
-function describeShift(delayDays: number): string {
+export function describeShift(delayDays: number): string {
   return `${formatDays(Math.abs(delayDays))} ${delayDays > 0 ? 'later' : 'earlier'}`;
 }
 

@@ -1,0 +1,33 @@
+import { memoizeByReference } from '../memoize';
+import type { Project, Task } from '../model/types';
+import { foldText } from '../text/fold-text';
+
+/** Of the larger plan's names. */
+const MIN_SHARED_FRACTION = 0.5;
+const MIN_SHARED_COUNT = 3;
+/** Names that scheduling tools and testers give by default, such as "Task 12", "T3" and "B". */
+const GENERIC_NAME = /^(new |sub ?|summary )?(task|activity|milestone|summary|phase|wbs|[a-z])?[\s\d._#-]*$/;
+
+export function normalizeName(name: string): string {
+  return foldText(name).trim().replace(/\s+/g, ' ');
+}
+
+/** By task index. */
+export const getNormalizedNames = memoizeByReference((tasks: readonly Task[]): string[] => tasks.map(({ name }) => normalizeName(name)));
+
+const getDistinctiveNames = memoizeByReference(
+  (tasks: readonly Task[]) => new Set(getNormalizedNames(tasks).filter((name) => !GENERIC_NAME.test(name))),
+);
+
+/** Returns false when plans of these sizes are too unlike to be worth loading for `isLikelyRevision`. */
+export function haveSimilarSize(firstTaskCount: number, secondTaskCount: number): boolean {
+  return Math.min(firstTaskCount, secondTaskCount) >= MIN_SHARED_FRACTION * Math.max(firstTaskCount, secondTaskCount);
+}
+
+/** Judges by names, because unrelated files from one tool have the same IDs. */
+export function isLikelyRevision(local: Project, file: Project): boolean {
+  if (local.originId === file.originId) return true;
+  const [localNames, fileNames] = [local, file].map(({ tasks }) => getDistinctiveNames(tasks));
+  const sharedCount = [...fileNames].filter((name) => localNames.has(name)).length;
+  return sharedCount >= Math.max(MIN_SHARED_COUNT, MIN_SHARED_FRACTION * Math.max(localNames.size, fileNames.size));
+}

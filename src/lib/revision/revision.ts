@@ -1,0 +1,151 @@
+import { toDays, toMinutes } from '../calendar/durations';
+import { compareProjects, type Comparison } from '../compare/comparison';
+import { saveBaseline } from '../edits/baseline';
+import { deleteTasks } from '../edits/delete-tasks';
+import type { Job } from '../jobs/job';
+import { getTaskStampKey, hasEqualSubject, stampChanges } from '../model/change-stamps';
+import { LIMITS } from '../model/limits';
+import { findTaskIndex } from '../model/outline';
+import { createTask } from '../model/records';
+import type { Project, Task } from '../model/types';
+import { getSchedule } from '../schedule/calculate-schedule';
+import { alignFile } from './align-file';
+import { carryStaffing } from './carry-staffing';
+import type { TaskMatches } from './match-tasks';
+
+/** The author in the change stamps of the values that come from a revision. */
+const REVISION_AUTHOR = 'revision';
+
+/** A task that has different progress here and in the file. */
+export interface ProgressConflict {
+  localTask: Task;
+  fileTask: Task;
+  usesFile: boolean;
+}
+
+export interface RevisionChoices {
+  matches: TaskMatches;
+  /** The user's answers to `ProgressConflict`s, by local task ID. */
+  usesFileProgress: ReadonlyMap<string, boolean>;
+}
+
+export interface Revision {
+  /** From the local project to the file's plan with the local records of work. */
+  comparison: Comparison;
+  conflicts: ProgressConflict[];
+  /** The removed tasks that hold progress, money spent or notes, as the inactive tasks that keep them. */
+  keptTasks: Task[];
+}
+
+function hasProgress({ actualStart, remainingWork }: Task): boolean {
+  return actualStart !== null || remainingWork !== null;
+}
+
+/** The file is the default only when it is no further back, and the local progress came from an earlier file. */
+function findConflict(local: Project, localTask: Task, fileTask: Task, choices: RevisionChoices): ProgressConflict | null {
+  if (!hasProgress(localTask) || !hasProgress(fileTask)) return null;
+  const subjects = ['progress', 'start'] as const;
+  if (subjects.every((subject) => hasEqualSubject(localTask, fileTask, subject))) return null;
+  const authorIds = subjects.flatMap((subject) => Object.keys(local.changeStamps[getTaskStampKey(localTask.id, subject)] ?? {}));
+  const isFileDefault = authorIds.every((authorId) => authorId === REVISION_AUTHOR) && fileTask.percentComplete >= localTask.percentComplete;
+  return { localTask, fileTask, usesFile: choices.usesFileProgress.get(localTask.id) ?? isFileDefault };
+}
+
+/** Remaining work keeps its minutes when the length of a day changes. */
+function pickProgress(local: Project, file: Project, localTask: Task, fileTask: Task): Partial<Task> {
+  const { percentComplete, actualStart, actualFinish, remainingWork, progressBeforeDone, isElapsed } = localTask;
+  const progress = { percentComplete, actualStart, actualFinish, remainingWork, progressBeforeDone };
+  if (remainingWork === null || local.hoursPerDay === file.hoursPerDay || isElapsed || fileTask.isElapsed) return progress;
+  const days = Math.min(toDays(file, toMinutes(local, remainingWork.days)), LIMITS.durationDays);
+  return { ...progress, remainingWork: { ...remainingWork, days } };
+}
+
+function combineNotes(localNotes: string, fileNotes: string): string {
+  if (localNotes.includes(fileNotes)) return localNotes;
+  return fileNotes.includes(localNotes) ? fileNotes : `${localNotes}\n\n${fileNotes}`;
+}
+
+function addCost(cost: number | null, addedCost: number | undefined): number | null {
+  return addedCost === undefined ? cost : (cost ?? 0) + addedCost;
+}
+
+function pickStatusDate(local: Project, file: Project): Partial<Project> {
+  const { statusDate, statusTime, isStatusDateApplied } = (file.statusDate ?? '') > (local.statusDate ?? '') ? file : local;
+  return { statusDate, statusTime, isStatusDateApplied };
+}
+
+function createKeptTask(task: Task, actualFixedCost: number | null): Task {
+  const { id, name, durationDays, isElapsed, percentComplete, actualStart, actualFinish, remainingWork, notes, code, externalId } = task;
+  const type = task.type === 'summary' ? 'milestone' : task.type;
+  return createTask({ id, name, type, durationDays, isElapsed, percentComplete, actualStart, actualFinish, remainingWork, actualFixedCost, notes, code, externalId, isActive: false });
+}
+
+/** Builds the plan of `importedFile` with the progress, costs and notes of `local`, and compares the two. */
+export function* prepareRevision(local: Project, importedFile: Project, choices: RevisionChoices): Job<Revision> {
+  const file = alignFile(local, importedFile, choices.matches);
+  yield 0.2;
+  const { resources, assignments, unassignedCosts } = carryStaffing(local, file);
+  const localFields = local.customFields.filter(({ id }) => !file.customFields.some((field) => field.id === id));
+  const conflicts: ProgressConflict[] = [];
+
+  function carryRecords(fileTask: Task): Task {
+    const localIndex = findTaskIndex(local, fileTask.id);
+    if (localIndex === undefined) return fileTask;
+    const localTask = local.tasks[localIndex];
+    const conflict = findConflict(local, localTask, fileTask, choices);
+    if (conflict !== null) conflicts.push(conflict);
+    const keepsProgress = hasProgress(localTask) && fileTask.type !== 'summary' && !conflict?.usesFile;
+    const localValues = localFields.flatMap(({ id }) => (id in localTask.customValues ? [[id, localTask.customValues[id]]] : []));
+    return {
+      ...fileTask,
+      ...(keepsProgress && pickProgress(local, file, localTask, fileTask)),
+      durationRange: fileTask.durationRange ?? (fileTask.durationDays === localTask.durationDays ? localTask.durationRange : null),
+      actualFixedCost: addCost(localTask.actualFixedCost ?? fileTask.actualFixedCost, unassignedCosts.get(fileTask.id)),
+      customValues: localValues.length === 0 ? fileTask.customValues : { ...fileTask.customValues, ...Object.fromEntries(localValues) },
+      notes: combineNotes(localTask.notes, fileTask.notes),
+    };
+  }
+
+  const { start, hoursPerDay, calendarId, calendars, options, dependencies } = file;
+  const revised: Project = {
+    ...local,
+    ...{ start, hoursPerDay, calendarId, calendars, options, dependencies, resources, assignments },
+    ...pickStatusDate(local, file),
+    finishBy: file.finishBy ?? local.finishBy,
+    customFields: [...local.customFields, ...file.customFields.filter(({ id }) => !local.customFields.some((field) => field.id === id))],
+    tasks: file.tasks.map(carryRecords),
+  };
+  yield 0.4;
+  getSchedule(revised);
+  yield 0.7;
+  const comparison = compareProjects(local, revised);
+  const keptTasks = local.tasks
+    .filter(({ id }) => findTaskIndex(file, id) === undefined)
+    .map((task) => createKeptTask(task, addCost(task.actualFixedCost, unassignedCosts.get(task.id))))
+    .filter((task) => hasProgress(task) || task.actualFixedCost !== null || task.notes !== '');
+  return { comparison, conflicts, keptTasks };
+}
+
+/** Returns "Before programme-rev-b", with a number when a baseline has that name. */
+function getBaselineName({ baselines }: Project, fileName: string): string {
+  const stem = `Before ${fileName.replace(/\.\w+$/, '')}`.slice(0, LIMITS.nameLength - 5);
+  for (let number = 1; ; number++) {
+    const name = number === 1 ? stem : `${stem} (${number})`;
+    if (!baselines.some((baseline) => baseline.name === name)) return name;
+  }
+}
+
+/** Returns the revised project, with its previous dates as a new baseline. The active baseline stays active. */
+export function applyRevision({ comparison, keptTasks }: Revision, baseline: { id: string; savedAt: string; fileName: string }): Project {
+  const { before, after } = comparison;
+  const { id, savedAt, fileName } = baseline;
+  const hasDates = getSchedule(before).tasks.some(({ isActive }) => isActive);
+  const baselined = hasDates ? saveBaseline(before, { id, savedAt, name: getBaselineName(before, fileName) }) : before;
+  const tasks = [...after.tasks, ...keptTasks];
+  const taskIds = new Set(tasks.map((task) => task.id));
+  // Deleting from a flat outline names exactly these tasks in the baselines and the log, and none of their descendants.
+  const flatProject = { ...baselined, tasks: before.tasks.map((task) => ({ ...task, parentId: null })) };
+  const { baselines, log } = deleteTasks(flatProject, before.tasks.map((task) => task.id).filter((taskId) => !taskIds.has(taskId)));
+  const activeBaselineId = before.activeBaselineId ?? baselined.activeBaselineId;
+  return stampChanges(before, { ...after, tasks, baselines, activeBaselineId, log }, REVISION_AUTHOR);
+}
