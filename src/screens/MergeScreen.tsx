@@ -40,7 +40,7 @@ function ReturnedFile({ file, onPickAnother }: { file: PickedFile; onPickAnother
       ? [attempt.error.message, attempt.error.reason]
       : [
           'This is not a copy of this project',
-          'Merge needs a Ganttfold file (.gan) that began as an export of this project.',
+          'Merge needs a Ganttfold file (.gan) that began as an export of this project. For a new version of the plan, use New revision in the project menu.',
         ];
   return (
     <Screen header={header}>

@@ -13,6 +13,7 @@ import { useDisplayFormat } from '@/state/hooks';
 import { useProject } from '@/state/project-context';
 
 import { ListRow } from '../common/ListRow';
+import { openProjectScreen } from '../navigation/project-routes';
 import { ActiveBaselineRow } from './ActiveBaselineRow';
 import { useBaselineActions } from './use-baseline-actions';
 
@@ -47,6 +48,13 @@ export function BaselineRows({ baseline }: { baseline: Baseline }): ReactNode {
           value={formatDay(getSchedule(project).finishDay)}
         />
       )}
+      <ListRow
+        title="What changed"
+        subtitle="The tasks that moved, and why"
+        icon="git-compare-outline"
+        hasChevron
+        onPress={() => openProjectScreen(project.id, 'changes')}
+      />
     </>
   );
 }

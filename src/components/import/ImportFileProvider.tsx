@@ -1,11 +1,18 @@
 import { router } from 'expo-router';
 import { createContext, useCallback, useContext, useMemo, useState, type ReactNode } from 'react';
 
+import type { Project } from '@/lib/model/types';
 import { useServices } from '@/services/services-context';
 import type { PickedFile } from '@/services/types';
 
 import { useToast } from '../feedback/ToastProvider';
 import { useIncomingFiles } from './use-incoming-files';
+
+/** A file's plan, as the import preview read it. */
+export interface ImportedPlan {
+  fileName: string;
+  project: Project;
+}
 
 interface ImportFile {
   /** The file that the import screen shows. A route parameter cannot carry it. */
@@ -13,6 +20,9 @@ interface ImportFile {
   /** Differs for each opened file, so that the screen starts afresh. */
   openCount: number;
   openFile(file: PickedFile): void;
+  /** The plan that the preview hands to New revision, with the user's choices of how to read it. */
+  revisionPlan: ImportedPlan | null;
+  setRevisionPlan(plan: ImportedPlan): void;
 }
 
 const ImportFileContext = createContext<ImportFile | null>(null);
@@ -49,7 +59,8 @@ export function usePickAndImport(): () => Promise<void> {
 }
 
 export function ImportFileProvider({ children }: { children: ReactNode }): ReactNode {
-  const [opened, setOpened] = useState<Omit<ImportFile, 'openFile'>>({ file: null, openCount: 0 });
+  const [opened, setOpened] = useState<Pick<ImportFile, 'file' | 'openCount'>>({ file: null, openCount: 0 });
+  const [revisionPlan, setRevisionPlan] = useState<ImportedPlan | null>(null);
 
   const openFile = useCallback((file: PickedFile) => {
     setOpened(({ openCount }) => ({ file, openCount: openCount + 1 }));
@@ -57,6 +68,9 @@ export function ImportFileProvider({ children }: { children: ReactNode }): React
   }, []);
   useIncomingFiles(openFile);
 
-  const importFile = useMemo(() => ({ ...opened, openFile }), [opened, openFile]);
+  const importFile = useMemo(
+    () => ({ ...opened, openFile, revisionPlan, setRevisionPlan }),
+    [opened, openFile, revisionPlan],
+  );
   return <ImportFileContext value={importFile}>{children}</ImportFileContext>;
 }

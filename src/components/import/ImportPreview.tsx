@@ -10,6 +10,7 @@ import { ListRow } from '../common/ListRow';
 import { Notice } from '../common/Notice';
 import { ScreenScrollView } from '../common/Screen';
 import { SectionHeader } from '../common/SectionHeader';
+import { RevisionOffers } from '../revision/RevisionOffers';
 import { DateReportRow } from './DateReportRow';
 import { FileHeading } from './FileHeading';
 import { GuessRows } from './GuessRows';
@@ -43,6 +44,7 @@ export function ImportPreview(props: ImportPreviewProps): ReactNode {
     <ScreenScrollView>
       <FileHeading title={project.name} caption={`${source.name} · ${result.formatLabel}`} />
       <ProjectFigures project={project} />
+      <RevisionOffers fileName={source.name} project={project} />
       <ProjectChoiceRow selection={result.projectSelection} onChange={onReadOptionsChange} />
       {hasLocalCopy ? (
         <Notice

@@ -27,10 +27,12 @@ export function ProjectMenu({ leadingItems, onClose }: ProjectMenuProps): ReactN
       icon: 'trending-up-outline',
       onPress: () => openProjectScreen(id, 'baseline'),
     },
+    { label: 'What changed', icon: 'git-compare-outline', onPress: () => openProjectScreen(id, 'changes') },
     { label: 'Recover time', icon: 'play-forward-outline', onPress: () => openProjectScreen(id, 'recover') },
     { label: 'Finish confidence', icon: 'stats-chart-outline', onPress: () => openProjectScreen(id, 'confidence') },
     { label: 'Export', icon: 'share-outline', onPress: () => openProjectScreen(id, 'export') },
     { label: 'Merge updates', icon: 'git-merge-outline', onPress: () => openProjectScreen(id, 'merge') },
+    { label: 'New revision', icon: 'documents-outline', onPress: () => openProjectScreen(id, 'revision') },
     { label: 'Project settings', icon: 'options-outline', onPress: () => openProjectScreen(id, 'settings') },
   ];
   if (undoLabel !== null) items.push({ label: `Undo ${undoLabel}`, icon: 'arrow-undo-outline', onPress: undo });

@@ -45,7 +45,11 @@ const SECTION_TITLES: Record<PlanChange['kind'], string> = {
 };
 const MAX_NAMED_CAUSE_COUNT = 3;
 
-function createSection<Item>(title: string, items: readonly Item[], describeItem: (item: Item) => ComparisonRow): ComparisonSection {
+function createSection<Item>(
+  title: string,
+  items: readonly Item[],
+  describeItem: (item: Item) => ComparisonRow,
+): ComparisonSection {
   return { title, rowCount: items.length, getRow: (index) => describeItem(items[index]) };
 }
 
@@ -57,7 +61,11 @@ function getDurationShift({ after: project }: Comparison, change: PlanChange): C
   if (change.kind !== 'duration') return undefined;
   const { before, after } = change;
   if (before.isElapsed !== after.isElapsed || before.type === 'summary' || after.type === 'summary') return undefined;
-  const days = toDays(project, toMinutes(project, after.durationDays - before.durationDays, after.isElapsed), after.isElapsed);
+  const days = toDays(
+    project,
+    toMinutes(project, after.durationDays - before.durationDays, after.isElapsed),
+    after.isElapsed,
+  );
   return createShift(formatLength(project, days, after.isElapsed).replace(/ (d|h)(ay|our)s?$/, '$1'), days > 0);
 }
 
@@ -70,17 +78,28 @@ function listChangeSections(comparison: Comparison, format: DisplayFormat): Comp
     return { title: getChangeTitle(change), detail, shift: getDurationShift(comparison, change), change };
   }
   return [...new Set(Object.values(SECTION_TITLES))].map((title) =>
-    createSection(title, changes.filter(({ kind }) => SECTION_TITLES[kind] === title), describeRow),
+    createSection(
+      title,
+      changes.filter(({ kind }) => SECTION_TITLES[kind] === title),
+      describeRow,
+    ),
   );
 }
 
-function createMoveSection(title: string, comparison: Comparison, moves: Comparison['moves'], format: DisplayFormat): ComparisonSection {
+function createMoveSection(
+  title: string,
+  comparison: Comparison,
+  moves: Comparison['moves'],
+  format: DisplayFormat,
+): ComparisonSection {
   const { workingTime } = getSchedule(comparison.before);
   return createSection(title, moves, ({ before, after }) => {
     const days = getSlipDays(workingTime, before.finishDay, after.finishDay);
     return {
       title: after.task.name,
-      detail: [before, after].map(({ startDay, finishDay }) => format.formatShortDayRange(startDay, finishDay)).join(' → '),
+      detail: [before, after]
+        .map(({ startDay, finishDay }) => format.formatShortDayRange(startDay, finishDay))
+        .join(' → '),
       shift: days === 0 ? undefined : createShift(formatShortDays(days), days > 0),
     };
   });
@@ -94,7 +113,10 @@ function createCriticalSection({ after, newCriticalTasks }: Comparison, format: 
 }
 
 /** Returns the sections of each view that have rows. */
-export function listComparisonSections(comparison: Comparison, format: DisplayFormat): Record<ComparisonView, ComparisonSection[]> {
+export function listComparisonSections(
+  comparison: Comparison,
+  format: DisplayFormat,
+): Record<ComparisonView, ComparisonSection[]> {
   const hasRows = ({ rowCount }: ComparisonSection): boolean => rowCount > 0;
   const milestoneMoves = comparison.moves.filter(({ after }) => after.task.type === 'milestone');
   const taskMoves = comparison.moves.filter(({ after }) => after.task.type !== 'milestone');

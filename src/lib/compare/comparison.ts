@@ -39,7 +39,9 @@ function findNode(project: Project, taskId: string): ScheduledTask | null {
 export function compareProjects(before: Project, after: Project): Comparison {
   const { moves, previousFinishDay, finishDay, finishDelayDays } = getEditImpact(before, after);
   const newCriticalTasks = getSchedule(after)
-    .tasks.filter(({ task, isCritical, isSummary }) => isCritical && !isSummary && findNode(before, task.id)?.isCritical === false)
+    .tasks.filter(
+      ({ task, isCritical, isSummary }) => isCritical && !isSummary && findNode(before, task.id)?.isCritical === false,
+    )
     .map(({ task }) => task);
   // What makes the difference lies on the chain of the plan that finishes last.
   const [later, earlier] = finishDelayDays > 0 ? [after, before] : [before, after];

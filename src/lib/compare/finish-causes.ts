@@ -22,9 +22,15 @@ function getStartSource({ task }: ScheduledTask, driver: Driver): FinishCause['s
   return { kind: 'task', taskId: task.id, name: task.name };
 }
 
-function listShiftPoints(project: Project, findOtherSpan: (taskId: string) => Extent | null, sign: number): ShiftPoint[] {
+function listShiftPoints(
+  project: Project,
+  findOtherSpan: (taskId: string) => Extent | null,
+  sign: number,
+): ShiftPoint[] {
   const { tasks, finishInstant, workingTime, graph } = getSchedule(project);
-  const lastNode = tasks.findLast((node) => !node.isSummary && graph.drivingFlags[node.index] && node.finishInstant === finishInstant);
+  const lastNode = tasks.findLast(
+    (node) => !node.isSummary && graph.drivingFlags[node.index] && node.finishInstant === finishInstant,
+  );
   if (lastNode === undefined) return [];
   const steps = getDriverChain(project, lastNode.task.id).filter(({ node }) => !node.isSummary);
   const points: ShiftPoint[] = [];
@@ -45,7 +51,12 @@ function listShiftPoints(project: Project, findOtherSpan: (taskId: string) => Ex
  * A task causes what it adds to the shift that reaches it, less what float later in the chain absorbs. `sign` is 1 when
  * `project` finishes after the plan whose dates `findOtherSpan` returns, and -1 otherwise. The largest cause is first.
  */
-export function listFinishCauses(project: Project, findOtherSpan: (taskId: string) => Extent | null, totalDays: number, sign: number): FinishCause[] {
+export function listFinishCauses(
+  project: Project,
+  findOtherSpan: (taskId: string) => Extent | null,
+  totalDays: number,
+  sign: number,
+): FinishCause[] {
   if (totalDays === 0) return [];
   const points = listShiftPoints(project, findOtherSpan, sign);
   const minutesPerDay = getMinutesPerDay(project);

@@ -6,14 +6,23 @@ import { normalizeName } from './resemblance';
 type IdMapper = (fileId: string) => string;
 
 /** A copy of the plan can hold an ID that `localIds` use for something else, such as after a corrected match. */
-function createIdMapper(matches: ReadonlyMap<string, string>, localRecords: readonly { id: string }[], file: Project): IdMapper {
+function createIdMapper(
+  matches: ReadonlyMap<string, string>,
+  localRecords: readonly { id: string }[],
+  file: Project,
+): IdMapper {
   const localIds = new Set(localRecords.map(({ id }) => id));
   return (fileId) => matches.get(fileId) ?? (localIds.has(fileId) ? `${fileId}-${file.id}` : fileId);
 }
 
-function mapIdsByName(localRecords: readonly { id: string; name: string }[], fileRecords: readonly { id: string; name: string }[], file: Project): IdMapper {
+function mapIdsByName(
+  localRecords: readonly { id: string; name: string }[],
+  fileRecords: readonly { id: string; name: string }[],
+  file: Project,
+): IdMapper {
   const idsByName = new Map<string, string[]>();
-  for (const { id, name } of localRecords) idsByName.set(normalizeName(name), [...(idsByName.get(normalizeName(name)) ?? []), id]);
+  for (const { id, name } of localRecords)
+    idsByName.set(normalizeName(name), [...(idsByName.get(normalizeName(name)) ?? []), id]);
   const matches = new Map<string, string>();
   for (const { id, name } of fileRecords) {
     const localId = idsByName.get(normalizeName(name))?.shift();
@@ -37,9 +46,14 @@ export function alignFile(local: Project, file: Project, matches: TaskMatches): 
   const mapResourceId = mapIdsByName(local.resources, resources, file);
   const mapCalendarId = mapIdsByName(local.calendars, calendars, file);
   const mapFieldId = mapIdsByName(local.customFields, customFields, file);
-  const mapBase = <Rules extends CalendarRules>(rules: Rules): Rules => ({ ...rules, baseId: rules.baseId && mapCalendarId(rules.baseId) });
+  const mapBase = <Rules extends CalendarRules>(rules: Rules): Rules => ({
+    ...rules,
+    baseId: rules.baseId && mapCalendarId(rules.baseId),
+  });
   const mapValues = (values: Record<string, string>): Record<string, string> =>
-    customFields.length === 0 ? values : Object.fromEntries(Object.entries(values).map(([fieldId, value]) => [mapFieldId(fieldId), value]));
+    customFields.length === 0
+      ? values
+      : Object.fromEntries(Object.entries(values).map(([fieldId, value]) => [mapFieldId(fieldId), value]));
   return {
     ...file,
     calendarId: mapCalendarId(file.calendarId),
@@ -52,8 +66,20 @@ export function alignFile(local: Project, file: Project, matches: TaskMatches): 
       calendarId: task.calendarId && mapCalendarId(task.calendarId),
       customValues: mapValues(task.customValues),
     })),
-    dependencies: dependencies.map((link) => ({ ...link, predecessorId: mapTaskId(link.predecessorId), successorId: mapTaskId(link.successorId) })),
-    resources: resources.map((resource) => ({ ...resource, id: mapResourceId(resource.id), calendar: resource.calendar && mapBase(resource.calendar) })),
-    assignments: assignments.map((assignment) => ({ ...assignment, taskId: mapTaskId(assignment.taskId), resourceId: mapResourceId(assignment.resourceId) })),
+    dependencies: dependencies.map((link) => ({
+      ...link,
+      predecessorId: mapTaskId(link.predecessorId),
+      successorId: mapTaskId(link.successorId),
+    })),
+    resources: resources.map((resource) => ({
+      ...resource,
+      id: mapResourceId(resource.id),
+      calendar: resource.calendar && mapBase(resource.calendar),
+    })),
+    assignments: assignments.map((assignment) => ({
+      ...assignment,
+      taskId: mapTaskId(assignment.taskId),
+      resourceId: mapResourceId(assignment.resourceId),
+    })),
   };
 }

@@ -2,7 +2,14 @@ import type { Job } from '../jobs/job';
 import { getAncestorIndexes, getOutline } from '../model/outline';
 import type { Project } from '../model/types';
 import { getGraph } from '../schedule/graph';
-import { createTaskMatcher, groupUnmatchedTasks, UNMATCHED, type KeyGetter, type MatchSide, type TaskMatcher } from './task-matcher';
+import {
+  createTaskMatcher,
+  groupUnmatchedTasks,
+  UNMATCHED,
+  type KeyGetter,
+  type MatchSide,
+  type TaskMatcher,
+} from './task-matcher';
 
 /** The ID of the local task that each task of a file is, by the file's task ID. A new task has no entry. */
 export type TaskMatches = ReadonlyMap<string, string>;
@@ -32,7 +39,10 @@ function isStableIdentifier({ local, file }: TaskMatcher, getIdentifier: KeyGett
     if (localName === fileName) counts.agreement++;
     else if (localNames.has(fileName) || fileNames.has(localName)) counts.contradiction++;
   });
-  return counts.agreement >= MIN_AGREEMENT_FRACTION * counts.pair && counts.contradiction <= MAX_CONTRADICTION_FRACTION * counts.pair;
+  return (
+    counts.agreement >= MIN_AGREEMENT_FRACTION * counts.pair &&
+    counts.contradiction <= MAX_CONTRADICTION_FRACTION * counts.pair
+  );
 }
 
 function combineKeys(...getters: KeyGetter[]): KeyGetter {
@@ -75,7 +85,8 @@ const getPath: KeyGetter = ({ project, names }, index) =>
 const getParent: KeyGetter = (side, index) => getKnownKey(side, side.parentIndexes[index]);
 const getPrevious: KeyGetter = (side, index) => getKnownKey(side, index - 1);
 const getNext: KeyGetter = (side, index) => getKnownKey(side, index + 1);
-const getDuration: KeyGetter = ({ project }, index) => `${project.tasks[index].type} ${project.tasks[index].durationDays}`;
+const getDuration: KeyGetter = ({ project }, index) =>
+  `${project.tasks[index].type} ${project.tasks[index].durationDays}`;
 const getSiblingName = combineKeys(getParent, getName);
 
 /** For tasks that share a name, the strictest first. */
@@ -112,7 +123,11 @@ export function* matchTasks(local: Project, file: Project): Job<TaskMatches> {
   const { matchByKey } = matcher;
   yield 0.1;
   const identifiers = (['externalId', 'code'] as const)
-    .map((field): KeyGetter => ({ project }, index) => project.tasks[index][field])
+    .map(
+      (field): KeyGetter =>
+        ({ project }, index) =>
+          project.tasks[index][field],
+    )
     .filter((getIdentifier) => isStableIdentifier(matcher, getIdentifier));
   yield 0.2;
   if (local.originId === file.originId) matchByKey(({ project }, index) => project.tasks[index].id);

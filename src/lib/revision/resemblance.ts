@@ -13,7 +13,9 @@ export function normalizeName(name: string): string {
 }
 
 /** By task index. */
-export const getNormalizedNames = memoizeByReference((tasks: readonly Task[]): string[] => tasks.map(({ name }) => normalizeName(name)));
+export const getNormalizedNames = memoizeByReference((tasks: readonly Task[]): string[] =>
+  tasks.map(({ name }) => normalizeName(name)),
+);
 
 const getDistinctiveNames = memoizeByReference(
   (tasks: readonly Task[]) => new Set(getNormalizedNames(tasks).filter((name) => !GENERIC_NAME.test(name))),

@@ -1,7 +1,7 @@
 import { toDays, toMinutes } from '../calendar/durations';
 import { compareProjects, type Comparison } from '../compare/comparison';
 import { saveBaseline } from '../edits/baseline';
-import { deleteTasks } from '../edits/delete-tasks';
+import { markDeletedTasks } from '../edits/delete-tasks';
 import type { Job } from '../jobs/job';
 import { getTaskStampKey, hasEqualSubject, stampChanges } from '../model/change-stamps';
 import { LIMITS } from '../model/limits';
@@ -10,11 +10,9 @@ import { createTask } from '../model/records';
 import type { Project, Task } from '../model/types';
 import { getSchedule } from '../schedule/calculate-schedule';
 import { alignFile } from './align-file';
-import { carryStaffing } from './carry-staffing';
+import { carryCosts } from './carry-costs';
 import type { TaskMatches } from './match-tasks';
-
-/** The author in the change stamps of the values that come from a revision. */
-const REVISION_AUTHOR = 'revision';
+import { isEnteredByUser, REVISION_AUTHOR } from './revision-stamps';
 
 /** A task that has different progress here and in the file. */
 export interface ProgressConflict {
@@ -42,12 +40,17 @@ function hasProgress({ actualStart, remainingWork }: Task): boolean {
 }
 
 /** The file is the default only when it is no further back, and the local progress came from an earlier file. */
-function findConflict(local: Project, localTask: Task, fileTask: Task, choices: RevisionChoices): ProgressConflict | null {
+function findConflict(
+  local: Project,
+  localTask: Task,
+  fileTask: Task,
+  choices: RevisionChoices,
+): ProgressConflict | null {
   if (!hasProgress(localTask) || !hasProgress(fileTask)) return null;
   const subjects = ['progress', 'start'] as const;
   if (subjects.every((subject) => hasEqualSubject(localTask, fileTask, subject))) return null;
-  const authorIds = subjects.flatMap((subject) => Object.keys(local.changeStamps[getTaskStampKey(localTask.id, subject)] ?? {}));
-  const isFileDefault = authorIds.every((authorId) => authorId === REVISION_AUTHOR) && fileTask.percentComplete >= localTask.percentComplete;
+  const isEntered = subjects.some((subject) => isEnteredByUser(local, getTaskStampKey(localTask.id, subject)));
+  const isFileDefault = !isEntered && fileTask.percentComplete >= localTask.percentComplete;
   return { localTask, fileTask, usesFile: choices.usesFileProgress.get(localTask.id) ?? isFileDefault };
 }
 
@@ -55,7 +58,8 @@ function findConflict(local: Project, localTask: Task, fileTask: Task, choices: 
 function pickProgress(local: Project, file: Project, localTask: Task, fileTask: Task): Partial<Task> {
   const { percentComplete, actualStart, actualFinish, remainingWork, progressBeforeDone, isElapsed } = localTask;
   const progress = { percentComplete, actualStart, actualFinish, remainingWork, progressBeforeDone };
-  if (remainingWork === null || local.hoursPerDay === file.hoursPerDay || isElapsed || fileTask.isElapsed) return progress;
+  if (remainingWork === null || local.hoursPerDay === file.hoursPerDay || isElapsed || fileTask.isElapsed)
+    return progress;
   const days = Math.min(toDays(file, toMinutes(local, remainingWork.days)), LIMITS.durationDays);
   return { ...progress, remainingWork: { ...remainingWork, days } };
 }
@@ -65,26 +69,50 @@ function combineNotes(localNotes: string, fileNotes: string): string {
   return fileNotes.includes(localNotes) ? fileNotes : `${localNotes}\n\n${fileNotes}`;
 }
 
-function addCost(cost: number | null, addedCost: number | undefined): number | null {
-  return addedCost === undefined ? cost : (cost ?? 0) + addedCost;
-}
-
 function pickStatusDate(local: Project, file: Project): Partial<Project> {
-  const { statusDate, statusTime, isStatusDateApplied } = (file.statusDate ?? '') > (local.statusDate ?? '') ? file : local;
+  const { statusDate, statusTime, isStatusDateApplied } =
+    (file.statusDate ?? '') > (local.statusDate ?? '') ? file : local;
   return { statusDate, statusTime, isStatusDateApplied };
 }
 
 function createKeptTask(task: Task, actualFixedCost: number | null): Task {
-  const { id, name, durationDays, isElapsed, percentComplete, actualStart, actualFinish, remainingWork, notes, code, externalId } = task;
+  const {
+    id,
+    name,
+    durationDays,
+    isElapsed,
+    percentComplete,
+    actualStart,
+    actualFinish,
+    remainingWork,
+    notes,
+    code,
+    externalId,
+  } = task;
   const type = task.type === 'summary' ? 'milestone' : task.type;
-  return createTask({ id, name, type, durationDays, isElapsed, percentComplete, actualStart, actualFinish, remainingWork, actualFixedCost, notes, code, externalId, isActive: false });
+  return createTask({
+    id,
+    name,
+    type,
+    durationDays,
+    isElapsed,
+    percentComplete,
+    actualStart,
+    actualFinish,
+    remainingWork,
+    actualFixedCost,
+    notes,
+    code,
+    externalId,
+    isActive: false,
+  });
 }
 
 /** Builds the plan of `importedFile` with the progress, costs and notes of `local`, and compares the two. */
 export function* prepareRevision(local: Project, importedFile: Project, choices: RevisionChoices): Job<Revision> {
   const file = alignFile(local, importedFile, choices.matches);
   yield 0.2;
-  const { resources, assignments, unassignedCosts } = carryStaffing(local, file);
+  const { resources, assignments, ownCosts } = carryCosts(local, file);
   const localFields = local.customFields.filter(({ id }) => !file.customFields.some((field) => field.id === id));
   const conflicts: ProgressConflict[] = [];
 
@@ -95,13 +123,19 @@ export function* prepareRevision(local: Project, importedFile: Project, choices:
     const conflict = findConflict(local, localTask, fileTask, choices);
     if (conflict !== null) conflicts.push(conflict);
     const keepsProgress = hasProgress(localTask) && fileTask.type !== 'summary' && !conflict?.usesFile;
-    const localValues = localFields.flatMap(({ id }) => (id in localTask.customValues ? [[id, localTask.customValues[id]]] : []));
+    const localValues = localFields.flatMap(({ id }) =>
+      id in localTask.customValues ? [[id, localTask.customValues[id]]] : [],
+    );
     return {
       ...fileTask,
       ...(keepsProgress && pickProgress(local, file, localTask, fileTask)),
-      durationRange: fileTask.durationRange ?? (fileTask.durationDays === localTask.durationDays ? localTask.durationRange : null),
-      actualFixedCost: addCost(localTask.actualFixedCost ?? fileTask.actualFixedCost, unassignedCosts.get(fileTask.id)),
-      customValues: localValues.length === 0 ? fileTask.customValues : { ...fileTask.customValues, ...Object.fromEntries(localValues) },
+      durationRange:
+        fileTask.durationRange ?? (fileTask.durationDays === localTask.durationDays ? localTask.durationRange : null),
+      actualFixedCost: ownCosts.get(fileTask.id) ?? fileTask.actualFixedCost,
+      customValues:
+        localValues.length === 0
+          ? fileTask.customValues
+          : { ...fileTask.customValues, ...Object.fromEntries(localValues) },
       notes: combineNotes(localTask.notes, fileTask.notes),
     };
   }
@@ -109,10 +143,20 @@ export function* prepareRevision(local: Project, importedFile: Project, choices:
   const { start, hoursPerDay, calendarId, calendars, options, dependencies } = file;
   const revised: Project = {
     ...local,
-    ...{ start, hoursPerDay, calendarId, calendars, options, dependencies, resources, assignments },
     ...pickStatusDate(local, file),
+    start,
+    hoursPerDay,
+    calendarId,
+    calendars,
+    options,
+    dependencies,
+    resources,
+    assignments,
     finishBy: file.finishBy ?? local.finishBy,
-    customFields: [...local.customFields, ...file.customFields.filter(({ id }) => !local.customFields.some((field) => field.id === id))],
+    customFields: [
+      ...local.customFields,
+      ...file.customFields.filter(({ id }) => !local.customFields.some((field) => field.id === id)),
+    ],
     tasks: file.tasks.map(carryRecords),
   };
   yield 0.4;
@@ -121,9 +165,14 @@ export function* prepareRevision(local: Project, importedFile: Project, choices:
   const comparison = compareProjects(local, revised);
   const keptTasks = local.tasks
     .filter(({ id }) => findTaskIndex(file, id) === undefined)
-    .map((task) => createKeptTask(task, addCost(task.actualFixedCost, unassignedCosts.get(task.id))))
+    .map((task) => createKeptTask(task, ownCosts.get(task.id) ?? null))
     .filter((task) => hasProgress(task) || task.actualFixedCost !== null || task.notes !== '');
-  return { comparison, conflicts, keptTasks };
+  const keptIds = new Set(keptTasks.map(({ id }) => id));
+  // A task that an earlier revision removed is already inactive, and stays so.
+  const changes = comparison.changes.filter(
+    (change) => change.kind !== 'removed' || change.before.isActive || !keptIds.has(change.before.id),
+  );
+  return { comparison: { ...comparison, changes }, conflicts, keptTasks };
 }
 
 /** Returns "Before programme-rev-b", with a number when a baseline has that name. */
@@ -136,16 +185,18 @@ function getBaselineName({ baselines }: Project, fileName: string): string {
 }
 
 /** Returns the revised project, with its previous dates as a new baseline. The active baseline stays active. */
-export function applyRevision({ comparison, keptTasks }: Revision, baseline: { id: string; savedAt: string; fileName: string }): Project {
+export function applyRevision(
+  { comparison, keptTasks }: Revision,
+  baseline: { id: string; savedAt: string; fileName: string },
+): Project {
   const { before, after } = comparison;
   const { id, savedAt, fileName } = baseline;
   const hasDates = getSchedule(before).tasks.some(({ isActive }) => isActive);
   const baselined = hasDates ? saveBaseline(before, { id, savedAt, name: getBaselineName(before, fileName) }) : before;
   const tasks = [...after.tasks, ...keptTasks];
   const taskIds = new Set(tasks.map((task) => task.id));
-  // Deleting from a flat outline names exactly these tasks in the baselines and the log, and none of their descendants.
-  const flatProject = { ...baselined, tasks: before.tasks.map((task) => ({ ...task, parentId: null })) };
-  const { baselines, log } = deleteTasks(flatProject, before.tasks.map((task) => task.id).filter((taskId) => !taskIds.has(taskId)));
+  const deletedIds = new Set(before.tasks.map((task) => task.id).filter((taskId) => !taskIds.has(taskId)));
+  const { baselines, log } = markDeletedTasks(baselined, deletedIds);
   const activeBaselineId = before.activeBaselineId ?? baselined.activeBaselineId;
   return stampChanges(before, { ...after, tasks, baselines, activeBaselineId, log }, REVISION_AUTHOR);
 }

@@ -1,0 +1,1 @@
+export { RevisionScreen as default } from '@/screens/RevisionScreen';

@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+
+import type { Comparison } from '@/lib/compare/comparison';
+import { createComparisonDocument } from '@/lib/print/comparison-document';
+import { createFrame } from '@/lib/print/document/paginate';
+import { getDefaultPaper } from '@/lib/settings/default-paper';
+import { useServices } from '@/services/services-context';
+import { useDisplayFormat } from '@/state/hooks';
+
+import { IconButton } from '../common/IconButton';
+import { useSharePdf } from '../export/use-share-pdf';
+
+/** `caption` says what the plan is compared with. */
+export function ShareComparisonButton({ comparison, caption }: { comparison: Comparison; caption: string }): ReactNode {
+  const { locale } = useServices();
+  const format = useDisplayFormat();
+  const { isExporting, sharePdf } = useSharePdf();
+  const frame = createFrame(getDefaultPaper(locale.languageTag));
+  return (
+    <IconButton
+      icon="share-outline"
+      label="Share PDF"
+      isDisabled={isExporting}
+      onPress={() => sharePdf(createComparisonDocument(frame, comparison, caption, format))}
+    />
+  );
+}

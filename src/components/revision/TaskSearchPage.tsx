@@ -1,0 +1,44 @@
+import { FlashList } from '@shopify/flash-list';
+import { useDeferredValue, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+
+import type { Task } from '@/lib/model/types';
+import { normalizeName } from '@/lib/revision/resemblance';
+
+import { Header } from '../common/Header';
+import { ListRow } from '../common/ListRow';
+import { Screen } from '../common/Screen';
+import { SearchField } from '../common/SearchField';
+import { useBackHandler } from '../common/use-back-handler';
+
+interface TaskSearchPageProps {
+  title: string;
+  tasks: readonly Task[];
+  /** Rows above the tasks. */
+  header?: ReactElement;
+  renderTask(task: Task): ReactElement;
+  onBack(): void;
+}
+
+export function TaskSearchPage({ title, tasks, header, renderTask, onBack }: TaskSearchPageProps): ReactNode {
+  const [typedText, setTypedText] = useState('');
+  const searchText = normalizeName(useDeferredValue(typedText));
+  const foundTasks = useMemo(
+    () => tasks.filter(({ name }) => searchText === '' || normalizeName(name).includes(searchText)),
+    [tasks, searchText],
+  );
+  useBackHandler(onBack);
+  return (
+    <Screen header={<Header title={title} onLeave={onBack} />}>
+      <SearchField label="Search tasks" value={typedText} onChangeText={setTypedText} />
+      <FlashList
+        data={foundTasks}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => renderTask(item)}
+        ListHeaderComponent={header}
+        ListEmptyComponent={<ListRow title="No tasks found" titleColor="textSecondary" />}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,239 @@
+import { addBaseline } from '@test/builders/baselined-project';
+import { buildProject, createSequentialIds, type ProjectSpec } from '@test/builders/build-project';
+import { importContent } from '@test/builders/file-exchange';
+import { buildLogEntry } from '@test/builders/log-entry';
+import { ALL_FEATURES, buildRandomProject, FULL_MODEL_FEATURES } from '@test/builders/random-project';
+import { buildRandomRevision, describeEdit } from '@test/builders/random-revision';
+import fc from 'fast-check';
+
+import { csvWriter } from '../formats/csv/write-csv';
+import { mspdiWriter } from '../formats/mspdi/write-mspdi';
+import type { ProjectWriter } from '../formats/shared/project-writer';
+import { runJobSync } from '../jobs/job';
+import { stampChanges } from '../model/change-stamps';
+import { getTask } from '../model/outline';
+import { projectSchema } from '../model/project-schema';
+import type { Project, Task } from '../model/types';
+import { getSchedule } from '../schedule/calculate-schedule';
+import { changeMatch, matchTasks } from './match-tasks';
+import { isLikelyRevision } from './resemblance';
+import { applyRevision, prepareRevision, type Revision, type RevisionChoices } from './revision';
+
+const BASELINE = { id: 'before', savedAt: '2027-01-08T09:00:00.000Z', fileName: 'rev-b.mpp' };
+const STARTED = { percentComplete: 40, actualStart: '2027-01-04' };
+
+function buildFile(spec: ProjectSpec): Project {
+  return { ...buildProject(spec), id: 'file', originId: 'file' };
+}
+
+function reviewFile(local: Project, file: Project, choices: Partial<RevisionChoices> = {}): Revision {
+  return runJobSync(
+    prepareRevision(local, file, {
+      matches: runJobSync(matchTasks(local, file)),
+      usesFileProgress: new Map(),
+      ...choices,
+    }),
+  );
+}
+
+function takeFile(local: Project, file: Project, choices?: Partial<RevisionChoices>): Project {
+  return projectSchema.parse(applyRevision(reviewFile(local, file, choices), BASELINE));
+}
+
+function listEdits(local: Project, file: Project): string[] {
+  return reviewFile(local, file).comparison.changes.map(describeEdit).sort();
+}
+
+function markEntered(project: Project): Project {
+  return stampChanges({ ...project, tasks: [], assignments: [] }, project);
+}
+
+describe('matching', () => {
+  test.each(['externalId', 'code'])('follows a renamed, moved and lengthened task by its %s', (field) => {
+    const local = buildProject({ tasks: { Dig: { [field]: '1' }, Pour: { [field]: '2' }, Cure: { [field]: '3' } } });
+    const file = buildFile({
+      tasks: { Pour: { [field]: '2' }, Cure: { [field]: '3' }, Excavate: { [field]: '1', durationDays: 9 } },
+    });
+
+    expect(listEdits(local, file)).toEqual(['duration Dig', 'renamed Dig']);
+  });
+
+  test('ignores external IDs that are row numbers', () => {
+    const local = buildProject({
+      tasks: { Dig: { externalId: '1' }, Pour: { externalId: '2' }, Cure: { externalId: '3' } },
+    });
+    const file = buildFile({
+      tasks: { Survey: { externalId: '1' }, Dig: { externalId: '2' }, Pour: { externalId: '3' } },
+    });
+
+    expect(listEdits(local, file)).toEqual(['added Survey', 'removed Cure']);
+  });
+
+  test('tells tasks with one name apart by their summaries', () => {
+    const local = buildProject({
+      tasks: { First: { children: { A: { name: 'Paint' } } }, Second: { children: { B: { name: 'Paint' } } } },
+    });
+    const file = buildFile({
+      tasks: { Second: { children: { X: { name: 'Paint' } } }, First: { children: { Y: { name: 'Paint' } } } },
+    });
+
+    expect(Object.fromEntries(runJobSync(matchTasks(local, file)))).toMatchObject({ X: 'B', Y: 'A' });
+  });
+
+  test('a corrected match carries the progress', () => {
+    const local = buildProject({ tasks: { Dig: { durationDays: 5, ...STARTED } } });
+
+    const revised = takeFile(local, buildFile({ tasks: { Excavate: 9 } }), {
+      matches: changeMatch(new Map(), 'Excavate', 'Dig'),
+    });
+
+    expect(revised.tasks).toMatchObject([{ id: 'Dig', name: 'Excavate', durationDays: 9, ...STARTED }]);
+  });
+});
+
+test.each([
+  [['Dig', 'Pour', 'Cure', 'Strip'], ['dig ', 'Pour', 'Cure', 'Seal'], true],
+  [['Dig', 'Pour', 'Cure', 'Strip'], ['Design', 'Code', 'Test', 'Strip'], false],
+  [['Task 1', 'Task 2', 'Task 3'], ['Task 1', 'Task 2', 'Task 3'], false],
+])('%j and %j, with the same external IDs, look like revisions: %s', (localNames, fileNames, expected) => {
+  const [local, file] = [localNames, fileNames].map((names) => ({
+    tasks: Object.fromEntries(names.map((name, index) => [name, { externalId: `${index}` }])),
+  }));
+
+  expect(isLikelyRevision(buildProject(local), buildFile(file))).toBe(expected);
+});
+
+describe('using a revision', () => {
+  const local = buildProject({ tasks: { Dig: { durationDays: 5, ...STARTED }, Pour: 2 } });
+  const laterFile = buildFile({ tasks: { Dig: { durationDays: 5, ...STARTED, percentComplete: 70 }, Pour: 4 } });
+
+  test('keeps entered progress where the file has other progress', () => {
+    expect(takeFile(markEntered(local), laterFile).tasks[0].percentComplete).toBe(40);
+  });
+
+  test('takes the progress of the file when the user chooses it', () => {
+    expect(
+      takeFile(markEntered(local), laterFile, { usesFileProgress: new Map([['Dig', true]]) }).tasks[0].percentComplete,
+    ).toBe(70);
+  });
+
+  test('proposes the later progress of the file over progress from an earlier file', () => {
+    expect(reviewFile(local, laterFile).conflicts).toMatchObject([{ usesFile: true }]);
+  });
+
+  test('saves the previous dates as a named baseline, and leaves the active one active', () => {
+    const baselined = addBaseline(local);
+
+    const { baselines, activeBaselineId } = takeFile(baselined, laterFile);
+
+    expect(baselines).toMatchObject([
+      baselined.baselines[0],
+      { name: 'Before rev-b', tasks: baselined.baselines[0].tasks },
+    ]);
+    expect(activeBaselineId).toBe(baselined.activeBaselineId);
+  });
+
+  test('keeps a removed task that has progress, as inactive', () => {
+    expect(getTask(takeFile(local, buildFile({ tasks: { Pour: 2 } })), 'Dig')).toMatchObject({
+      ...STARTED,
+      isActive: false,
+    });
+  });
+
+  test('does not list a kept task as removed again', () => {
+    const file = buildFile({ tasks: { Pour: 2 } });
+
+    expect(listEdits(takeFile(local, file), file)).toEqual([]);
+  });
+
+  test('keeps the history, and the log under the name of a removed task', () => {
+    const history = [
+      { statusDate: '2027-01-05', finish: '2027-01-08', milestoneDates: {}, percentComplete: 9, pv: 0, ev: 0, ac: 0 },
+    ];
+    const logged = { ...local, history, log: [buildLogEntry({ taskId: 'Pour' })] };
+
+    expect(takeFile(logged, buildFile({ tasks: { Dig: 5 } }))).toMatchObject({ history, log: [{ taskName: 'Pour' }] });
+  });
+
+  test('keeps both notes', () => {
+    const noted = buildProject({ tasks: { Dig: { notes: 'Mine' } } });
+
+    expect(takeFile(noted, buildFile({ tasks: { Dig: { notes: 'Theirs' } } })).tasks[0].notes).toBe('Mine\n\nTheirs');
+  });
+
+  const staffed = buildProject({
+    tasks: { Dig: 5 },
+    resources: { Crew: {} },
+    assignments: [['Dig', 'Crew', { actualCost: 900 }]],
+  });
+
+  test('keeps the money spent on a removed assignment, on its task', () => {
+    expect(
+      takeFile(staffed, buildFile({ tasks: { Dig: 5 }, resources: { Digger: {} } })).tasks[0].actualFixedCost,
+    ).toBe(900);
+  });
+
+  test('keeps the assignments when the file has no resources', () => {
+    expect(takeFile(staffed, buildFile({ tasks: { Dig: 6 } })).assignments).toEqual(staffed.assignments);
+  });
+
+  test('gives a valid project with the previewed finish, for any two plans', () => {
+    fc.assert(
+      fc.property(fc.nat(), fc.nat(), (localSeed, fileSeed) => {
+        const file = { ...buildRandomProject(fileSeed, FULL_MODEL_FEATURES), id: 'file', originId: 'file' };
+        const revision = reviewFile(buildRandomProject(localSeed, FULL_MODEL_FEATURES), file);
+
+        const revised = projectSchema.parse(applyRevision(revision, BASELINE));
+
+        expect(getSchedule(revised).finishDay).toBe(revision.comparison.finishDay);
+      }),
+      { seed: 16, numRuns: 150 },
+    );
+  });
+});
+
+describe.each([
+  ['MSPDI', mspdiWriter, true],
+  ['a table with no IDs', csvWriter, false],
+])('random edits passed through %s', (_format, writer: ProjectWriter, hasIds) => {
+  function passThroughFile(project: Project, idPrefix: string): Project {
+    const imported = importContent(runJobSync(writer.write(project)), { createId: createSequentialIds(idPrefix) })
+      .outcomes.keep.project;
+    return hasIds
+      ? imported
+      : { ...imported, tasks: imported.tasks.map((task) => ({ ...task, externalId: null, code: null })) };
+  }
+
+  const caseArbitrary = fc.nat().map((seed) => {
+    const plan = buildRandomProject(seed, { ...ALL_FEATURES, hasProgress: false, maxTaskCount: 30 });
+    const original = { ...plan, tasks: plan.tasks.map((task, index) => ({ ...task, externalId: `${index + 1}` })) };
+    const { project, edits } = buildRandomRevision(original, seed);
+    const received = passThroughFile(original, 'local');
+    const tasks = received.tasks.map((task, index): Task =>
+      task.type === 'task' && index % 2 === 0 ? { ...task, ...STARTED, notes: `Note ${index}` } : task,
+    );
+    return { local: { ...received, tasks }, file: passThroughFile(project, 'file'), edits };
+  });
+
+  test('are listed exactly', () => {
+    fc.assert(
+      fc.property(caseArbitrary, ({ local, file, edits }) => {
+        expect(listEdits(local, file)).toEqual(edits);
+      }),
+      { seed: 16, numRuns: 60, endOnFailure: true },
+    );
+  });
+
+  test('lose no progress', () => {
+    fc.assert(
+      fc.property(caseArbitrary, ({ local, file }) => {
+        const revised = takeFile(local, file);
+
+        for (const { id, notes } of local.tasks.filter(({ actualStart }) => actualStart !== null)) {
+          expect(getTask(revised, id)).toMatchObject({ ...STARTED, notes });
+        }
+      }),
+      { seed: 17, numRuns: 30, endOnFailure: true },
+    );
+  });
+});
