@@ -41,6 +41,14 @@ test('a new holiday is the cause of its delay', () => {
   );
 });
 
+test('the time that a file adds to a date is no change', () => {
+  const [before, after] = ['2027-01-29', '2027-01-29T17:00'].map((deadline) =>
+    buildProject({ tasks: { Roof: { deadline } } }),
+  );
+
+  expect(compareProjects(before, after).changes).toEqual([]);
+});
+
 test('the causes add up to the movement of the finish', () => {
   fc.assert(
     fc.property(fc.nat(), (seed) => {

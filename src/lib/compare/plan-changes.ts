@@ -6,6 +6,7 @@ import { getResource } from '../model/assignment-index';
 import { getCalendar } from '../model/calendars';
 import { getOutline, getTask } from '../model/outline';
 import type { Assignment, Dependency, Project, Resource, Task } from '../model/types';
+import { isEquivalentValue } from './equal-values';
 import {
   ASSIGNMENT_FIELD_ROLES,
   DEPENDENCY_FIELD_ROLES,
@@ -39,7 +40,7 @@ const RESOURCE_FIELDS = listFieldsWithRole(RESOURCE_FIELD_ROLES, 'difference');
 const ASSIGNMENT_FIELDS = listFieldsWithRole(ASSIGNMENT_FIELD_ROLES, 'difference');
 
 function listDifferingFields<Item>(before: Item, after: Item, fields: readonly (keyof Item)[]): (keyof Item)[] {
-  return fields.filter((field) => before[field] !== after[field] && !isEqualValue(before[field], after[field]));
+  return fields.filter((field) => before[field] !== after[field] && !isEquivalentValue(before[field], after[field]));
 }
 
 /** Returns null for a task on the project's calendar. */

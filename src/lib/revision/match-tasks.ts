@@ -105,6 +105,22 @@ const RENAME_KEYS = [
   combineKeys(getParent, getDuration, getPrevious, getNext),
 ];
 
+/**
+ * Matches renamed tasks by `getIdentifier`. A tool can give the number of a removed last task to a new one, so a number
+ * above every matched one needs the same position or links too.
+ */
+function matchRenamedByIdentifier({ local, matchByKey }: TaskMatcher, getIdentifier: KeyGetter): void {
+  const maxMatchedNumber = local.matchIndexes.reduce(
+    (max, fileIndex, index) =>
+      fileIndex === UNMATCHED ? max : Math.max(max, Number(getIdentifier(local, index)) || 0),
+    0,
+  );
+  matchByKey((side, index) =>
+    Number(getIdentifier(side, index)) > maxMatchedNumber ? null : getIdentifier(side, index),
+  );
+  for (const getEvidence of [getPrevious, getLinks]) matchByKey(combineKeys(getIdentifier, getEvidence));
+}
+
 function* matchByPosition({ matchByKey }: TaskMatcher): Job<void> {
   for (let round = 0; round < MAX_ROUND_COUNT; round++) {
     let matchCount = matchByKey(getSiblingName, 'pair-equal-counts');
@@ -134,7 +150,7 @@ export function* matchTasks(local: Project, file: Project): Job<TaskMatches> {
   for (const getIdentifier of identifiers) matchByKey(combineKeys(getIdentifier, getName));
   yield 0.3;
   matchByKey(getName);
-  for (const getIdentifier of identifiers) matchByKey(getIdentifier);
+  for (const getIdentifier of identifiers) matchRenamedByIdentifier(matcher, getIdentifier);
   matchByKey(getPath, 'pair-equal-counts');
   yield 0.4;
   yield* matchByPosition(matcher);

@@ -69,6 +69,14 @@ describe('matching', () => {
     expect(listEdits(local, file)).toEqual(['added Survey', 'removed Cure']);
   });
 
+  test('does not take a new task for the removed last one whose number it has', () => {
+    const [Dig, Pour] = [{ externalId: '1' }, { externalId: '2' }];
+    const local = buildProject({ tasks: { Dig, Pour, Cure: { externalId: '3' } } });
+    const file = buildFile({ tasks: { Survey: { externalId: '3' }, Dig, Pour } });
+
+    expect(listEdits(local, file)).toEqual(['added Survey', 'removed Cure']);
+  });
+
   test('tells tasks with one name apart by their summaries', () => {
     const local = buildProject({
       tasks: { First: { children: { A: { name: 'Paint' } } }, Second: { children: { B: { name: 'Paint' } } } },

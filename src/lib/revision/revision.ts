@@ -1,9 +1,10 @@
 import { toDays, toMinutes } from '../calendar/durations';
 import { compareProjects, type Comparison } from '../compare/comparison';
+import { isEquivalentValue } from '../compare/equal-values';
 import { saveBaseline } from '../edits/baseline';
 import { markDeletedTasks } from '../edits/delete-tasks';
 import type { Job } from '../jobs/job';
-import { getTaskStampKey, hasEqualSubject, stampChanges } from '../model/change-stamps';
+import { getTaskStampKey, stampChanges, STAMPED_FIELDS } from '../model/change-stamps';
 import { LIMITS } from '../model/limits';
 import { findTaskIndex } from '../model/outline';
 import { createTask } from '../model/records';
@@ -48,7 +49,8 @@ function findConflict(
 ): ProgressConflict | null {
   if (!hasProgress(localTask) || !hasProgress(fileTask)) return null;
   const subjects = ['progress', 'start'] as const;
-  if (subjects.every((subject) => hasEqualSubject(localTask, fileTask, subject))) return null;
+  const fields = subjects.flatMap((subject) => STAMPED_FIELDS[subject]);
+  if (fields.every((field) => isEquivalentValue(localTask[field], fileTask[field]))) return null;
   const isEntered = subjects.some((subject) => isEnteredByUser(local, getTaskStampKey(localTask.id, subject)));
   const isFileDefault = !isEntered && fileTask.percentComplete >= localTask.percentComplete;
   return { localTask, fileTask, usesFile: choices.usesFileProgress.get(localTask.id) ?? isFileDefault };
