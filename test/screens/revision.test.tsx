@@ -16,7 +16,7 @@ const REVISION_CSV = 'Name,Start,Duration,Predecessors\nDig,2027-01-04,5,\nPour,
 
 async function openRevision(content = REVISION_CSV) {
   const app = await renderProject(project, 'overview');
-  app.services.filePicker.nextFile = createPickedFile('rev-b.csv', content);
+  app.services.filePicker.nextFile = createPickedFile('Test plan.csv', content);
   await pressControl('Project menu');
   await pressControl('New revision');
   await pressControl('Choose a file');
@@ -27,7 +27,7 @@ async function openRevision(content = REVISION_CSV) {
 
 test('the import preview offers a similar file as a revision', async () => {
   const { services } = await renderApp({ projects: [project] });
-  services.filePicker.nextFile = createPickedFile('rev-b.csv', REVISION_CSV);
+  services.filePicker.nextFile = createPickedFile('Test plan.csv', REVISION_CSV);
   await pressControl('Open file');
   await advanceTime(500);
   await advanceTime(500);

@@ -7,9 +7,9 @@ import { buildExampleProject } from '@/lib/example/build-example-project';
 import { mspdiWriter } from '@/lib/formats/mspdi/write-mspdi';
 import { runJobSync } from '@/lib/jobs/job';
 
-import { tapButton } from '../../../e2e/support/gantt';
 import { openApp, openProject, pickFile } from '../../../e2e/support/open-app';
 import { captureScreen } from '../capture';
+import { tapButton } from '../tap-button';
 
 const TODAY = '2027-03-10';
 const EXAMPLE = buildExampleProject({

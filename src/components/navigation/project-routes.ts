@@ -11,6 +11,7 @@ type ProjectPath =
   | 'assign-tasks'
   | 'assignment'
   | 'baseline'
+  | 'changes'
   | 'confidence'
   | 'dependency'
   | 'export'
@@ -22,6 +23,7 @@ type ProjectPath =
   | 'merge'
   | 'recover'
   | 'report'
+  | 'revision'
   | 'settings'
   | 'update'
   | `progress/${string}`

@@ -1,4 +1,5 @@
 import { toMinutes } from '../calendar/durations';
+import { removeTime } from '../calendar/epoch-day';
 import { getCalendarTime, getResourcePattern } from '../calendar/project-calendars';
 import type { WorkPattern } from '../calendar/work-pattern';
 import { isEqualValue } from '../edits/changed-fields';
@@ -30,17 +31,23 @@ export type PlanChange =
   | { kind: 'link'; subject: string; before: Dependency | null; after: Dependency | null }
   | { kind: RecordKind; subject: string; state: 'added' | 'removed' | 'changed' };
 
-const TASK_FIELDS_BY_KIND = [
-  ['renamed', listFieldsWithRole(TASK_FIELD_ROLES, 'renamed')],
-  ['constraint', listFieldsWithRole(TASK_FIELD_ROLES, 'constraint')],
-  ['task', listFieldsWithRole(TASK_FIELD_ROLES, 'difference')],
+const TASK_KINDS_BY_ROLE = [
+  ['renamed', 'renamed'],
+  ['constraint', 'constraint'],
+  ['difference', 'task'],
 ] as const;
+const COMPARED_TASK_FIELDS = TASK_KINDS_BY_ROLE.flatMap(([role]) => listFieldsWithRole(TASK_FIELD_ROLES, role));
 const LINK_FIELDS = listFieldsWithRole(DEPENDENCY_FIELD_ROLES, 'difference');
 const RESOURCE_FIELDS = listFieldsWithRole(RESOURCE_FIELD_ROLES, 'difference');
 const ASSIGNMENT_FIELDS = listFieldsWithRole(ASSIGNMENT_FIELD_ROLES, 'difference');
 
 function listDifferingFields<Item>(before: Item, after: Item, fields: readonly (keyof Item)[]): (keyof Item)[] {
-  return fields.filter((field) => before[field] !== after[field] && !isEquivalentValue(before[field], after[field]));
+  const differingFields: (keyof Item)[] = [];
+  for (let index = 0; index < fields.length; index++) {
+    const field = fields[index];
+    if (before[field] !== after[field] && !isEquivalentValue(before[field], after[field])) differingFields.push(field);
+  }
+  return differingFields;
 }
 
 /** Returns null for a task on the project's calendar. */
@@ -58,6 +65,24 @@ function hasEqualDuration(project: Project, before: Task, after: Task): boolean 
   );
 }
 
+/** A file gives a milestone's constraint the time at which the milestone lies, which other edits move within the day. */
+function isSameMilestoneDay(before: Task, after: Task): boolean {
+  const [beforeDay, afterDay] = [before, after].map(
+    ({ constraintDate }) => constraintDate && removeTime(constraintDate),
+  );
+  return after.type === 'milestone' && beforeDay === afterDay;
+}
+
+function groupTaskEdits(before: Task, after: Task, differingFields: (keyof Task)[]): TaskEdit[] {
+  const changedFields = differingFields.filter(
+    (field) => field !== 'constraintDate' || !isSameMilestoneDay(before, after),
+  );
+  return TASK_KINDS_BY_ROLE.flatMap(([role, kind]) => {
+    const fields = changedFields.filter((field) => TASK_FIELD_ROLES[field] === role);
+    return fields.length === 0 ? [] : [{ kind, before, after, fields }];
+  });
+}
+
 function listTaskChanges(beforeProject: Project, afterProject: Project): PlanChange[] {
   const beforeIndexes = getOutline(beforeProject.tasks).indexById;
   const afterIndexes = getOutline(afterProject.tasks).indexById;
@@ -73,10 +98,9 @@ function listTaskChanges(beforeProject: Project, afterProject: Project): PlanCha
     if (getTaskCalendarName(beforeProject, before) !== getTaskCalendarName(afterProject, after)) {
       changes.push({ kind: 'task-calendar', before, after, fields: ['calendarId'] });
     }
-    for (const [kind, comparedFields] of TASK_FIELDS_BY_KIND) {
-      const fields = listDifferingFields(before, after, comparedFields);
-      if (fields.length > 0) changes.push({ kind, before, after, fields });
-    }
+    // One pass over all fields spares the many unchanged tasks a pass for each kind.
+    const differingFields = listDifferingFields(before, after, COMPARED_TASK_FIELDS);
+    if (differingFields.length > 0) changes.push(...groupTaskEdits(before, after, differingFields));
   }
   for (const before of beforeProject.tasks) if (!afterIndexes.has(before.id)) changes.push({ kind: 'removed', before });
   return changes;

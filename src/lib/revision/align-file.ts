@@ -31,18 +31,13 @@ function mapIdsByName(
   return createIdMapper(matches, localRecords, file);
 }
 
-/** Returns a function that gives the ID that a task of `file` has once it is in `local`. */
-export function createTaskIdMapper(local: Project, file: Project, matches: TaskMatches): IdMapper {
-  return createIdMapper(matches, local.tasks, file);
-}
-
 /**
  * Returns the plan of `file` in the currency of `local`, with the local ID on each record that both have. Resources,
  * calendars and custom fields correspond by name. Its baselines, log and history are not mapped.
  */
 export function alignFile(local: Project, file: Project, matches: TaskMatches): Project {
   const { tasks, dependencies, resources, assignments, calendars, customFields } = changeCurrency(file, local.currency);
-  const mapTaskId = createTaskIdMapper(local, file, matches);
+  const mapTaskId = createIdMapper(matches, local.tasks, file);
   const mapResourceId = mapIdsByName(local.resources, resources, file);
   const mapCalendarId = mapIdsByName(local.calendars, calendars, file);
   const mapFieldId = mapIdsByName(local.customFields, customFields, file);

@@ -4,7 +4,9 @@ import { foldText } from '../text/fold-text';
 
 /** Of the larger plan's names. */
 const MIN_SHARED_FRACTION = 0.5;
-const MIN_SHARED_COUNT = 3;
+/** Tiny plans share names such as "Design" and "Build" by chance. */
+const MIN_SHARED_COUNT = 5;
+const MIN_SHARED_COUNT_WITH_SAME_TITLE = 2;
 /** Names that scheduling tools and testers give by default, such as "Task 12", "T3" and "B". */
 const GENERIC_NAME = /^(new |sub ?|summary )?(task|activity|milestone|summary|phase|wbs|[a-z])?[\s\d._#-]*$/;
 
@@ -31,5 +33,7 @@ export function isLikelyRevision(local: Project, file: Project): boolean {
   if (local.originId === file.originId) return true;
   const [localNames, fileNames] = [local, file].map(({ tasks }) => getDistinctiveNames(tasks));
   const sharedCount = [...fileNames].filter((name) => localNames.has(name)).length;
-  return sharedCount >= Math.max(MIN_SHARED_COUNT, MIN_SHARED_FRACTION * Math.max(localNames.size, fileNames.size));
+  const minCount =
+    normalizeName(local.name) === normalizeName(file.name) ? MIN_SHARED_COUNT_WITH_SAME_TITLE : MIN_SHARED_COUNT;
+  return sharedCount >= Math.max(minCount, MIN_SHARED_FRACTION * Math.max(localNames.size, fileNames.size));
 }

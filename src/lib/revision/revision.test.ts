@@ -111,6 +111,12 @@ test.each([
   expect(isLikelyRevision(buildProject(local), buildFile(file))).toBe(expected);
 });
 
+test('a tiny plan with another title does not look like a revision', () => {
+  const tasks = { Design: 1, Build: 1, Test: 1 };
+
+  expect(isLikelyRevision(buildProject({ tasks }), { ...buildFile({ tasks }), name: 'Other' })).toBe(false);
+});
+
 describe('using a revision', () => {
   const local = buildProject({ tasks: { Dig: { durationDays: 5, ...STARTED }, Pour: 2 } });
   const laterFile = buildFile({ tasks: { Dig: { durationDays: 5, ...STARTED, percentComplete: 70 }, Pour: 4 } });
