@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { describeUpdate } from '@/lib/merge/describe-update';
-import { pickDifferingFields } from '@/lib/merge/updates';
 import type { Project, Task } from '@/lib/model/types';
 import type { ProgressConflict } from '@/lib/revision/revision';
 import { useDisplayFormat } from '@/state/hooks';
@@ -28,9 +27,8 @@ export function ConflictPage({ local, conflicts, answers, onChange, onBack }: Co
     onChange(new Map(conflicts.map(({ localTask }) => [localTask.id, usesFile])));
 
   function renderTask(task: Task): ReactElement {
-    const { fileTask, usesFile } = conflictsById.get(task.id)!;
+    const { fields, usesFile } = conflictsById.get(task.id)!;
     const isChecked = answers.get(task.id) ?? usesFile;
-    const fields = pickDifferingFields(task, fileTask, ['progress', 'start']);
     return (
       <ListRow
         role="checkbox"

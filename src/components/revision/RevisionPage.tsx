@@ -44,7 +44,7 @@ export function RevisionPage(props: RevisionPageProps): ReactNode {
     (file.resources.some(({ stdRate }) => stdRate > 0) || file.tasks.some(({ fixedCost }) => fixedCost !== 0));
 
   function describeKeptRecords({ id }: Task): string | null {
-    if (keptTasks.some((task) => task.id === id)) return 'Has your progress, costs or notes, so it stays as inactive';
+    if (keptTasks.some((task) => task.id === id)) return 'Stays as an inactive task, with its records';
     const entryCount = listTaskEntries(local, id).length;
     return entryCount === 0 ? null : `Your ${formatCount(entryCount, 'log entry is', 'log entries are')} kept`;
   }

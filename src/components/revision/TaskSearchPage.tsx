@@ -1,8 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import { useDeferredValue, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { Task } from '@/lib/model/types';
 import { normalizeName } from '@/lib/revision/resemblance';
+import { spacing } from '@/theme';
 
 import { Header } from '../common/Header';
 import { ListRow } from '../common/ListRow';
@@ -29,7 +31,9 @@ export function TaskSearchPage({ title, tasks, header, renderTask, onBack }: Tas
   useBackHandler(onBack);
   return (
     <Screen header={<Header title={title} onLeave={onBack} />}>
-      <SearchField label="Search tasks" value={typedText} onChangeText={setTypedText} />
+      <View style={styles.search}>
+        <SearchField label="Search tasks" value={typedText} onChangeText={setTypedText} />
+      </View>
       <FlashList
         data={foundTasks}
         keyboardShouldPersistTaps="handled"
@@ -42,3 +46,7 @@ export function TaskSearchPage({ title, tasks, header, renderTask, onBack }: Tas
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+});

@@ -57,7 +57,7 @@ function listSubjectGroups(local: Task, returned: Task, areCostsComparable: bool
 }
 
 /** Returns the fields of `subjects` in which `returned` differs from `local`. */
-export function pickDifferingFields(local: Task, returned: Task, subjects: StampSubject[]): TaskUpdateFields {
+function pickDifferingFields(local: Task, returned: Task, subjects: StampSubject[]): TaskUpdateFields {
   const fields = subjects.flatMap((subject): readonly TaskUpdateField[] => STAMPED_FIELDS[subject]);
   return Object.fromEntries(
     fields.filter((field) => !isEqualValue(local[field], returned[field])).map((field) => [field, returned[field]]),

@@ -1,7 +1,7 @@
 import { getTaskAssignments } from '../model/assignment-index';
 import { getAssignmentStampKey, getTaskStampKey } from '../model/change-stamps';
 import { findTaskIndex } from '../model/outline';
-import type { Assignment, Project, Resource } from '../model/types';
+import type { Assignment, Project } from '../model/types';
 import { isEnteredByUser } from './revision-stamps';
 
 interface CarriedCosts extends Pick<Project, 'resources' | 'assignments'> {

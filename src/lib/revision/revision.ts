@@ -4,6 +4,7 @@ import { isEquivalentValue } from '../compare/equal-values';
 import { saveBaseline } from '../edits/baseline';
 import { markDeletedTasks } from '../edits/delete-tasks';
 import type { Job } from '../jobs/job';
+import type { TaskUpdateFields } from '../merge/updates';
 import { getTaskStampKey, stampChanges, STAMPED_FIELDS } from '../model/change-stamps';
 import { LIMITS } from '../model/limits';
 import { findTaskIndex } from '../model/outline';
@@ -18,7 +19,8 @@ import { isEnteredByUser, REVISION_AUTHOR } from './revision-stamps';
 /** A task that has different progress here and in the file. */
 export interface ProgressConflict {
   localTask: Task;
-  fileTask: Task;
+  /** The values of the file that differ. */
+  fields: TaskUpdateFields;
   usesFile: boolean;
 }
 
@@ -49,11 +51,14 @@ function findConflict(
 ): ProgressConflict | null {
   if (!hasProgress(localTask) || !hasProgress(fileTask)) return null;
   const subjects = ['progress', 'start'] as const;
-  const fields = subjects.flatMap((subject) => STAMPED_FIELDS[subject]);
-  if (fields.every((field) => isEquivalentValue(localTask[field], fileTask[field]))) return null;
+  const differingFields = subjects
+    .flatMap((subject) => STAMPED_FIELDS[subject])
+    .filter((field) => !isEquivalentValue(localTask[field], fileTask[field]));
+  if (differingFields.length === 0) return null;
+  const fields = Object.fromEntries(differingFields.map((field) => [field, fileTask[field]]));
   const isEntered = subjects.some((subject) => isEnteredByUser(local, getTaskStampKey(localTask.id, subject)));
   const isFileDefault = !isEntered && fileTask.percentComplete >= localTask.percentComplete;
-  return { localTask, fileTask, usesFile: choices.usesFileProgress.get(localTask.id) ?? isFileDefault };
+  return { localTask, fields, usesFile: choices.usesFileProgress.get(localTask.id) ?? isFileDefault };
 }
 
 /** Remaining work keeps its minutes when the length of a day changes. */
