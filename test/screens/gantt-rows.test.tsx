@@ -5,6 +5,7 @@ import {
   HIDDEN,
   LIST_HEIGHT,
   listRowNames,
+  performGesture,
   pressMenuAction,
   pressRow,
   renderGantt,
@@ -167,7 +168,7 @@ describe('selection', () => {
   test('of several tasks starts with a long press on a name', async () => {
     const app = await renderGantt(OUTLINE);
 
-    fireEvent(getRow('Pour'), 'longPress', { nativeEvent: { pageX: 60 } });
+    await performGesture('row-drag', {}, { absoluteY: 300, y: listRowNames().indexOf('Pour') * ROW_HEIGHT });
     await pressRow('Paint');
     await pressControl('Link in order');
 

@@ -4,6 +4,7 @@ import { buildFiveYearProject } from '@test/builders/gantt-projects';
 
 import { getRow, tapButton } from '../../../e2e/support/gantt';
 import { openProject } from '../../../e2e/support/open-app';
+import { connectTouchScreen, getCenter } from '../../../e2e/support/touch';
 import { captureScreen } from '../capture';
 import { openFitOutProject } from '../fit-out-project';
 
@@ -116,4 +117,46 @@ test('composer', async ({ page }) => {
   await page.getByRole('textbox').fill('Snagging 4000d');
   await tapButton(page, 'Add');
   await captureScreen(page, 'composer-error');
+});
+
+test('composer chips @wide', async ({ page }) => {
+  await openFitOutProject(page, 'gantt?taskId=Plasterboard');
+  await tapButton(page, 'Add below');
+  await tapButton(page, 'Insert between');
+  await page.getByRole('textbox').fill('Dry out 3ed @Ann £1,200');
+  await page.getByRole('button', { name: /^Ann/ }).tap();
+  await captureScreen(page, 'composer-chips');
+});
+
+test('repeat and move', async ({ page }) => {
+  await openFitOutProject(page, 'gantt?taskId=Inspection');
+  await tapButton(page, 'More');
+  await tapButton(page, 'Repeat…');
+  await page.getByRole('textbox', { name: 'Times' }).fill('6');
+  await captureScreen(page, 'repeat');
+  await tapButton(page, 'Repeat');
+  await captureScreen(page, 'repeat-row');
+  await tapButton(page, 'More');
+  await tapButton(page, 'Move to…');
+  await captureScreen(page, 'move-phase');
+  await tapButton(page, 'Top level');
+  await captureScreen(page, 'move-position');
+});
+
+test('row drag and multi-select', async ({ page }) => {
+  await openFitOutProject(page, 'gantt');
+  const start = { x: 80, y: (await getCenter(getRow(page, 'Plasterboard'))).y };
+  const touch = await connectTouchScreen(page);
+  await touch.press(start);
+  await page.getByText('Drag to move').waitFor();
+  await touch.moveTo({ x: start.x, y: start.y - 105 });
+  await captureScreen(page, 'row-drag');
+  await touch.release();
+  await getRow(page, 'Plasterboard').tap({ position: { x: 80, y: 20 } });
+  await tapButton(page, 'More');
+  await tapButton(page, 'Select several tasks');
+  await tapButton(page, 'More');
+  await captureScreen(page, 'multi-select-menu');
+  await tapButton(page, 'Assign a resource');
+  await captureScreen(page, 'multi-select-assign');
 });

@@ -1,5 +1,6 @@
 import { useDeferredValue, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
 
 import { buildChartGeometry } from '@/lib/gantt/chart-geometry';
 import { getDragImpact } from '@/lib/gantt/drag-impact';
@@ -13,6 +14,7 @@ import { ColumnTitles } from './chart/ColumnTitles';
 import { DividerHandle } from './chart/DividerHandle';
 import { DraggedBar } from './chart/DraggedBar';
 import { DraggedLink } from './chart/DraggedLink';
+import { DraggedRow, RowDropNotice } from './chart/DraggedRow';
 import { NonWorkingDays } from './chart/NonWorkingDays';
 import { RowListView } from './chart/RowListView';
 import { SplitPanes } from './chart/SplitPanes';
@@ -23,6 +25,7 @@ import { GanttDock } from './GanttDock';
 import { useBarDrag } from './gestures/use-bar-drag';
 import { useChartGestures } from './gestures/use-chart-gestures';
 import { useLinkDrag } from './gestures/use-link-drag';
+import { useRowDrag } from './gestures/use-row-drag';
 import { ImpactNotice } from './ImpactNotice';
 import type { Gantt } from './use-gantt';
 import { useChartDisplay } from './use-gantt-view';
@@ -68,6 +71,8 @@ export function GanttChart({ gantt, onDockHeightChange }: GanttChartProps): Reac
   const { drag, pointer, createDragGesture } = useBarDrag(gantt, pan);
   const { linkGesture, ...linkDrag } = useLinkDrag(gantt);
   const rowActions = useRowActions(gantt, isGliding);
+  const { rowDrag, translationY, rowGesture } = useRowDrag(gantt, rowActions);
+  const contentGesture = useMemo(() => Gesture.Race(rowGesture, linkGesture), [rowGesture, linkGesture]);
   const scrollByPage = useStableCallback(viewport.scrollByPage);
   const clearSelection = useStableCallback(() => {
     if (selection.mode.kind === 'task' && !isGliding()) selection.leaveMode();
@@ -82,6 +87,11 @@ export function GanttChart({ gantt, onDockHeightChange }: GanttChartProps): Reac
   const hasHeadings = rowList.rows.some((row) => row.kind === 'group' || row.depth > 0);
   // Where height is scarce, the sticky header shares the row of the dates.
   const isPathInline = panes.isShort && !panes.hasNameTier && panes.nameWidth >= MIN_INLINE_PATH_WIDTH;
+
+  function renderDock(): ReactNode {
+    if (rowDrag) return <RowDropNotice project={project} rowDrag={rowDrag} />;
+    return impact ? <ImpactNotice impact={impact} /> : <GanttDock gantt={gantt} />;
+  }
 
   return (
     <ChartProvider chart={chart} geometry={geometry} createDragGesture={createDragGesture}>
@@ -121,7 +131,7 @@ export function GanttChart({ gantt, onDockHeightChange }: GanttChartProps): Reac
           statusLineDay={statusLineDay}
           rowActions={rowActions}
           scrollGesture={gesture}
-          linkGesture={linkGesture}
+          contentGesture={contentGesture}
           onPressOutside={clearSelection}
         />
         <NonWorkingDays />
@@ -134,8 +144,9 @@ export function GanttChart({ gantt, onDockHeightChange }: GanttChartProps): Reac
           onLayout={({ nativeEvent }) => onDockHeightChange(nativeEvent.layout.height)}
           style={styles.dock}
         >
-          {impact ? <ImpactNotice impact={impact} /> : <GanttDock gantt={gantt} />}
+          {renderDock()}
         </View>
+        {rowDrag && <DraggedRow rowDrag={rowDrag} translationY={translationY} />}
       </View>
     </ChartProvider>
   );

@@ -8,6 +8,7 @@ import { radii, spacing } from '@/theme';
 import { Button } from '../common/Button';
 import { Icon } from '../common/Icon';
 import { createThemedStyles } from '../common/theme-context';
+import { MoveSheet } from '../task-actions/MoveSheet';
 import { MultiSelectBar } from '../task-actions/MultiSelectBar';
 import { TaskActionCard } from '../task-actions/TaskActionCard';
 import { DockNotice } from './DockNotice';
@@ -36,6 +37,8 @@ export function GanttDock({ gantt: { project, selection } }: { gantt: Gantt }): 
       );
     case 'multiple':
       return <MultiSelectBar taskIds={mode.taskIds} onDone={leaveMode} />;
+    case 'move':
+      return <MoveSheet taskIds={[mode.taskId]} onClose={leaveMode} />;
     case 'link':
       return (
         <DockNotice
@@ -54,6 +57,7 @@ export function GanttDock({ gantt: { project, selection } }: { gantt: Gantt }): 
           onSelectTask={(taskId) => (taskId === null ? leaveMode() : showTask(taskId))}
           onAddBelow={() => setMode({ ...mode, kind: 'compose' })}
           onStartLink={() => setMode({ ...mode, kind: 'link' })}
+          onStartMove={() => setMode({ ...mode, kind: 'move' })}
           onStartMultiSelect={() => setMode({ kind: 'multiple', taskIds: [mode.taskId] })}
           isJustAdded={selection.addedTaskIds.includes(mode.taskId)}
           isChainShown={query.chainTaskId === mode.taskId}

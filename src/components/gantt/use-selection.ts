@@ -15,7 +15,7 @@ import type { Rows } from './use-rows';
 export type Mode =
   | { kind: 'idle' }
   /** `rowKey` tells apart the rows of a task that is in several groups. */
-  | { kind: 'task' | 'link'; taskId: string; rowKey?: string }
+  | { kind: 'task' | 'link' | 'move'; taskId: string; rowKey?: string }
   | { kind: 'compose'; taskId: string | null; rowKey?: string }
   | { kind: 'multiple'; taskIds: readonly string[] };
 
@@ -33,7 +33,7 @@ export interface Selection {
   /** Selects the task even when it is collapsed away or filtered out. `compose` is for a task that was just added. */
   showTask(taskId: string, kind?: 'task' | 'compose'): void;
   pressRow(row: TaskRow): void;
-  /** Steps back: from linking to the task’s card, and from any other mode to no selection. */
+  /** Steps back: from linking or moving to the task’s card, and from any other mode to no selection. */
   leaveMode(): void;
 }
 
@@ -52,7 +52,7 @@ function isTaskListed(project: Project, rowList: RowList, taskId: string): boole
 
 function resolveMode(mode: Mode, project: Project, rowList: RowList, rowIndex: number): Mode {
   // A card must describe a row on screen. A link may start from one that a search for its successor has hidden.
-  if (mode.kind === 'task' && rowIndex === NO_ROW) return IDLE_MODE;
+  if ((mode.kind === 'task' || mode.kind === 'move') && rowIndex === NO_ROW) return IDLE_MODE;
   if (mode.kind === 'link' && findTaskIndex(project, mode.taskId) === undefined) return IDLE_MODE;
   if (mode.kind !== 'multiple') return mode;
   if (project.tasks.length === 0) return IDLE_MODE;
@@ -104,6 +104,6 @@ export function useSelection(project: Project, { rowList, unhideTask, expandAnce
       if (kind === 'compose') setAddedTaskIds((taskIds) => [...taskIds, taskId]);
       setMode({ kind, taskId });
     },
-    leaveMode: () => setMode(mode.kind === 'link' ? { ...mode, kind: 'task' } : IDLE_MODE),
+    leaveMode: () => setMode(mode.kind === 'link' || mode.kind === 'move' ? { ...mode, kind: 'task' } : IDLE_MODE),
   };
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { canIndentTasks } from '@/lib/edits/indent-tasks';
@@ -11,6 +11,7 @@ import { spacing } from '@/theme';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { ActionBar } from './ActionBar';
+import { MultiSelectMenu } from './MultiSelectMenu';
 import { useTaskActions } from './use-task-actions';
 
 interface MultiSelectBarProps {
@@ -21,6 +22,7 @@ interface MultiSelectBarProps {
 export function MultiSelectBar({ taskIds, onDone }: MultiSelectBarProps): ReactNode {
   const project = useProject();
   const actions = useTaskActions();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
   // An undo can remove tasks that are still selected.
   const selectedIds = taskIds.filter((taskId) => findTaskIndex(project, taskId) !== undefined);
 
@@ -52,6 +54,12 @@ export function MultiSelectBar({ taskIds, onDone }: MultiSelectBarProps): ReactN
           isDisabled: selectedIds.length === 0,
           onPress: () => actions.remove(selectedIds, onDone),
         },
+        {
+          label: 'More',
+          icon: 'ellipsis-horizontal',
+          isDisabled: selectedIds.length === 0,
+          onPress: () => setIsMenuOpen(true),
+        },
       ]}
     >
       <View style={styles.heading}>
@@ -62,6 +70,7 @@ export function MultiSelectBar({ taskIds, onDone }: MultiSelectBarProps): ReactN
         </AppText>
         <Button label="Done" variant="plain" onPress={onDone} />
       </View>
+      {isMenuOpen && <MultiSelectMenu taskIds={selectedIds} onClose={() => setIsMenuOpen(false)} />}
     </ActionBar>
   );
 }

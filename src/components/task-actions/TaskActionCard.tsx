@@ -16,6 +16,7 @@ import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { ActionBar } from './ActionBar';
 import type { ActionButtonProps } from './ActionButton';
+import { RepeatSheet } from './RepeatSheet';
 import { TaskMenu } from './TaskMenu';
 import { useTaskActions } from './use-task-actions';
 import { WhySheet } from './WhySheet';
@@ -25,6 +26,7 @@ interface TaskActionCardProps {
   onSelectTask(taskId: string | null): void;
   onAddBelow(): void;
   onStartLink(): void;
+  onStartMove(): void;
   onStartMultiSelect(): void;
   /** A new task is usually put in the outline next, so Outdent and Indent come first. */
   isJustAdded: boolean;
@@ -40,12 +42,12 @@ interface TaskActionCardProps {
 /** The selected task's name, dates, driver and float over its most used actions. */
 export function TaskActionCard(props: TaskActionCardProps): ReactNode {
   const { taskId, onSelectTask, onAddBelow, onStartLink, onStartMultiSelect, isChainShown, onShowChainChange } = props;
-  const { isJustAdded, isFocused, onFocusChange, onShowOutline } = props;
+  const { isJustAdded, isFocused, onFocusChange, onShowOutline, onStartMove } = props;
   const project = useProject();
   const format = useDisplayFormat();
   const today = useToday();
   const actions = useTaskActions();
-  const [openSheet, setOpenSheet] = useState<'menu' | 'why' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'menu' | 'why' | 'repeat' | null>(null);
 
   const taskIndex = findTaskIndex(project, taskId);
   if (taskIndex === undefined) return null;
@@ -128,10 +130,15 @@ export function TaskActionCard(props: TaskActionCardProps): ReactNode {
           outlineActions={outlineActions}
           onShowOutline={onShowOutline}
           onShowWhy={() => setOpenSheet('why')}
+          onStartMove={onStartMove}
+          onStartRepeat={() => setOpenSheet('repeat')}
           onSelectTask={onSelectTask}
           onStartMultiSelect={onStartMultiSelect}
           onClose={() => setOpenSheet(null)}
         />
+      )}
+      {openSheet === 'repeat' && (
+        <RepeatSheet node={node} onRepeated={onSelectTask} onClose={() => setOpenSheet(null)} />
       )}
       {openSheet === 'why' && (
         <WhySheet

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { canRepeatTask } from '@/lib/edits/repeat-task';
 import type { ScheduledTask } from '@/lib/schedule/types';
 import { useDisplayFormat } from '@/state/hooks';
 import { useProject } from '@/state/project-context';
@@ -11,8 +12,8 @@ import type { ActionButtonProps } from './ActionButton';
 import { countStepRows, TaskStepRows } from './TaskStepRows';
 import { useTaskActions } from './use-task-actions';
 
-/** Why, Outdent, Indent, Duplicate, Select several and Delete. */
-const FIXED_ROW_COUNT = 6;
+/** Why, Outdent, Indent, Move to, Duplicate, Select several and Delete. */
+const FIXED_ROW_COUNT = 7;
 
 interface TaskMenuProps {
   node: ScheduledTask;
@@ -20,6 +21,8 @@ interface TaskMenuProps {
   outlineActions: ActionButtonProps[];
   onShowOutline?(): void;
   onShowWhy(): void;
+  onStartMove(): void;
+  onStartRepeat(): void;
   onSelectTask(taskId: string | null): void;
   onStartMultiSelect(): void;
   onClose(): void;
@@ -28,11 +31,12 @@ interface TaskMenuProps {
 /** The rest of a task's actions. The paired buttons keep the sheet open, so that they can be tapped repeatedly. */
 export function TaskMenu(props: TaskMenuProps): ReactNode {
   const { node, outlineActions, onShowOutline, onShowWhy, onSelectTask, onStartMultiSelect, onClose } = props;
+  const { onStartMove, onStartRepeat } = props;
   const project = useProject();
   const format = useDisplayFormat();
   const actions = useTaskActions();
   const { id, name } = node.task;
-  const rowCount = FIXED_ROW_COUNT + countStepRows(node.task) + Number(!node.isSummary);
+  const rowCount = FIXED_ROW_COUNT + countStepRows(node.task) + Number(!node.isSummary) + Number(canRepeatTask(node));
 
   function closeAndRun(action: () => void): () => void {
     return () => {
@@ -60,6 +64,8 @@ export function TaskMenu(props: TaskMenuProps): ReactNode {
       {outlineActions.map(({ label, icon, isDisabled, onPress }) => (
         <ListRow key={label} title={label} icon={icon} isDisabled={isDisabled} onPress={closeAndRun(onPress)} />
       ))}
+      <ListRow title="Move to…" icon="folder-outline" onPress={closeAndRun(onStartMove)} />
+      {canRepeatTask(node) && <ListRow title="Repeat…" icon="repeat" onPress={onStartRepeat} />}
       <ListRow
         title="Duplicate"
         icon="copy-outline"

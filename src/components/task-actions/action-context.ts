@@ -11,6 +11,7 @@ export interface ActionContext {
   /** Shows a refusal, or `successMessage` with an Undo button once the project has changed. */
   applyEdit(label: string, edit: Edit, successMessage?: string): EditResult;
   confirm(confirmation: Confirmation): Promise<boolean>;
+  showMessage(message: string): void;
   showUndoMessage(message: string, detail?: string): void;
   /** Returns whether the chart's rows are the outline: not sorted, grouped, searched or filtered. */
   isOutlineShown(): boolean;

@@ -13,8 +13,9 @@ import { openProjectScreen } from '../navigation/project-routes';
 import type { ActionContext } from './action-context';
 import { createDateActions, type DateActions } from './create-date-actions';
 import { createOutlineActions, type OutlineActions } from './create-outline-actions';
+import { createRestructureActions, type RestructureActions } from './create-restructure-actions';
 
-export interface TaskActions extends DateActions, OutlineActions {
+export interface TaskActions extends DateActions, OutlineActions, RestructureActions {
   openEditor(taskId: string): void;
   openProgress(taskId: string): void;
 }
@@ -47,6 +48,7 @@ export function useTaskActions(): TaskActions {
       confirm,
       createId,
       format,
+      showMessage: (message) => showToast({ message }),
       showUndoMessage,
       isOutlineShown: () => isOutlineOrder(ganttView.getState().query),
       applyEdit(label, edit, successMessage) {
@@ -59,6 +61,7 @@ export function useTaskActions(): TaskActions {
     return {
       ...createDateActions(context),
       ...createOutlineActions(context),
+      ...createRestructureActions(context),
       openEditor: (taskId) => openProjectScreen(getProject().id, `task/${taskId}`),
       openProgress: (taskId) => openProjectScreen(getProject().id, `progress/${taskId}`),
     };

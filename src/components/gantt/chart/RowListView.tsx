@@ -1,6 +1,6 @@
 import { memo, useState, type ReactNode } from 'react';
 import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { GestureDetector, type ComposedGesture, type PanGesture } from 'react-native-gesture-handler';
+import { GestureDetector, type ComposedGesture } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 
 import { clamp } from '@/lib/clamp';
@@ -30,7 +30,8 @@ interface RowListViewProps
   rowActions: RowActions;
   /** Attaches to the scroll view itself, so that its native scroll is one of the gestures. */
   scrollGesture: ComposedGesture;
-  linkGesture: PanGesture;
+  /** The long presses, which attach to the scrolled content. */
+  contentGesture: ComposedGesture;
   /** Called for a tap under the last row. */
   onPressOutside(): void;
 }
@@ -41,7 +42,7 @@ interface RowListViewProps
  */
 export const RowListView = memo(function RowListView(props: RowListViewProps): ReactNode {
   const { mode, rowIndex: selectedRowIndex, scrollViewRef, position, visibleRowCount, contentHeight } = props;
-  const { statusLineDay, rowActions, scrollGesture, linkGesture, onPressOutside } = props;
+  const { statusLineDay, rowActions, scrollGesture, contentGesture, onPressOutside } = props;
   const styles = useStyles();
   const { project, rows } = useChartGeometry();
   const { panes, scrollDay } = useChart();
@@ -98,7 +99,7 @@ export const RowListView = memo(function RowListView(props: RowListViewProps): R
         }}
         onScrollEndDrag={() => position.setState({ isDragging: false })}
       >
-        <GestureDetector gesture={linkGesture}>
+        <GestureDetector gesture={contentGesture}>
           <View collapsable={false} style={{ height: contentHeight }}>
             {highlightedRowIndexes.map((index) => (
               <View key={index} style={[styles.highlight, { top: index * rowHeight, height: rowHeight }]} />

@@ -64,9 +64,6 @@ export const TaskRowView = memo(function TaskRowView(props: TaskRowViewProps): R
         accessibilityActions={listAccessibilityActions(row)}
         onAccessibilityAction={({ nativeEvent }) => rowActions.runAccessibilityAction(row, nativeEvent.actionName)}
         onPress={() => rowActions.pressRow(row)}
-        onLongPress={({ nativeEvent }) => {
-          if (nativeEvent.pageX < panes.windowX + listWidth) rowActions.startMultiSelect(row);
-        }}
         // A touch that starts a scroll must not flash the row.
         unstable_pressDelay={60}
         style={({ pressed }) => [

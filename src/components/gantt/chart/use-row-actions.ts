@@ -32,6 +32,7 @@ export function listAccessibilityActions({ node, isExpanded }: TaskRow): Accessi
     { name: 'moveLater', label: 'Start one day later' },
     ...(node.task.type === 'task' ? resizeActions : []),
     { name: 'link', label: 'Link to another task' },
+    { name: 'moveTo', label: 'Move to…' },
     { name: 'addBelow', label: 'Add below' },
     { name: 'selectSeveral', label: 'Select several tasks' },
   ];
@@ -63,6 +64,7 @@ export function useRowActions({ rows, selection, viewport }: Gantt, isGliding: (
       lengthen: () => actions.resizeByDays(taskId, 1),
       shorten: () => actions.resizeByDays(taskId, -1),
       link: () => selection.setMode({ kind: 'link', taskId, rowKey: row.key }),
+      moveTo: () => selection.setMode({ kind: 'move', taskId, rowKey: row.key }),
       addBelow: () => selection.setMode({ kind: 'compose', taskId, rowKey: row.key }),
       selectSeveral: () => startMultiSelect(row),
     };
