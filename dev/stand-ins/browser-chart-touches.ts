@@ -2,7 +2,7 @@ import { LONG_PRESS_MS } from '@/components/gantt/gestures/use-link-drag';
 
 /**
  * On a phone, a recognized long press keeps the touch when the finger then moves. A browser takes the touch back to
- * scroll, unless its first move is cancelled.
+ * scroll, unless its first move is cancelled, and reports a click on release, unless that is cancelled too.
  */
 function holdLongPressTouches(): void {
   let pressStartTime: number | null = null;
@@ -24,6 +24,14 @@ function holdLongPressTouches(): void {
       if (pressStartTime !== null) isHeld = event.timeStamp - pressStartTime >= LONG_PRESS_MS;
       pressStartTime = null;
       if (isHeld && event.cancelable) event.preventDefault();
+    },
+    options,
+  );
+  document.addEventListener(
+    'touchend',
+    (event) => {
+      const isLongPress = pressStartTime !== null && event.timeStamp - pressStartTime >= LONG_PRESS_MS;
+      if (isLongPress && event.cancelable) event.preventDefault();
     },
     options,
   );

@@ -15,6 +15,9 @@ import {
 } from '@test/support/gantt';
 import { answerDialog, pressControl, selectSegment, typeText } from '@test/support/user-actions';
 
+// The stock mock keeps no shared value between renders, and the drag depends on one.
+jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
+
 const TASKS = { Shell: { children: { Walls: 3, Roof: 2 } }, Paint: 2, Fence: 15 };
 const PLAN = buildProject({
   tasks: TASKS,

@@ -58,9 +58,9 @@ export function createRestructureActions(context: ActionContext): RestructureAct
     const description = isReorder ? names : `${names} ${parentPhrase}`;
 
     const preview = tryEdit(project, moveSelection);
-    const losses = preview.ok ? describeLosses(getEditImpact(project, preview.project), format) : null;
-    if (losses !== null) {
-      const message = `A summary cannot be linked to its own tasks, so this removes ${losses}.`;
+    const impact = preview.ok ? getEditImpact(project, preview.project) : null;
+    if (impact !== null && impact.losses.length > 0) {
+      const message = `A summary cannot be linked to its own tasks, so this removes ${describeLosses(impact, format)}.`;
       if (!(await confirm({ title: `Move ${description}?`, message, confirmLabel: 'Move' }))) return false;
     }
     return applyWithImpact(`move ${names}`, moveSelection, () => `Moved ${description}`);
