@@ -217,3 +217,7 @@ test('calendars that share no time are a warning', () => {
     'A: Its calendar shares no working time with Sam, so the task’s calendar is used',
   ]);
 });
+
+test('the occurrences of a recurring task are not reported as unlinked', () => {
+  expect(listMessages({ tasks: { S: { isRecurring: true, children: { A: 1, B: 1 } } } }, 'unlinked-task')).toEqual([]);
+});

@@ -69,7 +69,10 @@ function listCalendarWarnings(project: Project, { tasks }: Schedule): Diagnostic
 }
 
 function listUnlinkedWarnings(schedule: Schedule, nodes: ScheduledTask[]): Diagnostic[] {
-  const linkableNodes = nodes.filter(({ isSummary, task }) => !isSummary && task.spanKind !== 'parent');
+  // An occurrence of a recurring task is scheduled by its date.
+  const linkableNodes = nodes.filter(
+    ({ isSummary, task, parent }) => !isSummary && task.spanKind !== 'parent' && !parent?.task.isRecurring,
+  );
   if (linkableNodes.length < 2) return [];
   const { hasPredecessor, hasSuccessor } = getLinkCoverage(schedule);
   return linkableNodes
