@@ -119,14 +119,16 @@ test('composer', async ({ page }) => {
   await captureScreen(page, 'composer-error');
 });
 
-test('composer chips @wide', async ({ page }) => {
-  await openFitOutProject(page, 'gantt?taskId=Plasterboard');
-  await tapButton(page, 'Add below');
-  await tapButton(page, 'Insert between');
-  await page.getByRole('textbox').fill('Dry out 3ed @Ann £1,200');
-  await page.getByRole('button', { name: /^Ann/ }).tap();
-  await captureScreen(page, 'composer-chips');
-});
+for (const title of ['composer chips', 'composer chips @wide']) {
+  test(title, async ({ page }) => {
+    await openFitOutProject(page, 'gantt?taskId=Plasterboard');
+    await tapButton(page, 'Add below');
+    await tapButton(page, 'Insert between');
+    await page.getByRole('textbox').fill('Dry out 3ed @Ann $1,200');
+    await page.getByRole('button', { name: /^Ann/ }).tap();
+    await captureScreen(page, 'composer-chips');
+  });
+}
 
 test('repeat and move', async ({ page }) => {
   await openFitOutProject(page, 'gantt?taskId=Inspection');

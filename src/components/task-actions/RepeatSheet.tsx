@@ -37,7 +37,7 @@ interface RepeatSheetProps {
   onClose(): void;
 }
 
-/** Chooses how often a task repeats. Until the user sets a count, it repeats to the end of the project. */
+/** Chooses how often a task repeats. Until the user sets a count, it repeats to the end of its phase or the project. */
 export function RepeatSheet({ node, onRepeated, onClose }: RepeatSheetProps): ReactNode {
   const project = useProject();
   const format = useDisplayFormat();

@@ -56,7 +56,7 @@ export function TaskComposer({ afterTaskId, onAdded, onClose }: TaskComposerProp
 
   return (
     <View style={styles.dock}>
-      <View style={styles.column}>
+      <View style={[styles.column, isPhoneLandscape && styles.wideColumn]}>
         <View style={styles.heading}>
           <AppText variant="caption" color="textSecondary" numberOfLines={2} isCompact style={styles.caption}>
             <AppText variant="captionStrong" color="accent" isCompact>
@@ -128,6 +128,7 @@ const useStyles = createThemedStyles((colors) =>
       paddingLeft: spacing.md,
       paddingRight: spacing.sm,
     },
+    wideColumn: { maxWidth: '100%' },
     heading: { flexDirection: 'row', alignItems: 'center' },
     caption: { flex: 1, minWidth: 110, marginLeft: spacing.xs },
     levelButtons: { width: 108, flexDirection: 'row' },
@@ -148,6 +149,6 @@ const useStyles = createThemedStyles((colors) =>
     lastRow: { marginBottom: spacing.xs },
     invalid: { borderColor: colors.red },
     error: { marginTop: spacing.xs },
-    sideDetails: { maxWidth: '50%' },
+    sideDetails: { maxWidth: '60%' },
   }),
 );

@@ -72,3 +72,9 @@ test('the suggested count fills the project without extending it', () => {
 
   expect(countOccurrencesToFinish(project, getSchedule(project).tasks[0], 'weekly')).toBe(4);
 });
+
+test('the suggested count does not extend the task’s phase', () => {
+  const project = buildProject({ tasks: { Site: { children: { Visit: 1, Dig: 15 } }, Build: 100 } });
+
+  expect(countOccurrencesToFinish(project, getSchedule(project).tasks[1], 'weekly')).toBe(3);
+});

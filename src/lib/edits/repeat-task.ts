@@ -40,10 +40,10 @@ export function canRepeatTask({ isSummary, task, parent }: ScheduledTask): boole
   return !isSummary && task.spanKind === null && !parent?.task.isRecurring;
 }
 
-/** Returns how many occurrences start by the project's finish, within the allowed range. */
+/** Returns how many occurrences fit before the finish of the task's phase or else the project, within the allowed range. */
 export function countOccurrencesToFinish(project: Project, node: ScheduledTask, frequency: Frequency): number {
   const { count, unit } = PERIODS[frequency];
-  const lastStartDay = getSchedule(project).finishDay - (node.finishDay - node.startDay);
+  const lastStartDay = (node.parent ?? getSchedule(project)).finishDay - (node.finishDay - node.startDay);
   const periodCount = Math.floor(toDayjs(lastStartDay).diff(toDayjs(node.startDay), unit) / count);
   return clamp(periodCount + 1, MIN_OCCURRENCE_COUNT, MAX_OCCURRENCE_COUNT);
 }

@@ -66,12 +66,17 @@ describe('details after the name', () => {
     expect(parseLine(text)).toMatchObject({ name, resourceNames });
   });
 
-  test.each(['Mail ann@example.com', 'Meet @ noon', 'Meet @9am', 'Import tiles €500', 'Buy 500', '$500'])(
-    '%j has no details',
-    (text) => {
-      expect(parseLine(text)).toMatchObject({ name: text, details: [] });
-    },
-  );
+  test.each([
+    'Mail ann@example.com',
+    'Meet @ noon',
+    'Meet @9am',
+    'Import tiles €500',
+    'Tiles @Bob €500',
+    'Buy 500',
+    '$500',
+  ])('%j has no details', (text) => {
+    expect(parseLine(text)).toMatchObject({ name: text, details: [] });
+  });
 
   test.each([
     ['Model in 3D 2d', 'Model in 3D', 2],

@@ -40,7 +40,8 @@ const [WEEKS, DAYS, HOURS] = ['w|wks?|weeks?', 'd|days?', 'h|hrs?|hours?'];
 const COMPOUND_DURATION = new RegExp(`(?:${COUNT}(?:${WEEKS}))?(?:${COUNT}(?:${DAYS}))?(?:${COUNT}(?:${HOURS}))?$`);
 const SINGLE_DURATION = new RegExp(`${COUNT}(?:e|elapsed |calendar )?(?:${WEEKS}|${DAYS}|${HOURS})$`, 'i');
 const AMOUNT = /\d+(?:[.,'’]\d+)*/.source;
-const MENTION = / @[^\s\d@][^@]*$/;
+// A currency sign ends no name: it belongs to an amount that was not parsed as a price.
+const MENTION = / @[^\s\d@][^@$¢-¥\u20a0-\u20bf]*$/;
 const REGEXP_SYNTAX = /[$.()]/g;
 const COUNTRY_PREFIX = /^[A-Z]+(?=[$¥£])/;
 
