@@ -11,7 +11,7 @@ const TASKS = { Shell: { children: { Walls: 3, Roof: 2 } }, Paint: 2, Fence: 15 
 const PLAN = buildProject({ tasks: TASKS });
 
 describe('dragging a row', () => {
-  const PRESS_ON_PAINT = { absoluteY: 300, y: 3.5 * ROW_HEIGHT };
+  const PRESS_ON_PAINT = { absoluteX: 60, absoluteY: 300, y: 3.5 * ROW_HEIGHT };
   const MOVE_ABOVE_ROOF = { absoluteY: 300 - 1.5 * ROW_HEIGHT };
 
   test('moves its task into the phase under the finger', async () => {
@@ -30,6 +30,14 @@ describe('dragging a row', () => {
 
     expect(screen.getByText('In Shell')).toBeOnTheScreen();
     expect(screen.getByText('After Walls')).toBeOnTheScreen();
+  });
+
+  test('does not start in the chart pane', async () => {
+    const app = await renderGantt(PLAN);
+
+    await performGesture('row-drag', MOVE_ABOVE_ROOF, { ...PRESS_ON_PAINT, absoluteX: 270 });
+
+    expect(app.getProject().tasks).toEqual(PLAN.tasks);
   });
 
   test('changes nothing when the system cancels it', async () => {

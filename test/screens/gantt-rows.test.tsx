@@ -168,7 +168,11 @@ describe('selection', () => {
   test('of several tasks starts with a long press on a name', async () => {
     const app = await renderGantt(OUTLINE);
 
-    await performGesture('row-drag', {}, { absoluteY: 300, y: listRowNames().indexOf('Pour') * ROW_HEIGHT });
+    await performGesture(
+      'row-drag',
+      {},
+      { absoluteX: 60, absoluteY: 300, y: listRowNames().indexOf('Pour') * ROW_HEIGHT },
+    );
     await pressRow('Paint');
     await pressControl('Link in order');
 

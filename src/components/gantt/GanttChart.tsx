@@ -72,7 +72,7 @@ export function GanttChart({ gantt, onDockHeightChange }: GanttChartProps): Reac
   const { linkGesture, ...linkDrag } = useLinkDrag(gantt);
   const rowActions = useRowActions(gantt, isGliding);
   const { rowDrag, translationY, rowGesture } = useRowDrag(gantt, rowActions);
-  const contentGesture = useMemo(() => Gesture.Race(rowGesture, linkGesture), [rowGesture, linkGesture]);
+  const contentGesture = useMemo(() => Gesture.Simultaneous(rowGesture, linkGesture), [rowGesture, linkGesture]);
   const scrollByPage = useStableCallback(viewport.scrollByPage);
   const clearSelection = useStableCallback(() => {
     if (selection.mode.kind === 'task' && !isGliding()) selection.leaveMode();

@@ -23,7 +23,7 @@ export interface LinkDragControls {
   /** The y of the pressed row in the list's frame while the finger is down; otherwise null. */
   rowTop: number | null;
   pointer: SharedValue<LinkPointer>;
-  /** The long press that starts a link. It attaches to the content of the list, and covers its chart pane. */
+  /** The long press that starts a link. It attaches to the content of the list, and ignores a press in its list pane. */
   linkGesture: PanGesture;
 }
 
@@ -40,7 +40,6 @@ interface LinkOptions {
 function createLinkDrag({ pointer, windowX, listWidth, rowHeight, onStart, onEnd }: LinkOptions): PanGesture {
   return Gesture.Pan()
     .withTestId('bar-link')
-    .hitSlop({ left: -listWidth })
     .maxPointers(1)
     .activateAfterLongPress(LONG_PRESS_MS)
     .onStart(({ absoluteX, y }) => {
@@ -49,7 +48,7 @@ function createLinkDrag({ pointer, windowX, listWidth, rowHeight, onStart, onEnd
       const startX = absoluteX - windowX;
       const startY = y - rowIndex * rowHeight;
       pointer.set({ rowIndex, startX, startY, x: startX, y: startY });
-      scheduleOnRN(onStart, rowIndex);
+      if (startX >= listWidth) scheduleOnRN(onStart, rowIndex);
     })
     .onUpdate(({ translationX, translationY }) => {
       'worklet';

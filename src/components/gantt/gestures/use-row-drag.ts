@@ -40,31 +40,31 @@ export interface RowDrag {
 interface RowDragControls {
   rowDrag: RowDrag | null;
   translationY: SharedValue<number>;
-  /** It attaches to the content of the list, and covers its list pane. */
+  /** It attaches to the content of the list, and ignores a press in its chart pane. */
   rowGesture: PanGesture;
 }
 
 interface GestureOptions {
   origin: SharedValue<Translation>;
   translationY: SharedValue<number>;
+  windowX: number;
   listWidth: number;
   onStart(contentY: number): void;
   onMove(translation: Translation): void;
   onEnd(isCompleted: boolean): void;
 }
 
-function createRowGesture({ origin, translationY, listWidth, onStart, onMove, onEnd }: GestureOptions): PanGesture {
+function createRowGesture(options: GestureOptions): PanGesture {
+  const { origin, translationY, windowX, listWidth, onStart, onMove, onEnd } = options;
   return Gesture.Pan()
     .withTestId('row-drag')
-    .enabled(listWidth > 0)
-    .hitSlop({ left: 0, width: listWidth })
     .maxPointers(1)
     .activateAfterLongPress(LONG_PRESS_MS)
     .onStart(({ absoluteX, absoluteY, y }) => {
       'worklet';
       origin.set({ x: absoluteX, y: absoluteY });
       translationY.set(0);
-      scheduleOnRN(onStart, y);
+      if (absoluteX - windowX < listWidth) scheduleOnRN(onStart, y);
     })
     .onUpdate(({ absoluteX, absoluteY }) => {
       'worklet';
@@ -84,7 +84,7 @@ function createRowGesture({ origin, translationY, listWidth, onStart, onMove, on
  */
 export function useRowDrag(gantt: Gantt, { startMultiSelect }: RowActions): RowDragControls {
   const { panes, rows, selection, rowScroll } = gantt;
-  const { rowHeight, listWidth } = panes;
+  const { rowHeight, windowX, listWidth } = panes;
   const { haptics } = useServices();
   const actions = useTaskActions();
   const origin = useSharedValue<Translation>({ x: 0, y: 0 });
@@ -153,8 +153,8 @@ export function useRowDrag(gantt: Gantt, { startMultiSelect }: RowActions): RowD
   }, [isDragging, scrollAtEdge]);
 
   const rowGesture = useMemo(
-    () => createRowGesture({ origin, translationY, listWidth, onStart, onMove, onEnd }),
-    [origin, translationY, listWidth, onStart, onMove, onEnd],
+    () => createRowGesture({ origin, translationY, windowX, listWidth, onStart, onMove, onEnd }),
+    [origin, translationY, windowX, listWidth, onStart, onMove, onEnd],
   );
   return { rowDrag, translationY, rowGesture };
 }
