@@ -5,12 +5,12 @@ import {
   HIDDEN,
   LIST_HEIGHT,
   listRowNames,
-  performGesture,
   pressMenuAction,
   pressRow,
   renderGantt,
   ROW_HEIGHT,
   scrollToRow,
+  startGesture,
 } from '@test/support/gantt';
 import { advanceTime } from '@test/support/render-app';
 import { answerDialog, pressControl, typeText } from '@test/support/user-actions';
@@ -168,11 +168,8 @@ describe('selection', () => {
   test('of several tasks starts with a long press on a name', async () => {
     const app = await renderGantt(OUTLINE);
 
-    await performGesture(
-      'row-drag',
-      {},
-      { absoluteX: 60, absoluteY: 300, y: listRowNames().indexOf('Pour') * ROW_HEIGHT },
-    );
+    const press = await startGesture('row-drag', { absoluteX: 60, y: listRowNames().indexOf('Pour') * ROW_HEIGHT });
+    await press.release();
     await pressRow('Paint');
     await pressControl('Link in order');
 

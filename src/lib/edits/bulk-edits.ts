@@ -9,7 +9,7 @@ import { getSubtreeTaskIds } from './selection';
 
 // In each of these edits, a selected summary stands for the tasks and milestones under it.
 
-export function listSelectedLeaves(project: Project, taskIds: readonly string[]): Task[] {
+function listSelectedLeaves(project: Project, taskIds: readonly string[]): Task[] {
   const subtreeIds = getSubtreeTaskIds(project, taskIds);
   return project.tasks.filter(({ id, type }) => type !== 'summary' && subtreeIds.has(id));
 }
