@@ -1,4 +1,4 @@
-import { getTaskIndex } from '../model/outline';
+import { getTaskIndex, replaceTaskAt } from '../model/outline';
 import { taskSchema } from '../model/record-schemas';
 import type { Project, Task } from '../model/types';
 import { hasChangedFields } from './changed-fields';
@@ -10,7 +10,6 @@ export function replaceTaskFields(project: Project, taskId: string, changes: Par
   const task = project.tasks[taskIndex];
   if (!hasChangedFields<Task>(task, changes)) return project;
 
-  const tasks = project.tasks.slice();
-  tasks[taskIndex] = validateRecord(taskSchema, { ...task, ...changes });
-  return { ...project, tasks };
+  const editedTask = validateRecord(taskSchema, { ...task, ...changes });
+  return { ...project, tasks: replaceTaskAt(project.tasks, taskIndex, editedTask) };
 }

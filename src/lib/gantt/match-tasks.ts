@@ -101,5 +101,6 @@ export function matchTasks(project: Project, query: RowQuery, today: IsoDate): b
   if (query.focusTaskId !== null) predicates.push(createFocusPredicate(project, query.focusTaskId));
   if (query.searchText.trim() !== '') predicates.push(createSearchPredicate(project, query.searchText));
   if (query.chainTaskId !== null) predicates.push(createChainPredicate(project, query.chainTaskId));
+  if (predicates.length === 0) return new Array<boolean>(project.tasks.length).fill(true);
   return getSchedule(project).tasks.map((node) => predicates.every((isMatch) => isMatch(node)));
 }

@@ -14,7 +14,7 @@ export interface Outline {
   subtreeEndIndexes: number[];
 }
 
-export const getOutline = memoizeByReference((tasks: readonly Task[]): Outline => {
+function buildOutline(tasks: readonly Task[]): Outline {
   const indexById = new Map<string, number>();
   // On Hermes, assigning to an array of the final length is several times faster than `push`.
   const parentIndexes = new Array<number>(tasks.length);
@@ -37,14 +37,34 @@ export const getOutline = memoizeByReference((tasks: readonly Task[]): Outline =
     }
   }
   return { indexById, parentIndexes, levels, subtreeEndIndexes };
-});
+}
 
-/** Returns the WBS code ("2.1") of each task, by task index. */
-export const getWbsCodes = memoizeByReference((tasks: readonly Task[]): string[] => {
+const outlineCache = new WeakMap<readonly Task[], Outline>();
+
+/** `buildOutline`, built once for each list of tasks. */
+export function getOutline(tasks: readonly Task[]): Outline {
+  let outline = outlineCache.get(tasks);
+  if (outline === undefined) {
+    outline = buildOutline(tasks);
+    outlineCache.set(tasks, outline);
+  }
+  return outline;
+}
+
+/** Returns a copy of `tasks` with `task` at `taskIndex`. It shares their outline when the ID and the parent are equal. */
+export function replaceTaskAt(tasks: readonly Task[], taskIndex: number, task: Task): Task[] {
+  const { id, parentId } = tasks[taskIndex];
+  const editedTasks = tasks.slice();
+  editedTasks[taskIndex] = task;
+  if (task.id === id && task.parentId === parentId) outlineCache.set(editedTasks, getOutline(tasks));
+  return editedTasks;
+}
+
+const getOutlineCodes = memoizeByReference(({ parentIndexes }: Outline): string[] => {
   const codes: string[] = [];
   const childCounts: number[] = [];
   let topLevelCount = 0;
-  for (const parentIndex of getOutline(tasks).parentIndexes) {
+  for (const parentIndex of parentIndexes) {
     codes.push(
       parentIndex === NO_PARENT ? `${++topLevelCount}` : `${codes[parentIndex]}.${++childCounts[parentIndex]}`,
     );
@@ -52,6 +72,11 @@ export const getWbsCodes = memoizeByReference((tasks: readonly Task[]): string[]
   }
   return codes;
 });
+
+/** Returns the WBS code ("2.1") of each task, by task index. */
+export function getWbsCodes(tasks: readonly Task[]): string[] {
+  return getOutlineCodes(getOutline(tasks));
+}
 
 /** Returns the ancestors of the task at `taskIndex`, nearest first. */
 export function getAncestorIndexes({ parentIndexes }: Outline, taskIndex: number): number[] {

@@ -1,7 +1,7 @@
 import { memoizeByReference } from '../memoize';
 import { MS_PER_DAY } from './calendars';
 import { LIMITS } from './limits';
-import { getOutline } from './outline';
+import { getOutline, type Outline } from './outline';
 import type { CalendarRules, Project } from './types';
 
 interface RecordCounts {
@@ -31,6 +31,8 @@ function countExceptionDays({ calendars, resources }: Project): number {
   return allRules.reduce((count, rules) => count + (rules === null ? 0 : countRuleDays(rules)), 0);
 }
 
+const isTooDeep = memoizeByReference(({ levels }: Outline) => levels.some((level) => level > LIMITS.outlineDepth));
+
 /** Returns the user's message for the first size limit that `project` exceeds, or null. */
 export function findLimitViolation(project: Project): string | null {
   const { tasks, dependencies, resources, calendars, baselines, customFields } = project;
@@ -49,6 +51,5 @@ export function findLimitViolation(project: Project): string | null {
   if (countExceptionDays(project) > LIMITS.exceptionDayCount) {
     return 'A project can have up to 500,000 holidays and days off';
   }
-  const isTooDeep = getOutline(tasks).levels.some((level) => level > LIMITS.outlineDepth);
-  return isTooDeep ? `An outline can be up to ${LIMITS.outlineDepth} levels deep` : null;
+  return isTooDeep(getOutline(tasks)) ? `An outline can be up to ${LIMITS.outlineDepth} levels deep` : null;
 }

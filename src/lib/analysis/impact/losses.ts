@@ -88,9 +88,11 @@ function getSpentAmount(project: Project, task: Task | undefined): number {
 
 function listTaskLosses(before: Project, after: Project): Loss[] {
   const areAssignmentsKept = before.assignments === after.assignments;
-  return before.tasks.flatMap((task, index) => {
-    const edited = after.tasks[index] === task ? task : findTask(after, task.id);
-    if (edited === task && areAssignmentsKept) return [];
+  const affectedTasks = areAssignmentsKept
+    ? before.tasks.filter((task, index) => after.tasks[index] !== task)
+    : before.tasks;
+  return affectedTasks.flatMap((task) => {
+    const edited = findTask(after, task.id);
     const losses = edited === task ? [] : listFieldLosses(task, edited ?? DELETED_TASK_FIELDS);
     if (edited === undefined) losses.unshift({ kind: 'task', task });
     const amount = getSpentAmount(before, task) - getSpentAmount(after, edited);
