@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { EditError } from '@/lib/edits/edit-error';
 import { tryEdit, type Edit, type EditResult } from '@/lib/edits/try-edit';
 import type { ZoomLevel } from '@/lib/model/settings';
-import { stampChanges } from '@/lib/model/change-stamps';
+import { createAuthorId, stampChanges } from '@/lib/model/change-stamps';
 import type { Project } from '@/lib/model/types';
 import type { Clock } from '@/services/types';
 
@@ -60,6 +60,7 @@ function createHistoryStep(label: string, project: Project): HistoryStep {
 
 export function createOpenProjectStore(dependencies: Dependencies): StoreApi<OpenProjectState> {
   const { repository, index, clock, getDefaultZoom } = dependencies;
+  const launchedAt = clock.getTimestamp();
   let undoSteps: HistoryStep[] = [];
   let redoSteps: HistoryStep[] = [];
   // Changes on each open and close, so that a load that finishes late is ignored.
@@ -120,7 +121,11 @@ export function createOpenProjectStore(dependencies: Dependencies): StoreApi<Ope
           const edited = edit(original);
           return edited === original
             ? original
-            : stampChanges(original, { ...edited, updatedAt: clock.getTimestamp() });
+            : stampChanges(
+                original,
+                { ...edited, updatedAt: clock.getTimestamp() },
+                createAuthorId(original.id, launchedAt),
+              );
         });
         if (result.ok && result.project !== project) {
           undoSteps = [...undoSteps, createHistoryStep(label, project)].slice(-MAX_UNDO_STEPS);

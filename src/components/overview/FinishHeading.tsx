@@ -16,6 +16,7 @@ import { openProjectScreen } from '../navigation/project-routes';
 import { HealthBadge } from './HealthBadge';
 
 const DESTINATIONS = [
+  { label: 'What changed', subtitle: 'The tasks that moved, and why', icon: 'git-compare-outline', path: 'changes' },
   { label: 'Recover time', subtitle: 'Where days can be gained', icon: 'play-forward-outline', path: 'recover' },
   { label: 'Finish confidence', subtitle: 'How likely this date is', icon: 'stats-chart-outline', path: 'confidence' },
   { label: 'History', subtitle: 'How the finish has moved', icon: 'analytics-outline', path: 'history' },

@@ -1,4 +1,4 @@
-import { isVersion1Author } from '../model/change-stamps';
+import { isAuthorOfProject, isVersion1Author } from '../model/change-stamps';
 import type { Project, VersionVector } from '../model/types';
 
 /** Which copies changed a value since they last had the same one. */
@@ -18,8 +18,9 @@ export function findAuthorship(local: Project, returned: Project, stampKeys: rea
   const localAuthors = listUnseenAuthors(local, returned, stampKeys);
   const returnedAuthors = listUnseenAuthors(returned, local, stampKeys);
   if (localAuthors.length === 0 && returnedAuthors.length === 0) return 'unknown';
-  // A change by `local` that only `returned` holds was shared and then undone.
-  if (returnedAuthors.every((authorId) => authorId === local.id)) return 'local';
+  if (returnedAuthors.length === 0) return 'local';
+  // Such a change was undone after it was shared, or was made on another phone that restored the same backup.
+  if (returnedAuthors.every((authorId) => isAuthorOfProject(authorId, local.id))) return 'both';
   if (localAuthors.length === 0) return 'returned';
   return localAuthors.every(isVersion1Author) ? 'unknown' : 'both';
 }

@@ -3,7 +3,7 @@ import { buildLogEntry } from '@test/builders/log-entry';
 import fc from 'fast-check';
 
 import { parseProject, serializeProject } from '../formats/gan/gan-document';
-import { stampChanges, stampVersion1Values } from '../model/change-stamps';
+import { createAuthorId, stampChanges, stampVersion1Values } from '../model/change-stamps';
 import type { Project, Task } from '../model/types';
 import { getSchedule } from '../schedule/calculate-schedule';
 import { mergeCopy } from './apply-updates';
@@ -77,8 +77,20 @@ test('an older file offers nothing after a newer one', () => {
   expect(listTicks(mergeTicked(plan, editTask(older, { notes: 'Rock' })), older)).toEqual([]);
 });
 
-test('a change that was shared and then undone is not offered', () => {
-  expect(listTicks(plan, importCopy(editTask(plan, { notes: 'Undone' }), 'site'))).toEqual([]);
+test('a change that was shared and then undone is unticked', () => {
+  expect(listTicks(plan, importCopy(editTask(plan, { notes: 'Undone' }), 'site'))).toEqual([false]);
+});
+
+test('edits on two phones that restored one backup are a conflict', () => {
+  const [earlier, later] = ['2027-01-05T09:00:00.000Z', '2027-01-06T09:00:00.000Z'].map((updatedAt) =>
+    stampChanges(
+      plan,
+      { ...plan, updatedAt, tasks: [{ ...plan.tasks[0], notes: updatedAt }] },
+      createAuthorId(plan.id, updatedAt),
+    ),
+  );
+
+  expect([listTicks(earlier, later), listTicks(later, earlier)]).toEqual([[false], [false]]);
 });
 
 describe('a log entry of the sender', () => {

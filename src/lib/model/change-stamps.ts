@@ -96,6 +96,15 @@ export function stampChanges(original: Project, edited: Project, authorId = edit
   return addStamps(edited, keys, authorId);
 }
 
+/** A restored backup keeps its project ID, so only `launchedAt` tells the edits on two phones apart. */
+export function createAuthorId(projectId: string, launchedAt: string): string {
+  return `${projectId} ${launchedAt}`;
+}
+
+export function isAuthorOfProject(authorId: string, projectId: string): boolean {
+  return authorId.split(' ')[0] === projectId;
+}
+
 /** Format version 1 has no stamps, so this copy may or may not be the author of each value that it holds. */
 export function stampVersion1Values(project: Project): Project {
   return stampChanges({ ...project, tasks: [], assignments: [] }, project, VERSION_1_PREFIX + project.id);

@@ -238,7 +238,7 @@ export interface ScheduleOptions {
   alapFloat: 'total' | 'free';
 }
 
-/** For each copy of the plan that changed a value, by `Project.id`, the version of its latest change. */
+/** For each author that changed a value, the version of its latest change. */
 export type VersionVector = Record<string, number>;
 
 /** Immutable: an edit returns a new object and shares every unchanged record and array. */
