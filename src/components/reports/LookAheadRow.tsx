@@ -26,6 +26,8 @@ export function LookAheadRow({ lookAhead, node, cellWidth }: LookAheadRowProps):
   const row = describeRow(lookAhead, node, useDisplayFormat(), MAX_NAME_COUNT);
   const { task, isCritical } = node;
   const details = joinDetails([row.dates, row.workers]);
+  // Names of workers on both sides of a dot would run together.
+  const statusSeparator = row.workers === '' || row.readiness.isReady ? ' · ' : '\n';
   return (
     <Pressable
       role="button"
@@ -37,8 +39,8 @@ export function LookAheadRow({ lookAhead, node, cellWidth }: LookAheadRowProps):
         <AppText variant="label" numberOfLines={3}>
           {row.name}
         </AppText>
-        <AppText variant="caption" color="textSecondary" numberOfLines={4} style={styles.caption}>
-          {`${details} · `}
+        <AppText variant="caption" color="textSecondary" numberOfLines={5} style={styles.caption}>
+          {details + statusSeparator}
           {row.isOverdue && (
             <AppText variant="captionStrong" color="red">
               {'Overdue · '}

@@ -5,8 +5,9 @@ import type { Project, Task } from '../model/types';
 const groupIndexesByName = memoizeByReference((tasks: readonly Task[]) => {
   const groups = new Map<string, number[]>();
   tasks.forEach(({ name }, index) => {
-    const group = groups.get(name);
-    if (group === undefined) groups.set(name, [index]);
+    const key = name.toLowerCase();
+    const group = groups.get(key);
+    if (group === undefined) groups.set(key, [index]);
     else group.push(index);
   });
   return groups;
@@ -20,7 +21,7 @@ export function getDistinctName({ tasks }: Project, taskIndex: number): string {
   const { parentIndexes } = getOutline(tasks);
   const names = [tasks[taskIndex].name];
   // The ancestors, at the present distance, of the tasks whose paths have matched so far.
-  let matchingIndexes = groupIndexesByName(tasks).get(names[0])!;
+  let matchingIndexes = groupIndexesByName(tasks).get(names[0].toLowerCase())!;
   let ancestorIndex = parentIndexes[taskIndex];
   while (ancestorIndex !== NO_PARENT && matchingIndexes.length > 1) {
     const { name } = tasks[ancestorIndex];

@@ -41,7 +41,7 @@ function createProseBlocks(frame: DocumentFrame, title: string, text: string | n
 function createPhaseBlocks(frame: DocumentFrame, report: WeeklyReport, format: DisplayFormat): DocumentBlock[] {
   const { nodes, omittedCount } = selectPhases(getSchedule(report.project));
   if (nodes.length === 0) return [];
-  const sentences = ['The dark part of a bar is done, and the green line is the date of this report.'];
+  const sentences = ['The dark part of a bar is the share done, and the green line is the date of this report.'];
   if (report.baselineFinishDay !== null) sentences.push('Grey is the baseline: the original plan.');
   if (omittedCount > 0) sentences.push(`Not shown: ${formatCount(omittedCount, 'more row')}.`);
   return [
