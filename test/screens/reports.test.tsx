@@ -22,7 +22,7 @@ const PLAN = buildProject({
 const CARPENTERS_PATH = 'look-ahead?resourceId=Carpenters';
 
 async function turnOnSwitch(label: string): Promise<void> {
-  fireEvent(screen.getByRole('switch', { name: label }), 'valueChange', true);
+  fireEvent(screen.getByLabelText(label), 'valueChange', true);
   await advanceTime();
 }
 
