@@ -106,7 +106,13 @@ export function UpdateScreen(): ReactNode {
 const useStyles = createThemedStyles((colors) =>
   StyleSheet.create({
     list: { borderBottomWidth: StyleSheet.hairlineWidth, borderBottomColor: colors.separator },
-    toolbar: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.sm, paddingHorizontal: spacing.lg },
+    toolbar: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      justifyContent: 'space-between',
+      columnGap: spacing.sm,
+      paddingHorizontal: spacing.lg,
+    },
     count: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
   }),
 );

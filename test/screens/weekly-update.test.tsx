@@ -125,7 +125,8 @@ test('answers survive a restart', async () => {
   const { services, unmount } = await renderUpdate();
   await answerTask('Dig', 'Days left');
   await pressControl('More days left for Dig');
-  await advanceTime(500);
+  act(() => services.foreground.setForeground(false));
+  await advanceTime();
   unmount();
 
   await renderApp({ services });

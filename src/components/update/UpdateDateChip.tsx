@@ -52,7 +52,6 @@ export function UpdateDateChip({ draft, onChange }: UpdateDateChipProps): ReactN
       <Chip
         label={timeText[0].toUpperCase() + timeText.slice(1)}
         accessibilityLabel={`Change the date of the update, ${timeText}`}
-        icon="calendar-outline"
         trailingIcon="chevron-down"
         onPress={() => setOverlay('menu')}
       />

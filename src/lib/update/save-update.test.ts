@@ -13,7 +13,7 @@ import { getTask } from '../model/outline';
 import type { Project } from '../model/types';
 import { getSchedule } from '../schedule/calculate-schedule';
 import { saveUpdate } from './save-update';
-import { createUpdateDraft, type UpdateDraft } from './update-draft';
+import { createUpdateDraft, updateDraftSchema, type UpdateDraft } from './update-draft';
 
 function updateProject(project: Project, today: string, answers: UpdateDraft['answers'] = {}): Project {
   let idCount = project.log.length;
@@ -133,4 +133,11 @@ test('with no log, the cause is the first driving task that slipped', () => {
   const project = updateProject(buildSiteProject(), '2027-01-11', { Dig: { kind: 'days-left', daysLeft: 2 } });
 
   expect(findFinishCause({ ...project, log: [] })).toEqual({ text: 'Dig slipped 2 days', taskId: 'Dig' });
+});
+
+test('a draft round-trips through JSON', () => {
+  const answers = { Dig: { kind: 'days-left', daysLeft: 2 }, Walls: { kind: 'no-progress' } };
+  const draft = { ...createUpdateDraft(buildSiteProject(), '2027-01-11'), answers };
+
+  expect(updateDraftSchema.parse(JSON.parse(JSON.stringify(draft)))).toEqual(draft);
 });

@@ -46,8 +46,11 @@ const compactTasks = createCompactor<Project['tasks'][number]>(TASK_DEFAULTS);
 const compactDependencies = createCompactor<Project['dependencies'][number]>(DEPENDENCY_DEFAULTS);
 const compactAssignments = createCompactor<Project['assignments'][number]>(ASSIGNMENT_DEFAULTS);
 
-export function serializeProject(project: Project): string {
-  return JSON.stringify({
+/** Few edits change the log or the history, so a save reuses their text. */
+const serializeList = memoizeByReference((records: object[]) => JSON.stringify(records));
+
+export function serializeProject({ log, history, ...project }: Project): string {
+  const text = JSON.stringify({
     format: FORMAT_NAME,
     formatVersion: FORMAT_VERSION,
     project: {
@@ -57,6 +60,8 @@ export function serializeProject(project: Project): string {
       assignments: compactAssignments(project.assignments),
     },
   });
+  // The two lists go before the braces that close the project and the document.
+  return `${text.slice(0, -'}}'.length)},"log":${serializeList(log)},"history":${serializeList(history)}}}`;
 }
 
 function parseJson(text: string): { format?: unknown; formatVersion?: unknown; project?: Partial<Project> } | null {
