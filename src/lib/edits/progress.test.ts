@@ -207,11 +207,23 @@ describe('days left', () => {
     expect(applyChanges(STARTED, [{ kind: 'days-left', daysLeft: 0 }]).percentComplete).toBe(100);
   });
 
-  test('a 0 typed on the way to 0.5 leaves an unstarted task unstarted', () => {
-    const task = applyChanges(5, [
+  test('fewer than the duration start a task that was due to have started', () => {
+    const task = applyChanges(5, [{ kind: 'days-left', daysLeft: 3 }]);
+
+    expect(task).toMatchObject({ percentComplete: 40, actualStart: '2027-01-04' });
+  });
+
+  test('the whole duration leaves a task that was due to have started unstarted', () => {
+    expect(applyChanges(5, [{ kind: 'days-left', daysLeft: 5 }]).actualStart).toBeNull();
+  });
+
+  test('a 0 typed on the way to 0.5 leaves a future task unstarted', () => {
+    const changes: ProgressChange[] = [
       { kind: 'days-left', daysLeft: 0 },
       { kind: 'days-left', daysLeft: 0.5 },
-    ]);
+    ];
+
+    const task = applyChanges(5, changes, { start: '2027-01-11' });
 
     expect(task).toMatchObject({ percentComplete: 0, actualStart: null, remainingWork: { days: 0.5 } });
   });

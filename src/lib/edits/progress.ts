@@ -117,6 +117,13 @@ function countWorkedMinutes(actualStart: StoredDate, { plannedNode, cutoff }: Pr
   );
 }
 
+/** Returns the planned start when that is before the cutoff and fewer days are left than the duration, else null. */
+function inferActualStart({ actualStart, daysLeft = 0 }: ProgressDraft, context: ProgressContext): IsoDate | null {
+  const { task, startInstant } = context.plannedNode;
+  const isPartlyDone = daysLeft > 0 && daysLeft < task.durationDays && startInstant < context.cutoff;
+  return isPartlyDone && actualStart !== null ? getDefaultStart(context) : null;
+}
+
 function resolveUnfinished(draft: ProgressDraft, context: ProgressContext): ProgressFields {
   const { task } = context.plannedNode;
   if (task.durationDays === 0) return UNSTARTED;
@@ -125,9 +132,11 @@ function resolveUnfinished(draft: ProgressDraft, context: ProgressContext): Prog
   let percentComplete = saved.percentComplete;
   if (draft.percentComplete !== undefined && draft.percentComplete !== 100) {
     percentComplete = draft.percentComplete;
-  } else if (draft.daysLeft !== undefined && draft.daysLeft > 0 && enteredStart !== null) {
+  } else if (draft.daysLeft !== undefined && draft.daysLeft > 0) {
+    const workStart = enteredStart ?? inferActualStart(draft, context);
+    const workedMinutes = workStart === null ? 0 : countWorkedMinutes(workStart, context);
     const remainingMinutes = toMinutes(context.project, draft.daysLeft, task.isElapsed);
-    percentComplete = suggestPercent(percentComplete, countWorkedMinutes(enteredStart, context), remainingMinutes);
+    percentComplete = suggestPercent(percentComplete, workedMinutes, remainingMinutes);
   }
   const actualStart = enteredStart ?? (percentComplete > 0 ? getDefaultStart(context) : null);
   return { ...UNSTARTED, percentComplete, actualStart, remainingWork: saved.remainingWork };
