@@ -55,8 +55,8 @@ export function AgendaRow({ item, onToggleDone, onExpandLate }: AgendaRowProps):
     case 'show-all-late':
       return <ListRow title={item.title} titleColor="accent" icon="chevron-down" onPress={onExpandLate} />;
     case 'task': {
-      const { task, isCritical } = item.node;
-      const isDone = task.percentComplete === 100;
+      const { task, isCritical, percentComplete } = item.node;
+      const isDone = percentComplete === 100;
       const subtitle = joinParts(
         [describeWorkers(project, task.id), describeTiming(item.node, referenceDay, format)],
         ' · ',
@@ -74,7 +74,7 @@ export function AgendaRow({ item, onToggleDone, onExpandLate }: AgendaRowProps):
                 color="textSecondary"
                 hasTabularDigits
                 isCompact
-              >{`${task.percentComplete}%`}</AppText>
+              >{`${percentComplete}%`}</AppText>
               {isCritical && (
                 <AppText variant="caption" color="red" isCompact>
                   Critical
@@ -82,10 +82,7 @@ export function AgendaRow({ item, onToggleDone, onExpandLate }: AgendaRowProps):
               )}
             </View>
           }
-          accessibilityLabel={joinParts(
-            [task.name, subtitle, `${task.percentComplete}%`, isCritical && 'critical'],
-            ', ',
-          )}
+          accessibilityLabel={joinParts([task.name, subtitle, `${percentComplete}%`, isCritical && 'critical'], ', ')}
           onPress={() => openProgress(item.node)}
         />
       );

@@ -1,8 +1,10 @@
+import type { Instant } from '../calendar/instant';
 import { getTaskAssignments } from '../model/assignment-index';
 import { sumSubtrees } from '../model/outline';
 import type { BaselineTask, IsoDate, Project } from '../model/types';
 import { getSchedule } from '../schedule/calculate-schedule';
 import { getCutoffInstant } from '../schedule/reference-date';
+import { getElapsedFraction, hasTimeBasedProgress } from '../schedule/span-progress';
 import type { ScheduledTask } from '../schedule/types';
 import { getCosts } from './cost';
 import { memoizeByReferenceDate } from './memoize-by-reference-date';
@@ -54,14 +56,21 @@ function deriveIndicators(totals: Totals): EarnedValue {
   return { bac, pv, ev, ac, spi: pv === 0 ? null : ev / pv, cpi, forecastCost };
 }
 
+/** Returns the part of `node` that is done, from 0 to 1. */
+function getDoneFraction(node: ScheduledTask, cutoffInstant: Instant): number {
+  const isTimeBased = hasTimeBasedProgress(node) && node.percentComplete < 100;
+  return isTimeBased ? getElapsedFraction(node, cutoffInstant) : node.percentComplete / 100;
+}
+
 /** Returns a task's own actual cost: the entered amounts or, when it has none, percent × its current cost. */
-function getActualCost(project: Project, { task, index, isActive, percentComplete }: ScheduledTask): number {
+function getActualCost(project: Project, node: ScheduledTask, cutoffInstant: Instant): number {
+  const { task, index, isActive } = node;
   if (!isActive) return 0;
   let enteredCost = task.actualFixedCost;
   for (const { actualCost } of getTaskAssignments(project, task.id)) {
     if (actualCost !== null) enteredCost = (enteredCost ?? 0) + actualCost;
   }
-  return enteredCost ?? (getCosts(project).ownCosts[index] * percentComplete) / 100;
+  return enteredCost ?? getCosts(project).ownCosts[index] * getDoneFraction(node, cutoffInstant);
 }
 
 function sumValues(values: readonly number[]): number {
@@ -71,7 +80,7 @@ function sumValues(values: readonly number[]): number {
 const getReport = memoizeByReferenceDate((project, referenceDate): EarnedValueReport => {
   const { tasks: nodes } = getSchedule(project);
   const cutoffInstant = getCutoffInstant(project, referenceDate);
-  const actualCosts = nodes.map((node) => getActualCost(project, node));
+  const actualCosts = nodes.map((node) => getActualCost(project, node, cutoffInstant));
   const budgets = new Array<number>(nodes.length).fill(0);
   const plannedValues = budgets.slice();
   const earnedValues = budgets.slice();
@@ -81,7 +90,8 @@ const getReport = memoizeByReferenceDate((project, referenceDate): EarnedValueRe
     const fraction = getPlannedFraction(accrual, cutoffInstant);
     budgets[owner.index] += cost;
     plannedValues[owner.index] += cost * fraction;
-    earnedValues[owner.index] += cost * (isPercentAsPlanned(node, fraction) ? fraction : node.percentComplete / 100);
+    earnedValues[owner.index] +=
+      cost * (isPercentAsPlanned(node, fraction) ? fraction : getDoneFraction(node, cutoffInstant));
   }
   const deletedTasks = getAccruals(project)
     .filter(({ node }) => node === null)

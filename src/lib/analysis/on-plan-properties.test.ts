@@ -24,6 +24,7 @@ const FEATURES: RandomProjectFeatures = {
   hasTaskCalendars: true,
   hasResources: true,
   hasInactiveTasks: true,
+  hasSpanningTasks: true,
   hasDescriptiveFields: true,
 };
 

@@ -77,7 +77,7 @@ export const getTaskStatuses = memoizeByReferenceDate((project, referenceDate): 
   const hasStartedChild = new Array<boolean>(tasks.length).fill(false);
   for (let index = tasks.length - 1; index >= 0; index--) {
     const node = tasks[index];
-    const isStarted = node.task.actualStart !== null || hasStartedChild[index];
+    const isStarted = node.task.actualStart !== null || node.percentComplete > 0 || hasStartedChild[index];
     if (isStarted && node.isActive && node.parent !== null) hasStartedChild[node.parent.index] = true;
 
     if (node.percentComplete === 100) statuses[index] = 'done';

@@ -3,6 +3,7 @@ import { toStoredDate, type Instant } from '../calendar/instant';
 import type { Project, Task } from '../model/types';
 import { getSchedule } from '../schedule/calculate-schedule';
 import { countTaskMinutes } from '../schedule/days-left';
+import { hasTimeBasedProgress } from '../schedule/span-progress';
 import { getFinishOffset } from '../schedule/timing';
 import type { ScheduledTask } from '../schedule/types';
 import { getUnfinishedProgress, suggestPercent } from './progress';
@@ -16,7 +17,7 @@ function isFinishLostByStoring(node: ScheduledTask, cutoff: Instant, remainingMi
 
 export function recordTaskAsPlanned(project: Project, node: ScheduledTask, cutoff: Instant): Task {
   const { task, startInstant, finishInstant } = node;
-  if (node.isSummary || !node.isActive || task.actualFinish !== null) return task;
+  if (node.isSummary || !node.isActive || task.actualFinish !== null || hasTimeBasedProgress(node)) return task;
   const actualStart = task.actualStart ?? toStoredDate(startInstant, node.startDay);
   if (finishInstant <= cutoff) {
     const actualFinish = toStoredDate(finishInstant, node.finishDay);

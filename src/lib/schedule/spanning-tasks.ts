@@ -2,8 +2,10 @@ import { getFinishDay, type Instant } from '../calendar/instant';
 import { SPAN_DRIVER } from './drivers';
 import { getLinkInstant, subtractLag } from './link-bounds';
 import type { NodeNetwork, TaskNode } from './network';
-import { setFinishInstant, setStartInstant } from './node-dates';
+import { setFinishInstant, setFinishOffset, setStartInstant } from './node-dates';
 import { rollUpDates, selectChildren } from './roll-up';
+import { getElapsedFraction, hasTimeBasedProgress } from './span-progress';
+import { getFinishOffset } from './timing';
 import type { Extent, Network, Schedule, ScheduledTask } from './types';
 
 /** The instants that a spanning task covers: it runs from the earliest start to the latest finish. */
@@ -43,19 +45,19 @@ export function isFinishSpanned(schedule: Schedule, node: ScheduledTask): boolea
 
 function setSpanDates(network: NodeNetwork, node: TaskNode, { starts, finishes }: SpanEnds): void {
   const { workingTime } = node.timing;
-  const plannedMinutes = workingTime.countMinutes(node.startInstant, node.finishInstant);
-  if (node.task.actualStart === null && starts.length > 0) {
-    const start = Math.max(
-      network.cutoffInstant,
-      starts.reduce((first, second) => Math.min(first, second)),
-    );
+  const isStarted = node.task.actualStart !== null;
+  if (!isStarted && starts.length > 0) {
+    const start = starts.reduce((first, second) => Math.min(first, second));
     setStartInstant(node, workingTime.getStartInstant(workingTime.toOffset(start)));
+    setFinishOffset(node, getFinishOffset(node.timing, node.startOffset, node.durationMinutes));
     node.driver = SPAN_DRIVER;
   }
+  // With a recorded start, it runs until a finish is recorded too.
+  const earliestFinish = isStarted ? network.cutoffInstant : -Infinity;
   const finishOffset =
     finishes.length > 0
-      ? workingTime.toOffset(finishes.reduce((first, second) => Math.max(first, second), network.cutoffInstant))
-      : workingTime.toOffset(node.startInstant) + plannedMinutes;
+      ? workingTime.toOffset(finishes.reduce((first, second) => Math.max(first, second), earliestFinish))
+      : workingTime.toOffset(node.finishInstant);
   const finish = workingTime.getFinishInstant(finishOffset);
   setFinishInstant(node, finish, getFinishDay(finish));
   node.finishDriver = SPAN_DRIVER;
@@ -64,15 +66,27 @@ function setSpanDates(network: NodeNetwork, node: TaskNode, { starts, finishes }
   node.remainingMinutes = workingTime.countMinutes(node.resumeInstant, node.finishInstant);
 }
 
-/** Gives level-of-effort tasks their dates once all others have theirs, and widens their summaries to match. */
+/** Returns the instant up to which spanning tasks are done: the applied cutoff or, once all other work is, its finish. */
+function getProgressInstant({ tasks, graph, cutoffInstant }: NodeNetwork, extent: Extent): Instant {
+  const workNodes = tasks.filter(({ index, isSummary }) => graph.drivingFlags[index] && !isSummary);
+  const isFinished = workNodes.length > 0 && workNodes.every(({ percentComplete }) => percentComplete === 100);
+  return isFinished ? Math.max(cutoffInstant, extent.finishInstant) : cutoffInstant;
+}
+
+/** Gives level-of-effort tasks their dates and progress once all others have theirs, and widens their summaries to match. */
 export function scheduleSpanningTasks(network: NodeNetwork, extent: Extent): void {
   const { tasks, graph } = network;
   if (graph.spanningIndexes.length === 0) return;
+  const progressInstant = getProgressInstant(network, extent);
   const ancestors = new Set<TaskNode>();
   for (const index of graph.spanningIndexes) {
     const node = tasks[index];
     const { actualFinish, pinnedDates } = node.task;
     if (actualFinish === null && pinnedDates === null) setSpanDates(network, node, listSpanEnds(network, node, extent));
+    if (hasTimeBasedProgress(node)) {
+      const fraction = getElapsedFraction(node, progressInstant);
+      node.percentComplete = fraction === 1 ? 100 : Math.min(99, Math.round(fraction * 100));
+    }
     for (let ancestor = node.parent; ancestor !== null; ancestor = ancestor.parent) ancestors.add(ancestor);
   }
   for (const summary of [...ancestors].sort((first, second) => second.index - first.index)) {

@@ -11,9 +11,11 @@ import { findTaskField } from './custom-fields';
 import type { ProjectRecords } from './records';
 import { MICROSOFT_PROJECT_WARNINGS } from './warnings';
 
+const DEFAULT_NAME = /^(?:project|projekt|projet|projeto|proyecto|progetto|проект|项目)\d*$/i;
+
 function selectProjectName({ title, name }: ProjectRecords): string | undefined {
   // A name that the program gave says less than the name of the file.
-  return [title, name?.replace(/\.(xml|mpp)$/i, '')].find((text) => text?.trim() && !/^project\d*$/i.test(text));
+  return [title, name?.replace(/\.(xml|mpp)$/i, '')].find((text) => text?.trim() && !DEFAULT_NAME.test(text));
 }
 
 /** Lists the task fields that the author named or that hold a value. */
