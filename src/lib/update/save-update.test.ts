@@ -91,8 +91,8 @@ test('a delay blocks work through links between summaries', () => {
 test.each([
   ['finishes with the work that it spans', {}, '2027-01-07T17:00'],
   ['stays open while that work is delayed', { Dig: { kind: 'days-left', daysLeft: 2 } }, null],
-] as const)('a level of effort %s', (_description, answers, expectedFinish) => {
-  const project = buildProject({ tasks: { Dig: 4, Supervise: { spanKind: 'parent' } } });
+] as const)('a started level of effort %s', (_description, answers, expectedFinish) => {
+  const project = buildProject({ tasks: { Dig: 4, Supervise: { spanKind: 'parent', actualStart: '2027-01-04' } } });
 
   expect(getTask(updateProject(project, '2027-01-11', answers), 'Supervise').actualFinish).toBe(expectedFinish);
 });

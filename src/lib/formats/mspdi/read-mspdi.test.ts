@@ -30,6 +30,10 @@ const getHours = (FromTime: string, ToTime: string) => ({
   WorkingTimes: { WorkingTime: { FromTime, ToTime } },
 });
 
+test.each(['Project1', 'Projekt1'])('the default title %s gives way to the name of the file', (Title) => {
+  expect(importPlan([{}], { Title }).name).toBe('Plan');
+});
+
 describe('tasks', () => {
   test('the project row and blank rows are skipped', () => {
     const { rows } = importPlan([{ UID: 0, OutlineLevel: 0 }, { IsNull: 1 }, {}]);
