@@ -53,14 +53,14 @@ test('the effect on the project finish shows before anything is saved', async ()
   expect(getTask(app.getProject(), 'Dig').durationDays).toBe(5);
 });
 
-test('typing 0 on the way to 0.5 days left does not start the task', async () => {
+test('typing 0 on the way to 0.5 days left does not finish the task', async () => {
   const app = await renderProgress('Survey');
 
   await typeText('Days left', '0');
   await typeText('Days left', '0,5');
   await pressControl('Save');
 
-  expect(getTask(app.getProject(), 'Survey')).toMatchObject({ remainingWork: { days: 0.5 }, actualStart: null });
+  expect(getTask(app.getProject(), 'Survey')).toMatchObject({ remainingWork: { days: 0.5 }, actualFinish: null });
 });
 
 test.each(['-2', 'soon'])('%s days left is not saved', async (text) => {
