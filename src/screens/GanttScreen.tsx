@@ -4,11 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/common/IconButton';
 import { Screen } from '@/components/common/Screen';
 import { UndoButtons } from '@/components/common/UndoButtons';
-import { useBackHandler } from '@/components/common/use-back-handler';
-import { useToastClearance } from '@/components/feedback/ToastProvider';
 import { ColorLegend } from '@/components/gantt/ColorLegend';
 import { GanttChart } from '@/components/gantt/GanttChart';
 import { NoResultsState, NoTasksState } from '@/components/gantt/GanttEmptyStates';
+import { GanttFocusEffects } from '@/components/gantt/GanttFocusEffects';
 import { OverviewStrip } from '@/components/gantt/OverviewStrip';
 import { GanttToolbar } from '@/components/gantt/toolbar/GanttToolbar';
 import { QueryChips } from '@/components/gantt/toolbar/QueryChips';
@@ -16,7 +15,6 @@ import { SearchHeader } from '@/components/gantt/toolbar/SearchHeader';
 import { useFollowBars } from '@/components/gantt/use-follow-bars';
 import { useFollowSelection } from '@/components/gantt/use-follow-selection';
 import { useGantt } from '@/components/gantt/use-gantt';
-import { useRouteTask } from '@/components/gantt/use-route-task';
 import { useStableCallback } from '@/components/gantt/use-stable-callback';
 import { ProjectHeader } from '@/components/navigation/ProjectHeader';
 import { TaskComposer } from '@/components/task-actions/TaskComposer';
@@ -41,9 +39,6 @@ export function GanttScreen(): ReactNode {
 
   useFollowBars(gantt);
   useFollowSelection(gantt);
-  useRouteTask(gantt);
-  useBackHandler(mode.kind === 'idle' ? undefined : leaveMode);
-  useToastClearance(isComposing ? composerHeight : dockHeight + footerHeight);
 
   // The chart mounts after the first frame, in a render that yields to touches.
   const isChartMounted = useDeferredValue(true, false);
@@ -94,6 +89,7 @@ export function GanttScreen(): ReactNode {
           />
         </View>
       )}
+      <GanttFocusEffects gantt={gantt} toastClearance={isComposing ? composerHeight : dockHeight + footerHeight} />
     </Screen>
   );
 }

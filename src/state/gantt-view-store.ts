@@ -39,7 +39,9 @@ export function createGanttViewStore(openProject: StoreApi<OpenProjectState>): S
       const query = removeStaleConditions({ ...DEFAULT_ROW_QUERY, ...view.query }, project);
       store.setState({ query, display: view.display ?? DEFAULT_CHART_DISPLAY });
     } else {
-      store.setState(({ query }) => ({ query: removeStaleConditions(query, project) }));
+      const query = removeStaleConditions(store.getState().query, project);
+      // Every `setState` renders the subscribers, those of a hidden chart included.
+      if (query !== store.getState().query) store.setState({ query });
     }
   });
   return store;

@@ -68,3 +68,13 @@ describe.each(TAB_ANALYSES)('$tab', ({ tab, otherTab, spyOnAnalysis }) => {
     expect(listAnalyzedProjects(analysis)).toContain(app.getProject());
   });
 });
+
+test('an edit that leaves the query valid does not notify the subscribers of the Gantt view', async () => {
+  const app = await renderProject(PLAN, 'gantt');
+  const listener = jest.fn();
+  app.stores.ganttView.subscribe(listener);
+
+  await lengthenTask(app);
+
+  expect(listener).not.toHaveBeenCalled();
+});

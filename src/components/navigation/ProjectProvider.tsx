@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { createContext, useContext, useState, type ReactNode } from 'react';
+import { createContext, useContext, useDeferredValue, useState, type ReactNode } from 'react';
 
 import type { Project } from '@/lib/model/types';
 import { useOpenProject } from '@/state/hooks';
@@ -22,7 +22,9 @@ export function useFreezeProjectSnapshot(): () => void {
 export function ProjectProvider({ children }: { children: ReactNode }): ReactNode {
   const { openProject } = useStores();
   const isFocused = useIsFocused();
-  const focusedProject = useOpenProject((state) => (isFocused ? state.project : null));
+  // An uncovered screen catches up after the navigation has committed, in a render that yields to touches.
+  const isFollowingStore = useDeferredValue(isFocused) && isFocused;
+  const focusedProject = useOpenProject((state) => (isFollowingStore ? state.project : null));
   const [lastFocusedProject, setLastFocusedProject] = useState<Project | null>(() => openProject.getState().project);
   const [frozenProject, setFrozenProject] = useState<Project | null>(null);
   if (focusedProject !== null && focusedProject !== lastFocusedProject) setLastFocusedProject(focusedProject);

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { filterAgenda, getAgenda, getPeriodLastDay, type AgendaPeriod } from '@/lib/analysis/agenda';
@@ -7,7 +7,7 @@ import { toEpochDay } from '@/lib/calendar/epoch-day';
 import { findResource } from '@/lib/model/assignment-index';
 import { getReferenceDate } from '@/lib/schedule/reference-date';
 import { useDisplayFormat, useSettings, useToday } from '@/state/hooks';
-import { useProject } from '@/state/project-context';
+import { ProjectContext, useProject } from '@/state/project-context';
 import { spacing } from '@/theme';
 
 import { Segments } from '../common/Segments';
@@ -31,6 +31,8 @@ const PERIOD_OPTIONS: { value: AgendaPeriod; label: string }[] = [
 /** The body of the Overview: the project's figures, then the tasks of a period, late tasks and milestones. */
 export function AgendaList(): ReactNode {
   const project = useProject();
+  // The figures analyze the whole plan, so they follow an edit after the rows, in a render that yields to touches.
+  const deferredProject = useDeferredValue(project);
   const today = useToday();
   const format = useDisplayFormat();
   const toggleDone = useToggleDone(project.id);
@@ -64,8 +66,10 @@ export function AgendaList(): ReactNode {
       contentContainerStyle={styles.content}
       ListHeaderComponent={
         <>
-          <FinishHeading />
-          <SummaryCard />
+          <ProjectContext value={deferredProject}>
+            <FinishHeading />
+            <SummaryCard />
+          </ProjectContext>
           <WeeklyActions />
           <StatusDateNotice />
           <PinnedNotice />

@@ -9,6 +9,7 @@ import { spacing } from '@/theme';
 
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
+import { DeferredContent } from '../common/DeferredContent';
 import { FieldError } from '../common/FieldError';
 import { Header } from '../common/Header';
 import { NotesSection } from '../common/NotesSection';
@@ -79,41 +80,43 @@ export function TaskEditor({ node }: TaskEditorProps): ReactNode {
         <TaskHeading savedTask={task} form={form} />
         <DatesCard form={form} />
         <FieldError message={form.formError} style={styles.formError} />
-        <ScheduleFields node={node} form={form} />
-        <View
-          onLayout={({ nativeEvent }) => {
-            sectionTopsRef.current.options = nativeEvent.layout.y;
-          }}
-        >
-          <OptionalFields savedTask={task} form={form} isExpanded={isExpanded} onExpand={() => setIsExpanded(true)} />
-        </View>
-        {isExpanded && customFields}
-        <LinksSection taskId={task.id} otherEnd="predecessor" />
-        <LinksSection taskId={task.id} otherEnd="successor" />
-        <ProjectContext value={preview.node.task.id === task.id ? preview.project : project}>
-          <AssignmentsSection taskId={task.id} />
-        </ProjectContext>
-        <View
-          onLayout={({ nativeEvent }) => {
-            sectionTopsRef.current.progress = nativeEvent.layout.y;
-          }}
-        >
-          <ProgressSection node={node} form={form} />
-        </View>
-        {!isExpanded && customFields}
-        <NotesSection
-          notes={form.texts.notes}
-          placeholder="Anything to remember about this task"
-          onChange={(notes) => form.changeText({ notes })}
-        />
-        <TaskLogSection taskId={task.id} />
-        <Button
-          label={`Delete ${task.type}`}
-          icon="trash-outline"
-          variant="destructive"
-          onPress={form.deleteTask}
-          style={styles.deleteButton}
-        />
+        <DeferredContent>
+          <ScheduleFields node={node} form={form} />
+          <View
+            onLayout={({ nativeEvent }) => {
+              sectionTopsRef.current.options = nativeEvent.layout.y;
+            }}
+          >
+            <OptionalFields savedTask={task} form={form} isExpanded={isExpanded} onExpand={() => setIsExpanded(true)} />
+          </View>
+          {isExpanded && customFields}
+          <LinksSection taskId={task.id} otherEnd="predecessor" />
+          <LinksSection taskId={task.id} otherEnd="successor" />
+          <ProjectContext value={preview.node.task.id === task.id ? preview.project : project}>
+            <AssignmentsSection taskId={task.id} />
+          </ProjectContext>
+          <View
+            onLayout={({ nativeEvent }) => {
+              sectionTopsRef.current.progress = nativeEvent.layout.y;
+            }}
+          >
+            <ProgressSection node={node} form={form} />
+          </View>
+          {!isExpanded && customFields}
+          <NotesSection
+            notes={form.texts.notes}
+            placeholder="Anything to remember about this task"
+            onChange={(notes) => form.changeText({ notes })}
+          />
+          <TaskLogSection taskId={task.id} />
+          <Button
+            label={`Delete ${task.type}`}
+            icon="trash-outline"
+            variant="destructive"
+            onPress={form.deleteTask}
+            style={styles.deleteButton}
+          />
+        </DeferredContent>
       </ScreenScrollView>
     </Screen>
   );

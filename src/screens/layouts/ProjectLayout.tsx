@@ -1,5 +1,5 @@
 import { Stack, useFocusEffect, useLocalSearchParams } from 'expo-router';
-import { useCallback, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useDeferredValue, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
@@ -46,8 +46,10 @@ export function ProjectLayout(): ReactNode {
   const { projectId } = useLocalSearchParams<{ projectId: string }>();
   const status = useOpenedProject(projectId);
   const failureReason = useOpenProject((state) => state.failureReason);
+  // The screens mount after the task that reads the file, in a render that yields to touches.
+  const deferredStatus = useDeferredValue(status);
 
-  if (status === 'ready') {
+  if (status === 'ready' && deferredStatus === 'ready') {
     return (
       <Stack screenOptions={{ headerShown: false }} screenLayout={renderScreen}>
         <Stack.Screen name="(tabs)" />
