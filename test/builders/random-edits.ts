@@ -3,6 +3,7 @@ import { toStartInstant } from '@/lib/calendar/instant';
 import { addTasks } from '@/lib/edits/add-tasks';
 import { deleteAssignment, saveAssignment, setActualCost } from '@/lib/edits/assignments';
 import { addNewTasksToBaseline, deleteBaseline, saveBaseline } from '@/lib/edits/baseline';
+import { assignNamedResource, finishTasks } from '@/lib/edits/bulk-edits';
 import { deleteAndCloseChains } from '@/lib/edits/close-chains';
 import { deleteCustomField, saveCustomField } from '@/lib/edits/custom-fields';
 import { deleteTasks } from '@/lib/edits/delete-tasks';
@@ -12,11 +13,13 @@ import { EditError } from '@/lib/edits/edit-error';
 import { indentTasks } from '@/lib/edits/indent-tasks';
 import { unpinTasks } from '@/lib/edits/keep-dates/unpin-tasks';
 import { clearLeveling, setLevelingDelays } from '@/lib/edits/leveling';
+import { moveTasks } from '@/lib/edits/move-tasks';
 import { outdentTasks } from '@/lib/edits/outdent-tasks';
 import { getPinnedDates } from '@/lib/edits/pinned-dates';
 import { changeProgress, reopenTask, type ProgressChange } from '@/lib/edits/progress';
 import { recordAsPlanned } from '@/lib/edits/record-as-planned';
 import { reorderTask } from '@/lib/edits/reorder-task';
+import { repeatTask } from '@/lib/edits/repeat-task';
 import { deleteResource, saveResource } from '@/lib/edits/resources';
 import { setStatusDate } from '@/lib/edits/status-date';
 import { moveTaskToDate, setTaskDuration } from '@/lib/edits/task-dates';
@@ -70,6 +73,7 @@ const RANDOM_EDITS: Record<string, (project: Project, inputs: RandomInputs) => P
       {
         afterTaskId: pickItem([null, ...project.tasks.map(({ id }) => id)]),
         isLinkedToPrevious: pickItem([true, false]),
+        isInsertedBetween: pickItem([true, false]),
         createId,
       },
     ),
@@ -115,6 +119,16 @@ const RANDOM_EDITS: Record<string, (project: Project, inputs: RandomInputs) => P
   duplicate: (project, { createId, pickId }) => duplicateTask(project, pickId(project.tasks), createId(), createId),
   indent: (project, { pickTaskIds }) => indentTasks(project, pickTaskIds(project)),
   outdent: (project, { createId, pickTaskIds }) => outdentTasks(project, pickTaskIds(project), createId),
+  'move in outline'(project, { createId, pickItem, pickTaskIds }) {
+    const taskIds = pickTaskIds(project);
+    const { id, parentId } = pickItem(project.tasks.filter((task) => !taskIds.includes(task.id)));
+    return moveTasks(project, taskIds, { parentId, afterTaskId: pickItem([null, id]) }, createId);
+  },
+  repeat: (project, { createId, pickId }) =>
+    repeatTask(project, pickId(project.tasks), { frequency: 'weekly', occurrenceCount: 2 }, createId(), createId),
+  'assign to selection': (project, { createId, pickTaskIds }) =>
+    assignNamedResource(project, pickTaskIds(project), 'Ann', createId),
+  'finish selection': (project, { pickTaskIds, pickDate }) => finishTasks(project, pickTaskIds(project), pickDate()),
   reorder: (project, { pickId, pickItem }) =>
     reorderTask(project, pickId(project.tasks), pickItem(['up', 'down'] as const)),
   link: (project, { createId, pickId, pickItem }) =>

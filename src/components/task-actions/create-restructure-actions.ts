@@ -7,7 +7,7 @@ import { repeatTask, type Recurrence } from '@/lib/edits/repeat-task';
 import { tryEdit, type Edit } from '@/lib/edits/try-edit';
 import { getTask } from '@/lib/model/outline';
 import type { Calendar, IsoDate, Project } from '@/lib/model/types';
-import { formatCount } from '@/lib/text/quantities';
+import { formatCount, joinSentences } from '@/lib/text/quantities';
 
 import type { ActionContext } from './action-context';
 import { describeTasks } from './outline-confirmations';
@@ -51,7 +51,7 @@ export function createRestructureActions(context: ActionContext): RestructureAct
   async function confirmAndMove(taskIds: readonly string[], position: OutlinePosition): Promise<boolean> {
     const project = getProject();
     const names = describeTasks(project, taskIds);
-    const moveSelection: Edit = (currentProject) => moveTasks(currentProject, taskIds, position);
+    const moveSelection: Edit = (currentProject) => moveTasks(currentProject, taskIds, position, createId);
     const isReorder = taskIds.every((taskId) => getTask(project, taskId).parentId === position.parentId);
     const parentPhrase =
       position.parentId === null ? 'to the top level' : `into ${getTask(project, position.parentId).name}`;
@@ -60,7 +60,10 @@ export function createRestructureActions(context: ActionContext): RestructureAct
     const preview = tryEdit(project, moveSelection);
     const impact = preview.ok ? getEditImpact(project, preview.project) : null;
     if (impact !== null && impact.losses.length > 0) {
-      const message = `A summary cannot be linked to its own tasks, so this removes ${describeLosses(impact, format)}.`;
+      const message = joinSentences([
+        `A summary cannot be linked to its own tasks, so this removes ${describeLosses(impact, format)}`,
+        summarizeMoves(impact),
+      ]);
       if (!(await confirm({ title: `Move ${description}?`, message, confirmLabel: 'Move' }))) return false;
     }
     return applyWithImpact(`move ${names}`, moveSelection, () => `Moved ${description}`);

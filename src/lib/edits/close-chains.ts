@@ -4,18 +4,12 @@ import { getSchedule } from '../schedule/calculate-schedule';
 import type { Link, Schedule, ScheduledTask } from '../schedule/types';
 import { deleteTasks } from './delete-tasks';
 import { addMissingLinks, type DependencyFields } from './dependencies';
-import { getSubtreeTaskIds } from './selection';
+import { getSubtreeTaskIds, isAncestor } from './selection';
 
 /** The start or the finish of a task. */
 interface TaskEnd {
   node: ScheduledTask;
   isFinish: boolean;
-}
-
-function isAncestor(ancestor: ScheduledTask, node: ScheduledTask): boolean {
-  let parent = node.parent;
-  while (parent !== null && parent !== ancestor) parent = parent.parent;
-  return parent !== null;
 }
 
 /** Returns the links from remaining tasks that lead, through deleted tasks only, to `outgoingLink`. */

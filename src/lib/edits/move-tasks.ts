@@ -1,8 +1,11 @@
-import { getAncestorIndexes, getOutline, getTaskIndex } from '../model/outline';
-import type { Project } from '../model/types';
+import { getAncestorIndexes, getOutline, getTask, getTaskIndex } from '../model/outline';
+import { isLinkFromFinish } from '../model/records';
+import type { Dependency, IdGenerator, Project } from '../model/types';
+import { getLinkKey } from './dependencies';
 import { EditError } from './edit-error';
 import { refuseNewLoop } from './loop-guard';
-import { getSubtreeTaskIds } from './selection';
+import { outdentTasks } from './outdent-tasks';
+import { getSelectionRootIndexes, getSubtreeTaskIds } from './selection';
 import { convertEmptySummaries } from './summary-conversion';
 
 /** A position among the children of a summary, or at the top level. */
@@ -25,15 +28,52 @@ function getEnclosingIds(project: Project, { parentId }: OutlinePosition): Set<s
   return new Set([parentId, ...ancestorIndexes.map((index) => project.tasks[index].id)]);
 }
 
+/** Outdents those of `taskIds` that lie deeper under `parentId` until they are its children. */
+function outdentToParent(
+  project: Project,
+  taskIds: readonly string[],
+  parentId: string | null,
+  createId: IdGenerator,
+): Project {
+  const descendantIds = parentId === null ? null : getSubtreeTaskIds(project, [parentId]);
+  let editedProject = project;
+  let nestedIds = getSelectionRootIndexes(project, taskIds)
+    .map((index) => project.tasks[index])
+    .filter((task) => task.parentId !== parentId && (descendantIds?.has(task.id) ?? true))
+    .map(({ id }) => id);
+  while (nestedIds.length > 0) {
+    editedProject = outdentTasks(editedProject, nestedIds, createId);
+    nestedIds = nestedIds.filter((taskId) => getTask(editedProject, taskId).parentId !== parentId);
+  }
+  return editedProject;
+}
+
 /**
- * Moves the selected tasks with their descendants to `position`. Their links stay, except those to a summary that
- * they join, since a summary cannot be linked to its own tasks.
+ * A summary cannot be linked to its own tasks. A link from the finish of a joined summary therefore moves to the
+ * sibling that `position` follows; any other link with a joined summary is removed.
  */
-export function moveTasks(project: Project, taskIds: readonly string[], position: OutlinePosition): Project {
+function detachEnclosingLinks(
+  project: Project,
+  movedIds: ReadonlySet<string>,
+  position: OutlinePosition,
+): Dependency[] {
+  const enclosingIds = getEnclosingIds(project, position);
+  const { afterTaskId } = position;
+  const linkKeys = new Set(project.dependencies.map(getLinkKey));
+  return project.dependencies.flatMap((link) => {
+    if (movedIds.has(link.predecessorId) && enclosingIds.has(link.successorId)) return [];
+    if (!movedIds.has(link.successorId) || !enclosingIds.has(link.predecessorId)) return [link];
+    if (afterTaskId === null || movedIds.has(afterTaskId) || !isLinkFromFinish(link.type)) return [];
+    const movedLink = { ...link, predecessorId: afterTaskId };
+    if (linkKeys.has(getLinkKey(movedLink))) return [];
+    linkKeys.add(getLinkKey(movedLink));
+    return [movedLink];
+  });
+}
+
+function insertTasks(project: Project, taskIds: readonly string[], position: OutlinePosition): Project {
   const { parentId } = position;
   const movedIds = getSubtreeTaskIds(project, taskIds);
-  if (parentId !== null && movedIds.has(parentId)) throw new EditError('A phase cannot be moved into itself');
-
   const insertIndex = getInsertIndex(project, position);
   const listOtherTasks = (startIndex: number, endIndex?: number): Project['tasks'] =>
     project.tasks.slice(startIndex, endIndex).filter(({ id }) => !movedIds.has(id));
@@ -46,11 +86,23 @@ export function moveTasks(project: Project, taskIds: readonly string[], position
   const tasks = listOtherTasks(0, insertIndex).concat(movedTasks, listOtherTasks(insertIndex));
   if (tasks.every((task, index) => task === project.tasks[index])) return project;
 
-  const enclosingIds = getEnclosingIds(project, position);
-  const dependencies = project.dependencies.filter(
-    ({ predecessorId, successorId }) =>
-      !(movedIds.has(predecessorId) && enclosingIds.has(successorId)) &&
-      !(movedIds.has(successorId) && enclosingIds.has(predecessorId)),
-  );
+  const dependencies = detachEnclosingLinks(project, movedIds, position);
   return refuseNewLoop(project, { ...project, tasks: convertEmptySummaries(tasks), dependencies });
+}
+
+/**
+ * Moves the selected tasks with their descendants to `position`. A task that only leaves summaries stays in their
+ * chain, as with an outdent; one that joins another summary follows that summary's links instead.
+ */
+export function moveTasks(
+  project: Project,
+  taskIds: readonly string[],
+  position: OutlinePosition,
+  createId: IdGenerator,
+): Project {
+  const { parentId } = position;
+  if (parentId !== null && getSubtreeTaskIds(project, taskIds).has(parentId)) {
+    throw new EditError('A phase cannot be moved into itself');
+  }
+  return insertTasks(outdentToParent(project, taskIds, parentId, createId), taskIds, position);
 }

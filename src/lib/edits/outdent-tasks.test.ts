@@ -61,6 +61,24 @@ describe('a task of a linked summary', () => {
   });
 });
 
+describe('the successor of a summary', () => {
+  const chainedProject = buildProject({
+    tasks: { Shell: { children: { Walls: 5, Roof: 3, Fence: 1 } }, Paint: 2 },
+    dependencies: [
+      ['Walls', 'Roof'],
+      ['Shell', 'Paint'],
+    ],
+  });
+
+  test('still waits for the last task of its chain when that is outdented', () => {
+    expect(getDates(outdentTasks(chainedProject, ['Roof'], createId), 'Paint')[0]).toBe('2027-01-14');
+  });
+
+  test.each(['Walls', 'Fence'])('gets no link from %s, which ends no chain', (taskId) => {
+    expect(outdentTasks(chainedProject, [taskId], createId).dependencies).toBe(chainedProject.dependencies);
+  });
+});
+
 test('a task keeps the earliest start of its summary', () => {
   const datedProject = buildProject({
     tasks: { S: { constraintType: 'SNET', constraintDate: '2027-02-01', children: { A: 1, B: 1 } } },

@@ -1,10 +1,10 @@
 import { getOutline, NO_PARENT } from '../model/outline';
 import type { IdGenerator, Project, Task } from '../model/types';
 import { getSchedule } from '../schedule/calculate-schedule';
-import type { ScheduledTask } from '../schedule/types';
+import type { Schedule, ScheduledTask } from '../schedule/types';
 import { addMissingLinks, type DependencyFields } from './dependencies';
 import { EditError } from './edit-error';
-import { getSelectionRootIndexes } from './selection';
+import { getSelectionRootIndexes, isAncestor } from './selection';
 import { convertEmptySummaries } from './summary-conversion';
 
 function getNestedRootIndexes(project: Project, taskIds: readonly string[]): number[] {
@@ -15,40 +15,56 @@ export function canOutdentTasks(project: Project, taskIds: readonly string[]): b
   return getNestedRootIndexes(project, taskIds).length > 0;
 }
 
-/** Returns whether a link makes `node` start no earlier than one of its siblings, and so no earlier than its parent. */
-function isAfterSibling({ tasks }: Project, node: ScheduledTask): boolean {
+/** Returns whether a link makes `node` start no earlier than a sibling or its descendant, and so than its parent. */
+function isAfterSibling({ tasks }: Schedule, node: ScheduledTask): boolean {
   return node.incomingLinks.some(
     ({ predecessorIndex, isToFinish, lagMinutes }) =>
-      tasks[predecessorIndex].parentId === node.task.parentId && !isToFinish && lagMinutes >= 0,
+      isAncestor(node.parent!, tasks[predecessorIndex]) && !isToFinish && lagMinutes >= 0,
   );
 }
 
-/** Returns the links that keep `node` after what it followed through its parent. */
-function listInheritedLinks(project: Project, node: ScheduledTask): DependencyFields[] {
-  if (isAfterSibling(project, node)) return [];
-  return node.parent!.incomingLinks.map(({ dependency }) => ({ ...dependency, successorId: node.task.id }));
+/** Returns whether a link makes a sibling of `node`, or its descendant, wait for its finish. */
+function isBeforeSibling({ tasks }: Schedule, node: ScheduledTask): boolean {
+  return node.outgoingLinks.some(
+    ({ successorIndex, isFromFinish }) => isAncestor(node.parent!, tasks[successorIndex]) && isFromFinish,
+  );
+}
+
+/**
+ * Returns the links that keep `node` in the chain that runs through its parent. The first task of a chain of siblings
+ * takes the parent's predecessors, and the last takes the successors of the parent's finish.
+ */
+function listInheritedLinks(schedule: Schedule, node: ScheduledTask): DependencyFields[] {
+  const { incomingLinks, outgoingLinks } = node.parent!;
+  const { id } = node.task;
+  if (!isAfterSibling(schedule, node))
+    return incomingLinks.map(({ dependency }) => ({ ...dependency, successorId: id }));
+  if (isBeforeSibling(schedule, node)) return [];
+  return outgoingLinks
+    .filter(({ isFromFinish }) => isFromFinish)
+    .map(({ dependency }) => ({ ...dependency, predecessorId: id }));
 }
 
 /** Returns the task of `node` at its parent's level, with the parent's earliest start when it has no date of its own. */
-function promoteTask(project: Project, node: ScheduledTask): Task {
+function promoteTask(schedule: Schedule, node: ScheduledTask): Task {
   const parent = node.parent!.task;
   const task = { ...node.task, parentId: parent.parentId };
   const earliestStart = parent.pinnedDates?.start ?? (parent.constraintType === 'SNET' ? parent.constraintDate : null);
   const isUndated = task.constraintType === 'ASAP' && task.pinnedDates === null && task.actualStart === null;
-  if (earliestStart === null || !isUndated || isAfterSibling(project, node)) return task;
+  if (earliestStart === null || !isUndated || isAfterSibling(schedule, node)) return task;
   return { ...task, constraintType: 'SNET', constraintDate: earliestStart };
 }
 
 /**
  * Moves each selected task, with its descendants, out of its summary to just after it. The tasks below it stay in
- * that summary, so an outdent loses nothing and cannot close a loop. It keeps what it followed through the summary.
+ * that summary, so an outdent loses nothing and cannot close a loop. It stays in the summary's chain.
  */
 export function outdentTasks(project: Project, taskIds: readonly string[], createId: IdGenerator): Project {
   const rootIndexes = getNestedRootIndexes(project, taskIds);
   if (rootIndexes.length === 0) throw new EditError('A top-level task cannot be outdented');
 
   const { parentIndexes, subtreeEndIndexes } = getOutline(project.tasks);
-  const nodes = getSchedule(project).tasks;
+  const schedule = getSchedule(project);
   const movedIndexes = new Set<number>();
   const movedTasksByParentIndex = new Map<number, Task[]>();
   for (const rootIndex of rootIndexes) {
@@ -56,7 +72,7 @@ export function outdentTasks(project: Project, taskIds: readonly string[], creat
     const movedTasks = movedTasksByParentIndex.get(parentIndex) ?? [];
     movedTasksByParentIndex.set(parentIndex, movedTasks);
     for (let index = rootIndex; index < subtreeEndIndexes[rootIndex]; index++) {
-      movedTasks.push(index === rootIndex ? promoteTask(project, nodes[index]) : project.tasks[index]);
+      movedTasks.push(index === rootIndex ? promoteTask(schedule, schedule.tasks[index]) : project.tasks[index]);
       movedIndexes.add(index);
     }
   }
@@ -70,6 +86,6 @@ export function outdentTasks(project: Project, taskIds: readonly string[], creat
       ancestorIndex = parentIndexes[ancestorIndex];
     }
   });
-  const inheritedLinks = rootIndexes.flatMap((index) => listInheritedLinks(project, nodes[index]));
+  const inheritedLinks = rootIndexes.flatMap((index) => listInheritedLinks(schedule, schedule.tasks[index]));
   return addMissingLinks({ ...project, tasks: convertEmptySummaries(tasks) }, inheritedLinks, createId);
 }

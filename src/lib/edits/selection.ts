@@ -1,5 +1,6 @@
 import { getOutline, getTaskIndex } from '../model/outline';
 import type { Project } from '../model/types';
+import type { ScheduledTask } from '../schedule/types';
 
 /** Returns the indexes of `taskIds` in outline order, without those that lie under another selected task. */
 export function getSelectionRootIndexes(project: Project, taskIds: readonly string[]): number[] {
@@ -23,4 +24,10 @@ export function getSubtreeTaskIds(project: Project, taskIds: readonly string[]):
     for (let index = rootIndex; index < subtreeEndIndexes[rootIndex]; index++) subtreeIds.add(project.tasks[index].id);
   }
   return subtreeIds;
+}
+
+export function isAncestor(ancestor: ScheduledTask, node: ScheduledTask): boolean {
+  let parent = node.parent;
+  while (parent !== null && parent !== ancestor) parent = parent.parent;
+  return parent !== null;
 }

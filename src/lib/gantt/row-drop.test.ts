@@ -55,7 +55,10 @@ test('every accepted drop gives a valid project with the same tasks', () => {
       const rowIndex = from % rows.length;
       const drop = findRowDrop(rows, rowIndex, { gapIndex: to % (rows.length + 1), depthOffset, isFocused: false });
 
-      const result = tryEdit(randomProject, () => moveTasks(randomProject, [rows[rowIndex].key], drop));
+      let idCount = 0;
+      const createId = () => `new-${idCount++}`;
+
+      const result = tryEdit(randomProject, () => moveTasks(randomProject, [rows[rowIndex].key], drop, createId));
 
       fc.pre(result.ok);
       expect(projectSchema.parse(result.project).tasks).toHaveLength(rows.length);
