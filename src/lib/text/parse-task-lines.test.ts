@@ -66,16 +66,20 @@ describe('details after the name', () => {
     expect(parseLine(text)).toMatchObject({ name, resourceNames });
   });
 
-  test.each([
-    'Mail ann@example.com',
-    'Meet @ noon',
-    'Meet @9am',
-    'Import tiles €500',
-    'Tiles @Bob €500',
-    'Buy 500',
-    '$500',
-  ])('%j has no details', (text) => {
-    expect(parseLine(text)).toMatchObject({ name: text, details: [] });
+  test.each(['Mail ann@example.com', 'Meet @ noon', 'Meet @9am', 'Import tiles €500', 'Buy 500', '$500'])(
+    '%j has no details',
+    (text) => {
+      expect(parseLine(text)).toMatchObject({ name: text, details: [] });
+    },
+  );
+
+  test('an amount in another currency stays in the name, and the details before it are read', () => {
+    expect(parseLine('Tiles 2d @Bob €500')).toMatchObject({
+      name: 'Tiles €500',
+      durationDays: 2,
+      resourceNames: ['Bob'],
+      fixedCost: 0,
+    });
   });
 
   test.each([

@@ -22,7 +22,7 @@ export interface DetailStyle {
 interface DetailMatch {
   detail: TaskDetail;
   textBefore: string;
-  /** Words of the task's name that follow a resource. */
+  /** Words of the task's name that follow the detail. */
   textAfter: string;
 }
 
@@ -40,6 +40,8 @@ const [WEEKS, DAYS, HOURS] = ['w|wks?|weeks?', 'd|days?', 'h|hrs?|hours?'];
 const COMPOUND_DURATION = new RegExp(`(?:${COUNT}(?:${WEEKS}))?(?:${COUNT}(?:${DAYS}))?(?:${COUNT}(?:${HOURS}))?$`);
 const SINGLE_DURATION = new RegExp(`${COUNT}(?:e|elapsed |calendar )?(?:${WEEKS}|${DAYS}|${HOURS})$`, 'i');
 const AMOUNT = /\d+(?:[.,'’]\d+)*/.source;
+const CURRENCY_SIGN = /[$¢-¥\u20a0-\u20bf]/.source;
+const FOREIGN_AMOUNT = new RegExp(` (?:[A-Z]*${CURRENCY_SIGN} ?${AMOUNT}|${AMOUNT} ?${CURRENCY_SIGN})$`);
 // A currency sign ends no name: it belongs to an amount that was not parsed as a price.
 const MENTION = / @[^\s\d@][^@$¢-¥\u20a0-\u20bf]*$/;
 const REGEXP_SYNTAX = /[$.()]/g;
@@ -102,12 +104,22 @@ export function createDetailFinder(project: Project, { decimalSeparator, currenc
     return amount === null ? null : { kind: 'price', text: match[0].trim(), amount };
   }
 
+  function findTrailingDetail(text: string): DetailMatch | null {
+    const detail = findPrice(text) ?? findDuration(text);
+    if (detail === null) return findMention(project, text);
+    return { detail, textBefore: text.slice(0, -detail.text.length - 1), textAfter: '' };
+  }
+
+  /** An amount in another currency stays in the name, and does not hide the details before it. */
+  function findDetailBeforeForeignAmount(text: string): DetailMatch | null {
+    const amountMatch = FOREIGN_AMOUNT.exec(text);
+    if (amountMatch === null) return null;
+    const match = findTrailingDetail(text.slice(0, amountMatch.index));
+    return match && { ...match, textAfter: (match.textAfter + amountMatch[0]).trim() };
+  }
+
   return {
     parseDurationCell: parseDuration,
-    findLastDetail(text) {
-      const detail = findPrice(text) ?? findDuration(text);
-      if (detail === null) return findMention(project, text);
-      return { detail, textBefore: text.slice(0, -detail.text.length - 1), textAfter: '' };
-    },
+    findLastDetail: (text) => findTrailingDetail(text) ?? findDetailBeforeForeignAmount(text),
   };
 }
