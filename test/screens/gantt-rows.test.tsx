@@ -200,6 +200,20 @@ describe('the task card', () => {
     expect(screen.queryByLabelText('Progress')).toBeNull();
   });
 
+  test('has Progress for an added task after a visit to another tab', async () => {
+    await renderGantt(OUTLINE, { taskId: 'Paint' });
+    await pressControl('Add below');
+    await typeText('New task', 'Snag');
+    await pressControl('Add');
+    await pressControl('Stop adding');
+    await pressControl('Overview');
+    await pressControl('Gantt');
+
+    await pressRow('Snag');
+
+    expect(screen.getByLabelText('Progress')).toBeOnTheScreen();
+  });
+
   test('does not cover the last row, however tall it is', async () => {
     const cardHeight = 320;
     const tasks = Object.fromEntries(Array.from({ length: 40 }, (_value, index) => [`T${index}`, 1]));

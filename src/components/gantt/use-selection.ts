@@ -1,4 +1,5 @@
-import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useEffect, useEffectEvent, useMemo, useState } from 'react';
 
 import { getTaskSpan } from '@/lib/gantt/bar-spans';
 import { findRowIndex, NO_ROW, type GanttRow, type RowList, type TaskRow } from '@/lib/gantt/rows';
@@ -20,6 +21,7 @@ export type Mode =
   | { kind: 'multiple'; taskIds: readonly string[] };
 
 const IDLE_MODE: Mode = { kind: 'idle' };
+const NO_TASK_IDS: readonly string[] = [];
 
 export interface Selection {
   mode: Mode;
@@ -27,7 +29,7 @@ export interface Selection {
   rowIndex: number;
   /** The bar of that row; null when there is none. */
   span: DaySpan | null;
-  /** The tasks that the composer has added since another task was last tapped. */
+  /** The tasks that the composer has added since another task was last tapped, or the Gantt was last left. */
   addedTaskIds: readonly string[];
   setMode(mode: Mode): void;
   /** Selects the task even when it is collapsed away or filtered out. `compose` is for a task that was just added. */
@@ -63,7 +65,7 @@ function resolveMode(mode: Mode, project: Project, rowList: RowList, rowIndex: n
 export function useSelection(project: Project, { rowList, unhideTask, expandAncestors }: Rows): Selection {
   const actions = useTaskActions();
   const [chosenMode, setMode] = useState(IDLE_MODE);
-  const [addedTaskIds, setAddedTaskIds] = useState<readonly string[]>([]);
+  const [addedTaskIds, setAddedTaskIds] = useState(NO_TASK_IDS);
   const rowIndex = useMemo(() => findModeRowIndex(chosenMode, project, rowList), [chosenMode, project, rowList]);
   const mode = useMemo(
     () => resolveMode(chosenMode, project, rowList, rowIndex),
@@ -77,9 +79,12 @@ export function useSelection(project: Project, { rowList, unhideTask, expandAnce
   });
   useEffect(() => keepRowExpanded(), [project.tasks]);
 
+  // In a plan typed in one sitting every task is an added one, so no tap would ever clear the list.
+  useFocusEffect(useCallback(() => () => setAddedTaskIds(NO_TASK_IDS), []));
+
   function pressRow({ key: rowKey, node }: TaskRow): void {
     const taskId = node.task.id;
-    if (!addedTaskIds.includes(taskId) && addedTaskIds.length > 0) setAddedTaskIds([]);
+    if (!addedTaskIds.includes(taskId)) setAddedTaskIds(NO_TASK_IDS);
     if (chosenMode.kind === 'multiple') {
       setMode({ ...chosenMode, taskIds: toggleItem(chosenMode.taskIds, taskId) });
     } else if (mode.kind === 'link') {
