@@ -3,7 +3,7 @@ import { buildProject } from '@test/builders/build-project';
 import { getLinkLines, getOutlineLines } from '@test/builders/task-queries';
 import { pressTaskRow, submitTaskText } from '@test/support/plan-actions';
 import { renderProject } from '@test/support/render-app';
-import { pressControl, typeText } from '@test/support/user-actions';
+import { answerDialog, pressControl, typeText } from '@test/support/user-actions';
 
 async function openComposer() {
   const app = await renderProject(buildProject(), 'gantt');
@@ -160,13 +160,27 @@ describe('the level of the next task', () => {
     expect(getOutlineLines(app.getProject())).toEqual(['Dig', 'Pour']);
   });
 
-  test('Indent is disabled after a task that would lose its resources', async () => {
-    const project = buildProject({ tasks: { Dig: 1 }, resources: { Crew: {} }, assignments: [['Dig', 'Crew']] });
-    await renderProject(project, 'gantt');
+  test('Indent names what the task above would lose', async () => {
+    await openComposer();
+    await submitTaskText('Shell 2w @Ann');
 
-    await pressControl('Add task');
+    await pressControl('Indent');
 
-    expect(screen.getByLabelText('Indent')).toBeDisabled();
+    expect(screen.getByText(/This removes the duration of 10 days and the assignment of Ann/)).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['Add under it', ['Shell', '  Walls']],
+    ['Cancel', ['Shell', 'Walls']],
+  ])('"%s" after Indent under a task with a duration gives %j', async (answer, expectedLines) => {
+    const app = await openComposer();
+    await submitTaskText('Shell 2w');
+    await pressControl('Indent');
+
+    await answerDialog(answer);
+    await submitTaskText('Walls');
+
+    expect(getOutlineLines(app.getProject())).toEqual(expectedLines);
   });
 });
 

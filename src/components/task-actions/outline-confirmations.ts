@@ -3,10 +3,10 @@ import { describeKeptSpending, describeLosses } from '@/lib/analysis/impact/desc
 import { getEditImpact, type EditImpact } from '@/lib/analysis/impact/edit-impact';
 import { deleteAndCloseChains } from '@/lib/edits/close-chains';
 import { deleteTasks } from '@/lib/edits/delete-tasks';
-import { findNewParents, isEnteredLoss } from '@/lib/edits/indent-tasks';
+import { findNewParents, getConversionLosses, isEnteredLoss } from '@/lib/edits/indent-tasks';
 import { tryEdit, type Edit } from '@/lib/edits/try-edit';
 import { getTask } from '@/lib/model/outline';
-import type { Dependency, Project } from '@/lib/model/types';
+import type { Dependency, Project, Task } from '@/lib/model/types';
 import type { DisplayFormat } from '@/lib/text/display-format';
 import { formatCount, formatNameList, joinSentences } from '@/lib/text/quantities';
 
@@ -51,6 +51,22 @@ export function findIndentConfirmation(
     ]),
     confirmLabel: 'Indent',
     isDestructive,
+  };
+}
+
+/** Returns the question to ask before new tasks go under the leaf `task`; null when it loses nothing. */
+export function findNestingConfirmation(project: Project, task: Task, format: DisplayFormat): Confirmation | null {
+  const conversion = getConversionLosses(project, task.id);
+  const lossText = describeLosses(conversion, format);
+  if (lossText === null) return null;
+  return {
+    title: `Add tasks under ${task.name}?`,
+    message: joinSentences([
+      `${task.name} becomes a summary, as long as its tasks`,
+      `This removes ${lossText}`,
+      describeKeptSpending(conversion, format),
+    ]),
+    confirmLabel: 'Add under it',
   };
 }
 

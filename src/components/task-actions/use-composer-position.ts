@@ -1,8 +1,12 @@
 import { useState } from 'react';
 
-import { canNestUnder, findAnchorTask } from '@/lib/edits/add-tasks';
+import { findAnchorTask } from '@/lib/edits/add-tasks';
 import { findTaskIndex } from '@/lib/model/outline';
 import type { Project, Task } from '@/lib/model/types';
+import { useDisplayFormat } from '@/state/hooks';
+
+import { useConfirm } from '../feedback/ConfirmProvider';
+import { findNestingConfirmation } from './outline-confirmations';
 
 /** Where in the outline the composer adds its next task. */
 export interface ComposerPosition {
@@ -12,13 +16,16 @@ export interface ComposerPosition {
   isNested: boolean;
   canIndent: boolean;
   canOutdent: boolean;
-  indent(): void;
+  /** Asks first when `anchor` would lose an entered value by becoming a summary. */
+  indent(): Promise<void>;
   outdent(): void;
   setAnchor(taskId: string): void;
 }
 
 /** `selectedTaskId` becomes the anchor whenever it changes. Null starts at the end of the plan. */
 export function useComposerPosition(project: Project, selectedTaskId: string | null): ComposerPosition {
+  const confirm = useConfirm();
+  const format = useDisplayFormat();
   // Earlier anchors are kept, so that the next task still lands in the right row after an undo removes the latest.
   const [anchorIds, setAnchorIds] = useState(selectedTaskId === null ? [] : [selectedTaskId]);
   const [nestingTaskId, setNestingTaskId] = useState<string | null>(null);
@@ -41,14 +48,15 @@ export function useComposerPosition(project: Project, selectedTaskId: string | n
   return {
     anchor,
     isNested,
-    canIndent: anchor !== undefined && !isNested && (anchor.type === 'summary' || canNestUnder(project, anchor)),
+    canIndent: anchor !== undefined && !isNested,
     canOutdent: isNested || parentId !== null,
     setAnchor,
-    indent() {
+    async indent() {
       if (anchor === undefined) return;
       const lastChild = project.tasks.findLast((task) => task.parentId === anchor.id);
-      if (lastChild === undefined) setNestingTaskId(anchor.id);
-      else setAnchor(lastChild.id);
+      if (lastChild !== undefined) return setAnchor(lastChild.id);
+      const confirmation = findNestingConfirmation(project, anchor, format);
+      if (confirmation === null || (await confirm(confirmation))) setNestingTaskId(anchor.id);
     },
     outdent() {
       if (isNested) setNestingTaskId(null);

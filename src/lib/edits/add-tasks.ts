@@ -5,7 +5,7 @@ import { createDependency, createTask } from '../model/records';
 import type { Dependency, IdGenerator, Project, Task } from '../model/types';
 import { assignNamedResource } from './bulk-edits';
 import { EditError, validateRecord } from './edit-error';
-import { canBecomeSummary, indentTasks } from './indent-tasks';
+import { indentTasks } from './indent-tasks';
 import { validateTotalCost } from './save-record';
 
 export interface NewTask {
@@ -38,11 +38,6 @@ export interface AddTasksOptions {
 export function findAnchorTask(project: Project, afterTaskId: string | null): Task | undefined {
   if (afterTaskId !== null) return project.tasks[getTaskIndex(project, afterTaskId)];
   return project.tasks.findLast(({ parentId }) => parentId === null);
-}
-
-/** Returns whether `task` can become the summary of new tasks and lose nothing that the user entered. */
-export function canNestUnder(project: Project, task: Task): boolean {
-  return canBecomeSummary(project, task);
 }
 
 /** Returns the finish-to-start links from `task`, which a task added after it can be inserted into. */

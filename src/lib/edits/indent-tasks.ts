@@ -1,4 +1,4 @@
-import { listLosses, type Loss } from '../analysis/impact/losses';
+import { listLosses, type EditLosses, type Loss } from '../analysis/impact/losses';
 import { getOutline, getTaskIndex } from '../model/outline';
 import { isLinkFromFinish } from '../model/records';
 import type { Dependency, Project, Task } from '../model/types';
@@ -50,10 +50,10 @@ export function isEnteredLoss({ kind, task }: Loss): boolean {
   return kind !== 'duration' || !hasDefaultDuration(task);
 }
 
-/** Returns whether `task` can become a summary and lose nothing that the user entered. */
-export function canBecomeSummary(project: Project, task: Task): boolean {
-  if (task.type === 'summary') return true;
-  return !listLosses(project, convertToSummaries(project, new Set([task.id]))).some(isEnteredLoss);
+/** Returns the entered values that the leaf `taskId` loses by becoming a summary. `after` has no child for it yet. */
+export function getConversionLosses(project: Project, taskId: string): EditLosses {
+  const after = convertToSummaries(project, new Set([taskId]));
+  return { before: project, after, losses: listLosses(project, after).filter(isEnteredLoss) };
 }
 
 /** Returns the child that takes over `link` from `summary`: its last for a link from the finish, otherwise its first. */

@@ -6,8 +6,7 @@ import type { DisplayFormat } from '../../text/display-format';
 import { formatDuration } from '../../text/format-duration';
 import { CONSTRAINT_LABELS } from '../../text/labels';
 import { formatCount, formatNameList } from '../../text/quantities';
-import type { EditImpact } from './edit-impact';
-import type { Loss } from './losses';
+import type { EditLosses, Loss } from './losses';
 
 /** The noun of each kind, in the order in which kinds are named. */
 const LOSS_NOUNS: Record<Loss['kind'], string> = {
@@ -72,7 +71,7 @@ function describeLossGroup(project: Project, losses: Loss[], format: DisplayForm
 }
 
 /** Returns one phrase for each kind of loss: "the duration of 5 days", "£120 spent", "2 links". */
-function listLossPhrases({ before, losses }: Pick<EditImpact, 'before' | 'losses'>, format: DisplayFormat): string[] {
+function listLossPhrases({ before, losses }: Pick<EditLosses, 'before' | 'losses'>, format: DisplayFormat): string[] {
   return Object.keys(LOSS_NOUNS).flatMap((kind) => {
     const group = losses.filter((loss) => loss.kind === kind);
     return group.length === 0 ? [] : [describeLossGroup(before, group, format)];
@@ -80,13 +79,13 @@ function listLossPhrases({ before, losses }: Pick<EditImpact, 'before' | 'losses
 }
 
 /** Names every kind of loss, as in "the duration of 5 days, £120 spent and 2 links". Null when there is none. */
-export function describeLosses(impact: Pick<EditImpact, 'before' | 'losses'>, format: DisplayFormat): string | null {
+export function describeLosses(impact: Pick<EditLosses, 'before' | 'losses'>, format: DisplayFormat): string | null {
   const phrases = listLossPhrases(impact, format);
   return phrases.length === 0 ? null : formatNameList(phrases, phrases.length);
 }
 
 /** Returns a sentence on the actual cost of removed assignments whose tasks remain; null when there is none. */
-export function describeKeptSpending({ after, losses }: EditImpact, format: DisplayFormat): string | null {
+export function describeKeptSpending({ after, losses }: EditLosses, format: DisplayFormat): string | null {
   const keptAmounts = losses.flatMap((loss) =>
     loss.kind === 'assignment' && findTaskIndex(after, loss.task.id) !== undefined
       ? [loss.assignment.actualCost ?? 0]

@@ -5,7 +5,7 @@ import type { Project, Resource } from '../../model/types';
 import { getSchedule } from '../../schedule/calculate-schedule';
 import type { ScheduledTask } from '../../schedule/types';
 import { getSlipDays } from '../baseline-variance';
-import { listLosses, type Loss } from './losses';
+import { listLosses, type EditLosses } from './losses';
 
 /** An active task or milestone whose shown start or finish day changes. */
 export interface TaskMove {
@@ -19,10 +19,7 @@ export interface AffectedResource {
 }
 
 /** What an edit loses and moves. Every confirmation, toast and preview takes its facts from this. */
-export interface EditImpact {
-  before: Project;
-  after: Project;
-  losses: Loss[];
+export interface EditImpact extends EditLosses {
   /** In outline order, milestones included. */
   moves: TaskMove[];
   previousFinishDay: EpochDay;

@@ -26,6 +26,12 @@ export type Loss =
   | { kind: 'assignment'; task: Task; assignment: Assignment }
   | { kind: 'link'; task: Task; dependency: Dependency };
 
+export interface EditLosses {
+  before: Project;
+  after: Project;
+  losses: Loss[];
+}
+
 type DefaultedField = keyof typeof TASK_DEFAULTS;
 
 /** The loss that resetting each field is. Null marks a field that only qualifies another, or has a check of its own. */
