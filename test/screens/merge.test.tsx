@@ -5,6 +5,8 @@ import { advanceTime, renderProject } from '@test/support/render-app';
 import { pressControl } from '@test/support/user-actions';
 
 import { serializeProject } from '@/lib/formats/gan/gan-document';
+import { listUpdates } from '@/lib/merge/updates';
+import { stampChanges } from '@/lib/model/change-stamps';
 
 const localProject = buildProject({
   tasks: { Dig: 3, Pour: { durationDays: 2, notes: 'Mine' } },
@@ -78,6 +80,18 @@ test('Tick all selects every update of its section', async () => {
   await pressControl('Tick all');
 
   expect(screen.getByLabelText('Apply 2 updates')).toBeEnabled();
+});
+
+test('declining every update is recorded, so that none is offered again', async () => {
+  const sentProject = buildProject({ tasks: { Dig: 3 } });
+  const addNote = (project, notes) => stampChanges(project, { ...project, tasks: [{ ...project.tasks[0], notes }] });
+  const siteProject = addNote({ ...sentProject, id: 'site' }, 'Rock');
+  const app = await openReview(siteProject, addNote(sentProject, 'Clay'));
+
+  await pressControl('Keep my values');
+
+  expect(app.getProject().tasks[0].notes).toBe('Clay');
+  expect(listUpdates(app.getProject(), siteProject)).toEqual([]);
 });
 
 test('a structural difference is reported', async () => {

@@ -37,6 +37,8 @@ export function MergeReview({ header, fileName, returnedProject }: MergeReviewPr
     [project, returnedProject, selectedUpdates],
   );
   const countText = formatCount(selectedUpdates.size, 'update');
+  // Merging none records that these updates were seen, so that the next copy does not offer them again.
+  const isDeclined = selectedUpdates.size === 0;
 
   function changeSelection(changedUpdates: Update[], isSelected: boolean): void {
     const nextUpdates = new Set(selectedUpdates);
@@ -50,7 +52,7 @@ export function MergeReview({ header, fileName, returnedProject }: MergeReviewPr
   function mergeUpdates(): void {
     closeScreen(() => {
       applyEdit('merge updates', (current) => mergeCopy(current, returnedProject, [...selectedUpdates]), {
-        successMessage: `Merged ${countText}`,
+        successMessage: isDeclined ? 'Kept your values' : `Merged ${countText}`,
       });
       goBack();
     });
@@ -61,8 +63,9 @@ export function MergeReview({ header, fileName, returnedProject }: MergeReviewPr
       <Button label="Done" variant="secondary" onPress={goBack} />
     ) : (
       <Button
-        label={selectedUpdates.size === 0 ? 'Tick the updates to apply' : `Apply ${countText}`}
-        isDisabled={selectedUpdates.size === 0 || !preview.ok}
+        label={isDeclined ? 'Keep my values' : `Apply ${countText}`}
+        variant={isDeclined ? 'secondary' : 'primary'}
+        isDisabled={!preview.ok}
         onPress={mergeUpdates}
       />
     );
