@@ -52,6 +52,17 @@ describe('dragging the selected bar', () => {
     expect(app.stores.openProject.getState().undoLabel).toBeNull();
   });
 
+  test('hides the toast of the previous drag, which would contradict its note', async () => {
+    await renderSelected('Dig');
+    await performGesture('bar-move', { translationX: 2 * DAY });
+    expect(screen.getByText(/^Moved Dig/)).toBeOnTheScreen();
+
+    const drag = await startGesture('bar-move');
+    await drag.move({ translationX: -DAY });
+
+    expect(screen.queryByText(/^Moved Dig/)).toBeNull();
+  });
+
   test('scrolls while the finger holds the edge', async () => {
     const app = await renderSelected('Dig');
 

@@ -1,5 +1,14 @@
 import { useFocusEffect } from 'expo-router';
-import { createContext, useCallback, useContext, useEffect, useMemo, useState, type ReactNode } from 'react';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useLayoutEffect,
+  useMemo,
+  useState,
+  type ReactNode,
+} from 'react';
 import { AccessibilityInfo, Keyboard } from 'react-native';
 
 import { useStores } from '@/state/stores-context';
@@ -11,6 +20,7 @@ const LONG_TIMEOUT_MS = 6000;
 
 interface ToastControls {
   showToast(content: ToastContent): void;
+  hideToast(): void;
   setDockHeight(height: number): void;
   setSheetCount(update: (count: number) => number): void;
 }
@@ -25,6 +35,13 @@ function useToastControls(): ToastControls {
 
 export function useToast(): (content: ToastContent) => void {
   return useToastControls().showToast;
+}
+
+/** Hides the toast of an earlier edit when the calling preview of a new one mounts. */
+export function useHideToastOnMount(): void {
+  const { hideToast } = useToastControls();
+  // A passive effect could run after the new edit has shown its own toast.
+  useLayoutEffect(() => hideToast(), [hideToast]);
 }
 
 /** Keeps toasts above a card of `height` that is docked over the tab bar, while its screen is focused. */
@@ -57,7 +74,10 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
     setWasKeyboardVisible(Keyboard.isVisible());
     setContent(newContent);
   }, []);
-  const controls = useMemo(() => ({ showToast, setDockHeight, setSheetCount }), [showToast]);
+  const controls = useMemo(
+    () => ({ showToast, hideToast: () => setContent(null), setDockHeight, setSheetCount }),
+    [showToast],
+  );
 
   // A toast describes the latest edit, and its Undo must never revert a later one.
   useEffect(

@@ -4,6 +4,7 @@ import type { DragImpact } from '@/lib/gantt/drag-impact';
 import type { ColorName } from '@/theme';
 
 import type { IconName } from '../common/Icon';
+import { useHideToastOnMount } from '../feedback/ToastProvider';
 import { DockNotice } from './DockNotice';
 
 const OUTCOME_ICONS: Record<DragImpact['outcome'], { icon: IconName; iconColor: ColorName }> = {
@@ -14,5 +15,6 @@ const OUTCOME_ICONS: Record<DragImpact['outcome'], { icon: IconName; iconColor: 
 };
 
 export function ImpactNotice({ impact }: { impact: DragImpact }): ReactNode {
+  useHideToastOnMount();
   return <DockNotice {...OUTCOME_ICONS[impact.outcome]} title={impact.title} detail={impact.detail} />;
 }
