@@ -4,6 +4,7 @@ import { getEarnedValue } from '../analysis/earned-value';
 import { getHealth } from '../analysis/health';
 import { getResourceLoads } from '../analysis/resource-load';
 import { addDays, toEpochDay } from '../calendar/epoch-day';
+import { getWorkingDays } from '../calendar/working-days';
 import { projectSchema } from '../model/project-schema';
 import { getSchedule } from '../schedule/calculate-schedule';
 
@@ -13,6 +14,13 @@ test.each(['GBP', 'JPY', 'KWD'])('is a valid project in %s', (currency) => {
   const project = buildExample(WEEK[0], currency);
 
   expect(projectSchema.parse(project)).toEqual(project);
+});
+
+test('Christmas Day is not a working day', () => {
+  const { workingTime } = getSchedule(buildExample('2026-12-14'));
+  const christmasDay = toEpochDay('2026-12-25');
+
+  expect(getWorkingDays(workingTime).countDays(christmasDay, christmasDay)).toBe(0);
 });
 
 describe.each(WEEK)('on %s', (today) => {
