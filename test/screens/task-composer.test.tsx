@@ -169,6 +169,15 @@ describe('the level of the next task', () => {
     expect(screen.getByText(/This removes the duration of 10 days and the assignment of Ann/)).toBeOnTheScreen();
   });
 
+  test('Indent asks before a milestone becomes a summary', async () => {
+    await openComposer();
+    await submitTaskText('Handover 0d');
+
+    await pressControl('Indent');
+
+    expect(screen.getByText(/This removes the milestone/)).toBeOnTheScreen();
+  });
+
   test.each([
     ['Add under it', ['Shell', '  Walls']],
     ['Cancel', ['Shell', 'Walls']],

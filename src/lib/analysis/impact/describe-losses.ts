@@ -12,6 +12,7 @@ import type { EditLosses, Loss } from './losses';
 const LOSS_NOUNS: Record<Loss['kind'], string> = {
   task: 'task',
   duration: 'duration',
+  milestone: 'milestone',
   progress: 'progress',
   spending: 'money spent',
   price: 'price',
@@ -30,6 +31,9 @@ const LOSS_NOUNS: Record<Loss['kind'], string> = {
   'custom-values': 'custom fields',
   notes: 'notes',
 };
+
+/** Several of these read as "2 links", and not as "the link of 2 tasks". */
+const COUNTED_KINDS: Loss['kind'][] = ['task', 'milestone', 'assignment', 'link'];
 
 /** Returns "Must start on Mon 8 Mar" or "As late as possible". */
 function describeConstraint(type: ConstraintType, date: StoredDate | null, format: DisplayFormat): string {
@@ -66,7 +70,7 @@ function describeLossGroup(project: Project, losses: Loss[], format: DisplayForm
     return `${format.formatMoney(amount, project.currency)} spent`;
   }
   if (losses.length === 1) return describeLoss(project, losses[0], format);
-  if (kind === 'task' || kind === 'assignment' || kind === 'link') return formatCount(losses.length, LOSS_NOUNS[kind]);
+  if (COUNTED_KINDS.includes(kind)) return formatCount(losses.length, LOSS_NOUNS[kind]);
   return `the ${LOSS_NOUNS[kind]} of ${formatCount(losses.length, 'task')}`;
 }
 

@@ -5,6 +5,7 @@ import type { Assignment, Dependency, Project, Task } from '../../model/types';
 
 type FieldLossKind =
   | 'duration'
+  | 'milestone'
   | 'range'
   | 'calendar'
   | 'constraint'
@@ -76,6 +77,7 @@ function findTask(project: Project, taskId: string): Task | undefined {
 function listFieldLosses(task: Task, edited: Omit<Task, 'id' | 'name'>): Loss[] {
   const kinds = new Set<FieldLossKind>();
   if (task.durationDays > 0 && edited.durationDays === 0) kinds.add('duration');
+  if (task.type === 'milestone' && edited.type === 'summary') kinds.add('milestone');
   if (task.constraintType !== 'ASAP' && edited.constraintType !== task.constraintType) kinds.add('constraint');
   for (const field of FIELDS) {
     const kind = LOSS_KINDS_BY_FIELD[field];
