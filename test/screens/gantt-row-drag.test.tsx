@@ -13,6 +13,7 @@ const PLAN = buildProject({ tasks: TASKS });
 describe('dragging a row', () => {
   const PRESS_ON_PAINT = { absoluteX: 60, absoluteY: 300, y: 3.5 * ROW_HEIGHT };
   const MOVE_ABOVE_ROOF = { absoluteY: 300 - 1.5 * ROW_HEIGHT };
+  const MOVE_ABOVE_WALLS = { absoluteY: 300 - 2.5 * ROW_HEIGHT };
 
   test('moves its task into the phase under the finger', async () => {
     const app = await renderGantt(PLAN);
@@ -50,9 +51,17 @@ describe('dragging a row', () => {
     expect(app.getProject().tasks).toEqual(PLAN.tasks);
   });
 
-  test('asks before it removes a link to the phase', async () => {
+  test('into the phase that it followed links it to the task above', async () => {
     const app = await renderGantt(buildProject({ tasks: TASKS, dependencies: [['Shell', 'Paint']] }));
+
     await performGesture('row-drag', MOVE_ABOVE_ROOF, PRESS_ON_PAINT);
+
+    expect(getLinkLines(app.getProject())).toEqual(['Walls FS Paint']);
+  });
+
+  test('to the start of that phase asks before it removes the link', async () => {
+    const app = await renderGantt(buildProject({ tasks: TASKS, dependencies: [['Shell', 'Paint']] }));
+    await performGesture('row-drag', MOVE_ABOVE_WALLS, PRESS_ON_PAINT);
     expect(getLinkLines(app.getProject())).toEqual(['Shell FS Paint']);
 
     await answerDialog('Move');
