@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
+import { toggleItem } from '@/lib/collections';
 import { listColumns, type ColumnKey } from '@/lib/gantt/columns';
 import type { Project } from '@/lib/model/types';
-import { toggleItem } from '@/lib/toggle-item';
 
 import { ChecklistSheet } from './ChecklistSheet';
 

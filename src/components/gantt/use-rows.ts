@@ -1,11 +1,11 @@
 import { useDeferredValue, useMemo } from 'react';
 
+import { toggleItem } from '@/lib/collections';
 import { listSummaryIdsFromLevel } from '@/lib/gantt/outline-levels';
 import { NO_CONDITIONS, removeStaleConditions, type RowQuery } from '@/lib/gantt/row-query';
 import { buildRows, findRowIndex, NO_ROW, type GanttRow, type RowList } from '@/lib/gantt/rows';
 import { findTaskIndex, getAncestorIndexes, getOutline } from '@/lib/model/outline';
 import type { Project } from '@/lib/model/types';
-import { toggleItem } from '@/lib/toggle-item';
 import { useOpenProject, useToday } from '@/state/hooks';
 import { useStores } from '@/state/stores-context';
 

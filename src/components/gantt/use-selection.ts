@@ -1,13 +1,13 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useEffectEvent, useMemo, useState } from 'react';
 
+import { toggleItem } from '@/lib/collections';
 import { getTaskSpan } from '@/lib/gantt/bar-spans';
 import { findRowIndex, NO_ROW, type GanttRow, type RowList, type TaskRow } from '@/lib/gantt/rows';
 import type { DaySpan } from '@/lib/gantt/time-scale';
 import { findTaskIndex } from '@/lib/model/outline';
 import type { Project } from '@/lib/model/types';
 import { getSchedule } from '@/lib/schedule/calculate-schedule';
-import { toggleItem } from '@/lib/toggle-item';
 
 import { useTaskActions } from '../task-actions/use-task-actions';
 import type { Rows } from './use-rows';
@@ -31,7 +31,11 @@ export interface Selection {
   span: DaySpan | null;
   /** The tasks that the composer has added since another task was last tapped, or the Gantt was last left. */
   addedTaskIds: readonly string[];
+  /** Increases with each call of `requestReveal`. */
+  revealRequestCount: number;
   setMode(mode: Mode): void;
+  /** Scrolls the selected row and its bar into view after the next render. */
+  requestReveal(): void;
   /** Selects the task even when it is collapsed away or filtered out. `compose` is for a task that was just added. */
   showTask(taskId: string, kind?: 'task' | 'compose'): void;
   pressRow(row: TaskRow): void;
@@ -66,6 +70,7 @@ export function useSelection(project: Project, { rowList, unhideTask, expandAnce
   const actions = useTaskActions();
   const [chosenMode, setMode] = useState(IDLE_MODE);
   const [addedTaskIds, setAddedTaskIds] = useState(NO_TASK_IDS);
+  const [revealRequestCount, setRevealRequestCount] = useState(0);
   const rowIndex = useMemo(() => findModeRowIndex(chosenMode, project, rowList), [chosenMode, project, rowList]);
   const mode = useMemo(
     () => resolveMode(chosenMode, project, rowList, rowIndex),
@@ -102,7 +107,9 @@ export function useSelection(project: Project, { rowList, unhideTask, expandAnce
     rowIndex,
     span: row?.kind === 'task' ? getTaskSpan(getSchedule(project), row.node.index) : null,
     addedTaskIds,
+    revealRequestCount,
     setMode,
+    requestReveal: () => setRevealRequestCount((count) => count + 1),
     pressRow,
     showTask(taskId, kind = 'task') {
       unhideTask(taskId);

@@ -2,11 +2,11 @@ import { useCallback, useMemo, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useStore } from 'zustand';
 
+import { toggleItem } from '@/lib/collections';
 import { addTasks, listChainLinks } from '@/lib/edits/add-tasks';
 import { getTask } from '@/lib/model/outline';
 import { parseTaskLines, type TaskLine } from '@/lib/text/parse-task-lines';
 import { formatCount } from '@/lib/text/quantities';
-import { toggleItem } from '@/lib/toggle-item';
 import { useServices } from '@/services/services-context';
 import { EMPTY_DRAFT } from '@/state/composer-store';
 import { useDisplayFormat } from '@/state/hooks';

@@ -10,13 +10,15 @@ interface RecordCounts {
   resourceCount?: number;
 }
 
+export const TASK_LIMIT_MESSAGE = 'A project can have up to 20,000 tasks';
+
 /** Returns the user's message for the first count over its limit, or null. */
 export function findCountViolation({
   taskCount = 0,
   dependencyCount = 0,
   resourceCount = 0,
 }: RecordCounts): string | null {
-  if (taskCount > LIMITS.taskCount) return 'A project can have up to 20,000 tasks';
+  if (taskCount > LIMITS.taskCount) return TASK_LIMIT_MESSAGE;
   if (dependencyCount > LIMITS.dependencyCount) return 'A project can have up to 100,000 links';
   if (resourceCount > LIMITS.resourceCount) return 'A project can have up to 2,000 resources';
   return null;

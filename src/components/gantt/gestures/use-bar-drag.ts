@@ -131,8 +131,8 @@ export function useBarDrag(gantt: Gantt, chartPan: PanGesture): BarDragControls 
     const target = getDragTarget(project, { taskId, kind, dayDelta });
     if (target?.kind === 'move') actions.moveToDate(taskId, target.date);
     else if (target?.kind === 'resize') actions.setDuration(taskId, target.durationDays);
-    // A new mode object brings the bar back into view, where a refused drag scrolled away from it.
-    selection.setMode({ ...selection.mode });
+    // A refused drag leaves the bar where it was, which the drag may have scrolled out of view.
+    selection.requestReveal();
   });
 
   const isDragging = drag !== null;

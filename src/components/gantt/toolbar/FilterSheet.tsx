@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
+import { toggleItem } from '@/lib/collections';
 import { matchTasks } from '@/lib/gantt/match-tasks';
 import {
   GROUPING_LABELS,
@@ -13,7 +14,6 @@ import {
 } from '@/lib/gantt/row-query';
 import type { Project } from '@/lib/model/types';
 import { formatCount, formatNameList } from '@/lib/text/quantities';
-import { toggleItem } from '@/lib/toggle-item';
 import { useToday } from '@/state/hooks';
 import { sizes } from '@/theme';
 

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { toggleItem } from '@/lib/collections';
 import { describeDateWindow } from '@/lib/gantt/date-window';
 import {
   DEFAULT_ROW_QUERY,
@@ -16,7 +17,6 @@ import { getResource } from '@/lib/model/assignment-index';
 import { getTask } from '@/lib/model/outline';
 import type { Project } from '@/lib/model/types';
 import type { DisplayFormat } from '@/lib/text/display-format';
-import { toggleItem } from '@/lib/toggle-item';
 import { useDisplayFormat } from '@/state/hooks';
 import { spacing } from '@/theme';
 

@@ -1,8 +1,8 @@
+import { toggleItem } from '@/lib/collections';
 import { toggleFieldValue, type RowQuery } from '@/lib/gantt/row-query';
 import { listFieldValues, listTaskFields } from '@/lib/gantt/task-fields';
 import { getWbsCodes } from '@/lib/model/outline';
 import type { Project } from '@/lib/model/types';
-import { toggleItem } from '@/lib/toggle-item';
 
 import type { IconName } from '../../common/Icon';
 import type { ChecklistItem } from '../ChecklistSheet';

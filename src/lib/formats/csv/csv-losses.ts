@@ -1,3 +1,4 @@
+import { listDuplicates } from '../../collections';
 import { getTaskAssignments } from '../../model/assignment-index';
 import type { Project, Task } from '../../model/types';
 import { formatCount } from '../../text/quantities';
@@ -7,10 +8,7 @@ import { toResourceNameKey } from '../shared/table/read-resources';
 import { TABLE_CAPABILITIES } from '../shared/table/table-losses';
 
 function findRepeatedResourceNames({ resources }: Project): string[] {
-  const nameKeys = new Set<string>();
-  return resources
-    .filter(({ name }) => nameKeys.size === nameKeys.add(toResourceNameKey(name)).size)
-    .map(({ name }) => name);
+  return listDuplicates(resources, ({ name }) => toResourceNameKey(name)).map(({ name }) => name);
 }
 
 /** An import gives a task's actual cost, less its actual price, to its first assignment. */

@@ -6,7 +6,14 @@ import { MAX_TITLE_ROW_COUNT, scoreHeader } from '../shared/table/find-table';
 import { unguardFormula } from '../shared/table/formula-guard';
 import { taskHeaderMatcher } from '../shared/table/header-matchers';
 import { readSheets } from '../shared/table/read-sheets';
-import { checkRowCount, isFilled, MAX_COLUMN_COUNT, SERIAL_EPOCH_DAY, type Row } from '../shared/table/sheet';
+import {
+  checkRowCount,
+  createOversizedSheetError,
+  isFilled,
+  MAX_COLUMN_COUNT,
+  SERIAL_EPOCH_DAY,
+  type Row,
+} from '../shared/table/sheet';
 import { decodeText } from '../shared/text-codec';
 import { UnreadableFileError } from '../shared/unreadable-file-error';
 
@@ -67,7 +74,7 @@ function* parseRows(fileText: string): Job<Row[]> {
   const newline = /\r\n?|\n/.exec(text)?.[0] === '\r' ? '\r' : '\n';
   const delimiter = separatorMatch?.[1] ?? (yield* detectDelimiter(text, newline));
   if (exceedsCount(text, newline, MAX_LINE_COUNT) || exceedsCount(text, delimiter, MAX_CELL_COUNT)) {
-    checkRowCount(Infinity);
+    throw createOversizedSheetError();
   }
 
   const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline });
@@ -83,7 +90,8 @@ function* parseRows(fileText: string): Job<Row[]> {
     if (!record.some(isFilled)) return;
     const lastCell = record[record.length - 1];
     if (lastCell.endsWith('\r')) record[record.length - 1] = lastCell.slice(0, -1);
-    checkRowCount(rows.push({ number: index + 1, cells: record.slice(0, MAX_COLUMN_COUNT).map(unguardFormula) }));
+    rows.push({ number: index + 1, cells: record.slice(0, MAX_COLUMN_COUNT).map(unguardFormula) });
+    checkRowCount(rows.length);
   });
   return rows;
 }

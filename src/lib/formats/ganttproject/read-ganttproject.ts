@@ -1,5 +1,6 @@
 import { MAX_DAY, toEpochDay, toIsoDate } from '../../calendar/epoch-day';
 import { getWorkingDays, type WorkingDays } from '../../calendar/working-days';
+import { addToGroup } from '../../collections';
 import { mapInBatches, scaleProgress, type Job } from '../../jobs/job';
 import { LIMITS } from '../../model/limits';
 import type { CustomField, IsoDate } from '../../model/types';
@@ -133,12 +134,6 @@ function readDependency(link: XmlElement, predecessor: XmlElement): DraftDepende
     type: LINK_TYPES[(getNumber(link, '@type') ?? 0) - 1] ?? 'FS',
     lag: { unit: 'days', value: getNumber(link, '@difference') ?? 0 },
   };
-}
-
-function addToGroup<Item>(groups: Map<string, Item[]>, key: string, item: Item): void {
-  const group = groups.get(key);
-  if (group === undefined) groups.set(key, [item]);
-  else group.push(item);
 }
 
 /** Returns the days off by resource key. A vacation's `end` is the day after it. */

@@ -1,3 +1,4 @@
+import { addToGroup } from '../../collections';
 import { mapInBatches, scaleProgress, type Job } from '../../jobs/job';
 import { findCountViolation } from '../../model/project-limits';
 import { toLag } from '../shared/microsoft-project/codes';
@@ -18,8 +19,7 @@ export function* readLinks(storage: MppStorage): Job<Map<number | undefined, Lin
   const linkJob = mapInBatches(rows, (row) => {
     const successorUid = decodeInteger(row.getValue(FIELD.successorUid));
     const lagFormat = decodeInteger(row.getValue(FIELD.lagFormat));
-    if (!linksByUid.has(successorUid)) linksByUid.set(successorUid, []);
-    linksByUid.get(successorUid)!.push({
+    addToGroup(linksByUid, successorUid, {
       predecessorUid: String(decodeInteger(row.getValue(FIELD.predecessorUid))),
       type: decodeInteger(row.getValue(FIELD.type)),
       lag: toLag(decodeInteger(row.getValue(FIELD.lag)), lagFormat),

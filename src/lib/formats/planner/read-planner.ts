@@ -2,6 +2,7 @@ import { toDays } from '../../calendar/durations';
 import { toIsoDate } from '../../calendar/epoch-day';
 import { getStartDay, isMidnight, toStoredDate, type Instant } from '../../calendar/instant';
 import type { WorkingTime } from '../../calendar/working-time';
+import { addToGroup } from '../../collections';
 import { mapInBatches, scaleProgress } from '../../jobs/job';
 import { listInheritedCalendars } from '../../model/calendars';
 import { isLinkFromFinish } from '../../model/records';
@@ -186,9 +187,8 @@ export const readPlanner: ProjectReader = function* (bytes, { encoding }) {
   const readAllocation = (element: XmlElement): void => {
     const keys = { taskKey: getKey(element, '@task-id'), resourceKey: getKey(element, '@resource-id') };
     const units = (getNumber(element, '@units') ?? 100) / 100;
-    if (!assignmentsByKey.has(keys.taskKey)) assignmentsByKey.set(keys.taskKey, []);
     const amount = materialKeys.has(keys.resourceKey) ? { quantity: units } : { units };
-    assignmentsByKey.get(keys.taskKey)!.push({ ...keys, ...amount });
+    addToGroup(assignmentsByKey, keys.taskKey, { ...keys, ...amount });
   };
   yield* scaleProgress(mapRecords(records.allocation, readAllocation), 0.65, 0.75);
 

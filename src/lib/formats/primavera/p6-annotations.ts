@@ -1,10 +1,11 @@
 import { decodeHTML } from 'entities/decode';
 
 import { removeTime } from '../../calendar/epoch-day';
+import { groupBy } from '../../collections';
 import type { CustomField } from '../../model/types';
 import { isActivitySubject } from './p6-keywords';
 import type { P6Plan } from './p6-projects';
-import { groupBy, indexById, type P6File, type P6Record } from './p6-records';
+import { indexById, type P6File, type P6Record } from './p6-records';
 
 export interface CustomValues {
   customFields: CustomField[];

@@ -1,8 +1,9 @@
+import { groupBy } from '../../collections';
 import { countIntervalMinutes, normalizeIntervals, WEEKDAYS } from '../../model/calendars';
 import { LIMITS } from '../../model/limits';
 import type { Calendar } from '../../model/types';
 import { UnreadableFileError } from '../shared/unreadable-file-error';
-import { groupBy, indexById, type P6Activity, type P6File } from './p6-records';
+import { indexById, type P6Activity, type P6File } from './p6-records';
 
 const TIME_OF_DAY = /^\s*(\d\d?):(\d\d)/;
 const DEFAULT_HOURS_PER_DAY = 8;

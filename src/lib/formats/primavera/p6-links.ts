@@ -1,10 +1,11 @@
+import { groupBy } from '../../collections';
 import { isLinkFromFinish } from '../../model/records';
 import type { StoredDate } from '../../model/types';
 import type { DraftDependency } from '../shared/draft';
 import { getStoredDates } from './p6-dates';
 import { parseDependencyType } from './p6-keywords';
 import type { P6Plan } from './p6-projects';
-import { groupBy, indexById, type P6Activity, type P6File, type P6Record } from './p6-records';
+import { indexById, type P6Activity, type P6File, type P6Record } from './p6-records';
 import type { P6Warnings } from './p6-warnings';
 
 type Relationship = P6Record<'relationships'>;

@@ -1,7 +1,8 @@
+import { groupBy } from '../../collections';
 import { LIMITS } from '../../model/limits';
 import { UnreadableFileError } from '../shared/unreadable-file-error';
 import type { P6Plan } from './p6-projects';
-import { groupBy, indexById, type P6Activity, type P6File, type P6Record } from './p6-records';
+import { indexById, type P6Activity, type P6File, type P6Record } from './p6-records';
 
 type WbsNode = P6Record<'wbsNodes'>;
 

@@ -1,6 +1,7 @@
+import { groupBy } from '../../collections';
 import type { ProjectChoice } from '../shared/draft';
 import { UnreadableFileError } from '../shared/unreadable-file-error';
-import { groupBy, type P6Activity, type P6File, type P6Project } from './p6-records';
+import type { P6Activity, P6File, P6Project } from './p6-records';
 
 /** A project of the file, with its activities. */
 export interface P6Plan extends ProjectChoice {

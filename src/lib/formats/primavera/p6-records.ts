@@ -89,14 +89,3 @@ export function readRecord<Kind extends RecordKind, Source>(
 export function indexById<Item extends { id?: string }>(items: readonly Item[]): Map<string | undefined, Item> {
   return new Map(items.filter(({ id }) => id !== undefined).map((item) => [item.id, item]));
 }
-
-export function groupBy<Item, Key>(items: readonly Item[], getKey: (item: Item) => Key): Map<Key, Item[]> {
-  const groups = new Map<Key, Item[]>();
-  for (let index = 0; index < items.length; index++) {
-    const key = getKey(items[index]);
-    const group = groups.get(key);
-    if (group === undefined) groups.set(key, [items[index]]);
-    else group.push(items[index]);
-  }
-  return groups;
-}

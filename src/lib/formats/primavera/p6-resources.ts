@@ -1,9 +1,10 @@
+import { groupBy } from '../../collections';
 import { createDerivedRules } from '../../model/calendars';
 import type { StoredDate } from '../../model/types';
 import type { DraftAssignment, DraftResource } from '../shared/draft';
 import { parseActivityType, parseResourceType } from './p6-keywords';
 import type { P6Plan } from './p6-projects';
-import { groupBy, indexById, type P6File, type P6Record } from './p6-records';
+import { indexById, type P6File, type P6Record } from './p6-records';
 import type { P6Warnings } from './p6-warnings';
 
 type P6Assignment = P6Record<'assignments'>;

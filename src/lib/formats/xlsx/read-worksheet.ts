@@ -116,7 +116,8 @@ export function* readWorksheet(xml: string, context: WorkbookContext): Job<Sheet
   for (let index = 0; index < records.row.length; index++) {
     if (index % 20 === 0) yield 0.1;
     if (!CELL_CONTENT.test(records.row[index])) continue;
-    checkRowCount(filledIndexes.push(index));
+    filledIndexes.push(index);
+    checkRowCount(filledIndexes.length);
     filledRecords.push(records.row[index].replace(EMPTY_CELLS, ''));
   }
   const currencySymbols: string[] = [];

@@ -1,5 +1,6 @@
 import { hasTime } from '../../../calendar/epoch-day';
-import { getWbsCodes } from '../../../model/outline';
+import { listDuplicates } from '../../../collections';
+import { getTask, getWbsCodes } from '../../../model/outline';
 import type { Project, Task } from '../../../model/types';
 import { formatCount } from '../../../text/quantities';
 import { removeControlCharacters } from '../text-codec';
@@ -20,10 +21,8 @@ function findCodedTasks({ tasks }: Project): string[] {
 }
 
 function findParallelLinks(project: Project): string[] {
-  const pairs = new Set<string>();
-  return findSuccessors(({ predecessorId, successorId }) => {
-    return pairs.size === pairs.add(`${predecessorId}\n${successorId}`).size;
-  })(project);
+  const links = listDuplicates(project.dependencies, (link) => `${link.predecessorId}\n${link.successorId}`);
+  return links.map(({ successorId }) => getTask(project, successorId).name);
 }
 
 /** The checks of the fields of `Task` and `Dependency`. */

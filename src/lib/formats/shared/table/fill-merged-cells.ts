@@ -1,3 +1,4 @@
+import { addToGroup } from '../../../collections';
 import { findColumnField, type Cell, type MergedCell, type Table } from './sheet';
 import type { TableField } from './table-fields';
 
@@ -12,7 +13,7 @@ export function fillMergedCells(table: Table<TableField>): Table<TableField> {
   for (const mergedCell of mergedCells) {
     const { columnIndex, firstRowNumber } = mergedCell;
     if (TOTAL_FIELDS.includes(findColumnField(table, columnIndex))) continue;
-    if (!mergedCellsByRow.get(firstRowNumber)?.push(mergedCell)) mergedCellsByRow.set(firstRowNumber, [mergedCell]);
+    addToGroup(mergedCellsByRow, firstRowNumber, mergedCell);
   }
 
   const openCellsByColumn = new Map<number, { cell: Cell | undefined; lastRowNumber: number }>();

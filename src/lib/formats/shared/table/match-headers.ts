@@ -1,3 +1,4 @@
+import { addToGroup } from '../../../collections';
 import type { DurationStyle } from '../../../text/parse-duration';
 import { normalizeCharacters } from '../../../text/term-index';
 import { parseTimeUnit, type TimeUnit } from '../../../text/time-units';
@@ -64,7 +65,7 @@ function indexEntries(terms: HeaderTerms<string>, toKey: (header: string) => str
   const entryIndexesByKey = new Map<string, number[]>();
   terms.forEach(([, headers], entryIndex) => {
     for (const key of new Set(headers.split(',').map(toKey))) {
-      if (key !== '') entryIndexesByKey.set(key, [...(entryIndexesByKey.get(key) ?? []), entryIndex]);
+      if (key !== '') addToGroup(entryIndexesByKey, key, entryIndex);
     }
   });
   return entryIndexesByKey;

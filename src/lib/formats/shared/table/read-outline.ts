@@ -1,3 +1,4 @@
+import { addToGroup } from '../../../collections';
 import { mapInBatches, type Job } from '../../../jobs/job';
 import { NO_PARENT } from '../../../model/outline';
 import { isEmptyValue } from '../terms/keywords';
@@ -36,7 +37,7 @@ function* findParentsByCode(rows: TaskRow[], getCode: (row: TaskRow) => string):
   const indexesByCode = new Map<string, number[]>();
   const codes = yield* mapInBatches(rows, (row, index) => {
     const code = getCode(row).slice(0, MAX_CODE_LENGTH).replace(CODE_SEPARATOR, '.').replace(CODE_PADDING, '');
-    if (indexesByCode.get(code)?.push(index) === undefined) indexesByCode.set(code, [index]);
+    addToGroup(indexesByCode, code, index);
     return code;
   });
   let previousParentIndex = NO_PARENT;

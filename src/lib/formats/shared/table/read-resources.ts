@@ -45,7 +45,8 @@ function createResourceRegistry(): ResourceRegistry {
     findByName,
     addResource(fields, id) {
       const resource = { key: String(resources.length), ...fields };
-      refuseViolation(findCountViolation({ resourceCount: resources.push(resource) }));
+      resources.push(resource);
+      refuseViolation(findCountViolation({ resourceCount: resources.length }));
       if (id) resourcesById.set(id, resource);
       if (!findByName(resource.name)) resourcesByName.set(toResourceNameKey(resource.name), resource);
       return resource;

@@ -1,6 +1,6 @@
 import { toEpochDay } from '../../../calendar/epoch-day';
-import { findCountViolation } from '../../../model/project-limits';
-import { refuseViolation } from '../unreadable-file-error';
+import { TASK_LIMIT_MESSAGE } from '../../../model/project-limits';
+import { UnreadableFileError } from '../unreadable-file-error';
 
 /** A workbook's plain numbers stay numbers. Its dates, times and percentages become text, as they are in CSV. */
 export type Cell = string | number;
@@ -53,9 +53,13 @@ export const MAX_COLUMN_COUNT = 256;
 // Far above the task limit, which leaves room for a sheet of assignments.
 const MAX_ROW_COUNT = 200_000;
 
+export function createOversizedSheetError(): UnreadableFileError {
+  return new UnreadableFileError(`${TASK_LIMIT_MESSAGE}.`);
+}
+
 /** Throws `UnreadableFileError` for more filled rows than the sheet of any project within the limits has. */
 export function checkRowCount(rowCount: number): void {
-  if (rowCount > MAX_ROW_COUNT) refuseViolation(findCountViolation({ taskCount: rowCount }));
+  if (rowCount > MAX_ROW_COUNT) throw createOversizedSheetError();
 }
 
 /** Returns the trimmed text of `cell`. */

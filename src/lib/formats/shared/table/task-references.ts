@@ -2,6 +2,7 @@ import { fromHex } from '@exodus/bytes/hex.js';
 import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
 
 import { countAtMost } from '../../../calendar/working-time';
+import { addToGroup } from '../../../collections';
 import { mapInBatches, type Job } from '../../../jobs/job';
 import { foldText } from '../../../text/fold-text';
 import { normalizeCharacters } from '../../../text/term-index';
@@ -48,7 +49,7 @@ function* indexRows(rows: TaskRow[], getReference: (row: TaskRow, index: number)
   const indexesByKey = new Map<string, number[]>();
   yield* mapInBatches(rows, (row, index) => {
     const key = toReferenceKey(getReference(row, index));
-    if (key !== '' && indexesByKey.get(key)?.push(index) === undefined) indexesByKey.set(key, [index]);
+    if (key !== '') addToGroup(indexesByKey, key, index);
   });
   return { findRows: (reference) => indexesByKey.get(reference) ?? indexesByKey.get(toReferenceKey(reference)) };
 }

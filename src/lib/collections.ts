@@ -1,0 +1,34 @@
+/** Appends `item` to the array that `groups` has for `key`, and creates that array if there is none. */
+export function addToGroup<Key, Item>(groups: Map<Key, Item[]>, key: Key, item: Item): void {
+  const group = groups.get(key);
+  if (group === undefined) groups.set(key, [item]);
+  else group.push(item);
+}
+
+/** `Map.groupBy`, which Hermes does not implement. */
+export function groupBy<Item, Key>(items: readonly Item[], getKey: (item: Item) => Key): Map<Key, Item[]> {
+  const groups = new Map<Key, Item[]>();
+  for (let index = 0; index < items.length; index++) {
+    const key = getKey(items[index]);
+    const group = groups.get(key);
+    if (group === undefined) groups.set(key, [items[index]]);
+    else group.push(items[index]);
+  }
+  return groups;
+}
+
+/** Returns the items whose key equals that of an earlier item. */
+export function listDuplicates<Item>(items: readonly Item[], getKey: (item: Item) => string): Item[] {
+  const seenKeys = new Set<string>();
+  return items.filter((item) => {
+    const key = getKey(item);
+    const isDuplicate = seenKeys.has(key);
+    seenKeys.add(key);
+    return isDuplicate;
+  });
+}
+
+/** Returns `items` without `item` when it has it, and otherwise with `item` at the end. */
+export function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {
+  return items.includes(item) ? items.filter((candidate) => candidate !== item) : [...items, item];
+}
