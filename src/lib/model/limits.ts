@@ -16,6 +16,14 @@ export const LIMITS = {
   nameLength: 255,
   durationDays: 3650,
   lagDays: 365,
+  units: 100_000,
+  workHours: 1e9,
+  quantity: 1e9,
+  minHoursPerDay: 0.25,
+  maxHoursPerDay: 24,
   minDate: '1970-01-01',
   maxDate: '2199-12-31',
 } as const;
+
+/** The years from `minDate` to `maxDate`, for messages. */
+export const YEAR_RANGE_TEXT = `from ${LIMITS.minDate.slice(0, 4)} to ${LIMITS.maxDate.slice(0, 4)}`;

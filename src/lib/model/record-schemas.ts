@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { memoizeByValue } from '../memoize';
 import { MINUTES_PER_DAY } from './calendars';
-import { LIMITS } from './limits';
+import { LIMITS, YEAR_RANGE_TEXT } from './limits';
 import { ASSIGNMENT_DEFAULTS, DEPENDENCY_DEFAULTS, isDatedConstraint, TASK_DEFAULTS } from './records';
 import {
   CONSTRAINT_TYPES,
@@ -42,7 +42,7 @@ export const nameSchema = z
   .max(LIMITS.nameLength, `A name can have up to ${LIMITS.nameLength} characters`);
 export const dateSchema = z.iso
   .date('Enter a valid date')
-  .refine((date) => date >= LIMITS.minDate && date <= LIMITS.maxDate, 'Dates must be from 1970 to 2199');
+  .refine((date) => date >= LIMITS.minDate && date <= LIMITS.maxDate, `Dates must be ${YEAR_RANGE_TEXT}`);
 
 const STORED_DATE = /^\d{4}-\d\d-\d\d(T(([01]\d|2[0-3]):[0-5]\d|24:00))?$/;
 // Tasks share few dates, and this is the slowest check of opening a plan.
@@ -63,7 +63,7 @@ const externalIdSchema = z.string().min(1).max(LIMITS.nameLength).nullable();
 
 const MONEY_MESSAGE = 'Enter an amount of zero or more';
 const moneySchema = z.number(MONEY_MESSAGE).min(0, MONEY_MESSAGE).int('This amount is too large');
-const unitsSchema = createRangeSchema(0, 100_000, 'Units must be from 0 to 100,000');
+const unitsSchema = createRangeSchema(0, LIMITS.units, 'Units must be from 0 to 100,000');
 const signedMoneySchema = z.number('Enter an amount').int('This amount is too large');
 const durationSchema = createRangeSchema(
   0,
@@ -72,7 +72,11 @@ const durationSchema = createRangeSchema(
 );
 
 export const workingDaysSchema = z.array(z.int().min(0).max(6)).min(1, 'Choose at least one working day');
-export const hoursPerDaySchema = createRangeSchema(0.25, 24, 'A working day must be from 0.25 to 24 hours');
+export const hoursPerDaySchema = createRangeSchema(
+  LIMITS.minHoursPerDay,
+  LIMITS.maxHoursPerDay,
+  `A working day must be from ${LIMITS.minHoursPerDay} to ${LIMITS.maxHoursPerDay} hours`,
+);
 export const minuteOfDaySchema = z.int().min(0).max(MINUTES_PER_DAY);
 
 const intervalsSchema = z
@@ -248,10 +252,12 @@ export const assignmentSchema = z.object({
   taskId: idSchema,
   resourceId: idSchema,
   units: unitsSchema.default(ASSIGNMENT_DEFAULTS.units),
-  workHours: createRangeSchema(0, 1e9, 'Work must be from 0 to 1,000,000,000 hours')
+  workHours: createRangeSchema(0, LIMITS.workHours, 'Work must be from 0 to 1,000,000,000 hours')
     .nullable()
     .default(ASSIGNMENT_DEFAULTS.workHours),
-  quantity: createRangeSchema(0, 1e9, 'Quantity must be from 0 to 1,000,000,000').default(ASSIGNMENT_DEFAULTS.quantity),
+  quantity: createRangeSchema(0, LIMITS.quantity, 'Quantity must be from 0 to 1,000,000,000').default(
+    ASSIGNMENT_DEFAULTS.quantity,
+  ),
   costAmount: moneySchema.default(ASSIGNMENT_DEFAULTS.costAmount),
   actualCost: moneySchema.nullable().default(ASSIGNMENT_DEFAULTS.actualCost),
   externalId: externalIdSchema.default(ASSIGNMENT_DEFAULTS.externalId),

@@ -1,5 +1,6 @@
 import { MAX_DAY, MIN_DAY } from '../calendar/epoch-day';
 import { memoizeByReference } from '../memoize';
+import { YEAR_RANGE_TEXT } from '../model/limits';
 import type { Project } from '../model/types';
 import { runBackwardPass } from './backward-pass';
 import { runForwardPass } from './forward-pass';
@@ -48,5 +49,5 @@ export function findDateRangeViolation(schedule: Schedule): string | null {
   const isOutOfRange = schedule.graph.drivingFlags.includes(false)
     ? schedule.tasks.some(isOutside)
     : isOutside(schedule);
-  return isOutOfRange ? 'A plan’s dates must be from 1970 to 2199' : null;
+  return isOutOfRange ? `A plan’s dates must be ${YEAR_RANGE_TEXT}` : null;
 }

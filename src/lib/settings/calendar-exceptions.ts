@@ -1,7 +1,7 @@
 import { addDays, toEpochDay } from '../calendar/epoch-day';
 import { EditError } from '../edits/edit-error';
 import { MINUTES_PER_DAY } from '../model/calendars';
-import { LIMITS } from '../model/limits';
+import { LIMITS, YEAR_RANGE_TEXT } from '../model/limits';
 import type { CalendarException, IsoDate } from '../model/types';
 import { isSameIntervals, parseDayText } from './shifts-text';
 
@@ -30,8 +30,8 @@ export function parseExceptionForm(
   { name, start, finish, dayText }: ExceptionForm,
   hoursPerDay: number,
 ): CalendarException {
-  if (start < LIMITS.minDate) refuseField('start', 'Dates must be from 1970 to 2199');
-  if (finish > LIMITS.maxDate) refuseField('finish', 'Dates must be from 1970 to 2199');
+  if (start < LIMITS.minDate) refuseField('start', `Dates must be ${YEAR_RANGE_TEXT}`);
+  if (finish > LIMITS.maxDate) refuseField('finish', `Dates must be ${YEAR_RANGE_TEXT}`);
   if (finish < start) refuseField('finish', 'The last day cannot be before the first day');
   if (toEpochDay(finish) - toEpochDay(start) >= MAX_RANGE_DAY_COUNT)
     refuseField('finish', 'A range can be up to ten years long');

@@ -1,5 +1,6 @@
 import { formatMinuteOfDay } from '../calendar/instant';
 import { countIntervalMinutes, createDayIntervals, MINUTES_PER_DAY } from '../model/calendars';
+import { LIMITS } from '../model/limits';
 import type { TimeInterval } from '../model/types';
 import type { DecimalSeparator } from '../text/parse-number';
 import { formatWorkingHours, parseWorkingHours } from './working-week';
@@ -30,7 +31,7 @@ export function formatDayText(
 ): string {
   if (intervals.length === 0 || isSameIntervals(intervals, createDayIntervals(hoursPerDay))) return '';
   const hours = countIntervalMinutes(intervals) / 60;
-  const hasStandardTimes = hours >= 0.25 && isSameIntervals(intervals, createDayIntervals(hours));
+  const hasStandardTimes = hours >= LIMITS.minHoursPerDay && isSameIntervals(intervals, createDayIntervals(hours));
   return hasStandardTimes ? formatWorkingHours(hours, decimalSeparator) : formatShifts(intervals);
 }
 

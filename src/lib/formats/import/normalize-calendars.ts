@@ -12,7 +12,7 @@ export interface NormalizedCalendars extends Pick<Project, 'hoursPerDay' | 'cale
   idByKey: Map<string, string>;
 }
 
-const HOURS_RANGE = { min: 0.25, max: 24 };
+const HOURS_RANGE = { min: LIMITS.minHoursPerDay, max: LIMITS.maxHoursPerDay };
 
 function repairIntervals(intervals: TimeInterval[]): TimeInterval[] {
   const rounded = intervals.map(({ start, end }) => ({ start: Math.round(start), end: Math.round(end) }));

@@ -2,6 +2,7 @@ import { calculateAssignmentCost } from '../../analysis/cost';
 import { toMinutes } from '../../calendar/durations';
 import { getCalendarTime } from '../../calendar/project-calendars';
 import { mapInBatches, scaleProgress, type Job } from '../../jobs/job';
+import { LIMITS } from '../../model/limits';
 import { createAssignment, createResource } from '../../model/records';
 import type { Assignment, Resource, Task } from '../../model/types';
 import type { DraftAssignment, DraftResource, ProjectDraft } from '../shared/draft';
@@ -17,8 +18,9 @@ export interface NormalizedResources {
   tasks: Task[];
 }
 
-const UNITS_RANGE = { min: 0, max: 100_000 };
-const QUANTITY_RANGE = { min: 0, max: 1e9 };
+const UNITS_RANGE = { min: 0, max: LIMITS.units };
+const WORK_HOURS_RANGE = { min: 0, max: LIMITS.workHours };
+const QUANTITY_RANGE = { min: 0, max: LIMITS.quantity };
 
 function normalizeResource(resource: DraftResource, { repairs, calendars, createId }: NormalizationContext): Resource {
   const name = repairs.repairName(resource.name);
@@ -55,7 +57,7 @@ function normalizeAssignment(
     taskId: task.id,
     resourceId: resource.id,
     units: repairs.repairNumber(units, UNITS_RANGE, name),
-    workHours: isEven || resource.type !== 'work' ? null : repairs.repairNumber(workHours, QUANTITY_RANGE, name),
+    workHours: isEven || resource.type !== 'work' ? null : repairs.repairNumber(workHours, WORK_HOURS_RANGE, name),
     quantity: repairs.repairNumber(quantity, QUANTITY_RANGE, name),
     costAmount: repairs.repairMoney(costAmount, name),
     actualCost: actualCost === undefined ? null : repairs.repairMoney(actualCost, name),

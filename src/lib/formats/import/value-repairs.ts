@@ -1,6 +1,6 @@
 import { addDays, hasTime, removeTime } from '../../calendar/epoch-day';
 import { clamp } from '../../clamp';
-import { LIMITS } from '../../model/limits';
+import { LIMITS, YEAR_RANGE_TEXT } from '../../model/limits';
 import { toMinorUnits } from '../../model/money';
 import type { StoredDate } from '../../model/types';
 import { getDateValidity } from '../shared/date-validity';
@@ -66,7 +66,7 @@ export function createValueRepairs(warnings: WarningCollector<RepairCode>, curre
     const validity = getDateValidity(day);
     if (validity === 'valid') return hasTime(date) && !TIME_SUFFIX.test(date.slice(day.length)) ? day : date;
     if (validity === 'out-of-range') {
-      throw new UnreadableFileError(`Dates must be from 1970 to 2199, but “${subject}” has ${day}.`);
+      throw new UnreadableFileError(`Dates must be ${YEAR_RANGE_TEXT}, but “${subject}” has ${day}.`);
     }
     warnings.add('invalid-date', subject);
     return undefined;

@@ -1,5 +1,6 @@
 import { formatMinuteOfDay } from '../../calendar/instant';
 import { memoizeByValue } from '../../memoize';
+import { LIMITS } from '../../model/limits';
 import type { RateUnit, StoredDate } from '../../model/types';
 import { parseTimeSpan, type DurationStyle, type TimeSpan } from '../../text/parse-duration';
 import { parseNumber, type DecimalSeparator } from '../../text/parse-number';
@@ -73,7 +74,7 @@ function readDurationStyle(document: MpxDocument, language?: UnitLanguage): Dura
   const [dayHours, weekHours] = [3, 4].map(
     (index) => parseNumber(document.getValues(RECORD.defaults)[index] ?? '', decimalSeparator) ?? 0,
   );
-  const hoursPerDay = dayHours >= 0.25 && dayHours <= 24 ? dayHours : 8;
+  const hoursPerDay = dayHours >= LIMITS.minHoursPerDay && dayHours <= LIMITS.maxHoursPerDay ? dayHours : 8;
   const daysPerWeek = weekHours > 0 ? weekHours / hoursPerDay : 5;
   const defaultUnit = DURATION_UNITS[parseInt(document.getValues(RECORD.defaults)[0] ?? '', 10)];
   return { hoursPerDay, daysPerWeek, decimalSeparator, language, defaultUnit };
