@@ -21,6 +21,26 @@ export function* scaleProgress<Result>(job: Job<Result>, from: number, to: numbe
   }
 }
 
+/** Runs a job for each of `items` in order. Each job's share of the progress is proportional to `getWeight(item)`. */
+export function* mapJobs<Item, Result>(
+  items: readonly Item[],
+  createJob: (item: Item, index: number) => Job<Result>,
+  getWeight: (item: Item) => number = () => 1,
+): Job<Result[]> {
+  const weights = items.map(getWeight);
+  const totalWeight = weights.reduce((total, weight) => total + weight, 0) || 1;
+  const results: Result[] = [];
+  let completedWeight = 0;
+  for (const [index, item] of items.entries()) {
+    const from = completedWeight / totalWeight;
+    completedWeight += weights[index];
+    const to = completedWeight / totalWeight;
+    results.push(yield* scaleProgress(createJob(item, index), from, to));
+    yield to;
+  }
+  return results;
+}
+
 const BATCH_SIZE = 50;
 
 /** `Array.prototype.map` as a job. */

@@ -1,7 +1,7 @@
 import { MAX_DAY, toEpochDay, toIsoDate } from '../../calendar/epoch-day';
 import { getWorkingDays, type WorkingDays } from '../../calendar/working-days';
 import { addToGroup } from '../../collections';
-import { mapInBatches, scaleProgress, type Job } from '../../jobs/job';
+import { mapInBatches, mapJobs, scaleProgress, type Job } from '../../jobs/job';
 import { LIMITS } from '../../model/limits';
 import type { CustomField, IsoDate } from '../../model/types';
 import type {
@@ -185,9 +185,7 @@ function* readBaselines(
     });
     yield* scaleProgress(entryJob, 0.2, 1);
   }
-  for (const [index, markup] of records.entries()) {
-    yield* scaleProgress(readBaseline(markup, String(index)), index / records.length, (index + 1) / records.length);
-  }
+  yield* mapJobs(records, (markup, index) => readBaseline(markup, String(index)));
   return { baselines, entriesByKey };
 }
 

@@ -1,7 +1,7 @@
 import { getWorkMinutes } from '../../analysis/work';
 import { toDays } from '../../calendar/durations';
 import { addDays, getEarlierDate, removeTime, toIsoDate } from '../../calendar/epoch-day';
-import { scaleProgress, type Job } from '../../jobs/job';
+import { mapJobs, scaleProgress, type Job } from '../../jobs/job';
 import { getResource, getTaskAssignments } from '../../model/assignment-index';
 import { toMajorUnits } from '../../model/money';
 import { getTaskIndex } from '../../model/outline';
@@ -178,15 +178,8 @@ function* buildBaselines(context: WriteContext): Job<string> {
   const { baselines, activeBaselineId } = context.project;
   const isActive = ({ id }: Baseline): boolean => id === activeBaselineId;
   const ordered = [...baselines].sort((first, second) => Number(isActive(first)) - Number(isActive(second)));
-  let markup = '';
-  for (const [index, baseline] of ordered.entries()) {
-    markup += yield* scaleProgress(
-      buildBaseline(context, baseline),
-      index / ordered.length,
-      (index + 1) / ordered.length,
-    );
-  }
-  return markup;
+  const markups = yield* mapJobs(ordered, (baseline) => buildBaseline(context, baseline));
+  return markups.join('');
 }
 
 function* writeGanttProject(project: Project): Job<Uint8Array> {

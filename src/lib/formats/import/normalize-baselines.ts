@@ -1,7 +1,7 @@
 import { toDays } from '../../calendar/durations';
 import { removeTime } from '../../calendar/epoch-day';
 import { getCalendarTime } from '../../calendar/project-calendars';
-import { mapInBatches, scaleProgress, type Job } from '../../jobs/job';
+import { mapInBatches, mapJobs, type Job } from '../../jobs/job';
 import { LIMITS } from '../../model/limits';
 import type { Baseline, BaselineTask, Task } from '../../model/types';
 import type { DraftBaseline, DraftBaselineEntry, ProjectDraft } from '../shared/draft';
@@ -64,21 +64,19 @@ export function* normalizeBaselines(
   context: NormalizationContext,
 ): Job<Baseline[]> {
   const { repairs, createId } = context;
-  const draftBaselines = draft.baselines ?? [];
   const baselines: Baseline[] = [];
-  for (const [index, baseline] of draftBaselines.entries()) {
-    const entryJob = normalizeEntries(draft, baseline, tasks, context);
-    const entries = yield* scaleProgress(entryJob, index / draftBaselines.length, (index + 1) / draftBaselines.length);
-    if (entries.length === 0) continue;
+  yield* mapJobs(draft.baselines ?? [], function* (baseline) {
+    const entries = yield* normalizeEntries(draft, baseline, tasks, context);
+    if (entries.length === 0) return;
     const name = toShortText(baseline.name) ?? 'Baseline';
     if (baselines.length === LIMITS.baselineCount) {
       repairs.warnings.add('extra-baseline', name);
-      continue;
+      return;
     }
     const savedDate = repairs.repairDate(baseline.savedAt, name);
     // Noon UTC is on the same date in nearly every time zone.
     const savedAt = savedDate === undefined ? timestamp : `${removeTime(savedDate)}T12:00:00.000Z`;
     baselines.push({ id: createId(), name, savedAt, tasks: entries, externalId: toShortText(baseline.externalId) });
-  }
+  });
   return baselines;
 }

@@ -2,7 +2,7 @@ import { toMinutes } from '../../calendar/durations';
 import { toEpochDay } from '../../calendar/epoch-day';
 import type { Instant } from '../../calendar/instant';
 import { resolveFinishInstant, resolveStartInstant } from '../../calendar/stored-dates';
-import { mapInBatches, scaleProgress, type Job } from '../../jobs/job';
+import { mapInBatches, mapJobs, type Job } from '../../jobs/job';
 import type { Baseline, BaselineTask } from '../../model/types';
 import type { ScheduledTask } from '../../schedule/types';
 import { DURATION_FORMAT } from '../shared/microsoft-project/codes';
@@ -77,9 +77,8 @@ function* buildElements(
 export function* buildBaselineFields(context: WriteContext): Job<XmlFields[][]> {
   const numbered = [...assignBaselineNumbers(context.project)].sort(([, first], [, second]) => first - second);
   const elementsByTask = context.project.tasks.map((): XmlFields[] => []);
-  for (const [index, [baseline, number]] of numbered.entries()) {
-    const job = buildElements(context, baseline, number);
-    const elements = yield* scaleProgress(job, index / numbered.length, (index + 1) / numbered.length);
+  const elementLists = yield* mapJobs(numbered, ([baseline, number]) => buildElements(context, baseline, number));
+  for (const elements of elementLists) {
     elements.forEach((element, taskIndex) => element && elementsByTask[taskIndex].push(element));
   }
   return elementsByTask;

@@ -1,7 +1,7 @@
 import { toEpochDay, toIsoDate, type EpochDay } from '../../calendar/epoch-day';
 import { getCalendarTime } from '../../calendar/project-calendars';
 import { sortLongestFirst } from '../../calendar/work-pattern';
-import { scaleProgress, type Job } from '../../jobs/job';
+import { mapJobs, type Job } from '../../jobs/job';
 import { listInheritedCalendars } from '../../model/calendars';
 import type { CalendarException, CalendarRules, TimeInterval } from '../../model/types';
 import type { XmlFields } from '../shared/xml/build-xml';
@@ -94,11 +94,6 @@ function listCalendarRows({ project, calendarUids, resourceCalendarUids }: Write
 }
 
 export function* encodeCalendars(context: WriteContext): Job<XmlChunks> {
-  const rows = listCalendarRows(context);
-  const chunkLists: XmlChunks[] = [];
-  for (const [index, row] of rows.entries()) {
-    chunkLists.push(yield* scaleProgress(encodeCalendar(row), index / rows.length, (index + 1) / rows.length));
-    yield (index + 1) / rows.length;
-  }
+  const chunkLists = yield* mapJobs(listCalendarRows(context), (row) => encodeCalendar(row));
   return chunkLists.flat();
 }

@@ -1,4 +1,4 @@
-import { scaleProgress, type Job } from '../../jobs/job';
+import { mapJobs, scaleProgress, type Job } from '../../jobs/job';
 import { memoizeByValue } from '../../memoize';
 import { findCurrency } from '../shared/currency-symbol';
 import type { ProjectDraft } from '../shared/draft';
@@ -60,16 +60,12 @@ function countCharacters(markups: readonly string[]): number {
 
 /** Parses the records that were cut out of the root or, with `projectId`, out of that project. */
 function* addRecords(context: ReadContext, markupsByName: Record<string, string[]>, projectId?: string): Job<void> {
-  const totalLength = countCharacters(LISTED_KINDS.flatMap((kind) => markupsByName[P6_SCHEMA[kind].element]));
-  let progress = 0;
-  for (const kind of LISTED_KINDS) {
-    const markups = markupsByName[P6_SCHEMA[kind].element];
-    if (markups.length === 0) continue;
-    const job = mapRecords(markups, (element) => addRecord(context, kind, element, projectId));
-    const startProgress = progress;
-    progress += countCharacters(markups) / totalLength;
-    yield* scaleProgress(job, startProgress, Math.min(1, progress));
-  }
+  const getMarkups = (kind: RecordKind): string[] => markupsByName[P6_SCHEMA[kind].element];
+  yield* mapJobs(
+    LISTED_KINDS,
+    (kind) => mapRecords(getMarkups(kind), (element) => addRecord(context, kind, element, projectId)),
+    (kind) => countCharacters(getMarkups(kind)),
+  );
 }
 
 function* addProject(context: ReadContext, markup: string): Job<void> {
@@ -85,12 +81,12 @@ function* readFile(text: string, warnings: P6Warnings): Job<P6File> {
   const { root, records } = yield* scaleProgress(splitJob, 0, 0.05);
   yield* scaleProgress(addRecords(context, records), 0.05, 0.1);
 
-  let progress = 0.1;
-  for (const markup of [...records.Project, ...records.BaselineProject]) {
-    const startProgress = progress;
-    progress += (0.9 * markup.length) / text.length;
-    yield* scaleProgress(addProject(context, markup), startProgress, progress);
-  }
+  const projectJob = mapJobs(
+    [...records.Project, ...records.BaselineProject],
+    (markup) => addProject(context, markup),
+    (markup) => markup.length,
+  );
+  yield* scaleProgress(projectJob, 0.1, 1);
   const currency = getChild(getChild(root, 'DisplayCurrency') ?? root, 'Currency');
   return {
     ...context.records,

@@ -1,5 +1,5 @@
 import { toEpochDay } from '../../calendar/epoch-day';
-import { scaleProgress, type Job } from '../../jobs/job';
+import { mapJobs, scaleProgress, type Job } from '../../jobs/job';
 import { unguardFormula } from '../shared/table/formula-guard';
 import { SERIAL_EPOCH_DAY, type Sheet } from '../shared/table/sheet';
 import { UnreadableFileError } from '../shared/unreadable-file-error';
@@ -82,15 +82,11 @@ export function* readWorkbook(bytes: Uint8Array): Job<Sheet[]> {
       : SERIAL_EPOCH_DAY,
   };
 
-  const getSize = ({ path }: { path: string }): number => parts.get(path)?.length ?? 0;
-  const totalSize = sheetParts.reduce((sum, part) => sum + getSize(part), 1);
-  const sheets: Sheet[] = [];
-  let progress = 0.2;
-  for (const part of sheetParts) {
-    const endProgress = progress + (0.8 * getSize(part)) / totalSize;
-    const sheet = yield* scaleProgress(readWorksheet(readPartText(parts, part.path), context), progress, endProgress);
-    sheets.push({ ...sheet, name: part.name });
-    progress = endProgress;
-  }
-  return sheets;
+  const sheetJob = mapJobs(
+    sheetParts,
+    ({ path }) => readWorksheet(readPartText(parts, path), context),
+    ({ path }) => parts.get(path)?.length ?? 0,
+  );
+  const sheets = yield* scaleProgress(sheetJob, 0.2, 1);
+  return sheets.map((sheet, index) => ({ ...sheet, name: sheetParts[index].name }));
 }

@@ -1,4 +1,4 @@
-import { scaleProgress, type Job } from '../../jobs/job';
+import { mapJobs, scaleProgress, type Job } from '../../jobs/job';
 import type { Project } from '../../model/types';
 import { formatCount } from '../../text/quantities';
 import { listFormatLosses, type FormatCapabilities } from '../shared/losses/list-losses';
@@ -110,19 +110,19 @@ function* writeSharedStrings(texts: string[]): Job<Uint8Array> {
 /** Returns the worksheets first, so that their relationship IDs are their sheet numbers. */
 function* writeParts(tables: OutputTable[], currency: string): Job<WorkbookPart[]> {
   const sharedParts: SharedParts = { styles: createStyleTable(currency), stringIndexes: new Map() };
-  const getCellCount = ({ rows, columns }: OutputTable): number => rows.length * columns.length;
-  const totalCellCount = tables.reduce((sum, table) => sum + getCellCount(table), 0);
-  const parts: WorkbookPart[] = [];
-  let progress = 0;
-  for (const table of tables) {
-    const endProgress = progress + (0.9 * getCellCount(table)) / totalCellCount;
-    const bytes = yield* scaleProgress(writeWorksheet(table, sharedParts), progress, endProgress);
-    parts.push({ path: `worksheets/sheet${parts.length + 1}.xml`, type: 'worksheet', bytes });
-    progress = endProgress;
-  }
-  const stringBytes = yield* scaleProgress(writeSharedStrings([...sharedParts.stringIndexes.keys()]), progress, 1);
+  const worksheetJob = mapJobs(
+    tables,
+    (table) => writeWorksheet(table, sharedParts),
+    ({ rows, columns }) => rows.length * columns.length,
+  );
+  const worksheets = yield* scaleProgress(worksheetJob, 0, 0.9);
+  const stringBytes = yield* scaleProgress(writeSharedStrings([...sharedParts.stringIndexes.keys()]), 0.9, 1);
   return [
-    ...parts,
+    ...worksheets.map((bytes, index): WorkbookPart => ({
+      path: `worksheets/sheet${index + 1}.xml`,
+      type: 'worksheet',
+      bytes,
+    })),
     { path: 'sharedStrings.xml', type: 'sharedStrings', bytes: stringBytes },
     {
       path: 'styles.xml',
