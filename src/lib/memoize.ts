@@ -10,7 +10,10 @@ export function memoizeByReference<Key extends object, Value>(compute: (key: Key
   };
 }
 
-/** Caches `compute` for good, so use it only where the set of keys is bounded. */
+/** Exceeds the 84,006 supported dates, so that a cache keyed by date is never cleared by valid input. */
+export const MAX_CACHE_SIZE = 100_000;
+
+/** Caches `compute` by the value of its argument. The cache is cleared when it would exceed `MAX_CACHE_SIZE`. */
 export function memoizeByValue<Key extends string | number, Value extends NonNullable<unknown>>(
   compute: (key: Key) => Value,
 ): (key: Key) => Value {
@@ -19,6 +22,7 @@ export function memoizeByValue<Key extends string | number, Value extends NonNul
     let value = cache.get(key);
     if (value === undefined) {
       value = compute(key);
+      if (cache.size >= MAX_CACHE_SIZE) cache.clear();
       cache.set(key, value);
     }
     return value;
