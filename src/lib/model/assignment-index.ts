@@ -1,3 +1,4 @@
+import { groupBy } from '../collections';
 import { memoizeByReference } from '../memoize';
 import type { Assignment, Project, Resource } from './types';
 
@@ -6,15 +7,9 @@ const NO_ASSIGNMENTS: readonly Assignment[] = [];
 function createAssignmentIndexer(
   key: 'taskId' | 'resourceId',
 ): (assignments: readonly Assignment[]) => Map<string, Assignment[]> {
-  return memoizeByReference((assignments: readonly Assignment[]) => {
-    const groups = new Map<string, Assignment[]>();
-    for (const assignment of assignments) {
-      const group = groups.get(assignment[key]);
-      if (group === undefined) groups.set(assignment[key], [assignment]);
-      else group.push(assignment);
-    }
-    return groups;
-  });
+  return memoizeByReference((assignments: readonly Assignment[]) =>
+    groupBy(assignments, (assignment) => assignment[key]),
+  );
 }
 
 const indexByTaskId = createAssignmentIndexer('taskId');

@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
 
+import { addToGroup } from '../../collections';
 import type { Job } from '../../jobs/job';
 import { findCountViolation } from '../../model/project-limits';
 import { normalizeTerm } from '../../text/term-index';
@@ -72,10 +73,8 @@ function groupRecords(rows: string[][]): Map<number, MpxRecord[]> {
   for (const row of rows) {
     const record: MpxRecord = { number: Number(row[0]), values: row.slice(1), details: [] };
     const ownerNumber = OWNER_NUMBERS.get(record.number);
-    const records = recordsByNumber.get(ownerNumber ?? record.number);
-    if (ownerNumber !== undefined) records?.[records.length - 1].details.push(record);
-    else if (records === undefined) recordsByNumber.set(record.number, [record]);
-    else records.push(record);
+    if (ownerNumber === undefined) addToGroup(recordsByNumber, record.number, record);
+    else recordsByNumber.get(ownerNumber)?.at(-1)?.details.push(record);
   }
   return recordsByNumber;
 }
