@@ -96,12 +96,19 @@ test('convert writes the format of the output’s extension', () => {
   expect(readReport('inspect', outputPath)).toMatchObject({ format: 'mspdi', finish: '2027-01-06' });
 });
 
-test('a refused file exits with 1 and the user’s message, and writes nothing', () => {
+test('a refused file exits with 1 and the user’s message', () => {
   const outputPath = join(directory, 'refused.xml');
 
   const result = runCli(['convert', writeInput(''), outputPath]);
 
   expect(result).toEqual({ exitCode: 1, stdout: '', stderr: expect.stringMatching(/could not be read\. It is empty/) });
+});
+
+test('a refused file writes no output file', () => {
+  const outputPath = join(directory, 'refused.xml');
+
+  runCli(['convert', writeInput(''), outputPath]);
+
   expect(existsSync(outputPath)).toBe(false);
 });
 

@@ -85,10 +85,15 @@ describe('Android', () => {
     });
   });
 
-  test('Android 9 backs up only with encryption or to another device, and without recovery copies', () => {
-    const { include, exclude } = readAndroidXml('main/res/xml-v28/backup_rules.xml')['full-backup-content'];
+  test('Android 9 backs up only with encryption or to another device', () => {
+    const { include } = readAndroidXml('main/res/xml-v28/backup_rules.xml')['full-backup-content'];
 
     expect(include.map(({ requireFlags }) => requireFlags)).toEqual(['clientSideEncryption', 'deviceToDeviceTransfer']);
+  });
+
+  test('Android 9 excludes the recovery directory from backups', () => {
+    const { exclude } = readAndroidXml('main/res/xml-v28/backup_rules.xml')['full-backup-content'];
+
     expect(exclude).toEqual({ domain: 'file', path: 'recovery' });
   });
 
@@ -133,10 +138,12 @@ describe('iOS', () => {
     expect(readOutput('ios/Ganttfold/AppDelegate.swift')).toContain('ExpoReactNativeFactoryProvider');
   });
 
-  test('opened files are copies, and the documents directory is hidden', () => {
-    const { LSSupportsOpeningDocumentsInPlace, UIFileSharingEnabled } = readInfoPlist();
+  test('opened files are copies', () => {
+    expect(readInfoPlist().LSSupportsOpeningDocumentsInPlace).toBe(false);
+  });
 
-    expect([LSSupportsOpeningDocumentsInPlace, UIFileSharingEnabled]).toEqual([false, undefined]);
+  test('the documents directory is hidden', () => {
+    expect(readInfoPlist().UIFileSharingEnabled).toBeUndefined();
   });
 
   test.each(['gan', 'mpp', 'mpx', 'planner', 'xer'])('Open with accepts .%s through a declared type', (extension) => {
@@ -154,9 +161,12 @@ describe('iOS', () => {
   });
 });
 
-test('Reanimated has the fix for lost settled values, and `expo install` does not downgrade it', () => {
+test('Reanimated has the fix for lost settled values', () => {
   const { version } = require('react-native-reanimated/package.json');
 
   expect(version.localeCompare('4.5.5', 'en', { numeric: true })).toBeGreaterThanOrEqual(0);
+});
+
+test('`expo install` does not downgrade Reanimated', () => {
   expect(expoSettings.install.exclude).toContain('react-native-reanimated');
 });

@@ -70,32 +70,64 @@ describe('index', () => {
 describe('recovery', () => {
   const NUL_TEXT = '\0'.repeat(400);
 
-  test('a file of NUL bytes is set aside, its backup is restored, and the user is told', async () => {
+  test('a file of NUL bytes is replaced by its backup', async () => {
+    services.storage.putText(`${FILE_NAME}.bak`, serializeProject(PROJECT));
+    services.storage.putText(FILE_NAME, NUL_TEXT);
+
+    await startStores(services);
+
+    expect(services.storage.getText(FILE_NAME)).toBe(serializeProject(PROJECT));
+  });
+
+  test('a file of NUL bytes is renamed to .corrupt', async () => {
+    services.storage.putText(`${FILE_NAME}.bak`, serializeProject(PROJECT));
+    services.storage.putText(FILE_NAME, NUL_TEXT);
+
+    await startStores(services);
+
+    expect(services.storage.getText(`${FILE_NAME}.corrupt`)).toBe(NUL_TEXT);
+  });
+
+  test('a project restored from its backup is listed in recoveredProjectNames', async () => {
     services.storage.putText(`${FILE_NAME}.bak`, serializeProject(PROJECT));
     services.storage.putText(FILE_NAME, NUL_TEXT);
 
     const stores = await startStores(services);
 
-    expect(services.storage.getText(FILE_NAME)).toBe(serializeProject(PROJECT));
-    expect(services.storage.getText(`${FILE_NAME}.corrupt`)).toBe(NUL_TEXT);
     expect(stores.recovery.getState().recoveredProjectNames).toEqual(['Depot']);
   });
 
-  test('a complete temporary file is preferred to the backup, and needs no notice', async () => {
+  test('a complete temporary file is preferred to the backup', async () => {
     await services.storage.rename(FILE_NAME, `${FILE_NAME}.bak`);
     services.storage.putText(`${FILE_NAME}.tmp`, serializeProject({ ...PROJECT, name: 'Newer' }));
 
     const stores = await startStores(services);
 
-    expect([getNames(stores), stores.recovery.getState().recoveredProjectNames]).toEqual([['Newer'], []]);
+    expect(getNames(stores)).toEqual(['Newer']);
   });
 
-  test('an unrecoverable file is listed with its reason beside the others, and left as it is', async () => {
+  test('recovery from a complete temporary file is not reported', async () => {
+    await services.storage.rename(FILE_NAME, `${FILE_NAME}.bak`);
+    services.storage.putText(`${FILE_NAME}.tmp`, serializeProject({ ...PROJECT, name: 'Newer' }));
+
+    const stores = await startStores(services);
+
+    expect(stores.recovery.getState().recoveredProjectNames).toEqual([]);
+  });
+
+  test('an unrecoverable file is listed with its reason after the readable ones', async () => {
     services.storage.putText('broken.gan', NUL_TEXT);
 
     const stores = await startStores(services);
 
     expect(getEntries(stores)).toMatchObject([{ kind: 'ready' }, { reason: 'It is damaged or incomplete.' }]);
+  });
+
+  test('an unrecoverable file is not modified', async () => {
+    services.storage.putText('broken.gan', NUL_TEXT);
+
+    await startStores(services);
+
     expect(services.storage.getText('broken.gan')).toBe(NUL_TEXT);
   });
 

@@ -49,13 +49,18 @@ test('a task of an overload opens over Diagnostics', async () => {
   expect(app.getPathname()).toBe('/project/project-1/diagnostics');
 });
 
-test('errors are listed before warnings, and both are counted', async () => {
+test('errors are listed before warnings', async () => {
   await renderDiagnostics(CONFLICTING_PLAN);
 
   expect(screen.getAllByLabelText(/^(Error|Warning): /).map(({ props }) => props.accessibilityLabel)).toEqual([
     'Error: B, Must start on Wed 6 Jan, but A ends 2 days too late',
     'Warning: Signage, Not linked to any other task, so a delay here would not show',
   ]);
+});
+
+test('the header counts errors and warnings', async () => {
+  await renderDiagnostics(CONFLICTING_PLAN);
+
   expect(screen.getByText('1 error · 1 warning')).toBeOnTheScreen();
 });
 

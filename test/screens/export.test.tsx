@@ -141,7 +141,7 @@ test('what a format cannot hold is listed before sharing', async () => {
   expect(screen.getByLabelText(/deadline/)).toBeOnTheScreen();
 });
 
-test('a full disk is reported, and sharing can be tried again', async () => {
+test('a full disk shows an error', async () => {
   const services = createFakeServices({ shareSheet: { shareFile: () => Promise.reject(new Error('ENOSPC')) } });
   await renderProject(project, 'export', { services });
   await selectSegment('Export as', 'Plan file');
@@ -149,5 +149,14 @@ test('a full disk is reported, and sharing can be tried again', async () => {
   await pressShare('Share Ganttfold file');
 
   expect(screen.getByText('The file could not be created')).toBeOnTheScreen();
+});
+
+test('the share button is enabled after a failure', async () => {
+  const services = createFakeServices({ shareSheet: { shareFile: () => Promise.reject(new Error('ENOSPC')) } });
+  await renderProject(project, 'export', { services });
+  await selectSegment('Export as', 'Plan file');
+
+  await pressShare('Share Ganttfold file');
+
   expect(screen.getByLabelText('Share Ganttfold file')).toBeEnabled();
 });

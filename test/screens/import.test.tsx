@@ -42,12 +42,22 @@ test('a cancelled pick does nothing', async () => {
 describe('a Microsoft Project file', () => {
   const file = createPickedFile('clinic.xml', MSPDI);
 
-  test('the preview shows its counts and how its dates compare, and stores nothing', async () => {
-    const app = await openPreview(file);
+  test('the preview shows the task count', async () => {
+    await openPreview(file);
 
     expect(screen.getByLabelText('Tasks: 2')).toBeOnTheScreen();
+  });
+
+  test('the preview shows how many dates match the file', async () => {
+    await openPreview(file);
+
     expect(screen.getByText('2 of 2 dates match the file')).toBeOnTheScreen();
     expect(screen.getByText('1 task was adjusted to match')).toBeOnTheScreen();
+  });
+
+  test('the preview writes no project file', async () => {
+    const app = await openPreview(file);
+
     expect(listProjectFiles(app)).toEqual([]);
   });
 

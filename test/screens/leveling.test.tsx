@@ -8,12 +8,17 @@ import * as leveler from '@/lib/leveling/level-project';
 
 const LOAD_PATH = 'resources?view=load';
 
-test('the preview shows the moved task and the new finish, and changes nothing', async () => {
-  const { getProject } = await renderProject(buildOverloadedProject(), 'leveling');
+test('the preview shows the moved task and the new finish', async () => {
+  await renderProject(buildOverloadedProject(), 'leveling');
 
   expect(screen.getByText('Alarms')).toBeOnTheScreen();
   expect(screen.getByText('+3d')).toBeOnTheScreen();
   expect(screen.getByText('2 days later')).toBeOnTheScreen();
+});
+
+test('the preview does not change the project', async () => {
+  const { getProject } = await renderProject(buildOverloadedProject(), 'leveling');
+
   expect(countLeveledTasks(getProject())).toBe(0);
 });
 

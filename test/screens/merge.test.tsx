@@ -39,10 +39,15 @@ async function chooseFile(file, local = localProject) {
   return app;
 }
 
-test('new progress starts ticked, and a replaced note does not', async () => {
+test('new progress is checked by default', async () => {
   await openReview(returnedProject);
 
   expect(screen.getByRole('checkbox', { name: /^1 Dig, Complete: 0% → 100%/ })).toBeChecked();
+});
+
+test('a replaced note is unchecked by default', async () => {
+  await openReview(returnedProject);
+
   expect(screen.getByRole('checkbox', { name: /^2 Pour, Your note/ })).not.toBeChecked();
 });
 

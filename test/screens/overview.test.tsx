@@ -32,12 +32,17 @@ function renderOverview(spec: ProjectSpec = SITE_PLAN, today = TODAY) {
   return renderProject(buildProject(spec), 'overview', { today });
 }
 
-test('lists the tasks that are active on the status date, and the coming milestones', async () => {
+test('lists only the tasks that are active on the status date', async () => {
   await renderOverview();
 
   expect(screen.getByLabelText('Dig, Diggers · Until Fri 8 Jan, 40%, critical')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Poured, Tue 12 Jan, in 6 days, critical')).toBeOnTheScreen();
   expect(screen.queryByText('Pour')).toBeNull();
+});
+
+test('lists the upcoming milestones', async () => {
+  await renderOverview();
+
+  expect(screen.getByLabelText('Poured, Tue 12 Jan, in 6 days, critical')).toBeOnTheScreen();
 });
 
 test('a late task shows when it was due and by how much it is late', async () => {
@@ -125,12 +130,19 @@ describe('marking a task done', () => {
     expect(screen.getByRole('checkbox', { name: 'Mark Dig done' })).toBeChecked();
   });
 
-  test('the check control does it in one tap, and tells the effect on the finish', async () => {
+  test('the check control sets the actual finish', async () => {
     const app = await renderOverview();
 
     await pressControl('Mark Dig done');
 
     expect(getTask(app.getProject(), 'Dig').actualFinish).toBe(TODAY);
+  });
+
+  test('the check control shows the effect on the project finish', async () => {
+    await renderOverview();
+
+    await pressControl('Mark Dig done');
+
     expect(screen.getByText('Project finishes 1 day earlier')).toBeOnTheScreen();
   });
 
@@ -181,7 +193,7 @@ describe('health', () => {
     expect(screen.getByText(expectedReason)).toBeOnTheScreen();
   });
 
-  test('an overload is At risk, and is counted', async () => {
+  test('an overload is At risk', async () => {
     await renderOverview({
       ...SITE_PLAN,
       assignments: [
@@ -191,6 +203,17 @@ describe('health', () => {
     });
 
     expect(screen.getByText('At risk')).toBeOnTheScreen();
+  });
+
+  test('overloaded resources are counted', async () => {
+    await renderOverview({
+      ...SITE_PLAN,
+      assignments: [
+        ['Dig', 'Diggers'],
+        ['Fence', 'Diggers'],
+      ],
+    });
+
     expect(screen.getByLabelText(/^Overloaded 1/)).toBeOnTheScreen();
   });
 

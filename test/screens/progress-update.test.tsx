@@ -116,7 +116,7 @@ test.each([
   expect(app.getProject().assignments[1].actualCost).toBe(expectedCost);
 });
 
-test('an unreadable cost is refused, and the other changes stay in the form', async () => {
+test('an unreadable cost blocks the save with an error', async () => {
   const app = await renderProgress();
   await typeText('Notes', 'Rock at 2 m');
 
@@ -124,8 +124,17 @@ test('an unreadable cost is refused, and the other changes stay in the form', as
   await pressControl('Mark done');
 
   expect(screen.getByText('Enter an amount, such as 1200')).toBeOnTheScreen();
-  expect(screen.getByDisplayValue('Rock at 2 m')).toBeOnTheScreen();
   expect(app.getProject()).toEqual(PROJECT);
+});
+
+test('a refused save keeps the other typed values', async () => {
+  await renderProgress();
+  await typeText('Notes', 'Rock at 2 m');
+
+  await typeText('Actual cost of Diggers', 'a lot');
+  await pressControl('Mark done');
+
+  expect(screen.getByDisplayValue('Rock at 2 m')).toBeOnTheScreen();
 });
 
 test('a blank cost beside an entered one is said to count as 0', async () => {

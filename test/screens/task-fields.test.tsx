@@ -65,10 +65,15 @@ describe('Start and Finish', () => {
     expect(screen.getByText('Choose a finish after the start')).toBeOnTheScreen();
   });
 
-  test('part-day work shows its times, and its duration in hours', async () => {
+  test('part-day work shows its finish time', async () => {
     await openScreen(buildProject({ tasks: { Inspect: 0.125 } }), 'task/Inspect');
 
     expect(screen.getByLabelText(/^Finish, Mon 4 Jan, 0?9:00/)).toBeOnTheScreen();
+  });
+
+  test('part-day work shows its duration in hours', async () => {
+    await openScreen(buildProject({ tasks: { Inspect: 0.125 } }), 'task/Inspect');
+
     expect(screen.getByLabelText('Duration')).toHaveDisplayValue('1 hour');
   });
 });

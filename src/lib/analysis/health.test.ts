@@ -29,16 +29,28 @@ test.each([
   expect(getHealth(buildEarnedValueProject(percentComplete), TODAY).level).toBe(expectedLevel);
 });
 
-test('a late milestone is red, and is named', () => {
+test('a late milestone is red', () => {
   const health = getHealth(buildProject({ tasks: { Permit: 0 } }), '2027-01-05');
 
-  expect([health.level, describeHealth(health, FORMAT)]).toEqual(['red', 'The milestone Permit is late']);
+  expect(health.level).toBe('red');
 });
 
-test('an overload is amber, and names the resource', () => {
+test('the description names a late milestone', () => {
+  const health = getHealth(buildProject({ tasks: { Permit: 0 } }), '2027-01-05');
+
+  expect(describeHealth(health, FORMAT)).toBe('The milestone Permit is late');
+});
+
+test('an overload is amber', () => {
   const health = getHealth(buildProject(OVERLOADED_PLAN), TODAY);
 
-  expect([health.level, describeHealth(health, FORMAT)]).toEqual(['amber', 'Too much work for Crew']);
+  expect(health.level).toBe('amber');
+});
+
+test('the description names an overloaded resource', () => {
+  const health = getHealth(buildProject(OVERLOADED_PLAN), TODAY);
+
+  expect(describeHealth(health, FORMAT)).toBe('Too much work for Crew');
 });
 
 function describeProjectHealth(project: Project, today = TODAY): [string, string] {

@@ -147,10 +147,15 @@ describe('milestones', () => {
     ],
   };
 
-  test('one after a task that ends on Friday is on Friday, and its successor starts on Monday', () => {
+  test('one after a task that ends on Friday is on Friday', () => {
     const project = buildProject({ ...spec, start: '2027-02-01' });
 
     expect(getDates(project, 'M')).toEqual(['2027-02-05', '2027-02-05']);
+  });
+
+  test('the successor of one at the end of Friday starts on Monday', () => {
+    const project = buildProject({ ...spec, start: '2027-02-01' });
+
     expect(getDates(project, 'B')).toEqual(['2027-02-08', '2027-02-09']);
   });
 

@@ -38,8 +38,12 @@ describe('with fewer hours per day', () => {
     expect(getCosts(changedProject).projectCost).toBe(3 * 6 * 1000);
   });
 
-  test('a full extra day stays full, and a short weekday keeps its hours', () => {
-    expect([getHours(changedProject, '2027-01-16'), getHours(changedProject, '2027-01-15')]).toEqual([6, 4.5]);
+  test('a full-length exception takes the new length', () => {
+    expect(getHours(changedProject, '2027-01-16')).toBe(6);
+  });
+
+  test('a short weekday keeps its hours', () => {
+    expect(getHours(changedProject, '2027-01-15')).toBe(4.5);
   });
 });
 

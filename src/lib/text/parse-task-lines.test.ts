@@ -24,7 +24,11 @@ test.each([
   expect(parseTaskLines(text, project)).toMatchObject([{ name, durationDays }]);
 });
 
-test('any kind of line break separates tasks, and blank lines are skipped', () => {
+test('CRLF, CR and LF each separate tasks', () => {
+  expect(parseTaskLines('A\r\nB\rC\nD', project).map(({ name }) => name)).toEqual(['A', 'B', 'C', 'D']);
+});
+
+test('blank lines are skipped', () => {
   expect(parseTaskLines('A\r\n\r\nB\rC\n  \n', project).map(({ name }) => name)).toEqual(['A', 'B', 'C']);
 });
 

@@ -143,7 +143,7 @@ test.each([
   expect(getCosts(project).projectCost).toBe(cost);
 });
 
-test('every baseline is kept, and the latest is active', () => {
+test('the latest baseline is active', () => {
   const { project } = importBody(
     TASK,
     `<previous><previous-tasks name="Bid"><previous-task id="0" start="2027-01-04" duration="1"/></previous-tasks>
@@ -153,6 +153,15 @@ test('every baseline is kept, and the latest is active', () => {
   expect(getActiveBaseline(project)?.tasks).toMatchObject([
     { start: '2027-01-08', finish: '2027-01-11', durationDays: 2 },
   ]);
+});
+
+test('every baseline is imported', () => {
+  const { project } = importBody(
+    TASK,
+    `<previous><previous-tasks name="Bid"><previous-task id="0" start="2027-01-04" duration="1"/></previous-tasks>
+      <previous-tasks name="Contract"><previous-task id="0" start="2027-01-08" duration="2"/></previous-tasks></previous>`,
+  );
+
   expect(project.baselines.map(({ name }) => name)).toEqual(['Contract', 'Bid']);
 });
 

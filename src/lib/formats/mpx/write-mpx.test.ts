@@ -90,7 +90,7 @@ test('a task on its own calendar gets the duration that keeps its dates', () => 
   expect(mpxWriter.listLosses(project)).toMatchObject([{ code: 'task-calendars', subjects: ['A'] }]);
 });
 
-test('materials and cost resources are reported, and their cost stays on the task', () => {
+test('materials and cost resources are listed as losses', () => {
   const project = buildProject({
     tasks: { A: 1 },
     resources: { Sand: { type: 'material', stdRate: 250 }, Permit: { type: 'cost' } },
@@ -104,6 +104,18 @@ test('materials and cost resources are reported, and their cost stays on the tas
     { code: 'material-resources', subjects: ['Sand'] },
     { code: 'cost-resources', subjects: ['Permit'] },
   ]);
+});
+
+test('the cost of materials and cost resources is written on the task', () => {
+  const project = buildProject({
+    tasks: { A: 1 },
+    resources: { Sand: { type: 'material', stdRate: 250 }, Permit: { type: 'cost' } },
+    assignments: [
+      ['A', 'Sand', { quantity: 4 }],
+      ['A', 'Permit', { costAmount: 500 }],
+    ],
+  });
+
   expect(getCosts(reimportProject(project, mpxWriter).project).taskCosts).toEqual([1500]);
 });
 
@@ -119,9 +131,14 @@ test.each([
   expect(mpxWriter.listLosses(project)).toEqual([]);
 });
 
-test('characters that no code page holds are reported, and lose their accent or become a question mark', () => {
+test('characters in no code page are listed as a loss', () => {
   const project = buildProject({ tasks: { A: { name: 'Wstęp 🚧' }, B: 1 } });
 
   expect(mpxWriter.listLosses(project)).toMatchObject([{ code: 'replaced-characters', subjects: ['Wstęp 🚧'] }]);
+});
+
+test('characters in no code page lose their accent or become a question mark', () => {
+  const project = buildProject({ tasks: { A: { name: 'Wstęp 🚧' }, B: 1 } });
+
   expect(reimportProject(project, mpxWriter).project.tasks[0].name).toBe('Wstep ?');
 });

@@ -27,10 +27,15 @@ test('an unassigned task keeps its progress in a placeholder assignment', () => 
   ]);
 });
 
-test('an open milestone has no actual start, and starts when it finishes', () => {
+test('a milestone has equal Start and Finish', () => {
   const [, milestone] = writeRecords(buildProject({ tasks: { A: 5, M: 0 }, dependencies: [['A', 'M']] }), 'Task');
 
   expect(milestone).toMatchObject({ Start: '2027-01-08T17:00:00', Finish: '2027-01-08T17:00:00' });
+});
+
+test('an unfinished milestone has no ActualStart', () => {
+  const [, milestone] = writeRecords(buildProject({ tasks: { A: 5, M: 0 }, dependencies: [['A', 'M']] }), 'Task');
+
   expect(milestone.ActualStart).toBeUndefined();
 });
 

@@ -105,7 +105,7 @@ describe('a plan with a rate', () => {
     expect(getCosts(imported).projectCost).toBe(100_000);
   });
 
-  test('keeps its cost, and lists the longer duration, when the status date stretches started work', () => {
+  test('keeps its cost when the status date extends started work', () => {
     const project = buildProject({
       ...staffing,
       statusDate: '2027-01-14',
@@ -113,6 +113,15 @@ describe('a plan with a rate', () => {
     });
 
     expect(getCosts(reimportProject(project, plannerWriter).project).projectCost).toBe(100_000);
+  });
+
+  test('lists a duration that the status date extends as a loss', () => {
+    const project = buildProject({
+      ...staffing,
+      statusDate: '2027-01-14',
+      tasks: { Dig: { durationDays: 10, percentComplete: 50, actualStart: '2027-01-04' } },
+    });
+
     expect(plannerWriter.listLosses(project)).toContainEqual(
       expect.objectContaining({ code: 'changed-durations', subjects: ['Dig'] }),
     );

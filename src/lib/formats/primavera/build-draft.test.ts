@@ -74,10 +74,15 @@ describe('a link from another project', () => {
     TASKPRED: [{ task_id: 1, pred_task_id: 2, pred_type: 'PR_FS' }],
   };
 
-  test('keeps its effect on dates, and is reported', () => {
+  test('keeps its effect on dates', () => {
     const outcome = importTables(tables);
 
     expect(listTaskRows(outcome.project)[0].start).toBe('2027-01-11');
+  });
+
+  test('is reported', () => {
+    const outcome = importTables(tables);
+
     expect(listWarningCodes(outcome)).toEqual(['external-predecessor']);
   });
 

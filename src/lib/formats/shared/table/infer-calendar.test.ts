@@ -3,10 +3,15 @@ import { importTable } from '@test/builders/table-import';
 import { createCalendar, createRulesFromDayLengths } from '../../../model/calendars';
 import { listWorkingWeekdays } from './detect-duration-style';
 
-test('a task on a Saturday keeps its date, and only that day becomes a working day', () => {
-  const { project, dates } = importTable(['Name,Start,End', 'A,2027-01-04,2027-01-09', 'B,2027-01-11,2027-01-19']);
+test('a task that ends on a Saturday keeps its dates', () => {
+  const { dates } = importTable(['Name,Start,End', 'A,2027-01-04,2027-01-09', 'B,2027-01-11,2027-01-19']);
 
   expect(dates).toEqual(['2027-01-04 2027-01-09', '2027-01-11 2027-01-19']);
+});
+
+test('a single Saturday with work becomes a calendar exception', () => {
+  const { project } = importTable(['Name,Start,End', 'A,2027-01-04,2027-01-09', 'B,2027-01-11,2027-01-19']);
+
   expect(project.calendars[0]).toMatchObject(
     createRulesFromDayLengths({ exceptions: [{ date: '2027-01-09', hours: 8 }] }),
   );

@@ -66,10 +66,16 @@ test('takes the currency from its symbol', () => {
   expect(importTable(['Name,Cost', 'Dig,£5']).project.currency).toBe('GBP');
 });
 
-test('the cost of a summary is the total of its tasks, and no loss', () => {
-  const { project, getWarningSubjects } = importTable(['WBS,Name,Cost', '1,Site,30', '1.1,Dig,10', '1.2,Pour,20']);
+test('the cost of a summary is read as the total of its tasks', () => {
+  const { project } = importTable(['WBS,Name,Cost', '1,Site,30', '1.1,Dig,10', '1.2,Pour,20']);
 
-  expect([getCosts(project).projectCost, getWarningSubjects('summary-assignment')]).toEqual([3000, undefined]);
+  expect(getCosts(project).projectCost).toBe(3000);
+});
+
+test('the total cost of a summary causes no warning', () => {
+  const { getWarningSubjects } = importTable(['WBS,Name,Cost', '1,Site,30', '1.1,Dig,10', '1.2,Pour,20']);
+
+  expect(getWarningSubjects('summary-assignment')).toBeUndefined();
 });
 
 test.each([

@@ -31,10 +31,15 @@ test('a repeated name links to the nearest task above', () => {
   expect(project.dependencies[0].predecessorId).toBe(project.tasks[1].id);
 });
 
-test('reports a link to no task, and keeps the others in its cell', () => {
-  const { links, getWarningSubjects } = importTable(['ID,Name,Predecessors', '1,A,', '2,B,1;9']);
+test('keeps the valid links of a cell with an unknown reference', () => {
+  const { links } = importTable(['ID,Name,Predecessors', '1,A,', '2,B,1;9']);
 
   expect(links).toEqual(['A FS B']);
+});
+
+test('reports an unknown reference', () => {
+  const { getWarningSubjects } = importTable(['ID,Name,Predecessors', '1,A,', '2,B,1;9']);
+
   expect(getWarningSubjects('unknown-reference')).toEqual(['Row 3, column C (Predecessors): “9”']);
 });
 

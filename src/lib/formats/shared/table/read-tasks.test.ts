@@ -61,16 +61,15 @@ test('reads a translated constraint', () => {
   expect(project.tasks[0]).toMatchObject({ constraintType: 'MSO', constraintDate: '2027-01-18' });
 });
 
-test('reports each bad cell with its row and column, and keeps the task', () => {
-  const { outline, getWarningSubjects } = importTable([
-    'Plan',
-    '',
-    'Name,Duration,Start',
-    'A,soon,2027-02-30',
-    'B,N/A,',
-  ]);
+test('keeps a task with invalid cells', () => {
+  const { outline } = importTable(['Plan', '', 'Name,Duration,Start', 'A,soon,2027-02-30', 'B,N/A,']);
 
   expect(outline).toEqual(['A', 'B']);
+});
+
+test('reports each invalid cell with its row and column', () => {
+  const { getWarningSubjects } = importTable(['Plan', '', 'Name,Duration,Start', 'A,soon,2027-02-30', 'B,N/A,']);
+
   expect(getWarningSubjects('invalid-cell')).toEqual([
     'Row 4, column B (Duration): “soon”',
     'Row 4, column C (Start): “2027-02-30”',
