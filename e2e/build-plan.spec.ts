@@ -10,7 +10,7 @@ test.beforeEach(async ({ page }) => {
   await expect(page.getByRole('textbox', { name: 'New task' })).toBeFocused();
 });
 
-test('typing lines builds a linked plan that is still there after a reload', async ({ page }) => {
+test('typing lines builds a linked plan that persists after a reload', async ({ page }) => {
   for (const line of ['Dig 3d', 'Pour slab 2d', 'Cure 1w', 'Inspection 0d']) {
     await page.keyboard.type(line);
     await page.keyboard.press('Enter');

@@ -73,7 +73,7 @@ test('an exported workbook imports again', async ({ page }) => {
   await expect(page.getByText('44 of 44 dates match the file')).toBeVisible();
 });
 
-test('progress recorded on another phone comes back through a merge', async ({ page, browser }) => {
+test('progress recorded on another phone is merged', async ({ page, browser }) => {
   await openProject(page, project, 'merge');
   const sentFile = await downloadFile(page, 'Share a copy');
 

@@ -5,7 +5,7 @@ import { getRow, tapButton } from './support/gantt';
 import { openApp, openProject } from './support/open-app';
 import { connectTouchScreen } from './support/touch';
 
-/** Chromium takes a finger that lifts while moving for a fling, and spends the next tap on stopping it. */
+/** Chromium takes a finger that lifts while moving for a fling, and consumes the next tap to stop it. */
 const FINGER_REST_MS = 200;
 
 async function createProject(page: Page, name: string): Promise<void> {

@@ -3,7 +3,7 @@ import type { TextStyle } from 'react-native';
 export const lightColors = {
   canvas: '#F5F7F3',
   surface: '#FFFFFF',
-  /** Cards, tracks and other quiet fills that sit on `surface`. */
+  /** Cards, tracks and other low-contrast fills that sit on `surface`. */
   surfaceMuted: '#F5F7F3',
   /** Floating cards, sheets and the selected segment. */
   surfaceRaised: '#FFFFFF',

@@ -4,7 +4,7 @@ import { LONG_PRESS_MS } from '@/components/gantt/gestures/use-link-drag';
  * On a phone, a recognized long press keeps the touch when the finger then moves. A browser takes the touch back to
  * scroll, unless its first move is cancelled, and reports a click on release, unless that is cancelled too.
  */
-function holdLongPressTouches(): void {
+function captureLongPressTouches(): void {
   let pressStartTime: number | null = null;
   let isHeld = false;
   const options = { capture: true, passive: false };
@@ -54,5 +54,5 @@ function limitBrowserGestures(): void {
 /** Makes the browser share touches on the chart with its gestures, as a phone does. */
 export function setUpChartTouches(): void {
   limitBrowserGestures();
-  holdLongPressTouches();
+  captureLongPressTouches();
 }

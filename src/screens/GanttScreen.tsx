@@ -96,6 +96,6 @@ export function GanttScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   toolbar: { marginTop: -spacing.xs, paddingBottom: spacing.xs },
-  // Under a keyboard the whole body gives way to the composer, its date header included.
+  // With the keyboard open, the whole body shrinks to fit the composer, its date header included.
   body: { flex: 1, overflow: 'hidden' },
 });

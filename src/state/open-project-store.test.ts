@@ -105,7 +105,7 @@ test.each([
   expect(getState()).toMatchObject({ project: PROJECT, undoLabel: null });
 });
 
-test('a change that could not be saved is still there after leaving the project', async () => {
+test('an unsaved change persists after the project is closed', async () => {
   const { services, stores, getState } = await openProject();
   services.storage.isDiskFull = true;
   getState().applyEdit('rename', renameTo('Depot'));

@@ -32,7 +32,7 @@ export function createProjectRepository(
     documents.save(projectId + EXTENSION, serializeProject(project)),
   );
   const { enqueue, getUnsaved, getUnsavedKeys, discard } = saveQueue.getState();
-  // Spares Project List from parsing the project that the user has just left.
+  // Saves Project List from parsing the project that was just closed.
   let lastSavedProject: Project | null = null;
 
   const findInMemory = (projectId: string): Project | null =>

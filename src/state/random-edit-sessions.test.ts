@@ -65,7 +65,7 @@ test('every kind of edit is applied', () => {
   expect(RANDOM_EDIT_LABELS.filter((label) => !appliedLabels.has(label))).toEqual([]);
 });
 
-test('the project stays valid, and serializing then parsing it is the identity', () => {
+test('every version round-trips through the validating parser', () => {
   for (const { project } of steps) expect(parseProject(serializeProject(project))).toStrictEqual(project);
 });
 
@@ -73,7 +73,7 @@ test('the project stays acyclic', () => {
   expect(steps.filter(({ project }) => calculateSchedule(project).graph.cycles.length > 0)).toEqual([]);
 });
 
-test('undo and redo restore each version exactly, and a refused edit changes nothing', () => {
+test('every step matches the reference undo history', () => {
   for (const { project, expectedText } of steps) expect(serializeProject(project)).toBe(expectedText);
 });
 

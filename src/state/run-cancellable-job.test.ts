@@ -22,7 +22,7 @@ test('reports progress after each slice and resolves to the result', async () =>
   expect(await result).toBe('done');
 });
 
-test('does no work before the UI has had a turn', () => {
+test('yields to the UI before the first step', () => {
   const completedSteps = [];
 
   runCancellableJob(countSteps(completedSteps)).cancel();

@@ -53,7 +53,7 @@ export function createSettingsStore({ locale, appearance }: Services, documents:
   }));
 
   async function loadSettings(): Promise<void> {
-    // Unreadable settings must not keep the user from their plans, so the defaults apply.
+    // Unreadable settings must not block startup, so the defaults apply.
     const document = await documents.load(FILE_NAME, parseSettings).catch(() => null);
     const settings = { ...store.getState().settings, ...document?.value, ...changesBeforeLoad };
     appearance.setPreference(settings.appearance);

@@ -53,7 +53,7 @@ export function createStores(services: Services): Stores {
     await Promise.all([repository.saveQueue.getState().flush(), settings.saveQueue.getState().flush(), index.flush()]);
   }
 
-  // Leaving may be the last chance to save; on returning, the user may have freed space for a failed save.
+  // The system can kill a background app; on returning to the foreground, a failed save is retried.
   services.foreground.subscribe(() => void flushSaves());
   void projectList.getState().refresh();
 

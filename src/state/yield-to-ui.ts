@@ -1,4 +1,4 @@
-/** Resolves after the event loop has had a turn to handle touches and paint. */
+/** Resolves in a later event loop iteration, after pending touches and painting. */
 export function yieldToUi(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));
 }

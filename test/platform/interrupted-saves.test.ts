@@ -52,7 +52,7 @@ test.each([...Array(SAVE_STEP_COUNT + 1).keys()])(
   },
 );
 
-test.each([0, 1])('a kill after %i steps of a delete never brings an older version back', async (stepCount) => {
+test.each([0, 1])('a kill after %i steps of a delete never restores an older version', async (stepCount) => {
   await resetDisk();
   const stores = await launchApp();
   await editAndSave(stores, 'Saved');

@@ -161,7 +161,7 @@ describe('restoring into a used app', () => {
     expect(screen.getByLabelText('Archived, 1')).toBeOnTheScreen();
   });
 
-  test('a project deleted in this session stays listed after its restore', async () => {
+  test('a project deleted since launch stays listed after its restore', async () => {
     const app = await renderApp({ projects: [depot, yard] });
     await act(() => app.stores.projectList.getState().deleteProject('depot'));
     await openBackup(app);

@@ -83,7 +83,7 @@ test('only the new tasks can be added to the baseline', async () => {
   expect(listBaselineDurations(app.getProject())).toEqual([2, 1]);
 });
 
-test('deleting the only baseline brings back the no-baseline text', async () => {
+test('deleting the only baseline shows the empty state', async () => {
   await renderProject(CHANGED_PROJECT, 'baseline');
 
   await chooseBaselineAction('Delete');

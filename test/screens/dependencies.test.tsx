@@ -40,7 +40,7 @@ test.each([
   expect(screen.queryByText('1 Dig')).toBeNull();
 });
 
-test('a search with no result says so', async () => {
+test('a search with no result shows the empty state', async () => {
   await renderProject(PLAN, 'dependency?successorId=Pour');
 
   await typeText(SEARCH_LABEL, 'roof');
@@ -103,7 +103,7 @@ test('a link is removed as a named undo step', async () => {
   expect(app.getPathname()).toBe('/project/project-1/task/Pour');
 });
 
-test('a removed link’s route says that it is gone', async () => {
+test('a removed link’s route shows the missing-record state', async () => {
   await renderProject(PLAN, 'dependency?dependencyId=removed');
 
   expect(screen.getByText('This link is no longer here')).toBeOnTheScreen();

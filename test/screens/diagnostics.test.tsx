@@ -90,7 +90,7 @@ test.each<[string, ProjectSpec]>([
 });
 
 describe('schedule quality', () => {
-  test('a check shows its value and limit, and leads to its tasks', async () => {
+  test('a failed check navigates to its tasks', async () => {
     const app = await renderDiagnostics(CONFLICTING_PLAN);
     await selectSegment('Diagnostics view', 'Schedule quality');
 

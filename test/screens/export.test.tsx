@@ -102,7 +102,7 @@ test('a date range leaves out the tasks outside it', async () => {
   expect(services.pdfPrinter.printedDocuments[0].html.match(/>(Dig|Pour|Cure)</g)).toEqual(['>Cure<']);
 });
 
-test('a range without tasks says so and cannot be shared', async () => {
+test('a range without tasks disables sharing with a notice', async () => {
   await renderProject(project, 'export');
 
   await pickDate(/^From/, '2027-06-01');

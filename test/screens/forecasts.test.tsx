@@ -20,7 +20,7 @@ const PLAN = buildProject({
 const LATE_PLAN = replaceTaskFields(addBaseline(PLAN), 'Steel', { durationDays: 20 });
 
 describe('Recover time', () => {
-  test('names what a task can give and the path that takes over', async () => {
+  test('shows the maximum gain of a task and the next driving path', async () => {
     await renderProject(LATE_PLAN, 'recover');
 
     expect(screen.getByText('Can give 5 days, then Roof drives')).toBeOnTheScreen();
@@ -61,7 +61,7 @@ describe('Recover time', () => {
     expect(screen.getByText('0 of 2 days')).toBeOnTheScreen();
   });
 
-  test('a date that a constraint holds has no task to offer', async () => {
+  test('a date driven by a constraint lists no task', async () => {
     const tasks = { Dig: 3, Opening: { durationDays: 0, constraintType: 'MSO', constraintDate: '2027-03-01' } };
 
     await renderProject(buildProject({ tasks }), 'recover');
@@ -118,7 +118,7 @@ describe('Finish confidence', () => {
   });
 });
 
-test.each(['recover', 'confidence'])('%s points an empty plan to the Gantt', async (path) => {
+test.each(['recover', 'confidence'])('%s links to the Gantt when the plan is empty', async (path) => {
   await renderProject(buildProject(), path);
 
   expect(screen.getByText('No tasks yet')).toBeOnTheScreen();

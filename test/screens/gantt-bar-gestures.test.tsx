@@ -84,7 +84,7 @@ describe('dragging the selected bar', () => {
     expect(app.stores.openProject.getState().undoLabel).toBeNull();
   });
 
-  test('before its predecessor says why it stays', async () => {
+  test('before its predecessor is refused with the reason', async () => {
     const app = await renderSelected('Pour');
 
     await performGesture('bar-move', { translationX: -2 * DAY });
@@ -93,7 +93,7 @@ describe('dragging the selected bar', () => {
     expect(app.getProject().tasks[1].constraintType).toBe('ASAP');
   });
 
-  test('of started work says why it stays', async () => {
+  test('of started work is refused with the reason', async () => {
     await renderSelected('Dig', {
       tasks: { Dig: { durationDays: 3, percentComplete: 10, actualStart: '2027-01-04' } },
     });

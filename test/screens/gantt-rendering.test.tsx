@@ -159,7 +159,7 @@ test('a pan inside the drawn window renders no row and no header', async () => {
   expect(getHeaderTicks).not.toHaveBeenCalled();
 });
 
-test('a pan beyond the drawn window renders the header, and still no row', async () => {
+test('a pan beyond the drawn window renders only the header', async () => {
   await renderGantt(buildFiveYearProject(2000));
   const listRenderedRows = recordRowRenders();
   const getHeaderTicks = jest.spyOn(headerTicks, 'getHeaderTicks');
@@ -186,7 +186,7 @@ test('dragging a bar renders no row before the finger lifts', async () => {
   expect(listRenderedRows()).toContain('Task 2');
 });
 
-test('an edit renders each mounted row once, and no other', async () => {
+test('an edit renders exactly the mounted rows, once each', async () => {
   await renderGantt(buildFiveYearProject(2000));
   const listRenderedRows = recordRowRenders();
 

@@ -39,7 +39,7 @@ describe('acceptance check 4: with A (5d) and C (2d) before D', () => {
     expect(screen.getByText(/3 days of float/)).toBeOnTheScreen();
   });
 
-  test('A and D are red, and C is not', async () => {
+  test('only A and D have the critical colour', async () => {
     await renderGantt(buildProject(PARALLEL_PATHS));
 
     const strokes = [getShapes('A').criticalTask, getShapes('C').task, getShapes('D').criticalTask].map(

@@ -74,7 +74,7 @@ test('a closed search stays in effect as a chip', async () => {
   expect(screen.getByLabelText('Remove “fence”')).toBeOnTheScreen();
 });
 
-test('a search with no results offers the way back', async () => {
+test('a search with no results offers a reset', async () => {
   await renderGantt(PROJECT);
   await searchTasks('scaffold');
 
@@ -269,7 +269,7 @@ describe('a selection of two tasks, one of which a search hides', () => {
     expect(app.getProject().tasks.map(({ name }) => name)).toEqual(['Site', 'Dig', 'Fence', 'Prüfung']);
   });
 
-  test('is whole again when the search ends', async () => {
+  test('includes both tasks again when the search ends', async () => {
     await selectAndSearch();
 
     await pressControl('Clear search');

@@ -64,7 +64,7 @@ describe('a pan', () => {
     expect(getDateAt(START_X)).toBe('2027-01-18');
   });
 
-  test('glides on after a fling', async () => {
+  test('continues with momentum after a fling', async () => {
     await renderGantt(PROJECT);
 
     const pan = await startGesture('chart-pan');

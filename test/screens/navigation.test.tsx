@@ -41,13 +41,13 @@ test('a tab shown from a screen over the tabs replaces that screen', async () =>
   expect(screen.queryByText('Export', { includeHiddenElements: true })).toBeNull();
 });
 
-test('a link to a deleted project says that it is gone', async () => {
+test('a link to a deleted project shows the missing-record state', async () => {
   await renderApp({ url: '/project/deleted/gantt' });
 
   expect(screen.getByText('This project could not be opened')).toBeOnTheScreen();
 });
 
-test('a link to no screen offers the way back', async () => {
+test('an unknown route offers navigation to the project list', async () => {
   const app = await renderApp({ url: '/nowhere' });
 
   await pressControl('Back to projects');

@@ -137,13 +137,13 @@ test('a refused save keeps the other typed values', async () => {
   expect(screen.getByDisplayValue('Rock at 2 m')).toBeOnTheScreen();
 });
 
-test('a blank cost beside an entered one is said to count as 0', async () => {
+test('a blank cost beside an entered one shows a note that it counts as 0', async () => {
   await renderProgress();
 
   expect(screen.getByText('Once one cost is entered, a blank one counts as 0.')).toBeOnTheScreen();
 });
 
-test('a refused save names the cost at fault', async () => {
+test('a refused save names the invalid cost', async () => {
   await renderProgress();
 
   await typeText('Actual cost of Skip', '-5');

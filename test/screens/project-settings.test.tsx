@@ -51,7 +51,7 @@ test('a reversed range is refused in the sheet', async () => {
   expect(screen.getByText('The last day cannot be before the first day')).toBeOnTheScreen();
 });
 
-test('an extra working day brings the finish forward', async () => {
+test('an extra working day moves the finish earlier', async () => {
   const app = await renderProject(project, 'settings');
   await pressControl('Add working days');
   await pickDate(/^First day/, '2027-01-09');
@@ -156,7 +156,7 @@ describe('a six-day calendar', () => {
     return app;
   }
 
-  test('can be the project’s, and keeps its holidays', async () => {
+  test('reschedules the plan when it becomes the project calendar', async () => {
     const app = await addSixDayCalendar();
 
     await pressControl('Use for the whole project');

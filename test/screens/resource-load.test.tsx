@@ -116,7 +116,7 @@ test('Load is still shown after a visit to another tab', async () => {
   expect(screen.getByLabelText('Level')).toBeOnTheScreen();
 });
 
-test('a day off shows in its cell, and its sheet gives its name', async () => {
+test('the sheet of a day off shows its name', async () => {
   const exceptions = [{ name: 'Training', start: '2027-01-05', finish: '2027-01-05', intervals: [] }];
   const resources = { Crew: { calendar: createDerivedRules({ exceptions }) } };
   await renderProject(buildOverloadedProject({ resources }), LOAD_PATH);

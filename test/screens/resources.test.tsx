@@ -113,7 +113,7 @@ describe('the resource editor', () => {
     expect(getProject()).toMatchObject({ resources: project.resources, assignments: project.assignments });
   });
 
-  test('says so when its resource is gone', async () => {
+  test('shows the missing-record state for a deleted resource', async () => {
     await renderProject(buildProject(), 'resource/deleted');
 
     expect(screen.getByText('This resource is no longer here')).toBeOnTheScreen();

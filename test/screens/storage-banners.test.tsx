@@ -28,7 +28,7 @@ async function failToSave(names) {
   return app;
 }
 
-test('Retry saves the change once there is space, and the banner goes', async () => {
+test('Retry clears the failed save once there is disk space', async () => {
   const { storage } = await renameOnFullDisk();
   expect(screen.getByText('Changes are not saved')).toBeOnTheScreen();
 
@@ -49,7 +49,7 @@ test('Retry from the details ends on "Everything is saved"', async () => {
   expect(screen.getByText('Everything is saved')).toBeOnTheScreen();
 });
 
-test('a failed Retry says so', async () => {
+test('a failed Retry shows an error', async () => {
   await renameOnFullDisk();
 
   await pressControl('Retry');

@@ -41,7 +41,7 @@ describe('the outline', () => {
     expect(app.getProject().tasks).toEqual(PLAN.tasks);
   });
 
-  test('indenting under a predecessor removes their link, and says so', async () => {
+  test('indenting under a predecessor reports the removed link', async () => {
     const app = await selectTask(buildProject({ tasks: { Dig: 1, Pour: 2 }, dependencies: [['Dig', 'Pour']] }), 'Pour');
 
     await pressMenuAction('Indent');
@@ -107,7 +107,7 @@ describe('moving by a day', () => {
     expect(getDates(app.getProject(), 'A')[0]).toBe('2027-01-11');
   });
 
-  test('says what holds the task, and leaves no constraint', async () => {
+  test('before a predecessor is refused with the name of the driver', async () => {
     const app = await runMenuAction(PLAN, 'Pour', 'Move a day earlier');
 
     expect(screen.getByText('Waits for Dig, which ends Fri 8 Jan')).toBeOnTheScreen();

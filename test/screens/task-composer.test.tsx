@@ -86,7 +86,7 @@ test('a refused line stays typed, with the reason', async () => {
   expect(screen.getByLabelText('New task')).toHaveDisplayValue('Dig 4000d');
 });
 
-test('typed text is still there after closing and reopening', async () => {
+test('typed text persists after closing and reopening', async () => {
   await openComposer();
   await typeText('New task', 'Pour sl');
 

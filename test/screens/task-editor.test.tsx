@@ -203,7 +203,7 @@ test('a step of Why? opens that task over the unsaved fields', async () => {
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Pour slab');
 });
 
-test('a deleted task’s route says that it is gone', async () => {
+test('a deleted task’s route shows the missing-record state', async () => {
   await openEditor(LINKED_PLAN, 'deleted');
 
   expect(screen.getByText('This task is no longer here')).toBeOnTheScreen();

@@ -9,7 +9,7 @@ import { MetricRow } from '../common/MetricRow';
 import { ProgressBar } from '../common/ProgressBar';
 import { getProgressColor } from './report-figures';
 
-/** Done against planned percent, which stands in for earned value when the baseline has no cost. */
+/** Done against planned percent, which replaces earned value when the baseline has no cost. */
 export function ProgressSummary({ progress }: { progress: PlannedProgress }): ReactNode {
   const metrics = [
     { label: 'Done', percent: progress.donePercent, color: getProgressColor(progress) },

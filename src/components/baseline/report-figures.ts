@@ -22,7 +22,7 @@ export const PROGRESS_COLUMNS: readonly FigureColumn[] = [
   { title: 'Finish', weight: 5 },
 ];
 
-/** Returns the text colour of an SPI or CPI. Only one below 1 stands out. */
+/** Returns the text colour of an SPI or CPI. Only a value below 1 is coloured. */
 export function getIndexColor(index: number | null): ColorName {
   if (index === null) return 'textSecondary';
   const level = getIndexLevel(index);

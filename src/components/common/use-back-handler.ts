@@ -7,7 +7,7 @@ export function useBackHandler(onBack: (() => void) | undefined): void {
   const isActive = useIsFocused() && onBack !== undefined;
   const handleBack = useEffectEvent(() => onBack?.());
 
-  // The latest subscriber is called first, so subscribing again for each new `onBack` would overtake an open sheet.
+  // The latest subscriber is called first, so resubscribing for each new `onBack` would preempt an open sheet.
   useEffect(() => {
     if (Platform.OS !== 'android' || !isActive) return undefined;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {

@@ -6,10 +6,10 @@ import { clamp } from '@/lib/clamp';
 
 /** A vertical scroll drifts sideways by less than this. */
 const PAN_ACTIVATION_DISTANCE = 14;
-/** Glides about as far as a native scroll view. */
+/** Gives about the deceleration distance of a native scroll view. */
 const DECELERATION = 0.999;
-const MIN_GLIDE_MS = 60;
-const MAX_GLIDE_MS = 500;
+const MIN_DECELERATION_MS = 60;
+const MAX_DECELERATION_MS = 500;
 
 interface DayPanOptions {
   /** The fractional day at the left edge. */
@@ -23,10 +23,10 @@ interface DayPanOptions {
 interface DayPan {
   pan: PanGesture;
   /** True just after a pan, when a touch is meant to stop the movement rather than to press what is under it. */
-  isGliding(): boolean;
+  isDecelerating(): boolean;
 }
 
-function createPan(options: DayPanOptions, glideEndTime: SharedValue<number>): PanGesture {
+function createPan(options: DayPanOptions, decelerationEndTime: SharedValue<number>): PanGesture {
   const { scrollDay, minScrollDay, maxScrollDay, dayWidth, testId } = options;
   function getBounds(): [number, number] {
     'worklet';
@@ -49,7 +49,7 @@ function createPan(options: DayPanOptions, glideEndTime: SharedValue<number>): P
     })
     .onEnd(({ velocityX }, isCompleted) => {
       'worklet';
-      glideEndTime.set(Date.now() + clamp(Math.abs(velocityX) / 4, MIN_GLIDE_MS, MAX_GLIDE_MS));
+      decelerationEndTime.set(Date.now() + clamp(Math.abs(velocityX) / 4, MIN_DECELERATION_MS, MAX_DECELERATION_MS));
       if (!isCompleted || velocityX === 0) return;
       scrollDay.set(
         withDecay({
@@ -64,12 +64,12 @@ function createPan(options: DayPanOptions, glideEndTime: SharedValue<number>): P
 
 /** A horizontal pan with momentum over a row of days. It runs on the UI thread and changes only `scrollDay`. */
 export function useDayPan({ scrollDay, minScrollDay, maxScrollDay, dayWidth, testId }: DayPanOptions): DayPan {
-  const glideEndTime = useSharedValue(0);
+  const decelerationEndTime = useSharedValue(0);
   return useMemo(
     () => ({
-      pan: createPan({ scrollDay, minScrollDay, maxScrollDay, dayWidth, testId }, glideEndTime),
-      isGliding: () => Date.now() < glideEndTime.get(),
+      pan: createPan({ scrollDay, minScrollDay, maxScrollDay, dayWidth, testId }, decelerationEndTime),
+      isDecelerating: () => Date.now() < decelerationEndTime.get(),
     }),
-    [scrollDay, minScrollDay, maxScrollDay, dayWidth, testId, glideEndTime],
+    [scrollDay, minScrollDay, maxScrollDay, dayWidth, testId, decelerationEndTime],
   );
 }

@@ -34,7 +34,7 @@ export function DependencyEditor({ initialDependency, isNew }: DependencyEditorP
   const [pickedEnd, setPickedEnd] = useState<LinkEnd | null>(null);
 
   const result = useMemo(() => tryEdit(project, createSaveEdit(dependency, isNew)), [project, dependency, isNew]);
-  // A new link that is refused as it was picked holds nothing worth a question.
+  // A new link that is invalid before any edit needs no discard confirmation.
   const hasChanges = result.ok ? result.project !== project : hasEditedFields;
   const { applyAndClose } = useRecordEditor(hasChanges);
 

@@ -7,19 +7,19 @@ import { useToday } from '@/state/hooks';
 import { CANCELLED } from '@/state/run-cancellable-job';
 import { useJob } from '@/state/use-job';
 
-/** Fewer runs would draw noise. */
+/** With fewer runs, sampling noise would dominate the histogram. */
 const FIRST_PICTURE_RUN_COUNT = 20;
 const RUNS_PER_PICTURE = 100;
 
 interface SimulationState {
-  /** The runs so far; null before the first picture. */
+  /** The completed runs; null before the first partial result. */
   simulation: Simulation | null;
   isRunning: boolean;
   stopRuns(): void;
   restartRuns(): void;
 }
 
-/** Simulates `project`, and again whenever it changes. The last picture stays until the next is ready. */
+/** Simulates `project`, and again whenever it changes. The previous result is returned until the next is available. */
 export function useSimulation(project: Project, milestoneIndex: MilestoneIndex): SimulationState {
   const today = useToday();
   const { runJob, cancelJob, progress } = useJob();

@@ -67,15 +67,15 @@ export function GanttChart({ gantt, onDockHeightChange }: GanttChartProps): Reac
     [shown.project, shown.rowList, dayWidth, panes, today, shown.barColors, linkMode],
   );
 
-  const { gesture, pan, isGliding } = useChartGestures(viewport, panes.listWidth);
+  const { gesture, pan, isDecelerating } = useChartGestures(viewport, panes.listWidth);
   const { drag, pointer, createDragGesture } = useBarDrag(gantt, pan);
   const { linkGesture, ...linkDrag } = useLinkDrag(gantt);
-  const rowActions = useRowActions(gantt, isGliding);
+  const rowActions = useRowActions(gantt, isDecelerating);
   const { rowDrag, translationY, rowGesture } = useRowDrag(gantt, rowActions);
   const contentGesture = useMemo(() => Gesture.Simultaneous(rowGesture, linkGesture), [rowGesture, linkGesture]);
   const scrollByPage = useStableCallback(viewport.scrollByPage);
   const clearSelection = useStableCallback(() => {
-    if (selection.mode.kind === 'task' && !isGliding()) selection.leaveMode();
+    if (selection.mode.kind === 'task' && !isDecelerating()) selection.leaveMode();
   });
   const chart = useMemo(() => ({ timeWindow, scrollDay, panes }), [timeWindow, scrollDay, panes]);
 
@@ -85,7 +85,7 @@ export function GanttChart({ gantt, onDockHeightChange }: GanttChartProps): Reac
   const impact = useMemo(() => impactDrag && getDragImpact(project, impactDrag, format), [project, impactDrag, format]);
 
   const hasHeadings = rowList.rows.some((row) => row.kind === 'group' || row.depth > 0);
-  // Where height is scarce, the sticky header shares the row of the dates.
+  // In a short window, the sticky header shares the row of the dates.
   const isPathInline = panes.isShort && !panes.hasNameTier && panes.nameWidth >= MIN_INLINE_PATH_WIDTH;
 
   function renderDock(): ReactNode {

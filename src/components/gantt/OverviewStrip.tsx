@@ -64,7 +64,7 @@ const PlanDrawing = memo(function PlanDrawing({ schedule, width }: { schedule: S
   );
 });
 
-/** The whole plan with the status line and the visible dates, beside the project finish. A drag or tap travels in time. */
+/** The whole plan with the status line, the visible dates and the project finish. A drag or tap scrolls the chart. */
 export function OverviewStrip({ gantt }: { gantt: Gantt }): ReactNode {
   const styles = useStyles();
   const format = useDisplayFormat();
@@ -80,10 +80,10 @@ export function OverviewStrip({ gantt }: { gantt: Gantt }): ReactNode {
   const dayWidth = planWidth / (endDay - startDay);
   const visibleDayCount = panes.viewportWidth / viewport.timeWindow.dayWidth;
 
-  const travelToDay = (day: number, isAnimated: boolean): void =>
+  const goToDay = (day: number, isAnimated: boolean): void =>
     showWorkOnDay(gantt, clamp(day, startDay, endDay - 1), { isAnimated });
-  const travelToX = useStableCallback((x: number) => travelToDay(startDay + (x - TRACK_PADDING) / dayWidth, false));
-  const gesture = useMemo(() => createTrackGesture(travelToX), [travelToX]);
+  const goToTrackX = useStableCallback((x: number) => goToDay(startDay + (x - TRACK_PADDING) / dayWidth, false));
+  const gesture = useMemo(() => createTrackGesture(goToTrackX), [goToTrackX]);
 
   const frameWidth = clamp(visibleDayCount * dayWidth, MIN_FRAME_WIDTH, trackWidth);
   const frameStyle = useAnimatedStyle(() => {
@@ -110,7 +110,7 @@ export function OverviewStrip({ gantt }: { gantt: Gantt }): ReactNode {
           onAccessibilityAction={({ nativeEvent }) => {
             const stepDays = Math.max(visibleDayCount, (endDay - startDay) * STEP_SHARE);
             const day = scrollDay.get() + visibleDayCount / 3;
-            travelToDay(day + (nativeEvent.actionName === 'increment' ? stepDays : -stepDays), true);
+            goToDay(day + (nativeEvent.actionName === 'increment' ? stepDays : -stepDays), true);
           }}
           style={[styles.target, { width: trackWidth }]}
         >
@@ -126,7 +126,7 @@ export function OverviewStrip({ gantt }: { gantt: Gantt }): ReactNode {
       <Pressable
         role="button"
         aria-label={`Go to the project finish, ${finishText}${varianceDays === null ? '' : `, ${variance.text}`}`}
-        onPress={() => travelToDay(schedule.finishDay, true)}
+        onPress={() => goToDay(schedule.finishDay, true)}
         style={({ pressed }) => [styles.finish, pressed && styles.pressed]}
       >
         <AppText variant="captionStrong" numberOfLines={1} adjustsFontSizeToFit isCompact>

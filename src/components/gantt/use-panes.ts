@@ -21,7 +21,7 @@ export interface Panes extends PaneLayout {
   width: number;
   /** `chartWidth`, except that a hidden chart keeps a usable position for when it returns. */
   viewportWidth: number;
-  /** Stands for the height of the rows until it is measured. */
+  /** An estimate of the height of the rows, used until it is measured. */
   estimatedListHeight: number;
   /** The x of the list's left edge in the window. */
   windowX: number;

@@ -117,7 +117,7 @@ export function useViewport(project: Project, panes: Panes, initialScrollDay: nu
     zoom: fitDayWidth === null ? storedZoom : null,
     setZoom(zoom, selectedSpan) {
       const days = [...(selectedSpan === null ? [] : [selectedSpan.startDay]), statusLineDay, span.startDay];
-      // Zooming out spends no more room on the time before the plan than is spent now.
+      // Zooming out does not increase the width shown before the plan's start.
       const minDay = Math.min(scrollDay.get(), getScrollDayForStart(span, DAY_WIDTHS[zoom]));
       zoomAround(zoom, getDefaultFocalX(days, scrollDay.get(), viewport), minDay);
     },

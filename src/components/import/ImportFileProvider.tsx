@@ -17,7 +17,7 @@ export interface ImportedPlan {
 interface ImportFile {
   /** The file that the import screen shows. A route parameter cannot carry it. */
   file: PickedFile | null;
-  /** Differs for each opened file, so that the screen starts afresh. */
+  /** Differs for each opened file, so that the screen remounts. */
   openCount: number;
   openFile(file: PickedFile): void;
   /** The plan that the preview hands to New revision, with the user's choices of how to read it. */

@@ -8,7 +8,7 @@ import { Button } from '../common/Button';
 import { ListRow } from '../common/ListRow';
 import { useClearLeveling } from './use-clear-leveling';
 
-/** Says how many tasks leveling has delayed, and takes those delays away. It is empty when there are none. */
+/** Says how many tasks leveling has delayed, and offers to clear those delays. It is empty when there are none. */
 export function LeveledTasksRow(): ReactNode {
   const clearLeveling = useClearLeveling();
   const taskCount = countLeveledTasks(useProject());

@@ -63,7 +63,7 @@ export function LoadGrid(props: LoadGridProps): ReactNode {
     return allLoads.filter((load) => load.resource.id === selectedId || hasLoadInRange(load, { startDay, finishDay }));
   }, [project, today, hidesIdle, selectedId, startDay, finishDay]);
 
-  const { pan, isGliding } = useDayPan({
+  const { pan, isDecelerating } = useDayPan({
     scrollDay: scrollColumn,
     minScrollDay: 0,
     maxScrollDay: maxScrollColumn,
@@ -89,11 +89,11 @@ export function LoadGrid(props: LoadGridProps): ReactNode {
   }, [selectedCell]);
 
   function pressCell(cell: CellAddress): void {
-    if (!isGliding()) onPressCell(cell);
+    if (!isDecelerating()) onPressCell(cell);
   }
 
   function pressName(resourceId: string): void {
-    if (!isGliding()) openProjectScreen(project.id, `resource/${resourceId}`);
+    if (!isDecelerating()) openProjectScreen(project.id, `resource/${resourceId}`);
   }
 
   const renderRow = ({ item }: { item: ResourceLoad }): ReactElement => (

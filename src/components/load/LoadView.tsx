@@ -70,9 +70,9 @@ export function LoadView({ options, onChangeOptions, openCell, onOpenCell }: Loa
   const isSideBySide = width >= MIN_SIDE_BY_SIDE_WIDTH && window.width > window.height;
   const gridHeight = DATE_HEADER_HEIGHT + loads.length * ROW_HEIGHT;
   const freeHeight = (measuredHeight ?? window.height) - sizes.touchTarget - gridHeight;
-  const hasRoomForList = isSideBySide || freeHeight >= MIN_LIST_HEIGHT * window.fontScale;
-  const isListOpen = hasRoomForList || (isListExpanded && getOverloads(project, today).length > 0);
-  const stackedGridStyle = hasRoomForList ? { height: gridHeight } : styles.fill;
+  const canFitList = isSideBySide || freeHeight >= MIN_LIST_HEIGHT * window.fontScale;
+  const isListOpen = canFitList || (isListExpanded && getOverloads(project, today).length > 0);
+  const stackedGridStyle = canFitList ? { height: gridHeight } : styles.fill;
   const toolbar = <LoadToolbar options={options} canHideIdle={loads.length > 1} onChange={onChangeOptions} />;
 
   return (
@@ -93,11 +93,11 @@ export function LoadView({ options, onChangeOptions, openCell, onOpenCell }: Loa
           onScrollEnd={setFocusDay}
         />
       </View>
-      <View style={[isListOpen && styles.fill, isSideBySide && styles.sideList, !hasRoomForList && styles.dockedList]}>
+      <View style={[isListOpen && styles.fill, isSideBySide && styles.sideList, !canFitList && styles.dockedList]}>
         {isSideBySide && toolbar}
         <OverloadList
           isOpen={isListOpen}
-          onToggle={hasRoomForList ? undefined : () => setIsListExpanded(!isListExpanded)}
+          onToggle={canFitList ? undefined : () => setIsListExpanded(!isListExpanded)}
           onSelect={onOpenCell}
         />
       </View>

@@ -7,7 +7,7 @@ import { EmptyState } from '../common/EmptyState';
 import type { IconName } from '../common/Icon';
 import { useShowProjectTab } from '../navigation/project-routes';
 
-/** Stands in for a screen that has nothing to show until the plan has tasks. */
+/** The empty state of a screen that requires at least one task. */
 export function NoTasksState({ icon, message }: { icon: IconName; message: string }): ReactNode {
   const { id } = useProject();
   const showProjectTab = useShowProjectTab();

@@ -45,7 +45,7 @@ export function ReportComposer(): ReactNode {
     () => buildWeeklyReport(project, { today, weekStart, sinceDate, hasMoney, simulation }),
     [project, today, weekStart, sinceDate, hasMoney, simulation],
   );
-  // Typing goes on while the preview catches up.
+  // Deferred, so that rendering the preview does not block typing.
   const previewComment = useDeferredValue(comment);
   const preview = useMemo(
     () => <PdfPreview document={buildReportDocument(addComment(report, previewComment), paper, format)} />,

@@ -80,7 +80,7 @@ export function ResourceCalendarFields(props: ResourceCalendarFieldsProps): Reac
         onChange={(newWeek) => onChangeCalendar({ ...calendar, week: newWeek })}
       />
       <ExceptionsSection kind="daysOff" exceptions={exceptions} onChange={changeExceptions} />
-      <ExceptionsSection kind="workingDays" isQuiet exceptions={exceptions} onChange={changeExceptions} />
+      <ExceptionsSection kind="workingDays" hidesEmptyTitle exceptions={exceptions} onChange={changeExceptions} />
     </>
   );
 }

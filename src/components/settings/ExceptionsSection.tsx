@@ -33,7 +33,7 @@ interface ExceptionsSectionProps {
   /** All of the calendar's exceptions. The section shows those of its kind. */
   exceptions: CalendarException[];
   /** Leaves out the title while there is nothing under it. */
-  isQuiet?: boolean;
+  hidesEmptyTitle?: boolean;
   onChange(exceptions: CalendarException[]): void;
   /** Further rows at the end. */
   children?: ReactNode;
@@ -42,7 +42,7 @@ interface ExceptionsSectionProps {
 export function ExceptionsSection({
   kind,
   exceptions,
-  isQuiet,
+  hidesEmptyTitle,
   onChange,
   children,
 }: ExceptionsSectionProps): ReactNode {
@@ -81,7 +81,7 @@ export function ExceptionsSection({
 
   return (
     <>
-      {(runs.length > 0 || !isQuiet) && (
+      {(runs.length > 0 || !hidesEmptyTitle) && (
         <SectionHeader title={title} detail={runs.length > 0 ? `${runs.length}` : undefined} />
       )}
       <PagedRows items={runs} initialRowCount={INITIAL_ROW_COUNT} renderRow={renderRun} />

@@ -26,7 +26,7 @@ export interface ComposerPosition {
 export function useComposerPosition(project: Project, selectedTaskId: string | null): ComposerPosition {
   const confirm = useConfirm();
   const format = useDisplayFormat();
-  // Earlier anchors are kept, so that the next task still lands in the right row after an undo removes the latest.
+  // Earlier anchors are kept, so that the next task is inserted at the right row after an undo removes the latest.
   const [anchorIds, setAnchorIds] = useState(selectedTaskId === null ? [] : [selectedTaskId]);
   const [nestingTaskId, setNestingTaskId] = useState<string | null>(null);
   const [previousSelectedTaskId, setPreviousSelectedTaskId] = useState(selectedTaskId);

@@ -72,7 +72,7 @@ function findTasksReason(
   );
 }
 
-/** Rates the work done against the baseline: by SPI or, with no planned value, by percent. Null when it keeps up. */
+/** Rates the work done against the baseline: by SPI or, with no planned value, by percent. Null if on schedule. */
 function rateProgress(project: Project, today: IsoDate): Health | null {
   const report = getEarnedValue(project, today);
   if (report === null) return null;

@@ -117,9 +117,9 @@ function mergeCalendarSpans(spans: readonly LoadSpan[], capacity: number): LoadS
     if (openSpans.length === 0) day = spans[index].startDay;
     while (index < spans.length && spans[index].startDay === day) openSpans.push(spans[index++]);
 
-    const isAlone = openSpans.length === 1;
-    const lastDay = isAlone ? Math.min(openSpans[0].finishDay, (spans[index]?.startDay ?? Infinity) - 1) : day;
-    const span = isAlone ? clipLoadSpan(openSpans[0], day, lastDay) : mergeDay(openSpans, day, capacity);
+    const isSingleSpan = openSpans.length === 1;
+    const lastDay = isSingleSpan ? Math.min(openSpans[0].finishDay, (spans[index]?.startDay ?? Infinity) - 1) : day;
+    const span = isSingleSpan ? clipLoadSpan(openSpans[0], day, lastDay) : mergeDay(openSpans, day, capacity);
     if (span !== null) mergedSpans.push(span);
     openSpans = openSpans.filter(({ finishDay }) => finishDay > lastDay);
     day = lastDay + 1;

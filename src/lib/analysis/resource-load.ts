@@ -90,7 +90,7 @@ export function getFirstCountedDay(project: Project, today: IsoDate): EpochDay {
   return cutoffInstant < getCalendarTime(project).getDayEndInstant(day) ? day : day + 1;
 }
 
-/** Leaves out the periods within `maxUnits` that share no day with another. They cannot overload, and are the most. */
+/** Omits the periods within `maxUnits` that share no day with another: the majority, which cannot overload. */
 function removeIsolatedPeriods(periods: readonly WorkPeriod[], maxUnits: number): WorkPeriod[] {
   const sortedPeriods = periods.slice().sort((first, second) => first.startInstant - second.startInstant);
   const keptPeriods: WorkPeriod[] = [];

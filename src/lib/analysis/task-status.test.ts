@@ -23,7 +23,7 @@ test('a task that the status date has moved is late by its planned finish', () =
   expect(getTaskStatuses(project, '2027-01-01')).toEqual(['late']);
 });
 
-test('the baseline finish takes the place of the planned finish', () => {
+test('the baseline finish overrides the planned finish', () => {
   const project = buildBaselinedProject({ tasks: { A: 10 } }, { tasks: { A: 2 } });
 
   expect(getTaskStatuses(project, '2027-01-06')).toEqual(['late']);

@@ -75,7 +75,7 @@ export function buildSegments({ week, dates }: WorkPattern): Segments {
   const shifts: number[] = [];
   let count = 0;
   let shift = 0;
-  function extendTo(kind: Segments['kinds'][number], instant: Instant, offset: WorkingOffset): void {
+  function appendSegment(kind: Segments['kinds'][number], instant: Instant, offset: WorkingOffset): void {
     if (instant === instants[count]) return;
     if (count === 0 || kinds[count - 1] !== kind) {
       kinds[count] = kind;
@@ -91,15 +91,15 @@ export function buildSegments({ week, dates }: WorkPattern): Segments {
   for (let dayIndex = 0; dayIndex < days.length; dayIndex++) {
     const midnight = getMidnight(sortedDays[dayIndex]);
     const intervals = dates.get(sortedDays[dayIndex])!;
-    extendTo('weekly', midnight, getWeeklyOffset(table, midnight) + shift);
+    appendSegment('weekly', midnight, getWeeklyOffset(table, midnight) + shift);
     for (let index = 0; index < intervals.length; index++) {
       const { start, end } = intervals[index];
-      extendTo('idle', midnight + start, offsets[count]);
-      extendTo('working', midnight + end, offsets[count] + end - start);
+      appendSegment('idle', midnight + start, offsets[count]);
+      appendSegment('working', midnight + end, offsets[count] + end - start);
     }
-    extendTo('idle', midnight + MINUTES_PER_DAY, offsets[count]);
+    appendSegment('idle', midnight + MINUTES_PER_DAY, offsets[count]);
     shift = offsets[count] - getWeeklyOffset(table, instants[count]);
   }
-  extendTo('weekly', Infinity, Infinity);
+  appendSegment('weekly', Infinity, Infinity);
   return { kinds, instants, offsets, shifts };
 }

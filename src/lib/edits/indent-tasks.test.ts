@@ -21,7 +21,7 @@ test('the first task of a summary cannot be indented', () => {
   expect(getRefusal(project, () => indentTasks(project, ['B'])).message).toBe('There is no task above to indent under');
 });
 
-test('the link between a task and its new child is removed, and its other links stay', () => {
+test('only the link between a task and its new child is removed', () => {
   const project = buildProject({
     tasks: { A: 1, B: 1, C: 1 },
     dependencies: [

@@ -42,7 +42,7 @@ describe('a pinned task', () => {
   const pinnedDates = { start: '2027-01-04', finish: '2027-01-06' };
   const project = buildProject({ tasks: { A: { durationDays: 3, pinnedDates } } });
 
-  test('moves its pinned dates over a weekend, and gets no constraint', () => {
+  test('moves over a weekend through pinnedDates, not a constraint', () => {
     expect(moveTaskToDate(project, 'A', '2027-01-07').tasks[0]).toMatchObject({
       pinnedDates: { start: '2027-01-07', finish: '2027-01-11' },
       constraintType: 'ASAP',

@@ -109,7 +109,7 @@ test('an elapsed lag reads as calendar days', () => {
   expect(explainTask(project, 'B')[0]).toBe('B: Waits for A, which ends Mon 4 Jan, plus 3 calendar days');
 });
 
-test('a pinned summary is named for the task that it holds back', () => {
+test('a pinned summary is named as the driver of its child', () => {
   const pinnedDates = { start: '2027-01-13', finish: '2027-01-15' };
 
   expect(explainTask(buildProject({ tasks: { S: { pinnedDates, children: { A: 1 } } } }), 'A')).toEqual([

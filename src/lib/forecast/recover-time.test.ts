@@ -19,7 +19,7 @@ const listOptions = (project, query = {}) =>
   runJobSync(
     listRecoveryOptions(project, { milestoneIndex: null, cuts: [], today: TODAY, maxOptionCount: 99, ...query }),
   );
-const suggest = (project, date) => runJobSync(suggestCuts(project, null, toEpochDay(date), TODAY));
+const getSuggestedCuts = (project, date) => runJobSync(suggestCuts(project, null, toEpochDay(date), TODAY));
 
 /** Tries every cut of the task, and reschedules the whole project for each. */
 function getBruteForceGain(project, taskIndex, milestoneIndex) {
@@ -40,7 +40,7 @@ const PARALLEL_PATHS = {
   ],
 };
 
-test('a task gives days until another path takes over', () => {
+test('the gain of a task ends when another path becomes driving', () => {
   const project = buildProject({ tasks: { Steel: 10, Roof: 7 } });
 
   expect(listOptions(project).gainingOptions).toEqual([{ taskIndex: 0, gainDays: 3, nextTaskIndex: 1 }]);
@@ -93,7 +93,7 @@ describe('Suggest', () => {
   test('cuts parallel paths together', () => {
     const project = buildProject(PARALLEL_PATHS);
 
-    const finishDay = getFinishDay(applyCuts(project, suggest(project, '2027-01-18'), TODAY), null);
+    const finishDay = getFinishDay(applyCuts(project, getSuggestedCuts(project, '2027-01-18'), TODAY), null);
 
     expect(toIsoDate(finishDay)).toBe('2027-01-18');
   });
@@ -101,22 +101,24 @@ describe('Suggest', () => {
   test('takes one cut when one is enough', () => {
     const project = buildProject({ tasks: { A: 4, B: 20 }, dependencies: [['A', 'B']] });
 
-    expect(suggest(project, '2027-02-01')).toEqual([{ taskId: 'B', days: 3 }]);
+    expect(getSuggestedCuts(project, '2027-02-01')).toEqual([{ taskId: 'B', days: 3 }]);
   });
 
   test('stops at 30% of a task', () => {
-    expect(suggest(buildProject({ tasks: { A: 10 } }), '2027-01-05')).toEqual([{ taskId: 'A', days: 3 }]);
+    expect(getSuggestedCuts(buildProject({ tasks: { A: 10 } }), '2027-01-05')).toEqual([{ taskId: 'A', days: 3 }]);
   });
 
-  test('does not shorten a wait in calendar days', () => {
-    expect(suggest(buildProject({ tasks: { Cure: { durationDays: 28, isElapsed: true } } }), '2027-01-20')).toEqual([]);
+  test('does not shorten an elapsed duration', () => {
+    expect(
+      getSuggestedCuts(buildProject({ tasks: { Cure: { durationDays: 28, isElapsed: true } } }), '2027-01-20'),
+    ).toEqual([]);
   });
 
   test('gives only cuts that gain time and stay within the limit', () => {
     fc.assert(
       fc.property(createProjectArbitrary(FULL_MODEL_FEATURES), (project) => {
         const uncutDay = getFinishDay(project, null);
-        const cuts = suggest(project, toIsoDate(uncutDay - 4));
+        const cuts = getSuggestedCuts(project, toIsoDate(uncutDay - 4));
 
         const finishDay = getFinishDay(applyCuts(project, cuts, TODAY), null);
 

@@ -23,7 +23,7 @@ export interface RecoveryOption {
   taskIndex: number;
   /** The most working days that shortening this task further, and no other, gains. */
   gainDays: number;
-  /** A task of the path that holds the date once this one has given all that it can; null when no other does. */
+  /** A task of the path that drives the date once this one is cut to its maximum gain; null when no other does. */
   nextTaskIndex: number | null;
 }
 
@@ -78,17 +78,20 @@ export function* listRecoveryOptions(project: Project, query: RecoveryQuery): Jo
   const drivingTasks = trial.listDrivingTasks();
   const drivingTaskSet = new Set(drivingTasks);
   let candidates = drivingTasks
-    .map((node) => ({ node, spareDays: getMaxCutDays(project, node.index, today) - trial.getCutDays(node.index) }))
-    .filter(({ spareDays }) => spareDays > 0)
-    .sort((first, second) => second.spareDays - first.spareDays || first.node.index - second.node.index);
+    .map((node) => ({
+      node,
+      remainingCutDays: getMaxCutDays(project, node.index, today) - trial.getCutDays(node.index),
+    }))
+    .filter(({ remainingCutDays }) => remainingCutDays > 0)
+    .sort((first, second) => second.remainingCutDays - first.remainingCutDays || first.node.index - second.node.index);
   const gainingOptions: RecoveryOption[] = [];
   const parallelOptions: RecoveryOption[] = [];
 
   while (candidates.length > 0 && gainingOptions.length < maxOptionCount) {
     yield gainingOptions.length / maxOptionCount;
-    const { node, spareDays } = candidates.shift()!;
+    const { node, remainingCutDays } = candidates.shift()!;
     const cutDays = trial.getCutDays(node.index);
-    const gainDays = getSlipDays(workingTime, findEarliestFinish(trial, node, cutDays + spareDays), finishDay);
+    const gainDays = getSlipDays(workingTime, findEarliestFinish(trial, node, cutDays + remainingCutDays), finishDay);
     const nextPath = trial.listDrivingTasks();
     const isBypassed = !nextPath.includes(node);
     const nextTaskIndex = isBypassed ? (nextPath.find((other) => !drivingTaskSet.has(other))?.index ?? null) : null;
@@ -99,7 +102,7 @@ export function* listRecoveryOptions(project: Project, query: RecoveryQuery): Jo
     } else if (nextTaskIndex !== null) {
       parallelOptions.push({ taskIndex: node.index, gainDays: 0, nextTaskIndex });
       if (gainDays < 0 || trial.hasAlapTasks || isFinishDriver(node.driver)) continue;
-      // The other path holds the date whatever happens off it, so those tasks need no trial.
+      // The other path drives the date regardless of the tasks outside it, so those need no trial.
       const nextPathSet = new Set(nextPath);
       for (const other of candidates) {
         if (!nextPathSet.has(other.node))

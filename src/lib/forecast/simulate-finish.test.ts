@@ -14,12 +14,12 @@ const EVERY_DAY = { workingDays: [0, 1, 2, 3, 4, 5, 6] };
 /** With a planned length of 1, the chance of at most x is 1 − (2 − x)². */
 const UP_TO_DOUBLE = { low: 1, high: 2 };
 
-const simulate = (project, options = {}) =>
+const runSimulation = (project, options = {}) =>
   runJobSync(simulateFinish(project, { milestoneIndex: null, today: TODAY, ...options }));
 
 /** Returns the days of work at the 50% and 80% quantiles. */
 function getQuantileLengths(spec, options) {
-  const simulation = simulate(buildProject({ calendar: EVERY_DAY, ...spec }), { runCount: 4000, ...options });
+  const simulation = runSimulation(buildProject({ calendar: EVERY_DAY, ...spec }), { runCount: 4000, ...options });
   return [0.5, 0.8].map((probability) => getQuantileDay(simulation, probability) - toEpochDay(TODAY) + 1);
 }
 
@@ -64,7 +64,7 @@ describe('a chain of 25 tasks of 20 days', () => {
     );
   });
 
-  test('by default promises less than independent draws do', () => {
+  test('by default has a later quantile than independent draws', () => {
     expect(getQuantileLengths(spec, { defaultRange: UP_TO_DOUBLE })[1]).toBeGreaterThan(730);
   });
 });
@@ -77,13 +77,13 @@ test('two independent parallel tasks have the quantiles of their maximum', () =>
 });
 
 test('a much shorter parallel task is never critical', () => {
-  expect(simulate(buildProject({ tasks: { Long: 20, Short: 5 } })).criticalCounts).toEqual([1000, 0]);
+  expect(runSimulation(buildProject({ tasks: { Long: 20, Short: 5 } })).criticalCounts).toEqual([1000, 0]);
 });
 
 test('only the days left of started work vary', () => {
   const tasks = { A: { durationDays: 100, percentComplete: 90, actualStart: '2027-01-04' } };
 
-  const { finishDays } = simulate(buildProject({ calendar: EVERY_DAY, tasks, statusDate: '2027-04-04' }));
+  const { finishDays } = runSimulation(buildProject({ calendar: EVERY_DAY, tasks, statusDate: '2027-04-04' }));
 
   expect(finishDays.at(-1) - finishDays[0]).toBeLessThanOrEqual(4);
 });
@@ -93,7 +93,7 @@ test('zero ranges give the planned date', () => {
     fc.property(createProjectArbitrary(FULL_MODEL_FEATURES), fc.boolean(), (project, isMilestone) => {
       const milestoneIndex = isMilestone ? (listOpenMilestones(project).at(-1)?.index ?? null) : null;
 
-      const { finishDays } = simulate(project, { milestoneIndex, runCount: 2, defaultRange: { low: 1, high: 1 } });
+      const { finishDays } = runSimulation(project, { milestoneIndex, runCount: 2, defaultRange: { low: 1, high: 1 } });
 
       expect(finishDays).toEqual([0, 1].map(() => getFinishDay(project, milestoneIndex)));
     }),
@@ -104,13 +104,13 @@ test('zero ranges give the planned date', () => {
 test('the same plan gives the same answer twice', () => {
   const project = buildProject({ tasks: { A: 10, B: 9 } });
 
-  expect(simulate({ ...project })).toEqual(simulate(project));
+  expect(runSimulation({ ...project })).toEqual(runSimulation(project));
 });
 
 test('the histogram counts every run once', () => {
   const project = buildProject({ tasks: { Cure: { durationDays: 200, isElapsed: true } } });
 
-  const bins = buildHistogram(simulate(project), getCalendarTime(project));
+  const bins = buildHistogram(runSimulation(project), getCalendarTime(project));
 
   expect(bins.reduce((total, { runCount }) => total + runCount, 0)).toBe(1000);
 });

@@ -5,7 +5,7 @@ import { clamp } from '../clamp';
 import type { Task } from '../model/types';
 import type { Simulation } from './simulate-finish';
 
-/** The chance of the date that the app leads with. */
+/** The probability of the headline date. */
 export const LIKELY_PROBABILITY = 0.8;
 const MAX_BIN_COUNT = 24;
 

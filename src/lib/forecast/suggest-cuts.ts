@@ -11,14 +11,14 @@ const MAX_CUT_SHARE = 0.3;
 const CANDIDATE_COUNT = 4;
 const MAX_ROUND_COUNT = 200;
 
-/** A wait in calendar days, such as a cure, cannot be hurried. */
+/** An elapsed duration, such as curing time, cannot be shortened. */
 function getSuggestedLimit(project: Project, taskIndex: number, today: IsoDate): number {
   if (project.tasks[taskIndex].isElapsed) return 0;
   const shareDays = Math.floor(getUncutDays(project, taskIndex, today) * MAX_CUT_SHARE + Number.EPSILON * 8);
   return Math.min(shareDays, getMaxCutDays(project, taskIndex, today));
 }
 
-/** Gives back each day of the cuts on `taskIndexes` that the plan reaches `goalDay` without. */
+/** Reverts each day of the cuts on `taskIndexes` that is not needed to reach `goalDay`. */
 function* removeRedundantDays(trial: CutTrial, taskIndexes: number[], goalDay: EpochDay): Job<void> {
   for (const taskIndex of taskIndexes) {
     const cutDays = trial.getCutDays(taskIndex);
@@ -53,17 +53,20 @@ export function* suggestCuts(
     const missingDays = Math.ceil(getSlipDays(workingTime, targetDay, finishDay));
     const candidates = trial
       .listDrivingTasks()
-      .map(({ index }) => ({ index, spareDays: getSuggestedLimit(project, index, today) - trial.getCutDays(index) }))
-      .filter(({ index, spareDays }) => spareDays > 0 && !delayingIndexes.has(index))
-      .sort((first, second) => second.spareDays - first.spareDays || first.index - second.index)
+      .map(({ index }) => ({
+        index,
+        remainingCutDays: getSuggestedLimit(project, index, today) - trial.getCutDays(index),
+      }))
+      .filter(({ index, remainingCutDays }) => remainingCutDays > 0 && !delayingIndexes.has(index))
+      .sort((first, second) => second.remainingCutDays - first.remainingCutDays || first.index - second.index)
       .slice(0, CANDIDATE_COUNT);
     if (candidates.length === 0) break;
 
     let best: { index: number; cutDays: number; finishDay: EpochDay } | null = null;
-    for (const { index, spareDays } of candidates) {
+    for (const { index, remainingCutDays } of candidates) {
       yield (uncutDay - finishDay) / (uncutDay - targetDay);
       const previousDays = trial.getCutDays(index);
-      const cutDays = previousDays + Math.min(spareDays, missingDays);
+      const cutDays = previousDays + Math.min(remainingCutDays, missingDays);
       trial.setCutDays(index, cutDays);
       const cutFinishDay = trial.calculateFinishDay();
       trial.setCutDays(index, previousDays);

@@ -22,7 +22,7 @@ export interface BarColors {
 /**
  * Gives the values with the most tasks a colour each, and the others one shared grey, so that no colour has two
  * meanings. A task with several values takes the first. Returns null for the colours of the critical path,
- * which also stand in for a deleted field.
+ * which are also the fallback for a deleted field.
  */
 export function getBarColors(project: Project, colorMode: ColorMode, today: IsoDate): BarColors | null {
   if (colorMode === 'critical' || (isFieldKey(colorMode) && findTaskField(project, colorMode) === undefined))

@@ -5,7 +5,7 @@ import type { ScheduledTask } from '../schedule/types';
 import { toChartDay } from './bar-spans';
 import { listDayRuns, type DaySpan, type TimeWindow } from './time-scale';
 
-/** A narrower run of days off would read as a flaw in the bar. */
+/** A narrower run of days off would look like a rendering artefact. */
 const MIN_DAYS_OFF_WIDTH = 6;
 /** Below this day width the window has too many days to examine for each row. */
 const MIN_EXAMINED_DAY_WIDTH = 0.5;

@@ -50,7 +50,7 @@ test('a move within the float keeps the finish', () => {
   });
 });
 
-test('a shorter critical task brings the finish forward', () => {
+test('a shorter critical task moves the finish earlier', () => {
   expect(getImpact({ taskId: 'A', kind: 'resize', dayDelta: -1 })).toMatchObject({
     barLabel: '2d · ends Tue, Jan 5',
     title: 'Project finishes 1 day earlier',
@@ -76,7 +76,7 @@ test('a move names the constraint that it replaces', () => {
   expect(getImpact({ taskId: 'A', kind: 'move', dayDelta: 1 }, { tasks }).detail).toContain('Must start on');
 });
 
-test('a move that a predecessor stops short gives its real result', () => {
+test('a move that a predecessor limits reports the resulting date', () => {
   const tasks = { A: 3, B: { durationDays: 2, constraintType: 'SNET', constraintDate: '2027-01-11' } } as const;
 
   expect(getImpact({ taskId: 'B', kind: 'move', dayDelta: -6 }, { ...CHAIN, tasks })).toMatchObject({

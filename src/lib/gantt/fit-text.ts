@@ -39,7 +39,7 @@ export function shortenMiddle(text: string, fontSize: number, maxWidth: number):
   const fittingTail = characters.slice(characters.length - tailCount).join('');
   const tail = fittingTail.replace(/^\S* (?:[-–—:] )?/, ' ');
   const fittingHead = getFittingPrefix(line, fontSize, maxWidth - estimateTextWidth(ELLIPSIS + tail, fontSize));
-  // One or two letters of a word say nothing.
+  // A fragment of one or two letters is not informative.
   return fittingHead.replace(/ +\S{0,2}$/u, '') + ELLIPSIS + tail;
 }
 

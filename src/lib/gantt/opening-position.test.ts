@@ -28,7 +28,7 @@ function openChart(project: Project, referenceDay: number) {
 const buildTasks = (prefix: string, spec: TaskSpec) =>
   Object.fromEntries(Array.from({ length: 10 }, (_value, index) => [`${prefix}${index}`, spec]));
 
-test('the chart opens on the phase in progress, and not on one long task among finished ones', () => {
+test('the chart opens on the phase in progress rather than on one long task among finished ones', () => {
   const current = { durationDays: 5, constraintType: 'SNET', constraintDate: '2027-06-07' } as const;
   const project = buildProject({ tasks: { Supervise: 200, ...buildTasks('Early', 1), ...buildTasks('Now', current) } });
 

@@ -14,7 +14,7 @@ export interface RowRange {
 const ACTIVE_BAR_WEIGHT = 3;
 const MAX_INDENT_LEVEL = 3;
 
-/** Returns the task whose bar stands for work in `row`; null for a group, and for a summary above its children. */
+/** Returns the task whose bar represents work in `row`; null for a group, and for a summary above its children. */
 function findWorkNode(row: GanttRow): ScheduledTask | null {
   return row.kind === 'group' || (row.node.isSummary && row.isExpanded !== false) ? null : row.node;
 }

@@ -39,7 +39,7 @@ test.each([
   [[105, 110], 50],
   [[90, 110], 100],
   [[90, 130], 80],
-])('with the days %j of interest, a zoom button keeps x = %d still', (days, expectedX) => {
+])('with the days %j of interest, a zoom button anchors on x = %d', (days, expectedX) => {
   expect(getDefaultFocalX(days, 100, VIEWPORT)).toBe(expectedX);
 });
 

@@ -37,7 +37,7 @@ export function collectDemands(project: Project, resources: Resource[], cutoffIn
   let resourceCalendarCount = 0;
   resources.forEach((resource, resourceIndex) => {
     const capacity = toScaledUnits(getCapacityUnits(resource));
-    // No delay can help a resource that has no capacity.
+    // No delay can remove the overload of a resource with zero capacity.
     if (capacity === 0 || capacity === Infinity) return;
     const calendars: ResourceCalendar[] = [];
     for (const assignment of getResourceAssignments(project, resource.id)) {

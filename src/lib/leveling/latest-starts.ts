@@ -6,7 +6,7 @@ import { getLagTime, getLinkInstant, subtractLag } from '../schedule/link-bounds
 import { getFinishOffset, getStartOffset } from '../schedule/timing';
 import type { Link, Network, Schedule, ScheduledTask } from '../schedule/types';
 
-// The scheduler's late dates do not serve here: they keep the present finish, and they pass negative float on to tasks
+// The scheduler's late dates are unsuitable here: they keep the present finish, and pass negative float on to tasks
 // that could move without making anything worse.
 
 /** By task index. A summary's start is the bound that it passes to its descendants. */

@@ -174,7 +174,7 @@ describe('a remaining overload is named', () => {
   });
 });
 
-test('an assignment that alone exceeds the resource gets it to itself', () => {
+test('an assignment that alone exceeds the capacity gets exclusive use of the resource', () => {
   const assignments: ProjectSpec['assignments'] = [
     ['A', 'R', { units: 2 }],
     ['B', 'R'],
@@ -213,7 +213,7 @@ test('an SS successor of a summary stays while another child keeps the start', (
   expect(moves.map(({ after }) => after.task.id)).toEqual(['B']);
 });
 
-test('an ALAP task ends up after the tasks that it competes with', () => {
+test('an ALAP task is scheduled after the other tasks of its resource', () => {
   const tasks = { A: 5, B: 5, C: { durationDays: 2, constraintType: 'ALAP' } } as const;
   const assignments = Object.keys(tasks).map((taskId): [string, string] => [taskId, 'R']);
 
@@ -414,7 +414,7 @@ describe('obsolete delays', () => {
     expect(listDelays(buildProject({ tasks }))).toEqual([0, 0, 0]);
   });
 
-  test('are the part that raised units make needless', () => {
+  test('are the part that a higher maxUnits makes redundant', () => {
     expect(listDelays(buildSharedProject({ tasks, assignments, resources: { R: { maxUnits: 2 } } }))).toEqual([
       0, 0, 2,
     ]);

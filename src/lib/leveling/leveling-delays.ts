@@ -64,7 +64,7 @@ export function* convertToDelays(graph: ActivityGraph, startInstants: Instant[])
   );
   yield* scaleProgress(bookingJob, 0, 0);
 
-  // One task's return to an earlier start can make room for another's.
+  // Moving one task earlier can free the capacity that another needs to move earlier.
   let targets = startInstants;
   for (let passIndex = 0; passIndex < MAX_PASS_COUNT; passIndex++) {
     const previousTargets = targets;

@@ -8,8 +8,8 @@ import { createCandidate, selectBetterCandidate, type Candidate, type LevelingGo
 const REMOVAL_BUDGET = 20_000;
 
 /**
- * Removes each delay added since `base` that `start` is as good without, those of ALAP tasks first. It reschedules the
- * plan for each trial, so it finds the delays that the search added because it overestimated a load.
+ * Removes each delay added since `base` whose removal does not make `start` worse, those of ALAP tasks first. It
+ * reschedules the plan for each trial, so it finds the delays that the search added because it overestimated a load.
  */
 export function* removeRedundantDelays(goal: LevelingGoal, base: Project, start: Candidate): Job<Candidate> {
   const delayedIndexes = base.tasks

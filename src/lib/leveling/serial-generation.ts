@@ -10,7 +10,7 @@ const BATCH_SIZE = 64;
 const KEY_SCALE = 64;
 const MAX_KEY = 2 ** 31;
 
-/** Orders the activities by ascending priority value. A predecessor inherits the urgency of its successors. */
+/** Orders the activities by ascending priority value. A predecessor inherits the lowest value of its successors. */
 function sortByPriority(activities: Activity[], priorities: number[]): Activity[] {
   const keys = priorities.slice();
   for (let index = activities.length - 1; index >= 0; index--) {

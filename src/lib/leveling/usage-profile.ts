@@ -42,7 +42,7 @@ function removeSegment({ offsets, loads }: UsageProfile, index: number): void {
   loads.splice(index, 1);
 }
 
-/** Adds `units` from `startOffset` to the later `finishOffset`. Negative units take usage away. */
+/** Adds `units` from `startOffset` to the later `finishOffset`. Negative units subtract usage. */
 export function addUsage(
   profile: UsageProfile,
   startOffset: WorkingOffset,
@@ -62,7 +62,7 @@ export function addUsage(
 
 /**
  * Returns the first start from `earliestOffset` on at which `demand` is available at every instant of
- * `durationMinutes`. A demand above the capacity needs the resource to itself.
+ * `durationMinutes`. A demand above the capacity needs exclusive use of the resource.
  */
 export function findAvailableOffset(
   { offsets, loads }: UsageProfile,

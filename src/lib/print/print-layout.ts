@@ -35,7 +35,7 @@ export const COLOR_LEGEND_LINE_COUNT = 2;
 export const LEGEND_LINE_HEIGHT = 12;
 /** With more columns than leave this much, the page is wider than the paper and is scaled down to it. */
 const MIN_CHART_WIDTH = 160;
-/** A drawing as tall as the paper can spill onto a blank page. */
+/** A drawing as tall as the paper can overflow onto a blank page. */
 export const PAPER_SLACK = 6;
 /** Paper is read at a smaller scale than a phone. */
 const PRINT_ZOOM_SCALE = 0.6;

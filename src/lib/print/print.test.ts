@@ -23,7 +23,7 @@ function buildChain(taskCount, lastName = `T${taskCount}`) {
   });
 }
 
-function layOut(project, options = {}) {
+function buildLayout(project, options = {}) {
   const { startDay, finishDay } = getSchedule(project);
   return buildPrintLayout(project, {
     paper: 'A4',
@@ -50,19 +50,19 @@ describe('60 chained tasks, the last with a Chinese name', () => {
   const project = buildChain(60, '基础施工');
 
   test('every row is printed once', () => {
-    const texts = buildPages(layOut(project)).flatMap(listTexts);
+    const texts = buildPages(buildLayout(project)).flatMap(listTexts);
 
     expect(texts.filter((text) => /^T\d+$|基础施工/.test(text))).toEqual(project.tasks.map(({ name }) => name));
   });
 
   test('every bar is printed once', () => {
-    const barPaths = buildPages(layOut(project)).flatMap((page) => page.layers[1].paths);
+    const barPaths = buildPages(buildLayout(project)).flatMap((page) => page.layers[1].paths);
 
     expect(barPaths.filter(({ fill }) => fill === 'criticalRemaining')).toHaveLength(60);
   });
 
   test('each page repeats the title, columns, date header and legend, and has its number', () => {
-    const pages = buildPages(layOut(project));
+    const pages = buildPages(buildLayout(project));
 
     expect(pages).toHaveLength(3);
     pages.forEach((page, index) => {
@@ -72,7 +72,7 @@ describe('60 chained tasks, the last with a Chinese name', () => {
   });
 
   test('at day zoom the pages also run across, with no day left out or repeated', () => {
-    const { timeWindows, pageCount } = layOut(project, { zoom: 'day' });
+    const { timeWindows, pageCount } = buildLayout(project, { zoom: 'day' });
 
     expect(timeWindows.length).toBeGreaterThan(1);
     expect(pageCount).toBe(3 * timeWindows.length);
@@ -83,14 +83,14 @@ describe('60 chained tasks, the last with a Chinese name', () => {
   });
 
   test('a three-week look-ahead is one page of the tasks in it', () => {
-    const layout = layOut(project, { range: createRange('2027-01-11', '2027-01-31') });
+    const layout = buildLayout(project, { range: createRange('2027-01-11', '2027-01-31') });
 
     expect(layout.pageCount).toBe(1);
     expect(listRowNames(layout)).toEqual(project.tasks.slice(5, 20).map(({ name }) => name));
   });
 
   test('the tasks outside the range can be kept', () => {
-    const layout = layOut(project, { range: createRange('2027-01-11', '2027-01-31'), isLimitedToRange: false });
+    const layout = buildLayout(project, { range: createRange('2027-01-11', '2027-01-31'), isLimitedToRange: false });
 
     expect(listRowNames(layout)).toHaveLength(60);
   });
@@ -102,7 +102,7 @@ test('a summary is left out when none of its tasks is in the range', () => {
     dependencies: [['Before', 'After', 'FS', 15]],
   });
 
-  const layout = layOut(project, { range: createRange('2027-01-11', '2027-01-15') });
+  const layout = buildLayout(project, { range: createRange('2027-01-11', '2027-01-15') });
 
   expect(listRowNames(layout)).toEqual(['Outer', 'Inner', 'Long']);
 });
@@ -110,14 +110,14 @@ test('a summary is left out when none of its tasks is in the range', () => {
 test('the view’s filter selects the rows and is named on the page', () => {
   const project = buildProject({ tasks: { Long: 5, Short: 1 } });
 
-  const layout = layOut(project, { query: { ...DEFAULT_ROW_QUERY, filters: ['critical'] } });
+  const layout = buildLayout(project, { query: { ...DEFAULT_ROW_QUERY, filters: ['critical'] } });
 
   expect(listRowNames(layout)).toEqual(['Long']);
   expect(listTexts(buildPage(layout, 0))).toContain('4 Jan 2027 – 8 Jan 2027 · Critical');
 });
 
 test.each(Object.keys(PAPER_SIZES))('a page has the width of %s paper and is shorter than it', (paper) => {
-  const { pageWidth, pageHeight } = layOut(buildChain(3), { paper });
+  const { pageWidth, pageHeight } = buildLayout(buildChain(3), { paper });
 
   expect(pageWidth).toBe(PAPER_SIZES[paper].width);
   expect(pageHeight).toBeLessThan(PAPER_SIZES[paper].height);
@@ -126,21 +126,21 @@ test.each(Object.keys(PAPER_SIZES))('a page has the width of %s paper and is sho
 test('markup in a name stays text in the HTML', () => {
   const project = { ...buildChain(1, '<b>&\u0001'), name: '</title><script>' };
 
-  const html = runJobSync(buildPrintHtml(createChartDocument(layOut(project), 'A4'), lightColors));
+  const html = runJobSync(buildPrintHtml(createChartDocument(buildLayout(project), 'A4'), lightColors));
 
   expect(html).toContain('&lt;b&gt;&amp;');
   expect(html).not.toMatch(/<b>|<script>|\u0001/);
 });
 
 test('an image holds every row on one page of at most 4,096 pixels a side', () => {
-  const layout = layOut(buildChain(120), { paper: 'image' });
+  const layout = buildLayout(buildChain(120), { paper: 'image' });
 
   expect(layout.pageCount).toBe(1);
   expect(layout.pageHeight * getImageScale(layout)).toBeLessThanOrEqual(4096);
 });
 
 test('an image whose text would be too small has no scale', () => {
-  expect(getImageScale(layOut(buildChain(300), { paper: 'image' }))).toBeNull();
+  expect(getImageScale(buildLayout(buildChain(300), { paper: 'image' }))).toBeNull();
 });
 
 describe('a name of 255 characters', () => {
@@ -150,13 +150,13 @@ describe('a name of 255 characters', () => {
     ['the default columns', DEFAULT_CHART_DISPLAY.printColumnKeys],
     ['every column', COLUMN_KEYS],
   ])('is printed whole beside %s', (_name, columnKeys) => {
-    const texts = listTexts(buildPage(layOut(buildChain(1, name), { columnKeys }), 0));
+    const texts = listTexts(buildPage(buildLayout(buildChain(1, name), { columnKeys }), 0));
 
     expect(texts.join(' ')).toContain(name);
   });
 
   test('makes only its own row taller', () => {
-    const [[firstRow, secondRow]] = layOut(buildChain(2, name)).rowPages;
+    const [[firstRow, secondRow]] = buildLayout(buildChain(2, name)).rowPages;
 
     expect(firstRow.height).toBe(ROW_HEIGHT);
     expect(secondRow.height).toBeGreaterThan(2 * ROW_HEIGHT);
@@ -171,17 +171,17 @@ describe('a plan with resources', () => {
   });
 
   test('has the chosen columns', () => {
-    const { columns } = layOut(project, { columnKeys: ['resources', 'cost'] });
+    const { columns } = buildLayout(project, { columnKeys: ['resources', 'cost'] });
 
     expect(columns.map(({ title }) => title)).toEqual(['Task', 'Cost', 'Resources']);
   });
 
   test('labels a bar with its resource', () => {
-    expect(listTexts(buildPage(layOut(project), 0))).toContain('Crew');
+    expect(listTexts(buildPage(buildLayout(project), 0))).toContain('Crew');
   });
 
   test('has the colours and legend of "Colour by"', () => {
-    const page = buildPage(layOut(project, { colorMode: 'resource' }), 0);
+    const page = buildPage(buildLayout(project, { colorMode: 'resource' }), 0);
 
     expect(page.layers[1].paths.map(({ fill }) => fill)).toContain('blueSeriesRemaining');
     expect(listTexts(page)).toContain('Unassigned');
@@ -191,7 +191,7 @@ describe('a plan with resources', () => {
 test('an inactive task is struck through in the HTML', () => {
   const project = buildProject({ tasks: { Dig: { isActive: false }, Pour: 1 } });
 
-  const html = runJobSync(buildPrintHtml(createChartDocument(layOut(project), 'A4'), lightColors));
+  const html = runJobSync(buildPrintHtml(createChartDocument(buildLayout(project), 'A4'), lightColors));
 
   expect([...html.matchAll(/line-through[^>]*>(\w+)/g)].map(([, name]) => name)).toEqual(['Dig']);
 });
@@ -199,7 +199,7 @@ test('an inactive task is struck through in the HTML', () => {
 test('the legend names the active baseline', () => {
   const project = buildProject({ tasks: { Dig: 1 }, baseline: { name: 'Contract' } });
 
-  expect(listTexts(buildPage(layOut(project), 0))).toContain('Contract');
+  expect(listTexts(buildPage(buildLayout(project), 0))).toContain('Contract');
 });
 
 describe('a look-ahead from today', () => {
@@ -208,10 +208,10 @@ describe('a look-ahead from today', () => {
   const options = { today: '2027-02-01', range: createRange('2027-02-01', '2027-02-21') };
 
   test('includes overdue unfinished work', () => {
-    expect(listRowNames(layOut(project, options))).toEqual(['Overdue', 'Current']);
+    expect(listRowNames(buildLayout(project, options))).toEqual(['Overdue', 'Current']);
   });
 
   test('gives the date of overdue work in place of its bar', () => {
-    expect(listTexts(buildPage(layOut(project, options), 0))).toContain('‹ Overdue since 5 Jan 2027');
+    expect(listTexts(buildPage(buildLayout(project, options), 0))).toContain('‹ Overdue since 5 Jan 2027');
   });
 });

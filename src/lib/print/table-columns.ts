@@ -47,7 +47,7 @@ function getNameFontSize(row: GanttRow): number {
   return TABLE_FONT_SIZE * (isBoldRow(row) ? BOLD_WIDTH_SCALE : 1);
 }
 
-/** A printed date always has its year, because the page outlives the year in which it is made. */
+/** A printed date always has its year, because the page can be read in a later year. */
 function getPrintedCellText(project: Project, node: ScheduledTask, key: ColumnKey, format: DisplayFormat): string {
   if (key === 'start') return format.formatDayWithYear(node.startDay);
   if (key === 'finish') return format.formatDayWithYear(node.finishDay);

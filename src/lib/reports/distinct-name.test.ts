@@ -10,7 +10,7 @@ const PLAN = buildProject({
   },
 });
 
-test('a unique name stands alone', () => {
+test('a unique name has no prefix', () => {
   expect(getDistinctName(PLAN, getTaskIndex(PLAN, 'Stairs'))).toBe('Stairs');
 });
 

@@ -42,7 +42,7 @@ test('an actual start overrides a link to the start', () => {
   expect(getDates(project, 'B')).toEqual(['2027-01-05', '2027-01-06']);
 });
 
-test('an FF link still holds the finish of started work', () => {
+test('an FF link still bounds the finish of started work', () => {
   const project = buildProject({
     tasks: { A: 5, B: createStarted(2, '2027-01-05') },
     dependencies: [['A', 'B', 'FF']],
@@ -69,7 +69,7 @@ test('remaining work continues from the status date', () => {
   expect(getDates(project, 'A')).toEqual(['2027-01-04', '2027-01-12']);
 });
 
-test('an early actual finish pulls the successor forward', () => {
+test('an early actual finish moves the successor earlier', () => {
   const project = buildProject({
     tasks: { A: createDone(5, '2027-01-04', '2027-01-05'), B: 1 },
     dependencies: [['A', 'B']],
@@ -124,7 +124,7 @@ describe('under retained logic', () => {
     expect(getDates(buildProject({ ...spec, tasks, dependencies: [['A', 'B']] }), 'B')[1]).toBe('2027-01-11');
   });
 
-  test('an unfinished predecessor holds work back through a completed one', () => {
+  test('an unfinished predecessor delays work through a completed one', () => {
     const tasks = { A: 3, B: createDone(1, '2027-01-04', '2027-01-04'), C: 1 };
     const dependencies = [
       ['A', 'B'],

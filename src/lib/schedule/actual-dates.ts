@@ -6,7 +6,7 @@ import type { StoredDate } from '../model/types';
 import { getConstraintInstant } from './constraint-bounds';
 import { ACTUAL_DRIVER, REMAINING_WORK_DRIVER, STATUS_DATE_DRIVER } from './drivers';
 import { getLinkInstant, getLinkOffset } from './link-bounds';
-import { holdFinishToLinks } from './lower-bounds';
+import { applyFinishLinkBounds } from './lower-bounds';
 import type { NodeNetwork, TaskNode } from './network';
 import { setFinishDate, setFinishInstant, setFinishOffset, setStartDate } from './node-dates';
 import { getFinishOffset, getStartOffset, getWorkStartInstant } from './timing';
@@ -96,7 +96,7 @@ function scheduleRemainingWork(network: NodeNetwork, node: TaskNode): void {
   const resumeInstant = getWorkStartInstant(timing, resume.offset);
   if (!network.options.constraintsOverrideLinks) {
     if (task.remainingWork?.days === 0) setFinishInstant(node, resumeInstant, getStartDay(resumeInstant));
-    holdFinishToLinks(network, node);
+    applyFinishLinkBounds(network, node);
   }
   node.resumeInstant = Math.min(node.finishInstant, resumeInstant);
 }

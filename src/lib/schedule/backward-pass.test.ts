@@ -16,7 +16,7 @@ test('an unlinked task has float up to the project finish', () => {
   expect(getFloatDays(buildParallelPaths(4), 'C').total).toBe(3);
 });
 
-test('a longer unlinked task takes over the critical path', () => {
+test('a longer unlinked task becomes the critical path', () => {
   const project = buildParallelPaths(8);
 
   expect(listCriticalIds(project)).toEqual(['C']);

@@ -87,7 +87,7 @@ describe('a resource with Monday and Tuesday off', () => {
     expect(getDates(buildProject({ tasks, resources, assignments: [['A', 'Away']] }), 'A')[0]).toBe('2027-01-04');
   });
 
-  test('gives way to a task calendar with which it shares no time', () => {
+  test('is overridden by a task calendar with which it shares no time', () => {
     const project = buildProject({
       calendars: { weekends: { workingDays: [0, 6] } },
       tasks: { A: { calendarId: 'weekends' } },

@@ -24,10 +24,10 @@ export function applyLinkBounds(network: NodeNetwork, node: TaskNode, minutes: n
 }
 
 /**
- * Where links always win, no work finishes before an FF or SF link allows, even by non-working time alone. When such a
- * link ends in the break after the work, the finish is the end of that break.
+ * When links override constraints, no work finishes before an FF or SF link allows, even by non-working time alone.
+ * When such a link ends in the break after the work, the finish is the end of that break.
  */
-export function holdFinishToLinks(network: NodeNetwork, node: TaskNode): void {
+export function applyFinishLinkBounds(network: NodeNetwork, node: TaskNode): void {
   const links = network.graph.drivingLinks[node.index];
   for (let index = 0; index < links.length; index++) {
     const link = links[index];

@@ -22,7 +22,7 @@ test('a start milestone constrained to non-working time lies at the next working
   expect(getDates(project, 'M')).toEqual(['2027-01-11', '2027-01-11']);
 });
 
-test('an FF link from the start of a day holds the finish on that day', () => {
+test('an FF link from the start of a day puts the finish on that day', () => {
   const project = buildProject({
     options,
     tasks: { A: 2, M: { durationDays: 0, isStartMilestone: true }, B: 1 },

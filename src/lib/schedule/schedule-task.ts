@@ -6,10 +6,10 @@ import type { DateRange } from '../model/types';
 import { applyActualDates } from './actual-dates';
 import { getConstraintStartOffset } from './constraint-bounds';
 import { ALAP_DRIVER, LEVELING_DRIVER, REMAINING_WORK_DRIVER, STATUS_DATE_DRIVER } from './drivers';
-import { applyLinkBounds, holdFinishToLinks } from './lower-bounds';
+import { applyLinkBounds, applyFinishLinkBounds } from './lower-bounds';
 import type { NodeNetwork, TaskNode } from './network';
 import { setFinishDate, setStartDate, setStartOffset, setWorkDates } from './node-dates';
-import { addWorkingMinutes, countWorkingMinutes, getFinishOffset } from './timing';
+import { addWorkingMinutes, countWorkingMinutes } from './timing';
 import type { Driver } from './types';
 
 const NO_CAP = Infinity;
@@ -122,5 +122,5 @@ export function scheduleTask(network: NodeNetwork, node: TaskNode): void {
   if (node.timing.cutoffOffset > node.startOffset || task.remainingWork !== null) applyCutoff(network, node);
   if (node.alapOffset !== null && node.alapOffset > node.startOffset) moveStart(node, node.alapOffset, ALAP_DRIVER);
   finishUnstartedWork(node);
-  if (!network.options.constraintsOverrideLinks) holdFinishToLinks(network, node);
+  if (!network.options.constraintsOverrideLinks) applyFinishLinkBounds(network, node);
 }

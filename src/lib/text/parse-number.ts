@@ -32,7 +32,7 @@ function findDecimalIndex(digits: string, decimalSeparator?: DecimalSeparator): 
 
 /**
  * Parses a number as people type it, with a decimal point or comma, thousands separators and a currency symbol.
- * Returns null for other text. `decimalSeparator` settles only "1,234" and "1.234", which are null without it.
+ * Returns null for other text. `decimalSeparator` disambiguates only "1,234" and "1.234", which are null without it.
  */
 export function parseNumber(text: string, decimalSeparator?: DecimalSeparator): number | null {
   if (INTEGER.test(text)) return Number(text) || 0;

@@ -58,7 +58,7 @@ test('the bytes can be read twice', async () => {
   expect([await file.readBytes(), await file.readBytes()]).toEqual([Uint8Array.of(7), Uint8Array.of(7)]);
 });
 
-test('a read deletes the copy that iOS made, and never the original on Android', async () => {
+test('a read deletes the picked file only on iOS, where it is a copy', async () => {
   mockPick(1);
 
   await (await createFilePicker().pickFile()).readBytes();

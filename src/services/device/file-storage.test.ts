@@ -31,7 +31,7 @@ test('a rename replaces its target', async () => {
   expect([await fileStorage.read('old'), await fileStorage.exists('new')]).toEqual([Uint8Array.of(2), false]);
 });
 
-test('a write to a renamed name leaves the renamed file alone', async () => {
+test('a write to the old name does not modify the renamed file', async () => {
   await fileStorage.write('a.tmp', Uint8Array.of(1));
   await fileStorage.rename('a.tmp', 'a.gan');
 
@@ -74,7 +74,7 @@ describe('recovery copies', () => {
     expect(await fileStorage.read('a.gan.bak')).toEqual(Uint8Array.of(1));
   });
 
-  test('one that release 1.0 stored is gone after the next save', async () => {
+  test('one that release 1.0 stored is deleted by the next save', async () => {
     mockDisk.putFile(`${DOCUMENT_URI}/a.gan.bak`, Uint8Array.of(1));
 
     await replaceCopy('a.gan.bak');

@@ -28,7 +28,7 @@ test('a name with square brackets is kept', async () => {
   expect(decodeURIComponent(shareAsync.mock.lastCall[0])).toBe('file:///cache/exports/share-id/Plan [draft].csv');
 });
 
-test('the file outlives the sheet', async () => {
+test('the file still exists after the sheet closes', async () => {
   await createShareSheet().shareFile(FILE);
 
   expect(mockDisk.files.get(FILE_URI).bytes).toEqual(FILE.bytes);

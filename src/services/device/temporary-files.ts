@@ -1,6 +1,6 @@
 import { File, type Directory } from 'expo-file-system';
 
-/** A leftover only takes up space, so a failure to delete it is not worth failing the user's action. */
+/** An undeleted temporary file only uses disk space, so a failure to delete it is ignored. */
 export function deleteIfPossible(entry: File | Directory): void {
   try {
     entry.delete();

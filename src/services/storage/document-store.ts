@@ -110,7 +110,7 @@ export function createDocumentStore(storage: FileStorage): DocumentStore {
   }
 
   async function saveDocument(name: string, text: string): Promise<void> {
-    // A leftover of the same size would hide a write that stored nothing.
+    // A stale temporary file of the same size would mask a write that stored nothing.
     await storage.remove(name + TEMPORARY_SUFFIX);
     await storage.write(name + TEMPORARY_SUFFIX, encodeUtf8(text));
     if (migratedNames.has(name)) {

@@ -38,12 +38,12 @@ export function listAccessibilityActions({ node, isExpanded }: TaskRow): Accessi
   ];
 }
 
-export function useRowActions({ rows, selection, viewport }: Gantt, isGliding: () => boolean): RowActions {
+export function useRowActions({ rows, selection, viewport }: Gantt, isDecelerating: () => boolean): RowActions {
   const actions = useTaskActions();
   const { haptics } = useServices();
 
   const pressRow = useStableCallback((row: TaskRow) => {
-    if (isGliding()) return;
+    if (isDecelerating()) return;
     if (selection.mode.kind !== 'compose') Keyboard.dismiss();
     selection.pressRow(row);
   });

@@ -14,7 +14,7 @@ interface ChartGestures {
   gesture: ComposedGesture;
   pan: PanGesture;
   /** True just after a pan, when a touch is meant to stop the chart rather than to select a row. */
-  isGliding(): boolean;
+  isDecelerating(): boolean;
 }
 
 function createPinch(
@@ -39,7 +39,7 @@ function createPinch(
 export function useChartGestures(viewport: ChartViewport, listWidth: number): ChartGestures {
   const { scrollDay, minScrollDay, maxScrollDay } = viewport;
   const { dayWidth } = viewport.timeWindow;
-  const { pan, isGliding } = useDayPan({ scrollDay, minScrollDay, maxScrollDay, dayWidth, testId: 'chart-pan' });
+  const { pan, isDecelerating } = useDayPan({ scrollDay, minScrollDay, maxScrollDay, dayWidth, testId: 'chart-pan' });
   const stepScale = useSharedValue(1);
   const stepZoom = useStableCallback((direction: 'in' | 'out', focalX: number) =>
     viewport.stepZoom(direction, focalX - listWidth),
@@ -49,5 +49,5 @@ export function useChartGestures(viewport: ChartViewport, listWidth: number): Ch
     () => Gesture.Simultaneous(pan, createPinch(stepScale, stepZoom), Gesture.Native()),
     [pan, stepScale, stepZoom],
   );
-  return { gesture, pan, isGliding };
+  return { gesture, pan, isDecelerating };
 }

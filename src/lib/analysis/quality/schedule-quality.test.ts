@@ -178,7 +178,7 @@ test.each([
   ['missed-finishes', buildProject(createChain()), 'Save a baseline to run this check'],
   ['baseline-execution', buildBaselinedProject(createChain()), 'No task in the baseline is due yet'],
   ['critical-path-test', buildProject({ tasks: { M: 0 } }), 'There is no critical task to extend'],
-])('%s says why it does not apply', (checkId, project, expectedReason) => {
+])('%s gives the reason that it does not apply', (checkId, project, expectedReason) => {
   expect(getResult(project, checkId)).toBe(expectedReason);
 });
 

@@ -183,7 +183,7 @@ export const ADJUSTMENTS: Adjustment[] = [
   advanceStart,
   applyFixedStart,
   stretchToTargetFinish,
-  // Stretching a task that a link holds by its finish moves its start earlier instead.
+  // Extending a task whose finish is driven by a link moves its start earlier instead.
   delayStart,
   stretchToTargetFinish,
 ];

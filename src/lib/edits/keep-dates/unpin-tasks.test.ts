@@ -14,7 +14,7 @@ test('a task pinned where its links put it gains no constraint', () => {
   expect(unpinTasks(project).tasks[1]).toMatchObject({ pinnedDates: null, constraintType: 'ASAP' });
 });
 
-test('a task pinned later than its links is held by a constraint', () => {
+test('a task pinned later than its links gets a constraint', () => {
   const project = buildProject({ tasks: { A: getPin('12', '12') } });
 
   expect(unpinTasks(project).tasks[0]).toMatchObject({ constraintType: 'SNET', constraintDate: '2027-01-12' });
@@ -50,7 +50,7 @@ test('only the given tasks are unpinned', () => {
   expect(unpinTasks(project, ['A']).tasks[1]).toBe(project.tasks[1]);
 });
 
-test('a duration that must stretch leaves the cost alone', () => {
+test('an extended duration does not change the cost', () => {
   const project = buildProject({
     tasks: { A: getPin('04', '08') },
     resources: { Crew: { stdRate: 1000 } },

@@ -23,7 +23,7 @@ test('a duration that contradicts the dates is taken from them', () => {
   expect([tasks.A.durationDays, warningCodes]).toEqual([5, ['duration-adjusted']]);
 });
 
-test('a later start adds SNET, and leaves a part-day duration alone', () => {
+test('a later start adds SNET without changing a part-day duration', () => {
   const { tasks } = importDraftSpec({ tasks: { A: { ...getJanuarySpan(12, 12), durationDays: 0.5 } } });
 
   expect(tasks.A).toMatchObject({ constraintType: 'SNET', constraintDate: '2027-01-12', durationDays: 0.5 });
@@ -66,7 +66,7 @@ test('a start before the project start uses MSO', () => {
   expect([tasks.A.constraintType, warningCodes]).toEqual(['MSO', ['fixed-date-added']]);
 });
 
-test('a task held by its finish is stretched without moving its start to another day', () => {
+test('a task driven by its finish is extended without changing its start day', () => {
   const { dateReport } = importDraftSpec({
     tasks: {
       A: getJanuarySpan(4, 6),
@@ -94,14 +94,14 @@ test('a milestone on the morning after its predecessor becomes a start milestone
   expect(result.tasks.M).toMatchObject({ isStartMilestone: true, constraintType: 'ASAP' });
 });
 
-test('a late milestone is held to its time of day', () => {
+test('a late milestone is constrained to its time of day', () => {
   expect(importDraftSpec({ tasks: { M: getPoint(8, '17:00') } }).tasks.M).toMatchObject({
     constraintType: 'SNET',
     constraintDate: '2027-01-08T17:00',
   });
 });
 
-test('a stretched task keeps its work and cost', () => {
+test('an extended task keeps its work and cost', () => {
   const { project } = importDraftSpec({
     tasks: { A: { ...getJanuarySpan(4, 8), durationDays: 2 } },
     resources: [{ key: 'R', name: 'R', stdRate: 10 }],
@@ -111,7 +111,7 @@ test('a stretched task keeps its work and cost', () => {
   expect([project.assignments[0].workHours, getCosts(project).projectCost]).toEqual([16, 16000]);
 });
 
-test('a started task with a later finish keeps its duration, and its remaining work ends there', () => {
+test('a started task reaches a later finish through remainingWork, not durationDays', () => {
   const { tasks, dates } = importDraftSpec({
     tasks: { A: { ...getJanuarySpan(4, 15), durationDays: 4, percentComplete: 50 } },
   });

@@ -36,7 +36,7 @@ export const UNTITLED_NAME = 'Untitled';
 /** Stays a safe integer in minor units of every currency. */
 const MAX_AMOUNT = 1e12;
 
-/** The half of an emoji that cutting a name leaves behind. */
+/** The unpaired surrogate that truncating a name can leave. */
 const TRAILING_HIGH_SURROGATE = /[\ud800-\udbff]$/;
 
 const TIME_SUFFIX = /^T(([01]\d|2[0-3]):[0-5]\d|24:00)$/;

@@ -60,11 +60,11 @@ describe('dates', () => {
     expect(importStart([`12,${order}`], text)).toBe('2027-02-03');
   });
 
-  test('with no date order in the file, a date that fits only one order settles it', () => {
+  test('with no date order in the file, a date that fits only one order determines it', () => {
     expect(importStart([], '15/02/2027')).toBe('2027-02-15');
   });
 
-  test('with no date order in the file, an ambiguous date is asked about', () => {
+  test('with no date order in the file, an ambiguous date asks for the order', () => {
     expect(() => importStart([], '03/02/2027')).toThrow(matchReason(/day or the month first/));
     expect(importStart([], '03/02/2027', { dateOrder: 'mdy' })).toBe('2027-03-02');
   });
@@ -75,7 +75,7 @@ describe('dates', () => {
     expect(warnings).toMatchObject([{ code: 'unreadable-value', subjects: ['A: 3 Feb'] }]);
   });
 
-  test('the early dates stand in for a missing start and finish', () => {
+  test('the early dates are the fallback for a missing start and finish', () => {
     const { project } = importLines([...HEADER, '61,1,52,53', '70,A,05/01/27,07/01/27']);
 
     expect(listTaskRows(project)).toMatchObject([{ start: '2027-01-05', finish: '2027-01-07' }]);
@@ -129,7 +129,7 @@ describe('tasks and links', () => {
     ]);
   });
 
-  test('English field names stand in for missing field numbers', () => {
+  test('English field names are the fallback for missing field numbers', () => {
     expect(importLines([...HEADER, '60,Duration,name', '70,3d,A']).tasks).toMatchObject([
       { name: 'A', durationDays: 3 },
     ]);
@@ -261,7 +261,7 @@ describe('resources and costs', () => {
     expect(project.tasks).toMatchObject([{ fixedCost: 50_000, actualFixedCost: 10_000 }]);
   });
 
-  test('resource names on a task stand in for assignment records', () => {
+  test('resource names on a task are the fallback for assignment records', () => {
     const { project } = importLines([...HEADER, '61,1,72', '70,A,"Ann,Bob[50%]"']);
 
     expect(project.resources).toMatchObject([{ name: 'Ann' }, { name: 'Bob' }]);

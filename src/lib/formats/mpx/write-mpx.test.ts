@@ -64,7 +64,7 @@ test('a plan with every feature that MPX holds round-trips without loss', () => 
   expect([...mpxWriter.listLosses(project), ...warnings]).toEqual([]);
 });
 
-test('work that the status date moved is held there for other programs', () => {
+test('work that the status date moved is written with a constraint', () => {
   const project = buildProject({ statusDate: '2027-01-12', tasks: { A: 1 } });
 
   expect(writeLines(project).find((line) => line.startsWith('70,'))).toContain(

@@ -5,11 +5,11 @@ import { findTaskField, TEXT_FIELDS, type TaskField } from '../shared/microsoft-
 /** UID 0 is reserved for the project row and the unassigned resource. */
 export const FIRST_UID = 1;
 
-/** Gives each item the slot that `findOwnSlot` names if that is free, and otherwise one of `spareSlots`, if any is. */
+/** Gives each item the slot that `findOwnSlot` names if that is free, and otherwise one of `fallbackSlots`, if any is. */
 function assignSlots<Item, Slot>(
   items: readonly Item[],
   findOwnSlot: (item: Item) => Slot | undefined,
-  spareSlots: readonly Slot[],
+  fallbackSlots: readonly Slot[],
 ): Map<Item, Slot> {
   const itemBySlot = new Map<Slot, Item>();
   const unassignedItems = items.filter((item) => {
@@ -18,7 +18,7 @@ function assignSlots<Item, Slot>(
     itemBySlot.set(slot, item);
     return false;
   });
-  const freeSlots = spareSlots.filter((slot) => !itemBySlot.has(slot));
+  const freeSlots = fallbackSlots.filter((slot) => !itemBySlot.has(slot));
   unassignedItems.slice(0, freeSlots.length).forEach((item, index) => itemBySlot.set(freeSlots[index], item));
   return new Map([...itemBySlot].map(([slot, item]) => [item, slot]));
 }

@@ -229,7 +229,7 @@ describe('resources', () => {
     expect(importResource({ Name: undefined }, {})).toMatchObject({ resources: [], assignments: [], warningCodes: [] });
   });
 
-  test('a currency symbol stands in for a missing code', () => {
+  test('a currency symbol is the fallback for a missing code', () => {
     expect(importPlan([], { CurrencySymbol: '£' }).currency).toBe('GBP');
   });
 });

@@ -73,14 +73,14 @@ test.each<[string, ProjectSpec, string]>([
     { tasks: { A: 10, B: { actualStart: '2027-01-13' } }, dependencies: [['A', 'B']] },
     'must-start-on',
   ],
-])('a task that %s is held on its date', (_name, spec, type) => {
+])('a task that %s is constrained to its date', (_name, spec, type) => {
   const { tasks, lossCodes } = exportSpec(spec);
 
   expect(tasks[1].constraint).toEqual({ '@type': type, '@time': '20270113T080000Z' });
   expect(lossCodes).toContain('added-constraints');
 });
 
-test('a task driven by an FF link that Planner drops is held on its date', () => {
+test('a task driven by an FF link that Planner drops is constrained to its date', () => {
   const { tasks, lossCodes } = exportSpec({
     tasks: { A: 8, B: 1, C: 1 },
     dependencies: [

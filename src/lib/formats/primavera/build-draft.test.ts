@@ -119,7 +119,7 @@ test.each([
   expect(readTask({ ...STARTED, ...fields }).percentComplete).toBe(percentComplete);
 });
 
-test('started work that was never scheduled is not held to its planned finish', () => {
+test('started work that was never scheduled is not constrained to its planned finish', () => {
   const TASK = [buildTaskRow(1, { ...STARTED, target_end_date: '2027-01-08 17:00' })];
 
   expect(listTaskRows(importContent(buildXer({ TASK })).outcomes.keep.project)[0].finish).toBe('2027-01-05');

@@ -43,7 +43,7 @@ export function readCalendars(file: P6File, usedIds: readonly (string | undefine
   return [...calendars.values()];
 }
 
-/** Files from before P6 7 store no hours per day, so the longest day of the week stands in. */
+/** Files from before P6 7 store no hours per day, so the longest day of the week is the fallback. */
 export function getHoursPerDay(file: P6File, calendar: Calendar | undefined): number {
   const storedHours = indexById(file.calendars).get(calendar?.id)?.hoursPerDay ?? 0;
   if (storedHours >= 1 && storedHours <= 24) return storedHours;

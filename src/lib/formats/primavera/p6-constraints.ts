@@ -55,7 +55,7 @@ export function readConstraints(
   const constraints = mergeConstraints(bounds);
   const first = isAlap ? undefined : constraints.shift();
   const secondConstraint = constraints.shift();
-  // With links that win, FNLT has the effect of a deadline.
+  // When links override constraints, FNLT has the effect of a deadline.
   if (constraints.some(({ type }) => type !== 'FNLT')) warnings.add('extra-constraint', activity.name);
   const deadline = [constraints.find(({ type }) => type === 'FNLT')?.date, external.lateFinish].sort()[0];
   return { constraintType: first?.type ?? 'ALAP', constraintDate: first?.date, secondConstraint, deadline };

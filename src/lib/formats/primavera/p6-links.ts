@@ -57,7 +57,7 @@ export function readLinks(file: P6File, plan: P6Plan, options: LinkOptions): Pla
   const outgoingLinks = groupBy(groups.get('outgoing') ?? [], ({ predecessorId }) => predecessorId);
 
   function readEarlyStart(activity: P6Activity, links: Relationship[]): StoredDate | undefined {
-    // The stored start is an upper limit, because P6 calculated it with these links, and it stands in for an unknown one.
+    // The stored start is an upper limit, because P6 calculated it with these links, and the fallback for an unknown one.
     const storedStart = activity.earlyStart ?? activity.plannedStart;
     const starts = links.map(
       (link) => findLinkStart(link, activities.get(link.predecessorId)) ?? activity.externalEarlyStart ?? storedStart,

@@ -51,7 +51,7 @@ test('offers no stub of a linked project', () => {
   expect(importContent(content).projectSelection.choices).toMatchObject([{ key: '1' }]);
 });
 
-test('holds the stored start of an activity whose predecessor is not in the file', () => {
+test('preserves the stored start of an activity whose predecessor is not in the file', () => {
   const link = buildXmlRelationship(7, 1, { PredecessorProjectObjectId: 3, Type: 'Finish to Start' });
   const content = buildP6Xml(buildProjectElement('Project', 1, {}, buildXmlActivity(1, PLANNED_DATES) + link));
 

@@ -14,7 +14,7 @@ import { MICROSOFT_PROJECT_WARNINGS } from './warnings';
 const DEFAULT_NAME = /^(?:project|projekt|projet|projeto|proyecto|progetto|проект|项目)\d*$/i;
 
 function selectProjectName({ title, name }: ProjectRecords): string | undefined {
-  // A name that the program gave says less than the name of the file.
+  // A default project name is less informative than the file name.
   return [title, name?.replace(/\.(xml|mpp)$/i, '')].find((text) => text?.trim() && !DEFAULT_NAME.test(text));
 }
 

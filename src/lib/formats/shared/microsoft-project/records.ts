@@ -1,7 +1,7 @@
 import type { StoredDate, TimeInterval } from '../../../model/types';
 
 // What a Microsoft Project file stores, whatever its encoding. A reader fills these in with no interpretation, and
-// `buildDraft` gives them their meaning. Codes are Project's own, as `codes.ts` lists them. Money is in whole currency
+// `buildDraft` interprets them. Codes are Project's own, as `codes.ts` lists them. Money is in whole currency
 // units, and durations, work and lags are in minutes. An omitted field is one that the file does not state.
 
 export interface WeekRecord {

@@ -11,7 +11,7 @@ test.each([
   ['a leading year', ['Name,Start', 'A,2027/03/02']],
   ['a leading two-digit year', ['Name,Start', 'A,27-03-02', 'B,27-03-16']],
   ['a serial number', ['Name,Start', 'A,46448']],
-])('settles the order from %s', (_, lines) => {
+])('determines the order from %s', (_, lines) => {
   expect(importTable(lines).dates[0]).toBe('2027-03-02 2027-03-02');
 });
 

@@ -19,7 +19,7 @@ const HEADER_PATTERNS: [DateFieldOrder, RegExp][] = [
   ['dmy', /(?:dd|tt|jj|gg)\W?mm\W?[yja]/i],
   ['mdy', /mm\W?dd\W?y/i],
 ];
-// An order wins against a few typing errors, but not in a file that mixes both.
+// A few contradicting dates are tolerated as typing errors, but a file that mixes both orders is ambiguous.
 const MIN_MAJORITY_RATIO = 4;
 const MAX_PLAUSIBLE_YEAR_SPAN = 3;
 
@@ -57,7 +57,7 @@ function isAmbiguous(reading: Reading): reading is Reading & DateOrderExample {
   return reading.dmy !== null && reading.mdy !== null && reading.dmy !== reading.mdy;
 }
 
-/** Settles the order of all dates in `table` from the evidence in it. Throws `DateOrderError` when there is none. */
+/** Determines the order of all dates in `table` from the evidence in it. Throws `DateOrderError` when there is none. */
 export function* detectDateOrder(table: Table<TableField>, today: IsoDate): Job<DateFieldOrder> {
   const fields = DATE_FIELDS.filter((field) => field in table.columnIndexes);
   const readingsByText = new Map<string, (Reading | null)[]>();

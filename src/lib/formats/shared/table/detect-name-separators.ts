@@ -2,7 +2,7 @@ import { recordGuess, type ReadContext } from './cell-reader';
 import { toResourceNameKey } from './read-resources';
 import { parseResourceList, splitAtConjunctions, type NameSeparators } from './resource-list';
 
-// Quotation marks leave no doubt about a name.
+// A quoted name is unambiguous.
 const QUOTED_NAMES = /"[^"]*"/g;
 const SURNAME_FIRST = /^[^,\s]+, [^,]+$/;
 

@@ -1,4 +1,4 @@
-// Apostrophes count as part of the prefix, so that text which itself starts with "'=" comes back unchanged.
+// Apostrophes count as part of the prefix, so that text which itself starts with "'=" round-trips unchanged.
 const FORMULA_START = /^'*(?:\s*[=+\-@]|[\t\r])/;
 const TEXT_FORMULA = /^="([^"]*)"$/;
 

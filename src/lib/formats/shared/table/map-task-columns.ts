@@ -98,7 +98,7 @@ function detectColumns({ headers, rows }: Table<TableField>): ColumnIndexes {
     if (index >= 0 && index <= firstKnownIndex + 1) return { ...columnIndexes, name: index };
     const { start, finish, duration } = columnIndexes;
     if ((start ?? finish ?? duration) === undefined) return columnIndexes;
-    // Names have endless headers, such as "Trade" or "Phase", so beside a schedule the values tell their column.
+    // The name column can have any header, such as "Trade" or "Phase", so in a schedule its values identify it.
     return {
       ...columnIndexes,
       name: findNameColumn(
@@ -193,7 +193,7 @@ function summarizeTable(table: Table<TableField>): TableSummary {
   return { sheetName: sheet.name, columns, guesses: [] };
 }
 
-/** Settles the field of each column, with the user's `mapping` last. Throws `ColumnMappingError` without a name column. */
+/** Maps each column to a field, with the user's `mapping` last. Throws `ColumnMappingError` without a name column. */
 export function mapTaskColumns(
   foundTable: Table<TableField>,
   mapping: ColumnMapping = {},

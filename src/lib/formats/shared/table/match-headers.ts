@@ -79,7 +79,7 @@ export function createHeaderMatcher<Field extends string>(
   const keyFunctions = matchesConcepts ? [toHeaderKey, toConceptKey] : [toHeaderKey];
   const entryIndexesByKey: Map<string, number[]>[] = [];
 
-  /** A closer match has a lower `rank`: "Duration" wins over "Total duration" and "Duration (hours)". */
+  /** A closer match has a lower `rank`: "Duration" precedes "Total duration" and "Duration (hours)". */
   function findEntries(header: string): { entryIndex: number; rank: number }[] {
     if (header === '' || header.length > MAX_HEADER_LENGTH || header.startsWith(CUSTOM_PREFIX)) return [];
     let rank = 0;

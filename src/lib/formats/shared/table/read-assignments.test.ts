@@ -92,7 +92,7 @@ describe('a name that can have its surname first', () => {
     expect(importTable(LINES).table?.guesses).toMatchObject([{ name: 'splitsAtCommas', example: 'Lee, Ann' }]);
   });
 
-  test('stays whole when the user says so', () => {
+  test('is not split when the user overrides the guess', () => {
     expect(importTable(LINES, { splitsAtCommas: false }).resourceNames).toEqual(['Lee, Ann']);
   });
 });

@@ -29,7 +29,7 @@ export function* readCalendarTable(table: Table<CalendarField> | null, context: 
     return calendarsByName.get(name)!;
   }
 
-  /** The hours win over times that do not add up to them, because they are what people edit. */
+  /** The hours take precedence over times that do not add up to them, because they are what people edit. */
   function readIntervals(row: Row): TimeInterval[] | undefined {
     const hours = readValue(row, 'hours', parseNumberCell);
     const intervals = readValue(row, 'times', (cell) => parseIntervals(String(cell)));

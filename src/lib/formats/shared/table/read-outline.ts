@@ -83,7 +83,7 @@ function* findParents(
     previousLevel = reader.readValue(row, 'outlineLevel', parseNumberCell) ?? previousLevel;
     return previousLevel;
   });
-  // A level column has the last word, also when it says that the plan is flat.
+  // A level column takes precedence, also when all its levels are equal.
   if (rows.some((row) => getFieldText(table, row, 'outlineLevel') !== '')) return findParentsByDepth(levels);
 
   const namedParents = yield* mapInBatches(rows, (row, index) => {

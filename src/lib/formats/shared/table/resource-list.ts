@@ -12,7 +12,7 @@ export type NameSeparators = Required<Pick<TableGuesses, 'splitsAtCommas' | 'spl
 
 // "R&D" and "A/V" are single names.
 const CONJUNCTION = /\s(?:&|\+|\/|and|und|et)\s|(?<=[^\s/]{2})\/(?=[^\s/]{2})|、/;
-// Stands in for a missing label, because a bare number in brackets means units of work.
+// The fallback for a missing label, because a bare number in brackets means units of work.
 const DEFAULT_LABEL = 'units';
 const PLAIN_LABEL = /^[a-z][^,;"[\]\r\n]*$/i;
 const QUANTITY_AND_LABEL = /^([\d.,]+)\s*([^\d.,%$€£\s][^]*)$/;

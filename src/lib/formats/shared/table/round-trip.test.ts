@@ -215,19 +215,19 @@ describe.each(WRITERS)('%s', (_, writer) => {
   });
 });
 
-test.each(WRITERS)('%s gives back an accented name and one that looks like a formula', (_, writer) => {
+test.each(WRITERS)('%s round-trips an accented name and one that looks like a formula', (_, writer) => {
   const { project } = reimportProject(buildProject({ tasks: { Prüfung: 1, '=SUM(A1)': 1 } }), writer);
 
   expect(project.tasks.map(({ name }) => name)).toEqual(['Prüfung', '=SUM(A1)']);
 });
 
-test.each(WRITERS)('%s gives back a resource whose name also means no value', (_, writer) => {
+test.each(WRITERS)('%s round-trips a resource whose name also means no value', (_, writer) => {
   const original = buildProject({ tasks: { A: 1 }, resources: { NA: {} }, assignments: [['A', 'NA']] });
 
   expect(reimportProject(original, writer).project.assignments).toHaveLength(1);
 });
 
-test.each(WRITERS)('%s gives back a note with its line ends and spaces', (_, writer) => {
+test.each(WRITERS)('%s round-trips a note with its line ends and spaces', (_, writer) => {
   const notes = ' one\r\ntwo\n';
 
   expect(reimportProject(buildProject({ tasks: { A: { notes } } }), writer).project.tasks[0].notes).toBe(notes);

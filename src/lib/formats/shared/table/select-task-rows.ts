@@ -56,9 +56,9 @@ export function isSubtaskHeader(header = ''): boolean {
 function listNameColumns({ headers, columnIndexes }: Table<TableField>): number[] {
   const indexes = [columnIndexes.name!];
   const mappedIndexes = Object.values(columnIndexes);
-  const holdsSubtasks = (index: number): boolean =>
+  const hasSubtaskNames = (index: number): boolean =>
     (headers[index] === '' || isSubtaskHeader(headers[index])) && !mappedIndexes.includes(index);
-  for (let index = indexes[0] + 1; holdsSubtasks(index); index++) indexes.push(index);
+  for (let index = indexes[0] + 1; hasSubtaskNames(index); index++) indexes.push(index);
   return indexes;
 }
 

@@ -1,7 +1,7 @@
 import type { HeaderTerms } from './match-headers';
 import type { TableField } from './table-fields';
 
-/** Explicit headers come first, so that "Task name" wins over "Name", and "Start" over "Planned start". */
+/** Explicit headers come first, so that "Task name" is preferred to "Name", and "Start" to "Planned start". */
 export const TASK_HEADER_TERMS: HeaderTerms<TableField> = [
   [
     'name',

@@ -5,7 +5,7 @@ import type { XmlElement } from './xml-element';
 export interface SplitDocument<Name extends string> {
   /** The root element without its records. */
   root: XmlElement;
-  /** The unparsed markup of each record, so that a caller can check counts before it pays for `mapRecords`. */
+  /** The unparsed markup of each record, so that a caller can check counts before it calls `mapRecords`. */
   records: Record<Name, string[]>;
 }
 
