@@ -2,8 +2,8 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { MissingRecord } from '@/components/navigation/MissingRecord';
+import { NEW_RESOURCE_ID } from '@/components/navigation/project-routes';
 import { ResourceEditor } from '@/components/resources/ResourceEditor';
-import { NEW_RESOURCE_ID } from '@/components/resources/resource-routes';
 import { findResource } from '@/lib/model/assignment-index';
 import { createResource } from '@/lib/model/records';
 import { useServices } from '@/services/services-context';

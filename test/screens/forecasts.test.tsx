@@ -5,7 +5,7 @@ import { advanceTime, renderProject } from '@test/support/render-app';
 import { pickDate, pressControl, pressText, selectSegment, typeText } from '@test/support/user-actions';
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { replaceTaskFields } from '@/lib/edits/replace-task';
+import { replaceTaskFields } from '@/lib/edits/save-record';
 import { getTask } from '@/lib/model/outline';
 
 const PLAN = buildProject({

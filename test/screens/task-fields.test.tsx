@@ -5,7 +5,7 @@ import { advanceTime, renderProject } from '@test/support/render-app';
 import { answerDialog, pickDate, pressControl, typeText } from '@test/support/user-actions';
 
 import { openProjectScreen } from '@/components/navigation/project-routes';
-import { replaceTaskFields } from '@/lib/edits/replace-task';
+import { replaceTaskFields } from '@/lib/edits/save-record';
 
 const PLAN = buildProject({ tasks: { Dig: 3, Pour: 2 }, dependencies: [['Dig', 'Pour']] });
 const PINNED_PLAN = buildProject({

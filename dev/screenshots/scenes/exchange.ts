@@ -4,7 +4,7 @@ import { buildExample } from '@test/builders/example-project';
 import { buildProjectRow, buildTaskRow, buildXer } from '@test/builders/primavera-files';
 
 import { changeProgress } from '@/lib/edits/progress';
-import { replaceTaskFields } from '@/lib/edits/replace-task';
+import { replaceTaskFields } from '@/lib/edits/save-record';
 import { serializeProject } from '@/lib/formats/gan/gan-document';
 import { mspdiWriter } from '@/lib/formats/mspdi/write-mspdi';
 import { runJobSync } from '@/lib/jobs/job';

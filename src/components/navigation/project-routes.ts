@@ -48,6 +48,13 @@ export function openProjectScreen(projectId: string, path: ProjectPath, params?:
   router.navigate(getProjectHref(projectId, path, params));
 }
 
+/** The `resourceId` route parameter that opens the editor on a new resource. */
+export const NEW_RESOURCE_ID = 'new';
+
+export function openNewResource(projectId: string): void {
+  openProjectScreen(projectId, `resource/${NEW_RESOURCE_ID}`);
+}
+
 /** Closes every screen but Project List, then opens a screen of the project, over its tabs unless it is one. */
 export function switchToProject(projectId: string, path: ProjectPath, params?: RouteParams): void {
   goToProjectList();

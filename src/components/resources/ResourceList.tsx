@@ -16,8 +16,7 @@ import { Card } from '../common/Card';
 import { EmptyState } from '../common/EmptyState';
 import { ListRow } from '../common/ListRow';
 import { SearchField } from '../common/SearchField';
-import { openProjectScreen } from '../navigation/project-routes';
-import { openNewResource } from './resource-routes';
+import { openNewResource, openProjectScreen } from '../navigation/project-routes';
 import { describeResource, RESOURCE_TYPE_ICONS } from './resource-text';
 import { useResourceSearch } from './use-resource-search';
 

@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 
-import { formatMegabytes } from '@/lib/text/file-size';
+import { formatMegabytes } from '@/lib/text/quantities';
 import { useServices } from '@/services/services-context';
 import type { DeviceBackup } from '@/services/types';
 

@@ -1,5 +1,5 @@
 import { LIMITS } from '@/lib/model/limits';
-import { formatMegabytes } from '@/lib/text/file-size';
+import { formatMegabytes } from '@/lib/text/quantities';
 import { useServices } from '@/services/services-context';
 import type { OutgoingFile } from '@/services/types';
 

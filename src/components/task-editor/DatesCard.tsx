@@ -5,16 +5,24 @@ import { describeFinishVariance, getFinishVarianceDays } from '@/lib/analysis/ba
 import { getFirstDriverStep } from '@/lib/explain/driver-chain';
 import { describeDriverStep } from '@/lib/explain/driver-sentences';
 import { describeFloat } from '@/lib/explain/float-sentences';
+import type { ScheduledTask } from '@/lib/schedule/types';
 import { useDisplayFormat } from '@/state/hooks';
 import { sizes, spacing } from '@/theme';
 
 import { AppText } from '../common/AppText';
+import { Badge } from '../common/Badge';
 import { Card } from '../common/Card';
-import { ScheduleBadge } from '../task-actions/ScheduleBadge';
 import { useTaskActions } from '../task-actions/use-task-actions';
 import { WhySheet } from '../task-actions/WhySheet';
 import { TaskDateCells } from './TaskDateCells';
 import type { ScheduleForm } from './use-schedule-form';
+
+/** Marks inactive, critical and finished work. Other tasks have no badge. */
+function ScheduleBadge({ node }: { node: ScheduledTask }): ReactNode {
+  if (!node.isActive) return <Badge label="Inactive" tone="neutral" icon="eye-off-outline" />;
+  if (node.isCritical) return <Badge label="Critical" tone="red" />;
+  return node.percentComplete === 100 && <Badge label="Done" tone="green" icon="checkmark" />;
+}
 
 /** The dates that the unsaved fields would give, with their cause, float and baseline variance. */
 export function DatesCard({ form }: { form: ScheduleForm }): ReactNode {

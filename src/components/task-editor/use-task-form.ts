@@ -1,6 +1,5 @@
 import type { EditError } from '@/lib/edits/edit-error';
-import { replaceTaskFields } from '@/lib/edits/replace-task';
-import { validateTotalCost } from '@/lib/edits/save-record';
+import { replaceTaskFields, validateTotalCost } from '@/lib/edits/save-record';
 import { formatTaskTexts, parseCustomTexts, parseTaskTexts, type TaskTexts } from '@/lib/edits/task-texts';
 import type { Task } from '@/lib/model/types';
 import { useServices } from '@/services/services-context';

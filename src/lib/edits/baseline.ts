@@ -111,3 +111,11 @@ export function addNewTasksToBaseline(project: Project): Project {
   const nodes = getSchedule(project).tasks.filter((node) => needsEntry(node) && spans[node.index] === null);
   return updateBaseline(project, baseline.id, { tasks: baseline.tasks.concat(createEntries(project, nodes)) });
 }
+
+/** Returns the baselines of `project` with the entries of each replaced by `mapEntries`. */
+export function mapBaselineEntries(
+  { baselines }: Project,
+  mapEntries: (entries: BaselineTask[]) => BaselineTask[],
+): Baseline[] {
+  return baselines.map((baseline) => ({ ...baseline, tasks: mapEntries(baseline.tasks) }));
+}

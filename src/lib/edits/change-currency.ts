@@ -1,7 +1,7 @@
 import { toMajorUnits, toMinorUnits } from '../model/money';
 import type { Assignment, BaselineTask, HistoryRecord, Project, Resource, Task } from '../model/types';
 import { formatCount } from '../text/quantities';
-import { mapBaselineEntries } from './baseline-entries';
+import { mapBaselineEntries } from './baseline';
 import { EditError } from './edit-error';
 
 type AmountMapper = (minorUnits: number) => number;

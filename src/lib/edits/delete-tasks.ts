@@ -1,6 +1,6 @@
 import { getTask } from '../model/outline';
 import type { BaselineTask, Project } from '../model/types';
-import { mapBaselineEntries } from './baseline-entries';
+import { mapBaselineEntries } from './baseline';
 import { getSubtreeTaskIds } from './selection';
 import { convertEmptySummaries } from './summary-conversion';
 

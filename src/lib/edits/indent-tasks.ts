@@ -3,7 +3,7 @@ import { getOutline, getTaskIndex } from '../model/outline';
 import { isLinkFromFinish } from '../model/records';
 import type { Dependency, Project, Task } from '../model/types';
 import { removeAssignments } from './assignments';
-import { mapBaselineEntries } from './baseline-entries';
+import { mapBaselineEntries } from './baseline';
 import { getLinkKey } from './dependencies';
 import { EditError } from './edit-error';
 import { refuseNewLoop } from './loop-guard';

@@ -6,7 +6,7 @@ import { setActualCost } from './assignments';
 import { EditError } from './edit-error';
 import { getProgressContext, saveProgressDraft } from './progress';
 import type { ProgressDraft } from './progress-draft';
-import { replaceTaskFields } from './replace-task';
+import { replaceTaskFields } from './save-record';
 
 /** The key of the task's own actual cost. That of an assignment is its ID. */
 export const OWN_COST_KEY = 'actualFixedCost';

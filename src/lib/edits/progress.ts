@@ -11,7 +11,7 @@ import { getCutoffInstant, getReferenceDate } from '../schedule/reference-date';
 import type { ScheduledTask } from '../schedule/types';
 import { EditError } from './edit-error';
 import { addProgressEntry, type ProgressDraft, type ProgressEntry } from './progress-draft';
-import { replaceTaskFields } from './replace-task';
+import { replaceTaskFields } from './save-record';
 
 export const PERCENT_STEP = 5;
 

@@ -1,7 +1,9 @@
 import { getCosts } from '../analysis/cost';
-import type { Project } from '../model/types';
+import { getTaskIndex, replaceTaskAt } from '../model/outline';
+import { taskSchema } from '../model/record-schemas';
+import type { Project, Task } from '../model/types';
 import { hasChangedFields } from './changed-fields';
-import { EditError } from './edit-error';
+import { EditError, validateRecord } from './edit-error';
 
 /** Replaces the record with the same ID, or appends `record`. Returns `records` itself when no field differs. */
 export function upsertRecord<Item extends { id: string }>(records: Item[], record: Item): Item[] {
@@ -9,6 +11,16 @@ export function upsertRecord<Item extends { id: string }>(records: Item[], recor
   if (savedRecord === undefined) return [...records, record];
   if (!hasChangedFields(savedRecord, record)) return records;
   return records.map((item) => (item === savedRecord ? record : item));
+}
+
+/** Validates and applies `changes` to one task. The changes must leave the outline as it is. */
+export function replaceTaskFields(project: Project, taskId: string, changes: Partial<Omit<Task, 'id'>>): Project {
+  const taskIndex = getTaskIndex(project, taskId);
+  const task = project.tasks[taskIndex];
+  if (!hasChangedFields<Task>(task, changes)) return project;
+
+  const editedTask = validateRecord(taskSchema, { ...task, ...changes });
+  return { ...project, tasks: replaceTaskAt(project.tasks, taskIndex, editedTask) };
 }
 
 /** Returns `project`, or refuses it when its total cost no longer fits in an exact integer. */

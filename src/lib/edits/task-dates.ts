@@ -7,7 +7,7 @@ import { countTaskMinutes } from '../schedule/days-left';
 import type { ScheduledTask } from '../schedule/types';
 import { EditError } from './edit-error';
 import { movePinnedDates } from './pinned-dates';
-import { replaceTaskFields } from './replace-task';
+import { replaceTaskFields } from './save-record';
 import { changeTaskFields } from './task-duration';
 
 function refuseSpanningTask({ name, spanKind }: Task): void {

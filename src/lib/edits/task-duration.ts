@@ -1,7 +1,7 @@
 import { getTask } from '../model/outline';
 import type { Assignment, Project, RemainingWork, Task } from '../model/types';
 import { resizePinnedDates } from './pinned-dates';
-import { replaceTaskFields } from './replace-task';
+import { replaceTaskFields } from './save-record';
 
 function scaleWork({ assignments }: Project, taskId: string, factor: number): Assignment[] {
   return assignments.map((assignment) =>

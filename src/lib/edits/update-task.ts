@@ -1,8 +1,8 @@
 import { getTask, getTaskIndex } from '../model/outline';
 import type { IdGenerator, Project, Task } from '../model/types';
-import { mapBaselineEntries } from './baseline-entries';
+import { mapBaselineEntries } from './baseline';
 import { EditError } from './edit-error';
-import { replaceTaskFields } from './replace-task';
+import { replaceTaskFields } from './save-record';
 import { isLinkIntoFinishOf, splitTask } from './summary-conversion';
 import { changeTaskFields } from './task-duration';
 

@@ -8,7 +8,7 @@ import fc from 'fast-check';
 
 import { countOverloadedDays, getOverloads } from '../analysis/resource-load';
 import { addDays, toEpochDay } from '../calendar/epoch-day';
-import { replaceTaskFields } from '../edits/replace-task';
+import { replaceTaskFields } from '../edits/save-record';
 import { runJobSync } from '../jobs/job';
 import {
   createAssignment,

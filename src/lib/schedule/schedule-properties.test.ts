@@ -3,7 +3,7 @@ import { scheduleByMinute } from '@test/support/reference-scheduler';
 import fc from 'fast-check';
 
 import { addDays } from '../calendar/epoch-day';
-import { replaceTaskFields } from '../edits/replace-task';
+import { replaceTaskFields } from '../edits/save-record';
 import { getAncestorIndexes, getOutline } from '../model/outline';
 import { createDependency } from '../model/records';
 import { calculateSchedule } from './calculate-schedule';

@@ -8,6 +8,7 @@ interface QuantityLocale {
 }
 
 const MIN_GROUPED_COUNT = 1000;
+const BYTES_PER_MEGABYTE = 1024 * 1024;
 
 let locale: QuantityLocale = { languageTag: 'en', decimalSeparator: '.' };
 const getCountFormatter = memoizeByValue((languageTag: string) => new Intl.NumberFormat(languageTag));
@@ -38,6 +39,11 @@ export function formatDays(days: number): string {
 /** Returns "5d" or "−0.5d". */
 export function formatShortDays(days: number): string {
   return `${formatDecimal(days)}d`;
+}
+
+/** Rounds up to whole megabytes, so that a size over a limit never reads as equal to it. */
+export function formatMegabytes(byteCount: number): string {
+  return `${Math.ceil(byteCount / BYTES_PER_MEGABYTE)} MB`;
 }
 
 /** Returns "A", "A and B", "A, B and C", or past `maxCount` names "A, B, C and 4 more". */

@@ -9,7 +9,7 @@ import { lightColors } from '@/theme';
 import { toEpochDay, toIsoDate } from '../../calendar/epoch-day';
 import { toFinishInstant } from '../../calendar/instant';
 import { recordAsPlanned } from '../../edits/record-as-planned';
-import { replaceTaskFields } from '../../edits/replace-task';
+import { replaceTaskFields } from '../../edits/save-record';
 import { setStatusDate } from '../../edits/status-date';
 import { runJobSync } from '../../jobs/job';
 import type { HistoryRecord, Project } from '../../model/types';
