@@ -1,19 +1,13 @@
 import { test } from '@playwright/test';
+import { buildExample } from '@test/builders/example-project';
 import { buildProject } from '@test/builders/build-project';
-
-import { buildExampleProject } from '@/lib/example/build-example-project';
 
 import { tapButton } from '../../../e2e/support/gantt';
 import { openProject } from '../../../e2e/support/open-app';
 import { captureScreen } from '../capture';
 
 const TODAY = '2027-03-10';
-const EXAMPLE = buildExampleProject({
-  today: TODAY,
-  currency: 'GBP',
-  createdAt: `${TODAY}T09:00:00.000Z`,
-  createId: () => 'example',
-});
+const EXAMPLE = buildExample(TODAY);
 
 test('recover time', async ({ page }) => {
   await openProject(page, EXAMPLE, 'recover', TODAY);

@@ -1,6 +1,6 @@
 import { test } from '@playwright/test';
+import { buildExample } from '@test/builders/example-project';
 
-import { buildExampleProject } from '@/lib/example/build-example-project';
 import { getResourceAssignments } from '@/lib/model/assignment-index';
 
 import { tapButton } from '../../../e2e/support/gantt';
@@ -8,12 +8,7 @@ import { openProject } from '../../../e2e/support/open-app';
 import { captureScreen } from '../capture';
 
 const TODAY = '2027-03-10';
-const EXAMPLE = buildExampleProject({
-  today: TODAY,
-  currency: 'GBP',
-  createdAt: `${TODAY}T09:00:00.000Z`,
-  createId: () => 'example',
-});
+const EXAMPLE = buildExample(TODAY);
 
 test('look-ahead', async ({ page }) => {
   await openProject(page, EXAMPLE, 'look-ahead', TODAY);

@@ -1,5 +1,5 @@
 import { toEpochDay, type EpochDay } from '../calendar/epoch-day';
-import { getResource, getTaskAssignments } from '../model/assignment-index';
+import { listTaskWorkResources } from '../model/assignment-index';
 import type { Project } from '../model/types';
 import type { ScheduledTask } from '../schedule/types';
 import type { DisplayFormat } from '../text/display-format';
@@ -10,9 +10,8 @@ const MAX_WORKER_NAME_COUNT = 2;
 
 /** Returns the names of the work resources on a task; an empty string when it has none. */
 export function describeWorkers(project: Project, taskId: string): string {
-  const resources = getTaskAssignments(project, taskId).map(({ resourceId }) => getResource(project, resourceId));
   return formatNameList(
-    resources.filter(({ type }) => type === 'work').map(({ name }) => name),
+    listTaskWorkResources(project, taskId).map(({ name }) => name),
     MAX_WORKER_NAME_COUNT,
   );
 }

@@ -1,8 +1,8 @@
 import { getMinutesPerDay } from '../calendar/durations';
 import { memoizeByReference } from '../memoize';
-import { getResource } from '../model/assignment-index';
+import { getResource, getTaskAssignments } from '../model/assignment-index';
 import { getOutline, getTaskIndex, sumSubtrees } from '../model/outline';
-import type { Assignment, Project, Resource } from '../model/types';
+import type { Assignment, Project, Resource, Task } from '../model/types';
 import { getGraph } from '../schedule/graph';
 import { calculateWorkMinutes, getWorkDurationMinutes } from './work';
 
@@ -68,3 +68,12 @@ export const getCosts = memoizeByReference((project: Project): Costs => {
   const projectCost = ownCosts.reduce((total, cost) => total + cost, 0);
   return { ownCosts, taskCosts: sumSubtrees(tasks, ownCosts), resourceCosts, projectCost };
 });
+
+/** Sums the actual costs entered on `task` and on its assignments, in minor units; null when none is entered. */
+export function sumEnteredCosts(project: Project, task: Task): number | null {
+  let total = task.actualFixedCost;
+  for (const { actualCost } of getTaskAssignments(project, task.id)) {
+    if (actualCost !== null) total = (total ?? 0) + actualCost;
+  }
+  return total;
+}

@@ -1,12 +1,11 @@
 import type { Instant } from '../calendar/instant';
-import { getTaskAssignments } from '../model/assignment-index';
 import { sumSubtrees } from '../model/outline';
 import type { BaselineTask, IsoDate, Project } from '../model/types';
 import { getSchedule } from '../schedule/calculate-schedule';
 import { getCutoffInstant } from '../schedule/reference-date';
 import { getElapsedFraction, hasTimeBasedProgress } from '../schedule/span-progress';
 import type { ScheduledTask } from '../schedule/types';
-import { getCosts } from './cost';
+import { getCosts, sumEnteredCosts } from './cost';
 import { memoizeByReferenceDate } from './memoize-by-reference-date';
 import { getAccruals, getCostShares, getPlannedFraction, isPercentAsPlanned } from './planned-value';
 
@@ -66,11 +65,7 @@ function getDoneFraction(node: ScheduledTask, cutoffInstant: Instant): number {
 function getActualCost(project: Project, node: ScheduledTask, cutoffInstant: Instant): number {
   const { task, index, isActive } = node;
   if (!isActive) return 0;
-  let enteredCost = task.actualFixedCost;
-  for (const { actualCost } of getTaskAssignments(project, task.id)) {
-    if (actualCost !== null) enteredCost = (enteredCost ?? 0) + actualCost;
-  }
-  return enteredCost ?? getCosts(project).ownCosts[index] * getDoneFraction(node, cutoffInstant);
+  return sumEnteredCosts(project, task) ?? getCosts(project).ownCosts[index] * getDoneFraction(node, cutoffInstant);
 }
 
 function sumValues(values: readonly number[]): number {

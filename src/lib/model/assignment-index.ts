@@ -36,3 +36,8 @@ export function getResource(project: Project, resourceId: string): Resource {
   if (resource === undefined) throw new RangeError(`resourceId ${resourceId} is not in project ${project.id}`);
   return resource;
 }
+
+export function listTaskWorkResources(project: Project, taskId: string): Resource[] {
+  const resources = getTaskAssignments(project, taskId).map(({ resourceId }) => getResource(project, resourceId));
+  return resources.filter(({ type }) => type === 'work');
+}

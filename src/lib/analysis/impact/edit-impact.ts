@@ -1,4 +1,5 @@
 import type { EpochDay } from '../../calendar/epoch-day';
+import { addToGroup } from '../../collections';
 import { getResource, getTaskAssignments } from '../../model/assignment-index';
 import { findTaskIndex } from '../../model/outline';
 import type { Project, Resource } from '../../model/types';
@@ -65,8 +66,7 @@ export function listAffectedResources({ after, moves }: EditImpact): AffectedRes
   const movesByResourceId = new Map<string, TaskMove[]>();
   for (const move of moves) {
     for (const { resourceId } of getTaskAssignments(after, move.after.task.id)) {
-      if (!movesByResourceId.has(resourceId)) movesByResourceId.set(resourceId, []);
-      movesByResourceId.get(resourceId)!.push(move);
+      addToGroup(movesByResourceId, resourceId, move);
     }
   }
   return [...movesByResourceId].map(([id, resourceMoves]) => ({

@@ -1,7 +1,7 @@
-import { getTaskAssignments } from '../../model/assignment-index';
 import { findTaskIndex, getTask } from '../../model/outline';
 import { TASK_DEFAULTS } from '../../model/records';
 import type { Assignment, Dependency, Project, Task } from '../../model/types';
+import { sumEnteredCosts } from '../cost';
 
 type FieldLossKind =
   | 'duration'
@@ -89,9 +89,7 @@ function listFieldLosses(task: Task, edited: Omit<Task, 'id' | 'name'>): Loss[] 
 }
 
 function getSpentAmount(project: Project, task: Task | undefined): number {
-  if (task === undefined) return 0;
-  const assignments = getTaskAssignments(project, task.id);
-  return assignments.reduce((total, { actualCost }) => total + (actualCost ?? 0), task.actualFixedCost ?? 0);
+  return task === undefined ? 0 : (sumEnteredCosts(project, task) ?? 0);
 }
 
 function listTaskLosses(before: Project, after: Project): Loss[] {

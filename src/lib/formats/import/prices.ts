@@ -1,4 +1,4 @@
-import { getCosts } from '../../analysis/cost';
+import { getCosts, sumEnteredCosts } from '../../analysis/cost';
 import { getTaskAssignments } from '../../model/assignment-index';
 import { toMajorUnits } from '../../model/money';
 import { getOutline, NO_PARENT } from '../../model/outline';
@@ -29,13 +29,6 @@ export function subtractDescendantTotals(
   return ownAmounts;
 }
 
-function sumActualCosts(project: Project, { id, actualFixedCost }: Task): number {
-  return getTaskAssignments(project, id).reduce(
-    (total, { actualCost }) => total + (actualCost ?? 0),
-    actualFixedCost ?? 0,
-  );
-}
-
 /** Returns, by task index, the minor units by which each of `totals` exceeds what `ownCosts` add up to. */
 function listUnexplainedCosts(
   project: Project,
@@ -63,7 +56,7 @@ export function priceUnexplainedCosts(project: Project, draftTasks: DraftTask[],
   const costs = listUnexplainedCosts(project, totals, getCosts(project).ownCosts, repairs);
   // A program that calculates no actual costs writes 0.
   const actualTotals = draftTasks.map(({ totalActualCost }) => totalActualCost || undefined);
-  const ownActualCosts = project.tasks.map((task) => sumActualCosts(project, task));
+  const ownActualCosts = project.tasks.map((task) => sumEnteredCosts(project, task) ?? 0);
   const actualCosts = listUnexplainedCosts(project, actualTotals, ownActualCosts, repairs);
 
   const tasks = project.tasks.map((task, index) => {

@@ -1,10 +1,10 @@
-import { getCosts } from '../../analysis/cost';
+import { getCosts, sumEnteredCosts } from '../../analysis/cost';
 import { getWorkMinutes } from '../../analysis/work';
 import { getMinutesPerDay, toMinutes } from '../../calendar/durations';
 import { scaleProgress, type Job } from '../../jobs/job';
-import { getResource, getTaskAssignments } from '../../model/assignment-index';
+import { getTaskAssignments, listTaskWorkResources } from '../../model/assignment-index';
 import { getOutline, getWbsCodes } from '../../model/outline';
-import type { Project, Resource, Task } from '../../model/types';
+import type { Project, Task } from '../../model/types';
 import type { Link, ScheduledTask } from '../../schedule/types';
 import { listTaskLinks } from '../shared/file-links';
 import {
@@ -50,22 +50,17 @@ function getLevelingFields(
   };
 }
 
-function listWorkResources(project: Project, { id }: Task): Resource[] {
-  const resources = getTaskAssignments(project, id).map(({ resourceId }) => getResource(project, resourceId));
-  return resources.filter(({ type }) => type === 'work');
-}
-
 /** Project gives every resource a calendar, so it must be told to ignore those of resources that have none here. */
 function ignoresResourceCalendars(project: Project, task: Task): boolean {
   if (task.ignoresResourceCalendars || task.calendarId === null) return task.ignoresResourceCalendars;
-  const resources = listWorkResources(project, task);
+  const resources = listTaskWorkResources(project, task.id);
   return resources.length > 0 && resources.every(({ calendar }) => calendar === null);
 }
 
 function getCalendarUid({ project, calendarUids }: WriteContext, task: Task): number | undefined {
   // Project ignores resource calendars only for a task that has a calendar.
   const needsCalendar =
-    task.ignoresResourceCalendars && listWorkResources(project, task).some(({ calendar }) => calendar !== null);
+    task.ignoresResourceCalendars && listTaskWorkResources(project, task.id).some(({ calendar }) => calendar !== null);
   const calendarId = task.calendarId ?? (needsCalendar ? project.calendarId : null);
   return calendarId === null ? undefined : calendarUids.get(calendarId);
 }
@@ -93,9 +88,7 @@ export function* encodeTasks(context: WriteContext): Job<XmlChunks> {
   const { currency } = project;
   const baselines = yield* scaleProgress(buildBaselineFields(context), 0, 0.05);
   const { taskCosts } = getCosts(project);
-  const actualCosts = sumActiveSubtrees(context, ({ id, actualFixedCost }) =>
-    getTaskAssignments(project, id).reduce((total, { actualCost }) => total + (actualCost ?? 0), actualFixedCost ?? 0),
-  );
+  const actualCosts = sumActiveSubtrees(context, (task) => sumEnteredCosts(project, task) ?? 0);
   yield 0.05;
   const workMinutes = sumActiveSubtrees(context, ({ id }) =>
     getTaskAssignments(project, id).reduce((total, assignment) => total + getWorkMinutes(project, assignment), 0),

@@ -2,7 +2,7 @@ import { hasTime, toEpochDay } from '../../calendar/epoch-day';
 import { getFinishDay, getMidnight, getStartDay, type Instant } from '../../calendar/instant';
 import { getAssignmentTime, getCalendarTime } from '../../calendar/project-calendars';
 import type { WorkingTime } from '../../calendar/working-time';
-import { getResource, getTaskAssignments } from '../../model/assignment-index';
+import { listTaskWorkResources } from '../../model/assignment-index';
 import { isFinishConstraint } from '../../model/records';
 import type { ConstraintType, DatedConstraint, Project, Task } from '../../model/types';
 import { getSchedule } from '../../schedule/calculate-schedule';
@@ -16,10 +16,9 @@ import type { FeatureLoss } from './losses/describe-loss';
 /** Returns the calendars that `task` works on in such a file: those of its work resources, or else the project's. */
 export function listFileTimes(project: Project, task: Task): WorkingTime[] {
   const fileTask = { ...task, calendarId: null, ignoresResourceCalendars: false };
-  const times = getTaskAssignments(project, task.id)
-    .map(({ resourceId }) => getResource(project, resourceId))
-    .filter(({ type }) => type === 'work')
-    .map((resource) => getAssignmentTime(project, fileTask, resource));
+  const times = listTaskWorkResources(project, task.id).map((resource) =>
+    getAssignmentTime(project, fileTask, resource),
+  );
   return times.length > 0 ? times : [getCalendarTime(project)];
 }
 

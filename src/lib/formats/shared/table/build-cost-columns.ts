@@ -1,4 +1,4 @@
-import { getCosts } from '../../../analysis/cost';
+import { getCosts, sumEnteredCosts } from '../../../analysis/cost';
 import { getResource, getTaskAssignments } from '../../../model/assignment-index';
 import { toMajorUnits } from '../../../model/money';
 import { sumSubtrees } from '../../../model/outline';
@@ -77,19 +77,17 @@ export function listCostColumns(project: Project): TaskColumn[] {
   const { currency } = project;
   const { taskCosts } = getCosts(project);
 
-  function sumActualCosts({ task }: ScheduledTask): number | null {
-    const amounts = [task.actualFixedCost, ...getTaskAssignments(project, task.id).map(({ actualCost }) => actualCost)];
-    const costs = amounts.filter((amount) => amount !== null);
-    return costs.length === 0 ? null : costs.reduce((sum, cost) => sum + cost);
-  }
-
   return [
     {
       header: `Cost (${currency})`,
       width: 14,
       getCell: ({ index }) => toMoneyCell(taskCosts[index] || null, currency),
     },
-    { header: `Actual Cost (${currency})`, width: 14, getCell: (node) => toMoneyCell(sumActualCosts(node), currency) },
+    {
+      header: `Actual Cost (${currency})`,
+      width: 14,
+      getCell: ({ task }) => toMoneyCell(sumEnteredCosts(project, task), currency),
+    },
     {
       header: `Task Price (${currency})`,
       width: 14,
