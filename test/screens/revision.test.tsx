@@ -5,7 +5,7 @@ import { createPickedFile } from '@test/fakes/create-fake-services';
 import { advanceTime, renderApp, renderProject } from '@test/support/render-app';
 import { pressControl } from '@test/support/user-actions';
 
-import { replaceTaskFields } from '@/lib/edits/replace-task';
+import { replaceTaskFields } from '@/lib/edits/save-record';
 
 const STARTED = { percentComplete: 40, actualStart: '2027-01-04' };
 const project = buildProject({

@@ -1,6 +1,6 @@
 import { test } from '@playwright/test';
-import { buildExample } from '@test/builders/example-project';
 import { buildProject } from '@test/builders/build-project';
+import { buildExample } from '@test/builders/example-project';
 
 import { tapButton } from '../../../e2e/support/gantt';
 import { openProject } from '../../../e2e/support/open-app';

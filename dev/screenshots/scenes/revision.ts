@@ -2,7 +2,7 @@ import { test } from '@playwright/test';
 import { addBaseline } from '@test/builders/baselined-project';
 import { buildRandomRevision } from '@test/builders/random-revision';
 
-import { replaceTaskFields } from '@/lib/edits/replace-task';
+import { replaceTaskFields } from '@/lib/edits/save-record';
 import { buildExampleProject } from '@/lib/example/build-example-project';
 import { mspdiWriter } from '@/lib/formats/mspdi/write-mspdi';
 import { runJobSync } from '@/lib/jobs/job';

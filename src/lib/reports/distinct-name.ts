@@ -1,15 +1,11 @@
+import { addToGroup } from '../collections';
 import { memoizeByReference } from '../memoize';
 import { getOutline, NO_PARENT } from '../model/outline';
 import type { Project, Task } from '../model/types';
 
 const groupIndexesByName = memoizeByReference((tasks: readonly Task[]) => {
   const groups = new Map<string, number[]>();
-  tasks.forEach(({ name }, index) => {
-    const key = name.toLowerCase();
-    const group = groups.get(key);
-    if (group === undefined) groups.set(key, [index]);
-    else group.push(index);
-  });
+  tasks.forEach(({ name }, index) => addToGroup(groups, name.toLowerCase(), index));
   return groups;
 });
 
