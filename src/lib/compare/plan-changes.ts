@@ -2,6 +2,7 @@ import { toMinutes } from '../calendar/durations';
 import { removeTime } from '../calendar/epoch-day';
 import { getCalendarTime, getResourcePattern } from '../calendar/project-calendars';
 import type { WorkPattern } from '../calendar/work-pattern';
+import { groupBy } from '../collections';
 import { isEqualValue } from '../edits/changed-fields';
 import { getResource } from '../model/assignment-index';
 import { getCalendar } from '../model/calendars';
@@ -115,11 +116,7 @@ function listDifferingPairs<Item>(
   getKey: (item: Item) => string,
   isEqual: (before: Item, after: Item) => boolean,
 ): Pair<Item>[] {
-  const unpairedByKey = new Map<string, Item[]>();
-  for (const item of beforeItems) {
-    const key = getKey(item);
-    if (!unpairedByKey.get(key)?.push(item)) unpairedByKey.set(key, [item]);
-  }
+  const unpairedByKey = groupBy(beforeItems, getKey);
   const pairs: Pair<Item>[] = [];
   for (const after of afterItems) {
     const before = unpairedByKey.get(getKey(after))?.shift() ?? null;

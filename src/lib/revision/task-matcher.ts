@@ -1,3 +1,4 @@
+import { addToGroup } from '../collections';
 import { getOutline, NO_PARENT } from '../model/outline';
 import type { Project, Task } from '../model/types';
 import { getNormalizedNames } from './resemblance';
@@ -53,7 +54,7 @@ export function groupUnmatchedTasks(side: MatchSide, getKey: KeyGetter): Map<str
   const indexesByKey = new Map<string, number[]>();
   for (let index = 0; index < side.matchIndexes.length; index++) {
     const key = side.matchIndexes[index] === UNMATCHED ? getKey(side, index) : null;
-    if (key !== null && !indexesByKey.get(key)?.push(index)) indexesByKey.set(key, [index]);
+    if (key !== null) addToGroup(indexesByKey, key, index);
   }
   return indexesByKey;
 }
