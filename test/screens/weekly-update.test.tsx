@@ -108,16 +108,25 @@ test('saving asks before it records tasks that have no answer', async () => {
   expect(getTask(app.getProject(), 'Dig').actualFinish).toBe('2027-01-08T17:00');
 });
 
-test('one Undo reverts the whole update, and keeps its answers', async () => {
+test('one Undo reverts the whole update', async () => {
   const app = await renderUpdate();
   const project = app.getProject();
   await answerTask('Dig', 'Not started');
   await saveRestAsPlanned();
 
   await pressText('Undo');
-  await pressControl('Update · 2 due');
 
   expect(app.getProject()).toEqual(project);
+});
+
+test('Undo keeps the answers of the update', async () => {
+  await renderUpdate();
+  await answerTask('Dig', 'Not started');
+  await saveRestAsPlanned();
+
+  await pressText('Undo');
+  await pressControl('Update · 2 due');
+
   expect(screen.getByText('2 of 2 answered')).toBeOnTheScreen();
 });
 

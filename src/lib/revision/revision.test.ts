@@ -135,15 +135,22 @@ describe('using a revision', () => {
     expect(reviewFile(local, laterFile).conflicts).toMatchObject([{ usesFile: true }]);
   });
 
-  test('saves the previous dates as a named baseline, and leaves the active one active', () => {
+  test('saves the previous dates as a named baseline', () => {
     const baselined = addBaseline(local);
 
-    const { baselines, activeBaselineId } = takeFile(baselined, laterFile);
+    const { baselines } = takeFile(baselined, laterFile);
 
     expect(baselines).toMatchObject([
       baselined.baselines[0],
       { name: 'Before rev-b', tasks: baselined.baselines[0].tasks },
     ]);
+  });
+
+  test('does not change the active baseline', () => {
+    const baselined = addBaseline(local);
+
+    const { activeBaselineId } = takeFile(baselined, laterFile);
+
     expect(activeBaselineId).toBe(baselined.activeBaselineId);
   });
 
@@ -160,13 +167,18 @@ describe('using a revision', () => {
     expect(listEdits(takeFile(local, file), file)).toEqual([]);
   });
 
-  test('keeps the history, and the log under the name of a removed task', () => {
+  test('keeps the history', () => {
     const history = [
       { statusDate: '2027-01-05', finish: '2027-01-08', milestoneDates: {}, percentComplete: 9, pv: 0, ev: 0, ac: 0 },
     ];
-    const logged = { ...local, history, log: [buildLogEntry({ taskId: 'Pour' })] };
 
-    expect(takeFile(logged, buildFile({ tasks: { Dig: 5 } }))).toMatchObject({ history, log: [{ taskName: 'Pour' }] });
+    expect(takeFile({ ...local, history }, buildFile({ tasks: { Dig: 5 } })).history).toEqual(history);
+  });
+
+  test('keeps the log entries of a removed task under its name', () => {
+    const logged = { ...local, log: [buildLogEntry({ taskId: 'Pour' })] };
+
+    expect(takeFile(logged, buildFile({ tasks: { Dig: 5 } })).log).toMatchObject([{ taskName: 'Pour' }]);
   });
 
   test('keeps both notes', () => {
