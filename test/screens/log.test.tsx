@@ -57,7 +57,7 @@ test('deletes an entry', async () => {
   expect(app.getProject().log.map(({ id }) => id)).toEqual(['b']);
 });
 
-test('an entry outlives its task', async () => {
+test('an entry persists after its task is deleted', async () => {
   await renderProject(deleteTasks(PROJECT, ['Dig']), 'log');
 
   expect(screen.getByText('Dig (deleted)')).toBeOnTheScreen();

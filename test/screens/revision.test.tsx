@@ -73,7 +73,7 @@ test('the user chooses where both have progress', async () => {
   expect(app.getProject().tasks[0].percentComplete).toBe(20);
 });
 
-test('an unrelated file is questioned', async () => {
+test('an unrelated file shows a warning', async () => {
   await openRevision('Name,Duration\nDesign,1\nCode,2\nTest,1');
 
   expect(screen.getByText('This looks like another plan')).toBeOnTheScreen();

@@ -69,7 +69,7 @@ test('four weekly cycles give the figures calculated by hand', async () => {
   expect(screen.getByText('Finish 1 Feb · SPI 0.92 · CPI 1.00')).toBeOnTheScreen();
 });
 
-test('a week that went to plan takes three taps, and is on track', async () => {
+test('an update as planned is saved as On track in three taps', async () => {
   await renderProject(buildSiteProject(), 'overview', { today: '2027-01-11' });
 
   await pressControl('Update · 2 due');
@@ -145,7 +145,7 @@ test('answers survive a restart', async () => {
   expect(screen.getByText('2 days left')).toBeOnTheScreen();
 });
 
-test('the full form works at the update’s date, and is saved with the update', async () => {
+test('the full form’s changes are saved with the update, at its date', async () => {
   const app = await renderUpdate('2027-01-13');
 
   await pressControl(/^Walls, Planned/);

@@ -84,7 +84,7 @@ export function useSelection(project: Project, { rowList, unhideTask, expandAnce
   });
   useEffect(() => keepRowExpanded(), [project.tasks]);
 
-  // In a plan typed in one sitting every task is an added one, so no tap would ever clear the list.
+  // In a newly typed plan every task is an added one, so no tap would ever clear the list.
   useFocusEffect(useCallback(() => () => setAddedTaskIds(NO_TASK_IDS), []));
 
   function pressRow({ key: rowKey, node }: TaskRow): void {
@@ -94,7 +94,7 @@ export function useSelection(project: Project, { rowList, unhideTask, expandAnce
       setMode({ ...chosenMode, taskIds: toggleItem(chosenMode.taskIds, taskId) });
     } else if (mode.kind === 'link') {
       // A refused link keeps the mode, so that another successor can be chosen.
-      if (taskId !== mode.taskId && actions.link(mode.taskId, taskId)) setMode({ kind: 'task', taskId, rowKey });
+      if (taskId !== mode.taskId && actions.linkTasks(mode.taskId, taskId)) setMode({ kind: 'task', taskId, rowKey });
     } else if (mode.kind === 'task' && row?.key === rowKey) {
       actions.openEditor(taskId);
     } else {

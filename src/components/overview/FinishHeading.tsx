@@ -33,7 +33,7 @@ function getVarianceColor(varianceDays: number | null): ColorName {
   return varianceDays > 0 ? 'amber' : 'green';
 }
 
-/** The project finish with its variance and health. It opens a menu of the screens that look into it. */
+/** The project finish with its variance and health. It opens a menu of the screens that analyze it. */
 export function FinishHeading(): ReactNode {
   const project = useProject();
   const { formatDay } = useDisplayFormat();

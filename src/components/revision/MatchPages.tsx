@@ -26,7 +26,7 @@ function getNumberedName(project: Project, { id, name }: Task): string {
   return `${getWbsCodes(project.tasks)[getTaskIndex(project, id)]} ${name}`;
 }
 
-/** Every task of the file, with the local task that it is taken for. */
+/** Every task of the file, with the local task that it is matched to. */
 export function MatchListPage({
   local,
   file,

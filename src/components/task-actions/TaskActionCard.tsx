@@ -69,13 +69,13 @@ export function TaskActionCard(props: TaskActionCardProps): ReactNode {
       label: 'Outdent',
       icon: 'chevron-back',
       isDisabled: node.parent === null,
-      onPress: () => actions.outdent([taskId]),
+      onPress: () => actions.outdentTasks([taskId]),
     },
     {
       label: 'Indent',
       icon: 'chevron-forward',
       isDisabled: !canIndentTasks(project, [taskId]),
-      onPress: () => actions.indent([taskId]),
+      onPress: () => actions.indentTasks([taskId]),
     },
   ];
   const trackingActions: ActionButtonProps[] = [

@@ -69,14 +69,14 @@ export function TaskMenu(props: TaskMenuProps): ReactNode {
       <ListRow
         title="Duplicate"
         icon="copy-outline"
-        onPress={closeAndRun(() => onSelectTask(actions.duplicate(id) ?? id))}
+        onPress={closeAndRun(() => onSelectTask(actions.duplicateTask(id) ?? id))}
       />
       <ListRow title="Select several tasks" icon="checkmark-done-outline" onPress={closeAndRun(onStartMultiSelect)} />
       <ListRow
         title="Delete"
         titleColor="red"
         icon="trash-outline"
-        onPress={closeAndRun(() => actions.remove([id], () => onSelectTask(null)))}
+        onPress={closeAndRun(() => actions.deleteTasks([id], () => onSelectTask(null)))}
       />
     </Sheet>
   );

@@ -93,7 +93,7 @@ export function TaskStepRows({ project, node, onShowOutline }: TaskStepRowsProps
             icon: `arrow-${direction}`,
             label: `Move ${direction}`,
             isDisabled: !canReorderTask(project, task.id, direction),
-            onPress: () => actions.reorder(task.id, direction),
+            onPress: () => actions.reorderTask(task.id, direction),
           }))}
         />
       )}

@@ -13,16 +13,16 @@ import { joinSentences } from '@/lib/text/quantities';
 import type { ActionContext } from './action-context';
 import { confirmDeletion, describeTasks, findIndentConfirmation } from './outline-confirmations';
 
-/** Each action returns whether it was applied, except `duplicate`, which returns the copy's ID or null. */
+/** Each action returns whether it was applied, except `duplicateTask`, which returns the copy's ID or null. */
 export interface OutlineActions {
-  link(predecessorId: string, successorId: string): boolean;
-  linkInSequence(taskIds: readonly string[]): boolean;
-  indent(taskIds: readonly string[]): Promise<boolean>;
-  outdent(taskIds: readonly string[]): boolean;
-  reorder(taskId: string, direction: ReorderDirection): boolean;
-  duplicate(taskId: string): string | null;
+  linkTasks(predecessorId: string, successorId: string): boolean;
+  linkTasksInSequence(taskIds: readonly string[]): boolean;
+  indentTasks(taskIds: readonly string[]): Promise<boolean>;
+  outdentTasks(taskIds: readonly string[]): boolean;
+  reorderTask(taskId: string, direction: ReorderDirection): boolean;
+  duplicateTask(taskId: string): string | null;
   /** Calls `onConfirmed` just before the tasks are deleted, so that their views can close first. */
-  remove(taskIds: readonly string[], onConfirmed?: () => void): Promise<boolean>;
+  deleteTasks(taskIds: readonly string[], onConfirmed?: () => void): Promise<boolean>;
 }
 
 export function createOutlineActions(context: ActionContext): OutlineActions {
@@ -56,13 +56,13 @@ export function createOutlineActions(context: ActionContext): OutlineActions {
   }
 
   return {
-    indent: confirmAndIndent,
-    link(predecessorId, successorId) {
+    indentTasks: confirmAndIndent,
+    linkTasks(predecessorId, successorId) {
       const names = `${getNames([predecessorId])} to ${getNames([successorId])}`;
       const fields = { id: createId(), predecessorId, successorId };
       return applyEdit(`link ${names}`, (project) => addDependency(project, fields), `Linked ${names}`).ok;
     },
-    linkInSequence(taskIds) {
+    linkTasksInSequence(taskIds) {
       const names = getNames(taskIds);
       return applyEdit(
         `link ${names}`,
@@ -70,14 +70,14 @@ export function createOutlineActions(context: ActionContext): OutlineActions {
         `Linked ${names} in order`,
       ).ok;
     },
-    outdent(taskIds) {
+    outdentTasks(taskIds) {
       const names = getNames(taskIds);
       const outdentSelection: Edit = (project) => outdentTasks(project, taskIds, createId);
       return applyOutlineEdit(`outdent ${names}`, outdentSelection, `Outdented ${names}`);
     },
-    reorder: (taskId, direction) =>
+    reorderTask: (taskId, direction) =>
       applyEdit(`move ${getNames([taskId])} ${direction}`, (project) => reorderTask(project, taskId, direction)).ok,
-    duplicate(taskId) {
+    duplicateTask(taskId) {
       const name = getNames([taskId]);
       const copyId = createId();
       const result = applyEdit(
@@ -87,7 +87,7 @@ export function createOutlineActions(context: ActionContext): OutlineActions {
       );
       return result.ok ? copyId : null;
     },
-    async remove(taskIds, onConfirmed) {
+    async deleteTasks(taskIds, onConfirmed) {
       const names = getNames(taskIds);
       const deletion = await confirmDeletion(getProject(), taskIds, context);
       if (deletion === null) return false;

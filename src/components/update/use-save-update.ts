@@ -41,7 +41,7 @@ export function useSaveUpdate(draft: UpdateDraft, unansweredCount: number): () =
     );
     if (!result.ok) return;
     isClosingRef.current = true;
-    // A draft stops applying when the status date moves, and applies again after Undo, which so keeps the answers.
+    // A draft stops applying when the status date moves, and applies again after Undo, so the answers are kept.
     if (getDraftCutoff(draft) === draft.baseInstant) openProject.getState().updateView({ updateDraft: undefined });
     haptics.playSuccess();
     freezeProjectSnapshot();

@@ -99,7 +99,7 @@ function listTaskChanges(beforeProject: Project, afterProject: Project): PlanCha
     if (getTaskCalendarName(beforeProject, before) !== getTaskCalendarName(afterProject, after)) {
       changes.push({ kind: 'task-calendar', before, after, fields: ['calendarId'] });
     }
-    // One pass over all fields spares the many unchanged tasks a pass for each kind.
+    // One pass over all fields avoids a pass for each kind on the many unchanged tasks.
     const differingFields = listDifferingFields(before, after, COMPARED_TASK_FIELDS);
     if (differingFields.length > 0) changes.push(...groupTaskEdits(before, after, differingFields));
   }

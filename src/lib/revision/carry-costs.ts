@@ -9,7 +9,7 @@ interface CarriedCosts extends Pick<Project, 'resources' | 'assignments'> {
   ownCosts: Map<string, number>;
 }
 
-/** A file with no resources says nothing of them, so the local ones stay on the tasks that can have them. */
+/** When the file has no resources, the local ones stay on the tasks that can have them. */
 function keepLocalStaffing(local: Project, file: Project): Omit<CarriedCosts, 'ownCosts'> {
   const calendarIds = new Set(file.calendars.map(({ id }) => id));
   return {

@@ -69,7 +69,7 @@ describe('matching', () => {
     expect(listEdits(local, file)).toEqual(['added Survey', 'removed Cure']);
   });
 
-  test('does not take a new task for the removed last one whose number it has', () => {
+  test('does not match a new task to a removed one whose number it reuses', () => {
     const [Dig, Pour] = [{ externalId: '1' }, { externalId: '2' }];
     const local = buildProject({ tasks: { Dig, Pour, Cure: { externalId: '3' } } });
     const file = buildFile({ tasks: { Survey: { externalId: '3' }, Dig, Pour } });
@@ -77,7 +77,7 @@ describe('matching', () => {
     expect(listEdits(local, file)).toEqual(['added Survey', 'removed Cure']);
   });
 
-  test('tells tasks with one name apart by their summaries', () => {
+  test('distinguishes tasks with one name by their summaries', () => {
     const local = buildProject({
       tasks: { First: { children: { A: { name: 'Paint' } } }, Second: { children: { B: { name: 'Paint' } } } },
     });

@@ -42,7 +42,7 @@ function hasProgress({ actualStart, remainingWork }: Task): boolean {
   return actualStart !== null || remainingWork !== null;
 }
 
-/** The file is the default only when it is no further back, and the local progress came from an earlier file. */
+/** The file is the default only when its progress is not lower, and the local progress came from an earlier file. */
 function findConflict(
   local: Project,
   localTask: Task,

@@ -77,7 +77,7 @@ describe('details after the name', () => {
     },
   );
 
-  test('an amount in another currency stays in the name, and the details before it are read', () => {
+  test('the details before an amount in another currency are parsed', () => {
     expect(parseLine('Tiles 2d @Bob €500')).toMatchObject({
       name: 'Tiles €500',
       durationDays: 2,

@@ -123,7 +123,7 @@ test('the trend measures the finish and each milestone against the baseline', ()
   ]);
 });
 
-test('a new baseline ends the log’s account of the variance', () => {
+test('log entries before the active baseline are not causes of the variance', () => {
   const project = updateProject(buildSiteProject(), '2027-01-11', { Dig: { kind: 'no-progress' } });
 
   expect(findFinishCause(addBaseline(project, 'second'))).toBeNull();

@@ -30,7 +30,7 @@ export function isDelayAnswer(answer: Answer | undefined, slipDays: number): boo
 }
 
 /**
- * Delays that run side by side do not add up, so the project's lost days all go to one task: the first of
+ * Parallel delays do not add up, so the project's lost days all go to one task: the first of
  * `delayedNodes` on the path that sets the new finish or, with none on it, the one that slipped most.
  */
 function findFinishDelayer(delayedNodes: ScheduledTask[], after: Schedule): ScheduledTask {

@@ -30,7 +30,7 @@ const getHours = (FromTime: string, ToTime: string) => ({
   WorkingTimes: { WorkingTime: { FromTime, ToTime } },
 });
 
-test.each(['Project1', 'Projekt1'])('the default title %s gives way to the name of the file', (Title) => {
+test.each(['Project1', 'Projekt1'])('the default title %s is replaced by the file name', (Title) => {
   expect(importPlan([{}], { Title }).name).toBe('Plan');
 });
 
