@@ -1,5 +1,5 @@
-import { useIsFocused } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { startTransition, useCallback, useState, type ReactNode } from 'react';
 
 import { Screen } from '@/components/common/Screen';
 import { ProjectHeader } from '@/components/navigation/ProjectHeader';
@@ -10,10 +10,9 @@ import { useProject } from '@/state/project-context';
 export function OverviewScreen(): ReactNode {
   const { tasks } = useProject();
   // A link to another screen mounts this one hidden beneath it, where a list has no height and would render every row.
-  const isFocused = useIsFocused();
-  const [hasBeenFocused, setHasBeenFocused] = useState(isFocused);
-  if (isFocused && !hasBeenFocused) setHasBeenFocused(true);
-  if (!hasBeenFocused) return null;
+  const [hasBeenFocused, setHasBeenFocused] = useState(false);
+  // The list measures its rows in one long commit, which the transition keeps apart from that of the navigators.
+  useFocusEffect(useCallback(() => startTransition(() => setHasBeenFocused(true)), []));
 
   return (
     <Screen isTab header={<ProjectHeader />}>
@@ -23,7 +22,7 @@ export function OverviewScreen(): ReactNode {
           message="Plan the work first. Today’s tasks, milestones and the project’s health then show here."
         />
       ) : (
-        <AgendaList />
+        hasBeenFocused && <AgendaList />
       )}
     </Screen>
   );
