@@ -22,7 +22,7 @@ export function useFreezeProjectSnapshot(): () => void {
 export function ProjectProvider({ children }: { children: ReactNode }): ReactNode {
   const { openProject } = useStores();
   const isFocused = useIsFocused();
-  // An uncovered screen gets the current project after the navigation has committed, in a render that yields to touches.
+  // An uncovered screen updates after the navigation has committed, in a render that yields to touches.
   const isFollowingStore = useDeferredValue(isFocused) && isFocused;
   const focusedProject = useOpenProject((state) => (isFollowingStore ? state.project : null));
   const [lastFocusedProject, setLastFocusedProject] = useState<Project | null>(() => openProject.getState().project);
