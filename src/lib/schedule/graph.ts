@@ -89,7 +89,9 @@ function buildLinks(project: Project): Links {
 export function buildGraph(project: Project): Graph {
   const outline = getOutline(project.tasks);
   const { isInOutlineOrder, ...links } = buildLinks(project);
-  const stepOrder = isInOutlineOrder ? { steps: listOutlineSteps(outline), cycles: [] } : sortSteps(outline, links);
+  const stepOrder = isInOutlineOrder
+    ? { steps: listOutlineSteps(outline), cycles: [] }
+    : sortSteps(outline, links, (taskIndex) => project.tasks[taskIndex].spanKind !== null);
   return { ...stepOrder, ...links, ...selectDrivingLinks(project.tasks, outline, links) };
 }
 

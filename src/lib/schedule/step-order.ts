@@ -29,6 +29,7 @@ interface Search extends LinkLists, Pick<Outline, 'parentIndexes' | 'subtreeEndI
   /** By task index. Both lists hold the same vertex for a task that is not a summary. */
   entries: Vertex[];
   exits: Vertex[];
+  isSpanning(taskIndex: number): boolean;
 }
 
 /**
@@ -64,7 +65,10 @@ function getCurrentLink({ incomingLinks }: Search, { kind, taskIndex, cursor }: 
   return kind === 'roll-up' ? undefined : incomingLinks[taskIndex][cursor];
 }
 
-function isGreaterLink(first: Link, second: Link): boolean {
+/** A link out of a spanning task is the greatest, because ignoring it moves no other task. */
+function isGreaterLink({ isSpanning }: Search, first: Link, second: Link): boolean {
+  const isFirstSpanning = isSpanning(first.predecessorIndex);
+  if (isFirstSpanning !== isSpanning(second.predecessorIndex)) return isFirstSpanning;
   return (first.predecessorIndex - second.predecessorIndex || first.successorIndex - second.successorIndex) > 0;
 }
 
@@ -74,7 +78,7 @@ function findGreatestLinkVertex(search: Search, top: Vertex, loopStart: Vertex):
   let greatestLink: Link | undefined;
   for (let vertex = top; vertex !== loopStart.dependent; vertex = vertex.dependent!) {
     const link = getCurrentLink(search, vertex);
-    if (link === undefined || (greatestLink !== undefined && !isGreaterLink(link, greatestLink))) continue;
+    if (link === undefined || (greatestLink !== undefined && !isGreaterLink(search, link, greatestLink))) continue;
     greatestVertex = vertex;
     greatestLink = link;
   }
@@ -125,7 +129,11 @@ export function listOutlineSteps({ parentIndexes, subtreeEndIndexes }: Outline):
 }
 
 /** Sorts the steps of `outline` into dependency order, and removes one link of each cycle from `linkLists`. */
-export function sortSteps(outline: Outline, linkLists: LinkLists): { steps: Step[]; cycles: Cycle[] } {
+export function sortSteps(
+  outline: Outline,
+  linkLists: LinkLists,
+  isSpanning: Search['isSpanning'],
+): { steps: Step[]; cycles: Cycle[] } {
   const { parentIndexes, subtreeEndIndexes } = outline;
   const taskCount = parentIndexes.length;
   const entries = new Array<Vertex>(taskCount);
@@ -146,7 +154,7 @@ export function sortSteps(outline: Outline, linkLists: LinkLists): { steps: Step
       stepCount++;
     }
   }
-  const search = { ...linkLists, parentIndexes, subtreeEndIndexes, entries, exits };
+  const search = { ...linkLists, parentIndexes, subtreeEndIndexes, entries, exits, isSpanning };
   const steps = new Array<Step>(stepCount);
   let sortedCount = 0;
   const cycles: Cycle[] = [];

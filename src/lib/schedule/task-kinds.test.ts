@@ -74,6 +74,19 @@ describe('a spanning task', () => {
 
   test('drives no successor', () => expect(getDates(project, 'Next')[0]).toBe('2027-01-04'));
 
+  test('in a loop loses its own link, so that the other tasks keep theirs', () => {
+    const loopedProject = buildProject({
+      tasks: { Span: { spanKind: 'links' }, A: 2, B: 1 },
+      dependencies: [
+        ['B', 'Span', 'FF'],
+        ['Span', 'A', 'SS'],
+        ['A', 'B'],
+      ],
+    });
+
+    expect(getSchedule(loopedProject).graph.cycles[0].ignoredLink.dependency.predecessorId).toBe('Span');
+  });
+
   test('can span its summary', () => {
     const tasks = { S: { children: { Span: { spanKind: 'parent' }, A: 4 } } };
 
