@@ -62,7 +62,7 @@ export function findNestingConfirmation(project: Project, task: Task, format: Di
   return {
     title: `Add tasks under ${task.name}?`,
     message: joinSentences([
-      `${task.name} becomes a summary, as long as its tasks`,
+      `${task.name} becomes a summary`,
       `This removes ${lossText}`,
       describeKeptSpending(conversion, format),
     ]),
