@@ -115,7 +115,7 @@ async function scrollToEnd(page: Page): Promise<void> {
 test('overview', async ({ page }) => {
   await openProject(page, FIT_OUT, 'overview', TODAY);
   await captureScreen(page, 'overview');
-  await page.getByRole('checkbox', { name: 'Mark Electrical first fix done' }).tap();
+  await page.getByRole('checkbox', { name: 'Mark Electrical first fix done' }).first().tap();
   await captureScreen(page, 'overview-checked');
   await tapButton(page, /^Filter by resource/);
   await captureScreen(page, 'overview-resource-filter');

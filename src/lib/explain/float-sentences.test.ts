@@ -31,3 +31,9 @@ test.each([
   expect(describeFloat(project, node)).toBe(expectedText);
   expect(describeFloatMeaning(project, node)).toBe(expectedMeaning);
 });
+
+test('a long float is given in whole days', () => {
+  const longProject = buildProject({ tasks: { Long: 40, Short: 1.3 } });
+
+  expect(describeFloat(longProject, getScheduledTask(longProject, 'Short'))).toBe('38 days of float');
+});

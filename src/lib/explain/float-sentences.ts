@@ -3,8 +3,12 @@ import type { Project } from '../model/types';
 import { formatLength } from '../text/format-duration';
 import type { ScheduledTask } from '../schedule/types';
 
+const WHOLE_DAYS_FROM = 10;
+
 function formatMinutes(project: Project, minutes: number): string {
-  return formatLength(project, toDays(project, Math.abs(minutes)));
+  const days = toDays(project, Math.abs(minutes));
+  // The hours of a long float are noise. Rounding down never promises more of it than there is.
+  return formatLength(project, days < WHOLE_DAYS_FROM ? days : Math.floor(days));
 }
 
 /** Returns "no float", "3 days of float" or "2 days behind"; null for work that has none. */
