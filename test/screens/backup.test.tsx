@@ -7,6 +7,7 @@ import { answerDialog, pressControl } from '@test/support/user-actions';
 import { readBackup, writeBackup } from '@/lib/formats/gan/backup-file';
 import { parseProject } from '@/lib/formats/gan/gan-document';
 import { runJobSync } from '@/lib/jobs/job';
+import { LIMITS } from '@/lib/model/limits';
 
 const depot = buildProject({ id: 'depot', name: 'Depot', tasks: { A: 3 } });
 const yard = buildProject({ id: 'yard', name: 'Yard', tasks: { B: 2 } });
@@ -16,7 +17,7 @@ const editedDepot = buildProject({
   tasks: { A: 9 },
   updatedAt: '2027-01-09T09:00:00.000Z',
 });
-const backupBytes = runJobSync(
+const [backupBytes] = runJobSync(
   writeBackup({
     date: '2027-01-04',
     projects: [
@@ -47,6 +48,8 @@ async function chooseResolution(label) {
   await pressControl(label);
 }
 
+afterEach(() => jest.restoreAllMocks());
+
 describe('Back up everything', () => {
   test('the file restores every project into an empty app', async () => {
     const oldApp = await renderApp({ projects: [depot, yard] });
@@ -63,6 +66,23 @@ describe('Back up everything', () => {
 
     expect([readStoredProject(app, 'depot'), readStoredProject(app, 'yard')]).toEqual([depot, yard]);
     expect(app.getPathname()).toBe('/');
+  });
+
+  test('a backup over the import limit is split into files that each restore', async () => {
+    const app = await renderApp({ projects: [depot, yard] });
+    jest.replaceProperty(LIMITS, 'fileBytes', backupBytes.length - 1);
+    await pressControl('Back up everything');
+    await answerDialog('Back up');
+    const files = app.services.shareSheet.sharedFiles;
+    app.unmount();
+    const emptyApp = await renderApp();
+
+    for (const { bytes } of files) {
+      await openBackup(emptyApp, bytes);
+      await pressControl('Restore 1 project');
+    }
+
+    expect(listNames(emptyApp)).toEqual(['Depot', 'Yard']);
   });
 
   test('includes an archived project', async () => {

@@ -32,7 +32,7 @@ test('archive and start from a project', async ({ page }) => {
 
 test('restore a backup', async ({ page }) => {
   const projects = [EXAMPLE, BRIDGE, STUDIO, DEPOT].map((project) => ({ project, isArchived: project === DEPOT }));
-  const content = runJobSync(writeBackup({ date: '2027-03-01', projects, omittedNames: ['Harbour wall'] }));
+  const [content] = runJobSync(writeBackup({ date: '2027-03-01', projects, omittedNames: ['Harbour wall'] }));
   const editedProjects = [EXAMPLE, BRIDGE].map((project) => ({ ...project, updatedAt: '2027-03-11T09:00:00.000Z' }));
   await openApp(page, { projects: [...editedProjects, STUDIO], today: TODAY });
   await pickFile(page, 'Open file', { name: 'Ganttfold backup 2027-03-01.gan', content });

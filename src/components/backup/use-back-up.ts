@@ -16,7 +16,7 @@ import { useSharePlanFile } from '../storage/use-share-plan-file';
 interface BackUpAction {
   /** Describes the progress while the backup is being made. */
   label: string;
-  /** Shares one file that contains every readable project. */
+  /** Shares every readable project, in one file unless that would be too large to restore. */
   backUpProjects(): void;
 }
 
@@ -40,6 +40,14 @@ export function useBackUp(): BackUpAction {
     });
   }
 
+  function confirmParts(partCount: number): Promise<boolean> {
+    return confirm({
+      title: `This backup needs ${formatCount(partCount, 'file')}`,
+      message: 'Your projects are too large for one. Save each file as it is offered. To restore, open them all.',
+      confirmLabel: 'Back up',
+    });
+  }
+
   async function shareBackup(): Promise<void> {
     const { projects, omittedNames } = await collectProjects(projectList);
     if (projects.length === 0) {
@@ -48,9 +56,17 @@ export function useBackUp(): BackUpAction {
     }
     if (omittedNames.length > 0 && !(await confirmOmissions(omittedNames))) return;
     const date = clock.getToday();
-    const bytes = await runJob(writeBackup({ date, projects, omittedNames }));
-    if (bytes === CANCELLED) return;
-    await sharePlanFile({ name: `Ganttfold backup ${date}.gan`, mimeType: 'application/octet-stream', bytes });
+    const parts = await runJob(writeBackup({ date, projects, omittedNames }));
+    if (parts === CANCELLED) return;
+    if (parts.length > 1 && !(await confirmParts(parts.length))) return;
+    for (const [index, bytes] of parts.entries()) {
+      const suffix = parts.length > 1 ? ` part ${index + 1} of ${parts.length}` : '';
+      await sharePlanFile({
+        name: `Ganttfold backup ${date}${suffix}.gan`,
+        mimeType: 'application/octet-stream',
+        bytes,
+      });
+    }
   }
 
   async function runBackup(): Promise<void> {

@@ -11,7 +11,7 @@ const yard = buildProject({ id: 'yard', name: '滨江 Yard', tasks: { B: 2 } });
 
 function writeText(projects, omittedNames = []) {
   const items = projects.map((project) => ({ project, isArchived: false }));
-  return decodeText(runJobSync(writeBackup({ date: '2027-01-04', projects: items, omittedNames })));
+  return decodeText(runJobSync(writeBackup({ date: '2027-01-04', projects: items, omittedNames }))[0]);
 }
 
 const readText = (text) => runJobSync(readBackup(encodeUtf8(text)));

@@ -1,7 +1,9 @@
 import { z } from 'zod';
 
 import type { Job } from '../../jobs/job';
+import { LIMITS } from '../../model/limits';
 import type { Project } from '../../model/types';
+import { concatenateBytes } from '../shared/concatenate-bytes';
 import { parseJsonDocument } from '../shared/json-document';
 import { decodeText, encodeUtf8 } from '../shared/text-codec';
 import { UnreadableFileError } from '../shared/unreadable-file-error';
@@ -39,6 +41,12 @@ export interface Backup extends Pick<BackupInput, 'date' | 'projects'> {
   failures: { name: string; reason: string }[];
 }
 
+interface BackupPart {
+  projects: BackedUpProject[];
+  lines: Uint8Array[];
+  byteCount: number;
+}
+
 /** Thrown where one project is expected and the file is a backup. */
 export class BackupFileError extends UnreadableFileError {
   constructor() {
@@ -50,8 +58,7 @@ export function hasBackupSignature(text: string): boolean {
   return text.startsWith(SIGNATURE);
 }
 
-/** Writes JSON Lines: a header, then one `.gan` document a line, so that a damaged line affects one project only. */
-export function* writeBackup({ date, projects, omittedNames }: BackupInput): Job<Uint8Array> {
+function encodeHeader({ date, projects, omittedNames }: BackupInput): Uint8Array {
   const header: BackupHeader = {
     format: FORMAT_NAME,
     formatVersion: FORMAT_VERSION,
@@ -59,12 +66,29 @@ export function* writeBackup({ date, projects, omittedNames }: BackupInput): Job
     projects: projects.map(({ project, isArchived }) => ({ name: project.name, isArchived })),
     omittedNames,
   };
-  const lines = [JSON.stringify(header)];
-  for (const [index, { project }] of projects.entries()) {
-    yield index / projects.length;
-    lines.push(serializeProject(project));
+  return encodeUtf8(`${JSON.stringify(header)}\n`);
+}
+
+/**
+ * Writes JSON Lines: a header, then one `.gan` document a line, so that a damaged line affects one project only.
+ * Returns several complete backups, each of some of the projects, when one file would exceed `LIMITS.fileBytes`.
+ */
+export function* writeBackup(input: BackupInput): Job<Uint8Array[]> {
+  const maxByteCount = LIMITS.fileBytes - encodeHeader(input).length;
+  const parts: BackupPart[] = [];
+  for (const [index, item] of input.projects.entries()) {
+    yield index / input.projects.length;
+    const line = encodeUtf8(`${serializeProject(item.project)}\n`);
+    const part = parts.find(({ byteCount }) => byteCount + line.length <= maxByteCount);
+    if (part === undefined) {
+      parts.push({ projects: [item], lines: [line], byteCount: line.length });
+    } else {
+      part.projects.push(item);
+      part.lines.push(line);
+      part.byteCount += line.length;
+    }
   }
-  return encodeUtf8(`${lines.join('\n')}\n`);
+  return parts.map(({ projects, lines }) => concatenateBytes([encodeHeader({ ...input, projects }), ...lines]));
 }
 
 function parseHeader(line: string): BackupHeader {

@@ -1,21 +1,12 @@
 import { Zip, ZipDeflate } from 'fflate';
 
 import type { Job } from '../../jobs/job';
+import { concatenateBytes } from '../shared/concatenate-bytes';
 
 const CHUNK_LENGTH = 32_768;
 // A fixed time makes the bytes depend on the project alone. Higher levels take twice as long for little gain.
 const MODIFICATION_TIME = '2000-01-01T12:00:00Z';
 const COMPRESSION_LEVEL = 1;
-
-function concatenateBytes(chunks: Uint8Array[]): Uint8Array {
-  const bytes = new Uint8Array(chunks.reduce((total, { length }) => total + length, 0));
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
-}
 
 /** Returns a zip archive of `partsByPath`. It deflates in chunks, because `zipSync` would block the UI for seconds. */
 export function* zipParts(partsByPath: Record<string, Uint8Array>): Job<Uint8Array> {

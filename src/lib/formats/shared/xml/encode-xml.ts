@@ -1,4 +1,5 @@
 import type { Job } from '../../../jobs/job';
+import { concatenateBytes } from '../concatenate-bytes';
 import { encodeUtf8 } from '../text-codec';
 import { buildElement, DECLARATION, type XmlFields } from './build-xml';
 
@@ -36,12 +37,5 @@ export function encodeElement(name: string, fields: XmlFields, children: XmlChun
 
 /** Returns the document whose root element is `root`, with a declaration. */
 export function joinXmlDocument(root: XmlChunks): Uint8Array {
-  const chunks = [encodeUtf8(DECLARATION)].concat(root);
-  const bytes = new Uint8Array(chunks.reduce((byteCount, chunk) => byteCount + chunk.length, 0));
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
+  return concatenateBytes([encodeUtf8(DECLARATION)].concat(root));
 }
