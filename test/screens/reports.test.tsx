@@ -139,6 +139,7 @@ describe('Weekly report', () => {
   test('leaving with an unsent comment asks first', async () => {
     await renderProject(PLAN, 'overview', OPTIONS);
     await pressControl('Project menu');
+    await pressControl('Reports');
     await pressControl('Weekly report');
     await typeText('Your comment', 'Choose the tiles');
 

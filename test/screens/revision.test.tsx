@@ -18,6 +18,7 @@ async function openRevision(content = REVISION_CSV) {
   const app = await renderProject(project, 'overview');
   app.services.filePicker.nextFile = createPickedFile('Test plan.csv', content);
   await pressControl('Project menu');
+  await pressControl('Changes and forecasts');
   await pressControl('New revision');
   await pressControl('Choose a file');
   await advanceTime(500);

@@ -14,6 +14,8 @@ export interface MenuItem {
   isDisabled?: boolean;
   /** Makes the item one of a set of choices. */
   isChecked?: boolean;
+  /** Keeps the sheet open, for `onPress` to replace its items. */
+  isSubmenu?: boolean;
   onPress(): void;
 }
 
@@ -39,12 +41,13 @@ export function MenuSheet({ title, subtitle, items, onClose }: MenuSheetProps): 
           icon={item.icon}
           titleColor={item.isDestructive ? 'red' : undefined}
           role={item.isChecked === undefined ? 'button' : 'radio'}
+          hasChevron={item.isSubmenu}
           isChecked={item.isChecked}
           isDisabled={item.isDisabled}
           accessibilityLabel={item.label}
           accessibilityHint={item.subtitle}
           onPress={() => {
-            onClose();
+            if (!item.isSubmenu) onClose();
             item.onPress();
           }}
         />

@@ -47,7 +47,7 @@ export function RecoveryCard(props: RecoveryCardProps): ReactNode {
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
-        <View accessible aria-live="polite" aria-label={`${title}: ${dayTexts.join(' to ')}`} style={styles.text}>
+        <View accessible aria-live="polite" aria-label={`${title}: ${dayTexts.join(' to ')}`} style={styles.dates}>
           <AppText variant="caption" color="textSecondary" numberOfLines={2}>
             {title}
           </AppText>
@@ -84,6 +84,7 @@ export function RecoveryCard(props: RecoveryCardProps): ReactNode {
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, marginHorizontal: spacing.lg, marginVertical: spacing.sm, padding: spacing.lg },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  dates: { flexGrow: 1, flexShrink: 1 },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
   button: { marginVertical: -spacing.md, marginRight: -spacing.md },
 });

@@ -1,39 +1,53 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { useOpenProject } from '@/state/hooks';
 import { useProject } from '@/state/project-context';
 
 import { MenuSheet, type MenuItem } from '../common/MenuSheet';
 import { useUndoActions } from '../feedback/use-undo-actions';
-import { openProjectScreen } from './project-routes';
+import { createScreenItems, FORECAST_SCREENS, REPORT_SCREENS, REVISION_SCREEN, type ScreenLink } from './screen-links';
 
 interface ProjectMenuProps {
   leadingItems: MenuItem[];
   onClose(): void;
 }
 
+interface Submenu extends Pick<MenuItem, 'label' | 'icon'> {
+  screens: ScreenLink[];
+}
+
+const SUBMENUS: Submenu[] = [
+  { label: 'Reports', icon: 'document-text-outline', screens: REPORT_SCREENS },
+  { label: 'Changes and forecasts', icon: 'stats-chart-outline', screens: [...FORECAST_SCREENS, REVISION_SCREEN] },
+];
+
+const MAIN_SCREENS: ScreenLink[] = [
+  { label: 'Baseline and earned value', icon: 'trending-up-outline', path: 'baseline' },
+  { label: 'Export', icon: 'share-outline', path: 'export' },
+  { label: 'Merge updates', icon: 'git-merge-outline', path: 'merge' },
+  { label: 'Project settings', icon: 'options-outline', path: 'settings' },
+];
+
 export function ProjectMenu({ leadingItems, onClose }: ProjectMenuProps): ReactNode {
   const { id, name } = useProject();
   const undoLabel = useOpenProject((state) => state.undoLabel);
   const redoLabel = useOpenProject((state) => state.redoLabel);
   const { undo, redo } = useUndoActions();
+  const [openSubmenu, setOpenSubmenu] = useState<Submenu | null>(null);
+
+  if (openSubmenu !== null) {
+    return <MenuSheet title={openSubmenu.label} items={createScreenItems(id, openSubmenu.screens)} onClose={onClose} />;
+  }
 
   const items: MenuItem[] = [
     ...leadingItems,
-    { label: 'Look-ahead', icon: 'calendar-outline', onPress: () => openProjectScreen(id, 'look-ahead') },
-    { label: 'Weekly report', icon: 'document-text-outline', onPress: () => openProjectScreen(id, 'report') },
-    {
-      label: 'Baseline and earned value',
-      icon: 'trending-up-outline',
-      onPress: () => openProjectScreen(id, 'baseline'),
-    },
-    { label: 'What changed', icon: 'git-compare-outline', onPress: () => openProjectScreen(id, 'changes') },
-    { label: 'Recover time', icon: 'play-forward-outline', onPress: () => openProjectScreen(id, 'recover') },
-    { label: 'Finish confidence', icon: 'stats-chart-outline', onPress: () => openProjectScreen(id, 'confidence') },
-    { label: 'Export', icon: 'share-outline', onPress: () => openProjectScreen(id, 'export') },
-    { label: 'Merge updates', icon: 'git-merge-outline', onPress: () => openProjectScreen(id, 'merge') },
-    { label: 'New revision', icon: 'documents-outline', onPress: () => openProjectScreen(id, 'revision') },
-    { label: 'Project settings', icon: 'options-outline', onPress: () => openProjectScreen(id, 'settings') },
+    ...SUBMENUS.map((submenu) => ({
+      label: submenu.label,
+      icon: submenu.icon,
+      isSubmenu: true,
+      onPress: () => setOpenSubmenu(submenu),
+    })),
+    ...createScreenItems(id, MAIN_SCREENS),
   ];
   if (undoLabel !== null) items.push({ label: `Undo ${undoLabel}`, icon: 'arrow-undo-outline', onPress: undo });
   if (redoLabel !== null) items.push({ label: `Redo ${redoLabel}`, icon: 'arrow-redo-outline', onPress: redo });

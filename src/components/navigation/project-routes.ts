@@ -6,7 +6,7 @@ const PROJECT_TABS = ['overview', 'gantt', 'resources', 'diagnostics'] as const;
 
 type ProjectTab = (typeof PROJECT_TABS)[number];
 /** The routes under `src/app/project/[projectId]`. */
-type ProjectPath =
+export type ProjectPath =
   | ProjectTab
   | 'assign-tasks'
   | 'assignment'

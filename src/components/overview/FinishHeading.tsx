@@ -12,13 +12,11 @@ import { spacing, type ColorName } from '@/theme';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { MenuSheet } from '../common/MenuSheet';
-import { openProjectScreen } from '../navigation/project-routes';
+import { createScreenItems, FORECAST_SCREENS, type ScreenLink } from '../navigation/screen-links';
 import { HealthBadge } from './HealthBadge';
 
-const DESTINATIONS = [
-  { label: 'What changed', subtitle: 'The tasks that moved, and why', icon: 'git-compare-outline', path: 'changes' },
-  { label: 'Recover time', subtitle: 'Where days can be gained', icon: 'play-forward-outline', path: 'recover' },
-  { label: 'Finish confidence', subtitle: 'How likely this date is', icon: 'stats-chart-outline', path: 'confidence' },
+const DESTINATIONS: ScreenLink[] = [
+  ...FORECAST_SCREENS,
   { label: 'History', subtitle: 'How the finish has moved', icon: 'analytics-outline', path: 'history' },
   {
     label: 'Baseline',
@@ -26,7 +24,7 @@ const DESTINATIONS = [
     icon: 'trending-up-outline',
     path: 'baseline',
   },
-] as const;
+];
 
 function getVarianceColor(varianceDays: number | null): ColorName {
   if (varianceDays === null) return 'textSecondary';
@@ -77,10 +75,7 @@ export function FinishHeading(): ReactNode {
         <MenuSheet
           title={`${verb} ${finishText}`}
           subtitle={varianceText + dueText}
-          items={DESTINATIONS.map(({ path, ...item }) => ({
-            ...item,
-            onPress: () => openProjectScreen(project.id, path),
-          }))}
+          items={createScreenItems(project.id, DESTINATIONS)}
           onClose={() => setIsMenuOpen(false)}
         />
       )}
