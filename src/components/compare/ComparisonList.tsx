@@ -59,7 +59,9 @@ export function ComparisonList({
   renderRow = renderPlainRow,
 }: ComparisonListProps): ReactNode {
   const format = useDisplayFormat();
-  const [selectedView, setSelectedView] = useState<ComparisonView>('changes');
+  const [selectedView, setSelectedView] = useState<ComparisonView>(
+    comparison.changes.length === 0 && comparison.moves.length > 0 ? 'moves' : 'changes',
+  );
   const sectionsByView = useMemo(() => listComparisonSections(comparison, format), [comparison, format]);
   const items = useMemo(() => listItems(sectionsByView[selectedView]), [sectionsByView, selectedView]);
 

@@ -29,6 +29,13 @@ test('a task 40% done at day 5 of 10, with half its budget spent, has an SPI and
   });
 });
 
+test('a rounded percent with no cost entered has a CPI of 1', () => {
+  const task = { durationDays: 70, fixedCost: 700_000, percentComplete: 1, actualStart: '2027-01-04' };
+  const project = buildBaselinedProject({ tasks: { A: task } });
+
+  expect(getEarnedValue(project, '2027-01-05').project).toMatchObject({ ev: 10_000, ac: 10_000, cpi: 1 });
+});
+
 test('there is no earned value without a baseline', () => {
   expect(getEarnedValue(buildProject({ tasks: { A: 1 } }), TODAY)).toBeNull();
 });

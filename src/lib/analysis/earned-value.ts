@@ -61,11 +61,10 @@ function getDoneFraction(node: ScheduledTask, cutoffInstant: Instant): number {
   return isTimeBased ? getElapsedFraction(node, cutoffInstant) : node.percentComplete / 100;
 }
 
-/** Returns a task's own actual cost: the entered amounts or, when it has none, percent × its current cost. */
-function getActualCost(project: Project, node: ScheduledTask, cutoffInstant: Instant): number {
-  const { task, index, isActive } = node;
+/** Returns a task's own actual cost: the entered amounts or, when it has none, `doneFraction` of its current cost. */
+function getActualCost(project: Project, { task, index, isActive }: ScheduledTask, doneFraction: number): number {
   if (!isActive) return 0;
-  return sumEnteredCosts(project, task) ?? getCosts(project).ownCosts[index] * getDoneFraction(node, cutoffInstant);
+  return sumEnteredCosts(project, task) ?? getCosts(project).ownCosts[index] * doneFraction;
 }
 
 function sumValues(values: readonly number[]): number {
@@ -75,7 +74,6 @@ function sumValues(values: readonly number[]): number {
 const getReport = memoizeByReferenceDate((project, referenceDate): EarnedValueReport => {
   const { tasks: nodes } = getSchedule(project);
   const cutoffInstant = getCutoffInstant(project, referenceDate);
-  const actualCosts = nodes.map((node) => getActualCost(project, node, cutoffInstant));
   const budgets = new Array<number>(nodes.length).fill(0);
   const plannedValues = budgets.slice();
   const earnedValues = budgets.slice();
@@ -88,6 +86,14 @@ const getReport = memoizeByReferenceDate((project, referenceDate): EarnedValueRe
     earnedValues[owner.index] +=
       cost * (isPercentAsPlanned(node, fraction) ? fraction : getDoneFraction(node, cutoffInstant));
   }
+  // The fraction that earns the budget also spends the cost, so that a rounded percent does not move the CPI.
+  const actualCosts = nodes.map((node, index) =>
+    getActualCost(
+      project,
+      node,
+      budgets[index] === 0 ? getDoneFraction(node, cutoffInstant) : earnedValues[index] / budgets[index],
+    ),
+  );
   const deletedTasks = getAccruals(project)
     .filter(({ node }) => node === null)
     .map((accrual) => ({

@@ -5,7 +5,7 @@ import { buildRandomRevision, describeEdit } from '@test/builders/random-revisio
 import fc from 'fast-check';
 
 import { deleteTasks } from '../edits/delete-tasks';
-import { createCalendar, createRulesFromDayLengths } from '../model/calendars';
+import { createCalendar, createRulesFromDayLengths, END_OF_DAY } from '../model/calendars';
 import { createDisplayFormat } from '../text/display-format';
 import { compareProjects, compareWithBaseline } from './comparison';
 import { describeCauses, listComparisonSections } from './comparison-sections';
@@ -72,6 +72,28 @@ test.each<[ProjectSpec, string, string]>([
   const [section] = listComparisonSections(compareProjects(plan, buildEdited(spec)), format).changes;
 
   expect([section.title, section.getRow(0).detail]).toEqual([title, detail]);
+});
+
+test('a delay of finished work stays a cause after its successor has started', () => {
+  const { baselines, activeBaselineId } = addBaseline(plan);
+  const project = buildEdited({
+    statusDate: '2027-01-20',
+    statusTime: END_OF_DAY,
+    tasks: {
+      Steel: { durationDays: 3, percentComplete: 100, actualStart: '2027-01-04', actualFinish: '2027-01-06' },
+      Walls: { durationDays: 10, percentComplete: 100, actualStart: '2027-01-04', actualFinish: '2027-01-19' },
+      Roof: {
+        durationDays: 2,
+        percentComplete: 30,
+        actualStart: '2027-01-20',
+        remainingWork: { days: 2, from: '2027-01-21' },
+      },
+    },
+  });
+
+  const comparison = compareWithBaseline({ ...project, baselines, activeBaselineId }, baselines[0]);
+
+  expect(describeCauses(comparison)).toBe('2 days from Walls, 1 from Roof');
 });
 
 describe('against a baseline', () => {

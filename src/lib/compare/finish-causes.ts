@@ -1,8 +1,9 @@
-import { getDriverChain } from '../explain/driver-chain';
 import { getMinutesPerDay } from '../calendar/durations';
+import type { Instant } from '../calendar/instant';
+import { getDriverChain, type DriverStep } from '../explain/driver-chain';
 import type { Project } from '../model/types';
 import { getSchedule } from '../schedule/calculate-schedule';
-import type { Driver, Extent, ScheduledTask } from '../schedule/types';
+import type { Driver, Extent, Schedule, ScheduledTask } from '../schedule/types';
 
 /** The working days by which one task, or the date that the chain starts from, moves the finish. */
 export interface FinishCause {
@@ -22,17 +23,63 @@ function getStartSource({ task }: ScheduledTask, driver: Driver): FinishCause['s
   return { kind: 'task', taskId: task.id, name: task.name };
 }
 
+type ChainDate = Pick<DriverStep, 'node' | 'isFinish'>;
+
+function getChainInstant({ node, isFinish }: ChainDate): Instant {
+  return isFinish ? node.finishInstant : node.startInstant;
+}
+
+/** Returns the date of the task under a summary that sets the summary's own. */
+function findLeafDate(date: ChainDate): ChainDate {
+  let { node } = date;
+  for (;;) {
+    const driver: Driver = date.isFinish ? node.finishDriver : node.driver;
+    if (driver.kind !== 'child') return { node, isFinish: date.isFinish };
+    node = driver.child;
+  }
+}
+
+/** Returns the last predecessor date that the actual start of `node` followed, by its own link or a summary's. */
+function findActualPredecessor({ tasks, graph }: Schedule, node: ScheduledTask): ChainDate | null {
+  if (node.task.actualStart === null) return null;
+  let latest: ChainDate | null = null;
+  for (let owner: ScheduledTask | null = node; owner !== null; owner = owner.parent) {
+    for (const { predecessorIndex, isFromFinish, isToFinish } of graph.drivingLinks[owner.index]) {
+      const date = findLeafDate({ node: tasks[predecessorIndex], isFinish: isFromFinish });
+      if (isToFinish || getChainInstant(date) > node.startInstant) continue;
+      if (latest === null || getChainInstant(date) > getChainInstant(latest)) latest = date;
+    }
+  }
+  return latest;
+}
+
+/** A driver chain ends at started work. Returns the steps from the start of that work back through the work done. */
+function listActualSteps(schedule: Schedule, { node: lastNode, driver }: DriverStep): DriverStep[] {
+  const steps: DriverStep[] = [];
+  let date = findActualPredecessor(schedule, lastNode);
+  if (date !== null && driver !== lastNode.driver)
+    steps.push({ node: lastNode, isFinish: false, driver: lastNode.driver });
+  const visitedNodes = new Set([lastNode]);
+  for (; date !== null && !visitedNodes.has(date.node); date = findActualPredecessor(schedule, date.node)) {
+    visitedNodes.add(date.node);
+    steps.push({ ...date, driver: date.node.driver });
+  }
+  return steps;
+}
+
 function listShiftPoints(
   project: Project,
   findOtherSpan: (taskId: string) => Extent | null,
   sign: number,
 ): ShiftPoint[] {
-  const { tasks, finishInstant, workingTime, graph } = getSchedule(project);
+  const schedule = getSchedule(project);
+  const { tasks, finishInstant, workingTime, graph } = schedule;
   const lastNode = tasks.findLast(
     (node) => !node.isSummary && graph.drivingFlags[node.index] && node.finishInstant === finishInstant,
   );
   if (lastNode === undefined) return [];
-  const steps = getDriverChain(project, lastNode.task.id).filter(({ node }) => !node.isSummary);
+  const chain = getDriverChain(project, lastNode.task.id);
+  const steps = [...chain, ...listActualSteps(schedule, chain.at(-1)!)].filter(({ node }) => !node.isSummary);
   const points: ShiftPoint[] = [];
   for (const { node, isFinish, driver } of steps.reverse()) {
     const span = findOtherSpan(node.task.id);

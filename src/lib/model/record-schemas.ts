@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { memoizeByValue } from '../memoize';
-import { MINUTES_PER_DAY } from './calendars';
+import { END_OF_DAY, MINUTES_PER_DAY } from './calendars';
 import { LIMITS, YEAR_RANGE_TEXT } from './limits';
 import { ASSIGNMENT_DEFAULTS, DEPENDENCY_DEFAULTS, isDatedConstraint, TASK_DEFAULTS } from './records';
 import {
@@ -296,6 +296,7 @@ export const logEntrySchema = z.object({
 
 export const historyRecordSchema = z.object({
   statusDate: dateSchema,
+  statusTime: minuteOfDaySchema.default(END_OF_DAY),
   finish: dateSchema,
   milestoneDates: z.record(idSchema, storedDateSchema),
   percentComplete: z.number().min(0).max(100),

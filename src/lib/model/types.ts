@@ -218,6 +218,8 @@ export interface LogEntry {
 /** The state of the plan after a saved update. */
 export interface HistoryRecord {
   statusDate: IsoDate;
+  /** Minutes since midnight. */
+  statusTime: number;
   finish: IsoDate;
   /** By task ID, for up to `LIMITS.historyMilestoneCount` milestones. */
   milestoneDates: Record<string, IsoDate>;

@@ -23,7 +23,8 @@ function createHistoryRecord(project: Project, statusDate: IsoDate): HistoryReco
     .sort(compareMilestones)
     .slice(0, LIMITS.historyMilestoneCount);
   const milestoneDates = Object.fromEntries(milestones.map((node) => [node.task.id, toIsoDate(node.finishDay)]));
-  return { statusDate, finish: toIsoDate(finishDay), milestoneDates, percentComplete, pv, ev, ac };
+  const { statusTime } = project;
+  return { statusDate, statusTime, finish: toIsoDate(finishDay), milestoneDates, percentComplete, pv, ev, ac };
 }
 
 /**

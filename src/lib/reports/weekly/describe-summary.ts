@@ -86,5 +86,5 @@ export function describeSummary(report: WeeklyReport, format: DisplayFormat): Re
 }
 
 export function getReportTitle({ project, period }: WeeklyReport, format: DisplayFormat): string {
-  return `Report ${format.formatDayWithYear(period.lastDay)} – ${project.name}`;
+  return `Report ${format.formatDayWithYear(period.statusDay)} – ${project.name}`;
 }

@@ -1,13 +1,21 @@
-import { toEpochDay } from '../../calendar/epoch-day';
+import { toEpochDay, type EpochDay } from '../../calendar/epoch-day';
 import type { DayRange } from '../../gantt/date-window';
+import { START_OF_DAY } from '../../model/calendars';
 import type { HistoryRecord, IsoDate, Project } from '../../model/types';
 import { getReferenceDate } from '../../schedule/reference-date';
 
 const DAYS_PER_WEEK = 7;
 
 export interface ReportPeriod extends DayRange {
-  /** The update on the day before `firstDay`, which movements count from; null when there is none. */
+  /** The reference date. It follows `lastDay` when the status is at the start of the day. */
+  statusDay: EpochDay;
+  /** The update that movements count from; null when there is none. */
   previousUpdate: HistoryRecord | null;
+}
+
+/** Returns the last day whose work a status covers. */
+function getLastCoveredDay(statusDate: IsoDate, statusTime: number): EpochDay {
+  return toEpochDay(statusDate) - (statusTime === START_OF_DAY ? 1 : 0);
 }
 
 /** Returns the updates before the reference date, latest first. */
@@ -17,18 +25,22 @@ export function listEarlierUpdates(project: Project, today: IsoDate): HistoryRec
 }
 
 /**
- * Returns the days after the update of `sinceDate`, up to the reference date. By default that is the update nearest to
+ * Returns the days of work between the update of `sinceDate` and the status. The default is the update nearest to
  * a week ago, so that daily updates still give a weekly report. With no update the period is one week.
  */
 export function getReportPeriod(project: Project, today: IsoDate, sinceDate: IsoDate | null): ReportPeriod {
-  const lastDay = toEpochDay(getReferenceDate(project, today));
+  const statusDay = toEpochDay(getReferenceDate(project, today));
+  const lastDay = project.statusDate === null ? statusDay : getLastCoveredDay(project.statusDate, project.statusTime);
   const updates = listEarlierUpdates(project, today);
   const getDistance = ({ statusDate }: HistoryRecord): number =>
-    Math.abs(lastDay - DAYS_PER_WEEK - toEpochDay(statusDate));
+    Math.abs(statusDay - DAYS_PER_WEEK - toEpochDay(statusDate));
   const previousUpdate =
     updates.find(({ statusDate }) => statusDate === sinceDate) ??
     updates.sort((first, second) => getDistance(first) - getDistance(second)).at(0) ??
     null;
-  const sinceDay = previousUpdate === null ? lastDay - DAYS_PER_WEEK : toEpochDay(previousUpdate.statusDate);
-  return { firstDay: sinceDay + 1, lastDay, previousUpdate };
+  const sinceDay =
+    previousUpdate === null
+      ? lastDay - DAYS_PER_WEEK
+      : getLastCoveredDay(previousUpdate.statusDate, previousUpdate.statusTime);
+  return { firstDay: Math.min(sinceDay + 1, lastDay), lastDay, statusDay, previousUpdate };
 }

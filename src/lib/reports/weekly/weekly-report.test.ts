@@ -12,10 +12,13 @@ import { recordAsPlanned } from '../../edits/record-as-planned';
 import { replaceTaskFields } from '../../edits/save-record';
 import { setStatusDate } from '../../edits/status-date';
 import { runJobSync } from '../../jobs/job';
+import { END_OF_DAY } from '../../model/calendars';
 import type { HistoryRecord, Project } from '../../model/types';
 import { buildPrintHtml } from '../../print/build-html';
 import { getSchedule } from '../../schedule/calculate-schedule';
 import { createDisplayFormat } from '../../text/display-format';
+import { saveUpdate } from '../../update/save-update';
+import { createUpdateDraft } from '../../update/update-draft';
 import { selectPhases } from './phases';
 import { buildReportDocument } from './report-document';
 import { getReportPeriod } from './report-period';
@@ -32,7 +35,17 @@ const TODAY = '2027-01-15';
 const FORMAT = createDisplayFormat('en-GB', TODAY);
 
 function createUpdate(statusDate: string, fields: Partial<HistoryRecord> = {}): HistoryRecord {
-  return { statusDate, finish: '2027-01-29', milestoneDates: {}, percentComplete: 0, pv: 0, ev: 0, ac: 0, ...fields };
+  return {
+    statusDate,
+    statusTime: END_OF_DAY,
+    finish: '2027-01-29',
+    milestoneDates: {},
+    percentComplete: 0,
+    pv: 0,
+    ev: 0,
+    ac: 0,
+    ...fields,
+  };
 }
 
 const PLAN = buildProject({
@@ -100,6 +113,23 @@ describe('period', () => {
     const project = { ...PLAN, history: statusDates.map((statusDate) => createUpdate(statusDate)) };
 
     expect(toIsoDate(getReportPeriod(project, TODAY, null).firstDay)).toBe(expectedDate);
+  });
+
+  test('between two Monday morning updates includes the work of the first Monday', () => {
+    const stamp = { createId: () => 'id', timestamp: '2027-01-11T09:00:00.000Z' };
+    const project = ['2027-01-11', '2027-01-18'].reduce(
+      (updated, date) => saveUpdate(updated, createUpdateDraft(updated, date), stamp),
+      buildProject({ tasks: { Dig: 6 } }),
+    );
+
+    const { period, nextPeriod, doneNodes } = buildReport(project, { today: '2027-01-18' });
+
+    expect([period.firstDay, period.lastDay, nextPeriod.firstDay].map(toIsoDate)).toEqual([
+      '2027-01-11',
+      '2027-01-17',
+      '2027-01-18',
+    ]);
+    expect(doneNodes.map(({ task }) => task.name)).toEqual(['Dig']);
   });
 
   test('follows the chosen update', () => {

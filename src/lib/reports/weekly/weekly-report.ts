@@ -70,7 +70,7 @@ export function buildWeeklyReport(project: Project, options: ReportOptions): Wee
   const nextPeriod = getWindowRange({ weekCount: 1 }, period.lastDay + 1);
   const baselineFinishDay = getProjectBaselineSpan(project)?.finishDay ?? null;
   const delaysToDate = sortLog(project.log).filter(
-    (entry) => isDelay(entry) && toEpochDay(entry.date) <= period.lastDay,
+    (entry) => isDelay(entry) && toEpochDay(entry.date) <= period.statusDay,
   );
   const currentNodes = tasks.filter(
     (node) => node.isActive && (node.percentComplete < 100 || node.finishDay >= period.firstDay),
@@ -96,12 +96,13 @@ export function buildWeeklyReport(project: Project, options: ReportOptions): Wee
     ),
     nextNodes: listUpcomingNodes(project, nextPeriod).filter(({ task }) => task.type === 'task'),
     delays: delaysToDate
-      .filter(({ date }) => toEpochDay(date) >= period.firstDay)
+      // An update dates its entries on its status date, so those of the previous one are already reported.
+      .filter(({ date }) => toEpochDay(date) >= period.firstDay && date !== period.previousUpdate?.statusDate)
       .sort(
         (first, second) => second.projectLostDays - first.projectLostDays || second.taskLostDays - first.taskLostDays,
       ),
     reasonTotals: listReasonTotals(delaysToDate),
-    forecasts: [...earlierForecasts, { statusDay: period.lastDay, finishDay }],
+    forecasts: [...earlierForecasts, { statusDay: period.statusDay, finishDay }],
   };
 }
 
