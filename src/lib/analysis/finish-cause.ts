@@ -1,9 +1,11 @@
+import { listFinishCauses } from '../compare/finish-causes';
+import { getTaskIndex } from '../model/outline';
 import { getActiveBaseline } from '../model/records';
 import type { LogEntry, Project } from '../model/types';
 import { getSchedule } from '../schedule/calculate-schedule';
 import type { Driver, Schedule, ScheduledTask } from '../schedule/types';
 import { formatDays } from '../text/quantities';
-import { getFinishVarianceDays, getProjectFinishVarianceDays } from './baseline-variance';
+import { getBaselineSpans, getFinishVarianceDays, getProjectFinishVarianceDays } from './baseline-variance';
 import { DELAY_REASON_LABELS, getEntrySubject } from './delay-log';
 
 /** Returns the tasks and milestones whose dates set the project finish, first to last. */
@@ -38,12 +40,28 @@ function findCostliestEntry(project: Project): LogEntry | null {
     );
 }
 
-/** Says why the finish has slipped: from the log, or else by the first task behind its baseline on the driving path. */
+/** Returns the task that adds most to `varianceDays`, if that is over `minDays` and the log has no delay of it. */
+function findUnloggedCause(project: Project, varianceDays: number, minDays: number): FinishCause | null {
+  const spans = getBaselineSpans(project);
+  const cause = listFinishCauses(project, (taskId) => spans[getTaskIndex(project, taskId)], varianceDays, 1).at(0);
+  if (cause?.source.kind !== 'task' || cause.days <= minDays) return null;
+  const { taskId, name } = cause.source;
+  if (project.log.some((entry) => entry.taskId === taskId && entry.projectLostDays > 0)) return null;
+  return { text: `${name} adds ${formatDays(cause.days)} to the finish`, taskId };
+}
+
+/**
+ * Says why the finish has slipped: by the costliest log entry, unless an unlogged change costs more, or else by the
+ * first task behind its baseline on the driving path.
+ */
 export function findFinishCause(project: Project): FinishCause | null {
   const varianceDays = getProjectFinishVarianceDays(project);
   if (varianceDays !== null && varianceDays <= 0) return null;
   const entry = findCostliestEntry(project);
   if (entry !== null) {
+    const unloggedCause =
+      varianceDays === null ? null : findUnloggedCause(project, varianceDays, entry.projectLostDays);
+    if (unloggedCause !== null) return unloggedCause;
     const slipDays = entry.taskId === null ? entry.projectLostDays : entry.taskLostDays || entry.projectLostDays;
     const reasonText = entry.reason === null ? '' : `: ${DELAY_REASON_LABELS[entry.reason]}`;
     return { text: `${getEntrySubject(project, entry)} slipped ${formatDays(slipDays)}${reasonText}`, taskId: null };

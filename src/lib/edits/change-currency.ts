@@ -27,7 +27,13 @@ const ASSIGNMENT_MONEY_FLAGS: MoneyFlags<Assignment> = {
   quantity: false,
 };
 const BASELINE_MONEY_FLAGS: MoneyFlags<BaselineTask> = { cost: true, durationDays: false };
-const HISTORY_MONEY_FLAGS: MoneyFlags<HistoryRecord> = { pv: true, ev: true, ac: true, percentComplete: false };
+const HISTORY_MONEY_FLAGS: MoneyFlags<HistoryRecord> = {
+  statusTime: false,
+  pv: true,
+  ev: true,
+  ac: true,
+  percentComplete: false,
+};
 
 function mapRecordAmounts<Item>(records: Item[], flags: MoneyFlags<Item>, mapAmount: AmountMapper): Item[] {
   const moneyFields = Object.entries(flags).flatMap(([field, isMoney]) => (isMoney ? [field as keyof Item] : []));
