@@ -1,4 +1,4 @@
-import { listFinishCauses } from '../compare/finish-causes';
+import { listFinishCauses } from './slip-causes';
 import { getTaskIndex } from '../model/outline';
 import { getActiveBaseline } from '../model/records';
 import type { LogEntry, Project } from '../model/types';

@@ -8,7 +8,7 @@ import { formatLength } from '../text/format-duration';
 import { formatCount, formatDays, formatShortDays } from '../text/quantities';
 import type { Comparison } from './comparison';
 import { describeChange, getChangeTitle } from './describe-change';
-import type { FinishCause } from './finish-causes';
+import type { FinishCause } from '../analysis/slip-causes';
 import type { PlanChange } from './plan-changes';
 
 /** One line of a comparison, as the screen and the PDF show it. */

@@ -7,7 +7,7 @@ import { createTask } from '../model/records';
 import type { Baseline, Project, Task } from '../model/types';
 import { getSchedule } from '../schedule/calculate-schedule';
 import type { Extent, ScheduledTask } from '../schedule/types';
-import { listFinishCauses, type FinishCause } from './finish-causes';
+import { listFinishCauses, type FinishCause } from '../analysis/slip-causes';
 import { listPlanChanges, type PlanChange } from './plan-changes';
 
 interface DateMove {
