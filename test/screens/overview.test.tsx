@@ -32,6 +32,13 @@ function renderOverview(spec: ProjectSpec = SITE_PLAN, today = TODAY) {
   return renderProject(buildProject(spec), 'overview', { today });
 }
 
+test('tasks of the same name are told apart by their summary', async () => {
+  const slab = { name: 'Slab', durationDays: 5 };
+  await renderOverview({ tasks: { North: { children: { A: slab } }, South: { children: { B: slab } } } });
+
+  expect(screen.getByText('South › Slab')).toBeOnTheScreen();
+});
+
 test('lists only the tasks that are active on the status date', async () => {
   await renderOverview();
 

@@ -3,7 +3,9 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import type { Simulation } from '@/lib/forecast/simulate-finish';
 import { formatProbability, listCriticalShares } from '@/lib/forecast/simulation-summary';
+import { getTaskIndex } from '@/lib/model/outline';
 import type { Task } from '@/lib/model/types';
+import { getDistinctName } from '@/lib/text/distinct-name';
 import { formatLength } from '@/lib/text/format-duration';
 import { useProject } from '@/state/project-context';
 import { sizes, spacing } from '@/theme';
@@ -18,7 +20,8 @@ import { openProjectScreen } from '../navigation/project-routes';
 function CriticalShareRow({ task, share }: { task: Task; share: number }): ReactNode {
   const styles = useStyles();
   const project = useProject();
-  const { id, name, durationRange } = task;
+  const { id, durationRange } = task;
+  const name = getDistinctName(project, getTaskIndex(project, id));
   const shareText = `critical in ${formatProbability(share)} of runs`;
   return (
     <Pressable

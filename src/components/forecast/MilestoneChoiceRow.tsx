@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { listOpenMilestones } from '@/lib/forecast/target-dates';
+import { getDistinctName } from '@/lib/text/distinct-name';
 import { useDisplayFormat } from '@/state/hooks';
 import { useProject } from '@/state/project-context';
 
@@ -15,13 +16,14 @@ interface MilestoneChoiceRowProps {
 /** Chooses the date that a forecast is about. A plan with no open milestone has no choice to show. */
 export function MilestoneChoiceRow({ milestoneId, onChange }: MilestoneChoiceRowProps): ReactNode {
   const format = useDisplayFormat();
-  const milestones = listOpenMilestones(useProject());
+  const project = useProject();
+  const milestones = listOpenMilestones(project);
   if (milestones.length === 0) return null;
   const choices = [
     { value: null, label: 'Project finish' },
-    ...milestones.map(({ task, finishDay }) => ({
+    ...milestones.map(({ task, index, finishDay }) => ({
       value: task.id,
-      label: task.name,
+      label: getDistinctName(project, index),
       subtitle: format.formatDay(finishDay),
     })),
   ];

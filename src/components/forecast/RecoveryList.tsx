@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { getUncutDays, type DurationCut } from '@/lib/forecast/duration-cuts';
 import type { RecoveryOption, RecoveryOptions } from '@/lib/forecast/recovery-options';
 import { getTaskIndex } from '@/lib/model/outline';
+import { getDistinctName } from '@/lib/text/distinct-name';
 import { formatDays } from '@/lib/text/quantities';
 import { useDisplayFormat, useToday } from '@/state/hooks';
 import { useProject } from '@/state/project-context';
@@ -37,7 +38,7 @@ export function RecoveryList({ cuts, options, onChangeCut, onShowMore }: Recover
   const [previousOrder, setOrder] = useState<number[]>([]);
   const order = extendOrder(previousOrder, [...cutIndexes, ...gainingOptions.map(({ taskIndex }) => taskIndex)]);
   if (order !== previousOrder) setOrder(order);
-  const getName = (taskIndex: number): string => project.tasks[taskIndex].name;
+  const getName = (taskIndex: number): string => getDistinctName(project, taskIndex);
 
   function describeOption({ gainDays, nextTaskIndex }: RecoveryOption, isCut: boolean): string {
     if (gainDays === 0) return `Cut it together with ${getName(nextTaskIndex!)}`;

@@ -7,6 +7,7 @@ import { toEpochDay } from '@/lib/calendar/epoch-day';
 import type { Task } from '@/lib/model/types';
 import { getReferenceDate } from '@/lib/schedule/reference-date';
 import type { ScheduledTask } from '@/lib/schedule/types';
+import { getDistinctName } from '@/lib/text/distinct-name';
 import { formatDays } from '@/lib/text/quantities';
 import { useDisplayFormat, useToday } from '@/state/hooks';
 import { useProject } from '@/state/project-context';
@@ -56,6 +57,7 @@ export function AgendaRow({ item, onToggleDone, onExpandLate }: AgendaRowProps):
       return <ListRow title={item.title} titleColor="accent" icon="chevron-down" onPress={onExpandLate} />;
     case 'task': {
       const { task, isCritical, percentComplete } = item.node;
+      const name = getDistinctName(project, item.node.index);
       const isDone = percentComplete === 100;
       const subtitle = joinParts(
         [describeWorkers(project, task.id), describeTiming(item.node, referenceDay, format)],
@@ -63,10 +65,10 @@ export function AgendaRow({ item, onToggleDone, onExpandLate }: AgendaRowProps):
       );
       return (
         <ListRow
-          title={task.name}
+          title={name}
           titleColor={isDone ? 'textSecondary' : 'text'}
           subtitle={subtitle}
-          leadingControl={<DoneCheck taskName={task.name} isDone={isDone} onPress={() => onToggleDone(task)} />}
+          leadingControl={<DoneCheck taskName={name} isDone={isDone} onPress={() => onToggleDone(task)} />}
           accessory={
             <View style={styles.figures}>
               <AppText
@@ -82,36 +84,36 @@ export function AgendaRow({ item, onToggleDone, onExpandLate }: AgendaRowProps):
               )}
             </View>
           }
-          accessibilityLabel={joinParts([task.name, subtitle, `${percentComplete}%`, isCritical && 'critical'], ', ')}
+          accessibilityLabel={joinParts([name, subtitle, `${percentComplete}%`, isCritical && 'critical'], ', ')}
           onPress={() => openProgress(item.node)}
         />
       );
     }
     case 'late': {
       const { node, delayDays } = item.lateTask;
+      const name = getDistinctName(project, node.index);
       const explanation = listTaskEntries(project, node.task.id).map(describeEntry).find(Boolean) ?? '';
       const subtitle = joinParts([describeLateness(item.lateTask, format), explanation], ' · ');
       const delayText = delayDays > 0 ? `+${formatDays(delayDays)}` : 'Late';
       return (
         <ListRow
-          title={node.task.name}
+          title={name}
           subtitle={subtitle}
-          leadingControl={
-            <DoneCheck taskName={node.task.name} isDone={false} onPress={() => onToggleDone(node.task)} />
-          }
+          leadingControl={<DoneCheck taskName={name} isDone={false} onPress={() => onToggleDone(node.task)} />}
           accessory={<Badge label={delayText} tone="red" />}
-          accessibilityLabel={[node.task.name, subtitle, delayText].join(', ')}
+          accessibilityLabel={[name, subtitle, delayText].join(', ')}
           onPress={() => openProgress(node)}
         />
       );
     }
     case 'milestone': {
-      const { task, finishDay, isCritical } = item.node;
+      const { index, finishDay, isCritical } = item.node;
+      const name = getDistinctName(project, index);
       const subtitle = format.formatDay(finishDay);
       const distanceText = describeDaysAhead(finishDay - referenceDay);
       return (
         <ListRow
-          title={task.name}
+          title={name}
           subtitle={subtitle}
           leadingControl={
             <View style={styles.icon}>
@@ -123,7 +125,7 @@ export function AgendaRow({ item, onToggleDone, onExpandLate }: AgendaRowProps):
               {distanceText}
             </AppText>
           }
-          accessibilityLabel={joinParts([task.name, subtitle, distanceText, isCritical && 'critical'], ', ')}
+          accessibilityLabel={joinParts([name, subtitle, distanceText, isCritical && 'critical'], ', ')}
           onPress={() => openProgress(item.node)}
         />
       );

@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { describeWorkers } from '@/lib/analysis/agenda-text';
 import type { Task } from '@/lib/model/types';
-import { getDistinctName } from '@/lib/reports/distinct-name';
+import { getDistinctName } from '@/lib/text/distinct-name';
 import type { Schedule, ScheduledTask } from '@/lib/schedule/types';
 import { getInitialDaysLeft } from '@/lib/update/apply-answers';
 import type { ResolvedAnswer } from '@/lib/update/default-answers';

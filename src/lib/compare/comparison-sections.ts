@@ -1,14 +1,15 @@
 import { getSlipDays } from '../analysis/baseline-variance';
 import { describeShift } from '../analysis/impact/describe-impact';
+import type { FinishCause } from '../analysis/slip-causes';
 import { toDays, toMinutes } from '../calendar/durations';
 import { getTaskIndex } from '../model/outline';
 import { getSchedule } from '../schedule/calculate-schedule';
 import type { DisplayFormat } from '../text/display-format';
+import { getDistinctName } from '../text/distinct-name';
 import { formatLength } from '../text/format-duration';
 import { formatCount, formatDays, formatShortDays } from '../text/quantities';
 import type { Comparison } from './comparison';
 import { describeChange, getChangeTitle } from './describe-change';
-import type { FinishCause } from '../analysis/slip-causes';
 import type { PlanChange } from './plan-changes';
 
 /** One line of a comparison, as the screen and the PDF show it. */
@@ -96,7 +97,7 @@ function createMoveSection(
   return createSection(title, moves, ({ before, after }) => {
     const days = getSlipDays(workingTime, before.finishDay, after.finishDay);
     return {
-      title: after.task.name,
+      title: getDistinctName(comparison.after, after.index),
       detail: [before, after]
         .map(({ startDay, finishDay }) => format.formatShortDayRange(startDay, finishDay))
         .join(' → '),
@@ -106,9 +107,9 @@ function createMoveSection(
 }
 
 function createCriticalSection({ after, newCriticalTasks }: Comparison, format: DisplayFormat): ComparisonSection {
-  return createSection('Now critical', newCriticalTasks, ({ id, name }) => {
-    const { startDay, finishDay } = getSchedule(after).tasks[getTaskIndex(after, id)];
-    return { title: name, detail: format.formatShortDayRange(startDay, finishDay) };
+  return createSection('Now critical', newCriticalTasks, ({ id }) => {
+    const { index, startDay, finishDay } = getSchedule(after).tasks[getTaskIndex(after, id)];
+    return { title: getDistinctName(after, index), detail: format.formatShortDayRange(startDay, finishDay) };
   });
 }
 

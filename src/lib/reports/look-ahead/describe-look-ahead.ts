@@ -2,7 +2,7 @@ import { describeWorkers } from '../../analysis/agenda-text';
 import type { ScheduledTask } from '../../schedule/types';
 import type { DisplayFormat } from '../../text/display-format';
 import { formatCount, formatNameList } from '../../text/quantities';
-import { getDistinctName } from '../distinct-name';
+import { getDistinctName } from '../../text/distinct-name';
 import { joinDetails, joinParagraphs } from '../plain-text';
 import { isOverdue, listUpcomingNodes } from '../upcoming-work';
 import { getWorkRange, listDaysOff, type LookAhead } from './look-ahead';

@@ -3,7 +3,7 @@ import { getSchedule } from '../../schedule/calculate-schedule';
 import type { Link, ScheduledTask } from '../../schedule/types';
 import { formatDuration } from '../../text/format-duration';
 import { formatNameList } from '../../text/quantities';
-import { getDistinctName } from '../distinct-name';
+import { getDistinctName } from '../../text/distinct-name';
 import type { LookAhead } from './look-ahead';
 
 export interface Readiness {

@@ -10,7 +10,7 @@ import { getCutoffInstant } from '../../schedule/reference-date';
 import type { ScheduledTask } from '../../schedule/types';
 import type { DisplayFormat } from '../../text/display-format';
 import { formatCount, formatDays } from '../../text/quantities';
-import { getDistinctName } from '../distinct-name';
+import { getDistinctName } from '../../text/distinct-name';
 import { isOverdue } from '../upcoming-work';
 import type { WeeklyReport } from './weekly-report';
 
