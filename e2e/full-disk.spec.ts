@@ -22,7 +22,7 @@ for (const viewport of [
     await page.getByRole('button', { name: 'Duplicate' }).tap();
 
     const banner = (await page.getByRole('alert').filter({ hasText: 'Changes are not saved' }).boundingBox())!;
-    const lastButton = (await page.getByRole('button', { name: 'New project' }).boundingBox())!;
+    const lastButton = (await page.getByRole('button', { name: 'New project', exact: true }).boundingBox())!;
     expect(banner.height).toBeLessThanOrEqual(MAX_BANNER_HEIGHT);
     expect(lastButton.y + lastButton.height).toBeLessThanOrEqual(banner.y);
   });

@@ -48,10 +48,7 @@ export interface ProgressFormState {
 }
 
 /** `onSave` receives the edit, in place of the open project. */
-export function useProgressForm(
-  task: Task,
-  onSave?: (edit: Edit) => EditResult,
-): ProgressFormState {
+export function useProgressForm(task: Task, onSave?: (edit: Edit) => EditResult): ProgressFormState {
   const project = useProject();
   const today = useToday();
   const notation = useAmountNotation();
