@@ -169,7 +169,16 @@ describe('using a revision', () => {
 
   test('keeps the history', () => {
     const history = [
-      { statusDate: '2027-01-05', finish: '2027-01-08', milestoneDates: {}, percentComplete: 9, pv: 0, ev: 0, ac: 0 },
+      {
+        statusDate: '2027-01-05',
+        statusTime: 1440,
+        finish: '2027-01-08',
+        milestoneDates: {},
+        percentComplete: 9,
+        pv: 0,
+        ev: 0,
+        ac: 0,
+      },
     ];
 
     expect(takeFile({ ...local, history }, buildFile({ tasks: { Dig: 5 } })).history).toEqual(history);
