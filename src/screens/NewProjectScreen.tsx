@@ -15,7 +15,7 @@ import { useExclusiveAction } from '@/components/project-list/use-exclusive-acti
 import { EditError } from '@/lib/edits/edit-error';
 import { tryEdit } from '@/lib/edits/try-edit';
 import { createCalendar, createRulesFromDayLengths } from '@/lib/model/calendars';
-import { dateSchema, nameSchema } from '@/lib/model/record-schemas';
+import { dateSchema, nameSchema } from '@/lib/model/value-schemas';
 import { createProject } from '@/lib/model/records';
 import type { Project } from '@/lib/model/types';
 import { startFromProject } from '@/lib/project-list/start-from-project';

@@ -16,7 +16,7 @@ import { useIsPhoneLandscape } from '@/components/navigation/use-is-phone-landsc
 import { ResourceList } from '@/components/resources/ResourceList';
 import { toEpochDay, toIsoDate } from '@/lib/calendar/epoch-day';
 import { countLeveledTasks } from '@/lib/edits/leveling';
-import { dateSchema } from '@/lib/model/record-schemas';
+import { dateSchema } from '@/lib/model/value-schemas';
 import { useProject } from '@/state/project-context';
 import { sizes, spacing } from '@/theme';
 

@@ -1,6 +1,6 @@
 import { getOutline, getTaskIndex } from '../model/outline';
 import { findCountViolation } from '../model/project-limits';
-import { taskSchema } from '../model/record-schemas';
+import { taskSchema } from '../model/task-schema';
 import { createDependency, createTask } from '../model/records';
 import type { Dependency, IdGenerator, Project, Task } from '../model/types';
 import { assignNamedResource } from './bulk-edits';

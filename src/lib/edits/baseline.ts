@@ -3,7 +3,7 @@ import { getCosts } from '../analysis/cost';
 import { toDays } from '../calendar/durations';
 import { toStoredDate } from '../calendar/instant';
 import { LIMITS } from '../model/limits';
-import { nameSchema } from '../model/record-schemas';
+import { nameSchema } from '../model/value-schemas';
 import { getActiveBaseline } from '../model/records';
 import type { Baseline, BaselineTask, Project } from '../model/types';
 import { getSchedule } from '../schedule/calculate-schedule';

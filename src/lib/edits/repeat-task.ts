@@ -3,7 +3,7 @@ import { clamp } from '../clamp';
 import { getTaskAssignments } from '../model/assignment-index';
 import { LIMITS } from '../model/limits';
 import { getTaskIndex } from '../model/outline';
-import { taskSchema } from '../model/record-schemas';
+import { taskSchema } from '../model/task-schema';
 import { createTask } from '../model/records';
 import type { IdGenerator, Project, Task } from '../model/types';
 import { getSchedule } from '../schedule/calculate-schedule';

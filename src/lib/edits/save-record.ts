@@ -1,6 +1,6 @@
 import { getCosts } from '../analysis/cost';
 import { getTaskIndex, replaceTaskAt } from '../model/outline';
-import { taskSchema } from '../model/record-schemas';
+import { taskSchema } from '../model/task-schema';
 import type { Project, Task } from '../model/types';
 import { hasChangedFields } from './changed-fields';
 import { EditError, validateRecord } from './edit-error';

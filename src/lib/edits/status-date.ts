@@ -1,5 +1,5 @@
 import { END_OF_DAY, START_OF_DAY } from '../model/calendars';
-import { dateSchema } from '../model/record-schemas';
+import { dateSchema } from '../model/value-schemas';
 import type { IsoDate, Project } from '../model/types';
 import { validateRecord } from './edit-error';
 

@@ -7,7 +7,7 @@ import {
   STAMP_SUBJECTS,
 } from '../model/change-stamps';
 import { findTaskIndex } from '../model/outline';
-import { taskSchema } from '../model/record-schemas';
+import { taskSchema } from '../model/task-schema';
 import type { Project } from '../model/types';
 import { joinVectors } from './authorship';
 import { mergeLogEntries } from './merge-log';

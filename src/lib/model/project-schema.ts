@@ -2,26 +2,19 @@ import { z } from 'zod';
 
 import { findIntegrityViolation } from './project-integrity';
 import { findLimitViolation } from './project-limits';
+import { calendarSchema, hoursPerDaySchema, minuteOfDaySchema } from './calendar-schemas';
 import {
   assignmentSchema,
   baselineSchema,
-  calendarSchema,
-  currencySchema,
   customFieldSchema,
-  dateSchema,
   historyRecordSchema,
-  hoursPerDaySchema,
   logEntrySchema,
-  minuteOfDaySchema,
   scheduleOptionsSchema,
-  storedDateSchema,
   dependencySchema,
-  idSchema,
-  nameSchema,
   resourceSchema,
-  taskSchema,
-  timestampSchema,
 } from './record-schemas';
+import { taskSchema } from './task-schema';
+import { currencySchema, dateSchema, storedDateSchema, idSchema, nameSchema, timestampSchema } from './value-schemas';
 import { DURATION_CERTAINTIES, type Project } from './types';
 
 /** The project's own fields, without its record lists. */

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { currencySchema, hoursPerDaySchema, workingDaysSchema } from './record-schemas';
+import { hoursPerDaySchema, workingDaysSchema } from './calendar-schemas';
+import { currencySchema } from './value-schemas';
 
 const APPEARANCES = ['system', 'light', 'dark'] as const;
 export const ZOOM_LEVELS = ['day', 'week', 'month'] as const;

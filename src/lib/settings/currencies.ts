@@ -1,4 +1,4 @@
-import { currencySchema } from '../model/record-schemas';
+import { currencySchema } from '../model/value-schemas';
 import { foldText } from '../text/fold-text';
 
 // Hermes has no Intl.DisplayNames.

@@ -2,7 +2,7 @@ import { changeCurrency } from '../edits/change-currency';
 import { EditError, validateRecord } from '../edits/edit-error';
 import { findIntegrityViolation } from '../model/project-integrity';
 import { projectFieldsSchema } from '../model/project-schema';
-import { calendarSchema } from '../model/record-schemas';
+import { calendarSchema } from '../model/calendar-schemas';
 import type { Calendar, Project } from '../model/types';
 import type { DecimalSeparator } from '../text/parse-number';
 import { formatNameList } from '../text/quantities';

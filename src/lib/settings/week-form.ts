@@ -1,7 +1,7 @@
 import type { WorkPattern } from '../calendar/work-pattern';
 import { EditError, type FieldErrors } from '../edits/edit-error';
 import { MINUTES_PER_DAY, normalizeIntervals, WEEKDAYS } from '../model/calendars';
-import { workingDaysSchema } from '../model/record-schemas';
+import { workingDaysSchema } from '../model/calendar-schemas';
 import type { CalendarRules, TimeInterval } from '../model/types';
 import type { DecimalSeparator } from '../text/parse-number';
 import { formatDayText, parseDayText } from './shifts-text';

@@ -1,5 +1,5 @@
 import type { EpochDay } from '../calendar/epoch-day';
-import { hoursPerDaySchema } from '../model/record-schemas';
+import { hoursPerDaySchema } from '../model/calendar-schemas';
 import type { DisplayFormat } from '../text/display-format';
 import { parseTimeSpan } from '../text/parse-duration';
 import type { DecimalSeparator } from '../text/parse-number';

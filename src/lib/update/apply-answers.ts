@@ -8,7 +8,7 @@ import { recordTaskAsPlanned } from '../edits/record-as-planned';
 import { setStatusDate } from '../edits/status-date';
 import { getTaskAssignments } from '../model/assignment-index';
 import { getTask } from '../model/outline';
-import { taskSchema } from '../model/record-schemas';
+import { taskSchema } from '../model/task-schema';
 import type { Assignment, Project, Task } from '../model/types';
 import { getSchedule } from '../schedule/calculate-schedule';
 import { countTaskMinutes } from '../schedule/days-left';

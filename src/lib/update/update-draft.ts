@@ -2,7 +2,8 @@ import { z } from 'zod';
 
 import { toStartInstant, type Instant } from '../calendar/instant';
 import { START_OF_DAY } from '../model/calendars';
-import { dateSchema, minuteOfDaySchema, storedDateSchema } from '../model/record-schemas';
+import { minuteOfDaySchema } from '../model/calendar-schemas';
+import { dateSchema, storedDateSchema } from '../model/value-schemas';
 import { DELAY_REASONS, type IsoDate, type Project } from '../model/types';
 import { getStatusInstant } from '../schedule/reference-date';
 

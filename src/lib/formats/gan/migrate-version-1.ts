@@ -5,16 +5,10 @@ import { createCalendar, createRulesFromDayLengths } from '../../model/calendars
 import { findIntegrityViolation } from '../../model/project-integrity';
 import { findLimitViolation } from '../../model/project-limits';
 import { projectFieldsSchema } from '../../model/project-schema';
-import {
-  assignmentSchema,
-  baselineSchema,
-  dateSchema,
-  dependencySchema,
-  hoursPerDaySchema,
-  resourceSchema,
-  taskSchema,
-  workingDaysSchema,
-} from '../../model/record-schemas';
+import { hoursPerDaySchema, workingDaysSchema } from '../../model/calendar-schemas';
+import { assignmentSchema, baselineSchema, dependencySchema, resourceSchema } from '../../model/record-schemas';
+import { taskSchema } from '../../model/task-schema';
+import { dateSchema } from '../../model/value-schemas';
 import { createProject, createResource, isUnstartedAlap } from '../../model/records';
 import type { Project } from '../../model/types';
 import { calculateSchedule } from '../../schedule/calculate-schedule';

@@ -4,7 +4,7 @@ import type { TargetDates } from '../../edits/keep-dates/target-dates';
 import { scaleProgress, type Job } from '../../jobs/job';
 import { LIMITS } from '../../model/limits';
 import { findCountViolation, findLimitViolation } from '../../model/project-limits';
-import { currencySchema } from '../../model/record-schemas';
+import { currencySchema } from '../../model/value-schemas';
 import { createProject, DEFAULT_SCHEDULE_OPTIONS } from '../../model/records';
 import type { CustomField, IdGenerator, Project, StoredDate } from '../../model/types';
 import type { FileWarning, ProjectDraft } from '../shared/draft';

@@ -1,5 +1,5 @@
 import { memoizeByValue } from '../../memoize';
-import { dateSchema } from '../../model/record-schemas';
+import { dateSchema } from '../../model/value-schemas';
 
 const ISO_DATE = /^\d{4}-\d\d-\d\d$/;
 
