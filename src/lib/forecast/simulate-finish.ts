@@ -37,7 +37,7 @@ interface VaryingTask {
   taskIndex: number;
   minutes: number;
   range: DurationRange;
-  /** The last run's shared factor applies when the task has the default range. */
+  /** Whether `range` is the default, whose factor for the shared draw is calculated once for each run. */
   hasDefaultRange: boolean;
 }
 
