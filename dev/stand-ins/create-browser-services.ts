@@ -1,9 +1,8 @@
 import { randomUUID } from 'expo-crypto';
 import { TextInput } from 'react-native';
 
-import { appVersion } from '@/services/device/app-version';
 import { clock } from '@/services/device/clock';
-import { getDeviceLocale } from '@/services/device/locale';
+import { appVersion, getDeviceLocale } from '@/services/device/device-info';
 import type { ForegroundState, Services } from '@/services/types';
 
 import { setUpChartTouches } from './browser-chart-touches';

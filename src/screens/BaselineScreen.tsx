@@ -7,7 +7,7 @@ import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Header } from '@/components/common/Header';
 import { Screen } from '@/components/common/Screen';
-import { useShowProjectTab } from '@/components/navigation/project-routes';
+import { useShowProjectTab } from '@/components/navigation/routes';
 import { getEarnedValue } from '@/lib/analysis/earned-value';
 import { getActiveBaseline } from '@/lib/model/records';
 import { useToday } from '@/state/hooks';

@@ -5,7 +5,7 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { Header } from '@/components/common/Header';
 import { Screen } from '@/components/common/Screen';
 import { BaselineComparison } from '@/components/compare/BaselineComparison';
-import { openProjectScreen } from '@/components/navigation/project-routes';
+import { openProjectScreen } from '@/components/navigation/routes';
 import { getActiveBaseline } from '@/lib/model/records';
 import { useProject } from '@/state/project-context';
 

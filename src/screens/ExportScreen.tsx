@@ -10,7 +10,7 @@ import { FileExport } from '@/components/export/FileExport';
 import { ImageExport } from '@/components/export/ImageExport';
 import { PdfExport } from '@/components/export/PdfExport';
 import { useChartExport } from '@/components/export/use-chart-export';
-import { useShowProjectTab } from '@/components/navigation/project-routes';
+import { useShowProjectTab } from '@/components/navigation/routes';
 import { useProject } from '@/state/project-context';
 import { spacing } from '@/theme';
 

@@ -5,7 +5,7 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { Header } from '@/components/common/Header';
 import { Screen } from '@/components/common/Screen';
 import { HistoryBody } from '@/components/history/HistoryBody';
-import { openProjectScreen } from '@/components/navigation/project-routes';
+import { openProjectScreen } from '@/components/navigation/routes';
 import { useProject } from '@/state/project-context';
 
 export function HistoryScreen(): ReactNode {

@@ -11,7 +11,7 @@ import { useImportFile, usePickAndImport } from '@/components/import/ImportFileP
 import { ImportPreview } from '@/components/import/ImportPreview';
 import { ImportRefusal } from '@/components/import/ImportRefusal';
 import { useFileImport } from '@/components/import/use-file-import';
-import { goBack } from '@/components/navigation/go-back';
+import { goBack } from '@/components/navigation/routes';
 import { BackupFileError } from '@/lib/formats/gan/backup-file';
 import type { DateMode } from '@/lib/formats/import/import-types';
 import type { PickedFile } from '@/services/types';

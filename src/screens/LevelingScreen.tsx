@@ -6,7 +6,7 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { Header } from '@/components/common/Header';
 import { Screen } from '@/components/common/Screen';
 import { LevelingPage } from '@/components/leveling/LevelingPage';
-import { goBack } from '@/components/navigation/go-back';
+import { goBack } from '@/components/navigation/routes';
 import { getOverloads } from '@/lib/analysis/resource-load';
 import { DEFAULT_LEVELING_OPTIONS } from '@/lib/leveling/level-project';
 import { useToday } from '@/state/hooks';

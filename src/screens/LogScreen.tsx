@@ -10,7 +10,7 @@ import { SectionHeader } from '@/components/common/SectionHeader';
 import { useShareExport } from '@/components/export/use-share-export';
 import { LogEntryRow } from '@/components/log/LogEntryRow';
 import { ReasonTotals } from '@/components/log/ReasonTotals';
-import { openProjectScreen } from '@/components/navigation/project-routes';
+import { openProjectScreen } from '@/components/navigation/routes';
 import { listReasonTotals, sortLog } from '@/lib/analysis/delay-log';
 import { EXPORT_FORMATS } from '@/lib/formats/export/export-formats';
 import { writeLog } from '@/lib/formats/xlsx/write-log';

@@ -10,7 +10,7 @@ import { useImportFile, usePickFile } from '@/components/import/ImportFileProvid
 import { needsAnswer } from '@/components/import/ImportRefusal';
 import { useFileImport } from '@/components/import/use-file-import';
 import { MergeReview } from '@/components/merge/MergeReview';
-import { goBack } from '@/components/navigation/go-back';
+import { goBack } from '@/components/navigation/routes';
 import { useShareProjectWithToast } from '@/components/storage/use-share-project';
 import type { PickedFile } from '@/services/types';
 import { useProject } from '@/state/project-context';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Screen } from '@/components/common/Screen';
-import { goToProjectList } from '@/components/navigation/go-back';
+import { goToProjectList } from '@/components/navigation/routes';
 
 export function NotFoundScreen(): ReactNode {
   return (

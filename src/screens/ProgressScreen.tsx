@@ -6,7 +6,7 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { Header } from '@/components/common/Header';
 import { Screen } from '@/components/common/Screen';
 import { MissingRecord } from '@/components/navigation/MissingRecord';
-import { useShowProjectTab } from '@/components/navigation/project-routes';
+import { useShowProjectTab } from '@/components/navigation/routes';
 import { PROGRESS_TITLE, ProgressEditor } from '@/components/progress/ProgressEditor';
 import { getTaskAssignments } from '@/lib/model/assignment-index';
 import { findTaskIndex } from '@/lib/model/outline';

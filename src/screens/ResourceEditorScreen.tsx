@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { MissingRecord } from '@/components/navigation/MissingRecord';
-import { NEW_RESOURCE_ID } from '@/components/navigation/project-routes';
+import { NEW_RESOURCE_ID } from '@/components/navigation/routes';
 import { ResourceEditor } from '@/components/resources/ResourceEditor';
 import { findResource } from '@/lib/model/assignment-index';
 import { createResource } from '@/lib/model/records';

@@ -9,7 +9,7 @@ import { Screen } from '@/components/common/Screen';
 import { useImportFile, usePickFile } from '@/components/import/ImportFileProvider';
 import { ImportRefusal } from '@/components/import/ImportRefusal';
 import { useFileImport } from '@/components/import/use-file-import';
-import { goBack } from '@/components/navigation/go-back';
+import { goBack } from '@/components/navigation/routes';
 import { RevisionReview } from '@/components/revision/RevisionReview';
 import { isLikelyRevision } from '@/lib/revision/resemblance';
 import type { PickedFile } from '@/services/types';

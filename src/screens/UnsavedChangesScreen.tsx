@@ -7,7 +7,7 @@ import { ListRow } from '@/components/common/ListRow';
 import { Notice } from '@/components/common/Notice';
 import { Screen, ScreenScrollView } from '@/components/common/Screen';
 import { SectionHeader } from '@/components/common/SectionHeader';
-import { goBack } from '@/components/navigation/go-back';
+import { goBack } from '@/components/navigation/routes';
 import { useHasAnySaveFailed, useUnsavedProjects } from '@/components/storage/use-save-failures';
 import { useShareProjectWithToast } from '@/components/storage/use-share-project';
 

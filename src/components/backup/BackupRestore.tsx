@@ -14,7 +14,7 @@ import { Header } from '../common/Header';
 import { LoadingState } from '../common/LoadingState';
 import { Screen } from '../common/Screen';
 import { usePickAndImport } from '../import/ImportFileProvider';
-import { goBack } from '../navigation/go-back';
+import { goBack } from '../navigation/routes';
 import { RestorePreview } from './RestorePreview';
 
 type ReadState =

@@ -15,11 +15,11 @@ import { ListRow } from '../common/ListRow';
 import { PagedRows } from '../common/PagedRows';
 import { Screen, ScreenScrollView } from '../common/Screen';
 import { SectionHeader } from '../common/SectionHeader';
+import { useExclusiveAction } from '../common/use-exclusive-action';
 import { useConfirm } from '../feedback/ConfirmProvider';
 import { useToast } from '../feedback/ToastProvider';
 import { FileHeading } from '../import/FileHeading';
-import { goToProjectList } from '../navigation/go-back';
-import { useExclusiveAction } from '../project-list/use-exclusive-action';
+import { goToProjectList } from '../navigation/routes';
 
 const RESOLUTION_CHOICES: Choice<ConflictResolution>[] = [
   { value: 'keep-both', label: 'Keep both', subtitle: 'Adds the backup’s version as a copy' },

@@ -8,9 +8,9 @@ import { CANCELLED } from '@/state/run-cancellable-job';
 import { useStores } from '@/state/stores-context';
 import { useJob } from '@/state/use-job';
 
+import { useExclusiveAction } from '../common/use-exclusive-action';
 import { useConfirm } from '../feedback/ConfirmProvider';
 import { useToast } from '../feedback/ToastProvider';
-import { useExclusiveAction } from '../project-list/use-exclusive-action';
 import { useSharePlanFile } from '../storage/use-share-plan-file';
 
 interface BackUpAction {

@@ -14,7 +14,7 @@ import { spacing } from '@/theme';
 
 import { ListRow } from '../common/ListRow';
 import { SectionHeader } from '../common/SectionHeader';
-import { useShowProjectTab } from '../navigation/project-routes';
+import { useShowProjectTab } from '../navigation/routes';
 import { BaselineRows } from './BaselineRows';
 import { FigureHeader, FigureRow } from './FigureTable';
 import { ProgressSummary } from './ProgressSummary';

@@ -13,7 +13,7 @@ import { useDisplayFormat } from '@/state/hooks';
 import { useProject } from '@/state/project-context';
 
 import { ListRow } from '../common/ListRow';
-import { openProjectScreen } from '../navigation/project-routes';
+import { openProjectScreen } from '../navigation/routes';
 import { ActiveBaselineRow } from './ActiveBaselineRow';
 import { useBaselineActions } from './use-baseline-actions';
 

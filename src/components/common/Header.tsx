@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '@/theme';
 
-import { goBack } from '../navigation/go-back';
+import { goBack } from '../navigation/routes';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 

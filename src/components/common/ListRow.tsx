@@ -7,7 +7,7 @@ import { AppText } from './AppText';
 import { FieldError } from './FieldError';
 import { Icon, type IconName } from './Icon';
 import { createThemedStyles } from './theme-context';
-import { useIsLargeText } from './use-is-large-text';
+import { useIsLargeText } from './window-hooks';
 
 export interface ListRowProps {
   title: string;

@@ -8,7 +8,7 @@ import { Badge } from '../common/Badge';
 import { ListRow } from '../common/ListRow';
 import { PagedRows } from '../common/PagedRows';
 import { SectionHeader } from '../common/SectionHeader';
-import { openProjectScreen } from '../navigation/project-routes';
+import { openProjectScreen } from '../navigation/routes';
 import { describeDependency, formatTaskTitle, getOppositeEnd, LINK_END_FIELDS, type LinkEnd } from './link-text';
 
 interface LinksSectionProps {

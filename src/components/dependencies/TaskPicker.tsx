@@ -19,7 +19,7 @@ import { EmptyState } from '../common/EmptyState';
 import type { IconName } from '../common/Icon';
 import { ListRow } from '../common/ListRow';
 import { SearchField } from '../common/SearchField';
-import { goBack } from '../navigation/go-back';
+import { goBack } from '../navigation/routes';
 import { formatTaskTitle, getOppositeEnd, LINK_END_FIELDS, type LinkEnd } from './link-text';
 
 const TYPE_ICONS: Record<TaskType, IconName> = {

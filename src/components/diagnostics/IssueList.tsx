@@ -11,7 +11,7 @@ import { EmptyState } from '../common/EmptyState';
 import { SectionHeader } from '../common/SectionHeader';
 import type { CellAddress } from '../load/grid-layout';
 import { LoadCellSheet } from '../load/LoadCellSheet';
-import { openProjectScreen } from '../navigation/project-routes';
+import { openProjectScreen } from '../navigation/routes';
 import { IssueRow } from './IssueRow';
 
 type IssueItem = Diagnostic | { code: 'heading'; title: string; count: number };

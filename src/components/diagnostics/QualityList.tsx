@@ -15,7 +15,7 @@ import { EmptyState } from '../common/EmptyState';
 import { ListRow } from '../common/ListRow';
 import { SectionHeader } from '../common/SectionHeader';
 import { createThemedStyles } from '../common/theme-context';
-import { openProjectScreen } from '../navigation/project-routes';
+import { openProjectScreen } from '../navigation/routes';
 import { QualityCheckRow } from './QualityCheckRow';
 
 type QualityItem = { key: string } & (

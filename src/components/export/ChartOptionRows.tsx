@@ -7,16 +7,16 @@ import { describeView } from '@/lib/print/describe-view';
 import type { PrintLayout } from '@/lib/print/print-layout';
 import { getSchedule } from '@/lib/schedule/calculate-schedule';
 import { formatCount } from '@/lib/text/quantities';
-import { useOpenProject } from '@/state/hooks';
+import { useGanttView, useOpenProject } from '@/state/hooks';
 import { spacing } from '@/theme';
 
 import { Chip } from '../common/Chip';
 import { ChoiceRow } from '../common/ChoiceRow';
 import { ListRow } from '../common/ListRow';
+import { Notice } from '../common/Notice';
 import { SwitchRow } from '../common/SwitchRow';
 import { ColumnsSheet } from '../gantt/ColumnsSheet';
 import { DayRangeRows } from '../gantt/DayRangeRows';
-import { useGanttView } from '../gantt/use-gantt-view';
 import type { ChartExport } from './use-chart-export';
 
 interface ChartOptionRowsProps extends ChartExport {
@@ -90,6 +90,17 @@ export function ChartOptionRows({ layout, choices, updateChoices }: ChartOptionR
         <ListRow icon="funnel-outline" title="As shown in the Gantt tab" subtitle={viewPhrases.join(' · ')} />
       )}
     </>
+  );
+}
+
+export function NoRowsNotice(): ReactNode {
+  return (
+    <Notice
+      tone="amber"
+      icon="information-circle"
+      title="There are no tasks to show"
+      message="Choose other dates, or clear the search and filters in the Gantt tab."
+    />
   );
 }
 

@@ -1,15 +1,13 @@
 import type { ReactNode } from 'react';
 
 import { createChartDocument } from '@/lib/print/build-page';
-import { PAPER_SIZES, type PaperName } from '@/lib/print/print-layout';
-import { MAX_PDF_PAGE_COUNT } from '@/lib/print/print-limits';
+import { MAX_PDF_PAGE_COUNT, PAPER_SIZES, type PaperName } from '@/lib/print/print-layout';
 import { formatCount } from '@/lib/text/quantities';
 
 import { ChoiceRow } from '../common/ChoiceRow';
 import { Notice } from '../common/Notice';
-import { ChartOptionRows } from './ChartOptionRows';
+import { ChartOptionRows, NoRowsNotice } from './ChartOptionRows';
 import { ExportFrame } from './ExportFrame';
-import { NoRowsNotice } from './NoRowsNotice';
 import { PdfPreview } from './PdfPreview';
 import { usePrintLayout, type ChartExport } from './use-chart-export';
 import { useSharePdf } from './use-share-pdf';

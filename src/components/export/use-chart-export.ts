@@ -5,10 +5,8 @@ import { buildPrintLayout, type PaperName, type PrintLayout } from '@/lib/print/
 import { getSchedule } from '@/lib/schedule/calculate-schedule';
 import { getDefaultPaper } from '@/lib/settings/default-paper';
 import { useServices } from '@/services/services-context';
-import { useDisplayFormat, useOpenProject, useSettings, useToday } from '@/state/hooks';
+import { useDisplayFormat, useGanttView, useOpenProject, useSettings, useToday } from '@/state/hooks';
 import { useProject } from '@/state/project-context';
-
-import { useGanttView } from '../gantt/use-gantt-view';
 
 export interface ChartExportChoices {
   paper: PaperName;

@@ -16,7 +16,7 @@ import { ScreenScrollView } from '../common/Screen';
 import { SectionHeader } from '../common/SectionHeader';
 import { Segments } from '../common/Segments';
 import { useApplyEdit } from '../feedback/use-apply-edit';
-import { goBack } from '../navigation/go-back';
+import { goBack } from '../navigation/routes';
 import { ConfidenceSummary } from './ConfidenceSummary';
 import { CriticalShareList } from './CriticalShareList';
 import { useSimulation } from './use-simulation';

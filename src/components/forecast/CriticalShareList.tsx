@@ -15,7 +15,7 @@ import { PagedRows } from '../common/PagedRows';
 import { ProgressBar } from '../common/ProgressBar';
 import { SectionHeader } from '../common/SectionHeader';
 import { createThemedStyles } from '../common/theme-context';
-import { openProjectScreen } from '../navigation/project-routes';
+import { openProjectScreen } from '../navigation/routes';
 
 function CriticalShareRow({ task, share }: { task: Task; share: number }): ReactNode {
   const styles = useStyles();

@@ -4,7 +4,7 @@ import { useProject } from '@/state/project-context';
 
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
-import { useShowProjectTab } from '../navigation/project-routes';
+import { useShowProjectTab } from '../navigation/routes';
 
 /** The state of a forecast screen for a plan with no unfinished work. */
 export function NothingToForecast(): ReactNode {

@@ -1,10 +1,12 @@
 import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
+import type { DragImpact } from '@/lib/gantt/drag-impact';
 import { spacing, type ColorName } from '@/theme';
 
 import { AppText } from '../common/AppText';
 import { Icon, type IconName } from '../common/Icon';
+import { useHideToastOnMount } from '../feedback/ToastProvider';
 import { DockCard } from '../task-actions/DockCard';
 
 interface DockNoticeProps {
@@ -36,6 +38,18 @@ export function DockNotice({ icon, iconColor, title, detail, children }: DockNot
       {children}
     </DockCard>
   );
+}
+
+const OUTCOME_ICONS: Record<DragImpact['outcome'], { icon: IconName; iconColor: ColorName }> = {
+  later: { icon: 'trending-up', iconColor: 'red' },
+  earlier: { icon: 'trending-down', iconColor: 'green' },
+  unchanged: { icon: 'checkmark-circle-outline', iconColor: 'green' },
+  blocked: { icon: 'lock-closed-outline', iconColor: 'amber' },
+};
+
+export function ImpactNotice({ impact }: { impact: DragImpact }): ReactNode {
+  useHideToastOnMount();
+  return <DockNotice {...OUTCOME_ICONS[impact.outcome]} title={impact.title} detail={impact.detail} />;
 }
 
 const styles = StyleSheet.create({

@@ -5,7 +5,7 @@ import { Gesture } from 'react-native-gesture-handler';
 import { buildChartGeometry } from '@/lib/gantt/chart-geometry';
 import { getDragImpact } from '@/lib/gantt/drag-impact';
 import { isNearbyRoute } from '@/lib/gantt/link-routes';
-import { useDisplayFormat, useToday } from '@/state/hooks';
+import { useChartDisplay, useDisplayFormat, useToday } from '@/state/hooks';
 import { sizes } from '@/theme';
 
 import { createThemedStyles } from '../common/theme-context';
@@ -21,14 +21,13 @@ import { SplitPanes } from './chart/SplitPanes';
 import { StickyHeader } from './chart/StickyHeader';
 import { TimelineHeader } from './chart/TimelineHeader';
 import { useRowActions } from './chart/use-row-actions';
+import { ImpactNotice } from './DockNotice';
 import { GanttDock } from './GanttDock';
 import { useBarDrag } from './gestures/use-bar-drag';
 import { useChartGestures } from './gestures/use-chart-gestures';
 import { useLinkDrag } from './gestures/use-link-drag';
 import { useRowDrag } from './gestures/use-row-drag';
-import { ImpactNotice } from './ImpactNotice';
 import type { Gantt } from './use-gantt';
-import { useChartDisplay } from './use-gantt-view';
 import { useStableCallback } from './use-stable-callback';
 
 /** A narrower name column has no room for the sticky header. */

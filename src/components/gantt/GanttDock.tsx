@@ -3,6 +3,7 @@ import { Pressable, StyleSheet } from 'react-native';
 
 import { DEFAULT_ROW_QUERY, isOutlineOrder, NO_CONDITIONS } from '@/lib/gantt/row-query';
 import { getTask } from '@/lib/model/outline';
+import { useGanttView } from '@/state/hooks';
 import { radii, spacing } from '@/theme';
 
 import { Button } from '../common/Button';
@@ -13,7 +14,6 @@ import { MultiSelectBar } from '../task-actions/MultiSelectBar';
 import { TaskActionCard } from '../task-actions/TaskActionCard';
 import { DockNotice } from './DockNotice';
 import type { Gantt } from './use-gantt';
-import { useGanttView } from './use-gantt-view';
 
 /** The controls of the current mode, which float over the bottom of the chart. */
 export function GanttDock({ gantt: { project, selection } }: { gantt: Gantt }): ReactNode {

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
 import { NO_CONDITIONS } from '@/lib/gantt/row-query';
+import { useGanttView } from '@/state/hooks';
 
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
-import { useGanttView } from './use-gantt-view';
 
 /** `onAddTask` is left out while the composer is already open. */
 export function NoTasksState({ onAddTask }: { onAddTask?(): void }): ReactNode {

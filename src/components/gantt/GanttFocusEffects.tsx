@@ -1,7 +1,9 @@
+import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
+
 import { useBackHandler } from '../common/use-back-handler';
 import { useToastClearance } from '../feedback/ToastProvider';
 import type { Gantt } from './use-gantt';
-import { useRouteTask } from './use-route-task';
 
 interface GanttFocusEffectsProps {
   gantt: Gantt;
@@ -15,4 +17,18 @@ export function GanttFocusEffects({ gantt, toastClearance }: GanttFocusEffectsPr
   useBackHandler(mode.kind === 'idle' ? undefined : leaveMode);
   useToastClearance(toastClearance);
   return null;
+}
+
+/** Selects the task that the route's `taskId` names. */
+function useRouteTask(gantt: Gantt): void {
+  const { taskId } = useLocalSearchParams<{ taskId?: string }>();
+  const isFocused = useIsFocused();
+
+  const showTask = useEffectEvent(gantt.selection.showTask);
+  useEffect(() => {
+    if (!isFocused || !taskId) return;
+    showTask(taskId);
+    // Clearing the parameter lets a later navigation request the same task again.
+    router.setParams({ taskId: undefined });
+  }, [isFocused, taskId]);
 }

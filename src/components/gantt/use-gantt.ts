@@ -2,10 +2,9 @@ import { useMemo } from 'react';
 
 import { getBarColors, type BarColors } from '@/lib/gantt/bar-colors';
 import type { Project } from '@/lib/model/types';
-import { useToday } from '@/state/hooks';
+import { useChartDisplay, useToday } from '@/state/hooks';
 import { useProject } from '@/state/project-context';
 
-import { useChartDisplay } from './use-gantt-view';
 import { useOpeningPosition } from './use-opening-position';
 import { usePanes, type Panes } from './use-panes';
 import { useRowScroll, type RowScroll } from './use-row-scroll';

@@ -8,10 +8,8 @@ import { selectColumns } from '@/lib/gantt/columns';
 import { getPaneLayout, type PaneLayout } from '@/lib/gantt/pane-layout';
 import type { Project } from '@/lib/model/types';
 import { getSchedule } from '@/lib/schedule/calculate-schedule';
-import { useToday } from '@/state/hooks';
+import { useChartDisplay, useToday } from '@/state/hooks';
 import { useStores } from '@/state/stores-context';
-
-import { useChartDisplay } from './use-gantt-view';
 
 /** The height of the bars above and below the rows. */
 const CHROME_HEIGHTS = { regular: 280, short: 96 };

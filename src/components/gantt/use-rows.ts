@@ -6,10 +6,8 @@ import { NO_CONDITIONS, removeStaleConditions, type RowQuery } from '@/lib/gantt
 import { buildRows, findRowIndex, NO_ROW, type GanttRow, type RowList } from '@/lib/gantt/rows';
 import { findTaskIndex, getAncestorIndexes, getOutline } from '@/lib/model/outline';
 import type { Project } from '@/lib/model/types';
-import { useOpenProject, useToday } from '@/state/hooks';
+import { useGanttView, useOpenProject, useToday } from '@/state/hooks';
 import { useStores } from '@/state/stores-context';
-
-import { useGanttView } from './use-gantt-view';
 
 export interface Rows {
   rowList: RowList;

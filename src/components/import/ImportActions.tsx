@@ -8,7 +8,7 @@ import { useStores } from '@/state/stores-context';
 
 import { Button } from '../common/Button';
 import { MenuSheet } from '../common/MenuSheet';
-import { switchToProject } from '../navigation/project-routes';
+import { switchToProject } from '../navigation/routes';
 
 export type ListedProject = Extract<ProjectEntry, { kind: 'ready' }>;
 

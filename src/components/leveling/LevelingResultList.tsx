@@ -17,7 +17,7 @@ import { Notice } from '../common/Notice';
 import { PagedRows } from '../common/PagedRows';
 import { SectionHeader } from '../common/SectionHeader';
 import { describeOverload, getOverloadKey } from '../load/load-text';
-import { openProjectScreen } from '../navigation/project-routes';
+import { openProjectScreen } from '../navigation/routes';
 import { LevelingSummary } from './LevelingSummary';
 
 const NO_MOVE_NOTICES = {

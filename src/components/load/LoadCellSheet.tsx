@@ -20,7 +20,7 @@ import { Button } from '../common/Button';
 import { ListRow } from '../common/ListRow';
 import { PagedRows } from '../common/PagedRows';
 import { Sheet } from '../common/Sheet';
-import { openProjectScreen } from '../navigation/project-routes';
+import { openProjectScreen } from '../navigation/routes';
 import { formatUnits } from '../resources/resource-text';
 import { measureCell, type CellLoad } from './cell-load';
 import type { CellAddress, DayRange } from './grid-layout';

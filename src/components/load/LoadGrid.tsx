@@ -13,7 +13,7 @@ import { spacing } from '@/theme';
 
 import { ListRow } from '../common/ListRow';
 import { useDayPan } from '../common/use-day-pan';
-import { openProjectScreen } from '../navigation/project-routes';
+import { openProjectScreen } from '../navigation/routes';
 import { hasLoadInRange } from './cell-load';
 import type { ColumnScale } from './column-scale';
 import { COLUMN_WIDTH, getVisibleColumnCount, ROW_HEIGHT, type CellAddress } from './grid-layout';

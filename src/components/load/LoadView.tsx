@@ -12,7 +12,7 @@ import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { createThemedStyles } from '../common/theme-context';
 import { LeveledTasksRow } from '../leveling/LeveledTasksRow';
-import { openNewResource } from '../navigation/project-routes';
+import { openNewResource } from '../navigation/routes';
 import { createDayScale, createWeekScale } from './column-scale';
 import { DATE_HEADER_HEIGHT, ROW_HEIGHT, type CellAddress } from './grid-layout';
 import { LoadCellSheet } from './LoadCellSheet';

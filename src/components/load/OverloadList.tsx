@@ -12,9 +12,9 @@ import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Icon } from '../common/Icon';
 import { ListRow } from '../common/ListRow';
-import { useIsLargeText } from '../common/use-is-large-text';
+import { useIsLargeText } from '../common/window-hooks';
 import { LeveledTasksRow } from '../leveling/LeveledTasksRow';
-import { openProjectScreen } from '../navigation/project-routes';
+import { openProjectScreen } from '../navigation/routes';
 import type { CellAddress } from './grid-layout';
 import { describeOverload, describePast, getOverloadKey } from './load-text';
 

@@ -9,7 +9,7 @@ import { useProject } from '@/state/project-context';
 
 import { Badge } from '../common/Badge';
 import { ListRow } from '../common/ListRow';
-import { openProjectScreen } from '../navigation/project-routes';
+import { openProjectScreen } from '../navigation/routes';
 
 interface LogEntryRowProps {
   entry: LogEntry;

@@ -6,7 +6,7 @@ import { useProject } from '@/state/project-context';
 import { ListRow } from '../common/ListRow';
 import { PagedRows } from '../common/PagedRows';
 import { SectionHeader } from '../common/SectionHeader';
-import { openProjectScreen } from '../navigation/project-routes';
+import { openProjectScreen } from '../navigation/routes';
 import { LogEntryRow } from './LogEntryRow';
 
 /** The log entries of one task. With none, it is only the row that adds one. */

@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactNode } from 'react';
 
-import { mergeCopy } from '@/lib/merge/apply-updates';
 import { tryEdit } from '@/lib/edits/try-edit';
+import { mergeCopy } from '@/lib/merge/apply-updates';
 import { listStructuralDifferences } from '@/lib/merge/structural-differences';
 import { listUpdates, type Update } from '@/lib/merge/updates';
 import type { Project } from '@/lib/model/types';
@@ -13,7 +13,7 @@ import { Screen } from '../common/Screen';
 import { useApplyEdit } from '../feedback/use-apply-edit';
 import { FileHeading } from '../import/FileHeading';
 import { WarningList } from '../import/WarningList';
-import { goBack } from '../navigation/go-back';
+import { goBack } from '../navigation/routes';
 import { useDiscardGuard } from '../navigation/use-discard-guard';
 import { MergeEffect } from './MergeEffect';
 import { UpdateList } from './UpdateList';

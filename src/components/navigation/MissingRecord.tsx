@@ -4,7 +4,7 @@ import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { Header } from '../common/Header';
 import { Screen } from '../common/Screen';
-import { goBack } from './go-back';
+import { goBack } from './routes';
 
 /** The whole screen for a route whose record is gone. `noun` is lower case, as in "task". */
 export function MissingRecord({ noun }: { noun: string }): ReactNode {

@@ -5,8 +5,8 @@ import { useProject } from '@/state/project-context';
 import { Header } from '../common/Header';
 import { IconButton } from '../common/IconButton';
 import type { MenuItem } from '../common/MenuSheet';
-import { goToProjectList } from './go-back';
 import { ProjectMenu } from './ProjectMenu';
+import { goToProjectList } from './routes';
 
 interface ProjectHeaderProps {
   /** The tab's own actions, listed first in the project menu. */

@@ -8,10 +8,9 @@ import { useProject } from '@/state/project-context';
 import { radii, sizes } from '@/theme';
 
 import { AppText } from '../common/AppText';
-import { Icon, type IconName } from '../common/Icon';
+import { GanttIcon, Icon, type IconName } from '../common/Icon';
 import { createThemedStyles } from '../common/theme-context';
-import { GanttIcon } from './GanttIcon';
-import { useIsPhoneLandscape } from './use-is-phone-landscape';
+import { useIsPhoneLandscape } from '../common/window-hooks';
 
 const ICON_SIZE = 24;
 const TABS: Record<string, { label: string; icons?: { idle: IconName; selected: IconName } }> = {

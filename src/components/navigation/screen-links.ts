@@ -1,5 +1,5 @@
 import type { MenuItem } from '../common/MenuSheet';
-import { openProjectScreen, type ProjectPath } from './project-routes';
+import { openProjectScreen, type ProjectPath } from './routes';
 
 /** A menu row that opens a screen of the project. */
 export interface ScreenLink extends Pick<MenuItem, 'label' | 'subtitle' | 'icon'> {

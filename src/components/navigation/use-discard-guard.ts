@@ -5,7 +5,7 @@ import { useEffect, useRef } from 'react';
 import { useStores } from '@/state/stores-context';
 
 import { useConfirm } from '../feedback/ConfirmProvider';
-import { goBack } from './go-back';
+import { goBack } from './routes';
 
 /**
  * Asks before an editor with unsaved changes is left in any way. Returns the function that leaves it without asking,

@@ -15,12 +15,12 @@ import { sizes, spacing } from '@/theme';
 
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
+import { MilestoneIcon } from '../common/Icon';
 import { ListRow } from '../common/ListRow';
 import { SectionHeader } from '../common/SectionHeader';
-import { openProjectScreen } from '../navigation/project-routes';
+import { openProjectScreen } from '../navigation/routes';
 import type { AgendaItem } from './agenda-items';
 import { DoneCheck } from './DoneCheck';
-import { MilestoneIcon } from './MilestoneIcon';
 import { OverviewLinks } from './OverviewLinks';
 import { RescheduleNotice } from './RescheduleNotice';
 

@@ -10,7 +10,7 @@ import { sizes, spacing, type ColorName } from '@/theme';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { createThemedStyles } from '../common/theme-context';
-import { openProjectScreen, useShowProjectTab } from '../navigation/project-routes';
+import { openProjectScreen, useShowProjectTab } from '../navigation/routes';
 
 interface CauseLinkProps {
   text: string;

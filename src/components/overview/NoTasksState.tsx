@@ -5,7 +5,7 @@ import { useProject } from '@/state/project-context';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import type { IconName } from '../common/Icon';
-import { useShowProjectTab } from '../navigation/project-routes';
+import { useShowProjectTab } from '../navigation/routes';
 
 /** The empty state of a screen that requires at least one task. */
 export function NoTasksState({ icon, message }: { icon: IconName; message: string }): ReactNode {

@@ -5,7 +5,7 @@ import { useProject } from '@/state/project-context';
 
 import { ListRow } from '../common/ListRow';
 import { SectionHeader } from '../common/SectionHeader';
-import { openProjectScreen } from '../navigation/project-routes';
+import { openProjectScreen } from '../navigation/routes';
 
 /** `resourceId` narrows the look-ahead, as it does the lists above. */
 export function OverviewLinks({ resourceId }: { resourceId: string | undefined }): ReactNode {

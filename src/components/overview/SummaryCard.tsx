@@ -15,7 +15,7 @@ import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { MetricRow, type MetricValue } from '../common/MetricRow';
 import { ProgressBar } from '../common/ProgressBar';
-import { openProjectScreen, useShowProjectTab } from '../navigation/project-routes';
+import { openProjectScreen, useShowProjectTab } from '../navigation/routes';
 import { CauseLinks } from './CauseLinks';
 
 interface MetricLinkProps {

@@ -8,7 +8,7 @@ import { useProject } from '@/state/project-context';
 import { spacing } from '@/theme';
 
 import { Button } from '../common/Button';
-import { openProjectScreen } from '../navigation/project-routes';
+import { openProjectScreen } from '../navigation/routes';
 import { useUpdateDraft } from '../update/use-update-draft';
 
 export function WeeklyActions(): ReactNode {

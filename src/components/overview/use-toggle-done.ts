@@ -3,7 +3,7 @@ import type { Task } from '@/lib/model/types';
 import { useServices } from '@/services/services-context';
 import { useToday } from '@/state/hooks';
 
-import { openProjectScreen } from '../navigation/project-routes';
+import { openProjectScreen } from '../navigation/routes';
 import { useApplyTrackingEdit } from './use-apply-tracking-edit';
 
 /**

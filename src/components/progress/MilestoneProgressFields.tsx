@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/theme';
 
 import { AppText } from '../common/AppText';
-import { MilestoneIcon } from '../overview/MilestoneIcon';
+import { MilestoneIcon } from '../common/Icon';
 import { ActualDateRows } from './ActualDateRows';
 import { DoneAsPlannedRow } from './DoneAsPlannedRow';
 import { FinishEffect } from './FinishEffect';

@@ -17,13 +17,12 @@ import { tryEdit, type Edit, type EditResult } from '@/lib/edits/try-edit';
 import type { StoredDate, Task } from '@/lib/model/types';
 import { getSchedule } from '@/lib/schedule/calculate-schedule';
 import { getDaysLeft } from '@/lib/schedule/days-left';
-import { useToday } from '@/state/hooks';
+import { useAmountNotation, useToday } from '@/state/hooks';
 import { useProject } from '@/state/project-context';
 
 import { useFormFields } from '../navigation/use-form-fields';
 import { useRecordEditor } from '../navigation/use-record-editor';
 import { useApplyTrackingEdit } from '../overview/use-apply-tracking-edit';
-import { useAmountNotation } from '../resources/use-amount-notation';
 
 const EMPTY_DRAFT: ProgressDraft = {};
 

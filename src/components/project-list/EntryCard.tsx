@@ -6,7 +6,7 @@ import { spacing } from '@/theme';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { IconButton } from '../common/IconButton';
-import { useIsLargeText } from '../common/use-is-large-text';
+import { useIsLargeText } from '../common/window-hooks';
 
 interface EntryCardProps {
   title: string;

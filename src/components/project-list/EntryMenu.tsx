@@ -8,10 +8,10 @@ import { getReadFailureReason } from '@/state/project-repository';
 import { useStores } from '@/state/stores-context';
 
 import { MenuSheet, type MenuItem } from '../common/MenuSheet';
+import { useExclusiveAction } from '../common/use-exclusive-action';
 import { useConfirm } from '../feedback/ConfirmProvider';
 import { useToast } from '../feedback/ToastProvider';
 import { useShareProjectWithToast } from '../storage/use-share-project';
-import { useExclusiveAction } from './use-exclusive-action';
 
 export function EntryMenu({ entry, onClose }: { entry: ProjectEntry; onClose(): void }): ReactNode {
   const { projectList, projectSaves } = useStores();

@@ -11,8 +11,8 @@ import { spacing } from '@/theme';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { useColors } from '../common/theme-context';
-import { openProjectScreen } from '../navigation/project-routes';
-import { useExclusiveAction } from './use-exclusive-action';
+import { useExclusiveAction } from '../common/use-exclusive-action';
+import { openProjectScreen } from '../navigation/routes';
 
 const ILLUSTRATION_WIDTH = 220;
 const ILLUSTRATION_HEIGHT = 150;

@@ -13,7 +13,7 @@ import { Badge } from '../common/Badge';
 import { Icon } from '../common/Icon';
 import { ProgressBar } from '../common/ProgressBar';
 import { createThemedStyles } from '../common/theme-context';
-import { openProjectScreen } from '../navigation/project-routes';
+import { openProjectScreen } from '../navigation/routes';
 import { HealthBadge } from '../overview/HealthBadge';
 import { useHasSaveFailed } from '../storage/use-save-failures';
 import { EntryCard } from './EntryCard';

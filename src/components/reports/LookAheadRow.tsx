@@ -10,7 +10,7 @@ import { spacing } from '@/theme';
 
 import { AppText } from '../common/AppText';
 import { createThemedStyles } from '../common/theme-context';
-import { openProjectScreen } from '../navigation/project-routes';
+import { openProjectScreen } from '../navigation/routes';
 import { DayCells } from './DayCells';
 
 const MAX_NAME_COUNT = 2;

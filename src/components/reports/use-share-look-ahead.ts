@@ -1,5 +1,5 @@
 import { encodeUtf8 } from '@/lib/formats/shared/text-codec';
-import { MAX_PDF_PAGE_COUNT } from '@/lib/print/print-limits';
+import { MAX_PDF_PAGE_COUNT } from '@/lib/print/print-layout';
 import { getLookAheadTitle, writeLookAheadText } from '@/lib/reports/look-ahead/describe-look-ahead';
 import type { LookAhead } from '@/lib/reports/look-ahead/look-ahead';
 import { buildLookAheadDocument } from '@/lib/reports/look-ahead/look-ahead-document';

@@ -9,7 +9,7 @@ import { tryEdit, type Edit } from '@/lib/edits/try-edit';
 import { findResource } from '@/lib/model/assignment-index';
 import { getTask } from '@/lib/model/outline';
 import type { Assignment, Resource } from '@/lib/model/types';
-import { useDisplayFormat } from '@/state/hooks';
+import { useAmountNotation, useDisplayFormat } from '@/state/hooks';
 import { useProject } from '@/state/project-context';
 import { spacing } from '@/theme';
 
@@ -25,7 +25,6 @@ import { AssignmentFields } from './AssignmentFields';
 import { AssignmentOutcome } from './AssignmentOutcome';
 import { describeResource } from './resource-text';
 import { ResourceFields } from './ResourceFields';
-import { useAmountNotation } from './use-amount-notation';
 
 interface AssignmentEditorProps {
   assignment: Assignment;

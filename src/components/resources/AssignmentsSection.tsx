@@ -10,7 +10,7 @@ import { useProject } from '@/state/project-context';
 import { ListRow } from '../common/ListRow';
 import { PagedRows } from '../common/PagedRows';
 import { SectionHeader } from '../common/SectionHeader';
-import { openProjectScreen } from '../navigation/project-routes';
+import { openProjectScreen } from '../navigation/routes';
 import { describeAssignment, RESOURCE_TYPE_ICONS } from './resource-text';
 
 function AssignmentRow({ assignment }: { assignment: Assignment }): ReactNode {

@@ -10,7 +10,7 @@ import type { Resource, ResourceType } from '@/lib/model/types';
 import type { RulesForm } from '@/lib/settings/calendar-form';
 import { createResourceCalendarForm, parseResourceCalendarForm } from '@/lib/settings/resource-calendar-form';
 import { formatCount } from '@/lib/text/quantities';
-import { useDisplayFormat } from '@/state/hooks';
+import { useAmountNotation, useDisplayFormat } from '@/state/hooks';
 import { useProject } from '@/state/project-context';
 import { spacing } from '@/theme';
 
@@ -21,14 +21,13 @@ import { Notice } from '../common/Notice';
 import { Screen, ScreenScrollView } from '../common/Screen';
 import { useConfirm } from '../feedback/ConfirmProvider';
 import { useSharePendingEdit } from '../navigation/pending-edits';
-import { openProjectScreen } from '../navigation/project-routes';
+import { openProjectScreen } from '../navigation/routes';
 import { useFormFields } from '../navigation/use-form-fields';
 import { useRecordEditor } from '../navigation/use-record-editor';
-import { ResourceCalendarFields } from './ResourceCalendarFields';
 import { getDeleteResourceConfirmation } from './delete-confirmation';
+import { ResourceCalendarFields } from './ResourceCalendarFields';
 import { ResourceFields } from './ResourceFields';
 import { ResourceTasks } from './ResourceTasks';
-import { useAmountNotation } from './use-amount-notation';
 
 const COST_BASIS_LABELS: Record<ResourceType, string> = { work: 'units', material: 'quantity', cost: 'amount' };
 

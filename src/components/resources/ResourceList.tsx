@@ -16,7 +16,7 @@ import { Card } from '../common/Card';
 import { EmptyState } from '../common/EmptyState';
 import { ListRow } from '../common/ListRow';
 import { SearchField } from '../common/SearchField';
-import { openNewResource, openProjectScreen } from '../navigation/project-routes';
+import { openNewResource, openProjectScreen } from '../navigation/routes';
 import { describeResource, RESOURCE_TYPE_ICONS } from './resource-text';
 import { useResourceSearch } from './use-resource-search';
 

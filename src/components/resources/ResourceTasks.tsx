@@ -10,7 +10,7 @@ import { useProject } from '@/state/project-context';
 import { ListRow } from '../common/ListRow';
 import { PagedRows } from '../common/PagedRows';
 import { SectionHeader } from '../common/SectionHeader';
-import { openProjectScreen } from '../navigation/project-routes';
+import { openProjectScreen } from '../navigation/routes';
 import { describeAssignment } from './resource-text';
 
 /** The tasks of a resource in date order, each of which opens its editor. */

@@ -9,7 +9,7 @@ import { yieldToUi } from '@/state/yield-to-ui';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
 import { useImportFile, type ImportedPlan } from '../import/ImportFileProvider';
-import { switchToProject } from '../navigation/project-routes';
+import { switchToProject } from '../navigation/routes';
 
 type Offer = Pick<Project, 'id' | 'name'>;
 

@@ -11,7 +11,7 @@ import { LoadingState } from '../common/LoadingState';
 import { Screen } from '../common/Screen';
 import { useApplyEdit } from '../feedback/use-apply-edit';
 import type { ImportedPlan } from '../import/ImportFileProvider';
-import { goBack } from '../navigation/go-back';
+import { goBack } from '../navigation/routes';
 import { useDiscardGuard } from '../navigation/use-discard-guard';
 import { ConflictPage } from './ConflictPage';
 import { MatchChoicePage, MatchListPage, type MatchSubject } from './MatchPages';

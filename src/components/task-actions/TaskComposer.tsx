@@ -12,7 +12,7 @@ import { AppTextInput } from '../common/AppTextInput';
 import { FieldError } from '../common/FieldError';
 import { IconButton } from '../common/IconButton';
 import { createThemedStyles } from '../common/theme-context';
-import { useIsPhoneLandscape } from '../navigation/use-is-phone-landscape';
+import { useIsPhoneLandscape } from '../common/window-hooks';
 import { ActionButton } from './ActionButton';
 import { DetailChips, OptionChips } from './ComposerChips';
 import { useComposer, type Composer } from './use-composer';

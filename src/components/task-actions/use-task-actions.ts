@@ -9,7 +9,7 @@ import { useStores } from '@/state/stores-context';
 import { useConfirm } from '../feedback/ConfirmProvider';
 import { useToast } from '../feedback/ToastProvider';
 import { useApplyEdit } from '../feedback/use-apply-edit';
-import { openProjectScreen } from '../navigation/project-routes';
+import { openProjectScreen } from '../navigation/routes';
 import type { ActionContext } from './action-context';
 import { createDateActions, type DateActions } from './create-date-actions';
 import { createOutlineActions, type OutlineActions } from './create-outline-actions';

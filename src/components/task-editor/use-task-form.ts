@@ -3,13 +3,12 @@ import { replaceTaskFields, validateTotalCost } from '@/lib/edits/save-record';
 import { formatTaskTexts, parseCustomTexts, parseTaskTexts, type TaskTexts } from '@/lib/edits/task-texts';
 import type { Task } from '@/lib/model/types';
 import { useServices } from '@/services/services-context';
-import { useDisplayFormat } from '@/state/hooks';
+import { useAmountNotation, useDisplayFormat } from '@/state/hooks';
 import { useProject } from '@/state/project-context';
 
 import { useConfirm } from '../feedback/ConfirmProvider';
 import { useFormFields } from '../navigation/use-form-fields';
 import { useRecordEditor } from '../navigation/use-record-editor';
-import { useAmountNotation } from '../resources/use-amount-notation';
 import { confirmDeletion } from '../task-actions/outline-confirmations';
 import { useScheduleForm, type ScheduleForm } from './use-schedule-form';
 

@@ -3,8 +3,8 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { describeWorkers } from '@/lib/analysis/agenda-text';
 import type { Task } from '@/lib/model/types';
-import { getDistinctName } from '@/lib/text/distinct-name';
 import type { Schedule, ScheduledTask } from '@/lib/schedule/types';
+import { getDistinctName } from '@/lib/text/distinct-name';
 import { getInitialDaysLeft } from '@/lib/update/apply-answers';
 import type { ResolvedAnswer } from '@/lib/update/default-answers';
 import { getTaskSlipDays, isDelayAnswer } from '@/lib/update/save-update';
@@ -17,7 +17,7 @@ import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Segments } from '../common/Segments';
 import { createThemedStyles } from '../common/theme-context';
-import { openProjectScreen } from '../navigation/project-routes';
+import { openProjectScreen } from '../navigation/routes';
 import { AnswerOutcome } from './AnswerOutcome';
 import { DelayFields } from './DelayFields';
 

@@ -9,8 +9,8 @@ import { useDisplayFormat } from '@/state/hooks';
 import { useStores } from '@/state/stores-context';
 
 import { useConfirm } from '../feedback/ConfirmProvider';
-import { goBack } from '../navigation/go-back';
 import { useFreezeProjectSnapshot } from '../navigation/ProjectProvider';
+import { goBack } from '../navigation/routes';
 import { useApplyTrackingEdit } from '../overview/use-apply-tracking-edit';
 
 /** Returns a function that saves `draft` as one undo step, and leaves the screen. */

@@ -1,6 +1,5 @@
 import { getMinorDigits, toMajorUnits } from '../model/money';
-import { parseMoney } from '../text/parse-money';
-import { parseNumber, type DecimalSeparator } from '../text/parse-number';
+import { parseMoney, parseNumber, type DecimalSeparator } from '../text/parse-number';
 import { EditError, type FieldErrors } from './edit-error';
 
 /** How the user writes numbers and money. */

@@ -1,6 +1,5 @@
-import { buildProject } from '@test/builders/build-project';
-
 import { lightColors } from '@/theme';
+import { buildProject } from '@test/builders/build-project';
 
 import { toEpochDay } from '../calendar/epoch-day';
 import { DEFAULT_CHART_DISPLAY } from '../gantt/chart-display';
@@ -12,8 +11,7 @@ import { getSchedule } from '../schedule/calculate-schedule';
 import { createDisplayFormat } from '../text/display-format';
 import { buildPrintHtml } from './build-html';
 import { buildPage, createChartDocument } from './build-page';
-import { buildPrintLayout, PAPER_SIZES, ROW_HEIGHT } from './print-layout';
-import { getImageScale } from './print-limits';
+import { buildPrintLayout, getImageScale, PAPER_SIZES, ROW_HEIGHT } from './print-layout';
 
 function buildChain(taskCount, lastName = `T${taskCount}`) {
   const ids = Array.from({ length: taskCount }, (_value, index) => `T${index + 1}`);

@@ -1,3 +1,5 @@
+import { toMajorUnits, toMinorUnits } from '../model/money';
+
 export type DecimalSeparator = '.' | ',';
 
 const MAX_TEXT_LENGTH = 100;
@@ -52,4 +54,15 @@ export function parseNumber(text: string, decimalSeparator?: DecimalSeparator): 
   if (!UNGROUPED_DIGITS.test(integerDigits) && !GROUPED_DIGITS.test(integerDigits)) return null;
   const value = Number(`${outerSign}${innerSign}${integerDigits.replace(NON_DIGITS, '')}.${fractionDigits}${exponent}`);
   return Number.isFinite(value) ? value || 0 : null;
+}
+
+/**
+ * Parses an amount as people type it, and returns integer minor units of `currency`. Returns null for text that is not
+ * a number, and for more decimals than the currency has, because rounding would store another amount than was typed.
+ */
+export function parseMoney(text: string, currency: string, decimalSeparator?: DecimalSeparator): number | null {
+  const amount = parseNumber(text, decimalSeparator);
+  if (amount === null) return null;
+  const minorUnits = toMinorUnits(amount, currency);
+  return toMajorUnits(minorUnits, currency) === amount ? minorUnits : null;
 }

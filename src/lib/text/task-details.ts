@@ -2,8 +2,7 @@ import { LIMITS } from '../model/limits';
 import type { Project } from '../model/types';
 import { foldText } from './fold-text';
 import { getDurationStyle, parseTimeSpan } from './parse-duration';
-import { parseMoney } from './parse-money';
-import type { DecimalSeparator } from './parse-number';
+import { parseMoney, type DecimalSeparator } from './parse-number';
 
 /** A value typed after a task's name. `text` is the characters that it was parsed from. */
 export type TaskDetail = { text: string } & (

@@ -5,13 +5,13 @@ import { fitText, shortenMiddle } from '@/lib/gantt/fit-text';
 import { hasConditions } from '@/lib/gantt/row-query';
 import { getRowName, listAncestorRowIndexes } from '@/lib/gantt/rows';
 import { BOLD_WIDTH_SCALE, estimateTextWidth } from '@/lib/gantt/text-width';
+import { useGanttView } from '@/state/hooks';
 import { MAX_COMPACT_FONT_SCALE, spacing } from '@/theme';
 
 import { AppText } from '../../common/AppText';
 import { MenuSheet, type MenuItem } from '../../common/MenuSheet';
 import { showRowsFrom } from '../chart-navigation';
 import type { Gantt } from '../use-gantt';
-import { useGanttView } from '../use-gantt-view';
 import { useTopRowIndex } from '../use-row-scroll';
 
 const FONT_SIZE = 12;

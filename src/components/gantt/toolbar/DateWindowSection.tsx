@@ -5,11 +5,10 @@ import { getWindowRange } from '@/lib/gantt/date-window';
 import type { Project } from '@/lib/model/types';
 import { getReferenceDate } from '@/lib/schedule/reference-date';
 import { formatCount } from '@/lib/text/quantities';
-import { useToday } from '@/state/hooks';
+import { useGanttView, useToday } from '@/state/hooks';
 
 import { Chip } from '../../common/Chip';
 import { DayRangeRows } from '../DayRangeRows';
-import { useGanttView } from '../use-gantt-view';
 import { ChipSection } from './ChipSection';
 
 const WEEK_COUNTS = [1, 3, 12];

@@ -14,7 +14,7 @@ import {
 } from '@/lib/gantt/row-query';
 import type { Project } from '@/lib/model/types';
 import { formatCount, formatNameList } from '@/lib/text/quantities';
-import { useToday } from '@/state/hooks';
+import { useGanttView, useToday } from '@/state/hooks';
 import { sizes } from '@/theme';
 
 import { Button } from '../../common/Button';
@@ -22,7 +22,6 @@ import { Chip } from '../../common/Chip';
 import { ListRow } from '../../common/ListRow';
 import { Sheet } from '../../common/Sheet';
 import { ChecklistSheet } from '../ChecklistSheet';
-import { useGanttView } from '../use-gantt-view';
 import { CHIP_SECTION_HEIGHT, ChipSection } from './ChipSection';
 import { DateWindowSection } from './DateWindowSection';
 import { FieldChips } from './FieldChips';

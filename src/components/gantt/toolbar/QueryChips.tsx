@@ -17,12 +17,11 @@ import { getResource } from '@/lib/model/assignment-index';
 import { getTask } from '@/lib/model/outline';
 import type { Project } from '@/lib/model/types';
 import type { DisplayFormat } from '@/lib/text/display-format';
-import { useDisplayFormat } from '@/state/hooks';
+import { useDisplayFormat, useGanttView } from '@/state/hooks';
 import { spacing } from '@/theme';
 
 import { Button } from '../../common/Button';
 import { Chip } from '../../common/Chip';
-import { useGanttView } from '../use-gantt-view';
 
 interface QueryChip {
   label: string;

@@ -5,20 +5,21 @@ import { toEpochDay, toIsoDate } from '@/lib/calendar/epoch-day';
 import { COLOR_MODE_LABELS, COLOR_MODES, LINK_MODE_LABELS, LINK_MODES } from '@/lib/gantt/chart-display';
 import { listOutlineLevels } from '@/lib/gantt/outline-levels';
 import { hasConditions } from '@/lib/gantt/row-query';
+import { formatCount } from '@/lib/text/quantities';
+import { useGanttView } from '@/state/hooks';
 import { sizes, spacing } from '@/theme';
 
 import { Chip } from '../../common/Chip';
 import { DatePicker } from '../../common/DatePicker';
 import { ListRow, type ListRowProps } from '../../common/ListRow';
+import { MenuSheet } from '../../common/MenuSheet';
 import { Segments } from '../../common/Segments';
 import { Sheet } from '../../common/Sheet';
 import { showWorkOnDay } from '../chart-navigation';
 import { ColumnsSheet } from '../ColumnsSheet';
 import type { Gantt } from '../use-gantt';
-import { useGanttView } from '../use-gantt-view';
 import { CHIP_SECTION_HEIGHT, ChipSection } from './ChipSection';
 import { FieldChips } from './FieldChips';
-import { LevelSheet } from './LevelSheet';
 
 /** Each value is a list fraction. */
 const PANE_OPTIONS = [
@@ -158,6 +159,17 @@ export function ViewSheet({ gantt, onClose }: ViewSheetProps): ReactNode {
       ))}
     </Sheet>
   );
+}
+
+/** Collapses the outline below a chosen level. */
+function LevelSheet({ gantt: { project, rows }, onClose }: { gantt: Gantt; onClose(): void }): ReactNode {
+  const levels = listOutlineLevels(project.tasks);
+  const items = levels.map(({ level, rowCount }, index) => ({
+    label: index === levels.length - 1 ? 'All levels' : `Level ${level}`,
+    subtitle: formatCount(rowCount, 'row'),
+    onPress: () => rows.showToLevel(level),
+  }));
+  return <MenuSheet title="Show to level" items={items} onClose={onClose} />;
 }
 
 const styles = StyleSheet.create({

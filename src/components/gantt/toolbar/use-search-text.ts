@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
-import { useGanttView } from '../use-gantt-view';
+import { useGanttView } from '@/state/hooks';
 
 const DEBOUNCE_MS = 280;
 

@@ -1,3 +1,4 @@
+import Constants from 'expo-constants';
 import { getCalendars, getLocales } from 'expo-localization';
 
 import type { DeviceLocale } from '../types';
@@ -15,3 +16,5 @@ export function getDeviceLocale(): DeviceLocale {
     weekStart: (firstWeekday ?? EXPO_MONDAY) - 1,
   };
 }
+
+export const appVersion = Constants.expoConfig?.version ?? 'unknown';

@@ -1,5 +1,12 @@
 import { useWindowDimensions } from 'react-native';
 
+import { MAX_COMPACT_FONT_SCALE } from '@/theme';
+
+/** True at text sizes where a title and its value no longer fit side by side on a phone. */
+export function useIsLargeText(): boolean {
+  return useWindowDimensions().fontScale > MAX_COMPACT_FONT_SCALE;
+}
+
 const MAX_PHONE_LANDSCAPE_HEIGHT = 500;
 
 /** True where the window is too short to fit the tab bar under the chart. */

@@ -1,7 +1,5 @@
 import { router, useNavigationContainerRef, type Href } from 'expo-router';
 
-import { goToProjectList } from './go-back';
-
 const PROJECT_TABS = ['overview', 'gantt', 'resources', 'diagnostics'] as const;
 
 type ProjectTab = (typeof PROJECT_TABS)[number];
@@ -72,4 +70,14 @@ export function useShowProjectTab(): (projectId: string, tab: ProjectTab, params
     if (isProjectTab(currentRoute?.name)) router.navigate(href);
     else router.dismissTo(href);
   };
+}
+
+/** Leaves the current screen, also when a link opened it with no screen below. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+export function goToProjectList(): void {
+  router.dismissTo('/');
 }
