@@ -119,6 +119,7 @@ export function addRandomDetails(project: Project, getRandom: () => number, feat
         retainsLogic: getRandom() < 0.5,
         constraintsOverrideLinks: getRandom() < 0.5,
         alapFloat: pickItem(['total', 'free'] as const),
+        finishesAfterBreaks: getRandom() < 0.5,
       }
     : project.options;
   return {

@@ -40,6 +40,13 @@ const OPTION_ROWS: { [Key in keyof ScheduleOptions]: { title: string; choices: C
       { value: 'free', label: 'Free float', subtitle: 'It moves no other task' },
     ],
   },
+  finishesAfterBreaks: {
+    title: 'A finish held into time off',
+    choices: [
+      { value: false, label: 'Shows before it', subtitle: 'On Friday, for a weekend' },
+      { value: true, label: 'Shows after it', subtitle: 'On Monday, as in Primavera P6' },
+    ],
+  },
 };
 
 interface ScheduleOptionRowsProps {

@@ -34,12 +34,19 @@ import {
 
 // The messages in this file are shown to users, beside the field that each issue's path names.
 
-export const scheduleOptionsSchema = z.object({
-  lagCalendar: z.enum(LAG_CALENDARS),
-  retainsLogic: z.boolean(),
-  constraintsOverrideLinks: z.boolean(),
-  alapFloat: z.enum(['total', 'free']),
-}) satisfies z.ZodType<ScheduleOptions>;
+export const scheduleOptionsSchema = z
+  .object({
+    lagCalendar: z.enum(LAG_CALENDARS),
+    retainsLogic: z.boolean(),
+    constraintsOverrideLinks: z.boolean(),
+    alapFloat: z.enum(['total', 'free']),
+    finishesAfterBreaks: z.boolean().optional(),
+  })
+  // A file without `finishesAfterBreaks` was scheduled by that rule exactly when its links override constraints.
+  .transform((options) => ({
+    ...options,
+    finishesAfterBreaks: options.finishesAfterBreaks ?? !options.constraintsOverrideLinks,
+  })) satisfies z.ZodType<ScheduleOptions>;
 
 export const customFieldSchema = z.object({
   id: idSchema,

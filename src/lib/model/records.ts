@@ -65,6 +65,7 @@ export const DEFAULT_SCHEDULE_OPTIONS: ScheduleOptions = {
   retainsLogic: false,
   constraintsOverrideLinks: true,
   alapFloat: 'total',
+  finishesAfterBreaks: false,
 };
 
 export function createTask(fields: Pick<Task, 'id' | 'name'> & Partial<Task>): Task {

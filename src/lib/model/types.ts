@@ -238,6 +238,8 @@ export interface ScheduleOptions {
   constraintsOverrideLinks: boolean;
   /** The float that an ALAP task uses up. */
   alapFloat: 'total' | 'free';
+  /** Whether a finish that an FF or SF link or the cutoff holds into non-working time lies at the end of that time. */
+  finishesAfterBreaks: boolean;
 }
 
 /** For each author that changed a value, the version of its latest change. */

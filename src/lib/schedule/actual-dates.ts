@@ -28,25 +28,27 @@ function isOnDate(day: number, date: StoredDate): boolean {
   return !hasTime(date) && toEpochDay(date) === day;
 }
 
-/** Returns when the remaining work of a started task may run from. */
-function getResumeBound(network: NodeNetwork, node: TaskNode): Bound {
-  const { task, timing } = node;
-  const resume: Bound = { offset: node.startOffset, driver: ACTUAL_DRIVER };
+/** Returns the earliest offset for the remaining work of a started task, without its links. */
+function getResumeBound({ task, timing, startOffset }: TaskNode): Bound {
+  const resume: Bound = { offset: startOffset, driver: ACTUAL_DRIVER };
   raiseBound(resume, timing.cutoffOffset, STATUS_DATE_DRIVER);
   if (task.remainingWork !== null) {
     raiseBound(resume, timing.axis.toOffset(toStartInstant(task.remainingWork.from)), REMAINING_WORK_DRIVER);
   }
-  if (network.options.retainsLogic && task.pinnedDates === null) {
-    if (node.parent?.boundDriver.kind === 'link') {
-      raiseBound(resume, timing.axis.toOffset(node.parent.boundOffset), node.parent.boundDriver);
-    }
-    for (const link of network.graph.drivingLinks[node.index]) {
-      if (!link.isToFinish) raiseBound(resume, getLinkOffset(network, link, node), link);
-    }
-  }
   return resume;
 }
 
+/** Raises `resume` to the FS and SS links of `node` and its ancestors, as retained logic requires. */
+function raiseToStartLinks(network: NodeNetwork, node: TaskNode, resume: Bound): void {
+  if (node.parent?.boundDriver.kind === 'link') {
+    raiseBound(resume, node.timing.axis.toOffset(node.parent.boundOffset), node.parent.boundDriver);
+  }
+  for (const link of network.graph.drivingLinks[node.index]) {
+    if (!link.isToFinish) raiseBound(resume, getLinkOffset(network, link, node), link);
+  }
+}
+
+/** Raises `finish` to the FF and SF links and the FNET constraint of `node`. */
 function raiseToFinishBounds(network: NodeNetwork, node: TaskNode, finish: Bound): void {
   for (const link of network.graph.drivingLinks[node.index]) {
     if (link.isToFinish) raiseBound(finish, getLinkOffset(network, link, node), link);
@@ -58,47 +60,75 @@ function raiseToFinishBounds(network: NodeNetwork, node: TaskNode, finish: Bound
   }
 }
 
-/** `node` must have its pinned finish. Its remaining work would end at `remainderOffset`. */
+/** Returns the end of the remaining work of `node` when it runs from `resume`. */
+function getRemainderFinish({ task, timing, remainingMinutes }: TaskNode, resume: Bound): Bound {
+  const isDrivenByStoredWork = task.remainingWork !== null && resume.driver === ACTUAL_DRIVER;
+  return {
+    offset: getFinishOffset(timing, resume.offset, remainingMinutes),
+    driver: isDrivenByStoredWork ? REMAINING_WORK_DRIVER : resume.driver,
+  };
+}
+
+/** `getRemainderFinish`, but a remainder derived from the percent never ends before start + duration. */
+function getWorkFinish(node: TaskNode, resume: Bound): Bound {
+  const remainderFinish = getRemainderFinish(node, resume);
+  if (node.task.remainingWork !== null) return remainderFinish;
+  const offset = getFinishOffset(node.timing, node.startOffset, node.durationMinutes);
+  return offset >= remainderFinish.offset ? { offset, driver: ACTUAL_DRIVER } : remainderFinish;
+}
+
+function setFinish(node: TaskNode, { offset, driver }: Bound): void {
+  setFinishOffset(node, offset);
+  node.finishDriver = driver;
+}
+
+/** Requires the finish of `node`, which `resumeInstant` never exceeds. */
+function setResumeOffset(node: TaskNode, offset: WorkingOffset): void {
+  node.resumeInstant = Math.min(node.finishInstant, getWorkStartInstant(node.timing, offset));
+}
+
+/** Requires `node` to have its pinned finish. Its remaining work would end at `remainderOffset`. */
 function keepsPinnedFinish(node: TaskNode, resume: Bound, remainderOffset: WorkingOffset): boolean {
-  // Stored work that fills the time up to a finish on a day off leaves that finish where it is.
+  // A finish on a non-working day has the same offset as the end of the work before it.
   if (node.task.remainingWork !== null) return node.finishOffset === remainderOffset;
   // With no cutoff, nothing moves a pinned finish.
   return node.finishOffset >= remainderOffset || resume.driver === ACTUAL_DRIVER;
 }
 
-function scheduleRemainingWork(network: NodeNetwork, node: TaskNode): void {
-  const { task, timing } = node;
-  const resume = getResumeBound(network, node);
-  const remainderOffset = getFinishOffset(timing, resume.offset, node.remainingMinutes);
-  const finish: Bound = { offset: remainderOffset, driver: resume.driver };
-  if (task.pinnedDates !== null) {
-    setFinishDate(node, task.pinnedDates.finish);
-    if (keepsPinnedFinish(node, resume, remainderOffset)) {
-      node.finishDriver = { kind: 'pinned', owner: node };
-      node.resumeInstant = Math.min(node.finishInstant, getWorkStartInstant(timing, resume.offset));
-      return;
-    }
+/** Links and constraints do not move a pinned finish; the cutoff and stored remaining work do. */
+function schedulePinnedRemainder(node: TaskNode, pinnedFinish: StoredDate): void {
+  const resume = getResumeBound(node);
+  const finish = getRemainderFinish(node, resume);
+  setFinishDate(node, pinnedFinish);
+  node.finishDriver = { kind: 'pinned', owner: node };
+  if (!keepsPinnedFinish(node, resume, finish.offset)) setFinish(node, finish);
+  setResumeOffset(node, resume.offset);
+}
+
+function scheduleLinkedRemainder(network: NodeNetwork, node: TaskNode): void {
+  const { retainsLogic } = network.options;
+  const resume = getResumeBound(node);
+  if (retainsLogic) raiseToStartLinks(network, node, resume);
+  const finish = getWorkFinish(node, resume);
+  const workFinishOffset = finish.offset;
+  raiseToFinishBounds(network, node, finish);
+  setFinish(node, finish);
+  // Under retained logic the remainder is contiguous, so a bound that delays its finish delays its start.
+  const isRestartDelayed = retainsLogic && finish.offset > workFinishOffset;
+  const resumeOffset = isRestartDelayed
+    ? getStartOffset(node.timing, finish.offset, node.remainingMinutes)
+    : resume.offset;
+  if (network.options.finishesAfterBreaks) moveFinishAfterBreak(network, node, resumeOffset);
+  setResumeOffset(node, resumeOffset);
+}
+
+/** P6 ends zero remaining work at the first working instant from `resumeOffset`, not at the last one before it. */
+function moveFinishAfterBreak(network: NodeNetwork, node: TaskNode, resumeOffset: WorkingOffset): void {
+  if (node.task.remainingWork?.days === 0) {
+    const instant = getWorkStartInstant(node.timing, resumeOffset);
+    setFinishInstant(node, instant, getStartDay(instant));
   }
-  if (task.remainingWork !== null) {
-    if (finish.driver === ACTUAL_DRIVER) finish.driver = REMAINING_WORK_DRIVER;
-  } else if (task.pinnedDates === null) {
-    const plannedOffset = getFinishOffset(timing, node.startOffset, node.durationMinutes);
-    if (plannedOffset >= remainderOffset) Object.assign(finish, { offset: plannedOffset, driver: ACTUAL_DRIVER });
-  }
-  const workEndOffset = finish.offset;
-  if (task.pinnedDates === null) raiseToFinishBounds(network, node, finish);
-  setFinishOffset(node, finish.offset);
-  node.finishDriver = finish.driver;
-  if (network.options.retainsLogic && finish.offset > workEndOffset) {
-    // The remainder runs without a gap, so what delays its finish delays its start.
-    resume.offset = getStartOffset(timing, finish.offset, node.remainingMinutes);
-  }
-  const resumeInstant = getWorkStartInstant(timing, resume.offset);
-  if (!network.options.constraintsOverrideLinks) {
-    if (task.remainingWork?.days === 0) setFinishInstant(node, resumeInstant, getStartDay(resumeInstant));
-    applyFinishLinkBounds(network, node);
-  }
-  node.resumeInstant = Math.min(node.finishInstant, resumeInstant);
+  applyFinishLinkBounds(network, node);
 }
 
 /** Sets the `resumeInstant` of completed work, which passes on the links of predecessors that are not finished. */
@@ -117,11 +147,12 @@ export function retainLogicThroughCompletedWork(network: NodeNetwork, node: Task
  * no time keeps the calculated time of day when that falls on it.
  */
 export function applyActualDates(network: NodeNetwork, node: TaskNode): void {
-  const { actualStart, actualFinish } = node.task;
+  const { actualStart, actualFinish, pinnedDates } = node.task;
   node.driver = ACTUAL_DRIVER;
   if (!isOnDate(node.startDay, actualStart!)) setStartDate(node, actualStart!);
   if (actualFinish === null) {
-    scheduleRemainingWork(network, node);
+    if (pinnedDates === null) scheduleLinkedRemainder(network, node);
+    else schedulePinnedRemainder(node, pinnedDates.finish);
     return;
   }
   setFinishOffset(node, getFinishOffset(node.timing, node.startOffset, node.durationMinutes));

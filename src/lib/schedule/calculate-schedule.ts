@@ -21,15 +21,15 @@ function runPasses(network: NodeNetwork): Extent {
   return extent;
 }
 
-export function completeSchedule(network: NodeNetwork): Schedule {
+export function completeSchedule(network: NodeNetwork, project: Project): Schedule {
   const extent = runPasses(network);
   scheduleSpanningTasks(network, extent);
-  return { ...network, ...extent, percentComplete: rollUpPercentComplete(network) };
+  return { ...network, ...extent, percentComplete: rollUpPercentComplete(network, project.tasks) };
 }
 
 /** Calculates the dates, float, critical path and roll-ups of a valid `project`. */
 export function calculateSchedule(project: Project): Schedule {
-  return completeSchedule(buildNetwork(project, getGraph(project)));
+  return completeSchedule(buildNetwork(project, getGraph(project)), project);
 }
 
 /** `calculateSchedule`, calculated once for each project object. */

@@ -24,7 +24,7 @@ export function applyLinkBounds(network: NodeNetwork, node: TaskNode, minutes: n
 }
 
 /**
- * When links override constraints, no work finishes before an FF or SF link allows, even by non-working time alone.
+ * With `finishesAfterBreaks`, no work finishes before an FF or SF link allows, even by non-working time alone.
  * When such a link ends in the break after the work, the finish is the end of that break.
  */
 export function applyFinishLinkBounds(network: NodeNetwork, node: TaskNode): void {

@@ -9,6 +9,7 @@ const options: ScheduleOptions = {
   retainsLogic: true,
   constraintsOverrideLinks: false,
   alapFloat: 'free',
+  finishesAfterBreaks: true,
 };
 
 test('a start milestone constrained to non-working time lies at the next working start', () => {
@@ -22,9 +23,13 @@ test('a start milestone constrained to non-working time lies at the next working
   expect(getDates(project, 'M')).toEqual(['2027-01-11', '2027-01-11']);
 });
 
-test('an FF link from the start of a day puts the finish on that day', () => {
+test.each([
+  [{ finishesAfterBreaks: true, constraintsOverrideLinks: false }, '2027-01-06'],
+  [{ finishesAfterBreaks: true, constraintsOverrideLinks: true }, '2027-01-06'],
+  [{ finishesAfterBreaks: false, constraintsOverrideLinks: false }, '2027-01-05'],
+])('with %o, an FF link from the start of 2027-01-06 puts the finish on %s', (overrides, expectedFinish) => {
   const project = buildProject({
-    options,
+    options: { ...options, ...overrides },
     tasks: { A: 2, M: { durationDays: 0, isStartMilestone: true }, B: 1 },
     dependencies: [
       ['A', 'M'],
@@ -32,7 +37,7 @@ test('an FF link from the start of a day puts the finish on that day', () => {
     ],
   });
 
-  expect(getDates(project, 'B')).toEqual(['2027-01-05', '2027-01-06']);
+  expect(getDates(project, 'B')).toEqual(['2027-01-05', expectedFinish]);
 });
 
 test('started work with nothing remaining finishes at the first working time after the cutoff', () => {

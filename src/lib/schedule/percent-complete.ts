@@ -1,54 +1,69 @@
 import { getMinutesPerDay } from '../calendar/durations';
+import { sumSubtrees } from '../model/outline';
+import type { Task } from '../model/types';
 import type { NodeNetwork } from './network';
 
-/** Sums over the leaf descendants of a summary, or over all leaves of the project. */
-interface ProgressTotals {
-  leafCount: number;
-  percentSum: number;
-  durationMinutes: number;
-  durationWeightedPercentSum: number;
+/** Each list is by task index. */
+type ProgressColumns = [leafCounts: number[], percents: number[], weights: number[], weightedPercents: number[]];
+
+/** Returns the values of the active leaves of `network`, and 0 for other tasks. */
+function listLeafProgress(network: NodeNetwork): ProgressColumns {
+  const nodes = network.tasks;
+  const minutesPerDay = getMinutesPerDay(network);
+  const leafCounts = new Array<number>(nodes.length).fill(0);
+  const [percents, weights, weightedPercents] = [leafCounts.slice(), leafCounts.slice(), leafCounts.slice()];
+  for (let index = 0, count = nodes.length; index < count; index++) {
+    const { task, isSummary, isActive, percentComplete } = nodes[index];
+    if (isSummary || !isActive) continue;
+    // An elapsed day weighs as much as a working day, and a spanning task repeats the time of others.
+    const weight = task.spanKind === null ? Math.round(task.durationDays * minutesPerDay) : 0;
+    leafCounts[index] = 1;
+    percents[index] = percentComplete;
+    weights[index] = weight;
+    weightedPercents[index] = weight * percentComplete;
+  }
+  return [leafCounts, percents, weights, weightedPercents];
 }
 
-function createTotals(): ProgressTotals {
-  return { leafCount: 0, percentSum: 0, durationMinutes: 0, durationWeightedPercentSum: 0 };
-}
-
-function getPercent({ leafCount, percentSum, durationMinutes, durationWeightedPercentSum }: ProgressTotals): number {
+/** Returns the mean percent of `leafCount` tasks, weighted unless all weights are 0. */
+function getMeanPercent(leafCount: number, percentSum: number, weightSum: number, weightedPercentSum: number): number {
   if (leafCount === 0) return 0;
   if (percentSum === leafCount * 100) return 100;
-  const mean = durationMinutes > 0 ? durationWeightedPercentSum / durationMinutes : percentSum / leafCount;
+  const mean = weightSum > 0 ? weightedPercentSum / weightSum : percentSum / leafCount;
   return Math.min(99, Math.round(mean));
 }
 
-/** Sets `percentComplete` on each summary of `network`, and returns the project's. Inactive tasks do not count. */
-export function rollUpPercentComplete(network: NodeNetwork): number {
+/**
+ * Sets `percentComplete` on each summary of `network`, and returns the project's. `tasks` supplies the outline.
+ * Inactive tasks do not count.
+ */
+export function rollUpPercentComplete(network: NodeNetwork, tasks: readonly Task[]): number {
   const nodes = network.tasks;
   let firstIndex = 0;
   while (firstIndex < nodes.length && nodes[firstIndex].percentComplete === 0) firstIndex++;
   if (firstIndex === nodes.length) return 0;
-  const minutesPerDay = getMinutesPerDay(network);
-  const projectTotals = createTotals();
-  const totalsByIndex = new Array<ProgressTotals | null>(nodes.length).fill(null);
-  for (let index = nodes.length - 1; index >= 0; index--) {
+  const [leafCounts, percents, weights, weightedPercents] = listLeafProgress(network).map((values) =>
+    sumSubtrees(tasks, values),
+  );
+  let leafCount = 0;
+  let percentSum = 0;
+  let weightSum = 0;
+  let weightedPercentSum = 0;
+  for (let index = 0, count = nodes.length; index < count; index++) {
     const node = nodes[index];
-    if (!node.isActive) continue;
-    const ownTotals = totalsByIndex[index];
-    const parentTotals = node.parent === null ? projectTotals : (totalsByIndex[node.parent.index] ??= createTotals());
-    if (ownTotals === null) {
-      const { task } = node;
-      // An elapsed day weighs as much as a working day, and a spanning task repeats the time of others.
-      const weight = task.spanKind === null ? Math.round(task.durationDays * minutesPerDay) : 0;
-      parentTotals.leafCount += 1;
-      parentTotals.percentSum += node.percentComplete;
-      parentTotals.durationMinutes += weight;
-      parentTotals.durationWeightedPercentSum += weight * node.percentComplete;
-    } else {
-      node.percentComplete = getPercent(ownTotals);
-      parentTotals.leafCount += ownTotals.leafCount;
-      parentTotals.percentSum += ownTotals.percentSum;
-      parentTotals.durationMinutes += ownTotals.durationMinutes;
-      parentTotals.durationWeightedPercentSum += ownTotals.durationWeightedPercentSum;
+    if (node.isSummary) {
+      node.percentComplete = getMeanPercent(
+        leafCounts[index],
+        percents[index],
+        weights[index],
+        weightedPercents[index],
+      );
     }
+    if (node.parent !== null) continue;
+    leafCount += leafCounts[index];
+    percentSum += percents[index];
+    weightSum += weights[index];
+    weightedPercentSum += weightedPercents[index];
   }
-  return getPercent(projectTotals);
+  return getMeanPercent(leafCount, percentSum, weightSum, weightedPercentSum);
 }

@@ -80,7 +80,7 @@ export function createScenario(project: Project): Scenario {
       // The last calculation replaced their durations with their spans.
       for (const taskIndex of graph.spanningIndexes) updateTask(taskIndex, {});
       firstStaleStep = 0;
-      return completeSchedule(network);
+      return completeSchedule(network, project);
     },
     calculateEarlyDates() {
       const extent = runForwardPass(network, firstStaleStep);

@@ -122,5 +122,5 @@ export function scheduleTask(network: NodeNetwork, node: TaskNode): void {
   if (node.timing.cutoffOffset > node.startOffset || task.remainingWork !== null) applyCutoff(network, node);
   if (node.alapOffset !== null && node.alapOffset > node.startOffset) moveStart(node, node.alapOffset, ALAP_DRIVER);
   finishUnstartedWork(node);
-  if (!network.options.constraintsOverrideLinks) applyFinishLinkBounds(network, node);
+  if (network.options.finishesAfterBreaks) applyFinishLinkBounds(network, node);
 }

@@ -38,6 +38,16 @@ test('a version 2 project keeps its dates and costs', () => {
   ]);
 });
 
+test.each([
+  [true, false],
+  [false, true],
+])('constraintsOverrideLinks %s gives an absent finishesAfterBreaks the value %s', (storedValue, expectedValue) => {
+  const document = JSON.parse(TEXT);
+  document.project.options.constraintsOverrideLinks = storedValue;
+
+  expect(parseProject(JSON.stringify(document)).options.finishesAfterBreaks).toBe(expectedValue);
+});
+
 test('a version 2 backup restores its project', () => {
   const { projects } = runJobSync(readBackup(readFixture('backup.gan')));
 

@@ -136,6 +136,7 @@ export function* buildDraft(file: P6File, projectKey: string | undefined, warnin
       retainsLogic: !isProgressOverride(options?.progressOverride),
       constraintsOverrideLinks: false,
       alapFloat: 'free',
+      finishesAfterBreaks: true,
     },
     customFields,
     baselines: baselinePlans.map(({ key, name }) => ({ key, name })),

@@ -11,14 +11,14 @@ function toStatusDateCell(project: Project): OutputCell {
   return instant === null ? null : toDateCell(toStoredDate(instant, toEpochDay(project.statusDate!)));
 }
 
-function listChangedOptions({ options }: Project): Setting[] {
+/** Returns all scheduling options, or none when each has its default. */
+function listScheduleOptions({ options }: Project): Setting[] {
   const names = Object.keys(options) as (keyof ScheduleOptions)[];
-  return names
-    .filter((name) => options[name] !== DEFAULT_SCHEDULE_OPTIONS[name])
-    .map((name) => {
-      const value = options[name];
-      return [SETTING_LABELS[name], typeof value === 'string' ? value : value ? 'Yes' : 'No'];
-    });
+  if (names.every((name) => options[name] === DEFAULT_SCHEDULE_OPTIONS[name])) return [];
+  return names.map((name) => {
+    const value = options[name];
+    return [SETTING_LABELS[name], typeof value === 'string' ? value : value ? 'Yes' : 'No'];
+  });
 }
 
 /** Returns the settings that most projects do not have, without those that `project` leaves at their defaults. */
@@ -28,7 +28,7 @@ export function listOptionalSettings(project: Project): Setting[] {
     [SETTING_LABELS.statusDate, toStatusDateCell(project)],
     [SETTING_LABELS.finishBy, toDateCell(project.finishBy)],
     [SETTING_LABELS.baselineName, baselineName === DEFAULT_BASELINE_NAME ? null : (baselineName ?? null)],
-    ...listChangedOptions(project),
+    ...listScheduleOptions(project),
   ];
   return settings.filter(([, value]) => value !== null);
 }

@@ -40,7 +40,10 @@ export function readSettings(table: SettingTable | null, context: ReadContext): 
     retainsLogic: readValue('retainsLogic', parseBooleanCell),
     constraintsOverrideLinks: readValue('constraintsOverrideLinks', parseBooleanCell),
     alapFloat: readValue('alapFloat', createChoiceParser(['total', 'free'] as const)),
+    finishesAfterBreaks: readValue('finishesAfterBreaks', parseBooleanCell),
   };
+  // The same default as in `scheduleOptionsSchema`.
+  if (options.constraintsOverrideLinks === false) options.finishesAfterBreaks ??= true;
   return {
     name: readText('name'),
     start: readDate('start'),

@@ -21,6 +21,7 @@ export const SETTING_LABELS = {
   retainsLogic: 'Retained logic',
   constraintsOverrideLinks: 'Constraints override links',
   alapFloat: 'ALAP float',
+  finishesAfterBreaks: 'Finishes after breaks',
 };
 
 export const DEFAULT_BASELINE_NAME = 'Baseline';
