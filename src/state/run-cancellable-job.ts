@@ -27,7 +27,7 @@ export function runCancellableJob<Result>(
       let step = job.next();
       while (!step.done && Date.now() < sliceEnd) step = job.next();
       if (step.done) return step.value;
-      onProgress?.(step.value);
+      if (step.value !== undefined) onProgress?.(step.value);
     }
   }
 

@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactNode } from 'react';
 
-import { EXPORT_FORMATS, type ExportFormatId } from '@/lib/formats/export/export-formats';
+import { EXPORT_FORMATS, exportFile, type ExportFormatId } from '@/lib/formats/export/export-formats';
 import { useProject } from '@/state/project-context';
 import { useJob } from '@/state/use-job';
 
@@ -39,7 +39,7 @@ export function FileExport(): ReactNode {
       isDisabled={isExporting}
       progress={progress}
       onShare={() =>
-        shareExport({ ...format, isPlanFile: true, createBytes: () => runJob(format.writer.write(project)) })
+        shareExport({ ...format, isPlanFile: true, createBytes: () => runJob(exportFile(project, format)) })
       }
       onCancel={cancelJob}
     >

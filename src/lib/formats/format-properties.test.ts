@@ -1,10 +1,11 @@
-import { importContent, listTaskRows, reimportProject } from '@test/builders/file-exchange';
+import { createImportOptions, importContent, listTaskRows, reimportProject } from '@test/builders/file-exchange';
 import { ALL_FEATURES, buildRandomProject, type RandomProjectFeatures } from '@test/builders/random-project';
 import fc from 'fast-check';
 
-import { runJobSync } from '../jobs/job';
+import { runJobSync, type Job } from '../jobs/job';
 import { projectSchema } from '../model/project-schema';
-import { EXPORT_FORMATS } from './export/export-formats';
+import { EXPORT_FORMATS, exportFile } from './export/export-formats';
+import { importFile } from './import/import-file';
 import { UnreadableFileError } from './shared/unreadable-file-error';
 
 const FEATURE_NAMES = Object.keys(ALL_FEATURES) as (keyof RandomProjectFeatures)[];
@@ -82,5 +83,24 @@ describe.each(EXPORT_FORMATS)('$label', ({ writer }) => {
       }),
       { seed: 6, numRuns: 150 },
     );
+  });
+});
+
+describe.each(EXPORT_FORMATS.filter(({ id }) => id !== 'gan'))('the progress estimate of $label', (format) => {
+  const project = buildRandomProject(1, { ...ALL_FEATURES, maxTaskCount: 1000 });
+
+  function getHalfwayError(job: Job<unknown>): number {
+    const progressValues = [...job];
+    return Math.abs(progressValues[progressValues.length >> 1]! - 0.5);
+  }
+
+  test('is near 0.5 halfway through an export', () => {
+    expect(getHalfwayError(exportFile(project, format))).toBeLessThan(0.4);
+  });
+
+  test('is near 0.5 halfway through an import', () => {
+    const bytes = runJobSync(exportFile(project, format));
+
+    expect(getHalfwayError(importFile({ name: 'Plan', bytes }, createImportOptions()))).toBeLessThan(0.4);
   });
 });

@@ -1,8 +1,8 @@
 /**
- * A long operation. It yields its progress, from 0 to 1, after each small unit of work, so that the caller can keep
- * the UI responsive or cancel it.
+ * A long operation. It yields after each small unit of work, so that the caller can keep the UI responsive or cancel
+ * it. Only a top-level job yields a value, which is its progress from 0 to 1.
  */
-export type Job<Result> = Generator<number, Result, void>;
+export type Job<Result> = Generator<number | undefined, Result, void>;
 
 /** Runs `job` to its end without pausing. */
 export function runJobSync<Result>(job: Job<Result>): Result {
@@ -12,36 +12,33 @@ export function runJobSync<Result>(job: Job<Result>): Result {
   }
 }
 
-/** Runs `job` as the part of a larger job that spans the progress range from `from` to `to`. */
-export function* scaleProgress<Result>(job: Job<Result>, from: number, to: number): Job<Result> {
-  for (;;) {
+/**
+ * Runs `job` as a top-level job, with progress from its count of steps. The progress is 0.9 after `expectedStepCount`
+ * steps, and approaches 1 from there, so a job that takes longer than expected still advances.
+ */
+export function* estimateProgress<Result>(job: Job<Result>, expectedStepCount: number): Job<Result> {
+  for (let stepCount = 1; ; stepCount++) {
     const step = job.next();
     if (step.done) return step.value;
-    yield from + step.value * (to - from);
+    yield Math.tanh((Math.atanh(0.9) * stepCount) / expectedStepCount);
   }
 }
 
-/** Runs a job for each of `items` in order. Each job's share of the progress is proportional to `getWeight(item)`. */
+/** Runs a job for each of `items` in order. */
 export function* mapJobs<Item, Result>(
   items: readonly Item[],
   createJob: (item: Item, index: number) => Job<Result>,
-  getWeight: (item: Item) => number = () => 1,
 ): Job<Result[]> {
-  const weights = items.map(getWeight);
-  const totalWeight = weights.reduce((total, weight) => total + weight, 0) || 1;
   const results: Result[] = [];
-  let completedWeight = 0;
   for (const [index, item] of items.entries()) {
-    const from = completedWeight / totalWeight;
-    completedWeight += weights[index];
-    const to = completedWeight / totalWeight;
-    results.push(yield* scaleProgress(createJob(item, index), from, to));
-    yield to;
+    results.push(yield* createJob(item, index));
+    yield;
   }
   return results;
 }
 
-const BATCH_SIZE = 50;
+/** The number of records that a job handles between two yields. */
+export const BATCH_SIZE = 50;
 
 /** `Array.prototype.map` as a job. */
 export function* mapInBatches<Item, Result>(
@@ -51,7 +48,7 @@ export function* mapInBatches<Item, Result>(
   const results: Result[] = [];
   for (let index = 0; index < items.length; index++) {
     results.push(mapItem(items[index], index));
-    if (results.length % BATCH_SIZE === 0) yield results.length / items.length;
+    if (results.length % BATCH_SIZE === 0) yield;
   }
   return results;
 }

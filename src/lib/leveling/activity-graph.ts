@@ -157,17 +157,17 @@ export function* buildActivityGraph(
   const { resources, fixedResources, cutoffInstant } = goal;
   const schedule = getSchedule(project);
   const { workingTime } = schedule;
-  yield 0;
+  yield;
   const fixedIndexes = listAssignedTaskIndexes(project, fixedResources);
   const latestDates = calculateLatestDates(schedule, Math.min(finishLimit, getMidnight(MAX_DAY + 1)), fixedIndexes);
-  yield 0.2;
+  yield;
   const { demandLists, resourceCalendarCount } = collectDemands(project, resources, cutoffInstant);
-  yield 0.4;
+  yield;
   const activities = createActivities(schedule, latestDates, demandLists);
   const isSingleCalendar = activities.every((activity) => isOnProjectCalendar(schedule, activity));
   connectActivities(schedule, activities, isSingleCalendar);
   convertSpanningDemands(activities);
-  yield 0.7;
+  yield;
 
   const scenario = createScenario(project);
   scenario.calculateEarlyDates();

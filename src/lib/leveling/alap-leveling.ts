@@ -1,5 +1,5 @@
 import type { Instant } from '../calendar/instant';
-import { scaleProgress, type Job } from '../jobs/job';
+import type { Job } from '../jobs/job';
 import { isUnstartedAlap } from '../model/records';
 import type { Project } from '../model/types';
 import { buildActivityGraph } from './activity-graph';
@@ -28,11 +28,11 @@ function getAlapLastPriorities(graph: ActivityGraph): number[] {
 }
 
 function* runRound(goal: LevelingGoal, project: Project, finishLimit: Instant): Job<Candidate> {
-  yield 0;
-  const graph = yield* scaleProgress(buildActivityGraph(goal, project, finishLimit), 0, 0);
-  const solution = yield* scaleProgress(generateSolution(graph, getAlapLastPriorities(graph)), 0, 0.5);
-  const leveledProject = yield* scaleProgress(convertToDelays(graph, getStartInstants(graph, solution)), 0.5, 1);
-  yield 1;
+  yield;
+  const graph = yield* buildActivityGraph(goal, project, finishLimit);
+  const solution = yield* generateSolution(graph, getAlapLastPriorities(graph));
+  const leveledProject = yield* convertToDelays(graph, getStartInstants(graph, solution));
+  yield;
   return createCandidate(goal, leveledProject);
 }
 
@@ -43,11 +43,7 @@ function* levelInRounds(goal: LevelingGoal, start: Candidate): Job<Candidate> {
   let latest = start;
   for (let round = 0; round < roundCount && latest.excessWork > 0; round++) {
     const finishLimit = round % 2 === 0 ? Math.min(latest.finishInstant, goal.finishLimit) : goal.finishLimit;
-    latest = yield* scaleProgress(
-      runRound(goal, latest.project, finishLimit),
-      round / roundCount,
-      (round + 1) / roundCount,
-    );
+    latest = yield* runRound(goal, latest.project, finishLimit);
     best = selectBetterCandidate(best, latest);
   }
   return best;
@@ -55,7 +51,7 @@ function* levelInRounds(goal: LevelingGoal, start: Candidate): Job<Candidate> {
 
 /** Improves `searched`, the result of the search on `base`, for a plan that has ALAP tasks. */
 export function* repairAlapOverloads(goal: LevelingGoal, base: Project, searched: Candidate): Job<Candidate> {
-  const repaired = yield* scaleProgress(levelInRounds(goal, searched), 0, 0.5);
-  const restart = yield* scaleProgress(runRound(goal, base, goal.finishLimit), 0.5, 0.5);
-  return selectBetterCandidate(repaired, yield* scaleProgress(levelInRounds(goal, restart), 0.5, 1));
+  const repaired = yield* levelInRounds(goal, searched);
+  const restart = yield* runRound(goal, base, goal.finishLimit);
+  return selectBetterCandidate(repaired, yield* levelInRounds(goal, restart));
 }

@@ -1,5 +1,5 @@
 import type { WorkingOffset } from '../calendar/working-time';
-import { scaleProgress, type Job } from '../jobs/job';
+import type { Job } from '../jobs/job';
 import { memoizeByReference } from '../memoize';
 import { generateSolution } from './serial-generation';
 import type { Activity, ActivityGraph, Arc, Solution } from './types';
@@ -43,7 +43,10 @@ function mirrorStarts({ activities }: ActivityGraph, { startOffsets }: Solution)
 /** Forward-backward improvement: packs `solution` against its finish, then against its start, which closes gaps. */
 export function* justifySolution(graph: ActivityGraph, solution: Solution): Job<Solution> {
   const mirroredGraph = getMirroredGraph(graph);
-  const backwardJob = generateSolution(mirroredGraph, mirrorStarts(graph, solution), -solution.finishOffset);
-  const backwardSolution = yield* scaleProgress(backwardJob, 0, 0.5);
-  return yield* scaleProgress(generateSolution(graph, mirrorStarts(mirroredGraph, backwardSolution)), 0.5, 1);
+  const backwardSolution = yield* generateSolution(
+    mirroredGraph,
+    mirrorStarts(graph, solution),
+    -solution.finishOffset,
+  );
+  return yield* generateSolution(graph, mirrorStarts(mirroredGraph, backwardSolution));
 }

@@ -1,6 +1,6 @@
 import { getOverloads, type Overload } from '../analysis/resource-load';
 import { countLeveledTasks } from '../edits/leveling';
-import { scaleProgress, type Job } from '../jobs/job';
+import { estimateProgress, type Job } from '../jobs/job';
 import { isUnstartedAlap } from '../model/records';
 import type { IsoDate, Project } from '../model/types';
 import { getSchedule } from '../schedule/calculate-schedule';
@@ -11,14 +11,13 @@ import { convertToDelays, resetDelays } from './leveling-delays';
 import { createCandidate, createLevelingGoal, listMoves, selectBetterCandidate } from './leveling-goal';
 import type { Candidate, LevelingGoal, TaskMove } from './leveling-goal';
 import { removeRedundantDelays } from './redundant-delays';
-import { searchSolution } from './search';
+import { estimateSearchStepCount, searchSolution } from './search';
 import { getStartInstants } from './serial-generation';
 import type { ActivityGraph, LevelingOptions } from './types';
 
 export const DEFAULT_LEVELING_OPTIONS: LevelingOptions = { mode: 'finish-may-move', resourceId: null };
 
-/** The progress at which each attempt of `levelWithoutWorsening` starts and ends. Most plans need only the first. */
-const ATTEMPT_BOUNDS = [0, 0.85, 0.92, 0.97, 1];
+const MAX_ATTEMPT_COUNT = 4;
 /** On a larger plan, `removeRedundantDelays` could test too few of the delays to be worth its time. */
 const MAX_REVIEWED_TASK_COUNT = 500;
 
@@ -38,28 +37,24 @@ function canOverestimateLoad({ activities }: ActivityGraph): boolean {
 
 /** Levels `base` without moving any task earlier. */
 function* levelFrom(goal: LevelingGoal, base: Project): Job<Candidate> {
-  yield 0;
-  const graph = yield* scaleProgress(buildActivityGraph(goal, base), 0, 0);
+  yield;
+  const graph = yield* buildActivityGraph(goal, base);
   const hasAlapTasks = base.tasks.some(isUnstartedAlap);
   const needsReview = hasAlapTasks || (base.tasks.length <= MAX_REVIEWED_TASK_COUNT && canOverestimateLoad(graph));
-  const share = needsReview ? 0.6 : 1;
-  const solution = yield* scaleProgress(searchSolution(graph), 0, 0.9 * share);
-  const project = yield* scaleProgress(convertToDelays(graph, getStartInstants(graph, solution)), 0.9 * share, share);
-  yield share;
+  const solution = yield* searchSolution(graph);
+  const project = yield* convertToDelays(graph, getStartInstants(graph, solution));
+  yield;
   const searched = createCandidate(goal, project);
   if (!needsReview) return searched;
-  const repaired = hasAlapTasks
-    ? yield* scaleProgress(repairAlapOverloads(goal, base, searched), share, 0.85)
-    : searched;
-  return yield* scaleProgress(removeRedundantDelays(goal, base, repaired), 0.85, 1);
+  const repaired = hasAlapTasks ? yield* repairAlapOverloads(goal, base, searched) : searched;
+  return yield* removeRedundantDelays(goal, base, repaired);
 }
 
 /** Repeats `levelFrom` with fixed dates for the tasks of each resource that it made worse. */
 function* levelWithoutWorsening(goal: LevelingGoal, base: Project, best: Candidate): Job<Candidate> {
   let { fixedResources } = goal;
-  for (let index = 1; index < ATTEMPT_BOUNDS.length; index++) {
-    const job = levelFrom({ ...goal, fixedResources }, base);
-    const candidate = yield* scaleProgress(job, ATTEMPT_BOUNDS[index - 1], ATTEMPT_BOUNDS[index]);
+  for (let attempt = 0; attempt < MAX_ATTEMPT_COUNT; attempt++) {
+    const candidate = yield* levelFrom({ ...goal, fixedResources }, base);
     if (candidate.worsenedResources.length === 0) return selectBetterCandidate(best, candidate);
     if (candidate.worsenedResources.every((resource) => fixedResources.includes(resource))) break;
     fixedResources = [...fixedResources, ...candidate.worsenedResources];
@@ -75,10 +70,9 @@ function* findBestProject(project: Project, today: IsoDate, options: LevelingOpt
   // Earlier delays may be out of date. They are replaced only for a better result, and only when every resource is
   // leveled, because they may exist for another one.
   const canReplaceDelays = options.resourceId === null && countLeveledTasks(project) > 0;
-  const share = canReplaceDelays ? 0.5 : 1;
-  let best = yield* scaleProgress(levelWithoutWorsening(goal, project, unchanged), 0, share);
+  let best = yield* levelWithoutWorsening(goal, project, unchanged);
   if (canReplaceDelays && (best.excessWork > 0 || best.finishInstant > unchanged.finishInstant)) {
-    best = yield* scaleProgress(levelWithoutWorsening(goal, resetDelays(project, goal.cutoffInstant), best), share, 1);
+    best = yield* levelWithoutWorsening(goal, resetDelays(project, goal.cutoffInstant), best);
   }
   return best.project;
 }
@@ -92,7 +86,10 @@ export function* levelProject(
   today: IsoDate,
   options = DEFAULT_LEVELING_OPTIONS,
 ): Job<LevelingResult> {
-  const leveledProject = yield* findBestProject(project, today, options);
+  const leveledProject = yield* estimateProgress(
+    findBestProject(project, today, options),
+    estimateSearchStepCount(project.tasks.length),
+  );
   return {
     project: leveledProject,
     moves: listMoves(project, leveledProject),
@@ -106,16 +103,16 @@ export function* levelProject(
  */
 export function* removeObsoleteDelays(project: Project, today: IsoDate): Job<Project> {
   if (countLeveledTasks(project) === 0) return project;
-  yield 0;
+  yield;
   const goal = createLevelingGoal(project, today, { mode: 'within-float', resourceId: null });
-  yield 0.1;
+  yield;
   const base = resetDelays(project, goal.cutoffInstant);
-  yield 0.2;
-  const graph = yield* scaleProgress(buildActivityGraph(goal, base), 0.2, 0.3);
+  yield;
+  const graph = yield* buildActivityGraph(goal, base);
   const { tasks } = getSchedule(project);
   const startInstants = graph.activities.map(({ node }) => tasks[node.index].resumeInstant);
-  const trimmed = yield* scaleProgress(convertToDelays(graph, startInstants), 0.3, 0.9);
-  yield 0.9;
+  const trimmed = yield* convertToDelays(graph, startInstants);
+  yield;
 
   const { excessWork, worsenedResources } = createCandidate(goal, trimmed);
   const moves = listMoves(project, trimmed);

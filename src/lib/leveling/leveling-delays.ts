@@ -1,6 +1,6 @@
 import type { Instant } from '../calendar/instant';
 import { setLevelingDelays } from '../edits/leveling';
-import { mapInBatches, scaleProgress, type Job } from '../jobs/job';
+import { mapInBatches, type Job } from '../jobs/job';
 import { isUnstartedAlap } from '../model/records';
 import type { Project } from '../model/types';
 import { getSchedule } from '../schedule/calculate-schedule';
@@ -59,19 +59,15 @@ function applyDelay({ scenario }: ActivityGraph, usage: ClockUsage, activity: Ac
  */
 export function* convertToDelays(graph: ActivityGraph, startInstants: Instant[]): Job<Project> {
   const usage = createClockUsage(graph);
-  const bookingJob = mapInBatches(graph.activities, (activity, index) =>
-    bookAtInstant(usage, activity, startInstants[index]),
-  );
-  yield* scaleProgress(bookingJob, 0, 0);
+  yield* mapInBatches(graph.activities, (activity, index) => bookAtInstant(usage, activity, startInstants[index]));
 
   // Moving one task earlier can free the capacity that another needs to move earlier.
   let targets = startInstants;
   for (let passIndex = 0; passIndex < MAX_PASS_COUNT; passIndex++) {
     const previousTargets = targets;
-    const passJob = mapInBatches(graph.activities, (activity, index) =>
+    targets = yield* mapInBatches(graph.activities, (activity, index) =>
       applyDelay(graph, usage, activity, previousTargets[index]),
     );
-    targets = yield* scaleProgress(passJob, passIndex / MAX_PASS_COUNT, (passIndex + 1) / MAX_PASS_COUNT);
     const isStable = graph.activities.every(
       ({ demands }, index) => demands.length === 0 || targets[index] === previousTargets[index],
     );

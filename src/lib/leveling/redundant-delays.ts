@@ -21,8 +21,8 @@ export function* removeRedundantDelays(goal: LevelingGoal, base: Project, start:
   const trials = [alapIndexes, ...singleIndexes.map((index) => [index])].filter(({ length }) => length > 0);
 
   let best = start;
-  for (const [trialIndex, taskIndexes] of trials.entries()) {
-    yield trialIndex / trials.length;
+  for (const taskIndexes of trials) {
+    yield;
     const delayDays = best.project.tasks.map(({ levelingDelayDays }) => levelingDelayDays);
     for (const index of taskIndexes) delayDays[index] = base.tasks[index].levelingDelayDays;
     const trial = createCandidate(goal, setLevelingDelays(best.project, delayDays));

@@ -1,7 +1,7 @@
-import { scaleProgress, type Job } from '../jobs/job';
+import type { Job } from '../jobs/job';
 import { createSeededRandom } from '../seeded-random';
 import { justifySolution } from './forward-backward';
-import { generateSolution } from './serial-generation';
+import { BATCH_SIZE, generateSolution } from './serial-generation';
 import type { ActivityGraph, Solution } from './types';
 
 const SEED = 1;
@@ -13,9 +13,13 @@ const CLOCK_SAMPLE_BUDGET = 250;
 const NOISE_WIDTH = 5;
 
 /** Depends only on the plan, never on a clock, so that results repeat on every device. */
-function getSampleCount({ scenario, isSingleCalendar }: ActivityGraph): number {
-  const budget = isSingleCalendar ? SAMPLE_BUDGET : CLOCK_SAMPLE_BUDGET;
-  return Math.min(MAX_SAMPLE_COUNT, Math.ceil(budget / Math.sqrt(scenario.network.graph.steps.length)));
+function getSampleCount(activityCount: number, budget: number): number {
+  return Math.min(MAX_SAMPLE_COUNT, Math.ceil(budget / Math.sqrt(activityCount)));
+}
+
+/** Returns about how many times `searchSolution` yields. Each sample schedules every activity three times. */
+export function estimateSearchStepCount(activityCount: number): number {
+  return getSampleCount(activityCount, SAMPLE_BUDGET) * 3 * Math.ceil(activityCount / BATCH_SIZE);
 }
 
 function compareOutcomes(first: Solution, second: Solution): number {
@@ -65,8 +69,8 @@ function getSolutionPriorities({ activities }: ActivityGraph, { startOffsets, co
 }
 
 function* runSample(graph: ActivityGraph, priorities: number[]): Job<Solution> {
-  const solution = yield* scaleProgress(generateSolution(graph, priorities), 0, 1 / 3);
-  return selectBetter(solution, yield* scaleProgress(justifySolution(graph, solution), 1 / 3, 1));
+  const solution = yield* generateSolution(graph, priorities);
+  return selectBetter(solution, yield* justifySolution(graph, solution));
 }
 
 /**
@@ -78,15 +82,16 @@ export function* searchSolution(graph: ActivityGraph): Job<Solution> {
   const noiseMinutes = NOISE_WIDTH * getMeanDuration(graph);
   const addNoise = (priority: number): number => priority + getRandom() * noiseMinutes;
   const rulePriorities = getRulePriorities(graph);
-  const sampleCount = getSampleCount(graph);
+  const budget = graph.isSingleCalendar ? SAMPLE_BUDGET : CLOCK_SAMPLE_BUDGET;
+  const sampleCount = getSampleCount(graph.scenario.network.graph.steps.length, budget);
 
-  let best = yield* scaleProgress(runSample(graph, rulePriorities[0]), 0, 1 / sampleCount);
+  let best = yield* runSample(graph, rulePriorities[0]);
   let current = best;
   for (let index = 1; index < sampleCount; index++) {
     const priorities =
       rulePriorities[index] ??
       (index < sampleCount / 3 ? rulePriorities[0] : getSolutionPriorities(graph, current)).map(addNoise);
-    const solution = yield* scaleProgress(runSample(graph, priorities), index / sampleCount, (index + 1) / sampleCount);
+    const solution = yield* runSample(graph, priorities);
     // Following an equally good solution lets the search cross a plateau.
     if (compareOutcomes(solution, current) <= 0) current = solution;
     best = selectBetter(best, solution);

@@ -5,7 +5,7 @@ import { createClockScheduler } from './clock-scheduling';
 import { createOffsetScheduler } from './offset-scheduling';
 import type { Activity, ActivityGraph, Solution } from './types';
 
-const BATCH_SIZE = 64;
+export const BATCH_SIZE = 64;
 /** Keys are rounded to 1 / `KEY_SCALE` minutes and capped, which keeps a packed entry an exact integer. */
 const KEY_SCALE = 64;
 const MAX_KEY = 2 ** 31;
@@ -51,7 +51,7 @@ export function* generateSolution(graph: ActivityGraph, priorities: number[], mi
     ? createOffsetScheduler(graph, solution, minOffset)
     : createClockScheduler(graph, solution);
   for (let index = 0; index < order.length; index += BATCH_SIZE) {
-    yield index / order.length;
+    yield;
     order.slice(index, index + BATCH_SIZE).forEach(scheduleActivity);
   }
   return solution;

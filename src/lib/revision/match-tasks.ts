@@ -125,7 +125,7 @@ function* matchByPosition({ matchByKey }: TaskMatcher): Job<void> {
   for (let round = 0; round < MAX_ROUND_COUNT; round++) {
     let matchCount = matchByKey(getSiblingName, 'pair-equal-counts');
     for (const getKey of SAME_NAME_KEYS) matchCount += matchByKey(getKey);
-    yield 0.5;
+    yield;
     if (matchCount === 0) matchCount = matchByKey(getSiblingName, 'pair') || matchByKey(getName);
     if (matchCount === 0) for (const getKey of RENAME_KEYS) matchCount += matchByKey(getKey);
     if (matchCount === 0) return;
@@ -137,7 +137,7 @@ function* matchByPosition({ matchByKey }: TaskMatcher): Job<void> {
 export function* matchTasks(local: Project, file: Project): Job<TaskMatches> {
   const matcher = createTaskMatcher(local, file);
   const { matchByKey } = matcher;
-  yield 0.1;
+  yield;
   const identifiers = (['externalId', 'code'] as const)
     .map(
       (field): KeyGetter =>
@@ -145,14 +145,14 @@ export function* matchTasks(local: Project, file: Project): Job<TaskMatches> {
           project.tasks[index][field],
     )
     .filter((getIdentifier) => isStableIdentifier(matcher, getIdentifier));
-  yield 0.2;
+  yield;
   if (local.originId === file.originId) matchByKey(({ project }, index) => project.tasks[index].id);
   for (const getIdentifier of identifiers) matchByKey(combineKeys(getIdentifier, getName));
-  yield 0.3;
+  yield;
   matchByKey(getName);
   for (const getIdentifier of identifiers) matchRenamedByIdentifier(matcher, getIdentifier);
   matchByKey(getPath, 'pair-equal-counts');
-  yield 0.4;
+  yield;
   yield* matchByPosition(matcher);
 
   const matches = new Map<string, string>();

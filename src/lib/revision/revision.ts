@@ -118,7 +118,7 @@ function createKeptTask(task: Task, actualFixedCost: number | null): Task {
 /** Builds the plan of `importedFile` with the progress, costs and notes of `local`, and compares the two. */
 export function* prepareRevision(local: Project, importedFile: Project, choices: RevisionChoices): Job<Revision> {
   const file = alignFile(local, importedFile, choices.matches);
-  yield 0.2;
+  yield;
   const { resources, assignments, ownCosts } = carryCosts(local, file);
   const localFields = local.customFields.filter(({ id }) => !file.customFields.some((field) => field.id === id));
   const conflicts: ProgressConflict[] = [];
@@ -166,9 +166,9 @@ export function* prepareRevision(local: Project, importedFile: Project, choices:
     ],
     tasks: file.tasks.map(carryRecords),
   };
-  yield 0.4;
+  yield;
   getSchedule(revised);
-  yield 0.7;
+  yield;
   const comparison = compareProjects(local, revised);
   const keptTasks = local.tasks
     .filter(({ id }) => findTaskIndex(file, id) === undefined)

@@ -2,7 +2,7 @@ import { getWorkMinutes } from '../../analysis/work';
 import { getEarlierDate } from '../../calendar/epoch-day';
 import { toStartInstant, type Instant } from '../../calendar/instant';
 import { resolveStartInstant } from '../../calendar/stored-dates';
-import { mapInBatches, scaleProgress, type Job } from '../../jobs/job';
+import { mapInBatches, type Job } from '../../jobs/job';
 import { getResource } from '../../model/assignment-index';
 import { getOutline, NO_PARENT } from '../../model/outline';
 import { isFixedConstraint, isUnstartedAlap } from '../../model/records';
@@ -133,11 +133,9 @@ export function* keepDates(project: Project, targets: TargetDates[], options: Ke
   if (findDifferingNodes(project, targets).length === 0) return project;
   let sourceProject = project;
   for (let round = 1; ; round++) {
-    const [from, to] = [(round - 1) / MAX_ROUND_COUNT, round / MAX_ROUND_COUNT];
-    yield from;
-    const adjustJob = adjustProject(sourceProject, targets, options);
-    const adjustedProject = keepAssignmentWork(project, yield* scaleProgress(adjustJob, from, to));
-    yield to;
+    yield;
+    const adjustedProject = keepAssignmentWork(project, yield* adjustProject(sourceProject, targets, options));
+    yield;
     const alapIndexes = findDifferingAlapIndexes(adjustedProject, targets);
     if (alapIndexes.size === 0 || round === MAX_ROUND_COUNT) return adjustedProject;
 

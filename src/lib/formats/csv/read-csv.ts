@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 
-import { mapInBatches, scaleProgress, type Job } from '../../jobs/job';
+import { mapInBatches, type Job } from '../../jobs/job';
 import type { DraftReader } from '../shared/project-reader';
 import { MAX_TITLE_ROW_COUNT, scoreHeader } from '../shared/table/find-table';
 import { unguardFormula } from '../shared/table/formula-guard';
@@ -61,7 +61,7 @@ function* detectDelimiter(text: string, newline: Newline): Job<string> {
       const sameWidthCount = record.length > 1 ? records.filter(({ length }) => length === record.length).length : 0;
       const score = headerScore * MAX_TITLE_ROW_COUNT * 4 + sameWidthCount;
       if (score > best.score) best = { delimiter: record.length > 1 ? delimiter : SINGLE_COLUMN_DELIMITER, score };
-      yield 0;
+      yield;
     }
   }
   return best.delimiter;
@@ -97,6 +97,6 @@ function* parseRows(fileText: string): Job<Row[]> {
 }
 
 export const readCsv: DraftReader = function* (bytes, options) {
-  const rows = yield* scaleProgress(parseRows(decodeText(bytes, options.encoding)), 0, 0.2);
-  return yield* scaleProgress(readSheets([{ rows, serialEpochDay: SERIAL_EPOCH_DAY }], options), 0.2, 1);
+  const rows = yield* parseRows(decodeText(bytes, options.encoding));
+  return yield* readSheets([{ rows, serialEpochDay: SERIAL_EPOCH_DAY }], options);
 };

@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 
 import { toIsoDate } from '../../calendar/epoch-day';
 import { toStoredDate } from '../../calendar/instant';
-import { mapInBatches, scaleProgress } from '../../jobs/job';
+import { mapInBatches } from '../../jobs/job';
 import { listFormatLosses } from '../shared/losses/list-losses';
 import type { ProjectWriter } from '../shared/project-writer';
 import { buildTaskTable } from '../shared/table/build-task-table';
@@ -36,9 +36,9 @@ function formatRow(cells: OutputCell[]): string {
 export const csvWriter: ProjectWriter = {
   listLosses: (project) => listFormatLosses(project, CSV_CAPABILITIES),
   *write(project) {
-    const taskTable = yield* scaleProgress(buildTaskTable(project, { isOnlyTable: true }), 0, 0.4);
+    const taskTable = yield* buildTaskTable(project, { isOnlyTable: true });
     const { columns, rows } = appendSettingColumns(taskTable, listCsvSettings(project));
-    const lines = yield* scaleProgress(mapInBatches(rows, formatRow), 0.4, 1);
+    const lines = yield* mapInBatches(rows, formatRow);
     return encodeUtf8(BYTE_ORDER_MARK + formatRow(columns.map(({ header }) => header)) + lines.join(''));
   },
 };

@@ -1,3 +1,5 @@
+import { estimateProgress, type Job } from '../../jobs/job';
+import type { Project } from '../../model/types';
 import { csvWriter } from '../csv/write-csv';
 import { FORMAT_LABELS, type FormatId } from '../shared/format-labels';
 import { ganWriter } from '../gan/write-gan';
@@ -33,6 +35,21 @@ export const EXPORT_FORMATS: readonly ExportFormat[] = [
   defineFormat('xlsx', 'xlsx', 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet', xlsxWriter),
   defineFormat('csv', 'csv', 'text/csv', csvWriter),
 ];
+
+/** How many tasks of a typical plan one step of its export handles. Only the progress bar depends on it. */
+const TASKS_PER_STEP: Record<ExportFormatId, number> = {
+  gan: 1000,
+  mspdi: 5,
+  mpx: 45,
+  planner: 12,
+  ganttproject: 16,
+  xlsx: 4,
+  csv: 16,
+};
+
+export function exportFile(project: Project, { id, writer }: ExportFormat): Job<Uint8Array> {
+  return estimateProgress(writer.write(project), project.tasks.length / TASKS_PER_STEP[id]);
+}
 
 /** Returns the format with the longest extension that `fileName` ends in, or undefined. */
 export function findExportFormat(fileName: string): ExportFormat | undefined {

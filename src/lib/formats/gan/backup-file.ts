@@ -76,8 +76,8 @@ function encodeHeader({ date, projects, omittedNames }: BackupInput): Uint8Array
 export function* writeBackup(input: BackupInput): Job<Uint8Array[]> {
   const maxByteCount = LIMITS.fileBytes - encodeHeader(input).length;
   const parts: BackupPart[] = [];
-  for (const [index, item] of input.projects.entries()) {
-    yield index / input.projects.length;
+  for (const item of input.projects) {
+    yield;
     const line = encodeUtf8(`${serializeProject(item.project)}\n`);
     const part = parts.find(({ byteCount }) => byteCount + line.length <= maxByteCount);
     if (part === undefined) {

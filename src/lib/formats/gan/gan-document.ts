@@ -80,7 +80,7 @@ const getCompiledSchema = memoizeByReference((schema: typeof projectSchema) => z
 
 function* readDocument(text: string): Job<GanDocument> {
   const document = parseJson(text);
-  yield 0.4;
+  yield;
   if (document?.format !== FORMAT_NAME) throw new UnreadableFileError('It is not a Ganttfold plan.');
   const wasMigrated = document.formatVersion !== FORMAT_VERSION;
 
@@ -95,7 +95,7 @@ function* readDocument(text: string): Job<GanDocument> {
     throw wasMigrated ? new MigrationError(result.error) : new UnreadableFileError(describeSchemaIssue(result.error));
   }
   const project = document.formatVersion === 1 ? stampVersion1Values(result.data) : result.data;
-  yield 0.8;
+  yield;
   try {
     refuseViolation(findDateRangeViolation(getSchedule(project)));
   } catch (error) {

@@ -6,7 +6,7 @@ export const ganWriter: ProjectWriter = {
   listLosses: () => [],
   *write(project) {
     const text = serializeProject(project);
-    yield 0.5;
+    yield;
     return encodeUtf8(text);
   },
 };

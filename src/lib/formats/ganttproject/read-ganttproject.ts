@@ -1,7 +1,7 @@
 import { MAX_DAY, toEpochDay, toIsoDate } from '../../calendar/epoch-day';
 import { getWorkingDays, type WorkingDays } from '../../calendar/working-days';
 import { addToGroup } from '../../collections';
-import { mapInBatches, mapJobs, scaleProgress, type Job } from '../../jobs/job';
+import { mapInBatches, mapJobs, type Job } from '../../jobs/job';
 import { LIMITS } from '../../model/limits';
 import type { CustomField, IsoDate } from '../../model/types';
 import type {
@@ -175,15 +175,14 @@ function* readBaselines(
   const baselines: DraftBaseline[] = [];
   const entriesByKey = new Map<string, DraftBaselineEntry[]>();
   function* readBaseline(markup: string, baselineKey: string): Job<void> {
-    const baseline = yield* scaleProgress(splitRecords(markup, ['previous-task']), 0, 0.2);
+    const baseline = yield* splitRecords(markup, ['previous-task']);
     baselines.unshift({ key: baselineKey, name: getText(baseline.root, '@name') ?? '' });
-    const entryJob = mapRecords(baseline.records['previous-task'], (entry) => {
+    yield* mapRecords(baseline.records['previous-task'], (entry) => {
       const span = readSpan(entry);
       const finish = findFinish(span, workingDays);
       if (finish === undefined) return;
       addToGroup(entriesByKey, getKey(entry), { baselineKey, ...span, start: span.start!, finish });
     });
-    yield* scaleProgress(entryJob, 0.2, 1);
   }
   yield* mapJobs(records, (markup, index) => readBaseline(markup, String(index)));
   return { baselines, entriesByKey };
@@ -199,29 +198,26 @@ function toCustomField(property: XmlElement): CustomField {
 }
 
 export const readGanttProject: ProjectReader = function* (bytes, { encoding }) {
-  const documentJob = parseNestedDocument(bytes, { linkName: 'depend', recordNames: RECORD_NAMES, encoding });
-  const { root, records, tasks: nestedTasks } = yield* scaleProgress(documentJob, 0, 0.55);
+  const {
+    root,
+    records,
+    tasks: nestedTasks,
+  } = yield* parseNestedDocument(bytes, { linkName: 'depend', recordNames: RECORD_NAMES, encoding });
   const warnings = createReaderWarnings();
-  const spanJob = mapInBatches(nestedTasks, ({ element }) => readSpan(element));
-  const spans = yield* scaleProgress(spanJob, 0.55, 0.6);
+  const spans = yield* mapInBatches(nestedTasks, ({ element }) => readSpan(element));
   const calendar = readGanttProjectCalendar(root, listPlanYears(spans));
   const workingDays = getWorkingDays(createDraftTime([calendar]));
 
   const vacations = readVacations(root);
-  const resourceJob = mapRecords(records.resource, (element) =>
+  const resources = yield* mapRecords(records.resource, (element) =>
     readResource(element, vacations.get(getKey(element)), warnings),
   );
-  const resources = yield* scaleProgress(resourceJob, 0.6, 0.62);
-  const assignments = yield* scaleProgress(mapRecords(records.allocation, readAllocation), 0.62, 0.72);
+  const assignments = yield* mapRecords(records.allocation, readAllocation);
   const vacationsByKey = new Map<string, Vacation[]>();
   for (const { taskKey, resourceKey } of assignments) {
     for (const vacation of vacations.get(resourceKey) ?? []) addToGroup(vacationsByKey, taskKey, vacation);
   }
-  const { baselines, entriesByKey } = yield* scaleProgress(
-    readBaselines(records['previous-tasks'], workingDays),
-    0.72,
-    0.85,
-  );
+  const { baselines, entriesByKey } = yield* readBaselines(records['previous-tasks'], workingDays);
 
   const properties = listCustomProperties(root);
   const context: ReadContext = {
@@ -241,7 +237,7 @@ export const readGanttProject: ProjectReader = function* (bytes, { encoding }) {
     calendars: [calendar],
     customFields: properties.map(toCustomField),
     baselines,
-    tasks: yield* scaleProgress(mapInBatches(nestedTasks, readTaskAndLinks), 0.85, 1),
+    tasks: yield* mapInBatches(nestedTasks, readTaskAndLinks),
     dependencies,
     resources,
     assignments,

@@ -1,7 +1,7 @@
 import { getWorkMinutes } from '../../analysis/work';
 import { toDays } from '../../calendar/durations';
 import { addDays, getEarlierDate, removeTime, toIsoDate } from '../../calendar/epoch-day';
-import { mapJobs, scaleProgress, type Job } from '../../jobs/job';
+import { mapJobs, type Job } from '../../jobs/job';
 import { getResource, getTaskAssignments } from '../../model/assignment-index';
 import { toMajorUnits } from '../../model/money';
 import { getTaskIndex } from '../../model/outline';
@@ -184,7 +184,7 @@ function* buildBaselines(context: WriteContext): Job<string> {
 
 function* writeGanttProject(project: Project): Job<Uint8Array> {
   const schedule = getSchedule(project);
-  yield 0;
+  yield;
   const workResources = project.resources.filter(({ type }) => type === 'work');
   const resourceIds = assignFileIds(workResources, MIN_FILE_ID);
   const context: WriteContext = {
@@ -193,12 +193,10 @@ function* writeGanttProject(project: Project): Job<Uint8Array> {
     resourceIds: new Map(workResources.map(({ id }, index) => [id, resourceIds[index]])),
   };
   const links = listTaskLinks(schedule, 'predecessor');
-  const taskJob = buildNestedTasks(schedule.tasks, (node) => buildTask(context, node, links[node.index]));
-  const tasks = yield* scaleProgress(taskJob, 0, 0.6);
-  const resourceJob = buildRecords('resource', workResources, (resource) => buildResource(context, resource));
-  const resources = yield* scaleProgress(resourceJob, 0.6, 0.65);
-  const allocations = yield* scaleProgress(buildAllocations(context), 0.65, 0.8);
-  const previous = yield* scaleProgress(buildBaselines(context), 0.8, 1);
+  const tasks = yield* buildNestedTasks(schedule.tasks, (node) => buildTask(context, node, links[node.index]));
+  const resources = yield* buildRecords('resource', workResources, (resource) => buildResource(context, resource));
+  const allocations = yield* buildAllocations(context);
+  const previous = yield* buildBaselines(context);
   const root: XmlFields = {
     '@name': project.name,
     '@company': '',

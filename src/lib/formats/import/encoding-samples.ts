@@ -1,4 +1,4 @@
-import { scaleProgress, type Job } from '../../jobs/job';
+import type { Job } from '../../jobs/job';
 import { extractXerNames, isXer } from '../primavera/xer-encoding';
 import { decodeText, EncodingError } from '../shared/text-codec';
 
@@ -51,7 +51,7 @@ function sampleValues(text: string): string[] {
 /** Lists the common encodings in which `fileBytes` are valid text, each with a few values as it reads them. */
 export function* listEncodingSamples(fileBytes: Uint8Array): Job<EncodingSample[]> {
   // An XER file starts with currency symbols, which say nothing about its names and can be invalid in their encoding.
-  const bytes = isXer(fileBytes) ? yield* scaleProgress(extractXerNames(fileBytes), 0, 0) : fileBytes;
+  const bytes = isXer(fileBytes) ? yield* extractXerNames(fileBytes) : fileBytes;
   const samples: EncodingSample[] = [];
   for (const [index, { encoding, label }] of COMMON_ENCODINGS.entries()) {
     yield index / COMMON_ENCODINGS.length;

@@ -1,6 +1,6 @@
 import { findDifferingNodes, keepDates } from '../../edits/keep-dates/keep-dates';
 import type { TargetDates } from '../../edits/keep-dates/target-dates';
-import { scaleProgress, type Job } from '../../jobs/job';
+import type { Job } from '../../jobs/job';
 import type { Project } from '../../model/types';
 import { findDateRangeViolation, getSchedule } from '../../schedule/calculate-schedule';
 import { formatCount } from '../../text/quantities';
@@ -34,10 +34,10 @@ export function listScheduleWarnings(project: Project): FileWarning[] {
 
 /** Returns `applied` unless its status date takes a task off the stored dates that it shows in `unapplied`. */
 function* selectStatusDateUse(applied: Project, unapplied: Project, storedDates: TargetDates[]): Job<Project> {
-  yield 0;
+  yield;
   const appliedNodes = findDifferingNodes(applied, storedDates);
   if (appliedNodes.length === 0) return applied;
-  yield 0.5;
+  yield;
   const unappliedIndexes = new Set(findDifferingNodes(unapplied, storedDates).map(({ index }) => index));
   return appliedNodes.every(({ index }) => unappliedIndexes.has(index)) ? applied : unapplied;
 }
@@ -45,15 +45,15 @@ function* selectStatusDateUse(applied: Project, unapplied: Project, storedDates:
 /** Returns the project of each mode. */
 function* buildProjects({ project, storedDates }: NormalizedDraft): Job<{ keep: Project; recalculate: Project }> {
   const applied = { ...project, isStatusDateApplied: true };
-  const keptApplied = yield* scaleProgress(keepDates(applied, storedDates, { canPin: true }), 0, 0.4);
+  const keptApplied = yield* keepDates(applied, storedDates, { canPin: true });
   if (project.statusDate === null || keptApplied === applied) return { keep: keptApplied, recalculate: applied };
 
-  const keptUnapplied = yield* scaleProgress(keepDates(project, storedDates, { canPin: true }), 0.4, 0.8);
+  const keptUnapplied = yield* keepDates(project, storedDates, { canPin: true });
   // A plan that agrees without the status date gains no adjustment for the sake of applying it.
   if (keptUnapplied === project) return { keep: project, recalculate: project };
   return {
-    keep: yield* scaleProgress(selectStatusDateUse(keptApplied, keptUnapplied, storedDates), 0.8, 0.9),
-    recalculate: yield* scaleProgress(selectStatusDateUse(applied, project, storedDates), 0.9, 1),
+    keep: yield* selectStatusDateUse(keptApplied, keptUnapplied, storedDates),
+    recalculate: yield* selectStatusDateUse(applied, project, storedDates),
   };
 }
 
@@ -67,12 +67,12 @@ function buildOutcome(draft: ProjectDraft, normalized: NormalizedDraft, project:
 }
 
 function* buildResult(draft: ProjectDraft, options: ImportOptions): Job<ImportResult> {
-  const normalized = yield* scaleProgress(normalizeDraft(draft, options), 0, 0.5);
-  yield 0.5;
-  const projects = yield* scaleProgress(buildProjects(normalized), 0.5, 0.95);
+  const normalized = yield* normalizeDraft(draft, options);
+  yield;
+  const projects = yield* buildProjects(normalized);
   refuseViolation(findDateRangeViolation(getSchedule(projects.keep)));
   const keep = buildOutcome(draft, normalized, projects.keep);
-  yield 0.95;
+  yield;
 
   const canRecalculate = findDateRangeViolation(getSchedule(projects.recalculate)) === null;
   const isChanged =

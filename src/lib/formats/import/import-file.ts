@@ -1,4 +1,4 @@
-import { scaleProgress, type Job } from '../../jobs/job';
+import { estimateProgress, type Job } from '../../jobs/job';
 import { FORMAT_LABELS, type FormatId } from '../shared/format-labels';
 import { readProject } from '../gan/gan-document';
 import type { DraftReader } from '../shared/project-reader';
@@ -15,14 +15,26 @@ export interface FileImportResult extends ImportResult {
   canChooseEncoding: boolean;
 }
 
-const READING_SHARE = 0.85;
+/** How much of a typical file one step of its import handles. Only the progress bar depends on it. */
+const BYTES_PER_STEP: Record<FormatId, number> = {
+  gan: 300_000,
+  mpp: 16_000,
+  mspdi: 4000,
+  xer: 3000,
+  p6xml: 2000,
+  mpx: 2000,
+  planner: 1800,
+  ganttproject: 1400,
+  csv: 300,
+  xlsx: 60,
+};
 const EXTENSION = /(\.ganttproject)?\.\w{1,8}$/i;
 
 /** The copy gets a new project ID, and keeps the `originId` and task IDs that Merge matches on. */
 function* importNativeFile(bytes: Uint8Array, { createId, encoding }: ImportOptions): Job<ImportResult> {
   const text = decodeText(bytes, encoding);
-  yield 0.3;
-  const storedProject = yield* scaleProgress(readProject(text), 0.3, 1);
+  yield;
+  const storedProject = yield* readProject(text);
   const project = { ...storedProject, id: createId() };
   const dateReport = { matchCount: project.tasks.length, adjustedCount: 0, differences: [], uncertainTaskNames: [] };
   const outcome = { project, dateReport, warnings: listScheduleWarnings(storedProject) };
@@ -34,20 +46,19 @@ function* importForeignFile(
   readDraft: DraftReader,
   options: ImportOptions,
 ): Job<ImportResult> {
-  const draft = yield* scaleProgress(readDraft(bytes, options), 0, READING_SHARE);
+  const draft = yield* readDraft(bytes, options);
   const namedDraft = { ...draft, name: draft.name?.trim() || name.replace(EXTENSION, '') };
-  return yield* scaleProgress(importDraft(namedDraft, options), READING_SHARE, 1);
+  return yield* importDraft(namedDraft, options);
 }
 
 /** Imports a file of any supported format. Throws `UnreadableFileError`, or a subclass that asks the user a question. */
 export function* importFile(file: ImportedFile, options: ImportOptions): Job<FileImportResult> {
   const format = detectFormat(file);
   // Lets the progress screen paint before the first library call.
-  yield 0;
-  const result =
-    format === 'gan'
-      ? yield* importNativeFile(file.bytes, options)
-      : yield* importForeignFile(file, DRAFT_READERS[format], options);
+  yield;
+  const job =
+    format === 'gan' ? importNativeFile(file.bytes, options) : importForeignFile(file, DRAFT_READERS[format], options);
+  const result = yield* estimateProgress(job, file.bytes.length / BYTES_PER_STEP[format]);
   const canChooseEncoding = ['csv', 'mpx', 'xer'].includes(format) || options.encoding !== undefined;
   return { ...result, format, formatLabel: FORMAT_LABELS[format], canChooseEncoding };
 }

@@ -1,7 +1,7 @@
 import { removeTime } from '../../calendar/epoch-day';
 import { toStartInstant } from '../../calendar/instant';
 import type { TargetDates } from '../../edits/keep-dates/target-dates';
-import { scaleProgress, type Job } from '../../jobs/job';
+import type { Job } from '../../jobs/job';
 import { LIMITS } from '../../model/limits';
 import { findCountViolation, findLimitViolation } from '../../model/project-limits';
 import { currencySchema } from '../../model/value-schemas';
@@ -90,12 +90,10 @@ export function* normalizeDraft(draft: ProjectDraft, options: ImportOptions): Jo
 
   const customFieldIdByKey = new Map([...customFieldByKey].map(([key, { id }]) => [key, id]));
   const context = { repairs, calendars, customFieldIdByKey, createId };
-  const normalizedTasks = yield* scaleProgress(normalizeTasks(draft.tasks, context), 0, 0.4);
-  const dependencyJob = normalizeDependencies(draft.dependencies, normalizedTasks, context);
-  const { dependencies, lagPercents } = yield* scaleProgress(dependencyJob, 0.4, 0.55);
-  const resourceJob = normalizeResources(draft, normalizedTasks, context);
-  const { tasks, resources, assignments } = yield* scaleProgress(resourceJob, 0.55, 0.7);
-  const baselines = yield* scaleProgress(normalizeBaselines(draft, tasks, timestamp, context), 0.7, 0.8);
+  const normalizedTasks = yield* normalizeTasks(draft.tasks, context);
+  const { dependencies, lagPercents } = yield* normalizeDependencies(draft.dependencies, normalizedTasks, context);
+  const { tasks, resources, assignments } = yield* normalizeResources(draft, normalizedTasks, context);
+  const baselines = yield* normalizeBaselines(draft, tasks, timestamp, context);
   const start = findProjectStart(repairs.repairDate(draft.start, name), normalizedTasks, context);
   const unresolvedProject: Project = {
     ...emptyProject,
@@ -110,8 +108,11 @@ export function* normalizeDraft(draft: ProjectDraft, options: ImportOptions): Jo
   refuseViolation(findLimitViolation(unresolvedProject));
   const { storedDates } = normalizedTasks;
   const elapsedDelays = draft.tasks.map((task) => task.elapsedLevelingDelayMinutes ?? 0);
-  const resolveJob = resolveCalculatedValues(unresolvedProject, { lagPercents, elapsedDelays, storedDates }, repairs);
-  const resolvedProject = yield* scaleProgress(resolveJob, 0.8, 1);
+  const resolvedProject = yield* resolveCalculatedValues(
+    unresolvedProject,
+    { lagPercents, elapsedDelays, storedDates },
+    repairs,
+  );
   const backdatedProject = backdateProgress(resolvedProject, tasks, options.today, start === undefined);
   const pricedProject = priceUnexplainedCosts(backdatedProject, draft.tasks, repairs);
   return {

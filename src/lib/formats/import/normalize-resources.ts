@@ -1,7 +1,7 @@
 import { calculateAssignmentCost } from '../../analysis/cost';
 import { toMinutes } from '../../calendar/durations';
 import { getCalendarTime } from '../../calendar/project-calendars';
-import { mapInBatches, scaleProgress, type Job } from '../../jobs/job';
+import { mapInBatches, type Job } from '../../jobs/job';
 import { LIMITS } from '../../model/limits';
 import { createAssignment, createResource } from '../../model/records';
 import type { Assignment, Resource, Task } from '../../model/types';
@@ -110,19 +110,18 @@ export function* normalizeResources(
 ): Job<NormalizedResources> {
   const { warnings } = context.repairs;
   const resourceByKey = new Map<string, Resource>();
-  const resourceJob = mapInBatches(draft.resources, (draftResource) => {
+  const resources = yield* mapInBatches(draft.resources, (draftResource) => {
     const resource = normalizeResource(draftResource, context);
     if (resourceByKey.has(draftResource.key)) warnings.add('duplicate-id', resource.name);
     else resourceByKey.set(draftResource.key, resource);
     return resource;
   });
-  const resources = yield* scaleProgress(resourceJob, 0, 0.2);
 
   const { merged, repeated } = mergeAssignments(draft.assignments);
   for (const { resourceKey } of repeated) warnings.add('duplicate-assignment', resourceByKey.get(resourceKey)?.name);
 
   const tasks = [...unpricedTasks];
-  const assignmentJob = mapInBatches(merged, (draftAssignment) => {
+  const assignments = (yield* mapInBatches(merged, (draftAssignment) => {
     const taskIndex = indexByKey.get(draftAssignment.taskKey);
     const resource = resourceByKey.get(draftAssignment.resourceKey);
     if (taskIndex === undefined || resource === undefined) {
@@ -138,7 +137,6 @@ export function* normalizeResources(
     tasks[taskIndex] = addToPrice(task, cost, assignment.actualCost, context.repairs);
     warnings.add('summary-assignment', task.name);
     return null;
-  });
-  const assignments = (yield* scaleProgress(assignmentJob, 0.2, 1)).filter((assignment) => assignment !== null);
+  })).filter((assignment) => assignment !== null);
   return { resources, assignments, tasks };
 }

@@ -99,7 +99,7 @@ export function* resolveCalculatedValues(
     project.tasks.some((task) => lacksActualDate(task) || hasStartedRemainingWork(task));
   if (!hasUnresolvedValues) return project;
   const scenario = createScenario(project);
-  yield 0;
+  yield;
   yield* mapInBatches(scenario.network.graph.steps, (step) => {
     const node = scenario.network.tasks[step.taskIndex];
     if (step.kind !== 'roll-up') resolvePercentLags(scenario, node, values, repairs);

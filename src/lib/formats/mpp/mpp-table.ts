@@ -108,7 +108,7 @@ export function* readVariableValues(storage: MppStorage, storageName: string): J
     if (totalByteCount > data.byteLength) refuseMpp('damaged');
     if (!values.has(fieldId)) values.set(fieldId, new Map());
     values.get(fieldId)!.set(meta.getInt32(itemOffset, true), value);
-    if (index % BATCH_SIZE === 0) yield index / itemCount;
+    if (index % BATCH_SIZE === 0) yield;
   }
   return values;
 }
@@ -153,7 +153,7 @@ export function* readTable(storage: MppStorage, { storageName, number, uidField 
   const { meta, itemCount, itemByteCount } = blocks[0];
   if (itemCount > MAX_ROW_COUNT) refuseMpp('damaged');
   for (let index = 0; index < itemCount; index++) {
-    if (index % BATCH_SIZE === 0) yield 1;
+    if (index % BATCH_SIZE === 0) yield;
     if (meta.getUint8(index * itemByteCount) & FIXED_ITEM.deletedOrBlankFlags) continue;
     const uid = decodeInteger(getFixedValue(blocks, index, fields.get(uidField)!)) ?? -1;
     if (uid >= 0) rows.push(createRow(index, uid));

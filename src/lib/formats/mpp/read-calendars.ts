@@ -1,4 +1,4 @@
-import { mapInBatches, scaleProgress, type Job } from '../../jobs/job';
+import { mapInBatches, type Job } from '../../jobs/job';
 import { MINUTES_PER_DAY, WEEKDAYS } from '../../model/calendars';
 import type { TimeInterval } from '../../model/types';
 import { TENTHS_PER_MINUTE } from '../shared/microsoft-project/codes';
@@ -132,8 +132,8 @@ function checkBaseLoops(calendars: CalendarRecord[]): void {
 export function* readCalendars(storage: MppStorage): Job<Pick<ProjectRecords, 'calendars' | 'calendarUid'>> {
   const defaultData = storage.props.get(DEFAULT_WEEK_KEY);
   const defaultWeek = defaultData === undefined ? [] : readWeek(defaultData);
-  const { rows } = yield* scaleProgress(readTable(storage, CALENDAR_TABLE), 0, 0.5);
-  const records = yield* scaleProgress(mapInBatches(rows, readCalendar), 0.5, 1);
+  const { rows } = yield* readTable(storage, CALENDAR_TABLE);
+  const records = yield* mapInBatches(rows, readCalendar);
   checkBaseLoops(records);
   const baseRecords = records.filter(({ name, baseUid }) => name !== undefined && baseUid === undefined);
   const calendarName = decodeString(storage.props.get(PROJECT_CALENDAR_NAME_KEY));

@@ -1,5 +1,5 @@
 import { addToGroup } from '../../collections';
-import { mapInBatches, scaleProgress, type Job } from '../../jobs/job';
+import { mapInBatches, type Job } from '../../jobs/job';
 import { findCountViolation } from '../../model/project-limits';
 import { toLag } from '../shared/microsoft-project/codes';
 import type { LinkRecord } from '../shared/microsoft-project/records';
@@ -13,10 +13,10 @@ const FIELD = { predecessorUid: 2, successorUid: 5, type: 7, lag: 9, lagFormat: 
 
 /** Returns the links by the UID of their successor. */
 export function* readLinks(storage: MppStorage): Job<Map<number | undefined, LinkRecord[]>> {
-  const { rows } = yield* scaleProgress(readTable(storage, LINK_TABLE), 0, 0.3);
+  const { rows } = yield* readTable(storage, LINK_TABLE);
   refuseViolation(findCountViolation({ dependencyCount: rows.length }));
   const linksByUid = new Map<number | undefined, LinkRecord[]>();
-  const linkJob = mapInBatches(rows, (row) => {
+  yield* mapInBatches(rows, (row) => {
     const successorUid = decodeInteger(row.getValue(FIELD.successorUid));
     const lagFormat = decodeInteger(row.getValue(FIELD.lagFormat));
     addToGroup(linksByUid, successorUid, {
@@ -26,6 +26,5 @@ export function* readLinks(storage: MppStorage): Job<Map<number | undefined, Lin
       lagFormat,
     });
   });
-  yield* scaleProgress(linkJob, 0.3, 1);
   return linksByUid;
 }

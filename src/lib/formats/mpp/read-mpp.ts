@@ -1,4 +1,4 @@
-import { scaleProgress, type Job } from '../../jobs/job';
+import type { Job } from '../../jobs/job';
 import type { ProjectDraft } from '../shared/draft';
 import { buildDraft } from '../shared/microsoft-project/build-draft';
 import type { ProjectRecords } from '../shared/microsoft-project/records';
@@ -23,11 +23,11 @@ const PROJECT_KEY = {
 
 function* readRecords(bytes: Uint8Array): Job<ProjectRecords> {
   const storage = openStorage(bytes);
-  yield 0.3;
-  const { calendars, calendarUid } = yield* scaleProgress(readCalendars(storage), 0.3, 0.35);
-  const tasks = yield* scaleProgress(readTasks(storage), 0.35, 0.8);
+  yield;
+  const { calendars, calendarUid } = yield* readCalendars(storage);
+  const tasks = yield* readTasks(storage);
   const taskUids = new Set(tasks.map(({ uid }) => uid));
-  const { resources, assignments } = yield* scaleProgress(readResources(storage, taskUids), 0.8, 1);
+  const { resources, assignments } = yield* readResources(storage, taskUids);
   const { props } = storage;
   return {
     title: decodeString(props.get(PROJECT_KEY.title)),
@@ -59,6 +59,6 @@ function* readMppRecords(bytes: Uint8Array): Job<ProjectRecords> {
 }
 
 export function* readMpp(bytes: Uint8Array): Job<ProjectDraft> {
-  const records = yield* scaleProgress(readMppRecords(bytes), 0, 0.9);
-  return yield* scaleProgress(buildDraft(records), 0.9, 1);
+  const records = yield* readMppRecords(bytes);
+  return yield* buildDraft(records);
 }

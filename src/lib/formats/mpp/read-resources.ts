@@ -1,4 +1,4 @@
-import { mapInBatches, scaleProgress, type Job } from '../../jobs/job';
+import { mapInBatches, type Job } from '../../jobs/job';
 import { findCountViolation } from '../../model/project-limits';
 import { RESOURCE_TYPE_CODES } from '../shared/microsoft-project/codes';
 import type { AssignmentRecord, ProjectRecords, ResourceRecord } from '../shared/microsoft-project/records';
@@ -72,15 +72,15 @@ export function* readResources(
   storage: MppStorage,
   taskUids: Set<string | undefined>,
 ): Job<Pick<ProjectRecords, 'resources' | 'assignments'>> {
-  const { rows } = yield* scaleProgress(readTable(storage, RESOURCE_TABLE), 0, 0.1);
+  const { rows } = yield* readTable(storage, RESOURCE_TABLE);
   // One row stands for "unassigned".
   refuseViolation(findCountViolation({ resourceCount: rows.length - 1 }));
   const getId = (row: Row): number => decodeInteger(row.getValue(RESOURCE_FIELD.id)) ?? 0;
   rows.sort((first, second) => getId(first) - getId(second));
-  const resources = yield* scaleProgress(mapInBatches(rows, readResource), 0.1, 0.2);
+  const resources = yield* mapInBatches(rows, readResource);
 
-  const assignmentTable = yield* scaleProgress(readTable(storage, ASSIGNMENT_TABLE), 0.2, 0.6);
-  const assignments = yield* scaleProgress(mapInBatches(assignmentTable.rows, readAssignment), 0.6, 1);
+  const assignmentTable = yield* readTable(storage, ASSIGNMENT_TABLE);
+  const assignments = yield* mapInBatches(assignmentTable.rows, readAssignment);
   const resourceUids = new Set(resources.map(({ uid }) => uid));
   return {
     resources,

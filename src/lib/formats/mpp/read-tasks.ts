@@ -1,4 +1,4 @@
-import { mapInBatches, scaleProgress, type Job } from '../../jobs/job';
+import { mapInBatches, type Job } from '../../jobs/job';
 import { findCountViolation } from '../../model/project-limits';
 import type { BaselineRecord, TaskRecord } from '../shared/microsoft-project/records';
 import { refuseViolation } from '../shared/unreadable-file-error';
@@ -159,16 +159,15 @@ function sortRows(rows: Row[]): Row[] {
 
 /** Returns the tasks in row order, without the ghost rows that stand for linked tasks of other projects. */
 export function* readTasks(storage: MppStorage): Job<TaskRecord[]> {
-  const table = yield* scaleProgress(readTable(storage, TASK_TABLE), 0, 0.2);
+  const table = yield* readTable(storage, TASK_TABLE);
   const rows = table.rows.filter((row) => !row.getFlag(FIELD.isGhost));
   // One row stands for the project.
   refuseViolation(findCountViolation({ taskCount: rows.length - 1 }));
-  const linksByUid = yield* scaleProgress(readLinks(storage), 0.2, 0.35);
-  const readCustomValues = yield* scaleProgress(createCustomValueReader(storage, table), 0.35, 0.4);
-  const taskJob = mapInBatches(sortRows(rows), (row) => ({
+  const linksByUid = yield* readLinks(storage);
+  const readCustomValues = yield* createCustomValueReader(storage, table);
+  return yield* mapInBatches(sortRows(rows), (row) => ({
     ...readTask(row),
     links: linksByUid.get(row.uid) ?? [],
     customValues: readCustomValues(row),
   }));
-  return yield* scaleProgress(taskJob, 0.4, 1);
 }

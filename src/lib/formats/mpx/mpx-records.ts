@@ -85,14 +85,14 @@ export function* parseMpxDocument(bytes: Uint8Array, encoding?: string): Job<Mpx
   const [, separator, firstValues] = firstRecord;
   const [programName = '', , codePage = ''] = splitRows(firstValues, separator)[0] ?? [];
   const text = decodeText(bytes, encoding ?? getEncodingLabel(codePage));
-  yield 0.3;
+  yield;
   const rows = splitRows(text, separator);
   if (isTruncated(rows, programName === PROGRAM_NAME)) {
     throw new UnreadableFileError(
       'It is incomplete: it ends in the middle of a line. Ask for the file to be sent again.',
     );
   }
-  yield 0.8;
+  yield;
   const recordsByNumber = groupRecords(rows);
   const listRecords = (number: number) => recordsByNumber.get(number) ?? [];
   // Either table can begin with a row that stands for the project or for no resource.

@@ -1,5 +1,5 @@
 import { removeTime } from '../../calendar/epoch-day';
-import { mapInBatches, scaleProgress } from '../../jobs/job';
+import { mapInBatches } from '../../jobs/job';
 import type { CustomField, StoredDate } from '../../model/types';
 import type { DraftAssignment, DraftDependency, DraftTask } from '../shared/draft';
 import { createDraftTime } from '../shared/draft-time';
@@ -65,8 +65,8 @@ function toStatusDate(date: StoredDate | undefined): StoredDate | undefined {
 }
 
 export const readMpx: ProjectReader = function* (bytes, { encoding, dateOrder }) {
-  const document = yield* scaleProgress(parseMpxDocument(bytes, encoding), 0, 0.2);
-  yield 0.2;
+  const document = yield* parseMpxDocument(bytes, encoding);
+  yield;
   const fieldNumbers = document.getValues(RECORD.taskFieldNumbers);
   const fieldNames = document.getValues(RECORD.taskFieldNames);
   if (fieldNumbers.length + fieldNames.length === 0) throw new UnreadableFileError('It has no table of tasks.');
@@ -76,14 +76,15 @@ export const readMpx: ProjectReader = function* (bytes, { encoding, dateOrder })
   const isOwnFile = document.programName === PROGRAM_NAME;
   const context: ReadContext = { ...readers, document, getField, warnings, isOwnFile };
   const calendars = readMpxCalendars(context);
-  const resourceTable = yield* scaleProgress(readResourceTable(context, calendars), 0.2, 0.3);
+  const resourceTable = yield* readResourceTable(context, calendars);
 
   const projectRecord = findProjectRecord(context);
   const { records, keys } = listTaskRecords(context, projectRecord);
-  yield 0.3;
+  yield;
   const taskContext = { ...context, workingTime: createDraftTime([calendars[0]]) };
-  const taskJob = mapInBatches(records, (record, index) => readMpxTask(record, keys[index], taskContext));
-  const tasksWithoutCosts = yield* scaleProgress(taskJob, 0.3, 0.7);
+  const tasksWithoutCosts = yield* mapInBatches(records, (record, index) =>
+    readMpxTask(record, keys[index], taskContext),
+  );
   const readLinks = createLinkReader(records, keys, context);
   const dependencies: DraftDependency[] = [];
   const assignments: DraftAssignment[] = [];
@@ -101,7 +102,7 @@ export const readMpx: ProjectReader = function* (bytes, { encoding, dateOrder })
     for (const dependency of readLinks(index)) dependencies.push(dependency);
     return { ...task, ...costs, code: task.code === getNextWbsCode(task.outlineLevel) ? undefined : task.code };
   };
-  const tasks = yield* scaleProgress(mapInBatches(tasksWithoutCosts, completeTask), 0.7, 1);
+  const tasks = yield* mapInBatches(tasksWithoutCosts, completeTask);
 
   const [title = '', , , , startText, , scheduleFrom, currentDateText] = document.getValues(RECORD.project);
   if (Number(scheduleFrom) === 1) warnings.add('scheduled-from-finish');

@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 
 import { hasTime, toEpochDay } from '../../calendar/epoch-day';
 import { getMidnight, toStartInstant } from '../../calendar/instant';
-import { mapInBatches, scaleProgress, type Job } from '../../jobs/job';
+import { mapInBatches, type Job } from '../../jobs/job';
 import { END_OF_DAY } from '../../model/calendars';
 import { getMinorDigits } from '../../model/money';
 import type { Project, Resource } from '../../model/types';
@@ -94,16 +94,16 @@ function buildResourceRows(project: Project, resource: Resource, id: number, uni
 
 function* writeMpx(project: Project): Job<Uint8Array> {
   const schedule = getSchedule(project);
-  yield 0;
+  yield;
   const codePage = selectProjectCodePage(project);
-  yield 0.02;
+  yield;
   const resources = project.resources.filter(({ type }) => type === 'work');
   const uniqueIds = assignFileIds(resources, MIN_UNIQUE_ID);
   const context = createWriteContext(
     project,
     new Map(resources.map(({ id }, index) => [id, { id: index + 1, uniqueId: uniqueIds[index] }])),
   );
-  yield 0.05;
+  yield;
   const header = formatRows([
     ['MPX', PROGRAM_NAME, '4.0', codePage.name],
     // MPX has no names for text fields.
@@ -117,9 +117,8 @@ function* writeMpx(project: Project): Job<Uint8Array> {
     [RECORD.taskFieldNames, ...context.fields],
     [RECORD.taskFieldNumbers, ...context.fields.map((field) => TASK_FIELDS[field])],
   ]);
-  yield 0.1;
-  const taskJob = mapInBatches(schedule.tasks, (node) => formatRows(buildTaskRows(context, node)));
-  const taskLines = yield* scaleProgress(taskJob, 0.1, 0.95);
+  yield;
+  const taskLines = yield* mapInBatches(schedule.tasks, (node) => formatRows(buildTaskRows(context, node)));
   return codePage.encode(header + taskLines.join(''));
 }
 

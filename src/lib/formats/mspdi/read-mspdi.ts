@@ -1,4 +1,4 @@
-import { mapInBatches, scaleProgress, type Job } from '../../jobs/job';
+import { mapInBatches, type Job } from '../../jobs/job';
 import { LIMITS } from '../../model/limits';
 import { findCountViolation } from '../../model/project-limits';
 import type { ProjectDraft } from '../shared/draft';
@@ -54,17 +54,15 @@ function readLookupValues(root: XmlElement): TaskContext['lookupValues'] {
 }
 
 function* readRecords(text: string): Job<ProjectRecords> {
-  const { root, records } = yield* scaleProgress(splitRecords(text, RECORD_NAMES), 0, 0.1);
+  const { root, records } = yield* splitRecords(text, RECORD_NAMES);
   if (root.Tasks === undefined && root.StartDate === undefined) {
     throw new UnreadableFileError('It is an XML file, but not a Microsoft Project plan.');
   }
   checkRecordCounts(records.Task, records.Resource);
-  yield* scaleProgress(checkLinkCount(records.Task), 0.1, 0.1);
+  yield* checkLinkCount(records.Task);
 
   const minutesPerDay = resolveMinutesPerDay(getNumber(root, 'MinutesPerDay'));
   const taskContext = { minutesPerDay, lookupValues: readLookupValues(root) };
-  const taskJob = mapRecords(records.Task, (element) => readTask(element, taskContext));
-  const assignmentJob = mapRecords(records.Assignment, (element) => readAssignment(element, minutesPerDay));
   return {
     title: getText(root, 'Title'),
     name: getText(root, 'Name'),
@@ -77,14 +75,14 @@ function* readRecords(text: string): Job<ProjectRecords> {
     calendarUid: getNumber(root, 'CalendarUID'),
     areActualCostsEntered: getBoolean(root, 'EditableActualCosts'),
     customFields: readCustomFields(root),
-    calendars: yield* scaleProgress(mapRecords(records.Calendar, readCalendar), 0.1, 0.15),
-    tasks: yield* scaleProgress(taskJob, 0.15, 0.65),
-    resources: yield* scaleProgress(mapRecords(records.Resource, readResource), 0.65, 0.7),
-    assignments: yield* scaleProgress(assignmentJob, 0.7, 1),
+    calendars: yield* mapRecords(records.Calendar, readCalendar),
+    tasks: yield* mapRecords(records.Task, (element) => readTask(element, taskContext)),
+    resources: yield* mapRecords(records.Resource, readResource),
+    assignments: yield* mapRecords(records.Assignment, (element) => readAssignment(element, minutesPerDay)),
   };
 }
 
 export function* readMspdi(bytes: Uint8Array, options: ReadOptions): Job<ProjectDraft> {
-  const records = yield* scaleProgress(readRecords(decodeXml(bytes, options.encoding)), 0, 0.95);
-  return yield* scaleProgress(buildDraft(records), 0.95, 1);
+  const records = yield* readRecords(decodeXml(bytes, options.encoding));
+  return yield* buildDraft(records);
 }

@@ -1,7 +1,7 @@
 import { getMinutesPerDay } from '../../calendar/durations';
 import { hasTime, toEpochDay } from '../../calendar/epoch-day';
 import { resolveStartInstant } from '../../calendar/stored-dates';
-import { scaleProgress, type Job } from '../../jobs/job';
+import type { Job } from '../../jobs/job';
 import { countIntervalMinutes } from '../../model/calendars';
 import { getMinorDigits } from '../../model/money';
 import type { Project } from '../../model/types';
@@ -73,12 +73,12 @@ function getProjectFields(context: WriteContext): XmlFields {
 
 function* writeMspdi(project: Project): Job<Uint8Array> {
   const context = createWriteContext(project);
-  yield 0;
+  yield;
   const sections = [
-    encodeElement('Calendars', {}, yield* scaleProgress(encodeCalendars(context), 0, 0.05)),
-    encodeElement('Tasks', {}, yield* scaleProgress(encodeTasks(context), 0.05, 0.6)),
-    encodeElement('Resources', {}, yield* scaleProgress(encodeResources(context), 0.6, 0.65)),
-    encodeElement('Assignments', {}, yield* scaleProgress(encodeAssignments(context), 0.65, 1)),
+    encodeElement('Calendars', {}, yield* encodeCalendars(context)),
+    encodeElement('Tasks', {}, yield* encodeTasks(context)),
+    encodeElement('Resources', {}, yield* encodeResources(context)),
+    encodeElement('Assignments', {}, yield* encodeAssignments(context)),
   ];
   return joinXmlDocument(encodeElement('Project', getProjectFields(context), sections.flat()));
 }

@@ -1,7 +1,7 @@
 import { getCosts, sumEnteredCosts } from '../../analysis/cost';
 import { getWorkMinutes } from '../../analysis/work';
 import { getMinutesPerDay, toMinutes } from '../../calendar/durations';
-import { scaleProgress, type Job } from '../../jobs/job';
+import type { Job } from '../../jobs/job';
 import { getTaskAssignments, listTaskWorkResources } from '../../model/assignment-index';
 import { getOutline, getWbsCodes } from '../../model/outline';
 import type { Project, Task } from '../../model/types';
@@ -86,19 +86,19 @@ function sumActiveSubtrees({ schedule: { tasks } }: WriteContext, getAmount: (ta
 export function* encodeTasks(context: WriteContext): Job<XmlChunks> {
   const { project, schedule, taskUids } = context;
   const { currency } = project;
-  const baselines = yield* scaleProgress(buildBaselineFields(context), 0, 0.05);
+  const baselines = yield* buildBaselineFields(context);
   const { taskCosts } = getCosts(project);
   const actualCosts = sumActiveSubtrees(context, (task) => sumEnteredCosts(project, task) ?? 0);
-  yield 0.05;
+  yield;
   const workMinutes = sumActiveSubtrees(context, ({ id }) =>
     getTaskAssignments(project, id).reduce((total, assignment) => total + getWorkMinutes(project, assignment), 0),
   );
   const { levels } = getOutline(project.tasks);
   const wbsCodes = getWbsCodes(project.tasks);
   const links = listTaskLinks(schedule, 'successor');
-  yield 0.05;
+  yield;
 
-  const taskJob = encodeRecords('Task', schedule.tasks, (node, index) => {
+  return yield* encodeRecords('Task', schedule.tasks, (node, index) => {
     const { task, durationMinutes, percentComplete } = node;
     const dates = formatTaskDates(node);
     const duration = formatIsoDuration(durationMinutes);
@@ -151,5 +151,4 @@ export function* encodeTasks(context: WriteContext): Job<XmlChunks> {
       Baseline: baselines[index],
     };
   });
-  return yield* scaleProgress(taskJob, 0.05, 1);
 }

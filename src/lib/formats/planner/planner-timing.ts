@@ -187,7 +187,7 @@ export function* calculatePlannerTiming(project: Project): Job<PlannerTiming> {
   const projectStart = getPlannerProjectStart(project);
   const timing: PlannerTiming = { schedule, projectStart, tasks: new Array(tasks.length) };
   for (let index = 0; index < steps.length; index++) {
-    if (index % STEPS_PER_YIELD === 0) yield index / steps.length;
+    if (index % STEPS_PER_YIELD === 0) yield;
     const { kind, taskIndex } = steps[index];
     const node = tasks[taskIndex];
     if (kind === 'task') {

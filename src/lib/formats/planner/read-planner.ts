@@ -3,7 +3,7 @@ import { toIsoDate } from '../../calendar/epoch-day';
 import { getStartDay, isMidnight, toStoredDate, type Instant } from '../../calendar/instant';
 import type { WorkingTime } from '../../calendar/working-time';
 import { addToGroup } from '../../collections';
-import { mapInBatches, scaleProgress } from '../../jobs/job';
+import { mapInBatches } from '../../jobs/job';
 import { listInheritedCalendars } from '../../model/calendars';
 import { isLinkFromFinish } from '../../model/records';
 import type { CustomField, StoredDate } from '../../model/types';
@@ -167,15 +167,14 @@ function toCustomField(property: XmlElement): CustomField {
 
 export const readPlanner: ProjectReader = function* (bytes, { encoding }) {
   const recordNames = ['resource', 'allocation'] as const;
-  const documentJob = parseNestedDocument(bytes, { linkName: 'predecessor', recordNames, encoding });
-  const { root, records, tasks: nestedTasks } = yield* scaleProgress(documentJob, 0, 0.6);
+  const {
+    root,
+    records,
+    tasks: nestedTasks,
+  } = yield* parseNestedDocument(bytes, { linkName: 'predecessor', recordNames, encoding });
   const warnings = createReaderWarnings();
   const fileCalendars = readPlannerCalendars(root);
-  const resourceElements = yield* scaleProgress(
-    mapRecords(records.resource, (element) => element),
-    0.6,
-    0.65,
-  );
+  const resourceElements = yield* mapRecords(records.resource, (element) => element);
   const { resources, calendars } = readPlannerResources(
     resourceElements,
     fileCalendars.map(({ calendar }) => calendar),
@@ -190,7 +189,7 @@ export const readPlanner: ProjectReader = function* (bytes, { encoding }) {
     const amount = materialKeys.has(keys.resourceKey) ? { quantity: units } : { units };
     addToGroup(assignmentsByKey, keys.taskKey, { ...keys, ...amount });
   };
-  yield* scaleProgress(mapRecords(records.allocation, readAllocation), 0.65, 0.75);
+  yield* mapRecords(records.allocation, readAllocation);
 
   const properties = listTaskProperties(root);
   const numericProperties = properties.filter((property) => ['int', 'float'].includes(getKey(property, '@type')));
@@ -210,7 +209,7 @@ export const readPlanner: ProjectReader = function* (bytes, { encoding }) {
     assignmentsByKey.set(getKey(element), scaleUnitsToWork(element, assignmentsByKey.get(getKey(element)) ?? []));
     return readTask(task, context);
   };
-  const tasks = yield* scaleProgress(mapInBatches(nestedTasks, readTaskAndLinks), 0.75, 1);
+  const tasks = yield* mapInBatches(nestedTasks, readTaskAndLinks);
 
   const start = readTime(root, '@project-start');
   return {

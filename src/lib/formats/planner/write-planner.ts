@@ -1,4 +1,4 @@
-import { mapInBatches, scaleProgress, type Job } from '../../jobs/job';
+import { mapInBatches, type Job } from '../../jobs/job';
 import { toMajorUnits } from '../../model/money';
 import type { Project, Resource, Task } from '../../model/types';
 import { getSchedule } from '../../schedule/calculate-schedule';
@@ -98,25 +98,22 @@ function buildResource(project: Project, resource: Resource, id: number, calenda
 }
 
 function* writePlanner(project: Project): Job<Uint8Array> {
-  const timing = yield* scaleProgress(calculatePlannerTiming(project), 0, 0.1);
+  const timing = yield* calculatePlannerTiming(project);
   const schedule = getSchedule(project);
   const links = listTaskLinks(schedule, 'successor');
-  const effortJob = mapInBatches(schedule.tasks, (node) =>
+  const efforts = yield* mapInBatches(schedule.tasks, (node) =>
     calculateEffort(project, node, timing.tasks[node.index].durationMinutes),
   );
-  const efforts = yield* scaleProgress(effortJob, 0.1, 0.15);
-  const taskJob = buildNestedTasks(schedule.tasks, (node) =>
+  const tasks = yield* buildNestedTasks(schedule.tasks, (node) =>
     buildTask(project, timing, node, links[node.index], efforts[node.index]),
   );
-  const tasks = yield* scaleProgress(taskJob, 0.15, 0.75);
 
   const calendars = buildPlannerCalendars(project);
   const writtenResources = project.resources.filter(({ type }) => type !== 'cost');
   const resourceIds = new Map(writtenResources.map(({ id }, index) => [id, index + 1]));
-  const resourceJob = buildRecords('resource', writtenResources, (resource, index) =>
+  const resources = yield* buildRecords('resource', writtenResources, (resource, index) =>
     buildResource(project, resource, index + 1, calendars.resourceCalendarIds.get(resource.id)),
   );
-  const resources = yield* scaleProgress(resourceJob, 0.75, 0.8);
   const allocationFields = efforts.flatMap((effort, index) =>
     effort.allocations.map(({ assignment, percent }) => ({
       '@task-id': index + 1,
@@ -124,11 +121,7 @@ function* writePlanner(project: Project): Job<Uint8Array> {
       '@units': percent,
     })),
   );
-  const allocations = yield* scaleProgress(
-    buildRecords('allocation', allocationFields, (fields) => fields),
-    0.8,
-    1,
-  );
+  const allocations = yield* buildRecords('allocation', allocationFields, (fields) => fields);
 
   const root: XmlFields = {
     '@name': project.name,

@@ -1,4 +1,4 @@
-import { mapInBatches, scaleProgress, type Job } from '../../jobs/job';
+import { mapInBatches, type Job } from '../../jobs/job';
 import { LIMITS } from '../../model/limits';
 import { findCountViolation } from '../../model/project-limits';
 import type { StoredDate } from '../../model/types';
@@ -67,12 +67,12 @@ export function* buildDraft(file: P6File, projectKey: string | undefined, warnin
   const options = file.scheduleOptions.find(({ projectId }) => projectId === project.id);
   const lagCalendar = parseLagCalendar(options?.lagCalendar) ?? 'predecessor';
   const rows = listOutlineRows(file, plan);
-  yield 0.1;
+  yield;
 
   const { resources, assignments } = readResources(file, plan, warnings);
   const costs = sumActivityCosts(file);
   const resourceCalendarTaskKeys = findTasksWithResourceCalendars(resources, assignments);
-  yield 0.2;
+  yield;
 
   // P6's own default calendar is only for new activities, and for lags when the options say so.
   const mostUsedCalendarId = lagCalendar === 'project' ? undefined : findMostUsedCalendarId(file, activities);
@@ -84,7 +84,7 @@ export function* buildDraft(file: P6File, projectKey: string | undefined, warnin
   const hoursPerDay = getHoursPerDay(file, calendars[0]);
   const ignoresExternalLinks = isIgnoringExternalLinks(options?.externalLinkMode);
   const { dependencies, readExternalBounds } = readLinks(file, plan, { hoursPerDay, ignoresExternalLinks, warnings });
-  yield 0.3;
+  yield;
 
   const { customFields, valuesByActivityId } = readCustomValues(file, plan);
   const baselinePlans = selectBaselinePlans(allPlans, project).slice(0, LIMITS.baselineCount);
@@ -120,7 +120,7 @@ export function* buildDraft(file: P6File, projectKey: string | undefined, warnin
       baselineEntries: baselineEntriesByCode.get(code),
     });
   }
-  const tasks = yield* scaleProgress(mapInBatches(rows, readRow), 0.4, 1);
+  const tasks = yield* mapInBatches(rows, readRow);
   reportUnusedFeatures(file, plan, warnings);
 
   return {

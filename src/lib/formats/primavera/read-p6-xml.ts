@@ -1,4 +1,4 @@
-import { mapJobs, scaleProgress, type Job } from '../../jobs/job';
+import { mapJobs, type Job } from '../../jobs/job';
 import { memoizeByValue } from '../../memoize';
 import { findCurrency } from '../shared/currency-symbol';
 import type { ProjectDraft } from '../shared/draft';
@@ -54,39 +54,27 @@ function addRecord(context: ReadContext, kind: RecordKind, element: XmlElement, 
   }
 }
 
-function countCharacters(markups: readonly string[]): number {
-  return markups.reduce((count, markup) => count + markup.length, 0);
-}
-
 /** Parses the records that were cut out of the root or, with `projectId`, out of that project. */
 function* addRecords(context: ReadContext, markupsByName: Record<string, string[]>, projectId?: string): Job<void> {
   const getMarkups = (kind: RecordKind): string[] => markupsByName[P6_SCHEMA[kind].element];
-  yield* mapJobs(
-    LISTED_KINDS,
-    (kind) => mapRecords(getMarkups(kind), (element) => addRecord(context, kind, element, projectId)),
-    (kind) => countCharacters(getMarkups(kind)),
+  yield* mapJobs(LISTED_KINDS, (kind) =>
+    mapRecords(getMarkups(kind), (element) => addRecord(context, kind, element, projectId)),
   );
 }
 
 function* addProject(context: ReadContext, markup: string): Job<void> {
-  const { root, records } = yield* scaleProgress(splitRecords(markup, RECORD_NAMES), 0, 0.05);
+  const { root, records } = yield* splitRecords(markup, RECORD_NAMES);
   const project = readElement('projects', root, context.warnings);
   context.records.projects.push(project);
-  yield* scaleProgress(addRecords(context, records, project.id), 0.05, 1);
+  yield* addRecords(context, records, project.id);
 }
 
 function* readFile(text: string, warnings: P6Warnings): Job<P6File> {
   const context: ReadContext = { records: createEmptyRecords(), calendarElements: new Map(), warnings };
-  const splitJob = splitRecords(text, ['Project', 'BaselineProject', ...RECORD_NAMES]);
-  const { root, records } = yield* scaleProgress(splitJob, 0, 0.05);
-  yield* scaleProgress(addRecords(context, records), 0.05, 0.1);
+  const { root, records } = yield* splitRecords(text, ['Project', 'BaselineProject', ...RECORD_NAMES]);
+  yield* addRecords(context, records);
 
-  const projectJob = mapJobs(
-    [...records.Project, ...records.BaselineProject],
-    (markup) => addProject(context, markup),
-    (markup) => markup.length,
-  );
-  yield* scaleProgress(projectJob, 0.1, 1);
+  yield* mapJobs([...records.Project, ...records.BaselineProject], (markup) => addProject(context, markup));
   const currency = getChild(getChild(root, 'DisplayCurrency') ?? root, 'Currency');
   return {
     ...context.records,
@@ -97,6 +85,6 @@ function* readFile(text: string, warnings: P6Warnings): Job<P6File> {
 
 export function* readP6Xml(bytes: Uint8Array, options: ReadOptions): Job<ProjectDraft> {
   const warnings = createP6Warnings();
-  const file = yield* scaleProgress(readFile(decodeXml(bytes, options.encoding), warnings), 0, 0.95);
-  return yield* scaleProgress(buildDraft(file, options.projectKey, warnings), 0.95, 1);
+  const file = yield* readFile(decodeXml(bytes, options.encoding), warnings);
+  return yield* buildDraft(file, options.projectKey, warnings);
 }

@@ -1,4 +1,4 @@
-import { scaleProgress, type Job } from '../../jobs/job';
+import type { Job } from '../../jobs/job';
 import { findCurrency } from '../shared/currency-symbol';
 import type { ProjectDraft } from '../shared/draft';
 import type { ReadOptions } from '../shared/project-reader';
@@ -11,7 +11,7 @@ import { parseXerTables } from './xer-tables';
 export function* readXer(bytes: Uint8Array, options: ReadOptions): Job<ProjectDraft> {
   const text = decodeXer(bytes, options.encoding ?? getWindowsEncoding(options.languageTag));
   const warnings = createP6Warnings();
-  const { header, records } = yield* scaleProgress(parseXerTables(text, warnings), 0.05, 0.7);
+  const { header, records } = yield* parseXerTables(text, warnings);
   const file = { ...records, currency: findCurrency(header.at(-1)), readWorkTimes: readXerWorkTimes };
-  return yield* scaleProgress(buildDraft(file, options.projectKey, warnings), 0.7, 1);
+  return yield* buildDraft(file, options.projectKey, warnings);
 }

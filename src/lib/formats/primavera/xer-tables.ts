@@ -76,7 +76,7 @@ export function* parseXerTables(text: string, warnings: P6Warnings): Job<XerTabl
   let recordCount = 0;
 
   for (let lineCount = 1; text[endIndex + 2] !== 'E'; lineCount++) {
-    if (lineCount % LINES_PER_STEP === 0) yield endIndex / text.length;
+    if (lineCount % LINES_PER_STEP === 0) yield;
     const startIndex = endIndex + 1;
     endIndex = findLineEnd(text, startIndex);
     const marker = text[startIndex + 1];

@@ -26,7 +26,7 @@ export function* mapRows<Result>(
   const results: Result[] = [];
   for (const markup of records) {
     results.push(readRow(matchPlainRow(markup) ?? parseRecords([markup])[0], results.length));
-    yield results.length / records.length;
+    yield;
   }
   return results;
 }

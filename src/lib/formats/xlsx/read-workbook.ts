@@ -1,5 +1,5 @@
 import { toEpochDay } from '../../calendar/epoch-day';
-import { mapJobs, scaleProgress, type Job } from '../../jobs/job';
+import { mapJobs, type Job } from '../../jobs/job';
 import { unguardFormula } from '../shared/table/formula-guard';
 import { SERIAL_EPOCH_DAY, type Sheet } from '../shared/table/sheet';
 import { UnreadableFileError } from '../shared/unreadable-file-error';
@@ -45,8 +45,8 @@ function readRelationships(parts: PackageParts, sourcePath: string): Relationshi
 
 function* readSharedStrings(parts: PackageParts, path: string | undefined): Job<string[]> {
   if (path === undefined || !parts.has(path)) return [];
-  const { records } = yield* scaleProgress(splitRecords(readPartText(parts, path), ['si']), 0, 0.1);
-  return yield* scaleProgress(mapRecords(records.si, readRichText), 0.1, 1);
+  const { records } = yield* splitRecords(readPartText(parts, path), ['si']);
+  return yield* mapRecords(records.si, readRichText);
 }
 
 function listVisibleSheets(workbook: XmlElement, relationships: Relationship[]): { name: string; path: string }[] {
@@ -62,7 +62,7 @@ function listVisibleSheets(workbook: XmlElement, relationships: Relationship[]):
 
 /** Returns the cells of each visible sheet of an xlsx file. */
 export function* readWorkbook(bytes: Uint8Array): Job<Sheet[]> {
-  const parts = yield* scaleProgress(unzipParts(bytes), 0, 0.1);
+  const parts = yield* unzipParts(bytes);
   const workbookPath = readRelationships(parts, '').find(({ type }) => type === 'officeDocument')?.path ?? '';
   if (!workbookPath.includes('workbook') || !parts.has(workbookPath)) {
     throw new UnreadableFileError('It is a zip archive with no Excel workbook in it. Save the table as .xlsx or CSV.');
@@ -72,7 +72,7 @@ export function* readWorkbook(bytes: Uint8Array): Job<Sheet[]> {
   const findPath = (type: string): string | undefined => relationships.find((item) => item.type === type)?.path;
   const stylesPath = findPath('styles');
   const sheetParts = listVisibleSheets(workbook, relationships);
-  const strings = yield* scaleProgress(readSharedStrings(parts, findPath('sharedStrings')), 0.1, 0.2);
+  const strings = yield* readSharedStrings(parts, findPath('sharedStrings'));
   const context: WorkbookContext = {
     // A CSV export that was saved as a workbook has one sheet, and still has its guards.
     sharedStrings: sheetParts.length === 1 ? strings.map(unguardFormula) : strings,
@@ -82,11 +82,6 @@ export function* readWorkbook(bytes: Uint8Array): Job<Sheet[]> {
       : SERIAL_EPOCH_DAY,
   };
 
-  const sheetJob = mapJobs(
-    sheetParts,
-    ({ path }) => readWorksheet(readPartText(parts, path), context),
-    ({ path }) => parts.get(path)?.length ?? 0,
-  );
-  const sheets = yield* scaleProgress(sheetJob, 0.2, 1);
+  const sheets = yield* mapJobs(sheetParts, ({ path }) => readWorksheet(readPartText(parts, path), context));
   return sheets.map((sheet, index) => ({ ...sheet, name: sheetParts[index].name }));
 }

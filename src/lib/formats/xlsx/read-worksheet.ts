@@ -1,5 +1,5 @@
 import type { EpochDay } from '../../calendar/epoch-day';
-import { scaleProgress, type Job } from '../../jobs/job';
+import type { Job } from '../../jobs/job';
 import { MINUTES_PER_DAY } from '../../model/calendars';
 import { convertSerialDate } from '../shared/table/cell-parsers';
 import {
@@ -109,21 +109,20 @@ function readMergedCells(worksheet: XmlElement): MergedCell[] {
 
 /** Returns the filled rows of a worksheet part, and what its formats say about them. */
 export function* readWorksheet(xml: string, context: WorkbookContext): Job<Sheet> {
-  const { root, records } = yield* scaleProgress(splitRecords(xml, ['row']), 0, 0.1);
+  const { root, records } = yield* splitRecords(xml, ['row']);
   // Formatting a whole column leaves up to a million rows without content.
   const filledIndexes: number[] = [];
   const filledRecords: string[] = [];
   for (let index = 0; index < records.row.length; index++) {
-    if (index % 20 === 0) yield 0.1;
+    if (index % 20 === 0) yield;
     if (!CELL_CONTENT.test(records.row[index])) continue;
     filledIndexes.push(index);
     checkRowCount(filledIndexes.length);
     filledRecords.push(records.row[index].replace(EMPTY_CELLS, ''));
   }
   const currencySymbols: string[] = [];
-  const rowJob = mapRows(filledRecords, (element, index) =>
+  const rows = (yield* mapRows(filledRecords, (element, index) =>
     readRow(element, filledIndexes[index] + 1, context, currencySymbols),
-  );
-  const rows = (yield* scaleProgress(rowJob, 0.1, 1)).filter(({ cells }) => cells.some(isFilled));
+  )).filter(({ cells }) => cells.some(isFilled));
   return { rows, serialEpochDay: context.serialEpochDay, mergedCells: readMergedCells(root), currencySymbols };
 }

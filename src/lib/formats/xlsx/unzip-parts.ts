@@ -75,7 +75,7 @@ function* inflateParts(bytes: Uint8Array): Job<PackageParts> {
   unzip.register(UnzipInflate);
   for (let index = 0; index < bytes.length && completedCount < partCount; index += CHUNK_LENGTH) {
     unzip.push(bytes.subarray(index, index + CHUNK_LENGTH));
-    yield index / bytes.length;
+    yield;
   }
   if (completedCount < partCount) throw createDamagedWorkbookError();
   return parts;

@@ -83,6 +83,6 @@ export function* writeWorksheet(table: OutputTable, sharedParts: SharedParts): J
     },
     sheetData,
   };
-  yield 1;
+  yield;
   return buildXmlDocument({ worksheet }, ['worksheet.sheetData']);
 }

@@ -1,4 +1,4 @@
-import { mapJobs, scaleProgress, type Job } from '../../jobs/job';
+import { mapJobs, type Job } from '../../jobs/job';
 import type { Project } from '../../model/types';
 import { formatCount } from '../../text/quantities';
 import { listFormatLosses, type FormatCapabilities } from '../shared/losses/list-losses';
@@ -110,13 +110,8 @@ function* writeSharedStrings(texts: string[]): Job<Uint8Array> {
 /** Returns the worksheets first, so that their relationship IDs are their sheet numbers. */
 function* writeParts(tables: OutputTable[], currency: string): Job<WorkbookPart[]> {
   const sharedParts: SharedParts = { styles: createStyleTable(currency), stringIndexes: new Map() };
-  const worksheetJob = mapJobs(
-    tables,
-    (table) => writeWorksheet(table, sharedParts),
-    ({ rows, columns }) => rows.length * columns.length,
-  );
-  const worksheets = yield* scaleProgress(worksheetJob, 0, 0.9);
-  const stringBytes = yield* scaleProgress(writeSharedStrings([...sharedParts.stringIndexes.keys()]), 0.9, 1);
+  const worksheets = yield* mapJobs(tables, (table) => writeWorksheet(table, sharedParts));
+  const stringBytes = yield* writeSharedStrings([...sharedParts.stringIndexes.keys()]);
   return [
     ...worksheets.map((bytes, index): WorkbookPart => ({
       path: `worksheets/sheet${index + 1}.xml`,
@@ -133,7 +128,7 @@ function* writeParts(tables: OutputTable[], currency: string): Job<WorkbookPart[
 }
 
 export function* writeWorkbook(tables: OutputTable[], currency: string): Job<Uint8Array> {
-  const parts = yield* scaleProgress(writeParts(tables, currency), 0, 0.4);
+  const parts = yield* writeParts(tables, currency);
   const files: Record<string, Uint8Array> = {
     '[Content_Types].xml': buildContentTypes(parts),
     '_rels/.rels': buildRelationships([{ path: 'xl/workbook.xml', type: 'officeDocument' }]),
@@ -141,19 +136,19 @@ export function* writeWorkbook(tables: OutputTable[], currency: string): Job<Uin
     'xl/_rels/workbook.xml.rels': buildRelationships(parts),
   };
   for (const { path, bytes } of parts) files[`xl/${path}`] = bytes;
-  return yield* scaleProgress(zipParts(files), 0.4, 1);
+  return yield* zipParts(files);
 }
 
 export const xlsxWriter: ProjectWriter = {
   listLosses: (project) => listFormatLosses(project, XLSX_CAPABILITIES),
   *write(project) {
     const tables = [
-      yield* scaleProgress(buildTaskTable(project, { isOnlyTable: false }), 0, 0.1),
-      yield* scaleProgress(buildResourceTable(project), 0.1, 0.11),
-      yield* scaleProgress(buildAssignmentTable(project), 0.11, 0.15),
+      yield* buildTaskTable(project, { isOnlyTable: false }),
+      yield* buildResourceTable(project),
+      yield* buildAssignmentTable(project),
       buildSettingTable(project),
-      yield* scaleProgress(buildCalendarTable(project), 0.15, 0.15),
+      yield* buildCalendarTable(project),
     ];
-    return yield* scaleProgress(writeWorkbook(tables, project.currency), 0.15, 1);
+    return yield* writeWorkbook(tables, project.currency);
   },
 };

@@ -15,17 +15,13 @@ export function* zipParts(partsByPath: Record<string, Uint8Array>): Job<Uint8Arr
     if (error) throw error;
     chunks.push(chunk);
   });
-  const totalLength = Object.values(partsByPath).reduce((total, { length }) => total + length, 0);
-  let deflatedLength = 0;
   for (const [path, bytes] of Object.entries(partsByPath)) {
     const file = new ZipDeflate(path, { level: COMPRESSION_LEVEL });
     file.mtime = MODIFICATION_TIME;
     zip.add(file);
     for (let offset = 0; offset < bytes.length; offset += CHUNK_LENGTH) {
-      const chunk = bytes.subarray(offset, offset + CHUNK_LENGTH);
-      file.push(chunk);
-      deflatedLength += chunk.length;
-      yield deflatedLength / totalLength;
+      file.push(bytes.subarray(offset, offset + CHUNK_LENGTH));
+      yield;
     }
     file.push(new Uint8Array(0), true);
   }

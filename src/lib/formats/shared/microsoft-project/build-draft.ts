@@ -1,4 +1,4 @@
-import { scaleProgress, type Job } from '../../../jobs/job';
+import type { Job } from '../../../jobs/job';
 import type { CustomField } from '../../../model/types';
 import { findCurrency } from '../currency-symbol';
 import type { DraftBaseline, DraftTask, ProjectDraft } from '../draft';
@@ -45,10 +45,10 @@ export function* buildDraft(records: ProjectRecords): Job<ProjectDraft> {
   const minutesPerDay = resolveMinutesPerDay(records.minutesPerDay);
   const warnings = createWarningCollector(MICROSOFT_PROJECT_WARNINGS);
   if (records.isScheduledFromStart === false) warnings.add('scheduled-from-finish');
-  const calendars = yield* scaleProgress(buildCalendars(records, minutesPerDay / 60), 0, 0.2);
+  const calendars = yield* buildCalendars(records, minutesPerDay / 60);
   const context = { minutesPerDay, calendars, warnings };
-  const { tasks, dependencies } = yield* scaleProgress(buildTasks(records, context), 0.2, 0.7);
-  const { resources, assignments } = yield* scaleProgress(buildResources(records, context), 0.7, 1);
+  const { tasks, dependencies } = yield* buildTasks(records, context);
+  const { resources, assignments } = yield* buildResources(records, context);
   return {
     name: selectProjectName(records),
     start: records.start,

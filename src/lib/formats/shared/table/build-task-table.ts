@@ -1,6 +1,6 @@
 import { toDays } from '../../../calendar/durations';
 import { toEpochDay } from '../../../calendar/epoch-day';
-import { scaleProgress, type Job } from '../../../jobs/job';
+import type { Job } from '../../../jobs/job';
 import { getOutline, getWbsCodes } from '../../../model/outline';
 import type { DateRange, Project, SpanKind, Task, TaskType } from '../../../model/types';
 import { getSchedule } from '../../../schedule/calculate-schedule';
@@ -143,7 +143,7 @@ function listCustomColumns({ customFields, tasks }: Project): TaskColumn[] {
 /** Returns one row for each task. `isOnlyTable` is for a file with no tables of resources and assignments. */
 export function* buildTaskTable(project: Project, { isOnlyTable }: { isOnlyTable: boolean }): Job<OutputTable> {
   const { tasks } = getSchedule(project);
-  yield 0;
+  yield;
   const optionalColumns: TaskColumn[] = [
     ...CONSTRAINT_AND_PROGRESS_COLUMNS,
     createCalendarColumn(project),
@@ -158,6 +158,6 @@ export function* buildTaskTable(project: Project, { isOnlyTable }: { isOnlyTable
     ...optionalColumns.map((column) => ({ isOptional: true, ...column })),
     ...listCustomColumns(project),
   ];
-  const table = yield* scaleProgress(buildOutputTable('Tasks', columns, tasks), 0.1, 1);
+  const table = yield* buildOutputTable('Tasks', columns, tasks);
   return { ...table, outlineLevels: getOutline(project.tasks).levels };
 }

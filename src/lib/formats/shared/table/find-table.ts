@@ -43,7 +43,7 @@ function* findHeaderRow(rows: Row[], matcher: HeaderMatcher<string>): Job<{ inde
   for (let index = 0; index < Math.min(rows.length, MAX_TITLE_ROW_COUNT); index++) {
     const score = scoreHeader(getRowTexts(rows[index]), matcher);
     if (score > best.score) best = { index, score };
-    yield 0;
+    yield;
   }
   return best;
 }

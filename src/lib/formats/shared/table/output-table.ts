@@ -1,6 +1,6 @@
 import { toEpochDay, type EpochDay } from '../../../calendar/epoch-day';
 import { isMidnight, toStartInstant } from '../../../calendar/instant';
-import { mapInBatches, scaleProgress, type Job } from '../../../jobs/job';
+import { mapInBatches, type Job } from '../../../jobs/job';
 import { toMajorUnits } from '../../../model/money';
 import type { StoredDate } from '../../../model/types';
 import { formatDecimal } from '../format-decimal';
@@ -71,7 +71,7 @@ export function* buildOutputTable<Item>(
       return cell;
     });
   const filterUsedColumns = <Value>(values: Value[]): Value[] => values.filter((_, columnIndex) => isUsed[columnIndex]);
-  const fullRows = yield* scaleProgress(mapInBatches(items, buildRow), 0, 0.8);
-  const rows = yield* scaleProgress(mapInBatches(fullRows, filterUsedColumns), 0.8, 1);
+  const fullRows = yield* mapInBatches(items, buildRow);
+  const rows = yield* mapInBatches(fullRows, filterUsedColumns);
   return { name, columns: filterUsedColumns(columns), rows };
 }

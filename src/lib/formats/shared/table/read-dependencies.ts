@@ -1,4 +1,4 @@
-import { mapInBatches, scaleProgress, type Job } from '../../../jobs/job';
+import { mapInBatches, type Job } from '../../../jobs/job';
 import { findCountViolation } from '../../../model/project-limits';
 import { parseTimeSpan } from '../../../text/parse-duration';
 import type { DraftDependency } from '../draft';
@@ -70,7 +70,7 @@ function* readLinkColumn(
   const readLinkDetails = createLinkDetailReader(table, context);
 
   let linkCount = 0;
-  const parseJob = mapInBatches(rows, (row) => {
+  const linksByRow = yield* mapInBatches(rows, (row) => {
     const cell = getCell(table, row, field);
     const cellText = removePageAddresses(normalizeCharacters(getCellText(cell))).replace(
       LINK_DETAILS,
@@ -85,7 +85,6 @@ function* readLinkColumn(
     refuseViolation(findCountViolation({ dependencyCount: linkCount }));
     return readLinkDetails(row, predecessors);
   });
-  const linksByRow = yield* scaleProgress(parseJob, 0, 0.7);
 
   const mainIndex = selectLinkIndex(references, { field, linksByRow, datesByRow }, context);
   const findRows = (reference: string): number[] | undefined =>
@@ -95,7 +94,7 @@ function* readLinkColumn(
       : references.name.findRows(reference));
 
   const dependencies: DraftDependency[] = [];
-  const resolveJob = mapInBatches(linksByRow, (links, rowIndex) => {
+  yield* mapInBatches(linksByRow, (links, rowIndex) => {
     for (const { reference, type, lag } of links) {
       const rowIndexes = findRows(reference);
       if (rowIndexes?.length !== 1) {
@@ -107,7 +106,6 @@ function* readLinkColumn(
       dependencies.push({ predecessorKey, successorKey, type, lag });
     }
   });
-  yield* scaleProgress(resolveJob, 0.7, 1);
   return dependencies;
 }
 
@@ -145,9 +143,9 @@ export function* readDependencies(
   targets: LinkTargets,
   context: ReadContext,
 ): Job<DraftDependency[]> {
-  const listed = linkTable ? yield* scaleProgress(readLinkTable(linkTable, targets.references, context), 0, 0.2) : [];
-  const fromPredecessors = yield* scaleProgress(readLinkColumn(table, 'predecessors', targets, context), 0.2, 0.8);
-  const fromSuccessors = yield* scaleProgress(readLinkColumn(table, 'successors', targets, context), 0.8, 1);
+  const listed = linkTable ? yield* readLinkTable(linkTable, targets.references, context) : [];
+  const fromPredecessors = yield* readLinkColumn(table, 'predecessors', targets, context);
+  const fromSuccessors = yield* readLinkColumn(table, 'successors', targets, context);
   const toPairKey = ({ predecessorKey, successorKey }: DraftDependency): string => `${predecessorKey} ${successorKey}`;
   const listedPairs = new Set(listed.map(toPairKey));
   return listed.concat(fromPredecessors.concat(fromSuccessors).filter((link) => !listedPairs.has(toPairKey(link))));

@@ -1,4 +1,4 @@
-import { scaleProgress, type Job } from '../../../jobs/job';
+import type { Job } from '../../../jobs/job';
 import { findCountViolation } from '../../../model/project-limits';
 import type { ProjectDraft } from '../draft';
 import type { DraftReadOptions } from '../project-reader';
@@ -47,15 +47,14 @@ export function* readSheets(sheets: Sheet[], options: DraftReadOptions): Job<Pro
   const tables = yield* selectTables(sheets, baseContext);
   const { table: mappedTable, summary } = mapTaskColumns(flattenSections(tables.tasks), options.columnMapping);
   const table = fillMergedCells(mappedTable);
-  const allRows = yield* scaleProgress(selectTaskRows(table, warnings), 0, 0.1);
+  const allRows = yield* selectTaskRows(table, warnings);
   const hasSummaryRow = hasProjectSummaryRow(table, allRows);
   const rows = hasSummaryRow ? allRows.slice(1) : allRows;
   refuseViolation(findCountViolation({ taskCount: rows.length }));
   // An export of an empty project has no tasks either, but it has settings.
   if (rows.length === 0 && tables.settings === null) throw new UnreadableFileError('It has no tasks under its header.');
 
-  const dateOrder =
-    options.dateOrder ?? (yield* scaleProgress(detectDateOrder({ ...table, rows }, options.today), 0.1, 0.2));
+  const dateOrder = options.dateOrder ?? (yield* detectDateOrder({ ...table, rows }, options.today));
   const fileStyle = { dateOrder, decimalSeparator: detectDecimalSeparator(table), currency: detectCurrency(table) };
   const { defaultCalendar } = options;
   const hasRates = tables.resources !== null || 'resourceRates' in table.columnIndexes;
@@ -68,15 +67,15 @@ export function* readSheets(sheets: Sheet[], options: DraftReadOptions): Job<Pro
     workingTime,
     ...settings
   } = readSettings(tables.settings, settingContext);
-  const calendarSheet = yield* scaleProgress(readCalendarTable(tables.calendar, settingContext), 0.2, 0.2);
+  const calendarSheet = yield* readCalendarTable(tables.calendar, settingContext);
   const calendars = (workingTime ?? calendarSheet).calendars;
   const durationStyle = detectDurationStyle({ ...settings, calendars }, defaultCalendar, hasRates);
   const style = { ...fileStyle, ...durationStyle, hasWorkingTimes: calendars.length > 0 };
   const context: ReadContext = { ...baseContext, style };
 
-  const references = yield* scaleProgress(indexTaskReferences(table, rows), 0.2, 0.2);
-  const outline = yield* scaleProgress(readOutline(table, rows, references, context), 0.3, 0.3);
-  const statedDates = yield* scaleProgress(readRowDates(table, rows, context), 0.3, 0.4);
+  const references = yield* indexTaskReferences(table, rows);
+  const outline = yield* readOutline(table, rows, references, context);
+  const statedDates = yield* readRowDates(table, rows, context);
   const unusedColumns = summary.columns.filter(isUnusedColumn);
   // An unused column of dates can be the start or the finish that the table otherwise lacks.
   if (!statedDates.some(({ start }) => start) || !statedDates.some(({ finish }) => finish)) {
@@ -84,21 +83,18 @@ export function* readSheets(sheets: Sheet[], options: DraftReadOptions): Job<Pro
   }
   const datesByRow = inheritParentDates(rows, statedDates, outline, warnings);
   const { customFields, readCustomValues } = createCustomColumnReader(summary.columns);
-  const taskJob = readTasks(table, { rows, datesByRow, outline, calendars, readCustomValues }, context);
-  const tasks = yield* scaleProgress(taskJob, 0.4, 0.6);
+  const tasks = yield* readTasks(table, { rows, datesByRow, outline, calendars, readCustomValues }, context);
   pinParentItems(table, tasks, warnings);
-  const linkJob = readDependencies(table, tables.links, { rows, datesByRow, references }, context);
-  const dependencies = yield* scaleProgress(linkJob, 0.6, 0.8);
+  const dependencies = yield* readDependencies(table, tables.links, { rows, datesByRow, references }, context);
   reportUnusedColumns(unusedColumns, { rows, references, outline, dependencies }, warnings);
-  const registry = yield* scaleProgress(readResources(tables, calendarSheet.rulesByResource, context), 0.8, 0.8);
-  const listed = yield* scaleProgress(readAssignmentTable(tables.assignments, references, registry, context), 0.8, 0.9);
-  const named = yield* scaleProgress(readResourceColumns(table, rows, registry, listed, context), 0.9, 0.9);
+  const registry = yield* readResources(tables, calendarSheet.rulesByResource, context);
+  const listed = yield* readAssignmentTable(tables.assignments, references, registry, context);
+  const named = yield* readResourceColumns(table, rows, registry, listed, context);
   const assignments = listed.concat(named);
   for (const resource of registry.resources) resource.calendar ??= workingTime?.rulesByResource.get(resource.name);
-  yield* scaleProgress(readTaskCosts(table, rows, { tasks, assignments }, context), 0.9, 0.95);
+  yield* readTaskCosts(table, rows, { tasks, assignments }, context);
   if (calendars.length === 0) {
-    const calendarJob = inferCalendar(tasks, listWorkingWeekdays(defaultCalendar), style.hoursPerDay, warnings);
-    calendars.push(yield* scaleProgress(calendarJob, 0.95, 1));
+    calendars.push(yield* inferCalendar(tasks, listWorkingWeekdays(defaultCalendar), style.hoursPerDay, warnings));
   }
 
   const isFirstRowTheProject =

@@ -55,7 +55,7 @@ function* splitOffResources(table: Table<TableField>): Job<Pick<FileTables, 'tas
       const resources = yield* findTable({ ...sheet, rows: rows.slice(index) }, resourceHeaderMatcher);
       return { tasks: { ...table, rows: rows.slice(0, index) }, resources };
     }
-    yield 0;
+    yield;
   }
   return { tasks: table, resources: null };
 }

@@ -1,6 +1,6 @@
 import { XMLBuilder, type XmlBuilderOptions } from 'fast-xml-parser';
 
-import type { Job } from '../../../jobs/job';
+import { mapInBatches, type Job } from '../../../jobs/job';
 import { encodeUtf8, removeControlCharacters } from '../text-codec';
 import { MAX_XML_DEPTH } from './parse-xml';
 import { ATTRIBUTE_PREFIX } from './xml-element';
@@ -59,11 +59,7 @@ export function* buildRecords<Item>(
   items: readonly Item[],
   getFields: (item: Item, index: number) => XmlFields,
 ): Job<string> {
-  const lines: string[] = [];
-  for (let index = 0; index < items.length; index++) {
-    lines.push(buildElement(name, getFields(items[index], index)));
-    yield lines.length / items.length;
-  }
+  const lines = yield* mapInBatches(items, (item, index) => buildElement(name, getFields(item, index)));
   return lines.join('\n');
 }
 

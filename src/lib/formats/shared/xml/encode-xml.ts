@@ -22,7 +22,7 @@ export function* encodeRecords<Item>(
     if (markup.length < CHUNK_LENGTH && index < items.length - 1) continue;
     chunks.push(encodeUtf8(markup));
     markup = '';
-    yield (index + 1) / items.length;
+    yield;
   }
   return chunks;
 }

@@ -1,4 +1,4 @@
-import { mapInBatches, scaleProgress, type Job } from '../../../jobs/job';
+import { BATCH_SIZE, mapInBatches, type Job } from '../../../jobs/job';
 import { findCountViolation } from '../../../model/project-limits';
 import type { ScheduledTask } from '../../../schedule/types';
 import { refuseViolation } from '../unreadable-file-error';
@@ -55,12 +55,12 @@ function* splitTasks(text: string): Job<{ tasks: TaskMarkup[]; remainingText: st
       const task = { markup: '', outlineLevel: openTasks.length, isSummary: false };
       tasks.push(task);
       openTasks.push(task);
+      if (tasks.length % BATCH_SIZE === 0) yield;
     }
     if (tag.kind !== 'start') {
       if (openTasks.length === 1) throw createDamagedXmlError();
       openTasks.pop()!.markup += text.slice(partIndex, tag.endIndex);
       partIndex = tag.endIndex;
-      yield partIndex / text.length;
     }
   }
   if (openTasks.length > 1) throw createDamagedXmlError();
@@ -76,7 +76,7 @@ export function* parseNestedDocument<Name extends string>(
   { linkName, recordNames, encoding }: { linkName: string; recordNames: readonly Name[]; encoding?: string },
 ): Job<NestedDocument<Name>> {
   const text = decodeXml(bytes, encoding);
-  yield 0.05;
+  yield;
   refuseViolation(
     findCountViolation({
       taskCount: countElements(text, 'task'),
@@ -84,13 +84,15 @@ export function* parseNestedDocument<Name extends string>(
       resourceCount: countElements(text, 'resource'),
     }),
   );
-  const { tasks, remainingText } = yield* scaleProgress(splitTasks(text), 0.05, 0.15);
-  const document = yield* scaleProgress(splitRecords(remainingText, recordNames), 0.15, 0.25);
-  const taskJob = mapRecords(
-    tasks.map(({ markup }) => markup),
-    (element, index) => ({ element, outlineLevel: tasks[index].outlineLevel, isSummary: tasks[index].isSummary }),
-  );
-  return { ...document, tasks: yield* scaleProgress(taskJob, 0.25, 1) };
+  const { tasks, remainingText } = yield* splitTasks(text);
+  const document = yield* splitRecords(remainingText, recordNames);
+  return {
+    ...document,
+    tasks: yield* mapRecords(
+      tasks.map(({ markup }) => markup),
+      (element, index) => ({ element, outlineLevel: tasks[index].outlineLevel, isSummary: tasks[index].isSummary }),
+    ),
+  };
 }
 
 /** Returns how many summaries end with the task or milestone `leaf`. */

@@ -1,4 +1,4 @@
-import type { Job } from '../../../jobs/job';
+import { BATCH_SIZE, type Job } from '../../../jobs/job';
 import { createDamagedXmlError, createOversizedXmlError, parseRecords, parseXml } from './parse-xml';
 import type { XmlElement } from './xml-element';
 
@@ -69,7 +69,7 @@ export function* splitRecords<Name extends string>(text: string, names: readonly
     const recordCount = records[name as Name].push(text.slice(partIndex, endIndex));
     if (recordCount > MAX_RECORD_COUNT) throw createOversizedXmlError();
     partIndex = endIndex;
-    yield endIndex / text.length;
+    if (recordCount % BATCH_SIZE === 0) yield;
   }
   if (depth !== 0) throw createDamagedXmlError();
   remainingParts.push(text.slice(partIndex));
@@ -93,7 +93,7 @@ export function* mapRecords<Result>(
     for (const element of parseRecords(records.slice(results.length, endIndex))) {
       results.push(readRecord(element, results.length));
     }
-    yield results.length / records.length;
+    yield;
   }
   return results;
 }
