@@ -139,9 +139,12 @@ export interface ConfirmDialogProps {
   confirmLabel: string;
   cancelLabel: string;
   isDestructive: boolean;
+  /** Adds a link under the message, which calls `onShowDetails`. */
+  detailsLabel?: string;
   colors: DialogColors;
   onConfirm(): void;
   onCancel(): void;
+  onShowDetails(): void;
 }
 
 /** Everything that the app takes from the device. An entry point creates it once and hands it to `Root`. */

@@ -19,6 +19,9 @@ export function FakeConfirmDialog(props: ConfirmDialogProps) {
     <View testID="confirm-dialog">
       <Text>{props.title}</Text>
       <Text>{props.message}</Text>
+      {props.detailsLabel !== undefined && (
+        <Pressable accessibilityRole="button" accessibilityLabel={props.detailsLabel} onPress={props.onShowDetails} />
+      )}
       <Pressable accessibilityRole="button" accessibilityLabel={props.cancelLabel} onPress={props.onCancel}>
         <Text>{props.cancelLabel}</Text>
       </Pressable>

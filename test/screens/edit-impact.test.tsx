@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { buildProject } from '@test/builders/build-project';
 import { getLinkLines, getOutlineLines } from '@test/builders/task-queries';
 import { pressMenuAction } from '@test/support/gantt';
@@ -83,6 +83,40 @@ test('pressing a preview lists the milestones and the resources affected', async
 
   expect(screen.getByText('14 Jan, was 12 Jan')).toBeOnTheScreen();
   expect(screen.getByText('Crew')).toBeOnTheScreen();
+});
+
+test('pressing the toast of an edit lists what it moved', async () => {
+  await selectTask(buildProject({ tasks: { Dig: 5, Pour: 2 } }), 'Dig');
+  await pressControl('Link');
+  await pressTaskRow('Pour');
+
+  await fireEvent.press(screen.getByText('Linked Dig to Pour'));
+
+  expect(screen.getByText('11–12 Jan, was 4–5 Jan')).toBeOnTheScreen();
+});
+
+describe('"See what moves" in a question', () => {
+  async function showMovesOfDeletion() {
+    const app = await selectTask(CHAIN, 'Dig');
+    await pressMenuAction('Delete');
+    await answerDialog('See what moves');
+    return app;
+  }
+
+  test('lists the tasks that would move', async () => {
+    await showMovesOfDeletion();
+
+    expect(screen.getByText('4–5 Jan, was 11–12 Jan')).toBeOnTheScreen();
+  });
+
+  test('returns to the question when the list closes', async () => {
+    const app = await showMovesOfDeletion();
+    await pressControl('Close sheet');
+
+    await answerDialog('Delete');
+
+    expect(getOutlineLines(app.getProject())).toEqual(['Pour', 'Handover']);
+  });
 });
 
 test('calendar days are refused in Days left of a task that counts working days', async () => {

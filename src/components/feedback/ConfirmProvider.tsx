@@ -10,6 +10,8 @@ export interface Confirmation {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
+  /** A link under the message. The dialog is hidden until `show` resolves. */
+  details?: { label: string; show(): Promise<void> };
 }
 
 type Confirm = (confirmation: Confirmation) => Promise<boolean>;
@@ -48,6 +50,12 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactNod
     confirmation?.resolve(isConfirmed);
   }
 
+  async function showDetails(): Promise<void> {
+    setIsVisible(false);
+    await confirmation?.details?.show();
+    setIsVisible(true);
+  }
+
   return (
     <ConfirmContext value={confirm}>
       {children}
@@ -59,9 +67,11 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactNod
           confirmLabel={confirmation.confirmLabel}
           cancelLabel={confirmation.cancelLabel ?? 'Cancel'}
           isDestructive={confirmation.isDestructive ?? false}
+          detailsLabel={confirmation.details?.label}
           colors={colors}
           onConfirm={() => closeDialog(true)}
           onCancel={() => closeDialog(false)}
+          onShowDetails={showDetails}
         />
       )}
     </ConfirmContext>

@@ -14,6 +14,8 @@ export interface ToastContent {
   detail?: string | null;
   isError?: boolean;
   action?: { label: string; onPress(): void };
+  /** Runs when the text is pressed. Screen readers read its label as a hint. */
+  link?: { label: string; onPress(): void };
 }
 
 interface ToastProps {
@@ -24,7 +26,7 @@ interface ToastProps {
 }
 
 export function Toast({ content, dockHeight, isAtTop, onDismiss }: ToastProps): ReactNode {
-  const { message, detail, isError, action } = content;
+  const { message, detail, isError, action, link } = content;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const position = isAtTop
@@ -37,7 +39,12 @@ export function Toast({ content, dockHeight, isAtTop, onDismiss }: ToastProps): 
         exiting={FadeOut.duration(motion.exit)}
         style={styles.toast}
       >
-        <Pressable role="alert" onPress={onDismiss} style={styles.body}>
+        <Pressable
+          role="alert"
+          accessibilityHint={link?.label}
+          onPress={link?.onPress ?? onDismiss}
+          style={[styles.body, action && styles.beforeAction]}
+        >
           {isError && <Icon name="alert-circle" size={20} color="onInverse" />}
           <View style={styles.texts}>
             <AppText variant="label" color="onInverse" numberOfLines={3}>
@@ -49,6 +56,7 @@ export function Toast({ content, dockHeight, isAtTop, onDismiss }: ToastProps): 
               </AppText>
             )}
           </View>
+          {link && <Icon name="chevron-forward" size={17} color="onInverse" />}
         </Pressable>
         {action && (
           <Pressable
@@ -95,6 +103,7 @@ const useStyles = createThemedStyles((colors) =>
       paddingHorizontal: spacing.lg,
       paddingVertical: spacing.md,
     },
+    beforeAction: { paddingRight: 0 },
     texts: { flex: 1 },
     action: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingHorizontal: spacing.lg },
     pressed: { opacity: 0.6 },

@@ -6,6 +6,7 @@ import type { Edit, EditResult } from '@/lib/edits/try-edit';
 import { useServices } from '@/services/services-context';
 import { useStores } from '@/state/stores-context';
 
+import { useUndoToast } from '../impact/ImpactSheetProvider';
 import { useToast } from './ToastProvider';
 
 interface ApplyEditOptions {
@@ -25,20 +26,21 @@ export function useApplyEdit(): ApplyEdit {
   const { openProject } = useStores();
   const { haptics } = useServices();
   const showToast = useToast();
+  const showUndoToast = useUndoToast();
   return useCallback(
     (label, edit, { successMessage, successDetail, isErrorShownInline } = {}) => {
-      const { project, applyEdit, undo } = openProject.getState();
+      const { project, applyEdit } = openProject.getState();
       const result = applyEdit(label, edit);
       if (!result.ok) {
         haptics.playWarning();
         if (!isErrorShownInline)
           showToast({ message: result.error.message, detail: result.error.detail, isError: true });
       } else if (successMessage !== undefined && project !== null && result.project !== project) {
-        const detail = successDetail ?? summarizeMoves(getEditImpact(project, result.project)) ?? undefined;
-        showToast({ message: successMessage, detail, action: { label: 'Undo', onPress: undo } });
+        const impact = getEditImpact(project, result.project);
+        showUndoToast(successMessage, successDetail ?? summarizeMoves(impact), impact);
       }
       return result;
     },
-    [openProject, haptics, showToast],
+    [openProject, haptics, showToast, showUndoToast],
   );
 }

@@ -3,8 +3,8 @@ import { getEditImpact } from '@/lib/analysis/impact/edit-impact';
 import type { Edit, EditResult } from '@/lib/edits/try-edit';
 import { useStores } from '@/state/stores-context';
 
-import { useToast } from '../feedback/ToastProvider';
 import { useApplyEdit } from '../feedback/use-apply-edit';
+import { useUndoToast } from '../impact/ImpactSheetProvider';
 
 /** `label` names the undo step, and `message` confirms the edit. */
 type ApplyTrackingEdit = (label: string, edit: Edit, message: string) => EditResult;
@@ -13,13 +13,13 @@ type ApplyTrackingEdit = (label: string, edit: Edit, message: string) => EditRes
 export function useApplyTrackingEdit(): ApplyTrackingEdit {
   const { openProject } = useStores();
   const applyEdit = useApplyEdit();
-  const showToast = useToast();
+  const showUndoToast = useUndoToast();
   return (label, edit, message) => {
-    const { project, undo } = openProject.getState();
+    const { project } = openProject.getState();
     const result = applyEdit(label, edit);
     if (project !== null && result.ok && result.project !== project) {
-      const detail = describeFinish(getEditImpact(project, result.project));
-      showToast({ message, detail, action: { label: 'Undo', onPress: undo } });
+      const impact = getEditImpact(project, result.project);
+      showUndoToast(message, describeFinish(impact), impact);
     }
     return result;
   };

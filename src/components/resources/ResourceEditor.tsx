@@ -19,7 +19,7 @@ import { Header } from '../common/Header';
 import { ListRow } from '../common/ListRow';
 import { Notice } from '../common/Notice';
 import { Screen, ScreenScrollView } from '../common/Screen';
-import { useConfirm } from '../feedback/ConfirmProvider';
+import { useConfirmEdit } from '../impact/ImpactSheetProvider';
 import { useSharePendingEdit } from '../navigation/pending-edits';
 import { openProjectScreen } from '../navigation/routes';
 import { useFormFields } from '../navigation/use-form-fields';
@@ -38,7 +38,7 @@ interface ResourceEditorProps {
 
 export function ResourceEditor({ resource, isNew }: ResourceEditorProps): ReactNode {
   const project = useProject();
-  const confirm = useConfirm();
+  const confirm = useConfirmEdit();
   const format = useDisplayFormat();
   const notation = useAmountNotation();
   const savedForm = useMemo(() => createResourceForm(resource, notation), [resource, notation]);

@@ -6,13 +6,13 @@ import type { Project, Resource } from '@/lib/model/types';
 import type { DisplayFormat } from '@/lib/text/display-format';
 import { formatCount, joinSentences } from '@/lib/text/quantities';
 
-import type { Confirmation } from '../feedback/ConfirmProvider';
+import type { EditConfirmation } from '../impact/ImpactSheetProvider';
 
 export function getDeleteResourceConfirmation(
   project: Project,
   resource: Resource,
   format: DisplayFormat,
-): Confirmation {
+): EditConfirmation {
   const impact = getEditImpact(project, deleteResource(project, resource.id));
   const assignmentCount = impact.losses.filter(({ kind }) => kind === 'assignment').length;
   return {
@@ -26,5 +26,6 @@ export function getDeleteResourceConfirmation(
     ]),
     confirmLabel: 'Delete',
     isDestructive: true,
+    impact,
   };
 }

@@ -2,7 +2,7 @@ import type { Edit, EditResult } from '@/lib/edits/try-edit';
 import type { IdGenerator, Project } from '@/lib/model/types';
 import type { DisplayFormat } from '@/lib/text/display-format';
 
-import type { Confirmation } from '../feedback/ConfirmProvider';
+import type { EditConfirmation, ShowUndoToast } from '../impact/ImpactSheetProvider';
 
 /** What the task actions need from the app. */
 export interface ActionContext {
@@ -10,9 +10,9 @@ export interface ActionContext {
   getProject(): Project;
   /** Shows a refusal, or `successMessage` with an Undo button once the project has changed. */
   applyEdit(label: string, edit: Edit, successMessage?: string): EditResult;
-  confirm(confirmation: Confirmation): Promise<boolean>;
+  confirm(confirmation: EditConfirmation): Promise<boolean>;
   showMessage(message: string): void;
-  showUndoMessage(message: string, detail?: string): void;
+  showUndoMessage: ShowUndoToast;
   /** Returns whether the chart's rows are the outline: not sorted, grouped, searched or filtered. */
   isOutlineShown(): boolean;
   createId: IdGenerator;

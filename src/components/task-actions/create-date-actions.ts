@@ -46,6 +46,7 @@ export function createDateActions({ getProject, applyEdit, showUndoMessage, form
     showUndoMessage(
       `Moved ${name} to ${format.formatDay(getNode(result.project, taskId).startDay)}`,
       joinSentences([obstacle, losses && `This replaces ${losses}`, summarizeMoves(impact)]),
+      impact,
     );
     return true;
   }

@@ -37,7 +37,7 @@ export function createOutlineActions(context: ActionContext): OutlineActions {
     const impact = getEditImpact(project, result.project);
     const losses = describeLosses({ ...impact, losses: impact.losses.filter(isEnteredLoss) }, format);
     const detail = joinSentences([losses && `Removed ${losses}`, summarizeMoves(impact)]);
-    if (detail !== '') showUndoMessage(message, detail);
+    if (detail !== '') showUndoMessage(message, detail, impact);
     return true;
   }
 

@@ -43,8 +43,8 @@ export function createRestructureActions(context: ActionContext): RestructureAct
       if (unchangedMessage !== undefined) showMessage(unchangedMessage);
       return false;
     }
-    const detail = summarizeMoves(getEditImpact(project, result.project));
-    showUndoMessage(describeResult(project, result.project), detail ?? undefined);
+    const impact = getEditImpact(project, result.project);
+    showUndoMessage(describeResult(project, result.project), summarizeMoves(impact), impact);
     return true;
   }
 
@@ -64,7 +64,7 @@ export function createRestructureActions(context: ActionContext): RestructureAct
         `A summary cannot be linked to its own tasks, so this removes ${describeLosses(impact, format)}`,
         summarizeMoves(impact),
       ]);
-      if (!(await confirm({ title: `Move ${description}?`, message, confirmLabel: 'Move' }))) return false;
+      if (!(await confirm({ title: `Move ${description}?`, message, confirmLabel: 'Move', impact }))) return false;
     }
     return applyWithImpact(`move ${names}`, moveSelection, () => `Moved ${description}`);
   }

@@ -11,6 +11,7 @@ import type { DisplayFormat } from '@/lib/text/display-format';
 import { formatCount, formatNameList, joinSentences } from '@/lib/text/quantities';
 
 import type { Confirmation } from '../feedback/ConfirmProvider';
+import type { EditConfirmation } from '../impact/ImpactSheetProvider';
 import type { ActionContext } from './action-context';
 
 /** Returns the task's name, or "3 tasks" for several. */
@@ -27,7 +28,7 @@ export function findIndentConfirmation(
   taskIds: readonly string[],
   isOutlineShown: boolean,
   format: DisplayFormat,
-): Confirmation | null {
+): EditConfirmation | null {
   const { before } = impact;
   const parents = [...new Set(findNewParents(before, taskIds)!.values())];
   const losses = impact.losses.filter(isEnteredLoss);
@@ -51,6 +52,7 @@ export function findIndentConfirmation(
     ]),
     confirmLabel: 'Indent',
     isDestructive,
+    impact,
   };
 }
 
@@ -76,7 +78,7 @@ function getDeleteConfirmation(
   taskIds: readonly string[],
   isFinal: boolean,
   format: DisplayFormat,
-): Confirmation {
+): EditConfirmation {
   const { before } = impact;
   const descendantCount = impact.losses.filter(({ kind }) => kind === 'task').length - taskIds.length;
   // The duration of a deleted task is implied by the task itself.
@@ -93,6 +95,7 @@ function getDeleteConfirmation(
     ]),
     confirmLabel: 'Delete',
     isDestructive: true,
+    impact: isFinal ? impact : undefined,
   };
 }
 

@@ -6,9 +6,9 @@ import { useServices } from '@/services/services-context';
 import { useDisplayFormat } from '@/state/hooks';
 import { useStores } from '@/state/stores-context';
 
-import { useConfirm } from '../feedback/ConfirmProvider';
 import { useToast } from '../feedback/ToastProvider';
 import { useApplyEdit } from '../feedback/use-apply-edit';
+import { useConfirmEdit, useUndoToast } from '../impact/ImpactSheetProvider';
 import { openProjectScreen } from '../navigation/routes';
 import type { ActionContext } from './action-context';
 import { createDateActions, type DateActions } from './create-date-actions';
@@ -28,8 +28,9 @@ export function useTaskActions(): TaskActions {
   const { openProject, ganttView } = useStores();
   const { createId, haptics } = useServices();
   const applyEdit = useApplyEdit();
-  const confirm = useConfirm();
+  const confirm = useConfirmEdit();
   const showToast = useToast();
+  const showUndoMessage = useUndoToast();
   const format = useDisplayFormat();
 
   return useMemo(() => {
@@ -37,10 +38,6 @@ export function useTaskActions(): TaskActions {
       const { project } = openProject.getState();
       if (project === null) throw new Error('A task action requires an open project');
       return project;
-    }
-
-    function showUndoMessage(message: string, detail?: string): void {
-      showToast({ message, detail, action: { label: 'Undo', onPress: openProject.getState().undo } });
     }
 
     const context: ActionContext = {
@@ -65,5 +62,5 @@ export function useTaskActions(): TaskActions {
       openEditor: (taskId) => openProjectScreen(getProject().id, `task/${taskId}`),
       openProgress: (taskId) => openProjectScreen(getProject().id, `progress/${taskId}`),
     };
-  }, [openProject, ganttView, createId, haptics, applyEdit, confirm, showToast, format]);
+  }, [openProject, ganttView, createId, haptics, applyEdit, confirm, showToast, showUndoMessage, format]);
 }

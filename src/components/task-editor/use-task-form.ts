@@ -6,7 +6,7 @@ import { useServices } from '@/services/services-context';
 import { useAmountNotation, useDisplayFormat } from '@/state/hooks';
 import { useProject } from '@/state/project-context';
 
-import { useConfirm } from '../feedback/ConfirmProvider';
+import { useConfirmEdit } from '../impact/ImpactSheetProvider';
 import { useFormFields } from '../navigation/use-form-fields';
 import { useRecordEditor } from '../navigation/use-record-editor';
 import { confirmDeletion } from '../task-actions/outline-confirmations';
@@ -27,7 +27,7 @@ export interface TaskForm extends ScheduleForm {
 export function useTaskForm(task: Task): TaskForm {
   const project = useProject();
   const notation = useAmountNotation();
-  const confirm = useConfirm();
+  const confirm = useConfirmEdit();
   const format = useDisplayFormat();
   const { createId } = useServices();
   const schedule = useScheduleForm(task);

@@ -10,6 +10,7 @@ import { SheetHost } from '@/components/common/SheetHost';
 import { ThemeProvider } from '@/components/common/ThemeProvider';
 import { ConfirmProvider } from '@/components/feedback/ConfirmProvider';
 import { ToastProvider } from '@/components/feedback/ToastProvider';
+import { ImpactSheetProvider } from '@/components/impact/ImpactSheetProvider';
 import { ImportFileProvider } from '@/components/import/ImportFileProvider';
 import { StorageBanners } from '@/components/storage/StorageBanners';
 import { useStores } from '@/state/stores-context';
@@ -47,9 +48,11 @@ export function AppLayout(): ReactNode {
         <ConfirmProvider>
           <StorageBanners>
             <ToastProvider>
-              <ImportFileProvider>
-                <AppStack />
-              </ImportFileProvider>
+              <ImpactSheetProvider>
+                <ImportFileProvider>
+                  <AppStack />
+                </ImportFileProvider>
+              </ImpactSheetProvider>
             </ToastProvider>
           </StorageBanners>
         </ConfirmProvider>

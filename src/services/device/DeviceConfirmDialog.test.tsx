@@ -8,9 +8,18 @@ jest.useFakeTimers();
 const finishAnimations = () => act(() => jest.advanceTimersByTime(1000));
 
 function renderDialog() {
-  const callbacks = { onConfirm: jest.fn(), onCancel: jest.fn() };
+  const callbacks = { onConfirm: jest.fn(), onCancel: jest.fn(), onShowDetails: jest.fn() };
   const text = { title: 'Delete plan?', message: 'It is gone for good.', confirmLabel: 'Delete', cancelLabel: 'Keep' };
-  render(<DeviceConfirmDialog isVisible isDestructive colors={{ text: '#111111' }} {...text} {...callbacks} />);
+  render(
+    <DeviceConfirmDialog
+      isVisible
+      isDestructive
+      detailsLabel="Details"
+      colors={{ text: '#111111' }}
+      {...text}
+      {...callbacks}
+    />,
+  );
   finishAnimations();
   return callbacks;
 }
@@ -29,6 +38,16 @@ test('the answer arrives only after the dialog has closed', () => {
   finishAnimations();
 
   expect(onConfirm).toHaveBeenCalledTimes(1);
+});
+
+test('the details link reports after the dialog has closed', () => {
+  const { onShowDetails } = renderDialog();
+
+  fireEvent.press(screen.getByText('Details'));
+  expect(onShowDetails).not.toHaveBeenCalled();
+  finishAnimations();
+
+  expect(onShowDetails).toHaveBeenCalledTimes(1);
 });
 
 test('a second tap while it closes does not change the answer', () => {

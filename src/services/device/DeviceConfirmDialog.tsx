@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform, Pressable, StyleSheet, Text } from 'react-native';
 import Dialog from 'react-native-dialog';
 
 import type { ConfirmDialogProps } from '../types';
@@ -10,7 +10,8 @@ const IOS_LABEL_PROPS = { maxFontSizeMultiplier: 1.5, numberOfLines: 1, adjustsF
 /** Reports the answer only after the dialog has closed, because iOS can present nothing else until then. */
 export function DeviceConfirmDialog(props: ConfirmDialogProps): ReactElement {
   const { isVisible, title, message, confirmLabel, cancelLabel, isDestructive, colors, onConfirm, onCancel } = props;
-  const [answer, setAnswer] = useState<'confirm' | 'cancel' | null>(null);
+  const { detailsLabel, onShowDetails } = props;
+  const [answer, setAnswer] = useState<'confirm' | 'cancel' | 'details' | null>(null);
   const confirmDialog = (): void => setAnswer(answer ?? 'confirm');
   const cancelDialog = (): void => setAnswer(answer ?? 'cancel');
 
@@ -18,6 +19,7 @@ export function DeviceConfirmDialog(props: ConfirmDialogProps): ReactElement {
     setAnswer(null);
     if (answer === 'confirm') onConfirm();
     if (answer === 'cancel') onCancel();
+    if (answer === 'details') onShowDetails();
   }
 
   // The container passes these on to its modal, although its type does not list them.
@@ -41,6 +43,11 @@ export function DeviceConfirmDialog(props: ConfirmDialogProps): ReactElement {
     >
       <Dialog.Title style={{ color: colors.text }}>{title}</Dialog.Title>
       <Dialog.Description style={{ color: colors.textSecondary }}>{message}</Dialog.Description>
+      {detailsLabel !== undefined && (
+        <Pressable role="button" onPress={() => setAnswer(answer ?? 'details')} style={styles.details}>
+          <Text style={[styles.detailsLabel, { color: colors.accent }]}>{detailsLabel}</Text>
+        </Pressable>
+      )}
       <Dialog.Button {...labelProps} label={cancelLabel} color={colors.text} onPress={cancelDialog} />
       <Dialog.Button
         {...labelProps}
@@ -55,6 +62,8 @@ export function DeviceConfirmDialog(props: ConfirmDialogProps): ReactElement {
 
 const styles = StyleSheet.create({
   content: { maxWidth: 420, borderRadius: 20 },
+  details: { minHeight: 44, justifyContent: 'center', marginTop: -12, paddingHorizontal: 12 },
+  detailsLabel: { fontSize: 16, fontWeight: '600', textAlign: Platform.OS === 'ios' ? 'center' : 'left' },
   iosLabel: { paddingHorizontal: 12, fontSize: 16 },
   // Android's buttons grow with their text, and stack when they no longer fit side by side.
   androidFooter: { flexWrap: 'wrap' },
