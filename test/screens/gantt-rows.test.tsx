@@ -1,8 +1,3 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { ScrollView } from 'react-native';
-
-import { openProjectScreen } from '@/components/navigation/routes';
-import { darkColors, lightColors } from '@/theme';
 import { buildProject, type ProjectSpec } from '@test/builders/build-project';
 import {
   getRow,
@@ -19,6 +14,11 @@ import {
 } from '@test/support/gantt';
 import { advanceTime } from '@test/support/render-app';
 import { answerDialog, pressControl, typeText } from '@test/support/user-actions';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
+
+import { openProjectScreen } from '@/components/navigation/routes';
+import { darkColors, lightColors } from '@/theme';
 
 const PARALLEL_PATHS: ProjectSpec = {
   tasks: { A: 5, C: 2, D: 1 },

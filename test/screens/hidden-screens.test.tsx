@@ -1,3 +1,5 @@
+import { buildProject } from '@test/builders/build-project';
+import { advanceTime, renderProject, type RenderedApp } from '@test/support/render-app';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { openProjectScreen } from '@/components/navigation/routes';
@@ -6,8 +8,6 @@ import * as cost from '@/lib/analysis/cost';
 import * as diagnostics from '@/lib/analysis/diagnostics/diagnostics';
 import { setTaskDuration } from '@/lib/edits/task-dates';
 import * as rows from '@/lib/gantt/rows';
-import { buildProject } from '@test/builders/build-project';
-import { advanceTime, renderProject, type RenderedApp } from '@test/support/render-app';
 
 const PLAN = buildProject({ tasks: { Dig: 3, Pour: 2 }, resources: { Crew: {} }, assignments: [['Dig', 'Crew']] });
 

@@ -1,11 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-
-import { openProjectScreen } from '@/components/navigation/routes';
-import { saveBaseline } from '@/lib/edits/baseline';
 import { buildProject } from '@test/builders/build-project';
 import { getOutlineLines } from '@test/builders/task-queries';
 import { advanceTime, renderProject } from '@test/support/render-app';
 import { answerDialog, pickDate, pressControl, pressText, selectSegment, typeText } from '@test/support/user-actions';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { openProjectScreen } from '@/components/navigation/routes';
+import { saveBaseline } from '@/lib/edits/baseline';
 
 const LINKED_PLAN = buildProject({ tasks: { Dig: 3, Pour: 2, Fence: 1 }, dependencies: [['Dig', 'Pour']] });
 const SUMMARY_PLAN = buildProject({

@@ -1,11 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-
-import { openProjectScreen } from '@/components/navigation/routes';
-import { replaceTaskFields } from '@/lib/edits/save-record';
 import { buildProject } from '@test/builders/build-project';
 import { getDates } from '@test/builders/schedule-queries';
 import { advanceTime, renderProject } from '@test/support/render-app';
 import { answerDialog, pickDate, pressControl, typeText } from '@test/support/user-actions';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { openProjectScreen } from '@/components/navigation/routes';
+import { replaceTaskFields } from '@/lib/edits/save-record';
 
 const PLAN = buildProject({ tasks: { Dig: 3, Pour: 2 }, dependencies: [['Dig', 'Pour']] });
 const PINNED_PLAN = buildProject({
