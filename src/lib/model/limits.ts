@@ -16,6 +16,7 @@ export const LIMITS = {
   nameLength: 255,
   durationDays: 3650,
   lagDays: 365,
+  lostDays: 100_000,
   units: 100_000,
   workHours: 1e9,
   quantity: 1e9,
@@ -27,3 +28,8 @@ export const LIMITS = {
 
 /** The years from `minDate` to `maxDate`, for messages. */
 export const YEAR_RANGE_TEXT = `from ${LIMITS.minDate.slice(0, 4)} to ${LIMITS.maxDate.slice(0, 4)}`;
+
+/** Returns a whole-number limit as messages write it, such as "20,000". */
+export function formatLimit(limit: number): string {
+  return String(limit).replace(/\B(?=(\d{3})+$)/g, ',');
+}

@@ -1,6 +1,6 @@
 import { memoizeByReference } from '../memoize';
 import { MS_PER_DAY } from './calendars';
-import { LIMITS } from './limits';
+import { formatLimit, LIMITS } from './limits';
 import { getOutline, type Outline } from './outline';
 import type { CalendarRules, Project } from './types';
 
@@ -10,7 +10,7 @@ interface RecordCounts {
   resourceCount?: number;
 }
 
-export const TASK_LIMIT_MESSAGE = 'A project can have up to 20,000 tasks';
+export const TASK_LIMIT_MESSAGE = `A project can have up to ${formatLimit(LIMITS.taskCount)} tasks`;
 
 /** Returns the user's message for the first count over its limit, or null. */
 export function findCountViolation({
@@ -19,8 +19,10 @@ export function findCountViolation({
   resourceCount = 0,
 }: RecordCounts): string | null {
   if (taskCount > LIMITS.taskCount) return TASK_LIMIT_MESSAGE;
-  if (dependencyCount > LIMITS.dependencyCount) return 'A project can have up to 100,000 links';
-  if (resourceCount > LIMITS.resourceCount) return 'A project can have up to 2,000 resources';
+  if (dependencyCount > LIMITS.dependencyCount)
+    return `A project can have up to ${formatLimit(LIMITS.dependencyCount)} links`;
+  if (resourceCount > LIMITS.resourceCount)
+    return `A project can have up to ${formatLimit(LIMITS.resourceCount)} resources`;
   return null;
 }
 
@@ -46,12 +48,13 @@ export function findLimitViolation(project: Project): string | null {
   if (customFields.length > LIMITS.customFieldCount) {
     return `A project can have up to ${LIMITS.customFieldCount} custom fields`;
   }
-  if (project.log.length > LIMITS.logEntryCount) return 'The log can have up to 10,000 entries';
+  if (project.log.length > LIMITS.logEntryCount)
+    return `The log can have up to ${formatLimit(LIMITS.logEntryCount)} entries`;
   if (project.history.length > LIMITS.historyRecordCount) {
     return `The history can have up to ${LIMITS.historyRecordCount} updates`;
   }
   if (countExceptionDays(project) > LIMITS.exceptionDayCount) {
-    return 'A project can have up to 500,000 holidays and days off';
+    return `A project can have up to ${formatLimit(LIMITS.exceptionDayCount)} holidays and days off`;
   }
   return isTooDeep(getOutline(tasks)) ? `An outline can be up to ${LIMITS.outlineDepth} levels deep` : null;
 }

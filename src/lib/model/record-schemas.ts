@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { calendarRulesSchema, minuteOfDaySchema } from './calendar-schemas';
 import { END_OF_DAY } from './calendars';
-import { LIMITS } from './limits';
+import { formatLimit, LIMITS } from './limits';
 import { ASSIGNMENT_DEFAULTS, DEPENDENCY_DEFAULTS } from './records';
 import {
   DELAY_REASONS,
@@ -86,10 +86,10 @@ export const assignmentSchema = z.object({
   taskId: idSchema,
   resourceId: idSchema,
   units: unitsSchema.default(ASSIGNMENT_DEFAULTS.units),
-  workHours: createRangeSchema(0, LIMITS.workHours, 'Work must be from 0 to 1,000,000,000 hours')
+  workHours: createRangeSchema(0, LIMITS.workHours, `Work must be from 0 to ${formatLimit(LIMITS.workHours)} hours`)
     .nullable()
     .default(ASSIGNMENT_DEFAULTS.workHours),
-  quantity: createRangeSchema(0, LIMITS.quantity, 'Quantity must be from 0 to 1,000,000,000').default(
+  quantity: createRangeSchema(0, LIMITS.quantity, `Quantity must be from 0 to ${formatLimit(LIMITS.quantity)}`).default(
     ASSIGNMENT_DEFAULTS.quantity,
   ),
   costAmount: moneySchema.default(ASSIGNMENT_DEFAULTS.costAmount),
@@ -114,7 +114,7 @@ export const baselineSchema = z.object({
   externalId: externalIdSchema,
 }) satisfies z.ZodType<Baseline>;
 
-const lostDaysSchema = createRangeSchema(0, 100_000, 'Enter a number of days, zero or more');
+const lostDaysSchema = createRangeSchema(0, LIMITS.lostDays, 'Enter a number of days, zero or more');
 
 export const logEntrySchema = z.object({
   id: idSchema,

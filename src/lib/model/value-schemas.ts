@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { memoizeByValue } from '../memoize';
-import { LIMITS, YEAR_RANGE_TEXT } from './limits';
+import { formatLimit, LIMITS, YEAR_RANGE_TEXT } from './limits';
 
 // The messages in this file are shown to users, beside the field that each issue's path names.
 
@@ -34,7 +34,7 @@ export const externalIdSchema = z.string().min(1).max(LIMITS.nameLength).nullabl
 
 const MONEY_MESSAGE = 'Enter an amount of zero or more';
 export const moneySchema = z.number(MONEY_MESSAGE).min(0, MONEY_MESSAGE).int('This amount is too large');
-export const unitsSchema = createRangeSchema(0, LIMITS.units, 'Units must be from 0 to 100,000');
+export const unitsSchema = createRangeSchema(0, LIMITS.units, `Units must be from 0 to ${formatLimit(LIMITS.units)}`);
 export const signedMoneySchema = z.number('Enter an amount').int('This amount is too large');
 export const durationSchema = createRangeSchema(
   0,

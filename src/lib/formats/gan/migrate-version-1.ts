@@ -2,7 +2,14 @@ import { toDays, toMinutes } from '../../calendar/durations';
 import { createCalendar, createRulesFromDayLengths } from '../../model/calendars';
 import { findIntegrityViolation } from '../../model/project-integrity';
 import { findLimitViolation } from '../../model/project-limits';
-import { createAssignment, createDependency, createProject, createResource, createTask, isUnstartedAlap } from '../../model/records';
+import {
+  createAssignment,
+  createDependency,
+  createProject,
+  createResource,
+  createTask,
+  isUnstartedAlap,
+} from '../../model/records';
 import type { Project } from '../../model/types';
 import { calculateSchedule } from '../../schedule/calculate-schedule';
 import { createScenario } from '../../schedule/scenario';
