@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { buildProject } from '@test/builders/build-project';
 import { renderApp, renderProject } from '@test/support/render-app';
 import { pressControl } from '@test/support/user-actions';
+import { ScreenStackItem } from 'react-native-screens';
 
 const project = buildProject({ tasks: { A: 3 } });
 
@@ -11,6 +12,12 @@ test('a tab opens its screen', async () => {
   await pressControl('Resources');
 
   expect(app.getPathname()).toBe('/project/project-1/resources');
+});
+
+test('only a swipe from the edge leaves a screen with a slider', async () => {
+  await renderProject(project, 'progress/A');
+
+  expect(screen.UNSAFE_getAllByType(ScreenStackItem).at(-1).props.fullScreenSwipeEnabled).toBe(false);
 });
 
 test('the project menu lists the project-wide screens', async () => {

@@ -1,7 +1,9 @@
 import { buildSiteProject } from '@test/builders/site-project';
+import { createFakeServices } from '@test/fakes/create-fake-services';
 import { advanceTime, renderApp, renderProject, type RenderedApp } from '@test/support/render-app';
 import { answerDialog, pickDate, pressControl, pressText, selectSegment, typeText } from '@test/support/user-actions';
 import { act, screen } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
 
 import { getTask } from '@/lib/model/outline';
 
@@ -67,6 +69,17 @@ test('four weekly cycles give the figures calculated by hand', async () => {
 
   await pressControl(/^History/);
   expect(screen.getByText('Finish 1 Feb · SPI 0.92 · CPI 1.00')).toBeOnTheScreen();
+});
+
+test('a delay’s note is typed in the input that moves its sheet above the keyboard', async () => {
+  const SheetTextInput = (props) => <TextInput {...props} testID="sheet-input" />;
+  const services = { ...createFakeServices(), SheetTextInput };
+  await renderProject(buildSiteProject(), 'update', { today: '2027-01-18', services });
+  await answerTask('Walls', 'Not started');
+
+  await pressControl('Add a note on Walls');
+
+  expect(screen.getByTestId('sheet-input')).toHaveAccessibleName('Note');
 });
 
 test('an update as planned is saved as On track in three taps', async () => {

@@ -43,7 +43,6 @@ export function BaselineNameSheet({
     >
       {/* The sheet draws its content through a portal, one render late, so a controlled input would lose its caret. */}
       <TextField
-        isInSheet
         label="Name"
         defaultValue={initialName}
         error={error}

@@ -4,29 +4,22 @@ import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { useServices } from '@/services/services-context';
 import { typography, type TextVariant } from '@/theme';
 
+import { IsInSheetContext } from './SheetHost';
 import { useAppColorScheme, useColors } from './theme-context';
 import { InputFocusContext } from './use-reveal-input';
 
 export interface AppTextInputProps extends TextInputProps {
   label: string;
   variant?: TextVariant;
-  /** Makes a bottom sheet move with the keyboard. */
-  isInSheet?: boolean;
   ref?: Ref<TextInput>;
 }
 
 /** A themed text input with no frame. */
-export function AppTextInput({
-  label,
-  variant = 'body',
-  isInSheet,
-  style,
-  ref,
-  ...inputProps
-}: AppTextInputProps): ReactNode {
+export function AppTextInput({ label, variant = 'body', style, ref, ...inputProps }: AppTextInputProps): ReactNode {
   const colors = useColors();
   const colorScheme = useAppColorScheme();
   const { SheetTextInput } = useServices();
+  const isInSheet = useContext(IsInSheetContext);
   const onInputFocus = useContext(InputFocusContext);
   const inputRef = useRef<TextInput>(null);
   useImperativeHandle(ref, () => inputRef.current!, []);
@@ -40,6 +33,7 @@ export function AppTextInput({
     ...inputProps,
     style: [styles.input, { fontSize, fontWeight, color: colors.text }, style],
   };
+  // A sheet moves above the keyboard only for the library's own input.
   if (isInSheet) return <SheetTextInput {...themedProps} />;
   return (
     <TextInput

@@ -17,7 +17,7 @@ import { motion, radii, sizes, spacing } from '@/theme';
 import { useToastAboveSheet } from '../feedback/ToastProvider';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
-import { useCoverScreen } from './SheetHost';
+import { IsInSheetContext, useCoverScreen } from './SheetHost';
 import { createThemedStyles } from './theme-context';
 import { useBackHandler } from './use-back-handler';
 
@@ -124,11 +124,13 @@ export function Sheet(props: SheetProps): ReactNode {
               </View>
               {accessory ?? <IconButton icon="close" label="Close sheet" color="textSecondary" onPress={onClose} />}
             </View>
-            {hasOwnScroll ? (
-              children
-            ) : (
-              <BottomSheetScrollView keyboardShouldPersistTaps="handled">{children}</BottomSheetScrollView>
-            )}
+            <IsInSheetContext value>
+              {hasOwnScroll ? (
+                children
+              ) : (
+                <BottomSheetScrollView keyboardShouldPersistTaps="handled">{children}</BottomSheetScrollView>
+              )}
+            </IsInSheetContext>
             {!!footer && <View style={styles.footer}>{footer}</View>}
           </View>
         </BottomSheet>

@@ -4,6 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 const SheetCountContext = createContext<(update: (count: number) => number) => void>(() => {});
 
+/** True for the content of a `Sheet`. */
+export const IsInSheetContext = createContext(false);
+
 /** Hides the screen from screen readers while the calling sheet is mounted. */
 export function useCoverScreen(): void {
   const setSheetCount = useContext(SheetCountContext);

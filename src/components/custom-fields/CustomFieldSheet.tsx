@@ -62,7 +62,6 @@ export function CustomFieldSheet({ field, onClose }: CustomFieldSheetProps): Rea
       <TextField
         label="Field name"
         placeholder="Such as Area or Contractor"
-        isInSheet
         autoFocus={isNew}
         returnKeyType="done"
         value={name}

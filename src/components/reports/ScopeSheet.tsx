@@ -32,7 +32,7 @@ function ScopeList({ choices, scope, onSelect }: ScopeListProps): ReactNode {
     <>
       {choices.length >= MIN_SEARCHABLE_COUNT && (
         <View style={styles.search}>
-          <SearchField label="Search" isInSheet value={query} onChangeText={setQuery} />
+          <SearchField label="Search" value={query} onChangeText={setQuery} />
         </View>
       )}
       <BottomSheetFlatList

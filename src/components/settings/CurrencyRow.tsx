@@ -22,7 +22,7 @@ function CurrencyList({ value, onChange }: CurrencyChoiceProps): ReactNode {
   return (
     <>
       <View style={styles.search}>
-        <SearchField label="Search by name or code" isInSheet value={query} onChangeText={setQuery} />
+        <SearchField label="Search by name or code" value={query} onChangeText={setQuery} />
       </View>
       {codes.map((code) => (
         <ListRow

@@ -76,7 +76,6 @@ export function ExceptionSheet(props: ExceptionSheetProps): ReactNode {
       {isWorking && (
         <TextField
           {...SHIFT_INPUT_PROPS}
-          isInSheet
           label="Hours or shifts"
           placeholder="Full day"
           value={dayText}
@@ -85,7 +84,6 @@ export function ExceptionSheet(props: ExceptionSheetProps): ReactNode {
         />
       )}
       <TextField
-        isInSheet
         label="Name"
         placeholder={namePlaceholder}
         returnKeyType="done"

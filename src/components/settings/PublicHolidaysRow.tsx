@@ -54,7 +54,7 @@ function RegionList({ years, onAdd }: RegionListProps): ReactNode {
   return (
     <>
       <View style={styles.search}>
-        <SearchField label="Search countries and regions" isInSheet value={query} onChangeText={setQuery} />
+        <SearchField label="Search countries and regions" value={query} onChangeText={setQuery} />
       </View>
       <PagedRows
         items={regions}

@@ -60,7 +60,7 @@ export function PickerSheet(props: PickerSheetProps): ReactNode {
     >
       {isSearchable && (
         <View style={styles.search}>
-          <SearchField label={searchLabel} isInSheet value={searchText} onChangeText={setSearchText} />
+          <SearchField label={searchLabel} value={searchText} onChangeText={setSearchText} />
         </View>
       )}
       <BottomSheetFlatList

@@ -95,7 +95,6 @@ export function RepeatSheet({ node, onRepeated, onClose }: RepeatSheetProps): Re
         trailingControl={
           <Stepper
             label="Times"
-            isInSheet
             keyboardType="number-pad"
             value={countText}
             onChangeText={setTypedCount}

@@ -26,7 +26,7 @@ function AppStack(): ReactNode {
   return (
     <Stack screenOptions={{ headerShown: false }} screenLayout={renderScreen}>
       <Stack.Screen name="index" />
-      {/* Swipe-back would fight the horizontal pan of the chart and the load grid. */}
+      {/* Swipe-back would conflict with the horizontal pan of the chart and the load grid. */}
       <Stack.Screen name="project/[projectId]" options={{ gestureEnabled: false }} />
     </Stack>
   );

@@ -13,6 +13,9 @@ import { useOpenProject } from '@/state/hooks';
 import type { OpenProjectState } from '@/state/open-project-store';
 import { useStores } from '@/state/stores-context';
 
+// From iOS 26, a drag to the right anywhere goes back by default, which would take over the percent slider's drag.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 function renderScreen({ children }: { children: ReactElement }): ReactElement {
   return (
     <ProjectProvider>
@@ -51,7 +54,7 @@ export function ProjectLayout(): ReactNode {
 
   if (status === 'ready' && deferredStatus === 'ready') {
     return (
-      <Stack screenOptions={{ headerShown: false }} screenLayout={renderScreen}>
+      <Stack screenOptions={SCREEN_OPTIONS} screenLayout={renderScreen}>
         <Stack.Screen name="(tabs)" />
       </Stack>
     );
