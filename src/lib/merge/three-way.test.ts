@@ -2,11 +2,13 @@ import { buildProject } from '@test/builders/build-project';
 import { buildLogEntry } from '@test/builders/log-entry';
 import fc from 'fast-check';
 
+import { changeProgress } from '../edits/progress';
 import { parseProject, serializeProject } from '../formats/gan/gan-document';
 import { createAuthorId, stampChanges, stampVersion1Values } from '../model/change-stamps';
 import type { Project, Task } from '../model/types';
 import { getSchedule } from '../schedule/calculate-schedule';
 import { mergeCopy } from './apply-updates';
+import { listStructuralDifferences } from './structural-differences';
 import { listUpdates } from './updates';
 
 const plan = buildProject({
@@ -55,6 +57,12 @@ test('days left from the sender move the finish and leave the percent', () => {
 
   expect(merged.tasks[0].percentComplete).toBe(20);
   expect(getSchedule(merged).finishDay - getSchedule(plan).finishDay).toBe(7);
+});
+
+test('"Days left" is no structural difference', () => {
+  const sender = changeProgress(site, 'A', { kind: 'days-left', daysLeft: 9 }, '2027-01-06');
+
+  expect(listStructuralDifferences(plan, sender)).toEqual([]);
 });
 
 test('an actual cost that the sender replaces in a second round is ticked', () => {
@@ -118,6 +126,30 @@ describe('a copy in format version 1', () => {
     [{ notes: 'Rock' }, true],
   ])('with %j is ticked: %s', (fields, isTicked) => {
     expect(listTicks(local, buildSender(fields))).toEqual([isTicked]);
+  });
+
+  describe('whose "Days left" changed a duration', () => {
+    const sender = buildSender({ durationDays: 10, percentComplete: 40 });
+
+    test('gives the sender’s finish', () => {
+      expect(getSchedule(mergeTicked(local, sender)).finishInstant).toBe(getSchedule(sender).finishInstant);
+    });
+
+    test('keeps the planned duration', () => {
+      expect(mergeTicked(local, sender).tasks[0].durationDays).toBe(5);
+    });
+
+    test('has no structural difference', () => {
+      expect(listStructuralDifferences(local, sender)).toEqual([]);
+    });
+
+    test('offers nothing a second time', () => {
+      expect(listTicks(mergeTicked(local, sender), sender)).toEqual([]);
+    });
+  });
+
+  test('with another duration and the same progress offers nothing', () => {
+    expect(listTicks(local, buildSender({ durationDays: 10 }))).toEqual([]);
   });
 
   test('does not tick a value that was corrected locally', () => {

@@ -14,6 +14,7 @@ import { findTaskIndex } from '../model/outline';
 import type { Assignment, LogEntry, Project, Task } from '../model/types';
 import { findAuthorship, type Authorship } from './authorship';
 import { listIncomingLogEntries } from './merge-log';
+import { convertVersion1DaysLeft } from './version-1-days-left';
 
 type TaskUpdateField = TaskFieldWithRole<'update'>;
 export type TaskUpdateFields = Partial<Pick<Task, TaskUpdateField>>;
@@ -112,8 +113,9 @@ function listLogUpdates(local: Project, returned: Project): Update[] {
   });
 }
 
-/** Lists the progress, actual costs and notes, in outline order, then the log entries, that the sender of `returned` may have changed. */
-export function listUpdates(local: Project, returned: Project): Update[] {
+/** Lists what the sender of `copy` may have changed: progress, actual costs and notes in outline order, then the log. */
+export function listUpdates(local: Project, copy: Project): Update[] {
+  const returned = convertVersion1DaysLeft(local, copy);
   const areCostsComparable = local.currency === returned.currency;
   const taskUpdates = local.tasks.flatMap((task) => {
     const returnedIndex = findTaskIndex(returned, task.id);

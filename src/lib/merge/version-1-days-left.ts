@@ -1,0 +1,32 @@
+import { toStoredDate } from '../calendar/instant';
+import { getTaskStampKey, hasEqualSubject, isVersion1Author } from '../model/change-stamps';
+import { findTaskIndex } from '../model/outline';
+import type { Project, Task } from '../model/types';
+import { getSchedule } from '../schedule/calculate-schedule';
+import { getDaysLeft } from '../schedule/days-left';
+
+function hasRemainderFromPercent({ actualStart, actualFinish, remainingWork }: Task): boolean {
+  return actualStart !== null && actualFinish === null && remainingWork === null;
+}
+
+function hasVersion1Progress({ changeStamps }: Project, { id }: Task): boolean {
+  const authorIds = Object.keys(changeStamps[getTaskStampKey(id, 'progress')] ?? {});
+  return authorIds.length > 0 && authorIds.every(isVersion1Author);
+}
+
+/**
+ * In format version 1, "Days left" changed a task's duration and percent. Returns `returned` with each such duration
+ * as remaining work, which a merge applies, on the duration of `local`.
+ */
+export function convertVersion1DaysLeft(local: Project, returned: Project): Project {
+  const tasks = returned.tasks.map((task, index) => {
+    if (!hasRemainderFromPercent(task) || !hasVersion1Progress(returned, task)) return task;
+    const localTask = local.tasks[findTaskIndex(local, task.id) ?? -1];
+    if (localTask?.type !== task.type || localTask.durationDays === task.durationDays) return task;
+    if (hasEqualSubject(localTask, task, 'progress')) return task;
+    const node = getSchedule(returned).tasks[index];
+    const remainingWork = { days: getDaysLeft(returned, node, -Infinity), from: toStoredDate(node.resumeInstant) };
+    return { ...task, durationDays: localTask.durationDays, remainingWork };
+  });
+  return tasks.every((task, index) => task === returned.tasks[index]) ? returned : { ...returned, tasks };
+}
