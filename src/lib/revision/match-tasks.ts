@@ -1,3 +1,4 @@
+import { removeTime } from '../calendar/epoch-day';
 import type { Job } from '../jobs/job';
 import { getAncestorIndexes, getOutline } from '../model/outline';
 import type { Project } from '../model/types';
@@ -15,7 +16,7 @@ import {
 export type TaskMatches = ReadonlyMap<string, string>;
 
 /** Each round can use the matches of the one before it as context. */
-const MAX_ROUND_COUNT = 6;
+const MAX_ROUND_COUNT = 8;
 const MIN_AGREEMENT_FRACTION = 0.5;
 const MAX_CONTRADICTION_FRACTION = 0.01;
 
@@ -71,6 +72,23 @@ function getLinks(side: MatchSide, index: number): string | null {
   return keys.length === 0 ? null : keys.sort().join(' ');
 }
 
+/** `getLinks`, for a task with a matched predecessor and a matched successor. */
+function getTwoSidedLinks(side: MatchSide, index: number): string | null {
+  const links = getLinks(side, index);
+  return links !== null && links.includes('>') && links.includes('<') ? links : null;
+}
+
+/** Identifies a summary by its children, when all have a match. */
+function getChildren(side: MatchSide, index: number): string | null {
+  const { subtreeEndIndexes } = getOutline(side.project.tasks);
+  const keys: string[] = [];
+  for (let child = index + 1; child < subtreeEndIndexes[index]; child = subtreeEndIndexes[child]) {
+    if (side.matchIndexes[child] === UNMATCHED) return null;
+    keys.push(side.getMatchKey(child));
+  }
+  return keys.length === 0 ? null : keys.sort().join(' ');
+}
+
 /** Identifies a summary by the first of its children that has a match. */
 function getFirstMatchedChild(side: MatchSide, index: number): string | null {
   const { subtreeEndIndexes } = getOutline(side.project.tasks);
@@ -87,6 +105,10 @@ const getPrevious: KeyGetter = (side, index) => getKnownKey(side, index - 1);
 const getNext: KeyGetter = (side, index) => getKnownKey(side, index + 1);
 const getDuration: KeyGetter = ({ project }, index) =>
   `${project.tasks[index].type} ${project.tasks[index].durationDays}`;
+const getActualStart: KeyGetter = ({ project }, index) => {
+  const { actualStart } = project.tasks[index];
+  return actualStart && removeTime(actualStart);
+};
 const getSiblingName = combineKeys(getParent, getName);
 
 /** For tasks that share a name, the strictest first. */
@@ -104,6 +126,16 @@ const RENAME_KEYS = [
   combineKeys(getParent, getLinks, getPrevious, getNext),
   combineKeys(getParent, getDuration, getPrevious, getNext),
 ];
+
+/** For tasks that are renamed and in another position. */
+const MOVE_KEYS = [
+  getChildren,
+  combineKeys(getDuration, getTwoSidedLinks),
+  combineKeys(getDuration, getActualStart, getLinks),
+];
+
+/** A similar name is one kind of evidence, and each of these is the second. */
+const SIMILAR_NAME_KEYS = [getLinks, getActualStart, getDuration];
 
 /**
  * Matches renamed tasks by `getIdentifier`. A tool can give the number of a removed last task to a new one, so a number
@@ -123,14 +155,18 @@ function matchRenamedByIdentifier({ local, matchByKey }: TaskMatcher, getIdentif
 
 function* matchByPosition({ matchByKey }: TaskMatcher): Job<void> {
   for (let round = 0; round < MAX_ROUND_COUNT; round++) {
-    let matchCount = matchByKey(getSiblingName, 'pair-equal-counts');
+    let matchCount = matchByKey(getSiblingName, 'equal-counts');
     for (const getKey of SAME_NAME_KEYS) matchCount += matchByKey(getKey);
     yield;
-    if (matchCount === 0) matchCount = matchByKey(getSiblingName, 'pair') || matchByKey(getName);
+    if (matchCount === 0) matchCount = matchByKey(getSiblingName, 'in-order') || matchByKey(getName);
     if (matchCount === 0) for (const getKey of RENAME_KEYS) matchCount += matchByKey(getKey);
+    if (matchCount === 0) {
+      for (const getKey of SIMILAR_NAME_KEYS) matchCount += matchByKey(getKey, 'similar-names');
+      for (const getKey of MOVE_KEYS) matchCount += matchByKey(getKey);
+    }
     if (matchCount === 0) return;
   }
-  matchByKey(getSiblingName, 'pair');
+  matchByKey(getSiblingName, 'in-order');
 }
 
 /** Matches by external ID, then by code, then by name and position. Copies of one plan match by task ID. */
@@ -151,7 +187,7 @@ export function* matchTasks(local: Project, file: Project): Job<TaskMatches> {
   yield;
   matchByKey(getName);
   for (const getIdentifier of identifiers) matchRenamedByIdentifier(matcher, getIdentifier);
-  matchByKey(getPath, 'pair-equal-counts');
+  matchByKey(getPath, 'equal-counts');
   yield;
   yield* matchByPosition(matcher);
 

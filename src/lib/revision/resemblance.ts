@@ -14,6 +14,24 @@ export function normalizeName(name: string): string {
   return foldText(name).trim().replace(/\s+/g, ' ');
 }
 
+/** An outline number at the start of a name, such as "3.2 ". */
+const LEADING_NUMBER = /^\d+(\.\d+)*\.? /;
+const WORD_SEPARATORS = /[\s,;:()/&_\-–—]+/;
+/** Words compare by this many letters, so that "excavate" equals "excavation". */
+const STEM_LENGTH = 6;
+
+/** Returns the word stems of a normalized `name`. A word with a digit identifies something, so it is not shortened. */
+export function listWordStems(name: string): string[] {
+  const words = name.replace(LEADING_NUMBER, '').split(WORD_SEPARATORS);
+  return words.filter((word) => word !== '').map((word) => (/\d/.test(word) ? word : word.slice(0, STEM_LENGTH)));
+}
+
+/** Returns whether one name is the other with words added or reordered. "Slab 3" and "Slab 4" are not similar. */
+export function areStemsSimilar(first: readonly string[], second: readonly string[]): boolean {
+  const [shorter, longer] = first.length <= second.length ? [first, second] : [second, first];
+  return shorter.length > 0 && shorter.every((stem) => longer.includes(stem));
+}
+
 /** By task index. */
 export const getNormalizedNames = memoizeByReference((tasks: readonly Task[]): string[] =>
   tasks.map(({ name }) => normalizeName(name)),

@@ -1,9 +1,11 @@
 import { addToGroup } from '../collections';
 import { getOutline, NO_PARENT } from '../model/outline';
 import type { Project, Task } from '../model/types';
-import { getNormalizedNames } from './resemblance';
+import { areStemsSimilar, getNormalizedNames, listWordStems } from './resemblance';
 
 export const UNMATCHED = -1;
+/** Names compare pair by pair, so larger groups are skipped. */
+const MAX_NAME_PAIR_COUNT = 2500;
 
 /** One of the two plans, during matching. */
 export interface MatchSide {
@@ -19,15 +21,22 @@ export interface MatchSide {
 /** Returns null for a task that the key does not apply to. */
 export type KeyGetter = (side: MatchSide, taskIndex: number) => string | null;
 
-/** What to do when several unmatched tasks have one key: skip them, or pair them in outline order. */
-type DuplicateRule = 'skip' | 'pair-equal-counts' | 'pair';
+/**
+ * Which of the unmatched tasks with one key are paired: a single task of each plan, those in outline order (only when
+ * both plans have as many, or always), or those whose names are similar to each other and to no third.
+ */
+type PairingRule = 'single' | 'equal-counts' | 'in-order' | 'similar-names';
+
+interface IndexPair {
+  localIndex: number;
+  fileIndex: number;
+}
 
 export interface TaskMatcher {
   local: MatchSide;
   file: MatchSide;
-  addMatch(localIndex: number, fileIndex: number): void;
   /** Matches the unmatched tasks that have the same key, and returns the number of new matches. */
-  matchByKey(getKey: KeyGetter, duplicateRule?: DuplicateRule): number;
+  matchByKey(getKey: KeyGetter, pairingRule?: PairingRule): number;
 }
 
 /** A summary cannot hold progress, so a task with progress does not match one. */
@@ -63,27 +72,48 @@ export function createTaskMatcher(localProject: Project, fileProject: Project): 
   const local = createSide(localProject, true);
   const file = createSide(fileProject, false);
 
-  function addMatch(localIndex: number, fileIndex: number): void {
-    local.matchIndexes[localIndex] = fileIndex;
-    file.matchIndexes[fileIndex] = localIndex;
+  function pairSimilarNames(localIndexes: number[], fileIndexes: number[]): IndexPair[] {
+    if (localIndexes.length * fileIndexes.length > MAX_NAME_PAIR_COUNT) return [];
+    const fileStems = fileIndexes.map((fileIndex) => listWordStems(file.names[fileIndex]));
+    const pairs = localIndexes.flatMap((localIndex) => {
+      const stems = listWordStems(local.names[localIndex]);
+      return fileIndexes
+        .filter((_fileIndex, position) => areStemsSimilar(stems, fileStems[position]))
+        .map((fileIndex) => ({ localIndex, fileIndex }));
+    });
+    return pairs.filter(
+      (pair) =>
+        !pairs.some(
+          (other) => other !== pair && (other.localIndex === pair.localIndex || other.fileIndex === pair.fileIndex),
+        ),
+    );
   }
 
-  function matchByKey(getKey: KeyGetter, duplicateRule: DuplicateRule = 'skip'): number {
+  function pairTasks(localIndexes: number[], fileIndexes: number[], rule: PairingRule): IndexPair[] {
+    if (rule === 'similar-names') return pairSimilarNames(localIndexes, fileIndexes);
+    if (rule !== 'in-order' && localIndexes.length !== fileIndexes.length) return [];
+    if (rule === 'single' && fileIndexes.length > 1) return [];
+    return localIndexes
+      .slice(0, fileIndexes.length)
+      .map((localIndex, position) => ({ localIndex, fileIndex: fileIndexes[position] }));
+  }
+
+  function matchByKey(getKey: KeyGetter, pairingRule: PairingRule = 'single'): number {
     const localGroups = groupUnmatchedTasks(local, getKey);
     if (localGroups.size === 0) return 0;
     let matchCount = 0;
     groupUnmatchedTasks(file, getKey).forEach((fileIndexes, key) => {
-      const localIndexes = localGroups.get(key) ?? [];
-      if (duplicateRule !== 'pair' && localIndexes.length !== fileIndexes.length) return;
-      if (duplicateRule === 'skip' && fileIndexes.length > 1) return;
-      for (let position = 0; position < Math.min(localIndexes.length, fileIndexes.length); position++) {
-        if (!canMatch(localProject.tasks[localIndexes[position]], fileProject.tasks[fileIndexes[position]])) continue;
-        addMatch(localIndexes[position], fileIndexes[position]);
+      const localIndexes = localGroups.get(key);
+      if (localIndexes === undefined) return;
+      pairTasks(localIndexes, fileIndexes, pairingRule).forEach(({ localIndex, fileIndex }) => {
+        if (!canMatch(localProject.tasks[localIndex], fileProject.tasks[fileIndex])) return;
+        local.matchIndexes[localIndex] = fileIndex;
+        file.matchIndexes[fileIndex] = localIndex;
         matchCount++;
-      }
+      });
     });
     return matchCount;
   }
 
-  return { local, file, addMatch, matchByKey };
+  return { local, file, matchByKey };
 }
