@@ -38,7 +38,7 @@ function includesDay({ startDay, finishDay }: Extent, day: EpochDay): boolean {
   return startDay <= day && day <= finishDay;
 }
 
-/** The status date moves unfinished work past itself, so the dates that the work would have without it count too. */
+/** The status date moves unfinished work past itself, so the planned dates count too. */
 function isActiveOn(project: Project, node: ScheduledTask, day: EpochDay): boolean {
   if (node.percentComplete === 100) return node.finishDay === day;
   return includesDay(node, day) || includesDay(getPlannedSchedule(project).tasks[node.index], day);

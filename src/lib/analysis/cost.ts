@@ -50,6 +50,14 @@ export function getAssignmentCost(project: Project, assignment: Assignment): num
   return calculateAssignmentCost(project, getResource(project, assignment.resourceId), assignment, durationMinutes);
 }
 
+/** Returns the price of `task` plus the cost of its assignments, whether or not it is active. */
+export function getOwnCost(project: Project, task: Task): number {
+  return getTaskAssignments(project, task.id).reduce(
+    (total, assignment) => total + getAssignmentCost(project, assignment),
+    task.fixedCost,
+  );
+}
+
 export const getCosts = memoizeByReference((project: Project): Costs => {
   const { tasks, assignments } = project;
   const { indexById } = getOutline(tasks);

@@ -189,6 +189,27 @@ describe('actual cost', () => {
   });
 });
 
+describe('a half-done task that became inactive', () => {
+  function buildInactive(fields = {}) {
+    return buildBaselinedProject(
+      { tasks: { A: { ...HALF_DONE, isActive: false, ...fields } }, ...assignFees('A') },
+      { tasks: { A: 10 } },
+    );
+  }
+
+  test('keeps its entered actual cost', () => {
+    expect(getEarnedValue(buildInactive({ actualFixedCost: 700 }), TODAY).project.ac).toBe(700);
+  });
+
+  test('keeps the cost of its work done when none is entered', () => {
+    expect(getEarnedValue(buildInactive(), TODAY).project.ac).toBe(500);
+  });
+
+  test('keeps only the earned part of its budget', () => {
+    expect(getEarnedValue(buildInactive(), '2027-02-01').project).toMatchObject({ bac: 500, pv: 500, ev: 500 });
+  });
+});
+
 test('each summary totals its descendants, in outline order', () => {
   const project = buildBaselinedProject({
     tasks: { S: { children: { A: HALF_DONE, T: { children: { B: HALF_DONE } } } } },

@@ -5,7 +5,7 @@ import { getSchedule } from '../schedule/calculate-schedule';
 import { getCutoffInstant } from '../schedule/reference-date';
 import { getElapsedFraction, hasTimeBasedProgress } from '../schedule/span-progress';
 import type { ScheduledTask } from '../schedule/types';
-import { getCosts, sumEnteredCosts } from './cost';
+import { getCosts, getOwnCost, sumEnteredCosts } from './cost';
 import { memoizeByReferenceDate } from './memoize-by-reference-date';
 import { getAccruals, getCostShares, getPlannedFraction, isPercentAsPlanned } from './planned-value';
 
@@ -61,10 +61,13 @@ function getDoneFraction(node: ScheduledTask, cutoffInstant: Instant): number {
   return isTimeBased ? getElapsedFraction(node, cutoffInstant) : node.percentComplete / 100;
 }
 
-/** Returns a task's own actual cost: the entered amounts or, when it has none, `doneFraction` of its current cost. */
+/**
+ * Returns a task's own actual cost: the entered amounts or, when it has none, `doneFraction` of its current cost. Money
+ * that is spent stays spent when the task becomes inactive.
+ */
 function getActualCost(project: Project, { task, index, isActive }: ScheduledTask, doneFraction: number): number {
-  if (!isActive) return 0;
-  return sumEnteredCosts(project, task) ?? getCosts(project).ownCosts[index] * doneFraction;
+  const cost = isActive ? getCosts(project).ownCosts[index] : getOwnCost(project, task);
+  return sumEnteredCosts(project, task) ?? cost * doneFraction;
 }
 
 function sumValues(values: readonly number[]): number {
@@ -83,15 +86,19 @@ const getReport = memoizeByReferenceDate((project, referenceDate): EarnedValueRe
     const fraction = getPlannedFraction(accrual, cutoffInstant);
     budgets[owner.index] += cost;
     plannedValues[owner.index] += cost * fraction;
-    earnedValues[owner.index] +=
-      cost * (isPercentAsPlanned(node, fraction) ? fraction : getDoneFraction(node, cutoffInstant));
+    if (!node.isActive) earnedValues[owner.index] += cost;
+    else
+      earnedValues[owner.index] +=
+        cost * (isPercentAsPlanned(node, fraction) ? fraction : getDoneFraction(node, cutoffInstant));
   }
   // The fraction that earns the budget also spends the cost, so that a rounded percent does not move the CPI.
   const actualCosts = nodes.map((node, index) =>
     getActualCost(
       project,
       node,
-      budgets[index] === 0 ? getDoneFraction(node, cutoffInstant) : earnedValues[index] / budgets[index],
+      budgets[index] === 0 || !node.isActive
+        ? getDoneFraction(node, cutoffInstant)
+        : earnedValues[index] / budgets[index],
     ),
   );
   const deletedTasks = getAccruals(project)

@@ -47,7 +47,7 @@ export function getProgressWeight({ task, isActive, isSummary }: ScheduledTask):
   return Math.max(MIN_WEIGHT, task.spanKind === null ? task.durationDays : 0);
 }
 
-/** Returns an accrual for each entry of the active baseline, with deleted tasks and without inactive ones. */
+/** Returns an accrual for each entry of the active baseline, with deleted tasks and without unstarted inactive ones. */
 export const getAccruals = memoizeByReference((project: Project): Accrual[] => {
   const schedule = getSchedule(project);
   const { indexById } = getOutline(project.tasks);
@@ -55,7 +55,7 @@ export const getAccruals = memoizeByReference((project: Project): Accrual[] => {
   for (const entry of getActiveBaseline(project)?.tasks ?? []) {
     const index = indexById.get(entry.taskId);
     const node = index === undefined ? null : schedule.tasks[index];
-    if (node?.isActive === false) continue;
+    if (node?.isActive === false && node.task.percentComplete === 0) continue;
     const span = getEntrySpan(entry);
     const isMilestone = entry.durationDays === 0 && span.startDay === span.finishDay;
     // The same count as "Days left" uses, so that work on plan earns exactly its planned value.
@@ -76,13 +76,16 @@ export function getPlannedFraction({ span, countMinutes }: Accrual, instant: Ins
   return pastMinutes === 0 ? 0 : pastMinutes / (pastMinutes + countMinutes(instant, span.finishInstant));
 }
 
-/** Divides the baseline cost. A summary's price follows its tasks, as its percent complete does. */
+/**
+ * Divides the baseline cost. A summary's price follows its tasks, as its percent complete does. An inactive task keeps
+ * only the part that it has earned.
+ */
 export const getCostShares = memoizeByReference((project: Project): CostShare[] => {
   const accruals = getAccruals(project);
   const { subtreeEndIndexes } = getOutline(project.tasks);
   const leafAccruals = new Array<Accrual | null>(project.tasks.length).fill(null);
   for (const accrual of accruals) {
-    if (accrual.node?.isSummary === false) leafAccruals[accrual.node.index] = accrual;
+    if (accrual.node?.isSummary === false && accrual.node.isActive) leafAccruals[accrual.node.index] = accrual;
   }
 
   const shares: CostShare[] = [];
@@ -92,10 +95,11 @@ export const getCostShares = memoizeByReference((project: Project): CostShare[] 
     const descendants = owner?.isSummary
       ? leafAccruals.slice(owner.index, subtreeEndIndexes[owner.index]).filter((leaf) => leaf !== null)
       : [];
-    if (descendants.length === 0) shares.push({ accrual, owner, cost: entry.cost });
+    const cost = owner?.isActive === false ? (entry.cost * owner.task.percentComplete) / 100 : entry.cost;
+    if (descendants.length === 0) shares.push({ accrual, owner, cost });
     const totalWeight = descendants.reduce((total, { node }) => total + getProgressWeight(node!), 0);
     for (const leaf of descendants) {
-      shares.push({ accrual: leaf, owner, cost: (entry.cost * getProgressWeight(leaf.node!)) / totalWeight });
+      shares.push({ accrual: leaf, owner, cost: (cost * getProgressWeight(leaf.node!)) / totalWeight });
     }
   }
   return shares;

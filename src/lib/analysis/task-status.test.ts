@@ -1,8 +1,12 @@
 import { buildBaselinedProject } from '@test/builders/baselined-project';
+import { getJanuarySpan, importDraftSpec } from '@test/builders/build-draft';
 import { buildProject } from '@test/builders/build-project';
 
+import { toEpochDay } from '../calendar/epoch-day';
+import { changeProgress } from '../edits/progress';
+import { setStatusDate } from '../edits/status-date';
 import { END_OF_DAY, START_OF_DAY } from '../model/calendars';
-import { getTaskStatuses } from './task-status';
+import { getLatenesses, getTaskStatuses } from './task-status';
 
 const STARTED = { percentComplete: 50, actualStart: '2027-01-04' };
 const DONE = { ...STARTED, percentComplete: 100, actualFinish: '2027-01-08' };
@@ -21,6 +25,25 @@ test('a task that the status date has moved is late by its planned finish', () =
   const project = buildProject({ statusDate: '2027-01-11', tasks: { A: 3 } });
 
   expect(getTaskStatuses(project, '2027-01-01')).toEqual(['late']);
+});
+
+describe('an imported task that its file schedules from the status date', () => {
+  const { project } = importDraftSpec({ statusDate: '2027-01-13', tasks: { A: getJanuarySpan(13, 14) } });
+  const laterProject = setStatusDate(project, '2027-01-20');
+
+  test('is not late at that date', () => {
+    expect(getLatenesses(project, '2027-02-01')).toEqual([null]);
+  });
+
+  test('is due on the file’s finish at a later status date', () => {
+    expect(getLatenesses(laterProject, '2027-02-01')).toEqual([{ cause: 'overdue', dueDay: toEpochDay('2027-01-14') }]);
+  });
+
+  test('takes the file’s dates from "Done as planned"', () => {
+    const { tasks } = changeProgress(laterProject, project.tasks[0].id, { kind: 'done-as-planned' }, '2027-02-01');
+
+    expect(tasks[0]).toMatchObject({ actualStart: '2027-01-13', actualFinish: '2027-01-14' });
+  });
 });
 
 test('the baseline finish overrides the planned finish', () => {

@@ -90,6 +90,7 @@ export const PROJECT_FIELD_SUBJECTS: Record<keyof Project, string | null> = {
   statusDate: 'Status date',
   statusTime: 'Status date',
   isStatusDateApplied: null,
+  importedStatus: null,
   currency: 'Currency',
   createdAt: null,
   updatedAt: null,

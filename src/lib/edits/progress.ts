@@ -23,7 +23,7 @@ export interface ProgressContext {
   project: Project;
   referenceDate: IsoDate;
   cutoff: Instant;
-  /** The task before the draft, with the dates that it would have with no status date. */
+  /** The task before the draft, with its planned dates. */
   plannedNode: ScheduledTask;
 }
 

@@ -28,6 +28,7 @@ export const projectFieldsSchema = z.object({
   statusDate: dateSchema.nullable(),
   statusTime: minuteOfDaySchema,
   isStatusDateApplied: z.boolean(),
+  importedStatus: z.object({ statusDate: dateSchema, statusTime: minuteOfDaySchema }).nullable().default(null),
   currency: currencySchema,
   createdAt: timestampSchema,
   updatedAt: timestampSchema,

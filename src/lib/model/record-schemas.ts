@@ -137,4 +137,5 @@ export const historyRecordSchema = z.object({
   pv: z.number(),
   ev: z.number(),
   ac: z.number(),
+  recordedIds: z.array(idSchema).nullable().default(null),
 }) satisfies z.ZodType<HistoryRecord>;

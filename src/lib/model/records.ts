@@ -111,6 +111,7 @@ export function createProject(
     statusDate: null,
     statusTime: START_OF_DAY,
     isStatusDateApplied: true,
+    importedStatus: null,
     updatedAt: fields.createdAt,
     hoursPerDay: 8,
     calendarId: calendars[0].id,

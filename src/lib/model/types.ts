@@ -228,6 +228,11 @@ export interface HistoryRecord {
   pv: number;
   ev: number;
   ac: number;
+  /**
+   * The IDs of the finished tasks and the log entries that existed at this update and that no earlier record lists.
+   * Null in a file that was saved without them.
+   */
+  recordedIds: string[] | null;
 }
 
 export interface ScheduleOptions {
@@ -261,6 +266,8 @@ export interface Project {
   statusTime: number;
   /** False while an imported status date is kept without moving unfinished work. */
   isStatusDateApplied: boolean;
+  /** The status at which the imported file was scheduled. Its planned dates lie after it. Null for any other plan. */
+  importedStatus: { statusDate: IsoDate; statusTime: number } | null;
   currency: string;
   createdAt: string;
   updatedAt: string;

@@ -147,6 +147,7 @@ const PROJECT_RULES: CopyRules<Project> = {
   statusDate: () => null,
   statusTime: () => START_OF_DAY,
   isStatusDateApplied: () => true,
+  importedStatus: () => null,
   currency: 'keep',
   createdAt: (_, { createdAt }) => createdAt,
   updatedAt: (_, { createdAt }) => createdAt,

@@ -6,6 +6,7 @@ import { ALL_FEATURES, buildRandomProject, FULL_MODEL_FEATURES } from '@test/bui
 import { buildRandomRevision, describeEdit } from '@test/builders/random-revision';
 import fc from 'fast-check';
 
+import { getEarnedValue } from '../analysis/earned-value';
 import { csvWriter } from '../formats/csv/write-csv';
 import { mspdiWriter } from '../formats/mspdi/write-mspdi';
 import type { ProjectWriter } from '../formats/shared/project-writer';
@@ -56,6 +57,49 @@ describe('matching', () => {
     });
 
     expect(listEdits(local, file)).toEqual(['duration Dig', 'renamed Dig']);
+  });
+
+  describe('of a task that is renamed, moved and renumbered', () => {
+    const LINKS: ProjectSpec['dependencies'] = [
+      ['Survey', 'Work'],
+      ['Work', 'Roof'],
+    ];
+
+    function findMatch(name: string, fields: Partial<Task>, dependencies: ProjectSpec['dependencies'] = []): unknown {
+      const Work = { name: 'Excavate pit 3', code: '1.2', durationDays: 5, ...STARTED };
+      const local = buildProject({
+        tasks: { Civils: { children: { Survey: 1, Work } }, Shell: { children: { Roof: 2 } } },
+        dependencies,
+      });
+      const Shell = { children: { Roof: 2, Work: { name, code: '2.2', durationDays: 5, ...fields } } };
+      const file = buildFile({ tasks: { Civils: { children: { Survey: 1 } }, Shell }, dependencies });
+      return runJobSync(matchTasks(local, file)).get('Work');
+    }
+
+    test.each([
+      ['its links and duration', 'Groundworks', {}, LINKS],
+      ['a similar name and its duration', 'Pit 3 - excavation', {}, []],
+      ['a similar name and its links', 'Excavate pit 3 (north)', { durationDays: 9 }, LINKS],
+      ['a similar name and its actual start', '2.2 Excavate pit 3', { durationDays: 9, ...STARTED }, []],
+    ])('uses %s', (_title, name, fields, dependencies) => {
+      expect(findMatch(name, fields, dependencies)).toBe('Work');
+    });
+
+    test.each([
+      ['another number in its name', 'Excavate pit 4', {}, []],
+      ['only a similar name', 'Excavate pit 3 again', { durationDays: 9 }, []],
+      ['only its predecessor and duration', 'Groundworks', {}, LINKS.slice(0, 1)],
+    ])('rejects a task with %s', (_title, name, fields, dependencies) => {
+      expect(findMatch(name, fields, dependencies)).toBeUndefined();
+    });
+  });
+
+  test('follows a renamed and moved summary by its children', () => {
+    const children = { Dig: 1, Pour: 2 };
+    const local = buildProject({ tasks: { Footings: { children }, Site: { children: { Fence: 1 } } } });
+    const file = buildFile({ tasks: { Site: { children: { Fence: 1, Base: { children } } } } });
+
+    expect(runJobSync(matchTasks(local, file)).get('Base')).toBe('Footings');
   });
 
   test('ignores external IDs that are row numbers', () => {
@@ -161,6 +205,26 @@ describe('using a revision', () => {
     });
   });
 
+  test.each([
+    ['entered', 900, 900],
+    ['not entered', null, 400],
+  ])('keeps the money spent on a removed task in its summary’s totals when it is %s', (_title, actualCost, ac) => {
+    const baselined = addBaseline(
+      buildProject({
+        tasks: { Civils: { children: { Dig: { durationDays: 5, ...STARTED }, Pour: 2 } }, Roof: 3 },
+        resources: { Fee: { type: 'cost' } },
+        assignments: [['Dig', 'Fee', { costAmount: 1000, actualCost }]],
+      }),
+    );
+
+    const revised = takeFile(baselined, buildFile({ tasks: { Civils: { children: { Pour: 2 } }, Roof: 3 } }));
+
+    expect(getEarnedValue(revised, '2027-02-01')).toMatchObject({
+      project: { ev: 400, ac },
+      summaries: [{ earnedValue: { ev: 400, ac } }],
+    });
+  });
+
   test('does not list a kept task as removed again', () => {
     const file = buildFile({ tasks: { Pour: 2 } });
 
@@ -178,6 +242,7 @@ describe('using a revision', () => {
         pv: 0,
         ev: 0,
         ac: 0,
+        recordedIds: [],
       },
     ];
 

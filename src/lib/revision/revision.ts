@@ -8,11 +8,11 @@ import type { TaskUpdateFields } from '../merge/updates';
 import { getTaskStampKey, stampChanges, STAMPED_FIELDS } from '../model/change-stamps';
 import { LIMITS } from '../model/limits';
 import { findTaskIndex } from '../model/outline';
-import { createTask } from '../model/records';
 import type { Project, Task } from '../model/types';
 import { getSchedule } from '../schedule/calculate-schedule';
 import { alignFile } from './align-file';
 import { carryCosts } from './carry-costs';
+import { hasProgress, insertKeptTasks, listKeptTasks } from './kept-tasks';
 import type { TaskMatches } from './match-tasks';
 import { isEnteredByUser, REVISION_AUTHOR } from './revision-stamps';
 
@@ -36,10 +36,6 @@ export interface Revision {
   conflicts: ProgressConflict[];
   /** The removed tasks that hold progress, money spent or notes, as the inactive tasks that keep them. */
   keptTasks: Task[];
-}
-
-function hasProgress({ actualStart, remainingWork }: Task): boolean {
-  return actualStart !== null || remainingWork !== null;
 }
 
 /** The file is the default only when its progress is not lower, and the local progress came from an earlier file. */
@@ -82,39 +78,6 @@ function pickStatusDate(local: Project, file: Project): Partial<Project> {
   return { statusDate, statusTime, isStatusDateApplied };
 }
 
-function createKeptTask(task: Task, actualFixedCost: number | null): Task {
-  const {
-    id,
-    name,
-    durationDays,
-    isElapsed,
-    percentComplete,
-    actualStart,
-    actualFinish,
-    remainingWork,
-    notes,
-    code,
-    externalId,
-  } = task;
-  const type = task.type === 'summary' ? 'milestone' : task.type;
-  return createTask({
-    id,
-    name,
-    type,
-    durationDays,
-    isElapsed,
-    percentComplete,
-    actualStart,
-    actualFinish,
-    remainingWork,
-    actualFixedCost,
-    notes,
-    code,
-    externalId,
-    isActive: false,
-  });
-}
-
 /** Builds the plan of `importedFile` with the progress, costs and notes of `local`, and compares the two. */
 export function* prepareRevision(local: Project, importedFile: Project, choices: RevisionChoices): Job<Revision> {
   const file = alignFile(local, importedFile, choices.matches);
@@ -147,11 +110,12 @@ export function* prepareRevision(local: Project, importedFile: Project, choices:
     };
   }
 
-  const { start, hoursPerDay, calendarId, calendars, options, dependencies } = file;
+  const { start, importedStatus, hoursPerDay, calendarId, calendars, options, dependencies } = file;
   const revised: Project = {
     ...local,
     ...pickStatusDate(local, file),
     start,
+    importedStatus,
     hoursPerDay,
     calendarId,
     calendars,
@@ -170,10 +134,7 @@ export function* prepareRevision(local: Project, importedFile: Project, choices:
   getSchedule(revised);
   yield;
   const comparison = compareProjects(local, revised);
-  const keptTasks = local.tasks
-    .filter(({ id }) => findTaskIndex(file, id) === undefined)
-    .map((task) => createKeptTask(task, ownCosts.get(task.id) ?? null))
-    .filter((task) => hasProgress(task) || task.actualFixedCost !== null || task.notes !== '');
+  const keptTasks = listKeptTasks(local, file, ownCosts);
   const keptIds = new Set(keptTasks.map(({ id }) => id));
   // A task that an earlier revision removed is already inactive, and stays so.
   const changes = comparison.changes.filter(
@@ -200,7 +161,7 @@ export function applyRevision(
   const { id, savedAt, fileName } = baseline;
   const hasDates = getSchedule(before).tasks.some(({ isActive }) => isActive);
   const baselined = hasDates ? saveBaseline(before, { id, savedAt, name: getBaselineName(before, fileName) }) : before;
-  const tasks = [...after.tasks, ...keptTasks];
+  const tasks = insertKeptTasks(after.tasks, keptTasks);
   const taskIds = new Set(tasks.map((task) => task.id));
   const deletedIds = new Set(before.tasks.map((task) => task.id).filter((taskId) => !taskIds.has(taskId)));
   const { baselines, log } = markDeletedTasks(baselined, deletedIds);

@@ -7,6 +7,7 @@ import { runForwardPass } from './forward-pass';
 import { getGraph } from './graph';
 import { buildNetwork, type NodeNetwork } from './network';
 import { rollUpPercentComplete } from './percent-complete';
+import { getAppliedCutoff } from './reference-date';
 import { scheduleSpanningTasks } from './spanning-tasks';
 import type { Extent, Schedule } from './types';
 
@@ -35,12 +36,13 @@ export function calculateSchedule(project: Project): Schedule {
 /** `calculateSchedule`, calculated once for each project object. */
 export const getSchedule = memoizeByReference(calculateSchedule);
 
-/** Returns the schedule that `project` would have with no status date. */
-export const getPlannedSchedule = memoizeByReference((project: Project): Schedule =>
-  project.statusDate !== null && project.isStatusDateApplied
-    ? calculateSchedule({ ...project, statusDate: null })
-    : getSchedule(project),
-);
+/** Returns the schedule that `project` would have at its `importedStatus` or, with none, with no status date. */
+export const getPlannedSchedule = memoizeByReference((project: Project): Schedule => {
+  const plannedProject = { ...project, statusDate: null, ...project.importedStatus };
+  return getAppliedCutoff(plannedProject) < getAppliedCutoff(project)
+    ? calculateSchedule(plannedProject)
+    : getSchedule(project);
+});
 
 /** Returns the user's message when a calculated date is outside the supported years, or null. */
 export function findDateRangeViolation(schedule: Schedule): string | null {

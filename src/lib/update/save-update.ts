@@ -70,5 +70,5 @@ function createDelayEntries(before: Schedule, after: Schedule, draft: UpdateDraf
 export function saveUpdate(project: Project, draft: UpdateDraft, stamp: UpdateStamp): Project {
   const updatedProject = previewUpdate(project, draft);
   const entries = createDelayEntries(getSchedule(project), getSchedule(updatedProject), draft, stamp);
-  return { ...recordHistory(updatedProject, draft.statusDate), log: [...project.log, ...entries] };
+  return recordHistory(updatedProject, draft.statusDate, [...project.log, ...entries]);
 }

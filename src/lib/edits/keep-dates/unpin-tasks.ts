@@ -1,7 +1,7 @@
 import { getFinishDay, toStoredDate } from '../../calendar/instant';
 import { runJobSync } from '../../jobs/job';
 import type { Project } from '../../model/types';
-import { getPlannedSchedule } from '../../schedule/calculate-schedule';
+import { getSchedule } from '../../schedule/calculate-schedule';
 import { getWorkStartInstant } from '../../schedule/timing';
 import type { ScheduledTask } from '../../schedule/types';
 import { keepDates } from './keep-dates';
@@ -32,7 +32,7 @@ export function unpinTasks(project: Project, taskIds?: readonly string[]): Proje
 
   // The status date moves unfinished work with or without a pin, so it must not become a constraint.
   const keptFlags: boolean[] = [];
-  const targets = getPlannedSchedule(project).tasks.map((node) => {
+  const targets = getSchedule({ ...project, statusDate: null }).tasks.map((node) => {
     // The tasks under a pinned summary start from its date.
     keptFlags.push(unpinnedFlags[node.index] || (node.parent !== null && keptFlags[node.parent.index]));
     return keptFlags[node.index] && !node.isSummary ? getWorkingDates(node) : NO_TARGET_DATES;

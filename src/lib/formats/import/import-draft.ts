@@ -44,9 +44,11 @@ function* selectStatusDateUse(applied: Project, unapplied: Project, storedDates:
 
 /** Returns the project of each mode. */
 function* buildProjects({ project, storedDates }: NormalizedDraft): Job<{ keep: Project; recalculate: Project }> {
-  const applied = { ...project, isStatusDateApplied: true };
+  const { statusDate, statusTime } = project;
+  const importedStatus = statusDate === null ? null : { statusDate, statusTime };
+  const applied = { ...project, isStatusDateApplied: true, importedStatus };
   const keptApplied = yield* keepDates(applied, storedDates, { canPin: true });
-  if (project.statusDate === null || keptApplied === applied) return { keep: keptApplied, recalculate: applied };
+  if (statusDate === null || keptApplied === applied) return { keep: keptApplied, recalculate: applied };
 
   const keptUnapplied = yield* keepDates(project, storedDates, { canPin: true });
   // A plan that agrees without the status date gains no adjustment for the sake of applying it.

@@ -3,6 +3,7 @@ import type { DayRange } from '../../gantt/date-window';
 import { START_OF_DAY } from '../../model/calendars';
 import type { HistoryRecord, IsoDate, Project } from '../../model/types';
 import { getReferenceDate } from '../../schedule/reference-date';
+import { collectRecordedIds } from '../../update/record-history';
 
 const DAYS_PER_WEEK = 7;
 
@@ -43,4 +44,14 @@ export function getReportPeriod(project: Project, today: IsoDate, sinceDate: Iso
       ? lastDay - DAYS_PER_WEEK
       : getLastCoveredDay(previousUpdate.statusDate, previousUpdate.statusTime);
   return { firstDay: Math.min(sinceDay + 1, lastDay), lastDay, statusDay, previousUpdate };
+}
+
+/**
+ * Returns a predicate for the ID of a finished task or a log entry that was recorded after `previousUpdate`. No earlier
+ * report can have shown it, so it belongs to this one even when its date precedes the period.
+ */
+export function createNewRecordFilter({ history }: Project, { previousUpdate }: ReportPeriod): (id: string) => boolean {
+  if (previousUpdate === null || previousUpdate.recordedIds === null) return () => false;
+  const recordedIds = collectRecordedIds(history.filter(({ statusDate }) => statusDate <= previousUpdate.statusDate));
+  return (id) => !recordedIds.has(id);
 }

@@ -6,13 +6,16 @@ import fc from 'fast-check';
 
 import { lightColors } from '@/theme';
 
-import { toEpochDay, toIsoDate } from '../../calendar/epoch-day';
+import { addDays, toEpochDay, toIsoDate } from '../../calendar/epoch-day';
 import { toFinishInstant } from '../../calendar/instant';
+import { saveLogEntry } from '../../edits/log-entries';
+import { changeProgress } from '../../edits/progress';
 import { recordAsPlanned } from '../../edits/record-as-planned';
 import { replaceTaskFields } from '../../edits/save-record';
 import { setStatusDate } from '../../edits/status-date';
 import { runJobSync } from '../../jobs/job';
-import { END_OF_DAY } from '../../model/calendars';
+import { END_OF_DAY, START_OF_DAY } from '../../model/calendars';
+import { LIMITS } from '../../model/limits';
 import type { HistoryRecord, Project } from '../../model/types';
 import { buildPrintHtml } from '../../print/build-html';
 import { getSchedule } from '../../schedule/calculate-schedule';
@@ -44,6 +47,7 @@ function createUpdate(statusDate: string, fields: Partial<HistoryRecord> = {}): 
     pv: 0,
     ev: 0,
     ac: 0,
+    recordedIds: null,
     ...fields,
   };
 }
@@ -136,6 +140,50 @@ describe('period', () => {
     const project = { ...PLAN, history: [createUpdate('2027-01-05'), createUpdate('2027-01-08')] };
 
     expect(toIsoDate(getReportPeriod(project, TODAY, '2027-01-05').firstDay)).toBe('2027-01-06');
+  });
+});
+
+describe('a record that is dated before the period', () => {
+  function saveEmptyUpdate(project: Project, statusDate: string, statusTime = END_OF_DAY): Project {
+    const draft = { ...createUpdateDraft(project, statusDate), statusTime };
+    return saveUpdate(project, draft, { createId: () => 'id', timestamp: `${statusDate}T17:00:00.000Z` });
+  }
+
+  function logDelay(project: Project, date: string): Project {
+    return saveLogEntry(project, buildLogEntry({ id: 'rain', date, reason: 'weather' }));
+  }
+
+  const plan = buildProject({ tasks: { Dig: 30 } });
+
+  test.each([
+    ['2027-01-08', END_OF_DAY],
+    ['2027-01-08', START_OF_DAY],
+    ['2027-01-05', END_OF_DAY],
+  ])('is reported when it was logged for %s after an update at minute %d of 8 January', (date, statusTime) => {
+    const project = saveEmptyUpdate(logDelay(saveEmptyUpdate(plan, '2027-01-08', statusTime), date), TODAY, statusTime);
+
+    expect(buildReport(project).delays).toMatchObject([{ id: 'rain' }]);
+  });
+
+  test('is not reported again when it was logged before the previous update', () => {
+    const project = saveEmptyUpdate(saveEmptyUpdate(logDelay(plan, '2027-01-08'), '2027-01-08'), TODAY);
+
+    expect(buildReport(project).delays).toEqual([]);
+  });
+
+  test('is not reported again after the history drops the update that recorded it', () => {
+    let project = logDelay(saveEmptyUpdate(plan, '2027-01-04'), '2027-01-04');
+    for (let day = 1; day <= LIMITS.historyRecordCount; day++) {
+      project = saveEmptyUpdate(project, addDays('2027-01-04', day));
+    }
+
+    expect(buildReport(project).delays).toEqual([]);
+  });
+
+  test('is reported when it is a task that was marked done after the previous update', () => {
+    const ticked = changeProgress(saveEmptyUpdate(plan, '2027-01-08'), 'Dig', { kind: 'done' }, TODAY);
+
+    expect(buildReport(saveEmptyUpdate(ticked, TODAY)).doneNodes).toMatchObject([{ task: { id: 'Dig' } }]);
   });
 });
 

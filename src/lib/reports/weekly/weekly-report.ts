@@ -9,7 +9,7 @@ import type { IsoDate, LogEntry, Project } from '../../model/types';
 import { getSchedule } from '../../schedule/calculate-schedule';
 import type { ScheduledTask } from '../../schedule/types';
 import { listUpcomingNodes } from '../upcoming-work';
-import { getReportPeriod, listEarlierUpdates, type ReportPeriod } from './report-period';
+import { createNewRecordFilter, getReportPeriod, listEarlierUpdates, type ReportPeriod } from './report-period';
 
 export const MAX_COMMENT_LENGTH = 1000;
 
@@ -72,9 +72,14 @@ export function buildWeeklyReport(project: Project, options: ReportOptions): Wee
   const delaysToDate = sortLog(project.log).filter(
     (entry) => isDelay(entry) && toEpochDay(entry.date) <= period.statusDay,
   );
+  const isNewRecord = createNewRecordFilter(project, period);
   const currentNodes = tasks.filter(
-    (node) => node.isActive && (node.percentComplete < 100 || node.finishDay >= period.firstDay),
+    (node) =>
+      node.isActive && (node.percentComplete < 100 || node.finishDay >= period.firstDay || isNewRecord(node.task.id)),
   );
+  // An update dates its entries on its status date, so those of the previous one are already reported.
+  const isInPeriod = ({ date }: LogEntry): boolean =>
+    toEpochDay(date) >= period.firstDay && date !== period.previousUpdate?.statusDate;
   const earlierForecasts = listEarlierUpdates(project, today)
     .reverse()
     .map(({ statusDate, finish }) => ({ statusDay: toEpochDay(statusDate), finishDay: toEpochDay(finish) }));
@@ -96,8 +101,7 @@ export function buildWeeklyReport(project: Project, options: ReportOptions): Wee
     ),
     nextNodes: listUpcomingNodes(project, nextPeriod).filter(({ task }) => task.type === 'task'),
     delays: delaysToDate
-      // An update dates its entries on its status date, so those of the previous one are already reported.
-      .filter(({ date }) => toEpochDay(date) >= period.firstDay && date !== period.previousUpdate?.statusDate)
+      .filter((entry) => isInPeriod(entry) || isNewRecord(entry.id))
       .sort(
         (first, second) => second.projectLostDays - first.projectLostDays || second.taskLostDays - first.taskLostDays,
       ),

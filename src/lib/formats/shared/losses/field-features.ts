@@ -39,6 +39,7 @@ const PROJECT_FIELDS: FieldFeatures<Project> = {
   statusDate: ['status-date'],
   statusTime: ['status-time'],
   isStatusDateApplied: ['status-date'],
+  importedStatus: BOOKKEEPING,
   currency: ['currency'],
   createdAt: BOOKKEEPING,
   updatedAt: BOOKKEEPING,
