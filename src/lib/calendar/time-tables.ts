@@ -14,46 +14,38 @@ export const MINUTES_PER_WEEK = 7 * MINUTES_PER_DAY;
 /** The weekly pattern alone. Its weeks start at epoch days that are multiples of 7. */
 interface WeekTable {
   weekMinutes: number;
-  /** By working minute of the week: the non-working minutes before it. */
-  idleMinutesByOffset: Uint16Array;
-  /** By clock minute of the week: the index of the interval that holds it or that is the next to start. */
-  intervalIndexByMinute: Uint16Array;
-  /** By interval: its first clock minute and its first working minute. A last entry holds the week's end. */
-  intervalStarts: number[];
-  intervalOffsets: number[];
+  /** By clock minute of the week: the working minutes before it. */
+  offsetByMinute: Uint16Array;
+  /** By working minute of the week: its clock minute. */
+  minuteByOffset: Uint16Array;
 }
 
+/** 0, 1, 2 and so on. Copying a range of it is much faster than a loop over that range. */
+const CONSECUTIVE_MINUTES = new Uint16Array(MINUTES_PER_WEEK).map((_value, index) => index);
+
 export const getWeekTable = memoizeByReference((week: WorkPattern['week']): WeekTable => {
-  const idleMinutesByOffset = new Uint16Array(MINUTES_PER_WEEK);
-  const intervalIndexByMinute = new Uint16Array(MINUTES_PER_WEEK);
-  const intervalStarts: number[] = [];
-  const intervalOffsets: number[] = [];
+  const offsetByMinute = new Uint16Array(MINUTES_PER_WEEK);
+  const minuteByOffset = new Uint16Array(MINUTES_PER_WEEK);
   let offset = 0;
   let previousEnd = 0;
   for (let day = 0; day < 7; day++) {
     for (const interval of week[getWeekday(day)]) {
       const start = getMidnight(day) + interval.start;
       const end = getMidnight(day) + interval.end;
-      idleMinutesByOffset.fill(start - offset, offset, offset + end - start);
-      intervalIndexByMinute.fill(intervalStarts.length, previousEnd, end);
-      intervalStarts.push(start);
-      intervalOffsets.push(offset);
+      offsetByMinute.fill(offset, previousEnd, start);
+      offsetByMinute.set(CONSECUTIVE_MINUTES.subarray(offset, offset + end - start), start);
+      minuteByOffset.set(CONSECUTIVE_MINUTES.subarray(start, end), offset);
       offset += end - start;
       previousEnd = end;
     }
   }
-  intervalIndexByMinute.fill(intervalStarts.length, previousEnd);
-  intervalStarts.push(MINUTES_PER_WEEK);
-  intervalOffsets.push(offset);
-  return { weekMinutes: offset, idleMinutesByOffset, intervalIndexByMinute, intervalStarts, intervalOffsets };
+  offsetByMinute.fill(offset, previousEnd);
+  return { weekMinutes: offset, offsetByMinute, minuteByOffset };
 });
 
-export function getWeeklyOffset(table: WeekTable, instant: Instant): WorkingOffset {
+function getWeeklyOffset({ weekMinutes, offsetByMinute }: WeekTable, instant: Instant): WorkingOffset {
   const weekIndex = floor(instant / MINUTES_PER_WEEK);
-  const minute = instant - weekIndex * MINUTES_PER_WEEK;
-  const intervalIndex = table.intervalIndexByMinute[minute];
-  const workedMinutes = minute - table.intervalStarts[intervalIndex];
-  return weekIndex * table.weekMinutes + table.intervalOffsets[intervalIndex] + (workedMinutes > 0 ? workedMinutes : 0);
+  return weekIndex * weekMinutes + offsetByMinute[instant - weekIndex * MINUTES_PER_WEEK];
 }
 
 /** All time, divided into consecutive segments. Each list is by segment. */

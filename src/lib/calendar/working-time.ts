@@ -2,7 +2,7 @@ import { memoizeByReference } from '../memoize';
 import { createDayIntervals, WEEKDAYS } from '../model/calendars';
 import type { EpochDay } from './epoch-day';
 import { getMidnight, getStartDay, type Instant } from './instant';
-import { buildSegments, getWeeklyOffset, getWeekTable, MINUTES_PER_WEEK, type WorkingOffset } from './time-tables';
+import { buildSegments, getWeekTable, MINUTES_PER_WEEK, type WorkingOffset } from './time-tables';
 import { getDayIntervals, type WorkPattern } from './work-pattern';
 
 export type { WorkingOffset };
@@ -19,6 +19,8 @@ interface Conversions {
 /** Converts between days, instants and working offsets on one calendar. */
 export interface WorkingTime extends Conversions {
   pattern: WorkPattern;
+  /** `toOffset`, memoized for the last `instant`. It suits a bound that many tasks share, such as the project start. */
+  toMemoizedOffset(instant: Instant): WorkingOffset;
   /** Counts the working minutes from `start` to `finish`; negative when `finish` is earlier. */
   countMinutes(start: Instant, finish: Instant): number;
   /** Returns 0 for a non-working day. */
@@ -41,7 +43,6 @@ export interface WorkingTime extends Conversions {
 
 // Hermes looks a global up on every use.
 const { floor } = Math;
-const { isFinite } = Number;
 const NOMINAL_INTERVALS = createDayIntervals(8);
 
 /** Returns how many of the ascending `values` are at most `limit`. */
@@ -57,38 +58,44 @@ export function countAtMost(values: readonly number[], limit: number): number {
 }
 
 function createConversions(pattern: WorkPattern): Conversions {
-  const weekTable = getWeekTable(pattern.week);
-  const { weekMinutes, idleMinutesByOffset } = weekTable;
+  const { weekMinutes, offsetByMinute, minuteByOffset } = getWeekTable(pattern.week);
   const { kinds, instants, offsets, shifts } = buildSegments(pattern);
-  // Consecutive conversions are usually close together, so the last segment is tried before a search.
-  let index = 0;
-  // Sibling tasks convert the same bound in turn.
-  let lastInstant = Infinity;
-  let lastOffset = Infinity;
+  // The segment of the last conversion. Consecutive ones are usually close together, so it is tried before a search.
+  let kind = kinds[0];
+  let shift = 0;
+  let startInstant = 0;
+  let endInstant = 0;
+  let startOffset = 0;
+  let endOffset = 0;
+
+  function selectSegment(index: number): void {
+    kind = kinds[index];
+    shift = shifts[index];
+    startInstant = instants[index];
+    endInstant = instants[index + 1];
+    startOffset = offsets[index];
+    endOffset = offsets[index + 1];
+  }
 
   function toOffset(instant: Instant): WorkingOffset {
-    if (instant === lastInstant) return lastOffset;
-    if (!(instant > instants[index] && instant < instants[index + 1])) {
-      if (!isFinite(instant)) return instant;
-      index = countAtMost(instants, instant) - 1;
+    if (instant <= startInstant || instant >= endInstant) {
+      if (instant === Infinity || instant === -Infinity) return instant;
+      selectSegment(countAtMost(instants, instant) - 1);
     }
-    const kind = kinds[index];
-    lastInstant = instant;
-    if (kind === 'weekly') lastOffset = getWeeklyOffset(weekTable, instant) + shifts[index];
-    else lastOffset = kind === 'idle' ? offsets[index] : offsets[index] + instant - instants[index];
-    return lastOffset;
+    if (kind !== 'weekly') return kind === 'idle' ? startOffset : startOffset + instant - startInstant;
+    const weekIndex = floor(instant / MINUTES_PER_WEEK);
+    return weekIndex * weekMinutes + offsetByMinute[instant - weekIndex * MINUTES_PER_WEEK] + shift;
   }
 
   function getStartInstant(offset: WorkingOffset): Instant {
-    if (!(offset > offsets[index] && offset < offsets[index + 1])) {
-      if (!isFinite(offset)) return offset;
-      index = countAtMost(offsets, offset) - 1;
+    if (offset <= startOffset || offset >= endOffset) {
+      if (offset === Infinity || offset === -Infinity) return offset;
+      selectSegment(countAtMost(offsets, offset) - 1);
     }
-    if (kinds[index] === 'working') return instants[index] + offset - offsets[index];
-    const weeklyOffset = offset - shifts[index];
+    if (kind === 'working') return startInstant + offset - startOffset;
+    const weeklyOffset = offset - shift;
     const weekIndex = floor(weeklyOffset / weekMinutes);
-    const offsetInWeek = weeklyOffset - weekIndex * weekMinutes;
-    return weekIndex * MINUTES_PER_WEEK + offsetInWeek + idleMinutesByOffset[offsetInWeek];
+    return weekIndex * MINUTES_PER_WEEK + minuteByOffset[weeklyOffset - weekIndex * weekMinutes];
   }
 
   return { toOffset, getStartInstant, getFinishInstant: (offset) => getStartInstant(offset - 1) + 1 };
@@ -101,8 +108,17 @@ function createWorkingTime(pattern: WorkPattern, conversions: Conversions): Work
     const intervals = getDayIntervals(pattern, day);
     return intervals.length > 0 ? intervals : NOMINAL_INTERVALS;
   }
+  let lastInstant = Infinity;
+  let lastOffset = Infinity;
   return {
     toOffset,
+    toMemoizedOffset(instant) {
+      if (instant !== lastInstant) {
+        lastInstant = instant;
+        lastOffset = toOffset(instant);
+      }
+      return lastOffset;
+    },
     getStartInstant,
     getFinishInstant,
     pattern,

@@ -9,15 +9,15 @@ import type { Link } from './types';
 /** Sets the limits of `node` to those of its parent, or of the project. */
 function inheritLimits(network: NodeNetwork, node: TaskNode, projectFinishInstant: Instant): void {
   const { parent } = node;
-  const { toOffset } = node.timing.axis;
+  const { toOffset, toMemoizedOffset } = node.timing.axis;
   node.lateStartLimit = node.freeStartLimit = Infinity;
   if (parent === null) {
-    node.lateFinishLimit = node.freeFinishLimit = toOffset(projectFinishInstant);
+    node.lateFinishLimit = node.freeFinishLimit = toMemoizedOffset(projectFinishInstant);
     if (network.finishByInstant < projectFinishInstant) node.lateFinishLimit = toOffset(network.finishByInstant);
     return;
   }
   const { lateFinishLimit, freeFinishLimit, driver } = parent;
-  node.lateFinishLimit = toOffset(lateFinishLimit);
+  node.lateFinishLimit = toMemoizedOffset(lateFinishLimit);
   node.freeFinishLimit = freeFinishLimit === lateFinishLimit ? node.lateFinishLimit : toOffset(freeFinishLimit);
   // An SS or SF link out of a summary bounds only its earliest descendant.
   if (driver.kind === 'child' && driver.child === node && node.task.actualStart === null) {

@@ -8,7 +8,7 @@ import { getStartOffset } from './timing';
 /** Sets the bound of `node` from the project start, its ancestors and its links, for work lasting `minutes`. */
 export function applyLinkBounds(network: NodeNetwork, node: TaskNode, minutes: number): void {
   const { parent, timing } = node;
-  let boundOffset = timing.axis.toOffset(parent === null ? network.projectStartInstant : parent.boundOffset);
+  let boundOffset = timing.axis.toMemoizedOffset(parent === null ? network.projectStartInstant : parent.boundOffset);
   let boundDriver = parent === null ? PROJECT_START_DRIVER : parent.boundDriver;
   const links = network.graph.drivingLinks[node.index];
   for (let index = 0, count = links.length; index < count; index++) {
