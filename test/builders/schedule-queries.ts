@@ -2,7 +2,7 @@ import { toDays } from '@/lib/calendar/durations';
 import { toIsoDate } from '@/lib/calendar/epoch-day';
 import { getTaskIndex } from '@/lib/model/outline';
 import type { Project } from '@/lib/model/types';
-import { getSchedule } from '@/lib/schedule/calculate-schedule';
+import { getFreeFloatMinutes, getSchedule } from '@/lib/schedule/calculate-schedule';
 import type { ScheduledTask } from '@/lib/schedule/types';
 
 export function getScheduledTask(project: Project, taskId: string): ScheduledTask {
@@ -15,7 +15,8 @@ export function getDates(project: Project, taskId: string): [start: string, fini
 }
 
 export function getFloatDays(project: Project, taskId: string): { total: number | null; free: number | null } {
-  const { totalFloatMinutes, freeFloatMinutes } = getScheduledTask(project, taskId);
+  const { totalFloatMinutes, index } = getScheduledTask(project, taskId);
+  const freeFloatMinutes = getFreeFloatMinutes(project)[index];
   const convertToDays = (minutes: number | null) => (minutes === null ? null : toDays(project, minutes));
   return { total: convertToDays(totalFloatMinutes), free: convertToDays(freeFloatMinutes) };
 }

@@ -8,6 +8,7 @@ import { listCalendarSentences } from '@/lib/explain/calendar-sentences';
 import { getDriverChain, type DriverStep } from '@/lib/explain/driver-chain';
 import { describeDriverStep } from '@/lib/explain/driver-sentences';
 import { describeFloatMeaning } from '@/lib/explain/float-sentences';
+import { getFreeFloatMinutes } from '@/lib/schedule/calculate-schedule';
 import { formatLength } from '@/lib/text/format-duration';
 import { useDisplayFormat } from '@/state/hooks';
 import { sizes, spacing } from '@/theme';
@@ -50,7 +51,7 @@ export function WhySheet({ project, taskId, chainSwitch, onSelectTask, onClose }
               value: formatFloat(node.totalFloatMinutes),
               color: node.isCritical ? 'red' : 'text',
             },
-            { label: 'Free float', value: formatFloat(node.freeFloatMinutes) },
+            { label: 'Free float', value: formatFloat(getFreeFloatMinutes(project)[node.index]) },
           ]}
         />
         <AppText variant="caption" color="textSecondary">

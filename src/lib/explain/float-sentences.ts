@@ -1,6 +1,7 @@
 import { toDays } from '../calendar/durations';
 import type { Project } from '../model/types';
 import { formatLength } from '../text/format-duration';
+import { getFreeFloatMinutes } from '../schedule/calculate-schedule';
 import type { ScheduledTask } from '../schedule/types';
 
 const WHOLE_DAYS_FROM = 10;
@@ -20,7 +21,8 @@ export function describeFloat(project: Project, { totalFloatMinutes }: Scheduled
 
 /** Says what a task's total and free float allow. */
 export function describeFloatMeaning(project: Project, node: ScheduledTask): string {
-  const { totalFloatMinutes, freeFloatMinutes } = node;
+  const { totalFloatMinutes } = node;
+  const freeFloatMinutes = getFreeFloatMinutes(project)[node.index];
   if (!node.isActive) return 'An inactive task moves nothing, so it has no float.';
   if (totalFloatMinutes === null && node.percentComplete < 100) return 'It follows other tasks, so it has no float.';
   if (totalFloatMinutes === null || freeFloatMinutes === null) return 'Finished work has no float.';

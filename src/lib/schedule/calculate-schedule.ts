@@ -2,22 +2,35 @@ import { MAX_DAY, MIN_DAY } from '../calendar/epoch-day';
 import { memoizeByReference } from '../memoize';
 import { YEAR_RANGE_TEXT } from '../model/limits';
 import type { Project } from '../model/types';
-import { runBackwardPass } from './backward-pass';
 import { runForwardPass } from './forward-pass';
+import { calculateFreeFloat } from './free-float';
 import { getGraph } from './graph';
-import { buildNetwork, type NodeNetwork } from './network';
+import { buildNetwork, type NodeNetwork, type TaskNode } from './network';
 import { rollUpPercentComplete } from './percent-complete';
 import { getAppliedCutoff } from './reference-date';
 import { scheduleSpanningTasks } from './spanning-tasks';
+import { calculateTotalFloat } from './total-float';
 import type { Extent, Schedule } from './types';
+
+function calculateDatesAndFloat(network: NodeNetwork): Extent {
+  const extent = runForwardPass(network);
+  calculateTotalFloat(network, extent.finishInstant);
+  return extent;
+}
+
+function isMovableAlapTask({ task, isSummary, totalFloatMinutes }: TaskNode): boolean {
+  return task.constraintType === 'ALAP' && !isSummary && task.actualStart === null && totalFloatMinutes !== null;
+}
 
 /** Runs both passes and, when ALAP tasks then have late starts to take, both again. */
 function runPasses(network: NodeNetwork): Extent {
-  let extent = runForwardPass(network);
-  const alapNodes = runBackwardPass(network, extent.finishInstant);
-  if (alapNodes.length === 0) return extent;
-  extent = runForwardPass(network);
-  runBackwardPass(network, extent.finishInstant);
+  const earlyExtent = calculateDatesAndFloat(network);
+  const alapNodes = network.tasks.filter(isMovableAlapTask);
+  if (alapNodes.length === 0) return earlyExtent;
+  const freeFloat =
+    network.options.alapFloat === 'free' ? calculateFreeFloat(network, earlyExtent.finishInstant) : null;
+  for (const node of alapNodes) node.alapOffset = freeFloat?.startOffsets[node.index] ?? node.lateStartOffset;
+  const extent = calculateDatesAndFloat(network);
   for (const node of alapNodes) node.alapOffset = null;
   return extent;
 }
@@ -35,6 +48,12 @@ export function calculateSchedule(project: Project): Schedule {
 
 /** `calculateSchedule`, calculated once for each project object. */
 export const getSchedule = memoizeByReference(calculateSchedule);
+
+/** Returns `FreeFloat.minutes`. Few screens show it, so it has its own passes, which no edit waits for. */
+export const getFreeFloatMinutes = memoizeByReference((project: Project): (number | null)[] => {
+  const network = buildNetwork(project, getGraph(project));
+  return calculateFreeFloat(network, runPasses(network).finishInstant).minutes;
+});
 
 /** Returns the schedule that `project` would have at its `importedStatus` or, with none, with no status date. */
 export const getPlannedSchedule = memoizeByReference((project: Project): Schedule => {

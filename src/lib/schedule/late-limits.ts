@@ -1,29 +1,26 @@
-import { toFinishInstant, type Instant } from '../calendar/instant';
+import type { Instant } from '../calendar/instant';
 import type { WorkingOffset } from '../calendar/working-time';
-import { isFinishConstraint, isFixedConstraint, isLowerBoundConstraint, listDatedConstraints } from '../model/records';
-import { getConstraintInstant, getDeadlineInstant } from './constraint-bounds';
 import { getLinkOffset, subtractLag } from './link-bounds';
 import type { NodeNetwork, TaskNode } from './network';
+import { addWorkingMinutes, getFinishLimit, getStartOffset } from './timing';
 import type { Link } from './types';
 
-/** Sets the limits of `node` to those of its parent, or of the project. */
-function inheritLimits(network: NodeNetwork, node: TaskNode, projectFinishInstant: Instant): void {
+const NO_LIMIT = Infinity;
+
+export function clearLimits(node: TaskNode): void {
+  node.startLimit = node.finishLimit = NO_LIMIT;
+}
+
+/** Sets the limits of `node` to those of its parent or, for a top-level task, to `finishInstant`. */
+export function inheritLimits(node: TaskNode, finishInstant: Instant): void {
   const { parent } = node;
-  const { toOffset, toMemoizedOffset } = node.timing.axis;
-  node.lateStartLimit = node.freeStartLimit = Infinity;
-  if (parent === null) {
-    node.lateFinishLimit = node.freeFinishLimit = toMemoizedOffset(projectFinishInstant);
-    if (network.finishByInstant < projectFinishInstant) node.lateFinishLimit = toOffset(network.finishByInstant);
-    return;
-  }
-  const { lateFinishLimit, freeFinishLimit, driver } = parent;
-  node.lateFinishLimit = toMemoizedOffset(lateFinishLimit);
-  node.freeFinishLimit = freeFinishLimit === lateFinishLimit ? node.lateFinishLimit : toOffset(freeFinishLimit);
+  const { axis } = node.timing;
+  node.startLimit = NO_LIMIT;
+  node.finishLimit = axis.toMemoizedOffset(parent === null ? finishInstant : parent.finishLimit);
+  if (parent === null || parent.startLimit === NO_LIMIT) return;
   // An SS or SF link out of a summary bounds only its earliest descendant.
-  if (driver.kind === 'child' && driver.child === node && node.task.actualStart === null) {
-    node.lateStartLimit = toOffset(parent.lateStartLimit);
-    node.freeStartLimit = toOffset(parent.freeStartLimit);
-  }
+  const isEarliest = parent.driver.kind === 'child' && parent.driver.child === node;
+  if (isEarliest && node.task.actualStart === null) node.startLimit = axis.toOffset(parent.startLimit);
 }
 
 /** Returns the latest instant that `link` can leave from and keep the `limit` of its `successor`. */
@@ -41,54 +38,53 @@ export function applySuccessorLimits(network: NodeNetwork, node: TaskNode): void
   for (let index = 0, count = links.length; index < count; index++) {
     const link = links[index];
     const successor = tasks[link.successorIndex];
-    let lateLimit = link.isToFinish ? successor.lateFinishLimit : successor.lateStartLimit;
-    let freeLimit = link.isToFinish ? successor.freeFinishLimit : successor.freeStartLimit;
-    if (successor.timing === timing && timing.isLagOnAxis && !link.isElapsed && successor.task.pinnedDates === null) {
-      lateLimit -= link.lagMinutes;
-      freeLimit -= link.lagMinutes;
-    } else {
-      const isSameLimit = freeLimit === lateLimit;
-      lateLimit = timing.axis.toOffset(getLatestSourceInstant(network, link, successor, lateLimit));
-      freeLimit = isSameLimit
-        ? lateLimit
-        : timing.axis.toOffset(getLatestSourceInstant(network, link, successor, freeLimit));
-    }
+    const successorLimit = link.isToFinish ? successor.finishLimit : successor.startLimit;
+    const limit =
+      successor.timing === timing && timing.isLagOnAxis && !link.isElapsed && successor.task.pinnedDates === null
+        ? successorLimit - link.lagMinutes
+        : timing.axis.toOffset(getLatestSourceInstant(network, link, successor, successorLimit));
     if (link.isFromFinish) {
-      if (lateLimit < node.lateFinishLimit) node.lateFinishLimit = lateLimit;
-      if (freeLimit < node.freeFinishLimit) node.freeFinishLimit = freeLimit;
-    } else {
-      if (lateLimit < node.lateStartLimit) node.lateStartLimit = lateLimit;
-      if (freeLimit < node.freeStartLimit) node.freeStartLimit = freeLimit;
+      if (limit < node.finishLimit) node.finishLimit = limit;
+    } else if (limit < node.startLimit) {
+      node.startLimit = limit;
     }
   }
 }
 
-function applyConstraintLimits(node: TaskNode): void {
-  const { driver, timing } = node;
-  const isInstantaneous = node.isSummary || node.durationMinutes === 0;
-  for (const constraint of listDatedConstraints(node.task)) {
-    const { type, date } = constraint;
-    if (isLowerBoundConstraint(type)) continue;
-    // A milestone meets a date anywhere in that day, unless the constraint is what holds it where it is.
-    const isHeld = !node.isSummary && driver.kind === 'constraint' && driver.constraint.type === type;
-    let limit: WorkingOffset;
-    if (isInstantaneous && isHeld) limit = node.startOffset;
-    else if (isInstantaneous && !isFixedConstraint(type)) limit = toFinishInstant(date);
-    else limit = timing.axis.toOffset(getConstraintInstant(node, constraint));
-
-    if (isFinishConstraint(type)) node.lateFinishLimit = Math.min(node.lateFinishLimit, limit);
-    else node.lateStartLimit = Math.min(node.lateStartLimit, limit);
-  }
+/** Returns whether the unstarted `node` takes the same number of offsets wherever it starts. */
+function hasFixedLength({ timing, task }: TaskNode): boolean {
+  return timing.assignmentTimes === null || task.pinnedDates !== null;
 }
 
-/** Sets the limits that the project finish, ancestors, successors, deadline and constraints put on `node`. */
-export function collectLimits(network: NodeNetwork, node: TaskNode, projectFinishInstant: Instant): void {
-  const { task } = node;
-  inheritLimits(network, node, projectFinishInstant);
-  applySuccessorLimits(network, node);
-  if (task.deadline !== null) {
-    node.lateFinishLimit = Math.min(node.lateFinishLimit, node.timing.axis.toOffset(getDeadlineInstant(task)));
-  }
-  const isConstrained = task.constraintDate !== null || task.secondConstraint !== null;
-  if (isConstrained && task.pinnedDates === null) applyConstraintLimits(node);
+/** Returns the latest start that keeps the unstarted `node` within its limits. */
+export function getLatestStart(node: TaskNode): WorkingOffset {
+  const { startLimit, finishLimit } = node;
+  const start = hasFixedLength(node)
+    ? finishLimit - (node.finishOffset - node.startOffset)
+    : getStartOffset(node.timing, finishLimit, node.remainingMinutes);
+  return startLimit < start ? startLimit : start;
+}
+
+/** Sets the limits on the links into the unstarted `node`, so that it starts by `latestStart`. */
+export function limitStart(node: TaskNode, latestStart: WorkingOffset): void {
+  const { timing, levelingDelayMinutes } = node;
+  // A leveling delay is added after the links, so it is not float for the predecessors.
+  const start = levelingDelayMinutes > 0 ? addWorkingMinutes(timing, latestStart, -levelingDelayMinutes) : latestStart;
+  node.startLimit = start;
+  node.finishLimit = hasFixedLength(node)
+    ? start + (node.finishOffset - node.startOffset)
+    : getFinishLimit(timing, start, node.remainingMinutes);
+}
+
+/** Sets the limits on the links into started work. Those into its start apply only under retained logic. */
+export function limitRemainingWork(
+  { options }: NodeNetwork,
+  node: TaskNode,
+  latestResume: WorkingOffset,
+  latestFinish: WorkingOffset,
+): void {
+  clearLimits(node);
+  if (node.durationMinutes === 0) return;
+  node.finishLimit = latestFinish;
+  if (options.retainsLogic && node.task.pinnedDates === null) node.startLimit = latestResume;
 }

@@ -18,13 +18,11 @@ export type TaskNode = {
   /** The start that an ALAP task takes in the second forward pass; otherwise null. */
   alapOffset: WorkingOffset | null;
   /**
-   * How late a link into the task may reach: `late` limits keep the project finish, and `free` ones move no successor.
-   * Between its two steps, a summary holds here what it imposes on its descendants.
+   * During a backward pass, how late a link into the task may reach. Between its two steps, a summary holds here what
+   * it imposes on its descendants.
    */
-  lateStartLimit: WorkingOffset;
-  lateFinishLimit: WorkingOffset;
-  freeStartLimit: WorkingOffset;
-  freeFinishLimit: WorkingOffset;
+  startLimit: WorkingOffset;
+  finishLimit: WorkingOffset;
 };
 
 export type NodeNetwork = Network<TaskNode>;
@@ -65,13 +63,10 @@ function createBlankNode(): TaskNode {
     boundOffset: 0,
     alapOffset: null,
     lateStartOffset: 0,
-    lateStartLimit: 0,
-    lateFinishLimit: 0,
-    freeStartLimit: 0,
-    freeFinishLimit: 0,
+    startLimit: 0,
+    finishLimit: 0,
     levelingDelayMinutes: 0,
     totalFloatMinutes: null,
-    freeFloatMinutes: null,
     isCritical: false,
   };
 }

@@ -89,19 +89,3 @@ export function selectChildren({ children }: TaskNode, flags: readonly boolean[]
   }
   return children;
 }
-
-/** Sets a summary's float from its children. */
-export function rollUpFloat(summary: TaskNode): void {
-  const { children } = summary;
-  let totalFloat = Infinity;
-  let freeFloat = Infinity;
-  for (let index = 0, count = children.length; index < count; index++) {
-    const { totalFloatMinutes, freeFloatMinutes } = children[index];
-    if (totalFloatMinutes === null) continue;
-    if (totalFloatMinutes < totalFloat) totalFloat = totalFloatMinutes;
-    if (freeFloatMinutes! < freeFloat) freeFloat = freeFloatMinutes!;
-  }
-  summary.totalFloatMinutes = totalFloat === Infinity ? null : totalFloat;
-  summary.freeFloatMinutes = totalFloat === Infinity ? null : freeFloat;
-  summary.isCritical = totalFloat <= 0;
-}

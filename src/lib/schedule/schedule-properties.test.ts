@@ -6,7 +6,7 @@ import { addDays } from '../calendar/epoch-day';
 import { replaceTaskFields } from '../edits/save-record';
 import { getAncestorIndexes, getOutline } from '../model/outline';
 import { createDependency } from '../model/records';
-import { calculateSchedule } from './calculate-schedule';
+import { calculateSchedule, getFreeFloatMinutes } from './calculate-schedule';
 import { getLinkOffset } from './link-bounds';
 import { createScenario } from './scenario';
 
@@ -19,7 +19,7 @@ function listResults(project, schedule = calculateSchedule(project)) {
     node.startDay,
     node.finishDay,
     node.totalFloatMinutes,
-    node.freeFloatMinutes,
+    getFreeFloatMinutes(project)[node.index],
     node.driver.kind === 'link' ? node.driver.dependency.id : node.driver.kind,
   ]);
 }

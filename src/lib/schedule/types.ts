@@ -83,7 +83,6 @@ export interface ScheduledTask {
 
   /** On `timing.workingTime`. Null for completed, inactive and spanning tasks. */
   readonly totalFloatMinutes: number | null;
-  readonly freeFloatMinutes: number | null;
   readonly isCritical: boolean;
   /** Rolled up for a summary. */
   readonly percentComplete: number;
@@ -91,6 +90,7 @@ export interface ScheduledTask {
   // Offsets count on `timing.axis`, so they compare only between tasks with the same axis.
   readonly startOffset: WorkingOffset;
   readonly finishOffset: WorkingOffset;
+  /** Set only for unstarted work that has float. */
   readonly lateStartOffset: WorkingOffset;
   /**
    * The earliest start that the project start, links, SNET and FNET allow, before anything overrides it.

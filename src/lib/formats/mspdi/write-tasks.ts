@@ -5,6 +5,7 @@ import type { Job } from '../../jobs/job';
 import { getTaskAssignments, listTaskWorkResources } from '../../model/assignment-index';
 import { getOutline, getWbsCodes } from '../../model/outline';
 import type { Project, Task } from '../../model/types';
+import { getFreeFloatMinutes } from '../../schedule/calculate-schedule';
 import type { Link, ScheduledTask } from '../../schedule/types';
 import { listTaskLinks } from '../shared/file-links';
 import {
@@ -97,6 +98,8 @@ export function* encodeTasks(context: WriteContext): Job<XmlChunks> {
   const wbsCodes = getWbsCodes(project.tasks);
   const links = listTaskLinks(schedule, 'successor');
   yield;
+  const freeFloatMinutes = getFreeFloatMinutes(project);
+  yield;
 
   return yield* encodeRecords('Task', schedule.tasks, (node, index) => {
     const { task, durationMinutes, percentComplete } = node;
@@ -129,7 +132,7 @@ export function* encodeTasks(context: WriteContext): Job<XmlChunks> {
       Milestone: formatFlag(task.type === 'milestone'),
       Summary: formatFlag(node.isSummary),
       Critical: formatFlag(node.isCritical),
-      FreeSlack: (node.freeFloatMinutes ?? 0) * TENTHS_PER_MINUTE,
+      FreeSlack: (freeFloatMinutes[index] ?? 0) * TENTHS_PER_MINUTE,
       TotalSlack: (node.totalFloatMinutes ?? 0) * TENTHS_PER_MINUTE,
       FixedCost: task.fixedCost === 0 ? undefined : formatCost(task.fixedCost, currency),
       PercentComplete: percentComplete,
