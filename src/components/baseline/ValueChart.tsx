@@ -21,6 +21,8 @@ import { LINE_PROPS, LineChartFrame, type ChartScale } from './LineChartFrame';
 const CIRCLE_RADIUS = 5;
 /** Larger than the circle, so that both show when the two values are equal. */
 const SQUARE_SIZE = 14;
+/** Grid values are round, so "2k" loses nothing. */
+const MIN_SCALED_GRID_AMOUNT = 1000;
 
 interface LegendEntryProps {
   label: string;
@@ -112,7 +114,7 @@ export function ValueChart({ earnedValue: { bac, pv, ev, ac } }: { earnedValue: 
         yRange={[0, maxValue]}
         xLabels={[firstDay + 1, lastDay].map(format.formatShortDay)}
         gridValues={listGridValues(maxValue)}
-        formatGridValue={formatValue}
+        formatGridValue={(value) => formatCompactMoney(value, project.currency, format, MIN_SCALED_GRID_AMOUNT)}
         renderPlot={renderPlot}
       />
       <View style={styles.legend}>

@@ -23,6 +23,8 @@ interface InputRowProps extends AppTextInputProps {
 export function InputRow({ icon, subtitle, unit, error, ...inputProps }: InputRowProps): ReactNode {
   const styles = useStyles();
   const width = FRAME_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_CONTROL_WIDTH_SCALE);
+  // A unit reads wrongly after a placeholder in words, such as "Not set".
+  const isUnitShown = !!unit && (!!inputProps.value || !/[a-z]/i.test(inputProps.placeholder ?? ''));
   return (
     <ListRow
       title={inputProps.label}
@@ -33,7 +35,7 @@ export function InputRow({ icon, subtitle, unit, error, ...inputProps }: InputRo
       trailingControl={
         <View style={[styles.frame, { width }, !!error && styles.invalid]}>
           <AppTextInput selectTextOnFocus returnKeyType="done" {...inputProps} style={styles.input} />
-          {!!unit && (
+          {isUnitShown && (
             <AppText variant="caption" color="textSecondary" numberOfLines={1} style={styles.unit} isCompact>
               {unit}
             </AppText>

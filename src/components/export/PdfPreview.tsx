@@ -17,23 +17,25 @@ export function PdfPreview({ document }: { document: PagedDocument }): ReactNode
   return (
     <>
       <PagePreview label={`Preview of ${pageLabel.toLowerCase()}`} page={buildPage(pageIndex)} minAspectRatio={0} />
-      <View style={styles.pager}>
-        <IconButton
-          icon="chevron-back"
-          label="Previous page"
-          isDisabled={pageIndex === 0}
-          onPress={() => setChosenIndex(pageIndex - 1)}
-        />
-        <AppText variant="caption" color="textSecondary" hasTabularDigits>
-          {pageLabel}
-        </AppText>
-        <IconButton
-          icon="chevron-forward"
-          label="Next page"
-          isDisabled={pageIndex === pageCount - 1}
-          onPress={() => setChosenIndex(pageIndex + 1)}
-        />
-      </View>
+      {pageCount > 1 && (
+        <View style={styles.pager}>
+          <IconButton
+            icon="chevron-back"
+            label="Previous page"
+            isDisabled={pageIndex === 0}
+            onPress={() => setChosenIndex(pageIndex - 1)}
+          />
+          <AppText variant="caption" color="textSecondary" hasTabularDigits>
+            {pageLabel}
+          </AppText>
+          <IconButton
+            icon="chevron-forward"
+            label="Next page"
+            isDisabled={pageIndex === pageCount - 1}
+            onPress={() => setChosenIndex(pageIndex + 1)}
+          />
+        </View>
+      )}
     </>
   );
 }

@@ -40,13 +40,15 @@ export function useFollowBars(gantt: Gantt): void {
 }
 
 /** Keeps the selected row and its bar in view as the selection, the plan and the query change. */
-export function useFollowSelection({ selection, viewport, rowScroll }: Gantt): void {
+export function useFollowSelection({ rows, selection, viewport, rowScroll }: Gantt): void {
   const { mode, rowIndex, span, revealRequestCount } = selection;
   // A link starts under the finger, and nothing may move there.
   const isFollowing = mode.kind !== 'link' && span !== null;
 
   const revealRow = useEffectEvent(() => {
     if (isFollowing) rowScroll.revealRow(rowIndex);
+    // Once the card or the keyboard has gone, a plan that fits the screen shows whole again.
+    else if (mode.kind === 'idle' && rows.rowList.rows.length <= rowScroll.visibleRowCount) rowScroll.revealRow(0);
   });
   useEffect(() => revealRow(), [mode, revealRequestCount, rowIndex, rowScroll.visibleHeight]);
 

@@ -5,6 +5,7 @@ import { toEpochDay } from '@/lib/calendar/epoch-day';
 import { END_OF_DAY, START_OF_DAY } from '@/lib/model/calendars';
 import { getReferenceDate } from '@/lib/schedule/reference-date';
 import { describeStatusTime } from '@/lib/text/labels';
+import { formatCount } from '@/lib/text/quantities';
 import { useDisplayFormat, useToday } from '@/state/hooks';
 import { useProject } from '@/state/project-context';
 import { sizes, spacing } from '@/theme';
@@ -14,6 +15,9 @@ import { DatePicker } from '../common/DatePicker';
 import { Icon } from '../common/Icon';
 import { MenuSheet, type MenuItem } from '../common/MenuSheet';
 import { useSetStatusDate } from './use-set-status-date';
+
+/** An older status date is that of an archived or imported plan, whose age says nothing. */
+const MAX_SHOWN_AGE_DAYS = 90;
 
 /** The reference date, which heads the lists and opens the status date menu. */
 export function StatusDateTitle(): ReactNode {
@@ -25,6 +29,13 @@ export function StatusDateTitle(): ReactNode {
   const { statusDate, statusTime } = project;
   const referenceDate = getReferenceDate(project, today);
   const title = formatLongDay(toEpochDay(referenceDate));
+
+  const ageDays = toEpochDay(today) - toEpochDay(referenceDate);
+  // The lists below call this date "Today", so the caption says when it is not.
+  const statusText =
+    ageDays > 0 && ageDays <= MAX_SHOWN_AGE_DAYS
+      ? `${formatCount(ageDays, 'day')} ago`
+      : describeStatusTime(statusTime);
 
   const menuItems: MenuItem[] = [
     {
@@ -68,7 +79,7 @@ export function StatusDateTitle(): ReactNode {
         </AppText>
         <View style={styles.caption}>
           <AppText variant="caption" color="textSecondary">
-            {statusDate === null ? 'Today · no status date' : `Status date · ${describeStatusTime(statusTime)}`}
+            {statusDate === null ? 'Today · no status date' : `Status date · ${statusText}`}
           </AppText>
           <Icon name="chevron-down" size={14} color="textSecondary" />
         </View>

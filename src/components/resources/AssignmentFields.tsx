@@ -36,7 +36,7 @@ export function AssignmentFields({ form, errors, onChange }: AssignmentFieldsPro
           />
           <InputRow
             label="Work"
-            subtitle="In total, spread evenly"
+            subtitle="Hours in total"
             icon="time-outline"
             unit="h"
             placeholder="From units"

@@ -76,15 +76,6 @@ export function ResourceEditor({ resource, isNew }: ResourceEditorProps): ReactN
   return (
     <Screen header={<Header title={isNew ? 'New resource' : 'Resource'} leaveButton="close" onSave={saveForm} />}>
       <ScreenScrollView>
-        {assignmentCount > 0 && resource.type !== 'cost' && (
-          <ListRow
-            icon="calendar-outline"
-            title="Look-ahead"
-            subtitle="The coming weeks, ready to send"
-            hasChevron
-            onPress={() => openProjectScreen(project.id, 'look-ahead', { resourceId: resource.id })}
-          />
-        )}
         <ResourceFields form={form} errors={fieldErrors} onChange={changeForm} />
         {form.type === 'work' && (
           <ResourceCalendarFields
@@ -108,6 +99,15 @@ export function ResourceEditor({ resource, isNew }: ResourceEditorProps): ReactN
         )}
         {!isNew && (
           <>
+            {assignmentCount > 0 && resource.type !== 'cost' && (
+              <ListRow
+                icon="calendar-outline"
+                title="Look-ahead"
+                subtitle="The coming weeks, ready to send"
+                hasChevron
+                onPress={() => openProjectScreen(project.id, 'look-ahead', { resourceId: resource.id })}
+              />
+            )}
             <ResourceTasks resourceId={resource.id} />
             <Button
               label="Delete resource"

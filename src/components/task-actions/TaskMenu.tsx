@@ -14,6 +14,8 @@ import { useTaskActions } from './use-task-actions';
 
 /** Why, Outdent, Indent, Move to, Duplicate, Select several and Delete. */
 const FIXED_ROW_COUNT = 7;
+/** Update progress and Assign a resource. */
+const LEAF_ROW_COUNT = 2;
 
 interface TaskMenuProps {
   node: ScheduledTask;
@@ -36,7 +38,8 @@ export function TaskMenu(props: TaskMenuProps): ReactNode {
   const format = useDisplayFormat();
   const actions = useTaskActions();
   const { id, name } = node.task;
-  const rowCount = FIXED_ROW_COUNT + countStepRows(node.task) + Number(!node.isSummary) + Number(canRepeatTask(node));
+  const rowCount =
+    FIXED_ROW_COUNT + countStepRows(node.task) + (node.isSummary ? 0 : LEAF_ROW_COUNT) + Number(canRepeatTask(node));
 
   function closeAndRun(action: () => void): () => void {
     return () => {
@@ -54,11 +57,18 @@ export function TaskMenu(props: TaskMenuProps): ReactNode {
     >
       <ListRow title="Why these dates?" icon="help-circle-outline" onPress={onShowWhy} />
       {!node.isSummary && (
-        <ListRow
-          title="Update progress"
-          icon="checkmark-circle-outline"
-          onPress={closeAndRun(() => actions.openProgress(id))}
-        />
+        <>
+          <ListRow
+            title="Update progress"
+            icon="checkmark-circle-outline"
+            onPress={closeAndRun(() => actions.openProgress(id))}
+          />
+          <ListRow
+            title="Assign a resource"
+            icon="person-add-outline"
+            onPress={closeAndRun(() => actions.openNewAssignment(id))}
+          />
+        </>
       )}
       <TaskStepRows project={project} node={node} onShowOutline={onShowOutline} />
       {outlineActions.map(({ label, icon, isDisabled, onPress }) => (

@@ -18,6 +18,7 @@ import { createRestructureActions, type RestructureActions } from './create-rest
 export interface TaskActions extends DateActions, OutlineActions, RestructureActions {
   openEditor(taskId: string): void;
   openProgress(taskId: string): void;
+  openNewAssignment(taskId: string): void;
 }
 
 /**
@@ -61,6 +62,7 @@ export function useTaskActions(): TaskActions {
       ...createRestructureActions(context),
       openEditor: (taskId) => openProjectScreen(getProject().id, `task/${taskId}`),
       openProgress: (taskId) => openProjectScreen(getProject().id, `progress/${taskId}`),
+      openNewAssignment: (taskId) => openProjectScreen(getProject().id, 'assignment', { taskId }),
     };
   }, [openProject, ganttView, createId, haptics, applyEdit, confirm, showToast, showUndoMessage, format]);
 }

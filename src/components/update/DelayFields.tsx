@@ -26,6 +26,9 @@ export function DelayFields({ taskName, explanation, onChange }: DelayFieldsProp
   const { reason, note } = explanation;
   return (
     <>
+      <AppText variant="captionStrong" color="textSecondary" style={styles.prompt}>
+        Reason for the delay
+      </AppText>
       <ReasonChips reason={reason} onChange={(newReason) => onChange({ reason: newReason, note })} />
       <Pressable
         role="button"
@@ -61,6 +64,7 @@ export function DelayFields({ taskName, explanation, onChange }: DelayFieldsProp
 }
 
 const styles = StyleSheet.create({
+  prompt: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
   note: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',

@@ -58,11 +58,11 @@ export function buildBarPath(type: TaskType, extent: Extent, timeWindow: TimeWin
 /** Returns the completed part of a task's bar. */
 export function buildProgressPath(
   { left, right }: Extent,
-  percentComplete: number,
+  fillFraction: number,
   timeWindow: TimeWindow,
   metrics: RowMetrics,
 ): string {
-  const progressX = left + ((right - left) * percentComplete) / 100;
+  const progressX = left + (right - left) * fillFraction;
   const cut = cutExtent({ left, right: progressX }, timeWindow);
   if (cut.left === cut.right) return '';
   return buildTaskPath(cut, metrics, Math.max(0, metrics.cornerRadius - (right - progressX)));

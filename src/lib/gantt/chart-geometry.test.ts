@@ -113,6 +113,19 @@ describe('calendars and progress on a bar', () => {
     externalId: null,
   });
 
+  test.each([
+    ['before a weekend', '2027-01-06', 5, 60, 5],
+    ['after a weekend', '2027-01-08', 5, 40, 8],
+    ['at a percentage that was rounded up', '2027-01-07', 3, 67, 5],
+  ])(
+    'the fill ends with the working time done, %s',
+    (_name, actualStart, durationDays, percentComplete, expectedDay) => {
+      const tasks = { A: { durationDays, percentComplete, actualStart } };
+
+      expect(listDayRanges({ tasks }, 'criticalProgress')[0][1]).toBeCloseTo(expectedDay, 1);
+    },
+  );
+
   test('a pause is a gap from the cutoff to the day on which work resumes', () => {
     const remainingWork = { days: 2, from: '2027-01-12' };
     const tasks = { A: { durationDays: 4, percentComplete: 50, actualStart: '2027-01-04', remainingWork } };

@@ -19,7 +19,7 @@ import {
   getSpanningMetrics,
   type Extent,
 } from './bar-paths';
-import { getBarSpan, getTaskSpan } from './bar-spans';
+import { getBarSpan, getFillFraction, getTaskSpan } from './bar-spans';
 import type { RowMetrics } from './row-metrics';
 import type { Shape, ShapeKind } from './shape-paints';
 import { getX, type TimeWindow } from './time-scale';
@@ -62,12 +62,13 @@ function getWorkShapes(context: BarContext, node: ScheduledTask, timeWindow: Tim
   const segments = listSegments(context, node, timeWindow);
   const [firstSegment, secondSegment] = segments;
   const path = segments.map((segment) => buildBarPath('task', segment, timeWindow, metrics)).join('');
+  const projectTime = getSchedule(context.project).workingTime;
   // All the work that is done lies before a pause.
-  const percent = secondSegment !== undefined && node.percentComplete > 0 ? 100 : node.percentComplete;
+  const fillFraction = secondSegment !== undefined && node.percentComplete > 0 ? 1 : getFillFraction(projectTime, node);
   const series = context.barColors?.taskSeries[node.index];
   const isRed = node.isCritical && series === undefined;
 
-  const { fullSpans, partialSpans } = getDaysOff(getSchedule(context.project).workingTime, node, timeWindow);
+  const { fullSpans, partialSpans } = getDaysOff(projectTime, node, timeWindow);
   const daysOffPaths = segments.flatMap((segment) => [
     ...fullSpans.map((span) => buildDaysOffPath(span, 'full', segment, timeWindow, metrics)),
     ...partialSpans.map((span) => buildDaysOffPath(span, 'partial', segment, timeWindow, metrics)),
@@ -78,7 +79,7 @@ function getWorkShapes(context: BarContext, node: ScheduledTask, timeWindow: Tim
     { kind: isRed ? 'criticalTask' : 'task', path, series },
     {
       kind: isRed ? 'criticalProgress' : 'progress',
-      path: buildProgressPath(firstSegment, percent, timeWindow, metrics),
+      path: buildProgressPath(firstSegment, fillFraction, timeWindow, metrics),
       series,
     },
     { kind: 'daysOff', path: daysOffPaths.join('') },

@@ -1,5 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 
 import type { EpochDay } from '@/lib/calendar/epoch-day';
 import { avoidMarker, getHeaderTicks } from '@/lib/gantt/header-ticks';
@@ -16,6 +17,8 @@ import { MajorTickLabel, MinorTickLabel } from './TickLabel';
 import { TimeLayer } from './TimeLayer';
 
 const PILL_PADDING = 10;
+/** Keeps the pill clear of the divider's grip. */
+const PILL_MARGIN = 4;
 
 interface TimelineHeaderProps {
   referenceDay: EpochDay;
@@ -30,7 +33,7 @@ export const TimelineHeader = memo(function TimelineHeader(props: TimelineHeader
   const styles = useStyles();
   const format = useDisplayFormat();
   const { weekStart } = useSettings();
-  const { timeWindow } = useChart();
+  const { timeWindow, scrollDay } = useChart();
   const fontSize = typography.micro.fontSize * Math.min(useWindowDimensions().fontScale, MAX_COMPACT_FONT_SCALE);
   const ticks = getHeaderTicks(timeWindow, { weekStart, format, fontSize });
 
@@ -40,6 +43,17 @@ export const TimelineHeader = memo(function TimelineHeader(props: TimelineHeader
   const pillWidth = estimateTextWidth(pillText.padEnd(2, '0'), fontSize) + PILL_PADDING;
   const pillLeft = getX(timeWindow, pillDay) - pillWidth / 2;
   const minorTicks = avoidMarker(ticks, { left: pillLeft, right: pillLeft + pillWidth }, timeWindow.dayWidth);
+
+  // At the left edge the pill stays whole, and leaves with its line.
+  const { dayWidth } = timeWindow;
+  const pillShift = useDerivedValue(() => {
+    const centerX = (pillDay - scrollDay.get()) * dayWidth;
+    return centerX < 0 ? null : Math.max(0, pillWidth / 2 + PILL_MARGIN - centerX);
+  });
+  const pillStyle = useAnimatedStyle(() => ({
+    opacity: pillShift.get() === null ? 0 : 1,
+    transform: [{ translateX: pillShift.get() ?? 0 }],
+  }));
 
   return (
     <View
@@ -60,13 +74,13 @@ export const TimelineHeader = memo(function TimelineHeader(props: TimelineHeader
         {minorTicks.map((tick) => (
           <MinorTickLabel key={tick.startDay} {...tick} isCentered={ticks.isMinorCentered} />
         ))}
-        <View style={[styles.pillFrame, { left: pillLeft, width: pillWidth }]}>
+        <Animated.View style={[styles.pillFrame, { left: pillLeft, width: pillWidth }, pillStyle]}>
           <View style={styles.pill}>
             <AppText variant="microStrong" color="onAccent" numberOfLines={1} isCompact>
               {pillText}
             </AppText>
           </View>
-        </View>
+        </Animated.View>
       </TimeLayer>
     </View>
   );

@@ -1,4 +1,6 @@
 import { getBaselineSpans } from '../../analysis/baseline-variance';
+import type { WorkingTime } from '../../calendar/working-time';
+import { getFillFraction } from '../../gantt/bar-spans';
 import { fitText } from '../../gantt/fit-text';
 import { getHeaderTicks, TICK_PADDING, type HeaderTick } from '../../gantt/header-ticks';
 import { buildDiamondPath, buildLinePath, buildRoundedRectPath } from '../../gantt/svg-path';
@@ -11,6 +13,7 @@ import {
   type ScenePath,
   type SceneText,
 } from '../../print/page-scene';
+import { getSchedule } from '../../schedule/calculate-schedule';
 import type { Extent, ScheduledTask } from '../../schedule/types';
 import type { DisplayFormat } from '../../text/display-format';
 import type { WeeklyReport } from './weekly-report';
@@ -32,6 +35,7 @@ interface Chart {
   frame: DocumentFrame;
   left: number;
   timeWindow: TimeWindow;
+  workingTime: WorkingTime;
   format: DisplayFormat;
 }
 
@@ -73,7 +77,7 @@ function buildRowPaths(chart: Chart, node: ScheduledTask, baselineSpan: Extent |
   return [
     ...paths,
     { path: buildBar(chart, node, barTop, BAR_HEIGHT), fill: 'taskRemaining' },
-    { path: buildBar(chart, node, barTop, BAR_HEIGHT, node.percentComplete / 100), fill: 'taskDone' },
+    { path: buildBar(chart, node, barTop, BAR_HEIGHT, getFillFraction(chart.workingTime, node)), fill: 'taskDone' },
   ];
 }
 
@@ -101,7 +105,10 @@ function buildAxisLayer(chart: Chart, top: number, bottom: number, weekStart: nu
       createHairlines([
         buildLinePath(frame.left, rowsTop, frame.right, rowsTop),
         buildLinePath(frame.left, bottom, frame.right, bottom),
-        ...minor.map(({ x }) => buildLinePath(left + x, rowsTop - 9, left + x, bottom)),
+        // The first period starts before the window, so its left edge is no date.
+        ...minor
+          .filter(({ startDay }) => startDay >= timeWindow.startDay)
+          .map(({ x }) => buildLinePath(left + x, rowsTop - 9, left + x, bottom)),
       ]),
     ],
     texts: [
@@ -123,7 +130,8 @@ export function createPhaseChartBlock(
   const baselineSpans = getBaselineSpans(report.project);
   const extents = [...nodes, ...nodes.flatMap(({ index }) => baselineSpans[index] ?? [])];
   const timeWindow = createTimeWindow(extents, frame.width - NAME_WIDTH - FIGURES_WIDTH);
-  const chart: Chart = { frame, left: frame.left + NAME_WIDTH, timeWindow, format };
+  const { workingTime } = getSchedule(report.project);
+  const chart: Chart = { frame, left: frame.left + NAME_WIDTH, timeWindow, workingTime, format };
   const height = HEADER_HEIGHT + nodes.length * ROW_HEIGHT;
 
   function buildLayer(top: number): SceneLayer {

@@ -11,9 +11,10 @@ import {
 import type { DisplayFormat } from '../../text/display-format';
 import type { WeeklyReport } from './weekly-report';
 
-const HEIGHT = 80;
 const PLOT_TOP = 10;
-const PLOT_HEIGHT = 52;
+const MAX_PLOT_HEIGHT = 52;
+/** For the baseline's label and the dates. */
+const FOOTER_HEIGHT = 22;
 const AXIS_WIDTH = 58;
 const RIGHT_PADDING = 24;
 const FONT_SIZE = 7;
@@ -46,14 +47,14 @@ export function createTrendChartBlock(
   const keyDays = [baselineFinishDay ?? firstForecast.finishDay, lastForecast.finishDay];
   const finishDays = [...keyDays, ...forecasts.map(({ finishDay }) => finishDay)];
   const [minDay, maxDay] = [Math.min(...finishDays), Math.max(...finishDays)];
-  const dayHeight = PLOT_HEIGHT / Math.max(MIN_DAY_COUNT, maxDay - minDay);
+  const dayHeight = MAX_PLOT_HEIGHT / Math.max(MIN_DAY_COUNT, maxDay - minDay);
+  const height = PLOT_TOP + (maxDay - minDay) * dayHeight + FOOTER_HEIGHT;
   const left = frame.left + AXIS_WIDTH;
   const dayWidth = (frame.right - RIGHT_PADDING - left) / (lastForecast.statusDay - firstForecast.statusDay);
   const getX = (statusDay: EpochDay): number => left + (statusDay - firstForecast.statusDay) * dayWidth;
 
   function buildLayer(top: number): SceneLayer {
-    const getY = (day: EpochDay): number =>
-      top + PLOT_TOP + PLOT_HEIGHT / 2 - (day - (minDay + maxDay) / 2) * dayHeight;
+    const getY = (day: EpochDay): number => top + PLOT_TOP + (maxDay - day) * dayHeight;
     const axisDays = selectSpacedValues([...keyDays, maxDay, minDay, ...finishDays], getY, FONT_SIZE + 3);
     const statusDays = selectSpacedValues(
       forecasts.map(({ statusDay }) => statusDay).reverse(),
@@ -76,7 +77,7 @@ export function createTrendChartBlock(
       ...statusDays.map((day): SceneText => ({
         ...style,
         x: getX(day),
-        y: top + HEIGHT - 2,
+        y: top + height - 2,
         anchor: 'middle',
         text: format.formatShortDay(day),
       })),
@@ -94,5 +95,5 @@ export function createTrendChartBlock(
     return { paths, texts };
   }
 
-  return { height: HEIGHT, buildLayer };
+  return { height, buildLayer };
 }
