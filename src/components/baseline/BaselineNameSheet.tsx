@@ -41,10 +41,9 @@ export function BaselineNameSheet({
       footer={<Button label="Save" onPress={submitName} />}
       onClose={onClose}
     >
-      {/* The sheet draws its content through a portal, one render late, so a controlled input would lose its caret. */}
       <TextField
         label="Name"
-        defaultValue={initialName}
+        value={name}
         error={error}
         maxLength={LIMITS.nameLength}
         selectTextOnFocus

@@ -1,4 +1,4 @@
-import { useContext, useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
+import { useContext, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { useServices } from '@/services/services-context';
@@ -14,11 +14,34 @@ export interface AppTextInputProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
+/**
+ * A sheet moves above the keyboard only for the library's own input. The sheet's portal also delivers `value` one render
+ * late, and a native input would revert each keystroke until then, so the typed text is held here.
+ */
+function SheetInput({ value, onChangeText, ...inputProps }: TextInputProps): ReactNode {
+  const { SheetTextInput } = useServices();
+  const [text, setText] = useState(value);
+  const [previousValue, setPreviousValue] = useState(value);
+  if (value !== previousValue) {
+    setPreviousValue(value);
+    setText(value);
+  }
+  return (
+    <SheetTextInput
+      {...inputProps}
+      value={text}
+      onChangeText={(typedText) => {
+        if (value !== undefined) setText(typedText);
+        onChangeText?.(typedText);
+      }}
+    />
+  );
+}
+
 /** A themed text input with no frame. */
 export function AppTextInput({ label, variant = 'body', style, ref, ...inputProps }: AppTextInputProps): ReactNode {
   const colors = useColors();
   const colorScheme = useAppColorScheme();
-  const { SheetTextInput } = useServices();
   const isInSheet = useContext(IsInSheetContext);
   const onInputFocus = useContext(InputFocusContext);
   const inputRef = useRef<TextInput>(null);
@@ -33,8 +56,7 @@ export function AppTextInput({ label, variant = 'body', style, ref, ...inputProp
     ...inputProps,
     style: [styles.input, { fontSize, fontWeight, color: colors.text }, style],
   };
-  // A sheet moves above the keyboard only for the library's own input.
-  if (isInSheet) return <SheetTextInput {...themedProps} />;
+  if (isInSheet) return <SheetInput {...themedProps} />;
   return (
     <TextInput
       ref={inputRef}
