@@ -10,7 +10,16 @@ test.beforeEach(async ({ page }) => {
   await expect(page.getByRole('textbox', { name: 'New task' })).toBeFocused();
 });
 
-test('typing lines builds a linked plan that persists after a reload', async ({ page }) => {
+test('typing lines builds a linked plan', async ({ page }) => {
+  for (const line of ['Dig 3d', 'Pour slab 2d', 'Cure 1w', 'Inspection 0d']) {
+    await page.keyboard.type(line);
+    await page.keyboard.press('Enter');
+  }
+  const lastRow = getRow(page, 'Inspection');
+  await expect(lastRow).toHaveAccessibleName(/milestone 4, Fri 15 January, critical/);
+});
+
+test('a typed plan persists after a reload', async ({ page }) => {
   for (const line of ['Dig 3d', 'Pour slab 2d', 'Cure 1w', 'Inspection 0d']) {
     await page.keyboard.type(line);
     await page.keyboard.press('Enter');

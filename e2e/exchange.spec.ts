@@ -33,7 +33,17 @@ async function downloadFile(page: Page, buttonName: string) {
   return { name: (await download).suggestedFilename(), content: readFileSync(await (await download).path()) };
 }
 
-test('an imported plan recalculates after an edit, and keeps it after a reload', async ({ page }) => {
+test('an imported plan recalculates after an edit', async ({ page }) => {
+  await importPlan(page);
+
+  await getRow(page, 'Fence').getByText('Fence').tap();
+  await page.getByText(/3 days of float/).tap();
+  await page.getByRole('textbox', { name: 'Duration' }).fill('7d');
+  await tapButton(page, 'Save');
+  await expect(getRow(page, 'Pour')).toHaveAccessibleName(/Wed 13 January to Thu 14 January/);
+});
+
+test('an edit of an imported plan persists after a reload', async ({ page }) => {
   await importPlan(page);
 
   await getRow(page, 'Fence').getByText('Fence').tap();

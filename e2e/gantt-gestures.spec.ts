@@ -105,7 +105,7 @@ test.describe('in New York', () => {
   });
 });
 
-test('a drag shows its impact before the finger lifts', async ({ page }) => {
+test('a drag shows its impact before the release', async ({ page }) => {
   await openProject(page, buildProject({ tasks: { Dig: 2, Pour: 1 }, dependencies: [['Dig', 'Pour']] }), 'gantt');
   await selectAtDayZoom(page, 'Dig');
 
@@ -145,7 +145,7 @@ test.describe('a long press on a bar', () => {
     return touch;
   }
 
-  test('links it to the row that the finger is dragged to', async ({ page }) => {
+  test('links it to the row on which the drag ends', async ({ page }) => {
     await openProject(page, PLAN, 'gantt');
     const touch = await pressAndHold(page, 'Pour');
 
@@ -155,7 +155,7 @@ test.describe('a long press on a bar', () => {
     await expect(getRow(page, 'Fence')).toContainText('11–14 Jan');
   });
 
-  test('links it to the row that is tapped after lifting', async ({ page }) => {
+  test('links it to the row that is tapped after the release', async ({ page }) => {
     await openProject(page, PLAN, 'gantt');
     const touch = await pressAndHold(page, 'Pour');
 
@@ -183,7 +183,7 @@ test('the date of a bar out of view jumps to it', async ({ page }) => {
   expect(await getLeft(getBar(page, 'Pour'))).toBeGreaterThan(LIST_WIDTH);
 });
 
-test('selecting a row at the bottom scrolls it clear of the action card', async ({ page }) => {
+test('selecting a row at the bottom scrolls it above the action card', async ({ page }) => {
   await openProject(page, buildFiveYearProject(2000), 'gantt');
   const row = getRow(page, 'Task 13');
 

@@ -8,7 +8,7 @@ import { connectTouchScreen, getCenter } from './support/touch';
 
 const PLAN = buildFiveYearProject(2000);
 
-test('a link to a task far down a large plan shows its row and bar', async ({ page }) => {
+test('a deep link to a late row of a large plan shows its row and bar', async ({ page }) => {
   await openProject(page, PLAN, 'gantt?taskId=Task 1900');
 
   await expect(getRow(page, 'Task 1900')).toBeInViewport({ ratio: 1 });
@@ -30,7 +30,7 @@ test('Go to today scrolls both axes to the work in progress', async ({ page }) =
   await expect(getBar(page, 'Task 1000')).toBeInViewport();
 });
 
-test('a search from far down the list shows its first match', async ({ page }) => {
+test('a search from a large scroll offset shows its first match', async ({ page }) => {
   await openProject(page, PLAN, 'gantt?taskId=Task 1900');
   await expect(getRow(page, 'Task 1900')).toBeInViewport();
 
@@ -40,12 +40,19 @@ test('a search from far down the list shows its first match', async ({ page }) =
   await expect(getRow(page, 'Task 77')).toBeInViewport();
 });
 
-test('turning to landscape shows nine rows and hides the tab bar', async ({ page }) => {
+test('landscape shows nine rows', async ({ page }) => {
   await openProject(page, PLAN, 'gantt');
 
   await page.setViewportSize({ width: 844, height: 390 });
 
   await expect(getRow(page, 'Task 9')).toBeInViewport({ ratio: 1 });
+});
+
+test('landscape hides the tab bar', async ({ page }) => {
+  await openProject(page, PLAN, 'gantt');
+
+  await page.setViewportSize({ width: 844, height: 390 });
+
   await expect(page.getByRole('tablist')).toBeHidden();
 });
 
@@ -62,7 +69,7 @@ test.describe('the overview strip', () => {
     await expect(getMiddleBar(page).nth(8)).toBeInViewport();
   });
 
-  test('follows a drag before the finger lifts', async ({ page }) => {
+  test('scrolls the chart during a drag', async ({ page }) => {
     await openProject(page, PLAN, 'gantt');
     const center = await getCenter(getStrip(page));
     const touch = await connectTouchScreen(page);

@@ -4,7 +4,7 @@ import { buildOverloadedProject } from '@test/builders/overloaded-project';
 import { openProject } from './support/open-app';
 import { connectTouchScreen, getCenter } from './support/touch';
 
-test('an overload is previewed, leveled and undone', async ({ page }) => {
+test('applying the previewed fix removes an overload', async ({ page }) => {
   await openProject(page, buildOverloadedProject(), 'resources');
   const overloadedCells = page.getByRole('button', { name: /2.0 of 1.0, overloaded$/ });
 
@@ -15,6 +15,17 @@ test('an overload is previewed, leveled and undone', async ({ page }) => {
   await page.getByRole('button', { name: 'Apply leveling' }).tap();
   await expect(page.getByText('No one is overbooked')).toBeVisible();
   await expect(overloadedCells).toHaveCount(0);
+});
+
+test('Undo restores a leveled overload', async ({ page }) => {
+  await openProject(page, buildOverloadedProject(), 'resources');
+  const overloadedCells = page.getByRole('button', { name: /2.0 of 1.0, overloaded$/ });
+
+  await page.getByText('Load', { exact: true }).tap();
+  await overloadedCells.first().tap();
+  await page.getByRole('button', { name: 'Preview a fix' }).tap();
+  await page.getByRole('button', { name: 'Apply leveling' }).tap();
+  await expect(page.getByText('No one is overbooked')).toBeVisible();
 
   await page.getByRole('button', { name: 'Undo level resources' }).tap();
 

@@ -15,7 +15,7 @@ test('a new project is listed after a reload', async ({ page }) => {
   await expect(page.getByRole('button', { name: /^Garden studio, No tasks yet/ })).toBeVisible();
 });
 
-test('a change to a plan of several megabytes survives an immediate reload', async ({ page }) => {
+test('a change to a plan of several megabytes persists after an immediate reload', async ({ page }) => {
   const project = buildProject({ tasks: { A: { notes: 'Site diary. '.repeat(600_000) } } });
   await openProject(page, project, 'settings');
   await page.getByLabel('Project name').fill('Depot');

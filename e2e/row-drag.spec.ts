@@ -10,7 +10,7 @@ const NAME_X = 80;
 
 const getTop = async (page: Page, taskName: string) => (await getRow(page, taskName).boundingBox())!.y;
 
-async function liftRow(page: Page, taskName: string) {
+async function startRowDrag(page: Page, taskName: string) {
   const touch = await connectTouchScreen(page);
   await touch.press({ x: NAME_X, y: (await getCenter(getRow(page, taskName))).y });
   await page.getByText('Drag to move').waitFor();
@@ -19,7 +19,7 @@ async function liftRow(page: Page, taskName: string) {
 
 test('dragging a name moves its task into a phase', async ({ page }) => {
   await openProject(page, PLAN, 'gantt');
-  const touch = await liftRow(page, 'Fence');
+  const touch = await startRowDrag(page, 'Fence');
 
   await touch.moveTo({ x: NAME_X, y: await getTop(page, 'Roof') });
   await touch.release();
@@ -28,9 +28,9 @@ test('dragging a name moves its task into a phase', async ({ page }) => {
   await expect.poll(async () => (await getTop(page, 'Fence')) < (await getTop(page, 'Roof'))).toBe(true);
 });
 
-test('lifting without a drag starts multi-select', async ({ page }) => {
+test('a release without a drag starts multi-select', async ({ page }) => {
   await openProject(page, PLAN, 'gantt');
-  const touch = await liftRow(page, 'Fence');
+  const touch = await startRowDrag(page, 'Fence');
 
   await touch.release();
   await getRow(page, 'Paint').tap({ position: { x: NAME_X, y: 20 } });
@@ -41,7 +41,7 @@ test('lifting without a drag starts multi-select', async ({ page }) => {
 test('holding a row at the bottom edge scrolls the list', async ({ page }) => {
   const tasks = Object.fromEntries(Array.from({ length: 40 }, (_value, index) => [`Task ${index + 1}`, 1]));
   await openProject(page, buildProject({ tasks }), 'gantt');
-  const touch = await liftRow(page, 'Task 2');
+  const touch = await startRowDrag(page, 'Task 2');
 
   await touch.moveTo({ x: NAME_X, y: 700 });
 

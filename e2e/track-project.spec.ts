@@ -5,8 +5,8 @@ import { getRow, tapButton } from './support/gantt';
 import { openApp, openProject } from './support/open-app';
 import { connectTouchScreen } from './support/touch';
 
-/** Chromium takes a finger that lifts while moving for a fling, and consumes the next tap to stop it. */
-const FINGER_REST_MS = 200;
+/** Chromium treats a release during movement as a fling, and consumes the next tap to stop it. */
+const RELEASE_DELAY_MS = 200;
 
 async function createProject(page: Page, name: string): Promise<void> {
   await tapButton(page, 'New project');
@@ -85,7 +85,7 @@ test('dragging the slider records the percent', async ({ page }) => {
 
   await touchScreen.press({ x: x + 10, y: y + height / 2 });
   await touchScreen.moveTo({ x: x + width * 0.69, y: y + height / 2 });
-  await page.waitForTimeout(FINGER_REST_MS);
+  await page.waitForTimeout(RELEASE_DELAY_MS);
   await touchScreen.release();
   await tapButton(page, 'Save update');
 

@@ -77,7 +77,7 @@ describe('Android', () => {
     });
   });
 
-  test('Android 12 backs up to the cloud only with encryption, and without recovery copies', () => {
+  test('the Android 12 cloud rule is an encrypted backup without recovery copies', () => {
     expect(readAndroidXml('main/res/xml/data_extraction_rules.xml')['data-extraction-rules']['cloud-backup']).toEqual({
       disableIfNoEncryptionCapabilities: 'true',
       include: [{ domain: 'file', path: '.' }],
@@ -97,7 +97,7 @@ describe('Android', () => {
     expect(exclude).toEqual({ domain: 'file', path: 'recovery' });
   });
 
-  test('Android 8 excludes all that it includes', () => {
+  test('Android 8 backs up no file', () => {
     const { include, exclude } = readAndroidXml('main/res/xml/backup_rules.xml')['full-backup-content'];
 
     expect([exclude]).toEqual(include);

@@ -1,7 +1,7 @@
 import { LONG_PRESS_MS } from '@/components/gantt/gestures/use-link-drag';
 
 /**
- * On a phone, a recognized long press keeps the touch when the finger then moves. A browser takes the touch back to
+ * On a phone, a recognized long press keeps the touch when the finger then moves. A browser cancels the touch to
  * scroll, unless its first move is cancelled, and reports a click on release, unless that is cancelled too.
  */
 function captureLongPressTouches(): void {

@@ -29,7 +29,7 @@ export const browserFilePicker: FilePicker = {
 
 export const browserShareSheet: ShareSheet = {
   async shareFile({ name, mimeType, bytes }) {
-    // `browserPdfPrinter` has already handed its document to the print dialog.
+    // `browserPdfPrinter` has already passed its document to the print dialog.
     if (mimeType === 'application/pdf' && bytes.length === 0) return;
     const link = document.createElement('a');
     link.href = URL.createObjectURL(new Blob([bytes.slice()], { type: mimeType }));

@@ -15,7 +15,7 @@ export function ConfidenceScreen(): ReactNode {
   return (
     <Screen header={<Header title="Finish confidence" />}>
       {hasUnfinishedWork(project) ? (
-        // A simulation refers to tasks by index, so it starts over when they may have moved.
+        // A simulation refers to tasks by index, so it restarts when the indexes may have changed.
         <ConfidenceBody key={`${milestoneIndex} ${project.tasks.length}`} milestoneIndex={milestoneIndex}>
           <MilestoneChoiceRow milestoneId={milestoneIndex === null ? null : milestoneId} onChange={setMilestoneId} />
         </ConfidenceBody>

@@ -75,7 +75,7 @@ export function NewProjectScreen(): ReactNode {
   function openNewProject(project: Project): void {
     closeEditor(() => {
       void projectList.getState().addProject(project);
-      // An unstarted project has no progress to overview, so it opens where tasks are edited.
+      // An unstarted project has no progress to show, so it opens where tasks are edited.
       router.replace(getProjectHref(project.id, 'gantt'));
     });
   }

@@ -11,7 +11,7 @@ export function OverviewScreen(): ReactNode {
   const { tasks } = useProject();
   // A link to another screen mounts this one hidden beneath it, where a list has no height and would render every row.
   const [hasBeenFocused, setHasBeenFocused] = useState(false);
-  // The list measures its rows in one long commit, which the transition keeps apart from that of the navigators.
+  // The list measures its rows in one long commit, which the transition separates from that of the navigators.
   useFocusEffect(useCallback(() => startTransition(() => setHasBeenFocused(true)), []));
 
   return (

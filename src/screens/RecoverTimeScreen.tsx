@@ -52,7 +52,7 @@ export function RecoverTimeScreen(): ReactNode {
     >
       {hasUnfinishedWork(project) ? (
         <RecoveryBody
-          // The options refer to tasks by index, so they start over when those may have moved.
+          // The options refer to tasks by index, so they reset when the indexes may have changed.
           key={`${milestoneIndex} ${project.tasks.length}`}
           milestoneIndex={milestoneIndex}
           cuts={cuts}

@@ -147,7 +147,7 @@ export interface ConfirmDialogProps {
   onShowDetails(): void;
 }
 
-/** Everything that the app takes from the device. An entry point creates it once and hands it to `Root`. */
+/** Everything that the app takes from the device. An entry point creates it once and passes it to `Root`. */
 export interface Services {
   storage: FileStorage;
   backup: DeviceBackup;

@@ -8,7 +8,7 @@ export interface ComposerDraft {
 
 export const EMPTY_DRAFT: ComposerDraft = { text: '', declinedTexts: [] };
 
-/** The composer's unsent input. It lasts until the app quits, so closing the composer in any way keeps it. */
+/** The composer's unsent input. It persists until the app quits, so closing the composer in any way keeps it. */
 export interface ComposerState {
   draftByProjectId: Partial<Record<string, ComposerDraft>>;
   isLinkedToPrevious: boolean;

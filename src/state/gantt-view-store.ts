@@ -1,5 +1,5 @@
-import { shallow } from 'zustand/vanilla/shallow';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import { DEFAULT_CHART_DISPLAY, type ChartDisplay } from '@/lib/gantt/chart-display';
 import { DEFAULT_ROW_QUERY, removeStaleConditions, type RowQuery } from '@/lib/gantt/row-query';
@@ -8,7 +8,7 @@ import type { OpenProjectState } from './open-project-store';
 
 /** How the chart and its exports show the open project. It is stored in the project index, and is not undone. */
 export interface GanttViewState {
-  /** The search text and the chain last only while the project is open. */
+  /** The search text and the chain persist only while the project is open. */
   query: RowQuery;
   display: ChartDisplay;
   updateQuery(changes: Partial<RowQuery>): void;

@@ -117,7 +117,7 @@ test('an unsaved change persists after the project is closed', async () => {
   expect(getState().project.name).toBe('Depot');
 });
 
-test('the view survives a restart', async () => {
+test('the view persists after a restart', async () => {
   const { services, stores, getState } = await openProject();
   getState().updateView({ zoom: 'month', collapsedTaskIds: ['A'] });
   await stores.flushSaves();

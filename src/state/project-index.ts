@@ -30,7 +30,7 @@ const indexRecordSchema = z.object({
 });
 const indexSchema = z.record(z.string(), indexRecordSchema);
 
-/** How the user last looked at a project. It is not part of the plan, and is not undone. */
+/** The view state of a project. It is not part of the plan, and is not undone. */
 export type ProjectView = z.infer<typeof projectViewSchema>;
 type IndexRecord = z.infer<typeof indexRecordSchema>;
 

@@ -41,7 +41,7 @@ describe('index', () => {
     expect(await countProjectReads()).toBe(1);
   });
 
-  test('a file changed behind the index is read again', async () => {
+  test('a file whose signature differs from the index is read again', async () => {
     await startStores(services);
     services.storage.putProject({ ...PROJECT, name: 'Shops' });
 
@@ -142,7 +142,7 @@ describe('recovery', () => {
     expect(services.storage.getText(FILE_NAME)).toBe(newerText);
   });
 
-  test('a read error is not mistaken for damage', async () => {
+  test('a read error does not start recovery', async () => {
     services.storage.putText(`${FILE_NAME}.bak`, serializeProject({ ...PROJECT, name: 'Older' }));
     const read = jest.spyOn(services.storage, 'read').mockRejectedValue(new Error('EIO'));
     await startStores(services);
@@ -163,10 +163,15 @@ describe.each([
     return stores;
   }
 
-  test('lists the project and reports the failed save', async () => {
+  test('lists the project', async () => {
     const stores = await addOnFullDisk();
 
     expect(getNames(stores)).toEqual(['Depot copy', 'Depot']);
+  });
+
+  test('reports the failed save', async () => {
+    const stores = await addOnFullDisk();
+
     expect(stores.projectSaves.getState().failedKeys).toHaveLength(1);
   });
 
@@ -179,7 +184,7 @@ describe.each([
     expect(getNames(await startStores(services))).toEqual(['Depot copy', 'Depot']);
   });
 
-  test('leaves no broken entry after a restart', async () => {
+  test('leaves no unreadable entry after a restart', async () => {
     await addOnFullDisk();
 
     expect(getNames(await startStores(services))).toEqual(['Depot']);

@@ -2,8 +2,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { UnreadableFileError } from '@/lib/formats/shared/unreadable-file-error';
 import type { Project } from '@/lib/model/types';
-import { getCopyName } from '@/lib/text/copy-name';
 import { summarizeProject, type ProjectSummary } from '@/lib/project-list/project-summary';
+import { getCopyName } from '@/lib/text/copy-name';
 import { createSerialExecutor } from '@/services/serial-executor';
 import type { Services } from '@/services/types';
 
@@ -61,7 +61,7 @@ export function createProjectListStore(dependencies: Dependencies): StoreApi<Pro
   const { services, repository, index, openProject } = dependencies;
   const { clock, createId } = services;
   const runExclusively = createSerialExecutor();
-  // A refresh that is under way must not list these again.
+  // A refresh that is in progress must not list these again.
   const deletedIds = new Set<string>();
 
   return createStore<ProjectListState>((set, get) => {

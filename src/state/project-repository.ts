@@ -32,7 +32,7 @@ export function createProjectRepository(
     documents.save(projectId + EXTENSION, serializeProject(project)),
   );
   const { enqueue, getUnsaved, getUnsavedKeys, discard } = saveQueue.getState();
-  // Saves Project List from parsing the project that was just closed.
+  // Lets Project List skip parsing the project that was just closed.
   let lastSavedProject: Project | null = null;
 
   const findInMemory = (projectId: string): Project | null =>

@@ -12,13 +12,19 @@ function* countSteps(completedSteps = []) {
   return 'done';
 }
 
-test('reports progress after each slice and resolves to the result', async () => {
+test('reports progress after each slice', async () => {
   const onProgress = jest.fn();
 
-  const { result } = runCancellableJob(countSteps(), { onProgress });
+  runCancellableJob(countSteps(), { onProgress });
   await jest.runAllTimersAsync();
 
   expect(onProgress.mock.calls).toEqual([[0.5], [1]]);
+});
+
+test('resolves to the result of the job', async () => {
+  const { result } = runCancellableJob(countSteps());
+  await jest.runAllTimersAsync();
+
   expect(await result).toBe('done');
 });
 

@@ -40,16 +40,31 @@ test('a change made before the file has loaded is merged with it', async () => {
   expect(getSettings(await startStores(services))).toMatchObject({ currency: 'EUR', hoursPerDay: 7 });
 });
 
-test('on a full disk the change applies, the failure is reported and the saved settings are kept', async () => {
-  const services = createFakeServices();
-  await saveSettings(services, { currency: 'EUR' });
-  services.storage.isDiskFull = true;
+describe('on a full disk', () => {
+  async function changeCurrency() {
+    const services = createFakeServices();
+    await saveSettings(services, { currency: 'EUR' });
+    services.storage.isDiskFull = true;
+    return { services, stores: await saveSettings(services, { currency: 'CHF' }) };
+  }
 
-  const stores = await saveSettings(services, { currency: 'CHF' });
+  test('the change applies', async () => {
+    const { stores } = await changeCurrency();
 
-  expect(getSettings(stores).currency).toBe('CHF');
-  expect(stores.settingsSaves.getState().failedKeys).toHaveLength(1);
-  expect(getSettings(await startStores(services)).currency).toBe('EUR');
+    expect(getSettings(stores).currency).toBe('CHF');
+  });
+
+  test('the failure is reported', async () => {
+    const { stores } = await changeCurrency();
+
+    expect(stores.settingsSaves.getState().failedKeys).toHaveLength(1);
+  });
+
+  test('the settings file is unchanged', async () => {
+    const { services } = await changeCurrency();
+
+    expect(getSettings(await startStores(services)).currency).toBe('EUR');
+  });
 });
 
 test('a damaged file gives the defaults', async () => {

@@ -81,7 +81,7 @@ const RANDOM_EDITS: Record<string, (project: Project, inputs: RandomInputs) => P
     updateTask(project, pickId(project.tasks), { name: pickItem([' ', createId()]), notes: 'a\nb' }, createId),
   'change type': (project, { createId, pickId, pickItem }) =>
     updateTask(project, pickId(project.tasks), { type: pickItem(TASK_TYPES) }, createId),
-  constrain(project, { createId, pickId, pickItem, pickDate }) {
+  setConstraint(project, { createId, pickId, pickItem, pickDate }) {
     const constraintType = pickItem(CONSTRAINT_TYPES);
     const constraintDate = isDatedConstraint(constraintType) ? pickDate() : null;
     return updateTask(
@@ -103,7 +103,7 @@ const RANDOM_EDITS: Record<string, (project: Project, inputs: RandomInputs) => P
     ]);
     return updateTask(project, pickId(project.tasks), changes, createId);
   },
-  pin(project, { createId, pickItem }) {
+  pinTask(project, { createId, pickItem }) {
     const node = pickItem(getSchedule(project).tasks);
     return updateTask(project, node.task.id, { pinnedDates: getPinnedDates(node) }, createId);
   },

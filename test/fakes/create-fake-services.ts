@@ -34,7 +34,7 @@ function createFakeClock() {
     // Each reading is a second later, so that changes have an order.
     getTimestamp: () => new Date(Date.parse(`${today}T09:00:00Z`) + 1000 * readCount++).toISOString(),
     subscribeToMidnight: midnights.subscribe,
-    /** Notifies nobody, as when the date changes while the app is in the background. */
+    /** Notifies no subscriber, as when the date changes while the app is in the background. */
     setToday(date: IsoDate) {
       today = date;
     },

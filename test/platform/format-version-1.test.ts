@@ -1,4 +1,4 @@
-// The fixtures stand for files on users' phones. Never edit them: a format change needs a migration and new fixtures.
+// The fixtures represent files on users' phones. Never edit them: a format change needs a migration and new fixtures.
 import { createFakeServices } from '@test/fakes/create-fake-services';
 import { startStores } from '@test/fakes/start-stores';
 import { readFileSync } from 'node:fs';

@@ -193,7 +193,7 @@ describe('restoring into a used app', () => {
   });
 });
 
-test('the preview names a project that the file has lost', async () => {
+test('the preview names a project that is missing from the file', async () => {
   const app = await renderApp();
 
   await openBackup(app, backupBytes.slice(0, -20));

@@ -19,9 +19,13 @@ async function chooseBaselineAction(label: string): Promise<void> {
   await pressControl(label);
 }
 
-test('acceptance check 7: the table shows PV 500, EV 400, SPI 0.80 and CPI 0.80, and health is red', async () => {
+test('acceptance check 7: health is red at an SPI and CPI of 0.80', async () => {
   await renderProject(buildEarnedValueProject(40, 50_000), 'overview', { today: '2027-01-08' });
   expect(screen.getByText('Off track')).toBeOnTheScreen();
+});
+
+test('acceptance check 7: the table shows PV 500, EV 400, SPI 0.80 and CPI 0.80', async () => {
+  await renderProject(buildEarnedValueProject(40, 50_000), 'overview', { today: '2027-01-08' });
 
   await pressControl(/Open earned value$/);
 
@@ -92,7 +96,7 @@ test('deleting the only baseline shows the empty state', async () => {
   expect(screen.getByText(NO_BASELINE_TEXT)).toBeOnTheScreen();
 });
 
-test('an empty project closes the screen and leads to the Gantt tab', async () => {
+test('the empty state navigates to the Gantt tab', async () => {
   const app = await renderProject(buildProject(), 'baseline');
 
   await pressControl('Add tasks first');
@@ -101,7 +105,7 @@ test('an empty project closes the screen and leads to the Gantt tab', async () =
   expect(screen.queryByText(NO_BASELINE_TEXT, { includeHiddenElements: true })).toBeNull();
 });
 
-test('switching to the start of the status date leaves that day out of the planned value', async () => {
+test('switching to the start of the status date excludes that day from the planned value', async () => {
   await renderProject(buildEarnedValueProject(40), 'baseline');
 
   await fireEvent(screen.getByLabelText('Count that day’s work as due'), 'valueChange', false);
@@ -156,7 +160,7 @@ describe('named baselines', () => {
     expect(app.getProject().baselines[0].name).toBe('Contract');
   });
 
-  test('a name that is taken shows an error at the field', async () => {
+  test('a duplicate name shows an error at the field', async () => {
     await renderProject(addBaseline(CHANGED_PROJECT, 'baseline-2'), 'baseline');
 
     await chooseBaselineAction('Rename');

@@ -48,10 +48,15 @@ test('a search with no result shows the empty state', async () => {
   expect(screen.getByText('No matching tasks')).toBeOnTheScreen();
 });
 
-test('the picker leaves out the task itself and marks a task that is already linked', async () => {
+test('the picker omits the task itself', async () => {
   await renderProject(PLAN, 'dependency?successorId=Pour');
 
   expect(screen.queryByText('2 Pour')).toBeNull();
+});
+
+test('the picker marks a task that is already linked', async () => {
+  await renderProject(PLAN, 'dependency?successorId=Pour');
+
   expect(screen.getByText('Linked')).toBeOnTheScreen();
 });
 

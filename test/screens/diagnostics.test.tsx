@@ -100,7 +100,7 @@ describe('schedule quality', () => {
     expect(app.getPathname()).toBe('/project/project-1/task/B');
   });
 
-  test('a check that does not apply says why', async () => {
+  test('a check that does not apply shows the reason', async () => {
     await renderDiagnostics(CONFLICTING_PLAN);
 
     await selectSegment('Diagnostics view', 'Schedule quality');

@@ -31,7 +31,7 @@ describe('indent', () => {
     expect(screen.getByText(/^Walls becomes a summary. This removes the duration of 5 days/)).toBeOnTheScreen();
   });
 
-  test('names a new parent that a search hides, and waits for the answer', async () => {
+  test('asks for confirmation when a search hides the new parent', async () => {
     const app = await renderProject(buildProject({ tasks: { Walls: 1, Scaffold: 2 } }), 'gantt');
     await pressControl(/^Search/);
     await typeText(/^Search tasks/, 'Scaffold');
@@ -56,7 +56,7 @@ describe('deleting a task in a chain', () => {
   test.each([
     ['Link', ['Dig FS Handover']],
     ['Leave unlinked', []],
-  ])('offers to close the chain, and follows the answer %s', async (answer, expectedLines) => {
+  ])('answering %s to the offer to close the chain gives the links %j', async (answer, expectedLines) => {
     const app = await selectTask(CHAIN, 'Pour');
     await pressMenuAction('Delete');
     await answerDialog('Delete');
@@ -67,7 +67,7 @@ describe('deleting a task in a chain', () => {
   });
 });
 
-test('deleting a resource says that the money spent stays', async () => {
+test('the confirmation to delete a resource states that actual costs are retained', async () => {
   await renderProject(CHAIN, 'resource/Crew');
 
   await pressControl('Delete resource');

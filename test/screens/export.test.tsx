@@ -93,7 +93,7 @@ test('the PDF has light colours in the dark appearance', async () => {
   expect(services.pdfPrinter.printedDocuments[0].html).toContain(`fill="${lightColors.text}">Dig<`);
 });
 
-test('a date range leaves out the tasks outside it', async () => {
+test('a date range omits the tasks outside it', async () => {
   const { services } = await renderProject(project, 'export');
 
   await pickDate(/^From/, '2027-01-12');
@@ -132,7 +132,7 @@ test('an image that is too large offers a PDF', async () => {
   expect(screen.getByLabelText('Share PDF')).toBeEnabled();
 });
 
-test('what a format cannot hold is listed before sharing', async () => {
+test('the losses of a format are listed before sharing', async () => {
   await renderProject(project, 'export');
 
   await chooseFormat('Planner');

@@ -53,7 +53,7 @@ describe('Recover time', () => {
     expect(screen.getAllByLabelText('Shorten Steel')).toHaveLength(1);
   });
 
-  test('a plan with no baseline aims for a picked date', async () => {
+  test('a plan with no baseline uses a picked date as the target', async () => {
     await renderProject(PLAN, 'recover');
 
     await pickDate(/^Aiming for/, '2027-01-29');
@@ -96,7 +96,7 @@ describe('Finish confidence', () => {
     expect(screen.getByText('Mon 1 February')).toBeOnTheScreen();
   });
 
-  test('can be about a milestone', async () => {
+  test('can target a milestone', async () => {
     await renderProject(PLAN, 'confidence');
 
     await pressControl(/^For, /);

@@ -40,7 +40,7 @@ describe('dragging the selected bar', () => {
     expect(app.getProject().tasks[0].constraintDate).toBe('2027-01-11');
   });
 
-  test('shows the impact before the finger lifts', async () => {
+  test('shows the impact before the release', async () => {
     const app = await renderSelected('Dig');
 
     const drag = await startGesture('bar-move');
@@ -63,7 +63,7 @@ describe('dragging the selected bar', () => {
     expect(screen.queryByText(/^Moved Dig/)).toBeNull();
   });
 
-  test('scrolls while the finger holds the edge', async () => {
+  test('scrolls while the pointer is at the edge', async () => {
     const app = await renderSelected('Dig');
 
     const drag = await startGesture('bar-move');
@@ -136,7 +136,7 @@ test('a milestone has no end handle', async () => {
 describe('a long press on a bar', () => {
   const FENCE_TO_POUR = { predecessorId: 'Fence', successorId: 'Pour', type: 'FS' };
 
-  test('links it to the row that the finger is dragged to', async () => {
+  test('links it to the row on which the drag ends', async () => {
     const app = await renderGantt(buildProject(PLAN));
 
     await performGesture('bar-link', { translationY: -ROW_HEIGHT }, { y: 2.5 * ROW_HEIGHT });
@@ -144,7 +144,7 @@ describe('a long press on a bar', () => {
     expect(app.getProject().dependencies[1]).toMatchObject(FENCE_TO_POUR);
   });
 
-  test('links it to the row that is tapped after lifting', async () => {
+  test('links it to the row that is tapped after the release', async () => {
     const app = await renderGantt(buildProject(PLAN));
 
     await performGesture('bar-link', {}, { y: 2.5 * ROW_HEIGHT });

@@ -170,7 +170,7 @@ test('a pan beyond the drawn window renders only the header', async () => {
   expect(listRenderedRows()).toEqual([]);
 });
 
-test('dragging a bar renders no row before the finger lifts', async () => {
+test('dragging a bar renders no row before the release', async () => {
   await renderGantt(buildFiveYearProject(2000), { taskId: 'Task 2' });
   const listRenderedRows = recordRowRenders();
 
@@ -179,6 +179,14 @@ test('dragging a bar renders no row before the finger lifts', async () => {
 
   expect(screen.getByText(/tasks? moves?/)).toBeOnTheScreen();
   expect(listRenderedRows()).toEqual([]);
+});
+
+test('releasing a dragged bar renders its row', async () => {
+  await renderGantt(buildFiveYearProject(2000), { taskId: 'Task 2' });
+  const listRenderedRows = recordRowRenders();
+
+  const drag = await startGesture('bar-move');
+  await drag.move({ translationX: 24 });
 
   await drag.release();
   await advanceTime();

@@ -15,7 +15,7 @@ describe('dragging a row', () => {
   const MOVE_ABOVE_ROOF = { absoluteY: 300 - 1.5 * ROW_HEIGHT };
   const MOVE_ABOVE_WALLS = { absoluteY: 300 - 2.5 * ROW_HEIGHT };
 
-  test('moves its task into the phase under the finger', async () => {
+  test('moves its task into the phase under the pointer', async () => {
     const app = await renderGantt(PLAN);
 
     await performGesture('row-drag', MOVE_ABOVE_ROOF, PRESS_ON_PAINT);

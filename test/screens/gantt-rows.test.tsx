@@ -145,7 +145,7 @@ describe('selection', () => {
     expect(screen.getByLabelText('Add task')).toBeOnTheScreen();
   });
 
-  test('from another screen shows a task that was collapsed away and filtered out', async () => {
+  test('from another screen shows a task that a collapsed summary and a filter hide', async () => {
     const { stores } = await renderGantt(OUTLINE);
     await pressControl('Collapse Site');
     await act(async () => stores.ganttView.getState().updateQuery({ searchText: 'paint' }));
@@ -156,7 +156,7 @@ describe('selection', () => {
     expect(getRow('Dig')).toBeSelected();
   });
 
-  test('follows a task that is indented into a collapsed summary', async () => {
+  test('stays visible when its task is indented into a collapsed summary', async () => {
     await renderGantt(OUTLINE, { taskId: 'Pour' });
     await pressControl('Collapse Site');
 
@@ -186,9 +186,13 @@ describe('the task card', () => {
     expect(app.getPathname()).toMatch(/progress\/Pour$/);
   });
 
-  test('has Indent only for a task that was just added', async () => {
+  test('has no Indent for an existing task', async () => {
     await renderGantt(OUTLINE, { taskId: 'Paint' });
     expect(screen.queryByLabelText('Indent')).toBeNull();
+  });
+
+  test('has Indent in place of Progress for a task that was just added', async () => {
+    await renderGantt(OUTLINE, { taskId: 'Paint' });
     await pressControl('Add below');
     await typeText('New task', 'Snag');
     await pressControl('Add');
@@ -308,7 +312,7 @@ describe('collapsing', () => {
 });
 
 describe('an empty project', () => {
-  test('says what to do next', async () => {
+  test('shows the next action', async () => {
     await renderGantt(buildProject());
 
     expect(screen.getByText('No tasks yet')).toBeOnTheScreen();

@@ -83,7 +83,7 @@ test('a search with no results offers a reset', async () => {
   expect(listRowNames()).toEqual(ALL_NAMES);
 });
 
-test('filters combine, and keep ancestors as context', async () => {
+test('combined filters show the common matches under their ancestors', async () => {
   await renderGantt(PROJECT);
 
   await chooseFilters('Critical', 'Resource, Any', 'Crew', 'Done');
@@ -215,7 +215,7 @@ test('choosing a column shows the list with that column', async () => {
   expect(within(getRow('Dig')).getByText('Crew')).toBeOnTheScreen();
 });
 
-test('a bar carries the name of its resource', async () => {
+test('a bar is labelled with its resource', async () => {
   await renderGantt(PROJECT);
 
   expect(screen.getAllByText('Crew', HIDDEN)).toHaveLength(2);

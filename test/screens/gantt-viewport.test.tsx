@@ -56,7 +56,7 @@ describe('the chart opens', () => {
 });
 
 describe('a pan', () => {
-  test('moves the dates with the finger', async () => {
+  test('scrolls the dates by its translation', async () => {
     await renderGantt(PROJECT);
 
     await performGesture('chart-pan', { translationX: -14 * DAY_WIDTHS.week });
@@ -247,7 +247,7 @@ describe('in a five-year plan', () => {
     expect(getDateAt(START_X)).toBe('2027-01-04');
   });
 
-  test('the dates stay while the finger is still on the rows', async () => {
+  test('the chart does not pan until the touch on the rows ends', async () => {
     await renderGantt(project);
     fireEvent(screen.getByTestId('gantt-rows'), 'scrollBeginDrag');
 

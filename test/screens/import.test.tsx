@@ -78,7 +78,7 @@ describe('a Microsoft Project file', () => {
     expect(getDates(project, project.tasks[1].id)[0]).toBe('2027-01-12');
   });
 
-  test('Recalculate drops the dates that nothing explains', async () => {
+  test('Recalculate discards the dates that no link or constraint gives', async () => {
     const app = await openPreview(file);
 
     await pressControl(/^Recalculate/);
@@ -120,7 +120,7 @@ test.each([
     { name: 'clinic.xml', readByteCount: async () => 1, readBytes: () => Promise.reject(new Error('EACCES')) },
     /could not open/,
   ],
-])('a file that is %s is refused with its cause, and creates no project', async (_state, file, expectedCause) => {
+])('a file that is %s is refused with its cause', async (_state, file, expectedCause) => {
   const app = await openPreview(file);
 
   expect(screen.getByText('This file could not be read')).toBeOnTheScreen();
@@ -198,7 +198,7 @@ describe('a copy of a project that is on the phone', () => {
     return app;
   }
 
-  test('Keep both adds a copy and leaves the original as it was', async () => {
+  test('Keep both adds a copy without changing the original', async () => {
     const app = await openCopy();
 
     await pressControl('Keep both');

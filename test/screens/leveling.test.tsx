@@ -37,7 +37,7 @@ test('a cell’s fix is previewed for its resource', async () => {
   expect(screen.getByLabelText('Resource, Crew')).toBeOnTheScreen();
 });
 
-test('within float, an overload that stays is named with its cause', async () => {
+test('within float, a remaining overload is listed with its cause', async () => {
   await renderProject(buildOverloadedProject({ tasks: { Wiring: 3, Alarms: 3 } }), 'leveling');
 
   await selectSegment('How far tasks may move', 'Within float only');
@@ -46,7 +46,7 @@ test('within float, an overload that stays is named with its cause', async () =>
   expect(screen.queryByLabelText('Apply leveling')).toBeNull();
 });
 
-test('an overload that stays opens its resource, and the preview follows the edit', async () => {
+test('the preview updates after an edit of a resource that is still overloaded', async () => {
   await renderProject(
     buildOverloadedProject({ assignments: [['Wiring', 'Crew', { units: 2 }]] }),
     'leveling?resourceId=Crew',

@@ -51,7 +51,7 @@ test('a replaced note is unchecked by default', async () => {
   expect(screen.getByRole('checkbox', { name: /^2 Pour, Your note/ })).not.toBeChecked();
 });
 
-test('the effect on the finish follows the ticks', async () => {
+test('the effect on the finish depends on the checked updates', async () => {
   await openReview(returnedProject);
   expect(screen.getByText('Project finishes 2 days later')).toBeOnTheScreen();
 
@@ -60,7 +60,7 @@ test('the effect on the finish follows the ticks', async () => {
   expect(screen.getByText('Project finish stays the same')).toBeOnTheScreen();
 });
 
-test('only the ticked updates are applied', async () => {
+test('only the checked updates are applied', async () => {
   const app = await openReview(returnedProject);
 
   await pressControl('Apply 1 update');
@@ -117,7 +117,7 @@ test('a file of another project is refused', async () => {
   expect(screen.getByText('This is not a copy of this project')).toBeOnTheScreen();
 });
 
-test('a table that import would ask about can be imported instead', async () => {
+test('a table with an ambiguous reading offers import instead', async () => {
   await chooseFile(createPickedFile('plan.csv', 'Name,Start\nDig,03/02/2027'));
 
   await pressControl('Import it as a new project');
@@ -126,7 +126,7 @@ test('a table that import would ask about can be imported instead', async () => 
   expect(screen.getByText('Does the day or the month come first?')).toBeOnTheScreen();
 });
 
-test('the copy to send out can be shared before a file is chosen', async () => {
+test('a copy of the project can be shared before a file is chosen', async () => {
   const { services } = await renderProject(localProject, 'merge');
 
   await pressControl('Share a copy');

@@ -32,7 +32,7 @@ function renderOverview(spec: ProjectSpec = SITE_PLAN, today = TODAY) {
   return renderProject(buildProject(spec), 'overview', { today });
 }
 
-test('tasks of the same name are told apart by their summary', async () => {
+test('tasks of the same name are distinguished by their summary', async () => {
   const slab = { name: 'Slab', durationDays: 5 };
   await renderOverview({ tasks: { North: { children: { A: slab } }, South: { children: { B: slab } } } });
 
@@ -73,7 +73,7 @@ test('a day whose work is all done shows what starts next', async () => {
   expect(screen.getByRole('checkbox', { name: 'Mark Pour done' })).toBeOnTheScreen();
 });
 
-test('an empty project leads to the Gantt tab', async () => {
+test('an empty project offers navigation to the Gantt tab', async () => {
   const app = await renderOverview({});
 
   await pressControl('Add tasks');
@@ -81,7 +81,7 @@ test('an empty project leads to the Gantt tab', async () => {
   expect(app.getPathname()).toBe('/project/project-1/gantt');
 });
 
-test('the resource filter narrows the lists', async () => {
+test('the resource filter applies to the lists', async () => {
   await renderOverview();
 
   await pressControl(/^Filter by resource/);
@@ -91,7 +91,7 @@ test('the resource filter narrows the lists', async () => {
   expect(screen.queryByText('Dig')).toBeNull();
 });
 
-test('an empty list names the resource that it is narrowed to', async () => {
+test('an empty list names the resource of the filter', async () => {
   await renderOverview();
 
   await pressControl(/^Filter by resource/);
@@ -100,7 +100,7 @@ test('an empty list names the resource that it is narrowed to', async () => {
   expect(screen.getByText('Nothing is late for Diggers')).toBeOnTheScreen();
 });
 
-test('a long list of late tasks starts short, with the milestones under it', async () => {
+test('a long list of late tasks is initially truncated above the milestones', async () => {
   await renderOverview({ tasks: createOneDayTasks(30) });
 
   expect(screen.getAllByText('Was due Mon 4 Jan')).toHaveLength(8);
@@ -329,7 +329,7 @@ test.each([
   expect(screen.queryByText(unlistedName)).toBeNull();
 });
 
-test('a late task can be ticked', async () => {
+test('a late task can be marked done', async () => {
   const app = await renderOverview({ tasks: { Survey: 1 } });
 
   await pressControl('Mark Survey done');
@@ -341,7 +341,7 @@ test.each([
   ['Recover time', 'recover'],
   ['Finish confidence', 'confidence'],
   ['History', 'history'],
-])('the finish leads to %s', async (label, path) => {
+])('the finish navigates to %s', async (label, path) => {
   const app = await renderOverview();
 
   await pressControl(/^Finishes Tue 12 Jan/);

@@ -16,7 +16,7 @@ async function openEditor(name) {
 test.each([
   ['1', /Fri 8 January to Mon 11 January, critical/],
   ['2', /Mon 11 January to Tue 12 January, critical/],
-])('acceptance check 2: B follows A with a lag of %s, and both are critical', async (lagText, expectedRow) => {
+])('acceptance check 2: critical task B follows A with a lag of %s', async (lagText, expectedRow) => {
   await renderProject(buildProject(), 'gantt');
   await pressControl('Add task');
   await pressControl('Link to previous');

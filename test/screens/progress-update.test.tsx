@@ -53,7 +53,7 @@ test('the effect on the project finish shows before anything is saved', async ()
   expect(getTask(app.getProject(), 'Dig').durationDays).toBe(5);
 });
 
-test('typing 0 on the way to 0.5 days left does not finish the task', async () => {
+test('the intermediate 0 of a typed 0.5 days left does not finish the task', async () => {
   const app = await renderProgress('Survey');
 
   await typeText('Days left', '0');
@@ -188,7 +188,7 @@ test('a milestone takes one actual date', async () => {
 test.each([
   ['a summary', 'Site', 'Site is 33% done'],
   ['a deleted task', 'deleted', 'This task is no longer here'],
-])('%s explains why it has no form', async (_description, taskId, expectedText) => {
+])('%s shows an explanation instead of a form', async (_description, taskId, expectedText) => {
   await renderProgress(taskId);
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();

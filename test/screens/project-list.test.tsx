@@ -50,7 +50,7 @@ test('a card shows the finish, task count, percent, health and next milestone', 
   ).toBeOnTheScreen();
 });
 
-test('health follows the date when the app returns to the foreground', async () => {
+test('health is recalculated for the new date when the app returns to the foreground', async () => {
   const { services } = await renderApp({ projects: [project] });
 
   services.clock.setToday('2027-01-11');

@@ -81,7 +81,7 @@ test('a weekday can have its own hours', async () => {
   expect(app.getProject().calendars[0].week[5]).toEqual(createDayIntervals(4.5));
 });
 
-test('a change of currency says what happens to the amounts', async () => {
+test('a change of currency shows its effect on the amounts', async () => {
   await renderProject(project, 'settings');
   await pressControl(/^Currency/);
 

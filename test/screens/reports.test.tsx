@@ -46,7 +46,7 @@ describe('Look-ahead', () => {
     expect(screen.queryByText('Joists')).toBeNull();
   });
 
-  test('a week with no work says what is next', async () => {
+  test('a week with no work shows the next work', async () => {
     await renderProject(PLAN, CARPENTERS_PATH, OPTIONS);
 
     await selectSegment('Weeks', '1 week');

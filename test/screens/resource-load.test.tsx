@@ -92,7 +92,7 @@ test('with no status date, an overload before today is shaded lightly and not li
   expect(screen.getByText('The shaded days are in the past')).toBeOnTheScreen();
 });
 
-test('a slight overload shows the digits that make it one', async () => {
+test('a small overload is shown with enough decimals to exceed the max', async () => {
   await renderProject(buildOverloadedProject({ assignments: [['Wiring', 'Crew', { units: 1.004 }]] }), LOAD_PATH);
 
   await pressControl(/^Crew, Mon 4 Jan, 1.004 of/);

@@ -93,7 +93,7 @@ describe('the resource editor', () => {
     expect(screen.getByLabelText(/^Wiring, .* · 1 unit · 24 h, .*1,200$/)).toBeOnTheScreen();
   });
 
-  test('says how many assignments a delete removes', async () => {
+  test('the delete confirmation counts the assignments', async () => {
     await renderProject(buildOverloadedProject(), 'resource/Crew');
 
     await pressControl('Delete resource');
@@ -126,7 +126,7 @@ describe('assigning a resource to several tasks', () => {
     assignments: [['Wiring', 'Crew']],
   });
 
-  test('adds the ticked tasks to the resource in one undo step', async () => {
+  test('adds the checked tasks to the resource in one undo step', async () => {
     const app = await renderProject(project, 'resource/Crew');
 
     await pressControl('Assign to tasks');
@@ -145,7 +145,7 @@ describe('assigning a resource to several tasks', () => {
     expect(screen.getByLabelText(/Wiring.*Already assigned/)).toBeDisabled();
   });
 
-  test('keeps a ticked task that a search hides', async () => {
+  test('keeps a checked task that a search hides', async () => {
     await renderProject(project, 'assign-tasks?resourceId=Crew');
     await pressControl(/Alarms/);
 

@@ -51,7 +51,7 @@ test('using a revision is one undo step', async () => {
   expect(app.getProject()).toEqual(project);
 });
 
-test('a corrected match carries the records of the task', async () => {
+test('a corrected match transfers the records of the task', async () => {
   const app = await openRevision();
 
   await pressControl(/^Remove forms/);

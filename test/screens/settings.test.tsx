@@ -18,7 +18,7 @@ test.each([
   [/^First day of week/, 'Sunday', { weekStart: 0 }],
   [/^Default zoom/, 'Month', { defaultZoom: 'month' }],
   [/^Currency/, 'Euro, EUR', { currency: 'EUR' }],
-])('%s set to %s survives a restart', async (row, choice, expectedSettings) => {
+])('%s set to %s persists after a restart', async (row, choice, expectedSettings) => {
   const app = await openSettings();
   await pressControl(row);
   await pressControl(choice);

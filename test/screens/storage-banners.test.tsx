@@ -87,7 +87,7 @@ test('a failed save of the settings shows the banner', async () => {
   expect(screen.getByLabelText('Changes are not saved: Settings')).toBeOnTheScreen();
 });
 
-test('the banner follows a rename of the unsaved project', async () => {
+test('the banner updates after a rename of the unsaved project', async () => {
   const { stores } = await failToSave(['Depot']);
 
   await act(() => stores.projectList.getState().addProject({ ...project, id: 'Depot', name: 'Yard' }));
@@ -102,7 +102,7 @@ describe('with two unsaved projects', () => {
     expect(screen.getByLabelText('Changes are not saved: Depot and Shed')).toBeOnTheScreen();
   });
 
-  test('Project List marks both, and not the saved one', async () => {
+  test('Project List marks only the unsaved projects', async () => {
     await failToSave(['Depot', 'Shed']);
 
     const labels = screen.getAllByLabelText(/, Not saved$/).map((card) => card.props.accessibilityLabel);

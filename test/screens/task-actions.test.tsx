@@ -24,7 +24,7 @@ async function runMenuAction(project, name, actionLabel) {
   return app;
 }
 
-test('the card says what drives the task and how much float it has', async () => {
+test('the card shows the driver and float of the task', async () => {
   await selectTask(PLAN, 'Pour');
 
   expect(screen.getByText('Starts after Dig · no float')).toBeOnTheScreen();
@@ -53,7 +53,7 @@ describe('the outline', () => {
   test.each([
     ['Cancel', ['A', 'B']],
     ['Indent', ['A', '  B']],
-  ])('indenting under a task with resources asks first, and follows the answer %s', async (answer, expectedLines) => {
+  ])('answering %s to an indent under a task with resources gives the outline %j', async (answer, expectedLines) => {
     const app = await selectTask(
       buildProject({ tasks: { A: 1, B: 1 }, resources: { R: {} }, assignments: [['A', 'R']] }),
       'B',

@@ -24,7 +24,7 @@ test('each typed line becomes a task that is linked to the one before', async ()
   expect(getLinkLines(app.getProject())).toEqual(['Dig FS Pour slab']);
 });
 
-test('the same input stays, empty, for the next task', async () => {
+test('the input is cleared without remounting', async () => {
   await openComposer();
   const input = screen.getByLabelText('New task');
 
@@ -77,7 +77,7 @@ test('Add below keeps adding at that row, also after an undo', async () => {
   expect(getOutlineLines(app.getProject())).toEqual(['Shell', '  Walls', '  Windows', '  Doors', '  Roof']);
 });
 
-test('a refused line stays typed, with the reason', async () => {
+test('a refused line stays in the input with an error', async () => {
   await openComposer();
 
   await submitTaskText('Dig 4000d');
@@ -160,7 +160,7 @@ describe('the level of the next task', () => {
     expect(getOutlineLines(app.getProject())).toEqual(['Dig', 'Pour']);
   });
 
-  test('Indent names what the task above would lose', async () => {
+  test('Indent lists the values that the new parent would lose', async () => {
     await openComposer();
     await submitTaskText('Shell 2w @Ann');
 
@@ -214,7 +214,7 @@ describe('the chips of a line', () => {
     expect(screen.getByLabelText('1 hour. Keep “1h” in the name instead')).toBeOnTheScreen();
   });
 
-  test.each(['Model in 3D', 'Fit bulb 60W'])('can be declined, which keeps the name %j whole', async (name) => {
+  test.each(['Model in 3D', 'Fit bulb 60W'])('can be declined, which gives the name %j', async (name) => {
     const app = await openComposer();
     await typeText('New task', name);
 

@@ -51,7 +51,7 @@ test('an unsaved duration shows its dates, baseline variance and effect on the f
   expect(app.getProject().tasks[1].durationDays).toBe(2);
 });
 
-test('saving applies every field as one undo step and closes the editor', async () => {
+test('saving applies every field as one undo step', async () => {
   const app = await openEditor(LINKED_PLAN, 'Dig');
 
   await typeText('Name', ' Dig footings ');
@@ -67,6 +67,14 @@ test('saving applies every field as one undo step and closes the editor', async 
     notes: 'Call the surveyor',
   });
   expect(app.stores.openProject.getState().undoLabel).toBe('edit Dig footings');
+});
+
+test('saving closes the editor', async () => {
+  const app = await openEditor(LINKED_PLAN, 'Dig');
+
+  await pressControl('Increase duration');
+  await pressControl('Save');
+
   expect(app.getPathname()).toBe('/project/project-1/diagnostics');
 });
 
@@ -75,7 +83,7 @@ test.each([
   ['Duration', 'soon', 'Enter a length such as 3d, 4h or 2w'],
   ['Duration', '4000', 'Duration must be from 0 to 3650 days'],
   ['Complete', '120', 'Percent complete must be from 0 to 100'],
-])('%s %j is refused at its field, and stays typed', async (label, text, expectedMessage) => {
+])('%s %j stays in its field with an error', async (label, text, expectedMessage) => {
   const app = await openEditor(LINKED_PLAN, 'Dig');
 
   await typeText(label, text);
@@ -149,7 +157,7 @@ test('choosing Summary creates one first child, also on a double tap', async () 
   expect(getOutlineLines(app.getProject())).toEqual(['Dig', 'Pour', '  Pour', 'Fence']);
 });
 
-test('a summary says why it cannot become a task', async () => {
+test('a summary shows the reason that it cannot become a task', async () => {
   await openEditor(SUMMARY_PLAN, 'Shell');
 
   await selectSegment('Type', 'Task');
@@ -157,14 +165,28 @@ test('a summary says why it cannot become a task', async () => {
   expect(screen.getByText('A summary has tasks under it. Outdent or delete them first.')).toBeOnTheScreen();
 });
 
-test('deleting a summary asks first, and deletes its children', async () => {
-  const app = await openEditor(SUMMARY_PLAN, 'Shell');
+test('the confirmation to delete a summary counts its children', async () => {
+  await openEditor(SUMMARY_PLAN, 'Shell');
 
   await pressControl('Delete summary');
   expect(screen.getByText(/also deletes 2 tasks under it/)).toBeOnTheScreen();
+});
+
+test('deleting a summary deletes its children', async () => {
+  const app = await openEditor(SUMMARY_PLAN, 'Shell');
+
+  await pressControl('Delete summary');
   await answerDialog('Delete');
 
   expect(getOutlineLines(app.getProject())).toEqual(['Paint']);
+});
+
+test('deleting a summary closes its editor', async () => {
+  const app = await openEditor(SUMMARY_PLAN, 'Shell');
+
+  await pressControl('Delete summary');
+  await answerDialog('Delete');
+
   expect(app.getPathname()).toBe('/project/project-1/diagnostics');
 });
 
@@ -178,7 +200,7 @@ test('closing with changes asks before discarding them', async () => {
   expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Call the surveyor');
 });
 
-test('unsaved fields survive adding a link', async () => {
+test('unsaved fields are retained when a link is added', async () => {
   const app = await openEditor(LINKED_PLAN, 'Fence');
   await typeText('Name', 'Fence and gate');
 

@@ -27,7 +27,7 @@ function renderUpdate(today = '2027-01-11'): Promise<RenderedApp> {
   return renderProject(buildSiteProject(), 'update', { today });
 }
 
-test('four weekly cycles give the figures calculated by hand', async () => {
+async function runFourUpdates(): Promise<RenderedApp> {
   const app = await renderProject(buildSiteProject(), 'overview');
 
   await openUpdate(app, '2027-01-11');
@@ -51,6 +51,11 @@ test('four weekly cycles give the figures calculated by hand', async () => {
   await answerTask('Roof', 'Not started');
   await pressControl('Materials');
   await saveRestAsPlanned();
+  return app;
+}
+
+test('four weekly updates record the expected figures', async () => {
+  const app = await runFourUpdates();
 
   const { history, log } = app.getProject();
   expect(history).toMatchObject([
@@ -63,11 +68,21 @@ test('four weekly cycles give the figures calculated by hand', async () => {
     { date: '2027-01-18', taskId: 'Walls', reason: 'weather', note: 'Frost', taskLostDays: 2, projectLostDays: 1 },
     { date: '2027-02-01', taskId: 'Roof', reason: 'materials', note: '', taskLostDays: 4, projectLostDays: 4 },
   ]);
+});
+
+test('after four weekly updates, Overview shows the finish with its cause', async () => {
+  await runFourUpdates();
+
   expect(screen.getByLabelText('Finishes Fri 5 Feb, 5 days after baseline')).toBeOnTheScreen();
   expect(screen.getByText('Roof slipped 4 days: Materials')).toBeOnTheScreen();
   expect(screen.getByText('Was due Fri 29 Jan · Materials')).toBeOnTheScreen();
+});
+
+test('after four weekly updates, History shows the figures of an earlier one', async () => {
+  await runFourUpdates();
 
   await pressControl(/^History/);
+
   expect(screen.getByText('Finish 1 Feb · SPI 0.92 · CPI 1.00')).toBeOnTheScreen();
 });
 
@@ -143,7 +158,7 @@ test('Undo keeps the answers of the update', async () => {
   expect(screen.getByText('2 of 2 answered')).toBeOnTheScreen();
 });
 
-test('answers survive a restart', async () => {
+test('answers persist after a restart', async () => {
   const { services, unmount } = await renderUpdate();
   await answerTask('Dig', 'Days left');
   await pressControl('More days left for Dig');

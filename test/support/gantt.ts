@@ -93,7 +93,7 @@ export function getDateAt(x: number, dayWidth = DAY_WIDTHS.week): string {
   return toIsoDate(Math.floor((x - translateX) / dayWidth));
 }
 
-/** Activates a gesture and leaves the finger down, which the library's `fireGestureHandler` cannot do. */
+/** Activates a gesture without releasing it, which the library's `fireGestureHandler` cannot do. */
 export async function startGesture(testId: string, startEvent: GestureEvent = {}) {
   const { handlerTag } = getByGestureTestId(testId);
   let event: GestureEvent = { translationX: 0, translationY: 0, velocityX: 0, scale: 1, absoluteX: 270, y: 22 };

@@ -14,7 +14,7 @@ const NAME_WEIGHT = 12;
 
 export interface FigureColumn {
   title: string;
-  /** Its share of the width, beside the name's `NAME_WEIGHT`. */
+  /** Its flex weight, relative to the name's `NAME_WEIGHT`. */
   weight: number;
 }
 

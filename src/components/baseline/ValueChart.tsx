@@ -63,7 +63,7 @@ export function ValueChart({ earnedValue: { bac, pv, ev, ac } }: { earnedValue: 
     (record) => record.statusDate < getReferenceDate(project, today) && record.pv > 0,
   );
   const lastDay = Math.max(curve[curve.length - 1].day, records.length > 0 ? cutoffDay : -Infinity);
-  // A credit can bring the budget down from an earlier peak.
+  // With a negative cost, the maximum can precede the last value.
   const maxValue = Math.max(
     bac,
     ev,

@@ -13,7 +13,7 @@ import { useServices } from '@/services/services-context';
 import { useConfirm } from '../feedback/ConfirmProvider';
 import { useApplyEdit } from '../feedback/use-apply-edit';
 
-/** An action that takes a name leaves it to the caller to show a refusal. */
+/** For an action that takes a name, the caller shows the error. */
 interface BaselineActions {
   saveBaseline(name?: string): EditResult;
   renameBaseline(baseline: Baseline, name: string): EditResult;

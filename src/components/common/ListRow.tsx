@@ -36,7 +36,7 @@ export interface ListRowProps {
   isTitleOnControl?: boolean;
 }
 
-const UNSPOKEN_TEXT_PROPS = { accessible: false, importantForAccessibility: 'no' } as const;
+const ACCESSIBILITY_HIDDEN_PROPS = { accessible: false, importantForAccessibility: 'no' } as const;
 
 /** A full-width row with a hairline below it. */
 export function ListRow(props: ListRowProps): ReactNode {
@@ -62,7 +62,12 @@ export function ListRow(props: ListRowProps): ReactNode {
     <>
       {icon && <Icon name={icon} size={21} color={iconColor ?? titleColor ?? 'textSecondary'} />}
       <View style={styles.texts}>
-        <AppText variant="label" color={titleColor} numberOfLines={3} {...(isTitleOnControl && UNSPOKEN_TEXT_PROPS)}>
+        <AppText
+          variant="label"
+          color={titleColor}
+          numberOfLines={3}
+          {...(isTitleOnControl && ACCESSIBILITY_HIDDEN_PROPS)}
+        >
           {title}
         </AppText>
         {!!subtitle && (

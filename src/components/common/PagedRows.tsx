@@ -11,7 +11,7 @@ interface PagedRowsProps<Item> {
   renderRow(item: Item): ReactNode;
 }
 
-/** Rows inside a scrolling page. A long list starts short, and grows through a "Show more" row. */
+/** Rows inside a scrolling page. A long list is truncated, and a "Show more" row extends it. */
 export function PagedRows<Item>({ items, initialRowCount = 8, renderRow }: PagedRowsProps<Item>): ReactNode {
   const [rowCount, setRowCount] = useState(initialRowCount);
   const hiddenCount = items.length - rowCount;

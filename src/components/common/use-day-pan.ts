@@ -4,7 +4,7 @@ import { cancelAnimation, useSharedValue, withDecay, type SharedValue } from 're
 
 import { clamp } from '@/lib/clamp';
 
-/** A vertical scroll drifts sideways by less than this. */
+/** A vertical scroll has less horizontal translation than this. */
 const PAN_ACTIVATION_DISTANCE = 14;
 /** Gives about the deceleration distance of a native scroll view. */
 const DECELERATION = 0.999;

@@ -13,7 +13,7 @@ import { SectionHeader } from '../common/SectionHeader';
 import { TextField } from '../common/TextField';
 import { CustomFieldSheet } from './CustomFieldSheet';
 
-/** An imported task can have dozens of values, which would push its notes out of view. */
+/** An imported task can have dozens of values, which would move its notes out of the viewport. */
 const COLLAPSED_ROW_COUNT = 3;
 
 interface CustomFieldsSectionProps {

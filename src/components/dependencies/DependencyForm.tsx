@@ -26,7 +26,7 @@ import { LinkTypeDiagram } from './LinkTypeDiagram';
 
 interface DependencyFormProps {
   fields: DependencyFields;
-  /** What saving `fields` would give. */
+  /** The result of saving `fields`. */
   result: EditResult;
   onChange(changes: Partial<DependencyFields>): void;
   onChooseTask(end: LinkEnd): void;
@@ -43,7 +43,7 @@ function Outcome({ fields, result }: Pick<DependencyFormProps, 'fields' | 'resul
       </View>
     );
   }
-  // The saved dates stay while a field is invalid, so that the rows below do not jump.
+  // The saved dates are shown while a field is invalid, which avoids a layout shift.
   const editedProject = result.ok ? result.project : project;
   const { task, startDay, finishDay } = getSchedule(editedProject).tasks[getTaskIndex(project, fields.successorId)];
   return (

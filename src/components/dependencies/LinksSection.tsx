@@ -13,7 +13,7 @@ import { describeDependency, formatTaskTitle, getOppositeEnd, LINK_END_FIELDS, t
 
 interface LinksSectionProps {
   taskId: string;
-  /** What the listed tasks are to `taskId`. */
+  /** The relation of the listed tasks to `taskId`. */
   otherEnd: LinkEnd;
 }
 

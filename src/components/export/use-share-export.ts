@@ -18,7 +18,7 @@ interface ExportRequest {
   createBytes(): Promise<Uint8Array | typeof CANCELLED>;
 }
 
-/** Creates a file of the open project and hands it to the share sheet, one at a time. */
+/** Creates a file of the open project and passes it to the share sheet, one at a time. */
 export function useShareExport(): { isExporting: boolean; shareExport(request: ExportRequest): Promise<void> } {
   const { name } = useProject();
   const { shareSheet } = useServices();

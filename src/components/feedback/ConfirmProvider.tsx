@@ -32,7 +32,7 @@ export function useConfirm(): Confirm {
 export function ConfirmProvider({ children }: { children: ReactNode }): ReactNode {
   const { ConfirmDialog } = useServices();
   const colors = useColors();
-  // The text stays after the answer, so that the dialog does not go blank while it fades out.
+  // The text stays after the answer, so that the dialog is not empty during its exit animation.
   const [confirmation, setConfirmation] = useState<PendingConfirmation | null>(null);
   const [isVisible, setIsVisible] = useState(false);
 

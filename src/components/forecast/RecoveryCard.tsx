@@ -25,7 +25,7 @@ interface RecoveryCardProps {
   onSuggest(): void;
 }
 
-/** The date before and after the cuts, and how much of the way to the target they go. */
+/** The date before and after the cuts, and the fraction of the required gain that they achieve. */
 export function RecoveryCard(props: RecoveryCardProps): ReactNode {
   const { title, uncutDay, finishDay, targetDay, isSuggesting, onSuggest } = props;
   const format = useDisplayFormat();

@@ -34,7 +34,7 @@ export function RecoveryList({ cuts, options, onChangeCut, onShowMore }: Recover
   const format = useDisplayFormat();
   const { gainingOptions, parallelOptions, cutGainDays, hasMore } = options;
   const cutIndexes = cuts.map(({ taskId }) => getTaskIndex(project, taskId));
-  // A row keeps its position once it is shown, so that its buttons stay under the user's thumb.
+  // A row keeps its position once it is shown, so that its buttons do not move between taps.
   const [previousOrder, setOrder] = useState<number[]>([]);
   const order = extendOrder(previousOrder, [...cutIndexes, ...gainingOptions.map(({ taskIndex }) => taskIndex)]);
   if (order !== previousOrder) setOrder(order);

@@ -20,7 +20,7 @@ interface Recovery {
   requestSuggestion(targetDay: EpochDay): void;
 }
 
-/** Keeps the options for `cuts` up to date, and hands a suggestion to `onSuggest`. */
+/** Keeps the options for `cuts` up to date, and passes a suggestion to `onSuggest`. */
 export function useRecovery(
   milestoneIndex: MilestoneIndex,
   cuts: readonly DurationCut[],

@@ -7,7 +7,7 @@ import { spacing } from '@/theme';
 import { AppText } from '../common/AppText';
 import { createThemedStyles, useColors } from '../common/theme-context';
 
-/** Says what each colour of "Colour by" stands for. */
+/** Maps each colour of "Colour by" to its value. */
 export function ColorLegend({ entries }: { entries: readonly LegendEntry[] }): ReactNode {
   const styles = useStyles();
   const colors = useColors();

@@ -9,7 +9,7 @@ import { ChecklistSheet } from './ChecklistSheet';
 interface ColumnsSheetProps {
   project: Project;
   columnKeys: readonly ColumnKey[];
-  /** The chosen columns that the list has no room for. */
+  /** The chosen columns that exceed the width of the list. */
   hiddenColumnKeys?: readonly ColumnKey[];
   onChange(columnKeys: ColumnKey[]): void;
   onClose(): void;

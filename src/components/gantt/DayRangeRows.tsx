@@ -10,7 +10,7 @@ interface DayRangeRowsProps {
   onChange(range: DayRange): void;
 }
 
-/** The two ends of a range. An end that is moved past the other takes it along. */
+/** The two ends of a range. Moving one end past the other sets both to that day. */
 export function DayRangeRows({ range: { firstDay, lastDay }, onChange }: DayRangeRowsProps): ReactNode {
   return (
     <>

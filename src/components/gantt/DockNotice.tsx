@@ -18,7 +18,7 @@ interface DockNoticeProps {
   children?: ReactNode;
 }
 
-/** A card over the bottom of the chart that says what the current gesture does. */
+/** A card over the bottom of the chart that describes the effect of the current gesture. */
 export function DockNotice({ icon, iconColor, title, detail, children }: DockNoticeProps): ReactNode {
   // iOS has no live regions.
   useEffect(() => {

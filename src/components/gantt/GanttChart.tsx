@@ -30,7 +30,7 @@ import { useRowDrag } from './gestures/use-row-drag';
 import type { Gantt } from './use-gantt';
 import { useStableCallback } from './use-stable-callback';
 
-/** A narrower name column has no room for the sticky header. */
+/** The sticky header does not fit in a narrower name column. */
 const MIN_INLINE_PATH_WIDTH = 180;
 
 interface GanttChartProps {

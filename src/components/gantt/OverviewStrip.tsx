@@ -25,22 +25,22 @@ const TRACK_HEIGHT = 34;
 const TRACK_PADDING = 4;
 const FINISH_WIDTH = 104;
 const MIN_FRAME_WIDTH = 12;
-/** A screen reader's step, as a share of the plan. */
+/** A screen reader's step, as a fraction of the plan's span. */
 const STEP_SHARE = 0.1;
 
-function createTrackGesture(onTravel: (x: number) => void): ComposedGesture {
+function createTrackGesture(onScrollTo: (x: number) => void): ComposedGesture {
   const pan = Gesture.Pan()
     .withTestId('overview-pan')
     .minDistance(2)
     .onUpdate(({ x }) => {
       'worklet';
-      scheduleOnRN(onTravel, x);
+      scheduleOnRN(onScrollTo, x);
     });
   const tap = Gesture.Tap()
     .withTestId('overview-tap')
     .onEnd(({ x }, isCompleted) => {
       'worklet';
-      if (isCompleted) scheduleOnRN(onTravel, x);
+      if (isCompleted) scheduleOnRN(onScrollTo, x);
     });
   return Gesture.Race(pan, tap);
 }

@@ -18,7 +18,7 @@ export function useFollowBars(gantt: Gantt): void {
     let timeout: ReturnType<typeof setTimeout> | undefined;
     const unsubscribe = position.subscribe(({ offset, requestedOffset, isDragging }) => {
       clearTimeout(timeout);
-      // A scroll that the app requested comes with its own position in time.
+      // A programmatic scroll also sets the horizontal position.
       const isUserScroll = Math.abs(offset - requestedOffset) > 1;
       if (isUserScroll && !isDragging) timeout = setTimeout(() => panToBars(), SCROLL_END_DELAY_MS);
     });
@@ -42,7 +42,7 @@ export function useFollowBars(gantt: Gantt): void {
 /** Keeps the selected row and its bar in view as the selection, the plan and the query change. */
 export function useFollowSelection({ rows, selection, viewport, rowScroll }: Gantt): void {
   const { mode, rowIndex, span, revealRequestCount } = selection;
-  // A link starts under the finger, and nothing may move there.
+  // A link drag is anchored to its row, so the list must not scroll.
   const isFollowing = mode.kind !== 'link' && span !== null;
 
   const revealRow = useEffectEvent(() => {

@@ -23,7 +23,7 @@ export interface Panes extends PaneLayout {
   estimatedListHeight: number;
   /** The x of the list's left edge in the window. */
   windowX: number;
-  /** Follows the finger while the divider is dragged; otherwise equals `listWidth`. */
+  /** The pointer's x while the divider is dragged; otherwise equals `listWidth`. */
   dividerX: SharedValue<number>;
   /** From 0 (chart only) to 1 (list only); null restores the default. */
   setListFraction(listFraction: number | null): void;
@@ -37,7 +37,7 @@ export function usePanes(project: Project): Panes {
   const { ganttView } = useStores();
   const display = useChartDisplay();
 
-  // A split that suits portrait rarely suits landscape.
+  // Portrait and landscape need different list fractions.
   const fractionKey = windowWidth > windowHeight ? 'landscapeListFraction' : 'portraitListFraction';
   const listFraction = display[fractionKey];
   const columns = useMemo(

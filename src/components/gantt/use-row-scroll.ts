@@ -8,7 +8,7 @@ import type { RowRange } from '@/lib/gantt/row-window';
 
 import type { Panes } from './use-panes';
 
-/** How far down the list a distant row is put, from 0 to 1. */
+/** The position of a row after a jump, as a fraction of the list's height. */
 const JUMP_POSITION = 0.25;
 /** The toast about an edit appears just above the docked card, where it must not cover the edited row. */
 const TOAST_CLEARANCE = 96;
@@ -33,7 +33,7 @@ export interface RowScroll {
   visibleHeight: number;
   /** The rows that fit whole in `listHeight`. */
   visibleRowCount: number;
-  /** Of the rows and the space after them, which lets the last row scroll clear of the docked card and a toast. */
+  /** Of the rows and the space after them, which lets the last row scroll above the docked card and a toast. */
   contentHeight: number;
   setListHeight(height: number): void;
   /** Returns the y of a row's top edge in the list's frame. */
@@ -41,7 +41,7 @@ export interface RowScroll {
   getVisibleRange(): RowRange;
   /** Puts the row at the top, with no animation. */
   jumpToRow(rowIndex: number): void;
-  /** Scrolls as little as it can to show the row clear of the docked card and a toast. */
+  /** Scrolls the minimum distance that shows the row above the docked card and a toast. */
   revealRow(rowIndex: number): void;
 }
 
@@ -102,7 +102,7 @@ export function useRowScroll({ panes, rowCount, dockHeight, initialTopRowIndex }
       const clearance = Math.min(TOAST_CLEARANCE, visibleHeight * MAX_CLEARANCE_RATIO);
       const offset = clamp(getOffset(), Math.min(y, y + rowHeight + clearance - visibleHeight), y);
       const distance = Math.abs(offset - getOffset());
-      // Animating across a long plan would render every row on the way.
+      // Animating across a long plan would render every intermediate row.
       if (distance > listHeight) scrollToOffset(y - visibleHeight * JUMP_POSITION, false);
       else if (distance >= 1) scrollToOffset(offset, true);
     },

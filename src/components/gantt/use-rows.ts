@@ -11,14 +11,14 @@ import { useStores } from '@/state/stores-context';
 
 export interface Rows {
   rowList: RowList;
-  /** The query that `rowList` was built from. It trails the stored one while the user types. */
+  /** The query that `rowList` was built from. It is deferred, so it can be older than the stored one. */
   query: RowQuery;
   toggleRow(row: GanttRow): void;
   /** Collapses the summaries at `level` and deeper, and expands the others. */
   showToLevel(level: number): void;
   setGroupsExpanded(isExpanded: boolean): void;
   expandAncestors(taskId: string): void;
-  /** Gives the task a row, by expanding its ancestors and dropping whatever in the query hides it. */
+  /** Gives the task a row, by expanding its ancestors and removing the query conditions that hide it. */
   unhideTask(taskId: string): void;
 }
 

@@ -15,7 +15,7 @@ import type { Rows } from './use-rows';
 /** What a tap on a row does, and what is docked under the chart. */
 export type Mode =
   | { kind: 'idle' }
-  /** `rowKey` tells apart the rows of a task that is in several groups. */
+  /** `rowKey` distinguishes the rows of a task that is in several groups. */
   | { kind: 'task' | 'link' | 'move'; taskId: string; rowKey?: string }
   | { kind: 'compose'; taskId: string | null; rowKey?: string }
   | { kind: 'multiple'; taskIds: readonly string[] };
@@ -36,10 +36,12 @@ export interface Selection {
   setMode(mode: Mode): void;
   /** Scrolls the selected row and its bar into view after the next render. */
   requestReveal(): void;
-  /** Selects the task even when it is collapsed away or filtered out. `compose` is for a task that was just added. */
+  /**
+   * Selects the task even when a collapsed summary or a filter hides it. `compose` is for a task that was just added.
+   */
   showTask(taskId: string, kind?: 'task' | 'compose'): void;
   pressRow(row: TaskRow): void;
-  /** Steps back: from linking or moving to the task’s card, and from any other mode to no selection. */
+  /** Changes from linking or moving to the task’s card, and from any other mode to no selection. */
   leaveMode(): void;
 }
 

@@ -29,7 +29,7 @@ interface ImpactPreviewProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** Shows what an unsaved edit does to the finish and how many tasks move. Pressing it lists them. */
+/** Shows the effect of an unsaved edit on the finish, and the count of moved tasks. Pressing it lists them. */
 export function ImpactPreview({
   project,
   editedProject,

@@ -25,7 +25,7 @@ function describeExceptions({ adjustedCount, differences, uncertainTaskNames }: 
   return phrases.length === 0 ? 'Nothing had to be adjusted' : phrases.join(' · ');
 }
 
-/** Says how many tasks show the file's dates, and lists those that do not. */
+/** Shows the count of tasks that have the file's dates, and lists the others. */
 export function DateReportRow({ report }: { report: DateReport }): ReactNode {
   const { formatShortDayRange } = useDisplayFormat();
   const equalCount = report.matchCount + report.adjustedCount;

@@ -77,7 +77,7 @@ function describeGuess(guess: TableGuess): GuessDescription {
   }
 }
 
-/** Shows each reading that the table left in doubt, and lets the user change it. */
+/** Shows each ambiguous reading of the table, and lets the user change it. */
 export function GuessRows({ guesses, onChange }: GuessRowsProps): ReactNode {
   if (guesses.length === 0) return null;
   return (

@@ -20,7 +20,7 @@ interface ImportFile {
   /** Differs for each opened file, so that the screen remounts. */
   openCount: number;
   openFile(file: PickedFile): void;
-  /** The plan that the preview hands to New revision, with the user's choices of how to read it. */
+  /** The plan that the preview passes to New revision, with the user's choices of how to read it. */
   revisionPlan: ImportedPlan | null;
   setRevisionPlan(plan: ImportedPlan): void;
 }

@@ -46,7 +46,7 @@ export function needsAnswer(error: Error): boolean {
   return error instanceof EncodingError || error instanceof DateOrderError || error instanceof ColumnMappingError;
 }
 
-/** Says why a file could not be read, and asks the question that would let it be read when there is one. */
+/** Shows the cause of a failed read and, when a read option can resolve it, the choices for that option. */
 export function ImportRefusal({ fileName, attempt, onAnswer, onPickAnother }: ImportRefusalProps): ReactNode {
   const { formatDayWithYear } = useDisplayFormat();
   const { error, source, readOptions } = attempt;

@@ -8,7 +8,10 @@ import { Button } from '../common/Button';
 import { ListRow } from '../common/ListRow';
 import { useClearLeveling } from './use-clear-leveling';
 
-/** Says how many tasks leveling has delayed, and offers to clear those delays. It is empty when there are none. */
+/**
+ * Shows the count of tasks that leveling has delayed, and offers to clear those delays. It is empty when there are
+ * none.
+ */
 export function LeveledTasksRow(): ReactNode {
   const clearLeveling = useClearLeveling();
   const taskCount = countLeveledTasks(useProject());

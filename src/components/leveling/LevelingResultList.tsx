@@ -33,7 +33,7 @@ interface LevelingResultListProps {
   options: LevelingOptions;
 }
 
-/** The outcome, the overloads that stay with their causes, and every task that would move. */
+/** The outcome, the remaining overloads with their causes, and every task that would move. */
 export function LevelingResultList({ result, options }: LevelingResultListProps): ReactNode {
   const format = useDisplayFormat();
   const today = useToday();

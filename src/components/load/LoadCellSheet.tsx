@@ -24,7 +24,7 @@ import { openProjectScreen } from '../navigation/routes';
 import { formatUnits } from '../resources/resource-text';
 import { measureCell, type CellLoad } from './cell-load';
 import type { CellAddress, DayRange } from './grid-layout';
-import { describePast, formatColumnDays, formatHours } from './load-text';
+import { describePastPeriod, formatColumnDays, formatHours } from './load-text';
 
 const TASK_ROW_HEIGHT = 61;
 const MAX_VISIBLE_ROW_COUNT = 5.5;
@@ -75,7 +75,7 @@ function describeLoad(
   const capacityText = resource.managesOwnLabor ? 'manages own labour' : `${available} available`;
   const parts = [`${isWeek ? 'Up to ' : ''}${needed} needed, ${capacityText}`];
   if (isWeek) parts.push(formatHours(cell.workHours, format));
-  if (cell.overload === 'past') parts.push(describePast(project));
+  if (cell.overload === 'past') parts.push(describePastPeriod(project));
   return parts.join(' · ');
 }
 

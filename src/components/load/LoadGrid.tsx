@@ -19,8 +19,8 @@ import type { ColumnScale } from './column-scale';
 import { COLUMN_WIDTH, getVisibleColumnCount, ROW_HEIGHT, type CellAddress } from './grid-layout';
 import { LoadDateHeader } from './LoadDateHeader';
 import { LoadRow } from './LoadRow';
+import { useDebouncedColumn } from './use-debounced-column';
 import { useLoadColumns } from './use-load-columns';
-import { useRestingColumn } from './use-resting-column';
 
 interface LoadGridProps {
   width: number;
@@ -47,13 +47,13 @@ export function LoadGrid(props: LoadGridProps): ReactNode {
   const trackWidth = visibleCount * COLUMN_WIDTH;
   const listRef = useRef<FlashListRef<ResourceLoad>>(null);
 
-  const restingColumn = useRestingColumn(scrollColumn);
+  const debouncedColumn = useDebouncedColumn(scrollColumn);
   const reportScrollEnd = useEffectEvent((column: number) => onScrollEnd(getFocusDay(column)));
   useEffect(() => {
-    if (restingColumn !== null) reportScrollEnd(restingColumn);
-  }, [restingColumn]);
+    if (debouncedColumn !== null) reportScrollEnd(debouncedColumn);
+  }, [debouncedColumn]);
 
-  const firstColumn = Math.min(restingColumn ?? initialColumn, maxScrollColumn);
+  const firstColumn = Math.min(debouncedColumn ?? initialColumn, maxScrollColumn);
   const { startDay } = getColumnRange(firstColumn);
   const { finishDay } = getColumnRange(firstColumn + visibleCount - 1);
   const selectedId = selectedCell?.resourceId;

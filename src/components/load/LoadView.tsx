@@ -22,7 +22,7 @@ import { OverloadList } from './OverloadList';
 
 const MIN_SIDE_BY_SIDE_WIDTH = 640;
 const SIDE_LIST_WIDTH = 330;
-/** The list's header and two of its rows. With less room under the whole grid, the list is collapsible. */
+/** The list's header and two of its rows. With less height under the whole grid, the list is collapsible. */
 const MIN_LIST_HEIGHT = 178;
 
 interface LoadViewProps {

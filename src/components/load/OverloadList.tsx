@@ -16,9 +16,9 @@ import { useIsLargeText } from '../common/window-hooks';
 import { LeveledTasksRow } from '../leveling/LeveledTasksRow';
 import { openProjectScreen } from '../navigation/routes';
 import type { CellAddress } from './grid-layout';
-import { describeOverload, describePast, getOverloadKey } from './load-text';
+import { describeOverload, describePastPeriod, getOverloadKey } from './load-text';
 
-/** The most that the rows for a plan with no overload take from the grid. */
+/** The maximum height of the rows for a plan with no overload. */
 const MAX_DOCKED_HEIGHT = 150;
 
 interface OverloadListProps {
@@ -34,7 +34,9 @@ function describeNoOverloads(project: Project, today: IsoDate): string {
   const hasPastOverloads = getResourceLoads(project, today).some(({ spans }) =>
     spans.some((span) => span.isOverloaded),
   );
-  return hasPastOverloads ? `The shaded days are ${describePast(project)}` : 'Every resource is within its max units';
+  return hasPastOverloads
+    ? `The shaded days are ${describePastPeriod(project)}`
+    : 'Every resource is within its max units';
 }
 
 function OverloadHeader({ isOpen, onToggle }: Omit<OverloadListProps, 'onSelect'>): ReactNode {
@@ -109,7 +111,7 @@ export function OverloadList({ isOpen, onToggle, onSelect }: OverloadListProps):
       onPress={() => onSelect({ resourceId: item.resource.id, day: item.startDay })}
     />
   );
-  // With large text a fixed header would leave no room for the rows.
+  // With large text a fixed header would leave no height for the rows.
   return (
     <View style={styles.fill}>
       {!isLargeText && header}

@@ -7,7 +7,7 @@ import type { Project } from '@/lib/model/types';
 
 import type { DayRange } from './grid-layout';
 
-/** What one resource does in the days of one column. */
+/** The load of one resource over the days of one column. */
 export interface CellLoad {
   /** The load of the busiest day. */
   peakUnits: number;

@@ -28,6 +28,6 @@ export function formatHours(hours: number, format: DisplayFormat): string {
 }
 
 /** Returns "before the status date", or with none "in the past". */
-export function describePast({ statusDate }: Project): string {
+export function describePastPeriod({ statusDate }: Project): string {
   return statusDate === null ? 'in the past' : 'before the status date';
 }

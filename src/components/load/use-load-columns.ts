@@ -77,7 +77,7 @@ export function useLoadColumns(
     const visibleColumn = scale.getIndex(day) - firstIndex - currentColumn;
     if (visibleColumn >= 0 && visibleColumn <= visibleCount - 1) return;
     const column = getScrollColumn(day);
-    // Animating across a long plan would draw every column on the way.
+    // Animating across a long plan would draw every intermediate column.
     const isNear = Math.abs(column - currentColumn) <= MARGIN_COUNT;
     scrollColumn.set(isNear ? withTiming(column, { duration: motion.enter }) : column);
     sharedAnchor.set(column);

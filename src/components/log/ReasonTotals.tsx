@@ -9,7 +9,7 @@ import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { ProgressBar } from '../common/ProgressBar';
 
-/** The days lost for each reason. A bar is the reason's share of the days that the finish lost. */
+/** The days lost for each reason. A bar is the reason's fraction of the days that the finish lost. */
 export function ReasonTotals({ totals }: { totals: ReasonTotal[] }): ReactNode {
   const lostDays = totals.reduce((sum, { projectLostDays }) => sum + projectLostDays, 0);
   return (

@@ -25,7 +25,7 @@ interface MergeReviewProps {
 }
 
 export function MergeReview({ header, fileName, returnedProject }: MergeReviewProps): ReactNode {
-  // The review stays as it was while the screen slides away after the merge.
+  // The review uses a snapshot, so it does not change during the exit animation.
   const [project] = useState(useProject());
   const applyEdit = useApplyEdit();
   const closeScreen = useDiscardGuard(false);

@@ -6,7 +6,7 @@ import { Header } from '../common/Header';
 import { Screen } from '../common/Screen';
 import { goBack } from './routes';
 
-/** The whole screen for a route whose record is gone. `noun` is lower case, as in "task". */
+/** The whole screen for a route whose record does not exist. `noun` is lower case, as in "task". */
 export function MissingRecord({ noun }: { noun: string }): ReactNode {
   return (
     <Screen header={<Header title="" />}>

@@ -9,7 +9,7 @@ import { useStores } from '@/state/stores-context';
 const FreezeSnapshotContext = createContext<(() => void) | null>(null);
 
 /**
- * Returns a function that fixes the screen's project at the version of the current render. A closing editor calls it,
+ * Returns a function that freezes the screen's project at the version of the current render. A closing editor calls it,
  * so that deleting its own record does not render the missing-record state during the exit animation.
  */
 export function useFreezeProjectSnapshot(): () => void {

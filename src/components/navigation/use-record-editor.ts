@@ -23,7 +23,7 @@ interface RecordEditor {
   saveAndClose(save: () => EditResult): void;
 }
 
-/** The saving side of an editor screen. */
+/** The save action and the errors of an editor screen. */
 export function useRecordEditor(hasChanges: boolean): RecordEditor {
   const { haptics } = useServices();
   const applyEdit = useApplyEdit();

@@ -7,7 +7,7 @@ import { ListRow } from '../common/ListRow';
 import { SectionHeader } from '../common/SectionHeader';
 import { openProjectScreen } from '../navigation/routes';
 
-/** `resourceId` narrows the look-ahead, as it does the lists above. */
+/** `resourceId` filters the look-ahead, as it does the lists above. */
 export function OverviewLinks({ resourceId }: { resourceId: string | undefined }): ReactNode {
   const { id, log, history } = useProject();
   return (

@@ -33,7 +33,7 @@ function MetricLink({ metrics, destination, onPress }: MetricLinkProps): ReactNo
       onPress={onPress}
       style={({ pressed }) => [styles.link, { flex: metrics.length }, pressed && styles.pressed]}
     >
-      {/* The button speaks for the metrics, which would otherwise each take screen-reader focus. */}
+      {/* The button's label includes the metrics, which would otherwise each take screen-reader focus. */}
       <View aria-hidden>
         <MetricRow metrics={metrics} />
       </View>

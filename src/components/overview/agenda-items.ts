@@ -12,7 +12,7 @@ import type { ScheduledTask } from '@/lib/schedule/types';
 import type { DisplayFormat } from '@/lib/text/display-format';
 import { formatCount } from '@/lib/text/quantities';
 
-/** More late tasks than this are collapsed, so that the milestones under them stay within reach. */
+/** More late tasks than this are collapsed, which limits the scroll distance to the milestones under them. */
 const MAX_COLLAPSED_LATE_COUNT = 8;
 
 const PERIOD_PHRASES: Record<AgendaPeriod, string> = {
@@ -33,7 +33,7 @@ export type AgendaItem = { key: string } & (
 );
 
 interface AgendaItemOptions {
-  /** The resource that `agenda` is narrowed to. */
+  /** The resource that `agenda` is filtered by. */
   resource: Resource | undefined;
   period: AgendaPeriod;
   /** The last day of `period`. */

@@ -8,7 +8,7 @@ import { spacing } from '@/theme';
 import { AppText } from '../common/AppText';
 import { IMPACT_PREVIEW_HEIGHT, ImpactPreview } from '../impact/ImpactPreview';
 
-/** Says what saving would move. It keeps its height when there is an error, so that no control moves. */
+/** Shows the impact of saving. It keeps its height when there is an error, so that no control moves. */
 export function FinishEffect({ preview }: { preview: EditResult }): ReactNode {
   const project = useProject();
   if (preview.ok) return <ImpactPreview project={project} editedProject={preview.project} style={styles.effect} />;

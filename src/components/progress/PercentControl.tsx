@@ -11,7 +11,7 @@ import { Icon } from '../common/Icon';
 import { createThemedStyles, useColors } from '../common/theme-context';
 
 const STEP_BUTTON_SIZE = 64;
-/** Android's default thumb is too small to find with the hand that holds the phone. */
+/** Android's default slider thumb is too small for one-handed use. */
 const THUMB_SIZE = 28;
 
 interface PercentControlProps {

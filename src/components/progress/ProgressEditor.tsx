@@ -30,7 +30,7 @@ export function ProgressEditor({ node, onSave }: ProgressEditorProps): ReactNode
   const form = useProgressForm(task, onSave);
   const saveProgress = (): void => form.saveProgress();
 
-  // Save is repeated down here, where the thumb of the hand that holds the phone reaches it.
+  // The footer repeats Save for one-handed use.
   const canMarkDone = form.fields.percentComplete < 100;
   const footer = (canMarkDone || form.hasChanges) && (
     <View style={styles.buttons}>

@@ -12,7 +12,7 @@ import { createThemedStyles } from '../common/theme-context';
 const MIN_LETTER_WIDTH = 12;
 const MIN_DATE_WIDTH = 40;
 
-/** The weeks and days over the rows' cells. Each row says its own dates, so a screen reader skips this. */
+/** The weeks and days over the rows' cells. Each row's label includes its dates, so a screen reader skips this. */
 export function DayHeader({ days, cellWidth }: { days: readonly EpochDay[]; cellWidth: number }): ReactNode {
   const styles = useStyles();
   const format = useDisplayFormat();

@@ -26,7 +26,7 @@ export function LookAheadRow({ lookAhead, node, cellWidth }: LookAheadRowProps):
   const row = describeRow(lookAhead, node, useDisplayFormat(), MAX_NAME_COUNT);
   const { task, isCritical } = node;
   const details = joinDetails([row.dates, row.workers]);
-  // Names of workers on both sides of a dot would run together.
+  // With a dot, the names of workers on its two sides would read as one list.
   const statusSeparator = row.workers === '' || row.readiness.isReady ? ' · ' : '\n';
   return (
     <Pressable

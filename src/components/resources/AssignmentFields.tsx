@@ -13,7 +13,7 @@ interface AssignmentFieldsProps {
   onChange(changes: Partial<AssignmentForm>): void;
 }
 
-/** The units and work, quantity or amount that the resource's type calls for, and the actual cost. */
+/** The units and work, quantity or amount that the resource's type requires, and the actual cost. */
 export function AssignmentFields({ form, errors, onChange }: AssignmentFieldsProps): ReactNode {
   const { currency } = useProject();
   const { type, materialLabel } = form;

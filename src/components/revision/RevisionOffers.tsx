@@ -21,7 +21,7 @@ function useSimilarProjects(file: Project): Offer[] {
 
   useEffect(() => {
     let isCurrent = true;
-    async function findOffers(): Promise<void> {
+    async function findSimilarProjects(): Promise<void> {
       const offers: Offer[] = [];
       for (const entry of entries) {
         if (entry.kind !== 'ready' || entry.id === file.id) continue;
@@ -38,7 +38,7 @@ function useSimilarProjects(file: Project): Offer[] {
       }
       if (isCurrent) setResult({ file, offers });
     }
-    void findOffers();
+    void findSimilarProjects();
     return () => {
       isCurrent = false;
     };

@@ -21,7 +21,7 @@ import { useRevision } from './use-revision';
 /** The pages of New revision, and the choices that they share. */
 export function RevisionReview({ fileName, project: file }: ImportedPlan): ReactNode {
   const project = useProject();
-  // The review stays as it was while the screen slides away after the revision is used.
+  // The review uses a snapshot, so it does not change during the exit animation.
   const [usedLocal, setUsedLocal] = useState<typeof project | null>(null);
   const local = usedLocal ?? project;
   const { clock, createId } = useServices();

@@ -11,7 +11,10 @@ import { useProject } from '@/state/project-context';
 import { AppText } from '../common/AppText';
 import { ImpactPreview } from '../impact/ImpactPreview';
 
-/** Says what the unsaved settings would do to the finish and the cost. It gives dates, as calendars count days differently. */
+/**
+ * Shows the effect of the unsaved settings on the finish and the cost. It gives dates, as calendars count days
+ * differently.
+ */
 export function SettingsPreview({ form }: { form: ProjectSettingsForm }): ReactNode {
   const project = useProject();
   const { formatDay, formatMoney } = useDisplayFormat();

@@ -22,7 +22,7 @@ function describeBackup(backup: DeviceBackup): string {
   }
 }
 
-/** Says whether the phone's own backup holds the plans. */
+/** Shows whether the system backup includes the plans. */
 export function BackupRow(): ReactNode {
   const { backup } = useServices();
   const [byteCount, setByteCount] = useState(0);

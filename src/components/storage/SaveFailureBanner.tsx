@@ -22,7 +22,7 @@ export function SaveFailureBanner(): ReactNode {
 
   async function retrySave(): Promise<void> {
     await flushSaves();
-    // After a successful retry the banner is gone, so only a failed one shows this.
+    // After a successful retry the banner is unmounted, so only a failed one shows this.
     setHasRetryFailed(true);
   }
 

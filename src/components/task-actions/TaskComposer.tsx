@@ -64,7 +64,7 @@ export function TaskComposer({ afterTaskId, onAdded, onClose }: TaskComposerProp
             </AppText>
             {` · ${describePosition(composer)}`}
           </AppText>
-          {/* Above a landscape keyboard there is room for two rows only. */}
+          {/* Only two rows fit above a landscape keyboard. */}
           {isPhoneLandscape && <OptionChips composer={composer} />}
           <View style={styles.levelButtons}>
             <ActionButton

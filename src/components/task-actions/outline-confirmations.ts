@@ -72,7 +72,7 @@ export function findNestingConfirmation(project: Project, task: Task, format: Di
   };
 }
 
-/** With `isFinal` false, a second question follows, and that one says what moves. */
+/** With `isFinal` false, a second question follows, which reports the moved tasks. */
 function getDeleteConfirmation(
   impact: EditImpact,
   taskIds: readonly string[],

@@ -24,7 +24,7 @@ interface OptionalFieldsProps {
 export function OptionalFields({ savedTask, form, isExpanded, onExpand }: OptionalFieldsProps): ReactNode {
   const { values, texts, fieldErrors, changeSchedule } = form;
   const { calendars, currency, resources } = useProject();
-  // A row that was in use stays after it is switched off, so that it does not vanish from under the thumb.
+  // A row that was in use stays after it is switched off, so that the tapped control stays mounted.
   const [openedTask] = useState(savedTask);
   const isInUse = (isSet: (task: Task) => boolean): boolean => [openedTask, values].some(isSet);
   const bindText = (field: keyof TaskTexts) => ({

@@ -60,14 +60,14 @@ export function TaskEditor({ node }: TaskEditorProps): ReactNode {
   const { finishDelayDays, moves } = getEditImpact(project, preview.project);
   // The dates card already shows how this task moves.
   const hasWiderImpact = finishDelayDays !== 0 || moves.some(({ after }) => after.task.id !== task.id);
-  // Imported values follow the links and progress, which matter more, until "More options" asks for them.
+  // Imported values follow the links and progress, unless "More options" is expanded.
   const customFields = (
     <CustomFieldsSection texts={form.customTexts} isExpanded={isExpanded} onChange={form.changeCustomTexts} />
   );
   return (
     <Screen
       header={<Header title={title} leaveButton="close" onSave={form.saveTask} />}
-      // In the footer it stays in view for every field, and moves no control from under the thumb when it appears.
+      // In the footer it stays in view for every field, and causes no layout shift when it appears.
       footer={
         hasWiderImpact && (
           <Card>

@@ -12,7 +12,10 @@ import { useRecordEditor } from '../navigation/use-record-editor';
 import { confirmDeletion } from '../task-actions/outline-confirmations';
 import { useScheduleForm, type ScheduleForm } from './use-schedule-form';
 
-/** Typed text is kept apart from the schedule's fields, so that typing a name or a note does not reschedule the plan. */
+/**
+ * Typed text is separate state from the schedule's fields, so that typing a name or a note does not reschedule the
+ * plan.
+ */
 export interface TaskForm extends ScheduleForm {
   texts: TaskTexts;
   changeText(changes: Partial<TaskTexts>): void;

@@ -24,7 +24,7 @@ function describeSlip(slipDays: number): string {
   return slipDays === 0 ? 'as planned' : `${formatDays(Math.abs(slipDays))} ${slipDays > 0 ? 'later' : 'earlier'}`;
 }
 
-/** Says when a task ends with its answer, between the buttons that step its days left. */
+/** Shows the task's finish with its answer applied, between the buttons that step its days left. */
 export function AnswerOutcome({
   answer,
   blocker,

@@ -26,7 +26,7 @@ test('Christmas Day is not a working day', () => {
 describe.each(WEEK)('on %s', (today) => {
   const project = buildExample(today);
 
-  test('work is under way', () => {
+  test('work is in progress', () => {
     const day = toEpochDay(today);
     const activeTasks = getSchedule(project).tasks.filter(
       ({ isSummary, startDay, finishDay }) => !isSummary && startDay <= day && day <= finishDay,

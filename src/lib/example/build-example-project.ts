@@ -96,7 +96,7 @@ function recordProgress(project: Project, today: IsoDate): Project {
     const actualStart = toIsoDate(startDay);
     if (finishDay <= yesterday)
       return { ...task, percentComplete: 100, actualStart, actualFinish: toIsoDate(finishDay) };
-    // Rounding up keeps the remaining work from spilling into one more day.
+    // Rounding up prevents the remaining work from extending into one more day.
     const percentComplete = Math.ceil((countDays(startDay, yesterday) * 20) / task.durationDays) * 5;
     return { ...task, percentComplete, actualStart };
   });

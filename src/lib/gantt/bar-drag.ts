@@ -25,7 +25,7 @@ function snapToWorkingDay(workingTime: WorkingTime, day: EpochDay, dayDelta: num
   return distanceDifferenceDays > 0 || (distanceDifferenceDays === 0 && dayDelta > 0) ? nextDay : previousDay;
 }
 
-/** Returns the start date or duration that releasing `drag` asks for; null when it asks for no change. */
+/** Returns the start date or duration that releasing `drag` requests; null when it requests no change. */
 export function getDragTarget(project: Project, { taskId, kind, dayDelta }: BarDrag): DragTarget | null {
   if (dayDelta === 0) return null;
   const { startDay, finishDay, task, timing } = getSchedule(project).tasks[getTaskIndex(project, taskId)];

@@ -29,7 +29,7 @@ export function findPauseSpan(projectTime: WorkingTime, node: ScheduledTask, cut
 
 /** The runs of the project's working days, between the first and last day of a task, on which it lacks workers. */
 export interface DaysOff {
-  /** Nobody works on the task. */
+  /** None of the task's resources works. */
   fullSpans: DaySpan[];
   /** Some of its resources work, and some are off. */
   partialSpans: DaySpan[];

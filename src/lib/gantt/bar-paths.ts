@@ -5,7 +5,7 @@ import type { RowMetrics } from './row-metrics';
 import { buildDiamondPath, buildPolygonPath, buildRoundedRectPath } from './svg-path';
 import { getWindowWidth, getX, type DaySpan, type TimeWindow } from './time-scale';
 
-/** A shape is cut this far outside the window, so that its cut end and outline do not show. */
+/** A shape is clipped this far outside the window, so that its clipped end and outline do not show. */
 const OVERDRAW = 16;
 
 export interface Extent {
@@ -20,8 +20,8 @@ export function getBarExtent(type: TaskType, span: DaySpan, timeWindow: TimeWind
   return { left: left - metrics.halfHeights.milestone, right: left + metrics.halfHeights.milestone };
 }
 
-/** Cuts `extent` to the window and its overdraw. The result is empty when `extent` is outside. */
-export function cutExtent({ left, right }: Extent, timeWindow: TimeWindow): Extent {
+/** Clips `extent` to the window and its overdraw. The result is empty when `extent` is outside. */
+export function clipExtent({ left, right }: Extent, timeWindow: TimeWindow): Extent {
   const maxX = getWindowWidth(timeWindow) + OVERDRAW;
   return { left: clamp(left, -OVERDRAW, maxX), right: clamp(right, -OVERDRAW, maxX) };
 }
@@ -48,10 +48,10 @@ function buildTaskPath(extent: Extent, { centerY, halfHeights, cornerRadius }: R
 
 /** Returns a task's rounded bar, a summary's bracket or a milestone's diamond; empty outside the window. */
 export function buildBarPath(type: TaskType, extent: Extent, timeWindow: TimeWindow, metrics: RowMetrics): string {
-  const cut = cutExtent(extent, timeWindow);
-  if (cut.left === cut.right) return '';
-  if (type === 'task') return buildTaskPath(cut, metrics, metrics.cornerRadius);
-  if (type === 'summary') return buildBracketPath(cut, metrics);
+  const clipped = clipExtent(extent, timeWindow);
+  if (clipped.left === clipped.right) return '';
+  if (type === 'task') return buildTaskPath(clipped, metrics, metrics.cornerRadius);
+  if (type === 'summary') return buildBracketPath(clipped, metrics);
   return buildDiamondPath((extent.left + extent.right) / 2, metrics.centerY, metrics.halfHeights.milestone);
 }
 
@@ -63,18 +63,18 @@ export function buildProgressPath(
   metrics: RowMetrics,
 ): string {
   const progressX = left + (right - left) * fillFraction;
-  const cut = cutExtent({ left, right: progressX }, timeWindow);
-  if (cut.left === cut.right) return '';
-  return buildTaskPath(cut, metrics, Math.max(0, metrics.cornerRadius - (right - progressX)));
+  const clipped = clipExtent({ left, right: progressX }, timeWindow);
+  if (clipped.left === clipped.right) return '';
+  return buildTaskPath(clipped, metrics, Math.max(0, metrics.cornerRadius - (right - progressX)));
 }
 
 /** Returns the thin bar under a task's own. */
 export function buildBaselinePath(extent: Extent, timeWindow: TimeWindow, metrics: RowMetrics): string {
-  const cut = cutExtent(extent, timeWindow);
-  if (cut.left === cut.right) return '';
+  const clipped = clipExtent(extent, timeWindow);
+  if (clipped.left === clipped.right) return '';
   const thickness = metrics.halfHeights.task / 3;
   const top = metrics.centerY + metrics.halfHeights.task + thickness / 2;
-  return buildRoundedRectPath({ ...cut, top, bottom: top + thickness }, thickness / 2);
+  return buildRoundedRectPath({ ...clipped, top, bottom: top + thickness }, thickness / 2);
 }
 
 /** Returns the metrics of the lower bar of a task that spans its links. */
@@ -95,10 +95,10 @@ export function buildPinPath({ left, right }: Extent, timeWindow: TimeWindow, me
 
 /** Returns the thin line that joins the two parts of a paused bar. */
 export function buildPausePath(gap: Extent, timeWindow: TimeWindow, { centerY, barHeight }: RowMetrics): string {
-  const cut = cutExtent(gap, timeWindow);
+  const clipped = clipExtent(gap, timeWindow);
   const halfHeight = barHeight / 28;
-  if (cut.left === cut.right) return '';
-  return buildRoundedRectPath({ ...cut, top: centerY - halfHeight, bottom: centerY + halfHeight }, 0);
+  if (clipped.left === clipped.right) return '';
+  return buildRoundedRectPath({ ...clipped, top: centerY - halfHeight, bottom: centerY + halfHeight }, 0);
 }
 
 /** Returns the hollow that `span` makes inside `bar`: all of its height, or for `partial` the upper half. */

@@ -9,7 +9,7 @@ import type { Extent, Schedule, ScheduledTask } from '../schedule/types';
 import type { DaySpan } from './time-scale';
 
 /**
- * Returns the position of `instant` on the time axis, as a fractional epoch day. A day's column stands for its working
+ * Returns the position of `instant` on the time axis, as a fractional epoch day. A day's column represents its working
  * time on `workingTime`, the project's calendar, so that every row has the same axis whatever its own calendar.
  */
 export function toChartDay(workingTime: WorkingTime, instant: Instant): number {

@@ -55,7 +55,7 @@ describe('bars', () => {
     expect(getSpan({ tasks: { A: 0.5, B: 1 }, dependencies: [['A', 'B']] }, 1)).toEqual([0.5, 1.5]);
   });
 
-  test('a milestone sits at the end of the task that it follows', () => {
+  test('a milestone is positioned at the end of the task that it follows', () => {
     expect(getSpan({ tasks: { A: 5, M: 0 }, dependencies: [['A', 'M']] }, 1)).toEqual([5, 5]);
   });
 
@@ -89,7 +89,7 @@ describe('bars', () => {
     expect(getDrawnKinds({ tasks: { A: 1 }, baseline }, 0)).toEqual(['baseline', 'criticalTask']);
   });
 
-  test('a ten-year bar is cut to the window', () => {
+  test('a ten-year bar is clipped to the window', () => {
     const shapes = getRowShapes(buildGeometry(buildProject({ tasks: { A: 2600 } })), 0, TIME_WINDOW);
 
     const coordinates = shapes.flatMap(({ path }) => path.match(/[\d.]+/g) ?? []).map(Number);
@@ -143,7 +143,7 @@ describe('calendars and progress on a bar', () => {
     expect(listDayRanges({ tasks, statusDate: '2027-01-08', statusTime: 1440 }, 'criticalTask')).toEqual([[0, 9]]);
   });
 
-  test('a holiday of the task’s own calendar is hollow, and the project’s weekend is not', () => {
+  test('only a holiday of the task’s own calendar is hollow', () => {
     const spec = {
       calendars: { Site: { holidays: ['2027-01-06'] } },
       tasks: { A: { durationDays: 7, calendarId: 'Site' } },
@@ -229,7 +229,7 @@ describe('links', () => {
     expect(getRoute({ tasks: { A: 3, B: 1 }, dependencies: [['A', 'B', type, lagDays]] }).xs).toEqual(expectedXs);
   });
 
-  test('an FS link from a bar too short to turn from drops onto its successor', () => {
+  test('an FS link from a bar too short for a bend is one vertical segment', () => {
     expect(getRoute({ tasks: { A: 0.5, B: 3 }, dependencies: [['A', 'B']] }).xs).toEqual([5, 10, 10, 10]);
   });
 

@@ -20,7 +20,7 @@ test.each([
   expect(getDragTarget(buildProject(CHAIN), { taskId: 'A', kind: 'move', dayDelta })).toEqual({ kind: 'move', date });
 });
 
-test('a move that snaps back to the start asks for no change', () => {
+test('a move that snaps back to the start requests no change', () => {
   expect(getDragTarget(buildProject(CHAIN), { taskId: 'A', kind: 'move', dayDelta: -1 })).toBeNull();
 });
 
@@ -64,7 +64,7 @@ test('a move before a predecessor names it', () => {
   });
 });
 
-test('a move of started work says that it has started', () => {
+test('the note on a move of started work reports the actual start', () => {
   const tasks = { A: { durationDays: 3, percentComplete: 10, actualStart: '2027-01-04' } };
 
   expect(getImpact({ taskId: 'A', kind: 'move', dayDelta: 1 }, { tasks }).title).toBe('A has already started');

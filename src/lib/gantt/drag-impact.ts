@@ -25,7 +25,7 @@ export interface DragImpact {
   outcome: FinishOutcome | 'blocked';
   title: string;
   detail: string;
-  /** Where the bar would end up. */
+  /** The bar's span after the release. */
   span: DaySpan;
   /** The bar's new start, or its new duration and finish. */
   barLabel: string;

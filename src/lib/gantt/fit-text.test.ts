@@ -20,7 +20,7 @@ test('a long name keeps its start and its last words', () => {
   expect(shortenMiddle(LONG_NAME, FONT_SIZE, 330)).toMatch(/^Submit shop drawings.*… (lead )?items - roofing$/);
 });
 
-test.each([fitText, shortenMiddle])('%p fits the width and cuts no character in half', (shortenText) => {
+test.each([fitText, shortenMiddle])('%p is truncated to the width between characters', (shortenText) => {
   fc.assert(
     fc.property(textArbitrary, widthArbitrary, (text, maxWidth) => {
       const line = shortenText(text, FONT_SIZE, maxWidth);

@@ -1,7 +1,7 @@
 import { estimateTextWidth } from './text-width';
 
 const ELLIPSIS = '…';
-/** The share of a shortened line that is kept for the end of the text. */
+/** The fraction of a shortened line that is kept for the end of the text. */
 const TAIL_WIDTH_SHARE = 0.4;
 
 export function collapseWhitespace(text: string): string {
@@ -23,7 +23,7 @@ function getFittingPrefix(text: string, fontSize: number, maxWidth: number): str
   return characters.slice(0, countFittingCharacters(characters, fontSize, maxWidth)).join('');
 }
 
-/** Returns `text` on one line, cut with an ellipsis where it would be wider than `maxWidth`. */
+/** Returns `text` on one line, truncated with an ellipsis where it would be wider than `maxWidth`. */
 export function fitText(text: string, fontSize: number, maxWidth: number): string {
   const line = collapseWhitespace(text);
   if (estimateTextWidth(line, fontSize) <= maxWidth) return line;

@@ -21,7 +21,11 @@ test('week zoom shows the first date of each week', () => {
   expect(getLabels('2027-03-01', 21, DAY_WIDTHS.week)).toEqual([['March 2027'], ['1', '8', '15']]);
 });
 
-test('weeks start on the chosen weekday, and a cut week has no label', () => {
+test('weeks start on the chosen weekday', () => {
+  expect(getLabels('2027-02-28', 21, DAY_WIDTHS.week, 0)[1]).toEqual(['28', '7', '14']);
+});
+
+test('a week that the window clips has no label', () => {
   expect(getLabels('2027-03-01', 20, DAY_WIDTHS.week, 0)[1]).toEqual(['', '7', '14']);
 });
 
@@ -48,7 +52,7 @@ test.each([
   expect(clearTicks.filter(({ x }) => x >= 20).map(({ label }) => label)).toEqual(expectedLabels);
 });
 
-test('ticks tile the window, and each label fits its tick, in any locale and at any scale', () => {
+test('ticks with fitting labels tile the window, in any locale and at any scale', () => {
   const formats = ['en-US', 'de-DE', 'pt-BR', 'ja-JP', 'ru-RU'].map((tag) => createDisplayFormat(tag, '2027-01-04'));
   const cases = fc.record({
     startDay: fc.integer({ min: 15_000, max: 25_000 }),

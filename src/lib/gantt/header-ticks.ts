@@ -7,7 +7,7 @@ import { getX, type TimeWindow } from './time-scale';
 /** The space between a label and the start of its period. */
 export const TICK_PADDING = 3;
 
-/** One period of a header row, cut to the window. */
+/** One period of a header row, clipped to the window. */
 export interface HeaderTick {
   startDay: EpochDay;
   x: number;
@@ -105,7 +105,7 @@ function buildTicks(unit: TimeUnit, timeWindow: TimeWindow, fontSize: number): H
   return startDays.map((startDay, index) => {
     const x = Math.max(0, getX(timeWindow, startDay));
     const width = getX(timeWindow, startDays[index + 1] ?? timeWindow.endDay) - x;
-    // A week's label is the date of its first day, which would mislabel a week that the window cuts.
+    // A week's label is the date of its first day, which would mislabel a week that the window clips.
     const isCutWeek = unit.minDayCount === 7 && startDay < timeWindow.startDay;
     const forms = sharedForms.length > 0 ? sharedForms : unit.labelForms;
     const labels = isCutWeek ? [] : forms.map((formatLabel) => formatLabel(startDay));
@@ -130,7 +130,9 @@ export function getHeaderTicks(timeWindow: TimeWindow, options: HeaderOptions): 
   };
 }
 
-/** Returns the minor ticks whose labels are clear of `marker`. The label of a month or more moves past it if it can. */
+/**
+ * Returns the minor ticks whose labels do not overlap `marker`. The label of a month or more moves past it if it can.
+ */
 export function avoidMarker({ minor, isMinorCentered }: HeaderTicks, marker: Extent, dayWidth: number): HeaderTick[] {
   return minor.flatMap((tick) => {
     const { x, width, labelWidth } = tick;

@@ -51,7 +51,7 @@ export function buildLinkPath(
     );
   }
 
-  function addArrival({ fromRow, toRow, trunkX, approachX, toX }: LinkRoute): void {
+  function addEndSegments({ fromRow, toRow, trunkX, approachX, toX }: LinkRoute): void {
     const directionY = toRow > fromRow ? 1 : -1;
     const edgeY = directionY === 1 ? 0 : rowHeight;
     if (toX === approachX) {
@@ -73,7 +73,7 @@ export function buildLinkPath(
   for (const route of routes) {
     const { fromRow, toRow, fromX, trunkX } = route;
     if (toRow === row.index) {
-      addArrival(route);
+      addEndSegments(route);
     } else if (fromRow === row.index) {
       addHorizontal(centerY, fromX, trunkX);
       addVertical(trunkX, centerY, toRow > fromRow ? rowHeight : 0);

@@ -59,7 +59,7 @@ function routeLink(
     if (dropX >= fromX) return { link, fromRow, toRow, fromX, trunkX: dropX, approachX: dropX, toX: dropX, isCritical };
   }
 
-  // One vertical line serves when it can be clear of both ends. Otherwise the link doubles back.
+  // The route has one vertical segment when some x is outside both bars. Otherwise it has two.
   const canUseEntry = (entryX - exitX) * fromSide >= 0;
   const trunkX = canUseEntry ? entryX : exitX;
   const approachX = canUseEntry || fromSide === toSide ? trunkX : entryX;

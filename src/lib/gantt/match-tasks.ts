@@ -1,11 +1,11 @@
 import { getTaskStatuses } from '../analysis/task-status';
 import { toEpochDay } from '../calendar/epoch-day';
+import { getDriverChainTaskIds } from '../explain/driver-chain';
 import { memoizeByReference } from '../memoize';
 import { getResourceAssignments } from '../model/assignment-index';
 import { getOutline, getTaskIndex, getWbsCodes, NO_PARENT } from '../model/outline';
 import type { IsoDate, Project, Task } from '../model/types';
 import { getSchedule } from '../schedule/calculate-schedule';
-import { getDriverChainTaskIds } from '../explain/driver-chain';
 import { getReferenceDate } from '../schedule/reference-date';
 import type { ScheduledTask } from '../schedule/types';
 import { foldText } from '../text/fold-text';
@@ -22,9 +22,9 @@ const getSearchText = memoizeByReference(({ name, code, customValues, notes }: T
 );
 
 /**
- * Each word must occur in the name, code, custom fields or notes, or be the WBS code of the task or of an ancestor.
- * The descendants of a matching summary match too. A summary around the whole plan passes its match on only when
- * nothing inside it matches.
+ * Each word must occur in the name, code, custom fields or notes, or be the WBS code of the task or of an ancestor. The
+ * descendants of a matching summary match too. The match of a single root summary extends to its descendants only when
+ * none of them matches.
  */
 function createSearchPredicate({ tasks }: Project, searchText: string): TaskPredicate {
   const words = foldText(searchText).trim().split(/\s+/);

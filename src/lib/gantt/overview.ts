@@ -7,7 +7,7 @@ import { getScheduleSpan } from './viewport';
 const MAX_LANE_COUNT = 14;
 const MAX_LANE_HEIGHT = 4;
 
-/** The whole plan in miniature. */
+/** A scaled-down drawing of the whole plan. */
 interface OverviewPaths {
   taskPath: string;
   criticalPath: string;

@@ -7,7 +7,7 @@ export interface PaneLayout extends RowFrame {
   chartWidth: number;
   /** True when the name has an upper tier of its own, across both panes. */
   hasNameTier: boolean;
-  /** From the left edge to the end of the name's room. */
+  /** From the left edge to the end of the name's box. */
   nameWidth: number;
   /** Empty when the list is too narrow for columns and shows a caption under each name. */
   columns: ColumnDefinition[];
@@ -37,7 +37,7 @@ export interface PaneOptions {
 /** Tablets, and phones in landscape, are at least this wide. */
 const WIDE_LAYOUT_WIDTH = 560;
 const MAX_SHORT_HEIGHT = 480;
-/** A name needs this much room to share its line with columns. */
+/** A name needs this width to share its line with columns. */
 const MIN_NAME_WIDTH = 230;
 /** In a narrower list, a name needs the upper tier of both panes. */
 const MIN_CAPTIONED_LIST_WIDTH = 190;
@@ -45,7 +45,7 @@ const MIN_PANE_WIDTH = 96;
 const MAX_DEFAULT_LIST_FRACTION = 0.58;
 const CAPTION_LINE_HEIGHT = 14;
 const YEAR_WIDTH = 18;
-/** The room left of the columns of a lower tier. */
+/** The width to the left of the columns of a lower tier. */
 const COLUMNS_INSET = 24;
 /** Rows that are taller to hold large text keep bars of an ordinary size. */
 const MAX_BAR_SCALE = 1.3;

@@ -32,7 +32,7 @@ test.each([
   expect(drop).toMatchObject({ parentId, afterTaskId });
 });
 
-test('a drop under a collapsed summary follows it', () => {
+test('a drop under a collapsed summary inserts the task after it', () => {
   const drop = findRowDrop(listRows(project, ['S']), 2, { gapIndex: 1, depthOffset: 0, isFocused: false });
 
   expect(drop).toMatchObject({ parentId: null, afterTaskId: 'S' });

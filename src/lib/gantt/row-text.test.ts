@@ -54,7 +54,7 @@ test.each(['variance', 'cost', 'resources'] as const)('the %s cell is empty when
   expect(getCellText(project, getScheduledTask(project, 'A'), column, FORMAT)).toBe('');
 });
 
-test('the sentence for late work gives its progress and says that it is late', () => {
+test('the sentence for late work includes its progress and lateness', () => {
   const project = buildProject({ tasks: { Dig: { durationDays: 2, percentComplete: 50, actualStart: '2027-01-04' } } });
 
   expect(describeRow(project, getScheduledTask(project, 'Dig'), FORMAT, '2027-02-01')).toBe(

@@ -1,8 +1,8 @@
 import { getTaskStatuses } from '../analysis/task-status';
 import { getStartDay } from '../calendar/instant';
+import { describeFloat } from '../explain/float-sentences';
 import { getWbsCodes } from '../model/outline';
 import type { IsoDate, Project } from '../model/types';
-import { describeFloat } from '../explain/float-sentences';
 import { getCutoffInstant } from '../schedule/reference-date';
 import type { ScheduledTask } from '../schedule/types';
 import type { DisplayFormat } from '../text/display-format';
@@ -18,7 +18,7 @@ export function abbreviateYears(dateText: string): string {
 
 interface RowCaption {
   text: string;
-  /** The task's code when `text` has no room for it; otherwise empty. */
+  /** The task's code when it does not fit in `text`; otherwise empty. */
   omittedCode: string;
 }
 
@@ -29,7 +29,7 @@ function getRowCode(project: Project, { task, index }: ScheduledTask): string {
 
 /**
  * Returns "2.1 · 5d · 8–12 Mar"; a milestone has no duration. Where that is wider than `maxWidth`, the code and then
- * the duration are omitted, so that the dates are never cut.
+ * the duration are omitted, so that the dates are never truncated.
  */
 export function getRowCaption(
   project: Project,

@@ -111,7 +111,7 @@ test.each([
   expect(listRows({ searchText })).toBe(expectedRows);
 });
 
-test('a word in the summary around the whole plan does not match every task', () => {
+test('a word in the single root summary does not match every task', () => {
   const project = buildProject({ tasks: { 'New office': { children: { 'Site office': 1, Dig: 1 } } } });
 
   expect(listRows({ searchText: 'office' }, [], project)).toBe('New office Site office');
@@ -126,7 +126,7 @@ describe('a focus on a phase', () => {
     expect(listRows({ focusTaskId: 'Site', grouping: 'resource' })).not.toContain('Prüfung');
   });
 
-  test('is dropped when the phase is no longer a summary', () => {
+  test('is cleared when the phase is no longer a summary', () => {
     expect(removeStaleConditions({ ...DEFAULT_ROW_QUERY, focusTaskId: 'Fence' }, PROJECT).focusTaskId).toBeNull();
   });
 });
@@ -148,7 +148,7 @@ test('a task under two resources has two row keys', () => {
   expect(new Set(rows.map(({ key }) => key)).size).toBe(rows.length);
 });
 
-test('a query drops a deleted resource and a deleted chain task', () => {
+test('a query loses its references to a deleted resource and a deleted chain task', () => {
   const query = { ...DEFAULT_ROW_QUERY, resourceIds: ['Crew', 'Deleted'], chainTaskId: 'Deleted' };
 
   expect(removeStaleConditions(query, PROJECT)).toMatchObject({ resourceIds: ['Crew'], chainTaskId: null });

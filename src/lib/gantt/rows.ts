@@ -122,7 +122,7 @@ export function buildRows(project: Project, options: RowOptions): RowList {
   return { rows, rowIndexes };
 }
 
-/** Returns the index of the task's own row, or `NO_ROW` when it is filtered out or collapsed away. */
+/** Returns the index of the task's own row, or `NO_ROW` when a filter or a collapsed summary hides it. */
 export function findRowIndex({ rows, rowIndexes }: RowList, taskIndex: number): number {
   const row = rows[rowIndexes[taskIndex]];
   return row?.kind === 'task' && row.node.index === taskIndex ? rowIndexes[taskIndex] : NO_ROW;

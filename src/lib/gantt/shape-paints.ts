@@ -29,7 +29,7 @@ function createSolidPaint(color: ChartColorName, strokeWidth = 0): ShapePaint {
   return { fill: color, stroke: color, strokeWidth };
 }
 
-/** Critical shapes have a heavier outline, so that colour is not their only sign. */
+/** Critical shapes have a heavier outline, so that colour is not their only indicator. */
 const SHAPE_PAINTS = {
   link: createSolidPaint('link', 0.9),
   criticalLink: createSolidPaint('criticalDone', 1),

@@ -6,9 +6,9 @@ import type { SortKey } from './row-query';
 const SORT_VALUES: Record<Exclude<SortKey, 'wbs'>, (node: ScheduledTask, project: Project) => number> = {
   start: (node) => node.startInstant,
   finish: (node) => node.finishInstant,
-  // The longest task goes first.
+  // The longest task sorts first.
   duration: (node, project) => -getDurationDays(project, node),
-  // Completed work has no float, and goes last.
+  // Completed work has no float, and sorts last.
   float: (node) => node.totalFloatMinutes ?? Number.MAX_SAFE_INTEGER,
 };
 

@@ -92,7 +92,7 @@ test('a task’s code replaces its WBS code in the caption', () => {
 });
 
 describe('Colour by', () => {
-  test('a field gives each value a colour, and grey to tasks with none', () => {
+  test('a field gives each value a colour, with grey for no value', () => {
     expect(getBarColors(PROJECT, 'field:Zone', TODAY)).toEqual({
       taskSeries: ['ochre', 'blue', 'blue', 'grey'],
       legend: [
@@ -116,7 +116,7 @@ describe('Colour by', () => {
     expect(legend.slice(8)).toEqual([{ label: 'Other', series: 'grey' }]);
   });
 
-  test('phase looks inside a summary around the whole plan', () => {
+  test('phase uses the children of a single root summary', () => {
     const children = { Site: { children: { Dig: 1 } }, Roof: { children: { Tile: 1 } } };
 
     const { legend } = getBarColors(buildProject({ tasks: { House: { children } } }), 'phase', TODAY)!;

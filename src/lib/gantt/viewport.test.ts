@@ -25,7 +25,7 @@ test.each([
   ['to the left', 50, 55, 48],
   ['to the right', 150, 155, 135],
   ['wider than the viewport', 150, 250, 148],
-])('revealing a bar that is %s scrolls as little as it can', (_name, startDay, endDay, expectedScrollDay) => {
+])('revealing a bar that is %s scrolls the minimum distance', (_name, startDay, endDay, expectedScrollDay) => {
   expect(getScrollDayToReveal({ startDay, endDay }, 100, VIEWPORT)).toBe(expectedScrollDay);
 });
 

@@ -44,7 +44,7 @@ export function getScrollBounds(
   return [firstDay - halfDayCount, Math.max(span.endDay, referenceDay + 1) - EDGE_PADDING / dayWidth];
 }
 
-/** Returns the scroll day that puts `day` a third of the way across, leaving most room for what follows it. */
+/** Returns the scroll day that puts `day` a third of the way across, so that most of the viewport shows later dates. */
 export function getScrollDayForDate(day: EpochDay, { width, dayWidth }: Viewport): number {
   return day + 0.5 - width / 3 / dayWidth;
 }
@@ -64,12 +64,14 @@ export function getInitialScrollDay(span: DaySpan, referenceDay: EpochDay, viewp
 /** Returns the nearest scroll day that shows all of `span` or, when it is too long, fills the viewport with it. */
 export function getScrollDayToReveal(span: DaySpan, scrollDay: number, { width, dayWidth }: Viewport): number {
   const startScrollDay = getScrollDayForStart(span, dayWidth);
-  // The end of a selected bar has a handle, which needs more room.
+  // The end of a selected bar has a handle, which needs a wider margin.
   const endScrollDay = span.endDay + (2 * EDGE_PADDING - width) / dayWidth;
   return clamp(scrollDay, Math.min(startScrollDay, endScrollDay), Math.max(startScrollDay, endScrollDay));
 }
 
-/** Returns the x to zoom around when no finger gives one: that of the first of `days` in view, else a third across. */
+/**
+ * Returns the x to zoom around when there is no focal point: that of the first of `days` in view, else a third across.
+ */
 export function getDefaultFocalX(days: readonly number[], scrollDay: number, { width, dayWidth }: Viewport): number {
   return days.map((day) => (day - scrollDay) * dayWidth).find((x) => x >= 0 && x <= width) ?? width / 3;
 }

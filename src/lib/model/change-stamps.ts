@@ -96,7 +96,7 @@ export function stampChanges(original: Project, edited: Project, authorId = edit
   return addStamps(edited, keys, authorId);
 }
 
-/** A restored backup keeps its project ID, so only `launchedAt` tells the edits on two phones apart. */
+/** A restored backup keeps its project ID, so only `launchedAt` distinguishes the edits on two phones. */
 export function createAuthorId(projectId: string, launchedAt: string): string {
   return `${projectId} ${launchedAt}`;
 }

@@ -113,9 +113,9 @@ export interface Task {
   actualFinish: StoredDate | null;
   /** Null when the remaining work follows from `percentComplete`. */
   remainingWork: RemainingWork | null;
-  /** What unticking a finished task restores. Nothing else reads it, and only a `.gan` holds it. */
+  /** The progress that unchecking a finished task restores. Nothing else reads it, and only a `.gan` holds it. */
   progressBeforeDone: UnfinishedProgress | null;
-  /** What a summary takes again when its last child leaves; null is one day. Only a `.gan` holds it. */
+  /** The duration that is restored when a summary's last child is removed; null is one day. Only a `.gan` holds it. */
   durationBeforeSummary: Pick<Task, 'durationDays' | 'isElapsed'> | null;
   /** The task's own price, in minor units. A summary can have one. It is negative for a credit. */
   fixedCost: number;
@@ -123,7 +123,7 @@ export interface Task {
   actualFixedCost: number | null;
   /** The identifier in the file that the task came from. */
   externalId: string | null;
-  /** The code that people quote, such as an activity ID. */
+  /** The user-visible code, such as an activity ID. */
   code: string | null;
   /** By `CustomField.id`. A field with no value has no entry. */
   customValues: Record<string, string>;
@@ -241,7 +241,7 @@ export interface ScheduleOptions {
   retainsLogic: boolean;
   /** Whether SNLT and FNLT move a task before its links. Otherwise they only make float negative. */
   constraintsOverrideLinks: boolean;
-  /** The float that an ALAP task uses up. */
+  /** The kind of float that an ALAP task consumes. */
   alapFloat: 'total' | 'free';
   /** Whether a finish that an FF or SF link or the cutoff holds into non-working time lies at the end of that time. */
   finishesAfterBreaks: boolean;

@@ -39,7 +39,7 @@ const MIN_CHART_WIDTH = 160;
 export const PAPER_SLACK = 6;
 /** Paper is read at a smaller scale than a phone. */
 const PRINT_ZOOM_SCALE = 0.6;
-/** The share of the range added at each end, so that a milestone on its first or last day shows whole. */
+/** The fraction of the range added at each end, so that a milestone on its first or last day shows whole. */
 const RANGE_PADDING_SHARE = 0.012;
 
 export interface PrintOptions extends TableOptions {

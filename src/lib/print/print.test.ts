@@ -59,7 +59,7 @@ describe('60 chained tasks, the last with a Chinese name', () => {
     expect(barPaths.filter(({ fill }) => fill === 'criticalRemaining')).toHaveLength(60);
   });
 
-  test('each page repeats the title, columns, date header and legend, and has its number', () => {
+  test('each page has the title, columns, date header, legend and page number', () => {
     const pages = buildPages(buildLayout(project));
 
     expect(pages).toHaveLength(3);
@@ -69,7 +69,7 @@ describe('60 chained tasks, the last with a Chinese name', () => {
     });
   });
 
-  test('at day zoom the pages also run across, with no day left out or repeated', () => {
+  test('at day zoom the pages also run across, with no day omitted or repeated', () => {
     const { timeWindows, pageCount } = buildLayout(project, { zoom: 'day' });
 
     expect(timeWindows.length).toBeGreaterThan(1);
@@ -94,7 +94,7 @@ describe('60 chained tasks, the last with a Chinese name', () => {
   });
 });
 
-test('a summary is left out when none of its tasks is in the range', () => {
+test('a summary is omitted when none of its tasks is in the range', () => {
   const project = buildProject({
     tasks: { Gap: { children: { Before: 1, After: 1 } }, Outer: { children: { Inner: { children: { Long: 20 } } } } },
     dependencies: [['Before', 'After', 'FS', 15]],
@@ -121,7 +121,7 @@ test.each(Object.keys(PAPER_SIZES))('a page has the width of %s paper and is sho
   expect(pageHeight).toBeLessThan(PAPER_SIZES[paper].height);
 });
 
-test('markup in a name stays text in the HTML', () => {
+test('markup in a name is escaped in the HTML', () => {
   const project = { ...buildChain(1, '<b>&\u0001'), name: '</title><script>' };
 
   const html = runJobSync(buildPrintHtml(createChartDocument(buildLayout(project), 'A4'), lightColors));
@@ -147,7 +147,7 @@ describe('a name of 255 characters', () => {
   test.each([
     ['the default columns', DEFAULT_CHART_DISPLAY.printColumnKeys],
     ['every column', COLUMN_KEYS],
-  ])('is printed whole beside %s', (_name, columnKeys) => {
+  ])('is printed without truncation beside %s', (_name, columnKeys) => {
     const texts = listTexts(buildPage(buildLayout(buildChain(1, name), { columnKeys }), 0));
 
     expect(texts.join(' ')).toContain(name);

@@ -15,7 +15,7 @@ const MAX_INDENT_DEPTH = 8;
 const MIN_NAME_WIDTH = 110;
 const MIN_COLUMN_WIDTH = 24;
 const MAX_TEXT_COLUMN_WIDTH = 132;
-/** Shares of the page width. */
+/** Fractions of the page width. */
 const MAX_NAME_SHARE = 0.29;
 const MAX_TABLE_SHARE = 0.7;
 /** Enough for a name of the maximum length in the narrowest name column. */
@@ -90,7 +90,7 @@ function getContentWidth(
   return isNumeric ? width : Math.min(width, MAX_TEXT_COLUMN_WIDTH);
 }
 
-/** Sizes the columns to their content, and narrows the text columns to leave room for the chart. */
+/** Sizes the columns to their content, and narrows the text columns to reserve width for the chart. */
 export function layOutColumns(
   project: Project,
   rows: readonly GanttRow[],

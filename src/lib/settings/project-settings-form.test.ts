@@ -62,7 +62,7 @@ test.each([
   expect(Object.keys(result.error.fieldErrors)).toEqual([field]);
 });
 
-test('imported shifts and holiday names survive a change of another setting', () => {
+test('imported shifts and holiday names are unchanged by a change of another setting', () => {
   const week = project.calendars[0].week.map(() => [{ start: 360, end: 840 }]);
   const exceptions = [{ name: 'Easter', start: '2027-03-26', finish: '2027-03-29', intervals: [] }];
   const importedProject = { ...project, calendars: [{ ...project.calendars[0], week, exceptions }] };

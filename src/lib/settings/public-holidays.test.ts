@@ -6,7 +6,7 @@ test('England has its summer bank holiday', () => {
   expect(listRanges({ countryCode: 'GB', stateCode: 'ENG' })).toContain('2027-08-30 2027-08-30');
 });
 
-test('a holiday on a weekend brings its substitute day', () => {
+test('a holiday on a weekend adds its substitute day', () => {
   expect(listRanges({ countryCode: 'GB' })).toContain('2027-12-27 2027-12-27');
 });
 

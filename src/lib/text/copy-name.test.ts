@@ -8,6 +8,6 @@ test.each([
   expect(getCopyName(name, existingNames)).toBe(expectedName);
 });
 
-test('a long name is cut to the limit between characters', () => {
+test('a long name is truncated to the limit between characters', () => {
   expect(getCopyName(`x${'🏗'.repeat(127)}`, [])).toBe(`x${'🏗'.repeat(124)} copy`);
 });

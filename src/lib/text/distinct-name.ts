@@ -10,7 +10,7 @@ const groupIndexesByName = memoizeByReference((tasks: readonly Task[]) => {
 });
 
 /**
- * Returns the name of the task at `taskIndex`, after the summaries that tell it from tasks of the same name:
+ * Returns the name of the task at `taskIndex`, after the summaries that distinguish it from tasks of the same name:
  * "Block B › Pour slab". It is for lists that show tasks without their outline.
  */
 export function getDistinctName({ tasks }: Project, taskIndex: number): string {

@@ -2,8 +2,8 @@ import { toDays } from '../calendar/durations';
 import { getCalendarTime } from '../calendar/project-calendars';
 import { countIntervalMinutes } from '../model/calendars';
 import type { Project } from '../model/types';
-import { parseTimeUnit, type TimeUnit, type UnitLanguage } from './time-units';
 import { normalizeMinusSigns, parseNumber, type DecimalSeparator } from './parse-number';
+import { parseTimeUnit, type TimeUnit, type UnitLanguage } from './time-units';
 
 /** How one file or form writes durations. */
 export interface DurationStyle {
@@ -56,7 +56,7 @@ function convertToWorkingDays(amount: number, unit: TimeUnit, { hoursPerDay, day
 }
 
 function parseTerm(amountText: string, unitText: string, style: DurationStyle): TimeSpan | null {
-  // Nobody groups the digits of a duration with a point unless the decimal comma is their convention.
+  // A point groups the digits of a duration only where the decimal separator is a comma.
   const amount = parseNumber(amountText, style.decimalSeparator ?? (amountText.includes('.') ? '.' : undefined));
   const parsedUnit =
     unitText === ''

@@ -48,7 +48,7 @@ test.each([
   expect(parseNumber(text, decimalSeparator)).toBe(expected);
 });
 
-test.each(['1.200,- €', '1’200.–'])('a dash stands for the cents of %s', (text) => {
+test.each(['1.200,- €', '1’200.–'])('a dash is zero cents in %s', (text) => {
   expect(parseNumber(text)).toBe(1200);
 });
 

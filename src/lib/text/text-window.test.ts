@@ -10,7 +10,7 @@ test('the previous window ends where the current one starts', () => {
   expect(readWindow('abcdef', getWindowUntil('abcdef', 4))).toBe('abcd');
 });
 
-test('a long paste is cut to one window', () => {
+test('a long paste is shown as one window', () => {
   const text = 'a'.repeat(1_000_000);
 
   expect(readWindow(text, fitWindow(text, { headLength: 0, tailLength: 0 }))).toHaveLength(WINDOW_LENGTH);

@@ -24,7 +24,7 @@ function renderScreen({ children }: { children: ReactElement }): ReactElement {
   );
 }
 
-/** Keeps `projectId` open while its screens are focused, closes it when they are gone, and returns its status. */
+/** Keeps `projectId` open while its screens are focused, closes it when they unmount, and returns its status. */
 function useOpenedProject(projectId: string): OpenProjectState['status'] {
   const { openProject } = useStores();
   // A layout that replaces another of the same project first sees that one's session, which is about to close.

@@ -11,7 +11,7 @@ test('numbers the first weekday from 0 for Sunday', () => {
   expect(getDeviceLocale()).toEqual({ languageTag: 'pt-BR', currency: 'BRL', decimalSeparator: ',', weekStart: 0 });
 });
 
-test('fills in what the system does not report', () => {
+test('uses defaults for the values that the system does not report', () => {
   getLocales.mockReturnValue([{ languageTag: 'en', currencyCode: null, decimalSeparator: null }]);
   getCalendars.mockReturnValue([{ firstWeekday: null }]);
 

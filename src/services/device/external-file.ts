@@ -6,7 +6,7 @@ import { LIMITS } from '@/lib/model/limits';
 import type { PickedFile } from '../types';
 import { deleteIfPossible, readAndDeleteFile } from './temporary-files';
 
-/** Wraps a file from the picker or another app. iOS hands over a copy, which is deleted; Android, the original. */
+/** Wraps a file from the picker or another app. iOS provides a copy, which is deleted; Android, the original. */
 export function createExternalFile(uri: string, name: string, getByteCount: () => number | null): PickedFile {
   const isCopy = Platform.OS === 'ios' && uri.includes('Inbox/');
 

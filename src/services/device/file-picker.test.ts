@@ -43,7 +43,7 @@ test.each([
   [0, 0],
   [undefined, null],
   [null, null],
-])('returns the display name, and for the size %s the byte count %s', async (size, expectedByteCount) => {
+])('an asset with the size %s becomes a named file with the byte count %s', async (size, expectedByteCount) => {
   mockPick(size);
 
   const file = await createFilePicker().pickFile();

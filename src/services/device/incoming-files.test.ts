@@ -77,7 +77,7 @@ test('a second activity without a file does not receive the earlier one', () => 
   expect(subscribeToFiles()).toEqual([]);
 });
 
-test('a link to a screen is left to the router', () => {
+test('a link to a screen is not delivered', () => {
   recordUrl('ganttfold:///settings');
 
   expect([subscribeToFiles(), getLinkingURL()]).toEqual([[], 'ganttfold:///settings']);
@@ -92,7 +92,7 @@ test('delivery does not read the size', () => {
   expect(getSize).not.toHaveBeenCalled();
 });
 
-test('a provider that refuses to give the size reports null', async () => {
+test('the size is null when the provider throws', async () => {
   jest.spyOn(File.prototype, 'size', 'get').mockImplementation(() => {
     throw new Error('Permission denial');
   });

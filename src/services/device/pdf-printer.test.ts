@@ -28,7 +28,7 @@ test('returns the bytes and leaves no file', async () => {
   expect(mockDisk.getUris()).toEqual([]);
 });
 
-test('rejects when printing never ends', async () => {
+test('rejects after the timeout', async () => {
   printToFileAsync.mockReturnValue(new Promise(() => {}));
 
   const printing = pdfPrinter.printHtml(DOCUMENT);

@@ -19,7 +19,7 @@ export function createShareSheet(): ShareSheet {
       if (isOpen) return;
       isOpen = true;
       try {
-        // The receiver sees the file's own name, so a directory per share keeps equal names apart.
+        // The receiver sees the file's own name, so a directory per share avoids name collisions.
         const directory = new Directory(Paths.cache, EXPORT_DIRECTORY_NAME, randomUUID());
         directory.create({ intermediates: true });
         // The library's own joining leaves square brackets unescaped, and Android refuses them in a URI.

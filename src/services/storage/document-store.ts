@@ -58,7 +58,7 @@ function parseVersion<Value>(bytes: Uint8Array, parse: Parser<Value>): Value | n
 }
 
 export function createDocumentStore(storage: FileStorage): DocumentStore {
-  // A load that ran between the steps of a save would mistake it for a crash.
+  // A load between the steps of a save would start crash recovery.
   const runExclusively = createSerialExecutor();
   const migratedNames = new Set<string>();
 
@@ -125,7 +125,7 @@ export function createDocumentStore(storage: FileStorage): DocumentStore {
   }
 
   async function removeDocument(name: string): Promise<void> {
-    // The main file goes last, so an interrupted removal cannot bring an older version back.
+    // The main file goes last, so an interrupted removal cannot restore an older version.
     for (const suffix of [CORRUPT_SUFFIX, ORIGINAL_SUFFIX, BACKUP_SUFFIX, TEMPORARY_SUFFIX, '']) {
       await storage.remove(name + suffix);
     }

@@ -3,7 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import type { DragKind } from '@/lib/gantt/bar-drag';
-import { cutExtent, getBarExtent } from '@/lib/gantt/bar-paths';
+import { clipExtent, getBarExtent } from '@/lib/gantt/bar-paths';
 import { getRowMetrics } from '@/lib/gantt/row-metrics';
 import type { DaySpan } from '@/lib/gantt/time-scale';
 import type { TaskType } from '@/lib/model/types';
@@ -47,7 +47,7 @@ export function BarHandles({ taskType, span }: BarHandlesProps): ReactNode {
   const styles = useStyles();
   const { panes, timeWindow } = useChart();
   const metrics = getRowMetrics(panes);
-  const { left, right } = cutExtent(getBarExtent(taskType, span, timeWindow, metrics), timeWindow);
+  const { left, right } = clipExtent(getBarExtent(taskType, span, timeWindow, metrics), timeWindow);
   const isResizable = taskType === 'task';
   // A short bar's target grows away from its end handle, or to both sides when it has none.
   const moveRight = isResizable ? right - HANDLE_OVERLAP : Math.max(right, (left + right + sizes.touchTarget) / 2);

@@ -21,7 +21,7 @@ interface BarLayerProps {
   selectedRowIndex: number;
   highlightedRowIndexes: readonly number[];
   statusLineDay: number;
-  /** The day at the chart's left edge when it was last at rest. */
+  /** The debounced day at the chart's left edge. */
   scrollDay: number;
 }
 

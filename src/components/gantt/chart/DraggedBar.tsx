@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
 import { clamp } from '@/lib/clamp';
-import { cutExtent, getBarExtent } from '@/lib/gantt/bar-paths';
+import { clipExtent, getBarExtent } from '@/lib/gantt/bar-paths';
 import { getTaskSpan } from '@/lib/gantt/bar-spans';
 import type { DragImpact } from '@/lib/gantt/drag-impact';
 import { getTaskIndex } from '@/lib/model/outline';
@@ -25,7 +25,7 @@ interface DraggedBarProps extends Pick<BarDragControls, 'pointer'> {
   impact: DragImpact;
 }
 
-/** Over the rows during a drag: the bar under the finger, an outline where it would be dropped, and its new date. */
+/** Over the rows during a drag: the bar at the pointer, an outline where it would be dropped, and its new date. */
 export function DraggedBar({ drag, pointer, impact }: DraggedBarProps): ReactNode {
   const styles = useStyles();
   const geometry = useChartGeometry();
@@ -57,7 +57,7 @@ export function DraggedBar({ drag, pointer, impact }: DraggedBarProps): ReactNod
     return { opacity: tooltipWidth.get() > 0 ? 1 : 0, transform: [{ translateX }] };
   });
 
-  const dropExtent = cutExtent(getBarExtent(type, impact.span, timeWindow, metrics), timeWindow);
+  const dropExtent = clipExtent(getBarExtent(type, impact.span, timeWindow, metrics), timeWindow);
   const frame = { top: drag.rowTop + metrics.centerY - metrics.halfHeights.task, height: 2 * metrics.halfHeights.task };
   const isTooltipAbove = drag.rowTop >= TOOLTIP_HEIGHT;
   const tooltipTop = isTooltipAbove ? drag.rowTop - TOOLTIP_HEIGHT + spacing.xs : drag.rowTop + metrics.rowHeight;

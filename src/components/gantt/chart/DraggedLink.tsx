@@ -17,7 +17,7 @@ interface DraggedLinkProps extends Pick<LinkDragControls, 'pointer'> {
   rowIndex: number;
 }
 
-/** Over the rows while a link is dragged: a line to the finger, and an outline on the row under it. */
+/** Over the rows while a link is dragged: a line to the pointer, and an outline on the row under it. */
 export function DraggedLink({ pointer, rowTop, rowIndex }: DraggedLinkProps): ReactNode {
   const styles = useStyles();
   const geometry = useChartGeometry();

@@ -25,7 +25,7 @@ interface DraggedRowProps {
   translationY: SharedValue<number>;
 }
 
-/** Over the rows while one is dragged: its name under the finger, and a line where it would be inserted. */
+/** Over the rows while one is dragged: its name at the pointer, and a line where it would be inserted. */
 export function DraggedRow({ rowDrag: { row, rowTop, drop }, translationY }: DraggedRowProps): ReactNode {
   const styles = useStyles();
   const { rowHeight } = useChart().panes;
@@ -55,7 +55,7 @@ export function DraggedRow({ rowDrag: { row, rowTop, drop }, translationY }: Dra
   );
 }
 
-/** Says where a release would put the dragged row. */
+/** Describes the position at which a release would insert the dragged row. */
 export function RowDropNotice({ project, rowDrag: { drop } }: { project: Project; rowDrag: RowDrag }): ReactNode {
   const notice =
     drop === null

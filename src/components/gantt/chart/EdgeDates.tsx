@@ -57,7 +57,7 @@ const EdgeDate = memo(function EdgeDate(props: EdgeDateProps): ReactNode {
 interface EdgeDatesProps {
   rowIndexes: readonly number[];
   highlightedRowIndexes: readonly number[];
-  /** The day at the chart's left edge when it was last at rest. */
+  /** The debounced day at the chart's left edge. */
   scrollDay: number;
   isMoving: boolean;
   onPress(span: DaySpan): void;

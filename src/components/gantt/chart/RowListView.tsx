@@ -37,7 +37,7 @@ interface RowListViewProps
 }
 
 /**
- * One scroll view holds both panes, so that they cannot drift apart. Rows have a fixed height, so the mounted ones
+ * One scroll view holds both panes, so that they share one offset. Rows have a fixed height, so the mounted ones
  * follow from the offset with no measuring, and all their bars share one translated layer under the texts.
  */
 export const RowListView = memo(function RowListView(props: RowListViewProps): ReactNode {
@@ -47,7 +47,7 @@ export const RowListView = memo(function RowListView(props: RowListViewProps): R
   const { project, rows } = useChartGeometry();
   const { panes, scrollDay } = useChart();
   const { rowHeight } = panes;
-  const { day: restingScrollDay, isMoving } = useDebouncedScrollDay(scrollDay);
+  const { day: debouncedScrollDay, isMoving } = useDebouncedScrollDay(scrollDay);
   const [initialOffset] = useState(() => ({ x: 0, y: position.getState().offset }));
 
   const maxTopIndex = Math.max(0, rows.length - visibleRowCount);
@@ -110,7 +110,7 @@ export const RowListView = memo(function RowListView(props: RowListViewProps): R
                 selectedRowIndex={selectedRowIndex}
                 highlightedRowIndexes={highlightedRowIndexes}
                 statusLineDay={statusLineDay}
-                scrollDay={restingScrollDay}
+                scrollDay={debouncedScrollDay}
               />
             )}
             {rowIndexes.map(renderRow)}
@@ -124,7 +124,7 @@ export const RowListView = memo(function RowListView(props: RowListViewProps): R
               <EdgeDates
                 rowIndexes={rowIndexes}
                 highlightedRowIndexes={highlightedRowIndexes}
-                scrollDay={restingScrollDay}
+                scrollDay={debouncedScrollDay}
                 isMoving={isMoving}
                 onPress={rowActions.revealSpan}
               />

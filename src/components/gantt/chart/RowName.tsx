@@ -15,14 +15,14 @@ import { useChart } from './chart-context';
 /** The background reaches this far beyond each end of the name. */
 const PADDING = 2;
 
-interface BarFollowerProps {
+interface BarAnchoredViewProps {
   startDay: number;
   contentWidth: number;
   children: ReactNode;
 }
 
 /** Keeps its content over the start of a bar, as far as the screen allows. */
-function BarFollower({ startDay, contentWidth, children }: BarFollowerProps): ReactNode {
+function BarAnchoredView({ startDay, contentWidth, children }: BarAnchoredViewProps): ReactNode {
   const { scrollDay, timeWindow, panes } = useChart();
   const { dayWidth } = timeWindow;
   const minX = spacing.md;
@@ -92,9 +92,9 @@ export const RowName = memo(function RowName(props: RowNameProps): ReactNode {
   );
   if (barStartDay === null) return nameText;
   return (
-    <BarFollower startDay={barStartDay} contentWidth={estimateTextWidth(text, fontSize)}>
+    <BarAnchoredView startDay={barStartDay} contentWidth={estimateTextWidth(text, fontSize)}>
       {nameText}
-    </BarFollower>
+    </BarAnchoredView>
   );
 });
 

@@ -16,7 +16,7 @@ import { useTopRowIndex } from '../use-row-scroll';
 
 const FONT_SIZE = 12;
 const SEPARATOR = ' › ';
-/** The share of the width that the innermost summary may take when there are others. */
+/** The fraction of the width that the innermost summary may take when there are others. */
 const MAX_LAST_NAME_SHARE = 0.68;
 
 interface StickyHeaderProps {

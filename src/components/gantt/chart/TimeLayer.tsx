@@ -24,9 +24,10 @@ function TranslatedLayer({ children }: TimeLayerProps): ReactNode {
   );
 }
 
-/** Slides its content with the chart, on the UI thread. */
+/** Translates its content with the chart, on the UI thread. */
 export function TimeLayer({ children }: TimeLayerProps): ReactNode {
-  // An animated style takes a new day width a frame late, which would blank the chart. A new layer has it at once.
+  // An animated style takes a new day width a frame late, which would show an empty frame. A remounted layer has it in
+  // its first frame.
   return <TranslatedLayer key={useChart().timeWindow.dayWidth}>{children}</TranslatedLayer>;
 }
 

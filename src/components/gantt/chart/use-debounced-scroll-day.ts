@@ -7,7 +7,7 @@ import { useStableCallback } from '../use-stable-callback';
 const DEBOUNCE_MS = 90;
 
 interface DebouncedScrollDay {
-  /** The value at which `scrollDay` was last at rest. */
+  /** The value of `scrollDay` when it last stopped changing. */
   day: number;
   isMoving: boolean;
 }

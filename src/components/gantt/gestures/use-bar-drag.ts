@@ -25,11 +25,11 @@ const EDGE_WIDTH = 28;
 const EDGE_SCROLL_SPEED = 200;
 const MAX_EDGE_SCROLL_SECONDS = 60;
 
-/** The finger's state, on the UI thread. */
+/** The pointer's state, on the UI thread. */
 export interface DragPointer {
   translationX: number;
   startScrollDay: number;
-  /** The edge that the finger holds: -1 for left, 1 for right, 0 for neither. */
+  /** The edge that the pointer is at: -1 for left, 1 for right, 0 for neither. */
   edgeDirection: number;
 }
 
@@ -56,7 +56,7 @@ interface DragOptions {
   onEnd(kind: DragKind, dayDelta: number): void;
 }
 
-/** Returns the fractional days that the bar has moved, by the finger and by scrolling at an edge. */
+/** Returns the fractional days that the bar has moved, by the pointer's translation and by auto-scroll. */
 export function getDraggedDays(pointer: DragPointer | null, scrollDay: number, dayWidth: number): number {
   'worklet';
   return pointer === null ? 0 : pointer.translationX / dayWidth + scrollDay - pointer.startScrollDay;

@@ -10,7 +10,9 @@ import { useStableCallback } from '../use-stable-callback';
 
 export const LONG_PRESS_MS = 400;
 
-/** The finger's state, on the UI thread. Each x is from the list's left edge, and each y from the pressed row's top. */
+/**
+ * The pointer's state, on the UI thread. Each x is from the list's left edge, and each y from the pressed row's top.
+ */
 export interface LinkPointer {
   rowIndex: number;
   startX: number;
@@ -20,7 +22,7 @@ export interface LinkPointer {
 }
 
 export interface LinkDragControls {
-  /** The y of the pressed row in the list's frame while the finger is down; otherwise null. */
+  /** The y of the pressed row in the list's frame during the gesture; otherwise null. */
   rowTop: number | null;
   pointer: SharedValue<LinkPointer>;
   /** The long press that starts a link. It attaches to the content of the list, and ignores a press in its list pane. */
@@ -61,7 +63,10 @@ function createLinkDrag({ pointer, windowX, listWidth, rowHeight, onStart, onEnd
     });
 }
 
-/** A long press on a row's part of the chart starts a link. Lifting over another row completes it; lifting elsewhere waits for a tap. */
+/**
+ * A long press on a row's part of the chart starts a link. A release over another row completes it; after a release
+ * elsewhere, a tap does.
+ */
 export function useLinkDrag({ panes, rows, selection, rowScroll }: Gantt): LinkDragControls {
   const { haptics } = useServices();
   const [rowTop, setRowTop] = useState<number | null>(null);

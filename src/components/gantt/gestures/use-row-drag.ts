@@ -22,7 +22,7 @@ const MIN_DRAG_DISTANCE = 10;
 const DEPTH_STEP_WIDTH = 28;
 const AUTO_SCROLL_INTERVAL_MS = 110;
 
-/** The finger's distance from where it pressed, in window coordinates, which a scroll does not change. */
+/** The pointer's offset from its start, in window coordinates, which a scroll does not change. */
 interface Translation {
   x: number;
   y: number;
@@ -33,7 +33,7 @@ export interface RowDrag {
   rowIndex: number;
   /** The y of the row in the list's frame when it was pressed. */
   rowTop: number;
-  /** Null until the finger moves. `lineY` is in the list's frame. */
+  /** Null until the pointer moves. `lineY` is in the list's frame. */
   drop: (RowDrop & { lineY: number }) | null;
 }
 
@@ -79,7 +79,7 @@ function createRowGesture(options: GestureOptions): PanGesture {
 }
 
 /**
- * A long press on a name lifts its row, and a drag moves it in the outline. A release without a drag starts
+ * A long press on a name starts a drag that moves its row in the outline. A release without a drag starts
  * multi-select, as the press itself does while the rows are not in outline order.
  */
 export function useRowDrag(gantt: Gantt, { startMultiSelect }: RowActions): RowDragControls {
@@ -134,7 +134,7 @@ export function useRowDrag(gantt: Gantt, { startMultiSelect }: RowActions): RowD
     else void actions.moveInOutline([drag.row.node.task.id], drag.drop);
   });
 
-  /** Scrolls by one row while the dragged row is pushed against the top or the bottom of the list. */
+  /** Scrolls by one row while the dragged row is at the top or the bottom edge of the list. */
   const scrollAtEdge = useStableCallback(() => {
     if (latestRef.current === null) return;
     const { drag, translation } = latestRef.current;

@@ -5,7 +5,7 @@ import type { Project } from '@/lib/model/types';
 
 import { Chip } from '../../common/Chip';
 
-/** An imported plan can have dozens of fields, which would push the rest of a sheet out of view. */
+/** An imported plan can have dozens of fields, which would move the rest of a sheet out of the viewport. */
 const MAX_INITIAL_FIELD_COUNT = 3;
 
 interface FieldChipsProps {

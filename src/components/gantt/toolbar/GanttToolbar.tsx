@@ -15,7 +15,7 @@ import { ViewSheet } from './ViewSheet';
 
 const ZOOM_LABELS: Record<ZoomLevel, string> = { day: 'Day', week: 'Week', month: 'Month' };
 const ZOOM_OPTIONS = ZOOM_LEVELS.map((value) => ({ value, label: ZOOM_LABELS[value] }));
-/** At the default text size. With less room, the buttons wrap under the zoom control. */
+/** At the default text size. In less width, the buttons wrap under the zoom control. */
 const MIN_ZOOM_WIDTH = 138;
 const MIN_PADDED_TOOLBAR_WIDTH = 370;
 

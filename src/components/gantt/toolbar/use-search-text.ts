@@ -4,7 +4,7 @@ import { useGanttView } from '@/state/hooks';
 
 const DEBOUNCE_MS = 280;
 
-/** The text of the search field. The first key reaches the query at once, and the next ones when typing pauses. */
+/** The text of the search field. The query is updated on the leading and trailing edges of a debounce. */
 export function useSearchText(): [text: string, changeText: (text: string) => void] {
   const { query, updateQuery } = useGanttView();
   const [pendingText, setPendingText] = useState<string | null>(null);

@@ -40,7 +40,7 @@ export function createFrame(paper: PaperName, orientation: 'portrait' | 'landsca
 }
 
 /** Returns the height of the block at `firstIndex` and of those that are kept with it, margins included. */
-function getKeptHeight(blocks: readonly DocumentBlock[], firstIndex: number): number {
+function getGroupHeight(blocks: readonly DocumentBlock[], firstIndex: number): number {
   let height = 0;
   for (let index = firstIndex; index < blocks.length; index++) {
     height += (blocks[index].marginTop ?? 0) + blocks[index].height;
@@ -61,7 +61,7 @@ function positionBlocks(blocks: readonly DocumentBlock[], maxBottom: number): Po
   }
 
   blocks.forEach((block, index) => {
-    const requiredHeight = blocks[index - 1]?.isKeptWithNext ? block.height : getKeptHeight(blocks, index);
+    const requiredHeight = blocks[index - 1]?.isKeptWithNext ? block.height : getGroupHeight(blocks, index);
     if (index > 0 && bottom + requiredHeight > maxBottom) {
       pages.push([]);
       if (block.repeatedHeader !== undefined) appendBlock(block.repeatedHeader);

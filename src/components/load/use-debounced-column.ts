@@ -5,12 +5,12 @@ import { scheduleOnRN } from 'react-native-worklets';
 const DEBOUNCE_MS = 250;
 
 /** Returns `scrollColumn` rounded and debounced, so that a pan renders nothing until it stops; null until it changes. */
-export function useRestingColumn(scrollColumn: SharedValue<number>): number | null {
-  const [restingColumn, setRestingColumn] = useState<number | null>(null);
+export function useDebouncedColumn(scrollColumn: SharedValue<number>): number | null {
+  const [debouncedColumn, setDebouncedColumn] = useState<number | null>(null);
   const timerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
   const restartTimer = useCallback((column: number) => {
     clearTimeout(timerRef.current);
-    timerRef.current = setTimeout(() => setRestingColumn(column), DEBOUNCE_MS);
+    timerRef.current = setTimeout(() => setDebouncedColumn(column), DEBOUNCE_MS);
   }, []);
   useEffect(() => () => clearTimeout(timerRef.current), []);
 
@@ -20,5 +20,5 @@ export function useRestingColumn(scrollColumn: SharedValue<number>): number | nu
       if (previousColumn !== null && column !== previousColumn) scheduleOnRN(restartTimer, column);
     },
   );
-  return restingColumn;
+  return debouncedColumn;
 }
