@@ -20,14 +20,17 @@ export function runCancellableJob<Result>(
   let isCancelled = false;
 
   async function runSlices(): Promise<Result | typeof CANCELLED> {
+    let progress = 0;
     for (;;) {
       await yieldToUi();
       if (isCancelled) return CANCELLED;
       const sliceEnd = Date.now() + TIME_SLICE_MS;
-      let step = job.next();
-      while (!step.done && Date.now() < sliceEnd) step = job.next();
-      if (step.done) return step.value;
-      if (step.value !== undefined) onProgress?.(step.value);
+      do {
+        const step = job.next();
+        if (step.done) return step.value;
+        progress = step.value ?? progress;
+      } while (Date.now() < sliceEnd);
+      onProgress?.(progress);
     }
   }
 

@@ -14,7 +14,7 @@ import {
   SERIAL_EPOCH_DAY,
   type Row,
 } from '../shared/table/sheet';
-import { decodeText } from '../shared/text-codec';
+import { decodeInChunks } from '../shared/text-codec';
 import { UnreadableFileError } from '../shared/unreadable-file-error';
 
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -97,6 +97,6 @@ function* parseRows(fileText: string): Job<Row[]> {
 }
 
 export const readCsv: DraftReader = function* (bytes, options) {
-  const rows = yield* parseRows(decodeText(bytes, options.encoding));
+  const rows = yield* parseRows(yield* decodeInChunks(bytes, options.encoding));
   return yield* readSheets([{ rows, serialEpochDay: SERIAL_EPOCH_DAY }], options);
 };

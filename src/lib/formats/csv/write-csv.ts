@@ -9,7 +9,7 @@ import { buildTaskTable } from '../shared/table/build-task-table';
 import { guardFormula } from '../shared/table/formula-guard';
 import { formatPercent, type OutputCell } from '../shared/table/output-table';
 import { appendSettingColumns } from '../shared/table/setting-columns';
-import { encodeUtf8 } from '../shared/text-codec';
+import { encodeInChunks } from '../shared/text-codec';
 import { CSV_CAPABILITIES } from './csv-losses';
 import { listCsvSettings } from './list-csv-settings';
 
@@ -39,6 +39,6 @@ export const csvWriter: ProjectWriter = {
     const taskTable = yield* buildTaskTable(project, { isOnlyTable: true });
     const { columns, rows } = appendSettingColumns(taskTable, listCsvSettings(project));
     const lines = yield* mapInBatches(rows, formatRow);
-    return encodeUtf8(BYTE_ORDER_MARK + formatRow(columns.map(({ header }) => header)) + lines.join(''));
+    return yield* encodeInChunks(BYTE_ORDER_MARK + formatRow(columns.map(({ header }) => header)) + lines.join(''));
   },
 };

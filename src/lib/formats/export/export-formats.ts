@@ -38,7 +38,7 @@ export const EXPORT_FORMATS: readonly ExportFormat[] = [
 
 /** How many tasks of a typical plan one step of its export handles. Only the progress bar depends on it. */
 const TASKS_PER_STEP: Record<ExportFormatId, number> = {
-  gan: 1000,
+  gan: 100,
   mspdi: 5,
   mpx: 45,
   planner: 12,

@@ -5,7 +5,7 @@ import { LIMITS } from '../../model/limits';
 import type { Project } from '../../model/types';
 import { concatenateBytes } from '../shared/concatenate-bytes';
 import { parseJsonDocument } from '../shared/json-document';
-import { decodeText, encodeUtf8 } from '../shared/text-codec';
+import { decodeInChunks, encodeInChunks, encodeUtf8 } from '../shared/text-codec';
 import { UnreadableFileError } from '../shared/unreadable-file-error';
 import { parseProject, serializeProject } from './gan-document';
 
@@ -78,7 +78,7 @@ export function* writeBackup(input: BackupInput): Job<Uint8Array[]> {
   const parts: BackupPart[] = [];
   for (const item of input.projects) {
     yield;
-    const line = encodeUtf8(`${serializeProject(item.project)}\n`);
+    const line = yield* encodeInChunks(`${serializeProject(item.project)}\n`);
     const part = parts.find(({ byteCount }) => byteCount + line.length <= maxByteCount);
     if (part === undefined) {
       parts.push({ projects: [item], lines: [line], byteCount: line.length });
@@ -100,7 +100,7 @@ function parseHeader(line: string): BackupHeader {
 
 /** Throws `UnreadableFileError` only when the header is unreadable. */
 export function* readBackup(bytes: Uint8Array): Job<Backup> {
-  const [headerLine, ...lines] = decodeText(bytes).trimStart().split('\n');
+  const [headerLine, ...lines] = (yield* decodeInChunks(bytes)).trimStart().split('\n');
   const header = parseHeader(headerLine);
   const projects: Backup['projects'] = [];
   const failures = header.omittedNames.map((name) => ({ name, reason: OMITTED_REASON }));

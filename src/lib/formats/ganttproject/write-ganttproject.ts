@@ -15,6 +15,7 @@ import { formatDecimal } from '../shared/format-decimal';
 import { listFormatLosses } from '../shared/losses/list-losses';
 import type { ProjectWriter } from '../shared/project-writer';
 import { buildElement, buildRecords, buildXmlDocument, type XmlFields } from '../shared/xml/build-xml';
+import { encodeInChunks } from '../shared/text-codec';
 import { buildNestedTasks } from '../shared/xml/nested-tasks';
 import { listBaselineEntries } from './ganttproject-baseline';
 import { buildGanttProjectCalendars } from './ganttproject-calendar';
@@ -216,7 +217,7 @@ function* writeGanttProject(project: Project): Job<Uint8Array> {
     previous,
     roles: { '@roleset-name': 'Default' },
   };
-  return buildXmlDocument({ project: root }, MARKUP_PATHS);
+  return yield* encodeInChunks(buildXmlDocument({ project: root }, MARKUP_PATHS));
 }
 
 export const ganttProjectWriter: ProjectWriter = {

@@ -1,6 +1,6 @@
 import type { Job } from '../../jobs/job';
 import { extractXerNames, isXer } from '../primavera/xer-encoding';
-import { decodeText, EncodingError } from '../shared/text-codec';
+import { decodeInChunks, EncodingError } from '../shared/text-codec';
 
 export interface EncodingSample {
   /** The value for `ReadOptions.encoding`. */
@@ -56,7 +56,7 @@ export function* listEncodingSamples(fileBytes: Uint8Array): Job<EncodingSample[
   for (const [index, { encoding, label }] of COMMON_ENCODINGS.entries()) {
     yield index / COMMON_ENCODINGS.length;
     try {
-      samples.push({ encoding, label, texts: sampleValues(decodeText(bytes, encoding)) });
+      samples.push({ encoding, label, texts: sampleValues(yield* decodeInChunks(bytes, encoding)) });
     } catch (error) {
       if (!(error instanceof EncodingError)) throw error;
     }

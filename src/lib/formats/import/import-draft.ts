@@ -72,6 +72,7 @@ function* buildResult(draft: ProjectDraft, options: ImportOptions): Job<ImportRe
   const normalized = yield* normalizeDraft(draft, options);
   yield;
   const projects = yield* buildProjects(normalized);
+  yield;
   refuseViolation(findDateRangeViolation(getSchedule(projects.keep)));
   const keep = buildOutcome(draft, normalized, projects.keep);
   yield;

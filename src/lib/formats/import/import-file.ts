@@ -2,7 +2,7 @@ import { estimateProgress, type Job } from '../../jobs/job';
 import { FORMAT_LABELS, type FormatId } from '../shared/format-labels';
 import { readProject } from '../gan/gan-document';
 import type { DraftReader } from '../shared/project-reader';
-import { decodeText } from '../shared/text-codec';
+import { decodeInChunks } from '../shared/text-codec';
 import { detectFormat, type ImportedFile } from './detect-format';
 import { DRAFT_READERS } from './draft-readers';
 import { importDraft, listScheduleWarnings } from './import-draft';
@@ -17,7 +17,7 @@ export interface FileImportResult extends ImportResult {
 
 /** How much of a typical file one step of its import handles. Only the progress bar depends on it. */
 const BYTES_PER_STEP: Record<FormatId, number> = {
-  gan: 300_000,
+  gan: 60_000,
   mpp: 16_000,
   mspdi: 4000,
   xer: 3000,
@@ -32,8 +32,7 @@ const EXTENSION = /(\.ganttproject)?\.\w{1,8}$/i;
 
 /** The copy gets a new project ID, and keeps the `originId` and task IDs that Merge matches on. */
 function* importNativeFile(bytes: Uint8Array, { createId, encoding }: ImportOptions): Job<ImportResult> {
-  const text = decodeText(bytes, encoding);
-  yield;
+  const text = yield* decodeInChunks(bytes, encoding);
   const storedProject = yield* readProject(text);
   const project = { ...storedProject, id: createId() };
   const dateReport = { matchCount: project.tasks.length, adjustedCount: 0, differences: [], uncertainTaskNames: [] };

@@ -4,7 +4,7 @@ import { addToGroup } from '../../collections';
 import type { Job } from '../../jobs/job';
 import { findCountViolation } from '../../model/project-limits';
 import { normalizeTerm } from '../../text/term-index';
-import { decodeText, peekText } from '../shared/text-codec';
+import { decodeInChunks, peekText } from '../shared/text-codec';
 import { refuseViolation, UnreadableFileError } from '../shared/unreadable-file-error';
 import { getEncodingLabel } from './mpx-code-pages';
 import { LINE_BREAK, PROGRAM_NAME, RECORD } from './mpx-fields';
@@ -84,8 +84,7 @@ export function* parseMpxDocument(bytes: Uint8Array, encoding?: string): Job<Mpx
   if (firstRecord === null) throw new UnreadableFileError('It does not begin like an MPX file.');
   const [, separator, firstValues] = firstRecord;
   const [programName = '', , codePage = ''] = splitRows(firstValues, separator)[0] ?? [];
-  const text = decodeText(bytes, encoding ?? getEncodingLabel(codePage));
-  yield;
+  const text = yield* decodeInChunks(bytes, encoding ?? getEncodingLabel(codePage));
   const rows = splitRows(text, separator);
   if (isTruncated(rows, programName === PROGRAM_NAME)) {
     throw new UnreadableFileError(

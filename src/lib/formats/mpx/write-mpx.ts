@@ -8,6 +8,7 @@ import { getMinorDigits } from '../../model/money';
 import type { Project, Resource } from '../../model/types';
 import { getSchedule } from '../../schedule/calculate-schedule';
 import { getDurationStyle } from '../../text/parse-duration';
+import { concatenateBytes } from '../shared/concatenate-bytes';
 import { assignFileIds } from '../shared/file-ids';
 import { formatDecimal } from '../shared/format-decimal';
 import { listFormatLosses } from '../shared/losses/list-losses';
@@ -118,8 +119,10 @@ function* writeMpx(project: Project): Job<Uint8Array> {
     [RECORD.taskFieldNumbers, ...context.fields.map((field) => TASK_FIELDS[field])],
   ]);
   yield;
-  const taskLines = yield* mapInBatches(schedule.tasks, (node) => formatRows(buildTaskRows(context, node)));
-  return codePage.encode(header + taskLines.join(''));
+  const taskLines = yield* mapInBatches(schedule.tasks, (node) =>
+    codePage.encode(formatRows(buildTaskRows(context, node))),
+  );
+  return concatenateBytes([codePage.encode(header)].concat(taskLines));
 }
 
 export const mpxWriter: ProjectWriter = {

@@ -11,7 +11,9 @@ function importPlan(tasks: XmlFields[], projectFields: XmlFields = {}) {
     Duration: 'PT8H0M0S',
     ...task,
   }));
-  const bytes = buildXmlDocument({ Project: { StartDate: '2027-01-04T08:00:00', Tasks: { Task }, ...projectFields } });
+  const bytes = Buffer.from(
+    buildXmlDocument({ Project: { StartDate: '2027-01-04T08:00:00', Tasks: { Task }, ...projectFields } }),
+  );
   const { project, warnings } = importContent(bytes).outcomes.keep;
   return { ...project, rows: listTaskRows(project), warningCodes: warnings.map(({ code }) => code) };
 }

@@ -12,8 +12,8 @@ import { mapRecords, splitRecords } from '../shared/xml/split-records';
 import { getBoolean, getChild, getChildren, getNumber, getText, type XmlElement } from '../shared/xml/xml-element';
 import { getDate } from './mspdi-values';
 import { readCalendar } from './read-calendar';
-import { readAssignment, readResource } from './read-resources';
-import { readTask, type TaskContext } from './read-task';
+import { ASSIGNMENT_ELEMENTS, readAssignment, readResource } from './read-resources';
+import { readTask, TASK_ELEMENTS, type TaskContext } from './read-task';
 
 const RECORD_NAMES = ['Calendar', 'Task', 'Resource', 'Assignment'] as const;
 
@@ -76,13 +76,17 @@ function* readRecords(text: string): Job<ProjectRecords> {
     areActualCostsEntered: getBoolean(root, 'EditableActualCosts'),
     customFields: readCustomFields(root),
     calendars: yield* mapRecords(records.Calendar, readCalendar),
-    tasks: yield* mapRecords(records.Task, (element) => readTask(element, taskContext)),
+    tasks: yield* mapRecords(records.Task, (element) => readTask(element, taskContext), TASK_ELEMENTS),
     resources: yield* mapRecords(records.Resource, readResource),
-    assignments: yield* mapRecords(records.Assignment, (element) => readAssignment(element, minutesPerDay)),
+    assignments: yield* mapRecords(
+      records.Assignment,
+      (element) => readAssignment(element, minutesPerDay),
+      ASSIGNMENT_ELEMENTS,
+    ),
   };
 }
 
 export function* readMspdi(bytes: Uint8Array, options: ReadOptions): Job<ProjectDraft> {
-  const records = yield* readRecords(decodeXml(bytes, options.encoding));
+  const records = yield* readRecords(yield* decodeXml(bytes, options.encoding));
   return yield* buildDraft(records);
 }

@@ -21,6 +21,18 @@ export function readResource(element: XmlElement): ResourceRecord {
   };
 }
 
+/** The elements that `readAssignment` reads. No other reaches the parser. */
+export const ASSIGNMENT_ELEMENTS = [
+  'Assignment',
+  'UID',
+  'TaskUID',
+  'ResourceUID',
+  'Units',
+  'Work',
+  'Cost',
+  'ActualCost',
+];
+
 export function readAssignment(element: XmlElement, minutesPerDay: number): AssignmentRecord {
   return {
     uid: getText(element, 'UID')?.trim(),

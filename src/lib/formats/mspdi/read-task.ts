@@ -10,6 +10,15 @@ export interface TaskContext {
   lookupValues: Map<string | undefined, string | undefined>;
 }
 
+/** The elements that this module reads, at any depth. No other reaches the parser. */
+export const TASK_ELEMENTS = `Task PredecessorLink Baseline ExtendedAttribute OutlineCode
+  PredecessorUID LagFormat LinkLag Type Number Start Finish Duration DurationFormat Cost
+  FieldID Value ValueID OutlineNumber UID ID Name IsNull OutlineLevel WBS Summary
+  Milestone Manual Active ExternalTask IsSubproject ManualStart ManualFinish CalendarUID
+  IgnoreResourceCalendar ConstraintType ConstraintDate Deadline LevelingDelay
+  PercentComplete ActualStart ActualFinish RemainingDuration Stop Resume FixedCost
+  ActualCost Notes`.split(/\s+/);
+
 function readLinks(element: XmlElement): LinkRecord[] {
   return getChildren(element, 'PredecessorLink').flatMap((link) => {
     const predecessorUid = getText(link, 'PredecessorUID')?.trim();

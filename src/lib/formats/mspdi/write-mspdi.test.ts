@@ -9,7 +9,7 @@ import { getChild, getChildren } from '../shared/xml/xml-element';
 import { mspdiWriter } from './write-mspdi';
 
 function writeRecords(project: Project, name: string) {
-  const root = parseXml(decodeXml(runJobSync(mspdiWriter.write(project))));
+  const root = parseXml(runJobSync(decodeXml(runJobSync(mspdiWriter.write(project)))));
   return getChildren(getChild(root, `${name}s`), name);
 }
 

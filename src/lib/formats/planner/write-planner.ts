@@ -6,6 +6,7 @@ import type { Link, ScheduledTask } from '../../schedule/types';
 import { listTaskLinks } from '../shared/file-links';
 import { listFormatLosses } from '../shared/losses/list-losses';
 import type { ProjectWriter } from '../shared/project-writer';
+import { encodeInChunks } from '../shared/text-codec';
 import { buildRecords, buildXmlDocument, type XmlFields } from '../shared/xml/build-xml';
 import { buildNestedTasks } from '../shared/xml/nested-tasks';
 import { calculateEffort, getPlannerRate, type Effort } from './planner-effort';
@@ -144,7 +145,9 @@ function* writePlanner(project: Project): Job<Uint8Array> {
     resources,
     allocations,
   };
-  return buildXmlDocument({ project: root }, ['project.tasks', 'project.resources', 'project.allocations']);
+  return yield* encodeInChunks(
+    buildXmlDocument({ project: root }, ['project.tasks', 'project.resources', 'project.allocations']),
+  );
 }
 
 export const plannerWriter: ProjectWriter = {

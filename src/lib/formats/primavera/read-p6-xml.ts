@@ -41,6 +41,14 @@ function readElement<Kind extends RecordKind>(kind: Kind, element: XmlElement, w
   return readRecord<Kind, string>(getElementFields(kind), (name) => getText(element, name), warnings);
 }
 
+/** Returns the elements that `addRecord` reads of a record; undefined for a calendar, which is kept whole. */
+function listElementNames(kind: RecordKind): string[] | undefined {
+  if (kind === 'calendars') return undefined;
+  const kinds = kind === 'activities' ? [kind, ...ACTIVITY_CHILD_KINDS] : [kind];
+  const fields = kinds.flatMap((each) => getElementFields(each));
+  return ['ObjectId', ...kinds.map((each) => P6_SCHEMA[each].element), ...fields.map(({ source }) => source)];
+}
+
 function addRecord(context: ReadContext, kind: RecordKind, element: XmlElement, projectId: string | undefined): void {
   const { records, warnings } = context;
   const id = getText(element, 'ObjectId')?.trim();
@@ -58,7 +66,7 @@ function addRecord(context: ReadContext, kind: RecordKind, element: XmlElement, 
 function* addRecords(context: ReadContext, markupsByName: Record<string, string[]>, projectId?: string): Job<void> {
   const getMarkups = (kind: RecordKind): string[] => markupsByName[P6_SCHEMA[kind].element];
   yield* mapJobs(LISTED_KINDS, (kind) =>
-    mapRecords(getMarkups(kind), (element) => addRecord(context, kind, element, projectId)),
+    mapRecords(getMarkups(kind), (element) => addRecord(context, kind, element, projectId), listElementNames(kind)),
   );
 }
 
@@ -85,6 +93,6 @@ function* readFile(text: string, warnings: P6Warnings): Job<P6File> {
 
 export function* readP6Xml(bytes: Uint8Array, options: ReadOptions): Job<ProjectDraft> {
   const warnings = createP6Warnings();
-  const file = yield* readFile(decodeXml(bytes, options.encoding), warnings);
+  const file = yield* readFile(yield* decodeXml(bytes, options.encoding), warnings);
   return yield* buildDraft(file, options.projectKey, warnings);
 }

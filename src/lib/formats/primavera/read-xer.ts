@@ -9,7 +9,7 @@ import { decodeXer, getWindowsEncoding } from './xer-encoding';
 import { parseXerTables } from './xer-tables';
 
 export function* readXer(bytes: Uint8Array, options: ReadOptions): Job<ProjectDraft> {
-  const text = decodeXer(bytes, options.encoding ?? getWindowsEncoding(options.languageTag));
+  const text = yield* decodeXer(bytes, options.encoding ?? getWindowsEncoding(options.languageTag));
   const warnings = createP6Warnings();
   const { header, records } = yield* parseXerTables(text, warnings);
   const file = { ...records, currency: findCurrency(header.at(-1)), readWorkTimes: readXerWorkTimes };

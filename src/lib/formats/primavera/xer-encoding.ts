@@ -1,7 +1,7 @@
 import { getBOMEncoding } from '@exodus/bytes/encoding.js';
 
 import type { Job } from '../../jobs/job';
-import { decodeText, peekText } from '../shared/text-codec';
+import { decodeInChunks, peekText } from '../shared/text-codec';
 import { createP6Warnings } from './p6-warnings';
 import { parseXerTables } from './xer-tables';
 
@@ -31,8 +31,8 @@ export function getWindowsEncoding(languageTag = 'en'): string {
  * Decodes by the byte order mark, else by `encoding`. Invalid bytes are replaced, not refused: the table of currency
  * symbols is often invalid in the encoding that suits the names. A carriage return alone becomes a line feed.
  */
-export function decodeXer(bytes: Uint8Array, encoding: string): string {
-  return decodeText(bytes, encoding, { fatal: false }).replace(/\r(?!\n)/g, '\n');
+export function* decodeXer(bytes: Uint8Array, encoding: string): Job<string> {
+  return (yield* decodeInChunks(bytes, encoding, { fatal: false })).replace(/\r(?!\n)/g, '\n');
 }
 
 export function isXer(bytes: Uint8Array): boolean {
@@ -43,7 +43,7 @@ export function isXer(bytes: Uint8Array): boolean {
 export function* extractXerNames(bytes: Uint8Array): Job<Uint8Array> {
   if (getBOMEncoding(bytes) !== null) return bytes;
   // This encoding maps each byte to a character whose low 8 bits are that byte.
-  const { records } = yield* parseXerTables(decodeXer(bytes, 'x-user-defined'), createP6Warnings());
+  const { records } = yield* parseXerTables(yield* decodeXer(bytes, 'x-user-defined'), createP6Warnings());
   const names = [...records.activities, ...records.wbsNodes, ...records.resources].map(({ name }) => name).join('\n');
   return new Uint8Array(names.length).map((_, index) => names.charCodeAt(index));
 }

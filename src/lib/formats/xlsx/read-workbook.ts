@@ -19,11 +19,11 @@ interface Relationship {
 
 const SERIAL_EPOCH_DAY_1904 = toEpochDay('1904-01-01');
 
-function readPartText(parts: PackageParts, path: string): string {
+function* readPartText(parts: PackageParts, path: string): Job<string> {
   const bytes = parts.get(path);
   if (bytes === undefined) throw createDamagedWorkbookError();
   try {
-    return decodeXml(bytes);
+    return yield* decodeXml(bytes);
   } catch {
     // A workbook states its encoding, so no choice of the user would help.
     throw createDamagedWorkbookError();
@@ -31,11 +31,11 @@ function readPartText(parts: PackageParts, path: string): string {
 }
 
 /** Returns the parts that the part at `sourcePath` refers to; an empty path stands for the package. */
-function readRelationships(parts: PackageParts, sourcePath: string): Relationship[] {
+function* readRelationships(parts: PackageParts, sourcePath: string): Job<Relationship[]> {
   const directory = sourcePath.slice(0, sourcePath.lastIndexOf('/') + 1);
   const path = `${directory}_rels/${sourcePath.slice(directory.length)}.rels`;
   if (!parts.has(path)) return [];
-  return getChildren(parseXml(readPartText(parts, path)), 'Relationship').map((element) => {
+  return getChildren(parseXml(yield* readPartText(parts, path)), 'Relationship').map((element) => {
     const target = getText(element, '@Target') ?? '';
     const targetPath = target.startsWith('/') ? target : directory + target;
     const type = (getText(element, '@Type') ?? '').split('/').pop()!;
@@ -45,7 +45,7 @@ function readRelationships(parts: PackageParts, sourcePath: string): Relationshi
 
 function* readSharedStrings(parts: PackageParts, path: string | undefined): Job<string[]> {
   if (path === undefined || !parts.has(path)) return [];
-  const { records } = yield* splitRecords(readPartText(parts, path), ['si']);
+  const { records } = yield* splitRecords(yield* readPartText(parts, path), ['si']);
   return yield* mapRecords(records.si, readRichText);
 }
 
@@ -63,12 +63,12 @@ function listVisibleSheets(workbook: XmlElement, relationships: Relationship[]):
 /** Returns the cells of each visible sheet of an xlsx file. */
 export function* readWorkbook(bytes: Uint8Array): Job<Sheet[]> {
   const parts = yield* unzipParts(bytes);
-  const workbookPath = readRelationships(parts, '').find(({ type }) => type === 'officeDocument')?.path ?? '';
+  const workbookPath = (yield* readRelationships(parts, '')).find(({ type }) => type === 'officeDocument')?.path ?? '';
   if (!workbookPath.includes('workbook') || !parts.has(workbookPath)) {
     throw new UnreadableFileError('It is a zip archive with no Excel workbook in it. Save the table as .xlsx or CSV.');
   }
-  const workbook = parseXml(readPartText(parts, workbookPath));
-  const relationships = readRelationships(parts, workbookPath);
+  const workbook = parseXml(yield* readPartText(parts, workbookPath));
+  const relationships = yield* readRelationships(parts, workbookPath);
   const findPath = (type: string): string | undefined => relationships.find((item) => item.type === type)?.path;
   const stylesPath = findPath('styles');
   const sheetParts = listVisibleSheets(workbook, relationships);
@@ -76,12 +76,15 @@ export function* readWorkbook(bytes: Uint8Array): Job<Sheet[]> {
   const context: WorkbookContext = {
     // A CSV export that was saved as a workbook has one sheet, and still has its guards.
     sharedStrings: sheetParts.length === 1 ? strings.map(unguardFormula) : strings,
-    cellFormats: stylesPath && parts.has(stylesPath) ? readCellFormats(parseXml(readPartText(parts, stylesPath))) : [],
+    cellFormats:
+      stylesPath && parts.has(stylesPath) ? readCellFormats(parseXml(yield* readPartText(parts, stylesPath))) : [],
     serialEpochDay: getBoolean(getChild(workbook, 'workbookPr'), '@date1904')
       ? SERIAL_EPOCH_DAY_1904
       : SERIAL_EPOCH_DAY,
   };
 
-  const sheets = yield* mapJobs(sheetParts, ({ path }) => readWorksheet(readPartText(parts, path), context));
+  const sheets = yield* mapJobs(sheetParts, function* ({ path }) {
+    return yield* readWorksheet(yield* readPartText(parts, path), context);
+  });
   return sheets.map((sheet, index) => ({ ...sheet, name: sheetParts[index].name }));
 }

@@ -32,7 +32,7 @@ function getStoredValue(cell: NonNullable<OutputCell>, { stringIndexes }: Shared
 }
 
 /** Returns the worksheet part for `table`, with a frozen header row. */
-export function* writeWorksheet(table: OutputTable, sharedParts: SharedParts): Job<Uint8Array> {
+export function* writeWorksheet(table: OutputTable, sharedParts: SharedParts): Job<string> {
   const { columns, rows, outlineLevels = [] } = table;
   const columnLetters = columns.map((_, index) => getColumnLetters(index));
   // A column and its header take the alignment of its first value.

@@ -20,7 +20,7 @@ import { zipParts } from './zip-parts';
 interface WorkbookPart {
   path: string;
   type: 'worksheet' | 'styles' | 'sharedStrings';
-  bytes: Uint8Array;
+  markup: string;
 }
 
 const PACKAGE_NAMESPACE = 'http://schemas.openxmlformats.org/package/2006';
@@ -73,7 +73,7 @@ function buildSettingTable(project: Project): OutputTable {
   };
 }
 
-function buildRelationships(targets: { path: string; type: string }[]): Uint8Array {
+function buildRelationships(targets: { path: string; type: string }[]): string {
   const Relationship = targets.map(({ path, type }, index) => ({
     '@Id': `rId${index + 1}`,
     '@Type': `${RELATIONSHIP_NAMESPACE}/${type}`,
@@ -82,7 +82,7 @@ function buildRelationships(targets: { path: string; type: string }[]): Uint8Arr
   return buildXmlDocument({ Relationships: { '@xmlns': `${PACKAGE_NAMESPACE}/relationships`, Relationship } });
 }
 
-function buildContentTypes(parts: WorkbookPart[]): Uint8Array {
+function buildContentTypes(parts: WorkbookPart[]): string {
   const Override = [{ path: 'workbook.xml', type: 'sheet.main' }, ...parts].map(({ path, type }) => ({
     '@PartName': `/xl/${path}`,
     '@ContentType': `${CONTENT_TYPE_PREFIX}.${type}+xml`,
@@ -94,13 +94,13 @@ function buildContentTypes(parts: WorkbookPart[]): Uint8Array {
   return buildXmlDocument({ Types: { '@xmlns': `${PACKAGE_NAMESPACE}/content-types`, Default, Override } });
 }
 
-function buildWorkbook(tables: OutputTable[]): Uint8Array {
+function buildWorkbook(tables: OutputTable[]): string {
   const sheet = tables.map(({ name }, index) => ({ '@name': name, '@sheetId': index + 1, '@r:id': `rId${index + 1}` }));
   const namespaces = { '@xmlns': SPREADSHEET_NAMESPACE, '@xmlns:r': RELATIONSHIP_NAMESPACE };
   return buildXmlDocument({ workbook: { ...namespaces, bookViews: { workbookView: '' }, sheets: { sheet } } });
 }
 
-function* writeSharedStrings(texts: string[]): Job<Uint8Array> {
+function* writeSharedStrings(texts: string[]): Job<string> {
   const markup = yield* buildRecords('si', texts, (text) => ({
     t: { '@xml:space': 'preserve', '#text': escapeCellText(limitCellText(text)) },
   }));
@@ -111,31 +111,31 @@ function* writeSharedStrings(texts: string[]): Job<Uint8Array> {
 function* writeParts(tables: OutputTable[], currency: string): Job<WorkbookPart[]> {
   const sharedParts: SharedParts = { styles: createStyleTable(currency), stringIndexes: new Map() };
   const worksheets = yield* mapJobs(tables, (table) => writeWorksheet(table, sharedParts));
-  const stringBytes = yield* writeSharedStrings([...sharedParts.stringIndexes.keys()]);
+  const sharedStrings = yield* writeSharedStrings([...sharedParts.stringIndexes.keys()]);
   return [
-    ...worksheets.map((bytes, index): WorkbookPart => ({
+    ...worksheets.map((markup, index): WorkbookPart => ({
       path: `worksheets/sheet${index + 1}.xml`,
       type: 'worksheet',
-      bytes,
+      markup,
     })),
-    { path: 'sharedStrings.xml', type: 'sharedStrings', bytes: stringBytes },
+    { path: 'sharedStrings.xml', type: 'sharedStrings', markup: sharedStrings },
     {
       path: 'styles.xml',
       type: 'styles',
-      bytes: buildXmlDocument({ styleSheet: sharedParts.styles.buildStyleSheet() }),
+      markup: buildXmlDocument({ styleSheet: sharedParts.styles.buildStyleSheet() }),
     },
   ];
 }
 
 export function* writeWorkbook(tables: OutputTable[], currency: string): Job<Uint8Array> {
   const parts = yield* writeParts(tables, currency);
-  const files: Record<string, Uint8Array> = {
+  const files: Record<string, string> = {
     '[Content_Types].xml': buildContentTypes(parts),
     '_rels/.rels': buildRelationships([{ path: 'xl/workbook.xml', type: 'officeDocument' }]),
     'xl/workbook.xml': buildWorkbook(tables),
     'xl/_rels/workbook.xml.rels': buildRelationships(parts),
   };
-  for (const { path, bytes } of parts) files[`xl/${path}`] = bytes;
+  for (const { path, markup } of parts) files[`xl/${path}`] = markup;
   return yield* zipParts(files);
 }
 

@@ -1,7 +1,7 @@
 import { XMLBuilder, type XmlBuilderOptions } from 'fast-xml-parser';
 
 import { mapInBatches, type Job } from '../../../jobs/job';
-import { encodeUtf8, removeControlCharacters } from '../text-codec';
+import { removeControlCharacters } from '../text-codec';
 import { MAX_XML_DEPTH } from './parse-xml';
 import { ATTRIBUTE_PREFIX } from './xml-element';
 
@@ -64,10 +64,10 @@ export function* buildRecords<Item>(
 }
 
 /**
- * Returns `document`, whose one key is the root element, as UTF-8 with a declaration. All text is escaped, except that
+ * Returns `document`, whose one key is the root element, with a declaration. All text is escaped, except that
  * of the elements at `markupPaths` (such as `Project.Tasks`), whose value is the result of `buildRecords`.
  */
-export function buildXmlDocument(document: XmlFields, markupPaths: string[] = []): Uint8Array {
+export function buildXmlDocument(document: XmlFields, markupPaths: string[] = []): string {
   const builder = new XMLBuilder({ ...BUILDER_OPTIONS, stopNodes: markupPaths });
-  return encodeUtf8(`${DECLARATION}${builder.build(document)}\n`);
+  return `${DECLARATION}${builder.build(document)}\n`;
 }

@@ -75,8 +75,7 @@ export function* parseNestedDocument<Name extends string>(
   bytes: Uint8Array,
   { linkName, recordNames, encoding }: { linkName: string; recordNames: readonly Name[]; encoding?: string },
 ): Job<NestedDocument<Name>> {
-  const text = decodeXml(bytes, encoding);
-  yield;
+  const text = yield* decodeXml(bytes, encoding);
   refuseViolation(
     findCountViolation({
       taskCount: countElements(text, 'task'),

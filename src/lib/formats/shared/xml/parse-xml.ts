@@ -1,7 +1,8 @@
 import { XMLParser, XMLValidator } from 'fast-xml-parser';
 
+import type { Job } from '../../../jobs/job';
 import { LIMITS } from '../../../model/limits';
-import { decodeText, peekText } from '../text-codec';
+import { decodeInChunks, peekText } from '../text-codec';
 import { UnreadableFileError } from '../unreadable-file-error';
 import { ATTRIBUTE_PREFIX, getChild, getChildren, type XmlElement } from './xml-element';
 import { ENTITY_DECODER } from './xml-entities';
@@ -30,8 +31,8 @@ const parser = new XMLParser({
 });
 
 /** Decodes by the byte order mark, else by the user's `encoding`, else by the XML declaration, else as UTF-8. */
-export function decodeXml(bytes: Uint8Array, encoding?: string): string {
-  return decodeText(bytes, encoding ?? DECLARED_ENCODING.exec(peekText(bytes))?.[1]).trimStart();
+export function* decodeXml(bytes: Uint8Array, encoding?: string): Job<string> {
+  return (yield* decodeInChunks(bytes, encoding ?? DECLARED_ENCODING.exec(peekText(bytes))?.[1])).trimStart();
 }
 
 export function createDamagedXmlError(): UnreadableFileError {

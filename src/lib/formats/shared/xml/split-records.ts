@@ -79,18 +79,39 @@ export function* splitRecords<Name extends string>(text: string, names: readonly
 /** Each call of the parser has a fixed cost, so small records share one. This much markup takes a few milliseconds. */
 const BATCH_LENGTH = 4096;
 
-/** Parses `records` a few at a time, so that only the results of `readRecord` stay in memory. */
+/** Bounds the search for an end tag, which a damaged file can lack. A larger element is left to the parser. */
+const MAX_INNER_TAG_COUNT = 40;
+
+/**
+ * Returns a function that removes each element whose name is not in `names`. Most fields of a desktop program's record
+ * are never read, and removing one is several times as fast as parsing it.
+ */
+function createElementFilter(names: readonly string[]): (markup: string) => string {
+  const startTag = `<(?!(?:${names.join('|')})>)(\\w+)>`;
+  const content = `[^<]*(?:<(?!/\\1>)[^<]*){0,${MAX_INNER_TAG_COUNT}}`;
+  const otherElement = new RegExp(`${startTag}${content}</\\1>\\s*`, 'g');
+  // Tags inside a CDATA section are text.
+  return (markup) => (markup.includes('<![CDATA[') ? markup : markup.replace(otherElement, ''));
+}
+
+/**
+ * Parses `records` a few at a time, so that only the results of `readRecord` stay in memory. With `elementNames`, which
+ * includes the record's own, it skips the other elements at any depth.
+ */
 export function* mapRecords<Result>(
   records: readonly string[],
   readRecord: (record: XmlElement, index: number) => Result,
+  elementNames?: readonly string[],
 ): Job<Result[]> {
+  const filterElements = elementNames && createElementFilter(elementNames);
   const results: Result[] = [];
   while (results.length < records.length) {
     let endIndex = results.length;
     for (let length = 0; length < BATCH_LENGTH && endIndex < records.length; endIndex++) {
       length += records[endIndex].length;
     }
-    for (const element of parseRecords(records.slice(results.length, endIndex))) {
+    const batch = records.slice(results.length, endIndex);
+    for (const element of parseRecords(filterElements ? batch.map(filterElements) : batch)) {
       results.push(readRecord(element, results.length));
     }
     yield;

@@ -1,7 +1,7 @@
 import { matchReason } from '@test/builders/file-exchange';
 
 import { runJobSync } from '../../../jobs/job';
-import { encodeUtf8, EncodingError } from '../text-codec';
+import { EncodingError } from '../text-codec';
 import { buildRecords, buildXmlDocument } from './build-xml';
 import { decodeXml, parseXml } from './parse-xml';
 import { mapRecords, splitRecords } from './split-records';
@@ -48,11 +48,11 @@ describe('parsing', () => {
   test('decodes in the declared encoding', () => {
     const bytes = Buffer.from('<?xml version="1.0" encoding="ISO-8859-1"?><a>é</a>', 'latin1');
 
-    expect(getText(parseXml(decodeXml(bytes)))).toBe('é');
+    expect(getText(parseXml(runJobSync(decodeXml(bytes))))).toBe('é');
   });
 
   test('names the encoding when the text is not in the declared one', () => {
-    expect(() => decodeXml(Buffer.from('<a>é</a>', 'latin1'))).toThrow(EncodingError);
+    expect(() => runJobSync(decodeXml(Buffer.from('<a>é</a>', 'latin1')))).toThrow(EncodingError);
   });
 });
 
@@ -94,8 +94,8 @@ describe('splitRecords', () => {
 describe('building', () => {
   const buildAndParse = (text: string) => {
     const markup = runJobSync(buildRecords('item', [text], (item) => ({ '@name': item, note: item })));
-    const bytes = buildXmlDocument({ root: { title: text, items: markup } }, ['root.items']);
-    const root = parseXml(decodeXml(bytes));
+    const document = buildXmlDocument({ root: { title: text, items: markup } }, ['root.items']);
+    const root = parseXml(document);
     const [item] = getChildren(getChild(root, 'items'), 'item');
     return [getText(root, 'title'), getText(item, '@name'), getText(item, 'note')];
   };
@@ -109,6 +109,18 @@ describe('building', () => {
   });
 
   test('omits undefined fields', () => {
-    expect(buildXmlDocument({ a: { '@b': undefined, c: undefined } }).slice(-5)).toEqual(encodeUtf8('<a/>\n'));
+    expect(buildXmlDocument({ a: { '@b': undefined, c: undefined } }).slice(-5)).toBe('<a/>\n');
+  });
+});
+
+describe('mapRecords with elementNames', () => {
+  const readRecord = (markup: string) => runJobSync(mapRecords([markup], (record) => record, ['Task', 'Name']))[0];
+
+  test('skips other elements with their children', () => {
+    expect(readRecord('<Task><Type>1</Type><Data><Name>B</Name></Data><Name>A</Name></Task>')).toEqual({ Name: 'A' });
+  });
+
+  test('keeps tags inside a CDATA section', () => {
+    expect(readRecord('<Task><Name><![CDATA[<b>A</b>]]></Name></Task>')).toEqual({ Name: '<b>A</b>' });
   });
 });
