@@ -10,6 +10,16 @@ export function memoizeByReference<Key extends object, Value>(compute: (key: Key
   };
 }
 
+/** `memoizeByReference` for a function of two arguments. */
+export function memoizeByReferencePair<First extends object, Second extends object, Value>(
+  compute: (first: First, second: Second) => Value,
+): (first: First, second: Second) => Value {
+  const getMemoized = memoizeByReference((first: First) =>
+    memoizeByReference((second: Second) => compute(first, second)),
+  );
+  return (first, second) => getMemoized(first)(second);
+}
+
 /** Exceeds the 84,006 supported dates, so that a cache keyed by date is never cleared by valid input. */
 export const MAX_CACHE_SIZE = 100_000;
 

@@ -1,20 +1,16 @@
-import { memoizeByReference } from '../memoize';
+import { memoizeByReference, memoizeByReferencePair } from '../memoize';
 import { listInheritedCalendars } from '../model/calendars';
 import type { Calendar, CalendarRules, Project, Resource, Task } from '../model/types';
 import { applyRules, hasWorkingWeek, intersectPatterns, type WorkPattern } from './work-pattern';
 import { getWorkingTime, type WorkingTime } from './working-time';
 
 type ProjectCalendars = Pick<Project, 'calendars' | 'calendarId'>;
+type TaskCalendar = Pick<Task, 'calendarId' | 'ignoresResourceCalendars'>;
 
 const getRootPattern = memoizeByReference((rules: CalendarRules) => applyRules(rules));
 
-const getRuleApplier = memoizeByReference((base: WorkPattern) =>
-  memoizeByReference((rules: CalendarRules) => applyRules(rules, base)),
-);
-
-const getIntersector = memoizeByReference((first: WorkPattern) =>
-  memoizeByReference((second: WorkPattern) => intersectPatterns(first, second)),
-);
+const getDerivedPattern = memoizeByReferencePair((base: WorkPattern, rules: CalendarRules) => applyRules(rules, base));
+const getIntersection = memoizeByReferencePair(intersectPatterns);
 
 const getPatternsById = memoizeByReference((calendars: readonly Calendar[]) => {
   const patterns = new Map<string, WorkPattern>();
@@ -22,7 +18,7 @@ const getPatternsById = memoizeByReference((calendars: readonly Calendar[]) => {
     const [root, ...derived] = listInheritedCalendars(calendars, calendar)!.reverse();
     patterns.set(
       calendar.id,
-      derived.reduce((base, rules) => getRuleApplier(base)(rules), getRootPattern(root)),
+      derived.reduce((base, rules) => getDerivedPattern(base, rules), getRootPattern(root)),
     );
   }
   return patterns;
@@ -42,24 +38,24 @@ export function getCalendarTime(project: ProjectCalendars, calendarId: string | 
 /** Returns when `resource` works by its own calendar, or else by the project's. Its week can be empty. */
 export function getResourcePattern(project: ProjectCalendars, { calendar }: Pick<Resource, 'calendar'>): WorkPattern {
   const base = getCalendarPattern(project, calendar?.baseId ?? null);
-  return calendar === null ? base : getRuleApplier(base)(calendar);
+  return calendar === null ? base : getDerivedPattern(base, calendar);
 }
 
-function getAssignmentPattern(project: ProjectCalendars, task: Task, resource: Resource): WorkPattern {
+function getAssignmentPattern(project: ProjectCalendars, task: TaskCalendar, resource: Resource): WorkPattern {
   const taskPattern = getCalendarPattern(project, task.calendarId);
   if (resource.calendar === null || resource.type !== 'work' || task.ignoresResourceCalendars) return taskPattern;
   const resourcePattern = getResourcePattern(project, resource);
   const isUnrestricted = task.calendarId === null || resourcePattern === taskPattern;
-  return isUnrestricted ? resourcePattern : getIntersector(taskPattern)(resourcePattern);
+  return isUnrestricted ? resourcePattern : getIntersection(taskPattern, resourcePattern);
 }
 
 /** Returns whether the calendars of `task` and `resource` have working time in common every week. */
-export function sharesWorkingTime(project: ProjectCalendars, task: Task, resource: Resource): boolean {
+export function sharesWorkingTime(project: ProjectCalendars, task: TaskCalendar, resource: Resource): boolean {
   return hasWorkingWeek(getAssignmentPattern(project, task, resource));
 }
 
 /** Returns the calendar that `resource` works on `task` by. When they share no time, it is the task's. */
-export function getAssignmentTime(project: ProjectCalendars, task: Task, resource: Resource): WorkingTime {
+export function getAssignmentTime(project: ProjectCalendars, task: TaskCalendar, resource: Resource): WorkingTime {
   const pattern = getAssignmentPattern(project, task, resource);
   return hasWorkingWeek(pattern) ? getWorkingTime(pattern) : getCalendarTime(project, task.calendarId);
 }

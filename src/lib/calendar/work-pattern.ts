@@ -1,4 +1,4 @@
-import { memoizeByReference } from '../memoize';
+import { memoizeByReferencePair } from '../memoize';
 import { WEEKDAYS } from '../model/calendars';
 import type { CalendarException, CalendarRules, TimeInterval } from '../model/types';
 import { getWeekday, toEpochDay, type EpochDay } from './epoch-day';
@@ -45,7 +45,19 @@ export function applyRules(rules: CalendarRules, base: WorkPattern = EMPTY_PATTE
   return { week, dates };
 }
 
-function intersectIntervals(first: readonly TimeInterval[], second: readonly TimeInterval[]): TimeInterval[] {
+type Intervals = readonly TimeInterval[];
+
+function containsIntervals(outer: Intervals, inner: Intervals): boolean {
+  return (
+    outer === inner ||
+    inner.length === 0 ||
+    inner.every(({ start, end }) => outer.some((interval) => interval.start <= start && end <= interval.end))
+  );
+}
+
+/** Returns `second` itself when `first` contains it. */
+function intersectIntervals(first: Intervals, second: Intervals): Intervals {
+  if (containsIntervals(first, second)) return second;
   return first
     .flatMap((outer) =>
       second.map((inner) => ({ start: Math.max(outer.start, inner.start), end: Math.min(outer.end, inner.end) })),
@@ -54,20 +66,35 @@ function intersectIntervals(first: readonly TimeInterval[], second: readonly Tim
 }
 
 // Resources that differ only in their days off share a week, and so share its intersection and its tables.
-const getWeekIntersector = memoizeByReference((first: WorkPattern['week']) =>
-  memoizeByReference((second: WorkPattern['week']) =>
-    first.map((intervals, weekday) => intersectIntervals(intervals, second[weekday])),
-  ),
-);
+const intersectWeeks = memoizeByReferencePair((first: WorkPattern['week'], second: WorkPattern['week']) => {
+  const week = first.map((intervals, weekday) => intersectIntervals(intervals, second[weekday]));
+  return week.every((intervals, weekday) => intervals === second[weekday]) ? second : week;
+});
 
-/** Returns the time at which both patterns work. */
+/** Returns whether `outer` works whenever `inner` does, on the days that override either week. */
+function containsDates(outer: WorkPattern, inner: WorkPattern): boolean {
+  let isContained = true;
+  outer.dates.forEach((intervals, day) => {
+    isContained &&= containsIntervals(intervals, getDayIntervals(inner, day));
+  });
+  inner.dates.forEach((intervals, day) => {
+    isContained &&= intervals.length === 0 || containsIntervals(getDayIntervals(outer, day), intervals);
+  });
+  return isContained;
+}
+
+/**
+ * Returns the time at which both patterns work. That is `second` itself when `first` works whenever it does, as a
+ * seven-day task calendar does for most resources.
+ */
 export function intersectPatterns(first: WorkPattern, second: WorkPattern): WorkPattern {
-  const dates = new Map<EpochDay, readonly TimeInterval[]>();
-  first.dates.forEach((intervals, day) => {
-    dates.set(day, intervals.length === 0 ? intervals : intersectIntervals(intervals, getDayIntervals(second, day)));
-  });
-  second.dates.forEach((intervals, day) => {
-    if (!dates.has(day)) dates.set(day, intersectIntervals(intervals, first.week[getWeekday(day)]));
-  });
-  return { week: getWeekIntersector(first.week)(second.week), dates };
+  const week = intersectWeeks(first.week, second.week);
+  if (week === second.week && containsDates(first, second)) return second;
+  const dates = new Map<EpochDay, Intervals>();
+  const addDate = (_intervals: Intervals, day: EpochDay): void => {
+    dates.set(day, intersectIntervals(getDayIntervals(first, day), getDayIntervals(second, day)));
+  };
+  first.dates.forEach(addDate);
+  second.dates.forEach(addDate);
+  return { week, dates };
 }

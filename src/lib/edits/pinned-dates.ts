@@ -4,7 +4,8 @@ import { getFinishDay, toFinishInstant, toStartInstant, toStoredDate } from '../
 import type { WorkingOffset } from '../calendar/working-time';
 import { getTaskIndex } from '../model/outline';
 import type { DateRange, IsoDate, Project, StoredDate, Task } from '../model/types';
-import { createTimingResolver, getFinishOffset } from '../schedule/timing';
+import { getFinishOffset } from '../schedule/timing';
+import { createTimingResolver } from '../schedule/timing-resolver';
 import type { ScheduledTask, Timing } from '../schedule/types';
 
 /** Passes a duration of one minute, so that a summary gets its calendar as its axis too. */

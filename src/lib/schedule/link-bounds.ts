@@ -70,10 +70,11 @@ export function getLinkOffset(network: Network, link: Link, { timing }: Schedule
   if (predecessor.timing === timing && timing.isLagOnAxis && !link.isElapsed) {
     return (link.isFromFinish ? predecessor.finishOffset : predecessor.startOffset) + link.lagMinutes;
   }
-  if (link.lagMinutes === 0 && !network.options.retainsLogic) {
-    return timing.axis.toOffset(link.isFromFinish ? predecessor.finishInstant : predecessor.startInstant);
+  const { axis } = timing;
+  if (!network.options.retainsLogic && (link.lagMinutes === 0 || getLagTime(network, link) === axis)) {
+    return axis.toOffset(link.isFromFinish ? predecessor.finishInstant : predecessor.startInstant) + link.lagMinutes;
   }
-  return timing.axis.toOffset(getLinkInstant(network, link));
+  return axis.toOffset(getLinkInstant(network, link));
 }
 
 /** Returns the latest instant that `link` can leave from and still reach no later than `instant`. */

@@ -6,7 +6,7 @@ import { MINUTES_PER_DAY } from '../model/calendars';
 import { getOutline, NO_PARENT } from '../model/outline';
 import type { Project, Task } from '../model/types';
 import { getAppliedCutoff } from './reference-date';
-import { createTimingResolver } from './timing';
+import { createTimingResolver } from './timing-resolver';
 import type { Graph, Network, ScheduledTask } from './types';
 
 /** A task as the passes write to it. No module outside `schedule/` may use this type. */
@@ -29,7 +29,7 @@ export type NodeNetwork = Network<TaskNode>;
 
 const NO_CHILDREN: TaskNode[] = [];
 
-export function getRemainingMinutes(project: Project, task: Task, durationMinutes: number): number {
+function getRemainingMinutes(project: Project, task: Task, durationMinutes: number): number {
   if (task.actualFinish !== null) return 0;
   if (task.remainingWork !== null) return toMinutes(project, task.remainingWork.days, task.isElapsed);
   return Math.round((durationMinutes * (100 - task.percentComplete)) / 100);
@@ -71,40 +71,47 @@ function createBlankNode(): TaskNode {
   };
 }
 
-function createNodes(project: Project, { incomingLinks, outgoingLinks, activeFlags }: Graph): TaskNode[] {
-  const { tasks } = project;
+/** Returns a function that puts a task of `project` on its node, with the values that follow from its fields. */
+export function createTaskSetter(project: Project): (node: TaskNode, task: Task) => void {
   const { round } = Math;
-  const { parentIndexes } = getOutline(tasks);
   const resolveTiming = createTimingResolver(project);
   const minutesPerDay = getMinutesPerDay(project);
+  return (node, task) => {
+    node.task = task;
+    if (task.type === 'summary') {
+      node.isSummary = true;
+      node.timing = resolveTiming(task, node.index, 0);
+      return;
+    }
+    const durationMinutes = round(task.durationDays * (task.isElapsed ? MINUTES_PER_DAY : minutesPerDay));
+    const isAllRemaining = task.percentComplete === 0 && task.remainingWork === null;
+    node.timing = resolveTiming(task, node.index, durationMinutes);
+    node.durationMinutes = durationMinutes;
+    node.remainingMinutes = isAllRemaining ? durationMinutes : getRemainingMinutes(project, task, durationMinutes);
+    node.percentComplete = task.percentComplete;
+  };
+}
+
+function createNodes(project: Project, { incomingLinks, outgoingLinks, activeFlags }: Graph): TaskNode[] {
+  const { tasks } = project;
+  const { parentIndexes } = getOutline(tasks);
+  const setTask = createTaskSetter(project);
   const nodes = new Array<TaskNode>(tasks.length);
   for (let index = 0, count = tasks.length; index < count; index++) {
-    const task = tasks[index];
     const node = createBlankNode();
     nodes[index] = node;
     node.index = index;
-    node.task = task;
     node.children = NO_CHILDREN;
     node.isActive = activeFlags[index];
     node.incomingLinks = incomingLinks[index];
     node.outgoingLinks = outgoingLinks[index];
-    if (task.type === 'summary') {
-      node.isSummary = true;
-      node.timing = resolveTiming(task, index, 0);
-    } else {
-      const durationMinutes = round(task.durationDays * (task.isElapsed ? MINUTES_PER_DAY : minutesPerDay));
-      const isAllRemaining = task.percentComplete === 0 && task.remainingWork === null;
-      node.timing = resolveTiming(task, index, durationMinutes);
-      node.durationMinutes = durationMinutes;
-      node.remainingMinutes = isAllRemaining ? durationMinutes : getRemainingMinutes(project, task, durationMinutes);
-      node.percentComplete = task.percentComplete;
-    }
+    setTask(node, tasks[index]);
     const parentIndex = parentIndexes[index];
     if (parentIndex === NO_PARENT) continue;
     const parent = nodes[parentIndex];
     node.parent = parent;
     if (parentIndex === index - 1) parent.children = [node];
-    else parent.children.push(node);
+    else parent.children[parent.children.length] = node;
   }
   return nodes;
 }

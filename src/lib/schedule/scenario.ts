@@ -1,11 +1,10 @@
-import { getMinutesPerDay, toMinutes } from '../calendar/durations';
+import { getMinutesPerDay } from '../calendar/durations';
 import type { Instant } from '../calendar/instant';
 import type { Dependency, Project, Task } from '../model/types';
 import { completeSchedule } from './calculate-schedule';
 import { runForwardPass, runForwardStep } from './forward-pass';
 import { buildGraph, createLink } from './graph';
-import { buildNetwork, getRemainingMinutes } from './network';
-import { createTimingResolver } from './timing';
+import { buildNetwork, createTaskSetter } from './network';
 import type { Extent, Link, Network, Schedule, Step } from './types';
 
 /** The fields that leave the graph as it is. */
@@ -38,7 +37,7 @@ export interface Scenario {
 export function createScenario(project: Project): Scenario {
   const network = buildNetwork(project, buildGraph(project));
   const { tasks, graph } = network;
-  const resolveTiming = createTimingResolver(project);
+  const setTask = createTaskSetter(project);
   const changedDependencies = new Map<string, Dependency>();
   const entryStepIndexes = new Array<number>(tasks.length).fill(0);
   graph.steps.forEach(({ kind, taskIndex }, stepIndex) => {
@@ -49,14 +48,7 @@ export function createScenario(project: Project): Scenario {
 
   function updateTask(taskIndex: number, changes: TaskChanges): void {
     const node = tasks[taskIndex];
-    const task = { ...node.task, ...changes };
-    const durationMinutes = toMinutes(project, task.durationDays, task.isElapsed);
-    const timing = resolveTiming(task, taskIndex, durationMinutes);
-    node.task = task;
-    node.timing = timing;
-    node.durationMinutes = durationMinutes;
-    node.remainingMinutes = getRemainingMinutes(project, task, durationMinutes);
-    node.percentComplete = task.percentComplete;
+    setTask(node, { ...node.task, ...changes });
     firstStaleStep = Math.min(firstStaleStep, entryStepIndexes[taskIndex]);
   }
 
