@@ -3,11 +3,12 @@ import type { Assignment, Project, RemainingWork, Task } from '../model/types';
 import { resizePinnedDates } from './pinned-dates';
 import { replaceTaskFields } from './save-record';
 
+/** Returns the same list when nothing is scaled, so that what is memoized by it stays valid. */
 function scaleWork({ assignments }: Project, taskId: string, factor: number): Assignment[] {
+  const hasOwnWork = (assignment: Assignment): boolean => assignment.workHours !== null && assignment.taskId === taskId;
+  if (!assignments.some(hasOwnWork)) return assignments;
   return assignments.map((assignment) =>
-    assignment.taskId === taskId && assignment.workHours !== null
-      ? { ...assignment, workHours: assignment.workHours * factor }
-      : assignment,
+    hasOwnWork(assignment) ? { ...assignment, workHours: assignment.workHours! * factor } : assignment,
   );
 }
 

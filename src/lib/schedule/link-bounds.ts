@@ -65,13 +65,9 @@ export function getLinkInstant(network: Network, link: Link): Instant {
 }
 
 /** `getLinkInstant` on the axis of `successor`. */
-export function getLinkOffset(network: Network, link: Link, { timing }: ScheduledTask): WorkingOffset {
-  const predecessor = network.tasks[link.predecessorIndex];
-  if (predecessor.timing === timing && timing.isLagOnAxis && !link.isElapsed) {
-    return (link.isFromFinish ? predecessor.finishOffset : predecessor.startOffset) + link.lagMinutes;
-  }
-  const { axis } = timing;
+export function getLinkOffset(network: Network, link: Link, { timing: { axis } }: ScheduledTask): WorkingOffset {
   if (!network.options.retainsLogic && (link.lagMinutes === 0 || getLagTime(network, link) === axis)) {
+    const predecessor = network.tasks[link.predecessorIndex];
     return axis.toOffset(link.isFromFinish ? predecessor.finishInstant : predecessor.startInstant) + link.lagMinutes;
   }
   return axis.toOffset(getLinkInstant(network, link));

@@ -7,13 +7,19 @@ import { getStartOffset } from './timing';
 
 /** Sets the bound of `node` from the project start, its ancestors and its links, for work lasting `minutes`. */
 export function applyLinkBounds(network: NodeNetwork, node: TaskNode, minutes: number): void {
+  const { tasks } = network;
   const { parent, timing } = node;
+  const { isLagOnAxis } = timing;
   let boundOffset = timing.axis.toMemoizedOffset(parent === null ? network.projectStartInstant : parent.boundOffset);
   let boundDriver = parent === null ? PROJECT_START_DRIVER : parent.boundDriver;
   const links = network.graph.drivingLinks[node.index];
   for (let index = 0, count = links.length; index < count; index++) {
     const link = links[index];
-    const linkOffset = getLinkOffset(network, link, node);
+    const predecessor = tasks[link.predecessorIndex];
+    const linkOffset =
+      predecessor.timing === timing && isLagOnAxis && !link.isElapsed
+        ? (link.isFromFinish ? predecessor.finishOffset : predecessor.startOffset) + link.lagMinutes
+        : getLinkOffset(network, link, node);
     const offset = link.isToFinish ? getStartOffset(timing, linkOffset, minutes) : linkOffset;
     if (offset <= boundOffset) continue;
     boundOffset = offset;

@@ -56,16 +56,14 @@ function createCalendarTimings(project: Project, calendarId: string | null, ordi
   };
 }
 
-/** By task index, its work resources. Null when it has none, or when no resource of the project has a calendar. */
-type TaskResources = (Resource[] | null)[];
-
+/** Returns the work resources of each task, by task index; an empty list when no resource has a calendar. */
 function listTaskResources(
   { indexById }: Outline,
   resources: readonly Resource[],
   assignments: readonly Assignment[],
-): TaskResources {
-  const taskResources: TaskResources = new Array(indexById.size).fill(null);
-  if (resources.every(({ calendar }) => calendar === null)) return taskResources;
+): (Resource[] | null)[] {
+  if (resources.every(({ calendar }) => calendar === null)) return [];
+  const taskResources = new Array<Resource[] | null>(indexById.size).fill(null);
   const resourcesById = new Map(resources.map((resource) => [resource.id, resource]));
   for (let index = 0, count = assignments.length; index < count; index++) {
     const resource = resourcesById.get(assignments[index].resourceId)!;
@@ -107,12 +105,13 @@ export function createTimingResolver(
   const projectTimings = createTimings(null);
   const timingsById = new Map(project.calendars.map(({ id }) => [id, createTimings(id)]));
   const taskResources = getTaskResourceLister(getOutline(project.tasks))(project.resources, project.assignments);
+  const hasResourceCalendars = taskResources.length > 0;
   const { retainsLogic } = project.options;
 
   return (task, taskIndex, durationMinutes) => {
     const timings = task.calendarId === null ? projectTimings : timingsById.get(task.calendarId)!;
     if (durationMinutes === 0 || task.isElapsed) return timings.elapsed;
-    const resources = taskResources[taskIndex];
+    const resources = hasResourceCalendars ? taskResources[taskIndex] : null;
     if (resources !== null && !task.ignoresResourceCalendars) {
       const timing = getTeamTiming(timings, resources);
       if (timing !== timings.ordinary) return timing;
