@@ -5,8 +5,9 @@ export const lightColors = {
   surface: '#FFFFFF',
   /** Cards, tracks and other low-contrast fills that sit on `surface`. */
   surfaceMuted: '#F5F7F3',
-  /** Floating cards, sheets and the selected segment. */
+  /** Floating cards and dialogs. */
   surfaceRaised: '#FFFFFF',
+  selectedSegment: '#FFFFFF',
   nonWorkingDay: '#F3F5F1',
   text: '#171C19',
   textSecondary: '#5F6962',
@@ -66,10 +67,11 @@ export const darkColors: Colors = {
   surface: '#161B18',
   surfaceMuted: '#1F2622',
   surfaceRaised: '#222925',
+  selectedSegment: '#46524A',
   nonWorkingDay: '#1B211D',
   text: '#E9EEEA',
   textSecondary: '#9BA69F',
-  separator: '#2A322D',
+  separator: '#333D37',
   gridLine: 'rgba(200, 235, 210, 0.07)',
   accent: '#7CCBA8',
   onAccent: '#0B1F17',

@@ -9,7 +9,6 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { FieldError } from '@/components/common/FieldError';
 import { Header } from '@/components/common/Header';
 import { Screen } from '@/components/common/Screen';
-import { createThemedStyles } from '@/components/common/theme-context';
 import { ImpactPreview } from '@/components/impact/ImpactPreview';
 import { UpdateDateChip } from '@/components/update/UpdateDateChip';
 import { UpdateRow } from '@/components/update/UpdateRow';
@@ -27,7 +26,6 @@ import { useProject } from '@/state/project-context';
 import { spacing } from '@/theme';
 
 export function UpdateScreen(): ReactNode {
-  const styles = useStyles();
   const project = useProject();
   const { formatDay, formatNumber } = useDisplayFormat();
   const [draft, changeDraft] = useUpdateDraft(project);
@@ -90,7 +88,6 @@ export function UpdateScreen(): ReactNode {
               onChange={changeDraft}
             />
           )}
-          style={styles.list}
           maintainVisibleContentPosition={{ disabled: true }}
           ListHeaderComponent={
             <AppText variant="caption" color="textSecondary" style={styles.count}>
@@ -103,16 +100,13 @@ export function UpdateScreen(): ReactNode {
   );
 }
 
-const useStyles = createThemedStyles((colors) =>
-  StyleSheet.create({
-    list: { borderBottomWidth: StyleSheet.hairlineWidth, borderBottomColor: colors.separator },
-    toolbar: {
-      flexDirection: 'row',
-      flexWrap: 'wrap',
-      justifyContent: 'space-between',
-      columnGap: spacing.sm,
-      paddingHorizontal: spacing.lg,
-    },
-    count: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
-  }),
-);
+const styles = StyleSheet.create({
+  toolbar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+  },
+  count: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+});

@@ -99,7 +99,7 @@ describe('Finish confidence', () => {
   test('can target a milestone', async () => {
     await renderProject(PLAN, 'confidence');
 
-    await pressControl(/^For, /);
+    await pressControl(/^Looking at, /);
     await pressText('Handover');
     await advanceTime(500);
 

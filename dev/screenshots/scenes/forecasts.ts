@@ -62,3 +62,10 @@ test('impact of a delete', async ({ page }) => {
   await tapButton(page, 'Delete');
   await captureScreen(page, 'impact-close-chain');
 });
+
+for (const path of ['recover', 'confidence']) {
+  test(`${path} of a plan with no tasks`, async ({ page }) => {
+    await openProject(page, buildProject(), path);
+    await captureScreen(page, `${path}-empty`);
+  });
+}

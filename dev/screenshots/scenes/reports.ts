@@ -1,4 +1,5 @@
 import { test } from '@playwright/test';
+import { buildProject } from '@test/builders/build-project';
 import { buildExample } from '@test/builders/example-project';
 
 import { getResourceAssignments } from '@/lib/model/assignment-index';
@@ -33,3 +34,10 @@ test('weekly report', async ({ page }) => {
   await page.getByText('Send as text').waitFor();
   await captureScreen(page, 'report');
 });
+
+for (const path of ['look-ahead', 'report']) {
+  test(`${path} of a plan with no tasks`, async ({ page }) => {
+    await openProject(page, buildProject(), path);
+    await captureScreen(page, `${path}-empty`);
+  });
+}

@@ -55,3 +55,13 @@ test('tasks moved since a baseline', async ({ page }) => {
   await tapButton(page, /^Moved/);
   await captureScreen(page, 'changes-moved');
 });
+
+test('changes in another year', async ({ page }) => {
+  await openProject(page, REVISED, 'changes', '2028-03-10');
+  await captureScreen(page, 'changes-with-years');
+});
+
+test('changes without a baseline', async ({ page }) => {
+  await openProject(page, { ...EXAMPLE, baselines: [], activeBaselineId: null }, 'changes', TODAY);
+  await captureScreen(page, 'changes-no-baseline');
+});

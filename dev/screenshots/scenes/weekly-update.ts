@@ -31,11 +31,26 @@ test('weekly update', async ({ page }) => {
   await tapButton(page, 'Save update');
   await captureScreen(page, 'overview-delayed');
 
+  await page.getByRole('alert').tap();
+  await captureScreen(page, 'toast-impact');
+  await tapButton(page, 'Close sheet');
+
   await page.getByRole('button', { name: /^Walls slipped/ }).tap();
   await captureScreen(page, 'log');
   await page.getByRole('button', { name: /^Walls, .*lost/ }).tap();
   await captureScreen(page, 'log-entry');
   await page.goto('/project/project-1/history');
-  await page.getByText('Trend of').waitFor();
+  await page.getByText('Updates').waitFor();
   await captureScreen(page, 'history');
 });
+
+for (const [name, path] of [
+  ['update-nothing-due', 'update'],
+  ['log-empty', 'log'],
+  ['history-empty', 'history'],
+]) {
+  test(name, async ({ page }) => {
+    await openProject(page, buildSiteProject(), path);
+    await captureScreen(page, name);
+  });
+}

@@ -13,7 +13,7 @@ import { ValueChart } from './ValueChart';
 
 const INDEX_WORDS = {
   SPI: { below: 'behind', at: 'on plan', above: 'ahead' },
-  CPI: { below: 'over', at: 'on budget', above: 'under' },
+  CPI: { below: 'over budget', at: 'on budget', above: 'under budget' },
 };
 
 /** The project's indices, forecast cost and value chart. The baseline must have a cost. */

@@ -23,6 +23,7 @@ export function ChoiceRow<Value>({ choices, value, onChange, ...rowProps }: Choi
       <ListRow
         {...rowProps}
         value={choices.find((choice) => choice.value === value)?.label}
+        hasChoices
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

@@ -23,6 +23,8 @@ export interface ListRowProps {
   leadingControl?: ReactNode;
   trailingControl?: ReactNode;
   hasChevron?: boolean;
+  /** Marks `value` as one of several that pressing the row offers. */
+  hasChoices?: boolean;
   error?: string;
   onPress?(): void;
   /** With `isChecked`, makes the row a choice. */
@@ -41,7 +43,7 @@ const ACCESSIBILITY_HIDDEN_PROPS = { accessible: false, importantForAccessibilit
 /** A full-width row with a hairline below it. */
 export function ListRow(props: ListRowProps): ReactNode {
   const { title, titleColor, subtitle, icon, iconColor, value, accessory, leadingControl, trailingControl } = props;
-  const { hasChevron, error, onPress, role = 'button', isChecked, isDisabled } = props;
+  const { hasChevron, hasChoices, error, onPress, role = 'button', isChecked, isDisabled } = props;
   const { accessibilityLabel, accessibilityHint, isTitleOnControl } = props;
   const styles = useStyles();
   const isLargeText = useIsLargeText();
@@ -53,7 +55,7 @@ export function ListRow(props: ListRowProps): ReactNode {
     isDisabled && styles.disabled,
   ];
   const valueText = value !== undefined && (
-    <AppText color="textSecondary" style={!isLargeText && styles.value}>
+    <AppText color="textSecondary" numberOfLines={isLargeText ? undefined : 2} style={!isLargeText && styles.value}>
       {value}
     </AppText>
   );
@@ -86,6 +88,11 @@ export function ListRow(props: ListRowProps): ReactNode {
           size={24}
           color={isChecked ? 'accent' : 'textSecondary'}
         />
+      )}
+      {hasChoices && (
+        <View style={styles.choicesIcon}>
+          <Icon name="chevron-expand" size={15} color="textSecondary" />
+        </View>
       )}
       {hasChevron && <Icon name="chevron-forward" size={17} color="textSecondary" />}
     </>
@@ -143,6 +150,7 @@ const useStyles = createThemedStyles((colors) =>
     wideControl: { maxWidth: '100%', paddingVertical: spacing.xs },
     texts: { flex: 1 },
     value: { maxWidth: '55%', textAlign: 'right' },
+    choicesIcon: { marginLeft: -spacing.sm },
     error: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
     separator: { height: StyleSheet.hairlineWidth, marginLeft: spacing.lg, backgroundColor: colors.separator },
     pressed: { backgroundColor: colors.pressed },

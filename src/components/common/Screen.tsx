@@ -57,9 +57,10 @@ export function Screen({
   );
 }
 
-/** The margins of what is pinned under a screen's content. */
+/** What is pinned under a screen's content, below the hairline at which the content is cut. */
 export function ScreenFooter({ children }: { children: ReactNode }): ReactNode {
-  return <View style={styles.footer}>{children}</View>;
+  const colors = useColors();
+  return <View style={[styles.footer, { borderTopColor: colors.separator }]}>{children}</View>;
 }
 
 /** The scrolling body of a form or page. It keeps the focused input above the keyboard. */
@@ -87,7 +88,13 @@ export function ScreenScrollView({ ref, children, ...props }: ScrollViewProps & 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   column: { width: '100%', maxWidth: sizes.maxContentWidth, alignSelf: 'center' },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.md },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
   scrollContainer: { flexGrow: 1 },
   scrollContent: { flexGrow: 1, paddingBottom: spacing.xl },
 });

@@ -37,7 +37,7 @@ export function Segments<Value>({ label, options, value, onChange, style }: Segm
       onChange={({ nativeEvent }) => onChange(options[nativeEvent.selectedSegmentIndex].value)}
       appearance={colorScheme}
       backgroundColor={colors.surfaceMuted}
-      tintColor={colorScheme === 'dark' ? colors.separator : colors.surfaceRaised}
+      tintColor={colors.selectedSegment}
       fontStyle={{ fontSize, fontWeight: '500', color: colors.text }}
       activeFontStyle={{ fontSize, fontWeight: '600', color: colors.text }}
       style={[styles.control, style]}

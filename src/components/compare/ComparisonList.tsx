@@ -64,6 +64,7 @@ export function ComparisonList({
   );
   const sectionsByView = useMemo(() => listComparisonSections(comparison, format), [comparison, format]);
   const items = useMemo(() => listItems(sectionsByView[selectedView]), [sectionsByView, selectedView]);
+  const hasDifferences = Object.values(sectionsByView).some((sections) => sections.length > 0);
 
   function renderChip(view: ComparisonView): ReactNode {
     const count = view === 'changes' ? comparison.changes.length : (sectionsByView[view].at(0)?.rowCount ?? 0);
@@ -95,7 +96,9 @@ export function ComparisonList({
           <PageTitle title={comparison.after.name} caption={caption} />
           <FinishCard comparison={comparison} />
           {children}
-          <View style={styles.chips}>{(Object.keys(VIEW_TEXTS) as ComparisonView[]).map(renderChip)}</View>
+          {hasDifferences && (
+            <View style={styles.chips}>{(Object.keys(VIEW_TEXTS) as ComparisonView[]).map(renderChip)}</View>
+          )}
         </>
       }
       ListEmptyComponent={

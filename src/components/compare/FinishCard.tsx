@@ -9,6 +9,7 @@ import { spacing } from '@/theme';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import { Card } from '../common/Card';
+import { DayChange } from '../common/DayChange';
 
 /** The finish before and after, and what moves it. */
 export function FinishCard({ comparison }: { comparison: Comparison }): ReactNode {
@@ -23,7 +24,7 @@ export function FinishCard({ comparison }: { comparison: Comparison }): ReactNod
           <AppText variant="caption" color="textSecondary">
             Project finish
           </AppText>
-          <AppText variant="metric">{daysText}</AppText>
+          <DayChange fromDay={comparison.previousFinishDay} toDay={comparison.finishDay} />
         </View>
         {comparison.finishDelayDays > 0 ? (
           <Badge label={shiftText} tone="amber" icon="time" />

@@ -68,7 +68,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactNod
           cancelLabel={confirmation.cancelLabel ?? 'Cancel'}
           isDestructive={confirmation.isDestructive ?? false}
           detailsLabel={confirmation.details?.label}
-          colors={colors}
+          colors={{ ...colors, surface: colors.surfaceRaised }}
           onConfirm={() => closeDialog(true)}
           onCancel={() => closeDialog(false)}
           onShowDetails={showDetails}

@@ -27,5 +27,5 @@ export function MilestoneChoiceRow({ milestoneId, onChange }: MilestoneChoiceRow
       subtitle: format.formatDay(finishDay),
     })),
   ];
-  return <ChoiceRow title="For" icon="flag-outline" choices={choices} value={milestoneId} onChange={onChange} />;
+  return <ChoiceRow title="Looking at" icon="flag-outline" choices={choices} value={milestoneId} onChange={onChange} />;
 }

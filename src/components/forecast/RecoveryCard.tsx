@@ -14,6 +14,7 @@ import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
+import { DayChange } from '../common/DayChange';
 import { ProgressBar } from '../common/ProgressBar';
 
 interface RecoveryCardProps {
@@ -37,7 +38,7 @@ export function RecoveryCard(props: RecoveryCardProps): ReactNode {
   const dayTexts = [...new Set([uncutDay, finishDay])].map(format.formatShortDay);
 
   function describeProgress(): string {
-    if (targetDay === null) return 'Shorten tasks below, or choose a date to aim for';
+    if (targetDay === null) return 'Choose a date to aim for, or see what each task can give';
     if (!isBehind) return 'The plan already meets this target';
     return isReached
       ? 'This reaches the target'
@@ -51,7 +52,7 @@ export function RecoveryCard(props: RecoveryCardProps): ReactNode {
           <AppText variant="caption" color="textSecondary" numberOfLines={2}>
             {title}
           </AppText>
-          <AppText variant="metric">{dayTexts.join(' → ')}</AppText>
+          <DayChange fromDay={uncutDay} toDay={finishDay} />
         </View>
         {isBehind && (
           <Badge
@@ -86,5 +87,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   dates: { flexGrow: 1, flexShrink: 1 },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
-  button: { marginVertical: -spacing.md, marginRight: -spacing.md },
+  button: { marginVertical: -spacing.md, marginRight: -spacing.sm },
 });

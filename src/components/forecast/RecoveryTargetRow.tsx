@@ -30,6 +30,7 @@ export function RecoveryTargetRow(props: RecoveryTargetRowProps): ReactNode {
         title="Aiming for"
         icon="locate-outline"
         value={chosenTarget === undefined ? dayText : `${labels[chosenTarget.kind]} · ${dayText}`}
+        hasChoices
         onPress={() => setOpenChooser(targets.length > 0 ? 'menu' : 'date')}
       />
       {openChooser === 'menu' && (

@@ -52,20 +52,24 @@ export function HistoryBody(): ReactNode {
 
   return (
     <ScreenScrollView>
-      <SectionHeader title={formatDay(series.points.at(-1)!.forecastDay)} detail={describeTrend(series)} />
-      <TrendChart series={series} />
-      <ChoiceRow
-        title="Trend of"
-        icon="flag-outline"
-        isDisabled={allSeries.length === 1}
-        choices={allSeries.map((choice) => ({
-          value: choice.taskId,
-          label: choice.name,
-          subtitle: describeTrend(choice),
-        }))}
-        value={series.taskId}
-        onChange={setTaskId}
+      {allSeries.length > 1 && (
+        <ChoiceRow
+          title="Trend of"
+          icon="flag-outline"
+          choices={allSeries.map((choice) => ({
+            value: choice.taskId,
+            label: choice.name,
+            subtitle: describeTrend(choice),
+          }))}
+          value={series.taskId}
+          onChange={setTaskId}
+        />
+      )}
+      <SectionHeader
+        title={`Forecast ${formatDay(series.points.at(-1)!.forecastDay)}`}
+        detail={describeTrend(series)}
       />
+      <TrendChart series={series} />
       {earnedValue !== undefined && earnedValue.bac > 0 && (
         <>
           <SectionHeader title="Earned value" />

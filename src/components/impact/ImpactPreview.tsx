@@ -44,7 +44,8 @@ export function ImpactPreview({
   const hasMoves = impact.moves.length > 0;
   const title = customTitle ?? describeFinish(impact);
   const facts = [customTitle === undefined && formatDay(impact.finishDay), describeMoves(impact), note];
-  const detail = facts.filter(Boolean).join(' · ');
+  const factsText = facts.filter(Boolean).join(' · ');
+  const detail = factsText[0].toUpperCase() + factsText.slice(1);
 
   const content = (
     <>

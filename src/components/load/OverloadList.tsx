@@ -141,6 +141,6 @@ const styles = StyleSheet.create({
     paddingRight: spacing.xs,
   },
   titleText: { flexShrink: 1 },
-  levelButton: { minHeight: sizes.touchTarget, marginRight: spacing.md, paddingHorizontal: spacing.md },
+  levelButton: { minHeight: sizes.touchTarget, marginRight: spacing.lg, paddingHorizontal: spacing.md },
   pressed: { opacity: 0.6 },
 });

@@ -134,7 +134,7 @@ export function AgendaRow({ item, onToggleDone, onExpandLate }: AgendaRowProps):
 }
 
 const styles = StyleSheet.create({
-  placeholder: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  placeholder: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
   // As wide as the check control, so that every name starts at the same x.
   icon: { width: sizes.touchTarget, alignItems: 'center' },
   figures: { alignItems: 'flex-end' },

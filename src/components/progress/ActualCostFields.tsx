@@ -37,7 +37,7 @@ export function ActualCostFields({ task, form }: { task: Task; form: ProgressFor
           subtitle={`Planned ${formatMoney(plannedCost, project.currency)}`}
           icon="cash-outline"
           unit={project.currency}
-          placeholder="—"
+          placeholder="Not set"
           keyboardType="decimal-pad"
           value={form.costTexts[key]}
           error={form.fieldErrors[key]}

@@ -28,7 +28,7 @@ export function TaskProgressFields({ form }: { form: ProgressFormState }): React
       <FinishEffect preview={form.preview} />
       <DaysRow
         title="Days left"
-        subtitle={`of ${formatDuration(context.project, task.durationDays, task.isElapsed)}`}
+        subtitle={`${formatDuration(context.project, task.durationDays, task.isElapsed)} planned`}
         icon="hourglass-outline"
         isElapsed={task.isElapsed}
         calendarId={task.calendarId}

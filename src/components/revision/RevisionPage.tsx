@@ -101,8 +101,8 @@ export function RevisionPage(props: RevisionPageProps): ReactNode {
             title={`${formatCount(conflicts.length, 'task has', 'tasks have')} progress in both`}
             subtitle={
               takenCount === 0
-                ? 'Yours is kept. Tap to choose.'
-                : `The file’s is taken for ${formatNumber(takenCount)}. Tap to choose.`
+                ? 'Your progress is kept'
+                : `The file’s progress is used for ${formatCount(takenCount, 'task')}`
             }
             icon="help-circle"
             iconColor="amber"

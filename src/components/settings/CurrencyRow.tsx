@@ -57,7 +57,14 @@ export function CurrencyRow({
 
   return (
     <>
-      <ListRow {...rowProps} icon="cash-outline" title="Currency" value={value} onPress={() => setIsOpen(true)} />
+      <ListRow
+        {...rowProps}
+        icon="cash-outline"
+        title="Currency"
+        value={value}
+        hasChoices
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && (
         <Sheet title="Currency" contentHeight={SHEET_CONTENT_HEIGHT} onClose={() => setIsOpen(false)}>
           <CurrencyList value={value} onChange={chooseCurrency} />

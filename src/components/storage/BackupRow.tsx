@@ -43,5 +43,5 @@ export function BackupRow(): ReactNode {
       />
     );
   }
-  return <ListRow icon="cloud-outline" title="Backup" subtitle={describeBackup(backup)} />;
+  return <ListRow icon="cloud-outline" title="The phone’s own backup" subtitle={describeBackup(backup)} />;
 }

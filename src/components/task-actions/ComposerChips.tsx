@@ -8,6 +8,8 @@ import type { TaskDetail } from '@/lib/text/task-details';
 import { useDisplayFormat } from '@/state/hooks';
 import { useProject } from '@/state/project-context';
 
+import { spacing } from '@/theme';
+
 import { Chip } from '../common/Chip';
 import type { IconName } from '../common/Icon';
 import type { Composer } from './use-composer';
@@ -65,6 +67,7 @@ export function DetailChips({ composer }: { composer: Composer }): ReactNode {
       keyboardShouldPersistTaps="always"
       showsHorizontalScrollIndicator={false}
       style={styles.row}
+      contentContainerStyle={styles.content}
     />
   );
 }
@@ -78,7 +81,7 @@ export function OptionChips({ composer }: { composer: Composer }): ReactNode {
       keyboardShouldPersistTaps="always"
       showsHorizontalScrollIndicator={false}
       style={styles.row}
-      contentContainerStyle={styles.options}
+      contentContainerStyle={[styles.content, styles.options]}
     >
       <Chip
         label="Link to previous"
@@ -105,7 +108,9 @@ export function OptionChips({ composer }: { composer: Composer }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexGrow: 0 },
+  // The rows reach past the composer's right padding, so that a chip is cut at the screen's edge.
+  row: { flexGrow: 0, marginRight: -spacing.sm },
+  content: { paddingRight: spacing.sm },
   detail: { marginRight: CHIP_GAP },
   options: { gap: CHIP_GAP },
 });

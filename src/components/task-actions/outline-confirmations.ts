@@ -108,13 +108,17 @@ function getCloseChainConfirmation(
   const linkNames = links.map(
     ({ predecessorId, successorId }) => `${getName(predecessorId)} to ${getName(successorId)}`,
   );
-  const describeOutcome = (impact: EditImpact): string => summarizeMoves(impact) ?? 'Nothing moves';
+  const [closedMoves, openMoves] = [closedImpact, openImpact].map(summarizeMoves);
+  const paragraphs =
+    closedMoves === null && openMoves === null
+      ? [`Linking ${formatNameList(linkNames)} keeps that work in order. No dates change either way.`]
+      : [
+          `Link ${formatNameList(linkNames)}: ${closedMoves ?? 'Nothing moves'}.`,
+          `Leave unlinked: ${openMoves ?? 'Nothing moves'}.`,
+        ];
   return {
     title: 'Close the chain?',
-    message: [
-      `Link ${formatNameList(linkNames)}: ${describeOutcome(closedImpact)}.`,
-      `Leave unlinked: ${describeOutcome(openImpact)}.`,
-    ].join('\n\n'),
+    message: paragraphs.join('\n\n'),
     confirmLabel: 'Link',
     cancelLabel: 'Leave unlinked',
   };

@@ -26,7 +26,7 @@ const LOSS_NOUNS: Record<Loss['kind'], string> = {
   span: 'link-spanning setting',
   range: 'best and worst case',
   calendar: 'calendar',
-  baseline: 'baseline',
+  baseline: 'baseline dates',
   code: 'code',
   'custom-values': 'custom fields',
   notes: 'notes',
