@@ -135,6 +135,9 @@ export const motion = { enter: 260, exit: 160 } as const;
 /** The largest text scale for labels in controls of a fixed size, such as tabs and headers. */
 export const MAX_COMPACT_FONT_SCALE = 1.3;
 
+/** The largest text scale for a heading. At twice its size, a long word is wider than a phone. */
+export const MAX_HEADING_FONT_SCALE = 1.5;
+
 /** An input in a row widens with the text scale up to this factor, at which it still fits a 320 pt screen. */
 export const MAX_CONTROL_WIDTH_SCALE = 2;
 

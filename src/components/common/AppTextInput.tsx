@@ -4,6 +4,7 @@ import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { useServices } from '@/services/services-context';
 import { typography, type TextVariant } from '@/theme';
 
+import { getMaxFontScale } from './AppText';
 import { IsInSheetContext } from './SheetHost';
 import { useAppColorScheme, useColors } from './theme-context';
 import { InputFocusContext } from './use-reveal-input';
@@ -53,6 +54,7 @@ export function AppTextInput({ label, variant = 'body', style, ref, ...inputProp
     keyboardAppearance: colorScheme,
     placeholderTextColor: colors.textSecondary,
     cursorColor: colors.accent,
+    maxFontSizeMultiplier: getMaxFontScale(variant),
     ...inputProps,
     style: [styles.input, { fontSize, fontWeight, color: colors.text }, style],
   };

@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radii.md,
   },
-  plain: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.sm },
+  plain: { minHeight: sizes.touchTarget, maxWidth: '100%', paddingHorizontal: spacing.sm },
   label: { flexShrink: 1, textAlign: 'center' },
   pressed: { opacity: 0.7 },
   disabled: { opacity: 0.4 },

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 
+import { toEpochDay } from '@/lib/calendar/epoch-day';
 import type { Comparison } from '@/lib/compare/comparison';
 import { createComparisonDocument } from '@/lib/print/comparison-document';
 import { createFrame } from '@/lib/print/document/paginate';
 import { getDefaultPaper } from '@/lib/settings/default-paper';
 import { useServices } from '@/services/services-context';
-import { useDisplayFormat } from '@/state/hooks';
+import { useDisplayFormat, useToday } from '@/state/hooks';
 
 import { IconButton } from '../common/IconButton';
 import { useSharePdf } from '../export/use-share-pdf';
@@ -16,12 +17,14 @@ export function ShareComparisonButton({ comparison, caption }: { comparison: Com
   const format = useDisplayFormat();
   const { isExporting, sharePdf } = useSharePdf();
   const frame = createFrame(getDefaultPaper(locale.languageTag));
+  // The tables leave out the current year, so the page gives it.
+  const datedCaption = `${caption} · ${format.formatDayWithYear(toEpochDay(useToday()))}`;
   return (
     <IconButton
       icon="share-outline"
       label="Share PDF"
       isDisabled={isExporting}
-      onPress={() => sharePdf(createComparisonDocument(frame, comparison, caption, format))}
+      onPress={() => sharePdf(createComparisonDocument(frame, comparison, datedCaption, format))}
     />
   );
 }

@@ -17,7 +17,9 @@ export function PdfPreview({ document }: { document: PagedDocument }): ReactNode
   return (
     <>
       <PagePreview label={`Preview of ${pageLabel.toLowerCase()}`} page={buildPage(pageIndex)} minAspectRatio={0} />
-      {pageCount > 1 && (
+      {pageCount === 1 ? (
+        <View style={styles.gap} />
+      ) : (
         <View style={styles.pager}>
           <IconButton
             icon="chevron-back"
@@ -41,5 +43,6 @@ export function PdfPreview({ document }: { document: PagedDocument }): ReactNode
 }
 
 const styles = StyleSheet.create({
+  gap: { height: spacing.sm },
   pager: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
 });

@@ -47,16 +47,18 @@ export function Toast({ content, dockHeight, isAtTop, onDismiss }: ToastProps): 
         >
           {isError && <Icon name="alert-circle" size={20} color="onInverse" />}
           <View style={styles.texts}>
-            <AppText variant="label" color="onInverse" numberOfLines={3}>
-              {message}
-            </AppText>
+            <View style={styles.message}>
+              <AppText variant="label" color="onInverse" numberOfLines={3} style={styles.messageText}>
+                {message}
+              </AppText>
+              {link && <Icon name="chevron-forward" size={15} color="onInverse" />}
+            </View>
             {!!detail && (
               <AppText variant="caption" color="onInverse" numberOfLines={4}>
                 {detail}
               </AppText>
             )}
           </View>
-          {link && <Icon name="chevron-forward" size={17} color="onInverse" />}
         </Pressable>
         {action && (
           <Pressable
@@ -105,6 +107,8 @@ const useStyles = createThemedStyles((colors) =>
     },
     beforeAction: { paddingRight: 0 },
     texts: { flex: 1 },
+    message: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+    messageText: { flexShrink: 1 },
     action: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingHorizontal: spacing.lg },
     pressed: { opacity: 0.6 },
   }),

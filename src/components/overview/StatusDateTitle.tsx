@@ -78,7 +78,7 @@ export function StatusDateTitle(): ReactNode {
           {title}
         </AppText>
         <View style={styles.caption}>
-          <AppText variant="caption" color="textSecondary">
+          <AppText variant="caption" color="textSecondary" isCompact>
             {statusDate === null ? 'Today · no status date' : `Status date · ${statusText}`}
           </AppText>
           <Icon name="chevron-down" size={14} color="textSecondary" />

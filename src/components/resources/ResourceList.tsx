@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { getCosts } from '@/lib/analysis/cost';
 import { getOverloads } from '@/lib/analysis/resource-load';
 import type { Resource } from '@/lib/model/types';
+import { formatCount } from '@/lib/text/quantities';
 import { useDisplayFormat, useToday } from '@/state/hooks';
 import { useProject } from '@/state/project-context';
 import { spacing } from '@/theme';
@@ -16,6 +17,7 @@ import { Card } from '../common/Card';
 import { EmptyState } from '../common/EmptyState';
 import { ListRow } from '../common/ListRow';
 import { SearchField } from '../common/SearchField';
+import { useIsLargeText } from '../common/window-hooks';
 import { openNewResource, openProjectScreen } from '../navigation/routes';
 import { describeResource, RESOURCE_TYPE_ICONS } from './resource-text';
 import { useResourceSearch } from './use-resource-search';
@@ -26,21 +28,30 @@ function ResourceRow({ resource, isOverloaded }: { resource: Resource; isOverloa
   const project = useProject();
   const format = useDisplayFormat();
   const description = describeResource(resource, project.currency, format);
-  const costText = format.formatMoney(getCosts(project).resourceCosts.get(resource.id) ?? 0, project.currency);
+  const cost = getCosts(project).resourceCosts.get(resource.id) ?? 0;
+  const costText = cost === 0 ? null : format.formatMoney(cost, project.currency);
+  const facts = [description, costText, isOverloaded && 'overloaded'].filter(Boolean);
+  const totals = (
+    <View style={styles.totals}>
+      {costText !== null && (
+        <AppText color="textSecondary" hasTabularDigits>
+          {costText}
+        </AppText>
+      )}
+      {isOverloaded && <Badge label="Overloaded" tone="red" icon="alert-circle" />}
+    </View>
+  );
+  // Large text leaves no room for a column beside the name.
+  const isLargeText = useIsLargeText();
+  const isAlerting = isLargeText && isOverloaded;
   return (
     <ListRow
       title={resource.name}
-      subtitle={description}
-      icon={RESOURCE_TYPE_ICONS[resource.type]}
-      accessory={
-        <View style={styles.totals}>
-          <AppText color="textSecondary" hasTabularDigits isCompact>
-            {costText}
-          </AppText>
-          {isOverloaded && <Badge label="Overloaded" tone="red" icon="alert-circle" />}
-        </View>
-      }
-      accessibilityLabel={`${resource.name}, ${description}, ${costText}${isOverloaded ? ', overloaded' : ''}`}
+      subtitle={isLargeText ? facts.join(' · ') : description}
+      icon={isAlerting ? 'alert-circle' : RESOURCE_TYPE_ICONS[resource.type]}
+      iconColor={isAlerting ? 'red' : undefined}
+      accessory={!isLargeText && totals}
+      accessibilityLabel={[resource.name, ...facts].join(', ')}
       onPress={() => openProjectScreen(project.id, `resource/${resource.id}`)}
     />
   );
@@ -72,15 +83,20 @@ export function ResourceList(): ReactNode {
   const renderRow = ({ item }: { item: Resource }): ReactElement => (
     <ResourceRow resource={item} isOverloaded={overloadedIds.has(item.id)} />
   );
+  const { projectCost } = getCosts(project);
   const header = (
     <>
       <View style={styles.header}>
         <Card accessible style={styles.summary}>
-          <View>
+          <View style={styles.figure}>
             <AppText variant="caption" color="textSecondary">
-              Project cost
+              {projectCost === 0 ? 'No rates or prices yet' : 'Project cost'}
             </AppText>
-            <AppText variant="heading">{format.formatMoney(getCosts(project).projectCost, project.currency)}</AppText>
+            <AppText variant="heading" numberOfLines={1} adjustsFontSizeToFit isCompact>
+              {projectCost === 0
+                ? formatCount(project.resources.length, 'resource')
+                : format.formatMoney(projectCost, project.currency)}
+            </AppText>
           </View>
           {overloadedIds.size > 0 ? (
             <Badge label={`${format.formatNumber(overloadedIds.size)} overloaded`} tone="red" icon="alert-circle" />
@@ -112,5 +128,6 @@ export function ResourceList(): ReactNode {
 const styles = StyleSheet.create({
   header: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
   summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+  figure: { maxWidth: '100%' },
   totals: { alignItems: 'flex-end', gap: 2 },
 });

@@ -110,8 +110,11 @@ function getCloseChainConfirmation(
   );
   const [closedMoves, openMoves] = [closedImpact, openImpact].map(summarizeMoves);
   const paragraphs =
-    closedMoves === null && openMoves === null
-      ? [`Linking ${formatNameList(linkNames)} keeps that work in order. No dates change either way.`]
+    closedMoves === openMoves
+      ? [
+          `Linking ${formatNameList(linkNames)} keeps that work in order.`,
+          `Either way: ${closedMoves ?? 'Nothing moves'}.`,
+        ]
       : [
           `Link ${formatNameList(linkNames)}: ${closedMoves ?? 'Nothing moves'}.`,
           `Leave unlinked: ${openMoves ?? 'Nothing moves'}.`,

@@ -5,6 +5,7 @@ import {
   describeFinishShift,
   listComparisonSections,
   type ComparisonRow,
+  type ComparisonSection,
 } from '../compare/comparison-sections';
 import type { DisplayFormat } from '../text/display-format';
 import { paginateBlocks, type DocumentFrame } from './document/paginate';
@@ -12,10 +13,13 @@ import { createTableBlocks, type DocumentCell, type DocumentColumn } from './doc
 import { createHeadingBlock, createParagraphBlocks, createTitleBlocks } from './document/text-blocks';
 import type { PagedDocument } from './page-scene';
 
-const COLUMNS: DocumentColumn[] = [
+const FINISH_FONT_SIZE = 14;
+const SHIFT_COLUMN = { width: 56, isRightAligned: true };
+const CHANGE_COLUMNS: DocumentColumn[] = [{ title: 'Name' }, { title: 'Change' }, { ...SHIFT_COLUMN, title: '' }];
+const MOVE_COLUMNS: DocumentColumn[] = [
   { title: 'Name' },
-  { title: 'Details' },
-  { title: '', width: 56, isRightAligned: true },
+  { title: 'Was → now' },
+  { ...SHIFT_COLUMN, title: 'Finish' },
 ];
 
 function listCells({ title, detail, shift }: ComparisonRow): DocumentCell[] {
@@ -36,18 +40,21 @@ export function createComparisonDocument(
   const { name } = comparison.after;
   const { changes, milestones, moves } = listComparisonSections(comparison, format);
   const finishText = `${describeFinishDays(comparison, format)} · ${describeFinishShift(comparison)}`;
+  const createSectionBlocks = ({ title, rowCount, getRow }: ComparisonSection, columns: DocumentColumn[]) => [
+    createHeadingBlock(frame, `${title} (${format.formatNumber(rowCount)})`),
+    ...createTableBlocks(
+      frame,
+      columns,
+      Array.from({ length: rowCount }, (_, index) => listCells(getRow(index))),
+    ),
+  ];
   return paginateBlocks(frame, `${name} changes`, [
     ...createTitleBlocks(frame, { kind: 'What changed', title: name, caption }),
     createHeadingBlock(frame, 'Project finish'),
-    ...createParagraphBlocks(frame, finishText, { isBold: true }),
+    ...createParagraphBlocks(frame, finishText, { isBold: true, fontSize: FINISH_FONT_SIZE }),
     ...createParagraphBlocks(frame, describeCauses(comparison)),
-    ...[...milestones, ...changes, ...moves].flatMap(({ title, rowCount, getRow }) => [
-      createHeadingBlock(frame, `${title} (${format.formatNumber(rowCount)})`),
-      ...createTableBlocks(
-        frame,
-        COLUMNS,
-        Array.from({ length: rowCount }, (_, index) => listCells(getRow(index))),
-      ),
-    ]),
+    ...milestones.flatMap((section) => createSectionBlocks(section, MOVE_COLUMNS)),
+    ...changes.flatMap((section) => createSectionBlocks(section, CHANGE_COLUMNS)),
+    ...moves.flatMap((section) => createSectionBlocks(section, MOVE_COLUMNS)),
   ]);
 }

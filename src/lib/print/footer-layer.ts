@@ -3,7 +3,6 @@ import {
   buildBaselinePath,
   buildDeadlinePath,
   buildPinPath,
-  buildProgressPath,
   getSpanningMetrics,
 } from '../gantt/bar-paths';
 import { shortenMiddle } from '../gantt/fit-text';
@@ -44,10 +43,9 @@ function listShapeSymbols({ project, geometry: { metrics, barColors } }: PrintLa
     { label: 'Critical', kind: 'criticalTask', path: buildBar('task') },
   ];
   const outlineSymbol: LegendSymbol = { label: 'Critical', kind: 'criticalOutline', path: buildBar('task') };
-  const donePath = buildProgressPath(SYMBOL_EXTENT, 100, SYMBOL_WINDOW, metrics);
   const entries: LegendSymbol[] = [
     ...(barColors === null ? taskSymbols : [outlineSymbol]),
-    { label: 'Done', kind: 'progress', path: donePath, series: barColors === null ? undefined : 'grey' },
+    { label: 'Done', kind: 'progress', path: buildBar('task'), series: barColors === null ? undefined : 'grey' },
     { label: 'Summary', kind: 'summary', path: buildBar('summary') },
     { label: 'Milestone', kind: 'milestone', path: buildBar('milestone') },
   ];

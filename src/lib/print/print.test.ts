@@ -194,6 +194,12 @@ test('an inactive task is struck through in the HTML', () => {
   expect([...html.matchAll(/line-through[^>]*>(\w+)/g)].map(([, name]) => name)).toEqual(['Dig']);
 });
 
+test('the legend’s bar of done work is as wide as that of a task', () => {
+  const [task, , done] = buildPage(buildLayout(buildProject({ tasks: { Dig: 1 } })), 0).layers.at(-1)!.paths;
+
+  expect(done.path).toBe(task.path);
+});
+
 test('the legend names the active baseline', () => {
   const project = buildProject({ tasks: { Dig: 1 }, baseline: { name: 'Contract' } });
 
