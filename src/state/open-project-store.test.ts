@@ -57,7 +57,8 @@ test('one edit and two undos give the content of the file', async () => {
   getState().undo();
   await stores.flushSaves();
 
-  expect([getState().project, getSaved()]).toEqual([PROJECT, PROJECT]);
+  expect(getState().project).toEqual(PROJECT);
+  expect(getSaved()).toEqual(PROJECT);
 });
 
 test('redo restores an undone edit with its label', async () => {

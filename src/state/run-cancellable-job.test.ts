@@ -42,7 +42,8 @@ test('a cancel stops the job at the end of the slice', async () => {
   const job = runCancellableJob(countSteps(completedSteps), { onProgress: () => job.cancel() });
   await jest.runAllTimersAsync();
 
-  expect([await job.result, completedSteps]).toEqual([CANCELLED, [1, 2]]);
+  expect(await job.result).toEqual(CANCELLED);
+  expect(completedSteps).toEqual([1, 2]);
 });
 
 test('rejects with the error that the job throws', async () => {

@@ -47,7 +47,9 @@ test('a failed write keeps its value and does not block other keys', async () =>
   enqueue('b', 2);
   await flush();
 
-  expect([store.getState().failedKeys, getUnsaved('a'), getUnsaved('b')]).toEqual([['a'], 1, undefined]);
+  expect(store.getState().failedKeys).toEqual(['a']);
+  expect(getUnsaved('a')).toBe(1);
+  expect(getUnsaved('b')).toBeUndefined();
 });
 
 test('the next change to any key retries a failed write', async () => {

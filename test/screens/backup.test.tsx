@@ -64,7 +64,8 @@ describe('Back up everything', () => {
     await advanceTime();
     await pressControl('Restore 2 projects');
 
-    expect([readStoredProject(app, 'depot'), readStoredProject(app, 'yard')]).toEqual([depot, yard]);
+    expect(readStoredProject(app, 'depot')).toEqual(depot);
+    expect(readStoredProject(app, 'yard')).toEqual(yard);
     expect(app.getPathname()).toBe('/');
   });
 
@@ -139,7 +140,8 @@ describe('restoring into a used app', () => {
     await answerDialog('Replace');
     await pressControl(/^Depot/);
 
-    expect([readStoredProject(app, 'depot'), app.getProject()]).toEqual([depot, depot]);
+    expect(readStoredProject(app, 'depot')).toEqual(depot);
+    expect(app.getProject()).toEqual(depot);
   });
 
   test('cancelling the confirmation writes nothing', async () => {
@@ -150,7 +152,8 @@ describe('restoring into a used app', () => {
     await pressControl('Restore 2 projects');
     await answerDialog('Cancel');
 
-    expect([listNames(app), readStoredProject(app, 'depot')]).toEqual([['Depot'], editedDepot]);
+    expect(listNames(app)).toEqual(['Depot']);
+    expect(readStoredProject(app, 'depot')).toEqual(editedDepot);
   });
 
   test('Skip restores only the other projects', async () => {
@@ -160,7 +163,8 @@ describe('restoring into a used app', () => {
 
     await pressControl('Restore 1 project');
 
-    expect([listNames(app), readStoredProject(app, 'depot')]).toEqual([['Depot', 'Yard'], editedDepot]);
+    expect(listNames(app)).toEqual(['Depot', 'Yard']);
+    expect(readStoredProject(app, 'depot')).toEqual(editedDepot);
   });
 
   test('an identical project is not duplicated', async () => {

@@ -64,7 +64,8 @@ describe('acceptance check 12: in dark appearance', () => {
 
     const [criticalBar, otherBar] = [getShapes('A').criticalTask, getShapes('C').task];
 
-    expect([criticalBar.stroke, otherBar.stroke]).toEqual([darkColors.criticalDone, darkColors.taskDone]);
+    expect(criticalBar.stroke).toEqual(darkColors.criticalDone);
+    expect(otherBar.stroke).toEqual(darkColors.taskDone);
     expect(criticalBar.strokeWidth).toBeGreaterThan(otherBar.strokeWidth);
   });
 });

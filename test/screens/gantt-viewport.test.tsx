@@ -132,7 +132,8 @@ describe('zoom', () => {
 
     // The plan's 254 days fill the 333-point chart, less 20 points at each side.
     const dayWidth = 293 / 254;
-    expect([getDateAt(20.1, dayWidth), getDateAt(312.9, dayWidth)]).toEqual(['2027-01-04', '2027-09-14']);
+    expect(getDateAt(20.1, dayWidth)).toBe('2027-01-04');
+    expect(getDateAt(312.9, dayWidth)).toBe('2027-09-14');
   });
 });
 

@@ -37,7 +37,8 @@ test('a double tap on the example opens one example', async () => {
 
   await doubleTap('Look around an example');
 
-  expect([app.getPathname(), getEntries(app).length]).toEqual(['/project/id-1/overview', 1]);
+  expect(app.getPathname()).toBe('/project/id-1/overview');
+  expect(getEntries(app)).toHaveLength(1);
 });
 
 test('a card shows the finish, task count, percent, health and next milestone', async () => {
@@ -98,10 +99,8 @@ test.each([
 
   await answerDialog(answer);
 
-  expect([await services.storage.exists('project-1.gan'), screen.queryByText('Depot') !== null]).toEqual([
-    isKept,
-    isKept,
-  ]);
+  expect(await services.storage.exists('project-1.gan')).toEqual(isKept);
+  expect(screen.queryByText('Depot') !== null).toEqual(isKept);
 });
 
 test('a damaged file shows its reason and is shared as it is', async () => {

@@ -97,7 +97,8 @@ test('invalid hours block the save', async () => {
   await pressControl('Save');
 
   expect(screen.getAllByText('Enter a number of hours, such as 8')).not.toHaveLength(0);
-  expect([app.getPathname(), app.getProject()]).toEqual(['/project/project-1/settings', project]);
+  expect(app.getPathname()).toBe('/project/project-1/settings');
+  expect(app.getProject()).toEqual(project);
 });
 
 test('removing a working day inside a range of holidays makes it a holiday again', async () => {

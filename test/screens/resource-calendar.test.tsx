@@ -27,7 +27,8 @@ test('a week off delays the task at no cost', async () => {
 
   await pressControl('Save');
 
-  expect([getDates(getProject(), 'Frame')[1], getCosts(getProject()).projectCost]).toEqual(['2027-01-22', 320_000]);
+  expect(getDates(getProject(), 'Frame')[1]).toBe('2027-01-22');
+  expect(getCosts(getProject()).projectCost).toBe(320_000);
 });
 
 test('a six-day week finishes the task sooner', async () => {

@@ -64,7 +64,8 @@ test('a shared copy holds the unsaved change', async () => {
   await pressControl('Share a copy of Depot');
 
   const [{ name, bytes }] = shareSheet.sharedFiles;
-  expect([name, parseProject(decodeText(bytes)).name]).toEqual(['Depot.gan', 'Depot']);
+  expect(name).toBe('Depot.gan');
+  expect(parseProject(decodeText(bytes)).name).toBe('Depot');
 });
 
 test('a copy that cannot be shared is reported', async () => {

@@ -27,7 +27,8 @@ test.each<[string, Partial<PaneOptions>, string, boolean]>([
 ])('the columns and name tier of %s', (_name, options, expectedColumns, expectedHasNameTier) => {
   const { columns, hasNameTier } = getPaneLayout({ ...PHONE, ...options });
 
-  expect([columns.map(({ key }) => key).join(' '), hasNameTier]).toEqual([expectedColumns, expectedHasNameTier]);
+  expect(columns.map(({ key }) => key).join(' ')).toEqual(expectedColumns);
+  expect(hasNameTier).toEqual(expectedHasNameTier);
 });
 
 test('in portrait the name has the full width', () => {

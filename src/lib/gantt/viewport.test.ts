@@ -32,7 +32,8 @@ test.each([
 test('the window covers the viewport and both margins', () => {
   const timeWindow = getTimeWindow(100.5, VIEWPORT, 300);
 
-  expect([timeWindow.startDay, getWindowWidth(timeWindow)]).toEqual([70, 850]);
+  expect(timeWindow.startDay).toBe(70);
+  expect(getWindowWidth(timeWindow)).toBe(850);
 });
 
 test.each([

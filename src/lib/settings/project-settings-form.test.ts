@@ -76,7 +76,8 @@ test('a night shift continues on the next day', () => {
     changeWeek({ workingDays: [5], dayTexts: ['', '', '', '', '', '22:00-06:00', ''] }),
   );
 
-  expect([getHours(changedProject, '2027-01-08'), getHours(changedProject, '2027-01-09')]).toEqual([2, 6]);
+  expect(getHours(changedProject, '2027-01-08')).toBe(2);
+  expect(getHours(changedProject, '2027-01-09')).toBe(6);
 });
 
 test('an untouched form keeps the working time of any calendars', () => {

@@ -57,7 +57,8 @@ test('a second tap while it closes does not change the answer', () => {
   fireEvent.press(screen.getByText('Delete'));
   finishAnimations();
 
-  expect([onCancel.mock.calls.length, onConfirm.mock.calls.length]).toEqual([1, 0]);
+  expect(onCancel).toHaveBeenCalledTimes(1);
+  expect(onConfirm).not.toHaveBeenCalled();
 });
 
 test('Android back cancels', () => {

@@ -48,14 +48,16 @@ test.each([
 
   const file = await createFilePicker().pickFile();
 
-  expect([file.name, await file.readByteCount()]).toEqual(['Plan.xml', expectedByteCount]);
+  expect(file.name).toBe('Plan.xml');
+  expect(await file.readByteCount()).toEqual(expectedByteCount);
 });
 
 test('the bytes can be read twice', async () => {
   mockPick(1);
   const file = await createFilePicker().pickFile();
 
-  expect([await file.readBytes(), await file.readBytes()]).toEqual([Uint8Array.of(7), Uint8Array.of(7)]);
+  expect(await file.readBytes()).toEqual(Uint8Array.of(7));
+  expect(await file.readBytes()).toEqual(Uint8Array.of(7));
 });
 
 test('a read deletes the picked file only on iOS, where it is a copy', async () => {

@@ -28,7 +28,8 @@ test('a rename replaces its target', async () => {
 
   await fileStorage.rename('new', 'old');
 
-  expect([await fileStorage.read('old'), await fileStorage.exists('new')]).toEqual([Uint8Array.of(2), false]);
+  expect(await fileStorage.read('old')).toEqual(Uint8Array.of(2));
+  expect(await fileStorage.exists('new')).toBe(false);
 });
 
 test('a write to the old name does not modify the renamed file', async () => {

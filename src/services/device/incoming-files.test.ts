@@ -35,11 +35,9 @@ test('a file that arrived before the subscription is delivered', async () => {
 
   const [file] = subscribeToFiles();
 
-  expect([file.name, await file.readByteCount(), await file.readBytes()]).toEqual([
-    '50% done.gan',
-    1,
-    Uint8Array.of(7),
-  ]);
+  expect(file.name).toBe('50% done.gan');
+  expect(await file.readByteCount()).toBe(1);
+  expect(await file.readBytes()).toEqual(Uint8Array.of(7));
 });
 
 test('a file is delivered once when its event follows the subscription', () => {
@@ -80,7 +78,8 @@ test('a second activity without a file does not receive the earlier one', () => 
 test('a link to a screen is not delivered', () => {
   recordUrl('ganttfold:///settings');
 
-  expect([subscribeToFiles(), getLinkingURL()]).toEqual([[], 'ganttfold:///settings']);
+  expect(subscribeToFiles()).toEqual([]);
+  expect(getLinkingURL()).toBe('ganttfold:///settings');
 });
 
 test('delivery does not read the size', () => {
@@ -110,5 +109,6 @@ test.each([
 
   const [file] = subscribeToFiles();
 
-  expect([file.name, await file.readByteCount()]).toEqual([expectedName, null]);
+  expect(file.name).toEqual(expectedName);
+  expect(await file.readByteCount()).toBeNull();
 });
