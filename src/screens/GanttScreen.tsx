@@ -7,7 +7,7 @@ import { UndoButtons } from '@/components/common/UndoButtons';
 import { ColorLegend } from '@/components/gantt/ColorLegend';
 import { useFollowBars, useFollowSelection } from '@/components/gantt/follow-hooks';
 import { GanttChart } from '@/components/gantt/GanttChart';
-import { NoResultsState, NoTasksState } from '@/components/gantt/GanttEmptyStates';
+import { NoResultsState, EmptyPlanState } from '@/components/gantt/GanttEmptyStates';
 import { GanttFocusEffects } from '@/components/gantt/GanttFocusEffects';
 import { OverviewStrip } from '@/components/gantt/OverviewStrip';
 import { GanttToolbar } from '@/components/gantt/toolbar/GanttToolbar';
@@ -60,7 +60,7 @@ export function GanttScreen(): ReactNode {
   function renderBody(): ReactNode {
     if (!hasTasks) {
       const startComposing = (): void => selection.setMode({ kind: 'compose', taskId: null });
-      return <NoTasksState onAddTask={isComposing ? undefined : startComposing} />;
+      return <EmptyPlanState onAddTask={isComposing ? undefined : startComposing} />;
     }
     if (rows.rowList.rows.length === 0) return <NoResultsState />;
     return isChartMounted && <GanttChart gantt={gantt} onDockHeightChange={setDockHeight} />;

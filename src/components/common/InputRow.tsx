@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { MAX_CONTROL_WIDTH_SCALE, radii, sizes, spacing } from '@/theme';
+import { radii, sizes, spacing } from '@/theme';
 
 import { AppText } from './AppText';
 import { AppTextInput, type AppTextInputProps } from './AppTextInput';
 import type { IconName } from './Icon';
 import { ListRow } from './ListRow';
 import { createThemedStyles } from './theme-context';
+import { useControlWidthScale } from './window-hooks';
 
 const FRAME_WIDTH = 140;
 
@@ -22,7 +23,7 @@ interface InputRowProps extends AppTextInputProps {
 /** A row with a short typed value at the right. */
 export function InputRow({ icon, subtitle, unit, error, ...inputProps }: InputRowProps): ReactNode {
   const styles = useStyles();
-  const width = FRAME_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_CONTROL_WIDTH_SCALE);
+  const width = FRAME_WIDTH * useControlWidthScale();
   // A unit reads wrongly after a placeholder in words, such as "Not set".
   const isUnitShown = !!unit && (!!inputProps.value || !/[a-z]/i.test(inputProps.placeholder ?? ''));
   return (

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { MAX_CONTROL_WIDTH_SCALE, sizes } from '@/theme';
+import { sizes } from '@/theme';
 
 import { AppTextInput, type AppTextInputProps } from './AppTextInput';
 import { IconButton } from './IconButton';
+import { useControlWidthScale } from './window-hooks';
 
 const INPUT_WIDTH = 84;
 
@@ -16,7 +17,7 @@ interface StepperProps extends AppTextInputProps {
 /** A typed value between minus and plus buttons, for a `ListRow`'s `trailingControl`. */
 export function Stepper({ onStep, isDisabled, ...inputProps }: StepperProps): ReactNode {
   const name = inputProps.label.toLowerCase();
-  const width = INPUT_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_CONTROL_WIDTH_SCALE);
+  const width = INPUT_WIDTH * useControlWidthScale();
   return (
     <View style={styles.stepper}>
       <IconButton

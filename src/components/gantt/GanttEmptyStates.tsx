@@ -7,7 +7,7 @@ import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 
 /** `onAddTask` is left out while the composer is already open. */
-export function NoTasksState({ onAddTask }: { onAddTask?(): void }): ReactNode {
+export function EmptyPlanState({ onAddTask }: { onAddTask?(): void }): ReactNode {
   return (
     <EmptyState
       icon="list-outline"

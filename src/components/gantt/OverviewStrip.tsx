@@ -26,7 +26,7 @@ const TRACK_PADDING = 4;
 const FINISH_WIDTH = 104;
 const MIN_FRAME_WIDTH = 12;
 /** A screen reader's step, as a fraction of the plan's span. */
-const STEP_SHARE = 0.1;
+const STEP_FRACTION = 0.1;
 
 function createTrackGesture(onScrollTo: (x: number) => void): ComposedGesture {
   const pan = Gesture.Pan()
@@ -108,7 +108,7 @@ export function OverviewStrip({ gantt }: { gantt: Gantt }): ReactNode {
             { name: 'decrement', label: 'Go to earlier work' },
           ]}
           onAccessibilityAction={({ nativeEvent }) => {
-            const stepDays = Math.max(visibleDayCount, (endDay - startDay) * STEP_SHARE);
+            const stepDays = Math.max(visibleDayCount, (endDay - startDay) * STEP_FRACTION);
             const day = scrollDay.get() + visibleDayCount / 3;
             goToDay(day + (nativeEvent.actionName === 'increment' ? stepDays : -stepDays), true);
           }}

@@ -21,12 +21,12 @@ export interface Column extends DayRange {
   x: number;
 }
 
-const NAME_WIDTH_SHARE = 0.33;
+const NAME_WIDTH_FRACTION = 0.33;
 const MAX_NAME_WIDTH = 200;
 
 /** Gives the names about a third of `gridWidth`, so that the rest holds a whole number of columns. */
 export function getVisibleColumnCount(gridWidth: number): number {
-  const nameWidth = Math.min(MAX_NAME_WIDTH, gridWidth * NAME_WIDTH_SHARE);
+  const nameWidth = Math.min(MAX_NAME_WIDTH, gridWidth * NAME_WIDTH_FRACTION);
   return Math.max(1, Math.floor((gridWidth - nameWidth) / COLUMN_WIDTH));
 }
 

@@ -1,6 +1,7 @@
 import { memoizeByReference } from '../memoize';
 import { getOutline } from '../model/outline';
 import { DELAY_REASONS, type DelayReason, type LogEntry, type Project } from '../model/types';
+import { truncateText } from '../text/text-window';
 
 export const DELAY_REASON_LABELS: Record<DelayReason, string> = {
   weather: 'Weather',
@@ -68,6 +69,6 @@ const MAX_NOTE_PREVIEW_LENGTH = 200;
 
 /** Returns "Weather: Frost on Wednesday", or whichever of the two `entry` has. A long note is shortened. */
 export function describeEntry({ reason, note }: LogEntry): string {
-  const noteText = note.length > MAX_NOTE_PREVIEW_LENGTH ? `${note.slice(0, MAX_NOTE_PREVIEW_LENGTH)}…` : note;
+  const noteText = note.length > MAX_NOTE_PREVIEW_LENGTH ? `${truncateText(note, MAX_NOTE_PREVIEW_LENGTH)}…` : note;
   return [reason && DELAY_REASON_LABELS[reason], noteText].filter(Boolean).join(': ');
 }

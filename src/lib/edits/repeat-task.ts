@@ -3,11 +3,12 @@ import { clamp } from '../clamp';
 import { getTaskAssignments } from '../model/assignment-index';
 import { LIMITS } from '../model/limits';
 import { getTaskIndex } from '../model/outline';
-import { taskSchema } from '../model/task-schema';
 import { createTask } from '../model/records';
+import { taskSchema } from '../model/task-schema';
 import type { IdGenerator, Project, Task } from '../model/types';
 import { getSchedule } from '../schedule/calculate-schedule';
 import type { ScheduledTask } from '../schedule/types';
+import { truncateText } from '../text/text-window';
 import { copyAssignment, NEW_WORK_FIELDS } from './duplicate-task';
 import { EditError, validateRecord } from './edit-error';
 import { getPinnedDates } from './pinned-dates';
@@ -50,7 +51,7 @@ export function countOccurrencesToFinish(project: Project, node: ScheduledTask, 
 
 function getOccurrenceName({ name }: Task, occurrenceIndex: number): string {
   const suffix = ` ${occurrenceIndex + 1}`;
-  return name.slice(0, LIMITS.nameLength - suffix.length) + suffix;
+  return truncateText(name, LIMITS.nameLength - suffix.length) + suffix;
 }
 
 /** Returns "T13:00" for a task that starts within its day, and otherwise an empty string. */

@@ -2,7 +2,7 @@ import { estimateTextWidth } from './text-width';
 
 const ELLIPSIS = '…';
 /** The fraction of a shortened line that is kept for the end of the text. */
-const TAIL_WIDTH_SHARE = 0.4;
+const TAIL_WIDTH_FRACTION = 0.4;
 
 export function collapseWhitespace(text: string): string {
   return text.replace(/\s+/g, ' ').trim();
@@ -35,7 +35,7 @@ export function shortenMiddle(text: string, fontSize: number, maxWidth: number):
   const line = collapseWhitespace(text);
   if (estimateTextWidth(line, fontSize) <= maxWidth) return line;
   const characters = [...line];
-  const tailCount = countFittingCharacters([...characters].reverse(), fontSize, maxWidth * TAIL_WIDTH_SHARE);
+  const tailCount = countFittingCharacters([...characters].reverse(), fontSize, maxWidth * TAIL_WIDTH_FRACTION);
   const fittingTail = characters.slice(characters.length - tailCount).join('');
   const tail = fittingTail.replace(/^\S* (?:[-–—:] )?/, ' ');
   const fittingHead = getFittingPrefix(line, fontSize, maxWidth - estimateTextWidth(ELLIPSIS + tail, fontSize));

@@ -40,7 +40,7 @@ export const PAPER_SLACK = 6;
 /** Paper is read at a smaller scale than a phone. */
 const PRINT_ZOOM_SCALE = 0.6;
 /** The fraction of the range added at each end, so that a milestone on its first or last day shows whole. */
-const RANGE_PADDING_SHARE = 0.012;
+const RANGE_PADDING_FRACTION = 0.012;
 
 export interface PrintOptions extends TableOptions {
   /** `image` is one page that grows to hold everything. */
@@ -87,7 +87,7 @@ export interface PageContent {
 }
 
 function splitRange({ range, zoom, paper }: PrintOptions, chartWidth: number): TimeWindow[] {
-  const paddingDayCount = Math.ceil((range.lastDay - range.firstDay + 1) * RANGE_PADDING_SHARE);
+  const paddingDayCount = Math.ceil((range.lastDay - range.firstDay + 1) * RANGE_PADDING_FRACTION);
   const firstDay = range.firstDay - paddingDayCount;
   const dayCount = range.lastDay + paddingDayCount + 1 - firstDay;
   const zoomedWidth =

@@ -16,8 +16,8 @@ const MIN_NAME_WIDTH = 110;
 const MIN_COLUMN_WIDTH = 24;
 const MAX_TEXT_COLUMN_WIDTH = 132;
 /** Fractions of the page width. */
-const MAX_NAME_SHARE = 0.29;
-const MAX_TABLE_SHARE = 0.7;
+const MAX_NAME_FRACTION = 0.29;
+const MAX_TABLE_FRACTION = 0.7;
 /** Enough for a name of the maximum length in the narrowest name column. */
 const MAX_LINE_COUNT = 12;
 
@@ -101,7 +101,7 @@ export function layOutColumns(
     (width, row) => Math.max(width, getIndentWidth(row) + getCellWidth(getRowName(row), getNameFontSize(row))),
     MIN_NAME_WIDTH,
   );
-  const nameWidth = Math.min(longestNameWidth, pageWidth * MAX_NAME_SHARE);
+  const nameWidth = Math.min(longestNameWidth, pageWidth * MAX_NAME_FRACTION);
   const columns: Omit<TableColumn, 'x'>[] = selectColumns(project.customFields, columnKeys).map((column) => ({
     ...column,
     width: getContentWidth(project, rows, column, format),
@@ -115,7 +115,7 @@ export function layOutColumns(
 
   const sumWidths = (isNumeric: boolean): number =>
     columns.reduce((sum, column) => sum + (column.isNumeric === isNumeric ? column.width : 0), 0);
-  const textScale = Math.min(1, (pageWidth * MAX_TABLE_SHARE - sumWidths(true)) / sumWidths(false));
+  const textScale = Math.min(1, (pageWidth * MAX_TABLE_FRACTION - sumWidths(true)) / sumWidths(false));
   let x = 0;
   return columns.map((column) => {
     const minWidth = column.key === 'name' ? MIN_NAME_WIDTH : MIN_COLUMN_WIDTH;

@@ -10,6 +10,7 @@ import { LIMITS } from '../model/limits';
 import { findTaskIndex } from '../model/outline';
 import type { Project, Task } from '../model/types';
 import { getSchedule } from '../schedule/calculate-schedule';
+import { truncateText } from '../text/text-window';
 import { alignFile } from './align-file';
 import { carryCosts } from './carry-costs';
 import { hasProgress, insertKeptTasks, listKeptTasks } from './kept-tasks';
@@ -145,7 +146,7 @@ export function* prepareRevision(local: Project, importedFile: Project, choices:
 
 /** Returns "Before programme-rev-b", with a number when a baseline has that name. */
 function getBaselineName({ baselines }: Project, fileName: string): string {
-  const stem = `Before ${fileName.replace(/\.\w+$/, '')}`.slice(0, LIMITS.nameLength - 5);
+  const stem = truncateText(`Before ${fileName.replace(/\.\w+$/, '')}`, LIMITS.nameLength - 5);
   for (let number = 1; ; number++) {
     const name = number === 1 ? stem : `${stem} (${number})`;
     if (!baselines.some((baseline) => baseline.name === name)) return name;

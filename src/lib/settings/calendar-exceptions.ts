@@ -3,6 +3,7 @@ import { EditError } from '../edits/edit-error';
 import { MINUTES_PER_DAY } from '../model/calendars';
 import { LIMITS, YEAR_RANGE_TEXT } from '../model/limits';
 import type { CalendarException, IsoDate } from '../model/types';
+import { truncateText } from '../text/text-window';
 import { isSameIntervals, parseDayText } from './shifts-text';
 
 const MAX_RANGE_DAY_COUNT = 3660;
@@ -39,7 +40,7 @@ export function parseExceptionForm(
   if (error !== undefined) refuseField('dayText', error);
   if (intervals.some(({ end }) => end > MINUTES_PER_DAY))
     refuseField('dayText', 'On a single date, a shift must end by 24:00');
-  return { name: name.trim().slice(0, LIMITS.nameLength), start, finish, intervals };
+  return { name: truncateText(name.trim(), LIMITS.nameLength), start, finish, intervals };
 }
 
 /** Appends `added`, replacing an exception of the same kind on exactly the same days. */

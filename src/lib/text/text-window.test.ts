@@ -1,4 +1,4 @@
-import { fitWindow, getWindowFrom, getWindowUntil, readWindow, WINDOW_LENGTH } from './text-window';
+import { fitWindow, getWindowFrom, getWindowUntil, readWindow, WINDOW_LENGTH, truncateText } from './text-window';
 
 test('a window does not split an emoji', () => {
   const text = `${'a'.repeat(WINDOW_LENGTH - 1)}😀b`;
@@ -18,4 +18,13 @@ test('a long paste is shown as one window', () => {
 
 test('a window outside a shortened text returns to its start', () => {
   expect(readWindow('abc', fitWindow('abc', { headLength: 5000, tailLength: 10 }))).toBe('abc');
+});
+
+test.each([
+  ['Pour', 9, 'Pour'],
+  ['Pour', 2, 'Po'],
+  ['a🏗b', 2, 'a'],
+  ['a🏗b', 3, 'a🏗'],
+])('%s truncated to %d code units is %s', (text, maxLength, expectedText) => {
+  expect(truncateText(text, maxLength)).toBe(expectedText);
 });

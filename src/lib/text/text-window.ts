@@ -13,6 +13,11 @@ function toBoundary(text: string, index: number): number {
   return (text.codePointAt(boundedIndex - 1) ?? 0) > 0xffff ? boundedIndex - 1 : boundedIndex;
 }
 
+/** Returns the first `maxLength` code units of `text`, or one fewer where that would split a surrogate pair. */
+export function truncateText(text: string, maxLength: number): string {
+  return text.slice(0, toBoundary(text, maxLength));
+}
+
 export function getWindowFrom(text: string, startIndex: number): TextWindow {
   return { headLength: startIndex, tailLength: text.length - toBoundary(text, startIndex + WINDOW_LENGTH) };
 }

@@ -17,7 +17,7 @@ import { useTopRowIndex } from '../use-row-scroll';
 const FONT_SIZE = 12;
 const SEPARATOR = ' › ';
 /** The fraction of the width that the innermost summary may take when there are others. */
-const MAX_LAST_NAME_SHARE = 0.68;
+const MAX_LAST_NAME_FRACTION = 0.68;
 
 interface StickyHeaderProps {
   gantt: Gantt;
@@ -46,7 +46,7 @@ export function StickyHeader({ gantt, width, style }: StickyHeaderProps): ReactN
   const lastName = shortenMiddle(
     names.at(-1) ?? topTitle,
     fontSize * BOLD_WIDTH_SCALE,
-    outerPath === '' ? textWidth : textWidth * MAX_LAST_NAME_SHARE,
+    outerPath === '' ? textWidth : textWidth * MAX_LAST_NAME_FRACTION,
   );
   const outerWidth = textWidth - estimateTextWidth(SEPARATOR + lastName, fontSize * BOLD_WIDTH_SCALE);
   const shortenOuterPath = names.length > 2 ? shortenMiddle : fitText;

@@ -3,10 +3,11 @@ import { clamp } from '../../clamp';
 import { LIMITS, YEAR_RANGE_TEXT } from '../../model/limits';
 import { toMinorUnits } from '../../model/money';
 import type { StoredDate } from '../../model/types';
+import { truncateText } from '../../text/text-window';
 import { getDateValidity } from '../shared/date-validity';
+import type { RepairCode } from '../shared/repair-warnings';
 import { UnreadableFileError } from '../shared/unreadable-file-error';
 import type { WarningCollector } from '../shared/warning-collector';
-import type { RepairCode } from '../shared/repair-warnings';
 
 export interface NumberRange {
   min: number;
@@ -36,17 +37,13 @@ export const UNTITLED_NAME = 'Untitled';
 /** Stays a safe integer in minor units of every currency. */
 const MAX_AMOUNT = 1e12;
 
-/** The unpaired surrogate that truncating a name can leave. */
-const TRAILING_HIGH_SURROGATE = /[\ud800-\udbff]$/;
-
 const TIME_SUFFIX = /^T(([01]\d|2[0-3]):[0-5]\d|24:00)$/;
 
 /** Returns `text` trimmed and cut to the length of a name, or null when it is blank. */
 export function toShortText(text: string | null | undefined): string | null {
   if (!text) return null;
   const trimmed = text.trim();
-  if (trimmed.length <= LIMITS.nameLength) return trimmed || null;
-  return trimmed.slice(0, LIMITS.nameLength).replace(TRAILING_HIGH_SURROGATE, '');
+  return truncateText(trimmed, LIMITS.nameLength) || null;
 }
 
 export function createValueRepairs(warnings: WarningCollector<RepairCode>, currency: string): ValueRepairs {

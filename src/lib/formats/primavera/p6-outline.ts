@@ -1,5 +1,6 @@
 import { groupBy } from '../../collections';
 import { LIMITS } from '../../model/limits';
+import { truncateText } from '../../text/text-window';
 import { UnreadableFileError } from '../shared/unreadable-file-error';
 import type { P6Plan } from './p6-projects';
 import { indexById, type P6Activity, type P6File, type P6Record } from './p6-records';
@@ -46,7 +47,7 @@ export function listOutlineRows({ wbsNodes }: P6File, { project, activities }: P
   function addChildRows(wbsId: string | undefined, codePrefix: string, outlineLevel: number): void {
     for (const activity of activityGroups.get(wbsId) ?? []) rows.push({ kind: 'activity', activity, outlineLevel });
     for (const node of childGroups.get(wbsId) ?? []) {
-      const code = (codePrefix + (node.code ?? '')).slice(0, LIMITS.nameLength);
+      const code = truncateText(codePrefix + (node.code ?? ''), LIMITS.nameLength);
       rows.push({ kind: 'wbs', node, code, outlineLevel });
       // `selectUsedNodes` has bounded the depth.
       addChildRows(node.id, `${code}.`, outlineLevel + 1);
