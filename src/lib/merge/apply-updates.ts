@@ -9,6 +9,7 @@ import {
 import { findTaskIndex } from '../model/outline';
 import { taskSchema } from '../model/task-schema';
 import type { Project } from '../model/types';
+import { alignCopy } from './align-copy';
 import { joinVectors } from './authorship';
 import { mergeLogEntries } from './merge-log';
 import { listUpdates, type TaskUpdateFields, type Update } from './updates';
@@ -52,12 +53,13 @@ function listEqualKeys(local: Project, returned: Project): string[] {
 }
 
 /**
- * Applies `selectedUpdates`, of those that `listUpdates` lists, and records that the changes of `returned` were seen.
+ * Applies `selectedUpdates`, of those that `listUpdates` lists, and records that the changes of `copy` were seen.
  * Declining an update counts as a local change, so it is not offered again until its sender changes it again.
  */
-export function mergeCopy(local: Project, returned: Project, selectedUpdates: readonly Update[]): Project {
+export function mergeCopy(local: Project, copy: Project, selectedUpdates: readonly Update[]): Project {
+  const returned = alignCopy(local, copy);
   const selectedKeys = new Set(selectedUpdates.flatMap(({ stampKeys }) => stampKeys));
-  const offeredKeys = listUpdates(local, returned).flatMap(({ stampKeys }) => stampKeys);
+  const offeredKeys = listUpdates(local, copy).flatMap(({ stampKeys }) => stampKeys);
   const changeStamps = { ...local.changeStamps };
   for (const key of [...offeredKeys, ...listEqualKeys(local, returned)]) {
     if (key in returned.changeStamps) changeStamps[key] = joinVectors(changeStamps[key], returned.changeStamps[key]);

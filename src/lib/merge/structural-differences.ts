@@ -4,7 +4,7 @@ import type { FileWarning } from '../formats/shared/draft';
 import { createWarningCollector, type WarningText } from '../formats/shared/warning-collector';
 import type { Project } from '../model/types';
 import { formatCount } from '../text/quantities';
-import { convertVersion1DaysLeft } from './version-1-days-left';
+import { alignCopy } from './align-copy';
 
 function createText(singular: string, plural: string, detail: string): WarningText {
   return { getMessage: (count) => formatCount(count, singular, plural), detail };
@@ -44,7 +44,7 @@ const CODES_BY_KIND: Record<PlanChange['kind'], keyof typeof DIFFERENCE_TEXTS> =
 export function listStructuralDifferences(local: Project, returned: Project): FileWarning[] {
   const collector = createWarningCollector(DIFFERENCE_TEXTS);
   const reportedTaskIds = new Set<string>();
-  for (const change of listPlanChanges(local, convertVersion1DaysLeft(local, returned))) {
+  for (const change of listPlanChanges(local, alignCopy(local, returned))) {
     const code = CODES_BY_KIND[change.kind];
     if (change.kind === 'duration') {
       const values = `${describeTaskDuration(local, change.before)} here, ${describeTaskDuration(returned, change.after)} in the file`;

@@ -25,6 +25,10 @@ function editTask(project: Project, fields: Partial<Task>): Project {
   return stampChanges(project, { ...project, tasks: [{ ...project.tasks[0], ...fields }] });
 }
 
+function setCost(project: Project, actualCost: number): Project {
+  return stampChanges(project, { ...project, assignments: [{ ...project.assignments[0], actualCost }] });
+}
+
 function listTicks(local: Project, sender: Project): boolean[] {
   return listUpdates(local, importCopy(sender, 'file')).map(({ isSafe }) => isSafe);
 }
@@ -65,9 +69,24 @@ test('"Days left" is no structural difference', () => {
   expect(listStructuralDifferences(plan, sender)).toEqual([]);
 });
 
+describe('an actual cost on an assignment that was removed locally', () => {
+  const local = { ...plan, assignments: [] };
+  const sender = setCost(site, 100);
+
+  test('is merged into its task', () => {
+    expect(mergeTicked(local, sender).tasks[0].actualFixedCost).toBe(100);
+  });
+
+  test('is replaced by the sender’s next total', () => {
+    expect(mergeTicked(mergeTicked(local, sender), setCost(sender, 250)).tasks[0].actualFixedCost).toBe(250);
+  });
+
+  test('is not offered again after it was declined', () => {
+    expect(listTicks(mergeCopy(local, sender, []), sender)).toEqual([]);
+  });
+});
+
 test('an actual cost that the sender replaces in a second round is ticked', () => {
-  const setCost = (project: Project, actualCost: number): Project =>
-    stampChanges(project, { ...project, assignments: [{ ...project.assignments[0], actualCost }] });
   const firstRound = setCost(site, 100);
 
   expect(listTicks(mergeTicked(plan, firstRound), setCost(firstRound, 250))).toEqual([true]);

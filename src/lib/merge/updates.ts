@@ -14,7 +14,7 @@ import { findTaskIndex } from '../model/outline';
 import type { Assignment, LogEntry, Project, Task } from '../model/types';
 import { findAuthorship, type Authorship } from './authorship';
 import { listIncomingLogEntries } from './merge-log';
-import { convertVersion1DaysLeft } from './version-1-days-left';
+import { alignCopy } from './align-copy';
 
 type TaskUpdateField = TaskFieldWithRole<'update'>;
 export type TaskUpdateFields = Partial<Pick<Task, TaskUpdateField>>;
@@ -115,7 +115,7 @@ function listLogUpdates(local: Project, returned: Project): Update[] {
 
 /** Lists what the sender of `copy` may have changed: progress, actual costs and notes in outline order, then the log. */
 export function listUpdates(local: Project, copy: Project): Update[] {
-  const returned = convertVersion1DaysLeft(local, copy);
+  const returned = alignCopy(local, copy);
   const areCostsComparable = local.currency === returned.currency;
   const taskUpdates = local.tasks.flatMap((task) => {
     const returnedIndex = findTaskIndex(returned, task.id);
