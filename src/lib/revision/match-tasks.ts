@@ -1,5 +1,7 @@
 import { removeTime } from '../calendar/epoch-day';
+import { listDuplicates } from '../collections';
 import type { Job } from '../jobs/job';
+import { memoizeByReference } from '../memoize';
 import { getAncestorIndexes, getOutline } from '../model/outline';
 import type { Project } from '../model/types';
 import { getGraph } from '../schedule/graph';
@@ -109,6 +111,10 @@ const getActualStart: KeyGetter = ({ project }, index) => {
   const { actualStart } = project.tasks[index];
   return actualStart && removeTime(actualStart);
 };
+const getRepeatedNames = memoizeByReference((names: string[]) => new Set(listDuplicates(names, (name) => name)));
+/** A name that several tasks have, such as "Paint" on each floor, usually comes with one duration. */
+const getDurationOfUniqueName: KeyGetter = (side, index) =>
+  getRepeatedNames(side.names).has(side.names[index]) ? null : getDuration(side, index);
 const getSiblingName = combineKeys(getParent, getName);
 
 /** For tasks that share a name, the strictest first. */
@@ -135,7 +141,7 @@ const MOVE_KEYS = [
 ];
 
 /** A similar name is one kind of evidence, and each of these is the second. */
-const SIMILAR_NAME_KEYS = [getLinks, getActualStart, getDuration];
+const SIMILAR_NAME_KEYS = [getLinks, getActualStart, getDurationOfUniqueName];
 
 /**
  * Matches renamed tasks by `getIdentifier`. A tool can give the number of a removed last task to a new one, so a number

@@ -277,6 +277,29 @@ describe('using a revision', () => {
     expect(takeFile(staffed, buildFile({ tasks: { Dig: 6 } })).assignments).toEqual(staffed.assignments);
   });
 
+  describe('with local prices, rates and deadlines', () => {
+    const priced = buildProject({
+      tasks: { Dig: { fixedCost: 500, deadline: '2027-02-01' }, Pour: 2 },
+      resources: { Crew: { stdRate: 40 } },
+    });
+
+    test('keeps them when the file has none', () => {
+      expect(takeFile(priced, buildFile({ tasks: { Dig: 5, Pour: 2 }, resources: { Crew: {} } }))).toMatchObject({
+        tasks: [{ fixedCost: 500, deadline: '2027-02-01' }, {}],
+        resources: [{ stdRate: 40 }],
+      });
+    });
+
+    test('takes those of a file that has some', () => {
+      const Pour = { fixedCost: 70, deadline: '2027-03-01' };
+
+      expect(takeFile(priced, buildFile({ tasks: { Dig: 5, Pour }, resources: { Crew: {} } }))).toMatchObject({
+        tasks: [{ fixedCost: 0, deadline: null }, Pour],
+        resources: [{ stdRate: 0 }],
+      });
+    });
+  });
+
   test('gives a valid project with the previewed finish, for any two plans', () => {
     fc.assert(
       fc.property(fc.nat(), fc.nat(), (localSeed, fileSeed) => {

@@ -13,6 +13,7 @@ import { getSchedule } from '../schedule/calculate-schedule';
 import { truncateText } from '../text/text-window';
 import { alignFile } from './align-file';
 import { carryCosts } from './carry-costs';
+import { fillMissingData } from './fill-missing-data';
 import { hasProgress, insertKeptTasks, listKeptTasks } from './kept-tasks';
 import type { TaskMatches } from './match-tasks';
 import { isEnteredByUser, REVISION_AUTHOR } from './revision-stamps';
@@ -81,7 +82,7 @@ function pickStatusDate(local: Project, file: Project): Partial<Project> {
 
 /** Builds the plan of `importedFile` with the progress, costs and notes of `local`, and compares the two. */
 export function* prepareRevision(local: Project, importedFile: Project, choices: RevisionChoices): Job<Revision> {
-  const file = alignFile(local, importedFile, choices.matches);
+  const file = fillMissingData(local, alignFile(local, importedFile, choices.matches));
   yield;
   const { resources, assignments, ownCosts } = carryCosts(local, file);
   const localFields = local.customFields.filter(({ id }) => !file.customFields.some((field) => field.id === id));
@@ -124,7 +125,7 @@ export function* prepareRevision(local: Project, importedFile: Project, choices:
     dependencies,
     resources,
     assignments,
-    finishBy: file.finishBy ?? local.finishBy,
+    finishBy: file.finishBy,
     customFields: [
       ...local.customFields,
       ...file.customFields.filter(({ id }) => !local.customFields.some((field) => field.id === id)),

@@ -1,5 +1,6 @@
 import { getSchedule } from '../../schedule/calculate-schedule';
 import type { DisplayFormat } from '../../text/display-format';
+import { formatCount } from '../../text/quantities';
 import { joinDetails, joinParagraphs } from '../plain-text';
 import { describeSections } from './describe-sections';
 import { describeSummary } from './describe-summary';
@@ -24,12 +25,14 @@ function listTrendLines({ forecasts }: WeeklyReport, { formatShortDay }: Display
 }
 
 function listPhaseLines({ project }: WeeklyReport, format: DisplayFormat): string[] {
-  const items = selectPhases(getSchedule(project))
-    .nodes.filter(({ isSummary }) => isSummary)
+  const { nodes, omittedCount } = selectPhases(getSchedule(project));
+  const items = nodes
+    .filter(({ isSummary }) => isSummary)
     .map(({ task, startDay, finishDay, percentComplete }) =>
       formatListItem([task.name, format.formatShortDayRange(startDay, finishDay), `${percentComplete}% done`]),
     );
-  return items.length === 0 ? [] : ['Phases', ...items];
+  if (items.length === 0) return [];
+  return ['Phases', ...items, ...(omittedCount === 0 ? [] : [`And ${formatCount(omittedCount, 'more phase')}.`])];
 }
 
 export function writeReportText(report: WeeklyReport, format: DisplayFormat): string {

@@ -225,6 +225,14 @@ describe('content', () => {
     );
   });
 
+  test('the text counts the phases that it omits', () => {
+    const tasks = Object.fromEntries(
+      Array.from({ length: 16 }, (_value, index) => [`Phase ${index}`, { children: { [`Task ${index}`]: 1 } }]),
+    );
+
+    expect(writeText(buildProject({ tasks }))).toContain('And 2 more phases.');
+  });
+
   test('the phases are the children of a summary that holds everything', () => {
     const project = buildProject({ tasks: { Job: { children: { Shell: { children: { Walls: 1 } }, Fit: 2 } } } });
 
