@@ -39,9 +39,9 @@ function includesDay({ startDay, finishDay }: Extent, day: EpochDay): boolean {
 }
 
 /** The status date moves unfinished work past itself, so the planned dates count too. */
-function isActiveOn(project: Project, node: ScheduledTask, day: EpochDay): boolean {
+function isActiveOn(node: ScheduledTask, plannedSpan: Extent, day: EpochDay): boolean {
   if (node.percentComplete === 100) return node.finishDay === day;
-  return includesDay(node, day) || includesDay(getPlannedSchedule(project).tasks[node.index], day);
+  return includesDay(node, day) || includesDay(plannedSpan, day);
 }
 
 export const getAgenda = memoizeByReferenceDate((project, referenceDate): Agenda => {
@@ -49,12 +49,14 @@ export const getAgenda = memoizeByReferenceDate((project, referenceDate): Agenda
   const referenceDay = toEpochDay(referenceDate);
   const latenesses = getLatenesses(project, referenceDate);
   const agenda: Agenda = { activeNodes: [], lateTasks: [], milestoneNodes: [], futureNodes: [] };
-  for (const node of tasks) {
+  const plannedNodes = getPlannedSchedule(project).tasks;
+  for (let index = 0; index < tasks.length; index++) {
+    const node = tasks[index];
     if (node.isSummary || !node.isActive) continue;
     const { startDay, finishDay, timing } = node;
-    if (isActiveOn(project, node, referenceDay)) agenda.activeNodes.push(node);
+    if (isActiveOn(node, plannedNodes[index], referenceDay)) agenda.activeNodes.push(node);
 
-    const lateness = latenesses[node.index];
+    const lateness = latenesses[index];
     if (lateness !== null) {
       const { cause, dueDay } = lateness;
       const delayDays = getWorkingDayDifference(timing.calendarTime, dueDay, Math.max(finishDay, referenceDay));

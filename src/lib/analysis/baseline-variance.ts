@@ -1,79 +1,102 @@
 import { toEpochDay, type EpochDay } from '../calendar/epoch-day';
-import { toFinishInstant, toStartInstant } from '../calendar/instant';
+import { getStartDay, isMidnight, toFinishInstant, toStartInstant, type Instant } from '../calendar/instant';
 import { getWorkingDays } from '../calendar/working-days';
 import type { WorkingTime } from '../calendar/working-time';
 import { memoizeByReference } from '../memoize';
-import { getOutline, NO_PARENT } from '../model/outline';
+import { getOutline } from '../model/outline';
 import { getActiveBaseline } from '../model/records';
-import type { BaselineTask, Project, Task } from '../model/types';
+import type { BaselineTask, Project, StoredDate } from '../model/types';
 import { getSchedule } from '../schedule/calculate-schedule';
 import { getGraph } from '../schedule/graph';
 import type { Extent } from '../schedule/types';
 import { formatDays } from '../text/quantities';
+import { getTaskIndexes, NO_TASK } from './task-indexes';
 
-export function getEntrySpan({ start, finish }: BaselineTask): Extent {
-  return {
-    startInstant: toStartInstant(start),
-    finishInstant: toFinishInstant(finish),
-    startDay: toEpochDay(start),
-    finishDay: toEpochDay(finish),
-  };
+/** The entries of the active baseline, with the dates and the task index of each. */
+interface BaselineEntries {
+  entries: readonly BaselineTask[];
+  spans: readonly Extent[];
+  /** `NO_TASK` for a deleted task. */
+  taskIndexes: readonly number[];
 }
 
-export function mergeSpans(first: Extent | null, second: Extent): Extent {
-  if (first === null) return second;
-  return {
-    startInstant: Math.min(first.startInstant, second.startInstant),
-    finishInstant: Math.max(first.finishInstant, second.finishInstant),
-    startDay: Math.min(first.startDay, second.startDay),
-    finishDay: Math.max(first.finishDay, second.finishDay),
-  };
+const NO_ENTRIES: readonly BaselineTask[] = [];
+
+/** Only midnight can belong to either of two days, so any other `instant` of `date` needs no second parse. */
+function getShownDay(date: StoredDate, instant: Instant): EpochDay {
+  return isMidnight(instant) ? toEpochDay(date) : getStartDay(instant);
 }
 
-function hasRolledUpDates({ type, pinnedDates }: Task): boolean {
-  return type === 'summary' && pinnedDates === null;
+const getEntrySpans = memoizeByReference((entries: readonly BaselineTask[]) =>
+  entries.map(({ start, finish }): Extent => {
+    const startInstant = toStartInstant(start);
+    const finishInstant = toFinishInstant(finish);
+    return {
+      startInstant,
+      finishInstant,
+      startDay: getShownDay(start, startInstant),
+      finishDay: getShownDay(finish, finishInstant),
+    };
+  }),
+);
+
+export function getBaselineEntries(project: Project): BaselineEntries {
+  const entries = getActiveBaseline(project)?.tasks ?? NO_ENTRIES;
+  return { entries, spans: getEntrySpans(entries), taskIndexes: getTaskIndexes(project, entries) };
+}
+
+/** Returns the extent of all `spans`; null when there are none. */
+export function mergeSpans(spans: readonly Extent[]): Extent | null {
+  if (spans.length === 0) return null;
+  let { startInstant, finishInstant, startDay, finishDay } = spans[0];
+  for (let index = 1; index < spans.length; index++) {
+    const span = spans[index];
+    if (span.startInstant < startInstant) startInstant = span.startInstant;
+    if (span.finishInstant > finishInstant) finishInstant = span.finishInstant;
+    if (span.startDay < startDay) startDay = span.startDay;
+    if (span.finishDay > finishDay) finishDay = span.finishDay;
+  }
+  return { startInstant, finishInstant, startDay, finishDay };
 }
 
 /** Returns the active baseline's dates by task index, rolled up for summaries; null for a task that has none. */
 export const getBaselineSpans = memoizeByReference((project: Project): (Extent | null)[] => {
   const { tasks } = project;
   const spans = new Array<Extent | null>(tasks.length).fill(null);
-  const baseline = getActiveBaseline(project);
-  if (baseline === null) return spans;
+  if (project.activeBaselineId === null) return spans;
 
-  const { indexById, parentIndexes } = getOutline(tasks);
+  const { spans: entrySpans, taskIndexes } = getBaselineEntries(project);
+  taskIndexes.forEach((taskIndex, entryIndex) => {
+    if (taskIndex !== NO_TASK) spans[taskIndex] = entrySpans[entryIndex];
+  });
+  const { subtreeEndIndexes } = getOutline(tasks);
   const { activeFlags } = getGraph(project);
-  const entrySpans = spans.slice();
-  for (const entry of baseline.tasks) {
-    const index = indexById.get(entry.taskId);
-    if (index !== undefined) entrySpans[index] = getEntrySpan(entry);
-  }
   for (let index = tasks.length - 1; index >= 0; index--) {
-    const span = hasRolledUpDates(tasks[index])
-      ? (spans[index] ?? entrySpans[index])
-      : (entrySpans[index] ?? spans[index]);
-    spans[index] = span;
-    const parentIndex = parentIndexes[index];
-    if (span === null || parentIndex === NO_PARENT || !activeFlags[index]) continue;
-    spans[parentIndex] = mergeSpans(spans[parentIndex], span);
+    const { type, pinnedDates } = tasks[index];
+    // A pinned summary has dates of its own.
+    if (type !== 'summary' || (pinnedDates !== null && spans[index] !== null)) continue;
+    const childSpans: Extent[] = [];
+    for (let child = index + 1; child < subtreeEndIndexes[index]; child = subtreeEndIndexes[child]) {
+      const span = spans[child];
+      if (span !== null && activeFlags[child]) childSpans.push(span);
+    }
+    spans[index] = mergeSpans(childSpans) ?? spans[index];
   }
   return spans;
 });
 
 /** Returns the dates of the whole active baseline, deleted tasks included; null when it has no tasks. */
 export const getProjectBaselineSpan = memoizeByReference((project: Project): Extent | null => {
-  const { tasks } = project;
-  const { indexById } = getOutline(tasks);
+  const { spans: entrySpans, taskIndexes } = getBaselineEntries(project);
   const { drivingFlags } = getGraph(project);
-  const spans = getBaselineSpans(project);
-  let span: Extent | null = null;
-  for (const entry of getActiveBaseline(project)?.tasks ?? []) {
-    const index = indexById.get(entry.taskId);
-    if (index === undefined) span = mergeSpans(span, getEntrySpan(entry));
+  const taskSpans = getBaselineSpans(project);
+  const spans: Extent[] = [];
+  taskIndexes.forEach((taskIndex, entryIndex) => {
+    if (taskIndex === NO_TASK) spans.push(entrySpans[entryIndex]);
     // As in the schedule, a level of effort sets no project date.
-    else if (drivingFlags[index]) span = mergeSpans(span, spans[index]!);
-  }
-  return span;
+    else if (drivingFlags[taskIndex]) spans.push(taskSpans[taskIndex]!);
+  });
+  return mergeSpans(spans);
 });
 
 /** Returns the working days from the end of `fromDay` to the end of `toDay`; negative when `toDay` is earlier. */

@@ -1,9 +1,10 @@
 import { getMinutesPerDay } from '../calendar/durations';
 import { memoizeByReference } from '../memoize';
-import { getResource, getTaskAssignments } from '../model/assignment-index';
+import { getResource, getResourceAssignments, getTaskAssignments } from '../model/assignment-index';
 import { getOutline, getTaskIndex, sumSubtrees } from '../model/outline';
 import type { Assignment, Project, Resource, Task } from '../model/types';
 import { getGraph } from '../schedule/graph';
+import { getTaskIndexes } from './task-indexes';
 import { calculateWorkMinutes, getWorkDurationMinutes } from './work';
 
 /** In integer minor units. An inactive task costs nothing. */
@@ -59,29 +60,40 @@ export function getOwnCost(project: Project, task: Task): number {
 }
 
 export const getCosts = memoizeByReference((project: Project): Costs => {
-  const { tasks, assignments } = project;
-  const { indexById } = getOutline(tasks);
+  const { tasks, resources } = project;
   const { activeFlags } = getGraph(project);
   const ownCosts = tasks.map(({ fixedCost }, index) => (activeFlags[index] ? fixedCost : 0));
   const resourceCosts = new Map<string, number>();
 
-  for (const assignment of assignments) {
-    const taskIndex = indexById.get(assignment.taskId)!;
-    if (!activeFlags[taskIndex]) continue;
-    const resource = getResource(project, assignment.resourceId);
-    const cost = calculateAssignmentCost(project, resource, assignment, getWorkDurationMinutes(project, taskIndex));
-    ownCosts[taskIndex] += cost;
-    resourceCosts.set(resource.id, (resourceCosts.get(resource.id) ?? 0) + cost);
+  for (const resource of resources) {
+    const assignments = getResourceAssignments(project, resource.id);
+    let resourceCost: number | null = null;
+    getTaskIndexes(project, assignments).forEach((taskIndex, index) => {
+      if (!activeFlags[taskIndex]) return;
+      const durationMinutes = getWorkDurationMinutes(project, taskIndex);
+      const cost = calculateAssignmentCost(project, resource, assignments[index], durationMinutes);
+      ownCosts[taskIndex] += cost;
+      resourceCost = (resourceCost ?? 0) + cost;
+    });
+    if (resourceCost !== null) resourceCosts.set(resource.id, resourceCost);
   }
   const projectCost = ownCosts.reduce((total, cost) => total + cost, 0);
   return { ownCosts, taskCosts: sumSubtrees(tasks, ownCosts), resourceCosts, projectCost };
 });
 
-/** Sums the actual costs entered on `task` and on its assignments, in minor units; null when none is entered. */
+/** Returns, by task index, the actual costs entered on a task and on its assignments; null where none is entered. */
+export const getEnteredCosts = memoizeByReference(({ tasks, assignments }: Project): (number | null)[] => {
+  const { indexById } = getOutline(tasks);
+  const costs = tasks.map(({ actualFixedCost }) => actualFixedCost);
+  assignments.forEach(({ taskId, actualCost }) => {
+    if (actualCost === null) return;
+    const index = indexById.get(taskId)!;
+    costs[index] = (costs[index] ?? 0) + actualCost;
+  });
+  return costs;
+});
+
+/** `getEnteredCosts` for one task of `project`. */
 export function sumEnteredCosts(project: Project, task: Task): number | null {
-  let total = task.actualFixedCost;
-  for (const { actualCost } of getTaskAssignments(project, task.id)) {
-    if (actualCost !== null) total = (total ?? 0) + actualCost;
-  }
-  return total;
+  return getEnteredCosts(project)[getTaskIndex(project, task.id)];
 }

@@ -5,7 +5,7 @@ import { getSchedule } from '../schedule/calculate-schedule';
 import { getCutoffInstant } from '../schedule/reference-date';
 import { getElapsedFraction, hasTimeBasedProgress } from '../schedule/span-progress';
 import type { ScheduledTask } from '../schedule/types';
-import { getCosts, getOwnCost, sumEnteredCosts } from './cost';
+import { getCosts, getEnteredCosts, getOwnCost } from './cost';
 import { memoizeByReferenceDate } from './memoize-by-reference-date';
 import { getAccruals, getCostShares, getPlannedFraction, isPercentAsPlanned } from './planned-value';
 
@@ -61,13 +61,10 @@ function getDoneFraction(node: ScheduledTask, cutoffInstant: Instant): number {
   return isTimeBased ? getElapsedFraction(node, cutoffInstant) : node.percentComplete / 100;
 }
 
-/**
- * Returns a task's own actual cost: the entered amounts or, when it has none, `doneFraction` of its current cost. Money
- * that is spent stays spent when the task becomes inactive.
- */
-function getActualCost(project: Project, { task, index, isActive }: ScheduledTask, doneFraction: number): number {
-  const cost = isActive ? getCosts(project).ownCosts[index] : getOwnCost(project, task);
-  return sumEnteredCosts(project, task) ?? cost * doneFraction;
+/** Returns the part of a cost share that `node` has earned. The share of an inactive task is only its earned part. */
+function getEarnedFraction(node: ScheduledTask, plannedFraction: number, cutoffInstant: Instant): number {
+  if (!node.isActive) return 1;
+  return isPercentAsPlanned(node, plannedFraction) ? plannedFraction : getDoneFraction(node, cutoffInstant);
 }
 
 function sumValues(values: readonly number[]): number {
@@ -80,27 +77,24 @@ const getReport = memoizeByReferenceDate((project, referenceDate): EarnedValueRe
   const budgets = new Array<number>(nodes.length).fill(0);
   const plannedValues = budgets.slice();
   const earnedValues = budgets.slice();
-  for (const { accrual, owner, cost } of getCostShares(project)) {
+  getCostShares(project).forEach(({ accrual, owner, cost }) => {
     const { node } = accrual;
-    if (owner === null || node === null) continue;
-    const fraction = getPlannedFraction(accrual, cutoffInstant);
+    if (owner === null || node === null) return;
+    const plannedFraction = getPlannedFraction(accrual, cutoffInstant);
     budgets[owner.index] += cost;
-    plannedValues[owner.index] += cost * fraction;
-    if (!node.isActive) earnedValues[owner.index] += cost;
-    else
-      earnedValues[owner.index] +=
-        cost * (isPercentAsPlanned(node, fraction) ? fraction : getDoneFraction(node, cutoffInstant));
-  }
-  // The fraction that earns the budget also spends the cost, so that a rounded percent does not move the CPI.
-  const actualCosts = nodes.map((node, index) =>
-    getActualCost(
-      project,
-      node,
-      budgets[index] === 0 || !node.isActive
-        ? getDoneFraction(node, cutoffInstant)
-        : earnedValues[index] / budgets[index],
-    ),
-  );
+    plannedValues[owner.index] += cost * plannedFraction;
+    earnedValues[owner.index] += cost * getEarnedFraction(node, plannedFraction, cutoffInstant);
+  });
+  const enteredCosts = getEnteredCosts(project);
+  const { ownCosts } = getCosts(project);
+  // With no amount entered, a task has spent the done part of its current cost, also when it has become inactive.
+  const actualCosts = nodes.map((node, index) => {
+    const enteredCost = enteredCosts[index];
+    if (enteredCost !== null) return enteredCost;
+    if (!node.isActive) return getOwnCost(project, node.task) * getDoneFraction(node, cutoffInstant);
+    // The fraction that earns the budget also spends the cost, so that a rounded percent does not move the CPI.
+    return ownCosts[index] * (budgets[index] === 0 ? getDoneFraction(node, cutoffInstant) : earnedValues[index] / budgets[index]);
+  });
   const deletedTasks = getAccruals(project)
     .filter(({ node }) => node === null)
     .map((accrual) => ({

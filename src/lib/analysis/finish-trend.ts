@@ -1,4 +1,6 @@
 import { toEpochDay, type EpochDay } from '../calendar/epoch-day';
+import { addToGroup } from '../collections';
+import { getOutline } from '../model/outline';
 import type { Project } from '../model/types';
 import { getSchedule } from '../schedule/calculate-schedule';
 import { getBaselineSpans, getProjectBaselineSpan, getSlipDays } from './baseline-variance';
@@ -31,8 +33,7 @@ export function listTrendSeries(project: Project): TrendSeries[] {
     const statusDay = toEpochDay(statusDate);
     finishPoints.push({ statusDay, forecastDay: toEpochDay(finish) });
     for (const taskId in milestoneDates) {
-      if (!pointsByTaskId.has(taskId)) pointsByTaskId.set(taskId, []);
-      pointsByTaskId.get(taskId)!.push({ statusDay, forecastDay: toEpochDay(milestoneDates[taskId]) });
+      addToGroup(pointsByTaskId, taskId, { statusDay, forecastDay: toEpochDay(milestoneDates[taskId]) });
     }
   }
 
@@ -42,10 +43,11 @@ export function listTrendSeries(project: Project): TrendSeries[] {
     return { ...fields, slipDays };
   }
 
+  const { indexById } = getOutline(project.tasks);
   const baselineSpans = getBaselineSpans(project);
-  const milestoneSeries = tasks
-    .filter(({ task }) => pointsByTaskId.has(task.id))
-    .sort((first, second) => first.finishInstant - second.finishInstant)
+  const milestoneSeries = [...pointsByTaskId.keys()]
+    .flatMap((taskId) => tasks[indexById.get(taskId) ?? -1] ?? [])
+    .sort((first, second) => first.finishInstant - second.finishInstant || first.index - second.index)
     .map(({ task: { id, name }, index }) =>
       createSeries({
         taskId: id,

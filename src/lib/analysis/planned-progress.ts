@@ -28,12 +28,12 @@ export const getProgressReport = memoizeByReferenceDate((project, referenceDate)
   const weights = nodes.map(getProgressWeight);
   const doneValues = nodes.map((node) => weights[node.index] * node.percentComplete);
   const plannedValues = doneValues.slice();
-  for (const accrual of getAccruals(project)) {
+  getAccruals(project).forEach((accrual) => {
     const { node } = accrual;
     const fraction = getPlannedFraction(accrual, cutoffInstant);
-    if (node === null || isPercentAsPlanned(node, fraction)) continue;
+    if (node === null || isPercentAsPlanned(node, fraction)) return;
     plannedValues[node.index] = weights[node.index] * fraction * 100;
-  }
+  });
 
   const columns = [weights, doneValues, plannedValues];
   const [weight, doneSum, plannedSum] = columns.map((values) => values.reduce((total, value) => total + value, 0));

@@ -1,14 +1,15 @@
 import type { EpochDay } from '../calendar/epoch-day';
 import { getMidnight, type Instant } from '../calendar/instant';
+import type { WorkingTime } from '../calendar/working-time';
 import { memoizeByReference } from '../memoize';
 import { getOutline } from '../model/outline';
-import { getActiveBaseline } from '../model/records';
 import type { BaselineTask, Project } from '../model/types';
 import { getSchedule } from '../schedule/calculate-schedule';
 import { countTaskMinutes } from '../schedule/days-left';
 import type { Extent, ScheduledTask } from '../schedule/types';
-import { getEntrySpan, mergeSpans } from './baseline-variance';
+import { getBaselineEntries, mergeSpans } from './baseline-variance';
 import { isDueBy } from './due-dates';
+import { NO_TASK } from './task-indexes';
 
 /** A baseline entry, and the working time over which its work is planned. */
 export interface Accrual {
@@ -16,8 +17,8 @@ export interface Accrual {
   /** Null for a deleted task. */
   node: ScheduledTask | null;
   span: Extent;
-  /** Counts the minutes of its work between two instants. Null for a milestone, which accrues all at once. */
-  countMinutes: ((start: Instant, finish: Instant) => number) | null;
+  /** The calendar that its work accrues on. Null for a milestone, which accrues all at once. */
+  workingTime: WorkingTime | null;
 }
 
 /** A part of the baseline cost, which is planned and earned with the work of `accrual`. */
@@ -40,40 +41,53 @@ const MAX_ROUNDING_PERCENT = 0.99;
 const MAX_CURVE_SEGMENT_COUNT = 120;
 /** Too small to show beside any duration, but gives a group of only milestones their plain mean. */
 const MIN_WEIGHT = 1e-9;
+const NO_ACCRUALS: readonly Accrual[] = [];
 
 /** Returns how much a task counts in a percentage of several. A spanning task repeats the time of others. */
 export function getProgressWeight({ task, isActive, isSummary }: ScheduledTask): number {
   if (isSummary || !isActive) return 0;
-  return Math.max(MIN_WEIGHT, task.spanKind === null ? task.durationDays : 0);
+  return task.spanKind === null && task.durationDays > 0 ? task.durationDays : MIN_WEIGHT;
 }
 
 /** Returns an accrual for each entry of the active baseline, with deleted tasks and without unstarted inactive ones. */
 export const getAccruals = memoizeByReference((project: Project): Accrual[] => {
   const schedule = getSchedule(project);
-  const { indexById } = getOutline(project.tasks);
+  const { entries, spans, taskIndexes } = getBaselineEntries(project);
   const accruals: Accrual[] = [];
-  for (const entry of getActiveBaseline(project)?.tasks ?? []) {
-    const index = indexById.get(entry.taskId);
-    const node = index === undefined ? null : schedule.tasks[index];
-    if (node?.isActive === false && node.task.percentComplete === 0) continue;
-    const span = getEntrySpan(entry);
+  entries.forEach((entry, index) => {
+    const node = taskIndexes[index] === NO_TASK ? null : schedule.tasks[taskIndexes[index]];
+    if (node?.isActive === false && node.task.percentComplete === 0) return;
+    const span = spans[index];
     const isMilestone = entry.durationDays === 0 && span.startDay === span.finishDay;
-    // The same count as "Days left" uses, so that work on plan earns exactly its planned value.
-    const countMinutes =
-      node !== null && node.task.durationDays > 0
-        ? (start: Instant, finish: Instant) => countTaskMinutes(node, start, finish)
-        : (node?.timing ?? schedule).workingTime.countMinutes;
-    accruals.push({ entry, node, span, countMinutes: isMilestone ? null : countMinutes });
-  }
+    const workingTime =
+      node !== null && node.task.durationDays > 0 ? node.timing.axis : (node?.timing ?? schedule).workingTime;
+    accruals.push({ entry, node, span, workingTime: isMilestone ? null : workingTime });
+  });
   return accruals;
 });
 
+/**
+ * Returns a function that gives the planned part of `accrual` at an instant within its span. It counts as "Days left"
+ * does, so that work on plan earns exactly its planned value.
+ */
+function createInterpolator({ node, span, workingTime }: Accrual): (instant: Instant) => number {
+  if (workingTime === null) return () => 0;
+  if (node !== null && node.task.durationDays > 0 && node.timing.assignmentTimes !== null) {
+    return (instant) => {
+      const pastMinutes = countTaskMinutes(node, span.startInstant, instant);
+      return pastMinutes === 0 ? 0 : pastMinutes / (pastMinutes + countTaskMinutes(node, instant, span.finishInstant));
+    };
+  }
+  const { toOffset } = workingTime;
+  const startOffset = toOffset(span.startInstant);
+  const minutes = toOffset(span.finishInstant) - startOffset;
+  return (instant) => (minutes === 0 ? 0 : (toOffset(instant) - startOffset) / minutes);
+}
+
 /** Returns the part of the work of `accrual`, from 0 to 1, that is planned before `instant`. */
-export function getPlannedFraction({ span, countMinutes }: Accrual, instant: Instant): number {
-  if (isDueBy(span, instant)) return 1;
-  if (countMinutes === null || instant <= span.startInstant) return 0;
-  const pastMinutes = countMinutes(span.startInstant, instant);
-  return pastMinutes === 0 ? 0 : pastMinutes / (pastMinutes + countMinutes(instant, span.finishInstant));
+export function getPlannedFraction(accrual: Accrual, instant: Instant): number {
+  if (isDueBy(accrual.span, instant)) return 1;
+  return instant <= accrual.span.startInstant ? 0 : createInterpolator(accrual)(instant);
 }
 
 /**
@@ -84,30 +98,34 @@ export const getCostShares = memoizeByReference((project: Project): CostShare[] 
   const accruals = getAccruals(project);
   const { subtreeEndIndexes } = getOutline(project.tasks);
   const leafAccruals = new Array<Accrual | null>(project.tasks.length).fill(null);
-  for (const accrual of accruals) {
-    if (accrual.node?.isSummary === false && accrual.node.isActive) leafAccruals[accrual.node.index] = accrual;
-  }
+  accruals.forEach((accrual) => {
+    const { node } = accrual;
+    if (node !== null && node.isActive && !node.isSummary) leafAccruals[node.index] = accrual;
+  });
 
   const shares: CostShare[] = [];
-  for (const accrual of accruals) {
+  accruals.forEach((accrual) => {
     const { entry, node: owner } = accrual;
-    if (entry.cost === 0) continue;
-    const descendants = owner?.isSummary
-      ? leafAccruals.slice(owner.index, subtreeEndIndexes[owner.index]).filter((leaf) => leaf !== null)
-      : [];
+    if (entry.cost === 0) return;
     const cost = owner?.isActive === false ? (entry.cost * owner.task.percentComplete) / 100 : entry.cost;
-    if (descendants.length === 0) shares.push({ accrual, owner, cost });
-    const totalWeight = descendants.reduce((total, { node }) => total + getProgressWeight(node!), 0);
-    for (const leaf of descendants) {
+    const leaves = owner?.isSummary
+      ? leafAccruals.slice(owner.index, subtreeEndIndexes[owner.index]).filter((leaf) => leaf !== null)
+      : NO_ACCRUALS;
+    if (leaves.length === 0) {
+      shares.push({ accrual, owner, cost });
+      return;
+    }
+    const totalWeight = leaves.reduce((total, { node }) => total + getProgressWeight(node!), 0);
+    for (const leaf of leaves) {
       shares.push({ accrual: leaf, owner, cost: (cost * getProgressWeight(leaf.node!)) / totalWeight });
     }
-  }
+  });
   return shares;
 });
 
 /** Samples the cumulative planned value, from the day before the baseline starts to the day that it finishes. */
 export const getPlannedValueCurve = memoizeByReference((project: Project): CurvePoint[] => {
-  const span = getAccruals(project).reduce<Extent | null>((merged, accrual) => mergeSpans(merged, accrual.span), null);
+  const span = mergeSpans(getAccruals(project).map((accrual) => accrual.span));
   if (span === null) return [];
   const firstDay = span.startDay - 1;
   const stepDays = Math.max(1, Math.ceil((span.finishDay - firstDay) / MAX_CURVE_SEGMENT_COUNT));
@@ -117,15 +135,21 @@ export const getPlannedValueCurve = memoizeByReference((project: Project): Curve
 
   // Each share visits only the samples that it spans, and adds what accrues since the sample before.
   const increments = new Array<number>(days.length).fill(0);
-  for (const { accrual, cost } of getCostShares(project)) {
+  const instants = days.map((day) => getMidnight(day + 1));
+  getCostShares(project).forEach(({ accrual, cost }) => {
+    const { startDay, finishDay } = accrual.span;
+    let index = Math.ceil((startDay - firstDay) / stepDays);
     let fraction = 0;
-    let index = Math.floor((accrual.span.startDay - firstDay) / stepDays);
-    for (; index < days.length && fraction < 1; index++) {
-      const previousFraction = fraction;
-      fraction = getPlannedFraction(accrual, getMidnight(days[index] + 1));
-      increments[index] += cost * (fraction - previousFraction);
+    if (days[index] < finishDay) {
+      const interpolate = createInterpolator(accrual);
+      for (; days[index] < finishDay; index++) {
+        const previousFraction = fraction;
+        fraction = interpolate(instants[index]);
+        increments[index] += cost * (fraction - previousFraction);
+      }
     }
-  }
+    increments[index] += cost * (1 - fraction);
+  });
   let total = 0;
   return days.map((day, index) => {
     total += increments[index];

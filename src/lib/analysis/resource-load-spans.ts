@@ -107,6 +107,10 @@ export function clipLoadSpan(span: LoadSpan, firstDay: EpochDay, lastDay: EpochD
   return startDay <= finishDay ? { ...span, startDay, finishDay } : null;
 }
 
+function listSpansAfter(spans: readonly LoadSpan[], day: EpochDay): LoadSpan[] {
+  return spans.filter(({ finishDay }) => finishDay > day);
+}
+
 /** Merges `spans` of several calendars, sorted by start. Only the days on which they overlap are visited one by one. */
 function mergeCalendarSpans(spans: readonly LoadSpan[], capacity: number): LoadSpan[] {
   const mergedSpans: LoadSpan[] = [];
@@ -121,7 +125,7 @@ function mergeCalendarSpans(spans: readonly LoadSpan[], capacity: number): LoadS
     const lastDay = isSingleSpan ? Math.min(openSpans[0].finishDay, (spans[index]?.startDay ?? Infinity) - 1) : day;
     const span = isSingleSpan ? clipLoadSpan(openSpans[0], day, lastDay) : mergeDay(openSpans, day, capacity);
     if (span !== null) mergedSpans.push(span);
-    openSpans = openSpans.filter(({ finishDay }) => finishDay > lastDay);
+    openSpans = listSpansAfter(openSpans, lastDay);
     day = lastDay + 1;
   }
   return mergedSpans;

@@ -3,7 +3,7 @@ import { getFinishDay, getMidnight, getStartDay, type Instant } from '../calenda
 import { getCalendarTime } from '../calendar/project-calendars';
 import { getWorkingDays } from '../calendar/working-days';
 import { getResource, getResourceAssignments } from '../model/assignment-index';
-import { getOutline, getTaskIndex } from '../model/outline';
+import { getTaskIndex } from '../model/outline';
 import type { Assignment, IsoDate, Project, Resource } from '../model/types';
 import { getSchedule } from '../schedule/calculate-schedule';
 import { getCutoffInstant } from '../schedule/reference-date';
@@ -11,7 +11,8 @@ import type { ScheduledTask } from '../schedule/types';
 import type { DisplayFormat } from '../text/display-format';
 import { memoizeByReferenceDate } from './memoize-by-reference-date';
 import { buildLoadSpans, clipLoadSpan, toScaledUnits, type LoadSpan } from './resource-load-spans';
-import { listWorkPeriods, type WorkPeriod } from './work';
+import { getTaskIndexes } from './task-indexes';
+import { addWorkPeriods, listWorkPeriods, type WorkPeriod } from './work';
 
 /** Consecutive working days on which one resource is overloaded. */
 export interface Overload {
@@ -45,13 +46,11 @@ export function getCapacityUnits({ managesOwnLabor, maxUnits }: Resource): numbe
 
 function listResourcePeriods(project: Project, resource: Resource, cutoffInstant: Instant): WorkPeriod[] {
   const { tasks } = getSchedule(project);
-  const { indexById } = getOutline(project.tasks);
   const assignments = getResourceAssignments(project, resource.id);
+  const taskIndexes = getTaskIndexes(project, assignments);
   const periods: WorkPeriod[] = [];
   for (let index = 0; index < assignments.length; index++) {
-    const node = tasks[indexById.get(assignments[index].taskId)!];
-    const ownPeriods = listWorkPeriods(project, assignments[index], node, cutoffInstant);
-    for (let ownIndex = 0; ownIndex < ownPeriods.length; ownIndex++) periods.push(ownPeriods[ownIndex]);
+    addWorkPeriods(periods, project, assignments[index], tasks[taskIndexes[index]], cutoffInstant);
   }
   return periods;
 }

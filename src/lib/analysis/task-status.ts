@@ -3,7 +3,7 @@ import type { Instant } from '../calendar/instant';
 import type { Project } from '../model/types';
 import { getPlannedSchedule, getSchedule } from '../schedule/calculate-schedule';
 import { getCutoffInstant } from '../schedule/reference-date';
-import type { ScheduledTask } from '../schedule/types';
+import type { Extent, ScheduledTask } from '../schedule/types';
 import {
   getBaselineSpans,
   getFinishVarianceDays,
@@ -37,10 +37,10 @@ export interface Lateness {
   dueDay: EpochDay;
 }
 
-function findLateness(project: Project, node: ScheduledTask, cutoffInstant: Instant): Lateness | null {
+function findLateness(project: Project, node: ScheduledTask, baselineSpan: Extent | null, cutoffInstant: Instant): Lateness | null {
   const { task, index } = node;
   if (node.percentComplete === 100 || !node.isActive) return null;
-  const span = getBaselineSpans(project)[index] ?? getPlannedSchedule(project).tasks[index];
+  const span = baselineSpan ?? getPlannedSchedule(project).tasks[index];
   // A spanning task ends when other work does, so only that work can be overdue.
   if (task.spanKind === null && isDueBy(span, cutoffInstant)) return { cause: 'overdue', dueDay: span.finishDay };
   if (task.deadline !== null && isFinishAfter(node, task.deadline)) {
@@ -53,7 +53,8 @@ function findLateness(project: Project, node: ScheduledTask, cutoffInstant: Inst
 /** Returns why each task is late, by task index; null for one that is not. A summary uses its rolled-up dates. */
 export const getLatenesses = memoizeByReferenceDate((project, referenceDate): (Lateness | null)[] => {
   const cutoffInstant = getCutoffInstant(project, referenceDate);
-  return getSchedule(project).tasks.map((node) => findLateness(project, node, cutoffInstant));
+  const baselineSpans = getBaselineSpans(project);
+  return getSchedule(project).tasks.map((node, index) => findLateness(project, node, baselineSpans[index], cutoffInstant));
 });
 
 /** Returns why the finish of an unfinished project is late, or null. Its deadline is "Finish by". */

@@ -61,6 +61,32 @@ export function getAssignmentFinish(node: ScheduledTask, workingTime: WorkingTim
   return Math.min(finishInstant, getFinishInstant(finishOffset));
 }
 
+/** Appends what `listWorkPeriods` returns to `periods`, which saves an array for each assignment of a plan. */
+export function addWorkPeriods(
+  periods: WorkPeriod[],
+  project: Project,
+  assignment: Assignment,
+  node: ScheduledTask,
+  cutoffInstant: Instant,
+): void {
+  const { task, timing, startInstant, resumeInstant } = node;
+  const units = getLoadUnits(project, assignment);
+  if (!node.isActive || units === 0) return;
+  // The scheduler has resolved the calendar of most tasks already.
+  const workingTime =
+    timing.axis === timing.workingTime
+      ? timing.axis
+      : getAssignmentTime(project, task, getResource(project, assignment.resourceId));
+  const isFinished = task.actualFinish !== null;
+
+  const doneInstant = isFinished ? node.finishInstant : resumeInstant;
+  const stopInstant = doneInstant < cutoffInstant ? doneInstant : cutoffInstant;
+  if (stopInstant > startInstant) periods.push({ startInstant, finishInstant: stopInstant, workingTime, units });
+  if (isFinished) return;
+  const finishInstant = getAssignmentFinish(node, workingTime);
+  if (finishInstant > resumeInstant) periods.push({ startInstant: resumeInstant, finishInstant, workingTime, units });
+}
+
 /**
  * Returns when the work resource of `assignment` works on its task `node`, in date order. Work that is done lies before
  * `cutoffInstant`, so a pause leaves a gap, and whatever lies after `cutoffInstant` is unfinished.
@@ -71,21 +97,7 @@ export function listWorkPeriods(
   node: ScheduledTask,
   cutoffInstant: Instant,
 ): WorkPeriod[] {
-  const { task, timing, startInstant, resumeInstant } = node;
-  const units = getLoadUnits(project, assignment);
-  if (!node.isActive || units === 0) return [];
-  // The scheduler has resolved the calendar of most tasks already.
-  const workingTime =
-    timing.axis === timing.workingTime
-      ? timing.axis
-      : getAssignmentTime(project, task, getResource(project, assignment.resourceId));
-  const isFinished = task.actualFinish !== null;
   const periods: WorkPeriod[] = [];
-
-  const stopInstant = Math.min(cutoffInstant, isFinished ? node.finishInstant : resumeInstant);
-  if (stopInstant > startInstant) periods.push({ startInstant, finishInstant: stopInstant, workingTime, units });
-  if (isFinished) return periods;
-  const finishInstant = getAssignmentFinish(node, workingTime);
-  if (finishInstant > resumeInstant) periods.push({ startInstant: resumeInstant, finishInstant, workingTime, units });
+  addWorkPeriods(periods, project, assignment, node, cutoffInstant);
   return periods;
 }

@@ -2,7 +2,6 @@ import { toEpochDay, type EpochDay } from '../../calendar/epoch-day';
 import { getResourcePattern, sharesWorkingTime } from '../../calendar/project-calendars';
 import { hasWorkingWeek } from '../../calendar/work-pattern';
 import { getResourceAssignments } from '../../model/assignment-index';
-import { getOutline } from '../../model/outline';
 import type { Project, Task } from '../../model/types';
 import { getSchedule } from '../../schedule/calculate-schedule';
 import { getLinkInstant } from '../../schedule/link-bounds';
@@ -10,6 +9,7 @@ import type { Link, Schedule, ScheduledTask } from '../../schedule/types';
 import { getLinkCoverage } from '../link-coverage';
 import { memoizeByReferenceDate } from '../memoize-by-reference-date';
 import { getOverloads } from '../resource-load';
+import { getTaskIndexes } from '../task-indexes';
 import { getConstraintConflicts } from './constraint-conflicts';
 import type { Diagnostic } from './types';
 
@@ -54,11 +54,10 @@ function listPinWarnings(schedule: Schedule, nodes: ScheduledTask[]): Diagnostic
 
 function listCalendarWarnings(project: Project, { tasks }: Schedule): Diagnostic[] {
   const warnings: Diagnostic[] = [];
-  const { indexById } = getOutline(project.tasks);
   for (const resource of project.resources.filter(({ calendar }) => calendar !== null)) {
     const worksEveryWeek = hasWorkingWeek(getResourcePattern(project, resource));
-    for (const { taskId } of getResourceAssignments(project, resource.id)) {
-      const node = tasks[indexById.get(taskId)!];
+    for (const taskIndex of getTaskIndexes(project, getResourceAssignments(project, resource.id))) {
+      const node = tasks[taskIndex];
       if (worksEveryWeek && node.task.calendarId === null) continue;
       if (!node.isActive || node.percentComplete === 100 || node.durationMinutes === 0 || node.task.isElapsed) continue;
       if (sharesWorkingTime(project, node.task, resource)) continue;

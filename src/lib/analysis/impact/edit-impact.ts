@@ -1,12 +1,12 @@
 import type { EpochDay } from '../../calendar/epoch-day';
 import { addToGroup } from '../../collections';
 import { getResource, getTaskAssignments } from '../../model/assignment-index';
-import { findTaskIndex } from '../../model/outline';
 import type { Project, Resource } from '../../model/types';
 import { getSchedule } from '../../schedule/calculate-schedule';
 import type { ScheduledTask } from '../../schedule/types';
 import { getSlipDays } from '../baseline-variance';
 import { listLosses, type EditLosses } from './losses';
+import { matchRecords, NO_MATCH } from './match-records';
 
 /** An active task or milestone whose shown start or finish day changes. */
 export interface TaskMove {
@@ -31,18 +31,16 @@ export interface EditImpact extends EditLosses {
 
 function listMoves(before: Project, after: Project): TaskMove[] {
   const previousNodes = getSchedule(before).tasks;
+  const nodes = getSchedule(after).tasks;
   const moves: TaskMove[] = [];
-  for (const node of getSchedule(after).tasks) {
-    if (node.isSummary || !node.isActive) continue;
-    const { id } = node.task;
-    // Most edits keep the order of the tasks, and comparing an ID is faster than hashing it.
-    const previousIndex = before.tasks[node.index]?.id === id ? node.index : findTaskIndex(before, id);
-    if (previousIndex === undefined) continue;
+  matchRecords(after.tasks, before.tasks, 'id').forEach((previousIndex, index) => {
+    const node = nodes[index];
+    if (previousIndex === NO_MATCH || node.isSummary || !node.isActive) return;
     const previous = previousNodes[previousIndex];
     if (previous.startDay !== node.startDay || previous.finishDay !== node.finishDay) {
       moves.push({ before: previous, after: node });
     }
-  }
+  });
   return moves;
 }
 

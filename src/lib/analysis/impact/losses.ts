@@ -1,7 +1,8 @@
 import { findTaskIndex, getTask } from '../../model/outline';
 import { TASK_DEFAULTS } from '../../model/records';
 import type { Assignment, Dependency, Project, Task } from '../../model/types';
-import { sumEnteredCosts } from '../cost';
+import { getEnteredCosts } from '../cost';
+import { matchRecords, NO_MATCH } from './match-records';
 
 type FieldLossKind =
   | 'duration'
@@ -69,11 +70,6 @@ const LOSS_KINDS_BY_FIELD: Record<DefaultedField, FieldLossKind | null> = {
 const FIELDS = Object.keys(LOSS_KINDS_BY_FIELD) as DefaultedField[];
 const DELETED_TASK_FIELDS = { ...TASK_DEFAULTS, durationDays: 0 };
 
-function findTask(project: Project, taskId: string): Task | undefined {
-  const index = findTaskIndex(project, taskId);
-  return index === undefined ? undefined : project.tasks[index];
-}
-
 function listFieldLosses(task: Task, edited: Omit<Task, 'id' | 'name'>): Loss[] {
   const kinds = new Set<FieldLossKind>();
   if (task.durationDays > 0 && edited.durationDays === 0) kinds.add('duration');
@@ -88,29 +84,28 @@ function listFieldLosses(task: Task, edited: Omit<Task, 'id' | 'name'>): Loss[] 
   return [...kinds].map((kind) => ({ kind, task }));
 }
 
-function getSpentAmount(project: Project, task: Task | undefined): number {
-  return task === undefined ? 0 : (sumEnteredCosts(project, task) ?? 0);
-}
-
 function listTaskLosses(before: Project, after: Project): Loss[] {
-  const areAssignmentsKept = before.assignments === after.assignments;
-  const affectedTasks = areAssignmentsKept
-    ? before.tasks.filter((task, index) => after.tasks[index] !== task)
-    : before.tasks;
-  return affectedTasks.flatMap((task) => {
-    const edited = findTask(after, task.id);
-    const losses = edited === task ? [] : listFieldLosses(task, edited ?? DELETED_TASK_FIELDS);
-    if (edited === undefined) losses.unshift({ kind: 'task', task });
-    const amount = getSpentAmount(before, task) - getSpentAmount(after, edited);
+  const previousCosts = getEnteredCosts(before);
+  const costs = getEnteredCosts(after);
+  const losses: Loss[] = [];
+  matchRecords(before.tasks, after.tasks, 'id').forEach((index, previousIndex) => {
+    const task = before.tasks[previousIndex];
+    if (index === NO_MATCH) losses.push({ kind: 'task', task }, ...listFieldLosses(task, DELETED_TASK_FIELDS));
+    else if (after.tasks[index] !== task) losses.push(...listFieldLosses(task, after.tasks[index]));
+    const amount = (previousCosts[previousIndex] ?? 0) - (index === NO_MATCH ? 0 : (costs[index] ?? 0));
     if (amount > 0) losses.push({ kind: 'spending', task, amount });
-    return losses;
   });
+  return losses;
 }
 
-function listRemovedRecords<Item extends { id: string }>(before: readonly Item[], after: readonly Item[]): Item[] {
+function listRemovedRecords<Field extends string, Item extends Record<Field, string>>(
+  before: readonly Item[],
+  after: readonly Item[],
+  field: Field,
+): Item[] {
   if (before === after) return [];
-  const keptIds = new Set(after.map(({ id }) => id));
-  return before.filter(({ id }) => !keptIds.has(id));
+  const indexes = matchRecords(before, after, field);
+  return before.filter((_item, previousIndex) => indexes[previousIndex] === NO_MATCH);
 }
 
 /** Compares the entries of the baselines that both projects have. */
@@ -118,11 +113,10 @@ function listBaselineLosses(before: Project, after: Project): Loss[] {
   const tasks = new Set<Task>();
   for (const baseline of before.baselines) {
     const edited = after.baselines.find(({ id }) => id === baseline.id);
-    if (edited === undefined || edited.tasks === baseline.tasks) continue;
-    const keptIds = new Set(edited.tasks.map(({ taskId }) => taskId));
-    for (const { taskId } of baseline.tasks) {
-      const task = keptIds.has(taskId) ? undefined : findTask(before, taskId);
-      if (task !== undefined) tasks.add(task);
+    if (edited === undefined) continue;
+    for (const { taskId } of listRemovedRecords(baseline.tasks, edited.tasks, 'taskId')) {
+      const index = findTaskIndex(before, taskId);
+      if (index !== undefined) tasks.add(before.tasks[index]);
     }
   }
   return [...tasks].map((task) => ({ kind: 'baseline', task }));
@@ -131,12 +125,12 @@ function listBaselineLosses(before: Project, after: Project): Loss[] {
 /** Returns what `before` holds and `after` does not. Records are matched by ID. */
 export function listLosses(before: Project, after: Project): Loss[] {
   return listTaskLosses(before, after).concat(
-    listRemovedRecords(before.assignments, after.assignments).map((assignment): Loss => ({
+    listRemovedRecords(before.assignments, after.assignments, 'id').map((assignment): Loss => ({
       kind: 'assignment',
       task: getTask(before, assignment.taskId),
       assignment,
     })),
-    listRemovedRecords(before.dependencies, after.dependencies).map((dependency): Loss => ({
+    listRemovedRecords(before.dependencies, after.dependencies, 'id').map((dependency): Loss => ({
       kind: 'link',
       task: getTask(before, dependency.successorId),
       dependency,
