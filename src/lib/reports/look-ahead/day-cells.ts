@@ -1,5 +1,5 @@
-import { buildDiamondPath, buildRoundedRectPath } from '../../gantt/svg-path';
 import type { PageColorName, ScenePath } from '../../print/page-scene';
+import { createBoxes, createDiamonds } from '../chart-shapes';
 import type { DayKind } from './look-ahead';
 
 const CELL_GAP = 1.5;
@@ -34,27 +34,30 @@ export function buildCellPaths(
   { width, height }: CellSize,
 ): ScenePath[] {
   const workColor = isCritical ? 'criticalDone' : 'taskDone';
-  const getCenterX = (index: number): number => (index + 0.5) * width;
-  const buildCell = (index: number): string =>
-    buildRoundedRectPath(
-      { left: index * width + CELL_GAP / 2, right: (index + 1) * width - CELL_GAP / 2, top: 0, bottom: height },
-      CELL_RADIUS,
-    );
-  const buildMilestone = (index: number): string =>
-    buildDiamondPath(getCenterX(index), height / 2, Math.min(width + CELL_GAP, height) / 2);
-  const buildMark = (index: number): string =>
-    isCritical ? buildDiamondPath(getCenterX(index), height / 2, MARK_RADIUS) : '';
-  const buildPath = (pathKind: DayKind, fill: PageColorName, buildShape: (index: number) => string): ScenePath => ({
-    fill,
-    path: kinds.map((kind, index) => (kind === pathKind ? buildShape(index) : '')).join(''),
-  });
+  const listIndexes = (kind: DayKind): number[] => kinds.flatMap((other, index) => (other === kind ? index : []));
 
-  return [
-    buildPath('idle', 'surfaceMuted', buildCell),
-    buildPath('day-off', 'greySeriesRemaining', buildCell),
-    buildPath('work', workColor, buildCell),
-    buildPath('milestone', workColor, buildMilestone),
-    buildPath('work', 'surface', buildMark),
-    buildPath('milestone', 'surface', buildMark),
-  ].filter(({ path }) => path !== '');
+  function createCells(kind: DayKind, fill: PageColorName): ScenePath {
+    const boxes = listIndexes(kind).map((index) => ({
+      left: index * width + CELL_GAP / 2,
+      top: 0,
+      width: width - CELL_GAP,
+      height,
+    }));
+    return createBoxes(boxes, fill, CELL_RADIUS);
+  }
+
+  function createMarks(kind: DayKind, fill: PageColorName, radius: number): ScenePath {
+    const centers = listIndexes(kind).map((index) => ({ x: (index + 0.5) * width, y: height / 2 }));
+    return createDiamonds(centers, fill, radius);
+  }
+
+  const paths = [
+    createCells('idle', 'surfaceMuted'),
+    createCells('day-off', 'greySeriesRemaining'),
+    createCells('work', workColor),
+    createMarks('milestone', workColor, Math.min(width + CELL_GAP, height) / 2),
+  ];
+  if (isCritical)
+    paths.push(createMarks('work', 'surface', MARK_RADIUS), createMarks('milestone', 'surface', MARK_RADIUS));
+  return paths.filter(({ path }) => path !== '');
 }

@@ -1,20 +1,13 @@
 import { getFinishDay } from '../../calendar/instant';
-import { buildLinePath } from '../../gantt/svg-path';
 import { estimateTextWidth } from '../../gantt/text-width';
 import { createFrame, paginateBlocks, type DocumentBlock, type DocumentFrame } from '../../print/document/paginate';
 import { createHeaderBlock, createRowBlock, type DocumentColumn } from '../../print/document/table-blocks';
 import { createTitleBlocks } from '../../print/document/text-blocks';
-import {
-  createHairlines,
-  getTextBaseline,
-  type PagedDocument,
-  type SceneLayer,
-  type ScenePath,
-  type SceneText,
-} from '../../print/page-scene';
+import type { PagedDocument, SceneLayer, ScenePath, SceneText } from '../../print/page-scene';
 import type { PaperName } from '../../print/print-layout';
 import type { ScheduledTask } from '../../schedule/types';
 import { getDayOfMonth, type DisplayFormat } from '../../text/display-format';
+import { createColumnLines, createLabel } from '../chart-shapes';
 import { joinDetails } from '../plain-text';
 import { buildCellPaths, LEGEND_ITEMS, type CellSize } from './day-cells';
 import { describeLookAhead, describeRow, describeStatus, getLookAheadTitle } from './describe-look-ahead';
@@ -60,7 +53,7 @@ function movePaths(paths: ScenePath[], x: number, y: number): ScenePath[] {
 
 function buildWeekLines({ left, cellSize }: Grid, { days }: LookAhead, top: number, bottom: number): ScenePath {
   const lineXs = days.flatMap((_day, index) => (index % 7 === 0 ? left + index * cellSize.width : []));
-  return createHairlines(lineXs.map((x) => buildLinePath(x, top, x, bottom)));
+  return createColumnLines(lineXs, top, bottom);
 }
 
 function createGridHeader(grid: Grid, lookAhead: LookAhead, format: DisplayFormat): DocumentBlock {
@@ -126,12 +119,12 @@ function createLegendBlock(frame: DocumentFrame): DocumentBlock {
 
   function buildLayer(top: number): SceneLayer {
     const layer: SceneLayer = { paths: [], texts: [] };
-    const y = getTextBaseline(top + CELL_HEIGHT / 2, LABEL_FONT_SIZE);
+    const y = top + CELL_HEIGHT / 2;
     let left = frame.left;
     for (const { label, kind, isCritical } of LEGEND_ITEMS) {
       const x = left + cellSize.width + 3;
       layer.paths.push(...movePaths(buildCellPaths([kind], isCritical, cellSize), left, top));
-      layer.texts.push({ text: label, x, y, fontSize: LABEL_FONT_SIZE, color: 'textSecondary' });
+      layer.texts.push(createLabel(label, { x, y }, { fontSize: LABEL_FONT_SIZE, color: 'textSecondary' }));
       left = x + estimateTextWidth(label, LABEL_FONT_SIZE) + 10;
     }
     return layer;

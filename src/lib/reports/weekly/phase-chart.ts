@@ -3,19 +3,21 @@ import type { WorkingTime } from '../../calendar/working-time';
 import { getFillFraction } from '../../gantt/bar-spans';
 import { fitText } from '../../gantt/fit-text';
 import { getHeaderTicks, TICK_PADDING, type HeaderTick } from '../../gantt/header-ticks';
-import { buildDiamondPath, buildLinePath, buildRoundedRectPath } from '../../gantt/svg-path';
 import { getX, type TimeWindow } from '../../gantt/time-scale';
 import type { DocumentBlock, DocumentFrame } from '../../print/document/paginate';
-import {
-  createHairlines,
-  getTextBaseline,
-  type SceneLayer,
-  type ScenePath,
-  type SceneText,
-} from '../../print/page-scene';
+import type { SceneLayer, ScenePath, SceneText } from '../../print/page-scene';
 import { getSchedule } from '../../schedule/calculate-schedule';
 import type { Extent, ScheduledTask } from '../../schedule/types';
 import type { DisplayFormat } from '../../text/display-format';
+import {
+  createBoxes,
+  createColumnLines,
+  createDiamonds,
+  createLabel,
+  createLine,
+  createRowLines,
+  type Box,
+} from '../chart-shapes';
 import type { WeeklyReport } from './weekly-report';
 
 const NAME_WIDTH = 150;
@@ -25,10 +27,11 @@ const HEADER_HEIGHT = 22;
 const ROW_HEIGHT = 16;
 const BAR_HEIGHT = 7;
 const BASELINE_HEIGHT = 2;
+const BAR_RADIUS = 1.5;
 const MIN_BAR_WIDTH = 1.5;
 const FONT_SIZE = 8;
 const TICK_FONT_SIZE = 6.5;
-/** The share of the plan's length that is added at each end, so that a milestone there shows whole. */
+/** The share of the plan's length that is added at each end, so that a milestone there is not clipped. */
 const PADDING_SHARE = 0.02;
 
 interface Chart {
@@ -54,31 +57,25 @@ function getChartX({ left, timeWindow }: Chart, day: number): number {
   return left + getX(timeWindow, day);
 }
 
-function buildBar(chart: Chart, { startDay, finishDay }: Extent, top: number, height: number, share = 1): string {
+function getBarBox(chart: Chart, { startDay, finishDay }: Extent, top: number, height: number): Box {
   const left = getChartX(chart, startDay);
-  const width = Math.max(MIN_BAR_WIDTH, getChartX(chart, finishDay + 1) - left);
-  return buildRoundedRectPath({ left, right: left + width * share, top, bottom: top + height }, 1.5);
+  return { left, top, width: Math.max(MIN_BAR_WIDTH, getChartX(chart, finishDay + 1) - left), height };
 }
 
 function buildRowPaths(chart: Chart, node: ScheduledTask, baselineSpan: Extent | null, top: number): ScenePath[] {
   const barTop = top + (ROW_HEIGHT - BAR_HEIGHT) / 2 - 1;
   const paths: ScenePath[] = [];
   if (baselineSpan !== null) {
-    paths.push({ path: buildBar(chart, baselineSpan, barTop + BAR_HEIGHT + 1, BASELINE_HEIGHT), fill: 'baseline' });
+    const baselineBox = getBarBox(chart, baselineSpan, barTop + BAR_HEIGHT + 1, BASELINE_HEIGHT);
+    paths.push(createBoxes([baselineBox], 'baseline', BAR_RADIUS));
   }
   if (node.task.type === 'milestone') {
-    const path = buildDiamondPath(
-      getChartX(chart, node.finishDay + 0.5),
-      barTop + BAR_HEIGHT / 2,
-      BAR_HEIGHT / 2 + 0.5,
-    );
-    return [...paths, { path, fill: 'text' }];
+    const center = { x: getChartX(chart, node.finishDay + 0.5), y: barTop + BAR_HEIGHT / 2 };
+    return [...paths, createDiamonds([center], 'text', BAR_HEIGHT / 2 + 0.5)];
   }
-  return [
-    ...paths,
-    { path: buildBar(chart, node, barTop, BAR_HEIGHT), fill: 'taskRemaining' },
-    { path: buildBar(chart, node, barTop, BAR_HEIGHT, getFillFraction(chart.workingTime, node)), fill: 'taskDone' },
-  ];
+  const box = getBarBox(chart, node, barTop, BAR_HEIGHT);
+  const doneBox = { ...box, width: box.width * getFillFraction(chart.workingTime, node) };
+  return [...paths, createBoxes([box], 'taskRemaining', BAR_RADIUS), createBoxes([doneBox], 'taskDone', BAR_RADIUS)];
 }
 
 function buildRowTexts(
@@ -86,11 +83,13 @@ function buildRowTexts(
   { task, finishDay, percentComplete }: ScheduledTask,
   top: number,
 ): SceneText[] {
-  const style = { y: getTextBaseline(top + ROW_HEIGHT / 2, FONT_SIZE), fontSize: FONT_SIZE, color: 'text' } as const;
+  const y = top + ROW_HEIGHT / 2;
+  const style = { fontSize: FONT_SIZE, color: 'text' } as const;
+  const figureStyle = { ...style, anchor: 'end' } as const;
   return [
-    { ...style, x: frame.left, text: fitText(task.name, FONT_SIZE, NAME_WIDTH - 4) },
-    { ...style, x: frame.right - PERCENT_WIDTH, anchor: 'end', text: format.formatShortDay(finishDay) },
-    { ...style, x: frame.right, anchor: 'end', text: `${percentComplete}%` },
+    createLabel(fitText(task.name, FONT_SIZE, NAME_WIDTH - 4), { x: frame.left, y }, style),
+    createLabel(format.formatShortDay(finishDay), { x: frame.right - PERCENT_WIDTH, y }, figureStyle),
+    createLabel(`${percentComplete}%`, { x: frame.right, y }, figureStyle),
   ];
 }
 
@@ -100,17 +99,10 @@ function buildAxisLayer(chart: Chart, top: number, bottom: number, weekStart: nu
   const rowsTop = top + HEADER_HEIGHT;
   const style = { y: rowsTop - 4, fontSize: TICK_FONT_SIZE, color: 'textSecondary' } as const;
   const buildLabel = ({ x, label }: HeaderTick): SceneText => ({ ...style, x: left + x + TICK_PADDING, text: label });
+  // The first period starts before `timeWindow`, so its left edge is not a period boundary.
+  const tickXs = minor.filter(({ startDay }) => startDay >= timeWindow.startDay).map(({ x }) => left + x);
   return {
-    paths: [
-      createHairlines([
-        buildLinePath(frame.left, rowsTop, frame.right, rowsTop),
-        buildLinePath(frame.left, bottom, frame.right, bottom),
-        // The first period starts before the window, so its left edge is no date.
-        ...minor
-          .filter(({ startDay }) => startDay >= timeWindow.startDay)
-          .map(({ x }) => buildLinePath(left + x, rowsTop - 9, left + x, bottom)),
-      ]),
-    ],
+    paths: [createRowLines([rowsTop, bottom], frame.left, frame.right), createColumnLines(tickXs, rowsTop - 9, bottom)],
     texts: [
       ...major.map((tick) => ({ ...buildLabel(tick), y: rowsTop - 13, isBold: true })),
       ...minor.map(buildLabel),
@@ -144,7 +136,13 @@ export function createPhaseChartBlock(
     const statusDay = report.period.lastDay + 1;
     if (statusDay >= timeWindow.startDay && statusDay <= timeWindow.endDay) {
       const x = getChartX(chart, statusDay);
-      paths.push({ path: buildLinePath(x, top + HEADER_HEIGHT, x, top + height), stroke: 'accent', strokeWidth: 1 });
+      paths.push(
+        createLine(
+          [top + HEADER_HEIGHT, top + height].map((y) => ({ x, y })),
+          'accent',
+          1,
+        ),
+      );
     }
     return { paths, texts };
   }

@@ -1,8 +1,8 @@
-import { buildLinePath, buildRoundedRectPath } from '../../gantt/svg-path';
 import { BOLD_WIDTH_SCALE, estimateTextWidth } from '../../gantt/text-width';
 import type { DocumentBlock, DocumentFrame } from '../../print/document/paginate';
 import { createTextBox, type TextBox } from '../../print/document/text-blocks';
-import { getTextBaseline, type SceneLayer, type ScenePath, type SceneText } from '../../print/page-scene';
+import type { SceneLayer, ScenePath, SceneText } from '../../print/page-scene';
+import { createBoxes, createLabel, createLine } from '../chart-shapes';
 import type { ReportSummary } from './describe-summary';
 import type { WeeklyReport } from './weekly-report';
 
@@ -22,23 +22,27 @@ function buildStackTexts(boxes: readonly TextBox[], x: number, top: number): Sce
   return boxes.flatMap((box, index) => box.buildTexts(x, top + getStackHeight(boxes.slice(0, index))));
 }
 
-function buildBox(left: number, top: number, width: number, height: number, radius = height / 2): string {
-  return buildRoundedRectPath({ left, top, right: left + width, bottom: top + height }, radius);
-}
-
 function buildProgressBar(
   { donePercent, plannedPercent }: WeeklyReport,
   left: number,
   top: number,
   width: number,
 ): ScenePath[] {
-  const paths: ScenePath[] = [
-    { path: buildBox(left, top, width, BAR_HEIGHT), fill: 'separator' },
-    { path: buildBox(left, top, (width * donePercent) / 100, BAR_HEIGHT), fill: 'accent' },
+  const box = { left, top, width, height: BAR_HEIGHT };
+  const paths = [
+    createBoxes([box], 'separator'),
+    createBoxes([{ ...box, width: (width * donePercent) / 100 }], 'accent'),
   ];
   if (plannedPercent === null) return paths;
   const x = left + (width * plannedPercent) / 100;
-  return [...paths, { path: buildLinePath(x, top - 2.5, x, top + BAR_HEIGHT + 2.5), stroke: 'text', strokeWidth: 1.5 }];
+  return [
+    ...paths,
+    createLine(
+      [top - 2.5, top + BAR_HEIGHT + 2.5].map((y) => ({ x, y })),
+      'text',
+      1.5,
+    ),
+  ];
 }
 
 /** The finish and its movement at the left; health and progress at the right. */
@@ -64,21 +68,17 @@ export function createSummaryBlock(frame: DocumentFrame, report: WeeklyReport, s
     const progressTop = top + height - PADDING - progressBox.height;
     return {
       paths: [
-        { path: buildBox(frame.left, top, frame.width, height, 8), fill: 'surfaceMuted' },
-        { path: buildBox(statusLeft, contentTop, badgeWidth, BADGE_HEIGHT), fill: `${level}Tint` },
+        createBoxes([{ left: frame.left, top, width: frame.width, height }], 'surfaceMuted', 8),
+        createBoxes([{ left: statusLeft, top: contentTop, width: badgeWidth, height: BADGE_HEIGHT }], `${level}Tint`),
         ...buildProgressBar(report, statusLeft, progressTop - GAP - BAR_HEIGHT, statusWidth),
       ],
       texts: [
         ...buildStackTexts(finishBoxes, finishLeft, contentTop),
-        {
-          text: summary.healthLabel,
-          x: statusLeft + badgeWidth / 2,
-          y: getTextBaseline(contentTop + BADGE_HEIGHT / 2, BADGE_FONT_SIZE),
-          fontSize: BADGE_FONT_SIZE,
-          color: level,
-          isBold: true,
-          anchor: 'middle',
-        },
+        createLabel(
+          summary.healthLabel,
+          { x: statusLeft + badgeWidth / 2, y: contentTop + BADGE_HEIGHT / 2 },
+          { fontSize: BADGE_FONT_SIZE, color: level, isBold: true, anchor: 'middle' },
+        ),
         ...healthBox.buildTexts(statusLeft, contentTop + BADGE_HEIGHT + GAP),
         ...progressBox.buildTexts(statusLeft, progressTop),
       ],

@@ -1,14 +1,8 @@
 import type { EpochDay } from '../../calendar/epoch-day';
-import { buildDiamondPath, buildLinePath } from '../../gantt/svg-path';
 import type { DocumentBlock, DocumentFrame } from '../../print/document/paginate';
-import {
-  createHairlines,
-  getTextBaseline,
-  type SceneLayer,
-  type ScenePath,
-  type SceneText,
-} from '../../print/page-scene';
+import type { SceneLayer, SceneText } from '../../print/page-scene';
 import type { DisplayFormat } from '../../text/display-format';
+import { createDiamonds, createLabel, createLine, createRowLines } from '../chart-shapes';
 import type { WeeklyReport } from './weekly-report';
 
 const PLOT_TOP = 10;
@@ -64,16 +58,9 @@ export function createTrendChartBlock(
     const points = forecasts.map(({ statusDay, finishDay }) => ({ x: getX(statusDay), y: getY(finishDay) }));
     const style = { fontSize: FONT_SIZE, color: 'textSecondary' } as const;
 
-    const paths: ScenePath[] = [
-      createHairlines(axisDays.map((day) => buildLinePath(left, getY(day), frame.right, getY(day)))),
-    ];
+    const paths = [createRowLines(axisDays.map(getY), left, frame.right)];
     const texts: SceneText[] = [
-      ...axisDays.map((day) => ({
-        ...style,
-        x: frame.left,
-        y: getTextBaseline(getY(day), FONT_SIZE),
-        text: format.formatShortDay(day),
-      })),
+      ...axisDays.map((day) => createLabel(format.formatShortDay(day), { x: frame.left, y: getY(day) }, style)),
       ...statusDays.map((day): SceneText => ({
         ...style,
         x: getX(day),
@@ -84,14 +71,16 @@ export function createTrendChartBlock(
     ];
     if (baselineFinishDay !== null) {
       const y = getY(baselineFinishDay);
-      paths.push({ path: buildLinePath(left, y, frame.right, y), stroke: 'baseline', strokeWidth: 1 });
+      paths.push(
+        createLine(
+          [left, frame.right].map((x) => ({ x, y })),
+          'baseline',
+          1,
+        ),
+      );
       texts.push({ ...style, x: frame.right, y: y + FONT_SIZE + 2, anchor: 'end', text: 'Baseline' });
     }
-    const segments = points.slice(1).map(({ x, y }, index) => buildLinePath(points[index].x, points[index].y, x, y));
-    paths.push(
-      { path: segments.join(''), stroke: 'accent', strokeWidth: 1.5 },
-      { path: points.map(({ x, y }) => buildDiamondPath(x, y, MARKER_RADIUS)).join(''), fill: 'accent' },
-    );
+    paths.push(createLine(points, 'accent', 1.5), createDiamonds(points, 'accent', MARKER_RADIUS));
     return { paths, texts };
   }
 
