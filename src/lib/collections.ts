@@ -32,3 +32,9 @@ export function listDuplicates<Item>(items: readonly Item[], getKey: (item: Item
 export function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {
   return items.includes(item) ? items.filter((candidate) => candidate !== item) : [...items, item];
 }
+
+export function sumValues(values: readonly number[]): number {
+  let total = 0;
+  for (let index = 0; index < values.length; index++) total += values[index];
+  return total;
+}

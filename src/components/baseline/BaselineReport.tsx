@@ -2,9 +2,9 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { getEntrySpan, getFinishVarianceDays, getProjectFinishVarianceDays } from '@/lib/analysis/baseline-variance';
+import { getFinishVarianceDays, getProjectFinishVarianceDays } from '@/lib/analysis/baseline-variance';
 import type { DeletedTask, EarnedValue, EarnedValueReport } from '@/lib/analysis/earned-value';
-import { getProgressReport } from '@/lib/analysis/planned-progress';
+import { getProjectProgress, getTaskProgresses } from '@/lib/analysis/planned-progress';
 import { getOutline } from '@/lib/model/outline';
 import type { Baseline, Project } from '@/lib/model/types';
 import { getSchedule } from '@/lib/schedule/calculate-schedule';
@@ -83,7 +83,7 @@ interface BaselineReportProps {
 export function BaselineReport({ baseline, report }: BaselineReportProps): ReactNode {
   const project = useProject();
   const format = useDisplayFormat();
-  const progressReport = getProgressReport(project, useToday());
+  const today = useToday();
   const showProjectTab = useShowProjectTab();
   const items = useMemo(() => buildItems(project, report), [project, report]);
   const [detailItem, setDetailItem] = useState<ValueItem | null>(null);
@@ -114,8 +114,11 @@ export function BaselineReport({ baseline, report }: BaselineReportProps): React
         const task = taskIndex === null ? null : project.tasks[taskIndex];
         const figures =
           taskIndex === null
-            ? listProgressFigures(progressReport.project, getProjectFinishVarianceDays(project))
-            : listProgressFigures(progressReport.tasks[taskIndex], getFinishVarianceDays(project, taskIndex));
+            ? listProgressFigures(getProjectProgress(project, today), getProjectFinishVarianceDays(project))
+            : listProgressFigures(
+                getTaskProgresses(project, today)[taskIndex],
+                getFinishVarianceDays(project, taskIndex),
+              );
         return (
           <FigureRow
             name={item.name}
@@ -132,12 +135,11 @@ export function BaselineReport({ baseline, report }: BaselineReportProps): React
           <SectionHeader title="Deleted since the baseline" detail={format.formatNumber(report.deletedTasks.length)} />
         );
       case 'deleted': {
-        const { entry, pv } = item.deletedTask;
-        const { startDay, finishDay } = getEntrySpan(entry);
+        const { entry, span, pv } = item.deletedTask;
         return (
           <ListRow
             title={entry.deletedTaskName ?? 'Deleted task'}
-            subtitle={`Was planned for ${format.formatShortDayRange(startDay, finishDay)}`}
+            subtitle={`Was planned for ${format.formatShortDayRange(span.startDay, span.finishDay)}`}
             value={hasCosts ? `PV ${format.formatMoney(pv, currency)}` : undefined}
           />
         );
@@ -161,7 +163,7 @@ export function BaselineReport({ baseline, report }: BaselineReportProps): React
             {hasCosts ? (
               <ValueSummary earnedValue={report.project} />
             ) : (
-              <ProgressSummary progress={progressReport.project} />
+              <ProgressSummary progress={getProjectProgress(project, today)} />
             )}
           </>
         }

@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { getEarnedValue } from '@/lib/analysis/earned-value';
 import { formatIndex } from '@/lib/analysis/health';
-import { getProgressReport } from '@/lib/analysis/planned-progress';
+import { getProjectProgress } from '@/lib/analysis/planned-progress';
 import { listOverloadedResources } from '@/lib/analysis/resource-load';
 import { getSchedule } from '@/lib/schedule/calculate-schedule';
 import { useDisplayFormat, useToday } from '@/state/hooks';
@@ -51,7 +51,7 @@ export function SummaryCard(): ReactNode {
   const report = getEarnedValue(project, today);
   const { spi = null, cpi = null } = report?.project ?? {};
   const plannedPercent =
-    report === null || percentComplete === 100 ? null : getProgressReport(project, today).project.plannedPercent;
+    report === null || percentComplete === 100 ? null : getProjectProgress(project, today).plannedPercent;
   const overloadedCount = listOverloadedResources(project, today).length;
 
   return (

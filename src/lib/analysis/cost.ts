@@ -1,4 +1,5 @@
 import { getMinutesPerDay } from '../calendar/durations';
+import { sumValues } from '../collections';
 import { memoizeByReference } from '../memoize';
 import { getResource, getResourceAssignments, getTaskAssignments } from '../model/assignment-index';
 import { getOutline, getTaskIndex, sumSubtrees } from '../model/outline';
@@ -77,7 +78,7 @@ export const getCosts = memoizeByReference((project: Project): Costs => {
     });
     if (resourceCost !== null) resourceCosts.set(resource.id, resourceCost);
   }
-  const projectCost = ownCosts.reduce((total, cost) => total + cost, 0);
+  const projectCost = sumValues(ownCosts);
   return { ownCosts, taskCosts: sumSubtrees(tasks, ownCosts), resourceCosts, projectCost };
 });
 

@@ -1,10 +1,11 @@
 import type { Instant } from '../calendar/instant';
+import { sumValues } from '../collections';
 import { sumSubtrees } from '../model/outline';
 import type { BaselineTask, IsoDate, Project } from '../model/types';
 import { getSchedule } from '../schedule/calculate-schedule';
 import { getCutoffInstant } from '../schedule/reference-date';
 import { getElapsedFraction, hasTimeBasedProgress } from '../schedule/span-progress';
-import type { ScheduledTask } from '../schedule/types';
+import type { Extent, ScheduledTask } from '../schedule/types';
 import { getCosts, getEnteredCosts, getOwnCost } from './cost';
 import { memoizeByReferenceDate } from './memoize-by-reference-date';
 import { getAccruals, getCostShares, getPlannedFraction, isPercentAsPlanned } from './planned-value';
@@ -32,6 +33,7 @@ export interface EarnedValue extends Totals {
 
 export interface DeletedTask {
   entry: BaselineTask;
+  span: Extent;
   /** The planned value that it holds in the project's row. */
   pv: number;
 }
@@ -67,10 +69,6 @@ function getEarnedFraction(node: ScheduledTask, plannedFraction: number, cutoffI
   return isPercentAsPlanned(node, plannedFraction) ? plannedFraction : getDoneFraction(node, cutoffInstant);
 }
 
-function sumValues(values: readonly number[]): number {
-  return values.reduce((total, value) => total + value, 0);
-}
-
 const getReport = memoizeByReferenceDate((project, referenceDate): EarnedValueReport => {
   const { tasks: nodes } = getSchedule(project);
   const cutoffInstant = getCutoffInstant(project, referenceDate);
@@ -93,12 +91,16 @@ const getReport = memoizeByReferenceDate((project, referenceDate): EarnedValueRe
     if (enteredCost !== null) return enteredCost;
     if (!node.isActive) return getOwnCost(project, node.task) * getDoneFraction(node, cutoffInstant);
     // The fraction that earns the budget also spends the cost, so that a rounded percent does not move the CPI.
-    return ownCosts[index] * (budgets[index] === 0 ? getDoneFraction(node, cutoffInstant) : earnedValues[index] / budgets[index]);
+    return (
+      ownCosts[index] *
+      (budgets[index] === 0 ? getDoneFraction(node, cutoffInstant) : earnedValues[index] / budgets[index])
+    );
   });
   const deletedTasks = getAccruals(project)
     .filter(({ node }) => node === null)
     .map((accrual) => ({
       entry: accrual.entry,
+      span: accrual.span,
       pv: Math.round(accrual.entry.cost * getPlannedFraction(accrual, cutoffInstant)),
     }));
 

@@ -6,7 +6,7 @@ import type { DisplayFormat } from '../text/display-format';
 import { formatCount, formatDays } from '../text/quantities';
 import { getFinishVarianceDays, getProjectFinishVarianceDays } from './baseline-variance';
 import { getEarnedValue } from './earned-value';
-import { getProgressReport, type PlannedProgress } from './planned-progress';
+import { getProjectProgress, type PlannedProgress } from './planned-progress';
 import { listOverloadedResources } from './resource-load';
 import { roundWithinRating } from './round-within-rating';
 import { findFinishLateness, getLatenesses, type Lateness } from './task-status';
@@ -78,7 +78,7 @@ function rateProgress(project: Project, today: IsoDate): Health | null {
   if (report === null) return null;
   const spi = report.ratedSpi;
   if (spi !== null) return spi < AMBER_INDEX_LIMIT ? createHealth(getIndexLevel(spi), { kind: 'low-spi', spi }) : null;
-  const progress = getProgressReport(project, today).project;
+  const progress = getProjectProgress(project, today);
   if (progress.donePercent >= progress.plannedPercent) return null;
   return createHealth(getIndexLevel(progress.donePercent / progress.plannedPercent), {
     kind: 'low-progress',

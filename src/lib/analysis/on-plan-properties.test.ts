@@ -13,7 +13,7 @@ import type { Project } from '../model/types';
 import { getSchedule } from '../schedule/calculate-schedule';
 import { countDiagnosticErrors } from './diagnostics/diagnostics';
 import { getEarnedValue } from './earned-value';
-import { getProgressReport } from './planned-progress';
+import { getProjectProgress } from './planned-progress';
 import { getLatenesses } from './task-status';
 
 const TODAY = '2026-12-01';
@@ -67,7 +67,7 @@ describe.each([
   });
 
   test('has done the planned percent', () => {
-    const figures = updates.map((update) => getProgressReport(update, TODAY).project);
+    const figures = updates.map((update) => getProjectProgress(update, TODAY));
 
     expect(figures.filter(({ donePercent, plannedPercent }) => donePercent !== plannedPercent)).toEqual([]);
   });

@@ -1,3 +1,4 @@
+import { sumValues } from '../collections';
 import { sumSubtrees } from '../model/outline';
 import { getSchedule } from '../schedule/calculate-schedule';
 import { getCutoffInstant } from '../schedule/reference-date';
@@ -11,10 +12,11 @@ export interface PlannedProgress {
   plannedPercent: number;
 }
 
-export interface ProgressReport {
-  project: PlannedProgress;
-  /** By task index, rolled up for summaries. */
-  tasks: PlannedProgress[];
+/** Each task's own values, by task index. `doneValues` and `plannedValues` are percentages times the weight. */
+interface WeightedProgress {
+  weights: number[];
+  doneValues: number[];
+  plannedValues: number[];
 }
 
 function createProgress(donePercent: number, weight: number, doneSum: number, plannedSum: number): PlannedProgress {
@@ -22,8 +24,8 @@ function createProgress(donePercent: number, weight: number, doneSum: number, pl
   return { donePercent, plannedPercent: isOnPlan ? donePercent : Math.round(plannedSum / weight) };
 }
 
-export const getProgressReport = memoizeByReferenceDate((project, referenceDate): ProgressReport => {
-  const { tasks: nodes, percentComplete } = getSchedule(project);
+const getWeightedProgress = memoizeByReferenceDate((project, referenceDate): WeightedProgress => {
+  const { tasks: nodes } = getSchedule(project);
   const cutoffInstant = getCutoffInstant(project, referenceDate);
   const weights = nodes.map(getProgressWeight);
   const doneValues = nodes.map((node) => weights[node.index] * node.percentComplete);
@@ -34,14 +36,22 @@ export const getProgressReport = memoizeByReferenceDate((project, referenceDate)
     if (node === null || isPercentAsPlanned(node, fraction)) return;
     plannedValues[node.index] = weights[node.index] * fraction * 100;
   });
+  return { weights, doneValues, plannedValues };
+});
 
-  const columns = [weights, doneValues, plannedValues];
-  const [weight, doneSum, plannedSum] = columns.map((values) => values.reduce((total, value) => total + value, 0));
-  const [taskWeights, doneSums, plannedSums] = columns.map((values) => sumSubtrees(project.tasks, values));
-  return {
-    project: createProgress(percentComplete, weight, doneSum, plannedSum),
-    tasks: nodes.map((node, index) =>
-      createProgress(node.percentComplete, taskWeights[index], doneSums[index], plannedSums[index]),
-    ),
-  };
+export const getProjectProgress = memoizeByReferenceDate((project, referenceDate): PlannedProgress => {
+  const { weights, doneValues, plannedValues } = getWeightedProgress(project, referenceDate);
+  const { percentComplete } = getSchedule(project);
+  return createProgress(percentComplete, sumValues(weights), sumValues(doneValues), sumValues(plannedValues));
+});
+
+/** Returns the progress of each task, by task index, rolled up for summaries. */
+export const getTaskProgresses = memoizeByReferenceDate((project, referenceDate): PlannedProgress[] => {
+  const { weights, doneValues, plannedValues } = getWeightedProgress(project, referenceDate);
+  const [weightSums, doneSums, plannedSums] = [weights, doneValues, plannedValues].map((values) =>
+    sumSubtrees(project.tasks, values),
+  );
+  return getSchedule(project).tasks.map((node, index) =>
+    createProgress(node.percentComplete, weightSums[index], doneSums[index], plannedSums[index]),
+  );
 });

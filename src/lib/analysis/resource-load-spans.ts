@@ -26,6 +26,8 @@ export interface LoadSpan {
   isOverloaded: boolean;
 }
 
+const NO_SPANS: readonly LoadSpan[] = [];
+
 /** Adds up `changes`. The cost depends on the number of changes, not on the number of days. */
 function buildCalendarSpans(workingTime: WorkingTime, changes: LoadChanges, capacity: number): LoadSpan[] {
   const { getStartDay, getFinishDay, getDayStartOffset } = workingTime;
@@ -151,7 +153,8 @@ export function buildLoadSpans(periods: readonly WorkPeriod[], maxUnits: number,
     buildCalendarSpans(workingTime, changes, capacity),
   );
   if (spanLists.length === 1) return spanLists[0];
-  const spans = spanLists.flat().sort((first, second) => first.startDay - second.startDay);
+  // On Hermes, `concat` is several times faster than `flat`.
+  const spans = NO_SPANS.concat(...spanLists).sort((first, second) => first.startDay - second.startDay);
   return mergeCalendarSpans(spans, capacity);
 }
 

@@ -2,6 +2,7 @@ import type { EpochDay } from '../calendar/epoch-day';
 import { getFinishDay, getMidnight, getStartDay, type Instant } from '../calendar/instant';
 import { getCalendarTime } from '../calendar/project-calendars';
 import { getWorkingDays } from '../calendar/working-days';
+import type { WorkingTime } from '../calendar/working-time';
 import { getResource, getResourceAssignments } from '../model/assignment-index';
 import { getTaskIndex } from '../model/outline';
 import type { Assignment, IsoDate, Project, Resource } from '../model/types';
@@ -61,6 +62,11 @@ function listCountedSpans(project: Project, resource: Resource, cutoffInstant: I
   return buildLoadSpans(listResourcePeriods(project, resource, cutoffInstant), resource.maxUnits, cutoffInstant);
 }
 
+/** Counts from `startDay` to `finishDay`, which is a working day. */
+function countWorkingDays(workingTime: WorkingTime, startDay: EpochDay, finishDay: EpochDay): number {
+  return startDay === finishDay ? 1 : getWorkingDays(workingTime).countDays(startDay, finishDay);
+}
+
 function collectOverloads(resource: Resource, spans: readonly LoadSpan[]): Overload[] {
   const overloads: Overload[] = [];
   let overload: Overload | null = null;
@@ -70,14 +76,13 @@ function collectOverloads(resource: Resource, spans: readonly LoadSpan[]): Overl
       overload = null;
       continue;
     }
-    const { countDays } = getWorkingDays(workingTime);
-    if (overload === null || (startDay > overload.finishDay + 1 && countDays(overload.finishDay + 1, startDay) > 1)) {
+    if (overload === null || countWorkingDays(workingTime, overload.finishDay + 1, startDay) > 1) {
       overload = { resource, startDay, finishDay, dayCount: 0, peakUnits: 0 };
       overloads.push(overload);
     }
     overload.finishDay = finishDay;
-    overload.dayCount += startDay === finishDay ? 1 : countDays(startDay, finishDay);
-    overload.peakUnits = Math.max(overload.peakUnits, units);
+    overload.dayCount += countWorkingDays(workingTime, startDay, finishDay);
+    if (units > overload.peakUnits) overload.peakUnits = units;
   }
   return overloads;
 }

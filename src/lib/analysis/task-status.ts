@@ -37,7 +37,12 @@ export interface Lateness {
   dueDay: EpochDay;
 }
 
-function findLateness(project: Project, node: ScheduledTask, baselineSpan: Extent | null, cutoffInstant: Instant): Lateness | null {
+function findLateness(
+  project: Project,
+  node: ScheduledTask,
+  baselineSpan: Extent | null,
+  cutoffInstant: Instant,
+): Lateness | null {
   const { task, index } = node;
   if (node.percentComplete === 100 || !node.isActive) return null;
   const span = baselineSpan ?? getPlannedSchedule(project).tasks[index];
@@ -54,7 +59,9 @@ function findLateness(project: Project, node: ScheduledTask, baselineSpan: Exten
 export const getLatenesses = memoizeByReferenceDate((project, referenceDate): (Lateness | null)[] => {
   const cutoffInstant = getCutoffInstant(project, referenceDate);
   const baselineSpans = getBaselineSpans(project);
-  return getSchedule(project).tasks.map((node, index) => findLateness(project, node, baselineSpans[index], cutoffInstant));
+  return getSchedule(project).tasks.map((node, index) =>
+    findLateness(project, node, baselineSpans[index], cutoffInstant),
+  );
 });
 
 /** Returns why the finish of an unfinished project is late, or null. Its deadline is "Finish by". */

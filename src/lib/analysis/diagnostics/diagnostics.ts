@@ -67,15 +67,17 @@ function listCalendarWarnings(project: Project, { tasks }: Schedule): Diagnostic
   return warnings;
 }
 
+/** An occurrence of a recurring task is scheduled by its date. */
+function isLinkable({ isSummary, task, parent }: ScheduledTask): boolean {
+  return !isSummary && task.spanKind !== 'parent' && !parent?.task.isRecurring;
+}
+
 function listUnlinkedWarnings(schedule: Schedule, nodes: ScheduledTask[]): Diagnostic[] {
-  // An occurrence of a recurring task is scheduled by its date.
-  const linkableNodes = nodes.filter(
-    ({ isSummary, task, parent }) => !isSummary && task.spanKind !== 'parent' && !parent?.task.isRecurring,
-  );
-  if (linkableNodes.length < 2) return [];
   const { hasPredecessor, hasSuccessor } = getLinkCoverage(schedule);
-  return linkableNodes
-    .filter(({ index }) => !hasPredecessor[index] && !hasSuccessor[index])
+  const hasOneLinkableTask = nodes.find(isLinkable) === nodes.findLast(isLinkable);
+  if (hasOneLinkableTask) return [];
+  return nodes
+    .filter((node) => !hasPredecessor[node.index] && !hasSuccessor[node.index] && isLinkable(node))
     .map((node) => ({ code: 'unlinked-task', severity: 'warning', node }));
 }
 

@@ -1,7 +1,7 @@
 import { getProjectBaselineSpan } from '../../analysis/baseline-variance';
 import { listReasonTotals, sortLog, type ReasonTotal } from '../../analysis/delay-log';
 import { getHealth, type Health } from '../../analysis/health';
-import { getProgressReport } from '../../analysis/planned-progress';
+import { getProjectProgress } from '../../analysis/planned-progress';
 import { toEpochDay, type EpochDay } from '../../calendar/epoch-day';
 import type { Simulation } from '../../forecast/simulate-finish';
 import { getWindowRange, type DayRange } from '../../gantt/date-window';
@@ -91,7 +91,7 @@ export function buildWeeklyReport(project: Project, options: ReportOptions): Wee
     nextPeriod,
     health: getHealth(project, today),
     donePercent: percentComplete,
-    plannedPercent: baselineFinishDay === null ? null : getProgressReport(project, today).project.plannedPercent,
+    plannedPercent: baselineFinishDay === null ? null : getProjectProgress(project, today).plannedPercent,
     baselineFinishDay,
     milestoneNodes: sortByFinish(currentNodes.filter(({ task }) => task.type === 'milestone')),
     doneNodes: sortByFinish(
