@@ -1,6 +1,7 @@
 import { memoizeByReference } from '../memoize';
 import { getWeekday, type EpochDay } from './epoch-day';
-import { countAtMost, type WorkingTime } from './working-time';
+import { countAtMost } from './sorted-search';
+import type { WorkingTime } from './working-time';
 
 /** Numbers the working days of one calendar consecutively, whatever their hours. */
 export interface WorkingDays {

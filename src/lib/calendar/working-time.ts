@@ -2,6 +2,7 @@ import { memoizeByReference } from '../memoize';
 import { createDayIntervals, WEEKDAYS } from '../model/calendars';
 import type { EpochDay } from './epoch-day';
 import { getMidnight, getStartDay, type Instant } from './instant';
+import { createBoundSearch } from './sorted-search';
 import { buildSegments, getWeekTable, MINUTES_PER_WEEK, type WorkingOffset } from './time-tables';
 import { getDayIntervals, type WorkPattern } from './work-pattern';
 
@@ -45,21 +46,11 @@ export interface WorkingTime extends Conversions {
 const { floor } = Math;
 const NOMINAL_INTERVALS = createDayIntervals(8);
 
-/** Returns how many of the ascending `values` are at most `limit`. */
-export function countAtMost(values: readonly number[], limit: number): number {
-  let low = 0;
-  let high = values.length;
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (values[middle] <= limit) low = middle + 1;
-    else high = middle;
-  }
-  return low;
-}
-
 function createConversions(pattern: WorkPattern): Conversions {
   const { weekMinutes, offsetByMinute, minuteByOffset } = getWeekTable(pattern.week);
   const { kinds, instants, offsets, shifts } = buildSegments(pattern);
+  const findSegmentByInstant = createBoundSearch(instants);
+  const findSegmentByOffset = createBoundSearch(offsets);
   // The segment of the last conversion. Consecutive ones are usually close together, so it is tried before a search.
   let kind = kinds[0];
   let shift = 0;
@@ -80,7 +71,7 @@ function createConversions(pattern: WorkPattern): Conversions {
   function toOffset(instant: Instant): WorkingOffset {
     if (instant <= startInstant || instant >= endInstant) {
       if (instant === Infinity || instant === -Infinity) return instant;
-      selectSegment(countAtMost(instants, instant) - 1);
+      selectSegment(findSegmentByInstant(instant));
     }
     if (kind !== 'weekly') return kind === 'idle' ? startOffset : startOffset + instant - startInstant;
     const weekIndex = floor(instant / MINUTES_PER_WEEK);
@@ -90,7 +81,7 @@ function createConversions(pattern: WorkPattern): Conversions {
   function getStartInstant(offset: WorkingOffset): Instant {
     if (offset <= startOffset || offset >= endOffset) {
       if (offset === Infinity || offset === -Infinity) return offset;
-      selectSegment(countAtMost(offsets, offset) - 1);
+      selectSegment(findSegmentByOffset(offset));
     }
     if (kind === 'working') return startInstant + offset - startOffset;
     const weeklyOffset = offset - shift;

@@ -1,5 +1,6 @@
 import type { EpochDay } from '../calendar/epoch-day';
-import { countAtMost, type WorkingTime } from '../calendar/working-time';
+import { countAtMost } from '../calendar/sorted-search';
+import type { WorkingTime } from '../calendar/working-time';
 import { getWorkingDays } from '../calendar/working-days';
 import { clamp } from '../clamp';
 import type { Task } from '../model/types';

@@ -1,7 +1,7 @@
 import { fromHex } from '@exodus/bytes/hex.js';
 import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
 
-import { countAtMost } from '../../../calendar/working-time';
+import { countAtMost } from '../../../calendar/sorted-search';
 import { addToGroup } from '../../../collections';
 import { mapInBatches, type Job } from '../../../jobs/job';
 import { foldText } from '../../../text/fold-text';
