@@ -61,7 +61,7 @@ export function listDrivingTasks({ tasks, graph, options }: Network, target: Sch
     if (options.retainsLogic && node.task.actualStart !== null) graph.drivingLinks[node.index].forEach(followLink);
     const isWork = node.durationMinutes > 0 && node.task.actualFinish === null && !node.isSummary;
     if (isFinish && isWork && (isCapped || !isFinishDriver(driver) || node.timing.assignmentTimes !== null))
-      drivingTasks.push(node);
+      drivingTasks[drivingTasks.length] = node;
   }
   return drivingTasks;
 }

@@ -5,6 +5,7 @@ import type { Job } from '../jobs/job';
 import type { IsoDate, Project } from '../model/types';
 import { getSchedule } from '../schedule/calculate-schedule';
 import { countTaskMinutes } from '../schedule/days-left';
+import { listDependentSteps } from '../schedule/dependent-steps';
 import { getCutoffInstant } from '../schedule/reference-date';
 import { createScenario, type Scenario } from '../schedule/scenario';
 import { createSeededRandom } from '../seeded-random';
@@ -85,7 +86,11 @@ export function* simulateFinish(
   const { network, setRemainingMinutes } = scenario;
   yield 0;
   const varyingTasks = listVaryingTasks(project, scenario, defaultRange, today);
-  scenario.calculateEarlyDates();
+  const varyingSteps = listDependentSteps(
+    network,
+    varyingTasks.map(({ taskIndex }) => taskIndex),
+  );
+  const plannedExtent = scenario.calculateEarlyDates();
   // The backward pass is needed only when an ALAP task moves the date in question.
   const isMovedByAlap = findFinishTask(network, milestoneIndex)?.finishDay !== getFinishDay(project, milestoneIndex);
   const getRandom = createSeededRandom(SEED);
@@ -115,9 +120,10 @@ export function* simulateFinish(
   for (let runIndex = 0; runIndex < runCount; runIndex++) {
     yield runIndex / runCount;
     drawDurations();
-    const extent = isMovedByAlap ? scenario.calculate() : scenario.calculateEarlyDates();
+    if (isMovedByAlap) scenario.calculate();
+    else scenario.calculateSteps(varyingSteps);
     const finishTask = findFinishTask(network, milestoneIndex);
-    finishDays.push((finishTask ?? extent).finishDay);
+    finishDays.push((finishTask ?? plannedExtent).finishDay);
     const drivingTasks = finishTask === null ? [] : listDrivingTasks(network, finishTask);
     for (let index = 0, count = drivingTasks.length; index < count; index++)
       criticalCounts[drivingTasks[index].index]++;

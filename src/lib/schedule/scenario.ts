@@ -30,6 +30,8 @@ export interface Scenario {
   calculateEarlyDates(): Extent;
   /** Calculates one of `network.graph.steps`, after all those before it. An ALAP task moves to `alapStartInstant`. */
   calculateStep(step: Step, alapStartInstant?: Instant): void;
+  /** Calculates `steps`, which must be in dependency order. The other steps keep their last results. */
+  calculateSteps(steps: readonly Step[]): void;
   /** Returns the project with the changes of `updateTask` and `updateLink`. */
   toProject(): Project;
 }
@@ -66,7 +68,7 @@ export function createScenario(project: Project): Scenario {
     },
     setRemainingMinutes(taskIndex, minutes) {
       tasks[taskIndex].remainingMinutes = minutes;
-      if (entryStepIndexes[taskIndex] < firstStaleStep) firstStaleStep = entryStepIndexes[taskIndex];
+      firstStaleStep = 0;
     },
     calculate() {
       // The last calculation replaced their durations with their spans.
@@ -85,6 +87,10 @@ export function createScenario(project: Project): Scenario {
       if (alapStartInstant !== undefined) node.alapOffset = node.timing.axis.toOffset(alapStartInstant);
       runForwardStep(network, step);
       node.alapOffset = null;
+    },
+    calculateSteps(steps) {
+      firstStaleStep = 0;
+      for (let index = 0, count = steps.length; index < count; index++) runForwardStep(network, steps[index]);
     },
     toProject: () => ({
       ...project,
