@@ -33,9 +33,7 @@ export function removeTime(date: StoredDate): IsoDate {
 
 const parseIsoDate = memoizeByValue((date: IsoDate): EpochDay => fromDayjs(dayjs.utc(date)));
 
-export function toEpochDay(date: StoredDate): EpochDay {
-  return parseIsoDate(removeTime(date));
-}
+export const toEpochDay = memoizeByValue((date: StoredDate): EpochDay => parseIsoDate(removeTime(date)));
 
 export const toIsoDate = memoizeByValue((day: EpochDay): IsoDate => toDayjs(day).toISOString().slice(0, 10));
 

@@ -1,3 +1,4 @@
+import { memoizeByValue } from '../memoize';
 import { MINUTES_PER_DAY } from '../model/calendars';
 import type { StoredDate } from '../model/types';
 import { hasTime, toEpochDay, toIsoDate, type EpochDay } from './epoch-day';
@@ -27,10 +28,10 @@ export function getFinishDay(instant: Instant): EpochDay {
 }
 
 /** Returns the time of `date` or, when it has none, the midnight that starts it. */
-export function toStartInstant(date: StoredDate): Instant {
+export const toStartInstant = memoizeByValue((date: StoredDate): Instant => {
   const midnight = getMidnight(toEpochDay(date));
   return hasTime(date) ? midnight + Number(date.slice(11, 13)) * 60 + Number(date.slice(14, 16)) : midnight;
-}
+});
 
 /** Returns the time of `date` or, when it has none, the midnight that ends it. */
 export function toFinishInstant(date: StoredDate): Instant {

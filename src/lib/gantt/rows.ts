@@ -59,18 +59,21 @@ function buildOutlineRows(project: Project, { query, collapsedTaskIds, today }: 
   const nodes = getSchedule(project).tasks;
   const { levels, subtreeEndIndexes } = getOutline(project.tasks);
   const matches = matchTasks(project, query, today);
-  const isIncluded = addAncestors(nodes, matches);
+  const isIncluded = matches.includes(false) ? addAncestors(nodes, matches) : matches;
   // A match inside a collapsed summary must still show.
   const canCollapse = !hasConditions(query);
   const collapsedIds = new Set(collapsedTaskIds);
 
+  // On Hermes, assigning by index is several times faster than `push` and `pop`.
   const rows: GanttRow[] = [];
   const rowIndexes = new Int32Array(nodes.length).fill(NO_ROW);
   const stack: ScheduledTask[] = [];
+  let stackSize = 0;
   function pushSiblings(siblings: readonly ScheduledTask[]): void {
     const sortedSiblings = sortTasks(project, siblings, query.sortKey);
     for (let index = sortedSiblings.length - 1; index >= 0; index--) {
-      if (isIncluded[sortedSiblings[index].index]) stack.push(sortedSiblings[index]);
+      const sibling = sortedSiblings[index];
+      if (isIncluded[sibling.index]) stack[stackSize++] = sibling;
     }
   }
 
@@ -79,15 +82,24 @@ function buildOutlineRows(project: Project, { query, collapsedTaskIds, today }: 
       ? nodes.filter(({ parent }) => parent === null)
       : [nodes[getTaskIndex(project, query.focusTaskId)]];
   pushSiblings(roots);
-  for (let node = stack.pop(); node !== undefined; node = stack.pop()) {
+  for (let rowIndex = 0; stackSize > 0; rowIndex++) {
+    const node = stack[--stackSize];
     const { index, task, parent } = node;
     const isExpanded = node.isSummary && canCollapse ? !collapsedIds.has(task.id) : null;
-    rowIndexes[index] = rows.length;
-    if (isExpanded === false) rowIndexes.fill(rows.length, index, subtreeEndIndexes[index]);
+    rowIndexes[index] = rowIndex;
+    if (isExpanded === false) rowIndexes.fill(rowIndex, index, subtreeEndIndexes[index]);
     else if (node.isSummary) pushSiblings(node.children);
     const depth = levels[index] - levels[roots[0].index];
     const parentRowIndex = parent === null ? NO_ROW : rowIndexes[parent.index];
-    rows.push({ kind: 'task', key: task.id, node, depth, parentRowIndex, isExpanded, isContext: !matches[index] });
+    rows[rowIndex] = {
+      kind: 'task',
+      key: task.id,
+      node,
+      depth,
+      parentRowIndex,
+      isExpanded,
+      isContext: !matches[index],
+    };
   }
   return { rows, rowIndexes };
 }

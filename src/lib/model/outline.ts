@@ -88,9 +88,9 @@ export function getAncestorIndexes({ parentIndexes }: Outline, taskIndex: number
 }
 
 /** Takes each task's own value, by task index, and returns each one's total with its descendants'. */
-export function sumSubtrees(tasks: readonly Task[], ownValues: readonly number[]): number[] {
+export function sumSubtrees<Values extends number[] | Float64Array>(tasks: readonly Task[], ownValues: Values): Values {
   const { parentIndexes } = getOutline(tasks);
-  const totals = ownValues.slice();
+  const totals = ownValues.slice() as Values;
   for (let index = tasks.length - 1; index > 0; index--) {
     if (parentIndexes[index] !== NO_PARENT) totals[parentIndexes[index]] += totals[index];
   }

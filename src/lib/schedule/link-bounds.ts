@@ -52,6 +52,7 @@ function getRetainedSourceInstant(network: Network, link: Link): Instant {
 
 /** Returns the part of the lag of a retained link that has not run by the cutoff. */
 function getUnexpiredLag(network: Network, link: Link): number {
+  if (link.lagMinutes <= 0) return 0;
   const expiredMinutes = getLagTime(network, link).countMinutes(getSourceInstant(network, link), network.cutoffInstant);
   return Math.max(0, link.lagMinutes - Math.max(0, expiredMinutes));
 }
@@ -66,7 +67,7 @@ export function getLinkInstant(network: Network, link: Link): Instant {
 
 /** `getLinkInstant` on the axis of `successor`. */
 export function getLinkOffset(network: Network, link: Link, { timing: { axis } }: ScheduledTask): WorkingOffset {
-  if (!network.options.retainsLogic && (link.lagMinutes === 0 || getLagTime(network, link) === axis)) {
+  if (!isRetained(network, link) && (link.lagMinutes === 0 || getLagTime(network, link) === axis)) {
     const predecessor = network.tasks[link.predecessorIndex];
     return axis.toOffset(link.isFromFinish ? predecessor.finishInstant : predecessor.startInstant) + link.lagMinutes;
   }

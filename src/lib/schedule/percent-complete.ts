@@ -4,13 +4,18 @@ import type { Task } from '../model/types';
 import type { NodeNetwork } from './network';
 
 /** Each list is by task index. */
-type ProgressColumns = [leafCounts: number[], percents: number[], weights: number[], weightedPercents: number[]];
+type ProgressColumns = [
+  leafCounts: Float64Array,
+  percents: Float64Array,
+  weights: Float64Array,
+  weightedPercents: Float64Array,
+];
 
 /** Returns the values of the active leaves of `network`, and 0 for other tasks. */
 function listLeafProgress(network: NodeNetwork): ProgressColumns {
   const nodes = network.tasks;
   const minutesPerDay = getMinutesPerDay(network);
-  const leafCounts = new Array<number>(nodes.length).fill(0);
+  const leafCounts = new Float64Array(nodes.length);
   const [percents, weights, weightedPercents] = [leafCounts.slice(), leafCounts.slice(), leafCounts.slice()];
   for (let index = 0, count = nodes.length; index < count; index++) {
     const { task, isSummary, isActive, percentComplete } = nodes[index];
