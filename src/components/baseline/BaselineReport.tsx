@@ -3,10 +3,15 @@ import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { getFinishVarianceDays, getProjectFinishVarianceDays } from '@/lib/analysis/baseline-variance';
-import type { DeletedTask, EarnedValue, EarnedValueReport } from '@/lib/analysis/earned-value';
+import {
+  listSummaryValues,
+  type DeletedTask,
+  type EarnedValue,
+  type EarnedValueReport,
+} from '@/lib/analysis/earned-value';
 import { getProjectProgress, getTaskProgresses } from '@/lib/analysis/planned-progress';
 import { getOutline } from '@/lib/model/outline';
-import type { Baseline, Project } from '@/lib/model/types';
+import type { Baseline, IsoDate, Project } from '@/lib/model/types';
 import { getSchedule } from '@/lib/schedule/calculate-schedule';
 import { useDisplayFormat, useToday } from '@/state/hooks';
 import { useProject } from '@/state/project-context';
@@ -40,11 +45,12 @@ type ReportItem =
   | { kind: 'progress'; name: string; level: number; taskIndex: number | null }
   | { kind: 'deleted'; deletedTask: DeletedTask };
 
-function listValueItems({ tasks }: Project, report: EarnedValueReport): ReportItem[] {
+function listValueItems(project: Project, report: EarnedValueReport, today: IsoDate): ReportItem[] {
+  const { tasks } = project;
   const { levels } = getOutline(tasks);
   return [
     { kind: 'value', ...PROJECT_ROW, earnedValue: report.project },
-    ...report.summaries.map(({ taskIndex, earnedValue }): ReportItem => ({
+    ...listSummaryValues(project, today).map(({ taskIndex, earnedValue }): ReportItem => ({
       kind: 'value',
       name: tasks[taskIndex].name,
       level: levels[taskIndex],
@@ -67,8 +73,8 @@ function listProgressItems(project: Project): ReportItem[] {
   ];
 }
 
-function buildItems(project: Project, report: EarnedValueReport): ReportItem[] {
-  const rows = report.project.bac > 0 ? listValueItems(project, report) : listProgressItems(project);
+function buildItems(project: Project, report: EarnedValueReport, today: IsoDate): ReportItem[] {
+  const rows = report.project.bac > 0 ? listValueItems(project, report, today) : listProgressItems(project);
   const items: ReportItem[] = [{ kind: 'columns' }, ...rows];
   if (report.deletedTasks.length > 0) items.push({ kind: 'deleted-heading' });
   return items.concat(report.deletedTasks.map((deletedTask) => ({ kind: 'deleted', deletedTask })));
@@ -85,7 +91,7 @@ export function BaselineReport({ baseline, report }: BaselineReportProps): React
   const format = useDisplayFormat();
   const today = useToday();
   const showProjectTab = useShowProjectTab();
-  const items = useMemo(() => buildItems(project, report), [project, report]);
+  const items = useMemo(() => buildItems(project, report, today), [project, report, today]);
   const [detailItem, setDetailItem] = useState<ValueItem | null>(null);
   const { currency } = project;
   const hasCosts = report.project.bac > 0;

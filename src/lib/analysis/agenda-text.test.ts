@@ -32,7 +32,7 @@ test('only work resources are named', () => {
   expect(describeWorkers(project, 'A')).toBe('Crew and Crane');
 });
 
-test('a paused task says until when it is stopped', () => {
+test('the text of a paused task has its resume date', () => {
   const remainingWork = { days: 2, from: '2027-01-18' };
   const project = buildProject({ tasks: { A: { durationDays: 5, actualStart: '2027-01-04', remainingWork } } });
 

@@ -16,7 +16,7 @@ export function describeWorkers(project: Project, taskId: string): string {
   );
 }
 
-/** Says when a task that is active on `referenceDay`, or starts after it, runs: "Until Fri 12 Mar". */
+/** Describes the dates of a task that is active on `referenceDay` or starts after it: "Until Fri 12 Mar". */
 export function describeTiming(node: ScheduledTask, referenceDay: EpochDay, format: DisplayFormat): string {
   const { task, startDay, finishDay } = node;
   if (task.actualFinish !== null) return 'Done';

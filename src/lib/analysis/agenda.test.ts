@@ -20,7 +20,7 @@ test('the active tasks are the non-summary tasks whose dates include the referen
   expect(listIds(getAgenda(project, TODAY).activeNodes)).toEqual(['Ending', 'Starting']);
 });
 
-test('late tasks list the longest overdue first, and missed deadlines last', () => {
+test('late tasks sort by due day, with overdue ones before missed deadlines', () => {
   const project = buildProject({
     tasks: { Deadline: { durationDays: 10, deadline: '2027-01-04' }, Recent: 4, Old: 2 },
   });

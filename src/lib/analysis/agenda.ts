@@ -17,7 +17,7 @@ export interface LateTask extends Lateness {
   delayDays: number;
 }
 
-/** The tasks and milestones that need attention on the reference date. */
+/** The task lists of Overview for the reference date. */
 export interface Agenda {
   /** In outline order: those whose scheduled or planned dates include the reference date, or that finished on it. */
   activeNodes: ScheduledTask[];

@@ -19,7 +19,7 @@ export interface Costs {
   projectCost: number;
 }
 
-// A product such as 0.35 × 10 can fall a few bits short of its exact half, and must still round up.
+// A product such as 0.35 × 10 can be slightly below its exact value of 3.5 in floating point, and must still round up.
 const ROUNDING_CORRECTION = 1 + 4 * Number.EPSILON;
 
 function roundToMinorUnits(amount: number): number {

@@ -46,7 +46,7 @@ export function getEntrySubject({ tasks }: Project, { taskId, taskName }: LogEnt
   return index === undefined ? `${taskName ?? 'Task'} (deleted)` : tasks[index].name;
 }
 
-/** Totals the entries that lost days, the reason that cost the project most first. */
+/** Totals the entries that have lost days by reason, in descending order of `projectLostDays`. */
 export function listReasonTotals(entries: readonly LogEntry[]): ReasonTotal[] {
   const delays = entries.filter(({ taskLostDays, projectLostDays }) => taskLostDays > 0 || projectLostDays > 0);
   return [...DELAY_REASONS, null]

@@ -3,7 +3,7 @@ import { buildProject, type ProjectSpec } from '@test/builders/build-project';
 
 import { toIsoDate } from '../calendar/epoch-day';
 import { END_OF_DAY } from '../model/calendars';
-import { getEarnedValue } from './earned-value';
+import { getEarnedValue, listSummaryValues } from './earned-value';
 import { getPlannedValueCurve } from './planned-value';
 
 const TODAY = '2027-01-08';
@@ -81,7 +81,7 @@ describe('planned value', () => {
 
     const report = getEarnedValue(project, TODAY);
 
-    expect([report.project.pv, report.summaries[0].earnedValue.pv]).toEqual([1000, 500]);
+    expect([report.project.pv, listSummaryValues(project, TODAY)[0].earnedValue.pv]).toEqual([1000, 500]);
   });
 
   test('accrues over the hours of part-day work', () => {
@@ -119,7 +119,7 @@ describe('planned value', () => {
     expect(getEarnedValue(project, TODAY).project).toMatchObject({ bac: 1000, pv: 250 });
   });
 
-  test('leaves out a task that became inactive', () => {
+  test('excludes an unstarted task that became inactive', () => {
     const project = buildBaselinedProject(
       { tasks: { A: { isActive: false } }, ...assignFees('A') },
       { tasks: { A: 1 } },
@@ -149,7 +149,12 @@ describe('planned value', () => {
 
     const tableValues = curve.map(({ day }) => getEarnedValue(project, toIsoDate(day + 1)).project.pv);
     expect(curve.map(({ plannedValue }) => plannedValue)).toEqual(tableValues);
-    expect([tableValues[0], tableValues.at(-1)]).toEqual([0, 4000]);
+  });
+
+  test('on the curve runs from 0 to the budget', () => {
+    const curve = getPlannedValueCurve(buildBaselinedProject({ tasks: { A: 250 }, ...assignFees('A') }));
+
+    expect([curve[0].plannedValue, curve.at(-1).plannedValue]).toEqual([0, 1000]);
   });
 });
 
@@ -216,7 +221,7 @@ test('each summary totals its descendants, in outline order', () => {
     ...assignFees('A', 'B'),
   });
 
-  expect(getEarnedValue(project, TODAY).summaries).toMatchObject([
+  expect(listSummaryValues(project, TODAY)).toMatchObject([
     { taskIndex: 0, earnedValue: { ev: 1000 } },
     { taskIndex: 2, earnedValue: { ev: 500 } },
   ]);

@@ -11,15 +11,15 @@ import { memoizeByReferenceDate } from './memoize-by-reference-date';
 import { getAccruals, getCostShares, getPlannedFraction, isPercentAsPlanned } from './planned-value';
 
 /** Money is in minor units. */
-interface Totals {
+interface Totals<Value = number> {
   /** Budget at completion: the baseline cost. */
-  bac: number;
+  bac: Value;
   /** Planned value. */
-  pv: number;
+  pv: Value;
   /** Earned value. */
-  ev: number;
+  ev: Value;
   /** Actual cost. */
-  ac: number;
+  ac: Value;
 }
 
 export interface EarnedValue extends Totals {
@@ -42,16 +42,15 @@ export interface EarnedValueReport {
   project: EarnedValue;
   /** The project's SPI without its deleted tasks, which health rates. */
   ratedSpi: number | null;
-  /** The active ones, in outline order. */
-  summaries: { taskIndex: number; earnedValue: EarnedValue }[];
   deletedTasks: DeletedTask[];
 }
 
+function mapTotals<From, To>({ bac, pv, ev, ac }: Totals<From>, mapValue: (value: From) => To): Totals<To> {
+  return { bac: mapValue(bac), pv: mapValue(pv), ev: mapValue(ev), ac: mapValue(ac) };
+}
+
 function deriveIndicators(totals: Totals): EarnedValue {
-  const bac = Math.round(totals.bac);
-  const pv = Math.round(totals.pv);
-  const ev = Math.round(totals.ev);
-  const ac = Math.round(totals.ac);
+  const { bac, pv, ev, ac } = mapTotals(totals, Math.round);
   const cpi = ac === 0 ? null : ev / ac;
   const forecastCost = Math.round(ac + (bac - ev) / (cpi || 1));
   return { bac, pv, ev, ac, spi: pv === 0 ? null : ev / pv, cpi, forecastCost };
@@ -69,7 +68,8 @@ function getEarnedFraction(node: ScheduledTask, plannedFraction: number, cutoffI
   return isPercentAsPlanned(node, plannedFraction) ? plannedFraction : getDoneFraction(node, cutoffInstant);
 }
 
-const getReport = memoizeByReferenceDate((project, referenceDate): EarnedValueReport => {
+/** Returns each task's values without its descendants', by task index. */
+const getOwnValues = memoizeByReferenceDate((project, referenceDate): Totals<number[]> => {
   const { tasks: nodes } = getSchedule(project);
   const cutoffInstant = getCutoffInstant(project, referenceDate);
   const budgets = new Array<number>(nodes.length).fill(0);
@@ -91,11 +91,14 @@ const getReport = memoizeByReferenceDate((project, referenceDate): EarnedValueRe
     if (enteredCost !== null) return enteredCost;
     if (!node.isActive) return getOwnCost(project, node.task) * getDoneFraction(node, cutoffInstant);
     // The fraction that earns the budget also spends the cost, so that a rounded percent does not move the CPI.
-    return (
-      ownCosts[index] *
-      (budgets[index] === 0 ? getDoneFraction(node, cutoffInstant) : earnedValues[index] / budgets[index])
-    );
+    const fraction = budgets[index] === 0 ? getDoneFraction(node, cutoffInstant) : earnedValues[index] / budgets[index];
+    return ownCosts[index] * fraction;
   });
+  return { bac: budgets, pv: plannedValues, ev: earnedValues, ac: actualCosts };
+});
+
+const getReport = memoizeByReferenceDate((project, referenceDate): EarnedValueReport => {
+  const cutoffInstant = getCutoffInstant(project, referenceDate);
   const deletedTasks = getAccruals(project)
     .filter(({ node }) => node === null)
     .map((accrual) => ({
@@ -103,34 +106,30 @@ const getReport = memoizeByReferenceDate((project, referenceDate): EarnedValueRe
       span: accrual.span,
       pv: Math.round(accrual.entry.cost * getPlannedFraction(accrual, cutoffInstant)),
     }));
-
-  const columns = [budgets, plannedValues, earnedValues, actualCosts];
-  const [bac, pv, ev, ac] = columns.map(sumValues);
-  const [taskBacs, taskPvs, taskEvs, taskAcs] = columns.map((values) => sumSubtrees(project.tasks, values));
+  const totals = mapTotals(getOwnValues(project, referenceDate), sumValues);
   return {
     project: deriveIndicators({
-      bac: bac + sumValues(deletedTasks.map(({ entry }) => entry.cost)),
-      pv: pv + sumValues(deletedTasks.map((deletedTask) => deletedTask.pv)),
-      ev,
-      ac,
+      ...totals,
+      bac: totals.bac + sumValues(deletedTasks.map(({ entry }) => entry.cost)),
+      pv: totals.pv + sumValues(deletedTasks.map(({ pv }) => pv)),
     }),
-    ratedSpi: deriveIndicators({ bac, pv, ev, ac }).spi,
-    summaries: nodes
-      .filter(({ isSummary, isActive }) => isSummary && isActive)
-      .map(({ index }) => ({
-        taskIndex: index,
-        earnedValue: deriveIndicators({
-          bac: taskBacs[index],
-          pv: taskPvs[index],
-          ev: taskEvs[index],
-          ac: taskAcs[index],
-        }),
-      })),
+    ratedSpi: deriveIndicators(totals).spi,
     deletedTasks,
   };
 });
 
-/** Returns the earned value of the project and of each summary; null when there is no baseline. */
+/** Returns the earned value of the project; null when there is no baseline. */
 export function getEarnedValue(project: Project, today: IsoDate): EarnedValueReport | null {
   return project.activeBaselineId === null ? null : getReport(project, today);
+}
+
+/** Returns the earned value of each active summary, in outline order. */
+export function listSummaryValues(project: Project, today: IsoDate): { taskIndex: number; earnedValue: EarnedValue }[] {
+  const subtreeValues = mapTotals(getOwnValues(project, today), (values) => sumSubtrees(project.tasks, values));
+  return getSchedule(project)
+    .tasks.filter(({ isSummary, isActive }) => isSummary && isActive)
+    .map(({ index }) => ({
+      taskIndex: index,
+      earnedValue: deriveIndicators(mapTotals(subtreeValues, (values) => values[index])),
+    }));
 }

@@ -10,7 +10,7 @@ const delayedProject = { ...replaceTaskFields(buildSiteProject(), 'Walls', { dur
 test.each([
   ['less', 6, 'Walls slipped 3 days: Weather'],
   ['more', 15, 'Roof adds 10 days to the finish'],
-])('with an unlogged change that costs %s than the logged delay', (_title, durationDays, expectedText) => {
+])('with an unlogged change that delays the finish %s than the logged delay', (_title, durationDays, expectedText) => {
   const project = replaceTaskFields(delayedProject, 'Roof', { durationDays });
 
   expect(findFinishCause(project).text).toBe(expectedText);

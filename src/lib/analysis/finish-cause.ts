@@ -29,13 +29,13 @@ export interface FinishCause {
   taskId: string | null;
 }
 
-/** Returns the entry since the active baseline that cost the project most; of equal ones, the last. */
-function findCostliestEntry(project: Project): LogEntry | null {
+/** Returns the entry since the active baseline with the largest `projectLostDays`; of equal ones, the last. */
+function findLargestDelayEntry(project: Project): LogEntry | null {
   const baselineTimestamp = getActiveBaseline(project)?.savedAt ?? '';
   return project.log
     .filter(({ projectLostDays, updatedAt }) => projectLostDays > 0 && updatedAt >= baselineTimestamp)
     .reduce<LogEntry | null>(
-      (worst, entry) => (entry.projectLostDays >= (worst?.projectLostDays ?? 0) ? entry : worst),
+      (largest, entry) => (entry.projectLostDays >= (largest?.projectLostDays ?? 0) ? entry : largest),
       null,
     );
 }
@@ -51,13 +51,13 @@ function findUnloggedCause(project: Project, varianceDays: number, minDays: numb
 }
 
 /**
- * Says why the finish has slipped: by the costliest log entry, unless an unlogged change costs more, or else by the
- * first task behind its baseline on the driving path.
+ * Returns the cause of the finish's slip: the largest logged delay, unless an unlogged change adds more days, or else
+ * the first task behind its baseline on the driving path.
  */
 export function findFinishCause(project: Project): FinishCause | null {
   const varianceDays = getProjectFinishVarianceDays(project);
   if (varianceDays !== null && varianceDays <= 0) return null;
-  const entry = findCostliestEntry(project);
+  const entry = findLargestDelayEntry(project);
   if (entry !== null) {
     const unloggedCause =
       varianceDays === null ? null : findUnloggedCause(project, varianceDays, entry.projectLostDays);

@@ -58,7 +58,7 @@ function describeProjectHealth(project: Project, today = TODAY): [string, string
   return [getHealthLabel(health.level, health.isFinished), describeHealth(health, FORMAT)];
 }
 
-describe('looking ahead', () => {
+describe('forecast dates', () => {
   test.each([
     [10, 'At risk', 'The finish is 5 days behind the baseline'],
     [11, 'Off track', 'The finish is 6 days behind the baseline'],
@@ -110,13 +110,20 @@ describe('Dig 10 days, then Pour 5 days, from 1 March', () => {
   };
   const halfDug = { Dig: { durationDays: 10, percentComplete: 50, actualStart: '2027-03-01' }, Pour: 5 };
 
-  test('a status date of today leaves an SPI of 1 and green health', () => {
-    const project = buildBaselinedProject({ ...plan, ...rates, tasks: halfDug }, plan);
+  describe('on plan, with a status date of today', () => {
+    const project = setStatusDate(
+      buildBaselinedProject({ ...plan, ...rates, tasks: halfDug }, plan),
+      '2027-03-08',
+      START_OF_DAY,
+    );
 
-    const updatedProject = setStatusDate(project, '2027-03-08', START_OF_DAY);
+    test('has an SPI of 1', () => {
+      expect(getEarnedValue(project, '2027-03-08').project.spi).toBe(1);
+    });
 
-    expect(getEarnedValue(updatedProject, '2027-03-08').project.spi).toBe(1);
-    expect(getHealth(updatedProject, '2027-03-08').level).toBe('green');
+    test('is green', () => {
+      expect(getHealth(project, '2027-03-08').level).toBe('green');
+    });
   });
 
   test('with no rates, 27 days after the baseline, it is off track by percent', () => {

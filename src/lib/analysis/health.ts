@@ -107,7 +107,7 @@ export function getHealth(project: Project, today: IsoDate): Health {
     task.type === 'milestone' && latenesses[index] !== null;
   const isSlippingMilestone = ({ task, index }: ScheduledTask): boolean =>
     task.type === 'milestone' && task.percentComplete < 100 && (getFinishVarianceDays(project, index) ?? 0) > 0;
-  // An overdue summary only repeats its tasks.
+  // A summary is overdue only when one of its tasks is, so it is not counted.
   const isLateTask = ({ isSummary, index }: ScheduledTask): boolean =>
     isSummary ? latenesses[index]?.cause === 'deadline' : latenesses[index] !== null;
   const progressHealth = rateProgress(project, today);

@@ -46,7 +46,7 @@ describe.each([
   const plans = fc
     .noBias(fc.nat())
     .map((seed) => preparePlan(buildRandomProject(seed, FEATURES)))
-    // Work cannot go as planned where a constraint contradicts its links.
+    // No schedule is on plan where a constraint contradicts its links.
     .filter((plan) => countDiagnosticErrors(plan) === 0 && getSchedule(plan).tasks.some(({ isActive }) => isActive));
   const updateLists = fc
     .sample(fc.tuple(plans, fc.integer({ min: 1, max: 5 }), fc.constantFrom(START_OF_DAY, END_OF_DAY)), {

@@ -36,14 +36,14 @@ export interface CurvePoint {
 }
 
 const MAX_UNFINISHED_PERCENT = 99;
-/** Up to, but not, a whole point: people round 66.7 to 66 as well as to 67. */
+/** Below one percentage point, so that 66.7 can be entered as 66 or as 67. */
 const MAX_ROUNDING_PERCENT = 0.99;
 const MAX_CURVE_SEGMENT_COUNT = 120;
-/** Too small to show beside any duration, but gives a group of only milestones their plain mean. */
+/** Negligible beside any duration, but gives a group of only milestones an unweighted mean. */
 const MIN_WEIGHT = 1e-9;
 const NO_ACCRUALS: readonly Accrual[] = [];
 
-/** Returns how much a task counts in a percentage of several. A spanning task repeats the time of others. */
+/** Returns the weight of a task in a rolled-up percentage. A spanning task would count the time of others twice. */
 export function getProgressWeight({ task, isActive, isSummary }: ScheduledTask): number {
   if (isSummary || !isActive) return 0;
   return task.spanKind === null && task.durationDays > 0 ? task.durationDays : MIN_WEIGHT;

@@ -71,7 +71,7 @@ test.each([
   expect(listOverloadedResources(project, TODAY)).toEqual([]);
 });
 
-test('an overload continues across non-working days and keeps its peak', () => {
+test('an overload continues across non-working days', () => {
   const project = buildSharedProject({ tasks: { A: 7, B: 7, C: 1 }, calendar: { holidays: ['2027-01-06'] } });
 
   expect(describeOverloads(project)).toEqual([['2027-01-04', '2027-01-13', 7, 3]]);
@@ -83,11 +83,16 @@ test('a working day within capacity separates two overloads', () => {
   expect(describeOverloads(project).map(([startDate]) => startDate)).toEqual(['2027-01-04', '2027-01-06']);
 });
 
-test('days before the status date are shaded but do not count', () => {
+describe('a day over capacity before the status date', () => {
   const project = buildSharedProject({ tasks: { A: 7, B: 7 }, statusDate: '2027-01-09', isStatusDateApplied: false });
 
-  expect(findSpan(project, '2027-01-05')?.isOverloaded).toBe(true);
-  expect(describeOverloads(project)).toEqual([['2027-01-11', '2027-01-12', 2, 2]]);
+  test('has isOverloaded in the load', () => {
+    expect(findSpan(project, '2027-01-05')?.isOverloaded).toBe(true);
+  });
+
+  test('is excluded from the overloads', () => {
+    expect(describeOverloads(project)).toEqual([['2027-01-11', '2027-01-12', 2, 2]]);
+  });
 });
 
 test('materials and costs have no load', () => {
@@ -111,7 +116,7 @@ test('the contributions to a day are its tasks, largest share first', () => {
   ]);
 });
 
-test('the overloads of a task leave out the days before and after it', () => {
+test('the overloads of a task exclude the days before and after it', () => {
   const project = buildSharedProject({ tasks: { A: 5, B: 5, C: 1, D: 2 }, dependencies: [['C', 'D']] });
 
   expect(getTaskOverloads(project, project.assignments[3], TODAY)).toMatchObject([
@@ -182,7 +187,7 @@ describe('several calendars', () => {
     expect(listLoads(crewProject, ['04', '05', '06'])).toEqual([1, undefined, 1]);
   });
 
-  test('a colleague’s day off does not extend an assignment', () => {
+  test('another resource’s day off does not extend an assignment', () => {
     expect(getResourceLoads(crewProject, TODAY)[1].spans).toMatchObject([{ finishDay: toEpochDay('2027-01-05') }]);
   });
 

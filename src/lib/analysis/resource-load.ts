@@ -98,14 +98,14 @@ export function getFirstCountedDay(project: Project, today: IsoDate): EpochDay {
 function removeIsolatedPeriods(periods: readonly WorkPeriod[], maxUnits: number): WorkPeriod[] {
   const sortedPeriods = periods.slice().sort((first, second) => first.startInstant - second.startInstant);
   const keptPeriods: WorkPeriod[] = [];
-  let lastBusyDay = -Infinity;
+  let latestFinishDay = -Infinity;
   for (let index = 0; index < sortedPeriods.length; index++) {
     const period = sortedPeriods[index];
     const finishDay = getFinishDay(period.finishInstant);
     const nextStartDay = getStartDay(sortedPeriods[index + 1]?.startInstant ?? Infinity);
-    const isIsolated = lastBusyDay < getStartDay(period.startInstant) && finishDay < nextStartDay;
+    const isIsolated = latestFinishDay < getStartDay(period.startInstant) && finishDay < nextStartDay;
     if (!isIsolated || period.units > maxUnits) keptPeriods.push(period);
-    if (finishDay > lastBusyDay) lastBusyDay = finishDay;
+    if (finishDay > latestFinishDay) latestFinishDay = finishDay;
   }
   return keptPeriods;
 }

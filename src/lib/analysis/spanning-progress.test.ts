@@ -47,6 +47,5 @@ describe('a spanning task with no recorded progress', () => {
     expect(getDates(setStatusDate(DONE, '2027-01-29'), 'Scaffold')[1]).toBe('2027-01-15');
   });
 
-  test('does not keep a project from being finished', () =>
-    expect(getHealth(DONE, '2027-01-18').isFinished).toBe(true));
+  test('does not prevent the Finished rating', () => expect(getHealth(DONE, '2027-01-18').isFinished).toBe(true));
 });

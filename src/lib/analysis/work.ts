@@ -10,7 +10,7 @@ import type { ScheduledTask } from '../schedule/types';
 
 type WorkFields = Pick<Assignment, 'units' | 'workHours'>;
 
-/** A stretch in which a work resource gives `units` to a task, during the working hours of `workingTime`. */
+/** An interval in which a work resource is assigned to a task at `units`, during the working hours of `workingTime`. */
 export interface WorkPeriod {
   startInstant: Instant;
   finishInstant: Instant;

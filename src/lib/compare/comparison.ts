@@ -43,7 +43,7 @@ export function compareProjects(before: Project, after: Project): Comparison {
       ({ task, isCritical, isSummary }) => isCritical && !isSummary && findNode(before, task.id)?.isCritical === false,
     )
     .map(({ task }) => task);
-  // What makes the difference lies on the chain of the plan that finishes last.
+  // The causes are on the driving path of the plan with the later finish.
   const [later, earlier] = finishDelayDays > 0 ? [after, before] : [before, after];
   const causes = listFinishCauses(later, (taskId) => findNode(earlier, taskId), finishDelayDays, 1);
   const changes = listPlanChanges(before, after);

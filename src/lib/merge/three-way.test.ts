@@ -29,11 +29,11 @@ function setCost(project: Project, actualCost: number): Project {
   return stampChanges(project, { ...project, assignments: [{ ...project.assignments[0], actualCost }] });
 }
 
-function listTicks(local: Project, sender: Project): boolean[] {
+function listSafeFlags(local: Project, sender: Project): boolean[] {
   return listUpdates(local, importCopy(sender, 'file')).map(({ isSafe }) => isSafe);
 }
 
-function mergeTicked(local: Project, sender: Project): Project {
+function mergeSafeUpdates(local: Project, sender: Project): Project {
   const file = importCopy(sender, 'file');
   return mergeCopy(
     local,
@@ -45,22 +45,29 @@ function mergeTicked(local: Project, sender: Project): Project {
 const site = importCopy(plan, 'site');
 
 test('a value that the sender did not change is not offered after a local correction', () => {
-  expect(listTicks(editTask(plan, { percentComplete: 10 }), site)).toEqual([]);
+  expect(listSafeFlags(editTask(plan, { percentComplete: 10 }), site)).toEqual([]);
 });
 
-test('a lower percent that only the sender entered is ticked', () => {
-  expect(listTicks(plan, editTask(site, { percentComplete: 10 }))).toEqual([true]);
+test('a lower percent that only the sender entered is safe', () => {
+  expect(listSafeFlags(plan, editTask(site, { percentComplete: 10 }))).toEqual([true]);
 });
 
-test('a value that both changed is unticked', () => {
-  expect(listTicks(editTask(plan, { percentComplete: 30 }), editTask(site, { percentComplete: 60 }))).toEqual([false]);
+test('a value that both changed is not safe', () => {
+  expect(listSafeFlags(editTask(plan, { percentComplete: 30 }), editTask(site, { percentComplete: 60 }))).toEqual([
+    false,
+  ]);
 });
 
-test('days left from the sender move the finish and leave the percent', () => {
-  const merged = mergeTicked(plan, editTask(site, { remainingWork: { days: 9, from: '2027-01-05' } }));
+describe('remaining work from the sender', () => {
+  const merged = mergeSafeUpdates(plan, editTask(site, { remainingWork: { days: 9, from: '2027-01-05' } }));
 
-  expect(merged.tasks[0].percentComplete).toBe(20);
-  expect(getSchedule(merged).finishDay - getSchedule(plan).finishDay).toBe(7);
+  test('moves the finish', () => {
+    expect(getSchedule(merged).finishDay - getSchedule(plan).finishDay).toBe(7);
+  });
+
+  test('does not change the percent', () => {
+    expect(merged.tasks[0].percentComplete).toBe(20);
+  });
 });
 
 test('"Days left" is no structural difference', () => {
@@ -74,38 +81,38 @@ describe('an actual cost on an assignment that was removed locally', () => {
   const sender = setCost(site, 100);
 
   test('is merged into its task', () => {
-    expect(mergeTicked(local, sender).tasks[0].actualFixedCost).toBe(100);
+    expect(mergeSafeUpdates(local, sender).tasks[0].actualFixedCost).toBe(100);
   });
 
   test('is replaced by the sender’s next total', () => {
-    expect(mergeTicked(mergeTicked(local, sender), setCost(sender, 250)).tasks[0].actualFixedCost).toBe(250);
+    expect(mergeSafeUpdates(mergeSafeUpdates(local, sender), setCost(sender, 250)).tasks[0].actualFixedCost).toBe(250);
   });
 
   test('is not offered again after it was declined', () => {
-    expect(listTicks(mergeCopy(local, sender, []), sender)).toEqual([]);
+    expect(listSafeFlags(mergeCopy(local, sender, []), sender)).toEqual([]);
   });
 });
 
-test('an actual cost that the sender replaces in a second round is ticked', () => {
+test('an actual cost that the sender replaces in a second round is safe', () => {
   const firstRound = setCost(site, 100);
 
-  expect(listTicks(mergeTicked(plan, firstRound), setCost(firstRound, 250))).toEqual([true]);
+  expect(listSafeFlags(mergeSafeUpdates(plan, firstRound), setCost(firstRound, 250))).toEqual([true]);
 });
 
 test('a declined update is not offered again', () => {
   const sender = editTask(site, { notes: 'Rock' });
 
-  expect(listTicks(mergeCopy(plan, sender, []), sender)).toEqual([]);
+  expect(listSafeFlags(mergeCopy(plan, sender, []), sender)).toEqual([]);
 });
 
 test('an older file offers nothing after a newer one', () => {
   const older = editTask(site, { notes: 'Clay' });
 
-  expect(listTicks(mergeTicked(plan, editTask(older, { notes: 'Rock' })), older)).toEqual([]);
+  expect(listSafeFlags(mergeSafeUpdates(plan, editTask(older, { notes: 'Rock' })), older)).toEqual([]);
 });
 
-test('a change that was shared and then undone is unticked', () => {
-  expect(listTicks(plan, importCopy(editTask(plan, { notes: 'Undone' }), 'site'))).toEqual([false]);
+test('a change that was shared and then undone is not safe', () => {
+  expect(listSafeFlags(plan, importCopy(editTask(plan, { notes: 'Undone' }), 'site'))).toEqual([false]);
 });
 
 test('edits on two phones that restored one backup are a conflict', () => {
@@ -117,20 +124,20 @@ test('edits on two phones that restored one backup are a conflict', () => {
     ),
   );
 
-  expect([listTicks(earlier, later), listTicks(later, earlier)]).toEqual([[false], [false]]);
+  expect([listSafeFlags(earlier, later), listSafeFlags(later, earlier)]).toEqual([[false], [false]]);
 });
 
 describe('a log entry of the sender', () => {
   const sender = stampChanges(site, { ...site, log: [buildLogEntry({ note: 'Rain' })] });
 
   test('is merged', () => {
-    expect(mergeTicked(plan, sender).log).toEqual(sender.log);
+    expect(mergeSafeUpdates(plan, sender).log).toEqual(sender.log);
   });
 
   test('is not offered again after it was deleted locally', () => {
-    const merged = mergeTicked(plan, sender);
+    const merged = mergeSafeUpdates(plan, sender);
 
-    expect(listTicks(stampChanges(merged, { ...merged, log: [] }), sender)).toEqual([]);
+    expect(listSafeFlags(stampChanges(merged, { ...merged, log: [] }), sender)).toEqual([]);
   });
 });
 
@@ -143,19 +150,19 @@ describe('a copy in format version 1', () => {
     [{ percentComplete: 60 }, true],
     [{ percentComplete: 10 }, false],
     [{ notes: 'Rock' }, true],
-  ])('with %j is ticked: %s', (fields, isTicked) => {
-    expect(listTicks(local, buildSender(fields))).toEqual([isTicked]);
+  ])('with %j is safe: %s', (fields, isSafe) => {
+    expect(listSafeFlags(local, buildSender(fields))).toEqual([isSafe]);
   });
 
   describe('whose "Days left" changed a duration', () => {
     const sender = buildSender({ durationDays: 10, percentComplete: 40 });
 
     test('gives the sender’s finish', () => {
-      expect(getSchedule(mergeTicked(local, sender)).finishInstant).toBe(getSchedule(sender).finishInstant);
+      expect(getSchedule(mergeSafeUpdates(local, sender)).finishInstant).toBe(getSchedule(sender).finishInstant);
     });
 
     test('keeps the planned duration', () => {
-      expect(mergeTicked(local, sender).tasks[0].durationDays).toBe(5);
+      expect(mergeSafeUpdates(local, sender).tasks[0].durationDays).toBe(5);
     });
 
     test('has no structural difference', () => {
@@ -163,20 +170,20 @@ describe('a copy in format version 1', () => {
     });
 
     test('offers nothing a second time', () => {
-      expect(listTicks(mergeTicked(local, sender), sender)).toEqual([]);
+      expect(listSafeFlags(mergeSafeUpdates(local, sender), sender)).toEqual([]);
     });
   });
 
   test('with another duration and the same progress offers nothing', () => {
-    expect(listTicks(local, buildSender({ durationDays: 10 }))).toEqual([]);
+    expect(listSafeFlags(local, buildSender({ durationDays: 10 }))).toEqual([]);
   });
 
-  test('does not tick a value that was corrected locally', () => {
-    expect(listTicks(editTask(local, { percentComplete: 10 }), buildSender({}))).toEqual([false]);
+  test('is not safe for a value that was corrected locally', () => {
+    expect(listSafeFlags(editTask(local, { percentComplete: 10 }), buildSender({}))).toEqual([false]);
   });
 
   test('does not offer to clear a local note', () => {
-    expect(listTicks(editTask(local, { notes: 'Mine' }), buildSender({}))).toEqual([]);
+    expect(listSafeFlags(editTask(local, { notes: 'Mine' }), buildSender({}))).toEqual([]);
   });
 });
 

@@ -73,7 +73,7 @@ export function describeSummary(
 ): string {
   if (taskCount === 0) return 'No tasks yet';
   const verb = percentComplete === 100 ? 'Finished' : 'Finishes';
-  // A narrow card wraps this line, and must not part the count from its noun.
+  // A narrow card wraps this line, so a no-break space joins the count and its noun.
   const count = formatCount(taskCount, 'task').replace(' ', '\u00a0');
   return `${verb} ${format.formatDay(finishDay)} · ${count}`;
 }

@@ -63,7 +63,7 @@ function shiftRange(range: DateRange | null, { shiftDate }: CopyContext): DateRa
 const CALENDAR_RULES: CopyRules<CalendarRules> = {
   baseId: 'keep',
   week: 'keep',
-  // Holidays and days off belong to their dates, not to the plan.
+  // Exceptions are fixed calendar dates, so they are not shifted.
   exceptions: 'keep',
   externalId: () => null,
 };

@@ -10,7 +10,7 @@ interface CarriedCosts extends Pick<Project, 'resources' | 'assignments'> {
 }
 
 /** When the file has no resources, the local ones stay on the tasks that can have them. */
-function keepLocalStaffing(local: Project, file: Project): Omit<CarriedCosts, 'ownCosts'> {
+function keepLocalResources(local: Project, file: Project): Omit<CarriedCosts, 'ownCosts'> {
   const calendarIds = new Set(file.calendars.map(({ id }) => id));
   return {
     resources: local.resources.map((resource) => {
@@ -46,20 +46,22 @@ export function carryCosts(local: Project, file: Project): CarriedCosts {
   for (const { id, actualFixedCost } of local.tasks) {
     if (isKept(actualFixedCost, id, getTaskStampKey(id, 'cost'))) ownCosts.set(id, actualFixedCost!);
   }
-  const paidByKey = new Map<string, Assignment>();
+  const keptAssignmentsByKey = new Map<string, Assignment>();
   for (const assignment of local.assignments) {
     const key = getAssignmentStampKey(assignment);
-    if (isKept(assignment.actualCost, assignment.taskId, key)) paidByKey.set(key, assignment);
+    if (isKept(assignment.actualCost, assignment.taskId, key)) keptAssignmentsByKey.set(key, assignment);
   }
 
-  const keepsStaffing = file.resources.length === 0;
-  const staffing = keepsStaffing ? keepLocalStaffing(local, file) : file;
-  const assignments = staffing.assignments.map((assignment) => {
+  const keepsResources = file.resources.length === 0;
+  const source = keepsResources ? keepLocalResources(local, file) : file;
+  const assignments = source.assignments.map((assignment) => {
     const key = getAssignmentStampKey(assignment);
-    const actualCost = paidByKey.get(key)?.actualCost ?? (keepsStaffing ? null : assignment.actualCost);
-    paidByKey.delete(key);
+    const actualCost = keptAssignmentsByKey.get(key)?.actualCost ?? (keepsResources ? null : assignment.actualCost);
+    keptAssignmentsByKey.delete(key);
     return actualCost === assignment.actualCost ? assignment : { ...assignment, actualCost };
   });
-  paidByKey.forEach(({ taskId, actualCost }) => ownCosts.set(taskId, actualCost! + (ownCosts.get(taskId) ?? 0)));
-  return { resources: staffing.resources, assignments, ownCosts };
+  keptAssignmentsByKey.forEach(({ taskId, actualCost }) =>
+    ownCosts.set(taskId, actualCost! + (ownCosts.get(taskId) ?? 0)),
+  );
+  return { resources: source.resources, assignments, ownCosts };
 }

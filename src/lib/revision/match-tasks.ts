@@ -25,7 +25,7 @@ const MAX_CONTRADICTION_FRACTION = 0.01;
 const getName: KeyGetter = ({ names }, index) => names[index];
 
 /**
- * Returns whether `getIdentifier` follows tasks from one plan to the other. It does not when the names of most pairs
+ * Returns whether `getIdentifier` is the same for a task in both plans. It is not when the names of most pairs
  * differ, as in unrelated files, or when names have moved to other identifiers, as with row numbers. Call it before
  * any task is matched.
  */

@@ -4,7 +4,7 @@ import { foldText } from '../text/fold-text';
 
 /** Of the larger plan's names. */
 const MIN_SHARED_FRACTION = 0.5;
-/** Tiny plans share names such as "Design" and "Build" by chance. */
+/** Small plans share names such as "Design" and "Build" by chance. */
 const MIN_SHARED_COUNT = 5;
 const MIN_SHARED_COUNT_WITH_SAME_TITLE = 2;
 /** Names that scheduling tools and testers give by default, such as "Task 12", "T3" and "B". */
@@ -41,12 +41,12 @@ const getDistinctiveNames = memoizeByReference(
   (tasks: readonly Task[]) => new Set(getNormalizedNames(tasks).filter((name) => !GENERIC_NAME.test(name))),
 );
 
-/** Returns false when plans of these sizes are too unlike to be worth loading for `isLikelyRevision`. */
+/** Returns false when plans of these sizes cannot satisfy `isLikelyRevision`, so that they need not be loaded. */
 export function haveSimilarSize(firstTaskCount: number, secondTaskCount: number): boolean {
   return Math.min(firstTaskCount, secondTaskCount) >= MIN_SHARED_FRACTION * Math.max(firstTaskCount, secondTaskCount);
 }
 
-/** Judges by names, because unrelated files from one tool have the same IDs. */
+/** Compares names, because unrelated files from one tool have the same IDs. */
 export function isLikelyRevision(local: Project, file: Project): boolean {
   if (local.originId === file.originId) return true;
   const [localNames, fileNames] = [local, file].map(({ tasks }) => getDistinctiveNames(tasks));

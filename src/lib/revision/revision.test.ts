@@ -6,7 +6,7 @@ import { ALL_FEATURES, buildRandomProject, FULL_MODEL_FEATURES } from '@test/bui
 import { buildRandomRevision, describeEdit } from '@test/builders/random-revision';
 import fc from 'fast-check';
 
-import { getEarnedValue } from '../analysis/earned-value';
+import { listSummaryValues } from '../analysis/earned-value';
 import { csvWriter } from '../formats/csv/write-csv';
 import { mspdiWriter } from '../formats/mspdi/write-mspdi';
 import type { ProjectWriter } from '../formats/shared/project-writer';
@@ -27,7 +27,7 @@ function buildFile(spec: ProjectSpec): Project {
   return { ...buildProject(spec), id: 'file', originId: 'file' };
 }
 
-function reviewFile(local: Project, file: Project, choices: Partial<RevisionChoices> = {}): Revision {
+function prepareFile(local: Project, file: Project, choices: Partial<RevisionChoices> = {}): Revision {
   return runJobSync(
     prepareRevision(local, file, {
       matches: runJobSync(matchTasks(local, file)),
@@ -37,12 +37,12 @@ function reviewFile(local: Project, file: Project, choices: Partial<RevisionChoi
   );
 }
 
-function takeFile(local: Project, file: Project, choices?: Partial<RevisionChoices>): Project {
-  return projectSchema.parse(applyRevision(reviewFile(local, file, choices), BASELINE));
+function applyFile(local: Project, file: Project, choices?: Partial<RevisionChoices>): Project {
+  return projectSchema.parse(applyRevision(prepareFile(local, file, choices), BASELINE));
 }
 
 function listEdits(local: Project, file: Project): string[] {
-  return reviewFile(local, file).comparison.changes.map(describeEdit).sort();
+  return prepareFile(local, file).comparison.changes.map(describeEdit).sort();
 }
 
 function markEntered(project: Project): Project {
@@ -50,7 +50,7 @@ function markEntered(project: Project): Project {
 }
 
 describe('matching', () => {
-  test.each(['externalId', 'code'])('follows a renamed, moved and lengthened task by its %s', (field) => {
+  test.each(['externalId', 'code'])('matches a renamed, moved and lengthened task by its %s', (field) => {
     const local = buildProject({ tasks: { Dig: { [field]: '1' }, Pour: { [field]: '2' }, Cure: { [field]: '3' } } });
     const file = buildFile({
       tasks: { Pour: { [field]: '2' }, Cure: { [field]: '3' }, Excavate: { [field]: '1', durationDays: 9 } },
@@ -94,7 +94,7 @@ describe('matching', () => {
     });
   });
 
-  test('follows a renamed and moved summary by its children', () => {
+  test('matches a renamed and moved summary by its children', () => {
     const children = { Dig: 1, Pour: 2 };
     const local = buildProject({ tasks: { Footings: { children }, Site: { children: { Fence: 1 } } } });
     const file = buildFile({ tasks: { Site: { children: { Fence: 1, Base: { children } } } } });
@@ -135,7 +135,7 @@ describe('matching', () => {
   test('a corrected match carries the progress', () => {
     const local = buildProject({ tasks: { Dig: { durationDays: 5, ...STARTED } } });
 
-    const revised = takeFile(local, buildFile({ tasks: { Excavate: 9 } }), {
+    const revised = applyFile(local, buildFile({ tasks: { Excavate: 9 } }), {
       matches: changeMatch(new Map(), 'Excavate', 'Dig'),
     });
 
@@ -147,7 +147,7 @@ test.each([
   [['Dig', 'Pour', 'Cure', 'Strip'], ['dig ', 'Pour', 'Cure', 'Seal'], true],
   [['Dig', 'Pour', 'Cure', 'Strip'], ['Design', 'Code', 'Test', 'Strip'], false],
   [['Task 1', 'Task 2', 'Task 3'], ['Task 1', 'Task 2', 'Task 3'], false],
-])('%j and %j, with the same external IDs, look like revisions: %s', (localNames, fileNames, expected) => {
+])('%j and %j, with the same external IDs, are likely revisions: %s', (localNames, fileNames, expected) => {
   const [local, file] = [localNames, fileNames].map((names) => ({
     tasks: Object.fromEntries(names.map((name, index) => [name, { externalId: `${index}` }])),
   }));
@@ -155,34 +155,34 @@ test.each([
   expect(isLikelyRevision(buildProject(local), buildFile(file))).toBe(expected);
 });
 
-test('a tiny plan with another title does not look like a revision', () => {
+test('a 3-task plan with another title is not a likely revision', () => {
   const tasks = { Design: 1, Build: 1, Test: 1 };
 
   expect(isLikelyRevision(buildProject({ tasks }), { ...buildFile({ tasks }), name: 'Other' })).toBe(false);
 });
 
-describe('using a revision', () => {
+describe('applying a revision', () => {
   const local = buildProject({ tasks: { Dig: { durationDays: 5, ...STARTED }, Pour: 2 } });
   const laterFile = buildFile({ tasks: { Dig: { durationDays: 5, ...STARTED, percentComplete: 70 }, Pour: 4 } });
 
   test('keeps entered progress where the file has other progress', () => {
-    expect(takeFile(markEntered(local), laterFile).tasks[0].percentComplete).toBe(40);
+    expect(applyFile(markEntered(local), laterFile).tasks[0].percentComplete).toBe(40);
   });
 
   test('takes the progress of the file when the user chooses it', () => {
     expect(
-      takeFile(markEntered(local), laterFile, { usesFileProgress: new Map([['Dig', true]]) }).tasks[0].percentComplete,
+      applyFile(markEntered(local), laterFile, { usesFileProgress: new Map([['Dig', true]]) }).tasks[0].percentComplete,
     ).toBe(70);
   });
 
   test('proposes the later progress of the file over progress from an earlier file', () => {
-    expect(reviewFile(local, laterFile).conflicts).toMatchObject([{ usesFile: true }]);
+    expect(prepareFile(local, laterFile).conflicts).toMatchObject([{ usesFile: true }]);
   });
 
   test('saves the previous dates as a named baseline', () => {
     const baselined = addBaseline(local);
 
-    const { baselines } = takeFile(baselined, laterFile);
+    const { baselines } = applyFile(baselined, laterFile);
 
     expect(baselines).toMatchObject([
       baselined.baselines[0],
@@ -193,13 +193,13 @@ describe('using a revision', () => {
   test('does not change the active baseline', () => {
     const baselined = addBaseline(local);
 
-    const { activeBaselineId } = takeFile(baselined, laterFile);
+    const { activeBaselineId } = applyFile(baselined, laterFile);
 
     expect(activeBaselineId).toBe(baselined.activeBaselineId);
   });
 
   test('keeps a removed task that has progress, as inactive', () => {
-    expect(getTask(takeFile(local, buildFile({ tasks: { Pour: 2 } })), 'Dig')).toMatchObject({
+    expect(getTask(applyFile(local, buildFile({ tasks: { Pour: 2 } })), 'Dig')).toMatchObject({
       ...STARTED,
       isActive: false,
     });
@@ -217,18 +217,15 @@ describe('using a revision', () => {
       }),
     );
 
-    const revised = takeFile(baselined, buildFile({ tasks: { Civils: { children: { Pour: 2 } }, Roof: 3 } }));
+    const revised = applyFile(baselined, buildFile({ tasks: { Civils: { children: { Pour: 2 } }, Roof: 3 } }));
 
-    expect(getEarnedValue(revised, '2027-02-01')).toMatchObject({
-      project: { ev: 400, ac },
-      summaries: [{ earnedValue: { ev: 400, ac } }],
-    });
+    expect(listSummaryValues(revised, '2027-02-01')).toMatchObject([{ earnedValue: { ev: 400, ac } }]);
   });
 
   test('does not list a kept task as removed again', () => {
     const file = buildFile({ tasks: { Pour: 2 } });
 
-    expect(listEdits(takeFile(local, file), file)).toEqual([]);
+    expect(listEdits(applyFile(local, file), file)).toEqual([]);
   });
 
   test('keeps the history', () => {
@@ -246,19 +243,19 @@ describe('using a revision', () => {
       },
     ];
 
-    expect(takeFile({ ...local, history }, buildFile({ tasks: { Dig: 5 } })).history).toEqual(history);
+    expect(applyFile({ ...local, history }, buildFile({ tasks: { Dig: 5 } })).history).toEqual(history);
   });
 
   test('keeps the log entries of a removed task under its name', () => {
     const logged = { ...local, log: [buildLogEntry({ taskId: 'Pour' })] };
 
-    expect(takeFile(logged, buildFile({ tasks: { Dig: 5 } })).log).toMatchObject([{ taskName: 'Pour' }]);
+    expect(applyFile(logged, buildFile({ tasks: { Dig: 5 } })).log).toMatchObject([{ taskName: 'Pour' }]);
   });
 
   test('keeps both notes', () => {
     const noted = buildProject({ tasks: { Dig: { notes: 'Mine' } } });
 
-    expect(takeFile(noted, buildFile({ tasks: { Dig: { notes: 'Theirs' } } })).tasks[0].notes).toBe('Mine\n\nTheirs');
+    expect(applyFile(noted, buildFile({ tasks: { Dig: { notes: 'Theirs' } } })).tasks[0].notes).toBe('Mine\n\nTheirs');
   });
 
   const staffed = buildProject({
@@ -269,12 +266,12 @@ describe('using a revision', () => {
 
   test('keeps the money spent on a removed assignment, on its task', () => {
     expect(
-      takeFile(staffed, buildFile({ tasks: { Dig: 5 }, resources: { Digger: {} } })).tasks[0].actualFixedCost,
+      applyFile(staffed, buildFile({ tasks: { Dig: 5 }, resources: { Digger: {} } })).tasks[0].actualFixedCost,
     ).toBe(900);
   });
 
   test('keeps the assignments when the file has no resources', () => {
-    expect(takeFile(staffed, buildFile({ tasks: { Dig: 6 } })).assignments).toEqual(staffed.assignments);
+    expect(applyFile(staffed, buildFile({ tasks: { Dig: 6 } })).assignments).toEqual(staffed.assignments);
   });
 
   describe('with local prices, rates and deadlines', () => {
@@ -284,7 +281,7 @@ describe('using a revision', () => {
     });
 
     test('keeps them when the file has none', () => {
-      expect(takeFile(priced, buildFile({ tasks: { Dig: 5, Pour: 2 }, resources: { Crew: {} } }))).toMatchObject({
+      expect(applyFile(priced, buildFile({ tasks: { Dig: 5, Pour: 2 }, resources: { Crew: {} } }))).toMatchObject({
         tasks: [{ fixedCost: 500, deadline: '2027-02-01' }, {}],
         resources: [{ stdRate: 40 }],
       });
@@ -293,7 +290,7 @@ describe('using a revision', () => {
     test('takes those of a file that has some', () => {
       const Pour = { fixedCost: 70, deadline: '2027-03-01' };
 
-      expect(takeFile(priced, buildFile({ tasks: { Dig: 5, Pour }, resources: { Crew: {} } }))).toMatchObject({
+      expect(applyFile(priced, buildFile({ tasks: { Dig: 5, Pour }, resources: { Crew: {} } }))).toMatchObject({
         tasks: [{ fixedCost: 0, deadline: null }, Pour],
         resources: [{ stdRate: 0 }],
       });
@@ -304,7 +301,7 @@ describe('using a revision', () => {
     fc.assert(
       fc.property(fc.nat(), fc.nat(), (localSeed, fileSeed) => {
         const file = { ...buildRandomProject(fileSeed, FULL_MODEL_FEATURES), id: 'file', originId: 'file' };
-        const revision = reviewFile(buildRandomProject(localSeed, FULL_MODEL_FEATURES), file);
+        const revision = prepareFile(buildRandomProject(localSeed, FULL_MODEL_FEATURES), file);
 
         const revised = projectSchema.parse(applyRevision(revision, BASELINE));
 
@@ -318,8 +315,8 @@ describe('using a revision', () => {
 describe.each([
   ['MSPDI', mspdiWriter, true],
   ['a table with no IDs', csvWriter, false],
-])('random edits passed through %s', (_format, writer: ProjectWriter, hasIds) => {
-  function passThroughFile(project: Project, idPrefix: string): Project {
+])('random edits after a round trip through %s', (_format, writer: ProjectWriter, hasIds) => {
+  function roundTripProject(project: Project, idPrefix: string): Project {
     const imported = importContent(runJobSync(writer.write(project)), { createId: createSequentialIds(idPrefix) })
       .outcomes.keep.project;
     return hasIds
@@ -331,11 +328,11 @@ describe.each([
     const plan = buildRandomProject(seed, { ...ALL_FEATURES, hasProgress: false, maxTaskCount: 30 });
     const original = { ...plan, tasks: plan.tasks.map((task, index) => ({ ...task, externalId: `${index + 1}` })) };
     const { project, edits } = buildRandomRevision(original, seed);
-    const received = passThroughFile(original, 'local');
+    const received = roundTripProject(original, 'local');
     const tasks = received.tasks.map((task, index): Task =>
       task.type === 'task' && index % 2 === 0 ? { ...task, ...STARTED, notes: `Note ${index}` } : task,
     );
-    return { local: { ...received, tasks }, file: passThroughFile(project, 'file'), edits };
+    return { local: { ...received, tasks }, file: roundTripProject(project, 'file'), edits };
   });
 
   test('are listed exactly', () => {
@@ -347,10 +344,10 @@ describe.each([
     );
   });
 
-  test('lose no progress', () => {
+  test('preserve all progress', () => {
     fc.assert(
       fc.property(caseArbitrary, ({ local, file }) => {
-        const revised = takeFile(local, file);
+        const revised = applyFile(local, file);
 
         for (const { id, notes } of local.tasks.filter(({ actualStart }) => actualStart !== null)) {
           expect(getTask(revised, id)).toMatchObject({ ...STARTED, notes });

@@ -19,7 +19,7 @@ const SEED_COUNT = 60;
 const EDIT_COUNT = 40;
 const FORMAT = createDisplayFormat('en-GB', '2027-01-04');
 
-/** The loss that must be reported when a field goes back to its default. */
+/** The loss that must be reported when a field is reset to its default. */
 const EXPECTED_KINDS = {
   durationDays: 'duration',
   durationRange: 'range',
@@ -119,7 +119,7 @@ test.each([
   }
 });
 
-test('money spent that disappears is reported', () => {
+test('a decrease in actual cost is reported', () => {
   for (const { before, after, losses } of impacts) {
     const reportedAmount = losses.reduce((total, { amount = 0 }) => total + amount, 0);
 

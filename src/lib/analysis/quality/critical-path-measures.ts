@@ -4,12 +4,12 @@ import type { Schedule, ScheduledTask } from '../../schedule/types';
 import { getProjectFinishVarianceDays } from '../baseline-variance';
 import type { Measurement, NotApplicable, QualityScope } from './types';
 
-/** Long enough to use up the slack before any constraint that would stop a real delay. */
+/** Exceeds the float before any constraint that would block the propagation of a delay. */
 const EXTENSION_DAYS = 600;
-/** Work on other calendars meets other days off once it moves, so it passes on a little more or less than it gets. */
+/** Shifted work on other calendars spans different non-working days, so the propagated delay varies by this fraction. */
 const MIXED_CALENDAR_TOLERANCE = 0.05;
 
-/** A task with an SS, SF or FF link can be critical at one end only, and then its duration proves nothing. */
+/** A task with an SS, SF or FF link can be critical at one end only, and then its duration need not affect the finish. */
 function isCriticalByDuration({ incomingLinks, outgoingLinks }: ScheduledTask): boolean {
   return outgoingLinks.every((link) => link.isFromFinish) && incomingLinks.every((link) => !link.isToFinish);
 }

@@ -41,7 +41,7 @@ function describeHardConstraint({ task, startDay, finishDay }: ScheduledTask, fo
   return `${CONSTRAINT_LABELS[type]} ${format.formatShortDay(toEpochDay(date))}`;
 }
 
-/** Says what makes `node` count against the quality check `checkId`, or else gives its dates. */
+/** Returns the reason that the quality check `checkId` flags `node`, or else its dates. */
 export function describeFinding(project: Project, checkId: string, node: ScheduledTask, format: DisplayFormat): string {
   const { task, index, incomingLinks, startDay, finishDay } = node;
   switch (checkId) {

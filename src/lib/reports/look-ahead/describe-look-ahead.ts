@@ -8,7 +8,7 @@ import { isOverdue, listUpcomingNodes } from '../upcoming-work';
 import { getWorkRange, listDaysOff, type LookAhead } from './look-ahead';
 import { getReadiness, type Readiness } from './readiness';
 
-/** Messaging apps cut or refuse much longer texts. */
+/** Messaging apps truncate or reject much longer texts. */
 const MAX_MESSAGE_TASK_COUNT = 100;
 const DEFAULT_MAX_NAME_COUNT = 4;
 
@@ -55,7 +55,7 @@ export function describeLookAhead(lookAhead: LookAhead, format: DisplayFormat): 
   ]);
 }
 
-/** Says what follows a look-ahead that has no work. */
+/** Describes the first task after `range`, for a look-ahead with no tasks. */
 export function describeNextWork({ project, range, isInScope }: LookAhead, format: DisplayFormat): string {
   const laterRange = { firstDay: range.lastDay + 1, lastDay: Infinity };
   const node = listUpcomingNodes(project, laterRange).find(({ task }) => isInScope(task));
@@ -64,7 +64,7 @@ export function describeNextWork({ project, range, isInScope }: LookAhead, forma
     : `Next is ${node.task.name}, on ${format.formatDay(node.startDay)}.`;
 }
 
-/** Leads with the scope, because a file name is cut at its end. */
+/** Starts with the scope, because a long file name is truncated. */
 export function getLookAheadTitle({ project, scope, name }: LookAhead): string {
   return scope.kind === 'all' ? `Look-ahead – ${project.name}` : `Look-ahead – ${name} – ${project.name}`;
 }

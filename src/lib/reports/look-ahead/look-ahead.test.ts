@@ -118,7 +118,7 @@ describe('rows', () => {
     expect(toIsoDate(buildLookAhead(SITE, ALL_WORK, 1, '2026-10-01').range.firstDay)).toBe('2027-01-04');
   });
 
-  test('finished and inactive tasks are left out', () => {
+  test('finished and inactive tasks are excluded', () => {
     const project = buildProject({
       tasks: { Done: { durationDays: 2, ...DONE }, Dropped: { isActive: false }, Open: 1 },
     });
@@ -228,7 +228,7 @@ describe('sharing', () => {
     ]);
   });
 
-  test('a long text says how many tasks it leaves out', () => {
+  test('a truncated text has the count of omitted tasks', () => {
     const tasks = Object.fromEntries(Array.from({ length: 103 }, (_value, index) => [`Task ${index}`, 1]));
 
     expect(writeLookAheadText(buildLookAhead(buildProject({ tasks }), ALL_WORK, 1, TODAY), FORMAT)).toMatch(

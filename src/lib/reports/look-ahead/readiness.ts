@@ -7,7 +7,7 @@ import { getDistinctName } from '../../text/distinct-name';
 import type { LookAhead } from './look-ahead';
 
 export interface Readiness {
-  /** True when nothing holds up the work. */
+  /** True when no link or lag blocks the work. */
   isReady: boolean;
   /** "Ready", "In progress", or what the task waits for and from whom. */
   text: string;
@@ -57,7 +57,7 @@ function describeLinks(lookAhead: LookAhead, openLinks: readonly OpenLink[], max
   return formatNameList(names, maxNameCount);
 }
 
-/** Describes a lag, such as curing time, that still holds `node` after its predecessor is done. */
+/** Describes a lag, such as curing time, that still blocks `node` after its predecessor is done. */
 function describePendingLag({ project, range }: LookAhead, { driver, startDay }: ScheduledTask): string | null {
   if (driver.kind !== 'link' || driver.isToFinish || driver.lagMinutes <= 0 || startDay <= range.firstDay) return null;
   const lagText = formatDuration(project, driver.dependency.lagDays, driver.isElapsed);
@@ -70,8 +70,8 @@ export function getReadiness(lookAhead: LookAhead, node: ScheduledTask, maxNameC
   const isMilestone = node.task.type === 'milestone';
   const hasStarted = isStarted(node);
 
-  const isHeldByLinks = !hasStarted || lookAhead.project.options.retainsLogic;
-  const startLinks = isHeldByLinks ? listOpenLinks(lookAhead, node, (link) => isMilestone || !link.isToFinish) : [];
+  const isBoundByLinks = !hasStarted || lookAhead.project.options.retainsLogic;
+  const startLinks = isBoundByLinks ? listOpenLinks(lookAhead, node, (link) => isMilestone || !link.isToFinish) : [];
   if (startLinks.length > 0) {
     const verb = startLinks.every((openLink) => isOwnWork(lookAhead, openLink)) ? 'After' : 'Waits for';
     return { isReady: false, text: `${verb} ${describeLinks(lookAhead, startLinks, maxNameCount)}` };

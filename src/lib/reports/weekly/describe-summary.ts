@@ -13,7 +13,7 @@ import type { DisplayFormat } from '../../text/display-format';
 import { formatCount } from '../../text/quantities';
 import type { WeeklyReport } from './weekly-report';
 
-/** The top of the report, in words that need no knowledge of the plan or the app. */
+/** The texts of the summary card, written for a reader who knows neither the plan nor the app. */
 export interface ReportSummary {
   periodText: string;
   finishLabel: string;
@@ -49,7 +49,7 @@ function listComparisons({ project, period, baselineFinishDay }: WeeklyReport, f
   return comparisons;
 }
 
-/** A client is told neither an index nor who is overloaded. */
+/** Omits the SPI and the names of overloaded resources, which are internal. */
 function describeHealthForClient({ health }: WeeklyReport, format: DisplayFormat): string {
   if (health.reason === null && !health.isFinished) return 'Nothing is late';
   if (health.reason?.kind === 'low-spi') return 'Less work is done than planned';

@@ -8,8 +8,8 @@ export interface Phases {
 }
 
 /**
- * Returns the rows of the report's Gantt: the first outline level that has more than one summary around everything.
- * Of too many rows it keeps the summaries, then those from the first unfinished one.
+ * Returns the rows of the report's Gantt: the first outline level that is not a single summary.
+ * Above `MAX_PHASE_COUNT` rows it keeps the summaries, then those from the first unfinished one.
  */
 export function selectPhases({ tasks }: Schedule): Phases {
   let levelNodes = tasks.filter(({ parent, isActive }) => parent === null && isActive);

@@ -70,7 +70,7 @@ function createSectionBlocks(
     ...(rows.length === 0 ? [] : createTableBlocks(frame, columns, cellRows)),
     ...notes.flatMap((note) => createParagraphBlocks(frame, note, NOTE_STYLE)),
   ];
-  // A section is short, so it moves to the next page whole.
+  // A section is short, so it has no page break.
   return blocks.map((block, index) => ({ ...block, isKeptWithNext: index < blocks.length - 1 }));
 }
 

@@ -25,8 +25,8 @@ function selectSpacedValues(
 ): EpochDay[] {
   const selectedValues: EpochDay[] = [];
   for (const value of values) {
-    const isClear = selectedValues.every((other) => Math.abs(getPosition(other) - getPosition(value)) >= minSpacing);
-    if (isClear) selectedValues.push(value);
+    const isSpaced = selectedValues.every((other) => Math.abs(getPosition(other) - getPosition(value)) >= minSpacing);
+    if (isSpaced) selectedValues.push(value);
   }
   return selectedValues;
 }

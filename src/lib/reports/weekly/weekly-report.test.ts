@@ -119,21 +119,25 @@ describe('period', () => {
     expect(toIsoDate(getReportPeriod(project, TODAY, null).firstDay)).toBe(expectedDate);
   });
 
-  test('between two Monday morning updates includes the work of the first Monday', () => {
+  describe('between two Monday morning updates', () => {
     const stamp = { createId: () => 'id', timestamp: '2027-01-11T09:00:00.000Z' };
     const project = ['2027-01-11', '2027-01-18'].reduce(
       (updated, date) => saveUpdate(updated, createUpdateDraft(updated, date), stamp),
       buildProject({ tasks: { Dig: 6 } }),
     );
-
     const { period, nextPeriod, doneNodes } = buildReport(project, { today: '2027-01-18' });
 
-    expect([period.firstDay, period.lastDay, nextPeriod.firstDay].map(toIsoDate)).toEqual([
-      '2027-01-11',
-      '2027-01-17',
-      '2027-01-18',
-    ]);
-    expect(doneNodes.map(({ task }) => task.name)).toEqual(['Dig']);
+    test('runs from Monday to Sunday', () => {
+      expect([period.firstDay, period.lastDay, nextPeriod.firstDay].map(toIsoDate)).toEqual([
+        '2027-01-11',
+        '2027-01-17',
+        '2027-01-18',
+      ]);
+    });
+
+    test('includes the work of the first Monday', () => {
+      expect(doneNodes.map(({ task }) => task.name)).toEqual(['Dig']);
+    });
   });
 
   test('follows the chosen update', () => {
@@ -181,9 +185,9 @@ describe('a record that is dated before the period', () => {
   });
 
   test('is reported when it is a task that was marked done after the previous update', () => {
-    const ticked = changeProgress(saveEmptyUpdate(plan, '2027-01-08'), 'Dig', { kind: 'done' }, TODAY);
+    const completed = changeProgress(saveEmptyUpdate(plan, '2027-01-08'), 'Dig', { kind: 'done' }, TODAY);
 
-    expect(buildReport(saveEmptyUpdate(ticked, TODAY)).doneNodes).toMatchObject([{ task: { id: 'Dig' } }]);
+    expect(buildReport(saveEmptyUpdate(completed, TODAY)).doneNodes).toMatchObject([{ task: { id: 'Dig' } }]);
   });
 });
 
@@ -209,7 +213,7 @@ describe('content', () => {
     expect(writeHtml(buildReport(UPDATED_PLAN))).not.toMatch(/\$|1,200/);
   });
 
-  test('money shows when switched on', () => {
+  test('hasMoney adds the budget', () => {
     expect(writeText(UPDATED_PLAN, { hasMoney: true })).toContain('• Budget · US$1,200');
   });
 
@@ -217,7 +221,7 @@ describe('content', () => {
     expect(writeText({ ...UPDATED_PLAN, finishBy: '2027-02-01' })).toContain('Misses the due date, 1 Feb');
   });
 
-  test('confidence quotes the median, the 80% date and the chance of the forecast', () => {
+  test('a simulation adds its quantiles and the probability of the forecast', () => {
     const finishDays = ['02-02', '02-03', '02-04', '02-05', '02-09'].map((date) => toEpochDay(`2027-${date}`));
 
     expect(writeText(UPDATED_PLAN, { simulation: { finishDays, criticalCounts: [] } })).toContain(

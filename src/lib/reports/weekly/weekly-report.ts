@@ -47,7 +47,7 @@ export interface WeeklyReport {
   doneNodes: ScheduledTask[];
   /** The unfinished tasks of the next period, in order of start. */
   nextNodes: ScheduledTask[];
-  /** The period's log entries that have a reason or lost days, the costliest first. Plain notes stay private. */
+  /** The period's log entries that have a reason or lost days, most lost days first. Other entries are excluded. */
   delays: LogEntry[];
   /** Of the whole project, up to the end of the period. */
   reasonTotals: ReasonTotal[];
