@@ -27,7 +27,7 @@ export function PinnedNotice(): ReactNode {
         tone="neutral"
         icon="pin-outline"
         title={formatCount(pinnedTasks.length, 'task is pinned', 'tasks are pinned')}
-        message="Links do not move pinned work. Unpinning keeps its dates, except on days off."
+        message="Links do not move pinned work. Unpinning keeps its dates."
       >
         <Button
           label="Unpin all"

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { removeTime } from '@/lib/calendar/epoch-day';
-import { unpinTasks } from '@/lib/edits/keep-dates/unpin-tasks';
+import { needsElapsedDuration, unpinTasks } from '@/lib/edits/keep-dates/unpin-tasks';
 import { getPinnedDates } from '@/lib/edits/pinned-dates';
 import { moveTaskToDate } from '@/lib/edits/task-dates';
 import type { Edit } from '@/lib/edits/try-edit';
@@ -29,7 +29,9 @@ export function PinRow({ savedTask: { id, name, pinnedDates: savedDates }, form 
       unpinTasks(isMoved ? moveTaskToDate(project, id, removeTime(pinnedDates.start)) : project, [id]);
     applyEdit(`unpin ${name}`, edit, {
       successMessage: `Unpinned ${name}`,
-      successDetail: 'It follows its links again.',
+      successDetail: needsElapsedDuration(form.preview.node)
+        ? 'It follows its links again, in calendar days to keep its dates.'
+        : 'It follows its links again.',
     });
   }
 

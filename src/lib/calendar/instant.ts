@@ -44,7 +44,10 @@ export function formatMinuteOfDay(minuteOfDay: number): string {
   return `${padField(Math.floor(minuteOfDay / 60))}:${padField(minuteOfDay % 60)}`;
 }
 
-/** Writes `instant` with its time. For a finish, pass `getFinishDay(instant)` as `day`. */
+/**
+ * Writes `instant` with its time. For a finish, pass `getFinishDay(instant)` as `day`. An `instant` after `day`, as a
+ * summary's finish can be, gives the end of `day`.
+ */
 export function toStoredDate(instant: Instant, day: EpochDay = getStartDay(instant)): StoredDate {
-  return `${toIsoDate(day)}T${formatMinuteOfDay(instant - getMidnight(day))}`;
+  return `${toIsoDate(day)}T${formatMinuteOfDay(Math.min(instant - getMidnight(day), MINUTES_PER_DAY))}`;
 }

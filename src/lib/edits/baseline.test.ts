@@ -1,6 +1,7 @@
 import { addBaseline, BASELINE_TIMESTAMP, buildBaselinedProject } from '@test/builders/baselined-project';
 import { buildProject } from '@test/builders/build-project';
 
+import { parseProject, serializeProject } from '../formats/gan/gan-document';
 import { LIMITS } from '../model/limits';
 import { activateBaseline, addNewTasksToBaseline, deleteBaseline, overwriteBaseline, renameBaseline } from './baseline';
 
@@ -22,6 +23,25 @@ test('a summary’s entry holds only its own price', () => {
   const project = buildProject({ tasks: { S: { fixedCost: 5, children: { A: { fixedCost: 7 } } } } });
 
   expect(addBaseline(project).baselines[0].tasks.map(({ cost }) => cost)).toEqual([5, 7]);
+});
+
+describe('a priced summary that ends with a milestone at the start of Monday', () => {
+  const project = addBaseline(
+    buildProject({
+      tasks: { S: { fixedCost: 5, children: { A: 5, M: { durationDays: 0, isStartMilestone: true } } } },
+      dependencies: [['A', 'M']],
+    }),
+  );
+
+  test('finishes at the end of Friday', () => {
+    expect(project.baselines[0].tasks[0].finish).toBe('2027-01-08T24:00');
+  });
+
+  test('is read from a file that stores the hours since Friday’s midnight', () => {
+    const text = serializeProject(project).replace('2027-01-08T24:00', '2027-01-08T80:00');
+
+    expect(parseProject(text).baselines).toEqual(project.baselines);
+  });
 });
 
 test('an inactive task has no entry', () => {

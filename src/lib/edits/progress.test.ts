@@ -160,18 +160,20 @@ describe('days left', () => {
     expect(getDates(project, 'A')).toEqual(['2027-01-04', '2027-01-11']);
   });
 
-  test('typed before the actual start, it ends on the same day and suggests a percent', () => {
-    const project = fillForm(
-      buildDigPlan(10),
-      [
-        { kind: 'days-left', daysLeft: 3 },
-        { kind: 'actual-start', date: '2027-03-01' },
-      ],
-      '2027-03-08',
-    );
+  describe('typed before the actual start', () => {
+    const changes: ProgressChange[] = [
+      { kind: 'days-left', daysLeft: 3 },
+      { kind: 'actual-start', date: '2027-03-01' },
+    ];
+    const project = fillForm(buildDigPlan(10), changes, '2027-03-08');
 
-    expect(getDates(project, 'A')).toEqual(['2027-03-01', '2027-03-10']);
-    expect(getTask(project, 'A').percentComplete).toBe(63);
+    test('runs from the cutoff', () => {
+      expect(getDates(project, 'A')).toEqual(['2027-03-01', '2027-03-10']);
+    });
+
+    test('suggests the worked share as the percent', () => {
+      expect(getTask(project, 'A').percentComplete).toBe(63);
+    });
   });
 
   test('stays the same when the status date moves a week', () => {
@@ -199,8 +201,24 @@ describe('days left', () => {
     expect(task.percentComplete).toBe(10);
   });
 
-  test('does not lower the saved percent', () => {
-    expect(applyChanges(STARTED, [{ kind: 'days-left', daysLeft: 20 }]).percentComplete).toBe(40);
+  test('more than before lower the percent to the worked share', () => {
+    expect(applyChanges(STARTED, [{ kind: 'days-left', daysLeft: 18 }]).percentComplete).toBe(10);
+  });
+
+  test.each([
+    [3, 80],
+    [8, 80],
+    [18, 64],
+  ])('%d in place of 8 turn a percent of 80, which is ahead of time, into %d', (daysLeft, expectedPercent) => {
+    const task = { durationDays: 10, percentComplete: 80, actualStart: '2027-01-04' };
+
+    expect(applyChanges(task, [{ kind: 'days-left', daysLeft }]).percentComplete).toBe(expectedPercent);
+  });
+
+  test('a corrected figure restores the percent', () => {
+    const project = changeProgress(buildPlan(STARTED), 'A', { kind: 'days-left', daysLeft: 0.5 }, TODAY);
+
+    expect(getTask(fillForm(project, [{ kind: 'days-left', daysLeft: 3 }]), 'A').percentComplete).toBe(40);
   });
 
   test('0 completes the task', () => {

@@ -27,6 +27,13 @@ export interface ProgressContext {
   plannedNode: ScheduledTask;
 }
 
+interface DaysLeftEntry {
+  daysLeft: number;
+  /** The task's working time from its start to `cutoff`. */
+  workedMinutes: number;
+  cutoff: Instant;
+}
+
 const UNSTARTED: ProgressFields = {
   percentComplete: 0,
   actualStart: null,
@@ -50,10 +57,29 @@ export function getSteppedPercent(percentComplete: number, direction: -1 | 1): n
   return clamp((roundToStep(percentComplete / PERCENT_STEP) + direction) * PERCENT_STEP, 0, 100);
 }
 
-/** Returns the share of the work that is behind it, from `savedPercent` to 99. */
-export function suggestPercent(savedPercent: number, workedMinutes: number, remainingMinutes: number): number {
-  if (workedMinutes === 0) return savedPercent;
-  return clamp(Math.round((100 * workedMinutes) / (workedMinutes + remainingMinutes)), savedPercent, 99);
+/** Returns `worked` as a whole percent of `worked + remaining`, up to 99. Both are in the same unit. */
+export function getWorkedPercent(worked: number, remaining: number): number {
+  return worked === 0 ? 0 : Math.min(99, Math.round((100 * worked) / (worked + remaining)));
+}
+
+/**
+ * Returns the percent of `node` with `daysLeft` at `cutoff`: the worked share of its time, or its saved percent when that
+ * is higher. When `daysLeft` exceeds the saved figure, the work that the saved percent stands for is a smaller share.
+ */
+export function suggestPercent(
+  project: Project,
+  node: ScheduledTask,
+  { daysLeft, workedMinutes, cutoff }: DaysLeftEntry,
+): number {
+  const { task } = node;
+  const { percentComplete, remainingWork } = getUnfinishedProgress(task);
+  const savedDaysLeft =
+    task.actualFinish === null
+      ? getDaysLeft(project, node, cutoff)
+      : (remainingWork?.days ?? (task.durationDays * (100 - percentComplete)) / 100);
+  const doneDays = (savedDaysLeft * percentComplete) / (100 - percentComplete);
+  const keptPercent = daysLeft > savedDaysLeft ? getWorkedPercent(doneDays, daysLeft) : percentComplete;
+  return Math.max(keptPercent, getWorkedPercent(workedMinutes, toMinutes(project, daysLeft, task.isElapsed)));
 }
 
 /** Returns the progress of `task` or, when it is finished, the progress that it had before. */
@@ -135,8 +161,8 @@ function resolveUnfinished(draft: ProgressDraft, context: ProgressContext): Prog
   } else if (draft.daysLeft !== undefined && draft.daysLeft > 0) {
     const workStart = enteredStart ?? inferActualStart(draft, context);
     const workedMinutes = workStart === null ? 0 : countWorkedMinutes(workStart, context);
-    const remainingMinutes = toMinutes(context.project, draft.daysLeft, task.isElapsed);
-    percentComplete = suggestPercent(percentComplete, workedMinutes, remainingMinutes);
+    const entry = { daysLeft: draft.daysLeft, workedMinutes, cutoff: context.cutoff };
+    percentComplete = suggestPercent(context.project, context.plannedNode, entry);
   }
   const actualStart = enteredStart ?? (percentComplete > 0 ? getDefaultStart(context) : null);
   return { ...UNSTARTED, percentComplete, actualStart, remainingWork: saved.remainingWork };

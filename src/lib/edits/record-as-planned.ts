@@ -1,44 +1,43 @@
+import { isDueBy } from '../analysis/due-dates';
 import { toDays } from '../calendar/durations';
 import { toStoredDate, type Instant } from '../calendar/instant';
-import type { Project, Task } from '../model/types';
+import type { Project, RemainingWork, Task } from '../model/types';
 import { getSchedule } from '../schedule/calculate-schedule';
 import { countTaskMinutes } from '../schedule/days-left';
 import { hasTimeBasedProgress } from '../schedule/span-progress';
 import { getFinishOffset } from '../schedule/timing';
 import type { ScheduledTask } from '../schedule/types';
-import { getUnfinishedProgress, suggestPercent } from './progress';
+import { getUnfinishedProgress, getWorkedPercent } from './progress';
 
-/** Assignments on different calendars have different amounts of work left, which one stored figure cannot always hold. */
-function isFinishLostByStoring(node: ScheduledTask, cutoff: Instant, remainingMinutes: number): boolean {
-  const { task, timing, finishInstant } = node;
-  if (timing.assignmentTimes === null || task.remainingWork !== null) return false;
-  return getFinishOffset(timing, cutoff, remainingMinutes) < finishInstant;
+/** Returns the work that the schedule gives `node` after `cutoff`, in a form that keeps its finish. */
+function getScheduledRemainingWork(project: Project, node: ScheduledTask, cutoff: Instant): RemainingWork {
+  const { task, timing, finishInstant, finishDay } = node;
+  const minutes = countTaskMinutes(node, cutoff, finishInstant);
+  const remainingWork = { days: toDays(project, minutes, task.isElapsed), from: toStoredDate(cutoff) };
+  const isFinishKept = timing.assignmentTimes === null || getFinishOffset(timing, cutoff, minutes) >= finishInstant;
+  return isFinishKept ? remainingWork : { ...remainingWork, minFinish: toStoredDate(finishInstant, finishDay) };
 }
 
 export function recordTaskAsPlanned(project: Project, node: ScheduledTask, cutoff: Instant): Task {
   const { task, startInstant, finishInstant } = node;
   if (node.isSummary || !node.isActive || task.actualFinish !== null || hasTimeBasedProgress(node)) return task;
   const actualStart = task.actualStart ?? toStoredDate(startInstant, node.startDay);
-  if (finishInstant <= cutoff) {
+  if (isDueBy(node, cutoff)) {
     const actualFinish = toStoredDate(finishInstant, node.finishDay);
     const progressBeforeDone = getUnfinishedProgress(task);
     return { ...task, percentComplete: 100, actualStart, actualFinish, remainingWork: null, progressBeforeDone };
   }
   if (node.resumeInstant >= cutoff) return task;
 
-  const remainingMinutes = countTaskMinutes(node, cutoff, finishInstant);
-  const workedMinutes = countTaskMinutes(node, startInstant, cutoff);
-  const percentComplete = suggestPercent(task.percentComplete, workedMinutes, remainingMinutes);
-  if (isFinishLostByStoring(node, cutoff, remainingMinutes)) {
-    // With a percent that leaves no more than `remainingMinutes`, the task's duration keeps the finish.
-    const minPercent = Math.ceil((100 * (node.durationMinutes - remainingMinutes)) / node.durationMinutes);
-    return { ...task, actualStart, percentComplete: Math.min(99, Math.max(percentComplete, minPercent)) };
-  }
+  const share = getWorkedPercent(
+    countTaskMinutes(node, startInstant, cutoff),
+    countTaskMinutes(node, cutoff, finishInstant),
+  );
   return {
     ...task,
     actualStart,
-    percentComplete,
-    remainingWork: { days: toDays(project, remainingMinutes, task.isElapsed), from: toStoredDate(cutoff) },
+    percentComplete: Math.max(task.percentComplete, share),
+    remainingWork: getScheduledRemainingWork(project, node, cutoff),
   };
 }
 

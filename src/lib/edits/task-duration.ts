@@ -14,7 +14,7 @@ function scaleWork({ assignments }: Project, taskId: string, factor: number): As
 
 function extendRemainingWork({ remainingWork, durationDays }: Task, addedDays: number): RemainingWork | null {
   if (remainingWork === null || durationDays === 0 || remainingWork.days + addedDays <= 0) return null;
-  return { ...remainingWork, days: remainingWork.days + addedDays };
+  return { days: remainingWork.days + addedDays, from: remainingWork.from };
 }
 
 /**

@@ -97,6 +97,13 @@ export const assignmentSchema = z.object({
   externalId: externalIdSchema.default(ASSIGNMENT_DEFAULTS.externalId),
 }) satisfies z.ZodType<Assignment>;
 
+/** A released file can hold a summary's finish with an hour above 24, such as `T80:00`. It means the end of that day. */
+const overflowingFinishSchema = z
+  .string()
+  .regex(/T\d{2,}:\d\d$/)
+  .transform((date) => `${date.slice(0, 10)}T24:00`)
+  .pipe(storedDateSchema);
+
 export const baselineSchema = z.object({
   id: idSchema,
   name: nameSchema,
@@ -105,7 +112,7 @@ export const baselineSchema = z.object({
     z.object({
       taskId: idSchema,
       start: storedDateSchema,
-      finish: storedDateSchema,
+      finish: storedDateSchema.or(overflowingFinishSchema),
       durationDays: z.number().min(0),
       cost: signedMoneySchema,
       deletedTaskName: nameSchema.optional(),

@@ -64,7 +64,11 @@ const datedConstraintSchema = z.object({
   type: z.enum(CONSTRAINT_TYPES).refine(isDatedConstraint),
   date: storedDateSchema,
 });
-const remainingWorkSchema = z.object({ days: durationSchema, from: storedDateSchema });
+const remainingWorkSchema = z.object({
+  days: durationSchema,
+  from: storedDateSchema,
+  minFinish: storedDateSchema.optional(),
+});
 const unfinishedProgressSchema = z.object({
   percentComplete: z.int().min(0).max(99),
   actualStart: storedDateSchema.nullable(),

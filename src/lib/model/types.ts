@@ -73,6 +73,11 @@ export interface RemainingWork {
   days: number;
   /** The work runs from this or the cutoff, whichever is later. A date alone means its start. */
   from: StoredDate;
+  /**
+   * The work ends no earlier than this. Assignments on different calendars have different amounts left, of which `days`
+   * is the least, so an update as planned records the finish of the others here.
+   */
+  minFinish?: StoredDate;
 }
 
 export type UnfinishedProgress = Pick<Task, 'percentComplete' | 'actualStart' | 'remainingWork'>;

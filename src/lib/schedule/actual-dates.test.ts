@@ -51,6 +51,35 @@ test('an FF link still bounds the finish of started work', () => {
   expect(getDates(project, 'B')).toEqual(['2027-01-05', '2027-01-08']);
 });
 
+test.each([
+  ['FNLT', true, '2027-01-07'],
+  ['FNLT', false, '2027-01-08'],
+  ['MFO', false, '2027-01-07'],
+])(
+  'started work with an FF link beyond its %s (constraintsOverrideLinks %s) ends on %s',
+  (constraintType, constraintsOverrideLinks, expectedFinish) => {
+    const project = buildProject({
+      options: { ...DEFAULT_SCHEDULE_OPTIONS, constraintsOverrideLinks },
+      tasks: { A: 5, B: { ...createStarted(2, '2027-01-05'), constraintType, constraintDate: '2027-01-07' } },
+      dependencies: [['A', 'B', 'FF']],
+    });
+
+    expect(getDates(project, 'B')[1]).toBe(expectedFinish);
+  },
+);
+
+test('FNLT does not shorten the remaining work', () => {
+  const task = { ...createStarted(5, '2027-01-04'), constraintType: 'FNLT', constraintDate: '2027-01-05' };
+
+  expect(getDates(buildProject({ tasks: { A: task } }), 'A')[1]).toBe('2027-01-08');
+});
+
+test('a pinned task that starts after its pinned finish takes its duration', () => {
+  const task = { ...createStarted(3, '2027-01-11'), pinnedDates: { start: '2027-01-04', finish: '2027-01-06' } };
+
+  expect(getDates(buildProject({ tasks: { A: task } }), 'A')).toEqual(['2027-01-11', '2027-01-13']);
+});
+
 test('an actual start on a Saturday shows as that day', () => {
   const project = buildProject({ tasks: { A: createStarted(2, '2027-01-09') } });
 
@@ -132,6 +161,44 @@ describe('under retained logic', () => {
     ];
 
     expect(getDates(buildProject({ ...spec, tasks, dependencies }), 'C')[0]).toBe('2027-01-11');
+  });
+
+  test('an overriding FNLT limits the wait for a predecessor', () => {
+    const tasks = {
+      A: 9,
+      B: { ...createStarted(2, '2027-01-04'), constraintType: 'FNLT', constraintDate: '2027-01-08' },
+    };
+
+    expect(getDates(buildProject({ ...spec, tasks, dependencies: [['A', 'B']] }), 'B')[1]).toBe('2027-01-08');
+  });
+
+  test('a completed pinned task passes on no link', () => {
+    const pinnedDates = { start: '2027-01-04', finish: '2027-01-04' };
+    const tasks = { A: 3, B: { ...createDone(1, '2027-01-04', '2027-01-04'), pinnedDates }, C: 1 };
+    const dependencies = [
+      ['A', 'B'],
+      ['B', 'C'],
+    ];
+
+    expect(getDates(buildProject({ ...spec, tasks, dependencies }), 'C')[0]).toBe('2027-01-06');
+  });
+
+  test('an SS successor continues on the days off of its running predecessor', () => {
+    const project = buildProject({
+      ...spec,
+      statusDate: '2027-01-09',
+      calendars: { Daily: { workingDays: [0, 1, 2, 3, 4, 5, 6] } },
+      tasks: { A: createStarted(10, '2027-01-04'), B: { ...createStarted(4, '2027-01-07'), calendarId: 'Daily' } },
+      dependencies: [['A', 'B', 'SS']],
+    });
+
+    expect(getDates(project, 'B')[1]).toBe('2027-01-10');
+  });
+
+  test('a spanning task starts with the actual start of its predecessor', () => {
+    const tasks = { A: createStarted(4, '2027-01-04'), B: { spanKind: 'links' } };
+
+    expect(getDates(buildProject({ ...spec, tasks, dependencies: [['A', 'B', 'SS']] }), 'B')[0]).toBe('2027-01-04');
   });
 
   test('the unexpired part of an SS lag runs from the predecessor’s restart', () => {

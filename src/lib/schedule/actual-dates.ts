@@ -1,5 +1,5 @@
 import { hasTime, toEpochDay } from '../calendar/epoch-day';
-import { getStartDay, toStartInstant } from '../calendar/instant';
+import { getStartDay, toFinishInstant, toStartInstant } from '../calendar/instant';
 import type { WorkingOffset } from '../calendar/working-time';
 import { listDatedConstraints } from '../model/records';
 import type { StoredDate } from '../model/types';
@@ -38,35 +38,64 @@ function getResumeBound({ task, timing, startOffset }: TaskNode): Bound {
   return resume;
 }
 
+/** Returns the latest offset to which links can delay the finish of `node`: its MFO or an overriding FNLT. */
+function getFinishCap({ options }: NodeNetwork, node: TaskNode): Bound {
+  let cap: Bound = { offset: Infinity, driver: ACTUAL_DRIVER };
+  for (const constraint of listDatedConstraints(node.task)) {
+    if (constraint.type !== 'MFO' && !(constraint.type === 'FNLT' && options.constraintsOverrideLinks)) continue;
+    const offset = node.timing.axis.toOffset(getConstraintInstant(node, constraint));
+    if (offset < cap.offset) cap = { offset, driver: { kind: 'constraint', owner: node, constraint } };
+  }
+  return cap;
+}
+
 /** Raises `resume` to the FS and SS links of `node` and its ancestors, as retained logic requires. */
 function raiseToStartLinks(network: NodeNetwork, node: TaskNode, resume: Bound): void {
-  if (node.parent?.boundDriver.kind === 'link') {
-    raiseBound(resume, node.timing.axis.toOffset(node.parent.boundOffset), node.parent.boundDriver);
-  }
+  const { parent, timing } = node;
+  const linkBound = { ...resume };
+  if (parent?.boundDriver.kind === 'link')
+    raiseBound(linkBound, timing.axis.toOffset(parent.boundOffset), parent.boundDriver);
   for (const link of network.graph.drivingLinks[node.index]) {
-    if (!link.isToFinish) raiseBound(resume, getLinkOffset(network, link, node), link);
+    if (!link.isToFinish) raiseBound(linkBound, getLinkOffset(network, link, node), link);
+  }
+  const cap = getFinishCap(network, node);
+  if (getFinishOffset(timing, linkBound.offset, node.remainingMinutes) <= cap.offset) {
+    raiseBound(resume, linkBound.offset, linkBound.driver);
+  } else {
+    raiseBound(resume, getStartOffset(timing, cap.offset, node.remainingMinutes), cap.driver);
   }
 }
 
-/** Raises `finish` to the FF and SF links and the FNET constraint of `node`. */
-function raiseToFinishBounds(network: NodeNetwork, node: TaskNode, finish: Bound): void {
+/** Returns the latest of the FF and SF links and the FNET constraint of `node`, up to its `getFinishCap`. */
+function getFinishBound(network: NodeNetwork, node: TaskNode): Bound {
+  const bound: Bound = { offset: -Infinity, driver: ACTUAL_DRIVER };
   for (const link of network.graph.drivingLinks[node.index]) {
-    if (link.isToFinish) raiseBound(finish, getLinkOffset(network, link, node), link);
+    if (link.isToFinish) raiseBound(bound, getLinkOffset(network, link, node), link);
   }
   for (const constraint of listDatedConstraints(node.task)) {
     if (constraint.type !== 'FNET') continue;
     const offset = node.timing.axis.toOffset(getConstraintInstant(node, constraint));
-    raiseBound(finish, offset, { kind: 'constraint', owner: node, constraint });
+    raiseBound(bound, offset, { kind: 'constraint', owner: node, constraint });
   }
+  const cap = getFinishCap(network, node);
+  return cap.offset < bound.offset ? cap : bound;
+}
+
+/** With several calendars an offset is an instant. Returns the finish that `offset` gives `node` while unstarted. */
+function roundToWorkEnd({ timing, durationMinutes }: TaskNode, offset: WorkingOffset): WorkingOffset {
+  return getFinishOffset(timing, getStartOffset(timing, offset, durationMinutes), durationMinutes);
 }
 
 /** Returns the end of the remaining work of `node` when it runs from `resume`. */
 function getRemainderFinish({ task, timing, remainingMinutes }: TaskNode, resume: Bound): Bound {
-  const isDrivenByStoredWork = task.remainingWork !== null && resume.driver === ACTUAL_DRIVER;
-  return {
-    offset: getFinishOffset(timing, resume.offset, remainingMinutes),
-    driver: isDrivenByStoredWork ? REMAINING_WORK_DRIVER : resume.driver,
-  };
+  const finish: Bound = { offset: getFinishOffset(timing, resume.offset, remainingMinutes), driver: resume.driver };
+  if (task.remainingWork === null) return finish;
+  if (finish.driver === ACTUAL_DRIVER) finish.driver = REMAINING_WORK_DRIVER;
+  const { minFinish } = task.remainingWork;
+  if (minFinish !== undefined && timing.assignmentTimes !== null) {
+    raiseBound(finish, toFinishInstant(minFinish), REMAINING_WORK_DRIVER);
+  }
+  return finish;
 }
 
 /** `getRemainderFinish`, but a remainder derived from the percent never ends before start + duration. */
@@ -91,17 +120,20 @@ function setResumeOffset(node: TaskNode, offset: WorkingOffset): void {
 function keepsPinnedFinish(node: TaskNode, resume: Bound, remainderOffset: WorkingOffset): boolean {
   // A finish on a non-working day has the same offset as the end of the work before it.
   if (node.task.remainingWork !== null) return node.finishOffset === remainderOffset;
-  // With no cutoff, nothing moves a pinned finish.
-  return node.finishOffset >= remainderOffset || resume.driver === ACTUAL_DRIVER;
+  // A pinned finish stays until working time passes before the cutoff, whatever the duration.
+  const isResumedAtStart =
+    getWorkStartInstant(node.timing, resume.offset) === getWorkStartInstant(node.timing, node.startOffset);
+  return node.finishOffset >= remainderOffset || isResumedAtStart;
 }
 
-/** Links and constraints do not move a pinned finish; the cutoff and stored remaining work do. */
+/** Links and constraints do not move a pinned finish; the cutoff, stored remaining work and a start after it do. */
 function schedulePinnedRemainder(node: TaskNode, pinnedFinish: StoredDate): void {
   const resume = getResumeBound(node);
-  const finish = getRemainderFinish(node, resume);
+  const isStartedAfterPin = node.startDay > toEpochDay(pinnedFinish);
+  const finish = isStartedAfterPin ? getWorkFinish(node, resume) : getRemainderFinish(node, resume);
   setFinishDate(node, pinnedFinish);
   node.finishDriver = { kind: 'pinned', owner: node };
-  if (!keepsPinnedFinish(node, resume, finish.offset)) setFinish(node, finish);
+  if (isStartedAfterPin || !keepsPinnedFinish(node, resume, finish.offset)) setFinish(node, finish);
   setResumeOffset(node, resume.offset);
 }
 
@@ -111,7 +143,8 @@ function scheduleLinkedRemainder(network: NodeNetwork, node: TaskNode): void {
   if (retainsLogic) raiseToStartLinks(network, node, resume);
   const finish = getWorkFinish(node, resume);
   const workFinishOffset = finish.offset;
-  raiseToFinishBounds(network, node, finish);
+  const bound = getFinishBound(network, node);
+  if (bound.offset > finish.offset) raiseBound(finish, roundToWorkEnd(node, bound.offset), bound.driver);
   setFinish(node, finish);
   // Under retained logic the remainder is contiguous, so a bound that delays its finish delays its start.
   const isRestartDelayed = retainsLogic && finish.offset > workFinishOffset;
@@ -126,7 +159,7 @@ function scheduleLinkedRemainder(network: NodeNetwork, node: TaskNode): void {
 function moveFinishAfterBreak(network: NodeNetwork, node: TaskNode, resumeOffset: WorkingOffset): void {
   if (node.task.remainingWork?.days === 0) {
     const instant = getWorkStartInstant(node.timing, resumeOffset);
-    setFinishInstant(node, instant, getStartDay(instant));
+    if (instant >= node.finishInstant) setFinishInstant(node, instant, getStartDay(instant));
   }
   applyFinishLinkBounds(network, node);
 }
@@ -134,7 +167,7 @@ function moveFinishAfterBreak(network: NodeNetwork, node: TaskNode, resumeOffset
 /** Sets the `resumeInstant` of completed work, which passes on the links of predecessors that are not finished. */
 export function retainLogicThroughCompletedWork(network: NodeNetwork, node: TaskNode): void {
   node.resumeInstant = -Infinity;
-  if (!network.options.retainsLogic) return;
+  if (!network.options.retainsLogic || node.task.pinnedDates !== null) return;
   for (const link of network.graph.drivingLinks[node.index]) {
     const { task, resumeInstant } = network.tasks[link.predecessorIndex];
     const isPending = task.actualFinish === null || resumeInstant !== -Infinity;

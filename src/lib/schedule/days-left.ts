@@ -5,8 +5,10 @@ import type { ScheduledTask } from './types';
 
 /** Counts the minutes of the task's duration that fit from `start` to `finish`; 0 when `finish` is earlier. */
 export function countTaskMinutes({ timing }: ScheduledTask, start: Instant, finish: Instant): number {
-  const times = timing.assignmentTimes ?? [timing.axis];
-  return Math.max(0, Math.min(...times.map((time) => time.countMinutes(start, finish))));
+  if (finish <= start) return 0;
+  const times = timing.assignmentTimes;
+  if (times === null) return timing.axis.countMinutes(start, finish);
+  return times.reduce((minutes, time) => Math.min(minutes, time.countMinutes(start, finish)), Infinity);
 }
 
 /** Returns the stored remaining work, or else the work from `cutoff` to the finish, in the unit of the duration. */

@@ -1,6 +1,7 @@
 import { hasTime } from '../calendar/epoch-day';
-import type { Instant } from '../calendar/instant';
+import { toStartInstant, type Instant } from '../calendar/instant';
 import { ELAPSED_TIME, type WorkingOffset, type WorkingTime } from '../calendar/working-time';
+import { getWorkStartInstant } from './timing';
 import type { Link, Network, ScheduledTask } from './types';
 
 /** Returns the calendar that the lag of `link` counts on. */
@@ -57,12 +58,27 @@ function getUnexpiredLag(network: Network, link: Link): number {
   return Math.max(0, link.lagMinutes - Math.max(0, expiredMinutes));
 }
 
+/** Returns the `resumeInstant` of `node` without its rounding to working time, which a lag on another calendar counts. */
+function getRestartInstant({ cutoffInstant }: Network, node: ScheduledTask): Instant {
+  const { task, timing, startInstant, resumeInstant } = node;
+  if (task.actualFinish !== null) return resumeInstant;
+  const storedInstant = task.remainingWork === null ? -Infinity : toStartInstant(task.remainingWork.from);
+  const instant = Math.max(startInstant, cutoffInstant, storedInstant);
+  const isDelayedByLink = getWorkStartInstant(timing, timing.axis.toOffset(instant)) < resumeInstant;
+  return isDelayedByLink ? resumeInstant : Math.min(instant, resumeInstant);
+}
+
+/** Returns the date that `link` leaves from plus its whole lag, whether or not logic is retained. */
+export function getLaggedInstant(network: Network, link: Link): Instant {
+  return addLag(network, link, getSourceInstant(network, link), link.lagMinutes);
+}
+
 /** Returns the instant before which `link` does not let its successor start or, for FF and SF, finish. */
 export function getLinkInstant(network: Network, link: Link): Instant {
-  if (!isRetained(network, link)) return addLag(network, link, getSourceInstant(network, link), link.lagMinutes);
+  if (!isRetained(network, link)) return getLaggedInstant(network, link);
   const instant = addLag(network, link, getRetainedSourceInstant(network, link), link.lagMinutes);
-  const { resumeInstant } = network.tasks[link.predecessorIndex];
-  return Math.max(instant, addLag(network, link, resumeInstant, getUnexpiredLag(network, link)));
+  const restartInstant = getRestartInstant(network, network.tasks[link.predecessorIndex]);
+  return Math.max(instant, addLag(network, link, restartInstant, getUnexpiredLag(network, link)));
 }
 
 /** `getLinkInstant` on the axis of `successor`. */

@@ -41,5 +41,6 @@ export function applyFinishLinkBounds(network: NodeNetwork, node: TaskNode): voi
     if (getLinkInstant(network, link) <= node.finishInstant) continue;
     const instant = node.timing.axis.getStartInstant(node.finishOffset);
     setFinishInstant(node, instant, getStartDay(instant));
+    node.finishDriver = link;
   }
 }

@@ -1,6 +1,7 @@
 import { buildProject } from '@test/builders/build-project';
-import { getDates } from '@test/builders/schedule-queries';
+import { getDates, getScheduledTask } from '@test/builders/schedule-queries';
 
+import { toStartInstant } from '../calendar/instant';
 import type { ScheduleOptions } from '../model/types';
 
 // Each expectation follows dates that P6 stored in a real file.
@@ -38,6 +39,27 @@ test.each([
   });
 
   expect(getDates(project, 'B')).toEqual(['2027-01-05', expectedFinish]);
+});
+
+test('a finish milestone with FNET on a non-working day lies at the end of the next working minute', () => {
+  const project = buildProject({
+    options,
+    tasks: { M: { durationDays: 0, constraintType: 'FNET', constraintDate: '2027-01-09T08:01' } },
+  });
+
+  expect(getScheduledTask(project, 'M').finishInstant).toBe(toStartInstant('2027-01-11T08:01'));
+});
+
+test('an FF link holds the finish of started work with nothing remaining', () => {
+  const remainingWork = { days: 0, from: '2027-01-05' };
+  const project = buildProject({
+    options: { ...options, retainsLogic: false },
+    statusDate: '2027-01-05',
+    tasks: { A: 3, B: { durationDays: 1, percentComplete: 99, actualStart: '2027-01-04', remainingWork } },
+    dependencies: [['A', 'B', 'FF']],
+  });
+
+  expect(getDates(project, 'B')[1]).toBe('2027-01-07');
 });
 
 test('started work with nothing remaining finishes at the first working time after the cutoff', () => {

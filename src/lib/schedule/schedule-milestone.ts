@@ -39,8 +39,9 @@ function compareWithDate(node: TaskNode, date: StoredDate): number {
   return hasTime(date) ? node.startInstant - toStartInstant(date) : node.startDay - toEpochDay(date);
 }
 
-function moveToConstraint(node: TaskNode, constraint: DatedConstraint): void {
+function moveToConstraint(node: TaskNode, constraint: DatedConstraint, finishesAfterBreaks = false): void {
   const { type, date } = constraint;
+  const { workingTime } = node.timing;
   const driver: Driver = { kind: 'constraint', owner: node, constraint };
   if (compareWithDate(node, date) === 0) {
     setMilestone(node, node.startInstant, node.startDay, driver);
@@ -49,6 +50,12 @@ function moveToConstraint(node: TaskNode, constraint: DatedConstraint): void {
   const instant = getConstraintInstant(node, constraint);
   if (node.task.isStartMilestone && type === 'SNET') {
     moveToWorkStart(node, instant, driver);
+    return;
+  }
+  if (finishesAfterBreaks && type === 'FNET' && hasTime(date) && workingTime.getDayMinutes(toEpochDay(date)) === 0) {
+    // P6 takes the end of the next working minute, the first instant at which work can finish.
+    const finish = workingTime.getFinishInstant(workingTime.toOffset(instant) + 1);
+    setMilestone(node, finish, getFinishDay(finish), driver);
     return;
   }
   const roundedDay = isFinishConstraint(type) ? getFinishDay(instant) : getStartDay(instant);
@@ -107,7 +114,7 @@ export function scheduleMilestone(network: NodeNetwork, node: TaskNode): void {
   const constraints = listDatedConstraints(task);
   for (const constraint of constraints) {
     const isMissed = isLowerBoundConstraint(constraint.type) && compareWithDate(node, constraint.date) < 0;
-    if (isMissed) moveToConstraint(node, constraint);
+    if (isMissed) moveToConstraint(node, constraint, network.options.finishesAfterBreaks);
   }
   node.boundOffset = node.startInstant;
   node.boundDriver = node.driver;
@@ -127,7 +134,8 @@ export function scheduleMilestone(network: NodeNetwork, node: TaskNode): void {
   }
   const { cutoffInstant } = network;
   const isBeforeCutoff =
-    node.startInstant < cutoffInstant || (node.startInstant === cutoffInstant && isMidnight(cutoffInstant));
+    node.startInstant < cutoffInstant ||
+    (node.startInstant === cutoffInstant && node.startDay < getStartDay(cutoffInstant));
   if (isBeforeCutoff) moveToWorkStart(node, cutoffInstant, STATUS_DATE_DRIVER);
   if (node.alapOffset !== null && task.pinnedDates === null) applyAlap(node, node.alapOffset);
 }

@@ -31,10 +31,10 @@ function isOverridden({ task, durationMinutes, timing }, link) {
   if (task.pinnedDates !== null || task.spanKind !== null) return true;
   // With several calendars, the finish falls before a link's instant when no assignment works in between.
   if (link.isToFinish && timing.assignmentTimes !== null) return true;
-  if (task.actualStart !== null) return !link.isToFinish || task.actualFinish !== null || durationMinutes === 0;
-  return [task.constraintType, task.secondConstraint?.type].some((type) =>
-    ['MSO', 'MFO', 'SNLT', 'FNLT'].includes(type),
-  );
+  const types = [task.constraintType, task.secondConstraint?.type];
+  if (task.actualStart === null) return types.some((type) => ['MSO', 'MFO', 'SNLT', 'FNLT'].includes(type));
+  if (types.some((type) => ['MFO', 'FNLT'].includes(type))) return true;
+  return !link.isToFinish || task.actualFinish !== null || durationMinutes === 0;
 }
 
 test('every driving link holds unless a constraint, a pin or an actual date overrides it', () => {

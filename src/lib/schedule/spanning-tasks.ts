@@ -1,6 +1,6 @@
 import { getFinishDay, type Instant } from '../calendar/instant';
 import { SPAN_DRIVER } from './drivers';
-import { getLinkInstant, subtractLag } from './link-bounds';
+import { getLaggedInstant, getLinkInstant, subtractLag } from './link-bounds';
 import type { NodeNetwork, TaskNode } from './network';
 import { setFinishInstant, setFinishOffset, setStartInstant } from './node-dates';
 import { rollUpDates, selectChildren } from './roll-up';
@@ -17,7 +17,9 @@ interface SpanEnds {
 function listLinkEnds(network: Network, node: ScheduledTask): SpanEnds {
   const ends: SpanEnds = { starts: [], finishes: [] };
   for (const link of network.graph.drivingLinks[node.index]) {
-    (link.isToFinish ? ends.finishes : ends.starts).push(getLinkInstant(network, link));
+    if (link.isToFinish) ends.finishes.push(getLinkInstant(network, link));
+    // Retained logic would give the restart of started work, which follows the cutoff.
+    else ends.starts.push(getLaggedInstant(network, link));
   }
   for (const link of node.outgoingLinks) {
     if (!network.graph.drivingFlags[link.successorIndex]) continue;

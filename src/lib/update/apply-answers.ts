@@ -1,4 +1,4 @@
-import { toDays, toMinutes } from '../calendar/durations';
+import { toDays } from '../calendar/durations';
 import { toIsoDate } from '../calendar/epoch-day';
 import { getFinishDay, toStoredDate, type Instant } from '../calendar/instant';
 import { getWorkingDays } from '../calendar/working-days';
@@ -38,7 +38,7 @@ function recordDaysLeft(project: Project, node: ScheduledTask, daysLeft: number,
   return {
     ...task,
     actualStart,
-    percentComplete: suggestPercent(task.percentComplete, workedMinutes, toMinutes(project, daysLeft, task.isElapsed)),
+    percentComplete: suggestPercent(project, node, { daysLeft, workedMinutes, cutoff }),
     remainingWork: { days: daysLeft, from: toStoredDate(cutoff) },
   };
 }
@@ -76,10 +76,12 @@ function recordSpanningTasks(project: Project, updatedProject: Project, cutoff: 
   for (const index of graph.spanningIndexes) {
     const node = nodes[index];
     const updatedNode = updatedSchedule.tasks[index];
-    const hasWorkUntil = (instant: Instant): boolean => node.timing.workingTime.countMinutes(cutoff, instant) > 0;
-    const isExtended = isFinishSpanned(updatedSchedule, updatedNode) && hasWorkUntil(updatedNode.finishInstant);
+    const isStartDelayed = countTaskMinutes(node, cutoff, updatedNode.startInstant) > 0;
+    if (isStartDelayed) continue;
+    const isExtended =
+      isFinishSpanned(updatedSchedule, updatedNode) &&
+      node.timing.workingTime.countMinutes(cutoff, updatedNode.finishInstant) > 0;
     const { finishInstant, finishDay } = isExtended ? updatedNode : node;
-    if (hasWorkUntil(updatedNode.startInstant)) continue;
     tasks[index] = recordTaskAsPlanned(project, { ...node, finishInstant, finishDay }, cutoff);
   }
   return { ...updatedProject, tasks };

@@ -1,3 +1,4 @@
+import { isDueBy } from '../analysis/due-dates';
 import type { Instant } from '../calendar/instant';
 import type { Project } from '../model/types';
 import { getSchedule } from '../schedule/calculate-schedule';
@@ -7,7 +8,7 @@ import type { ScheduledTask } from '../schedule/types';
 export function isDue(node: ScheduledTask, cutoff: Instant): boolean {
   const { actualFinish, spanKind } = node.task;
   if (node.isSummary || !node.isActive || actualFinish !== null || spanKind !== null) return false;
-  return node.startInstant < cutoff || node.finishInstant <= cutoff;
+  return node.startInstant < cutoff || isDueBy(node, cutoff);
 }
 
 /** Returns the unfinished tasks and milestones that are due or running by `cutoff`, earliest start first. */

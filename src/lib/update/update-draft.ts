@@ -10,7 +10,9 @@ import { getStatusInstant } from '../schedule/reference-date';
 const unfinishedProgressSchema = z.object({
   percentComplete: z.number(),
   actualStart: storedDateSchema.nullable(),
-  remainingWork: z.object({ days: z.number(), from: storedDateSchema }).nullable(),
+  remainingWork: z
+    .object({ days: z.number(), from: storedDateSchema, minFinish: storedDateSchema.optional() })
+    .nullable(),
 });
 
 const answerSchema = z.discriminatedUnion('kind', [

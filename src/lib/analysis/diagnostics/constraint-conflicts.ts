@@ -6,7 +6,8 @@ import { isFinishConstraint, isLowerBoundConstraint, listDatedConstraints } from
 import type { DatedConstraint, Project, StoredDate } from '../../model/types';
 import { getSchedule } from '../../schedule/calculate-schedule';
 import { getConstraintInstant, getConstraintStartOffset } from '../../schedule/constraint-bounds';
-import { countWorkingMinutes } from '../../schedule/timing';
+import { getLinkOffset } from '../../schedule/link-bounds';
+import { countWorkingMinutes, getFinishOffset } from '../../schedule/timing';
 import type { Extent, Schedule, ScheduledTask } from '../../schedule/types';
 import { getSlipDays } from '../baseline-variance';
 import { isFinishAfter } from '../due-dates';
@@ -41,10 +42,27 @@ function findMilestoneOverrun(schedule: Schedule, node: ScheduledTask, constrain
   return overrunDays === null ? null : { overrunDays, cause: boundDriver };
 }
 
+/** Returns the link that would take the started `node` furthest past its finish `constraint`, which overrides it. */
+function findOverriddenLink(schedule: Schedule, node: ScheduledTask, constraint: DatedConstraint): Overrun | null {
+  const { timing, remainingMinutes } = node;
+  const capOffset = timing.axis.toOffset(getConstraintInstant(node, constraint));
+  let overrun: Overrun | null = null;
+  for (const link of schedule.graph.drivingLinks[node.index]) {
+    if (!link.isToFinish && !schedule.options.retainsLogic) continue;
+    const offset = getLinkOffset(schedule, link, node);
+    const finishOffset = link.isToFinish ? offset : getFinishOffset(timing, offset, remainingMinutes);
+    const overrunDays = toDays(schedule, countWorkingMinutes(timing, capOffset, finishOffset));
+    if (overrunDays > (overrun?.overrunDays ?? 0)) overrun = { overrunDays, cause: link };
+  }
+  return overrun;
+}
+
 function findConstraintOverrun(schedule: Schedule, node: ScheduledTask, constraint: DatedConstraint): Overrun | null {
   if (node.isSummary || node.task.actualStart !== null) {
-    // No constraint moves these, and a start constraint no longer applies to started work.
-    return isFinishConstraint(constraint.type) ? findFinishOverrun(schedule, node, constraint.date) : null;
+    // A summary has no start constraint of this kind, and one no longer applies to started work.
+    if (!isFinishConstraint(constraint.type)) return null;
+    const overrun = findFinishOverrun(schedule, node, constraint.date);
+    return overrun ?? (node.isSummary ? null : findOverriddenLink(schedule, node, constraint));
   }
   if (node.durationMinutes === 0) return findMilestoneOverrun(schedule, node, constraint);
 

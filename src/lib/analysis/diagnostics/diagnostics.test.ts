@@ -26,6 +26,15 @@ const createConstrainedTask = (constraintType, constraintDate, fields = {}) => (
   ...fields,
 });
 
+test('an FF link that the FNLT of started work overrides is a conflict', () => {
+  const project = buildProject({
+    tasks: { A: 5, B: createConstrainedTask('FNLT', '2027-01-07', { actualStart: '2027-01-05' }) },
+    dependencies: [['A', 'B', 'FF']],
+  });
+
+  expect(getDiagnostics(project, TODAY)).toMatchObject([{ overrunDays: 1, cause: { kind: 'link' } }]);
+});
+
 test('a cycle names its tasks and the ignored link', () => {
   const spec: ProjectSpec = {
     tasks: { A: 1, B: 1, C: 1 },

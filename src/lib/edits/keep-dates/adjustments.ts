@@ -68,14 +68,19 @@ export function reduceLags(scenario: Scenario, node: ScheduledTask, start: Insta
     // An actual start already overrides the links to the start.
     if (!drivingLinks.includes(link) || (node.task.actualStart !== null && !link.isToFinish)) continue;
     const instant = link.isToFinish ? finish : start;
-    if (getLinkOffset(network, link, node) <= node.timing.axis.toOffset(instant)) continue;
+    const isMet = (): boolean => getLinkOffset(network, link, node) <= node.timing.axis.toOffset(instant);
+    if (isMet()) continue;
     const { startInstant, finishInstant } = network.tasks[link.predecessorIndex];
-    const lagMinutes = getLagTime(network, link).countMinutes(
-      link.isFromFinish ? finishInstant : startInstant,
-      instant,
-    );
+    const sourceInstant = link.isFromFinish ? finishInstant : startInstant;
+    const lagMinutes = getLagTime(network, link).countMinutes(sourceInstant, instant);
     const lagDays = toDays(network, lagMinutes, link.isElapsed);
-    if (lagDays >= -LIMITS.lagDays && lagMinutes < link.lagMinutes) scenario.updateLink(link, { lagDays });
+    if (lagDays < -LIMITS.lagDays) continue;
+    if (lagMinutes < link.lagMinutes) scenario.updateLink(link, { lagDays });
+    // A lag in working time cannot end within a break, where an elapsed duration can.
+    const elapsedDays = toDays(network, instant - sourceInstant, true);
+    if (node.task.isElapsed && link.isToFinish && !isMet() && Math.abs(elapsedDays) <= LIMITS.lagDays) {
+      scenario.updateLink(link, { lagDays: elapsedDays, isElapsed: true });
+    }
   }
 }
 

@@ -75,7 +75,7 @@ function adjustTask(scenario: Scenario, step: Step, target: TargetDates, { canPi
   }
 
   if (calculateTask() || !isAdjustable(node)) return;
-  const originalLags = node.incomingLinks.map(({ dependency }) => dependency.lagDays);
+  const originalLags = node.incomingLinks.map(({ dependency: { lagDays, isElapsed } }) => ({ lagDays, isElapsed }));
   for (const applyAdjustment of ADJUSTMENTS) {
     applyAdjustment(scenario, node, target);
     if (calculateTask()) return;
@@ -84,7 +84,7 @@ function adjustTask(scenario: Scenario, step: Step, target: TargetDates, { canPi
 
   // A pin needs none of the adjustments.
   scenario.updateTask(node.index, originalTask);
-  node.incomingLinks.forEach((link, index) => scenario.updateLink(link, { lagDays: originalLags[index] }));
+  node.incomingLinks.forEach((link, index) => scenario.updateLink(link, originalLags[index]));
   pinTask(scenario, node, target);
   if (calculateTask()) return;
   scenario.updateTask(node.index, originalTask);
@@ -105,7 +105,7 @@ function* adjustProject(project: Project, targets: TargetDates[], options: KeepD
 }
 
 /** Stores the work of each assignment whose task has another duration than in `original`, so that no cost changes. */
-function keepAssignmentWork(original: Project, adjusted: Project): Project {
+export function keepAssignmentWork(original: Project, adjusted: Project): Project {
   const { indexById } = getOutline(original.tasks);
   const assignments = adjusted.assignments.map((assignment) => {
     const index = indexById.get(assignment.taskId)!;

@@ -1,27 +1,61 @@
-import { getFinishDay, toStoredDate } from '../../calendar/instant';
+import { toDays } from '../../calendar/durations';
+import { getFinishDay, getStartDay, toStoredDate } from '../../calendar/instant';
 import { runJobSync } from '../../jobs/job';
-import type { Project } from '../../model/types';
+import { LIMITS } from '../../model/limits';
+import { isUnstartedAlap } from '../../model/records';
+import type { Project, Task } from '../../model/types';
 import { getSchedule } from '../../schedule/calculate-schedule';
-import { getWorkStartInstant } from '../../schedule/timing';
+import { countTaskMinutes } from '../../schedule/days-left';
+import { getFinishOffset, getWorkStartInstant } from '../../schedule/timing';
 import type { ScheduledTask } from '../../schedule/types';
-import { keepDates } from './keep-dates';
+import { keepAssignmentWork, keepDates } from './keep-dates';
 import { NO_TARGET_DATES, type TargetDates } from './target-dates';
 
-/** Returns the dates of `node` within its working time, which are all that it can have without a pin. */
-function getWorkingDates(node: ScheduledTask): TargetDates {
-  const { timing, startOffset, finishOffset, durationMinutes } = node;
-  if (durationMinutes === 0) {
-    const date = toStoredDate(node.startInstant, node.startDay);
-    return { start: date, finish: date };
-  }
-  const start = getWorkStartInstant(timing, startOffset);
-  const finish = timing.axis.getFinishInstant(finishOffset);
-  return { start: toStoredDate(start), finish: finish > start ? toStoredDate(finish, getFinishDay(finish)) : null };
+/** Returns whether the pinned `node` starts or ends on a day on which it does no work, which only elapsed time can. */
+export function needsElapsedDuration(node: ScheduledTask): boolean {
+  const { task, timing, startInstant, startOffset, finishInstant } = node;
+  const isOnPinnedDates = node.finishDriver.kind === 'pinned' && node.finishDriver.owner === node;
+  if (!isOnPinnedDates || node.isSummary || node.durationMinutes === 0) return false;
+  if (task.isElapsed || task.spanKind !== null || finishInstant === startInstant) return false;
+  const minutes = countTaskMinutes(node, startInstant, finishInstant);
+  const workFinish = timing.axis.getFinishInstant(getFinishOffset(timing, startOffset, minutes));
+  if (minutes === 0 || getFinishDay(workFinish) !== node.finishDay) return true;
+  return task.actualStart === null && getStartDay(getWorkStartInstant(timing, startOffset)) !== node.startDay;
+}
+
+function removePin(project: Project, node: ScheduledTask): Task {
+  const { task, startInstant, resumeInstant, finishInstant } = node;
+  if (!needsElapsedDuration(node)) return { ...task, pinnedDates: null };
+  const countDaysFrom = (instant: number): number =>
+    Math.min(LIMITS.durationDays, toDays(project, finishInstant - instant, true));
+  return {
+    ...task,
+    pinnedDates: null,
+    isElapsed: true,
+    durationDays: countDaysFrom(startInstant),
+    remainingWork:
+      task.actualStart === null ? null : { days: countDaysFrom(resumeInstant), from: toStoredDate(resumeInstant) },
+  };
+}
+
+/** `plannedNode` is `node` with no status date, which moves unfinished work with or without a pin. */
+function getTargetDates(node: ScheduledTask, plannedNode: ScheduledTask): TargetDates {
+  const { timing, startOffset, startDay, durationMinutes } = plannedNode;
+  const isOffCalendar = durationMinutes === 0 || plannedNode.task.actualStart !== null || needsElapsedDuration(node);
+  const start = isOffCalendar
+    ? toStoredDate(plannedNode.startInstant, startDay)
+    : toStoredDate(getWorkStartInstant(timing, startOffset));
+  if (durationMinutes === 0) return { start, finish: start };
+  const isMovedByCutoff = node.finishInstant !== plannedNode.finishInstant;
+  return {
+    start,
+    finish: isMovedByCutoff || node.task.pinnedDates === null ? null : toStoredDate(node.finishInstant, node.finishDay),
+  };
 }
 
 /**
  * Removes the pins of `taskIds`, by default of every task, and keeps their dates by durations, constraints and lags.
- * A task with a duration shrinks to its working time, and a summary takes its dates from its tasks again.
+ * A summary takes its dates from its tasks again.
  */
 export function unpinTasks(project: Project, taskIds?: readonly string[]): Project {
   const selectedIds = taskIds === undefined ? null : new Set(taskIds);
@@ -30,14 +64,14 @@ export function unpinTasks(project: Project, taskIds?: readonly string[]): Proje
   );
   if (!unpinnedFlags.includes(true)) return project;
 
-  // The status date moves unfinished work with or without a pin, so it must not become a constraint.
-  const keptFlags: boolean[] = [];
-  const targets = getSchedule({ ...project, statusDate: null }).tasks.map((node) => {
-    // The tasks under a pinned summary start from its date.
-    keptFlags.push(unpinnedFlags[node.index] || (node.parent !== null && keptFlags[node.parent.index]));
-    return keptFlags[node.index] && !node.isSummary ? getWorkingDates(node) : NO_TARGET_DATES;
+  const nodes = getSchedule(project).tasks;
+  // Other tasks can move too: those under a pinned summary, and those whose summary's link is relaxed for a sibling.
+  const targets = getSchedule({ ...project, statusDate: null }).tasks.map((plannedNode) => {
+    const { index, task, isSummary } = plannedNode;
+    const isKept = !isSummary && (unpinnedFlags[index] || !isUnstartedAlap(task));
+    return isKept ? getTargetDates(nodes[index], plannedNode) : NO_TARGET_DATES;
   });
-  const tasks = project.tasks.map((task, index) => (unpinnedFlags[index] ? { ...task, pinnedDates: null } : task));
-  const adjusted = runJobSync(keepDates({ ...project, tasks, statusDate: null }, targets, { canPin: false }));
-  return { ...adjusted, statusDate: project.statusDate };
+  const tasks = nodes.map((node) => (unpinnedFlags[node.index] ? removePin(project, node) : node.task));
+  const unpinnedProject = keepAssignmentWork(project, { ...project, tasks, statusDate: null });
+  return { ...runJobSync(keepDates(unpinnedProject, targets, { canPin: false })), statusDate: project.statusDate };
 }

@@ -22,6 +22,15 @@ function formatResults(project) {
     .join(', ');
 }
 
+/** By project index: a started task whose FF link took it past its MFO or FNLT in release 1.0.0, and its right result. */
+const CORRECTIONS = new Map([
+  [83, [/29 51 0$/, '29 37 0']],
+  [152, ['11 31 132096', '11 18 132096']],
+]);
+
+const applyCorrection = (result, index) =>
+  CORRECTIONS.has(index) ? result.replace(...CORRECTIONS.get(index)) : result;
+
 const serializeWithVersion = (formatVersion) =>
   JSON.stringify({ ...JSON.parse(serializeProject(buildProject())), formatVersion });
 
@@ -39,7 +48,7 @@ test('random version 1 projects keep the dates and costs that release 1.0.0 calc
     formatResults(parseProject(buildRandomVersion1Document(index + 1))),
   );
 
-  expect(results).toEqual(expectedResults);
+  expect(results).toEqual(expectedResults.map(applyCorrection));
 });
 
 test.each([0, -1, 0.5, 1.5, '2', null])('format version %j is refused', (formatVersion) => {
