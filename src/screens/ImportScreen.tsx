@@ -4,14 +4,12 @@ import { BackupRestore } from '@/components/backup/BackupRestore';
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Header } from '@/components/common/Header';
-import { LoadingState } from '@/components/common/LoadingState';
 import { Screen } from '@/components/common/Screen';
 import { ImportActions, type ListedProject } from '@/components/import/ImportActions';
 import { useImportFile, usePickAndImport } from '@/components/import/ImportFileProvider';
 import { ImportPreview } from '@/components/import/ImportPreview';
-import { ImportRefusal } from '@/components/import/ImportRefusal';
+import { PendingImport } from '@/components/import/PendingImport';
 import { useFileImport } from '@/components/import/use-file-import';
-import { goBack } from '@/components/navigation/routes';
 import { BackupFileError } from '@/lib/formats/gan/backup-file';
 import type { DateMode } from '@/lib/formats/import/import-types';
 import type { PickedFile } from '@/services/types';
@@ -20,29 +18,19 @@ import { useProjectList } from '@/state/hooks';
 const header = <Header title="Import" leaveButton="close" />;
 
 function FileImport({ file }: { file: PickedFile }): ReactNode {
-  const { attempt, isReading, progress, changeReadOptions } = useFileImport(file);
+  const fileImport = useFileImport(file);
+  const { attempt, isReading, changeReadOptions } = fileImport;
   const entries = useProjectList((state) => state.entries);
   const pickAndImport = usePickAndImport();
   const [dateMode, setDateMode] = useState<DateMode>('keep');
 
-  if (attempt === null || (isReading && attempt.kind === 'refused')) {
-    return (
-      <Screen header={header}>
-        <LoadingState label={`Reading ${file.name}`} progress={progress} onCancel={goBack} />
-      </Screen>
-    );
+  if (attempt?.kind === 'refused' && attempt.error instanceof BackupFileError && attempt.source !== null) {
+    return <BackupRestore file={attempt.source} />;
   }
-  if (attempt.kind === 'refused') {
-    if (attempt.error instanceof BackupFileError && attempt.source !== null)
-      return <BackupRestore file={attempt.source} />;
+  if (attempt?.kind !== 'read') {
     return (
       <Screen header={header}>
-        <ImportRefusal
-          fileName={file.name}
-          attempt={attempt}
-          onAnswer={changeReadOptions}
-          onPickAnother={pickAndImport}
-        />
+        <PendingImport fileName={file.name} fileImport={fileImport} onPickAnother={pickAndImport} />
       </Screen>
     );
   }

@@ -4,13 +4,12 @@ import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Header } from '@/components/common/Header';
-import { LoadingState } from '@/components/common/LoadingState';
 import { Screen } from '@/components/common/Screen';
 import { useImportFile, usePickFile } from '@/components/import/ImportFileProvider';
 import { needsAnswer } from '@/components/import/ImportRefusal';
+import { PendingImport } from '@/components/import/PendingImport';
 import { useFileImport } from '@/components/import/use-file-import';
 import { MergeReview } from '@/components/merge/MergeReview';
-import { goBack } from '@/components/navigation/routes';
 import { useShareProjectWithToast } from '@/components/storage/use-share-project';
 import type { PickedFile } from '@/services/types';
 import { useProject } from '@/state/project-context';
@@ -20,12 +19,13 @@ const header = <Header title="Merge updates" leaveButton="close" />;
 function ReturnedFile({ file, onPickAnother }: { file: PickedFile; onPickAnother(): void }): ReactNode {
   const { originId } = useProject();
   const { openFile } = useImportFile();
-  const { attempt, progress } = useFileImport(file);
+  const fileImport = useFileImport(file);
+  const { attempt } = fileImport;
 
-  if (attempt === null) {
+  if (attempt === null || (attempt.kind === 'refused' && !needsAnswer(attempt.error))) {
     return (
       <Screen header={header}>
-        <LoadingState label={`Reading ${file.name}`} progress={progress} onCancel={goBack} />
+        <PendingImport fileName={file.name} fileImport={fileImport} onPickAnother={onPickAnother} />
       </Screen>
     );
   }
@@ -34,19 +34,17 @@ function ReturnedFile({ file, onPickAnother }: { file: PickedFile; onPickAnother
     return <MergeReview header={header} fileName={file.name} returnedProject={returnedProject} />;
   }
 
-  const isImportable = attempt.kind === 'read' || needsAnswer(attempt.error);
-  const [title, message] =
-    attempt.kind === 'refused' && !isImportable
-      ? [attempt.error.message, attempt.error.reason]
-      : [
-          'This is not a copy of this project',
-          'Merge needs a Ganttfold file (.gan) that began as an export of this project. For a new version of the plan, use New revision in the project menu.',
-        ];
   return (
     <Screen header={header}>
-      <EmptyState icon="document-outline" tone="red" title={title} subject={file.name} message={message}>
+      <EmptyState
+        icon="document-outline"
+        tone="red"
+        title="This is not a copy of this project"
+        subject={file.name}
+        message="Merge needs a Ganttfold file (.gan) that began as an export of this project. For a new version of the plan, use New revision in the project menu."
+      >
         <Button label="Choose another file" icon="folder-open-outline" onPress={onPickAnother} />
-        {isImportable && <Button label="Import it as a new project" variant="plain" onPress={() => openFile(file)} />}
+        <Button label="Import it as a new project" variant="plain" onPress={() => openFile(file)} />
       </EmptyState>
     </Screen>
   );

@@ -4,12 +4,10 @@ import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Header } from '@/components/common/Header';
-import { LoadingState } from '@/components/common/LoadingState';
 import { Screen } from '@/components/common/Screen';
 import { useImportFile, usePickFile } from '@/components/import/ImportFileProvider';
-import { ImportRefusal } from '@/components/import/ImportRefusal';
+import { PendingImport } from '@/components/import/PendingImport';
 import { useFileImport } from '@/components/import/use-file-import';
-import { goBack } from '@/components/navigation/routes';
 import { RevisionReview } from '@/components/revision/RevisionReview';
 import { isLikelyRevision } from '@/lib/revision/resemblance';
 import type { PickedFile } from '@/services/types';
@@ -20,25 +18,14 @@ const header = <Header title="New revision" leaveButton="close" />;
 function RevisionFile({ file, onPickAnother }: { file: PickedFile; onPickAnother(): void }): ReactNode {
   const [local] = useState(useProject());
   const { openFile } = useImportFile();
-  const { attempt, isReading, progress, changeReadOptions } = useFileImport(file);
+  const fileImport = useFileImport(file);
+  const { attempt } = fileImport;
   const [isConfirmed, setIsConfirmed] = useState(false);
 
-  if (attempt === null || isReading) {
+  if (attempt?.kind !== 'read') {
     return (
       <Screen header={header}>
-        <LoadingState label={`Reading ${file.name}`} progress={progress} onCancel={goBack} />
-      </Screen>
-    );
-  }
-  if (attempt.kind === 'refused') {
-    return (
-      <Screen header={header}>
-        <ImportRefusal
-          fileName={file.name}
-          attempt={attempt}
-          onAnswer={changeReadOptions}
-          onPickAnother={onPickAnother}
-        />
+        <PendingImport fileName={file.name} fileImport={fileImport} onPickAnother={onPickAnother} />
       </Screen>
     );
   }

@@ -17,7 +17,7 @@ export type ImportAttempt = { readOptions: ReadOptions } & (
   | { kind: 'refused'; source: ImportedFile | null; error: UnreadableFileError }
 );
 
-interface FileImport {
+export interface FileImport {
   /** The latest finished attempt. It stays while the file is read again with other options. */
   attempt: ImportAttempt | null;
   isReading: boolean;
