@@ -101,3 +101,10 @@ describe('details after the name', () => {
     });
   });
 });
+
+test('the duration of a summary line stays in its name', () => {
+  expect(parseTaskLines('Shell 2w @Ann\n  Walls 3d', project)).toMatchObject([
+    { name: 'Shell 2w', durationDays: null, details: [{ kind: 'resource' }] },
+    { name: 'Walls', durationDays: 3 },
+  ]);
+});

@@ -36,47 +36,54 @@ function normalizeName(text: string): string {
 function splitDetails(
   content: string,
   finder: DetailFinder,
-  declinedTexts: readonly string[],
+  isDeclined: (detail: TaskDetail) => boolean,
 ): Pick<TaskLine, 'name' | 'details'> {
   const tabIndex = content.lastIndexOf('\t');
   const cellDetail = tabIndex === -1 ? null : finder.parseDurationCell(content.slice(tabIndex).trim());
   const details = cellDetail === null ? [] : [cellDetail];
   let head = normalizeName(cellDetail === null ? content : content.slice(0, tabIndex));
-  const nameSuffixes = details.map(({ text }) => text).filter((text) => declinedTexts.includes(text));
+  const nameSuffixes = details.filter(isDeclined).map(({ text }) => text);
 
   while (details.length < MAX_DETAIL_COUNT) {
     const match = finder.findLastDetail(head);
     if (match === null) break;
     const { detail, textBefore, textAfter } = match;
     if (detail.kind !== 'resource' && details.some(({ kind }) => kind === detail.kind)) break;
-    const isDeclined = declinedTexts.includes(detail.text);
     details.unshift(detail);
-    nameSuffixes.unshift(isDeclined ? detail.text : '', textAfter);
+    nameSuffixes.unshift(isDeclined(detail) ? detail.text : '', textAfter);
     head = textBefore.replace(TRAILING_SEPARATOR, '');
   }
   return { name: [head, ...nameSuffixes].filter(Boolean).join(' '), details };
 }
 
-function parseLine(line: string, finder: DetailFinder, declinedTexts: readonly string[]): TaskLine {
-  const { name, details } = splitDetails(line.trim(), finder, declinedTexts);
-  const acceptedDetails = details.filter(({ text }) => !declinedTexts.includes(text));
+function getDepth(line: string): number {
+  return line.slice(0, line.length - line.trimStart().length).replace(TABS, ' '.repeat(TAB_WIDTH)).length;
+}
+
+function parseLine(line: string, isSummary: boolean, finder: DetailFinder, declinedTexts: readonly string[]): TaskLine {
+  // A summary takes its duration from its tasks, so one that its line gives stays in the name.
+  const isApplicable = ({ kind }: TaskDetail): boolean => !isSummary || kind !== 'duration';
+  const isDeclined = (detail: TaskDetail): boolean => !isApplicable(detail) || declinedTexts.includes(detail.text);
+  const { name, details } = splitDetails(line.trim(), finder, isDeclined);
+  const acceptedDetails = details.filter((detail) => !isDeclined(detail));
   const duration = acceptedDetails.find((detail) => detail.kind === 'duration');
   return {
     name,
-    depth: line.slice(0, line.length - line.trimStart().length).replace(TABS, ' '.repeat(TAB_WIDTH)).length,
+    depth: getDepth(line),
     durationDays: duration?.days ?? null,
     isElapsed: duration?.isElapsed ?? false,
     fixedCost: acceptedDetails.find((detail) => detail.kind === 'price')?.amount ?? 0,
     resourceNames: acceptedDetails.filter((detail) => detail.kind === 'resource').map((detail) => detail.name),
-    details,
+    details: details.filter(isApplicable),
   };
 }
 
 /** Parses typed or pasted text such as "Pour slab 3d @Ann $900" into one task for each line that is not blank. */
 export function parseTaskLines(text: string, project: Project, options: LineOptions = {}): TaskLine[] {
   const finder = createDetailFinder(project, options);
-  return text
-    .split(LINE_BREAK)
-    .filter((line) => line.trim() !== '')
-    .map((line) => parseLine(line, finder, options.declinedTexts ?? []));
+  const lines = text.split(LINE_BREAK).filter((line) => line.trim() !== '');
+  return lines.map((line, index) => {
+    const isSummary = getDepth(lines[index + 1] ?? '') > getDepth(line);
+    return parseLine(line, isSummary, finder, options.declinedTexts ?? []);
+  });
 }
