@@ -1,4 +1,6 @@
 import { buildProject, type ProjectSpec } from '@test/builders/build-project';
+import { reimportProject } from '@test/builders/file-exchange';
+
 import { runJobSync } from '../../jobs/job';
 import { csvWriter } from './write-csv';
 
@@ -57,4 +59,17 @@ test('writes the settings that the tasks do not show in the first row', () => {
   const lines = writeText({ statusDate: '2027-01-04', tasks: { A: 1, B: 1 } }).split('\r\n');
 
   expect(lines.map((line) => line.split(',').pop())).toEqual(['Setting: Status date', '2027-01-04', '', '']);
+});
+
+test.each([{ costPerUse: 2550 }, { maxUnits: 2.5 }])('a resource with %j round-trips', (fields) => {
+  const project = buildProject({ tasks: { A: 1 }, resources: { Crew: fields }, assignments: [['A', 'Crew']] });
+
+  expect(reimportProject(project, csvWriter).project.resources).toMatchObject([fields]);
+});
+
+test('the calculated percent of a spanning task does not return as its own progress', () => {
+  const done = { durationDays: 2, percentComplete: 100, actualStart: '2027-01-04', actualFinish: '2027-01-05' };
+  const project = buildProject({ tasks: { Phase: { children: { Dig: done, Supervise: { spanKind: 'parent' } } } } });
+
+  expect(reimportProject(project, csvWriter).project.tasks[2]).toMatchObject({ percentComplete: 0, actualStart: null });
 });

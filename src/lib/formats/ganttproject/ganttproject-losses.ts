@@ -116,7 +116,6 @@ export const GANTTPROJECT_CAPABILITIES: FormatCapabilities = {
         ({ type, rateUnit, stdRate }) => type === 'work' && rateUnit === 'hour' && stdRate > 0,
       ),
     },
-    'cost-per-use': { ...FEATURE_LOSSES['cost-per-use'], detail: 'The cost is kept in the price of each task' },
     'assignment-work': {
       ...FEATURE_LOSSES['assignment-work'],
       detail: 'Each becomes the load that gives the same work',

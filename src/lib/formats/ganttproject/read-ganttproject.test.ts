@@ -172,3 +172,11 @@ test.each([0, 100])('a summary that closes with an unlinked milestone at %i%% ke
 
   expect(rows.map(({ finish }) => finish)).toEqual(['2027-01-05', '2027-01-06', '2027-01-05']);
 });
+
+test.each([
+  ['https://example.com/a%20b', 'https://example.com/a%20b'],
+  ['https%3A%2F%2Fexample.com%2Fa', 'https://example.com/a'],
+  ['http://', ''],
+])('the web link %s gives the notes %j', (webLink, expected) => {
+  expect(importBody(`<task id="0" name="A" webLink="${webLink}"/>`).tasks[0].notes).toBe(expected);
+});

@@ -4,13 +4,14 @@ import { addToGroup } from '../../collections';
 import { mapInBatches, mapJobs, type Job } from '../../jobs/job';
 import { LIMITS } from '../../model/limits';
 import type { CustomField, IsoDate } from '../../model/types';
-import type {
-  DraftAssignment,
-  DraftBaseline,
-  DraftBaselineEntry,
-  DraftDependency,
-  DraftResource,
-  DraftTask,
+import {
+  joinNotes,
+  type DraftAssignment,
+  type DraftBaseline,
+  type DraftBaselineEntry,
+  type DraftDependency,
+  type DraftResource,
+  type DraftTask,
 } from '../shared/draft';
 import { createDraftTime } from '../shared/draft-time';
 import type { ProjectReader } from '../shared/project-reader';
@@ -42,6 +43,8 @@ interface Span {
 const EXTRA_YEAR_COUNT = 2;
 const MIN_WORKING_DAYS_PER_YEAR = 200;
 const RECORD_NAMES = ['resource', 'allocation', 'previous-tasks'] as const;
+const ENCODED_SCHEME = /^\w+%3A/i;
+const ENCODED_ASCII = /%[0-7][\dA-F]/gi;
 const INDENTED_START = /^ *\r?\n {8}/;
 
 function readDate(element: XmlElement, attribute: string): IsoDate | undefined {
@@ -80,6 +83,13 @@ function readNotes(element: XmlElement): string {
   return INDENTED_START.test(notes) ? notes.trim() : notes;
 }
 
+/** Some versions percent-encode the whole address, and write a bare scheme for a task that has none. */
+function readWebLink(element: XmlElement): string | undefined {
+  const address = getText(element, '@webLink')?.trim() ?? '';
+  const decodedAddress = ENCODED_SCHEME.test(address) ? address.replace(ENCODED_ASCII, decodeURIComponent) : address;
+  return decodedAddress.endsWith('://') ? undefined : decodedAddress;
+}
+
 function readCustomValues(element: XmlElement, { defaultValues }: ReadContext): Record<string, string> {
   const ownValues = getChildren(element, 'customproperty').map((property): [string, string] => [
     getKey(property, '@taskproperty-id'),
@@ -101,7 +111,7 @@ function readTask({ element, outlineLevel, isSummary }: NestedTask, span: Span, 
     name: getText(element, '@name') ?? '',
     outlineLevel,
     externalId: key,
-    notes: readNotes(element),
+    notes: joinNotes(readNotes(element), readWebLink(element)),
     start: span.start,
     finish,
     totalCost: readTotalCost(element),

@@ -71,7 +71,8 @@ function detectXmlFormat(text: string): FormatId {
 
 /** Throws `UnreadableFileError` when a file of `byteCount` is too large to import. */
 export function checkFileSize(byteCount: number): void {
-  if (byteCount > LIMITS.fileBytes) throw new UnreadableFileError('A file can be up to 60 MB.');
+  if (byteCount > LIMITS.fileBytes)
+    throw new UnreadableFileError(`A file can be up to ${LIMITS.fileBytes / 2 ** 20} MB.`);
 }
 
 /** Detects the format from the content. Throws `UnreadableFileError` with advice for one that cannot be read. */

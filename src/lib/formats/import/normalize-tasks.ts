@@ -6,7 +6,7 @@ import type { TargetDates } from '../../edits/keep-dates/target-dates';
 import { mapInBatches, type Job } from '../../jobs/job';
 import { createTask, TASK_DEFAULTS } from '../../model/records';
 import type { DateRange, IdGenerator, Task } from '../../model/types';
-import type { DraftTask } from '../shared/draft';
+import { joinNotes, type DraftTask } from '../shared/draft';
 import { countSpanMinutes, isPointInTime, isReversed } from './draft-dates';
 import type { NormalizedCalendars } from './normalize-calendars';
 import { normalizeConstraints } from './normalize-constraint';
@@ -34,6 +34,7 @@ export const DAY_COUNT_RANGE: NumberRange = { min: 0, max: MAX_DAY };
 /** Returns `task` with a valid name and valid dates. */
 function repairDraftTask(task: DraftTask, repairs: ValueRepairs): DraftTask {
   const name = repairs.repairName(task.name);
+  const isNameShortened = name.length < task.name.trim().length;
   const start = repairs.repairDate(task.start, name);
   const finish = repairs.repairFinishDate(task.finish, name, start);
   const hasReversedDates = start !== undefined && finish !== undefined && isReversed(start, finish);
@@ -45,6 +46,7 @@ function repairDraftTask(task: DraftTask, repairs: ValueRepairs): DraftTask {
   return {
     ...task,
     name,
+    notes: isNameShortened ? joinNotes(task.name, task.notes) : task.notes,
     start,
     finish: hasReversedDates ? undefined : finish,
     deadline: repairs.repairFinishDate(task.deadline, name),

@@ -1,5 +1,8 @@
 import { UnreadableFileError } from '../shared/unreadable-file-error';
 
+/** Lower than `LIMITS.fileBytes`, because `cfb` parses a file in one step and holds each byte as a number. */
+export const MAX_FILE_MEGABYTES = 25;
+
 const SAVE_AS_XML = 'In Project, choose File, Save As, then “XML Format (*.xml)”, and open that file here.';
 const SEND_AGAIN = 'Ask for the file to be sent again.';
 
@@ -10,7 +13,7 @@ const REASONS = {
   oldVersion: `It is in the format of Project 2003 or earlier. ${SAVE_AS_XML}`,
   password:
     'It is protected by a password. In Project, choose File, Save As, Tools, General Options, clear both passwords, and open that copy here.',
-  tooLarge: `An .mpp file can be up to 25 MB. ${SAVE_AS_XML}`,
+  tooLarge: `An .mpp file can be up to ${MAX_FILE_MEGABYTES} MB. ${SAVE_AS_XML}`,
   notProject: 'It is a document of another program, not a Microsoft Project plan.',
 };
 

@@ -1,7 +1,7 @@
 import { parse, type CFB$Container } from 'cfb';
 
 import { checkCompoundFile } from './check-compound-file';
-import { refuseMpp } from './mpp-errors';
+import { MAX_FILE_MEGABYTES, refuseMpp } from './mpp-errors';
 import { sliceView, toBytes, toView } from './mpp-values';
 
 /** The values of a `Props` stream, by key. */
@@ -14,7 +14,6 @@ export interface MppStorage {
   findStream(path: string): DataView | undefined;
 }
 
-const MAX_FILE_BYTE_COUNT = 25 * 2 ** 20;
 const PROTECTION_KEY = 0x35400000;
 const VERSIONS = [
   { propsName: 'Props14', storageName: '   114' },
@@ -45,7 +44,7 @@ function parseContainer(file: DataView): CFB$Container {
 
 /** Throws `UnreadableFileError` for a damaged, protected or old file. */
 export function openStorage(bytes: Uint8Array): MppStorage {
-  if (bytes.length > MAX_FILE_BYTE_COUNT) refuseMpp('tooLarge');
+  if (bytes.length > MAX_FILE_MEGABYTES * 2 ** 20) refuseMpp('tooLarge');
   const { FullPaths: paths, FileIndex: entries } = parseContainer(toView(bytes));
   const entryByPath = new Map(entries.map((entry, index) => [paths[index].slice(paths[0].length), entry]));
   function findStream(path: string): DataView | undefined {

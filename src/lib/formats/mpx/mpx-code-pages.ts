@@ -18,7 +18,10 @@ export function getEncodingLabel(codePageName: string): string {
 }
 
 export interface CodePage {
+  /** For the first record. */
   name: string;
+  /** Differs from the label of `name` for a script that MPX has no name for. */
+  label: string;
   /** The characters of the text that the code page lacks, and what is written for each. */
   substitutes: Map<string, string>;
   encode(text: string): Uint8Array;
@@ -26,19 +29,32 @@ export interface CodePage {
 
 const NON_ASCII = /[^\x00-\x7f]/gu;
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
-// Fewer programs know these two, so they are written only for their own scripts.
-const SCRIPTS = { RU: /[\u0400-\u04ff]/, ZH: /[\u4e00-\u9fff]/ };
+/**
+ * Each is written only for its own script. ANSI means the code page of the PC that reads the file, so it stands for
+ * those that MPX has no name for.
+ */
+const SCRIPT_CODE_PAGES = [
+  { name: 'RU', label: 'windows-1251', script: /[\u0400-\u04ff]/ },
+  { name: 'ZH', label: 'gbk', script: /[\u4e00-\u9fff]/ },
+  { name: 'ANSI', label: 'windows-1253', script: /[\u0370-\u03ff]/ },
+  { name: 'ANSI', label: 'windows-1255', script: /[\u0590-\u05ff]/ },
+  { name: 'ANSI', label: 'windows-1256', script: /[\u0600-\u06ff]/ },
+  { name: 'ANSI', label: 'windows-874', script: /[\u0e00-\u0e7f]/ },
+  { name: 'ANSI', label: 'shift_jis', script: /[\u3040-\u30ff]/ },
+  { name: 'ANSI', label: 'euc-kr', script: /[\uac00-\ud7af]/ },
+];
+const MULTIBYTE_LABELS = ['gbk', 'shift_jis', 'euc-kr'];
 // ZH means GB 2312: the part of GBK in which both bytes are at least this.
 const MIN_GB2312_BYTE = 0xa1;
 
-function createCodePage(name: string, characters: string[]): CodePage {
-  const isMultibyte = name === 'ZH';
-  const encodeStrictly = (isMultibyte ? createMultibyteEncoder : createSinglebyteEncoder)(ENCODING_LABELS[name]!);
+function createCodePage(name: string, label: string, characters: string[]): CodePage {
+  const isMultibyte = MULTIBYTE_LABELS.includes(label);
+  const encodeStrictly = (isMultibyte ? createMultibyteEncoder : createSinglebyteEncoder)(label);
 
   function canEncode(text: string): boolean {
     try {
       const bytes = encodeStrictly(text);
-      return !isMultibyte || bytes[0] < 0x80 || bytes.every((byte) => byte >= MIN_GB2312_BYTE);
+      return name !== 'ZH' || bytes[0] < 0x80 || bytes.every((byte) => byte >= MIN_GB2312_BYTE);
     } catch {
       return false;
     }
@@ -52,16 +68,16 @@ function createCodePage(name: string, characters: string[]): CodePage {
   const substituteCharacter = (character: string) => substitutes.get(character) ?? character;
   const encodeText = (text: string) =>
     encodeStrictly(substitutes.size > 0 ? text.replace(NON_ASCII, substituteCharacter) : text);
-  return { name, substitutes, encode: encodeText };
+  return { name, label, substitutes, encode: encodeText };
 }
 
 /** Returns the code page that lacks the fewest characters of `text`; ANSI on a tie. */
 export function selectCodePage(text: string): CodePage {
   const characters = [...new Set(text.match(NON_ASCII))];
-  let selected = createCodePage('ANSI', characters);
-  for (const [name, script] of Object.entries(SCRIPTS)) {
+  let selected = createCodePage('ANSI', getEncodingLabel('ANSI'), characters);
+  for (const { name, label, script } of SCRIPT_CODE_PAGES) {
     if (!script.test(text)) continue;
-    const codePage = createCodePage(name, characters);
+    const codePage = createCodePage(name, label, characters);
     if (codePage.substitutes.size < selected.substitutes.size) selected = codePage;
   }
   return selected;

@@ -97,6 +97,11 @@ export const LINE_BREAK = '\x7f';
 /** Named in the first record of the files that this app writes. */
 export const PROGRAM_NAME = 'Ganttfold';
 
+/**
+ * The first value of comment records in this app's files. `encoding` directly follows the first record and names the
+ * code page. A file that has it ends with `end`.
+ */
+export const COMMENT_KEY = { encoding: 'Encoding', end: 'End of file' } as const;
 /** In this app's files, it marks a constraint that was written only to keep the task behind the status date. */
 export const STATUS_DATE_FLAG: TaskField = 'Flag10';
 

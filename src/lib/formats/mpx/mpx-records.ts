@@ -7,7 +7,7 @@ import { normalizeTerm } from '../../text/term-index';
 import { decodeInChunks, peekText } from '../shared/text-codec';
 import { refuseViolation, UnreadableFileError } from '../shared/unreadable-file-error';
 import { getEncodingLabel } from './mpx-code-pages';
-import { LINE_BREAK, PROGRAM_NAME, RECORD } from './mpx-fields';
+import { COMMENT_KEY, LINE_BREAK, PROGRAM_NAME, RECORD } from './mpx-fields';
 
 /** A line of the file. */
 export interface MpxRecord {
@@ -31,6 +31,7 @@ export interface MpxDocument {
 export type FieldReader<Field extends string> = (record: MpxRecord, field: Field) => string;
 
 const FIRST_RECORD = /^\s*"?MPX"?([^\w\r\n])(.*)/i;
+const ENCODING_COMMENT = new RegExp(`^\\W*0\\W+${COMMENT_KEY.encoding}\\W+([\\w-]+)`, 'm');
 const LINE_ENDS = /\r\n?/g;
 
 const END_OF_FILE_MARK = '\x1a';
@@ -60,12 +61,16 @@ function splitRows(text: string, separator: string): string[][] {
  * MPX has no end marker, but every program ends each record with a line break. Without one, the last record was cut if
  * its number is the start of another, or if it is shorter than each of several records of its kind.
  */
-function isTruncated(rows: string[][], isOwnFile: boolean): boolean {
+function endsInPartialRecord(rows: string[][], isOwnFile: boolean): boolean {
   const lastRow = rows[rows.length - 1];
   if (rows.length === 1 || lastRow.join('').replace(END_OF_FILE_MARK, '').trim() === '') return false;
   if (isOwnFile || PARTIAL_RECORD_NUMBER.test(lastRow.join())) return true;
   const earlierRows = rows.filter((row) => row !== lastRow && row[0] === lastRow[0]);
   return earlierRows.length > 1 && earlierRows.every((row) => row.length > lastRow.length);
+}
+
+function isEndComment([number, key]: string[]): boolean {
+  return Number(number) === RECORD.comment && key === COMMENT_KEY.end;
 }
 
 function groupRecords(rows: string[][]): Map<number, MpxRecord[]> {
@@ -80,16 +85,17 @@ function groupRecords(rows: string[][]): Map<number, MpxRecord[]> {
 }
 
 export function* parseMpxDocument(bytes: Uint8Array, encoding?: string): Job<MpxDocument> {
-  const firstRecord = FIRST_RECORD.exec(peekText(bytes));
+  const head = peekText(bytes);
+  const firstRecord = FIRST_RECORD.exec(head);
   if (firstRecord === null) throw new UnreadableFileError('It does not begin like an MPX file.');
   const [, separator, firstValues] = firstRecord;
   const [programName = '', , codePage = ''] = splitRows(firstValues, separator)[0] ?? [];
-  const text = yield* decodeInChunks(bytes, encoding ?? getEncodingLabel(codePage));
+  const isOwnFile = programName === PROGRAM_NAME;
+  const ownEncoding = isOwnFile ? ENCODING_COMMENT.exec(head)?.[1] : undefined;
+  const text = yield* decodeInChunks(bytes, encoding ?? ownEncoding ?? getEncodingLabel(codePage));
   const rows = splitRows(text, separator);
-  if (isTruncated(rows, programName === PROGRAM_NAME)) {
-    throw new UnreadableFileError(
-      'It is incomplete: it ends in the middle of a line. Ask for the file to be sent again.',
-    );
+  if (ownEncoding === undefined ? endsInPartialRecord(rows, isOwnFile) : !rows.some(isEndComment)) {
+    throw new UnreadableFileError('It is incomplete: its end is missing. Ask for the file to be sent again.');
   }
   yield;
   const recordsByNumber = groupRecords(rows);

@@ -120,7 +120,7 @@ export function readTaskCosts(
     const isEntered =
       actualCost !== undefined && assignments.every((assignment) => assignment.actualCost === undefined);
     const hasActualFixedCost = isEntered || Math.abs(actualRemainder) > OWN_COST_TOLERANCE;
-    return { assignments, fixedCost, actualFixedCost: hasActualFixedCost ? actualRemainder : undefined };
+    return { assignments, fixedCost, totalCost, actualFixedCost: hasActualFixedCost ? actualRemainder : undefined };
   }
   return {
     assignments,

@@ -284,3 +284,12 @@ test.each(['7', '70,C,3'])('a file that ends in the partial record %s is refused
 
   expect(() => importLines(lines)).toThrow(matchReason(/incomplete/));
 });
+
+test.each([
+  ['08/01/2027', ['possibly-incomplete']],
+  ['05/01/2027', []],
+])('a project finish of %s beside tasks that finish on 05/01/2027 gives the warnings %j', (finish, expected) => {
+  const lines = [...HEADER, `30,Hall,,,,04/01/2027,${finish}`, '61,1,40,50,51', '70,A,2d,04/01/2027,05/01/2027', ''];
+
+  expect(importLines(lines).warningCodes).toEqual(expected);
+});

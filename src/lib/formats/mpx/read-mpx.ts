@@ -64,6 +64,16 @@ function toStatusDate(date: StoredDate | undefined): StoredDate | undefined {
   return date?.endsWith('T23:59') ? `${removeTime(date)}T24:00` : date;
 }
 
+/**
+ * A file that was cut between records can show it: the project finishes after all of its tasks.
+ * A cut that removes only tasks with earlier finishes cannot be told from a shorter plan.
+ */
+function lacksLastTasks(tasks: DraftTask[], projectFinish: StoredDate | undefined): boolean {
+  const leaves = tasks.filter(({ outlineLevel }, index) => !(tasks[index + 1]?.outlineLevel > outlineLevel));
+  if (projectFinish === undefined || leaves.some(({ finish }) => finish === undefined)) return false;
+  return leaves.every(({ finish }) => removeTime(finish!) < removeTime(projectFinish));
+}
+
 export const readMpx: ProjectReader = function* (bytes, { encoding, dateOrder }) {
   const document = yield* parseMpxDocument(bytes, encoding);
   yield;
@@ -104,8 +114,9 @@ export const readMpx: ProjectReader = function* (bytes, { encoding, dateOrder })
   };
   const tasks = yield* mapInBatches(tasksWithoutCosts, completeTask);
 
-  const [title = '', , , , startText, , scheduleFrom, currentDateText] = document.getValues(RECORD.project);
+  const [title = '', , , , startText, finishText, scheduleFrom, currentDateText] = document.getValues(RECORD.project);
   if (Number(scheduleFrom) === 1) warnings.add('scheduled-from-finish');
+  if (!isOwnFile && lacksLastTasks(tasks, readers.readDate(finishText, 'Project'))) warnings.add('possibly-incomplete');
   return {
     name: restoreLineBreaks(title),
     start: readers.readDate(startText, 'Project'),

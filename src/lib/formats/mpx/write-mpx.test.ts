@@ -1,6 +1,6 @@
 import { buildBaselinedProject } from '@test/builders/baselined-project';
 import { buildProject } from '@test/builders/build-project';
-import { describeProject, reimportProject } from '@test/builders/file-exchange';
+import { describeProject, importContent, matchReason, reimportProject } from '@test/builders/file-exchange';
 
 import { getCosts } from '../../analysis/cost';
 import { runJobSync } from '../../jobs/job';
@@ -123,6 +123,9 @@ test.each([
   ['Prüfung €', 'ANSI'],
   ['План', 'RU'],
   ['基础施工', 'ZH'],
+  ['حفر', 'ANSI'],
+  ['디자인', 'ANSI'],
+  ['基礎の工事表', 'ANSI'],
 ])('the name %s is written in code page %s', (name, codePage) => {
   const project = buildProject({ tasks: { A: { name } } });
 
@@ -141,4 +144,11 @@ test('characters in no code page lose their accent or become a question mark', (
   const project = buildProject({ tasks: { A: { name: 'Wstęp 🚧' }, B: 1 } });
 
   expect(reimportProject(project, mpxWriter).project.tasks[0].name).toBe('Wstep ?');
+});
+
+test('a file that is cut between records is refused', () => {
+  const lines = writeLines(buildProject({ tasks: { A: 5, B: 1 } }));
+  const lastTaskIndex = lines.findLastIndex((line) => line.startsWith('70,'));
+
+  expect(() => importContent(`${lines.slice(0, lastTaskIndex).join('\r\n')}\r\n`)).toThrow(matchReason(/incomplete/));
 });

@@ -14,7 +14,15 @@ import { formatDecimal } from '../shared/format-decimal';
 import { listFormatLosses } from '../shared/losses/list-losses';
 import type { ProjectWriter } from '../shared/project-writer';
 import { formatDateTime, formatMoney, formatText, SEPARATOR, type MpxRow } from './format-mpx-values';
-import { MIN_UNIQUE_ID, PROGRAM_NAME, RECORD, RESOURCE_FIELDS, TASK_FIELDS, type ResourceField } from './mpx-fields';
+import {
+  COMMENT_KEY,
+  MIN_UNIQUE_ID,
+  PROGRAM_NAME,
+  RECORD,
+  RESOURCE_FIELDS,
+  TASK_FIELDS,
+  type ResourceField,
+} from './mpx-fields';
 import { MPX_CAPABILITIES, selectProjectCodePage } from './mpx-losses';
 import { buildCalendarRows, buildResourceCalendarRows, getCalendarNames } from './write-mpx-calendar';
 import { buildTaskRows, createWriteContext } from './write-mpx-task';
@@ -107,6 +115,7 @@ function* writeMpx(project: Project): Job<Uint8Array> {
   yield;
   const header = formatRows([
     ['MPX', PROGRAM_NAME, '4.0', codePage.name],
+    [RECORD.comment, COMMENT_KEY.encoding, codePage.label],
     // MPX has no names for text fields.
     ...context.textFields.map(({ field, customField }) => [RECORD.comment, field, formatText(customField.name)]),
     ...buildSettingsRows(project),
@@ -122,7 +131,8 @@ function* writeMpx(project: Project): Job<Uint8Array> {
   const taskLines = yield* mapInBatches(schedule.tasks, (node) =>
     codePage.encode(formatRows(buildTaskRows(context, node))),
   );
-  return concatenateBytes([codePage.encode(header)].concat(taskLines));
+  const footer = formatRows([[RECORD.comment, COMMENT_KEY.end]]);
+  return concatenateBytes([codePage.encode(header)].concat(taskLines, codePage.encode(footer)));
 }
 
 export const mpxWriter: ProjectWriter = {

@@ -327,3 +327,48 @@ test('another kind of Project XML is refused', () => {
     matchReason(/not a Microsoft Project plan/),
   );
 });
+
+describe('timephased work', () => {
+  const buildWork = (actualHours: number, remainingHours: number) => ({
+    Assignments: {
+      Assignment: {
+        TaskUID: 1,
+        ResourceUID: -65535,
+        TimephasedData: [
+          { Type: 2, Value: `PT${actualHours}H0M0S` },
+          { Type: 1, Value: `PT${remainingHours}H0M0S` },
+        ],
+      },
+    },
+  });
+
+  test.each([
+    [8, 0, 100],
+    [2, 6, 25],
+    [0, 8, 0],
+  ])('of %d actual and %d remaining hours gives %d% when no task has a percent', (actual, remaining, expected) => {
+    expect(importPlan([{}], buildWork(actual, remaining)).tasks[0].percentComplete).toBe(expected);
+  });
+
+  test('does not override a stated percent', () => {
+    expect(importPlan([{ PercentComplete: 50 }], buildWork(8, 0)).tasks[0].percentComplete).toBe(50);
+  });
+});
+
+test('a hyperlink is appended to the notes', () => {
+  const { tasks } = importPlan([{ Notes: 'See drawing', HyperlinkAddress: 'https://example.com/a' }]);
+
+  expect(tasks[0].notes).toBe('See drawing\n\nhttps://example.com/a');
+});
+
+test('the email address of a resource is reported as omitted', () => {
+  const Resources = { Resource: { UID: 1, Name: 'Crew', EmailAddress: 'crew@example.com' } };
+
+  expect(importPlan([], { Resources }).warningCodes).toEqual(['resource-details']);
+});
+
+test('a task keeps an overlong name in its notes', () => {
+  const name = 'x'.repeat(300);
+
+  expect(importPlan([{ Name: name }]).tasks[0].notes).toBe(name);
+});

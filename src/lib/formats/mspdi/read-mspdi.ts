@@ -14,6 +14,7 @@ import { getDate } from './mspdi-values';
 import { readCalendar } from './read-calendar';
 import { ASSIGNMENT_ELEMENTS, readAssignment, readResource } from './read-resources';
 import { readTask, TASK_ELEMENTS, type TaskContext } from './read-task';
+import { addTimephasedProgress } from './timephased-progress';
 
 const RECORD_NAMES = ['Calendar', 'Task', 'Resource', 'Assignment'] as const;
 
@@ -63,6 +64,7 @@ function* readRecords(text: string): Job<ProjectRecords> {
 
   const minutesPerDay = resolveMinutesPerDay(getNumber(root, 'MinutesPerDay'));
   const taskContext = { minutesPerDay, lookupValues: readLookupValues(root) };
+  const tasks = yield* mapRecords(records.Task, (element) => readTask(element, taskContext), TASK_ELEMENTS);
   return {
     title: getText(root, 'Title'),
     name: getText(root, 'Name'),
@@ -76,7 +78,7 @@ function* readRecords(text: string): Job<ProjectRecords> {
     areActualCostsEntered: getBoolean(root, 'EditableActualCosts'),
     customFields: readCustomFields(root),
     calendars: yield* mapRecords(records.Calendar, readCalendar),
-    tasks: yield* mapRecords(records.Task, (element) => readTask(element, taskContext), TASK_ELEMENTS),
+    tasks: yield* addTimephasedProgress(tasks, records.Assignment, minutesPerDay),
     resources: yield* mapRecords(records.Resource, readResource),
     assignments: yield* mapRecords(
       records.Assignment,

@@ -17,6 +17,7 @@ export function readResource(element: XmlElement): ResourceRecord {
     hasSeveralRates: new Set(rates.map((rate) => getNumber(rate, 'StandardRate')).filter(Boolean)).size > 1,
     costPerUse: getCost(element, 'CostPerUse') ?? getCost(rates[0], 'CostPerUse'),
     materialLabel: getText(element, 'MaterialLabel'),
+    hasDetails: (getText(element, 'Notes') ?? getText(element, 'EmailAddress')) !== undefined,
     calendarUid: getNumber(element, 'CalendarUID'),
   };
 }

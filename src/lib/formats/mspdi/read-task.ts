@@ -1,3 +1,4 @@
+import { joinNotes } from '../shared/draft';
 import { TENTHS_PER_MINUTE, toLag } from '../shared/microsoft-project/codes';
 import { parseIsoDuration } from '../shared/microsoft-project/iso-duration';
 import type { BaselineRecord, CustomValueRecord, LinkRecord, TaskRecord } from '../shared/microsoft-project/records';
@@ -17,7 +18,7 @@ export const TASK_ELEMENTS = `Task PredecessorLink Baseline ExtendedAttribute Ou
   Milestone Manual Active ExternalTask IsSubproject ManualStart ManualFinish CalendarUID
   IgnoreResourceCalendar ConstraintType ConstraintDate Deadline LevelingDelay
   PercentComplete ActualStart ActualFinish RemainingDuration Stop Resume FixedCost
-  ActualCost Notes`.split(/\s+/);
+  ActualCost Notes HyperlinkAddress`.split(/\s+/);
 
 function readLinks(element: XmlElement): LinkRecord[] {
   return getChildren(element, 'PredecessorLink').flatMap((link) => {
@@ -88,7 +89,7 @@ export function readTask(element: XmlElement, context: TaskContext): TaskRecord 
     fixedCost: getCost(element, 'FixedCost'),
     cost: getCost(element, 'Cost'),
     actualCost: getCost(element, 'ActualCost'),
-    notes: getText(element, 'Notes'),
+    notes: joinNotes(getText(element, 'Notes'), getText(element, 'HyperlinkAddress')),
     links: readLinks(element),
     baselines: getChildren(element, 'Baseline').map((baseline) => readBaseline(baseline, context)),
     customValues: readCustomValues(element, context),

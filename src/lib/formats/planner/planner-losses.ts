@@ -112,7 +112,6 @@ export const PLANNER_CAPABILITIES: FormatCapabilities = {
       detail: 'Planner does not add it to its own totals. Ganttfold does',
       findSubjects: findTasksByIndex((project, index) => getEfforts(project)[index].price !== 0),
     },
-    'cost-per-use': { ...FEATURE_LOSSES['cost-per-use'], detail: 'The cost is kept in the price of each task' },
     'material-resources': describeOmission(
       'material unit',
       'Planner charges a material by the hour, so its cost differs there',

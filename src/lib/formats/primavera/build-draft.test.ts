@@ -165,3 +165,12 @@ test.each([
 ])('the note %j becomes %j', (task_memo, expectedNotes) => {
   expect(readTask({}, { TASKMEMO: [{ task_id: 1, task_memo }] }).notes).toBe(expectedNotes);
 });
+
+test('the steps of an activity become a checklist in its notes', () => {
+  const TASKPROC = [
+    { task_id: 1, seq_num: 2, proc_name: 'Pour', complete_flag: 'N' },
+    { task_id: 1, seq_num: 1, proc_name: 'Form', complete_flag: 'Y' },
+  ];
+
+  expect(readTask({}, { TASKPROC }).notes).toBe('Steps\n[x] Form\n[ ] Pour');
+});

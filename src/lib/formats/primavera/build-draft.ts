@@ -2,10 +2,17 @@ import { mapInBatches, type Job } from '../../jobs/job';
 import { LIMITS } from '../../model/limits';
 import { findCountViolation } from '../../model/project-limits';
 import type { StoredDate } from '../../model/types';
-import type { DraftAssignment, DraftBaselineEntry, DraftResource, DraftTask, ProjectDraft } from '../shared/draft';
+import {
+  joinNotes,
+  type DraftAssignment,
+  type DraftBaselineEntry,
+  type DraftResource,
+  type DraftTask,
+  type ProjectDraft,
+} from '../shared/draft';
 import { refuseViolation } from '../shared/unreadable-file-error';
 import { readActivity } from './p6-activities';
-import { createNoteReader, readCustomValues } from './p6-annotations';
+import { createNoteReader, createStepReader, readCustomValues } from './p6-annotations';
 import { findMostUsedCalendarId, getHoursPerDay, readCalendars } from './p6-calendars';
 import { getStoredDates } from './p6-dates';
 import { isIgnoringExternalLinks, isLongestPath, isProgressOverride, parseLagCalendar } from './p6-keywords';
@@ -51,12 +58,6 @@ function findTasksWithResourceCalendars(resources: DraftResource[], assignments:
   return new Set(assignments.filter(({ resourceKey }) => resourceKeys.has(resourceKey)).map(({ taskKey }) => taskKey));
 }
 
-function reportUnusedFeatures({ steps }: P6File, { project, activities }: P6Plan, warnings: P6Warnings): void {
-  if (project.criticalFloatHours || isLongestPath(project.criticalPathType)) warnings.add('critical-definition');
-  const activityIds = new Set(steps.map(({ activityId }) => activityId));
-  for (const { id, name } of activities) if (activityIds.has(id)) warnings.add('activity-steps', name);
-}
-
 /** Maps the project `projectKey` of `file`, by default its largest, to a draft. */
 export function* buildDraft(file: P6File, projectKey: string | undefined, warnings: P6Warnings): Job<ProjectDraft> {
   const allPlans = listPlans(file);
@@ -91,6 +92,7 @@ export function* buildDraft(file: P6File, projectKey: string | undefined, warnin
   const baselineEntriesByCode = readBaselineEntries(baselinePlans, costs, hoursPerDay);
   const readActivityNotes = createNoteReader(file, file.activityNotes);
   const readWbsNotes = createNoteReader(file, file.wbsNotes);
+  const readSteps = createStepReader(file);
   const activityContext = { hoursPerDay, dataDate: project.dataDate, warnings };
 
   function readRow(row: OutlineRow): DraftTask {
@@ -115,13 +117,13 @@ export function* buildDraft(file: P6File, projectKey: string | undefined, warnin
       calendarId: usesResourceCalendars ? undefined : task.calendarId,
       totalCost: costs.get(id)?.totalCost,
       actualFixedCost: costs.get(id)?.actualFixedCost || undefined,
-      notes: readActivityNotes(id),
+      notes: joinNotes(readActivityNotes(id), readSteps(id)),
       customValues: valuesByActivityId.get(id),
       baselineEntries: baselineEntriesByCode.get(code),
     });
   }
   const tasks = yield* mapInBatches(rows, readRow);
-  reportUnusedFeatures(file, plan, warnings);
+  if (project.criticalFloatHours || isLongestPath(project.criticalPathType)) warnings.add('critical-definition');
 
   return {
     name: plan.name,

@@ -71,3 +71,17 @@ export function createNoteReader(
       .map(({ topic, text }) => (topic === undefined ? text : `${topic}\n${text}`))
       .join('\n\n');
 }
+
+const TRUE_FLAG = /^(?:Y|1|true)$/i;
+
+/** Returns a function from the ID of an activity to its steps as a checklist. */
+export function createStepReader({ steps }: P6File): (activityId: string | undefined) => string | undefined {
+  const orderedSteps = [...steps].sort((first, second) => (first.sequence ?? 0) - (second.sequence ?? 0));
+  const stepGroups = groupBy(orderedSteps, ({ activityId }) => activityId);
+  return (activityId) => {
+    const lines = stepGroups
+      .get(activityId)
+      ?.map(({ name = '', isCompleted = '' }) => `${TRUE_FLAG.test(isCompleted) ? '[x]' : '[ ]'} ${name}`);
+    return lines && ['Steps', ...lines].join('\n');
+  };
+}

@@ -247,6 +247,11 @@ export const P6_SCHEMA = {
   steps: {
     table: 'TASKPROC',
     element: 'ActivityStep',
-    fields: { activityId: ['text', 'task_id', 'ActivityObjectId'] },
+    fields: {
+      activityId: ['text', 'task_id', 'ActivityObjectId'],
+      sequence: ['number', 'seq_num', 'SequenceNumber'],
+      name: ['text', 'proc_name', 'Name'],
+      isCompleted: ['text', 'complete_flag', 'IsCompleted'],
+    },
   },
 } as const satisfies Record<string, RecordSchema>;

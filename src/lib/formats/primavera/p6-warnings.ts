@@ -24,7 +24,6 @@ const P6_WARNINGS = {
     'given an expected finish',
     'Its days left now stay the same when its start moves',
   ),
-  'activity-steps': describeCount('task', 'divided into steps', 'The steps were left out, and the progress is kept'),
   'role-assignment': describeCount('task', 'assigned to a role', 'The role was left out, and its cost is in the price'),
   'several-rates': describeCount(
     'resource',

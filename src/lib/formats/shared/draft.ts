@@ -184,3 +184,8 @@ export interface ProjectDraft {
   /** Set by the formats whose files can hold several projects. */
   projectSelection?: ProjectSelection;
 }
+
+/** Joins the `texts` that are not empty as paragraphs of one note. */
+export function joinNotes(...texts: (string | undefined)[]): string {
+  return texts.filter(Boolean).join('\n\n');
+}

@@ -3,7 +3,11 @@ import { describeCount, type WarningText } from './warning-collector';
 
 export const REPAIR_WARNINGS = {
   'missing-name': describeCount('name', 'missing', 'Listed as “Untitled”'),
-  'long-name': describeCount('name', 'too long', `Cut to ${LIMITS.nameLength} characters`),
+  'long-name': describeCount(
+    'name',
+    'too long',
+    `Cut to ${LIMITS.nameLength} characters. A task has its full name in its notes`,
+  ),
   'duplicate-id': describeCount('ID', 'used more than once', 'Links and assignments go to the first use'),
   'outline-gap': describeCount('task', 'indented too far', 'Now directly under the task above'),
   'invalid-date': describeCount('date', 'not valid', 'Left out of the project'),

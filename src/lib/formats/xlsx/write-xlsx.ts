@@ -1,4 +1,5 @@
 import { mapJobs, type Job } from '../../jobs/job';
+import { formatLimit } from '../../model/limits';
 import type { Project } from '../../model/types';
 import { formatCount } from '../../text/quantities';
 import { listFormatLosses, type FormatCapabilities } from '../shared/losses/list-losses';
@@ -37,19 +38,12 @@ function findOverlongTasks(project: Project): string[] {
 }
 
 const XLSX_CAPABILITIES: FormatCapabilities = {
-  supportedFeatures: [
-    ...TABLE_CAPABILITIES.supportedFeatures,
-    'unassigned-resources',
-    'max-units',
-    'cost-per-use',
-    'own-labor',
-    'resource-ids',
-  ],
+  supportedFeatures: [...TABLE_CAPABILITIES.supportedFeatures, 'unassigned-resources', 'own-labor', 'resource-ids'],
   otherLosses: {
     ...TABLE_CAPABILITIES.otherLosses,
     'long-cells': {
       getMessage: (count) => `Shortens the notes or links of ${formatCount(count, 'task')}`,
-      detail: 'A cell holds up to 32,767 characters',
+      detail: `A cell holds up to ${formatLimit(MAX_CELL_LENGTH)} characters`,
       findSubjects: findOverlongTasks,
     },
   },

@@ -39,7 +39,7 @@ export const RESOURCE_LOSSES = {
   'cost-per-use': describePartOmission(
     'the cost per use',
     'resource',
-    'The plan costs less in the file',
+    'The cost is kept in the price of each task',
     findResources(({ costPerUse }) => costPerUse > 0),
   ),
   'resource-calendars': describePartOmission(

@@ -22,6 +22,7 @@ function buildResource(record: ResourceRecord, { minutesPerDay, calendars, warni
   const type = RESOURCE_TYPE_CODES[record.type ?? -1] ?? 'work';
   const isDailyRate = type === 'work' && standardRate > 0 && record.standardRateFormat === RATE_FORMAT.perDay;
   if (record.hasSeveralRates) warnings.add('rate-table', name);
+  if (record.hasDetails) warnings.add('resource-details', name);
   return {
     key: String(record.uid),
     name,

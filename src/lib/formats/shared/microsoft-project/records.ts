@@ -133,6 +133,8 @@ export interface ResourceRecord {
   standardRateFormat?: number;
   /** Whether its rate tables hold more than one rate. */
   hasSeveralRates?: boolean;
+  /** Whether it has notes or an email address. */
+  hasDetails?: boolean;
   costPerUse?: number;
   materialLabel?: string;
   calendarUid?: number;

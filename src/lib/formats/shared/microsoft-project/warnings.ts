@@ -13,6 +13,7 @@ export const MICROSOFT_PROJECT_WARNINGS = {
     'paid at several rates',
     'The standard rate is used, and each task’s price makes up the difference',
   ),
+  'resource-details': READER_WARNINGS['resource-details'],
   'scheduled-from-finish': READER_WARNINGS['scheduled-from-finish'],
 } satisfies Record<string, WarningText>;
 

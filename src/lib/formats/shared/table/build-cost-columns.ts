@@ -30,7 +30,15 @@ function formatRate({ type, stdRate, rateUnit }: Resource, currency: string): st
   return stdRate > 0 || isDaily ? `${toMajorUnits(stdRate, currency)}${isDaily ? '/d' : ''}` : undefined;
 }
 
-/** `isOnlyTable` adds the rates and work, which a workbook has in sheets of their own. */
+function formatCostPerUse({ costPerUse }: Resource, currency: string): string | undefined {
+  return costPerUse > 0 ? String(toMajorUnits(costPerUse, currency)) : undefined;
+}
+
+function formatMaxUnits({ type, maxUnits }: Resource): string | undefined {
+  return type === 'work' && maxUnits !== 1 ? formatPercent(maxUnits) : undefined;
+}
+
+/** `isOnlyTable` adds the details of resources and assignments, which a workbook has in sheets of their own. */
 export function listResourceColumns(project: Project, isOnlyTable: boolean): TaskColumn[] {
   const { currency } = project;
 
@@ -60,6 +68,12 @@ export function listResourceColumns(project: Project, isOnlyTable: boolean): Tas
       width: 28,
       getCell: (node) => formatAssignments(node, (resource) => formatRate(resource, currency), true),
     },
+    {
+      header: `Resource Cost Per Use (${currency})`,
+      width: 28,
+      getCell: (node) => formatAssignments(node, (resource) => formatCostPerUse(resource, currency), true),
+    },
+    { header: 'Resource Availability', width: 28, getCell: (node) => formatAssignments(node, formatMaxUnits, true) },
     {
       header: 'Resource Work (hours)',
       width: 28,

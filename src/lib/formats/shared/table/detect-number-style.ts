@@ -39,7 +39,9 @@ export function getMoneyFactor(header: string): number {
 
 /** Returns the ISO 4217 code that a header such as "Cost (EUR)" states, or that a symbol or a cell format implies. */
 export function detectCurrency(table: Table<TableField>): string | undefined {
-  const headerText = [...MONEY_FIELDS, 'resourceRates' as const].map((field) => getHeader(table, field)).join(' ');
+  const headerText = [...MONEY_FIELDS, ...(['resourceRates', 'resourceCostsPerUse'] as const)]
+    .map((field) => getHeader(table, field))
+    .join(' ');
   const text = headerText + sampleTexts(table, MONEY_FIELDS).join(' ');
   const codeMatch = CURRENCY_CODE.exec(headerText);
   const formatSymbols = MONEY_FIELDS.map((field) => table.sheet.currencySymbols?.[table.columnIndexes[field] ?? -1]);

@@ -30,6 +30,34 @@ interface TypedAmount {
 
 const WORK_AMOUNT = /^[\d.,\s]+%?$/;
 
+/** A column that lists one detail of each resource, such as `Ann[40/h]; Bob[35/h]`. */
+interface ResourceDetailColumn {
+  field: TableField;
+  /** The first value in the file sets it. */
+  property: keyof DraftResource;
+  parseDetails(text: string, style: CellStyle): Partial<DraftResource> | null;
+}
+
+const RESOURCE_DETAIL_COLUMNS: ResourceDetailColumn[] = [
+  { field: 'resourceRates', property: 'stdRate', parseDetails: parseRateCell },
+  {
+    field: 'resourceCostsPerUse',
+    property: 'costPerUse',
+    parseDetails(text, style) {
+      const costPerUse = parseMoneyCell(text, style);
+      return costPerUse === null ? null : { costPerUse };
+    },
+  },
+  {
+    field: 'resourceMaxUnits',
+    property: 'maxUnits',
+    parseDetails(text, style) {
+      const maxUnits = parseUnitsCell(text, style);
+      return maxUnits === null ? null : { maxUnits };
+    },
+  },
+];
+
 /** Parses "50%" or "0.5" as work, "12 kg" as material and "$200" as a cost. */
 function parseTypedAmount(text: string, style: CellStyle): TypedAmount | null {
   const material = splitMaterialAmount(text);
@@ -148,11 +176,15 @@ export function* readResourceColumns(
         ...typedAmount?.amount,
       });
     });
-    for (const { name, amount = '' } of readList(row, 'resourceRates')) {
-      const resource = registry.findByName(name);
-      const rate = parseRateCell(amount, style);
-      if (resource === undefined || rate === null) reportCell('invalid-cell', row, 'resourceRates', name);
-      else if (resource.stdRate === undefined) Object.assign(resource, rate);
+    for (const { field, property, parseDetails } of RESOURCE_DETAIL_COLUMNS) {
+      for (const { name, amount = '' } of readList(row, field)) {
+        const resource = registry.findByName(name);
+        const details = parseDetails(amount, style);
+        if (resource === undefined || details === null) reportCell('invalid-cell', row, field, name);
+        else if (resource[property] === undefined) {
+          Object.assign(resource, details);
+        }
+      }
     }
   });
   return assignments;

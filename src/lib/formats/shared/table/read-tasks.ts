@@ -134,13 +134,16 @@ export function* readTasks(table: Table<TableField>, sources: TaskSources, conte
     const from = toDraftDate(dates.remainingFrom, style);
     const remainingFraction =
       remainingDays !== undefined && timing.durationDays ? remainingDays / timing.durationDays : undefined;
+    const kind = readKind(row);
+    // The percent of a spanning task with no actual start is calculated, as that of a summary is.
+    const isPercentCalculated = isSummary || (kind.spanKind !== undefined && dates.actualStart === undefined);
     const notes = getCell(table, row, 'notes');
     return {
       key: getTaskKey(rowIndex),
       name: row.name,
       outlineLevel: level,
       ...readIdentifiers(row),
-      ...readKind(row),
+      ...kind,
       ...timing,
       ...readConstraints(row, dates),
       areDatesUncertain: dates.isUncertain,
@@ -150,7 +153,7 @@ export function* readTasks(table: Table<TableField>, sources: TaskSources, conte
       ignoresResourceCalendars: readValue(row, 'ignoresResourceCalendars', parseBooleanCell),
       deadline: toDraftDate(dates.deadline, style),
       levelingDelayDays: readValue(row, 'levelingDelay', parseLevelingDelay)?.value,
-      percentComplete: isSummary ? undefined : readProgress(row, dates, remainingFraction),
+      percentComplete: isPercentCalculated ? undefined : readProgress(row, dates, remainingFraction),
       actualStart: toDraftDate(dates.actualStart, style),
       actualFinish: toDraftDate(dates.actualFinish, style),
       remainingWork: remainingDays === undefined || from === undefined ? undefined : { days: remainingDays, from },

@@ -38,6 +38,8 @@ export const TABLE_FIELD_LABELS = {
   resources: 'Resources',
   resourceLoads: 'Resource loads',
   resourceRates: 'Resource rates',
+  resourceCostsPerUse: 'Resource cost per use',
+  resourceMaxUnits: 'Resource availability',
   resourceWork: 'Resource work',
   cost: 'Cost',
   actualCost: 'Actual cost',

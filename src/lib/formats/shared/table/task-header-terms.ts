@@ -163,6 +163,8 @@ export const TASK_HEADER_TERMS: HeaderTerms<TableField> = [
   ],
   ['resourceLoads', 'Assignments'],
   ['resourceRates', 'Resource rates'],
+  ['resourceCostsPerUse', 'Resource cost per use'],
+  ['resourceMaxUnits', 'Resource availability'],
   ['resourceWork', 'Resource work'],
   ['price', 'Task price'],
   ['actualPrice', 'Actual task price'],

@@ -1,7 +1,7 @@
 import { XMLParser, XMLValidator } from 'fast-xml-parser';
 
 import type { Job } from '../../../jobs/job';
-import { LIMITS } from '../../../model/limits';
+import { formatLimit, LIMITS } from '../../../model/limits';
 import { decodeInChunks, peekText } from '../text-codec';
 import { UnreadableFileError } from '../unreadable-file-error';
 import { ATTRIBUTE_PREFIX, getChild, getChildren, type XmlElement } from './xml-element';
@@ -41,7 +41,7 @@ export function createDamagedXmlError(): UnreadableFileError {
 
 export function createOversizedXmlError(): UnreadableFileError {
   return new UnreadableFileError(
-    'It holds far more data than a plan of 20,000 tasks and 100,000 links, which is the limit.',
+    `It holds far more data than a plan of ${formatLimit(LIMITS.taskCount)} tasks and ${formatLimit(LIMITS.dependencyCount)} links, which is the limit.`,
   );
 }
 
