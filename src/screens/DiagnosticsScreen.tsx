@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { DeferredContent } from '@/components/common/DeferredContent';
 import { PageTitle } from '@/components/common/PageTitle';
 import { Screen } from '@/components/common/Screen';
 import { Segments } from '@/components/common/Segments';
@@ -64,7 +65,9 @@ export function DiagnosticsScreen(): ReactNode {
           message="Once the plan has tasks, loops, date conflicts and overloads are listed here."
         />
       ) : (
-        <DiagnosticsBody />
+        <DeferredContent>
+          <DiagnosticsBody />
+        </DeferredContent>
       )}
     </Screen>
   );

@@ -1,11 +1,12 @@
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useHasMounted } from '@/components/common/DeferredContent';
 import { IconButton } from '@/components/common/IconButton';
 import { Screen } from '@/components/common/Screen';
 import { UndoButtons } from '@/components/common/UndoButtons';
 import { ColorLegend } from '@/components/gantt/ColorLegend';
-import { useFollowBars, useFollowSelection } from '@/components/gantt/follow-hooks';
+import { useFollowBars, useFollowQuery, useFollowSelection } from '@/components/gantt/follow-hooks';
 import { GanttChart } from '@/components/gantt/GanttChart';
 import { NoResultsState, EmptyPlanState } from '@/components/gantt/GanttEmptyStates';
 import { GanttFocusEffects } from '@/components/gantt/GanttFocusEffects';
@@ -14,7 +15,7 @@ import { GanttToolbar } from '@/components/gantt/toolbar/GanttToolbar';
 import { QueryChips } from '@/components/gantt/toolbar/QueryChips';
 import { SearchHeader } from '@/components/gantt/toolbar/SearchHeader';
 import { useGantt } from '@/components/gantt/use-gantt';
-import { useStableCallback } from '@/components/gantt/use-stable-callback';
+import { useStableCallback } from '@/components/common/use-stable-callback';
 import { ProjectHeader } from '@/components/navigation/ProjectHeader';
 import { TaskComposer } from '@/components/task-actions/TaskComposer';
 import { spacing } from '@/theme';
@@ -38,9 +39,9 @@ export function GanttScreen(): ReactNode {
 
   useFollowBars(gantt);
   useFollowSelection(gantt);
+  const scrollResetCount = useFollowQuery(gantt);
 
-  // The chart mounts after the first frame, in a render that yields to touches.
-  const isChartMounted = useDeferredValue(true, false);
+  const isChartMounted = useHasMounted();
   const hasTasks = project.tasks.length > 0;
   // The keyboard needs the footer's height.
   const hasFooter = isChartMounted && rows.rowList.rows.length > 0 && !isComposing && !isSearchOpen;
@@ -63,7 +64,11 @@ export function GanttScreen(): ReactNode {
       return <EmptyPlanState onAddTask={isComposing ? undefined : startComposing} />;
     }
     if (rows.rowList.rows.length === 0) return <NoResultsState />;
-    return isChartMounted && <GanttChart gantt={gantt} onDockHeightChange={setDockHeight} />;
+    return (
+      isChartMounted && (
+        <GanttChart gantt={gantt} scrollResetCount={scrollResetCount} onDockHeightChange={setDockHeight} />
+      )
+    );
   }
 
   return (

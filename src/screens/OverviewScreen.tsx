@@ -1,14 +1,15 @@
 import { useFocusEffect } from 'expo-router';
-import { startTransition, useCallback, useState, type ReactNode } from 'react';
+import { startTransition, useCallback, useDeferredValue, useState, type ReactNode } from 'react';
 
 import { Screen } from '@/components/common/Screen';
 import { ProjectHeader } from '@/components/navigation/ProjectHeader';
 import { AgendaList } from '@/components/overview/AgendaList';
 import { NoTasksState } from '@/components/overview/NoTasksState';
-import { useProject } from '@/state/project-context';
+import { ProjectContext, useProject } from '@/state/project-context';
 
 export function OverviewScreen(): ReactNode {
-  const { tasks } = useProject();
+  // The agenda and the figures analyze the whole plan, so they follow an edit in a render that yields to touches.
+  const project = useDeferredValue(useProject());
   // A link to another screen mounts this one hidden beneath it, where a list has no height and would render every row.
   const [hasBeenFocused, setHasBeenFocused] = useState(false);
   // The list measures its rows in one long commit, which the transition separates from that of the navigators.
@@ -16,13 +17,13 @@ export function OverviewScreen(): ReactNode {
 
   return (
     <Screen isTab header={<ProjectHeader />}>
-      {tasks.length === 0 ? (
+      {project.tasks.length === 0 ? (
         <NoTasksState
           icon="today-outline"
           message="Plan the work first. Today’s tasks, milestones and the project’s health then show here."
         />
       ) : (
-        hasBeenFocused && <AgendaList />
+        <ProjectContext value={project}>{hasBeenFocused && <AgendaList />}</ProjectContext>
       )}
     </Screen>
   );

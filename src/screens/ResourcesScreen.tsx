@@ -3,6 +3,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { MenuItem } from '@/components/common/MenuSheet';
+import { DeferredContent } from '@/components/common/DeferredContent';
 import { Screen } from '@/components/common/Screen';
 import { Segments } from '@/components/common/Segments';
 import { UndoButtons } from '@/components/common/UndoButtons';
@@ -71,11 +72,18 @@ export function ResourcesScreen(): ReactNode {
     <Screen isTab isFullWidth={isLoad} header={header}>
       {!isPhoneLandscape && viewControl}
       <ObsoleteDelaysRow />
-      {isLoad ? (
-        <LoadView options={loadOptions} onChangeOptions={setLoadOptions} openCell={openCell} onOpenCell={setOpenCell} />
-      ) : (
-        <ResourceList />
-      )}
+      <DeferredContent key={isLoad ? 'load' : 'list'}>
+        {isLoad ? (
+          <LoadView
+            options={loadOptions}
+            onChangeOptions={setLoadOptions}
+            openCell={openCell}
+            onOpenCell={setOpenCell}
+          />
+        ) : (
+          <ResourceList />
+        )}
+      </DeferredContent>
     </Screen>
   );
 }

@@ -28,18 +28,19 @@ import { useChartGestures } from './gestures/use-chart-gestures';
 import { useLinkDrag } from './gestures/use-link-drag';
 import { useRowDrag } from './gestures/use-row-drag';
 import type { Gantt } from './use-gantt';
-import { useStableCallback } from './use-stable-callback';
+import { useStableCallback } from '../common/use-stable-callback';
 
 /** The sticky header does not fit in a narrower name column. */
 const MIN_INLINE_PATH_WIDTH = 180;
 
 interface GanttChartProps {
   gantt: Gantt;
+  scrollResetCount: number;
   onDockHeightChange(height: number): void;
 }
 
 /** The task list beside its bars, under a fixed date header. */
-export function GanttChart({ gantt, onDockHeightChange }: GanttChartProps): ReactNode {
+export function GanttChart({ gantt, scrollResetCount, onDockHeightChange }: GanttChartProps): ReactNode {
   const styles = useStyles();
   const format = useDisplayFormat();
   const today = useToday();
@@ -81,7 +82,10 @@ export function GanttChart({ gantt, onDockHeightChange }: GanttChartProps): Reac
   // Each impact is a reschedule, so a fast drag in a large plan skips the days that it passes.
   const deferredDrag = useDeferredValue(drag);
   const impactDrag = drag && (deferredDrag ?? drag);
-  const impact = useMemo(() => impactDrag && getDragImpact(project, impactDrag, format), [project, impactDrag, format]);
+  const impact = useMemo(
+    () => impactDrag && getDragImpact(shown.project, impactDrag, format),
+    [shown.project, impactDrag, format],
+  );
 
   const hasHeadings = rowList.rows.some((row) => row.kind === 'group' || row.depth > 0);
   // In a short window, the sticky header shares the row of the dates.
@@ -125,6 +129,7 @@ export function GanttChart({ gantt, onDockHeightChange }: GanttChartProps): Reac
           rowIndex={shown.rowIndex}
           scrollViewRef={rowScroll.scrollViewRef}
           position={rowScroll.position}
+          scrollResetCount={scrollResetCount}
           visibleRowCount={rowScroll.visibleRowCount}
           contentHeight={rowScroll.contentHeight}
           statusLineDay={statusLineDay}

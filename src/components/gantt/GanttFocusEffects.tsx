@@ -1,4 +1,4 @@
-import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
+import { useIsFocused, useLocalSearchParams, useNavigation } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
 import { useBackHandler } from '../common/use-back-handler';
@@ -23,12 +23,13 @@ export function GanttFocusEffects({ gantt, toastClearance }: GanttFocusEffectsPr
 function useRouteTask(gantt: Gantt): void {
   const { taskId } = useLocalSearchParams<{ taskId?: string }>();
   const isFocused = useIsFocused();
+  const navigation = useNavigation<{ setParams(params: { taskId: undefined }): void }>();
 
   const showTask = useEffectEvent(gantt.selection.showTask);
   useEffect(() => {
     if (!isFocused || !taskId) return;
     showTask(taskId);
     // Clearing the parameter lets a later navigation request the same task again.
-    router.setParams({ taskId: undefined });
-  }, [isFocused, taskId]);
+    navigation.setParams({ taskId: undefined });
+  }, [isFocused, taskId, navigation]);
 }

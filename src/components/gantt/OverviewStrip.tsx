@@ -19,7 +19,7 @@ import { AppText } from '../common/AppText';
 import { createThemedStyles, useColors } from '../common/theme-context';
 import { showWorkOnDay } from './chart-navigation';
 import type { Gantt } from './use-gantt';
-import { useStableCallback } from './use-stable-callback';
+import { useStableCallback } from '../common/use-stable-callback';
 
 const TRACK_HEIGHT = 34;
 const TRACK_PADDING = 4;

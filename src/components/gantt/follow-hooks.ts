@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
 
 import { NO_ROW } from '@/lib/gantt/rows';
 
@@ -8,9 +8,8 @@ import type { Gantt } from './use-gantt';
 /** A scroll has ended when it sends no event for this long. */
 const SCROLL_END_DELAY_MS = 180;
 
-/** Pans the chart to the bars of the visible rows when a scroll or a new query leaves none of them in view. */
+/** Pans the chart to the bars of the visible rows when a scroll leaves none of them in view. */
 export function useFollowBars(gantt: Gantt): void {
-  const { rows, selection } = gantt;
   const { position } = gantt.rowScroll;
   const panToBars = useEffectEvent(() => panToVisibleBars(gantt));
 
@@ -27,16 +26,29 @@ export function useFollowBars(gantt: Gantt): void {
       clearTimeout(timeout);
     };
   }, [position]);
+}
 
-  const showFirstRows = useEffectEvent(() => {
-    if (selection.rowIndex === NO_ROW) showRowsFrom(gantt, 0);
+/**
+ * Scrolls to the first rows of a new query, unless a row is selected. Returns the number of such resets, which exceeds
+ * `ScrollPosition.resetCount` in the render before each.
+ */
+export function useFollowQuery(gantt: Gantt): number {
+  const queryKey = JSON.stringify({ ...gantt.rows.query, collapsedGroupKeys: null });
+  const [previousQueryKey, setPreviousQueryKey] = useState(queryKey);
+  const [resetCount, setResetCount] = useState(0);
+  if (queryKey !== previousQueryKey) {
+    setPreviousQueryKey(queryKey);
+    if (gantt.selection.rowIndex === NO_ROW) setResetCount(resetCount + 1);
+  }
+
+  const resetScroll = useEffectEvent(() => {
+    const { position } = gantt.rowScroll;
+    if (position.getState().resetCount === resetCount) return;
+    showRowsFrom(gantt, 0);
+    position.setState({ resetCount });
   });
-  const queryKey = JSON.stringify({ ...rows.query, collapsedGroupKeys: null });
-  const shownQueryKeyRef = useRef(queryKey);
-  useEffect(() => {
-    if (queryKey !== shownQueryKeyRef.current) showFirstRows();
-    shownQueryKeyRef.current = queryKey;
-  }, [queryKey]);
+  useLayoutEffect(() => resetScroll(), [resetCount]);
+  return resetCount;
 }
 
 /** Keeps the selected row and its bar in view as the selection, the plan and the query change. */

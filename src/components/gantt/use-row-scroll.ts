@@ -21,6 +21,8 @@ export interface ScrollPosition {
   /** The offset that the app last scrolled to. It differs from `offset` after a scroll by the user. */
   requestedOffset: number;
   isDragging: boolean;
+  /** How many times a new query has scrolled the list to its top. */
+  resetCount: number;
 }
 
 /** The vertical position of the list of rows. */
@@ -57,7 +59,7 @@ export function useRowScroll({ panes, rowCount, dockHeight, initialTopRowIndex }
   const scrollViewRef = useRef<ScrollView>(null);
   const [position] = useState(() => {
     const offset = initialTopRowIndex * rowHeight;
-    return createStore<ScrollPosition>(() => ({ offset, requestedOffset: offset, isDragging: false }));
+    return createStore<ScrollPosition>(() => ({ offset, requestedOffset: offset, isDragging: false, resetCount: 0 }));
   });
   const [measuredHeight, setMeasuredHeight] = useState<number | null>(null);
   const listHeight = measuredHeight ?? panes.estimatedListHeight;

@@ -62,7 +62,7 @@ export function useViewport(project: Project, panes: Panes, initialScrollDay: nu
   const today = useToday();
   const referenceDay = toEpochDay(getReferenceDate(project, today));
   const statusLineDay = getStatusLineDay(project, today);
-  const span = getScheduleSpan(getSchedule(project));
+  const span = useMemo(() => getScheduleSpan(getSchedule(project)), [project]);
 
   const [fitDayWidth, setFitDayWidth] = useState<number | null>(null);
   const dayWidth = fitDayWidth ?? DAY_WIDTHS[storedZoom];

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { filterAgenda, getAgenda, getPeriodLastDay, type AgendaPeriod } from '@/lib/analysis/agenda';
@@ -7,9 +7,10 @@ import { toEpochDay } from '@/lib/calendar/epoch-day';
 import { findResource } from '@/lib/model/assignment-index';
 import { getReferenceDate } from '@/lib/schedule/reference-date';
 import { useDisplayFormat, useSettings, useToday } from '@/state/hooks';
-import { ProjectContext, useProject } from '@/state/project-context';
+import { useProject } from '@/state/project-context';
 import { spacing } from '@/theme';
 
+import { useHasMounted } from '../common/DeferredContent';
 import { Segments } from '../common/Segments';
 import { buildAgendaItems } from './agenda-items';
 import { AgendaRow } from './AgendaRow';
@@ -31,11 +32,11 @@ const PERIOD_OPTIONS: { value: AgendaPeriod; label: string }[] = [
 /** The body of the Overview: the project's figures, then the tasks of a period, late tasks and milestones. */
 export function AgendaList(): ReactNode {
   const project = useProject();
-  // The figures analyze the whole plan, so they follow an edit after the rows, in a render that yields to touches.
-  const deferredProject = useDeferredValue(project);
   const today = useToday();
   const format = useDisplayFormat();
   const toggleDone = useToggleDone(project.id);
+  // The list measures its first rows synchronously, which would lengthen the commit of the figures above them.
+  const hasMounted = useHasMounted();
   const [resourceId, setResourceId] = useState<string | null>(null);
   const [isLateExpanded, setIsLateExpanded] = useState(false);
   const [period, setPeriod] = useState<AgendaPeriod>('today');
@@ -56,7 +57,7 @@ export function AgendaList(): ReactNode {
 
   return (
     <FlashList
-      data={items}
+      data={hasMounted ? items : []}
       keyExtractor={({ key }) => key}
       getItemType={({ kind }) => kind}
       renderItem={({ item }) => (
@@ -66,10 +67,8 @@ export function AgendaList(): ReactNode {
       contentContainerStyle={styles.content}
       ListHeaderComponent={
         <>
-          <ProjectContext value={deferredProject}>
-            <FinishHeading />
-            <SummaryCard />
-          </ProjectContext>
+          <FinishHeading />
+          <SummaryCard />
           <WeeklyActions />
           <StatusDateNotice />
           <PinnedNotice />

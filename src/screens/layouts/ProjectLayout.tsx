@@ -2,6 +2,7 @@ import { Stack, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { useCallback, useDeferredValue, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 
 import { Button } from '@/components/common/Button';
+import { DeferredContent } from '@/components/common/DeferredContent';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Header } from '@/components/common/Header';
 import { LoadingState } from '@/components/common/LoadingState';
@@ -16,11 +17,14 @@ import { useStores } from '@/state/stores-context';
 // From iOS 26, a drag to the right anywhere goes back by default, which would take over the percent slider's drag.
 const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
+/** The navigators render synchronously, so a screen loads its modules and renders after its transition has started. */
 function renderScreen({ children }: { children: ReactElement }): ReactElement {
   return (
-    <ProjectProvider>
-      <SheetHost>{children}</SheetHost>
-    </ProjectProvider>
+    <DeferredContent>
+      <ProjectProvider>
+        <SheetHost>{children}</SheetHost>
+      </ProjectProvider>
+    </DeferredContent>
   );
 }
 
@@ -31,8 +35,12 @@ function useOpenedProject(projectId: string): OpenProjectState['status'] {
   const [hasOpened, setHasOpened] = useState(false);
   useFocusEffect(
     useCallback(() => {
-      void openProject.getState().open(projectId);
-      setHasOpened(true);
+      // Reading the file blocks the thread, so it waits for the navigation to commit.
+      const timeout = setTimeout(() => {
+        void openProject.getState().open(projectId);
+        setHasOpened(true);
+      }, 0);
+      return () => clearTimeout(timeout);
     }, [openProject, projectId]),
   );
   useEffect(

@@ -10,7 +10,7 @@ import { radii, sizes } from '@/theme';
 
 import { createThemedStyles } from '../../common/theme-context';
 import type { Panes } from '../use-panes';
-import { useStableCallback } from '../use-stable-callback';
+import { useStableCallback } from '../../common/use-stable-callback';
 
 const GRIP_WIDTH = 4;
 

@@ -7,7 +7,7 @@ import { clamp } from '@/lib/clamp';
 import { getBaseDepth, getIndentLevel } from '@/lib/gantt/row-window';
 
 import { createThemedStyles } from '../../common/theme-context';
-import type { RowScroll } from '../use-row-scroll';
+import type { RowScroll, ScrollPosition } from '../use-row-scroll';
 import type { Selection } from '../use-selection';
 import { BarLayer } from './BarLayer';
 import { useChart, useChartGeometry } from './chart-context';
@@ -26,6 +26,8 @@ interface RowListViewProps
   extends
     Pick<Selection, 'mode' | 'rowIndex'>,
     Pick<RowScroll, 'scrollViewRef' | 'position' | 'visibleRowCount' | 'contentHeight'> {
+  /** While it exceeds `resetCount` of `position`, the offset is stale and the first rows are mounted. */
+  scrollResetCount: number;
   statusLineDay: number;
   rowActions: RowActions;
   /** Attaches to the scroll view itself, so that its native scroll is one of the gestures. */
@@ -42,7 +44,7 @@ interface RowListViewProps
  */
 export const RowListView = memo(function RowListView(props: RowListViewProps): ReactNode {
   const { mode, rowIndex: selectedRowIndex, scrollViewRef, position, visibleRowCount, contentHeight } = props;
-  const { statusLineDay, rowActions, scrollGesture, contentGesture, onPressOutside } = props;
+  const { scrollResetCount, statusLineDay, rowActions, scrollGesture, contentGesture, onPressOutside } = props;
   const styles = useStyles();
   const { project, rows } = useChartGeometry();
   const { panes, scrollDay } = useChart();
@@ -51,10 +53,12 @@ export const RowListView = memo(function RowListView(props: RowListViewProps): R
   const [initialOffset] = useState(() => ({ x: 0, y: position.getState().offset }));
 
   const maxTopIndex = Math.max(0, rows.length - visibleRowCount);
-  const blockIndex = useStore(position, ({ offset }) =>
-    Math.floor(clamp(offset / rowHeight, 0, maxTopIndex) / BLOCK_ROW_COUNT),
+  const getTopIndex = ({ offset, resetCount }: ScrollPosition): number =>
+    resetCount < scrollResetCount ? 0 : offset / rowHeight;
+  const blockIndex = useStore(position, (state) =>
+    Math.floor(clamp(getTopIndex(state), 0, maxTopIndex) / BLOCK_ROW_COUNT),
   );
-  const baseDepth = useStore(position, ({ offset }) => getBaseDepth(rows[Math.round(offset / rowHeight)]));
+  const baseDepth = useStore(position, (state) => getBaseDepth(rows[Math.round(getTopIndex(state))]));
   const startIndex = Math.max(0, blockIndex * BLOCK_ROW_COUNT - OVERSCAN_ROW_COUNT);
   const endIndex = Math.min(rows.length, (blockIndex + 1) * BLOCK_ROW_COUNT + visibleRowCount + 1 + OVERSCAN_ROW_COUNT);
   const rowIndexes = Array.from({ length: endIndex - startIndex }, (_value, index) => startIndex + index);

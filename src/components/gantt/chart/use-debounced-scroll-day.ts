@@ -2,7 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useAnimatedReaction, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { useStableCallback } from '../use-stable-callback';
+import { useStableCallback } from '../../common/use-stable-callback';
 
 const DEBOUNCE_MS = 90;
 

@@ -7,7 +7,7 @@ import { useServices } from '@/services/services-context';
 
 import { useTaskActions } from '../../task-actions/use-task-actions';
 import type { Gantt } from '../use-gantt';
-import { useStableCallback } from '../use-stable-callback';
+import { useStableCallback } from '../../common/use-stable-callback';
 
 /** Each function keeps its identity for as long as the chart is mounted. */
 export interface RowActions {

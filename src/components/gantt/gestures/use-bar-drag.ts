@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { startTransition, useCallback, useState } from 'react';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import {
   cancelAnimation,
@@ -16,7 +16,7 @@ import { useServices } from '@/services/services-context';
 
 import { useTaskActions } from '../../task-actions/use-task-actions';
 import type { Gantt } from '../use-gantt';
-import { useStableCallback } from '../use-stable-callback';
+import { useStableCallback } from '../../common/use-stable-callback';
 
 const ACTIVATION_DISTANCE = 5;
 const VERTICAL_FAIL_DISTANCE = 16;
@@ -31,6 +31,8 @@ export interface DragPointer {
   startScrollDay: number;
   /** The edge that the pointer is at: -1 for left, 1 for right, 0 for neither. */
   edgeDirection: number;
+  /** The whole days by which the bar was dropped. Absent until the finger lifts. */
+  droppedDayDelta?: number;
 }
 
 export interface ActiveDrag extends BarDrag {
@@ -59,7 +61,8 @@ interface DragOptions {
 /** Returns the fractional days that the bar has moved, by the pointer's translation and by auto-scroll. */
 export function getDraggedDays(pointer: DragPointer | null, scrollDay: number, dayWidth: number): number {
   'worklet';
-  return pointer === null ? 0 : pointer.translationX / dayWidth + scrollDay - pointer.startScrollDay;
+  if (pointer === null) return 0;
+  return pointer.droppedDayDelta ?? pointer.translationX / dayWidth + scrollDay - pointer.startScrollDay;
 }
 
 function createDrag(kind: DragKind, options: DragOptions): PanGesture {
@@ -103,8 +106,10 @@ function createDrag(kind: DragKind, options: DragOptions): PanGesture {
     .onEnd((_event, isCompleted) => {
       'worklet';
       setEdgeScroll(0);
-      const dayDelta = Math.round(getDraggedDays(pointer.get(), scrollDay.get(), dayWidth));
-      scheduleOnRN(onEnd, kind, isCompleted ? dayDelta : 0);
+      const previous = pointer.get();
+      const dayDelta = isCompleted ? Math.round(getDraggedDays(previous, scrollDay.get(), dayWidth)) : 0;
+      pointer.set(previous && { ...previous, droppedDayDelta: dayDelta });
+      scheduleOnRN(onEnd, kind, dayDelta);
     });
 }
 
@@ -126,7 +131,8 @@ export function useBarDrag(gantt: Gantt, chartPan: PanGesture): BarDragControls 
   });
   const onChange = useStableCallback((dayDelta: number) => setDrag((current) => current && { ...current, dayDelta }));
   const onEnd = useStableCallback((kind: DragKind, dayDelta: number) => {
-    setDrag(null);
+    // The dragged bar stays where it was dropped until the rows show the edit.
+    startTransition(() => setDrag(null));
     if (taskId === null) return;
     const target = getDragTarget(project, { taskId, kind, dayDelta });
     if (target?.kind === 'move') actions.moveToDate(taskId, target.date);

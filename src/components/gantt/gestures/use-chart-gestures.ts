@@ -4,7 +4,7 @@ import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { useDayPan } from '../../common/use-day-pan';
-import { useStableCallback } from '../use-stable-callback';
+import { useStableCallback } from '../../common/use-stable-callback';
 import type { ChartViewport } from '../use-viewport';
 
 const PINCH_STEP_SCALE = 1.4;

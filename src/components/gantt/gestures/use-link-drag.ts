@@ -6,7 +6,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { useServices } from '@/services/services-context';
 
 import type { Gantt } from '../use-gantt';
-import { useStableCallback } from '../use-stable-callback';
+import { useStableCallback } from '../../common/use-stable-callback';
 
 export const LONG_PRESS_MS = 400;
 

@@ -13,7 +13,7 @@ import { useServices } from '@/services/services-context';
 import { useTaskActions } from '../../task-actions/use-task-actions';
 import type { RowActions } from '../chart/use-row-actions';
 import type { Gantt } from '../use-gantt';
-import { useStableCallback } from '../use-stable-callback';
+import { useStableCallback } from '../../common/use-stable-callback';
 import { LONG_PRESS_MS } from './use-link-drag';
 
 /** A press that moves less than this is a long press, not a drag. */

@@ -10,6 +10,7 @@ import { Segments } from '../../common/Segments';
 import { createThemedStyles } from '../../common/theme-context';
 import { showWorkOnDay } from '../chart-navigation';
 import type { Gantt } from '../use-gantt';
+import { useStableCallback } from '../../common/use-stable-callback';
 import { FilterSheet } from './FilterSheet';
 import { ViewSheet } from './ViewSheet';
 
@@ -60,6 +61,10 @@ export function GanttToolbar({ gantt, width }: GanttToolbarProps): ReactNode {
   const { query } = rows;
   const [openSheet, setOpenSheet] = useState<'filter' | 'view' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
+  const changeZoom = useStableCallback((zoom: ZoomLevel | null) => {
+    if (zoom !== null) viewport.setZoom(zoom, selection.span);
+  });
+  const showReferenceDay = useStableCallback(() => showWorkOnDay(gantt, viewport.referenceDay));
   const textScale = Math.min(panes.fontScale, MAX_COMPACT_FONT_SCALE);
   const isPadded = width >= MIN_PADDED_TOOLBAR_WIDTH * textScale;
 
@@ -69,7 +74,7 @@ export function GanttToolbar({ gantt, width }: GanttToolbarProps): ReactNode {
         label="Zoom"
         options={ZOOM_OPTIONS}
         value={viewport.zoom}
-        onChange={(zoom) => zoom !== null && viewport.setZoom(zoom, selection.span)}
+        onChange={changeZoom}
         style={[styles.zoom, { flexBasis: MIN_ZOOM_WIDTH * textScale }]}
       />
       <View style={[styles.buttons, isPadded && styles.paddedButtons]}>
@@ -89,7 +94,7 @@ export function GanttToolbar({ gantt, width }: GanttToolbarProps): ReactNode {
           label="Today"
           accessibilityLabel={project.statusDate === null ? 'Go to today' : 'Go to the status date'}
           isPadded={isPadded}
-          onPress={() => showWorkOnDay(gantt, viewport.referenceDay)}
+          onPress={showReferenceDay}
         />
       </View>
       {openSheet === 'filter' && <FilterSheet project={project} onClose={closeSheet} />}
