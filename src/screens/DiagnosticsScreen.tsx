@@ -1,7 +1,6 @@
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { DeferredContent } from '@/components/common/DeferredContent';
 import { PageTitle } from '@/components/common/PageTitle';
 import { Screen } from '@/components/common/Screen';
 import { Segments } from '@/components/common/Segments';
@@ -43,7 +42,7 @@ function DiagnosticsBody(): ReactNode {
   const isPhoneLandscape = useIsPhoneLandscape();
   const diagnostics = getDiagnostics(project, today);
   // The quality checks reschedule a copy of the plan, so they run only while they are shown.
-  const results = view === 'quality' ? getScheduleQuality(project, today) : null;
+  const results = useDeferredValue(view) === 'quality' ? getScheduleQuality(project, today) : null;
   return (
     <>
       {!isPhoneLandscape && (
@@ -65,9 +64,7 @@ export function DiagnosticsScreen(): ReactNode {
           message="Once the plan has tasks, loops, date conflicts and overloads are listed here."
         />
       ) : (
-        <DeferredContent>
-          <DiagnosticsBody />
-        </DeferredContent>
+        <DiagnosticsBody />
       )}
     </Screen>
   );

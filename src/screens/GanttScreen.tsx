@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useHasMounted } from '@/components/common/DeferredContent';
 import { IconButton } from '@/components/common/IconButton';
 import { Screen } from '@/components/common/Screen';
 import { UndoButtons } from '@/components/common/UndoButtons';
@@ -41,10 +40,9 @@ export function GanttScreen(): ReactNode {
   useFollowSelection(gantt);
   const scrollResetCount = useFollowQuery(gantt);
 
-  const isChartMounted = useHasMounted();
   const hasTasks = project.tasks.length > 0;
   // The keyboard needs the footer's height.
-  const hasFooter = isChartMounted && rows.rowList.rows.length > 0 && !isComposing && !isSearchOpen;
+  const hasFooter = rows.rowList.rows.length > 0 && !isComposing && !isSearchOpen;
   const isToolbarInline = panes.width >= INLINE_TOOLBAR_SCREEN_WIDTH;
   const header = isSearchOpen ? (
     <SearchHeader onClose={() => setIsSearchOpen(false)} />
@@ -64,11 +62,7 @@ export function GanttScreen(): ReactNode {
       return <EmptyPlanState onAddTask={isComposing ? undefined : startComposing} />;
     }
     if (rows.rowList.rows.length === 0) return <NoResultsState />;
-    return (
-      isChartMounted && (
-        <GanttChart gantt={gantt} scrollResetCount={scrollResetCount} onDockHeightChange={setDockHeight} />
-      )
-    );
+    return <GanttChart gantt={gantt} scrollResetCount={scrollResetCount} onDockHeightChange={setDockHeight} />;
   }
 
   return (

@@ -1,9 +1,8 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { MenuItem } from '@/components/common/MenuSheet';
-import { DeferredContent } from '@/components/common/DeferredContent';
 import { Screen } from '@/components/common/Screen';
 import { Segments } from '@/components/common/Segments';
 import { UndoButtons } from '@/components/common/UndoButtons';
@@ -43,6 +42,8 @@ export function ResourcesScreen(): ReactNode {
   const [currentView, setCurrentView] = useState(view);
   if (view !== undefined && view !== currentView) setCurrentView(view);
   const isLoad = currentView === 'load';
+  // The control follows a tap at once, and the other view replaces this one in a render that yields to touches.
+  const isLoadShown = useDeferredValue(isLoad);
   const openCell = useMemo(() => {
     const { data: date } = dateSchema.safeParse(day);
     return resourceId === undefined || date === undefined ? null : { resourceId, day: toEpochDay(date) };
@@ -69,21 +70,14 @@ export function ResourcesScreen(): ReactNode {
     </ProjectHeader>
   );
   return (
-    <Screen isTab isFullWidth={isLoad} header={header}>
+    <Screen isTab isFullWidth={isLoadShown} header={header}>
       {!isPhoneLandscape && viewControl}
       <ObsoleteDelaysRow />
-      <DeferredContent key={isLoad ? 'load' : 'list'}>
-        {isLoad ? (
-          <LoadView
-            options={loadOptions}
-            onChangeOptions={setLoadOptions}
-            openCell={openCell}
-            onOpenCell={setOpenCell}
-          />
-        ) : (
-          <ResourceList />
-        )}
-      </DeferredContent>
+      {isLoadShown ? (
+        <LoadView options={loadOptions} onChangeOptions={setLoadOptions} openCell={openCell} onOpenCell={setOpenCell} />
+      ) : (
+        <ResourceList />
+      )}
     </Screen>
   );
 }

@@ -14,10 +14,11 @@ import {
   startGesture,
 } from '@test/support/gantt';
 import { advanceTime } from '@test/support/render-app';
-import { pressControl } from '@test/support/user-actions';
+import { pressControl, typeText } from '@test/support/user-actions';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
 
+import * as dragImpact from '@/lib/gantt/drag-impact';
 import * as fitText from '@/lib/gantt/fit-text';
 import * as headerTicks from '@/lib/gantt/header-ticks';
 import * as rowText from '@/lib/gantt/row-text';
@@ -236,4 +237,38 @@ test('a drag on the rows closes the keyboard', async () => {
   fireEvent(screen.getByTestId('gantt-rows'), 'scrollBeginDrag');
 
   expect(dismissKeyboard).toHaveBeenCalledTimes(1);
+});
+
+test('a search after a scroll renders only the first matching rows, once each', async () => {
+  await renderGantt(buildProject({ tasks: buildParallelTasks(400) }));
+  await scrollToRow(50);
+  await pressControl('Search');
+  const listRenderedRows = recordRowRenders();
+
+  await typeText('Search tasks', 'T3');
+
+  expect(listRowNames()[0]).toBe('T3');
+  expect(listRenderedRows()).toEqual(listRowNames());
+});
+
+test('releasing a bar calculates no further drag impact', async () => {
+  await renderGantt(buildProject({ tasks: { Dig: 5 } }), { taskId: 'Dig' });
+  const drag = await startGesture('bar-move');
+  await drag.move({ translationX: 24 });
+  const getDragImpact = jest.spyOn(dragImpact, 'getDragImpact');
+
+  await drag.release();
+  await advanceTime();
+
+  expect(getDragImpact).not.toHaveBeenCalled();
+});
+
+test('closing an editor keeps a selection made after the route selected another task', async () => {
+  await renderGantt(buildProject({ tasks: { Dig: 5, Fence: 2 } }), { taskId: 'Dig' });
+  await pressRow('Fence');
+  await pressControl('Edit Fence');
+
+  await pressControl('Close');
+
+  expect(getRow('Fence')).toBeSelected();
 });

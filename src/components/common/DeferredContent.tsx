@@ -7,7 +7,13 @@ export function useHasMounted(): boolean {
   return hasMounted;
 }
 
+interface DeferredContentProps {
+  /** Shown until `children` mount. */
+  fallback?: ReactNode;
+  children: ReactNode;
+}
+
 /** Mounts `children` in a later task than its parent. Each nested one adds a stage. */
-export function DeferredContent({ children }: { children: ReactNode }): ReactNode {
-  return useHasMounted() && children;
+export function DeferredContent({ fallback, children }: DeferredContentProps): ReactNode {
+  return useHasMounted() ? children : fallback;
 }

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -44,7 +44,7 @@ export function LoadView({ options, onChangeOptions, openCell, onOpenCell }: Loa
   const [measuredHeight, setMeasuredHeight] = useState<number | null>(null);
   const [isListExpanded, setIsListExpanded] = useState(false);
   const [focusDay, setFocusDay] = useState<EpochDay | null>(null);
-  const { unit, hidesIdle } = options;
+  const { unit, hidesIdle } = useDeferredValue(options);
   const loads = getResourceLoads(project, today);
   const scale = useMemo(
     () => (unit === 'day' ? createDayScale(project, loads) : createWeekScale(weekStart)),

@@ -17,6 +17,7 @@ import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Segments } from '../common/Segments';
 import { createThemedStyles } from '../common/theme-context';
+import { useStableCallback } from '../common/use-stable-callback';
 import { openProjectScreen } from '../navigation/routes';
 import { AnswerOutcome } from './AnswerOutcome';
 import { DelayFields } from './DelayFields';
@@ -55,10 +56,11 @@ export function UpdateRow({ node, resolvedAnswer, updatedSchedule, draft, onChan
 
   const setAnswer = (newAnswer: Answer): void => onChange({ answers: { ...draft.answers, [task.id]: newAnswer } });
 
-  function selectAnswer(kind: Answer['kind'] | null): void {
+  // Each answer renders every row, and a stable handler keeps their controls out of that render.
+  const selectAnswer = useStableCallback((kind: Answer['kind'] | null) => {
     if (kind === 'as-planned' || kind === 'no-progress') setAnswer({ kind });
     else setAnswer({ kind: 'days-left', daysLeft: getInitialDaysLeft(project, node, getDraftCutoff(draft)) });
-  }
+  });
 
   return (
     <View testID={`Update of ${task.name}`} style={styles.row}>

@@ -17,15 +17,16 @@ import { useStores } from '@/state/stores-context';
 // From iOS 26, a drag to the right anywhere goes back by default, which would take over the percent slider's drag.
 const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
-/** The navigators render synchronously, so a screen loads its modules and renders after its transition has started. */
-function renderScreen({ children }: { children: ReactElement }): ReactElement {
-  return (
-    <DeferredContent>
-      <ProjectProvider>
-        <SheetHost>{children}</SheetHost>
-      </ProjectProvider>
-    </DeferredContent>
+const TABS_ROUTE_NAME = '(tabs)';
+
+function renderScreen({ route, children }: { route: { name: string }; children: ReactElement }): ReactElement {
+  const screen = (
+    <ProjectProvider>
+      <SheetHost>{children}</SheetHost>
+    </ProjectProvider>
   );
+  // The navigators render synchronously, so a pushed screen loads its modules and renders once it is sliding in.
+  return route.name === TABS_ROUTE_NAME ? screen : <DeferredContent>{screen}</DeferredContent>;
 }
 
 /** Keeps `projectId` open while its screens are focused, closes it when they unmount, and returns its status. */
@@ -63,7 +64,7 @@ export function ProjectLayout(): ReactNode {
   if (status === 'ready' && deferredStatus === 'ready') {
     return (
       <Stack screenOptions={SCREEN_OPTIONS} screenLayout={renderScreen}>
-        <Stack.Screen name="(tabs)" />
+        <Stack.Screen name={TABS_ROUTE_NAME} />
       </Stack>
     );
   }

@@ -1,0 +1,57 @@
+import { buildProject } from '@test/builders/build-project';
+import { advanceTime, renderApp, renderProject } from '@test/support/render-app';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import * as cellLoad from '@/components/load/cell-load';
+import { openProjectScreen } from '@/components/navigation/routes';
+
+const PLAN = buildProject({ tasks: { Dig: 60, Pour: 2 }, resources: { Crew: {} }, assignments: [['Dig', 'Crew']] });
+
+/** Withholds the transitions that start from now on, so that the screen shows what the synchronous renders commit. */
+function withholdTransitions(): void {
+  jest.spyOn(jest.requireActual<typeof import('react')>('react'), 'startTransition').mockImplementation(() => {});
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+test('a project is read after the navigation to it has committed', async () => {
+  const app = await renderApp({ projects: [PLAN] });
+  const readFile = jest.spyOn(app.services.storage, 'read');
+
+  await act(async () => fireEvent.press(screen.getByLabelText(/% complete, /)));
+  expect(screen.getByText('Opening project')).toBeOnTheScreen();
+  expect(readFile).not.toHaveBeenCalled();
+
+  await advanceTime();
+  expect(readFile).toHaveBeenCalled();
+});
+
+test('a pushed screen mounts no view in the commit of the navigators', async () => {
+  const app = await renderProject(PLAN, 'gantt');
+  withholdTransitions();
+
+  await act(async () => openProjectScreen(PLAN.id, 'task/Dig'));
+
+  expect(app.getPathname()).toContain('task/Dig');
+  expect(screen.queryByLabelText('Save')).toBeNull();
+});
+
+test('a tab mounts only its header in the commit of the navigators', async () => {
+  await renderProject(PLAN, 'overview');
+  withholdTransitions();
+
+  await act(async () => fireEvent.press(screen.getByRole('tab', { name: 'Gantt' })));
+
+  expect(screen.getByRole('heading', { name: PLAN.name })).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Search')).toBeNull();
+});
+
+test('a row of the load grid mounts the columns in view before its margins', async () => {
+  const measureCell = jest.spyOn(cellLoad, 'measureCell');
+
+  await renderProject(PLAN, 'resources?view=load');
+
+  const days = measureCell.mock.calls.map(([, , column]) => column.startDay);
+  const firstRenderColumnCount = days.indexOf(days[0], 1);
+  expect(new Set(days).size - firstRenderColumnCount).toBe(7);
+});
