@@ -1,3 +1,14 @@
+/**
+ * `new Array(length).fill(value)`. Hermes concatenates ten times as fast as it fills, and assigns to a filled array four
+ * times as fast as to an empty one.
+ */
+export function createFilledArray<Item>(length: number, value: Item): Item[] {
+  let items = [value];
+  while (items.length < length) items = items.concat(items);
+  items.length = length;
+  return items;
+}
+
 /** Appends `item` to the array that `groups` has for `key`, and creates that array if there is none. */
 export function addToGroup<Key, Item>(groups: Map<Key, Item[]>, key: Key, item: Item): void {
   const group = groups.get(key);

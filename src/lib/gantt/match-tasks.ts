@@ -1,5 +1,6 @@
 import { getTaskStatuses } from '../analysis/task-status';
 import { toEpochDay } from '../calendar/epoch-day';
+import { createFilledArray } from '../collections';
 import { getDriverChainTaskIds } from '../explain/driver-chain';
 import { memoizeByReference } from '../memoize';
 import { getResourceAssignments } from '../model/assignment-index';
@@ -101,6 +102,6 @@ export function matchTasks(project: Project, query: RowQuery, today: IsoDate): b
   if (query.focusTaskId !== null) predicates.push(createFocusPredicate(project, query.focusTaskId));
   if (query.searchText.trim() !== '') predicates.push(createSearchPredicate(project, query.searchText));
   if (query.chainTaskId !== null) predicates.push(createChainPredicate(project, query.chainTaskId));
-  if (predicates.length === 0) return new Array<boolean>(project.tasks.length).fill(true);
+  if (predicates.length === 0) return createFilledArray(project.tasks.length, true);
   return getSchedule(project).tasks.map((node) => predicates.every((isMatch) => isMatch(node)));
 }

@@ -1,3 +1,4 @@
+import { createFilledArray } from '../collections';
 import { getOutline, getTaskIndex } from '../model/outline';
 import type { IsoDate, Project } from '../model/types';
 import { getSchedule } from '../schedule/calculate-schedule';
@@ -65,7 +66,8 @@ function buildOutlineRows(project: Project, { query, collapsedTaskIds, today }: 
   const collapsedIds = new Set(collapsedTaskIds);
 
   // On Hermes, assigning by index is several times faster than `push` and `pop`.
-  const rows: GanttRow[] = [];
+  const rows = createFilledArray<GanttRow>(nodes.length, null!);
+  let rowCount = 0;
   const rowIndexes = new Int32Array(nodes.length).fill(NO_ROW);
   const stack: ScheduledTask[] = [];
   let stackSize = 0;
@@ -82,7 +84,8 @@ function buildOutlineRows(project: Project, { query, collapsedTaskIds, today }: 
       ? nodes.filter(({ parent }) => parent === null)
       : [nodes[getTaskIndex(project, query.focusTaskId)]];
   pushSiblings(roots);
-  for (let rowIndex = 0; stackSize > 0; rowIndex++) {
+  while (stackSize > 0) {
+    const rowIndex = rowCount++;
     const node = stack[--stackSize];
     const { index, task, parent } = node;
     const isExpanded = node.isSummary && canCollapse ? !collapsedIds.has(task.id) : null;
@@ -101,6 +104,7 @@ function buildOutlineRows(project: Project, { query, collapsedTaskIds, today }: 
       isContext: !matches[index],
     };
   }
+  rows.length = rowCount;
   return { rows, rowIndexes };
 }
 

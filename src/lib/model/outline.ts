@@ -1,3 +1,4 @@
+import { createFilledArray } from '../collections';
 import { memoizeByReference } from '../memoize';
 import type { Project, Task } from './types';
 
@@ -16,11 +17,10 @@ export interface Outline {
 
 function buildOutline(tasks: readonly Task[]): Outline {
   const indexById = new Map<string, number>();
-  // On Hermes, assigning to an array of the final length is several times faster than `push`.
-  const parentIndexes = new Array<number>(tasks.length);
-  const levels = new Array<number>(tasks.length);
-  const subtreeEndIndexes = new Array<number>(tasks.length);
-  for (let index = 0; index < tasks.length; index++) {
+  const parentIndexes = createFilledArray(tasks.length, 0);
+  const levels = createFilledArray(tasks.length, 0);
+  const subtreeEndIndexes = createFilledArray(tasks.length, 0);
+  for (let index = 0, count = tasks.length; index < count; index++) {
     const { id, parentId } = tasks[index];
     // The parent is the previous task or one of its ancestors, and comparing IDs is faster than hashing one.
     let parentIndex = parentId === null ? NO_PARENT : index - 1;

@@ -18,14 +18,21 @@ function calculateDatesAndFloat(network: NodeNetwork): Extent {
   return extent;
 }
 
-function isMovableAlapTask({ task, isSummary, totalFloatMinutes }: TaskNode): boolean {
-  return task.constraintType === 'ALAP' && !isSummary && task.actualStart === null && totalFloatMinutes !== null;
+/** Returns the unstarted ALAP tasks that drive dates. Requires their total float. */
+function listMovableAlapNodes({ tasks }: NodeNetwork): TaskNode[] {
+  const alapNodes: TaskNode[] = [];
+  for (let index = 0, count = tasks.length; index < count; index++) {
+    const node = tasks[index];
+    if (node.isSummary || node.task.constraintType !== 'ALAP') continue;
+    if (node.task.actualStart === null && node.totalFloatMinutes !== null) alapNodes.push(node);
+  }
+  return alapNodes;
 }
 
 /** Runs both passes and, when ALAP tasks then have late starts to take, both again. */
 function runPasses(network: NodeNetwork): Extent {
   const earlyExtent = calculateDatesAndFloat(network);
-  const alapNodes = network.tasks.filter(isMovableAlapTask);
+  const alapNodes = listMovableAlapNodes(network);
   if (alapNodes.length === 0) return earlyExtent;
   const freeFloat =
     network.options.alapFloat === 'free' ? calculateFreeFloat(network, earlyExtent.finishInstant) : null;
@@ -67,8 +74,6 @@ export const getPlannedSchedule = memoizeByReference((project: Project): Schedul
 export function findDateRangeViolation(schedule: Schedule): string | null {
   const isOutside = (extent: Extent): boolean => extent.startDay < MIN_DAY || extent.finishDay > MAX_DAY;
   // The schedule's extent leaves out inactive and spanning tasks.
-  const isOutOfRange = schedule.graph.drivingFlags.includes(false)
-    ? schedule.tasks.some(isOutside)
-    : isOutside(schedule);
+  const isOutOfRange = schedule.graph.isEveryTaskDriving ? isOutside(schedule) : schedule.tasks.some(isOutside);
   return isOutOfRange ? `A plan’s dates must be ${YEAR_RANGE_TEXT}` : null;
 }

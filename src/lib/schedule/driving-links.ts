@@ -1,9 +1,13 @@
+import { createFilledArray } from '../collections';
 import { NO_PARENT, type Outline } from '../model/outline';
 import type { Task } from '../model/types';
 import type { LinkLists } from './step-order';
 import type { Graph, Link } from './types';
 
-type DrivingLinks = Pick<Graph, 'drivingLinks' | 'drivenLinks' | 'activeFlags' | 'drivingFlags' | 'spanningIndexes'>;
+type DrivingLinks = Pick<
+  Graph,
+  'drivingLinks' | 'drivenLinks' | 'activeFlags' | 'drivingFlags' | 'isEveryTaskDriving' | 'spanningIndexes'
+>;
 
 /** Returns `isLeafFlagged` for each task that is not a summary, and for a summary whether any child is flagged. */
 function rollUpFlags(tasks: readonly Task[], outline: Outline, isLeafFlagged: (index: number) => boolean): boolean[] {
@@ -49,12 +53,13 @@ function isEveryTaskDriving(tasks: readonly Task[]): boolean {
 export function selectDrivingLinks(tasks: readonly Task[], outline: Outline, linkLists: LinkLists): DrivingLinks {
   const { incomingLinks, outgoingLinks } = linkLists;
   if (isEveryTaskDriving(tasks)) {
-    const flags = new Array<boolean>(tasks.length).fill(true);
+    const flags = createFilledArray(tasks.length, true);
     return {
       drivingLinks: incomingLinks,
       drivenLinks: outgoingLinks,
       activeFlags: flags,
       drivingFlags: flags,
+      isEveryTaskDriving: true,
       spanningIndexes: [],
     };
   }
@@ -76,5 +81,5 @@ export function selectDrivingLinks(tasks: readonly Task[], outline: Outline, lin
     if (drivingFlags[index]) for (const link of links) drivenLinks[link.predecessorIndex].push(link);
   });
   const spanningIndexes = tasks.flatMap(({ spanKind }, index) => (spanKind === null ? [] : [index]));
-  return { drivingLinks, drivenLinks, activeFlags, drivingFlags, spanningIndexes };
+  return { drivingLinks, drivenLinks, activeFlags, drivingFlags, isEveryTaskDriving: false, spanningIndexes };
 }

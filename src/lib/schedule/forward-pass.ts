@@ -1,15 +1,19 @@
 import { getStartDay } from '../calendar/instant';
-import type { NodeNetwork } from './network';
+import type { NodeNetwork, TaskNode } from './network';
 import { rollUpDates, selectChildren, setSummaryBound } from './roll-up';
 import { scheduleMilestone } from './schedule-milestone';
 import { scheduleTask } from './schedule-task';
 import type { Extent, Step } from './types';
 
+function listDrivingChildren({ graph }: NodeNetwork, summary: TaskNode): readonly TaskNode[] {
+  return graph.isEveryTaskDriving ? summary.children : selectChildren(summary, graph.drivingFlags);
+}
+
 /** Calculates the early dates of one step from those of the steps before it. */
 export function runForwardStep(network: NodeNetwork, { kind, taskIndex }: Step): void {
   const node = network.tasks[taskIndex];
   if (kind === 'bound') setSummaryBound(network, node);
-  else if (kind === 'roll-up') rollUpDates(node, selectChildren(node, network.graph.drivingFlags));
+  else if (kind === 'roll-up') rollUpDates(node, listDrivingChildren(network, node));
   else if (node.durationMinutes === 0) scheduleMilestone(network, node);
   else scheduleTask(network, node);
 }

@@ -1,4 +1,5 @@
 import { getMinutesPerDay } from '../calendar/durations';
+import { createFilledArray } from '../collections';
 import { MINUTES_PER_DAY } from '../model/calendars';
 import { getOutline } from '../model/outline';
 import { isLinkFromFinish, isLinkToFinish } from '../model/records';
@@ -51,8 +52,8 @@ function buildLinks(project: Project): Links {
   const { indexById, subtreeEndIndexes } = getOutline(tasks);
   const minutesPerDay = getMinutesPerDay(project);
   const taskCount = tasks.length;
-  const incomingLinks = new Array<Link[]>(taskCount).fill(NO_LINKS);
-  const outgoingLinks = incomingLinks.slice();
+  const incomingLinks = createFilledArray(taskCount, NO_LINKS);
+  const outgoingLinks = createFilledArray(taskCount, NO_LINKS);
   let isInOutlineOrder = true;
   let hasSummaryLinks = false;
   let successorId = '';

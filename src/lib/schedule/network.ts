@@ -2,6 +2,7 @@ import { getMinutesPerDay, toMinutes } from '../calendar/durations';
 import { toFinishInstant, toStartInstant } from '../calendar/instant';
 import { getCalendarTime } from '../calendar/project-calendars';
 import type { WorkingOffset } from '../calendar/working-time';
+import { createFilledArray } from '../collections';
 import { MINUTES_PER_DAY } from '../model/calendars';
 import { getOutline, NO_PARENT } from '../model/outline';
 import type { Project, Task } from '../model/types';
@@ -96,7 +97,7 @@ function createNodes(project: Project, { incomingLinks, outgoingLinks, activeFla
   const { tasks } = project;
   const { parentIndexes } = getOutline(tasks);
   const setTask = createTaskSetter(project);
-  const nodes = new Array<TaskNode>(tasks.length);
+  const nodes = createFilledArray<TaskNode>(tasks.length, null!);
   for (let index = 0, count = tasks.length; index < count; index++) {
     const node = createBlankNode();
     nodes[index] = node;

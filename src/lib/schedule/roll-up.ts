@@ -35,40 +35,39 @@ function isMilestoneAtEndOfWork(child: ScheduledTask, work: ScheduledTask): bool
   return isAtWorkStart && child.finishDay > work.finishDay;
 }
 
-function getFinishDayOf(children: readonly TaskNode[], latestChild: TaskNode): number {
-  if (latestChild.durationMinutes > 0) {
-    let { finishDay } = latestChild;
-    for (let index = 0, count = children.length; index < count; index++) {
-      const child = children[index];
-      if (child.finishDay > finishDay && !isMilestoneAtEndOfWork(child, latestChild)) finishDay = child.finishDay;
-    }
-    return finishDay;
+/** Returns the latest finish day of `children`, apart from the milestones at the end of their latest work. */
+function getShownFinishDay(children: readonly TaskNode[]): number {
+  let latestWork: TaskNode | null = null;
+  for (const child of children) {
+    if (child.durationMinutes > 0 && child.finishInstant > (latestWork?.finishInstant ?? -Infinity)) latestWork = child;
   }
-  const workChildren = children.filter(({ durationMinutes }) => durationMinutes > 0);
-  if (workChildren.length === 0) return children.reduce((day, { finishDay }) => Math.max(day, finishDay), -Infinity);
-  const latestWork = workChildren.reduce((latest, child) =>
-    child.finishInstant > latest.finishInstant ? child : latest,
-  );
-  return getFinishDayOf(children, latestWork);
+  let finishDay = -Infinity;
+  for (const child of children) {
+    if (child.finishDay <= finishDay) continue;
+    if (latestWork === null || !isMilestoneAtEndOfWork(child, latestWork)) finishDay = child.finishDay;
+  }
+  return finishDay;
 }
 
 /** Sets a summary's early dates from `children`. */
 export function rollUpDates(summary: TaskNode, children: readonly TaskNode[]): void {
   let earliestChild = children[0];
   let latestChild = children[0];
-  let { startDay } = earliestChild;
+  let { startDay, finishDay } = earliestChild;
   for (let index = 1, count = children.length; index < count; index++) {
     const child = children[index];
     if (child.startInstant < earliestChild.startInstant) earliestChild = child;
     if (child.finishInstant > latestChild.finishInstant) latestChild = child;
     if (child.startDay < startDay) startDay = child.startDay;
+    if (child.finishDay > finishDay) finishDay = child.finishDay;
   }
   const { pinnedDates } = summary.task;
   if (pinnedDates === null) {
     summary.startInstant = summary.startOffset = earliestChild.startInstant;
     summary.finishInstant = summary.finishOffset = latestChild.finishInstant;
     summary.startDay = startDay;
-    summary.finishDay = getFinishDayOf(children, latestChild);
+    const endsWithWork = latestChild.durationMinutes > 0 && latestChild.finishDay === finishDay;
+    summary.finishDay = endsWithWork ? finishDay : getShownFinishDay(children);
     summary.driver = { kind: 'child', child: earliestChild };
     summary.finishDriver = { kind: 'child', child: latestChild };
   } else {
@@ -82,10 +81,6 @@ export function rollUpDates(summary: TaskNode, children: readonly TaskNode[]): v
 
 /** Returns the children for which `flags` is true; all of them when it is for none. */
 export function selectChildren({ children }: TaskNode, flags: readonly boolean[]): readonly TaskNode[] {
-  for (let index = 0, count = children.length; index < count; index++) {
-    if (flags[children[index].index]) continue;
-    const flaggedChildren = children.filter((child) => flags[child.index]);
-    return flaggedChildren.length > 0 ? flaggedChildren : children;
-  }
-  return children;
+  const flaggedChildren = children.filter((child) => flags[child.index]);
+  return flaggedChildren.length > 0 ? flaggedChildren : children;
 }

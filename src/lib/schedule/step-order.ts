@@ -1,3 +1,4 @@
+import { createFilledArray } from '../collections';
 import { LIMITS } from '../model/limits';
 import { NO_PARENT, type Outline } from '../model/outline';
 import type { Cycle, Link, Step } from './types';
@@ -109,7 +110,7 @@ function breakCycle(search: Search, top: Vertex, loopStart: Vertex): { cycle: Cy
 
 /** Returns the steps in outline order, with each roll-up after its summary's last descendant. */
 export function listOutlineSteps({ parentIndexes, subtreeEndIndexes }: Outline): Step[] {
-  const steps = new Array<Step>(2 * parentIndexes.length);
+  const steps = createFilledArray<Step>(2 * parentIndexes.length, null!);
   let stepCount = 0;
   for (let taskIndex = 0, count = parentIndexes.length; taskIndex < count; taskIndex++) {
     const nextIndex = taskIndex + 1;
@@ -136,8 +137,8 @@ export function sortSteps(
 ): { steps: Step[]; cycles: Cycle[] } {
   const { parentIndexes, subtreeEndIndexes } = outline;
   const taskCount = parentIndexes.length;
-  const entries = new Array<Vertex>(taskCount);
-  const exits = new Array<Vertex>(taskCount);
+  const entries = createFilledArray<Vertex>(taskCount, null!);
+  const exits = createFilledArray<Vertex>(taskCount, null!);
   let stepCount = taskCount;
   for (let taskIndex = 0; taskIndex < taskCount; taskIndex++) {
     if (subtreeEndIndexes[taskIndex] === taskIndex + 1) {
@@ -155,7 +156,7 @@ export function sortSteps(
     }
   }
   const search = { ...linkLists, parentIndexes, subtreeEndIndexes, entries, exits, isSpanning };
-  const steps = new Array<Step>(stepCount);
+  const steps = createFilledArray<Step>(stepCount, null!);
   let sortedCount = 0;
   const cycles: Cycle[] = [];
 

@@ -1,6 +1,7 @@
 import type { Instant } from '../calendar/instant';
 import { getAssignmentTime, getCalendarTime } from '../calendar/project-calendars';
 import { ELAPSED_TIME, type WorkingTime } from '../calendar/working-time';
+import { createFilledArray } from '../collections';
 import { memoizeByReference, memoizeByReferencePair } from '../memoize';
 import { getOutline, type Outline } from '../model/outline';
 import type { Assignment, Project, Resource, Task } from '../model/types';
@@ -63,7 +64,7 @@ function listTaskResources(
   assignments: readonly Assignment[],
 ): (Resource[] | null)[] {
   if (resources.every(({ calendar }) => calendar === null)) return [];
-  const taskResources = new Array<Resource[] | null>(indexById.size).fill(null);
+  const taskResources = createFilledArray<Resource[] | null>(indexById.size, null);
   const resourcesById = new Map(resources.map((resource) => [resource.id, resource]));
   for (let index = 0, count = assignments.length; index < count; index++) {
     const resource = resourcesById.get(assignments[index].resourceId)!;

@@ -130,6 +130,7 @@ export interface Graph {
   readonly activeFlags: readonly boolean[];
   /** False for inactive and spanning tasks, and for a summary of nothing else. */
   readonly drivingFlags: readonly boolean[];
+  readonly isEveryTaskDriving: boolean;
   readonly spanningIndexes: readonly number[];
   /** Whether any link leads into a summary. */
   readonly hasSummaryLinks: boolean;
