@@ -2,8 +2,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { EditError } from '@/lib/edits/edit-error';
 import { tryEdit, type Edit, type EditResult } from '@/lib/edits/try-edit';
-import type { ZoomLevel } from '@/lib/model/settings';
 import { createAuthorId, stampChanges } from '@/lib/model/change-stamps';
+import type { ZoomLevel } from '@/lib/model/settings';
 import type { Project } from '@/lib/model/types';
 import type { Clock } from '@/services/types';
 
@@ -119,13 +119,9 @@ export function createOpenProjectStore(dependencies: Dependencies): StoreApi<Ope
         if (project === null) return { ok: false, error: new EditError('This project is no longer open') };
         const result = tryEdit(project, (original) => {
           const edited = edit(original);
-          return edited === original
-            ? original
-            : stampChanges(
-                original,
-                { ...edited, updatedAt: clock.getTimestamp() },
-                createAuthorId(original.id, launchedAt),
-              );
+          if (edited === original) return original;
+          const authorId = createAuthorId(original.id, launchedAt);
+          return stampChanges(original, { ...edited, updatedAt: clock.getTimestamp() }, authorId);
         });
         if (result.ok && result.project !== project) {
           undoSteps = [...undoSteps, createHistoryStep(label, project)].slice(-MAX_UNDO_STEPS);

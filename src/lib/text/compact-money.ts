@@ -2,7 +2,7 @@ import { toMajorUnits } from '../model/money';
 import type { DisplayFormat } from './display-format';
 
 const SUFFIXES = ['k', 'M', 'B', 'T'];
-/** A smaller amount takes no more room in full than with a suffix. */
+/** A smaller amount is no wider in full than with a suffix. */
 const MIN_SCALED_AMOUNT = 10_000;
 
 /** Returns the amount, with a decimal only below 100, and from `minScaledAmount` on with the suffix of its scale. */

@@ -40,21 +40,27 @@ export interface DisplayFormat {
   formatMoney(minorUnits: number, currency: string): string;
 }
 
-function createDayFormatter(locale: string, options: Intl.DateTimeFormatOptions): DayFormatter {
+const MS_PER_MINUTE = 60_000;
+
+/** Returns a formatter of milliseconds since the epoch, in UTC. */
+function createDateTimeFormatter(locale: string, options: Intl.DateTimeFormatOptions): (timeMs: number) => string {
   // Constructing and calling an Intl formatter are both slow on Hermes.
   let formatter: Intl.DateTimeFormat | undefined;
-  return memoizeByValue((day: EpochDay) => {
+  return memoizeByValue((timeMs: number) => {
     // The chart's months are Gregorian, whereas a locale's default calendar can be Persian or Buddhist.
     formatter ??= new Intl.DateTimeFormat(locale, { ...options, calendar: 'gregory', timeZone: 'UTC' });
-    return formatter.format(day * MS_PER_DAY);
+    return formatter.format(timeMs);
   });
 }
 
+function createDayFormatter(locale: string, options: Intl.DateTimeFormatOptions): DayFormatter {
+  const formatDateTime = createDateTimeFormatter(locale, options);
+  return (day) => formatDateTime(day * MS_PER_DAY);
+}
+
 function createTimeFormatter(locale: string): DisplayFormat['formatTime'] {
-  const formatFraction = createDayFormatter(locale, { hour: 'numeric', minute: '2-digit' });
-  // The added half minute keeps the rounding of a fraction of a day from showing the minute before.
-  return (minuteOfDay) =>
-    minuteOfDay === MINUTES_PER_DAY ? 'midnight' : formatFraction((minuteOfDay + 0.5) / MINUTES_PER_DAY);
+  const formatDateTime = createDateTimeFormatter(locale, { hour: 'numeric', minute: '2-digit' });
+  return (minuteOfDay) => (minuteOfDay === MINUTES_PER_DAY ? 'midnight' : formatDateTime(minuteOfDay * MS_PER_MINUTE));
 }
 
 function createNumberFormats(locale: string): Pick<DisplayFormat, 'formatNumber' | 'formatMoney'> {

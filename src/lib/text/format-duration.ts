@@ -3,12 +3,15 @@ import { formatCount, formatDays, formatDecimal, formatShortDays } from './quant
 
 type DayLength = Parameters<typeof toMinutes>[0];
 
+/** A length is written in days when it is a multiple of 0.05 days, which two decimals hold exactly. */
+const STEPS_PER_DAY = 20;
+
 /** Returns a length that reads back to the same minute: "2.5 days", "1 hour", "20 min" or "2d 1h". */
 export function formatLength(dayLength: DayLength, days: number, isElapsed = false): string {
   const minutesPerDay = getMinutesPerDay(dayLength, isElapsed);
   const minutes = Math.abs(toMinutes(dayLength, days, isElapsed));
   const isPartDay = minutes > 0 && minutes < minutesPerDay;
-  if (!isPartDay && (minutes * 20) % minutesPerDay === 0) return formatDays(days);
+  if (!isPartDay && (minutes * STEPS_PER_DAY) % minutesPerDay === 0) return formatDays(days);
 
   const sign = days < 0 ? '−' : '';
   if (minutes < 60) return `${sign}${minutes} min`;
