@@ -4,7 +4,7 @@ import path from 'node:path';
 import { darkColors } from '@/theme';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../build/screenshots');
-const ANIMATION_TIMEOUT_MS = 450;
+export const ANIMATION_TIMEOUT_MS = 450;
 
 function hasBackgroundColor(page: Page, color: string): Promise<boolean> {
   return page.evaluate((hexColor) => {

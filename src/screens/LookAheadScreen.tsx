@@ -63,7 +63,7 @@ export function LookAheadScreen(): ReactNode {
     <Screen
       header={
         <Header title={TITLE}>
-          {hasWork && <Button label="Calendar file" variant="plain" onPress={shareAsCalendar} />}
+          {hasWork && <Button label="Calendar file" variant="plain" isCompact onPress={shareAsCalendar} />}
         </Header>
       }
       footer={

@@ -330,3 +330,13 @@ describe('an empty project', () => {
     expect(screen.getByLabelText('New task')).toBeOnTheScreen();
   });
 });
+
+test('a plan that fits the screen scrolls back to its first row when the card closes', async () => {
+  await renderGantt(buildProject({ tasks: { Dig: 1, Pour: 1, Cure: 1 } }));
+  await pressRow('Cure');
+  await scrollToRow(1);
+
+  await pressControl('Deselect');
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 0, animated: true });
+});

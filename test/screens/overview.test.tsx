@@ -298,6 +298,12 @@ describe('the cutoff within the status date', () => {
     expect(app.getProject()).toMatchObject({ statusDate: '2027-01-05', statusTime: END_OF_DAY });
   });
 
+  test('a past one shows its age', async () => {
+    await renderOverview(SITE_PLAN, '2027-01-13');
+
+    expect(screen.getByText('Status date · 7 days ago')).toBeOnTheScreen();
+  });
+
   test('the menu switches to the end of the day', async () => {
     await renderOverview();
 

@@ -13,6 +13,12 @@ describe('the resource list', () => {
     expect(screen.getByLabelText(/^Crew, Work · max 1.0 · .*50\/h, .*2,000, overloaded$/)).toBeOnTheScreen();
   });
 
+  test('shows no cost for a plan with no rates', async () => {
+    await renderProject(buildProject({ resources: { Crew: {} } }), 'resources');
+
+    expect(screen.queryByText(/\$0/)).not.toBeOnTheScreen();
+  });
+
   test('is searchable when long', async () => {
     const resources = Object.fromEntries(Array.from({ length: 12 }, (_, index) => [`Crew ${index}`, {}]));
     await renderProject(buildProject({ resources: { ...resources, Électricien: {} } }), 'resources');

@@ -7,7 +7,7 @@ import { getTaskRow, pressTaskRow } from '@test/support/plan-actions';
 import { advanceTime, renderProject } from '@test/support/render-app';
 import { answerDialog, pressControl } from '@test/support/user-actions';
 
-import { sizes } from '@/theme';
+import { spacing } from '@/theme';
 
 const PLAN = buildProject({ tasks: { Dig: 5, Pour: 2, Fence: 1, Gate: 1 }, dependencies: [['Dig', 'Pour']] });
 
@@ -28,6 +28,12 @@ test('the card shows the driver and float of the task', async () => {
   await selectTask(PLAN, 'Pour');
 
   expect(screen.getByText('Starts after Dig · no float')).toBeOnTheScreen();
+});
+
+test('More opens a new assignment on the task', async () => {
+  await runMenuAction(PLAN, 'Pour', 'Assign a resource');
+
+  expect(screen.getByText('On Pour')).toBeOnTheScreen();
 });
 
 describe('the outline', () => {
@@ -86,16 +92,16 @@ test('stepping the duration puts no Undo toast over the buttons', async () => {
   await runMenuAction(PLAN, 'Pour', 'Make a day longer');
 
   expect(screen.getByText('3 days')).toBeOnTheScreen();
-  expect(screen.getByTestId('toast')).toHaveStyle({ top: sizes.header });
+  expect(screen.getByTestId('toast')).toHaveStyle({ top: spacing.xs });
 });
 
 test('a toast moves to the top when a sheet opens under it', async () => {
   await runMenuAction(PLAN, 'Pour', 'Duplicate');
-  expect(screen.getByTestId('toast')).not.toHaveStyle({ top: sizes.header });
+  expect(screen.getByTestId('toast')).not.toHaveStyle({ top: spacing.xs });
 
   await pressControl('More');
 
-  expect(screen.getByTestId('toast')).toHaveStyle({ top: sizes.header });
+  expect(screen.getByTestId('toast')).toHaveStyle({ top: spacing.xs });
 });
 
 describe('moving by a day', () => {

@@ -5,12 +5,13 @@ import { buildFiveYearProject } from '@test/builders/gantt-projects';
 import { getBar, getRow, selectZoom, tapButton } from '../../../e2e/support/gantt';
 import { openProject } from '../../../e2e/support/open-app';
 import { connectTouchScreen, getCenter } from '../../../e2e/support/touch';
-import { captureScreen } from '../capture';
+import { ANIMATION_TIMEOUT_MS, captureScreen } from '../capture';
 import { openFitOutProject } from '../fit-out-project';
 
 /** A tap on a sheet that is still rising would scroll the page to reach it. */
 async function tapInSheet(control: Locator): Promise<void> {
   await expect(control).toBeInViewport({ ratio: 1 });
+  await control.page().waitForTimeout(ANIMATION_TIMEOUT_MS);
   await control.tap();
 }
 
@@ -30,7 +31,9 @@ for (const tag of ['', ' @wide']) {
 
 test('drag', async ({ page }) => {
   await openFitOutProject(page, 'gantt?taskId=Plasterboard');
-  await page.getByTestId('bar-move-target').tap({ trial: true });
+  // A trial tap would scroll the clipped row to reach a bar that the chart is still panning to.
+  await page.getByTestId('bar-move-target').waitFor();
+  await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
   const touch = await connectTouchScreen(page);
   const { x, y } = await getCenter(page.getByTestId('bar-move-target'));
   await touch.press({ x, y });

@@ -20,10 +20,20 @@ interface ButtonProps {
   variant?: keyof typeof VARIANTS;
   icon?: IconName;
   isDisabled?: boolean;
+  /** Limits text scaling, for a button that shares a header or toolbar. */
+  isCompact?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Button({ label, onPress, variant = 'primary', icon, isDisabled, style }: ButtonProps): ReactNode {
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  isDisabled,
+  isCompact,
+  style,
+}: ButtonProps): ReactNode {
   const colors = useColors();
   const { background, foreground } = VARIANTS[variant];
   return (
@@ -41,7 +51,7 @@ export function Button({ label, onPress, variant = 'primary', icon, isDisabled, 
       ]}
     >
       {icon && <Icon name={icon} size={20} color={foreground} />}
-      <AppText variant="bodyStrong" color={foreground} style={styles.label}>
+      <AppText variant="bodyStrong" color={foreground} isCompact={isCompact} style={styles.label}>
         {label}
       </AppText>
     </Pressable>

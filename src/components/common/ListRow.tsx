@@ -55,7 +55,11 @@ export function ListRow(props: ListRowProps): ReactNode {
     isDisabled && styles.disabled,
   ];
   const valueText = value !== undefined && (
-    <AppText color="textSecondary" numberOfLines={isLargeText ? undefined : 2} style={!isLargeText && styles.value}>
+    <AppText
+      color="textSecondary"
+      numberOfLines={isLargeText ? undefined : 2}
+      style={!isLargeText && [styles.value, hasChoices && styles.choiceValue]}
+    >
       {value}
     </AppText>
   );
@@ -150,6 +154,7 @@ const useStyles = createThemedStyles((colors) =>
     wideControl: { maxWidth: '100%', paddingVertical: spacing.xs },
     texts: { flex: 1 },
     value: { maxWidth: '55%', textAlign: 'right' },
+    choiceValue: { maxWidth: '50%' },
     choicesIcon: { marginLeft: -spacing.sm },
     error: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
     separator: { height: StyleSheet.hairlineWidth, marginLeft: spacing.lg, backgroundColor: colors.separator },

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,6 +8,9 @@ import { motion, radii, sizes, spacing } from '@/theme';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { createThemedStyles } from '../common/theme-context';
+
+/** Above a dock that takes more of the window than this, a toast would cover the few rows that are left. */
+const MAX_DOCK_RATIO = 1 / 3;
 
 export interface ToastContent {
   message: string;
@@ -21,19 +24,26 @@ export interface ToastContent {
 interface ToastProps {
   content: ToastContent;
   dockHeight: number;
-  isAtTop: boolean;
+  isOverSheet: boolean;
+  isOverKeyboard: boolean;
   onDismiss(): void;
 }
 
-export function Toast({ content, dockHeight, isAtTop, onDismiss }: ToastProps): ReactNode {
+export function Toast({ content, dockHeight, isOverSheet, isOverKeyboard, onDismiss }: ToastProps): ReactNode {
   const { message, detail, isError, action, link } = content;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const position = isAtTop
-    ? { top: insets.top + sizes.header }
-    : { bottom: insets.bottom + sizes.tabBar + spacing.lg + dockHeight };
+  const { height } = useWindowDimensions();
+
+  function getPosition(): ViewStyle {
+    // A tall sheet has its title just below the screen's header.
+    if (isOverSheet) return { top: insets.top + spacing.xs };
+    if (isOverKeyboard || dockHeight > height * MAX_DOCK_RATIO) return { top: insets.top + sizes.header };
+    return { bottom: insets.bottom + sizes.tabBar + dockHeight + (dockHeight > 0 ? spacing.xs : spacing.lg) };
+  }
+
   return (
-    <View testID="toast" style={[styles.layer, position]}>
+    <View testID="toast" style={[styles.layer, getPosition()]}>
       <Animated.View
         entering={FadeIn.duration(motion.enter)}
         exiting={FadeOut.duration(motion.exit)}
@@ -42,19 +52,22 @@ export function Toast({ content, dockHeight, isAtTop, onDismiss }: ToastProps): 
         <Pressable
           role="alert"
           accessibilityHint={link?.label}
-          onPress={link?.onPress ?? onDismiss}
+          onPress={() => {
+            onDismiss();
+            link?.onPress();
+          }}
           style={[styles.body, action && styles.beforeAction]}
         >
           {isError && <Icon name="alert-circle" size={20} color="onInverse" />}
           <View style={styles.texts}>
             <View style={styles.message}>
-              <AppText variant="label" color="onInverse" numberOfLines={3} style={styles.messageText}>
+              <AppText variant="label" color="onInverse" numberOfLines={3} isCompact style={styles.messageText}>
                 {message}
               </AppText>
               {link && <Icon name="chevron-forward" size={15} color="onInverse" />}
             </View>
             {!!detail && (
-              <AppText variant="caption" color="onInverse" numberOfLines={4}>
+              <AppText variant="caption" color="onInverse" numberOfLines={4} isCompact>
                 {detail}
               </AppText>
             )}
@@ -70,7 +83,7 @@ export function Toast({ content, dockHeight, isAtTop, onDismiss }: ToastProps): 
             }}
             style={({ pressed }) => [styles.action, pressed && styles.pressed]}
           >
-            <AppText variant="bodyStrong" color="inverseAccent">
+            <AppText variant="bodyStrong" color="inverseAccent" isCompact>
               {action.label}
             </AppText>
           </Pressable>

@@ -105,7 +105,8 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
         <Toast
           content={content}
           dockHeight={dockHeight}
-          isAtTop={sheetCount > 0 || wasKeyboardVisible}
+          isOverSheet={sheetCount > 0}
+          isOverKeyboard={wasKeyboardVisible}
           onDismiss={() => setContent(null)}
         />
       )}

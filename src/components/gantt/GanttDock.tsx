@@ -47,7 +47,7 @@ export function GanttDock({ gantt: { project, selection } }: { gantt: Gantt }): 
           title={`Link from ${getTask(project, mode.taskId).name}`}
           detail="Tap the task that comes after it"
         >
-          <Button label="Cancel" variant="plain" onPress={leaveMode} />
+          <Button label="Cancel" variant="plain" isCompact onPress={leaveMode} />
         </DockNotice>
       );
     case 'task':

@@ -42,7 +42,7 @@ export function LevelingSummary({ result }: { result: LevelingResult }): ReactNo
   return (
     <Card style={styles.card}>
       <View accessible style={styles.finish}>
-        <View>
+        <View style={styles.date}>
           <AppText variant="caption" color="textSecondary">
             Project finish
           </AppText>
@@ -66,6 +66,7 @@ export function LevelingSummary({ result }: { result: LevelingResult }): ReactNo
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md, marginHorizontal: spacing.lg, marginTop: spacing.md },
+  date: { flexShrink: 1 },
   finish: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -70,6 +70,7 @@ function OverloadHeader({ isOpen, onToggle }: Omit<OverloadListProps, 'onSelect'
         label="Level"
         icon="git-compare-outline"
         variant="secondary"
+        isCompact
         onPress={() => openProjectScreen(project.id, 'leveling')}
         style={styles.levelButton}
       />

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 
 import type { Edit, EditResult } from '@/lib/edits/try-edit';
 import type { ScheduledTask } from '@/lib/schedule/types';
@@ -30,6 +30,14 @@ export function ProgressEditor({ node, onSave }: ProgressEditorProps): ReactNode
   const form = useProgressForm(task, onSave);
   const saveProgress = (): void => form.saveProgress();
 
+  const scrollRef = useRef<ScrollView>(null);
+  const costsTopRef = useRef(0);
+  const revealRefusedCost = useEffectEvent(() => {
+    const isCostRefused = Object.keys(form.fieldErrors).some((key) => key in form.costTexts);
+    if (isCostRefused) scrollRef.current?.scrollTo({ y: costsTopRef.current });
+  });
+  useEffect(() => revealRefusedCost(), [form.refusal]);
+
   // The footer repeats Save for one-handed use.
   const canMarkDone = form.fields.percentComplete < 100;
   const footer = (canMarkDone || form.hasChanges) && (
@@ -55,10 +63,12 @@ export function ProgressEditor({ node, onSave }: ProgressEditorProps): ReactNode
 
   return (
     <Screen header={<Header title={PROGRESS_TITLE} leaveButton="close" onSave={saveProgress} />} footer={footer}>
-      <ScreenScrollView>
+      <ScreenScrollView ref={scrollRef}>
         <ProgressHeading node={node} />
         {task.durationDays === 0 ? <MilestoneProgressFields form={form} /> : <TaskProgressFields form={form} />}
-        <ActualCostFields task={task} form={form} />
+        <View onLayout={({ nativeEvent }) => (costsTopRef.current = nativeEvent.layout.y)}>
+          <ActualCostFields task={task} form={form} />
+        </View>
         <NotesSection
           notes={form.notes}
           placeholder="What was done, and what is in the way"

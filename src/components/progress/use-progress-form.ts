@@ -1,6 +1,6 @@
 import { useDeferredValue, useMemo } from 'react';
 
-import type { FieldErrors } from '@/lib/edits/edit-error';
+import type { EditError, FieldErrors } from '@/lib/edits/edit-error';
 import {
   addProgressChange,
   getProgressContext,
@@ -38,6 +38,8 @@ export interface ProgressFormState {
   preview: EditResult;
   /** Keyed by the field of the draft or, for an actual cost, as `costTexts` is. */
   fieldErrors: FieldErrors;
+  /** The error of the last refused save; a new object for each. */
+  refusal: EditError | null;
   hasChanges: boolean;
   changeProgress(change: ProgressChange): void;
   changeCostText(key: string, text: string): void;
@@ -68,7 +70,7 @@ export function useProgressForm(task: Task, onSave?: (edit: Edit) => EditResult)
   const fields = resolveProgressDraft(draft, context);
   const isFinished = fields.actualFinish !== null;
   const hasChanges = !preview.ok || previewProject !== project || costs.hasChanges || notes !== task.notes;
-  const { fieldErrors, clearErrors, saveAndClose } = useRecordEditor(hasChanges);
+  const { fieldErrors, refusal, clearErrors, saveAndClose } = useRecordEditor(hasChanges);
   const enteredDaysLeft = draft.daysLeft === 0 ? undefined : draft.daysLeft;
 
   return {
@@ -80,6 +82,7 @@ export function useProgressForm(task: Task, onSave?: (edit: Edit) => EditResult)
     costTexts: costs.values,
     notes,
     preview,
+    refusal,
     fieldErrors: { ...fieldErrors, ...(preview.ok ? {} : preview.error.fieldErrors) },
     hasChanges,
     changeProgress(change) {

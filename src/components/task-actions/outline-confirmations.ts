@@ -113,7 +113,7 @@ function getCloseChainConfirmation(
     closedMoves === openMoves
       ? [
           `Linking ${formatNameList(linkNames)} keeps that work in order.`,
-          `Either way: ${closedMoves ?? 'Nothing moves'}.`,
+          closedMoves === null ? 'No dates change either way.' : `Either way: ${closedMoves}.`,
         ]
       : [
           `Link ${formatNameList(linkNames)}: ${closedMoves ?? 'Nothing moves'}.`,

@@ -87,7 +87,9 @@ export function QueryChips({ project, isSearchOpen }: QueryChipsProps): ReactNod
           />
         ))}
       </ScrollView>
-      {chips.length > 1 && <Button label="Clear" variant="plain" onPress={() => updateQuery(DEFAULT_ROW_QUERY)} />}
+      {chips.length > 1 && (
+        <Button label="Clear" variant="plain" isCompact onPress={() => updateQuery(DEFAULT_ROW_QUERY)} />
+      )}
     </View>
   );
 }

@@ -24,7 +24,7 @@ export function SearchHeader({ onClose }: { onClose(): void }): ReactNode {
           autoFocus
         />
       </View>
-      <Button label="Done" variant="plain" onPress={onClose} />
+      <Button label="Done" variant="plain" isCompact onPress={onClose} />
     </View>
   );
 }
