@@ -10,7 +10,7 @@ import { UnreadableFileError } from './shared/unreadable-file-error';
 
 const FEATURE_NAMES = Object.keys(ALL_FEATURES) as (keyof RandomProjectFeatures)[];
 
-// Each plan has a random subset of the features, so that every format meets plans that it can hold.
+// Each plan has a random subset of the features, so that every format is tested with plans that it can hold.
 const arbitraryProject = fc
   .tuple(fc.noBias(fc.nat()), fc.subarray(FEATURE_NAMES))
   .map(([seed, names]) =>

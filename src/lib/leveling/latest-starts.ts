@@ -90,7 +90,7 @@ function applyLimits(schedule: Schedule, dates: LatestDates, node: ScheduledTask
   }
 }
 
-/** Turns the two limits on the delayable task `node` into its latest start and the finish that goes with it. */
+/** Turns the two limits on the delayable task `node` into its latest start and the corresponding finish. */
 function setTaskDates({ starts, finishes }: LatestDates, node: ScheduledTask): void {
   const { index, task, timing, remainingMinutes } = node;
   const { axis } = timing;

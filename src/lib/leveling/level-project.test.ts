@@ -156,7 +156,7 @@ describe('nothing moves', () => {
   });
 });
 
-describe('a remaining overload is named', () => {
+describe('a remaining overload is reported', () => {
   const FIXED = { durationDays: 2, constraintType: 'MSO', constraintDate: '2027-01-04' } as const;
   const DUE = { durationDays: 2, deadline: '2027-01-05' };
   const LATE = { durationDays: 2, constraintType: 'ALAP' } as const;
@@ -169,7 +169,7 @@ describe('a remaining overload is named', () => {
     [{ A: { pinnedDates: PINNED }, B: { pinnedDates: PINNED } }, {}, 'The dates of A and B are pinned'],
     [{ A: { spanKind: 'parent' }, B: 2 }, {}, 'A runs for as long as the tasks that it spans'],
     [{ A: LATE, B: LATE }, {}, 'A is set to run as late as possible'],
-  ])('case %#', (tasks, options, expectedCause) => {
+  ])('with the cause of case %#', (tasks, options, expectedCause) => {
     expect(runLeveling(buildSharedProject({ tasks }), options)).toMatchObject({ moves: [], causes: [expectedCause] });
   });
 });

@@ -18,7 +18,7 @@ import type { ActivityGraph, LevelingOptions } from './types';
 export const DEFAULT_LEVELING_OPTIONS: LevelingOptions = { mode: 'finish-may-move', resourceId: null };
 
 const MAX_ATTEMPT_COUNT = 4;
-/** On a larger plan, `removeRedundantDelays` could test too few of the delays to be worth its time. */
+/** On a larger plan, `removeRedundantDelays` could test too few of the delays to justify its cost. */
 const MAX_REVIEWED_TASK_COUNT = 500;
 
 export interface LevelingResult {

@@ -117,7 +117,7 @@ function isAllowed(goal: LevelingGoal, schedule: Schedule, moves: TaskMove[]): b
 
 /**
  * Assignments that each exceed the capacity alone take more overloaded days in sequence than in parallel. When the finish
- * may move, the lower peak is worth that.
+ * may move, the lower peak takes priority.
  */
 function mayGainDays({ original, finishLimit }: LevelingGoal, { id, maxUnits }: Resource): boolean {
   return (

@@ -1,7 +1,7 @@
 import { foldText } from './fold-text';
 
 const NON_ASCII = /[\u0080-\uffff]/;
-const PUNCTUATION = /[\s._\-/\\'’"()[\]:?*,]+/g;
+const PUNCTUATION = /[\s._\-/\\'’"()[\]:?*,（）：]+/g;
 
 /** Returns the value of a term in any case, with or without accents, spaces and punctuation. */
 type TermLookup<Value> = (text: string) => Value | undefined;

@@ -32,8 +32,8 @@ export const CSV_CAPABILITIES: FormatCapabilities = {
       findSubjects: findTasks(hasNullCharacters),
     },
     'repeated-resource-names': {
-      getMessage: (count) => `Merges ${formatCount(count, 'resource')} into another with the same name`,
-      detail: 'The file tells resources apart by their names',
+      getMessage: (count) => `Adds a number to the name of ${formatCount(count, 'resource')}`,
+      detail: 'Another has the same name, and the file tells resources apart by their names',
       findSubjects: findRepeatedResourceNames,
     },
     'actual-cost-split': {

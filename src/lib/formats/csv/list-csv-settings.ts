@@ -46,7 +46,7 @@ function needsStatedCalendar(project: Project): boolean {
   );
 }
 
-/** Returns the settings of `project` that an import could not tell from its tasks. */
+/** Returns the settings of `project` that an import could not infer from its tasks. */
 export function listCsvSettings(project: Project): Setting[] {
   const settings = listOptionalSettings(project);
   const isUsed = (feature: keyof typeof FEATURE_LOSSES): boolean =>

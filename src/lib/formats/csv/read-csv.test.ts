@@ -56,3 +56,9 @@ test.each([
 ])('refuses a file with %s', (_, content, reason) => {
   expect(() => importProject(content)).toThrow(matchReason(reason));
 });
+
+test('reads a setting column in any case', () => {
+  const { project } = importContent('NAME,DAYS,SETTING: STATUS DATE\nDig,1,2027-01-04').outcomes.keep;
+
+  expect(project.statusDate).toBe('2027-01-04');
+});

@@ -39,8 +39,8 @@ function exceedsCount(text: string, searchText: string, maxCount: number): boole
 }
 
 /**
- * Picks the delimiter that gives the best header, and among equals the one that gives most rows the same width. Papa's
- * own guess fails under a title row, splits a single column at its commas, and knows no delimiter with a space.
+ * Selects the delimiter that gives the best header, and on a tie the one that gives most rows the same width. Papa's
+ * own guess fails under a title row, splits a single column at its commas, and supports no delimiter with a space.
  */
 function* detectDelimiter(text: string, newline: Newline): Job<string> {
   const sample = text.slice(0, SAMPLE_LENGTH);
@@ -78,7 +78,7 @@ function* parseRows(fileText: string): Job<Row[]> {
   }
 
   const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline });
-  // After a stray quote, the parser takes the following rows for the rest of that cell.
+  // After an unmatched quote, the parser takes the following rows for the rest of that cell.
   const error = errors.find(({ code, row = 0 }) => code === 'MissingQuotes' || data[row]?.join().includes(newline));
   if (error) {
     const rowNumber = (error.row ?? 0) + 1;

@@ -73,3 +73,19 @@ test('the calculated percent of a spanning task does not return as its own progr
 
   expect(reimportProject(project, csvWriter).project.tasks[2]).toMatchObject({ percentComplete: 0, actualStart: null });
 });
+
+test('resources with one name keep their own rates', () => {
+  const project = buildProject({
+    tasks: { A: 1, B: 1 },
+    resources: { Crew: { stdRate: 100 }, CREW: { stdRate: 200 } },
+    assignments: [
+      ['A', 'Crew'],
+      ['B', 'CREW'],
+    ],
+  });
+
+  expect(reimportProject(project, csvWriter).project.resources).toMatchObject([
+    { name: 'Crew', stdRate: 100 },
+    { name: 'CREW (2)', stdRate: 200 },
+  ]);
+});

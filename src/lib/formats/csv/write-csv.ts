@@ -3,6 +3,8 @@ import Papa from 'papaparse';
 import { toIsoDate } from '../../calendar/epoch-day';
 import { toStoredDate } from '../../calendar/instant';
 import { mapInBatches } from '../../jobs/job';
+import type { Project } from '../../model/types';
+import { assignDistinctNames } from '../shared/distinct-names';
 import { listFormatLosses } from '../shared/losses/list-losses';
 import type { ProjectWriter } from '../shared/project-writer';
 import { buildTaskTable } from '../shared/table/build-task-table';
@@ -10,6 +12,7 @@ import { guardFormula } from '../shared/table/formula-guard';
 import { formatPercent, type OutputCell } from '../shared/table/output-table';
 import { appendSettingColumns } from '../shared/table/setting-columns';
 import { encodeInChunks } from '../shared/text-codec';
+import { toResourceNameKey } from '../shared/table/read-resources';
 import { CSV_CAPABILITIES } from './csv-losses';
 import { listCsvSettings } from './list-csv-settings';
 
@@ -33,9 +36,17 @@ function formatRow(cells: OutputCell[]): string {
   return `${Papa.unparse([cells.map(formatCell)], { quotes: (text: string) => OTHER_DELIMITERS.test(text) })}\r\n`;
 }
 
+/** A CSV file identifies resources by name, so two with one name would share the first one's rate. */
+function renameDuplicateResources(project: Project): Project {
+  const namesById = assignDistinctNames(project.resources, toResourceNameKey);
+  if (project.resources.every(({ id, name }) => namesById.get(id) === name)) return project;
+  return { ...project, resources: project.resources.map((item) => ({ ...item, name: namesById.get(item.id)! })) };
+}
+
 export const csvWriter: ProjectWriter = {
   listLosses: (project) => listFormatLosses(project, CSV_CAPABILITIES),
-  *write(project) {
+  *write(sourceProject) {
+    const project = renameDuplicateResources(sourceProject);
     const taskTable = yield* buildTaskTable(project, { isOnlyTable: true });
     const { columns, rows } = appendSettingColumns(taskTable, listCsvSettings(project));
     const lines = yield* mapInBatches(rows, formatRow);

@@ -98,7 +98,7 @@ function readCustomValues(element: XmlElement, { defaultValues }: ReadContext): 
   return Object.fromEntries([...defaultValues, ...ownValues]);
 }
 
-/** A cost entered by hand replaces the cost of the task's resources and descendants. */
+/** A cost entered manually replaces the cost of the task's resources and descendants. */
 function readTotalCost(element: XmlElement): number | undefined {
   return getBoolean(element, '@cost-calculated') === false ? getNumber(element, '@cost-manual-value') : undefined;
 }

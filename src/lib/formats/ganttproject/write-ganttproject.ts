@@ -72,7 +72,7 @@ function getLoad(project: Project, assignment: Assignment): number {
   return dayCount === 0 ? assignment.units : toDays(project, getWorkMinutes(project, assignment)) / dayCount;
 }
 
-/** Enters the cost by hand where daily rate × load × days would not give it. */
+/** Writes a manual cost where daily rate × load × days would not give it. */
 function buildCost(project: Project, { task, index }: ScheduledTask): XmlFields {
   const ratedCost = getTaskAssignments(project, task.id).reduce((cost, assignment) => {
     const resource = getResource(project, assignment.resourceId);
@@ -169,7 +169,7 @@ function* buildBaseline({ project, taskIds }: WriteContext, baseline: Baseline):
     '@meeting': String(entry.dayCount === 0),
     '@super': 'false',
   }));
-  // The text makes the builder write an end tag, which moves behind the entries.
+  // The text makes the builder write an end tag, which moves after the entries.
   const element = buildElement('previous-tasks', { '@name': baseline.name, '#text': ' ' });
   return element.slice(0, -BASELINE_END_TAG.length) + entries + BASELINE_END_TAG;
 }

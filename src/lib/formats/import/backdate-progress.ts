@@ -19,7 +19,7 @@ function mapCalculatedDates(project: Project, statedTasks: Task[], mapDate: (dat
 
 /**
  * Keeps the actual dates that the import calculated from lying after `today`. A plan with no dates of its own, as
- * `isUndated` says, starts that much earlier. In any other plan, those dates become `today`.
+ * `isUndated` indicates, starts that much earlier. In any other plan, those dates become `today`.
  */
 export function backdateProgress(project: Project, statedTasks: Task[], today: IsoDate, isUndated: boolean): Project {
   const latestDay = project.tasks.reduce((day, { actualStart, actualFinish }, index) => {

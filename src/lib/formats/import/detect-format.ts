@@ -17,6 +17,7 @@ const REFUSALS = {
   xls: 'It is in an old Excel format. In Excel, choose File, Save As, then “Excel Workbook (*.xlsx)”, and open that file here.',
   encrypted: 'It is protected by a password. Save a copy without the password, and open that file here.',
   pod: 'It is a ProjectLibre .pod file. In ProjectLibre, choose File, Save As, then “MS Project XML (*.xml)”, and open that file here.',
+  nullCharacter: 'It holds null characters, so it is not plain text. Save it again as “CSV UTF-8”.',
   empty: 'It is empty. Ask for the file to be sent again.',
   unknown:
     'It is not a plan that Ganttfold can open. Export the plan as Microsoft Project .mpp or XML, Primavera XER or XML, MPX, Planner, GanttProject, Excel (.xlsx) or CSV.',
@@ -91,6 +92,7 @@ export function detectFormat(file: ImportedFile): FormatId {
   if (text.startsWith('<')) return detectXmlFormat(text);
   if (text.startsWith('{')) return 'gan';
   if (/^MPX[^\w\s-]/i.test(text)) return 'mpx';
+  if (text.includes('\0') && TABLE_EXTENSION.test(file.name)) refuseFile('nullCharacter');
   if (text.includes('\0') || text.startsWith('%PDF')) refuseFile('unknown');
   return 'csv';
 }

@@ -50,7 +50,7 @@ function sampleValues(text: string): string[] {
 
 /** Lists the common encodings in which `fileBytes` are valid text, each with a few values as it reads them. */
 export function* listEncodingSamples(fileBytes: Uint8Array): Job<EncodingSample[]> {
-  // An XER file starts with currency symbols, which say nothing about its names and can be invalid in their encoding.
+  // An XER file starts with currency symbols, which can be invalid in the encoding of its names.
   const bytes = isXer(fileBytes) ? yield* extractXerNames(fileBytes) : fileBytes;
   const samples: EncodingSample[] = [];
   for (const [index, { encoding, label }] of COMMON_ENCODINGS.entries()) {
@@ -64,7 +64,7 @@ export function* listEncodingSamples(fileBytes: Uint8Array): Job<EncodingSample[
   return samples;
 }
 
-/** Returns a few of `names` by which the user can tell whether they were decoded correctly. */
+/** Returns a few of `names` by which the user can check whether they were decoded correctly. */
 export function selectSampleNames(names: readonly string[]): string[] {
   const nonAsciiNames = names.filter((name) => NON_ASCII.test(name));
   return [...new Set(nonAsciiNames.length > 0 ? nonAsciiNames : names)].slice(0, SAMPLE_COUNT).map(truncateValue);

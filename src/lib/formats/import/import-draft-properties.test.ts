@@ -100,7 +100,7 @@ test('any draft gives a valid project in both modes, or the typed error', () => 
   );
 });
 
-test('any dates are kept at the same cost, whatever the links, durations and constraints say', () => {
+test('any dates are kept at the same cost, for any links, durations and constraints', () => {
   const spans = fc.array(fc.tuple(validDate, validDate), { minLength: 25, maxLength: 25 });
   const projects = createProjectArbitrary({ ...ALL_FEATURES, hasProgress: false });
   fc.assert(

@@ -179,7 +179,7 @@ test('recalculating uses only links, durations and the file’s constraints', ()
   expect(result).toMatchObject({ doModesDiffer: true, dates: { A: ['2027-01-04', '2027-01-05'] }, warnings: [] });
 });
 
-test('recalculating honours the file’s pins', () => {
+test('recalculating preserves the file’s pins', () => {
   const { dates } = importDraftSpec({ tasks: { A: { ...getJanuarySpan(10, 12), isPinned: true } } }, 'recalculate');
 
   expect(dates.A).toEqual(['2027-01-10', '2027-01-12']);

@@ -51,7 +51,7 @@ function* buildProjects({ project, storedDates }: NormalizedDraft): Job<{ keep: 
   if (statusDate === null || keptApplied === applied) return { keep: keptApplied, recalculate: applied };
 
   const keptUnapplied = yield* keepDates(project, storedDates, { canPin: true });
-  // A plan that agrees without the status date gains no adjustment for the sake of applying it.
+  // A plan that agrees without the status date is not adjusted only to apply it.
   if (keptUnapplied === project) return { keep: project, recalculate: project };
   return {
     keep: yield* selectStatusDateUse(keptApplied, keptUnapplied, storedDates),

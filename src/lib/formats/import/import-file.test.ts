@@ -107,3 +107,7 @@ test('a long name is not cut inside an emoji', () => {
 
   expect(importContent(`Name\n${letters}😀`).outcomes.keep.project.tasks[0].name).toBe(letters);
 });
+
+test('a CSV file with a null character is refused with that cause', () => {
+  expect(() => importContent('Name\nDig\0', {}, 'plan.csv')).toThrow(matchReason(/null characters/));
+});

@@ -54,7 +54,7 @@ describe('repairs', () => {
     expect([project.dependencies.length, warningCodes]).toEqual([1, ['duplicate-link']]);
   });
 
-  test('keeps a cycle and reports it', () => {
+  test('keeps a cycle with a warning', () => {
     const { project, warningCodes } = importDraftSpec({
       tasks: { A: {}, B: {} },
       dependencies: [

@@ -24,7 +24,7 @@ export interface NormalizationContext {
 /** The lists are parallel to the draft's tasks. */
 export interface NormalizedTasks {
   tasks: Task[];
-  /** The dates that the sender of the file saw. */
+  /** The dates stored in the file. */
   storedDates: TargetDates[];
   indexByKey: Map<string, number>;
 }

@@ -70,7 +70,7 @@ function resolveLevelingDelay(scenario: Scenario, node: ScheduledTask, values: U
 }
 
 /**
- * Removes stored remaining work that says no more than the percent does, so that the task follows later edits, or that
+ * Removes stored remaining work that the percent implies, so that the task follows later edits, or that
  * would take a pinned task off its finish.
  */
 function dropRedundantRemainingWork(scenario: Scenario, step: Step, node: ScheduledTask): void {

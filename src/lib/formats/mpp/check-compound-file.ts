@@ -106,7 +106,7 @@ export function checkCompoundFile(file: DataView): void {
   const nameByteCount = entries.reduce((total, entry) => total + entry.getUint16(ENTRY.nameByteCount, true), 0);
   if (nameByteCount > MAX_NAME_BYTE_COUNT) refuseMpp('damaged');
 
-  // `cfb` follows a chain from each sector that it has not met yet, in this order, and then one for each stream.
+  // `cfb` follows a chain from each sector that it has not visited, in this order, and then one for each stream.
   const visitedIndexes = new Set<number>();
   for (let step = 0; step < sectors.count; step++) {
     const index = (directoryStart + step) % sectors.count;

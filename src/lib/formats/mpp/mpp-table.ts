@@ -10,7 +10,7 @@ export interface TableDefinition {
   uidField: number;
 }
 
-/** One entry of a field map, which says where this file stores a field. */
+/** One entry of a field map, which gives the location of a field in this file. */
 export interface Field {
   id: number;
   type: number;

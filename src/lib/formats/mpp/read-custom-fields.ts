@@ -12,7 +12,7 @@ const ALIASES_KEY = 0x04400001;
 /** Holds the entries of every lookup table. */
 const LOOKUP_STORAGE_NAME = 'TBkndOutlCode';
 const LOOKUP_VALUE_FIELD = 22;
-/** What a row stores in place of a value that was picked from a lookup table. */
+/** What a row stores in place of a value that was selected from a lookup table. */
 const LOOKUP_REFERENCE = { marker: 0x0701, uid: 2, byteCount: 26 };
 
 /** The field after each outline code holds its value. */

@@ -73,7 +73,7 @@ export function* readResources(
   taskUids: Set<string | undefined>,
 ): Job<Pick<ProjectRecords, 'resources' | 'assignments'>> {
   const { rows } = yield* readTable(storage, RESOURCE_TABLE);
-  // One row stands for "unassigned".
+  // One row represents "unassigned".
   refuseViolation(findCountViolation({ resourceCount: rows.length - 1 }));
   const getId = (row: Row): number => decodeInteger(row.getValue(RESOURCE_FIELD.id)) ?? 0;
   rows.sort((first, second) => getId(first) - getId(second));

@@ -157,11 +157,11 @@ function sortRows(rows: Row[]): Row[] {
     .map(({ row }) => row);
 }
 
-/** Returns the tasks in row order, without the ghost rows that stand for linked tasks of other projects. */
+/** Returns the tasks in row order, without the ghost rows that represent linked tasks of other projects. */
 export function* readTasks(storage: MppStorage): Job<TaskRecord[]> {
   const table = yield* readTable(storage, TASK_TABLE);
   const rows = table.rows.filter((row) => !row.getFlag(FIELD.isGhost));
-  // One row stands for the project.
+  // One row represents the project.
   refuseViolation(findCountViolation({ taskCount: rows.length - 1 }));
   const linksByUid = yield* readLinks(storage);
   const readCustomValues = yield* createCustomValueReader(storage, table);

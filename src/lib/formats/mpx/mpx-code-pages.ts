@@ -30,7 +30,7 @@ export interface CodePage {
 const NON_ASCII = /[^\x00-\x7f]/gu;
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 /**
- * Each is written only for its own script. ANSI means the code page of the PC that reads the file, so it stands for
+ * Each is written only for its own script. ANSI means the code page of the PC that reads the file, so it represents
  * those that MPX has no name for.
  */
 const SCRIPT_CODE_PAGES = [

@@ -91,7 +91,7 @@ export type ResourceField = keyof typeof RESOURCE_FIELDS;
 
 export const CUSTOM_TEXT_FIELDS = (Object.keys(TASK_FIELDS) as TaskField[]).filter((field) => field.startsWith('Text'));
 
-/** Stands for a line break inside a field. */
+/** Represents a line break inside a field. */
 export const LINE_BREAK = '\x7f';
 
 /** Named in the first record of the files that this app writes. */
@@ -102,7 +102,7 @@ export const PROGRAM_NAME = 'Ganttfold';
  * code page. A file that has it ends with `end`.
  */
 export const COMMENT_KEY = { encoding: 'Encoding', end: 'End of file' } as const;
-/** In this app's files, it marks a constraint that was written only to keep the task behind the status date. */
+/** In this app's files, it marks a constraint that was written only to keep the task after the status date. */
 export const STATUS_DATE_FLAG: TaskField = 'Flag10';
 
 /** Version 1 of this app marked such a constraint with this `Text1`. */

@@ -50,7 +50,7 @@ const OWNER_NUMBERS = new Map<number, number>([
 
 function splitRows(text: string, separator: string): string[][] {
   const { data, errors } = Papa.parse<string[]>(text.replace(LINE_ENDS, '\n'), { delimiter: separator, newline: '\n' });
-  // After a stray quotation mark, the parser takes whole records for one value.
+  // After an unmatched quotation mark, the parser takes whole records for one value.
   if (errors.length > 0) {
     throw new UnreadableFileError(`Line ${(errors[0].row ?? 0) + 1} has a quotation mark that is not closed.`);
   }
@@ -70,7 +70,7 @@ function endsInPartialRecord(rows: string[][], isOwnFile: boolean): boolean {
 }
 
 function isEndComment([number, key]: string[]): boolean {
-  return Number(number) === RECORD.comment && key === COMMENT_KEY.end;
+  return Number(number) === RECORD.comment && key?.startsWith(COMMENT_KEY.end);
 }
 
 function groupRecords(rows: string[][]): Map<number, MpxRecord[]> {
@@ -100,7 +100,7 @@ export function* parseMpxDocument(bytes: Uint8Array, encoding?: string): Job<Mpx
   yield;
   const recordsByNumber = groupRecords(rows);
   const listRecords = (number: number) => recordsByNumber.get(number) ?? [];
-  // Either table can begin with a row that stands for the project or for no resource.
+  // Either table can begin with a row that represents the project or for no resource.
   const [taskCount, resourceCount] = [RECORD.task, RECORD.resource].map((number) => listRecords(number).length - 1);
   refuseViolation(findCountViolation({ taskCount, resourceCount }));
   return { separator, programName, listRecords, getValues: (number) => listRecords(number)[0]?.values ?? [] };

@@ -10,7 +10,7 @@ import { findDetails, restoreLineBreaks, type MpxRecord } from './mpx-records';
 import type { ValueReader } from './mpx-values';
 import type { TaskReadContext } from './read-context';
 
-/** Reads one field of the task at hand. */
+/** Reads one field of the current task. */
 type TaskReader = <Value>(readValue: ValueReader<Value>, field: TaskField) => Value | undefined;
 
 export const BASELINE_KEY = 'baseline';

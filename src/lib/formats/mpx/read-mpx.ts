@@ -17,7 +17,7 @@ import { BASELINE_KEY, readMpxTask } from './read-mpx-task';
 
 const CONTENT_FIELDS: TaskField[] = ['Name', 'Duration', 'Start', 'Finish'];
 
-/** Returns the row that stands for the whole project, or null when the file has none. */
+/** Returns the row that represents the whole project, or null when the file has none. */
 function findProjectRecord({ document, getField }: ReadContext): MpxRecord | null {
   const allRecords = document.listRecords(RECORD.task);
   const topRecords = allRecords.filter((record) => parseInt(getField(record, 'Outline Level'), 10) === 0);
@@ -59,14 +59,14 @@ function createWbsCounter(): (outlineLevel: number) => string {
   };
 }
 
-/** The last minute of a day stands for its end, which MPX cannot write. */
+/** The last minute of a day represents its end, which MPX cannot write. */
 function toStatusDate(date: StoredDate | undefined): StoredDate | undefined {
   return date?.endsWith('T23:59') ? `${removeTime(date)}T24:00` : date;
 }
 
 /**
  * A file that was cut between records can show it: the project finishes after all of its tasks.
- * A cut that removes only tasks with earlier finishes cannot be told from a shorter plan.
+ * A cut that removes only tasks with earlier finishes cannot be distinguished from a shorter plan.
  */
 function lacksLastTasks(tasks: DraftTask[], projectFinish: StoredDate | undefined): boolean {
   const leaves = tasks.filter(({ outlineLevel }, index) => !(tasks[index + 1]?.outlineLevel > outlineLevel));
@@ -120,7 +120,7 @@ export const readMpx: ProjectReader = function* (bytes, { encoding, dateOrder })
   return {
     name: restoreLineBreaks(title),
     start: readers.readDate(startText, 'Project'),
-    // In other programs' files, the current date is merely the day on which the file was saved.
+    // In other programs' files, the current date is only the day on which the file was saved.
     statusDate: isOwnFile ? toStatusDate(readers.readDate(currentDateText, 'Project')) : undefined,
     currency: readers.currency,
     fixedCost:

@@ -4,29 +4,23 @@ import { memoizeByReference } from '../../memoize';
 import { countIntervalMinutes, createDerivedRules } from '../../model/calendars';
 import type { Calendar, CalendarRules, Project, TimeInterval } from '../../model/types';
 import { getOwnDates, listDayRuns } from '../shared/day-runs';
+import { assignDistinctNames } from '../shared/distinct-names';
 import { formatDate, formatText, formatTimeOfDay, type MpxRow } from './format-mpx-values';
 import { DAY_FLAG, MAX_INTERVAL_COUNT, RECORD } from './mpx-fields';
 
 type DayIntervals = readonly TimeInterval[];
 
 /** Returns a distinct name for each calendar, by ID, because records refer to a calendar by its name. */
-export const getCalendarNames = memoizeByReference((calendars: readonly Calendar[]): Map<string, string> => {
-  const usedNames = new Set<string>();
-  const toDistinctName = (name: string): string => {
-    let candidate = name;
-    for (let number = 2; usedNames.has(candidate); number++) candidate = `${name} ${number}`;
-    usedNames.add(candidate);
-    return candidate;
-  };
-  return new Map(calendars.map(({ id, name }) => [id, toDistinctName(formatText(name))]));
-});
+export const getCalendarNames = memoizeByReference((calendars: readonly Calendar[]): Map<string, string> =>
+  assignDistinctNames(calendars.map(({ id, name }) => ({ id, name: formatText(name) }))),
+);
 
 function getDayFlag(intervals: DayIntervals | null): string {
   if (intervals === null) return DAY_FLAG.inherited;
   return intervals.length > 0 ? DAY_FLAG.working : DAY_FLAG.nonWorking;
 }
 
-/** The last period that a record has room for takes the hours of those after it. */
+/** The last period that fits in a record takes the hours of those after it. */
 function formatIntervals(intervals: DayIntervals): string[] {
   return intervals.slice(0, MAX_INTERVAL_COUNT).flatMap(({ start, end }, index) => {
     const addedMinutes = index === MAX_INTERVAL_COUNT - 1 ? countIntervalMinutes(intervals.slice(index + 1)) : 0;

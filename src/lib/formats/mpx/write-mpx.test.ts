@@ -72,7 +72,7 @@ test('work that the status date moved is written with a constraint', () => {
   );
 });
 
-test('unique IDs are kept, and a new task is numbered after them', () => {
+test('a new task is numbered after the imported unique IDs', () => {
   const project = buildProject({ tasks: { A: 1, B: { externalId: '17' }, C: { externalId: '4' } } });
 
   const { tasks } = reimportProject(project, mpxWriter).project;

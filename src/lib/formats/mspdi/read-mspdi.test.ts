@@ -75,23 +75,29 @@ describe('tasks', () => {
     );
   });
 
-  test('an actual start with no sign of progress does not pin the task', () => {
+  test('an actual start with no other progress value does not pin the task', () => {
     expect(importPlan([{ ActualStart: '2027-01-04T08:00:00', PercentComplete: 0 }]).tasks[0].actualStart).toBeNull();
   });
 
-  test('each baseline is read with its number, and the main one is active', () => {
+  describe('baselines', () => {
     const Baseline = [3, 0].map((number) => ({
       Number: number,
       Start: '2027-01-04T08:00:00',
       Finish: `2027-01-0${5 + number}T17:00:00`,
     }));
 
-    const { baselines, activeBaselineId } = importPlan([{ Baseline }]);
+    test('are read with their numbers', () => {
+      expect(importPlan([{ Baseline }]).baselines).toMatchObject([
+        { name: 'Baseline', externalId: '0', tasks: [{ durationDays: 2 }] },
+        { name: 'Baseline 3', externalId: '3', tasks: [{ durationDays: 5 }] },
+      ]);
+    });
 
-    expect(baselines).toMatchObject([
-      { id: activeBaselineId, name: 'Baseline', externalId: '0', tasks: [{ durationDays: 2 }] },
-      { name: 'Baseline 3', externalId: '3', tasks: [{ durationDays: 5 }] },
-    ]);
+    test('have number 0 as the active one', () => {
+      const { baselines, activeBaselineId } = importPlan([{ Baseline }]);
+
+      expect(baselines.find(({ id }) => id === activeBaselineId)?.externalId).toBe('0');
+    });
   });
 
   test.each([

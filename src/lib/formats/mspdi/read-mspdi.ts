@@ -18,7 +18,7 @@ import { addTimephasedProgress } from './timephased-progress';
 
 const RECORD_NAMES = ['Calendar', 'Task', 'Resource', 'Assignment'] as const;
 
-// This looks at unparsed records, so that a limit is known before the time to parse them is spent.
+// This matches unparsed records, so that a limit is known before the time to parse them is spent.
 const PLACEHOLDER_ROW = /<IsNull>1<|<UID>0<|<OutlineLevel>0</;
 
 function countRows(records: string[], limit: number): number {

@@ -101,7 +101,7 @@ test.each(['EUR', 'JPY', 'KWD'])('export then import keeps every part of a plan 
   expect(warnings).toEqual([]);
 });
 
-test('imported records keep their UIDs, and new ones get unused UIDs', () => {
+test('a task with a missing or duplicate UID gets an unused one', () => {
   const project = buildProject({
     tasks: { A: 1, B: { externalId: '7' }, C: { externalId: '1' }, D: { externalId: '7' } },
   });
@@ -148,7 +148,7 @@ describe('baselines', () => {
       })),
     });
 
-  test('an imported one keeps its number, and a new one takes the lowest that is free', () => {
+  test('a new one takes the lowest number that no imported one has', () => {
     expect(writeRecords(buildBaselinedProject([null, '0', '4']), 'Task')[0].Baseline).toMatchObject([
       { Number: '0', Cost: '1' },
       { Number: '1', Cost: '0' },

@@ -51,7 +51,7 @@ function getLevelingFields(
   };
 }
 
-/** Project gives every resource a calendar, so it must be told to ignore those of resources that have none here. */
+/** Project gives every resource a calendar, so a flag must make it ignore those of resources that have none here. */
 function ignoresResourceCalendars(project: Project, task: Task): boolean {
   if (task.ignoresResourceCalendars || task.calendarId === null) return task.ignoresResourceCalendars;
   const resources = listTaskWorkResources(project, task.id);

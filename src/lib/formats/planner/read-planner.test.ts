@@ -113,12 +113,13 @@ test('the notes of a resource are reported', () => {
   expect(warnings).toMatchObject([{ code: 'resource-details', subjects: ['Ann'] }]);
 });
 
-test('a task tag in a comment, and a > in a name, do not change the outline', () => {
-  const { tasks } = importBody(
-    '<tasks><!-- <task id="9"> --><task id="1" name="A > B"/><task id="2" name="C"/></tasks>',
-  );
+test.each([
+  ['a task tag in a comment', '<!-- <task id="9"> --><task id="1" name="A"/>', 'A'],
+  ['a > in a name', '<task id="1" name="A > B"/>', 'A > B'],
+])('%s does not change the outline', (_, markup, name) => {
+  const { tasks } = importBody(`<tasks>${markup}<task id="2" name="C"/></tasks>`);
 
-  expect(tasks).toMatchObject([{ name: 'A > B', type: 'task' }, { name: 'C' }]);
+  expect(tasks).toMatchObject([{ name, type: 'task' }, { name: 'C' }]);
 });
 
 test.each(['<task id="1">', '</task>'])('the unbalanced tag %s is refused', (tag) => {

@@ -34,7 +34,7 @@ function readTime(element: XmlElement | undefined, attribute: string): Instant |
   return parsePlannerTime(getText(element, attribute));
 }
 
-/** Planner stores a date that the user picked as its midnight. */
+/** Planner stores a date that the user selected as its midnight. */
 function toPickedDate(instant: Instant): StoredDate {
   return isMidnight(instant) ? toIsoDate(getStartDay(instant)) : toStoredDate(instant);
 }

@@ -41,15 +41,32 @@ describe('the sample plan', () => {
   test('needs no warning', () => expect(warnings).toEqual([]));
 });
 
-test('orders activities by ID before child nodes by sequence, and drops empty nodes', () => {
+describe('the outline', () => {
   const buildNode = (id, seq_num) => ({ wbs_id: id, proj_id: 1, parent_wbs_id: 100, seq_num, wbs_name: `Node ${id}` });
+  const listNames = (nodes, TASK) =>
+    importTables({ PROJWBS: [ROOT_WBS_ROW, ...nodes], TASK }).project.tasks.map(({ name }) => name);
 
-  const { project } = importTables({
-    PROJWBS: [ROOT_WBS_ROW, buildNode(1, 20), buildNode(2, 3), buildNode(3, 1)],
-    TASK: [buildTaskRow(1, { wbs_id: 1 }), buildTaskRow(2, { wbs_id: 2 }), buildTaskRow(4), buildTaskRow(3)],
+  test('orders activities by ID before child nodes by sequence', () => {
+    const activities = [
+      buildTaskRow(1, { wbs_id: 1 }),
+      buildTaskRow(2, { wbs_id: 2 }),
+      buildTaskRow(4),
+      buildTaskRow(3),
+    ];
+
+    expect(listNames([buildNode(1, 20), buildNode(2, 3)], activities)).toEqual([
+      'Task 3',
+      'Task 4',
+      'Node 2',
+      'Task 2',
+      'Node 1',
+      'Task 1',
+    ]);
   });
 
-  expect(project.tasks.map(({ name }) => name)).toEqual(['Task 3', 'Task 4', 'Node 2', 'Task 2', 'Node 1', 'Task 1']);
+  test('omits an empty node', () => {
+    expect(listNames([buildNode(1, 1)], [buildTaskRow(1)])).toEqual(['Task 1']);
+  });
 });
 
 describe('a file with several projects', () => {
@@ -58,8 +75,12 @@ describe('a file with several projects', () => {
     TASK: [1, 2, 2, 3, 3, 3].map((proj_id, index) => buildTaskRow(index, { proj_id })),
   });
 
-  test('opens the largest, and offers no stub of a linked project', () => {
-    expect(importContent(content).projectSelection).toMatchObject({ key: '2', choices: [{ key: '2' }, { key: '1' }] });
+  test('opens the largest', () => {
+    expect(importContent(content).projectSelection?.key).toBe('2');
+  });
+
+  test('offers no stub of a linked project', () => {
+    expect(importContent(content).projectSelection?.choices).toMatchObject([{ key: '2' }, { key: '1' }]);
   });
 
   test('opens the one of projectKey', () => {

@@ -75,7 +75,7 @@ export function* buildDraft(file: P6File, projectKey: string | undefined, warnin
   const resourceCalendarTaskKeys = findTasksWithResourceCalendars(resources, assignments);
   yield;
 
-  // P6's own default calendar is only for new activities, and for lags when the options say so.
+  // P6's own default calendar is only for new activities, and for lags when `lagCalendar` is `project`.
   const mostUsedCalendarId = lagCalendar === 'project' ? undefined : findMostUsedCalendarId(file, activities);
   const calendars = readCalendars(file, [
     mostUsedCalendarId ?? project.calendarId,

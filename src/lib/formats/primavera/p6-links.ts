@@ -42,7 +42,7 @@ function findLinkStart(link: Relationship, predecessor: P6Activity | undefined):
   return type === 'FS' ? finish : type === 'SS' ? start : undefined;
 }
 
-/** Splits the relationships of `plan` into its own links, and dates that stand for those to other projects. */
+/** Splits the relationships of `plan` into its own links, and dates that represent those to other projects. */
 export function readLinks(file: P6File, plan: P6Plan, options: LinkOptions): PlanLinks {
   const { hoursPerDay, ignoresExternalLinks, warnings } = options;
   const activities = indexById(file.activities);

@@ -27,7 +27,7 @@ export function listPlans({ projects, activities, wbsNodes }: P6File): P6Plan[] 
     .sort((first, second) => second.taskCount - first.taskCount || Number(first.key) - Number(second.key));
 }
 
-/** Returns the plans that the user can open: not baselines, and not the stubs that stand for linked projects. */
+/** Returns the plans that the user can open: not baselines, and not the stubs that represent linked projects. */
 export function selectOpenablePlans(plans: readonly P6Plan[]): P6Plan[] {
   if (plans.length === 0) {
     throw new UnreadableFileError(

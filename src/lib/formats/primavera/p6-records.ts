@@ -22,7 +22,7 @@ export interface P6WorkTimes {
   exceptions: CalendarException[];
 }
 
-/** What a reader hands to the mapping: the records of every project in the file. */
+/** What a reader passes to `buildDraft`: the records of every project in the file. */
 export interface P6File extends P6Records {
   currency: string | undefined;
   /** Called only for the calendars that the chosen project uses. */

@@ -41,7 +41,7 @@ function readElement<Kind extends RecordKind>(kind: Kind, element: XmlElement, w
   return readRecord<Kind, string>(getElementFields(kind), (name) => getText(element, name), warnings);
 }
 
-/** Returns the elements that `addRecord` reads of a record; undefined for a calendar, which is kept whole. */
+/** Returns the elements that `addRecord` reads of a record; undefined for a calendar, which is not filtered. */
 function listElementNames(kind: RecordKind): string[] | undefined {
   if (kind === 'calendars') return undefined;
   const kinds = kind === 'activities' ? [kind, ...ACTIVITY_CHILD_KINDS] : [kind];

@@ -70,10 +70,11 @@ describe('the encoding', () => {
 });
 
 describe('a calendar', () => {
-  test('has shifts with a one-digit hour, and a finish at midnight', () => {
-    const { week } = readCalendar(buildCalendarData({ shifts: '(0||0(f|00:00|s|7:30)())' }));
-
-    expect(week[1]).toEqual([{ start: 450, end: 1440 }]);
+  test.each([
+    ['a one-digit hour', 'f|16:00|s|7:30', { start: 450, end: 960 }],
+    ['a finish at midnight', 'f|00:00|s|16:00', { start: 960, end: 1440 }],
+  ])('has a shift with %s', (_, times, expected) => {
+    expect(readCalendar(buildCalendarData({ shifts: `(0||0(${times})())` })).week[1]).toEqual([expected]);
   });
 
   test('has holidays and special working days', () => {

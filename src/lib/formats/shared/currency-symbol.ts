@@ -1,4 +1,4 @@
-// "$" and "¥" stand for several currencies. The most common one shows the same symbol as the file.
+// "$" and "¥" represent several currencies. The most common one shows the same symbol as the file.
 const CURRENCIES_BY_SYMBOL = new Map(
   Object.entries({ $: 'USD', '€': 'EUR', '£': 'GBP', '¥': 'JPY', R$: 'BRL', '₹': 'INR' }),
 );

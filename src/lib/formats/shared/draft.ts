@@ -52,7 +52,7 @@ export interface DraftTask {
   /** The `id` of one of `ProjectDraft.calendars`. */
   calendarId?: string;
   ignoresResourceCalendars?: boolean;
-  /** The dates that the sender saw. */
+  /** The dates stored in the file. */
   start?: StoredDate;
   finish?: StoredDate;
   /** True when the reader guessed at `start` or `finish`, or could not read them. They never count as matching. */
@@ -75,7 +75,7 @@ export interface DraftTask {
   remainingWork?: RemainingWork;
   notes?: string;
   fixedCost?: number;
-  /** The total that the sender saw, with a summary's descendants. What rates do not explain becomes the price. */
+  /** The total stored in the file, with a summary's descendants. What rates do not explain becomes the price. */
   totalCost?: number;
   /** The part of the task's actual cost that belongs to no assignment. */
   actualFixedCost?: number;
@@ -162,7 +162,7 @@ export interface ProjectDraft {
   statusDate?: StoredDate;
   /** An ISO 4217 code. */
   currency?: string;
-  /** The fixed cost of the row that stands for the whole project. */
+  /** The fixed cost of the row that represents the whole project. */
   fixedCost?: number;
   hoursPerDay?: number;
   /** Each `id` is the file's own key. Normalization repairs intervals, missing bases and weeks with no work. */

@@ -30,7 +30,7 @@ function* readPartText(parts: PackageParts, path: string): Job<string> {
   }
 }
 
-/** Returns the parts that the part at `sourcePath` refers to; an empty path stands for the package. */
+/** Returns the parts that the part at `sourcePath` refers to; an empty path represents the package. */
 function* readRelationships(parts: PackageParts, sourcePath: string): Job<Relationship[]> {
   const directory = sourcePath.slice(0, sourcePath.lastIndexOf('/') + 1);
   const path = `${directory}_rels/${sourcePath.slice(directory.length)}.rels`;

@@ -107,7 +107,7 @@ function readMergedCells(worksheet: XmlElement): MergedCell[] {
   });
 }
 
-/** Returns the filled rows of a worksheet part, and what its formats say about them. */
+/** Returns the filled rows of a worksheet part, and the properties that its formats imply. */
 export function* readWorksheet(xml: string, context: WorkbookContext): Job<Sheet> {
   const { root, records } = yield* splitRecords(xml, ['row']);
   // Formatting a whole column leaves up to a million rows without content.

@@ -158,7 +158,7 @@ test('reads two links that a decimal comma turned into one number', () => {
   expect(importTable(buildWorkbook({ Plan: rows })).links).toEqual(['A FS C', 'B FS C']);
 });
 
-test('finds the tasks behind a cover and a hidden sheet', () => {
+test('finds the tasks after a cover and a hidden sheet', () => {
   const sheets = {
     Cover: [['Title', 'Barn']],
     Old: [
@@ -174,7 +174,7 @@ test('finds the tasks behind a cover and a hidden sheet', () => {
   expect(importTable(buildWorkbook(sheets, { hiddenName: 'Old' })).outline).toEqual(['Dig']);
 });
 
-test('names another sheet of tasks that was left out', () => {
+test('reports an omitted sheet of tasks', () => {
   const rows = [
     ['Name', 'Duration'],
     ['Dig', 2],
@@ -272,7 +272,7 @@ test('imports the sheet that the user chose', () => {
   expect(importTable(bytes, { sheetName: 'South' }).outline).toEqual(['Pour']);
 });
 
-test('names a sheet of relationships that it cannot read', () => {
+test('reports a sheet of relationships that it cannot read', () => {
   const bytes = buildWorkbook({
     Plan: [
       ['Name', 'Duration'],

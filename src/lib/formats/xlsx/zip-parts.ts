@@ -9,7 +9,7 @@ const CHUNK_LENGTH = 16_384;
 const MODIFICATION_TIME = '2000-01-01T12:00:00Z';
 const COMPRESSION_LEVEL = 1;
 
-/** Returns a zip archive of the texts in `partsByPath`. It deflates in chunks, because `zipSync` would block the UI for seconds. */
+/** Returns a zip archive of `partsByPath`. It deflates in chunks, because `zipSync` would block the UI for seconds. */
 export function* zipParts(partsByPath: Record<string, string>): Job<Uint8Array> {
   const chunks: Uint8Array[] = [];
   const zip = new Zip((error, chunk) => {

@@ -7,7 +7,7 @@ import type { AssignmentRecord, ProjectRecords, ResourceRecord } from './records
 /** The relative difference that rounding in the file can explain. */
 const QUANTITY_TOLERANCE = 0.01;
 
-/** UID 0 and negative UIDs stand for "unassigned". */
+/** UID 0 and negative UIDs represent "unassigned". */
 function isResourceUid(uid: number | undefined): boolean {
   return uid !== undefined && uid > 0;
 }

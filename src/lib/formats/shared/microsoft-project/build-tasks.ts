@@ -71,7 +71,7 @@ function buildCustomValues({ customValues }: TaskRecord, { minutesPerDay }: Buil
   return texts;
 }
 
-/** Returns whether `record` is the row that stands for the whole project. */
+/** Returns whether `record` is the row that represents the whole project. */
 export function isProjectRow({ uid, id, outlineLevel, isSummary }: TaskRecord, index: number): boolean {
   const hasZeroId = uid === '0' || id === 0;
   if (outlineLevel === undefined) return hasZeroId && isSummary === true;

@@ -23,12 +23,12 @@ export function getFormatUnit(format: number = DURATION_FORMAT.days): 'working' 
   return ELAPSED_FORMATS.includes(code) ? 'elapsed' : 'working';
 }
 
-/** Returns a stored lag as minutes or, when `lagFormat` says so, as a percentage. */
+/** Returns a stored lag as minutes or, for a percent `lagFormat`, as a percentage. */
 export function toLag(storedLag: number | undefined, lagFormat: number | undefined): number {
   return (storedLag ?? 0) / (getFormatUnit(lagFormat) === 'percent' ? 1 : TENTHS_PER_MINUTE);
 }
 
-/** Project cannot store 24:00 on its own day, so where the day matters its last minute stands for that. */
+/** Project cannot store 24:00 on its own day, so where the day matters its last minute represents that. */
 export function resolveLastMinute(date: StoredDate | undefined): StoredDate | undefined {
   return date?.replace('T23:59', 'T24:00');
 }

@@ -52,7 +52,7 @@ export interface CalendarRecord extends WeekRecord {
 export interface LinkRecord {
   predecessorUid: string;
   type?: number;
-  /** A percentage when `lagFormat` says so. */
+  /** A percentage for a percent `lagFormat`. */
   lag?: number;
   lagFormat?: number;
 }
@@ -80,7 +80,7 @@ export interface CustomValueRecord {
   value: string;
 }
 
-/** Includes the row that stands for the project, and blank rows. */
+/** Includes the row that represents the project, and blank rows. */
 export interface TaskRecord {
   uid?: string;
   id?: number;

@@ -1,6 +1,7 @@
 import type { Job } from '../../../jobs/job';
 import { countIntervalMinutes } from '../../../model/calendars';
 import type { CalendarException, CalendarRules, Project, TimeInterval } from '../../../model/types';
+import { assignDistinctNames } from '../distinct-names';
 import { buildOutputTable, roundCellNumber, toDateCell, type OutputColumn, type OutputTable } from './output-table';
 import { formatIntervals, WEEKDAY_LABELS, WEEKDAYS_FROM_MONDAY } from './working-time-text';
 
@@ -19,15 +20,7 @@ interface RuleRow extends RuleOwner {
 
 /** Returns a distinct name for each calendar, by its ID, because a table refers to a calendar by name. */
 export function getCalendarNames({ calendars }: Pick<Project, 'calendars'>): Map<string, string> {
-  const usedNames = new Set<string>();
-  return new Map(
-    calendars.map(({ id, name }) => {
-      let distinctName = name;
-      for (let number = 2; usedNames.has(distinctName); number++) distinctName = `${name} (${number})`;
-      usedNames.add(distinctName);
-      return [id, distinctName];
-    }),
-  );
+  return assignDistinctNames(calendars);
 }
 
 function listRuleRows(owner: RuleOwner): RuleRow[] {

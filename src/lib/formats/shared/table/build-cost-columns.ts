@@ -105,7 +105,7 @@ export function listCostColumns(project: Project): TaskColumn[] {
     {
       header: `Task Price (${currency})`,
       width: 14,
-      // Its header tells an import that the Cost column is calculated.
+      // Its header signals to an import that the Cost column is calculated.
       isOptional: taskCosts.every((cost) => cost === 0),
       getCell: ({ task }) => toMoneyCell(task.fixedCost || null, currency),
     },

@@ -130,7 +130,7 @@ function createCalendarColumn(project: Project): TaskColumn {
   return { header: 'Task Calendar', width: 20, getCell: ({ task }) => namesById.get(task.calendarId ?? '') ?? null };
 }
 
-/** A field with no values keeps its column, under a header that an import knows for one. */
+/** A field with no values keeps its column, under a header that an import recognizes as a custom field. */
 function listCustomColumns({ customFields, tasks }: Project): TaskColumn[] {
   const headers = listCustomHeaders(customFields, tasks);
   return customFields.map(({ id }, index) => ({

@@ -16,10 +16,10 @@ test('joins the columns that share a header', () => {
   expect(listCustomValues(['Name,Days,Labels,Labels', 'Dig,2,web,ui'])).toEqual({ Labels: 'web, ui' });
 });
 
-test('leaves out empty, calculated and chart columns', () => {
+test('omits empty, calculated and chart columns', () => {
   expect(listCustomValues(['Name,Days,Zone,Total Float,M,4 Jan', 'Dig,2,,0,x,x'])).toEqual({});
 });
 
-test('leaves out a column that the user chose not to import', () => {
+test('omits a column that the user chose not to import', () => {
   expect(listCustomValues(['Name,Days,Zone', 'Dig,2,North'], { columnMapping: { 2: null } })).toEqual({});
 });

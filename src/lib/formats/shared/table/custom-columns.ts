@@ -40,7 +40,7 @@ function isCustomHeader(header: string): boolean {
   return !isChartHeader && !findDerivedHeader(header) && !isSubtaskHeader(header) && successors === undefined;
 }
 
-/** Returns the columns whose values are worth keeping as custom fields, when they have no other field. */
+/** Returns the columns that qualify as custom fields, when they have no other field. */
 export function findCustomColumns({ headers, rows }: Table<TableField>): number[] {
   return headers.flatMap((header, index) =>
     header.startsWith(CUSTOM_PREFIX) || (isCustomHeader(header) && sampleColumn(rows, index, 1).length > 0)

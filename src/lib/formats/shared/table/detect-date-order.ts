@@ -43,7 +43,7 @@ function getYearSpan(readings: Reading[], order: DateFieldOrder): number {
   return Math.max(...years) - Math.min(...years);
 }
 
-/** Tells 27-01-04 from 27 January 2004: read with the day first, such dates scatter over many years. */
+/** Distinguishes 27-01-04 from 27 January 2004: read with the day first, such dates scatter over many years. */
 function isYearFirst(readings: Reading[]): boolean {
   if (readings.length === 0 || readings.some(({ ymd }) => ymd === null)) return false;
   const isPlausible = (order: DateFieldOrder): boolean => getYearSpan(readings, order) <= MAX_PLAUSIBLE_YEAR_SPAN;

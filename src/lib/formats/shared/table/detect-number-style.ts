@@ -1,4 +1,5 @@
 import type { DecimalSeparator } from '../../../text/parse-number';
+import { normalizeCharacters } from '../../../text/term-index';
 import { findCurrency } from '../currency-symbol';
 import { getCell, getHeader, type Table } from './sheet';
 import type { TableField } from './table-fields';
@@ -34,7 +35,7 @@ export function detectDecimalSeparator(table: Table<TableField>): DecimalSeparat
 
 /** Returns 1000 for a header such as "Cost (k€)" or "Budget (£000)". */
 export function getMoneyFactor(header: string): number {
-  return HEADER_FACTORS.find(([pattern]) => pattern.test(header))?.[1] ?? 1;
+  return HEADER_FACTORS.find(([pattern]) => pattern.test(normalizeCharacters(header)))?.[1] ?? 1;
 }
 
 /** Returns the ISO 4217 code that a header such as "Cost (EUR)" states, or that a symbol or a cell format implies. */
@@ -43,7 +44,7 @@ export function detectCurrency(table: Table<TableField>): string | undefined {
     .map((field) => getHeader(table, field))
     .join(' ');
   const text = headerText + sampleTexts(table, MONEY_FIELDS).join(' ');
-  const codeMatch = CURRENCY_CODE.exec(headerText);
+  const codeMatch = CURRENCY_CODE.exec(normalizeCharacters(headerText));
   const formatSymbols = MONEY_FIELDS.map((field) => table.sheet.currencySymbols?.[table.columnIndexes[field] ?? -1]);
   return findCurrency(
     codeMatch?.[1] ?? codeMatch?.[2] ?? CURRENCY_SYMBOL.exec(text)?.[0] ?? formatSymbols.find(Boolean),

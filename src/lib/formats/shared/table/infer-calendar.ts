@@ -15,7 +15,7 @@ import type { TableWarnings } from './table-warnings';
 /** Weekday numbers; 0 is Sunday. */
 type WorkingWeek = number[];
 
-/** What one task says about the working week. */
+/** The evidence of one task about the working week. */
 interface Observation {
   /** The days on which it starts and finishes. An actual date is left out, because it can be any day. */
   workedDays: EpochDay[];

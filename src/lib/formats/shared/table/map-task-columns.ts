@@ -25,7 +25,7 @@ const WHOLE_NUMBER = /^\d+(?:[.,]0+)?$/;
 const WORD = /[a-z\u00c0-\uffff]{2}/i;
 // In the singular, these number the day or week of a task. In the plural they are its duration.
 const PERIOD_HEADER = /^(?:day|week|jour|semaine|d[ií]a|semana)$/i;
-// These state the work, which is the duration only when no finish date says otherwise.
+// These state the work, which is the duration only when the table has no finish date.
 const EFFORT_HEADER = /^(?:\w+ )?(?:hours|estimate|effort|stunden|aufwand|heures|horas|ore)\b/i;
 const DURATION_HEADER = /^d(?:ur|au)/i;
 const UNIT_LETTER = /[a-z]/i;

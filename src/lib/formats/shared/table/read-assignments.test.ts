@@ -66,6 +66,10 @@ test('takes the currency from its symbol', () => {
   expect(importTable(['Name,Cost', 'Dig,£5']).project.currency).toBe('GBP');
 });
 
+test('takes the currency from a code in full-width brackets', () => {
+  expect(importTable(['Name,Cost （CNY）', 'Dig,5']).project.currency).toBe('CNY');
+});
+
 test('the cost of a summary is read as the total of its tasks', () => {
   const { project } = importTable(['WBS,Name,Cost', '1,Site,30', '1.1,Dig,10', '1.2,Pour,20']);
 

@@ -22,7 +22,7 @@ import type { TaskReferences } from './task-references';
 
 type Amount = Pick<DraftAssignment, 'units' | 'quantity' | 'costAmount'>;
 
-/** An amount in brackets, and what its form says about the resource. */
+/** An amount in brackets, and the resource fields that its format implies. */
 interface TypedAmount {
   amount: Amount;
   resourceFields: Pick<DraftResource, 'type' | 'materialLabel'>;

@@ -37,7 +37,7 @@ test('groups tasks by the column that the user chose', () => {
   ]);
 });
 
-test('a stray space does not indent a task', () => {
+test('a single leading space does not indent a task', () => {
   expect(importTable(['Name,Days', 'A,1', ' B,1']).outline).toEqual(['A', 'B']);
 });
 
@@ -58,10 +58,28 @@ test.each([
   ['a line of dashes', ['-----,---']],
   ['a remark after an empty row', ['', 'Exported on Monday']],
   ['a row with no name or dates', [',0']],
-])('leaves out %s', (_, lines) => {
+])('omits %s', (_, lines) => {
   expect(importTable(['Name,Days', 'Dig,3', ...lines]).outline).toEqual(['Dig']);
 });
 
 test('keeps a task that is called Total', () => {
   expect(importTable(['ID,Name,Days', '1,Total,3']).outline).toEqual(['Total']);
+});
+
+test.each(['SITE', 'Site.', 'Ｓｉｔｅ'])('the group %s continues the group Site', (name) => {
+  const lines = ['Phase,Name', 'Site,Dig', `${name},Pour`, 'Roof,Tile'];
+
+  expect(importTable(lines, { columnMapping: { 0: 'group' } }).outline).toEqual([
+    'Site',
+    '.Dig',
+    '.Pour',
+    'Roof',
+    '.Tile',
+  ]);
+});
+
+test('a space before a name does not override the indentation of its ID', () => {
+  const lines = ['Activity ID,Activity Name,Days', 'W1  Site,,', '  A10, Dig,1'];
+
+  expect(importTable(lines).outline).toEqual(['Site', '.Dig']);
 });

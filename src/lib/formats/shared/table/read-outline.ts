@@ -54,7 +54,7 @@ function* findParentsByCode(rows: TaskRow[], getCode: (row: TaskRow) => string):
 
 function findParentsBySpaces(rows: TaskRow[]): number[] {
   const counts = rows.map(({ leadingSpaceCount }) => leadingSpaceCount - rows[0].leadingSpaceCount);
-  // One stray space is a typing error, unless the outline goes on with two.
+  // A single leading space is a typing error, unless another row has two.
   const isSingleSpaced = counts.includes(1) && counts.includes(2);
   return findParentsByDepth(counts.map((count) => (count > 1 || isSingleSpaced ? count : 0)));
 }

@@ -31,7 +31,7 @@ describe('a range in one cell', () => {
 describe('dates with no year', () => {
   const LINES = ['Task,Start,End', 'A,1 Dec,18 Dec', 'B,21 Dec,8 Jan', 'C,11 Jan,15 Jan', 'D,2 Dec,4 Dec'];
 
-  test('start in the year nearest to today, and roll over in row order', () => {
+  test('roll over in row order from the year nearest to today', () => {
     expect(importTable(LINES).dates).toEqual([
       '2026-12-01 2026-12-18',
       '2026-12-21 2027-01-08',

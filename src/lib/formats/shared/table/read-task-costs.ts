@@ -11,7 +11,7 @@ export function isSummaryAt(tasks: DraftTask[], index: number): boolean {
   return tasks[index + 1]?.outlineLevel > tasks[index].outlineLevel;
 }
 
-/** Returns a function that reads the amount of `field` in a row, scaled as its header says. */
+/** Returns a function that reads the amount of `field` in a row, scaled by the factor in its header. */
 export function createMoneyReader(
   table: Table<TableField>,
   field: TableField,

@@ -76,7 +76,7 @@ test('reports each invalid cell with its row and column', () => {
   ]);
 });
 
-test('a first task with a finish and a duration starts the project, and needs no constraint', () => {
+test('a first task with a finish and a duration sets the project start instead of a constraint', () => {
   const { project } = importTable(['Name,Duration,Finish', 'A,5,2027-02-05']);
 
   expect(project).toMatchObject({ start: '2027-02-01', tasks: [{ constraintType: 'ASAP' }] });

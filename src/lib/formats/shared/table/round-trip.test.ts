@@ -154,7 +154,7 @@ function describeContent(project: Project) {
     baseline: getActiveBaseline(project)?.tasks.map((entry) => ({
       ...entry,
       taskId: toIndex(entry.taskId),
-      // A table does not tell midnight from no time of day.
+      // A table does not distinguish midnight from no time of day.
       start: entry.start.replace('T00:00', ''),
       finish: entry.finish.replace('T00:00', ''),
     })),
@@ -163,7 +163,7 @@ function describeContent(project: Project) {
 
 const FEATURE_NAMES = Object.keys(FULL_MODEL_FEATURES) as (keyof RandomProjectFeatures)[];
 
-// Each plan has a random subset of the features, so that each format meets plans that it can hold.
+// Each plan has a random subset of the features, so that each format is tested with plans that it can hold.
 const planArbitrary = fc
   .noBias(fc.subarray(FEATURE_NAMES))
   .chain((names) =>

@@ -36,7 +36,7 @@ function resolvesAllNumbers(index: ReferenceIndex, linksByRow: ParsedPredecessor
     );
 }
 
-/** The links of one column, and what can tell which rows they name. */
+/** The links of one column, and the data that determines which rows they name. */
 interface LinkColumn {
   field: LinkListField;
   linksByRow: ParsedPredecessor[][];

@@ -62,7 +62,7 @@ function* splitOffResources(table: Table<TableField>): Job<Pick<FileTables, 'tas
 
 function scoreTaskTable({ sheet, headers, rows }: Table<TableField>): number {
   if (rows.length === 0) return -1;
-  // Among sheets that look alike, the name and then the length tell the plan from its legend or instructions.
+  // On equal header scores, the name and then the length distinguish the plan from its legend or instructions.
   const nameScore = findSheetRole(sheet.name ?? '') === 'tasks' ? 1 : 0;
   const headerScore = scoreHeader(headers, taskHeaderMatcher);
   return headerScore + nameScore + (headerScore === 0 ? Math.min(rows.length / MAX_TITLE_ROW_COUNT, 1) / 2 : 0);

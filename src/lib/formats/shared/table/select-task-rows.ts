@@ -1,6 +1,6 @@
 import { mapInBatches, type Job } from '../../../jobs/job';
 import { isEmptyValue } from '../terms/keywords';
-import { createTermLookup } from '../../../text/term-index';
+import { createTermLookup, normalizeCharacters } from '../../../text/term-index';
 import { quoteCellText } from './cell-reader';
 import { isRepeatedHeader } from './flatten-sections';
 import { getCell, getCellText, getFieldText, isFilled, type Row, type Table } from './sheet';
@@ -67,6 +67,11 @@ function hasValue(table: Table<TableField>, row: Row, field: TableField): boolea
   return !isEmptyValue(text) && !ZERO_OR_ERROR.test(text);
 }
 
+/** Spellings that differ in case, Unicode form or a final period name one group. */
+function toGroupKey(name: string): string {
+  return normalizeCharacters(name).toLowerCase().replace(/\.$/, '');
+}
+
 function getLeadingSpace(text: string): string {
   return text.slice(0, text.length - text.trimStart().length);
 }
@@ -77,7 +82,8 @@ function toTaskRow(table: Table<TableField>, nameColumns: number[], row: Row): T
   // Primavera P6 indents its ID column, and writes the code and name of a WBS row there.
   const idText = String(getCell(table, row, 'id') ?? '');
   const codeText = LETTER.test(idText) ? idText : '';
-  const leadingSpace = getLeadingSpace(text) || getLeadingSpace(codeText);
+  const [nameSpace, codeSpace] = [getLeadingSpace(text), getLeadingSpace(codeText)];
+  const leadingSpace = codeSpace.length > nameSpace.length ? codeSpace : nameSpace;
   return {
     ...row,
     name: text.trim() || codeText.trim().replace(CODE_BEFORE_NAME, ''),
@@ -108,7 +114,7 @@ function isTotalRow(table: Table<TableField>, row: TaskRow): boolean {
   return !!findTotalLabel(row.name === '' ? label : row.name);
 }
 
-/** Recognizes a line of dashes, and the spare rows that templates fill with numbering and formulas. */
+/** Recognizes a line of dashes, and the unused rows that templates fill with numbering and formulas. */
 function isUnusedRow(table: Table<TableField>, row: TaskRow): boolean {
   if (row.name !== '')
     return (
@@ -142,7 +148,7 @@ export function* selectTaskRows(table: Table<TableField>, warnings: TableWarning
     const row = toTaskRow(table, nameColumns, sheetRow);
     if (isRepeatedHeader(table, row)) return;
     const rowGroupName = getFieldText(table, row, 'group');
-    groupName = rowGroupName || groupName;
+    if (rowGroupName !== '' && toGroupKey(rowGroupName) !== toGroupKey(groupName)) groupName = rowGroupName;
     row.groupName = groupName || row.sectionName;
     const isGroupHeading = row.name === '' && rowGroupName !== '';
     const isInstruction = !row.hasSchedule && INSTRUCTION.test(row.name.slice(0, MAX_INSTRUCTION_LENGTH));

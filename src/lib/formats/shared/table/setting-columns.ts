@@ -28,6 +28,10 @@ export const DEFAULT_BASELINE_NAME = 'Baseline';
 
 const HEADER_PREFIX = 'Setting: ';
 
+function isSettingHeader(header: string): boolean {
+  return header.toLowerCase().startsWith(HEADER_PREFIX.toLowerCase());
+}
+
 /** Gives a file of one table a column for each of `settings`, with the value in the first row. */
 export function appendSettingColumns(table: OutputTable, settings: Setting[]): OutputTable {
   const columns = settings.map(([label]) => ({ header: HEADER_PREFIX + label, width: 16 }));
@@ -41,7 +45,7 @@ export function splitOffSettings(table: Table<TableField>): {
   settings: SettingTable | null;
 } {
   const { sheet, headers } = table;
-  const indexes = headers.flatMap((header, index) => (header.startsWith(HEADER_PREFIX) ? [index] : []));
+  const indexes = headers.flatMap((header, index) => (isSettingHeader(header) ? [index] : []));
   if (indexes.length === 0) return { tasks: table, settings: null };
   const settingRows = indexes.flatMap((index): Row[] => {
     const row = table.rows.find(({ cells }) => isFilled(cells[index]));

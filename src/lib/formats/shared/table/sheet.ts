@@ -50,7 +50,7 @@ export interface Table<Field extends string> {
 export const SERIAL_EPOCH_DAY = toEpochDay('1899-12-30');
 /** Columns past this one are ignored. In real files they hold a chart drawn in cells. */
 export const MAX_COLUMN_COUNT = 256;
-// Far above the task limit, which leaves room for a sheet of assignments.
+// Far above the task limit, to allow for a sheet of assignments.
 const MAX_ROW_COUNT = 200_000;
 
 export function createOversizedSheetError(): UnreadableFileError {

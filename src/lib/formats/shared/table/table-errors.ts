@@ -20,7 +20,7 @@ export interface DateOrderExample {
   mdy: IsoDate;
 }
 
-/** Nothing in the file tells whether the day or the month comes first. The user can answer with `ReadOptions.dateOrder`. */
+/** The order of day and month is ambiguous. The user can answer with `ReadOptions.dateOrder`. */
 export class DateOrderError extends UnreadableFileError {
   /** One to three dates. */
   readonly examples: DateOrderExample[];

@@ -74,7 +74,7 @@ export function parsePinnedText(text: string): boolean | undefined {
 
 const findEmptyMarker = createTermLookup([[true, 'NA, NV, NC, ND, NOD, NB, НД, none, null, NaN, NaT, TBD, TBC, –, —']]);
 
-/** Returns true for blank text and for the words that stand for no value: `NA`, `N/A`, `NV`, `-` and so on. */
+/** Returns true for blank text and for the words that represent no value: `NA`, `N/A`, `NV`, `-` and so on. */
 export function isEmptyValue(text: string): boolean {
   const trimmedText = text.trim();
   // Quotation marks make such a word literal.

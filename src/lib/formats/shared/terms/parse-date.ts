@@ -65,7 +65,7 @@ export function splitDate(text: string): DateFields | null {
     return { numbers: [numbers[1]], month: Number(numbers[0]), minuteOfDay };
   const allWords = dateText.replace(ORDINAL_SUFFIX, '$1').match(WORDS) ?? [];
   const words = allWords.filter((word) => !FILLER_WORDS.has(word));
-  // "mar" is both a month and a Tuesday, so only the count of numbers tells whether a word names the month.
+  // "mar" is both a month and a Tuesday, so only the count of numbers determines whether a word names the month.
   const month = numbers.length < 3 ? parseMonthName(words[words.length - 1] ?? '') : undefined;
   if (month !== undefined) words.pop();
   const fieldCount = numbers.length + (month === undefined ? 0 : 1);

@@ -74,7 +74,7 @@ function splitAtCommas(text: string, style: DurationStyle, isReference: Referenc
 }
 
 /**
- * Parses a list such as `4FS+2d;7`, `3CC, 5` or `11-FF>P0D`. `isReference` tells which texts name a task; by default
+ * Parses a list such as `4FS+2d;7`, `3CC, 5` or `11-FF>P0D`. `isReference` determines which texts name a task; by default
  * numbers and WBS codes do.
  */
 export function parsePredecessors(

@@ -9,7 +9,7 @@ import { ENTITY_DECODER } from './xml-entities';
 
 const DECLARED_ENCODING = /^\s*<\?xml[^>]*\sencoding\s*=\s*["']([^"']+)["']/;
 
-/** Leaves room for formats that nest their tasks, so that an outline past its limit is refused by that limit's name. */
+/** Allows for formats that nest their tasks, so that an outline past its limit is refused by that limit's name. */
 export const MAX_XML_DEPTH = 2 * LIMITS.outlineDepth;
 
 const MAX_TAG_COUNT = 1_000_000;
