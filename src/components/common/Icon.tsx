@@ -2,11 +2,18 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ComponentProps, ReactNode } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
+import type { ResourceType } from '@/lib/model/types';
 import type { ColorName } from '@/theme';
 
 import { useColors } from './theme-context';
 
 export type IconName = ComponentProps<typeof Ionicons>['name'];
+
+export const RESOURCE_TYPE_ICONS: Record<ResourceType, IconName> = {
+  work: 'person-outline',
+  material: 'cube-outline',
+  cost: 'cash-outline',
+};
 
 interface IconProps {
   name: IconName;

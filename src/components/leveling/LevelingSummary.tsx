@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { getWorkingDayDifference } from '@/lib/analysis/baseline-variance';
 import { countOverloadedDays, getOverloads, type Overload } from '@/lib/analysis/resource-load';
+import { formatUnits } from '@/lib/analysis/resource-text';
 import { getSchedule } from '@/lib/schedule/calculate-schedule';
 import type { LevelingResult } from '@/lib/leveling/level-project';
 import { formatDays } from '@/lib/text/quantities';
@@ -14,7 +15,6 @@ import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import { Card } from '../common/Card';
 import { MetricRow, type MetricValue } from '../common/MetricRow';
-import { formatUnits } from '../resources/resource-text';
 
 /** Returns the most units by which any resource exceeds its max on one day. */
 function getPeakExcess(overloads: Overload[]): number {

@@ -2,6 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { formatLoad } from '@/lib/analysis/resource-load';
+import { formatUnits } from '@/lib/analysis/resource-text';
 import type { Resource } from '@/lib/model/types';
 import type { DisplayFormat } from '@/lib/text/display-format';
 import { formatCount } from '@/lib/text/quantities';
@@ -10,7 +11,6 @@ import { radii, type ColorName } from '@/theme';
 
 import { AppText } from '../common/AppText';
 import { createThemedStyles } from '../common/theme-context';
-import { formatUnits } from '../resources/resource-text';
 import type { CellLoad } from './cell-load';
 import { COLUMN_WIDTH, ROW_HEIGHT, type CellAddress, type DayRange } from './grid-layout';
 import { formatColumnDays, formatHours } from './load-text';

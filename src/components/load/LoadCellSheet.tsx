@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatLoad, getFirstCountedDay, getLoadContributions, getResourceLoads } from '@/lib/analysis/resource-load';
 import type { LoadContribution } from '@/lib/analysis/resource-load';
+import { formatUnits } from '@/lib/analysis/resource-text';
 import { toEpochDay } from '@/lib/calendar/epoch-day';
 import { clamp } from '@/lib/clamp';
 import { describeFloat } from '@/lib/explain/float-sentences';
@@ -21,7 +22,6 @@ import { ListRow } from '../common/ListRow';
 import { PagedRows } from '../common/PagedRows';
 import { Sheet } from '../common/Sheet';
 import { openProjectScreen } from '../navigation/routes';
-import { formatUnits } from '../resources/resource-text';
 import { measureCell, type CellLoad } from './cell-load';
 import type { CellAddress, DayRange } from './grid-layout';
 import { describePastPeriod, formatColumnDays, formatHours } from './load-text';

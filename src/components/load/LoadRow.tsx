@@ -3,6 +3,7 @@ import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
 import { getFirstCountedDay, type ResourceLoad } from '@/lib/analysis/resource-load';
+import { formatUnits } from '@/lib/analysis/resource-text';
 import type { EpochDay } from '@/lib/calendar/epoch-day';
 import { useDisplayFormat, useToday } from '@/state/hooks';
 import { useProject } from '@/state/project-context';
@@ -11,7 +12,6 @@ import { spacing } from '@/theme';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { createThemedStyles } from '../common/theme-context';
-import { formatUnits } from '../resources/resource-text';
 import { measureCell } from './cell-load';
 import { ColumnTrack } from './ColumnTrack';
 import { includesDay, ROW_HEIGHT, type CellAddress, type Column } from './grid-layout';

@@ -1,6 +1,7 @@
 import { useDeferredValue, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { describeResource } from '@/lib/analysis/resource-text';
 import { createAssignmentForm, parseAssignmentForm, type AssignmentForm } from '@/lib/edits/assignment-form';
 import { deleteAssignment, saveAssignment } from '@/lib/edits/assignments';
 import { createResourceForm, parseResourceForm, type ResourceForm } from '@/lib/edits/resource-form';
@@ -23,7 +24,6 @@ import { useFormFields } from '../navigation/use-form-fields';
 import { useRecordEditor } from '../navigation/use-record-editor';
 import { AssignmentFields } from './AssignmentFields';
 import { AssignmentOutcome } from './AssignmentOutcome';
-import { describeResource } from './resource-text';
 import { ResourceFields } from './ResourceFields';
 
 interface AssignmentEditorProps {

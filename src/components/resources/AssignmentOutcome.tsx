@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { getAssignmentCost } from '@/lib/analysis/cost';
 import { countOverloadedDays, getTaskOverloads } from '@/lib/analysis/resource-load';
+import { describeAssignment } from '@/lib/analysis/resource-text';
 import type { Project } from '@/lib/model/types';
 import { formatCount } from '@/lib/text/quantities';
 import { useDisplayFormat, useToday } from '@/state/hooks';
@@ -11,7 +12,6 @@ import { spacing } from '@/theme';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Notice } from '../common/Notice';
-import { describeAssignment } from './resource-text';
 
 interface AssignmentOutcomeProps {
   /** The project as saving would leave it. */

@@ -1,17 +1,18 @@
 import type { ReactNode } from 'react';
 
 import { getAssignmentCost, getCosts } from '@/lib/analysis/cost';
+import { describeAssignment } from '@/lib/analysis/resource-text';
 import { getResource, getTaskAssignments } from '@/lib/model/assignment-index';
 import { getTaskIndex } from '@/lib/model/outline';
 import type { Assignment } from '@/lib/model/types';
 import { useDisplayFormat } from '@/state/hooks';
 import { useProject } from '@/state/project-context';
 
+import { RESOURCE_TYPE_ICONS } from '../common/Icon';
 import { ListRow } from '../common/ListRow';
 import { PagedRows } from '../common/PagedRows';
 import { SectionHeader } from '../common/SectionHeader';
 import { openProjectScreen } from '../navigation/routes';
-import { describeAssignment, RESOURCE_TYPE_ICONS } from './resource-text';
 
 function AssignmentRow({ assignment }: { assignment: Assignment }): ReactNode {
   const project = useProject();

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { RESOURCE_TYPE_LABELS } from '@/lib/analysis/resource-text';
 import type { FieldErrors } from '@/lib/edits/edit-error';
 import type { ResourceForm } from '@/lib/edits/resource-form';
 import { RATE_UNITS, RESOURCE_TYPES, type ResourceType } from '@/lib/model/types';
@@ -11,7 +12,6 @@ import { AppText } from '../common/AppText';
 import { InputRow } from '../common/InputRow';
 import { Segments } from '../common/Segments';
 import { TextField } from '../common/TextField';
-import { RESOURCE_TYPE_LABELS } from './resource-text';
 
 const TYPE_OPTIONS = RESOURCE_TYPES.map((value) => ({ value, label: RESOURCE_TYPE_LABELS[value] }));
 const RATE_OPTIONS = RATE_UNITS.map((value) => ({ value, label: `Per ${value}` }));

@@ -1,3 +1,4 @@
+import { describeResource } from '@/lib/analysis/resource-text';
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -15,11 +16,11 @@ import { Badge } from '../common/Badge';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { EmptyState } from '../common/EmptyState';
+import { RESOURCE_TYPE_ICONS } from '../common/Icon';
 import { ListRow } from '../common/ListRow';
 import { SearchField } from '../common/SearchField';
 import { useIsLargeText } from '../common/window-hooks';
 import { openNewResource, openProjectScreen } from '../navigation/routes';
-import { describeResource, RESOURCE_TYPE_ICONS } from './resource-text';
 import { useResourceSearch } from './use-resource-search';
 
 const MIN_SEARCHABLE_COUNT = 10;

@@ -1,3 +1,4 @@
+import { describeResource } from '@/lib/analysis/resource-text';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -11,10 +12,10 @@ import { useProject } from '@/state/project-context';
 import { spacing } from '@/theme';
 
 import { Header } from '../common/Header';
+import { RESOURCE_TYPE_ICONS } from '../common/Icon';
 import { ListRow } from '../common/ListRow';
 import { Screen } from '../common/Screen';
 import { SearchField } from '../common/SearchField';
-import { describeResource, RESOURCE_TYPE_ICONS } from './resource-text';
 import { useResourceSearch } from './use-resource-search';
 
 interface ResourcePickerPageProps {

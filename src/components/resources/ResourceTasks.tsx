@@ -1,6 +1,7 @@
 import { useMemo, type ReactNode } from 'react';
 
 import { getAssignmentCost, getCosts } from '@/lib/analysis/cost';
+import { describeAssignment } from '@/lib/analysis/resource-text';
 import { getResourceAssignments } from '@/lib/model/assignment-index';
 import { getTaskIndex } from '@/lib/model/outline';
 import { getSchedule } from '@/lib/schedule/calculate-schedule';
@@ -11,7 +12,6 @@ import { ListRow } from '../common/ListRow';
 import { PagedRows } from '../common/PagedRows';
 import { SectionHeader } from '../common/SectionHeader';
 import { openProjectScreen } from '../navigation/routes';
-import { describeAssignment } from './resource-text';
 
 /** The tasks of a resource in date order, each of which opens its editor. */
 export function ResourceTasks({ resourceId }: { resourceId: string }): ReactNode {

@@ -142,7 +142,7 @@ function describeCause({ changes }: Comparison, { source }: FinishCause): string
 
 function getChangedTaskId(change: PlanChange): string | null {
   if (change.kind === 'link') return (change.after ?? change.before)!.successorId;
-  if ('state' in change) return null;
+  if ('subject' in change) return null;
   return change.kind === 'removed' ? change.before.id : change.after.id;
 }
 

@@ -1,20 +1,28 @@
+import { describeAssignment, describeResource } from '../analysis/resource-text';
 import { toEpochDay } from '../calendar/epoch-day';
+import { getResource } from '../model/assignment-index';
 import { getTask, getTaskIndex } from '../model/outline';
 import { listDatedConstraints } from '../model/records';
-import type { Dependency, Project, StoredDate, Task } from '../model/types';
+import type { Assignment, Dependency, Project, Resource, StoredDate, Task } from '../model/types';
 import { getGraph } from '../schedule/graph';
 import type { DisplayFormat } from '../text/display-format';
 import { formatDuration } from '../text/format-duration';
-import { CONSTRAINT_LABELS } from '../text/labels';
+import { CONSTRAINT_LABELS, describeStatusTime } from '../text/labels';
 import type { TaskFieldWithRole } from './field-roles';
-import { getTaskCalendarName, type PlanChange, type TaskEdit } from './plan-changes';
+import {
+  getTaskCalendarName,
+  hasEqualWorkingTime,
+  type PlanChange,
+  type RecordChange,
+  type TaskEdit,
+} from './plan-changes';
 
 interface Plans {
   before: Project;
   after: Project;
 }
 
-const FIELD_LABELS: Record<TaskFieldWithRole<'difference'>, string> = {
+const FIELD_LABELS: Record<Exclude<TaskFieldWithRole<'difference'>, 'fixedCost'>, string> = {
   parentId: 'Under another summary',
   type: 'Type changed',
   durationRange: 'Best and worst case changed',
@@ -23,11 +31,10 @@ const FIELD_LABELS: Record<TaskFieldWithRole<'difference'>, string> = {
   spanKind: 'Level of effort changed',
   isActive: 'Made active or inactive',
   levelingDelayDays: 'Leveling delay changed',
-  fixedCost: 'Price changed',
   code: 'Code changed',
   customValues: 'Custom fields changed',
 };
-const STATE_LABELS = { added: 'Added', removed: 'Removed', changed: 'Changed' };
+const CALENDAR_LABEL = 'Working days or hours changed';
 
 export function describeTaskDuration(project: Project, { type, durationDays, isElapsed }: Task): string {
   if (type === 'task') return formatDuration(project, durationDays, isElapsed);
@@ -45,14 +52,20 @@ function describePosition(project: Project, task: Task): string[] {
   return task.parentId === null ? [] : [`in ${getTask(project, task.parentId).name}`];
 }
 
+function formatDate(date: StoredDate, format: DisplayFormat): string {
+  return `${format.formatShortDay(toEpochDay(date))} ${date.slice(11)}`.trim();
+}
+
 function describeConstraints(task: Task, format: DisplayFormat): string {
-  const formatDate = (date: StoredDate): string =>
-    `${format.formatShortDay(toEpochDay(date))} ${date.slice(11)}`.trim();
-  const texts = listDatedConstraints(task).map(({ type, date }) => `${CONSTRAINT_LABELS[type]} ${formatDate(date)}`);
+  const texts = listDatedConstraints(task).map(
+    ({ type, date }) => `${CONSTRAINT_LABELS[type]} ${formatDate(date, format)}`,
+  );
   if (task.constraintType === 'ALAP') texts.push(CONSTRAINT_LABELS.ALAP);
-  if (task.deadline !== null) texts.push(`Deadline ${formatDate(task.deadline)}`);
+  if (task.deadline !== null) texts.push(`Deadline ${formatDate(task.deadline, format)}`);
   if (task.pinnedDates !== null)
-    texts.push(`Pinned ${formatDate(task.pinnedDates.start)} to ${formatDate(task.pinnedDates.finish)}`);
+    texts.push(
+      `Pinned ${formatDate(task.pinnedDates.start, format)} to ${formatDate(task.pinnedDates.finish, format)}`,
+    );
   return texts.join(', ') || 'None';
 }
 
@@ -73,7 +86,64 @@ function describeTaskEdit(plans: Plans, { kind, before, after, fields }: TaskEdi
     case 'task-calendar':
       return describeBoth((project, task) => getTaskCalendarName(project, task) ?? 'Project calendar');
     case 'task':
-      return fields.map((field) => FIELD_LABELS[field as keyof typeof FIELD_LABELS]).join(' · ');
+      return fields
+        .map((field) =>
+          field === 'fixedCost'
+            ? `Price ${describeBoth(({ currency }, task) => format.formatMoney(task.fixedCost, currency))}`
+            : FIELD_LABELS[field as keyof typeof FIELD_LABELS],
+        )
+        .join(' · ');
+  }
+}
+
+/** Returns "Added · FS", "Removed · FS" or "FS → SS". */
+function describeRecordChange<Item>(
+  plans: Plans,
+  { before, after }: RecordChange<string, Item>,
+  describe: (project: Project, item: Item) => string,
+): string {
+  if (before === null) return `Added · ${describe(plans.after, after!)}`;
+  if (after === null) return `Removed · ${describe(plans.before, before)}`;
+  const texts = [describe(plans.before, before), describe(plans.after, after)];
+  return texts[0] === texts[1] ? `Changed · ${texts[1]}` : texts.join(' → ');
+}
+
+function describeResourceEdit(plans: Plans, before: Resource, after: Resource, format: DisplayFormat): string {
+  const describeDifference = (describe: (resource: Resource, currency: string) => string): string | false => {
+    const texts = [describe(before, plans.before.currency), describe(after, plans.after.currency)];
+    return texts[0] !== texts[1] && texts.join(' → ');
+  };
+  const texts = [
+    before.name !== after.name && `Was ${before.name}`,
+    describeDifference((resource, currency) => describeResource(resource, currency, format)),
+    describeDifference(({ costPerUse }, currency) => `${format.formatMoney(costPerUse, currency)} per use`),
+    describeDifference(({ managesOwnLabor }) => (managesOwnLabor ? 'Manages own labour' : 'Limited by its units')),
+    !hasEqualWorkingTime(plans.before, before, plans.after, after) && CALENDAR_LABEL,
+  ];
+  return texts.filter(Boolean).join('; ') || 'Changed';
+}
+
+function describeAssignmentAmount(project: Project, assignment: Assignment, format: DisplayFormat): string {
+  return getResource(project, assignment.resourceId).type === 'cost'
+    ? format.formatMoney(assignment.costAmount, project.currency)
+    : describeAssignment(project, assignment, format);
+}
+
+function describeSetting({ before, after }: Plans, field: keyof Project, format: DisplayFormat): string {
+  switch (field) {
+    case 'start':
+    case 'finishBy':
+    case 'statusDate':
+      return [before[field], after[field]]
+        .map((date) => (date === null ? 'None' : formatDate(date, format)))
+        .join(' → ');
+    case 'statusTime':
+      return `At ${describeStatusTime(before.statusTime)} → ${describeStatusTime(after.statusTime)}`;
+    case 'currency':
+    case 'hoursPerDay':
+      return `${before[field]} → ${after[field]}`;
+    default:
+      return 'Changed';
   }
 }
 
@@ -86,17 +156,19 @@ export function describeChange(plans: Plans, change: PlanChange, format: Display
       );
     case 'removed':
       return describeTaskDuration(plans.before, change.before);
-    case 'link': {
-      const texts = [
-        change.before && describeLink(plans.before, change.before),
-        change.after && describeLink(plans.after, change.after),
-      ];
-      if (change.before === null) return `Added · ${texts[1]}`;
-      return change.after === null ? `Removed · ${texts[0]}` : texts.join(' → ');
-    }
+    case 'link':
+      return describeRecordChange(plans, change, describeLink);
+    case 'resource':
+      return change.before !== null && change.after !== null
+        ? describeResourceEdit(plans, change.before, change.after, format)
+        : describeRecordChange(plans, change, ({ currency }, resource) => describeResource(resource, currency, format));
+    case 'assignment':
+      return describeRecordChange(plans, change, (project, item) => describeAssignmentAmount(project, item, format));
     case 'calendar':
-      return 'Working days or hours changed';
+      return CALENDAR_LABEL;
+    case 'setting':
+      return describeSetting(plans, change.fields[0], format);
     default:
-      return 'state' in change ? STATE_LABELS[change.state] : describeTaskEdit(plans, change, format);
+      return describeTaskEdit(plans, change, format);
   }
 }

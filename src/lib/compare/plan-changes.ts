@@ -22,15 +22,25 @@ export type TaskEdit = {
   [Kind in TaskEditKind]: { kind: Kind; before: Task; after: Task; fields: (keyof Task)[] };
 }[TaskEditKind];
 type TaskEditKind = 'duration' | 'renamed' | 'constraint' | 'task-calendar' | 'task';
-type RecordKind = 'resource' | 'assignment' | 'calendar' | 'setting';
+
+/** An added record has no `before`, and a removed one no `after`. */
+export interface RecordChange<Kind, Item> {
+  kind: Kind;
+  subject: string;
+  before: Item | null;
+  after: Item | null;
+}
 
 /** One difference between two plans. The links and assignments of an added or removed task are part of that change. */
 export type PlanChange =
   | { kind: 'added'; after: Task }
   | { kind: 'removed'; before: Task }
   | TaskEdit
-  | { kind: 'link'; subject: string; before: Dependency | null; after: Dependency | null }
-  | { kind: RecordKind; subject: string; state: 'added' | 'removed' | 'changed' };
+  | RecordChange<'link', Dependency>
+  | RecordChange<'resource', Resource>
+  | RecordChange<'assignment', Assignment>
+  | { kind: 'calendar'; subject: string }
+  | { kind: 'setting'; subject: string; fields: (keyof Project)[] };
 
 const TASK_KINDS_BY_ROLE = [
   ['renamed', 'renamed'],
@@ -126,15 +136,16 @@ function listDifferingPairs<Item>(
   return pairs;
 }
 
-function toRecordChanges<Item>(
-  kind: RecordKind,
+function toRecordChanges<const Kind, Item>(
+  kind: Kind,
   pairs: Pair<Item>[],
   getSubject: (item: Item, isRemoved: boolean) => string,
-): PlanChange[] {
+): RecordChange<Kind, Item>[] {
   return pairs.map(([before, after]) => ({
     kind,
     subject: getSubject((after ?? before)!, after === null),
-    state: before === null ? 'added' : after === null ? 'removed' : 'changed',
+    before,
+    after,
   }));
 }
 
@@ -177,15 +188,20 @@ function listCalendarChanges(before: Project, after: Project): PlanChange[] {
     const beforeId = isProjectCalendar ? before.calendarId : before.calendars.find((other) => other.name === name)?.id;
     if (beforeId === undefined) return [];
     if (hasEqualPattern(getCalendarTime(before, beforeId).pattern, getCalendarTime(after, id).pattern)) return [];
-    return [{ kind: 'calendar', subject: isProjectCalendar ? 'Project calendar' : name, state: 'changed' }];
+    return [{ kind: 'calendar', subject: isProjectCalendar ? 'Project calendar' : name }];
   });
+}
+
+/** Compares the working time of `first`, a resource of `before`, with that of `second`, a resource of `after`. */
+export function hasEqualWorkingTime(before: Project, first: Resource, after: Project, second: Resource): boolean {
+  if (first.calendar === null && second.calendar === null) return true;
+  return hasEqualPattern(getResourcePattern(before, first), getResourcePattern(after, second));
 }
 
 function listResourceChanges(before: Project, after: Project): PlanChange[] {
   const isEqual = (first: Resource, second: Resource): boolean =>
     listDifferingFields(first, second, RESOURCE_FIELDS).length === 0 &&
-    ((first.calendar === null && second.calendar === null) ||
-      hasEqualPattern(getResourcePattern(before, first), getResourcePattern(after, second)));
+    hasEqualWorkingTime(before, first, after, second);
   return toRecordChanges(
     'resource',
     listDifferingPairs(before.resources, after.resources, ({ id }) => id, isEqual),
@@ -212,8 +228,11 @@ function listSettingChanges(before: Project, after: Project): PlanChange[] {
   const fields = (Object.keys(PROJECT_FIELD_SUBJECTS) as (keyof Project)[]).filter(
     (field) => PROJECT_FIELD_SUBJECTS[field] !== null,
   );
-  const subjects = new Set(listDifferingFields(before, after, fields).map((field) => PROJECT_FIELD_SUBJECTS[field]!));
-  return [...subjects].map((subject) => ({ kind: 'setting', subject, state: 'changed' }));
+  const fieldsBySubject = groupBy(
+    listDifferingFields(before, after, fields),
+    (field) => PROJECT_FIELD_SUBJECTS[field]!,
+  );
+  return [...fieldsBySubject].map(([subject, fields]) => ({ kind: 'setting', subject, fields }));
 }
 
 /** Lists how the plan of `after` differs from that of `before`, apart from progress. Records correspond by ID. */

@@ -1,17 +1,9 @@
-import { getLoadUnits, getWorkMinutes } from '@/lib/analysis/work';
-import { getResource } from '@/lib/model/assignment-index';
-import type { Assignment, Project, RateUnit, Resource, ResourceType } from '@/lib/model/types';
-import type { DisplayFormat } from '@/lib/text/display-format';
-
-import type { IconName } from '../common/Icon';
+import { getLoadUnits, getWorkMinutes } from './work';
+import { getResource } from '../model/assignment-index';
+import type { Assignment, Project, RateUnit, Resource, ResourceType } from '../model/types';
+import type { DisplayFormat } from '../text/display-format';
 
 export const RESOURCE_TYPE_LABELS: Record<ResourceType, string> = { work: 'Work', material: 'Material', cost: 'Cost' };
-
-export const RESOURCE_TYPE_ICONS: Record<ResourceType, IconName> = {
-  work: 'person-outline',
-  material: 'cube-outline',
-  cost: 'cash-outline',
-};
 
 const RATE_SUFFIXES: Record<RateUnit, string> = { hour: '/h', day: '/day' };
 
