@@ -11,7 +11,7 @@ import type { ProgressFormState } from './use-progress-form';
 export function DoneAsPlannedRow({ form }: { form: ProgressFormState }): ReactNode {
   const { context, changeProgress } = form;
   const { formatDayRange } = useDisplayFormat();
-  if (context.plannedNode.task.actualFinish !== null) return null;
+  if (context.node.task.actualFinish !== null) return null;
   const { actualStart, actualFinish } = getPlannedActualDates(context);
   return (
     <ListRow

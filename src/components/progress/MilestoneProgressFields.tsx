@@ -22,7 +22,7 @@ export function MilestoneProgressFields({ form }: { form: ProgressFormState }): 
       </View>
       <FinishEffect preview={form.preview} />
       <ActualDateRows
-        node={context.plannedNode}
+        node={context.node}
         fields={fields}
         fieldErrors={fieldErrors}
         isMilestone

@@ -17,7 +17,7 @@ function getSteppedDaysLeft(daysLeft: number, direction: -1 | 1): number {
 
 export function TaskProgressFields({ form }: { form: ProgressFormState }): ReactNode {
   const { fields, fieldErrors, context, changeProgress } = form;
-  const { task } = context.plannedNode;
+  const { task } = context.node;
   const isRunning = fields.actualStart !== null && fields.actualFinish === null;
   return (
     <>
@@ -38,7 +38,7 @@ export function TaskProgressFields({ form }: { form: ProgressFormState }): React
         onChange={(daysLeft) => changeProgress({ kind: 'days-left', daysLeft })}
       />
       <ActualDateRows
-        node={context.plannedNode}
+        node={context.node}
         fields={fields}
         fieldErrors={fieldErrors}
         isMilestone={false}

@@ -66,7 +66,7 @@ export function useProgressForm(task: Task, onSave?: (edit: Edit) => EditResult)
     [project, previewDraft, context],
   );
   const previewProject = preview.ok ? preview.project : project;
-  const previewNode = getSchedule(previewProject).tasks[context.plannedNode.index];
+  const previewNode = getSchedule(previewProject).tasks[context.node.index];
   const fields = resolveProgressDraft(draft, context);
   const isFinished = fields.actualFinish !== null;
   const hasChanges = !preview.ok || previewProject !== project || costs.hasChanges || notes !== task.notes;

@@ -60,7 +60,7 @@ export function setTasksCalendar(project: Project, taskIds: readonly string[], s
 export function finishTasks(project: Project, taskIds: readonly string[], today: IsoDate): Project {
   const finishedTasks = listSelectedLeaves(project, taskIds).flatMap((task) => {
     const context = getProgressContext(project, task.id, today);
-    if (task.actualFinish !== null || !context.plannedNode.isActive) return [];
+    if (task.actualFinish !== null || !context.node.isActive) return [];
     return { ...task, ...resolveProgressDraft(addProgressChange({}, { kind: 'done-as-planned' }, context), context) };
   });
   return replaceTasks(project, finishedTasks);

@@ -23,8 +23,8 @@ export interface ProgressContext {
   project: Project;
   referenceDate: IsoDate;
   cutoff: Instant;
-  /** The task before the draft, with its planned dates. */
-  plannedNode: ScheduledTask;
+  /** The task before the draft. */
+  node: ScheduledTask;
 }
 
 interface DaysLeftEntry {
@@ -47,7 +47,7 @@ export function getProgressContext(project: Project, taskId: string, today: IsoD
     project,
     referenceDate: getReferenceDate(project, today),
     cutoff: getCutoffInstant(project, today),
-    plannedNode: getPlannedSchedule(project).tasks[getTaskIndex(project, taskId)],
+    node: getSchedule(project).tasks[getTaskIndex(project, taskId)],
   };
 }
 
@@ -90,15 +90,20 @@ export function getUnfinishedProgress(task: Task): UnfinishedProgress {
   return task.progressBeforeDone ?? { percentComplete: 100 - PERCENT_STEP, actualStart, remainingWork: null };
 }
 
-function getDefaultStart({ plannedNode, referenceDate }: ProgressContext): IsoDate {
-  return getEarlierDate(toIsoDate(plannedNode.startDay), referenceDate);
+/** Returns the task with its planned dates. They cost a second schedule, so only a change that needs them calls this. */
+function getPlannedNode({ project, node }: ProgressContext): ScheduledTask {
+  return getPlannedSchedule(project).tasks[node.index];
+}
+
+function getDefaultStart(context: ProgressContext): IsoDate {
+  return getEarlierDate(toIsoDate(getPlannedNode(context).startDay), context.referenceDate);
 }
 
 /** Returns the planned dates, capped at the reference date. A saved actual start stays. */
 export function getPlannedActualDates(context: ProgressContext): { actualStart: StoredDate; actualFinish: IsoDate } {
-  const { plannedNode, referenceDate } = context;
-  const actualStart = plannedNode.task.actualStart ?? getDefaultStart(context);
-  const cappedFinish = getEarlierDate(toIsoDate(plannedNode.finishDay), referenceDate);
+  const { node, referenceDate } = context;
+  const actualStart = node.task.actualStart ?? getDefaultStart(context);
+  const cappedFinish = getEarlierDate(toIsoDate(getPlannedNode(context).finishDay), referenceDate);
   return { actualStart, actualFinish: getLaterDate(cappedFinish, removeTime(actualStart)) };
 }
 
@@ -108,7 +113,7 @@ export function addProgressChange(
   context: ProgressContext,
 ): ProgressDraft {
   if (change.kind === 'done-as-planned') return { ...draft, ...getPlannedActualDates(context), isFinished: true };
-  const isMilestoneDate = change.kind === 'actual-start' && context.plannedNode.task.durationDays === 0;
+  const isMilestoneDate = change.kind === 'actual-start' && context.node.task.durationDays === 0;
   return addProgressEntry(draft, isMilestoneDate ? { kind: 'actual-finish', date: change.date } : change);
 }
 
@@ -117,41 +122,37 @@ function getEnteredStart(draft: ProgressDraft, task: Task): StoredDate | null {
 }
 
 function resolveFinished(draft: ProgressDraft, context: ProgressContext): ProgressFields {
-  const { task } = context.plannedNode;
+  const { task } = context.node;
   const enteredStart = getEnteredStart(draft, task);
-  const defaultStart = getDefaultStart(context);
+  const start = enteredStart ?? getDefaultStart(context);
   const actualFinish =
-    draft.actualFinish ??
-    task.actualFinish ??
-    getLaterDate(context.referenceDate, removeTime(enteredStart ?? defaultStart));
+    draft.actualFinish ?? task.actualFinish ?? getLaterDate(context.referenceDate, removeTime(start));
   return {
     percentComplete: 100,
     actualStart:
-      task.durationDays === 0 ? actualFinish : (enteredStart ?? getEarlierDate(defaultStart, removeTime(actualFinish))),
+      task.durationDays === 0 ? actualFinish : (enteredStart ?? getEarlierDate(start, removeTime(actualFinish))),
     actualFinish,
     remainingWork: null,
     progressBeforeDone: task.actualFinish === null ? getUnfinishedProgress(task) : task.progressBeforeDone,
   };
 }
 
-function countWorkedMinutes(actualStart: StoredDate, { plannedNode, cutoff }: ProgressContext): number {
-  const keepsPlannedTime = !hasTime(actualStart) && toEpochDay(actualStart) === plannedNode.startDay;
-  return countTaskMinutes(
-    plannedNode,
-    keepsPlannedTime ? plannedNode.startInstant : toStartInstant(actualStart),
-    cutoff,
-  );
+/** An `actualStart` with no time keeps the calculated time of day when that falls on it. */
+function countWorkedMinutes(actualStart: StoredDate, context: ProgressContext): number {
+  const node = context.node.task.actualStart === null ? getPlannedNode(context) : context.node;
+  const keepsTime = !hasTime(actualStart) && toEpochDay(actualStart) === node.startDay;
+  return countTaskMinutes(node, keepsTime ? node.startInstant : toStartInstant(actualStart), context.cutoff);
 }
 
 /** Returns the planned start when that is before the cutoff and fewer days are left than the duration, else null. */
 function inferActualStart({ actualStart, daysLeft = 0 }: ProgressDraft, context: ProgressContext): IsoDate | null {
-  const { task, startInstant } = context.plannedNode;
+  const { task, startInstant } = getPlannedNode(context);
   const isPartlyDone = daysLeft > 0 && daysLeft < task.durationDays && startInstant < context.cutoff;
   return isPartlyDone && actualStart !== null ? getDefaultStart(context) : null;
 }
 
 function resolveUnfinished(draft: ProgressDraft, context: ProgressContext): ProgressFields {
-  const { task } = context.plannedNode;
+  const { task } = context.node;
   if (task.durationDays === 0) return UNSTARTED;
   const saved = draft.actualStart === null ? UNSTARTED : getUnfinishedProgress(task);
   const enteredStart = getEnteredStart(draft, task);
@@ -162,7 +163,7 @@ function resolveUnfinished(draft: ProgressDraft, context: ProgressContext): Prog
     const workStart = enteredStart ?? inferActualStart(draft, context);
     const workedMinutes = workStart === null ? 0 : countWorkedMinutes(workStart, context);
     const entry = { daysLeft: draft.daysLeft, workedMinutes, cutoff: context.cutoff };
-    percentComplete = suggestPercent(context.project, context.plannedNode, entry);
+    percentComplete = suggestPercent(context.project, context.node, entry);
   }
   const actualStart = enteredStart ?? (percentComplete > 0 ? getDefaultStart(context) : null);
   return { ...UNSTARTED, percentComplete, actualStart, remainingWork: saved.remainingWork };
@@ -173,7 +174,7 @@ function resolveUnfinished(draft: ProgressDraft, context: ProgressContext): Prog
  * form can show an `actualFinish` before its `actualStart` beside the error.
  */
 export function resolveProgressDraft(draft: ProgressDraft, context: ProgressContext): ProgressFields {
-  const { task } = context.plannedNode;
+  const { task } = context.node;
   if (Object.keys(draft).length === 0) return task;
   const isFinished = draft.isFinished ?? task.actualFinish !== null;
   return isFinished ? resolveFinished(draft, context) : resolveUnfinished(draft, context);
@@ -182,7 +183,7 @@ export function resolveProgressDraft(draft: ProgressDraft, context: ProgressCont
 /** Returns when paused work resumes, or null when no working time lies between the cutoff and the remaining work. */
 export function getStoppedUntil(remainingWork: RemainingWork | null, context: ProgressContext): StoredDate | null {
   if (remainingWork === null) return null;
-  const pauseMinutes = countTaskMinutes(context.plannedNode, context.cutoff, toStartInstant(remainingWork.from));
+  const pauseMinutes = countTaskMinutes(context.node, context.cutoff, toStartInstant(remainingWork.from));
   return pauseMinutes > 0 ? remainingWork.from : null;
 }
 
@@ -199,7 +200,7 @@ function validateRemainingWork({ daysLeft = 0, stoppedUntil }: ProgressDraft, { 
 
 /** Returns the project of `context` with `draft` applied to its task. */
 export function saveProgressDraft(draft: ProgressDraft, context: ProgressContext): Project {
-  const { task, index } = context.plannedNode;
+  const { task, index } = context.node;
   const fields = resolveProgressDraft(draft, context);
   const project = replaceTaskFields(context.project, task.id, fields);
   const isWorkEntered = Boolean(draft.stoppedUntil) || (draft.daysLeft !== undefined && draft.daysLeft !== 0);

@@ -1,4 +1,5 @@
 import { isFinishConstraint } from '../model/records';
+import type { DatedConstraint } from '../model/types';
 import type { Driver, Link, Network, ScheduledTask } from '../schedule/types';
 
 /** The date that a forecast is about: a milestone's, or with null the project finish. */
@@ -24,6 +25,21 @@ export function findFinishTask({ tasks, graph }: Network, milestoneIndex: Milest
 export function isFinishDriver(driver: Driver): boolean {
   if (driver.kind === 'link') return driver.isToFinish;
   return driver.kind === 'constraint' && isFinishConstraint(driver.constraint.type);
+}
+
+/** Returns whether `constraint`, which drives `node`, puts it ahead of its links. SNLT and FNLT drive in no other case. */
+function isOverridingBound(node: ScheduledTask, { type }: DatedConstraint): boolean {
+  return type === 'SNLT' || type === 'FNLT' || node.startOffset < node.boundOffset;
+}
+
+/** Returns whether a shorter `node` can finish earlier although a link or constraint drives its finish. */
+function canFinishBeforeBound({ task, timing, driver, finishDriver }: ScheduledTask): boolean {
+  if (timing.assignmentTimes !== null) return true;
+  // A constraint on the start overrides the bound once a shorter duration would start after it.
+  return (
+    task.actualStart === null &&
+    (task.constraintType === 'SNLT' || task.secondConstraint !== null || driver !== finishDriver)
+  );
 }
 
 /**
@@ -56,11 +72,12 @@ export function listDrivingTasks({ tasks, graph, options }: Network, target: Sch
     }
     if (driver.kind === 'link') followLink(driver);
     // Shortening what a "no later than" date overrides can bring the task ahead of that date.
-    const isCapped = driver.kind === 'constraint' && driver.owner === node && node.startOffset < node.boundOffset;
+    const isCapped =
+      driver.kind === 'constraint' && driver.owner === node && isOverridingBound(node, driver.constraint);
     if (isCapped && node.boundDriver.kind === 'link') followLink(node.boundDriver);
     if (options.retainsLogic && node.task.actualStart !== null) graph.drivingLinks[node.index].forEach(followLink);
     const isWork = node.durationMinutes > 0 && node.task.actualFinish === null && !node.isSummary;
-    if (isFinish && isWork && (isCapped || !isFinishDriver(driver) || node.timing.assignmentTimes !== null))
+    if (isFinish && isWork && (isCapped || !isFinishDriver(driver) || canFinishBeforeBound(node)))
       drivingTasks[drivingTasks.length] = node;
   }
   return drivingTasks;

@@ -8,7 +8,7 @@ import { getSchedule } from '../schedule/calculate-schedule';
 import { getDaysLeft } from '../schedule/days-left';
 import { getCutoffInstant } from '../schedule/reference-date';
 import { createScenario } from '../schedule/scenario';
-import type { ScheduledTask } from '../schedule/types';
+import type { Schedule, ScheduledTask } from '../schedule/types';
 import { findFinishTask, listDrivingTasks, type MilestoneIndex } from './driving-tasks';
 
 /** Whole days taken off the work that a task has left. */
@@ -62,8 +62,21 @@ export interface CutTrial {
   calculateFinishDay(): EpochDay;
   /** Returns `listDrivingTasks` for the last `calculateFinishDay`. */
   listDrivingTasks(): ScheduledTask[];
+  /**
+   * Returns whether the last `calculateFinishDay` took a milestone off a link that can leave it on a day off. A date
+   * puts a milestone on a working day, so a smaller cut may give an earlier day.
+   */
+  hasReleasedMilestone(): boolean;
   /** An ALAP task follows the project finish, so a path of early dates does not prove that a date stays. */
   hasAlapTasks: boolean;
+}
+
+/** Returns the open milestones whose driving link has a lag or comes from another calendar. */
+function listOffCalendarMilestones({ tasks }: Schedule): ScheduledTask[] {
+  return tasks.filter(({ task, driver, timing }) => {
+    if (task.type !== 'milestone' || driver.kind !== 'link') return false;
+    return driver.lagMinutes !== 0 || tasks[driver.predecessorIndex].timing.axis !== timing.workingTime;
+  });
 }
 
 export function createCutTrial(project: Project, milestoneIndex: MilestoneIndex, today: IsoDate): CutTrial {
@@ -72,6 +85,8 @@ export function createCutTrial(project: Project, milestoneIndex: MilestoneIndex,
   const hasAlapTasks = project.tasks.some(isUnstartedAlap);
   const cutDaysByIndex = new Map<number, number>();
 
+  const offCalendarMilestones = listOffCalendarMilestones(getSchedule(project));
+
   function traceFinish(index: MilestoneIndex): ScheduledTask[] {
     const finishTask = findFinishTask(network, index);
     return finishTask === null ? [] : listDrivingTasks(network, finishTask);
@@ -79,6 +94,7 @@ export function createCutTrial(project: Project, milestoneIndex: MilestoneIndex,
 
   return {
     hasAlapTasks,
+    hasReleasedMilestone: () => offCalendarMilestones.some(({ index }) => network.tasks[index].driver.kind !== 'link'),
     getCutDays: (taskIndex) => cutDaysByIndex.get(taskIndex) ?? 0,
     setCutDays(taskIndex, cutDays) {
       cutDaysByIndex.set(taskIndex, cutDays);

@@ -38,18 +38,23 @@ export interface RecoveryOptions {
   hasMore: boolean;
 }
 
-/** With an FF link or a finish constraint, a deeper cut can start `node` later, so a smaller one may gain more. */
-function findEarliestFinish(trial: CutTrial, node: ScheduledTask, maxCutDays: number): EpochDay {
+/** With an FF link, a finish constraint or ALAP, a deeper cut can start `node` later, and so delay its successors. */
+function canDelaySuccessors(trial: CutTrial, node: ScheduledTask): boolean {
+  const driver = node.driver.kind === 'leveling' ? node.boundDriver : node.driver;
+  if (!isFinishDriver(driver) && !isFinishDriver(node.finishDriver) && !trial.hasAlapTasks) return false;
+  return node.parent !== null || node.outgoingLinks.some(({ isFromFinish }) => !isFromFinish);
+}
+
+/** Leaves `trial` with the best cut of `node`, which is the deepest unless a smaller one can gain more. */
+function* findEarliestFinish(trial: CutTrial, node: ScheduledTask, maxCutDays: number): Job<EpochDay> {
   const firstCutDays = trial.getCutDays(node.index) + 1;
   trial.setCutDays(node.index, maxCutDays);
   let earliestDay = trial.calculateFinishDay();
-  const driver = node.driver.kind === 'leveling' ? node.boundDriver : node.driver;
-  if (!isFinishDriver(driver) && !trial.hasAlapTasks) return earliestDay;
+  if (!canDelaySuccessors(trial, node) && !trial.hasReleasedMilestone()) return earliestDay;
 
-  const hasStartSuccessor = node.parent !== null || node.outgoingLinks.some(({ isFromFinish }) => !isFromFinish);
-  if (!hasStartSuccessor) return earliestDay;
   let bestCutDays = maxCutDays;
   for (let cutDays = firstCutDays; cutDays < maxCutDays; cutDays++) {
+    yield;
     trial.setCutDays(node.index, cutDays);
     const finishDay = trial.calculateFinishDay();
     if (finishDay >= earliestDay) continue;
@@ -91,7 +96,8 @@ export function* listRecoveryOptions(project: Project, query: RecoveryQuery): Jo
     yield gainingOptions.length / maxOptionCount;
     const { node, remainingCutDays } = candidates.shift()!;
     const cutDays = trial.getCutDays(node.index);
-    const gainDays = getSlipDays(workingTime, findEarliestFinish(trial, node, cutDays + remainingCutDays), finishDay);
+    const earliestDay = yield* findEarliestFinish(trial, node, cutDays + remainingCutDays);
+    const gainDays = getSlipDays(workingTime, earliestDay, finishDay);
     const nextPath = trial.listDrivingTasks();
     const isBypassed = !nextPath.includes(node);
     const nextTaskIndex = isBypassed ? (nextPath.find((other) => !drivingTaskSet.has(other))?.index ?? null) : null;
@@ -101,7 +107,8 @@ export function* listRecoveryOptions(project: Project, query: RecoveryQuery): Jo
       gainingOptions.push({ taskIndex: node.index, gainDays, nextTaskIndex });
     } else if (nextTaskIndex !== null) {
       parallelOptions.push({ taskIndex: node.index, gainDays: 0, nextTaskIndex });
-      if (gainDays < 0 || trial.hasAlapTasks || isFinishDriver(node.driver)) continue;
+      if (gainDays < 0 || trial.hasAlapTasks || isFinishDriver(node.driver) || canDelaySuccessors(trial, node))
+        continue;
       // The other path drives the date regardless of the tasks outside it, so those need no trial.
       const nextPathSet = new Set(nextPath);
       for (const other of candidates) {

@@ -2,7 +2,7 @@ import { buildProject } from '@test/builders/build-project';
 import { createProjectArbitrary, FULL_MODEL_FEATURES } from '@test/builders/random-project';
 import fc from 'fast-check';
 
-import { toEpochDay } from '../calendar/epoch-day';
+import { addDays, toEpochDay } from '../calendar/epoch-day';
 import { getCalendarTime } from '../calendar/project-calendars';
 import { runJobSync } from '../jobs/job';
 import { simulateFinish } from './simulate-finish';
@@ -38,6 +38,39 @@ test('a task’s own best and worst case replace the project’s range', () => {
   const tasks = { A: { durationDays: 100, durationRange: { bestDays: 100, worstDays: 200 } } };
 
   expectLengthsNear(getQuantileLengths({ tasks }), [129.3, 155.3], 2.5);
+});
+
+describe('after the status date moves to day 100', () => {
+  const statusDate = addDays(TODAY, 100);
+
+  test('an unstarted task varies from the cutoff', () => {
+    expectLengthsNear(getQuantileLengths({ statusDate, tasks: { A: 100 } }), [205.5, 214.5], 1.5);
+  });
+
+  test.each([
+    ['stored days left', { durationDays: 120, percentComplete: 10, remainingWork: { days: 100, from: '2027-02-01' } }],
+    ['the days that its percent leaves', { durationDays: 125, percentComplete: 20 }],
+    ['the rest of its duration', { durationDays: 200, percentComplete: 90 }],
+  ])('a started task varies only %s', (_description, task) => {
+    const tasks = { A: { ...task, actualStart: TODAY } };
+
+    expectLengthsNear(getQuantileLengths({ statusDate, tasks }), [205.5, 214.5], 1.5);
+  });
+
+  test('a pinned task that the cutoff moved varies from the cutoff', () => {
+    const tasks = { A: { durationDays: 100, pinnedDates: { start: TODAY, finish: addDays(TODAY, 99) } } };
+
+    expectLengthsNear(getQuantileLengths({ statusDate, tasks }), [205.5, 214.5], 1.5);
+  });
+
+  test('finished work adds no spread', () => {
+    const tasks = {
+      A: { durationDays: 90, percentComplete: 100, actualStart: TODAY, actualFinish: addDays(TODAY, 99) },
+      B: 100,
+    };
+
+    expectLengthsNear(getQuantileLengths({ statusDate, tasks, dependencies: [['A', 'B']] }), [205.5, 214.5], 1.5);
+  });
 });
 
 describe('a chain of 25 tasks of 20 days', () => {

@@ -1,6 +1,7 @@
 import { MAX_DAY, MIN_DAY } from '../calendar/epoch-day';
 import { memoizeByReference } from '../memoize';
 import { YEAR_RANGE_TEXT } from '../model/limits';
+import { isUnstartedAlap } from '../model/records';
 import type { Project } from '../model/types';
 import { runForwardPass } from './forward-pass';
 import { calculateFreeFloat } from './free-float';
@@ -10,7 +11,7 @@ import { rollUpPercentComplete } from './percent-complete';
 import { getAppliedCutoff } from './reference-date';
 import { scheduleSpanningTasks } from './spanning-tasks';
 import { calculateTotalFloat } from './total-float';
-import type { Extent, Schedule } from './types';
+import type { Extent, Network, Schedule } from './types';
 
 function calculateDatesAndFloat(network: NodeNetwork): Extent {
   const extent = runForwardPass(network);
@@ -62,11 +63,20 @@ export const getFreeFloatMinutes = memoizeByReference((project: Project): (numbe
   return calculateFreeFloat(network, runPasses(network).finishInstant).minutes;
 });
 
-/** Returns the schedule that `project` would have at its `importedStatus` or, with none, with no status date. */
-export const getPlannedSchedule = memoizeByReference((project: Project): Schedule => {
+/** `calculateSchedule` without the float and the summaries' percents, unless an ALAP task needs the backward pass. */
+function calculateDates(project: Project): Network & Extent {
+  if (project.tasks.some(isUnstartedAlap)) return calculateSchedule(project);
+  const network = buildNetwork(project, getGraph(project));
+  const extent = runForwardPass(network);
+  scheduleSpanningTasks(network, extent);
+  return { ...network, ...extent };
+}
+
+/** Returns the dates, but not the float, that `project` would have at its `importedStatus` or with no status date. */
+export const getPlannedSchedule = memoizeByReference((project: Project): Network & Extent => {
   const plannedProject = { ...project, statusDate: null, ...project.importedStatus };
   return getAppliedCutoff(plannedProject) < getAppliedCutoff(project)
-    ? calculateSchedule(plannedProject)
+    ? calculateDates(plannedProject)
     : getSchedule(project);
 });
 

@@ -84,7 +84,9 @@ function recordSpanningTasks(project: Project, updatedProject: Project, cutoff: 
     const { finishInstant, finishDay } = isExtended ? updatedNode : node;
     tasks[index] = recordTaskAsPlanned(project, { ...node, finishInstant, finishDay }, cutoff);
   }
-  return { ...updatedProject, tasks };
+  // An unchanged project keeps the schedule that was just calculated.
+  const isChanged = graph.spanningIndexes.some((index) => tasks[index] !== updatedProject.tasks[index]);
+  return isChanged ? { ...updatedProject, tasks } : updatedProject;
 }
 
 /** Records `answers`, which are by task index, and moves the status date to `date`. */
