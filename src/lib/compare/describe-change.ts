@@ -167,7 +167,7 @@ export function describeChange(plans: Plans, change: PlanChange, format: Display
     case 'calendar':
       return CALENDAR_LABEL;
     case 'setting':
-      return describeSetting(plans, change.fields[0], format);
+      return describeSetting(plans, change.field, format);
     default:
       return describeTaskEdit(plans, change, format);
   }

@@ -40,7 +40,7 @@ export type PlanChange =
   | RecordChange<'resource', Resource>
   | RecordChange<'assignment', Assignment>
   | { kind: 'calendar'; subject: string }
-  | { kind: 'setting'; subject: string; fields: (keyof Project)[] };
+  | { kind: 'setting'; subject: string; field: keyof Project };
 
 const TASK_KINDS_BY_ROLE = [
   ['renamed', 'renamed'],
@@ -232,7 +232,7 @@ function listSettingChanges(before: Project, after: Project): PlanChange[] {
     listDifferingFields(before, after, fields),
     (field) => PROJECT_FIELD_SUBJECTS[field]!,
   );
-  return [...fieldsBySubject].map(([subject, fields]) => ({ kind: 'setting', subject, fields }));
+  return [...fieldsBySubject].map(([subject, [field]]) => ({ kind: 'setting', subject, field }));
 }
 
 /** Lists how the plan of `after` differs from that of `before`, apart from progress. Records correspond by ID. */
