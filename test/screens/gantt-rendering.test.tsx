@@ -251,6 +251,16 @@ test('a search after a scroll renders only the first matching rows, once each', 
   expect(listRenderedRows()).toEqual(listRowNames());
 });
 
+test('the first key of a search renders no row', async () => {
+  await renderGantt(buildProject({ tasks: buildParallelTasks(40) }));
+  await pressControl('Search');
+  const listRenderedRows = recordRowRenders();
+
+  await typeText('Search tasks', '3');
+
+  expect(listRenderedRows()).toEqual([]);
+});
+
 test('releasing a bar calculates no further drag impact', async () => {
   await renderGantt(buildProject({ tasks: { Dig: 5 } }), { taskId: 'Dig' });
   const drag = await startGesture('bar-move');

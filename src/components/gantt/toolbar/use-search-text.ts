@@ -4,7 +4,10 @@ import { useGanttView } from '@/state/hooks';
 
 const DEBOUNCE_MS = 280;
 
-/** The text of the search field. The query is updated on the leading and trailing edges of a debounce. */
+/**
+ * The text of the search field. A change after a pause reaches the query at once, and the next ones when typing pauses.
+ * A single character matches nearly every task, so it waits too.
+ */
 export function useSearchText(): [text: string, changeText: (text: string) => void] {
   const { query, updateQuery } = useGanttView();
   const [pendingText, setPendingText] = useState<string | null>(null);
@@ -16,7 +19,7 @@ export function useSearchText(): [text: string, changeText: (text: string) => vo
   }
 
   function changeText(text: string): void {
-    const isDeferred = timeoutRef.current !== null && text !== '';
+    const isDeferred = text.length === 1 || (timeoutRef.current !== null && text !== '');
     if (isDeferred) setPendingText(text);
     else applyText(text);
     if (timeoutRef.current !== null) clearTimeout(timeoutRef.current);
