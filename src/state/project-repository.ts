@@ -1,8 +1,9 @@
-import { parseDocument, serializeProject } from '@/lib/formats/gan/gan-document';
+import { readDocument, serializeProject } from '@/lib/formats/gan/gan-document';
 import { UnreadableFileError } from '@/lib/formats/shared/unreadable-file-error';
 import type { Project } from '@/lib/model/types';
 import type { DocumentStore } from '@/services/storage/document-store';
 
+import { runJobInSlices } from './run-cancellable-job';
 import { createSaveQueue, type SaveQueue } from './save-queue';
 
 const EXTENSION = '.gan';
@@ -59,13 +60,18 @@ export function createProjectRepository(
     async read(projectId) {
       const projectInMemory = findInMemory(projectId);
       if (projectInMemory !== null) return projectInMemory;
-      const document = await documents.load(projectId + EXTENSION, parseDocument, ({ wasMigrated }) => wasMigrated);
+      const document = await documents.load(
+        projectId + EXTENSION,
+        (text) => runJobInSlices(readDocument(text)),
+        ({ wasMigrated }) => wasMigrated,
+      );
       if (document === null) return null;
       // The file name decides the ID, so that a renamed file cannot overwrite another project.
       const stored = document.value.project;
       const project = stored.id === projectId ? stored : { ...stored, id: projectId };
       if (document.wasRecovered) onRecovered(project);
-      return project;
+      // A backup can be restored between the slices of the read.
+      return findInMemory(projectId) ?? project;
     },
 
     readRawBytes: (projectId) => documents.readRawBytes(projectId + EXTENSION),

@@ -1,4 +1,4 @@
-import { CANCELLED, runCancellableJob } from './run-cancellable-job';
+import { CANCELLED, runCancellableJob, runJobInSlices } from './run-cancellable-job';
 
 jest.useFakeTimers();
 
@@ -56,4 +56,19 @@ test('rejects with the error that the job throws', async () => {
   await jest.runAllTimersAsync();
 
   expect(await outcome).toBe('bad input');
+});
+
+test('runJobInSlices runs only the first slice at once', () => {
+  const completedSteps = [];
+
+  void runJobInSlices(countSteps(completedSteps));
+
+  expect(completedSteps).toEqual([1, 2]);
+});
+
+test('runJobInSlices resolves to the result of the job', async () => {
+  const result = runJobInSlices(countSteps());
+  await jest.runAllTimersAsync();
+
+  expect(await result).toBe('done');
 });

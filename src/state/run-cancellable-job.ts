@@ -12,6 +12,27 @@ export interface RunningJob<Result> {
   cancel(): void;
 }
 
+/** Runs `job` for about one frame. Returns its last step, or else its latest progress, if it reported any. */
+function runSlice<Result>(job: Job<Result>): IteratorResult<number | undefined, Result> {
+  const sliceEnd = Date.now() + TIME_SLICE_MS;
+  let progress: number | undefined;
+  do {
+    const step = job.next();
+    if (step.done) return step;
+    progress = step.value ?? progress;
+  } while (Date.now() < sliceEnd);
+  return { value: progress };
+}
+
+/** Runs `job` in slices of about one frame, the first at once, so that a short job waits for no timer. */
+export async function runJobInSlices<Result>(job: Job<Result>): Promise<Result> {
+  for (;;) {
+    const slice = runSlice(job);
+    if (slice.done) return slice.value;
+    await yieldToUi();
+  }
+}
+
 /** Runs `job` in slices of about one frame. It yields before the first slice too, so a progress screen can paint. */
 export function runCancellableJob<Result>(
   job: Job<Result>,
@@ -24,12 +45,9 @@ export function runCancellableJob<Result>(
     for (;;) {
       await yieldToUi();
       if (isCancelled) return CANCELLED;
-      const sliceEnd = Date.now() + TIME_SLICE_MS;
-      do {
-        const step = job.next();
-        if (step.done) return step.value;
-        progress = step.value ?? progress;
-      } while (Date.now() < sliceEnd);
+      const slice = runSlice(job);
+      if (slice.done) return slice.value;
+      progress = slice.value ?? progress;
       onProgress?.(progress);
     }
   }

@@ -1,5 +1,6 @@
 import { createSeededRandom } from '@/lib/seeded-random';
 import { fileStorage } from '@/services/device/file-storage';
+import { createDocumentStore } from '@/services/storage/document-store';
 import { createStores } from '@/state/stores';
 import { buildProject } from '@test/builders/build-project';
 import { createFakeServices } from '@test/fakes/create-fake-services';
@@ -93,4 +94,15 @@ async function runSequence(seed) {
 
 test('after any of 1,000 seeded sequences of faults, a restart gives the last completed save or a later one', async () => {
   for (let seed = 0; seed < SEQUENCE_COUNT; seed++) await runSequence(seed);
+});
+
+test('a save does not wait for the parser of a load', async () => {
+  mockDisk.reset();
+  const documents = createDocumentStore(fileStorage);
+  await documents.save('loading', 'text');
+  void documents.load('loading', () => new Promise(() => {}));
+
+  await documents.save('edited', 'text');
+
+  expect(await fileStorage.exists('edited')).toBe(true);
 });

@@ -157,6 +157,16 @@ test('choosing Summary creates one first child, also on a double tap', async () 
   expect(getOutlineLines(app.getProject())).toEqual(['Dig', 'Pour', '  Pour', 'Fence']);
 });
 
+test('Close pressed straight after Save leaves only the editor', async () => {
+  const app = await renderProject(LINKED_PLAN, 'gantt');
+  await act(async () => openProjectScreen(LINKED_PLAN.id, 'task/Pour'));
+
+  fireEvent.press(screen.getByLabelText('Save'));
+  await pressControl('Close');
+
+  expect(app.getPathname()).toMatch(/gantt$/);
+});
+
 test('a summary shows the reason that it cannot become a task', async () => {
   await openEditor(SUMMARY_PLAN, 'Shell');
 

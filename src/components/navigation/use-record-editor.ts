@@ -1,13 +1,16 @@
+import { useNavigation } from 'expo-router';
 import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import type { EditError, FieldErrors } from '@/lib/edits/edit-error';
 import type { Edit, EditResult } from '@/lib/edits/try-edit';
 import { useServices } from '@/services/services-context';
+import { yieldToUi } from '@/state/yield-to-ui';
 
 import { useToast } from '../feedback/ToastProvider';
 import { useApplyEdit } from '../feedback/use-apply-edit';
 import { useFreezeProjectSnapshot } from './ProjectProvider';
+import { goBack } from './routes';
 import { useDiscardGuard } from './use-discard-guard';
 
 interface RecordEditor {
@@ -28,6 +31,7 @@ export function useRecordEditor(hasChanges: boolean): RecordEditor {
   const { haptics } = useServices();
   const applyEdit = useApplyEdit();
   const showToast = useToast();
+  const navigation = useNavigation();
   const leaveEditor = useDiscardGuard(hasChanges);
   const freezeProjectSnapshot = useFreezeProjectSnapshot();
   const [fieldErrors, setFieldErrors] = useState<FieldErrors>({});
@@ -46,7 +50,8 @@ export function useRecordEditor(hasChanges: boolean): RecordEditor {
     isClosingRef.current = true;
     haptics.playSuccess();
     freezeProjectSnapshot();
-    leaveEditor();
+    // The navigators render synchronously, so they get a task apart from the edit. A press on Close may precede it.
+    leaveEditor(() => void yieldToUi().then(() => navigation.isFocused() && goBack()));
   }
 
   return {

@@ -20,7 +20,7 @@ export function isRecoveryCopy(fileName: string): boolean {
 }
 
 /** Throws `UnreadableFileError` when `text` is not a valid document. */
-type Parser<Value> = (text: string) => Value;
+type Parser<Value> = (text: string) => Value | Promise<Value>;
 
 interface LoadedDocument<Value> {
   value: Value;
@@ -48,9 +48,9 @@ export interface DocumentStore {
 }
 
 /** Returns null when `bytes` are damaged. The error of an intact file propagates and stops recovery. */
-function parseVersion<Value>(bytes: Uint8Array, parse: Parser<Value>): Value | null {
+async function parseVersion<Value>(bytes: Uint8Array, parse: Parser<Value>): Promise<Value | null> {
   try {
-    return parse(decodeText(bytes));
+    return await parse(decodeText(bytes));
   } catch (error) {
     if (error instanceof UnreadableFileError && !(error instanceof IntactFileError)) return null;
     throw error;
@@ -76,16 +76,13 @@ export function createDocumentStore(storage: FileStorage): DocumentStore {
     return signatures;
   }
 
-  async function loadDocument<Value>(
-    name: string,
-    parse: Parser<Value>,
-    isMigrated?: (value: Value) => boolean,
-  ): Promise<LoadedDocument<Value> | null> {
+  /** Loads the first valid version, and moves it into place. */
+  async function recoverDocument<Value>(name: string, parse: Parser<Value>): Promise<LoadedDocument<Value> | null> {
     let isDamaged = false;
     for (const suffix of VERSION_SUFFIXES) {
       const bytes = await storage.read(name + suffix);
       if (bytes === null) continue;
-      const value = parseVersion(bytes, parse);
+      const value = await parseVersion(bytes, parse);
       if (value === null) {
         // An incomplete temporary file is a save that never finished, not a damaged document.
         if (suffix !== TEMPORARY_SUFFIX) isDamaged = true;
@@ -93,12 +90,25 @@ export function createDocumentStore(storage: FileStorage): DocumentStore {
       }
       if (isDamaged) await storage.rename(name, name + CORRUPT_SUFFIX);
       if (suffix !== '') await storage.rename(name + suffix, name);
-      if (isMigrated?.(value)) migratedNames.add(name);
       return { value, wasRecovered: isDamaged || COPY_SUFFIXES.includes(suffix) };
     }
     if (isDamaged) throw new UnreadableFileError('It is damaged or incomplete.');
     await storage.remove(name + TEMPORARY_SUFFIX);
     return null;
+  }
+
+  async function loadDocument<Value>(
+    name: string,
+    parse: Parser<Value>,
+    isMigrated?: (value: Value) => boolean,
+  ): Promise<LoadedDocument<Value> | null> {
+    // `parse` may wait for timers, which Android stops in the background, so it must not hold up the save made then.
+    const bytes = await runExclusively(() => storage.read(name));
+    const value = bytes === null ? null : await parseVersion(bytes, parse);
+    const document =
+      value === null ? await runExclusively(() => recoverDocument(name, parse)) : { value, wasRecovered: false };
+    if (document !== null && isMigrated?.(document.value)) migratedNames.add(name);
+    return document;
   }
 
   async function readRawBytes(name: string): Promise<Uint8Array | null> {
@@ -134,7 +144,7 @@ export function createDocumentStore(storage: FileStorage): DocumentStore {
 
   return {
     listSignatures: () => runExclusively(listSignatures),
-    load: (name, parse, isMigrated) => runExclusively(() => loadDocument(name, parse, isMigrated)),
+    load: loadDocument,
     readRawBytes: (name) => runExclusively(() => readRawBytes(name)),
     save: (name, text) => runExclusively(() => saveDocument(name, text)),
     remove: (name) => runExclusively(() => removeDocument(name)),

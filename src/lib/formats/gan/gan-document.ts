@@ -78,7 +78,8 @@ function parseJson(text: string): { format?: unknown; formatVersion?: unknown; p
  */
 const getCompiledSchema = memoizeByReference((schema: typeof projectSchema) => z.compile(schema));
 
-function* readDocument(text: string): Job<GanDocument> {
+/** Parses, migrates, validates and schedules a `.gan` document. Throws `UnreadableFileError`. */
+export function* readDocument(text: string): Job<GanDocument> {
   const document = parseJson(text);
   yield;
   if (document?.format !== FORMAT_NAME) throw new UnreadableFileError('It is not a Ganttfold plan.');
@@ -104,16 +105,12 @@ function* readDocument(text: string): Job<GanDocument> {
   return { project, wasMigrated };
 }
 
-/** Parses, migrates, validates and schedules a `.gan` document. Throws `UnreadableFileError`. */
+/** The project of `readDocument`. */
 export function* readProject(text: string): Job<Project> {
   return (yield* readDocument(text)).project;
 }
 
-export function parseDocument(text: string): GanDocument {
-  return runJobSync(readDocument(text));
-}
-
 /** `readProject` without pausing. */
 export function parseProject(text: string): Project {
-  return parseDocument(text).project;
+  return runJobSync(readProject(text));
 }
