@@ -47,6 +47,20 @@ describe('repairs', () => {
     expect(listTaskRows(project).map(({ level }) => level)).toEqual([1, 2, 2]);
   });
 
+  test('moves a link to the finish of a summary to the task that finishes last', () => {
+    const { project } = importDraftSpec({
+      tasks: {
+        A: getJanuarySpan(4, 5),
+        S: {},
+        B: { outlineLevel: 2, ...getJanuarySpan(4, 8) },
+        C: { outlineLevel: 2, ...getJanuarySpan(4, 6) },
+      },
+      dependencies: [['A', 'S', 'FF']],
+    });
+
+    expect(project.dependencies).toMatchObject([{ successorId: project.tasks[2].id, type: 'FF' }]);
+  });
+
   test('keeps one of two identical links', () => {
     const link: [string, string] = ['A', 'B'];
     const { project, warningCodes } = importDraftSpec({ tasks: { A: {}, B: {} }, dependencies: [link, link] });

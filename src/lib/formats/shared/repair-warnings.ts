@@ -22,7 +22,11 @@ export const REPAIR_WARNINGS = {
   'missing-link-target': describeCount('link', 'pointing to a missing task', 'Left out of the project'),
   'self-link': describeCount('task', 'linked to itself', 'Left out of the project'),
   'duplicate-link': describeCount('link', 'listed twice', 'The first of each was kept'),
-  'summary-finish-link': describeCount('link', 'pointing to the finish of a summary', 'Left out of the project'),
+  'summary-finish-link': describeCount(
+    'link',
+    'pointing to the finish of a summary',
+    'Now points to the last task of that summary',
+  ),
   'summary-assignment': describeCount('assignment', 'on a summary', 'The cost is kept as the summary’s price'),
   'missing-calendar': describeCount('calendar', 'missing', 'The project calendar applies instead'),
   'extra-baseline': describeCount('baseline', 'left out', `A project can have ${LIMITS.baselineCount} baselines`),
