@@ -6,11 +6,13 @@ import { buildSiteProject } from '@test/builders/site-project';
 import { findFinishCause } from '../analysis/finish-cause';
 import { listTrendSeries } from '../analysis/finish-trend';
 import { addDays } from '../calendar/epoch-day';
+import { replaceTaskFields } from '../edits/save-record';
 import { LIMITS } from '../model/limits';
 import { getTask } from '../model/outline';
-import type { Project } from '../model/types';
+import type { Project, Task } from '../model/types';
+import { createFormAnswer } from './apply-answers';
 import { saveUpdate } from './save-update';
-import { createUpdateDraft, updateDraftSchema, type UpdateDraft } from './update-draft';
+import { createUpdateDraft, updateDraftSchema, type Answer, type UpdateDraft } from './update-draft';
 
 function updateProject(project: Project, today: string, answers: UpdateDraft['answers'] = {}): Project {
   let idCount = project.log.length;
@@ -36,6 +38,22 @@ test('parallel delays cost the project once, on the task that sets the finish', 
     { taskId: 'Short', taskLostDays: 1, projectLostDays: 0 },
     { taskId: 'Long', taskLostDays: 3, projectLostDays: 3 },
   ]);
+});
+
+test.each([
+  ['only inherits the delay', 1, [2, 0]],
+  ['adds a delay of its own', 4, [2, 3]],
+])('a late predecessor keeps its share of the lost days when its successor %s', (_title, daysLeft, expectedDays) => {
+  const project = buildProject({ tasks: { Dig: 2, Pour: 2 }, dependencies: [['Dig', 'Pour']] });
+  const createAnswer = (fields: Partial<Task>): Answer =>
+    createFormAnswer(project, replaceTaskFields(project, 'Dig', fields), 'Dig');
+
+  const { log } = updateProject(project, '2027-01-11', {
+    Dig: createAnswer({ percentComplete: 100, actualStart: '2027-01-04', actualFinish: '2027-01-07' }),
+    Pour: createAnswer({ actualStart: '2027-01-08', remainingWork: { days: daysLeft, from: '2027-01-11' } }),
+  });
+
+  expect(log.map(({ projectLostDays }) => projectLostDays)).toEqual(expectedDays);
 });
 
 test('a task that finishes with a delayed one stays open', () => {

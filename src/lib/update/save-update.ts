@@ -1,5 +1,7 @@
 import { getSlipDays } from '../analysis/baseline-variance';
 import { listFinishDrivers } from '../analysis/finish-cause';
+import { listFinishCauses } from '../analysis/slip-causes';
+import { getTaskIndex } from '../model/outline';
 import type { IdGenerator, LogEntry, Project } from '../model/types';
 import { getSchedule } from '../schedule/calculate-schedule';
 import type { Schedule, ScheduledTask } from '../schedule/types';
@@ -29,10 +31,7 @@ export function isDelayAnswer(answer: Answer | undefined, slipDays: number): boo
   return answer !== undefined && answer.kind !== 'as-planned' && slipDays > 0;
 }
 
-/**
- * Parallel delays do not add up, so the project's lost days all go to one task: the first of
- * `delayedNodes` on the path that sets the new finish or, with none on it, the one that slipped most.
- */
+/** Returns the first of `delayedNodes` on the path that sets the new finish or else the one that slipped most. */
 function findFinishDelayer(delayedNodes: ScheduledTask[], after: Schedule): ScheduledTask {
   const nodesByIndex = new Map(delayedNodes.map((node) => [node.index, node]));
   const driver = listFinishDrivers(after).find(({ index }) => nodesByIndex.has(index));
@@ -42,14 +41,41 @@ function findFinishDelayer(delayedNodes: ScheduledTask[], after: Schedule): Sche
   );
 }
 
-function createDelayEntries(before: Schedule, after: Schedule, draft: UpdateDraft, stamp: UpdateStamp): LogEntry[] {
+/**
+ * Divides the days that the finish lost among `delayedNodes`, by task ID. Each task on the driving path gets what it
+ * adds to the delay that reaches it, so parallel delays do not add up. The rest goes to the task with the most days.
+ */
+function divideLostDays(project: Project, updatedProject: Project, delayedNodes: ScheduledTask[]): Map<string, number> {
+  const before = getSchedule(project);
+  const after = getSchedule(updatedProject);
+  const totalDays = Math.max(0, getSlipDays(before.workingTime, before.finishDay, after.finishDay));
+  const delayedIds = new Set(delayedNodes.map(({ task }) => task.id));
+  const getPreviousSpan = (taskId: string): ScheduledTask => before.tasks[getTaskIndex(project, taskId)];
+  const daysById = new Map<string, number>();
+  let remainingDays = totalDays;
+  for (const { source, days } of listFinishCauses(updatedProject, getPreviousSpan, totalDays, 1)) {
+    if (source.kind !== 'task' || !delayedIds.has(source.taskId)) continue;
+    daysById.set(source.taskId, days);
+    remainingDays -= days;
+  }
+  const [largestCauseId = findFinishDelayer(delayedNodes, after).task.id] = daysById.keys();
+  return daysById.set(largestCauseId, (daysById.get(largestCauseId) ?? 0) + remainingDays);
+}
+
+function createDelayEntries(
+  project: Project,
+  updatedProject: Project,
+  draft: UpdateDraft,
+  stamp: UpdateStamp,
+): LogEntry[] {
+  const before = getSchedule(project);
+  const after = getSchedule(updatedProject);
   const cutoff = getDraftCutoff(draft);
   const delayedNodes = before.tasks
     .filter((node) => node.task.id in draft.answers && isDue(node, cutoff))
     .filter((node) => isDelayAnswer(draft.answers[node.task.id], getTaskSlipDays(node, after)));
   if (delayedNodes.length === 0) return [];
-  const projectLostDays = Math.max(0, getSlipDays(before.workingTime, before.finishDay, after.finishDay));
-  const finishDelayer = findFinishDelayer(delayedNodes, after);
+  const lostDaysById = divideLostDays(project, updatedProject, delayedNodes);
   return delayedNodes.map((node) => {
     const { reason, note } = draft.explanations[node.task.id] ?? NO_EXPLANATION;
     return {
@@ -60,7 +86,7 @@ function createDelayEntries(before: Schedule, after: Schedule, draft: UpdateDraf
       reason,
       note: note.trim(),
       taskLostDays: getTaskSlipDays(node, after),
-      projectLostDays: node === finishDelayer ? projectLostDays : 0,
+      projectLostDays: lostDaysById.get(node.task.id) ?? 0,
       updatedAt: stamp.timestamp,
     };
   });
@@ -69,6 +95,6 @@ function createDelayEntries(before: Schedule, after: Schedule, draft: UpdateDraf
 /** Records the progress of `draft`, moves the status date, logs the delays and adds a history record. */
 export function saveUpdate(project: Project, draft: UpdateDraft, stamp: UpdateStamp): Project {
   const updatedProject = previewUpdate(project, draft);
-  const entries = createDelayEntries(getSchedule(project), getSchedule(updatedProject), draft, stamp);
+  const entries = createDelayEntries(project, updatedProject, draft, stamp);
   return recordHistory(updatedProject, draft.statusDate, [...project.log, ...entries]);
 }
