@@ -145,7 +145,8 @@ export function GanttChart({ gantt, scrollResetCount, onDockHeightChange }: Gant
         )}
         <View
           testID="gantt-dock"
-          onLayout={({ nativeEvent }) => onDockHeightChange(nativeEvent.layout.height)}
+          // The toast of a drop appears while the drag's notice is still docked, and must clear the card that follows it.
+          onLayout={({ nativeEvent }) => drag === null && onDockHeightChange(nativeEvent.layout.height)}
           style={styles.dock}
         >
           {renderDock()}

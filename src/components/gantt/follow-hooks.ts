@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
+import { startTransition, useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
 
 import { NO_ROW } from '@/lib/gantt/rows';
 
@@ -11,7 +11,8 @@ const SCROLL_END_DELAY_MS = 180;
 /** Pans the chart to the bars of the visible rows when a scroll leaves none of them in view. */
 export function useFollowBars(gantt: Gantt): void {
   const { position } = gantt.rowScroll;
-  const panToBars = useEffectEvent(() => panToVisibleBars(gantt));
+  // A distant pan redraws every row, and the user may be about to scroll again.
+  const panToBars = useEffectEvent(() => startTransition(() => panToVisibleBars(gantt)));
 
   useEffect(() => {
     let timeout: ReturnType<typeof setTimeout> | undefined;
