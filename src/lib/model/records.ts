@@ -9,6 +9,7 @@ import type {
   Project,
   Resource,
   ScheduleOptions,
+  StoredDate,
   Task,
 } from './types';
 
@@ -167,4 +168,9 @@ export function isLinkFromFinish(type: DependencyType): boolean {
 
 export function isLinkToFinish(type: DependencyType): boolean {
   return type === 'FF' || type === 'SF';
+}
+
+/** Returns whether `finish` is before `start`. A date with no time is not before any time on that date. */
+export function isReversed(start: StoredDate, finish: StoredDate): boolean {
+  return finish < start.slice(0, finish.length);
 }

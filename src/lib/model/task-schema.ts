@@ -1,14 +1,7 @@
 import { z } from 'zod';
 
-import { isDatedConstraint, TASK_DEFAULTS } from './records';
-import {
-  CONSTRAINT_TYPES,
-  SPAN_KINDS,
-  SUMMARY_CONSTRAINT_TYPES,
-  TASK_TYPES,
-  type StoredDate,
-  type Task,
-} from './types';
+import { isDatedConstraint, isReversed, TASK_DEFAULTS } from './records';
+import { CONSTRAINT_TYPES, SPAN_KINDS, SUMMARY_CONSTRAINT_TYPES, TASK_TYPES, type Task } from './types';
 import {
   createRangeSchema,
   durationSchema,
@@ -20,11 +13,6 @@ import {
 } from './value-schemas';
 
 // The messages in this file are shown to users, beside the field that each issue's path names.
-
-/** A date with no time is not before any time on that date. */
-function isBefore(first: StoredDate, second: StoredDate): boolean {
-  return first < second.slice(0, first.length);
-}
 
 type IssueReporter = (field: keyof Task, message: string) => void;
 
@@ -52,7 +40,7 @@ function checkTaskProgress({ percentComplete, actualStart, actualFinish }: Task,
     reportIssue('actualStart', 'Work with progress needs an actual start');
   if (actualFinish === null) {
     if (percentComplete === 100) reportIssue('actualFinish', 'Finished work needs an actual finish');
-  } else if (actualStart !== null && isBefore(actualFinish, actualStart)) {
+  } else if (actualStart !== null && isReversed(actualStart, actualFinish)) {
     reportIssue('actualFinish', 'Actual finish cannot be earlier than actual start');
   } else if (percentComplete !== 100) {
     reportIssue('actualFinish', 'An actual finish needs 100% complete');
@@ -79,7 +67,7 @@ const durationRangeSchema = z
   .refine(({ bestDays, worstDays }) => bestDays <= worstDays, 'The worst case cannot be shorter than the best');
 const dateRangeSchema = z
   .object({ start: storedDateSchema, finish: storedDateSchema })
-  .refine(({ start, finish }) => !isBefore(finish, start), 'The finish cannot be earlier than the start');
+  .refine(({ start, finish }) => !isReversed(start, finish), 'The finish cannot be earlier than the start');
 
 export const taskSchema = z
   .object({

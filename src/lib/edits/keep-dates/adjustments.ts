@@ -4,6 +4,7 @@ import { getStartDay, toFinishInstant, toStartInstant, toStoredDate, type Instan
 import { resolveFinishInstant, resolveStartInstant } from '../../calendar/stored-dates';
 import { ELAPSED_TIME } from '../../calendar/working-time';
 import { LIMITS } from '../../model/limits';
+import { isReversed } from '../../model/records';
 import type { ConstraintType, DateRange, StoredDate } from '../../model/types';
 import { getLagTime, getLinkOffset } from '../../schedule/link-bounds';
 import type { Scenario } from '../../schedule/scenario';
@@ -198,7 +199,11 @@ function getPinnedDates(node: ScheduledTask, target: TargetDates): DateRange {
   const { timing, durationMinutes } = node;
   const startInstant = getRequiredStart(node, target);
   const start = target.start ?? (durationMinutes === 0 ? target.finish! : toStoredDate(startInstant));
-  if (target.finish !== null || durationMinutes === 0) return { start, finish: target.finish ?? start };
+  if (target.finish !== null) {
+    // With no target start, `start` is the actual one, which can follow the target finish.
+    return { start: isReversed(start, target.finish) ? target.finish : start, finish: target.finish };
+  }
+  if (durationMinutes === 0) return { start, finish: start };
   const finishOffset = getFinishOffset(timing, timing.axis.toOffset(startInstant), durationMinutes);
   const finish = toStoredDate(timing.axis.getFinishInstant(finishOffset), timing.axis.getFinishDay(finishOffset));
   return { start, finish };

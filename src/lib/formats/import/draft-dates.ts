@@ -5,11 +5,6 @@ import { clamp } from '../../clamp';
 import type { IsoDate, StoredDate } from '../../model/types';
 import type { DraftTask } from '../shared/draft';
 
-/** Returns whether `finish` is before `start`. A date with no time is not before any time on that date. */
-export function isReversed(start: StoredDate, finish: StoredDate): boolean {
-  return finish < start.slice(0, finish.length);
-}
-
 /** Counts the working minutes from the start of `start` to the end of `finish`. */
 export function countSpanMinutes(workingTime: WorkingTime, start: StoredDate, finish: StoredDate): number {
   return Math.max(0, workingTime.countMinutes(toStartInstant(start), toFinishInstant(finish)));

@@ -2,6 +2,7 @@ import { getJanuaryDate, getJanuarySpan, importDraftSpec, type DraftSpec } from 
 
 import { getCosts } from '../../analysis/cost';
 import { toEpochDay } from '../../calendar/epoch-day';
+import { projectSchema } from '../../model/project-schema';
 
 const getPoint = (dayOfMonth: number, time?: string) => {
   const date = getJanuaryDate(dayOfMonth, time);
@@ -183,4 +184,10 @@ test('recalculating preserves the file’s pins', () => {
   const { dates } = importDraftSpec({ tasks: { A: { ...getJanuarySpan(10, 12), isPinned: true } } }, 'recalculate');
 
   expect(dates.A).toEqual(['2027-01-10', '2027-01-12']);
+});
+
+test('an actual start at the end of the stored finish day gives a valid project', () => {
+  const { project } = importDraftSpec({ tasks: { A: { finish: '2027-01-24', actualStart: '2027-01-24T24:00' } } });
+
+  expect(projectSchema.safeParse(project).error).toBeUndefined();
 });

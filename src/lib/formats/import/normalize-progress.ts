@@ -1,9 +1,9 @@
 import { removeTime } from '../../calendar/epoch-day';
 import type { TargetDates } from '../../edits/keep-dates/target-dates';
 import { LIMITS } from '../../model/limits';
+import { isReversed } from '../../model/records';
 import type { RemainingWork, Task } from '../../model/types';
 import type { DraftTask } from '../shared/draft';
-import { isReversed } from './draft-dates';
 import type { NumberRange, ValueRepairs } from './value-repairs';
 
 type Progress = Pick<Task, 'percentComplete' | 'actualStart' | 'actualFinish' | 'remainingWork'>;

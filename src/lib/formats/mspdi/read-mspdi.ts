@@ -12,8 +12,8 @@ import { mapRecords, splitRecords } from '../shared/xml/split-records';
 import { getBoolean, getChild, getChildren, getNumber, getText, type XmlElement } from '../shared/xml/xml-element';
 import { getDate } from './mspdi-values';
 import { readCalendar } from './read-calendar';
-import { ASSIGNMENT_ELEMENTS, readAssignment, readResource } from './read-resources';
-import { readTask, TASK_ELEMENTS, type TaskContext } from './read-task';
+import { ASSIGNMENT_FILTER, readAssignment, readResource } from './read-resources';
+import { readTask, TASK_FILTER, type TaskContext } from './read-task';
 import { addTimephasedProgress } from './timephased-progress';
 
 const RECORD_NAMES = ['Calendar', 'Task', 'Resource', 'Assignment'] as const;
@@ -64,7 +64,7 @@ function* readRecords(text: string): Job<ProjectRecords> {
 
   const minutesPerDay = resolveMinutesPerDay(getNumber(root, 'MinutesPerDay'));
   const taskContext = { minutesPerDay, lookupValues: readLookupValues(root) };
-  const tasks = yield* mapRecords(records.Task, (element) => readTask(element, taskContext), TASK_ELEMENTS);
+  const tasks = yield* mapRecords(records.Task, (element) => readTask(element, taskContext), TASK_FILTER);
   return {
     title: getText(root, 'Title'),
     name: getText(root, 'Name'),
@@ -83,7 +83,7 @@ function* readRecords(text: string): Job<ProjectRecords> {
     assignments: yield* mapRecords(
       records.Assignment,
       (element) => readAssignment(element, minutesPerDay),
-      ASSIGNMENT_ELEMENTS,
+      ASSIGNMENT_FILTER,
     ),
   };
 }

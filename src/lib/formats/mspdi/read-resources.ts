@@ -1,6 +1,7 @@
 import { RESOURCE_TYPE_CODES } from '../shared/microsoft-project/codes';
 import { parseIsoDuration } from '../shared/microsoft-project/iso-duration';
 import type { AssignmentRecord, ResourceRecord } from '../shared/microsoft-project/records';
+import type { ElementFilter } from '../shared/xml/split-records';
 import { getBoolean, getChild, getChildren, getNumber, getText, type XmlElement } from '../shared/xml/xml-element';
 import { getCost } from './mspdi-values';
 
@@ -22,17 +23,10 @@ export function readResource(element: XmlElement): ResourceRecord {
   };
 }
 
-/** The elements that `readAssignment` reads. No other reaches the parser. */
-export const ASSIGNMENT_ELEMENTS = [
-  'Assignment',
-  'UID',
-  'TaskUID',
-  'ResourceUID',
-  'Units',
-  'Work',
-  'Cost',
-  'ActualCost',
-];
+/** An element that `readAssignment` reads must be listed, or it never reaches the parser. */
+export const ASSIGNMENT_FILTER: ElementFilter = {
+  names: ['Assignment', 'UID', 'TaskUID', 'ResourceUID', 'Units', 'Work', 'Cost', 'ActualCost'],
+};
 
 export function readAssignment(element: XmlElement, minutesPerDay: number): AssignmentRecord {
   return {

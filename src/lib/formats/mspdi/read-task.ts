@@ -2,6 +2,7 @@ import { joinNotes } from '../shared/draft';
 import { TENTHS_PER_MINUTE, toLag } from '../shared/microsoft-project/codes';
 import { parseIsoDuration } from '../shared/microsoft-project/iso-duration';
 import type { BaselineRecord, CustomValueRecord, LinkRecord, TaskRecord } from '../shared/microsoft-project/records';
+import type { ElementFilter } from '../shared/xml/split-records';
 import { getBoolean, getChildren, getNumber, getText, type XmlElement } from '../shared/xml/xml-element';
 import { getCost, getDate } from './mspdi-values';
 
@@ -11,14 +12,17 @@ export interface TaskContext {
   lookupValues: Map<string | undefined, string | undefined>;
 }
 
-/** The elements that this module reads, at any depth. No other reaches the parser. */
-export const TASK_ELEMENTS = `Task PredecessorLink Baseline ExtendedAttribute OutlineCode
-  PredecessorUID LagFormat LinkLag Type Number Start Finish Duration DurationFormat Cost
-  FieldID Value ValueID OutlineNumber UID ID Name IsNull OutlineLevel WBS Summary
-  Milestone Manual Active ExternalTask IsSubproject ManualStart ManualFinish CalendarUID
-  IgnoreResourceCalendar ConstraintType ConstraintDate Deadline LevelingDelay
-  PercentComplete ActualStart ActualFinish RemainingDuration Stop Resume FixedCost
-  ActualCost Notes HyperlinkAddress`.split(/\s+/);
+/** An element that this module reads must be listed, or it never reaches the parser. */
+export const TASK_FILTER: ElementFilter = {
+  names: `Task PredecessorLink Baseline ExtendedAttribute OutlineCode
+    PredecessorUID LagFormat LinkLag Type Number Start Finish Duration DurationFormat Cost
+    FieldID Value ValueID OutlineNumber UID ID Name IsNull OutlineLevel WBS Summary
+    Milestone Manual Active ExternalTask IsSubproject ManualStart ManualFinish CalendarUID
+    IgnoreResourceCalendar ConstraintType ConstraintDate Deadline LevelingDelay
+    PercentComplete ActualStart ActualFinish RemainingDuration Stop Resume FixedCost
+    ActualCost Notes HyperlinkAddress`.split(/\s+/),
+  defaultTexts: { Active: '1', Manual: '0', ConstraintType: '0', DurationFormat: '7', LinkLag: '0', LagFormat: '7' },
+};
 
 function readLinks(element: XmlElement): LinkRecord[] {
   return getChildren(element, 'PredecessorLink').flatMap((link) => {

@@ -8,7 +8,7 @@ import { getChildren, getNumber, getText, type XmlElement } from '../shared/xml/
 // timephased actual and remaining work of each assignment.
 
 const TIMEPHASED_TYPE = { remainingWork: 1, actualWork: 2 };
-const ELEMENTS = ['Assignment', 'TaskUID', 'TimephasedData', 'Type', 'Value'];
+const FILTER = { names: ['Assignment', 'TaskUID', 'TimephasedData', 'Type', 'Value'] };
 
 function sumMinutes(assignment: XmlElement, type: number, minutesPerDay: number): number {
   return getChildren(assignment, 'TimephasedData')
@@ -31,7 +31,7 @@ export function* addTimephasedProgress(
     work.remainingMinutes += sumMinutes(assignment, TIMEPHASED_TYPE.remainingWork, minutesPerDay);
     workByUid.set(uid, work);
   }
-  yield* mapRecords(assignmentRecords, addWork, ELEMENTS);
+  yield* mapRecords(assignmentRecords, addWork, FILTER);
 
   return tasks.map((task) => {
     const work = workByUid.get(task.uid);

@@ -166,3 +166,13 @@ describe('baselines', () => {
     ]);
   });
 });
+
+test('a finish constraint on a day off is a listed loss when the previous working day ends at midnight', () => {
+  const project = buildProject({ tasks: { A: { constraintType: 'MFO', constraintDate: '2027-01-09' } } });
+  const [calendar] = project.calendars;
+  const week = calendar.week.map((intervals) => (intervals?.length ? [{ start: 960, end: 1440 }] : intervals));
+
+  const losses = mspdiWriter.listLosses({ ...project, calendars: [{ ...calendar, week }] });
+
+  expect(losses).toMatchObject([{ code: 'rounded-constraints' }]);
+});

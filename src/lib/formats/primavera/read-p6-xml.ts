@@ -4,7 +4,7 @@ import { findCurrency } from '../shared/currency-symbol';
 import type { ProjectDraft } from '../shared/draft';
 import type { ReadOptions } from '../shared/project-reader';
 import { decodeXml } from '../shared/xml/parse-xml';
-import { mapRecords, splitRecords } from '../shared/xml/split-records';
+import { mapRecords, splitRecords, type ElementFilter } from '../shared/xml/split-records';
 import { getChild, getChildren, getText, type XmlElement } from '../shared/xml/xml-element';
 import { buildDraft } from './build-draft';
 import {
@@ -42,11 +42,13 @@ function readElement<Kind extends RecordKind>(kind: Kind, element: XmlElement, w
 }
 
 /** Returns the elements that `addRecord` reads of a record; undefined for a calendar, which is not filtered. */
-function listElementNames(kind: RecordKind): string[] | undefined {
+function createFilter(kind: RecordKind): ElementFilter | undefined {
   if (kind === 'calendars') return undefined;
   const kinds = kind === 'activities' ? [kind, ...ACTIVITY_CHILD_KINDS] : [kind];
   const fields = kinds.flatMap((each) => getElementFields(each));
-  return ['ObjectId', ...kinds.map((each) => P6_SCHEMA[each].element), ...fields.map(({ source }) => source)];
+  return {
+    names: ['ObjectId', ...kinds.map((each) => P6_SCHEMA[each].element), ...fields.map(({ source }) => source)],
+  };
 }
 
 function addRecord(context: ReadContext, kind: RecordKind, element: XmlElement, projectId: string | undefined): void {
@@ -66,7 +68,7 @@ function addRecord(context: ReadContext, kind: RecordKind, element: XmlElement, 
 function* addRecords(context: ReadContext, markupsByName: Record<string, string[]>, projectId?: string): Job<void> {
   const getMarkups = (kind: RecordKind): string[] => markupsByName[P6_SCHEMA[kind].element];
   yield* mapJobs(LISTED_KINDS, (kind) =>
-    mapRecords(getMarkups(kind), (element) => addRecord(context, kind, element, projectId), listElementNames(kind)),
+    mapRecords(getMarkups(kind), (element) => addRecord(context, kind, element, projectId), createFilter(kind)),
   );
 }
 

@@ -60,7 +60,8 @@ export function describeRoundedConstraints(types: readonly ConstraintType[]): Fe
     if (date === null || hasTime(date) || !types.includes(type)) return false;
     const instant = getWrittenConstraint(node, { type, date });
     const day = toEpochDay(date);
-    return getStartDay(instant) !== day && !(isFinishConstraint(type) && getFinishDay(instant) === day);
+    const isOwnStart = instant === getWrittenStart(node);
+    return (isFinishConstraint(type) && !isOwnStart ? getFinishDay(instant) : getStartDay(instant)) !== day;
   }
   return {
     getMessage: (count) => `Moves ${formatCount(count, 'constraint')} from a day off to a working day`,

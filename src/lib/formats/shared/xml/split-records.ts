@@ -83,27 +83,32 @@ const BATCH_LENGTH = 4096;
 const MAX_INNER_TAG_COUNT = 40;
 
 /**
- * Returns a function that removes each element whose name is not in `names`. Most fields of a desktop program's record
- * are never read, and removing one is several times as fast as parsing it.
+ * The elements of a record to parse. Most fields of a desktop program's record are never read, and removing one is
+ * several times as fast as parsing it.
  */
-function createElementFilter(names: readonly string[]): (markup: string) => string {
-  const startTag = `<(?!(?:${names.join('|')})>)(\\w+)>`;
-  const content = `[^<]*(?:<(?!/\\1>)[^<]*){0,${MAX_INNER_TAG_COUNT}}`;
-  const otherElement = new RegExp(`${startTag}${content}</\\1>\\s*`, 'g');
-  // Tags inside a CDATA section are text.
-  return (markup) => (markup.includes('<![CDATA[') ? markup : markup.replace(otherElement, ''));
+export interface ElementFilter {
+  /** The elements to keep at any depth, with the record's own. */
+  names: readonly string[];
+  /** By name: the text with which an element means the same as its absence. */
+  defaultTexts?: Record<string, string>;
 }
 
-/**
- * Parses `records` a few at a time, so that only the results of `readRecord` stay in memory. With `elementNames`, which
- * includes the record's own, it skips the other elements at any depth.
- */
+function compileFilter({ names, defaultTexts = {} }: ElementFilter): (markup: string) => string {
+  const content = `[^<]*(?:<(?!/\\1>)[^<]*){0,${MAX_INNER_TAG_COUNT}}`;
+  const otherElement = `(?!(?:${names.join('|')})>)(\\w+)>${content}</\\1>`;
+  const defaultElements = Object.entries(defaultTexts).map(([name, text]) => `${name}>${text}</${name}>`);
+  const skippedElement = new RegExp(`<(?:${[otherElement, ...defaultElements].join('|')})\\s*`, 'g');
+  // Tags inside a CDATA section are text.
+  return (markup) => (markup.includes('<![CDATA[') ? markup : markup.replace(skippedElement, ''));
+}
+
+/** Parses `records` a few at a time, so that only the results of `readRecord` stay in memory. */
 export function* mapRecords<Result>(
   records: readonly string[],
   readRecord: (record: XmlElement, index: number) => Result,
-  elementNames?: readonly string[],
+  filter?: ElementFilter,
 ): Job<Result[]> {
-  const filterElements = elementNames && createElementFilter(elementNames);
+  const filterElements = filter && compileFilter(filter);
   const results: Result[] = [];
   while (results.length < records.length) {
     let endIndex = results.length;

@@ -113,11 +113,18 @@ describe('building', () => {
   });
 });
 
-describe('mapRecords with elementNames', () => {
-  const readRecord = (markup: string) => runJobSync(mapRecords([markup], (record) => record, ['Task', 'Name']))[0];
+describe('mapRecords with a filter', () => {
+  const readRecord = (markup: string) =>
+    runJobSync(
+      mapRecords([markup], (record) => record, { names: ['Task', 'Name'], defaultTexts: { Name: 'None' } }),
+    )[0];
 
   test('skips other elements with their children', () => {
     expect(readRecord('<Task><Type>1</Type><Data><Name>B</Name></Data><Name>A</Name></Task>')).toEqual({ Name: 'A' });
+  });
+
+  test('skips an element that has its default text', () => {
+    expect(readRecord('<Task><Name>None</Name><Name>A</Name></Task>')).toEqual({ Name: 'A' });
   });
 
   test('keeps tags inside a CDATA section', () => {
