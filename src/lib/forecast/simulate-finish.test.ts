@@ -2,6 +2,7 @@ import { buildProject } from '@test/builders/build-project';
 import { createProjectArbitrary, FULL_MODEL_FEATURES } from '@test/builders/random-project';
 import fc from 'fast-check';
 
+import { countDiagnosticErrors } from '../analysis/diagnostics/diagnostics';
 import { addDays, toEpochDay } from '../calendar/epoch-day';
 import { getCalendarTime } from '../calendar/project-calendars';
 import { runJobSync } from '../jobs/job';
@@ -121,9 +122,27 @@ test('only the days left of started work vary', () => {
   expect(finishDays.at(-1) - finishDays[0]).toBeLessThanOrEqual(4);
 });
 
-test('zero ranges give the planned date', () => {
+test.each([
+  ['FNLT', { constraintType: 'FNLT', constraintDate: '2027-04-14' }],
+  ['MFO', { constraintType: 'MFO', constraintDate: '2027-04-14' }],
+  ['MSO', { constraintType: 'MSO', constraintDate: '2027-04-14' }],
+  ['a pin', { pinnedDates: { start: '2027-04-14', finish: '2027-04-14' } }],
+])('%s on day 101 does not hide the risk of its predecessor', (_description, fields) => {
+  const tasks = { A: 100, B: { durationDays: 1, durationRange: { bestDays: 1, worstDays: 1 }, ...fields } };
+
+  expectLengthsNear(getQuantileLengths({ tasks, dependencies: [['A', 'B']] }), [106.5, 115.5], 1.5);
+});
+
+test('MFO keeps a task from finishing early', () => {
+  const tasks = { A: { durationDays: 100, constraintType: 'MFO', constraintDate: '2027-06-01' } };
+
+  expect(runSimulation(buildProject({ calendar: EVERY_DAY, tasks })).finishDays[0]).toBe(toEpochDay('2027-06-01'));
+});
+
+test('zero ranges give the planned date of a plan with no conflict', () => {
   fc.assert(
     fc.property(createProjectArbitrary(FULL_MODEL_FEATURES), fc.boolean(), (project, isMilestone) => {
+      fc.pre(countDiagnosticErrors(project) === 0);
       const milestoneIndex = isMilestone ? (listOpenMilestones(project).at(-1)?.index ?? null) : null;
 
       const { finishDays } = runSimulation(project, { milestoneIndex, runCount: 2, defaultRange: { low: 1, high: 1 } });

@@ -11,6 +11,7 @@ import { createScenario, type Scenario } from '../schedule/scenario';
 import { createSeededRandom } from '../seeded-random';
 import { findFinishTask, listDrivingTasks, type MilestoneIndex } from './driving-tasks';
 import { CERTAINTY_RANGES, getDurationRange, getRangeQuantile, type DurationRange } from './duration-ranges';
+import { releaseFixedDates } from './release-fixed-dates';
 import { getFinishDay } from './target-dates';
 
 export const RUN_COUNT = 1000;
@@ -72,15 +73,16 @@ function listVaryingTasks(
 }
 
 /**
- * Reschedules `project` many times with random durations. The same arguments give the same result. `onRun` can read
+ * Reschedules `plan` many times with random durations. The same arguments give the same result. `onRun` can read
  * the result so far after each run, by calling its argument.
  */
 export function* simulateFinish(
-  project: Project,
+  plan: Project,
   options: SimulationOptions,
   onRun?: (getSimulation: () => Simulation) => void,
 ): Job<Simulation> {
   const { milestoneIndex, today, runCount = RUN_COUNT, sharedProbability = SHARED_PROBABILITY } = options;
+  const project = releaseFixedDates(plan);
   const defaultRange = options.defaultRange ?? CERTAINTY_RANGES[project.durationCertainty];
   const scenario = createScenario(project);
   const { network, setRemainingMinutes } = scenario;

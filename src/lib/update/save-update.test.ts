@@ -7,12 +7,13 @@ import { findFinishCause } from '../analysis/finish-cause';
 import { listTrendSeries } from '../analysis/finish-trend';
 import { addDays } from '../calendar/epoch-day';
 import { replaceTaskFields } from '../edits/save-record';
+import { setStatusDate } from '../edits/status-date';
 import { LIMITS } from '../model/limits';
 import { getTask } from '../model/outline';
 import type { Project, Task } from '../model/types';
 import { createFormAnswer } from './apply-answers';
 import { saveUpdate } from './save-update';
-import { createUpdateDraft, updateDraftSchema, type Answer, type UpdateDraft } from './update-draft';
+import { createUpdateDraft, resolveUpdateDraft, updateDraftSchema, type Answer, type UpdateDraft } from './update-draft';
 
 function updateProject(project: Project, today: string, answers: UpdateDraft['answers'] = {}): Project {
   let idCount = project.log.length;
@@ -120,6 +121,26 @@ test('with no log, the cause is the first driving task that slipped', () => {
   const project = updateProject(buildSiteProject(), '2027-01-11', { Dig: { kind: 'days-left', daysLeft: 2 } });
 
   expect(findFinishCause({ ...project, log: [] })).toEqual({ text: 'Dig slipped 2 days', taskId: 'Dig' });
+});
+
+describe('a stored draft', () => {
+  const project = updateProject(buildSiteProject(), '2027-01-11');
+  const answers = { Walls: { kind: 'days-left', daysLeft: 9 } };
+  const draft = { ...createUpdateDraft(project, '2027-01-18'), answers };
+
+  test('is empty once it is saved', () => {
+    expect(resolveUpdateDraft(updateProject(project, '2027-01-18', answers), draft, '2027-01-18').answers).toEqual({});
+  });
+
+  test.each([
+    [null, '2027-01-18'],
+    ['2027-01-12', '2027-01-18'],
+    ['2027-01-20', '2027-01-20'],
+  ])('keeps its answers when the status date is set to %s, as an update to %s', (statusDate, expectedDate) => {
+    const resolvedDraft = resolveUpdateDraft(setStatusDate(project, statusDate), draft, '2027-01-18');
+
+    expect(resolvedDraft).toMatchObject({ answers, statusDate: expectedDate });
+  });
 });
 
 test('a draft round-trips through JSON', () => {

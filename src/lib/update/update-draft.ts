@@ -36,7 +36,7 @@ const answerSchema = z.discriminatedUnion('kind', [
 const explanationSchema = z.object({ reason: z.enum(DELAY_REASONS).nullable(), note: z.string() });
 
 export const updateDraftSchema = z.object({
-  /** The project's status instant when the draft began. The draft applies only while the project has that one. */
+  /** The project's status instant when the draft was last changed. */
   baseInstant: z.number().nullable(),
   statusDate: dateSchema,
   statusTime: minuteOfDaySchema,
@@ -73,11 +73,25 @@ export function createUpdateDraft(project: Project, today: IsoDate): UpdateDraft
   };
 }
 
-/** Returns `storedDraft` while it applies to `project`, and otherwise an empty one. */
+/** Saving adds a history record at the cutoff of `draft`. One that was there when the draft began does not count. */
+function isDraftSaved({ history }: Project, draft: UpdateDraft): boolean {
+  const cutoff = getDraftCutoff(draft);
+  return cutoff !== draft.baseInstant && history.some((record) => getDraftCutoff(record) >= cutoff);
+}
+
+/**
+ * Returns `storedDraft` until it is saved, and then an empty draft. After any other move of the status date, it keeps
+ * its answers, and its date unless that is now before the status date.
+ */
 export function resolveUpdateDraft(
   project: Project,
   storedDraft: UpdateDraft | undefined,
   today: IsoDate,
 ): UpdateDraft {
-  return storedDraft?.baseInstant === getStatusInstant(project) ? storedDraft : createUpdateDraft(project, today);
+  const baseInstant = getStatusInstant(project);
+  if (storedDraft?.baseInstant === baseInstant) return storedDraft;
+  const emptyDraft = createUpdateDraft(project, today);
+  if (storedDraft === undefined || isDraftSaved(project, storedDraft)) return emptyDraft;
+  const { statusDate, statusTime } = getDraftCutoff(storedDraft) >= (baseInstant ?? -Infinity) ? storedDraft : emptyDraft;
+  return { ...storedDraft, baseInstant, statusDate, statusTime, isRestAsPlanned: false };
 }
