@@ -37,7 +37,7 @@ test('uneven depths make an outline', () => {
   expect(getOutlineLines(editedProject)).toEqual(['V', '  W', '  X', '    Y', 'Z']);
 });
 
-test('linking to the previous task chains the work and leaves new summaries unlinked', () => {
+test('linking to the previous task chains only the new leaves', () => {
   const newTasks = [createNewTask('Phase'), createNewTask('X', 1), createNewTask('Y', 1), createNewTask('Z')];
 
   expect(getLinkLines(addTasks(project, newTasks, createOptions('A', true)))).toEqual(['A FS X', 'X FS Y', 'Y FS Z']);
@@ -51,7 +51,7 @@ describe('nested tasks', () => {
     expect(getOutlineLines(editedProject)).toEqual(['S', '  A', '    X', '      Y', '    Z', '  B', 'T', '  C']);
   });
 
-  test('are linked to each other and not to the anchor', () => {
+  test('are linked only to each other', () => {
     expect(getLinkLines(editedProject)).toEqual(['Y FS Z']);
   });
 });

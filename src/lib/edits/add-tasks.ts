@@ -18,7 +18,7 @@ export interface NewTask {
   isElapsed?: boolean;
   /** In minor units. */
   fixedCost?: number;
-  /** A name that no resource has creates one. A summary's resources go to the tasks under it. */
+  /** A name that no resource has creates one. A summary's resources are assigned to its descendants. */
   resourceNames?: readonly string[];
 }
 

@@ -28,7 +28,7 @@ test.each<[number, AmountKind]>([
   [1 / 3, 'units'],
   [123_450, 'money'],
   [0, 'optional-money'],
-])('%f as %s survives a round trip in both notations', (value, kind) => {
+])('%f as %s round-trips in both notations', (value, kind) => {
   for (const notation of [POINT, COMMA]) {
     expect(parseAmountField(formatAmountField(value, kind, notation), kind, notation)).toEqual({ value });
   }

@@ -12,7 +12,7 @@ function validateTarget(project: Project, { id, taskId, resourceId }: Assignment
   }
   const resource = getResource(project, resourceId);
   const sameResourceAssignments = getTaskAssignments(project, taskId).filter((item) => item.resourceId === resourceId);
-  // Repeated assignments that an import brought stay editable.
+  // Repeated assignments from an import are not refused.
   if (sameResourceAssignments.length > 0 && sameResourceAssignments.every((item) => item.id !== id)) {
     const message = `${resource.name} is already assigned to this task`;
     throw new EditError(message, { fieldErrors: { resourceId: message } });

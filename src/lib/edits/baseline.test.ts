@@ -52,11 +52,12 @@ test('a plan with no tasks cannot be baselined', () => {
   expect(() => addBaseline(buildProject())).toThrow('Add tasks before saving a baseline');
 });
 
-test('a new baseline is active and takes the next free name', () => {
-  expect(TWO_BASELINES).toMatchObject({
-    activeBaselineId: 'baseline-2',
-    baselines: [{ name: 'Baseline' }, { name: 'Baseline 2' }],
-  });
+test('a new baseline is active', () => {
+  expect(TWO_BASELINES.activeBaselineId).toBe('baseline-2');
+});
+
+test('a new baseline takes the next unused name', () => {
+  expect(TWO_BASELINES.baselines).toMatchObject([{ name: 'Baseline' }, { name: 'Baseline 2' }]);
 });
 
 test('a baseline over the limit is refused', () => {
@@ -66,7 +67,7 @@ test('a baseline over the limit is refused', () => {
   expect(() => addBaseline(project)).toThrow('A project can have up to 20 baselines');
 });
 
-test('overwriting replaces the entries and keeps the name', () => {
+test('overwriting replaces only the entries', () => {
   expect(overwriteBaseline(TWO_BASELINES, 'baseline-1', BASELINE_TIMESTAMP).baselines[0]).toMatchObject({
     name: 'Baseline',
     tasks: [{ durationDays: 4 }],

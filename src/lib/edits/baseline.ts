@@ -84,7 +84,7 @@ export function activateBaseline(project: Project, baselineId: string): Project 
   return project.activeBaselineId === baselineId ? project : { ...project, activeBaselineId: baselineId };
 }
 
-/** When the active baseline is deleted, the last of the others takes over. */
+/** When the active baseline is deleted, the last remaining one becomes active. */
 export function deleteBaseline(project: Project, baselineId: string): Project {
   const baselines = project.baselines.filter(({ id }) => id !== baselineId);
   const wasActive = project.activeBaselineId === baselineId;

@@ -7,7 +7,7 @@ import { addProgressChange, getProgressContext, resolveProgressDraft } from './p
 import { saveResource } from './resources';
 import { getSubtreeTaskIds } from './selection';
 
-// In each of these edits, a selected summary stands for the tasks and milestones under it.
+// In each of these edits, a selected summary selects its leaf descendants.
 
 function listSelectedLeaves(project: Project, taskIds: readonly string[]): Task[] {
   const subtreeIds = getSubtreeTaskIds(project, taskIds);
@@ -44,7 +44,7 @@ export function assignNamedResource(
   return assignToTasks(savedResource ? project : saveResource(project, resource), resource, unassignedIds, createId);
 }
 
-/** Puts the selected tasks on a calendar. An elapsed task counts on none, and stays as it is. */
+/** Sets `calendarId` on the selected leaves, except those with an elapsed duration. */
 export function setTasksCalendar(project: Project, taskIds: readonly string[], selectedCalendarId: string): Project {
   const calendarId = selectedCalendarId === project.calendarId ? null : selectedCalendarId;
   const editedTasks = listSelectedLeaves(project, taskIds)

@@ -17,7 +17,7 @@ test.each([
   ['EUR', [4250, 1000, 12_000, 13_000, 50_000]],
   ['JPY', [43, 10, 120, 130, 500]],
   ['KWD', [42_500, 10_000, 120_000, 130_000, 500_000]],
-])('every amount keeps its figure in %s', (currency, expectedAmounts) => {
+])('every amount keeps its major-unit value in %s', (currency, expectedAmounts) => {
   const { resources, assignments, baselines } = changeCurrency(project, currency);
 
   const [{ stdRate, costPerUse }] = resources;
@@ -35,12 +35,15 @@ test('an amount that would overflow is refused', () => {
   expect(() => changeCurrency(largeProject, 'KWD')).toThrow('too large for KWD');
 });
 
-test('rounding is mentioned only when it happens', () => {
+test('the description counts the rounded amounts', () => {
   expect(describeCurrencyChange(project, 'JPY')).toContain('1 amount will be rounded');
+});
+
+test('the description omits rounding when no amount is rounded', () => {
   expect(describeCurrencyChange(project, 'EUR')).not.toContain('rounded');
 });
 
-test('a price and its actual cost keep their figures', () => {
+test('a price and its actual cost keep their major-unit values', () => {
   const pricedProject = buildProject({ tasks: { A: { fixedCost: 50_000, actualFixedCost: 20_000 } } });
 
   expect(changeCurrency(pricedProject, 'JPY').tasks[0]).toMatchObject({ fixedCost: 500, actualFixedCost: 200 });

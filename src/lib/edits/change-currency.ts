@@ -6,7 +6,7 @@ import { EditError } from './edit-error';
 
 type AmountMapper = (minorUnits: number) => number;
 
-/** Says of every numeric field of `Item` whether it is money. */
+/** Maps every numeric field of `Item` to whether it is money. */
 type MoneyFlags<Item> = {
   [Field in keyof Item as NonNullable<Item[Field]> extends number ? Field : never]-?: boolean;
 };
@@ -56,7 +56,7 @@ function mapAmounts(project: Project, mapAmount: AmountMapper): Project {
   };
 }
 
-/** Relabels the amounts without an exchange rate: $120 becomes ¥120, although their minor units differ. */
+/** Converts the amounts to the new minor units without an exchange rate: $120 becomes ¥120, although their minor units differ. */
 export function changeCurrency(project: Project, currency: string): Project {
   if (currency === project.currency) return project;
   return mapAmounts({ ...project, currency }, (minorUnits) => {
@@ -67,7 +67,7 @@ export function changeCurrency(project: Project, currency: string): Project {
   });
 }
 
-/** Tells the user what `changeCurrency` would do to the amounts. Returns undefined when the currency is the same. */
+/** Returns a message on how `changeCurrency` would change the amounts. Returns undefined when the currency is the same. */
 export function describeCurrencyChange(project: Project, currency: string): string | undefined {
   if (currency === project.currency) return undefined;
   let roundedCount = 0;

@@ -49,7 +49,7 @@ function joinLinks(entryLink: Link, outgoingLink: Link): DependencyFields {
   return { ...DEPENDENCY_DEFAULTS, predecessorId, successorId: outgoingLink.dependency.successorId, type };
 }
 
-/** `deleteTasks`, which also links what the deleted tasks followed to what followed them. */
+/** `deleteTasks`, which also links the deleted tasks' predecessors to their successors. */
 export function deleteAndCloseChains(project: Project, taskIds: readonly string[], createId: IdGenerator): Project {
   const schedule = getSchedule(project);
   const deletedIds = getSubtreeTaskIds(project, taskIds);

@@ -3,7 +3,7 @@ import type { CustomField, Project } from '../model/types';
 import { EditError, validateRecord } from './edit-error';
 import { upsertRecord } from './save-record';
 
-/** Adds `field`, or renames the one with its ID. Equal names that an import brought can stay. */
+/** Adds `field`, or renames the one with its ID. Equal names from an import are not refused. */
 export function saveCustomField(project: Project, field: CustomField): Project {
   const validField = validateRecord(customFieldSchema, { ...field, name: field.name.trim() });
   const customFields = upsertRecord(project.customFields, validField);

@@ -13,12 +13,20 @@ const project = buildProject({
   assignments: [['A', 'R']],
 });
 
-test('deleting a summary deletes its children with their links and assignments', () => {
+describe('deleting a summary', () => {
   const editedProject = deleteTasks(project, ['S']);
 
-  expect(getOutlineLines(editedProject)).toEqual(['B', 'C']);
-  expect(getLinkLines(editedProject)).toEqual(['B FS C']);
-  expect(editedProject.assignments).toEqual([]);
+  test('deletes its children', () => {
+    expect(getOutlineLines(editedProject)).toEqual(['B', 'C']);
+  });
+
+  test('deletes their links', () => {
+    expect(getLinkLines(editedProject)).toEqual(['B FS C']);
+  });
+
+  test('deletes their assignments', () => {
+    expect(editedProject.assignments).toEqual([]);
+  });
 });
 
 test('a summary whose last child is deleted becomes a one-day task', () => {

@@ -34,7 +34,7 @@ test('a link that closes a loop is refused with the tasks of the loop in order',
   });
 });
 
-test('a long loop lists its first tasks and counts the rest', () => {
+test('the message of a long loop is truncated to its first tasks', () => {
   const ids = [...'ABCDEFGHIJKL'];
   const unlinkedProject = buildProject({ tasks: Object.fromEntries(ids.map((id) => [id, 1])) });
   const project = linkTasksInSequence(unlinkedProject, ids, createSequentialIds());
@@ -118,7 +118,7 @@ test('one of two imported links between the same tasks stays editable', () => {
 });
 
 describe('linking in sequence', () => {
-  test('follows the outline and skips pairs that are already linked', () => {
+  test('adds the missing links in outline order', () => {
     const project = buildProject({ tasks: { A: 1, B: 1, C: 1, D: 1 }, dependencies: [['A', 'B', 'SS']] });
 
     const linkedProject = linkTasksInSequence(project, ['D', 'A', 'B'], createSequentialIds());
@@ -126,7 +126,7 @@ describe('linking in sequence', () => {
     expect(getLinkLines(linkedProject)).toEqual(['A SS B', 'B FS D']);
   });
 
-  test('lets a summary stand for its selected children', () => {
+  test('links a selected summary instead of its selected children', () => {
     const project = buildProject({ tasks: { S: { children: { A: 1 } }, B: 1 } });
 
     expect(getLinkLines(linkTasksInSequence(project, ['S', 'A', 'B'], createSequentialIds()))).toEqual(['S FS B']);
@@ -155,8 +155,11 @@ describe('in a plan imported with a cycle', () => {
     expect(getLinkLines(createLinkEdit('B', 'D')(project))).toContain('B FS D');
   });
 
-  test('indenting under a task of the cycle is accepted', () => {
+  test('indenting under a task outside the cycle is accepted', () => {
     expect(indentTasks(project, ['D']).tasks[3].parentId).toBe('C');
+  });
+
+  test('indenting under a task of the cycle is accepted', () => {
     expect(indentTasks(project, ['C']).tasks[2].parentId).toBe('B');
   });
 
@@ -171,7 +174,7 @@ describe('in a plan imported with a cycle', () => {
     expect(getRefusal(project, createLinkEdit(predecessorId, successorId)).message).toBe(LOOP_MESSAGE);
   });
 
-  test('removing a link of the cycle ends it', () => {
+  test('removing a link of the cycle resolves it', () => {
     expect(getSchedule(removeDependency(project, 'A-B-FS')).graph.cycles).toEqual([]);
   });
 });

@@ -74,7 +74,7 @@ export function removeDependency(project: Project, dependencyId: string): Projec
   return dependencies.length === project.dependencies.length ? project : { ...project, dependencies };
 }
 
-/** Links each selected task to the next in outline order, finish to start. A summary stands for its descendants. */
+/** Links each selected task to the next in outline order, finish to start. A selected summary replaces its descendants. */
 export function linkTasksInSequence(project: Project, taskIds: readonly string[], createId: IdGenerator): Project {
   const sequenceIds = getSelectionRootIndexes(project, taskIds).map((index) => project.tasks[index].id);
   if (sequenceIds.length < 2) throw new EditError('Select two or more tasks that are not inside one another');

@@ -6,7 +6,7 @@ import { duplicateTask } from './duplicate-task';
 
 const copyTask = (project, taskId) => duplicateTask(project, taskId, 'copy', createSequentialIds());
 
-test('a summary is copied with its children and only the links among them', () => {
+describe('the copy of a summary', () => {
   const project = buildProject({
     tasks: { S: { children: { A: 1, B: 1 } }, C: 1 },
     dependencies: [
@@ -17,12 +17,20 @@ test('a summary is copied with its children and only the links among them', () =
 
   const editedProject = copyTask(project, 'S');
 
-  expect(getOutlineLines(editedProject)).toEqual(['S', '  A', '  B', 'S copy', '  A', '  B', 'C']);
-  expect(getLinkLines(editedProject)).toEqual(['A FS B', 'B FS C', 'A FS B']);
-  expect(editedProject.dependencies[2].predecessorId).toBe(editedProject.tasks[4].id);
+  test('has its children', () => {
+    expect(getOutlineLines(editedProject)).toEqual(['S', '  A', '  B', 'S copy', '  A', '  B', 'C']);
+  });
+
+  test('has only the links among them', () => {
+    expect(getLinkLines(editedProject)).toEqual(['A FS B', 'B FS C', 'A FS B']);
+  });
+
+  test('links the copied tasks', () => {
+    expect(editedProject.dependencies[2].predecessorId).toBe(editedProject.tasks[4].id);
+  });
 });
 
-test('a copy keeps its resources but has no progress or actual cost', () => {
+describe('the copy of a started task', () => {
   const project = buildProject({
     tasks: { A: { percentComplete: 50, actualStart: '2027-01-04' } },
     resources: { R: {} },
@@ -31,8 +39,13 @@ test('a copy keeps its resources but has no progress or actual cost', () => {
 
   const { tasks, assignments } = copyTask(project, 'A');
 
-  expect(tasks[1]).toMatchObject({ percentComplete: 0, actualStart: null });
-  expect(assignments[1]).toMatchObject({ taskId: 'copy', resourceId: 'R', units: 2, actualCost: null });
+  test('has no progress', () => {
+    expect(tasks[1]).toMatchObject({ percentComplete: 0, actualStart: null });
+  });
+
+  test('has its assignments without their actual cost', () => {
+    expect(assignments[1]).toMatchObject({ taskId: 'copy', resourceId: 'R', units: 2, actualCost: null });
+  });
 });
 
 test('a name of the maximum length is truncated to fit the suffix', () => {
@@ -53,7 +66,7 @@ test('a copy does not repeat an imported cycle', () => {
   expect(getSchedule(copyTask(project, 'S')).graph.cycles).toHaveLength(1);
 });
 
-test('a copy has no external ID, code, remaining work or money spent', () => {
+describe('the copy of an imported task', () => {
   const remainingWork = { days: 1, from: '2027-01-05' };
   const project = buildProject({
     tasks: { A: { externalId: '7', code: 'A100', remainingWork, actualFixedCost: 900 } },
@@ -63,6 +76,11 @@ test('a copy has no external ID, code, remaining work or money spent', () => {
 
   const { tasks, assignments } = copyTask(project, 'A');
 
-  expect(tasks[1]).toMatchObject({ externalId: null, code: null, remainingWork: null, actualFixedCost: null });
-  expect(assignments[1].externalId).toBeNull();
+  test('has no external ID, code, remaining work or actual cost', () => {
+    expect(tasks[1]).toMatchObject({ externalId: null, code: null, remainingWork: null, actualFixedCost: null });
+  });
+
+  test('has assignments with no external ID', () => {
+    expect(assignments[1].externalId).toBeNull();
+  });
 });

@@ -22,7 +22,7 @@ export function copyAssignment(assignment: Assignment, id: string, taskId: strin
 
 /**
  * Inserts a copy of a task and its descendants after them, with their assignments and the links among them.
- * The copy is new work, so it has no progress, actual cost, leveling delay, code or external ID. Its root
+ * The copy has no progress, actual cost, leveling delay, code or external ID. Its root
  * takes the ID `copyId`.
  */
 export function duplicateTask(project: Project, taskId: string, copyId: string, createId: IdGenerator): Project {

@@ -18,7 +18,7 @@ const appendTasks = (project, newTasks) =>
   addTasks(project, newTasks, { afterTaskId: null, isLinkedToPrevious: false, createId });
 const createNewTask = (id, depth = 0) => ({ id, name: id, durationDays: 1, depth });
 
-describe('in a project with the most tasks', () => {
+describe('at the task limit', () => {
   const tasks = createList(LIMITS.taskCount, (index) => createTask({ id: `T${index}`, name: 'Task' }));
   const project = { ...buildProject(), tasks };
 
@@ -42,7 +42,7 @@ describe('in a project with the most tasks', () => {
   });
 });
 
-test('a link past the most links is refused', () => {
+test('a link over the link limit is refused', () => {
   const tasks = createList(701, (index) => createTask({ id: `T${index}`, name: 'Task' }));
   const dependencies = createList(LIMITS.dependencyCount, (index) =>
     createDependency({
@@ -60,7 +60,7 @@ test('a link past the most links is refused', () => {
   expect(error.message).toBe('A project can have up to 100,000 links');
 });
 
-test('a resource past the most resources is refused', () => {
+test('a resource over the resource limit is refused', () => {
   const resources = createList(LIMITS.resourceCount, (index) => createResource({ id: `R${index}`, name: `R${index}` }));
   const project = { ...buildProject(), resources };
 
@@ -69,7 +69,7 @@ test('a resource past the most resources is refused', () => {
   expect(error.message).toBe('A project can have up to 2,000 resources');
 });
 
-describe('in the deepest outline', () => {
+describe('at the outline depth limit', () => {
   const nestedTasks = createList(LIMITS.outlineDepth, (index) => createNewTask(`T${index}`, index));
   const project = appendTasks(buildProject(), [...nestedTasks, createNewTask('Last', LIMITS.outlineDepth - 1)]);
 

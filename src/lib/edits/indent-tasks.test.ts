@@ -94,10 +94,15 @@ describe.each([
     expect(listLosses(project, indentTasks(project, ['B'])).map(({ kind }) => kind)).toEqual(['duration', loss]);
   });
 
-  test('leaves a valid project in which the summary no longer has it', () => {
+  describe('the edited project', () => {
     const editedProject = indentTasks(project, ['B']);
 
-    expect(projectSchema.safeParse(editedProject).error).toBeUndefined();
-    expect(editedProject.baselines[0]?.tasks.find(({ taskId }) => taskId === 'A')).toBeUndefined();
+    test('is valid', () => {
+      expect(projectSchema.safeParse(editedProject).error).toBeUndefined();
+    });
+
+    test('has no baseline entry for the summary', () => {
+      expect(editedProject.baselines[0]?.tasks.find(({ taskId }) => taskId === 'A')).toBeUndefined();
+    });
   });
 });

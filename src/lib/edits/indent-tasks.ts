@@ -56,7 +56,7 @@ export function getConversionLosses(project: Project, taskId: string): EditLosse
   return { before: project, after, losses: listLosses(project, after).filter(isEnteredLoss) };
 }
 
-/** Returns the child that takes over `link` from `summary`: its last for a link from the finish, otherwise its first. */
+/** Returns the child that replaces `summary` in `link`: its last for a link from the finish, otherwise its first. */
 function findLinkedChild(project: Project, summary: Task, link: Dependency): Task | undefined {
   const index = getTaskIndex(project, summary.id);
   const descendants = project.tasks.slice(index + 1, getOutline(project.tasks).subtreeEndIndexes[index]);

@@ -12,7 +12,7 @@ export function clearLeveling(project: Project): Project {
   return setLevelingDelays(project, new Array<number>(project.tasks.length).fill(0));
 }
 
-/** Counts the tasks that a leveling delay holds back. The delay of started work has no effect. */
+/** Counts the tasks that a leveling delay affects. The delay of started work has no effect. */
 export function countLeveledTasks({ tasks }: Project): number {
   return tasks.filter(({ levelingDelayDays, actualStart }) => levelingDelayDays > 0 && actualStart === null).length;
 }

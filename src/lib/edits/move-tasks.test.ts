@@ -71,13 +71,13 @@ describe('in a chain of phases', () => {
     ],
   });
 
-  test('a task that moves to the top level keeps what its phases followed', () => {
+  test('a task that moves to the top level inherits the predecessors of its phases', () => {
     const movedProject = moveTasks(chainedProject, ['Walls'], { parentId: null, afterTaskId: 'Dig' }, createId);
 
     expect(getDates(movedProject, 'Walls')[0]).toBe('2027-01-11');
   });
 
-  test('what followed the phases still waits for a last task that moves to the top level', () => {
+  test('the successors of the phases are linked to a last task that moves to the top level', () => {
     const movedProject = moveTasks(chainedProject, ['Roof'], { parentId: null, afterTaskId: 'House' }, createId);
 
     expect(getDates(movedProject, 'Paint')[0]).toBe('2027-01-21');

@@ -52,7 +52,7 @@ describe('a task of a linked summary', () => {
     ],
   });
 
-  test('keeps what it followed through the summary', () => {
+  test('inherits the predecessors of the summary', () => {
     expect(getLinkLines(outdentTasks(linkedProject, ['A'], createId))).toEqual(['P FS S', 'A FS B', 'P FS A']);
   });
 

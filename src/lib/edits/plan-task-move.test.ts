@@ -13,11 +13,16 @@ const project = buildProject({
   ],
 });
 
-test('a move past a predecessor stores the date that the task reaches', () => {
+describe('a move to before a predecessor’s finish', () => {
   const move = planTaskMove(project, 'B', '2027-01-06', format);
 
-  expect(move.project.tasks[1].constraintDate).toBe('2027-01-11');
-  expect(move.obstacle).toBe('Waits for A, which ends Fri 8 Jan');
+  test('stores the earliest allowed date', () => {
+    expect(move.project.tasks[1].constraintDate).toBe('2027-01-11');
+  });
+
+  test('names the driving link', () => {
+    expect(move.obstacle).toBe('Waits for A, which ends Fri 8 Jan');
+  });
 });
 
 test('a task that cannot move at all is refused', () => {

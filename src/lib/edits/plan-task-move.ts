@@ -9,13 +9,13 @@ import { moveTaskToDate } from './task-dates';
 
 export interface PlannedMove {
   project: Project;
-  /** A sentence on what stops the task short of the requested date; null when it gets there. */
+  /** The message that names what prevents the requested date; null when the task starts on it. */
   obstacle: string | null;
 }
 
 /**
  * Moves a task as near to `date` as the plan allows, and stores the date that it reaches. Throws `EditError` when it
- * cannot move at all, so that no constraint is left behind.
+ * cannot move at all, so that no ineffective constraint is stored.
  */
 export function planTaskMove(project: Project, taskId: string, date: IsoDate, format: DisplayFormat): PlannedMove {
   const movedProject = moveTaskToDate(project, taskId, date);

@@ -12,8 +12,8 @@ export interface ProgressDraft {
   daysLeft?: number;
   stoppedUntil?: StoredDate | null;
   /**
-   * Several fields say whether the task is finished, and the latest decides. Entries that disagree are ignored but
-   * kept, so that the "0" on the way to "0.5" days left does not discard a percent.
+   * Several fields imply whether the task is finished, and the latest entry decides. Entries that disagree are ignored but
+   * kept, so that an intermediate "0" while typing "0.5" days left does not discard a percent.
    */
   isFinished?: boolean;
 }

@@ -97,7 +97,7 @@ test.each([
 });
 
 describe('actual dates', () => {
-  test('an actual finish sets 100% and an actual start that is not after it', () => {
+  test('an actual finish before the planned start completes the task on that date', () => {
     const task = applyChanges(5, [{ kind: 'actual-finish', date: '2027-01-01' }]);
 
     expect(task).toMatchObject({ percentComplete: 100, actualStart: '2027-01-01', actualFinish: '2027-01-01' });
@@ -148,10 +148,16 @@ describe('days left', () => {
   const buildDigPlan = (task: TaskSpec, statusDate: string | null = null) =>
     buildProject({ start: '2027-03-01', statusDate, tasks: { A: task } });
 
-  test('stores the remaining work and keeps the duration', () => {
+  describe('on a started task', () => {
     const task = applyChanges(STARTED, [{ kind: 'days-left', daysLeft: 6 }]);
 
-    expect(task).toMatchObject({ durationDays: 5, remainingWork: { days: 6, from: '2027-01-06T00:00' } });
+    test('stores the remaining work', () => {
+      expect(task.remainingWork).toEqual({ days: 6, from: '2027-01-06T00:00' });
+    });
+
+    test('keeps the duration', () => {
+      expect(task.durationDays).toBe(5);
+    });
   });
 
   test('runs from the cutoff', () => {
@@ -235,7 +241,7 @@ describe('days left', () => {
     expect(applyChanges(5, [{ kind: 'days-left', daysLeft: 5 }]).actualStart).toBeNull();
   });
 
-  test('a 0 typed on the way to 0.5 leaves a future task unstarted', () => {
+  test('an intermediate 0 before 0.5 leaves a future task unstarted', () => {
     const changes: ProgressChange[] = [
       { kind: 'days-left', daysLeft: 0 },
       { kind: 'days-left', daysLeft: 0.5 },
@@ -287,7 +293,7 @@ test('raising the percent and lowering it back keeps a picked actual start', () 
   expect(task.actualStart).toBe('2027-01-04');
 });
 
-test('an imported time of the actual start survives a change of percent', () => {
+test('an imported time of the actual start is unchanged by a change of percent', () => {
   const task = applyChanges({ ...STARTED, actualStart: '2027-01-04T13:00' }, [
     { kind: 'percent', percentComplete: 100 },
   ]);

@@ -18,6 +18,6 @@ test.each([
   ['A', 'up'],
   ['B', 'down'],
   ['T', 'down'],
-])('%s has no sibling to pass when moving %s', (taskId, direction) => {
+])('%s has no sibling to swap with when moving %s', (taskId, direction) => {
   expect(canReorderTask(project, taskId, direction)).toBe(false);
 });

@@ -62,7 +62,7 @@ function getStartTimeSuffix(node: ScheduledTask): string {
 
 /**
  * Makes a task the first occurrence under a new recurring summary with the ID `summaryId`. It keeps its links and
- * progress. Each later occurrence is new work with the same resources and price, and starts no earlier than its date.
+ * progress. Each later occurrence is an unstarted task with the same resources and price, and starts no earlier than its date.
  */
 export function repeatTask(
   project: Project,

@@ -4,7 +4,7 @@ import { removeAssignments } from './assignments';
 import { EditError, validateRecord } from './edit-error';
 import { upsertRecord, validateTotalCost } from './save-record';
 
-/** Spreadsheets refer to resources by name. Equal names that an import brought stay editable. */
+/** Spreadsheets refer to resources by name. Equal names from an import are not refused. */
 function validateUniqueName(project: Project, { id, name }: Resource): void {
   if (project.resources.some((resource) => resource.id === id && resource.name === name)) return;
   const lowerCaseName = name.toLowerCase();

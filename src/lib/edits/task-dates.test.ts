@@ -3,15 +3,20 @@ import { getRefusal } from '@test/builders/edit-results';
 
 import { moveTaskToDate, setTaskDuration, stepDuration } from './task-dates';
 
-test('a move sets SNET in place of another constraint and clears the leveling delay', () => {
+describe('a move', () => {
   const project = buildProject({
     tasks: { A: { constraintType: 'SNLT', constraintDate: '2027-02-01', levelingDelayDays: 2 } },
   });
 
-  expect(moveTaskToDate(project, 'A', '2027-01-12').tasks[0]).toMatchObject({
-    constraintType: 'SNET',
-    constraintDate: '2027-01-12',
-    levelingDelayDays: 0,
+  test('replaces another constraint with SNET', () => {
+    expect(moveTaskToDate(project, 'A', '2027-01-12').tasks[0]).toMatchObject({
+      constraintType: 'SNET',
+      constraintDate: '2027-01-12',
+    });
+  });
+
+  test('clears the leveling delay', () => {
+    expect(moveTaskToDate(project, 'A', '2027-01-12').tasks[0].levelingDelayDays).toBe(0);
   });
 });
 

@@ -58,7 +58,7 @@ export function setTaskDuration(project: Project, taskId: string, durationDays: 
   return changeTaskFields(project, taskId, { durationDays });
 }
 
-/** Adds `dayCount` days to a duration. Stepping down stops at one day, so a task never vanishes from the chart. */
+/** Adds `dayCount` days to a duration. Stepping down stops at one day, so a task never becomes a milestone. */
 export function stepDuration(durationDays: number, dayCount: number): number {
   return Math.max(durationDays + dayCount, Math.min(durationDays, 1));
 }

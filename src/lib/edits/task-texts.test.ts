@@ -3,7 +3,7 @@ import { parseTaskTexts } from './task-texts';
 
 const NOTATION = { currency: 'EUR', decimalSeparator: ',' } as const;
 
-test('an imported credit survives an edit of another field', () => {
+test('an imported credit is unchanged by an edit of another field', () => {
   const task = createTask({ id: 'A', name: 'Rebate', fixedCost: -123_450, actualFixedCost: -5 });
 
   expect(parseTaskTexts(task, { name: 'Refund' }, NOTATION)).toMatchObject({

@@ -62,18 +62,24 @@ describe('choosing the type Summary', () => {
   );
   const editedProject = changeTask(project, { type: 'summary' });
 
-  test('gives the work to a first child', () => {
+  test('keeps the notes on the summary', () => {
     expect(editedProject.tasks[2]).toMatchObject({
       id: 'A',
       type: 'summary',
       constraintType: 'ASAP',
       notes: 'North side',
     });
+  });
+
+  test('moves the work to a first child', () => {
     expect(editedProject.tasks[3]).toMatchObject({ id: 'child', parentId: 'A', type: 'task', ...work });
   });
 
-  test('gives the assignments and the baseline entry to the child', () => {
+  test('moves the assignments to the child', () => {
     expect(editedProject.assignments[0].taskId).toBe('child');
+  });
+
+  test('moves the baseline entry to the child', () => {
     expect(editedProject.baselines[0].tasks.map(({ taskId }) => taskId)).toEqual(['P', 'Q', 'child', 'B']);
   });
 
@@ -81,8 +87,11 @@ describe('choosing the type Summary', () => {
     expect(editedProject.dependencies.map(({ successorId }) => successorId)).toEqual(['A', 'child', 'B']);
   });
 
-  test('moves no date', () => {
+  test('keeps the task’s dates', () => {
     expect(getDates(editedProject, 'A')).toEqual(getDates(project, 'A'));
+  });
+
+  test('keeps its successor’s dates', () => {
     expect(getDates(editedProject, 'B')).toEqual(getDates(project, 'B'));
   });
 });
@@ -101,14 +110,17 @@ test('"Must start on" the date that a milestone shows moves nothing', () => {
   expect(getDates(editedProject, 'S')).toEqual(getDates(project, 'S'));
 });
 
-test('a task that becomes a summary keeps its identity, and its child takes the work', () => {
+describe('an imported task that becomes a summary', () => {
   const identity = { externalId: '17', code: 'A100' };
   const work = { durationDays: 3, isElapsed: true, fixedCost: 500 };
 
   const { tasks } = changeTask(buildProject({ tasks: { A: { ...identity, ...work } } }), { type: 'summary' });
 
-  expect(tasks).toMatchObject([
-    { ...identity, fixedCost: 0 },
-    { ...work, externalId: null, code: null },
-  ]);
+  test('keeps its external ID and code', () => {
+    expect(tasks[0]).toMatchObject({ ...identity, fixedCost: 0 });
+  });
+
+  test('moves its duration and price to its child', () => {
+    expect(tasks[1]).toMatchObject({ ...work, externalId: null, code: null });
+  });
 });

@@ -14,7 +14,7 @@ export function createDriverStep(node: ScheduledTask, isFinish: boolean): Driver
   return { node, isFinish, driver: isFinish ? node.finishDriver : node.driver };
 }
 
-/** Returns the step that says most about a task: its finish when something else than its start sets that. */
+/** Returns the finish step of `node` when its `finishDriver` differs from its `driver`, and otherwise its start step. */
 export function getFirstDriverStep(node: ScheduledTask): DriverStep {
   return createDriverStep(node, node.finishDriver !== node.driver);
 }

@@ -8,7 +8,7 @@ const WHOLE_DAYS_FROM = 10;
 
 function formatMinutes(project: Project, minutes: number): string {
   const days = toDays(project, Math.abs(minutes));
-  // The hours of a long float are noise. Rounding down never promises more of it than there is.
+  // A long float is rounded down to whole days, so that it is never overstated.
   return formatLength(project, days < WHOLE_DAYS_FROM ? days : Math.floor(days));
 }
 
@@ -19,7 +19,7 @@ export function describeFloat(project: Project, { totalFloatMinutes }: Scheduled
   return `${formatMinutes(project, totalFloatMinutes)} ${totalFloatMinutes > 0 ? 'of float' : 'behind'}`;
 }
 
-/** Says what a task's total and free float allow. */
+/** Returns a sentence on the delay that the task's total and free float allow. */
 export function describeFloatMeaning(project: Project, node: ScheduledTask): string {
   const { totalFloatMinutes } = node;
   const freeFloatMinutes = getFreeFloatMinutes(project)[node.index];

@@ -22,6 +22,6 @@ test.each([
   ['M', '2027-01-07', 'Waits for A, which ends Fri 8 Jan'],
   ['A', '2026-12-30', 'Starts with the project, Mon 4 Jan'],
   ['S', '2027-01-12', 'C: Started Tue 5 Jan'],
-])('moving %s to %s meets the obstacle %j', (taskId, date, expected) => {
+])('moving %s to %s reports the obstacle %j', (taskId, date, expected) => {
   expect(findMoveObstacle(moveTaskToDate(project, taskId, date), taskId, format)).toBe(expected);
 });

@@ -22,7 +22,9 @@ function releaseConstraint(node: ScheduledTask): Task {
   if (task.actualStart !== null) return { ...task, constraintType: isFinish ? 'FNLT' : 'SNLT' };
   return {
     ...task,
-    ...(node.durationMinutes === 0 ? getStartBound(node) : { constraintType: isFinish ? 'FNET' : 'SNET', constraintDate: date }),
+    ...(node.durationMinutes === 0
+      ? getStartBound(node)
+      : { constraintType: isFinish ? 'FNET' : 'SNET', constraintDate: date }),
     secondConstraint: task.secondConstraint ?? { type: isFinish ? 'FNLT' : 'SNLT', date },
     levelingDelayDays: 0,
   };
@@ -40,7 +42,9 @@ function releasePin(project: Project, node: ScheduledTask): Task {
     secondConstraint: null,
     pinnedDates: null,
     levelingDelayDays: 0,
-    remainingWork: isMilestone ? null : { days: toDays(project, minutes, task.isElapsed), from: toStoredDate(startInstant) },
+    remainingWork: isMilestone
+      ? null
+      : { days: toDays(project, minutes, task.isElapsed), from: toStoredDate(startInstant) },
   };
 }
 

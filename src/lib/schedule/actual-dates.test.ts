@@ -172,7 +172,7 @@ describe('under retained logic', () => {
     expect(getDates(buildProject({ ...spec, tasks, dependencies: [['A', 'B']] }), 'B')[1]).toBe('2027-01-08');
   });
 
-  test('a completed pinned task passes on no link', () => {
+  test('a completed pinned task does not propagate its predecessor’s link', () => {
     const pinnedDates = { start: '2027-01-04', finish: '2027-01-04' };
     const tasks = { A: 3, B: { ...createDone(1, '2027-01-04', '2027-01-04'), pinnedDates }, C: 1 };
     const dependencies = [

@@ -16,11 +16,16 @@ test('an unlinked task has float up to the project finish', () => {
   expect(getFloatDays(buildParallelPaths(4), 'C').total).toBe(3);
 });
 
-test('a longer unlinked task becomes the critical path', () => {
+describe('an unlinked task longer than the chain', () => {
   const project = buildParallelPaths(8);
 
-  expect(listCriticalIds(project)).toEqual(['C']);
-  expect([getFloatDays(project, 'A').total, getFloatDays(project, 'B').total]).toEqual([1, 1]);
+  test('is the critical path', () => {
+    expect(listCriticalIds(project)).toEqual(['C']);
+  });
+
+  test('gives the chain float', () => {
+    expect([getFloatDays(project, 'A').total, getFloatDays(project, 'B').total]).toEqual([1, 1]);
+  });
 });
 
 test('free float is the delay that moves no successor', () => {
@@ -53,13 +58,18 @@ test('a must-start date that overrides a link gives the predecessor negative flo
   expect(getFloatDays(project, 'A').total).toBe(-2);
 });
 
-test('a completed task has no float and is not critical', () => {
+describe('a completed task', () => {
   const project = buildProject({
     tasks: { A: { percentComplete: 100, actualStart: '2027-01-04', actualFinish: '2027-01-04' } },
   });
 
-  expect(getFloatDays(project, 'A')).toEqual({ total: null, free: null });
-  expect(listCriticalIds(project)).toEqual([]);
+  test('has no float', () => {
+    expect(getFloatDays(project, 'A')).toEqual({ total: null, free: null });
+  });
+
+  test('is not critical', () => {
+    expect(listCriticalIds(project)).toEqual([]);
+  });
 });
 
 test('a started successor does not bound its FS predecessor', () => {

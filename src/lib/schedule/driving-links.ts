@@ -66,7 +66,7 @@ export function selectDrivingLinks(tasks: readonly Task[], outline: Outline, lin
 
   const activeFlags = listActiveFlags(tasks, outline);
   const drivingFlags = rollUpFlags(tasks, outline, (index) => activeFlags[index] && tasks[index].spanKind === null);
-  // An inactive task keeps its own links, so that it shows where it would be.
+  // An inactive task keeps its own links, so that it has the dates that its links give it.
   const drivingLinks = incomingLinks.map((links, index) =>
     activeFlags[index]
       ? links

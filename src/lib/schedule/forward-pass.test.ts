@@ -76,13 +76,13 @@ describe('calendars', () => {
     expect(getDates(project, 'B')[0]).toBe(expectedStart);
   });
 
-  test('a short Friday carries work over to Monday', () => {
+  test('work that exceeds a short Friday continues on Monday', () => {
     const project = buildProject({ calendar: { weekdayHours: [{ weekday: 5, hours: 4 }] }, tasks: { A: 5 } });
 
     expect(getDates(project, 'A')).toEqual(['2027-01-04', '2027-01-11']);
   });
 
-  test('a working Saturday takes work', () => {
+  test('work is scheduled on a working Saturday', () => {
     const project = buildProject({ calendar: { exceptions: [{ date: '2027-01-09', hours: 8 }] }, tasks: { A: 6 } });
 
     expect(getDates(project, 'A')).toEqual(['2027-01-04', '2027-01-09']);

@@ -46,7 +46,8 @@ describe('an inactive task', () => {
 
   test('lets its predecessor drive its successor', () => expect(getDates(project, 'B')[0]).toBe('2027-01-06'));
 
-  test('shows where it would be', () => expect(getDates(project, 'X')).toEqual(['2027-01-06', '2027-01-19']));
+  test('has the dates that its links give it', () =>
+    expect(getDates(project, 'X')).toEqual(['2027-01-06', '2027-01-19']));
 
   test('does not extend the project', () => expect(toIsoDate(getSchedule(project).finishDay)).toBe('2027-01-06'));
 

@@ -18,7 +18,7 @@ interface Blockers {
 const NO_BLOCKERS: Blockers = { start: null, finish: null };
 const AS_PLANNED: ResolvedAnswer = { answer: { kind: 'as-planned' }, blocker: null };
 
-/** Returns `node` as the blocker of whatever `answer` leaves undone. */
+/** Returns `node` as the blocker of its start and finish, where `answer` does not record them. */
 function getOwnBlockers(node: ScheduledTask, answer: Answer, cutoff: Instant): Blockers {
   if (answer.kind === 'as-planned') return NO_BLOCKERS;
   const { actualStart, actualFinish } = answer.kind === 'form' ? answer.fields : node.task;
@@ -41,13 +41,13 @@ function getDefaultAnswer(node: ScheduledTask, { start, finish }: Blockers, cuto
   if (start !== null && actualStart === null) return { answer: { kind: 'no-progress' }, blocker: start };
   if (finish === null || node.finishInstant > cutoff) return AS_PLANNED;
   if (durationDays === 0) return { answer: { kind: 'no-progress' }, blocker: finish };
-  // Any remaining work keeps the task open, and its link then sets the finish.
+  // Any remaining work keeps the task unfinished, and its link then sets the finish.
   return { answer: { kind: 'days-left', daysLeft: Math.min(1, durationDays) }, blocker: finish };
 }
 
 /**
  * Returns the answer of each due task, by task index. The default is "As planned", except for work that waits for a
- * delayed task: recording that as done would hide the delay.
+ * delayed task: recording that as finished would override the link.
  */
 export function resolveAnswers(
   schedule: Schedule,

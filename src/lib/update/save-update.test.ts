@@ -27,7 +27,7 @@ test('no days left finishes a task on its last working day', () => {
   expect(getTask(project, 'Walls').actualFinish).toBe('2027-01-16');
 });
 
-test('parallel delays cost the project once, on the task that sets the finish', () => {
+test('parallel delays log the project’s lost days once, on the task that drives the finish', () => {
   const project = buildProject({ tasks: { Short: 5, Long: 5 } });
 
   const { log } = updateProject(project, '2027-01-11', {
@@ -57,7 +57,7 @@ test.each([
   expect(log.map(({ projectLostDays }) => projectLostDays)).toEqual(expectedDays);
 });
 
-test('a task that finishes with a delayed one stays open', () => {
+test('an FF successor of a delayed task stays unfinished', () => {
   const project = buildProject({ tasks: { Lay: 4, Test: 4 }, dependencies: [['Lay', 'Test', 'FF']] });
 
   const updated = updateProject(project, '2027-01-11', { Lay: { kind: 'days-left', daysLeft: 3 } });
@@ -78,7 +78,7 @@ test('a delay blocks work through links between summaries', () => {
 
 test.each([
   ['finishes with the work that it spans', {}, '2027-01-07T17:00'],
-  ['stays open while that work is delayed', { Dig: { kind: 'days-left', daysLeft: 2 } }, null],
+  ['stays unfinished while that work is delayed', { Dig: { kind: 'days-left', daysLeft: 2 } }, null],
 ] as const)('a started level of effort %s', (_description, answers, expectedFinish) => {
   const project = buildProject({ tasks: { Dig: 4, Supervise: { spanKind: 'parent', actualStart: '2027-01-04' } } });
 
@@ -93,13 +93,18 @@ test('a second update to one date replaces its history record', () => {
   expect(history).toMatchObject([{ finish: '2027-02-05', milestoneDates: { Handover: '2027-02-05' } }]);
 });
 
-test('a full history keeps its first and latest records', () => {
+describe('a full history', () => {
   let project = buildSiteProject();
   for (let day = 0; day <= LIMITS.historyRecordCount; day++)
     project = updateProject(project, addDays('2027-01-05', day));
 
-  expect(project.history).toHaveLength(LIMITS.historyRecordCount);
-  expect([project.history[0].statusDate, project.history.at(-1)!.statusDate]).toEqual(['2027-01-05', '2027-07-24']);
+  test('stays at the record limit', () => {
+    expect(project.history).toHaveLength(LIMITS.historyRecordCount);
+  });
+
+  test('keeps its first and latest records', () => {
+    expect([project.history[0].statusDate, project.history.at(-1)!.statusDate]).toEqual(['2027-01-05', '2027-07-24']);
+  });
 });
 
 test('the trend measures the finish and each milestone against the baseline', () => {

@@ -92,6 +92,7 @@ export function resolveUpdateDraft(
   if (storedDraft?.baseInstant === baseInstant) return storedDraft;
   const emptyDraft = createUpdateDraft(project, today);
   if (storedDraft === undefined || isDraftSaved(project, storedDraft)) return emptyDraft;
-  const { statusDate, statusTime } = getDraftCutoff(storedDraft) >= (baseInstant ?? -Infinity) ? storedDraft : emptyDraft;
+  const { statusDate, statusTime } =
+    getDraftCutoff(storedDraft) >= (baseInstant ?? -Infinity) ? storedDraft : emptyDraft;
   return { ...storedDraft, baseInstant, statusDate, statusTime, isRestAsPlanned: false };
 }

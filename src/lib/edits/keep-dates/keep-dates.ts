@@ -125,7 +125,7 @@ function findDifferingAlapIndexes(project: Project, targets: TargetDates[]): Set
   return new Set(indexes.filter((index) => isUnstartedAlap(project.tasks[index])));
 }
 
-// Releasing one ALAP task can move another, and each round costs a schedule.
+// Making one ALAP task ASAP can move another, and each round costs a schedule.
 const MAX_ROUND_COUNT = 4;
 
 /** Returns `project` with the fewest changes that make its tasks show `targets`, which is by task index. */
