@@ -3,7 +3,7 @@ import { getStartDay, toFinishInstant, toStartInstant } from '../calendar/instan
 import type { WorkingOffset } from '../calendar/working-time';
 import { listDatedConstraints } from '../model/records';
 import type { StoredDate } from '../model/types';
-import { getConstraintInstant } from './constraint-bounds';
+import { getConstraintInstant, getConstraintStartOffset } from './constraint-bounds';
 import { ACTUAL_DRIVER, REMAINING_WORK_DRIVER, STATUS_DATE_DRIVER } from './drivers';
 import { getLinkInstant, getLinkOffset } from './link-bounds';
 import { applyFinishLinkBounds } from './lower-bounds';
@@ -74,8 +74,12 @@ function getFinishBound(network: NodeNetwork, node: TaskNode): Bound {
   }
   for (const constraint of listDatedConstraints(node.task)) {
     if (constraint.type !== 'FNET') continue;
-    const offset = node.timing.axis.toOffset(getConstraintInstant(node, constraint));
-    raiseBound(bound, offset, { kind: 'constraint', owner: node, constraint });
+    const startOffset = getConstraintStartOffset(node, constraint, node.durationMinutes);
+    raiseBound(bound, getFinishOffset(node.timing, startOffset, node.durationMinutes), {
+      kind: 'constraint',
+      owner: node,
+      constraint,
+    });
   }
   const cap = getFinishCap(network, node);
   return cap.offset < bound.offset ? cap : bound;

@@ -108,3 +108,20 @@ test('a milestone after work that ends at midnight is on the day that ends', () 
 
   expect(getDates(project, 'M')).toEqual(['2027-01-05', '2027-01-05']);
 });
+
+test.each([null, '2027-01-13'])(
+  'FNET holds with actualStart %s when one of two resources has that day off',
+  (actualStart) => {
+    const exceptions = [{ name: 'Leave', start: '2027-01-15', finish: '2027-01-15', intervals: [] }];
+    const project = buildProject({
+      tasks: { A: { durationDays: 3, constraintType: 'FNET', constraintDate: '2027-01-15', actualStart } },
+      resources: { Ann: { calendar: createDerivedRules({ exceptions }) }, Bob: {} },
+      assignments: [
+        ['A', 'Ann'],
+        ['A', 'Bob'],
+      ],
+    });
+
+    expect(getDates(project, 'A')).toEqual(['2027-01-13', '2027-01-18']);
+  },
+);

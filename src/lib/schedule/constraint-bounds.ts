@@ -28,6 +28,15 @@ export function getConstraintStartOffset(
   constraint: DatedConstraint,
   minutes: number,
 ): WorkingOffset {
+  const { assignmentTimes } = node.timing;
+  if (assignmentTimes !== null && constraint.type === 'FNET' && !hasTime(constraint.date)) {
+    // The date rounds on each calendar, or the task would end before it when its last assignment has that day off.
+    const day = toEpochDay(constraint.date);
+    const starts = assignmentTimes.map((time) =>
+      time.getStartInstant(time.toOffset(time.getDayEndInstant(time.roundDayUp(day))) - minutes),
+    );
+    return Math.min(...starts);
+  }
   const offset = node.timing.axis.toOffset(getConstraintInstant(node, constraint));
   return isFinishConstraint(constraint.type) ? getStartOffset(node.timing, offset, minutes) : offset;
 }
