@@ -27,6 +27,7 @@ import {
   moneySchema,
   nameSchema,
   signedMoneySchema,
+  recordedDateSchema,
   storedDateSchema,
   timestampSchema,
   unitsSchema,
@@ -97,13 +98,6 @@ export const assignmentSchema = z.object({
   externalId: externalIdSchema.default(ASSIGNMENT_DEFAULTS.externalId),
 }) satisfies z.ZodType<Assignment>;
 
-/** A released file can hold a summary's finish with an hour above 24, such as `T80:00`. It means the end of that day. */
-const overflowingFinishSchema = z
-  .string()
-  .regex(/T\d{2,}:\d\d$/)
-  .transform((date) => `${date.slice(0, 10)}T24:00`)
-  .pipe(storedDateSchema);
-
 export const baselineSchema = z.object({
   id: idSchema,
   name: nameSchema,
@@ -111,8 +105,8 @@ export const baselineSchema = z.object({
   tasks: z.array(
     z.object({
       taskId: idSchema,
-      start: storedDateSchema,
-      finish: storedDateSchema.or(overflowingFinishSchema),
+      start: recordedDateSchema,
+      finish: recordedDateSchema,
       durationDays: z.number().min(0),
       cost: signedMoneySchema,
       deletedTaskName: nameSchema.optional(),

@@ -9,6 +9,7 @@ import {
   idSchema,
   nameSchema,
   signedMoneySchema,
+  recordedDateSchema,
   storedDateSchema,
 } from './value-schemas';
 
@@ -91,8 +92,8 @@ export const taskSchema = z
     isActive: z.boolean().default(TASK_DEFAULTS.isActive),
     levelingDelayDays: z.number().min(0).default(TASK_DEFAULTS.levelingDelayDays),
     percentComplete: percentSchema.default(TASK_DEFAULTS.percentComplete),
-    actualStart: storedDateSchema.nullable().default(TASK_DEFAULTS.actualStart),
-    actualFinish: storedDateSchema.nullable().default(TASK_DEFAULTS.actualFinish),
+    actualStart: recordedDateSchema.nullable().default(TASK_DEFAULTS.actualStart),
+    actualFinish: recordedDateSchema.nullable().default(TASK_DEFAULTS.actualFinish),
     remainingWork: remainingWorkSchema.nullable().default(TASK_DEFAULTS.remainingWork),
     progressBeforeDone: unfinishedProgressSchema.nullable().default(TASK_DEFAULTS.progressBeforeDone),
     durationBeforeSummary: z

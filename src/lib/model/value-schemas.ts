@@ -30,6 +30,15 @@ export const storedDateSchema = z
     error: ({ input }) => listDateIssues(String(input).slice(0, 10))[0].message,
   });
 
+/**
+ * A calculated date that was stored in a baseline or as an actual date. In a released file its hour can exceed 24, such
+ * as `T80:00`, which means the end of that day.
+ */
+export const recordedDateSchema = z
+  .string('Enter a valid date')
+  .transform((date) => (date.length > 16 || date.slice(11) > '24:00' ? date.replace(/T\d{2,}:\d\d$/, 'T24:00') : date))
+  .pipe(storedDateSchema);
+
 export const externalIdSchema = z.string().min(1).max(LIMITS.nameLength).nullable();
 
 const MONEY_MESSAGE = 'Enter an amount of zero or more';

@@ -48,6 +48,13 @@ test.each([
   expect(parseProject(JSON.stringify(document)).options.finishesAfterBreaks).toBe(expectedValue);
 });
 
+test.each(['T24:30', 'T80:00', 'T104:00'])('an actual finish at %s is read as the end of its day', (time) => {
+  const document = JSON.parse(TEXT);
+  document.project.tasks[1].actualFinish = `2027-01-05${time}`;
+
+  expect(parseProject(JSON.stringify(document)).tasks[1].actualFinish).toBe('2027-01-05T24:00');
+});
+
 test('a version 2 backup restores its project', () => {
   const { projects } = runJobSync(readBackup(readFixture('backup.gan')));
 
