@@ -23,7 +23,7 @@ describe('Recover time', () => {
   test('shows the maximum gain of a task and the next driving path', async () => {
     await renderProject(LATE_PLAN, 'recover');
 
-    expect(screen.getByText('Can give 5 days, then Roof drives')).toBeOnTheScreen();
+    expect(await screen.findByText('Can give 5 days, then Roof drives')).toBeOnTheScreen();
   });
 
   test('a cut counts towards the target and leaves the project unchanged', async () => {

@@ -13,7 +13,13 @@ import { getTask } from '../model/outline';
 import type { Project, Task } from '../model/types';
 import { createFormAnswer } from './apply-answers';
 import { saveUpdate } from './save-update';
-import { createUpdateDraft, resolveUpdateDraft, updateDraftSchema, type Answer, type UpdateDraft } from './update-draft';
+import {
+  createUpdateDraft,
+  resolveUpdateDraft,
+  updateDraftSchema,
+  type Answer,
+  type UpdateDraft,
+} from './update-draft';
 
 function updateProject(project: Project, today: string, answers: UpdateDraft['answers'] = {}): Project {
   let idCount = project.log.length;
