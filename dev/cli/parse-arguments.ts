@@ -4,7 +4,7 @@ import dayjs from 'dayjs';
 
 import { isValidDate } from '../../src/lib/formats/shared/date-validity';
 import type { DateMode } from '../../src/lib/formats/import/import-types';
-import type { ReadOptions } from '../../src/lib/formats/shared/project-reader';
+import type { ReadOptions } from '../../src/lib/formats/shared/format-types';
 import type { IsoDate } from '../../src/lib/model/types';
 
 export const USAGE = `Usage: npm run -s plan -- <command> [options]

@@ -49,3 +49,13 @@ export function sumValues(values: readonly number[]): number {
   for (let index = 0; index < values.length; index++) total += values[index];
   return total;
 }
+
+export function concatenateBytes(chunks: Uint8Array[]): Uint8Array {
+  const bytes = new Uint8Array(chunks.reduce((total, { length }) => total + length, 0));
+  let offset = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, offset);
+    offset += chunk.length;
+  }
+  return bytes;
+}

@@ -1,7 +1,7 @@
 import { removeTime, toIsoDate } from '@/lib/calendar/epoch-day';
 import { importFile } from '@/lib/formats/import/import-file';
 import type { ImportOptions } from '@/lib/formats/import/import-types';
-import type { ProjectWriter } from '@/lib/formats/shared/project-writer';
+import type { ProjectWriter } from '@/lib/formats/shared/format-types';
 import { encodeUtf8 } from '@/lib/formats/shared/text-codec';
 import { runJobSync } from '@/lib/jobs/job';
 import { createCalendar } from '@/lib/model/calendars';

@@ -17,7 +17,8 @@ export interface AppTextInputProps extends TextInputProps {
 
 /**
  * A sheet moves above the keyboard only for the library's own input. The sheet's portal also delivers `value` one render
- * late, and a native input would revert each keystroke until then, so the typed text is held here.
+ * late, and a native input would revert each keystroke until then, so the typed text is held here. The owner must
+ * therefore store each text as typed: an unchanged `value` does not replace it.
  */
 function SheetInput({ value, onChangeText, ...inputProps }: TextInputProps): ReactNode {
   const { SheetTextInput } = useServices();

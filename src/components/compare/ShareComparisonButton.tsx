@@ -4,7 +4,7 @@ import { toEpochDay } from '@/lib/calendar/epoch-day';
 import type { Comparison } from '@/lib/compare/comparison';
 import { createComparisonDocument } from '@/lib/print/comparison-document';
 import { createFrame } from '@/lib/print/document/paginate';
-import { getDefaultPaper } from '@/lib/settings/default-paper';
+import { getDefaultPaper } from '@/lib/print/print-layout';
 import { useServices } from '@/services/services-context';
 import { useDisplayFormat, useToday } from '@/state/hooks';
 

@@ -1,9 +1,8 @@
 import { useMemo, useState } from 'react';
 
 import type { DayRange } from '@/lib/gantt/date-window';
-import { buildPrintLayout, type PaperName, type PrintLayout } from '@/lib/print/print-layout';
+import { buildPrintLayout, getDefaultPaper, type PaperName, type PrintLayout } from '@/lib/print/print-layout';
 import { getSchedule } from '@/lib/schedule/calculate-schedule';
-import { getDefaultPaper } from '@/lib/settings/default-paper';
 import { useServices } from '@/services/services-context';
 import { useDisplayFormat, useGanttView, useOpenProject, useSettings, useToday } from '@/state/hooks';
 import { useProject } from '@/state/project-context';

@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 
 import type { ImportedFile } from '@/lib/formats/import/detect-format';
 import { listEncodingSamples, type EncodingSample } from '@/lib/formats/import/encoding-samples';
-import type { ReadOptions } from '@/lib/formats/shared/project-reader';
+import type { ReadOptions } from '@/lib/formats/shared/format-types';
 import { CANCELLED } from '@/state/run-cancellable-job';
 import { useJob } from '@/state/use-job';
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import type { ReadOptions } from '@/lib/formats/shared/project-reader';
+import type { ReadOptions } from '@/lib/formats/shared/format-types';
 import type { LinkNumbering, TableGuess } from '@/lib/formats/shared/table/table-guesses';
 
 import { ChoiceRow, type Choice } from '../common/ChoiceRow';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import type { DateMode } from '@/lib/formats/import/import-types';
-import type { ReadOptions } from '@/lib/formats/shared/project-reader';
+import type { ReadOptions } from '@/lib/formats/shared/format-types';
 import { GUESS_WARNING_CODES } from '@/lib/formats/shared/table/table-guesses';
 import { getSchedule } from '@/lib/schedule/calculate-schedule';
 import { useDisplayFormat } from '@/state/hooks';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { toEpochDay } from '@/lib/calendar/epoch-day';
-import type { ReadOptions } from '@/lib/formats/shared/project-reader';
+import type { ReadOptions } from '@/lib/formats/shared/format-types';
 import { ColumnMappingError, DateOrderError } from '@/lib/formats/shared/table/table-errors';
 import { EncodingError } from '@/lib/formats/shared/text-codec';
 import { useDisplayFormat } from '@/state/hooks';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import type { ProjectSelection } from '@/lib/formats/shared/draft';
-import type { ReadOptions } from '@/lib/formats/shared/project-reader';
+import type { ReadOptions } from '@/lib/formats/shared/format-types';
 import { formatCount } from '@/lib/text/quantities';
 
 import { ChoiceRow } from '../common/ChoiceRow';

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import type { ImportedFile } from '@/lib/formats/import/detect-format';
 import { selectSampleNames } from '@/lib/formats/import/encoding-samples';
 import type { FileImportResult } from '@/lib/formats/import/import-file';
-import type { DateOrder, ReadOptions } from '@/lib/formats/shared/project-reader';
+import type { DateOrder, ReadOptions } from '@/lib/formats/shared/format-types';
 
 import { ChoiceRow, type Choice } from '../common/ChoiceRow';
 import { ListRow } from '../common/ListRow';

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { checkFileSize, type ImportedFile } from '@/lib/formats/import/detect-format';
 import { importFile, type FileImportResult } from '@/lib/formats/import/import-file';
-import type { ReadOptions } from '@/lib/formats/shared/project-reader';
+import type { ReadOptions } from '@/lib/formats/shared/format-types';
 import { UnreadableFileError } from '@/lib/formats/shared/unreadable-file-error';
 import { createCalendar, createRulesFromDayLengths } from '@/lib/model/calendars';
 import { useServices } from '@/services/services-context';

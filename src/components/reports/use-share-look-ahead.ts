@@ -1,10 +1,9 @@
 import { encodeUtf8 } from '@/lib/formats/shared/text-codec';
-import { MAX_PDF_PAGE_COUNT } from '@/lib/print/print-layout';
+import { getDefaultPaper, MAX_PDF_PAGE_COUNT } from '@/lib/print/print-layout';
 import { getLookAheadTitle, writeLookAheadText } from '@/lib/reports/look-ahead/describe-look-ahead';
 import type { LookAhead } from '@/lib/reports/look-ahead/look-ahead';
 import { buildLookAheadDocument } from '@/lib/reports/look-ahead/look-ahead-document';
 import { writeLookAheadCalendar } from '@/lib/reports/look-ahead/write-calendar';
-import { getDefaultPaper } from '@/lib/settings/default-paper';
 import { formatCount } from '@/lib/text/quantities';
 import { useServices } from '@/services/services-context';
 import { useDisplayFormat } from '@/state/hooks';

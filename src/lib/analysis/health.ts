@@ -8,7 +8,6 @@ import { getFinishVarianceDays, getProjectFinishVarianceDays } from './baseline-
 import { getEarnedValue } from './earned-value';
 import { getProjectProgress, type PlannedProgress } from './planned-progress';
 import { listOverloadedResources } from './resource-load';
-import { roundWithinRating } from './round-within-rating';
 import { findFinishLateness, getLatenesses, type Lateness } from './task-status';
 
 export const HEALTH_LEVELS = ['green', 'amber', 'red'] as const;
@@ -160,4 +159,16 @@ export function describeHealth({ reason, isFinished }: Health, format: DisplayFo
       return records.length === 1 ? describeOne(records[0].name) : `${formatCount(records.length, noun)} ${predicate}`;
     }
   }
+}
+
+/** Rounds `value` for display, but never across a limit of `getRating`, so that the figure agrees with its rating. */
+export function roundWithinRating(
+  value: number,
+  fractionDigits: number,
+  getRating: (value: number) => unknown,
+): number {
+  const scale = 10 ** fractionDigits;
+  const roundedValue = Math.round(value * scale) / scale;
+  if (getRating(roundedValue) === getRating(value)) return roundedValue;
+  return roundedValue + Math.sign(value - roundedValue) / scale;
 }

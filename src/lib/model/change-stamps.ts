@@ -113,3 +113,11 @@ export function stampVersion1Values(project: Project): Project {
 export function isVersion1Author(authorId: string): boolean {
   return authorId.startsWith(VERSION_1_PREFIX);
 }
+
+/** The author in the change stamps of the values that come from a revision. */
+export const REVISION_AUTHOR = 'revision';
+
+/** Returns false for a value that came with an imported file, and that nobody has changed since. */
+export function isEnteredByUser({ changeStamps }: Project, stampKey: string): boolean {
+  return Object.keys(changeStamps[stampKey] ?? {}).some((authorId) => authorId !== REVISION_AUTHOR);
+}

@@ -176,3 +176,10 @@ export function getImageScale({ pageWidth, pageHeight }: PrintLayout): number | 
   const scale = Math.min(MAX_IMAGE_SCALE, MAX_IMAGE_SIDE_PIXELS / Math.max(pageWidth, pageHeight));
   return scale < MIN_IMAGE_SCALE ? null : scale;
 }
+
+const LETTER_REGIONS = ['BZ', 'CA', 'CL', 'CO', 'CR', 'GT', 'MX', 'NI', 'PA', 'PH', 'PR', 'SV', 'US', 'VE'];
+
+/** Returns the paper that is usual in the region of the BCP 47 `languageTag`. */
+export function getDefaultPaper(languageTag: string): PaperName {
+  return languageTag.split('-').some((subtag) => LETTER_REGIONS.includes(subtag)) ? 'Letter' : 'A4';
+}

@@ -1,8 +1,7 @@
 import { getTaskAssignments } from '../model/assignment-index';
-import { getAssignmentStampKey, getTaskStampKey } from '../model/change-stamps';
+import { getAssignmentStampKey, getTaskStampKey, isEnteredByUser } from '../model/change-stamps';
 import { findTaskIndex } from '../model/outline';
 import type { Assignment, Project } from '../model/types';
-import { isEnteredByUser } from './revision-stamps';
 
 interface CarriedCosts extends Pick<Project, 'resources' | 'assignments'> {
   /** The local actual costs that stay and that no assignment holds, by task ID. */

@@ -9,7 +9,7 @@ import fc from 'fast-check';
 import { listSummaryValues } from '../analysis/earned-value';
 import { csvWriter } from '../formats/csv/write-csv';
 import { mspdiWriter } from '../formats/mspdi/write-mspdi';
-import type { ProjectWriter } from '../formats/shared/project-writer';
+import type { ProjectWriter } from '../formats/shared/format-types';
 import { runJobSync } from '../jobs/job';
 import { stampChanges } from '../model/change-stamps';
 import { getTask } from '../model/outline';

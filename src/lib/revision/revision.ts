@@ -5,7 +5,13 @@ import { saveBaseline } from '../edits/baseline';
 import { markDeletedTasks } from '../edits/delete-tasks';
 import type { Job } from '../jobs/job';
 import type { TaskUpdateFields } from '../merge/updates';
-import { getTaskStampKey, stampChanges, STAMPED_FIELDS } from '../model/change-stamps';
+import {
+  getTaskStampKey,
+  isEnteredByUser,
+  REVISION_AUTHOR,
+  stampChanges,
+  STAMPED_FIELDS,
+} from '../model/change-stamps';
 import { LIMITS } from '../model/limits';
 import { findTaskIndex } from '../model/outline';
 import type { Project, Task } from '../model/types';
@@ -16,7 +22,6 @@ import { carryCosts } from './carry-costs';
 import { fillMissingData } from './fill-missing-data';
 import { hasProgress, insertKeptTasks, listKeptTasks } from './kept-tasks';
 import type { TaskMatches } from './match-tasks';
-import { isEnteredByUser, REVISION_AUTHOR } from './revision-stamps';
 
 /** A task that has different progress here and in the file. */
 export interface ProgressConflict {

@@ -3,8 +3,8 @@ import { getSchedule } from '../../schedule/calculate-schedule';
 import { getCutoffInstant } from '../../schedule/reference-date';
 import type { Link } from '../../schedule/types';
 import type { DisplayFormat } from '../../text/display-format';
+import { roundWithinRating } from '../health';
 import { memoizeByReferenceDate } from '../memoize-by-reference-date';
-import { roundWithinRating } from '../round-within-rating';
 import { QUALITY_CHECKS } from './quality-checks';
 import type { QualityCheck, QualityLimit, QualityResult, QualityScope } from './types';
 

@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 
 import { mapInBatches, type Job } from '../../jobs/job';
-import type { DraftReader } from '../shared/project-reader';
+import type { DraftReader } from '../shared/format-types';
 import { MAX_TITLE_ROW_COUNT, scoreHeader } from '../shared/table/find-table';
 import { unguardFormula } from '../shared/table/formula-guard';
 import { taskHeaderMatcher } from '../shared/table/header-matchers';

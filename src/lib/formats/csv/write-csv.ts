@@ -4,15 +4,15 @@ import { toIsoDate } from '../../calendar/epoch-day';
 import { toStoredDate } from '../../calendar/instant';
 import { mapInBatches } from '../../jobs/job';
 import type { Project } from '../../model/types';
-import { assignDistinctNames } from '../shared/distinct-names';
+import { assignDistinctNames } from '../shared/file-ids';
+import type { ProjectWriter } from '../shared/format-types';
 import { listFormatLosses } from '../shared/losses/list-losses';
-import type { ProjectWriter } from '../shared/project-writer';
 import { buildTaskTable } from '../shared/table/build-task-table';
 import { guardFormula } from '../shared/table/formula-guard';
 import { formatPercent, type OutputCell } from '../shared/table/output-table';
+import { toResourceNameKey } from '../shared/table/read-resources';
 import { appendSettingColumns } from '../shared/table/setting-columns';
 import { encodeInChunks } from '../shared/text-codec';
-import { toResourceNameKey } from '../shared/table/read-resources';
 import { CSV_CAPABILITIES } from './csv-losses';
 import { listCsvSettings } from './list-csv-settings';
 

@@ -1,13 +1,13 @@
 import { estimateProgress, type Job } from '../../jobs/job';
 import type { Project } from '../../model/types';
 import { csvWriter } from '../csv/write-csv';
-import { FORMAT_LABELS, type FormatId } from '../shared/format-labels';
-import { ganWriter } from '../gan/write-gan';
+import { ganWriter } from '../gan/gan-document';
 import { ganttProjectWriter } from '../ganttproject/write-ganttproject';
 import { mpxWriter } from '../mpx/write-mpx';
 import { mspdiWriter } from '../mspdi/write-mspdi';
 import { plannerWriter } from '../planner/write-planner';
-import type { ProjectWriter } from '../shared/project-writer';
+import { FORMAT_LABELS, type FormatId } from '../shared/format-labels';
+import type { ProjectWriter } from '../shared/format-types';
 import { xlsxWriter } from '../xlsx/write-xlsx';
 
 /** The formats that are written as well as read. */

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
+import { concatenateBytes } from '../../collections';
 import type { Job } from '../../jobs/job';
 import { LIMITS } from '../../model/limits';
 import type { Project } from '../../model/types';
-import { concatenateBytes } from '../shared/concatenate-bytes';
 import { parseJsonDocument } from '../shared/json-document';
 import { decodeInChunks, encodeInChunks, encodeUtf8 } from '../shared/text-codec';
 import { UnreadableFileError } from '../shared/unreadable-file-error';

@@ -8,8 +8,10 @@ import { projectSchema } from '../../model/project-schema';
 import { ASSIGNMENT_DEFAULTS, DEPENDENCY_DEFAULTS, TASK_DEFAULTS } from '../../model/records';
 import type { Project } from '../../model/types';
 import { findDateRangeViolation, getSchedule } from '../../schedule/calculate-schedule';
+import type { ProjectWriter } from '../shared/format-types';
 import { describeSchemaIssue } from '../shared/json-document';
 import { getCurrentVersion, migrateContent, MigrationError } from '../shared/migrations';
+import { encodeInChunks } from '../shared/text-codec';
 import { refuseViolation, translateScheduleError, UnreadableFileError } from '../shared/unreadable-file-error';
 import { migrateVersion1 } from './migrate-version-1';
 
@@ -114,3 +116,10 @@ export function* readProject(text: string): Job<Project> {
 export function parseProject(text: string): Project {
   return runJobSync(readProject(text));
 }
+
+export const ganWriter: ProjectWriter = {
+  listLosses: () => [],
+  *write(project) {
+    return yield* encodeInChunks(serializeProject(project));
+  },
+};

@@ -5,7 +5,7 @@ import { getSchedule } from '../../schedule/calculate-schedule';
 import type { ScheduledTask } from '../../schedule/types';
 import { formatCount } from '../../text/quantities';
 import { findReplacedIds } from '../shared/file-ids';
-import { listTaskLinks } from '../shared/file-links';
+import { listTaskLinks } from '../shared/file-values';
 import { listExceptionNames } from '../shared/losses/calendar-losses';
 import { describePartOmission, findResources } from '../shared/losses/describe-loss';
 import { FEATURE_LOSSES } from '../shared/losses/field-features';

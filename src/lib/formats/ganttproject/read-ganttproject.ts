@@ -14,7 +14,7 @@ import {
   type DraftTask,
 } from '../shared/draft';
 import { createDraftTime } from '../shared/draft-time';
-import type { ProjectReader } from '../shared/project-reader';
+import type { ProjectReader } from '../shared/format-types';
 import { createReaderWarnings, type ReaderWarnings } from '../shared/reader-warnings';
 import { parseDate } from '../shared/terms/parse-date';
 import { getKey, parseNestedDocument, type NestedTask } from '../shared/xml/nested-tasks';

@@ -8,14 +8,12 @@ import { getTaskIndex } from '../../model/outline';
 import type { Assignment, Baseline, Project, Resource, Task } from '../../model/types';
 import { getSchedule } from '../../schedule/calculate-schedule';
 import type { Link, ScheduledTask } from '../../schedule/types';
-import { getFileCosts, getOwnFileCost } from '../shared/file-costs';
 import { assignFileIds } from '../shared/file-ids';
-import { listTaskLinks } from '../shared/file-links';
-import { formatDecimal } from '../shared/format-decimal';
+import { formatFileDecimal, getFileCosts, getOwnFileCost, listTaskLinks } from '../shared/file-values';
+import type { ProjectWriter } from '../shared/format-types';
 import { listFormatLosses } from '../shared/losses/list-losses';
-import type { ProjectWriter } from '../shared/project-writer';
-import { buildElement, buildRecords, buildXmlDocument, type XmlFields } from '../shared/xml/build-xml';
 import { encodeInChunks } from '../shared/text-codec';
+import { buildElement, buildRecords, buildXmlDocument, type XmlFields } from '../shared/xml/build-xml';
 import { buildNestedTasks } from '../shared/xml/nested-tasks';
 import { listBaselineEntries } from './ganttproject-baseline';
 import { buildGanttProjectCalendars } from './ganttproject-calendar';
@@ -157,7 +155,7 @@ function buildAllocations({ project, taskIds, resourceIds }: WriteContext): Job<
     '@resource-id': resourceIds.get(assignment.resourceId),
     '@function': DEFAULT_ROLE,
     '@responsible': 'false',
-    '@load': formatDecimal(getLoad(project, assignment) * 100),
+    '@load': formatFileDecimal(getLoad(project, assignment) * 100),
   }));
 }
 

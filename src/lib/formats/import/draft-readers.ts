@@ -1,5 +1,4 @@
 import { readCsv } from '../csv/read-csv';
-import type { FormatId } from '../shared/format-labels';
 import { readGanttProject } from '../ganttproject/read-ganttproject';
 import { readMpp } from '../mpp/read-mpp';
 import { readMpx } from '../mpx/read-mpx';
@@ -7,7 +6,8 @@ import { readMspdi } from '../mspdi/read-mspdi';
 import { readPlanner } from '../planner/read-planner';
 import { readP6Xml } from '../primavera/read-p6-xml';
 import { readXer } from '../primavera/read-xer';
-import type { DraftReader } from '../shared/project-reader';
+import type { FormatId } from '../shared/format-labels';
+import type { DraftReader } from '../shared/format-types';
 import { readXlsx } from '../xlsx/read-xlsx';
 
 /** A native file needs no reader, because it holds a project rather than a draft. */

@@ -1,7 +1,7 @@
 import { estimateProgress, type Job } from '../../jobs/job';
-import { FORMAT_LABELS, type FormatId } from '../shared/format-labels';
 import { readProject } from '../gan/gan-document';
-import type { DraftReader } from '../shared/project-reader';
+import { FORMAT_LABELS, type FormatId } from '../shared/format-labels';
+import type { DraftReader } from '../shared/format-types';
 import { decodeInChunks } from '../shared/text-codec';
 import { detectFormat, type ImportedFile } from './detect-format';
 import { DRAFT_READERS } from './draft-readers';

@@ -1,7 +1,7 @@
 import type { EpochDay } from '../../calendar/epoch-day';
 import type { Calendar, IdGenerator, IsoDate, Project } from '../../model/types';
 import type { FileWarning, ProjectSelection } from '../shared/draft';
-import type { ReadOptions } from '../shared/project-reader';
+import type { ReadOptions } from '../shared/format-types';
 import type { TableSummary } from '../shared/table/table-fields';
 
 export interface ImportOptions extends ReadOptions {

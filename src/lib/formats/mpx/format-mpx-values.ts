@@ -3,7 +3,7 @@ import { formatMinuteOfDay, getStartDay, type Instant } from '../../calendar/ins
 import { MINUTES_PER_DAY } from '../../model/calendars';
 import { toMajorUnits, getMinorDigits } from '../../model/money';
 import type { IsoDate } from '../../model/types';
-import { formatDecimal } from '../shared/format-decimal';
+import { formatFileDecimal } from '../shared/file-values';
 import { removeControlCharacters } from '../shared/text-codec';
 import { LINE_BREAK } from './mpx-fields';
 
@@ -31,11 +31,11 @@ export function formatDateTime(instant: Instant): string {
 }
 
 export function formatDuration(days: number, isElapsed = false): string {
-  return `${formatDecimal(days)}${isElapsed ? 'ed' : 'd'}`;
+  return `${formatFileDecimal(days)}${isElapsed ? 'ed' : 'd'}`;
 }
 
 export function formatWork(minutes: number): string {
-  return `${formatDecimal(minutes / 60)}h`;
+  return `${formatFileDecimal(minutes / 60)}h`;
 }
 
 export function formatMoney(minorUnits: number, currency: string): string {

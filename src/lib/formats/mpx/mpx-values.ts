@@ -1,16 +1,16 @@
 import { formatMinuteOfDay } from '../../calendar/instant';
 import { memoizeByValue } from '../../memoize';
 import { LIMITS } from '../../model/limits';
+import { findCurrency } from '../../model/money';
 import type { RateUnit, StoredDate } from '../../model/types';
 import { parseTimeSpan, type DurationStyle, type TimeSpan } from '../../text/parse-duration';
 import { parseNumber, type DecimalSeparator } from '../../text/parse-number';
-import { findCurrency } from '../shared/currency-symbol';
-import type { DateOrder } from '../shared/project-reader';
+import type { TimeUnit, UnitLanguage } from '../../text/time-units';
+import type { DateOrder } from '../shared/format-types';
 import type { ReaderWarnings } from '../shared/reader-warnings';
 import { DateOrderError, type DateOrderExample } from '../shared/table/table-errors';
 import { isEmptyValue } from '../shared/terms/keywords';
 import { parseDate, parseTimeOfDay, type DateFieldOrder } from '../shared/terms/parse-date';
-import type { TimeUnit, UnitLanguage } from '../../text/time-units';
 import { RECORD, type TaskField } from './mpx-fields';
 import type { FieldReader, MpxDocument } from './mpx-records';
 

@@ -1,5 +1,5 @@
 import type { DraftDependency } from '../shared/draft';
-import { parsePredecessors } from '../shared/terms/parse-predecessors';
+import { parsePredecessors } from '../shared/terms/predecessor-text';
 import type { TaskField } from './mpx-fields';
 import type { MpxRecord } from './mpx-records';
 import type { ReadContext } from './read-context';

@@ -3,7 +3,7 @@ import { mapInBatches } from '../../jobs/job';
 import type { CustomField, StoredDate } from '../../model/types';
 import type { DraftAssignment, DraftDependency, DraftTask } from '../shared/draft';
 import { createDraftTime } from '../shared/draft-time';
-import type { ProjectReader } from '../shared/project-reader';
+import type { ProjectReader } from '../shared/format-types';
 import { createReaderWarnings } from '../shared/reader-warnings';
 import { UnreadableFileError } from '../shared/unreadable-file-error';
 import { CUSTOM_TEXT_FIELDS, PROGRAM_NAME, RECORD, TASK_FIELDS, type TaskField } from './mpx-fields';

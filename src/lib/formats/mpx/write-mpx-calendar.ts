@@ -4,7 +4,7 @@ import { memoizeByReference } from '../../memoize';
 import { countIntervalMinutes, createDerivedRules } from '../../model/calendars';
 import type { Calendar, CalendarRules, Project, TimeInterval } from '../../model/types';
 import { getOwnDates, listDayRuns } from '../shared/day-runs';
-import { assignDistinctNames } from '../shared/distinct-names';
+import { assignDistinctNames } from '../shared/file-ids';
 import { formatDate, formatText, formatTimeOfDay, type MpxRow } from './format-mpx-values';
 import { DAY_FLAG, MAX_INTERVAL_COUNT, RECORD } from './mpx-fields';
 

@@ -10,9 +10,7 @@ import { getActiveBaseline } from '../../model/records';
 import type { BaselineTask, ConstraintType, CustomField, Project, StoredDate, Task } from '../../model/types';
 import { getSchedule } from '../../schedule/calculate-schedule';
 import type { Link, ScheduledTask } from '../../schedule/types';
-import { getFileCosts } from '../shared/file-costs';
 import { assignFileIds } from '../shared/file-ids';
-import { listTaskLinks } from '../shared/file-links';
 import {
   countSpanMinutes,
   getWrittenConstraint,
@@ -20,8 +18,8 @@ import {
   getWrittenStart,
   listFileTimes,
 } from '../shared/file-timing';
-import { formatDecimal } from '../shared/format-decimal';
-import { formatPredecessor } from '../shared/terms/format-predecessor';
+import { formatFileDecimal, getFileCosts, listTaskLinks } from '../shared/file-values';
+import { formatPredecessor } from '../shared/terms/predecessor-text';
 import {
   formatBoolean,
   formatDateTime,
@@ -226,7 +224,7 @@ function buildAssignments(
     rows.push([
       RECORD.assignment,
       ids.id,
-      formatDecimal(units),
+      formatFileDecimal(units),
       ...work,
       ...costs,
       dates.Start,

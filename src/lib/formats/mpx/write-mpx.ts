@@ -2,17 +2,17 @@ import Papa from 'papaparse';
 
 import { hasTime, toEpochDay } from '../../calendar/epoch-day';
 import { getMidnight, toStartInstant } from '../../calendar/instant';
+import { concatenateBytes } from '../../collections';
 import { mapInBatches, type Job } from '../../jobs/job';
 import { END_OF_DAY } from '../../model/calendars';
 import { getMinorDigits } from '../../model/money';
 import type { Project, Resource } from '../../model/types';
 import { getSchedule } from '../../schedule/calculate-schedule';
 import { getDurationStyle } from '../../text/parse-duration';
-import { concatenateBytes } from '../shared/concatenate-bytes';
 import { assignFileIds } from '../shared/file-ids';
-import { formatDecimal } from '../shared/format-decimal';
+import { formatFileDecimal } from '../shared/file-values';
+import type { ProjectWriter } from '../shared/format-types';
 import { listFormatLosses } from '../shared/losses/list-losses';
-import type { ProjectWriter } from '../shared/project-writer';
 import { formatDateTime, formatMoney, formatText, SEPARATOR, type MpxRow } from './format-mpx-values';
 import {
   COMMENT_KEY,
@@ -54,7 +54,7 @@ function formatRows(rows: MpxRow[]): string {
 function buildSettingsRows(project: Project): MpxRow[] {
   const { currency } = project;
   const { hoursPerDay, daysPerWeek } = getDurationStyle(project);
-  const hours = [hoursPerDay, hoursPerDay * daysPerWeek].map(formatDecimal);
+  const hours = [hoursPerDay, hoursPerDay * daysPerWeek].map(formatFileDecimal);
   return [
     [RECORD.currency, currency, SYMBOL_BEFORE_WITH_SPACE, getMinorDigits(currency), ',', '.'],
     [RECORD.defaults, DAYS, 1, HOURS, ...hours, '0/h', '0/h', 1, 1],
@@ -96,7 +96,7 @@ function buildResourceRows(project: Project, resource: Resource, id: number, uni
   const rate = `${formatMoney(stdRate, project.currency)}/${rateUnit === 'day' ? 'd' : 'h'}`;
   const costs = [rate, formatMoney(costPerUse, project.currency)];
   return [
-    [RECORD.resource, id, uniqueId, formatText(name), formatDecimal(maxUnits), ...costs],
+    [RECORD.resource, id, uniqueId, formatText(name), formatFileDecimal(maxUnits), ...costs],
     ...buildResourceCalendarRows(project, calendar),
   ];
 }

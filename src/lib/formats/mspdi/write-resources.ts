@@ -6,7 +6,7 @@ import { toMajorUnits } from '../../model/money';
 import type { Assignment, Project, Resource } from '../../model/types';
 import type { ScheduledTask } from '../../schedule/types';
 import { assignFileIds } from '../shared/file-ids';
-import { formatDecimal } from '../shared/format-decimal';
+import { formatFileDecimal } from '../shared/file-values';
 import { RATE_FORMAT } from '../shared/microsoft-project/codes';
 import { formatIsoDuration } from '../shared/microsoft-project/iso-duration';
 import type { XmlFields } from '../shared/xml/build-xml';
@@ -23,7 +23,7 @@ function getRateFields({ currency, hoursPerDay }: Project, { type, stdRate, rate
   const rate = toMajorUnits(stdRate, currency);
   if (type === 'material') return { StandardRate: rate, StandardRateFormat: RATE_FORMAT.perUnit };
   return type === 'work' && rateUnit === 'day'
-    ? { StandardRate: formatDecimal(rate / hoursPerDay), StandardRateFormat: RATE_FORMAT.perDay }
+    ? { StandardRate: formatFileDecimal(rate / hoursPerDay), StandardRateFormat: RATE_FORMAT.perDay }
     : { StandardRate: rate, StandardRateFormat: RATE_FORMAT.perHour };
 }
 
@@ -34,7 +34,7 @@ export function encodeResources({ project, resourceUids, resourceCalendarUids }:
     Name: resource.name,
     Type: formatFlag(resource.type === 'work'),
     MaterialLabel: resource.materialLabel ?? undefined,
-    MaxUnits: resource.type === 'work' ? formatDecimal(resource.maxUnits) : undefined,
+    MaxUnits: resource.type === 'work' ? formatFileDecimal(resource.maxUnits) : undefined,
     ...getRateFields(project, resource),
     CostPerUse: formatCost(resource.costPerUse, project.currency),
     CalendarUID: resourceCalendarUids.get(resource.id),
@@ -86,7 +86,7 @@ export function encodeAssignments({ project, schedule, taskUids, resourceUids }:
       Finish: dates.finish,
       RemainingWork: formatIsoDuration(workMinutes - actualMinutes),
       Start: dates.start,
-      Units: formatDecimal(units),
+      Units: formatFileDecimal(units),
       Work: formatIsoDuration(workMinutes),
     };
   });

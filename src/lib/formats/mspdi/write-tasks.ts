@@ -7,7 +7,7 @@ import { getOutline, getWbsCodes } from '../../model/outline';
 import type { Project, Task } from '../../model/types';
 import { getFreeFloatMinutes } from '../../schedule/calculate-schedule';
 import type { Link, ScheduledTask } from '../../schedule/types';
-import { listTaskLinks } from '../shared/file-links';
+import { listTaskLinks } from '../shared/file-values';
 import {
   CONSTRAINT_TYPE_CODES,
   DEPENDENCY_TYPE_CODES,

@@ -3,8 +3,8 @@ import { getWorkMinutes } from '../../analysis/work';
 import { getResource, getTaskAssignments } from '../../model/assignment-index';
 import type { Assignment, Project, Resource } from '../../model/types';
 import type { ScheduledTask } from '../../schedule/types';
-import { getOwnFileCost } from '../shared/file-costs';
 import { listFileTimes } from '../shared/file-timing';
+import { getOwnFileCost } from '../shared/file-values';
 
 export interface Allocation {
   assignment: Assignment;

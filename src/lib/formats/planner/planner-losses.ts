@@ -1,22 +1,22 @@
+import { toMinutes } from '../../calendar/durations';
 import { runJobSync } from '../../jobs/job';
 import { memoizeByReference } from '../../memoize';
-import { toMinutes } from '../../calendar/durations';
 import type { Project } from '../../model/types';
 import { getSchedule } from '../../schedule/calculate-schedule';
 import { formatCount } from '../../text/quantities';
-import { listTaskLinks } from '../shared/file-links';
 import { describeRoundedConstraints } from '../shared/file-timing';
+import { listTaskLinks } from '../shared/file-values';
 import { describeOmission, describeSetting, findResources, type FeatureLoss } from '../shared/losses/describe-loss';
 import { FEATURE_LOSSES } from '../shared/losses/field-features';
 import { describeConstraintLoss, type FormatCapabilities } from '../shared/losses/list-losses';
 import { calculateEffort } from './planner-effort';
-import { PLANNER_CONSTRAINT_TYPES } from './planner-keywords';
 import {
   calculatePlannerTiming,
   getElapsedLagMinutes,
   getPlannerProjectStart,
   getProjectStartInstant,
 } from './planner-timing';
+import { PLANNER_CONSTRAINT_TYPES } from './planner-values';
 
 const getTiming = memoizeByReference((project: Project) => runJobSync(calculatePlannerTiming(project)));
 

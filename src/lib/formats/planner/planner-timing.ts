@@ -14,7 +14,7 @@ import {
   getWrittenStart,
   listFileTimes,
 } from '../shared/file-timing';
-import type { PlannerConstraintType } from './planner-keywords';
+import type { PlannerConstraintType } from './planner-values';
 
 // Planner recalculates a file when it opens it, from the project start, the links and two kinds of constraint. This
 // module follows that calculation, and adds a constraint wherever it would give another date than the app shows.

@@ -6,8 +6,7 @@ import { isValidDate } from '../shared/date-validity';
 import { getIntervalsKey, listDayRuns } from '../shared/day-runs';
 import { getKey, WEEKDAY_ATTRIBUTES } from '../shared/xml/nested-tasks';
 import { getChild, getChildren, getNumber, getText, type XmlElement } from '../shared/xml/xml-element';
-import { DAY_TYPE } from './planner-keywords';
-import { parsePlannerTime } from './planner-time';
+import { DAY_TYPE, parsePlannerTime } from './planner-values';
 
 /** What a calendar passes to those derived from it. Each can give an inherited day type other hours. */
 interface DayTypes {

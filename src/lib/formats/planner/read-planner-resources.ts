@@ -4,7 +4,7 @@ import type { DraftResource } from '../shared/draft';
 import type { ReaderWarnings } from '../shared/reader-warnings';
 import { getKey } from '../shared/xml/nested-tasks';
 import { getChild, getChildren, getNumber, getText, type XmlElement } from '../shared/xml/xml-element';
-import { MATERIAL_RESOURCE } from './planner-keywords';
+import { MATERIAL_RESOURCE } from './planner-values';
 
 function hasDetails(element: XmlElement): boolean {
   const properties = getChildren(getChild(element, 'properties'), 'property');

@@ -9,14 +9,13 @@ import { isLinkFromFinish } from '../../model/records';
 import type { CustomField, StoredDate } from '../../model/types';
 import type { DraftAssignment, DraftDependency, DraftTask } from '../shared/draft';
 import { createDraftTime } from '../shared/draft-time';
-import type { ProjectReader } from '../shared/project-reader';
+import type { ProjectReader } from '../shared/format-types';
 import { createReaderWarnings } from '../shared/reader-warnings';
 import { parseDependencyType } from '../shared/terms/keywords';
 import { getKey, parseNestedDocument, type NestedTask } from '../shared/xml/nested-tasks';
 import { mapRecords } from '../shared/xml/split-records';
 import { getChild, getChildren, getNumber, getText, type XmlElement } from '../shared/xml/xml-element';
-import { CONSTRAINT_NAMES, PLANNER_CONSTRAINT_TYPES, PRICE_PROPERTY } from './planner-keywords';
-import { parsePlannerTime } from './planner-time';
+import { CONSTRAINT_NAMES, parsePlannerTime, PLANNER_CONSTRAINT_TYPES, PRICE_PROPERTY } from './planner-values';
 import { readPlannerCalendars } from './read-planner-calendars';
 import { readPlannerResources } from './read-planner-resources';
 

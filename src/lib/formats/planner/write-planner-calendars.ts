@@ -7,7 +7,7 @@ import type { Calendar, Project, TimeInterval } from '../../model/types';
 import { getIntervalsKey, getOwnDates } from '../shared/day-runs';
 import type { XmlFields } from '../shared/xml/build-xml';
 import { WEEKDAY_ATTRIBUTES } from '../shared/xml/nested-tasks';
-import { DAY_TYPE } from './planner-keywords';
+import { DAY_TYPE } from './planner-values';
 
 type DayIntervals = readonly TimeInterval[];
 

@@ -3,17 +3,22 @@ import { toMajorUnits } from '../../model/money';
 import type { Project, Resource, Task } from '../../model/types';
 import { getSchedule } from '../../schedule/calculate-schedule';
 import type { Link, ScheduledTask } from '../../schedule/types';
-import { listTaskLinks } from '../shared/file-links';
+import { listTaskLinks } from '../shared/file-values';
+import type { ProjectWriter } from '../shared/format-types';
 import { listFormatLosses } from '../shared/losses/list-losses';
-import type { ProjectWriter } from '../shared/project-writer';
 import { encodeInChunks } from '../shared/text-codec';
 import { buildRecords, buildXmlDocument, type XmlFields } from '../shared/xml/build-xml';
 import { buildNestedTasks } from '../shared/xml/nested-tasks';
 import { calculateEffort, getPlannerRate, type Effort } from './planner-effort';
-import { CONSTRAINT_NAMES, MATERIAL_RESOURCE, PRICE_PROPERTY, WORK_RESOURCE } from './planner-keywords';
 import { PLANNER_CAPABILITIES } from './planner-losses';
-import { formatPlannerTime } from './planner-time';
 import { calculatePlannerTiming, getElapsedLagMinutes, type PlannerTiming } from './planner-timing';
+import {
+  CONSTRAINT_NAMES,
+  formatPlannerTime,
+  MATERIAL_RESOURCE,
+  PRICE_PROPERTY,
+  WORK_RESOURCE,
+} from './planner-values';
 import { buildPlannerCalendars } from './write-planner-calendars';
 
 /** A property's name can hold only ASCII letters, digits and hyphens, so the field's name is its label. */

@@ -1,8 +1,8 @@
 import { mapJobs, type Job } from '../../jobs/job';
 import { memoizeByValue } from '../../memoize';
-import { findCurrency } from '../shared/currency-symbol';
+import { findCurrency } from '../../model/money';
 import type { ProjectDraft } from '../shared/draft';
-import type { ReadOptions } from '../shared/project-reader';
+import type { ReadOptions } from '../shared/format-types';
 import { decodeXml } from '../shared/xml/parse-xml';
 import { mapRecords, splitRecords, type ElementFilter } from '../shared/xml/split-records';
 import { getChild, getChildren, getText, type XmlElement } from '../shared/xml/xml-element';

@@ -1,7 +1,7 @@
 import type { Job } from '../../jobs/job';
-import { findCurrency } from '../shared/currency-symbol';
+import { findCurrency } from '../../model/money';
 import type { ProjectDraft } from '../shared/draft';
-import type { ReadOptions } from '../shared/project-reader';
+import type { ReadOptions } from '../shared/format-types';
 import { buildDraft } from './build-draft';
 import { createP6Warnings } from './p6-warnings';
 import { readXerWorkTimes } from './xer-calendar';

@@ -2,8 +2,8 @@ import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding.js';
 import { latin1toString } from '@exodus/bytes/single-byte.js';
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 
+import { concatenateBytes } from '../../collections';
 import { runJobSync, type Job } from '../../jobs/job';
-import { concatenateBytes } from './concatenate-bytes';
 import { UnreadableFileError } from './unreadable-file-error';
 
 /** The file's text is not in the encoding tried. The user can choose another. */

@@ -2,7 +2,7 @@ import { buildLogEntry } from '@test/builders/log-entry';
 import { buildSiteProject } from '@test/builders/site-project';
 
 import { runJobSync } from '../../jobs/job';
-import { readWorkbook } from './read-workbook';
+import { readWorkbook } from './read-xlsx';
 import { writeLog } from './write-log';
 
 const ENTRY = buildLogEntry({ taskId: 'Dig', reason: 'labor', note: '=1+1', taskLostDays: 3, projectLostDays: 2 });

@@ -1,7 +1,7 @@
 import { Zip, ZipDeflate } from 'fflate';
 
+import { concatenateBytes } from '../../collections';
 import type { Job } from '../../jobs/job';
-import { concatenateBytes } from '../shared/concatenate-bytes';
 import { encodeInChunks } from '../shared/text-codec';
 
 const CHUNK_LENGTH = 16_384;

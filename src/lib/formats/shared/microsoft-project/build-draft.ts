@@ -1,6 +1,6 @@
 import type { Job } from '../../../jobs/job';
+import { findCurrency } from '../../../model/money';
 import type { CustomField } from '../../../model/types';
-import { findCurrency } from '../currency-symbol';
 import type { DraftBaseline, DraftTask, ProjectDraft } from '../draft';
 import { createWarningCollector } from '../warning-collector';
 import { buildCalendars } from './build-calendars';

@@ -1,7 +1,7 @@
 import type { Job } from '../../../jobs/job';
 import { countIntervalMinutes } from '../../../model/calendars';
 import type { CalendarException, CalendarRules, Project, TimeInterval } from '../../../model/types';
-import { assignDistinctNames } from '../distinct-names';
+import { assignDistinctNames } from '../file-ids';
 import { buildOutputTable, roundCellNumber, toDateCell, type OutputColumn, type OutputTable } from './output-table';
 import { formatIntervals, WEEKDAY_LABELS, WEEKDAYS_FROM_MONDAY } from './working-time-text';
 

@@ -5,7 +5,7 @@ import { sumSubtrees } from '../../../model/outline';
 import { getActiveBaseline } from '../../../model/records';
 import type { Assignment, Project, Resource } from '../../../model/types';
 import type { ScheduledTask } from '../../../schedule/types';
-import { formatDecimal } from '../format-decimal';
+import { formatFileDecimal } from '../file-values';
 import {
   DATE_WIDTH,
   formatPercent,
@@ -80,7 +80,7 @@ export function listResourceColumns(project: Project, isOnlyTable: boolean): Tas
       getCell: (node) =>
         formatAssignments(
           node,
-          (_, { workHours }) => (workHours === null ? undefined : formatDecimal(workHours)),
+          (_, { workHours }) => (workHours === null ? undefined : formatFileDecimal(workHours)),
           true,
         ),
     },

@@ -6,9 +6,8 @@ import type { DateRange, Project, SpanKind, Task, TaskType } from '../../../mode
 import { getSchedule } from '../../../schedule/calculate-schedule';
 import type { ScheduledTask } from '../../../schedule/types';
 import { CONSTRAINT_LABELS } from '../../../text/labels';
-import { listTaskLinks } from '../file-links';
-import { formatDecimal } from '../format-decimal';
-import { formatPredecessor } from '../terms/format-predecessor';
+import { formatFileDecimal, listTaskLinks } from '../file-values';
+import { formatPredecessor } from '../terms/predecessor-text';
 import { getCalendarNames } from './build-calendar-table';
 import { listBaselineColumns, listCostColumns, listResourceColumns } from './build-cost-columns';
 import { listCustomHeaders } from './custom-columns';
@@ -46,7 +45,7 @@ function getTypeLabel({ type, spanKind, isStartMilestone }: Task): string {
 }
 
 function toDurationCell(days: number, { isElapsed }: Task): OutputCell {
-  return isElapsed && days > 0 ? `${formatDecimal(days)} edays` : roundCellNumber(days);
+  return isElapsed && days > 0 ? `${formatFileDecimal(days)} edays` : roundCellNumber(days);
 }
 
 function listScheduleColumns(project: Project): TaskColumn[] {

@@ -1,10 +1,10 @@
 import { MAX_DAY, MIN_DAY, toIsoDate, type EpochDay } from '../../../calendar/epoch-day';
+import { MINUTES_PER_DAY } from '../../../model/calendars';
 import { getMinorDigits } from '../../../model/money';
 import { parseTimeSpan, type DurationStyle, type TimeSpan } from '../../../text/parse-duration';
 import { parseNumber } from '../../../text/parse-number';
-import { MINUTES_PER_DAY } from '../../../model/calendars';
 import type { DraftResource } from '../draft';
-import { formatDecimal } from '../format-decimal';
+import { formatFileDecimal } from '../file-values';
 import { parseBoolean } from '../terms/keywords';
 import { parseDate, type DateFieldOrder, type ParsedDate } from '../terms/parse-date';
 import type { Cell } from './sheet';
@@ -47,7 +47,7 @@ function convertFraction(text: string): string | null {
   if (match === null) return null;
   const [, whole = 0, numerator, denominator, unit] = match;
   return Number(numerator) < Number(denominator)
-    ? formatDecimal(Number(whole) + Number(numerator) / Number(denominator)) + unit
+    ? formatFileDecimal(Number(whole) + Number(numerator) / Number(denominator)) + unit
     : null;
 }
 
@@ -63,7 +63,7 @@ export function parseDurationCell(cell: Cell, style: DurationStyle): TimeSpan | 
   const span =
     amount === null
       ? parseTimeSpan(String(cell), style)
-      : parseTimeSpan(formatDecimal(amount), { ...style, decimalSeparator: '.' });
+      : parseTimeSpan(formatFileDecimal(amount), { ...style, decimalSeparator: '.' });
   return span !== null && span.unit !== 'percent' && span.value >= 0 ? span : null;
 }
 

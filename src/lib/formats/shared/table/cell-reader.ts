@@ -1,7 +1,7 @@
-import { isEmptyValue } from '../terms/keywords';
-import type { DraftReadOptions } from '../project-reader';
-import type { ParsedDate } from '../terms/parse-date';
 import { normalizeCharacters } from '../../../text/term-index';
+import type { DraftReadOptions } from '../format-types';
+import { isEmptyValue } from '../terms/keywords';
+import type { ParsedDate } from '../terms/parse-date';
 import { parseDateCell, type CellStyle } from './cell-parsers';
 import { getCell, getCellText, getColumnLetters, type Cell, type Row, type Table } from './sheet';
 import { GUESS_WARNING_CODES, type TableGuess } from './table-guesses';

@@ -1,6 +1,6 @@
+import { findCurrency } from '../../../model/money';
 import type { DecimalSeparator } from '../../../text/parse-number';
 import { normalizeCharacters } from '../../../text/term-index';
-import { findCurrency } from '../currency-symbol';
 import { getCell, getHeader, type Table } from './sheet';
 import type { TableField } from './table-fields';
 

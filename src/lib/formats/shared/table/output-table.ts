@@ -3,7 +3,7 @@ import { isMidnight, toStartInstant } from '../../../calendar/instant';
 import { mapInBatches, type Job } from '../../../jobs/job';
 import { toMajorUnits } from '../../../model/money';
 import type { StoredDate } from '../../../model/types';
-import { formatDecimal } from '../format-decimal';
+import { formatFileDecimal } from '../file-values';
 
 /** A date's value is an epoch day, a time's an instant, a percentage's a fraction, and money's whole currency units. */
 export type OutputCell = string | number | { kind: 'date' | 'time' | 'percent' | 'money'; value: number } | null;
@@ -31,7 +31,7 @@ export const DATE_WIDTH = 18;
 
 /** Six decimals keep every duration exact to the minute. */
 export function roundCellNumber(value: number): number {
-  return Number.isInteger(value) ? value : Number(formatDecimal(value));
+  return Number.isInteger(value) ? value : Number(formatFileDecimal(value));
 }
 
 export function toDateCell(date: StoredDate | EpochDay | null | undefined): OutputCell {
@@ -55,7 +55,7 @@ export function toMoneyCell(minorUnits: number | null | undefined, currency: str
 }
 
 export function formatPercent(fraction: number): string {
-  return `${formatDecimal(fraction * 100)}%`;
+  return `${formatFileDecimal(fraction * 100)}%`;
 }
 
 export function* buildOutputTable<Item>(

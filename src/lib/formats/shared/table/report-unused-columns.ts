@@ -1,7 +1,7 @@
 import type { DraftDependency } from '../draft';
 import { isEmptyValue } from '../terms/keywords';
 import { splitDate } from '../terms/parse-date';
-import { isNumericReference } from '../terms/parse-predecessors';
+import { isNumericReference } from '../terms/predecessor-text';
 import { splitDateRange } from '../terms/split-date-range';
 import { taskHeaderMatcher } from './header-matchers';
 import { CUSTOM_PREFIX } from './match-headers';

@@ -1,5 +1,5 @@
 import { toEpochDay } from '../../../calendar/epoch-day';
-import { isNumericReference, type ParsedPredecessor } from '../terms/parse-predecessors';
+import { isNumericReference, type ParsedPredecessor } from '../terms/predecessor-text';
 import { recordGuess, type ReadContext } from './cell-reader';
 import type { RowDates } from './read-row-dates';
 import type { LinkNumbering } from './table-guesses';

@@ -1,5 +1,5 @@
+import { concatenateBytes } from '../../../collections';
 import type { Job } from '../../../jobs/job';
-import { concatenateBytes } from '../concatenate-bytes';
 import { encodeUtf8 } from '../text-codec';
 import { buildElement, DECLARATION, type XmlFields } from './build-xml';
 

@@ -1,4 +1,4 @@
-import { getDefaultPaper } from './default-paper';
+import { getDefaultPaper } from './print-layout';
 
 test.each([
   ['en-US', 'Letter'],

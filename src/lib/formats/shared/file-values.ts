@@ -3,6 +3,7 @@ import { memoizeByReference } from '../../memoize';
 import { getTaskAssignments } from '../../model/assignment-index';
 import { sumSubtrees } from '../../model/outline';
 import type { Project, Task } from '../../model/types';
+import type { Link, Schedule } from '../../schedule/types';
 
 // In a format that has no inactive tasks, every task costs what it would if it were active.
 
@@ -16,3 +17,20 @@ export const getFileCosts = memoizeByReference((project: Project): number[] => {
   const ownCosts = project.tasks.map((task) => getOwnFileCost(project, task));
   return sumSubtrees(project.tasks, ownCosts);
 });
+
+/** Returns the links at one `end` of each task, by task index, including those ignored to break a cycle. */
+export function listTaskLinks({ graph }: Schedule, end: 'predecessor' | 'successor'): (readonly Link[])[] {
+  const links = [...(end === 'successor' ? graph.incomingLinks : graph.outgoingLinks)];
+  for (const { ignoredLink } of graph.cycles) {
+    const index = end === 'successor' ? ignoredLink.successorIndex : ignoredLink.predecessorIndex;
+    links[index] = [...links[index], ignoredLink];
+  }
+  return links;
+}
+
+const PRECISION = 1e6;
+
+/** Returns `value` with a decimal point and at most six decimals, which hides binary noise and avoids an exponent. */
+export function formatFileDecimal(value: number): string {
+  return String(Math.round(value * PRECISION) / PRECISION);
+}

@@ -1,4 +1,4 @@
-import { parsePredecessors } from './parse-predecessors';
+import { parsePredecessors } from './predecessor-text';
 
 const STYLE = { hoursPerDay: 8, daysPerWeek: 5 };
 

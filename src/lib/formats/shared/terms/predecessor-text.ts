@@ -1,7 +1,9 @@
 import type { DependencyType } from '../../../model/types';
+import type { Link } from '../../../schedule/types';
 import { parseTimeSpan, type DurationStyle } from '../../../text/parse-duration';
 import { normalizeMinusSigns } from '../../../text/parse-number';
 import type { DraftLag } from '../draft';
+import { formatFileDecimal } from '../file-values';
 import { parseDependencyType } from './keywords';
 
 export interface ParsedPredecessor {
@@ -99,4 +101,11 @@ export function parsePredecessors(
     }
   }
   return list;
+}
+
+/** Returns "4", "4SS", "4FS+2d" or "4FS+2ed". A task's ID is its position in the outline, from 1. */
+export function formatPredecessor({ predecessorIndex, dependency: { type, lagDays, isElapsed } }: Link): string {
+  const id = predecessorIndex + 1;
+  if (lagDays === 0) return type === 'FS' ? String(id) : `${id}${type}`;
+  return `${id}${type}${lagDays > 0 ? '+' : ''}${formatFileDecimal(lagDays)}${isElapsed ? 'ed' : 'd'}`;
 }

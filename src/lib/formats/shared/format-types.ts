@@ -1,6 +1,6 @@
 import type { Job } from '../../jobs/job';
-import type { Calendar, IsoDate } from '../../model/types';
-import type { ProjectDraft } from './draft';
+import type { Calendar, IsoDate, Project } from '../../model/types';
+import type { FileWarning, ProjectDraft } from './draft';
 import type { ColumnMapping } from './table/table-fields';
 import type { TableGuesses } from './table/table-guesses';
 
@@ -29,3 +29,9 @@ export interface DraftReadOptions extends ReadOptions {
 
 /** Any reader, as the import calls it. */
 export type DraftReader = (bytes: Uint8Array, options: DraftReadOptions) => Job<ProjectDraft>;
+
+export interface ProjectWriter {
+  /** Returns what the format cannot hold of this project; an empty list means that it round-trips without loss. */
+  listLosses(project: Project): FileWarning[];
+  write(project: Project): Job<Uint8Array>;
+}
