@@ -2,9 +2,9 @@ import { useState, type ReactNode } from 'react';
 
 import type { FieldErrors } from '@/lib/edits/edit-error';
 import { createDayIntervals, WEEKDAYS } from '@/lib/model/calendars';
-import { formatShifts } from '@/lib/settings/shifts-text';
 import { COMMON_TEXT_FIELD, getWeekdayField, WORKING_DAYS_FIELD, type WeekForm } from '@/lib/settings/week-form';
 import { getSampleDay, listWeekdays } from '@/lib/settings/working-week';
+import { formatShifts } from '@/lib/text/labels';
 import { useDisplayFormat, useSettings } from '@/state/hooks';
 
 import { SwitchRow } from '../common/SwitchRow';

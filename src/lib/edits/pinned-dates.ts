@@ -1,6 +1,7 @@
 import { toMinutes } from '../calendar/durations';
-import { hasTime, toEpochDay, toIsoDate } from '../calendar/epoch-day';
-import { getFinishDay, toFinishInstant, toStartInstant, toStoredDate } from '../calendar/instant';
+import { toIsoDate } from '../calendar/epoch-day';
+import { getFinishDay, toFinishInstant, toStoredDate } from '../calendar/instant';
+import { resolveStartInstant } from '../calendar/stored-dates';
 import type { WorkingOffset } from '../calendar/working-time';
 import { getTaskIndex } from '../model/outline';
 import type { DateRange, IsoDate, Project, StoredDate, Task } from '../model/types';
@@ -14,7 +15,7 @@ function getWorkTiming(project: Project, task: Task): Timing {
 }
 
 function toStartOffset({ axis, workingTime }: Timing, start: StoredDate): WorkingOffset {
-  return axis.toOffset(hasTime(start) ? toStartInstant(start) : workingTime.getDayStartInstant(toEpochDay(start)));
+  return axis.toOffset(resolveStartInstant(workingTime, start));
 }
 
 /** The finish has a time only when it is not the end of that day's work. */

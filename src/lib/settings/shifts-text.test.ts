@@ -1,4 +1,5 @@
-import { formatShifts, parseDayText } from './shifts-text';
+import { formatShifts } from '../text/labels';
+import { parseDayText } from './shifts-text';
 
 test.each([
   ['', '08:00–12:00, 13:00–17:00'],

@@ -1,7 +1,7 @@
-import { formatMinuteOfDay } from '../calendar/instant';
 import { countIntervalMinutes, createDayIntervals, MINUTES_PER_DAY } from '../model/calendars';
 import { LIMITS } from '../model/limits';
 import type { TimeInterval } from '../model/types';
+import { formatShifts } from '../text/labels';
 import type { DecimalSeparator } from '../text/parse-number';
 import { formatWorkingHours, parseWorkingHours } from './working-week';
 
@@ -17,10 +17,6 @@ export function isSameIntervals(first: readonly TimeInterval[], second: readonly
     first.length === second.length &&
     first.every(({ start, end }, index) => start === second[index].start && end === second[index].end)
   );
-}
-
-export function formatShifts(intervals: readonly TimeInterval[]): string {
-  return intervals.map(({ start, end }) => `${formatMinuteOfDay(start)}–${formatMinuteOfDay(end)}`).join(', ');
 }
 
 /** Returns nothing for a standard day, its hours when only its length differs, and otherwise its shifts. */

@@ -1,6 +1,6 @@
 import { formatMinuteOfDay } from '../calendar/instant';
 import { END_OF_DAY, START_OF_DAY } from '../model/calendars';
-import type { ConstraintType, DependencyType } from '../model/types';
+import type { ConstraintType, DependencyType, TimeInterval } from '../model/types';
 
 export const CONSTRAINT_LABELS: Record<ConstraintType, string> = {
   ASAP: 'As soon as possible',
@@ -24,4 +24,9 @@ export const DEPENDENCY_LABELS: Record<DependencyType, string> = {
 export function describeStatusTime(statusTime: number): string {
   if (statusTime === START_OF_DAY) return 'start of day';
   return statusTime === END_OF_DAY ? 'end of day' : formatMinuteOfDay(statusTime);
+}
+
+/** Returns "08:00–12:00, 13:00–17:00". */
+export function formatShifts(intervals: readonly TimeInterval[]): string {
+  return intervals.map(({ start, end }) => `${formatMinuteOfDay(start)}–${formatMinuteOfDay(end)}`).join(', ');
 }

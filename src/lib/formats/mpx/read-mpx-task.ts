@@ -1,6 +1,6 @@
 import { toDays, toMinutes } from '../../calendar/durations';
-import { hasTime, MAX_DAY, toEpochDay } from '../../calendar/epoch-day';
-import { toStartInstant } from '../../calendar/instant';
+import { MAX_DAY } from '../../calendar/epoch-day';
+import { resolveStartInstant } from '../../calendar/stored-dates';
 import type { RemainingWork, StoredDate } from '../../model/types';
 import type { TimeSpan } from '../../text/parse-duration';
 import type { DraftBaselineEntry, DraftTask } from '../shared/draft';
@@ -30,7 +30,7 @@ function toDelayDays(
 ): number | undefined {
   if (delay?.unit !== 'elapsed-days' || start === undefined || Math.abs(delay.value) > MAX_DAY) return getDays(delay);
   const { workingTime, style } = context;
-  const instant = hasTime(start) ? toStartInstant(start) : workingTime.getDayStartInstant(toEpochDay(start));
+  const instant = resolveStartInstant(workingTime, start);
   return toDays(style, workingTime.countMinutes(instant - toMinutes(style, delay.value, true), instant));
 }
 

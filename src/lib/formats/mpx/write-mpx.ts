@@ -1,7 +1,8 @@
 import Papa from 'papaparse';
 
-import { hasTime, toEpochDay } from '../../calendar/epoch-day';
-import { getMidnight, toStartInstant } from '../../calendar/instant';
+import { toEpochDay } from '../../calendar/epoch-day';
+import { getMidnight } from '../../calendar/instant';
+import { resolveStartInstant } from '../../calendar/stored-dates';
 import { concatenateBytes } from '../../collections';
 import { mapInBatches, type Job } from '../../jobs/job';
 import { END_OF_DAY } from '../../model/calendars';
@@ -82,7 +83,7 @@ function buildProjectRow(project: Project): MpxRow {
     undefined,
     undefined,
     getCalendarNames(project.calendars).get(calendarId),
-    formatDateTime(hasTime(start) ? toStartInstant(start) : workingTime.getDayStartInstant(toEpochDay(start))),
+    formatDateTime(resolveStartInstant(workingTime, start)),
     formatDateTime(finishInstant),
     SCHEDULE_FROM_START,
     statusDate === null

@@ -4,6 +4,7 @@ import { formatMinuteOfDay } from '../../calendar/instant';
 import { getCalendarTime } from '../../calendar/project-calendars';
 import { countIntervalMinutes, createDayIntervals } from '../../model/calendars';
 import type { Calendar, Project, TimeInterval } from '../../model/types';
+import { formatShifts } from '../../text/labels';
 import { getIntervalsKey, getOwnDates } from '../shared/day-runs';
 import type { XmlFields } from '../shared/xml/build-xml';
 import { WEEKDAY_ATTRIBUTES } from '../shared/xml/nested-tasks';
@@ -24,10 +25,6 @@ function getWorkingDayIntervals(project: Project): DayIntervals {
   const { week } = getCalendarTime(project).pattern;
   const fullDay = week.find((intervals) => countIntervalMinutes(intervals) === getMinutesPerDay(project));
   return fullDay ?? createDayIntervals(project.hoursPerDay);
-}
-
-function describeIntervals(intervals: DayIntervals): string {
-  return intervals.map(({ start, end }) => `${formatMinuteOfDay(start)}–${formatMinuteOfDay(end)}`).join(', ');
 }
 
 function buildOverriddenDayType(id: number, intervals: DayIntervals): XmlFields {
@@ -63,7 +60,7 @@ export function buildPlannerCalendars(project: Project): PlannerCalendars {
     const usedTypes = new Map<number, DayIntervals>([[DAY_TYPE.working, workingDay]]);
     function getDayType(intervals: DayIntervals): number {
       const key = getIntervalsKey(intervals);
-      if (!typesByKey.has(key)) typesByKey.set(key, dayTypeNames.push(describeIntervals(intervals)) - 1);
+      if (!typesByKey.has(key)) typesByKey.set(key, dayTypeNames.push(formatShifts(intervals)) - 1);
       if (intervals.length > 0) usedTypes.set(typesByKey.get(key)!, intervals);
       return typesByKey.get(key)!;
     }

@@ -5,9 +5,7 @@ import { sumSubtrees } from '../../model/outline';
 import type { Project, Task } from '../../model/types';
 import type { Link, Schedule } from '../../schedule/types';
 
-// In a format that has no inactive tasks, every task costs what it would if it were active.
-
-/** Returns the price of `task` and the cost of its assignments. */
+/** Returns the price of `task` and the cost of its assignments, as if active: these formats have no inactive tasks. */
 export function getOwnFileCost(project: Project, { id, fixedCost }: Task): number {
   return getTaskAssignments(project, id).reduce((cost, item) => cost + getAssignmentCost(project, item), fixedCost);
 }
@@ -30,7 +28,7 @@ export function listTaskLinks({ graph }: Schedule, end: 'predecessor' | 'success
 
 const PRECISION = 1e6;
 
-/** Returns `value` with a decimal point and at most six decimals, which hides binary noise and avoids an exponent. */
+/** Returns `value` with a decimal point and at most six decimals, without floating-point error or an exponent. */
 export function formatFileDecimal(value: number): string {
   return String(Math.round(value * PRECISION) / PRECISION);
 }
