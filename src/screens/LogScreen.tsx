@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/common/Button';
@@ -7,6 +6,7 @@ import { Header } from '@/components/common/Header';
 import { IconButton } from '@/components/common/IconButton';
 import { Screen } from '@/components/common/Screen';
 import { SectionHeader } from '@/components/common/SectionHeader';
+import { VirtualList } from '@/components/common/VirtualList';
 import { useShareExport } from '@/components/export/use-share-export';
 import { LogEntryRow } from '@/components/log/LogEntryRow';
 import { ReasonTotals } from '@/components/log/ReasonTotals';
@@ -48,7 +48,7 @@ export function LogScreen(): ReactNode {
           message="When an update delays a task, its reason and the days lost are kept here. You can add your own notes too."
         />
       ) : (
-        <FlashList
+        <VirtualList
           data={sortLog(log)}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => <LogEntryRow entry={item} />}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,6 +8,7 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { FieldError } from '@/components/common/FieldError';
 import { Header } from '@/components/common/Header';
 import { Screen } from '@/components/common/Screen';
+import { VirtualList } from '@/components/common/VirtualList';
 import { ImpactPreview } from '@/components/impact/ImpactPreview';
 import { UpdateDateChip } from '@/components/update/UpdateDateChip';
 import { UpdateRow } from '@/components/update/UpdateRow';
@@ -76,7 +76,7 @@ export function UpdateScreen(): ReactNode {
           message="No unfinished work is planned before this date. Saving moves the status date."
         />
       ) : (
-        <FlashList
+        <VirtualList
           data={nodes}
           keyExtractor={({ task }) => task.id}
           renderItem={({ item }) => (

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -19,6 +18,7 @@ import { spacing } from '@/theme';
 
 import { ListRow } from '../common/ListRow';
 import { SectionHeader } from '../common/SectionHeader';
+import { VirtualList } from '../common/VirtualList';
 import { useShowProjectTab } from '../navigation/routes';
 import { BaselineRows } from './BaselineRows';
 import { FigureHeader, FigureRow } from './FigureTable';
@@ -155,7 +155,7 @@ export function BaselineReport({ baseline, report }: BaselineReportProps): React
 
   return (
     <>
-      <FlashList
+      <VirtualList
         data={items}
         stickyHeaderIndices={STICKY_INDEXES}
         getItemType={({ kind }) => kind}

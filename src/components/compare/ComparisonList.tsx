@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -16,6 +15,7 @@ import { Chip } from '../common/Chip';
 import { ListRow } from '../common/ListRow';
 import { PageTitle } from '../common/PageTitle';
 import { SectionHeader } from '../common/SectionHeader';
+import { VirtualList } from '../common/VirtualList';
 import { ChangeRow } from './ChangeRow';
 import { FinishCard } from './FinishCard';
 
@@ -79,7 +79,7 @@ export function ComparisonList({
   }
 
   return (
-    <FlashList
+    <VirtualList
       data={items}
       keyExtractor={({ section, rowIndex }) => `${section.title} ${rowIndex}`}
       getItemType={({ rowIndex }) => (rowIndex === null ? 'header' : 'row')}

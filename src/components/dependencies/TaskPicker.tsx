@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useDeferredValue, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -19,6 +18,7 @@ import { EmptyState } from '../common/EmptyState';
 import type { IconName } from '../common/Icon';
 import { ListRow } from '../common/ListRow';
 import { SearchField } from '../common/SearchField';
+import { VirtualList } from '../common/VirtualList';
 import { goBack } from '../navigation/routes';
 import { formatTaskTitle, getOppositeEnd, LINK_END_FIELDS, type LinkEnd } from './link-text';
 
@@ -99,7 +99,7 @@ export function TaskPicker({ end, fixedTaskId, dependencyId, onPick }: TaskPicke
           message="Try another word, or a number such as 2.3."
         />
       ) : (
-        <FlashList
+        <VirtualList
           // A new search starts at the top of its results.
           key={searchText}
           data={nodes}

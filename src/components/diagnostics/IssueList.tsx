@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -9,6 +8,7 @@ import { spacing } from '@/theme';
 
 import { EmptyState } from '../common/EmptyState';
 import { SectionHeader } from '../common/SectionHeader';
+import { VirtualList } from '../common/VirtualList';
 import type { CellAddress } from '../load/grid-layout';
 import { LoadCellSheet } from '../load/LoadCellSheet';
 import { openProjectScreen } from '../navigation/routes';
@@ -55,7 +55,7 @@ export function IssueList({ diagnostics }: { diagnostics: Diagnostic[] }): React
           message="There are no loops, date conflicts, overloads or unlinked tasks, and no actual dates in the future."
         />
       ) : (
-        <FlashList
+        <VirtualList
           data={items}
           getItemType={({ code }) => code}
           renderItem={renderItem}

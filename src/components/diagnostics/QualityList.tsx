@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,6 +14,7 @@ import { EmptyState } from '../common/EmptyState';
 import { ListRow } from '../common/ListRow';
 import { SectionHeader } from '../common/SectionHeader';
 import { createThemedStyles } from '../common/theme-context';
+import { VirtualList } from '../common/VirtualList';
 import { openProjectScreen } from '../navigation/routes';
 import { QualityCheckRow } from './QualityCheckRow';
 
@@ -88,7 +88,7 @@ export function QualityList({ results }: { results: QualityResult[] }): ReactNod
     );
   }
   return (
-    <FlashList
+    <VirtualList
       data={items}
       keyExtractor={({ key }) => key}
       getItemType={({ kind }) => kind}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -16,6 +15,7 @@ import { ListRow } from '../common/ListRow';
 import { Notice } from '../common/Notice';
 import { PagedRows } from '../common/PagedRows';
 import { SectionHeader } from '../common/SectionHeader';
+import { VirtualList } from '../common/VirtualList';
 import { describeOverload, getOverloadKey } from '../load/load-text';
 import { openProjectScreen } from '../navigation/routes';
 import { LevelingSummary } from './LevelingSummary';
@@ -83,7 +83,7 @@ export function LevelingResultList({ result, options }: LevelingResultListProps)
     </>
   );
   return (
-    <FlashList
+    <VirtualList
       data={moves}
       renderItem={renderMove}
       keyExtractor={({ after }) => after.task.id}

@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useEffectEvent, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -13,6 +13,7 @@ import { spacing } from '@/theme';
 
 import { ListRow } from '../common/ListRow';
 import { useDayPan } from '../common/use-day-pan';
+import { VirtualList } from '../common/VirtualList';
 import { openProjectScreen } from '../navigation/routes';
 import { hasLoadInRange } from './cell-load';
 import type { ColumnScale } from './column-scale';
@@ -112,7 +113,7 @@ export function LoadGrid(props: LoadGridProps): ReactNode {
     <GestureDetector gesture={pan} touchAction="pan-y">
       <View collapsable={false} style={[styles.grid, { width }]}>
         <LoadDateHeader loadColumns={loadColumns} trackWidth={trackWidth} referenceDay={referenceDay} />
-        <FlashList
+        <VirtualList
           ref={listRef}
           data={loads}
           renderItem={renderRow}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 
@@ -13,6 +12,7 @@ import { Button } from '../common/Button';
 import { Icon } from '../common/Icon';
 import { ListRow } from '../common/ListRow';
 import { useIsLargeText } from '../common/window-hooks';
+import { VirtualList } from '../common/VirtualList';
 import { LeveledTasksRow } from '../leveling/LeveledTasksRow';
 import { openProjectScreen } from '../navigation/routes';
 import type { CellAddress } from './grid-layout';
@@ -116,7 +116,7 @@ export function OverloadList({ isOpen, onToggle, onSelect }: OverloadListProps):
   return (
     <View style={styles.fill}>
       {!isLargeText && header}
-      <FlashList
+      <VirtualList
         ListHeaderComponent={isLargeText ? header : null}
         data={overloads}
         renderItem={renderRow}

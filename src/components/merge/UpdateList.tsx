@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,6 +10,7 @@ import { spacing } from '@/theme';
 import { Button } from '../common/Button';
 import { ListRow } from '../common/ListRow';
 import { SectionHeader } from '../common/SectionHeader';
+import { VirtualList } from '../common/VirtualList';
 
 interface Section {
   kind: 'section';
@@ -76,7 +76,7 @@ export function UpdateList(props: UpdateListProps): ReactNode {
   }
 
   return (
-    <FlashList
+    <VirtualList
       data={items}
       extraData={selectedUpdates}
       keyExtractor={({ key }) => key}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,6 +11,7 @@ import { spacing } from '@/theme';
 
 import { useHasMounted } from '../common/DeferredContent';
 import { Segments } from '../common/Segments';
+import { VirtualList } from '../common/VirtualList';
 import { buildAgendaItems } from './agenda-items';
 import { AgendaRow } from './AgendaRow';
 import { FinishHeading } from './FinishHeading';
@@ -56,7 +56,7 @@ export function AgendaList(): ReactNode {
   );
 
   return (
-    <FlashList
+    <VirtualList
       data={hasMounted ? items : []}
       keyExtractor={({ key }) => key}
       getItemType={({ kind }) => kind}

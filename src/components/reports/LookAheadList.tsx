@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,6 +8,7 @@ import type { ScheduledTask } from '@/lib/schedule/types';
 import { sizes, spacing } from '@/theme';
 
 import { AppText } from '../common/AppText';
+import { VirtualList } from '../common/VirtualList';
 import { DayCells } from './DayCells';
 import { DayHeader } from './DayHeader';
 import { LookAheadRow } from './LookAheadRow';
@@ -48,7 +48,7 @@ export function LookAheadList({ lookAhead, heading }: { lookAhead: LookAhead; he
   }
 
   return (
-    <FlashList
+    <VirtualList
       data={items}
       keyExtractor={(item) => (typeof item === 'string' ? item : `task ${item.task.id}`)}
       getItemType={(item) => (typeof item === 'string' ? item : 'task')}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useDeferredValue, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -22,6 +21,7 @@ import { Header } from '../common/Header';
 import { ListRow } from '../common/ListRow';
 import { Screen } from '../common/Screen';
 import { SearchField } from '../common/SearchField';
+import { VirtualList } from '../common/VirtualList';
 import { formatTaskTitle } from '../dependencies/link-text';
 import { usePendingProject } from '../navigation/pending-edits';
 import { useRecordEditor } from '../navigation/use-record-editor';
@@ -105,7 +105,7 @@ export function AssignTasksPage({ resourceId }: AssignTasksPageProps): ReactNode
       <View style={styles.inset}>
         <SearchField label="Search by name or number" value={typedText} onChangeText={setTypedText} />
       </View>
-      <FlashList
+      <VirtualList
         // A new search starts at the top of its results.
         key={searchText}
         data={nodes}

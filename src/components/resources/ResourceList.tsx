@@ -1,5 +1,4 @@
 import { describeResource } from '@/lib/analysis/resource-text';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -20,6 +19,7 @@ import { RESOURCE_TYPE_ICONS } from '../common/Icon';
 import { ListRow } from '../common/ListRow';
 import { SearchField } from '../common/SearchField';
 import { useIsLargeText } from '../common/window-hooks';
+import { VirtualList } from '../common/VirtualList';
 import { openNewResource, openProjectScreen } from '../navigation/routes';
 import { useResourceSearch } from './use-resource-search';
 
@@ -113,7 +113,7 @@ export function ResourceList(): ReactNode {
     </>
   );
   return (
-    <FlashList
+    <VirtualList
       data={matches}
       renderItem={renderRow}
       keyExtractor={({ id }) => id}

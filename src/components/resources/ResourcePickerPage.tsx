@@ -1,5 +1,4 @@
 import { describeResource } from '@/lib/analysis/resource-text';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -16,6 +15,7 @@ import { RESOURCE_TYPE_ICONS } from '../common/Icon';
 import { ListRow } from '../common/ListRow';
 import { Screen } from '../common/Screen';
 import { SearchField } from '../common/SearchField';
+import { VirtualList } from '../common/VirtualList';
 import { useResourceSearch } from './use-resource-search';
 
 interface ResourcePickerPageProps {
@@ -56,7 +56,7 @@ export function ResourcePickerPage({ taskId, onPick }: ResourcePickerPageProps):
         icon="add"
         onPress={() => onPick(createResource({ id: createId(), name: newName }))}
       />
-      <FlashList
+      <VirtualList
         data={matches}
         renderItem={renderRow}
         keyExtractor={({ id }) => id}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useDeferredValue, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,6 +10,7 @@ import { ListRow } from '../common/ListRow';
 import { Screen } from '../common/Screen';
 import { SearchField } from '../common/SearchField';
 import { useBackHandler } from '../common/use-back-handler';
+import { VirtualList } from '../common/VirtualList';
 
 interface TaskSearchPageProps {
   title: string;
@@ -34,7 +34,7 @@ export function TaskSearchPage({ title, tasks, header, renderTask, onBack }: Tas
       <View style={styles.search}>
         <SearchField label="Search tasks" value={typedText} onChangeText={setTypedText} />
       </View>
-      <FlashList
+      <VirtualList
         data={foundTasks}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
