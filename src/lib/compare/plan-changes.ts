@@ -1,3 +1,4 @@
+import { getWorkMinutes } from '../analysis/work';
 import { toMinutes } from '../calendar/durations';
 import { removeTime } from '../calendar/epoch-day';
 import { getCalendarTime, getResourcePattern } from '../calendar/project-calendars';
@@ -51,6 +52,7 @@ const COMPARED_TASK_FIELDS = TASK_KINDS_BY_ROLE.flatMap(([role]) => listFieldsWi
 const LINK_FIELDS = listFieldsWithRole(DEPENDENCY_FIELD_ROLES, 'difference');
 const RESOURCE_FIELDS = listFieldsWithRole(RESOURCE_FIELD_ROLES, 'difference');
 const ASSIGNMENT_FIELDS = listFieldsWithRole(ASSIGNMENT_FIELD_ROLES, 'difference');
+const AMOUNT_TOLERANCE = 1e-6;
 
 function listDifferingFields<Item>(before: Item, after: Item, fields: readonly (keyof Item)[]): (keyof Item)[] {
   const differingFields: (keyof Item)[] = [];
@@ -209,12 +211,28 @@ function listResourceChanges(before: Project, after: Project): PlanChange[] {
   );
 }
 
+/** Compares the amounts that the resource's type uses. Files round units to six decimals and work to the minute. */
+function hasEqualAmounts(after: Project, first: Assignment, second: Assignment): boolean {
+  if (listDifferingFields(first, second, ASSIGNMENT_FIELDS).length === 0) return true;
+  const isClose = (field: 'units' | 'quantity'): boolean => Math.abs(first[field] - second[field]) < AMOUNT_TOLERANCE;
+  switch (getResource(after, second.resourceId).type) {
+    case 'cost':
+      return first.costAmount === second.costAmount;
+    case 'material':
+      return isClose('quantity');
+    case 'work': {
+      const firstMinutes = getWorkMinutes(after, { ...second, workHours: first.workHours });
+      return isClose('units') && Math.abs(firstMinutes - getWorkMinutes(after, second)) <= 1;
+    }
+  }
+}
+
 function listAssignmentChanges(before: Project, after: Project): PlanChange[] {
   const pairs = listDifferingPairs<Assignment>(
     before.assignments,
     after.assignments,
     ({ taskId, resourceId }) => `${taskId} ${resourceId}`,
-    (first, second) => listDifferingFields(first, second, ASSIGNMENT_FIELDS).length === 0,
+    (first, second) => hasEqualAmounts(after, first, second),
   ).filter(([first, second]) => isInBoth(before, after, (second ?? first)!.taskId));
   return toRecordChanges(
     'assignment',

@@ -312,6 +312,50 @@ describe('applying a revision', () => {
   });
 });
 
+describe('an unchanged MSPDI export of the project', () => {
+  function prepareOwnExport(local: Project): Revision {
+    const content = runJobSync(mspdiWriter.write(local));
+    return prepareFile(local, importContent(content, { createId: createSequentialIds('file') }).outcomes.keep.project);
+  }
+
+  test.each([
+    ['a quantity that its type does not use', { quantity: 1 }],
+    ['units that the file rounds', { units: 1 / 3 }],
+    ['the work that its units give', { workHours: 40 }],
+  ])('lists no change of an assignment with %s', (_title, fields) => {
+    const local = buildProject({ tasks: { Dig: 5 }, resources: { Crew: {} }, assignments: [['Dig', 'Crew', fields]] });
+
+    expect(prepareOwnExport(local).comparison.changes).toEqual([]);
+  });
+
+  test.each([3, 4])('has no conflict on a task with %d days left from the status date', (days) => {
+    const Dig = { ...STARTED, durationDays: 5, remainingWork: { days, from: '2027-01-06T00:00' } };
+    const local = buildProject({ tasks: { Dig }, statusDate: '2027-01-06', statusTime: 0 });
+
+    expect(prepareOwnExport(local).conflicts).toEqual([]);
+  });
+
+  test('keeps a code that equals the outline number', () => {
+    const local = buildProject({ tasks: { Dig: { code: '1' } } });
+
+    expect(prepareOwnExport(local).comparison.after.tasks[0].code).toBe('1');
+  });
+});
+
+test.each([
+  ['other days left', { days: 4, from: '2027-01-06' }],
+  ['a stop', { days: 3, from: '2027-01-11' }],
+])('a file with %s conflicts with the local progress', (_title, remainingWork) => {
+  const Dig = { ...STARTED, durationDays: 5, remainingWork: { days: 3, from: '2027-01-06' } };
+
+  const { conflicts } = prepareFile(
+    buildProject({ tasks: { Dig } }),
+    buildFile({ tasks: { Dig: { ...Dig, remainingWork } } }),
+  );
+
+  expect(conflicts).toMatchObject([{ fields: { remainingWork } }]);
+});
+
 describe.each([
   ['MSPDI', mspdiWriter, true],
   ['a table with no IDs', csvWriter, false],

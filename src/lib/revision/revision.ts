@@ -1,4 +1,5 @@
 import { toDays, toMinutes } from '../calendar/durations';
+import { toStartInstant } from '../calendar/instant';
 import { compareProjects, type Comparison } from '../compare/comparison';
 import { isEquivalentValue } from '../compare/equal-values';
 import { saveBaseline } from '../edits/baseline';
@@ -13,9 +14,10 @@ import {
   STAMPED_FIELDS,
 } from '../model/change-stamps';
 import { LIMITS } from '../model/limits';
-import { findTaskIndex } from '../model/outline';
+import { findTaskIndex, getTaskIndex } from '../model/outline';
 import type { Project, Task } from '../model/types';
 import { getSchedule } from '../schedule/calculate-schedule';
+import { getAppliedCutoff } from '../schedule/reference-date';
 import { truncateText } from '../text/text-window';
 import { alignFile } from './align-file';
 import { carryCosts } from './carry-costs';
@@ -45,9 +47,24 @@ export interface Revision {
   keptTasks: Task[];
 }
 
+/** Files state the same remaining work in other ways: by the percent alone, or from the next working time. */
+function hasEqualRemainingWork(local: Project, file: Project, localTask: Task, fileTask: Task): boolean {
+  const { timing, startInstant, remainingMinutes } = getSchedule(local).tasks[getTaskIndex(local, localTask.id)];
+  const { remainingWork, durationDays, percentComplete, isElapsed } = fileTask;
+  const fileDays = remainingWork?.days ?? (durationDays * (100 - percentComplete)) / 100;
+  if (Math.abs(toMinutes(file, fileDays, isElapsed) - remainingMinutes) > 1) return false;
+  const minInstant = Math.max(startInstant, getAppliedCutoff(local));
+  const getResumeOffset = (task: Task): number =>
+    timing.workingTime.toOffset(
+      task.remainingWork === null ? minInstant : Math.max(minInstant, toStartInstant(task.remainingWork.from)),
+    );
+  return getResumeOffset(localTask) === getResumeOffset(fileTask);
+}
+
 /** The file is the default only when its progress is not lower, and the local progress came from an earlier file. */
 function findConflict(
   local: Project,
+  file: Project,
   localTask: Task,
   fileTask: Task,
   choices: RevisionChoices,
@@ -56,7 +73,8 @@ function findConflict(
   const subjects = ['progress', 'start'] as const;
   const differingFields = subjects
     .flatMap((subject) => STAMPED_FIELDS[subject])
-    .filter((field) => !isEquivalentValue(localTask[field], fileTask[field]));
+    .filter((field) => !isEquivalentValue(localTask[field], fileTask[field]))
+    .filter((field) => field !== 'remainingWork' || !hasEqualRemainingWork(local, file, localTask, fileTask));
   if (differingFields.length === 0) return null;
   const fields = Object.fromEntries(differingFields.map((field) => [field, fileTask[field]]));
   const isEntered = subjects.some((subject) => isEnteredByUser(local, getTaskStampKey(localTask.id, subject)));
@@ -97,7 +115,7 @@ export function* prepareRevision(local: Project, importedFile: Project, choices:
     const localIndex = findTaskIndex(local, fileTask.id);
     if (localIndex === undefined) return fileTask;
     const localTask = local.tasks[localIndex];
-    const conflict = findConflict(local, localTask, fileTask, choices);
+    const conflict = findConflict(local, file, localTask, fileTask, choices);
     if (conflict !== null) conflicts.push(conflict);
     const keepsProgress = hasProgress(localTask) && fileTask.type !== 'summary' && !conflict?.usesFile;
     const localValues = localFields.flatMap(({ id }) =>
@@ -106,6 +124,7 @@ export function* prepareRevision(local: Project, importedFile: Project, choices:
     return {
       ...fileTask,
       ...(keepsProgress && pickProgress(local, file, localTask, fileTask)),
+      code: fileTask.code ?? localTask.code,
       durationRange:
         fileTask.durationRange ?? (fileTask.durationDays === localTask.durationDays ? localTask.durationRange : null),
       actualFixedCost: ownCosts.get(fileTask.id) ?? fileTask.actualFixedCost,
