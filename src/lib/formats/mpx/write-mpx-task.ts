@@ -1,16 +1,11 @@
 import { getBaselineSpans } from '../../analysis/baseline-variance';
-import { getAssignmentCost } from '../../analysis/cost';
-import { getWorkMinutes } from '../../analysis/work';
 import { toDays, toMinutes } from '../../calendar/durations';
 import { hasTime, toEpochDay } from '../../calendar/epoch-day';
 import { toStartInstant } from '../../calendar/instant';
-import { getTaskAssignments } from '../../model/assignment-index';
 import { getOutline, getWbsCodes } from '../../model/outline';
-import { getActiveBaseline } from '../../model/records';
-import type { BaselineTask, ConstraintType, CustomField, Project, StoredDate, Task } from '../../model/types';
+import type { ConstraintType, Project, StoredDate, Task } from '../../model/types';
 import { getSchedule } from '../../schedule/calculate-schedule';
-import type { Link, ScheduledTask } from '../../schedule/types';
-import { assignFileIds } from '../shared/file-ids';
+import type { ScheduledTask } from '../../schedule/types';
 import {
   countSpanMinutes,
   getWrittenConstraint,
@@ -18,7 +13,6 @@ import {
   getWrittenStart,
   listFileTimes,
 } from '../shared/file-timing';
-import { formatFileDecimal, getFileCosts, listTaskLinks } from '../shared/file-values';
 import { formatPredecessor } from '../shared/terms/predecessor-text';
 import {
   formatBoolean,
@@ -26,62 +20,12 @@ import {
   formatDuration,
   formatMoney,
   formatText,
-  formatWork,
   SEPARATOR,
   type MpxRow,
 } from './format-mpx-values';
-import { CUSTOM_TEXT_FIELDS, MIN_UNIQUE_ID, RECORD, STATUS_DATE_FLAG, type TaskField } from './mpx-fields';
-
-/** The file's IDs of each work resource, by resource ID. */
-type ResourceIds = Map<string, { id: number; uniqueId: number }>;
-
-interface WriteContext {
-  project: Project;
-  /** The columns of the task table. */
-  fields: TaskField[];
-  textFields: { field: TaskField; customField: CustomField }[];
-  /** Incoming, by task index. */
-  links: (readonly Link[])[];
-  uniqueIds: number[];
-  baselinesByTaskId: Map<string, BaselineTask>;
-  resourceIds: ResourceIds;
-}
-
-type TaskValues = Partial<Record<TaskField, string | number>>;
-
-const WRITTEN_TASK_FIELDS: TaskField[] = [
-  'ID',
-  'Unique ID',
-  'Name',
-  'WBS',
-  'Outline Level',
-  'Summary',
-  'Milestone',
-  'Fixed',
-  'Duration',
-  'Start',
-  'Finish',
-  'Predecessors',
-  'Constraint Type',
-  'Constraint Date',
-  'Delay',
-  'Total Slack',
-  'Critical',
-  '% Complete',
-  'Actual Start',
-  'Actual Finish',
-  'Remaining Duration',
-  'Resume',
-  'Work',
-  'Cost',
-  'Fixed Cost',
-  'Actual Cost',
-  'Baseline Start',
-  'Baseline Finish',
-  'Baseline Duration',
-  'Baseline Cost',
-  STATUS_DATE_FLAG,
-];
+import { RECORD, STATUS_DATE_FLAG } from './mpx-fields';
+import type { TaskValues, WriteContext } from './write-context';
+import { buildAssignments } from './write-mpx-assignments';
 
 const CONSTRAINT_NAMES: Record<ConstraintType, string> = {
   ASAP: 'As Soon As Possible',
@@ -93,21 +37,6 @@ const CONSTRAINT_NAMES: Record<ConstraintType, string> = {
   MSO: 'Must Start On',
   MFO: 'Must Finish On',
 };
-
-export function createWriteContext(project: Project, resourceIds: ResourceIds): WriteContext {
-  const textFields = project.customFields
-    .slice(0, CUSTOM_TEXT_FIELDS.length)
-    .map((customField, index) => ({ field: CUSTOM_TEXT_FIELDS[index], customField }));
-  return {
-    project,
-    fields: [...WRITTEN_TASK_FIELDS, ...textFields.map(({ field }) => field)],
-    textFields,
-    links: listTaskLinks(getSchedule(project), 'successor'),
-    uniqueIds: assignFileIds(project.tasks, MIN_UNIQUE_ID),
-    baselinesByTaskId: new Map(getActiveBaseline(project)?.tasks.map((saved) => [saved.taskId, saved])),
-    resourceIds,
-  };
-}
 
 /** A `date` with no time is written at the start or the end of the working time of its day. */
 function formatStoredDate({ timing: { workingTime } }: ScheduledTask, date: StoredDate, isEnd: boolean): string {
@@ -169,7 +98,10 @@ function getRemainingWorkValues(node: ScheduledTask): TaskValues {
   };
 }
 
-function getBaselineValues({ project, baselinesByTaskId }: WriteContext, node: ScheduledTask): TaskValues {
+function getBaselineValues(
+  { project, baselinesByTaskId, baselineCosts }: WriteContext,
+  node: ScheduledTask,
+): TaskValues {
   if (node.isSummary) {
     const span = getBaselineSpans(project)[node.index];
     const { getDayStartInstant, getDayEndInstant } = node.timing.workingTime;
@@ -179,7 +111,7 @@ function getBaselineValues({ project, baselinesByTaskId }: WriteContext, node: S
       : {
           'Baseline Start': formatDateTime(getDayStartInstant(span.startDay)),
           'Baseline Finish': formatDateTime(getDayEndInstant(span.finishDay)),
-          'Baseline Cost': saved && formatMoney(sumBaselineCosts(project, baselinesByTaskId, node), project.currency),
+          'Baseline Cost': saved && formatMoney(baselineCosts[node.index], project.currency),
         };
   }
   const saved = baselinesByTaskId.get(node.task.id);
@@ -190,56 +122,6 @@ function getBaselineValues({ project, baselinesByTaskId }: WriteContext, node: S
     'Baseline Duration': formatDuration(saved.durationDays),
     'Baseline Cost': formatMoney(saved.cost, project.currency),
   };
-}
-
-function sumBaselineCosts({ tasks }: Project, entries: Map<string, BaselineTask>, { index }: ScheduledTask): number {
-  const subtree = tasks.slice(index, getOutline(tasks).subtreeEndIndexes[index]);
-  return subtree.reduce((total, { id }) => total + (entries.get(id)?.cost ?? 0), 0);
-}
-
-/** Returns the assignment records of work resources. What other resources cost becomes the task's fixed cost. */
-function buildAssignments(
-  context: WriteContext,
-  node: ScheduledTask,
-  dates: TaskValues,
-): { rows: MpxRow[]; values: TaskValues } {
-  const { project, resourceIds } = context;
-  const formatAmount = (amount: number | null) => (amount === null ? undefined : formatMoney(amount, project.currency));
-  const rows: MpxRow[] = [];
-  let workMinutes = 0;
-  let { fixedCost, actualFixedCost: totalActualCost } = node.task;
-  for (const assignment of getTaskAssignments(project, node.task.id)) {
-    const { resourceId, units, actualCost } = assignment;
-    const cost = getAssignmentCost(project, assignment);
-    if (actualCost !== null) totalActualCost = (totalActualCost ?? 0) + actualCost;
-    const ids = resourceIds.get(resourceId);
-    if (ids === undefined) {
-      fixedCost += cost;
-      continue;
-    }
-    const minutes = getWorkMinutes(project, assignment);
-    workMinutes += minutes;
-    const work = [formatWork(minutes), undefined, formatWork((minutes * node.percentComplete) / 100), undefined];
-    const costs = [formatAmount(cost), undefined, formatAmount(actualCost)];
-    rows.push([
-      RECORD.assignment,
-      ids.id,
-      formatFileDecimal(units),
-      ...work,
-      ...costs,
-      dates.Start,
-      dates.Finish,
-      undefined,
-      ids.uniqueId,
-    ]);
-  }
-  const values = {
-    Work: node.isSummary ? undefined : formatWork(workMinutes),
-    Cost: formatAmount(getFileCosts(project)[node.index]),
-    'Fixed Cost': formatAmount(fixedCost),
-    'Actual Cost': formatAmount(totalActualCost),
-  };
-  return { rows, values };
 }
 
 /** Returns the task's record, followed by those of its notes and assignments. */

@@ -25,8 +25,9 @@ import {
   type ResourceField,
 } from './mpx-fields';
 import { MPX_CAPABILITIES, selectProjectCodePage } from './mpx-losses';
+import { createWriteContext } from './write-context';
 import { buildCalendarRows, buildResourceCalendarRows, getCalendarNames } from './write-mpx-calendar';
-import { buildTaskRows, createWriteContext } from './write-mpx-task';
+import { buildTaskRows } from './write-mpx-task';
 
 const LINE_END = '\r\n';
 const WRITTEN_RESOURCE_FIELDS: ResourceField[] = [
