@@ -184,6 +184,15 @@ test('the full form’s changes are saved with the update, at its date', async (
   expect(getTask(app.getProject(), 'Walls').actualFinish).toBe('2027-01-13');
 });
 
+test('the full form previews the delay of the work that waits for its task', async () => {
+  await renderUpdate('2027-01-27');
+
+  await pressControl(/^Walls, Planned/);
+  await typeText('Days left', '1');
+
+  expect(screen.getByText(/^Project finishes 3 days later/)).toBeOnTheScreen();
+});
+
 test('an update cannot end before the status date', async () => {
   await renderProject(buildSiteProject({ statusDate: '2027-01-06' }), 'update', { today: '2027-01-11' });
 

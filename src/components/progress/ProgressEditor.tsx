@@ -1,7 +1,6 @@
 import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 
-import type { Edit, EditResult } from '@/lib/edits/try-edit';
 import type { ScheduledTask } from '@/lib/schedule/types';
 import { spacing } from '@/theme';
 
@@ -14,20 +13,19 @@ import { ActualCostFields } from './ActualCostFields';
 import { MilestoneProgressFields } from './MilestoneProgressFields';
 import { ProgressHeading } from './ProgressHeading';
 import { TaskProgressFields } from './TaskProgressFields';
-import { useProgressForm } from './use-progress-form';
+import { useProgressForm, type ProgressReceiver } from './use-progress-form';
 
 export const PROGRESS_TITLE = 'Update progress';
 
 interface ProgressEditorProps {
   /** A task or milestone. */
   node: ScheduledTask;
-  /** Receives the form's edit, in place of the open project. */
-  onSave?(edit: Edit): EditResult;
+  receiver?: ProgressReceiver;
 }
 
-export function ProgressEditor({ node, onSave }: ProgressEditorProps): ReactNode {
+export function ProgressEditor({ node, receiver }: ProgressEditorProps): ReactNode {
   const { task } = node;
-  const form = useProgressForm(task, onSave);
+  const form = useProgressForm(task, receiver);
   const saveProgress = (): void => form.saveProgress();
 
   const scrollRef = useRef<ScrollView>(null);
@@ -53,7 +51,7 @@ export function ProgressEditor({ node, onSave }: ProgressEditorProps): ReactNode
       )}
       {form.hasChanges && (
         <Button
-          label={onSave === undefined ? 'Save update' : 'Use this answer'}
+          label={receiver === undefined ? 'Save update' : 'Use this answer'}
           onPress={saveProgress}
           style={styles.button}
         />
@@ -74,7 +72,7 @@ export function ProgressEditor({ node, onSave }: ProgressEditorProps): ReactNode
           placeholder="What was done, and what is in the way"
           onChange={form.changeNotes}
         />
-        {onSave === undefined && <TaskLogSection taskId={task.id} />}
+        {receiver === undefined && <TaskLogSection taskId={task.id} />}
       </ScreenScrollView>
     </Screen>
   );

@@ -14,7 +14,7 @@ import {
 import type { ProgressDraft } from '@/lib/edits/progress-draft';
 import { formatActualCosts, saveProgressForm, type ProgressForm } from '@/lib/edits/progress-form';
 import { tryEdit, type Edit, type EditResult } from '@/lib/edits/try-edit';
-import type { StoredDate, Task } from '@/lib/model/types';
+import type { Project, StoredDate, Task } from '@/lib/model/types';
 import { getSchedule } from '@/lib/schedule/calculate-schedule';
 import { getDaysLeft } from '@/lib/schedule/days-left';
 import { useAmountNotation, useToday } from '@/state/hooks';
@@ -48,8 +48,14 @@ export interface ProgressFormState {
   saveProgress(finalChange?: ProgressChange): void;
 }
 
-/** `onSave` receives the edit, in place of the open project. */
-export function useProgressForm(task: Task, onSave?: (edit: Edit) => EditResult): ProgressFormState {
+/** Takes the form's result in place of the open project. */
+export interface ProgressReceiver {
+  /** Returns the plan that saving would give, from the project with the form's progress. */
+  previewEdit(editedProject: Project): Project;
+  saveEdit(edit: Edit): EditResult;
+}
+
+export function useProgressForm(task: Task, receiver?: ProgressReceiver): ProgressFormState {
   const project = useProject();
   const today = useToday();
   const notation = useAmountNotation();
@@ -66,6 +72,11 @@ export function useProgressForm(task: Task, onSave?: (edit: Edit) => EditResult)
     [project, previewDraft, context],
   );
   const previewProject = preview.ok ? preview.project : project;
+  const outcome = useMemo(
+    () =>
+      receiver === undefined || previewProject === project ? preview : tryEdit(previewProject, receiver.previewEdit),
+    [receiver, project, preview, previewProject],
+  );
   const previewNode = getSchedule(previewProject).tasks[context.node.index];
   const fields = resolveProgressDraft(draft, context);
   const isFinished = fields.actualFinish !== null;
@@ -81,7 +92,7 @@ export function useProgressForm(task: Task, onSave?: (edit: Edit) => EditResult)
       draft.stoppedUntil === undefined ? getStoppedUntil(fields.remainingWork, context) : draft.stoppedUntil,
     costTexts: costs.values,
     notes,
-    preview,
+    preview: outcome,
     refusal,
     fieldErrors: { ...fieldErrors, ...(preview.ok ? {} : preview.error.fieldErrors) },
     hasChanges,
@@ -100,7 +111,7 @@ export function useProgressForm(task: Task, onSave?: (edit: Edit) => EditResult)
       const isNewlyDone = task.actualFinish === null && finalDraft.isFinished === true;
       const edit: Edit = (savedProject) => saveProgressForm(savedProject, task.id, form, today, notation);
       const message = `${task.name} ${isNewlyDone ? 'is done' : 'updated'}`;
-      saveAndClose(() => onSave?.(edit) ?? applyTrackingEdit(`update ${task.name}`, edit, message));
+      saveAndClose(() => receiver?.saveEdit(edit) ?? applyTrackingEdit(`update ${task.name}`, edit, message));
     },
   };
 }

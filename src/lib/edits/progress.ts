@@ -9,6 +9,7 @@ import { getPlannedSchedule, getSchedule } from '../schedule/calculate-schedule'
 import { countTaskMinutes, getDaysLeft } from '../schedule/days-left';
 import { getCutoffInstant, getReferenceDate } from '../schedule/reference-date';
 import type { ScheduledTask } from '../schedule/types';
+import { advancePercent, getWorkedPercent, hasIdleTime } from './derived-percent';
 import { EditError } from './edit-error';
 import { addProgressEntry, type ProgressDraft, type ProgressEntry } from './progress-draft';
 import { replaceTaskFields } from './save-record';
@@ -57,14 +58,17 @@ export function getSteppedPercent(percentComplete: number, direction: -1 | 1): n
   return clamp((roundToStep(percentComplete / PERCENT_STEP) + direction) * PERCENT_STEP, 0, 100);
 }
 
-/** Returns `worked` as a whole percent of `worked + remaining`, up to 99. Both are in the same unit. */
-export function getWorkedPercent(worked: number, remaining: number): number {
-  return worked === 0 ? 0 : Math.min(99, Math.round((100 * worked) / (worked + remaining)));
+/** Returns the instant at which the saved days left of `node` applied, or null when it has no such figure. */
+function getSavedFigureInstant({ task, resumeInstant }: ScheduledTask, cutoff: Instant): Instant | null {
+  if (task.actualStart === null || task.actualFinish !== null) return null;
+  if (resumeInstant < cutoff) return resumeInstant;
+  return task.remainingWork === null ? null : Math.min(cutoff, toStartInstant(task.remainingWork.from));
 }
 
 /**
  * Returns the percent of `node` with `daysLeft` at `cutoff`: the worked share of its time, or its saved percent when that
  * is higher. When `daysLeft` exceeds the saved figure, the work that the saved percent stands for is a smaller share.
+ * After idle time, only a fall in the days left raises the percent.
  */
 export function suggestPercent(
   project: Project,
@@ -79,6 +83,10 @@ export function suggestPercent(
       : (remainingWork?.days ?? (task.durationDays * (100 - percentComplete)) / 100);
   const doneDays = (savedDaysLeft * percentComplete) / (100 - percentComplete);
   const keptPercent = daysLeft > savedDaysLeft ? getWorkedPercent(doneDays, daysLeft) : percentComplete;
+  const savedInstant = getSavedFigureInstant(node, cutoff);
+  if (savedInstant !== null && hasIdleTime(node, savedInstant, node.remainingMinutes)) {
+    return advancePercent(keptPercent, savedDaysLeft, daysLeft);
+  }
   return Math.max(keptPercent, getWorkedPercent(workedMinutes, toMinutes(project, daysLeft, task.isElapsed)));
 }
 

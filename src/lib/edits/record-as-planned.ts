@@ -7,7 +7,8 @@ import { countTaskMinutes } from '../schedule/days-left';
 import { hasTimeBasedProgress } from '../schedule/span-progress';
 import { getFinishOffset } from '../schedule/timing';
 import type { ScheduledTask } from '../schedule/types';
-import { getUnfinishedProgress, getWorkedPercent } from './progress';
+import { advancePercent, getWorkedPercent, hasIdleTime } from './derived-percent';
+import { getUnfinishedProgress } from './progress';
 
 /** Returns the work that the schedule gives `node` after `cutoff`, in a form that keeps its finish. */
 function getScheduledRemainingWork(project: Project, node: ScheduledTask, cutoff: Instant): RemainingWork {
@@ -16,6 +17,19 @@ function getScheduledRemainingWork(project: Project, node: ScheduledTask, cutoff
   const remainingWork = { days: toDays(project, minutes, task.isElapsed), from: toStoredDate(cutoff) };
   const isFinishKept = timing.assignmentTimes === null || getFinishOffset(timing, cutoff, minutes) >= finishInstant;
   return isFinishKept ? remainingWork : { ...remainingWork, minFinish: toStoredDate(finishInstant, finishDay) };
+}
+
+/** Returns the percent of `node` once the work that the schedule puts before `cutoff` is done. */
+function getScheduledPercent(node: ScheduledTask, cutoff: Instant): number {
+  const { task, startInstant, resumeInstant, finishInstant } = node;
+  const savedMinutes = countTaskMinutes(node, resumeInstant, finishInstant);
+  const remainingMinutes = countTaskMinutes(node, cutoff, finishInstant);
+  if (hasIdleTime(node, resumeInstant, savedMinutes))
+    return advancePercent(task.percentComplete, savedMinutes, remainingMinutes);
+  return Math.max(
+    task.percentComplete,
+    getWorkedPercent(countTaskMinutes(node, startInstant, cutoff), remainingMinutes),
+  );
 }
 
 export function recordTaskAsPlanned(project: Project, node: ScheduledTask, cutoff: Instant): Task {
@@ -29,14 +43,10 @@ export function recordTaskAsPlanned(project: Project, node: ScheduledTask, cutof
   }
   if (node.resumeInstant >= cutoff) return task;
 
-  const share = getWorkedPercent(
-    countTaskMinutes(node, startInstant, cutoff),
-    countTaskMinutes(node, cutoff, finishInstant),
-  );
   return {
     ...task,
     actualStart,
-    percentComplete: Math.max(task.percentComplete, share),
+    percentComplete: getScheduledPercent(node, cutoff),
     remainingWork: getScheduledRemainingWork(project, node, cutoff),
   };
 }

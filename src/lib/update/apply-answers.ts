@@ -1,5 +1,5 @@
 import { toDays } from '../calendar/durations';
-import { toIsoDate } from '../calendar/epoch-day';
+import { toEpochDay, toIsoDate } from '../calendar/epoch-day';
 import { getFinishDay, toStoredDate, type Instant } from '../calendar/instant';
 import { getWorkingDays } from '../calendar/working-days';
 import { validateRecord } from '../edits/edit-error';
@@ -89,12 +89,42 @@ function recordSpanningTasks(project: Project, updatedProject: Project, cutoff: 
   return isChanged ? { ...updatedProject, tasks } : updatedProject;
 }
 
+/** Returns the task of `node` with the actual dates of `answeredTask`, or null when none of them is after its schedule. */
+function findLateActuals({ task, startDay, finishDay }: ScheduledTask, answeredTask: Task): Task | null {
+  const { actualStart, actualFinish } = answeredTask;
+  const isLateStart = actualStart !== null && toEpochDay(actualStart) > startDay;
+  if (actualFinish === null) return isLateStart ? { ...task, actualStart } : null;
+  return isLateStart || toEpochDay(actualFinish) > finishDay ? answeredTask : null;
+}
+
+/** Returns the tasks with `answers` recorded. Work that follows a late actual date is recorded on its later dates. */
+function recordAnswers(project: Project, answers: Map<number, ResolvedAnswer>, cutoff: Instant): Task[] {
+  const nodes = getSchedule(project).tasks;
+  const tasks = project.tasks.slice();
+  const lateTasks = new Map<number, Task>();
+  for (const [index, { answer }] of answers) {
+    tasks[index] = applyAnswer(project, nodes[index], answer, cutoff);
+    const lateTask = answer.kind === 'as-planned' ? null : findLateActuals(nodes[index], tasks[index]);
+    if (lateTask !== null) lateTasks.set(index, lateTask);
+  }
+  if (lateTasks.size === 0) return tasks;
+
+  const delayedProject = { ...project, tasks: project.tasks.map((task, index) => lateTasks.get(index) ?? task) };
+  const delayedNodes = getSchedule(delayedProject).tasks;
+  for (const [index, { answer }] of answers) {
+    const node = delayedNodes[index];
+    // Days left say that the task started by the cutoff, even where its links now put it later.
+    const isDelayed = answer.kind === 'as-planned' || (answer.kind === 'days-left' && node.startInstant < cutoff);
+    if (isDelayed && !lateTasks.has(index)) tasks[index] = applyAnswer(project, node, answer, cutoff);
+  }
+  return tasks;
+}
+
 /** Records `answers`, which are by task index, and moves the status date to `date`. */
 export function applyAnswers(project: Project, answers: Map<number, ResolvedAnswer>, date: UpdateDate): Project {
   const cutoff = getDraftCutoff(date);
-  const { tasks: nodes, graph } = getSchedule(project);
-  const tasks = project.tasks.slice();
-  for (const [index, { answer }] of answers) tasks[index] = applyAnswer(project, nodes[index], answer, cutoff);
+  const { graph } = getSchedule(project);
+  const tasks = recordAnswers(project, answers, cutoff);
   const assignments = applyActualCosts(project.assignments, answers);
   const updatedProject = setStatusDate({ ...project, tasks, assignments }, date.statusDate, date.statusTime);
   return graph.spanningIndexes.length === 0 ? updatedProject : recordSpanningTasks(project, updatedProject, cutoff);

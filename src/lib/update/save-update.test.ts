@@ -91,6 +91,58 @@ test.each([
   expect(getTask(updateProject(project, '2027-01-11', answers), 'Supervise').actualFinish).toBe(expectedFinish);
 });
 
+describe('work as planned after a predecessor that was late', () => {
+  const project = buildProject({
+    tasks: { Dig: 5, Pour: 2, Cure: 5 },
+    dependencies: [
+      ['Dig', 'Pour'],
+      ['Pour', 'Cure'],
+    ],
+  });
+  const createAnswer = (fields: Partial<Task>): Answer =>
+    createFormAnswer(project, replaceTaskFields(project, 'Dig', fields), 'Dig');
+  const lateFinish = createAnswer({ percentComplete: 100, actualStart: '2027-01-04', actualFinish: '2027-01-11' });
+
+  test('is recorded on its later dates', () => {
+    expect(getDates(updateProject(project, '2027-01-18', { Dig: lateFinish }), 'Pour')).toEqual([
+      '2027-01-12',
+      '2027-01-13',
+    ]);
+  });
+
+  test('logs the days that the finish lost', () => {
+    expect(updateProject(project, '2027-01-18', { Dig: lateFinish }).log).toMatchObject([{ projectLostDays: 1 }]);
+  });
+
+  test('stays unstarted when that predecessor finished just before the cutoff', () => {
+    const updated = updateProject(project, '2027-01-18', { Dig: { kind: 'days-left', daysLeft: 0 } });
+
+    expect(getDates(updated, 'Pour')).toEqual(['2027-01-18', '2027-01-19']);
+  });
+
+  test('follows a late start through an SS link', () => {
+    const parallelProject = { ...project, dependencies: [{ ...project.dependencies[0], type: 'SS' as const }] };
+
+    const updated = updateProject(parallelProject, '2027-01-08', { Dig: createAnswer({ actualStart: '2027-01-05' }) });
+
+    expect(getDates(updated, 'Pour')).toEqual(['2027-01-05', '2027-01-06']);
+  });
+});
+
+describe('work with all of its 20 days left after four idle weeks', () => {
+  const remainingWork = { days: 20, from: '2027-02-01' };
+  const tasks = { Dig: { durationDays: 20, actualStart: '2027-01-04', remainingWork } };
+  const project = buildProject({ statusDate: '2027-02-01', tasks });
+
+  test.each([
+    [{ kind: 'as-planned' }, 25],
+    [{ kind: 'days-left', daysLeft: 18 }, 10],
+    [{ kind: 'days-left', daysLeft: 22 }, 0],
+  ] as const)('with the answer %o for the next week is %d%% complete', (answer, expectedPercent) => {
+    expect(getTask(updateProject(project, '2027-02-08', { Dig: answer }), 'Dig').percentComplete).toBe(expectedPercent);
+  });
+});
+
 test('a second update to one date replaces its history record', () => {
   const project = updateProject(buildSiteProject(), '2027-01-11');
 
