@@ -4,7 +4,7 @@ import type { Project } from '@/lib/model/types';
 import { addBaseline } from './baselined-project';
 import { buildProject, type ProjectSpec } from './build-project';
 
-export const SIX_DAY_WEEK = createDerivedRules({ week: [null, null, null, null, null, null, createDayIntervals(8)] });
+const SIX_DAY_WEEK = createDerivedRules({ week: [null, null, null, null, null, null, createDayIntervals(8)] });
 
 /**
  * Builds a baselined plan of January 2027 that costs $200 a day. Dig runs from Mon 4 to Fri 8. Walls, whose

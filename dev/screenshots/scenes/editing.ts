@@ -1,14 +1,23 @@
-import { test } from '@playwright/test';
+import { test, type Page } from '@playwright/test';
 import { buildProject } from '@test/builders/build-project';
 import { buildFiveYearProject } from '@test/builders/gantt-projects';
 
 import { getRow, tapButton } from '../../../e2e/support/gantt';
 import { openProject } from '../../../e2e/support/open-app';
 import { connectTouchScreen, getCenter } from '../../../e2e/support/touch';
-import { captureScreen } from '../capture';
+import { ANIMATION_TIMEOUT_MS, captureScreen } from '../capture';
 import { openFitOutProject } from '../fit-out-project';
 
 const LONG_NAME = 'Second fix of the mechanical, electrical and public health services on levels 3 to 7 基础施工';
+
+/** Opens More and taps a row that can be out of view. A scroll that is still running would cancel the press. */
+async function tapMenuRow(page: Page, name: string): Promise<void> {
+  await tapButton(page, 'More');
+  await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
+  await page.getByRole('button', { name }).scrollIntoViewIfNeeded();
+  await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
+  await tapButton(page, name);
+}
 
 test('task editor', async ({ page }) => {
   await openFitOutProject(page, 'task/Plasterboard');
@@ -132,14 +141,12 @@ for (const title of ['composer chips', 'composer chips @wide']) {
 
 test('repeat and move', async ({ page }) => {
   await openFitOutProject(page, 'gantt?taskId=Inspection');
-  await tapButton(page, 'More');
-  await tapButton(page, 'Repeat…');
+  await tapMenuRow(page, 'Repeat…');
   await page.getByRole('textbox', { name: 'Times' }).fill('6');
   await captureScreen(page, 'repeat');
   await tapButton(page, 'Repeat');
   await captureScreen(page, 'repeat-row');
-  await tapButton(page, 'More');
-  await tapButton(page, 'Move to…');
+  await tapMenuRow(page, 'Move to…');
   await captureScreen(page, 'move-phase');
   await tapButton(page, 'Top level');
   await captureScreen(page, 'move-position');
