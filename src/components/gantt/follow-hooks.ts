@@ -60,7 +60,7 @@ export function useFollowSelection({ rows, selection, viewport, rowScroll }: Gan
 
   const revealRow = useEffectEvent(() => {
     if (isFollowing) rowScroll.revealRow(rowIndex);
-    // Once the card or the keyboard has gone, a plan that fits the screen shows whole again.
+    // Once the card or the keyboard has closed, a plan that fits the screen shows whole again.
     else if (mode.kind === 'idle' && rows.rowList.rows.length <= rowScroll.visibleRowCount) rowScroll.revealRow(0);
   });
   useEffect(() => revealRow(), [mode, revealRequestCount, rowIndex, rowScroll.visibleHeight]);

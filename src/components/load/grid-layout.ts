@@ -4,7 +4,7 @@ export const COLUMN_WIDTH = 48;
 export const ROW_HEIGHT = 52;
 export const DATE_HEADER_HEIGHT = 44;
 
-/** One resource on one day. In the week view it stands for that day's week. */
+/** One resource on one day. In the week view it represents that day's week. */
 export interface CellAddress {
   resourceId: string;
   day: EpochDay;

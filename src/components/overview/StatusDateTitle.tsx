@@ -16,7 +16,7 @@ import { Icon } from '../common/Icon';
 import { MenuSheet, type MenuItem } from '../common/MenuSheet';
 import { useSetStatusDate } from './use-set-status-date';
 
-/** An older status date is that of an archived or imported plan, whose age says nothing. */
+/** An older status date is that of an archived or imported plan, whose age is not relevant. */
 const MAX_SHOWN_AGE_DAYS = 90;
 
 /** The reference date, which heads the lists and opens the status date menu. */
@@ -31,7 +31,7 @@ export function StatusDateTitle(): ReactNode {
   const title = formatLongDay(toEpochDay(referenceDate));
 
   const ageDays = toEpochDay(today) - toEpochDay(referenceDate);
-  // The lists below call this date "Today", so the caption says when it is not.
+  // The lists below call this date "Today", so the caption gives the difference when it is not.
   const statusText =
     ageDays > 0 && ageDays <= MAX_SHOWN_AGE_DAYS
       ? `${formatCount(ageDays, 'day')} ago`

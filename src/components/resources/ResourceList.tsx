@@ -42,7 +42,7 @@ function ResourceRow({ resource, isOverloaded }: { resource: Resource; isOverloa
       {isOverloaded && <Badge label="Overloaded" tone="red" icon="alert-circle" />}
     </View>
   );
-  // Large text leaves no room for a column beside the name.
+  // With large text no column fits beside the name.
   const isLargeText = useIsLargeText();
   const isAlerting = isLargeText && isOverloaded;
   return (

@@ -1,5 +1,5 @@
 import { summarizeMoves } from '@/lib/analysis/impact/describe-impact';
-import { describeKeptSpending } from '@/lib/analysis/impact/describe-losses';
+import { describeRetainedActualCost } from '@/lib/analysis/impact/describe-losses';
 import { getEditImpact } from '@/lib/analysis/impact/edit-impact';
 import { deleteResource } from '@/lib/edits/resources';
 import type { Project, Resource } from '@/lib/model/types';
@@ -21,7 +21,7 @@ export function getDeleteResourceConfirmation(
       assignmentCount === 0
         ? 'It is not assigned to any task'
         : `This also removes its ${formatCount(assignmentCount, 'assignment')}. The tasks stay`,
-      describeKeptSpending(impact, format),
+      describeRetainedActualCost(impact, format),
       summarizeMoves(impact),
     ]),
     confirmLabel: 'Delete',

@@ -6,7 +6,7 @@ import { describeBarState, getBarLabel } from '@/lib/gantt/row-text';
 import { findTaskIndex } from '@/lib/model/outline';
 import { getSchedule } from '@/lib/schedule/calculate-schedule';
 import { getFirstDriverStep } from '@/lib/explain/driver-chain';
-import { describeDriverStepBriefly } from '@/lib/explain/driver-sentences';
+import { formatDriverStepLabel } from '@/lib/explain/driver-sentences';
 import { describeFloat } from '@/lib/explain/float-sentences';
 import { useDisplayFormat, useToday } from '@/state/hooks';
 import { useProject } from '@/state/project-context';
@@ -61,7 +61,7 @@ export function TaskActionCard(props: TaskActionCardProps): ReactNode {
   ]
     .filter(Boolean)
     .join(' · ');
-  const driverText = describeDriverStepBriefly(project, getFirstDriverStep(node), format);
+  const driverText = formatDriverStepLabel(project, getFirstDriverStep(node), format);
   const caption = [driverText, describeFloat(project, node)].filter(Boolean).join(' · ');
 
   const outlineActions: ActionButtonProps[] = [

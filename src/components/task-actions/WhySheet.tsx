@@ -7,7 +7,7 @@ import { toDays } from '@/lib/calendar/durations';
 import { listCalendarSentences } from '@/lib/explain/calendar-sentences';
 import { getDriverChain, type DriverStep } from '@/lib/explain/driver-chain';
 import { describeDriverStep } from '@/lib/explain/driver-sentences';
-import { describeFloatMeaning } from '@/lib/explain/float-sentences';
+import { explainFloat } from '@/lib/explain/float-sentences';
 import { getFreeFloatMinutes } from '@/lib/schedule/calculate-schedule';
 import { formatLength } from '@/lib/text/format-duration';
 import { useDisplayFormat } from '@/state/hooks';
@@ -55,7 +55,7 @@ export function WhySheet({ project, taskId, chainSwitch, onSelectTask, onClose }
           ]}
         />
         <AppText variant="caption" color="textSecondary">
-          {describeFloatMeaning(project, node)}
+          {explainFloat(project, node)}
         </AppText>
       </Card>
       {chainSwitch && <SwitchRow title="Show only this chain" icon="git-commit-outline" {...chainSwitch} />}

@@ -32,10 +32,10 @@ export function createDateActions({ getProject, applyEdit, showUndoMessage, form
   function moveToDate(taskId: string, date: IsoDate): boolean {
     const savedProject = getProject();
     const { name } = getTask(savedProject, taskId);
-    let obstacle: string | null = null;
+    let blocker: string | null = null;
     const result = applyEdit(`move ${name}`, (project) => {
       const move = planTaskMove(project, taskId, date, format);
-      obstacle = move.obstacle;
+      blocker = move.blocker;
       return move.project;
     });
     // An Undo button after a move that changed nothing would revert an earlier edit.
@@ -45,7 +45,7 @@ export function createDateActions({ getProject, applyEdit, showUndoMessage, form
     const losses = describeLosses(impact, format);
     showUndoMessage(
       `Moved ${name} to ${format.formatDay(getNode(result.project, taskId).startDay)}`,
-      joinSentences([obstacle, losses && `This replaces ${losses}`, summarizeMoves(impact)]),
+      joinSentences([blocker, losses && `This replaces ${losses}`, summarizeMoves(impact)]),
       impact,
     );
     return true;

@@ -1,5 +1,5 @@
 import { summarizeMoves } from '@/lib/analysis/impact/describe-impact';
-import { describeKeptSpending, describeLosses } from '@/lib/analysis/impact/describe-losses';
+import { describeRetainedActualCost, describeLosses } from '@/lib/analysis/impact/describe-losses';
 import { getEditImpact, type EditImpact } from '@/lib/analysis/impact/edit-impact';
 import { deleteAndCloseChains } from '@/lib/edits/close-chains';
 import { deleteTasks } from '@/lib/edits/delete-tasks';
@@ -47,7 +47,7 @@ export function findIndentConfirmation(
       !isOutlineShown && `In the outline, ${parentNames} ${parents.length === 1 ? 'comes' : 'come'} just before`,
       newSummaryNames.length > 0 && `${formatNameList(newSummaryNames)} ${conversion}`,
       lossText && `This removes ${lossText}`,
-      describeKeptSpending(impact, format),
+      describeRetainedActualCost(impact, format),
       summarizeMoves(impact),
     ]),
     confirmLabel: 'Indent',
@@ -66,7 +66,7 @@ export function findNestingConfirmation(project: Project, task: Task, format: Di
     message: joinSentences([
       `${task.name} becomes a summary`,
       `This removes ${lossText}`,
-      describeKeptSpending(conversion, format),
+      describeRetainedActualCost(conversion, format),
     ]),
     confirmLabel: 'Add under it',
   };

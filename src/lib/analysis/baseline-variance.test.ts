@@ -48,7 +48,7 @@ test.each([
   expect(describeFinishVariance(varianceDays)).toBe(expectedText);
 });
 
-test('a slip across days off only is counted in calendar days', () => {
+test('a variance across only non-working days is counted in calendar days', () => {
   const calendars = { Daily: { workingDays: [0, 1, 2, 3, 4, 5, 6] } };
   const createTasks = (durationDays: number) => ({ A: { durationDays, calendarId: 'Daily' } });
 
@@ -62,7 +62,8 @@ test('a pinned summary is on its baseline when that is saved', () => {
 
   const project = buildBaselinedProject({ tasks: { S: { pinnedDates, children: { A: 1 } } } });
 
-  expect([getFinishVarianceDays(project, 0), getProjectFinishVarianceDays(project)]).toEqual([0, 0]);
+  expect(getFinishVarianceDays(project, 0)).toBe(0);
+  expect(getProjectFinishVarianceDays(project)).toBe(0);
 });
 
 test('a summary that ends with a start milestone is on its baseline when that is saved', () => {

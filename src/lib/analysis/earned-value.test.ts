@@ -81,7 +81,8 @@ describe('planned value', () => {
 
     const report = getEarnedValue(project, TODAY);
 
-    expect([report.project.pv, listSummaryValues(project, TODAY)[0].earnedValue.pv]).toEqual([1000, 500]);
+    expect(report.project.pv).toBe(1000);
+    expect(listSummaryValues(project, TODAY)[0].earnedValue.pv).toBe(500);
   });
 
   test('accrues over the hours of part-day work', () => {
@@ -154,7 +155,8 @@ describe('planned value', () => {
   test('on the curve runs from 0 to the budget', () => {
     const curve = getPlannedValueCurve(buildBaselinedProject({ tasks: { A: 250 }, ...assignFees('A') }));
 
-    expect([curve[0].plannedValue, curve.at(-1).plannedValue]).toEqual([0, 1000]);
+    expect(curve[0].plannedValue).toBe(0);
+    expect(curve.at(-1).plannedValue).toBe(1000);
   });
 });
 

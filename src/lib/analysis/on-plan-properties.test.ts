@@ -72,7 +72,7 @@ describe.each([
     expect(figures.filter(({ donePercent, plannedPercent }) => donePercent !== plannedPercent)).toEqual([]);
   });
 
-  test('has nothing late', () => {
+  test('has no late task', () => {
     expect(updates.flatMap((update) => getLatenesses(update, TODAY)).filter(Boolean)).toEqual([]);
   });
 });

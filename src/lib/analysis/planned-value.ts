@@ -157,7 +157,7 @@ export const getPlannedValueCurve = memoizeByReference((project: Project): Curve
   });
 });
 
-/** Returns whether the whole percent of `node`, which is under way, is `plannedFraction` but for its rounding. */
+/** Returns whether the whole percent of `node`, which is in progress, is `plannedFraction` but for its rounding. */
 export function isPercentAsPlanned({ task }: ScheduledTask, plannedFraction: number): boolean {
   if (task.actualStart === null || task.actualFinish !== null) return false;
   if (plannedFraction === 1) return task.remainingWork?.days === 0;

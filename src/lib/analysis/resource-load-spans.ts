@@ -79,7 +79,7 @@ const getUnionBuilder = memoizeByReference((first: DayIntervals) =>
 
 /**
  * Returns the load of `day` from `spans` on different calendars: their work over the time that any of them works, so
- * that a day shift and a night shift do not collide. It is never less than the load on one of the calendars.
+ * that a day shift and a night shift are not summed. It is never less than the load on one of the calendars.
  */
 function mergeDay(spans: readonly LoadSpan[], day: EpochDay, capacity: number): LoadSpan | null {
   let workingTime: WorkingTime | null = null;

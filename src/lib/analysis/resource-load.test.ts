@@ -45,11 +45,11 @@ test('overlapping tasks add up on the days that they share', () => {
   expect(loads).toEqual([2, 2, 1, undefined]);
 });
 
-test('a part-day task loads its share of the day', () => {
+test('a part-day task loads its fraction of the day', () => {
   expect(findSpan(buildSharedProject({ tasks: { A: 1.25 } }), '2027-01-05')?.units).toBe(0.25);
 });
 
-test('the share of a short weekday is taken from its own hours', () => {
+test('the fraction of a short weekday is taken from its own hours', () => {
   const project = buildSharedProject({ tasks: { A: 4.25 }, calendar: { weekdayHours: [{ weekday: 5, hours: 4 }] } });
 
   expect(findSpan(project, '2027-01-08')?.units).toBe(0.5);
@@ -105,7 +105,7 @@ test('a long task is one span', () => {
   expect(getResourceLoads(buildSharedProject({ tasks: { A: 3650 } }), TODAY)[0].spans).toHaveLength(1);
 });
 
-test('the contributions to a day are its tasks, largest share first', () => {
+test('the contributions to a day are its tasks, in descending order of load', () => {
   const project = buildSharedProject({ tasks: { A: 1.5, B: 3, C: 1, M: 0 } });
 
   const contributions = getLoadContributions(project, 'R', toEpochDay('2027-01-05'), TODAY);

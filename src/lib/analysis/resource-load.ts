@@ -36,7 +36,7 @@ export interface ResourceLoad {
 export interface LoadContribution {
   assignment: Assignment;
   node: ScheduledTask;
-  /** The assignment's units times the share of the day that it occupies. */
+  /** The assignment's units times the fraction of the day that it occupies. */
   units: number;
 }
 
@@ -152,7 +152,7 @@ export function countOverloadedDays(overloads: readonly Overload[]): number {
   return overloads.reduce((total, { dayCount }) => total + dayCount, 0);
 }
 
-/** Returns the overloads of the resource of `assignment`, cut to the days of its unfinished work. */
+/** Returns the overloads of the resource of `assignment`, clipped to the days of its unfinished work. */
 export function getTaskOverloads(project: Project, assignment: Assignment, today: IsoDate): Overload[] {
   const cutoffInstant = getCutoffInstant(project, today);
   const node = getSchedule(project).tasks[getTaskIndex(project, assignment.taskId)];
@@ -173,7 +173,7 @@ function getDayUnits({ startInstant, finishInstant, workingTime, units }: WorkPe
   return minutes === 0 ? 0 : (units * minutes) / workingTime.getDayMinutes(day);
 }
 
-/** Returns the tasks that load the work resource `resourceId` on `day`, largest share first. */
+/** Returns the tasks that load the work resource `resourceId` on `day`, in descending order of load. */
 export function getLoadContributions(
   project: Project,
   resourceId: string,
@@ -195,7 +195,7 @@ export function getLoadContributions(
 
 const MAX_LOAD_FRACTION_DIGITS = 4;
 
-/** Formats a load and its capacity with one decimal, or with as many as it takes to show an overload: "1.004". */
+/** Formats a load and its capacity with one decimal, or with the minimum that shows an overload: "1.004". */
 export function formatLoad(
   units: number,
   maxUnits: number,

@@ -54,7 +54,8 @@ test('the index of a working day converts back to that day', () => {
     fc.property(calendarArbitrary, dayArbitrary, (calendar, day) => {
       fc.pre(getExpectedHours(calendar, day) > 0);
       const { getIndex, getDay } = getWorkingDays(createWorkingTime(calendar));
-      expect([getDay(getIndex(day)), getIndex(day + 1)]).toEqual([day, getIndex(day) + 1]);
+      expect(getDay(getIndex(day))).toEqual(day);
+      expect(getIndex(day + 1)).toEqual(getIndex(day) + 1);
     }),
     { seed: 1, numRuns: 1000 },
   );

@@ -71,7 +71,8 @@ test.each<[ProjectSpec, string, string]>([
 ])('edit %# is described under its section', (spec, title, detail) => {
   const [section] = listComparisonSections(compareProjects(plan, buildEdited(spec)), format).changes;
 
-  expect([section.title, section.getRow(0).detail]).toEqual([title, detail]);
+  expect(section.title).toEqual(title);
+  expect(section.getRow(0).detail).toEqual(detail);
 });
 
 test('a delay of finished work stays a cause after its successor has started', () => {

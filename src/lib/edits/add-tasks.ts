@@ -89,7 +89,7 @@ function assignResources(project: Project, newTasks: readonly NewTask[], createI
 
 export function addTasks(project: Project, newTasks: readonly NewTask[], options: AddTasksOptions): Project {
   if (newTasks.length === 0) return project;
-  // Checked first, so that a huge paste is refused before each of its lines is validated.
+  // Checked first, so that an oversized paste is refused before each of its lines is validated.
   const violation = findCountViolation({ taskCount: project.tasks.length + newTasks.length });
   if (violation !== null) throw new EditError(violation);
 

@@ -96,7 +96,7 @@ test('deleting the only baseline leaves none active', () => {
   expect(project).toMatchObject({ baselines: [], activeBaselineId: null });
 });
 
-test('adding new tasks leaves the earlier entries as they were saved', () => {
+test('adding new tasks does not change the existing entries', () => {
   const project = buildBaselinedProject({ tasks: { A: 4, B: 1 } }, { tasks: { A: 2 } });
 
   expect(addNewTasksToBaseline(project).baselines[0].tasks).toMatchObject([

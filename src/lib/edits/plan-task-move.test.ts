@@ -21,7 +21,7 @@ describe('a move to before a predecessor’s finish', () => {
   });
 
   test('names the driving link', () => {
-    expect(move.obstacle).toBe('Waits for A, which ends Fri 8 Jan');
+    expect(move.blocker).toBe('Waits for A, which ends Fri 8 Jan');
   });
 });
 

@@ -177,7 +177,7 @@ describe('days left', () => {
       expect(getDates(project, 'A')).toEqual(['2027-03-01', '2027-03-10']);
     });
 
-    test('suggests the worked share as the percent', () => {
+    test('suggests the worked fraction as the percent', () => {
       expect(getTask(project, 'A').percentComplete).toBe(63);
     });
   });
@@ -207,7 +207,7 @@ describe('days left', () => {
     expect(task.percentComplete).toBe(10);
   });
 
-  test('more than before lower the percent to the worked share', () => {
+  test('a larger value lowers the percent to the worked fraction', () => {
     expect(applyChanges(STARTED, [{ kind: 'days-left', daysLeft: 18 }]).percentComplete).toBe(10);
   });
 
@@ -221,7 +221,7 @@ describe('days left', () => {
     expect(applyChanges(task, [{ kind: 'days-left', daysLeft }]).percentComplete).toBe(expectedPercent);
   });
 
-  test('a corrected figure restores the percent', () => {
+  test('a corrected value restores the percent', () => {
     const project = changeProgress(buildPlan(STARTED), 'A', { kind: 'days-left', daysLeft: 0.5 }, TODAY);
 
     expect(getTask(fillForm(project, [{ kind: 'days-left', daysLeft: 3 }]), 'A').percentComplete).toBe(40);
@@ -305,7 +305,7 @@ test.each([
   ['63%', { ...STARTED, percentComplete: 63, remainingWork: { days: 2, from: '2027-01-06' } }],
   ['an unstarted task', 5],
   ['a milestone', 0],
-])('unticking restores %s after the project is saved and parsed', (_description, task) => {
+])('unchecking restores %s after the project is saved and parsed', (_description, task) => {
   const project = buildPlan(task);
   const storedProject = parseProject(serializeProject(changeProgress(project, 'A', { kind: 'done' }, TODAY)));
 

@@ -66,9 +66,9 @@ function getSavedFigureInstant({ task, resumeInstant }: ScheduledTask, cutoff: I
 }
 
 /**
- * Returns the percent of `node` with `daysLeft` at `cutoff`: the worked share of its time, or its saved percent when that
- * is higher. When `daysLeft` exceeds the saved figure, the work that the saved percent stands for is a smaller share.
- * After idle time, only a fall in the days left raises the percent.
+ * Returns the percent of `node` with `daysLeft` at `cutoff`: the worked fraction of its time, or its saved percent when
+ * that is higher. When `daysLeft` exceeds the saved value, the work that the saved percent represents is a smaller
+ * fraction. After idle time, only a fall in the days left raises the percent.
  */
 export function suggestPercent(
   project: Project,

@@ -53,7 +53,7 @@ export function recordTaskAsPlanned(project: Project, node: ScheduledTask, cutof
 
 /**
  * Records the work that the schedule of `project` puts before `cutoff`, with its times of day: on every task, or only
- * on `taskIds`. Call it before moving the status date to `cutoff`, which would push that work later.
+ * on `taskIds`. Call it before moving the status date to `cutoff`, which would delay that work.
  */
 export function recordAsPlanned(project: Project, cutoff: Instant, taskIds?: ReadonlySet<string>): Project {
   const tasks = getSchedule(project).tasks.map((node) =>

@@ -34,7 +34,7 @@ export function countDaysUntil(project: Project, node: ScheduledTask, start: Ins
 
 /**
  * Moves the dates of a pinned task. Any other task gets a start-no-earlier-than constraint on `date` in place of its
- * own, and loses its leveling delay. Links can still hold it later; `planTaskMove` allows for that.
+ * own, and loses its leveling delay. Links can still delay it; `planTaskMove` handles that.
  */
 export function moveTaskToDate(project: Project, taskId: string, date: IsoDate): Project {
   const task = getTask(project, taskId);

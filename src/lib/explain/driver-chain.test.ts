@@ -3,7 +3,7 @@ import { buildRandomProject, FULL_MODEL_FEATURES } from '@test/builders/random-p
 
 import { createDisplayFormat } from '../text/display-format';
 import { getDriverChain } from './driver-chain';
-import { describeDriverStep, describeDriverStepBriefly } from './driver-sentences';
+import { describeDriverStep, formatDriverStepLabel } from './driver-sentences';
 
 const format = createDisplayFormat('en-GB', '2027-01-04');
 const explainTask = (project, taskId) =>
@@ -46,7 +46,7 @@ test.each([
   const [step] = getDriverChain(project, 'B');
 
   expect(describeDriverStep(project, step, format)).toBe(expectedSentence);
-  expect(describeDriverStepBriefly(project, step, format)).toBe(expectedBrief);
+  expect(formatDriverStepLabel(project, step, format)).toBe(expectedBrief);
 });
 
 test.each([

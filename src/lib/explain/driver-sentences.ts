@@ -56,7 +56,7 @@ function getLinkPhrase(project: Project, link: Link, format: DisplayFormat): str
   return `${isToFinish ? 'cannot end before' : 'waits for'} ${subject}${lag}${bypass}`;
 }
 
-function describeLinkBriefly(project: Project, link: Link): string {
+function formatLinkLabel(project: Project, link: Link): string {
   const { isFromFinish, isToFinish } = link;
   const { name } = project.tasks[link.predecessorIndex];
   const verb = isToFinish ? 'Ends' : 'Starts';
@@ -132,11 +132,11 @@ export function describeDriverStep(project: Project, step: DriverStep, format: D
 }
 
 /** Returns a few words such as "Starts after Clear partitions". */
-export function describeDriverStepBriefly(project: Project, step: DriverStep, format: DisplayFormat): string {
+export function formatDriverStepLabel(project: Project, step: DriverStep, format: DisplayFormat): string {
   const { node, isFinish, driver } = step;
   switch (driver.kind) {
     case 'link':
-      return describeLinkBriefly(project, driver);
+      return formatLinkLabel(project, driver);
     case 'child':
       return `${isFinish ? 'Ends' : 'Starts'} with ${driver.child.task.name}`;
     case 'pinned':

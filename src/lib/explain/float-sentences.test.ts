@@ -1,7 +1,7 @@
 import { buildProject } from '@test/builders/build-project';
 import { getScheduledTask } from '@test/builders/schedule-queries';
 
-import { describeFloat, describeFloatMeaning } from './float-sentences';
+import { describeFloat, explainFloat } from './float-sentences';
 
 const project = buildProject({
   tasks: {
@@ -29,7 +29,7 @@ test.each([
   const node = getScheduledTask(project, taskId);
 
   expect(describeFloat(project, node)).toBe(expectedText);
-  expect(describeFloatMeaning(project, node)).toBe(expectedMeaning);
+  expect(explainFloat(project, node)).toBe(expectedMeaning);
 });
 
 test('a long float is given in whole days', () => {

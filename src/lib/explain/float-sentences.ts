@@ -20,7 +20,7 @@ export function describeFloat(project: Project, { totalFloatMinutes }: Scheduled
 }
 
 /** Returns a sentence on the delay that the task's total and free float allow. */
-export function describeFloatMeaning(project: Project, node: ScheduledTask): string {
+export function explainFloat(project: Project, node: ScheduledTask): string {
   const { totalFloatMinutes } = node;
   const freeFloatMinutes = getFreeFloatMinutes(project)[node.index];
   if (!node.isActive) return 'An inactive task moves nothing, so it has no float.';

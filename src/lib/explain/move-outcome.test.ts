@@ -2,7 +2,7 @@ import { buildProject } from '@test/builders/build-project';
 
 import { moveTaskToDate } from '../edits/task-dates';
 import { createDisplayFormat } from '../text/display-format';
-import { findMoveObstacle } from './move-outcome';
+import { findMoveBlocker } from './move-outcome';
 
 const format = createDisplayFormat('en-GB', '2027-01-04');
 const project = buildProject({
@@ -22,6 +22,6 @@ test.each([
   ['M', '2027-01-07', 'Waits for A, which ends Fri 8 Jan'],
   ['A', '2026-12-30', 'Starts with the project, Mon 4 Jan'],
   ['S', '2027-01-12', 'C: Started Tue 5 Jan'],
-])('moving %s to %s reports the obstacle %j', (taskId, date, expected) => {
-  expect(findMoveObstacle(moveTaskToDate(project, taskId, date), taskId, format)).toBe(expected);
+])('moving %s to %s reports the blocker %j', (taskId, date, expected) => {
+  expect(findMoveBlocker(moveTaskToDate(project, taskId, date), taskId, format)).toBe(expected);
 });

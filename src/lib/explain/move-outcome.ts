@@ -10,7 +10,7 @@ import { describeDriverStep } from './driver-sentences';
  * Takes the result of `moveTaskToDate`, and returns a sentence on what keeps the task from starting on the chosen
  * date (or the next working day). Returns null when the move took full effect.
  */
-export function findMoveObstacle(movedProject: Project, taskId: string, format: DisplayFormat): string | null {
+export function findMoveBlocker(movedProject: Project, taskId: string, format: DisplayFormat): string | null {
   const movedNode = getSchedule(movedProject).tasks[getTaskIndex(movedProject, taskId)];
   const { task, timing, driver, startDay } = movedNode;
   const targetDay = toEpochDay(task.pinnedDates?.start ?? task.constraintDate!);

@@ -2,7 +2,7 @@ import { isFinishConstraint } from '../model/records';
 import type { DatedConstraint } from '../model/types';
 import type { Driver, Link, Network, ScheduledTask } from '../schedule/types';
 
-/** The date that a forecast is about: a milestone's, or with null the project finish. */
+/** The date that a forecast targets: a milestone's, or with null the project finish. */
 export type MilestoneIndex = number | null;
 
 /** Returns the task whose finish is the date of `milestoneIndex`; null when no task drives any date. */

@@ -11,7 +11,7 @@ import { createScenario } from '../schedule/scenario';
 import type { Schedule, ScheduledTask } from '../schedule/types';
 import { findFinishTask, listDrivingTasks, type MilestoneIndex } from './driving-tasks';
 
-/** Whole days taken off the work that a task has left. */
+/** Whole days subtracted from a task's remaining work. */
 export interface DurationCut {
   taskId: string;
   days: number;

@@ -148,7 +148,7 @@ describe('Suggest', () => {
     expect(toIsoDate(finishDay)).toBe('2027-01-18');
   });
 
-  test('takes one cut when one is enough', () => {
+  test('returns one cut when that reaches the target', () => {
     const project = buildProject({ tasks: { A: 4, B: 20 }, dependencies: [['A', 'B']] });
 
     expect(getSuggestedCuts(project, '2027-02-01')).toEqual([{ taskId: 'B', days: 3 }]);

@@ -153,7 +153,7 @@ test('zero ranges give the planned date of a plan with no conflict', () => {
   );
 });
 
-test('the same plan gives the same answer twice', () => {
+test('the result is deterministic', () => {
   const project = buildProject({ tasks: { A: 10, B: 9 } });
 
   expect(runSimulation({ ...project })).toEqual(runSimulation(project));

@@ -93,7 +93,7 @@ export function* simulateFinish(
     varyingTasks.map(({ taskIndex }) => taskIndex),
   );
   const plannedExtent = scenario.calculateEarlyDates();
-  // The backward pass is needed only when an ALAP task moves the date in question.
+  // The backward pass is needed only when an ALAP task moves the target date.
   const isMovedByAlap = findFinishTask(network, milestoneIndex)?.finishDay !== getFinishDay(project, milestoneIndex);
   const getRandom = createSeededRandom(SEED);
   const finishDays: EpochDay[] = [];

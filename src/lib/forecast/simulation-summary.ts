@@ -21,7 +21,7 @@ export function getQuantileDay({ finishDays }: Simulation, probability: number):
   return finishDays[Math.max(0, Math.ceil(probability * finishDays.length) - 1)];
 }
 
-/** Returns the share of the runs that finished by the end of `day`. */
+/** Returns the fraction of the runs that finished by the end of `day`. */
 export function getFinishProbability({ finishDays }: Simulation, day: EpochDay): number {
   return countAtMost(finishDays, day) / finishDays.length;
 }

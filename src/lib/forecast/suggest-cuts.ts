@@ -6,7 +6,7 @@ import type { IsoDate, Project } from '../model/types';
 import type { MilestoneIndex } from './driving-tasks';
 import { createCutTrial, getUncutDays, getMaxCutDays, type CutTrial, type DurationCut } from './duration-cuts';
 
-const MAX_CUT_SHARE = 0.3;
+const MAX_CUT_FRACTION = 0.3;
 /** Each round compares this many of the longest tasks on the driving path. */
 const CANDIDATE_COUNT = 4;
 const MAX_ROUND_COUNT = 200;
@@ -14,8 +14,8 @@ const MAX_ROUND_COUNT = 200;
 /** An elapsed duration, such as curing time, cannot be shortened. */
 function getSuggestedLimit(project: Project, taskIndex: number, today: IsoDate): number {
   if (project.tasks[taskIndex].isElapsed) return 0;
-  const shareDays = Math.floor(getUncutDays(project, taskIndex, today) * MAX_CUT_SHARE + Number.EPSILON * 8);
-  return Math.min(shareDays, getMaxCutDays(project, taskIndex, today));
+  const fractionDays = Math.floor(getUncutDays(project, taskIndex, today) * MAX_CUT_FRACTION + Number.EPSILON * 8);
+  return Math.min(fractionDays, getMaxCutDays(project, taskIndex, today));
 }
 
 /** Reverts each day of the cuts on `taskIndexes` that is not needed to reach `goalDay`. */

@@ -5,7 +5,7 @@ import { getSchedule } from '../schedule/calculate-schedule';
 import type { ScheduledTask } from '../schedule/types';
 import type { MilestoneIndex } from './driving-tasks';
 
-/** A date that the project finish or a milestone is held to. */
+/** A target date of the project finish or a milestone. */
 export interface TargetDate {
   kind: 'due' | 'baseline';
   day: EpochDay;
@@ -17,7 +17,7 @@ export function listOpenMilestones(project: Project): ScheduledTask[] {
   );
 }
 
-/** Returns null, which stands for the project finish, also when `milestoneId` is no longer an open milestone. */
+/** Returns null, which represents the project finish, also when `milestoneId` is no longer an open milestone. */
 export function findOpenMilestoneIndex(project: Project, milestoneId: string | null): MilestoneIndex {
   return listOpenMilestones(project).find(({ task }) => task.id === milestoneId)?.index ?? null;
 }

@@ -50,12 +50,12 @@ export function getDragImpact(project: Project, drag: BarDrag, format: DisplayFo
   const taskIndex = getTaskIndex(project, taskId);
   const before = getSchedule(project);
   const target = getDragTarget(project, drag);
-  let obstacle: string | null = null;
+  let blocker: string | null = null;
   const result = tryEdit(project, () => {
     if (target === null) return project;
     if (target.kind === 'resize') return setTaskDuration(project, taskId, target.durationDays);
     const move = planTaskMove(project, taskId, target.date, format);
-    obstacle = move.obstacle;
+    blocker = move.blocker;
     return move.project;
   });
   if (!result.ok) {
@@ -66,7 +66,7 @@ export function getDragImpact(project: Project, drag: BarDrag, format: DisplayFo
 
   const impact = getEditImpact(project, result.project);
   const losses = describeLosses(impact, format);
-  const details = [format.formatDay(impact.finishDay), describeMoves(impact), losses && `replaces ${losses}`, obstacle];
+  const details = [format.formatDay(impact.finishDay), describeMoves(impact), losses && `replaces ${losses}`, blocker];
   return {
     ...describeBar(result.schedule, result.schedule.tasks[taskIndex], kind, format),
     outcome: getFinishOutcome(impact),

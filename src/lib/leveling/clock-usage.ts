@@ -82,7 +82,7 @@ function skipUnavailableTime({ profiles }: ClockUsage, activity: Activity, start
 
 /**
  * Returns the first start from `earliestInstant` on that adds no overload. An overload is daily, so two half-day tasks
- * may stay side by side; but a delayed task starts only when its resources are really free.
+ * may stay side by side; but a delayed task starts only when its resources are available at every instant.
  */
 export function findFreeInstant(usage: ClockUsage, activity: Activity, earliestInstant: Instant): Instant {
   const { hasPartialDays } = usage;

@@ -13,7 +13,7 @@ function isFinishSource(node: ScheduledTask, { node: source, step }: Activity): 
 }
 
 /** Returns the indexes of the resources with a task whose delay can lengthen the spanning task `node`. */
-function listStretchingResources(activities: Activity[], node: ScheduledTask): Set<number> {
+function listExtendingResources(activities: Activity[], node: ScheduledTask): Set<number> {
   const resourceIndexes = new Set<number>();
   const stretchFlags = new Array<boolean>(activities.length);
   for (let index = activities.length - 1; index >= 0; index--) {
@@ -45,7 +45,7 @@ export function convertSpanningDemands(activities: Activity[]): void {
   for (const activity of activities) {
     const { node, demands } = activity;
     if (node.task.spanKind === null || node.task.pinnedDates !== null) continue;
-    const resourceIndexes = listStretchingResources(activities, node);
+    const resourceIndexes = listExtendingResources(activities, node);
     activity.demands = demands.filter(({ resourceIndex }) => !resourceIndexes.has(resourceIndex));
     for (const demand of demands) {
       if (resourceIndexes.has(demand.resourceIndex)) reserveCapacity(activities, node, demand);

@@ -124,7 +124,8 @@ test('edits on two phones that restored one backup are a conflict', () => {
     ),
   );
 
-  expect([listSafeFlags(earlier, later), listSafeFlags(later, earlier)]).toEqual([[false], [false]]);
+  expect(listSafeFlags(earlier, later)).toEqual([false]);
+  expect(listSafeFlags(later, earlier)).toEqual([false]);
 });
 
 describe('a log entry of the sender', () => {

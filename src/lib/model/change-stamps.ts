@@ -117,7 +117,7 @@ export function isVersion1Author(authorId: string): boolean {
 /** The author in the change stamps of the values that come from a revision. */
 export const REVISION_AUTHOR = 'revision';
 
-/** Returns false for a value that came with an imported file, and that nobody has changed since. */
+/** Returns false for a value that came with an imported file, and that no user has changed since. */
 export function isEnteredByUser({ changeStamps }: Project, stampKey: string): boolean {
   return Object.keys(changeStamps[stampKey] ?? {}).some((authorId) => authorId !== REVISION_AUTHOR);
 }

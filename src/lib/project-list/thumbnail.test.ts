@@ -17,7 +17,9 @@ test('a small plan has one bar per task, without its summaries', () => {
 test('a large plan is reduced to bars that span its whole length', () => {
   const bars = getThumbnailBars(getSchedule(buildExample('2027-03-10')));
 
-  expect([bars.length, bars[0].left, bars.at(-1).right]).toEqual([MAX_THUMBNAIL_BAR_COUNT, 0, 1]);
+  expect(bars.length).toEqual(MAX_THUMBNAIL_BAR_COUNT);
+  expect(bars[0].left).toBe(0);
+  expect(bars.at(-1).right).toBe(1);
 });
 
 test('an empty plan has no bars', () => {

@@ -132,7 +132,7 @@ describe('matching', () => {
     expect(Object.fromEntries(runJobSync(matchTasks(local, file)))).toMatchObject({ X: 'B', Y: 'A' });
   });
 
-  test('a corrected match carries the progress', () => {
+  test('a corrected match transfers the progress', () => {
     const local = buildProject({ tasks: { Dig: { durationDays: 5, ...STARTED } } });
 
     const revised = applyFile(local, buildFile({ tasks: { Excavate: 9 } }), {

@@ -20,7 +20,7 @@ import { getSchedule } from '../schedule/calculate-schedule';
 import { getAppliedCutoff } from '../schedule/reference-date';
 import { truncateText } from '../text/text-window';
 import { alignFile } from './align-file';
-import { carryCosts } from './carry-costs';
+import { transferCosts } from './transfer-costs';
 import { fillMissingData } from './fill-missing-data';
 import { hasProgress, insertKeptTasks, listKeptTasks } from './kept-tasks';
 import type { TaskMatches } from './match-tasks';
@@ -107,11 +107,11 @@ function pickStatusDate(local: Project, file: Project): Partial<Project> {
 export function* prepareRevision(local: Project, importedFile: Project, choices: RevisionChoices): Job<Revision> {
   const file = fillMissingData(local, alignFile(local, importedFile, choices.matches));
   yield;
-  const { resources, assignments, ownCosts } = carryCosts(local, file);
+  const { resources, assignments, ownCosts } = transferCosts(local, file);
   const localFields = local.customFields.filter(({ id }) => !file.customFields.some((field) => field.id === id));
   const conflicts: ProgressConflict[] = [];
 
-  function carryRecords(fileTask: Task): Task {
+  function transferRecords(fileTask: Task): Task {
     const localIndex = findTaskIndex(local, fileTask.id);
     if (localIndex === undefined) return fileTask;
     const localTask = local.tasks[localIndex];
@@ -154,7 +154,7 @@ export function* prepareRevision(local: Project, importedFile: Project, choices:
       ...local.customFields,
       ...file.customFields.filter(({ id }) => !local.customFields.some((field) => field.id === id)),
     ],
-    tasks: file.tasks.map(carryRecords),
+    tasks: file.tasks.map(transferRecords),
   };
   yield;
   getSchedule(revised);

@@ -24,7 +24,8 @@ describe('an unlinked task longer than the chain', () => {
   });
 
   test('gives the chain float', () => {
-    expect([getFloatDays(project, 'A').total, getFloatDays(project, 'B').total]).toEqual([1, 1]);
+    expect(getFloatDays(project, 'A').total).toBe(1);
+    expect(getFloatDays(project, 'B').total).toBe(1);
   });
 });
 
@@ -46,7 +47,8 @@ test('a missed deadline gives the task and its predecessor negative float', () =
     dependencies: [['A', 'B']],
   });
 
-  expect([getFloatDays(project, 'A').total, getFloatDays(project, 'B').total]).toEqual([-2, -2]);
+  expect(getFloatDays(project, 'A').total).toBe(-2);
+  expect(getFloatDays(project, 'B').total).toBe(-2);
 });
 
 test('a must-start date that overrides a link gives the predecessor negative float', () => {
@@ -102,7 +104,8 @@ test('an SS link out of a summary bounds only its earliest descendant', () => {
     ],
   });
 
-  expect([getFloatDays(project, 'A').total, getFloatDays(project, 'B').total]).toEqual([0, 8]);
+  expect(getFloatDays(project, 'A').total).toBe(0);
+  expect(getFloatDays(project, 'B').total).toBe(8);
 });
 
 test('late dates are the early dates plus the float, rolled up for a summary', () => {

@@ -34,7 +34,8 @@ test.each(['MSO', 'MFO', 'SNET', 'SNLT', 'FNET', 'FNLT'])(
   (constraintType) => {
     const project = buildChain({ durationDays: 0, constraintType, constraintDate: '2027-01-15' });
 
-    expect([getDates(project, 'X')[0], getDates(project, 'Next')[0]]).toEqual(['2027-01-15', '2027-01-18']);
+    expect(getDates(project, 'X')[0]).toBe('2027-01-15');
+    expect(getDates(project, 'Next')[0]).toBe('2027-01-18');
   },
 );
 
@@ -65,7 +66,8 @@ test('SNLT only makes float negative when links override constraints', () => {
   const options = { ...DEFAULT_SCHEDULE_OPTIONS, constraintsOverrideLinks: false };
   const project = buildChain({ constraintType: 'SNLT', constraintDate: '2027-01-14' }, { options });
 
-  expect([getDates(project, 'X')[0], getFloatDays(project, 'X').total]).toEqual(['2027-01-18', -2]);
+  expect(getDates(project, 'X')[0]).toBe('2027-01-18');
+  expect(getFloatDays(project, 'X').total).toBe(-2);
 });
 
 test('a missed “Finish by” makes float negative', () => {

@@ -9,7 +9,7 @@ import type { Driver } from './types';
 
 const { floor } = Math;
 
-// The passes set a date only through these functions, which keep its instant, offset and day in step.
+// The passes set a date only through these functions, which keep its instant, offset and day consistent.
 
 export function setStartInstant(node: TaskNode, instant: Instant, day: EpochDay = getStartDay(instant)): void {
   node.startInstant = instant;

@@ -20,7 +20,7 @@ function listLeafProgress(network: NodeNetwork): ProgressColumns {
   for (let index = 0, count = nodes.length; index < count; index++) {
     const { task, isSummary, isActive, percentComplete } = nodes[index];
     if (isSummary || !isActive) continue;
-    // An elapsed day weighs as much as a working day, and a spanning task repeats the time of others.
+    // An elapsed day has the weight of a working day, and a spanning task repeats the time of others.
     const weight = task.spanKind === null ? Math.round(task.durationDays * minutesPerDay) : 0;
     leafCounts[index] = 1;
     percents[index] = percentComplete;

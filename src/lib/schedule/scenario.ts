@@ -12,8 +12,8 @@ type TaskChanges = Partial<Omit<Task, 'id' | 'parentId' | 'isActive' | 'spanKind
 type LinkChanges = Partial<Pick<Dependency, 'type' | 'lagDays' | 'isElapsed'>>;
 
 /**
- * A private copy of a project's network, for asking "what if". A change takes effect at the next calculation, and each
- * calculation overwrites the tasks of `network` and of every schedule that this scenario returned.
+ * A private copy of a project's network, for what-if calculations. A change takes effect at the next calculation, and
+ * each calculation overwrites the tasks of `network` and of every schedule that this scenario returned.
  */
 export interface Scenario {
   readonly network: Network;

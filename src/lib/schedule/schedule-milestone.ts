@@ -23,7 +23,7 @@ function moveToBound({ tasks }: NodeNetwork, node: TaskNode): void {
   if (node.task.isStartMilestone || (driver.kind !== 'link' && isMidnight(instant))) {
     moveToWorkStart(node, instant, driver);
   } else if (driver.kind === 'link' && driver.lagMinutes === 0) {
-    // At midnight, only the predecessor says which of the two days is meant.
+    // At midnight, only the predecessor determines which of the two days is meant.
     const { startDay, finishDay, startInstant, finishInstant } = tasks[driver.predecessorIndex];
     const isAtPredecessor = instant === (driver.isFromFinish ? finishInstant : startInstant);
     const predecessorDay = driver.isFromFinish ? finishDay : startDay;

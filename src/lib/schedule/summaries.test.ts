@@ -11,7 +11,8 @@ test.each([
 ])('a link from a %d-day task into a summary moves it and its child to %j', (durationDays, expectedDates) => {
   const project = buildProject({ tasks: { A: durationDays, S: { children: { B: 2 } } }, dependencies: [['A', 'S']] });
 
-  expect([getDates(project, 'S'), getDates(project, 'B')]).toEqual([expectedDates, expectedDates]);
+  expect(getDates(project, 'S')).toEqual(expectedDates);
+  expect(getDates(project, 'B')).toEqual(expectedDates);
 });
 
 test('a summary’s SNET bounds a nested descendant', () => {

@@ -46,7 +46,7 @@ function sampleUpdateLists(features: RandomProjectFeatures, isIncluded: (plan: P
     .map((parameters) => listUpdates(...parameters));
 }
 
-/** Work cannot go as planned where a constraint or a pin contradicts its links. */
+/** Work cannot be as planned where a constraint or a pin contradicts its links. */
 const isConsistent = (plan: Project) =>
   getDiagnostics(plan, TODAY).every(({ severity, code }) => severity !== 'error' && code !== 'pin-breaks-link');
 const listDistinctFinishCounts = (updateLists: Project[][]) => [

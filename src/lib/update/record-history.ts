@@ -42,7 +42,7 @@ function createHistoryRecord(project: Project, statusDate: IsoDate, log: LogEntr
   return { statusDate, statusTime, finish, milestoneDates, percentComplete, pv, ev, ac, recordedIds };
 }
 
-/** The third record takes over the `recordedIds` of the second. */
+/** The third record inherits the `recordedIds` of the second. */
 function removeSecondRecord([first, second, third, ...laterRecords]: HistoryRecord[]): HistoryRecord[] {
   const recordedIds = third.recordedIds && [...collectRecordedIds([second, third])];
   return [first, { ...third, recordedIds }, ...laterRecords];

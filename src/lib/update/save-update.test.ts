@@ -161,7 +161,8 @@ describe('a full history', () => {
   });
 
   test('keeps its first and latest records', () => {
-    expect([project.history[0].statusDate, project.history.at(-1)!.statusDate]).toEqual(['2027-01-05', '2027-07-24']);
+    expect(project.history[0].statusDate).toBe('2027-01-05');
+    expect(project.history.at(-1)!.statusDate).toBe('2027-07-24');
   });
 });
 

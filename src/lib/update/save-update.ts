@@ -32,7 +32,7 @@ export function isDelayAnswer(answer: Answer | undefined, slipDays: number): boo
 }
 
 /** Returns the first of `delayedNodes` on the path that sets the new finish or else the one that slipped most. */
-function findFinishDelayer(delayedNodes: ScheduledTask[], after: Schedule): ScheduledTask {
+function findFinishDelayTask(delayedNodes: ScheduledTask[], after: Schedule): ScheduledTask {
   const nodesByIndex = new Map(delayedNodes.map((node) => [node.index, node]));
   const driver = listFinishDrivers(after).find(({ index }) => nodesByIndex.has(index));
   if (driver !== undefined) return nodesByIndex.get(driver.index)!;
@@ -58,7 +58,7 @@ function divideLostDays(project: Project, updatedProject: Project, delayedNodes:
     daysById.set(source.taskId, days);
     remainingDays -= days;
   }
-  const [largestCauseId = findFinishDelayer(delayedNodes, after).task.id] = daysById.keys();
+  const [largestCauseId = findFinishDelayTask(delayedNodes, after).task.id] = daysById.keys();
   return daysById.set(largestCauseId, (daysById.get(largestCauseId) ?? 0) + remainingDays);
 }
 

@@ -49,7 +49,7 @@ export const updateDraftSchema = z.object({
 
 export type Answer = z.infer<typeof answerSchema>;
 export type DelayExplanation = z.infer<typeof explanationSchema>;
-/** An update that is not saved yet. It is stored beside the project, so that it survives a restart. */
+/** An update that is not saved yet. It is stored beside the project, so that it persists after a restart. */
 export type UpdateDraft = z.infer<typeof updateDraftSchema>;
 export type UpdateDate = Pick<UpdateDraft, 'statusDate' | 'statusTime'>;
 

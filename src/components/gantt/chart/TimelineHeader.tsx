@@ -17,7 +17,7 @@ import { MajorTickLabel, MinorTickLabel } from './TickLabel';
 import { TimeLayer } from './TimeLayer';
 
 const PILL_PADDING = 10;
-/** Keeps the pill clear of the divider's grip. */
+/** Keeps the pill from overlapping the divider's grip. */
 const PILL_MARGIN = 4;
 
 interface TimelineHeaderProps {

@@ -31,7 +31,7 @@ export interface DragPointer {
   startScrollDay: number;
   /** The edge that the pointer is at: -1 for left, 1 for right, 0 for neither. */
   edgeDirection: number;
-  /** The whole days by which the bar was dropped. Absent until the finger lifts. */
+  /** The whole days by which the bar was dropped. Absent until the release. */
   droppedDayDelta?: number;
 }
 

@@ -89,7 +89,7 @@ export function describeLosses(impact: Pick<EditLosses, 'before' | 'losses'>, fo
 }
 
 /** Returns a sentence on the actual cost of removed assignments whose tasks remain; null when there is none. */
-export function describeKeptSpending({ after, losses }: EditLosses, format: DisplayFormat): string | null {
+export function describeRetainedActualCost({ after, losses }: EditLosses, format: DisplayFormat): string | null {
   const keptAmounts = losses.flatMap((loss) =>
     loss.kind === 'assignment' && findTaskIndex(after, loss.task.id) !== undefined
       ? [loss.assignment.actualCost ?? 0]

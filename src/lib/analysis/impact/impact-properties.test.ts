@@ -66,7 +66,7 @@ function scheduleSavedProject(project) {
   return calculateSchedule(parseProject(serializeProject(project)));
 }
 
-function sumSpending({ tasks, assignments }) {
+function sumActualCosts({ tasks, assignments }) {
   const amounts = [...tasks.map((task) => task.actualFixedCost), ...assignments.map((item) => item.actualCost)];
   return amounts.reduce((total, amount) => total + (amount ?? 0), 0);
 }
@@ -123,17 +123,17 @@ test('a decrease in actual cost is reported', () => {
   for (const { before, after, losses } of impacts) {
     const reportedAmount = losses.reduce((total, { amount = 0 }) => total + amount, 0);
 
-    expect(reportedAmount).toBeGreaterThanOrEqual(sumSpending(before) - sumSpending(after));
+    expect(reportedAmount).toBeGreaterThanOrEqual(sumActualCosts(before) - sumActualCosts(after));
   }
 });
 
 test.each(['indent', 'outdent', 'change type', 'delete resource', 'unassign'])(
   '"%s" keeps the money spent',
   (label) => {
-    const spentImpacts = impacts.filter((impact) => impact.label === label && sumSpending(impact.before) > 0);
+    const spentImpacts = impacts.filter((impact) => impact.label === label && sumActualCosts(impact.before) > 0);
 
     expect(spentImpacts.length).toBeGreaterThan(0);
-    for (const { before, after } of spentImpacts) expect(sumSpending(after)).toBe(sumSpending(before));
+    for (const { before, after } of spentImpacts) expect(sumActualCosts(after)).toBe(sumActualCosts(before));
   },
 );
 

@@ -21,7 +21,7 @@ type FieldLossKind =
   | 'custom-values'
   | 'notes';
 
-/** Something that the user entered and an edit removes. `task` is the record from before the edit. */
+/** A user-entered value that an edit removes. `task` is the record from before the edit. */
 export type Loss =
   | { kind: FieldLossKind | 'task' | 'baseline'; task: Task }
   | { kind: 'spending'; task: Task; amount: number }

@@ -3,7 +3,7 @@ export const NO_MATCH = -1;
 
 /**
  * Returns the index in `others` of each of `records`, by the unique key `field`. Most edits only change, add or remove
- * records, and comparing two IDs is faster than hashing one, so the lists are first walked side by side.
+ * records, and comparing two IDs is faster than hashing one, so the lists are first compared in parallel.
  */
 export function matchRecords<Field extends string>(
   records: readonly Record<Field, string>[],

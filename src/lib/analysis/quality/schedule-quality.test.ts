@@ -182,7 +182,7 @@ test.each([
   expect(getResult(project, checkId)).toBe(expectedReason);
 });
 
-test('a value just past its limit is not rounded onto the limit', () => {
+test('a value slightly over its limit is not rounded to the limit', () => {
   const limit = { unit: 'percent', bound: 'max', value: 5 } as const;
 
   expect(formatQualityValue(5.01, limit, createDisplayFormat('en-GB', TODAY))).toBe('5.1%');

@@ -12,7 +12,7 @@ import { getFinishOffset, getStartOffset, getWorkStartInstant } from '../../sche
 import type { ScheduledTask } from '../../schedule/types';
 import { showsTargetFinish, showsTargetStart, type TargetDates } from './target-dates';
 
-/** One change to a task that does not show `target`. It does nothing where it cannot help. */
+/** One change to a task that does not show `target`. It does nothing where it does not apply. */
 type Adjustment = (scenario: Scenario, node: ScheduledTask, target: TargetDates) => void;
 
 /** Returns the latest start from which `minutes` of work on `node` end by `finish`. */
@@ -117,12 +117,12 @@ const moveMilestoneToWorkStart: Adjustment = (scenario, node, target) => {
   }
 };
 
-const takeTargetDuration: Adjustment = (scenario, node, target) => {
+const setTargetDuration: Adjustment = (scenario, node, target) => {
   if (target.start !== null)
     fitDuration(scenario, node, target, resolveStartInstant(node.timing.workingTime, target.start));
 };
 
-/** Makes started work end on its target finish, and leaves its duration alone. */
+/** Makes started work end on its target finish, without changing its duration. */
 const fitRemainingWork: Adjustment = (scenario, node, target) => {
   const { task, remainingMinutes, startInstant } = node;
   if (task.actualStart === null || target.finish === null || showsTargetFinish(node, target)) return;
@@ -173,25 +173,25 @@ const applyFixedStart: Adjustment = (scenario, node, target) => {
   }
 };
 
-// A task can start on its target day at another time than the one that `takeTargetDuration` counted from.
-const stretchToTargetFinish: Adjustment = (scenario, node, target) => {
+// A task can start on its target day at another time than the one that `setTargetDuration` counted from.
+const extendToTargetFinish: Adjustment = (scenario, node, target) => {
   if (compareStartDay(node, target) === 0) fitDuration(scenario, node, target, node.startInstant);
 };
 
 /** From the change that keeps most of the plan's logic to the one that keeps least. */
 export const ADJUSTMENTS: Adjustment[] = [
   moveMilestoneToWorkStart,
-  takeTargetDuration,
+  setTargetDuration,
   refitLevelingDelay,
   dropOverridingConstraint,
   fitRemainingWork,
   delayStart,
   advanceStart,
   applyFixedStart,
-  stretchToTargetFinish,
+  extendToTargetFinish,
   // Extending a task whose finish is driven by a link moves its start earlier instead.
   delayStart,
-  stretchToTargetFinish,
+  extendToTargetFinish,
 ];
 
 /** Returns the range from the target start to the target finish, with the duration of `node` supplying a missing end. */

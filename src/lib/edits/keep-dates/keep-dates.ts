@@ -14,7 +14,7 @@ import { ADJUSTMENTS, pinTask, reduceLags, replaceConstraint } from './adjustmen
 import { showsTargetDates, type TargetDates } from './target-dates';
 
 export interface KeepDatesOptions {
-  /** Whether a task that no adjustment brings to its dates is pinned to them. */
+  /** Whether a task that no adjustment moves to its dates is pinned to them. */
   canPin: boolean;
 }
 
@@ -61,7 +61,7 @@ function isAdjustable({ task, durationMinutes }: ScheduledTask): boolean {
   return task.actualFinish === null && (task.actualStart === null || durationMinutes > 0);
 }
 
-/** Calculates the task of `step`, and changes it until it shows `target` or nothing more can be tried. */
+/** Calculates the task of `step`, and changes it until it shows `target` or no adjustment remains. */
 function adjustTask(scenario: Scenario, step: Step, target: TargetDates, { canPin }: KeepDatesOptions): void {
   const node = scenario.network.tasks[step.taskIndex];
   const originalTask = node.task;
@@ -91,7 +91,7 @@ function adjustTask(scenario: Scenario, step: Step, target: TargetDates, { canPi
   calculateTask();
 }
 
-/** Adjusts `project` on the assumption that each ALAP task will end up on its target start. */
+/** Adjusts `project` on the assumption that each ALAP task will be scheduled on its target start. */
 function* adjustProject(project: Project, targets: TargetDates[], options: KeepDatesOptions): Job<Project> {
   const earliestStarts = listEarliestStarts(project, targets);
   const scenario = createScenario(project);

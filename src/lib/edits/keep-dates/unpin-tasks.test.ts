@@ -65,7 +65,7 @@ test('a task that ends on a Saturday before its FF link keeps its dates', () => 
   expect(getDates(unpinTasks(project), 'B')).toEqual(['2027-01-06', '2027-01-09']);
 });
 
-test('a task pinned before the link into its summary leaves its sibling in place', () => {
+test('a task pinned before the link into its summary does not move its sibling', () => {
   const project = buildProject({
     tasks: { A: 5, S: { children: { B: getPin('05', '05'), C: 1 } } },
     dependencies: [['A', 'S']],
@@ -101,5 +101,6 @@ test('an extended duration does not change the cost', () => {
 
   const unpinned = unpinTasks(project);
 
-  expect([unpinned.tasks[0].durationDays, getCosts(unpinned).projectCost]).toEqual([5, 8000]);
+  expect(unpinned.tasks[0].durationDays).toBe(5);
+  expect(getCosts(unpinned).projectCost).toBe(8000);
 });

@@ -22,7 +22,7 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const SINGLE_COLUMN_DELIMITER = '\t';
 const SEPARATOR_LINE = /^"?sep=(.)"?[,;\t]*(?:\r\n?|\n)/i;
 const SAMPLE_LENGTH = 65_536;
-// What a spreadsheet can save. Past these, parsing alone would run out of memory.
+// What a spreadsheet can save. Above these limits, parsing alone would run out of memory.
 const MAX_LINE_COUNT = 1_100_000;
 const MAX_CELL_COUNT = 10_000_000;
 
@@ -78,7 +78,7 @@ function* parseRows(fileText: string): Job<Row[]> {
   }
 
   const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline });
-  // After an unmatched quote, the parser takes the following rows for the rest of that cell.
+  // After an unmatched quote, the parser reads the following rows as the rest of that cell.
   const error = errors.find(({ code, row = 0 }) => code === 'MissingQuotes' || data[row]?.join().includes(newline));
   if (error) {
     const rowNumber = (error.row ?? 0) + 1;

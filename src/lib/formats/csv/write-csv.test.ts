@@ -55,7 +55,7 @@ test.each<[string, ProjectSpec]>([
   expect(csvWriter.listLosses(buildProject(spec))).toMatchObject([{ code }]);
 });
 
-test('writes the settings that the tasks do not show in the first row', () => {
+test('writes the settings that cannot be inferred from the tasks in the first row', () => {
   const lines = writeText({ statusDate: '2027-01-04', tasks: { A: 1, B: 1 } }).split('\r\n');
 
   expect(lines.map((line) => line.split(',').pop())).toEqual(['Setting: Status date', '2027-01-04', '', '']);
@@ -67,7 +67,7 @@ test.each([{ costPerUse: 2550 }, { maxUnits: 2.5 }])('a resource with %j round-t
   expect(reimportProject(project, csvWriter).project.resources).toMatchObject([fields]);
 });
 
-test('the calculated percent of a spanning task does not return as its own progress', () => {
+test('the calculated percent of a spanning task is not imported as its own progress', () => {
   const done = { durationDays: 2, percentComplete: 100, actualStart: '2027-01-04', actualFinish: '2027-01-05' };
   const project = buildProject({ tasks: { Phase: { children: { Dig: done, Supervise: { spanKind: 'parent' } } } } });
 

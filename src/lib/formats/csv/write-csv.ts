@@ -20,7 +20,7 @@ import { listCsvSettings } from './list-csv-settings';
 const BYTE_ORDER_MARK = '\ufeff';
 // Spreadsheets in many locales split at these too.
 const OTHER_DELIMITERS = /[;\t]/;
-// One of these makes programs take the file for binary data.
+// One of these makes programs detect the file as binary.
 const NULL_CHARACTERS = /\0/g;
 
 function formatCell(cell: OutputCell): string {

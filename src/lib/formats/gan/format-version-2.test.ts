@@ -1,4 +1,4 @@
-// The fixtures stand for files on users' phones. Never edit them: a format change needs a migration and new fixtures.
+// The fixtures represent files on users' phones. Never edit them: a format change needs a migration and new fixtures.
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 

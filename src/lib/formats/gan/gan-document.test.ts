@@ -57,7 +57,7 @@ test.each([0, -1, 0.5, 1.5, '2', null])('format version %j is refused', (formatV
   );
 });
 
-test('a later format version asks for an update', () => {
+test('a later format version throws NewerFormatError', () => {
   expect(() => parseProject(serializeWithVersion(3))).toThrow(NewerFormatError);
 });
 
@@ -71,9 +71,9 @@ test('a version 1 file with a link to a missing task is refused as damaged', () 
 });
 
 test('an exception in a migration becomes a MigrationError', () => {
-  const migrate = () => {
+  const failMigration = () => {
     throw new TypeError('content has no tasks');
   };
 
-  expect(() => migrateContent({}, 1, [migrate])).toThrow(MigrationError);
+  expect(() => migrateContent({}, 1, [failMigration])).toThrow(MigrationError);
 });

@@ -108,8 +108,8 @@ test.each([
   { percentComplete: 50 },
   { percentComplete: 100, actualStart: '2027-01-05', actualFinish: '2027-01-04' },
 ])('a version 1 file whose task has %j is damaged, so its previous save can be restored', (changes) => {
-  const open = () => openChangedRecord(1, 'tasks', changes);
+  const openFile = () => openChangedRecord(1, 'tasks', changes);
 
-  expect(open).toThrow(expect.objectContaining({ name: 'UnreadableFileError' }));
-  expect(open).not.toThrow(IntactFileError);
+  expect(openFile).toThrow(expect.objectContaining({ name: 'UnreadableFileError' }));
+  expect(openFile).not.toThrow(IntactFileError);
 });

@@ -20,7 +20,7 @@ test('nested tasks give the outline, with notes and progress', () => {
   expect(tasks[1]).toMatchObject({ notes: 'a <b>', percentComplete: 40 });
 });
 
-test('the indentation around a note is no part of it', () => {
+test('the indentation around a note is trimmed', () => {
   const indentation = `\n${' '.repeat(16)}`;
 
   const { tasks } = importBody(

@@ -18,7 +18,7 @@ test('a finished task with a start and no finish ends by today', () => {
   expect(project.tasks[0]).toMatchObject({ actualStart: '2027-01-04', actualFinish: '2027-01-11' });
 });
 
-test('the dates that the file states stay as they are', () => {
+test('the dates that the file states are unchanged', () => {
   expect(importTable(['Task,Start,End,Status', 'Dig,2027-01-04,2027-01-15,Done'], OPTIONS).dates).toEqual([
     '2027-01-04 2027-01-15',
   ]);

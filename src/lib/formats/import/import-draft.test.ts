@@ -9,7 +9,7 @@ const getPoint = (dayOfMonth: number, time?: string) => {
   return { durationDays: 0, start: date, finish: date };
 };
 
-test('a plan that already agrees gains no constraint', () => {
+test('a plan whose calculated dates match gets no constraint', () => {
   const result = importDraftSpec({
     tasks: { A: getJanuarySpan(4, 6), B: getJanuarySpan(7, 8) },
     dependencies: [['A', 'B']],
@@ -21,7 +21,8 @@ test('a plan that already agrees gains no constraint', () => {
 test('a duration that contradicts the dates is taken from them', () => {
   const { tasks, warningCodes } = importDraftSpec({ tasks: { A: { ...getJanuarySpan(4, 8), durationDays: 2 } } });
 
-  expect([tasks.A.durationDays, warningCodes]).toEqual([5, ['duration-adjusted']]);
+  expect(tasks.A.durationDays).toBe(5);
+  expect(warningCodes).toEqual(['duration-adjusted']);
 });
 
 test('a later start adds SNET without changing a part-day duration', () => {
@@ -46,7 +47,8 @@ test('a start earlier than a link allows reduces that lag', () => {
     dependencies: [['A', 'B']],
   });
 
-  expect([project.dependencies[0].lagDays, tasks.B.constraintType]).toEqual([-2, 'ASAP']);
+  expect(project.dependencies[0].lagDays).toBe(-2);
+  expect(tasks.B.constraintType).toBe('ASAP');
 });
 
 test('a link into a summary is reduced for the earliest descendant', () => {
@@ -55,7 +57,8 @@ test('a link into a summary is reduced for the earliest descendant', () => {
     dependencies: [['A', 'S']],
   });
 
-  expect([project.dependencies[0].lagDays, dates.B[0]]).toEqual([-2, '2027-01-07']);
+  expect(project.dependencies[0].lagDays).toBe(-2);
+  expect(dates.B[0]).toBe('2027-01-07');
 });
 
 test('a start before the project start uses MSO', () => {
@@ -64,7 +67,8 @@ test('a start before the project start uses MSO', () => {
     tasks: { A: getJanuarySpan(6, 7), B: getJanuarySpan(11, 11) },
   });
 
-  expect([tasks.A.constraintType, warningCodes]).toEqual(['MSO', ['fixed-date-added']]);
+  expect(tasks.A.constraintType).toBe('MSO');
+  expect(warningCodes).toEqual(['fixed-date-added']);
 });
 
 test('a task driven by its finish is extended without changing its start day', () => {
@@ -109,7 +113,8 @@ test('an extended task keeps its work and cost', () => {
     assignments: [{ taskKey: 'A', resourceKey: 'R' }],
   });
 
-  expect([project.assignments[0].workHours, getCosts(project).projectCost]).toEqual([16, 16000]);
+  expect(project.assignments[0].workHours).toBe(16);
+  expect(getCosts(project).projectCost).toBe(16000);
 });
 
 test('a started task reaches a later finish through remainingWork, not durationDays', () => {
@@ -128,7 +133,8 @@ test('a task that starts on a non-working day is pinned, with no other change', 
   });
 
   expect(tasks.B).toMatchObject({ pinnedDates: { start: '2027-01-09', finish: '2027-01-12' }, constraintType: 'ASAP' });
-  expect([project.dependencies[0].lagDays, warningCodes]).toEqual([0, ['task-pinned']]);
+  expect(project.dependencies[0].lagDays).toBe(0);
+  expect(warningCodes).toEqual(['task-pinned']);
 });
 
 describe('an ALAP task', () => {
@@ -162,7 +168,8 @@ describe('the status date', () => {
   test('is applied when it explains the stored dates', () => {
     const { project, tasks } = importDraftSpec({ statusDate: '2027-01-13', tasks: { A: getJanuarySpan(13, 14) } });
 
-    expect([project.isStatusDateApplied, tasks.A.constraintType]).toEqual([true, 'ASAP']);
+    expect(project.isStatusDateApplied).toBe(true);
+    expect(tasks.A.constraintType).toBe('ASAP');
   });
 });
 

@@ -32,7 +32,7 @@ export function listScheduleWarnings(project: Project): FileWarning[] {
   return warnings.list();
 }
 
-/** Returns `applied` unless its status date takes a task off the stored dates that it shows in `unapplied`. */
+/** Returns `applied` unless its status date moves a task from the stored dates that it shows in `unapplied`. */
 function* selectStatusDateUse(applied: Project, unapplied: Project, storedDates: TargetDates[]): Job<Project> {
   yield;
   const appliedNodes = findDifferingNodes(applied, storedDates);
@@ -91,7 +91,7 @@ function* buildResult(draft: ProjectDraft, options: ImportOptions): Job<ImportRe
   };
 }
 
-/** Turns what a reader found into a valid project for each date mode. Throws `UnreadableFileError` past a limit. */
+/** Converts a reader's draft into a valid project for each date mode. Throws `UnreadableFileError` past a limit. */
 export function* importDraft(draft: ProjectDraft, options: ImportOptions): Job<ImportResult> {
   try {
     return yield* buildResult(draft, options);

@@ -88,7 +88,8 @@ describe('a file that is not in its stated encoding', () => {
   test('opens in the chosen encoding, which can be changed again', () => {
     const { outcomes, canChooseEncoding } = importContent(bytes, { encoding: 'windows-1251' });
 
-    expect([outcomes.keep.project.tasks[0].name, canChooseEncoding]).toEqual(['План', true]);
+    expect(outcomes.keep.project.tasks[0].name).toBe('План');
+    expect(canChooseEncoding).toBe(true);
   });
 });
 
@@ -96,13 +97,13 @@ test.each(['<Project name>', '{Client} schedule', 'MPX-200 launch'])('a table ca
   expect(importContent(`${title}\nTask,Duration\nDig,2`, {}, 'plan.csv').format).toBe('csv');
 });
 
-test('XML that was cut inside a character is refused as incomplete', () => {
+test('XML that is truncated inside a character is refused as incomplete', () => {
   const bytes = Buffer.from('<Project><Tasks><Task><Name>基').subarray(0, -1);
 
   expect(() => importContent(bytes)).toThrow(matchReason(/incomplete/));
 });
 
-test('a long name is not cut inside an emoji', () => {
+test('a long name is not truncated inside a surrogate pair', () => {
   const letters = 'a'.repeat(LIMITS.nameLength - 1);
 
   expect(importContent(`Name\n${letters}😀`).outcomes.keep.project.tasks[0].name).toBe(letters);

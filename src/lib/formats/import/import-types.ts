@@ -39,7 +39,7 @@ export interface DateReport {
   uncertainTaskNames: string[];
 }
 
-/** What the user gets in one `DateMode`. */
+/** The result of one `DateMode`. */
 export interface ImportOutcome {
   project: Project;
   dateReport: DateReport;

@@ -65,7 +65,8 @@ describe('repairs', () => {
     const link: [string, string] = ['A', 'B'];
     const { project, warningCodes } = importDraftSpec({ tasks: { A: {}, B: {} }, dependencies: [link, link] });
 
-    expect([project.dependencies.length, warningCodes]).toEqual([1, ['duplicate-link']]);
+    expect(project.dependencies.length).toBe(1);
+    expect(warningCodes).toEqual(['duplicate-link']);
   });
 
   test('keeps a cycle with a warning', () => {
@@ -77,7 +78,8 @@ describe('repairs', () => {
       ],
     });
 
-    expect([project.dependencies.length, warningCodes]).toEqual([2, ['dependency-cycle']]);
+    expect(project.dependencies.length).toBe(2);
+    expect(warningCodes).toEqual(['dependency-cycle']);
   });
 });
 
@@ -95,7 +97,8 @@ describe('missing values', () => {
   test('a project start after most tasks moves to the first of them', () => {
     const { project, warningCodes } = importDraftSpec({ start: '2027-01-11', tasks: { A: getJanuarySpan(6, 7) } });
 
-    expect([project.start, warningCodes]).toEqual(['2027-01-06', ['project-start-moved']]);
+    expect(project.start).toBe('2027-01-06');
+    expect(warningCodes).toEqual(['project-start-moved']);
   });
 
   test('actual dates come from the stored dates', () => {
@@ -111,7 +114,8 @@ describe('missing values', () => {
       dependencies: [['A', 'B']],
     });
 
-    expect([tasks.A.actualFinish, tasks.B.actualStart]).toEqual(['2026-12-08', '2026-12-09']);
+    expect(tasks.A.actualFinish).toBe('2026-12-08');
+    expect(tasks.B.actualStart).toBe('2026-12-09');
   });
 });
 
@@ -148,7 +152,8 @@ describe('calendars', () => {
 
     const [first, second] = importDraftSpec({ calendars }).project.calendars;
 
-    expect([first.baseId, second.baseId]).toEqual([null, first.id]);
+    expect(first.baseId).toBeNull();
+    expect(second.baseId).toEqual(first.id);
   });
 
   test('the longest day gives the hours per day that a file does not state', () => {
@@ -206,7 +211,8 @@ describe('costs', () => {
       assignments: [{ taskKey: 'S', resourceKey: 'R' }],
     });
 
-    expect([project.assignments, tasks.S.fixedCost]).toEqual([[], 18000]);
+    expect(project.assignments).toEqual([]);
+    expect(tasks.S.fixedCost).toBe(18000);
   });
 
   test('the totals that rates do not explain become prices', () => {

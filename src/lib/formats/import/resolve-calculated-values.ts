@@ -70,8 +70,8 @@ function resolveLevelingDelay(scenario: Scenario, node: ScheduledTask, values: U
 }
 
 /**
- * Removes stored remaining work that the percent implies, so that the task follows later edits, or that
- * would take a pinned task off its finish.
+ * Removes stored remaining work that the percent implies, so that the task follows later edits, or that would move the
+ * finish of a pinned task.
  */
 function dropRedundantRemainingWork(scenario: Scenario, step: Step, node: ScheduledTask): void {
   scenario.calculateStep(step);

@@ -39,7 +39,7 @@ const MAX_AMOUNT = 1e12;
 
 const TIME_SUFFIX = /^T(([01]\d|2[0-3]):[0-5]\d|24:00)$/;
 
-/** Returns `text` trimmed and cut to the length of a name, or null when it is blank. */
+/** Returns `text` trimmed and truncated to the length of a name, or null when it is blank. */
 export function toShortText(text: string | null | undefined): string | null {
   if (!text) return null;
   const trimmed = text.trim();

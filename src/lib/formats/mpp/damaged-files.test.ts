@@ -72,7 +72,7 @@ describe('a damaged file', () => {
   const value = fc.oneof(fc.integer({ min: -4, max: 40 }), fc.integer());
   const replacements = fc.array(fc.tuple(fc.nat(), value), { minLength: 1, maxLength: 6 });
 
-  test('is refused when a sector is cut off', () => {
+  test('is refused when a sector is truncated', () => {
     fc.assert(
       fc.property(fc.integer({ min: 4, max: SAMPLE_FILE.length - 512 }), (length) =>
         expect(() => importContent(SAMPLE_FILE.subarray(0, length))).toThrow(matchReason(/incomplete/)),

@@ -168,7 +168,7 @@ test('a large file is read in many cancellable steps', () => {
   expect([...readMpp(buildMpp({ tasks }))].length).toBeGreaterThan(20);
 });
 
-test('a percent lag is that share of the predecessor', () => {
+test('a percent lag is that fraction of the predecessor’s duration', () => {
   const tasks = [buildMppTask(1, 'Dig', { 29: encodeDays(4) }), buildMppTask(2, 'Pour')];
   const links = [buildMppLink(1, 2, { 7: encodeShorts(3), 9: encodeIntegers(50), 10: encodeShorts(19) })];
 

@@ -157,7 +157,7 @@ function sortRows(rows: Row[]): Row[] {
     .map(({ row }) => row);
 }
 
-/** Returns the tasks in row order, without the ghost rows that represent linked tasks of other projects. */
+/** Returns the tasks in row order, without the external rows that represent linked tasks of other projects. */
 export function* readTasks(storage: MppStorage): Job<TaskRecord[]> {
   const table = yield* readTable(storage, TASK_TABLE);
   const rows = table.rows.filter((row) => !row.getFlag(FIELD.isGhost));

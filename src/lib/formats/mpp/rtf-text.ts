@@ -80,7 +80,7 @@ export function extractRtfText(bytes: Uint8Array): string {
     } else text += CHARACTERS.get(name) ?? '';
   }
 
-  // The remains of an earlier version can follow the terminator.
+  // Stale bytes of an earlier version can follow the terminator.
   const [source] = latin1toString(bytes).split('\0', 1);
   for (const [, word, parameter, hexByte, symbol, brace, plainText] of source.matchAll(TOKEN)) {
     if (hexByte !== undefined) appendBytes(String.fromCharCode(parseInt(hexByte, 16)));

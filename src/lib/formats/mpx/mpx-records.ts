@@ -50,7 +50,7 @@ const OWNER_NUMBERS = new Map<number, number>([
 
 function splitRows(text: string, separator: string): string[][] {
   const { data, errors } = Papa.parse<string[]>(text.replace(LINE_ENDS, '\n'), { delimiter: separator, newline: '\n' });
-  // After an unmatched quotation mark, the parser takes whole records for one value.
+  // After an unmatched quotation mark, the parser reads whole records as one value.
   if (errors.length > 0) {
     throw new UnreadableFileError(`Line ${(errors[0].row ?? 0) + 1} has a quotation mark that is not closed.`);
   }
@@ -58,8 +58,8 @@ function splitRows(text: string, separator: string): string[][] {
 }
 
 /**
- * MPX has no end marker, but every program ends each record with a line break. Without one, the last record was cut if
- * its number is the start of another, or if it is shorter than each of several records of its kind.
+ * MPX has no end marker, but every program ends each record with a line break. Without one, the last record is
+ * truncated if its number is the start of another, or if it is shorter than each of several records of its kind.
  */
 function endsInPartialRecord(rows: string[][], isOwnFile: boolean): boolean {
   const lastRow = rows[rows.length - 1];
@@ -100,7 +100,7 @@ export function* parseMpxDocument(bytes: Uint8Array, encoding?: string): Job<Mpx
   yield;
   const recordsByNumber = groupRecords(rows);
   const listRecords = (number: number) => recordsByNumber.get(number) ?? [];
-  // Either table can begin with a row that represents the project or for no resource.
+  // Either table can begin with a row that represents the project or no resource.
   const [taskCount, resourceCount] = [RECORD.task, RECORD.resource].map((number) => listRecords(number).length - 1);
   refuseViolation(findCountViolation({ taskCount, resourceCount }));
   return { separator, programName, listRecords, getValues: (number) => listRecords(number)[0]?.values ?? [] };

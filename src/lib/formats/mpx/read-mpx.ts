@@ -65,8 +65,8 @@ function toStatusDate(date: StoredDate | undefined): StoredDate | undefined {
 }
 
 /**
- * A file that was cut between records can show it: the project finishes after all of its tasks.
- * A cut that removes only tasks with earlier finishes cannot be distinguished from a shorter plan.
+ * A truncation between records is detected when the project finishes after all of its tasks. One that removes only
+ * tasks with earlier finishes cannot be distinguished from a shorter plan.
  */
 function lacksLastTasks(tasks: DraftTask[], projectFinish: StoredDate | undefined): boolean {
   const leaves = tasks.filter(({ outlineLevel }, index) => !(tasks[index + 1]?.outlineLevel > outlineLevel));

@@ -146,7 +146,7 @@ test('characters in no code page lose their accent or become a question mark', (
   expect(reimportProject(project, mpxWriter).project.tasks[0].name).toBe('Wstep ?');
 });
 
-test('a file that is cut between records is refused', () => {
+test('a file that is truncated between records is refused', () => {
   const lines = writeLines(buildProject({ tasks: { A: 5, B: 1 } }));
   const lastTaskIndex = lines.findLastIndex((line) => line.startsWith('70,'));
 

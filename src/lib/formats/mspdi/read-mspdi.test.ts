@@ -146,10 +146,11 @@ describe('custom fields', () => {
     ['Cost1', 188743786, '12550', '125.5'],
     ['Duration1', 188743783, 'PT20H0M0S', '2.5d'],
     ['Date1', 188743945, '2027-02-01T08:00:00', '2027-02-01 08:00'],
-  ])('%s is read as users see it', (name, FieldID, Value, expected) => {
+  ])('%s is read as its display text', (name, FieldID, Value, expected) => {
     const { customFields, tasks } = importPlan([{ ExtendedAttribute: { FieldID, Value } }]);
 
-    expect([customFields[0].name, Object.values(tasks[0].customValues)]).toEqual([name, [expected]]);
+    expect(customFields[0].name).toEqual(name);
+    expect(Object.values(tasks[0].customValues)).toEqual([expected]);
   });
 
   test('an outline code takes its alias and its value from the lookup table', () => {
@@ -159,7 +160,8 @@ describe('custom fields', () => {
       OutlineCodes: { OutlineCode },
     });
 
-    expect([customFields[0].name, Object.values(tasks[0].customValues)]).toEqual(['Trade', ['Roofing']]);
+    expect(customFields[0].name).toBe('Trade');
+    expect(Object.values(tasks[0].customValues)).toEqual(['Roofing']);
   });
 });
 

@@ -32,7 +32,7 @@ function getWorkingTimeFields(intervals: readonly TimeInterval[]): XmlFields {
   };
 }
 
-/** Returns the exceptions of `layers` in date order, cut so that none overlaps another, which Project requires. */
+/** Returns the exceptions of `layers` in date order, split so that none overlaps another, which Project requires. */
 function listDisjointExceptions(layers: CalendarRules[]): CalendarException[] {
   const exceptionByDay = new Map<EpochDay, CalendarException>();
   for (const exception of layers.flatMap(({ exceptions }) => sortLongestFirst(exceptions))) {

@@ -18,7 +18,7 @@ export interface TaskDates {
 
 /**
  * Returns `start`, or the earlier start on the same day of one of `nodes`. A date with no time lets work on any
- * calendar start from its midnight, so the time that is written for it must not hold that work back.
+ * calendar start from its midnight, so the time that is written for it must not delay that work.
  */
 export function findEarliestStartOnDay(start: Instant, nodes: readonly ScheduledTask[]): Instant {
   const day = getStartDay(start);

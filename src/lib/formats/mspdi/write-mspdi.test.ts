@@ -109,7 +109,7 @@ test('a task with a missing or duplicate UID gets an unused one', () => {
   expect(writeRecords(project, 'Task').map(({ UID }) => UID)).toEqual(['8', '7', '1', '9']);
 });
 
-test('overlapping exceptions are cut, because Project refuses them', () => {
+test('overlapping exceptions are split, because Project refuses them', () => {
   const exceptions = [
     { name: 'Leave', start: '2027-01-11', finish: '2027-01-15', intervals: [] },
     { name: 'Visit', start: '2027-01-13', finish: '2027-01-13', intervals: [{ start: 480, end: 720 }] },

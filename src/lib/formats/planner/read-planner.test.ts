@@ -126,6 +126,6 @@ test.each(['<task id="1">', '</task>'])('the unbalanced tag %s is refused', (tag
   expect(() => importBody(`<tasks>${tag}</tasks>`)).toThrow(matchReason(/damaged/));
 });
 
-test('too many tasks are refused by the name of the limit', () => {
+test('a file over the task limit is refused with that limit', () => {
   expect(() => importBody(`<tasks>${'<task id="1"/>'.repeat(20_001)}</tasks>`)).toThrow(matchReason(/20,000 tasks/));
 });

@@ -38,7 +38,7 @@ describe('the sample plan', () => {
     expect(Object.values(project.tasks[2].customValues)).toEqual(['North']);
   });
 
-  test('needs no warning', () => expect(warnings).toEqual([]));
+  test('has no warning', () => expect(warnings).toEqual([]));
 });
 
 describe('the outline', () => {
@@ -128,7 +128,8 @@ test.each([
 ])('the constraints "%s" and "%s" become %s and %s', (cstr_type, cstr_type2, firstType, secondType) => {
   const task = readTask({ cstr_type, cstr_type2, cstr_date: '2027-01-11 08:00', cstr_date2: '2027-01-12 08:00' });
 
-  expect([task.constraintType, task.secondConstraint?.type]).toEqual([firstType, secondType]);
+  expect(task.constraintType).toEqual(firstType);
+  expect(task.secondConstraint?.type).toEqual(secondType);
 });
 
 test.each([

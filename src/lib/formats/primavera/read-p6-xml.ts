@@ -31,7 +31,7 @@ interface ReadContext {
 const ACTIVITY_CHILD_KINDS = ['activityCodes', 'userFieldValues'] as const;
 /** The kinds whose elements are children of the root or of a project. */
 const LISTED_KINDS = RECORD_KINDS.filter((kind) => !['projects', ...ACTIVITY_CHILD_KINDS].includes(kind));
-/** These are cut out unread: they can be large, or hold elements with the names of records. */
+/** These are removed unparsed: they can be large, or hold elements with the names of records. */
 const SKIPPED_NAMES = ['ProjectList', 'ExternalProject', 'ActivityPeriodActual', 'ResourceAssignmentPeriodActual'];
 const RECORD_NAMES = [...LISTED_KINDS.map((kind) => P6_SCHEMA[kind].element), ...SKIPPED_NAMES];
 
@@ -64,7 +64,7 @@ function addRecord(context: ReadContext, kind: RecordKind, element: XmlElement, 
   }
 }
 
-/** Parses the records that were cut out of the root or, with `projectId`, out of that project. */
+/** Parses the records that were extracted from the root or, with `projectId`, out of that project. */
 function* addRecords(context: ReadContext, markupsByName: Record<string, string[]>, projectId?: string): Job<void> {
   const getMarkups = (kind: RecordKind): string[] => markupsByName[P6_SCHEMA[kind].element];
   yield* mapJobs(LISTED_KINDS, (kind) =>

@@ -55,7 +55,7 @@ export interface DraftTask {
   /** The dates stored in the file. */
   start?: StoredDate;
   finish?: StoredDate;
-  /** True when the reader guessed at `start` or `finish`, or could not read them. They never count as matching. */
+  /** True when the reader inferred `start` or `finish`, or could not read them. They never count as matching. */
   areDatesUncertain?: boolean;
   /** Pins the task to `start` and `finish`. */
   isPinned?: boolean;

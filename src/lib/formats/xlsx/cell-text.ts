@@ -16,7 +16,7 @@ export function unescapeCellText(text: string): string {
   return text.replace(ESCAPE, (_, digits: string) => String.fromCharCode(parseInt(digits, 16)));
 }
 
-/** Shortens `text` to what a cell can hold, a list at a separator so that no name or link is cut in two. */
+/** Shortens `text` to what a cell can hold, a list at a separator so that no name or link is split. */
 export function limitCellText(text: string): string {
   if (text.length <= MAX_CELL_LENGTH) return text;
   const separatorIndex = text.lastIndexOf(';', MAX_CELL_LENGTH);

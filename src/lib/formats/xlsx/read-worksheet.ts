@@ -49,7 +49,7 @@ function formatMinutes(minutes: number): string {
   return `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`;
 }
 
-/** Drops the binary noise of a stored number: 1.1000000000000001 is 1.1. */
+/** Drops the floating-point error of a stored number: 1.1000000000000001 is 1.1. */
 function roundNumber(value: number): number {
   return Number.isInteger(value) ? value : Number(value.toPrecision(15));
 }

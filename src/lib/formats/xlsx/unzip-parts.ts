@@ -48,7 +48,7 @@ function readDeclaredSizes(bytes: Uint8Array): Map<string, number> {
   return sizesByPath;
 }
 
-/** Inflates in chunks, because `unzipSync` would go on through all of an entry that is larger than it declares. */
+/** Inflates in chunks, because `unzipSync` would inflate all of an entry that is larger than it declares. */
 function* inflateParts(bytes: Uint8Array): Job<PackageParts> {
   const pendingSizes = readDeclaredSizes(bytes);
   const partCount = pendingSizes.size;

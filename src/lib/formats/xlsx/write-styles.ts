@@ -19,7 +19,7 @@ export interface StyleTable {
 const MONEY_FORMAT_ID = 165;
 const DATE_FORMAT_ID = 164;
 const TIME_FORMAT_ID = 166;
-// 49 is the text format, under which even an edited cell is never taken for a formula or a date.
+// 49 is the text format, under which even an edited cell is never parsed as a formula or a date.
 const FORMAT_IDS = {
   header: 49,
   text: 49,

@@ -255,7 +255,8 @@ describe('sharing', () => {
   test('an event lasts whole days, up to the day after the finish', () => {
     const [{ startDate, endDate }] = writeEvents(SITE);
 
-    expect([startDate.toString(), endDate.toString()]).toEqual(['2027-01-04', '2027-01-07']);
+    expect(startDate.toString()).toBe('2027-01-04');
+    expect(endDate.toString()).toBe('2027-01-07');
   });
 
   test('an event keeps its ID after a rename and a delay, in another copy of the plan', () => {

@@ -19,7 +19,7 @@ export function findScopeResource(project: Project, scope: Scope): Resource | un
   return scope.kind === 'resource' ? findResource(project, scope.resourceId) : undefined;
 }
 
-/** Returns `scope`, or all work once its resource or field is gone. */
+/** Returns `scope`, or all work once its resource or field is deleted. */
 export function resolveScope(project: Project, scope: Scope): Scope {
   if (scope.kind === 'field') return findTaskField(project, scope.fieldKey) === undefined ? ALL_WORK : scope;
   return findScopeResource(project, scope) === undefined ? ALL_WORK : scope;

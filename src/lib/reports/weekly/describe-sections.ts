@@ -14,7 +14,7 @@ import { getDistinctName } from '../../text/distinct-name';
 import { isOverdue } from '../upcoming-work';
 import type { WeeklyReport } from './weekly-report';
 
-/** A table of the report. Each cell makes sense without its column's title, because the text has none. */
+/** A table of the report. Each cell is complete without its column's title, because the text has none. */
 export interface ReportSection {
   title: string;
   columns: DocumentColumn[];

@@ -31,8 +31,8 @@ const BAR_RADIUS = 1.5;
 const MIN_BAR_WIDTH = 1.5;
 const FONT_SIZE = 8;
 const TICK_FONT_SIZE = 6.5;
-/** The share of the plan's length that is added at each end, so that a milestone there is not clipped. */
-const PADDING_SHARE = 0.02;
+/** The fraction of the plan's length that is added at each end, so that a milestone there is not clipped. */
+const PADDING_FRACTION = 0.02;
 
 interface Chart {
   frame: DocumentFrame;
@@ -45,7 +45,7 @@ interface Chart {
 function createTimeWindow(extents: readonly Extent[], width: number): TimeWindow {
   const firstDay = Math.min(...extents.map(({ startDay }) => startDay));
   const dayCount = Math.max(...extents.map(({ finishDay }) => finishDay)) + 1 - firstDay;
-  const paddingDayCount = Math.ceil(dayCount * PADDING_SHARE);
+  const paddingDayCount = Math.ceil(dayCount * PADDING_FRACTION);
   return {
     startDay: firstDay - paddingDayCount,
     endDay: firstDay + dayCount + paddingDayCount,

@@ -8,7 +8,7 @@ import type { WeeklyReport } from './weekly-report';
 
 const PADDING = 14;
 const COLUMN_GAP = 16;
-const FINISH_WIDTH_SHARE = 0.56;
+const FINISH_WIDTH_FRACTION = 0.56;
 const BADGE_HEIGHT = 17;
 const BADGE_FONT_SIZE = 9.5;
 const BAR_HEIGHT = 6;
@@ -48,7 +48,7 @@ function buildProgressBar(
 /** The finish and its movement at the left; health and progress at the right. */
 export function createSummaryBlock(frame: DocumentFrame, report: WeeklyReport, summary: ReportSummary): DocumentBlock {
   const finishLeft = frame.left + PADDING;
-  const finishWidth = (frame.width - 2 * PADDING) * FINISH_WIDTH_SHARE;
+  const finishWidth = (frame.width - 2 * PADDING) * FINISH_WIDTH_FRACTION;
   const statusLeft = finishLeft + finishWidth + COLUMN_GAP;
   const statusWidth = frame.right - PADDING - statusLeft;
   const finishBoxes = [

@@ -237,7 +237,7 @@ describe('content', () => {
     expect(writeText(buildProject({ tasks }))).toContain('And 2 more phases.');
   });
 
-  test('the phases are the children of a summary that holds everything', () => {
+  test('the phases are the children of a single root summary', () => {
     const project = buildProject({ tasks: { Job: { children: { Shell: { children: { Walls: 1 } }, Fit: 2 } } } });
 
     expect(selectPhases(getSchedule(project)).nodes.map(({ task }) => task.name)).toEqual(['Shell', 'Fit']);

@@ -40,7 +40,7 @@ function listBaselines(tasks: DraftTask[]): DraftBaseline[] {
     .map((key) => ({ key, name: key === '0' ? 'Baseline' : `Baseline ${key}`, externalId: key }));
 }
 
-/** Gives the records of a Microsoft Project file their meaning. Throws `UnreadableFileError` past a limit. */
+/** Interprets the records of a Microsoft Project file as a draft. Throws `UnreadableFileError` past a limit. */
 export function* buildDraft(records: ProjectRecords): Job<ProjectDraft> {
   const minutesPerDay = resolveMinutesPerDay(records.minutesPerDay);
   const warnings = createWarningCollector(MICROSOFT_PROJECT_WARNINGS);

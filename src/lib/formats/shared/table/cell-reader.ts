@@ -11,7 +11,7 @@ export interface ReadContext {
   style: CellStyle;
   warnings: TableWarnings;
   options: DraftReadOptions;
-  /** Grows with each doubtful reading. */
+  /** Grows with each ambiguous reading. */
   guesses: TableGuess[];
 }
 

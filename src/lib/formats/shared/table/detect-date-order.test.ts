@@ -34,7 +34,7 @@ test('does not ask when both orders give the same dates', () => {
 test.each([
   ['dmy', '2027-03-02 2027-03-02'],
   ['mdy', '2027-02-03 2027-02-03'],
-] as const)('follows the answer %s', (dateOrder, expected) => {
+] as const)('uses the chosen order %s', (dateOrder, expected) => {
   expect(importTable(['Name,Start', 'A,02/03/2027'], { dateOrder }).dates).toEqual([expected]);
 });
 

@@ -28,7 +28,7 @@ function createTable<Field extends string>(
   return { sheet, headers, rows: sheet.rows.slice(firstRowIndex), columnIndexes: matcher.matchHeaders(headers) };
 }
 
-/** Returns how much `texts` look like a header: 0 for not at all, else a number that grows with the known fields. */
+/** Scores `texts` as a header: 0 for no match, else a number that grows with the known fields. */
 export function scoreHeader(texts: string[], matcher: HeaderMatcher<string>): number {
   const columnIndexes = matcher.matchHeaders(texts.map((text) => (LETTER.test(text) ? text : '')));
   const fieldCount = Object.keys(columnIndexes).length;

@@ -9,14 +9,14 @@ export type HeaderTerms<Field extends string> = readonly (readonly [Field, strin
 
 export interface HeaderMatcher<Field extends string> {
   isKnownHeader(header: string): boolean;
-  /** Gives each field its best column, and each column at most one field. `acceptsColumn` can veto a pair. */
+  /** Gives each field its best column, and each column at most one field. `acceptsColumn` can reject a pair. */
   matchHeaders(
     headers: string[],
     acceptsColumn?: (field: Field, columnIndex: number) => boolean,
   ): Partial<Record<Field, number>>;
 }
 
-/** Marks the column of a custom field whose name an import would take for something else. */
+/** Marks the column of a custom field whose name an import would map to another field. */
 export const CUSTOM_PREFIX = 'Custom: ';
 
 export const MAX_HEADER_LENGTH = 60;

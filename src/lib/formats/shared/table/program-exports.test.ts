@@ -53,7 +53,8 @@ test('reads the people of a TeamGantt export, beside its empty Resources column'
 test('a merged cell counts for every row that it covers', () => {
   const { dates, project } = importFixture('merged-cells.xlsx');
 
-  expect([dates[2], project.assignments.length]).toEqual(['2027-03-01 2027-03-05', 4]);
+  expect(dates[2]).toBe('2027-03-01 2027-03-05');
+  expect(project.assignments.length).toBe(4);
 });
 
 test('takes the currency from the format of the cost cells', () => {

@@ -48,7 +48,8 @@ test('a loop of parents loses no task', () => {
 test('the row at level 0 names the project', () => {
   const { project, outline } = importTable(['ID,Name,Outline Level', '0,Barn,0', '1,Dig,1']);
 
-  expect([project.name, outline]).toEqual(['Barn', ['Dig']]);
+  expect(project.name).toBe('Barn');
+  expect(outline).toEqual(['Dig']);
 });
 
 test.each([

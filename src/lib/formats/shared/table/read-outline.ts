@@ -109,7 +109,9 @@ function* findParents(
   return hasOutline(numberedParents) ? numberedParents : findParentsByHeadings(rows, context);
 }
 
-/** Puts each row after its parent, and siblings in the order of the file. A loop of parents is cut at its first row. */
+/**
+ * Puts each row after its parent, and siblings in the order of the file. A loop of parents is broken at its first row.
+ */
 function orderRows(parentIndexes: number[]): OutlineEntry[] {
   const childIndexes: number[][] = parentIndexes.map(() => []);
   parentIndexes.forEach((parentIndex, index) => childIndexes[parentIndex]?.push(index));

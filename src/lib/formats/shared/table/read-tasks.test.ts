@@ -103,7 +103,8 @@ test.each([
 test('a range of durations gives its maximum, with a warning', () => {
   const { durations, getWarningSubjects } = importTable(['Name,Duration', 'A,2-3 days']);
 
-  expect([durations, getWarningSubjects('duration-range')]).toEqual([[3], ['Row 2, column B (Duration): “2-3 days”']]);
+  expect(durations).toEqual([3]);
+  expect(getWarningSubjects('duration-range')).toEqual(['Row 2, column B (Duration): “2-3 days”']);
 });
 
 test.each([
@@ -119,7 +120,8 @@ test.each([
 ])('reads %s with the cell %s', (header, cell, currency, amount) => {
   const { project } = importTable([`Name,${header}`, `A,${cell}`]);
 
-  expect([project.currency, getCosts(project).taskCosts[0]]).toEqual([currency, amount * 100]);
+  expect(project.currency).toEqual(currency);
+  expect(getCosts(project).taskCosts[0]).toEqual(amount * 100);
 });
 
 test('a task in progress is started', () => {

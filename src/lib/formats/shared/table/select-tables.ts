@@ -16,7 +16,7 @@ import {
   type ResourceField,
 } from './header-matchers';
 import type { HeaderMatcher } from './match-headers';
-import { splitOffSettings, type SettingTable } from './setting-columns';
+import { extractSettings, type SettingTable } from './setting-columns';
 import type { Row, Sheet, Table } from './sheet';
 import type { TableField } from './table-fields';
 
@@ -46,8 +46,8 @@ function isResourceHeader(row: Row): boolean {
   return name !== undefined && Object.keys(otherIndexes).length > 0 && (start ?? finish ?? duration) === undefined;
 }
 
-/** Cuts off the resource table that GanttProject writes below the tasks, after empty rows. */
-function* splitOffResources(table: Table<TableField>): Job<Pick<FileTables, 'tasks' | 'resources'>> {
+/** Separates the resource table that GanttProject writes below the tasks, after empty rows. */
+function* extractResources(table: Table<TableField>): Job<Pick<FileTables, 'tasks' | 'resources'>> {
   const { sheet, rows } = table;
   for (let index = 1; index < rows.length; index++) {
     if (rows[index].number === rows[index - 1].number + 1) continue;
@@ -128,8 +128,8 @@ export function* selectTables(allSheets: Sheet[], context: Omit<ReadContext, 'st
   const linkSheets = candidates.filter((table) => table !== taskTable && isLinkSheet(table)).map(({ sheet }) => sheet);
   const links = yield* selectLinkTable(linkSheets, context);
 
-  const sections = yield* splitOffResources(taskTable);
-  const columns = splitOffSettings(sections.tasks);
+  const sections = yield* extractResources(taskTable);
+  const columns = extractSettings(sections.tasks);
   return {
     tasks: columns.tasks,
     links,

@@ -105,7 +105,7 @@ function isDateRangeTotal(table: Table<TableField>, row: TaskRow, rowsAbove: Tas
 
 function isTotalRow(table: Table<TableField>, row: TaskRow): boolean {
   const label = getCellText(row.cells.find(isFilled));
-  // A task that is really called "Total" has an ID or a link.
+  // A task that is named "Total" has an ID or a link.
   const isNamedTask =
     row.name !== '' &&
     row.name !== getFieldText(table, row, 'id') &&

@@ -40,7 +40,7 @@ export function appendSettingColumns(table: OutputTable, settings: Setting[]): O
 }
 
 /** Reverses `appendSettingColumns`, also after the rows were sorted. */
-export function splitOffSettings(table: Table<TableField>): {
+export function extractSettings(table: Table<TableField>): {
   tasks: Table<TableField>;
   settings: SettingTable | null;
 } {

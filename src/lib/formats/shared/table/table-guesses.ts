@@ -1,7 +1,7 @@
 /** What a number in a link counts, in a table with no ID column. */
 export type LinkNumbering = 'tasks' | 'table-rows' | 'sheet-rows';
 
-/** The user's answers for the readings that a table can leave in doubt. */
+/** The user's answers for the readings that can be ambiguous in a table. */
 export interface TableGuesses {
   /** The sheet that holds the tasks. */
   sheetName?: string;
@@ -18,7 +18,7 @@ export interface TableGuesses {
 
 type GuessName = keyof TableGuesses;
 
-/** The value that was used for one doubtful reading. */
+/** The value that was used for one ambiguous reading. */
 export type TableGuess = {
   [Name in GuessName]-?: {
     name: Name;

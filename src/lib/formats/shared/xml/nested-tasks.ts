@@ -39,7 +39,7 @@ function countElements(text: string, name: string): number {
   return text.match(new RegExp(`<${name}\\s`, 'g'))?.length ?? 0;
 }
 
-/** Cuts each task out of its parent, so that no call of the parser gets the whole outline. */
+/** Extracts each task from its parent, so that no call of the parser gets the whole outline. */
 function* splitTasks(text: string): Job<{ tasks: TaskMarkup[]; remainingText: string }> {
   const findNextTag = createTagScanner(text, ['task']);
   const document: TaskMarkup = { markup: '', outlineLevel: 0, isSummary: false };
@@ -108,7 +108,7 @@ export function* buildNestedTasks(
 ): Job<string> {
   const lines = yield* mapInBatches(nodes, (node) =>
     node.isSummary
-      ? // The text makes the builder write an end tag, which moves behind the last descendant.
+      ? // The text makes the builder write an end tag, which is moved after the last descendant.
         buildElement('task', { ...getFields(node), [TEXT_KEY]: ' ' }).slice(0, -END_TAG.length)
       : buildElement('task', getFields(node)) + END_TAG.repeat(countEndingSummaries(node)),
   );

@@ -50,7 +50,7 @@ export function createTagScanner(text: string, names: readonly string[]): () => 
   };
 }
 
-/** Cuts the outermost elements named in `names` out of `text`, and parses what is left. */
+/** Extracts the outermost elements named in `names` from `text`, and parses the remainder. */
 export function* splitRecords<Name extends string>(text: string, names: readonly Name[]): Job<SplitDocument<Name>> {
   const records = Object.fromEntries(names.map((name) => [name, [] as string[]])) as Record<Name, string[]>;
   const findNextTag = createTagScanner(text, names);

@@ -38,7 +38,7 @@ function hasActualCost(project: Project, taskId: string): boolean {
  * Returns the resources and assignments of the aligned `file`, with the local actual costs. The file's actual costs for
  * a task replace only those that came from an earlier file.
  */
-export function carryCosts(local: Project, file: Project): CarriedCosts {
+export function transferCosts(local: Project, file: Project): CarriedCosts {
   const isKept = (cost: number | null, taskId: string, stampKey: string): boolean =>
     cost !== null && (isEnteredByUser(local, stampKey) || !hasActualCost(file, taskId));
   const ownCosts = new Map<string, number>();
