@@ -2,7 +2,7 @@ import { getAssignmentCost } from '../../analysis/cost';
 import { getWorkMinutes } from '../../analysis/work';
 import { getTaskAssignments } from '../../model/assignment-index';
 import type { ScheduledTask } from '../../schedule/types';
-import { formatFileDecimal, getFileCosts } from '../shared/file-values';
+import { formatFileUnits, getFileCosts } from '../shared/file-values';
 import { formatMoney, formatWork, type MpxRow } from './format-mpx-values';
 import { RECORD } from './mpx-fields';
 import type { TaskValues, WriteContext } from './write-context';
@@ -34,7 +34,7 @@ export function buildAssignments(
     rows.push([
       RECORD.assignment,
       ids.id,
-      formatFileDecimal(units),
+      formatFileUnits(units),
       ...work,
       ...costs,
       dates.Start,

@@ -176,3 +176,13 @@ test('a finish constraint on a day off is a listed loss when the previous workin
 
   expect(losses).toMatchObject([{ code: 'rounded-constraints' }]);
 });
+
+test('units with eight decimals round-trip without a price', () => {
+  const project = buildProject({
+    tasks: { A: 246 },
+    resources: { Crew: { stdRate: 50_000 } },
+    assignments: [['A', 'Crew', { units: 0.05543237 }]],
+  });
+
+  expect(reimportProject(project, mspdiWriter).project.tasks[0].fixedCost).toBe(0);
+});

@@ -6,7 +6,7 @@ import { toMajorUnits } from '../../model/money';
 import type { Assignment, Project, Resource } from '../../model/types';
 import type { ScheduledTask } from '../../schedule/types';
 import { assignFileIds } from '../shared/file-ids';
-import { formatFileDecimal } from '../shared/file-values';
+import { formatFileDecimal, formatFileUnits } from '../shared/file-values';
 import { RATE_FORMAT } from '../shared/microsoft-project/codes';
 import { formatIsoDuration } from '../shared/microsoft-project/iso-duration';
 import type { XmlFields } from '../shared/xml/build-xml';
@@ -86,7 +86,7 @@ export function encodeAssignments({ project, schedule, taskUids, resourceUids }:
       Finish: dates.finish,
       RemainingWork: formatIsoDuration(workMinutes - actualMinutes),
       Start: dates.start,
-      Units: formatFileDecimal(units),
+      Units: formatFileUnits(units),
       Work: formatIsoDuration(workMinutes),
     };
   });

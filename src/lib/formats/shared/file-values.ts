@@ -32,3 +32,8 @@ const PRECISION = 1e6;
 export function formatFileDecimal(value: number): string {
   return String(Math.round(value * PRECISION) / PRECISION);
 }
+
+/** Returns an assignment's units with at most ten decimals. With six, the cost of a long task would change. */
+export function formatFileUnits(units: number): string {
+  return units.toFixed(10).replace(/\.?0+$/, '');
+}
