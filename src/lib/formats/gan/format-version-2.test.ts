@@ -12,8 +12,10 @@ import { parseProject, serializeProject } from './gan-document';
 const readFixture = (name) => readFileSync(path.join(__dirname, '../../../../test/fixtures/version-2', name));
 const TEXT = readFixture('version-2.gan').toString();
 
-test('a version 2 project is saved again with every field', () => {
-  expect(JSON.parse(serializeProject(parseProject(TEXT)))).toMatchObject(JSON.parse(TEXT));
+test.each(['version-2.gan', 'optional-fields.gan'])('%s is saved again with every field', (name) => {
+  const text = readFixture(name).toString();
+
+  expect(JSON.parse(serializeProject(parseProject(text)))).toMatchObject(JSON.parse(text));
 });
 
 test('a version 2 project keeps its dates and costs', () => {
