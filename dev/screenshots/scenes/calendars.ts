@@ -23,6 +23,13 @@ test('public holidays', async ({ page }) => {
   await captureScreen(page, 'public-holidays');
 });
 
+test('scheduling options', async ({ page }) => {
+  await openProject(page, PROJECT, 'settings');
+  await tapButton(page, 'Scheduling options');
+  await page.getByText('A finish held into time off').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'scheduling-options');
+});
+
 test('a further calendar', async ({ page }) => {
   await openProject(page, PROJECT, 'settings');
   await page.getByRole('button', { name: /^Add a calendar/ }).tap();
