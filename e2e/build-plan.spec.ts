@@ -1,8 +1,15 @@
-import { expect, test } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
 import { buildProject } from '@test/builders/build-project';
 
 import { getRow, tapButton } from './support/gantt';
 import { openProject } from './support/open-app';
+
+async function typePlan(page: Page) {
+  for (const line of ['Dig 3d', 'Pour slab 2d', 'Cure 1w', 'Inspection 0d']) {
+    await page.keyboard.type(line);
+    await page.keyboard.press('Enter');
+  }
+}
 
 test.beforeEach(async ({ page }) => {
   await openProject(page, buildProject(), 'gantt');
@@ -11,19 +18,15 @@ test.beforeEach(async ({ page }) => {
 });
 
 test('typing lines builds a linked plan', async ({ page }) => {
-  for (const line of ['Dig 3d', 'Pour slab 2d', 'Cure 1w', 'Inspection 0d']) {
-    await page.keyboard.type(line);
-    await page.keyboard.press('Enter');
-  }
+  await typePlan(page);
+
   const lastRow = getRow(page, 'Inspection');
   await expect(lastRow).toHaveAccessibleName(/milestone 4, Fri 15 January, critical/);
 });
 
 test('a typed plan persists after a reload', async ({ page }) => {
-  for (const line of ['Dig 3d', 'Pour slab 2d', 'Cure 1w', 'Inspection 0d']) {
-    await page.keyboard.type(line);
-    await page.keyboard.press('Enter');
-  }
+  await typePlan(page);
+
   const lastRow = getRow(page, 'Inspection');
   await expect(lastRow).toHaveAccessibleName(/milestone 4, Fri 15 January, critical/);
 

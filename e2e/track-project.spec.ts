@@ -38,7 +38,10 @@ async function assignResource(page: Page, taskName: string, resourceName: string
   await getRow(page, taskName).tap();
   await tapButton(page, `Edit ${taskName}`);
   await tapButton(page, 'Assign a resource');
-  await page.getByRole('button', { name: `${resourceName},` }).last().tap();
+  await page
+    .getByRole('button', { name: `${resourceName},` })
+    .last()
+    .tap();
   await tapButton(page, 'Save');
   await expect(page).toHaveURL(/\/task\//);
   await tapButton(page, 'Close');
