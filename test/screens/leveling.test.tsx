@@ -11,7 +11,7 @@ const LOAD_PATH = 'resources?view=load';
 test('the preview shows the moved task and the new finish', async () => {
   await renderProject(buildOverloadedProject(), 'leveling');
 
-  expect(screen.getByText('Alarms')).toBeOnTheScreen();
+  expect(await screen.findByText('Alarms')).toBeOnTheScreen();
   expect(screen.getByText('+3d')).toBeOnTheScreen();
   expect(screen.getByText('2 days later')).toBeOnTheScreen();
 });
