@@ -167,6 +167,17 @@ test('Close pressed straight after Save leaves only the editor', async () => {
   expect(app.getPathname()).toMatch(/gantt$/);
 });
 
+test('a saved editor that a link covered before it closed closes with the link', async () => {
+  const app = await openEditor(LINKED_PLAN, 'Pour');
+  fireEvent.press(screen.getByLabelText('Save'));
+  await pressControl(/^1 Dig/);
+
+  await pressControl('Close');
+  await advanceTime();
+
+  expect(app.getPathname()).toMatch(/diagnostics$/);
+});
+
 test('a summary shows the reason that it cannot become a task', async () => {
   await openEditor(SUMMARY_PLAN, 'Shell');
 

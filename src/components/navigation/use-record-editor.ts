@@ -1,11 +1,10 @@
-import { useNavigation } from 'expo-router';
-import { useRef, useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import type { EditError, FieldErrors } from '@/lib/edits/edit-error';
 import type { Edit, EditResult } from '@/lib/edits/try-edit';
 import { useServices } from '@/services/services-context';
-import { yieldToUi } from '@/state/yield-to-ui';
 
 import { useToast } from '../feedback/ToastProvider';
 import { useApplyEdit } from '../feedback/use-apply-edit';
@@ -31,12 +30,22 @@ export function useRecordEditor(hasChanges: boolean): RecordEditor {
   const { haptics } = useServices();
   const applyEdit = useApplyEdit();
   const showToast = useToast();
-  const navigation = useNavigation();
   const leaveEditor = useDiscardGuard(hasChanges);
   const freezeProjectSnapshot = useFreezeProjectSnapshot();
   const [fieldErrors, setFieldErrors] = useState<FieldErrors>({});
   const [refusal, setRefusal] = useState<EditError | null>(null);
+  const [isSaved, setIsSaved] = useState(false);
   const isClosingRef = useRef(false);
+
+  // The navigators render synchronously, so they get a task apart from the edit. A press before that task can close
+  // this screen or cover it; a covered one closes when it is focused again.
+  useFocusEffect(
+    useCallback(() => {
+      if (!isSaved) return undefined;
+      const timeout = setTimeout(goBack, 0);
+      return () => clearTimeout(timeout);
+    }, [isSaved]),
+  );
 
   function saveAndClose(save: () => EditResult): void {
     if (isClosingRef.current) return;
@@ -50,8 +59,7 @@ export function useRecordEditor(hasChanges: boolean): RecordEditor {
     isClosingRef.current = true;
     haptics.playSuccess();
     freezeProjectSnapshot();
-    // The navigators render synchronously, so they get a task apart from the edit. A press on Close may precede it.
-    leaveEditor(() => void yieldToUi().then(() => navigation.isFocused() && goBack()));
+    leaveEditor(() => setIsSaved(true));
   }
 
   return {
