@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 
 import type { TaskTexts } from '@/lib/edits/task-texts';
 import type { Task } from '@/lib/model/types';
@@ -12,6 +13,9 @@ import { DurationRangeRows } from './DurationRangeRows';
 import { PinRow } from './PinRow';
 import type { TaskForm } from './use-task-form';
 import { WorksOnRow } from './WorksOnRow';
+
+/** A price is negative for a credit, and the decimal pads have no minus sign. */
+const SIGNED_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
 interface OptionalFieldsProps {
   savedTask: Task;
@@ -59,7 +63,7 @@ export function OptionalFields({ savedTask, form, isExpanded, onExpand }: Option
           icon="pricetag-outline"
           unit={currency}
           placeholder="0"
-          keyboardType="decimal-pad"
+          keyboardType={SIGNED_KEYBOARD_TYPE}
           {...bindText('fixedCost')}
         />
       )}
