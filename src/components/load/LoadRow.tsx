@@ -10,6 +10,7 @@ import { useProject } from '@/state/project-context';
 import { spacing } from '@/theme';
 
 import { AppText } from '../common/AppText';
+import { DeferredContent } from '../common/DeferredContent';
 import { Icon } from '../common/Icon';
 import { createThemedStyles } from '../common/theme-context';
 import { measureCell } from './cell-load';
@@ -68,7 +69,10 @@ export const LoadRow = memo(function LoadRow(props: LoadRowProps): ReactNode {
           {overloads.length > 0 && <Icon name="alert-circle" size={12} color="red" />}
         </View>
       </Pressable>
-      <ColumnTrack columns={columns} scrollColumn={scrollColumn} width={trackWidth} renderCell={renderCell} />
+      {/* The list mounts its rows synchronously, so their cells follow in a render that yields. */}
+      <DeferredContent fallback={<View style={{ width: trackWidth }} />}>
+        <ColumnTrack columns={columns} scrollColumn={scrollColumn} width={trackWidth} renderCell={renderCell} />
+      </DeferredContent>
       <View style={styles.separator} />
     </View>
   );

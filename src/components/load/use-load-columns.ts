@@ -8,7 +8,6 @@ import type { Project } from '@/lib/model/types';
 import { getSchedule } from '@/lib/schedule/calculate-schedule';
 import { motion } from '@/theme';
 
-import { useHasMounted } from '../common/DeferredContent';
 import type { ColumnScale } from './column-scale';
 import { COLUMN_WIDTH, type Column, type DayRange } from './grid-layout';
 
@@ -64,16 +63,14 @@ export function useLoadColumns(
     [maxScrollColumn],
   );
 
-  // The list mounts its rows synchronously, so their first render leaves out most of the margins.
-  const marginCount = useHasMounted() ? MARGIN_COUNT : 1;
   const columns = useMemo(() => {
-    const firstColumn = clamp(anchor - marginCount, 0, maxScrollColumn);
-    const endColumn = Math.min(columnCount, anchor + visibleCount + marginCount);
+    const firstColumn = clamp(anchor - MARGIN_COUNT, 0, maxScrollColumn);
+    const endColumn = Math.min(columnCount, anchor + visibleCount + MARGIN_COUNT);
     return Array.from({ length: endColumn - firstColumn }, (_, index) => ({
       ...scale.getRange(firstIndex + firstColumn + index),
       x: (firstColumn + index) * COLUMN_WIDTH,
     }));
-  }, [anchor, marginCount, columnCount, maxScrollColumn, visibleCount, scale, firstIndex]);
+  }, [anchor, columnCount, maxScrollColumn, visibleCount, scale, firstIndex]);
 
   function revealDay(day: EpochDay): void {
     const currentColumn = scrollColumn.get();
