@@ -7,8 +7,8 @@ import { openProjectScreen } from '@/components/navigation/routes';
 
 const PLAN = buildProject({ tasks: { Dig: 60, Pour: 2 }, resources: { Crew: {} }, assignments: [['Dig', 'Crew']] });
 
-/** Withholds the transitions that start from now on, so that the screen shows what the synchronous renders commit. */
-function withholdTransitions(): void {
+/** Suppresses the transitions that start from now on, so that the screen shows what the synchronous renders commit. */
+function suppressTransitions(): void {
   jest.spyOn(jest.requireActual<typeof import('react')>('react'), 'startTransition').mockImplementation(() => {});
 }
 
@@ -28,7 +28,7 @@ test('a project is read after the navigation to it has committed', async () => {
 
 test('a pushed screen mounts no view in the commit of the navigators', async () => {
   const app = await renderProject(PLAN, 'gantt');
-  withholdTransitions();
+  suppressTransitions();
 
   await act(async () => openProjectScreen(PLAN.id, 'task/Dig'));
 
@@ -38,7 +38,7 @@ test('a pushed screen mounts no view in the commit of the navigators', async () 
 
 test('a tab mounts only its header in the commit of the navigators', async () => {
   await renderProject(PLAN, 'overview');
-  withholdTransitions();
+  suppressTransitions();
 
   await act(async () => fireEvent.press(screen.getByRole('tab', { name: 'Gantt' })));
 
@@ -48,7 +48,7 @@ test('a tab mounts only its header in the commit of the navigators', async () =>
 
 test('a row of the load grid mounts its name before its cells', async () => {
   await renderProject(PLAN, 'resources');
-  withholdTransitions();
+  suppressTransitions();
 
   await selectSegment('View', 'Load');
 

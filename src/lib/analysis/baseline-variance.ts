@@ -1,13 +1,14 @@
 import { toEpochDay, type EpochDay } from '../calendar/epoch-day';
-import { getStartDay, isMidnight, toFinishInstant, toStartInstant, type Instant } from '../calendar/instant';
+import { toFinishInstant, toStartInstant } from '../calendar/instant';
 import { getWorkingDays } from '../calendar/working-days';
 import type { WorkingTime } from '../calendar/working-time';
 import { memoizeByReference } from '../memoize';
 import { getOutline } from '../model/outline';
 import { getActiveBaseline } from '../model/records';
-import type { BaselineTask, Project, StoredDate } from '../model/types';
+import type { BaselineTask, Project } from '../model/types';
 import { getSchedule } from '../schedule/calculate-schedule';
 import { getGraph } from '../schedule/graph';
+import { mergeSpans } from '../schedule/merge-spans';
 import type { Extent } from '../schedule/types';
 import { formatDays } from '../text/quantities';
 import { getTaskIndexes, NO_TASK } from './task-indexes';
@@ -22,41 +23,18 @@ interface BaselineEntries {
 
 const NO_ENTRIES: readonly BaselineTask[] = [];
 
-/** Only midnight can belong to either of two days, so any other `instant` of `date` needs no second parse. */
-function getShownDay(date: StoredDate, instant: Instant): EpochDay {
-  return isMidnight(instant) ? toEpochDay(date) : getStartDay(instant);
-}
-
 const getEntrySpans = memoizeByReference((entries: readonly BaselineTask[]) =>
-  entries.map(({ start, finish }): Extent => {
-    const startInstant = toStartInstant(start);
-    const finishInstant = toFinishInstant(finish);
-    return {
-      startInstant,
-      finishInstant,
-      startDay: getShownDay(start, startInstant),
-      finishDay: getShownDay(finish, finishInstant),
-    };
-  }),
+  entries.map(({ start, finish }): Extent => ({
+    startInstant: toStartInstant(start),
+    finishInstant: toFinishInstant(finish),
+    startDay: toEpochDay(start),
+    finishDay: toEpochDay(finish),
+  })),
 );
 
 export function getBaselineEntries(project: Project): BaselineEntries {
   const entries = getActiveBaseline(project)?.tasks ?? NO_ENTRIES;
   return { entries, spans: getEntrySpans(entries), taskIndexes: getTaskIndexes(project, entries) };
-}
-
-/** Returns the extent of all `spans`; null when there are none. */
-export function mergeSpans(spans: readonly Extent[]): Extent | null {
-  if (spans.length === 0) return null;
-  let { startInstant, finishInstant, startDay, finishDay } = spans[0];
-  for (let index = 1; index < spans.length; index++) {
-    const span = spans[index];
-    if (span.startInstant < startInstant) startInstant = span.startInstant;
-    if (span.finishInstant > finishInstant) finishInstant = span.finishInstant;
-    if (span.startDay < startDay) startDay = span.startDay;
-    if (span.finishDay > finishDay) finishDay = span.finishDay;
-  }
-  return { startInstant, finishInstant, startDay, finishDay };
 }
 
 /** Returns the active baseline's dates by task index, rolled up for summaries; null for a task that has none. */

@@ -2,12 +2,14 @@ import type { EpochDay } from '../calendar/epoch-day';
 import { getMidnight, type Instant } from '../calendar/instant';
 import type { WorkingTime } from '../calendar/working-time';
 import { memoizeByReference } from '../memoize';
+import { MAX_UNFINISHED_PERCENT } from '../model/limits';
 import { getOutline } from '../model/outline';
 import type { BaselineTask, Project } from '../model/types';
 import { getSchedule } from '../schedule/calculate-schedule';
 import { countTaskMinutes } from '../schedule/days-left';
+import { mergeSpans } from '../schedule/merge-spans';
 import type { Extent, ScheduledTask } from '../schedule/types';
-import { getBaselineEntries, mergeSpans } from './baseline-variance';
+import { getBaselineEntries } from './baseline-variance';
 import { isDueBy } from './due-dates';
 import { NO_TASK } from './task-indexes';
 
@@ -35,7 +37,6 @@ export interface CurvePoint {
   plannedValue: number;
 }
 
-const MAX_UNFINISHED_PERCENT = 99;
 /** Below one percentage point, so that 66.7 can be entered as 66 or as 67. */
 const MAX_ROUNDING_PERCENT = 0.99;
 const MAX_CURVE_SEGMENT_COUNT = 120;

@@ -74,6 +74,7 @@ function createConversions(pattern: WorkPattern): Conversions {
       selectSegment(findSegmentByInstant(instant));
     }
     if (kind !== 'weekly') return kind === 'idle' ? startOffset : startOffset + instant - startInstant;
+    // `getWeeklyOffset` of time-tables.ts, inlined because each link between calendars runs it.
     const weekIndex = floor(instant / MINUTES_PER_WEEK);
     return weekIndex * weekMinutes + offsetByMinute[instant - weekIndex * MINUTES_PER_WEEK] + shift;
   }

@@ -1,8 +1,8 @@
 import type { Instant } from '../calendar/instant';
+import { MAX_UNFINISHED_PERCENT } from '../model/limits';
 import { countTaskMinutes } from '../schedule/days-left';
 import type { ScheduledTask } from '../schedule/types';
 
-const MAX_UNFINISHED_PERCENT = 99;
 const ROUNDING_PERCENT = 1;
 
 /** Returns `worked` as a whole percent of `worked + remaining`, up to 99. Both are in the same unit. */

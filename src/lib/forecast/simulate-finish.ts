@@ -11,7 +11,7 @@ import { createScenario, type Scenario } from '../schedule/scenario';
 import { createSeededRandom } from '../seeded-random';
 import { findFinishTask, listDrivingTasks, type MilestoneIndex } from './driving-tasks';
 import { CERTAINTY_RANGES, getDurationRange, getRangeQuantile, type DurationRange } from './duration-ranges';
-import { releaseFixedDates } from './release-fixed-dates';
+import { relaxFixedDates } from './relax-fixed-dates';
 import { getFinishDay } from './target-dates';
 
 export const RUN_COUNT = 1000;
@@ -82,7 +82,7 @@ export function* simulateFinish(
   onRun?: (getSimulation: () => Simulation) => void,
 ): Job<Simulation> {
   const { milestoneIndex, today, runCount = RUN_COUNT, sharedProbability = SHARED_PROBABILITY } = options;
-  const project = releaseFixedDates(plan);
+  const project = relaxFixedDates(plan);
   const defaultRange = options.defaultRange ?? CERTAINTY_RANGES[project.durationCertainty];
   const scenario = createScenario(project);
   const { network, setRemainingMinutes } = scenario;

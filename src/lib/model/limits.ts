@@ -26,6 +26,9 @@ export const LIMITS = {
   maxDate: '2199-12-31',
 } as const;
 
+/** The highest percent of work that is not finished. */
+export const MAX_UNFINISHED_PERCENT = 99;
+
 /** The years from `minDate` to `maxDate`, for messages. */
 export const YEAR_RANGE_TEXT = `from ${LIMITS.minDate.slice(0, 4)} to ${LIMITS.maxDate.slice(0, 4)}`;
 

@@ -1,3 +1,4 @@
+import { groupBy } from '../collections';
 import { changeCurrency } from '../edits/change-currency';
 import type { CalendarRules, Project } from '../model/types';
 import type { TaskMatches } from './match-tasks';
@@ -20,12 +21,10 @@ function mapIdsByName(
   fileRecords: readonly { id: string; name: string }[],
   file: Project,
 ): IdMapper {
-  const idsByName = new Map<string, string[]>();
-  for (const { id, name } of localRecords)
-    idsByName.set(normalizeName(name), [...(idsByName.get(normalizeName(name)) ?? []), id]);
+  const recordsByName = groupBy(localRecords, ({ name }) => normalizeName(name));
   const matches = new Map<string, string>();
   for (const { id, name } of fileRecords) {
-    const localId = idsByName.get(normalizeName(name))?.shift();
+    const localId = recordsByName.get(normalizeName(name))?.shift()?.id;
     if (localId !== undefined) matches.set(id, localId);
   }
   return createIdMapper(matches, localRecords, file);

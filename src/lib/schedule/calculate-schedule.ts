@@ -24,8 +24,7 @@ function listMovableAlapNodes({ tasks }: NodeNetwork): TaskNode[] {
   const alapNodes: TaskNode[] = [];
   for (let index = 0, count = tasks.length; index < count; index++) {
     const node = tasks[index];
-    if (node.isSummary || node.task.constraintType !== 'ALAP') continue;
-    if (node.task.actualStart === null && node.totalFloatMinutes !== null) alapNodes.push(node);
+    if (!node.isSummary && isUnstartedAlap(node.task) && node.totalFloatMinutes !== null) alapNodes.push(node);
   }
   return alapNodes;
 }

@@ -1,5 +1,6 @@
 import { getFinishDay, getStartDay } from '../calendar/instant';
 import { memoizeByReference } from '../memoize';
+import { mergeSpans } from './merge-spans';
 import type { Extent, Schedule, ScheduledTask } from './types';
 
 function getTaskLateDates(node: ScheduledTask): Extent {
@@ -25,13 +26,7 @@ export const getLateDates = memoizeByReference(({ tasks }: Schedule): Extent[] =
   const lateDates = tasks.map((node) => (node.isSummary ? node : getTaskLateDates(node)));
   for (let index = tasks.length - 1; index >= 0; index--) {
     const children = tasks[index].children.filter(({ isActive }) => isActive).map((child) => lateDates[child.index]);
-    if (children.length === 0) continue;
-    lateDates[index] = children.reduce((merged, child) => ({
-      startInstant: Math.min(merged.startInstant, child.startInstant),
-      finishInstant: Math.max(merged.finishInstant, child.finishInstant),
-      startDay: Math.min(merged.startDay, child.startDay),
-      finishDay: Math.max(merged.finishDay, child.finishDay),
-    }));
+    lateDates[index] = mergeSpans(children) ?? lateDates[index];
   }
   return lateDates;
 });

@@ -1,4 +1,5 @@
 import { getMinutesPerDay } from '../calendar/durations';
+import { MAX_UNFINISHED_PERCENT } from '../model/limits';
 import { sumSubtrees } from '../model/outline';
 import type { Task } from '../model/types';
 import type { NodeNetwork } from './network';
@@ -35,7 +36,7 @@ function getMeanPercent(leafCount: number, percentSum: number, weightSum: number
   if (leafCount === 0) return 0;
   if (percentSum === leafCount * 100) return 100;
   const mean = weightSum > 0 ? weightedPercentSum / weightSum : percentSum / leafCount;
-  return Math.min(99, Math.round(mean));
+  return Math.min(MAX_UNFINISHED_PERCENT, Math.round(mean));
 }
 
 /**

@@ -1,4 +1,5 @@
 import { getFinishDay, type Instant } from '../calendar/instant';
+import { MAX_UNFINISHED_PERCENT } from '../model/limits';
 import { SPAN_DRIVER } from './drivers';
 import { getLaggedInstant, getLinkInstant, subtractLag } from './link-bounds';
 import type { NodeNetwork, TaskNode } from './network';
@@ -87,7 +88,7 @@ export function scheduleSpanningTasks(network: NodeNetwork, extent: Extent): voi
     if (actualFinish === null && pinnedDates === null) setSpanDates(network, node, listSpanEnds(network, node, extent));
     if (hasTimeBasedProgress(node)) {
       const fraction = getElapsedFraction(node, progressInstant);
-      node.percentComplete = fraction === 1 ? 100 : Math.min(99, Math.round(fraction * 100));
+      node.percentComplete = fraction === 1 ? 100 : Math.min(MAX_UNFINISHED_PERCENT, Math.round(fraction * 100));
     }
     for (let ancestor = node.parent; ancestor !== null; ancestor = ancestor.parent) ancestors.add(ancestor);
   }

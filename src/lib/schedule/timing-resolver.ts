@@ -85,7 +85,7 @@ const getTaskResourceLister = memoizeByReference((outline: Outline) =>
 );
 
 /** Returns the timing of work by all of `resources`. */
-function getTeamTiming({ getResourceTiming, createMixedTiming }: CalendarTimings, resources: Resource[]): Timing {
+function getCombinedTiming({ getResourceTiming, createMixedTiming }: CalendarTimings, resources: Resource[]): Timing {
   const first = getResourceTiming(resources[0]);
   if (resources.length === 1) return first;
   const times = [first.axis];
@@ -114,7 +114,7 @@ export function createTimingResolver(
     if (durationMinutes === 0 || task.isElapsed) return timings.elapsed;
     const resources = hasResourceCalendars ? taskResources[taskIndex] : null;
     if (resources !== null && !task.ignoresResourceCalendars) {
-      const timing = getTeamTiming(timings, resources);
+      const timing = getCombinedTiming(timings, resources);
       if (timing !== timings.ordinary) return timing;
     }
     return retainsLogic && task.actualStart !== null ? timings.retained : timings.ordinary;

@@ -1,3 +1,4 @@
+import { getOwnCost } from '../../analysis/cost';
 import { getWorkMinutes } from '../../analysis/work';
 import { toDays } from '../../calendar/durations';
 import { addDays, getEarlierDate, removeTime, toIsoDate } from '../../calendar/epoch-day';
@@ -9,7 +10,7 @@ import type { Assignment, Baseline, Project, Resource, Task } from '../../model/
 import { getSchedule } from '../../schedule/calculate-schedule';
 import type { Link, ScheduledTask } from '../../schedule/types';
 import { assignFileIds } from '../shared/file-ids';
-import { formatFileDecimal, getFileCosts, getOwnFileCost, listTaskLinks } from '../shared/file-values';
+import { formatFileDecimal, getFileCosts, listTaskLinks } from '../shared/file-values';
 import type { ProjectWriter } from '../shared/format-types';
 import { listFormatLosses } from '../shared/losses/list-losses';
 import { encodeInChunks } from '../shared/text-codec';
@@ -77,7 +78,7 @@ function buildCost(project: Project, { task, index }: ScheduledTask): XmlFields 
     const dailyCost = resource.type === 'work' ? getDailyRate(project, resource) * getLoad(project, assignment) : 0;
     return cost + Math.round(dailyCost * countDays(project, index));
   }, 0);
-  if (ratedCost === getOwnFileCost(project, task)) return {};
+  if (ratedCost === getOwnCost(project, task)) return {};
   return {
     '@cost-manual-value': toMajorUnits(getFileCosts(project)[index], project.currency),
     '@cost-calculated': 'false',

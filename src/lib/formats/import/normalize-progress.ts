@@ -1,6 +1,6 @@
 import { removeTime } from '../../calendar/epoch-day';
 import type { TargetDates } from '../../edits/keep-dates/target-dates';
-import { LIMITS } from '../../model/limits';
+import { LIMITS, MAX_UNFINISHED_PERCENT } from '../../model/limits';
 import { isReversed } from '../../model/records';
 import type { RemainingWork, Task } from '../../model/types';
 import type { DraftTask } from '../shared/draft';
@@ -12,7 +12,7 @@ export const DURATION_RANGE: NumberRange = { min: 0, max: LIMITS.durationDays, c
 
 function normalizePercent({ name, percentComplete, actualFinish }: DraftTask, repairs: ValueRepairs): number {
   const percent = repairs.repairNumber(percentComplete ?? 0, { min: 0, max: 100 }, name);
-  if (actualFinish === undefined) return percent < 100 ? Math.min(99, Math.round(percent)) : 100;
+  if (actualFinish === undefined) return percent < 100 ? Math.min(MAX_UNFINISHED_PERCENT, Math.round(percent)) : 100;
   if (percentComplete !== undefined && percent < 100) repairs.warnings.add('finished-below-100', name);
   return 100;
 }

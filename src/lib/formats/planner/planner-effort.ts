@@ -1,10 +1,9 @@
-import { calculateAssignmentCost } from '../../analysis/cost';
+import { calculateAssignmentCost, getOwnCost } from '../../analysis/cost';
 import { getWorkMinutes } from '../../analysis/work';
 import { getResource, getTaskAssignments } from '../../model/assignment-index';
 import type { Assignment, Project, Resource } from '../../model/types';
 import type { ScheduledTask } from '../../schedule/types';
 import { listFileTimes } from '../shared/file-timing';
-import { getOwnFileCost } from '../shared/file-values';
 
 export interface Allocation {
   assignment: Assignment;
@@ -64,9 +63,6 @@ export function calculateEffort(project: Project, { task }: ScheduledTask, durat
     allocations,
     workSeconds,
     isFixedDuration: allocations.length > 0 && !isFixedWork,
-    price: allocations.reduce(
-      (cost, allocation) => cost - getAllocationCost(allocation),
-      getOwnFileCost(project, task),
-    ),
+    price: allocations.reduce((cost, allocation) => cost - getAllocationCost(allocation), getOwnCost(project, task)),
   };
 }

@@ -1,4 +1,5 @@
 import { clamp } from '../../clamp';
+import { MAX_UNFINISHED_PERCENT } from '../../model/limits';
 import type { SpanKind, StoredDate } from '../../model/types';
 import type { DraftTask } from '../shared/draft';
 import { readConstraints } from './p6-constraints';
@@ -18,7 +19,6 @@ type WorkFields = Pick<DraftTask, 'durationDays' | 'percentComplete' | 'remainin
 
 const SPAN_KINDS: Partial<Record<string, SpanKind>> = { 'level-of-effort': 'links', 'wbs-summary': 'parent' };
 /** An activity with no actual finish is unfinished, whatever its percent. */
-const MAX_UNFINISHED_PERCENT = 99;
 
 function getProgressFraction(activity: P6Activity): number {
   const { percentType, plannedHours = 0, remainingHours = plannedHours } = activity;

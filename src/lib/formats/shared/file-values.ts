@@ -1,18 +1,12 @@
-import { getAssignmentCost } from '../../analysis/cost';
+import { getOwnCost } from '../../analysis/cost';
 import { memoizeByReference } from '../../memoize';
-import { getTaskAssignments } from '../../model/assignment-index';
 import { sumSubtrees } from '../../model/outline';
-import type { Project, Task } from '../../model/types';
+import type { Project } from '../../model/types';
 import type { Link, Schedule } from '../../schedule/types';
 
-/** Returns the price of `task` and the cost of its assignments, as if active: these formats have no inactive tasks. */
-export function getOwnFileCost(project: Project, { id, fixedCost }: Task): number {
-  return getTaskAssignments(project, id).reduce((cost, item) => cost + getAssignmentCost(project, item), fixedCost);
-}
-
-/** Returns the cost of each task with its descendants, by task index. */
+/** Returns the cost of each task with its descendants, by task index, as if active: these formats have no inactive tasks. */
 export const getFileCosts = memoizeByReference((project: Project): number[] => {
-  const ownCosts = project.tasks.map((task) => getOwnFileCost(project, task));
+  const ownCosts = project.tasks.map((task) => getOwnCost(project, task));
   return sumSubtrees(project.tasks, ownCosts);
 });
 

@@ -14,7 +14,7 @@ function getStartBound({ startInstant, startDay }: ScheduledTask): Partial<Task>
 }
 
 /** Splits an MSO or MFO into a lower bound and a "no later than" constraint, which still limits ALAP tasks. */
-function releaseConstraint(node: ScheduledTask): Task {
+function relaxConstraint(node: ScheduledTask): Task {
   const { task } = node;
   const constraint = { type: task.constraintType as 'MSO' | 'MFO', date: task.constraintDate! };
   const date = toStoredDate(getConstraintInstant(node, constraint));
@@ -31,7 +31,7 @@ function releaseConstraint(node: ScheduledTask): Task {
 }
 
 /** Replaces the pin of unstarted work with a lower bound, unless it breaks a link or lies outside working time. */
-function releasePin(project: Project, node: ScheduledTask): Task {
+function relaxPin(project: Project, node: ScheduledTask): Task {
   const { task, startInstant, finishInstant } = node;
   const minutes = countTaskMinutes(node, startInstant, finishInstant);
   const isMilestone = node.durationMinutes === 0;
@@ -52,12 +52,12 @@ function releasePin(project: Project, node: ScheduledTask): Task {
  * Returns `project` with links that can delay work past its constraints and pins. A date that held in every run of a
  * simulation would hide the risk before it.
  */
-export function releaseFixedDates(project: Project): Project {
+export function relaxFixedDates(project: Project): Project {
   const tasks = getSchedule(project).tasks.map((node) => {
     const { task } = node;
     if (node.isSummary || task.actualFinish !== null || task.spanKind !== null) return task;
-    if (task.pinnedDates !== null) return releasePin(project, node);
-    return isFixedConstraint(task.constraintType) ? releaseConstraint(node) : task;
+    if (task.pinnedDates !== null) return relaxPin(project, node);
+    return isFixedConstraint(task.constraintType) ? relaxConstraint(node) : task;
   });
   return { ...project, tasks, options: { ...project.options, constraintsOverrideLinks: false } };
 }
